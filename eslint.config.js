@@ -1,0 +1,120 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+/** A module may import from its own row and the rows above it. */
+const MODULE_ROWS = [
+  ['notation'],
+  ['geometry'],
+  ['model'],
+  ['layout'],
+  ['exchange'],
+  ['voice'],
+  ['services'],
+  ['agents'],
+  ['api'],
+  ['storage'],
+  ['device'],
+  ['stores'],
+  ['theme', 'context', 'hooks'],
+  ['canvas'],
+  ['components', 'screens', 'navigation'],
+];
+const PLAIN_MODULES = MODULE_ROWS.flat().slice(0, MODULE_ROWS.flat().indexOf('device'));
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const layerZones = MODULE_ROWS.slice(0, -1).map((row, index) => ({
+  target: row.map((name) => `src/${name}`),
+  from: MODULE_ROWS.slice(index + 1)
+    .flat()
+    .map((name) => `src/${name}`),
+  message: 'Imports point up the module list in docs/architecture.md.',
+}));
+
+const HERMES_MESSAGE = 'Hermes does not implement this.';
+const ITERATOR_HELPERS = 'map|filter|reduce|flatMap|find|some|every|forEach|take|drop|toArray';
+
+module.exports = defineConfig([
+  globalIgnores([
+    'artifacts',
+    'dist',
+    'dev/public',
+    '**/.expo',
+    'ios',
+    'android',
+    'dev/ios',
+    'dev/android',
+  ]),
+  expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      // The compiler checks these, and the lint rules would parse every dependency again.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**', 'index.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-console': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: ['src', 'index.ts'], from: ['dev', 'test'] }] },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Buffer', 'DOMParser', 'WebAssembly', 'Iterator'].map((name) => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
+        ...['__DEV__', 'window', 'document', 'process'].map((name) => ({
+          name,
+          message: 'The entry point hands in whatever differs between environments.',
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'isWellFormed', 'toWellFormed'].map((property) => ({
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: HERMES_MESSAGE,
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]`,
+          message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+        },
+      ],
+    },
+  },
+  {
+    files: PLAIN_MODULES.map((name) => `src/${name}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@expo|@react|@shopify|@gorhom|llama)',
+              message: 'This module is plain TypeScript.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

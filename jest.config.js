@@ -1,0 +1,55 @@
+/** Packages that ship only ES modules, which Jest must transform. */
+const ESM_PACKAGES = ['rbush', 'quickselect', 'uuid', '@exodus/bytes', 'marked'];
+const NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/react-native-skia',
+  '@gorhom',
+  'llama.rn',
+];
+
+const IGNORED_PATHS = ['/node_modules/', '<rootDir>/test/e2e/', '<rootDir>/test/conformance/'];
+
+function createTransformIgnorePatterns(packages) {
+  return [`/node_modules/(?!(${packages.join('|')}))`];
+}
+
+/** Plain TypeScript, in `*.test.ts`. */
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
+  testPathIgnorePatterns: IGNORED_PATHS,
+  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: createTransformIgnorePatterns([
+    ...ESM_PACKAGES,
+    '@shopify/react-native-skia',
+  ]),
+};
+
+/** Rendered components, in `*.test.tsx`. */
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
+    testPathIgnorePatterns: IGNORED_PATHS,
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: [
+      '@shopify/react-native-skia/jestSetup.js',
+      '<rootDir>/test/support/setUpNative.ts',
+    ],
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+};

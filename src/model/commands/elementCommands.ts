@@ -1,0 +1,85 @@
+import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
+import type { Draft } from '../draft';
+import { FREE_MAX_ELEMENT_COUNT, isElementTypeLocked } from '../limits';
+import type { Element, Relationship } from '../records';
+import type { Rejection } from '../rejection';
+import { getValidTypes } from '../relationshipValidity';
+import { changeRelationshipType } from './relationshipCommands';
+import {
+  mergeFields,
+  rejectMissingRecord,
+  validateNewId,
+  validateTexts,
+  type CommandHandler,
+} from './validation';
+
+function validateUnlocked(draft: Draft, elementType: ElementType): Rejection | undefined {
+  return isElementTypeLocked(elementType, draft.tier)
+    ? { code: 'elementTypeLocked', elementType }
+    : undefined;
+}
+
+function validateElementCount(draft: Draft): Rejection | undefined {
+  const isFull = draft.tier === 'free' && draft.elements.size >= FREE_MAX_ELEMENT_COUNT;
+  return isFull
+    ? { code: 'elementLimitReached', maxElementCount: FREE_MAX_ELEMENT_COUNT }
+    : undefined;
+}
+
+export const createElement: CommandHandler<'createElement'> = (
+  draft,
+  { id, elementType, fields = {} },
+) => {
+  const rejection =
+    validateNewId(draft, id) ??
+    validateUnlocked(draft, elementType) ??
+    validateElementCount(draft) ??
+    validateTexts(fields);
+  if (rejection) return rejection;
+
+  const { label } = ELEMENT_DEFINITIONS[elementType];
+  const element: Element = { id, type: elementType, name: label, description: '', properties: [] };
+  draft.elements.put(mergeFields(element, fields, label));
+};
+
+export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fields }) => {
+  const element = draft.elements.get(id);
+  if (!element) return rejectMissingRecord(id);
+  const rejection = validateTexts(fields, element);
+  if (rejection) return rejection;
+
+  draft.elements.put(mergeFields(element, fields, ELEMENT_DEFINITIONS[element.type].label));
+};
+
+function getValidRelationships(draft: Draft, elementId: string): Relationship[] {
+  return draft.relationships
+    .findReferrers(elementId)
+    .filter((relationship) => getValidTypes(draft, relationship).includes(relationship.type));
+}
+
+export const changeElementType: CommandHandler<'changeElementType'> = (
+  draft,
+  { id, elementType, shouldConvertRelationships },
+) => {
+  const element = draft.elements.get(id);
+  if (!element) return rejectMissingRecord(id);
+  const rejection = validateUnlocked(draft, elementType);
+  if (rejection) return rejection;
+
+  const validBefore = getValidRelationships(draft, id);
+  const hasDefaultName = element.name === ELEMENT_DEFINITIONS[element.type].label;
+  const name = hasDefaultName ? ELEMENT_DEFINITIONS[elementType].label : element.name;
+  draft.elements.put({ ...element, type: elementType, name });
+  const validAfter = new Set(getValidRelationships(draft, id));
+  const invalidated = validBefore.filter((relationship) => !validAfter.has(relationship));
+
+  if (invalidated.length > 0 && !shouldConvertRelationships) {
+    draft.elements.put(element);
+    return {
+      code: 'relationshipsWouldBeInvalid',
+      relationshipIds: invalidated.map((relationship) => relationship.id),
+    };
+  }
+  for (const relationship of invalidated)
+    draft.relationships.put(changeRelationshipType(relationship, 'association'));
+};

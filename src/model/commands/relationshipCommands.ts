@@ -1,0 +1,110 @@
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import type { Draft } from '../draft';
+import type { Relationship } from '../records';
+import type { Rejection } from '../rejection';
+import { getValidTypes } from '../relationshipValidity';
+import {
+  mergeFields,
+  rejectMissingRecord,
+  validateNewId,
+  validateTexts,
+  type CommandHandler,
+} from './validation';
+
+/** Sets the type and drops the attributes that belong to other types. */
+export function changeRelationshipType(
+  relationship: Relationship,
+  type: RelationshipType,
+): Relationship {
+  const { accessType, influenceModifier, isDirected, ...common } = relationship;
+  return {
+    ...common,
+    type,
+    ...(type === 'access' && accessType && { accessType }),
+    ...(type === 'influence' && influenceModifier && { influenceModifier }),
+    ...(type === 'association' && isDirected && { isDirected }),
+  };
+}
+
+export function validateRelationship(
+  draft: Draft,
+  relationship: Relationship,
+): Rejection | undefined {
+  const { id, type, sourceId, targetId } = relationship;
+  const missingId = [sourceId, targetId].find(
+    (endId) => !draft.elements.get(endId) && !draft.relationships.get(endId),
+  );
+  if (missingId !== undefined) return rejectMissingRecord(missingId);
+
+  const allowedTypes = getValidTypes(draft, relationship);
+  if (allowedTypes.includes(type)) return undefined;
+  const reverseAllowedTypes = getValidTypes(draft, { id, sourceId: targetId, targetId: sourceId });
+  return { code: 'invalidRelationship', relationshipType: type, allowedTypes, reverseAllowedTypes };
+}
+
+export const createRelationship: CommandHandler<'createRelationship'> = (
+  draft,
+  { id, relationshipType, sourceId, targetId, fields = {} },
+) => {
+  const relationship: Relationship = {
+    id,
+    type: relationshipType,
+    sourceId,
+    targetId,
+    name: '',
+    description: '',
+    properties: [],
+  };
+  const rejection =
+    validateNewId(draft, id) ?? validateTexts(fields) ?? validateRelationship(draft, relationship);
+  if (rejection) return rejection;
+
+  draft.relationships.put(
+    changeRelationshipType(mergeFields(relationship, fields, ''), relationshipType),
+  );
+};
+
+export const updateRelationship: CommandHandler<'updateRelationship'> = (
+  draft,
+  { id, relationshipType, fields = {} },
+) => {
+  const relationship = draft.relationships.get(id);
+  if (!relationship) return rejectMissingRecord(id);
+  const updated = changeRelationshipType(
+    mergeFields(relationship, fields, ''),
+    relationshipType ?? relationship.type,
+  );
+  // An imported relationship that the table forbids stays editable while it keeps its type.
+  const rejection =
+    validateTexts(fields, relationship) ??
+    (updated.type === relationship.type ? undefined : validateRelationship(draft, updated));
+  if (rejection) return rejection;
+
+  draft.relationships.put(updated);
+};
+
+export const reverseRelationship: CommandHandler<'reverseRelationship'> = (
+  draft,
+  { id, relationshipType },
+) => {
+  const relationship = draft.relationships.get(id);
+  if (!relationship) return rejectMissingRecord(id);
+  const reversed = changeRelationshipType(
+    { ...relationship, sourceId: relationship.targetId, targetId: relationship.sourceId },
+    relationshipType ?? relationship.type,
+  );
+  const rejection = validateRelationship(draft, reversed);
+  if (rejection) return rejection;
+
+  draft.relationships.put(reversed);
+  for (const connection of draft.connections.findReferrers(id)) {
+    draft.connections.put({
+      ...connection,
+      sourceId: connection.targetId,
+      targetId: connection.sourceId,
+      sourceAttachment: connection.targetAttachment,
+      targetAttachment: connection.sourceAttachment,
+      joints: [...connection.joints].reverse(),
+    });
+  }
+};

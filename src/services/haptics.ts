@@ -1,0 +1,3 @@
+export interface HapticsService {
+  playFeedback(kind: 'snap' | 'grab' | 'delete'): void;
+}

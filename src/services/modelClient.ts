@@ -1,0 +1,63 @@
+/** A JSON Schema with an object root, in the subset that every provider accepts. */
+export type JsonSchema = Record<string, unknown>;
+
+export interface ToolDefinition {
+  name: string;
+  description: string;
+  parameters: JsonSchema;
+}
+
+export interface ToolCall {
+  id: string;
+  name: string;
+  /** Not validated. Arguments that are not JSON arrive as the raw string. */
+  arguments: unknown;
+}
+
+export interface AssistantMessage {
+  role: 'assistant';
+  text: string;
+  toolCalls: ToolCall[];
+  /** The provider's own form of this turn, replayed unchanged within one tool loop. */
+  providerState?: unknown;
+}
+
+export type ModelMessage =
+  | { role: 'system'; text: string }
+  | { role: 'user'; text: string }
+  | AssistantMessage
+  | { role: 'tool'; toolCallId: string; toolName: string; text: string; isError: boolean };
+
+/** Holds no key and no prompt, so it is safe to store and to show. */
+export type ModelFailure =
+  | { code: 'keyRejected' }
+  | { code: 'keyMissing' }
+  | { code: 'rateLimited'; retryAfterMs?: number }
+  | { code: 'noCredit' }
+  | { code: 'overloaded' }
+  | { code: 'timeout' }
+  | { code: 'offline' }
+  | { code: 'serverUnreachable'; baseUrl: string }
+  | { code: 'modelNotFound'; model: string }
+  | { code: 'toolsUnsupported' }
+  | { code: 'contextFull' }
+  | { code: 'truncated' }
+  | { code: 'refused' }
+  | { code: 'emptyReply' }
+  | { code: 'malformedReply' }
+  | { code: 'cancelled' }
+  | { code: 'providerError'; detail: string };
+
+export type ChatResult =
+  { isOk: true; message: AssistantMessage } | { isOk: false; failure: ModelFailure };
+
+export interface ModelClient {
+  /** True for a model with a small context, which needs short prompts. */
+  hasSmallContext?: boolean;
+  /** Makes one attempt and never rejects: every failure is a result. The caller retries. */
+  chat(
+    messages: readonly ModelMessage[],
+    tools: readonly ToolDefinition[],
+    signal: AbortSignal,
+  ): Promise<ChatResult>;
+}

@@ -1,0 +1,20 @@
+import type { SqlConnection } from './database';
+import type { EntitlementService } from './entitlement';
+import type { FileService } from './files';
+import type { HapticsService } from './haptics';
+import type { KeyValueStore } from './keyValueStore';
+import type { ProviderServices } from './providerServices';
+import type { PrintingService, ScreenCaptureService, SharingService } from './sharing';
+import type { VoiceServices } from './voiceServices';
+
+/** Everything outside the JavaScript runtime. The entry point hands it to App. */
+export interface Services extends ProviderServices, VoiceServices {
+  entitlement: EntitlementService;
+  keyValueStore: KeyValueStore;
+  openDatabase(): Promise<SqlConnection>;
+  files: FileService;
+  sharing: SharingService;
+  printing: PrintingService;
+  screenCapture: ScreenCaptureService;
+  haptics: HapticsService;
+}

@@ -1,0 +1,3 @@
+export interface VoiceServices {
+  openSystemSettings(): Promise<void>;
+}

@@ -1,0 +1,70 @@
+import type { SqlConnection } from '../services/database';
+import { MIGRATIONS } from './migrations';
+
+export class NewerDatabaseError extends Error {
+  constructor(version: number) {
+    super(`database version ${version} is newer than the supported version ${MIGRATIONS.length}`);
+  }
+}
+
+export interface Database {
+  /** Runs `task` in its own transaction, after all earlier tasks. A rejection rolls it back. */
+  runTransaction<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+}
+
+async function runInTransaction<Result>(
+  connection: SqlConnection,
+  task: (connection: SqlConnection) => Promise<Result>,
+): Promise<Result> {
+  await connection.execute('BEGIN');
+  try {
+    const result = await task(connection);
+    await connection.execute('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
+    await connection.execute('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.getRows<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
+
+  for (const [index, sql] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await runInTransaction(connection, () =>
+      connection.execute(`${sql}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}
+
+/**
+ * Opens and migrates the database on first use, and tries again after a failure.
+ * A database that is unreadable or newer than the app is left untouched.
+ */
+export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
+  let connection: SqlConnection | undefined;
+  let isMigrated = false;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  async function getConnection(): Promise<SqlConnection> {
+    connection ??= await openConnection();
+    if (!isMigrated) {
+      await connection.execute('PRAGMA foreign_keys = ON');
+      await migrate(connection);
+      isMigrated = true;
+    }
+    return connection;
+  }
+
+  return {
+    runTransaction(task) {
+      const result = queue.then(async () => runInTransaction(await getConnection(), task));
+      queue = result.catch(() => undefined);
+      return result;
+    },
+  };
+}

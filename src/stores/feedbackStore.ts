@@ -1,0 +1,75 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export type Tone = 'info' | 'success' | 'warning' | 'error';
+
+export interface Toast {
+  tone: Tone;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface TextRequest {
+  title: string;
+  label: string;
+  initialValue: string;
+  confirmLabel: string;
+  maxLength: number;
+  isMultiline?: boolean;
+}
+
+export type DialogRequest =
+  | ({ kind: 'confirmation'; resolve(isConfirmed: boolean): void } & Confirmation)
+  | ({ kind: 'text'; resolve(text: string | undefined): void } & TextRequest);
+
+export interface FeedbackState {
+  toast?: Toast;
+  /** The first is on screen, and the others wait for it. */
+  dialogs: readonly DialogRequest[];
+  isUpgradeOpen: boolean;
+  showToast(toast: Toast): void;
+  dismissToast(): void;
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  /** Resolves with undefined when the user cancels. */
+  requestText(request: TextRequest): Promise<string | undefined>;
+  openUpgrade(): void;
+  closeUpgrade(): void;
+}
+
+export type FeedbackStore = StoreApi<FeedbackState>;
+
+export function createFeedbackStore(): FeedbackStore {
+  return createStore<FeedbackState>((set, get) => {
+    function enqueueDialog<Answer>(
+      createDialog: (resolve: (answer: Answer) => void) => DialogRequest,
+    ): Promise<Answer> {
+      return new Promise((resolve) => {
+        const dialog = createDialog((answer) => {
+          set({ dialogs: get().dialogs.filter((queued) => queued !== dialog) });
+          resolve(answer);
+        });
+        set({ dialogs: [...get().dialogs, dialog] });
+      });
+    }
+
+    return {
+      dialogs: [],
+      isUpgradeOpen: false,
+      showToast: (toast) => set({ toast }),
+      dismissToast: () => set({ toast: undefined }),
+      requestConfirmation: (confirmation) =>
+        enqueueDialog((resolve) => ({ kind: 'confirmation', ...confirmation, resolve })),
+      requestText: (request) => enqueueDialog((resolve) => ({ kind: 'text', ...request, resolve })),
+      openUpgrade: () => set({ isUpgradeOpen: true }),
+      closeUpgrade: () => set({ isUpgradeOpen: false }),
+    };
+  });
+}

@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+
+import type { Command } from '../../src/model/command';
+import type { Model } from '../../src/model/records';
+import { ELEMENT_TYPES } from '../../src/notation/elementTypes';
+import { RELATIONSHIP_TYPES } from '../../src/notation/relationshipTypes';
+
+function pickId(tables: ReadonlyMap<string, unknown>[], index: number): string {
+  const ids = tables.flatMap((table) => [...table.keys()]);
+  return ids[index % ids.length] ?? 'missing';
+}
+
+/** Generates a function that builds a command of any type against the records of a given model. */
+export const commandFactoryArbitrary = fc
+  .record({
+    commandIndex: fc.nat(),
+    firstIndex: fc.nat(),
+    secondIndex: fc.nat(),
+    elementType: fc.constantFrom(...ELEMENT_TYPES),
+    relationshipType: fc.oneof(
+      fc.constant('association' as const),
+      fc.constantFrom(...RELATIONSHIP_TYPES),
+    ),
+    name: fc.string({ maxLength: 20 }),
+    point: fc.record(
+      { x: fc.integer({ min: -500, max: 500 }), y: fc.integer({ min: -500, max: 500 }) },
+      { noNullPrototype: true },
+    ),
+    flag: fc.boolean(),
+  })
+  .map(
+    ({ commandIndex, firstIndex, secondIndex, elementType, relationshipType, name, point, flag }) =>
+      (model: Model, id: string): Command => {
+        const { elements, relationships, views, nodes, connections } = model;
+        const elementId = pickId([elements], firstIndex);
+        const relationshipId = pickId([relationships], firstIndex);
+        const viewId = pickId([views], secondIndex);
+        const nodeId = pickId([nodes], firstIndex);
+        const otherNodeId = pickId([nodes], secondIndex);
+        const connectionId = pickId([connections], secondIndex);
+        const commands: Command[] = [
+          { type: 'updateCanvas', fields: { name, snapToGrid: flag } },
+          { type: 'createElement', id, elementType, fields: { name } },
+          {
+            type: 'updateElement',
+            id: elementId,
+            fields: { name, properties: [{ name: 'Owner', value: name }] },
+          },
+          {
+            type: 'changeElementType',
+            id: elementId,
+            elementType,
+            shouldConvertRelationships: flag,
+          },
+          {
+            type: 'createRelationship',
+            id,
+            relationshipType,
+            sourceId: elementId,
+            targetId: pickId([elements, relationships], secondIndex),
+          },
+          { type: 'updateRelationship', id: relationshipId, relationshipType, fields: { name } },
+          { type: 'reverseRelationship', id: relationshipId },
+          { type: 'reconnect', connectionId, end: flag ? 'source' : 'target', nodeId },
+          { type: 'createView', id, fields: { name } },
+          { type: 'updateView', id: viewId, fields: { name } },
+          { type: 'duplicateView', id, sourceViewId: viewId, name },
+          {
+            type: 'createNode',
+            id,
+            viewId,
+            content: { kind: 'element', elementId },
+            position: point,
+            parentId: flag ? otherNodeId : undefined,
+          },
+          {
+            type: 'createNode',
+            id,
+            viewId,
+            content: flag
+              ? { kind: 'group' }
+              : { kind: 'note', referencedViewId: pickId([views], firstIndex) },
+            position: point,
+          },
+          { type: 'moveNodes', ids: [nodeId, otherNodeId], offset: point },
+          { type: 'resizeNode', id: nodeId, bounds: { ...point, width: 200, height: 100 } },
+          { type: 'setParent', ids: [nodeId], parentId: flag ? otherNodeId : undefined },
+          { type: 'reorderNodes', ids: [nodeId], placement: flag ? 'front' : 'back' },
+          {
+            type: 'createConnection',
+            id,
+            viewId,
+            sourceId: nodeId,
+            targetId: flag ? otherNodeId : connectionId,
+          },
+          { type: 'showRelationships', nodeIds: [nodeId, otherNodeId] },
+          { type: 'setJoints', connectionId, joints: [point] },
+          {
+            type: 'updateViewItem',
+            id: nodeId,
+            fields: { style: { fillColor: { hex: '#ff8800' } } },
+          },
+          {
+            type: 'deleteRecords',
+            ids: [
+              pickId([elements, relationships, views, nodes, connections], firstIndex),
+              ...(flag ? [otherNodeId] : []),
+            ],
+          },
+        ];
+        return commands[commandIndex % commands.length];
+      },
+  );
