@@ -1,4 +1,7 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Bounds } from '../geometry/bounds';
 
 export type Tone = 'info' | 'success' | 'warning' | 'error';
 
@@ -7,6 +10,24 @@ export interface Toast {
   title: string;
   detail?: string;
   action?: { label: string; onPress(): void };
+}
+
+export interface MenuItem {
+  label: string;
+  detail?: string;
+  icon?: keyof typeof Ionicons.glyphMap;
+  isChecked?: boolean;
+  isLocked?: boolean;
+  isDisabled?: boolean;
+  isDestructive?: boolean;
+  hasDividerAbove?: boolean;
+  onPress(): void;
+}
+
+export interface Menu {
+  /** The control that opened the menu, in window coordinates. */
+  anchor: Bounds | undefined;
+  items: readonly MenuItem[];
 }
 
 export interface Confirmation {
@@ -32,11 +53,14 @@ export type DialogRequest =
 
 export interface FeedbackState {
   toast?: Toast;
+  menu?: Menu;
   /** The first is on screen, and the others wait for it. */
   dialogs: readonly DialogRequest[];
   isUpgradeOpen: boolean;
   showToast(toast: Toast): void;
   dismissToast(): void;
+  showMenu(menu: Menu): void;
+  closeMenu(): void;
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   /** Resolves with undefined when the user cancels. */
   requestText(request: TextRequest): Promise<string | undefined>;
@@ -65,6 +89,8 @@ export function createFeedbackStore(): FeedbackStore {
       isUpgradeOpen: false,
       showToast: (toast) => set({ toast }),
       dismissToast: () => set({ toast: undefined }),
+      showMenu: (menu) => set({ menu }),
+      closeMenu: () => set({ menu: undefined }),
       requestConfirmation: (confirmation) =>
         enqueueDialog((resolve) => ({ kind: 'confirmation', ...confirmation, resolve })),
       requestText: (request) => enqueueDialog((resolve) => ({ kind: 'text', ...request, resolve })),

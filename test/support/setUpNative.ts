@@ -1,0 +1,15 @@
+import { configure } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.requireActual('react-native-reanimated').setUpTests();
+
+// React Native's own mock never calls back, which would leave every menu waiting for its anchor.
+View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);
+
+configure({ asyncUtilTimeout: 20_000 });

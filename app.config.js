@@ -1,0 +1,3 @@
+const { createAppConfig } = require('./config/createAppConfig');
+
+module.exports = createAppConfig('.');

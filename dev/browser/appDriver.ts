@@ -1,0 +1,159 @@
+import { execFileSync } from 'node:child_process';
+import { chromium, type Locator } from 'playwright-core';
+
+import { getCenter, type Point } from '../../src/geometry/bounds';
+import { TABLE_NAMES, type Model } from '../../src/model/records';
+import type { Automation } from '../AutomationBridge';
+import type { DevSettings } from '../devControls';
+import { createTouchInput } from './touchInput';
+
+declare const lintel: Automation;
+
+const ACTION_TIMEOUT_MS = 45_000;
+const LOAD_TIMEOUT_MS = 180_000;
+
+export const WINDOW_SIZES = {
+  landscape: { width: 1194, height: 834 },
+  portrait: { width: 834, height: 1194 },
+  phone: { width: 390, height: 844 },
+};
+
+export type WindowSizeName = keyof typeof WINDOW_SIZES;
+
+export interface LaunchOptions extends Partial<DevSettings> {
+  size?: WindowSizeName;
+  pixelRatio?: number;
+  loadTimeoutMs?: number;
+}
+
+export type AppDriver = Awaited<ReturnType<typeof launchApp>>;
+
+function findChromium(): string {
+  return (
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
+  );
+}
+
+/** Opens the dev entry point, freshly installed, in a touch-enabled Chromium. */
+export async function launchApp({
+  size = 'landscape',
+  pixelRatio = 1,
+  loadTimeoutMs = LOAD_TIMEOUT_MS,
+  ...devSettings
+}: LaunchOptions = {}) {
+  const url = process.env.LINTEL_URL ?? 'http://localhost:8081';
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const page = await browser.newPage({
+    viewport: WINDOW_SIZES[size],
+    deviceScaleFactor: pixelRatio,
+    hasTouch: true,
+    locale: 'en-GB',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+
+  const consoleErrors: string[] = [];
+  const externalRequestUrls: string[] = [];
+  page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+  page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
+  page.on('request', (request) => {
+    if (/^https?:/.test(request.url()) && !request.url().startsWith(url))
+      externalRequestUrls.push(request.url());
+  });
+  // Without Metro's sockets, saving a source file does not reload the page in mid-test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.addInitScript(
+    (settings) =>
+      localStorage.setItem('lintel.dev', localStorage.getItem('lintel.dev') ?? settings),
+    JSON.stringify({ isMenuHidden: true, ...devSettings }),
+  );
+
+  async function loadPage() {
+    await page.goto(url, { timeout: loadTimeoutMs });
+    await page.waitForFunction(
+      () => 'lintel' in globalThis && lintel.stores.library.getState().status !== 'loading',
+      undefined,
+      { timeout: loadTimeoutMs },
+    );
+  }
+
+  try {
+    await loadPage();
+  } catch (error) {
+    await browser.close();
+    throw new Error(`the app did not load from ${url}: ${consoleErrors.join('\n')}`, {
+      cause: error,
+    });
+  }
+
+  /** Screens below the top of the stack stay in the document, so the last visible match is taken. */
+  const getTopmost = (locator: Locator) => locator.filter({ visible: true }).last();
+  const getByLabel = (label: string | RegExp) =>
+    getTopmost(page.getByLabel(label, { exact: true }));
+  const getByText = (text: string | RegExp) => getTopmost(page.getByText(text, { exact: true }));
+
+  return {
+    page,
+    size,
+    touch: createTouchInput(await page.context().newCDPSession(page)),
+    consoleErrors,
+    externalRequestUrls,
+    getByLabel,
+    getByText,
+    tapLabel: (label: string | RegExp) => getByLabel(label).tap(),
+    waitForText: (text: string | RegExp) => getByText(text).waitFor(),
+    reload: loadPage,
+    close: () => browser.close(),
+
+    async getCenterOf(locator: Locator): Promise<Point> {
+      await locator.scrollIntoViewIfNeeded();
+      const bounds = await locator.boundingBox();
+      if (!bounds) throw new Error(`locator ${String(locator)} has no bounding box`);
+      return getCenter(bounds);
+    },
+
+    async setDevSettings(settings: Partial<DevSettings>) {
+      await page.evaluate(async (changes) => {
+        lintel.controls.setState(changes);
+        await lintel.stores.entitlement.getState().refresh();
+      }, settings);
+    },
+
+    /** Adds a canvas to the list without opening it. */
+    async addCanvas(model: Model) {
+      const tables = TABLE_NAMES.map(
+        (table) => [table, [...model[table]]] as [string, [string, unknown][]],
+      );
+      await page.evaluate(
+        (json) => {
+          const [canvas, entries] = JSON.parse(json) as [unknown, typeof tables];
+          const maps = Object.fromEntries(
+            entries.map(([table, records]) => [table, new Map(records)]),
+          );
+          lintel.stores.library.getState().addCanvas({ canvas, ...maps } as Model);
+        },
+        JSON.stringify([model.canvas, tables]),
+      );
+    },
+
+    /** The current model of the most recently changed canvas. */
+    async readModel(): Promise<Model> {
+      const json = await page.evaluate(async () => {
+        const library = lintel.stores.library.getState();
+        const [summary] = [...library.summaries.values()].sort(
+          (first, second) => second.updatedAt - first.updatedAt,
+        );
+        const { model } = (await library.openCanvas(summary?.id ?? '')).getState();
+        return JSON.stringify(model, (_, value: unknown) =>
+          value instanceof Map ? [...value] : value,
+        );
+      });
+      const model = JSON.parse(json) as Model;
+      return {
+        ...model,
+        ...Object.fromEntries(
+          TABLE_NAMES.map((table) => [table, new Map<string, unknown>(model[table])]),
+        ),
+      };
+    },
+  };
+}

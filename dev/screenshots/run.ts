@@ -1,0 +1,69 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { launchApp, WINDOW_SIZES, type WindowSizeName } from '../browser/appDriver';
+import { runWithDevServer } from '../browser/devServer';
+import type { Scene } from './scene';
+
+const OUTPUT_DIRECTORY = 'artifacts/screenshots';
+const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+const SETTLE_DELAY_MS = 600;
+
+const { values, positionals: namePrefixes } = parseArgs({
+  allowPositionals: true,
+  options: {
+    size: { type: 'string', multiple: true, default: Object.keys(WINDOW_SIZES) },
+    theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+    scale: { type: 'string', default: '1' },
+  },
+});
+
+async function captureScene(scene: Scene, size: WindowSizeName): Promise<void> {
+  const app = await launchApp({ ...scene.options, size, pixelRatio: Number(values.scale) });
+  try {
+    await scene.run(app, async (stateName) => {
+      for (const colorScheme of values.theme as ('light' | 'dark')[]) {
+        await app.page.emulateMedia({ colorScheme });
+        await app.page.waitForTimeout(SETTLE_DELAY_MS);
+        const outputPath = path.join(
+          OUTPUT_DIRECTORY,
+          `${scene.name}-${stateName}-${size}-${colorScheme}.png`,
+        );
+        await app.page.screenshot({ path: outputPath });
+        console.log(outputPath);
+      }
+    });
+  } catch (error) {
+    process.exitCode = 1;
+    console.error(`scene ${scene.name} failed at size ${size}:`, error);
+    await app.page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${scene.name}-failure-${size}.png`),
+    });
+  } finally {
+    for (const message of app.consoleErrors)
+      console.error(`console error in ${scene.name}: ${message}`);
+    await app.close();
+  }
+}
+
+/** A scene's name starts with the name of its file, so unselected files are not loaded. */
+async function loadScenes(): Promise<Scene[]> {
+  const matchesPrefix = (test: (prefix: string) => boolean) =>
+    namePrefixes.length === 0 || namePrefixes.some(test);
+  const fileNames = readdirSync(SCENE_DIRECTORY).filter((fileName) =>
+    matchesPrefix((prefix) => prefix.startsWith(path.parse(fileName).name)),
+  );
+  const modules = fileNames.map(
+    (fileName) => require(path.join(SCENE_DIRECTORY, fileName)) as { default: Scene[] },
+  );
+  return modules
+    .flatMap((module) => module.default)
+    .filter(({ name }) => matchesPrefix((prefix) => name.startsWith(prefix)));
+}
+
+void runWithDevServer(async () => {
+  for (const scene of await loadScenes()) {
+    for (const size of values.size as WindowSizeName[]) await captureScene(scene, size);
+  }
+});

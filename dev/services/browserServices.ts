@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { openSqliteConnection } from '../../src/device/sqliteConnection';
+import { createUnavailableEntitlementService } from '../../src/device/unavailableEntitlement';
+import type { Services } from '../../src/services/services';
+import { browserFiles } from './browserFiles';
+import { browserSharingServices } from './browserSharing';
+import { createProviderStandIns } from './providerStandIns';
+import { createVoiceStandIns } from './voiceStandIns';
+
+/** The device's services where a browser supports them, and stand-ins for the others. */
+export function createBrowserServices(): Services {
+  return {
+    entitlement: createUnavailableEntitlementService(AsyncStorage),
+    keyValueStore: AsyncStorage,
+    openDatabase: openSqliteConnection,
+    files: browserFiles,
+    haptics: { playFeedback: () => undefined },
+    ...browserSharingServices,
+    ...createProviderStandIns(),
+    ...createVoiceStandIns(),
+  };
+}

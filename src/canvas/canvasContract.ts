@@ -1,0 +1,53 @@
+import type { ReactNode, Ref } from 'react';
+
+import type { Bounds, Point } from '../geometry/bounds';
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface DiagramCanvasHandle {
+  zoomToFit(): void;
+  /** Zooms about the centre of the visible area. */
+  setZoom(zoom: number): void;
+  /** Undefined when `windowPoint` is outside the canvas or under a panel. */
+  toCanvasPoint(windowPoint: Point): Point | undefined;
+  /** The part of the view that no panel covers, in canvas coordinates. */
+  getVisibleBounds(): Bounds;
+  /** The topmost node at `canvasPoint` that can contain nodes. */
+  findContainerAt(canvasPoint: Point): string | undefined;
+  /** Enters the mode in which the next tap picks a target, as tapping "+" does. */
+  startConnecting(sourceId: string): void;
+  cancelConnecting(): void;
+}
+
+/** The canvas reads the editor store from EditorContext and executes its own geometric commands. */
+export interface DiagramCanvasProps {
+  ref?: Ref<DiagramCanvasHandle>;
+  /** The margins that panels, sheets and the keyboard cover. Changing them moves the camera only to keep the selection visible. */
+  coveredInsets: Insets;
+  /** While true, a tap adds an item to the selection or removes it. */
+  isAddingToSelection: boolean;
+  /** Floats next to the selection, inside the visible area, and hides during gestures. */
+  selectionMenu?: ReactNode;
+  /** Centred on a node or connection, which is kept in the visible area. The canvas omits that item's label. */
+  inlineEditor?: { itemId: string; content: ReactNode };
+
+  onDoubleTap(itemId: string): void;
+  /** A tap on an item or on empty canvas, after the selection was updated. */
+  onTap(itemId: string | undefined): void;
+  onConnectingChange(isConnecting: boolean): void;
+  /** The ends are nodes or connections. */
+  onConnect(sourceId: string, targetId: string): void;
+  /** "+" was dragged onto empty canvas, or onto empty space inside an ancestor of the source. */
+  onConnectToEmpty(sourceId: string, canvasPoint: Point): void;
+  /** An end handle of the selected connection was dropped on a node. */
+  onReconnect(connectionId: string, end: 'source' | 'target', nodeId: string): void;
+  /** A drag, already committed, gave these nodes a new parent. */
+  onNest(nodeIds: readonly string[], parentId: string): void;
+  /** Called when a gesture ends, not per frame. */
+  onZoomChange(zoom: number): void;
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../context/appContext';
+import type { DialogRequest } from '../../stores/feedbackStore';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Dialog, DialogActions } from '../ui/Dialog';
+import { TextField } from '../ui/TextField';
+
+function TextForm({ request }: { request: Extract<DialogRequest, { kind: 'text' }> }) {
+  const [text, setText] = useState(request.initialValue);
+  return (
+    <>
+      <TextField
+        label={request.label}
+        value={text}
+        onChangeText={setText}
+        maxLength={Math.max(request.maxLength, request.initialValue.length)}
+        multiline={request.isMultiline}
+        autoFocus
+        selectTextOnFocus={!request.isMultiline}
+        onSubmitEditing={request.isMultiline ? undefined : () => request.resolve(text)}
+      />
+      <DialogActions>
+        <Button label="Cancel" onPress={() => request.resolve(undefined)} />
+        <Button
+          label={request.confirmLabel}
+          variant="primary"
+          onPress={() => request.resolve(text)}
+        />
+      </DialogActions>
+    </>
+  );
+}
+
+export function DialogHost() {
+  const request = useStore(useStores().feedback, (state) => state.dialogs[0]);
+  if (!request) return null;
+
+  if (request.kind === 'text') {
+    return (
+      <Dialog key={request.title} title={request.title} onCancel={() => request.resolve(undefined)}>
+        <TextForm request={request} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog key={request.title} title={request.title} onCancel={() => request.resolve(false)}>
+      <AppText color="mutedText">{request.message}</AppText>
+      <DialogActions>
+        <Button label={request.cancelLabel ?? 'Cancel'} onPress={() => request.resolve(false)} />
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'destructive' : 'primary'}
+          onPress={() => request.resolve(true)}
+        />
+      </DialogActions>
+    </Dialog>
+  );
+}

@@ -1,0 +1,106 @@
+import { useEffect } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../context/appContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import type { Menu, MenuItem } from '../../stores/feedbackStore';
+import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Backdrop } from '../ui/Backdrop';
+import { Card, Divider } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { getMenuPosition } from './menuPosition';
+
+const ESTIMATED_ROW_HEIGHT = 50;
+
+function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
+  const color = item.isDestructive ? 'error' : 'primaryText';
+  return (
+    <>
+      {item.hasDividerAbove && <Divider />}
+      <Touchable
+        role="menuitem"
+        aria-label={item.label}
+        aria-checked={item.isChecked}
+        disabled={item.isDisabled}
+        style={styles.row}
+        onPress={() => {
+          onClose();
+          item.onPress();
+        }}
+      >
+        {item.icon && <Icon name={item.icon} color={color} />}
+        <View style={styles.texts}>
+          <AppText color={color} numberOfLines={2}>
+            {item.label}
+          </AppText>
+          {!!item.detail && (
+            <AppText variant="caption" color="mutedText">
+              {item.detail}
+            </AppText>
+          )}
+        </View>
+        {item.isChecked && <Icon name="checkmark" color="accent" />}
+        {item.isLocked && <Icon name="lock-closed" size={14} color="mutedText" />}
+      </Touchable>
+    </>
+  );
+}
+
+function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const area = {
+    x: insets.left + SPACING.sm,
+    y: insets.top + SPACING.sm,
+    width: frame.width - insets.left - insets.right - SPACING.lg,
+    height: frame.height - insets.top - insets.bottom - SPACING.lg,
+  };
+  const anchor = menu.anchor ?? { x: frame.width / 2, y: frame.height / 3, width: 0, height: 0 };
+  const position = getMenuPosition(anchor, menu.items.length * ESTIMATED_ROW_HEIGHT, area, frame);
+
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <Backdrop onPress={onClose} isDimmed={false} />
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        style={[styles.menu, position]}
+      >
+        <Card role="menu" isFloating style={styles.card}>
+          <FlatList
+            data={menu.items}
+            initialNumToRender={30}
+            renderItem={({ item }) => <MenuRow item={item} onClose={onClose} />}
+          />
+        </Card>
+      </Animated.View>
+    </View>
+  );
+}
+
+export function MenuHost() {
+  const { feedback } = useStores();
+  const menu = useStore(feedback, (state) => state.menu);
+  return menu ? <OpenMenu menu={menu} onClose={feedback.getState().closeMenu} /> : null;
+}
+
+const styles = StyleSheet.create({
+  menu: { position: 'absolute' },
+  card: { flexShrink: 1, paddingVertical: SPACING.xs },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/theme';
+import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export function Badge({ label, isAccented }: { label: string; isAccented?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, isAccented && styles.accented]}>
+      <AppText variant="tag" color={isAccented ? 'accent' : 'mutedText'} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  badge: {
+    paddingHorizontal: SPACING.sm + 1,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.insetBackground,
+  },
+  accented: { backgroundColor: colors.accentBackground },
+  label: { fontFamily: FONT_FAMILIES.bold, letterSpacing: 0.3, textTransform: 'uppercase' },
+}));

@@ -1,0 +1,22 @@
+import {
+  BottomSheetFlatList,
+  BottomSheetScrollView,
+  useBottomSheetInternal,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { FlatList, ScrollView, type FlatListProps, type ScrollViewProps } from 'react-native';
+
+/** Scrolls both in a docked panel and in a sheet, where the gesture must be shared with the sheet. */
+export function PanelScrollView(props: ScrollViewProps & { children: ReactNode }) {
+  const Component = useBottomSheetInternal(true)
+    ? (BottomSheetScrollView as unknown as typeof ScrollView)
+    : ScrollView;
+  return <Component keyboardShouldPersistTaps="handled" {...props} />;
+}
+
+export function PanelFlatList<Item>(props: FlatListProps<Item>) {
+  const Component = useBottomSheetInternal(true)
+    ? (BottomSheetFlatList as unknown as typeof FlatList)
+    : FlatList;
+  return <Component keyboardShouldPersistTaps="handled" {...props} />;
+}

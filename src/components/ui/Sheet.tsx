@@ -1,0 +1,126 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { createStyleHook } from '../../theme/theme';
+import { FLOATING_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+
+const MAX_SHEET_WIDTH = 520;
+const ANIMATION_CONFIG = { duration: 240 };
+
+interface SheetProps {
+  /** Without a title the sheet has no header, and the content must offer a close button. */
+  title?: string;
+  closeLabel?: string;
+  /** Must unmount the sheet. */
+  onClose(): void;
+  /**
+   * Resting heights, such as ['45%', '90%']. With them the content fills the sheet and scrolls itself,
+   * through PanelScrollView or PanelFlatList. Without them the sheet fits and scrolls its content.
+   */
+  heights?: readonly (string | number)[];
+  /** False leaves the screen behind the sheet undimmed and usable. */
+  isModal?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. It renders in the nearest PortalProvider, one
+ * commit later, so a controlled input must keep its state inside `children` or its caret jumps.
+ */
+export function Sheet({
+  title,
+  closeLabel = 'Cancel',
+  onClose,
+  heights,
+  isModal = true,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const snapPoints = useMemo(() => heights && [...heights], [heights]);
+  useHardwareBack(onClose);
+
+  const header = title !== undefined && (
+    <View style={[styles.header, heights && styles.inset]}>
+      <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <Button variant="link" label={closeLabel} onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <Portal>
+      <Animated.View
+        aria-modal={isModal}
+        exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+        style={styles.overlay}
+      >
+        {isModal && <Backdrop onPress={onClose} />}
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={snapPoints}
+          enableDynamicSizing={!heights}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top + SPACING.sm}
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max((width - MAX_SHEET_WIDTH) / 2, 0) }}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          handleStyle={styles.handleArea}
+        >
+          {heights ? (
+            <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+              {header}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={[
+                  styles.inset,
+                  styles.content,
+                  { paddingBottom: insets.bottom + SPACING.xl },
+                ]}
+              >
+                {header}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  background: {
+    backgroundColor: colors.surfaceBackground,
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    boxShadow: FLOATING_SHADOW,
+  },
+  handleArea: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  handle: { width: 36, height: 5, backgroundColor: colors.gridDot },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+  inset: { paddingHorizontal: SPACING.lg + SPACING.xs },
+  content: { gap: SPACING.md },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '../services/services';
+import { deviceFiles } from './files';
+import { deviceHaptics } from './haptics';
+import { devicePrinting } from './printing';
+import { createDeviceProviderServices } from './providerServices';
+import { deviceScreenCapture } from './screenCapture';
+import { deviceSharing } from './sharing';
+import { openSqliteConnection } from './sqliteConnection';
+import { createUnavailableEntitlementService } from './unavailableEntitlement';
+import { createDeviceVoiceServices } from './voiceServices';
+
+export function createDeviceServices(): Services {
+  return {
+    entitlement: createUnavailableEntitlementService(AsyncStorage),
+    keyValueStore: AsyncStorage,
+    openDatabase: openSqliteConnection,
+    files: deviceFiles,
+    sharing: deviceSharing,
+    printing: devicePrinting,
+    screenCapture: deviceScreenCapture,
+    haptics: deviceHaptics,
+    ...createDeviceProviderServices(),
+    ...createDeviceVoiceServices(),
+  };
+}

@@ -1,0 +1,14 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+
+import type { HapticsService } from '../services/haptics';
+
+const PLAYERS = {
+  snap: () => selectionAsync(),
+  grab: () => impactAsync(ImpactFeedbackStyle.Light),
+  delete: () => impactAsync(ImpactFeedbackStyle.Medium),
+};
+
+export const deviceHaptics: HapticsService = {
+  // Many tablets have no vibration motor, and a missing haptic is not an error.
+  playFeedback: (kind) => void PLAYERS[kind]().catch(() => undefined),
+};

@@ -1,0 +1,10 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+export function useAppStateChange(onChange: (status: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => handleChange(status));
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,57 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { AutomationBridge, type Automation } from '../../dev/AutomationBridge';
+import type { DevSettings } from '../../dev/devControls';
+import { App } from '../../src/App';
+import type { Model } from '../../src/model/records';
+import { createTestServices, type TestOptions } from './testServices';
+
+const WINDOW_SIZES = {
+  landscape: { width: 1194, height: 834 },
+  phone: { width: 390, height: 844 },
+};
+
+/** Presses the topmost control with this accessibility label, once there is one. */
+export async function pressLabel(label: string | RegExp): Promise<void> {
+  const control = (await screen.findAllByLabelText(label)).at(-1);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Renders the whole app on test services and waits for the canvas list. */
+export async function renderApp({
+  size = 'landscape',
+  ...options
+}: TestOptions & { size?: keyof typeof WINDOW_SIZES } = {}) {
+  const metrics = { ...WINDOW_SIZES[size], scale: 2, fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
+  const context = await createTestServices(options);
+  render(
+    <App services={context.services}>
+      <AutomationBridge controls={context.controls} />
+    </App>,
+  );
+  const getAutomation = (): Automation => globalThis.lintel;
+  await waitFor(() => {
+    expect(getAutomation()?.controls).toBe(context.controls);
+    expect(getAutomation().stores.library.getState().status).not.toBe('loading');
+  });
+  const { stores } = getAutomation();
+
+  return {
+    ...context,
+    stores,
+
+    async setDevSettings(settings: Partial<DevSettings>) {
+      context.controls.setState(settings);
+      await act(() => stores.entitlement.getState().refresh());
+    },
+
+    /** Adds the model to the list, opens it by its card and returns its editor store. */
+    async openModel(model: Model) {
+      await act(async () => void stores.library.getState().addCanvas(model));
+      await pressLabel(`Open ${model.canvas.name}`);
+      return act(() => stores.library.getState().openCanvas(model.canvas.id));
+    },
+  };
+}

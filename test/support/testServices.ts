@@ -1,0 +1,52 @@
+import { createDevControls, type DevSettings } from '../../dev/devControls';
+import { addWriteFailures } from '../../dev/services/failingConnection';
+import { createFakeEntitlementService } from '../../dev/services/fakeEntitlement';
+import { createMemoryStore } from '../../dev/services/memoryStore';
+import { createProviderStandIns } from '../../dev/services/providerStandIns';
+import { createVoiceStandIns } from '../../dev/services/voiceStandIns';
+import type { Services } from '../../src/services/services';
+import { createAppStores } from '../../src/stores/appStores';
+import { openSqlJsConnection } from './sqlJsConnection';
+
+export interface TestOptions extends Partial<DevSettings> {
+  /** Replaces single services. Pass an earlier result's `services` to simulate a restart. */
+  services?: Partial<Services>;
+}
+
+/** A real SQLite, the dev fakes, and Jest mocks for what only leaves the app. */
+export async function createTestServices({
+  services: overrides,
+  ...devSettings
+}: TestOptions = {}) {
+  const controls = createDevControls(devSettings);
+  const connection = await openSqlJsConnection();
+  const services: Services = {
+    entitlement: createFakeEntitlementService(controls),
+    keyValueStore: createMemoryStore(),
+    openDatabase: async () => addWriteFailures(connection, controls),
+    files: { pickFile: jest.fn(), subscribeToOpenedFiles: jest.fn(() => () => undefined) },
+    sharing: { shareFile: jest.fn(async () => undefined) },
+    printing: { printHtml: jest.fn(async () => undefined) },
+    screenCapture: { captureView: jest.fn(async () => new Uint8Array([1])) },
+    haptics: { playFeedback: jest.fn() },
+    ...createProviderStandIns(),
+    ...createVoiceStandIns(),
+    ...overrides,
+  };
+  return { services, controls, connection };
+}
+
+/** The app's stores, started, without a screen. */
+export async function createTestStores(options: TestOptions = {}) {
+  const context = await createTestServices(options);
+  const stores = createAppStores(context.services);
+  await stores.entitlement.getState().refresh();
+  await stores.library.getState().loadSummaries();
+
+  async function setDevSettings(settings: Partial<DevSettings>) {
+    context.controls.setState(settings);
+    await stores.entitlement.getState().refresh();
+  }
+
+  return { ...context, stores, setDevSettings };
+}
