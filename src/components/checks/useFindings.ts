@@ -1,0 +1,3 @@
+export function useFindings(): { rule: string; message: string }[] {
+  return [];
+}
