@@ -16,6 +16,8 @@ export interface ActiveProvider {
 export interface ProviderState {
   /** Undefined while no provider is set up. */
   activeProvider?: ActiveProvider;
+  /** A provider that takes precedence over the saved one, until undefined clears it. */
+  setOverride(provider: ActiveProvider | undefined): void;
 }
 
 export interface ProviderStores {
@@ -23,5 +25,9 @@ export interface ProviderStores {
 }
 
 export function createProviderStores(_services: Services, _stores: CoreStores): ProviderStores {
-  return { providers: createStore<ProviderState>(() => ({})) };
+  return {
+    providers: createStore<ProviderState>((set) => ({
+      setOverride: (activeProvider) => set({ activeProvider }),
+    })),
+  };
 }
