@@ -54,8 +54,10 @@ async function loadScenes(): Promise<Scene[]> {
   const fileNames = readdirSync(SCENE_DIRECTORY).filter((fileName) =>
     matchesPrefix((prefix) => prefix.startsWith(path.parse(fileName).name)),
   );
-  const modules = fileNames.map(
-    (fileName) => require(path.join(SCENE_DIRECTORY, fileName)) as { default: Scene[] },
+  const modules = await Promise.all(
+    fileNames.map(
+      (fileName) => import(path.join(SCENE_DIRECTORY, fileName)) as Promise<{ default: Scene[] }>,
+    ),
   );
   return modules
     .flatMap((module) => module.default)

@@ -22,7 +22,7 @@ function isJunction(concepts: Concepts, id: string): boolean {
 }
 
 /** A Grouping or Location can contain a junction without being one of the parties that it joins. */
-export function isContainmentOfJunction(
+function isContainmentOfJunction(
   concepts: Concepts,
   relationship: Pick<Relationship, End | 'type'>,
 ): boolean {
@@ -33,7 +33,7 @@ export function isContainmentOfJunction(
   );
 }
 
-function getJoinedRelationships(
+export function getJoinedRelationships(
   concepts: Concepts,
   junctionId: string,
   excludedId?: string,
@@ -88,4 +88,16 @@ export function isRelationshipAllowed(concepts: Concepts, relationship: Relation
   const sourceType = getEndpointType(concepts, relationship.sourceId);
   const targetType = getEndpointType(concepts, relationship.targetId);
   return getAllowedTypes(sourceType, targetType).includes(relationship.type);
+}
+
+/** True when the table allows a relationship that leaves a junction from every concept that feeds it. */
+export function isAllowedFromJunctionSources(
+  concepts: Concepts,
+  relationship: Relationship,
+): boolean {
+  if (!isJunction(concepts, relationship.sourceId)) return true;
+  const targetType = getEndpointType(concepts, relationship.targetId);
+  return resolveEndpointTypes(concepts, relationship, 'sourceId').every((sourceType) =>
+    getAllowedTypes(sourceType, targetType).includes(relationship.type),
+  );
 }

@@ -1,0 +1,39 @@
+import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
+import { getAttachedRelationships, getElementDisplayName, getElementNodes } from '../queries';
+import type { Element, Model } from '../records';
+import { appendToGroup } from '../references';
+import type { Finding } from './finding';
+
+export function findDuplicateElements(model: Model): Finding[] {
+  const elementsByKey = new Map<string, Element[]>();
+  for (const element of model.elements.values()) {
+    const name = element.name.trim().toLowerCase();
+    if (name !== '' && !isJunctionType(element.type))
+      appendToGroup(elementsByKey, `${element.type} ${name}`, element);
+  }
+  return [...elementsByKey.values()].flatMap((elements): Finding[] => {
+    const [first, second] = elements;
+    if (!first || !second) return [];
+    const typeLabel = ELEMENT_DEFINITIONS[first.type].label.toLowerCase();
+    const message = `${elements.length} elements of type ${typeLabel} are named “${first.name.trim()}”. Rename them, or keep one and reuse it.`;
+    return [{ rule: 'duplicate-element', recordIds: elements.map(({ id }) => id), message }];
+  });
+}
+
+export function findUnusedElements(model: Model): Finding[] {
+  return [...model.elements.values()]
+    .filter(({ id }) => getElementNodes(model, id).length === 0)
+    .map((element) => ({
+      rule: 'unused-element',
+      recordIds: [element.id],
+      message: `“${getElementDisplayName(element)}” is in the model, but no view shows it.`,
+      // With relationships, deleting it would also change other elements, so no fix is clear.
+      fix:
+        getAttachedRelationships(model, element.id).length > 0
+          ? undefined
+          : {
+              label: 'Delete from model',
+              commands: [{ type: 'deleteRecords', ids: [element.id] }],
+            },
+    }));
+}

@@ -1,0 +1,123 @@
+import { isJunctionType } from '../../notation/elementTypes';
+import { createId } from '../ids';
+import {
+  getConceptDisplayName,
+  getElementDisplayName,
+  getElementNodes,
+  getRelationshipConnections,
+} from '../queries';
+import type { Model, Relationship, ViewNode } from '../records';
+import {
+  getJoinedRelationships,
+  getValidTypes,
+  isAllowedFromJunctionSources,
+  isRelationshipAllowed,
+} from '../relationshipValidity';
+import { getRelationshipPhrase } from '../wording';
+import type { Finding, Fix } from './finding';
+
+function formatSentence(model: Model, relationship: Relationship): string {
+  const sourceName = getConceptDisplayName(model, relationship.sourceId);
+  const targetName = getConceptDisplayName(model, relationship.targetId);
+  return `“${sourceName} ${getRelationshipPhrase(relationship, 'outgoing')} ${targetName}”`;
+}
+
+function getJunctionTypes(model: Model, conceptId: string): string[] {
+  return [...new Set(getJoinedRelationships(model, conceptId).map(({ type }) => type))].sort();
+}
+
+function findValidityFix(
+  model: Model,
+  { id, type, sourceId, targetId }: Relationship,
+): Fix | undefined {
+  if (getValidTypes(model, { id, sourceId: targetId, targetId: sourceId }).includes(type)) {
+    return { label: 'Reverse it', commands: [{ type: 'reverseRelationship', id }] };
+  }
+  if (!getValidTypes(model, { id, sourceId, targetId }).includes('association')) return undefined;
+  return {
+    label: 'Make it an association',
+    commands: [{ type: 'updateRelationship', id, relationshipType: 'association' }],
+  };
+}
+
+function isInvalid(model: Model, relationship: Relationship): boolean {
+  if (!isRelationshipAllowed(model, relationship)) return true;
+  // A mixed junction has its own finding, and no single type to test across it.
+  return (
+    !isAllowedFromJunctionSources(model, relationship) &&
+    getJunctionTypes(model, relationship.sourceId).length === 1
+  );
+}
+
+export function findInvalidRelationships(model: Model): Finding[] {
+  return [...model.relationships.values()]
+    .filter((relationship) => isInvalid(model, relationship))
+    .map((relationship) => ({
+      rule: 'invalid-relationship',
+      recordIds: [relationship.id],
+      message: `${formatSentence(model, relationship)}: ArchiMate doesn't allow ${relationship.type} between these types.`,
+      fix: findValidityFix(model, relationship),
+    }));
+}
+
+export function findMixedJunctions(model: Model): Finding[] {
+  return [...model.elements.values()]
+    .filter(
+      (element) => isJunctionType(element.type) && getJunctionTypes(model, element.id).length > 1,
+    )
+    .map((junction) => ({
+      rule: 'mixed-junction',
+      recordIds: [junction.id],
+      message: `“${getElementDisplayName(junction)}” joins ${getJunctionTypes(model, junction.id).join(' and ')}. All relationships at a junction must have one type.`,
+    }));
+}
+
+function isNestedIn(model: Model, childElementId: string, parentElementId: string): boolean {
+  return getElementNodes(model, childElementId).some(
+    ({ parentId }) =>
+      parentId !== undefined && model.nodes.get(parentId)?.elementId === parentElementId,
+  );
+}
+
+function isShown(model: Model, { id, sourceId, targetId }: Relationship): boolean {
+  return (
+    getRelationshipConnections(model, id).length > 0 ||
+    isNestedIn(model, targetId, sourceId) ||
+    isNestedIn(model, sourceId, targetId)
+  );
+}
+
+function findDrawingFix(model: Model, relationship: Relationship): Fix | undefined {
+  const targetsByView = new Map<string, ViewNode>(
+    getElementNodes(model, relationship.targetId).map((node) => [node.viewId, node]),
+  );
+  for (const { id: sourceId, viewId } of getElementNodes(model, relationship.sourceId)) {
+    const target = targetsByView.get(viewId);
+    if (!target) continue;
+    return {
+      label: `Draw it on ${model.views.get(viewId)?.name}`,
+      commands: [
+        {
+          type: 'createConnection',
+          id: createId(),
+          viewId,
+          relationshipId: relationship.id,
+          sourceId,
+          targetId: target.id,
+        },
+      ],
+    };
+  }
+  return undefined;
+}
+
+export function findUnusedRelationships(model: Model): Finding[] {
+  return [...model.relationships.values()]
+    .filter((relationship) => !isShown(model, relationship))
+    .map((relationship) => ({
+      rule: 'unused-relationship',
+      recordIds: [relationship.id],
+      message: `${formatSentence(model, relationship)} is in the model, but no view shows it.`,
+      fix: findDrawingFix(model, relationship),
+    }));
+}
