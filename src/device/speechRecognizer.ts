@@ -1,0 +1,60 @@
+import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+
+import type { SpeechRecognizer } from '../services/voiceServices';
+
+export type RecognitionCapabilities = Pick<
+  typeof ExpoSpeechRecognitionModule,
+  'isRecognitionAvailable' | 'supportsOnDeviceRecognition' | 'getSupportedLocales'
+>;
+
+const DEFAULT_LOCALE = 'en-US';
+const ANDROID_RECIPIENT = "this device's speech service (usually Google)";
+
+/** Android 13. Earlier versions treat on-device recognition as a preference only. */
+const MIN_ON_DEVICE_API_LEVEL = 33;
+
+/** The phrase parser reads English, so only English locales qualify. */
+function findEnglishLocale(locales: readonly string[], deviceLocale: string): string | undefined {
+  return locales.find(
+    (locale) => locale.startsWith('en-') && `${deviceLocale}-`.startsWith(`${locale}-`),
+  );
+}
+
+/**
+ * iOS silently ignores `requiresOnDeviceRecognition` for a locale without an on-device model, and
+ * reports support for the device's own locale only. Any other locale may reach Apple.
+ */
+export async function findIosRecognizer(
+  module: RecognitionCapabilities,
+  deviceLocale: string,
+): Promise<SpeechRecognizer | undefined> {
+  const { locales } = await module.getSupportedLocales({});
+  const locale = findEnglishLocale(locales, deviceLocale);
+  if (locale && module.supportsOnDeviceRecognition()) return { locale };
+  if (!module.isRecognitionAvailable()) return undefined;
+  return { locale: locale ?? DEFAULT_LOCALE, audioRecipient: 'Apple' };
+}
+
+/** Android recognizes on the device only with a language model that is already installed. */
+export async function findAndroidRecognizer(
+  module: RecognitionCapabilities,
+  deviceLocale: string,
+  apiLevel: number,
+): Promise<SpeechRecognizer | undefined> {
+  const hasOnDeviceService =
+    apiLevel >= MIN_ON_DEVICE_API_LEVEL && module.supportsOnDeviceRecognition();
+  const { locales, installedLocales } = hasOnDeviceService
+    ? await module.getSupportedLocales({})
+    : { locales: [deviceLocale], installedLocales: [] };
+
+  const installedLocale =
+    findEnglishLocale(installedLocales, deviceLocale) ??
+    installedLocales.find((locale) => locale.startsWith('en-'));
+  if (installedLocale) return { locale: installedLocale };
+  if (!module.isRecognitionAvailable()) return undefined;
+  return {
+    locale: findEnglishLocale(locales, deviceLocale) ?? DEFAULT_LOCALE,
+    audioRecipient: ANDROID_RECIPIENT,
+    canInstallLanguage: hasOnDeviceService,
+  };
+}
