@@ -1,0 +1,121 @@
+import type { Element, Property, Relationship } from '../../model/records';
+import type { ElementType } from '../../notation/elementTypes';
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import { describeNode } from '../describeNode';
+import { quoteText } from '../report';
+import {
+  ACCESS_TYPES,
+  findElementType,
+  findRelationshipType,
+  formatTypeName,
+} from '../schema/typeNames';
+import { findByPath, type XmlNode } from '../xml/xmlNode';
+import { findAnchoredLinks } from './findAnchoredLinks';
+import { readId, registerByFileId, type ReadContext } from './readContext';
+import { readProperties } from './readProperties';
+import { readNameAndDescription } from './readTexts';
+
+const TYPE_SPECIFIC_ATTRIBUTES = Object.entries({
+  accessType: 'access',
+  modifier: 'influence',
+  isDirected: 'association',
+});
+
+export interface Concepts {
+  elements: Map<string, Element>;
+  relationships: Map<string, Relationship>;
+  /** Differs from a lookup by id only where a relationship had the identifier of an element. */
+  relationshipsByFileId: Map<string, Relationship>;
+}
+
+function describeTypedNode(node: XmlNode): string {
+  const typeName = node.attributes['xsi:type'];
+  return `${describeNode(node)} ${typeName ? `of type ${quoteText(typeName)}` : 'without a type'}`;
+}
+
+/** ArchiMate 2.1 has one junction type, so Archi records the kind in a property. */
+function isOrJunction(node: XmlNode, type: ElementType, properties: Property[]): boolean {
+  return (
+    type === 'AndJunction' &&
+    !/andjunction/i.test(node.attributes['xsi:type'] ?? '') &&
+    properties.some(({ name, value }) => name === 'JunctionType' && /^or$/i.test(value.trim()))
+  );
+}
+
+function readElements(root: XmlNode, context: ReadContext): Map<string, Element> {
+  const elements = new Map<string, Element>();
+  for (const node of findByPath(root, 'elements', 'element')) {
+    const type = findElementType(node.attributes['xsi:type']);
+    if (!type) {
+      context.log.addNotice('unknownElementType', describeTypedNode(node));
+      continue;
+    }
+    const id = readId(node, context);
+    const properties = readProperties(node, context);
+    elements.set(id, {
+      id,
+      type: isOrJunction(node, type, properties) ? 'OrJunction' : type,
+      ...readNameAndDescription(node, context),
+      properties,
+    });
+  }
+  return elements;
+}
+
+function readRelationship(
+  node: XmlNode,
+  type: RelationshipType,
+  context: ReadContext,
+): Relationship {
+  const { source = '', target = '', accessType, modifier, isDirected } = node.attributes;
+  const relationship: Relationship = {
+    id: readId(node, context),
+    type,
+    sourceId: source,
+    targetId: target,
+    ...readNameAndDescription(node, context),
+    properties: readProperties(node, context),
+  };
+  if (type === 'access')
+    relationship.accessType = ACCESS_TYPES.find((value) => formatTypeName(value) === accessType);
+  if (type === 'influence') relationship.influenceModifier = modifier;
+  if (type === 'association' && isDirected)
+    relationship.isDirected = isDirected === 'true' || isDirected === '1';
+
+  for (const [name, owningType] of TYPE_SPECIFIC_ATTRIBUTES) {
+    if (node.attributes[name] && type !== owningType)
+      context.log.addNotice('unsupportedContent', `${name}= in ${describeTypedNode(node)}`);
+  }
+  return relationship;
+}
+
+export function readConcepts(root: XmlNode, context: ReadContext): Concepts {
+  const elements = readElements(root, context);
+  const candidates = new Map<Relationship, XmlNode>();
+  for (const node of findByPath(root, 'relationships', 'relationship')) {
+    const type = findRelationshipType(node.attributes['xsi:type']);
+    if (type) candidates.set(readRelationship(node, type, context), node);
+    else context.log.addNotice('unknownRelationshipType', describeTypedNode(node));
+  }
+
+  const concepts: Concepts = {
+    elements,
+    relationships: new Map(),
+    relationshipsByFileId: new Map(),
+  };
+  const anchored = findAnchoredLinks([...candidates.keys()], elements);
+  const describeEnd = (id: string) => quoteText(elements.get(id)?.name || id);
+  for (const [relationship, node] of candidates) {
+    if (anchored.has(relationship)) {
+      concepts.relationships.set(relationship.id, relationship);
+      registerByFileId(concepts.relationshipsByFileId, node, relationship);
+    } else {
+      const { type, sourceId, targetId } = relationship;
+      context.log.addNotice(
+        'danglingRelationship',
+        `${type} from ${describeEnd(sourceId)} to ${describeEnd(targetId)}`,
+      );
+    }
+  }
+  return concepts;
+}

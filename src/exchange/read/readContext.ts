@@ -1,0 +1,37 @@
+import type { PropertyDefinition } from '../../model/records';
+import { describeNode } from '../describeNode';
+import { isValidExchangeId, type IdAllocator } from '../identifiers';
+import type { NoticeLog } from '../report';
+import type { XmlNode } from '../xml/xmlNode';
+
+/** What the readers of one file share. */
+export interface ReadContext {
+  log: NoticeLog;
+  ids: IdAllocator;
+  /** A BCP 47 tag: the language of the texts to display. */
+  language: string | undefined;
+  /** False for Archi's own format, whose identifiers need not be valid as xs:ID. */
+  isInvalidIdReported: boolean;
+  /** By identifier in the file. */
+  propertyDefinitions: Map<string, PropertyDefinition>;
+}
+
+/** The identifier of `node`, or an invented one when that is missing or already in use. */
+export function readId(node: XmlNode, context: ReadContext, view?: XmlNode): string {
+  const { identifier } = node.attributes;
+  if (!identifier) {
+    context.log.addNotice('missingId', describeNode(node, view));
+    return context.ids.inventId(`id-${node.name}`);
+  }
+  const id = context.ids.claimId(identifier);
+  if (id !== identifier) context.log.addNotice('duplicateId', describeNode(node, view));
+  else if (context.isInvalidIdReported && !isValidExchangeId(id))
+    context.log.addNotice('invalidId', describeNode(node, view));
+  return id;
+}
+
+/** Where a file uses an identifier twice, references resolve to its first use. */
+export function registerByFileId<Item>(items: Map<string, Item>, node: XmlNode, item: Item): void {
+  const { identifier } = node.attributes;
+  if (identifier && !items.has(identifier)) items.set(identifier, item);
+}

@@ -1,0 +1,159 @@
+import { describeNode } from '../describeNode';
+import { quoteText, type NoticeCode, type NoticeLog } from '../report';
+import { createNode, createTextNode, findChild, getLocalName, type XmlNode } from '../xml/xmlNode';
+import { compileSchema, type CompiledRule } from './compileSchema';
+import { EXCHANGE_SCHEMA } from './exchangeSchema';
+import { repairValue } from './valueRules';
+
+const MODEL_RULE = compileSchema(EXCHANGE_SCHEMA, 'model');
+const XML_BOOKKEEPING_ATTRIBUTE = /^xmlns|schemaLocation$|^xml:space$/i;
+
+interface Scope {
+  log: NoticeLog;
+  /** False for the formats in which another vocabulary and order are correct. */
+  isStructureReported: boolean;
+  /** The nearest enclosing tag that the user knows by name, and its view. */
+  owner: XmlNode;
+  view?: XmlNode;
+}
+
+function addNotice(
+  { log, owner, view, isStructureReported }: Scope,
+  code: NoticeCode,
+  fault: string,
+) {
+  if (code !== 'repairedStructure' || isStructureReported)
+    log.addNotice(code, `${fault} in ${describeNode(owner, view)}`);
+}
+
+/** Handles an attribute under a name that the rule does not have. Returns its proper name, if any. */
+function renameAttribute(node: XmlNode, name: string, rule: CompiledRule, scope: Scope) {
+  const value = node.attributes[name] ?? '';
+  node.attributes[name] = undefined;
+  if (XML_BOOKKEEPING_ATTRIBUTE.test(name)) return undefined;
+
+  const spelling = getLocalName(name).toLowerCase();
+  const properName = rule.attributes.get(spelling)?.name;
+  const child = rule.children.get(spelling);
+  if (properName && node.attributes[properName] === undefined) {
+    node.attributes[properName] = value;
+    if (spelling === name || !name.includes(':'))
+      addNotice(scope, 'repairedStructure', `${name}= for ${properName}=`);
+    return properName;
+  }
+  if (child?.rule.source.text && !findChild(node, child.name)) {
+    node.children.unshift(createTextNode(child.name, value));
+    addNotice(scope, 'repairedStructure', `${name}= for <${child.name}>`);
+  } else {
+    addNotice(scope, 'unsupportedContent', `${name}=${quoteText(value)}`);
+  }
+  return undefined;
+}
+
+/** Returns false when an essential attribute has no valid value. */
+function checkAttributes(node: XmlNode, rule: CompiledRule, scope: Scope): boolean {
+  const { attributes } = node;
+  for (const name in attributes) {
+    const value = attributes[name];
+    if (value === undefined) continue;
+    let attribute = rule.attributes.get(name);
+    if (attribute?.name !== name)
+      attribute = rule.attributes.get(renameAttribute(node, name, rule, scope) ?? '');
+    if (!attribute) continue;
+
+    const repaired = repairValue(value, attribute.rule) ?? attribute.rule.fallback;
+    if (repaired === value) continue;
+    attributes[attribute.name] = repaired;
+    if (repaired !== undefined || !attribute.rule.isEssential)
+      addNotice(scope, 'repairedValue', `${name}=${quoteText(value)}`);
+  }
+
+  for (const { name, rule: attributeRule } of rule.requiredAttributes) {
+    if (attributes[name] !== undefined) continue;
+    if (attributeRule.isEssential) {
+      addNotice(scope, 'unsupportedContent', `<${node.name}> without a valid ${name}`);
+      return false;
+    }
+    attributes[name] = attributeRule.fallback;
+    addNotice(scope, 'repairedValue', `no ${name}`);
+  }
+  return true;
+}
+
+/** Gives `child` its proper name, or wraps it in the container that it belongs in. */
+function adoptChild(child: XmlNode, rule: CompiledRule, scope: Scope): XmlNode | undefined {
+  const spelling = child.name.toLowerCase();
+  const properName = rule.children.get(spelling)?.name;
+  const containerName = rule.containers.get(spelling);
+  if (properName) {
+    addNotice(scope, 'repairedStructure', `<${child.name}> for <${properName}>`);
+    child.name = properName;
+    return child;
+  }
+  if (containerName) {
+    addNotice(scope, 'repairedStructure', `<${child.name}> outside <${containerName}>`);
+    return createNode(containerName, {}, [child]);
+  }
+  addNotice(scope, 'unsupportedContent', `<${child.name}>`);
+  return undefined;
+}
+
+function checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): void {
+  const children: XmlNode[] = [];
+  let previousIndex = 0;
+  let isInOrder = true;
+  for (const original of node.children) {
+    const isKnown = rule.children.get(original.name)?.name === original.name;
+    const child = isKnown ? original : adoptChild(original, rule, scope);
+    const childRule = child && rule.children.get(child.name);
+    if (!childRule || !checkNode(child, childRule.rule, scope)) continue;
+    if (childRule.index < previousIndex) isInOrder = false;
+    previousIndex = childRule.index;
+    children.push(child);
+  }
+  node.children = children;
+
+  if (!isInOrder && !rule.source.isUnordered) {
+    const getIndex = (child: XmlNode) => rule.children.get(child.name)?.index ?? 0;
+    children.sort((first, second) => getIndex(first) - getIndex(second));
+    addNotice(scope, 'repairedStructure', 'the order of sections');
+  }
+}
+
+/** Returns false when `node` must be left out. */
+function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boolean {
+  const { text, isOpaque, requiredChild, isOmittedWhenEmpty, attributes } = rule.source;
+  if (isOpaque) return true;
+  const scope = attributes?.identifier
+    ? { ...parentScope, owner: node, view: node.name === 'view' ? node : parentScope.view }
+    : parentScope;
+  if (!checkAttributes(node, rule, scope)) return false;
+
+  if (text) {
+    node.text = repairValue(node.text, text) ?? '';
+    if (node.children.length > 0)
+      addNotice(scope, 'unsupportedContent', `markup in <${node.name}>`);
+    node.children = [];
+    return true;
+  }
+  const looseText = node.children.length === 0 ? node.text.trim() : '';
+  node.text = '';
+  if (node.children.length > 0) checkChildren(node, rule, scope);
+
+  if (requiredChild && !findChild(node, requiredChild)) {
+    node.children.unshift(createTextNode(requiredChild, looseText));
+    addNotice(scope, 'repairedValue', `no <${requiredChild}>`);
+  } else if (looseText) {
+    addNotice(scope, 'unsupportedContent', `the text ${quoteText(looseText)}`);
+  }
+  return node.children.length > 0 || !isOmittedWhenEmpty;
+}
+
+/**
+ * Makes `root` conform to the bundled schema, in place. A violation with one clear reading is
+ * repaired, anything else is removed, and both are logged. References are left to the readers.
+ */
+export function checkSchema(root: XmlNode, log: NoticeLog, isStructureReported: boolean): void {
+  root.name = 'model';
+  checkNode(root, MODEL_RULE, { log, isStructureReported, owner: root });
+}

@@ -1,0 +1,69 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { XMLValidator } from 'fast-xml-parser';
+
+import { MAX_FILE_BYTE_COUNT } from './limits';
+import type { Refusal } from './refusal';
+import { getLocalName } from './xml/xmlNode';
+
+const HEADER_BYTE_COUNT = 200;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+/** A declaration that can be read as ASCII is not in UTF-16, whatever it states. */
+const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
+const COMMENT_OR_START_TAG = /<!--[\s\S]*?(?:-->|$)|<([^?!\s>/]+)/g;
+
+type ScreenedFile = { text: string } | { refusal: Refusal };
+
+function countLines(text: string): number {
+  return text.split('\n').length;
+}
+
+function decodeBytes(bytes: Uint8Array): ScreenedFile {
+  if (bytes.length > MAX_FILE_BYTE_COUNT) return { refusal: { code: 'tooLarge' } };
+  const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
+  if (header.startsWith(ZIP_SIGNATURE)) return { refusal: { code: 'zipped' } };
+
+  const encoding = DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
+  try {
+    return { text: legacyHookDecode(bytes, encoding) };
+  } catch {
+    return { refusal: { code: 'unknownEncoding', encoding } };
+  }
+}
+
+function findRootName(text: string): string | undefined {
+  for (const [, tagName] of text.matchAll(COMMENT_OR_START_TAG)) {
+    if (tagName) return tagName;
+  }
+  return undefined;
+}
+
+/** A real declaration precedes every CDATA section, inside which the same characters are text. */
+function hasEntityDeclaration(text: string): boolean {
+  const index = text.indexOf('<!ENTITY');
+  return index >= 0 && text.lastIndexOf('<![CDATA[', index) < 0;
+}
+
+function findSyntaxRefusal(text: string, content: string): Refusal | undefined {
+  if (!content) return { code: 'empty' };
+  const rootName = content.startsWith('<') ? findRootName(content) : undefined;
+  if (!rootName) return { code: 'notXml' };
+  if (getLocalName(rootName).toLowerCase() !== 'model') return { code: 'foreignRoot', rootName };
+  if (hasEntityDeclaration(content)) return { code: 'entityDeclaration' };
+
+  const validation = XMLValidator.validate(content);
+  if (validation === true) return undefined;
+  if (!content.includes(`</${rootName}>`))
+    return { code: 'truncated', line: countLines(text.trimEnd()) };
+  const skippedLineCount = countLines(text.slice(0, text.length - content.length)) - 1;
+  const { msg: cause, line } = validation.err;
+  return { code: 'malformed', cause, line: line + skippedLineCount };
+}
+
+/** Decodes a file and refuses, before any parsing, what cannot be a well-formed model. */
+export function screenFile(bytes: Uint8Array): ScreenedFile {
+  const decoded = decodeBytes(bytes);
+  if ('refusal' in decoded) return decoded;
+  const content = decoded.text.trimStart();
+  const refusal = findSyntaxRefusal(decoded.text, content);
+  return refusal ? { refusal } : { text: content };
+}

@@ -1,0 +1,60 @@
+import {
+  TABLE_NAMES,
+  type Model,
+  type OrganizationItem,
+  type PropertyDefinition,
+} from '../../model/records';
+import { createIdAllocator, formatExchangeId, isValidExchangeId } from '../identifiers';
+import { convertFromOpaqueNode, type XmlNode } from '../xml/xmlNode';
+
+/** What the writers of one export share. The maps lead from a stored id to its xs:ID. */
+export interface WriteContext {
+  recordIds: ReadonlyMap<string | undefined, string>;
+  definitionIds: Map<string | undefined, string>;
+  /** The imported definitions, then those that export makes for properties without one. */
+  definitionsById: Map<string | undefined, PropertyDefinition>;
+  definitionsByName: Map<string, PropertyDefinition>;
+  /** Returns `id` if it is valid and still free, and otherwise a valid id that resembles it. */
+  allocateId(id: string): string;
+  inventId(stem: string): string;
+}
+
+function collectItemIds(trees: readonly (readonly OrganizationItem[])[]): (string | undefined)[] {
+  const items = trees.flat();
+  for (const item of items) {
+    for (const child of item.children) items.push(child);
+  }
+  return items.map((item) => item.id);
+}
+
+export function getViewpointTags({ canvas }: Model): XmlNode[] {
+  return canvas.viewpointDefinitions
+    ? convertFromOpaqueNode(canvas.viewpointDefinitions).children
+    : [];
+}
+
+export function createWriteContext(model: Model): WriteContext {
+  const { exchangeId, propertyDefinitions, organizations } = model.canvas;
+  const storedIds = TABLE_NAMES.flatMap((table) => [...model[table].keys()]);
+  const { claimId, inventId } = createIdAllocator(() => [
+    exchangeId,
+    ...storedIds,
+    ...propertyDefinitions.map(({ id }) => id),
+    ...collectItemIds(organizations),
+    ...getViewpointTags(model).map((tag) => tag.attributes.identifier),
+  ]);
+  const allocateId = (id: string) =>
+    isValidExchangeId(id) ? claimId(id) : inventId(formatExchangeId(id));
+
+  return {
+    recordIds: new Map(storedIds.map((id) => [id, allocateId(id)])),
+    definitionIds: new Map(propertyDefinitions.map(({ id }) => [id, allocateId(id)])),
+    definitionsById: new Map(propertyDefinitions.map((definition) => [definition.id, definition])),
+    // Reversed, so that the first of several definitions with one name wins.
+    definitionsByName: new Map(
+      [...propertyDefinitions].reverse().map((definition) => [definition.name, definition]),
+    ),
+    allocateId,
+    inventId,
+  };
+}

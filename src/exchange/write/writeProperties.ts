@@ -1,0 +1,49 @@
+import type { Property, PropertyDefinition } from '../../model/records';
+import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
+import type { WriteContext } from './writeContext';
+import { writeNameAndDescription, writeText } from './writeTexts';
+
+function addDefinition(name: string, context: WriteContext): PropertyDefinition {
+  const id = context.inventId(`propid-${context.definitionsById.size + 1}`);
+  const definition: PropertyDefinition = { id, name, description: '', type: 'string' };
+  context.definitionIds.set(id, id);
+  context.definitionsById.set(id, definition);
+  context.definitionsByName.set(name, definition);
+  return definition;
+}
+
+/** A renamed property no longer belongs to the definition that it was imported with. */
+export function resolveDefinitionId(
+  { name, definitionId }: Pick<Property, 'name' | 'definitionId'>,
+  context: WriteContext,
+): string | undefined {
+  const imported = context.definitionsById.get(definitionId);
+  const definition =
+    imported?.name === name
+      ? imported
+      : (context.definitionsByName.get(name) ?? addDefinition(name, context));
+  return context.definitionIds.get(definition.id);
+}
+
+export function writeProperties(properties: readonly Property[], context: WriteContext): XmlNode[] {
+  const nodes = properties.map((property) =>
+    createNode(
+      'property',
+      { propertyDefinitionRef: resolveDefinitionId(property, context) },
+      writeText('value', property.value, property.valueTranslations),
+    ),
+  );
+  return wrapNodes('properties', nodes);
+}
+
+/** Must run after every writeProperties call, since those add definitions. */
+export function writePropertyDefinitions(context: WriteContext): XmlNode[] {
+  const nodes = [...context.definitionsById.values()].map((definition) =>
+    createNode(
+      'propertyDefinition',
+      { identifier: context.definitionIds.get(definition.id), type: definition.type },
+      writeNameAndDescription(definition),
+    ),
+  );
+  return wrapNodes('propertyDefinitions', nodes);
+}

@@ -1,0 +1,81 @@
+import type { OpaqueXmlNode } from '../../model/records';
+
+export type XmlAttributes = Record<string, string | undefined>;
+
+/** An XML tag. The exchange format has no mixed content, so the text is separate from the children. */
+export interface XmlNode {
+  name: string;
+  attributes: XmlAttributes;
+  children: XmlNode[];
+  text: string;
+}
+
+export function createNode(
+  name: string,
+  attributes: XmlAttributes = {},
+  children: XmlNode[] = [],
+): XmlNode {
+  return { name, attributes, children, text: '' };
+}
+
+export function createTextNode(name: string, text: string, language?: string): XmlNode {
+  return { name, attributes: { 'xml:lang': language }, children: [], text };
+}
+
+/** The format forbids empty containers, so the result is empty when `children` is. */
+export function wrapNodes(name: string, children: XmlNode[]): XmlNode[] {
+  return children.length > 0 ? [createNode(name, {}, children)] : [];
+}
+
+export function findChild(parent: XmlNode, name: string): XmlNode | undefined {
+  for (const child of parent.children) {
+    if (child.name === name) return child;
+  }
+  return undefined;
+}
+
+export function findChildren(parent: XmlNode, name: string): XmlNode[] {
+  const matches: XmlNode[] = [];
+  for (const child of parent.children) {
+    if (child.name === name) matches.push(child);
+  }
+  return matches;
+}
+
+/** The nodes at `path` below `parent`, through every container of each name. */
+export function findByPath(parent: XmlNode, ...path: string[]): XmlNode[] {
+  return path.reduce((nodes, name) => nodes.flatMap((node) => findChildren(node, name)), [parent]);
+}
+
+/** `root` and all nodes below it, breadth first. */
+export function collectDescendants(root: XmlNode): XmlNode[] {
+  const nodes = [root];
+  for (const node of nodes) {
+    for (const child of node.children) nodes.push(child);
+  }
+  return nodes;
+}
+
+export function getLocalName(qualifiedName: string): string {
+  return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+}
+
+export function convertToOpaqueNode({ name, attributes, children, text }: XmlNode): OpaqueXmlNode {
+  const entries = Object.entries(attributes).flatMap(([key, value]) =>
+    value === undefined ? [] : [[key, value] as const],
+  );
+  return {
+    name,
+    attributes: Object.fromEntries(entries),
+    children: text ? [text] : children.map(convertToOpaqueNode),
+  };
+}
+
+export function convertFromOpaqueNode({ name, attributes, children }: OpaqueXmlNode): XmlNode {
+  return {
+    name,
+    attributes: { ...attributes },
+    children: children.filter((child) => typeof child !== 'string').map(convertFromOpaqueNode),
+    text: children.filter((child) => typeof child === 'string').join(''),
+  };
+}
