@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import {
+  assertCallsAnswered,
+  createBearerCheck,
+  formatIdPage,
+  getItemsAfterReplay,
+  getReplayedReplies,
+  type Dialect,
+  type IssuedReply,
+} from './dialect';
+
+const TOOL_SCHEMA = z.strictObject({
+  type: z.literal('function'),
+  name: z.string(),
+  description: z.string(),
+  parameters: z.looseObject({ type: z.literal('object') }),
+  strict: z.literal(false),
+});
+const REQUEST_SCHEMA = z.strictObject({
+  model: z.string(),
+  store: z.literal(false),
+  include: z.tuple([z.literal('reasoning.encrypted_content')]),
+  max_output_tokens: z.number(),
+  reasoning: z.strictObject({ effort: z.literal('low') }).optional(),
+  input: z.array(z.record(z.string(), z.unknown())).min(1),
+  tools: z.array(TOOL_SCHEMA).min(1).optional(),
+});
+
+function formatOutput({ text, calls, signature }: IssuedReply): unknown[] {
+  return [
+    { type: 'reasoning', summary: [], encrypted_content: signature },
+    {
+      type: 'message',
+      role: 'assistant',
+      phase: 'commentary',
+      content: [{ type: 'output_text', text }],
+    },
+    ...calls.map((call) => ({
+      type: 'function_call',
+      id: `item-${call.id}`,
+      call_id: call.id,
+      name: call.name,
+      arguments: JSON.stringify(call.arguments),
+    })),
+  ];
+}
+
+export const OPENAI_DIALECT: Dialect = {
+  chatPathPattern: /^\/v1\/responses$/,
+  modelListPath: '/v1/models',
+  findKeyRejection: createBearerCheck({
+    status: 401,
+    body: { error: { message: 'Incorrect API key provided', code: 'invalid_api_key' } },
+  }),
+  validateRequest(body, _headers, issued) {
+    const { input } = REQUEST_SCHEMA.parse(body);
+    for (const reply of getReplayedReplies(body, issued)) {
+      const resultIds = getItemsAfterReplay(input, formatOutput(reply)).map(
+        (item) => item.type === 'function_call_output' && item.call_id,
+      );
+      assertCallsAnswered(resultIds, reply);
+    }
+  },
+  formatReply: (reply) => ({ status: 'completed', error: null, output: formatOutput(reply) }),
+  formatModelPage: (query) => formatIdPage(query, 'after'),
+};
+
+export const XAI_DIALECT: Dialect = {
+  ...OPENAI_DIALECT,
+  findKeyRejection: createBearerCheck({
+    status: 400,
+    body: { code: 'Client specified an invalid argument', error: 'Incorrect API key provided' },
+  }),
+  formatModelPage: () => ({ data: [{ id: 'model-b' }, { id: 'model-a' }] }),
+};

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import type { ModelFailure } from '../services/modelClient';
+
+const MAX_DETAIL_LENGTH = 300;
+const MIN_KEY_FRAGMENT_LENGTH = 8;
+
+const BAD_KEY_PATTERN = /API_KEY_INVALID|incorrect api key|api key (not valid|expired)/i;
+/** Google's and xAI's 403 for a key without access. Other causes of a 403 keep their message. */
+const BLOCKED_KEY_PATTERN = /PERMISSION_DENIED|key\b.{0,40}\b(blocked|disabled)/i;
+const NO_CREDIT_PATTERN =
+  /insufficient_quota|\bcredits\b|credit[ _]balance|spend(ing)?[ _]limit|usage[ _]limit|"quotaId":"[^"]*(PerDay|Daily)/i;
+const CONTEXT_PATTERN =
+  /context[ _](length|size|window)|prompt is too long|maximum (prompt length|number of tokens)/i;
+const NO_TOOLS_PATTERN =
+  /not support (tools|function call)|function calling is not enabled|--jinja/i;
+const REFUSAL_PATTERN = /content_policy_violation/;
+const OVERLOAD_STATUSES = [502, 503, 529];
+
+export interface ErrorResponse {
+  status: number;
+  headers: Record<string, unknown>;
+  body: unknown;
+}
+
+const MESSAGE_SCHEMA = z.union([
+  z.object({ error: z.object({ message: z.string() }) }).transform(({ error }) => error.message),
+  z.object({ message: z.string() }).transform(({ message }) => message),
+  z.object({ error: z.string() }).transform(({ error }) => error),
+]);
+
+function getRetryDelayMs({ headers }: ErrorResponse, bodyText: string): number | undefined {
+  const retryAfter = String(headers['retry-after']);
+  const delayMs = [
+    Number(headers['retry-after-ms']),
+    Number(retryAfter) * 1000,
+    Date.parse(retryAfter) - Date.now(),
+    Number(/"retryDelay":"([\d.]+)s"/.exec(bodyText)?.[1]) * 1000,
+  ].find(Number.isFinite);
+  return delayMs === undefined ? undefined : Math.max(Math.round(delayMs), 0);
+}
+
+/** Providers echo a key whole, or masked with its first and last characters showing. */
+function redactKey(message: string, apiKey: string | undefined): string {
+  if (!apiKey) return message;
+  const fragments = [
+    apiKey.slice(0, MIN_KEY_FRAGMENT_LENGTH),
+    apiKey.slice(-MIN_KEY_FRAGMENT_LENGTH),
+  ];
+  return message.replace(/\S+/g, (word) =>
+    word.includes('***') || fragments.some((fragment) => word.includes(fragment)) ? '[key]' : word,
+  );
+}
+
+/** Classifies by status and body, because providers disagree on which status means what. */
+export function classifyError(
+  response: ErrorResponse,
+  { model, apiKey }: { model: string; apiKey?: string },
+): ModelFailure {
+  const { status, body } = response;
+  const bodyText = typeof body === 'object' ? JSON.stringify(body) : '';
+  const message = MESSAGE_SCHEMA.safeParse(body).data;
+
+  if (status === 401 || BAD_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
+  if (status === 402 || NO_CREDIT_PATTERN.test(bodyText)) return { code: 'noCredit' };
+  if (status === 403 && BLOCKED_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
+  if (status === 429)
+    return { code: 'rateLimited', retryAfterMs: getRetryDelayMs(response, bodyText) };
+  if (OVERLOAD_STATUSES.includes(status)) return { code: 'overloaded' };
+  if (NO_TOOLS_PATTERN.test(bodyText)) return { code: 'toolsUnsupported' };
+  if (CONTEXT_PATTERN.test(bodyText)) return { code: 'contextFull' };
+  if (REFUSAL_PATTERN.test(bodyText)) return { code: 'refused' };
+  if (bodyText.includes('error parsing tool call')) return { code: 'malformedReply' };
+  if (status === 404 && model && /model/i.test(message ?? ''))
+    return { code: 'modelNotFound', model };
+
+  const detail = message
+    ? redactKey(message, apiKey).slice(0, MAX_DETAIL_LENGTH)
+    : `The server answered with status ${status}.`;
+  return { code: 'providerError', detail };
+}

@@ -1,0 +1,33 @@
+import { ZodError } from 'zod';
+
+import type { ModelFailure } from '../services/modelClient';
+
+/** Carries an expected failure up to `captureFailure`. It never leaves this module's clients. */
+export class FailureError extends Error {
+  constructor(readonly failure: ModelFailure) {
+    super(`model request failed with code ${failure.code}`);
+  }
+}
+
+export type Outcome<Value> = ({ isOk: true } & Value) | { isOk: false; failure: ModelFailure };
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+function toFailure(error: unknown): ModelFailure {
+  if (error instanceof FailureError) return error.failure;
+  if (error instanceof ZodError) return { code: 'malformedReply' };
+  return { code: 'providerError', detail: getErrorMessage(error) };
+}
+
+/** Runs `task` and turns whatever it throws into a result. */
+export async function captureFailure<Value extends object>(
+  task: () => Promise<Value>,
+): Promise<Outcome<Value>> {
+  try {
+    return { isOk: true, ...(await task()) };
+  } catch (error) {
+    return { isOk: false, failure: toFailure(error) };
+  }
+}

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import type {
+  AssistantMessage,
+  ModelMessage,
+  ToolCall,
+  ToolDefinition,
+} from '../../services/modelClient';
+import { FailureError } from '../failureError';
+import type { JsonRequest, SendRequest } from '../httpTransport';
+
+/** Reasoning counts towards the output limit. */
+export const MAX_OUTPUT_TOKENS = 16_000;
+const MAX_PAGE_COUNT = 20;
+
+export interface ChatRequest {
+  model: string;
+  messages: readonly ModelMessage[];
+  tools: readonly ToolDefinition[];
+  /** Whether to send the optional parameters, such as low reasoning effort, that some models reject. */
+  hasTuning: boolean;
+}
+
+export interface WireFormat {
+  getHeaders(apiKey: string | undefined): Record<string, string>;
+  /** Runs before each chat request, and rejects when the model cannot be used. */
+  prepareModel?(send: SendRequest, model: string): Promise<void>;
+  buildChatRequest(request: ChatRequest): JsonRequest;
+  /** Throws a FailureError for an unusable reply, and a ZodError for an unexpected shape. */
+  parseReply(body: unknown): AssistantMessage;
+  listModels(send: SendRequest): Promise<string[]>;
+}
+
+export type ToolMessage = Extract<ModelMessage, { role: 'tool' }>;
+
+/** A conversation turn in which the results of one batch of calls are together. */
+export type Turn =
+  { role: 'user'; text: string } | AssistantMessage | { role: 'tool'; results: ToolMessage[] };
+
+export function getBearerHeaders(apiKey: string | undefined): Record<string, string> {
+  return apiKey ? { Authorization: `Bearer ${apiKey}` } : {};
+}
+
+export function splitMessages(messages: readonly ModelMessage[]): {
+  systemText: string | undefined;
+  turns: Turn[];
+} {
+  const systemTexts: string[] = [];
+  const turns: Turn[] = [];
+  for (const message of messages) {
+    const lastTurn = turns.at(-1);
+    if (message.role === 'system') systemTexts.push(message.text);
+    else if (message.role !== 'tool') turns.push(message);
+    else if (lastTurn?.role === 'tool') lastTurn.results.push(message);
+    else turns.push({ role: 'tool', results: [message] });
+  }
+  return { systemText: systemTexts.join('\n\n') || undefined, turns };
+}
+
+/** Text that is not JSON is kept, so that the tool's rejection can tell the model. */
+export function parseArguments(json: string): unknown {
+  try {
+    return JSON.parse(json || '{}');
+  } catch {
+    return json;
+  }
+}
+
+export function createReply(
+  text: string,
+  toolCalls: ToolCall[],
+  providerState?: unknown,
+): AssistantMessage {
+  if (text.trim() === '' && toolCalls.length === 0) throw new FailureError({ code: 'emptyReply' });
+  return { role: 'assistant', text: text.trim(), toolCalls, providerState };
+}
+
+const MODEL_PAGE_SCHEMA = z.object({
+  data: z.array(z.object({ id: z.string() })),
+  has_more: z.boolean().nullish(),
+});
+
+interface ModelPage {
+  models: string[];
+  nextCursor?: string;
+}
+
+export async function collectPages(
+  getPage: (cursor: string | undefined) => Promise<ModelPage>,
+): Promise<string[]> {
+  const models: string[] = [];
+  let cursor: string | undefined;
+  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex++) {
+    const page = await getPage(cursor && encodeURIComponent(cursor));
+    models.push(...page.models);
+    cursor = page.nextCursor;
+    if (!cursor) break;
+  }
+  return models;
+}
+
+/** Reads a `{data: [{id}], has_more}` list, whose cursor is the last id of the previous page. */
+export function listModelIds(send: SendRequest, path: string, cursorName = 'after') {
+  return collectPages(async (cursor) => {
+    const pagePath = cursor
+      ? `${path}${path.includes('?') ? '&' : '?'}${cursorName}=${cursor}`
+      : path;
+    const page = MODEL_PAGE_SCHEMA.parse(await send({ path: pagePath }));
+    const models = page.data.map(({ id }) => id);
+    return { models, nextCursor: page.has_more ? models.at(-1) : undefined };
+  });
+}

@@ -1,0 +1,152 @@
+import type { ChatResult, ModelClient, ModelFailure } from '../../services/modelClient';
+import type { ModelFileService } from '../../services/modelFiles';
+import type { CompletionRequest, ModelRuntime, RuntimeContext } from '../../services/modelRuntime';
+import { captureFailure, FailureError, getErrorMessage } from '../failureError';
+import { REQUEST_TIMEOUT_MS } from '../httpTransport';
+import { buildCompletionRequest, parseCompletion } from './batchFormat';
+
+const CONTEXT_PARAMETERS = {
+  // The default is the model's training context, which can exhaust the device's memory.
+  n_ctx: 6144,
+  n_gpu_layers: 99,
+  // Shifting would silently drop the start of the prompt.
+  ctx_shift: false,
+};
+
+const UNLOADED_FAILURE: ModelFailure = {
+  code: 'providerError',
+  detail: 'The model was unloaded before it finished. Keep Lintel open while it works.',
+};
+const MISSING_FILE_FAILURE: ModelFailure = {
+  code: 'providerError',
+  detail: 'The model is no longer on this device. Add it again under AI provider.',
+};
+
+/** One chat call. `end` answers the caller at once, while the native work winds down. */
+interface Call {
+  isEnded: boolean;
+  end(result: ChatResult): void;
+}
+
+export interface ModelHost {
+  createClient(fileName: string): ModelClient;
+  /** Fails the pending calls, and resolves when the model's memory is free. */
+  releaseModel(): Promise<void>;
+}
+
+/**
+ * Keeps at most one model in memory and runs one completion at a time.
+ * `onLoadProgress` receives a fraction while a model loads, and then undefined.
+ */
+export function createModelHost(
+  runtime: ModelRuntime,
+  files: ModelFileService,
+  onLoadProgress: (fraction: number | undefined) => void,
+): ModelHost {
+  const pendingCalls = new Set<Call>();
+  let loaded: { fileName: string; context: RuntimeContext } | undefined;
+  let runningCall: Call | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    const result = queue.then(task);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async function unloadContext(): Promise<void> {
+    const context = loaded?.context;
+    loaded = undefined;
+    await context?.release();
+  }
+
+  async function loadContext(fileName: string): Promise<RuntimeContext> {
+    if (loaded?.fileName === fileName) return loaded.context;
+    await unloadContext();
+    if (files.getByteCount(fileName) === undefined) throw new FailureError(MISSING_FILE_FAILURE);
+
+    let isLoading = true;
+    try {
+      const context = await runtime.initLlama(
+        { model: files.getUri(fileName), ...CONTEXT_PARAMETERS },
+        // A native progress event can arrive after the promise has settled.
+        (percentage) => isLoading && onLoadProgress(percentage / 100),
+      );
+      loaded = { fileName, context };
+      return context;
+    } finally {
+      isLoading = false;
+      onLoadProgress(undefined);
+    }
+  }
+
+  function failCall(call: Call, failure: ModelFailure): void {
+    call.end({ isOk: false, failure });
+    if (call === runningCall) void loaded?.context.stopCompletion();
+  }
+
+  /** A device may need minutes for a long reply, so the timeout applies between tokens. */
+  async function runCompletion(call: Call, context: RuntimeContext, request: CompletionRequest) {
+    const startTimer = () =>
+      setTimeout(() => failCall(call, { code: 'timeout' }), REQUEST_TIMEOUT_MS);
+    let timer = startTimer();
+    runningCall = call;
+    try {
+      return await context.completion(request, () => {
+        if (call !== runningCall) return;
+        clearTimeout(timer);
+        timer = startTimer();
+        // A stop that arrives before the native completion has begun is lost.
+        if (call.isEnded) void context.stopCompletion();
+      });
+    } catch (error) {
+      const isContextFull = getErrorMessage(error).includes('Context is full');
+      throw isContextFull ? new FailureError({ code: 'contextFull' }) : error;
+    } finally {
+      clearTimeout(timer);
+      runningCall = undefined;
+    }
+  }
+
+  function createCall(signal: AbortSignal, resolve: (result: ChatResult) => void): Call {
+    const cancel = () => failCall(call, { code: 'cancelled' });
+    const call: Call = {
+      isEnded: false,
+      end(result) {
+        call.isEnded = true;
+        pendingCalls.delete(call);
+        signal.removeEventListener('abort', cancel);
+        resolve(result);
+      },
+    };
+    pendingCalls.add(call);
+    signal.addEventListener('abort', cancel);
+    if (signal.aborted) cancel();
+    return call;
+  }
+
+  return {
+    createClient: (fileName) => ({
+      hasSmallContext: true,
+      chat: (messages, tools, signal) =>
+        new Promise((resolve) => {
+          const call = createCall(signal, resolve);
+          async function generateReply() {
+            const context = await loadContext(fileName);
+            if (call.isEnded) throw new FailureError({ code: 'cancelled' });
+            const request = buildCompletionRequest(messages, tools);
+            const completion = await runCompletion(call, context, request);
+            return { message: parseCompletion(completion, tools.length > 0) };
+          }
+          void enqueueTask(async () => {
+            if (!call.isEnded) call.end(await captureFailure(generateReply));
+          });
+        }),
+    }),
+
+    releaseModel() {
+      for (const call of [...pendingCalls]) failCall(call, UNLOADED_FAILURE);
+      return enqueueTask(unloadContext);
+    },
+  };
+}

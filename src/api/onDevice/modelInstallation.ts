@@ -1,0 +1,53 @@
+import type { ModelFileService } from '../../services/modelFiles';
+import { getErrorMessage } from '../failureError';
+import {
+  getFileName,
+  getPartialFileName,
+  type DeviceModel,
+  type DeviceModelFailure,
+} from './deviceModel';
+import { findGgufProblem, MAX_HEADER_BYTE_COUNT } from './gguf';
+
+/** Left free, so that canvases can still be saved. */
+const RESERVED_BYTE_COUNT = 200_000_000;
+
+export function findSpaceFailure(
+  files: ModelFileService,
+  requiredByteCount: number,
+): DeviceModelFailure | undefined {
+  const missingByteCount = requiredByteCount + RESERVED_BYTE_COUNT - files.getAvailableByteCount();
+  return missingByteCount > 0 ? { code: 'noSpace', missingByteCount } : undefined;
+}
+
+/** expo-file-system states the HTTP status only in its error message. */
+export function classifyDownloadError(error: unknown): DeviceModelFailure {
+  const status = /\bHTTP (\d{3})\b/.exec(getErrorMessage(error))?.[1];
+  return status ? { code: 'httpError', status: Number(status) } : { code: 'interrupted' };
+}
+
+/** Checks the partial file's size against the expected one, and its content against its header. */
+export async function findFileFailure(
+  files: ModelFileService,
+  modelId: string,
+  expectedByteCount: number | undefined,
+): Promise<DeviceModelFailure | undefined> {
+  const fileName = getPartialFileName(modelId);
+  const byteCount = files.getByteCount(fileName) ?? 0;
+  if (byteCount === 0) return { code: 'notGguf' };
+  const prefix = await files.readPrefix(fileName, Math.min(byteCount, MAX_HEADER_BYTE_COUNT));
+  const code = findGgufProblem(prefix, byteCount);
+  if (code) return { code };
+  return byteCount === (expectedByteCount ?? byteCount) ? undefined : { code: 'incomplete' };
+}
+
+/** What has become of a stored model since the last launch, if it is no longer usable. */
+export function findRestartFailure(
+  files: ModelFileService,
+  { id, status, byteCount }: DeviceModel,
+): DeviceModelFailure | undefined {
+  if (status === 'downloading') return { code: 'interrupted' };
+  if (status === 'copying') return { code: 'copyFailed' };
+  if (status === 'ready' && files.getByteCount(getFileName(id)) !== byteCount)
+    return { code: 'missing' };
+  return undefined;
+}

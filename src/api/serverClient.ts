@@ -1,0 +1,97 @@
+import type { ModelClient } from '../services/modelClient';
+import type { CloudKind } from '../services/providerConfig';
+import type { NetworkService } from '../services/providerServices';
+import { captureFailure, FailureError, type Outcome } from './failureError';
+import { ANTHROPIC_FORMAT } from './formats/anthropic';
+import { createChatCompletionsFormat } from './formats/chatCompletions';
+import { GEMINI_FORMAT } from './formats/gemini';
+import { OLLAMA_FORMAT } from './formats/ollama';
+import { RESPONSES_FORMAT } from './formats/responses';
+import type { WireFormat } from './formats/wireFormat';
+import { createSender, type Endpoint } from './httpTransport';
+import { fetchCloudModelPredicate, isOllamaUrl } from './selfHostedServer';
+
+const CLOUD_FORMATS: Record<CloudKind, WireFormat> = {
+  openai: RESPONSES_FORMAT,
+  xai: RESPONSES_FORMAT,
+  anthropic: ANTHROPIC_FORMAT,
+  google: GEMINI_FORMAT,
+  aimlapi: createChatCompletionsFormat('/models?type=openai/chat-completions'),
+};
+const COMPATIBLE_SERVER_FORMAT = createChatCompletionsFormat('/models');
+
+const TUNING_REJECTION_PATTERN = /effort|reasoning|think|max_tokens/i;
+
+export type ModelListResult = Outcome<{ models: string[] }>;
+
+export interface ServerClient extends ModelClient {
+  listModels(signal: AbortSignal): Promise<ModelListResult>;
+}
+
+function getWireFormat({ kind, baseUrl }: Endpoint): WireFormat {
+  if (kind !== 'ollama') return CLOUD_FORMATS[kind];
+  return isOllamaUrl(baseUrl) ? OLLAMA_FORMAT : COMPATIBLE_SERVER_FORMAT;
+}
+
+function isTuningRejection(error: unknown): boolean {
+  return (
+    error instanceof FailureError &&
+    error.failure.code === 'providerError' &&
+    TUNING_REJECTION_PATTERN.test(error.failure.detail)
+  );
+}
+
+/** `loadEndpoint` runs for each call, so the client holds no key between calls. */
+export function createServerClient(
+  network: NetworkService,
+  loadEndpoint: () => Promise<Endpoint>,
+): ServerClient {
+  let isTuningAccepted = true;
+
+  async function openSession(signal: AbortSignal) {
+    const endpoint = await loadEndpoint();
+    const format = getWireFormat(endpoint);
+    const headers = format.getHeaders(endpoint.apiKey);
+    const send = createSender({ network, endpoint, headers, signal });
+    const session = { format, send, model: endpoint.model };
+
+    // A self-hosted server can be reachable whatever the network state says.
+    if (endpoint.kind === 'ollama')
+      return { ...session, isForwarded: await fetchCloudModelPredicate(send, endpoint.baseUrl) };
+    if (!endpoint.apiKey) throw new FailureError({ code: 'keyMissing' });
+    if (!(await network.isConnected())) throw new FailureError({ code: 'offline' });
+    return { ...session, isForwarded: () => false };
+  }
+
+  return {
+    chat: (messages, tools, signal) =>
+      captureFailure(async () => {
+        const { format, send, model, isForwarded } = await openSession(signal);
+        if (isForwarded(model)) {
+          throw new FailureError({
+            code: 'providerError',
+            detail: `“${model}” runs in Ollama's cloud, so nothing was sent. Choose a model that runs on the server.`,
+          });
+        }
+        await format.prepareModel?.(send, model);
+
+        const sendChat = (hasTuning: boolean) =>
+          send(format.buildChatRequest({ model, messages, tools, hasTuning }));
+        // No provider publishes which models accept the optional parameters.
+        const body = await sendChat(isTuningAccepted).catch(async (error: unknown) => {
+          if (!isTuningAccepted || !isTuningRejection(error)) throw error;
+          const untunedBody = await sendChat(false);
+          isTuningAccepted = false;
+          return untunedBody;
+        });
+        return { message: format.parseReply(body) };
+      }),
+
+    listModels: (signal) =>
+      captureFailure(async () => {
+        const { format, send, isForwarded } = await openSession(signal);
+        const models = new Set(await format.listModels(send));
+        return { models: [...models].filter((model) => !isForwarded(model)).sort() };
+      }),
+  };
+}

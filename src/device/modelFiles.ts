@@ -1,0 +1,74 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, DownloadTask, File, FileMode, Paths } from 'expo-file-system';
+
+import type { DownloadRequest, FileDownload, ModelFileService } from '../services/modelFiles';
+
+/** The cache is the only location that iOS leaves out of a backup without native code. */
+function getFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'models');
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
+function startDownload({ url, fileName, resumeData, onProgress }: DownloadRequest): FileDownload {
+  const file = getFile(fileName);
+  const task = resumeData
+    ? DownloadTask.fromSavable({ url, fileUri: file.uri, isDirectory: false, resumeData })
+    : File.createDownloadTask(url, file);
+  // iOS can deliver the counts as bigint. An unknown total is -1.
+  const subscription = task.addListener('progress', ({ bytesWritten, totalBytes }) =>
+    onProgress(Number(bytesWritten), totalBytes > 0 ? Number(totalBytes) : undefined),
+  );
+
+  return {
+    result: (resumeData ? task.resumeAsync() : task.downloadAsync())
+      .then((downloadedFile) => (downloadedFile ? ('completed' as const) : ('paused' as const)))
+      .finally(() => subscription.remove()),
+    async pause() {
+      await task.pauseAsync();
+      return task.state === 'paused' ? task.savable().resumeData : undefined;
+    },
+    cancel() {
+      subscription.remove();
+      task.cancel();
+    },
+  };
+}
+
+export const deviceModelFiles: ModelFileService = {
+  getAvailableByteCount: () => Paths.availableDiskSpace,
+  getUri: (fileName) => getFile(fileName).uri,
+  renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
+  startDownload,
+
+  getByteCount(fileName) {
+    const file = getFile(fileName);
+    return file.exists ? file.size : undefined;
+  },
+
+  async readPrefix(fileName, byteCount) {
+    const handle = getFile(fileName).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+
+  deleteFile(fileName) {
+    const file = getFile(fileName);
+    if (file.exists) file.delete();
+  },
+
+  async pickFile() {
+    // The picker's own copy would come before the free-space check.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
+    return (
+      asset && {
+        name: asset.name,
+        byteCount: asset.size ?? 0,
+        copyTo: (fileName) => new File(asset.uri).copy(getFile(fileName)),
+      }
+    );
+  },
+};
