@@ -1,7 +1,8 @@
 import type { Model } from '../../src/model/records';
+import type { Point } from '../../src/geometry/bounds';
 import type { AppDriver } from './appDriver';
 
-/** The controls that stay in a phone's header, footer or palette tray. */
+/** The controls that stay in a phone's header or palette tray. */
 const PHONE_VISIBLE_LABELS = ['Back', 'Undo', 'Redo', 'More', 'Voice'];
 
 /** Adds the model to the list, opens it by its card and waits for the editor. */
@@ -21,4 +22,43 @@ export async function waitForEditor(app: AppDriver): Promise<void> {
 export async function tapToolbarAction(app: AppDriver, label: string): Promise<void> {
   if (app.size === 'phone' && !PHONE_VISIBLE_LABELS.includes(label)) await app.tapLabel('More');
   await app.tapLabel(label);
+}
+
+/** Shows the selection in the inspector, which is already docked in landscape. */
+export async function openInspector(app: AppDriver): Promise<void> {
+  if (app.size !== 'landscape') await app.tapLabel('Details');
+}
+
+/** Opens a palette group, such as "Business", unless it is already expanded. */
+export async function openPaletteGroup(app: AppDriver, title: string): Promise<void> {
+  const header = app.getByLabel(`${title} elements`);
+  if ((await header.getAttribute('aria-expanded')) !== 'true') await header.tap();
+}
+
+/** Drags a tile of the open group. The finger first leaves the list across its scroll axis. */
+export async function dragFromPalette(
+  app: AppDriver,
+  typeLabel: string,
+  windowPoint: Point,
+): Promise<void> {
+  const start = await app.getCenterOf(app.getByLabel(typeLabel));
+  const exit = app.size === 'phone' ? { ...start, y: start.y - 80 } : { ...start, x: start.x + 80 };
+  await app.touch.dispatchTouches('touchStart', [start]);
+  await app.touch.moveFingers([[start, exit]]);
+  await app.touch.moveFingers([[exit, windowPoint]]);
+  await app.touch.dispatchTouches('touchEnd', []);
+}
+
+/** Replaces the text of the open inline editor, by typing, and confirms it. */
+export async function typeInlineText(app: AppDriver, text: string): Promise<void> {
+  const input = app.getByLabel(/^Edit (name|label)$/).and(app.page.locator('input:focus'));
+  await input.fill(text);
+  await input.press('Enter');
+  await input.waitFor({ state: 'detached' });
+}
+
+/** Taps the relationship picker's row for a type, such as "Serving", and waits for the sheet to close. */
+export async function pickRelationship(app: AppDriver, typeLabel: string): Promise<void> {
+  await app.tapLabel(new RegExp(`^${typeLabel}, `));
+  await app.getByLabel('Dismiss').waitFor({ state: 'detached' });
 }

@@ -1,17 +1,15 @@
 import type { ElementType } from '../../notation/elementTypes';
-import { Sheet } from '../ui/Sheet';
+import { groupByLayer } from '../palette/paletteGroups';
+import { PaletteSheet } from '../palette/PaletteSheet';
 
 interface ElementTypeSheetProps {
   title: string;
   types: readonly ElementType[];
+  /** Not called for a type that the tier locks. The caller closes the sheet. */
   onSelect(type: ElementType): void;
   onClose(): void;
 }
 
-export function ElementTypeSheet({ title, onClose }: ElementTypeSheetProps) {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      {null}
-    </Sheet>
-  );
+export function ElementTypeSheet({ types, ...props }: ElementTypeSheetProps) {
+  return <PaletteSheet groups={groupByLayer(types)} {...props} />;
 }

@@ -1,0 +1,42 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import type { DiagramCanvasHandle } from '../../canvas/canvasContract';
+import { EditorContext } from '../../context/editorContext';
+import { useSizeClass } from '../../hooks/useSizeClass';
+import type { EditorStore } from '../../stores/editorStore';
+import { createWorkspaceStore, followEditorState } from '../../stores/workspaceStore';
+import { CanvasHandleContext } from './canvasHandleContext';
+import { WorkspaceContext } from './workspaceContext';
+
+/** The PortalProvider is innermost, so that sheets and dialogs can read the editor's contexts. */
+export function EditorProviders({
+  editor,
+  children,
+}: {
+  editor: EditorStore;
+  children: ReactNode;
+}) {
+  const canvasHandle = useRef<DiagramCanvasHandle>(null);
+  const isWide = useSizeClass() === 'wide';
+  // Docked from the start, the inspector cannot cover a node between the taps of a double-tap.
+  const [workspace] = useState(() => createWorkspaceStore(editor, isWide ? ['inspector'] : []));
+
+  useEffect(() => {
+    const unsubscribe = followEditorState(workspace, editor);
+    return () => {
+      unsubscribe();
+      workspace.getState().finishTextEdit();
+    };
+  }, [workspace, editor]);
+
+  return (
+    <EditorContext value={editor}>
+      <WorkspaceContext value={workspace}>
+        <CanvasHandleContext value={canvasHandle}>
+          <PortalProvider>{children}</PortalProvider>
+        </CanvasHandleContext>
+      </WorkspaceContext>
+    </EditorContext>
+  );
+}

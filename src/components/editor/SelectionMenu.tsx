@@ -1,0 +1,113 @@
+import { StyleSheet } from 'react-native';
+
+import { useEditorState } from '../../context/editorContext';
+import { useAnchor } from '../../hooks/useAnchor';
+import { useExecute } from '../../hooks/useExecute';
+import { useFeedback } from '../../hooks/useFeedback';
+import { getOutermostNodes } from '../../model/editing/arrangement';
+import { planDeletion } from '../../model/editing/deletion';
+import { SPACING } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { MenuButton } from '../ui/MenuButton';
+import { getArrangeMenuItems } from './arrangeMenuItems';
+import { useClipboard } from './useClipboard';
+import { useConnecting } from './useConnecting';
+import { useDeletion } from './useDeletion';
+import { useSelectionMenuItems } from './useSelectionMenuItems';
+import { useWorkspace, useWorkspaceState } from './workspaceContext';
+
+function EditingButtons() {
+  const execute = useExecute();
+  const { showMenu } = useFeedback();
+  const { startTextEdit } = useWorkspace().getInitialState();
+  const model = useEditorState((state) => state.model);
+  const activeViewId = useEditorState((state) => state.activeViewId);
+  const selectedIds = useEditorState((state) => state.selectedIds);
+  const [deleteRef, measureDeleteButton] = useAnchor();
+  const { duplicateSelection } = useClipboard();
+  const { reverseRelationship } = useConnecting();
+  const { deleteFromModel } = useDeletion();
+  const { getOverflowItems, getRemovalItems } = useSelectionMenuItems();
+
+  const singleId = selectedIds.length === 1 ? selectedIds[0] : undefined;
+  const connection = model.connections.get(singleId ?? '');
+  const relationship = model.relationships.get(connection?.relationshipId ?? '');
+  const nodes = getOutermostNodes(model, selectedIds);
+
+  /** What other views also show can leave this view alone, so the user chooses. */
+  async function deleteSelection(): Promise<void> {
+    if (planDeletion(model, activeViewId, selectedIds).otherViewCount === 0)
+      return deleteFromModel(selectedIds);
+    showMenu({ anchor: await measureDeleteButton(), items: getRemovalItems() });
+  }
+
+  return (
+    <>
+      {singleId !== undefined && (
+        <IconButton
+          icon="pencil"
+          label={connection ? 'Edit label' : 'Rename'}
+          onPress={() => startTextEdit(singleId, 'name')}
+        />
+      )}
+      {relationship && (
+        <IconButton
+          icon="swap-horizontal"
+          label="Reverse"
+          onPress={() => reverseRelationship(relationship)}
+        />
+      )}
+      {nodes.length > 1 && (
+        <MenuButton
+          icon="grid-outline"
+          label="Arrange"
+          getItems={() => getArrangeMenuItems(model, nodes, execute)}
+        />
+      )}
+      {nodes.length > 0 && (
+        <IconButton icon="copy-outline" label="Duplicate" onPress={duplicateSelection} />
+      )}
+      <IconButton
+        ref={deleteRef}
+        icon="trash-outline"
+        label="Delete"
+        color="error"
+        onPress={deleteSelection}
+      />
+      <MenuButton label="More actions" getItems={getOverflowItems} />
+    </>
+  );
+}
+
+/** The few buttons that float next to the selection. */
+export function SelectionMenu() {
+  const { openPanel } = useWorkspace().getInitialState();
+  const isInspectorOpen = useWorkspaceState((state) => state.panels.at(-1) === 'inspector');
+  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const hasNodes = useEditorState(({ model, selectedIds }) =>
+    selectedIds.some((id) => model.nodes.has(id)),
+  );
+  const { copySelection } = useClipboard();
+  if (isReadOnly && isInspectorOpen && !hasNodes) return null;
+
+  return (
+    <Card isFloating role="toolbar" aria-label="Selection" style={styles.menu}>
+      {!isInspectorOpen && (
+        <IconButton
+          icon="information-circle-outline"
+          label="Details"
+          onPress={() => openPanel('inspector')}
+        />
+      )}
+      {!isReadOnly && <EditingButtons />}
+      {isReadOnly && hasNodes && (
+        <IconButton icon="clipboard-outline" label="Copy" onPress={copySelection} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flexDirection: 'row', paddingHorizontal: SPACING.xs, paddingVertical: 2 },
+});

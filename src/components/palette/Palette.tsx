@@ -1,0 +1,135 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../../context/appContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import type { NodeType } from '../../model/editing/creation';
+import { LAYER_LABELS } from '../../notation/layers';
+import { createStyleHook } from '../../theme/theme';
+import { FLOATING_SHADOW } from '../../theme/tokens';
+import { useNodeCreation } from '../editor/useNodeCreation';
+import {
+  PALETTE_WIDTH,
+  RAIL_WIDTH,
+  TRAY_HEIGHT,
+  type PaletteMode,
+} from '../editor/workspaceLayout';
+import { Backdrop } from '../ui/Backdrop';
+import { DragPreview } from './DragPreview';
+import { PaletteDragContext, type PaletteDrag } from './paletteDragContext';
+import { PalettePanel } from './PalettePanel';
+import { PaletteRail } from './PaletteRail';
+import { PaletteTray } from './PaletteTray';
+import { usePaletteGroups } from './usePaletteGroups';
+
+interface PaletteProps {
+  mode: PaletteMode;
+  /** The height that the keyboard or the home indicator covers. */
+  bottomInset: number;
+}
+
+export function Palette({ mode, bottomInset }: PaletteProps) {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const { haptics } = useServices();
+  const groups = usePaletteGroups();
+  const { createAtWindowPoint, createInFreeSpace } = useNodeCreation();
+  const position = useSharedValue({ x: 0, y: 0 });
+  const [draggedType, setDraggedType] = useState<NodeType>();
+  const [flyout, setFlyout] = useState<'group' | 'search'>();
+  const closeFlyout = () => setFlyout(undefined);
+  const hasFlyout = mode === 'rail' && flyout !== undefined;
+  useHardwareBack(closeFlyout, useIsFocused() && hasFlyout);
+
+  // The user's choice of group holds until the viewpoint, and with it the default, changes.
+  const defaultTitle = groups.find(({ layer }) => !layer)?.title ?? LAYER_LABELS.application;
+  const [choice, setChoice] = useState<{ defaultTitle: string; title?: string }>();
+  const openTitle = choice?.defaultTitle === defaultTitle ? choice.title : defaultTitle;
+  const onOpenTitleChange = (title: string | undefined) => setChoice({ defaultTitle, title });
+  const listProps = { groups, openTitle, onOpenTitleChange };
+
+  const drag: PaletteDrag = {
+    position,
+    startDrag(type) {
+      haptics.playFeedback('grab');
+      setDraggedType(type);
+    },
+    endDrag(type, dropPoint) {
+      setDraggedType(undefined);
+      closeFlyout();
+      if (dropPoint) createAtWindowPoint(type, dropPoint);
+    },
+    tapTile(type) {
+      closeFlyout();
+      createInFreeSpace(type);
+    },
+  };
+
+  const getSideStyle = (width: number) => [
+    styles.side,
+    { width: safeArea.left + width, paddingLeft: safeArea.left, paddingBottom: bottomInset },
+  ];
+
+  return (
+    <PaletteDragContext value={drag}>
+      {mode === 'panel' && (
+        <View style={getSideStyle(PALETTE_WIDTH)}>
+          <PalettePanel {...listProps} />
+        </View>
+      )}
+      {mode === 'rail' && (
+        <View aria-hidden={hasFlyout} style={getSideStyle(RAIL_WIDTH)}>
+          <PaletteRail
+            groups={groups}
+            onOpenSearch={() => setFlyout('search')}
+            onOpenGroup={(title) => {
+              onOpenTitleChange(title);
+              setFlyout('group');
+            }}
+          />
+        </View>
+      )}
+      {hasFlyout && (
+        // Unmounting the flyout would cancel the drag, so it turns invisible to uncover the canvas.
+        <View style={[StyleSheet.absoluteFill, draggedType !== undefined && styles.invisible]}>
+          <Backdrop isDimmed={false} onPress={closeFlyout} />
+          <View style={[getSideStyle(PALETTE_WIDTH), styles.floating]}>
+            <PalettePanel {...listProps} isSearchFocused={flyout === 'search'} />
+          </View>
+        </View>
+      )}
+      {mode === 'tray' && (
+        <View style={[styles.tray, { height: TRAY_HEIGHT + safeArea.bottom }]}>
+          <PaletteTray {...listProps} />
+        </View>
+      )}
+      {draggedType && <DragPreview type={draggedType} position={position} />}
+    </PaletteDragContext>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  side: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.surfaceBackground,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  floating: { boxShadow: FLOATING_SHADOW },
+  invisible: { opacity: 0 },
+  tray: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.surfaceBackground,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

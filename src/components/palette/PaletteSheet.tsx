@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useShowRejection } from '../../hooks/useExecute';
+import { useTier } from '../../hooks/useTier';
+import { isShapeType, type NodeType } from '../../model/editing/creation';
+import { isElementTypeLocked } from '../../model/limits';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { PanelScrollView } from '../ui/PanelScrolling';
+import { SearchField } from '../ui/SearchField';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { filterGroups, type PaletteGroup } from './paletteGroups';
+import { TypeTile } from './TypeTile';
+
+const SHEET_HEIGHTS = ['70%'];
+
+interface TypeListProps<Type extends NodeType> {
+  groups: readonly PaletteGroup<Type>[];
+  onSelect(type: Type): void;
+}
+
+export function NoTypeMatch({ query }: { query: string }) {
+  return (
+    <AppText color="mutedText" style={styles.noMatch}>
+      No element type matches “{query.trim()}”. Try a layer, such as “business”.
+    </AppText>
+  );
+}
+
+function TypeList<Type extends NodeType>({ groups, onSelect }: TypeListProps<Type>) {
+  const tier = useTier();
+  const showRejection = useShowRejection();
+  const [query, setQuery] = useState('');
+  const matchingGroups = filterGroups(groups, query);
+
+  function selectType(type: Type): void {
+    const nodeType: NodeType = type;
+    if (isShapeType(nodeType) || !isElementTypeLocked(nodeType, tier)) onSelect(type);
+    else showRejection({ code: 'elementTypeLocked', elementType: nodeType });
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder="Search types"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <PanelScrollView contentContainerStyle={styles.list}>
+        {matchingGroups.map(({ title, layer, types }) => (
+          <Section key={title} title={title}>
+            <View style={styles.grid}>
+              {types.map((type) => (
+                <TypeTile
+                  key={type}
+                  type={type}
+                  hasFullLabel={!layer}
+                  onPress={() => selectType(type)}
+                />
+              ))}
+            </View>
+          </Section>
+        ))}
+        {matchingGroups.length === 0 && <NoTypeMatch query={query} />}
+      </PanelScrollView>
+    </>
+  );
+}
+
+/** A searchable sheet of types. Choosing one that the tier locks explains the lock instead. */
+export function PaletteSheet<Type extends NodeType>({
+  title,
+  onClose,
+  ...props
+}: TypeListProps<Type> & { title: string; onClose(): void }) {
+  return (
+    <Sheet title={title} heights={SHEET_HEIGHTS} onClose={onClose}>
+      <TypeList {...props} />
+    </Sheet>
+  );
+}
+
+const SHEET_PADDING = SPACING.lg + SPACING.xs;
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SHEET_PADDING, marginVertical: SPACING.sm },
+  list: { gap: SPACING.sm, paddingHorizontal: SHEET_PADDING, paddingVertical: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  noMatch: { padding: SPACING.lg, textAlign: 'center' },
+});

@@ -1,0 +1,100 @@
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { createStyleHook } from '../../theme/theme';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { useWorkspace } from '../editor/workspaceContext';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Touchable } from '../ui/Touchable';
+import { DraggableTile } from './DraggableTile';
+import type { PaletteGroup } from './paletteGroups';
+
+interface PaletteTrayProps {
+  groups: readonly PaletteGroup[];
+  openTitle: string | undefined;
+  onOpenTitleChange(title: string): void;
+}
+
+/** A phone's palette: a row of layers above a row of tiles. */
+export function PaletteTray({ groups, openTitle, onOpenTitleChange }: PaletteTrayProps) {
+  const styles = useStyles();
+  const { openSheet } = useWorkspace().getInitialState();
+  const openGroup = groups.find(({ title }) => title === openTitle) ?? groups[0];
+
+  return (
+    <>
+      <View style={styles.layerRow}>
+        <IconButton
+          icon="mic-outline"
+          label="Voice"
+          isActive
+          onPress={() => openSheet({ kind: 'voice' })}
+        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          role="tablist"
+        >
+          {groups.map((group) => {
+            const isOpen = group === openGroup;
+            return (
+              <Touchable
+                key={group.title}
+                role="tab"
+                aria-label={`${group.title} elements`}
+                aria-selected={isOpen}
+                onPress={() => onOpenTitleChange(group.title)}
+                style={styles.tab}
+              >
+                <View style={[styles.pill, isOpen && styles.openPill]}>
+                  <AppText
+                    variant="label"
+                    color={isOpen ? 'surfaceBackground' : 'mutedText'}
+                    style={styles.tabLabel}
+                  >
+                    {group.title}
+                  </AppText>
+                </View>
+              </Touchable>
+            );
+          })}
+        </ScrollView>
+        <IconButton
+          icon="search-outline"
+          label="Search the palette"
+          color="mutedText"
+          onPress={() => openSheet({ kind: 'paletteSearch' })}
+        />
+      </View>
+      <ScrollView
+        key={openGroup?.title}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tiles}
+      >
+        {openGroup?.types.map((type) => (
+          <DraggableTile key={type} type={type} hasFullLabel={!openGroup.layer} scrollAxis="x" />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  layerRow: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs + 2,
+  },
+  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
+  openPill: { backgroundColor: colors.primaryText },
+  tabLabel: { fontFamily: FONT_FAMILIES.semibold },
+  tiles: { paddingHorizontal: SPACING.sm, gap: SPACING.xs },
+}));

@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+
+import { ElementTile } from '../../canvas/ElementTile';
+import { useTier } from '../../hooks/useTier';
+import { isShapeType, type NodeType } from '../../model/editing/creation';
+import { isElementTypeLocked } from '../../model/limits';
+import { createStyleHook } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { getShortTypeLabel, getTypeLabel } from './paletteGroups';
+
+export const TILE_WIDTH = 76;
+/** A tile's width is fixed, so its label grows less than other text. */
+const MAX_LABEL_SCALE = 1.2;
+
+export interface TypeTileProps extends TouchableProps {
+  type: NodeType;
+  /** For a tile that is not under its layer's heading. */
+  hasFullLabel?: boolean;
+}
+
+export function TypeGlyph({ type }: { type: NodeType }) {
+  const styles = useStyles();
+  if (!isShapeType(type)) return <ElementTile type={type} />;
+  return (
+    <View style={styles.shape}>
+      <Icon
+        name={type === 'note' ? 'document-outline' : 'folder-outline'}
+        size={24}
+        color="mutedText"
+      />
+    </View>
+  );
+}
+
+export function TypeTile({ type, hasFullLabel, ...props }: TypeTileProps) {
+  const styles = useStyles();
+  const tier = useTier();
+  const isLocked = !isShapeType(type) && isElementTypeLocked(type, tier);
+  const label = getTypeLabel(type);
+  return (
+    <Touchable aria-label={isLocked ? `${label}, Pro` : label} style={styles.tile} {...props}>
+      <View style={[styles.glyph, isLocked && styles.locked]}>
+        <TypeGlyph type={type} />
+      </View>
+      {isLocked && (
+        <View style={styles.lock}>
+          <Icon name="lock-closed" size={12} color="mutedText" />
+        </View>
+      )}
+      <AppText
+        variant="tag"
+        color={isLocked ? 'mutedText' : 'primaryText'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
+        {hasFullLabel ? label : getShortTypeLabel(type)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  tile: {
+    width: TILE_WIDTH,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingTop: 2,
+    paddingBottom: SPACING.sm + 2,
+  },
+  glyph: { pointerEvents: 'none' },
+  locked: { opacity: 0.5 },
+  lock: { position: 'absolute', top: 0, right: SPACING.sm },
+  // Long single words, such as "Communication", borrow the space between tiles.
+  label: {
+    width: TILE_WIDTH + SPACING.md,
+    textAlign: 'center',
+    letterSpacing: -0.1,
+    pointerEvents: 'none',
+  },
+  shape: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.layers.other.fill,
+  },
+}));

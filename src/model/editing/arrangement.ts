@@ -1,0 +1,79 @@
+import { getUnionBounds, type Point } from '../../geometry/bounds';
+import type { Command } from '../command';
+import { collectSubtreeIds, getChildNodes } from '../queries';
+import type { Model, ViewNode } from '../records';
+
+export type Axis = 'x' | 'y';
+
+const EXTENTS = { x: 'width', y: 'height' } as const;
+
+/** `fraction` is the aligned line's position across each node: 0 is its start and 1 is its end. */
+const ALIGNMENTS = {
+  left: { axis: 'x', fraction: 0 },
+  center: { axis: 'x', fraction: 0.5 },
+  right: { axis: 'x', fraction: 1 },
+  top: { axis: 'y', fraction: 0 },
+  middle: { axis: 'y', fraction: 0.5 },
+  bottom: { axis: 'y', fraction: 1 },
+} as const;
+
+export type Alignment = keyof typeof ALIGNMENTS;
+
+/** The nodes among `itemIds`, without those that move with another of them. */
+export function getOutermostNodes(model: Model, itemIds: readonly string[]): ViewNode[] {
+  const nodes = itemIds.flatMap((id) => model.nodes.get(id) ?? []);
+  const childIds = nodes.flatMap(({ id }) => getChildNodes(model, id)).map(({ id }) => id);
+  const descendantIds = collectSubtreeIds(model, childIds);
+  return nodes.filter(({ id }) => !descendantIds.has(id));
+}
+
+function buildMoveCommand(node: ViewNode, axis: Axis, coordinate: number): Command {
+  const offset: Point = { x: 0, y: 0, [axis]: Math.round(coordinate) - node[axis] };
+  return { type: 'moveNodes', ids: [node.id], offset, isExact: true };
+}
+
+export function buildAlignCommands(nodes: readonly ViewNode[], alignment: Alignment): Command[] {
+  const bounds = getUnionBounds(nodes);
+  if (!bounds) return [];
+  const { axis, fraction } = ALIGNMENTS[alignment];
+  const extent = EXTENTS[axis];
+  return nodes.map((node) =>
+    buildMoveCommand(node, axis, bounds[axis] + (bounds[extent] - node[extent]) * fraction),
+  );
+}
+
+/** Makes the gaps between the nodes equal, within the bounds that they already span. */
+export function buildDistributeCommands(nodes: readonly ViewNode[], axis: Axis): Command[] {
+  const bounds = getUnionBounds(nodes);
+  if (!bounds || nodes.length < 3) return [];
+  const extent = EXTENTS[axis];
+  const totalExtent = nodes.reduce((sum, node) => sum + node[extent], 0);
+  const gap = (bounds[extent] - totalExtent) / (nodes.length - 1);
+
+  let coordinate = bounds[axis];
+  return [...nodes]
+    .sort((first, second) => first[axis] - second[axis])
+    .map((node) => {
+      const command = buildMoveCommand(node, axis, coordinate);
+      coordinate += node[extent] + gap;
+      return command;
+    });
+}
+
+/**
+ * Gives every node the largest width and height among them, so no label or child loses room.
+ * resizeNode would snap each node to a different size, so snapping is off for the batch.
+ */
+export function buildSameSizeCommands(model: Model, nodes: readonly ViewNode[]): Command[] {
+  const width = nodes.reduce((maximum, node) => Math.max(maximum, node.width), 0);
+  const height = nodes.reduce((maximum, node) => Math.max(maximum, node.height), 0);
+  const resizeCommands = nodes
+    .filter((node) => node.width !== width || node.height !== height)
+    .map(({ id, x, y }): Command => ({ type: 'resizeNode', id, bounds: { x, y, width, height } }));
+  if (resizeCommands.length === 0 || !model.canvas.snapToGrid) return resizeCommands;
+  return [
+    { type: 'updateCanvas', fields: { snapToGrid: false } },
+    ...resizeCommands,
+    { type: 'updateCanvas', fields: { snapToGrid: true } },
+  ];
+}

@@ -1,0 +1,87 @@
+import { containsBounds, expandBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import type { Command } from '../command';
+import type { Model } from '../records';
+import { getValidTypes } from '../relationshipValidity';
+import { formatCount } from '../wording';
+import {
+  buildConnectCommands,
+  findRelationships,
+  getConceptEnds,
+  reverseEnds,
+  summarizeEnd,
+  type RelationshipOptions,
+} from './connecting';
+
+/** The relationships that nesting can stand for, from the outer element to the inner one. */
+const NESTING_TYPES: readonly RelationshipType[] = [
+  'composition',
+  'aggregation',
+  'assignment',
+  'realization',
+  'access',
+];
+
+export const CONTAINER_PADDING = 20;
+/** The strip at the top of a container that shows its name. */
+export const CONTAINER_HEADER_HEIGHT = 40;
+
+export interface NestingOffer {
+  options: RelationshipOptions;
+  buildCommands(type: RelationshipType): Command[];
+}
+
+/** The relationships that fit every nested element that is not yet related to the parent. */
+export function getNestingOffer(
+  model: Model,
+  parentId: string,
+  childIds: readonly string[],
+): NestingOffer | undefined {
+  const parent = model.nodes.get(parentId);
+  const pairs = childIds.flatMap((childId) => {
+    const itemEnds = { sourceId: parentId, targetId: childId };
+    const ends = getConceptEnds(model, itemEnds);
+    if (!ends || ends.sourceId === ends.targetId) return [];
+    const isRelated = [ends, reverseEnds(ends)].some(
+      (pair) => findRelationships(model, pair).length > 0,
+    );
+    return isRelated ? [] : [{ itemEnds, ends, validTypes: getValidTypes(model, ends) }];
+  });
+  const [first] = pairs;
+  if (!parent || !first) return undefined;
+
+  const types = first.validTypes.filter(
+    (type) =>
+      NESTING_TYPES.includes(type) && pairs.every(({ validTypes }) => validTypes.includes(type)),
+  );
+  if (types.length === 0) return undefined;
+  const source = summarizeEnd(model, first.ends.sourceId);
+  const target =
+    pairs.length === 1
+      ? summarizeEnd(model, first.ends.targetId)
+      : { name: formatCount(pairs.length, 'element') };
+  return {
+    options: { source, target, types, reverseOnlyTypes: [] },
+    buildCommands: (type) =>
+      pairs.flatMap(
+        ({ itemEnds }) => buildConnectCommands(model, parent.viewId, itemEnds, type).commands,
+      ),
+  };
+}
+
+/** Enlarges `parentId` and its ancestors as far as needed to hold `childBounds`. */
+export function buildGrowCommands(
+  model: Model,
+  parentId: string | undefined,
+  childBounds: Bounds,
+): Command[] {
+  const commands: Command[] = [];
+  let innerBounds = childBounds;
+  let parent = model.nodes.get(parentId ?? '');
+  while (parent && !containsBounds(parent, innerBounds)) {
+    innerBounds = getUnionBounds([parent, expandBounds(innerBounds, CONTAINER_PADDING)]) ?? parent;
+    commands.push({ type: 'resizeNode', id: parent.id, bounds: innerBounds });
+    parent = model.nodes.get(parent.parentId ?? '');
+  }
+  return commands;
+}

@@ -1,0 +1,48 @@
+import {
+  ELEMENT_TYPES,
+  getLayer,
+  isJunctionType,
+  type ElementType,
+} from '../../notation/elementTypes';
+import { LAYERS } from '../../notation/layers';
+import { getCreatableTypes } from '../../notation/relationshipRanking';
+import { getAttachedRelationships, getViewNodes } from '../queries';
+import type { Model } from '../records';
+
+/** The elements related to those of `nodeIds` that the view does not show. */
+export function findHiddenNeighbourIds(
+  model: Model,
+  viewId: string,
+  nodeIds: readonly string[],
+): string[] {
+  const shownIds = new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId));
+  const neighbourIds = nodeIds
+    .flatMap((id) => getAttachedRelationships(model, model.nodes.get(id)?.elementId ?? ''))
+    .flatMap(({ sourceId, targetId }) => [sourceId, targetId]);
+  return [...new Set(neighbourIds)].filter((id) => model.elements.has(id) && !shownIds.has(id));
+}
+
+/**
+ * Splits the element types by whether a relationship other than association can join them to
+ * `sourceType`, in either direction. The source's layer comes first, then the layers nearest to it.
+ */
+export function getRelatableTypes(sourceType: ElementType): {
+  specificTypes: ElementType[];
+  associationOnlyTypes: ElementType[];
+} {
+  const getLayerIndex = (type: ElementType) => LAYERS.indexOf(getLayer(type));
+  const sourceIndex = isJunctionType(sourceType)
+    ? LAYERS.indexOf('business')
+    : getLayerIndex(sourceType);
+  const getDistance = (type: ElementType) => Math.abs(getLayerIndex(type) - sourceIndex);
+  const isSpecific = (type: ElementType) =>
+    [...getCreatableTypes(sourceType, type), ...getCreatableTypes(type, sourceType)].some(
+      (relationshipType) => relationshipType !== 'association',
+    );
+  return {
+    specificTypes: ELEMENT_TYPES.filter(isSpecific).sort(
+      (first, second) => getDistance(first) - getDistance(second),
+    ),
+    associationOnlyTypes: ELEMENT_TYPES.filter((type) => !isSpecific(type)),
+  };
+}
