@@ -1,0 +1,65 @@
+import { describeRefusal } from '../../exchange/refusal';
+import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
+import { formatCount } from '../../model/wording';
+import type { ImportOutcome } from '../../stores/importStore';
+import { Button } from '../ui/Button';
+import { Dialog, DialogActions } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
+import { FileRow } from './FileRow';
+
+type ImportFailure = Exclude<ImportOutcome, { code: 'imported' }>;
+
+function describeFailure(failure: ImportFailure): { title: string; cause: string; advice: string } {
+  switch (failure.code) {
+    case 'refused':
+      return { title: 'Can’t import this file', ...describeRefusal(failure.refusal) };
+    case 'canvasLimitReached':
+      return {
+        title: 'No room for another canvas',
+        cause: `The free tier holds ${FREE_MAX_CANVAS_COUNT} canvases.`,
+        advice: 'Delete one, then open the file again. Pro has no limit.',
+      };
+    case 'elementLimitExceeded': {
+      const { excessElementCount } = failure;
+      const elementCount = FREE_MAX_ELEMENT_COUNT + excessElementCount;
+      return {
+        title: 'Too large for the free tier',
+        cause: `This model is ${formatCount(excessElementCount, 'element')} over the limit of ${FREE_MAX_ELEMENT_COUNT}.`,
+        advice: `It has ${formatCount(elementCount, 'element')}, so nothing was imported. Pro has no limit.`,
+      };
+    }
+  }
+}
+
+interface ImportFailureDialogProps {
+  fileName: string;
+  failure: ImportFailure;
+  onClose(): void;
+  onPickAnother(): void;
+  onUpgrade(): void;
+}
+
+export function ImportFailureDialog({
+  fileName,
+  failure,
+  onClose,
+  onPickAnother,
+  onUpgrade,
+}: ImportFailureDialogProps) {
+  const { title, cause, advice } = describeFailure(failure);
+  const isRefused = failure.code === 'refused';
+  return (
+    <Dialog title={title} onCancel={onClose}>
+      <FileRow fileName={fileName} />
+      <Notice tone={isRefused ? 'error' : 'warning'} title={cause} detail={advice} />
+      <DialogActions>
+        <Button label="Close" onPress={onClose} />
+        {isRefused ? (
+          <Button label="Choose another file" variant="primary" onPress={onPickAnother} />
+        ) : (
+          <Button label="See Pro" variant="primary" onPress={onUpgrade} />
+        )}
+      </DialogActions>
+    </Dialog>
+  );
+}
