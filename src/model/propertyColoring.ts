@@ -1,26 +1,14 @@
+import { FILL_COLORS } from './fillColors';
 import { getViewNodes } from './queries';
 import type { Element, Model } from './records';
-
-/** Light fills that differ in hue or lightness, in the order that separates the first ones most. */
-const LEGEND_HEXES = [
-  '#8ec5ff',
-  '#ffb866',
-  '#8fdc9b',
-  '#f79ac0',
-  '#c3a8f5',
-  '#f7e463',
-  '#63d6d1',
-  '#f58a7a',
-  '#c9b08f',
-  '#bcd94e',
-  '#9aa8c7',
-  '#f3d9fa',
-];
-const OVERFLOW_HEX = '#d9d9de';
+import { sortByText } from './sorting';
 
 export interface PropertyLegend {
   propertyName: string;
+  /** In alphabetical order. An element with another value, or none, keeps its usual fill. */
   entries: { value: string; hex: string }[];
+  /** The number of rarer values for which no distinct colour is left. */
+  omittedValueCount: number;
 }
 
 function getViewElements(model: Model, viewId: string): Element[] {
@@ -28,16 +16,40 @@ function getViewElements(model: Model, viewId: string): Element[] {
   return [...elementIds].flatMap((id) => model.elements.get(id) ?? []);
 }
 
+/** The distinct texts that are not blank, the most frequent first and ties in alphabetical order. */
+export function rankByFrequency(texts: readonly string[]): string[] {
+  const counts = new Map<string, number>();
+  for (const text of texts) {
+    if (text.trim() !== '') counts.set(text, (counts.get(text) ?? 0) + 1);
+  }
+  return sortByText(counts, ([text]) => text)
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([text]) => text);
+}
+
+/** The names of the properties that have a value on an element of the view, the most used first. */
+export function getColorablePropertyNames(model: Model, viewId: string): string[] {
+  return rankByFrequency(
+    getViewElements(model, viewId).flatMap(({ properties }) =>
+      properties.filter(({ value }) => value.trim() !== '').map(({ name }) => name),
+    ),
+  );
+}
+
+/** Undefined when the view is not coloured by a property. A repeated property counts by its first value. */
 export function getPropertyLegend(model: Model, viewId: string): PropertyLegend | undefined {
   const propertyName = model.views.get(viewId)?.colorPropertyName;
   if (propertyName === undefined) return undefined;
-  const values = new Set(
-    getViewElements(model, viewId).flatMap(
-      ({ properties }) => properties.find(({ name }) => name === propertyName)?.value || [],
+
+  const values = rankByFrequency(
+    getViewElements(model, viewId).map(
+      ({ properties }) => properties.find(({ name }) => name === propertyName)?.value ?? '',
     ),
   );
-  const entries = [...values]
-    .sort()
-    .map((value, index) => ({ value, hex: LEGEND_HEXES[index] ?? OVERFLOW_HEX }));
-  return { propertyName, entries };
+  const coloredValues = sortByText(values.slice(0, FILL_COLORS.length), (value) => value);
+  const entries = FILL_COLORS.flatMap(({ hex }, index) => {
+    const value = coloredValues[index];
+    return value === undefined ? [] : [{ value, hex }];
+  });
+  return { propertyName, entries, omittedValueCount: values.length - entries.length };
 }

@@ -1,5 +1,89 @@
-import { PanelHeader } from '../ui/PanelHeader';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function FindPanel({ onClose }: { onClose(): void; onNavigate(): void }) {
-  return <PanelHeader title="Find" onClose={onClose} />;
+import { useEditor, useEditorState } from '../../context/editorContext';
+import { formatCount } from '../../model/wording';
+import { SPACING } from '../../theme/tokens';
+import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
+import { EmptyState } from '../ui/EmptyState';
+import { PanelHeader } from '../ui/PanelHeader';
+import { PanelFlatList } from '../ui/PanelScrolling';
+import { SearchField } from '../ui/SearchField';
+import { findRecords } from './findRecords';
+import { FindResultRow } from './FindResultRow';
+
+interface FindPanelProps extends JumpCallbacks {
+  onClose(): void;
 }
+
+export function FindPanel({ onClose, ...callbacks }: FindPanelProps) {
+  const editor = useEditor();
+  const jumpToRecord = useJumpToRecord(callbacks);
+  const model = useDeferredValue(useEditorState((state) => state.model));
+  const [typedQuery, setTypedQuery] = useState('');
+  const [visitedId, setVisitedId] = useState<string>();
+  const query = useDeferredValue(typedQuery);
+  const results = useMemo(() => findRecords(model, query), [model, query]);
+  const hasQuery = query.trim() !== '';
+
+  function revealResult(recordId: string): void {
+    setVisitedId(recordId);
+    jumpToRecord(recordId);
+  }
+
+  function revealFirstResult(): void {
+    const [result] = findRecords(editor.getState().model, typedQuery);
+    if (result) revealResult(result.recordId);
+  }
+
+  return (
+    <View style={styles.panel}>
+      <PanelHeader
+        title="Find"
+        detail={hasQuery ? formatCount(results.length, 'result') : 'In all views'}
+        onClose={onClose}
+      />
+      <SearchField
+        placeholder="Name, type or description"
+        value={typedQuery}
+        autoFocus
+        style={styles.search}
+        onChangeText={setTypedQuery}
+        onSubmitEditing={revealFirstResult}
+      />
+      <PanelFlatList
+        data={results}
+        keyExtractor={(result) => result.recordId}
+        initialNumToRender={14}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => (
+          <FindResultRow
+            {...item}
+            model={model}
+            query={query}
+            isSelected={item.recordId === visitedId}
+            onPress={() => revealResult(item.recordId)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={hasQuery ? 'Nothing matches' : 'Find anything'}
+            detail={
+              hasQuery
+                ? 'Check the spelling, or use fewer words.'
+                : 'Elements, relationships, views and notes. Tap a result to go there.'
+            }
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  search: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  content: { paddingBottom: SPACING.lg },
+});

@@ -1,5 +1,55 @@
-import { PanelHeader } from '../ui/PanelHeader';
+import { useEditorState } from '../../context/editorContext';
+import { IconTile, RecordTile } from '../records/RecordTile';
+import { ElementInspector } from './ElementInspector';
+import { InspectorLayout } from './InspectorLayout';
+import {
+  getInspectorHeading,
+  getInspectorSubject,
+  type InspectorSubject,
+} from './inspectorSubject';
+import { RelationshipInspector } from './RelationshipInspector';
+import { SelectionInspector } from './SelectionInspector';
+import { ViewInspector } from './ViewInspector';
+import { ViewItemInspector } from './ViewItemInspector';
 
+function SubjectContent({ subject }: { subject: InspectorSubject }) {
+  switch (subject.kind) {
+    case 'view':
+      return <ViewInspector {...subject} />;
+    case 'element':
+      return <ElementInspector {...subject} />;
+    case 'relationship':
+      return <RelationshipInspector {...subject} />;
+    case 'viewItem':
+      return <ViewItemInspector {...subject} />;
+    case 'several':
+      return <SelectionInspector {...subject} />;
+  }
+}
+
+/** The details of the selection, or of the view and the canvas when nothing is selected. */
 export function InspectorPanel({ onClose }: { onClose(): void }) {
-  return <PanelHeader title="Details" onClose={onClose} />;
+  const model = useEditorState((state) => state.model);
+  const activeViewId = useEditorState((state) => state.activeViewId);
+  const selectedIds = useEditorState((state) => state.selectedIds);
+  const subject = getInspectorSubject(model, activeViewId, selectedIds);
+  const { recordId, title, detail } = getInspectorHeading(model, subject);
+  return (
+    // The key ends any edit and resets the scroll position when another record is shown.
+    <InspectorLayout
+      key={recordId}
+      title={title}
+      detail={detail}
+      tile={
+        recordId ? (
+          <RecordTile model={model} recordId={recordId} />
+        ) : (
+          <IconTile icon="copy-outline" />
+        )
+      }
+      onClose={onClose}
+    >
+      <SubjectContent subject={subject} />
+    </InspectorLayout>
+  );
 }

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import type { Model } from '../../model/records';
+import { getRecordSummary } from '../../model/recordSummary';
+import { createStyleHook } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { RecordTile, ROW_TILE_SIZE } from '../records/RecordTile';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { describeLocation, getExcerpt, type FindResult } from './findRecords';
+
+interface FindResultRowProps extends FindResult {
+  model: Model;
+  query: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function FindResultRow(props: FindResultRowProps) {
+  const { model, query, recordId, matchedDescription, isSelected, onPress } = props;
+  const styles = useStyles();
+  const { title, typeLabel } = getRecordSummary(model, recordId);
+  const details = [typeLabel, describeLocation(model, recordId)].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={[title, ...details].join(', ')}
+      aria-selected={isSelected}
+      style={[styles.row, isSelected && styles.selected]}
+      onPress={onPress}
+    >
+      <View style={styles.tile}>
+        <RecordTile model={model} recordId={recordId} size={ROW_TILE_SIZE} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="emphasis" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="mutedText" numberOfLines={2}>
+          {details.join(' · ')}
+        </AppText>
+        {matchedDescription !== undefined && (
+          <AppText variant="caption" numberOfLines={2} style={styles.excerpt}>
+            {getExcerpt(matchedDescription, query)}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  selected: { backgroundColor: colors.accentBackground },
+  tile: { paddingTop: 2 },
+  texts: { flex: 1 },
+  excerpt: { marginTop: SPACING.xs },
+}));

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { useEditorState } from '../../context/editorContext';
+import type { ViewNode } from '../../model/records';
+import { ActionRow } from './InspectorRows';
+import { RelationshipTargetSheet } from './RelationshipTargetSheet';
+
+/** Starts a relationship without the canvas: a target from a list, then the relationship picker. */
+export function AddRelationshipAction({ sourceNode }: { sourceNode: ViewNode }) {
+  const model = useEditorState((state) => state.model);
+  const [isChoosingTarget, setIsChoosingTarget] = useState(false);
+  return (
+    <>
+      <ActionRow icon="add" label="Add relationship" onPress={() => setIsChoosingTarget(true)} />
+      {isChoosingTarget && (
+        <RelationshipTargetSheet
+          model={model}
+          sourceNode={sourceNode}
+          onSelect={() => setIsChoosingTarget(false)}
+          onClose={() => setIsChoosingTarget(false)}
+        />
+      )}
+    </>
+  );
+}

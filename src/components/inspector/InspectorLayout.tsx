@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../theme/theme';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { PanelHeader } from '../ui/PanelHeader';
+import { PanelScrollView } from '../ui/PanelScrolling';
+
+interface InspectorLayoutProps {
+  title: string;
+  detail: string;
+  tile: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function InspectorLayout({ title, detail, tile, onClose, children }: InspectorLayoutProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <PanelHeader title={title} detail={detail} leading={tile} onClose={onClose} />
+      <PanelScrollView contentContainerStyle={styles.content}>{children}</PanelScrollView>
+    </View>
+  );
+}
+
+/** The notation's short definition. It rests at the foot of a panel that has room to spare. */
+export function Definition({ text }: { text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.definition}>
+      <AppText variant="caption" color="mutedText">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  panel: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  definition: {
+    marginTop: 'auto',
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.insetBackground,
+  },
+}));

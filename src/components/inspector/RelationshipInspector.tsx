@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { useEditorState } from '../../context/editorContext';
+import type { Relationship, ViewConnection } from '../../model/records';
+import { getRecordSummary } from '../../model/recordSummary';
+import { isRelationshipAllowed } from '../../model/relationshipValidity';
+import { RELATIONSHIP_GUIDE } from '../../notation/definitions';
+import { Notice } from '../ui/Notice';
+import { AppearanceSection } from './AppearanceSection';
+import { DeletionActions } from './DeletionActions';
+import { EndSection } from './EndSection';
+import { Definition } from './InspectorLayout';
+import { PropertySection } from './PropertySection';
+import { RecordTextField } from './RecordTextField';
+import { RelationshipAttributes } from './RelationshipAttributes';
+import { RelationshipSection } from './RelationshipSection';
+import { RelationshipTypeSection } from './RelationshipTypeSection';
+
+function ForbiddenNotice({ relationship }: { relationship: Relationship }) {
+  const model = useEditorState((state) => state.model);
+  if (isRelationshipAllowed(model, relationship)) return null;
+  const [sourceType, targetType] = [relationship.sourceId, relationship.targetId].map((id) =>
+    getRecordSummary(model, id).typeLabel.toLowerCase(),
+  );
+  return (
+    <Notice
+      tone="warning"
+      title="Not valid in ArchiMate"
+      detail={`There is no ${relationship.type} from ${sourceType} to ${targetType}. It is kept until you change, reverse or delete it.`}
+    />
+  );
+}
+
+interface RelationshipInspectorProps {
+  relationship: Relationship;
+  connection?: ViewConnection;
+}
+
+export function RelationshipInspector({ relationship, connection }: RelationshipInspectorProps) {
+  const isEditable = useEditorState((state) => !state.isReadOnly);
+  const { id, type } = relationship;
+  const { sourceId, targetId } = connection ?? relationship;
+  return (
+    <>
+      <ForbiddenNotice relationship={relationship} />
+      <RelationshipTypeSection relationship={relationship} />
+      <RelationshipAttributes relationship={relationship} />
+      <RecordTextField recordId={id} field="name" label="Name" placeholder="A label on the line" />
+      <RecordTextField
+        recordId={id}
+        field="description"
+        label="Description"
+        placeholder="Why these two are related"
+      />
+      <EndSection sourceId={sourceId} targetId={targetId} />
+      <RelationshipSection conceptId={id} />
+      <PropertySection record={relationship} />
+      <Definition text={RELATIONSHIP_GUIDE[type].definition} />
+      <AppearanceSection conceptId={id} />
+      {isEditable && (
+        <View>
+          <DeletionActions itemIds={connection ? [connection.id] : []} recordIds={[id]} />
+        </View>
+      )}
+    </>
+  );
+}

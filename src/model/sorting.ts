@@ -1,0 +1,17 @@
+import { foldText } from './textSearch';
+
+const NUMBER_WIDTH = 12;
+
+function getSortKey(text: string): string {
+  return foldText(text).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+}
+
+/**
+ * Sorts alphabetically, ignoring case and accents, with "Step 2" before "Step 10". It compares
+ * precomputed keys, because each Intl.Collator comparison is a native call on Hermes.
+ */
+export function sortByText<Item>(items: Iterable<Item>, getText: (item: Item) => string): Item[] {
+  return Array.from(items, (item) => ({ item, key: getSortKey(getText(item)) }))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
+    .map(({ item }) => item);
+}
