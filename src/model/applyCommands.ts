@@ -54,7 +54,7 @@ export interface BatchResult {
   rejections: (Rejection | undefined)[];
 }
 
-function applyCommand<Type extends CommandType>(
+export function applyCommand<Type extends CommandType>(
   draft: Draft,
   command: Command<Type>,
 ): Rejection | undefined {

@@ -1,9 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ImportHost } from '../components/exchange/ImportHost';
+import { useImport } from '../components/exchange/useImport';
+import { CanvasGrid } from '../components/library/CanvasGrid';
+import { useCanvasActions } from '../components/library/useCanvasActions';
+import { useExitConfirmation } from '../components/library/useExitConfirmation';
+import { useFocusedLibrary } from '../components/library/useFocusedLibrary';
+import { useLibraryNotices } from '../components/library/useLibraryNotices';
+import { Brand } from '../components/shell/Brand';
 import { Page } from '../components/shell/Page';
+import { Button } from '../components/ui/Button';
+import { EmptyState, LoadingState } from '../components/ui/EmptyState';
+import { IconButton } from '../components/ui/IconButton';
+import { Notice } from '../components/ui/Notice';
+import { SearchField } from '../components/ui/SearchField';
+import { useHasSidebar, useSizeClass } from '../hooks/useSizeClass';
+import { createTextMatcher } from '../model/textSearch';
+import { SPACING } from '../theme/tokens';
+
+/** Where the search field takes a row of its own, a list this short does without it. */
+const MAX_COUNT_WITHOUT_SEARCH = 2;
 
 export function CanvasListScreen() {
+  const navigation = useNavigation();
+  const library = useFocusedLibrary();
+  const actions = useCanvasActions();
+  const startImport = useImport();
+  const notices = useLibraryNotices(library);
+  const hasSidebar = useHasSidebar();
+  const isWide = useSizeClass() === 'wide';
+  const insets = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+
+  const summaries = [...library.summaries.values()].sort(
+    (first, second) => second.updatedAt - first.updatedAt,
+  );
+  const isMatch = createTextMatcher(query);
+  useExitConfirmation(
+    summaries.some(({ saveStatus }) => saveStatus === 'memoryOnly' || saveStatus === 'failed'),
+  );
+
+  const searchField = (
+    <SearchField
+      placeholder="Search"
+      value={query}
+      onChangeText={setQuery}
+      isOutlined
+      style={isWide && styles.headerSearch}
+    />
+  );
+  const hasSearchRow = !isWide && (summaries.length > MAX_COUNT_WITHOUT_SEARCH || query !== '');
+  const buttons = (
+    <>
+      <Button label="Import" icon="download-outline" onPress={startImport} />
+      <Button
+        label="New canvas"
+        icon="add"
+        variant="primary"
+        onPress={actions.createCanvas}
+        style={!hasSidebar && styles.fill}
+      />
+    </>
+  );
+  const sidebarActions = (
+    <>
+      {isWide && searchField}
+      {buttons}
+    </>
+  );
+  const settingsButton = (
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+
+  function renderEmptyState() {
+    if (library.status === 'loading') return <LoadingState label="Loading your canvases" />;
+    if (query !== '')
+      return (
+        <EmptyState
+          icon="search-outline"
+          title="No canvas matches"
+          detail="Check the spelling, or try part of the name."
+        />
+      );
+    if (library.status !== 'ready') return null;
+    return (
+      <EmptyState
+        icon="albums-outline"
+        title="No canvases yet"
+        detail="Start with an empty canvas, import a colleague's model or pick a template."
+      >
+        <Button
+          label="Create a canvas"
+          icon="add"
+          variant="tinted"
+          onPress={actions.createCanvas}
+        />
+      </EmptyState>
+    );
+  }
+
   return (
-    <Page name="CanvasList" title="Canvases">
-      {null}
+    <Page
+      name="CanvasList"
+      title="Canvases"
+      compactHeading={<Brand />}
+      actions={hasSidebar ? sidebarActions : settingsButton}
+      isScrollable={false}
+    >
+      <CanvasGrid
+        summaries={summaries.filter(({ name }) => isMatch(name))}
+        actions={actions}
+        emptyState={renderEmptyState()}
+        hasTemplates={query === '' && library.status !== 'loading'}
+        header={
+          (hasSearchRow || notices.length > 0) && (
+            <>
+              {notices.map((notice) => (
+                <Notice key={notice.title} {...notice} />
+              ))}
+              {hasSearchRow && searchField}
+            </>
+          )
+        }
+      />
+      {!hasSidebar && (
+        <View style={[styles.bottomBar, { paddingBottom: insets.bottom + SPACING.md }]}>
+          {buttons}
+        </View>
+      )}
+      <ImportHost />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  headerSearch: { width: 220 },
+  bottomBar: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+});

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Tier } from '../model/limits';
 import type { Entitlement } from '../services/entitlement';
 import type { KeyValueStore } from '../services/keyValueStore';
+import { parseStoredJson } from './storedJson';
 
 const CACHE_KEY = 'lintel.entitlement';
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -15,11 +16,8 @@ const ENTITLEMENT_SCHEMA = z.object({
 
 /** An absent or unreadable entry reads as a free tier that was never checked. */
 export async function readCachedEntitlement(store: KeyValueStore): Promise<Entitlement> {
-  try {
-    return ENTITLEMENT_SCHEMA.parse(JSON.parse((await store.getItem(CACHE_KEY)) ?? ''));
-  } catch {
-    return { tier: 'free', lastCheckedAt: 0 };
-  }
+  const json = await store.getItem(CACHE_KEY).catch(() => null);
+  return parseStoredJson(ENTITLEMENT_SCHEMA, json) ?? { tier: 'free', lastCheckedAt: 0 };
 }
 
 export function writeCachedEntitlement(

@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import { createDatabase, type Database } from '../storage/database';
+import { createClipboardStore, type ClipboardStore } from './clipboardStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
@@ -11,6 +12,7 @@ export interface CoreStores {
   entitlement: EntitlementStore;
   feedback: FeedbackStore;
   library: LibraryStore;
+  clipboard: ClipboardStore;
 }
 
 export function createCoreStores(services: Services): CoreStores {
@@ -22,5 +24,6 @@ export function createCoreStores(services: Services): CoreStores {
     settings: createSettingsStore(services.keyValueStore),
     feedback: createFeedbackStore(),
     library: createLibraryStore(database, entitlement),
+    clipboard: createClipboardStore(),
   };
 }

@@ -37,7 +37,7 @@ export const LIGHT_COLORS: ThemeColors = {
   border: '#E1E5E9',
   primaryText: '#1A1A1A',
   mutedText: '#68686F',
-  accent: '#0A6CE0',
+  accent: '#085FCA',
   accentForeground: '#FFFFFF',
   accentBackground: '#0A6CE01A',
   connectorStroke: '#4A4A55',

@@ -6,6 +6,7 @@ import { createProviderStandIns } from '../../dev/services/providerStandIns';
 import { createVoiceStandIns } from '../../dev/services/voiceStandIns';
 import type { Services } from '../../src/services/services';
 import { createAppStores } from '../../src/stores/appStores';
+import { createLoopbackNetwork } from './loopbackNetwork';
 import { openSqlJsConnection } from './sqlJsConnection';
 
 export interface TestOptions extends Partial<DevSettings> {
@@ -29,7 +30,7 @@ export async function createTestServices({
     printing: { printHtml: jest.fn(async () => undefined) },
     screenCapture: { captureView: jest.fn(async () => new Uint8Array([1])) },
     haptics: { playFeedback: jest.fn() },
-    ...createProviderStandIns(),
+    ...createProviderStandIns(createLoopbackNetwork()),
     ...createVoiceStandIns(),
     ...overrides,
   };

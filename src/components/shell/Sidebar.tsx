@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -19,8 +19,12 @@ export function Sidebar({ activePage }: { activePage: PageName }) {
   /** The canvas list stays at the bottom of the stack, so that Back leads to it. */
   function openPage(name: PageName) {
     if (name === activePage) return;
-    navigation.navigate('CanvasList', undefined, { pop: true });
-    if (name !== 'CanvasList') navigation.navigate(name);
+    navigation.dispatch((state) => {
+      const routes = [...state.routes.slice(0, 1), ...(name === 'CanvasList' ? [] : [{ name }])];
+      return CommonActions.reset({ index: routes.length - 1, routes } as Parameters<
+        typeof CommonActions.reset
+      >[0]);
+    });
   }
 
   return (

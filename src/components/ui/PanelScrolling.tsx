@@ -3,7 +3,7 @@ import {
   BottomSheetScrollView,
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, ScrollView, type FlatListProps, type ScrollViewProps } from 'react-native';
 
 /** Scrolls both in a docked panel and in a sheet, where the gesture must be shared with the sheet. */
@@ -14,7 +14,7 @@ export function PanelScrollView(props: ScrollViewProps & { children: ReactNode }
   return <Component keyboardShouldPersistTaps="handled" {...props} />;
 }
 
-export function PanelFlatList<Item>(props: FlatListProps<Item>) {
+export function PanelFlatList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   const Component = useBottomSheetInternal(true)
     ? (BottomSheetFlatList as unknown as typeof FlatList)
     : FlatList;

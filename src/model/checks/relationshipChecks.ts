@@ -1,26 +1,15 @@
 import { isJunctionType } from '../../notation/elementTypes';
 import { createId } from '../ids';
-import {
-  getConceptDisplayName,
-  getElementDisplayName,
-  getElementNodes,
-  getRelationshipConnections,
-} from '../queries';
+import { getElementDisplayName, getElementNodes, getRelationshipConnections } from '../queries';
 import type { Model, Relationship, ViewNode } from '../records';
+import { formatRelationshipSentence } from '../recordSummary';
 import {
   getJoinedRelationships,
   getValidTypes,
   isAllowedFromJunctionSources,
   isRelationshipAllowed,
 } from '../relationshipValidity';
-import { getRelationshipPhrase } from '../wording';
 import type { Finding, Fix } from './finding';
-
-function formatSentence(model: Model, relationship: Relationship): string {
-  const sourceName = getConceptDisplayName(model, relationship.sourceId);
-  const targetName = getConceptDisplayName(model, relationship.targetId);
-  return `“${sourceName} ${getRelationshipPhrase(relationship, 'outgoing')} ${targetName}”`;
-}
 
 function getJunctionTypes(model: Model, conceptId: string): string[] {
   return [...new Set(getJoinedRelationships(model, conceptId).map(({ type }) => type))].sort();
@@ -55,7 +44,7 @@ export function findInvalidRelationships(model: Model): Finding[] {
     .map((relationship) => ({
       rule: 'invalid-relationship',
       recordIds: [relationship.id],
-      message: `${formatSentence(model, relationship)}: ArchiMate doesn't allow ${relationship.type} between these types.`,
+      message: `“${formatRelationshipSentence(model, relationship)}”: ArchiMate doesn't allow ${relationship.type} between these types.`,
       fix: findValidityFix(model, relationship),
     }));
 }
@@ -117,7 +106,7 @@ export function findUnusedRelationships(model: Model): Finding[] {
     .map((relationship) => ({
       rule: 'unused-relationship',
       recordIds: [relationship.id],
-      message: `${formatSentence(model, relationship)} is in the model, but no view shows it.`,
+      message: `“${formatRelationshipSentence(model, relationship)}” is in the model, but no view shows it.`,
       fix: findDrawingFix(model, relationship),
     }));
 }

@@ -10,7 +10,7 @@ import { findEmptyViews, findUnexplainedNestings, findViewpointViolations } from
 
 export type { Finding };
 
-const CHECKS = [
+export const CHECKS = [
   findInvalidRelationships,
   findMixedJunctions,
   findDuplicateElements,

@@ -1,0 +1,153 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { buildModel } from '../test/support/modelBuilder';
+import { pressLabel, renderApp } from '../test/support/renderApp';
+import { loadCanvas } from './storage/canvasRepository';
+
+const createModel = (name = 'Landscape') =>
+  buildModel({ name, elements: { CRM: 'ApplicationComponent' } });
+const getCanvasNames = (stores) =>
+  [...stores.library.getState().summaries.values()].map(({ name }) => name);
+
+async function renderWithCanvases(names, options = { tier: 'pro' }) {
+  const app = await renderApp(options);
+  await act(async () =>
+    names.forEach((name) => app.stores.library.getState().addCanvas(createModel(name))),
+  );
+  return app;
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe('the canvas list', () => {
+  it('creates one canvas for a double tap on New canvas', async () => {
+    const { stores } = await renderApp({ tier: 'pro' });
+    const button = screen.getByLabelText('New canvas');
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(getCanvasNames(stores)).toEqual(['Untitled canvas']);
+  });
+
+  it('renames a canvas', async () => {
+    await renderWithCanvases(['Landscape']);
+
+    await pressLabel('Actions for Landscape');
+    await pressLabel('Rename');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Target');
+    await pressLabel('Rename');
+
+    expect(await screen.findByLabelText('Open Target')).toBeOnTheScreen();
+  });
+
+  it('duplicates a canvas', async () => {
+    await renderWithCanvases(['Landscape']);
+
+    await pressLabel('Actions for Landscape');
+    await pressLabel('Duplicate');
+
+    expect(await screen.findByLabelText('Open Landscape copy')).toBeOnTheScreen();
+  });
+
+  it('deletes a canvas after a confirmation', async () => {
+    await renderWithCanvases(['Landscape']);
+
+    await pressLabel('Actions for Landscape');
+    await pressLabel('Delete');
+    await pressLabel('Delete');
+
+    expect(await screen.findByText('No canvases yet')).toBeOnTheScreen();
+  });
+
+  it('shows only the canvases that match the search', async () => {
+    await renderWithCanvases(['Landscape', 'Hosting']);
+
+    fireEvent.changeText(screen.getByLabelText('Search'), 'host');
+
+    expect(screen.getAllByLabelText(/^Open /).map((card) => card.props.accessibilityLabel)).toEqual(
+      ['Open Hosting'],
+    );
+  });
+});
+
+describe('on Pro an edit is saved', () => {
+  async function editCanvas() {
+    const app = await renderApp({ tier: 'pro' });
+    const model = createModel();
+    const editor = await app.openModel(model);
+    await screen.findByLabelText('Undo');
+    jest.useFakeTimers();
+    const renameElement = (name) =>
+      act(
+        async () =>
+          void editor.getState().execute([{ type: 'updateElement', id: 'CRM', fields: { name } }]),
+      );
+    await renameElement('ERP');
+    const readStoredName = () =>
+      act(
+        async () =>
+          (await loadCanvas(app.stores.database, model.canvas.id)).elements.get('CRM').name,
+      );
+    return { renameElement, readStoredName };
+  }
+
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  it('1 s after it', async () => {
+    const { readStoredName } = await editCanvas();
+
+    await advanceTime(1000);
+
+    expect(await readStoredName()).toBe('ERP');
+  });
+
+  it('not while further edits follow', async () => {
+    const { renameElement, readStoredName } = await editCanvas();
+
+    await advanceTime(600);
+    await renameElement('HR');
+    await advanceTime(600);
+
+    expect(await readStoredName()).toBe('CRM');
+  });
+
+  it('at once when the app goes to the background', async () => {
+    AppState.addEventListener.mockClear();
+    const { readStoredName } = await editCanvas();
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls
+        .filter(([event]) => event === 'change')
+        .forEach(([, listener]) => listener('background')),
+    );
+
+    expect(await readStoredName()).toBe('ERP');
+  });
+
+  it.each(['Save', 'Back'])('at once on %s', async (label) => {
+    const { readStoredName } = await editCanvas();
+
+    await act(async () => fireEvent.press(screen.getByLabelText(label)));
+    await advanceTime(500);
+
+    expect(await readStoredName()).toBe('ERP');
+  });
+});
+
+it('keeps a free canvas through a render error', async () => {
+  const { stores } = await renderWithCanvases(['Landscape'], { tier: 'free' });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  // An object is not a valid React child, so rendering this toast throws.
+  await act(async () => stores.feedback.getState().showToast({ tone: 'info', title: {} }));
+
+  await pressLabel('Back to canvases');
+
+  await waitFor(() => expect(screen.getByLabelText('Open Landscape')).toBeOnTheScreen());
+  consoleError.mockRestore();
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ElementTile } from '../../canvas/ElementTile';
+import { TEMPLATES, type Template } from '../../model/templates';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
+
+interface TemplateGalleryProps {
+  cardWidth: number;
+  onSelect(template: Template): void;
+}
+
+export function TemplateGallery({ cardWidth, onSelect }: TemplateGalleryProps) {
+  return (
+    <View style={styles.gallery}>
+      <AppText role="heading" variant="sectionTitle">
+        Start from a template
+      </AppText>
+      <View style={styles.cards}>
+        {TEMPLATES.map((template) => (
+          <Card key={template.name} style={{ width: cardWidth }}>
+            <Touchable
+              aria-label={`Template: ${template.name}`}
+              onPress={() => onSelect(template)}
+              style={styles.content}
+            >
+              <View style={styles.tiles}>
+                {template.featuredTypes.map((type) => (
+                  <ElementTile key={type} type={type} size={36} />
+                ))}
+              </View>
+              <AppText variant="cardTitle">{template.name}</AppText>
+              <AppText variant="caption" color="mutedText">
+                {template.summary}
+              </AppText>
+            </Touchable>
+          </Card>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { gap: SPACING.lg, marginTop: SPACING.sm },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
+  content: { gap: 2, padding: SPACING.lg - 2 },
+  tiles: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.xs + 2 },
+});

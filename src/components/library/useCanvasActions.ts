@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useStores } from '../../context/appContext';
+import { copyModel } from '../../model/copyModel';
+import { createEmptyModel } from '../../model/defaults';
+import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';
+import type { Model } from '../../model/records';
+import { buildStarterModel } from '../../model/starterModel';
+import type { Template } from '../../model/templates';
+import { formatCount } from '../../model/wording';
+import type { CanvasSummary } from '../../stores/canvasSession';
+
+export type CanvasActions = ReturnType<typeof useCanvasActions>;
+
+export function useCanvasActions() {
+  const stores = useStores();
+  const navigation = useNavigation();
+
+  return useMemo(() => {
+    const library = stores.library.getState();
+    const feedback = stores.feedback.getState();
+
+    function addCanvas(model: Model): boolean {
+      const result = library.addCanvas(model);
+      if (result.code === 'canvasLimitReached') feedback.openUpgrade();
+      if (result.code === 'elementLimitExceeded') {
+        feedback.showToast({
+          tone: 'warning',
+          title: 'Too large for a free canvas',
+          detail: `It is ${formatCount(result.excessElementCount, 'element')} over the limit.`,
+          action: { label: 'See Pro', onPress: feedback.openUpgrade },
+        });
+      }
+      return result.code === 'added';
+    }
+
+    function openCanvas(canvasId: string): void {
+      navigation.navigate('Editor', { canvasId });
+    }
+
+    /** The first tap of a double tap moves the focus to the editor, so the second creates nothing. */
+    function addAndOpenCanvas(model: Model): void {
+      if (navigation.isFocused() && addCanvas(model)) openCanvas(model.canvas.id);
+    }
+
+    function reportFailure(title: string, task: Promise<unknown>): void {
+      task.catch(() =>
+        feedback.showToast({
+          tone: 'error',
+          title,
+          detail: "Lintel couldn't reach its stored data. Nothing was changed.",
+        }),
+      );
+    }
+
+    async function renameCanvas({ id, name: initialValue }: CanvasSummary): Promise<void> {
+      const name = await feedback.requestText({
+        title: 'Rename canvas',
+        label: 'Name',
+        initialValue,
+        confirmLabel: 'Rename',
+        maxLength: MAX_CANVAS_NAME_LENGTH,
+      });
+      if (name === undefined) return;
+      (await library.openCanvas(id))
+        .getState()
+        .execute([{ type: 'updateCanvas', fields: { name } }]);
+      await library.saveCanvas(id);
+    }
+
+    async function duplicateCanvas({ id }: CanvasSummary): Promise<void> {
+      addCanvas(copyModel((await library.openCanvas(id)).getState().model));
+    }
+
+    async function deleteCanvas({ id, name }: CanvasSummary): Promise<void> {
+      const isConfirmed = await feedback.requestConfirmation({
+        title: `Delete “${name}”?`,
+        message: "Its elements, views and chats are deleted with it. This can't be undone.",
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (isConfirmed) await library.deleteCanvas(id);
+    }
+
+    return {
+      openCanvas,
+      createCanvas: () =>
+        addAndOpenCanvas(createEmptyModel({ gridSize: stores.settings.getState().gridSize })),
+      createFromTemplate: (template: Template) => addAndOpenCanvas(buildStarterModel(template)),
+      renameCanvas: (summary: CanvasSummary) =>
+        reportFailure("Couldn't rename the canvas", renameCanvas(summary)),
+      duplicateCanvas: (summary: CanvasSummary) =>
+        reportFailure("Couldn't duplicate the canvas", duplicateCanvas(summary)),
+      deleteCanvas: (summary: CanvasSummary) =>
+        reportFailure("Couldn't delete the canvas", deleteCanvas(summary)),
+    };
+  }, [stores, navigation]);
+}

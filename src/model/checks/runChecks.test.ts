@@ -1,0 +1,130 @@
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { createEmptyModel } from '../defaults';
+import { getFirstView } from '../queries';
+import { buildStarterModel } from '../starterModel';
+import { TEMPLATES } from '../templates';
+import { runChecks } from './runChecks';
+
+const soundModel = buildModel({
+  elements: {
+    CRM: 'ApplicationComponent',
+    Portal: 'ApplicationComponent',
+    Order: 'DataObject',
+    J: 'OrJunction',
+  },
+  relationships: [
+    ['CRM', 'access', 'Order'],
+    ['CRM', 'flow', 'J'],
+    ['J', 'flow', 'Portal'],
+  ],
+});
+
+/** Changes a relationship without the commands' rules, as an import can. */
+function overwriteRelationship(id, changes) {
+  return {
+    ...soundModel,
+    relationships: new Map(soundModel.relationships).set(id, {
+      ...soundModel.relationships.get(id),
+      ...changes,
+    }),
+  };
+}
+
+function editModel(...commands) {
+  return applyOrThrow(soundModel, commands);
+}
+
+const FAULTY_MODELS = {
+  'invalid-relationship': overwriteRelationship('CRM-access-Order', { type: 'triggering' }),
+  'mixed-junction': overwriteRelationship('J-flow-Portal', { type: 'serving' }),
+  'duplicate-element': editModel({ type: 'updateElement', id: 'Portal', fields: { name: 'crm' } }),
+  'unused-element': editModel({ type: 'createElement', id: 'Spare', elementType: 'Node' }),
+  'unused-relationship': editModel({ type: 'deleteRecords', ids: ['CRM-access-Order-connection'] }),
+  'empty-view': editModel({ type: 'createView', id: 'Empty' }),
+  'viewpoint-violation': applyOrThrow(soundModel, [
+    { type: 'createView', id: 'Goals', fields: { viewpoint: 'Motivation' } },
+    {
+      type: 'createNode',
+      id: 'stray',
+      viewId: 'Goals',
+      content: { kind: 'element', elementId: 'CRM' },
+      position: { x: 0, y: 0 },
+    },
+    {
+      type: 'createNode',
+      id: 'note',
+      viewId: 'Goals',
+      content: { kind: 'note' },
+      position: { x: 0, y: 200 },
+    },
+  ]),
+  'nesting-without-relationship': editModel({
+    type: 'setParent',
+    ids: ['Portal-node'],
+    parentId: 'CRM-node',
+  }),
+};
+
+const getRules = (model) => runChecks(model).map(({ rule }) => rule);
+
+it('finds nothing in a sound model', () => {
+  expect(runChecks(soundModel)).toEqual([]);
+});
+
+it('finds nothing in a new canvas', () => {
+  expect(runChecks(createEmptyModel())).toEqual([]);
+});
+
+it.each(Object.keys(FAULTY_MODELS))('finds %s and nothing else', (rule) => {
+  expect(getRules(FAULTY_MODELS[rule])).toEqual([rule]);
+});
+
+it.each([
+  'invalid-relationship',
+  'unused-element',
+  'unused-relationship',
+  'empty-view',
+  'viewpoint-violation',
+  'nesting-without-relationship',
+])('clears %s with its fix', (rule) => {
+  const [{ fix }] = runChecks(FAULTY_MODELS[rule]);
+
+  expect(getRules(applyOrThrow(FAULTY_MODELS[rule], fix.commands))).toEqual([]);
+});
+
+it('counts a relationship that nesting shows as used', () => {
+  const model = editModel(
+    { type: 'deleteRecords', ids: ['CRM-access-Order-connection'] },
+    { type: 'setParent', ids: ['Order-node'], parentId: 'CRM-node' },
+  );
+
+  expect(getRules(model)).toEqual([]);
+});
+
+it('finds a type that is invalid across a junction', () => {
+  const elements = new Map(soundModel.elements).set('Portal', {
+    ...soundModel.elements.get('Portal'),
+    type: 'Capability',
+  });
+
+  expect(runChecks({ ...soundModel, elements })).toMatchObject([
+    { rule: 'invalid-relationship', recordIds: ['J-flow-Portal'] },
+  ]);
+});
+
+it('recognises a viewpoint in the spelling of another tool', () => {
+  const model = editModel({
+    type: 'updateView',
+    id: getFirstView(soundModel).id,
+    fields: { viewpoint: 'information_structure' },
+  });
+
+  expect(getRules(model)).toEqual(['viewpoint-violation', 'viewpoint-violation']);
+});
+
+it.each(TEMPLATES.map((template) => [template.name, template]))(
+  'finds nothing in the template %s',
+  (_, template) => {
+    expect(runChecks(buildStarterModel(template))).toEqual([]);
+  },
+);

@@ -1,0 +1,179 @@
+import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
+import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
+import { getFirstView } from '../model/queries';
+import {
+  deleteCanvas,
+  listCanvasHeaders,
+  loadCanvas,
+  loadViewExcerpt,
+  saveCanvas,
+} from './canvasRepository';
+import { createDatabase } from './database';
+
+const original = buildModel({
+  elements: { CRM: 'ApplicationComponent', Sales: 'BusinessProcess', Server: 'Node' },
+  relationships: [['CRM', 'serving', 'Sales']],
+});
+const edited = applyOrThrow(original, [
+  { type: 'updateCanvas', fields: { name: 'Edited' } },
+  { type: 'deleteRecords', ids: ['Sales'] },
+  { type: 'updateElement', id: 'CRM', fields: { name: 'ERP' } },
+  { type: 'moveNodes', ids: ['Server-node'], offset: { x: 100, y: 0 } },
+]);
+const canvasId = original.canvas.id;
+
+function createHeader(model) {
+  return {
+    id: model.canvas.id,
+    name: model.canvas.name,
+    elementCount: model.elements.size,
+    activeViewId: getFirstView(model).id,
+    createdAt: 1,
+    updatedAt: 2,
+  };
+}
+
+async function openWithModel(model) {
+  const connection = await openSqlJsConnection();
+  const database = createDatabase(async () => connection);
+  await saveCanvas(database, createHeader(model), model);
+  return { connection, database };
+}
+
+it('loads the model that was saved', async () => {
+  const { database } = await openWithModel(original);
+
+  expect(await loadCanvas(database, canvasId)).toEqual(original);
+});
+
+it('loads the edited model after an incremental save', async () => {
+  const { database } = await openWithModel(original);
+
+  await saveCanvas(database, createHeader(edited), edited, original);
+
+  expect(await loadCanvas(database, canvasId)).toEqual(edited);
+});
+
+it('writes only the header and the changed row for one edit', async () => {
+  const { database, connection } = await openWithModel(original);
+  const readChangeCount = async () =>
+    (await connection.getRows('SELECT total_changes() AS count', []))[0].count;
+  const renamed = applyOrThrow(original, [
+    { type: 'updateElement', id: 'CRM', fields: { name: 'ERP' } },
+  ]);
+  const initialCount = await readChangeCount();
+
+  await saveCanvas(database, createHeader(renamed), renamed, original);
+
+  expect((await readChangeCount()) - initialCount).toBe(2);
+});
+
+it('stores quotes, SQL and control characters as text', async () => {
+  const name = `O'Neil"); DROP TABLE elements; -- \u0000\u001b 😀 \\u0041`;
+  const { database } = await openWithModel(
+    applyOrThrow(original, [{ type: 'updateElement', id: 'CRM', fields: { name } }]),
+  );
+
+  expect((await loadCanvas(database, canvasId)).elements.get('CRM').name).toBe(name);
+});
+
+it('keeps two canvases with the same record ids apart', async () => {
+  const { database } = await openWithModel(original);
+  const copy = { ...edited, canvas: { ...edited.canvas, id: 'copy' } };
+
+  await saveCanvas(database, createHeader(copy), copy);
+
+  expect(await loadCanvas(database, canvasId)).toEqual(original);
+});
+
+it('deletes the records with their canvas', async () => {
+  const { database, connection } = await openWithModel(original);
+
+  await deleteCanvas(database, canvasId);
+
+  expect(
+    await connection.getRows('SELECT id FROM elements UNION SELECT id FROM nodes', []),
+  ).toEqual([]);
+});
+
+it('loads only the shown elements for a thumbnail', async () => {
+  const { database } = await openWithModel(
+    applyOrThrow(original, [{ type: 'deleteRecords', ids: ['Server-node'] }]),
+  );
+
+  const excerpt = await loadViewExcerpt(database, canvasId, getFirstView(original).id);
+
+  expect([...excerpt.elements.keys()]).toEqual(['CRM', 'Sales']);
+});
+
+describe('faults', () => {
+  /** Lets `statementCount` statements through. Every later one never returns, as when the process ends. */
+  function terminateAfter(connection, statementCount, onTerminated) {
+    let remainingCount = statementCount;
+    const guard =
+      (method) =>
+      (...parameters) =>
+        remainingCount-- > 0 ? connection[method](...parameters) : new Promise(onTerminated);
+    return { execute: guard('execute'), run: guard('run'), getRows: guard('getRows') };
+  }
+
+  async function loadAfterTermination(statementCount) {
+    const { connection } = await openWithModel(original);
+    await new Promise((resolve) => {
+      const database = createDatabase(async () =>
+        terminateAfter(connection, statementCount, resolve),
+      );
+      saveCanvas(database, createHeader(edited), edited, original).then(resolve);
+    });
+    // Reopening a file discards its open transaction, which is what SQLite's journal is for.
+    await connection.execute('ROLLBACK').catch(() => undefined);
+    const reopened = createDatabase(() => openSqlJsConnection(connection.exportBytes()));
+    return [await listCanvasHeaders(reopened), await loadCanvas(reopened, canvasId)];
+  }
+
+  const getState = (model) => [[createHeader(model)], model];
+
+  it.each(Array.from({ length: 12 }, (_, index) => index))(
+    'holds the old state when the process ends after %i statements of a save',
+    async (statementCount) => {
+      expect(await loadAfterTermination(statementCount)).toEqual(getState(original));
+    },
+  );
+
+  it('holds the new state when the process ends after the commit', async () => {
+    expect(await loadAfterTermination(12)).toEqual(getState(edited));
+  });
+
+  it('keeps the stored canvas when the disk is full', async () => {
+    const { database, connection } = await openWithModel(original);
+    await connection.execute('PRAGMA max_page_count = 1');
+    const largeModel = { ...buildModelOfSize(300), canvas: original.canvas };
+
+    await expect(
+      saveCanvas(database, createHeader(largeModel), largeModel, original),
+    ).rejects.toThrow('database or disk is full');
+
+    expect(await loadCanvas(database, canvasId)).toEqual(original);
+  });
+
+  it.each([
+    ['truncated', `UPDATE elements SET data = '{"id": "CR' WHERE id = 'CRM'`],
+    ['emptied', `UPDATE elements SET data = '{}' WHERE id = 'CRM'`],
+    ['missing', `DELETE FROM elements WHERE id = 'CRM'`],
+  ])('refuses to load a canvas with a %s row', async (_, sql) => {
+    const { database, connection } = await openWithModel(original);
+
+    await connection.execute(sql);
+
+    await expect(loadCanvas(database, canvasId)).rejects.toThrow();
+  });
+
+  it('loads the other canvases beside a corrupt one', async () => {
+    const { database, connection } = await openWithModel(original);
+    await connection.execute(`UPDATE nodes SET data = 'corrupt'`);
+    const other = buildModelOfSize(2);
+    await saveCanvas(database, createHeader(other), other);
+
+    expect(await loadCanvas(database, other.canvas.id)).toEqual(other);
+  });
+});
