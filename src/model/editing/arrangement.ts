@@ -1,6 +1,7 @@
 import { getUnionBounds, type Point } from '../../geometry/bounds';
 import type { Command } from '../command';
-import { collectSubtreeIds, getChildNodes } from '../queries';
+import { followEndNodes, type BoundsChange } from '../connectionFollowing';
+import { collectSubtreeIds, getAttachedConnections, getChildNodes } from '../queries';
 import type { Model, ViewNode } from '../records';
 
 export type Axis = 'x' | 'y';
@@ -60,20 +61,28 @@ export function buildDistributeCommands(nodes: readonly ViewNode[], axis: Axis):
     });
 }
 
-/**
- * Gives every node the largest width and height among them, so no label or child loses room.
- * resizeNode would snap each node to a different size, so snapping is off for the batch.
- */
+/** Gives every node the largest width and height among them, so no label or child loses room. */
 export function buildSameSizeCommands(model: Model, nodes: readonly ViewNode[]): Command[] {
   const width = nodes.reduce((maximum, node) => Math.max(maximum, node.width), 0);
   const height = nodes.reduce((maximum, node) => Math.max(maximum, node.height), 0);
-  const resizeCommands = nodes
-    .filter((node) => node.width !== width || node.height !== height)
-    .map(({ id, x, y }): Command => ({ type: 'resizeNode', id, bounds: { x, y, width, height } }));
-  if (resizeCommands.length === 0 || !model.canvas.snapToGrid) return resizeCommands;
+  const resizedNodes = nodes.filter((node) => node.width !== width || node.height !== height);
+  const changes = new Map<string | undefined, BoundsChange>(
+    resizedNodes.map((node) => [node.id, { before: node, after: { ...node, width, height } }]),
+  );
+  const connections = new Set(resizedNodes.flatMap(({ id }) => getAttachedConnections(model, id)));
+  // resizeNode would snap nodes that are off the grid to different sizes.
   return [
-    { type: 'updateCanvas', fields: { snapToGrid: false } },
-    ...resizeCommands,
-    { type: 'updateCanvas', fields: { snapToGrid: true } },
+    {
+      type: 'setGeometry',
+      nodes: resizedNodes.map((node) => ({ ...node, width, height })),
+      connections: [...connections].map((connection) => ({
+        ...followEndNodes(
+          connection,
+          changes.get(connection.sourceId),
+          changes.get(connection.targetId),
+        ),
+        id: connection.id,
+      })),
+    },
   ];
 }

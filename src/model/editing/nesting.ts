@@ -13,13 +13,10 @@ import {
   type RelationshipOptions,
 } from './connecting';
 
-/** The relationships that nesting can stand for, from the outer element to the inner one. */
-const NESTING_TYPES: readonly RelationshipType[] = [
-  'composition',
-  'aggregation',
-  'assignment',
-  'realization',
-  'access',
+/** What nesting can stand for, from the outer element to the inner one: usually, and less often. */
+const NESTING_TYPE_GROUPS: readonly (readonly RelationshipType[])[] = [
+  ['composition', 'aggregation', 'assignment'],
+  ['realization', 'access'],
 ];
 
 export const CONTAINER_PADDING = 20;
@@ -50,9 +47,11 @@ export function getNestingOffer(
   const [first] = pairs;
   if (!parent || !first) return undefined;
 
-  const types = first.validTypes.filter(
-    (type) =>
-      NESTING_TYPES.includes(type) && pairs.every(({ validTypes }) => validTypes.includes(type)),
+  const sharedTypes = first.validTypes.filter((type) =>
+    pairs.every(({ validTypes }) => validTypes.includes(type)),
+  );
+  const types = NESTING_TYPE_GROUPS.flatMap((group) =>
+    sharedTypes.filter((type) => group.includes(type)),
   );
   if (types.length === 0) return undefined;
   const source = summarizeEnd(model, first.ends.sourceId);
