@@ -52,50 +52,56 @@ export function NotationGuideScreen() {
     );
   }
 
-  if (topic) {
-    return (
-      <Page
-        key={topic.type}
-        name="NotationGuide"
-        title={describeTopic(topic).label}
-        onBack={() => setTopicStack(topicStack.slice(0, -1))}
-      >
-        <TopicDetail topic={topic} onSelect={openTopic} />
-      </Page>
-    );
-  }
+  // The list stays mounted under a topic, so that it keeps its scroll position.
   return (
-    <Page
-      name="NotationGuide"
-      title="Notation guide"
-      subtitle="What each ArchiMate type means, and what it can connect to."
-    >
-      <View style={styles.controls}>
-        <Card style={styles.control}>
-          <SegmentedControl
-            label="Chapter"
-            options={CHAPTERS}
-            value={chapter}
-            onChange={(value) => {
-              setChapter(value);
-              setQuery('');
-            }}
-          />
-        </Card>
-        <SearchField
-          placeholder="Search the guide"
-          value={query}
-          onChangeText={setQuery}
-          isOutlined
-          style={styles.control}
-        />
+    <>
+      <View aria-hidden={topic !== undefined} style={styles.fill}>
+        <Page
+          name="NotationGuide"
+          title="Notation guide"
+          subtitle="What each ArchiMate type means, and what it can connect to."
+        >
+          <View style={styles.controls}>
+            <Card style={styles.control}>
+              <SegmentedControl
+                label="Chapter"
+                options={CHAPTERS}
+                value={chapter}
+                onChange={(value) => {
+                  setChapter(value);
+                  setQuery('');
+                }}
+              />
+            </Card>
+            <SearchField
+              placeholder="Search the guide"
+              value={query}
+              onChangeText={setQuery}
+              isOutlined
+              style={styles.control}
+            />
+          </View>
+          {renderChapter()}
+        </Page>
       </View>
-      {renderChapter()}
-    </Page>
+      {topic && (
+        <View style={StyleSheet.absoluteFill}>
+          <Page
+            key={topic.type}
+            name="NotationGuide"
+            title={describeTopic(topic).label}
+            onBack={() => setTopicStack(topicStack.slice(0, -1))}
+          >
+            <TopicDetail topic={topic} onSelect={openTopic} />
+          </Page>
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   control: { flexGrow: 1, flexBasis: 300 },
 });

@@ -8,7 +8,7 @@ export default [
       await app.tapLabel('Notation guide');
       await captureState('elements');
       await app.tapLabel('Business actor');
-      await app.tapLabel(/^Assignment: it is assigned to/);
+      await app.tapLabel(/^It is assigned to/);
       await captureState('element');
       await app.tapLabel('Back');
       await app.tapLabel('Relationships');

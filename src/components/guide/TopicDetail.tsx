@@ -5,11 +5,7 @@ import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
 import { formatCount, getRelationshipPhrase } from '../../model/wording';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import { LAYER_LABELS } from '../../notation/layers';
-import {
-  RELATIONSHIP_DEFINITIONS,
-  RELATIONSHIP_TYPES,
-  type RelationshipType,
-} from '../../notation/relationshipTypes';
+import { RELATIONSHIP_TYPES, type RelationshipType } from '../../notation/relationshipTypes';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -70,7 +66,7 @@ function ElementConnections({ type, onSelect }: { type: ElementType; onSelect: S
       <RowGroup>
         {RELATIONSHIP_TYPES.map((relationshipType) => {
           const types = getPartnerTypes(type, relationshipType, direction);
-          const title = `${RELATIONSHIP_DEFINITIONS[relationshipType].label}: it ${getRelationshipPhrase({ type: relationshipType }, direction)}…`;
+          const title = `It ${getRelationshipPhrase({ type: relationshipType }, direction)}`;
           return (
             types.some((partner) => partner !== 'Grouping') && (
               <TypeSetRow

@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -9,6 +9,12 @@ import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Card } from './Card';
+
+/** An `entering` animation would hide the content for its first frame, and defeat autoFocus. */
+const FADE_IN = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: TRANSITION_DURATION_MS,
+};
 
 interface DialogProps {
   title: string;
@@ -26,7 +32,7 @@ export function Dialog({ title, onCancel, children }: DialogProps) {
         <Backdrop />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaView style={styles.center}>
-            <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)} style={styles.frame}>
+            <Animated.View style={[styles.frame, FADE_IN]}>
               <Card isFloating style={styles.card}>
                 <ScrollView
                   keyboardShouldPersistTaps="handled"
