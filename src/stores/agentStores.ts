@@ -1,15 +1,24 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Services } from '../services/services';
+import { createChatActionStore, type ChatActions } from './chatActionStore';
+import { createChatDataStore, type ChatDataStore } from './chatDataStore';
 import type { CoreStores } from './coreStores';
 import type { ProviderStores } from './providerStores';
+import { createSkillPackStore, type SkillPackStore } from './skillPackStore';
 
 export interface AgentStores {
-  /** Starts an agent run on the canvas, in its chat's current mode and skill pack. */
-  chats: { getState(): { sendMessage(canvasId: string, text: string): Promise<void> } };
+  chatData: ChatDataStore;
+  chats: StoreApi<ChatActions>;
+  skillPacks: SkillPackStore;
 }
 
 export function createAgentStores(
   _services: Services,
-  _stores: CoreStores & ProviderStores,
+  stores: CoreStores & ProviderStores,
 ): AgentStores {
-  return { chats: { getState: () => ({ sendMessage: async () => undefined }) } };
+  const chatData = createChatDataStore(stores);
+  const skillPacks = createSkillPackStore(stores.database);
+  const chats = createChatActionStore({ ...stores, chatData, skillPacks });
+  return { chatData, chats, skillPacks };
 }

@@ -1,0 +1,42 @@
+import type {
+  ChatResult,
+  ModelFailure,
+  ModelMessage,
+  ToolDefinition,
+} from '../services/modelClient';
+import type { Run } from './run';
+
+const MAX_RETRY_COUNT = 3;
+const FIRST_BACKOFF_DELAY_MS = 2000;
+/** A longer stated delay fails the message, so that the chat is not blocked by a countdown. */
+const MAX_RETRY_DELAY_MS = 120_000;
+
+/** Undefined when the failure is not retried automatically. */
+function getRetryDelayMs(failure: ModelFailure, retryCount: number): number | undefined {
+  const isTransient = failure.code === 'rateLimited' || failure.code === 'overloaded';
+  if (!isTransient || retryCount >= MAX_RETRY_COUNT) return undefined;
+  const statedDelayMs = failure.code === 'rateLimited' ? failure.retryAfterMs : undefined;
+  const delayMs = statedDelayMs ?? FIRST_BACKOFF_DELAY_MS * 2 ** retryCount;
+  return delayMs <= MAX_RETRY_DELAY_MS ? delayMs : undefined;
+}
+
+/** One model call, repeated after a countdown while the provider is rate limited or overloaded. */
+export async function requestReply(
+  { client, chat, signal }: Run,
+  agentRole: string,
+  messages: readonly ModelMessage[],
+  tools: readonly ToolDefinition[],
+): Promise<ChatResult> {
+  for (let retryCount = 0; !signal.aborted; retryCount += 1) {
+    chat.setActivity({ agentRole, failure: undefined, retryAt: undefined });
+    const result = await client.chat(messages, tools, signal);
+    if (signal.aborted) break;
+    if (result.isOk) return result;
+
+    const delayMs = getRetryDelayMs(result.failure, retryCount);
+    if (delayMs === undefined) return result;
+    chat.setActivity({ agentRole, failure: result.failure, retryAt: Date.now() + delayMs });
+    await chat.waitForRetry(delayMs);
+  }
+  return { isOk: false, failure: { code: 'cancelled' } };
+}

@@ -1,0 +1,42 @@
+import type { BatchResult } from '../model/applyCommands';
+import type { Command } from '../model/command';
+import type { RecordDiff } from '../model/diff';
+import type { Tier } from '../model/limits';
+import type { Model } from '../model/records';
+import type { ModelClient } from '../services/modelClient';
+import type { ChatMessage, ChatMode, MessageContent, PlanStep } from './chat';
+import type { SkillPack } from './skillPack';
+
+/** The one canvas that a run may read and change. */
+export interface RunCanvas {
+  /** The user's selection when the run began. */
+  selectedIds: readonly string[];
+  getState(): { model: Model; tier: Tier };
+  /** The view that receives new elements. */
+  getViewId(): string;
+  /** Applies the commands as one undo step, and continues on `viewId`. */
+  executeBatch(commands: readonly Command[], viewId: string): BatchResult & { stepId?: string };
+  /** Asks the user whether the removals in `diff` may happen. */
+  confirmDeletion(agentRole: string, diff: RecordDiff): Promise<boolean>;
+}
+
+/** The chat that a run reports to. */
+export interface RunChat {
+  getMessages(): readonly ChatMessage[];
+  postMessage(content: MessageContent): void;
+  updatePlan(messageId: string, plan: readonly PlanStep[]): void;
+  /** Updates the pending message. */
+  setActivity(activity: Pick<MessageContent, 'agentRole' | 'failure' | 'retryAt'>): void;
+  /** Resolves after `delayMs`, or earlier when the user presses Retry or the run is stopped. */
+  waitForRetry(delayMs: number): Promise<void>;
+}
+
+/** The work on one request. Once `signal` is aborted, it changes neither canvas nor chat. */
+export interface Run {
+  client: ModelClient;
+  mode: ChatMode;
+  pack: SkillPack;
+  canvas: RunCanvas;
+  chat: RunChat;
+  signal: AbortSignal;
+}

@@ -1,0 +1,24 @@
+import { describeRejection, type Rejection } from '../../model/rejection';
+
+function formatTypes(types: readonly string[]): string {
+  return types.join(', ') || 'none';
+}
+
+/** The rejection with what an agent needs to repair its call. */
+export function explainRejection(rejection: Rejection): string {
+  switch (rejection.code) {
+    case 'invalidRelationship': {
+      const { relationshipType, allowedTypes, reverseAllowedTypes } = rejection;
+      const reverseHint = reverseAllowedTypes.includes(relationshipType)
+        ? 'It is valid with source and target swapped.'
+        : `Valid with source and target swapped: ${formatTypes(reverseAllowedTypes)}.`;
+      return `${relationshipType} is not valid from this source to this target. Valid types: ${formatTypes(allowedTypes)}. ${reverseHint}`;
+    }
+    case 'recordNotFound':
+      return 'The user removed something that this call needs. Read the model again.';
+    default: {
+      const { title, detail } = describeRejection(rejection);
+      return `${title}. ${detail}`;
+    }
+  }
+}

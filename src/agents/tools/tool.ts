@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import type { JsonSchema } from '../../services/modelClient';
+import type { Workspace } from './workspace';
+
+/** Rejects one tool call. The message goes to the agent and says how to repair the call. */
+export class ToolError extends Error {}
+
+export interface ToolContext {
+  workspace: Workspace;
+  maxResultLength: number;
+  /** True when the user refused this batch's deletions. */
+  isDeletionDeclined: boolean;
+  specialistRoles: readonly string[];
+  signal: AbortSignal;
+}
+
+interface ToolDescriptor {
+  /** For the user. */
+  label: string;
+  /** For the agent. */
+  description: string;
+  isEditing: boolean;
+}
+
+export interface Tool extends ToolDescriptor {
+  getParameters(): JsonSchema;
+  /** Resolves with the text for the agent, or rejects with a ToolError. */
+  run(rawArguments: unknown, context: ToolContext): Promise<string>;
+}
+
+function normalizeKeyword(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
+    .replace('isation', 'ization');
+}
+
+/** An enum that also accepts "application_component" and "realisation", as models write them. */
+export function createKeywordSchema<const Value extends string>(values: readonly Value[]) {
+  const findValue = (input: unknown) =>
+    values.find((value) => normalizeKeyword(value) === normalizeKeyword(String(input))) ?? input;
+  return z.preprocess(findValue, z.enum(values));
+}
+
+/** Models send null for an optional argument that they mean to omit. */
+function omitNullArguments(rawArguments: unknown): unknown {
+  if (typeof rawArguments !== 'object') return rawArguments;
+  return Object.fromEntries(
+    Object.entries(rawArguments ?? {}).filter(([, value]) => value !== null),
+  );
+}
+
+/** Some providers reject `$schema` and `additionalProperties`. */
+function toPortableSchema(schema: z.ZodType): JsonSchema {
+  const jsonSchema = z.toJSONSchema(schema, {
+    override: (context) => delete context.jsonSchema.additionalProperties,
+  });
+  return Object.fromEntries(Object.entries(jsonSchema).filter(([key]) => key !== '$schema'));
+}
+
+export function defineTool<Schema extends z.ZodType>({
+  schema,
+  run,
+  ...descriptor
+}: ToolDescriptor & {
+  schema: Schema;
+  run(parsedArguments: z.output<Schema>, context: ToolContext): string | Promise<string>;
+}): Tool {
+  return {
+    ...descriptor,
+    getParameters: () => toPortableSchema(schema),
+    async run(rawArguments, context) {
+      const parsed = schema.safeParse(omitNullArguments(rawArguments ?? {}));
+      if (!parsed.success)
+        throw new ToolError(`Invalid arguments.\n${z.prettifyError(parsed.error)}`);
+      return run(parsed.data, context);
+    },
+  };
+}

@@ -1,0 +1,123 @@
+import { buildPlacementCommands } from '../../layout/placement';
+import { applyCommands } from '../../model/applyCommands';
+import type { Command } from '../../model/command';
+import { compareModels, type RecordDiff } from '../../model/diff';
+import { createId } from '../../model/ids';
+import type { Tier } from '../../model/limits';
+import { getElementNodes, getRelationshipConnections } from '../../model/queries';
+import type { Model, ViewConnection, ViewNode } from '../../model/records';
+import type { PlanStep } from '../chat';
+import { explainRejection } from './rejectionText';
+import { ToolError } from './tool';
+
+export interface Arrangement {
+  algorithm: 'layered' | 'grid';
+  elementCount: number;
+}
+
+function toCreateCommand(connection: ViewConnection): Command {
+  const { id, viewId, relationshipId, sourceId = '', targetId = '' } = connection;
+  return { type: 'createConnection', id, viewId, relationshipId, sourceId, targetId };
+}
+
+/** The dry run of one batch: the model as its calls have left it, and the commands that got there. */
+export class Workspace {
+  readonly commands: Command[] = [];
+  model: Model;
+  arrangement?: Arrangement;
+  plan?: readonly PlanStep[];
+
+  private readonly queuedElementIds = new Set<string>();
+  private readonly queuedRelationshipIds = new Set<string>();
+
+  constructor(
+    private readonly baseModel: Model,
+    private readonly tier: Tier,
+    public viewId: string,
+  ) {
+    this.model = baseModel;
+  }
+
+  getDiff(): RecordDiff {
+    return compareModels(this.baseModel, this.model);
+  }
+
+  /** Applies all the commands, or none and throws a ToolError. */
+  applyCommands(commands: readonly Command[]): void {
+    const { model, diff, rejections } = applyCommands(this.model, commands, this.tier);
+    const rejection = rejections.find(Boolean);
+    if (rejection) throw new ToolError(explainRejection(rejection));
+    this.model = model;
+
+    // showRelationships generates new ids on every application, but a later layout refers to these.
+    const explicitCommands = commands.filter(({ type }) => type !== 'showRelationships');
+    this.commands.push(...explicitCommands);
+    if (explicitCommands.length < commands.length) {
+      const added = diff.connections.flatMap(({ before, after }) => (!before && after) || []);
+      this.commands.push(...added.map(toCreateCommand));
+    }
+  }
+
+  /** The element's nodes on the working view. */
+  findNodes(elementId: string): ViewNode[] {
+    return getElementNodes(this.model, elementId).filter(({ viewId }) => viewId === this.viewId);
+  }
+
+  /** Placement waits for the end of the batch, when the element's neighbours are known. */
+  queueElement(elementId: string): void {
+    this.queuedElementIds.add(elementId);
+  }
+
+  queueRelationship(relationshipId: string): void {
+    this.queuedRelationshipIds.add(relationshipId);
+  }
+
+  switchView(viewId: string): void {
+    this.flushPlacements();
+    this.viewId = viewId;
+  }
+
+  /** Shows the queued records on the working view, without moving what is already there. */
+  flushPlacements(): void {
+    const relationships = [...this.queuedRelationshipIds].flatMap(
+      (id) => this.model.relationships.get(id) ?? [],
+    );
+    const isShown = (id: string) => this.queuedElementIds.has(id) || this.findNodes(id).length > 0;
+    const endIds = relationships
+      .map(({ sourceId, targetId }) => [sourceId, targetId])
+      .filter((ids) => ids.some(isShown));
+    const elementIds = [...new Set([...this.queuedElementIds, ...endIds.flat()])].filter(
+      (id) => this.model.elements.has(id) && this.findNodes(id).length === 0,
+    );
+    this.queuedElementIds.clear();
+    this.queuedRelationshipIds.clear();
+
+    if (elementIds.length > 0)
+      this.applyCommands(buildPlacementCommands(this.model, this.viewId, elementIds, {}));
+    this.applyCommands(relationships.flatMap((item) => this.buildConnectionCommands(item)));
+  }
+
+  private buildConnectionCommands(relationship: {
+    id: string;
+    sourceId: string;
+    targetId: string;
+  }): Command[] {
+    const { viewId } = this;
+    const [source] = this.findNodes(relationship.sourceId);
+    const [target] = this.findNodes(relationship.targetId);
+    const isDrawn = getRelationshipConnections(this.model, relationship.id).some(
+      (connection) => connection.viewId === viewId,
+    );
+    if (!source || !target || isDrawn) return [];
+    const ends = { sourceId: source.id, targetId: target.id };
+    return [
+      {
+        type: 'createConnection',
+        id: createId(),
+        viewId,
+        relationshipId: relationship.id,
+        ...ends,
+      },
+    ];
+  }
+}

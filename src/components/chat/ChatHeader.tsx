@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isRunning, type Chat } from '../../agents/chat';
+import { useStores } from '../../context/appContext';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useSizeClass } from '../../hooks/useSizeClass';
+import type { MenuItem } from '../../stores/feedbackStore';
+import { selectSkillPack } from '../../stores/skillPackStore';
+import { createStyleHook } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { IconButton } from '../ui/IconButton';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { SelectField } from '../ui/SelectField';
+
+const MODE_OPTIONS = [
+  { value: 'single', label: 'Single' },
+  { value: 'multi', label: 'Multi' },
+] as const;
+
+export function ChatHeader({ chat, onClose }: { chat: Chat; onClose(): void }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { chats, skillPacks } = useStores();
+  const { requestConfirmation } = useFeedback();
+  const { canvasId, mode, skillPackId } = chat.session;
+  const pack = useStore(skillPacks, (state) => selectSkillPack(state, skillPackId));
+  const { updateSession, clearMessages } = chats.getState();
+  // On a tablet the toolbar's AI button closes the panel, which leaves this row to the pack's name.
+  const hasCloseButton = useSizeClass() === 'phone';
+
+  async function confirmClearing() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Clear this chat?',
+      message: 'Its messages are deleted. The canvas stays as it is.',
+      confirmLabel: 'Clear',
+      isDestructive: true,
+    });
+    if (isConfirmed) clearMessages(canvasId);
+  }
+
+  const getItems = (): MenuItem[] => [
+    ...skillPacks.getState().packs.map(({ id, name }) => ({
+      label: name,
+      isChecked: id === pack.id,
+      onPress: () => updateSession(canvasId, { skillPackId: id }),
+    })),
+    {
+      label: 'Manage skill packs',
+      icon: 'extension-puzzle-outline',
+      hasDividerAbove: true,
+      onPress: () => navigation.navigate('SkillPacks'),
+    },
+    {
+      label: 'Clear chat',
+      icon: 'trash-outline',
+      isDestructive: true,
+      isDisabled: chat.messages.length === 0,
+      onPress: () => void confirmClearing(),
+    },
+  ];
+
+  return (
+    <View style={[styles.header, hasCloseButton && styles.closable]}>
+      <SegmentedControl
+        label="Agent mode"
+        options={MODE_OPTIONS}
+        value={mode}
+        disabled={isRunning(chat)}
+        onChange={(nextMode) => updateSession(canvasId, { mode: nextMode })}
+      />
+      <SelectField
+        label="Skill pack"
+        valueLabel={pack.name}
+        getItems={getItems}
+        disabled={isRunning(chat)}
+        style={styles.pack}
+      />
+      {hasCloseButton && (
+        <IconButton
+          icon="close-outline"
+          label="Close panel"
+          color="mutedText"
+          style={styles.close}
+          onPress={onClose}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  closable: { paddingTop: SPACING.xs, paddingLeft: SPACING.md, paddingRight: 0 },
+  pack: { flex: 1 },
+  close: { marginLeft: -SPACING.sm },
+}));

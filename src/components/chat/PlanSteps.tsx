@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { PlanStep } from '../../agents/chat';
+import { SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { AppText, type ColorName } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+
+type StepState = PlanStep['status'] | 'active';
+
+const STEP_LOOKS: Record<StepState, { icon: IconName; color: ColorName; label: string }> = {
+  pending: { icon: 'ellipse-outline', color: 'mutedText', label: 'not started' },
+  active: { icon: 'radio-button-on', color: 'accent', label: 'in progress' },
+  done: { icon: 'checkmark', color: 'success', label: 'done' },
+  unfinished: { icon: 'alert-circle-outline', color: 'warning', label: 'unfinished' },
+  skipped: { icon: 'remove', color: 'mutedText', label: 'skipped' },
+};
+
+export function PlanSteps({ plan, isRunning }: { plan: readonly PlanStep[]; isRunning: boolean }) {
+  const activeIndex = isRunning ? plan.findIndex(({ status }) => status === 'pending') : -1;
+  return (
+    <View role="list" style={styles.steps}>
+      {plan.map(({ title, status }, index) => {
+        const { icon, color, label } = STEP_LOOKS[index === activeIndex ? 'active' : status];
+        return (
+          <View
+            key={index}
+            accessible
+            role="listitem"
+            aria-label={`${title}, ${label}`}
+            style={styles.step}
+          >
+            <View style={styles.icon}>
+              <Icon name={icon} size={16} color={color} />
+            </View>
+            <AppText color={color === 'mutedText' ? color : 'primaryText'} style={styles.title}>
+              {title}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: SPACING.xs },
+  step: { flexDirection: 'row', gap: SPACING.sm },
+  icon: { height: TEXT_STYLES.body.lineHeight, justifyContent: 'center' },
+  title: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { ChatMessage } from '../../agents/chat';
+import { useStores } from '../../context/appContext';
+import { useColors } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { useCanvasId } from './useChat';
+
+/** Stop has its own row: in place of Send, the second tap of a double tap would end the run. */
+export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }) {
+  const { chats } = useStores();
+  const canvasId = useCanvasId();
+  const { agentRole = 'The agent', retryAt } = pendingMessage;
+  return (
+    <View style={styles.bar}>
+      <ActivityIndicator size="small" color={useColors().accent} aria-label="Working" />
+      <AppText
+        role="status"
+        variant="label"
+        color="mutedText"
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {agentRole} is {retryAt === undefined ? 'working' : 'waiting'}…
+      </AppText>
+      <Button
+        variant="link"
+        icon="stop-circle-outline"
+        label="Stop"
+        onPress={() => chats.getState().stopRun(canvasId)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg + SPACING.xs,
+    paddingRight: SPACING.lg,
+  },
+  text: { flex: 1 },
+});

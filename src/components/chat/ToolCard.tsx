@@ -1,0 +1,114 @@
+import { View } from 'react-native';
+
+import type { AppliedBatch } from '../../agents/chat';
+import { useStores } from '../../context/appContext';
+import { useEditor, useEditorState } from '../../context/editorContext';
+import { undoBatch } from '../../stores/batchUndo';
+import { createStyleHook } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+export function ToolCard({ messageId, batch }: { messageId: string; batch: AppliedBatch }) {
+  const styles = useStyles();
+  const stores = useStores();
+  const editor = useEditor();
+  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const { title, detail, diff, isUndone } = batch;
+
+  function revealChanges() {
+    const { model, setActiveView, setSelection, requestReveal, revealRecord } = editor.getState();
+    const items = [
+      ...(diff?.nodes ?? []).flatMap(({ id }) => model.nodes.get(id) ?? []),
+      ...(diff?.connections ?? []).flatMap(({ id }) => model.connections.get(id) ?? []),
+    ];
+    const viewId = items[0]?.viewId;
+    if (viewId === undefined)
+      return revealRecord(diff?.elements[0]?.id ?? diff?.views[0]?.id ?? '');
+    const ids = items.filter((item) => item.viewId === viewId).map(({ id }) => id);
+    setActiveView(viewId);
+    setSelection(ids);
+    requestReveal(ids);
+  }
+
+  const summary = (
+    <>
+      <Icon
+        name={isUndone ? 'arrow-undo-circle-outline' : 'checkmark-circle'}
+        size={18}
+        color={isUndone ? 'mutedText' : 'success'}
+      />
+      <View style={styles.texts}>
+        <AppText
+          variant="emphasis"
+          color={isUndone ? 'mutedText' : 'primaryText'}
+          numberOfLines={2}
+          style={isUndone && styles.struck}
+        >
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  const isRevertible = diff !== undefined && !isUndone;
+  return (
+    <View style={[styles.card, !isUndone && styles.applied]}>
+      {isRevertible ? (
+        <Touchable
+          aria-label={`Show on the canvas: ${title} ${detail}`}
+          onPress={revealChanges}
+          style={styles.summary}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      {isRevertible && (
+        <Button
+          variant="link"
+          label="Undo"
+          aria-label={`Undo: ${title}`}
+          disabled={isReadOnly}
+          onPress={() => void undoBatch(editor, messageId, stores)}
+        />
+      )}
+      {isUndone && (
+        <AppText variant="label" color="mutedText">
+          Undone
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.lg,
+  },
+  applied: { backgroundColor: colors.insetBackground },
+  summary: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm + 2,
+  },
+  texts: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+}));
