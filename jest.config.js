@@ -44,7 +44,11 @@ function createNativeProject(platform) {
       '@shopify/react-native-skia/jestSetup.js',
       '<rootDir>/test/support/setUpNative.ts',
     ],
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      // Jest resolves this package's Node build, which fails with Expo's UTF-8-only TextDecoder.
+      '^@exodus/bytes/utf16.js$': '<rootDir>/node_modules/@exodus/bytes/utf16.native.js',
+    },
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
   };
 }

@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '../services/services';
 import { createChatActionStore, type ChatActions } from './chatActionStore';
 import { createChatDataStore, type ChatDataStore } from './chatDataStore';
 import type { CoreStores } from './coreStores';
@@ -13,10 +12,7 @@ export interface AgentStores {
   skillPacks: SkillPackStore;
 }
 
-export function createAgentStores(
-  _services: Services,
-  stores: CoreStores & ProviderStores,
-): AgentStores {
+export function createAgentStores(stores: CoreStores & ProviderStores): AgentStores {
   const chatData = createChatDataStore(stores);
   const skillPacks = createSkillPackStore(stores.database);
   const chats = createChatActionStore({ ...stores, chatData, skillPacks });
