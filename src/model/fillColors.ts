@@ -4,7 +4,7 @@
  */
 export const FILL_COLORS = [
   { label: 'Blue', hex: '#7db8ff' },
-  { label: 'Orange', hex: '#ffb25e' },
+  { label: 'Orange', hex: '#ffab57' },
   { label: 'Green', hex: '#7fd68d' },
   { label: 'Pink', hex: '#ff9ecb' },
   { label: 'Yellow', hex: '#f7e14f' },

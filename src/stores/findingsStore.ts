@@ -1,8 +1,6 @@
 import type { Finding } from '../model/checks/finding';
-import { runChecks } from '../model/checks/runChecks';
+import { CHECKS } from '../model/checks/runChecks';
 import type { EditorStore } from './editorStore';
-
-const CHECKS = [runChecks];
 
 /** The pause in editing after which the checks run again. */
 const CHECK_DELAY_MS = 300;

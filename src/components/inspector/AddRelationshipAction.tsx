@@ -2,12 +2,14 @@ import { useState } from 'react';
 
 import { useEditorState } from '../../context/editorContext';
 import type { ViewNode } from '../../model/records';
+import { useConnecting } from '../editor/useConnecting';
 import { ActionRow } from './InspectorRows';
 import { RelationshipTargetSheet } from './RelationshipTargetSheet';
 
 /** Starts a relationship without the canvas: a target from a list, then the relationship picker. */
 export function AddRelationshipAction({ sourceNode }: { sourceNode: ViewNode }) {
   const model = useEditorState((state) => state.model);
+  const { connectItems } = useConnecting();
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
   return (
     <>
@@ -16,7 +18,10 @@ export function AddRelationshipAction({ sourceNode }: { sourceNode: ViewNode }) 
         <RelationshipTargetSheet
           model={model}
           sourceNode={sourceNode}
-          onSelect={() => setIsChoosingTarget(false)}
+          onSelect={(targetId) => {
+            setIsChoosingTarget(false);
+            connectItems(sourceNode.id, targetId);
+          }}
           onClose={() => setIsChoosingTarget(false)}
         />
       )}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useDeletion } from '../editor/useDeletion';
 import { ActionRow } from './InspectorRows';
 
@@ -11,7 +13,7 @@ interface DeletionActionsProps {
 export function DeletionActions({ itemIds, recordIds }: DeletionActionsProps) {
   const { deleteFromModel, removeFromView } = useDeletion();
   return (
-    <>
+    <View>
       {itemIds.length > 0 && (
         <ActionRow
           icon="eye-off-outline"
@@ -25,6 +27,6 @@ export function DeletionActions({ itemIds, recordIds }: DeletionActionsProps) {
         isDestructive
         onPress={() => void deleteFromModel(recordIds)}
       />
-    </>
+    </View>
   );
 }

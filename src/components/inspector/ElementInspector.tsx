@@ -23,7 +23,7 @@ function ChangeTypeAction({ element }: { element: Element }) {
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
-      <ActionRow icon="swap-horizontal" label="Change type" onPress={() => setIsChoosing(true)} />
+      <ActionRow icon="shuffle-outline" label="Change type" onPress={() => setIsChoosing(true)} />
       {isChoosing && (
         <ElementTypeSheet
           title="Change type"

@@ -20,7 +20,9 @@ export function InspectorLayout({ title, detail, tile, onClose, children }: Insp
   return (
     <View style={styles.panel}>
       <PanelHeader title={title} detail={detail} leading={tile} onClose={onClose} />
-      <PanelScrollView contentContainerStyle={styles.content}>{children}</PanelScrollView>
+      <PanelScrollView automaticallyAdjustKeyboardInsets contentContainerStyle={styles.content}>
+        {children}
+      </PanelScrollView>
     </View>
   );
 }

@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
 import type { Relationship, ViewConnection } from '../../model/records';
 import { getRecordSummary } from '../../model/recordSummary';
 import { isRelationshipAllowed } from '../../model/relationshipValidity';
 import { RELATIONSHIP_GUIDE } from '../../notation/definitions';
+import { SPACING } from '../../theme/tokens';
+import { useConnecting } from '../editor/useConnecting';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { AppearanceSection } from './AppearanceSection';
 import { DeletionActions } from './DeletionActions';
@@ -14,7 +17,6 @@ import { PropertySection } from './PropertySection';
 import { RecordTextField } from './RecordTextField';
 import { RelationshipAttributes } from './RelationshipAttributes';
 import { RelationshipSection } from './RelationshipSection';
-import { RelationshipTypeSection } from './RelationshipTypeSection';
 
 function ForbiddenNotice({ relationship }: { relationship: Relationship }) {
   const model = useEditorState((state) => state.model);
@@ -31,6 +33,26 @@ function ForbiddenNotice({ relationship }: { relationship: Relationship }) {
   );
 }
 
+function TypeButtons({ relationship }: { relationship: Relationship }) {
+  const { changeRelationshipType, reverseRelationship } = useConnecting();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        variant="tinted"
+        label="Change type"
+        style={styles.button}
+        onPress={() => changeRelationshipType(relationship)}
+      />
+      <Button
+        variant="tinted"
+        label="Reverse"
+        style={styles.button}
+        onPress={() => reverseRelationship(relationship)}
+      />
+    </View>
+  );
+}
+
 interface RelationshipInspectorProps {
   relationship: Relationship;
   connection?: ViewConnection;
@@ -43,7 +65,7 @@ export function RelationshipInspector({ relationship, connection }: Relationship
   return (
     <>
       <ForbiddenNotice relationship={relationship} />
-      <RelationshipTypeSection relationship={relationship} />
+      {isEditable && <TypeButtons relationship={relationship} />}
       <RelationshipAttributes relationship={relationship} />
       <RecordTextField recordId={id} field="name" label="Name" placeholder="A label on the line" />
       <RecordTextField
@@ -58,10 +80,13 @@ export function RelationshipInspector({ relationship, connection }: Relationship
       <Definition text={RELATIONSHIP_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />
       {isEditable && (
-        <View>
-          <DeletionActions itemIds={connection ? [connection.id] : []} recordIds={[id]} />
-        </View>
+        <DeletionActions itemIds={connection ? [connection.id] : []} recordIds={[id]} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { useEditorState } from '../../context/editorContext';
 import { DeletionActions } from './DeletionActions';
 import { FillColorSection } from './FillColorSection';
@@ -18,11 +16,7 @@ export function SelectionInspector({ ids }: { ids: readonly string[] }) {
         renderItem={(id) => <RecordRow key={id} recordId={id} />}
       />
       <FillColorSection nodes={ids.flatMap((id) => nodes.get(id) ?? [])} />
-      {isEditable && (
-        <View>
-          <DeletionActions itemIds={ids} recordIds={ids} />
-        </View>
-      )}
+      {isEditable && <DeletionActions itemIds={ids} recordIds={ids} />}
     </>
   );
 }

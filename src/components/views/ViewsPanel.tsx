@@ -5,10 +5,12 @@ import { useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { formatCount } from '../../model/wording';
 import { SPACING } from '../../theme/tokens';
+import { IconButton } from '../ui/IconButton';
 import { PanelHeader } from '../ui/PanelHeader';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { OutlineList } from './OutlineList';
+import { useViewActions } from './useViewActions';
 import { ViewList } from './ViewList';
 
 const TABS = [
@@ -25,6 +27,8 @@ interface ViewsPanelProps {
 export function ViewsPanel({ onClose, onShowDetails }: ViewsPanelProps) {
   const viewCount = useEditorState((state) => state.model.views.size);
   const elementCount = useEditorState((state) => state.model.elements.size);
+  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const { addView } = useViewActions();
   const isPhone = useSizeClass() === 'phone';
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('views');
   const [query, setQuery] = useState('');
@@ -34,11 +38,22 @@ export function ViewsPanel({ onClose, onShowDetails }: ViewsPanelProps) {
   }, [isPhone, onClose]);
   const listProps = { query: useDeferredValue(query), onNavigate, onShowDetails };
 
+  async function createView(): Promise<void> {
+    if (!(await addView())) return;
+    setQuery('');
+    onNavigate();
+  }
+
   return (
     <View style={styles.panel}>
       <PanelHeader
         title="Views and outline"
         detail={`${formatCount(viewCount, 'view')} · ${formatCount(elementCount, 'element')}`}
+        trailing={
+          !isReadOnly && (
+            <IconButton icon="add" label="New view" color="accent" onPress={createView} />
+          )
+        }
         onClose={onClose}
       />
       <View style={styles.controls}>
