@@ -21,6 +21,10 @@ export function isLocalUrl(url: string): boolean {
   return LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(hostname));
 }
 
+export function isSameOrigin(firstUrl: string, secondUrl: string): boolean {
+  return new URL(firstUrl).origin === new URL(secondUrl).origin;
+}
+
 /** Without a scheme, a local host gets http and any other https. */
 function parseUrl(text: string): URL | undefined {
   try {

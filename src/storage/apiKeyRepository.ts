@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { isSameOrigin } from '../api/address';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { ProviderKind } from '../services/providerConfig';
 import { parseStoredJson } from './storedJson';
 
 /** The origin is stored with the key, so no state of the database can send it to another one. */
-const ENTRY_SCHEMA = z.object({ origin: z.string(), apiKey: z.string() });
+const ENTRY_SCHEMA = z.object({ origin: z.url(), apiKey: z.string() });
 
 /** Fixed per kind, so a keychain entry that outlives an uninstall is overwritten, not orphaned. */
 export function getKeyRef(kind: ProviderKind): string {
@@ -21,7 +22,7 @@ export async function readApiKey(
   // Android rejects an entry that it can no longer decrypt. The remedy is that of a missing one.
   const json = await secureStore.getItem(keyRef).catch(() => null);
   const entry = parseStoredJson(ENTRY_SCHEMA, json);
-  return entry?.origin === new URL(baseUrl).origin ? entry.apiKey : undefined;
+  return entry && isSameOrigin(entry.origin, baseUrl) ? entry.apiKey : undefined;
 }
 
 export function writeApiKey(

@@ -1,0 +1,109 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { DeviceModel } from '../../api/onDevice/deviceModel';
+import { useStores } from '../../context/appContext';
+import { useFeedback } from '../../hooks/useFeedback';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ProgressBar } from '../ui/ProgressBar';
+import { describeDeviceModel } from './providerWording';
+import { useStorageAction } from './useStorageAction';
+
+const MIN_TEXT_WIDTH = 130;
+
+export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActive: boolean }) {
+  const stores = useStores();
+  const { downloadModel, pauseDownload } = stores.deviceModels.getState();
+  const { activateDeviceModel, removeDeviceModel } = stores.providers.getState();
+  const { requestConfirmation } = useFeedback();
+  const runAction = useStorageAction();
+  const { id, name, status, url, byteCount, writtenByteCount } = model;
+  const isTransferring = status === 'downloading' || status === 'paused';
+  const isFailed = status === 'failed';
+
+  function confirmDeletion(): Promise<boolean> {
+    return requestConfirmation({
+      title: isTransferring ? 'Cancel the download?' : 'Delete this model?',
+      message: isTransferring
+        ? `What has been downloaded of “${name}” is deleted.`
+        : `“${name}” is deleted from this device.`,
+      confirmLabel: isTransferring ? 'Cancel download' : 'Delete',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    });
+  }
+
+  async function deleteModel() {
+    if (isFailed || (await confirmDeletion()))
+      await runAction("Couldn't delete the model", () => removeDeviceModel(id));
+  }
+
+  const renderButton = (label: string, onPress: () => Promise<void>) => (
+    <Button variant="tinted" label={label} aria-label={`${label} ${name}`} onPress={onPress} />
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <Icon
+          name={isFailed ? 'alert-circle-outline' : 'cube-outline'}
+          size={22}
+          color={isFailed ? 'error' : 'mutedText'}
+        />
+        <View style={styles.texts}>
+          <AppText variant="emphasis" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={isFailed ? 'error' : 'mutedText'}
+            role={isFailed ? 'alert' : undefined}
+          >
+            {describeDeviceModel(model)}
+          </AppText>
+        </View>
+        <View style={styles.actions}>
+          {status === 'downloading' && renderButton('Pause', () => pauseDownload(id))}
+          {status === 'paused' && renderButton('Resume', () => downloadModel(id))}
+          {isFailed && !!url && renderButton('Download', () => downloadModel(id))}
+          {status === 'ready' && isActive && <Badge label="In use" isAccented />}
+          {status === 'ready' &&
+            !isActive &&
+            renderButton('Use', () =>
+              runAction("Couldn't save your choice", () => activateDeviceModel(id)),
+            )}
+          <IconButton
+            icon={isTransferring ? 'close-outline' : 'trash-outline'}
+            label={`${isTransferring ? 'Cancel' : 'Delete'} ${name}`}
+            color="mutedText"
+            disabled={status === 'copying'}
+            onPress={deleteModel}
+          />
+        </View>
+      </View>
+      {isTransferring && !!byteCount && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={writtenByteCount / byteCount} label={`Download of ${name}`} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+  },
+  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  progress: { paddingRight: SPACING.sm },
+});

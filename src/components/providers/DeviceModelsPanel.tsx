@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { DOWNLOAD_URL_SCHEMA } from '../../api/address';
+import { describePrivacy } from '../../api/providerPrivacy';
+import { useStores } from '../../context/appContext';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { TextField } from '../ui/TextField';
+import { ConnectionNotice } from './ConnectionNotice';
+import { DeviceModelRow } from './DeviceModelRow';
+import { FormActions, FormButton } from './FormActions';
+import { ModelLoadProgress } from './ModelLoadProgress';
+import { ProviderCard } from './ProviderCard';
+import { useConnectionTest } from './useConnectionTest';
+import { useStorageAction } from './useStorageAction';
+
+interface DeviceModelsPanelProps {
+  title: string | undefined;
+  downloadUrl: string;
+  onChangeDownloadUrl(text: string): void;
+}
+
+function ModelTest({ modelId }: { modelId: string }) {
+  const { createClient } = useStores().deviceModels.getState();
+  const { state, startTest, resetTest } = useConnectionTest();
+  return (
+    <>
+      <ModelLoadProgress />
+      <ConnectionNotice state={state} onStop={resetTest} />
+      <Button
+        label="Test the model in use"
+        icon="pulse-outline"
+        isBusy={state.status === 'testing'}
+        onPress={() => startTest(createClient(modelId))}
+      />
+    </>
+  );
+}
+
+export function DeviceModelsPanel({
+  title,
+  downloadUrl,
+  onChangeDownloadUrl,
+}: DeviceModelsPanelProps) {
+  const { providers, deviceModels } = useStores();
+  const { models, addModelFromUrl, addModelFromFile } = useStore(deviceModels);
+  const activeModelId = useStore(
+    providers,
+    ({ configs }) => configs.find(({ kind, active }) => active && kind === 'onDevice')?.model,
+  );
+  const runAction = useStorageAction();
+  const [urlError, setUrlError] = useState<string>();
+  const activeModel = models.find(({ id, status }) => id === activeModelId && status === 'ready');
+
+  function startDownload() {
+    const { data: url, error } = DOWNLOAD_URL_SCHEMA.safeParse(downloadUrl);
+    setUrlError(error?.issues[0]?.message);
+    if (!url) return;
+    onChangeDownloadUrl('');
+    void addModelFromUrl(url);
+  }
+
+  return (
+    <ProviderCard title={title} privacy={describePrivacy({ kind: 'onDevice' })}>
+      <RowGroup>
+        {models.length === 0 && (
+          <EmptyState
+            icon="cube-outline"
+            title="No models yet"
+            detail="Add a chat model in GGUF format. Choose one that is well under half of this device's memory."
+          />
+        )}
+        {models.map((model) => (
+          <DeviceModelRow key={model.id} model={model} isActive={model === activeModel} />
+        ))}
+      </RowGroup>
+      {activeModel && <ModelTest key={activeModel.id} modelId={activeModel.id} />}
+      <TextField
+        label="Model address"
+        placeholder="https://…/model.gguf"
+        hint="Models are large. Use Wi-Fi, and keep Lintel open."
+        inputMode="url"
+        returnKeyType="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={downloadUrl}
+        error={urlError}
+        onSubmitEditing={startDownload}
+        onChangeText={(text) => {
+          onChangeDownloadUrl(text);
+          setUrlError(undefined);
+        }}
+      />
+      <FormActions>
+        <FormButton
+          label="Choose file"
+          icon="document-outline"
+          onPress={() => runAction("Couldn't open the file", addModelFromFile)}
+        />
+        <FormButton
+          variant="primary"
+          label="Download"
+          icon="download-outline"
+          onPress={startDownload}
+        />
+      </FormActions>
+    </ProviderCard>
+  );
+}
