@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { isRunning } from '../../agents/chat';
 import { useEditorState } from '../../context/editorContext';
 import { useAnchor } from '../../hooks/useAnchor';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -7,6 +8,7 @@ import { useSizeClass } from '../../hooks/useSizeClass';
 import type { MenuItem } from '../../stores/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { useChatEntry } from '../chat/useChat';
 import { useFindings } from '../checks/useFindings';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -49,6 +51,7 @@ export function Toolbar({ actions }: { actions: ToolbarActions }) {
   const styles = useStyles();
   const hasLabels = useSizeClass() === 'wide';
   const { chat } = actions;
+  const isAgentWorking = useChatEntry((entry) => entry.chat !== undefined && isRunning(entry.chat));
   return (
     <View role="toolbar" style={styles.toolbar}>
       <ToolbarButton action={actions.undo} />
@@ -63,7 +66,8 @@ export function Toolbar({ actions }: { actions: ToolbarActions }) {
       <Separator />
       <ToolbarButton action={actions.voice} hasLabel={hasLabels} />
       <Button
-        label={chat.label}
+        aria-label={chat.label}
+        label={isAgentWorking && !chat.isActive ? 'Working…' : chat.label}
         icon={chat.icon}
         variant={chat.isActive ? 'tinted' : 'primary'}
         aria-selected={chat.isActive}

@@ -5,7 +5,7 @@ import type { PanelName } from '../../stores/workspaceStore';
 
 export const PALETTE_WIDTH = 252;
 export const RAIL_WIDTH = 64;
-export const TRAY_HEIGHT = 140;
+export const TRAY_HEIGHT = 144;
 /** The strip at the bottom of the canvas in which the footer and the mode bars float. */
 export const FOOTER_HEIGHT = 72;
 

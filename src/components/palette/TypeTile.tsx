@@ -11,7 +11,9 @@ import { Icon } from '../ui/Icon';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { getShortTypeLabel, getTypeLabel } from './paletteGroups';
 
-export const TILE_WIDTH = 76;
+const TILE_WIDTH = 76;
+/** A long word, such as "Communication", extends into the space between tiles. */
+const LABEL_WIDTH = 88;
 /** A tile's width is fixed, so its label grows less than other text. */
 const MAX_LABEL_SCALE = 1.2;
 
@@ -74,9 +76,9 @@ const useStyles = createStyleHook((colors) => ({
   glyph: { pointerEvents: 'none' },
   locked: { opacity: 0.5 },
   lock: { position: 'absolute', top: 0, right: SPACING.sm },
-  // Long single words, such as "Communication", borrow the space between tiles.
   label: {
-    width: TILE_WIDTH + SPACING.md,
+    width: LABEL_WIDTH,
+    maxWidth: LABEL_WIDTH,
     textAlign: 'center',
     letterSpacing: -0.1,
     pointerEvents: 'none',
