@@ -1,15 +1,25 @@
-import { View } from 'react-native';
+import { drawRelationshipLine } from './drawing/drawRelationshipLine';
+import type { Painter } from './drawing/painter';
+import { CONNECTION_STROKE_WIDTH } from './drawing/shapeStyles';
+import { DrawnImage } from './DrawnImage';
+import type { RelationshipNotation } from './scene/shapes';
 
-import type { AccessType, RelationshipType } from '../notation/relationshipTypes';
+const HEIGHT = 20;
 
-interface RelationshipGlyphProps {
-  type: RelationshipType;
-  accessType?: AccessType;
-  isDirected?: boolean;
-  width?: number;
-}
+type RelationshipGlyphProps = RelationshipNotation & { width?: number };
 
 /** A short horizontal line in the type's notation, with the source on the left. */
-export function RelationshipGlyph({ width = 64 }: RelationshipGlyphProps) {
-  return <View style={{ width, height: 20 }} />;
+export function RelationshipGlyph({ width = 64, ...notation }: RelationshipGlyphProps) {
+  function drawLine(painter: Painter) {
+    const route = [1, width - 1].map((x) => ({ x, y: HEIGHT / 2 }));
+    const stroke = { color: painter.colors.connectorStroke, width: CONNECTION_STROKE_WIDTH };
+    drawRelationshipLine(painter, route, notation, stroke);
+  }
+
+  return (
+    <DrawnImage
+      cacheKey={JSON.stringify(notation)}
+      drawing={{ bounds: { x: 0, y: 0, width, height: HEIGHT }, draw: drawLine }}
+    />
+  );
 }

@@ -1,0 +1,25 @@
+export interface Cache<Value> {
+  getOrCreate(key: string, createValue: () => Value): Value;
+}
+
+/** Evicts the least recently used value beyond `maxSize`. */
+export function createCache<Value>(
+  maxSize: number,
+  onEvict?: (value: Value) => void,
+): Cache<Value> {
+  const values = new Map<string, Value>();
+  return {
+    getOrCreate(key, createValue) {
+      const value = values.get(key) ?? createValue();
+      // A Map iterates in insertion order, so inserting again marks the key as the most recent.
+      values.delete(key);
+      values.set(key, value);
+      for (const [oldestKey, oldestValue] of values) {
+        if (values.size <= maxSize) break;
+        values.delete(oldestKey);
+        onEvict?.(oldestValue);
+      }
+      return value;
+    },
+  };
+}

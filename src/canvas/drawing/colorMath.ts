@@ -1,0 +1,57 @@
+/** The functions here take opaque `#rrggbb` colours. */
+type Channels = [red: number, green: number, blue: number];
+
+export const BLACK = '#000000';
+export const WHITE = '#ffffff';
+const MIX_STEP = 0.1;
+
+function parseChannels(hex: string): Channels {
+  const value = parseInt(hex.slice(1, 7), 16);
+  return [value >> 16, (value >> 8) & 255, value & 255];
+}
+
+function formatChannel(value: number): string {
+  return Math.round(value).toString(16).padStart(2, '0');
+}
+
+export function applyOpacity(hex: string, opacity: number): string {
+  return opacity >= 1 ? hex : `${hex}${formatChannel(opacity * 255)}`;
+}
+
+export function mixColors(from: string, to: string, fraction: number): string {
+  const toChannels = parseChannels(to);
+  const channels = parseChannels(from).map(
+    (value, index) => value + ((toChannels[index] ?? value) - value) * fraction,
+  );
+  return `#${channels.map(formatChannel).join('')}`;
+}
+
+function toLinear(channel: number): number {
+  const value = channel / 255;
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+}
+
+function getLuminance(hex: string): number {
+  const [red, green, blue] = parseChannels(hex);
+  return 0.2126 * toLinear(red) + 0.7152 * toLinear(green) + 0.0722 * toLinear(blue);
+}
+
+/** The WCAG contrast ratio, from 1 to 21. */
+export function getContrast(first: string, second: string): number {
+  const ratio = (getLuminance(first) + 0.05) / (getLuminance(second) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+export function isDarkColor(hex: string): boolean {
+  return getContrast(hex, WHITE) > getContrast(hex, BLACK);
+}
+
+/** Lightens or darkens `hex` just enough to reach `minContrast` on `background`. */
+export function ensureContrast(hex: string, background: string, minContrast: number): string {
+  const extreme = isDarkColor(background) ? WHITE : BLACK;
+  for (let fraction = 0; fraction < 1; fraction += MIX_STEP) {
+    const color = mixColors(hex, extreme, fraction);
+    if (getContrast(color, background) >= minContrast) return color;
+  }
+  return extreme;
+}

@@ -1,0 +1,115 @@
+import type { Point } from '../../geometry/bounds';
+import { getDistance, interpolatePoint } from '../../geometry/polyline';
+import { RELATIONSHIP_DEFINITIONS, type Marker } from '../../notation/relationshipTypes';
+import type { RelationshipNotation } from '../scene/shapes';
+import type { Painter, Stroke } from './painter';
+
+/** In stroke widths. The round caps add one width to each dash. */
+const DASH_PATTERNS = { solid: undefined, dashed: [3.6, 3.4], dotted: [0.3, 2.7] };
+const DOT_RADIUS = 3.5;
+/** A shorter segment has no reliable direction for a marker. */
+const MIN_DIRECTION_LENGTH = 3;
+
+interface MarkerFigure {
+  /** Pairs of the distance back from the tip and the distance to the side. */
+  outline: readonly (readonly [back: number, side: number])[];
+  paint: 'open' | 'hollow' | 'filled';
+  /** How far from the tip the line stops. */
+  lineInset: number;
+}
+
+function createArrow(length: number, halfWidth: number, paint: MarkerFigure['paint']) {
+  const outline = [
+    [length, halfWidth],
+    [0, 0],
+    [length, -halfWidth],
+  ] as const;
+  return { outline, paint, lineInset: paint === 'open' ? 0 : length };
+}
+
+function createDiamond(paint: MarkerFigure['paint']): MarkerFigure {
+  return {
+    outline: [
+      [0, 0],
+      [8, 4.5],
+      [16, 0],
+      [8, -4.5],
+    ],
+    paint,
+    lineInset: 16,
+  };
+}
+
+const MARKER_FIGURES: Record<Exclude<Marker, 'none' | 'dot'>, MarkerFigure> = {
+  filledArrow: createArrow(10, 4.5, 'filled'),
+  hollowTriangle: createArrow(12, 6.5, 'hollow'),
+  openArrow: createArrow(9, 5, 'open'),
+  smallOpenArrow: createArrow(6, 3.5, 'open'),
+  halfArrow: {
+    outline: [
+      [10, 6],
+      [0, 0],
+    ],
+    paint: 'open',
+    lineInset: 0,
+  },
+  filledDiamond: createDiamond('filled'),
+  hollowDiamond: createDiamond('hollow'),
+};
+
+export function getMarkers(notation: RelationshipNotation | undefined): [Marker, Marker] {
+  if (!notation) return ['none', 'none'];
+  // The type's generic glyph, which has no access type, shows the arrow.
+  const { type, accessType = 'write', isDirected } = notation;
+  const { sourceMarker, targetMarker } = RELATIONSHIP_DEFINITIONS[type];
+  if (type === 'association' && isDirected) return ['none', 'halfArrow'];
+  if (type !== 'access') return [sourceMarker, targetMarker];
+  return [
+    accessType === 'read' || accessType === 'readWrite' ? targetMarker : 'none',
+    accessType === 'write' || accessType === 'readWrite' ? targetMarker : 'none',
+  ];
+}
+
+/** Draws the marker at the start of `route`, and returns the part of the route that remains visible. */
+function drawStartMarker(
+  painter: Painter,
+  route: readonly Point[],
+  marker: Marker,
+  stroke: Stroke,
+): readonly Point[] {
+  const [tip] = route;
+  if (!tip || marker === 'none') return route;
+  const nextIndex = route.findIndex((point) => getDistance(tip, point) >= MIN_DIRECTION_LENGTH);
+  const next = route[nextIndex];
+  if (!next) return route;
+
+  const length = getDistance(tip, next);
+  const getPoint = (back: number, side: number): Point => {
+    const { x, y } = interpolatePoint(tip, next, back / length);
+    return { x: x - ((next.y - tip.y) * side) / length, y: y + ((next.x - tip.x) * side) / length };
+  };
+  if (marker === 'dot') {
+    painter.drawCircle(getPoint(DOT_RADIUS, 0), DOT_RADIUS, { fill: stroke.color });
+    return route;
+  }
+  const { outline, paint, lineInset } = MARKER_FIGURES[marker];
+  const points = outline.map(([back, side]) => getPoint(back, side));
+  if (paint === 'open') painter.drawPolyline(points, stroke);
+  else painter.drawPolygon(points, { stroke, fill: paint === 'filled' ? stroke.color : undefined });
+  return [getPoint(Math.min(lineInset, length), 0), ...route.slice(nextIndex)];
+}
+
+/** The line and both markers. Without `notation` it is a plain line. */
+export function drawRelationshipLine(
+  painter: Painter,
+  route: readonly Point[],
+  notation: RelationshipNotation | undefined,
+  stroke: Stroke,
+): void {
+  const [sourceMarker, targetMarker] = getMarkers(notation);
+  const fromSource = drawStartMarker(painter, route, sourceMarker, stroke);
+  const fromTarget = drawStartMarker(painter, [...fromSource].reverse(), targetMarker, stroke);
+  const pattern = notation && DASH_PATTERNS[RELATIONSHIP_DEFINITIONS[notation.type].lineStyle];
+  const dash = pattern?.map((length) => length * stroke.width);
+  painter.drawPolyline(fromTarget, { ...stroke, dash });
+}

@@ -1,0 +1,97 @@
+import type {
+  SkParagraph,
+  SkParagraphBuilder,
+  SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
+
+import type { Size } from '../../geometry/bounds';
+import { FONT_FAMILIES } from '../../theme/tokens';
+import { createCache } from './cache';
+import type { TextStyle } from './painter';
+import type { SkiaApi } from './skiaApi';
+
+const MIN_FONT_SIZE = 8;
+const SHRINK_FACTOR = 0.92;
+const LINE_HEIGHT_FACTOR = 1.2;
+const MAX_CACHED_PARAGRAPH_COUNT = 3000;
+const MAX_CACHED_BUILDER_COUNT = 64;
+
+export interface FittedText extends Size {
+  paragraph: SkParagraph;
+  boxIndex: number;
+}
+
+export type TextFitter = (
+  text: string,
+  style: TextStyle,
+  boxes: readonly [Size, ...Size[]],
+) => FittedText;
+
+export function createTextFitter(api: SkiaApi, fonts: SkTypefaceFontProvider): TextFitter {
+  const { Skia, FontSlant, TextAlign, TextDecoration } = api;
+  // Each builder owns a font collection, which is too costly to create per label.
+  const builders = createCache<SkParagraphBuilder>(MAX_CACHED_BUILDER_COUNT);
+  const fittedTexts = createCache<FittedText>(MAX_CACHED_PARAGRAPH_COUNT, ({ paragraph }) =>
+    paragraph.dispose(),
+  );
+
+  function buildParagraph(text: string, style: TextStyle, fontSize: number, maxLines?: number) {
+    const builder = builders.getOrCreate(`${style.align} ${maxLines}`, () =>
+      Skia.ParagraphBuilder.Make(
+        {
+          textAlign: style.align === 'center' ? TextAlign.Center : TextAlign.Left,
+          replaceTabCharacters: true,
+          // The native binding throws on a key whose value is undefined.
+          ...(maxLines === undefined ? {} : { maxLines, ellipsis: '…' }),
+        },
+        fonts,
+      ),
+    );
+    const color = Skia.Color(style.color);
+    builder.reset();
+    builder.pushStyle({
+      color,
+      fontSize,
+      fontFamilies: [FONT_FAMILIES[style.weight]],
+      fontStyle: { slant: style.isItalic ? FontSlant.Italic : FontSlant.Upright },
+      decoration: style.isUnderlined ? TextDecoration.Underline : TextDecoration.NoDecoration,
+      decorationColor: color,
+      heightMultiplier: LINE_HEIGHT_FACTOR,
+    });
+    return builder.addText(text.replace(/\r\n?/g, '\n')).build();
+  }
+
+  function measureParagraph(paragraph: SkParagraph, boxIndex: number): FittedText {
+    return {
+      paragraph,
+      boxIndex,
+      width: paragraph.getLongestLine(),
+      height: paragraph.getHeight(),
+    };
+  }
+
+  const fitText: TextFitter = (text, style, boxes) => {
+    const minFontSize = Math.min(style.fontSize, MIN_FONT_SIZE);
+    for (let fontSize = style.fontSize; fontSize > minFontSize; fontSize *= SHRINK_FACTOR) {
+      const paragraph = buildParagraph(text, style, fontSize);
+      const boxIndex = boxes.findIndex(({ width, height }) => {
+        paragraph.layout(width);
+        const isAnyWordBroken = paragraph.getMinIntrinsicWidth() > width;
+        return !isAnyWordBroken && paragraph.getHeight() <= height;
+      });
+      if (boxIndex >= 0) return measureParagraph(paragraph, boxIndex);
+      paragraph.dispose();
+    }
+    const lastBox = boxes.at(-1) ?? boxes[0];
+    const maxLines = Math.max(1, Math.floor(lastBox.height / (minFontSize * LINE_HEIGHT_FACTOR)));
+    const paragraph = buildParagraph(text, style, minFontSize, maxLines);
+    paragraph.layout(lastBox.width);
+    return measureParagraph(paragraph, boxes.length - 1);
+  };
+
+  return (text, style, boxes) => {
+    const sizes = boxes.map(({ width, height }) => `${width}x${height}`);
+    const key = `${Object.values(style).join()} ${sizes.join()} ${text}`;
+    return fittedTexts.getOrCreate(key, () => fitText(text, style, boxes));
+  };
+}

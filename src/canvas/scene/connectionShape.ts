@@ -1,0 +1,142 @@
+import { getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
+import {
+  computeLoopRoute,
+  computeRoute,
+  type Lane,
+  type RouteEnd,
+} from '../../geometry/connectorRoute';
+import { locateOnPolyline } from '../../geometry/polyline';
+import { getAttachedConnections } from '../../model/queries';
+import type { Model, Relationship, ViewConnection } from '../../model/records';
+import { isRelationshipAllowed } from '../../model/relationshipValidity';
+import type { ConnectionShape, Shape } from './shapes';
+
+type ShapeLookup = (id: string) => Shape | undefined;
+
+/** Parallel connections spread their labels over this fraction of their length. */
+const LABEL_SPREAD = 0.7;
+
+function hasAutomaticRoute(connection: ViewConnection): boolean {
+  const { sourceId, targetId, joints, sourceAttachment, targetAttachment } = connection;
+  // A loop through fewer than two joints would double back on itself.
+  if (sourceId !== undefined && sourceId === targetId) return joints.length < 2;
+  return joints.length === 0 && !sourceAttachment && !targetAttachment;
+}
+
+/** The connections between the same two ends, in either direction. */
+export function getParallelConnections(
+  model: Model,
+  { sourceId, targetId }: ViewConnection,
+): ViewConnection[] {
+  if (sourceId === undefined) return [];
+  return getAttachedConnections(model, sourceId).filter(
+    (other) =>
+      (other.sourceId === sourceId && other.targetId === targetId) ||
+      (other.sourceId === targetId && other.targetId === sourceId),
+  );
+}
+
+function findLane(model: Model, connection: ViewConnection): Lane {
+  if (!hasAutomaticRoute(connection)) return { index: 0, count: 1 };
+  const others = getParallelConnections(model, connection).filter(
+    (other) => other.id !== connection.id && hasAutomaticRoute(other),
+  );
+  const earlier = others.filter(
+    ({ id, zIndex }) =>
+      zIndex < connection.zIndex || (zIndex === connection.zIndex && id < connection.id),
+  );
+  return { index: earlier.length, count: others.length + 1 };
+}
+
+function getRouteEnd(shape: Shape | undefined, attachment?: Point): RouteEnd | undefined {
+  if (shape?.kind === 'node') return { bounds: shape.bounds, attachment };
+  const point = shape ? locateOnPolyline(shape.route, 0.5).point : attachment;
+  return point && { bounds: { ...point, width: 0, height: 0 } };
+}
+
+function findRoute(connection: ViewConnection, lane: Lane, getShape: ShapeLookup): Point[] {
+  const { sourceId = '', targetId = '', joints } = connection;
+  const source = getRouteEnd(getShape(sourceId), connection.sourceAttachment);
+  const target = getRouteEnd(getShape(targetId), connection.targetAttachment);
+  if (source && sourceId && sourceId === targetId && hasAutomaticRoute(connection))
+    return computeLoopRoute(source.bounds, lane);
+
+  // An imported plain line can lack an end, and then stops at its outermost joint.
+  const start = source ?? getRouteEnd(undefined, joints[0]);
+  const end = target ?? getRouteEnd(undefined, joints.at(-1));
+  return start && end ? computeRoute(start, end, joints, lane) : [];
+}
+
+function areEndsNested(model: Model, connection: ViewConnection, getShape: ShapeLookup): boolean {
+  const { sourceId = '', targetId = '' } = connection;
+  const source = getShape(sourceId);
+  const target = getShape(targetId);
+  const isParentAndChild =
+    model.nodes.get(sourceId)?.parentId === targetId ||
+    model.nodes.get(targetId)?.parentId === sourceId;
+  return isParentAndChild && !!source && !!target && isOverlapping(source.bounds, target.bounds);
+}
+
+function getLabel(connection: ViewConnection, relationship: Relationship | undefined): string {
+  const name = relationship?.name.trim() || connection.label.trim();
+  const modifier = relationship?.type === 'influence' ? relationship.influenceModifier : undefined;
+  return modifier && modifier !== name ? `${name} ${modifier}`.trim() : name;
+}
+
+/** Undefined for a line that has no position at all. */
+export function createConnectionShape(
+  model: Model,
+  connection: ViewConnection,
+  getShape: ShapeLookup,
+): ConnectionShape | undefined {
+  const lane = findLane(model, connection);
+  const route = findRoute(connection, lane, getShape);
+  const bounds = getUnionBounds(route);
+  if (!bounds) return undefined;
+
+  const relationship = model.relationships.get(connection.relationshipId ?? '');
+  const isForward = (connection.sourceId ?? '') <= (connection.targetId ?? '');
+  const labelOffset = ((lane.index + 0.5) / lane.count - 0.5) * LABEL_SPREAD;
+  const isHorizontal = bounds.height === 0;
+  return {
+    kind: 'connection',
+    id: connection.id,
+    bounds,
+    route,
+    label: getLabel(connection, relationship),
+    labelFraction: isHorizontal ? 0.5 : 0.5 + (isForward ? labelOffset : -labelOffset),
+    style: connection.style,
+    stackingOrder: [connection.zIndex],
+    notation: relationship && {
+      type: relationship.type,
+      accessType: relationship.accessType ?? 'access',
+      isDirected: relationship.isDirected,
+    },
+    isForbidden: !!relationship && !isRelationshipAllowed(model, relationship),
+    isShownByNesting: !!relationship && areEndsNested(model, connection, getShape),
+  };
+}
+
+/** Orders connections so that each follows those that it ends on. A cycle is left as it is. */
+export function orderByDependency(connections: readonly ViewConnection[]): ViewConnection[] {
+  const pending = new Map(connections.map((connection) => [connection.id, connection]));
+  const ordered: ViewConnection[] = [];
+  for (let previousSize = Infinity; pending.size < previousSize;) {
+    previousSize = pending.size;
+    pending.forEach((connection) => {
+      if (pending.has(connection.sourceId ?? '') || pending.has(connection.targetId ?? '')) return;
+      ordered.push(connection);
+      pending.delete(connection.id);
+    });
+  }
+  return [...ordered, ...pending.values()];
+}
+
+/** `ids` and the ids of all connections that end on them, directly or through another connection. */
+export function addDependentConnections(model: Model, ids: Iterable<string>): Set<string> {
+  const allIds = new Set(ids);
+  for (const id of allIds) {
+    for (const connection of getAttachedConnections(model, id)) allIds.add(connection.id);
+  }
+  return allIds;
+}

@@ -1,0 +1,128 @@
+import isDeepEqual from 'fast-deep-equal';
+import RBush, { type BBox } from 'rbush';
+
+import { getUnionBounds, type Bounds } from '../../geometry/bounds';
+import type { RecordChange, RecordDiff } from '../../model/diff';
+import { getPropertyLegend } from '../../model/propertyColoring';
+import {
+  collectSubtreeIds,
+  getElementNodes,
+  getRelationshipConnections,
+  getViewNodes,
+} from '../../model/queries';
+import type { Model } from '../../model/records';
+import { findReferrers } from '../../model/references';
+import { buildShapes, buildViewShapes, type ShapeSource } from './buildShapes';
+import { addDependentConnections, getParallelConnections } from './connectionShape';
+import { compareStacking, getExtent, isDrawn, type Shape } from './shapes';
+
+export type ShapeChange = RecordChange<Shape>;
+
+/** The shapes of one view, with a spatial index. Mutable: `applyDiff` keeps it up to date. */
+export interface Scene extends ShapeSource {
+  readonly viewId: string;
+  /** The drawn shapes whose extent meets `area`, from bottom to top. */
+  findShapes(area: Bounds): Shape[];
+  /** The bounds around these items, or undefined when the view shows none of them. */
+  getBounds(ids: Iterable<string>): Bounds | undefined;
+  /** Rebuilds only the shapes that depend on the diff's records, and returns those that changed. */
+  applyDiff(model: Model, diff: RecordDiff): ShapeChange[];
+}
+
+type IndexEntry = BBox & { shape: Shape };
+
+function toBox({ x, y, width, height }: Bounds): BBox {
+  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+}
+
+function getVersions<Item>({ before, after }: RecordChange<Item>): Item[] {
+  return [before, after].filter((record) => record !== undefined);
+}
+
+function getIds(records: readonly { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+/** The ids of the nodes and connections, of any view, whose shape the diff can have changed. */
+function findAffectedIds(model: Model, diff: RecordDiff): string[] {
+  const renamedViews = diff.views.filter(({ before, after }) => before?.name !== after?.name);
+  const parentIds = diff.nodes.flatMap(getVersions).flatMap(({ parentId }) => parentId ?? []);
+  const itemIds = addDependentConnections(model, [
+    ...collectSubtreeIds(model, getIds(diff.nodes)),
+    ...getIds(diff.elements.flatMap(({ id }) => getElementNodes(model, id))),
+    ...getIds(renamedViews.flatMap(({ id }) => findReferrers(model.nodes, id))),
+    ...getIds(diff.relationships.flatMap(({ id }) => getRelationshipConnections(model, id))),
+    ...getIds(diff.connections),
+    ...getIds(
+      diff.connections
+        .flatMap(getVersions)
+        .flatMap((connection) => getParallelConnections(model, connection)),
+    ),
+  ]);
+  return [...itemIds, ...parentIds];
+}
+
+export function createScene(initialModel: Model, viewId: string): Scene {
+  const shapes = buildViewShapes(initialModel, viewId);
+  const entries = new Map<string, IndexEntry>();
+  const index = new RBush<IndexEntry>();
+
+  function addToIndex(addedShapes: readonly Shape[]): void {
+    const added = addedShapes
+      .filter(isDrawn)
+      .map((shape) => ({ ...toBox(getExtent(shape)), shape }));
+    for (const entry of added) entries.set(entry.shape.id, entry);
+    index.load(added);
+  }
+
+  function applyChanges(changes: readonly ShapeChange[]): void {
+    for (const { id, after } of changes) {
+      const entry = entries.get(id);
+      if (entry) index.remove(entry);
+      entries.delete(id);
+      if (after) shapes.set(id, after);
+      else shapes.delete(id);
+    }
+    addToIndex(changes.flatMap(({ after }) => after ?? []));
+  }
+
+  const scene: Scene = {
+    model: initialModel,
+    viewId,
+    legend: getPropertyLegend(initialModel, viewId),
+    shapes,
+
+    findShapes: (area) =>
+      index
+        .search(toBox(area))
+        .map(({ shape }) => shape)
+        .sort(compareStacking),
+
+    getBounds: (ids) => getUnionBounds([...ids].flatMap((id) => shapes.get(id)?.bounds ?? [])),
+
+    applyDiff(model, diff) {
+      const affectedIds = new Set(findAffectedIds(model, diff));
+      const legend = getPropertyLegend(model, viewId);
+      if (!isDeepEqual(legend, scene.legend)) {
+        scene.legend = legend;
+        for (const { id } of getViewNodes(model, viewId)) affectedIds.add(id);
+      }
+      scene.model = model;
+
+      const ids = [...affectedIds];
+      const isInView = (item: { viewId: string }) => item.viewId === viewId;
+      const rebuiltShapes = buildShapes(
+        scene,
+        ids.flatMap((id) => model.nodes.get(id) ?? []).filter(isInView),
+        ids.flatMap((id) => model.connections.get(id) ?? []).filter(isInView),
+      );
+      const changes = ids
+        .map((id) => ({ id, before: shapes.get(id), after: rebuiltShapes.get(id) }))
+        .filter(({ before, after }) => !isDeepEqual(before, after));
+      applyChanges(changes);
+      return changes;
+    },
+  };
+  addToIndex([...shapes.values()]);
+  return scene;
+}
