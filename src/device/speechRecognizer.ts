@@ -25,33 +25,33 @@ function findEnglishLocale(locales: readonly string[], deviceLocale: string): st
  * reports support for the device's own locale only. Any other locale may reach Apple.
  */
 export async function findIosRecognizer(
-  module: RecognitionCapabilities,
+  recognition: RecognitionCapabilities,
   deviceLocale: string,
 ): Promise<SpeechRecognizer | undefined> {
-  const { locales } = await module.getSupportedLocales({});
+  const { locales } = await recognition.getSupportedLocales({});
   const locale = findEnglishLocale(locales, deviceLocale);
-  if (locale && module.supportsOnDeviceRecognition()) return { locale };
-  if (!module.isRecognitionAvailable()) return undefined;
+  if (locale && recognition.supportsOnDeviceRecognition()) return { locale };
+  if (!recognition.isRecognitionAvailable()) return undefined;
   return { locale: locale ?? DEFAULT_LOCALE, audioRecipient: 'Apple' };
 }
 
 /** Android recognizes on the device only with a language model that is already installed. */
 export async function findAndroidRecognizer(
-  module: RecognitionCapabilities,
+  recognition: RecognitionCapabilities,
   deviceLocale: string,
   apiLevel: number,
 ): Promise<SpeechRecognizer | undefined> {
   const hasOnDeviceService =
-    apiLevel >= MIN_ON_DEVICE_API_LEVEL && module.supportsOnDeviceRecognition();
+    apiLevel >= MIN_ON_DEVICE_API_LEVEL && recognition.supportsOnDeviceRecognition();
   const { locales, installedLocales } = hasOnDeviceService
-    ? await module.getSupportedLocales({})
+    ? await recognition.getSupportedLocales({})
     : { locales: [deviceLocale], installedLocales: [] };
 
   const installedLocale =
     findEnglishLocale(installedLocales, deviceLocale) ??
     installedLocales.find((locale) => locale.startsWith('en-'));
   if (installedLocale) return { locale: installedLocale };
-  if (!module.isRecognitionAvailable()) return undefined;
+  if (!recognition.isRecognitionAvailable()) return undefined;
   return {
     locale: findEnglishLocale(locales, deviceLocale) ?? DEFAULT_LOCALE,
     audioRecipient: ANDROID_RECIPIENT,

@@ -1,5 +1,5 @@
 import {
-  ExpoSpeechRecognitionModule as module,
+  ExpoSpeechRecognitionModule as recognition,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
 import { Linking, Platform } from 'react-native';
@@ -35,39 +35,39 @@ const deviceSpeech: SpeechService = {
   findRecognizer() {
     const { locale } = new Intl.DateTimeFormat().resolvedOptions();
     return Platform.OS === 'android'
-      ? findAndroidRecognizer(module, locale, Platform.Version)
-      : findIosRecognizer(module, locale);
+      ? findAndroidRecognizer(recognition, locale, Platform.Version)
+      : findIosRecognizer(recognition, locale);
   },
 
   // The speech permission of iOS covers sending audio to Apple, so on-device recognition omits it.
   getPermission: async (recognizer) =>
     toPermission(
       await (isOnDevice(recognizer)
-        ? module.getMicrophonePermissionsAsync()
-        : module.getPermissionsAsync()),
+        ? recognition.getMicrophonePermissionsAsync()
+        : recognition.getPermissionsAsync()),
     ),
 
   requestPermission: async (recognizer) =>
     toPermission(
       await (isOnDevice(recognizer)
-        ? module.requestMicrophonePermissionsAsync()
-        : module.requestPermissionsAsync()),
+        ? recognition.requestMicrophonePermissionsAsync()
+        : recognition.requestPermissionsAsync()),
     ),
 
   async installLanguage({ locale }) {
-    await module.androidTriggerOfflineModelDownload({ locale });
+    await recognition.androidTriggerOfflineModelDownload({ locale });
   },
 
   startListening(recognizer, { vocabulary, onResult, onEnd }) {
     let failure: SpeechFailure | undefined;
     const subscriptions = [
-      module.addListener('result', ({ results: [result], isFinal }) => {
+      recognition.addListener('result', ({ results: [result], isFinal }) => {
         if (result) onResult(result.transcript, isFinal);
       }),
-      module.addListener('error', ({ error }) => {
+      recognition.addListener('error', ({ error }) => {
         if (error !== 'aborted') failure = FAILURES_BY_ERROR_CODE[error] ?? 'interrupted';
       }),
-      module.addListener('end', () => {
+      recognition.addListener('end', () => {
         removeListeners();
         onEnd(failure);
       }),
@@ -77,7 +77,7 @@ const deviceSpeech: SpeechService = {
       for (const subscription of subscriptions) subscription.remove();
     }
 
-    module.start({
+    recognition.start({
       lang: recognizer.locale,
       interimResults: true,
       continuous: true,
@@ -87,10 +87,10 @@ const deviceSpeech: SpeechService = {
       contextualStrings: [...vocabulary],
     });
     return {
-      stop: () => module.stop(),
+      stop: () => recognition.stop(),
       abort() {
         removeListeners();
-        module.abort();
+        recognition.abort();
       },
     };
   },

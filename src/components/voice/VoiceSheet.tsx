@@ -1,16 +1,18 @@
-import type { Point } from '../../geometry/bounds';
+import { useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Sheet } from '../ui/Sheet';
+import type { VoiceBuildCallbacks } from './useVoiceBuild';
+import { VoiceBuilder } from './VoiceBuilder';
 
-interface VoiceSheetProps {
-  onClose(): void;
-  onSentToAgent(): void;
-  getPlacementPoint(): Point;
-}
+const CONTENT_HEIGHT = 600;
 
-export function VoiceSheet({ onClose }: VoiceSheetProps) {
+export function VoiceSheet(props: VoiceBuildCallbacks) {
+  const height = CONTENT_HEIGHT + useSafeAreaInsets().bottom;
+  const heights = useMemo(() => [height], [height]);
   return (
-    <Sheet title="Voice builder" onClose={onClose}>
-      {null}
+    <Sheet title="Voice builder" heights={heights} onClose={props.onClose}>
+      <VoiceBuilder {...props} />
     </Sheet>
   );
 }

@@ -1,0 +1,28 @@
+import { exportModel } from '../../src/exchange/exportModel';
+import { applyCommands } from '../../src/model/applyCommands';
+import { createEmptyModel } from '../../src/model/defaults';
+import { getFirstView } from '../../src/model/queries';
+import { buildCommands } from '../../src/voice/buildCommands';
+import { describeStep } from '../../src/voice/describeStep';
+import { planTranscript } from '../../src/voice/planTranscript';
+
+const USAGE = 'Usage: npm run -s dictate -- "TEXT"';
+
+function printDictation(transcript: string): void {
+  const model = createEmptyModel();
+  const plan = planTranscript(model, transcript, { tier: 'pro' });
+  for (const step of plan.steps.filter(({ kind }) => kind === 'problem')) {
+    const { title, detail } = describeStep(step);
+    console.error(`${title}: ${detail}`);
+  }
+  const commands = buildCommands(model, plan, { tier: 'pro', viewId: getFirstView(model).id });
+  process.stdout.write(exportModel(applyCommands(model, commands, 'pro').model));
+}
+
+const words = process.argv.slice(2);
+if (words.length > 0) {
+  printDictation(words.join(' '));
+} else {
+  console.error(USAGE);
+  process.exitCode = 1;
+}

@@ -1,0 +1,178 @@
+import { formatName } from '../naming';
+import { UNKNOWN_STATEMENT, type Relation, type Statement } from '../statement';
+import { isWord, type Tokens } from '../token';
+import { LAYOUT_WORDS } from '../vocabulary/commandWords';
+import { NAMING_MARKERS } from '../vocabulary/functionWords';
+import { USUAL } from '../vocabulary/relationshipWords';
+import { STRENGTH } from '../vocabulary/typeWords';
+import type { CommandAnchor, OpenClause, VerbAnchor } from './anchor';
+import { trimTrailingDiscourse } from './discourse';
+import type { KnownNames } from './knownNames';
+import {
+  createPronounMention,
+  hasExplicitType,
+  isKnownMention,
+  parseMention,
+  parseTypeOnly,
+} from './mention';
+import { parseMentionList, parseNameList } from './mentionList';
+import {
+  parseDefinition,
+  parseEnds,
+  parseNamedEnds,
+  parseNounRelation,
+  parseReferences,
+  parseVerbRelation,
+  splitAtPreposition,
+} from './parseRelation';
+
+function toStatement(kind: 'relate' | 'disconnect', relation: Relation | undefined): Statement {
+  return relation ? { kind, ...relation } : UNKNOWN_STATEMENT;
+}
+
+/** "Billing as an app and Customer as an actor". */
+function parseAsDeclarations(body: Tokens, names: KnownNames): Statement | undefined {
+  const mentions = [];
+  let startIndex = 0;
+  while (startIndex < body.length) {
+    const rest = body.slice(startIndex);
+    const asIndex = rest.findIndex((token, index) => index > 0 && isWord(token, 'as'));
+    const endIndex = rest.findLastIndex((_, index) =>
+      parseTypeOnly(rest.slice(asIndex + 1, index + 1)),
+    );
+    const typeWord = parseTypeOnly(rest.slice(asIndex + 1, endIndex + 1));
+    if (asIndex === -1 || !typeWord || hasExplicitTypeAtStart(rest, names)) return undefined;
+    mentions.push(...parseNameList(rest.slice(0, asIndex), typeWord, names));
+    startIndex += endIndex + 1;
+  }
+  return { kind: 'add', mentions };
+}
+
+/** "capability Software as a Service" is one name. */
+function hasExplicitTypeAtStart(tokens: Tokens, names: KnownNames): boolean {
+  const mention = parseMention(tokens, names);
+  return mention.typePosition === 'before' && (mention.typeWord?.strength ?? 0) > STRENGTH.weak;
+}
+
+/** "make Billing an application service". */
+function parseTypeChange(body: Tokens, names: KnownNames): Statement | undefined {
+  const articleIndex = body.findLastIndex((token) => isWord(token, 'a', 'an'));
+  const typeWord = articleIndex > 0 ? parseTypeOnly(body.slice(articleIndex)) : undefined;
+  const [elementType] = typeWord?.types ?? [];
+  const isInto = isWord(body[articleIndex - 1], 'into');
+  const mention = parseMention(body.slice(0, articleIndex - (isInto ? 1 : 0)), names);
+  if (!elementType || !(mention.pronoun ?? names.has(mention.phraseTokens))) return undefined;
+  return { kind: 'changeType', mention, elementType };
+}
+
+function parseAdd(body: Tokens, names: KnownNames): Statement {
+  const relation = parseNounRelation(body, names);
+  if (relation) return toStatement('relate', relation);
+  return (
+    parseAsDeclarations(body, names) ??
+    parseTypeChange(body, names) ?? {
+      kind: 'add',
+      mentions: parseMentionList(body, names, 'declaration'),
+    }
+  );
+}
+
+/** "Billing to Invoicing". With `allowsType`, also "Billing to an application service". */
+function parseRename(body: Tokens, names: KnownNames, allowsType: boolean): Statement {
+  const sides = splitAtPreposition(body, ['to', 'into', 'as', '2', 'two', 'too'], names);
+  if (!sides) return UNKNOWN_STATEMENT;
+  const [subject, replacement] = sides;
+  // "Billing's name" matches Billing, because a name tolerates a final s.
+  const isPossessive = isWord(subject.at(-1), 'name') && !names.has(subject);
+  const mention = parseMention(isPossessive ? subject.slice(0, -1) : subject, names);
+  const [elementType] = (allowsType && parseTypeOnly(replacement)?.types) || [];
+  if (elementType) return { kind: 'changeType', mention, elementType };
+  return { kind: 'rename', mention, name: formatName(replacement) };
+}
+
+function parseArrange(clauseTokens: Tokens, body: Tokens): Statement {
+  if (LAYOUT_WORDS.skipForward(body) < body.length) return UNKNOWN_STATEMENT;
+  const isGrid = clauseTokens.some((token) => isWord(token, 'grid'));
+  return { kind: 'arrange', algorithm: isGrid ? 'grid' : 'layered' };
+}
+
+function parseCommand(tokens: Tokens, anchor: CommandAnchor, names: KnownNames): Statement {
+  const { kind, meanings = USUAL } = anchor.word;
+  const body = tokens.slice(anchor.endIndex + (tokens[anchor.endIndex]?.kind === 'comma' ? 1 : 0));
+  if (body.length === 0 && kind !== 'arrange') return UNKNOWN_STATEMENT;
+  switch (kind) {
+    case 'add':
+      return parseAdd(body, names);
+    case 'connect': {
+      const isTransfer = meanings[0]?.type === 'flow';
+      return toStatement(
+        'relate',
+        (isTransfer ? parseNamedEnds : parseEnds)(body, meanings, names),
+      );
+    }
+    case 'disconnect':
+      return toStatement('disconnect', parseEnds(body, USUAL, names));
+    case 'delete': {
+      const relation = parseNounRelation(body, names);
+      if (relation) return toStatement('disconnect', relation);
+      return { kind: 'delete', mentions: parseReferences(body, names) };
+    }
+    case 'rename':
+    case 'change':
+      return parseRename(body, names, kind === 'change');
+    case 'name': {
+      const name = formatName(body.slice(NAMING_MARKERS.skipForward(body)));
+      return { kind: 'rename', mention: createPronounMention('last'), name };
+    }
+    case 'arrange':
+      return parseArrange(tokens.slice(anchor.startIndex), body);
+    case 'unsupported':
+      return UNKNOWN_STATEMENT;
+  }
+}
+
+function parseSentence(
+  subject: Tokens,
+  { verb, isNegated }: VerbAnchor,
+  object: Tokens,
+  names: KnownNames,
+): Statement {
+  if (isNegated || object.length === 0) return UNKNOWN_STATEMENT;
+  if (!verb) return parseDefinition(subject, object, names);
+  return toStatement('relate', parseVerbRelation(subject, verb, object, names));
+}
+
+/** Without a command or a verb, only a clearly typed element counts: "business actor Customer". */
+function parseFragment(tokens: Tokens, names: KnownNames): Statement {
+  const relation = parseNounRelation(tokens, names);
+  if (relation) return toStatement('relate', relation);
+  const mentions = parseMentionList(tokens, names, 'declaration');
+  const first = parseMention(tokens.slice(0, tokens.length), names);
+  const [head] = mentions;
+  const isDeclaration =
+    head !== undefined &&
+    head.nameTokens.length > 0 &&
+    !isWord(tokens[0], 'the', 'this', 'that', 'my', 'our') &&
+    (hasExplicitType(first) || hasExplicitType(head) || head.typeWord?.strength === STRENGTH.full);
+  const startsWithKnownName = head && isKnownMention(head, names) && !head.typeWord;
+  return isDeclaration && !startsWithKnownName ? { kind: 'add', mentions } : UNKNOWN_STATEMENT;
+}
+
+/** Parses `clause` as ending at `endIndex`. Undefined when it holds only politeness. */
+export function parseClause(
+  sentence: Tokens,
+  { startIndex, anchor }: OpenClause,
+  endIndex: number,
+  names: KnownNames,
+): Statement | undefined {
+  const bodyIndex = anchor?.endIndex ?? startIndex;
+  const body = trimTrailingDiscourse(sentence.slice(bodyIndex, endIndex), names);
+  if (!anchor) return body.length === 0 ? undefined : parseFragment(body, names);
+  if (anchor.kind === 'command') {
+    const tokens = [...sentence.slice(anchor.startIndex, bodyIndex), ...body];
+    const offset = { startIndex: 0, endIndex: bodyIndex - anchor.startIndex };
+    return parseCommand(tokens, { ...anchor, ...offset }, names);
+  }
+  const subject = trimTrailingDiscourse(sentence.slice(startIndex, anchor.startIndex), names);
+  return parseSentence(subject, anchor, body, names);
+}

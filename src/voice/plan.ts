@@ -1,0 +1,42 @@
+import type { Command } from '../model/command';
+import type { Element, Relationship } from '../model/records';
+import type { Rejection } from '../model/rejection';
+import type { ElementType } from '../notation/elementTypes';
+import type { ArrangeAlgorithm } from './statement';
+
+export type Problem =
+  | { code: 'notUnderstood' }
+  | { code: 'missingType'; name: string }
+  | { code: 'unknownName'; name: string; suggestion?: string }
+  | { code: 'ambiguousName'; name: string; types: readonly ElementType[] }
+  | { code: 'noAntecedent' }
+  | { code: 'sameElement'; name: string }
+  | { code: 'notConnected'; names: readonly [string, string] }
+  | { code: 'tooManyRelationships'; maxCount: number }
+  | { code: 'transcriptTooLong'; maxLength: number }
+  | { code: 'rejected'; rejection: Rejection };
+
+interface RelationshipSummary {
+  relationship: Relationship;
+  source: Element;
+  target: Element;
+}
+
+/** One row of the preview. */
+export type PlanStep =
+  | { kind: 'addElement'; element: Element }
+  | { kind: 'reuseElement'; element: Element }
+  | { kind: 'renameElement'; element: Element; previousName: string }
+  | { kind: 'changeType'; element: Element; previousType: ElementType }
+  | { kind: 'deleteElement'; element: Element; relationshipCount: number }
+  | ({ kind: 'addRelationship' | 'reuseRelationship' | 'deleteRelationship' } & RelationshipSummary)
+  | { kind: 'arrange'; algorithm: ArrangeAlgorithm }
+  | { kind: 'problem'; phrase: string; problem: Problem };
+
+export interface Plan {
+  steps: PlanStep[];
+  /** Changes to elements and relationships. Positions are computed only when the plan is built. */
+  commands: Command[];
+  /** The elements that the active view must show afterwards. */
+  visibleElementIds: Set<string>;
+}

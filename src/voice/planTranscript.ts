@@ -1,0 +1,60 @@
+import type { Tier } from '../model/limits';
+import type { Model } from '../model/records';
+import { parseTranscript } from './parsing/parseTranscript';
+import type { Plan } from './plan';
+import { planAddition, planDeletion, planRename, planTypeChange } from './planning/planElements';
+import { Planner } from './planning/planner';
+import { planDisconnection, planRelation } from './planning/planRelationships';
+import type { Statement } from './statement';
+
+/** About five minutes of speech. */
+export const MAX_TRANSCRIPT_LENGTH = 4000;
+
+interface PlanOptions {
+  tier: Tier;
+  /** What "it" and "them" mean until the transcript names an element. */
+  selectedElementIds?: readonly string[];
+}
+
+function planStatement(planner: Planner, statement: Statement): void {
+  switch (statement.kind) {
+    case 'add':
+      return planAddition(planner, statement.mentions);
+    case 'relate':
+      return planRelation(planner, statement);
+    case 'disconnect':
+      return planDisconnection(planner, statement);
+    case 'rename':
+      return planRename(planner, statement.mention, statement.name);
+    case 'changeType':
+      return planTypeChange(planner, statement.mention, statement.elementType);
+    case 'delete':
+      return planDeletion(planner, statement.mentions);
+    case 'arrange':
+      planner.plan.steps.push(statement);
+      return;
+    case 'unknown':
+      // The phrase may have introduced an element, so a later "it" must not mean an earlier one.
+      planner.antecedents.recentIds.push(undefined);
+      Object.assign(planner.antecedents, { subjectIds: [], objectIds: [] });
+      return planner.reportProblem({ code: 'notUnderstood' });
+  }
+}
+
+/** What `transcript` would do to `model`, and why any part of it would do nothing. */
+export function planTranscript(
+  model: Model,
+  transcript: string,
+  { tier, selectedElementIds = [] }: PlanOptions,
+): Plan {
+  const planner = new Planner(model, tier, selectedElementIds);
+  if (transcript.length > MAX_TRANSCRIPT_LENGTH) {
+    planner.reportProblem({ code: 'transcriptTooLong', maxLength: MAX_TRANSCRIPT_LENGTH });
+    return planner.plan;
+  }
+  for (const { text, statement } of parseTranscript(transcript, planner.nameIndex)) {
+    planner.phrase = text;
+    planStatement(planner, statement);
+  }
+  return planner.plan;
+}
