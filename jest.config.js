@@ -44,11 +44,7 @@ function createNativeProject(platform) {
       '@shopify/react-native-skia/jestSetup.js',
       '<rootDir>/test/support/setUpNative.ts',
     ],
-    moduleNameMapper: {
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-      // Jest resolves this package's Node build, which fails with Expo's UTF-8-only TextDecoder.
-      '^@exodus/bytes/utf16.js$': '<rootDir>/node_modules/@exodus/bytes/utf16.native.js',
-    },
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
   };
 }

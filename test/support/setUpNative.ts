@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { TextDecoder } from 'node:util';
 import { View } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -11,5 +12,8 @@ jest.requireActual('react-native-reanimated').setUpTests();
 
 // React Native's own mock never calls back, which would leave every menu waiting for its anchor.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);
+
+// Where Buffer exists, @exodus/bytes expects Node's TextDecoder and not Expo's UTF-8-only one.
+globalThis.TextDecoder = TextDecoder;
 
 configure({ asyncUtilTimeout: 20_000 });
