@@ -1,12 +1,111 @@
-import { View } from 'react-native';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
+import { useEditorState } from '../context/editorContext';
+import { containsPoint, type Point, type Size } from '../geometry/bounds';
+import { useColors } from '../theme/theme';
+import { getVisibleArea } from './camera/camera';
 import type { DiagramCanvasProps } from './canvasContract';
+import type { CanvasLayout } from './canvasController';
+import { CanvasSurface } from './CanvasSurface';
+import { FloatingView } from './FloatingView';
+import { LegendCard } from './LegendCard';
+import { useCanvasController } from './useCanvasController';
+import { useFramePicture } from './useFramePicture';
 
-export function DiagramCanvas({ selectionMenu, inlineEditor }: DiagramCanvasProps) {
+function useCanvasLayout(props: DiagramCanvasProps, measuredSize: Size | undefined): CanvasLayout {
+  const windowSize = useWindowDimensions();
+  const { width, height } = measuredSize ?? windowSize;
+  const { top, right, bottom, left } = props.coveredInsets;
+  const isMeasured = measuredSize !== undefined;
+  const editedId = props.inlineEditor?.itemId;
+  return useMemo(() => {
+    const size = { width, height };
+    const visibleArea = getVisibleArea(size, { top, right, bottom, left });
+    return { size, visibleArea, isMeasured, editedId };
+  }, [width, height, top, right, bottom, left, isMeasured, editedId]);
+}
+
+export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
+  const { selectionMenu, inlineEditor } = props;
+  const rootRef = useRef<View>(null);
+  const windowOriginRef = useRef<Point>({ x: 0, y: 0 });
+  const [measuredSize, setMeasuredSize] = useState<Size>();
+  const layout = useCanvasLayout(props, measuredSize);
+  const { visibleArea } = layout;
+  const { controller, camera, gesture } = useCanvasController(props, layout);
+  const picture = useFramePicture(controller);
+  const { menuAnchor, editorAnchor, legend } = useStore(controller.status);
+  const gridSize = useEditorState((state) => state.model.canvas.gridSize);
+  const { canvasBackground } = useColors();
+
+  function measureOrigin() {
+    rootRef.current?.measureInWindow((x, y) => {
+      windowOriginRef.current = { x, y };
+    });
+  }
+
+  function handleLayout({
+    nativeEvent: {
+      layout: { width, height },
+    },
+  }: LayoutChangeEvent) {
+    // A screen that another one covers can be laid out with no size.
+    if (width > 0 && height > 0) setMeasuredSize({ width, height });
+    measureOrigin();
+  }
+
+  useImperativeHandle(ref, () => ({
+    ...controller.actions,
+    toCanvasPoint(windowPoint) {
+      measureOrigin();
+      const origin = windowOriginRef.current;
+      const point = { x: windowPoint.x - origin.x, y: windowPoint.y - origin.y };
+      return containsPoint(visibleArea, point) ? controller.toCanvasPoint(point) : undefined;
+    },
+  }));
+
+  const { x: left, y: top, width, height } = visibleArea;
+  const floatingProps = { visibleArea, camera };
   return (
-    <View style={{ flex: 1 }}>
-      {selectionMenu}
-      {inlineEditor?.content}
+    <View ref={rootRef} style={[styles.root, { backgroundColor: canvasBackground }]}>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label="Diagram"
+          accessibilityHint="The outline under Views lists its elements"
+          testID="diagram-canvas"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          onLayout={handleLayout}
+        >
+          <CanvasSurface camera={camera} picture={picture} gridSize={gridSize} />
+        </View>
+      </GestureDetector>
+      <View
+        testID="diagram-visible-area"
+        style={[styles.visibleArea, { left, top, width, height }]}
+      >
+        {legend ? <LegendCard legend={legend} /> : null}
+      </View>
+      {selectionMenu && menuAnchor ? (
+        <FloatingView {...floatingProps} anchor={menuAnchor} placement="adjacent">
+          {selectionMenu}
+        </FloatingView>
+      ) : null}
+      {inlineEditor && editorAnchor ? (
+        <FloatingView {...floatingProps} anchor={editorAnchor} placement="centered">
+          {inlineEditor.content}
+        </FloatingView>
+      ) : null}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+  visibleArea: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -9,7 +9,7 @@ export interface ShapeSource {
   model: Model;
   legend: PropertyLegend | undefined;
   /** The shapes of the view's other items, on which a connection can end. */
-  shapes: ReadonlyMap<string, Shape>;
+  shapes: Pick<ReadonlyMap<string, Shape>, 'get'>;
 }
 
 /** The given records can differ from those in `source.model`, as they do during a drag. */

@@ -21,7 +21,10 @@ export type ShapeChange = RecordChange<Shape>;
 /** The shapes of one view, with a spatial index. Mutable: `applyDiff` keeps it up to date. */
 export interface Scene extends ShapeSource {
   readonly viewId: string;
-  /** The drawn shapes whose extent meets `area`, from bottom to top. */
+  readonly shapes: ReadonlyMap<string, Shape>;
+  /** The drawn shapes whose extent meets `area`. */
+  findUnsortedShapes(area: Bounds): Shape[];
+  /** The same, from bottom to top. */
   findShapes(area: Bounds): Shape[];
   /** The bounds around these items, or undefined when the view shows none of them. */
   getBounds(ids: Iterable<string>): Bounds | undefined;
@@ -92,11 +95,8 @@ export function createScene(initialModel: Model, viewId: string): Scene {
     legend: getPropertyLegend(initialModel, viewId),
     shapes,
 
-    findShapes: (area) =>
-      index
-        .search(toBox(area))
-        .map(({ shape }) => shape)
-        .sort(compareStacking),
+    findUnsortedShapes: (area) => index.search(toBox(area)).map(({ shape }) => shape),
+    findShapes: (area) => scene.findUnsortedShapes(area).sort(compareStacking),
 
     getBounds: (ids) => getUnionBounds([...ids].flatMap((id) => shapes.get(id)?.bounds ?? [])),
 

@@ -1,0 +1,80 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import { getCenter, type Bounds } from '../../geometry/bounds';
+import type { Viewport } from '../../model/records';
+import type { GestureContext } from '../gestures/gestureContext';
+import { DEFAULT_VIEWPORT, type Camera } from './camera';
+import {
+  anchorViewport,
+  clampZoom,
+  fitViewport,
+  panViewportTo,
+  revealInViewport,
+  toCanvasPoint,
+} from './viewportMath';
+
+/** Surface points around a revealed item, for its handles and its menu. */
+const REVEAL_MARGIN = 72;
+
+interface CameraCommandHost {
+  getContext(): GestureContext;
+  /** The uncovered part of the surface. */
+  getVisibleArea(): Bounds;
+  requestFrame(): void;
+}
+
+/** The camera moves that do not come from a touch. Each stores its destination with the view at once. */
+export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
+  function storeViewport(): void {
+    const { scene, editor, delegate } = host.getContext();
+    const viewport = camera.getTarget();
+    if (!isDeepEqual(viewport, editor.model.views.get(scene.viewId)?.viewport))
+      editor.setViewport(scene.viewId, viewport);
+    delegate.onZoomChange(viewport.zoom);
+  }
+
+  function moveTo(viewport: Viewport): void {
+    if (isDeepEqual(viewport, camera.getTarget())) return;
+    if (host.getContext().delegate.isMotionReduced) camera.jumpTo(viewport);
+    else camera.animateTo(viewport);
+    storeViewport();
+    host.requestFrame();
+  }
+
+  function getFittedViewport(): Viewport {
+    const { scene } = host.getContext();
+    const content = scene.getBounds(scene.shapes.keys());
+    const area = host.getVisibleArea();
+    return content ? fitViewport(content, area) : anchorViewport(DEFAULT_VIEWPORT, area, 1);
+  }
+
+  return {
+    storeViewport,
+
+    /** Shows the active view where it was left, or fitted when it is opened for the first time. */
+    restoreViewport(): void {
+      const { scene, editor } = host.getContext();
+      const stored = editor.model.views.get(scene.viewId)?.viewport;
+      camera.jumpTo(stored ?? getFittedViewport());
+    },
+
+    zoomToFit: () => moveTo(getFittedViewport()),
+
+    setZoom(zoom: number): void {
+      const center = getCenter(host.getVisibleArea());
+      moveTo(anchorViewport(toCanvasPoint(camera.getTarget(), center), center, clampZoom(zoom)));
+    },
+
+    /** Pans, and zooms out where the items need it. */
+    revealItems(ids: readonly string[]): void {
+      const content = host.getContext().scene.getBounds(ids);
+      if (content)
+        moveTo(revealInViewport(camera.getTarget(), content, host.getVisibleArea(), REVEAL_MARGIN));
+    },
+
+    /** Only pans. */
+    keepVisible(content: Bounds): void {
+      moveTo(panViewportTo(camera.getTarget(), content, host.getVisibleArea(), REVEAL_MARGIN));
+    },
+  };
+}

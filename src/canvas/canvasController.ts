@@ -1,0 +1,245 @@
+import isDeepEqual from 'fast-deep-equal';
+import { createStore } from 'zustand/vanilla';
+
+import { isOverlapping, type Bounds, type Point, type Size } from '../geometry/bounds';
+import type { Viewport } from '../model/records';
+import type { EditorStore } from '../stores/editorStore';
+import { createCamera } from './camera/camera';
+import { createCameraCommands } from './camera/cameraCommands';
+import { getEdgeScrollVelocity } from './camera/edgeScrolling';
+import { toCanvasBounds, toCanvasPoint } from './camera/viewportMath';
+import type { DiagramCanvasHandle } from './canvasContract';
+import { getLabelAnchor, getMenuAnchor, type CanvasStatus } from './canvasStatus';
+import type { Frame } from './frame';
+import { createFrameLoop } from './frameLoop';
+import type { CanvasDelegate, GestureContext } from './gestures/gestureContext';
+import { createGestureMachine } from './gestures/gestureMachine';
+import { getHandles } from './gestures/handles';
+import { createTapHandler } from './gestures/tapHandler';
+import type { CanvasEvent } from './gestures/touchTracker';
+import { findContainersAt } from './scene/hitTesting';
+import { createSceneTracker } from './sceneTracker';
+
+/** After a stalled frame, edge scrolling continues instead of leaping. */
+const MAX_SCROLL_STEP_MS = 32;
+
+/** The controller's outputs to the UI thread. */
+export interface CanvasHost {
+  showViewport(viewport: Viewport): void;
+  permitPan(pressId: number | undefined): void;
+}
+
+export interface CanvasLayout {
+  size: Size;
+  /** The uncovered part of the surface. */
+  visibleArea: Bounds;
+  /** False while `size` is an estimate. */
+  isMeasured: boolean;
+  editedId?: string;
+}
+
+export type CanvasController = ReturnType<typeof createCanvasController>;
+
+/** The canvas without React or Skia: it turns touches and editor changes into commands and frames. */
+export function createCanvasController(
+  editor: EditorStore,
+  host: CanvasHost,
+  initialDelegate: CanvasDelegate,
+  initialLayout: CanvasLayout,
+) {
+  let delegate = initialDelegate;
+  let layout = initialLayout;
+  let presentFrame: ((frame: Frame) => void) | undefined;
+  let touchPhase: 'none' | 'touching' | 'movingCamera' = 'none';
+  let handledReveal = editor.getState().revealRequest;
+  const status = createStore<CanvasStatus>(() => ({}));
+  const scenes = createSceneTracker(editor.getState());
+  const camera = createCamera(host.showViewport);
+  const { requestFrame, stop: stopFrames } = createFrameLoop(renderFrame);
+  const taps = createTapHandler(getContext);
+  const convertPoint = (point: Point) => toCanvasPoint(camera.getViewport(), point);
+  const getVisibleBounds = () => toCanvasBounds(camera.getTarget(), layout.visibleArea);
+  const gestures = createGestureMachine(
+    { getContext, toCanvasPoint: convertPoint, permitPan: host.permitPan, onStateChange: refresh },
+    taps,
+  );
+  const cameraCommands = createCameraCommands(camera, {
+    getContext,
+    getVisibleArea: () => layout.visibleArea,
+    requestFrame: refresh,
+  });
+
+  function getContext(): GestureContext {
+    const { zoom } = camera.getViewport();
+    const visibleBounds = getVisibleBounds();
+    return { scene: scenes.getScene(), zoom, visibleBounds, editor: editor.getState(), delegate };
+  }
+
+  function isSelectionIdle(): boolean {
+    const isConnecting = taps.getConnectingSourceId() !== undefined;
+    return (
+      gestures.getState().name !== 'dragging' && !isConnecting && layout.editedId === undefined
+    );
+  }
+
+  function refresh(): void {
+    const scene = scenes.getScene();
+    const hasMenu = isSelectionIdle() && touchPhase !== 'movingCamera';
+    const nextStatus = {
+      menuAnchor: hasMenu ? getMenuAnchor(getContext()) : undefined,
+      editorAnchor: getLabelAnchor(scene, layout.editedId),
+      legend: scene.legend,
+    };
+    if (!isDeepEqual(nextStatus, status.getState())) status.setState(nextStatus);
+    if (presentFrame) requestFrame();
+  }
+
+  /** Returns true while the pointer of a drag is near an edge. */
+  function scrollAtEdge(elapsedMs: number): boolean {
+    const state = gestures.getState();
+    if (state.name !== 'dragging') return false;
+    const velocity = getEdgeScrollVelocity(
+      state.pointer,
+      state.press.surfacePoint,
+      layout.visibleArea,
+    );
+    if (velocity.x === 0 && velocity.y === 0) return false;
+    const stepMs = Math.min(elapsedMs, MAX_SCROLL_STEP_MS);
+    const origin = convertPoint({ x: velocity.x * stepMs, y: velocity.y * stepMs });
+    camera.jumpTo({ ...camera.getViewport(), ...origin });
+    gestures.move(state.pointer);
+    return true;
+  }
+
+  function renderFrame(elapsedMs: number): boolean {
+    const isCameraMoving = camera.advanceAnimation(elapsedMs) || scrollAtEdge(elapsedMs);
+    const effectFrame = scenes.advanceEffects(elapsedMs);
+    const context = getContext();
+    const gesture = gestures.getState();
+    const preview = gesture.name === 'dragging' ? gesture.preview : undefined;
+    const connectingSourceId = taps.getConnectingSourceId();
+    const isSelectionHidden = !!preview?.outlines || connectingSourceId !== undefined;
+    presentFrame?.({
+      ...effectFrame,
+      ...preview,
+      scene: context.scene,
+      dirtyAreas: scenes.takeDirtyAreas(),
+      surfaceBounds: toCanvasBounds(camera.getViewport(), { x: 0, y: 0, ...layout.size }),
+      zoom: context.zoom,
+      selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
+      handles: isSelectionIdle() && !effectFrame?.shapes ? getHandles(context) : [],
+      connectingSourceId,
+      editedId: layout.editedId,
+    });
+    return isCameraMoving || effectFrame !== undefined;
+  }
+
+  function setConnectingSourceId(sourceId: string | undefined): void {
+    taps.setConnectingSourceId(sourceId);
+    refresh();
+  }
+
+  /** The diagram never moves under a finger, so a request waits for the touch to end. */
+  function handleRevealRequest(): void {
+    const { revealRequest } = editor.getState();
+    if (revealRequest === handledReveal || touchPhase !== 'none') return;
+    handledReveal = revealRequest;
+    cameraCommands.revealItems(revealRequest?.ids ?? []);
+  }
+
+  function openView(): void {
+    cameraCommands.restoreViewport();
+    if (layout.isMeasured) cameraCommands.storeViewport();
+  }
+
+  function handleEditorChange(): void {
+    const outcome = scenes.synchronize(editor.getState(), delegate.isMotionReduced);
+    // A drag's preview was computed from shapes that no longer exist.
+    if (outcome !== 'unchanged') gestures.cancel();
+    const sourceId = taps.getConnectingSourceId();
+    if (sourceId !== undefined && !scenes.getScene().shapes.has(sourceId))
+      taps.setConnectingSourceId(undefined);
+    if (outcome === 'switched') openView();
+    handleRevealRequest();
+    refresh();
+  }
+
+  function handleEvent(event: CanvasEvent): void {
+    switch (event.type) {
+      case 'press':
+        touchPhase = 'touching';
+        camera.finishAnimation();
+        scenes.finishLayoutEffect();
+        return gestures.press(event.point, event.pressId);
+      case 'move':
+        return gestures.move(event.point);
+      case 'release':
+        return gestures.release(event.point);
+      case 'cancel':
+        return gestures.cancel();
+      case 'camera':
+        touchPhase = 'movingCamera';
+        camera.followTouch(event.viewport);
+        gestures.cancel();
+        return refresh();
+      case 'end':
+        touchPhase = 'none';
+        cameraCommands.storeViewport();
+        handleRevealRequest();
+        return refresh();
+    }
+  }
+
+  function setLayout(nextLayout: CanvasLayout): void {
+    const previous = layout;
+    const previousBounds = getVisibleBounds();
+    layout = nextLayout;
+    const scene = scenes.getScene();
+    const selection = scene.getBounds(editor.getState().selectedIds);
+    const wasSelectionVisible = selection && isOverlapping(selection, previousBounds);
+    const hasAreaChanged = !isDeepEqual(previous.visibleArea, layout.visibleArea);
+    const content =
+      getLabelAnchor(scene, layout.editedId) ??
+      (hasAreaChanged && wasSelectionVisible ? selection : undefined);
+    if (layout.isMeasured && !previous.isMeasured) openView();
+    else if (content && touchPhase !== 'movingCamera' && gestures.getState().name === 'idle')
+      cameraCommands.keepVisible(content);
+    refresh();
+  }
+
+  return {
+    status,
+    handleEvent,
+    setLayout,
+    setDelegate(nextDelegate: CanvasDelegate): void {
+      const hasModeChanged = nextDelegate.isAddingToSelection !== delegate.isAddingToSelection;
+      delegate = nextDelegate;
+      if (hasModeChanged) refresh();
+    },
+
+    /** Follows the editor and presents frames until the returned function is called. */
+    start(onFrame: (frame: Frame) => void): () => void {
+      presentFrame = onFrame;
+      const unsubscribe = editor.subscribe(handleEditorChange);
+      handleEditorChange();
+      openView();
+      return () => {
+        unsubscribe();
+        presentFrame = undefined;
+        gestures.cancel();
+        stopFrames();
+      };
+    },
+
+    toCanvasPoint: convertPoint,
+
+    actions: {
+      zoomToFit: cameraCommands.zoomToFit,
+      setZoom: cameraCommands.setZoom,
+      getVisibleBounds,
+      findContainerAt: (point) => findContainersAt(scenes.getScene(), point)[0]?.id,
+      startConnecting: setConnectingSourceId,
+      cancelConnecting: () => setConnectingSourceId(undefined),
+    } satisfies Omit<DiagramCanvasHandle, 'toCanvasPoint'>,
+  };
+}

@@ -1,0 +1,34 @@
+import { isOverlapping, type Bounds } from '../geometry/bounds';
+import type { PropertyLegend } from '../model/propertyColoring';
+import type { GestureContext } from './gestures/gestureContext';
+import type { Scene } from './scene/scene';
+import { getLabelPoint, isContainerShape } from './scene/shapes';
+
+const CONTAINER_HEADER_HEIGHT = 44;
+
+/** What React renders around the drawing. It changes at the start and end of a gesture, never per frame. */
+export interface CanvasStatus {
+  /** Absent while the selection menu is hidden. */
+  menuAnchor?: Bounds;
+  editorAnchor?: Bounds;
+  legend?: PropertyLegend;
+}
+
+/** The area of the item's label, in canvas coordinates. */
+export function getLabelAnchor(scene: Scene, itemId: string | undefined): Bounds | undefined {
+  const shape = scene.shapes.get(itemId ?? '');
+  if (!shape) return undefined;
+  if (shape.kind === 'connection') return { ...getLabelPoint(shape), width: 0, height: 0 };
+  return isContainerShape(shape)
+    ? { ...shape.bounds, height: CONTAINER_HEADER_HEIGHT }
+    : shape.bounds;
+}
+
+export function getMenuAnchor({
+  scene,
+  editor,
+  visibleBounds,
+}: GestureContext): Bounds | undefined {
+  const bounds = scene.getBounds(editor.selectedIds);
+  return bounds && isOverlapping(bounds, visibleBounds) ? bounds : undefined;
+}

@@ -1,0 +1,78 @@
+import type { Bounds, Point } from '../geometry/bounds';
+import { interpolatePoint } from '../geometry/polyline';
+import { getEasedProgress } from './easing';
+import type { ShapeChange } from './scene/scene';
+import { compareStacking, isDrawn, type Shape } from './scene/shapes';
+
+const LAYOUT_DURATION_MS = 420;
+const HIGHLIGHT_DURATION_MS = 2400;
+const HIGHLIGHT_FADE_MS = 800;
+/** Every frame redraws each affected shape, so a larger change is applied at once. */
+const MAX_ANIMATED_SHAPE_COUNT = 400;
+
+export interface EffectFrame {
+  /** Drawn instead of the scene's shapes with the same ids. */
+  shapes?: readonly Shape[];
+  highlight?: { ids: readonly string[]; opacity: number };
+}
+
+/** Returns the frame at `elapsedMs`, or undefined once the effect is over. */
+export type ChangeEffect = (elapsedMs: number) => EffectFrame | undefined;
+
+function interpolateBounds(from: Bounds, to: Bounds, fraction: number): Bounds {
+  return {
+    ...interpolatePoint(from, to, fraction),
+    width: from.width + (to.width - from.width) * fraction,
+    height: from.height + (to.height - from.height) * fraction,
+  };
+}
+
+/** The shorter route repeats points, so that bends grow out of its ends or vanish into them. */
+function interpolateRoute(from: readonly Point[], to: readonly Point[], fraction: number): Point[] {
+  const pointCount = Math.max(from.length, to.length);
+  return Array.from({ length: pointCount }, (_, index) => index / (pointCount - 1)).flatMap(
+    (position) => {
+      const start = from[Math.round(position * (from.length - 1))];
+      const end = to[Math.round(position * (to.length - 1))];
+      return start && end ? [interpolatePoint(start, end, fraction)] : [];
+    },
+  );
+}
+
+function interpolateShape(from: Shape, to: Shape, fraction: number): Shape {
+  const bounds = interpolateBounds(from.bounds, to.bounds, fraction);
+  return from.kind === 'connection' && to.kind === 'connection'
+    ? { ...to, bounds, route: interpolateRoute(from.route, to.route, fraction) }
+    : { ...to, bounds };
+}
+
+/** Glides the shapes from their old geometry to the new. */
+export function createLayoutEffect(changes: readonly ShapeChange[]): ChangeEffect | undefined {
+  if (changes.length > MAX_ANIMATED_SHAPE_COUNT) return undefined;
+  const moves = changes
+    .flatMap(({ before, after }) => (after ? [{ from: before ?? after, to: after }] : []))
+    .sort((first, second) => compareStacking(first.to, second.to));
+  return (elapsedMs) => {
+    const progress = getEasedProgress(elapsedMs, LAYOUT_DURATION_MS);
+    if (progress === 1) return undefined;
+    return { shapes: moves.map(({ from, to }) => interpolateShape(from, to, progress)) };
+  };
+}
+
+function hasNewContent({ before, after }: ShapeChange): boolean {
+  return !!after && isDrawn(after) && before?.label !== after.label;
+}
+
+/** Marks the items that were added or renamed. */
+export function createHighlightEffect(
+  changes: readonly ShapeChange[],
+  isMotionReduced: boolean,
+): ChangeEffect | undefined {
+  const ids = changes.filter(hasNewContent).map(({ id }) => id);
+  if (ids.length === 0 || ids.length > MAX_ANIMATED_SHAPE_COUNT) return undefined;
+  return (elapsedMs) => {
+    const remainingMs = HIGHLIGHT_DURATION_MS - elapsedMs;
+    const opacity = isMotionReduced ? 1 : Math.min(remainingMs / HIGHLIGHT_FADE_MS, 1);
+    return remainingMs > 0 ? { highlight: { ids, opacity } } : undefined;
+  };
+}

@@ -1,0 +1,20 @@
+import type { Bounds } from '../geometry/bounds';
+import type { EffectFrame } from './changeEffects';
+import type { Preview } from './gestures/gestureContext';
+import type { Handle } from './gestures/handles';
+import type { Scene } from './scene/scene';
+
+/** Everything that one picture of the canvas shows. */
+export interface Frame extends EffectFrame, Preview {
+  scene: Scene;
+  /** The extents of the shapes that changed since the previous frame. */
+  dirtyAreas: readonly Bounds[];
+  /** The whole surface, in canvas coordinates. */
+  surfaceBounds: Bounds;
+  zoom: number;
+  selectedIds: readonly string[];
+  handles: readonly Handle[];
+  connectingSourceId?: string;
+  /** The item whose label the inline editor replaces. */
+  editedId?: string;
+}

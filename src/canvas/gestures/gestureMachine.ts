@@ -1,0 +1,103 @@
+import type { Point } from '../../geometry/bounds';
+import { getDistance } from '../../geometry/polyline';
+import { isContainerShape } from '../scene/shapes';
+import type { Drag, GestureContext, Preview } from './gestureContext';
+import { deleteJoint } from './jointDrag';
+import { createPress, type Press } from './press';
+import { startRectangleDrag } from './rectangleDrag';
+import type { TapHandler } from './tapHandler';
+import { TOUCH_SLOP } from './touchTracker';
+
+export const LONG_PRESS_DELAY_MS = 500;
+
+/**
+ * idle -> pressed -> idle (a tap, or a long press that deletes a joint)
+ *                 -> dragging -> idle (committed on release, discarded on cancel)
+ */
+export type GestureState =
+  | { name: 'idle' }
+  | { name: 'pressed'; press: Press }
+  | { name: 'dragging'; press: Press; drag: Drag; pointer: Point; preview: Preview };
+
+export interface GestureMachineHost {
+  getContext(): GestureContext;
+  toCanvasPoint(surfacePoint: Point): Point;
+  /** Tells the UI thread which press may pan the camera, if any. */
+  permitPan(pressId: number | undefined): void;
+  onStateChange(): void;
+}
+
+/** The JavaScript thread's half of the gestures. Its input is one pointer, in surface coordinates. */
+export interface GestureMachine {
+  getState(): GestureState;
+  press(point: Point, pressId: number): void;
+  move(point: Point): void;
+  release(point: Point): void;
+  cancel(): void;
+}
+
+export function createGestureMachine(host: GestureMachineHost, taps: TapHandler): GestureMachine {
+  let state: GestureState = { name: 'idle' };
+  let longPressTimerId: ReturnType<typeof setTimeout> | undefined;
+
+  function enterState(nextState: GestureState): void {
+    clearTimeout(longPressTimerId);
+    state = nextState;
+    host.onStateChange();
+  }
+
+  function continueDrag(press: Press, drag: Drag, pointer: Point): void {
+    const preview = drag.update(host.toCanvasPoint(pointer));
+    enterState({ name: 'dragging', press, drag, pointer, preview });
+  }
+
+  function cancel(): void {
+    taps.forgetLastTap();
+    if (state.name !== 'idle') enterState({ name: 'idle' });
+  }
+
+  function handleLongPress(press: Press): void {
+    const { handle, shape } = press;
+    if (handle?.kind === 'joint') {
+      cancel();
+      deleteJoint(host.getContext, handle);
+    } else if (!handle && (!shape || isContainerShape(shape))) {
+      const context = host.getContext();
+      host.permitPan(undefined);
+      context.delegate.playFeedback('grab');
+      continueDrag(press, startRectangleDrag(context, press.canvasPoint), press.surfacePoint);
+    }
+  }
+
+  function move(point: Point): void {
+    if (state.name === 'dragging') return continueDrag(state.press, state.drag, point);
+    if (state.name === 'idle' || getDistance(state.press.surfacePoint, point) <= TOUCH_SLOP) return;
+    const { press } = state;
+    taps.forgetLastTap();
+    if (press.startDrag) continueDrag(press, press.startDrag(host.getContext()), point);
+    else cancel();
+  }
+
+  return {
+    getState: () => state,
+    move,
+    cancel,
+
+    press(point, pressId) {
+      const isConnecting = taps.getConnectingSourceId() !== undefined;
+      const press = createPress(host.getContext(), point, host.toCanvasPoint(point), isConnecting);
+      host.permitPan(press.startDrag ? undefined : pressId);
+      enterState({ name: 'pressed', press });
+      if (!isConnecting)
+        longPressTimerId = setTimeout(() => handleLongPress(press), LONG_PRESS_DELAY_MS);
+    },
+
+    release(point) {
+      move(point);
+      const lastState = state;
+      enterState({ name: 'idle' });
+      if (lastState.name === 'dragging') lastState.drag.commit();
+      if (lastState.name === 'pressed') taps.handleTap(lastState.press);
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { containsPoint, getCenter, type Bounds, type Point } from '../../geometry/bounds';
+import { getDistance, getSegments, interpolatePoint } from '../../geometry/polyline';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { isJunctionShape, type ConnectionShape, type NodeShape } from '../scene/shapes';
+import type { GestureContext } from './gestureContext';
+
+// Distances are in surface points, so that handles keep their size at every zoom.
+export const SELECTION_MARGIN = 5;
+const CONNECT_HANDLE_DISTANCE = 36;
+const HANDLE_REACH = MIN_TOUCH_SIZE / 2;
+const MIN_SEGMENT_LENGTH = 36;
+/** Inside the selected node, a handle reaches at most this fraction of the node's shorter side. */
+const INNER_REACH_FRACTION = 0.25;
+
+export interface Corner {
+  isLeft: boolean;
+  isTop: boolean;
+}
+
+export type Handle = { point: Point } & (
+  | { kind: 'connect'; shape: NodeShape }
+  | { kind: 'resize'; shape: NodeShape; corner: Corner }
+  /** `index` counts the inner points of the route. A segment's new joint is inserted there. */
+  | { kind: 'joint' | 'segment'; shape: ConnectionShape; index: number }
+  | { kind: 'end'; shape: ConnectionShape; end: 'source' | 'target' }
+);
+
+/** To the right of the node, and pulled in where that would be out of sight. */
+export function getConnectHandlePoint(bounds: Bounds, zoom: number, visibleBounds: Bounds): Point {
+  const preferredX = bounds.x + bounds.width + CONNECT_HANDLE_DISTANCE / zoom;
+  const maxX = visibleBounds.x + visibleBounds.width - HANDLE_REACH / zoom;
+  const center = getCenter(bounds);
+  return { x: maxX > center.x ? Math.min(preferredX, maxX) : preferredX, y: center.y };
+}
+
+function getNodeHandles(shape: NodeShape, { zoom, visibleBounds }: GestureContext): Handle[] {
+  const { x, y, width, height } = shape.bounds;
+  const margin = SELECTION_MARGIN / zoom;
+  const corners = [true, false].flatMap((isTop) =>
+    [true, false].map((isLeft) => ({ isLeft, isTop })),
+  );
+  const resizeHandles = corners.map((corner): Handle => {
+    const point = {
+      x: corner.isLeft ? x - margin : x + width + margin,
+      y: corner.isTop ? y - margin : y + height + margin,
+    };
+    return { kind: 'resize', shape, corner, point };
+  });
+  const point = getConnectHandlePoint(shape.bounds, zoom, visibleBounds);
+  return [{ kind: 'connect', shape, point }, ...(isJunctionShape(shape) ? [] : resizeHandles)];
+}
+
+function getConnectionHandles(shape: ConnectionShape, zoom: number): Handle[] {
+  const segments = getSegments(shape.route);
+  const pointHandles = shape.route.map((point, index): Handle => {
+    if (index === 0) return { kind: 'end', shape, end: 'source', point };
+    if (index === segments.length) return { kind: 'end', shape, end: 'target', point };
+    return { kind: 'joint', shape, index: index - 1, point };
+  });
+  const segmentHandles = segments.flatMap((segment, index): Handle[] =>
+    segments.length === 1 || getDistance(...segment) * zoom >= MIN_SEGMENT_LENGTH
+      ? [{ kind: 'segment', shape, index, point: interpolatePoint(...segment, 0.5) }]
+      : [],
+  );
+  return [...segmentHandles, ...pointHandles];
+}
+
+/** Only a single selected item of an editable canvas has handles. */
+export function getHandles(context: GestureContext): Handle[] {
+  const { selectedIds, isReadOnly } = context.editor;
+  const shape = context.scene.shapes.get(selectedIds[0] ?? '');
+  if (!shape || selectedIds.length > 1 || isReadOnly || context.delegate.isAddingToSelection)
+    return [];
+  if (shape.kind === 'node') return getNodeHandles(shape, context);
+  return shape.isShownByNesting ? [] : getConnectionHandles(shape, context.zoom);
+}
+
+function getReach({ shape }: Handle, point: Point, zoom: number): number {
+  const reach = HANDLE_REACH / zoom;
+  if (shape.kind !== 'node' || !containsPoint(shape.bounds, point)) return reach;
+  const { width, height } = shape.bounds;
+  return Math.min(reach, Math.min(width, height) * INNER_REACH_FRACTION);
+}
+
+/** The nearest handle whose touch target contains `point`. */
+export function findHandleAt(context: GestureContext, point: Point): Handle | undefined {
+  return getHandles(context)
+    .filter((handle) => getDistance(handle.point, point) <= getReach(handle, point, context.zoom))
+    .sort((first, second) => getDistance(first.point, point) - getDistance(second.point, point))[0];
+}

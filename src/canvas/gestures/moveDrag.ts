@@ -1,0 +1,143 @@
+import { isSamePoint, translatePoint, type Point } from '../../geometry/bounds';
+import { snapPoint } from '../../geometry/snapping';
+import type { Command } from '../../model/command';
+import { followEndNodes } from '../../model/connectionFollowing';
+import { collectSubtreeIds } from '../../model/queries';
+import type { ViewConnection, ViewNode } from '../../model/records';
+import { buildShapes } from '../scene/buildShapes';
+import { addDependentConnections } from '../scene/connectionShape';
+import type { Scene } from '../scene/scene';
+import { compareStacking, type Shape } from '../scene/shapes';
+import { EXACT_TOLERANCE, findAlignment } from './alignmentGuides';
+import type { Drag, GestureContext } from './gestureContext';
+import {
+  buildGrowthCommands,
+  findDropParentId,
+  findParentChanges,
+  translateBounds,
+  type Move,
+} from './nesting';
+
+/** In surface points. With Snap on, the grid decides and guides only report. */
+const MAGNET_DISTANCE = 5;
+
+/** The shapes that move as one piece, and the connections that must be routed again each frame. */
+function partitionAffectedItems({ model, shapes }: Scene, movingIds: ReadonlySet<string>) {
+  const rigidShapes: Shape[] = [];
+  const stretchedConnections: ViewConnection[] = [];
+  for (const id of addDependentConnections(model, movingIds)) {
+    const connection = model.connections.get(id);
+    const { sourceId = '', targetId = '' } = connection ?? {};
+    const shape = shapes.get(id);
+    if (connection && !(movingIds.has(sourceId) && movingIds.has(targetId)))
+      stretchedConnections.push(connection);
+    else if (shape) rigidShapes.push(shape);
+  }
+  return { rigidShapes: rigidShapes.sort(compareStacking), stretchedConnections };
+}
+
+function translateShape(shape: Shape, offset: Point): Shape {
+  const bounds = translateBounds(shape.bounds, offset);
+  if (shape.kind === 'node') return { ...shape, bounds };
+  return { ...shape, bounds, route: shape.route.map((point) => translatePoint(point, offset)) };
+}
+
+function routeStretchedConnections(
+  scene: Scene,
+  connections: readonly ViewConnection[],
+  rigidIds: ReadonlySet<string>,
+  offset: Point,
+): Shape[] {
+  function getMovedShape(id: string): Shape | undefined {
+    const shape = scene.shapes.get(id);
+    return shape && rigidIds.has(id) ? translateShape(shape, offset) : shape;
+  }
+  function getBoundsChange(id = '') {
+    const before = rigidIds.has(id) ? scene.model.nodes.get(id) : undefined;
+    return before && { before, after: translateBounds(before, offset) };
+  }
+  const movedConnections = connections.map((connection) => ({
+    ...connection,
+    ...followEndNodes(
+      connection,
+      getBoundsChange(connection.sourceId),
+      getBoundsChange(connection.targetId),
+    ),
+  }));
+  const source = { model: scene.model, legend: scene.legend, shapes: { get: getMovedShape } };
+  return [...buildShapes(source, [], movedConnections).values()];
+}
+
+function commitMove({ scene, delegate }: GestureContext, move: Move): void {
+  const { roots, offset } = move;
+  if (offset.x === 0 && offset.y === 0) return;
+  const getIds = (nodes: readonly ViewNode[]) => nodes.map(({ id }) => id);
+  const parentChanges = [...findParentChanges(scene, move)];
+  const nestingCommands = parentChanges.flatMap(([parentId, nodes]): Command[] => [
+    { type: 'setParent', ids: getIds(nodes), parentId },
+    ...(parentId !== undefined && roots.length === 1
+      ? nodes.flatMap((node) => buildGrowthCommands(scene, parentId, translateBounds(node, offset)))
+      : []),
+  ]);
+  const { stepId } = delegate.execute([
+    { type: 'moveNodes', ids: getIds(roots), offset, isExact: true },
+    ...nestingCommands,
+  ]);
+  const [parentId, nestedNodes = []] = parentChanges.find(([id]) => id !== undefined) ?? [];
+  if (stepId && parentId !== undefined) delegate.onNest(getIds(nestedNodes), parentId);
+}
+
+/** Moves the selected nodes with their descendants. `grabbedNode` is the one that snaps and aligns. */
+export function startMoveDrag(context: GestureContext, grabbedNode: ViewNode, start: Point): Drag {
+  const { scene, editor, delegate } = context;
+  const { model } = scene;
+  const isSelected = editor.selectedIds.includes(grabbedNode.id);
+  const keptIds = isSelected || delegate.isAddingToSelection ? editor.selectedIds : [];
+  const selectedIds = isSelected ? keptIds : [...keptIds, grabbedNode.id];
+  editor.setSelection(selectedIds);
+
+  const selectedNodes = selectedIds.flatMap((id) => model.nodes.get(id) ?? []);
+  const movingIds = collectSubtreeIds(
+    model,
+    selectedNodes.map(({ id }) => id),
+  );
+  const roots = selectedNodes.filter(({ parentId = '' }) => !movingIds.has(parentId));
+  const { rigidShapes, stretchedConnections } = partitionAffectedItems(scene, movingIds);
+  const rigidIds = new Set(rigidShapes.map(({ id }) => id));
+  const outline = scene.getBounds(movingIds) ?? grabbedNode;
+  const { snapToGrid } = model.canvas;
+  const tolerance = snapToGrid ? EXACT_TOLERANCE : MAGNET_DISTANCE / context.zoom;
+  let move: Move = { roots, movingIds, offset: { x: 0, y: 0 } };
+  let guideCount = 0;
+
+  return {
+    update(point) {
+      const position = snapPoint(
+        { x: grabbedNode.x + point.x - start.x, y: grabbedNode.y + point.y - start.y },
+        model.canvas,
+      );
+      const bounds = { ...position, width: grabbedNode.width, height: grabbedNode.height };
+      const { correction, guides } = findAlignment(scene, bounds, movingIds, tolerance);
+      const offset = {
+        x: position.x + Math.round(correction.x) - grabbedNode.x,
+        y: position.y + Math.round(correction.y) - grabbedNode.y,
+      };
+      const hasSnapped = snapToGrid
+        ? !isSamePoint(offset, move.offset)
+        : guides.length > guideCount;
+      if (hasSnapped) delegate.playFeedback('snap');
+      move = { ...move, offset };
+      guideCount = guides.length;
+
+      const parentId = findDropParentId(scene, grabbedNode, move);
+      return {
+        translated: { shapes: rigidShapes, offset },
+        shapes: routeStretchedConnections(scene, stretchedConnections, rigidIds, offset),
+        outlines: [translateBounds(outline, offset)],
+        targetId: parentId === grabbedNode.parentId ? undefined : parentId,
+        guides,
+      };
+    },
+    commit: () => commitMove(context, move),
+  };
+}

@@ -1,0 +1,61 @@
+import { containsPoint, expandBounds, type Point } from '../../geometry/bounds';
+import { getDistanceToPolyline } from '../../geometry/polyline';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import type { Scene } from './scene';
+import { isContainerShape, isJunctionShape, type NodeShape, type Shape } from './shapes';
+
+/** How near a connection a touch must be, in surface points. */
+const CONNECTION_REACH = MIN_TOUCH_SIZE / 2;
+const CONNECTION_REACH_IN_CONTAINER = 12;
+/** The width of a node's rim, in canvas units, that belongs to the node even on a connection. */
+const NODE_RIM = 12;
+const CONNECTION_REACH_ON_NODE = 3;
+
+function findShapesNear(scene: Scene, point: Point, reach: number): Shape[] {
+  return scene.findShapes(expandBounds({ ...point, width: 0, height: 0 }, reach)).reverse();
+}
+
+function isNodeShape(shape: Shape): shape is NodeShape {
+  return shape.kind === 'node';
+}
+
+function findNearestConnection(shapes: readonly Shape[], point: Point, reach: number) {
+  return shapes
+    .filter((shape) => shape.kind === 'connection')
+    .map((shape) => ({ shape, distance: getDistanceToPolyline(point, shape.route) }))
+    .filter(({ distance }) => distance <= reach)
+    .sort((first, second) => first.distance - second.distance)[0]?.shape;
+}
+
+/** A node that is smaller than a touch target in both directions gets a larger one. */
+function isInEnlargedTarget({ bounds }: NodeShape, point: Point, zoom: number): boolean {
+  const margin = (MIN_TOUCH_SIZE / zoom - Math.max(bounds.width, bounds.height)) / 2;
+  return margin > 0 && containsPoint(expandBounds(bounds, margin), point);
+}
+
+/** The item that a touch at `point` means. */
+export function findShapeAt(scene: Scene, point: Point, zoom: number): Shape | undefined {
+  const shapes = findShapesNear(scene, point, CONNECTION_REACH / zoom);
+  const nodes = shapes.filter(isNodeShape);
+  const node = nodes.find(({ bounds }) => containsPoint(bounds, point));
+  if (node && !isContainerShape(node)) {
+    const isOnRim = !containsPoint(expandBounds(node.bounds, -NODE_RIM), point);
+    return isOnRim
+      ? node
+      : (findNearestConnection(shapes, point, CONNECTION_REACH_ON_NODE) ?? node);
+  }
+  const reach = node ? CONNECTION_REACH_IN_CONTAINER : CONNECTION_REACH;
+  return (
+    nodes.find((shape) => isInEnlargedTarget(shape, point, zoom)) ??
+    findNearestConnection(shapes, point, reach / zoom) ??
+    node
+  );
+}
+
+/** The nodes at `point` that can contain nodes, from top to bottom. */
+export function findContainersAt(scene: Scene, point: Point): NodeShape[] {
+  return findShapesNear(scene, point, 0)
+    .filter(isNodeShape)
+    .filter(({ figure }) => figure !== 'note' && figure !== 'viewReference')
+    .filter((shape) => !isJunctionShape(shape) && containsPoint(shape.bounds, point));
+}

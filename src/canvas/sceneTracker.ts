@@ -1,0 +1,79 @@
+import type { Bounds } from '../geometry/bounds';
+import { compareModels } from '../model/diff';
+import type { EditorState } from '../stores/editorStore';
+import {
+  createHighlightEffect,
+  createLayoutEffect,
+  type ChangeEffect,
+  type EffectFrame,
+} from './changeEffects';
+import { createScene, type Scene } from './scene/scene';
+import { getExtent } from './scene/shapes';
+
+/** Keeps the active view's scene in step with the editor, and runs the effects of its changes. */
+export interface SceneTracker {
+  getScene(): Scene;
+  /** Reports whether the view was switched, or else whether any shape changed. */
+  synchronize(editor: EditorState, isMotionReduced: boolean): 'switched' | 'edited' | 'unchanged';
+  /** The extents of the shapes that changed since the previous call. */
+  takeDirtyAreas(): Bounds[];
+  /** Undefined when no effect is running. */
+  advanceEffects(elapsedMs: number): EffectFrame | undefined;
+  /** A touch is tested against the final geometry, so the shapes must show it. */
+  finishLayoutEffect(): void;
+}
+
+interface RunningEffect {
+  getFrame: ChangeEffect;
+  elapsedMs: number;
+}
+
+export function createSceneTracker(initialState: EditorState): SceneTracker {
+  let scene = createScene(initialState.model, initialState.activeViewId);
+  let dirtyAreas: Bounds[] = [];
+  const effects = new Map<'layout' | 'highlight', RunningEffect>();
+
+  function startEffect(kind: 'layout' | 'highlight', getFrame: ChangeEffect | undefined): void {
+    if (getFrame) effects.set(kind, { getFrame, elapsedMs: 0 });
+  }
+
+  return {
+    getScene: () => scene,
+
+    synchronize({ model, activeViewId, lastChange: { source } }, isMotionReduced) {
+      if (activeViewId !== scene.viewId) {
+        scene = createScene(model, activeViewId);
+        effects.clear();
+        return 'switched';
+      }
+      if (model === scene.model) return 'unchanged';
+      // A listener that edits again can make this one skip a state, so `lastChange.diff` is not enough.
+      const changes = scene.applyDiff(model, compareModels(scene.model, model));
+      if (changes.length === 0) return 'unchanged';
+
+      const shapes = changes.flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
+      dirtyAreas = dirtyAreas.concat(shapes.map(getExtent));
+      effects.delete('layout');
+      if ((source === 'layout' || source === 'agent') && !isMotionReduced)
+        startEffect('layout', createLayoutEffect(changes));
+      if (source === 'agent' || source === 'voice')
+        startEffect('highlight', createHighlightEffect(changes, isMotionReduced));
+      return 'edited';
+    },
+
+    takeDirtyAreas: () => dirtyAreas.splice(0),
+
+    advanceEffects(elapsedMs) {
+      const combinedFrame: EffectFrame = {};
+      effects.forEach((effect, kind) => {
+        effect.elapsedMs += elapsedMs;
+        const frame = effect.getFrame(effect.elapsedMs);
+        if (frame) Object.assign(combinedFrame, frame);
+        else effects.delete(kind);
+      });
+      return effects.size > 0 ? combinedFrame : undefined;
+    },
+
+    finishLayoutEffect: () => void effects.delete('layout'),
+  };
+}

@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import {
+  Gesture,
+  PointerType,
+  type GestureTouchEvent,
+  type ManualGesture,
+} from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Viewport } from '../model/records';
+import {
+  trackTouch,
+  type CanvasEvent,
+  type TouchInput,
+  type TrackerState,
+} from './gestures/touchTracker';
+
+export const CANVAS_GESTURE_TEST_ID = 'diagram-gesture';
+const STYLUS = PointerType.STYLUS;
+
+/** Feeds raw touches to the touch tracker on the UI thread, which moves `camera` without waiting for JavaScript. */
+export function useCanvasGesture(
+  camera: SharedValue<Viewport>,
+  pannablePressId: SharedValue<number | undefined>,
+  handleEvent: (event: CanvasEvent) => void,
+): ManualGesture {
+  const trackerState = useSharedValue<TrackerState>({ mode: 'idle' });
+  const pressId = useSharedValue(0);
+
+  return useMemo(() => {
+    const trackInput = (input: TouchInput) => {
+      'worklet';
+      const { state, events } = trackTouch(trackerState.get(), input, {
+        viewport: camera.get(),
+        nextPressId: pressId.get() + 1,
+        canPan: pannablePressId.get() === pressId.get(),
+      });
+      trackerState.set(state);
+      for (const event of events) {
+        if (event.type === 'press') pressId.set(event.pressId);
+        if (event.type === 'camera') camera.set(event.viewport);
+        scheduleOnRN(handleEvent, event);
+      }
+    };
+    const trackTouches = (phase: TouchInput['phase'], event: GestureTouchEvent) => {
+      'worklet';
+      for (const { id, x, y } of event.changedTouches)
+        trackInput({ phase, pointer: { id, x, y }, isStylus: event.pointerType === STYLUS });
+    };
+
+    return Gesture.Manual()
+      .withTestId(CANVAS_GESTURE_TEST_ID)
+      .shouldCancelWhenOutside(false)
+      .onTouchesDown((event, manager) => {
+        'worklet';
+        // An active gesture keeps the screen's back swipe from taking over a drag.
+        if (trackerState.get().mode === 'idle') {
+          manager.begin();
+          manager.activate();
+        }
+        trackTouches('down', event);
+      })
+      .onTouchesMove((event) => {
+        'worklet';
+        trackTouches('move', event);
+      })
+      .onTouchesUp((event, manager) => {
+        'worklet';
+        trackTouches('up', event);
+        if (event.numberOfTouches === 0) manager.end();
+      })
+      .onTouchesCancelled((event) => {
+        'worklet';
+        trackTouches('cancel', event);
+      });
+  }, [camera, pannablePressId, handleEvent, trackerState, pressId]);
+}

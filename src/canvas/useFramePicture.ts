@@ -1,0 +1,60 @@
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
+import { useEffect } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { useColors } from '../theme/theme';
+import type { CanvasController } from './canvasController';
+import { createFrameRecorder } from './drawing/frameRecorder';
+import { useDrawingKit } from './DrawingFontsProvider';
+
+function recordEmptyPicture(): SkPicture {
+  const recorder = Skia.PictureRecorder();
+  recorder.beginRecording();
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+const EMPTY_PICTURE = recordEmptyPicture();
+
+/** Replaced pictures, oldest first, which the UI thread may still be reading. */
+const retiredPictures: SkPicture[] = [];
+
+function disposeOldestPicture(): void {
+  retiredPictures.shift()?.dispose();
+}
+
+/** The UI thread runs its jobs in order, so it has taken the new picture when it reaches this one. */
+function retirePicture(picture: SkPicture): void {
+  retiredPictures.push(picture);
+  scheduleOnUI(() => {
+    'worklet';
+    scheduleOnRN(disposeOldestPicture);
+  });
+}
+
+/** Runs the controller and publishes each of its frames to the UI thread, without a React render. */
+export function useFramePicture(controller: CanvasController): SharedValue<SkPicture> {
+  const kit = useDrawingKit();
+  const colors = useColors();
+  const sharedPicture = useSharedValue(EMPTY_PICTURE);
+
+  useEffect(() => {
+    const recorder = createFrameRecorder(kit, colors);
+    let shownPicture = EMPTY_PICTURE;
+    function showPicture(picture: SkPicture) {
+      sharedPicture.set(picture);
+      if (shownPicture !== EMPTY_PICTURE) retirePicture(shownPicture);
+      shownPicture = picture;
+    }
+    const stop = controller.start((frame) => showPicture(recorder.recordFrame(frame)));
+    return () => {
+      stop();
+      showPicture(EMPTY_PICTURE);
+      recorder.dispose();
+    };
+  }, [controller, kit, colors, sharedPicture]);
+
+  return sharedPicture;
+}
