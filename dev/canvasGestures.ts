@@ -103,6 +103,8 @@ export function createCanvasGestures(environment: CanvasEnvironment) {
 
   return {
     toWindowPoint,
+    /** In window coordinates. `offset` is in canvas coordinates. */
+    getNodePoint: (name: string, offset?: Point) => toWindowPoint(locateNode(name, offset)),
     readSnapshot: environment.readSnapshot,
     tapAt: (point: Point) => tapTarget(point, 1),
     doubleTapAt: (point: Point) => tapTarget(point, 2),

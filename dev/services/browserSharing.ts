@@ -1,6 +1,8 @@
 import { formatFileName } from '../../src/services/fileName';
 import type { Services } from '../../src/services/services';
 
+const PRINT_FRAME_ID = 'lintel-print-frame';
+
 /** A browser has no share sheet, so a shared file is downloaded. */
 export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'screenCapture'> = {
   sharing: {
@@ -13,6 +15,29 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
       link.click();
     },
   },
-  printing: { printHtml: async () => undefined },
-  screenCapture: { captureView: async () => new Uint8Array() },
+
+  printing: {
+    // expo-print ignores the HTML in a browser and prints the whole page.
+    async printHtml(html) {
+      document.getElementById(PRINT_FRAME_ID)?.remove();
+      const frame = document.createElement('iframe');
+      frame.id = PRINT_FRAME_ID;
+      frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+      frame.srcdoc = html;
+      frame.onload = () => frame.contentWindow?.print();
+      document.body.append(frame);
+    },
+  },
+
+  screenCapture: {
+    // react-native-view-shot sees a WebGL canvas as blank, so Skia takes the snapshot.
+    async captureView(viewRef) {
+      const nativeId = (viewRef.current as HTMLElement).querySelector('canvas')?.parentElement?.id;
+      if (!nativeId) throw new Error('viewRef contains no Skia canvas');
+      const image = await SkiaViewApi.makeImageSnapshotAsync(Number(nativeId));
+      const png = image.encodeToBytes();
+      image.dispose();
+      return png;
+    },
+  },
 };

@@ -1,7 +1,7 @@
 import { getCenter, type Bounds, type Point } from '../../geometry/bounds';
 import { ELEMENT_DEFINITIONS, type CornerStyle } from '../../notation/elementTypes';
 import { getGlyph, type Glyph } from '../../notation/glyphs';
-import { OUTER_LABEL_SIZE, type NodeShape } from '../scene/shapes';
+import { isIconShape, OUTER_LABEL_SIZE, type NodeShape } from '../scene/shapes';
 import { drawGlyph } from './drawGlyph';
 import type { Painter } from './painter';
 import { getNodeStyle, type NodeStyle } from './shapeStyles';
@@ -11,6 +11,7 @@ const GLYPH_SIZE = 16;
 /** The room that the glyph takes from the right and from the top of a node. */
 const GLYPH_AREA = { width: 24, height: 18 };
 const MIN_GLYPH_NODE_SIZE = { width: 48, height: 22 };
+const ICON_GLYPH_FRACTION = 0.75;
 const PADDING = 5;
 const TAB_HEIGHT = 22;
 const MIN_TAB_WIDTH = 60;
@@ -70,10 +71,22 @@ function getLabelBoxes({ bounds, headerHeight }: NodeShape, hasGlyph: boolean): 
   ];
 }
 
+function drawIconContent(painter: Painter, shape: NodeShape, glyph: Glyph, color: string): void {
+  const { bounds, label } = shape;
+  const center = getCenter(bounds);
+  const size = Math.min(bounds.width, bounds.height) * ICON_GLYPH_FRACTION;
+  drawGlyph(painter, glyph, { x: center.x - size / 2, y: center.y - size / 2 }, size, color);
+  const { width, height } = OUTER_LABEL_SIZE;
+  const box = { x: center.x - width / 2, y: bounds.y + bounds.height + 2, width, height };
+  const style = { color: painter.colors.primaryText, fontSize: 11, weight: 'medium' } as const;
+  painter.layOutText(label, { ...style, align: 'center', verticalAlign: 'top' }, [box]).draw();
+}
+
 function drawElement(painter: Painter, shape: NodeShape, corner: CornerStyle, glyph: Glyph): void {
   const { bounds, label, headerHeight } = shape;
   const style = getNodeStyle(shape, painter.colors);
   drawBox(painter, bounds, corner, style);
+  if (isIconShape(shape)) return drawIconContent(painter, shape, glyph, style.glyphColor);
   const hasGlyph =
     bounds.width >= MIN_GLYPH_NODE_SIZE.width && bounds.height >= MIN_GLYPH_NODE_SIZE.height;
   if (hasGlyph) {
@@ -89,18 +102,12 @@ function drawElement(painter: Painter, shape: NodeShape, corner: CornerStyle, gl
   painter.layOutText(label, { ...style.label, align: 'center', verticalAlign }, boxes).draw();
 }
 
-function drawJunction(painter: Painter, { figure, bounds, label }: NodeShape): void {
-  const { connectorStroke, canvasBackground, primaryText } = painter.colors;
-  const center = getCenter(bounds);
-  painter.drawCircle(center, Math.min(bounds.width, bounds.height) / 2, {
+function drawJunction(painter: Painter, { figure, bounds }: NodeShape): void {
+  const { connectorStroke, canvasBackground } = painter.colors;
+  painter.drawCircle(getCenter(bounds), Math.min(bounds.width, bounds.height) / 2, {
     fill: figure === 'AndJunction' ? connectorStroke : canvasBackground,
     stroke: { color: connectorStroke, width: 1.5 },
   });
-  if (!label) return;
-  const { width, height } = OUTER_LABEL_SIZE;
-  const box = { x: center.x - width / 2, y: bounds.y + bounds.height + 3, width, height };
-  const style = { color: primaryText, fontSize: 11, weight: 'medium' } as const;
-  painter.layOutText(label, { ...style, align: 'center', verticalAlign: 'top' }, [box]).draw();
 }
 
 /** A visual group or a Grouping: a body with a name tab. */

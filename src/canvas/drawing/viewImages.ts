@@ -19,10 +19,6 @@ const MAX_THUMBNAIL_ZOOM = 0.6;
 const MIN_LABEL_SCALE = 0.25;
 const PAPER_COLORS: ThemeColors = { ...LIGHT_COLORS, canvasBackground: WHITE };
 
-export interface ViewImage extends Size {
-  png: Uint8Array;
-}
-
 /** From bottom to top. */
 export function getDrawnShapes(model: Model, viewId: string): Shape[] {
   return [...buildViewShapes(model, viewId).values()].filter(isDrawn).sort(compareStacking);
@@ -65,12 +61,12 @@ export function renderThumbnailUri(
   return renderImageUri(kit, drawing, colors, scale);
 }
 
-/** The whole view and its legend on white paper. Undefined for an empty view. */
+/** A PNG of the whole view and its legend on white paper. Undefined for an empty view. */
 export function renderViewImage(
   kit: DrawingKit,
   model: Model,
   viewId: string,
-): ViewImage | undefined {
+): Uint8Array | undefined {
   const shapes = getDrawnShapes(model, viewId);
   const content = getUnionBounds(shapes.map(getExtent));
   if (!content) return undefined;
@@ -89,9 +85,5 @@ export function renderViewImage(
       legendDrawing?.draw(painter, canvas);
     },
   };
-  return kit.renderImage(drawing, PAPER_COLORS, scale, (image) => ({
-    png: image.encodeToBytes(),
-    width: image.width(),
-    height: image.height(),
-  }));
+  return kit.renderImage(drawing, PAPER_COLORS, scale, (image) => image.encodeToBytes());
 }

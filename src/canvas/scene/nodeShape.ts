@@ -7,7 +7,6 @@ import type { NodeShape } from './shapes';
 
 /** The fill of an element that lacks the property by which its view is coloured. */
 export const NO_VALUE_HEX = '#f4f4f7';
-const DEFAULT_JUNCTION_NAME = /^((and|or) ?)?(junction)?$/i;
 
 /** The node and its ancestors, from the node outwards. */
 export function getLineage(model: Model, node: ViewNode): ViewNode[] {
@@ -17,11 +16,6 @@ export function getLineage(model: Model, node: ViewNode): ViewNode[] {
     if (parent) lineage.push(parent);
   }
   return lineage;
-}
-
-function getElementLabel(element: Element): string {
-  const name = getElementDisplayName(element);
-  return isJunctionType(element.type) && DEFAULT_JUNCTION_NAME.test(name) ? '' : name;
 }
 
 function getLegendStyle(element: Element, legend: PropertyLegend, style?: Style): Style {
@@ -40,8 +34,8 @@ function getContent(
   if (element) {
     return {
       figure: element.type,
-      label: getElementLabel(element),
-      style: legend ? getLegendStyle(element, legend, style) : style,
+      label: isJunctionType(element.type) ? '' : getElementDisplayName(element),
+      style: legend && element.type !== 'Grouping' ? getLegendStyle(element, legend, style) : style,
     };
   }
   if (node.kind === 'group') return { figure: 'group', label, style };

@@ -1,4 +1,10 @@
-import { expandBounds, getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
+import {
+  expandBounds,
+  getCenter,
+  getUnionBounds,
+  type Bounds,
+  type Point,
+} from '../../geometry/bounds';
 import { locateOnPolyline } from '../../geometry/polyline';
 import type { Relationship, Style } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
@@ -38,11 +44,17 @@ export type Shape = NodeShape | ConnectionShape;
 
 /** The largest size of a label that is drawn outside its shape. */
 export const OUTER_LABEL_SIZE = { width: 150, height: 44 };
+const MAX_ICON_SIZE = 40;
 /** Covers stroke widths and markers. */
 const EXTENT_MARGIN = 16;
 
 export function isJunctionShape({ figure }: NodeShape): boolean {
   return figure === 'AndJunction' || figure === 'OrJunction';
+}
+
+/** Too small to hold its name, which is drawn below it. */
+export function isIconShape({ bounds }: NodeShape): boolean {
+  return bounds.width <= MAX_ICON_SIZE && bounds.height <= MAX_ICON_SIZE;
 }
 
 export function isDrawn(shape: Shape): boolean {
@@ -64,8 +76,8 @@ export function getLabelPoint(shape: ConnectionShape): Point {
 /** Bounds that contain every pixel of the shape. */
 export function getExtent(shape: Shape): Bounds {
   const extent = expandBounds(shape.bounds, EXTENT_MARGIN);
-  if (!shape.label || (shape.kind === 'node' && !isJunctionShape(shape))) return extent;
-  const { x, y } = shape.kind === 'node' ? shape.bounds : getLabelPoint(shape);
+  if (!shape.label || (shape.kind === 'node' && !isIconShape(shape))) return extent;
+  const { x, y } = shape.kind === 'node' ? getCenter(shape.bounds) : getLabelPoint(shape);
   const { width, height } = OUTER_LABEL_SIZE;
   const labelArea = { x: x - width / 2, y: y - height, width, height: 2 * height };
   return getUnionBounds([extent, expandBounds(labelArea, 2 * EXTENT_MARGIN)]) ?? extent;
