@@ -1,0 +1,236 @@
+import { z } from 'zod';
+
+import { createMemoryModelFiles } from '../../../dev/services/memoryModelFiles';
+import { createFakeModelRuntime } from '../../../test/support/fakeModelRuntime';
+import { createLoopbackNetwork } from '../../../test/support/loopbackNetwork';
+import { CREATE_TOOL, PROMPT } from '../../../test/support/serverClientDriver';
+import { buildCompletionRequest } from './batchFormat';
+import { createModelHost } from './modelHost';
+
+const BATCH = {
+  calls: [
+    { tool: 'create_element', arguments: { name: 'CRM' } },
+    { tool: 'create_element', arguments: { name: 'ERP' } },
+  ],
+  reply: 'Adding both.',
+};
+
+function createTestHost() {
+  const fake = createFakeModelRuntime();
+  const files = createMemoryModelFiles(createLoopbackNetwork());
+  files.blobs.set('a.gguf', new Blob()).set('b.gguf', new Blob());
+  const fractions: (number | undefined)[] = [];
+  const host = createModelHost(fake.runtime, files, (fraction) => fractions.push(fraction));
+  const chat = (fileName = 'a.gguf', signal = new AbortController().signal) =>
+    host.createClient(fileName).chat(PROMPT, [CREATE_TOOL], signal);
+
+  async function completeChat(result: object = { text: JSON.stringify(BATCH) }, fileName?: string) {
+    const chatResult = chat(fileName);
+    (await fake.waitForCompletion()).finish(result);
+    return chatResult;
+  }
+
+  return { ...fake, host, fractions, chat, completeChat };
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('the request', () => {
+  const request = buildCompletionRequest(PROMPT, [CREATE_TOOL]);
+  const getReplySchema = () => z.fromJSONSchema({ ...request.response_format?.json_schema.schema });
+
+  it('bounds the output and turns thinking off', () => {
+    expect(request).toMatchObject({ n_predict: 1536, enable_thinking: false });
+  });
+
+  it('allows a batch of several calls', () => {
+    expect(getReplySchema().safeParse(BATCH).success).toBe(true);
+  });
+
+  it.each([
+    { tool: 'unknown_tool', arguments: { name: 'CRM' } },
+    { tool: 'create_element', arguments: {} },
+    { tool: 'create_element', arguments: { name: 'CRM', layer: 'c' } },
+  ])('rules out the call %j', (call) => {
+    expect(getReplySchema().safeParse({ calls: [call], reply: '' }).success).toBe(false);
+  });
+
+  it('lists each tool in one line', () => {
+    expect(request.messages[0]?.content.split('\n').at(-1)).toBe(
+      '- create_element {name: string, layer?: a|b} Creates an element.',
+    );
+  });
+
+  it('is not constrained without tools', () => {
+    expect(buildCompletionRequest(PROMPT, []).response_format).toBeUndefined();
+  });
+
+  it('joins results and the next prompt into one user message', () => {
+    const result = { role: 'tool', toolCallId: 'a', toolName: 'layout', text: 'No view' } as const;
+
+    const { messages } = buildCompletionRequest(
+      [
+        { role: 'assistant', text: '', toolCalls: [{ id: 'a', name: 'layout', arguments: {} }] },
+        { ...result, isError: true },
+        { role: 'user', text: 'Go on.' },
+      ],
+      [CREATE_TOOL],
+    );
+
+    expect(messages.slice(1)).toEqual([
+      { role: 'assistant', content: '{"calls":[{"tool":"layout","arguments":{}}],"reply":""}' },
+      { role: 'user', content: 'Results:\n- layout failed: No view\n\nGo on.' },
+    ]);
+  });
+});
+
+describe('a reply', () => {
+  it('yields every call of its batch', async () => {
+    expect(await createTestHost().completeChat()).toMatchObject({
+      message: {
+        text: 'Adding both.',
+        toolCalls: [
+          { name: 'create_element', arguments: { name: 'CRM' } },
+          { name: 'create_element', arguments: { name: 'ERP' } },
+        ],
+      },
+    });
+  });
+
+  it.each([
+    [{ text: JSON.stringify(BATCH), stopped_limit: 1 }, 'truncated'],
+    [{ text: '{', context_full: true }, 'contextFull'],
+    [{ text: 'Sure!' }, 'malformedReply'],
+    [{ text: '{"calls":[],"reply":""}' }, 'emptyReply'],
+    [{ text: '' }, 'emptyReply'],
+  ])('of %j fails as %s', async (result, code) => {
+    expect(await createTestHost().completeChat(result)).toEqual({ isOk: false, failure: { code } });
+  });
+
+  it('fails when the prompt exceeds the context', async () => {
+    const { chat, waitForCompletion } = createTestHost();
+    const result = chat();
+
+    (await waitForCompletion()).fail(new Error('Context is full'));
+
+    expect(await result).toEqual({ isOk: false, failure: { code: 'contextFull' } });
+  });
+});
+
+describe('the model', () => {
+  it('is loaded with a bounded context', async () => {
+    const { completeChat, loadParameters } = createTestHost();
+
+    await completeChat();
+
+    expect(loadParameters).toMatchObject([{ model: 'file:///models/a.gguf', n_ctx: 6144 }]);
+  });
+
+  it('reports its load progress', async () => {
+    const { completeChat, fractions } = createTestHost();
+
+    await completeChat();
+
+    expect(fractions).toEqual([0.4, undefined]);
+  });
+
+  it('is released before another is loaded', async () => {
+    const { completeChat, events } = createTestHost();
+
+    await completeChat();
+    await completeChat(undefined, 'b.gguf');
+
+    expect(events).toEqual(['load', 'complete', 'release', 'load', 'complete']);
+  });
+
+  it('is stopped before it is released', async () => {
+    const { host, chat, events, waitForCompletion } = createTestHost();
+    void chat();
+    await waitForCompletion();
+
+    await host.releaseModel();
+
+    expect(events).toEqual(['load', 'complete', 'stop', 'release']);
+  });
+
+  it('is loaded again after a release', async () => {
+    const { host, completeChat } = createTestHost();
+    await completeChat();
+
+    await host.releaseModel();
+
+    expect((await completeChat()).isOk).toBe(true);
+  });
+
+  it('is reported when its file is gone', async () => {
+    expect(await createTestHost().chat('purged.gguf')).toMatchObject({
+      failure: { detail: expect.stringContaining('no longer on this device') },
+    });
+  });
+});
+
+describe('calls', () => {
+  it('run one after the other on one context', async () => {
+    const { chat, events, waitForCompletion } = createTestHost();
+    const results = Promise.all([chat(), chat()]);
+
+    (await waitForCompletion()).finish({ text: JSON.stringify(BATCH) });
+    (await waitForCompletion()).finish({ text: JSON.stringify(BATCH) });
+    await results;
+
+    expect(events).toEqual(['load', 'complete', 'complete']);
+  });
+
+  it('stop generating when aborted', async () => {
+    const { chat, events, waitForCompletion } = createTestHost();
+    const controller = new AbortController();
+    const result = chat('a.gguf', controller.signal);
+    await waitForCompletion();
+
+    controller.abort();
+
+    expect([await result, events.at(-1)]).toMatchObject([
+      { failure: { code: 'cancelled' } },
+      'stop',
+    ]);
+  });
+
+  it('leave the running one alone when aborted in the queue', async () => {
+    const { chat, events, waitForCompletion } = createTestHost();
+    const controller = new AbortController();
+    const firstResult = chat();
+    void chat('a.gguf', controller.signal);
+    const completion = await waitForCompletion();
+
+    controller.abort();
+    completion.finish({ text: JSON.stringify(BATCH) });
+    await firstResult;
+
+    expect(events).toEqual(['load', 'complete']);
+  });
+
+  it('time out after 60 seconds without a token', async () => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+    const { chat, waitForCompletion } = createTestHost();
+    const result = chat();
+    await waitForCompletion();
+
+    jest.advanceTimersByTime(60_000);
+
+    expect(await result).toEqual({ isOk: false, failure: { code: 'timeout' } });
+  });
+
+  it('may take longer while tokens arrive', async () => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+    const { chat, waitForCompletion } = createTestHost();
+    const result = chat();
+    const completion = await waitForCompletion();
+
+    jest.advanceTimersByTime(50_000);
+    completion.emitToken();
+    jest.advanceTimersByTime(50_000);
+    completion.finish({ text: JSON.stringify(BATCH) });
+
+    expect((await result).isOk).toBe(true);
+  });
+});

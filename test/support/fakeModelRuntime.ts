@@ -1,0 +1,66 @@
+import type { CompletionParams, ContextParams, NativeCompletionResult } from 'llama.rn';
+
+import type { ModelRuntime } from '../../src/services/modelRuntime';
+
+/** llama.rn leaves out `content` and `tool_calls` when they are empty, despite its types. */
+type Result = Pick<
+  NativeCompletionResult,
+  'text' | 'stopped_limit' | 'context_full' | 'truncated' | 'interrupted'
+>;
+
+const DEFAULT_RESULT: Result = {
+  text: '',
+  stopped_limit: 0,
+  context_full: false,
+  truncated: false,
+  interrupted: false,
+};
+
+interface PendingCompletion {
+  parameters: CompletionParams;
+  emitToken(): void;
+  finish(result: Partial<Result>): void;
+  fail(error: Error): void;
+}
+
+/** Plays llama.rn by its published types and documented errors. The test ends each completion. */
+export function createFakeModelRuntime() {
+  const events: string[] = [];
+  const loadParameters: ContextParams[] = [];
+  let pending: PendingCompletion | undefined;
+
+  const runtime: ModelRuntime = {
+    async initLlama(parameters, onProgress) {
+      events.push('load');
+      loadParameters.push(parameters);
+      onProgress(40);
+      return {
+        completion: (request, emitToken) =>
+          new Promise<Result>((resolve, reject) => {
+            if (pending) throw new Error('Context is busy');
+            events.push('complete');
+            const finish = (result: Partial<Result>) => resolve({ ...DEFAULT_RESULT, ...result });
+            pending = { parameters: request, emitToken, finish, fail: reject };
+          }).finally(() => (pending = undefined)),
+        async stopCompletion() {
+          events.push('stop');
+          pending?.finish({ text: '{"calls":[', interrupted: true });
+        },
+        async release() {
+          events.push(pending ? 'release while busy' : 'release');
+        },
+      };
+    },
+  };
+
+  return {
+    runtime,
+    events,
+    loadParameters,
+    async waitForCompletion(): Promise<PendingCompletion> {
+      do await new Promise(setImmediate);
+      while (!pending);
+      return pending;
+    },
+  };
+}
