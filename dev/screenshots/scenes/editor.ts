@@ -1,0 +1,134 @@
+import { createEmptyModel } from '../../../src/model/defaults';
+import { buildStarterModel } from '../../../src/model/starterModel';
+import { createCanvasDriver } from '../../browser/canvasDriver';
+import {
+  openModel,
+  openPaletteGroup,
+  pickRelationship,
+  tapToolbarAction,
+  typeInlineText,
+} from '../../browser/editorDriver';
+import { createSampleModel } from '../../sampleModel';
+import type { Scene } from '../scene';
+
+const LONG_NAME =
+  'Customer relationship management and marketing automation platform for the northern European retail division, second ed.';
+
+export default [
+  {
+    name: 'editor-start',
+    options: { tier: 'free' },
+    async run(app, captureState) {
+      await openModel(app, createEmptyModel());
+      await captureState('first-hint');
+      await openPaletteGroup(app, 'Technology');
+      await captureState('palette');
+      await app.tapLabel('Path, Pro');
+      await captureState('locked-type');
+      await openPaletteGroup(app, 'Business');
+      await app.tapLabel('Business actor');
+      await captureState('naming');
+      await typeInlineText(app, 'Student');
+      await captureState('connect-hint');
+      await app.tapLabel('Got it');
+      await app.tapLabel('Delete');
+      await captureState('empty');
+      await tapToolbarAction(app, 'Share');
+      await captureState('share-menu');
+    },
+  },
+  {
+    name: 'editor-select',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      const canvas = createCanvasDriver(app);
+      await openModel(app, createSampleModel());
+      await canvas.tapNode('Billing');
+      await captureState('node');
+      await app.tapLabel('More actions');
+      await captureState('overflow');
+      await app.tapLabel('Edit description');
+      await captureState('description');
+      await app.tapLabel('Done');
+      await app.tapLabel('Delete');
+      await captureState('delete-confirmation');
+      await app.tapLabel('Cancel');
+      await app.tapLabel('More actions');
+      await app.tapLabel('Select more');
+      await canvas.tapNode('Invoicing');
+      await canvas.tapNode('Ship order');
+      await captureState('several');
+      await app.tapLabel('Arrange');
+      await captureState('arrange');
+      await app.tapLabel('Align left');
+      await app.tapLabel('More actions');
+      await app.tapLabel('Copy');
+      await canvas.tapConnection('Handle order', 'Ship order');
+      await captureState('connector');
+    },
+  },
+  {
+    name: 'editor-connect',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      const canvas = createCanvasDriver(app);
+      await openModel(app, createSampleModel());
+      await canvas.tapNode('Cloud cluster');
+      await canvas.tapConnectHandle('Cloud cluster');
+      await captureState('hint');
+      await canvas.tapNode('Billing');
+      await captureState('picker');
+      await app.tapLabel('Cancel');
+      await canvas.tapNode('Order');
+      await canvas.dragFromConnectHandle('Order', { x: 110, y: 310 });
+      await captureState('quick-add');
+      await app.tapLabel('Application component');
+      await captureState('association-only');
+      await app.tapLabel('Reverse');
+      await pickRelationship(app, 'Access');
+      await app.getByLabel('Edit name').fill('Bill');
+      await captureState('suggestion');
+      await app.tapLabel('Use existing Billing');
+      await captureState('reused');
+    },
+  },
+  {
+    name: 'editor-nest',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      const model = buildStarterModel({
+        name: LONG_NAME.slice(0, 80),
+        viewName: LONG_NAME,
+        viewpoint: 'Application Structure',
+        elements: [
+          { name: 'Sales', type: 'Grouping', column: 0, row: 0 },
+          { name: LONG_NAME, type: 'ApplicationComponent', column: 0, row: 2 },
+        ],
+        relationships: [],
+      });
+      await openModel(app, model);
+      await createCanvasDriver(app).dragNode(LONG_NAME, { x: 60, y: -160 });
+      await captureState('offer');
+      await pickRelationship(app, 'Aggregation');
+      await captureState('long-names');
+    },
+  },
+  {
+    name: 'editor-status',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await openModel(app, createSampleModel());
+      await app.waitForText('Saved · 13 elements');
+      await app.setDevSettings({ isSaveFailing: true });
+      await tapToolbarAction(app, 'Snap');
+      await app.getByLabel('Retry').waitFor();
+      await captureState('save-failed');
+      await app.setDevSettings({ isSaveFailing: false, tier: 'free' });
+      await app.waitForText('Read-only · 13 elements');
+      await captureState('read-only');
+      if (app.size !== 'phone') return;
+      await app.tapLabel('More');
+      await captureState('menu');
+    },
+  },
+] satisfies Scene[];
