@@ -64,8 +64,10 @@ function checkAttributes(node: XmlNode, rule: CompiledRule, scope: Scope): boole
     const repaired = repairValue(value, attribute.rule) ?? attribute.rule.fallback;
     if (repaired === value) continue;
     attributes[attribute.name] = repaired;
+    // ArchiMate 2.1 separates the items of a list with bars.
+    const code = attribute.rule.kind === 'list' ? 'repairedStructure' : 'repairedValue';
     if (repaired !== undefined || !attribute.rule.isEssential)
-      addNotice(scope, 'repairedValue', `${name}=${quoteText(value)}`);
+      addNotice(scope, code, `${name}=${quoteText(value)}`);
   }
 
   for (const { name, rule: attributeRule } of rule.requiredAttributes) {
@@ -100,6 +102,7 @@ function adoptChild(child: XmlNode, rule: CompiledRule, scope: Scope): XmlNode |
 
 function checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): void {
   const children: XmlNode[] = [];
+  const singleNames: string[] = [];
   let previousIndex = 0;
   let isInOrder = true;
   for (const original of node.children) {
@@ -107,6 +110,11 @@ function checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): void {
     const child = isKnown ? original : adoptChild(original, rule, scope);
     const childRule = child && rule.children.get(child.name);
     if (!childRule || !checkNode(child, childRule.rule, scope)) continue;
+    if (singleNames.includes(child.name)) {
+      addNotice(scope, 'unsupportedContent', `a second <${child.name}>`);
+      continue;
+    }
+    if (childRule.rule.source.isSingle) singleNames.push(child.name);
     if (childRule.index < previousIndex) isInOrder = false;
     previousIndex = childRule.index;
     children.push(child);

@@ -33,6 +33,9 @@ function defineTypeReference(values: readonly string[]): TagRule {
 const COORDINATE = defineInteger(-MAX_COORDINATE, MAX_COORDINATE);
 const LENGTH = defineInteger(1, MAX_COORDINATE);
 const CHANNEL = { ...defineInteger(0, 255, true), isEssential: true };
+const POINT: TagRule = {
+  attributes: { x: { ...COORDINATE, isEssential: true }, y: { ...COORDINATE, isEssential: true } },
+};
 
 const NAMED = { name: 'text', documentation: 'text' };
 const LABELLED = { label: 'text', documentation: 'text' };
@@ -162,25 +165,25 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
     attributes: { ...TYPED, relationshipRef: TOKEN, source: TOKEN, target: TOKEN },
     children: {
       ...VIEW_ITEM,
-      sourceAttachment: 'point',
+      sourceAttachment: 'attachment',
       bendpoint: 'point',
-      targetAttachment: 'point',
+      targetAttachment: 'attachment',
     },
     aliases: LABELLED_ALIASES,
   },
   reference: { attributes: { ref: { ...TOKEN, isEssential: true } } },
-  point: {
-    attributes: {
-      x: { ...COORDINATE, isEssential: true },
-      y: { ...COORDINATE, isEssential: true },
-    },
-  },
+  point: POINT,
+  attachment: { ...POINT, isSingle: true },
   style: {
     attributes: { lineWidth: defineInteger(1, 1000) },
     children: { fillColor: 'color', lineColor: 'color', font: 'font' },
     isUnordered: true,
+    isSingle: true,
   },
-  color: { attributes: { r: CHANNEL, g: CHANNEL, b: CHANNEL, a: defineInteger(0, 100, true) } },
+  color: {
+    attributes: { r: CHANNEL, g: CHANNEL, b: CHANNEL, a: defineInteger(0, 100, true) },
+    isSingle: true,
+  },
   font: {
     attributes: {
       name: STRING,
@@ -188,13 +191,15 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
       style: { kind: 'list', values: FONT_STYLES },
     },
     children: { color: 'color' },
+    isSingle: true,
   },
 
   viewpoints: defineList('viewpoint'),
   viewpoint: {
     attributes: { identifier: TOKEN },
     children: {
-      ...CONCEPT,
+      ...NAMED,
+      properties: 'viewpointProperties',
       concern: 'concern',
       viewpointPurpose: 'viewpointPurpose',
       viewpointContent: 'viewpointContent',
@@ -206,10 +211,17 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
     aliases: NAMED_ALIASES,
   },
   concern: { children: { ...LABELLED, stakeholders: 'stakeholders' }, requiredChild: 'label' },
-  stakeholders: defineList('stakeholder'),
+  viewpointProperties: { ...defineList('property'), isSingle: true },
+  stakeholders: { ...defineList('stakeholder'), isSingle: true },
   stakeholder: { children: { label: 'text' }, requiredChild: 'label' },
-  viewpointPurpose: { text: { kind: 'list', values: ['Designing', 'Deciding', 'Informing'] } },
-  viewpointContent: { text: { kind: 'list', values: ['Details', 'Coherence', 'Overview'] } },
+  viewpointPurpose: {
+    text: { kind: 'list', values: ['Designing', 'Deciding', 'Informing'] },
+    isSingle: true,
+  },
+  viewpointContent: {
+    text: { kind: 'list', values: ['Details', 'Coherence', 'Overview'] },
+    isSingle: true,
+  },
   allowedElementType: defineTypeReference(ELEMENT_TYPES),
   allowedRelationshipType: defineTypeReference(RELATIONSHIP_TYPES.map(formatTypeName)),
   modelingNote: {

@@ -18,6 +18,8 @@ export interface TagRule {
   isUnordered?: boolean;
   /** A text child that is added, blank, where it is missing. */
   requiredChild?: string;
+  /** True when a parent may have the tag only once. */
+  isSingle?: boolean;
   /** True for a container that is invalid without children. */
   isOmittedWhenEmpty?: boolean;
   /** Other spellings of attributes and children, in lower case. Letter case itself never matters. */

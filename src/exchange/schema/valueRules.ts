@@ -20,11 +20,10 @@ export function repairValue(text: string, type: ValueType): string | undefined {
     case 'token':
       return text.trim();
     case 'number': {
-      const value = Math.round(Number(text) / type.step) * type.step;
-      if (value >= type.min && value <= type.max) {
-        if (text.trim() === '') return undefined;
-        return value === Number(text) ? text : String(value);
-      }
+      const exactValue = text === '' ? NaN : Number(text);
+      const value = Math.round(exactValue / type.step) * type.step;
+      if (value >= type.min && value <= type.max)
+        return value === exactValue ? text : String(value);
       if (Number.isNaN(value) || !type.isClamped) return undefined;
       return String(value < type.min ? type.min : type.max);
     }
