@@ -2,7 +2,6 @@ import { createIncomingFile, HARBOUR_XML } from '../../test/support/exchangeFile
 import { buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { createTestStores } from '../../test/support/testServices';
 import { exportModel } from '../exchange/exportModel';
-import { createImportStore } from './importStore';
 
 beforeAll(() => {
   globalThis.requestAnimationFrame = setImmediate;
@@ -10,7 +9,7 @@ beforeAll(() => {
 
 async function setUpImport(options = {}) {
   const { stores, services } = await createTestStores(options);
-  const store = createImportStore(services, stores);
+  const store = stores.imports;
   return {
     ...store.getState(),
     store,

@@ -7,14 +7,13 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { ImportFailureDialog } from './ImportFailureDialog';
 import { ImportProgressDialog } from './ImportProgressDialog';
 import { ImportReportDialog } from './ImportReportDialog';
-import { useImportStore } from './useImportStore';
 
 /** Shows the current import above every screen, and imports files opened from other apps. */
 export function ImportHost() {
   const navigation = useNavigation();
   const { files } = useServices();
   const { openUpgrade } = useFeedback();
-  const { job, importFile, pickAndImport, dismissJob } = useStore(useImportStore());
+  const { job, importFile, pickAndImport, dismissJob } = useStore(useStores().imports);
   // The limits that apply to a launching file are known only once the tier and library have loaded.
   const isLibraryLoaded = useStore(useStores().library, (state) => state.status !== 'loading');
 

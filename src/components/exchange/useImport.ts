@@ -1,6 +1,6 @@
-import { useImportStore } from './useImportStore';
+import { useStores } from '../../context/appContext';
 
 /** Returns a function that opens the document picker. ImportHost shows what follows. */
 export function useImport(): () => void {
-  return useImportStore().getInitialState().pickAndImport;
+  return useStores().imports.getInitialState().pickAndImport;
 }
