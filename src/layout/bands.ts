@@ -1,6 +1,8 @@
 import { getLayer, type ElementType } from '../notation/elementTypes';
 import type { Layer } from '../notation/layers';
 
+export const BAND_COUNT = 6;
+
 const BAND_INDEXES: Record<Layer, number | undefined> = {
   motivation: 0,
   strategy: 1,

@@ -2,6 +2,7 @@ import RBush, { type BBox } from 'rbush';
 
 import { containsBounds, expandBounds, type Bounds, type Point } from '../geometry/bounds';
 import { snapPoint, type GridSettings } from '../geometry/snapping';
+import { listRingOffsets } from './ringSearch';
 
 /** The smallest gap to a neighbour. A connector's arrowhead fits into it. */
 const CLEARANCE = 39;
@@ -10,21 +11,6 @@ const SEARCH_STEPS_PER_SIDE = 4;
 
 function toBox({ x, y, width, height }: Bounds): BBox {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };
-}
-
-/** The offsets, in steps, on the square ring of `radius`, nearest first. */
-function listRingOffsets(radius: number): Point[] {
-  const offsets: Point[] = [];
-  for (let along = 0; along <= radius; along++) {
-    for (const side of along === 0 ? [0] : [along, -along])
-      offsets.push(
-        { x: radius, y: side },
-        { x: -radius, y: side },
-        { x: side, y: radius },
-        { x: side, y: -radius },
-      );
-  }
-  return offsets;
 }
 
 /** The parts of a view that nodes do not occupy. */

@@ -4,7 +4,7 @@ import { getDefaultSize } from '../model/defaults';
 import { createId } from '../model/ids';
 import { getAttachedRelationships, getViewNodes } from '../model/queries';
 import type { Element, Model } from '../model/records';
-import { getBandIndex } from './bands';
+import { BAND_COUNT, getBandIndex } from './bands';
 import { FreeSpace } from './freeSpace';
 import { getDirection } from './relationshipDirection';
 
@@ -110,7 +110,10 @@ export function buildPlacementCommands(
   const placed = collectPlacedElements(model, viewId);
   const newElements = [...new Set(elementIds)]
     .flatMap((id) => (placed.has(id) ? [] : (model.elements.get(id) ?? [])))
-    .sort((first, second) => (getBandIndex(first.type) ?? 9) - (getBandIndex(second.type) ?? 9));
+    .sort(
+      (first, second) =>
+        (getBandIndex(first.type) ?? BAND_COUNT) - (getBandIndex(second.type) ?? BAND_COUNT),
+    );
 
   const commands = newElements.map((element): Command => {
     const bandIndex = getBandIndex(element.type);

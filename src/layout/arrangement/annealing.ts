@@ -1,0 +1,88 @@
+import type { Point } from '../../geometry/bounds';
+import type { LayoutTask } from '../layoutTask';
+import type { CellPlacement, Move } from './cellPlacement';
+import type { CellTable } from './cellTable';
+import { isLineIdeal } from './placementCost';
+import type { Random } from './random';
+import type { Vertex } from './siblingGraph';
+
+const MAX_SWEEP_COUNT = 30;
+const SWEEPS_PER_VERTEX = 4;
+/** A vertex whose lines are all ideal rarely gains from a move, so most sweeps skip it. */
+const SETTLED_SWEEP_INTERVAL = 3;
+const SWEEPS_PER_REFRESH = 4;
+const START_TEMPERATURE = 0.4;
+/** How often a move starts from the vertex's own cell, or only aligns it with a neighbour. */
+const LOCAL_MOVE_SHARE = 0.25;
+const ALIGNING_MOVE_SHARE = 0.2;
+
+const ADJACENT_OFFSETS = [
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+];
+/** The adjacent offsets, which give a short straight link, are tried twice as often. */
+const OFFSETS: readonly Point[] = [
+  ...ADJACENT_OFFSETS,
+  ...ADJACENT_OFFSETS,
+  ...ADJACENT_OFFSETS.map(({ x, y }) => ({ x: x + y, y: y - x })),
+  ...ADJACENT_OFFSETS.map(({ x, y }) => ({ x: 2 * x, y: 2 * y })),
+];
+
+/** A position near the current one, in line with a neighbour, or near a neighbour. */
+function proposePosition(vertex: Vertex, random: Random): Point {
+  const offset = OFFSETS[Math.floor(random() * OFFSETS.length)];
+  const link = vertex.links[Math.floor(random() * vertex.links.length)];
+  if (!offset || !link) return vertex;
+  const choice = random() - LOCAL_MOVE_SHARE;
+  if (choice < 0) return { x: vertex.x + offset.x, y: vertex.y + offset.y };
+
+  const sign = link.source === vertex ? 1 : -1;
+  const neighbor = link.source === vertex ? link.target : link.source;
+  const x = neighbor.x + sign * (link.targetOffset.x - link.sourceOffset.x);
+  const y = neighbor.y + sign * (link.targetOffset.y - link.sourceOffset.y);
+  if (choice < ALIGNING_MOVE_SHARE / 2) return { x, y: vertex.y };
+  if (choice < ALIGNING_MOVE_SHARE) return { x: vertex.x, y };
+  return { x: x + offset.x, y: y + offset.y };
+}
+
+function canSwap(vertex: Vertex, partner: Vertex, x: number, y: number): boolean {
+  return (
+    partner.x === x &&
+    partner.y === y &&
+    partner.width === vertex.width &&
+    partner.height === vertex.height &&
+    y >= vertex.minY &&
+    y <= vertex.maxY &&
+    vertex.y >= partner.minY &&
+    vertex.y <= partner.maxY
+  );
+}
+
+/** A move to free cells or a swap with the vertex there, or undefined when neither is possible. */
+function proposeMove(table: CellTable, vertex: Vertex, random: Random): Move | undefined {
+  const { x, y } = proposePosition(vertex, random);
+  if (x === vertex.x && y === vertex.y) return undefined;
+  const occupant = table.getOccupant(x, y);
+  const partner = occupant === vertex ? undefined : occupant;
+  const isPossible = partner ? canSwap(vertex, partner, x, y) : table.canPlace(vertex, x, y);
+  return isPossible ? { vertex, x, y, partner } : undefined;
+}
+
+/** Simulated annealing: random moves, of which ever fewer may raise the cost. */
+export function* annealPlacement(placement: CellPlacement, random: Random): LayoutTask {
+  const { vertices } = placement.component;
+  const sweepCount = Math.min(MAX_SWEEP_COUNT, SWEEPS_PER_VERTEX * vertices.length);
+  for (let sweep = 1; sweep <= sweepCount; sweep++) {
+    const temperature = START_TEMPERATURE * (1 - sweep / sweepCount);
+    for (const vertex of vertices) {
+      if (sweep % SETTLED_SWEEP_INTERVAL !== 0 && placement.getLines(vertex).every(isLineIdeal))
+        continue;
+      const move = proposeMove(placement.table, vertex, random);
+      if (move) placement.tryMove(move, -temperature * Math.log(random()));
+    }
+    if (sweep % SWEEPS_PER_REFRESH === 0) placement.refreshCosts();
+    yield sweep / sweepCount;
+  }
+}

@@ -1,0 +1,132 @@
+import type { Bounds } from '../../geometry/bounds';
+import type { CellTable } from './cellTable';
+import {
+  createLine,
+  getDetourCost,
+  getFrameCost,
+  getShapeCost,
+  sumConflictCosts,
+  updateLine,
+  type Line,
+} from './placementCost';
+import type { Component, Vertex } from './siblingGraph';
+
+/** Counting crossings takes time in proportion to the link count, for every move. */
+const MAX_LINK_COUNT_FOR_CONFLICTS = 120;
+
+export interface Move {
+  vertex: Vertex;
+  x: number;
+  y: number;
+  /** The vertex at the destination, which takes the cells of `vertex` in exchange. */
+  partner: Vertex | undefined;
+}
+
+export interface PlacementScore {
+  cost: number;
+  conflictCost: number;
+}
+
+/** Applies the move and turns it into its inverse, so a second call undoes the first. */
+function togglePositions(move: Move): void {
+  const { vertex, partner, x, y } = move;
+  move.x = vertex.x;
+  move.y = vertex.y;
+  vertex.x = x;
+  vertex.y = y;
+  if (!partner) return;
+  partner.x = move.x;
+  partner.y = move.y;
+}
+
+/** The vertices of a component in their cells, with the cost of that placement. */
+export class CellPlacement {
+  private readonly lines: Line[];
+  private readonly conflictLines: Line[];
+  private readonly linesByVertex = new Map<Vertex, Line[]>();
+
+  constructor(
+    readonly component: Component,
+    readonly table: CellTable,
+    private readonly frame: Bounds,
+  ) {
+    this.lines = component.links.map(createLine);
+    this.conflictLines = this.lines.length <= MAX_LINK_COUNT_FOR_CONFLICTS ? this.lines : [];
+    for (const vertex of component.vertices) this.linesByVertex.set(vertex, []);
+    for (const line of this.lines) {
+      line.conflictCost = sumConflictCosts(line, this.conflictLines, 0);
+      this.getLines(line.link.source).push(line);
+      this.getLines(line.link.target).push(line);
+    }
+    this.refreshCosts();
+  }
+
+  getLines(vertex: Vertex): Line[] {
+    return this.linesByVertex.get(vertex) ?? [];
+  }
+
+  /** A move also blocks and frees the lines of other vertices, whose costs it does not update. */
+  refreshCosts(lines: readonly Line[] = this.lines): void {
+    for (const line of lines) line.cost = getShapeCost(line.link) + getDetourCost(line, this.table);
+  }
+
+  getScore(): PlacementScore {
+    this.refreshCosts();
+    const conflictCost = this.lines.reduce((sum, line) => sum + line.conflictCost / 2, 0);
+    let cost = conflictCost;
+    for (const line of this.lines) cost += line.cost;
+    for (const vertex of this.component.vertices) cost += getFrameCost(this.frame, vertex, vertex);
+    return { cost, conflictCost };
+  }
+
+  /** Applies `move`, which must be possible, unless it raises the cost by more than `tolerance`. */
+  tryMove(move: Move, tolerance: number): void {
+    const { vertex, partner } = move;
+    const lines = partner ? this.listSwapLines(vertex, partner) : this.getLines(vertex);
+    // Most moves fail on their shape cost alone, which needs no update of the table or the lines.
+    let budget = tolerance;
+    if (!partner)
+      budget += getFrameCost(this.frame, vertex, vertex) - getFrameCost(this.frame, vertex, move);
+    togglePositions(move);
+    for (const line of lines) budget += line.cost + line.conflictCost - getShapeCost(line.link);
+    togglePositions(move);
+    if (budget < 0) return;
+
+    this.toggleMove(move, lines);
+    let hasConflict = false;
+    for (const line of lines) {
+      budget -= getDetourCost(line, this.table);
+      const conflictCost = budget < 0 ? 0 : sumConflictCosts(line, this.conflictLines, 0);
+      budget -= conflictCost;
+      if (budget < 0) return this.toggleMove(move, lines);
+      hasConflict ||= conflictCost > 0 || line.conflictCost > 0;
+    }
+    if (hasConflict) this.updateConflictCosts(move, lines);
+    this.refreshCosts(lines);
+  }
+
+  private listSwapLines(vertex: Vertex, partner: Vertex): Line[] {
+    const lines = this.getLines(vertex).slice();
+    for (const line of this.getLines(partner))
+      if (line.link.source !== vertex && line.link.target !== vertex) lines.push(line);
+    return lines;
+  }
+
+  /** Withdraws the conflicts that `lines` had before the applied `move`, and adds the new ones. */
+  private updateConflictCosts(move: Move, lines: readonly Line[]): void {
+    this.toggleMove(move, lines);
+    for (const line of lines)
+      if (line.conflictCost > 0) sumConflictCosts(line, this.conflictLines, -1);
+    this.toggleMove(move, lines);
+    const costs = lines.map((line) => sumConflictCosts(line, this.conflictLines, 1));
+    lines.forEach((line, index) => (line.conflictCost = costs[index] ?? 0));
+  }
+
+  private toggleMove(move: Move, lines: readonly Line[]): void {
+    if (!move.partner) this.table.remove(move.vertex);
+    togglePositions(move);
+    this.table.add(move.vertex);
+    if (move.partner) this.table.add(move.partner);
+    for (const line of lines) updateLine(line);
+  }
+}

@@ -1,0 +1,79 @@
+import type { LayoutEdge, LayoutNode } from '../layoutGraph';
+import { runSubtask, type LayoutTask } from '../layoutTask';
+import { annealPlacement } from './annealing';
+import { assignBandRows } from './bandRows';
+import { CellPlacement, type PlacementScore } from './cellPlacement';
+import { CellTable } from './cellTable';
+import { fitIntoFrame } from './frame';
+import { packComponents } from './packing';
+import { createRandom, type Random } from './random';
+import { findComponents, type Component, type Vertex } from './siblingGraph';
+import { buildStressModel, placeByStress, type StressModel } from './stressPlacement';
+
+const RANDOM_SEED = 1;
+/** A placement with crossings is retried from another random start, unless the graph is large. */
+const MAX_ATTEMPT_COUNT = 2;
+const MAX_LINK_COUNT_FOR_RETRY = 60;
+
+/** Large and well-connected vertices choose their cells first. */
+function compareByPriority(first: Vertex, second: Vertex): number {
+  return (
+    second.width * second.height - first.width * first.height ||
+    second.links.length - first.links.length
+  );
+}
+
+function* attemptPlacement(
+  component: Component,
+  stressModel: StressModel,
+  random: Random,
+): LayoutTask<PlacementScore> {
+  yield* runSubtask(placeByStress(stressModel, random), 0, 0.2);
+  const frame = fitIntoFrame([...stressModel.particles.values()]);
+  const table = new CellTable();
+  for (const vertex of [...component.vertices].sort(compareByPriority)) {
+    table.addNearby(vertex);
+    yield 0.2;
+  }
+  const placement = new CellPlacement(component, table, frame);
+  yield* runSubtask(annealPlacement(placement, random), 0.2, 1);
+  return placement.getScore();
+}
+
+/** Stores the best of several placements in the `cells` of the component's nodes. */
+function* placeComponent(component: Component): LayoutTask {
+  assignBandRows(component.vertices);
+  const stressModel = yield* runSubtask(buildStressModel(component), 0, 0.1);
+  const random = createRandom(RANDOM_SEED);
+  const attemptCount = component.links.length <= MAX_LINK_COUNT_FOR_RETRY ? MAX_ATTEMPT_COUNT : 1;
+  const getProgress = (attempt: number) => 0.1 + (0.9 * attempt) / attemptCount;
+  let bestCost = Infinity;
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    const { cost, conflictCost } = yield* runSubtask(
+      attemptPlacement(component, stressModel, random),
+      getProgress(attempt),
+      getProgress(attempt + 1),
+    );
+    if (cost >= bestCost) continue;
+    bestCost = cost;
+    for (const { node, x, y, width, height } of component.vertices)
+      node.cells = { x, y, width, height };
+    if (conflictCost === 0) return;
+  }
+}
+
+/** Gives each sibling its cells: connected nodes close together and in line, and bands in order. */
+export function* arrangeLayered(
+  siblings: readonly LayoutNode[],
+  edges: readonly LayoutEdge[],
+): LayoutTask {
+  const components = findComponents(siblings, edges);
+  let placedCount = 0;
+  for (const component of components) {
+    const start = placedCount / siblings.length;
+    placedCount += component.vertices.length;
+    if (component.links.length > 0)
+      yield* runSubtask(placeComponent(component), start, placedCount / siblings.length);
+  }
+  yield* runSubtask(packComponents(components), 1, 1);
+}

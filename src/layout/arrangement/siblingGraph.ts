@@ -1,0 +1,139 @@
+import type { Point } from '../../geometry/bounds';
+import { listLineage, type LayoutEdge, type LayoutNode } from '../layoutGraph';
+import { getDirection, type Direction } from '../relationshipDirection';
+
+/** One of the siblings that are being arranged. All coordinates count cells. */
+export interface Vertex {
+  node: LayoutNode;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  /** The range of `y` that keeps the vertex in its band. */
+  minY: number;
+  maxY: number;
+  links: Link[];
+  neighbors: Vertex[];
+}
+
+/** An edge between two siblings or their descendants. */
+export interface Link {
+  source: Vertex;
+  target: Vertex;
+  /** The cell at which the edge ends, relative to the top-left cell of the vertex. */
+  sourceOffset: Point;
+  targetOffset: Point;
+  direction: Direction;
+  isTriggering: boolean;
+}
+
+export interface Component {
+  vertices: Vertex[];
+  links: Link[];
+}
+
+/** Groups the edges by the innermost node that contains both ends; undefined is the top level. */
+export function groupEdgesByContainer(
+  edges: readonly LayoutEdge[],
+): Map<LayoutNode | undefined, LayoutEdge[]> {
+  const groups = new Map<LayoutNode | undefined, LayoutEdge[]>();
+  for (const edge of edges) {
+    const targetLineage = listLineage(edge.target);
+    const container = listLineage(edge.source).find((node) => targetLineage.includes(node));
+    if (container === edge.source || container === edge.target) continue;
+    const group = groups.get(container) ?? [];
+    group.push(edge);
+    groups.set(container, group);
+  }
+  return groups;
+}
+
+/** The sibling that is or contains `end`, and the central cell of `end` within it. */
+function findLinkEnd(end: LayoutNode, verticesByNode: Map<LayoutNode, Vertex>) {
+  const offset = {
+    x: Math.floor((end.cells.width - 1) / 2),
+    y: Math.floor((end.cells.height - 1) / 2),
+  };
+  for (const node of listLineage(end)) {
+    const vertex = verticesByNode.get(node);
+    if (vertex) return { vertex, offset };
+    offset.x += node.cells.x;
+    offset.y += node.cells.y;
+  }
+  return undefined;
+}
+
+function addLink(edge: LayoutEdge, verticesByNode: Map<LayoutNode, Vertex>): void {
+  const source = findLinkEnd(edge.source, verticesByNode);
+  const target = findLinkEnd(edge.target, verticesByNode);
+  if (!source || !target) return;
+
+  const sourceBand = source.vertex.node.bandIndex;
+  const targetBand = target.vertex.node.bandIndex;
+  const isBetweenBands =
+    sourceBand !== undefined && targetBand !== undefined && sourceBand !== targetBand;
+  const link: Link = {
+    source: source.vertex,
+    target: target.vertex,
+    sourceOffset: source.offset,
+    targetOffset: target.offset,
+    direction: isBetweenBands && edge.type !== 'triggering' ? 'any' : getDirection(edge.type),
+    isTriggering: edge.type === 'triggering',
+  };
+  link.source.links.push(link);
+  link.source.neighbors.push(link.target);
+  link.target.links.push(link);
+  link.target.neighbors.push(link.source);
+}
+
+/** A cycle cannot read left to right, so the link that closes it loses its direction. */
+function breakChainCycles(vertices: readonly Vertex[]): void {
+  const isChainStart = (vertex: Vertex) =>
+    !vertex.links.some((link) => link.direction === 'right' && link.target === vertex);
+  const visited = new Set<Vertex>();
+  const onPath = new Set<Vertex>();
+  for (const start of [...vertices.filter(isChainStart), ...vertices]) {
+    const stack = visited.has(start) ? [] : [{ vertex: start, linkIndex: 0 }];
+    for (let frame = stack.at(-1); frame; frame = stack.at(-1)) {
+      visited.add(frame.vertex);
+      onPath.add(frame.vertex);
+      const link = frame.vertex.links[frame.linkIndex++];
+      if (!link) {
+        onPath.delete(frame.vertex);
+        stack.pop();
+      } else if (link.direction === 'right' && link.source === frame.vertex) {
+        if (onPath.has(link.target)) link.direction = 'any';
+        else if (!visited.has(link.target)) stack.push({ vertex: link.target, linkIndex: 0 });
+      }
+    }
+  }
+}
+
+/** Splits the siblings into connected components. Their descendants must already be arranged. */
+export function findComponents(
+  siblings: readonly LayoutNode[],
+  edges: readonly LayoutEdge[],
+): Component[] {
+  const vertices = siblings.map((node): Vertex => {
+    const { width, height } = node.cells;
+    return { node, x: 0, y: 0, width, height, minY: 0, maxY: 0, links: [], neighbors: [] };
+  });
+  const verticesByNode = new Map(vertices.map((vertex) => [vertex.node, vertex]));
+  for (const edge of edges) addLink(edge, verticesByNode);
+  breakChainCycles(vertices);
+
+  const unassigned = new Set(vertices);
+  const components: Component[] = [];
+  for (const start of unassigned) {
+    const members = new Set([start]);
+    for (const member of members) {
+      unassigned.delete(member);
+      for (const neighbor of member.neighbors) members.add(neighbor);
+    }
+    const links = [...members].flatMap((member) =>
+      member.links.filter((link) => link.source === member),
+    );
+    components.push({ vertices: [...members], links });
+  }
+  return components;
+}

@@ -1,0 +1,52 @@
+import type { Bounds } from '../../geometry/bounds';
+import type { LayoutEdge, LayoutNode } from '../layoutGraph';
+
+export const CONTAINER_PADDING = 20;
+/** Holds an arrowhead at each end and three parallel segments between them. */
+export const CONNECTED_GAP = 60;
+const UNCONNECTED_GAP = 20;
+/** What each further segment per gap adds. Routes crowd in the centre, so this is two tracks. */
+const GAP_PER_SEGMENT = 20;
+const MAX_GAP = 180;
+
+// Layout cannot measure text, so it estimates from the font's mean advance.
+const CHARACTER_WIDTH = 7;
+const LINE_HEIGHT = 16;
+const MAX_NAME_LINE_COUNT = 3;
+const NAME_MARGIN = 24;
+const GLYPH_WIDTH = 40;
+const LABEL_MARGIN = 36;
+
+function getCellDistance(first: Bounds, second: Bounds): number {
+  return Math.abs(first.x - second.x) + Math.abs(first.y - second.y);
+}
+
+/** The gap between columns and between rows. It grows with the mean number of routes per gap. */
+export function getBaseGap(edges: readonly LayoutEdge[], cellCount: number): number {
+  if (edges.length === 0) return UNCONNECTED_GAP;
+  const routeLength = edges.reduce(
+    (sum, { source, target }) => sum + Math.max(0, getCellDistance(source.cells, target.cells) - 1),
+    0,
+  );
+  const segmentsPerGap = Math.floor(routeLength / (2 * cellCount));
+  return Math.min(MAX_GAP, CONNECTED_GAP + GAP_PER_SEGMENT * segmentsPerGap);
+}
+
+/** The gap that a column needs before it for the labels between it and the previous column. */
+export function getLabelGaps(edges: readonly LayoutEdge[]): Map<number, number> {
+  const gaps = new Map<number, number>();
+  for (const { source, target, label } of edges) {
+    const [left, right] = source.cells.x < target.cells.x ? [source, target] : [target, source];
+    const column = right.cells.x;
+    if (!label || left.cells.x + left.cells.width !== column) continue;
+    const gap = Math.min(MAX_GAP, label.length * CHARACTER_WIDTH + LABEL_MARGIN);
+    gaps.set(column, Math.max(gaps.get(column) ?? 0, gap));
+  }
+  return gaps;
+}
+
+/** The room above the children for the name of `container`, at its current width. */
+export function getHeaderHeight({ name, width }: LayoutNode): number {
+  const lineCount = Math.ceil((name.length * CHARACTER_WIDTH) / Math.max(1, width - GLYPH_WIDTH));
+  return NAME_MARGIN + LINE_HEIGHT * Math.min(Math.max(lineCount, 1), MAX_NAME_LINE_COUNT);
+}

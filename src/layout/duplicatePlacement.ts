@@ -1,0 +1,31 @@
+import { containsBounds, getCenter, type Bounds } from '../geometry/bounds';
+import type { ClipboardContent, PastePlacement } from '../model/editing/clipboard';
+import { CONTAINER_HEADER_HEIGHT } from '../model/editing/nesting';
+import { getChildNodes } from '../model/queries';
+import { FreeSpace } from './freeSpace';
+import { findFreePosition } from './placement';
+
+/** A free position next to the originals: in their shared container if it has room, else outside it. */
+export function findDuplicatePlacement(
+  { model, nodes, bounds }: ClipboardContent,
+  visibleBounds: Bounds | undefined,
+): PastePlacement {
+  const copiedIds = new Set<string | undefined>(nodes.map(({ id }) => id));
+  const outerNodes = nodes.filter(({ parentId }) => !copiedIds.has(parentId));
+  const { parentId = '', viewId = '' } = outerNodes[0] ?? {};
+  const parent = model.nodes.get(parentId);
+
+  if (parent && outerNodes.every((node) => node.parentId === parentId)) {
+    const body = {
+      ...parent,
+      y: parent.y + CONTAINER_HEADER_HEIGHT,
+      height: parent.height - CONTAINER_HEADER_HEIGHT,
+    };
+    const position = new FreeSpace(getChildNodes(model, parentId), model.canvas).findPositionWithin(
+      bounds,
+      body,
+    );
+    if (position && containsBounds(body, { ...bounds, ...position })) return { position, parentId };
+  }
+  return { position: findFreePosition(model, viewId, bounds, getCenter(bounds), visibleBounds) };
+}

@@ -1,0 +1,46 @@
+/** A computation that can pause. It yields its progress, from 0 to 1. */
+export type LayoutTask<Result = void> = Generator<number, Result, void>;
+
+export interface TaskControls {
+  signal?: AbortSignal;
+  /** Called only when the task outlasts one time slice. */
+  onProgress?(fraction: number): void;
+}
+
+const TIME_SLICE_MS = 30;
+
+/** Runs `task` as the part from `start` to `end` of a longer task. */
+export function* runSubtask<Result>(
+  task: LayoutTask<Result>,
+  start: number,
+  end: number,
+): LayoutTask<Result> {
+  let step = task.next();
+  while (!step.done) {
+    yield start + step.value * (end - start);
+    step = task.next();
+  }
+  return step.value;
+}
+
+export function runTask<Result>(task: LayoutTask<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
+/** Yields to the event loop between time slices. Resolves with undefined once `signal` aborts. */
+export async function runTaskInSlices<Result>(
+  task: LayoutTask<Result>,
+  { signal, onProgress }: TaskControls,
+): Promise<Result | undefined> {
+  while (!signal?.aborted) {
+    const sliceEnd = Date.now() + TIME_SLICE_MS;
+    let step = task.next();
+    while (!step.done && Date.now() < sliceEnd) step = task.next();
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  return undefined;
+}

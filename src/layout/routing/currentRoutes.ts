@@ -1,0 +1,44 @@
+import { getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
+import { computeRoute } from '../../geometry/connectorRoute';
+import { getSegments } from '../../geometry/polyline';
+import { getAttachedConnections } from '../../model/queries';
+import type { Model, ViewConnection } from '../../model/records';
+import type { LayoutGraph, LayoutNode } from '../layoutGraph';
+
+export type Routes = Map<string, readonly Point[]>;
+
+/** The routes of the connections between nodes, as the canvas draws them now. */
+export function getCurrentRoutes(
+  graph: LayoutGraph,
+  connections: readonly ViewConnection[],
+): Routes {
+  const routes: Routes = new Map();
+  for (const { id, sourceId = '', targetId = '', joints, ...attachments } of connections) {
+    const source = graph.nodesById.get(sourceId);
+    const target = graph.nodesById.get(targetId);
+    if (!source || !target) continue;
+    const sourceEnd = { bounds: source, attachment: attachments.sourceAttachment };
+    const targetEnd = { bounds: target, attachment: attachments.targetAttachment };
+    routes.set(id, computeRoute(sourceEnd, targetEnd, joints, { index: 0, count: 1 }));
+  }
+  return routes;
+}
+
+/** The connections that end on one of `nodes` or run into one, and those that end on them. */
+export function findAffectedConnections(
+  model: Model,
+  graph: LayoutGraph,
+  nodes: readonly LayoutNode[],
+): ViewConnection[] {
+  const affectedIds = new Set(nodes.map(({ id }) => id));
+  const leaves = nodes.filter(({ children }) => children.length === 0);
+  for (const [id, route] of getCurrentRoutes(graph, graph.connections)) {
+    const segmentBounds = getSegments(route).flatMap((segment) => getUnionBounds(segment) ?? []);
+    if (segmentBounds.some((bounds) => leaves.some((leaf) => isOverlapping(leaf, bounds))))
+      affectedIds.add(id);
+  }
+  for (const id of affectedIds) {
+    for (const connection of getAttachedConnections(model, id)) affectedIds.add(connection.id);
+  }
+  return graph.connections.filter(({ id }) => affectedIds.has(id));
+}
