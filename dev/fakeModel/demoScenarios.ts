@@ -3,7 +3,7 @@ import { callTool, createElement, createRelationship, type ScriptedCall } from '
 
 export interface Scenario {
   /** Each is a step of the plan in Multi mode. Single mode sends them as one batch. */
-  steps: { title: string; calls: ScriptedCall[] }[];
+  steps: { title: string; report?: string; calls: ScriptedCall[] }[];
   summary: string;
 }
 
@@ -11,6 +11,7 @@ const ORDERING: Scenario = {
   steps: [
     {
       title: 'Model the ordering business',
+      report: 'I assumed that customers order without an account.',
       calls: [
         createElement('BusinessActor', 'Customer', 'A person who buys from the shop.'),
         createElement('BusinessService', 'Online ordering', 'Lets a customer order at any time.'),
@@ -23,6 +24,7 @@ const ORDERING: Scenario = {
     },
     {
       title: 'Add the systems behind it',
+      report: 'The **Web shop** is the only writer of **Order**.',
       calls: [
         createElement('ApplicationService', 'Order intake'),
         createElement('ApplicationComponent', 'Web shop', 'The storefront and its checkout.'),
@@ -43,6 +45,7 @@ const BILLING: Scenario = {
   steps: [
     {
       title: 'Model billing and its service',
+      report: 'I assumed one invoice per shipment.',
       calls: [
         createElement('ApplicationComponent', 'Billing', 'Raises an invoice for each order.'),
         createElement('ApplicationService', 'Invoicing'),
@@ -53,6 +56,7 @@ const BILLING: Scenario = {
     },
     {
       title: 'Connect it to the order flow',
+      report: '**Billing** now receives each order.',
       calls: [
         createElement('BusinessProcess', 'Handle order'),
         createElement('ApplicationComponent', 'Web shop'),

@@ -57,10 +57,9 @@ function scriptPlanner({ request, assignment }: Turn): ScriptedReply {
 function scriptArchitect({ request, assignment, toolResults }: Turn): ScriptedReply {
   const scenario = findScenario(request);
   if (!scenario) return HELP_TEXT;
-  if (toolResults) return assignment ? 'That step is done.' : scenario.summary;
-  return scenario.steps
-    .filter(({ title }) => !assignment || assignment.includes(title))
-    .flatMap(({ calls }) => calls);
+  const steps = scenario.steps.filter(({ title }) => !assignment || assignment.includes(title));
+  if (!toolResults) return steps.flatMap(({ calls }) => calls);
+  return assignment ? (steps[0]?.report ?? 'Done.') : scenario.summary;
 }
 
 function scriptViewManager({ request, elements, toolResults }: Turn): ScriptedReply {

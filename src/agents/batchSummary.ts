@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { RecordChange, RecordDiff } from '../model/diff';
 import { getElementDisplayName } from '../model/queries';
 import { formatCount } from '../model/wording';
-import type { Arrangement } from './tools/workspace';
+import { getAddedRecords, type Arrangement } from './tools/workspace';
 
 const MAX_LISTED_NAME_COUNT = 3;
 const ALGORITHM_LABELS = { layered: 'Layered', grid: 'Grid' };
@@ -17,7 +17,7 @@ interface Phrase {
 
 function splitChanges<Item>(changes: readonly RecordChange<Item>[]) {
   return {
-    added: changes.flatMap(({ before, after }) => (!before && after) || []),
+    added: getAddedRecords(changes),
     updated: changes.flatMap(({ before, after }) => (before && after) || []),
     removed: changes.flatMap(({ before, after }) => (!after && before) || []),
   };

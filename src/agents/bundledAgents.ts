@@ -61,7 +61,7 @@ export const ENTERPRISE_ARCHITECT: Agent = {
 - Name processes with a verb and a noun, services and functions with a noun or gerund, events in the past tense, and structure with a singular noun. Use the user's terms, and leave the type out of the name.
 - Give each new element a one-sentence description, and connect it with the most specific relationship that is true. Omit relationships that can be derived.
 - Invent no vendors, owners or figures. State each assumption in your reply.
-- Rename or delete only on request. New elements are placed for you, so call layout only when asked or when the view was empty.`,
+- Rename or delete only on request. New elements are placed for you, so call layout only when asked.`,
 };
 
 export const VIEW_MANAGER: Agent = {

@@ -8,6 +8,7 @@ import type { Run } from './run';
 import type { Agent } from './skillPack';
 import { getTeam } from './team';
 import { explainRejection } from './tools/rejectionText';
+import { tidyView } from './tools/tidyView';
 import { ToolError, type ToolContext } from './tools/tool';
 import { TOOLS } from './tools/toolRegistry';
 import { Workspace } from './tools/workspace';
@@ -63,6 +64,7 @@ async function dryRunCalls(
     outcomes.push({ result, startIndex, endIndex: workspace.commands.length });
   }
   workspace.flushPlacements();
+  await tidyView(workspace, run.signal);
   return { workspace, outcomes };
 }
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { findRequestIndex, isRunning, type Chat, type ChatSession } from '../agents/chat';
+import { isRunning, type Chat, type ChatSession } from '../agents/chat';
 import { appendMessage, appendPendingMessage, removeLastMessage } from '../agents/chatEdits';
 import { startRun, type ActiveRun } from './activeRun';
 import { trackHistory } from './batchUndo';
@@ -32,6 +32,8 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
   const { loadChat, updateChat, setDraft } = chatData.getState();
   /** The latest run of each canvas. One that has ended ignores every call. */
   const runs = new Map<string, ActiveRun>();
+  /** The requests in progress, so that a double tap sends its text once. */
+  const openRequestKeys = new Set<string>();
   const getEntry = (canvasId: string) => selectChatEntry(chatData.getState(), canvasId);
 
   /** `prepareChat` returns undefined to decline. Resolves with undefined when no run was started. */
@@ -60,13 +62,6 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
     return run;
   }
 
-  function keepAsDraft(canvasId: string, text: string): void {
-    const { chat, draft } = getEntry(canvasId);
-    const isInProgress =
-      chat && isRunning(chat) && chat.messages[findRequestIndex(chat.messages)]?.text === text;
-    if (!isInProgress) setDraft(canvasId, `${draft}\n${text}`.trim());
-  }
-
   function stopRun(canvasId: string): void {
     runs.get(canvasId)?.stop({ code: 'cancelled' });
   }
@@ -85,12 +80,18 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
   return createStore<ChatActions>(() => ({
     async sendMessage(canvasId, rawText) {
       const text = rawText.trim();
-      if (!text) return;
-      const run = await beginRun(canvasId, (chat) =>
-        appendMessage(chat, { role: 'user', text }, 'done'),
-      );
-      if (run) await run.completion;
-      else keepAsDraft(canvasId, text);
+      const requestKey = `${canvasId} ${text}`;
+      if (!text || openRequestKeys.has(requestKey)) return;
+      openRequestKeys.add(requestKey);
+      try {
+        const run = await beginRun(canvasId, (chat) =>
+          appendMessage(chat, { role: 'user', text }, 'done'),
+        );
+        if (run) await run.completion;
+        else setDraft(canvasId, `${getEntry(canvasId).draft}\n${text}`.trim());
+      } finally {
+        openRequestKeys.delete(requestKey);
+      }
     },
 
     async retryRequest(canvasId) {

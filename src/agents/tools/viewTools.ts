@@ -6,8 +6,13 @@ import { formatCount } from '../../model/wording';
 import { VIEWPOINT_NAMES } from '../../notation/viewpoints';
 import { getViewElements } from '../modelContext';
 import { quoteText } from '../modelText';
-import { ELEMENT_REFERENCE, findViewByName, resolveElement, resolveView } from './lookup';
-import { VIEW_REFERENCE } from './lookup';
+import {
+  ELEMENT_REFERENCE,
+  findViewByName,
+  resolveElement,
+  resolveView,
+  VIEW_REFERENCE,
+} from './lookup';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
 
 const ELEMENTS_ON_VIEW = z.object({

@@ -1,11 +1,11 @@
 import { buildPlacementCommands } from '../../layout/placement';
 import { applyCommands } from '../../model/applyCommands';
 import type { Command } from '../../model/command';
-import { compareModels, type RecordDiff } from '../../model/diff';
+import { compareModels, type RecordChange, type RecordDiff } from '../../model/diff';
 import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
 import { getElementNodes, getRelationshipConnections } from '../../model/queries';
-import type { Model, ViewConnection, ViewNode } from '../../model/records';
+import type { Model, Relationship, ViewConnection, ViewNode } from '../../model/records';
 import type { PlanStep } from '../chat';
 import { explainRejection } from './rejectionText';
 import { ToolError } from './tool';
@@ -13,6 +13,10 @@ import { ToolError } from './tool';
 export interface Arrangement {
   algorithm: 'layered' | 'grid';
   elementCount: number;
+}
+
+export function getAddedRecords<Item>(changes: readonly RecordChange<Item>[]): Item[] {
+  return changes.flatMap(({ before, after }) => (!before && after) || []);
 }
 
 function toCreateCommand(connection: ViewConnection): Command {
@@ -53,8 +57,7 @@ export class Workspace {
     const explicitCommands = commands.filter(({ type }) => type !== 'showRelationships');
     this.commands.push(...explicitCommands);
     if (explicitCommands.length < commands.length) {
-      const added = diff.connections.flatMap(({ before, after }) => (!before && after) || []);
-      this.commands.push(...added.map(toCreateCommand));
+      this.commands.push(...getAddedRecords(diff.connections).map(toCreateCommand));
     }
   }
 
@@ -93,15 +96,11 @@ export class Workspace {
     this.queuedRelationshipIds.clear();
 
     if (elementIds.length > 0)
-      this.applyCommands(buildPlacementCommands(this.model, this.viewId, elementIds, {}));
+      this.applyCommands(buildPlacementCommands(this.model, this.viewId, elementIds));
     this.applyCommands(relationships.flatMap((item) => this.buildConnectionCommands(item)));
   }
 
-  private buildConnectionCommands(relationship: {
-    id: string;
-    sourceId: string;
-    targetId: string;
-  }): Command[] {
+  private buildConnectionCommands(relationship: Relationship): Command[] {
     const { viewId } = this;
     const [source] = this.findNodes(relationship.sourceId);
     const [target] = this.findNodes(relationship.targetId);

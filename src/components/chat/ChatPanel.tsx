@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { isRunning, type Chat } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
 import { SPACING } from '../../theme/tokens';
+import { ModelLoadProgress } from '../providers/ModelLoadProgress';
 import { Button } from '../ui/Button';
 import { EmptyState, LoadingState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -70,6 +71,9 @@ function LoadedChat({ chat, onClose }: PanelProps & { chat: Chat }) {
           style={styles.notice}
         />
       )}
+      <View style={styles.inset}>
+        <ModelLoadProgress />
+      </View>
       {lastMessage?.status === 'pending' && <RunStatusBar pendingMessage={lastMessage} />}
       {provider ? (
         <ChatComposer provider={provider} isRunning={isRunning(chat)} />
@@ -119,5 +123,6 @@ export function ChatPanel({ onClose }: PanelProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   placeholder: { flexGrow: 1 },
+  inset: { paddingHorizontal: SPACING.lg },
   notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

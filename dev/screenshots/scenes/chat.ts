@@ -1,0 +1,107 @@
+import { createEmptyModel } from '../../../src/model/defaults';
+import type { AppDriver } from '../../browser/appDriver';
+import {
+  chooseFakeModel,
+  chooseSkillPack,
+  sendChatMessage,
+  waitForRunEnd,
+} from '../../browser/chatDriver';
+import { openModel, tapToolbarAction } from '../../browser/editorDriver';
+import type { FakeModelBehavior } from '../../fakeModel/fakeModel';
+import { createSampleModel } from '../../sampleModel';
+import type { Scene } from '../scene';
+
+async function requestAndWait(app: AppDriver, text: string): Promise<void> {
+  await sendChatMessage(app, text);
+  await waitForRunEnd(app);
+}
+
+/** Closes the open chat, and opens it again on another fake model. */
+async function switchModel(app: AppDriver, behavior: FakeModelBehavior): Promise<void> {
+  await app.tapLabel(app.size === 'phone' ? 'Close panel' : 'AI');
+  await chooseFakeModel(app, behavior);
+  await tapToolbarAction(app, 'AI');
+}
+
+export default [
+  {
+    name: 'chat-run',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await openModel(app, createEmptyModel({ name: 'Order to delivery' }));
+      await tapToolbarAction(app, 'AI');
+      await app.waitForText('Choose an AI provider');
+      await captureState('no-provider');
+      await switchModel(app, 'scripted');
+      await app.getByLabel('Message').waitFor();
+      await captureState('empty');
+      await requestAndWait(app, 'Model online ordering.');
+      await captureState('single');
+      await app.tapLabel('Multi');
+      await requestAndWait(app, 'Add billing to the order flow and show where it runs.');
+      await captureState('multi');
+      await app.tapLabel('Undo: Arranged the view');
+      await app.waitForText('Undone');
+      await captureState('undone');
+      await app.tapLabel('Undo: Created 3 elements');
+      await app.getByLabel('Undo anyway').waitFor();
+      await captureState('undo-confirmation');
+      await app.tapLabel('Cancel');
+      await app.tapLabel('Single');
+      await sendChatMessage(app, 'Delete Web shop');
+      await app.getByLabel('Keep').waitFor();
+      await captureState('delete-confirmation');
+    },
+  },
+  {
+    name: 'chat-packs',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await chooseFakeModel(app, 'scripted');
+      await openModel(app, createSampleModel());
+      await tapToolbarAction(app, 'AI');
+      await app.tapLabel('Multi');
+      await captureState('empty-team');
+      await sendChatMessage(app, 'Build a capability map');
+      await app
+        .getByLabel('Map marketing, in progress')
+        .or(app.getByLabel('Map marketing, done'))
+        .first()
+        .waitFor();
+      await captureState('plan');
+      await app.waitForText('Turn limit reached');
+      await captureState('turn-limit');
+      await app.tapLabel('Single');
+      await chooseSkillPack(app, 'Method planner');
+      await requestAndWait(app, 'What should I model next?');
+      await chooseSkillPack(app, 'View illustrator');
+      await requestAndWait(app, 'Highlight what needs a decision');
+      await captureState('formatted');
+      await app.tapLabel(/^Skill pack: /);
+      await captureState('menu');
+    },
+  },
+  {
+    name: 'chat-failures',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await chooseFakeModel(app, 'keyRejected');
+      await openModel(app, createSampleModel());
+      await tapToolbarAction(app, 'AI');
+      await requestAndWait(app, 'Add an application component named CRM');
+      await captureState('key-rejected');
+      await switchModel(app, 'connectionRefused');
+      await requestAndWait(app, 'Add a node named Mainframe');
+      await captureState('unreachable');
+      await switchModel(app, 'hanging');
+      await sendChatMessage(app, 'Add a goal named Fewer returns');
+      await captureState('working');
+      await app.tapLabel('Stop');
+      await captureState('stopped');
+      await switchModel(app, 'rateLimited');
+      await app.tapLabel('Retry');
+      await app.waitForText('Rate limited');
+      await captureState('rate-limited');
+    },
+  },
+] satisfies Scene[];

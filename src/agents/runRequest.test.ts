@@ -1,0 +1,170 @@
+import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
+import { createChatHarness, flushPromises, type QueuedReply } from '../../test/support/chatHarness';
+
+const CREATE_CRM = [createElement('ApplicationComponent', 'CRM')];
+
+function createPlanReply(stepCount: number, role = 'Enterprise architect'): QueuedReply {
+  const steps = Array.from({ length: stepCount }, (_, index) => ({
+    title: `Step ${index + 1}`,
+    role,
+    instruction: '',
+  }));
+  return [callTool('submit_plan', { steps })];
+}
+
+async function runToEnd(replies: QueuedReply[], mode: 'single' | 'multi' = 'single') {
+  const harness = await createChatHarness({ replies, mode });
+  await harness.sendMessage();
+  const getCalledRoles = () =>
+    harness.requests.map(({ messages }) =>
+      messages[0]?.text.split('\n')[0]?.replace('Your role: ', ''),
+    );
+  return { ...harness, getCalledRoles };
+}
+
+describe('Single mode', () => {
+  it('shows the request, the card and the reply in order', async () => {
+    const { getMessages } = await runToEnd([CREATE_CRM, 'Added it.']);
+    expect(getMessages()).toMatchObject([
+      { role: 'user', text: 'Build it' },
+      { role: 'tool', agentRole: 'Enterprise architect', toolCall: { title: 'Created 1 element' } },
+      { role: 'agent', agentRole: 'Enterprise architect', text: 'Added it.', status: 'done' },
+    ]);
+  });
+
+  it('pauses after 6 model calls', async () => {
+    const { requests, getMessages } = await runToEnd(
+      Array.from({ length: 9 }, () => [callTool('describe_model')]),
+    );
+    expect([requests.length, getMessages().at(-1)?.limit]).toEqual([6, 'modelCalls']);
+  });
+
+  it('keeps the opening messages unchanged during a tool loop', async () => {
+    const { requests } = await runToEnd([CREATE_CRM]);
+    expect(requests[1]?.messages.slice(0, 2)).toEqual(requests[0]?.messages);
+  });
+});
+
+describe('Multi mode', () => {
+  it('runs the planner, the specialists and then the narrator', async () => {
+    const { getCalledRoles } = await runToEnd([createPlanReply(1, 'view manager')], 'multi');
+    expect(getCalledRoles()).toEqual(['Planner', 'View manager', 'Architecture narrator']);
+  });
+
+  it('gives the narrator no tool that edits', async () => {
+    const { requests } = await runToEnd([createPlanReply(1)], 'multi');
+    expect(requests.at(-1)?.toolNames).toEqual(['describe_model', 'find_elements']);
+  });
+
+  it('gives the 8th turn to the narrator when the plan is longer', async () => {
+    const { getCalledRoles } = await runToEnd([createPlanReply(9)], 'multi');
+    expect(getCalledRoles().slice(6)).toEqual(['Enterprise architect', 'Architecture narrator']);
+  });
+
+  it('marks the steps beyond the turn limit', async () => {
+    const { getMessages } = await runToEnd([createPlanReply(7)], 'multi');
+    expect([getMessages()[1]?.plan?.at(-1)?.status, getMessages().at(-1)?.limit]).toEqual([
+      'skipped',
+      'turns',
+    ]);
+  });
+
+  it('lets the planner correct an unknown role', async () => {
+    const { getCalledRoles } = await runToEnd(
+      [createPlanReply(1, 'Wizard'), createPlanReply(0)],
+      'multi',
+    );
+    expect(getCalledRoles()).toEqual(['Planner', 'Planner', 'Architecture narrator']);
+  });
+
+  it("ends on the planner's question", async () => {
+    const { getMessages } = await runToEnd(['Which shop?'], 'multi');
+    expect(getMessages().at(-1)).toMatchObject({ agentRole: 'Planner', text: 'Which shop?' });
+  });
+});
+
+describe('Retry', () => {
+  it('replaces the failure and does not repeat the request', async () => {
+    const harness = await runToEnd([{ code: 'timeout' }]);
+    await harness.retryRequest();
+    expect(harness.getMessages().map(({ text }) => text)).toEqual(['Build it', 'Done.']);
+  });
+
+  it('does not apply a batch again, even when the model resends it', async () => {
+    const harness = await runToEnd([CREATE_CRM, { code: 'timeout' }, CREATE_CRM]);
+    await harness.retryRequest();
+    expect(harness.getElementNames()).toEqual(['CRM']);
+  });
+
+  it('tells the model what was already applied', async () => {
+    const harness = await runToEnd([CREATE_CRM, { code: 'timeout' }]);
+    await harness.retryRequest();
+    expect(harness.requests.at(-1)?.messages[1]?.text).toContain(
+      'Do not repeat them.\n"Enterprise architect": "Applied: Created 1 element.',
+    );
+  });
+
+  it('resumes a plan at the step that failed', async () => {
+    const harness = await runToEnd(
+      [createPlanReply(2), 'First done.', { code: 'offline' }],
+      'multi',
+    );
+    await harness.retryRequest();
+    expect(harness.getCalledRoles().slice(3)).toEqual([
+      'Enterprise architect',
+      'Architecture narrator',
+    ]);
+  });
+});
+
+describe('a rate limit', () => {
+  const RATE_LIMIT = { code: 'rateLimited', retryAfterMs: 7000 } as const;
+
+  async function startRun(replies: QueuedReply[]) {
+    const harness = await createChatHarness({ replies });
+    jest.useFakeTimers({ now: 0, doNotFake: ['setImmediate'] });
+    void harness.sendMessage();
+    await flushPromises();
+    return harness;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it('shows when the call is repeated', async () => {
+    const { getMessages } = await startRun([RATE_LIMIT]);
+    expect(getMessages().at(-1)).toMatchObject({ status: 'pending', retryAt: 7000 });
+  });
+
+  it('repeats the call after the stated delay and no sooner', async () => {
+    const { requests } = await startRun([RATE_LIMIT]);
+    await jest.advanceTimersByTimeAsync(6999);
+    const earlyCount = requests.length;
+    await jest.advanceTimersByTimeAsync(1);
+    expect([earlyCount, requests.length]).toEqual([1, 2]);
+  });
+
+  it('fails the message after 3 automatic retries', async () => {
+    const { requests, getMessages } = await startRun(Array.from({ length: 9 }, () => RATE_LIMIT));
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect([requests.length, getMessages().at(-1)?.status]).toEqual([4, 'failed']);
+  });
+
+  it('fails at once when the stated delay is over 2 minutes', async () => {
+    const { getMessages } = await startRun([{ code: 'rateLimited', retryAfterMs: 3_600_000 }]);
+    expect(getMessages().at(-1)?.status).toBe('failed');
+  });
+
+  it('is cut short by Retry', async () => {
+    const harness = await startRun([RATE_LIMIT]);
+    await harness.retryRequest();
+    await flushPromises();
+    expect(harness.getMessages().map(({ text }) => text)).toEqual(['Build it', 'Done.']);
+  });
+
+  it('makes no further call after Stop', async () => {
+    const harness = await startRun([RATE_LIMIT]);
+    harness.stopRun();
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(harness.requests).toHaveLength(1);
+  });
+});
