@@ -57,8 +57,15 @@ export async function typeInlineText(app: AppDriver, text: string): Promise<void
   await input.waitFor({ state: 'detached' });
 }
 
-/** Taps the relationship picker's row for a type, such as "Serving", and waits for the sheet to close. */
-export async function pickRelationship(app: AppDriver, typeLabel: string): Promise<void> {
-  await app.tapLabel(new RegExp(`^${typeLabel}, `));
+/**
+ * Taps the relationship picker's row for a type, such as "Serving", and waits for the sheet to close.
+ * Where both directions are listed, `sourceName` selects one.
+ */
+export async function pickRelationship(
+  app: AppDriver,
+  typeLabel: string,
+  sourceName = '',
+): Promise<void> {
+  await app.tapLabel(new RegExp(`^${typeLabel}, ${sourceName}`));
   await app.getByLabel('Dismiss').waitFor({ state: 'detached' });
 }

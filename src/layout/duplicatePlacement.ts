@@ -1,4 +1,4 @@
-import { containsBounds, getCenter, type Bounds } from '../geometry/bounds';
+import { getCenter, type Bounds } from '../geometry/bounds';
 import type { ClipboardContent, PastePlacement } from '../model/editing/clipboard';
 import { CONTAINER_HEADER_HEIGHT } from '../model/editing/nesting';
 import { getChildNodes } from '../model/queries';
@@ -25,7 +25,7 @@ export function findDuplicatePlacement(
       bounds,
       body,
     );
-    if (position && containsBounds(body, { ...bounds, ...position })) return { position, parentId };
+    if (position) return { position, parentId };
   }
   return { position: findFreePosition(model, viewId, bounds, getCenter(bounds), visibleBounds) };
 }

@@ -12,8 +12,8 @@ export interface RelationshipRequest {
   title: string;
   closeLabel?: string;
   options: RelationshipOptions;
-  /** With these the picker offers Reverse. */
-  reversedOptions?: RelationshipOptions;
+  /** The other direction, behind a Reverse button or listed too, which saves a tap. */
+  reversed?: { options: RelationshipOptions; presentation: 'button' | 'list' };
   onSelect(type: RelationshipType, isReversed: boolean): void;
   onCancel?(): void;
 }

@@ -79,17 +79,21 @@ export default [
       await canvas.tapNode('Billing');
       await captureState('picker');
       await app.tapLabel('Cancel');
+      await tapToolbarAction(app, 'Zoom to fit');
+      await captureState('cancelled');
       await canvas.tapNode('Order');
       await canvas.dragFromConnectHandle('Order', { x: 110, y: 310 });
       await captureState('quick-add');
       await app.tapLabel('Application component');
-      await captureState('association-only');
-      await app.tapLabel('Reverse');
+      await captureState('both-directions');
       await pickRelationship(app, 'Access');
       await app.getByLabel('Edit name').fill('Bill');
       await captureState('suggestion');
       await app.tapLabel('Use existing Billing');
       await captureState('reused');
+      await canvas.tapNode('Order');
+      await canvas.dragFromConnectHandle('Order', 'Web shop');
+      await captureState('association-only');
     },
   },
   {

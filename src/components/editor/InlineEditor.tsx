@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useEditor } from '../../context/editorContext';
 import {
@@ -9,13 +9,41 @@ import {
   type TextField,
 } from '../../model/editing/itemText';
 import type { Model } from '../../model/records';
-import { createStyleHook } from '../../theme/theme';
+import { getLayer } from '../../notation/elementTypes';
+import type { ThemeColors } from '../../theme/colors';
+import { createStyleHook, useColors } from '../../theme/theme';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { useWorkspace } from './workspaceContext';
+import { useWorkspace, useWorkspaceState } from './workspaceContext';
+
+const SINGLE_LINE_WIDTH = 180;
+/** Covers the selection outline too. */
+const COVER_MARGIN = 8;
+const MAX_COVERED_SIZE = { width: 260, height: 110 };
+
+/** Makes the editor look like the element that it covers. A larger node keeps a plain field. */
+function getNodeCoverStyle(
+  model: Model,
+  itemId: string,
+  zoom: number,
+  colors: ThemeColors,
+): ViewStyle {
+  const node = model.nodes.get(itemId);
+  const element = model.elements.get(node?.elementId ?? '');
+  if (!node || !element) return { width: SINGLE_LINE_WIDTH };
+  const width = node.width * zoom + 2 * COVER_MARGIN;
+  const height = node.height * zoom + 2 * COVER_MARGIN;
+  if (width > MAX_COVERED_SIZE.width || height > MAX_COVERED_SIZE.height)
+    return { width: SINGLE_LINE_WIDTH };
+  return {
+    width: Math.max(width, SINGLE_LINE_WIDTH),
+    minHeight: height,
+    backgroundColor: colors.layers[getLayer(element.type)].fill,
+  };
+}
 
 function getFieldLabel(model: Model, itemId: string, field: TextField): string {
   if (field === 'description') return 'Description';
@@ -29,6 +57,8 @@ export function InlineEditor({ itemId, field }: { itemId: string; field: TextFie
   const editor = useEditor();
   const workspace = useWorkspace();
   const [model] = useState(editor.getState().model);
+  const colors = useColors();
+  const zoom = useWorkspaceState((state) => state.zoom);
   const label = getFieldLabel(model, itemId, field);
 
   function finishOwnEdit(): void {
@@ -49,7 +79,7 @@ export function InlineEditor({ itemId, field }: { itemId: string; field: TextFie
 
   if (!isMultilineText(model, itemId, field)) {
     return (
-      <Card isFloating style={styles.frame}>
+      <Card isFloating style={[styles.frame, getNodeCoverStyle(model, itemId, zoom, colors)]}>
         <AppTextInput
           {...inputProps}
           placeholder={label}
@@ -78,7 +108,7 @@ export function InlineEditor({ itemId, field }: { itemId: string; field: TextFie
 const useStyles = createStyleHook((colors) => ({
   frame: { borderColor: colors.selectionStroke, borderWidth: 2, borderRadius: RADIUS.md },
   singleLine: {
-    width: 200,
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.sm,
     fontFamily: FONT_FAMILIES.medium,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ElementTile } from '../../canvas/ElementTile';
 import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
 import type { EndSummary, RelationshipOptions } from '../../model/editing/connecting';
-import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
+import { RELATIONSHIP_DEFINITIONS, type RelationshipType } from '../../notation/relationshipTypes';
 import type { RelationshipRequest } from '../../stores/workspaceStore';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -39,18 +39,68 @@ function describeLimits({ types, reverseOnlyTypes }: RelationshipOptions): strin
   return sentences.filter(Boolean).join(' ');
 }
 
-export function RelationshipPicker({
-  request,
-  onClose,
-}: {
+interface TypeRowsProps {
+  options: RelationshipOptions;
+  onSelect(type: RelationshipType): void;
+}
+
+function TypeRows({ options: { source, target, types }, onSelect }: TypeRowsProps) {
+  const styles = useStyles();
+  return (
+    <View>
+      {types.map((type) => (
+        <ListRow
+          key={type}
+          title={RELATIONSHIP_DEFINITIONS[type].label}
+          detail={`${source.name} ${RELATIONSHIP_DEFINITIONS[type].phrase} ${target.name}`}
+          leading={<RelationshipGlyph type={type} />}
+          style={styles.row}
+          onPress={() => onSelect(type)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The two ends above the types that are valid from the first to the second. */
+function Direction({ onReverse, ...props }: TypeRowsProps & { onReverse?: () => void }) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.ends}>
+        <View style={styles.direction}>
+          <EndLabel end={props.options.source} />
+          <Icon name="arrow-forward" size={16} color="mutedText" />
+          <EndLabel end={props.options.target} />
+        </View>
+        {onReverse && (
+          <Button variant="plain" icon="swap-horizontal" label="Reverse" onPress={onReverse} />
+        )}
+      </View>
+      <TypeRows {...props} />
+    </>
+  );
+}
+
+interface RelationshipPickerProps {
   request: RelationshipRequest;
   onClose(): void;
-}) {
+}
+
+export function RelationshipPicker({ request, onClose }: RelationshipPickerProps) {
   const styles = useStyles();
   const [isReversed, setIsReversed] = useState(false);
-  const options = (isReversed && request.reversedOptions) || request.options;
-  const { source, target, types } = options;
-  const limits = describeLimits(options);
+  const { reversed } = request;
+  const options = isReversed && reversed ? reversed.options : request.options;
+  const isListingBoth = reversed?.presentation === 'list';
+  const limits = isListingBoth ? '' : describeLimits(options);
+  // An association has no direction, so it is listed once.
+  const reversedTypes = reversed?.options.types.filter((type) => type !== 'association') ?? [];
+
+  function selectType(type: RelationshipType, isReversedType: boolean): void {
+    onClose();
+    request.onSelect(type, isReversedType);
+  }
 
   return (
     <Sheet
@@ -61,36 +111,19 @@ export function RelationshipPicker({
         request.onCancel?.();
       }}
     >
-      <View style={styles.ends}>
-        <View style={styles.direction}>
-          <EndLabel end={source} />
-          <Icon name="arrow-forward" size={16} color="mutedText" />
-          <EndLabel end={target} />
-        </View>
-        {request.reversedOptions && (
-          <Button
-            variant="plain"
-            icon="swap-horizontal"
-            label="Reverse"
-            onPress={() => setIsReversed(!isReversed)}
-          />
-        )}
-      </View>
-      <View>
-        {types.map((type) => (
-          <ListRow
-            key={type}
-            title={RELATIONSHIP_DEFINITIONS[type].label}
-            detail={`${source.name} ${RELATIONSHIP_DEFINITIONS[type].phrase} ${target.name}`}
-            leading={<RelationshipGlyph type={type} />}
-            style={styles.row}
-            onPress={() => {
-              onClose();
-              request.onSelect(type, isReversed);
-            }}
-          />
-        ))}
-      </View>
+      <Direction
+        options={options}
+        onSelect={(type) => selectType(type, isReversed)}
+        onReverse={
+          reversed?.presentation === 'button' ? () => setIsReversed(!isReversed) : undefined
+        }
+      />
+      {isListingBoth && reversedTypes.length > 0 && (
+        <Direction
+          options={{ ...reversed.options, types: reversedTypes }}
+          onSelect={(type) => selectType(type, true)}
+        />
+      )}
       {limits !== '' && (
         <View style={styles.note}>
           <Icon name="information-circle-outline" size={16} color="mutedText" />

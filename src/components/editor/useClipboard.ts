@@ -1,13 +1,16 @@
 import { useStores } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
-import { getCenter, type Point } from '../../geometry/bounds';
+import { getCenter } from '../../geometry/bounds';
+import { findDuplicatePlacement } from '../../layout/duplicatePlacement';
 import { findFreePosition } from '../../layout/placement';
 import {
   buildPasteCommands,
   copyItems,
   type ClipboardContent,
+  type PastePlacement,
 } from '../../model/editing/clipboard';
 import { useCanvasHandle } from './canvasHandleContext';
+import { useConnecting } from './useConnecting';
 import { useExecuteAll } from './useExecuteAll';
 import { useWorkspace } from './workspaceContext';
 
@@ -17,22 +20,16 @@ export function useClipboard() {
   const workspace = useWorkspace();
   const canvasHandle = useCanvasHandle();
   const { executeAll } = useExecuteAll();
+  const { offerNestingRelationship } = useConnecting();
   const copySelectedItems = () => copyItems(editor.getState().model, editor.getState().selectedIds);
 
-  function insertContent(content: ClipboardContent, near: Point): void {
+  function insertContent(content: ClipboardContent, placement: PastePlacement): void {
     const { model, activeViewId: viewId, setSelection, requestReveal } = editor.getState();
-    const size = { width: content.bounds.width, height: content.bounds.height };
-    const position = findFreePosition(
-      model,
-      viewId,
-      size,
-      near,
-      canvasHandle.current?.getVisibleBounds(),
-    );
-    const { commands, nodeIds } = buildPasteCommands(model, content, { viewId, position });
+    const { commands, nodeIds } = buildPasteCommands(model, content, { viewId, ...placement });
     if (!executeAll(commands)) return;
     setSelection(nodeIds);
     requestReveal(nodeIds);
+    if (placement.parentId !== undefined) offerNestingRelationship(nodeIds, placement.parentId);
   }
 
   return {
@@ -43,16 +40,23 @@ export function useClipboard() {
 
     duplicateSelection(): void {
       const content = copySelectedItems();
-      if (content) insertContent(content, getCenter(content.bounds));
+      const visibleBounds = canvasHandle.current?.getVisibleBounds();
+      if (content) insertContent(content, findDuplicatePlacement(content, visibleBounds));
     },
 
     pasteClipboard(): void {
       const { content } = clipboard.getState();
-      if (content)
-        insertContent(
-          content,
-          getCenter(canvasHandle.current?.getVisibleBounds() ?? content.bounds),
-        );
+      const visibleBounds = canvasHandle.current?.getVisibleBounds();
+      if (!content || !visibleBounds) return;
+      const { model, activeViewId } = editor.getState();
+      const position = findFreePosition(
+        model,
+        activeViewId,
+        content.bounds,
+        getCenter(visibleBounds),
+        visibleBounds,
+      );
+      insertContent(content, { position });
     },
 
     clearClipboard: () => clipboard.setState({ content: undefined }),

@@ -25,12 +25,13 @@ export function useConnecting() {
     model: Model,
     ends: RelationshipEnds,
     onSelect: (type: RelationshipType, isReversed: boolean) => void,
+    presentation: 'button' | 'list' = 'button',
   ): void {
     openSheet({
       kind: 'relationship',
       title: 'Choose a relationship',
       options: getRelationshipOptions(model, ends),
-      reversedOptions: getRelationshipOptions(model, reverseEnds(ends)),
+      reversed: { options: getRelationshipOptions(model, reverseEnds(ends)), presentation },
       onSelect,
     });
   }
@@ -124,7 +125,7 @@ export function useConnecting() {
       if (!offer) return onDone?.();
       openSheet({
         kind: 'relationship',
-        title: 'What does nesting mean?',
+        title: 'Relate them too?',
         closeLabel: 'Just nest',
         options: offer.options,
         onSelect(type) {

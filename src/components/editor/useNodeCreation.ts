@@ -90,7 +90,7 @@ export function useNodeCreation() {
         if (executeAll([...commands, ...connection.commands])) startNaming(type, nodeId);
       };
       const conceptEnds = getConceptEnds(model, ends);
-      if (conceptEnds) pickRelationship(model, conceptEnds, connect);
+      if (conceptEnds) pickRelationship(model, conceptEnds, connect, 'list');
       else connect();
     },
   };

@@ -15,6 +15,9 @@ export function useWorkspaceLayout(): WorkspaceLayout {
   const keyboardHeight = useKeyboardHeight();
   const panel = useWorkspaceState((state) => state.panels.at(-1));
   const isEditingText = useWorkspaceState((state) => state.isEditingText);
+  const isPicking = useWorkspaceState(
+    ({ sheet }) => sheet?.kind === 'relationship' && sheet.reversed?.presentation === 'button',
+  );
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   return useMemo(
     () =>
@@ -26,7 +29,8 @@ export function useWorkspaceLayout(): WorkspaceLayout {
         panel,
         isReadOnly,
         isEditingText,
+        isPicking,
       }),
-    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, isEditingText],
+    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, isEditingText, isPicking],
   );
 }

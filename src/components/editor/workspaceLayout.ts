@@ -20,6 +20,11 @@ const PANEL_WIDTHS: Record<PanelName, number> = {
 /** The share of the window's height at which a phone's panel sheet first rests. */
 export const SHEET_HEIGHT_FRACTION = 0.5;
 
+/** The relationship picker's height with five types, which most pairs have. */
+const PICKER_HEIGHT = 430;
+/** A lower window has no room for the diagram above the picker. */
+const MIN_HEIGHT_BESIDE_PICKER = 700;
+
 export type PaletteMode = 'panel' | 'rail' | 'tray' | 'hidden';
 
 interface LayoutInput {
@@ -31,6 +36,8 @@ interface LayoutInput {
   isReadOnly: boolean;
   /** A phone has no footer, but reserves its strip for name suggestions while text is edited. */
   isEditingText: boolean;
+  /** Whether the relationship picker is open for two items that should stay in sight. */
+  isPicking: boolean;
 }
 
 export interface WorkspaceLayout {
@@ -39,7 +46,7 @@ export interface WorkspaceLayout {
   dockedPanelWidth: number;
   /** The margins around the area in which hints and the footer float. */
   overlayInsets: Insets;
-  /** `overlayInsets` and the footer's strip. */
+  /** `overlayInsets` with the footer's strip and the relationship picker. */
   coveredInsets: Insets;
 }
 
@@ -67,10 +74,15 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
     bottom: Math.max(safeArea.bottom + trayHeight, sheetHeight, keyboardHeight),
   };
   const footerHeight = !isPhone || isEditingText ? FOOTER_HEIGHT : 0;
+  const pickerHeight =
+    input.isPicking && windowSize.height > MIN_HEIGHT_BESIDE_PICKER ? PICKER_HEIGHT : 0;
   return {
     paletteMode,
     dockedPanelWidth,
     overlayInsets,
-    coveredInsets: { ...overlayInsets, bottom: overlayInsets.bottom + footerHeight },
+    coveredInsets: {
+      ...overlayInsets,
+      bottom: Math.max(overlayInsets.bottom + footerHeight, pickerHeight),
+    },
   };
 }

@@ -7,7 +7,7 @@ import { isShapeType, type NodeType } from '../../model/editing/creation';
 import { isElementTypeLocked } from '../../model/limits';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { PanelScrollView } from '../ui/PanelScrolling';
+import { PanelFlatList } from '../ui/PanelScrolling';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
@@ -15,6 +15,8 @@ import { filterGroups, type PaletteGroup } from './paletteGroups';
 import { TypeTile } from './TypeTile';
 
 const SHEET_HEIGHTS = ['70%'];
+/** Each tile draws a bitmap on first use, so the sheet opens with only the groups that fit in it. */
+const INITIAL_GROUP_COUNT = 3;
 
 interface TypeListProps<Type extends NodeType> {
   groups: readonly PaletteGroup<Type>[];
@@ -49,9 +51,14 @@ function TypeList<Type extends NodeType>({ groups, onSelect }: TypeListProps<Typ
         onChangeText={setQuery}
         style={styles.search}
       />
-      <PanelScrollView contentContainerStyle={styles.list}>
-        {matchingGroups.map(({ title, layer, types }) => (
-          <Section key={title} title={title}>
+      <PanelFlatList
+        data={matchingGroups}
+        keyExtractor={({ title }) => title}
+        initialNumToRender={INITIAL_GROUP_COUNT}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={<NoTypeMatch query={query} />}
+        renderItem={({ item: { title, layer, types } }) => (
+          <Section title={title}>
             <View style={styles.grid}>
               {types.map((type) => (
                 <TypeTile
@@ -63,9 +70,8 @@ function TypeList<Type extends NodeType>({ groups, onSelect }: TypeListProps<Typ
               ))}
             </View>
           </Section>
-        ))}
-        {matchingGroups.length === 0 && <NoTypeMatch query={query} />}
-      </PanelScrollView>
+        )}
+      />
     </>
   );
 }

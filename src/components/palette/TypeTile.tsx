@@ -13,7 +13,7 @@ import { getShortTypeLabel, getTypeLabel } from './paletteGroups';
 
 const TILE_WIDTH = 76;
 /** A long word, such as "Communication", extends into the space between tiles. */
-const LABEL_WIDTH = 88;
+const LABEL_WIDTH = 85;
 /** A tile's width is fixed, so its label grows less than other text. */
 const MAX_LABEL_SCALE = 1.2;
 

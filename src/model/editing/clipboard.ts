@@ -15,8 +15,7 @@ export interface ClipboardContent {
   bounds: Bounds;
 }
 
-interface PasteTarget {
-  viewId: string;
+export interface PastePlacement {
   /** The top-left corner of the pasted content. */
   position: Point;
   parentId?: string;
@@ -134,7 +133,7 @@ function getNodeContent(model: Model, node: ViewNode, ids: IdMap): NodeContent {
 export function buildPasteCommands(
   model: Model,
   content: ClipboardContent,
-  { viewId, position, parentId }: PasteTarget,
+  { viewId, position, parentId }: PastePlacement & { viewId: string },
 ): { commands: Command[]; nodeIds: string[] } {
   const { nodes, connections, bounds } = content;
   const ids: IdMap = new Map([...nodes, ...connections].map(({ id }) => [id, createId()]));
