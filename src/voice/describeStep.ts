@@ -13,6 +13,8 @@ function describeProblem(problem: Problem): string {
   switch (problem.code) {
     case 'notUnderstood':
       return 'Not understood. Try “add business actor Customer” or “CRM serves Customer”.';
+    case 'ignoredDetail':
+      return 'Only the relationship itself is built, without this detail.';
     case 'missingType':
       return `Say what type it is, such as “add application component ${problem.name}”.`;
     case 'unknownName':

@@ -32,6 +32,9 @@ export function getMentionName({
     const isOwnName = typeWord.isDescriptive && !typeWord.isPlural;
     return isOwnName ? formatName(phraseTokens) : ELEMENT_DEFINITIONS[type].label;
   }
+  // A bare number makes a poor name, so "node 1" stays whole.
+  if (/^\d+$/.test(joinTexts(nameTokens)) && phraseTokens.length === 2)
+    return formatName(phraseTokens);
   const isNameWord =
     typeWord.isDescriptive ||
     (typeWord.strength === STRENGTH.weak && phraseTokens.at(-1)?.isCapitalized);

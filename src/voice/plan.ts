@@ -6,6 +6,7 @@ import type { ArrangeAlgorithm } from './statement';
 
 export type Problem =
   | { code: 'notUnderstood' }
+  | { code: 'ignoredDetail' }
   | { code: 'missingType'; name: string }
   | { code: 'unknownName'; name: string; suggestion?: string }
   | { code: 'ambiguousName'; name: string; types: readonly ElementType[] }

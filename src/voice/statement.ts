@@ -26,6 +26,8 @@ export interface Relation {
   objects: readonly Mention[];
   meanings: readonly Meaning[];
   name?: string;
+  /** Trailing words that the relationship does not express: "via the portal". */
+  ignoredText?: string;
 }
 
 export type Statement =

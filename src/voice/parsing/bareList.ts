@@ -8,6 +8,8 @@ import {
 } from '../vocabulary/nameWords';
 import type { KnownNames } from './knownNames';
 
+const MAX_COMPOUND_LENGTH = 3;
+
 function splitBefore(tokens: Tokens, isBoundary: (index: number) => boolean): Tokens[] {
   const items: Token[][] = [];
   tokens.forEach((token, index) => {
@@ -50,7 +52,9 @@ export function splitNewNames(tokens: Tokens, lastItem: Tokens, itemCount?: numb
   const items = splitBefore(tokens, (index) => !isInsideCompound(tokens, index));
   if (items.length === itemCount) return items;
   const itemLength = itemCount ? tokens.length / itemCount : lastItem.length;
-  const hasOnlyWholeNames = items.every((item) => item.length > 1 || isStandaloneWord(item[0]));
+  const hasOnlyWholeNames = items.every((item) =>
+    item.length === 1 ? isStandaloneWord(item[0]) : item.length <= MAX_COMPOUND_LENGTH,
+  );
   if (hasOnlyWholeNames && !itemCount) return items;
   if (Number.isInteger(itemLength) && itemLength > 1 && tokens.length % itemLength === 0)
     return splitBefore(tokens, (index) => index % itemLength === 0);

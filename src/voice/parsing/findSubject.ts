@@ -1,22 +1,26 @@
 import { getMentionName } from '../naming';
 import { getMentions, type Mention, type Statement } from '../statement';
-import { isListSeparator, isWord, normalizeText, type Tokens } from '../token';
-import { DISCOURSE_MARKERS, RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
+import { isWord, normalizeText, type Tokens } from '../token';
+import { RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
+import { STRENGTH } from '../vocabulary/typeWords';
 import type { OpenClause, VerbAnchor } from './anchor';
 import { skipLeadingDiscourse, trimTrailingDiscourse } from './discourse';
 import type { KnownNames } from './knownNames';
 import { hasDeterminer, hasExplicitType, isKnownMention } from './mention';
 import { parseClause } from './parseClause';
-import { parseSubjects } from './parseRelation';
+import { isKnownList } from './parseRelation';
+import { parseSubjects } from './parseSentence';
+import { followsPause } from './scanContext';
 
 const MAX_SUBJECT_TOKEN_COUNT = 24;
 
 /** The evidence for one division of the words between two anchors. The highest sum is taken. */
 const SCORES = {
-  completeClause: 4.5,
-  clauseWithNewElement: 3.5,
-  clauseWithUnnamedElement: 2,
-  knownSubject: 4,
+  completeClause: 6,
+  clauseWithNewElement: 5,
+  clauseWithUnnamedElement: 3,
+  knownSubject: 5.5,
+  knownSubjectWithTypeWord: 5.25,
   typedSubject: 3,
   subjectOfParticiple: 3,
   impliedSubject: 1,
@@ -48,7 +52,10 @@ function scoreSubjects(subjects: readonly Mention[], verb: VerbAnchor, names: Kn
   const isPlural = subjects.length > 1 || subjects[0]?.pronoun === 'lastGroup';
   const isMismatch = verb.number === (isPlural ? 'singular' : 'plural');
   const scores = subjects.map((mention) => {
-    if (isKnownMention(mention, names)) return SCORES.knownSubject;
+    // The type word may instead end the name before it: "payment service | order service".
+    const isExact = names.has(mention.phraseTokens) || mention.typeWord?.strength !== STRENGTH.weak;
+    if (isKnownMention(mention, names))
+      return isExact ? SCORES.knownSubject : SCORES.knownSubjectWithTypeWord;
     return hasExplicitType(mention) ? SCORES.typedSubject : 0;
   });
   return Math.min(SCORES.knownSubject, ...scores) + (isMismatch ? SCORES.numberMismatch : 0);
@@ -66,9 +73,6 @@ function scoreDivision(
   if (subjectIndex === verb.startIndex)
     return clauseScore + (verb.isFinite ? SCORES.impliedSubject : SCORES.subjectOfParticiple);
 
-  const followsPause =
-    isListSeparator(tokens[subjectIndex - 1]) ||
-    DISCOURSE_MARKERS.matchBefore(tokens, subjectIndex) !== undefined;
   const hasAnchorlessPrefix = !clause.anchor && statement !== undefined;
   // "Legacy CRM serves …" must not be read as "CRM serves …".
   if (hasAnchorlessPrefix && clauseScore === 0) {
@@ -79,7 +83,7 @@ function scoreDivision(
   const scope = names.withKeys(getDeclaredKeys(statement, names));
   const subject = trimTrailingDiscourse(tokens.slice(subjectIndex, verb.startIndex), scope);
   const subjects = parseSubjects(subject, scope);
-  const pauseScore = followsPause && statement ? SCORES.pause : 0;
+  const pauseScore = followsPause(tokens, subjectIndex) && statement ? SCORES.pause : 0;
   return clauseScore + scoreSubjects(subjects, verb, scope) + pauseScore;
 }
 
@@ -95,7 +99,7 @@ export function findSubjectIndex(
 ): number {
   const bodyIndex = clause.anchor?.endIndex ?? clause.startIndex;
   const body = tokens.slice(bodyIndex, verb.startIndex);
-  if (!clause.anchor && isCompleteSubject(body, names)) return bodyIndex;
+  if (!clause.anchor && isKnownList(body, names)) return bodyIndex;
   const lastIndex = body.findLastIndex(({ kind }) => kind !== 'comma');
   if (RELATIVE_PRONOUNS.matchAt(body, lastIndex)) return bodyIndex + lastIndex;
   if (isWord(body[lastIndex], 'and', 'but')) return verb.startIndex;
@@ -109,8 +113,4 @@ export function findSubjectIndex(
     if (score > best.score) best = { index, score };
   }
   return best.index;
-}
-
-function isCompleteSubject(tokens: Tokens, names: KnownNames): boolean {
-  return parseSubjects(tokens, names).every((mention) => isKnownMention(mention, names));
 }

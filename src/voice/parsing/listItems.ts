@@ -42,9 +42,16 @@ function startsTypedItem(tokens: Tokens, index: number, item: Tokens): boolean {
   if (NAMING_MARKERS.matchAt(tokens, nameIndex)) return true;
   if (nameIndex === tokens.length || isListSeparator(tokens[nameIndex])) return false;
   if (typeIndex > index) return DETERMINERS.matchAt(tokens, index)?.value === 0;
-  if (type.value.strength === STRENGTH.full) return !tokens[index]?.isCapitalized;
-  const isBetweenNames = tokens[index - 1]?.isCapitalized && tokens[nameIndex]?.isCapitalized;
-  return !tokens[index]?.isCapitalized && (!!isBetweenNames || type.value.strength > STRENGTH.weak);
+  if (tokens[index]?.isCapitalized) return false;
+  if (type.value.strength === STRENGTH.full) return true;
+  if (tokens[index - 1]?.isCapitalized && tokens[nameIndex]?.isCapitalized) return true;
+  return type.value.strength === STRENGTH.strong && hasTypedLastItem(tokens, nameIndex);
+}
+
+/** "… and process Checkout" shows that the words before it are a list, not one name. */
+function hasTypedLastItem(tokens: Tokens, startIndex: number): boolean {
+  const andIndex = tokens.findIndex((token, index) => index > startIndex && isListSeparator(token));
+  return andIndex !== -1 && TYPE_WORDS.matchAt(tokens, andIndex + 1) !== undefined;
 }
 
 /** Splits at commas, at "and" and before a new type, but never inside a known name. */

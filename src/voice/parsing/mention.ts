@@ -22,9 +22,13 @@ export function createNameMention(tokens: Tokens): Mention {
 
 /** The index after the determiner at `index`, and after adjectives that precede a type. */
 export function skipDeterminer(tokens: Tokens, index = 0): number {
-  const startIndex = index + (DETERMINERS.matchAt(tokens, index)?.length ?? 0);
+  const determiner = DETERMINERS.matchAt(tokens, index);
+  const startIndex = index + (determiner?.length ?? 0);
   const typeIndex = TYPE_ADJECTIVES.skipForward(tokens, startIndex);
-  return TYPE_WORDS.matchAt(tokens, typeIndex) ? typeIndex : startIndex;
+  const type = TYPE_WORDS.matchAt(tokens, typeIndex)?.value;
+  // A number is a count only before a type that agrees with it. Otherwise it is part of a name.
+  if (determiner?.value && type?.isPlural !== determiner.value > 1) return index;
+  return type ? typeIndex : startIndex;
 }
 
 /** The type when `tokens` hold nothing else: "a business actor". */
@@ -41,11 +45,17 @@ function splitAtNamingMarker(tokens: Tokens): TypeAndName | undefined {
   return { typeWord: type?.value, typePosition: 'before', nameTokens };
 }
 
+/** A capital keeps the article: "The Hague". */
+export function trimArticle(tokens: Tokens): Tokens {
+  const isArticle = isWord(tokens[0], 'the', 'our') && !tokens[0]?.isCapitalized;
+  return isArticle && tokens.length > 1 ? tokens.slice(1) : tokens;
+}
+
 /** "a role for the buyer", "the goal of reducing costs", "a goal to reduce costs". */
 function skipNamePreposition(tokens: Tokens): Tokens {
   const [first, ...rest] = tokens;
-  if (!isWord(first, 'for', 'of', 'to') || first?.isCapitalized || rest.length === 0) return tokens;
-  return rest.length > 1 && isWord(rest[0], 'the', 'our') ? rest.slice(1) : rest;
+  const isPreposition = isWord(first, 'for', 'of', 'to') && !first?.isCapitalized;
+  return trimArticle(isPreposition && rest.length > 0 ? rest : tokens);
 }
 
 /** With a type word at both ends, the surer one is the type and the other is part of the name. */
@@ -85,7 +95,7 @@ export function parseMention(tokens: Tokens, names: KnownNames): Mention {
   return {
     tokens,
     phraseTokens,
-    count: DETERMINERS.matchAt(tokens, 0)?.value || undefined,
+    count: (startIndex > 0 && DETERMINERS.matchAt(tokens, 0)?.value) || undefined,
     ...(splitAtNamingMarker(phraseTokens) ?? splitAtTypeWord(phraseTokens, startIndex > 0)),
   };
 }

@@ -1,6 +1,7 @@
 import type { Mention } from '../statement';
 import type { Tokens } from '../token';
 import { DEFINITE_ARTICLES } from '../vocabulary/functionWords';
+import { HEAD_NOUNS } from '../vocabulary/nameWords';
 import { STRENGTH, type TypeWord } from '../vocabulary/typeWords';
 import { splitKnownNames, splitNewNames } from './bareList';
 import type { KnownNames } from './knownNames';
@@ -12,13 +13,14 @@ import {
   hasNamingMarker,
   isKnownMention,
   parseMention,
+  trimArticle,
 } from './mention';
 
 /** A declaration introduces its names. A reference prefers the known ones. */
 export type ListRole = 'declaration' | 'reference';
 
 function createTypedMention(nameTokens: Tokens, typeWord: TypeWord): Mention {
-  return { ...createNameMention(nameTokens), typeWord, typePosition: 'before' };
+  return { ...createNameMention(trimArticle(nameTokens)), typeWord, typePosition: 'before' };
 }
 
 /** Joins the halves of "Sales and Marketing" wherever the list's own "and" is elsewhere. */
@@ -50,24 +52,24 @@ function parseNames(items: readonly ListItem[], typeWord: TypeWord, count?: numb
 }
 
 export function parseNameList(tokens: Tokens, typeWord: TypeWord, names: KnownNames): Mention[] {
-  const items = splitListItems(tokens, names).map((item) => ({
-    ...item,
-    tokens: item.tokens.slice(item.tokens.length > 1 && item.tokens[0]?.key === 'the' ? 1 : 0),
-  }));
+  const items = splitListItems(tokens, names);
   if (typeWord.isPlural || items.some(followsComma)) return parseNames(items, typeWord);
-  return items.slice(0, 1).map((first) => {
-    return createTypedMention(items.slice(1).reduce(joinItems, first).tokens, typeWord);
-  });
+  return items.length === 0 ? [] : [createTypedMention(items.reduce(joinItems).tokens, typeWord)];
 }
 
 /** False for the rest of a name or of a list that `head` began: "… and Customer service". */
 function startsOwnGroup(mention: Mention, head: Mention): boolean {
   const { typeWord, typePosition, phraseTokens, nameTokens } = mention;
-  if (mention.pronoun || hasDeterminer(mention) || hasNamingMarker(mention)) return true;
+  if (mention.pronoun || hasNamingMarker(mention)) return true;
+  if (hasDeterminer(mention)) {
+    const isNameExpected = head.typeWord?.isPlural || head.nameTokens.length === 0;
+    return !!typeWord || !isNameExpected || !DEFINITE_ARTICLES.matchAt(mention.tokens, 0);
+  }
   if (!typeWord || nameTokens.length === 0) return typeWord?.strength === STRENGTH.full;
   if (typeWord.strength === STRENGTH.full) return true;
   if (typePosition === 'after' || phraseTokens[0]?.isCapitalized) return false;
   if (typeWord.strength === STRENGTH.strong || typeWord.isPlural) return true;
+  if (HEAD_NOUNS.matchAll(nameTokens) && !nameTokens[0]?.isCapitalized) return false;
   return !head.typeWord?.isPlural || !!nameTokens[0]?.isCapitalized;
 }
 

@@ -5,7 +5,7 @@ import { LAYOUT_WORDS } from '../vocabulary/commandWords';
 import { NAMING_MARKERS } from '../vocabulary/functionWords';
 import { USUAL } from '../vocabulary/relationshipWords';
 import { STRENGTH } from '../vocabulary/typeWords';
-import type { CommandAnchor, OpenClause, VerbAnchor } from './anchor';
+import type { CommandAnchor, OpenClause } from './anchor';
 import { trimTrailingDiscourse } from './discourse';
 import type { KnownNames } from './knownNames';
 import {
@@ -17,14 +17,13 @@ import {
 } from './mention';
 import { parseMentionList, parseNameList } from './mentionList';
 import {
-  parseDefinition,
   parseEnds,
   parseNamedEnds,
   parseNounRelation,
   parseReferences,
-  parseVerbRelation,
   splitAtPreposition,
 } from './parseRelation';
+import { parseSentence } from './parseSentence';
 
 function toStatement(kind: 'relate' | 'disconnect', relation: Relation | undefined): Statement {
   return relation ? { kind, ...relation } : UNKNOWN_STATEMENT;
@@ -131,23 +130,12 @@ function parseCommand(tokens: Tokens, anchor: CommandAnchor, names: KnownNames):
   }
 }
 
-function parseSentence(
-  subject: Tokens,
-  { verb, isNegated }: VerbAnchor,
-  object: Tokens,
-  names: KnownNames,
-): Statement {
-  if (isNegated || object.length === 0) return UNKNOWN_STATEMENT;
-  if (!verb) return parseDefinition(subject, object, names);
-  return toStatement('relate', parseVerbRelation(subject, verb, object, names));
-}
-
 /** Without a command or a verb, only a clearly typed element counts: "business actor Customer". */
 function parseFragment(tokens: Tokens, names: KnownNames): Statement {
   const relation = parseNounRelation(tokens, names);
   if (relation) return toStatement('relate', relation);
   const mentions = parseMentionList(tokens, names, 'declaration');
-  const first = parseMention(tokens.slice(0, tokens.length), names);
+  const first = parseMention(tokens, names);
   const [head] = mentions;
   const isDeclaration =
     head !== undefined &&
@@ -169,6 +157,9 @@ export function parseClause(
   const body = trimTrailingDiscourse(sentence.slice(bodyIndex, endIndex), names);
   if (!anchor) return body.length === 0 ? undefined : parseFragment(body, names);
   if (anchor.kind === 'command') {
+    // "I want" and "make" can introduce a sentence: "make CRM serve Sales".
+    if (anchor.word.kind === 'add' && endIndex === bodyIndex && endIndex < sentence.length)
+      return undefined;
     const tokens = [...sentence.slice(anchor.startIndex, bodyIndex), ...body];
     const offset = { startIndex: 0, endIndex: bodyIndex - anchor.startIndex };
     return parseCommand(tokens, { ...anchor, ...offset }, names);

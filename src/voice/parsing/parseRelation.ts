@@ -1,12 +1,12 @@
 import { formatName } from '../naming';
-import { UNKNOWN_STATEMENT, type Mention, type Relation, type Statement } from '../statement';
+import type { Mention, Relation } from '../statement';
 import { isWord, type Tokens } from '../token';
-import { NAMING_MARKERS, PRONOUNS, RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
+import { NAMING_MARKERS, PRONOUNS } from '../vocabulary/functionWords';
 import { createPhraseSet } from '../vocabulary/phraseTable';
-import { RELATIONSHIP_NOUNS, type Meaning, type Verb } from '../vocabulary/relationshipWords';
+import { RELATIONSHIP_NOUNS, type Meaning } from '../vocabulary/relationshipWords';
 import type { KnownNames } from './knownNames';
-import { createPronounMention, isKnownMention, parseTypeOnly, skipDeterminer } from './mention';
-import { parseMentionList, parseNameList } from './mentionList';
+import { createPronounMention, isKnownMention, skipDeterminer } from './mention';
+import { parseMentionList } from './mentionList';
 
 const INSTRUMENT_PREPOSITIONS = createPhraseSet('with, using, via, as, by, through, of type');
 
@@ -15,6 +15,10 @@ const GENERIC_PAYLOADS = createPhraseSet('a flow, something, things, stuff');
 
 export function parseReferences(tokens: Tokens, names: KnownNames): Mention[] {
   return parseMentionList(tokens, names, 'reference');
+}
+
+export function isKnownList(tokens: Tokens, names: KnownNames): boolean {
+  return parseReferences(tokens, names).every((mention) => isKnownMention(mention, names));
 }
 
 /**
@@ -26,14 +30,12 @@ export function splitAtPreposition(
   keys: readonly string[],
   names: KnownNames,
 ): [Tokens, Tokens] | undefined {
-  const isKnown = (side: Tokens) =>
-    parseReferences(side, names).every((mention) => isKnownMention(mention, names));
   let best: { sides: [Tokens, Tokens]; score: number } | undefined;
   for (const key of keys) {
     for (let index = 1; index < tokens.length - 1; index += 1) {
       if (!isWord(tokens[index], key)) continue;
       const sides: [Tokens, Tokens] = [tokens.slice(0, index), tokens.slice(index + 1)];
-      const score = sides.filter(isKnown).length;
+      const score = sides.filter((side) => isKnownList(side, names)).length;
       if (score === 2) return sides;
       if (!best || score > best.score) best = { sides, score };
     }
@@ -42,14 +44,14 @@ export function splitAtPreposition(
   return best?.sides;
 }
 
-function formatPayload(tokens: Tokens): string | undefined {
+export function formatPayload(tokens: Tokens): string | undefined {
   if (GENERIC_PAYLOADS.matchAll(tokens)) return undefined;
   const startIndex = isWord(tokens[0], 'of') ? 1 : NAMING_MARKERS.skipForward(tokens);
   return formatName(tokens.slice(skipDeterminer(tokens, startIndex))) || undefined;
 }
 
 /** "Billing called orders": after a known name, the marker names the relationship. */
-function splitTrailingName(tokens: Tokens, names: KnownNames): [Tokens, string | undefined] {
+export function splitTrailingName(tokens: Tokens, names: KnownNames): [Tokens, string | undefined] {
   const index = tokens.findLastIndex((_, other) => NAMING_MARKERS.matchAt(tokens, other));
   if (index < 1 || !names.hasNameBefore(tokens, index)) return [tokens, undefined];
   return [tokens.slice(0, index), formatPayload(tokens.slice(index))];
@@ -108,55 +110,18 @@ export function parseNamedEnds(
   return relation && { ...relation, name: name ?? relation.name };
 }
 
-/** "a flow from A to B". */
-export function parseNounRelation(tokens: Tokens, names: KnownNames): Relation | undefined {
-  const nounIndex = skipDeterminer(tokens);
+/** The "a flow" of "a flow from A to B", at `index`. */
+export function matchRelationshipNoun(tokens: Tokens, index: number) {
+  const nounIndex = skipDeterminer(tokens, index);
   const noun = RELATIONSHIP_NOUNS.matchAt(tokens, nounIndex);
   if (!noun) return undefined;
-  const rest = tokens.slice(nounIndex + noun.length);
-  const isNoun = isWord(rest[0], 'from', 'between', 'of') || NAMING_MARKERS.matchAt(rest, 0);
-  return isNoun ? parseNamedEnds(rest, noun.value, names) : undefined;
+  const endIndex = nounIndex + noun.length;
+  const hasEnds =
+    isWord(tokens[endIndex], 'from', 'between', 'of') || NAMING_MARKERS.matchAt(tokens, endIndex);
+  return hasEnds ? { meanings: noun.value, endIndex } : undefined;
 }
 
-export function parseSubjects(tokens: Tokens, names: KnownNames): Mention[] {
-  if (tokens.length === 0) return [createPronounMention('previousSubject')];
-  if (RELATIVE_PRONOUNS.matchAll(tokens)) return [createPronounMention('previousObject', tokens)];
-  return parseReferences(tokens, names);
-}
-
-/** "CRM is an application component", or "Gold customer is a Customer". */
-export function parseDefinition(subject: Tokens, object: Tokens, names: KnownNames): Statement {
-  const typeWord = parseTypeOnly(object);
-  const subjects = parseSubjects(subject, names);
-  const [first] = subjects;
-  const [elementType] = typeWord?.types ?? [];
-  if (first?.pronoun && elementType) return { kind: 'changeType', mention: first, elementType };
-  if (typeWord) return { kind: 'add', mentions: parseNameList(subject, typeWord, names) };
-  const objects = parseReferences(object, names);
-  if (!objects.every((mention) => isKnownMention(mention, names))) return UNKNOWN_STATEMENT;
-  return { kind: 'relate', subjects, objects, meanings: [{ type: 'specialization' }] };
-}
-
-export function parseVerbRelation(
-  subject: Tokens,
-  verb: Verb,
-  object: Tokens,
-  names: KnownNames,
-): Relation | undefined {
-  if (verb.isSubjectPayload) {
-    const relation = parseEnds(object, verb.meanings, names);
-    if (relation) return { ...relation, name: formatPayload(subject) };
-  }
-  const subjects = parseSubjects(subject, names);
-  const sides = names.has(object)
-    ? undefined
-    : splitAtPreposition(object, verb.prepositions, names);
-  const objects = parseReferences(sides?.[1] ?? object, names);
-  if (objects.length === 0) return undefined;
-  if (verb.isSubjectPayload)
-    return { subjects: objects, objects: subjects, meanings: verb.meanings };
-  if (!sides) return { subjects, objects, meanings: verb.meanings };
-  // "reads orders from Billing" is a flow when Billing is not an object that can be read.
-  const flow: Meaning = { type: 'flow', isReversed: verb.prepositions.includes('from') };
-  return { subjects, objects, meanings: [...verb.meanings, flow], name: formatPayload(sides[0]) };
+export function parseNounRelation(tokens: Tokens, names: KnownNames): Relation | undefined {
+  const noun = matchRelationshipNoun(tokens, 0);
+  return noun && parseNamedEnds(tokens.slice(noun.endIndex), noun.meanings, names);
 }

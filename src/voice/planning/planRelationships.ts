@@ -155,6 +155,8 @@ export function planRelation(planner: Planner, relation: Relation): void {
     for (const object of objects) relatePair(planner, subject, object, relation);
   }
 
+  if (relation.ignoredText) planner.reportProblem({ code: 'ignoredDetail' }, relation.ignoredText);
+
   antecedents.subjectIds = subjects.map(({ id }) => id);
   antecedents.objectIds = objects.slice(-1).map(({ id }) => id);
   if (subjects.length > 1) antecedents.groupIds = antecedents.subjectIds;

@@ -15,8 +15,8 @@ export type CommandKind =
 
 export interface CommandWord {
   kind: CommandKind;
-  /** True for a word that also occurs in names: "Create invoice". */
-  isAmbiguous?: boolean;
+  /** An ambiguous word also occurs in names: "Create invoice". A doubtful one needs a type after it. */
+  certainty: 'certain' | 'ambiguous' | 'doubtful';
   meanings?: readonly Meaning[];
 }
 
@@ -31,48 +31,52 @@ export const COMMAND_WORDS = new PhraseTable<CommandWord>([
     we've got, i've got, we've also got, we have got, let's have, can i have, can i get, can we have,
     could i have, could i get, could we have, give me, give us, get me, there is, there are,
     there is also, there are also, there should be, how about, what about, don't forget`,
-    { kind: 'add' },
+    { kind: 'add', certainty: 'certain' },
   ],
   [
-    `create, make, insert, put, put in, put down, place, draw, build, define, include, introduce,
-    model, set up, throw in, drop in, pop in, stick in, start with, begin with, new, need, have,
-    let, ad, at, had`,
-    { kind: 'add', isAmbiguous: true },
+    `create, make, insert, put, put in, put down, place, draw, build, define, introduce, set up,
+    throw in, drop in, pop in, stick in, start with, begin with, let, have, need, ad`,
+    { kind: 'add', certainty: 'ambiguous' },
   ],
-  ['connect', { kind: 'connect', meanings: USUAL }],
+  // Recognizers hear "add" as "at" and "had".
+  ['new, model, include, at, had', { kind: 'add', certainty: 'doubtful' }],
+  ['connect', { kind: 'connect', meanings: USUAL, certainty: 'certain' }],
   [
     'link, link up, join, hook, hook up, wire, wire up, attach',
-    { kind: 'connect', meanings: USUAL, isAmbiguous: true },
+    { kind: 'connect', meanings: USUAL, certainty: 'ambiguous' },
   ],
-  ['assign', { kind: 'connect', meanings: ASSIGNS, isAmbiguous: true }],
-  ['associate, relate', { kind: 'connect', meanings: ASSOCIATES, isAmbiguous: true }],
-  ['send', { kind: 'connect', meanings: FLOWS, isAmbiguous: true }],
-  ['disconnect, unlink', { kind: 'disconnect' }],
-  ['rename, relabel, change the name of, set the name of', { kind: 'rename' }],
+  ['assign', { kind: 'connect', meanings: ASSIGNS, certainty: 'ambiguous' }],
+  ['associate, relate', { kind: 'connect', meanings: ASSOCIATES, certainty: 'ambiguous' }],
+  ['send', { kind: 'connect', meanings: FLOWS, certainty: 'ambiguous' }],
+  ['disconnect, unlink', { kind: 'disconnect', certainty: 'certain' }],
+  [
+    'rename, relabel, change the name of, set the name of',
+    { kind: 'rename', certainty: 'certain' },
+  ],
   [
     `${combinePhrases('call, name, label', 'it, that, this, that one, this one, him, her')},
     it is called, it is named, its name is, it should be called, change its name to,
     change the name to`,
-    { kind: 'name' },
+    { kind: 'name', certainty: 'certain' },
   ],
-  ['change, turn, convert, change the type of', { kind: 'change', isAmbiguous: true }],
-  ['delete, remove, erase, get rid of', { kind: 'delete' }],
-  ['drop, take out, take away, scrap, discard', { kind: 'delete', isAmbiguous: true }],
+  ['change, turn, convert, change the type of', { kind: 'change', certainty: 'ambiguous' }],
+  ['delete, remove, erase, get rid of', { kind: 'delete', certainty: 'certain' }],
+  ['drop, take out, take away, scrap, discard', { kind: 'delete', certainty: 'ambiguous' }],
   [
     `arrange, rearrange, auto arrange, lay out, auto layout, tidy, clean up, organise, reorganise,
     align, neaten, ${combinePhrases('lay, clean', 'it, them, everything, things, this, that, the')},
     ${combinePhrases('do a, do an, apply a, apply, use a, run, run the, fix the', 'layout, grid layout, layered layout, auto layout')},
     grid layout, layered layout, ${combinePhrases('put everything, put them, put it all', 'in, into, on')}`,
-    { kind: 'arrange', isAmbiguous: true },
+    { kind: 'arrange', certainty: 'ambiguous' },
   ],
   [
     `undo, redo, scratch that, never mind, cancel that, no wait, wait no, i mean, i meant, sorry,
     zoom in, zoom out, make me, tell me, show me`,
-    { kind: 'unsupported' },
+    { kind: 'unsupported', certainty: 'certain' },
   ],
   [
     'move, resize, colour, color, paint, select, describe, duplicate, copy, save, export, print, share',
-    { kind: 'unsupported', isAmbiguous: true },
+    { kind: 'unsupported', certainty: 'ambiguous' },
   ],
 ]);
 

@@ -4,7 +4,7 @@ import { createPhraseSet, PhraseTable, splitPhrases } from './phraseTable';
 export const PROPER_SPELLINGS = new PhraseTable(
   splitPhrases(
     `AI, API, ATM, AWS, B2B, B2C, BI, CDN, CEO, CFO, CIO, CISO, CMS, COO, CRM, CSV, CTO, DB, DMS, DNS,
-    DWH, EDI, ERP, ESB, ETL, EU, GDPR, GPS, HQ, HR, HTTP, IAM, IBM, ID, IoT, iOS, iPad, IT, KPI, KYC,
+    DWH, EDI, ERP, ESB, ETL, EU, GDPR, GPS, HQ, HR, HTTP, IAM, IBM, VIP, ID, IoT, iOS, iPad, IT, KPI, KYC,
     LAN, LDAP, MVP, PDF, PIM, POS, QA, R&D, SaaS, SAP, SLA, SMS, SQL, SSO, TMS, UI, UK, USA, VM, VPN,
     WAN, WMS, XML, MySQL, PostgreSQL, MongoDB, SharePoint, ServiceNow, GitHub`,
   ).map((spelling) => [spelling, spelling]),
@@ -25,7 +25,7 @@ export const HEAD_NOUNS = createPhraseSet(
   `admin, administration, administrator, advisor, agent, analysis, analyst, analytics, api, app,
   application, approval, architect, assistant, balancer, base, board, bus, cart, catalog, catalogue,
   center, centre, chain, channel, cluster, company, confirmation, control, costs, dashboard, data,
-  database, department, desk, details, detection, development, director, engine, engineer, entry,
+  database, delivery, department, design, desk, details, detection, development, director, engine, engineer, entry,
   experience, file, form, fulfilment, fulfillment, gateway, handler, handling, history, holder, hub,
   intake, item, lake, lead, leader, line, list, log, management, manager, master, module, network,
   note, office, officer, onboarding, operator, owner, plan, planning, platform, portal, processing,

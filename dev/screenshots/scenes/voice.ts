@@ -1,0 +1,93 @@
+import type { AppDriver } from '../../browser/appDriver';
+import { chooseFakeModel } from '../../browser/chatDriver';
+import { openModel, tapToolbarAction } from '../../browser/editorDriver';
+import { createSpeechDriver } from '../../browser/speechDriver';
+import { createSampleModel } from '../../sampleModel';
+import type { SpeechScript } from '../../services/voiceStandIns';
+import type { Scene } from '../scene';
+
+const LONG_NAME =
+  'Regional customer onboarding and identity verification platform for small and medium businesses';
+
+async function openVoiceSheet(app: AppDriver, script: Partial<SpeechScript>) {
+  await createSpeechDriver(app).setScript({ utterance: '', ...script });
+  await tapToolbarAction(app, 'Voice');
+  await app.waitForText('Voice builder');
+}
+
+async function closeVoiceSheet(app: AppDriver) {
+  await app.tapLabel('Cancel');
+  await app.getByText('Voice builder').waitFor({ state: 'detached' });
+}
+
+export default [
+  {
+    name: 'voice-build',
+    async run(app, captureState) {
+      const speech = createSpeechDriver(app);
+      await openModel(app, createSampleModel());
+      await openVoiceSheet(app, {});
+      await captureState('idle');
+
+      await app.tapLabel('Start listening');
+      await app.waitForText('Listening on this device');
+      await speech.emitEnd();
+      await captureState('nothing-heard');
+
+      await app.tapLabel('Start listening');
+      await app.waitForText('Listening on this device');
+      await speech.emitResult(
+        'Add application component CRM and a data object called Contact. CRM reads',
+        true,
+      );
+      await speech.emitResult('contact', false);
+      await captureState('listening');
+
+      await app.tapLabel('Stop listening');
+      await app
+        .getByLabel('Transcript')
+        .fill(`Add app ${LONG_NAME}. Delete Billing. Paint it blue. Add product Gift card.`);
+      await captureState('typing');
+      await app.getByLabel('Transcript').blur();
+      await captureState('not-understood');
+
+      await app
+        .getByLabel('Transcript')
+        .fill('Add app CRM. It reads Order and serves Handle order. CRM runs on Cloud cluster.');
+      await app.getByLabel('Transcript').blur();
+      await captureState('preview');
+      await app.tapLabel('Build');
+      await captureState('built');
+    },
+  },
+  {
+    name: 'voice-access',
+    async run(app, captureState) {
+      await openModel(app, createSampleModel());
+      await openVoiceSheet(app, { permission: 'refused' });
+      await captureState('permission-refused');
+      await closeVoiceSheet(app);
+
+      await openVoiceSheet(app, { recognizer: 'none' });
+      await captureState('unavailable');
+      await closeVoiceSheet(app);
+
+      await openVoiceSheet(app, { recognizer: 'network', permission: 'granted' });
+      await captureState('network');
+      await app.tapLabel('Start listening');
+      await captureState('consent');
+    },
+  },
+  {
+    name: 'voice-agent',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await chooseFakeModel(app, 'scripted');
+      await openModel(app, createSampleModel());
+      await openVoiceSheet(app, {});
+      await app.getByLabel('Transcript').fill('Model how we handle returns, from shop to refund');
+      await app.getByLabel('Transcript').blur();
+      await captureState('ready');
+    },
+  },
+] satisfies Scene[];
