@@ -143,8 +143,14 @@ export function computeRoute(
   joints: readonly Point[],
   lane: Lane,
 ): Point[] {
-  const afterSource = joints[0] ?? target.attachment ?? source.attachment;
-  const beforeTarget = joints.at(-1) ?? source.attachment ?? target.attachment;
-  if (!afterSource || !beforeTarget) return routeDirectly(source.bounds, target.bounds, lane);
-  return [findAnchor(source, afterSource), ...joints, findAnchor(target, beforeTarget)];
+  const [firstJoint] = joints;
+  const lastJoint = joints.at(-1);
+  if (firstJoint && lastJoint)
+    return [findAnchor(source, firstJoint), ...joints, findAnchor(target, lastJoint)];
+  if (source.attachment) {
+    const end = findAnchor(target, source.attachment);
+    return [findAnchor(source, end), end];
+  }
+  if (target.attachment) return computeRoute(target, source, [], lane).reverse();
+  return routeDirectly(source.bounds, target.bounds, lane);
 }

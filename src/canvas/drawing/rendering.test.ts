@@ -1,0 +1,112 @@
+import { generateModel } from '../../../dev/benchmarks/generatedModel';
+import { createHeadlessCanvas } from '../../../dev/headlessCanvas';
+import { loadHeadlessDrawingKit } from '../../../dev/headlessDrawingKit';
+import { A_CENTER, buildCanvasModel } from '../../../test/support/canvasHarness';
+import { buildModel } from '../../../test/support/modelBuilder';
+import { containsBounds, type Bounds } from '../../geometry/bounds';
+import { getFirstView } from '../../model/queries';
+import type { Model } from '../../model/records';
+import { ELEMENT_TYPES } from '../../notation/elementTypes';
+import { LIGHT_COLORS } from '../../theme/colors';
+import type { Frame } from '../frame';
+import type { DrawingKit } from './drawingKit';
+import { drawNode } from './drawNode';
+import { createFrameRecorder, type FrameRecorder } from './frameRecorder';
+import type { Painter } from './painter';
+import { renderViewImage } from './viewImages';
+
+const ARCHI_BOUNDS = { x: 0, y: 0, width: 120, height: 55 };
+
+let kit: DrawingKit;
+beforeAll(async () => {
+  kit = await loadHeadlessDrawingKit();
+});
+
+function renderFrame(recorder: FrameRecorder, frame: Frame): string {
+  const picture = recorder.recordFrame(frame);
+  return kit.renderImage(
+    { bounds: frame.surfaceBounds, draw: (_, canvas) => canvas.drawPicture(picture) },
+    LIGHT_COLORS,
+    0.5,
+    (image) => image.encodeToBase64(),
+  );
+}
+
+function measureLabel(label: string): Bounds | undefined {
+  let labelBounds: Bounds | undefined;
+  function drawMeasured(painter: Painter) {
+    const layOutText: Painter['layOutText'] = (...parameters) => {
+      const layout = painter.layOutText(...parameters);
+      labelBounds = layout.bounds;
+      return layout;
+    };
+    drawNode(
+      { ...painter, layOutText },
+      { kind: 'node', id: 'node', figure: 'Node', label, bounds: ARCHI_BOUNDS, stackingOrder: [] },
+    );
+  }
+  kit.recordPicture({ bounds: ARCHI_BOUNDS, draw: drawMeasured }, LIGHT_COLORS);
+  return labelBounds;
+}
+
+function renderSharedImage(model: Model): Buffer {
+  return Buffer.from(renderViewImage(kit, model, getFirstView(model).id) ?? []);
+}
+
+it.each(['CRM', 'Customer Relationship Management System', 'W'.repeat(120), 'word '.repeat(24)])(
+  'fits the name "%s" into a box of 120 x 55',
+  (label) => {
+    const bounds = measureLabel(label);
+    expect(bounds && bounds.width > 0 && containsBounds(ARCHI_BOUNDS, bounds)).toBe(true);
+  },
+);
+
+it('shows the same pixels from cached tiles as from new ones, during and after a drag', () => {
+  const recorder = createFrameRecorder(kit, LIGHT_COLORS);
+  const matches: boolean[] = [];
+  const canvas = createHeadlessCanvas(buildCanvasModel(), {
+    onFrame(frame) {
+      const freshImage = renderFrame(createFrameRecorder(kit, LIGHT_COLORS), frame);
+      matches.push(renderFrame(recorder, frame) === freshImage);
+    },
+  });
+  const steps = [
+    () => canvas.sendTouch('down', A_CENTER),
+    () => canvas.sendTouch('move', { x: 900, y: 700 }),
+    () => canvas.sendTouch('up', { x: 900, y: 700 }),
+    () => canvas.editor.getState().undo(),
+  ];
+
+  for (const runStep of steps) {
+    runStep();
+    canvas.runFrame();
+  }
+
+  expect(matches).toEqual([true, true, true, true]);
+});
+
+it('records as many pictures for a view of 3,000 nodes as for one of 300', () => {
+  function countPictures(elementCount: number): number {
+    const recordPicture = jest.fn(kit.recordPicture);
+    const recorder = createFrameRecorder({ ...kit, recordPicture }, LIGHT_COLORS);
+    createHeadlessCanvas(generateModel({ elementCount }), {
+      onFrame: recorder.recordFrame,
+    }).runFrame();
+    return recordPicture.mock.calls.length;
+  }
+
+  expect(countPictures(3000)).toBe(countPictures(300));
+});
+
+it('draws every element type', () => {
+  const model = buildModel({
+    elements: Object.fromEntries(ELEMENT_TYPES.map((type) => [type, type])),
+  });
+  expect(renderSharedImage(model).toString('latin1', 1, 4)).toBe('PNG');
+});
+
+it('keeps a shared image within 4,096 pixels', () => {
+  const model = buildModel({ elements: { A: 'Node', B: { type: 'Node', x: 30_000, y: 0 } } });
+  const widthOffset = 16;
+  expect(renderSharedImage(model).readUInt32BE(widthOffset)).toBe(4096);
+});

@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+
+import { buildCanvasModel, CONNECTION_ID } from '../../../test/support/canvasHarness';
+import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary';
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { applyCommands } from '../../model/applyCommands';
+import type { Command } from '../../model/command';
+import { getFirstView } from '../../model/queries';
+import type { Model } from '../../model/records';
+import { createScene } from './scene';
+
+const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+const NEST_B_IN_A: Command[] = [
+  { type: 'resizeNode', id: 'A-node', bounds: { x: 100, y: 40, width: 600, height: 200 } },
+  { type: 'setParent', ids: ['B-node'], parentId: 'A-node' },
+];
+
+function openScene(model: Model, commands: Command[] = []) {
+  return createScene(applyOrThrow(model, commands), getFirstView(model).id);
+}
+
+function getDrawnIds(model: Model, commands: Command[]): string[] {
+  return openScene(model, commands)
+    .findShapes(EVERYWHERE)
+    .map(({ id }) => id);
+}
+
+it('equals a scene built anew after any sequence of commands', () => {
+  const initialModel = buildModel({
+    elements: { A: 'ApplicationComponent', B: 'ApplicationComponent', C: 'Node', D: 'Grouping' },
+    relationships: [
+      ['A', 'serving', 'B'],
+      ['B', 'flow', 'A'],
+      ['A', 'flow', 'A'],
+      ['C', 'serving', 'A'],
+    ],
+  });
+  const factoriesArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 30, size: 'max' });
+  const property = fc.property(factoriesArbitrary, (factories) => {
+    const scene = openScene(initialModel);
+    factories.forEach((createCommand, index) => {
+      const command = createCommand(scene.model, `new-${index}`);
+      const { model, diff } = applyCommands(scene.model, [command], 'pro');
+      scene.applyDiff(model, diff);
+    });
+    const expectedShapes = createScene(scene.model, scene.viewId).findShapes(EVERYWHERE);
+    expect(scene.findShapes(EVERYWHERE)).toEqual(expectedShapes);
+  });
+  fc.assert(property, { seed: 20270110, numRuns: 200 });
+});
+
+it('reports only the shapes that an edit changes', () => {
+  const scene = openScene(buildCanvasModel());
+  const command: Command = { type: 'moveNodes', ids: ['A-node'], offset: { x: 0, y: 20 } };
+  const { model, diff } = applyCommands(scene.model, [command], 'pro');
+  expect(scene.applyDiff(model, diff).map(({ id }) => id)).toEqual(['A-node', CONNECTION_ID]);
+});
+
+it('stacks children with their parent', () => {
+  const raiseParent: Command = { type: 'reorderNodes', ids: ['A-node'], placement: 'front' };
+  const drawnIds = getDrawnIds(buildCanvasModel(), [...NEST_B_IN_A, raiseParent]);
+  expect(drawnIds.slice(0, 3)).toEqual(['C-node', 'A-node', 'B-node']);
+});
+
+it('draws no line between a parent and its child', () => {
+  expect(getDrawnIds(buildCanvasModel(), NEST_B_IN_A)).not.toContain(CONNECTION_ID);
+});
+
+it('ends a connection on the middle of another', () => {
+  const model = buildCanvasModel();
+  const viewId = getFirstView(model).id;
+  const scene = openScene(model, [
+    { type: 'createConnection', id: 'line', viewId, sourceId: 'C-node', targetId: CONNECTION_ID },
+  ]);
+  expect(scene.shapes.get('line')).toMatchObject({ route: [{ y: 400 }, { x: 370, y: 130 }] });
+});
+
+it('flags a relationship that the notation forbids', () => {
+  const model = buildCanvasModel();
+  const relationships = new Map(
+    [...model.relationships].map(([id, record]) => [id, { ...record, type: 'access' as const }]),
+  );
+  const scene = openScene({ ...model, relationships });
+  expect(scene.shapes.get(CONNECTION_ID)).toMatchObject({ isForbidden: true });
+});
+
+it('labels an influence with its name and strength', () => {
+  const model = buildModel({
+    elements: { A: 'Driver', B: 'Goal' },
+    relationships: [['A', 'influence', 'B']],
+  });
+  const fields = { name: 'cost', influenceModifier: '++' };
+  const scene = openScene(model, [{ type: 'updateRelationship', id: 'A-influence-B', fields }]);
+  expect(scene.shapes.get('A-influence-B-connection')?.label).toBe('cost ++');
+});
