@@ -1,3 +1,4 @@
+import { MAX_STEP_COUNT } from '../../src/agents/team';
 import { ELEMENT_DEFINITIONS, ELEMENT_TYPES } from '../../src/notation/elementTypes';
 import { callTool, createElement, createRelationship, type ScriptedCall } from './scriptedReply';
 
@@ -107,5 +108,7 @@ export function findScenario(request: string): Scenario | undefined {
   if (parsed) return parsed;
   if (/billing/i.test(request)) return BILLING;
   if (/capabilit/i.test(request)) return CAPABILITY_MAP;
+  if (/^continue/i.test(request))
+    return { ...CAPABILITY_MAP, steps: CAPABILITY_MAP.steps.slice(MAX_STEP_COUNT) };
   return /order/i.test(request) ? ORDERING : undefined;
 }

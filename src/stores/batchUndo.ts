@@ -31,6 +31,7 @@ export async function undoBatch(
   editor: EditorStore,
   messageId: string,
   { chatData, feedback }: { chatData: ChatDataStore; feedback: FeedbackStore },
+  confirmedMessage = '',
 ): Promise<void> {
   const canvasId = editor.getState().model.canvas.id;
   const { chat } = selectChatEntry(chatData.getState(), canvasId);
@@ -45,15 +46,14 @@ export async function undoBatch(
   }
 
   const message = describeReversal(model, reversal);
-  if (message) {
+  if (message && message !== confirmedMessage) {
     const title = `Undo “${batch.title}”?`;
     const isConfirmed = await feedback
       .getState()
       .requestConfirmation({ title, message, confirmLabel: 'Undo anyway', isDestructive: true });
-    if (!isConfirmed) return;
-    // A run can change the model behind the dialog, which makes the answer and the reversal stale.
-    if (editor.getState().model !== model)
-      return undoBatch(editor, messageId, { chatData, feedback });
+    // A run can change the model behind the dialog, so the reversal is computed again.
+    if (isConfirmed) await undoBatch(editor, messageId, { chatData, feedback }, message);
+    return;
   }
 
   trackHistory(editor, chatData);

@@ -97,16 +97,14 @@ describe('a run', () => {
 
   it('reuses an element that the user created while the model was answering', async () => {
     const harness = await startPendingRun();
-    harness.editor
-      .getState()
-      .execute([
-        {
-          type: 'createElement',
-          id: 'crm',
-          elementType: 'ApplicationComponent',
-          fields: { name: 'CRM' },
-        },
-      ]);
+    harness.editor.getState().execute([
+      {
+        type: 'createElement',
+        id: 'crm',
+        elementType: 'ApplicationComponent',
+        fields: { name: 'CRM' },
+      },
+    ]);
     await harness.deliverReply();
     expect([...harness.getModel().elements.keys()]).toEqual(['crm']);
   });

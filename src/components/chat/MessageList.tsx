@@ -49,6 +49,8 @@ export function MessageList({ chat }: { chat: Chat }) {
       aria-label="Messages"
       data={visibleMessages}
       keyExtractor={({ id }) => id}
+      // On Android, clipping stops text from being selectable.
+      removeClippedSubviews={false}
       initialNumToRender={PAGE_MESSAGE_COUNT}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ minIndexForVisible: 1 }}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { validateSkillPack, type SkillPackContent } from '../../agents/skillPack';
 import { useStores } from '../../context/appContext';
@@ -22,13 +22,16 @@ export function useSkillPackForm({
   onCancel,
 }: SkillPackFormOptions) {
   const navigation = useNavigation();
-  const { skillPacks } = useStores();
+  const { feedback, skillPacks } = useStores();
   const { requestConfirmation, showToast } = useFeedback();
   const [draft, setDraft] = useState(initialContent);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isSaving = useRef(false);
   const validation = validateSkillPack(draft);
   const hasChanges = !isEqual(draft, initialContent);
+
+  // A toast about the form's fields would be confusing on the next page.
+  useEffect(() => feedback.getState().dismissToast, [feedback]);
 
   async function leaveForm(leave: () => void) {
     const canLeave =
