@@ -2,7 +2,8 @@ import { getUnionBounds, pickBounds, type Point } from '../geometry/bounds';
 import { snapPoint, type GridSettings } from '../geometry/snapping';
 import type { Command } from '../model/command';
 import type { Model } from '../model/records';
-import { arrangeNodes, type ArrangeSiblings } from './arrangement/arrangeNodes';
+import { arrangeNodes, type Arrangement } from './arrangement/arrangeNodes';
+import { swapChildren } from './arrangement/childSwapping';
 import { arrangeGrid } from './arrangement/gridArrangement';
 import { arrangeLayered } from './arrangement/layeredArrangement';
 import { listSubtrees, readLayoutGraph, type LayoutGraph, type LayoutNode } from './layoutGraph';
@@ -24,7 +25,11 @@ export interface LayoutOptions {
   nodeIds?: readonly string[];
 }
 
-const ARRANGEMENTS = { layered: arrangeLayered, grid: arrangeGrid, connectors: undefined };
+const ARRANGEMENTS = {
+  layered: { arrangeSiblings: arrangeLayered, refineNested: swapChildren },
+  grid: { arrangeSiblings: arrangeGrid },
+  connectors: undefined,
+};
 /** Leaves room for routes around the outside, so that their coordinates stay positive. */
 const VIEW_ORIGIN: Point = { x: 60, y: 60 };
 const ARRANGEMENT_SHARE = 0.5;
@@ -35,11 +40,11 @@ function getGridStep({ snapToGrid, gridSize }: GridSettings): number {
 
 function* arrangeView(
   graph: LayoutGraph,
-  arrange: ArrangeSiblings,
+  arrangement: Arrangement,
   grid: GridSettings,
 ): LayoutTask {
   const roots = [...graph.nodesById.values()].filter(({ parent }) => !parent);
-  yield* arrangeNodes(roots, graph.edges, arrange, getGridStep(grid));
+  yield* arrangeNodes(roots, graph.edges, arrangement, getGridStep(grid));
   moveSubtrees(roots, snapPoint(VIEW_ORIGIN, grid));
 }
 
@@ -47,7 +52,7 @@ function* arrangeView(
 function* arrangeSelection(
   graph: LayoutGraph,
   selection: ReadonlySet<LayoutNode>,
-  arrange: ArrangeSiblings,
+  arrangement: Arrangement,
   grid: GridSettings,
 ): LayoutTask {
   const roots = [...graph.nodesById.values()].filter(
@@ -57,7 +62,7 @@ function* arrangeSelection(
   for (const [index, parent] of parents.entries()) {
     const siblings = roots.filter((node) => node.parent === parent);
     const origin = getUnionBounds(siblings) ?? VIEW_ORIGIN;
-    const task = arrangeNodes(siblings, graph.edges, arrange, getGridStep(grid));
+    const task = arrangeNodes(siblings, graph.edges, arrangement, getGridStep(grid));
     yield* runSubtask(task, index / parents.length, (index + 1) / parents.length);
     fitSelection(graph, siblings, origin, grid);
   }
@@ -76,11 +81,11 @@ function* layOutView(
   const graph = readLayoutGraph(model, viewId);
   const selection =
     nodeIds && new Set(listSubtrees(nodeIds.flatMap((id) => graph.nodesById.get(id) ?? [])));
-  const arrange = ARRANGEMENTS[algorithm];
-  if (arrange) {
+  const arrangement = ARRANGEMENTS[algorithm];
+  if (arrangement) {
     const task = selection
-      ? arrangeSelection(graph, selection, arrange, model.canvas)
-      : arrangeView(graph, arrange, model.canvas);
+      ? arrangeSelection(graph, selection, arrangement, model.canvas)
+      : arrangeView(graph, arrangement, model.canvas);
     yield* runSubtask(task, 0, ARRANGEMENT_SHARE);
   }
 
@@ -89,7 +94,7 @@ function* layOutView(
     ? findAffectedConnections(model, graph, [...new Set([...selection, ...movedNodes])])
     : graph.connections;
   const routing = routeConnections(graph, affectedConnections);
-  const connections = yield* runSubtask(routing, arrange ? ARRANGEMENT_SHARE : 0, 1);
+  const connections = yield* runSubtask(routing, arrangement ? ARRANGEMENT_SHARE : 0, 1);
   const nodes = movedNodes.map((node) => ({ id: node.id, ...pickBounds(node) }));
   return { type: 'setGeometry', nodes, connections };
 }

@@ -9,11 +9,12 @@ import { CONNECTED_GAP } from './spacing';
 /** Bounds the work for a leaf of extreme size; its columns or rows grow instead. */
 const MAX_LEAF_SPAN = 12;
 
-/** Gives each sibling its `cells`, counted from (0, 0), given their sizes and the edges among them. */
-export type ArrangeSiblings = (
-  siblings: readonly LayoutNode[],
-  edges: readonly LayoutEdge[],
-) => LayoutTask;
+export interface Arrangement {
+  /** Gives each sibling its `cells`, counted from (0, 0), given their sizes and the edges among them. */
+  arrangeSiblings(siblings: readonly LayoutNode[], edges: readonly LayoutEdge[]): LayoutTask;
+  /** Improves a nested arrangement as a whole, once all `cells` are absolute. */
+  refineNested?(nodes: readonly LayoutNode[], edges: readonly LayoutEdge[]): LayoutTask;
+}
 
 function getSpan(size: number, cellSize: number): number {
   const span = Math.round((size + CONNECTED_GAP) / (cellSize + CONNECTED_GAP));
@@ -32,7 +33,7 @@ function getMedianBandIndex(nodes: readonly LayoutNode[]): number | undefined {
 export function* arrangeNodes(
   roots: readonly LayoutNode[],
   allEdges: readonly LayoutEdge[],
-  arrangeSiblings: ArrangeSiblings,
+  { arrangeSiblings, refineNested }: Arrangement,
   step: number,
 ): LayoutTask {
   const nodes = listSubtrees(roots);
@@ -64,6 +65,8 @@ export function* arrangeNodes(
     }
   }
   const drawnEdges = [...edgesByContainer.values()].flat();
+  if (refineNested && nodes.length > roots.length)
+    yield* runSubtask(refineNested(nodes, drawnEdges), 1, 1);
   const loops = edges.filter(({ source, target }) => source === target);
   assignCoordinates(nodes, [...drawnEdges, ...loops], step);
 }

@@ -20,12 +20,14 @@ export function fitIntoFrame(particles: readonly Particle[]): Bounds {
   const horizontal = measureSpread(particles.map(({ x }) => x));
   const vertical = measureSpread(particles.map(({ y }) => y));
   const area = CELLS_PER_OCCUPIED_CELL * countCells(vertices);
+  const chainWidth = vertices.reduce((max, vertex) => Math.max(max, vertex.chainWidth), 1);
+  const proportionalHeight = Math.sqrt((area * vertical.extent) / horizontal.extent);
   const height = Math.max(
     listBandIndexes(vertices).length,
-    Math.round(Math.sqrt((area * vertical.extent) / horizontal.extent)),
-    1,
+    Math.round(Math.min(proportionalHeight, area / chainWidth)),
+    vertices.reduce((max, vertex) => Math.max(max, vertex.height), 1),
   );
-  const width = Math.max(1, Math.round(area / height));
+  const width = Math.max(chainWidth, Math.round(area / height));
   const x = Math.floor(horizontal.mean - width / 2 + 0.5);
   const y = Math.floor(vertical.mean - height / 2 + 0.5);
 

@@ -4,6 +4,7 @@ import { annealPlacement } from './annealing';
 import { assignBandRows } from './bandRows';
 import { CellPlacement, type PlacementScore } from './cellPlacement';
 import { CellTable } from './cellTable';
+import { analyzeChains, orderChains } from './chains';
 import { fitIntoFrame } from './frame';
 import { packComponents } from './packing';
 import { createRandom, type Random } from './random';
@@ -30,6 +31,7 @@ function* attemptPlacement(
 ): LayoutTask<PlacementScore> {
   yield* runSubtask(placeByStress(stressModel, random), 0, 0.2);
   const frame = fitIntoFrame([...stressModel.particles.values()]);
+  orderChains(component.vertices);
   const table = new CellTable();
   for (const vertex of [...component.vertices].sort(compareByPriority)) {
     table.addNearby(vertex);
@@ -43,6 +45,7 @@ function* attemptPlacement(
 /** Stores the best of several placements in the `cells` of the component's nodes. */
 function* placeComponent(component: Component): LayoutTask {
   assignBandRows(component.vertices);
+  analyzeChains(component.vertices);
   const stressModel = yield* runSubtask(buildStressModel(component), 0, 0.1);
   const random = createRandom(RANDOM_SEED);
   const attemptCount = component.links.length <= MAX_LINK_COUNT_FOR_RETRY ? MAX_ATTEMPT_COUNT : 1;

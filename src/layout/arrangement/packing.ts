@@ -6,6 +6,8 @@ import type { Component } from './siblingGraph';
 
 /** How much area is given up for as many columns as rows, which is a landscape page. */
 const ASPECT_RATIO_WEIGHT = 0.1;
+/** In a container, fewer rows leave more children with a straight way out. */
+const NESTED_ASPECT_RATIO = 3;
 const WIDTH_GROWTH_FACTOR = 1.15;
 
 /** The rows of one band while pieces are packed into them. */
@@ -114,7 +116,9 @@ function packIntoWidth(pieces: readonly Piece[], columnCount: number): Packing |
     width = Math.max(width, position.x + piece.width);
   }
   const height = shelves.reduce((sum, shelf) => sum + shelf.height, 0);
-  const score = width * height * (1 + ASPECT_RATIO_WEIGHT * Math.log(width / height) ** 2);
+  const aspectRatio = pieces[0]?.nodes[0]?.parent ? NESTED_ASPECT_RATIO : 1;
+  const aspectError = Math.log(width / height / aspectRatio) ** 2;
+  const score = width * height * (1 + ASPECT_RATIO_WEIGHT * aspectError);
   return { shelves, positions, score };
 }
 
@@ -126,7 +130,7 @@ function listColumnCounts(pieces: readonly Piece[]): number[] {
     0,
   );
   const side = Math.sqrt(pieces.reduce((sum, { width, height }) => sum + width * height, 0));
-  const maxCount = Math.max(spanningWidth + widestWidth, Math.ceil(1.5 * side));
+  const maxCount = Math.max(spanningWidth + widestWidth, Math.ceil(2.2 * side));
   const counts = [];
   let count = Math.max(spanningWidth, widestWidth, Math.floor(side / 2));
   for (; count < maxCount; count = Math.ceil(count * WIDTH_GROWTH_FACTOR)) counts.push(count);

@@ -9,10 +9,10 @@ const BLOCKED_LINE_COST = 2;
 const BLOCKED_CORNER_COST = 0.7;
 const CROSSING_COST = 3;
 const TOUCHING_COST = 1;
-const OUTSIDE_FRAME_COST = 2.5;
+const OUTSIDE_FRAME_COST = 2;
 /** The cost of a link that runs across its direction, and of one that runs against it. */
 const TRIGGERING_COSTS = { across: 4, against: 8 };
-const FLOW_COSTS = { across: 0.8, against: 2.5 };
+const FLOW_COSTS = { across: 1.5, against: 3 };
 const HIERARCHY_COSTS = { across: 0.4, against: 1.2 };
 
 /** The straight line between the end cells of a link, with its current costs. */

@@ -12,6 +12,8 @@ export interface Vertex {
   /** The range of `y` that keeps the vertex in its band. */
   minY: number;
   maxY: number;
+  /** The columns that the longest left-to-right chain from this vertex needs. */
+  chainWidth: number;
   links: Link[];
   neighbors: Vertex[];
 }
@@ -86,29 +88,6 @@ function addLink(edge: LayoutEdge, verticesByNode: Map<LayoutNode, Vertex>): voi
   link.target.neighbors.push(link.source);
 }
 
-/** A cycle cannot read left to right, so the link that closes it loses its direction. */
-function breakChainCycles(vertices: readonly Vertex[]): void {
-  const isChainStart = (vertex: Vertex) =>
-    !vertex.links.some((link) => link.direction === 'right' && link.target === vertex);
-  const visited = new Set<Vertex>();
-  const onPath = new Set<Vertex>();
-  for (const start of [...vertices.filter(isChainStart), ...vertices]) {
-    const stack = visited.has(start) ? [] : [{ vertex: start, linkIndex: 0 }];
-    for (let frame = stack.at(-1); frame; frame = stack.at(-1)) {
-      visited.add(frame.vertex);
-      onPath.add(frame.vertex);
-      const link = frame.vertex.links[frame.linkIndex++];
-      if (!link) {
-        onPath.delete(frame.vertex);
-        stack.pop();
-      } else if (link.direction === 'right' && link.source === frame.vertex) {
-        if (onPath.has(link.target)) link.direction = 'any';
-        else if (!visited.has(link.target)) stack.push({ vertex: link.target, linkIndex: 0 });
-      }
-    }
-  }
-}
-
 /** Splits the siblings into connected components. Their descendants must already be arranged. */
 export function findComponents(
   siblings: readonly LayoutNode[],
@@ -116,11 +95,21 @@ export function findComponents(
 ): Component[] {
   const vertices = siblings.map((node): Vertex => {
     const { width, height } = node.cells;
-    return { node, x: 0, y: 0, width, height, minY: 0, maxY: 0, links: [], neighbors: [] };
+    return {
+      node,
+      x: 0,
+      y: 0,
+      width,
+      height,
+      minY: 0,
+      maxY: 0,
+      chainWidth: width,
+      links: [],
+      neighbors: [],
+    };
   });
   const verticesByNode = new Map(vertices.map((vertex) => [vertex.node, vertex]));
   for (const edge of edges) addLink(edge, verticesByNode);
-  breakChainCycles(vertices);
 
   const unassigned = new Set(vertices);
   const components: Component[] = [];
