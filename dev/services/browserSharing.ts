@@ -1,5 +1,9 @@
+import type { ISkiaViewApi } from '@shopify/react-native-skia';
+
 import { formatFileName } from '../../src/services/fileName';
 import type { Services } from '../../src/services/services';
+
+declare const SkiaViewApi: ISkiaViewApi;
 
 const PRINT_FRAME_ID = 'lintel-print-frame';
 

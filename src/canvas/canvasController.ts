@@ -155,7 +155,7 @@ export function createCanvasController(
   function handleEditorChange(): void {
     const outcome = scenes.synchronize(editor.getState(), delegate.isMotionReduced);
     // A drag's preview was computed from shapes that no longer exist.
-    if (outcome !== 'unchanged') gestures.cancel();
+    if (outcome !== 'stable') gestures.cancel();
     const sourceId = taps.getConnectingSourceId();
     if (sourceId !== undefined && !scenes.getScene().shapes.has(sourceId))
       taps.setConnectingSourceId(undefined);

@@ -1,8 +1,10 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import type { Bounds, Point } from '../geometry/bounds';
 import { interpolatePoint } from '../geometry/polyline';
 import { getEasedProgress } from './easing';
-import type { ShapeChange } from './scene/scene';
-import { compareStacking, isDrawn, type Shape } from './scene/shapes';
+import type { Scene, ShapeChange } from './scene/scene';
+import { compareStacking, isContainerShape, isDrawn, type Shape } from './scene/shapes';
 
 const LAYOUT_DURATION_MS = 420;
 const HIGHLIGHT_DURATION_MS = 2400;
@@ -46,12 +48,26 @@ function interpolateShape(from: Shape, to: Shape, fraction: number): Shape {
     : { ...to, bounds };
 }
 
-/** Glides the shapes from their old geometry to the new. */
-export function createLayoutEffect(changes: readonly ShapeChange[]): ChangeEffect | undefined {
-  if (changes.length > MAX_ANIMATED_SHAPE_COUNT) return undefined;
-  const moves = changes
-    .flatMap(({ before, after }) => (after ? [{ from: before ?? after, to: after }] : []))
-    .sort((first, second) => compareStacking(first.to, second.to));
+export function hasMoved({ before, after }: ShapeChange): boolean {
+  return !!before && !!after && !isDeepEqual(before.bounds, after.bounds);
+}
+
+/** Glides the shapes from their old geometry to the new. `scene` already has the new. */
+export function createLayoutEffect(
+  scene: Scene,
+  changes: readonly ShapeChange[],
+): ChangeEffect | undefined {
+  if (!changes.some(hasMoved) || changes.length > MAX_ANIMATED_SHAPE_COUNT) return undefined;
+  const previousShapes = new Map(changes.map(({ id, before }) => [id, before]));
+  const changedShapes = changes.flatMap(({ after }) => after ?? []);
+  // An animated container is drawn above the static scene, so what lies on it must be too.
+  const coveredShapes = changedShapes
+    .filter(isContainerShape)
+    .flatMap(({ bounds }) => scene.findUnsortedShapes(bounds));
+  const moves = [...new Set([...changedShapes, ...coveredShapes])]
+    .sort(compareStacking)
+    .map((to) => ({ from: previousShapes.get(to.id) ?? to, to }));
+  if (moves.length > MAX_ANIMATED_SHAPE_COUNT) return undefined;
   return (elapsedMs) => {
     const progress = getEasedProgress(elapsedMs, LAYOUT_DURATION_MS);
     if (progress === 1) return undefined;

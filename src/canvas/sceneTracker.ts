@@ -4,6 +4,7 @@ import type { EditorState } from '../stores/editorStore';
 import {
   createHighlightEffect,
   createLayoutEffect,
+  hasMoved,
   type ChangeEffect,
   type EffectFrame,
 } from './changeEffects';
@@ -13,8 +14,8 @@ import { getExtent } from './scene/shapes';
 /** Keeps the active view's scene in step with the editor, and runs the effects of its changes. */
 export interface SceneTracker {
   getScene(): Scene;
-  /** Reports whether the view was switched, or else whether any shape changed. */
-  synchronize(editor: EditorState, isMotionReduced: boolean): 'switched' | 'edited' | 'unchanged';
+  /** `rearranged` means that a shape was moved or removed. */
+  synchronize(editor: EditorState, isMotionReduced: boolean): 'switched' | 'rearranged' | 'stable';
   /** The extents of the shapes that changed since the previous call. */
   takeDirtyAreas(): Bounds[];
   /** Undefined when no effect is running. */
@@ -46,19 +47,19 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
         effects.clear();
         return 'switched';
       }
-      if (model === scene.model) return 'unchanged';
+      if (model === scene.model) return 'stable';
       // A listener that edits again can make this one skip a state, so `lastChange.diff` is not enough.
       const changes = scene.applyDiff(model, compareModels(scene.model, model));
-      if (changes.length === 0) return 'unchanged';
+      if (changes.length === 0) return 'stable';
 
       const shapes = changes.flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
       dirtyAreas = dirtyAreas.concat(shapes.map(getExtent));
       effects.delete('layout');
       if ((source === 'layout' || source === 'agent') && !isMotionReduced)
-        startEffect('layout', createLayoutEffect(changes));
+        startEffect('layout', createLayoutEffect(scene, changes));
       if (source === 'agent' || source === 'voice')
         startEffect('highlight', createHighlightEffect(changes, isMotionReduced));
-      return 'edited';
+      return changes.some((change) => !change.after || hasMoved(change)) ? 'rearranged' : 'stable';
     },
 
     takeDirtyAreas: () => dirtyAreas.splice(0),

@@ -55,7 +55,7 @@ export function useCanvasGesture(
       .onTouchesDown((event, manager) => {
         'worklet';
         // An active gesture keeps the screen's back swipe from taking over a drag.
-        if (trackerState.get().mode === 'idle') {
+        if (event.numberOfTouches === event.changedTouches.length) {
           manager.begin();
           manager.activate();
         }

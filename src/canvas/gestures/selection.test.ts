@@ -37,6 +37,14 @@ describe('a tap', () => {
     expect(canvas.getSelectedIds()).toEqual(['J-node']);
   });
 
+  it('survives a rename that the touch itself causes by ending an edit', () => {
+    const canvas = createCanvasHarness();
+    canvas.sendTouch('down', B_CENTER);
+    canvas.editor.getState().execute([{ type: 'updateElement', id: 'A', fields: { name: 'CRM' } }]);
+    canvas.sendTouch('up', B_CENTER);
+    expect(canvas.getSelectedIds()).toEqual(['B-node']);
+  });
+
   it('toggles an item while adding to the selection', () => {
     const canvas = createCanvasHarness({ delegate: { isAddingToSelection: true } });
     for (const point of [A_CENTER, B_CENTER, A_CENTER]) canvas.tapAt(point);
