@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, DownloadTask, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { DownloadRequest, FileDownload, ModelFileService } from '../services/modelFiles';
 
@@ -67,7 +68,11 @@ export const deviceModelFiles: ModelFileService = {
       asset && {
         name: asset.name,
         byteCount: asset.size ?? 0,
-        copyTo: (fileName) => new File(asset.uri).copy(getFile(fileName)),
+        // iOS hands over a temporary copy, which would go on taking space. Android hands over the original.
+        copyTo: (fileName) =>
+          Platform.OS === 'ios'
+            ? new File(asset.uri).move(getFile(fileName))
+            : new File(asset.uri).copy(getFile(fileName)),
       }
     );
   },

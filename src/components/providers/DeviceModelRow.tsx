@@ -67,8 +67,22 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
           </AppText>
         </View>
         <View style={styles.actions}>
-          {status === 'downloading' && renderButton('Pause', () => pauseDownload(id))}
-          {status === 'paused' && renderButton('Resume', () => downloadModel(id))}
+          {status === 'downloading' && (
+            <IconButton
+              icon="pause"
+              label={`Pause ${name}`}
+              isActive
+              onPress={() => pauseDownload(id)}
+            />
+          )}
+          {status === 'paused' && (
+            <IconButton
+              icon="play"
+              label={`Resume ${name}`}
+              isActive
+              onPress={() => downloadModel(id)}
+            />
+          )}
           {isFailed && !!url && renderButton('Download', () => downloadModel(id))}
           {status === 'ready' && isActive && <Badge label="In use" isAccented />}
           {status === 'ready' &&

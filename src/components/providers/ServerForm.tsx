@@ -73,7 +73,7 @@ export function ServerForm({ title, ...props }: ServerFormProps & { title: strin
         />
         <FormButton
           variant="primary"
-          label={config && !config.active ? 'Save and use' : 'Save'}
+          label={config && !config.active ? 'Use' : 'Save'}
           onPress={form.saveDraft}
         />
       </FormActions>

@@ -74,6 +74,6 @@ export function describeDeviceModel(model: DeviceModel): string {
   if (status === 'ready') return `Ready · ${formatByteCount(byteCount ?? 0)}`;
   if (status === 'copying') return `Copying · ${formatByteCount(byteCount ?? 0)}`;
   if (status === 'downloading' && writtenByteCount === 0) return 'Connecting…';
-  const total = byteCount ? ` of ${formatByteCount(byteCount)}` : '';
-  return `${status === 'paused' ? 'Paused' : 'Downloading'} · ${formatByteCount(writtenByteCount)}${total}`;
+  const total = byteCount ? ` of ${formatByteCount(byteCount)}` : ' so far';
+  return `${status === 'paused' ? 'Paused · ' : ''}${formatByteCount(writtenByteCount)}${total}`;
 }
