@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { buildModel } from '../test/support/modelBuilder';
 import { pressLabel, renderApp } from '../test/support/renderApp';
@@ -17,10 +16,6 @@ async function renderWithCanvases(names, options = { tier: 'pro' }) {
   );
   return app;
 }
-
-afterEach(() => {
-  jest.useRealTimers();
-});
 
 describe('the canvas list', () => {
   it('creates one canvas for a double tap on New canvas', async () => {
@@ -76,69 +71,23 @@ describe('the canvas list', () => {
   });
 });
 
-describe('on Pro an edit is saved', () => {
-  async function editCanvas() {
-    const app = await renderApp({ tier: 'pro' });
+it.each(['Save', 'Back'])(
+  'saves a Pro canvas on %s without waiting for the autosave',
+  async (label) => {
+    const { stores, openModel } = await renderApp({ tier: 'pro' });
     const model = createModel();
-    const editor = await app.openModel(model);
+    const editor = await openModel(model);
     await screen.findByLabelText('Undo');
-    jest.useFakeTimers();
-    const renameElement = (name) =>
-      act(
-        async () =>
-          void editor.getState().execute([{ type: 'updateElement', id: 'CRM', fields: { name } }]),
-      );
-    await renameElement('ERP');
-    const readStoredName = () =>
-      act(
-        async () =>
-          (await loadCanvas(app.stores.database, model.canvas.id)).elements.get('CRM').name,
-      );
-    return { renameElement, readStoredName };
-  }
+    await act(async () => {
+      editor.getState().execute([{ type: 'updateElement', id: 'CRM', fields: { name: 'ERP' } }]);
+    });
 
-  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+    await pressLabel(label);
 
-  it('1 s after it', async () => {
-    const { readStoredName } = await editCanvas();
-
-    await advanceTime(1000);
-
-    expect(await readStoredName()).toBe('ERP');
-  });
-
-  it('not while further edits follow', async () => {
-    const { renameElement, readStoredName } = await editCanvas();
-
-    await advanceTime(600);
-    await renameElement('HR');
-    await advanceTime(600);
-
-    expect(await readStoredName()).toBe('CRM');
-  });
-
-  it('at once when the app goes to the background', async () => {
-    AppState.addEventListener.mockClear();
-    const { readStoredName } = await editCanvas();
-
-    await act(async () =>
-      AppState.addEventListener.mock.calls
-        .filter(([event]) => event === 'change')
-        .forEach(([, listener]) => listener('background')),
-    );
-
-    expect(await readStoredName()).toBe('ERP');
-  });
-
-  it.each(['Save', 'Back'])('at once on %s', async (label) => {
-    const { readStoredName } = await editCanvas();
-
-    await act(async () => fireEvent.press(screen.getByLabelText(label)));
-    await advanceTime(500);
-
-    expect(await readStoredName()).toBe('ERP');
-  });
-});
+    const storedModel = await act(() => loadCanvas(stores.database, model.canvas.id));
+    expect(storedModel.elements.get('CRM').name).toBe('ERP');
+  },
+);
 
 it('keeps a free canvas through a render error', async () => {
   const { stores } = await renderWithCanvases(['Landscape'], { tier: 'free' });

@@ -89,7 +89,7 @@ export function createFeedbackStore(): FeedbackStore {
       isUpgradeOpen: false,
       showToast: (toast) => set({ toast }),
       dismissToast: () => set({ toast: undefined }),
-      showMenu: (menu) => set({ menu }),
+      showMenu: (menu) => set({ menu, toast: undefined }),
       closeMenu: () => set({ menu: undefined }),
       requestConfirmation: (confirmation) =>
         enqueueDialog((resolve) => ({ kind: 'confirmation', ...confirmation, resolve })),
