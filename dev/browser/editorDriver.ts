@@ -57,6 +57,19 @@ export async function typeInlineText(app: AppDriver, text: string): Promise<void
   await input.waitFor({ state: 'detached' });
 }
 
+/** Waits for the sheet to slide in first: a tap on a sheet that is off screen scrolls the page and misses. */
+export async function tapInSheet(app: AppDriver, label: string | RegExp): Promise<void> {
+  const control = app.page.getByLabel(label, { exact: true });
+  const sheet = app.page.locator('[aria-modal="true"]').filter({ has: control }).last();
+  const heading = sheet.getByRole('heading').first();
+  await app.page.waitForFunction(
+    (element) => element !== null && element.getBoundingClientRect().bottom < window.innerHeight,
+    await heading.elementHandle(),
+  );
+  await heading.tap({ trial: true });
+  await sheet.locator(control).last().tap();
+}
+
 /**
  * Taps the relationship picker's row for a type, such as "Serving", and waits for the sheet to close.
  * Where both directions are listed, `sourceName` selects one.
@@ -66,6 +79,6 @@ export async function pickRelationship(
   typeLabel: string,
   sourceName = '',
 ): Promise<void> {
-  await app.tapLabel(new RegExp(`^${typeLabel}, ${sourceName}`));
+  await tapInSheet(app, new RegExp(`^${typeLabel}, ${sourceName}`));
   await app.getByLabel('Dismiss').waitFor({ state: 'detached' });
 }

@@ -5,6 +5,7 @@ import {
   openModel,
   openPaletteGroup,
   pickRelationship,
+  tapInSheet,
   tapToolbarAction,
   typeInlineText,
 } from '../../browser/editorDriver';
@@ -84,7 +85,7 @@ export default [
       await canvas.tapNode('Order');
       await canvas.dragFromConnectHandle('Order', { x: 110, y: 310 });
       await captureState('quick-add');
-      await app.tapLabel('Application component');
+      await tapInSheet(app, 'Application component');
       await captureState('both-directions');
       await pickRelationship(app, 'Access');
       await app.getByLabel('Edit name').fill('Bill');

@@ -24,7 +24,8 @@ export function findHiddenNeighbourIds(
 
 /**
  * Splits the element types by whether a relationship other than association can join them to
- * `sourceType`, in either direction. The source's layer comes first, then the layers nearest to it.
+ * `sourceType`, in either direction. The source's layer comes first, then the nearest layers,
+ * the lower before the higher.
  */
 export function getRelatableTypes(sourceType: ElementType): {
   specificTypes: ElementType[];
@@ -41,7 +42,8 @@ export function getRelatableTypes(sourceType: ElementType): {
     );
   return {
     specificTypes: ELEMENT_TYPES.filter(isSpecific).sort(
-      (first, second) => getDistance(first) - getDistance(second),
+      (first, second) =>
+        getDistance(first) - getDistance(second) || getLayerIndex(second) - getLayerIndex(first),
     ),
     associationOnlyTypes: ELEMENT_TYPES.filter((type) => !isSpecific(type)),
   };
