@@ -6,17 +6,10 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useColors } from '../theme/theme';
 import type { CanvasController } from './canvasController';
 import { createFrameRecorder } from './drawing/frameRecorder';
+import { recordCanvas } from './drawing/pictures';
 import { useDrawingKit } from './DrawingFontsProvider';
 
-function recordEmptyPicture(): SkPicture {
-  const recorder = Skia.PictureRecorder();
-  recorder.beginRecording();
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
-}
-
-const EMPTY_PICTURE = recordEmptyPicture();
+const EMPTY_PICTURE = recordCanvas(Skia, { x: 0, y: 0, width: 1, height: 1 }, () => undefined);
 
 /** Replaced pictures, oldest first, which the UI thread may still be reading. */
 const retiredPictures: SkPicture[] = [];

@@ -10,6 +10,7 @@ import type { Bounds } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import { createCache, type Cache } from './cache';
 import type { Painter } from './painter';
+import { recordCanvas } from './pictures';
 import type { SkiaApi } from './skiaApi';
 import { createPainterFactory } from './skiaPainter';
 
@@ -56,14 +57,8 @@ export function createDrawingKit(api: SkiaApi, fontFiles: FontFiles): DrawingKit
     api,
     imageUris: createCache(MAX_CACHED_IMAGE_COUNT),
 
-    recordPicture({ bounds, draw }, colors) {
-      const recorder = Skia.PictureRecorder();
-      const canvas = recorder.beginRecording(bounds);
-      draw(createPainter(canvas, colors), canvas);
-      const picture = recorder.finishRecordingAsPicture();
-      recorder.dispose();
-      return picture;
-    },
+    recordPicture: ({ bounds, draw }, colors) =>
+      recordCanvas(Skia, bounds, (canvas) => draw(createPainter(canvas, colors), canvas)),
 
     renderImage({ bounds, draw }, colors, scale, encode) {
       const width = Math.max(1, Math.round(bounds.width * scale));

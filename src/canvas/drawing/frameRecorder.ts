@@ -8,6 +8,7 @@ import { getExtent, type Shape } from '../scene/shapes';
 import type { DrawingKit } from './drawingKit';
 import { drawOverlay } from './drawOverlay';
 import { drawShape } from './drawShape';
+import { drawPictureAt } from './pictures';
 import { alignToTiles, createTileCache } from './tileCache';
 
 /** Surface points that are recorded beyond each edge, so the UI thread can pan ahead of this one. */
@@ -84,12 +85,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
           bounds: area,
           draw(painter, canvas) {
             for (const picture of pictures) canvas.drawPicture(picture);
-            if (translated && frame.translated) {
-              canvas.save();
-              canvas.translate(frame.translated.offset.x, frame.translated.offset.y);
-              canvas.drawPicture(translated.picture);
-              canvas.restore();
-            }
+            if (translated && frame.translated)
+              drawPictureAt(canvas, translated.picture, frame.translated.offset);
             for (const shape of frame.shapes ?? []) {
               if (isOverlapping(shape.bounds, area)) drawShape(painter, shape);
             }

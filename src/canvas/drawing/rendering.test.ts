@@ -32,7 +32,7 @@ function renderFrame(recorder: FrameRecorder, frame: Frame): string {
   );
 }
 
-function measureLabel(label: string): Bounds | undefined {
+function measureLabel(label: string, fontSize?: number): Bounds | undefined {
   let labelBounds: Bounds | undefined;
   function drawMeasured(painter: Painter) {
     const layOutText: Painter['layOutText'] = (...parameters) => {
@@ -42,7 +42,15 @@ function measureLabel(label: string): Bounds | undefined {
     };
     drawNode(
       { ...painter, layOutText },
-      { kind: 'node', id: 'node', figure: 'Node', label, bounds: ARCHI_BOUNDS, stackingOrder: [] },
+      {
+        kind: 'node',
+        id: 'node',
+        figure: 'Node',
+        label,
+        bounds: ARCHI_BOUNDS,
+        stackingOrder: [],
+        style: { font: { size: fontSize } },
+      },
     );
   }
   kit.recordPicture({ bounds: ARCHI_BOUNDS, draw: drawMeasured }, LIGHT_COLORS);
@@ -60,6 +68,11 @@ it.each(['CRM', 'Customer Relationship Management System', 'W'.repeat(120), 'wor
     expect(bounds && bounds.width > 0 && containsBounds(ARCHI_BOUNDS, bounds)).toBe(true);
   },
 );
+
+it('breaks no word to make a name fit', () => {
+  const twoLinesHeight = 34;
+  expect(measureLabel('Application Component', 14)?.height).toBeLessThanOrEqual(twoLinesHeight);
+});
 
 it('shows the same pixels from cached tiles as from new ones, during and after a drag', () => {
   const recorder = createFrameRecorder(kit, LIGHT_COLORS);

@@ -11,6 +11,7 @@ import type { Point } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import { createCache } from './cache';
 import type { Appearance, Painter } from './painter';
+import { drawPictureAt } from './pictures';
 import type { SkiaApi } from './skiaApi';
 import { createTextFitter } from './textFitter';
 
@@ -19,7 +20,7 @@ const VERTICAL_ALIGN_FRACTIONS = { top: 0, middle: 0.5, bottom: 1 };
 
 export type PainterFactory = (canvas: SkCanvas, colors: ThemeColors) => Painter;
 
-/** The painters of one factory share its paints, paths and paragraphs. */
+/** The painters of one factory share its paints, paths and laid-out texts. */
 export function createPainterFactory(api: SkiaApi, fonts: SkTypefaceFontProvider): PainterFactory {
   const { Skia, PaintStyle, StrokeCap, StrokeJoin } = api;
   const fitText = createTextFitter(api, fonts);
@@ -84,11 +85,14 @@ export function createPainterFactory(api: SkiaApi, fonts: SkTypefaceFontProvider
       },
 
       layOutText(text, style, boxes) {
-        const { paragraph, boxIndex, width, height } = fitText(text, style, boxes);
+        const { picture, boxIndex, width, height } = fitText(text, style, boxes);
         const box = boxes[boxIndex] ?? boxes[0];
         const x = style.align === 'center' ? box.x + (box.width - width) / 2 : box.x;
         const y = box.y + (box.height - height) * VERTICAL_ALIGN_FRACTIONS[style.verticalAlign];
-        return { bounds: { x, y, width, height }, draw: () => paragraph.paint(canvas, box.x, y) };
+        return {
+          bounds: { x, y, width, height },
+          draw: () => drawPictureAt(canvas, picture, { x: box.x, y }),
+        };
       },
     };
   };

@@ -1,23 +1,27 @@
 import type {
   SkParagraph,
   SkParagraphBuilder,
+  SkPicture,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
-import type { Size } from '../../geometry/bounds';
+import { expandBounds, type Size } from '../../geometry/bounds';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { createCache } from './cache';
 import type { TextStyle } from './painter';
+import { recordCanvas } from './pictures';
 import type { SkiaApi } from './skiaApi';
 
 const MIN_FONT_SIZE = 8;
+const UNLIMITED_WIDTH = 100_000;
 const SHRINK_FACTOR = 0.92;
 const LINE_HEIGHT_FACTOR = 1.2;
-const MAX_CACHED_PARAGRAPH_COUNT = 3000;
+const MAX_CACHED_TEXT_COUNT = 3000;
 const MAX_CACHED_BUILDER_COUNT = 64;
 
 export interface FittedText extends Size {
-  paragraph: SkParagraph;
+  /** The lines, from the left edge of their box and the top of the first line. */
+  picture: SkPicture;
   boxIndex: number;
 }
 
@@ -31,8 +35,8 @@ export function createTextFitter(api: SkiaApi, fonts: SkTypefaceFontProvider): T
   const { Skia, FontSlant, TextAlign, TextDecoration } = api;
   // Each builder owns a font collection, which is too costly to create per label.
   const builders = createCache<SkParagraphBuilder>(MAX_CACHED_BUILDER_COUNT);
-  const fittedTexts = createCache<FittedText>(MAX_CACHED_PARAGRAPH_COUNT, ({ paragraph }) =>
-    paragraph.dispose(),
+  const fittedTexts = createCache<FittedText>(MAX_CACHED_TEXT_COUNT, ({ picture }) =>
+    picture.dispose(),
   );
 
   function buildParagraph(text: string, style: TextStyle, fontSize: number, maxLines?: number) {
@@ -61,32 +65,38 @@ export function createTextFitter(api: SkiaApi, fonts: SkTypefaceFontProvider): T
     return builder.addText(text.replace(/\r\n?/g, '\n')).build();
   }
 
-  function measureParagraph(paragraph: SkParagraph, boxIndex: number): FittedText {
-    return {
-      paragraph,
-      boxIndex,
-      width: paragraph.getLongestLine(),
-      height: paragraph.getHeight(),
-    };
+  /** The native binding charges Hermes 1 MB for each live paragraph, so only its picture is kept. */
+  function consumeParagraph(paragraph: SkParagraph, boxIndex: number): FittedText {
+    const width = paragraph.getLongestLine();
+    const height = paragraph.getHeight();
+    const bounds = { x: 0, y: 0, width: paragraph.getMaxWidth(), height };
+    const picture = recordCanvas(Skia, expandBounds(bounds, height), (canvas) =>
+      paragraph.paint(canvas, 0, 0),
+    );
+    paragraph.dispose();
+    return { picture, boxIndex, width, height };
   }
 
   const fitText: TextFitter = (text, style, boxes) => {
     const minFontSize = Math.min(style.fontSize, MIN_FONT_SIZE);
     for (let fontSize = style.fontSize; fontSize > minFontSize; fontSize *= SHRINK_FACTOR) {
       const paragraph = buildParagraph(text, style, fontSize);
+      // Skia reports the widest word correctly only from a layout that breaks none.
+      paragraph.layout(UNLIMITED_WIDTH);
+      const wordWidth = Math.ceil(paragraph.getMinIntrinsicWidth());
       const boxIndex = boxes.findIndex(({ width, height }) => {
+        if (wordWidth > width) return false;
         paragraph.layout(width);
-        const isAnyWordBroken = paragraph.getMinIntrinsicWidth() > width;
-        return !isAnyWordBroken && paragraph.getHeight() <= height;
+        return paragraph.getHeight() <= height;
       });
-      if (boxIndex >= 0) return measureParagraph(paragraph, boxIndex);
+      if (boxIndex >= 0) return consumeParagraph(paragraph, boxIndex);
       paragraph.dispose();
     }
     const lastBox = boxes.at(-1) ?? boxes[0];
     const maxLines = Math.max(1, Math.floor(lastBox.height / (minFontSize * LINE_HEIGHT_FACTOR)));
     const paragraph = buildParagraph(text, style, minFontSize, maxLines);
     paragraph.layout(lastBox.width);
-    return measureParagraph(paragraph, boxes.length - 1);
+    return consumeParagraph(paragraph, boxes.length - 1);
   };
 
   return (text, style, boxes) => {
