@@ -17,6 +17,8 @@ export interface Mention {
   /** The number that the determiner states: "three roles". */
   count?: number;
   pronoun?: Pronoun;
+  /** True when the type is that of the previous element: "another called Shipping". */
+  repeatsType?: boolean;
 }
 
 export type ArrangeAlgorithm = 'layered' | 'grid';

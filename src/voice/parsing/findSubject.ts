@@ -99,7 +99,8 @@ export function findSubjectIndex(
 ): number {
   const bodyIndex = clause.anchor?.endIndex ?? clause.startIndex;
   const body = tokens.slice(bodyIndex, verb.startIndex);
-  if (!clause.anchor && isKnownList(body, names)) return bodyIndex;
+  if (!clause.anchor && body.length <= MAX_SUBJECT_TOKEN_COUNT && isKnownList(body, names))
+    return bodyIndex;
   const lastIndex = body.findLastIndex(({ kind }) => kind !== 'comma');
   if (RELATIVE_PRONOUNS.matchAt(body, lastIndex)) return bodyIndex + lastIndex;
   if (isWord(body[lastIndex], 'and', 'but')) return verb.startIndex;

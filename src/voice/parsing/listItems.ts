@@ -16,8 +16,10 @@ export interface ListItem {
 const CONJUNCTIONS = createPhraseSet('and also, as well as, along with, together with, plus');
 
 function getSeparatorLength(tokens: Tokens, index: number): number {
-  const isJunctionType = TYPE_WORDS.matchAt(tokens, index) && isWord(tokens[index - 1], 'a', 'an');
-  if (isJunctionType || (index === 0 && TYPE_WORDS.matchAt(tokens, 0))) return 0;
+  // The "and" of "an and junction" separates nothing.
+  const type = TYPE_WORDS.matchAt(tokens, index);
+  const isAtEdge = index === 0 || index + (type?.length ?? 0) === tokens.length;
+  if (type && (isAtEdge || isWord(tokens[index - 1], 'a', 'an'))) return 0;
   const conjunction = tokens[index]?.isCapitalized
     ? undefined
     : CONJUNCTIONS.matchAt(tokens, index);

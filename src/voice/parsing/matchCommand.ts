@@ -1,3 +1,4 @@
+import { CORE_BEHAVIOR } from '../../notation/elementGroups';
 import { isListSeparator, isWord, type Token } from '../token';
 import { COMMAND_WORDS, LAYOUT_WORDS } from '../vocabulary/commandWords';
 import { NAMING_MARKERS, NEGATIONS, PRONOUNS } from '../vocabulary/functionWords';
@@ -19,6 +20,17 @@ import {
 /** True inside "add processes create order and delete order", where an item can start with a verb. */
 function isInNameList(context: ScanContext): boolean {
   return getAddedType(context)?.isPlural ?? false;
+}
+
+/** True at the start of an item of a list of behaviours that has not reached its "and" yet. */
+function startsActivityName(context: ScanContext, index: number): boolean {
+  const { tokens, clause } = context;
+  const [type] = getAddedType(context)?.types ?? [];
+  const isListOpen = !tokens
+    .slice(clause.startIndex, index - 1)
+    .some((token) => isWord(token, 'and'));
+  const isBehavior = CORE_BEHAVIOR.some((behavior) => behavior === type);
+  return isInNameList(context) && isBehavior && isListSeparator(tokens[index - 1]) && isListOpen;
 }
 
 function isArrangePlausible({ tokens }: ScanContext, command: CommandAnchor): boolean {
@@ -63,12 +75,16 @@ function isCommandPlausible(context: ScanContext, command: CommandAnchor): boole
     return (
       word.kind === 'name' || (isCertain && word.kind === 'add' && isTypedAt(tokens, endIndex))
     );
+  if (startsActivityName(context, startIndex))
+    return (
+      isTypedAt(tokens, endIndex) || (word.kind !== 'add' && !!PRONOUNS.matchAt(tokens, endIndex))
+    );
   if (word.kind === 'add') return isCertain || isAdditionPlausible(context, command);
-  if (isFirst || (isCertain && word.kind !== 'delete')) return true;
+  if (isFirst || isCertain) return true;
   if (word.kind === 'arrange') return isArrangePlausible(context, command);
 
   const hasObject = isKnownAt(context, endIndex) || isTypedAt(tokens, endIndex);
-  if (isCertain) return hasObject || !isInNameList(context);
+
   if (PRONOUNS.matchAt(tokens, endIndex)) return true;
   if (word.kind === 'connect' || word.kind === 'change')
     return hasObject && hasWordAhead(tokens, endIndex, ['to', 'with', 'into', 'and']);

@@ -73,12 +73,14 @@ function isVerbPlausible(context: ScanContext, anchor: VerbAnchor, verb: Verb): 
   const { tokens, clause, commandKind } = context;
   const { startIndex, endIndex } = anchor;
   if (RELATIVE_PRONOUNS.matchBefore(tokens, startIndex)) return true;
+  if (verb.construction === 'reciprocal') return hasSubjectBefore(context, startIndex);
   const hasSubject = hasSubjectBefore(context, startIndex);
   const hasObject = isKnownAt(context, endIndex) || isTypedAt(tokens, endIndex);
 
   if (!anchor.isFinite) {
     if (commandKind === 'connect' || commandKind === 'disconnect') return false;
-    const isInName = isNameStart(context, startIndex) && verb.isAmbiguous;
+    const mayBeAdjective = verb.isAmbiguous || isWord(tokens[startIndex - 1], 'the', 'an');
+    const isInName = mayBeAdjective && isNameStart(context, startIndex);
     return (hasObject && !isInName) || (hasSubject && !clause.anchor);
   }
   if (isNameStart(context, startIndex))
@@ -107,7 +109,8 @@ export function matchVerb(context: ScanContext, startIndex: number): VerbAnchor 
   const { verbIndex, number, isNegated } = readAuxiliaries(context, startIndex);
   const match = VERBS.matchAt(tokens, verbIndex);
   const endIndex = verbIndex + (match?.length ?? 0);
-  if (endIndex >= tokens.length || isListSeparator(tokens[endIndex])) return undefined;
+  const lacksObject = endIndex >= tokens.length || isListSeparator(tokens[endIndex]);
+  if (lacksObject && match?.value.construction !== 'reciprocal') return undefined;
 
   const span = { kind: 'verb', startIndex, endIndex, isNegated } as const;
   if (!match) {

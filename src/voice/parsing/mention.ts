@@ -5,6 +5,7 @@ import {
   NAMING_MARKERS,
   PRONOUNS,
   TYPE_ADJECTIVES,
+  TYPE_SUBSTITUTES,
   type Pronoun,
 } from '../vocabulary/functionWords';
 import { STRENGTH, TYPE_WORDS, type TypeWord } from '../vocabulary/typeWords';
@@ -39,7 +40,7 @@ export function parseTypeOnly(tokens: Tokens): TypeWord | undefined {
 /** "an external business actor called Supplier": the last type before the marker counts. */
 function splitAtNamingMarker(tokens: Tokens): TypeAndName | undefined {
   const markerIndex = tokens.findIndex((_, index) => NAMING_MARKERS.matchAt(tokens, index));
-  if (markerIndex < 1) return undefined;
+  if (markerIndex === -1) return undefined;
   const type = TYPE_WORDS.matchBefore(tokens, markerIndex) ?? TYPE_WORDS.matchAt(tokens, 0);
   const nameTokens = tokens.slice(NAMING_MARKERS.skipForward(tokens, markerIndex));
   return { typeWord: type?.value, typePosition: 'before', nameTokens };
@@ -88,6 +89,11 @@ export function parseMention(tokens: Tokens, names: KnownNames): Mention {
   const pronoun = PRONOUNS.matchAll(tokens);
   const isAcronym = tokens[0]?.text === 'IT' && names.has(tokens);
   if (pronoun && !isAcronym) return createPronounMention(pronoun, tokens);
+
+  const substituteLength = TYPE_SUBSTITUTES.matchAt(tokens, 0)?.length ?? 0;
+  const nameIndex = NAMING_MARKERS.skipForward(tokens, substituteLength);
+  if (substituteLength > 0 && nameIndex > substituteLength && nameIndex < tokens.length)
+    return { ...createNameMention(tokens.slice(nameIndex)), tokens, repeatsType: true };
 
   const startIndex = skipDeterminer(tokens);
   if (startIndex >= tokens.length) return createNameMention(tokens);

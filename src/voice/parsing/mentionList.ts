@@ -3,13 +3,13 @@ import type { Tokens } from '../token';
 import { DEFINITE_ARTICLES } from '../vocabulary/functionWords';
 import { HEAD_NOUNS } from '../vocabulary/nameWords';
 import { STRENGTH, type TypeWord } from '../vocabulary/typeWords';
+import { dropAccidentalType, shareTypes } from './adjustTypes';
 import { splitKnownNames, splitNewNames } from './bareList';
 import type { KnownNames } from './knownNames';
 import { followsAnd, followsComma, joinItems, splitListItems, type ListItem } from './listItems';
 import {
   createNameMention,
   hasDeterminer,
-  hasExplicitType,
   hasNamingMarker,
   isKnownMention,
   parseMention,
@@ -60,7 +60,7 @@ export function parseNameList(tokens: Tokens, typeWord: TypeWord, names: KnownNa
 /** False for the rest of a name or of a list that `head` began: "… and Customer service". */
 function startsOwnGroup(mention: Mention, head: Mention): boolean {
   const { typeWord, typePosition, phraseTokens, nameTokens } = mention;
-  if (mention.pronoun || hasNamingMarker(mention)) return true;
+  if (mention.pronoun || mention.repeatsType || hasNamingMarker(mention)) return true;
   if (hasDeterminer(mention)) {
     const isNameExpected = head.typeWord?.isPlural || head.nameTokens.length === 0;
     return !!typeWord || !isNameExpected || !DEFINITE_ARTICLES.matchAt(mention.tokens, 0);
@@ -148,18 +148,5 @@ export function parseMentionList(tokens: Tokens, names: KnownNames, role: ListRo
       mentions.push(head);
     }
   });
-  return role === 'reference' ? mentions.map(dropAccidentalType) : mentions;
-}
-
-/** In "it serves Service Desk" the capital shows that the type word belongs to the name. */
-function dropAccidentalType(mention: Mention): Mention {
-  const { tokens, phraseTokens, typeWord, typePosition } = mention;
-  const isAccidental =
-    typePosition === 'before' &&
-    typeWord?.strength === STRENGTH.weak &&
-    mention.nameTokens.length > 0 &&
-    mention.nameTokens.length < phraseTokens.length &&
-    phraseTokens[0]?.isCapitalized &&
-    (!hasExplicitType(mention) || DEFINITE_ARTICLES.matchAt(tokens, 0));
-  return isAccidental ? { tokens, phraseTokens, nameTokens: phraseTokens } : mention;
+  return role === 'reference' ? mentions.map(dropAccidentalType) : shareTypes(mentions);
 }

@@ -1,10 +1,11 @@
 import { formatName } from '../naming';
-import { UNKNOWN_STATEMENT, type Relation, type Statement } from '../statement';
+import { UNKNOWN_STATEMENT, type Mention, type Relation, type Statement } from '../statement';
 import { isWord, type Tokens } from '../token';
 import { LAYOUT_WORDS } from '../vocabulary/commandWords';
 import { NAMING_MARKERS } from '../vocabulary/functionWords';
-import { USUAL } from '../vocabulary/relationshipWords';
-import { STRENGTH } from '../vocabulary/typeWords';
+import { LINKING_WORDS } from '../vocabulary/nameWords';
+import { RELATIONSHIP_NOUNS, USUAL } from '../vocabulary/relationshipWords';
+import { STRENGTH, TYPE_WORDS } from '../vocabulary/typeWords';
 import type { CommandAnchor, OpenClause } from './anchor';
 import { trimTrailingDiscourse } from './discourse';
 import type { KnownNames } from './knownNames';
@@ -14,6 +15,7 @@ import {
   isKnownMention,
   parseMention,
   parseTypeOnly,
+  skipDeterminer,
 } from './mention';
 import { parseMentionList, parseNameList } from './mentionList';
 import {
@@ -25,32 +27,28 @@ import {
 } from './parseRelation';
 import { parseSentence } from './parseSentence';
 
+/** Enough for a list of 60 names. It bounds the work on text that has no clause boundaries. */
+const MAX_CLAUSE_TOKEN_COUNT = 200;
+
 function toStatement(kind: 'relate' | 'disconnect', relation: Relation | undefined): Statement {
   return relation ? { kind, ...relation } : UNKNOWN_STATEMENT;
 }
 
 /** "Billing as an app and Customer as an actor". */
 function parseAsDeclarations(body: Tokens, names: KnownNames): Statement | undefined {
-  const mentions = [];
-  let startIndex = 0;
-  while (startIndex < body.length) {
-    const rest = body.slice(startIndex);
+  const mentions: Mention[] = [];
+  for (let rest = body; rest.length > 0;) {
+    // "capability Software as a Service" is one name.
+    const startsWithType =
+      (TYPE_WORDS.matchAt(rest, skipDeterminer(rest))?.value.strength ?? 0) > STRENGTH.weak;
     const asIndex = rest.findIndex((token, index) => index > 0 && isWord(token, 'as'));
-    const endIndex = rest.findLastIndex((_, index) =>
-      parseTypeOnly(rest.slice(asIndex + 1, index + 1)),
-    );
-    const typeWord = parseTypeOnly(rest.slice(asIndex + 1, endIndex + 1));
-    if (asIndex === -1 || !typeWord || hasExplicitTypeAtStart(rest, names)) return undefined;
-    mentions.push(...parseNameList(rest.slice(0, asIndex), typeWord, names));
-    startIndex += endIndex + 1;
+    const typeIndex = skipDeterminer(rest, asIndex + 1);
+    const type = TYPE_WORDS.matchAt(rest, typeIndex);
+    if (asIndex === -1 || !type || startsWithType) return undefined;
+    mentions.push(...parseNameList(rest.slice(0, asIndex), type.value, names));
+    rest = rest.slice(typeIndex + type.length);
   }
   return { kind: 'add', mentions };
-}
-
-/** "capability Software as a Service" is one name. */
-function hasExplicitTypeAtStart(tokens: Tokens, names: KnownNames): boolean {
-  const mention = parseMention(tokens, names);
-  return mention.typePosition === 'before' && (mention.typeWord?.strength ?? 0) > STRENGTH.weak;
 }
 
 /** "make Billing an application service". */
@@ -76,9 +74,20 @@ function parseAdd(body: Tokens, names: KnownNames): Statement {
   );
 }
 
+/** "the CRM Salesforce". */
+function splitAfterName(body: Tokens, names: KnownNames): [Tokens, Tokens] | undefined {
+  const nameIndex = skipDeterminer(body);
+  const endIndex = nameIndex + names.getLengthAt(body, nameIndex);
+  const rest = body.slice(endIndex);
+  const hasNewName = endIndex > nameIndex && LINKING_WORDS.skipForward(rest) < rest.length;
+  return hasNewName ? [body.slice(0, endIndex), rest] : undefined;
+}
+
 /** "Billing to Invoicing". With `allowsType`, also "Billing to an application service". */
 function parseRename(body: Tokens, names: KnownNames, allowsType: boolean): Statement {
-  const sides = splitAtPreposition(body, ['to', 'into', 'as', '2', 'two', 'too'], names);
+  const sides =
+    splitAtPreposition(body, ['to', 'into', 'as', '2', 'two', 'too'], names) ??
+    (allowsType ? undefined : splitAfterName(body, names));
   if (!sides) return UNKNOWN_STATEMENT;
   const [subject, replacement] = sides;
   // "Billing's name" matches Billing, because a name tolerates a final s.
@@ -146,6 +155,15 @@ function parseFragment(tokens: Tokens, names: KnownNames): Statement {
   return isDeclaration && !startsWithKnownName ? { kind: 'add', mentions } : UNKNOWN_STATEMENT;
 }
 
+/** True for what precedes the sentence in "make CRM serve Sales" or "add a link where CRM …". */
+function introducesSentence(body: Tokens): boolean {
+  const noun = body.slice(
+    skipDeterminer(body),
+    isWord(body.at(-1), 'where', 'that') ? -1 : undefined,
+  );
+  return body.length === 0 || RELATIONSHIP_NOUNS.matchAll(noun) === USUAL;
+}
+
 /** Parses `clause` as ending at `endIndex`. Undefined when it holds only politeness. */
 export function parseClause(
   sentence: Tokens,
@@ -153,13 +171,13 @@ export function parseClause(
   endIndex: number,
   names: KnownNames,
 ): Statement | undefined {
+  if (endIndex - startIndex > MAX_CLAUSE_TOKEN_COUNT) return UNKNOWN_STATEMENT;
   const bodyIndex = anchor?.endIndex ?? startIndex;
   const body = trimTrailingDiscourse(sentence.slice(bodyIndex, endIndex), names);
   if (!anchor) return body.length === 0 ? undefined : parseFragment(body, names);
   if (anchor.kind === 'command') {
-    // "I want" and "make" can introduce a sentence: "make CRM serve Sales".
-    if (anchor.word.kind === 'add' && endIndex === bodyIndex && endIndex < sentence.length)
-      return undefined;
+    const isIntroduction = anchor.word.kind === 'add' && endIndex < sentence.length;
+    if (isIntroduction && introducesSentence(body)) return undefined;
     const tokens = [...sentence.slice(anchor.startIndex, bodyIndex), ...body];
     const offset = { startIndex: 0, endIndex: bodyIndex - anchor.startIndex };
     return parseCommand(tokens, { ...anchor, ...offset }, names);

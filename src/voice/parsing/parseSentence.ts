@@ -1,3 +1,4 @@
+import { formatName } from '../naming';
 import { UNKNOWN_STATEMENT, type Mention, type Relation, type Statement } from '../statement';
 import { isWord, joinTexts, type Tokens } from '../token';
 import { RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
@@ -6,7 +7,7 @@ import { createPhraseSet } from '../vocabulary/phraseTable';
 import type { Meaning, Verb } from '../vocabulary/relationshipWords';
 import type { VerbAnchor } from './anchor';
 import type { KnownNames } from './knownNames';
-import { createPronounMention, parseTypeOnly } from './mention';
+import { createPronounMention, parseTypeOnly, skipDeterminer } from './mention';
 import { parseNameList } from './mentionList';
 import {
   formatPayload,
@@ -60,16 +61,34 @@ function parsePayloadFirst(subject: Tokens, verb: Verb, object: Tokens, names: K
   return { subjects, objects: parseSubjects(subject, names), meanings: verb.meanings };
 }
 
+/** "the invoice to Billing" or "Billing the invoice", as what is transferred and the other end. */
+function splitTransfer(
+  object: Tokens,
+  prepositions: readonly string[],
+  names: KnownNames,
+): [Tokens, Tokens] | undefined {
+  if (names.has(object)) return undefined;
+  const sides = splitAtPreposition(object, prepositions, names);
+  if (sides || !prepositions.includes('to')) return sides;
+  const nameIndex = skipDeterminer(object);
+  const payloadIndex = nameIndex + names.getLengthAt(object, nameIndex);
+  const hasRecipientFirst =
+    payloadIndex > nameIndex && isWord(object[payloadIndex], 'the', 'a', 'an');
+  return hasRecipientFirst
+    ? [object.slice(payloadIndex), object.slice(0, payloadIndex)]
+    : undefined;
+}
+
 function parseVerbRelation(
   subject: Tokens,
   verb: Verb,
   object: Tokens,
   names: KnownNames,
 ): Relation {
-  if (verb.isSubjectPayload) return parsePayloadFirst(subject, verb, object, names);
+  if (verb.construction === 'payloadFirst') return parsePayloadFirst(subject, verb, object, names);
   const { meanings, prepositions } = verb;
   const subjects = parseSubjects(subject, names);
-  const sides = names.has(object) ? undefined : splitAtPreposition(object, prepositions, names);
+  const sides = splitTransfer(object, prepositions, names);
   const [named, ignoredText] = splitAdjunct(sides?.[1] ?? object, names);
   const [objectTokens, name] = splitTrailingName(named, names);
   const relation = {
@@ -93,6 +112,16 @@ export function parseSentence(
 ): Statement {
   if (isNegated) return UNKNOWN_STATEMENT;
   if (!verb) return parseDefinition(subject, object, names);
-  const relation = parseVerbRelation(subject, verb, object, names);
-  return relation.objects.length > 0 ? { kind: 'relate', ...relation } : UNKNOWN_STATEMENT;
+  if (verb.construction === 'rename') {
+    const [mention, ...others] = parseSubjects(subject, names);
+    const isComplete = mention && others.length === 0 && object.length > 0;
+    return isComplete ? { kind: 'rename', mention, name: formatName(object) } : UNKNOWN_STATEMENT;
+  }
+  const relation =
+    verb.construction === 'reciprocal'
+      ? object.length === 0 && parseEnds(subject, verb.meanings, names)
+      : parseVerbRelation(subject, verb, object, names);
+  return relation && relation.objects.length > 0
+    ? { kind: 'relate', ...relation }
+    : UNKNOWN_STATEMENT;
 }

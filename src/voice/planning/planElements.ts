@@ -6,7 +6,12 @@ import { getMentionName } from '../naming';
 import type { PlanStep } from '../plan';
 import type { Mention } from '../statement';
 import type { Planner } from './planner';
-import { findCandidates, getAmbiguityProblem, resolveExisting } from './resolveMention';
+import {
+  findCandidates,
+  getAmbiguityProblem,
+  resolveExisting,
+  resolvePronoun,
+} from './resolveMention';
 
 /** A longer name is almost always a sentence that the parser failed to divide. */
 const MAX_NAME_WORD_COUNT = 16;
@@ -38,7 +43,8 @@ function addMention(planner: Planner, mention: Mention): (Element | undefined)[]
     return resolveExisting(planner, mention).map((element) => reuseElement(planner, element));
   const candidates = findCandidates(planner, mention, mention.typeWord !== undefined);
   const [existing] = candidates;
-  const [elementType] = mention.typeWord?.types ?? [];
+  const [previous] = mention.repeatsType ? resolvePronoun(planner, 'last') : [];
+  const elementType = mention.typeWord?.types[0] ?? previous?.type;
   if (candidates.length > 1)
     return [planner.reportProblem(getAmbiguityProblem(mention, candidates))];
   if (existing) return [reuseElement(planner, existing)];

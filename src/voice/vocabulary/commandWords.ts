@@ -30,7 +30,8 @@ export const COMMAND_WORDS = new PhraseTable<CommandWord>([
     `add, adding, ${WISHES}, i'd like, we'd like, i would like, we would like, i'd also like,
     we've got, i've got, we've also got, we have got, let's have, can i have, can i get, can we have,
     could i have, could i get, could we have, give me, give us, get me, there is, there are,
-    there is also, there are also, there should be, how about, what about, don't forget`,
+    there is also, there are also, there should be, how about, what about, next is, next up is, next thing is, the next thing is,
+    the next one is, don't forget`,
     { kind: 'add', certainty: 'certain' },
   ],
   [
@@ -59,6 +60,7 @@ export const COMMAND_WORDS = new PhraseTable<CommandWord>([
     change the name to`,
     { kind: 'name', certainty: 'certain' },
   ],
+  ['call', { kind: 'rename', certainty: 'ambiguous' }],
   ['change, turn, convert, change the type of', { kind: 'change', certainty: 'ambiguous' }],
   ['delete, remove, erase, get rid of', { kind: 'delete', certainty: 'certain' }],
   ['drop, take out, take away, scrap, discard', { kind: 'delete', certainty: 'ambiguous' }],

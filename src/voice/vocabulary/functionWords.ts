@@ -14,7 +14,7 @@ export const SPOKEN_PUNCTUATION = new PhraseTable([
 ]);
 
 const REQUESTS = `${combinePhrases('can, could, would, will, shall', 'you, we, i')}, let's, let us,
-  let me, go ahead, i think, i guess, we should, you should, you can, we can, we will, we'll, i'll,
+  let me, go ahead, i think, i'm thinking, i was thinking, i reckon, i guess, we should, you should, you can, we can, we will, we'll, i'll,
   ${combinePhrases(
     `i want, we want, i need, we need, we also need, i also need, i also want, i'd like, we'd like,
     i would like, we would like, i'd also like, i'm going, we're going, we have`,
@@ -54,7 +54,7 @@ export const DEFINITE_DETERMINERS = 'the, our, my, this, that, these, those';
 export const DETERMINERS = new PhraseTable([
   [`${DEFINITE_DETERMINERS}, a, an, another, one more, some, a few, a couple of, both`, 0],
   ['me a, me an, me another, like a, like an, in a, in an, the following, a single', 0],
-  ['a new, another new, the new, some new, the existing', 0],
+  ['a new, another new, the new, some new, the existing, the element, the box', 0],
   ...['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'].map(
     (word, index) =>
       [
@@ -69,6 +69,12 @@ export const DEFINITE_ARTICLES = createPhraseSet(DEFINITE_DETERMINERS);
 /** May stand between a determiner and a type. */
 export const TYPE_ADJECTIVES = createPhraseSet(
   'new, second, third, extra, additional, archimate, element of type',
+);
+
+/** Stands for the type that was stated before: "… and another called Shipping". */
+export const TYPE_SUBSTITUTES = createPhraseSet(
+  `another, another one, one, one more, a new one, the other, the other one, the first, the second,
+  the third, a second, a third, a second one, a third one`,
 );
 
 export const NAMING_MARKERS = createPhraseSet(

@@ -20,8 +20,11 @@ export interface Verb {
   isAmbiguous: boolean;
   /** Separates what is transferred from the other end: "sends orders to Billing". */
   prepositions: readonly string[];
-  /** True when the subject is what is transferred: "orders flow from Shop to Billing". */
-  isSubjectPayload?: boolean;
+  /**
+   * How the sentence differs from "subject verb object". `payloadFirst`: "orders flow from A to B".
+   * `reciprocal`: "A and B are connected". `rename`: "A is now called B".
+   */
+  construction?: 'payloadFirst' | 'reciprocal' | 'rename';
 }
 
 type Row = [phrases: string, meanings: Meaning[], prepositions?: string];
@@ -168,7 +171,16 @@ export const VERBS = new PhraseTable<Verb>([
   ]),
   [
     'flow from, flows from, go from, goes from, is sent from, are sent from',
-    { ...createVerb(FLOWS, 'thirdPerson'), isSubjectPayload: true },
+    { ...createVerb(FLOWS, 'thirdPerson'), construction: 'payloadFirst' },
+  ],
+  ['are connected, are linked', { ...createVerb(USUAL, 'base'), construction: 'reciprocal' }],
+  [
+    'are related, are associated',
+    { ...createVerb(ASSOCIATES, 'base'), construction: 'reciprocal' },
+  ],
+  [
+    combinePhrases('is, is now, should be', 'called, named, renamed, renamed to'),
+    { ...createVerb([], 'thirdPerson'), construction: 'rename' },
   ],
   ...conjugateRows(VERB_ROWS, false),
   ...conjugateRows(AMBIGUOUS_VERB_ROWS, true),

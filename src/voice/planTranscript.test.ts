@@ -1,0 +1,84 @@
+import { buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
+import { summarizePlan } from '../../test/support/planSummary';
+import { describeStep } from './describeStep';
+import { EXAMPLE_PHRASES } from './examplePhrases';
+import { planTranscript } from './planTranscript';
+
+const MODEL = buildModel({
+  elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor', Lead: 'DataObject' },
+  relationships: [
+    ['CRM', 'serving', 'Sales'],
+    ['CRM', 'access', 'Lead'],
+  ],
+});
+
+function describeLastStep(transcript: string) {
+  const step = planTranscript(MODEL, transcript, { tier: 'free' }).steps.at(-1);
+  return step && describeStep(step);
+}
+
+it('refuses a locked type on the free tier and builds the rest', () => {
+  expect(summarizePlan('add product Loan and node Atlas', MODEL, 'free')).toBe(
+    '!elementTypeLocked; Node:Atlas',
+  );
+});
+
+it('builds up to the free limit and reports the elements beyond it', () => {
+  expect(summarizePlan('add nodes Atlas and Zeus', buildModelOfSize(24), 'free')).toBe(
+    'Node:Atlas; !elementLimitReached',
+  );
+});
+
+it('does not take "it" for an earlier element when the last one was refused', () => {
+  expect(summarizePlan('add node Atlas add product Loan delete it', MODEL, 'free')).toBe(
+    'Node:Atlas; !elementTypeLocked; !noAntecedent',
+  );
+});
+
+it('refuses a name over 120 characters', () => {
+  expect(summarizePlan(`add node ${'x'.repeat(121)}`)).toBe('!textTooLong');
+});
+
+it('refuses a transcript over 4,000 characters', () => {
+  expect(summarizePlan('add node A. '.repeat(400))).toBe('!transcriptTooLong');
+});
+
+it('refuses a sentence that joins more than 100 pairs', () => {
+  const list = Array.from({ length: 11 }, (_, index) => `Element ${index + 1}`).join(', ');
+
+  expect(summarizePlan(`${list} serve ${list}`, buildModelOfSize(11))).toBe(
+    '!tooManyRelationships',
+  );
+});
+
+it('does not add a relationship twice', () => {
+  expect(summarizePlan('Sales uses CRM', MODEL)).toBe('=CRM >serving> Sales');
+});
+
+it.each(EXAMPLE_PHRASES)('builds the example "%s" on the free tier', (phrase) => {
+  expect(summarizePlan(phrase, buildModel(), 'free')).toMatch(/^[^!]+$/);
+});
+
+it.each([
+  ['delete CRM', 'Delete CRM', 'Also deletes 2 relationships'],
+  ['rename CRM to Hub', 'Rename CRM to Hub', 'Application component'],
+  ['CRM writes Lead', 'CRM writes Lead', 'Access'],
+  ['add product Loan', '“Loan”', 'Product is a Pro element. The free tier has the core palette.'],
+  [
+    'Lead accesses CRM',
+    '“Lead accesses CRM”',
+    "Access isn't valid between these two. It is valid in the other direction.",
+  ],
+  [
+    'CRM serves Presales',
+    '“CRM serves Presales”',
+    'There is no element called “Presales”. Did you mean “Sales”?',
+  ],
+  [
+    'add role Sales. Delete Sales.',
+    '“Delete Sales”',
+    'More than one element matches “Sales”. Say which type: business actor or business role.',
+  ],
+])('previews "%s" in plain words', (transcript, title, detail) => {
+  expect(describeLastStep(transcript)).toEqual({ title, detail });
+});
