@@ -8,7 +8,7 @@ export const DEFAULT_VIEW_NAME = 'Main view';
 export const DEFAULT_GRID_SIZE = 20;
 
 export const ELEMENT_SIZE: Size = { width: 140, height: 60 };
-export const JUNCTION_SIZE: Size = { width: 20, height: 20 };
+const JUNCTION_SIZE: Size = { width: 20, height: 20 };
 export const GROUP_SIZE: Size = { width: 360, height: 200 };
 export const NOTE_SIZE: Size = { width: 180, height: 80 };
 

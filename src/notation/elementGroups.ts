@@ -21,11 +21,7 @@ export const BUSINESS_BEHAVIOR: readonly ElementType[] = [
   'BusinessEvent',
   'BusinessService',
 ];
-export const BUSINESS_PASSIVE: readonly ElementType[] = [
-  'BusinessObject',
-  'Contract',
-  'Representation',
-];
+const BUSINESS_PASSIVE: readonly ElementType[] = ['BusinessObject', 'Contract', 'Representation'];
 export const APPLICATION_PERFORMERS: readonly ElementType[] = [
   'ApplicationComponent',
   'ApplicationCollaboration',
@@ -57,11 +53,7 @@ export const TECHNOLOGY_BEHAVIOR: readonly ElementType[] = [
   'TechnologyEvent',
   'TechnologyService',
 ];
-export const NETWORKS: readonly ElementType[] = [
-  'Path',
-  'CommunicationNetwork',
-  'DistributionNetwork',
-];
+const NETWORKS: readonly ElementType[] = ['Path', 'CommunicationNetwork', 'DistributionNetwork'];
 export const INTERFACES: readonly ElementType[] = [
   'BusinessInterface',
   'ApplicationInterface',
@@ -111,11 +103,4 @@ export const MOTIVATION: readonly ElementType[] = [
   ...INTENTIONS,
   'Meaning',
   'Value',
-];
-export const IMPLEMENTATION: readonly ElementType[] = [
-  'WorkPackage',
-  'Deliverable',
-  'ImplementationEvent',
-  'Plateau',
-  'Gap',
 ];

@@ -1,0 +1,123 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { DEFAULT_SKILL_PACK } from '../../src/agents/bundledPacks';
+import type { Chat } from '../../src/agents/chat';
+import { importModel } from '../../src/exchange/importModel';
+import { applyCommands } from '../../src/model/applyCommands';
+import { createId } from '../../src/model/ids';
+import { getFirstView } from '../../src/model/queries';
+import type { Model } from '../../src/model/records';
+import { getKeyRef } from '../../src/storage/apiKeyRepository';
+import { saveCanvas } from '../../src/storage/canvasRepository';
+import { saveChat } from '../../src/storage/chatRepository';
+import { createDatabase } from '../../src/storage/database';
+import { MIGRATIONS } from '../../src/storage/migrations';
+import { writeProviderConfigs } from '../../src/storage/providerRepository';
+import { saveSkillPack } from '../../src/storage/skillPackRepository';
+import { FIXTURE_DIRECTORY, readDatabaseAsJson } from '../../test/support/databaseContent';
+import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
+import { createSampleModel } from '../sampleModel';
+
+/** Adds an element to the sample model as an agent would, and returns the chat that records it. */
+function createModelWithChat(createdAt: number): { model: Model; chat: Chat } {
+  const sample = createSampleModel();
+  const { model, diff } = applyCommands(
+    sample,
+    [
+      {
+        type: 'createElement',
+        id: createId(),
+        elementType: 'ApplicationComponent',
+        fields: { name: 'CRM' },
+      },
+      { type: 'updateView', id: getFirstView(sample).id, fields: { colorPropertyName: 'Owner' } },
+    ],
+    'pro',
+  );
+  const session = {
+    id: createId(),
+    canvasId: model.canvas.id,
+    mode: 'single',
+    skillPackId: DEFAULT_SKILL_PACK.id,
+    createdAt,
+  } as const;
+  const common = { sessionId: session.id, status: 'done', createdAt } as const;
+  const toolCall = {
+    title: 'Created 1 element',
+    detail: 'CRM',
+    diff,
+    stepId: createId(),
+    isUndone: false,
+  };
+  const messages = [
+    { ...common, id: createId(), role: 'user', text: 'Add a CRM.' },
+    {
+      ...common,
+      id: createId(),
+      role: 'tool',
+      agentRole: 'Enterprise architect',
+      text: '',
+      toolCall,
+    },
+    {
+      ...common,
+      id: createId(),
+      role: 'agent',
+      text: '',
+      status: 'failed',
+      failure: { code: 'timeout' },
+    },
+  ] as const;
+  return { model, chat: { session, messages } };
+}
+
+/** Writes a database of the current version through the app's repositories, and beside it its content. */
+async function writeFixture(): Promise<void> {
+  const imported = importModel(readFileSync('dev/fixtures/harbour.xml'));
+  if (imported.code === 'refused') throw new Error('dev/fixtures/harbour.xml was refused');
+  const now = Date.now();
+  const { model, chat } = createModelWithChat(now);
+  const connection = await openSqlJsConnection();
+  const database = createDatabase(async () => connection);
+
+  for (const saved of [imported.model, model]) {
+    const { id, name } = saved.canvas;
+    await saveCanvas(
+      database,
+      {
+        id,
+        name,
+        elementCount: saved.elements.size,
+        activeViewId: getFirstView(saved).id,
+        createdAt: now,
+        updatedAt: now,
+      },
+      saved,
+    );
+  }
+  await saveChat(database, chat);
+  await saveSkillPack(database, {
+    ...DEFAULT_SKILL_PACK,
+    id: createId(),
+    name: 'House style',
+    agents: DEFAULT_SKILL_PACK.agents.slice(0, 1),
+    bundled: false,
+  });
+  await writeProviderConfigs(database, [
+    {
+      id: createId(),
+      kind: 'ollama',
+      model: 'qwen3:8b',
+      baseUrl: 'http://localhost:11434',
+      keyRef: getKeyRef('ollama'),
+      active: true,
+    },
+  ]);
+
+  // The flag fails on an existing file: a released fixture is never replaced.
+  const outputStem = `${FIXTURE_DIRECTORY}/version-${MIGRATIONS.length}`;
+  writeFileSync(`${outputStem}.json`, await readDatabaseAsJson(database), { flag: 'wx' });
+  writeFileSync(`${outputStem}.db`, connection.exportBytes(), { flag: 'wx' });
+}
+
+void writeFixture();
