@@ -3,6 +3,7 @@ import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import type { Services } from '../src/services/services';
+import { suppressEmulatedClicks } from './suppressEmulatedClicks';
 
 /** Native modules fail at import in a browser, so each platform loads only its own services. */
 async function loadPlatformServices(): Promise<Services> {
@@ -10,6 +11,7 @@ async function loadPlatformServices(): Promise<Services> {
     return (await import('../src/device/deviceServices')).createDeviceServices();
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
+  suppressEmulatedClicks();
   return (await import('./services/browserServices')).createBrowserServices();
 }
 
