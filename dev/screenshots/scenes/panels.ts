@@ -61,6 +61,7 @@ export default [
       }
       await selectRecords(app, ['Portal-node']);
       await app.tapLabel('Change type');
+      await app.getByLabel('Cancel').waitFor();
       await app.getByLabel('Search elements').fill('goal');
       await app.tapLabel('Goal');
       await app.waitForText('Change to goal?');

@@ -70,7 +70,7 @@ export function FillColorSection({ nodes }: { nodes: readonly ViewNode[] }) {
       </View>
       {colorPropertyName !== undefined && nodes.some((node) => node.kind === 'element') && (
         <AppText variant="caption" color="mutedText">
-          This view is coloured by {colorPropertyName}, which comes before a fill colour.
+          An element with a value for {colorPropertyName} shows that colour instead.
         </AppText>
       )}
     </Section>

@@ -27,7 +27,7 @@ export function InspectorLayout({ title, detail, tile, onClose, children }: Insp
   );
 }
 
-/** The notation's short definition. It rests at the foot of a panel that has room to spare. */
+/** The notation's short definition. */
 export function Definition({ text }: { text: string }) {
   const styles = useStyles();
   return (
@@ -42,13 +42,11 @@ export function Definition({ text }: { text: string }) {
 const useStyles = createStyleHook((colors) => ({
   panel: { flex: 1 },
   content: {
-    flexGrow: 1,
     gap: SPACING.lg,
     padding: SPACING.lg,
     paddingTop: SPACING.xs,
   },
   definition: {
-    marginTop: 'auto',
     padding: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.insetBackground,

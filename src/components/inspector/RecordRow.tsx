@@ -28,7 +28,7 @@ export function RecordRow({ recordId, detail, revealId = recordId }: RecordRowPr
         <AppText variant="emphasis" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" color="mutedText" numberOfLines={1}>
+        <AppText variant="caption" color="mutedText" numberOfLines={2}>
           {detail ?? typeLabel}
         </AppText>
       </View>

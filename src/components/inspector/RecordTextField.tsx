@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
@@ -10,12 +11,15 @@ import { useRecordText } from './useRecordText';
 
 /** A longer text scrolls inside the field, so that the caret stays above the keyboard. */
 const MAX_INPUT_HEIGHT = 220;
+/** The characters that fit on one line of the narrowest panel. */
+const LINE_LENGTH = 32;
 
 interface RecordTextFieldProps {
   recordId: string;
   field: TextFieldName;
   label: string;
   placeholder?: string;
+  /** Whether Return adds a line instead of ending the edit. */
   isMultiline?: boolean;
 }
 
@@ -31,6 +35,8 @@ export function RecordTextField({
     recordId,
     field,
   );
+  // Decided once, because a change of `multiline` replaces the native input and drops its focus.
+  const [isWrapped] = useState(isMultiline || text.length > LINE_LENGTH || text.includes('\n'));
   return (
     <View style={styles.field}>
       <TextField
@@ -39,7 +45,8 @@ export function RecordTextField({
         placeholder={isReadOnly ? undefined : placeholder}
         hint={isReadOnly ? undefined : getLengthHint(text.length, limit)}
         maxLength={maxLength}
-        multiline={isMultiline}
+        multiline={isWrapped}
+        submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
         readOnly={isReadOnly}
         returnKeyType={isMultiline ? 'default' : 'done'}
         onChangeText={changeText}

@@ -89,6 +89,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs + 2,
   },
   texts: { flex: 1 },

@@ -51,7 +51,12 @@ export function ViewsPanel({ onClose, onShowDetails }: ViewsPanelProps) {
         detail={`${formatCount(viewCount, 'view')} · ${formatCount(elementCount, 'element')}`}
         trailing={
           !isReadOnly && (
-            <IconButton icon="add" label="New view" color="accent" onPress={createView} />
+            <IconButton
+              icon="add"
+              label="New view"
+              color="accent"
+              onPress={() => void createView()}
+            />
           )
         }
         onClose={onClose}

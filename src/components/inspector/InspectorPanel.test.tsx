@@ -1,0 +1,194 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createReviewModel } from '../../../dev/reviewModel';
+import { pressLabel } from '../../../test/support/renderApp';
+import { renderReviewModel } from '../../../test/support/renderReviewModel';
+
+async function renderSelection(...ids: string[]) {
+  const app = await renderReviewModel();
+  await app.selectRecords(...ids);
+  return app;
+}
+
+/** Sends one change event per text, as typing does. */
+async function typeTexts(label: string, ...texts: string[]): Promise<void> {
+  const input = await screen.findByLabelText(label);
+  for (const text of texts) await act(async () => fireEvent.changeText(input, text));
+}
+
+describe('a text field', () => {
+  it('makes one undo step of an edit, and shows the undone text', async () => {
+    await renderSelection('Portal-node');
+    await typeTexts('Name', 'W', 'We', 'Web');
+
+    await pressLabel('Undo');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Portal');
+  });
+
+  it('starts another undo step after it loses the focus', async () => {
+    await renderSelection('Portal-node');
+    await typeTexts('Name', 'Web');
+    fireEvent(screen.getByLabelText('Name'), 'blur', { nativeEvent: {} });
+    await typeTexts('Name', 'Web shop');
+
+    await pressLabel('Undo');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Web');
+  });
+
+  it('keeps typed text when the selection changes before it loses the focus', async () => {
+    const { getModel, selectRecords } = await renderSelection('Portal-node');
+    await typeTexts('Description', 'Takes claims');
+
+    await selectRecords('Ledger-node');
+
+    expect(getModel().elements.get('Portal')?.description).toBe('Takes claims');
+  });
+
+  it('keeps a trailing space while the name is typed', async () => {
+    await renderSelection('Portal-node');
+
+    await typeTexts('Name', 'Web ');
+
+    expect(screen.getByLabelText('Name').props.value).toBe('Web ');
+  });
+
+  it("reverts a blank name to the type's label", async () => {
+    await renderSelection('Portal-node');
+    await typeTexts('Name', '');
+
+    fireEvent(screen.getByLabelText('Name'), 'blur', { nativeEvent: {} });
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Application component');
+  });
+
+  it('does not cut imported text at the limit', async () => {
+    const model = createReviewModel();
+    const canvas = { ...model.canvas, description: 'x'.repeat(5000) };
+    await renderReviewModel({ ...model, canvas });
+
+    expect(await screen.findByLabelText('Canvas description')).toHaveProp('maxLength', 5000);
+  });
+
+  it('shows the other languages of a text', async () => {
+    await renderSelection('Settlement-node');
+
+    expect(await screen.findByText('Abrechnungsdienst')).toBeOnTheScreen();
+  });
+
+  it('is not editable on a read-only canvas', async () => {
+    const { editor } = await renderSelection('Portal-node');
+
+    await act(async () => editor.setState({ isReadOnly: true }));
+
+    expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true);
+  });
+});
+
+describe('an element', () => {
+  it('leads to its node in another view', async () => {
+    const { editor } = await renderSelection('Ledger-node');
+
+    await pressLabel('Hosting, 2 elements');
+
+    expect(editor.getState()).toMatchObject({
+      activeViewId: 'hosting',
+      selectedIds: ['Ledger-hosting'],
+    });
+  });
+
+  it('gets a relationship without the canvas', async () => {
+    const { selectRecords } = await renderSelection('Ledger-node');
+
+    await pressLabel('Add relationship');
+    await pressLabel('Claim, Data object');
+    await pressLabel(/^Access, /);
+    await selectRecords('Ledger-node');
+
+    expect(screen.getByLabelText('Accesses Claim')).toBeOnTheScreen();
+  });
+
+  it('gets a property from the suggestions', async () => {
+    const { getModel } = await renderSelection('Claim-node');
+
+    for (const label of ['Add property', 'Use Status', 'Use Live', 'Add']) await pressLabel(label);
+
+    expect(getModel().elements.get('Claim')?.properties).toEqual([
+      { name: 'Status', value: 'Live' },
+    ]);
+  });
+
+  it('refuses a property without a name', async () => {
+    await renderSelection('Claim-node');
+
+    await pressLabel('Add property');
+    await pressLabel('Add');
+
+    expect(screen.getByText('Enter a name for the property.')).toBeOnTheScreen();
+  });
+
+  it('keeps its type when the warning about its relationships is cancelled', async () => {
+    const { getModel } = await renderSelection('Portal-node');
+    await pressLabel('Change type');
+    await pressLabel('Data object');
+    await screen.findByText('Change to data object?');
+
+    await pressLabel('Cancel');
+
+    expect(getModel().elements.get('Portal')?.type).toBe('ApplicationComponent');
+  });
+
+  it('stays in the model when it is removed from the view', async () => {
+    const { getModel } = await renderSelection('Portal-node');
+
+    await pressLabel('Remove from view');
+
+    expect([getModel().elements.has('Portal'), getModel().nodes.has('Portal-node')]).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
+describe('a relationship', () => {
+  it.each([
+    ['Portal-access-Claim', ['Access type: Unspecified', 'Read'], { accessType: 'read' }],
+    [
+      'Handle claim-influence-Fast payout',
+      ['Strength: Unspecified', 'Strongly positive (++)'],
+      { influenceModifier: '++' },
+    ],
+  ])('%s changes its attribute through %j', async (id, labels, expected) => {
+    const { getModel } = await renderSelection(`${id}-connection`);
+
+    for (const label of labels) await pressLabel(label);
+
+    expect(getModel().relationships.get(id)).toMatchObject(expected);
+  });
+
+  it('has a notice when the table forbids it', async () => {
+    await renderSelection('Claim-association-Settlement-connection');
+
+    expect(await screen.findByText('Not valid in ArchiMate')).toBeOnTheScreen();
+  });
+});
+
+it('fills several nodes at once', async () => {
+  const { getModel } = await renderSelection('Portal-node', 'note');
+
+  await pressLabel('Blue fill');
+
+  const hexes = ['Portal-node', 'note'].map(
+    (id) => getModel().nodes.get(id)?.style?.fillColor?.hex,
+  );
+  expect(hexes).toEqual(['#7db8ff', '#7db8ff']);
+});
+
+it('leads from a view reference to its view', async () => {
+  const { editor } = await renderSelection('reference');
+
+  await pressLabel('Hosting, Open view');
+
+  expect(editor.getState().activeViewId).toBe('hosting');
+});

@@ -1,0 +1,103 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressLabel } from '../../../test/support/renderApp';
+import { renderReviewModel } from '../../../test/support/renderReviewModel';
+import { getSortedViews } from '../../model/queries';
+
+async function renderAndPress(...labels: (string | RegExp)[]) {
+  const app = await renderReviewModel();
+  for (const label of labels) await pressLabel(label);
+  return {
+    ...app,
+    getViewNames: () => getSortedViews(app.getModel()).map(({ name }) => name),
+  };
+}
+
+async function enterText(label: string, text: string): Promise<void> {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+describe('the view list', () => {
+  it('opens a new view', async () => {
+    const { editor, getModel } = await renderAndPress('Views', 'New view');
+
+    await enterText('View name', 'Roadmap');
+    await pressLabel('Create');
+
+    expect(getModel().views.get(editor.getState().activeViewId)?.name).toBe('Roadmap');
+  });
+
+  it('renames a view', async () => {
+    const { getViewNames } = await renderAndPress('Views', 'Actions for view Hosting', 'Rename');
+
+    await enterText('View name', 'Cloud');
+    await pressLabel('Rename');
+
+    expect(getViewNames()).toEqual(['Main view', 'Cloud', 'Target state']);
+  });
+
+  it('duplicates a view', async () => {
+    const { getViewNames } = await renderAndPress('Views', 'Actions for view Hosting', 'Duplicate');
+
+    expect(getViewNames()).toEqual(['Main view', 'Hosting', 'Target state', 'Hosting copy']);
+  });
+
+  it('deletes a view after a confirmation', async () => {
+    const { getViewNames } = await renderAndPress('Views', 'Actions for view Hosting', 'Delete');
+
+    await pressLabel('Delete view');
+
+    expect(getViewNames()).toEqual(['Main view', 'Target state']);
+  });
+});
+
+it('puts an element from the outline on the view with its relationships', async () => {
+  const { editor, getModel } = await renderAndPress('Views', 'Outline');
+
+  await pressLabel('Add Mainframe to this view');
+
+  expect([...getModel().connections.values()]).toContainEqual(
+    expect.objectContaining({
+      viewId: editor.getState().activeViewId,
+      relationshipId: 'Mainframe-serving-Ledger',
+    }),
+  );
+});
+
+describe('find', () => {
+  it('jumps to a result in another view', async () => {
+    const { editor } = await renderAndPress('Find');
+
+    await enterText('Name, type or description', 'mainframe');
+    await pressLabel('Mainframe, Node, Hosting');
+
+    expect(editor.getState()).toMatchObject({
+      activeViewId: 'hosting',
+      selectedIds: ['Mainframe-hosting'],
+    });
+  });
+
+  it('opens the inspector for a result that no view shows', async () => {
+    await renderAndPress('Find');
+
+    await enterText('Name, type or description', 'archive');
+    await pressLabel('Archive, Node, Not in any view');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Archive');
+  });
+});
+
+describe('a finding', () => {
+  it('leads to its record', async () => {
+    const { editor } = await renderAndPress('Model checks', /^Show: “Claim accesses/);
+
+    expect(editor.getState().selectedIds).toEqual(['Claim-association-Settlement-connection']);
+  });
+
+  it('goes away after its fix', async () => {
+    await renderAndPress('Model checks', 'Reverse it');
+
+    expect(await screen.findByText('2 issues in all views')).toBeOnTheScreen();
+  });
+});

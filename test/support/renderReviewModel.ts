@@ -1,0 +1,15 @@
+import { act } from '@testing-library/react-native';
+
+import { createReviewModel } from '../../dev/reviewModel';
+import { renderApp } from './renderApp';
+
+/** Opens the review model on Pro, in landscape, where the inspector is docked from the start. */
+export async function renderReviewModel(model = createReviewModel()) {
+  const app = await renderApp({ tier: 'pro' });
+  const editor = await app.openModel(model);
+  return {
+    editor,
+    getModel: () => editor.getState().model,
+    selectRecords: (...ids: string[]) => act(async () => editor.getState().setSelection(ids)),
+  };
+}
