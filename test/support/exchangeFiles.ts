@@ -3,11 +3,14 @@ import path from 'node:path';
 
 import { importModel, type ImportOptions } from '../../src/exchange/importModel';
 import { formatNotice } from '../../src/exchange/report';
+import type { Model } from '../../src/model/records';
 import type { IncomingFile } from '../../src/services/files';
+import { buildModel } from './modelBuilder';
 
-export const HARBOUR_PATH = path.join(__dirname, '../../dev/fixtures/harbour.xml');
+const HARBOUR_PATH = path.join(__dirname, '../../dev/fixtures/harbour.xml');
 /** Two views, and one of everything that the exchange format can hold, as Lintel exports it. */
 export const HARBOUR_XML = readFileSync(HARBOUR_PATH, 'utf8');
+export const NATIVE_HARBOUR_XML = readFileSync(HARBOUR_PATH.replace(/xml$/, 'archimate'), 'utf8');
 
 const XSI_DECLARATION = 'xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"';
 
@@ -62,4 +65,28 @@ export function createIncomingFile(content: string, name = 'model.xml'): Incomin
   return { name, readBytes: async () => Buffer.from(content) };
 }
 
-export const NATIVE_HARBOUR_XML = readFileSync(HARBOUR_PATH.replace(/xml$/, 'archimate'), 'utf8');
+/** Five elements and four relationships. One position is negative, which the format cannot hold. */
+export function buildChainModel(): Model {
+  return buildModel({
+    name: 'Orders',
+    elements: {
+      Clerk: { type: 'BusinessActor', x: -120, y: -40 },
+      Ordering: { type: 'BusinessProcess', x: 140, y: -40 },
+      Shop: { type: 'ApplicationComponent', x: 140, y: 120 },
+      Order: { type: 'DataObject', x: 400, y: 120 },
+      Server: { type: 'Node', x: 140, y: 280 },
+    },
+    relationships: [
+      ['Clerk', 'assignment', 'Ordering'],
+      ['Shop', 'serving', 'Ordering'],
+      ['Shop', 'access', 'Order'],
+      ['Server', 'serving', 'Shop'],
+    ],
+  });
+}
+
+export function getPositionsByName({ nodes, elements }: Model) {
+  return Object.fromEntries(
+    [...nodes.values()].map(({ elementId, x, y }) => [elements.get(elementId).name, [x, y]]),
+  );
+}

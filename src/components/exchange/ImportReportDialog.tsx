@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ImportReport } from '../../exchange/report';
@@ -6,7 +7,7 @@ import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
+import { Card, Divider } from '../ui/Card';
 import { Dialog, DialogActions } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { ImportNoticeRow } from './ImportNoticeRow';
@@ -46,10 +47,7 @@ export function ImportReportDialog({
   const { notices } = report;
   const isComplete = notices.every(({ outcome }) => outcome !== 'omitted');
   return (
-    <Dialog
-      title={isComplete ? 'Model imported' : 'Model imported, with parts left out'}
-      onCancel={onClose}
-    >
+    <Dialog title={isComplete ? 'Model imported' : 'Model partly imported'} onCancel={onClose}>
       <AppText color="mutedText" numberOfLines={2}>
         {canvasName}
       </AppText>
@@ -64,13 +62,20 @@ export function ImportReportDialog({
           <AppText style={styles.fill}>Everything in the file was kept.</AppText>
         </View>
       ) : (
-        <ScrollView nestedScrollEnabled style={{ maxHeight: height * NOTICE_HEIGHT_FRACTION }}>
-          <RowGroup>
-            {notices.map((notice) => (
-              <ImportNoticeRow key={notice.code} notice={notice} />
+        <Card>
+          <ScrollView
+            nestedScrollEnabled
+            persistentScrollbar
+            style={{ maxHeight: height * NOTICE_HEIGHT_FRACTION }}
+          >
+            {notices.map((notice, index) => (
+              <Fragment key={notice.code}>
+                {index > 0 && <Divider />}
+                <ImportNoticeRow notice={notice} />
+              </Fragment>
             ))}
-          </RowGroup>
-        </ScrollView>
+          </ScrollView>
+        </Card>
       )}
       <DialogActions>
         <Button label="Close" onPress={onClose} />

@@ -1,0 +1,95 @@
+import { expect } from 'expect';
+
+import { createCanvasDriver } from '../../dev/browser/canvasDriver';
+import {
+  openInspector,
+  openModel,
+  tapToolbarAction,
+  waitForEditor,
+} from '../../dev/browser/editorDriver';
+import { exportOpenCanvas, importAndOpen, pickImportFile } from '../../dev/browser/exchangeDriver';
+import { openFind, openViews, waitForPanel } from '../../dev/browser/panelDriver';
+import { exportModel } from '../../src/exchange/exportModel';
+import { buildChainModel, getPositionsByName, HARBOUR_XML } from '../support/exchangeFiles';
+import { buildModelOfSize } from '../support/modelBuilder';
+import { testApp, waitUntil } from './support/appTest';
+
+testApp(
+  'check 6: an export imports as a canvas with the same records and positions',
+  { tier: 'pro' },
+  async (app) => {
+    const original = buildChainModel();
+    await openModel(app, original);
+    const { content } = await exportOpenCanvas(app);
+    await app.tapLabel('Back');
+
+    await importAndOpen(app, content);
+
+    const imported = await app.readModel();
+    expect(imported.canvas.id).not.toBe(original.canvas.id);
+    expect([imported.elements.size, imported.relationships.size]).toEqual([5, 4]);
+    expect(getPositionsByName(imported)).toEqual(getPositionsByName(original));
+  },
+);
+
+testApp(
+  'an imported model is edited by touch, survives a reload and exports with only that change',
+  { isMenuHidden: false },
+  async (app) => {
+    await app.tapLabel('Dev menu');
+    await app.tapLabel('Pro');
+    await app.tapLabel('Done');
+    await importAndOpen(app, HARBOUR_XML);
+    await openViews(app);
+    await app.tapLabel('Open view Hosting');
+    await app.tapLabel('Close panel');
+
+    await createCanvasDriver(app).dragNode('Berth planner', { x: 210, y: 0 });
+    await waitUntil(async () =>
+      expect((await app.readModel()).nodes.get('planner-2')?.x).toBe(280),
+    );
+    await tapToolbarAction(app, 'Save');
+    await app.waitForText('Canvas saved');
+    await app.reload();
+    await app.tapLabel('Open Harbour');
+    await waitForEditor(app);
+
+    expect(await exportOpenCanvas(app)).toEqual({
+      name: 'Harbour.xml',
+      content: HARBOUR_XML.replace('x="70" y="20"', 'x="280" y="20"'),
+    });
+  },
+);
+
+testApp(
+  'one element of an imported model is found, renamed and exported on a phone',
+  { tier: 'pro', size: 'phone' },
+  async (app) => {
+    await importAndOpen(app, HARBOUR_XML);
+    await openFind(app, 'database');
+    await app.tapLabel('Database, System software, Hosting');
+    await openInspector(app);
+    await waitForPanel(app, 'Database');
+
+    await app.tapLabel('Name');
+    await app.page.keyboard.press('End');
+    await app.page.keyboard.type(' cluster');
+    await app.tapLabel('Close panel');
+
+    expect((await exportOpenCanvas(app)).content).toBe(
+      HARBOUR_XML.replace('>Database<', '>Database cluster<'),
+    );
+  },
+);
+
+testApp(
+  'the free tier says how many elements exceed 25, and adds no canvas',
+  { tier: 'free' },
+  async (app) => {
+    await pickImportFile(app, 'large.xml', exportModel(buildModelOfSize(28)));
+
+    await app.waitForText('This model is 3 elements over the limit of 25.');
+    await app.tapLabel('Close');
+    await app.waitForText('No canvases yet');
+  },
+);
