@@ -3,7 +3,7 @@ import type { ISkiaViewApi } from '@shopify/react-native-skia';
 import { formatFileName } from '../../src/services/fileName';
 import type { Services } from '../../src/services/services';
 
-declare const SkiaViewApi: ISkiaViewApi;
+declare const SkiaViewApi: ISkiaViewApi & { views: Record<string, unknown> };
 
 const PRINT_FRAME_ID = 'lintel-print-frame';
 
@@ -35,9 +35,10 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
 
   screenCapture: {
     // react-native-view-shot sees a WebGL canvas as blank, so Skia takes the snapshot.
-    async captureView(viewRef) {
-      const nativeId = (viewRef.current as HTMLElement).querySelector('canvas')?.parentElement?.id;
-      if (!nativeId) throw new Error('viewRef contains no Skia canvas');
+    async captureView() {
+      // The app mounts one Skia view at a time, so the last one registered is the open canvas.
+      const nativeId = Object.keys(SkiaViewApi.views).at(-1);
+      if (!nativeId) throw new Error('no Skia view is mounted');
       const image = await SkiaViewApi.makeImageSnapshotAsync(Number(nativeId));
       const png = image.encodeToBytes();
       image.dispose();

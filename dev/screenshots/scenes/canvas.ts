@@ -11,11 +11,11 @@ export default [
     async run(app, captureState) {
       const canvas = createCanvasDriver(app);
       await openModel(app, createSampleModel());
-      await canvas.tapNode('Billing');
-      await captureState('node-selected');
-
       await canvas.tapConnection('Cloud cluster', 'Billing');
       await captureState('connector-selected');
+
+      await canvas.tapNode('Billing');
+      await captureState('node-selected');
 
       const start = await canvas.getNodePoint('Order intake');
       const end = await canvas.getNodePoint('Order intake', { x: -220, y: 0 });

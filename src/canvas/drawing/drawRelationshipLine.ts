@@ -5,7 +5,7 @@ import type { RelationshipNotation } from '../scene/shapes';
 import type { Painter, Stroke } from './painter';
 
 /** In stroke widths. The round caps add one width to each dash. */
-const DASH_PATTERNS = { solid: undefined, dashed: [3.6, 3.4], dotted: [0.3, 2.7] };
+const DASH_PATTERNS = { solid: undefined, dashed: [3.6, 3.4], dotted: [0.7, 2.5] };
 const DOT_RADIUS = 3.5;
 /** A shorter segment has no reliable direction for a marker. */
 const MIN_DIRECTION_LENGTH = 3;

@@ -62,6 +62,12 @@ describe('the green "+"', () => {
     expect(canvas.delegate.onConnectToEmpty.mock.calls).toEqual([['A-node', { x: 900, y: 600 }]]);
   });
 
+  it('moves to the left of a node at the right edge', () => {
+    const canvas = createCanvasHarness({ viewport: { x: -940, y: 0, zoom: 1 } });
+    canvas.editor.getState().setSelection(['A-node']);
+    expect(canvas.renderFrame()?.handles[0]?.point).toEqual({ x: 64, y: 130 });
+  });
+
   it('is absent on a read-only canvas', () => {
     const canvas = createCanvasHarness({ isReadOnly: true });
     canvas.tapAt(A_CENTER);

@@ -7,6 +7,7 @@ import type { GestureContext } from './gestureContext';
 // Distances are in surface points, so that handles keep their size at every zoom.
 export const SELECTION_MARGIN = 5;
 const CONNECT_HANDLE_DISTANCE = 36;
+const MIN_CONNECT_HANDLE_DISTANCE = 18;
 const HANDLE_REACH = MIN_TOUCH_SIZE / 2;
 const MIN_SEGMENT_LENGTH = 36;
 /** Inside the selected node, a handle reaches at most this fraction of the node's shorter side. */
@@ -25,12 +26,16 @@ export type Handle = { point: Point } & (
   | { kind: 'end'; shape: ConnectionShape; end: 'source' | 'target' }
 );
 
-/** To the right of the node, and pulled in where that would be out of sight. */
+/** To the right of the node, or else to its left, or else on it at the edge of `visibleBounds`. */
 export function getConnectHandlePoint(bounds: Bounds, zoom: number, visibleBounds: Bounds): Point {
-  const preferredX = bounds.x + bounds.width + CONNECT_HANDLE_DISTANCE / zoom;
-  const maxX = visibleBounds.x + visibleBounds.width - HANDLE_REACH / zoom;
-  const center = getCenter(bounds);
-  return { x: maxX > center.x ? Math.min(preferredX, maxX) : preferredX, y: center.y };
+  const reach = HANDLE_REACH / zoom;
+  const distance = CONNECT_HANDLE_DISTANCE / zoom;
+  const right = bounds.x + bounds.width;
+  const rightX = Math.min(right + distance, visibleBounds.x + visibleBounds.width - reach);
+  const leftX = bounds.x - distance;
+  const isFlipped =
+    rightX < right + MIN_CONNECT_HANDLE_DISTANCE / zoom && leftX - reach >= visibleBounds.x;
+  return { x: isFlipped ? leftX : rightX, y: getCenter(bounds).y };
 }
 
 function getNodeHandles(shape: NodeShape, { zoom, visibleBounds }: GestureContext): Handle[] {
