@@ -14,7 +14,7 @@ export function callTool(name: ToolName, toolArguments: object = {}): ScriptedCa
 }
 
 export function createElement(type: ElementType, name: string, description?: string): ScriptedCall {
-  return callTool('create_element', { type, name, description });
+  return callTool('create_element', { type, name, ...(description && { description }) });
 }
 
 export function createRelationship(

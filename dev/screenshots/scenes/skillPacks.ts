@@ -34,6 +34,8 @@ export default [
       await importSkillPack(app, 'review.json', JSON.stringify({ ...PACK, agents: [AGENT] }));
       await app.waitForText('Read this pack before you save it');
       await captureState('imported');
+      await app.getByLabel('Add agent').scrollIntoViewIfNeeded();
+      await captureState('editor-tools');
       await app.tapLabel('Save');
       await app.getByLabel('Edit').waitFor();
       await captureState('own');

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { isRunning, type Chat } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useSizeClass } from '../../hooks/useSizeClass';
 import type { MenuItem } from '../../stores/feedbackStore';
 import { selectSkillPack } from '../../stores/skillPackStore';
 import { createStyleHook } from '../../theme/theme';
@@ -19,7 +18,7 @@ const MODE_OPTIONS = [
   { value: 'multi', label: 'Multi' },
 ] as const;
 
-export function ChatHeader({ chat, onClose }: { chat: Chat; onClose(): void }) {
+export function ChatHeader({ chat, onClose }: { chat: Chat; onClose?: () => void }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { chats, skillPacks } = useStores();
@@ -27,8 +26,6 @@ export function ChatHeader({ chat, onClose }: { chat: Chat; onClose(): void }) {
   const { canvasId, mode, skillPackId } = chat.session;
   const pack = useStore(skillPacks, (state) => selectSkillPack(state, skillPackId));
   const { updateSession, clearMessages } = chats.getState();
-  // On a tablet the toolbar's AI button closes the panel, which leaves this row to the pack's name.
-  const hasCloseButton = useSizeClass() === 'phone';
 
   async function confirmClearing() {
     const isConfirmed = await requestConfirmation({
@@ -62,7 +59,7 @@ export function ChatHeader({ chat, onClose }: { chat: Chat; onClose(): void }) {
   ];
 
   return (
-    <View style={[styles.header, hasCloseButton && styles.closable]}>
+    <View style={[styles.header, onClose && styles.closable]}>
       <SegmentedControl
         label="Agent mode"
         options={MODE_OPTIONS}
@@ -77,7 +74,7 @@ export function ChatHeader({ chat, onClose }: { chat: Chat; onClose(): void }) {
         disabled={isRunning(chat)}
         style={styles.pack}
       />
-      {hasCloseButton && (
+      {onClose && (
         <IconButton
           icon="close-outline"
           label="Close panel"

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { isRunning, type Chat } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { SPACING } from '../../theme/tokens';
 import { ModelLoadProgress } from '../providers/ModelLoadProgress';
 import { Button } from '../ui/Button';
@@ -42,6 +43,7 @@ function LoadedChat({ chat, onClose }: PanelProps & { chat: Chat }) {
   const { chatData, providers } = useStores();
   const provider = useStore(providers, (state) => state.activeProvider);
   const hasSaveFailed = useChatEntry((entry) => entry.storageFailure === 'save');
+  const isInSheet = useSizeClass() === 'phone';
   const lastMessage = chat.messages.at(-1);
   const openProviders = () => navigation.navigate('AiProvider');
   const saveChat = () => void chatData.getState().saveChat(chat.session.canvasId);
@@ -58,9 +60,14 @@ function LoadedChat({ chat, onClose }: PanelProps & { chat: Chat }) {
 
   return (
     <View style={styles.fill}>
-      <ChatHeader chat={chat} onClose={onClose} />
+      {/* Docked, the toolbar's AI button closes the panel, which leaves the row to the pack's name. */}
+      <ChatHeader chat={chat} onClose={isInSheet ? onClose : undefined} />
       <View style={styles.fill}>
-        {lastMessage ? <MessageList chat={chat} /> : <ChatWelcome session={chat.session} />}
+        {lastMessage ? (
+          <MessageList chat={chat} onReveal={isInSheet ? onClose : undefined} />
+        ) : (
+          <ChatWelcome session={chat.session} />
+        )}
       </View>
       {hasSaveFailed && (
         <Notice

@@ -16,7 +16,7 @@ function isSameAgent(message: ChatMessage, previous: ChatMessage | undefined): b
   return previous?.status === 'done' && previous.agentRole === message.agentRole;
 }
 
-export function MessageList({ chat }: { chat: Chat }) {
+export function MessageList({ chat, onReveal }: { chat: Chat; onReveal?: () => void }) {
   const { messages } = chat;
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const scroll = useRef({ offset: 0, contentHeight: 0, isFollowing: true, requestIndex: -1 });
@@ -65,6 +65,7 @@ export function MessageList({ chat }: { chat: Chat }) {
       renderItem={({ item, index }) => (
         <MessageRow
           message={item}
+          onReveal={onReveal}
           isContinuation={isSameAgent(item, visibleMessages[index - 1])}
           isLast={index === visibleMessages.length - 1}
           isRunning={isRunning(chat) && startIndex + index > requestIndex}

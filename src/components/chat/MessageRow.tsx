@@ -18,9 +18,10 @@ interface MessageRowProps {
   isLast: boolean;
   /** True when the message belongs to the request that is being worked on. */
   isRunning: boolean;
+  onReveal?: () => void;
 }
 
-function AgentMessage({ message, isContinuation, isRunning }: MessageRowProps) {
+function AgentMessage({ message, isContinuation, isRunning, onReveal }: MessageRowProps) {
   const styles = useStyles();
   const { id, agentRole = '', text, toolCall, plan } = message;
   const color = useAgentLabelColor(agentRole);
@@ -33,7 +34,7 @@ function AgentMessage({ message, isContinuation, isRunning }: MessageRowProps) {
             {agentRole}
           </AppText>
         )}
-        {toolCall && <ToolCard messageId={id} batch={toolCall} />}
+        {toolCall && <ToolCard messageId={id} batch={toolCall} onReveal={onReveal} />}
         {plan && <PlanSteps plan={plan} isRunning={isRunning} />}
         {!toolCall && !plan && <MarkdownText text={text} />}
       </View>

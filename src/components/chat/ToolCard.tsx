@@ -11,7 +11,14 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-export function ToolCard({ messageId, batch }: { messageId: string; batch: AppliedBatch }) {
+interface ToolCardProps {
+  messageId: string;
+  batch: AppliedBatch;
+  /** Called when the card shows its changes on the canvas. */
+  onReveal?: () => void;
+}
+
+export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
   const styles = useStyles();
   const stores = useStores();
   const editor = useEditor();
@@ -19,6 +26,7 @@ export function ToolCard({ messageId, batch }: { messageId: string; batch: Appli
   const { title, detail, diff, isUndone } = batch;
 
   function revealChanges() {
+    onReveal?.();
     const { model, setActiveView, setSelection, requestReveal, revealRecord } = editor.getState();
     const items = [
       ...(diff?.nodes ?? []).flatMap(({ id }) => model.nodes.get(id) ?? []),

@@ -13,6 +13,7 @@ import { Page } from '../shell/Page';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card, Divider, RowGroup } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ToolList } from './ToolChips';
@@ -26,7 +27,7 @@ function AgentCard({ agent, isFirst }: { agent: Agent; isFirst: boolean }) {
         title={agent.role}
         detail={
           isFirst
-            ? `Answers in Single mode · ${teamPosition.toLowerCase()} in Multi mode`
+            ? `Answers in Single mode\n${teamPosition} in Multi mode`
             : `${teamPosition} in Multi mode`
         }
         leading={<AgentAvatar role={agent.role} size={36} />}
@@ -84,7 +85,22 @@ export function SkillPackDetailPage({
   }
 
   return (
-    <Page name="SkillPacks" title={pack.name} subtitle={pack.description} onBack={onBack}>
+    <Page
+      name="SkillPacks"
+      title={pack.name}
+      subtitle={pack.description}
+      onBack={onBack}
+      actions={
+        !pack.bundled && (
+          <IconButton
+            label="Delete skill pack"
+            icon="trash-outline"
+            color="error"
+            onPress={() => void deletePack()}
+          />
+        )
+      }
+    >
       <View style={styles.actions}>
         {!pack.bundled && (
           <Button
@@ -106,14 +122,6 @@ export function SkillPackDetailPage({
           icon="share-outline"
           onPress={() => void sharePack()}
         />
-        {!pack.bundled && (
-          <Button
-            label="Delete"
-            aria-label="Delete skill pack"
-            icon="trash-outline"
-            onPress={() => void deletePack()}
-          />
-        )}
       </View>
       <Section title="Agents">
         {pack.agents.map((agent, index) => (

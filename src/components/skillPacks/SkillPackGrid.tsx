@@ -37,7 +37,7 @@ export function SkillPackGrid({ packs, onOpen }: SkillPackGridProps) {
               <AppText variant="cardTitle" numberOfLines={2}>
                 {pack.name}
               </AppText>
-              <AppText color="mutedText" numberOfLines={2}>
+              <AppText color="mutedText" numberOfLines={3}>
                 {pack.description || pack.agents.map(({ role }) => role).join(', ')}
               </AppText>
             </View>
