@@ -57,6 +57,7 @@ export default [
       await app.getByLabel('Transcript').blur();
       await captureState('preview');
       await app.tapLabel('Build');
+      await app.getByText('Voice builder').waitFor({ state: 'detached' });
       await captureState('built');
     },
   },

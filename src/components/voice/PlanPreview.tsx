@@ -64,14 +64,22 @@ function StepList({ title, steps }: { title: string; steps: readonly PlanStep[] 
   );
 }
 
-/** What Build will leave out comes first, so that it is never below the fold. */
+const GROUP_TITLES = ['Will delete', "Won't build", 'Will build'] as const;
+
+function getGroupTitle({ kind }: PlanStep): (typeof GROUP_TITLES)[number] {
+  if (kind === 'deleteElement' || kind === 'deleteRelationship') return 'Will delete';
+  return kind === 'problem' ? "Won't build" : 'Will build';
+}
+
+/** Deletions and problems come first, so that they are seen without scrolling. */
 export function PlanPreview({ steps }: { steps: readonly PlanStep[] }) {
-  return (
-    <>
-      <StepList title="Won't build" steps={steps.filter(({ kind }) => kind === 'problem')} />
-      <StepList title="Will build" steps={steps.filter(({ kind }) => kind !== 'problem')} />
-    </>
-  );
+  return GROUP_TITLES.map((title) => (
+    <StepList
+      key={title}
+      title={title}
+      steps={steps.filter((step) => getGroupTitle(step) === title)}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

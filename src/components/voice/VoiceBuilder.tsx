@@ -16,8 +16,9 @@ import { useDictation, type Dictation } from './useDictation';
 import { useTranscript } from './useTranscript';
 import { useVoiceBuild, type VoiceBuildCallbacks } from './useVoiceBuild';
 
-/** Below this window height, and above the keyboard, the record button moves beside Build. */
+// In a low window, above the keyboard and under a long preview, the record button is beside Build.
 const MIN_SPACIOUS_HEIGHT = 620;
+const MAX_SPACIOUS_STEP_COUNT = 4;
 
 function getStatusText({ isListening, recognizer, failure }: Dictation): string {
   if (isListening) return recognizer?.audioRecipient ? 'Listening' : 'Listening on this device';
@@ -29,10 +30,15 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
   const [transcript, setTranscript] = useTranscript();
   const [isEditing, setIsEditing] = useState(false);
   const dictation = useDictation(transcript, setTranscript);
-  const { provider, steps, canBuild, buildTranscript } = useVoiceBuild(transcript, callbacks);
+  const { provider, steps, canBuild, isBuilding, startBuild } = useVoiceBuild(
+    transcript,
+    () => setTranscript(''),
+    callbacks,
+  );
   const { isListening, interimLength, refresh, abort } = dictation;
   const isCompact =
-    useWindowDimensions().height < MIN_SPACIOUS_HEIGHT || (isEditing && !isListening);
+    useWindowDimensions().height < MIN_SPACIOUS_HEIGHT ||
+    (!isListening && (isEditing || steps.length > MAX_SPACIOUS_STEP_COUNT));
 
   useEffect(() => void refresh(), [refresh]);
   useAppStateChange((appState) => appState === 'active' && void refresh());
@@ -96,11 +102,11 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
           variant="primary"
           label="Build"
           disabled={!canBuild}
+          isBusy={isBuilding}
           style={isCompact && styles.compactBuild}
           onPress={() => {
             abort();
-            buildTranscript();
-            setTranscript('');
+            startBuild();
           }}
         />
       </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
@@ -9,6 +9,9 @@ import { formatCount } from '../../model/wording';
 import { buildInEditor, planInEditor } from '../../stores/voiceBuild';
 import { describeStep } from '../../voice/describeStep';
 
+/** The sheet stays open this long, so that the second tap of a double tap lands on nothing below it. */
+const BUILD_DELAY_MS = 300;
+
 export interface VoiceBuildCallbacks {
   onClose(): void;
   /** Called after `onClose` when the transcript went to the chat. */
@@ -18,7 +21,11 @@ export interface VoiceBuildCallbacks {
 }
 
 /** The live preview of `transcript`, and Build: by the agent where there is one, else by the parser. */
-export function useVoiceBuild(transcript: string, callbacks: VoiceBuildCallbacks) {
+export function useVoiceBuild(
+  transcript: string,
+  clearTranscript: () => void,
+  callbacks: VoiceBuildCallbacks,
+) {
   const { providers, chats } = useStores();
   const { showToast } = useFeedback();
   const editor = useEditor();
@@ -28,7 +35,7 @@ export function useVoiceBuild(transcript: string, callbacks: VoiceBuildCallbacks
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const activeProvider = useStore(providers, (state) => state.activeProvider);
   const provider = tier === 'pro' ? activeProvider : undefined;
-  const hasBuilt = useRef(false);
+  const [isBuilding, setIsBuilding] = useState(false);
 
   const previewedText = useDeferredValue(provider ? '' : transcript);
   const { steps } = useMemo(
@@ -50,14 +57,25 @@ export function useVoiceBuild(transcript: string, callbacks: VoiceBuildCallbacks
     });
   }
 
-  function buildTranscript() {
-    if (hasBuilt.current) return;
-    hasBuilt.current = true;
+  const buildTranscript = useEffectEvent(() => {
     if (provider) void chats.getState().sendMessage(model.canvas.id, transcript.trim());
     else buildWithParser();
+    clearTranscript();
     callbacks.onClose();
     if (provider) callbacks.onSentToAgent();
-  }
+  });
 
-  return { provider, steps, canBuild: hasWork && !isReadOnly, buildTranscript };
+  useEffect(() => {
+    if (!isBuilding) return;
+    const timer = setTimeout(() => buildTranscript(), BUILD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isBuilding]);
+
+  return {
+    provider,
+    steps,
+    canBuild: hasWork && !isReadOnly,
+    isBuilding,
+    startBuild: () => setIsBuilding(true),
+  };
 }

@@ -1,10 +1,15 @@
 import type { Mention } from '../statement';
-import { isWord } from '../token';
+import { isWord, type Tokens } from '../token';
 import { DEFINITE_ARTICLES } from '../vocabulary/functionWords';
+import { HEAD_NOUNS } from '../vocabulary/nameWords';
 import { STRENGTH } from '../vocabulary/typeWords';
 import { hasDeterminer, hasExplicitType } from './mention';
 
-/** In "it serves Service Desk" the capital shows that the type word belongs to the name. */
+function endsCompound(tokens: Tokens): boolean {
+  return HEAD_NOUNS.matchAll(tokens) !== undefined && !tokens[0]?.isCapitalized;
+}
+
+/** In "it serves Service Desk" and "it reads the data lake" the type word belongs to the name. */
 export function dropAccidentalType(mention: Mention): Mention {
   const { tokens, phraseTokens, typeWord, typePosition } = mention;
   const isAccidental =
@@ -12,7 +17,7 @@ export function dropAccidentalType(mention: Mention): Mention {
     typeWord?.strength === STRENGTH.weak &&
     mention.nameTokens.length > 0 &&
     mention.nameTokens.length < phraseTokens.length &&
-    phraseTokens[0]?.isCapitalized &&
+    (phraseTokens[0]?.isCapitalized || endsCompound(mention.nameTokens)) &&
     (!hasExplicitType(mention) || DEFINITE_ARTICLES.matchAt(tokens, 0));
   return isAccidental ? { tokens, phraseTokens, nameTokens: phraseTokens } : mention;
 }

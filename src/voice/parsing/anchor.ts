@@ -20,7 +20,8 @@ export interface VerbAnchor extends Span {
   number: GrammaticalNumber;
   /** False for a participle without an auxiliary, which describes the words before it. */
   isFinite: boolean;
-  isNegated: boolean;
+  /** True for a negated verb, and for one that the vocabulary lacks. */
+  isUnsupported: boolean;
 }
 
 /** The command or verb of a clause. Each clause has at most one. */
@@ -30,4 +31,14 @@ export type Anchor = CommandAnchor | VerbAnchor;
 export interface OpenClause {
   startIndex: number;
   anchor?: Anchor;
+}
+
+/** Marks a clause as one that builds nothing. */
+export function createUnsupportedAnchor(startIndex: number, endIndex: number): CommandAnchor {
+  return {
+    kind: 'command',
+    word: { kind: 'unsupported', certainty: 'certain' },
+    startIndex,
+    endIndex,
+  };
 }

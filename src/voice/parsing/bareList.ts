@@ -22,7 +22,7 @@ function splitBefore(tokens: Tokens, isBoundary: (index: number) => boolean): To
 /** An acronym or an agent noun, which is usually a whole name: "CRM", "Buyer". */
 function isStandaloneWord(token: Token | undefined): boolean {
   if (!token) return false;
-  return !!PROPER_SPELLINGS.matchAll([token]) || /[a-z]{3}(er|or|ee|ant|ent)$/.test(token.key);
+  return !!PROPER_SPELLINGS.matchAll([token]) || /[a-z]{3}(er|or|ee|ant|ent)s?$/.test(token.key);
 }
 
 function isInsideCompound(tokens: Tokens, index: number): boolean {

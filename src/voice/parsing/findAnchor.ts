@@ -17,8 +17,7 @@ function matchAnchor(context: ScanContext, index: number): Anchor | undefined {
   const followsSubject =
     !clause.anchor && index > clause.startIndex && !followsPause(tokens, index);
   if (followsSubject) return verb;
-  const isFirst = index === clause.startIndex && verb.verb?.form === 'base';
-  return verb.endIndex > command.endIndex && !isFirst ? verb : command;
+  return verb.endIndex > command.endIndex ? verb : command;
 }
 
 /** The first command or verb after that of `clause`. Words inside a longer phrase are neither. */

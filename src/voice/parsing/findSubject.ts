@@ -2,6 +2,7 @@ import { getMentionName } from '../naming';
 import { getMentions, type Mention, type Statement } from '../statement';
 import { isWord, normalizeText, type Tokens } from '../token';
 import { RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
+import { RELATIONSHIP_NOUNS } from '../vocabulary/relationshipWords';
 import { STRENGTH } from '../vocabulary/typeWords';
 import type { OpenClause, VerbAnchor } from './anchor';
 import { skipLeadingDiscourse, trimTrailingDiscourse } from './discourse';
@@ -99,8 +100,7 @@ export function findSubjectIndex(
 ): number {
   const bodyIndex = clause.anchor?.endIndex ?? clause.startIndex;
   const body = tokens.slice(bodyIndex, verb.startIndex);
-  if (!clause.anchor && body.length <= MAX_SUBJECT_TOKEN_COUNT && isKnownList(body, names))
-    return bodyIndex;
+  if (!clause.anchor && isKnownList(body, names)) return bodyIndex;
   const lastIndex = body.findLastIndex(({ kind }) => kind !== 'comma');
   if (RELATIVE_PRONOUNS.matchAt(body, lastIndex)) return bodyIndex + lastIndex;
   if (isWord(body[lastIndex], 'and', 'but')) return verb.startIndex;
@@ -114,4 +114,24 @@ export function findSubjectIndex(
     if (score > best.score) best = { index, score };
   }
   return best.index;
+}
+
+/**
+ * True when the verb belongs to `clause` and states nothing itself: "don't let CRM serve Sales",
+ * "delete the app that serves Sales".
+ */
+export function isSubordinate(
+  tokens: Tokens,
+  { anchor }: OpenClause,
+  subjectIndex: number,
+  verb: VerbAnchor,
+): boolean {
+  if (anchor?.kind !== 'command') return false;
+  if (anchor.word.kind === 'unsupported') return !followsPause(tokens, subjectIndex);
+  const hasOwnSubject =
+    subjectIndex > anchor.endIndex &&
+    subjectIndex < verb.startIndex &&
+    !RELATIVE_PRONOUNS.matchAt(tokens, subjectIndex) &&
+    !RELATIONSHIP_NOUNS.matchBefore(tokens, subjectIndex);
+  return anchor.word.kind === 'delete' && !hasOwnSubject;
 }

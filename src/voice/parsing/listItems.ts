@@ -47,7 +47,8 @@ function startsTypedItem(tokens: Tokens, index: number, item: Tokens): boolean {
   if (tokens[index]?.isCapitalized) return false;
   if (type.value.strength === STRENGTH.full) return true;
   if (tokens[index - 1]?.isCapitalized && tokens[nameIndex]?.isCapitalized) return true;
-  return type.value.strength === STRENGTH.strong && hasTypedLastItem(tokens, nameIndex);
+  const isSureType = type.value.strength === STRENGTH.strong || type.value === itemType?.value;
+  return isSureType && hasTypedLastItem(tokens, nameIndex);
 }
 
 /** "… and process Checkout" shows that the words before it are a list, not one name. */

@@ -4,7 +4,7 @@ import { COMMAND_WORDS, LAYOUT_WORDS } from '../vocabulary/commandWords';
 import { NAMING_MARKERS, NEGATIONS, PRONOUNS } from '../vocabulary/functionWords';
 import { RELATIONSHIP_NOUNS } from '../vocabulary/relationshipWords';
 import { STRENGTH, TYPE_WORDS } from '../vocabulary/typeWords';
-import type { CommandAnchor } from './anchor';
+import { createUnsupportedAnchor, type CommandAnchor } from './anchor';
 import { skipDeterminer } from './mention';
 import { matchRelationshipNoun } from './parseRelation';
 import {
@@ -81,6 +81,7 @@ function isCommandPlausible(context: ScanContext, command: CommandAnchor): boole
     );
   if (word.kind === 'add') return isCertain || isAdditionPlausible(context, command);
   if (isFirst || isCertain) return true;
+  if (word.certainty === 'doubtful') return false;
   if (word.kind === 'arrange') return isArrangePlausible(context, command);
 
   const hasObject = isKnownAt(context, endIndex) || isTypedAt(tokens, endIndex);
@@ -123,6 +124,5 @@ export function matchCommand(context: ScanContext, startIndex: number): CommandA
   const negatedIndex = NEGATIONS.skipForward(tokens, startIndex);
   const negated = COMMAND_WORDS.matchAt(tokens, negatedIndex);
   if (!negated) return matchRepeatedCommand(context, startIndex);
-  const word = { kind: 'unsupported', certainty: 'certain' } as const;
-  return { kind: 'command', word, startIndex, endIndex: negatedIndex + negated.length };
+  return createUnsupportedAnchor(startIndex, negatedIndex + negated.length);
 }

@@ -33,10 +33,10 @@ const NUMBER_BY_FORM: Record<Verb['form'], GrammaticalNumber> = {
 function readAuxiliaries({ tokens, clause, commandKind }: ScanContext, startIndex: number) {
   let verbIndex = startIndex;
   let number: GrammaticalNumber | undefined;
-  let isNegated = false;
+  let isUnsupported = false;
   // "to" precedes a verb only in "I want A to serve B".
   const allowsInfinitive = commandKind === 'add' || !clause.anchor;
-  if (isWord(tokens[startIndex], 'to') && !allowsInfinitive) return { verbIndex, isNegated };
+  if (isWord(tokens[startIndex], 'to') && !allowsInfinitive) return { verbIndex, isUnsupported };
   for (;;) {
     const negation = NEGATIONS.matchAt(tokens, verbIndex);
     const auxiliary = AUXILIARIES.matchAt(tokens, verbIndex);
@@ -45,9 +45,9 @@ function readAuxiliaries({ tokens, clause, commandKind }: ScanContext, startInde
     const isMainVerb =
       (VERBS.matchAt(tokens, verbIndex)?.length ?? 0) >= length &&
       !VERBS.matchAt(tokens, verbIndex + length);
-    if (length === 0 || isMainVerb) return { verbIndex, number, isNegated };
+    if (length === 0 || isMainVerb) return { verbIndex, number, isUnsupported };
     number ??= negation ? 'unknown' : auxiliary?.value;
-    isNegated ||= negation !== undefined;
+    isUnsupported ||= negation !== undefined;
     verbIndex += length;
   }
 }
@@ -73,6 +73,7 @@ function isVerbPlausible(context: ScanContext, anchor: VerbAnchor, verb: Verb): 
   const { tokens, clause, commandKind } = context;
   const { startIndex, endIndex } = anchor;
   if (RELATIVE_PRONOUNS.matchBefore(tokens, startIndex)) return true;
+  if (verb.form === 'base' && startIndex === clause.startIndex) return false;
   if (verb.construction === 'reciprocal') return hasSubjectBefore(context, startIndex);
   const hasSubject = hasSubjectBefore(context, startIndex);
   const hasObject = isKnownAt(context, endIndex) || isTypedAt(tokens, endIndex);
@@ -102,20 +103,45 @@ function isDefinition(context: ScanContext, objectIndex: number): boolean {
   return isWord(tokens[objectIndex], 'a', 'an') && isKnownAt(context, objectIndex);
 }
 
+/** "pays" in "tenant pays landlord". Without an anchor these words would join the name before them. */
+function matchUnknownVerb(context: ScanContext, startIndex: number): VerbAnchor | undefined {
+  const { tokens, names } = context;
+  const endIndex = startIndex + 1;
+  const isVerb =
+    /[a-z]{2}[^su]s$/.test(tokens[startIndex]?.key ?? '') &&
+    !tokens[startIndex]?.isCapitalized &&
+    !TYPE_WORDS.matchAt(tokens, startIndex) &&
+    names.getLengthAt(tokens, startIndex) === 0 &&
+    !isRepeated(context, startIndex) &&
+    !isNameStart(context, startIndex - 1) &&
+    hasSubjectBefore(context, startIndex) &&
+    isKnownAt(context, endIndex);
+  if (!isVerb) return undefined;
+  return {
+    kind: 'verb',
+    startIndex,
+    endIndex,
+    number: 'singular',
+    isFinite: true,
+    isUnsupported: true,
+  };
+}
+
 /** The verb, with its auxiliaries, that starts at `startIndex`. */
 export function matchVerb(context: ScanContext, startIndex: number): VerbAnchor | undefined {
   const { tokens, clause, names } = context;
   if (startIndex === clause.anchor?.endIndex) return undefined;
-  const { verbIndex, number, isNegated } = readAuxiliaries(context, startIndex);
+  const { verbIndex, number, isUnsupported } = readAuxiliaries(context, startIndex);
   const match = VERBS.matchAt(tokens, verbIndex);
   const endIndex = verbIndex + (match?.length ?? 0);
   const lacksObject = endIndex >= tokens.length || isListSeparator(tokens[endIndex]);
   if (lacksObject && match?.value.construction !== 'reciprocal') return undefined;
 
-  const span = { kind: 'verb', startIndex, endIndex, isNegated } as const;
+  const span = { kind: 'verb', startIndex, endIndex, isUnsupported } as const;
   if (!match) {
-    const isCopula = number !== undefined && isDefinition(context, verbIndex);
-    return isCopula ? { ...span, number, isFinite: true } : undefined;
+    if (number !== undefined)
+      return isDefinition(context, verbIndex) ? { ...span, number, isFinite: true } : undefined;
+    return matchUnknownVerb(context, startIndex);
   }
   if (names.getLengthAt(tokens, verbIndex) > match.length) return undefined;
   const verb = match.value;

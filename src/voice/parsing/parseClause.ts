@@ -77,7 +77,7 @@ function parseAdd(body: Tokens, names: KnownNames): Statement {
 /** "the CRM Salesforce". */
 function splitAfterName(body: Tokens, names: KnownNames): [Tokens, Tokens] | undefined {
   const nameIndex = skipDeterminer(body);
-  const endIndex = nameIndex + names.getLengthAt(body, nameIndex);
+  const endIndex = nameIndex + (isWord(body[0], 'it') ? 1 : names.getLengthAt(body, nameIndex));
   const rest = body.slice(endIndex);
   const hasNewName = endIndex > nameIndex && LINKING_WORDS.skipForward(rest) < rest.length;
   return hasNewName ? [body.slice(0, endIndex), rest] : undefined;

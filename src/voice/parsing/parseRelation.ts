@@ -47,7 +47,8 @@ export function splitAtPreposition(
 export function formatPayload(tokens: Tokens): string | undefined {
   if (GENERIC_PAYLOADS.matchAll(tokens)) return undefined;
   const startIndex = isWord(tokens[0], 'of') ? 1 : NAMING_MARKERS.skipForward(tokens);
-  return formatName(tokens.slice(skipDeterminer(tokens, startIndex))) || undefined;
+  const endIndex = isWord(tokens.at(-1), 'on', 'over', 'back') ? -1 : undefined;
+  return formatName(tokens.slice(skipDeterminer(tokens, startIndex), endIndex)) || undefined;
 }
 
 /** "Billing called orders": after a known name, the marker names the relationship. */

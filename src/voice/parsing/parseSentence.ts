@@ -103,14 +103,14 @@ function parseVerbRelation(
   return { ...relation, meanings: [...meanings, flow], name: formatPayload(sides[0]) };
 }
 
-/** A clause with a verb. A negated one builds nothing. */
+/** Parses a clause that a verb anchors. */
 export function parseSentence(
   subject: Tokens,
-  { verb, isNegated }: VerbAnchor,
+  { verb, isUnsupported }: VerbAnchor,
   object: Tokens,
   names: KnownNames,
 ): Statement {
-  if (isNegated) return UNKNOWN_STATEMENT;
+  if (isUnsupported) return UNKNOWN_STATEMENT;
   if (!verb) return parseDefinition(subject, object, names);
   if (verb.construction === 'rename') {
     const [mention, ...others] = parseSubjects(subject, names);

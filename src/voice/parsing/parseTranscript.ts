@@ -3,10 +3,10 @@ import type { Clause } from '../statement';
 import { isWord, joinTexts, type Tokens } from '../token';
 import { CLAUSE_BREAKS } from '../vocabulary/functionWords';
 import { VERBS } from '../vocabulary/relationshipWords';
-import type { OpenClause } from './anchor';
+import { createUnsupportedAnchor, type OpenClause } from './anchor';
 import { skipLeadingDiscourse, trimTrailingDiscourse } from './discourse';
 import { findNextAnchor } from './findAnchor';
-import { findSubjectIndex, getDeclaredKeys } from './findSubject';
+import { findSubjectIndex, getDeclaredKeys, isSubordinate } from './findSubject';
 import { KnownNames } from './knownNames';
 import { parseClause } from './parseClause';
 import { tokenize } from './tokenize';
@@ -56,6 +56,14 @@ export function parseTranscript(transcript: string, nameIndex: NameIndex): Claus
         anchor.kind === 'command'
           ? anchor.startIndex
           : findSubjectIndex(tokens, clause, anchor, names);
+      if (anchor.kind === 'verb' && isSubordinate(tokens, clause, startIndex, anchor)) {
+        const { startIndex: clauseIndex } = clause;
+        clause = {
+          startIndex: clauseIndex,
+          anchor: createUnsupportedAnchor(clauseIndex, anchor.endIndex),
+        };
+        continue;
+      }
       closeClause(tokens, clause, startIndex);
       clause = { startIndex, anchor };
     }

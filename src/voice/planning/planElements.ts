@@ -66,14 +66,15 @@ export function planAddition(planner: Planner, mentions: readonly Mention[]): vo
   Object.assign(planner.antecedents, { groupIds, subjectIds, objectIds: subjectIds });
 }
 
-/** Lists the change, or corrects the row of an element that the same transcript added. */
+/** Lists the change, or corrects the row above it: "add a node and call it Atlas". */
 function recordChange(planner: Planner, id: string, createStep: (element: Element) => PlanStep) {
   const element = planner.draft.elements.get(id);
   if (!element) throw new RangeError(`id ${id} is not an element of the draft`);
   const { steps } = planner.plan;
-  const index = steps.findIndex((step) => step.kind === 'addElement' && step.element.id === id);
-  if (index === -1) steps.push(createStep(element));
-  else steps[index] = { kind: 'addElement', element };
+  const lastStep = steps.at(-1);
+  const wasJustAdded = lastStep?.kind === 'addElement' && lastStep.element.id === id;
+  if (wasJustAdded) lastStep.element = element;
+  else steps.push(createStep(element));
   planner.newNameKeys.set(id, getNameKey(element));
   planner.antecedents.recentIds.push(id);
   Object.assign(planner.antecedents, { subjectIds: [id], objectIds: [id] });

@@ -15,7 +15,8 @@ export type CommandKind =
 
 export interface CommandWord {
   kind: CommandKind;
-  /** An ambiguous word also occurs in names: "Create invoice". A doubtful one needs a type after it. */
+  /** An ambiguous word also occurs in names: "Create invoice". A doubtful one counts only
+   * at the start of a clause, or before a type. */
   certainty: 'certain' | 'ambiguous' | 'doubtful';
   meanings?: readonly Meaning[];
 }
@@ -28,15 +29,14 @@ const WISHES = combinePhrases(
 export const COMMAND_WORDS = new PhraseTable<CommandWord>([
   [
     `add, adding, ${WISHES}, i'd like, we'd like, i would like, we would like, i'd also like,
-    we've got, i've got, we've also got, we have got, let's have, can i have, can i get, can we have,
-    could i have, could i get, could we have, give me, give us, get me, there is, there are,
+    we've got, i've got, we've also got, we have got, let's have, we use, we also use, we're using, we run, give me, give us, get me, there is, there are,
     there is also, there are also, there should be, how about, what about, next is, next up is, next thing is, the next thing is,
     the next one is, don't forget`,
     { kind: 'add', certainty: 'certain' },
   ],
   [
     `create, make, insert, put, put in, put down, place, draw, build, define, introduce, set up,
-    throw in, drop in, pop in, stick in, start with, begin with, let, have, need, ad`,
+    throw in, drop in, pop in, stick in, start with, begin with, let, have, get, need, ad`,
     { kind: 'add', certainty: 'ambiguous' },
   ],
   // Recognizers hear "add" as "at" and "had".
@@ -77,7 +77,11 @@ export const COMMAND_WORDS = new PhraseTable<CommandWord>([
     { kind: 'unsupported', certainty: 'certain' },
   ],
   [
-    'move, resize, colour, color, paint, select, describe, duplicate, copy, save, export, print, share',
+    'does, is there, what, how, why, where, if, unless',
+    { kind: 'unsupported', certainty: 'doubtful' },
+  ],
+  [
+    'replace, move, resize, colour, color, paint, select, describe, duplicate, copy, save, export, print, share',
     { kind: 'unsupported', certainty: 'ambiguous' },
   ],
 ]);

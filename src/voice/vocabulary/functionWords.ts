@@ -13,7 +13,7 @@ export const SPOKEN_PUNCTUATION = new PhraseTable([
   ['full stop, new line, new paragraph, semicolon', '.'],
 ]);
 
-const REQUESTS = `${combinePhrases('can, could, would, will, shall', 'you, we, i')}, let's, let us,
+const REQUESTS = `${combinePhrases('can, could, would, will, shall, may', 'you, we, i')}, let's, let us,
   let me, go ahead, i think, i'm thinking, i was thinking, i reckon, i guess, we should, you should, you can, we can, we will, we'll, i'll,
   ${combinePhrases(
     `i want, we want, i need, we need, we also need, i also need, i also want, i'd like, we'd like,
@@ -26,7 +26,8 @@ const TRANSITIONS = `and, then, also, plus, but, while, whereas, so, now, next, 
   after that, afterwards, okay, ok, alright, all right, oh, actually, just, maybe, yeah, as well, too,
   in addition, additionally, by the way, one more thing, let me think, let me see, let's see,
   thanks, thank you, thank you very much, thanks a lot, cheers, for me, for us, for now, if you can,
-  if you could, if possible, that is all, that is it, i suppose, here,
+  if you could, if possible, that is all, that is it, i suppose, here, there, instead, again,
+  quickly, right now, right away, somewhere, if you don't mind, or something, if that is okay,
   ${combinePhrases(
     'to the, on the, onto the, in the, into the, from the, to my, to this, to our, on this, from this',
     CANVAS_NOUNS,
@@ -42,7 +43,7 @@ export const DISCOURSE_MARKERS = createPhraseSet(`${REQUESTS}, ${TRANSITIONS}`);
 export const OPENERS = createPhraseSet(
   `first, firstly, first of all, second, secondly, third, last, well, right, like, hey, hi, hello,
   lintel, yes, yep, great, good, cool, perfect, fine, done, good morning, to start, to start with,
-  to begin with, for a start, say, say that, show that, note that, model that, sorry`,
+  to begin with, for a start, say, say that, show that, note that, model that, sorry, oops, anyway`,
 );
 
 /** Always end a clause, unless a relationship verb follows. */

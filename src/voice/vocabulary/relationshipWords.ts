@@ -170,7 +170,7 @@ export const VERBS = new PhraseTable<Verb>([
     [thirdPerson, createVerb(meanings, 'thirdPerson')],
   ]),
   [
-    'flow from, flows from, go from, goes from, is sent from, are sent from',
+    'flow from, flows from, flow between, flows between, go from, goes from, is sent from, are sent from',
     { ...createVerb(FLOWS, 'thirdPerson'), construction: 'payloadFirst' },
   ],
   ['are connected, are linked', { ...createVerb(USUAL, 'base'), construction: 'reciprocal' }],
