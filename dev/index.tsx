@@ -3,6 +3,7 @@ import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import type { Services } from '../src/services/services';
+import { preventClippedScrolling } from './preventClippedScrolling';
 import { suppressEmulatedClicks } from './suppressEmulatedClicks';
 
 /** Native modules fail at import in a browser, so each platform loads only its own services. */
@@ -12,6 +13,7 @@ async function loadPlatformServices(): Promise<Services> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
   suppressEmulatedClicks();
+  preventClippedScrolling();
   return (await import('./services/browserServices')).createBrowserServices();
 }
 

@@ -15,7 +15,7 @@ const WINDOW_SIZES = {
 /** Presses the topmost control with this accessibility label, once there is one. */
 export async function pressLabel(label: string | RegExp): Promise<void> {
   const control = (await screen.findAllByLabelText(label)).at(-1);
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Renders the whole app on test services and waits for the canvas list. */
