@@ -45,7 +45,7 @@ export function getRecordSummary(model: Model, recordId: string): RecordSummary 
     return { title: name ? `${name}: ${sentence}` : sentence, typeLabel };
   }
   const view = model.views.get(id);
-  if (view) return { title: view.name.trim() || 'Untitled view', typeLabel: 'View' };
+  if (view) return { title: view.name.trim() || 'View', typeLabel: 'View' };
 
   const item = model.nodes.get(id) ?? model.connections.get(id);
   if (!item) throw new RangeError(`recordId ${recordId} is not in the model`);

@@ -1,6 +1,12 @@
 import { generateModel } from '../../benchmarks/generatedModel';
-import { openModel, tapToolbarAction } from '../../browser/editorDriver';
-import { openFind, openViewDetails, selectRecords } from '../../browser/panelDriver';
+import { openModel, tapInSheet, tapToolbarAction } from '../../browser/editorDriver';
+import {
+  expandPanel,
+  openFind,
+  openViewDetails,
+  openViews,
+  selectRecords,
+} from '../../browser/panelDriver';
 import { createReviewModel } from '../../reviewModel';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
@@ -25,17 +31,19 @@ export default [
       await tapToolbarAction(app, 'Model checks');
       await app.waitForText('No issues found');
       await captureState('no-issues');
-      await tapToolbarAction(app, 'Views');
+      await app.tapLabel('Close panel');
+      await openViews(app);
       await captureState('one-view');
       await app.tapLabel('Close panel');
       await openViewDetails(app, 'Layered view');
       await captureState('view');
+      await expandPanel(app, 'Layered view');
       await app.tapLabel('Show 7 more');
       await app.tapLabel('Billing, Application component');
       await captureState('element');
       await app.tapLabel('Add relationship');
       await captureState('relationship-target');
-      await app.tapLabel('Cancel');
+      await tapInSheet(app, 'Cancel');
       await app.tapLabel('Add property');
       await captureState('new-property');
       await app.tapLabel('Cancel');
@@ -50,6 +58,7 @@ export default [
     async run(app, captureState) {
       await openModel(app, createReviewModel());
       await openViewDetails(app, 'Main view');
+      await expandPanel(app, 'Main view');
       await app.tapLabel('Colour by: Layer');
       await app.tapLabel('Status');
       await captureState('colour-by');
@@ -61,11 +70,13 @@ export default [
       }
       await selectRecords(app, ['Portal-node']);
       await app.tapLabel('Change type');
-      await app.getByLabel('Cancel').waitFor();
-      await app.getByLabel('Search elements').fill('goal');
-      await app.tapLabel('Goal');
-      await app.waitForText('Change to goal?');
+      await tapInSheet(app, 'Capability');
+      await app.waitForText('Change to capability?');
       await captureState('type-change');
+      await app.tapLabel('Cancel');
+      await app.setDevSettings({ tier: 'free' });
+      await selectRecords(app, ['Ledger-node']);
+      await captureState('read-only');
     },
   },
   {
@@ -76,13 +87,15 @@ export default [
       await tapToolbarAction(app, 'Model checks');
       await app.waitForText('Invalid relationships');
       await captureState('findings');
-      await tapToolbarAction(app, 'Views');
+      await app.tapLabel('Close panel');
+      await openViews(app);
       await app.tapLabel('Outline');
       await captureState('outline');
       await app.getByLabel('Search the outline').fill('node');
       await captureState('outline-search');
       await app.getByLabel('Search the outline').fill('zebra');
       await captureState('outline-no-match');
+      await app.tapLabel('Close panel');
       await openFind(app, '');
       await captureState('find-empty');
       await app.getByLabel('Name, type or description').fill('claim');
@@ -96,7 +109,7 @@ export default [
     options: { tier: 'pro' },
     async run(app, captureState) {
       await openModel(app, generateModel({ elementCount: 2000, viewCount: 250 }));
-      await tapToolbarAction(app, 'Views');
+      await openViews(app);
       await app.getByLabel('Open view View 2').waitFor();
       await captureState('many');
       await app.getByLabel('Search views').fill('24');

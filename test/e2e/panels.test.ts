@@ -1,0 +1,70 @@
+import { expect } from 'expect';
+
+import { generateModel } from '../../dev/benchmarks/generatedModel';
+import { openInspector, openModel, tapToolbarAction } from '../../dev/browser/editorDriver';
+import { openFind, openViews, waitForPanel } from '../../dev/browser/panelDriver';
+import { createReviewModel } from '../../dev/reviewModel';
+import { testApp, waitUntil } from './support/appTest';
+
+testApp(
+  'a phone keeps the name typed for a found element when the sheet closes',
+  { tier: 'pro', size: 'phone' },
+  async (app) => {
+    await openModel(app, createReviewModel());
+    await openFind(app, 'mainframe');
+    await app.tapLabel('Mainframe, Node, Hosting');
+    await openInspector(app);
+    await waitForPanel(app, 'Mainframe');
+
+    await app.tapLabel('Name');
+    await app.page.keyboard.press('End');
+    await app.page.keyboard.type(' in Leeds');
+    await app.tapLabel('Close panel');
+
+    await waitUntil(async () => {
+      expect((await app.readModel()).elements.get('Mainframe')?.name).toBe('Mainframe in Leeds');
+    });
+  },
+);
+
+testApp('a new view is filled from the outline', { tier: 'pro' }, async (app) => {
+  await openModel(app, createReviewModel());
+  await openViews(app);
+  await app.tapLabel('New view');
+  await app.tapLabel('Create');
+
+  await app.tapLabel('Outline');
+  await app.tapLabel('Add Portal to this view');
+  await app.tapLabel('Add Ledger to this view');
+  await app.tapLabel('Close panel');
+  await app.tapLabel('Flow from Portal');
+
+  await app.getByLabel('View 4, This view').waitFor();
+});
+
+testApp('the fixes of all findings leave no issues', { tier: 'pro' }, async (app) => {
+  await openModel(app, createReviewModel());
+  await tapToolbarAction(app, 'Model checks');
+
+  await app.tapLabel('Reverse it');
+  await app.waitForText('2 issues in all views');
+  await app.tapLabel('Add to this view');
+  await app.waitForText('1 issue in all views');
+  await app.tapLabel('Delete the view');
+
+  await app.waitForText('No issues found');
+});
+
+testApp('a list of 250 views opens at the active one', { tier: 'pro' }, async (app) => {
+  await openModel(app, generateModel({ elementCount: 500, viewCount: 250 }));
+  await openFind(app, 'View 200');
+  await app.tapLabel('View 200, View');
+
+  await openViews(app);
+
+  await waitUntil(async () => {
+    const bounds = await app.getByLabel('Open view View 200').boundingBox();
+    expect(bounds?.y).toBeGreaterThan(200);
+    expect(bounds?.y).toBeLessThan(760);
+  });
+});
