@@ -6,8 +6,19 @@ import { listRingOffsets } from './ringSearch';
 
 /** The smallest gap to a neighbour. A connector's arrowhead fits into it. */
 const CLEARANCE = 39;
-const MIN_SEARCH_STEP = 20;
-const SEARCH_STEPS_PER_SIDE = 4;
+/** The gap between bounds that are one pitch apart. */
+export const PITCH_GAP = 60;
+const FINE_STEPS_PER_PITCH = 4;
+
+interface SearchOptions {
+  /** Tries only whole pitches from the preferred position, which forms rows and columns. */
+  isAligned?: boolean;
+  isAllowed?(bounds: Bounds): boolean;
+}
+
+function getSearchStep({ width, height }: Bounds, stepsPerPitch: number): Point {
+  return { x: (width + PITCH_GAP) / stepsPerPitch, y: (height + PITCH_GAP) / stepsPerPitch };
+}
 
 function toBox({ x, y, width, height }: Bounds): BBox {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };
@@ -29,18 +40,21 @@ export class FreeSpace {
   }
 
   /** The snapped top-left corner nearest to that of `preferred` at which it touches no node. */
-  findPosition(preferred: Bounds, isAllowed: (bounds: Bounds) => boolean = () => true): Point {
+  findPosition(preferred: Bounds, { isAligned = false, isAllowed }: SearchOptions = {}): Point {
+    const step = getSearchStep(preferred, isAligned ? 1 : FINE_STEPS_PER_PITCH);
     for (let radius = 0; ; radius++) {
-      const position = this.searchRing(preferred, radius, isAllowed);
+      const position = this.searchRing(preferred, step, radius, isAllowed);
       if (position) return position;
     }
   }
 
   /** Like findPosition, but undefined when `area` has no room. */
   findPositionWithin(preferred: Bounds, area: Bounds): Point | undefined {
-    const maxRadius = Math.max(area.width, area.height) / MIN_SEARCH_STEP;
+    const step = getSearchStep(preferred, FINE_STEPS_PER_PITCH);
+    const maxRadius = Math.max(area.width / step.x, area.height / step.y);
+    const isAllowed = (bounds: Bounds) => containsBounds(area, bounds);
     for (let radius = 0; radius <= maxRadius; radius++) {
-      const position = this.searchRing(preferred, radius, (bounds) => containsBounds(area, bounds));
+      const position = this.searchRing(preferred, step, radius, isAllowed);
       if (position) return position;
     }
     return undefined;
@@ -48,19 +62,18 @@ export class FreeSpace {
 
   private searchRing(
     preferred: Bounds,
+    step: Point,
     radius: number,
-    isAllowed: (bounds: Bounds) => boolean,
+    isAllowed: SearchOptions['isAllowed'] = () => true,
   ): Point | undefined {
-    const stepX = Math.max(MIN_SEARCH_STEP, (preferred.width + CLEARANCE) / SEARCH_STEPS_PER_SIDE);
-    const stepY = Math.max(MIN_SEARCH_STEP, (preferred.height + CLEARANCE) / SEARCH_STEPS_PER_SIDE);
     for (const offset of listRingOffsets(radius)) {
-      const position = snapPoint(
-        { x: preferred.x + offset.x * stepX, y: preferred.y + offset.y * stepY },
+      const { x, y } = snapPoint(
+        { x: preferred.x + offset.x * step.x, y: preferred.y + offset.y * step.y },
         this.grid,
       );
-      const bounds = { ...preferred, ...position };
+      const bounds = { x, y, width: preferred.width, height: preferred.height };
       if (isAllowed(bounds) && !this.occupied.collides(toBox(expandBounds(bounds, CLEARANCE))))
-        return position;
+        return { x, y };
     }
     return undefined;
   }

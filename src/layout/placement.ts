@@ -5,11 +5,9 @@ import { createId } from '../model/ids';
 import { getAttachedRelationships, getViewNodes } from '../model/queries';
 import type { Element, Model } from '../model/records';
 import { BAND_COUNT, getBandIndex } from './bands';
-import { FreeSpace } from './freeSpace';
-import { getDirection } from './relationshipDirection';
+import { FreeSpace, PITCH_GAP } from './freeSpace';
+import { DIRECTION_PREFERENCES } from './relationshipDirection';
 
-const COLUMN_GAP = 60;
-const ROW_GAP = 60;
 const EMPTY_VIEW_CENTER: Point = { x: 110, y: 70 };
 
 interface PlacedElement extends Bounds {
@@ -36,7 +34,10 @@ export function findFreePosition(
 ): Point {
   const space = new FreeSpace(getViewNodes(model, viewId), model.canvas);
   const preferred = centerBounds(size, near);
-  return (within && space.findPositionWithin(preferred, within)) ?? space.findPosition(preferred);
+  return (
+    (within && space.findPositionWithin(preferred, within)) ??
+    space.findPosition(preferred, { isAligned: true })
+  );
 }
 
 function collectPlacedElements(model: Model, viewId: string): PlacedElements {
@@ -71,12 +72,12 @@ function findCenterByRelationship(
 
     const { x, y } = getCenter(related);
     const bandDifference = (bandIndex ?? NaN) - (related.bandIndex ?? NaN);
-    const direction = getDirection(type);
+    const { direction } = DIRECTION_PREFERENCES[type];
     const sign = isSource ? -1 : 1;
     if (!bandDifference && direction === 'right')
-      return { x: x + sign * ((related.width + size.width) / 2 + COLUMN_GAP), y };
+      return { x: x + sign * ((related.width + size.width) / 2 + PITCH_GAP), y };
     const verticalSign = Math.sign(bandDifference) || (direction === 'up' ? -sign : sign);
-    return { x, y: y + verticalSign * ((related.height + size.height) / 2 + ROW_GAP) };
+    return { x, y: y + verticalSign * ((related.height + size.height) / 2 + PITCH_GAP) };
   }
   return undefined;
 }
@@ -87,8 +88,8 @@ function getBandRange(bandIndex: number | undefined, placed: PlacedElements) {
   let bottom = Infinity;
   for (const other of placed.values()) {
     if (bandIndex === undefined || other.bandIndex === undefined) continue;
-    if (other.bandIndex < bandIndex) top = Math.max(top, other.y + other.height + ROW_GAP);
-    if (other.bandIndex > bandIndex) bottom = Math.min(bottom, other.y - other.height - ROW_GAP);
+    if (other.bandIndex < bandIndex) top = Math.max(top, other.y + other.height + PITCH_GAP);
+    if (other.bandIndex > bandIndex) bottom = Math.min(bottom, other.y - other.height - PITCH_GAP);
   }
   return top <= bottom ? { top, bottom } : { top: -Infinity, bottom: Infinity };
 }
@@ -122,12 +123,12 @@ export function buildPlacementCommands(
     const { top, bottom } = getBandRange(bandIndex, placed);
     const preferred = centerBounds(size, center);
     preferred.y = Math.min(Math.max(preferred.y, top), bottom);
-    // The tolerance of one grid cell keeps a snapped position in a range that is narrower than that.
-    const tolerance = model.canvas.gridSize / 2;
-    const position = space.findPosition(
-      preferred,
-      ({ y }) => y >= top - tolerance && y <= bottom + tolerance,
-    );
+    // Snapping can move the preferred row out of the range, which would leave no allowed position.
+    const tolerance = model.canvas.gridSize;
+    const position = space.findPosition(preferred, {
+      isAligned: true,
+      isAllowed: ({ y }) => y >= top - tolerance && y <= bottom + tolerance,
+    });
 
     const id = createId();
     space.occupy({ ...position, ...size });

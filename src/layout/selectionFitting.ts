@@ -32,7 +32,7 @@ function findPosition(space: FreeSpace, preferred: Bounds, parent: LayoutNode | 
   const content = getContentBounds(parent);
   return (
     space.findPositionWithin(preferred, content) ??
-    space.findPosition(preferred, ({ x, y }) => x >= content.x && y >= content.y)
+    space.findPosition(preferred, { isAllowed: ({ x, y }) => x >= content.x && y >= content.y })
   );
 }
 

@@ -7,6 +7,12 @@ export interface BoundsChange {
   after: Bounds;
 }
 
+const AUTOMATIC_ROUTE: ConnectionGeometry = {
+  joints: [],
+  sourceAttachment: undefined,
+  targetAttachment: undefined,
+};
+
 function getTranslation(change: BoundsChange | undefined): Point | undefined {
   if (!change) return undefined;
   const { before, after } = change;
@@ -22,34 +28,51 @@ function mapOntoBounds(point: Point, { before, after }: BoundsChange): Point {
   };
 }
 
-/** Moves the joint next to an attachment along with it, where that keeps their segment axis-parallel. */
-function followAttachment(joint: Point, before: Point, after: Point): Point {
-  if (joint.x === before.x) return { x: after.x, y: joint.y };
-  if (joint.y === before.y) return { x: joint.x, y: after.y };
-  return joint;
+/** True when `after` is not on the same side of `origin` as `before`, along an axis-parallel segment. */
+function hasPassed(origin: Point, before: Point, after: Point): boolean {
+  const getAdvance = (axis: keyof Point) =>
+    (before[axis] - origin[axis]) * (after[axis] - origin[axis]);
+  return getAdvance('x') + getAdvance('y') <= 0;
+}
+
+/** The point on the border of `bounds` from which a vertical or horizontal segment reaches `joint`. */
+function findFacingPoint(
+  { x, y, width, height }: Bounds,
+  joint: Point,
+  isVertical: boolean,
+): Point {
+  return isVertical
+    ? { x: joint.x, y: joint.y < y ? y : y + height }
+    : { x: joint.x < x ? x : x + width, y: joint.y };
 }
 
 function followSource(
   geometry: ConnectionGeometry,
   change: BoundsChange | undefined,
 ): ConnectionGeometry {
-  if (!change || !geometry.sourceAttachment) return geometry;
+  const { sourceAttachment, targetAttachment } = geometry;
+  if (!change || !sourceAttachment) return geometry;
   const [joint, ...otherJoints] = geometry.joints;
   // Without joints, automatic routing gives a better line than the old attachments would.
-  if (!joint) return { joints: [], sourceAttachment: undefined, targetAttachment: undefined };
+  if (!joint) return AUTOMATIC_ROUTE;
 
-  const attachment = mapOntoBounds(geometry.sourceAttachment, change);
-  const movedJoint = followAttachment(joint, geometry.sourceAttachment, attachment);
-  const firstStep = {
-    x: attachment.x + Math.sign(movedJoint.x - attachment.x),
-    y: attachment.y + Math.sign(movedJoint.y - attachment.y),
-  };
-  // Once the joint is behind the attachment's side, the segment would cross the node.
-  const isCrossingNode = containsPoint(change.after, firstStep);
+  const attachment = mapOntoBounds(sourceAttachment, change);
+  const isVertical = joint.x === sourceAttachment.x;
+  if (!isVertical && joint.y !== sourceAttachment.y)
+    return { ...geometry, sourceAttachment: undefined };
+
+  // The joint moves along, so that the first segment stays axis-parallel.
+  const movedJoint = isVertical ? { ...joint, x: attachment.x } : { ...joint, y: attachment.y };
+  const isInsideTarget =
+    otherJoints.length === 0 &&
+    !!targetAttachment &&
+    hasPassed(targetAttachment, joint, movedJoint);
+  if (isInsideTarget || containsPoint(change.after, movedJoint)) return AUTOMATIC_ROUTE;
+  // A node that was dragged past the joint is attached on its opposite side.
   return {
-    ...geometry,
     joints: [movedJoint, ...otherJoints],
-    sourceAttachment: isCrossingNode ? undefined : attachment,
+    sourceAttachment: findFacingPoint(change.after, movedJoint, isVertical),
+    targetAttachment,
   };
 }
 

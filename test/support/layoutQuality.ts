@@ -10,8 +10,6 @@ import { getBandIndex } from '../../src/layout/bands';
 import { getViewConnections, getViewNodes } from '../../src/model/queries';
 import type { Model, ViewConnection, ViewNode } from '../../src/model/records';
 
-export type LayoutQuality = ReturnType<typeof measureLayoutQuality>;
-
 function countPairs<Item>(
   items: readonly Item[],
   count: (first: Item, second: Item) => number | boolean,

@@ -4,13 +4,15 @@ import type { CellPlacement, Move } from './cellPlacement';
 import type { CellTable } from './cellTable';
 import { isLineIdeal } from './placementCost';
 import type { Random } from './random';
-import type { Vertex } from './siblingGraph';
+import type { Link, Vertex } from './siblingGraph';
 
-const MAX_SWEEP_COUNT = 30;
+const MAX_SWEEP_COUNT = 22;
 const SWEEPS_PER_VERTEX = 4;
 /** A vertex whose lines are all ideal rarely gains from a move, so most sweeps skip it. */
 const SETTLED_SWEEP_INTERVAL = 3;
 const SWEEPS_PER_REFRESH = 4;
+/** Each move of a hub costs time in proportion to its lines. */
+const MAX_POLISHED_LINE_COUNT = 6;
 const START_TEMPERATURE = 0.4;
 /** How often a move starts from the vertex's own cell, or only aligns it with a neighbour. */
 const LOCAL_MOVE_SHARE = 0.25;
@@ -30,6 +32,16 @@ const OFFSETS: readonly Point[] = [
   ...ADJACENT_OFFSETS.map(({ x, y }) => ({ x: 2 * x, y: 2 * y })),
 ];
 
+/** The position of `vertex` at which both ends of `link` would be in the same cell. */
+function getMeetingPosition(vertex: Vertex, link: Link): Point {
+  const sign = link.source === vertex ? 1 : -1;
+  const neighbor = link.source === vertex ? link.target : link.source;
+  return {
+    x: neighbor.x + sign * (link.targetOffset.x - link.sourceOffset.x),
+    y: neighbor.y + sign * (link.targetOffset.y - link.sourceOffset.y),
+  };
+}
+
 /** A position near the current one, in line with a neighbour, or near a neighbour. */
 function proposePosition(vertex: Vertex, random: Random): Point {
   const offset = OFFSETS[Math.floor(random() * OFFSETS.length)];
@@ -38,10 +50,7 @@ function proposePosition(vertex: Vertex, random: Random): Point {
   const choice = random() - LOCAL_MOVE_SHARE;
   if (choice < 0) return { x: vertex.x + offset.x, y: vertex.y + offset.y };
 
-  const sign = link.source === vertex ? 1 : -1;
-  const neighbor = link.source === vertex ? link.target : link.source;
-  const x = neighbor.x + sign * (link.targetOffset.x - link.sourceOffset.x);
-  const y = neighbor.y + sign * (link.targetOffset.y - link.sourceOffset.y);
+  const { x, y } = getMeetingPosition(vertex, link);
   if (choice < ALIGNING_MOVE_SHARE / 2) return { x, y: vertex.y };
   if (choice < ALIGNING_MOVE_SHARE) return { x: vertex.x, y };
   return { x: x + offset.x, y: y + offset.y };
@@ -61,8 +70,7 @@ function canSwap(vertex: Vertex, partner: Vertex, x: number, y: number): boolean
 }
 
 /** A move to free cells or a swap with the vertex there, or undefined when neither is possible. */
-function proposeMove(table: CellTable, vertex: Vertex, random: Random): Move | undefined {
-  const { x, y } = proposePosition(vertex, random);
+function createMove(table: CellTable, vertex: Vertex, { x, y }: Point): Move | undefined {
   if (x === vertex.x && y === vertex.y) return undefined;
   const occupant = table.getOccupant(x, y);
   const partner = occupant === vertex ? undefined : occupant;
@@ -79,10 +87,28 @@ export function* annealPlacement(placement: CellPlacement, random: Random): Layo
     for (const vertex of vertices) {
       if (sweep % SETTLED_SWEEP_INTERVAL !== 0 && placement.getLines(vertex).every(isLineIdeal))
         continue;
-      const move = proposeMove(placement.table, vertex, random);
+      const move = createMove(placement.table, vertex, proposePosition(vertex, random));
       if (move) placement.tryMove(move, -temperature * Math.log(random()));
     }
     if (sweep % SWEEPS_PER_REFRESH === 0) placement.refreshCosts();
     yield sweep / sweepCount;
+  }
+}
+
+/** Tries the likeliest positions for the ends of each line that is not ideal, which chance can miss. */
+export function* polishPlacement(placement: CellPlacement): LayoutTask {
+  const { vertices } = placement.component;
+  placement.refreshCosts();
+  for (const [index, vertex] of vertices.entries()) {
+    for (const line of placement.getLines(vertex).slice(0, MAX_POLISHED_LINE_COUNT)) {
+      if (isLineIdeal(line)) continue;
+      const { x, y } = getMeetingPosition(vertex, line.link);
+      const adjacent = ADJACENT_OFFSETS.map((offset) => ({ x: x + offset.x, y: y + offset.y }));
+      for (const position of [{ x, y: vertex.y }, { x: vertex.x, y }, ...adjacent]) {
+        const move = createMove(placement.table, vertex, position);
+        if (move) placement.tryMove(move, 0);
+      }
+    }
+    yield index / vertices.length;
   }
 }

@@ -1,13 +1,17 @@
+import { BAND_COUNT } from '../bands';
+import { getLongestChain } from './chains';
 import type { Vertex } from './siblingGraph';
 
 /** Stands for no limit, and keeps row arithmetic in small integers. */
 const FAR_ROW = 10_000;
 /** The free cells give routes and later moves some room. */
-export const CELLS_PER_OCCUPIED_CELL = 1.35;
+export const CELLS_PER_OCCUPIED_CELL = 1.3;
 
-export function listBandIndexes(vertices: readonly Vertex[]): number[] {
-  const bandIndexes = new Set(vertices.flatMap(({ node }) => node.bandIndex ?? []));
-  return [...bandIndexes].sort((first, second) => first - second);
+/** The vertices of each band that has any, from the top. */
+export function groupByBand(vertices: readonly Vertex[]): Vertex[][] {
+  const bands = Array.from({ length: BAND_COUNT }, (): Vertex[] => []);
+  for (const vertex of vertices) bands[vertex.node.bandIndex ?? BAND_COUNT]?.push(vertex);
+  return bands.filter((members) => members.length > 0);
 }
 
 export function countCells(vertices: readonly Vertex[]): number {
@@ -23,18 +27,17 @@ export function assignBandRows(vertices: readonly Vertex[]): void {
     vertex.minY = -FAR_ROW;
     vertex.maxY = FAR_ROW;
   }
-  const bandIndexes = listBandIndexes(vertices);
+  const bands = groupByBand(vertices);
   const columnCount = Math.sqrt(CELLS_PER_OCCUPIED_CELL * countCells(vertices));
   let top = 0;
-  for (const bandIndex of bandIndexes) {
-    const members = vertices.filter(({ node }) => node.bandIndex === bandIndex);
-    const rowCount = members.reduce(
-      (count, { height }) => Math.max(count, height),
+  for (const members of bands) {
+    const rowCount = Math.max(
+      getLongestChain(members, 'y'),
       Math.ceil((CELLS_PER_OCCUPIED_CELL * countCells(members)) / columnCount),
     );
     for (const vertex of members) {
-      if (bandIndex !== bandIndexes[0]) vertex.minY = top;
-      if (bandIndex !== bandIndexes.at(-1)) vertex.maxY = top + rowCount - vertex.height;
+      if (members !== bands[0]) vertex.minY = top;
+      if (members !== bands.at(-1)) vertex.maxY = top + rowCount - vertex.height;
     }
     top += rowCount;
   }

@@ -1,60 +1,88 @@
 import type { Link, Vertex } from './siblingGraph';
 
-function listOutgoingLinks(vertex: Vertex): Link[] {
-  return vertex.links.filter((link) => link.direction === 'right' && link.source === vertex);
+/** Along `x`, a chain is made of triggering and flow links. Along `y`, it is a hierarchy. */
+type Axis = 'x' | 'y';
+
+/** A link to a vertex that belongs to the right of, or below, the current one. */
+interface Successor {
+  link: Link;
+  vertex: Vertex;
+}
+
+export function listSuccessors(vertex: Vertex, axis: Axis): Successor[] {
+  const successors: Successor[] = [];
+  for (const link of vertex.links) {
+    const { direction, source, target } = link;
+    if (source === vertex && direction === (axis === 'x' ? 'right' : 'down'))
+      successors.push({ link, vertex: target });
+    if (target === vertex && axis === 'y' && direction === 'up')
+      successors.push({ link, vertex: source });
+  }
+  return successors;
+}
+
+function getSize(vertex: Vertex, axis: Axis): number {
+  return axis === 'x' ? vertex.width : vertex.height;
 }
 
 /** Flows in both directions between two vertices are an exchange, not a chain. */
 function releaseExchanges(vertices: readonly Vertex[]): void {
-  const exchangeLinks = vertices
-    .flatMap(listOutgoingLinks)
-    .filter(
-      ({ source, target, isTriggering }) =>
-        !isTriggering && listOutgoingLinks(target).some((link) => link.target === source),
-    );
-  for (const link of exchangeLinks) link.direction = 'any';
+  const exchanges = vertices.flatMap((source) =>
+    listSuccessors(source, 'x').filter(
+      ({ link, vertex }) =>
+        link.isFlow && listSuccessors(vertex, 'x').some((back) => back.vertex === source),
+    ),
+  );
+  for (const { link } of exchanges) link.direction = 'any';
 }
 
-function measureChain(vertex: Vertex): void {
-  for (const { target } of listOutgoingLinks(vertex))
-    vertex.chainWidth = Math.max(vertex.chainWidth, vertex.width + target.chainWidth);
-}
-
-/**
- * Prepares the triggering and flow links to read left to right. A depth-first search takes the
- * direction from each link that closes a cycle, and sets the `chainWidth` of each vertex.
- */
-export function analyzeChains(vertices: readonly Vertex[]): void {
-  releaseExchanges(vertices);
-  const targets = new Set(vertices.flatMap(listOutgoingLinks).map(({ target }) => target));
+/** A depth-first search. A link that closes a cycle cannot keep its direction, and loses it. */
+function measureChainsAlong(vertices: readonly Vertex[], axis: Axis): void {
+  const successors = vertices.flatMap((vertex) => listSuccessors(vertex, axis));
+  const followers = new Set(successors.map(({ vertex }) => vertex));
   const visited = new Set<Vertex>();
   const onPath = new Set<Vertex>();
-  const stack: { vertex: Vertex; pendingLinks: Link[] }[] = [];
-  const visitVertex = (vertex: Vertex) => {
+  const stack: { vertex: Vertex; pending: Successor[] }[] = [];
+  const enterVertex = (vertex: Vertex) => {
     if (visited.has(vertex)) return;
     visited.add(vertex);
     onPath.add(vertex);
-    stack.push({ vertex, pendingLinks: listOutgoingLinks(vertex) });
+    stack.push({ vertex, pending: listSuccessors(vertex, axis) });
+  };
+  const leaveVertex = (vertex: Vertex) => {
+    const lengths = listSuccessors(vertex, axis).map((next) => next.vertex.chainLength[axis]);
+    vertex.chainLength[axis] = getSize(vertex, axis) + lengths.reduce((a, b) => Math.max(a, b), 0);
+    onPath.delete(vertex);
+    stack.pop();
   };
 
-  for (const start of [...vertices.filter((vertex) => !targets.has(vertex)), ...vertices]) {
-    visitVertex(start);
+  for (const start of [...vertices.filter((vertex) => !followers.has(vertex)), ...vertices]) {
+    enterVertex(start);
     for (let frame = stack.at(-1); frame; frame = stack.at(-1)) {
-      const link = frame.pendingLinks.pop();
-      if (link && onPath.has(link.target)) link.direction = 'any';
-      else if (link) visitVertex(link.target);
-      else {
-        measureChain(frame.vertex);
-        onPath.delete(frame.vertex);
-        stack.pop();
-      }
+      const next = frame.pending.pop();
+      if (!next) leaveVertex(frame.vertex);
+      else if (onPath.has(next.vertex)) next.link.direction = 'any';
+      else enterVertex(next.vertex);
     }
   }
 }
 
-/** Pushes each target of a chain to the right of its source. */
+/** Makes the directed links acyclic, and sets the `chainLength` of each vertex. */
+export function measureChains(vertices: readonly Vertex[]): void {
+  releaseExchanges(vertices);
+  measureChainsAlong(vertices, 'x');
+  measureChainsAlong(vertices, 'y');
+}
+
+export function getLongestChain(vertices: readonly Vertex[], axis: Axis): number {
+  return vertices.reduce((max, { chainLength }) => Math.max(max, chainLength[axis]), 0);
+}
+
+/** Pushes each vertex of a triggering or flow chain to the right of its predecessors. */
 export function orderChains(vertices: readonly Vertex[]): void {
-  const sourcesFirst = [...vertices].sort((first, second) => second.chainWidth - first.chainWidth);
-  for (const { source, target } of sourcesFirst.flatMap(listOutgoingLinks))
-    target.x = Math.max(target.x, source.x + source.width);
+  const longestFirst = [...vertices].sort((a, b) => b.chainLength.x - a.chainLength.x);
+  for (const source of longestFirst) {
+    for (const { vertex } of listSuccessors(source, 'x'))
+      vertex.x = Math.max(vertex.x, source.x + source.width);
+  }
 }

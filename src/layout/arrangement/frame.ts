@@ -1,5 +1,6 @@
 import type { Bounds } from '../../geometry/bounds';
-import { CELLS_PER_OCCUPIED_CELL, countCells, listBandIndexes } from './bandRows';
+import { CELLS_PER_OCCUPIED_CELL, countCells, groupByBand } from './bandRows';
+import { getLongestChain } from './chains';
 import type { Particle } from './stressPlacement';
 
 /** A uniform distribution is this many standard deviations wide. */
@@ -20,14 +21,14 @@ export function fitIntoFrame(particles: readonly Particle[]): Bounds {
   const horizontal = measureSpread(particles.map(({ x }) => x));
   const vertical = measureSpread(particles.map(({ y }) => y));
   const area = CELLS_PER_OCCUPIED_CELL * countCells(vertices);
-  const chainWidth = vertices.reduce((max, vertex) => Math.max(max, vertex.chainWidth), 1);
-  const proportionalHeight = Math.sqrt((area * vertical.extent) / horizontal.extent);
-  const height = Math.max(
-    listBandIndexes(vertices).length,
-    Math.round(Math.min(proportionalHeight, area / chainWidth)),
-    vertices.reduce((max, vertex) => Math.max(max, vertex.height), 1),
+  const minWidth = getLongestChain(vertices, 'x');
+  const minHeight = Math.max(
+    getLongestChain(vertices, 'y'),
+    groupByBand(vertices).reduce((sum, members) => sum + getLongestChain(members, 'y'), 0),
   );
-  const width = Math.max(chainWidth, Math.round(area / height));
+  const proportionalHeight = Math.sqrt((area * vertical.extent) / horizontal.extent);
+  const height = Math.max(minHeight, Math.round(Math.min(proportionalHeight, area / minWidth)));
+  const width = Math.max(minWidth, Math.round(area / height));
   const x = Math.floor(horizontal.mean - width / 2 + 0.5);
   const y = Math.floor(vertical.mean - height / 2 + 0.5);
 

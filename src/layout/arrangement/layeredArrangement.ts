@@ -1,15 +1,16 @@
 import type { LayoutEdge, LayoutNode } from '../layoutGraph';
 import { runSubtask, type LayoutTask } from '../layoutTask';
-import { annealPlacement } from './annealing';
+import { annealPlacement, polishPlacement } from './annealing';
 import { assignBandRows } from './bandRows';
 import { CellPlacement, type PlacementScore } from './cellPlacement';
 import { CellTable } from './cellTable';
-import { analyzeChains, orderChains } from './chains';
+import { measureChains, orderChains } from './chains';
 import { fitIntoFrame } from './frame';
 import { packComponents } from './packing';
 import { createRandom, type Random } from './random';
 import { findComponents, type Component, type Vertex } from './siblingGraph';
 import { buildStressModel, placeByStress, type StressModel } from './stressPlacement';
+import { tryPlacingAsTree } from './treePlacement';
 
 const RANDOM_SEED = 1;
 /** A placement with crossings is retried from another random start, unless the graph is large. */
@@ -38,14 +39,21 @@ function* attemptPlacement(
     yield 0.2;
   }
   const placement = new CellPlacement(component, table, frame);
-  yield* runSubtask(annealPlacement(placement, random), 0.2, 1);
+  yield* runSubtask(annealPlacement(placement, random), 0.2, 0.8);
+  yield* runSubtask(polishPlacement(placement), 0.8, 1);
   return placement.getScore();
+}
+
+function storeCells({ vertices }: Component): void {
+  for (const { node, x, y, width, height } of vertices) node.cells = { x, y, width, height };
 }
 
 /** Stores the best of several placements in the `cells` of the component's nodes. */
 function* placeComponent(component: Component): LayoutTask {
+  measureChains(component.vertices);
+  if (tryPlacingAsTree(component)) return storeCells(component);
+
   assignBandRows(component.vertices);
-  analyzeChains(component.vertices);
   const stressModel = yield* runSubtask(buildStressModel(component), 0, 0.1);
   const random = createRandom(RANDOM_SEED);
   const attemptCount = component.links.length <= MAX_LINK_COUNT_FOR_RETRY ? MAX_ATTEMPT_COUNT : 1;
@@ -59,8 +67,7 @@ function* placeComponent(component: Component): LayoutTask {
     );
     if (cost >= bestCost) continue;
     bestCost = cost;
-    for (const { node, x, y, width, height } of component.vertices)
-      node.cells = { x, y, width, height };
+    storeCells(component);
     if (conflictCost === 0) return;
   }
 }

@@ -5,7 +5,7 @@ import { createPiece, findSlice, type Piece, type Slice } from './pieces';
 import type { Component } from './siblingGraph';
 
 /** How much area is given up for as many columns as rows, which is a landscape page. */
-const ASPECT_RATIO_WEIGHT = 0.1;
+const ASPECT_RATIO_WEIGHT = 0.08;
 /** In a container, fewer rows leave more children with a straight way out. */
 const NESTED_ASPECT_RATIO = 3;
 const WIDTH_GROWTH_FACTOR = 1.15;

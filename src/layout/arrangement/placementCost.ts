@@ -9,11 +9,7 @@ const BLOCKED_LINE_COST = 2;
 const BLOCKED_CORNER_COST = 0.7;
 const CROSSING_COST = 3;
 const TOUCHING_COST = 1;
-const OUTSIDE_FRAME_COST = 2;
-/** The cost of a link that runs across its direction, and of one that runs against it. */
-const TRIGGERING_COSTS = { across: 4, against: 8 };
-const FLOW_COSTS = { across: 1.5, against: 3 };
-const HIERARCHY_COSTS = { across: 0.4, against: 1.2 };
+const OUTSIDE_FRAME_COST = 2.4;
 
 /** The straight line between the end cells of a link, with its current costs. */
 export interface Line {
@@ -76,9 +72,7 @@ export function getShapeCost(link: Link): number {
 
   const advance = direction === 'right' ? deltaX : direction === 'down' ? deltaY : -deltaY;
   if (advance > 0) return cost;
-  const chainCosts = link.isTriggering ? TRIGGERING_COSTS : FLOW_COSTS;
-  const costs = direction === 'right' ? chainCosts : HIERARCHY_COSTS;
-  return cost + (advance === 0 ? costs.across : costs.against);
+  return cost + (advance === 0 ? 1 : 2) * link.directionCost;
 }
 
 /** The cost of the columns and rows by which `vertex`, at this position, sticks out of `frame`. */

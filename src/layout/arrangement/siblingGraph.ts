@@ -1,6 +1,10 @@
 import type { Point } from '../../geometry/bounds';
 import { listLineage, type LayoutEdge, type LayoutNode } from '../layoutGraph';
-import { getDirection, type Direction } from '../relationshipDirection';
+import {
+  DIRECTION_PREFERENCES,
+  NO_PREFERENCE,
+  type DirectionPreference,
+} from '../relationshipDirection';
 
 /** One of the siblings that are being arranged. All coordinates count cells. */
 export interface Vertex {
@@ -12,21 +16,20 @@ export interface Vertex {
   /** The range of `y` that keeps the vertex in its band. */
   minY: number;
   maxY: number;
-  /** The columns that the longest left-to-right chain from this vertex needs. */
-  chainWidth: number;
+  /** The columns and rows that the longest chains of directed links from this vertex need. */
+  chainLength: Point;
   links: Link[];
   neighbors: Vertex[];
 }
 
 /** An edge between two siblings or their descendants. */
-export interface Link {
+export interface Link extends DirectionPreference {
   source: Vertex;
   target: Vertex;
   /** The cell at which the edge ends, relative to the top-left cell of the vertex. */
   sourceOffset: Point;
   targetOffset: Point;
-  direction: Direction;
-  isTriggering: boolean;
+  isFlow: boolean;
 }
 
 export interface Component {
@@ -79,8 +82,10 @@ function addLink(edge: LayoutEdge, verticesByNode: Map<LayoutNode, Vertex>): voi
     target: target.vertex,
     sourceOffset: source.offset,
     targetOffset: target.offset,
-    direction: isBetweenBands && edge.type !== 'triggering' ? 'any' : getDirection(edge.type),
-    isTriggering: edge.type === 'triggering',
+    ...(isBetweenBands && edge.type !== 'triggering'
+      ? NO_PREFERENCE
+      : DIRECTION_PREFERENCES[edge.type]),
+    isFlow: edge.type === 'flow',
   };
   link.source.links.push(link);
   link.source.neighbors.push(link.target);
@@ -103,7 +108,7 @@ export function findComponents(
       height,
       minY: 0,
       maxY: 0,
-      chainWidth: width,
+      chainLength: { x: width, y: height },
       links: [],
       neighbors: [],
     };

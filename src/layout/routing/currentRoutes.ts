@@ -1,4 +1,4 @@
-import { getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
+import { containsPoint, getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
 import { computeRoute } from '../../geometry/connectorRoute';
 import { getSegments } from '../../geometry/polyline';
 import { getAttachedConnections } from '../../model/queries';
@@ -24,6 +24,17 @@ export function getCurrentRoutes(
   return routes;
 }
 
+/** A node that holds an end of the route is a container of that end, and does not block it. */
+function isRouteBlocked(route: readonly Point[], nodes: readonly LayoutNode[]): boolean {
+  const ends = [...route.slice(0, 1), ...route.slice(-1)];
+  const segmentBounds = getSegments(route).flatMap((segment) => getUnionBounds(segment) ?? []);
+  return nodes.some(
+    (node) =>
+      segmentBounds.some((bounds) => isOverlapping(node, bounds)) &&
+      !ends.some((end) => containsPoint(node, end)),
+  );
+}
+
 /** The connections that end on one of `nodes` or run into one, and those that end on them. */
 export function findAffectedConnections(
   model: Model,
@@ -31,12 +42,8 @@ export function findAffectedConnections(
   nodes: readonly LayoutNode[],
 ): ViewConnection[] {
   const affectedIds = new Set(nodes.map(({ id }) => id));
-  const leaves = nodes.filter(({ children }) => children.length === 0);
-  for (const [id, route] of getCurrentRoutes(graph, graph.connections)) {
-    const segmentBounds = getSegments(route).flatMap((segment) => getUnionBounds(segment) ?? []);
-    if (segmentBounds.some((bounds) => leaves.some((leaf) => isOverlapping(leaf, bounds))))
-      affectedIds.add(id);
-  }
+  for (const [id, route] of getCurrentRoutes(graph, graph.connections))
+    if (isRouteBlocked(route, nodes)) affectedIds.add(id);
   for (const id of affectedIds) {
     for (const connection of getAttachedConnections(model, id)) affectedIds.add(connection.id);
   }

@@ -6,9 +6,15 @@ import { splitIntoSegments, type Segment } from './segments';
 import { TileGrid, type Obstacle } from './tileGrid';
 import { assignTracks } from './tracks';
 
-/** Up to this many routes get the cheapest path and a second search; more get one faster search. */
+/** Up to this many routes get a thorough search, and a second one that knows all other routes. */
 const MAX_THOROUGH_ROUTE_COUNT = 120;
-const FAST_ESTIMATE_WEIGHT = 8;
+
+/** When a search exceeds its steps, the next and greedier one takes over. */
+const FAST_SEARCHES = [
+  { estimateWeight: 5, maxStepCount: 800 },
+  { estimateWeight: 40, maxStepCount: Infinity },
+];
+const THOROUGH_SEARCHES = [{ estimateWeight: 1, maxStepCount: 4000 }, ...FAST_SEARCHES];
 const SEARCH_SHARE = 0.9;
 
 interface Route {
@@ -21,6 +27,14 @@ function getDistance({ source, target }: RouteRequest): number {
   const start = getCenter(source.node);
   const end = getCenter(target.node);
   return Math.abs(end.x - start.x) + Math.abs(end.y - start.y);
+}
+
+function findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): Step[] {
+  for (const { estimateWeight, maxStepCount } of isThorough ? THOROUGH_SEARCHES : FAST_SEARCHES) {
+    const path = new PathSearch(grid, request, estimateWeight).findPath(maxStepCount);
+    if (path) return path;
+  }
+  return [];
 }
 
 /** Adds the path to the counts of its tiles, or with a `change` of -1 removes it. */
@@ -73,13 +87,11 @@ export function* findRoutes(
   const shortestFirst = [...routes].sort((first, second) => first.distance - second.distance);
   const isThorough = routes.length <= MAX_THOROUGH_ROUTE_COUNT;
   const searchOrder = isThorough ? [...shortestFirst, ...shortestFirst] : shortestFirst;
-  let searchId = 0;
-  for (const route of searchOrder) {
-    yield (SEARCH_SHARE * searchId++) / searchOrder.length;
+  for (const [index, route] of searchOrder.entries()) {
+    yield (SEARCH_SHARE * index) / searchOrder.length;
     if (route.path.length > 0 && !isSharingTiles(route.path)) continue;
     countPath(route.path, -1);
-    const estimateWeight = isThorough ? 1 : FAST_ESTIMATE_WEIGHT;
-    route.path = new PathSearch(grid, route.request, searchId, estimateWeight).findPath();
+    route.path = findPath(grid, route.request, isThorough);
     countPath(route.path, 1);
   }
 

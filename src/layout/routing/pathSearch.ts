@@ -1,5 +1,6 @@
 import type { BBox } from 'rbush';
 
+import { isOverlapping } from '../../geometry/bounds';
 import { MinHeap } from './minHeap';
 import {
   getCutBox,
@@ -20,7 +21,7 @@ const SHARED_LANE_COST = 10;
 const CROWDED_LANE_COST = 200;
 const NEAR_BORDER_COST = 120;
 /** Finite, so that a node that others enclose still gets a route. */
-const OBSTACLE_COST = 1_000_000;
+const OBSTACLE_COST = 100_000_000;
 const OFF_CENTER_COST_PER_UNIT = 0.3;
 const MIN_TRACK_SPACING = 12;
 const MIN_CORNER_DISTANCE = 8;
@@ -35,8 +36,6 @@ export interface RouteEnd {
 export interface RouteRequest {
   source: RouteEnd;
   target: RouteEnd;
-  /** The nodes that the route may run inside: the ancestors of its ends. */
-  containers: readonly Obstacle[];
 }
 
 /** The arrival at a tile. `sign` is 1 when moving right or down, and -1 otherwise. */
@@ -73,22 +72,27 @@ function getLaneCost({ strip, routeCount, isNearBorder, tile }: Lane): number {
 export class PathSearch {
   private readonly queue = new MinHeap<Step>();
   private readonly targetBox: BBox;
+  private readonly searchId: number;
 
   constructor(
     private readonly grid: TileGrid,
     private readonly request: RouteRequest,
-    private readonly searchId: number,
     /** Above 1, the search is faster and can miss the cheapest route. */
     private readonly estimateWeight: number,
   ) {
     this.targetBox = getCutBox(request.target.node);
+    this.searchId = grid.allocateSearchId();
   }
 
-  /** The steps from the first tile outside the source to the first tile inside the target. */
-  findPath(): Step[] {
-    for (const side of this.request.source.sides) this.leaveSource(side);
+  /**
+   * The steps from the first tile outside the source to the first tile inside the target, or
+   * undefined when the search needs more than `maxStepCount` steps.
+   */
+  findPath(maxStepCount: number): Step[] | undefined {
+    this.leaveSource();
     let step = this.queue.pop();
-    while (step && !this.isInTarget(step.lane.tile)) {
+    for (let stepCount = 0; step && !this.isInTarget(step.lane.tile); stepCount++) {
+      if (stepCount > maxStepCount) return undefined;
       if (step.cost <= step.lane.bestCost) this.expand(step);
       step = this.queue.pop();
     }
@@ -101,19 +105,21 @@ export class PathSearch {
     return obstacles.length > 0 && obstacles.includes(this.request.target.node);
   }
 
-  private leaveSource(side: Side): void {
-    const { node } = this.request.source;
+  private leaveSource(): void {
+    const { node, sides } = this.request.source;
     const box = getCutBox(node);
     const columns = sliceStrips(this.grid.columns, box.minX, box.maxX);
     const rows = sliceStrips(this.grid.rows, box.minY, box.maxY);
-    const isHorizontal = side === 'left' || side === 'right';
-    const sign = side === 'right' || side === 'bottom' ? 1 : -1;
-    const border = (isHorizontal ? columns : rows).at(sign > 0 ? -1 : 0);
-    if (!border) return;
-    for (const strip of isHorizontal ? rows : columns) {
-      const [column, row] = isHorizontal ? [border, strip] : [strip, border];
-      const cost = getAttachmentCost(node, isHorizontal, strip) - (border.end - border.start) / 2;
-      this.advance(column, row, isHorizontal, sign, cost, undefined);
+    for (const side of sides) {
+      const isHorizontal = side === 'left' || side === 'right';
+      const sign = side === 'right' || side === 'bottom' ? 1 : -1;
+      const border = (isHorizontal ? columns : rows).at(sign > 0 ? -1 : 0);
+      if (!border) continue;
+      for (const strip of isHorizontal ? rows : columns) {
+        const [column, row] = isHorizontal ? [border, strip] : [strip, border];
+        const cost = getAttachmentCost(node, isHorizontal, strip) - (border.end - border.start) / 2;
+        this.advance(column, row, isHorizontal, sign, cost, undefined);
+      }
     }
   }
 
@@ -165,9 +171,13 @@ export class PathSearch {
 
   private getObstacleCost({ obstacles }: Tile): number {
     if (obstacles.length === 0) return 0;
-    const { containers, source } = this.request;
+    const { source, target } = this.request;
     if (obstacles.includes(source.node)) return Infinity;
-    for (const obstacle of obstacles) if (!containers.includes(obstacle)) return OBSTACLE_COST;
+    // A route cannot avoid a node that one of its ends is in.
+    for (const obstacle of obstacles) {
+      if (!isOverlapping(obstacle, source.node) && !isOverlapping(obstacle, target.node))
+        return OBSTACLE_COST;
+    }
     return 0;
   }
 

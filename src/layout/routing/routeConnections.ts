@@ -1,7 +1,7 @@
 import { expandBounds, isOverlapping, type Point } from '../../geometry/bounds';
 import { locateOnPolyline } from '../../geometry/polyline';
 import type { ConnectionGeometry, ViewConnection } from '../../model/records';
-import { listLineage, type LayoutGraph, type LayoutNode } from '../layoutGraph';
+import type { LayoutGraph } from '../layoutGraph';
 import { runSubtask, type LayoutTask } from '../layoutTask';
 import { getCurrentRoutes, type Routes } from './currentRoutes';
 import { findRoutes } from './findRoutes';
@@ -13,7 +13,6 @@ const MIDPOINT_RADIUS = 5;
 
 /** A node, or the middle of a connection. */
 interface ConnectionEnd extends RouteEnd {
-  containers: readonly LayoutNode[];
   midpoint?: Point;
 }
 
@@ -26,7 +25,7 @@ interface Job extends RouteRequest {
 /** Undefined for a missing end, and for a connection that has no route yet. */
 function findEnd(graph: LayoutGraph, routes: Routes, id = ''): ConnectionEnd | undefined {
   const node = graph.nodesById.get(id);
-  if (node) return { node, sides: ALL_SIDES, containers: listLineage(node).slice(1) };
+  if (node) return { node, sides: ALL_SIDES };
   const route = routes.get(id);
   if (!route) return undefined;
 
@@ -36,9 +35,6 @@ function findEnd(graph: LayoutGraph, routes: Routes, id = ''): ConnectionEnd | u
   return {
     node: { ...bounds, children: [] },
     sides: segment[0].y === segment[1].y ? ['top', 'bottom'] : ['left', 'right'],
-    containers: [...graph.nodesById.values()].filter(
-      (candidate) => candidate.children.length > 0 && isOverlapping(candidate, bounds),
-    ),
     midpoint,
   };
 }
@@ -48,16 +44,10 @@ function createJob(graph: LayoutGraph, routes: Routes, connection: ViewConnectio
   const source = findEnd(graph, routes, sourceId);
   const target = findEnd(graph, routes, targetId);
   if (!source || !target) return [];
-  const containers = [...source.containers, ...target.containers];
-  if (source.node === target.node) {
-    const loopEnds = {
-      source: { ...source, sides: ['top'] },
-      target: { ...target, sides: ['right'] },
-    } as const;
-    return [{ id, ...loopEnds, containers }];
-  }
+  if (source.node === target.node)
+    return [{ id, source: { ...source, sides: ['top'] }, target: { ...target, sides: ['right'] } }];
   // Nested or overlapping ends have no space between them for a route.
-  return isOverlapping(source.node, target.node) ? [] : [{ id, source, target, containers }];
+  return isOverlapping(source.node, target.node) ? [] : [{ id, source, target }];
 }
 
 /** Moves the first segment sideways so that it starts exactly at `midpoint`. */

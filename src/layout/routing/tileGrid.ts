@@ -71,8 +71,8 @@ export function getCutBox({ x, y, width, height }: Bounds): BBox {
   return {
     minX: Math.floor(x / CUT_STEP) * CUT_STEP,
     minY: Math.floor(y / CUT_STEP) * CUT_STEP,
-    maxX: Math.ceil((x + width) / CUT_STEP) * CUT_STEP,
-    maxY: Math.ceil((y + height) / CUT_STEP) * CUT_STEP,
+    maxX: Math.ceil((x + Math.max(width, 1)) / CUT_STEP) * CUT_STEP,
+    maxY: Math.ceil((y + Math.max(height, 1)) / CUT_STEP) * CUT_STEP,
   };
 }
 
@@ -112,12 +112,18 @@ export class TileGrid {
   readonly rows: Strip[];
   private readonly tiles = new Map<number, Tile>();
   private readonly boxes = new RBush<BBox & { obstacle: Obstacle }>();
+  private searchCount = 0;
 
   constructor(obstacles: readonly Obstacle[]) {
     const boxes = obstacles.map((obstacle) => ({ ...getCutBox(obstacle), obstacle }));
     this.columns = createStrips(boxes.flatMap(({ minX, maxX }) => [minX, maxX]));
     this.rows = createStrips(boxes.flatMap(({ minY, maxY }) => [minY, maxY]));
     this.boxes.load(boxes);
+  }
+
+  /** Marks the costs that one search leaves in the lanes, which saves clearing them for the next. */
+  allocateSearchId(): number {
+    return ++this.searchCount;
   }
 
   /** Undefined outside the grid. */
