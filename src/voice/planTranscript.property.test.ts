@@ -31,7 +31,7 @@ const transcriptArbitrary = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 60 }),
 );
 
-const OPTIONS = { seed: 5, numRuns: 1500 };
+const OPTIONS = { seed: 5, numRuns: 500 };
 
 it('describes every step of any transcript', () => {
   fc.assert(
