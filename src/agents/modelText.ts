@@ -28,7 +28,7 @@ export function findElementsByName(model: Model, name: string): readonly Element
 }
 
 /** The shortest quoted reference that identifies the element: its name, `Type:name`, or its id. */
-export function formatReference(model: Model, element: Element): string {
+function formatReference(model: Model, element: Element): string {
   const name = getElementDisplayName(element);
   const namesakes = findElementsByName(model, name);
   const hasTwin = namesakes.filter(({ type }) => type === element.type).length > 1;

@@ -1,4 +1,6 @@
 import { createEmptyModel } from '../../../src/model/defaults';
+import type { Automation } from '../../AutomationBridge';
+import { generateMessages } from '../../benchmarks/generatedChat';
 import type { AppDriver } from '../../browser/appDriver';
 import {
   chooseFakeModel,
@@ -10,6 +12,8 @@ import { openModel, tapToolbarAction } from '../../browser/editorDriver';
 import type { FakeModelBehavior } from '../../fakeModel/fakeModel';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
+
+declare const lintel: Automation;
 
 async function requestAndWait(app: AppDriver, text: string): Promise<void> {
   await sendChatMessage(app, text);
@@ -105,6 +109,29 @@ export default [
       await app.tapLabel('Retry');
       await app.waitForText('Rate limited');
       await captureState('rate-limited');
+    },
+  },
+  {
+    name: 'chat-long',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      const model = createSampleModel();
+      await chooseFakeModel(app, 'scripted');
+      await openModel(app, model);
+      await app.page.evaluate(
+        async ({ canvasId, messages }) => {
+          const { loadChat, updateChat } = lintel.stores.chatData.getState();
+          await loadChat(canvasId);
+          updateChat(canvasId, (chat) => ({ ...chat, messages }));
+        },
+        { canvasId: model.canvas.id, messages: generateMessages(2001) },
+      );
+      await tapToolbarAction(app, 'AI');
+      await captureState('opened');
+      await app.getByLabel('Message').fill('A request that is long enough to wrap. '.repeat(3));
+      await captureState('typing');
+      await app.getByLabel('Show earlier messages').scrollIntoViewIfNeeded();
+      await captureState('start');
     },
   },
 ] satisfies Scene[];
