@@ -1,6 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Model } from '../../src/model/records';
 import type { Point } from '../../src/geometry/bounds';
 import type { AppDriver } from './appDriver';
+
+/** A finger that lifts while moving starts a fling, and Chromium swallows the tap that stops it. */
+const REST_DURATION_MS = 200;
+const RESTING_FRAME_COUNT = 4;
 
 /** The controls that stay in a phone's header or palette tray. */
 const PHONE_VISIBLE_LABELS = ['Back', 'Undo', 'Redo', 'More', 'Voice'];
@@ -40,12 +46,15 @@ export async function dragFromPalette(
   app: AppDriver,
   typeLabel: string,
   windowPoint: Point,
+  onBeforeDrop?: () => Promise<void>,
 ): Promise<void> {
   const start = await app.getCenterOf(app.getByLabel(typeLabel));
   const exit = app.size === 'phone' ? { ...start, y: start.y - 80 } : { ...start, x: start.x + 80 };
   await app.touch.dispatchTouches('touchStart', [start]);
   await app.touch.moveFingers([[start, exit]]);
   await app.touch.moveFingers([[exit, windowPoint]]);
+  await onBeforeDrop?.();
+  await setTimeout(REST_DURATION_MS);
   await app.touch.dispatchTouches('touchEnd', []);
 }
 
@@ -57,16 +66,23 @@ export async function typeInlineText(app: AppDriver, text: string): Promise<void
   await input.waitFor({ state: 'detached' });
 }
 
-/** Waits for the sheet to slide in first: a tap on a sheet that is off screen scrolls the page and misses. */
+/** Waits for the sheet to come to rest first: a tap on a moving sheet scrolls the page and misses. */
 export async function tapInSheet(app: AppDriver, label: string | RegExp): Promise<void> {
   const control = app.page.getByLabel(label, { exact: true });
   const sheet = app.page.locator('[aria-modal="true"]').filter({ has: control }).last();
-  const heading = sheet.getByRole('heading').first();
-  await app.page.waitForFunction(
-    (element) => element !== null && element.getBoundingClientRect().bottom < window.innerHeight,
-    await heading.elementHandle(),
-  );
-  await heading.tap({ trial: true });
+  await sheet
+    .getByRole('heading')
+    .first()
+    .evaluate(async (heading, requiredFrameCount) => {
+      let previousBottom = NaN;
+      for (let restingFrameCount = 0; restingFrameCount < requiredFrameCount;) {
+        await new Promise(requestAnimationFrame);
+        const { bottom } = heading.getBoundingClientRect();
+        restingFrameCount =
+          bottom === previousBottom && bottom < window.innerHeight ? restingFrameCount + 1 : 0;
+        previousBottom = bottom;
+      }
+    }, RESTING_FRAME_COUNT);
   await sheet.locator(control).last().tap();
 }
 

@@ -2,6 +2,8 @@ import { createEmptyModel } from '../../../src/model/defaults';
 import { buildStarterModel } from '../../../src/model/starterModel';
 import { createCanvasDriver } from '../../browser/canvasDriver';
 import {
+  dragFromPalette,
+  openInspector,
   openModel,
   openPaletteGroup,
   pickRelationship,
@@ -27,7 +29,12 @@ export default [
       await app.tapLabel('Path, Pro');
       await captureState('locked-type');
       await openPaletteGroup(app, 'Business');
-      await app.tapLabel('Business actor');
+      await dragFromPalette(
+        app,
+        'Business actor',
+        { x: app.size === 'phone' ? 200 : 520, y: 240 },
+        () => captureState('dragging'),
+      );
       await captureState('naming');
       await typeInlineText(app, 'Student');
       await captureState('connect-hint');
@@ -58,6 +65,8 @@ export default [
       await app.tapLabel('Select more');
       await canvas.tapNode('Invoicing');
       await canvas.tapNode('Ship order');
+      await captureState('adding');
+      await app.tapLabel('Done');
       await captureState('several');
       await app.tapLabel('Arrange');
       await captureState('arrange');
@@ -66,6 +75,8 @@ export default [
       await app.tapLabel('Copy');
       await canvas.tapConnection('Handle order', 'Ship order');
       await captureState('connector');
+      await openInspector(app);
+      await captureState('inspector');
     },
   },
   {
@@ -79,7 +90,7 @@ export default [
       await captureState('hint');
       await canvas.tapNode('Billing');
       await captureState('picker');
-      await app.tapLabel('Cancel');
+      await tapInSheet(app, 'Cancel');
       await tapToolbarAction(app, 'Zoom to fit');
       await captureState('cancelled');
       await canvas.tapNode('Order');
@@ -92,9 +103,16 @@ export default [
       await captureState('suggestion');
       await app.tapLabel('Use existing Billing');
       await captureState('reused');
+    },
+  },
+  {
+    name: 'editor-association',
+    async run(app, captureState) {
+      const canvas = createCanvasDriver(app);
+      await openModel(app, createSampleModel());
       await canvas.tapNode('Order');
-      await canvas.dragFromConnectHandle('Order', 'Web shop');
-      await captureState('association-only');
+      await canvas.dragFromConnectHandle('Order', 'Billing');
+      await captureState('only');
     },
   },
   {

@@ -22,7 +22,11 @@ export function EditorCanvas({ coveredInsets }: { coveredInsets: Insets }) {
   );
   const editedField = useWorkspaceState((state) => state.draft?.field);
   const isBusy = useWorkspaceState(
-    (state) => state.isEditingText || state.isConnecting || state.sheet !== undefined,
+    (state) =>
+      state.isEditingText ||
+      state.isConnecting ||
+      state.isAddingToSelection ||
+      state.sheet !== undefined,
   );
   const hasSelection = useEditorState(({ model, selectedIds }) =>
     selectedIds.some((id) => model.nodes.has(id) || model.connections.has(id)),

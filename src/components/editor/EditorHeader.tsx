@@ -57,7 +57,7 @@ function CanvasTitle() {
   return (
     <Touchable
       aria-label={`${name}, ${status}. Rename canvas`}
-      onPress={renameCanvas}
+      onPress={() => void renameCanvas()}
       style={styles.title}
     >
       {texts}

@@ -73,7 +73,7 @@ function EditingButtons() {
         icon="trash-outline"
         label="Delete"
         color="error"
-        onPress={deleteSelection}
+        onPress={() => void deleteSelection()}
       />
       <MenuButton label="More actions" getItems={getOverflowItems} />
     </>

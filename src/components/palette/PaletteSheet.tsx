@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useShowRejection } from '../../hooks/useExecute';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { useTier } from '../../hooks/useTier';
 import { isShapeType, type NodeType } from '../../model/editing/creation';
 import { isElementTypeLocked } from '../../model/limits';
@@ -35,6 +36,7 @@ function TypeList<Type extends NodeType>({ groups, onSelect }: TypeListProps<Typ
   const tier = useTier();
   const showRejection = useShowRejection();
   const [query, setQuery] = useState('');
+  const columnCount = useSizeClass() === 'phone' ? 4 : 6;
   const matchingGroups = filterGroups(groups, query);
 
   function selectType(type: Type): void {
@@ -61,12 +63,9 @@ function TypeList<Type extends NodeType>({ groups, onSelect }: TypeListProps<Typ
           <Section title={title}>
             <View style={styles.grid}>
               {types.map((type) => (
-                <TypeTile
-                  key={type}
-                  type={type}
-                  hasFullLabel={!layer}
-                  onPress={() => selectType(type)}
-                />
+                <View key={type} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+                  <TypeTile type={type} hasFullLabel={!layer} onPress={() => selectType(type)} />
+                </View>
               ))}
             </View>
           </Section>
@@ -94,6 +93,7 @@ const SHEET_PADDING = SPACING.lg + SPACING.xs;
 const styles = StyleSheet.create({
   search: { marginHorizontal: SHEET_PADDING, marginVertical: SPACING.sm },
   list: { gap: SPACING.sm, paddingHorizontal: SHEET_PADDING, paddingVertical: SPACING.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { alignItems: 'center' },
   noMatch: { padding: SPACING.lg, textAlign: 'center' },
 });

@@ -1,0 +1,182 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { ElementType } from '../../src/notation/elementTypes';
+import { createCanvasDriver } from '../support/canvasDriver';
+import { applyOrThrow, buildModel, buildModelOfSize } from '../support/modelBuilder';
+import { pressLabel, renderApp } from '../support/renderApp';
+
+async function dragFromPalette(type: ElementType): Promise<void> {
+  await screen.findByLabelText('Search elements');
+  const dropEvent = { absoluteX: 600, absoluteY: 700 };
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`palette-${type}`), [
+      { absoluteX: 50, absoluteY: 280 },
+      dropEvent,
+      dropEvent,
+    ]),
+  );
+}
+
+it('check 2: refuses a 26th element on the free tier with a toast', async () => {
+  const app = await renderApp({ tier: 'free' });
+  const editor = await app.openModel(buildModelOfSize(25));
+  await createCanvasDriver(editor).tapNode('Element 1');
+
+  await dragFromPalette('ApplicationComponent');
+
+  expect(await screen.findByText('A free canvas holds up to 25 elements.')).toBeOnTheScreen();
+  expect(screen.getByText('Not saved · 25 of 25 elements')).toBeOnTheScreen();
+  expect(editor.getState().model.elements.size).toBe(25);
+});
+
+it('check 3: lists assignment and excludes flow from a business actor to a business role', async () => {
+  const app = await renderApp({ tier: 'pro' });
+  const editor = await app.openModel(
+    buildModel({ elements: { Clerk: 'BusinessActor', Approver: 'BusinessRole' } }),
+  );
+  const canvas = createCanvasDriver(editor);
+
+  await canvas.tapNode('Clerk');
+  await canvas.tapConnectHandle('Clerk');
+  await canvas.tapNode('Approver');
+
+  expect(await screen.findByText('Assignment')).toBeOnTheScreen();
+  expect(screen.queryByText(/flow/i)).toBeNull();
+});
+
+it('check 5: shows a name typed on the canvas in the canvas and the inspector', async () => {
+  const app = await renderApp({ tier: 'pro' });
+  const editor = await app.openModel(buildModel({ elements: { Billing: 'ApplicationComponent' } }));
+
+  await createCanvasDriver(editor).doubleTapNode('Billing');
+  const input = await screen.findByLabelText('Edit name');
+  await act(async () => fireEvent.changeText(input, 'Invoicing'));
+  await act(async () => fireEvent(input, 'submitEditing'));
+
+  expect(editor.getState().model.elements.get('Billing')?.name).toBe('Invoicing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Invoicing');
+});
+
+it('keeps an element when its deletion is cancelled', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(
+    buildModel({ elements: { A: 'Node', B: 'Node' }, relationships: [['A', 'flow', 'B']] }),
+  );
+
+  await createCanvasDriver(editor).tapNode('A');
+  await pressLabel('Delete');
+  await screen.findByText('Its 1 relationship will be deleted too.');
+  await pressLabel('Cancel');
+
+  expect(editor.getState().model.elements.size).toBe(2);
+});
+
+it('disables Save on the free tier', async () => {
+  const app = await renderApp({ tier: 'free' });
+
+  await app.openModel(buildModel());
+
+  expect(await screen.findByLabelText('Save')).toBeDisabled();
+});
+
+it('opens the Upgrade sheet from AI on the free tier', async () => {
+  const app = await renderApp({ tier: 'free' });
+  await app.openModel(buildModel());
+
+  await pressLabel('AI');
+
+  expect(await screen.findByText('Pro coming soon')).toBeOnTheScreen();
+});
+
+it('saves on Retry after a failed save', async () => {
+  const app = await renderApp({ tier: 'pro' });
+  await app.openModel(buildModel());
+  await app.setDevSettings({ isSaveFailing: true });
+  await pressLabel('Snap');
+  await screen.findByText('Save failed · 0 elements');
+  await app.setDevSettings({ isSaveFailing: false });
+
+  await pressLabel('Retry');
+
+  expect(await screen.findByText('Saved · 0 elements')).toBeOnTheScreen();
+});
+
+it('pastes a copied element into another canvas', async () => {
+  const app = await renderApp();
+  const source = await app.openModel(
+    buildModel({ name: 'Source', elements: { Billing: 'ApplicationComponent' } }),
+  );
+  await createCanvasDriver(source).tapNode('Billing');
+  await pressLabel('More actions');
+  await pressLabel('Copy');
+  await pressLabel('Back');
+  const target = await app.openModel(buildModel({ name: 'Target' }));
+  await screen.findByText('Not saved · 0 of 25 elements');
+
+  await pressLabel('Paste');
+
+  expect([...target.getState().model.elements.values()]).toMatchObject([{ name: 'Billing' }]);
+});
+
+it('refuses a whole duplicate that would pass the element limit', async () => {
+  const app = await renderApp({ tier: 'free' });
+  const editor = await app.openModel(buildModelOfSize(13));
+  await createCanvasDriver(editor).tapNode('Element 1');
+  await pressLabel('More actions');
+  await pressLabel('Select all');
+
+  await pressLabel('Duplicate');
+
+  expect(await screen.findByText('Element limit reached')).toBeOnTheScreen();
+  expect(editor.getState().model.elements.size).toBe(13);
+});
+
+it('asks for another type when a relationship is not valid reversed', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(
+    buildModel({
+      elements: { Shop: 'ApplicationComponent', Order: 'DataObject' },
+      relationships: [['Shop', 'access', 'Order']],
+    }),
+  );
+  await createCanvasDriver(editor).tapConnection('Shop', 'Order');
+  await pressLabel('Close panel');
+
+  await pressLabel('Reverse');
+  await pressLabel('Association, Order is associated with Shop');
+
+  expect([...editor.getState().model.relationships.values()]).toMatchObject([
+    { type: 'association', sourceId: 'Order', targetId: 'Shop' },
+  ]);
+});
+
+it('brings a related element onto the view with its connector', async () => {
+  const app = await renderApp();
+  const model = buildModel({
+    elements: { A: 'Node', B: 'Node' },
+    relationships: [['A', 'flow', 'B']],
+  });
+  const editor = await app.openModel(
+    applyOrThrow(model, [{ type: 'deleteRecords', ids: ['B-node'] }]),
+  );
+  await createCanvasDriver(editor).tapNode('A');
+
+  await pressLabel('More actions');
+  await pressLabel('Add related');
+
+  const { nodes, connections } = editor.getState().model;
+  expect([nodes.size, connections.size]).toEqual([2, 1]);
+});
+
+it('offers no palette and no editing once Pro has lapsed', async () => {
+  const app = await renderApp({ tier: 'pro' });
+  const editor = await app.openModel(buildModel({ elements: { A: 'Node' } }));
+  await createCanvasDriver(editor).tapNode('A');
+
+  await app.setDevSettings({ tier: 'free' });
+
+  expect(await screen.findByText('Read-only · 1 element')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Search elements')).toBeNull();
+  expect(screen.queryByLabelText('Delete')).toBeNull();
+});
