@@ -18,7 +18,7 @@ import { useVoiceBuild, type VoiceBuildCallbacks } from './useVoiceBuild';
 
 // In a low window, above the keyboard and under a long preview, the record button is beside Build.
 const MIN_SPACIOUS_HEIGHT = 620;
-const MAX_SPACIOUS_STEP_COUNT = 4;
+const MAX_SPACIOUS_STEP_COUNT = 3;
 
 function getStatusText({ isListening, recognizer, failure }: Dictation): string {
   if (isListening) return recognizer?.audioRecipient ? 'Listening' : 'Listening on this device';

@@ -6,11 +6,13 @@ import type { KnownNames } from './knownNames';
 import { matchCommand } from './matchCommand';
 import { matchVerb } from './matchVerb';
 import { matchRelationshipNoun } from './parseRelation';
-import { followsPause, type ScanContext } from './scanContext';
+import { followsPause, isRepeated, type ScanContext } from './scanContext';
 
 /** A word that is both, such as "create", is a verb only directly after its subject. */
 function matchAnchor(context: ScanContext, index: number): Anchor | undefined {
   const { tokens, clause } = context;
+  // The second "create" of "add process create invoice and create invoice triggers …" is a name.
+  if (isRepeated(context, index) && isRepeated(context, index + 1)) return undefined;
   const command = matchCommand(context, index);
   const verb = matchVerb(context, index);
   if (!command || !verb) return command ?? verb;

@@ -3,7 +3,7 @@ import { getMentions, type Mention, type Statement } from '../statement';
 import { isWord, normalizeText, type Tokens } from '../token';
 import { RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
 import { RELATIONSHIP_NOUNS } from '../vocabulary/relationshipWords';
-import { STRENGTH } from '../vocabulary/typeWords';
+
 import type { OpenClause, VerbAnchor } from './anchor';
 import { skipLeadingDiscourse, trimTrailingDiscourse } from './discourse';
 import type { KnownNames } from './knownNames';
@@ -54,7 +54,7 @@ function scoreSubjects(subjects: readonly Mention[], verb: VerbAnchor, names: Kn
   const isMismatch = verb.number === (isPlural ? 'singular' : 'plural');
   const scores = subjects.map((mention) => {
     // The type word may instead end the name before it: "payment service | order service".
-    const isExact = names.has(mention.phraseTokens) || mention.typeWord?.strength !== STRENGTH.weak;
+    const isExact = names.has(mention.phraseTokens) || mention.typePosition !== 'before';
     if (isKnownMention(mention, names))
       return isExact ? SCORES.knownSubject : SCORES.knownSubjectWithTypeWord;
     return hasExplicitType(mention) ? SCORES.typedSubject : 0;

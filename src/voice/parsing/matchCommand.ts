@@ -56,6 +56,7 @@ function isAdditionPlausible(context: ScanContext, command: CommandAnchor): bool
     return isAfterPause ? isTyped : isSurelyTyped && !!clause.anchor;
   }
   if (isFirst || isTyped) return true;
+  if (isAfterPause && isWord(tokens[endIndex], 'a', 'an')) return true;
   if (isInNameList(context)) return false;
   const isNamedBeforeType = isAfterPause && isTypedLater(context, endIndex);
   return isNamedBeforeType || (isAfterPause && isKnownAt(context, endIndex));
@@ -75,6 +76,7 @@ function isCommandPlausible(context: ScanContext, command: CommandAnchor): boole
     return (
       word.kind === 'name' || (isCertain && word.kind === 'add' && isTypedAt(tokens, endIndex))
     );
+
   if (startsActivityName(context, startIndex))
     return (
       isTypedAt(tokens, endIndex) || (word.kind !== 'add' && !!PRONOUNS.matchAt(tokens, endIndex))
@@ -84,9 +86,8 @@ function isCommandPlausible(context: ScanContext, command: CommandAnchor): boole
   if (word.certainty === 'doubtful') return false;
   if (word.kind === 'arrange') return isArrangePlausible(context, command);
 
-  const hasObject = isKnownAt(context, endIndex) || isTypedAt(tokens, endIndex);
-
   if (PRONOUNS.matchAt(tokens, endIndex)) return true;
+  const hasObject = isKnownAt(context, endIndex) || isTypedAt(tokens, endIndex);
   if (word.kind === 'connect' || word.kind === 'change')
     return hasObject && hasWordAhead(tokens, endIndex, ['to', 'with', 'into', 'and']);
   return hasObject && followsPause(tokens, startIndex) && !isInNameList(context);

@@ -61,7 +61,10 @@ function skipNamePreposition(tokens: Tokens): Tokens {
 
 /** With a type word at both ends, the surer one is the type and the other is part of the name. */
 function splitAtTypeWord(tokens: Tokens, hasDeterminer: boolean): TypeAndName {
-  const before = TYPE_WORDS.matchAt(tokens, 0);
+  // In "app Event Store" the capital starts the name, so the type is not "app event".
+  const startsName = !tokens[0]?.isCapitalized && tokens[1]?.isCapitalized;
+  const shortType = startsName ? TYPE_WORDS.matchAt(tokens.slice(0, 1), 0) : undefined;
+  const before = shortType ?? TYPE_WORDS.matchAt(tokens, 0);
   const after = TYPE_WORDS.matchBefore(tokens);
   const getScore = ({ strength }: TypeWord, index: number) =>
     strength - (tokens[index]?.isCapitalized ? 1.5 : 0);

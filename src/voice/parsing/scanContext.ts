@@ -48,7 +48,7 @@ export function followsPause(tokens: Tokens, index: number): boolean {
 function followsLeadingType(context: ScanContext, index: number): boolean {
   const { tokens, clause } = context;
   const type = TYPE_WORDS.matchBefore(tokens, index);
-  if (!type) return false;
+  if (!type || type.value.isDescriptive) return false;
   const typeIndex = index - type.length;
   const phraseIndex = typeIndex - (DETERMINERS.matchBefore(tokens, typeIndex)?.length ?? 0);
   // "The process triggers …" refers to an element without naming it.

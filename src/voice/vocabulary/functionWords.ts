@@ -49,7 +49,7 @@ export const OPENERS = createPhraseSet(
 /** Always end a clause, unless a relationship verb follows. */
 export const CLAUSE_BREAKS = createPhraseSet('then, after that, afterwards, okay');
 
-export const DEFINITE_DETERMINERS = 'the, our, my, this, that, these, those';
+const DEFINITE_DETERMINERS = 'the, our, my, this, that, these, those';
 
 /** The value is the number of elements that the word announces, or 0. */
 export const DETERMINERS = new PhraseTable([
