@@ -5,7 +5,7 @@ import { sortByText } from './sorting';
 
 export interface PropertyLegend {
   propertyName: string;
-  /** In alphabetical order. An element with another value, or none, keeps its usual fill. */
+  /** In alphabetical order. */
   entries: { value: string; hex: string }[];
   /** The number of rarer values for which no distinct colour is left. */
   omittedValueCount: number;

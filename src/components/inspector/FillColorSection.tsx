@@ -70,7 +70,7 @@ export function FillColorSection({ nodes }: { nodes: readonly ViewNode[] }) {
       </View>
       {colorPropertyName !== undefined && nodes.some((node) => node.kind === 'element') && (
         <AppText variant="caption" color="mutedText">
-          An element with a value for {colorPropertyName} shows that colour instead.
+          Elements show no fill colour while this view is coloured by {colorPropertyName}.
         </AppText>
       )}
     </Section>
