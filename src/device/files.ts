@@ -6,10 +6,17 @@ import type { FileService, IncomingFile } from '../services/files';
 
 /** iOS hands over a file:// copy in the app's Inbox, and Android a content:// URI. */
 const DOCUMENT_URL = /^(file|content):\/\//;
+/** iOS never empties the Inbox, and includes it in backups. */
+const INBOX_URL = /^file:.*\/Data\/Application\/[^/]+\/Documents\/Inbox\//;
 
 function createOpenedFile(url: string): IncomingFile {
   const file = new File(url);
-  return { name: file.name, byteCount: file.size, readBytes: () => file.bytes() };
+  async function readBytes(): Promise<Uint8Array> {
+    const bytes = await file.bytes();
+    if (INBOX_URL.test(url)) file.delete();
+    return bytes;
+  }
+  return { name: file.name, byteCount: file.size, readBytes };
 }
 
 function createDeviceFiles(): FileService {

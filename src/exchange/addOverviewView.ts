@@ -5,34 +5,49 @@ import { DEFAULT_VIEW_NAME } from '../model/defaults';
 import type { Model } from '../model/records';
 import type { IdAllocator } from './identifiers';
 
-/** Beyond this size a layered view is unreadable, and slow to compute on a phone. */
-const MAX_LAYERED_ELEMENT_COUNT = 300;
+/** Of elements plus relationships. Beyond it, routing the connectors would stall an import on a phone. */
+const MAX_LAYERED_CONCEPT_COUNT = 500;
+
+function applyAll(model: Model, commands: Command[]): Model {
+  return applyCommands(model, commands, 'pro').model;
+}
 
 /** Gives a model without views one laid-out view of all its elements. */
 export function addOverviewView(model: Model, ids: IdAllocator): Model {
   const viewId = ids.inventId('id-view');
-  const commands: Command[] = [
-    { type: 'createView', id: viewId, fields: { name: DEFAULT_VIEW_NAME } },
-  ];
-
   const itemIds = new Map<string, string>();
-  for (const elementId of model.elements.keys()) {
+  const nodeCommands = [...model.elements.keys()].map((elementId): Command => {
     const id = ids.inventId(`${elementId}-node`);
-    const content = { kind: 'element', elementId } as const;
     itemIds.set(elementId, id);
-    commands.push({ type: 'createNode', id, viewId, content, position: { x: 0, y: 0 } });
-  }
-  for (const relationship of model.relationships.values()) {
-    const sourceId = itemIds.get(relationship.sourceId);
-    const targetId = itemIds.get(relationship.targetId);
-    if (!sourceId || !targetId) continue;
-    const relationshipId = relationship.id;
-    const id = ids.inventId(`${relationshipId}-connection`);
-    itemIds.set(relationshipId, id);
-    commands.push({ type: 'createConnection', id, viewId, relationshipId, sourceId, targetId });
-  }
+    return {
+      type: 'createNode',
+      id,
+      viewId,
+      content: { kind: 'element', elementId },
+      position: { x: 0, y: 0 },
+    };
+  });
+  const connectionCommands = [...model.relationships.values()].flatMap(
+    (relationship): Command[] => {
+      const sourceId = itemIds.get(relationship.sourceId);
+      const targetId = itemIds.get(relationship.targetId);
+      if (!sourceId || !targetId) return [];
+      const relationshipId = relationship.id;
+      const id = ids.inventId(`${relationshipId}-connection`);
+      itemIds.set(relationshipId, id);
+      return [{ type: 'createConnection', id, viewId, relationshipId, sourceId, targetId }];
+    },
+  );
 
-  const populated = applyCommands(model, commands, 'pro').model;
-  const algorithm = model.elements.size > MAX_LAYERED_ELEMENT_COUNT ? 'grid' : 'layered';
-  return applyCommands(populated, [computeLayout(populated, viewId, { algorithm })], 'pro').model;
+  const unconnected = applyAll(model, [
+    { type: 'createView', id: viewId, fields: { name: DEFAULT_VIEW_NAME } },
+    ...nodeCommands,
+  ]);
+  const connected = applyAll(unconnected, connectionCommands);
+  // A layout of the nodes alone has no connectors to route, and leaves them straight.
+  const layout =
+    model.elements.size + model.relationships.size > MAX_LAYERED_CONCEPT_COUNT
+      ? computeLayout(unconnected, viewId, { algorithm: 'grid' })
+      : computeLayout(connected, viewId, { algorithm: 'layered' });
+  return applyAll(connected, [layout]);
 }

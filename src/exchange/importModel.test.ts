@@ -1,3 +1,4 @@
+import { generateModel } from '../../dev/benchmarks/generatedModel';
 import {
   buildElementFile,
   buildFile,
@@ -113,6 +114,21 @@ describe('a file as people save it', () => {
     expect(model.elements.get('a').description).toBe('<!ENTITY <ul>\n  <li>&amp;');
   });
 
+  it('gives each node its own style where styles repeat', () => {
+    const buildNode = (id, red) =>
+      `<node identifier="${id}" x="0" y="0" w="9" h="9"><style><fillColor r="${red}" g="0" b="0"/></style></node>`;
+
+    const { nodes } = importOrThrow(
+      buildViewFile(buildNode('p', 1) + buildNode('q', 2) + buildNode('s', 1)),
+    ).model;
+
+    expect([...nodes.values()].map(({ style }) => style.fillColor.hex)).toEqual([
+      '#010000',
+      '#020000',
+      '#010000',
+    ]);
+  });
+
   it('decodes any number of references', () => {
     const { model } = importOrThrow(
       buildElementFile(`<name>${'&lt;&#233;'.repeat(100_000)}</name>`),
@@ -196,6 +212,19 @@ describe('a file without a view', () => {
       sourceId: 'a-node',
       targetId: 'b-node',
     });
+  });
+
+  it('gets unrouted connectors when it has over 500 elements and relationships', () => {
+    const xml = exportModel(generateModel({ elementCount: 251 })).replace(
+      /<views>[\s\S]*<\/views>/,
+      '',
+    );
+
+    const { connections } = importOrThrow(xml).model;
+
+    expect([...connections.values()].map(({ joints }) => joints.length)).toEqual(
+      Array(251).fill(0),
+    );
   });
 
   it('always converts to the same output', () => {

@@ -61,7 +61,7 @@ export function* importModelInSteps(
   if ('refusal' in file) return { code: 'refused', refusal: file.refusal };
 
   yield 'parsing';
-  const parsed = parseXml(file.text);
+  const parsed = parseXml(file.xml);
   if ('refusal' in parsed) return { code: 'refused', refusal: parsed.refusal };
   const detected = detectFormat(parsed.root);
   if ('refusal' in detected) return { code: 'refused', refusal: detected.refusal };
@@ -70,7 +70,7 @@ export function* importModelInSteps(
   const { format } = detected;
   const log = createNoticeLog();
   if (format !== 'version3') log.addNotice(format);
-  if (file.text.includes(REPLACEMENT_CHARACTER)) log.addNotice('unreadableCharacters');
+  if (file.xml.body.includes(REPLACEMENT_CHARACTER)) log.addNotice('unreadableCharacters');
   const root = format === 'native' ? convertNativeModel(parsed.root, log) : parsed.root;
   checkSchema(root, log, format !== 'native' && format !== 'version2');
 

@@ -42,6 +42,11 @@ it.each([
     "The XML is damaged at line 5: char '&' is not expected.",
   ],
   [
+    'a repeated attribute in a style',
+    HARBOUR_XML.replace('g="0" b="90"', 'r="0" b="90"'),
+    "The XML is damaged at line 106: Attribute 'r' is repeated.",
+  ],
+  [
     'an unknown encoding',
     HARBOUR_XML.replace('UTF-8', 'EBCDIC'),
     'The file uses the text encoding “EBCDIC”, which Lintel does not know.',

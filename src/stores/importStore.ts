@@ -7,6 +7,7 @@ import type { ImportReport } from '../exchange/report';
 import type { IncomingFile } from '../services/files';
 import type { Services } from '../services/services';
 import type { CoreStores } from './coreStores';
+import { waitForPaint } from './waitForPaint';
 
 export type ImportProgress = { code: 'working'; step: ImportStep | 'opening' };
 
@@ -28,13 +29,6 @@ export interface ImportState {
 }
 
 export type ImportStore = StoreApi<ImportState>;
-
-/** The first frame commits the state that was just set, and the second follows its paint. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) =>
-    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
-  );
-}
 
 function refuseFile(code: 'tooLarge' | 'unreadable'): ImportResult {
   return { code: 'refused', refusal: { code } };

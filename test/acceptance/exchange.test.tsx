@@ -70,5 +70,5 @@ it('offers a retry when the share sheet fails', async () => {
   await pressExport();
   await pressLabel('Retry');
 
-  expect(services.sharing.shareFile).toHaveBeenCalledTimes(2);
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalledTimes(2));
 });

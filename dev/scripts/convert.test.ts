@@ -1,0 +1,43 @@
+import { spawnSync } from 'node:child_process';
+
+import { HARBOUR_XML } from '../../test/support/exchangeFiles';
+
+const HARBOUR_PATH = 'dev/fixtures/harbour.xml';
+
+function runConvert(...scriptArguments: string[]) {
+  return spawnSync(
+    process.execPath,
+    ['--import', 'tsx', 'dev/scripts/convert.ts', ...scriptArguments],
+    { encoding: 'utf8' },
+  );
+}
+
+it('prints the export', () => {
+  expect(runConvert(HARBOUR_PATH)).toMatchObject({ status: 0, stdout: HARBOUR_XML });
+});
+
+it('prints the counts and messages with --report', () => {
+  expect(JSON.parse(runConvert(HARBOUR_PATH, '--report').stdout)).toEqual({
+    elementCount: 9,
+    relationshipCount: 9,
+    viewCount: 2,
+    skippedElementCount: 0,
+    droppedRelationshipCount: 0,
+    invalidRelationshipCount: 0,
+    messages: [],
+  });
+});
+
+it('prints the rule, records and message of each finding with --check', () => {
+  const [finding] = JSON.parse(runConvert(HARBOUR_PATH, '--check').stdout);
+
+  expect(Object.keys(finding)).toEqual(['rule', 'recordIds', 'message']);
+});
+
+it('exits with 2 and the cause when it refuses a file', () => {
+  expect(runConvert('package.json')).toMatchObject({
+    status: 2,
+    stdout: '',
+    stderr: expect.stringContaining('The file is not XML.'),
+  });
+});
