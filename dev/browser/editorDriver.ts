@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import type { Locator } from 'playwright-core';
 
 import type { Model } from '../../src/model/records';
 import type { Point } from '../../src/geometry/bounds';
@@ -66,8 +67,8 @@ export async function typeInlineText(app: AppDriver, text: string): Promise<void
   await input.waitFor({ state: 'detached' });
 }
 
-/** Waits for the sheet to come to rest first: a tap on a moving sheet scrolls the page and misses. */
-export async function tapInSheet(app: AppDriver, label: string | RegExp): Promise<void> {
+/** Waits until the modal sheet with this control has come to rest, and returns the control. */
+export async function waitForSheet(app: AppDriver, label: string | RegExp): Promise<Locator> {
   const control = app.page.getByLabel(label, { exact: true });
   const sheet = app.page.locator('[aria-modal="true"]').filter({ has: control }).last();
   await sheet
@@ -83,7 +84,12 @@ export async function tapInSheet(app: AppDriver, label: string | RegExp): Promis
         previousBottom = bottom;
       }
     }, RESTING_FRAME_COUNT);
-  await sheet.locator(control).last().tap();
+  return sheet.locator(control).last();
+}
+
+/** A tap on a sheet that is still moving would scroll the page and miss. */
+export async function tapInSheet(app: AppDriver, label: string | RegExp): Promise<void> {
+  await (await waitForSheet(app, label)).tap();
 }
 
 /**

@@ -1,6 +1,6 @@
 import { getCenter, type Bounds } from '../geometry/bounds';
 import type { ClipboardContent, PastePlacement } from '../model/editing/clipboard';
-import { CONTAINER_HEADER_HEIGHT } from '../model/editing/nesting';
+import { CONTAINER_HEADER_HEIGHT, removeTopStrip } from '../model/editing/nesting';
 import { getChildNodes } from '../model/queries';
 import { FreeSpace } from './freeSpace';
 import { findFreePosition } from './placement';
@@ -16,11 +16,7 @@ export function findDuplicatePlacement(
   const parent = model.nodes.get(parentId);
 
   if (parent && outerNodes.every((node) => node.parentId === parentId)) {
-    const body = {
-      ...parent,
-      y: parent.y + CONTAINER_HEADER_HEIGHT,
-      height: parent.height - CONTAINER_HEADER_HEIGHT,
-    };
+    const body = removeTopStrip(parent, CONTAINER_HEADER_HEIGHT);
     const position = new FreeSpace(getChildNodes(model, parentId), model.canvas).findPositionWithin(
       bounds,
       body,

@@ -10,6 +10,7 @@ import {
   tapInSheet,
   tapToolbarAction,
   typeInlineText,
+  waitForSheet,
 } from '../../browser/editorDriver';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
@@ -89,14 +90,17 @@ export default [
       await canvas.tapConnectHandle('Cloud cluster');
       await captureState('hint');
       await canvas.tapNode('Billing');
+      await waitForSheet(app, 'Reverse');
       await captureState('picker');
       await tapInSheet(app, 'Cancel');
       await tapToolbarAction(app, 'Zoom to fit');
       await captureState('cancelled');
       await canvas.tapNode('Order');
       await canvas.dragFromConnectHandle('Order', { x: 110, y: 310 });
+      await waitForSheet(app, 'Search types');
       await captureState('quick-add');
       await tapInSheet(app, 'Application component');
+      await waitForSheet(app, /^Access, /);
       await captureState('both-directions');
       await pickRelationship(app, 'Access');
       await app.getByLabel('Edit name').fill('Bill');
@@ -112,6 +116,7 @@ export default [
       await openModel(app, createSampleModel());
       await canvas.tapNode('Order');
       await canvas.dragFromConnectHandle('Order', 'Billing');
+      await waitForSheet(app, 'Reverse');
       await captureState('only');
     },
   },
@@ -131,6 +136,7 @@ export default [
       });
       await openModel(app, model);
       await createCanvasDriver(app).dragNode(LONG_NAME, { x: 60, y: -160 });
+      await waitForSheet(app, 'Just nest');
       await captureState('offer');
       await pickRelationship(app, 'Aggregation');
       await captureState('long-names');

@@ -9,6 +9,7 @@ import { EditorCanvas } from './EditorCanvas';
 import { EditorHeader } from './EditorHeader';
 import { PanelHost } from './PanelHost';
 import { SheetHost } from './SheetHost';
+import { useRevealBesideChat } from './useRevealBesideChat';
 import { useToolbarActions } from './useToolbarActions';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
 
@@ -19,6 +20,7 @@ export function Workspace() {
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
   const actions = useToolbarActions(captureRef, autoLayout.getMenuItems);
+  useRevealBesideChat();
 
   return (
     <View style={styles.screen}>

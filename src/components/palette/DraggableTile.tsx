@@ -24,6 +24,10 @@ export function DraggableTile({ type, hasFullLabel, scrollAxis }: DraggableTileP
     const addDragHandlers = (pan: PanGesture) =>
       pan
         .maxPointers(1)
+        .onBegin(() => {
+          'worklet';
+          hasDragged.set(false);
+        })
         .onStart(({ absoluteX, absoluteY }) => {
           'worklet';
           hasDragged.set(true);
@@ -54,7 +58,6 @@ export function DraggableTile({ type, hasFullLabel, scrollAxis }: DraggableTileP
           type={type}
           hasFullLabel={hasFullLabel}
           accessibilityHint="Adds it to the view"
-          onPressIn={() => hasDragged.set(false)}
           // A mouse reports a press also at the end of a drag.
           onPress={() => !hasDragged.get() && tapTile(type)}
         />

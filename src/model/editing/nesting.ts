@@ -1,4 +1,4 @@
-import { containsBounds, expandBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
+import { containsBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Command } from '../command';
 import type { Model } from '../records';
@@ -68,18 +68,29 @@ export function getNestingOffer(
   };
 }
 
-/** Enlarges `parentId` and its ancestors as far as needed to hold `childBounds`. */
+export function removeTopStrip({ x, y, width, height }: Bounds, stripHeight: number): Bounds {
+  return { x, y: y + stripHeight, width, height: height - stripHeight };
+}
+
+/** Enlarges `parentId`, and then its ancestors, until each has room for the child and its own name. */
 export function buildGrowCommands(
   model: Model,
   parentId: string | undefined,
   childBounds: Bounds,
 ): Command[] {
   const commands: Command[] = [];
-  let innerBounds = childBounds;
+  let content = childBounds;
   let parent = model.nodes.get(parentId ?? '');
-  while (parent && !containsBounds(parent, innerBounds)) {
-    innerBounds = getUnionBounds([parent, expandBounds(innerBounds, CONTAINER_PADDING)]) ?? parent;
-    commands.push({ type: 'resizeNode', id: parent.id, bounds: innerBounds });
+  // A child may reach into the header's lower half before its parent has to grow.
+  while (parent && !containsBounds(removeTopStrip(parent, CONTAINER_HEADER_HEIGHT / 2), content)) {
+    const padded = {
+      x: content.x - CONTAINER_PADDING,
+      y: content.y - CONTAINER_HEADER_HEIGHT,
+      width: content.width + 2 * CONTAINER_PADDING,
+      height: content.height + CONTAINER_HEADER_HEIGHT + CONTAINER_PADDING,
+    };
+    content = getUnionBounds([parent, padded]) ?? padded;
+    commands.push({ type: 'resizeNode', id: parent.id, bounds: content });
     parent = model.nodes.get(parent.parentId ?? '');
   }
   return commands;
