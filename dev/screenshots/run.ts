@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { launchApp, WINDOW_SIZES, type WindowSizeName } from '../browser/appDriver';
 import { runWithDevServer } from '../browser/devServer';
+import { enlargeText, findControlFaults } from './pageInspection';
 import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
@@ -16,6 +17,7 @@ const { values, positionals: namePrefixes } = parseArgs({
     size: { type: 'string', multiple: true, default: Object.keys(WINDOW_SIZES) },
     theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
     scale: { type: 'string', default: '1' },
+    'large-text': { type: 'boolean' },
   },
 });
 
@@ -26,13 +28,16 @@ async function captureScene(scene: Scene, size: WindowSizeName): Promise<void> {
       for (const colorScheme of values.theme as ('light' | 'dark')[]) {
         await app.page.emulateMedia({ colorScheme });
         await app.page.waitForTimeout(SETTLE_DELAY_MS);
+        if (values['large-text']) await enlargeText(app.page);
         const outputPath = path.join(
           OUTPUT_DIRECTORY,
-          `${scene.name}-${stateName}-${size}-${colorScheme}.png`,
+          `${scene.name}-${stateName}-${size}-${colorScheme}${values['large-text'] ? '-large' : ''}.png`,
         );
         await app.page.screenshot({ path: outputPath });
         console.log(outputPath);
       }
+      for (const fault of await findControlFaults(app.page))
+        console.error(`${scene.name}-${stateName}-${size}: ${fault}`);
     });
   } catch (error) {
     process.exitCode = 1;
