@@ -2,6 +2,7 @@ import { isSamePoint, translatePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
 import type { Command } from '../../model/command';
 import { followEndNodes } from '../../model/connectionFollowing';
+import { buildGrowCommands } from '../../model/editing/nesting';
 import { collectSubtreeIds } from '../../model/queries';
 import type { ViewConnection, ViewNode } from '../../model/records';
 import { buildShapes } from '../scene/buildShapes';
@@ -10,13 +11,7 @@ import type { Scene } from '../scene/scene';
 import { compareStacking, type Shape } from '../scene/shapes';
 import { EXACT_TOLERANCE, findAlignment } from './alignmentGuides';
 import type { Drag, GestureContext } from './gestureContext';
-import {
-  buildGrowthCommands,
-  findDropParentId,
-  findParentChanges,
-  translateBounds,
-  type Move,
-} from './nesting';
+import { findDropParentId, findParentChanges, translateBounds, type Move } from './nesting';
 
 /** In surface points. With Snap on, the grid decides and guides only report. */
 const MAGNET_DISTANCE = 5;
@@ -76,7 +71,9 @@ function commitMove({ scene, delegate }: GestureContext, move: Move): void {
   const nestingCommands = parentChanges.flatMap(([parentId, nodes]): Command[] => [
     { type: 'setParent', ids: getIds(nodes), parentId },
     ...(parentId !== undefined && roots.length === 1
-      ? nodes.flatMap((node) => buildGrowthCommands(scene, parentId, translateBounds(node, offset)))
+      ? nodes.flatMap((node) =>
+          buildGrowCommands(scene.model, parentId, translateBounds(node, offset)),
+        )
       : []),
   ]);
   const { stepId } = delegate.execute([
