@@ -37,6 +37,17 @@ describe('a batch', () => {
     expect(isDiffEmpty(diff)).toBe(true);
   });
 
+  it('gives the connections that it draws the same ids as its dry run', () => {
+    const model = applyOrThrow(servingModel, [
+      { type: 'deleteRecords', ids: ['CRM-serving-Sales-connection'] },
+    ]);
+    const commands = [{ type: 'showRelationships', nodeIds: ['CRM-node'] }];
+
+    expect(applyOrThrow(model, commands).connections).toEqual(
+      applyOrThrow(model, commands).connections,
+    );
+  });
+
   it('rejects an id that another table already uses', () => {
     expect(getRejection(servingModel, { type: 'createView', id: 'CRM' })).toEqual({
       code: 'duplicateId',

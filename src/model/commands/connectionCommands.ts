@@ -1,7 +1,7 @@
 import { isSamePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
-import { allocateZIndex, type Draft } from '../draft';
-import { createId } from '../ids';
+import { allocateZIndex, hasRecord, type Draft } from '../draft';
+import { deriveId } from '../ids';
 import type { ViewNode } from '../records';
 import { deleteRecords } from './deleteRecords';
 import { getExistingNodes, validateNodeIds, validateViewItemTexts } from './nodeCommands';
@@ -62,8 +62,11 @@ function showNodeRelationships(draft: Draft, node: ViewNode, elementId: string):
     const source = findEndNode(relationship.sourceId);
     const target = findEndNode(relationship.targetId);
     if (source && target && !shownIds.has(relationship.id)) {
+      // A dry run and the real run must agree on the id, because a later command can refer to it.
+      let id = deriveId(relationship.id, source.id, target.id);
+      while (hasRecord(draft, id)) id = deriveId(id);
       createConnection(draft, {
-        id: createId(),
+        id,
         viewId,
         relationshipId: relationship.id,
         sourceId: source.id,
