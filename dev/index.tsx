@@ -3,8 +3,9 @@ import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import type { Services } from '../src/services/services';
-import { preventClippedScrolling } from './preventClippedScrolling';
-import { suppressEmulatedClicks } from './suppressEmulatedClicks';
+import { preventCanvasCulling } from './preview/preventCanvasCulling';
+import { preventClippedScrolling } from './preview/preventClippedScrolling';
+import { suppressEmulatedClicks } from './preview/suppressEmulatedClicks';
 
 /** Native modules fail at import in a browser, so each platform loads only its own services. */
 async function loadPlatformServices(): Promise<Services> {
@@ -13,6 +14,7 @@ async function loadPlatformServices(): Promise<Services> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
   suppressEmulatedClicks();
+  preventCanvasCulling();
   preventClippedScrolling();
   return (await import('./services/browserServices')).createBrowserServices();
 }
