@@ -22,7 +22,7 @@ function CountTile({ count, noun }: { count: number; noun: string }) {
   return (
     <View accessible role="summary" aria-label={label} style={styles.tile}>
       <AppText variant="sheetTitle">{number}</AppText>
-      <AppText variant="caption" color="mutedText" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="caption" color="mutedText">
         {term}
       </AppText>
     </View>
@@ -86,9 +86,9 @@ export function ImportReportDialog({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xs,
