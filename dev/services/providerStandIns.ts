@@ -26,6 +26,7 @@ export function createProviderStandIns(network = BROWSER_NETWORK): ProviderServi
     cloudBaseUrls: { ...CLOUD_BASE_URLS },
     modelFiles: createMemoryModelFiles({ fetch: network.fetch, selectFile: selectBrowserFile }),
     modelRuntime: {
+      getBackendDevicesInfo: async () => [],
       async initLlama() {
         throw new Error('On-device models run only in a device build.');
       },

@@ -5,7 +5,7 @@ import {
   setItemAsync,
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
-import { initLlama } from 'llama.rn';
+import { getBackendDevicesInfo, initLlama } from 'llama.rn';
 
 import { CLOUD_BASE_URLS } from '../api/providerCatalog';
 import type { ProviderServices } from '../services/providerServices';
@@ -28,6 +28,6 @@ export function createDeviceProviderServices(): ProviderServices {
     },
     cloudBaseUrls: CLOUD_BASE_URLS,
     modelFiles: deviceModelFiles,
-    modelRuntime: { initLlama },
+    modelRuntime: { getBackendDevicesInfo, initLlama },
   };
 }

@@ -1,18 +1,20 @@
 // The part of llama.rn's API that Lintel uses. The device services assign llama.rn to these types,
 // so the compiler checks them against the published ones.
 
+export interface RuntimeMessage {
+  role: string;
+  content: string;
+}
+
 export interface CompletionRequest {
-  messages: { role: string; content: string }[];
+  prompt: string;
   n_predict: number;
   temperature: number;
-  enable_thinking: boolean;
   response_format?: { type: 'json_schema'; json_schema: { schema: object } };
 }
 
 export interface Completion {
   text: string;
-  /** `text` without reasoning. Absent when empty. */
-  content?: string;
   /** Declared as a number, and delivered as a boolean. */
   stopped_limit: number | boolean;
   context_full: boolean;
@@ -20,6 +22,12 @@ export interface Completion {
 }
 
 export interface RuntimeContext {
+  /** With a null `template`, applies the model's own chat template. */
+  getFormattedChat: (
+    messages: RuntimeMessage[],
+    template: null,
+    options: { enable_thinking: boolean },
+  ) => Promise<{ prompt: string }>;
   completion: (request: CompletionRequest, onToken: () => void) => Promise<Completion>;
   /** The pending completion then resolves. */
   stopCompletion: () => Promise<void>;
@@ -27,6 +35,8 @@ export interface RuntimeContext {
 }
 
 export interface ModelRuntime {
+  /** The `maxMemorySize` of the device of type `cpu` is the RAM, in bytes. */
+  getBackendDevicesInfo: () => Promise<{ type: string; maxMemorySize: number }[]>;
   initLlama: (
     parameters: { model: string; n_ctx: number; n_gpu_layers: number; ctx_shift: boolean },
     onProgress: (percentage: number) => void,

@@ -2,7 +2,6 @@ import type { CompletionParams, ContextParams, NativeCompletionResult } from 'll
 
 import type { ModelRuntime } from '../../src/services/modelRuntime';
 
-/** llama.rn leaves out `content` and `tool_calls` when they are empty, despite its types. */
 type Result = Pick<
   NativeCompletionResult,
   'text' | 'stopped_limit' | 'context_full' | 'truncated' | 'interrupted'
@@ -24,17 +23,21 @@ interface PendingCompletion {
 }
 
 /** Plays llama.rn by its published types and documented errors. The test ends each completion. */
-export function createFakeModelRuntime() {
+export function createFakeModelRuntime({ memoryByteCount = 8e9 } = {}) {
   const events: string[] = [];
   const loadParameters: ContextParams[] = [];
   let pending: PendingCompletion | undefined;
 
   const runtime: ModelRuntime = {
+    getBackendDevicesInfo: async () => [{ type: 'cpu', maxMemorySize: memoryByteCount }],
     async initLlama(parameters, onProgress) {
       events.push('load');
       loadParameters.push(parameters);
       onProgress(40);
       return {
+        getFormattedChat: async (messages, _template, { enable_thinking }) => ({
+          prompt: `${messages.map(({ role }) => `<${role}>`).join('')}${enable_thinking ? '<think>' : ''}`,
+        }),
         completion: (request, emitToken) =>
           new Promise<Result>((resolve, reject) => {
             if (pending) throw new Error('Context is busy');

@@ -7,7 +7,7 @@ import type {
   ModelMessage,
   ToolDefinition,
 } from '../../services/modelClient';
-import type { Completion, CompletionRequest } from '../../services/modelRuntime';
+import type { Completion, CompletionRequest, RuntimeMessage } from '../../services/modelRuntime';
 import { FailureError } from '../failureError';
 import { createReply, parseArguments, splitMessages, type Turn } from '../formats/wireFormat';
 
@@ -20,7 +20,7 @@ const TEMPERATURE = 0.2;
 
 const INSTRUCTIONS =
   'Answer with one JSON object: {"calls":[{"tool":NAME,"arguments":{...}}],"reply":TEXT}. ' +
-  'Put every call that you need in "calls". When the work is done, leave "calls" empty and say so in "reply". Tools:';
+  'Put every call that you need in "calls" and leave "reply" empty. When the work is done, leave "calls" empty and answer in "reply". Tools:';
 
 const BATCH_SCHEMA = z.object({
   calls: z.array(z.object({ tool: z.string(), arguments: z.unknown() })),
@@ -82,10 +82,10 @@ function formatTurn(turn: Turn, hasTools: boolean): string {
   return JSON.stringify({ calls, reply: turn.text });
 }
 
-export function buildCompletionRequest(
+export function buildRuntimeMessages(
   modelMessages: readonly ModelMessage[],
   tools: readonly ToolDefinition[],
-): CompletionRequest {
+): RuntimeMessage[] {
   const hasTools = tools.length > 0;
   const { systemText, turns } = splitMessages(modelMessages);
   const toolText = hasTools && [INSTRUCTIONS, ...tools.map(formatTool)].join('\n');
@@ -100,13 +100,18 @@ export function buildCompletionRequest(
     if (lastMessage?.role === role) lastMessage.content += `\n\n${content}`;
     else messages.push({ role, content });
   }
+  return messages;
+}
 
+export function buildCompletionRequest(
+  prompt: string,
+  tools: readonly ToolDefinition[],
+): CompletionRequest {
   return {
-    messages,
+    prompt,
     n_predict: MAX_OUTPUT_TOKENS,
     temperature: TEMPERATURE,
-    enable_thinking: false,
-    ...(hasTools && {
+    ...(tools.length > 0 && {
       response_format: { type: 'json_schema', json_schema: { schema: createBatchSchema(tools) } },
     }),
   };
@@ -117,11 +122,12 @@ export function parseCompletion(completion: Completion, hasTools: boolean): Assi
     throw new FailureError({ code: 'contextFull' });
   if (completion.stopped_limit) throw new FailureError({ code: 'truncated' });
 
-  const text = completion.content || completion.text;
+  const { text } = completion;
   if (!hasTools || text.trim() === '') return createReply(text, []);
   const { calls, reply } = BATCH_SCHEMA.parse(parseArguments(text));
   return createReply(
-    reply,
+    // A reply beside calls was written before their results, which may be rejections.
+    calls.length > 0 ? '' : reply,
     calls.map((call) => ({ id: createId(), name: call.tool, arguments: call.arguments })),
   );
 }

@@ -3,7 +3,7 @@ import type { ModelFileService } from '../../services/modelFiles';
 import type { CompletionRequest, ModelRuntime, RuntimeContext } from '../../services/modelRuntime';
 import { captureFailure, FailureError, getErrorMessage } from '../failureError';
 import { REQUEST_TIMEOUT_MS } from '../httpTransport';
-import { buildCompletionRequest, parseCompletion } from './batchFormat';
+import { buildCompletionRequest, buildRuntimeMessages, parseCompletion } from './batchFormat';
 
 const CONTEXT_PARAMETERS = {
   // The default is the model's training context, which can exhaust the device's memory.
@@ -13,6 +13,11 @@ const CONTEXT_PARAMETERS = {
   ctx_shift: false,
 };
 
+/** The system ends an app that exhausts the memory, with no error to catch. */
+const MAX_MEMORY_FRACTION = 0.5;
+/** No token arrives while the prompt is evaluated, which can take minutes without a GPU. */
+const FIRST_TOKEN_TIMEOUT_MS = 300_000;
+
 const UNLOADED_FAILURE: ModelFailure = {
   code: 'providerError',
   detail: 'The model was unloaded before it finished. Keep Lintel open while it works.',
@@ -20,6 +25,10 @@ const UNLOADED_FAILURE: ModelFailure = {
 const MISSING_FILE_FAILURE: ModelFailure = {
   code: 'providerError',
   detail: 'The model is no longer on this device. Add it again under AI provider.',
+};
+const OVERSIZED_FILE_FAILURE: ModelFailure = {
+  code: 'providerError',
+  detail: "This model needs more than half of this device's memory. Choose a smaller one.",
 };
 
 /** One chat call. `end` answers the caller at once, while the native work winds down. */
@@ -63,7 +72,11 @@ export function createModelHost(
   async function loadContext(fileName: string): Promise<RuntimeContext> {
     if (loaded?.fileName === fileName) return loaded.context;
     await unloadContext();
-    if (files.getByteCount(fileName) === undefined) throw new FailureError(MISSING_FILE_FAILURE);
+    const byteCount = files.getByteCount(fileName);
+    if (byteCount === undefined) throw new FailureError(MISSING_FILE_FAILURE);
+    const cpu = (await runtime.getBackendDevicesInfo()).find(({ type }) => type === 'cpu');
+    if (cpu && byteCount > cpu.maxMemorySize * MAX_MEMORY_FRACTION)
+      throw new FailureError(OVERSIZED_FILE_FAILURE);
 
     let isLoading = true;
     try {
@@ -87,15 +100,15 @@ export function createModelHost(
 
   /** A device may need minutes for a long reply, so the timeout applies between tokens. */
   async function runCompletion(call: Call, context: RuntimeContext, request: CompletionRequest) {
-    const startTimer = () =>
-      setTimeout(() => failCall(call, { code: 'timeout' }), REQUEST_TIMEOUT_MS);
-    let timer = startTimer();
+    const startTimer = (timeoutMs: number) =>
+      setTimeout(() => failCall(call, { code: 'timeout' }), timeoutMs);
+    let timer = startTimer(FIRST_TOKEN_TIMEOUT_MS);
     runningCall = call;
     try {
       return await context.completion(request, () => {
         if (call !== runningCall) return;
         clearTimeout(timer);
-        timer = startTimer();
+        timer = startTimer(REQUEST_TIMEOUT_MS);
         // A stop that arrives before the native completion has begun is lost.
         if (call.isEnded) void context.stopCompletion();
       });
@@ -133,8 +146,15 @@ export function createModelHost(
           const call = createCall(signal, resolve);
           async function generateReply() {
             const context = await loadContext(fileName);
+            // Given messages and a schema together, llama.rn 0.12.9 builds a grammar that makes
+            // the model repeat the template's assistant header before the JSON.
+            const { prompt } = await context.getFormattedChat(
+              buildRuntimeMessages(messages, tools),
+              null,
+              { enable_thinking: false },
+            );
             if (call.isEnded) throw new FailureError({ code: 'cancelled' });
-            const request = buildCompletionRequest(messages, tools);
+            const request = buildCompletionRequest(prompt, tools);
             const completion = await runCompletion(call, context, request);
             return { message: parseCompletion(completion, tools.length > 0) };
           }
