@@ -20,11 +20,13 @@ const TOOL_SCHEMA = z.strictObject({
 const REQUEST_SCHEMA = z.strictObject({
   model: z.string(),
   store: z.literal(false),
-  include: z.tuple([z.literal('reasoning.encrypted_content')]),
   max_output_tokens: z.number(),
   reasoning: z.strictObject({ effort: z.literal('low') }).optional(),
   input: z.array(z.record(z.string(), z.unknown())).min(1),
   tools: z.array(TOOL_SCHEMA).min(1).optional(),
+});
+const XAI_REQUEST_SCHEMA = z.looseObject({
+  include: z.tuple([z.literal('reasoning.encrypted_content')]),
 });
 
 function formatOutput({ text, calls, signature }: IssuedReply): unknown[] {
@@ -72,5 +74,9 @@ export const XAI_DIALECT: Dialect = {
     status: 400,
     body: { code: 'Client specified an invalid argument', error: 'Incorrect API key provided' },
   }),
+  validateRequest(body, headers, issued) {
+    const { include: _include, ...commonFields } = XAI_REQUEST_SCHEMA.parse(body);
+    OPENAI_DIALECT.validateRequest(commonFields, headers, issued);
+  },
   formatModelPage: () => ({ data: [{ id: 'model-b' }, { id: 'model-a' }] }),
 };

@@ -5,6 +5,8 @@ import type { SendRequest } from './httpTransport';
 const COMPATIBLE_PATH_PATTERN = /\/v1$/;
 /** Ollama forwards a model with such a tag to its cloud, even one that it does not list. */
 const CLOUD_TAG_PATTERN = /:(.*-)?cloud$/i;
+/** A connection to an absent or firewalled host is not refused. It gets no answer. */
+const PROBE_TIMEOUT_MS = 10_000;
 const WRONG_API_CODES = ['providerError', 'malformedReply', 'modelNotFound'];
 
 /** A base URL that ends in /v1 is a Chat Completions server, and any other is Ollama. */
@@ -24,9 +26,15 @@ export async function fetchCloudModelPredicate(
   send: SendRequest,
   baseUrl: string,
 ): Promise<(model: string) => boolean> {
-  const request = { baseUrl: baseUrl.replace(COMPATIBLE_PATH_PATTERN, ''), path: '/api/tags' };
+  const request = {
+    baseUrl: baseUrl.replace(COMPATIBLE_PATH_PATTERN, ''),
+    path: '/api/tags',
+    timeoutMs: PROBE_TIMEOUT_MS,
+  };
   const tags = await captureFailure(async () => OLLAMA_TAGS_SCHEMA.parse(await send(request)));
 
+  if (!tags.isOk && tags.failure.code === 'timeout')
+    throw new FailureError({ code: 'serverUnreachable', baseUrl });
   if (!tags.isOk && !WRONG_API_CODES.includes(tags.failure.code))
     throw new FailureError(tags.failure);
   if (!tags.isOk && isOllamaUrl(baseUrl)) {

@@ -6,14 +6,14 @@ import { ANTHROPIC_FORMAT } from './formats/anthropic';
 import { createChatCompletionsFormat } from './formats/chatCompletions';
 import { GEMINI_FORMAT } from './formats/gemini';
 import { OLLAMA_FORMAT } from './formats/ollama';
-import { RESPONSES_FORMAT } from './formats/responses';
+import { OPENAI_FORMAT, XAI_FORMAT } from './formats/responses';
 import type { WireFormat } from './formats/wireFormat';
 import { createSender, type Endpoint } from './httpTransport';
 import { fetchCloudModelPredicate, isOllamaUrl } from './selfHostedServer';
 
 const CLOUD_FORMATS: Record<CloudKind, WireFormat> = {
-  openai: RESPONSES_FORMAT,
-  xai: RESPONSES_FORMAT,
+  openai: OPENAI_FORMAT,
+  xai: XAI_FORMAT,
   anthropic: ANTHROPIC_FORMAT,
   google: GEMINI_FORMAT,
   aimlapi: createChatCompletionsFormat('/models?type=openai/chat-completions'),

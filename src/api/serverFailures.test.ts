@@ -1,4 +1,5 @@
 import { VALID_API_KEY } from '../../dev/providerServer/dialect';
+import { startLoopbackServer } from '../../dev/providerServer/loopbackServer';
 import { startServerClient, type ServerName } from '../../test/support/serverClientDriver';
 import type { ModelFailure } from '../services/modelClient';
 import { CLOUD_KINDS } from '../services/providerConfig';
@@ -92,8 +93,8 @@ const ROWS: Row[] = [
   ['compatible', 503, createError({ message: 'Loading model' }), 'overloaded'],
 ];
 
-async function waitForChatRequest(server: { chatRequests: unknown[] }): Promise<void> {
-  while (server.chatRequests.length === 0) await new Promise(setImmediate);
+async function waitForRequest(requests: unknown[]): Promise<void> {
+  while (requests.length === 0) await new Promise(setImmediate);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -164,13 +165,26 @@ it.each<ServerName>(['ollama', 'compatible'])('names an unreachable %s server', 
   expect(await getFailure()).toEqual({ code: 'serverUnreachable', baseUrl: endpoint.baseUrl });
 });
 
+it('names a local server that stays silent for 10 seconds', async () => {
+  const requests: unknown[] = [];
+  const silentServer = await startLoopbackServer((request) => requests.push(request));
+  const { getFailure } = await startServerClient('ollama', { baseUrl: silentServer.origin });
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  const failure = getFailure().finally(silentServer.close);
+  await waitForRequest(requests);
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(await failure).toEqual({ code: 'serverUnreachable', baseUrl: silentServer.origin });
+});
+
 describe('a request without an answer', () => {
   async function startHangingRequest() {
     const { server, controller, getFailure } = await startServerClient('openai');
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     server.enqueueHang();
     const failure = getFailure();
-    await waitForChatRequest(server);
+    await waitForRequest(server.chatRequests);
     return { controller, failure };
   }
 

@@ -20,15 +20,23 @@ const FAILURES = [
   ['other-error', 400, 'This region is not supported.', 'The request failed'],
 ] as const;
 
+/** Chromium logs every failed request, and these scenes cause them on purpose. */
+function discardRequestErrors({ consoleErrors }: AppDriver): void {
+  const messages = consoleErrors.splice(0);
+  consoleErrors.push(...messages.filter((text) => !text.startsWith('Failed to load resource')));
+}
+
 async function testConnection(app: AppDriver, expectedText: string | RegExp): Promise<void> {
   await app.tapLabel('Test connection');
   await app.waitForText(expectedText);
+  discardRequestErrors(app);
 }
 
 async function downloadModel(app: AppDriver, url: string, expectedText: RegExp): Promise<void> {
   await app.getByLabel('Model address').fill(url);
   await app.tapLabel('Download');
   await app.waitForText(expectedText);
+  discardRequestErrors(app);
 }
 
 export default [

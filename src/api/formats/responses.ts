@@ -60,8 +60,8 @@ function parseReply(body: unknown): AssistantMessage {
   return createReply(parts.map(({ text }) => text).join('\n\n'), toolCalls, output);
 }
 
-/** The Responses API of OpenAI and xAI. */
-export const RESPONSES_FORMAT: WireFormat = {
+/** OpenAI's Responses API. */
+export const OPENAI_FORMAT: WireFormat = {
   getHeaders: getBearerHeaders,
   buildChatRequest: ({ model, messages, tools, hasTuning }) => ({
     path: '/responses',
@@ -69,7 +69,6 @@ export const RESPONSES_FORMAT: WireFormat = {
       model,
       // Both providers store responses for 30 days by default.
       store: false,
-      include: ['reasoning.encrypted_content'],
       max_output_tokens: MAX_OUTPUT_TOKENS,
       input: messages.flatMap(formatItems),
       ...(hasTuning && { reasoning: { effort: 'low' } }),
@@ -80,4 +79,13 @@ export const RESPONSES_FORMAT: WireFormat = {
   }),
   parseReply,
   listModels: (send) => listModelIds(send, '/models'),
+};
+
+/** xAI returns the reasoning state only on request, which OpenAI's non-reasoning models reject. */
+export const XAI_FORMAT: WireFormat = {
+  ...OPENAI_FORMAT,
+  buildChatRequest(chatRequest) {
+    const { path, body } = OPENAI_FORMAT.buildChatRequest(chatRequest);
+    return { path, body: { ...body, include: ['reasoning.encrypted_content'] } };
+  },
 };
