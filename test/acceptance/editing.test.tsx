@@ -5,6 +5,7 @@ import type { ElementType } from '../../src/notation/elementTypes';
 import { createCanvasDriver } from '../support/canvasDriver';
 import { applyOrThrow, buildModel, buildModelOfSize } from '../support/modelBuilder';
 import { pressLabel, renderApp } from '../support/renderApp';
+import { createTestStores } from '../support/testServices';
 
 async function dragFromPalette(type: ElementType): Promise<void> {
   await screen.findByLabelText('Search elements');
@@ -179,4 +180,36 @@ it('offers no palette and no editing once Pro has lapsed', async () => {
   expect(await screen.findByText('Read-only · 1 element')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Search elements')).toBeNull();
   expect(screen.queryByLabelText('Delete')).toBeNull();
+});
+
+it('moves a relationship to the element on which its end is dropped', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(
+    buildModel({
+      elements: { A: 'Node', B: 'Node', C: 'Node' },
+      relationships: [['A', 'flow', 'B']],
+    }),
+  );
+  const canvas = createCanvasDriver(editor);
+  await canvas.tapConnection('A', 'B');
+
+  await canvas.dragBetween({ x: 260, y: 70 }, { x: 550, y: 70 });
+
+  expect(editor.getState().model.relationships.get('A-flow-B')).toMatchObject({
+    type: 'flow',
+    targetId: 'C',
+  });
+});
+
+it('says so when a saved canvas cannot be read', async () => {
+  const earlierRun = await createTestStores({ tier: 'pro' });
+  const library = earlierRun.stores.library.getState();
+  library.addCanvas(buildModel({ name: 'Damaged', elements: { A: 'Node' } }));
+  await library.saveAllCanvases();
+  await earlierRun.connection.execute(`UPDATE elements SET data = '{'`);
+  await renderApp({ tier: 'pro', services: earlierRun.services });
+
+  await pressLabel('Open Damaged');
+
+  expect(await screen.findByText("This canvas can't be read")).toBeOnTheScreen();
 });

@@ -5,15 +5,14 @@ import { useEditorState } from '../../context/editorContext';
 import { useAnchor } from '../../hooks/useAnchor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { useFindings } from '../checks/useFindings';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { useCanvasHandle } from './canvasHandleContext';
-import { formatFindingCount } from './statusWording';
 import { Separator } from './Toolbar';
+import { useChecksSummary } from './useChecksSummary';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
 
 const ZOOM_LEVELS = [0.25, 0.5, 1, 2, 4];
@@ -50,9 +49,8 @@ export function EditorFooter() {
   const { togglePanel } = useWorkspace().getInitialState();
   const canvasHandle = useCanvasHandle();
   const viewName = useEditorState((state) => state.model.views.get(state.activeViewId)?.name);
-  const findingCount = useFindings().length;
+  const checks = useChecksSummary();
   const [isCompact, setIsCompact] = useState(false);
-  const findingText = formatFindingCount(findingCount);
 
   return (
     <View
@@ -76,16 +74,12 @@ export function EditorFooter() {
       <Card isFloating style={styles.card}>
         <Touchable
           aria-label="Model checks"
-          accessibilityHint={findingText}
+          accessibilityHint={checks.text}
           onPress={() => togglePanel('checks')}
           style={styles.button}
         >
-          {findingCount === 0 ? (
-            <Icon name="checkmark-circle-outline" />
-          ) : (
-            <Icon name="warning-outline" color="warning" />
-          )}
-          <AppText variant="label">{findingText}</AppText>
+          <Icon name={checks.icon} color={checks.color} />
+          <AppText variant="label">{checks.text}</AppText>
         </Touchable>
         <Separator />
         {!isCompact && <ZoomButton />}

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import type { DiagramCanvasHandle } from '../../canvas/canvasContract';
@@ -6,10 +5,11 @@ import { EditorContext } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import type { EditorStore } from '../../stores/editorStore';
 import { createWorkspaceStore, followEditorState } from '../../stores/workspaceStore';
+import { OverlayProvider } from '../ui/Overlay';
 import { CanvasHandleContext } from './canvasHandleContext';
 import { WorkspaceContext } from './workspaceContext';
 
-/** The PortalProvider is innermost, so that sheets and dialogs can read the editor's contexts. */
+/** The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts. */
 export function EditorProviders({
   editor,
   children,
@@ -34,7 +34,7 @@ export function EditorProviders({
     <EditorContext value={editor}>
       <WorkspaceContext value={workspace}>
         <CanvasHandleContext value={canvasHandle}>
-          <PortalProvider>{children}</PortalProvider>
+          <OverlayProvider>{children}</OverlayProvider>
         </CanvasHandleContext>
       </WorkspaceContext>
     </EditorContext>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
@@ -10,25 +10,28 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon, type IconName } from '../ui/Icon';
 
+/** A lower window, such as a phone's in landscape, would clip the card. */
+const MIN_TEACHING_HEIGHT = 600;
+
 const FIRST_STEPS: readonly { icon: IconName; color: ColorName; title: string; detail: string }[] =
   [
     {
       icon: 'hand-left-outline',
       color: 'accent',
       title: 'Drag from the palette',
-      detail: 'Drop an element where you want it, or just tap its tile.',
+      detail: 'Or tap a tile to add its element.',
     },
     {
       icon: 'add-circle',
       color: 'success',
       title: 'Tap the green “+”',
-      detail: 'Then tap another element to connect the two.',
+      detail: 'Then tap the element to connect to.',
     },
     {
       icon: 'pencil',
       color: 'accent',
       title: 'Double-tap to rename',
-      detail: 'It works on elements, notes and connectors.',
+      detail: 'It works on connectors too.',
     },
   ];
 
@@ -36,9 +39,10 @@ const FIRST_STEPS: readonly { icon: IconName; color: ColorName; title: string; d
 export function EmptyViewHint({ isReadOnly }: { isReadOnly: boolean }) {
   const styles = useStyles();
   const { settings } = useStores();
+  const hasRoomToTeach = useWindowDimensions().height >= MIN_TEACHING_HEIGHT;
   const isTeaching = useStore(settings, (state) => !state.hasDismissedCanvasHint) && !isReadOnly;
 
-  if (!isTeaching) {
+  if (!isTeaching || !hasRoomToTeach) {
     return (
       <View style={styles.passive}>
         <EmptyState

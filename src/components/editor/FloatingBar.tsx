@@ -20,7 +20,7 @@ export function FloatingBar({ icon, text, children }: FloatingBarProps) {
     <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)} style={styles.frame}>
       <Card isFloating style={styles.bar}>
         <Icon name={icon} color="accent" />
-        <AppText aria-live="polite" variant="label" numberOfLines={2} style={styles.text}>
+        <AppText aria-live="polite" variant="label" style={styles.text}>
           {text}
         </AppText>
         {children}

@@ -9,14 +9,13 @@ import type { MenuItem } from '../../stores/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { useChatEntry } from '../chat/useChat';
-import { useFindings } from '../checks/useFindings';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { useCanvasHandle } from './canvasHandleContext';
-import { formatFindingCount } from './statusWording';
+import { useChecksSummary } from './useChecksSummary';
 import type { ToolbarAction, ToolbarActions } from './useToolbarActions';
 import { useWorkspace } from './workspaceContext';
 
@@ -86,7 +85,7 @@ export function PhoneToolbar({ actions }: { actions: ToolbarActions }) {
   const { openPanel } = useWorkspace().getInitialState();
   const canvasHandle = useCanvasHandle();
   const viewName = useEditorState((state) => state.model.views.get(state.activeViewId)?.name);
-  const findingCount = useFindings().length;
+  const checks = useChecksSummary();
 
   async function showMoreMenu(): Promise<void> {
     const anchor = await measureAnchor();
@@ -106,8 +105,8 @@ export function PhoneToolbar({ actions }: { actions: ToolbarActions }) {
       },
       {
         label: 'Model checks',
-        detail: formatFindingCount(findingCount),
-        icon: findingCount === 0 ? 'checkmark-circle-outline' : 'warning-outline',
+        detail: checks.text,
+        icon: checks.icon,
         onPress: () => openPanel('checks'),
       },
       toItem(actions.find),

@@ -25,7 +25,3 @@ export function formatCanvasStatus({ saveStatus, isReadOnly, elementCount }: Can
       : formatCount(elementCount, 'element');
   return `${label} · ${count}`;
 }
-
-export function formatFindingCount(findingCount: number): string {
-  return findingCount === 0 ? 'No issues' : formatCount(findingCount, 'issue');
-}

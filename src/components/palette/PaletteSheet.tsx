@@ -13,7 +13,7 @@ import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { filterGroups, type PaletteGroup } from './paletteGroups';
-import { TypeTile } from './TypeTile';
+import { TypeTile, useTileScale } from './TypeTile';
 
 const SHEET_HEIGHTS = ['70%'];
 /** Each tile draws a bitmap on first use, so the sheet opens with only the groups that fit in it. */
@@ -36,7 +36,7 @@ function TypeList<Type extends NodeType>({ groups, onSelect }: TypeListProps<Typ
   const tier = useTier();
   const showRejection = useShowRejection();
   const [query, setQuery] = useState('');
-  const columnCount = useSizeClass() === 'phone' ? 4 : 6;
+  const columnCount = Math.floor((useSizeClass() === 'phone' ? 4 : 6) / useTileScale());
   const matchingGroups = filterGroups(groups, query);
 
   function selectType(type: Type): void {

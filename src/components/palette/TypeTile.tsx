@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
 import { useTier } from '../../hooks/useTier';
@@ -14,8 +14,13 @@ import { getShortTypeLabel, getTypeLabel } from './paletteGroups';
 const TILE_WIDTH = 76;
 /** A long word, such as "Communication", extends into the space between tiles. */
 const LABEL_WIDTH = 85;
-/** A tile's width is fixed, so its label grows less than other text. */
-const MAX_LABEL_SCALE = 1.2;
+/** The largest scale at which two lines of a label fit the phone's tray. */
+const MAX_LABEL_SCALE = 1.3;
+
+/** Tiles widen with large text, so that no word of a label is split. */
+export function useTileScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_LABEL_SCALE);
+}
 
 export interface TypeTileProps extends TouchableProps {
   type: NodeType;
@@ -40,10 +45,15 @@ export function TypeGlyph({ type }: { type: NodeType }) {
 export function TypeTile({ type, hasFullLabel, ...props }: TypeTileProps) {
   const styles = useStyles();
   const tier = useTier();
+  const scale = useTileScale();
   const isLocked = !isShapeType(type) && isElementTypeLocked(type, tier);
   const label = getTypeLabel(type);
   return (
-    <Touchable aria-label={isLocked ? `${label}, Pro` : label} style={styles.tile} {...props}>
+    <Touchable
+      aria-label={isLocked ? `${label}, Pro` : label}
+      style={[styles.tile, { width: TILE_WIDTH * scale }]}
+      {...props}
+    >
       <View style={[styles.glyph, isLocked && styles.locked]}>
         <TypeGlyph type={type} />
       </View>
@@ -57,7 +67,7 @@ export function TypeTile({ type, hasFullLabel, ...props }: TypeTileProps) {
         color={isLocked ? 'mutedText' : 'primaryText'}
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={styles.label}
+        style={[styles.label, { width: LABEL_WIDTH * scale, maxWidth: LABEL_WIDTH * scale }]}
       >
         {hasFullLabel ? label : getShortTypeLabel(type)}
       </AppText>
@@ -67,7 +77,6 @@ export function TypeTile({ type, hasFullLabel, ...props }: TypeTileProps) {
 
 const useStyles = createStyleHook((colors) => ({
   tile: {
-    width: TILE_WIDTH,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingTop: 2,
@@ -75,10 +84,8 @@ const useStyles = createStyleHook((colors) => ({
   },
   glyph: { pointerEvents: 'none' },
   locked: { opacity: 0.5 },
-  lock: { position: 'absolute', top: 0, right: SPACING.sm },
+  lock: { position: 'absolute', top: 0, left: '50%', marginLeft: MIN_TOUCH_SIZE / 2 - SPACING.xs },
   label: {
-    width: LABEL_WIDTH,
-    maxWidth: LABEL_WIDTH,
     textAlign: 'center',
     letterSpacing: -0.1,
     pointerEvents: 'none',
