@@ -8,20 +8,23 @@ import { planTranscript } from '../../src/voice/planTranscript';
 
 const USAGE = 'Usage: npm run -s dictate -- "TEXT"';
 
-function printDictation(transcript: string): void {
+async function printDictation(transcript: string): Promise<void> {
   const model = createEmptyModel();
   const plan = planTranscript(model, transcript, { tier: 'pro' });
   for (const step of plan.steps.filter(({ kind }) => kind === 'problem')) {
     const { title, detail } = describeStep(step);
     console.error(`${title}: ${detail}`);
   }
-  const commands = buildCommands(model, plan, { tier: 'pro', viewId: getFirstView(model).id });
+  const commands = await buildCommands(model, plan, {
+    tier: 'pro',
+    viewId: getFirstView(model).id,
+  });
   process.stdout.write(exportModel(applyCommands(model, commands, 'pro').model));
 }
 
 const words = process.argv.slice(2);
 if (words.length > 0) {
-  printDictation(words.join(' '));
+  void printDictation(words.join(' '));
 } else {
   console.error(USAGE);
   process.exitCode = 1;

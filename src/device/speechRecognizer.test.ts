@@ -61,6 +61,18 @@ describe('on Android', () => {
     });
   });
 
+  it('names the speech service when the installed models cannot be listed', async () => {
+    const capabilities = {
+      ...createCapabilities(),
+      getSupportedLocales: () => Promise.reject(new Error('error_14')),
+    };
+
+    expect(await findAndroidRecognizer(capabilities, 'en-GB', 33)).toMatchObject({
+      locale: 'en-GB',
+      audioRecipient: ANDROID_RECIPIENT,
+    });
+  });
+
   it('does not trust the on-device flag of Android 12', async () => {
     expect(await findAndroidRecognizer(createCapabilities(), 'en-GB', 32)).toEqual({
       locale: 'en-GB',

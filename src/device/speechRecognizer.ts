@@ -43,9 +43,11 @@ export async function findAndroidRecognizer(
 ): Promise<SpeechRecognizer | undefined> {
   const hasOnDeviceService =
     apiLevel >= MIN_ON_DEVICE_API_LEVEL && recognition.supportsOnDeviceRecognition();
+  const networkSupport = { locales: [deviceLocale], installedLocales: [] };
+  // An on-device service that cannot list its models rejects, but the network service still works.
   const { locales, installedLocales } = hasOnDeviceService
-    ? await recognition.getSupportedLocales({})
-    : { locales: [deviceLocale], installedLocales: [] };
+    ? await recognition.getSupportedLocales({}).catch(() => networkSupport)
+    : networkSupport;
 
   const installedLocale =
     findEnglishLocale(installedLocales, deviceLocale) ??

@@ -1,5 +1,6 @@
 import type { Point } from '../geometry/bounds';
-import { getElementNodes } from '../model/queries';
+import { describeDeletion, planDeletion } from '../model/editing/deletion';
+import { findTableName, getViewNodes } from '../model/queries';
 import { buildCommands } from '../voice/buildCommands';
 import type { Plan } from '../voice/plan';
 import { planTranscript } from '../voice/planTranscript';
@@ -15,18 +16,30 @@ export function planInEditor(
   return planTranscript(model, transcript, { tier, selectedElementIds });
 }
 
-/** Builds `transcript` on the active view as one undo step, and brings the result on screen. */
-export function buildInEditor(editor: EditorStore, transcript: string, near: Point): Plan {
-  const state = editor.getState();
-  const { tier, activeViewId: viewId } = state;
-  const plan = planInEditor(state, transcript);
-  const { model } = state.execute(
-    buildCommands(state.model, plan, { tier, viewId, near }),
-    'voice',
-  );
-  const nodeIds = [...plan.visibleElementIds]
-    .flatMap((id) => getElementNodes(model, id))
-    .flatMap((node) => (node.viewId === viewId ? node.id : []));
-  if (nodeIds.length > 0) state.requestReveal(nodeIds);
-  return plan;
+/** The confirmation that deleting the same records by touch asks for, if any. */
+export function describePlanDeletion(
+  { model, activeViewId }: Pick<EditorState, 'model' | 'activeViewId'>,
+  { commands }: Plan,
+) {
+  const ids = commands
+    .flatMap((command) => (command.type === 'deleteRecords' ? command.ids : []))
+    .filter((id) => findTableName(model, id));
+  if (ids.length === 0) return undefined;
+  return describeDeletion(model, planDeletion(model, activeViewId, ids));
+}
+
+/** Builds `plan` on the active view as one undo step, and brings the result on screen. */
+export async function buildInEditor(
+  editor: EditorStore,
+  plan: Plan,
+  options: { near: Point; signal?: AbortSignal },
+): Promise<void> {
+  const { model, tier, activeViewId: viewId, execute, requestReveal } = editor.getState();
+  const commands = await buildCommands(model, plan, { tier, viewId, ...options });
+  if (commands.length === 0) return;
+  const isArranged = plan.steps.some(({ kind }) => kind === 'arrange');
+  const nodeIds = getViewNodes(execute(commands, 'voice').model, viewId)
+    .filter(({ elementId = '' }) => isArranged || plan.visibleElementIds.has(elementId))
+    .map(({ id }) => id);
+  if (nodeIds.length > 0) requestReveal(nodeIds);
 }

@@ -1,9 +1,8 @@
 import type { Point } from '../geometry/bounds';
-import { computeLayout } from '../layout/layoutView';
+import { computeLayoutAsync } from '../layout/layoutView';
 import { buildPlacementCommands } from '../layout/placement';
 import { applyCommands } from '../model/applyCommands';
 import type { Command } from '../model/command';
-import type { RecordDiff } from '../model/diff';
 import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
 import type { Plan } from './plan';
@@ -13,33 +12,28 @@ interface BuildOptions {
   viewId: string;
   /** Where elements without a related node go. */
   near?: Point;
+  signal?: AbortSignal;
 }
 
-/** showRelationships picks new ids on each run, but a layout refers to those of the dry run. */
-function getConnectionCommands({ connections }: RecordDiff): Command[] {
-  return connections.flatMap(({ id, after }): Command[] => {
-    if (!after?.sourceId || !after.targetId) return [];
-    const { viewId, relationshipId, sourceId, targetId } = after;
-    return [{ type: 'createConnection', id, viewId, relationshipId, sourceId, targetId }];
-  });
-}
-
-/** The plan's commands, then those that show its elements on the view and arrange it. */
-export function buildCommands(model: Model, plan: Plan, options: BuildOptions): Command[] {
-  const { tier, viewId, near } = options;
+/**
+ * The plan's commands, then those that show its elements on the view and arrange it.
+ * Resolves with no commands when `signal` aborts the layout.
+ */
+export async function buildCommands(
+  model: Model,
+  plan: Plan,
+  { tier, viewId, near, signal }: BuildOptions,
+): Promise<Command[]> {
   const editedModel = applyCommands(model, plan.commands, tier).model;
   const placement = buildPlacementCommands(editedModel, viewId, [...plan.visibleElementIds], {
     near,
   });
+  const commands = [...plan.commands, ...placement];
 
-  const arrangement = plan.steps.findLast((step) => step.kind === 'arrange');
-  if (!arrangement) return [...plan.commands, ...placement];
+  const algorithm = plan.steps.findLast((step) => step.kind === 'arrange')?.algorithm;
+  if (!algorithm) return commands;
 
-  const placed = applyCommands(editedModel, placement, tier);
-  return [
-    ...plan.commands,
-    ...placement.filter(({ type }) => type !== 'showRelationships'),
-    ...getConnectionCommands(placed.diff),
-    computeLayout(placed.model, viewId, { algorithm: arrangement.algorithm }),
-  ];
+  const placedModel = applyCommands(editedModel, placement, tier).model;
+  const layout = await computeLayoutAsync(placedModel, viewId, { algorithm, signal });
+  return layout ? [...commands, layout] : [];
 }

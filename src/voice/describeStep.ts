@@ -13,6 +13,10 @@ function describeProblem(problem: Problem): string {
   switch (problem.code) {
     case 'notUnderstood':
       return 'Not understood. Try “add business actor Customer” or “CRM serves Customer”.';
+    case 'retracted':
+      return 'You took this back. Say the whole phrase again to build it.';
+    case 'unclearName':
+      return "It isn't clear what the name is. Say the type, then the name, or put the name in quotation marks.";
     case 'ignoredDetail':
       return 'Only the relationship itself is built, without this detail.';
     case 'missingType':
@@ -76,7 +80,10 @@ export function describeStep(step: PlanStep): { title: string; detail: string } 
   const typeLabel = getTypeLabel(step.element.type);
   switch (step.kind) {
     case 'addElement':
-      return { title: name, detail: typeLabel };
+      return {
+        title: name,
+        detail: step.isGuessed ? `${typeLabel} · add commas if this is wrong` : typeLabel,
+      };
     case 'reuseElement':
       return { title: name, detail: `${typeLabel} · already in the model` };
     case 'renameElement':

@@ -6,6 +6,8 @@ import type { ArrangeAlgorithm } from './statement';
 
 export type Problem =
   | { code: 'notUnderstood' }
+  | { code: 'retracted' }
+  | { code: 'unclearName' }
   | { code: 'ignoredDetail' }
   | { code: 'missingType'; name: string }
   | { code: 'unknownName'; name: string; suggestion?: string }
@@ -25,7 +27,7 @@ interface RelationshipSummary {
 
 /** One row of the preview. */
 export type PlanStep =
-  | { kind: 'addElement'; element: Element }
+  | { kind: 'addElement'; element: Element; isGuessed?: boolean }
   | { kind: 'reuseElement'; element: Element }
   | { kind: 'renameElement'; element: Element; previousName: string }
   | { kind: 'changeType'; element: Element; previousType: ElementType }

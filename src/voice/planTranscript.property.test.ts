@@ -20,7 +20,7 @@ const WORDS =
   `add|create|i need|make|connect|link|rename|delete|disconnect|arrange|change|call it|send
 |a|an|the|three|and|and|,|.|to|to|from|with|as|between|called|then|please|um|not|is|are|which|that|it
 |them|app|apps|node|roles|business process|service|product|data object|junction|flow|serves|uses|reads
-|sends|runs on|part of|used by|flows from|CRM|crm|Sales|Order to cash|Billing|x|1|"|&|constructor|__proto__`
+|sends|runs on|part of|used by|flows from|CRM|crm|Sales|Order to cash|Billing|x|1|no wait|because|"|&|constructor|__proto__`
     .split('|')
     .map((word) => word.trim());
 
@@ -44,11 +44,12 @@ it('describes every step of any transcript', () => {
   );
 });
 
-it('previews only commands that the model then accepts', () => {
+it('previews only commands that the model then accepts', async () => {
   const options = { tier: 'free', viewId: getFirstView(MODEL).id } as const;
-  fc.assert(
-    fc.property(transcriptArbitrary, (transcript) => {
-      const commands = buildCommands(MODEL, planTranscript(MODEL, transcript, options), options);
+  await fc.assert(
+    fc.asyncProperty(transcriptArbitrary, async (transcript) => {
+      const plan = planTranscript(MODEL, transcript, options);
+      const commands = await buildCommands(MODEL, plan, options);
 
       expect(applyCommands(MODEL, commands, 'free').rejections.filter(Boolean)).toEqual([]);
     }),

@@ -63,6 +63,8 @@ it.each([
   ['delete CRM', 'Delete CRM', 'Also deletes 2 relationships'],
   ['rename CRM to Hub', 'Rename CRM to Hub', 'Application component'],
   ['CRM writes Lead', 'CRM writes Lead', 'Access'],
+  ['add nodes jira confluence and google drive', 'Google drive', 'Node'],
+  ['add nodes alpha beta', 'Beta', 'Node · add commas if this is wrong'],
   ['add product Loan', '“Loan”', 'Product is a Pro element. The free tier has the core palette.'],
   [
     'Lead accesses CRM',

@@ -1,5 +1,6 @@
 import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
+import { formatName } from './naming';
 import { parseTranscript } from './parsing/parseTranscript';
 import type { Plan } from './plan';
 import { planAddition, planDeletion, planRename, planTypeChange } from './planning/planElements';
@@ -25,7 +26,7 @@ function planStatement(planner: Planner, statement: Statement): void {
     case 'disconnect':
       return planDisconnection(planner, statement);
     case 'rename':
-      return planRename(planner, statement.mention, statement.name);
+      return planRename(planner, statement.mention, formatName(statement.nameTokens));
     case 'changeType':
       return planTypeChange(planner, statement.mention, statement.elementType);
     case 'delete':
@@ -33,11 +34,14 @@ function planStatement(planner: Planner, statement: Statement): void {
     case 'arrange':
       planner.plan.steps.push(statement);
       return;
+    case 'retract':
     case 'unknown':
       // The phrase may have introduced an element, so a later "it" must not mean an earlier one.
       planner.antecedents.recentIds.push(undefined);
       Object.assign(planner.antecedents, { subjectIds: [], objectIds: [] });
-      return planner.reportProblem({ code: 'notUnderstood' });
+      return planner.reportProblem({
+        code: statement.kind === 'retract' ? 'retracted' : 'notUnderstood',
+      });
   }
 }
 

@@ -19,6 +19,10 @@ export interface Mention {
   pronoun?: Pronoun;
   /** True when the type is that of the previous element: "another called Shipping". */
   repeatsType?: boolean;
+  /** True when the name runs on into other words, and its end cannot be told. */
+  hasUnclearName?: boolean;
+  /** True when the name comes from a list without commas that could be divided in another way. */
+  isGuessed?: boolean;
 }
 
 export type ArrangeAlgorithm = 'layered' | 'grid';
@@ -37,9 +41,11 @@ export type Statement =
   | { kind: 'delete'; mentions: readonly Mention[] }
   | ({ kind: 'relate' } & Relation)
   | ({ kind: 'disconnect' } & Relation)
-  | { kind: 'rename'; mention: Mention; name: string }
+  | { kind: 'rename'; mention: Mention; nameTokens: Tokens }
   | { kind: 'changeType'; mention: Mention; elementType: ElementType }
   | { kind: 'arrange'; algorithm: ArrangeAlgorithm }
+  /** "No wait" or "scratch that", which withdraws the clause before it. */
+  | { kind: 'retract' }
   | { kind: 'unknown' };
 
 export interface Clause {

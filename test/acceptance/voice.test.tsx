@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createSpeechStandIn, type SpeechScript } from '../../dev/services/voiceStandIns';
 import type { Tier } from '../../src/model/limits';
 import type { ModelClient } from '../../src/services/modelClient';
+import { buildInEditor, planInEditor } from '../../src/stores/voiceBuild';
 import { buildModel } from '../support/modelBuilder';
 import { pressLabel, renderApp } from '../support/renderApp';
 
@@ -83,6 +84,23 @@ it('builds typed text once when Build is tapped twice', async () => {
   await waitForSheetToClose();
 
   expect(getNames()).toEqual(['Node']);
+});
+
+it.each([
+  ['Delete', ['Sales']],
+  ['Cancel', ['CRM', 'Sales']],
+])('asks before deleting a related element, and follows %s', async (answer, expectedNames) => {
+  const { editor, getNames } = await openEditor();
+  const plan = planInEditor(editor.getState(), 'app CRM serves actor Sales');
+  await act(() => buildInEditor(editor, plan, { near: { x: 0, y: 0 } }));
+  await pressLabel('Voice');
+  await typeTranscript('delete CRM');
+  await pressLabel('Build');
+  const dialog = within(await screen.findByLabelText('Delete “CRM”?'));
+
+  await act(async () => fireEvent.press(dialog.getByLabelText(answer)));
+
+  expect(getNames()).toEqual(expectedNames);
 });
 
 it.each([

@@ -50,6 +50,14 @@ export default [
       await captureState('typing');
       await app.getByLabel('Transcript').blur();
       await captureState('not-understood');
+      await app.tapLabel('Build');
+      await app.waitForText('Delete “Billing”?');
+      await captureState('delete-confirmation');
+      await app.getByLabel('Delete “Billing”?').getByLabel('Cancel').click();
+
+      await app.getByLabel('Transcript').fill('add roles buyer seller and broker');
+      await app.getByLabel('Transcript').blur();
+      await captureState('guessed-list');
 
       await app
         .getByLabel('Transcript')

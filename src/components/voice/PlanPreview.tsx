@@ -29,10 +29,14 @@ function StepSymbol({ step }: { step: PlanStep }) {
   }
 }
 
+function getDetailColor(step: PlanStep) {
+  if (step.kind === 'deleteElement' && step.relationshipCount > 0) return 'error';
+  return step.kind === 'addElement' && step.isGuessed ? 'warning' : 'mutedText';
+}
+
 function StepRow({ step }: { step: PlanStep }) {
   const { title, detail } = describeStep(step);
   const isProblem = step.kind === 'problem';
-  const isCascade = step.kind === 'deleteElement' && step.relationshipCount > 0;
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={styles.symbol}>
@@ -42,7 +46,7 @@ function StepRow({ step }: { step: PlanStep }) {
         <AppText variant="emphasis" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color={isCascade ? 'error' : 'mutedText'}>
+        <AppText variant="caption" color={getDetailColor(step)}>
           {detail}
         </AppText>
       </View>

@@ -6,15 +6,15 @@ import { useEditor, useEditorState } from '../../context/editorContext';
 import type { Point } from '../../geometry/bounds';
 import { useFeedback } from '../../hooks/useFeedback';
 import { formatCount } from '../../model/wording';
-import { buildInEditor, planInEditor } from '../../stores/voiceBuild';
+import { buildInEditor, describePlanDeletion, planInEditor } from '../../stores/voiceBuild';
 import { describeStep } from '../../voice/describeStep';
 
-/** The sheet stays open this long, so that the second tap of a double tap lands on nothing below it. */
+/** Without it, the second tap of a double tap would reach the palette, the chat or a dialog. */
 const BUILD_DELAY_MS = 300;
 
 export interface VoiceBuildCallbacks {
   onClose(): void;
-  /** Called after `onClose` when the transcript went to the chat. */
+  /** Called instead of `onClose` when the transcript went to the chat. Must unmount the sheet. */
   onSentToAgent(): void;
   /** The canvas point around which new elements are placed. */
   getPlacementPoint(): Point;
@@ -27,7 +27,7 @@ export function useVoiceBuild(
   callbacks: VoiceBuildCallbacks,
 ) {
   const { providers, chats } = useStores();
-  const { showToast } = useFeedback();
+  const { requestConfirmation, showToast } = useFeedback();
   const editor = useEditor();
   const model = useEditorState((state) => state.model);
   const tier = useEditorState((state) => state.tier);
@@ -46,8 +46,24 @@ export function useVoiceBuild(
     ? transcript.trim() !== ''
     : steps.some(({ kind }) => kind !== 'problem');
 
-  function buildWithParser() {
-    const plan = buildInEditor(editor, transcript, callbacks.getPlacementPoint());
+  function sendToAgent() {
+    void chats.getState().sendMessage(model.canvas.id, transcript.trim());
+    clearTranscript();
+    callbacks.onSentToAgent();
+  }
+
+  async function buildWithParser(signal: AbortSignal) {
+    const plan = planInEditor(editor.getState(), transcript);
+    const question = describePlanDeletion(editor.getState(), plan);
+    const isConfirmed =
+      !question ||
+      (await requestConfirmation({ ...question, confirmLabel: 'Delete', isDestructive: true }));
+    if (!isConfirmed || signal.aborted) return setIsBuilding(false);
+
+    await buildInEditor(editor, plan, { near: callbacks.getPlacementPoint(), signal });
+    if (signal.aborted) return;
+    clearTranscript();
+    callbacks.onClose();
     const problems = plan.steps.filter(({ kind }) => kind === 'problem').map(describeStep);
     if (problems.length === 0) return;
     showToast({
@@ -57,18 +73,19 @@ export function useVoiceBuild(
     });
   }
 
-  const buildTranscript = useEffectEvent(() => {
-    if (provider) void chats.getState().sendMessage(model.canvas.id, transcript.trim());
-    else buildWithParser();
-    clearTranscript();
-    callbacks.onClose();
-    if (provider) callbacks.onSentToAgent();
-  });
+  const buildTranscript = useEffectEvent((signal: AbortSignal) =>
+    provider ? sendToAgent() : buildWithParser(signal),
+  );
 
+  // Closing the sheet cancels the build, including a long layout.
   useEffect(() => {
     if (!isBuilding) return;
-    const timer = setTimeout(() => buildTranscript(), BUILD_DELAY_MS);
-    return () => clearTimeout(timer);
+    const controller = new AbortController();
+    const timer = setTimeout(() => void buildTranscript(controller.signal), BUILD_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [isBuilding]);
 
   return {

@@ -36,6 +36,11 @@ function isInsideCompound(tokens: Tokens, index: number): boolean {
   );
 }
 
+/** True when `tokens` could be one name or several. */
+export function hasPossibleBoundary(tokens: Tokens): boolean {
+  return tokens.some((_, index) => index > 0 && !isInsideCompound(tokens, index));
+}
+
 /**
  * Divides the names before the "and" of a list that was spoken without commas. `lastItem` is the
  * name after the "and", and `itemCount` the number of names in `tokens` if the speaker stated it.
@@ -56,6 +61,9 @@ export function splitNewNames(tokens: Tokens, lastItem: Tokens, itemCount?: numb
     item.length === 1 ? isStandaloneWord(item[0]) : item.length <= MAX_COMPOUND_LENGTH,
   );
   if (hasOnlyWholeNames && !itemCount) return items;
+  // An acronym is a name by itself unless a word continues it: "dns email", but "dns server".
+  const hasAcronym = items.some((item) => PROPER_SPELLINGS.matchAll(item));
+  if (hasAcronym && !itemCount) return items;
   if (Number.isInteger(itemLength) && itemLength > 1 && tokens.length % itemLength === 0)
     return splitBefore(tokens, (index) => index % itemLength === 0);
   // A speaker who writes capitals would also have written the comma.

@@ -1,6 +1,6 @@
 import { getMentionName } from '../naming';
 import { getMentions, type Mention, type Statement } from '../statement';
-import { isWord, normalizeText, type Tokens } from '../token';
+import { isWord, joinKeys, normalizeText, type Tokens } from '../token';
 import { RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
 import { RELATIONSHIP_NOUNS } from '../vocabulary/relationshipWords';
 
@@ -32,7 +32,7 @@ const SCORES = {
 /** The name keys that `statement` introduces. */
 export function getDeclaredKeys(statement: Statement | undefined, names: KnownNames): string[] {
   if (!statement) return [];
-  if (statement.kind === 'rename') return [normalizeText(statement.name)];
+  if (statement.kind === 'rename') return [joinKeys(statement.nameTokens)];
   return getMentions(statement)
     .filter((mention) => mention.typeWord && !names.has(mention.phraseTokens))
     .map((mention) => normalizeText(getMentionName(mention)));

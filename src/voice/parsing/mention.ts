@@ -8,6 +8,7 @@ import {
   TYPE_SUBSTITUTES,
   type Pronoun,
 } from '../vocabulary/functionWords';
+import { TYPE_WORD_COMPOUNDS } from '../vocabulary/nameWords';
 import { STRENGTH, TYPE_WORDS, type TypeWord } from '../vocabulary/typeWords';
 import type { KnownNames } from './knownNames';
 
@@ -62,7 +63,9 @@ function skipNamePreposition(tokens: Tokens): Tokens {
 /** With a type word at both ends, the surer one is the type and the other is part of the name. */
 function splitAtTypeWord(tokens: Tokens, hasDeterminer: boolean): TypeAndName {
   // In "app Event Store" the capital starts the name, so the type is not "app event".
-  const startsName = !tokens[0]?.isCapitalized && tokens[1]?.isCapitalized;
+  const startsName =
+    (!tokens[0]?.isCapitalized && tokens[1]?.isCapitalized) ||
+    (isWord(tokens[0], 'app', 'application') && TYPE_WORD_COMPOUNDS.matchAll(tokens.slice(1)));
   const shortType = startsName ? TYPE_WORDS.matchAt(tokens.slice(0, 1), 0) : undefined;
   const before = shortType ?? TYPE_WORDS.matchAt(tokens, 0);
   const after = TYPE_WORDS.matchBefore(tokens);

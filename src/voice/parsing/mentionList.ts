@@ -4,7 +4,7 @@ import { DEFINITE_ARTICLES } from '../vocabulary/functionWords';
 import { HEAD_NOUNS } from '../vocabulary/nameWords';
 import { STRENGTH, type TypeWord } from '../vocabulary/typeWords';
 import { dropAccidentalType, shareTypes } from './adjustTypes';
-import { splitKnownNames, splitNewNames } from './bareList';
+import { hasPossibleBoundary, splitKnownNames, splitNewNames } from './bareList';
 import type { KnownNames } from './knownNames';
 import { followsAnd, followsComma, joinItems, splitListItems, type ListItem } from './listItems';
 import {
@@ -42,13 +42,15 @@ function parseNames(items: readonly ListItem[], typeWord: TypeWord, count?: numb
   const [first, ...rest] = items.length === count ? items : joinInnerAnds(items);
   if (!first) return [];
   const [last] = rest;
-  const isBareList = !rest.some(followsComma) && (rest.length === 1 || (!last && count));
+  const isBareList = !rest.some(followsComma) && rest.length <= 1;
   const firstNames = isBareList
     ? splitNewNames(first.tokens, last?.tokens ?? [], count && count - rest.length)
     : [first.tokens];
-  return [...firstNames, ...rest.map(({ tokens }) => tokens)].map((tokens) =>
-    createTypedMention(tokens, typeWord),
-  );
+  const isGuessed = isBareList && !count && hasPossibleBoundary(first.tokens);
+  return [
+    ...firstNames.map((tokens) => ({ ...createTypedMention(tokens, typeWord), isGuessed })),
+    ...rest.map(({ tokens }) => createTypedMention(tokens, typeWord)),
+  ];
 }
 
 export function parseNameList(tokens: Tokens, typeWord: TypeWord, names: KnownNames): Mention[] {

@@ -1,4 +1,3 @@
-import { formatName } from '../naming';
 import { UNKNOWN_STATEMENT, type Mention, type Relation, type Statement } from '../statement';
 import { isWord, type Tokens } from '../token';
 import { LAYOUT_WORDS } from '../vocabulary/commandWords';
@@ -95,7 +94,7 @@ function parseRename(body: Tokens, names: KnownNames, allowsType: boolean): Stat
   const mention = parseMention(isPossessive ? subject.slice(0, -1) : subject, names);
   const [elementType] = (allowsType && parseTypeOnly(replacement)?.types) || [];
   if (elementType) return { kind: 'changeType', mention, elementType };
-  return { kind: 'rename', mention, name: formatName(replacement) };
+  return { kind: 'rename', mention, nameTokens: replacement };
 }
 
 function parseArrange(clauseTokens: Tokens, body: Tokens): Statement {
@@ -107,6 +106,7 @@ function parseArrange(clauseTokens: Tokens, body: Tokens): Statement {
 function parseCommand(tokens: Tokens, anchor: CommandAnchor, names: KnownNames): Statement {
   const { kind, meanings = USUAL } = anchor.word;
   const body = tokens.slice(anchor.endIndex + (tokens[anchor.endIndex]?.kind === 'comma' ? 1 : 0));
+  if (kind === 'retract') return { kind };
   if (body.length === 0 && kind !== 'arrange') return UNKNOWN_STATEMENT;
   switch (kind) {
     case 'add':
@@ -129,8 +129,8 @@ function parseCommand(tokens: Tokens, anchor: CommandAnchor, names: KnownNames):
     case 'change':
       return parseRename(body, names, kind === 'change');
     case 'name': {
-      const name = formatName(body.slice(NAMING_MARKERS.skipForward(body)));
-      return { kind: 'rename', mention: createPronounMention('last'), name };
+      const nameTokens = body.slice(NAMING_MARKERS.skipForward(body));
+      return { kind: 'rename', mention: createPronounMention('last'), nameTokens };
     }
     case 'arrange':
       return parseArrange(tokens.slice(anchor.startIndex), body);

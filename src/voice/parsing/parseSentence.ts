@@ -1,4 +1,3 @@
-import { formatName } from '../naming';
 import { UNKNOWN_STATEMENT, type Mention, type Relation, type Statement } from '../statement';
 import { isWord, joinTexts, type Tokens } from '../token';
 import { RELATIVE_PRONOUNS } from '../vocabulary/functionWords';
@@ -115,7 +114,7 @@ export function parseSentence(
   if (verb.construction === 'rename') {
     const [mention, ...others] = parseSubjects(subject, names);
     const isComplete = mention && others.length === 0 && object.length > 0;
-    return isComplete ? { kind: 'rename', mention, name: formatName(object) } : UNKNOWN_STATEMENT;
+    return isComplete ? { kind: 'rename', mention, nameTokens: object } : UNKNOWN_STATEMENT;
   }
   const relation =
     verb.construction === 'reciprocal'

@@ -1,5 +1,5 @@
 import type { NameIndex } from '../nameIndex';
-import type { Clause } from '../statement';
+import { UNKNOWN_STATEMENT, type Clause } from '../statement';
 import { isWord, joinTexts, type Tokens } from '../token';
 import { CLAUSE_BREAKS } from '../vocabulary/functionWords';
 import { VERBS } from '../vocabulary/relationshipWords';
@@ -9,6 +9,7 @@ import { findNextAnchor } from './findAnchor';
 import { findSubjectIndex, getDeclaredKeys, isSubordinate } from './findSubject';
 import { KnownNames } from './knownNames';
 import { parseClause } from './parseClause';
+import { separateStrayWords } from './strayWords';
 import { tokenize } from './tokenize';
 
 /** "then", or "and it" and "which" before a verb that the vocabulary lacks. */
@@ -45,8 +46,18 @@ export function parseTranscript(transcript: string, nameIndex: NameIndex): Claus
     const statement = parseClause(tokens, clause, endIndex, names);
     if (!statement) return;
     const text = joinTexts(trimTrailingDiscourse(tokens.slice(clause.startIndex, endIndex), names));
-    clauses.push({ text, statement });
-    names = names.withKeys(getDeclaredKeys(statement, names));
+    if (statement.kind === 'retract') {
+      const retracted = clauses.pop();
+      clauses.push(
+        retracted
+          ? { text: `${retracted.text}, ${text}`, statement }
+          : { text, statement: UNKNOWN_STATEMENT },
+      );
+      return;
+    }
+    const parts = separateStrayWords({ text, statement }, names);
+    clauses.push(...parts);
+    names = names.withKeys(parts.flatMap((part) => getDeclaredKeys(part.statement, names)));
   }
 
   for (const tokens of tokenize(transcript).flatMap(splitAtClauseBreaks)) {

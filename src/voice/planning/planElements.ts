@@ -21,14 +21,11 @@ export function createElement(
   mention: Mention,
   elementType: ElementType,
 ): Element | undefined {
-  if (mention.nameTokens.length > MAX_NAME_WORD_COUNT)
-    return planner.reportProblem({ code: 'notUnderstood' });
-  const name = getMentionName(mention);
+  if (mention.hasUnclearName || mention.nameTokens.length > MAX_NAME_WORD_COUNT)
+    return planner.reportProblem({ code: 'unclearName' });
   const isTypeLabel = mention.nameTokens.length === 0 && !mention.typeWord?.isDescriptive;
-  return planner.addElement(
-    elementType,
-    isTypeLabel ? ELEMENT_DEFINITIONS[elementType].label : name,
-  );
+  const name = isTypeLabel ? ELEMENT_DEFINITIONS[elementType].label : getMentionName(mention);
+  return planner.addElement(elementType, name, mention.isGuessed);
 }
 
 function reuseElement(planner: Planner, element: Element): Element {
@@ -81,15 +78,16 @@ function recordChange(planner: Planner, id: string, createStep: (element: Elemen
 }
 
 export function planRename(planner: Planner, mention: Mention, name: string): void {
-  for (const previous of resolveExisting(planner, mention)) {
-    if (!planner.tryCommand({ type: 'updateElement', id: previous.id, fields: { name } })) continue;
-    const previousName = getElementDisplayName(previous);
-    recordChange(planner, previous.id, (element) => ({
-      kind: 'renameElement',
-      element,
-      previousName,
-    }));
-  }
+  const [previous, ...others] = resolveExisting(planner, mention);
+  if (others.length > 0) return planner.reportProblem({ code: 'noAntecedent' });
+  if (!previous) return;
+  if (!planner.tryCommand({ type: 'updateElement', id: previous.id, fields: { name } })) return;
+  const previousName = getElementDisplayName(previous);
+  recordChange(planner, previous.id, (element) => ({
+    kind: 'renameElement',
+    element,
+    previousName,
+  }));
 }
 
 export function planTypeChange(planner: Planner, mention: Mention, elementType: ElementType): void {

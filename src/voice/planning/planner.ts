@@ -48,13 +48,13 @@ export class Planner {
     return !rejection;
   }
 
-  addElement(elementType: ElementType, name: string): Element | undefined {
+  addElement(elementType: ElementType, name: string, isGuessed?: boolean): Element | undefined {
     const id = createId();
     this.tryCommand({ type: 'createElement', id, elementType, fields: { name } }, name);
     const element = this.draft.elements.get(id);
     if (!element) return undefined;
     this.newNameKeys.set(id, getNameKey(element));
-    this.plan.steps.push({ kind: 'addElement', element });
+    this.plan.steps.push({ kind: 'addElement', element, isGuessed });
     this.plan.visibleElementIds.add(id);
     return element;
   }

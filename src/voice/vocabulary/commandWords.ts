@@ -11,6 +11,7 @@ export type CommandKind =
   | 'change'
   | 'delete'
   | 'arrange'
+  | 'retract'
   | 'unsupported';
 
 export interface CommandWord {
@@ -72,8 +73,12 @@ export const COMMAND_WORDS = new PhraseTable<CommandWord>([
     { kind: 'arrange', certainty: 'ambiguous' },
   ],
   [
-    `undo, redo, scratch that, never mind, cancel that, no wait, wait no, i mean, i meant, sorry,
-    zoom in, zoom out, make me, tell me, show me`,
+    `scratch that, never mind, cancel that, forget that, undo that, no wait, wait no, no sorry,
+    sorry, i mean, i meant, ${combinePhrases('no, no wait, wait no, sorry, no sorry', 'i mean, i meant')}`,
+    { kind: 'retract', certainty: 'certain' },
+  ],
+  [
+    'undo, redo, zoom in, zoom out, make me, tell me, show me',
     { kind: 'unsupported', certainty: 'certain' },
   ],
   [

@@ -27,7 +27,8 @@ const TRANSITIONS = `and, then, also, plus, but, while, whereas, so, now, next, 
   in addition, additionally, by the way, one more thing, let me think, let me see, let's see,
   thanks, thank you, thank you very much, thanks a lot, cheers, for me, for us, for now, if you can,
   if you could, if possible, that is all, that is it, i suppose, here, there, instead, again,
-  quickly, right now, right away, somewhere, if you don't mind, or something, if that is okay,
+  quickly, right now, right away, somewhere, if you don't mind, or something, if that is okay, and so on,
+  that would be great, hang on, hold on, hang on a second, one second, one moment,
   ${combinePhrases(
     'to the, on the, onto the, in the, into the, from the, to my, to this, to our, on this, from this',
     CANVAS_NOUNS,
@@ -103,8 +104,8 @@ export type GrammaticalNumber = 'singular' | 'plural' | 'unknown';
 export const AUXILIARIES = new PhraseTable<GrammaticalNumber>([
   ['is, was, gets, has been, is being', 'singular'],
   ['are, were, get, have been, are being', 'plural'],
-  ['be, will, should, must, can, shall, may, to, needs to, need to, has to, have to', 'unknown'],
-  ['is going to, are going to', 'unknown'],
+  ['be, will, would, should, must, can, could, shall, may, might, to', 'unknown'],
+  ['needs to, need to, has to, have to, is going to, are going to', 'unknown'],
 ]);
 
 export const ADVERBS = createPhraseSet(
@@ -115,5 +116,5 @@ export const ADVERBS = createPhraseSet(
 /** A clause with one of these before its verb or command is never built. */
 export const NEGATIONS = createPhraseSet(
   `not, never, no longer, don't, do not, doesn't, does not, isn't, aren't, shouldn't, won't, can't,
-  cannot, mustn't, no need to, don't want to, do not want to, don't need to, do not need to`,
+  cannot, mustn't, wouldn't, couldn't, didn't, no need to, don't want to, do not want to, don't need to, do not need to`,
 );

@@ -1,4 +1,4 @@
-import { createPhraseSet, PhraseTable, splitPhrases } from './phraseTable';
+import { combinePhrases, createPhraseSet, PhraseTable, splitPhrases } from './phraseTable';
 
 /** How a word is written when the recognizer delivers a name in lower case. */
 export const PROPER_SPELLINGS = new PhraseTable(
@@ -16,6 +16,28 @@ export const FIXED_PAIRS = createPhraseSet(
   health and safety, identity and access, pick and pack, track and trace, click and collect,
   learning and development, food and beverage, supply and demand, backup and restore,
   backup and recovery, oil and gas`,
+);
+
+/** Names that start with a type word: "app event store" is not an application event. */
+export const TYPE_WORD_COMPOUNDS = createPhraseSet(
+  `${combinePhrases('event', 'store, bus, hub, broker, log, manager')},
+  ${combinePhrases('service', 'desk, bus, registry, catalog, catalogue, mesh, portal, manager')},
+  ${combinePhrases('process, interface', 'engine, manager')}`,
+);
+
+/** A name ends before these: they start a remark, or a detail that the parser does not build. */
+export const NAME_TERMINATORS = createPhraseSet(
+  `${combinePhrases('i', 'think, guess, am, was, do, did, can, will, should, forgot, said, hope, like, love, wonder')},
+  i'm, i've, i don't, we, we're, he, she, they, you can, you should, because, although, since, what,
+  how, why, but not, blah, make it, make them, next to, beside, above, below, underneath, on top of,
+  ${combinePhrases('to the, on the, at the, in the', 'left, right, top, bottom, middle')},
+  ${combinePhrases('in', 'red, green, blue, yellow, orange, purple, grey, gray')},
+  ${combinePhrases('with, with a, with the', 'description, documentation, property')}`,
+);
+
+/** Words of a sentence that the name of a thing does not hold. */
+export const SENTENCE_WORDS = createPhraseSet(
+  'is, are, was, were, does, should, would, could, no, not, or, me, that, this',
 );
 
 // The tables below divide a list that was spoken without commas: "web shop billing and crm".
