@@ -13,7 +13,7 @@ const CHOICES: readonly LayoutChoice[] = [
     algorithm: 'layered',
     label: 'Layered',
     selectionLabel: 'Layered: selection only',
-    detail: 'Layers from the top, flows from the left',
+    detail: 'By layer, flows left to right',
     icon: 'git-network-outline',
   },
   {
@@ -26,7 +26,7 @@ const CHOICES: readonly LayoutChoice[] = [
   {
     algorithm: 'connectors',
     label: 'Tidy connectors',
-    selectionLabel: 'Tidy connectors: selection only',
+    selectionLabel: 'Tidy: selection only',
     detail: 'Reroute without moving elements',
     icon: 'analytics-outline',
   },

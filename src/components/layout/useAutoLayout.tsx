@@ -16,14 +16,14 @@ interface AutoLayout {
   progress: ReactNode;
 }
 
+function listViewItems(model: Model, viewId: string) {
+  return [...getViewNodes(model, viewId), ...getViewConnections(model, viewId)];
+}
+
 /** Records are immutable, so an unchanged view has the identical ones. */
 function hasViewChanged(before: Model, after: Model, viewId: string): boolean {
-  const listItems = (model: Model) => [
-    ...getViewNodes(model, viewId),
-    ...getViewConnections(model, viewId),
-  ];
-  const itemsBefore = new Set(listItems(before));
-  const itemsAfter = listItems(after);
+  const itemsBefore = new Set(listViewItems(before, viewId));
+  const itemsAfter = listViewItems(after, viewId);
   return (
     itemsAfter.length !== itemsBefore.size || itemsAfter.some((item) => !itemsBefore.has(item))
   );
@@ -67,7 +67,7 @@ export function useAutoLayout(): AutoLayout {
     if (!stepId && !rejections.some(Boolean)) showToast({ tone: 'info', title: 'Already tidy' });
     const { activeViewId, requestReveal } = editor.getState();
     if (stepId && options.algorithm !== 'connectors' && activeViewId === viewId)
-      requestReveal(options.nodeIds ?? getViewNodes(model, viewId).map(({ id }) => id));
+      requestReveal(options.nodeIds ?? listViewItems(model, viewId).map(({ id }) => id));
   }
 
   return {
