@@ -81,8 +81,8 @@ function scriptIllustrator({ elements, toolResults }: Turn): ScriptedReply {
   if (!name) return 'This view is empty, so there is nothing to highlight yet.';
   if (toolResults) return `I highlighted **${name}** and added a legend.`;
   return [
-    callTool('color_elements', { elements: [name], color: 'amber' }),
-    callTool('add_note', { text: 'Amber: needs a decision', about: name }),
+    callTool('color_elements', { elements: [name], color: 'orange' }),
+    callTool('add_note', { text: 'Orange: needs a decision', about: name }),
   ];
 }
 

@@ -1,13 +1,12 @@
-import type { ModelFailure } from '../services/modelClient';
+import type { ModelFailure, ModelMessage } from '../services/modelClient';
 import type { PlanStep } from './chat';
 import { buildTurnMessages } from './prompts';
 import { requestReply } from './requestReply';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
+import { MAX_MODEL_CALL_COUNT } from './team';
 import { runToolBatch } from './toolBatch';
 import { getToolDefinition } from './tools/toolRegistry';
-
-export const MAX_MODEL_CALL_COUNT = 6;
 
 export type TurnResult =
   | { code: 'answered' }
@@ -23,20 +22,29 @@ export async function runAgentTurn(
 ): Promise<TurnResult> {
   const { canvas, chat } = run;
   const tools = agent.tools.map(getToolDefinition);
-  let transcript = buildTurnMessages(
-    {
-      agent,
-      assignment,
-      messages: chat.getMessages(),
-      model: canvas.getState().model,
-      viewId: canvas.getViewId(),
-      selectedIds: canvas.selectedIds,
-    },
-    run.client,
-  );
+  const buildOpeningMessages = () =>
+    buildTurnMessages(
+      {
+        agent,
+        assignment,
+        messages: chat.getMessages(),
+        model: canvas.getState().model,
+        viewId: canvas.getViewId(),
+        selectedIds: canvas.selectedIds,
+      },
+      run.client,
+    );
+  let openingMessages = buildOpeningMessages();
+  let toolRounds: ModelMessage[] = [];
 
   for (let callCount = 0; callCount < MAX_MODEL_CALL_COUNT; callCount += 1) {
-    const reply = await requestReply(run, agent.role, transcript, tools);
+    const reply = await requestReply(run, agent.role, [...openingMessages, ...toolRounds], tools);
+    if (!reply.isOk && reply.failure.code === 'contextFull' && toolRounds.length > 0) {
+      // New opening messages hold what the rounds achieved, within the budget.
+      openingMessages = buildOpeningMessages();
+      toolRounds = [];
+      continue;
+    }
     if (!reply.isOk) return { code: 'failed', failure: reply.failure };
 
     const text = reply.message.text.trim();
@@ -46,7 +54,7 @@ export async function runAgentTurn(
     const { results, plan } = await runToolBatch(run, agent, reply.message.toolCalls);
     if (run.signal.aborted) return { code: 'failed', failure: { code: 'cancelled' } };
     if (plan) return { code: 'planned', plan };
-    transcript = [...transcript, reply.message, ...results];
+    toolRounds.push(reply.message, ...results);
   }
   return { code: 'modelCallLimitReached' };
 }

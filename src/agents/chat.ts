@@ -2,6 +2,8 @@ import type { RecordDiff } from '../model/diff';
 import type { ModelFailure } from '../services/modelClient';
 
 export const MAX_REQUEST_LENGTH = 4000;
+/** What the Continue button sends after a limit. */
+export const CONTINUE_REQUEST = 'Continue with what is left.';
 
 export type ChatMode = 'single' | 'multi';
 

@@ -1,5 +1,6 @@
-import { getConceptId, getSortedViews, getViewConnections, getViewNodes } from '../model/queries';
-import type { Element, Model, View } from '../model/records';
+import { getConceptId, getSortedViews, getViewConnections } from '../model/queries';
+import type { Model, View } from '../model/records';
+import { getViewElements } from '../model/viewElements';
 import { formatCount } from '../model/wording';
 import { getLayer } from '../notation/elementTypes';
 import { LAYERS } from '../notation/layers';
@@ -11,11 +12,6 @@ const OVERVIEW_SHARE = 0.2;
 const SELECTION_SHARE = 0.35;
 /** The selection's share is divided among at most this many items. */
 const MAX_DETAILED_ITEM_COUNT = 5;
-
-export function getViewElements(model: Model, viewId: string): Element[] {
-  const ids = new Set(getViewNodes(model, viewId).flatMap(({ elementId }) => elementId ?? []));
-  return [...ids].flatMap((id) => model.elements.get(id) ?? []);
-}
 
 function formatViewName({ name, viewpoint }: View): string {
   return viewpoint ? `${quoteText(name)} (viewpoint ${quoteText(viewpoint)})` : quoteText(name);

@@ -1,5 +1,6 @@
 import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
 import { createChatHarness, flushPromises, type QueuedReply } from '../../test/support/chatHarness';
+import { CONTINUE_REQUEST } from './chat';
 
 const CREATE_CRM = [createElement('ApplicationComponent', 'CRM')];
 
@@ -80,6 +81,37 @@ describe('Multi mode', () => {
   it("ends on the planner's question", async () => {
     const { getMessages } = await runToEnd(['Which shop?'], 'multi');
     expect(getMessages().at(-1)).toMatchObject({ agentRole: 'Planner', text: 'Which shop?' });
+  });
+});
+
+describe('a long run', () => {
+  const LONG_REPORTS = Array.from({ length: 6 }, () => 'word '.repeat(500));
+
+  it('still shows the narrator the plan', async () => {
+    const { requests } = await runToEnd([createPlanReply(7), ...LONG_REPORTS], 'multi');
+    expect(requests.at(-1)?.messages[1]?.text).toContain('Step 7 (skipped)');
+  });
+
+  it('still shows every agent the request that Continue refers to', async () => {
+    const replies = [createPlanReply(7), ...LONG_REPORTS, 'Summary.'];
+    const harness = await runToEnd([...replies, ...replies], 'multi');
+    await harness.sendMessage(CONTINUE_REQUEST);
+    const prompts = harness.requests.slice(8).map(({ messages }) => messages[1]?.text);
+    expect(prompts).toEqual(Array(8).fill(expect.stringContaining('User: "Build it"')));
+  });
+});
+
+describe('a full context', () => {
+  it('restarts the turn from the changed model, without its tool rounds', async () => {
+    const { requests } = await runToEnd([CREATE_CRM, { code: 'contextFull' }]);
+    expect(requests.at(-1)?.messages.slice(1)).toEqual([
+      { role: 'user', text: expect.stringContaining('\nApplicationComponent "CRM"\n') },
+    ]);
+  });
+
+  it('fails the message when there is no tool round to drop', async () => {
+    const { getMessages } = await runToEnd([{ code: 'contextFull' }]);
+    expect(getMessages().at(-1)).toMatchObject({ failure: { code: 'contextFull' } });
   });
 });
 

@@ -37,7 +37,7 @@ async function runPlan(run: Run, team: Team): Promise<ModelFailure | undefined> 
   for (const step of initialPlan.filter(({ status }) => status === 'pending')) {
     // The user can choose another pack between a failure and its Retry.
     const agent = team.specialists.find(({ role }) => role === step.agentRole);
-    const assignment = `Do only this step of the plan, then report in one sentence: ${step.title}. ${step.instruction}`;
+    const assignment = `Do only this step of the plan, then report briefly what you did or found: ${step.title}. ${step.instruction}`;
     const result = await runAgentTurn(run, agent ?? team.specialists[0], assignment);
     if (result.code === 'failed') return result.failure;
 

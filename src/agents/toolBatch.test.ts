@@ -111,6 +111,49 @@ describe('a batch of tool calls', () => {
     ]);
   });
 
+  it.each(['"Billing"', 'ApplicationComponent "Billing"', 'ApplicationComponent:billing'])(
+    'accepts the reference %s',
+    async (element) => {
+      const harness = await runCalls([callTool('update_element', { element, name: 'Payments' })]);
+      expect(harness.getElementNames()).toEqual(['Payments', 'Invoicing', 'Server']);
+    },
+  );
+
+  it('accepts blank optional arguments', async () => {
+    const ends = { type: 'serving', source: 'Server', target: 'Billing' };
+    const call = callTool('create_relationship', {
+      ...ends,
+      accessType: '',
+      influenceModifier: '',
+    });
+    expect((await runCalls([call])).getToolResults()).toEqual([
+      'Created "Server" -serving-> "Billing".',
+    ]);
+  });
+
+  it('drops the qualifiers of other relationship types', async () => {
+    const ends = { type: 'serving', source: 'Server', target: 'Billing' };
+    const call = callTool('create_relationship', {
+      ...ends,
+      accessType: 'read',
+      influenceModifier: '+',
+    });
+    expect((await runCalls([call])).getToolResults()).toEqual([
+      'Created "Server" -serving-> "Billing".',
+    ]);
+  });
+
+  it('keeps the texts that an update leaves blank', async () => {
+    const { getModel } = await runCalls([
+      callTool('update_element', { element: 'Billing', description: 'Sends invoices.' }),
+      callTool('update_element', { element: 'Billing', name: '', description: '', type: '' }),
+    ]);
+    expect(getModel().elements.get('Billing')).toMatchObject({
+      name: 'Billing',
+      description: 'Sends invoices.',
+    });
+  });
+
   it('deletes a relationship by its ends', async () => {
     const call = callTool('delete_relationship', {
       type: 'realisation',

@@ -5,7 +5,7 @@ import { createId } from '../../model/ids';
 import { getAttachedRelationships } from '../../model/queries';
 import type { Property } from '../../model/records';
 import { formatCount } from '../../model/wording';
-import { ELEMENT_DEFINITIONS, ELEMENT_TYPES, isJunctionType } from '../../notation/elementTypes';
+import { ELEMENT_TYPES } from '../../notation/elementTypes';
 import { findElementsByName, formatElement } from '../modelText';
 import { ELEMENT_REFERENCE, resolveElement } from './lookup';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
@@ -30,12 +30,9 @@ export const createElementTool = defineTool({
   isEditing: true,
   schema: z.object({ type: ELEMENT_TYPE, name: z.string(), description: z.string().optional() }),
   run({ type, name, description }, { workspace }) {
-    if (isJunctionType(type) && !name.trim())
-      throw new ToolError('Give the junction a name, so that relationships can refer to it.');
-    const existing = findElementsByName(
-      workspace.model,
-      name.trim() || ELEMENT_DEFINITIONS[type].label,
-    ).find((element) => element.type === type);
+    const existing = findElementsByName(workspace.model, name).find(
+      (element) => element.type === type,
+    );
     const id = existing?.id ?? createId();
     if (!existing) {
       workspace.applyCommands([
@@ -50,7 +47,8 @@ export const createElementTool = defineTool({
 
 export const updateElementTool = defineTool({
   label: 'Edit elements',
-  description: 'Changes the given fields of an element. Properties that you omit are kept.',
+  description:
+    'Changes the given fields of an element. Omitted or blank fields and other properties are kept.',
   isEditing: true,
   schema: z.object({
     element: ELEMENT_REFERENCE,
@@ -63,7 +61,7 @@ export const updateElementTool = defineTool({
     const element = resolveElement(workspace.model, reference);
     const { id } = element;
     // The enum is left out of the schema, where a second copy would cost about 300 tokens.
-    const elementType = ELEMENT_TYPE.safeParse(type || element.type).data;
+    const elementType = ELEMENT_TYPE.safeParse(type ?? element.type).data;
     if (!elementType) throw new ToolError(`type must be one of: ${ELEMENT_TYPES.join(', ')}.`);
 
     const commands: Command[] = [

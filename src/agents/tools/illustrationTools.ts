@@ -4,6 +4,7 @@ import { getCenter, getUnionBounds } from '../../geometry/bounds';
 import { findFreePosition } from '../../layout/placement';
 import type { Command } from '../../model/command';
 import { NOTE_SIZE } from '../../model/defaults';
+import { FILL_COLORS } from '../../model/fillColors';
 import { createId } from '../../model/ids';
 import { getViewNodes } from '../../model/queries';
 import type { ViewNode } from '../../model/records';
@@ -13,16 +14,7 @@ import { ELEMENT_REFERENCE, resolveElement } from './lookup';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
 import type { Workspace } from './workspace';
 
-const COLOR_NAMES = ['red', 'amber', 'green', 'blue', 'grey', 'none'] as const;
-
-const FILL_COLORS: Record<(typeof COLOR_NAMES)[number], string | undefined> = {
-  red: '#f8b4b4',
-  amber: '#fcd38a',
-  green: '#a9e2b0',
-  blue: '#a9ccf7',
-  grey: '#d6d6dc',
-  none: undefined,
-};
+const HEX_BY_COLOR_NAME = new Map(FILL_COLORS.map(({ label, hex }) => [label.toLowerCase(), hex]));
 
 /** A note of the default size holds about this many characters, and grows in height for more. */
 const CHARACTERS_PER_NOTE = 80;
@@ -40,12 +32,12 @@ export const colorElementsTool = defineTool({
   isEditing: true,
   schema: z.object({
     elements: z.array(ELEMENT_REFERENCE),
-    color: createKeywordSchema(COLOR_NAMES),
+    color: createKeywordSchema([...HEX_BY_COLOR_NAME.keys(), 'none']),
   }),
   run({ elements, color }, { workspace }) {
     workspace.flushPlacements();
     const nodes = elements.flatMap((reference) => resolveNodes(workspace, reference));
-    const hex = FILL_COLORS[color];
+    const hex = HEX_BY_COLOR_NAME.get(color);
     workspace.applyCommands(
       nodes
         .filter(({ style }) => style?.fillColor?.hex !== hex)
@@ -65,7 +57,7 @@ export const addNoteTool = defineTool({
     'Adds a short note to the current view, joined by a line to the element it is about.',
   isEditing: true,
   schema: z.object({
-    text: z.string().trim().refine(Boolean, 'text must not be blank'),
+    text: z.string().trim(),
     about: ELEMENT_REFERENCE.optional(),
   }),
   run({ text, about }, { workspace }) {

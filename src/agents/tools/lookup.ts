@@ -8,6 +8,8 @@ import type { Workspace } from './workspace';
 
 const MAX_CANDIDATE_COUNT = 5;
 const MIN_SIMILARITY = 0.4;
+/** The form in which prompts and results list an element, such as `Node "Server"`. */
+const LISTED_ELEMENT_PATTERN = /^(?:(\w+) )?"(.+?)"(?: \(named .*\))?$/;
 
 export const ELEMENT_REFERENCE = z.string().describe('Element name, Type:name or id');
 export const VIEW_REFERENCE = z.string().describe('View name. Default: the current view');
@@ -36,6 +38,11 @@ function findMatches(model: Model, reference: string): readonly Element[] {
   if (identified) return [identified];
   const namesakes = findElementsByName(model, reference);
   if (namesakes.length > 0) return namesakes;
+  const [, listedType, listedReference] = LISTED_ELEMENT_PATTERN.exec(reference) ?? [];
+  if (listedReference) {
+    const matches = findMatches(model, listedReference);
+    return matches.filter(({ type }) => !listedType || type === listedType);
+  }
   const [typeName, ...nameParts] = reference.split(':');
   return findElementsByName(model, nameParts.join(':')).filter(({ type }) => type === typeName);
 }

@@ -35,10 +35,10 @@ export const findElementsTool = defineTool({
   description: 'Searches the whole model by name, type, layer, description and property value.',
   isEditing: false,
   schema: z.object({
-    query: z.string().describe('Words that must all occur. Empty lists every element'),
+    query: z.string().describe('Words that must all occur. Omit to list every element').optional(),
     offset: z.number().describe('Matches to skip, for the next page').optional(),
   }),
-  run({ query, offset = 0 }, { workspace: { model }, maxResultLength }) {
+  run({ query = '', offset = 0 }, { workspace: { model }, maxResultLength }) {
     const isMatch = createTextMatcher(query);
     const matches = [...model.elements.values()].filter((element) => {
       const { label, layer } = ELEMENT_DEFINITIONS[element.type];

@@ -10,10 +10,12 @@ export function explainRejection(rejection: Rejection): string {
     case 'invalidRelationship': {
       const { relationshipType, allowedTypes, reverseAllowedTypes } = rejection;
       const reverseHint = reverseAllowedTypes.includes(relationshipType)
-        ? 'It is valid with source and target swapped.'
+        ? 'It is valid with source and target swapped. Swap them only if that is what you mean.'
         : `Valid with source and target swapped: ${formatTypes(reverseAllowedTypes)}.`;
       return `${relationshipType} is not valid from this source to this target. Valid types: ${formatTypes(allowedTypes)}. ${reverseHint}`;
     }
+    case 'relationshipsWouldBeInvalid':
+      return 'Some relationships of this element are not valid for the new type. Delete them first, and create valid ones after the change.';
     case 'recordNotFound':
       return 'The user removed something that this call needs. Read the model again.';
     default: {

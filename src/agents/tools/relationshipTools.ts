@@ -12,7 +12,7 @@ const RELATIONSHIP_IDENTITY = z.object({
   type: createKeywordSchema(RELATIONSHIP_TYPES),
   source: ELEMENT_REFERENCE,
   target: ELEMENT_REFERENCE,
-  name: z.string().optional(),
+  name: z.string().describe('A label, such as what a flow carries').optional(),
 });
 
 /** Without `name`, relationships of any name match. */
@@ -35,11 +35,13 @@ function findRelationships(
 export const createRelationshipTool = defineTool({
   label: 'Create relationships',
   description:
-    'Creates a relationship from source to target, if ArchiMate allows it. An identical one is reused.',
+    'Creates a relationship from source to target, if ArchiMate allows it. The source is the whole, performer, realiser, provider or sender. An identical one is reused.',
   isEditing: true,
   schema: RELATIONSHIP_IDENTITY.extend({
-    accessType: createKeywordSchema(['read', 'write', 'readWrite']).optional(),
-    influenceModifier: z.enum(['++', '+', '-', '--']).optional(),
+    accessType: createKeywordSchema(['read', 'write', 'readWrite'])
+      .describe('For access only')
+      .optional(),
+    influenceModifier: z.enum(['++', '+', '-', '--']).describe('For influence only').optional(),
   }),
   run({ accessType, influenceModifier, ...identity }, { workspace }) {
     const { sourceId, targetId, matches } = findRelationships(workspace.model, identity);

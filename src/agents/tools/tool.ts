@@ -43,11 +43,15 @@ export function createKeywordSchema<const Value extends string>(values: readonly
   return z.preprocess(findValue, z.enum(values));
 }
 
-/** Models send null for an optional argument that they mean to omit. */
-function omitNullArguments(rawArguments: unknown): unknown {
+function isBlank(value: unknown): boolean {
+  return value === null || (typeof value === 'string' && value.trim() === '');
+}
+
+/** Models send null or '' for an argument that they mean to omit, which could erase a text. */
+function omitBlankArguments(rawArguments: unknown): unknown {
   if (typeof rawArguments !== 'object') return rawArguments;
   return Object.fromEntries(
-    Object.entries(rawArguments ?? {}).filter(([, value]) => value !== null),
+    Object.entries(rawArguments ?? {}).filter(([, value]) => !isBlank(value)),
   );
 }
 
@@ -71,7 +75,7 @@ export function defineTool<Schema extends z.ZodType>({
     ...descriptor,
     getParameters: () => toPortableSchema(schema),
     async run(rawArguments, context) {
-      const parsed = schema.safeParse(omitNullArguments(rawArguments ?? {}));
+      const parsed = schema.safeParse(omitBlankArguments(rawArguments ?? {}));
       if (!parsed.success)
         throw new ToolError(`Invalid arguments.\n${z.prettifyError(parsed.error)}`);
       return run(parsed.data, context);

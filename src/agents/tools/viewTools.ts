@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { computeLayoutAsync } from '../../layout/layoutView';
 import { createId } from '../../model/ids';
+import { getViewElements } from '../../model/viewElements';
 import { formatCount } from '../../model/wording';
 import { VIEWPOINT_NAMES } from '../../notation/viewpoints';
-import { getViewElements } from '../modelContext';
 import { quoteText } from '../modelText';
 import {
   ELEMENT_REFERENCE,
@@ -48,7 +48,7 @@ export const createViewTool = defineTool({
     'Creates an empty view, or reuses the one of that name, and makes it the current view.',
   isEditing: true,
   schema: z.object({
-    name: z.string().trim().refine(Boolean, 'name must not be blank'),
+    name: z.string().trim(),
     viewpoint: createKeywordSchema(VIEWPOINT_NAMES).optional(),
     description: z.string().describe('The audience and the question that it answers').optional(),
   }),

@@ -5,7 +5,7 @@ import { compareModels, type RecordChange, type RecordDiff } from '../../model/d
 import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
 import { getElementNodes, getRelationshipConnections } from '../../model/queries';
-import type { Model, Relationship, ViewConnection, ViewNode } from '../../model/records';
+import type { Model, Relationship, ViewNode } from '../../model/records';
 import type { PlanStep } from '../chat';
 import { explainRejection } from './rejectionText';
 import { ToolError } from './tool';
@@ -17,11 +17,6 @@ export interface Arrangement {
 
 export function getAddedRecords<Item>(changes: readonly RecordChange<Item>[]): Item[] {
   return changes.flatMap(({ before, after }) => (!before && after) || []);
-}
-
-function toCreateCommand(connection: ViewConnection): Command {
-  const { id, viewId, relationshipId, sourceId = '', targetId = '' } = connection;
-  return { type: 'createConnection', id, viewId, relationshipId, sourceId, targetId };
 }
 
 /** The dry run of one batch: the model as its calls have left it, and the commands that got there. */
@@ -48,17 +43,11 @@ export class Workspace {
 
   /** Applies all the commands, or none and throws a ToolError. */
   applyCommands(commands: readonly Command[]): void {
-    const { model, diff, rejections } = applyCommands(this.model, commands, this.tier);
+    const { model, rejections } = applyCommands(this.model, commands, this.tier);
     const rejection = rejections.find(Boolean);
     if (rejection) throw new ToolError(explainRejection(rejection));
     this.model = model;
-
-    // showRelationships generates new ids on every application, but a later layout refers to these.
-    const explicitCommands = commands.filter(({ type }) => type !== 'showRelationships');
-    this.commands.push(...explicitCommands);
-    if (explicitCommands.length < commands.length) {
-      this.commands.push(...getAddedRecords(diff.connections).map(toCreateCommand));
-    }
+    this.commands.push(...commands);
   }
 
   /** The element's nodes on the working view. */

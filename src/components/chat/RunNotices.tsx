@@ -2,17 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_MODEL_CALL_COUNT } from '../../agents/agentTurn';
-import type { ChatMessage, RunFailure } from '../../agents/chat';
+import { CONTINUE_REQUEST, type ChatMessage, type RunFailure } from '../../agents/chat';
 import { describeRunFailure } from '../../agents/runFailure';
-import { MAX_TURN_COUNT } from '../../agents/team';
+import { MAX_MODEL_CALL_COUNT, MAX_TURN_COUNT } from '../../agents/team';
 import { useStores } from '../../context/appContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useCanvasId } from './useChat';
 
 const COUNTDOWN_INTERVAL_MS = 250;
-const CONTINUE_REQUEST = 'Continue with what is left.';
 
 /** Failures that a change of provider, model or key can cure. */
 const PROVIDER_FAILURE_CODES: readonly RunFailure['code'][] = [
