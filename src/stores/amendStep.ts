@@ -1,6 +1,7 @@
 import { applyCommands } from '../model/applyCommands';
 import type { Command } from '../model/command';
 import { applyDiff, compareModels, invertDiff, isDiffEmpty } from '../model/diff';
+import { keepViewports } from '../model/history';
 import type { EditorStore, ExecutionResult } from './editorStore';
 
 /**
@@ -17,7 +18,8 @@ export function amendStep(
   const step = history.undoSteps.at(-1);
   if (!step || step.id !== stepId || isReadOnly) return execute(commands);
 
-  const result = applyCommands(applyDiff(model, invertDiff(step.diff)), commands, tier);
+  const modelBeforeStep = applyDiff(model, keepViewports(model, invertDiff(step.diff)));
+  const result = applyCommands(modelBeforeStep, commands, tier);
   if (result.rejections.some(Boolean)) return { ...result, model, stepId };
 
   const amendedSteps = isDiffEmpty(result.diff) ? [] : [{ id: stepId, diff: result.diff }];

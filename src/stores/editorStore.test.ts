@@ -61,3 +61,22 @@ it('reveals an element on the view that shows it', () => {
 
   expect(getEditor()).toMatchObject({ activeViewId: 'second', selectedIds: ['Server-node'] });
 });
+
+it('keeps the viewport when the renaming of its view is undone', () => {
+  const getEditor = createEditor();
+  getEditor().execute([{ type: 'updateView', id: 'second', fields: { name: 'Hosting' } }]);
+  getEditor().setViewport('second', { x: 10, y: 20, zoom: 2 });
+
+  getEditor().undo();
+
+  expect(getEditor().model.views.get('second').viewport).toEqual({ x: 10, y: 20, zoom: 2 });
+});
+
+it('opens the view in which an undone step changed something', () => {
+  const getEditor = createEditor();
+  getEditor().execute([{ type: 'moveNodes', ids: ['Server-node'], offset: { x: 40, y: 0 } }]);
+
+  getEditor().undo();
+
+  expect(getEditor().activeViewId).toBe('second');
+});

@@ -5,6 +5,8 @@ import type { Command } from '../model/command';
 import { applyDiff, EMPTY_DIFF, invertDiff, isDiffEmpty, type RecordDiff } from '../model/diff';
 import {
   EMPTY_HISTORY,
+  findChangedViewId,
+  keepViewports,
   moveStepToRedo,
   moveStepToUndo,
   pushStep,
@@ -106,6 +108,12 @@ export function createEditorStore(
       set({ ...getChangedState(get(), applyDiff(get().model, diff), { diff, source }), history });
     }
 
+    /** Opens a view that the step changes, so that Undo and Redo never act out of sight. */
+    function replayStep(diff: RecordDiff, history: History): void {
+      applyUnrecorded(keepViewports(get().model, diff), 'history', history);
+      get().setActiveView(findChangedViewId(diff, get().activeViewId));
+    }
+
     return {
       ...access,
       model: initialModel,
@@ -135,14 +143,13 @@ export function createEditorStore(
       undo() {
         const { history, isReadOnly } = get();
         const step = history.undoSteps.at(-1);
-        if (step && !isReadOnly)
-          applyUnrecorded(invertDiff(step.diff), 'history', moveStepToRedo(history));
+        if (step && !isReadOnly) replayStep(invertDiff(step.diff), moveStepToRedo(history));
       },
 
       redo() {
         const { history, isReadOnly } = get();
         const step = history.redoSteps.at(-1);
-        if (step && !isReadOnly) applyUnrecorded(step.diff, 'history', moveStepToUndo(history));
+        if (step && !isReadOnly) replayStep(step.diff, moveStepToUndo(history));
       },
 
       setActiveView(viewId) {
