@@ -15,6 +15,8 @@ export interface CanvasSession {
   /** A retained session is in use by a screen or an agent run and is not unloaded. */
   retainCount: number;
   hasUnsavedChanges(): boolean;
+  /** Waits for the pending saves, then resolves with whether the database has the canvas. */
+  isStored(): Promise<boolean>;
   /** Resolves with false when the write failed. The edits then stay in memory for the next attempt. */
   save(): Promise<boolean>;
   /** Stops tracking the editor. */
@@ -65,7 +67,12 @@ export function createCanvasSession({
 
   async function writeChanges(): Promise<boolean> {
     const summary = getSummary();
-    if (!summary || summary.saveStatus === 'memoryOnly' || !hasUnsavedChanges()) return true;
+    if (!summary || summary.saveStatus === 'memoryOnly') return true;
+    if (!hasUnsavedChanges()) {
+      // A return to the stored view leaves nothing to write, also after a failed save.
+      if (summary.saveStatus !== 'saved') updateSummary({ saveStatus: 'saved' });
+      return true;
+    }
     const { model, activeViewId } = editor.getState();
     try {
       await saveCanvas(database, summary, model, savedModel);
@@ -83,6 +90,7 @@ export function createCanvasSession({
     editor,
     retainCount: 0,
     hasUnsavedChanges,
+    isStored: () => lastSave.then(() => savedModel !== undefined),
     // Each write is a diff against the one before it, so writes must not overlap.
     save: () => (lastSave = lastSave.then(writeChanges)),
     close: unsubscribe,

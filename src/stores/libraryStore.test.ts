@@ -105,6 +105,23 @@ describe('a failed save', () => {
     expect(await readStoredName()).toBe('ERP');
   });
 
+  it('is cleared by a retry that finds nothing left to write', async () => {
+    const { editor, getLibrary, setDevSettings, getSaveStatus } = await openLibrary({
+      tier: 'pro',
+    });
+    const { activeViewId, execute, setActiveView } = editor.getState();
+    execute([{ type: 'createView', id: 'second' }]);
+    await getLibrary().saveAllCanvases();
+    await setDevSettings({ isSaveFailing: true });
+    setActiveView('second');
+    await getLibrary().saveAllCanvases();
+    setActiveView(activeViewId);
+
+    await getLibrary().saveAllCanvases();
+
+    expect(getSaveStatus()).toBe('saved');
+  });
+
   it('keeps its canvas loaded while many others are opened', async () => {
     const { setDevSettings, getLibrary, canvasId, editor } = await failSave();
     await setDevSettings({ isSaveFailing: false });
@@ -125,6 +142,17 @@ it('does not bring back a canvas that is deleted with a save pending', async () 
     getLibrary().deleteCanvas(canvasId),
     getLibrary().saveAllCanvases(),
   ]);
+
+  expect(await listCanvasHeaders(stores.database)).toEqual([]);
+});
+
+it('does not store a canvas that is deleted during its first save', async () => {
+  const { stores } = await createTestStores({ tier: 'pro' });
+  const { addCanvas, deleteCanvas } = stores.library.getState();
+  const { canvasId } = addCanvas(buildModel());
+  await Promise.resolve();
+
+  await deleteCanvas(canvasId);
 
   expect(await listCanvasHeaders(stores.database)).toEqual([]);
 });
@@ -165,6 +193,14 @@ describe.each([
     await getLibrary().loadSummaries();
 
     expect(getLibrary().status).toBe(expectedStatus);
+  });
+
+  it('does not prevent the deletion of a canvas that was never stored', async () => {
+    const { getLibrary, canvasId } = await openFile();
+
+    await getLibrary().deleteCanvas(canvasId);
+
+    expect(getLibrary().summaries.size).toBe(0);
   });
 
   it('makes the save fail visibly', async () => {

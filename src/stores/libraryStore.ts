@@ -170,9 +170,11 @@ export function createLibraryStore(
       // Without a summary no further save starts, so none can bring the rows back.
       set({ summaries: new Map([...get().summaries].filter(([id]) => id !== canvasId)) });
       try {
-        if (summary.saveStatus !== 'memoryOnly') await repository.deleteCanvas(database, canvasId);
+        const isStored = (await sessions.get(canvasId)?.isStored()) ?? true;
+        if (isStored) await repository.deleteCanvas(database, canvasId);
       } catch (error) {
         putSummary(summary);
+        void get().saveCanvas(canvasId);
         throw error;
       }
       const session = sessions.get(canvasId);
