@@ -1,3 +1,4 @@
+import { appendNameSuffix } from '../../model/copyModel';
 import { MAX_NAME_LENGTH } from '../../model/limits';
 import { getSortedViews, getViewNodes } from '../../model/queries';
 import type { Model, View } from '../../model/records';
@@ -33,6 +34,6 @@ export function getNewViewName(model: Model): string {
 export function getViewCopyName(model: Model, name: string): string {
   return findUnusedName(model, (attempt) => {
     const suffix = attempt === 1 ? ' copy' : ` copy ${attempt}`;
-    return name.slice(0, MAX_NAME_LENGTH - suffix.length).replace(/[\ud800-\udbff]$/, '') + suffix;
+    return appendNameSuffix(name, suffix, MAX_NAME_LENGTH);
   });
 }

@@ -1,9 +1,12 @@
-import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
+import { getCenter } from '../../geometry/bounds';
+import { ELEMENT_DEFINITIONS, isJunctionType, type ElementType } from '../../notation/elementTypes';
+import { getDefaultSize } from '../defaults';
 import type { Draft } from '../draft';
 import { FREE_MAX_ELEMENT_COUNT, isElementTypeLocked } from '../limits';
 import type { Element, Relationship } from '../records';
 import type { Rejection } from '../rejection';
 import { getValidTypes } from '../relationshipValidity';
+import { changeNodeBounds } from './geometryCommands';
 import { changeRelationshipType } from './relationshipCommands';
 import {
   mergeFields,
@@ -57,6 +60,19 @@ function getValidRelationships(draft: Draft, elementId: string): Relationship[] 
     .filter((relationship) => getValidTypes(draft, relationship).includes(relationship.type));
 }
 
+/** For a change to or from a junction, which is too small for a name and for nested nodes. */
+function resetNodes(draft: Draft, elementId: string, elementType: ElementType): void {
+  const size = getDefaultSize(elementType);
+  for (const { id } of draft.nodes.findReferrers(elementId)) {
+    const parentId = draft.nodes.get(id)?.parentId;
+    for (const child of draft.nodes.findReferrers(id)) draft.nodes.put({ ...child, parentId });
+  }
+  changeNodeBounds(draft, draft.nodes.findReferrers(elementId), (node) => {
+    const center = getCenter(node);
+    return { x: center.x - size.width / 2, y: center.y - size.height / 2, ...size };
+  });
+}
+
 export const changeElementType: CommandHandler<'changeElementType'> = (
   draft,
   { id, elementType, shouldConvertRelationships },
@@ -82,4 +98,6 @@ export const changeElementType: CommandHandler<'changeElementType'> = (
   }
   for (const relationship of invalidated)
     draft.relationships.put(changeRelationshipType(relationship, 'association'));
+  if (isJunctionType(element.type) !== isJunctionType(elementType))
+    resetNodes(draft, id, elementType);
 };

@@ -8,7 +8,7 @@ import { rejectMissingRecord, type CommandHandler } from './validation';
 
 export const MIN_NODE_SIZE = 20;
 
-function changeNodeBounds(
+export function changeNodeBounds(
   draft: Draft,
   nodes: readonly ViewNode[],
   getBounds: (node: ViewNode) => Bounds,

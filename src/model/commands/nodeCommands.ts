@@ -33,11 +33,8 @@ export function validateNodeIds(draft: Draft, ids: readonly string[]): Rejection
 }
 
 /** The exchange format gives a note no children, and a junction has no room for any. */
-export function canContainNodes(
-  records: { elements: Pick<Draft['elements'], 'get'> },
-  node: ViewNode,
-): boolean {
-  const element = node.elementId === undefined ? undefined : records.elements.get(node.elementId);
+function canContainNodes(draft: Draft, node: ViewNode): boolean {
+  const element = node.elementId === undefined ? undefined : draft.elements.get(node.elementId);
   return element ? !isJunctionType(element.type) : node.kind === 'group';
 }
 
