@@ -1,4 +1,5 @@
-import { isJunctionType } from '../../notation/elementTypes';
+import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
+import type { RelationshipType } from '../../notation/relationshipTypes';
 import { createId } from '../ids';
 import { getElementDisplayName, getElementNodes, getRelationshipConnections } from '../queries';
 import type { Model, Relationship, ViewNode } from '../records';
@@ -11,6 +12,14 @@ import {
 } from '../relationshipValidity';
 import type { Finding, Fix } from './finding';
 
+/** Often drawn the wrong way round. Reversing any other type would change what the model says. */
+const REVERSIBLE_TYPES: readonly RelationshipType[] = [
+  'access',
+  'assignment',
+  'realization',
+  'serving',
+];
+
 function getJunctionTypes(model: Model, conceptId: string): string[] {
   return [...new Set(getJoinedRelationships(model, conceptId).map(({ type }) => type))].sort();
 }
@@ -19,7 +28,8 @@ function findValidityFix(
   model: Model,
   { id, type, sourceId, targetId }: Relationship,
 ): Fix | undefined {
-  if (getValidTypes(model, { id, sourceId: targetId, targetId: sourceId }).includes(type)) {
+  const reverseTypes = getValidTypes(model, { id, sourceId: targetId, targetId: sourceId });
+  if (REVERSIBLE_TYPES.includes(type) && reverseTypes.includes(type)) {
     return { label: 'Reverse it', commands: [{ type: 'reverseRelationship', id }] };
   }
   if (!getValidTypes(model, { id, sourceId, targetId }).includes('association')) return undefined;
@@ -38,13 +48,26 @@ function isInvalid(model: Model, relationship: Relationship): boolean {
   );
 }
 
+function getTypeLabel(model: Model, conceptId: string): string {
+  const element = model.elements.get(conceptId);
+  return element ? ELEMENT_DEFINITIONS[element.type].label.toLowerCase() : 'relationship';
+}
+
+function describeInvalidity(model: Model, relationship: Relationship): string {
+  const { type, sourceId, targetId } = relationship;
+  const source = isRelationshipAllowed(model, relationship)
+    ? 'what leads into this junction'
+    : getTypeLabel(model, sourceId);
+  return `“${formatRelationshipSentence(model, relationship)}”: ArchiMate doesn't allow ${type} from ${source} to ${getTypeLabel(model, targetId)}.`;
+}
+
 export function findInvalidRelationships(model: Model): Finding[] {
   return [...model.relationships.values()]
     .filter((relationship) => isInvalid(model, relationship))
     .map((relationship) => ({
       rule: 'invalid-relationship',
       recordIds: [relationship.id],
-      message: `“${formatRelationshipSentence(model, relationship)}”: ArchiMate doesn't allow ${relationship.type} between these types.`,
+      message: describeInvalidity(model, relationship),
       fix: findValidityFix(model, relationship),
     }));
 }

@@ -128,3 +128,31 @@ it.each(TEMPLATES.map((template) => [template.name, template]))(
     expect(runChecks(buildStarterModel(template))).toEqual([]);
   },
 );
+
+it('names both types in the finding of an invalid relationship', () => {
+  expect(runChecks(FAULTY_MODELS['invalid-relationship'])[0].message).toBe(
+    "“CRM triggers Order”: ArchiMate doesn't allow triggering from application component to data object.",
+  );
+});
+
+it('does not offer to swap the whole and the part of an invalid composition', () => {
+  const model = buildModel({
+    elements: { Host: 'Node', Site: 'Location' },
+    relationships: [['Host', 'association', 'Site']],
+  });
+  const [relationship] = model.relationships.values();
+  const relationships = new Map([[relationship.id, { ...relationship, type: 'composition' }]]);
+
+  expect(runChecks({ ...model, relationships })[0].fix.label).toBe('Make it an association');
+});
+
+it('reports a nesting once when several views have it', () => {
+  const model = FAULTY_MODELS['nesting-without-relationship'];
+  const sourceViewId = getFirstView(model).id;
+
+  const copied = applyOrThrow(model, [
+    { type: 'duplicateView', id: 'copy', sourceViewId, name: 'Copy' },
+  ]);
+
+  expect(getRules(copied)).toEqual(['nesting-without-relationship']);
+});

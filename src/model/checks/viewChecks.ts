@@ -66,7 +66,9 @@ function findNestingFix(model: Model, parent: Element, child: Element): Fix | un
   );
 }
 
+/** One finding per pair of elements, because one relationship explains the nesting in all views. */
 export function findUnexplainedNestings(model: Model): Finding[] {
+  const reportedPairs = new Set<string>();
   return [...model.nodes.values()].flatMap((node): Finding[] => {
     const child = getNodeElement(model, node);
     const parent =
@@ -77,7 +79,9 @@ export function findUnexplainedNestings(model: Model): Finding[] {
     const isRelated = getAttachedRelationships(model, child.id).some(
       ({ sourceId, targetId }) => sourceId === parent.id || targetId === parent.id,
     );
-    if (isRelated) return [];
+    const pair = JSON.stringify([parent.id, child.id]);
+    if (isRelated || reportedPairs.has(pair)) return [];
+    reportedPairs.add(pair);
     return [
       {
         rule: 'nesting-without-relationship',
