@@ -18,6 +18,19 @@ async function renderWithCanvases(names, options = { tier: 'pro' }) {
 }
 
 describe('the canvas list', () => {
+  it('stays usable when one canvas has a record that cannot be drawn', async () => {
+    const { stores } = await renderWithCanvases(['Hosting']);
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const model = createModel();
+    const elements = new Map([['CRM', { ...model.elements.get('CRM'), type: 'Damaged' }]]);
+
+    await act(async () => stores.library.getState().addCanvas({ ...model, elements }));
+
+    await screen.findByText("Can't be read");
+    expect(screen.getByLabelText('Open Hosting')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+
   it('creates one canvas for a double tap on New canvas', async () => {
     const { stores } = await renderApp({ tier: 'pro' });
     const button = screen.getByLabelText('New canvas');
@@ -99,4 +112,26 @@ it('keeps a free canvas through a render error', async () => {
 
   await waitFor(() => expect(screen.getByLabelText('Open Landscape')).toBeOnTheScreen());
   consoleError.mockRestore();
+});
+
+it("applies the chosen appearance to the system's own controls", async () => {
+  const { services } = await renderApp();
+  await pressLabel('Settings');
+
+  await pressLabel('Dark');
+
+  expect(services.systemTheme.setAppearance).toHaveBeenLastCalledWith('dark');
+});
+
+it('starts a queued text dialog with its own text', async () => {
+  const { stores } = await renderApp();
+  const request = { title: 'Rename', label: 'Name', confirmLabel: 'Done', maxLength: 80 };
+  await act(async () => {
+    void stores.feedback.getState().requestText({ ...request, initialValue: 'First' });
+    void stores.feedback.getState().requestText({ ...request, initialValue: 'Second' });
+  });
+
+  await pressLabel('Done');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Second');
 });

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { DrawingFontsProvider } from './canvas/DrawingFontsProvider';
@@ -40,21 +40,27 @@ export function App({ services, children }: AppProps) {
     void startStores(dependencies.stores).then(() => setAreStoresReady(true));
   }, [dependencies]);
 
+  useEffect(() => services.systemTheme.setAppearance(appearance), [services, appearance]);
+
+  // The splash screen stays until the first view is mounted, so none is mounted before the app is ready.
+  const isReady = areStoresReady && (areFontsLoaded || fontError !== null);
   return (
-    <GestureHandlerRootView
-      style={[styles.root, { backgroundColor: COLORS_BY_SCHEME[scheme].screenBackground }]}
-    >
-      <SafeAreaProvider>
-        <AppContext value={dependencies}>
-          <ColorSchemeContext value={scheme}>
-            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <DrawingFontsProvider>
-              {areStoresReady && (areFontsLoaded || fontError) && <AppShell>{children}</AppShell>}
-            </DrawingFontsProvider>
-          </ColorSchemeContext>
-        </AppContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <DrawingFontsProvider>
+      {isReady && (
+        <GestureHandlerRootView
+          style={[styles.root, { backgroundColor: COLORS_BY_SCHEME[scheme].screenBackground }]}
+        >
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppContext value={dependencies}>
+              <ColorSchemeContext value={scheme}>
+                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+                <AppShell>{children}</AppShell>
+              </ColorSchemeContext>
+            </AppContext>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      )}
+    </DrawingFontsProvider>
   );
 }
 

@@ -16,6 +16,7 @@ export function createBrowserServices(): Services {
     openDatabase: openSqliteConnection,
     files: browserFiles,
     haptics: { playFeedback: () => undefined },
+    systemTheme: { setAppearance: () => undefined },
     ...browserSharingServices,
     ...createProviderStandIns(),
     ...createVoiceStandIns(),

@@ -8,6 +8,7 @@ import { createDeviceProviderServices } from './providerServices';
 import { deviceScreenCapture } from './screenCapture';
 import { deviceSharing } from './sharing';
 import { openSqliteConnection } from './sqliteConnection';
+import { deviceSystemTheme } from './systemTheme';
 import { createUnavailableEntitlementService } from './unavailableEntitlement';
 import { createDeviceVoiceServices } from './voiceServices';
 
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     printing: devicePrinting,
     screenCapture: deviceScreenCapture,
     haptics: deviceHaptics,
+    systemTheme: deviceSystemTheme,
     ...createDeviceProviderServices(),
     ...createDeviceVoiceServices(),
   };

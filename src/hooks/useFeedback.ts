@@ -3,7 +3,12 @@ import type { FeedbackState } from '../stores/feedbackStore';
 
 export type FeedbackActions = Pick<
   FeedbackState,
-  'showToast' | 'showMenu' | 'requestConfirmation' | 'requestText' | 'openUpgrade'
+  | 'showToast'
+  | 'showMenu'
+  | 'requestConfirmation'
+  | 'requestText'
+  | 'requestProperty'
+  | 'openUpgrade'
 >;
 
 /** The actions that open toasts, menus, dialogs and the Upgrade sheet. Their identity is stable. */

@@ -5,7 +5,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 /** How much of the window's bottom the keyboard covers. iOS reports it early, Android only afterwards. */
 export function useKeyboardHeight(): number {
   const frame = useSafeAreaFrame();
-  const [keyboardTop, setKeyboardTop] = useState<number>();
+  const [keyboardTop, setKeyboardTop] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
+  );
 
   useEffect(() => {
     const handleShow = (event: KeyboardEvent) => setKeyboardTop(event.endCoordinates.screenY);

@@ -5,6 +5,7 @@ import type { HapticsService } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
 import type { ProviderServices } from './providerServices';
 import type { PrintingService, ScreenCaptureService, SharingService } from './sharing';
+import type { SystemThemeService } from './systemTheme';
 import type { VoiceServices } from './voiceServices';
 
 /** Everything outside the JavaScript runtime. The entry point hands it to App. */
@@ -17,4 +18,5 @@ export interface Services extends ProviderServices, VoiceServices {
   printing: PrintingService;
   screenCapture: ScreenCaptureService;
   haptics: HapticsService;
+  systemTheme: SystemThemeService;
 }

@@ -2,6 +2,8 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Bounds } from '../geometry/bounds';
+import { createId } from '../model/ids';
+import type { Property } from '../model/records';
 
 export type Tone = 'info' | 'success' | 'warning' | 'error';
 
@@ -47,15 +49,25 @@ export interface TextRequest {
   isMultiline?: boolean;
 }
 
+export interface PropertyRequest {
+  /** Undefined for a new property. */
+  property?: Property;
+  /** The properties of the whole model, from which names and values are suggested. */
+  knownProperties: readonly Property[];
+}
+
+export type PropertyAnswer = Pick<Property, 'name' | 'value'> | 'delete' | undefined;
+
 export type DialogRequest =
   | ({ kind: 'confirmation'; resolve(isConfirmed: boolean): void } & Confirmation)
-  | ({ kind: 'text'; resolve(text: string | undefined): void } & TextRequest);
+  | ({ kind: 'text'; resolve(text: string | undefined): void } & TextRequest)
+  | ({ kind: 'property'; resolve(answer: PropertyAnswer): void } & PropertyRequest);
 
 export interface FeedbackState {
   toast?: Toast;
   menu?: Menu;
   /** The first is on screen, and the others wait for it. */
-  dialogs: readonly DialogRequest[];
+  dialogs: readonly (DialogRequest & { id: string })[];
   isUpgradeOpen: boolean;
   showToast(toast: Toast): void;
   dismissToast(): void;
@@ -64,6 +76,8 @@ export interface FeedbackState {
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   /** Resolves with undefined when the user cancels. */
   requestText(request: TextRequest): Promise<string | undefined>;
+  /** Resolves with undefined when the user cancels. */
+  requestProperty(request: PropertyRequest): Promise<PropertyAnswer>;
   openUpgrade(): void;
   closeUpgrade(): void;
 }
@@ -76,11 +90,12 @@ export function createFeedbackStore(): FeedbackStore {
       createDialog: (resolve: (answer: Answer) => void) => DialogRequest,
     ): Promise<Answer> {
       return new Promise((resolve) => {
+        const id = createId();
         const dialog = createDialog((answer) => {
-          set({ dialogs: get().dialogs.filter((queued) => queued !== dialog) });
+          set({ dialogs: get().dialogs.filter((queued) => queued.id !== id) });
           resolve(answer);
         });
-        set({ dialogs: [...get().dialogs, dialog] });
+        set({ dialogs: [...get().dialogs, { ...dialog, id }] });
       });
     }
 
@@ -94,6 +109,8 @@ export function createFeedbackStore(): FeedbackStore {
       requestConfirmation: (confirmation) =>
         enqueueDialog((resolve) => ({ kind: 'confirmation', ...confirmation, resolve })),
       requestText: (request) => enqueueDialog((resolve) => ({ kind: 'text', ...request, resolve })),
+      requestProperty: (request) =>
+        enqueueDialog((resolve) => ({ kind: 'property', ...request, resolve })),
       openUpgrade: () => set({ isUpgradeOpen: true }),
       closeUpgrade: () => set({ isUpgradeOpen: false }),
     };

@@ -3,8 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { DEFAULT_GRID_SIZE } from '../model/defaults';
 import type { KeyValueStore } from '../services/keyValueStore';
-
-export type Appearance = 'system' | 'light' | 'dark';
+import type { Appearance } from '../services/systemTheme';
 
 export interface Settings {
   appearance: Appearance;

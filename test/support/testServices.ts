@@ -30,6 +30,7 @@ export async function createTestServices({
     printing: { printHtml: jest.fn(async () => undefined) },
     screenCapture: { captureView: jest.fn(async () => new Uint8Array([1])) },
     haptics: { playFeedback: jest.fn() },
+    systemTheme: { setAppearance: jest.fn() },
     ...createProviderStandIns(createLoopbackNetwork()),
     ...createVoiceStandIns(),
     ...overrides,

@@ -1,8 +1,11 @@
 import { createEmptyModel } from '../../../src/model/defaults';
 import { buildStarterModel } from '../../../src/model/starterModel';
 import { TEMPLATES } from '../../../src/model/templates';
+import type { Automation } from '../../AutomationBridge';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
+
+declare const lintel: Automation;
 
 const LONG_NAME = 'Zielarchitektur für die konzernweite Auftragsabwicklung – Целевая архитектура';
 
@@ -53,6 +56,34 @@ export default [
       await captureState('storage-error');
       await app.setDevSettings({ isSaveFailing: false, tier: 'free' });
       await captureState('read-only');
+    },
+  },
+  {
+    name: 'library-faults',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      for (const status of ['loading', 'unreadable', 'newerVersion'] as const) {
+        await app.page.evaluate((state) => lintel.stores.library.setState(state), { status });
+        await captureState(status === 'newerVersion' ? 'newer-version' : status);
+      }
+
+      await app.setDevSettings({ tier: 'free' });
+      await app.page.evaluate(() => {
+        lintel.services.entitlement.restore = () => new Promise(() => undefined);
+      });
+      await app.tapLabel('Free tier');
+      await app.tapLabel('Restore');
+      await captureState('restoring');
+
+      // An object is not a valid React child, so rendering this toast throws.
+      await app.page.evaluate(() =>
+        lintel.stores.feedback.getState().showToast({ tone: 'info', title: {} as string }),
+      );
+      await app.waitForText('Something went wrong');
+      // The development build covers the page with a report of the error.
+      await app.page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+      await captureState('error-screen');
+      app.consoleErrors.length = 0;
     },
   },
 ] satisfies Scene[];

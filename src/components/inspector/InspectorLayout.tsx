@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFocusedInputScrolling } from '../../hooks/useFocusedInputScrolling';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -17,10 +18,11 @@ interface InspectorLayoutProps {
 
 export function InspectorLayout({ title, detail, tile, onClose, children }: InspectorLayoutProps) {
   const styles = useStyles();
+  const scrollingProps = useFocusedInputScrolling();
   return (
     <View style={styles.panel}>
       <PanelHeader title={title} detail={detail} leading={tile} onClose={onClose} />
-      <PanelScrollView automaticallyAdjustKeyboardInsets contentContainerStyle={styles.content}>
+      <PanelScrollView {...scrollingProps} contentContainerStyle={styles.content}>
         {children}
       </PanelScrollView>
     </View>

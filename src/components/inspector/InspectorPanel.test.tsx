@@ -119,6 +119,17 @@ describe('an element', () => {
     ]);
   });
 
+  it('gets a property that is confirmed after the selection has changed', async () => {
+    const { getModel, selectRecords } = await renderSelection('Claim-node');
+    await pressLabel('Add property');
+    await typeTexts('Property name', 'Owner');
+    await selectRecords('Ledger-node');
+
+    await pressLabel('Add');
+
+    expect(getModel().elements.get('Claim')?.properties).toEqual([{ name: 'Owner', value: '' }]);
+  });
+
   it('refuses a property without a name', async () => {
     await renderSelection('Claim-node');
 

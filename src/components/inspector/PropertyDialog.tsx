@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../model/limits';
-import type { Property } from '../../model/records';
+import type { PropertyAnswer, PropertyRequest } from '../../stores/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -12,14 +12,8 @@ import { TextField } from '../ui/TextField';
 import { OtherLanguages } from './OtherLanguages';
 import { getSuggestions } from './propertyEditing';
 
-interface PropertyDialogProps {
-  /** Undefined for a new property. */
-  property?: Property;
-  /** The properties of the whole model, from which names and values are suggested. */
-  knownProperties: readonly Property[];
-  onSave(entered: Pick<Property, 'name' | 'value'>): void;
-  onDelete(): void;
-  onCancel(): void;
+interface PropertyDialogProps extends PropertyRequest {
+  resolve(answer: PropertyAnswer): void;
 }
 
 function Suggestions({ texts, onSelect }: { texts: string[]; onSelect(text: string): void }) {
@@ -41,8 +35,7 @@ function Suggestions({ texts, onSelect }: { texts: string[]; onSelect(text: stri
   );
 }
 
-function PropertyForm(props: PropertyDialogProps) {
-  const { property, knownProperties, onSave, onDelete, onCancel } = props;
+function PropertyForm({ property, knownProperties, resolve }: PropertyDialogProps) {
   const styles = useStyles();
   const valueInputRef = useRef<TextInput>(null);
   const [name, setName] = useState(property?.name ?? '');
@@ -54,7 +47,7 @@ function PropertyForm(props: PropertyDialogProps) {
 
   function submitForm(): void {
     setIsSubmitted(true);
-    if (!isNameMissing) onSave({ name, value });
+    if (!isNameMissing) resolve({ name, value });
   }
 
   return (
@@ -92,10 +85,10 @@ function PropertyForm(props: PropertyDialogProps) {
             label="Delete property"
             color="error"
             style={styles.deleteButton}
-            onPress={onDelete}
+            onPress={() => resolve('delete')}
           />
         )}
-        <Button label="Cancel" onPress={onCancel} />
+        <Button label="Cancel" onPress={() => resolve(undefined)} />
         <Button label={property ? 'Done' : 'Add'} variant="primary" onPress={submitForm} />
       </DialogActions>
     </>
@@ -104,7 +97,10 @@ function PropertyForm(props: PropertyDialogProps) {
 
 export function PropertyDialog(props: PropertyDialogProps) {
   return (
-    <Dialog title={props.property ? 'Edit property' : 'New property'} onCancel={props.onCancel}>
+    <Dialog
+      title={props.property ? 'Edit property' : 'New property'}
+      onCancel={() => props.resolve(undefined)}
+    >
       <PropertyForm {...props} />
     </Dialog>
   );

@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { Property } from '../../model/records';
 import { AppText } from '../ui/AppText';
 import { ActionRow, InspectorRow, RowSection } from './InspectorRows';
-import { PropertyDialog } from './PropertyDialog';
 import { collectProperties, setProperty } from './propertyEditing';
-import { buildUpdateCommand } from './recordEditing';
+import { buildUpdateCommand, findPropertyOwner } from './recordEditing';
 
 interface PropertySectionProps {
   /** The canvas, a view, an element or a relationship. */
@@ -25,48 +24,43 @@ export function PropertySection({
   const editor = useEditor();
   const execute = useExecute();
   const isReadOnly = useEditorState((state) => state.isReadOnly);
-  const [dialog, setDialog] = useState<{ property?: Property; knownProperties: Property[] }>();
+  const { requestProperty } = useFeedback();
 
-  function openDialog(property?: Property): void {
-    setDialog({ property, knownProperties: collectProperties(editor.getState().model) });
-  }
-
-  function saveProperties(changedProperties: readonly Property[]): void {
-    execute([buildUpdateCommand(editor.getState().model, id, { properties: changedProperties })]);
-    setDialog(undefined);
+  /** An agent can change the selection or the record behind the dialog, so the record is read afterwards. */
+  async function editProperty(property?: Property): Promise<void> {
+    const knownProperties = collectProperties(editor.getState().model);
+    const answer = await requestProperty({ property, knownProperties });
+    if (!answer) return;
+    const { model } = editor.getState();
+    const current = findPropertyOwner(model, id)?.properties ?? [];
+    const changed =
+      answer === 'delete'
+        ? current.filter((other) => other !== property)
+        : setProperty(current, property, answer);
+    execute([buildUpdateCommand(model, id, { properties: changed })]);
   }
 
   return (
-    <>
-      <RowSection
-        title={title}
-        items={properties}
-        renderItem={(property, index) => (
-          <InspectorRow
-            key={index}
-            label={`${property.name}: ${property.value || 'no value'}`}
-            onPress={isReadOnly ? undefined : () => openDialog(property)}
-          >
-            <AppText color="mutedText" numberOfLines={2} style={styles.name}>
-              {property.name}
-            </AppText>
-            <AppText numberOfLines={isReadOnly ? undefined : 3} style={styles.value}>
-              {property.value}
-            </AppText>
-          </InspectorRow>
-        )}
-      >
-        {!isReadOnly && <ActionRow icon="add" label={addLabel} onPress={() => openDialog()} />}
-      </RowSection>
-      {dialog && (
-        <PropertyDialog
-          {...dialog}
-          onSave={(entered) => saveProperties(setProperty(properties, dialog.property, entered))}
-          onDelete={() => saveProperties(properties.filter((other) => other !== dialog.property))}
-          onCancel={() => setDialog(undefined)}
-        />
+    <RowSection
+      title={title}
+      items={properties}
+      renderItem={(property, index) => (
+        <InspectorRow
+          key={index}
+          label={`${property.name}: ${property.value || 'no value'}`}
+          onPress={isReadOnly ? undefined : () => editProperty(property)}
+        >
+          <AppText color="mutedText" numberOfLines={2} style={styles.name}>
+            {property.name}
+          </AppText>
+          <AppText numberOfLines={isReadOnly ? undefined : 3} style={styles.value}>
+            {property.value}
+          </AppText>
+        </InspectorRow>
       )}
-    </>
+    >
+      {!isReadOnly && <ActionRow icon="add" label={addLabel} onPress={() => editProperty()} />}
+    </RowSection>
   );
 }
 

@@ -16,14 +16,16 @@ export interface RecordText {
   limit: number;
 }
 
+/** The canvas, element, relationship or view with this id. */
+export function findPropertyOwner(model: Model, id: string) {
+  if (id === model.canvas.id) return model.canvas;
+  return model.elements.get(id) ?? model.relationships.get(id) ?? model.views.get(id);
+}
+
 /** `recordId` names the canvas or a record of any table. A missing record has an empty text. */
 export function getRecordText(model: Model, recordId: string, field: TextFieldName): RecordText {
   const isCanvas = recordId === model.canvas.id;
-  const concept = isCanvas
-    ? model.canvas
-    : (model.elements.get(recordId) ??
-      model.relationships.get(recordId) ??
-      model.views.get(recordId));
+  const concept = findPropertyOwner(model, recordId);
   const item = model.nodes.get(recordId) ?? model.connections.get(recordId);
 
   if (field === 'description') {

@@ -9,9 +9,23 @@ import type { CanvasSummary } from '../../stores/canvasSession';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { Icon, type IconName } from '../ui/Icon';
 
 const PREVIEW_HEIGHT = 150;
+
+function Placeholder({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <>
+      <Icon name={icon} size={24} color="mutedText" />
+      <AppText variant="caption" color="mutedText">
+        {text}
+      </AppText>
+    </>
+  );
+}
+
+const UNREADABLE_PLACEHOLDER = <Placeholder icon="alert-circle-outline" text="Can't be read" />;
 
 /** The canvas's last opened view, loaded when its card comes on screen. */
 export function CanvasPreview({ summary, width }: { summary: CanvasSummary; width: number }) {
@@ -34,27 +48,19 @@ export function CanvasPreview({ summary, width }: { summary: CanvasSummary; widt
 
   function renderContent() {
     if (!preview) return null;
-    if (preview !== 'unreadable' && getViewNodes(preview, activeViewId).length > 0) {
-      return (
+    if (preview === 'unreadable') return UNREADABLE_PLACEHOLDER;
+    if (getViewNodes(preview, activeViewId).length === 0)
+      return <Placeholder icon="shapes-outline" text="Nothing drawn yet" />;
+    // A damaged record can be valid JSON and still fail to draw, which must not hide the list.
+    return (
+      <ErrorBoundary renderFallback={() => UNREADABLE_PLACEHOLDER}>
         <ViewThumbnail
           model={preview}
           viewId={activeViewId}
           width={width - 2 * SPACING.lg}
           height={PREVIEW_HEIGHT - 2 * SPACING.md}
         />
-      );
-    }
-    return (
-      <>
-        <Icon
-          name={preview === 'unreadable' ? 'alert-circle-outline' : 'shapes-outline'}
-          size={24}
-          color="mutedText"
-        />
-        <AppText variant="caption" color="mutedText">
-          {preview === 'unreadable' ? "Can't be read" : 'Nothing drawn yet'}
-        </AppText>
-      </>
+      </ErrorBoundary>
     );
   }
 

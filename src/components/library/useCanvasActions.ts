@@ -36,7 +36,7 @@ export function useCanvasActions() {
     }
 
     function openCanvas(canvasId: string): void {
-      navigation.navigate('Editor', { canvasId });
+      if (navigation.isFocused()) navigation.navigate('Editor', { canvasId });
     }
 
     /** The first tap of a double tap moves the focus to the editor, so the second creates nothing. */

@@ -10,6 +10,7 @@ export function useExitConfirmation(hasUnsavedCanvases: boolean): void {
   const isFocused = useIsFocused();
 
   async function confirmExit() {
+    if (!hasUnsavedCanvases) return BackHandler.exitApp();
     const isConfirmed = await requestConfirmation({
       title: 'Unsaved canvases will be lost',
       message: 'They last only until Lintel closes.',
@@ -20,5 +21,6 @@ export function useExitConfirmation(hasUnsavedCanvases: boolean): void {
     if (isConfirmed) BackHandler.exitApp();
   }
 
-  useHardwareBack(confirmExit, isFocused && hasUnsavedCanvases);
+  // Enabled only once a canvas is unsaved, it would take precedence over a dialog that is open then.
+  useHardwareBack(confirmExit, isFocused);
 }

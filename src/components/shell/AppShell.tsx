@@ -1,32 +1,31 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 
-import { useStores } from '../../context/appContext';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useEntitlementRefresh } from '../../hooks/useEntitlementRefresh';
 import { useProviderLifecycle } from '../../hooks/useProviderLifecycle';
 import { RootNavigator } from '../../navigation/RootNavigator';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { OverlayProvider } from '../ui/Overlay';
 import { UpgradeSheet } from '../upgrade/UpgradeSheet';
 import { DialogHost } from './DialogHost';
-import { ErrorBoundary } from './ErrorBoundary';
+import { ErrorScreen } from './ErrorScreen';
 import { MenuHost } from './MenuHost';
 import { ToastHost } from './ToastHost';
 
 /** The screens, and above them everything that floats. */
 export function AppShell({ children }: { children?: ReactNode }) {
-  const { feedback } = useStores();
   useAutosave();
   useEntitlementRefresh();
   useProviderLifecycle();
   return (
-    <ErrorBoundary onReset={() => feedback.setState({ toast: undefined, menu: undefined })}>
-      <PortalProvider>
+    <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
+      <OverlayProvider>
         <RootNavigator />
         {children}
         <UpgradeSheet />
         <DialogHost />
-      </PortalProvider>
-      <MenuHost />
+        <MenuHost />
+      </OverlayProvider>
       <ToastHost />
     </ErrorBoundary>
   );

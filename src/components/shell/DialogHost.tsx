@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import type { DialogRequest } from '../../stores/feedbackStore';
+import { PropertyDialog } from '../inspector/PropertyDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog, DialogActions } from '../ui/Dialog';
@@ -38,15 +39,16 @@ export function DialogHost() {
   const request = useStore(useStores().feedback, (state) => state.dialogs[0]);
   if (!request) return null;
 
+  if (request.kind === 'property') return <PropertyDialog key={request.id} {...request} />;
   if (request.kind === 'text') {
     return (
-      <Dialog key={request.title} title={request.title} onCancel={() => request.resolve(undefined)}>
+      <Dialog key={request.id} title={request.title} onCancel={() => request.resolve(undefined)}>
         <TextForm request={request} />
       </Dialog>
     );
   }
   return (
-    <Dialog key={request.title} title={request.title} onCancel={() => request.resolve(false)}>
+    <Dialog key={request.id} title={request.title} onCancel={() => request.resolve(false)}>
       <AppText color="mutedText">{request.message}</AppText>
       <DialogActions>
         <Button label={request.cancelLabel ?? 'Cancel'} onPress={() => request.resolve(false)} />

@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Dimensions, FlatList, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { Menu, MenuItem } from '../../stores/feedbackStore';
 import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Backdrop } from '../ui/Backdrop';
 import { Card, Divider } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Overlay } from '../ui/Overlay';
 import { Touchable } from '../ui/Touchable';
 import { getMenuPosition } from './menuPosition';
 
@@ -54,8 +54,15 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
 function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  useHardwareBack(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
+
+  // A rotation moves the anchor. A change of height alone can be the keyboard closing.
+  useEffect(() => {
+    const { width } = Dimensions.get('window');
+    const subscription = Dimensions.addEventListener('change', ({ window }) => {
+      if (window.width !== width) onClose();
+    });
+    return () => subscription.remove();
+  }, [onClose]);
 
   const area = {
     x: insets.left + SPACING.sm,
@@ -67,7 +74,7 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
   const position = getMenuPosition(anchor, menu.items.length * ESTIMATED_ROW_HEIGHT, area, frame);
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <Overlay onDismiss={onClose}>
       <Backdrop onPress={onClose} isDimmed={false} />
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
@@ -81,7 +88,7 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
           />
         </Card>
       </Animated.View>
-    </View>
+    </Overlay>
   );
 }
 

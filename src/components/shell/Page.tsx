@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScrolling } from '../../hooks/useFocusedInputScrolling';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useHasSidebar } from '../../hooks/useSizeClass';
 import type { PageName } from '../../navigation/routes';
@@ -55,6 +56,7 @@ export function Page({
   const hasSidebar = useHasSidebar();
   const insets = useSafeAreaInsets();
   const { padding } = usePageMetrics();
+  const scrollingProps = useFocusedInputScrolling();
   const isFocused = useIsFocused();
   const isAboveEditor = useNavigationState(
     ({ routes }) => routes.at(-2)?.name === 'Editor' && routes.at(-1)?.name === name,
@@ -104,6 +106,7 @@ export function Page({
         <SafeAreaView edges={hasSidebar ? ['right'] : ['left', 'right']} style={styles.fill}>
           {isScrollable ? (
             <ScrollView
+              {...scrollingProps}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,

@@ -4,26 +4,31 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useColors } from '../../theme/theme';
 import { TRANSITION_DURATION_MS } from '../../theme/tokens';
 
-export function Backdrop({
-  onPress,
-  isDimmed = true,
-}: {
+/** On Android, gesture handlers receive the touches on a view above them that has no background. */
+const INVISIBLE_COLOR = '#00000001';
+
+interface BackdropProps {
   onPress?: () => void;
   isDimmed?: boolean;
-}) {
+}
+
+/** Keeps touches from the views behind an overlay. */
+export function Backdrop({ onPress, isDimmed = true }: BackdropProps) {
   const colors = useColors();
+  const backgroundColor = isDimmed ? colors.backdrop : INVISIBLE_COLOR;
   return (
     <Animated.View
       entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-      style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.backdrop }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor }]}
     >
-      <Pressable
-        role="button"
-        aria-label="Dismiss"
-        disabled={!onPress}
-        onPress={onPress}
-        style={StyleSheet.absoluteFill}
-      />
+      {onPress && (
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Animated.View>
   );
 }

@@ -1,14 +1,14 @@
-import { Portal } from '@gorhom/portal';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 
 /** An `entering` animation would hide the content for its first frame, and defeat autoFocus. */
 const FADE_IN = {
@@ -23,32 +23,32 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A centred modal card that is open while it is mounted. Like Sheet, it renders in a portal. */
+/** A centred modal card that is open while it is mounted. See Overlay for controlled inputs. */
 export function Dialog({ title, onCancel, children }: DialogProps) {
-  useHardwareBack(onCancel);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const margins = {
+    marginTop: insets.top,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+    marginBottom: Math.max(insets.bottom, keyboardHeight),
+  };
   return (
-    <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <Backdrop />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <SafeAreaView style={styles.center}>
-            <Animated.View style={[styles.frame, FADE_IN]}>
-              <Card isFloating style={styles.card}>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  <AppText role="heading" variant="sectionTitle">
-                    {title}
-                  </AppText>
-                  {children}
-                </ScrollView>
-              </Card>
-            </Animated.View>
-          </SafeAreaView>
-        </KeyboardAvoidingView>
+    <Overlay role="dialog" aria-label={title} onDismiss={onCancel}>
+      <Backdrop />
+      <View style={[styles.center, margins]}>
+        <Animated.View style={[styles.frame, FADE_IN]}>
+          <Card isFloating style={styles.card}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="sectionTitle">
+                {title}
+              </AppText>
+              {children}
+            </ScrollView>
+          </Card>
+        </Animated.View>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -57,8 +57,13 @@ export function DialogActions({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  center: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  center: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+  },
   frame: { width: '100%', maxWidth: 420, flexShrink: 1 },
   card: { borderRadius: RADIUS.xl, flexShrink: 1 },
   content: { padding: SPACING.xl, gap: SPACING.md },

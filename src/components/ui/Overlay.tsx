@@ -19,7 +19,7 @@ function createOverlayStack() {
   return createStore<readonly { id: string; isModal: boolean }[]>(() => []);
 }
 
-const OverlayStackContext = createContext(createOverlayStack());
+const OverlayStackContext = createContext<ReturnType<typeof createOverlayStack> | null>(null);
 
 /** Only iOS honours aria-modal, so on Android the covered views hide themselves from TalkBack. */
 function getCoverageProps(isCovered: boolean) {
@@ -58,6 +58,7 @@ interface OverlayProps extends ComponentProps<typeof Animated.View> {
 export function Overlay({ isModal = true, onDismiss, ...props }: OverlayProps) {
   const id = useId();
   const stack = use(OverlayStackContext);
+  if (!stack) throw new Error('OverlayProvider is not mounted above this component');
   const isCovered = useStore(stack, (overlays) => {
     const index = overlays.findIndex((overlay) => overlay.id === id);
     return index >= 0 && overlays.slice(index + 1).some((above) => above.isModal);

@@ -54,7 +54,12 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.lg, backgroundColor: colors.insetBackground },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.insetBackground,
+  },
   target: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,16 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import { useWindowDimensions, View } from 'react-native';
+import { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createStyleHook } from '../../theme/theme';
 import { FLOATING_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 
 const MAX_SHEET_WIDTH = 520;
 const ANIMATION_CONFIG = { duration: 240 };
@@ -31,10 +30,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A bottom sheet that is open while it is mounted. It renders in the nearest PortalProvider, one
- * commit later, so a controlled input must keep its state inside `children` or its caret jumps.
- */
+/** A bottom sheet that is open while it is mounted. See Overlay for controlled inputs. */
 export function Sheet({
   title,
   closeLabel = 'Cancel',
@@ -47,7 +43,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const snapPoints = useMemo(() => heights && [...heights], [heights]);
-  useHardwareBack(onClose);
+  const marginHorizontal = Math.max((width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
 
   const header = title !== undefined && (
     <View style={[styles.header, heights && styles.inset]}>
@@ -59,56 +55,49 @@ export function Sheet({
   );
 
   return (
-    <Portal>
-      <Animated.View
-        aria-modal={isModal}
-        exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-        style={styles.overlay}
+    <Overlay
+      isModal={isModal}
+      exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+      onDismiss={onClose}
+    >
+      {isModal && <Backdrop onPress={onClose} />}
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={snapPoints}
+        enableDynamicSizing={!heights}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        animationConfigs={ANIMATION_CONFIG}
+        topInset={insets.top + SPACING.sm}
+        onClose={onClose}
+        style={{ marginHorizontal }}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        handleStyle={styles.handleArea}
       >
-        {isModal && <Backdrop onPress={onClose} />}
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          snapPoints={snapPoints}
-          enableDynamicSizing={!heights}
-          enablePanDownToClose
-          keyboardBlurBehavior="restore"
-          animationConfigs={ANIMATION_CONFIG}
-          topInset={insets.top + SPACING.sm}
-          onClose={onClose}
-          style={{ marginHorizontal: Math.max((width - MAX_SHEET_WIDTH) / 2, 0) }}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          handleStyle={styles.handleArea}
-        >
-          {heights ? (
-            <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+        {heights ? (
+          <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+            {header}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[styles.inset, styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+            >
               {header}
               {children}
             </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={[
-                  styles.inset,
-                  styles.content,
-                  { paddingBottom: insets.bottom + SPACING.xl },
-                ]}
-              >
-                {header}
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </Animated.View>
-    </Portal>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Overlay>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.surfaceBackground,
     borderRadius: 0,

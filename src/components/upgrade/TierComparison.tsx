@@ -26,7 +26,7 @@ function AllowanceCell({ allowance, isPro }: { allowance: Allowance; isPro?: boo
   const styles = useStyles();
   const color = isPro ? 'accent' : 'mutedText';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isPro && styles.proCell]}>
       {typeof allowance === 'string' ? (
         <AppText
           variant={isPro ? 'emphasis' : 'body'}
@@ -78,5 +78,6 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomColor: colors.border,
   },
   feature: { flex: 1, paddingVertical: SPACING.xs },
-  cell: { width: 80, alignItems: 'center' },
+  cell: { width: 64, alignItems: 'center' },
+  proCell: { width: 108 },
 }));
