@@ -15,7 +15,7 @@ import { InspectorPanel } from '../inspector/InspectorPanel';
 import { Sheet } from '../ui/Sheet';
 import { ViewsPanel } from '../views/ViewsPanel';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
-import { SHEET_HEIGHT_FRACTION, type WorkspaceLayout } from './workspaceLayout';
+import { isFullHeightPanel, SHEET_HEIGHT_FRACTION, type WorkspaceLayout } from './workspaceLayout';
 
 const FULL_SHEET_HEIGHT = '90%';
 const HALF_SHEET_HEIGHTS = [`${SHEET_HEIGHT_FRACTION * 100}%`, FULL_SHEET_HEIGHT];
@@ -73,8 +73,7 @@ export function PanelHost({ layout }: { layout: WorkspaceLayout }) {
   }
   // Under another screen the sheet would still take Android's back button.
   if (!isFocused) return null;
-  // A sheet lays its content out at its greatest height, which would hide the chat's input when lower.
-  const isFullHeight = panel === 'chat' || panel === 'find';
+  const isFullHeight = isFullHeightPanel(panel);
   return (
     <Sheet
       key={panel}

@@ -40,6 +40,10 @@ it("shows a phone's panel as a sheet over the lower half", () => {
   });
 });
 
+it("leaves the canvas its whole area behind a phone's chat", () => {
+  expect(getWorkspaceLayout({ ...PHONE, panel: 'chat' }).coveredInsets.bottom).toBe(164);
+});
+
 it('keeps the edited node above the keyboard and the name suggestions', () => {
   expect(
     getWorkspaceLayout({ ...PHONE, keyboardHeight: 336, isEditingText: true }).coveredInsets.bottom,

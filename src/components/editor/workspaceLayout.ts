@@ -50,6 +50,11 @@ export interface WorkspaceLayout {
   coveredInsets: Insets;
 }
 
+/** These panels are for typing, and a half-height sheet would leave them no room above the keyboard. */
+export function isFullHeightPanel(panel: PanelName): boolean {
+  return panel === 'chat' || panel === 'find';
+}
+
 function getPaletteMode({ sizeClass, windowSize, panel, isReadOnly }: LayoutInput): PaletteMode {
   if (isReadOnly) return 'hidden';
   if (sizeClass === 'phone' && windowSize.height > windowSize.width) return 'tray';
@@ -64,7 +69,11 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
   // A phone in landscape is too low for a sheet beside the diagram, but wide enough to dock a panel.
   const hasSheetPanels = isPhone && windowSize.height > windowSize.width;
   const dockedPanelWidth = panel && !hasSheetPanels ? PANEL_WIDTHS[panel] : 0;
-  const sheetHeight = panel && hasSheetPanels ? windowSize.height * SHEET_HEIGHT_FRACTION : 0;
+  // Nothing is visible above a full-height sheet, so the camera keeps the area that it returns to.
+  const sheetHeight =
+    panel && hasSheetPanels && !isFullHeightPanel(panel)
+      ? windowSize.height * SHEET_HEIGHT_FRACTION
+      : 0;
   const trayHeight = paletteMode === 'tray' ? TRAY_HEIGHT : 0;
 
   const overlayInsets = {
