@@ -12,7 +12,8 @@ const MAX_THOROUGH_ROUTE_COUNT = 120;
 /** When a search exceeds its steps, the next and greedier one takes over. */
 const FAST_SEARCHES = [
   { estimateWeight: 5, maxStepCount: 800 },
-  { estimateWeight: 40, maxStepCount: Infinity },
+  { estimateWeight: 40, maxStepCount: 1600 },
+  { estimateWeight: 1000, maxStepCount: Infinity },
 ];
 const THOROUGH_SEARCHES = [{ estimateWeight: 1, maxStepCount: 4000 }, ...FAST_SEARCHES];
 const SEARCH_SHARE = 0.9;
