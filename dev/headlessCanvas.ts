@@ -85,7 +85,7 @@ export function createHeadlessCanvas(model: Model, options: HeadlessOptions = {}
   function sendTouch(phase: TouchInput['phase'], point: Point, { id = 0, isStylus = false } = {}) {
     const { state, events } = trackTouch(
       trackerState,
-      { phase, pointer: { id, ...point }, isStylus },
+      { phase, pointer: { id, ...point, timeMs: Date.now() }, isStylus },
       {
         viewport: uiThread.viewport,
         nextPressId: uiThread.pressId + 1,

@@ -168,6 +168,8 @@ export function createCanvasController(
     switch (event.type) {
       case 'press':
         touchPhase = 'touching';
+        // The touch that stops a moving diagram was not aimed at an item, so it can only pan.
+        if (camera.stopMomentum()) return host.permitPan(event.pressId);
         camera.finishAnimation();
         scenes.finishLayoutEffect();
         return gestures.press(event.point, event.pressId);
@@ -182,6 +184,9 @@ export function createCanvasController(
         camera.followTouch(event.viewport);
         gestures.cancel();
         return refresh();
+      case 'panEnd':
+        if (!delegate.isMotionReduced) camera.startMomentum(event.samples);
+        return;
       case 'end':
         touchPhase = 'none';
         cameraCommands.storeViewport();

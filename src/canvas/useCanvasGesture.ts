@@ -45,8 +45,10 @@ export function useCanvasGesture(
     };
     const trackTouches = (phase: TouchInput['phase'], event: GestureTouchEvent) => {
       'worklet';
+      const isStylus = event.pointerType === STYLUS;
+      const timeMs = Date.now();
       for (const { id, x, y } of event.changedTouches)
-        trackInput({ phase, pointer: { id, x, y }, isStylus: event.pointerType === STYLUS });
+        trackInput({ phase, pointer: { id, x, y, timeMs }, isStylus });
     };
 
     return Gesture.Manual()
@@ -54,8 +56,10 @@ export function useCanvasGesture(
       .shouldCancelWhenOutside(false)
       .onTouchesDown((event, manager) => {
         'worklet';
-        // An active gesture keeps the screen's back swipe from taking over a drag.
         if (event.numberOfTouches === event.changedTouches.length) {
+          // A pointer whose last event was lost would turn every later touch into a pinch.
+          trackTouches('cancel', event);
+          // An active gesture keeps the screen's back swipe from taking over a drag.
           manager.begin();
           manager.activate();
         }
@@ -70,9 +74,11 @@ export function useCanvasGesture(
         trackTouches('up', event);
         if (event.numberOfTouches === 0) manager.end();
       })
-      .onTouchesCancelled((event) => {
+      .onTouchesCancelled((event, manager) => {
         'worklet';
         trackTouches('cancel', event);
+        // On iOS, a manual recogniser stays active after the system cancels its touches.
+        manager.end();
       });
   }, [camera, pannablePressId, handleEvent, trackerState, pressId]);
 }

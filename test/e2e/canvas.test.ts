@@ -1,8 +1,10 @@
 import { expect } from 'expect';
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { createCanvasDriver } from '../../dev/browser/canvasDriver';
 import { openModel, tapToolbarAction } from '../../dev/browser/editorDriver';
+import { VELOCITY_WINDOW_MS } from '../../src/canvas/camera/momentum';
 import { toCanvasPoint } from '../../src/canvas/camera/viewportMath';
 import { buildJointModel, JOINT_CONNECTION_ID } from '../support/jointModel';
 import { testApp, waitUntil } from './support/appTest';
@@ -36,12 +38,16 @@ testApp('a dragged node lands on the grid', {}, async (app) => {
   );
 });
 
-testApp('one finger on empty canvas pans by exactly its movement', {}, async (app) => {
+testApp('one finger that rests before it lifts pans by exactly its movement', {}, async (app) => {
   const canvas = createCanvasDriver(app);
   await openModel(app, buildJointModel());
   const { viewport } = await canvas.readSnapshot();
 
-  await app.touch.dragBetween({ x: 400, y: 650 }, { x: 600, y: 600 });
+  const start = { x: 400, y: 650 };
+  await app.touch.dispatchTouches('touchStart', [start]);
+  await app.touch.moveFingers([[start, { x: 600, y: 600 }]]);
+  await setTimeout(2 * VELOCITY_WINDOW_MS);
+  await app.touch.dispatchTouches('touchEnd', []);
 
   await waitUntil(async () =>
     expect((await canvas.readSnapshot()).viewport).toEqual({

@@ -3,8 +3,9 @@ import { interpolatePoint } from '../../geometry/polyline';
 import type { Viewport } from '../../model/records';
 import type { Insets } from '../canvasContract';
 import { getEasedProgress } from '../easing';
+import { getMomentumTarget, MOMENTUM_DURATION_MS, type PointerSample } from './momentum';
 
-const ANIMATION_DURATION_MS = 260;
+const DURATIONS_MS = { command: 260, momentum: MOMENTUM_DURATION_MS };
 /** Keeps the visible area usable when a sheet and the keyboard cover nearly everything. */
 const MIN_VISIBLE_SIDE = 80;
 
@@ -19,9 +20,20 @@ export interface Camera {
   followTouch(viewport: Viewport): void;
   jumpTo(viewport: Viewport): void;
   animateTo(viewport: Viewport): void;
+  /** Continues a pan that ended with `samples`, if it was fast enough. */
+  startMomentum(samples: readonly PointerSample[]): void;
+  /** Stays at the current viewport. Returns false when there was no momentum. */
+  stopMomentum(): boolean;
   finishAnimation(): void;
   /** Returns true while the animation needs more frames. */
   advanceAnimation(elapsedMs: number): boolean;
+}
+
+interface CameraAnimation {
+  cause: keyof typeof DURATIONS_MS;
+  from: Viewport;
+  to: Viewport;
+  elapsedMs: number;
 }
 
 /** The part of the surface that no panel covers. */
@@ -42,7 +54,7 @@ function interpolateViewport(from: Viewport, to: Viewport, fraction: number): Vi
 
 export function createCamera(showViewport: (viewport: Viewport) => void): Camera {
   let viewport = DEFAULT_VIEWPORT;
-  let animation: { from: Viewport; to: Viewport; elapsedMs: number } | undefined;
+  let animation: CameraAnimation | undefined;
 
   function followTouch(next: Viewport): void {
     animation = undefined;
@@ -61,7 +73,18 @@ export function createCamera(showViewport: (viewport: Viewport) => void): Camera
     jumpTo,
 
     animateTo(to) {
-      animation = { from: viewport, to, elapsedMs: 0 };
+      animation = { cause: 'command', from: viewport, to, elapsedMs: 0 };
+    },
+
+    startMomentum(samples) {
+      const to = getMomentumTarget(viewport, samples);
+      if (to) animation = { cause: 'momentum', from: viewport, to, elapsedMs: 0 };
+    },
+
+    stopMomentum() {
+      if (animation?.cause !== 'momentum') return false;
+      animation = undefined;
+      return true;
     },
 
     finishAnimation() {
@@ -71,7 +94,7 @@ export function createCamera(showViewport: (viewport: Viewport) => void): Camera
     advanceAnimation(elapsedMs) {
       if (!animation) return false;
       animation.elapsedMs += elapsedMs;
-      const progress = getEasedProgress(animation.elapsedMs, ANIMATION_DURATION_MS);
+      const progress = getEasedProgress(animation.elapsedMs, DURATIONS_MS[animation.cause]);
       if (progress === 1) {
         jumpTo(animation.to);
         return false;

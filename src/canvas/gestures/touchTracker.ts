@@ -1,5 +1,6 @@
 import type { Point } from '../../geometry/bounds';
 import type { Viewport } from '../../model/records';
+import { appendSample, type PointerSample } from '../camera/momentum';
 import { anchorViewport, clampZoom, toCanvasPoint } from '../camera/viewportMath';
 
 // This half of the gesture state machine runs on the UI thread. It moves the camera itself and
@@ -8,7 +9,7 @@ import { anchorViewport, clampZoom, toCanvasPoint } from '../camera/viewportMath
 /** How far a pointer can move, in surface points, and still make a tap or a long press. */
 export const TOUCH_SLOP = 8;
 
-export interface Pointer extends Point {
+export interface Pointer extends PointerSample {
   id: number;
 }
 
@@ -23,6 +24,7 @@ export type CanvasEvent =
   | { type: 'press'; point: Point; pressId: number }
   | { type: 'move' | 'release'; point: Point }
   | { type: 'camera'; viewport: Viewport }
+  | { type: 'panEnd'; samples: PointerSample[] }
   | { type: 'cancel' | 'end' };
 
 /** `anchor` is the canvas point that stays under the pointer, or between the two. */
@@ -32,6 +34,8 @@ export type TrackerState =
       mode: 'pressing' | 'panning';
       pointer: Pointer;
       start: Point;
+      /** The pointer's latest positions in a pan. */
+      samples: PointerSample[];
       anchor: Point;
       isStylus: boolean;
     }
@@ -71,7 +75,7 @@ function trackDown(state: TrackerState, input: TouchInput, context: TrackerConte
     const anchor = toCanvasPoint(viewport, pointer);
     const press: CanvasEvent = { type: 'press', point: pointer, pressId: context.nextPressId };
     return {
-      state: { mode: 'pressing', pointer, start: pointer, anchor, isStylus },
+      state: { mode: 'pressing', pointer, start: pointer, samples: [], anchor, isStylus },
       events: state.mode === 'idle' ? [press] : [{ type: 'cancel' }, press],
     };
   }
@@ -105,7 +109,11 @@ function trackMove(state: TrackerState, pointer: Pointer, context: TrackerContex
   if (!isPanning)
     return { state: { ...state, pointer }, events: [{ type: 'move', point: pointer }] };
   const viewport = anchorViewport(state.anchor, pointer, context.viewport.zoom);
-  return { state: { ...state, mode: 'panning', pointer }, events: [{ type: 'camera', viewport }] };
+  const samples = appendSample(state.samples, pointer);
+  return {
+    state: { ...state, mode: 'panning', pointer, samples },
+    events: [{ type: 'camera', viewport }],
+  };
 }
 
 function trackUp(state: TrackerState, pointer: Pointer): Transition {
@@ -117,9 +125,11 @@ function trackUp(state: TrackerState, pointer: Pointer): Transition {
     return { state: { mode: 'afterPinch', pointer: remaining }, events: [] };
   }
   if (state.mode === 'idle' || state.pointer.id !== pointer.id) return { state, events: [] };
-  const release: CanvasEvent[] =
-    state.mode === 'pressing' ? [{ type: 'release', point: pointer }] : [];
-  return { state: { mode: 'idle' }, events: [...release, { type: 'end' }] };
+  const events: CanvasEvent[] = [];
+  if (state.mode === 'pressing') events.push({ type: 'release', point: pointer });
+  if (state.mode === 'panning')
+    events.push({ type: 'panEnd', samples: appendSample(state.samples, pointer) });
+  return { state: { mode: 'idle' }, events: [...events, { type: 'end' }] };
 }
 
 export function trackTouch(
