@@ -3,6 +3,7 @@ import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import type { Services } from '../src/services/services';
+import { preserveDrawingBuffers } from './preview/preserveDrawingBuffers';
 import { preventCanvasCulling } from './preview/preventCanvasCulling';
 import { preventClippedScrolling } from './preview/preventClippedScrolling';
 import { suppressEmulatedClicks } from './preview/suppressEmulatedClicks';
@@ -14,6 +15,7 @@ async function loadPlatformServices(): Promise<Services> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
   suppressEmulatedClicks();
+  preserveDrawingBuffers();
   preventCanvasCulling();
   preventClippedScrolling();
   return (await import('./services/browserServices')).createBrowserServices();

@@ -1,14 +1,13 @@
-import type { ISkiaViewApi } from '@shopify/react-native-skia';
-
+import { deviceScreenCapture } from '../../src/device/screenCapture';
 import { formatFileName } from '../../src/services/fileName';
 import type { Services } from '../../src/services/services';
-
-declare const SkiaViewApi: ISkiaViewApi & { views: Record<string, unknown> };
 
 const PRINT_FRAME_ID = 'lintel-print-frame';
 
 /** A browser has no share sheet, so a shared file is downloaded. */
 export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'screenCapture'> = {
+  screenCapture: deviceScreenCapture,
+
   sharing: {
     async shareFile({ title, format, content }) {
       const link = document.createElement('a');
@@ -30,19 +29,6 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
       frame.srcdoc = html;
       frame.onload = () => frame.contentWindow?.print();
       document.body.append(frame);
-    },
-  },
-
-  screenCapture: {
-    // react-native-view-shot sees a WebGL canvas as blank, so Skia takes the snapshot.
-    async captureView() {
-      // The app mounts one Skia view at a time, so the last one registered is the open canvas.
-      const nativeId = Object.keys(SkiaViewApi.views).at(-1);
-      if (!nativeId) throw new Error('no Skia view is mounted');
-      const image = await SkiaViewApi.makeImageSnapshotAsync(Number(nativeId));
-      const png = image.encodeToBytes();
-      image.dispose();
-      return png;
     },
   },
 };

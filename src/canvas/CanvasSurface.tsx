@@ -17,15 +17,15 @@ import { useColors } from '../theme/theme';
 /** Surface points. A denser grid shows every second, fourth or eighth dot. */
 const MIN_DOT_SPACING = 14;
 
+/** Transparent between the dots, because a screen capture on Android draws this view over the legend. */
 const GRID_SHADER = Skia.RuntimeEffect.Make(`
   uniform float2 offset;
   uniform float spacing;
   uniform float4 dotColor;
-  uniform float4 backgroundColor;
 
   half4 main(float2 position) {
     float2 fromDot = mod(position + offset + spacing / 2, spacing) - spacing / 2;
-    return half4(mix(dotColor, backgroundColor, smoothstep(0.7, 1.4, length(fromDot))));
+    return half4(dotColor * (1 - smoothstep(0.7, 1.4, length(fromDot))));
   }
 `);
 
@@ -41,21 +41,15 @@ export const CanvasSurface = memo(function CanvasSurface({
   picture,
   gridSize,
 }: CanvasSurfaceProps) {
-  const { gridDot, canvasBackground } = useColors();
-  const gridColors = useMemo(
-    () => ({
-      dotColor: [...Skia.Color(gridDot)],
-      backgroundColor: [...Skia.Color(canvasBackground)],
-    }),
-    [gridDot, canvasBackground],
-  );
+  const { gridDot } = useColors();
+  const dotColor = useMemo(() => [...Skia.Color(gridDot)], [gridDot]);
   const uniforms = useDerivedValue(() => {
     const { x, y, zoom } = camera.get();
     const doublingCount = Math.max(Math.ceil(Math.log2(MIN_DOT_SPACING / (gridSize * zoom))), 0);
     const spacing = gridSize * zoom * 2 ** doublingCount;
     // The remainder keeps the shader's floats small, however far the camera is from the origin.
-    return { offset: [(x * zoom) % spacing, (y * zoom) % spacing], spacing, ...gridColors };
-  }, [camera, gridSize, gridColors]);
+    return { offset: [(x * zoom) % spacing, (y * zoom) % spacing], spacing, dotColor };
+  }, [camera, gridSize, dotColor]);
   const transform = useDerivedValue(() => {
     const { x, y, zoom } = camera.get();
     return [{ scale: zoom }, { translateX: -x }, { translateY: -y }];
@@ -63,9 +57,11 @@ export const CanvasSurface = memo(function CanvasSurface({
 
   return (
     <Canvas style={styles.canvas} colorSpace="srgb">
-      <Fill color={canvasBackground}>
-        {GRID_SHADER && <Shader source={GRID_SHADER} uniforms={uniforms} />}
-      </Fill>
+      {GRID_SHADER && (
+        <Fill>
+          <Shader source={GRID_SHADER} uniforms={uniforms} />
+        </Fill>
+      )}
       <Group transform={transform}>
         <Picture picture={picture} />
       </Group>

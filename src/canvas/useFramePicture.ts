@@ -18,7 +18,11 @@ function disposeOldestPicture(): void {
   retiredPictures.shift()?.dispose();
 }
 
-/** The UI thread runs its jobs in order, so it has taken the new picture when it reaches this one. */
+/**
+ * Skia throws when it reads a disposed picture from the shared value, on either thread, and both
+ * read the UI thread's copy. That thread runs its jobs in order, so the copy is replaced before this
+ * job runs. A picture that is still on screen is kept alive by Skia's own reference.
+ */
 function retirePicture(picture: SkPicture): void {
   retiredPictures.push(picture);
   scheduleOnUI(() => {

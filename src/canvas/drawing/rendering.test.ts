@@ -58,7 +58,7 @@ function measureLabel(label: string, fontSize?: number): Bounds | undefined {
 }
 
 function renderSharedImage(model: Model): Buffer {
-  return Buffer.from(renderViewImage(kit, model, getFirstView(model).id) ?? []);
+  return Buffer.from(renderViewImage(kit, model, getFirstView(model).id)?.png ?? []);
 }
 
 it.each(['CRM', 'Customer Relationship Management System', 'W'.repeat(120), 'word '.repeat(24)])(
@@ -122,4 +122,12 @@ it('keeps a shared image within 4,096 pixels', () => {
   const model = buildModel({ elements: { A: 'Node', B: { type: 'Node', x: 30_000, y: 0 } } });
   const widthOffset = 16;
   expect(renderSharedImage(model).readUInt32BE(widthOffset)).toBe(4096);
+});
+
+it.each([
+  [12_000, true],
+  [13_000, false],
+])('reports for a shared view of %d units that hasLabels is %s', (x, hasLabels) => {
+  const model = buildModel({ elements: { A: 'Node', B: { type: 'Node', x, y: 0 } } });
+  expect(renderViewImage(kit, model, getFirstView(model).id)?.hasLabels).toBe(hasLabels);
 });

@@ -15,9 +15,15 @@ const MAX_IMAGE_SIDE = 4096;
 const MAX_SHARED_SCALE = 3;
 const SHARED_MARGIN = 16;
 const MAX_THUMBNAIL_ZOOM = 0.6;
-/** Below this many pixels per unit, text is a smudge that only costs time. */
-const MIN_LABEL_SCALE = 0.25;
+/** Pixels per unit. Below this, a label of 12 units is under 4 pixels high and cannot be read. */
+const MIN_LABEL_SCALE = 1 / 3;
 const PAPER_COLORS: ThemeColors = { ...LIGHT_COLORS, canvasBackground: WHITE };
+
+export interface ViewImage {
+  png: Uint8Array;
+  /** False for a view so large that its labels would be unreadable. */
+  hasLabels: boolean;
+}
 
 /** From bottom to top. */
 export function getDrawnShapes(model: Model, viewId: string): Shape[] {
@@ -66,7 +72,7 @@ export function renderViewImage(
   kit: DrawingKit,
   model: Model,
   viewId: string,
-): Uint8Array | undefined {
+): ViewImage | undefined {
   const shapes = getDrawnShapes(model, viewId);
   const content = getUnionBounds(shapes.map(getExtent));
   if (!content) return undefined;
@@ -85,5 +91,6 @@ export function renderViewImage(
       legendDrawing?.draw(painter, canvas);
     },
   };
-  return kit.renderImage(drawing, PAPER_COLORS, scale, (image) => image.encodeToBytes());
+  const png = kit.renderImage(drawing, PAPER_COLORS, scale, (image) => image.encodeToBytes());
+  return { png, hasLabels: scale >= MIN_LABEL_SCALE };
 }

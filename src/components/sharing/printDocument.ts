@@ -20,14 +20,15 @@ export function createPrintDocument(title: string, png: Uint8Array): PrintDocume
   const orientation = isWide ? 'landscape' : 'portrait';
   // A height in relation to the width fits A4 and Letter, whatever the web view takes as its viewport.
   const imageHeight = isWide ? '60%' : '120%';
+  // The margin is the body's padding, because expo-print on iOS does not apply that of @page.
   const html = `<!DOCTYPE html>
 <html>
   <head>
     <meta charset="utf-8">
     <title>${escapeHtml(title)}</title>
     <style>
-      @page { size: ${orientation}; margin: 12mm; }
-      body { margin: 0; font-family: -apple-system, Roboto, sans-serif; }
+      @page { size: ${orientation}; margin: 0; }
+      body { margin: 0; padding: 12mm 12mm 0; font-family: -apple-system, Roboto, sans-serif; }
       h1 { margin: 0 0 3mm; font-size: 12pt; }
       figure { position: relative; margin: 0; padding-top: ${imageHeight}; }
       img { position: absolute; top: 0; width: 100%; height: 100%; object-fit: contain; }

@@ -43,6 +43,11 @@ const ACTIONS: readonly SharingAction[] = [
 ];
 
 const WORKING_TOAST: Toast = { tone: 'info', title: 'Preparing the image…' };
+const NO_LABELS_TOAST: Toast = {
+  tone: 'warning',
+  title: 'The image has no names',
+  detail: 'This view is too large to read in one image. Use Share screen for a part of it.',
+};
 const FAILURE_TITLES = {
   share: 'The image could not be shared',
   print: 'The image could not be printed',
@@ -82,9 +87,10 @@ export function useCanvasSharing(
     feedback.getState().showToast(WORKING_TOAST);
     await waitForTransition();
     const { model, activeViewId } = editor.getState();
-    const png = renderViewImage(kit, model, activeViewId);
+    const image = renderViewImage(kit, model, activeViewId);
     if (feedback.getState().toast === WORKING_TOAST) feedback.getState().dismissToast();
-    return png;
+    if (image && !image.hasLabels) feedback.getState().showToast(NO_LABELS_TOAST);
+    return image?.png;
   }
 
   async function runAction(action: SharingAction, anchor: Bounds | undefined): Promise<void> {
