@@ -125,6 +125,8 @@ interface ViewItem extends Labelled {
   /** Stacking order. A node is above its parent, and connections are above nodes. */
   zIndex: number;
   referencedViewId?: string;
+  /** The imported view links after the first. Weak references, which only export reads. */
+  additionalViewIds?: readonly string[];
   style?: Style;
 }
 
@@ -133,6 +135,10 @@ export interface ViewNode extends ViewItem, Bounds {
   kind: 'element' | 'group' | 'note';
   elementId?: string;
   parentId?: string;
+  /** The concept that an imported note is about. A weak reference, which only export reads. */
+  conceptId?: string;
+  /** The XPath expression that selects a part of that concept. */
+  conceptPath?: string;
 }
 
 export interface ConnectionGeometry {
