@@ -18,7 +18,7 @@ import {
 } from './parseRelation';
 
 const ADJUNCT_MARKERS = createPhraseSet(
-  'for, via, through, over, when, whenever, because, every, during, in order to, so that, if',
+  'for, via, through, over, when, whenever, because, every, during, in order to, if',
 );
 
 export function parseSubjects(tokens: Tokens, names: KnownNames): Mention[] {

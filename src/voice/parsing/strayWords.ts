@@ -2,7 +2,12 @@ import { CORE_BEHAVIOR } from '../../notation/elementGroups';
 import { getLayer, type ElementType } from '../../notation/elementTypes';
 import { UNKNOWN_STATEMENT, type Clause, type Mention } from '../statement';
 import { isWord, joinTexts, type Token, type Tokens } from '../token';
-import { NAME_TERMINATORS, SENTENCE_WORDS } from '../vocabulary/nameWords';
+import {
+  ACTION_VERBS,
+  NAME_TERMINATORS,
+  SENTENCE_TERMINATORS,
+  SENTENCE_WORDS,
+} from '../vocabulary/nameWords';
 import { createPhraseSet } from '../vocabulary/phraseTable';
 import type { KnownNames } from './knownNames';
 import { isKnownMention } from './mention';
@@ -28,9 +33,9 @@ function isUnmarked(token: Token | undefined): boolean {
 }
 
 /** The index of the first word that is surely not part of the name, or the length of `tokens`. */
-function findNameEnd(tokens: Tokens): number {
+function findNameEnd(tokens: Tokens, terminators = NAME_TERMINATORS): number {
   const index = tokens.findIndex(
-    (token, other) => other > 0 && isUnmarked(token) && NAME_TERMINATORS.matchAt(tokens, other),
+    (token, other) => other > 0 && isUnmarked(token) && terminators.matchAt(tokens, other),
   );
   if (index === -1) return tokens.length;
   return index > 1 && isWord(tokens[index - 1], 'and', 'but', 'so') ? index - 1 : index;
@@ -39,24 +44,25 @@ function findNameEnd(tokens: Tokens): number {
 /** The index of a word that a noun phrase does not hold: the "the" of "Billing fix the rest". */
 function findSentenceWord(tokens: Tokens): number {
   return tokens.findIndex((token, index) => {
-    if (index === 0 || !isUnmarked(token)) return false;
+    if (index === 0 || index === tokens.length - 1 || !isUnmarked(token)) return false;
     if (!isWord(token, 'a', 'an', 'the')) return !!SENTENCE_WORDS.matchAt(tokens, index);
-    const isLetter = token.key === 'a' && index === tokens.length - 1;
-    return !isLetter && !isWord(tokens[index - 1], 'of', 'as', 'in', 'on', 'for');
+    // A service or an app can be named after its task: "Report a fault".
+    const isTaskName = index === 1 && token.key !== 'the';
+    return !isTaskName && !isWord(tokens[index - 1], 'of', 'as', 'in', 'on', 'for');
   });
 }
 
 /** True for the words before the type in "a problem with the server" and "no server". */
 function isDescription(tokens: Tokens): boolean {
-  return (
-    QUANTIFIERS.matchAll(tokens) !== undefined ||
-    findNameEnd(tokens) < tokens.length ||
-    tokens.some(
-      (token, index) =>
-        index > 0 && isUnmarked(token) && isWord(token, 'the', 'this', 'my', 'our', 'an'),
-    ) ||
-    tokens.slice(1, -1).some((token) => isUnmarked(token) && isWord(token, 'a'))
+  // The verb of "a check the stock process" takes an article, and the "A" of "plan A" is a letter.
+  const innerTokens = tokens.slice(ACTION_VERBS.matchAt(tokens, 0) ? 2 : 1);
+  const hasDeterminer = innerTokens.some(
+    (token) =>
+      isUnmarked(token) &&
+      (isWord(token, 'the', 'this', 'my', 'our', 'an') ||
+        (isWord(token, 'a') && token !== tokens.at(-1))),
   );
+  return hasDeterminer || !!QUANTIFIERS.matchAll(tokens) || findNameEnd(tokens) < tokens.length;
 }
 
 /** The token count of the name in `mention`, or undefined when its end cannot be told. */
@@ -64,7 +70,7 @@ function getNameLength({ nameTokens, typeWord, typePosition }: Mention): number 
   if (typePosition === 'after') return isDescription(nameTokens) ? undefined : nameTokens.length;
   const [type] = typeWord?.types ?? [];
   const style = type && getNameStyle(type);
-  if (style === 'sentence') return nameTokens.length;
+  if (style === 'sentence') return findNameEnd(nameTokens, SENTENCE_TERMINATORS);
   const name = nameTokens.slice(0, findNameEnd(nameTokens));
   const wordIndex = style === 'noun' ? findSentenceWord(name) : -1;
   if (wordIndex === -1) return name.length;

@@ -48,7 +48,7 @@ export const OPENERS = createPhraseSet(
 );
 
 /** Always end a clause, unless a relationship verb follows. */
-export const CLAUSE_BREAKS = createPhraseSet('then, after that, afterwards, okay');
+export const CLAUSE_BREAKS = createPhraseSet('then, after that, afterwards, okay, so that');
 
 const DEFINITE_DETERMINERS = 'the, our, my, this, that, these, those';
 

@@ -25,11 +25,20 @@ export const TYPE_WORD_COMPOUNDS = createPhraseSet(
   ${combinePhrases('process, interface', 'engine, manager')}`,
 );
 
-/** A name ends before these: they start a remark, or a detail that the parser does not build. */
+const REMARK_OPENERS = `${combinePhrases(
+  'i',
+  'think, guess, am, was, do, did, can, will, should, forgot, said, hope, like, love, wonder',
+)}, i'm, i've, i don't, can you, could you, hello, blah, this is, just like,
+  ${combinePhrases('make, put, move', 'it, them')}`;
+
+/** These start a remark, so even a name that is a sentence ends before them. */
+export const SENTENCE_TERMINATORS = createPhraseSet(REMARK_OPENERS);
+
+/** Any other name also ends before a clause, or a detail that the parser does not build. */
 export const NAME_TERMINATORS = createPhraseSet(
-  `${combinePhrases('i', 'think, guess, am, was, do, did, can, will, should, forgot, said, hope, like, love, wonder')},
-  i'm, i've, i don't, we, we're, he, she, they, you can, you should, because, although, since, what,
-  how, why, but not, blah, make it, make them, next to, beside, above, below, underneath, on top of,
+  `${REMARK_OPENERS}, we, we're, he, she, they, you can, you should, because, although, since,
+  ${combinePhrases('what, how, why', 'is, are, do, does, can, time')},
+  but not, next to, beside, above, below, underneath, on top of,
   ${combinePhrases('to the, on the, at the, in the', 'left, right, top, bottom, middle')},
   ${combinePhrases('in', 'red, green, blue, yellow, orange, purple, grey, gray')},
   ${combinePhrases('with, with a, with the', 'description, documentation, property')}`,
