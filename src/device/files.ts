@@ -8,44 +8,54 @@ import type { FileService, IncomingFile } from '../services/files';
 const DOCUMENT_URL = /^(file|content):\/\//;
 /** iOS never empties the Inbox, and includes it in backups. */
 const INBOX_URL = /^file:.*\/Data\/Application\/[^/]+\/Documents\/Inbox\//;
+/** A content URI ends in `primary:model.xml` or in a row id, and File exposes no display name. */
+const MODEL_FILE_NAME = /[^:]+\.(xml|archimate)$/i;
+const FALLBACK_FILE_NAME = 'Shared file';
+
+/**
+ * Linking reports the launch URL for the activity's whole life, so a listener that subscribes again
+ * must not get it twice. Android can start a new activity, with a new URL and a new listener, in the
+ * same JavaScript runtime.
+ */
+const knownListeners = new WeakSet<object>();
 
 function createOpenedFile(url: string): IncomingFile {
   const file = new File(url);
-  async function readBytes(): Promise<Uint8Array> {
-    const bytes = await file.bytes();
-    if (INBOX_URL.test(url)) file.delete();
-    return bytes;
-  }
-  return { name: file.name, byteCount: file.size, readBytes };
-}
-
-function createDeviceFiles(): FileService {
-  /** Linking reports the launch URL for the app's whole life, but it must be imported only once. */
-  let isLaunchUrlHandled = false;
-
   return {
-    async pickFile() {
-      // Android has no MIME type for .archimate, so any filter would grey those files out.
-      const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
-      return (
-        asset && {
-          name: asset.name,
-          byteCount: asset.size,
-          readBytes: () => new File(asset.uri).bytes(),
-        }
-      );
-    },
-
-    subscribeToOpenedFiles(listener) {
-      function handleUrl(url: string | null): void {
-        if (url && DOCUMENT_URL.test(url)) listener(createOpenedFile(url));
-      }
-      if (!isLaunchUrlHandled) void Linking.getInitialURL().then(handleUrl);
-      isLaunchUrlHandled = true;
-      const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-      return () => subscription.remove();
-    },
+    name: MODEL_FILE_NAME.exec(file.name)?.[0] ?? FALLBACK_FILE_NAME,
+    byteCount: file.size,
+    readBytes: () => file.bytes(),
+    deleteCopy: INBOX_URL.test(url) ? () => deleteFile(file) : undefined,
   };
 }
 
-export const deviceFiles = createDeviceFiles();
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export const deviceFiles: FileService = {
+  async pickFile() {
+    // Android has no MIME type for .archimate, so any filter would grey those files out.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) return undefined;
+    const copy = new File(asset.uri);
+    return {
+      name: asset.name,
+      // Unlike asset.size, this is known also where the document provider reports none.
+      byteCount: copy.size,
+      readBytes: () => copy.bytes(),
+      deleteCopy: () => deleteFile(copy),
+    };
+  },
+
+  subscribeToOpenedFiles(listener) {
+    function handleUrl(url: string | null): void {
+      if (url && DOCUMENT_URL.test(url)) listener(createOpenedFile(url));
+    }
+    if (!knownListeners.has(listener)) void Linking.getInitialURL().then(handleUrl);
+    knownListeners.add(listener);
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  },
+};

@@ -3,11 +3,16 @@ export interface IncomingFile {
   /** Known before reading, so that an oversized file is refused without loading it. */
   byteCount?: number;
   readBytes(): Promise<Uint8Array>;
+  /** Present where the system made a copy for Lintel. Call it once the file is read or refused. */
+  deleteCopy?(): void;
 }
 
 export interface FileService {
   /** Opens the document picker. Resolves with undefined when the user cancels. */
   pickFile(): Promise<IncomingFile | undefined>;
-  /** Reports files opened with Lintel from another app, also the one that launched it. Returns the unsubscribe function. */
+  /**
+   * Reports files opened with Lintel from another app, and once per listener the one that launched
+   * it. Returns the unsubscribe function.
+   */
   subscribeToOpenedFiles(listener: (file: IncomingFile) => void): () => void;
 }

@@ -2,6 +2,7 @@ import { createIncomingFile, HARBOUR_XML } from '../../test/support/exchangeFile
 import { buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { createTestStores } from '../../test/support/testServices';
 import { exportModel } from '../exchange/exportModel';
+import { waitForPaint } from './waitForPaint';
 
 beforeAll(() => {
   globalThis.requestAnimationFrame = setImmediate;
@@ -125,6 +126,31 @@ it.each(['opening', 'checking', 'parsing', 'building'])(
     expect([getStatus(), getCanvasCount()]).toEqual([undefined, 0]);
   },
 );
+
+it('adds no canvas when Cancel is delivered after the last step has run', async () => {
+  const { importFile, dismissJob, waitForStatus, getCanvasCount } = await setUpImport();
+
+  await Promise.all([
+    waitForStatus((status) => status.step === 'building')
+      .then(waitForPaint)
+      .then(dismissJob),
+    importFile(createIncomingFile(HARBOUR_XML)),
+  ]);
+
+  expect(getCanvasCount()).toBe(0);
+});
+
+it.each([
+  ['an imported file', 100],
+  ['a file that is too large to read', 2 ** 30],
+])('deletes the copy of %s', async (_, byteCount) => {
+  const { importFile } = await setUpImport();
+  const deleteCopy = jest.fn();
+
+  await importFile({ ...createIncomingFile(HARBOUR_XML), byteCount, deleteCopy });
+
+  expect(deleteCopy).toHaveBeenCalledTimes(1);
+});
 
 it('opens one picker for a double tap', async () => {
   const { pickAndImport, services } = await setUpImport();

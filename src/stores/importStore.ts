@@ -41,11 +41,13 @@ export function createImportStore(
   const waitingFiles: IncomingFile[] = [];
   let isPicking = false;
 
+  const isCurrentFile = (file: IncomingFile) => store.getState().job?.file === file;
+
   /** Resolves with false when the job was dismissed in the meantime. */
   async function showStep(file: IncomingFile, step: ImportProgress['step']): Promise<boolean> {
     store.setState({ job: { file, status: { code: 'working', step } } });
     await waitForPaint();
-    return store.getState().job?.file === file;
+    return isCurrentFile(file);
   }
 
   /** Resolves with undefined when the user cancels. */
@@ -53,7 +55,7 @@ export function createImportStore(
     if (!(await showStep(file, 'opening'))) return undefined;
     if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return refuseFile('tooLarge');
     const bytes = await file.readBytes();
-    if (store.getState().job?.file !== file) return undefined;
+    if (!isCurrentFile(file)) return undefined;
 
     const steps = importModelInSteps(bytes, {
       language: new Intl.DateTimeFormat().resolvedOptions().locale,
@@ -74,6 +76,15 @@ export function createImportStore(
     return { code: 'imported', canvasId: added.canvasId, canvasName: model.canvas.name, report };
   }
 
+  async function runJob(file: IncomingFile): Promise<void> {
+    if (!library.getState().canAddCanvas())
+      return store.setState({ job: { file, status: { code: 'canvasLimitReached' } } });
+    const result = await readFile(file).catch(() => refuseFile('unreadable'));
+    // A tap on Cancel during the last step is delivered only once the thread is free.
+    await waitForPaint();
+    if (result && isCurrentFile(file)) store.setState({ job: { file, status: addCanvas(result) } });
+  }
+
   const store: ImportStore = createStore<ImportState>((set, get) => ({
     async pickAndImport() {
       if (isPicking || get().job) return;
@@ -92,10 +103,8 @@ export function createImportStore(
 
     async importFile(file) {
       if (get().job) return void waitingFiles.push(file);
-      if (!library.getState().canAddCanvas())
-        return set({ job: { file, status: { code: 'canvasLimitReached' } } });
-      const result = await readFile(file).catch(() => refuseFile('unreadable'));
-      if (result && get().job?.file === file) set({ job: { file, status: addCanvas(result) } });
+      await runJob(file);
+      file.deleteCopy?.();
     },
 
     dismissJob() {
