@@ -1,12 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Locator } from 'playwright-core';
 
 import type { Model } from '../../src/model/records';
 import type { Point } from '../../src/geometry/bounds';
 import type { AppDriver } from './appDriver';
 
-/** A finger that lifts while moving starts a fling, and Chromium swallows the tap that stops it. */
-const REST_DURATION_MS = 200;
 const RESTING_FRAME_COUNT = 4;
 
 /** The controls that stay in a phone's header or palette tray. */
@@ -55,7 +52,6 @@ export async function dragFromPalette(
   await app.touch.moveFingers([[start, exit]]);
   await app.touch.moveFingers([[exit, windowPoint]]);
   await onBeforeDrop?.();
-  await setTimeout(REST_DURATION_MS);
   await app.touch.dispatchTouches('touchEnd', []);
 }
 
