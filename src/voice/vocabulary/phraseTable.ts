@@ -67,13 +67,6 @@ export class PhraseTable<Value> {
     for (let match; (match = this.matchAt(tokens, index));) index += match.length;
     return index;
   }
-
-  /** The index of the first of all consecutive phrases before `endIndex`. */
-  skipBackward(tokens: Tokens, endIndex = tokens.length): number {
-    let index = endIndex;
-    for (let match; (match = this.matchBefore(tokens, index));) index -= match.length;
-    return index;
-  }
 }
 
 export function createPhraseSet(phrases: string): PhraseTable<true> {
