@@ -1,6 +1,6 @@
 import type { Refusal } from './refusal';
 import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
-import { findChild, type XmlNode } from './xml/xmlNode';
+import { findChild, isArchiMateNamespace, type XmlNode } from './xml/xmlNode';
 
 export type FileFormat = 'version3' | 'unofficialNamespace' | 'version2' | 'native';
 
@@ -14,12 +14,12 @@ function findNamespace({ attributes }: XmlNode): string {
     .filter((name) => name.startsWith('xmlns'))
     .sort()
     .map((name) => attributes[name] ?? '');
-  return namespaces.find((namespace) => /archimate/i.test(namespace)) ?? attributes.xmlns ?? '';
+  return namespaces.find(isArchiMateNamespace) ?? attributes.xmlns ?? '';
 }
 
 export function detectFormat(root: XmlNode): { format: FileFormat } | { refusal: Refusal } {
   const namespace = findNamespace(root);
-  if (namespace && !/archimate/i.test(namespace))
+  if (namespace && !isArchiMateNamespace(namespace))
     return { refusal: { code: 'foreignNamespace', namespace } };
   if (VERSION_4_NAMESPACE.test(namespace)) return { refusal: { code: 'version4' } };
 

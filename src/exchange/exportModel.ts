@@ -38,14 +38,18 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
   ]);
 }
 
+function resolveItemReference(id: string | undefined, context: WriteContext): string | undefined {
+  const canvasPartId = context.canvasPartIds.has(id) ? id : undefined;
+  return context.recordIds.get(id) ?? context.definitionIds.get(id) ?? canvasPartId;
+}
+
 /** An item for a deleted record is omitted, unless it contains other items. */
 function writeOrganizationItems(
   items: readonly OrganizationItem[],
   context: WriteContext,
 ): XmlNode[] {
   return items.flatMap((item) => {
-    const identifierRef =
-      context.recordIds.get(item.recordId) ?? context.definitionIds.get(item.recordId);
+    const identifierRef = resolveItemReference(item.recordId, context);
     const children = writeOrganizationItems(item.children, context);
     if (item.recordId && !identifierRef && children.length === 0) return [];
     const identifier = item.id ? context.allocateId(item.id) : undefined;

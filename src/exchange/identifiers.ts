@@ -20,9 +20,11 @@ export interface IdAllocator {
   claimId(id: string): string;
   /** Returns `stem`, or a numbered variant of it, that no later `claimId` call will ask for. */
   inventId(stem: string): string;
+  /** True for an id that has been claimed or is reserved. */
+  isIdKnown(id: string): boolean;
 }
 
-/** `listReservedIds` lists every id that may be claimed. It runs only if an id must be invented. */
+/** `listReservedIds` lists every id that may be claimed. It runs at most once, on first need. */
 export function createIdAllocator(
   listReservedIds: () => Iterable<string | undefined>,
 ): IdAllocator {
@@ -30,10 +32,13 @@ export function createIdAllocator(
   const lastSuffixes = new Map<string, number>();
   let reservedIds: Set<string | undefined> | undefined;
 
+  function isIdKnown(id: string): boolean {
+    return usedIds.has(id) || (reservedIds ??= new Set(listReservedIds())).has(id);
+  }
+
   function inventId(stem: string): string {
-    reservedIds ??= new Set(listReservedIds());
     let id = stem;
-    while (usedIds.has(id) || reservedIds.has(id)) {
+    while (isIdKnown(id)) {
       const suffix = (lastSuffixes.get(stem) ?? 1) + 1;
       lastSuffixes.set(stem, suffix);
       id = `${stem}-${suffix}`;
@@ -48,5 +53,5 @@ export function createIdAllocator(
     return id;
   }
 
-  return { claimId, inventId };
+  return { claimId, inventId, isIdKnown };
 }

@@ -57,6 +57,12 @@ it.each([
     'The file declares its own entities in a DOCTYPE, which Lintel does not read.',
   ],
   [
+    'a tag with a name that the parser reserves',
+    buildViewFile('<constructor/>'),
+    'The XML is damaged: “constructor” cannot name a tag or attribute.',
+  ],
+  ['UTF-16 without a byte order mark', Buffer.from(HARBOUR_XML, 'utf16le'), 'The file is not XML.'],
+  [
     'a depth of 101',
     nestFolders(99),
     'The file is nested more than 100 levels deep, the most that Lintel imports.',
@@ -80,4 +86,10 @@ it.each([
 
 it('imports a depth of exactly 100', () => {
   expect(importModel(Buffer.from(nestFolders(98))).code).toBe('imported');
+});
+
+it('imports a file with an entity declaration inside a comment', () => {
+  const xml = `<!-- <!ENTITY a "b"> -->${buildFile(TWO_CONCEPTS)}`;
+
+  expect(importModel(Buffer.from(xml)).code).toBe('imported');
 });

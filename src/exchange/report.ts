@@ -11,7 +11,7 @@ const NOTICE_KINDS = {
   danglingRelationship: ['omitted', 'Relationships to a missing element were dropped'],
   danglingNode: ['omitted', 'Shapes of a missing element were left off their view'],
   danglingConnection: ['omitted', 'Connectors that lead to nothing were left off their view'],
-  danglingLink: ['omitted', 'Links to a missing view or viewpoint were removed'],
+  danglingLink: ['omitted', 'Links to something missing were removed'],
   unsupportedContent: ['omitted', 'Content that Lintel cannot store was left out'],
   invalidRelationship: ['flagged', 'Relationships that ArchiMate does not allow were kept'],
   unreadableCharacters: ['flagged', 'Some characters could not be read and show as �'],
@@ -31,6 +31,7 @@ const NOTICE_KINDS = {
     'Converted from Archi’s own format, without its figure and text layout settings',
   ],
   sketch: ['noted', 'Sketches and canvases became views of notes and groups'],
+  unnamedModel: ['noted', 'The model has no name, so Lintel gave it one'],
   generatedView: ['noted', 'The file has no view, so Lintel laid one out'],
 } as const satisfies Record<string, readonly [NoticeOutcome, string]>;
 

@@ -10,7 +10,8 @@ const HEADER_BYTE_COUNT = 200;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** A declaration that can be read as ASCII is not in UTF-16, whatever it states. */
 const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
-const COMMENT_OR_START_TAG = /<!--[\s\S]*?(?:-->|$)|<([^?!\s>/]+)/g;
+const COMMENT_OR_START_TAG = /<!--[\s\S]*?(?:-->|$)|<([^?!\s>/\0]+)/g;
+const COMMENT_OR_CDATA = /<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$)/g;
 
 function countLines(text: string): number {
   return text.split('\n').length;
@@ -36,10 +37,8 @@ function findRootName(text: string): string | undefined {
   return undefined;
 }
 
-/** A real declaration precedes every CDATA section, inside which the same characters are text. */
 function hasEntityDeclaration(text: string): boolean {
-  const index = text.indexOf('<!ENTITY');
-  return index >= 0 && text.lastIndexOf('<![CDATA[', index) < 0;
+  return text.includes('<!ENTITY') && text.replace(COMMENT_OR_CDATA, '').includes('<!ENTITY');
 }
 
 /** Validates the file as it was written, whose line numbers are those that the user sees. */

@@ -8,6 +8,7 @@ import {
   createTextNode,
   findChild,
   findChildren,
+  getLocalName,
   type XmlNode,
 } from '../xml/xmlNode';
 
@@ -31,7 +32,7 @@ export function readMetadata(
     for (const { name, text, attributes, children } of collectDescendants(entry)) {
       const value = children.length > 0 ? '' : text.trim() || attributes.value;
       if (!value) continue;
-      const propertyName = attributes.name ?? attributes.key ?? name;
+      const propertyName = attributes.name ?? attributes.key ?? getLocalName(name);
       properties.push({ name: propertyName, value });
       log.addNotice('customMetadata', quoteText(propertyName));
     }
@@ -43,9 +44,10 @@ export function readMetadata(
     const terms: XmlNode[] = [];
     for (const entry of entries) {
       const language = entry.attributes['xml:lang'];
-      if (DUBLIN_CORE_TERMS.has(entry.name)) {
+      const term = getLocalName(entry.name);
+      if (DUBLIN_CORE_TERMS.has(term)) {
         const validLanguage = language && repairValue(language, { kind: 'language' });
-        terms.push(createTextNode(`dc:${entry.name}`, entry.text, validLanguage));
+        terms.push(createTextNode(`dc:${term}`, entry.text, validLanguage));
       } else if (!header.includes(entry)) {
         convertToProperties(entry);
       }

@@ -27,6 +27,25 @@ function findNodeKind(tag: XmlNode, scope: ViewScope): ViewNode['kind'] | undefi
   return undefined;
 }
 
+/** The format lets a note, and no other node, refer to a concept or a part of one. */
+function readConceptLink(
+  tag: XmlNode,
+  kind: ViewNode['kind'],
+  { concepts, context, viewTag }: ViewScope,
+): Pick<ViewNode, 'conceptId' | 'conceptPath'> | undefined {
+  const { conceptRef, xpathPart } = tag.attributes;
+  if (!conceptRef && !xpathPart) return undefined;
+  const subject = describeNode(tag, viewTag);
+  if (kind !== 'note') {
+    context.log.addNotice('unsupportedContent', `the link to a concept in ${subject}`);
+    return undefined;
+  }
+  const concept =
+    concepts.elements.get(conceptRef ?? '') ?? concepts.relationshipsByFileId.get(conceptRef ?? '');
+  if (conceptRef && !concept) context.log.addNotice('danglingLink', subject);
+  return { conceptId: concept?.id, conceptPath: xpathPart || undefined };
+}
+
 /** The nodes of a view in document order, which is their stacking order. */
 export function readNodes(scope: ViewScope): Map<string, ViewNode> {
   const nodes = new Map<string, ViewNode>();
@@ -36,15 +55,19 @@ export function readNodes(scope: ViewScope): Map<string, ViewNode> {
       const kind = tag.name === 'node' && findNodeKind(tag, scope);
       if (!kind) continue;
       const { x, y } = readPoint(tag, scope);
-      const node: ViewNode = Object.assign(readViewItem(tag, nodes.size, scope), {
-        kind,
-        elementId: kind === 'element' ? tag.attributes.elementRef : undefined,
-        parentId,
-        x,
-        y,
-        width: Number(tag.attributes.w),
-        height: Number(tag.attributes.h),
-      });
+      const node: ViewNode = Object.assign(
+        readViewItem(tag, nodes.size, scope),
+        {
+          kind,
+          elementId: kind === 'element' ? tag.attributes.elementRef : undefined,
+          parentId,
+          x,
+          y,
+          width: Number(tag.attributes.w),
+          height: Number(tag.attributes.h),
+        },
+        readConceptLink(tag, kind, scope),
+      );
       nodes.set(node.id, node);
       readChildren(tag, node.id);
     }

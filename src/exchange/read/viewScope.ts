@@ -23,29 +23,25 @@ export function readPoint({ attributes }: XmlNode, { offset }: ViewScope): Point
   return { x: Number(attributes.x) + offset.x, y: Number(attributes.y) + offset.y };
 }
 
-function readViewReference(tag: XmlNode, scope: ViewScope): string | undefined {
-  const references = findChildren(tag, 'viewRef');
-  if (references.length === 0) return undefined;
-
-  const { log } = scope.context;
-  const subject = describeNode(tag, scope.viewTag);
-  const viewIds = references.flatMap(
-    ({ attributes }) => scope.viewIdsByFileId.get(attributes.ref ?? '') ?? [],
-  );
-  if (viewIds.length < references.length) log.addNotice('danglingLink', subject);
-  if (viewIds.length > 1) log.addNotice('unsupportedContent', `further view links of ${subject}`);
-  return viewIds[0];
+function readViewReferences(tag: XmlNode, scope: ViewScope): string[] {
+  return findChildren(tag, 'viewRef').flatMap(({ attributes }) => {
+    const viewId = scope.viewIdsByFileId.get(attributes.ref ?? '');
+    if (!viewId) scope.context.log.addNotice('danglingLink', describeNode(tag, scope.viewTag));
+    return viewId ?? [];
+  });
 }
 
 /** Reads the fields that nodes and connections have in common, and registers the item's id. */
 export function readViewItem(tag: XmlNode, zIndex: number, scope: ViewScope) {
   const id = readId(tag, scope.context, scope.viewTag);
   registerByFileId(scope.itemIdsByFileId, tag, id);
+  const viewIds = readViewReferences(tag, scope);
   return {
     id,
     viewId: scope.viewId,
     zIndex,
-    referencedViewId: readViewReference(tag, scope),
+    referencedViewId: viewIds[0],
+    additionalViewIds: viewIds.length > 1 ? viewIds.slice(1) : undefined,
     style: readStyle(tag),
     ...readLabelAndDescription(tag, scope.context),
   };

@@ -64,6 +64,8 @@ function checkAttributes(node: XmlNode, rule: CompiledRule, scope: Scope): boole
     const repaired = repairValue(value, attribute.rule) ?? attribute.rule.fallback;
     if (repaired === value) continue;
     attributes[attribute.name] = repaired;
+    // The format ignores the whitespace around a value.
+    if (repaired === value.trim()) continue;
     // ArchiMate 2.1 separates the items of a list with bars.
     const code = attribute.rule.kind === 'list' ? 'repairedStructure' : 'repairedValue';
     if (repaired !== undefined || !attribute.rule.isEssential)

@@ -64,7 +64,6 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
       propertyDefinitions: 'propertyDefinitions',
       views: 'views',
     },
-    requiredChild: 'name',
     aliases: {
       ...NAMED_ALIASES,
       purpose: 'documentation',
@@ -153,6 +152,8 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
     attributes: {
       ...TYPED,
       elementRef: TOKEN,
+      conceptRef: TOKEN,
+      xpathPart: TOKEN,
       x: { ...COORDINATE, fallback: '0' },
       y: { ...COORDINATE, fallback: '0' },
       w: { ...LENGTH, fallback: '120' },
@@ -224,9 +225,5 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
   },
   allowedElementType: defineTypeReference(ELEMENT_TYPES),
   allowedRelationshipType: defineTypeReference(RELATIONSHIP_TYPES.map(formatTypeName)),
-  modelingNote: {
-    attributes: { type: STRING },
-    children: { documentation: 'text' },
-    requiredChild: 'documentation',
-  },
+  modelingNote: { attributes: { type: STRING }, children: { documentation: 'text' } },
 };

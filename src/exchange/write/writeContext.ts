@@ -14,17 +14,19 @@ export interface WriteContext {
   /** The imported definitions, then those that export makes for properties without one. */
   definitionsById: Map<string | undefined, PropertyDefinition>;
   definitionsByName: Map<string, PropertyDefinition>;
+  /** The valid ids of the model, its folders and its viewpoints, to which a folder item can refer. */
+  canvasPartIds: ReadonlySet<string | undefined>;
   /** Returns `id` if it is valid and still free, and otherwise a valid id that resembles it. */
   allocateId(id: string): string;
   inventId(stem: string): string;
 }
 
-function collectItemIds(trees: readonly (readonly OrganizationItem[])[]): (string | undefined)[] {
+function collectItems(trees: readonly (readonly OrganizationItem[])[]): OrganizationItem[] {
   const items = trees.flat();
   for (const item of items) {
     for (const child of item.children) items.push(child);
   }
-  return items.map((item) => item.id);
+  return items;
 }
 
 export function getViewpointTags({ canvas }: Model): XmlNode[] {
@@ -36,12 +38,18 @@ export function getViewpointTags({ canvas }: Model): XmlNode[] {
 export function createWriteContext(model: Model): WriteContext {
   const { exchangeId, propertyDefinitions, organizations } = model.canvas;
   const storedIds = TABLE_NAMES.flatMap((table) => [...model[table].keys()]);
-  const { claimId, inventId } = createIdAllocator(() => [
+  const items = collectItems(organizations);
+  const canvasPartIds = [
     exchangeId,
+    // An item with a reference is omitted with its record, so nothing may refer to it.
+    ...items.filter((item) => !item.recordId).map(({ id }) => id),
+    ...getViewpointTags(model).map((tag) => tag.attributes.identifier),
+  ];
+  const { claimId, inventId } = createIdAllocator(() => [
     ...storedIds,
     ...propertyDefinitions.map(({ id }) => id),
-    ...collectItemIds(organizations),
-    ...getViewpointTags(model).map((tag) => tag.attributes.identifier),
+    ...items.map(({ id }) => id),
+    ...canvasPartIds,
   ]);
   const allocateId = (id: string) =>
     isValidExchangeId(id) ? claimId(id) : inventId(formatExchangeId(id));
@@ -54,6 +62,7 @@ export function createWriteContext(model: Model): WriteContext {
     definitionsByName: new Map(
       [...propertyDefinitions].reverse().map((definition) => [definition.name, definition]),
     ),
+    canvasPartIds: new Set(canvasPartIds.filter((id) => id && isValidExchangeId(id))),
     allocateId,
     inventId,
   };

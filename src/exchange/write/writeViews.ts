@@ -42,11 +42,13 @@ function formatLength(length: number): string {
 }
 
 function writeViewItemContent(item: ViewNode | ViewConnection, context: WriteContext): XmlNode[] {
-  const ref = context.recordIds.get(item.referencedViewId);
+  const viewIds = [item.referencedViewId, ...(item.additionalViewIds ?? [])].flatMap(
+    (id) => context.recordIds.get(id) ?? [],
+  );
   return [
     ...writeLabelAndDescription(item),
     ...writeStyle(item.style),
-    ...(ref ? [createNode('viewRef', { ref })] : []),
+    ...viewIds.map((ref) => createNode('viewRef', { ref })),
   ];
 }
 
@@ -58,6 +60,8 @@ function writeNode(node: ViewNode, origin: Point, context: WriteContext): XmlNod
     ...formatPoint(node, origin),
     w: formatLength(node.width),
     h: formatLength(node.height),
+    conceptRef: context.recordIds.get(node.conceptId),
+    xpathPart: node.conceptPath,
   };
   return createNode('node', attributes, writeViewItemContent(node, context));
 }

@@ -60,6 +60,10 @@ export function getLocalName(qualifiedName: string): string {
   return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
 }
 
+export function isArchiMateNamespace(namespace: string): boolean {
+  return /archimate/i.test(namespace);
+}
+
 export function convertToOpaqueNode({ name, attributes, children, text }: XmlNode): OpaqueXmlNode {
   const entries = Object.entries(attributes).flatMap(([key, value]) =>
     value === undefined ? [] : [[key, value] as const],
