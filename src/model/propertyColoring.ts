@@ -1,7 +1,7 @@
 import { FILL_COLORS } from './fillColors';
-import { getViewNodes } from './queries';
-import type { Element, Model } from './records';
+import type { Model } from './records';
 import { sortByText } from './sorting';
+import { getViewElements } from './viewElements';
 
 export interface PropertyLegend {
   propertyName: string;
@@ -9,11 +9,6 @@ export interface PropertyLegend {
   entries: { value: string; hex: string }[];
   /** The number of rarer values for which no distinct colour is left. */
   omittedValueCount: number;
-}
-
-function getViewElements(model: Model, viewId: string): Element[] {
-  const elementIds = new Set(getViewNodes(model, viewId).flatMap((node) => node.elementId ?? []));
-  return [...elementIds].flatMap((id) => model.elements.get(id) ?? []);
 }
 
 /** The distinct texts that are not blank, the most frequent first and ties in alphabetical order. */

@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { TextDecoder } from 'node:util';
 import { View } from 'react-native';
 
@@ -17,3 +17,6 @@ View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);
 globalThis.TextDecoder = TextDecoder;
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own cleanup first yields to the event loop, where a timer would fire outside act().
+afterEach(cleanup);

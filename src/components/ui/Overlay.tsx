@@ -80,14 +80,12 @@ export function Overlay({ isModal = true, onDismiss, ...props }: OverlayProps) {
         {...getCoverageProps(isCovered)}
         aria-modal={isModal && !isCovered}
         onAccessibilityEscape={onDismiss}
-        style={styles.overlay}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
         {...props}
       />
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -15,11 +15,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A Pressable with the app's pressed and disabled looks. Its role defaults to button. */
 export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );

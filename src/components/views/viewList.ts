@@ -1,8 +1,9 @@
 import { appendNameSuffix } from '../../model/copyModel';
 import { MAX_NAME_LENGTH } from '../../model/limits';
-import { getSortedViews, getViewNodes } from '../../model/queries';
+import { getSortedViews } from '../../model/queries';
 import type { Model, View } from '../../model/records';
 import { createTextMatcher } from '../../model/textSearch';
+import { getViewElements } from '../../model/viewElements';
 import { formatCount } from '../../model/wording';
 
 /** The views whose name, viewpoint or description matches `query`, in the model's order. */
@@ -15,8 +16,7 @@ export function searchViews(model: Model, query: string): View[] {
 
 /** "13 elements". An element that is drawn twice counts once. */
 export function formatViewSize(model: Model, viewId: string): string {
-  const elementIds = new Set(getViewNodes(model, viewId).flatMap((node) => node.elementId ?? []));
-  return formatCount(elementIds.size, 'element');
+  return formatCount(getViewElements(model, viewId).length, 'element');
 }
 
 function findUnusedName(model: Model, formatName: (attempt: number) => string): string {
