@@ -1,3 +1,4 @@
+import type { ChatMessage, RunFailure } from '../../../src/agents/chat';
 import { createEmptyModel } from '../../../src/model/defaults';
 import type { Automation } from '../../AutomationBridge';
 import { generateMessages } from '../../benchmarks/generatedChat';
@@ -14,6 +15,29 @@ import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
 
 declare const lintel: Automation;
+
+/** The failures that the fake model does not produce at once. */
+const FAILURES: RunFailure[] = [
+  { code: 'offline' },
+  { code: 'timeout' },
+  { code: 'noCredit' },
+  { code: 'truncated' },
+  { code: 'refused' },
+  { code: 'emptyReply' },
+  { code: 'malformedReply' },
+  { code: 'interrupted' },
+];
+
+function setMessages(app: AppDriver, canvasId: string, messages: ChatMessage[]): Promise<void> {
+  return app.page.evaluate(
+    async (input) => {
+      const { loadChat, updateChat } = lintel.stores.chatData.getState();
+      await loadChat(input.canvasId);
+      updateChat(input.canvasId, (chat) => ({ ...chat, messages: input.messages }));
+    },
+    { canvasId, messages },
+  );
+}
 
 async function requestAndWait(app: AppDriver, text: string): Promise<void> {
   await sendChatMessage(app, text);
@@ -112,20 +136,31 @@ export default [
     },
   },
   {
+    name: 'chat-errors',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      const model = createSampleModel();
+      await chooseFakeModel(app, 'scripted');
+      await openModel(app, model);
+      await tapToolbarAction(app, 'AI');
+      for (const failure of FAILURES) {
+        const messages = generateMessages(3).map((message, index): ChatMessage =>
+          index < 2 ? message : { ...message, status: 'failed', failure },
+        );
+        await setMessages(app, model.canvas.id, messages);
+        await app.getByLabel('Retry').waitFor();
+        await captureState(failure.code);
+      }
+    },
+  },
+  {
     name: 'chat-long',
     options: { tier: 'pro' },
     async run(app, captureState) {
       const model = createSampleModel();
       await chooseFakeModel(app, 'scripted');
       await openModel(app, model);
-      await app.page.evaluate(
-        async ({ canvasId, messages }) => {
-          const { loadChat, updateChat } = lintel.stores.chatData.getState();
-          await loadChat(canvasId);
-          updateChat(canvasId, (chat) => ({ ...chat, messages }));
-        },
-        { canvasId: model.canvas.id, messages: generateMessages(2001) },
-      );
+      await setMessages(app, model.canvas.id, generateMessages(2001));
       await tapToolbarAction(app, 'AI');
       await captureState('opened');
       await app.getByLabel('Message').fill('A request that is long enough to wrap. '.repeat(3));

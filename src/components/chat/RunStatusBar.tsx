@@ -20,7 +20,7 @@ export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }
         role="status"
         variant="label"
         color="mutedText"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.text}
       >
         {agentRole} is {retryAt === undefined ? 'working' : 'waiting'}…

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DOWNLOAD_URL_SCHEMA } from '../../api/address';
@@ -58,6 +59,7 @@ export function DeviceModelsPanel({
     const { data: url, error } = DOWNLOAD_URL_SCHEMA.safeParse(downloadUrl);
     setUrlError(error?.issues[0]?.message);
     if (!url) return;
+    Keyboard.dismiss();
     onChangeDownloadUrl('');
     void addModelFromUrl(url);
   }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ModelListResult, ServerClient } from '../../api/serverClient';
 import { createTextMatcher } from '../../model/textSearch';
@@ -87,7 +87,6 @@ function ModelList({ client, selectedModel, onSelect }: ModelListProps) {
 }
 
 export function ModelPickerSheet({ onClose, ...props }: ModelListProps & { onClose(): void }) {
-  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Sheet title="Choose a model" heights={SHEET_HEIGHTS} onClose={onClose}>
       <ModelList {...props} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BASE_URL_SCHEMA, isSameOrigin } from '../../api/address';
@@ -48,6 +49,8 @@ export function useServerForm({ kind, draft, onChangeDraft }: ServerFormProps) {
     const hasSavedKey = getKeyStatus() === 'saved';
     const result = parseProviderDraft(kind, draft, { hasSavedKey, isModelRequired });
     setErrors(result.errors);
+    // The keyboard would cover the test result and the model list.
+    if (result.settings) Keyboard.dismiss();
     return result.settings;
   }
 

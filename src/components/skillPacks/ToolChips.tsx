@@ -67,7 +67,7 @@ export function ToolPicker({ tools, onChange }: ToolPickerProps) {
 const useStyles = createStyleHook((colors) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm - 2 },
   picker: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
