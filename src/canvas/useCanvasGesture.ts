@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import {
   Gesture,
   PointerType,
+  State,
   type GestureTouchEvent,
   type ManualGesture,
 } from 'react-native-gesture-handler';
@@ -18,6 +20,12 @@ import {
 
 export const CANVAS_GESTURE_TEST_ID = 'diagram-gesture';
 const STYLUS = PointerType.STYLUS;
+const CANCELLED = State.CANCELLED;
+/**
+ * On iOS, a manual recogniser stays active after the system cancels its touches. Android reports
+ * them from inside its own change of state, where a second change can crash.
+ */
+const MUST_END_AFTER_CANCEL = Platform.OS === 'ios';
 
 /** Feeds raw touches to the touch tracker on the UI thread, which moves `camera` without waiting for JavaScript. */
 export function useCanvasGesture(
@@ -77,8 +85,7 @@ export function useCanvasGesture(
       .onTouchesCancelled((event, manager) => {
         'worklet';
         trackTouches('cancel', event);
-        // On iOS, a manual recogniser stays active after the system cancels its touches.
-        manager.end();
+        if (MUST_END_AFTER_CANCEL && event.state !== CANCELLED) manager.end();
       });
   }, [camera, pannablePressId, handleEvent, trackerState, pressId]);
 }
