@@ -14,6 +14,8 @@ const MIN_GLYPH_NODE_SIZE = { width: 48, height: 22 };
 const ICON_GLYPH_FRACTION = 0.75;
 const PADDING = 5;
 const TAB_HEIGHT = 22;
+/** One line at the smallest font size. */
+const MIN_HEADER_HEIGHT = 12;
 const MIN_TAB_WIDTH = 60;
 const FOLD_SIZE = 12;
 const GROUPING_DASH = [5, 5];
@@ -60,8 +62,12 @@ function getLabelBoxes({ bounds, headerHeight }: NodeShape, hasGlyph: boolean): 
   if (!hasGlyph) return [insetBounds(bounds, 1, 2, 1, 2)];
   const side = GLYPH_AREA.width;
   if (headerHeight !== undefined) {
-    const header = { ...bounds, height: Math.max(headerHeight, TAB_HEIGHT) };
-    return [insetBounds(header, PADDING, side, 1, side), insetBounds(header, 3, side, 0, PADDING)];
+    const header = { ...bounds, height: Math.max(headerHeight, MIN_HEADER_HEIGHT) };
+    return [
+      insetBounds(header, PADDING, side, 1, side),
+      insetBounds(header, 1, side, 0, side),
+      insetBounds(header, 1, side, 0, PADDING),
+    ];
   }
   return [
     insetBounds(bounds, GLYPH_AREA.height, PADDING, 7, PADDING),

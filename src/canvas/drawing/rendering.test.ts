@@ -9,6 +9,7 @@ import type { Model } from '../../model/records';
 import { ELEMENT_TYPES } from '../../notation/elementTypes';
 import { LIGHT_COLORS } from '../../theme/colors';
 import type { Frame } from '../frame';
+import type { NodeShape } from '../scene/shapes';
 import type { DrawingKit } from './drawingKit';
 import { drawNode } from './drawNode';
 import { createFrameRecorder, type FrameRecorder } from './frameRecorder';
@@ -32,7 +33,7 @@ function renderFrame(recorder: FrameRecorder, frame: Frame): string {
   );
 }
 
-function measureLabel(label: string, fontSize?: number): Bounds | undefined {
+function measureLabel(label: string, overrides?: Partial<NodeShape>): Bounds | undefined {
   let labelBounds: Bounds | undefined;
   function drawMeasured(painter: Painter) {
     const layOutText: Painter['layOutText'] = (...parameters) => {
@@ -49,7 +50,7 @@ function measureLabel(label: string, fontSize?: number): Bounds | undefined {
         label,
         bounds: ARCHI_BOUNDS,
         stackingOrder: [],
-        style: { font: { size: fontSize } },
+        ...overrides,
       },
     );
   }
@@ -71,7 +72,13 @@ it.each(['CRM', 'Customer Relationship Management System', 'W'.repeat(120), 'wor
 
 it('breaks no word to make a name fit', () => {
   const twoLinesHeight = 34;
-  expect(measureLabel('Application Component', 14)?.height).toBeLessThanOrEqual(twoLinesHeight);
+  const bounds = measureLabel('Application Component', { style: { font: { size: 14 } } });
+  expect(bounds?.height).toBeLessThanOrEqual(twoLinesHeight);
+});
+
+it('keeps the name of a container above a child that starts 16 units below its top', () => {
+  const bounds = measureLabel('Billing', { headerHeight: 16 });
+  expect(bounds && bounds.y + bounds.height).toBeLessThanOrEqual(16);
 });
 
 it('shows the same pixels from cached tiles as from new ones, during and after a drag', () => {
