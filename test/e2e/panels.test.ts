@@ -2,7 +2,7 @@ import { expect } from 'expect';
 
 import { generateModel } from '../../dev/benchmarks/generatedModel';
 import { openInspector, openModel, tapToolbarAction } from '../../dev/browser/editorDriver';
-import { openFind, openViews, waitForPanel } from '../../dev/browser/panelDriver';
+import { openFind, openViewDetails, openViews, waitForPanel } from '../../dev/browser/panelDriver';
 import { createReviewModel } from '../../dev/reviewModel';
 import { testApp, waitUntil } from './support/appTest';
 
@@ -24,6 +24,22 @@ testApp(
     await waitUntil(async () => {
       expect((await app.readModel()).elements.get('Mainframe')?.name).toBe('Mainframe in Leeds');
     });
+  },
+);
+
+testApp(
+  'a phone shows the inspector again when the panel above it is swiped away',
+  { tier: 'pro', size: 'phone' },
+  async (app) => {
+    await openModel(app, createReviewModel());
+    await openViewDetails(app, 'Main view');
+    await openViews(app);
+    const start = await app.getCenterOf(app.getByText('Views and outline'));
+
+    await app.touch.dragBetween(start, { ...start, y: 840 });
+
+    await app.getByLabel('Description').waitFor();
+    await waitForPanel(app, 'Main view');
   },
 );
 

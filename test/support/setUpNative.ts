@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { TextDecoder } from 'node:util';
 import { View } from 'react-native';
 
@@ -18,5 +18,6 @@ globalThis.TextDecoder = TextDecoder;
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// The library's own cleanup first yields to the event loop, where a timer would fire outside act().
+// Registered before the library's own cleanup, which first yields to the event loop
+// and so lets a timer fire outside act().
 afterEach(cleanup);

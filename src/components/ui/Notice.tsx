@@ -30,15 +30,17 @@ export function Notice({ tone, title, detail, action, icon, isFloating, style }:
       <Card style={styles.card}>
         <View style={[styles.statusBar, { backgroundColor: colors[color] }]} />
         <Icon name={icon ?? toneIcon} color={color} />
-        <View style={styles.texts}>
-          <AppText variant="emphasis">{title}</AppText>
-          {!!detail && (
-            <AppText variant="caption" color="mutedText">
-              {detail}
-            </AppText>
-          )}
+        <View style={styles.body}>
+          <View style={styles.texts}>
+            <AppText variant="emphasis">{title}</AppText>
+            {!!detail && (
+              <AppText variant="caption" color="mutedText">
+                {detail}
+              </AppText>
+            )}
+          </View>
+          {action && <Button variant="link" label={action.label} onPress={action.onPress} />}
         </View>
-        {action && <Button variant="link" label={action.label} onPress={action.onPress} />}
       </Card>
     </View>
   );
@@ -48,5 +50,13 @@ const useStyles = createStyleHook(() => ({
   floating: { borderRadius: RADIUS.lg, boxShadow: FLOATING_SHADOW },
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.lg },
   statusBar: { width: 4, alignSelf: 'stretch' },
-  texts: { flex: 1, paddingVertical: SPACING.md },
+  // The action wraps under the texts where it would leave them less than their basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: SPACING.md },
 }));
