@@ -27,6 +27,17 @@ const CANCELLED = State.CANCELLED;
  */
 const MUST_END_AFTER_CANCEL = Platform.OS === 'ios';
 
+function toTouchInputs(phase: TouchInput['phase'], event: GestureTouchEvent): TouchInput[] {
+  'worklet';
+  const isStylus = event.pointerType === STYLUS;
+  const timeMs = Date.now();
+  return event.changedTouches.map(({ id, x, y }) => ({
+    phase,
+    pointer: { id, x, y, timeMs },
+    isStylus,
+  }));
+}
+
 /** Feeds raw touches to the touch tracker on the UI thread, which moves `camera` without waiting for JavaScript. */
 export function useCanvasGesture(
   camera: SharedValue<Viewport>,
@@ -53,10 +64,7 @@ export function useCanvasGesture(
     };
     const trackTouches = (phase: TouchInput['phase'], event: GestureTouchEvent) => {
       'worklet';
-      const isStylus = event.pointerType === STYLUS;
-      const timeMs = Date.now();
-      for (const { id, x, y } of event.changedTouches)
-        trackInput({ phase, pointer: { id, x, y, timeMs }, isStylus });
+      for (const input of toTouchInputs(phase, event)) trackInput(input);
     };
 
     return Gesture.Manual()
