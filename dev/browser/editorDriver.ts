@@ -2,7 +2,10 @@ import type { Locator } from 'playwright-core';
 
 import type { Model } from '../../src/model/records';
 import type { Point } from '../../src/geometry/bounds';
+import type { Automation } from '../AutomationBridge';
 import type { AppDriver } from './appDriver';
+
+declare const lintel: Automation;
 
 const RESTING_FRAME_COUNT = 4;
 
@@ -10,7 +13,15 @@ const RESTING_FRAME_COUNT = 4;
 const PHONE_VISIBLE_LABELS = ['Back', 'Undo', 'Redo', 'More', 'Voice'];
 
 /** Adds the model to the list, opens it by its card and waits for the editor. */
-export async function openModel(app: AppDriver, model: Model): Promise<void> {
+export async function openModel(
+  app: AppDriver,
+  model: Model,
+  { hasHint = false } = {},
+): Promise<void> {
+  if (!hasHint)
+    await app.page.evaluate(() =>
+      lintel.stores.settings.setState({ hasDismissedCanvasHint: true }),
+    );
   await app.addCanvas(model);
   await app.tapLabel(`Open ${model.canvas.name}`);
   await waitForEditor(app);
@@ -83,7 +94,7 @@ export async function waitForSheet(app: AppDriver, label: string | RegExp): Prom
   return sheet.locator(control).last();
 }
 
-/** A tap on a sheet that is still moving would scroll the page and miss. */
+/** Playwright would scroll the page to a sheet that has not yet entered the window, and then miss. */
 export async function tapInSheet(app: AppDriver, label: string | RegExp): Promise<void> {
   await (await waitForSheet(app, label)).tap();
 }

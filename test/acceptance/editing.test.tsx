@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { ElementType } from '../../src/notation/elementTypes';
@@ -212,4 +213,62 @@ it('says so when a saved canvas cannot be read', async () => {
   await pressLabel('Open Damaged');
 
   expect(await screen.findByText("This canvas can't be read")).toBeOnTheScreen();
+});
+
+it('refuses a reversal that would duplicate a relationship', async () => {
+  const app = await renderApp();
+  const model = buildModel({
+    elements: { A: 'Node', B: 'Node' },
+    relationships: [
+      ['A', 'flow', 'B'],
+      ['B', 'flow', 'A'],
+    ],
+  });
+  const editor = await app.openModel(
+    applyOrThrow(model, [{ type: 'deleteRecords', ids: ['B-flow-A-connection'] }]),
+  );
+  await createCanvasDriver(editor).tapConnection('A', 'B');
+
+  await pressLabel('Reverse');
+
+  expect(await screen.findByText('Already connected that way')).toBeOnTheScreen();
+  expect(editor.getState().model.relationships.get('A-flow-B')?.sourceId).toBe('A');
+});
+
+it('commits a half-typed name when the app goes to the background', async () => {
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  const app = await renderApp();
+  const editor = await app.openModel(buildModel({ elements: { A: 'Node' } }));
+  await createCanvasDriver(editor).doubleTapNode('A');
+  const input = await screen.findByLabelText('Edit name');
+  await act(async () => fireEvent.changeText(input, 'Gateway'));
+
+  await act(async () => {
+    for (const [, listener] of addEventListener.mock.calls) listener('background');
+  });
+
+  expect(editor.getState().model.elements.get('A')?.name).toBe('Gateway');
+});
+
+it('shows the first-canvas hint on a canvas that starts with elements', async () => {
+  const app = await renderApp();
+
+  await app.openModel(
+    buildModel({ elements: { A: 'Node', B: 'Node' }, relationships: [['A', 'flow', 'B']] }),
+  );
+
+  expect(await screen.findByText(/^Drag in an element/)).toBeOnTheScreen();
+});
+
+it("names the active view in a phone's header when there are several", async () => {
+  const app = await renderApp({ size: 'phone' });
+  const editor = await app.openModel(
+    applyOrThrow(buildModel(), [
+      { type: 'createView', id: 'hosting', fields: { name: 'Hosting' } },
+    ]),
+  );
+
+  await act(async () => editor.getState().setActiveView('hosting'));
+
+  expect(await screen.findByLabelText('Views')).toHaveTextContent(/Hosting/);
 });

@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { createEmptyModel } from '../../../src/model/defaults';
 import { buildStarterModel } from '../../../src/model/starterModel';
+import type { Automation } from '../../AutomationBridge';
+import type { AppDriver } from '../../browser/appDriver';
 import { createCanvasDriver } from '../../browser/canvasDriver';
 import {
   dragFromPalette,
@@ -12,18 +16,69 @@ import {
   typeInlineText,
   waitForSheet,
 } from '../../browser/editorDriver';
+import { importAndOpen } from '../../browser/exchangeDriver';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
+
+declare const lintel: Automation;
 
 const LONG_NAME =
   'Customer relationship management and marketing automation platform for the northern European retail division, second ed.';
 
+/** Opens a canvas whose load stays pending, or fails. */
+async function openUnavailableCanvas(app: AppDriver, isFailing: boolean): Promise<void> {
+  await app.page.evaluate((shouldReject) => {
+    lintel.stores.library.setState({
+      openCanvas() {
+        return new Promise<never>((_, reject) => shouldReject && reject(new Error('corrupt row')));
+      },
+    });
+  }, isFailing);
+  await app.tapLabel('Open Order to delivery');
+}
+
+/** A phone in landscape, and an iPad in split view. */
+const OTHER_WINDOW_SIZES = [
+  { width: 844, height: 390 },
+  { width: 507, height: 834 },
+  { width: 678, height: 1024 },
+];
+
 export default [
+  {
+    name: 'editor-opening',
+    async run(app, captureState) {
+      await app.addCanvas(createSampleModel());
+      await openUnavailableCanvas(app, true);
+      await app.waitForText("This canvas can't be read");
+      await captureState('unreadable');
+      await app.tapLabel('Back to canvases');
+      await app.page.getByText("This canvas can't be read").waitFor({ state: 'detached' });
+      await openUnavailableCanvas(app, false);
+      await app.waitForText('Opening canvas…');
+      await captureState('loading');
+    },
+  },
+  {
+    name: 'editor-views',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await importAndOpen(app, readFileSync('dev/fixtures/harbour.xml'));
+      await captureState('hint');
+      await app.tapLabel('Got it');
+      if (app.size !== 'phone') return;
+      for (const windowSize of OTHER_WINDOW_SIZES) {
+        await app.page.setViewportSize(windowSize);
+        await tapToolbarAction(app, 'Zoom to fit');
+        await captureState(`width-${windowSize.width}`);
+      }
+    },
+  },
   {
     name: 'editor-start',
     options: { tier: 'free' },
     async run(app, captureState) {
-      await openModel(app, createEmptyModel());
+      await openModel(app, createEmptyModel(), { hasHint: true });
       await captureState('first-hint');
       await openPaletteGroup(app, 'Technology');
       await captureState('palette');

@@ -7,7 +7,6 @@ import { useStores } from '../../context/appContext';
 import { useEditorState } from '../../context/editorContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSizeClass } from '../../hooks/useSizeClass';
-import { getViewConnections, getViewNodes } from '../../model/queries';
 import { describeRejection } from '../../model/rejection';
 import { formatCount } from '../../model/wording';
 import { SPACING } from '../../theme/tokens';
@@ -18,10 +17,11 @@ import { EditorFooter } from './EditorFooter';
 import { EmptyViewHint } from './EmptyViewHint';
 import { FloatingBar } from './FloatingBar';
 import { ModeBar } from './ModeBar';
+import { SelectionMenuDock } from './SelectionMenu';
 import { useClipboard } from './useClipboard';
+import { isActiveViewEmpty, useFloatingBars } from './useFloatingBars';
 import { SAVE_FAILURE } from './useSaveCanvas';
 import { useSaveStatus } from './useSaveStatus';
-import { useWorkspaceState } from './workspaceContext';
 
 function StatusNotice() {
   const { library } = useStores();
@@ -41,9 +41,8 @@ function StatusNotice() {
 }
 
 function PasteBar() {
-  const nodeCount = useStore(useStores().clipboard, (state) => state.content?.nodes.length);
+  const nodeCount = useStore(useStores().clipboard, (state) => state.content?.nodes.length ?? 0);
   const { pasteClipboard, clearClipboard } = useClipboard();
-  if (nodeCount === undefined) return null;
   return (
     <FloatingBar icon="clipboard-outline" text={`${formatCount(nodeCount, 'item')} copied`}>
       <Button variant="link" label="Paste" onPress={pasteClipboard} style={styles.link} />
@@ -57,21 +56,13 @@ function PasteBar() {
   );
 }
 
-/** Continues the empty view's lesson until the view has its first connector. */
-function ConnectHintBar() {
+/** The first-canvas hint of a view that has nodes. */
+function HintBar() {
   const { settings } = useStores();
-  const isDismissed = useStore(settings, (state) => state.hasDismissedCanvasHint);
-  const isDue = useEditorState(
-    ({ model, activeViewId, history }) =>
-      history.undoSteps.length > 0 &&
-      getViewNodes(model, activeViewId).length > 0 &&
-      getViewConnections(model, activeViewId).length === 0,
-  );
-  if (isDismissed || !isDue) return null;
   return (
     <FloatingBar
       icon="bulb-outline"
-      text="Tap an element, then its green “+” to connect it. Double-tap to rename."
+      text="Drag in an element. Tap its green “+” to connect it. Double-tap to rename."
     >
       <Button
         variant="link"
@@ -87,10 +78,8 @@ function ConnectHintBar() {
 export function CanvasOverlay({ insets, progress }: { insets: Insets; progress: ReactNode }) {
   const hasFooter = useSizeClass() !== 'phone';
   const isReadOnly = useEditorState((state) => state.isReadOnly);
-  const isViewEmpty = useEditorState(
-    ({ model, activeViewId }) => getViewNodes(model, activeViewId).length === 0,
-  );
-  const canEdit = !useWorkspaceState((state) => state.isEditingText) && !isReadOnly;
+  const isViewEmpty = useEditorState(isActiveViewEmpty);
+  const { hasHintBar, hasPasteBar } = useFloatingBars();
 
   return (
     <View style={[styles.overlay, insets]}>
@@ -103,10 +92,11 @@ export function CanvasOverlay({ insets, progress }: { insets: Insets; progress: 
       </View>
       <View style={styles.stack}>
         <ModeBar>
-          {canEdit && <ConnectHintBar />}
-          {canEdit && <PasteBar />}
+          {hasHintBar && <HintBar />}
+          {hasPasteBar && <PasteBar />}
           {hasFooter && <EditorFooter />}
         </ModeBar>
+        <SelectionMenuDock />
       </View>
     </View>
   );

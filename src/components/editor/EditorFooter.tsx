@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEditorState } from '../../context/editorContext';
 import { useAnchor } from '../../hooks/useAnchor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -13,6 +12,7 @@ import { Touchable } from '../ui/Touchable';
 import { useCanvasHandle } from './canvasHandleContext';
 import { Separator } from './Toolbar';
 import { useChecksSummary } from './useChecksSummary';
+import { ViewSwitcher } from './ViewSwitcher';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
 
 const ZOOM_LEVELS = [0.25, 0.5, 1, 2, 4];
@@ -48,7 +48,6 @@ function ZoomButton() {
 export function EditorFooter() {
   const { togglePanel } = useWorkspace().getInitialState();
   const canvasHandle = useCanvasHandle();
-  const viewName = useEditorState((state) => state.model.views.get(state.activeViewId)?.name);
   const checks = useChecksSummary();
   const [isCompact, setIsCompact] = useState(false);
 
@@ -58,18 +57,7 @@ export function EditorFooter() {
       onLayout={(event) => setIsCompact(event.nativeEvent.layout.width < MIN_FULL_WIDTH)}
     >
       <Card isFloating style={[styles.card, styles.viewCard]}>
-        <Touchable
-          aria-label="Views"
-          accessibilityHint={viewName}
-          onPress={() => togglePanel('views')}
-          style={[styles.button, styles.shrinking]}
-        >
-          <Icon name="layers-outline" />
-          <AppText variant="label" numberOfLines={1} style={styles.shrinking}>
-            {viewName}
-          </AppText>
-          <Icon name="chevron-up" size={16} />
-        </Touchable>
+        <ViewSwitcher chevron="chevron-up" />
       </Card>
       <Card isFloating style={styles.card}>
         <Touchable
@@ -103,7 +91,6 @@ const styles = StyleSheet.create({
   },
   card: { flexDirection: 'row', alignItems: 'center', padding: 2 },
   viewCard: { flexShrink: 1, maxWidth: 300 },
-  shrinking: { flexShrink: 1 },
   button: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

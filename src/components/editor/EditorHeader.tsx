@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import type { RefObject } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useEditorState } from '../../context/editorContext';
@@ -7,6 +8,7 @@ import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';
+import type { MenuItem } from '../../stores/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -15,7 +17,8 @@ import { Touchable } from '../ui/Touchable';
 import { PhoneToolbar, Toolbar } from './Toolbar';
 import { formatCanvasStatus } from './statusWording';
 import { useSaveStatus } from './useSaveStatus';
-import type { ToolbarActions } from './useToolbarActions';
+import { useToolbarActions } from './useToolbarActions';
+import { ViewSwitcher } from './ViewSwitcher';
 
 function CanvasTitle() {
   const styles = useStyles();
@@ -65,10 +68,20 @@ function CanvasTitle() {
   );
 }
 
-export function EditorHeader({ actions }: { actions: ToolbarActions }) {
+interface EditorHeaderProps {
+  captureRef: RefObject<View | null>;
+  getLayoutItems(): MenuItem[];
+}
+
+export function EditorHeader({ captureRef, getLayoutItems }: EditorHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isPhone = useSizeClass() === 'phone';
+  const { width, height } = useWindowDimensions();
+  const actions = useToolbarActions(captureRef, getLayoutItems);
+  // A phone has no footer to name the active view.
+  const hasViewSwitcher = useEditorState((state) => isPhone && state.model.views.size > 1);
+  const isLandscape = width > height;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
       <View style={[styles.row, isPhone && styles.phoneRow]}>
@@ -76,8 +89,18 @@ export function EditorHeader({ actions }: { actions: ToolbarActions }) {
         <View style={styles.titleArea}>
           <CanvasTitle />
         </View>
+        {hasViewSwitcher && isLandscape && (
+          <View style={styles.inlineSwitcher}>
+            <ViewSwitcher chevron="chevron-down" />
+          </View>
+        )}
         {isPhone ? <PhoneToolbar actions={actions} /> : <Toolbar actions={actions} />}
       </View>
+      {hasViewSwitcher && !isLandscape && (
+        <View style={styles.switcherRow}>
+          <ViewSwitcher chevron="chevron-down" />
+        </View>
+      )}
     </SafeAreaView>
   );
 }
@@ -96,6 +119,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.md,
   },
   phoneRow: { minHeight: 52, paddingHorizontal: SPACING.xs },
+  inlineSwitcher: { maxWidth: '45%' },
+  switcherRow: { paddingHorizontal: SPACING.xs, borderTopWidth: 1, borderTopColor: colors.border },
   titleArea: { flex: 1, flexDirection: 'row', paddingRight: SPACING.sm },
   title: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

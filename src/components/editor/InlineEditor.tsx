@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { useEditor } from '../../context/editorContext';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import {
   getItemText,
   getMaxTextLength,
@@ -66,6 +68,14 @@ export function InlineEditor({ itemId, field }: { itemId: string; field: TextFie
     const { draft, finishTextEdit } = workspace.getState();
     if (draft?.itemId === itemId && draft.field === field) finishTextEdit();
   }
+
+  // Android keeps the input focused after its back button has hidden the keyboard.
+  useHardwareBack(finishOwnEdit);
+
+  // The system can end a background process, and only committed text is saved.
+  useAppStateChange((status) => {
+    if (status === 'background') finishOwnEdit();
+  });
 
   const inputProps = {
     'aria-label': `Edit ${label.toLowerCase()}`,

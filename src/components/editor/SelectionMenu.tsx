@@ -1,9 +1,11 @@
+import { Portal, PortalHost } from '@gorhom/portal';
 import { StyleSheet } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
 import { useAnchor } from '../../hooks/useAnchor';
 import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { getOutermostNodes } from '../../model/editing/arrangement';
 import { planDeletion } from '../../model/editing/deletion';
 import { SPACING } from '../../theme/tokens';
@@ -16,6 +18,8 @@ import { useConnecting } from './useConnecting';
 import { useDeletion } from './useDeletion';
 import { useSelectionMenuItems } from './useSelectionMenuItems';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
+
+const DOCK_NAME = 'selectionMenuDock';
 
 function EditingButtons() {
   const execute = useExecute();
@@ -80,8 +84,7 @@ function EditingButtons() {
   );
 }
 
-/** The few buttons that float next to the selection. */
-export function SelectionMenu() {
+function SelectionCard() {
   const { openPanel } = useWorkspace().getInitialState();
   const isInspectorOpen = useWorkspaceState((state) => state.panels.at(-1) === 'inspector');
   const isReadOnly = useEditorState((state) => state.isReadOnly);
@@ -106,6 +109,20 @@ export function SelectionMenu() {
       )}
     </Card>
   );
+}
+
+/** Floats next to the selection. On a phone it would hide whole nodes there, so it is docked. */
+export function SelectionMenu() {
+  if (useSizeClass() !== 'phone') return <SelectionCard />;
+  return (
+    <Portal hostName={DOCK_NAME}>
+      <SelectionCard />
+    </Portal>
+  );
+}
+
+export function SelectionMenuDock() {
+  return <PortalHost name={DOCK_NAME} />;
 }
 
 const styles = StyleSheet.create({

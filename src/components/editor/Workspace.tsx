@@ -10,28 +10,26 @@ import { EditorHeader } from './EditorHeader';
 import { PanelHost } from './PanelHost';
 import { SheetHost } from './SheetHost';
 import { useRevealBesideChat } from './useRevealBesideChat';
-import { useToolbarActions } from './useToolbarActions';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
 
-/** The canvas fills the area under the header and everything else overlays it, so it never resizes. */
+/** The canvas fills the area under the header and everything else overlays it, so no panel resizes it. */
 export function Workspace() {
   const styles = useStyles();
   const captureRef = useRef<View>(null);
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
-  const actions = useToolbarActions(captureRef, autoLayout.getMenuItems);
   useRevealBesideChat();
 
   return (
     <View style={styles.screen}>
-      <EditorHeader actions={actions} />
+      <EditorHeader captureRef={captureRef} getLayoutItems={autoLayout.getMenuItems} />
       <View style={styles.body}>
         <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
           <EditorCanvas coveredInsets={layout.coveredInsets} />
         </View>
         <CanvasOverlay insets={layout.overlayInsets} progress={autoLayout.progress} />
         <PanelHost layout={layout} />
-        <Palette mode={layout.paletteMode} bottomInset={layout.overlayInsets.bottom} />
+        <Palette layout={layout} />
       </View>
       <SheetHost />
     </View>

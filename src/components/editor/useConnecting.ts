@@ -5,6 +5,7 @@ import {
   buildConnectCommands,
   getConceptEnds,
   getRelationshipOptions,
+  isDuplicateRelationship,
   reverseEnds,
 } from '../../model/editing/connecting';
 import { getNestingOffer } from '../../model/editing/nesting';
@@ -36,15 +37,26 @@ export function useConnecting() {
     });
   }
 
-  /** Keeps the relationship's type where it is valid for `ends`, and otherwise asks for another. */
+  /** `changed` is the relationship as `command` would leave it. */
+  function executeUnlessDuplicate(changed: Relationship, command: Command): void {
+    if (!isDuplicateRelationship(editor.getState().model, changed))
+      return void executeAll([command]);
+    showToast({
+      tone: 'info',
+      title: 'Already connected that way',
+      detail: 'The model has that relationship. To keep both, give this one its own label first.',
+    });
+  }
+
+  /** Keeps the type of `changed` where it is valid for its new ends, and otherwise asks for another. */
   function changeEnds(
-    relationship: Relationship,
-    ends: RelationshipEnds,
+    changed: Relationship,
     buildCommand: (type: RelationshipType) => Command,
   ): void {
-    const options = getRelationshipOptions(editor.getState().model, ends);
-    const applyType = (type: RelationshipType) => void executeAll([buildCommand(type)]);
-    if (options.types.includes(relationship.type)) return applyType(relationship.type);
+    const options = getRelationshipOptions(editor.getState().model, changed);
+    const applyType = (type: RelationshipType) =>
+      executeUnlessDuplicate({ ...changed, type }, buildCommand(type));
+    if (options.types.includes(changed.type)) return applyType(changed.type);
     openSheet({
       kind: 'relationship',
       title: 'Choose a type that fits',
@@ -84,12 +96,16 @@ export function useConnecting() {
     changeRelationshipType(relationship: Relationship): void {
       pickRelationship(editor.getState().model, relationship, (relationshipType, isReversed) => {
         const type = isReversed ? 'reverseRelationship' : 'updateRelationship';
-        executeAll([{ type, id: relationship.id, relationshipType }]);
+        const changed = isReversed ? reverseEnds(relationship) : relationship;
+        executeUnlessDuplicate(
+          { ...changed, type: relationshipType },
+          { type, id: relationship.id, relationshipType },
+        );
       });
     },
 
     reverseRelationship(relationship: Relationship): void {
-      changeEnds(relationship, reverseEnds(relationship), (relationshipType) => ({
+      changeEnds(reverseEnds(relationship), (relationshipType) => ({
         type: 'reverseRelationship',
         id: relationship.id,
         relationshipType,
@@ -105,14 +121,10 @@ export function useConnecting() {
       const elementId = model.nodes.get(nodeId)?.elementId;
       if (!relationship || elementId === undefined || relationship[`${end}Id`] === elementId)
         return void executeAll([command]);
-      changeEnds(
-        relationship,
-        { ...relationship, [`${end}Id`]: elementId },
-        (relationshipType) => ({
-          ...command,
-          relationshipType,
-        }),
-      );
+      changeEnds({ ...relationship, [`${end}Id`]: elementId }, (relationshipType) => ({
+        ...command,
+        relationshipType,
+      }));
     },
 
     /** `onDone` is called after the answer, or at once when no relationship fits. */

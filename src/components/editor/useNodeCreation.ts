@@ -14,7 +14,6 @@ import { useCanvasHandle } from './canvasHandleContext';
 import { useConnecting } from './useConnecting';
 import { useExecuteAll } from './useExecuteAll';
 import { useWorkspace } from './workspaceContext';
-import { FOOTER_HEIGHT } from './workspaceLayout';
 
 /** Creates a node and opens the inline editor on it. */
 export function useNodeCreation() {
@@ -47,10 +46,7 @@ export function useNodeCreation() {
     /** Does nothing when `windowPoint` is over a panel. */
     createAtWindowPoint(type: NodeType, windowPoint: Point): void {
       const canvas = canvasHandle.current;
-      // The footer's strip counts as covered but looks like canvas, so a drop there lands above it.
-      const center =
-        canvas?.toCanvasPoint(windowPoint) ??
-        canvas?.toCanvasPoint({ ...windowPoint, y: windowPoint.y - FOOTER_HEIGHT });
+      const center = canvas?.toCanvasPoint(windowPoint);
       if (center) createNode(type, center, canvas?.findContainerAt(center));
     },
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEditorState } from '../../context/editorContext';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSizeClass } from '../../hooks/useSizeClass';
+import { useFloatingBars } from './useFloatingBars';
 import { useWorkspaceState } from './workspaceContext';
 import { getWorkspaceLayout, type WorkspaceLayout } from './workspaceLayout';
 
@@ -14,7 +15,8 @@ export function useWorkspaceLayout(): WorkspaceLayout {
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const panel = useWorkspaceState((state) => state.panels.at(-1));
-  const isEditingText = useWorkspaceState((state) => state.isEditingText);
+  const { hasHintBar, hasPasteBar } = useFloatingBars();
+  const barCount = [hasHintBar, hasPasteBar].filter(Boolean).length;
   const isPicking = useWorkspaceState(
     ({ sheet }) => sheet?.kind === 'relationship' && sheet.reversed?.presentation === 'button',
   );
@@ -28,9 +30,9 @@ export function useWorkspaceLayout(): WorkspaceLayout {
         keyboardHeight,
         panel,
         isReadOnly,
-        isEditingText,
+        barCount,
         isPicking,
       }),
-    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, isEditingText, isPicking],
+    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, barCount, isPicking],
   );
 }

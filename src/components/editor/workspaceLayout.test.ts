@@ -1,4 +1,4 @@
-import { getWorkspaceLayout } from './workspaceLayout';
+import { getDropPoint, getWorkspaceLayout } from './workspaceLayout';
 
 const WIDE = {
   sizeClass: 'wide',
@@ -7,7 +7,7 @@ const WIDE = {
   keyboardHeight: 0,
   panel: undefined,
   isReadOnly: false,
-  isEditingText: false,
+  barCount: 0,
   isPicking: false,
 } as const;
 const PHONE = { ...WIDE, sizeClass: 'phone', windowSize: { width: 390, height: 844 } } as const;
@@ -33,21 +33,22 @@ it('hides the palette of a read-only canvas', () => {
   expect(getWorkspaceLayout({ ...WIDE, isReadOnly: true }).paletteMode).toBe('hidden');
 });
 
-it("shows a phone's panel as a sheet over the lower half", () => {
+it("shows a phone's inspector as a sheet over the lower half", () => {
   expect(getWorkspaceLayout({ ...PHONE, panel: 'inspector' })).toMatchObject({
     dockedPanelWidth: 0,
-    coveredInsets: { right: 0, bottom: 422 },
+    coveredInsets: { right: 0, bottom: 494 },
   });
 });
 
-it("leaves the canvas its whole area behind a phone's chat", () => {
-  expect(getWorkspaceLayout({ ...PHONE, panel: 'chat' }).coveredInsets.bottom).toBe(164);
-});
+it.each(['chat', 'find', 'views', 'checks'] as const)(
+  "leaves the canvas its whole area behind a phone's %s sheet",
+  (panel) => {
+    expect(getWorkspaceLayout({ ...PHONE, panel }).coveredInsets.bottom).toBe(236);
+  },
+);
 
 it('keeps the edited node above the keyboard and the name suggestions', () => {
-  expect(
-    getWorkspaceLayout({ ...PHONE, keyboardHeight: 336, isEditingText: true }).coveredInsets.bottom,
-  ).toBe(408);
+  expect(getWorkspaceLayout({ ...PHONE, keyboardHeight: 336 }).coveredInsets.bottom).toBe(408);
 });
 
 it('keeps the rail of a phone in landscape clear of the notch', () => {
@@ -58,4 +59,28 @@ it('keeps the rail of a phone in landscape clear of the notch', () => {
   });
 
   expect(layout).toMatchObject({ paletteMode: 'rail', coveredInsets: { left: 111, right: 47 } });
+});
+
+it('keeps the diagram above the hint and paste bars', () => {
+  expect(getWorkspaceLayout({ ...WIDE, barCount: 2 }).coveredInsets.bottom).toBe(212);
+});
+
+it('keeps the diagram below the read-only notice', () => {
+  expect(getWorkspaceLayout({ ...WIDE, isReadOnly: true }).coveredInsets.top).toBe(72);
+});
+
+describe('getDropPoint', () => {
+  const layout = getWorkspaceLayout(PHONE);
+
+  it('keeps a point on the open canvas', () => {
+    expect(getDropPoint(layout, 844, { x: 100, y: 300 })).toEqual({ x: 100, y: 300 });
+  });
+
+  it('moves a point in the bottom strip above it', () => {
+    expect(getDropPoint(layout, 844, { x: 100, y: 670 })).toEqual({ x: 100, y: 578 });
+  });
+
+  it('cancels a drag that returns to the tray', () => {
+    expect(getDropPoint(layout, 844, { x: 100, y: 700 })).toBeUndefined();
+  });
 });

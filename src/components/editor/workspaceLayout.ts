@@ -1,13 +1,16 @@
 import type { Insets } from '../../canvas/canvasContract';
-import type { Size } from '../../geometry/bounds';
+import type { Point, Size } from '../../geometry/bounds';
 import type { SizeClass } from '../../hooks/useSizeClass';
+import { ELEMENT_SIZE } from '../../model/defaults';
 import type { PanelName } from '../../stores/workspaceStore';
 
 export const PALETTE_WIDTH = 252;
 export const RAIL_WIDTH = 64;
 export const TRAY_HEIGHT = 144;
-/** The strip at the bottom of the canvas in which the footer and the mode bars float. */
-export const FOOTER_HEIGHT = 72;
+/** A strip along the canvas's edge in which the footer, a phone's selection menu or a notice floats. */
+const STRIP_HEIGHT = 72;
+/** What each bar above the bottom strip adds to it. */
+const BAR_HEIGHT = 60;
 
 const PANEL_WIDTHS: Record<PanelName, number> = {
   inspector: 280,
@@ -34,8 +37,7 @@ interface LayoutInput {
   keyboardHeight: number;
   panel: PanelName | undefined;
   isReadOnly: boolean;
-  /** A phone has no footer, but reserves its strip for name suggestions while text is edited. */
-  isEditingText: boolean;
+  barCount: number;
   /** Whether the relationship picker is open for two items that should stay in sight. */
   isPicking: boolean;
 }
@@ -46,13 +48,13 @@ export interface WorkspaceLayout {
   dockedPanelWidth: number;
   /** The margins around the area in which hints and the footer float. */
   overlayInsets: Insets;
-  /** `overlayInsets` with the footer's strip and the relationship picker. */
+  /** `overlayInsets` with the strips, the bars and the relationship picker. */
   coveredInsets: Insets;
 }
 
-/** These panels are for typing, and a half-height sheet would leave them no room above the keyboard. */
+/** These panels have an input above or below a long list, for which half the window is too little. */
 export function isFullHeightPanel(panel: PanelName): boolean {
-  return panel === 'chat' || panel === 'find';
+  return panel === 'chat' || panel === 'find' || panel === 'views';
 }
 
 function getPaletteMode({ sizeClass, windowSize, panel, isReadOnly }: LayoutInput): PaletteMode {
@@ -62,18 +64,16 @@ function getPaletteMode({ sizeClass, windowSize, panel, isReadOnly }: LayoutInpu
 }
 
 export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
-  const { sizeClass, windowSize, safeArea, keyboardHeight, panel, isEditingText } = input;
+  const { sizeClass, windowSize, safeArea, keyboardHeight, panel, barCount } = input;
   const isPhone = sizeClass === 'phone';
   const paletteMode = getPaletteMode(input);
   const paletteWidth = { panel: PALETTE_WIDTH, rail: RAIL_WIDTH, tray: 0, hidden: 0 }[paletteMode];
   // A phone in landscape is too low for a sheet beside the diagram, but wide enough to dock a panel.
   const hasSheetPanels = isPhone && windowSize.height > windowSize.width;
   const dockedPanelWidth = panel && !hasSheetPanels ? PANEL_WIDTHS[panel] : 0;
-  // Nothing is visible above a full-height sheet, so the camera keeps the area that it returns to.
+  // The other sheets close when they lead to a record, so the camera keeps the area that it returns to.
   const sheetHeight =
-    panel && hasSheetPanels && !isFullHeightPanel(panel)
-      ? windowSize.height * SHEET_HEIGHT_FRACTION
-      : 0;
+    hasSheetPanels && panel === 'inspector' ? windowSize.height * SHEET_HEIGHT_FRACTION : 0;
   const trayHeight = paletteMode === 'tray' ? TRAY_HEIGHT : 0;
 
   const overlayInsets = {
@@ -82,7 +82,7 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
     right: safeArea.right + dockedPanelWidth,
     bottom: Math.max(safeArea.bottom + trayHeight, sheetHeight, keyboardHeight),
   };
-  const footerHeight = !isPhone || isEditingText ? FOOTER_HEIGHT : 0;
+  const floatingHeight = STRIP_HEIGHT + barCount * BAR_HEIGHT;
   const pickerHeight =
     input.isPicking && windowSize.height > MIN_HEIGHT_BESIDE_PICKER ? PICKER_HEIGHT : 0;
   return {
@@ -91,7 +91,22 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
     overlayInsets,
     coveredInsets: {
       ...overlayInsets,
-      bottom: Math.max(overlayInsets.bottom + footerHeight, pickerHeight),
+      top: input.isReadOnly ? STRIP_HEIGHT : 0,
+      bottom: Math.max(overlayInsets.bottom + floatingHeight, pickerHeight),
     },
   };
+}
+
+/**
+ * The window point at which a tile released at `point` lands. The bottom strip looks like canvas, so
+ * a drop there lands just above it. Undefined over the tray, a sheet or the keyboard.
+ */
+export function getDropPoint(
+  { overlayInsets, coveredInsets }: WorkspaceLayout,
+  windowHeight: number,
+  point: Point,
+): Point | undefined {
+  if (point.y > windowHeight - overlayInsets.bottom) return undefined;
+  const maxY = windowHeight - coveredInsets.bottom - ELEMENT_SIZE.height / 2;
+  return { x: point.x, y: Math.min(point.y, maxY) };
 }

@@ -21,7 +21,7 @@ export function DraggableTile({ type, hasFullLabel, scrollAxis }: DraggableTileP
   const hasDragged = useSharedValue(false);
 
   const gesture = useMemo(() => {
-    const addDragHandlers = (pan: PanGesture) =>
+    const addDragHandlers = (pan: PanGesture, isHold: boolean) =>
       pan
         .maxPointers(1)
         .onBegin(() => {
@@ -38,18 +38,22 @@ export function DraggableTile({ type, hasFullLabel, scrollAxis }: DraggableTileP
           'worklet';
           position.set({ x: absoluteX, y: absoluteY });
         })
-        .onEnd(({ absoluteX, absoluteY }, isSuccessful) => {
+        .onEnd(({ absoluteX, absoluteY, translationX, translationY }, isSuccessful) => {
           'worklet';
-          scheduleOnRN(endDrag, type, isSuccessful ? { x: absoluteX, y: absoluteY } : undefined);
+          // The hold has cancelled the tile's press, so a slow tap ends here.
+          const isSlowTap = isHold && Math.hypot(translationX, translationY) < ACTIVATION_DISTANCE;
+          if (!isSuccessful) scheduleOnRN(endDrag, type, undefined);
+          else if (isSlowTap) scheduleOnRN(tapTile, type);
+          else scheduleOnRN(endDrag, type, { x: absoluteX, y: absoluteY });
         });
     const range: [number, number] = [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE];
     const crossPan =
       scrollAxis === 'y' ? Gesture.Pan().activeOffsetX(range) : Gesture.Pan().activeOffsetY(range);
     return Gesture.Race(
-      addDragHandlers(crossPan).withTestId(`palette-${type}`),
-      addDragHandlers(Gesture.Pan().activateAfterLongPress(HOLD_DURATION_MS)),
+      addDragHandlers(crossPan, false).withTestId(`palette-${type}`),
+      addDragHandlers(Gesture.Pan().activateAfterLongPress(HOLD_DURATION_MS), true),
     );
-  }, [type, scrollAxis, position, hasDragged, startDrag, endDrag]);
+  }, [type, scrollAxis, position, hasDragged, startDrag, endDrag, tapTile]);
 
   return (
     <GestureDetector gesture={gesture} touchAction={`pan-${scrollAxis}`}>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,10 +12,11 @@ import { createStyleHook } from '../../theme/theme';
 import { FLOATING_SHADOW } from '../../theme/tokens';
 import { useNodeCreation } from '../editor/useNodeCreation';
 import {
+  getDropPoint,
   PALETTE_WIDTH,
   RAIL_WIDTH,
   TRAY_HEIGHT,
-  type PaletteMode,
+  type WorkspaceLayout,
 } from '../editor/workspaceLayout';
 import { Backdrop } from '../ui/Backdrop';
 import { DragPreview } from './DragPreview';
@@ -25,13 +26,10 @@ import { PaletteRail } from './PaletteRail';
 import { PaletteTray } from './PaletteTray';
 import { usePaletteGroups } from './usePaletteGroups';
 
-interface PaletteProps {
-  mode: PaletteMode;
-  /** The height that the keyboard or the home indicator covers. */
-  bottomInset: number;
-}
-
-export function Palette({ mode, bottomInset }: PaletteProps) {
+/** Memoized, because the workspace renders on each progress report of a layout. */
+export const Palette = memo(function Palette({ layout }: { layout: WorkspaceLayout }) {
+  const { paletteMode: mode, overlayInsets } = layout;
+  const windowHeight = useWindowDimensions().height;
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const { haptics } = useServices();
@@ -57,12 +55,14 @@ export function Palette({ mode, bottomInset }: PaletteProps) {
       haptics.playFeedback('grab');
       setDraggedType(type);
     },
-    endDrag(type, dropPoint) {
+    endDrag(type, releasePoint) {
       setDraggedType(undefined);
       closeFlyout();
+      const dropPoint = releasePoint && getDropPoint(layout, windowHeight, releasePoint);
       if (dropPoint) createAtWindowPoint(type, dropPoint);
     },
     tapTile(type) {
+      setDraggedType(undefined);
       closeFlyout();
       createInFreeSpace(type);
     },
@@ -70,7 +70,11 @@ export function Palette({ mode, bottomInset }: PaletteProps) {
 
   const getSideStyle = (width: number) => [
     styles.side,
-    { width: safeArea.left + width, paddingLeft: safeArea.left, paddingBottom: bottomInset },
+    {
+      width: safeArea.left + width,
+      paddingLeft: safeArea.left,
+      paddingBottom: overlayInsets.bottom,
+    },
   ];
 
   return (
@@ -109,7 +113,7 @@ export function Palette({ mode, bottomInset }: PaletteProps) {
       {draggedType && <DragPreview type={draggedType} position={position} />}
     </PaletteDragContext>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   side: {

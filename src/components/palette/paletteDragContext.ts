@@ -8,8 +8,8 @@ export interface PaletteDrag {
   /** The finger, in window coordinates. */
   position: SharedValue<Point>;
   startDrag(type: NodeType): void;
-  /** `dropPoint` is undefined when the system cancelled the drag. */
-  endDrag(type: NodeType, dropPoint: Point | undefined): void;
+  /** `releasePoint` is undefined when the system cancelled the drag. */
+  endDrag(type: NodeType, releasePoint: Point | undefined): void;
   tapTile(type: NodeType): void;
 }
 

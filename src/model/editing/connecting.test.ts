@@ -1,8 +1,12 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { getFirstView } from '../queries';
-import type { Model } from '../records';
-import { buildConnectCommands, getRelationshipOptions } from './connecting';
+import type { Model, Relationship } from '../records';
+import {
+  buildConnectCommands,
+  getRelationshipOptions,
+  isDuplicateRelationship,
+} from './connecting';
 
 const model = buildModel({
   elements: { A: 'ApplicationComponent', B: 'ApplicationComponent' },
@@ -90,5 +94,27 @@ describe('getRelationshipOptions', () => {
     });
 
     expect([...types, ...reverseOnlyTypes]).not.toContain('flow');
+  });
+});
+
+describe('isDuplicateRelationship', () => {
+  const flow: Relationship = {
+    id: 'other',
+    type: 'flow',
+    sourceId: 'A',
+    targetId: 'B',
+    name: '',
+    description: '',
+    properties: [],
+  };
+
+  it.each([
+    ['the same ends, type and name', {}, true],
+    ['another name', { name: 'orders' }, false],
+    ['another type', { type: 'serving' }, false],
+    ['the other direction', { sourceId: 'B', targetId: 'A' }, false],
+    ['the same id', { id: 'A-flow-B' }, false],
+  ] as const)('compares a relationship with %s', (_, fields, expected) => {
+    expect(isDuplicateRelationship(model, { ...flow, ...fields })).toBe(expected);
   });
 });

@@ -76,6 +76,13 @@ export function findRelationships(
   );
 }
 
+/** True when another relationship has the ends, the type and the name of `changed`. */
+export function isDuplicateRelationship(model: Model, changed: Relationship): boolean {
+  return findRelationships(model, changed).some(
+    ({ id, type, name }) => id !== changed.id && type === changed.type && name === changed.name,
+  );
+}
+
 /**
  * Joins two view items, with a plain line when `type` is undefined. An existing relationship of
  * that type is drawn instead of duplicated. When it is already drawn between the two items, there
