@@ -7,6 +7,7 @@ import { preserveDrawingBuffers } from './preview/preserveDrawingBuffers';
 import { preventCanvasCulling } from './preview/preventCanvasCulling';
 import { preventClippedScrolling } from './preview/preventClippedScrolling';
 import { suppressEmulatedClicks } from './preview/suppressEmulatedClicks';
+import { suppressFlings } from './preview/suppressFlings';
 
 /** Native modules fail at import in a browser, so each platform loads only its own services. */
 async function loadPlatformServices(): Promise<Services> {
@@ -15,6 +16,7 @@ async function loadPlatformServices(): Promise<Services> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
   suppressEmulatedClicks();
+  suppressFlings();
   preserveDrawingBuffers();
   preventCanvasCulling();
   preventClippedScrolling();
