@@ -42,6 +42,7 @@ export function SkillPackListPage({ onOpen, onCreate }: SkillPackListPageProps) 
     });
     if (!file) return;
     const result = await readSkillPackFile(file);
+    file.deleteCopy?.();
     if (result.isOk) onCreate(result.content, 'imported');
     else setRefusal({ title: `“${file.name}” isn't a valid skill pack`, detail: result.reason });
   });
