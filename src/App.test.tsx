@@ -76,7 +76,7 @@ describe('the canvas list', () => {
   it('shows only the canvases that match the search', async () => {
     await renderWithCanvases(['Landscape', 'Hosting']);
 
-    fireEvent.changeText(screen.getByLabelText('Search'), 'host');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Search'), 'host'));
 
     expect(screen.getAllByLabelText(/^Open /).map((card) => card.props.accessibilityLabel)).toEqual(
       ['Open Hosting'],
