@@ -1,6 +1,7 @@
 import RBush, { type BBox } from 'rbush';
 
 import { containsBounds, expandBounds, type Bounds, type Point } from '../geometry/bounds';
+import { toIndexBox } from '../geometry/indexBox';
 import { snapPoint, type GridSettings } from '../geometry/snapping';
 import { listRingOffsets } from './ringSearch';
 
@@ -20,10 +21,6 @@ function getSearchStep({ width, height }: Bounds, stepsPerPitch: number): Point 
   return { x: (width + PITCH_GAP) / stepsPerPitch, y: (height + PITCH_GAP) / stepsPerPitch };
 }
 
-function toBox({ x, y, width, height }: Bounds): BBox {
-  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
-}
-
 /** The parts of a view that nodes do not occupy. */
 export class FreeSpace {
   private readonly occupied = new RBush<BBox>();
@@ -32,11 +29,11 @@ export class FreeSpace {
     occupiedBounds: readonly Bounds[],
     private readonly grid: GridSettings,
   ) {
-    this.occupied.load(occupiedBounds.map(toBox));
+    this.occupied.load(occupiedBounds.map(toIndexBox));
   }
 
   occupy(bounds: Bounds): void {
-    this.occupied.insert(toBox(bounds));
+    this.occupied.insert(toIndexBox(bounds));
   }
 
   /** The snapped top-left corner nearest to that of `preferred` at which it touches no node. */
@@ -72,7 +69,7 @@ export class FreeSpace {
         this.grid,
       );
       const bounds = { x, y, width: preferred.width, height: preferred.height };
-      if (isAllowed(bounds) && !this.occupied.collides(toBox(expandBounds(bounds, CLEARANCE))))
+      if (isAllowed(bounds) && !this.occupied.collides(toIndexBox(expandBounds(bounds, CLEARANCE))))
         return { x, y };
     }
     return undefined;

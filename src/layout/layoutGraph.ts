@@ -9,6 +9,8 @@ import { getBandIndex } from './bands';
 export interface LayoutNode extends Bounds {
   id: string;
   name: string;
+  /** True when the name is in a tab at the left, and false when it is centred. */
+  hasNameTab: boolean;
   /** The index of the element type in palette order. Groups and notes come last. */
   typeIndex: number;
   bandIndex: number | undefined;
@@ -45,6 +47,7 @@ function createLayoutNode(model: Model, node: ViewNode): LayoutNode {
     width: node.width,
     height: node.height,
     name: element ? getElementDisplayName(element) : node.label,
+    hasNameTab: !element || element.type === 'Grouping',
     typeIndex: element ? ELEMENT_TYPES.indexOf(element.type) : ELEMENT_TYPES.length,
     bandIndex: element && getBandIndex(element.type),
     parent: undefined,
@@ -54,10 +57,10 @@ function createLayoutNode(model: Model, node: ViewNode): LayoutNode {
 }
 
 /** `node`, then its parent, and so on up to the top level. */
-export function listLineage(node: LayoutNode): LayoutNode[] {
-  const lineage = [node];
-  for (let ancestor = node.parent; ancestor; ancestor = ancestor.parent) lineage.push(ancestor);
-  return lineage;
+export function listAncestry(node: LayoutNode): LayoutNode[] {
+  const ancestry = [node];
+  for (let ancestor = node.parent; ancestor; ancestor = ancestor.parent) ancestry.push(ancestor);
+  return ancestry;
 }
 
 /** `roots` and their descendants, each parent before its children. */

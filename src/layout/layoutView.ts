@@ -73,12 +73,17 @@ function hasMoved(model: Model, node: LayoutNode): boolean {
   return node.x !== x || node.y !== y || node.width !== width || node.height !== height;
 }
 
+function* routeAffectedConnections(model: Model, graph: LayoutGraph, nodes: readonly LayoutNode[]) {
+  return yield* routeConnections(graph, yield* findAffectedConnections(model, graph, nodes));
+}
+
 function* layOutView(
   model: Model,
   viewId: string,
   { algorithm, nodeIds }: LayoutOptions,
 ): LayoutTask<Command> {
   const graph = readLayoutGraph(model, viewId);
+  yield 0;
   const selection =
     nodeIds && new Set(listSubtrees(nodeIds.flatMap((id) => graph.nodesById.get(id) ?? [])));
   const arrangement = ARRANGEMENTS[algorithm];
@@ -90,10 +95,9 @@ function* layOutView(
   }
 
   const movedNodes = [...graph.nodesById.values()].filter((node) => hasMoved(model, node));
-  const affectedConnections = selection
-    ? findAffectedConnections(model, graph, [...new Set([...selection, ...movedNodes])])
-    : graph.connections;
-  const routing = routeConnections(graph, affectedConnections);
+  const routing = selection
+    ? routeAffectedConnections(model, graph, [...new Set([...selection, ...movedNodes])])
+    : routeConnections(graph, graph.connections);
   const connections = yield* runSubtask(routing, arrangement ? ARRANGEMENT_SHARE : 0, 1);
   const nodes = movedNodes.map((node) => ({ id: node.id, ...pickBounds(node) }));
   return { type: 'setGeometry', nodes, connections };

@@ -71,10 +71,13 @@ function findCenterByRelationship(
     if (!related) continue;
 
     const { x, y } = getCenter(related);
-    const bandDifference = (bandIndex ?? NaN) - (related.bandIndex ?? NaN);
+    const bandDifference =
+      bandIndex === undefined || related.bandIndex === undefined
+        ? 0
+        : bandIndex - related.bandIndex;
     const { direction } = DIRECTION_PREFERENCES[type];
     const sign = isSource ? -1 : 1;
-    if (!bandDifference && direction === 'right')
+    if (bandDifference === 0 && direction === 'right')
       return { x: x + sign * ((related.width + size.width) / 2 + PITCH_GAP), y };
     const verticalSign = Math.sign(bandDifference) || (direction === 'up' ? -sign : sign);
     return { x, y: y + verticalSign * ((related.height + size.height) / 2 + PITCH_GAP) };

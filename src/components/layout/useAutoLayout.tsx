@@ -70,8 +70,19 @@ export function useAutoLayout(): AutoLayout {
       requestReveal(options.nodeIds ?? listViewItems(model, viewId).map(({ id }) => id));
   }
 
+  function startLayout(options: LayoutOptions): void {
+    runLayout(options).catch(() => {
+      setStatus(undefined);
+      showToast({
+        tone: 'error',
+        title: "Couldn't lay out this view",
+        detail: 'Nothing has changed. Try a smaller selection or another layout.',
+      });
+    });
+  }
+
   return {
-    getMenuItems: () => buildLayoutMenuItems(editor.getState(), runLayout),
+    getMenuItems: () => buildLayoutMenuItems(editor.getState(), startLayout),
     progress: status ? <LayoutProgressCard {...status} onCancel={cancelLayout} /> : null,
   };
 }

@@ -1,5 +1,6 @@
 import type { Point } from '../../geometry/bounds';
 import type { LayoutTask } from '../layoutTask';
+import { clampToBand } from './bandRows';
 import type { CellPlacement, Move } from './cellPlacement';
 import type { CellTable } from './cellTable';
 import { isLineIdeal } from './placementCost';
@@ -9,10 +10,11 @@ import type { Link, Vertex } from './siblingGraph';
 const MAX_SWEEP_COUNT = 22;
 const SWEEPS_PER_VERTEX = 4;
 /** A vertex whose lines are all ideal rarely gains from a move, so most sweeps skip it. */
-const SETTLED_SWEEP_INTERVAL = 3;
+const FULL_SWEEP_INTERVAL = 3;
 const SWEEPS_PER_REFRESH = 4;
+const VERTICES_PER_YIELD = 50;
 /** Each move of a hub costs time in proportion to its lines. */
-const MAX_POLISHED_LINE_COUNT = 6;
+const MAX_REFINED_LINE_COUNT = 6;
 const START_TEMPERATURE = 0.4;
 /** How often a move starts from the vertex's own cell, or only aligns it with a neighbour. */
 const LOCAL_MOVE_SHARE = 0.25;
@@ -33,7 +35,7 @@ const OFFSETS: readonly Point[] = [
 ];
 
 /** The position of `vertex` at which both ends of `link` would be in the same cell. */
-function getMeetingPosition(vertex: Vertex, link: Link): Point {
+function getCoincidentPosition(vertex: Vertex, link: Link): Point {
   const sign = link.source === vertex ? 1 : -1;
   const neighbor = link.source === vertex ? link.target : link.source;
   return {
@@ -50,7 +52,7 @@ function proposePosition(vertex: Vertex, random: Random): Point {
   const choice = random() - LOCAL_MOVE_SHARE;
   if (choice < 0) return { x: vertex.x + offset.x, y: vertex.y + offset.y };
 
-  const { x, y } = getMeetingPosition(vertex, link);
+  const { x, y } = getCoincidentPosition(vertex, link);
   if (choice < ALIGNING_MOVE_SHARE / 2) return { x, y: vertex.y };
   if (choice < ALIGNING_MOVE_SHARE) return { x: vertex.x, y };
   return { x: x + offset.x, y: y + offset.y };
@@ -62,15 +64,18 @@ function canSwap(vertex: Vertex, partner: Vertex, x: number, y: number): boolean
     partner.y === y &&
     partner.width === vertex.width &&
     partner.height === vertex.height &&
-    y >= vertex.minY &&
-    y <= vertex.maxY &&
     vertex.y >= partner.minY &&
     vertex.y <= partner.maxY
   );
 }
 
-/** A move to free cells or a swap with the vertex there, or undefined when neither is possible. */
-function createMove(table: CellTable, vertex: Vertex, { x, y }: Point): Move | undefined {
+/**
+ * A move to free cells or a swap with the vertex there, or undefined when neither is possible. A
+ * `position` in another band gives the nearest row of the vertex's own band.
+ */
+function createMove(table: CellTable, vertex: Vertex, position: Point): Move | undefined {
+  const { x } = position;
+  const y = clampToBand(vertex, position.y);
   if (x === vertex.x && y === vertex.y) return undefined;
   const occupant = table.getOccupant(x, y);
   const partner = occupant === vertex ? undefined : occupant;
@@ -84,8 +89,10 @@ export function* annealPlacement(placement: CellPlacement, random: Random): Layo
   const sweepCount = Math.min(MAX_SWEEP_COUNT, SWEEPS_PER_VERTEX * vertices.length);
   for (let sweep = 1; sweep <= sweepCount; sweep++) {
     const temperature = START_TEMPERATURE * (1 - sweep / sweepCount);
+    let visitedCount = 0;
     for (const vertex of vertices) {
-      if (sweep % SETTLED_SWEEP_INTERVAL !== 0 && placement.getLines(vertex).every(isLineIdeal))
+      if (++visitedCount % VERTICES_PER_YIELD === 0) yield (sweep - 1) / sweepCount;
+      if (sweep % FULL_SWEEP_INTERVAL !== 0 && placement.getLines(vertex).every(isLineIdeal))
         continue;
       const move = createMove(placement.table, vertex, proposePosition(vertex, random));
       if (move) placement.tryMove(move, -temperature * Math.log(random()));
@@ -96,13 +103,13 @@ export function* annealPlacement(placement: CellPlacement, random: Random): Layo
 }
 
 /** Tries the likeliest positions for the ends of each line that is not ideal, which chance can miss. */
-export function* polishPlacement(placement: CellPlacement): LayoutTask {
+export function* refinePlacement(placement: CellPlacement): LayoutTask {
   const { vertices } = placement.component;
   placement.refreshCosts();
   for (const [index, vertex] of vertices.entries()) {
-    for (const line of placement.getLines(vertex).slice(0, MAX_POLISHED_LINE_COUNT)) {
+    for (const line of placement.getLines(vertex).slice(0, MAX_REFINED_LINE_COUNT)) {
       if (isLineIdeal(line)) continue;
-      const { x, y } = getMeetingPosition(vertex, line.link);
+      const { x, y } = getCoincidentPosition(vertex, line.link);
       const adjacent = ADJACENT_OFFSETS.map((offset) => ({ x: x + offset.x, y: y + offset.y }));
       for (const position of [{ x, y: vertex.y }, { x: vertex.x, y }, ...adjacent]) {
         const move = createMove(placement.table, vertex, position);

@@ -40,6 +40,7 @@ export function* arrangeNodes(
   const members = new Set(nodes);
   const edges = allEdges.filter(({ source, target }) => members.has(source) && members.has(target));
   const edgesByContainer = groupEdgesByContainer(edges);
+  yield 0;
   let arrangedCount = 0;
 
   function arrangeLevel(siblings: readonly LayoutNode[]): LayoutTask {
@@ -68,5 +69,7 @@ export function* arrangeNodes(
   if (refineNested && nodes.length > roots.length)
     yield* runSubtask(refineNested(nodes, drawnEdges), 1, 1);
   const loops = edges.filter(({ source, target }) => source === target);
+  yield 1;
   assignCoordinates(nodes, [...drawnEdges, ...loops], step);
+  yield 1;
 }

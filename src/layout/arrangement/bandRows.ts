@@ -3,7 +3,7 @@ import { getLongestChain } from './chains';
 import type { Vertex } from './siblingGraph';
 
 /** Stands for no limit, and keeps row arithmetic in small integers. */
-const FAR_ROW = 10_000;
+const UNBOUNDED_ROW = 10_000;
 /** The free cells give routes and later moves some room. */
 export const CELLS_PER_OCCUPIED_CELL = 1.3;
 
@@ -18,14 +18,18 @@ export function countCells(vertices: readonly Vertex[]): number {
   return vertices.reduce((count, { width, height }) => count + width * height, 0);
 }
 
+export function clampToBand({ minY, maxY }: Vertex, y: number): number {
+  return y < minY ? minY : y > maxY ? maxY : y;
+}
+
 /**
  * Gives each band of a component its own range of rows. The first band is open at the top and the
  * last at the bottom, and a vertex without a band can take any row.
  */
 export function assignBandRows(vertices: readonly Vertex[]): void {
   for (const vertex of vertices) {
-    vertex.minY = -FAR_ROW;
-    vertex.maxY = FAR_ROW;
+    vertex.minY = -UNBOUNDED_ROW;
+    vertex.maxY = UNBOUNDED_ROW;
   }
   const bands = groupByBand(vertices);
   const columnCount = Math.sqrt(CELLS_PER_OCCUPIED_CELL * countCells(vertices));

@@ -54,7 +54,7 @@ export class CellPlacement {
     this.conflictLines = this.lines.length <= MAX_LINK_COUNT_FOR_CONFLICTS ? this.lines : [];
     for (const vertex of component.vertices) this.linesByVertex.set(vertex, []);
     for (const line of this.lines) {
-      line.conflictCost = sumConflictCosts(line, this.conflictLines, 0);
+      line.conflictCost = sumConflictCosts(line, this.conflictLines);
       this.getLines(line.link.source).push(line);
       this.getLines(line.link.target).push(line);
     }
@@ -83,26 +83,35 @@ export class CellPlacement {
   tryMove(move: Move, tolerance: number): void {
     const { vertex, partner } = move;
     const lines = partner ? this.listSwapLines(vertex, partner) : this.getLines(vertex);
-    // Most moves fail on their shape cost alone, which needs no update of the table or the lines.
-    let budget = tolerance;
-    if (!partner)
-      budget += getFrameCost(this.frame, vertex, vertex) - getFrameCost(this.frame, vertex, move);
-    togglePositions(move);
-    for (const line of lines) budget += line.cost + line.conflictCost - getShapeCost(line.link);
-    togglePositions(move);
+    let budget = tolerance + this.getMaxGain(move, lines);
     if (budget < 0) return;
 
     this.toggleMove(move, lines);
     let hasConflict = false;
     for (const line of lines) {
       budget -= getDetourCost(line, this.table);
-      const conflictCost = budget < 0 ? 0 : sumConflictCosts(line, this.conflictLines, 0);
+      const conflictCost = budget < 0 ? 0 : sumConflictCosts(line, this.conflictLines);
       budget -= conflictCost;
       if (budget < 0) return this.toggleMove(move, lines);
       hasConflict ||= conflictCost > 0 || line.conflictCost > 0;
     }
     if (hasConflict) this.updateConflictCosts(move, lines);
     this.refreshCosts(lines);
+  }
+
+  /**
+   * What `move` saves if it causes no detour or conflict. Most moves fail on this bound, which needs
+   * no update of the table or the lines.
+   */
+  private getMaxGain(move: Move, lines: readonly Line[]): number {
+    const { vertex, partner } = move;
+    let gain = partner
+      ? 0
+      : getFrameCost(this.frame, vertex, vertex) - getFrameCost(this.frame, vertex, move);
+    togglePositions(move);
+    for (const line of lines) gain += line.cost + line.conflictCost - getShapeCost(line.link);
+    togglePositions(move);
+    return gain;
   }
 
   private listSwapLines(vertex: Vertex, partner: Vertex): Line[] {

@@ -25,21 +25,21 @@ function getSize(vertex: Vertex, axis: Axis): number {
   return axis === 'x' ? vertex.width : vertex.height;
 }
 
-/** Flows in both directions between two vertices are an exchange, not a chain. */
-function releaseExchanges(vertices: readonly Vertex[]): void {
-  const exchanges = vertices.flatMap((source) =>
+/** Flows in both directions between two vertices do not form a chain. */
+function ignoreTwoWayFlows(vertices: readonly Vertex[]): void {
+  const twoWayFlows = vertices.flatMap((source) =>
     listSuccessors(source, 'x').filter(
       ({ link, vertex }) =>
         link.isFlow && listSuccessors(vertex, 'x').some((back) => back.vertex === source),
     ),
   );
-  for (const { link } of exchanges) link.direction = 'any';
+  for (const { link } of twoWayFlows) link.direction = 'any';
 }
 
 /** A depth-first search. A link that closes a cycle cannot keep its direction, and loses it. */
 function measureChainsAlong(vertices: readonly Vertex[], axis: Axis): void {
   const successors = vertices.flatMap((vertex) => listSuccessors(vertex, axis));
-  const followers = new Set(successors.map(({ vertex }) => vertex));
+  const successorVertices = new Set(successors.map(({ vertex }) => vertex));
   const visited = new Set<Vertex>();
   const onPath = new Set<Vertex>();
   const stack: { vertex: Vertex; pending: Successor[] }[] = [];
@@ -56,7 +56,10 @@ function measureChainsAlong(vertices: readonly Vertex[], axis: Axis): void {
     stack.pop();
   };
 
-  for (const start of [...vertices.filter((vertex) => !followers.has(vertex)), ...vertices]) {
+  for (const start of [
+    ...vertices.filter((vertex) => !successorVertices.has(vertex)),
+    ...vertices,
+  ]) {
     enterVertex(start);
     for (let frame = stack.at(-1); frame; frame = stack.at(-1)) {
       const next = frame.pending.pop();
@@ -69,7 +72,7 @@ function measureChainsAlong(vertices: readonly Vertex[], axis: Axis): void {
 
 /** Makes the directed links acyclic, and sets the `chainLength` of each vertex. */
 export function measureChains(vertices: readonly Vertex[]): void {
-  releaseExchanges(vertices);
+  ignoreTwoWayFlows(vertices);
   measureChainsAlong(vertices, 'x');
   measureChainsAlong(vertices, 'y');
 }

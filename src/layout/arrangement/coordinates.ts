@@ -70,13 +70,16 @@ function fitContainers(extents: Map<LayoutNode, Extent>, axis: Axis, step: numbe
 }
 
 function positionLines(lines: TableLine[], { minGaps }: Axis, baseGap: number, step: number): void {
-  lines.forEach((line, index) => {
+  for (const [index, line] of lines.entries()) {
     const previous = lines[index - 1];
-    if (!previous) return void (line.start = line.leadingInset);
+    if (!previous) {
+      line.start = line.leadingInset;
+      continue;
+    }
     const insets = previous.trailingInset + line.leadingInset;
     const gap = Math.max(baseGap, insets + baseGap * BORDER_GAP_SHARE, minGaps.get(index) ?? 0);
     line.start = previous.start + previous.size + roundUp(gap, step);
-  });
+  }
 }
 
 function countLines(nodes: readonly LayoutNode[], position: Axis['position'], size: Axis['size']) {

@@ -1,15 +1,24 @@
 import type { Bounds } from '../../geometry/bounds';
-import { CELLS_PER_OCCUPIED_CELL, countCells, groupByBand } from './bandRows';
+import { CELLS_PER_OCCUPIED_CELL, clampToBand, countCells, groupByBand } from './bandRows';
 import { getLongestChain } from './chains';
 import type { Particle } from './stressPlacement';
 
 /** A uniform distribution is this many standard deviations wide. */
 const WIDTH_PER_DEVIATION = Math.sqrt(12);
 
-function measureSpread(values: readonly number[]): { mean: number; extent: number } {
-  const mean = values.reduce((sum, value) => sum + value) / values.length;
-  const variance = values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length;
-  return { mean, extent: Math.sqrt(variance * WIDTH_PER_DEVIATION ** 2 + 1) };
+/** The centre and extent of the particles along `axis`. A large vertex counts once for each cell. */
+function measureSpread(particles: readonly Particle[], axis: 'x' | 'y') {
+  const cellCount = countCells(particles.map(({ vertex }) => vertex));
+  const getMean = (getValue: (particle: Particle) => number) =>
+    particles.reduce(
+      (sum, particle) => sum + getValue(particle) * countCells([particle.vertex]),
+      0,
+    ) / cellCount;
+  const mean = getMean((particle) => particle[axis]);
+  const variance = getMean((particle) => (particle[axis] - mean) ** 2);
+  const size = axis === 'x' ? 'width' : 'height';
+  const squaredSize = getMean(({ vertex }) => vertex[size] ** 2);
+  return { mean, extent: Math.sqrt(variance * WIDTH_PER_DEVIATION ** 2 + squaredSize) };
 }
 
 /**
@@ -18,8 +27,8 @@ function measureSpread(values: readonly number[]): { mean: number; extent: numbe
  */
 export function fitIntoFrame(particles: readonly Particle[]): Bounds {
   const vertices = particles.map(({ vertex }) => vertex);
-  const horizontal = measureSpread(particles.map(({ x }) => x));
-  const vertical = measureSpread(particles.map(({ y }) => y));
+  const horizontal = measureSpread(particles, 'x');
+  const vertical = measureSpread(particles, 'y');
   const area = CELLS_PER_OCCUPIED_CELL * countCells(vertices);
   const minWidth = getLongestChain(vertices, 'x');
   const minHeight = Math.max(
@@ -36,10 +45,7 @@ export function fitIntoFrame(particles: readonly Particle[]): Bounds {
     const column = x + width * (0.5 + (center.x - horizontal.mean) / horizontal.extent);
     const row = y + height * (0.5 + (center.y - vertical.mean) / vertical.extent);
     vertex.x = Math.floor(column - vertex.width / 2 + 0.5);
-    vertex.y = Math.min(
-      Math.max(Math.floor(row - vertex.height / 2 + 0.5), vertex.minY),
-      vertex.maxY,
-    );
+    vertex.y = clampToBand(vertex, Math.floor(row - vertex.height / 2 + 0.5));
   }
   return { x, y, width, height };
 }

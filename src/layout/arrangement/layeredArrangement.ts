@@ -1,6 +1,6 @@
 import type { LayoutEdge, LayoutNode } from '../layoutGraph';
 import { runSubtask, type LayoutTask } from '../layoutTask';
-import { annealPlacement, polishPlacement } from './annealing';
+import { annealPlacement, refinePlacement } from './annealing';
 import { assignBandRows } from './bandRows';
 import { CellPlacement, type PlacementScore } from './cellPlacement';
 import { CellTable } from './cellTable';
@@ -16,6 +16,10 @@ const RANDOM_SEED = 1;
 /** A placement with crossings is retried from another random start, unless the graph is large. */
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_LINK_COUNT_FOR_RETRY = 60;
+// The progress at the end of each phase.
+const STRESS_MODEL_END = 0.1;
+const STRESS_END = 0.2;
+const ANNEALING_END = 0.8;
 
 /** Large and well-connected vertices choose their cells first. */
 function compareByPriority(first: Vertex, second: Vertex): number {
@@ -30,17 +34,17 @@ function* attemptPlacement(
   stressModel: StressModel,
   random: Random,
 ): LayoutTask<PlacementScore> {
-  yield* runSubtask(placeByStress(stressModel, random), 0, 0.2);
+  yield* runSubtask(placeByStress(stressModel, random), 0, STRESS_END);
   const frame = fitIntoFrame([...stressModel.particles.values()]);
   orderChains(component.vertices);
   const table = new CellTable();
   for (const vertex of [...component.vertices].sort(compareByPriority)) {
     table.addNearby(vertex);
-    yield 0.2;
+    yield STRESS_END;
   }
   const placement = new CellPlacement(component, table, frame);
-  yield* runSubtask(annealPlacement(placement, random), 0.2, 0.8);
-  yield* runSubtask(polishPlacement(placement), 0.8, 1);
+  yield* runSubtask(annealPlacement(placement, random), STRESS_END, ANNEALING_END);
+  yield* runSubtask(refinePlacement(placement), ANNEALING_END, 1);
   return placement.getScore();
 }
 
@@ -50,14 +54,17 @@ function storeCells({ vertices }: Component): void {
 
 /** Stores the best of several placements in the `cells` of the component's nodes. */
 function* placeComponent(component: Component): LayoutTask {
+  yield 0;
   measureChains(component.vertices);
+  yield 0;
   if (tryPlacingAsTree(component)) return storeCells(component);
 
   assignBandRows(component.vertices);
-  const stressModel = yield* runSubtask(buildStressModel(component), 0, 0.1);
+  const stressModel = yield* runSubtask(buildStressModel(component), 0, STRESS_MODEL_END);
   const random = createRandom(RANDOM_SEED);
   const attemptCount = component.links.length <= MAX_LINK_COUNT_FOR_RETRY ? MAX_ATTEMPT_COUNT : 1;
-  const getProgress = (attempt: number) => 0.1 + (0.9 * attempt) / attemptCount;
+  const getProgress = (attempt: number) =>
+    STRESS_MODEL_END + ((1 - STRESS_MODEL_END) * attempt) / attemptCount;
   let bestCost = Infinity;
   for (let attempt = 0; attempt < attemptCount; attempt++) {
     const { cost, conflictCost } = yield* runSubtask(

@@ -2,6 +2,8 @@ import type { Bounds, Point } from '../../geometry/bounds';
 import type { CellTable } from './cellTable';
 import type { Link, Vertex } from './siblingGraph';
 
+// These functions run for every move. Without a JIT, comparisons are faster than Math.abs and Math.min.
+
 // Costs are in bends: a placement that costs 1 more is as bad as one more bend.
 const COLUMN_COST = 0.5;
 const ROW_COST = 0.4;
@@ -31,10 +33,14 @@ export interface Line {
 /** Follows the current position of the link's vertices. */
 export function updateLine(line: Line): void {
   const { source, sourceOffset, target, targetOffset } = line.link;
-  const startX = (line.startX = source.x + sourceOffset.x);
-  const startY = (line.startY = source.y + sourceOffset.y);
-  const endX = (line.endX = target.x + targetOffset.x);
-  const endY = (line.endY = target.y + targetOffset.y);
+  const startX = source.x + sourceOffset.x;
+  const startY = source.y + sourceOffset.y;
+  const endX = target.x + targetOffset.x;
+  const endY = target.y + targetOffset.y;
+  line.startX = startX;
+  line.startY = startY;
+  line.endX = endX;
+  line.endY = endY;
   line.left = startX < endX ? startX : endX;
   line.right = startX < endX ? endX : startX;
   line.top = startY < endY ? startY : endY;
@@ -75,11 +81,11 @@ export function getShapeCost(link: Link): number {
   return cost + (advance === 0 ? 1 : 2) * link.directionCost;
 }
 
-/** The cost of the columns and rows by which `vertex`, at this position, sticks out of `frame`. */
+/** The cost of the columns and rows by which `vertex`, at this position, overflows `frame`. */
 export function getFrameCost(frame: Bounds, vertex: Vertex, { x, y }: Point): number {
-  const overhangX = Math.max(0, frame.x - x, x + vertex.width - frame.x - frame.width);
-  const overhangY = Math.max(0, frame.y - y, y + vertex.height - frame.y - frame.height);
-  return (overhangX + overhangY) * OUTSIDE_FRAME_COST;
+  const overflowX = Math.max(0, frame.x - x, x + vertex.width - frame.x - frame.width);
+  const overflowY = Math.max(0, frame.y - y, y + vertex.height - frame.y - frame.height);
+  return (overflowX + overflowY) * OUTSIDE_FRAME_COST;
 }
 
 function isRangeBlocked(
@@ -132,8 +138,15 @@ function getConflictCost(first: Line, second: Line): number {
   return firstSides < 0 && secondSides < 0 ? CROSSING_COST : TOUCHING_COST;
 }
 
-/** Sums the conflicts of `line` with `lines`, and adds `share` times each to the other line's sum. */
-export function sumConflictCosts(line: Line, lines: readonly Line[], share: number): number {
+/**
+ * Sums the conflicts of `line` with `lines`. An `updateSign` of 1 also adds each conflict to the
+ * other line's `conflictCost`, and -1 subtracts it.
+ */
+export function sumConflictCosts(
+  line: Line,
+  lines: readonly Line[],
+  updateSign: -1 | 0 | 1 = 0,
+): number {
   const { left, top, right, bottom } = line;
   const { source, target } = line.link;
   let sum = 0;
@@ -144,7 +157,7 @@ export function sumConflictCosts(line: Line, lines: readonly Line[], share: numb
     if (otherSource === source || otherSource === target) continue;
     if (otherTarget === source || otherTarget === target) continue;
     const cost = getConflictCost(line, other);
-    other.conflictCost += share * cost;
+    other.conflictCost += updateSign * cost;
     sum += cost;
   }
   return sum;

@@ -1,5 +1,5 @@
 import type { Point } from '../../geometry/bounds';
-import { listLineage, type LayoutEdge, type LayoutNode } from '../layoutGraph';
+import { listAncestry, type LayoutEdge, type LayoutNode } from '../layoutGraph';
 import {
   DIRECTION_PREFERENCES,
   NO_PREFERENCE,
@@ -43,8 +43,8 @@ export function groupEdgesByContainer(
 ): Map<LayoutNode | undefined, LayoutEdge[]> {
   const groups = new Map<LayoutNode | undefined, LayoutEdge[]>();
   for (const edge of edges) {
-    const targetLineage = listLineage(edge.target);
-    const container = listLineage(edge.source).find((node) => targetLineage.includes(node));
+    const targetAncestry = listAncestry(edge.target);
+    const container = listAncestry(edge.source).find((node) => targetAncestry.includes(node));
     if (container === edge.source || container === edge.target) continue;
     const group = groups.get(container) ?? [];
     group.push(edge);
@@ -59,7 +59,7 @@ function findLinkEnd(end: LayoutNode, verticesByNode: Map<LayoutNode, Vertex>) {
     x: Math.floor((end.cells.width - 1) / 2),
     y: Math.floor((end.cells.height - 1) / 2),
   };
-  for (const node of listLineage(end)) {
+  for (const node of listAncestry(end)) {
     const vertex = verticesByNode.get(node);
     if (vertex) return { vertex, offset };
     offset.x += node.cells.x;

@@ -10,7 +10,7 @@ const GAP_PER_SEGMENT = 20;
 const MAX_GAP = 180;
 
 // Layout cannot measure text, so it estimates from the font's mean advance.
-const CHARACTER_WIDTH = 7;
+export const CHARACTER_WIDTH = 7;
 const LINE_HEIGHT = 16;
 const MAX_NAME_LINE_COUNT = 3;
 const NAME_MARGIN = 24;

@@ -96,10 +96,10 @@ function relaxTerms(terms: readonly StressTerm[], stepSize: number): void {
 
 function separateParticles(before: Particle, after: Particle, axis: 'x' | 'y'): void {
   const size = axis === 'x' ? 'width' : 'height';
-  const shortfall = (before.vertex[size] + after.vertex[size]) / 2 - (after[axis] - before[axis]);
-  if (shortfall <= 0) return;
-  before[axis] -= shortfall / 2;
-  after[axis] += shortfall / 2;
+  const overlap = (before.vertex[size] + after.vertex[size]) / 2 - (after[axis] - before[axis]);
+  if (overlap <= 0) return;
+  before[axis] -= overlap / 2;
+  after[axis] += overlap / 2;
 }
 
 function applyConstraints({ particles, links }: StressModel): void {

@@ -1,9 +1,15 @@
+import RBush, { type BBox } from 'rbush';
+
 import { containsPoint, getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
 import { computeRoute } from '../../geometry/connectorRoute';
+import { toIndexBox } from '../../geometry/indexBox';
 import { getSegments } from '../../geometry/polyline';
 import { getAttachedConnections } from '../../model/queries';
 import type { Model, ViewConnection } from '../../model/records';
 import type { LayoutGraph, LayoutNode } from '../layoutGraph';
+import type { LayoutTask } from '../layoutTask';
+
+type NodeIndex = RBush<BBox & { node: LayoutNode }>;
 
 export type Routes = Map<string, readonly Point[]>;
 
@@ -25,25 +31,31 @@ export function getCurrentRoutes(
 }
 
 /** A node that holds an end of the route is a container of that end, and does not block it. */
-function isRouteBlocked(route: readonly Point[], nodes: readonly LayoutNode[]): boolean {
+function isRouteBlocked(route: readonly Point[], nodeIndex: NodeIndex): boolean {
   const ends = [...route.slice(0, 1), ...route.slice(-1)];
   const segmentBounds = getSegments(route).flatMap((segment) => getUnionBounds(segment) ?? []);
-  return nodes.some(
-    (node) =>
-      segmentBounds.some((bounds) => isOverlapping(node, bounds)) &&
-      !ends.some((end) => containsPoint(node, end)),
+  return segmentBounds.some((bounds) =>
+    nodeIndex
+      .search(toIndexBox(bounds))
+      .some(
+        ({ node }) => isOverlapping(node, bounds) && !ends.some((end) => containsPoint(node, end)),
+      ),
   );
 }
 
 /** The connections that end on one of `nodes` or run into one, and those that end on them. */
-export function findAffectedConnections(
+export function* findAffectedConnections(
   model: Model,
   graph: LayoutGraph,
   nodes: readonly LayoutNode[],
-): ViewConnection[] {
+): LayoutTask<ViewConnection[]> {
+  const nodeIndex: NodeIndex = new RBush();
+  nodeIndex.load(nodes.map((node) => ({ ...toIndexBox(node), node })));
   const affectedIds = new Set(nodes.map(({ id }) => id));
-  for (const [id, route] of getCurrentRoutes(graph, graph.connections))
-    if (isRouteBlocked(route, nodes)) affectedIds.add(id);
+  for (const [id, route] of getCurrentRoutes(graph, graph.connections)) {
+    if (isRouteBlocked(route, nodeIndex)) affectedIds.add(id);
+    yield 0;
+  }
   for (const id of affectedIds) {
     for (const connection of getAttachedConnections(model, id)) affectedIds.add(connection.id);
   }

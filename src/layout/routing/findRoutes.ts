@@ -12,7 +12,7 @@ const MAX_THOROUGH_ROUTE_COUNT = 120;
 /** When a search exceeds its steps, the next and greedier one takes over. */
 const FAST_SEARCHES = [
   { estimateWeight: 5, maxStepCount: 800 },
-  { estimateWeight: 40, maxStepCount: 1600 },
+  { estimateWeight: 40, maxStepCount: 500 },
   { estimateWeight: 1000, maxStepCount: Infinity },
 ];
 const THOROUGH_SEARCHES = [{ estimateWeight: 1, maxStepCount: 4000 }, ...FAST_SEARCHES];
@@ -30,16 +30,16 @@ function getDistance({ source, target }: RouteRequest): number {
   return Math.abs(end.x - start.x) + Math.abs(end.y - start.y);
 }
 
-function findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): Step[] {
+function* findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): LayoutTask<Step[]> {
   for (const { estimateWeight, maxStepCount } of isThorough ? THOROUGH_SEARCHES : FAST_SEARCHES) {
-    const path = new PathSearch(grid, request, estimateWeight).findPath(maxStepCount);
+    const path = yield* new PathSearch(grid, request, estimateWeight).findPath(maxStepCount);
     if (path) return path;
   }
   return [];
 }
 
 /** Adds the path to the counts of its tiles, or with a `change` of -1 removes it. */
-function countPath(path: readonly Step[], change: number): void {
+function updateTileCounts(path: readonly Step[], change: number): void {
   for (const { lane, previous } of path) {
     if (previous?.lane.isHorizontal === lane.isHorizontal) previous.lane.routeCount += change;
     else if (previous) previous.lane.tile.bendCount += change;
@@ -79,6 +79,7 @@ export function* findRoutes(
   fixedRoutes: readonly (readonly Point[])[],
 ): LayoutTask<Point[][]> {
   const grid = new TileGrid(obstacles);
+  yield 0;
   const routes = requests.map((request): Route => ({
     request,
     distance: getDistance(request),
@@ -89,14 +90,19 @@ export function* findRoutes(
   const isThorough = routes.length <= MAX_THOROUGH_ROUTE_COUNT;
   const searchOrder = isThorough ? [...shortestFirst, ...shortestFirst] : shortestFirst;
   for (const [index, route] of searchOrder.entries()) {
-    yield (SEARCH_SHARE * index) / searchOrder.length;
+    const progress = (SEARCH_SHARE * index) / searchOrder.length;
+    yield progress;
     if (route.path.length > 0 && !isSharingTiles(route.path)) continue;
-    countPath(route.path, -1);
-    route.path = findPath(grid, route.request, isThorough);
-    countPath(route.path, 1);
+    updateTileCounts(route.path, -1);
+    route.path = yield* runSubtask(findPath(grid, route.request, isThorough), progress, progress);
+    updateTileCounts(route.path, 1);
   }
 
-  const segmentLists = routes.map(({ path }, index) => splitIntoSegments(path, index));
+  const segmentLists: Segment[][] = [];
+  for (const [index, { path }] of routes.entries()) {
+    segmentLists.push(splitIntoSegments(path, index));
+    yield SEARCH_SHARE;
+  }
   const segments = segmentLists.flat();
   yield* runSubtask(assignTracks(segments), SEARCH_SHARE, 1);
   if (fixedRoutes.length > 0) avoidFixedRoutes(segments, fixedRoutes, grid);

@@ -1,6 +1,7 @@
 import type { BBox } from 'rbush';
 
 import { isOverlapping } from '../../geometry/bounds';
+import type { LayoutTask } from '../layoutTask';
 import { MinHeap } from './minHeap';
 import {
   getCutBox,
@@ -19,12 +20,13 @@ const CROSSING_COST = 600;
 const SHARED_BEND_COST = 60;
 const SHARED_LANE_COST = 10;
 const CROWDED_LANE_COST = 200;
-const NEAR_BORDER_COST = 120;
 /** Finite, so that a node that others enclose still gets a route. */
 const OBSTACLE_COST = 100_000_000;
 const OFF_CENTER_COST_PER_UNIT = 0.3;
 const MIN_TRACK_SPACING = 12;
 const MIN_CORNER_DISTANCE = 8;
+const CORNER_ATTACHMENT_COST = 4 * BEND_COST;
+const STEPS_PER_YIELD = 400;
 
 export type Side = 'left' | 'top' | 'right' | 'bottom';
 
@@ -47,22 +49,21 @@ export interface Step {
   previous: Step | undefined;
 }
 
-/** The cost of attaching in `strip`, which is infinite next to a corner of `node`. */
+/** The cost of attaching in `strip`, which grows toward the corners of `node`. */
 function getAttachmentCost(node: Obstacle, isHorizontal: boolean, strip: Strip): number {
   const halfSide = (isHorizontal ? node.height : node.width) / 2;
   const center = (isHorizontal ? node.y : node.x) + halfSide;
   const offset = Math.abs(strip.center - center);
   const isAtCorner = offset > halfSide - MIN_CORNER_DISTANCE;
-  return offset * OFF_CENTER_COST_PER_UNIT + (isAtCorner ? 4 * BEND_COST : 0);
+  return offset * OFF_CENTER_COST_PER_UNIT + (isAtCorner ? CORNER_ATTACHMENT_COST : 0);
 }
 
-function getLaneCost({ strip, routeCount, isNearBorder, tile }: Lane): number {
-  const borderCost = isNearBorder ? NEAR_BORDER_COST : 0;
+function getLaneCost({ strip, routeCount, proximityCost, tile }: Lane): number {
   const trackCount = routeCount + tile.bendCount;
-  if (trackCount === 0) return borderCost;
+  if (trackCount === 0) return proximityCost;
   const excessCount = trackCount + 2 - (strip.end - strip.start) / MIN_TRACK_SPACING;
   return (
-    borderCost +
+    proximityCost +
     routeCount * SHARED_LANE_COST +
     (excessCount > 0 ? excessCount * CROWDED_LANE_COST : 0)
   );
@@ -88,11 +89,12 @@ export class PathSearch {
    * The steps from the first tile outside the source to the first tile inside the target, or
    * undefined when the search needs more than `maxStepCount` steps.
    */
-  findPath(maxStepCount: number): Step[] | undefined {
+  *findPath(maxStepCount: number): LayoutTask<Step[] | undefined> {
     this.leaveSource();
     let step = this.queue.pop();
     for (let stepCount = 0; step && !this.isInTarget(step.lane.tile); stepCount++) {
       if (stepCount > maxStepCount) return undefined;
+      if ((stepCount + 1) % STEPS_PER_YIELD === 0) yield 0;
       if (step.cost <= step.lane.bestCost) this.expand(step);
       step = this.queue.pop();
     }
@@ -175,6 +177,7 @@ export class PathSearch {
     if (obstacles.includes(source.node)) return Infinity;
     // A route cannot avoid a node that one of its ends is in.
     for (const obstacle of obstacles) {
+      if (obstacle.isPassable) continue;
       if (!isOverlapping(obstacle, source.node) && !isOverlapping(obstacle, target.node))
         return OBSTACLE_COST;
     }

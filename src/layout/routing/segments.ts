@@ -76,10 +76,10 @@ function getTurn(cursor: Cursor, next: Cursor | undefined): number {
 }
 
 /**
- * Follows two routes in one direction until they part. The result is 1 when the first must be on
+ * Follows two routes in one direction until they diverge. The result is 1 when the first must be on
  * the right-hand side not to cross there, -1 for the left-hand side, and 0 when they end together.
  */
-function findSideAtParting(firstStart: Cursor, secondStart: Cursor): number {
+function findSideAtDivergence(firstStart: Cursor, secondStart: Cursor): number {
   let first: Cursor | undefined = firstStart;
   let second: Cursor | undefined = secondStart;
   while (first && second) {
@@ -106,11 +106,12 @@ const STRONG_PREFERENCE = 10;
 export function getOrderPreference(first: Segment, second: Segment): number {
   const isSameHeading = first.sign === second.sign;
   const forward = { segment: first, isForward: true };
-  const sideAhead = findSideAtParting(forward, { segment: second, isForward: isSameHeading });
-  const sideBehind = -findSideAtParting(
+  const sideAhead = findSideAtDivergence(forward, { segment: second, isForward: isSameHeading });
+  const sideBehind = -findSideAtDivergence(
     { segment: first, isForward: false },
     { segment: second, isForward: !isSameHeading },
   );
   const agreement = Math.sign(sideAhead + sideBehind);
-  return getRightHandSign(forward) * (agreement * STRONG_PREFERENCE || sideAhead || -1);
+  if (agreement !== 0) return getRightHandSign(forward) * agreement * STRONG_PREFERENCE;
+  return getRightHandSign(forward) * (sideAhead || -1);
 }

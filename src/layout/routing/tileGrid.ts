@@ -1,6 +1,7 @@
 import RBush, { type BBox } from 'rbush';
 
 import type { Bounds } from '../../geometry/bounds';
+import { CHARACTER_WIDTH } from '../arrangement/spacing';
 
 /** Cuts lie on multiples of this, so that no strip is too narrow for a track. */
 const CUT_STEP = 5;
@@ -9,10 +10,17 @@ const OUTER_STRIP_WIDTH = 60;
 const MAX_UNDIVIDED_WIDTH = 200;
 /** A segment closer than this to a node's border looks attached to it and cramps arrowheads. */
 const MIN_CLEARANCE = 15;
+const NEAR_BORDER_COST = 120;
+/** More than one bend costs, and less than two. */
+const NAME_CROSSING_COST = 250;
 const HEADER_HEIGHT = 32;
 
 export interface Obstacle extends Bounds {
   children: readonly unknown[];
+  name?: string;
+  hasNameTab?: boolean;
+  /** True for the end of one route that other routes may cross. */
+  isPassable?: boolean;
 }
 
 /** A column or row of tiles, between two neighbouring cuts. */
@@ -29,7 +37,8 @@ export interface Lane {
   isHorizontal: boolean;
   /** The row of a horizontal lane, or the column of a vertical one. */
   strip: Strip;
-  isNearBorder: boolean;
+  /** The cost of running close to a border or through the name of a container. */
+  proximityCost: number;
   /** How many routes go straight through. */
   routeCount: number;
   /** The lowest cost at which the search with `searchId` has reached this lane. */
@@ -59,7 +68,7 @@ function createLane(tile: Tile, isHorizontal: boolean, strip: Strip): Lane {
     tile,
     isHorizontal,
     strip,
-    isNearBorder: false,
+    proximityCost: 0,
     routeCount: 0,
     searchId: 0,
     bestCost: 0,
@@ -151,11 +160,23 @@ export class TileGrid {
       const isInside = x > minX && x < maxX && y > minY && y < maxY;
       const isInHeader = isInside && obstacle.children.length > 0 && y < minY + HEADER_HEIGHT;
       if (isInside) tile.obstacles.push(obstacle);
-      if (isNear(x, minX) || isNear(x, maxX)) tile.vertical.isNearBorder = true;
-      if (isNear(y, minY) || isNear(y, maxY) || isInHeader) tile.horizontal.isNearBorder = true;
+      if (isNear(x, minX) || isNear(x, maxX)) raiseCost(tile.vertical, NEAR_BORDER_COST);
+      if (isNear(y, minY) || isNear(y, maxY) || isInHeader)
+        raiseCost(tile.horizontal, NEAR_BORDER_COST);
+      if (isInHeader && isInNameSpan(obstacle, x)) raiseCost(tile.vertical, NAME_CROSSING_COST);
     }
     return tile;
   }
+}
+
+function raiseCost(lane: Lane, cost: number): void {
+  lane.proximityCost = Math.max(lane.proximityCost, cost);
+}
+
+function isInNameSpan({ x, width, name = '', hasNameTab }: Obstacle, position: number): boolean {
+  const nameWidth = name.length * CHARACTER_WIDTH;
+  const start = hasNameTab ? x : x + (width - nameWidth) / 2;
+  return position > start && position < start + nameWidth;
 }
 
 function isNear(position: number, border: number): boolean {

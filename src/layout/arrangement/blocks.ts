@@ -11,7 +11,7 @@ export interface Slice {
 }
 
 /** A placed component, whose top-left cell is (0, 0). */
-export interface Piece {
+export interface Block {
   nodes: readonly LayoutNode[];
   width: number;
   height: number;
@@ -34,7 +34,7 @@ function removeEmptyLines(nodes: readonly LayoutNode[], axis: 'x' | 'y'): number
   return end;
 }
 
-function findSlices(nodes: readonly LayoutNode[], height: number): Piece['slices'] {
+function findSlices(nodes: readonly LayoutNode[], height: number): Block['slices'] {
   const slices: Slice[] = [];
   for (const { bandIndex, cells } of [...nodes].sort((a, b) => a.cells.y - b.cells.y)) {
     const previous = slices.at(-1);
@@ -61,7 +61,7 @@ function listCells(areas: readonly Bounds[], width: number, height: number): Poi
   return cells;
 }
 
-export function createPiece({ vertices, links }: Component): Piece {
+export function createBlock({ vertices, links }: Component): Block {
   const nodes = vertices.map(({ node }) => node);
   const width = removeEmptyLines(nodes, 'x');
   const height = removeEmptyLines(nodes, 'y');
@@ -72,6 +72,6 @@ export function createPiece({ vertices, links }: Component): Piece {
   return { nodes, width, height, slices: findSlices(nodes, height), footprint };
 }
 
-export function findSlice({ slices }: Piece, row: number): Slice {
+export function findSlice({ slices }: Block, row: number): Slice {
   return slices.find(({ top, height }) => row < top + height) ?? slices[0];
 }
