@@ -22,9 +22,9 @@ async function printDictation(transcript: string): Promise<void> {
   process.stdout.write(exportModel(applyCommands(model, commands, 'pro').model));
 }
 
-const words = process.argv.slice(2);
-if (words.length > 0) {
-  void printDictation(words.join(' '));
+const phraseArguments = process.argv.slice(2);
+if (phraseArguments.length > 0) {
+  void printDictation(phraseArguments.join(' '));
 } else {
   console.error(USAGE);
   process.exitCode = 1;

@@ -21,7 +21,7 @@ const NOTATION_PRIMER = `Relationships run from source to target:
 - realization: concrete to abstract, such as process to service, artifact to component, data object to business object, requirement to goal.
 - serving: provider to consumer.
 - access: behaviour or component to the object it reads or writes, whichever way the data moves.
-- influence: any element to a motivation element.
+- influence: from any element to a motivation element.
 - triggering: earlier to later. flow: sender to receiver, named after what is passed.
 - specialization: specific to general, within one type.
 - association: only when nothing more exact applies.

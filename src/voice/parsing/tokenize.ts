@@ -54,21 +54,22 @@ function applySpokenPunctuation(tokens: Tokens): Token[][] {
 
 /** Also removes the commas with which a recognizer sets a filler off. "ER" is a name. */
 function removeFillers(tokens: Tokens): Token[] {
-  const kept: Token[] = [];
+  const retainedTokens: Token[] = [];
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index] ?? COMMA;
     const isAcronym = token.isCapitalized && token.text === token.text.toUpperCase();
     const filler = isAcronym ? undefined : FILLERS.matchAt(tokens, index);
     index += filler?.length ?? 1;
     if (!filler) {
-      const isStutter = isWord(token, ...STUTTERED_KEYS) && kept.at(-1)?.key === token.key;
-      if (!isStutter) kept.push(token);
+      const isStutter =
+        isWord(token, ...STUTTERED_KEYS) && retainedTokens.at(-1)?.key === token.key;
+      if (!isStutter) retainedTokens.push(token);
     } else if (tokens[index] === COMMA) {
       index += 1;
-      if (kept.at(-1) === COMMA) kept.pop();
+      if (retainedTokens.at(-1) === COMMA) retainedTokens.pop();
     }
   }
-  return kept;
+  return retainedTokens;
 }
 
 /** A pause around "called" is punctuated as a comma or a full stop, but ends nothing. */
