@@ -206,6 +206,9 @@ export function createCanvasController(
     const content =
       getLabelAnchor(scene, layout.editedId) ??
       (hasAreaChanged && wasSelectionVisible ? selection : undefined);
+    // Only a rotation or a resized window changes the width. Panels change the visible area.
+    if (previous.isMeasured && previous.size.width !== layout.size.width)
+      cameraCommands.centerOn(previousBounds);
     if (layout.isMeasured && !previous.isMeasured) openView();
     else if (content && touchPhase !== 'movingCamera' && gestures.getState().name === 'idle')
       cameraCommands.keepVisible(content);

@@ -162,6 +162,13 @@ describe('the camera', () => {
     expect(canvas.getViewport()).toEqual({ x: 0, y: 232, zoom: 1 });
   });
 
+  it('keeps the centre of the visible area when the device is rotated', () => {
+    const canvas = createCanvasHarness();
+    const size = { width: 834, height: 1134 };
+    canvas.controller.setLayout({ ...HEADLESS_LAYOUT, size, visibleArea: { x: 0, y: 0, ...size } });
+    expect(canvas.getViewport()).toEqual({ x: 180, y: -180, zoom: 1 });
+  });
+
   it('stays when a panel opens with nothing selected', () => {
     const canvas = createCanvasHarness();
     const visibleArea = { ...HEADLESS_LAYOUT.visibleArea, x: 300, width: 400 };

@@ -72,6 +72,13 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
         moveTo(revealInViewport(camera.getTarget(), content, host.getVisibleArea(), REVEAL_MARGIN));
     },
 
+    /** Shows the centre of `content` at the centre of the visible area, without an animation. */
+    centerOn(content: Bounds): void {
+      const { zoom } = camera.getTarget();
+      camera.jumpTo(anchorViewport(getCenter(content), getCenter(host.getVisibleArea()), zoom));
+      storeViewport();
+    },
+
     /** Only pans. */
     keepVisible(content: Bounds): void {
       moveTo(panViewportTo(camera.getTarget(), content, host.getVisibleArea(), REVEAL_MARGIN));

@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import RBush, { type BBox } from 'rbush';
 
 import { getUnionBounds, type Bounds } from '../../geometry/bounds';
+import { toIndexBox } from '../../geometry/indexBox';
 import type { RecordChange, RecordDiff } from '../../model/diff';
 import { getPropertyLegend } from '../../model/propertyColoring';
 import {
@@ -33,10 +34,6 @@ export interface Scene extends ShapeSource {
 }
 
 type IndexEntry = BBox & { shape: Shape };
-
-function toBox({ x, y, width, height }: Bounds): BBox {
-  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
-}
 
 function getVersions<Item>({ before, after }: RecordChange<Item>): Item[] {
   return [before, after].filter((record) => record !== undefined);
@@ -73,7 +70,7 @@ export function createScene(initialModel: Model, viewId: string): Scene {
   function addToIndex(addedShapes: readonly Shape[]): void {
     const added = addedShapes
       .filter(isDrawn)
-      .map((shape) => ({ ...toBox(getExtent(shape)), shape }));
+      .map((shape) => ({ ...toIndexBox(getExtent(shape)), shape }));
     for (const entry of added) entries.set(entry.shape.id, entry);
     index.load(added);
   }
@@ -95,7 +92,7 @@ export function createScene(initialModel: Model, viewId: string): Scene {
     legend: getPropertyLegend(initialModel, viewId),
     shapes,
 
-    findUnsortedShapes: (area) => index.search(toBox(area)).map(({ shape }) => shape),
+    findUnsortedShapes: (area) => index.search(toIndexBox(area)).map(({ shape }) => shape),
     findShapes: (area) => scene.findUnsortedShapes(area).sort(compareStacking),
 
     getBounds: (ids) => getUnionBounds([...ids].flatMap((id) => shapes.get(id)?.bounds ?? [])),
