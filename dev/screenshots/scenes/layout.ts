@@ -17,8 +17,9 @@ export default [
       await tapToolbarAction(app, 'Auto-layout');
       await app.tapLabel('Layered');
       await captureState('layered');
-      await createCanvasDriver(app).selectRectangle({ x: 40, y: 40 }, { x: 440, y: 280 });
+      await createCanvasDriver(app).selectRectangle({ x: 40, y: 40 }, { x: 440, y: 380 });
       await tapToolbarAction(app, 'Auto-layout');
+      await app.waitForText('Layered: selection only');
       await captureState('selection-menu');
     },
   },

@@ -87,10 +87,11 @@ export class CellPlacement {
     if (budget < 0) return;
 
     this.toggleMove(move, lines);
+    // Detours are cheaper to find than conflicts, so they get the first chance to reject the move.
+    for (const line of lines) budget -= getDetourCost(line, this.table);
     let hasConflict = false;
     for (const line of lines) {
-      budget -= getDetourCost(line, this.table);
-      const conflictCost = budget < 0 ? 0 : sumConflictCosts(line, this.conflictLines);
+      const conflictCost = budget < 0 ? 0 : sumConflictCosts(line, this.conflictLines, 0, budget);
       budget -= conflictCost;
       if (budget < 0) return this.toggleMove(move, lines);
       hasConflict ||= conflictCost > 0 || line.conflictCost > 0;

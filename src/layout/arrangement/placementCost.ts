@@ -140,12 +140,13 @@ function getConflictCost(first: Line, second: Line): number {
 
 /**
  * Sums the conflicts of `line` with `lines`. An `updateSign` of 1 also adds each conflict to the
- * other line's `conflictCost`, and -1 subtracts it.
+ * other line's `conflictCost`, and -1 subtracts it. Stops once the sum exceeds `maxSum`.
  */
 export function sumConflictCosts(
   line: Line,
   lines: readonly Line[],
   updateSign: -1 | 0 | 1 = 0,
+  maxSum = Infinity,
 ): number {
   const { left, top, right, bottom } = line;
   const { source, target } = line.link;
@@ -157,8 +158,10 @@ export function sumConflictCosts(
     if (otherSource === source || otherSource === target) continue;
     if (otherTarget === source || otherTarget === target) continue;
     const cost = getConflictCost(line, other);
+    if (cost === 0) continue;
     other.conflictCost += updateSign * cost;
     sum += cost;
+    if (sum > maxSum) break;
   }
   return sum;
 }

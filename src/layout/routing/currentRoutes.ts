@@ -1,7 +1,7 @@
 import RBush, { type BBox } from 'rbush';
 
 import { containsPoint, getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
-import { computeRoute } from '../../geometry/connectorRoute';
+import { computeRoute, type RouteEnd } from '../../geometry/connectorRoute';
 import { toIndexBox } from '../../geometry/indexBox';
 import { getSegments } from '../../geometry/polyline';
 import { getAttachedConnections } from '../../model/queries';
@@ -13,19 +13,26 @@ type NodeIndex = RBush<BBox & { node: LayoutNode }>;
 
 export type Routes = Map<string, readonly Point[]>;
 
-/** The routes of the connections between nodes, as the canvas draws them now. */
+/** An end that is not a node is taken to be at its attachment. */
+function findCurrentEnd(graph: LayoutGraph, id = '', attachment?: Point): RouteEnd | undefined {
+  const bounds = graph.nodesById.get(id) ?? (attachment && { ...attachment, width: 0, height: 0 });
+  return bounds && { bounds, attachment };
+}
+
+/** The routes of `connections`, as the canvas draws them now. */
 export function getCurrentRoutes(
   graph: LayoutGraph,
   connections: readonly ViewConnection[],
 ): Routes {
   const routes: Routes = new Map();
-  for (const { id, sourceId = '', targetId = '', joints, ...attachments } of connections) {
-    const source = graph.nodesById.get(sourceId);
-    const target = graph.nodesById.get(targetId);
-    if (!source || !target) continue;
-    const sourceEnd = { bounds: source, attachment: attachments.sourceAttachment };
-    const targetEnd = { bounds: target, attachment: attachments.targetAttachment };
-    routes.set(id, computeRoute(sourceEnd, targetEnd, joints, { index: 0, count: 1 }));
+  for (const connection of connections) {
+    const source = findCurrentEnd(graph, connection.sourceId, connection.sourceAttachment);
+    const target = findCurrentEnd(graph, connection.targetId, connection.targetAttachment);
+    if (source && target)
+      routes.set(
+        connection.id,
+        computeRoute(source, target, connection.joints, { index: 0, count: 1 }),
+      );
   }
   return routes;
 }
