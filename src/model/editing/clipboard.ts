@@ -59,9 +59,14 @@ function copyConceptFields({
   return { name, description, properties: properties.map(({ name, value }) => ({ name, value })) };
 }
 
-function getUnusedName(takenNames: ReadonlySet<string>, name: string): string {
+/** Elements of different types can share a name. */
+function getNameKey({ type, name }: Pick<Element, 'type' | 'name'>): string {
+  return `${type} ${name}`;
+}
+
+function getUnusedName(takenKeys: ReadonlySet<string>, { type, name }: Element): string {
   let candidate = name;
-  for (let copyNumber = 1; takenNames.has(candidate); copyNumber += 1) {
+  for (let copyNumber = 1; takenKeys.has(getNameKey({ type, name: candidate })); copyNumber += 1) {
     const suffix = copyNumber === 1 ? ' (copy)' : ` (copy ${copyNumber})`;
     candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
@@ -75,6 +80,7 @@ function buildElementCommands(
   ids: IdMap,
 ): Command[] {
   const isSameCanvas = model.canvas.id === content.model.canvas.id;
+  const takenKeys = new Set([...model.elements.values()].map(getNameKey));
   return content.nodes.flatMap(({ elementId }): Command[] => {
     const element = elementId === undefined ? undefined : content.model.elements.get(elementId);
     if (!element || ids.has(element.id)) return [];
@@ -85,12 +91,7 @@ function buildElementCommands(
     }
     const id = createId();
     ids.set(element.id, id);
-    const takenNames = new Set(
-      [...model.elements.values()]
-        .filter(({ type }) => type === element.type)
-        .map(({ name }) => name),
-    );
-    const fields = { ...copyConceptFields(element), name: getUnusedName(takenNames, element.name) };
+    const fields = { ...copyConceptFields(element), name: getUnusedName(takenKeys, element) };
     return [{ type: 'createElement', id, elementType: element.type, fields }];
   });
 }
