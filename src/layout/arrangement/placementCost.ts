@@ -120,22 +120,23 @@ export function getDetourCost(line: Line, table: CellTable): number {
   return isBlocked ? BLOCKED_CORNER_COST : 0;
 }
 
-/** Negative when the ends of `other` are on opposite sides of `line`, and 0 when one is on it. */
-function compareSides({ startX, startY, endX, endY }: Line, other: Line): number {
-  const deltaX = endX - startX;
-  const deltaY = endY - startY;
-  const startSide = deltaX * (other.startY - startY) - deltaY * (other.startX - startX);
-  const endSide = deltaX * (other.endY - startY) - deltaY * (other.endX - startX);
-  return startSide * endSide;
-}
-
 /** The cost of two lines that cross, or of one that ends on the other. */
 function getConflictCost(first: Line, second: Line): number {
-  const firstSides = compareSides(first, second);
-  if (firstSides > 0) return 0;
-  const secondSides = compareSides(second, first);
-  if (secondSides > 0 || (firstSides === 0 && secondSides === 0)) return 0;
-  return firstSides < 0 && secondSides < 0 ? CROSSING_COST : TOUCHING_COST;
+  const firstX = first.endX - first.startX;
+  const firstY = first.endY - first.startY;
+  const secondX = second.endX - second.startX;
+  const secondY = second.endY - second.startY;
+  const offsetX = second.startX - first.startX;
+  const offsetY = second.startY - first.startY;
+  const determinant = firstX * secondY - firstY * secondX;
+  if (determinant === 0) return 0;
+  // The fractions of each line's length at which they intersect.
+  const alongFirst = (offsetX * secondY - offsetY * secondX) / determinant;
+  if (alongFirst < 0 || alongFirst > 1) return 0;
+  const alongSecond = (offsetX * firstY - offsetY * firstX) / determinant;
+  if (alongSecond < 0 || alongSecond > 1) return 0;
+  const isAtEnd = alongFirst === 0 || alongFirst === 1 || alongSecond === 0 || alongSecond === 1;
+  return isAtEnd ? TOUCHING_COST : CROSSING_COST;
 }
 
 /**
