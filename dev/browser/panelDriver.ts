@@ -45,7 +45,13 @@ export async function expandPanel(app: AppDriver, title: string): Promise<void> 
 }
 
 export async function openViews(app: AppDriver): Promise<void> {
-  await tapToolbarAction(app, 'Views');
+  if (app.size === 'phone') {
+    // The header can have a control with the same label, which the opening menu covers.
+    await app.tapLabel('More');
+    await app.page.getByRole('menuitem', { name: 'Views', exact: true }).tap();
+  } else {
+    await app.tapLabel('Views');
+  }
   await waitForPanel(app, 'Views and outline');
 }
 
