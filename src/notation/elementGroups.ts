@@ -1,4 +1,7 @@
-import type { ElementType } from './elementTypes';
+import { ELEMENT_TYPES, isJunctionType, type ElementType } from './elementTypes';
+
+/** The 60 types that the relationship table covers. */
+export const TABLE_ELEMENT_TYPES = ELEMENT_TYPES.filter((type) => !isJunctionType(type));
 
 export const STRATEGY_BEHAVIOR: readonly ElementType[] = ['Capability', 'ValueStream'];
 export const STRATEGY: readonly ElementType[] = [

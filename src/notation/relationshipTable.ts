@@ -1,5 +1,5 @@
 import { isJunctionType, type ElementType } from './elementTypes';
-import { RELATIONSHIP_RULES } from './relationshipRules';
+import { RELATIONSHIP_RULES } from './rules/relationshipRules';
 import { RELATIONSHIP_TYPES, type RelationshipType } from './relationshipTypes';
 
 /** A relationship can start or end on an element or on another relationship. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
 import { formatCount, getRelationshipPhrase } from '../../model/wording';
+import { TABLE_ELEMENT_TYPES } from '../../notation/elementGroups';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import { LAYER_LABELS } from '../../notation/layers';
 import { RELATIONSHIP_TYPES, type RelationshipType } from '../../notation/relationshipTypes';
@@ -13,13 +14,7 @@ import { Card, RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import {
-  CONNECTABLE_TYPES,
-  describeTopic,
-  getEndTypes,
-  getPartnerTypes,
-  type GuideTopic,
-} from './guideTopics';
+import { describeTopic, getEndTypes, getPartnerTypes, type GuideTopic } from './guideTopics';
 import { TopicGlyph } from './TopicList';
 import { TypeChips } from './TypeChips';
 
@@ -34,7 +29,7 @@ interface TypeSetRowProps {
 
 function TypeSetRow({ title, types, leading, onSelect }: TypeSetRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (types.length === CONNECTABLE_TYPES.length)
+  if (types.length === TABLE_ELEMENT_TYPES.length)
     return <ListRow title={title} detail="Any element" leading={leading} />;
   return (
     <>

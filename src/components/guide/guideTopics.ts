@@ -1,10 +1,9 @@
 import { createTextMatcher } from '../../model/textSearch';
 import { ELEMENT_GUIDE, RELATIONSHIP_GUIDE } from '../../notation/definitions';
+import { TABLE_ELEMENT_TYPES } from '../../notation/elementGroups';
 import {
   ELEMENT_DEFINITIONS,
-  ELEMENT_TYPES,
   getElementTypesInLayer,
-  isJunctionType,
   type ElementType,
 } from '../../notation/elementTypes';
 import { LAYER_LABELS, LAYERS } from '../../notation/layers';
@@ -22,9 +21,6 @@ export interface TopicGroup {
   title: string;
   topics: GuideTopic[];
 }
-
-/** A junction takes almost any relationship, so listing it under each would only add noise. */
-export const CONNECTABLE_TYPES = ELEMENT_TYPES.filter((type) => !isJunctionType(type));
 
 export function describeTopic(topic: GuideTopic): {
   label: string;
@@ -68,7 +64,7 @@ export function getPartnerTypes(
   relationshipType: RelationshipType,
   direction: 'outgoing' | 'incoming',
 ): ElementType[] {
-  return CONNECTABLE_TYPES.filter((partner) =>
+  return TABLE_ELEMENT_TYPES.filter((partner) =>
     (direction === 'outgoing'
       ? getCreatableTypes(type, partner)
       : getCreatableTypes(partner, type)
@@ -82,7 +78,7 @@ export function getEndTypes(
   direction: 'outgoing' | 'incoming',
 ): ElementType[] {
   // A Grouping stands for any element, so a pair with it would qualify every type.
-  return CONNECTABLE_TYPES.filter((type) =>
+  return TABLE_ELEMENT_TYPES.filter((type) =>
     getPartnerTypes(type, relationshipType, direction).some((partner) => partner !== 'Grouping'),
   );
 }
