@@ -35,7 +35,10 @@ export async function waitForEditor(app: AppDriver): Promise<void> {
 }
 
 export async function tapToolbarAction(app: AppDriver, label: string): Promise<void> {
-  if (app.size === 'phone' && !PHONE_VISIBLE_LABELS.includes(label)) await app.tapLabel('More');
+  if (app.size === 'phone' && !PHONE_VISIBLE_LABELS.includes(label)) {
+    await app.tapLabel('More');
+    await app.page.getByRole('menu').waitFor();
+  }
   await app.tapLabel(label);
 }
 

@@ -1,11 +1,8 @@
-import { suppressFlings } from './suppressFlings';
-
 /**
  * After a tap, a browser sends mouse events that a device does not. Those of a tap on the diagram
  * would blur the inline editor, or dismiss the sheet, that the same tap has just opened.
  */
 export function suppressEmulatedClicks(): void {
-  suppressFlings();
   document.addEventListener(
     'touchend',
     (event) => {

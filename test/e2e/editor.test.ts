@@ -90,3 +90,13 @@ testApp('a slow tap on a palette tile adds its element', { size: 'phone' }, asyn
 
   await app.waitForText('Not saved · 1 of 25 elements');
 });
+
+testApp('a name suggestion replaces a new element on a phone', { size: 'phone' }, async (app) => {
+  await openModel(app, buildModel({ elements: { Billing: 'ApplicationComponent' } }));
+  await app.tapLabel('Application component');
+  await app.getByLabel('Edit name').fill('Bill');
+
+  await app.tapLabel('Use existing Billing');
+
+  await app.waitForText('Not saved · 1 of 25 elements');
+});

@@ -161,6 +161,7 @@ export default [
       await app.getByLabel('Edit name').fill('Bill');
       await captureState('suggestion');
       await app.tapLabel('Use existing Billing');
+      await app.page.getByText('Use existing').waitFor({ state: 'detached' });
       await captureState('reused');
     },
   },

@@ -91,12 +91,13 @@ export function CanvasOverlay({ insets, progress }: { insets: Insets; progress: 
         {isViewEmpty && <EmptyViewHint isReadOnly={isReadOnly} />}
       </View>
       <View style={styles.stack}>
+        {/* Above the bars, so that its appearance never moves a bar from under a finger. */}
+        <SelectionMenuDock />
         <ModeBar>
           {hasHintBar && <HintBar />}
           {hasPasteBar && <PasteBar />}
           {hasFooter && <EditorFooter />}
         </ModeBar>
-        <SelectionMenuDock />
       </View>
     </View>
   );

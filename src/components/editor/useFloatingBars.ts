@@ -14,7 +14,7 @@ export function isActiveViewEmpty({ model, activeViewId }: EditorState): boolean
   return true;
 }
 
-/** Which bars are stacked above the footer's strip. */
+/** Which bars float at the bottom of the canvas. */
 export function useFloatingBars(): { hasHintBar: boolean; hasPasteBar: boolean } {
   const { settings, clipboard } = useStores();
   const isPhone = useSizeClass() === 'phone';

@@ -9,7 +9,7 @@ export const RAIL_WIDTH = 64;
 export const TRAY_HEIGHT = 144;
 /** A strip along the canvas's edge in which the footer, a phone's selection menu or a notice floats. */
 const STRIP_HEIGHT = 72;
-/** What each bar above the bottom strip adds to it. */
+/** What each floating bar adds to the bottom strip. */
 const BAR_HEIGHT = 60;
 
 const PANEL_WIDTHS: Record<PanelName, number> = {
