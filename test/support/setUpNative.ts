@@ -21,3 +21,11 @@ configure({ asyncUtilTimeout: 20_000 });
 // Registered before the library's own cleanup, which first yields to the event loop
 // and so lets a timer fire outside act().
 afterEach(cleanup);
+
+/** Printed by React Navigation at import, and by the bottom sheet because Jest has no native views. */
+const LIBRARY_WARNINGS =
+  /^(InteractionManager has been deprecated|Couldn't find the scrollable node)/;
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!LIBRARY_WARNINGS.test(String(values[0]))) printWarning(...values);
+};

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useStores } from '../../context/appContext';
@@ -7,9 +8,10 @@ import { useSaveCanvas } from './useSaveCanvas';
 type OpenCanvasState =
   { status: 'loading' | 'unreadable' } | { status: 'open'; editor: EditorStore };
 
-/** Keeps the canvas loaded while the component is mounted, and saves it on unmount. */
+/** Keeps the canvas loaded while the component is mounted, and saves it when the user leaves. */
 export function useOpenCanvas(canvasId: string): OpenCanvasState {
   const { library } = useStores();
+  const navigation = useNavigation();
   const saveCanvas = useSaveCanvas(canvasId);
   const [state, setState] = useState<OpenCanvasState>({ status: 'loading' });
 
@@ -32,6 +34,9 @@ export function useOpenCanvas(canvasId: string): OpenCanvasState {
       void saveCanvas().then(releaseCanvas);
     };
   }, [library, canvasId, saveCanvas]);
+
+  // The screen unmounts only after its exit animation.
+  useEffect(() => navigation.addListener('beforeRemove', saveCanvas), [navigation, saveCanvas]);
 
   return state;
 }
