@@ -46,3 +46,13 @@ export function findReferrers<Item extends ModelRecord>(
   }
   return (index.get(id) ?? []) as Item[];
 }
+
+/** The values of one reference field. Cheaper than an index where only membership matters. */
+export function collectReferencedIds<Item>(
+  table: ReadonlyMap<string, Item>,
+  getId: (record: Item) => string | undefined,
+): ReadonlySet<string | undefined> {
+  const ids = new Set<string | undefined>();
+  table.forEach((record) => ids.add(getId(record)));
+  return ids;
+}

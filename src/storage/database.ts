@@ -48,7 +48,7 @@ async function migrate(connection: SqlConnection): Promise<void> {
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
   let connection: SqlConnection | undefined;
   let isMigrated = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  let queue = Promise.resolve();
 
   async function getConnection(): Promise<SqlConnection> {
     connection ??= await openConnection();
@@ -63,7 +63,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   return {
     runTransaction(task) {
       const result = queue.then(async () => runInTransaction(await getConnection(), task));
-      queue = result.catch(() => undefined);
+      // The queue drops the result, or it would keep the last loaded model in memory.
+      queue = Promise.allSettled([result]).then(() => undefined);
       return result;
     },
   };

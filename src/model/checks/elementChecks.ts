@@ -1,7 +1,7 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
-import { getAttachedRelationships, getElementDisplayName, getElementNodes } from '../queries';
+import { getAttachedRelationships, getElementDisplayName } from '../queries';
 import type { Element, Model } from '../records';
-import { appendToGroup } from '../references';
+import { appendToGroup, collectReferencedIds } from '../references';
 import type { Finding } from './finding';
 
 export function findDuplicateElements(model: Model): Finding[] {
@@ -21,8 +21,9 @@ export function findDuplicateElements(model: Model): Finding[] {
 }
 
 export function findUnusedElements(model: Model): Finding[] {
+  const drawnIds = collectReferencedIds(model.nodes, ({ elementId }) => elementId);
   return [...model.elements.values()]
-    .filter(({ id }) => getElementNodes(model, id).length === 0)
+    .filter(({ id }) => !drawnIds.has(id))
     .map((element) => ({
       rule: 'unused-element',
       recordIds: [element.id],

@@ -1,9 +1,10 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { createId } from '../ids';
-import { getElementDisplayName, getElementNodes, getRelationshipConnections } from '../queries';
+import { getElementDisplayName, getElementNodes } from '../queries';
 import type { Model, Relationship, ViewNode } from '../records';
 import { formatRelationshipSentence } from '../recordSummary';
+import { collectReferencedIds } from '../references';
 import {
   getJoinedRelationships,
   getValidTypes,
@@ -91,12 +92,8 @@ function isNestedIn(model: Model, childElementId: string, parentElementId: strin
   );
 }
 
-function isShown(model: Model, { id, sourceId, targetId }: Relationship): boolean {
-  return (
-    getRelationshipConnections(model, id).length > 0 ||
-    isNestedIn(model, targetId, sourceId) ||
-    isNestedIn(model, sourceId, targetId)
-  );
+function isShownByNesting(model: Model, { sourceId, targetId }: Relationship): boolean {
+  return isNestedIn(model, targetId, sourceId) || isNestedIn(model, sourceId, targetId);
 }
 
 function findDrawingFix(model: Model, relationship: Relationship): Fix | undefined {
@@ -124,8 +121,11 @@ function findDrawingFix(model: Model, relationship: Relationship): Fix | undefin
 }
 
 export function findUnusedRelationships(model: Model): Finding[] {
+  const drawnIds = collectReferencedIds(model.connections, ({ relationshipId }) => relationshipId);
   return [...model.relationships.values()]
-    .filter((relationship) => !isShown(model, relationship))
+    .filter(
+      (relationship) => !drawnIds.has(relationship.id) && !isShownByNesting(model, relationship),
+    )
     .map((relationship) => ({
       rule: 'unused-relationship',
       recordIds: [relationship.id],

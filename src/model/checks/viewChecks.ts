@@ -9,6 +9,7 @@ import {
   getViewNodes,
 } from '../queries';
 import type { Element, Model, ViewNode } from '../records';
+import { collectReferencedIds } from '../references';
 import { getValidTypes } from '../relationshipValidity';
 import type { Finding, Fix } from './finding';
 
@@ -22,8 +23,9 @@ function getNodeElement(model: Model, node: ViewNode | undefined): Element | und
 export function findEmptyViews(model: Model): Finding[] {
   const isNewCanvas = model.views.size === 1 && model.elements.size === 0;
   if (isNewCanvas) return [];
+  const filledViewIds = collectReferencedIds(model.nodes, ({ viewId }) => viewId);
   return getSortedViews(model)
-    .filter((view) => getViewNodes(model, view.id).length === 0)
+    .filter((view) => !filledViewIds.has(view.id))
     .map((view) => ({
       rule: 'empty-view',
       recordIds: [view.id],
