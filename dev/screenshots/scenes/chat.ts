@@ -65,12 +65,12 @@ export default [
       await captureState('empty');
       await requestAndWait(app, 'Model online ordering.');
       await captureState('single');
-      await app.tapLabel(/^Show on the canvas/);
-      await captureState('revealed');
-      if (app.size === 'phone') await tapToolbarAction(app, 'AI');
       await app.tapLabel('Multi');
       await requestAndWait(app, 'Add billing to the order flow and show where it runs.');
       await captureState('multi');
+      await app.tapLabel(/^Show on the canvas/);
+      await captureState('revealed');
+      if (app.size === 'phone') await tapToolbarAction(app, 'AI');
       await app.tapLabel('Undo: Arranged the view');
       await app.waitForText('Undone');
       await captureState('undone');
