@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { Dimensions, FlatList, StyleSheet, View } from 'react-native';
+import { Dimensions, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
@@ -52,7 +52,7 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
 }
 
 function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   // A rotation moves the anchor. A change of height alone can be the keyboard closing.
