@@ -7,6 +7,8 @@ declare const lintel: Automation;
 /** The window coordinates above which a panel's heading rests on a phone. */
 const HALF_SHEET_HEADING_BOTTOM = 520;
 const FULL_SHEET_HEADING_BOTTOM = 180;
+/** A finger that lifts while moving starts a fling, and Chromium discards the tap that stops it. */
+const REST_DURATION_MS = 300;
 
 /** Selects records of the only canvas through its store, for a state that no single tap reaches. */
 export async function selectRecords(app: AppDriver, ids: string[]): Promise<void> {
@@ -40,7 +42,10 @@ export async function waitForPanel(
 export async function expandPanel(app: AppDriver, title: string): Promise<void> {
   if (app.size !== 'phone') return;
   const start = await app.getCenterOf(getHeading(app, title));
-  await app.touch.dragBetween(start, { ...start, y: 120 });
+  await app.touch.dispatchTouches('touchStart', [start]);
+  await app.touch.moveFingers([[start, { ...start, y: 120 }]]);
+  await app.page.waitForTimeout(REST_DURATION_MS);
+  await app.touch.dispatchTouches('touchEnd', []);
   await waitForPanel(app, title, FULL_SHEET_HEADING_BOTTOM);
 }
 
