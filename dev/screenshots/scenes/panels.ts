@@ -110,7 +110,7 @@ export default [
     async run(app, captureState) {
       await openModel(app, generateModel({ elementCount: 2000, viewCount: 250 }));
       await openViews(app);
-      await app.getByLabel('Open view View 2').waitFor();
+      await app.getByLabel('Open view View 2').locator('img').waitFor({ state: 'attached' });
       await captureState('many');
       await app.getByLabel('Search views').fill('24');
       await captureState('search');

@@ -84,8 +84,8 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg - 2,
-    paddingRight: MIN_TOUCH_SIZE + SPACING.xs,
+    paddingRight: MIN_TOUCH_SIZE - SPACING.xs,
   },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  menuButton: { position: 'absolute', right: SPACING.xs, bottom: SPACING.sm + 2 },
+  menuButton: { position: 'absolute', right: 0, bottom: SPACING.sm + 2 },
 });
