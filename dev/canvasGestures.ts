@@ -5,7 +5,7 @@ import { buildViewShapes } from '../src/canvas/scene/buildShapes';
 import { getLabelPoint, isContainerShape, type Shape } from '../src/canvas/scene/shapes';
 import { getCenter, translatePoint, type Bounds, type Point } from '../src/geometry/bounds';
 import { getDistance } from '../src/geometry/polyline';
-import { getViewConnections, getViewNodes } from '../src/model/queries';
+import { getViewConnections, getViewNodes } from '../src/model/queries/queries';
 import type { Model, Viewport } from '../src/model/records';
 
 /** A container is touched on its header, because its centre can lie on a child. */

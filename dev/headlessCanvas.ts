@@ -8,9 +8,9 @@ import {
   type TrackerState,
 } from '../src/canvas/gestures/touchTracker';
 import type { Point } from '../src/geometry/bounds';
-import { getFirstView } from '../src/model/queries';
+import { getFirstView } from '../src/model/queries/queries';
 import type { Model, Viewport } from '../src/model/records';
-import { createEditorStore } from '../src/stores/editorStore';
+import { createEditorStore } from '../src/stores/editor/editorStore';
 
 const SIZE = { width: 1194, height: 774 };
 

@@ -1,5 +1,5 @@
-import type { Command } from '../src/model/command';
-import { getFirstView } from '../src/model/queries';
+import type { Command } from '../src/model/commands/command';
+import { getFirstView } from '../src/model/queries/queries';
 import type { Model } from '../src/model/records';
 import { applyOrThrow, buildModel } from '../test/support/modelBuilder';
 

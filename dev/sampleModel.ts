@@ -1,5 +1,5 @@
 import type { Model } from '../src/model/records';
-import { buildStarterModel } from '../src/model/starterModel';
+import { buildStarterModel } from '../src/model/templates/starterModel';
 
 export function createSampleModel(): Model {
   return buildStarterModel({

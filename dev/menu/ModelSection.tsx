@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Section } from '../../src/components/ui/Section';
 import { SelectField } from '../../src/components/ui/SelectField';
 import { useStores } from '../../src/context/appContext';
-import type { ActiveProvider } from '../../src/stores/providerStores';
+import type { ActiveProvider } from '../../src/stores/providers/providerStores';
 import { createFakeModel, FAKE_MODEL_LABELS, type FakeModelBehavior } from '../fakeModel/fakeModel';
 
 const REAL_OPTION = { label: 'The provider in Settings', provider: undefined };

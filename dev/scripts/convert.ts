@@ -6,7 +6,7 @@ import { importModel } from '../../src/exchange/importModel';
 import { describeRefusal } from '../../src/exchange/refusal';
 import { formatNotice } from '../../src/exchange/report';
 import { computeLayout } from '../../src/layout/layoutView';
-import { applyCommands } from '../../src/model/applyCommands';
+import { applyCommands } from '../../src/model/commands/applyCommands';
 import { runChecks } from '../../src/model/checks/runChecks';
 import type { Model } from '../../src/model/records';
 

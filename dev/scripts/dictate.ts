@@ -1,7 +1,7 @@
 import { exportModel } from '../../src/exchange/exportModel';
-import { applyCommands } from '../../src/model/applyCommands';
+import { applyCommands } from '../../src/model/commands/applyCommands';
 import { createEmptyModel } from '../../src/model/defaults';
-import { getFirstView } from '../../src/model/queries';
+import { getFirstView } from '../../src/model/queries/queries';
 import { buildCommands } from '../../src/voice/buildCommands';
 import { describeStep } from '../../src/voice/describeStep';
 import { planTranscript } from '../../src/voice/planTranscript';

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
-import type { RecordChange, RecordDiff } from '../model/diff';
-import { getElementDisplayName } from '../model/queries';
-import { formatCount } from '../model/wording';
+import type { RecordChange, RecordDiff } from '../model/history/diff';
+import { getElementDisplayName } from '../model/queries/queries';
+import { formatCount } from '../model/wording/wording';
 import { getAddedRecords, type Arrangement } from './tools/workspace';
 
 const MAX_LISTED_NAME_COUNT = 3;

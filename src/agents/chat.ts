@@ -1,4 +1,4 @@
-import type { RecordDiff } from '../model/diff';
+import type { RecordDiff } from '../model/history/diff';
 import type { ModelFailure } from '../services/modelClient';
 
 export const MAX_REQUEST_LENGTH = 4000;

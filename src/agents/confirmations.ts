@@ -1,8 +1,12 @@
-import type { RecordDiff } from '../model/diff';
-import { getConceptDisplayName, getConceptId, getElementDisplayName } from '../model/queries';
+import type { RecordDiff } from '../model/history/diff';
+import {
+  getConceptDisplayName,
+  getConceptId,
+  getElementDisplayName,
+} from '../model/queries/queries';
 import type { Model } from '../model/records';
-import type { Reversal } from '../model/revertDiff';
-import { formatCount } from '../model/wording';
+import type { Reversal } from '../model/history/revertDiff';
+import { formatCount } from '../model/wording/wording';
 import { formatNameList } from './batchSummary';
 
 /** The question before an agent deletes elements that have relationships. */

@@ -1,7 +1,7 @@
-import { getConceptId, getSortedViews, getViewConnections } from '../model/queries';
+import { getConceptId, getSortedViews, getViewConnections } from '../model/queries/queries';
 import type { Model, View } from '../model/records';
-import { getViewElements } from '../model/viewElements';
-import { formatCount } from '../model/wording';
+import { getViewElements } from '../model/queries/viewElements';
+import { formatCount } from '../model/wording/wording';
 import { getLayer } from '../notation/elementTypes';
 import { LAYERS } from '../notation/layers';
 import { formatWithinLength } from './budget';

@@ -1,7 +1,11 @@
 import { MAX_NAME_LENGTH } from '../model/limits';
-import { getAttachedRelationships, getElementDisplayName, getElementNodes } from '../model/queries';
+import {
+  getAttachedRelationships,
+  getElementDisplayName,
+  getElementNodes,
+} from '../model/queries/queries';
 import type { Element, Model, Relationship } from '../model/records';
-import { appendToGroup } from '../model/references';
+import { appendToGroup } from '../model/queries/references';
 import { formatWithinLength, truncateText } from './budget';
 
 /** A JSON string without line breaks or `<`, so that the text cannot close a section of a prompt. */

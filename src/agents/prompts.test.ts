@@ -1,6 +1,6 @@
 import { generateModel } from '../../dev/benchmarks/generatedModel';
 import { applyOrThrow, buildModel } from '../../test/support/modelBuilder';
-import { getFirstView } from '../model/queries';
+import { getFirstView } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { truncateText } from './budget';
 import { ENTERPRISE_ARCHITECT } from './bundledAgents';

@@ -1,6 +1,6 @@
-import type { BatchResult } from '../model/applyCommands';
-import type { Command } from '../model/command';
-import type { RecordDiff } from '../model/diff';
+import type { BatchResult } from '../model/commands/applyCommands';
+import type { Command } from '../model/commands/command';
+import type { RecordDiff } from '../model/history/diff';
 import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
 import type { ModelClient } from '../services/modelClient';

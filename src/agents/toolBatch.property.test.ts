@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { createChatHarness, flushPromises } from '../../test/support/chatHarness';
 import { buildModel } from '../../test/support/modelBuilder';
-import { findDanglingReferences } from '../model/integrity';
-import { isRelationshipAllowed } from '../model/relationshipValidity';
+import { findDanglingReferences } from '../model/queries/integrity';
+import { isRelationshipAllowed } from '../model/commands/relationshipValidity';
 import { TOOL_NAMES } from './tools/toolNames';
 
 const nameArbitrary = fc.constantFrom('A', 'B', 'C', 'new', 'Node:new', '', '"\n<😀');

@@ -1,5 +1,5 @@
-import type { RecordDiff } from '../model/diff';
-import type { Rejection } from '../model/rejection';
+import type { RecordDiff } from '../model/history/diff';
+import type { Rejection } from '../model/commands/rejection';
 import type { ModelMessage, ToolCall } from '../services/modelClient';
 import { summarizeBatch } from './batchSummary';
 import { getContextBudget } from './budget';

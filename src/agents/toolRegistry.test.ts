@@ -1,7 +1,7 @@
 import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
 import { createChatHarness, flushPromises } from '../../test/support/chatHarness';
 import { applyOrThrow } from '../../test/support/modelBuilder';
-import { getViewNodes } from '../model/queries';
+import { getViewNodes } from '../model/queries/queries';
 import { runCalls, SHOP_MODEL } from '../../test/support/toolCalls';
 
 describe('deleting an element', () => {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PropertyLegend } from '../model/propertyColoring';
+import type { PropertyLegend } from '../model/appearance/propertyColoring';
 import { SPACING } from '../theme/tokens';
 import { createLegendDrawing, getLegendRows } from './drawing/legendDrawing';
 import { DrawnImage } from './DrawnImage';

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { isOverlapping, type Bounds, type Point, type Size } from '../geometry/bounds';
 import type { Viewport } from '../model/records';
-import type { EditorStore } from '../stores/editorStore';
+import type { EditorStore } from '../stores/editor/editorStore';
 import { createCamera } from './camera/camera';
 import { createCameraCommands } from './camera/cameraCommands';
 import { getEdgeScrollVelocity } from './camera/edgeScrolling';

@@ -1,5 +1,5 @@
 import { isOverlapping, type Bounds } from '../geometry/bounds';
-import type { PropertyLegend } from '../model/propertyColoring';
+import type { PropertyLegend } from '../model/appearance/propertyColoring';
 import type { GestureContext } from './gestures/gestureContext';
 import type { Scene } from './scene/scene';
 import { getLabelPoint, isContainerShape } from './scene/shapes';

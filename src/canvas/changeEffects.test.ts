@@ -1,5 +1,5 @@
 import { createCanvasHarness } from '../../test/support/canvasHarness';
-import type { Command } from '../model/command';
+import type { Command } from '../model/commands/command';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,4 @@
-import { FILL_COLORS } from '../model/fillColors';
+import { FILL_COLORS } from '../model/appearance/fillColors';
 import { LIGHT_COLORS } from '../theme/colors';
 import { getContrast } from './drawing/colorMath';
 

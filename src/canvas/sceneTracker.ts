@@ -1,6 +1,6 @@
 import type { Bounds } from '../geometry/bounds';
-import { compareModels } from '../model/diff';
-import type { EditorState } from '../stores/editorStore';
+import { compareModels } from '../model/history/diff';
+import type { EditorState } from '../stores/editor/editorStore';
 import {
   createHighlightEffect,
   createLayoutEffect,

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { EditorState, EditorStore } from '../stores/editorStore';
+import type { EditorState, EditorStore } from '../stores/editor/editorStore';
 
 export const EditorContext = createContext<EditorStore | undefined>(undefined);
 

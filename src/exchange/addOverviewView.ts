@@ -1,6 +1,6 @@
 import { computeLayout } from '../layout/layoutView';
-import { applyCommands } from '../model/applyCommands';
-import type { Command } from '../model/command';
+import { applyCommands } from '../model/commands/applyCommands';
+import type { Command } from '../model/commands/command';
 import { DEFAULT_VIEW_NAME } from '../model/defaults';
 import type { Model } from '../model/records';
 import type { IdAllocator } from './identifiers';

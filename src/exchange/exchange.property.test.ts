@@ -5,8 +5,8 @@ import {
   createMutatedFileArbitrary,
 } from '../../test/support/exchangeArbitraries';
 import { HARBOUR_XML, importOrThrow, NATIVE_HARBOUR_XML } from '../../test/support/exchangeFiles';
-import { findDanglingReferences } from '../model/integrity';
-import { getSortedViews } from '../model/queries';
+import { findDanglingReferences } from '../model/queries/integrity';
+import { getSortedViews } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { exportModel } from './exportModel';
 import { formatExchangeId } from './identifiers';

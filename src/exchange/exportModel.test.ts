@@ -1,6 +1,6 @@
 import { HARBOUR_XML, importOrThrow } from '../../test/support/exchangeFiles';
 import { applyOrThrow } from '../../test/support/modelBuilder';
-import type { Command } from '../model/command';
+import type { Command } from '../model/commands/command';
 import { exportModel } from './exportModel';
 
 function exportAfterEdits(...commands: Command[]): string {

@@ -1,6 +1,6 @@
-import { getConceptDisplayName } from '../model/queries';
+import { getConceptDisplayName } from '../model/queries/queries';
 import type { Model } from '../model/records';
-import { isRelationshipAllowed } from '../model/relationshipValidity';
+import { isRelationshipAllowed } from '../model/commands/relationshipValidity';
 import { addOverviewView } from './addOverviewView';
 import { detectFormat } from './detectFormat';
 import { createIdAllocator } from './identifiers';

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import { useEditor } from '../context/editorContext';
-import { describeRejection, type Rejection } from '../model/rejection';
-import type { EditorState } from '../stores/editorStore';
+import { describeRejection, type Rejection } from '../model/commands/rejection';
+import type { EditorState } from '../stores/editor/editorStore';
 import { useFeedback } from './useFeedback';
 
 const TIER_REJECTION_CODES: readonly Rejection['code'][] = [

@@ -1,5 +1,5 @@
 import { useStores } from '../context/appContext';
-import type { FeedbackState } from '../stores/feedbackStore';
+import type { FeedbackState } from '../stores/app/feedbackStore';
 
 export type FeedbackActions = Pick<
   FeedbackState,

@@ -1,7 +1,7 @@
 import { getCenter, type Bounds } from '../geometry/bounds';
 import type { ClipboardContent, PastePlacement } from '../model/editing/clipboard';
 import { CONTAINER_HEADER_HEIGHT, removeTopStrip } from '../model/editing/nesting';
-import { getChildNodes } from '../model/queries';
+import { getChildNodes } from '../model/queries/queries';
 import { FreeSpace } from './freeSpace';
 import { findFreePosition } from './placement';
 

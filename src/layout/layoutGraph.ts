@@ -1,5 +1,5 @@
 import type { Bounds } from '../geometry/bounds';
-import { getElementDisplayName, getViewConnections, getViewNodes } from '../model/queries';
+import { getElementDisplayName, getViewConnections, getViewNodes } from '../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../model/records';
 import { ELEMENT_TYPES } from '../notation/elementTypes';
 import type { RelationshipType } from '../notation/relationshipTypes';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { applyLayout } from '../../test/support/layoutDriver';
 import { measureLayoutQuality } from '../../test/support/layoutQuality';
 import { createViewArbitrary } from '../../test/support/viewArbitrary';
-import { collectSubtreeIds, getFirstView } from '../model/queries';
+import { collectSubtreeIds, getFirstView } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import type { LayoutOptions } from './layoutView';
 

@@ -1,6 +1,6 @@
 import { applyLayout, getNodeBounds, listRows } from '../../test/support/layoutDriver';
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
-import { getFirstView } from '../model/queries';
+import { getFirstView } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { computeLayout } from './layoutView';
 

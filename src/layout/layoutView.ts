@@ -1,6 +1,6 @@
 import { getUnionBounds, pickBounds, type Point } from '../geometry/bounds';
 import { snapPoint, type GridSettings } from '../geometry/snapping';
-import type { Command } from '../model/command';
+import type { Command } from '../model/commands/command';
 import type { Model } from '../model/records';
 import { arrangeNodes, type Arrangement } from './arrangement/arrangeNodes';
 import { swapChildren } from './arrangement/childSwapping';

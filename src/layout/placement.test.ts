@@ -2,7 +2,7 @@ import { getNodeBounds, listRows } from '../../test/support/layoutDriver';
 import { measureLayoutQuality } from '../../test/support/layoutQuality';
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { ELEMENT_SIZE } from '../model/defaults';
-import { getElementNodes, getFirstView } from '../model/queries';
+import { getElementNodes, getFirstView } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { buildPlacementCommands, findFreePosition } from './placement';
 

@@ -1,8 +1,8 @@
 import { getCenter, getUnionBounds, type Bounds, type Point, type Size } from '../geometry/bounds';
-import type { Command } from '../model/command';
+import type { Command } from '../model/commands/command';
 import { getDefaultSize } from '../model/defaults';
 import { createId } from '../model/ids';
-import { getAttachedRelationships, getViewNodes } from '../model/queries';
+import { getAttachedRelationships, getViewNodes } from '../model/queries/queries';
 import type { Element, Model } from '../model/records';
 import { BAND_COUNT, getBandIndex } from './bands';
 import { FreeSpace, PITCH_GAP } from './freeSpace';

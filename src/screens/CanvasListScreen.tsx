@@ -18,7 +18,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { Notice } from '../components/ui/Notice';
 import { SearchField } from '../components/ui/SearchField';
 import { useHasSidebar, useSizeClass } from '../hooks/useSizeClass';
-import { createTextMatcher } from '../model/textSearch';
+import { createTextMatcher } from '../model/queries/textSearch';
 import { SPACING } from '../theme/tokens';
 
 /** Where the search field takes a row of its own, a list this short does without it. */

@@ -3,7 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EditorProviders } from '../components/editor/EditorProviders';
 import { useOpenCanvas } from '../components/editor/useOpenCanvas';
-import { Workspace } from '../components/editor/Workspace';
+import { Workspace } from '../components/editor/workspace/Workspace';
 import { Button } from '../components/ui/Button';
 import { EmptyState, LoadingState } from '../components/ui/EmptyState';
 import type { RouteParameters } from '../navigation/routes';

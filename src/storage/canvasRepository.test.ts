@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
-import { getFirstView } from '../model/queries';
+import { getFirstView } from '../model/queries/queries';
 import {
   deleteCanvas,
   listCanvasHeaders,

@@ -1,5 +1,5 @@
-import { compareModels, type RecordChange } from '../model/diff';
-import { findDanglingReferences } from '../model/integrity';
+import { compareModels, type RecordChange } from '../model/history/diff';
+import { findDanglingReferences } from '../model/queries/integrity';
 import {
   TABLE_NAMES,
   type Canvas,

@@ -1,8 +1,8 @@
 import type { Services } from '../services/services';
-import { createAgentStores, type AgentStores } from './agentStores';
+import { createAgentStores, type AgentStores } from './agents/agentStores';
 import { createCoreStores, type CoreStores } from './coreStores';
-import { createImportStore, type ImportStore } from './importStore';
-import { createProviderStores, type ProviderStores } from './providerStores';
+import { createImportStore, type ImportStore } from './library/importStore';
+import { createProviderStores, type ProviderStores } from './providers/providerStores';
 
 export type AppStores = CoreStores & ProviderStores & AgentStores & { imports: ImportStore };
 

@@ -1,10 +1,10 @@
 import type { Services } from '../services/services';
 import { createDatabase, type Database } from '../storage/database';
-import { createClipboardStore, type ClipboardStore } from './clipboardStore';
-import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
-import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
-import { createLibraryStore, type LibraryStore } from './libraryStore';
-import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createClipboardStore, type ClipboardStore } from './editor/clipboardStore';
+import { createEntitlementStore, type EntitlementStore } from './app/entitlementStore';
+import { createFeedbackStore, type FeedbackStore } from './app/feedbackStore';
+import { createLibraryStore, type LibraryStore } from './library/libraryStore';
+import { createSettingsStore, type SettingsStore } from './app/settingsStore';
 
 export interface CoreStores {
   database: Database;

@@ -1,8 +1,8 @@
 import type { Point } from '../geometry/bounds';
 import { computeLayoutAsync } from '../layout/layoutView';
 import { buildPlacementCommands } from '../layout/placement';
-import { applyCommands } from '../model/applyCommands';
-import type { Command } from '../model/command';
+import { applyCommands } from '../model/commands/applyCommands';
+import type { Command } from '../model/commands/command';
 import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
 import type { Plan } from './plan';

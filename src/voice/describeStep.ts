@@ -1,6 +1,6 @@
-import { getElementDisplayName } from '../model/queries';
-import { describeRejection } from '../model/rejection';
-import { formatCount, getRelationshipPhrase } from '../model/wording';
+import { getElementDisplayName } from '../model/queries/queries';
+import { describeRejection } from '../model/commands/rejection';
+import { formatCount, getRelationshipPhrase } from '../model/wording/wording';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../notation/relationshipTypes';
 import type { PlanStep, Problem } from './plan';

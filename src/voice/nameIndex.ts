@@ -1,6 +1,6 @@
-import { getElementDisplayName } from '../model/queries';
+import { getElementDisplayName } from '../model/queries/queries';
 import type { Element, Model } from '../model/records';
-import { appendToGroup } from '../model/references';
+import { appendToGroup } from '../model/queries/references';
 import { normalizeText } from './token';
 
 export type NameIndex = ReadonlyMap<string, readonly Element[]>;

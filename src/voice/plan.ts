@@ -1,6 +1,6 @@
-import type { Command } from '../model/command';
+import type { Command } from '../model/commands/command';
 import type { Element, Relationship } from '../model/records';
-import type { Rejection } from '../model/rejection';
+import type { Rejection } from '../model/commands/rejection';
 import type { ElementType } from '../notation/elementTypes';
 import type { ArrangeAlgorithm } from './statement';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { buildModel } from '../../test/support/modelBuilder';
-import { applyCommands } from '../model/applyCommands';
-import { getFirstView } from '../model/queries';
+import { applyCommands } from '../model/commands/applyCommands';
+import { getFirstView } from '../model/queries/queries';
 import { buildCommands } from './buildCommands';
 import { describeStep } from './describeStep';
 import { MAX_TRANSCRIPT_LENGTH, planTranscript } from './planTranscript';

@@ -1,5 +1,5 @@
 import { summarizePlan } from '../../test/support/planSummary';
-import { getRelationshipPhrase } from '../model/wording';
+import { getRelationshipPhrase } from '../model/wording/wording';
 import { buildModel } from '../../test/support/modelBuilder';
 import { ELEMENT_DEFINITIONS, ELEMENT_TYPES, type ElementType } from '../notation/elementTypes';
 import { RELATIONSHIP_TYPES, type RelationshipType } from '../notation/relationshipTypes';

@@ -4,7 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { createSpeechStandIn, type SpeechScript } from '../../dev/services/voiceStandIns';
 import type { Tier } from '../../src/model/limits';
 import type { ModelClient } from '../../src/services/modelClient';
-import { buildInEditor, planInEditor } from '../../src/stores/voiceBuild';
+import { buildInEditor, planInEditor } from '../../src/stores/voice/voiceBuild';
 import { buildModel } from '../support/modelBuilder';
 import { pressLabel, renderApp } from '../support/renderApp';
 

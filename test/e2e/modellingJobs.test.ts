@@ -12,7 +12,7 @@ import {
 } from '../../dev/browser/editorDriver';
 import { getCenter, translatePoint, type Point } from '../../src/geometry/bounds';
 import { GROUP_SIZE } from '../../src/model/defaults';
-import { getConceptDisplayName } from '../../src/model/queries';
+import { getConceptDisplayName } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
 import { testApp } from './support/appTest';
 

@@ -10,7 +10,7 @@ import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/canvas/gestures/tapHandler';
 import { CANVAS_GESTURE_TEST_ID } from '../../src/canvas/useCanvasGesture';
 import type { Point } from '../../src/geometry/bounds';
 import { interpolatePoint } from '../../src/geometry/polyline';
-import type { EditorStore } from '../../src/stores/editorStore';
+import type { EditorStore } from '../../src/stores/editor/editorStore';
 
 const TOOLBAR_HEIGHT = 60;
 const TIMER_MARGIN_MS = 50;

@@ -2,8 +2,8 @@ import { toChatResult, type ScriptedReply } from '../../dev/fakeModel/scriptedRe
 import type { ChatMode } from '../../src/agents/chat';
 import type { Model } from '../../src/model/records';
 import type { ModelClient, ModelFailure, ModelMessage } from '../../src/services/modelClient';
-import { undoBatch } from '../../src/stores/batchUndo';
-import { selectChatEntry } from '../../src/stores/chatDataStore';
+import { undoBatch } from '../../src/stores/agents/batchUndo';
+import { selectChatEntry } from '../../src/stores/agents/chatDataStore';
 import { buildModel } from './modelBuilder';
 import { createTestStores, type TestOptions } from './testServices';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Command } from '../../src/model/command';
+import type { Command } from '../../src/model/commands/command';
 import type { Model } from '../../src/model/records';
 import { ELEMENT_TYPES } from '../../src/notation/elementTypes';
 import { RELATIONSHIP_TYPES } from '../../src/notation/relationshipTypes';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { applyCommands } from '../../src/model/applyCommands';
-import type { Command } from '../../src/model/command';
+import { applyCommands } from '../../src/model/commands/applyCommands';
+import type { Command } from '../../src/model/commands/command';
 import type { Model } from '../../src/model/records';
 import { commandFactoryArbitrary } from './commandArbitrary';
 import { HARBOUR_XML, importOrThrow } from './exchangeFiles';

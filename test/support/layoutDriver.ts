@@ -1,6 +1,6 @@
 import { pickBounds, type Bounds } from '../../src/geometry/bounds';
 import { computeLayout, type LayoutOptions } from '../../src/layout/layoutView';
-import { getFirstView } from '../../src/model/queries';
+import { getFirstView } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
 import { applyOrThrow } from './modelBuilder';
 

@@ -7,7 +7,7 @@ import {
 } from '../../src/geometry/bounds';
 import { getSegments } from '../../src/geometry/polyline';
 import { getBandIndex } from '../../src/layout/bands';
-import { getViewConnections, getViewNodes } from '../../src/model/queries';
+import { getViewConnections, getViewNodes } from '../../src/model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../../src/model/records';
 
 function countPairs<Item>(

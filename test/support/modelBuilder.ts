@@ -1,7 +1,7 @@
-import { applyCommands } from '../../src/model/applyCommands';
-import type { Command } from '../../src/model/command';
+import { applyCommands } from '../../src/model/commands/applyCommands';
+import type { Command } from '../../src/model/commands/command';
 import { createEmptyModel } from '../../src/model/defaults';
-import { getFirstView } from '../../src/model/queries';
+import { getFirstView } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
 import type { ElementType } from '../../src/notation/elementTypes';
 import type { RelationshipType } from '../../src/notation/relationshipTypes';

@@ -2,7 +2,7 @@ import { VALID_API_KEY } from '../../dev/providerServer/dialect';
 import { startProviderServer } from '../../dev/providerServer/providerServer';
 import type { ProviderSettings } from '../../src/api/providerSettings';
 import type { ServerKind } from '../../src/services/providerConfig';
-import type { ProviderStores } from '../../src/stores/providerStores';
+import type { ProviderStores } from '../../src/stores/providers/providerStores';
 import { createLoopbackNetwork } from './loopbackNetwork';
 
 const openServers: { close(): Promise<void> }[] = [];

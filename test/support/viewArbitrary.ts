@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import type { Command, NodeContent } from '../../src/model/command';
+import type { Command, NodeContent } from '../../src/model/commands/command';
 import { createEmptyModel } from '../../src/model/defaults';
-import { getFirstView } from '../../src/model/queries';
+import { getFirstView } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
-import { applyCommands } from '../../src/model/applyCommands';
+import { applyCommands } from '../../src/model/commands/applyCommands';
 import type { ElementType } from '../../src/notation/elementTypes';
 
 const nodeArbitrary = fc.record({

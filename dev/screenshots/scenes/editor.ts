@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createEmptyModel } from '../../../src/model/defaults';
-import { buildStarterModel } from '../../../src/model/starterModel';
+import { buildStarterModel } from '../../../src/model/templates/starterModel';
 import type { Automation } from '../../AutomationBridge';
 import type { AppDriver } from '../../browser/appDriver';
 import { createCanvasDriver } from '../../browser/canvasDriver';

@@ -1,6 +1,6 @@
 import { createEmptyModel } from '../../../src/model/defaults';
-import { buildStarterModel } from '../../../src/model/starterModel';
-import { TEMPLATES } from '../../../src/model/templates';
+import { buildStarterModel } from '../../../src/model/templates/starterModel';
+import { TEMPLATES } from '../../../src/model/templates/templates';
 import type { Automation } from '../../AutomationBridge';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Command } from '../../model/command';
+import type { Command } from '../../model/commands/command';
 import { createId } from '../../model/ids';
-import { getAttachedRelationships } from '../../model/queries';
+import { getAttachedRelationships } from '../../model/queries/queries';
 import type { Property } from '../../model/records';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { ELEMENT_TYPES } from '../../notation/elementTypes';
 import { findElementsByName, formatElement } from '../modelText';
 import { ELEMENT_REFERENCE, resolveElement } from './lookup';

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { getCenter, getUnionBounds } from '../../geometry/bounds';
 import { findFreePosition } from '../../layout/placement';
-import type { Command } from '../../model/command';
+import type { Command } from '../../model/commands/command';
 import { NOTE_SIZE } from '../../model/defaults';
-import { FILL_COLORS } from '../../model/fillColors';
+import { FILL_COLORS } from '../../model/appearance/fillColors';
 import { createId } from '../../model/ids';
-import { getViewNodes } from '../../model/queries';
+import { getViewNodes } from '../../model/queries/queries';
 import type { ViewNode } from '../../model/records';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { quoteText } from '../modelText';
 import { ELEMENT_REFERENCE, resolveElement } from './lookup';
 import { createKeywordSchema, defineTool, ToolError } from './tool';

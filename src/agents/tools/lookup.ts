@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getElementDisplayName, getSortedViews } from '../../model/queries';
+import { getElementDisplayName, getSortedViews } from '../../model/queries/queries';
 import type { Element, Model, View } from '../../model/records';
 import { findElementsByName, formatElement, normalizeName, quoteText } from '../modelText';
 import { ToolError } from './tool';

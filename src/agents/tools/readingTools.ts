@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { runChecks } from '../../model/checks/runChecks';
-import { getElementDisplayName } from '../../model/queries';
-import { createTextMatcher } from '../../model/textSearch';
-import { formatCount } from '../../model/wording';
+import { getElementDisplayName } from '../../model/queries/queries';
+import { createTextMatcher } from '../../model/queries/textSearch';
+import { formatCount } from '../../model/wording/wording';
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { formatWithinLength } from '../budget';
 import { formatOverview, formatView } from '../modelContext';

@@ -1,4 +1,4 @@
-import { describeRejection, type Rejection } from '../../model/rejection';
+import { describeRejection, type Rejection } from '../../model/commands/rejection';
 
 function formatTypes(types: readonly string[]): string {
   return types.join(', ') || 'none';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createId } from '../../model/ids';
-import { getAttachedRelationships } from '../../model/queries';
+import { getAttachedRelationships } from '../../model/queries/queries';
 import type { Model, Relationship } from '../../model/records';
 import { RELATIONSHIP_TYPES } from '../../notation/relationshipTypes';
 import { formatRelationship, normalizeName } from '../modelText';

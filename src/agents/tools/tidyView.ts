@@ -1,5 +1,5 @@
 import { computeLayoutAsync } from '../../layout/layoutView';
-import { getViewNodes } from '../../model/queries';
+import { getViewNodes } from '../../model/queries/queries';
 import { getAddedRecords, type Workspace } from './workspace';
 
 /**

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { computeLayoutAsync } from '../../layout/layoutView';
 import { createId } from '../../model/ids';
-import { getViewElements } from '../../model/viewElements';
-import { formatCount } from '../../model/wording';
+import { getViewElements } from '../../model/queries/viewElements';
+import { formatCount } from '../../model/wording/wording';
 import { VIEWPOINT_NAMES } from '../../notation/viewpoints';
 import { quoteText } from '../modelText';
 import {

@@ -1,10 +1,10 @@
 import { buildPlacementCommands } from '../../layout/placement';
-import { applyCommands } from '../../model/applyCommands';
-import type { Command } from '../../model/command';
-import { compareModels, type RecordChange, type RecordDiff } from '../../model/diff';
+import { applyCommands } from '../../model/commands/applyCommands';
+import type { Command } from '../../model/commands/command';
+import { compareModels, type RecordChange, type RecordDiff } from '../../model/history/diff';
 import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
-import { getElementNodes, getRelationshipConnections } from '../../model/queries';
+import { getElementNodes, getRelationshipConnections } from '../../model/queries/queries';
 import type { Model, Relationship, ViewNode } from '../../model/records';
 import type { PlanStep } from '../chat';
 import { explainRejection } from './rejectionText';

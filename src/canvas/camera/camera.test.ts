@@ -1,6 +1,6 @@
 import { HEADLESS_LAYOUT } from '../../../dev/headlessCanvas';
 import { A_CENTER, createCanvasHarness, EMPTY_POINT } from '../../../test/support/canvasHarness';
-import { getFirstView } from '../../model/queries';
+import { getFirstView } from '../../model/queries/queries';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,5 @@
 import { expandBounds, type Point } from '../../geometry/bounds';
-import type { PropertyLegend } from '../../model/propertyColoring';
+import type { PropertyLegend } from '../../model/appearance/propertyColoring';
 import { NO_VALUE_HEX } from '../scene/nodeShape';
 import type { Drawing } from './drawingKit';
 import type { Painter, TextStyle } from './painter';

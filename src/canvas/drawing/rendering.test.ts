@@ -4,7 +4,7 @@ import { loadHeadlessDrawingKit } from '../../../dev/headlessDrawingKit';
 import { A_CENTER, buildCanvasModel } from '../../../test/support/canvasHarness';
 import { buildModel } from '../../../test/support/modelBuilder';
 import { containsBounds, type Bounds } from '../../geometry/bounds';
-import { getFirstView } from '../../model/queries';
+import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { ELEMENT_TYPES } from '../../notation/elementTypes';
 import { LIGHT_COLORS } from '../../theme/colors';

@@ -1,5 +1,5 @@
 import { expandBounds, getCenter, getUnionBounds, type Size } from '../../geometry/bounds';
-import { getPropertyLegend } from '../../model/propertyColoring';
+import { getPropertyLegend } from '../../model/appearance/propertyColoring';
 import type { Model } from '../../model/records';
 import { LIGHT_COLORS, type ThemeColors } from '../../theme/colors';
 import { buildViewShapes } from '../scene/buildShapes';

@@ -1,4 +1,4 @@
-import { createDraft, type Draft } from '../../model/draft';
+import { createDraft, type Draft } from '../../model/commands/draft';
 import { buildShapes } from '../scene/buildShapes';
 import { addDependentConnections } from '../scene/connectionShape';
 import type { Scene } from '../scene/scene';

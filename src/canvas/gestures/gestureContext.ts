@@ -1,8 +1,8 @@
 import type { Bounds, Point } from '../../geometry/bounds';
 import type { Segment } from '../../geometry/polyline';
 import type { HapticsService } from '../../services/haptics';
-import type { EditorState } from '../../stores/editorStore';
-import type { FeedbackState } from '../../stores/feedbackStore';
+import type { EditorState } from '../../stores/editor/editorStore';
+import type { FeedbackState } from '../../stores/app/feedbackStore';
 import type { DiagramCanvasProps } from '../canvasContract';
 import type { Scene } from '../scene/scene';
 import type { Shape } from '../scene/shapes';

@@ -1,6 +1,6 @@
 import { isSamePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
-import type { Command } from '../../model/command';
+import type { Command } from '../../model/commands/command';
 import { setJoints } from '../../model/commands/connectionCommands';
 import { previewEdit } from './draftPreview';
 import type { Drag, GestureContext } from './gestureContext';

@@ -1,9 +1,9 @@
 import { isSamePoint, translatePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
-import type { Command } from '../../model/command';
-import { followEndNodes } from '../../model/connectionFollowing';
+import type { Command } from '../../model/commands/command';
+import { followEndNodes } from '../../model/commands/connectionFollowing';
 import { buildGrowCommands } from '../../model/editing/nesting';
-import { collectSubtreeIds } from '../../model/queries';
+import { collectSubtreeIds } from '../../model/queries/queries';
 import type { ViewConnection, ViewNode } from '../../model/records';
 import { buildShapes } from '../scene/buildShapes';
 import { addDependentConnections } from '../scene/connectionShape';

@@ -8,7 +8,7 @@ import {
   EMPTY_POINT,
 } from '../../../test/support/canvasHarness';
 import { applyOrThrow } from '../../../test/support/modelBuilder';
-import type { Command } from '../../model/command';
+import type { Command } from '../../model/commands/command';
 
 jest.useFakeTimers();
 

@@ -6,7 +6,7 @@ import {
   type Point,
 } from '../../geometry/bounds';
 import type { ViewNode } from '../../model/records';
-import { appendToGroup } from '../../model/references';
+import { appendToGroup } from '../../model/queries/references';
 import { findContainersAt } from '../scene/hitTesting';
 import type { Scene } from '../scene/scene';
 

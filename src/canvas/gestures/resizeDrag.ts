@@ -1,8 +1,8 @@
 import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
 import { snapValue } from '../../geometry/snapping';
-import type { Command } from '../../model/command';
+import type { Command } from '../../model/commands/command';
 import { MIN_NODE_SIZE, resizeNode } from '../../model/commands/geometryCommands';
-import { collectSubtreeIds, getChildNodes } from '../../model/queries';
+import { collectSubtreeIds, getChildNodes } from '../../model/queries/queries';
 import type { NodeShape } from '../scene/shapes';
 import { previewEdit } from './draftPreview';
 import type { Drag, GestureContext } from './gestureContext';

@@ -1,5 +1,5 @@
-import { getPropertyLegend, type PropertyLegend } from '../../model/propertyColoring';
-import { getViewConnections, getViewNodes } from '../../model/queries';
+import { getPropertyLegend, type PropertyLegend } from '../../model/appearance/propertyColoring';
+import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../../model/records';
 import { createConnectionShape, orderByDependency } from './connectionShape';
 import { createNodeShape } from './nodeShape';

@@ -6,9 +6,9 @@ import {
   type RouteEnd,
 } from '../../geometry/connectorRoute';
 import { locateOnPolyline } from '../../geometry/polyline';
-import { getAttachedConnections } from '../../model/queries';
+import { getAttachedConnections } from '../../model/queries/queries';
 import type { Model, Relationship, ViewConnection } from '../../model/records';
-import { isRelationshipAllowed } from '../../model/relationshipValidity';
+import { isRelationshipAllowed } from '../../model/commands/relationshipValidity';
 import type { ConnectionShape, Shape } from './shapes';
 
 type ShapeLookup = (id: string) => Shape | undefined;

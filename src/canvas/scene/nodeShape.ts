@@ -1,6 +1,6 @@
 import { pickBounds } from '../../geometry/bounds';
-import type { PropertyLegend } from '../../model/propertyColoring';
-import { getChildNodes, getElementDisplayName } from '../../model/queries';
+import type { PropertyLegend } from '../../model/appearance/propertyColoring';
+import { getChildNodes, getElementDisplayName } from '../../model/queries/queries';
 import type { Element, Model, Style, ViewNode } from '../../model/records';
 import { isJunctionType } from '../../notation/elementTypes';
 import type { NodeShape } from './shapes';

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { buildCanvasModel, CONNECTION_ID } from '../../../test/support/canvasHarness';
 import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
-import { applyCommands } from '../../model/applyCommands';
-import type { Command } from '../../model/command';
-import { getFirstView } from '../../model/queries';
+import { applyCommands } from '../../model/commands/applyCommands';
+import type { Command } from '../../model/commands/command';
+import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { createScene } from './scene';
 

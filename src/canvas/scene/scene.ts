@@ -3,16 +3,16 @@ import RBush, { type BBox } from 'rbush';
 
 import { getUnionBounds, type Bounds } from '../../geometry/bounds';
 import { toIndexBox } from '../../geometry/indexBox';
-import type { RecordChange, RecordDiff } from '../../model/diff';
-import { getPropertyLegend } from '../../model/propertyColoring';
+import type { RecordChange, RecordDiff } from '../../model/history/diff';
+import { getPropertyLegend } from '../../model/appearance/propertyColoring';
 import {
   collectSubtreeIds,
   getElementNodes,
   getRelationshipConnections,
   getViewNodes,
-} from '../../model/queries';
+} from '../../model/queries/queries';
 import type { Model } from '../../model/records';
-import { findReferrers } from '../../model/references';
+import { findReferrers } from '../../model/queries/references';
 import { buildShapes, buildViewShapes, type ShapeSource } from './buildShapes';
 import { addDependentConnections, getParallelConnections } from './connectionShape';
 import { compareStacking, getExtent, isDrawn, type Shape } from './shapes';

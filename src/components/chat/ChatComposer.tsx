@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { MAX_REQUEST_LENGTH } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
-import { selectChatEntry } from '../../stores/chatDataStore';
-import type { ActiveProvider } from '../../stores/providerStores';
+import { selectChatEntry } from '../../stores/agents/chatDataStore';
+import type { ActiveProvider } from '../../stores/providers/providerStores';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { ChatSession } from '../../agents/chat';
 import { getLeadAgent, getTeam } from '../../agents/team';
 import { useStores } from '../../context/appContext';
-import { selectSkillPack } from '../../stores/skillPackStore';
+import { selectSkillPack } from '../../stores/agents/skillPackStore';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { AppliedBatch } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
 import { useEditor, useEditorState } from '../../context/editorContext';
-import { undoBatch } from '../../stores/batchUndo';
+import { undoBatch } from '../../stores/agents/batchUndo';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

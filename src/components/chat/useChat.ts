@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import { useEditorState } from '../../context/editorContext';
-import { selectChatEntry, type ChatEntry } from '../../stores/chatDataStore';
+import { selectChatEntry, type ChatEntry } from '../../stores/agents/chatDataStore';
 
 export function useCanvasId(): string {
   return useEditorState((state) => state.model.canvas.id);

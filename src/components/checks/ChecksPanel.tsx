@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useToggledSet } from '../../hooks/useToggledSet';
 import type { CheckRule } from '../../model/checks/finding';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { SPACING } from '../../theme/tokens';
 import { GroupHeading } from '../records/GroupHeading';
 import type { JumpCallbacks } from '../records/useJumpToRecord';

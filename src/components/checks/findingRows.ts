@@ -1,7 +1,7 @@
 import type { CheckRule, Finding } from '../../model/checks/finding';
-import { getConceptId } from '../../model/queries';
+import { getConceptId } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
-import { appendToGroup } from '../../model/references';
+import { appendToGroup } from '../../model/queries/references';
 
 export type FindingListRow =
   | { kind: 'rule'; key: string; rule: CheckRule; findingCount: number; isExpanded: boolean }

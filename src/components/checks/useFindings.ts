@@ -2,12 +2,12 @@ import { useSyncExternalStore } from 'react';
 
 import { useEditor } from '../../context/editorContext';
 import type { Finding } from '../../model/checks/finding';
-import type { EditorStore } from '../../stores/editorStore';
+import type { EditorStore } from '../../stores/editor/editorStore';
 import {
   createFindingsStore,
   type FindingsState,
   type FindingsStore,
-} from '../../stores/findingsStore';
+} from '../../stores/editor/findingsStore';
 
 const storesByEditor = new WeakMap<EditorStore, FindingsStore>();
 

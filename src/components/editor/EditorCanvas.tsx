@@ -4,10 +4,10 @@ import type { Insets } from '../../canvas/canvasContract';
 import { DiagramCanvas } from '../../canvas/DiagramCanvas';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { useCanvasHandle } from './canvasHandleContext';
-import { InlineEditor } from './InlineEditor';
-import { SelectionMenu } from './SelectionMenu';
-import { useConnecting } from './useConnecting';
-import { useWorkspace, useWorkspaceState } from './workspaceContext';
+import { InlineEditor } from './overlays/InlineEditor';
+import { SelectionMenu } from './overlays/SelectionMenu';
+import { useConnecting } from './connecting/useConnecting';
+import { useWorkspace, useWorkspaceState } from './workspace/workspaceContext';
 
 /** The diagram, with its gestures bound to the editor's pickers and modes. */
 export function EditorCanvas({ coveredInsets }: { coveredInsets: Insets }) {

@@ -3,11 +3,11 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { DiagramCanvasHandle } from '../../canvas/canvasContract';
 import { EditorContext } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
-import type { EditorStore } from '../../stores/editorStore';
-import { createWorkspaceStore, followEditorState } from '../../stores/workspaceStore';
+import type { EditorStore } from '../../stores/editor/editorStore';
+import { createWorkspaceStore, followEditorState } from '../../stores/editor/workspaceStore';
 import { OverlayProvider } from '../ui/Overlay';
 import { CanvasHandleContext } from './canvasHandleContext';
-import { WorkspaceContext } from './workspaceContext';
+import { WorkspaceContext } from './workspace/workspaceContext';
 
 /** The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts. */
 export function EditorProviders({

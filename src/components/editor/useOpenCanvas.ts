@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useStores } from '../../context/appContext';
-import type { EditorStore } from '../../stores/editorStore';
-import { useSaveCanvas } from './useSaveCanvas';
+import type { EditorStore } from '../../stores/editor/editorStore';
+import { useSaveCanvas } from './actions/useSaveCanvas';
 
 type OpenCanvasState =
   { status: 'loading' | 'unreadable' } | { status: 'open'; editor: EditorStore };

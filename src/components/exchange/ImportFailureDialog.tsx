@@ -1,7 +1,7 @@
 import { describeRefusal } from '../../exchange/refusal';
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
-import { formatCount } from '../../model/wording';
-import type { ImportOutcome } from '../../stores/importStore';
+import { formatCount } from '../../model/wording/wording';
+import type { ImportOutcome } from '../../stores/library/importStore';
 import { Button } from '../ui/Button';
 import { Dialog, DialogActions } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportNotice, NoticeOutcome } from '../../exchange/report';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText, type ColorName } from '../ui/AppText';
 import { Badge } from '../ui/Badge';

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import type { ImportProgress } from '../../stores/importStore';
+import type { ImportProgress } from '../../stores/library/importStore';
 import { useColors } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ImportReport } from '../../exchange/report';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

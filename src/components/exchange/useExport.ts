@@ -5,8 +5,8 @@ import { exportModel } from '../../exchange/exportModel';
 import type { Bounds } from '../../geometry/bounds';
 import { useTier } from '../../hooks/useTier';
 import type { Model } from '../../model/records';
-import type { Toast } from '../../stores/feedbackStore';
-import { waitForPaint } from '../../stores/waitForPaint';
+import type { Toast } from '../../stores/app/feedbackStore';
+import { waitForPaint } from '../../stores/library/waitForPaint';
 
 const WORKING_TOAST: Toast = { tone: 'info', title: 'Preparing the export…' };
 

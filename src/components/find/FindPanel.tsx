@@ -2,14 +2,14 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEditor, useEditorState } from '../../context/editorContext';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { SPACING } from '../../theme/tokens';
 import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
 import { EmptyState } from '../ui/EmptyState';
 import { PanelHeader } from '../ui/PanelHeader';
 import { PanelFlatList } from '../ui/PanelScrolling';
 import { SearchField } from '../ui/SearchField';
-import { findRecords } from './findRecords';
+import { findRecords } from '../../model/queries/findRecords';
 import { FindResultRow } from './FindResultRow';
 
 interface FindPanelProps extends JumpCallbacks {

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import type { Model } from '../../model/records';
-import { getRecordSummary } from '../../model/recordSummary';
+import { getRecordSummary } from '../../model/wording/recordSummary';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { RecordTile, ROW_TILE_SIZE } from '../records/RecordTile';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { describeLocation, getExcerpt, type FindResult } from './findRecords';
+import { describeLocation, getExcerpt, type FindResult } from '../../model/queries/findRecords';
 
 interface FindResultRowProps extends FindResult {
   model: Model;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
-import { formatCount, getRelationshipPhrase } from '../../model/wording';
+import { formatCount, getRelationshipPhrase } from '../../model/wording/wording';
 import { TABLE_ELEMENT_TYPES } from '../../notation/elementGroups';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import { LAYER_LABELS } from '../../notation/layers';

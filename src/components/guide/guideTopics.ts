@@ -1,4 +1,4 @@
-import { createTextMatcher } from '../../model/textSearch';
+import { createTextMatcher } from '../../model/queries/textSearch';
 import { ELEMENT_GUIDE, RELATIONSHIP_GUIDE } from '../../notation/definitions';
 import { TABLE_ELEMENT_TYPES } from '../../notation/elementGroups';
 import {

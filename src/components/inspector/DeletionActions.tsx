@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useDeletion } from '../editor/useDeletion';
+import { useDeletion } from '../editor/actions/useDeletion';
 import { ActionRow } from './InspectorRows';
 
 interface DeletionActionsProps {

@@ -1,16 +1,16 @@
 import { useEditorState } from '../../context/editorContext';
 import { IconTile, RecordTile } from '../records/RecordTile';
-import { ElementInspector } from './ElementInspector';
+import { ElementInspector } from './elements/ElementInspector';
 import { InspectorLayout } from './InspectorLayout';
 import {
   getInspectorHeading,
   getInspectorSubject,
   type InspectorSubject,
 } from './inspectorSubject';
-import { RelationshipInspector } from './RelationshipInspector';
+import { RelationshipInspector } from './relationships/RelationshipInspector';
 import { SelectionInspector } from './SelectionInspector';
-import { ViewInspector } from './ViewInspector';
-import { ViewItemInspector } from './ViewItemInspector';
+import { ViewInspector } from './views/ViewInspector';
+import { ViewItemInspector } from './views/ViewItemInspector';
 
 function SubjectContent({ subject }: { subject: InspectorSubject }) {
   switch (subject.kind) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
-import { getRecordSummary } from '../../model/recordSummary';
+import { getRecordSummary } from '../../model/wording/recordSummary';
 import { SPACING } from '../../theme/tokens';
 import { RecordTile, ROW_TILE_SIZE } from '../records/RecordTile';
 import { AppText } from '../ui/AppText';

@@ -1,6 +1,6 @@
 import { useEditorState } from '../../context/editorContext';
 import { DeletionActions } from './DeletionActions';
-import { FillColorSection } from './FillColorSection';
+import { FillColorSection } from './appearance/FillColorSection';
 import { RowSection } from './InspectorRows';
 import { RecordRow } from './RecordRow';
 

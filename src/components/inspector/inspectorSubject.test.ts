@@ -1,5 +1,5 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
-import { getFirstView } from '../../model/queries';
+import { getFirstView } from '../../model/queries/queries';
 import { getInspectorHeading, getInspectorSubject } from './inspectorSubject';
 
 const baseModel = buildModel({

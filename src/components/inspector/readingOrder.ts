@@ -1,4 +1,4 @@
-import { getViewNodes } from '../../model/queries';
+import { getViewNodes } from '../../model/queries/queries';
 import type { Model, ViewNode } from '../../model/records';
 
 /** The nodes of a view from top to bottom, and from left to right within a row. */

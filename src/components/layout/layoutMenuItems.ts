@@ -1,7 +1,7 @@
 import type { LayoutOptions } from '../../layout/layoutView';
-import { getChildNodes, getViewConnections, getViewNodes } from '../../model/queries';
-import type { EditorState } from '../../stores/editorStore';
-import type { MenuItem } from '../../stores/feedbackStore';
+import { getChildNodes, getViewConnections, getViewNodes } from '../../model/queries/queries';
+import type { EditorState } from '../../stores/editor/editorStore';
+import type { MenuItem } from '../../stores/app/feedbackStore';
 
 interface LayoutChoice extends Pick<MenuItem, 'label' | 'detail' | 'icon'> {
   algorithm: LayoutOptions['algorithm'];

@@ -4,9 +4,9 @@ import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
 import { computeLayoutAsync, type LayoutOptions } from '../../layout/layoutView';
-import { getViewConnections, getViewNodes } from '../../model/queries';
+import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
-import type { MenuItem } from '../../stores/feedbackStore';
+import type { MenuItem } from '../../stores/app/feedbackStore';
 import { buildLayoutMenuItems } from './layoutMenuItems';
 import { LayoutProgressCard } from './LayoutProgressCard';
 

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTier } from '../../hooks/useTier';
-import { formatCount } from '../../model/wording';
-import type { CanvasSummary } from '../../stores/canvasSession';
-import type { MenuItem } from '../../stores/feedbackStore';
+import { formatCount } from '../../model/wording/wording';
+import type { CanvasSummary } from '../../stores/library/canvasSession';
+import type { MenuItem } from '../../stores/app/feedbackStore';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';

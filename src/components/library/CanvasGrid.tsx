@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHasSidebar } from '../../hooks/useSizeClass';
-import type { CanvasSummary } from '../../stores/canvasSession';
+import type { CanvasSummary } from '../../stores/library/canvasSession';
 import { SPACING } from '../../theme/tokens';
 import { usePageMetrics } from '../shell/Page';
 import { CanvasCard } from './CanvasCard';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { ViewThumbnail } from '../../canvas/ViewThumbnail';
 import { useStores } from '../../context/appContext';
-import { getViewNodes } from '../../model/queries';
+import { getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
-import type { CanvasSummary } from '../../stores/canvasSession';
+import type { CanvasSummary } from '../../stores/library/canvasSession';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

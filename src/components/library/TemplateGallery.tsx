@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
-import { TEMPLATES, type Template } from '../../model/templates';
+import { TEMPLATES, type Template } from '../../model/templates/templates';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useStores } from '../../context/appContext';
-import { copyModel } from '../../model/copyModel';
+import { copyModel } from '../../model/templates/copyModel';
 import { createEmptyModel } from '../../model/defaults';
 import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';
 import type { Model } from '../../model/records';
-import { buildStarterModel } from '../../model/starterModel';
-import type { Template } from '../../model/templates';
-import { formatCount } from '../../model/wording';
-import type { CanvasSummary } from '../../stores/canvasSession';
+import { buildStarterModel } from '../../model/templates/starterModel';
+import type { Template } from '../../model/templates/templates';
+import { formatCount } from '../../model/wording/wording';
+import type { CanvasSummary } from '../../stores/library/canvasSession';
 
 export type CanvasActions = ReturnType<typeof useCanvasActions>;
 

@@ -1,8 +1,8 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { useTier } from '../../hooks/useTier';
-import type { SaveStatus } from '../../stores/canvasSession';
-import type { Toast } from '../../stores/feedbackStore';
-import type { LibraryState } from '../../stores/libraryStore';
+import type { SaveStatus } from '../../stores/library/canvasSession';
+import type { Toast } from '../../stores/app/feedbackStore';
+import type { LibraryState } from '../../stores/library/libraryStore';
 
 /** The standing notices above the canvas list, the most severe first. */
 export function useLibraryNotices(library: LibraryState): Toast[] {

@@ -10,14 +10,14 @@ import type { NodeType } from '../../model/editing/creation';
 import { LAYER_LABELS } from '../../notation/layers';
 import { createStyleHook } from '../../theme/theme';
 import { FLOATING_SHADOW } from '../../theme/tokens';
-import { useNodeCreation } from '../editor/useNodeCreation';
+import { useNodeCreation } from '../editor/actions/useNodeCreation';
 import {
   getDropPoint,
   PALETTE_WIDTH,
   RAIL_WIDTH,
   TRAY_HEIGHT,
   type WorkspaceLayout,
-} from '../editor/workspaceLayout';
+} from '../editor/workspace/workspaceLayout';
 import { Backdrop } from '../ui/Backdrop';
 import { DragPreview } from './DragPreview';
 import { PaletteDragContext, type PaletteDrag } from './paletteDragContext';

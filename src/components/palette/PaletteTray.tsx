@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { createStyleHook } from '../../theme/theme';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
-import { useWorkspace } from '../editor/workspaceContext';
+import { useWorkspace } from '../editor/workspace/workspaceContext';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';

@@ -1,6 +1,6 @@
 import { isShapeType, type NodeType } from '../../model/editing/creation';
-import { appendToGroup } from '../../model/references';
-import { createTextMatcher } from '../../model/textSearch';
+import { appendToGroup } from '../../model/queries/references';
+import { createTextMatcher } from '../../model/queries/textSearch';
 import {
   ELEMENT_DEFINITIONS,
   ELEMENT_TYPES,

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ModelListResult, ServerClient } from '../../api/serverClient';
-import { createTextMatcher } from '../../model/textSearch';
+import { createTextMatcher } from '../../model/queries/textSearch';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Card';

@@ -1,7 +1,7 @@
 import { isLocalUrl } from '../../api/address';
 import type { DeviceModel, DeviceModelFailure } from '../../api/onDevice/deviceModel';
 import { isOllamaUrl } from '../../api/selfHostedServer';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import type { ModelFailure } from '../../services/modelClient';
 import { describeModelFailure, type FailureDescription } from '../../services/modelFailure';
 import type { ProviderConfig } from '../../services/providerConfig';

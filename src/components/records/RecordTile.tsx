@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
 import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
-import { getConceptId } from '../../model/queries';
+import { getConceptId } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 
 import { useEditor } from '../../context/editorContext';
-import { getAppearances } from '../../model/recordSummary';
+import { getAppearances } from '../../model/wording/recordSummary';
 
 export interface JumpCallbacks {
   /** Called after a jump to a view or to an item on one. */

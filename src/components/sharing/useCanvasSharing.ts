@@ -6,9 +6,9 @@ import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useServices, useStores } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
 import type { Bounds } from '../../geometry/bounds';
-import { getViewNodes } from '../../model/queries';
-import type { EditorState } from '../../stores/editorStore';
-import type { MenuItem, Toast } from '../../stores/feedbackStore';
+import { getViewNodes } from '../../model/queries/queries';
+import type { EditorState } from '../../stores/editor/editorStore';
+import type { MenuItem, Toast } from '../../stores/app/feedbackStore';
 import { TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { createPrintDocument } from './printDocument';
 

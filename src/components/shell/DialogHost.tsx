@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
-import type { DialogRequest } from '../../stores/feedbackStore';
-import { PropertyDialog } from '../inspector/PropertyDialog';
+import type { DialogRequest } from '../../stores/app/feedbackStore';
+import { PropertyDialog } from '../inspector/properties/PropertyDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog, DialogActions } from '../ui/Dialog';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
-import type { Menu, MenuItem } from '../../stores/feedbackStore';
+import type { Menu, MenuItem } from '../../stores/app/feedbackStore';
 import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Backdrop } from '../ui/Backdrop';

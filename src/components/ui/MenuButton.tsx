@@ -1,6 +1,6 @@
 import { useAnchor } from '../../hooks/useAnchor';
 import { useFeedback } from '../../hooks/useFeedback';
-import type { MenuItem } from '../../stores/feedbackStore';
+import type { MenuItem } from '../../stores/app/feedbackStore';
 import { IconButton, type IconButtonProps } from './IconButton';
 
 interface MenuButtonProps extends Omit<IconButtonProps, 'icon'> {

@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Toast, Tone } from '../../stores/feedbackStore';
+import type { Toast, Tone } from '../../stores/app/feedbackStore';
 import { createStyleHook, useColors } from '../../theme/theme';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText, type ColorName } from './AppText';

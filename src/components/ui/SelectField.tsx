@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAnchor } from '../../hooks/useAnchor';
 import { useFeedback } from '../../hooks/useFeedback';
-import type { MenuItem } from '../../stores/feedbackStore';
+import type { MenuItem } from '../../stores/app/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';

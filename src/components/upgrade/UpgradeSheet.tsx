@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useServices, useStores } from '../../context/appContext';
 import { useTier } from '../../hooks/useTier';
-import type { EntitlementState } from '../../stores/entitlementStore';
-import type { Toast } from '../../stores/feedbackStore';
+import type { EntitlementState } from '../../stores/app/entitlementStore';
+import type { Toast } from '../../stores/app/feedbackStore';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';

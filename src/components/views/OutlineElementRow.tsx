@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
 import { useEditorState } from '../../context/editorContext';
-import { getElementDisplayName, getElementNodes } from '../../model/queries';
+import { getElementDisplayName, getElementNodes } from '../../model/queries/queries';
 import type { Element } from '../../model/records';
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
-import type { EditorState } from '../../stores/editorStore';
+import type { EditorState } from '../../stores/editor/editorStore';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { ROW_TILE_SIZE } from '../records/RecordTile';

@@ -8,7 +8,7 @@ import type { JumpCallbacks } from '../records/useJumpToRecord';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { PanelFlatList } from '../ui/PanelScrolling';
-import { searchViews } from './viewList';
+import { searchViews } from '../../model/queries/viewList';
 import { ViewRow } from './ViewRow';
 
 const ROW_HEIGHT = 72;

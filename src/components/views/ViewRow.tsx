@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ViewThumbnail } from '../../canvas/ViewThumbnail';
 import { useEditorState } from '../../context/editorContext';
 import type { Model, View as ViewRecord } from '../../model/records';
-import { getRecordSummary } from '../../model/recordSummary';
-import type { MenuItem } from '../../stores/feedbackStore';
+import { getRecordSummary } from '../../model/wording/recordSummary';
+import type { MenuItem } from '../../stores/app/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import type { JumpCallbacks } from '../records/useJumpToRecord';
@@ -13,7 +13,7 @@ import { AppText } from '../ui/AppText';
 import { MenuButton } from '../ui/MenuButton';
 import { Touchable } from '../ui/Touchable';
 import { useViewActions } from './useViewActions';
-import { formatViewSize } from './viewList';
+import { formatViewSize } from '../../model/queries/viewList';
 
 const THUMBNAIL_SIZE = { width: 72, height: 54 };
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
-import { formatCount } from '../../model/wording';
+import { formatCount } from '../../model/wording/wording';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { PanelHeader } from '../ui/PanelHeader';

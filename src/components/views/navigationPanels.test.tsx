@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressLabel } from '../../../test/support/renderApp';
 import { renderReviewModel } from '../../../test/support/renderReviewModel';
-import { getSortedViews } from '../../model/queries';
+import { getSortedViews } from '../../model/queries/queries';
 
 async function renderAndPress(...labels: (string | RegExp)[]) {
   const app = await renderReviewModel();

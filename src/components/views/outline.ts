@@ -1,8 +1,8 @@
-import { getElementDisplayName } from '../../model/queries';
+import { getElementDisplayName } from '../../model/queries/queries';
 import type { Element, Model } from '../../model/records';
-import { appendToGroup } from '../../model/references';
-import { sortByText } from '../../model/sorting';
-import { createTextMatcher } from '../../model/textSearch';
+import { appendToGroup } from '../../model/queries/references';
+import { sortByText } from '../../model/queries/sorting';
+import { createTextMatcher } from '../../model/queries/textSearch';
 import { ELEMENT_DEFINITIONS, getLayer } from '../../notation/elementTypes';
 import { LAYERS, type Layer } from '../../notation/layers';
 

@@ -3,9 +3,9 @@ import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
 import { createId } from '../../model/ids';
 import { MAX_NAME_LENGTH } from '../../model/limits';
-import { getViewNodes } from '../../model/queries';
+import { getViewNodes } from '../../model/queries/queries';
 import type { View } from '../../model/records';
-import { getNewViewName, getViewCopyName } from './viewList';
+import { getNewViewName, getViewCopyName } from '../../model/queries/viewList';
 
 export function useViewActions() {
   const editor = useEditor();

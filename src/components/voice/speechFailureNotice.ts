@@ -1,5 +1,5 @@
 import type { SpeechFailure } from '../../services/voiceServices';
-import type { Toast } from '../../stores/feedbackStore';
+import type { Toast } from '../../stores/app/feedbackStore';
 
 const NOTICES: Record<SpeechFailure, Toast> = {
   permissionRefused: {

@@ -6,7 +6,7 @@ import { useServices } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useFeedback } from '../../hooks/useFeedback';
-import { createDictationStore } from '../../stores/dictationStore';
+import { createDictationStore } from '../../stores/voice/dictationStore';
 import { getRecognitionHints } from '../../voice/recognitionHints';
 
 export type Dictation = ReturnType<typeof useDictation>;

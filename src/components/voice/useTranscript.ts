@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useEditor } from '../../context/editorContext';
-import type { EditorStore } from '../../stores/editorStore';
+import type { EditorStore } from '../../stores/editor/editorStore';
 
 const draftsByEditor = new WeakMap<EditorStore, string>();
 

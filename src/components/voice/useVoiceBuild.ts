@@ -5,8 +5,8 @@ import { useStores } from '../../context/appContext';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import type { Point } from '../../geometry/bounds';
 import { useFeedback } from '../../hooks/useFeedback';
-import { formatCount } from '../../model/wording';
-import { buildInEditor, describePlanDeletion, planInEditor } from '../../stores/voiceBuild';
+import { formatCount } from '../../model/wording/wording';
+import { buildInEditor, describePlanDeletion, planInEditor } from '../../stores/voice/voiceBuild';
 import { describeStep } from '../../voice/describeStep';
 
 /** Without it, the second tap of a double tap would reach the palette, the chat or a dialog. */

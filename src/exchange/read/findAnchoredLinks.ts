@@ -1,4 +1,4 @@
-import { appendToGroup } from '../../model/references';
+import { appendToGroup } from '../../model/queries/references';
 
 interface Link {
   id: string;

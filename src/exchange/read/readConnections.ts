@@ -1,5 +1,5 @@
 import type { ViewConnection, ViewNode } from '../../model/records';
-import { appendToGroup } from '../../model/references';
+import { appendToGroup } from '../../model/queries/references';
 import { describeNode } from '../describeNode';
 import { normalizeTypeName } from '../schema/typeNames';
 import { findChild, findChildren, type XmlNode } from '../xml/xmlNode';

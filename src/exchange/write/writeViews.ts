@@ -1,7 +1,7 @@
 import { getUnionBounds, type Point } from '../../geometry/bounds';
-import { getSortedViews, getViewConnections, getViewNodes } from '../../model/queries';
+import { getSortedViews, getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, View, ViewConnection, ViewNode } from '../../model/records';
-import { appendToGroup } from '../../model/references';
+import { appendToGroup } from '../../model/queries/references';
 import { MAX_XML_DEPTH } from '../limits';
 import { createOffsetProperty } from '../viewOffset';
 import {

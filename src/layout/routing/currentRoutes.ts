@@ -4,7 +4,7 @@ import { containsPoint, getUnionBounds, isOverlapping, type Point } from '../../
 import { computeRoute, type RouteEnd } from '../../geometry/connectorRoute';
 import { toIndexBox } from '../../geometry/indexBox';
 import { getSegments } from '../../geometry/polyline';
-import { getAttachedConnections } from '../../model/queries';
+import { getAttachedConnections } from '../../model/queries/queries';
 import type { Model, ViewConnection } from '../../model/records';
 import type { LayoutGraph, LayoutNode } from '../layoutGraph';
 import type { LayoutTask } from '../layoutTask';

@@ -2,8 +2,8 @@ import { applyLayout } from '../../../test/support/layoutDriver';
 import { measureLayoutQuality } from '../../../test/support/layoutQuality';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { Bounds } from '../../geometry/bounds';
-import type { Command } from '../../model/command';
-import { getFirstView } from '../../model/queries';
+import type { Command } from '../../model/commands/command';
+import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 
 /** One node for each name, and a plain line with the id "A-B" for each pair of node or line ids. */

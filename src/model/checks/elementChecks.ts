@@ -1,7 +1,7 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
-import { getAttachedRelationships, getElementDisplayName } from '../queries';
+import { getAttachedRelationships, getElementDisplayName } from '../queries/queries';
 import type { Element, Model } from '../records';
-import { appendToGroup, collectReferencedIds } from '../references';
+import { appendToGroup, collectReferencedIds } from '../queries/references';
 import type { Finding } from './finding';
 
 export function findDuplicateElements(model: Model): Finding[] {

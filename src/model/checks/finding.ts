@@ -1,4 +1,4 @@
-import type { Command } from '../command';
+import type { Command } from '../commands/command';
 
 export type CheckRule =
   | 'invalid-relationship'

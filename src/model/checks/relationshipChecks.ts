@@ -1,16 +1,16 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { createId } from '../ids';
-import { getElementDisplayName, getElementNodes } from '../queries';
+import { getElementDisplayName, getElementNodes } from '../queries/queries';
 import type { Model, Relationship, ViewNode } from '../records';
-import { formatRelationshipSentence } from '../recordSummary';
-import { collectReferencedIds } from '../references';
+import { formatRelationshipSentence } from '../wording/recordSummary';
+import { collectReferencedIds } from '../queries/references';
 import {
   getJoinedRelationships,
   getValidTypes,
   isAllowedFromJunctionSources,
   isRelationshipAllowed,
-} from '../relationshipValidity';
+} from '../commands/relationshipValidity';
 import type { Finding, Fix } from './finding';
 
 /** Often drawn the wrong way round. Reversing any other type would change what the model says. */

@@ -1,8 +1,8 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { createEmptyModel } from '../defaults';
-import { getFirstView } from '../queries';
-import { buildStarterModel } from '../starterModel';
-import { TEMPLATES } from '../templates';
+import { getFirstView } from '../queries/queries';
+import { buildStarterModel } from '../templates/starterModel';
+import { TEMPLATES } from '../templates/templates';
 import { runChecks } from './runChecks';
 
 const soundModel = buildModel({

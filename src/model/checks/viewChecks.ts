@@ -7,10 +7,10 @@ import {
   getElementDisplayName,
   getSortedViews,
   getViewNodes,
-} from '../queries';
+} from '../queries/queries';
 import type { Element, Model, ViewNode } from '../records';
-import { collectReferencedIds } from '../references';
-import { getValidTypes } from '../relationshipValidity';
+import { collectReferencedIds } from '../queries/references';
+import { getValidTypes } from '../commands/relationshipValidity';
 import type { Finding, Fix } from './finding';
 
 /** The types that nesting usually stands for, in order of preference. */

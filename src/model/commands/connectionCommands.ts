@@ -1,6 +1,6 @@
 import { isSamePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
-import { allocateZIndex, hasRecord, type Draft } from '../draft';
+import { allocateZIndex, hasRecord, type Draft } from './draft';
 import { deriveId } from '../ids';
 import type { ViewNode } from '../records';
 import { deleteRecords } from './deleteRecords';

@@ -1,4 +1,4 @@
-import { hasRecord, type Draft, type DraftTable } from '../draft';
+import { hasRecord, type Draft, type DraftTable } from './draft';
 import { TABLE_NAMES, type ViewConnection, type ViewNode } from '../records';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 

@@ -1,11 +1,11 @@
 import { getCenter } from '../../geometry/bounds';
 import { ELEMENT_DEFINITIONS, isJunctionType, type ElementType } from '../../notation/elementTypes';
 import { getDefaultSize } from '../defaults';
-import type { Draft } from '../draft';
+import type { Draft } from './draft';
 import { FREE_MAX_ELEMENT_COUNT, isElementTypeLocked } from '../limits';
 import type { Element, Relationship } from '../records';
-import type { Rejection } from '../rejection';
-import { getValidTypes } from '../relationshipValidity';
+import type { Rejection } from './rejection';
+import { getValidTypes } from './relationshipValidity';
 import { changeNodeBounds } from './geometryCommands';
 import { changeRelationshipType } from './relationshipCommands';
 import {

@@ -1,7 +1,7 @@
 import { pickBounds, translatePoint, type Bounds } from '../../geometry/bounds';
 import { snapPoint, snapValue } from '../../geometry/snapping';
-import { followEndNodes, type BoundsChange } from '../connectionFollowing';
-import type { Draft } from '../draft';
+import { followEndNodes, type BoundsChange } from './connectionFollowing';
+import type { Draft } from './draft';
 import type { ViewNode } from '../records';
 import { getExistingNodes, validateNodeIds } from './nodeCommands';
 import { rejectMissingRecord, type CommandHandler } from './validation';

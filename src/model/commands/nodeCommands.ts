@@ -1,10 +1,10 @@
 import { snapPoint } from '../../geometry/snapping';
 import { isJunctionType } from '../../notation/elementTypes';
-import type { NodeContent, ViewItemFields } from '../command';
+import type { NodeContent, ViewItemFields } from './command';
 import { getDefaultSize, GROUP_SIZE, NOTE_SIZE } from '../defaults';
-import { allocateZIndex, getViewItems, type Draft } from '../draft';
+import { allocateZIndex, getViewItems, type Draft } from './draft';
 import type { ViewNode } from '../records';
-import type { Rejection } from '../rejection';
+import type { Rejection } from './rejection';
 import {
   rejectMissingRecord,
   validateNewId,

@@ -1,8 +1,8 @@
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { Draft } from '../draft';
+import type { Draft } from './draft';
 import type { Relationship } from '../records';
-import type { Rejection } from '../rejection';
-import { getValidTypes } from '../relationshipValidity';
+import type { Rejection } from './rejection';
+import { getValidTypes } from './relationshipValidity';
 import {
   mergeFields,
   rejectMissingRecord,

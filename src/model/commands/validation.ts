@@ -1,7 +1,7 @@
-import type { CommandParameters, CommandType } from '../command';
-import { hasRecord, type Draft } from '../draft';
+import type { CommandParameters, CommandType } from './command';
+import { hasRecord, type Draft } from './draft';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
-import type { Rejection } from '../rejection';
+import type { Rejection } from './rejection';
 
 /** A handler validates before it writes, so that a rejection leaves the draft unchanged. */
 export type CommandHandler<Type extends CommandType> = (

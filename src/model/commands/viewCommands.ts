@@ -1,5 +1,5 @@
 import { DEFAULT_CANVAS_NAME } from '../defaults';
-import { getViewItems, type Draft } from '../draft';
+import { getViewItems, type Draft } from './draft';
 import { createId } from '../ids';
 import { MAX_CANVAS_NAME_LENGTH } from '../limits';
 import type { View } from '../records';

@@ -1,7 +1,7 @@
 import { getUnionBounds, type Point } from '../../geometry/bounds';
-import type { Command } from '../command';
-import { followEndNodes, type BoundsChange } from '../connectionFollowing';
-import { collectSubtreeIds, getAttachedConnections, getChildNodes } from '../queries';
+import type { Command } from '../commands/command';
+import { followEndNodes, type BoundsChange } from '../commands/connectionFollowing';
+import { collectSubtreeIds, getAttachedConnections, getChildNodes } from '../queries/queries';
 import type { Model, ViewNode } from '../records';
 
 export type Axis = 'x' | 'y';

@@ -1,8 +1,8 @@
 import { getUnionBounds, translatePoint, type Bounds, type Point } from '../../geometry/bounds';
-import type { Command, ConceptFields, NodeContent } from '../command';
+import type { Command, ConceptFields, NodeContent } from '../commands/command';
 import { createId } from '../ids';
 import { MAX_NAME_LENGTH } from '../limits';
-import { collectSubtreeIds, getAttachedConnections, getElementNodes } from '../queries';
+import { collectSubtreeIds, getAttachedConnections, getElementNodes } from '../queries/queries';
 import type { Element, Model, Relationship, ViewConnection, ViewNode } from '../records';
 
 /** Copied view items. `model` is immutable, so they outlive later edits and their canvas. */

@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import { getFirstView } from '../queries';
+import { getFirstView } from '../queries/queries';
 import type { Model, Relationship } from '../records';
 import {
   buildConnectCommands,

@@ -1,16 +1,16 @@
 import type { ElementType } from '../../notation/elementTypes';
 import { isExcludedFromCreation } from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { Command } from '../command';
+import type { Command } from '../commands/command';
 import { createId } from '../ids';
 import {
   getAttachedConnections,
   getAttachedRelationships,
   getConceptDisplayName,
   getConceptId,
-} from '../queries';
+} from '../queries/queries';
 import type { Model, Relationship } from '../records';
-import { getValidTypes, type RelationshipEnds } from '../relationshipValidity';
+import { getValidTypes, type RelationshipEnds } from '../commands/relationshipValidity';
 
 /** Two nodes or connections of one view. */
 export interface ItemEnds {

@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { Point } from '../../geometry/bounds';
-import { getFirstView } from '../queries';
+import { getFirstView } from '../queries/queries';
 import { buildCreateNodeCommands, type NodeType } from './creation';
 
 const model = buildModel({ elements: { Server: { type: 'Node', x: 0, y: 0 } } });

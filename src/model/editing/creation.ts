@@ -1,7 +1,7 @@
 import type { Point, Size } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
 import type { ElementType } from '../../notation/elementTypes';
-import type { Command } from '../command';
+import type { Command } from '../commands/command';
 import { getDefaultSize, GROUP_SIZE, NOTE_SIZE } from '../defaults';
 import { createId } from '../ids';
 import type { Model } from '../records';

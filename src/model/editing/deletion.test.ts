@@ -1,5 +1,5 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
-import { getFirstView } from '../queries';
+import { getFirstView } from '../queries/queries';
 import type { Model } from '../records';
 import { describeDeletion, planDeletion } from './deletion';
 

@@ -1,7 +1,7 @@
-import { applyCommands } from '../applyCommands';
-import { getConceptDisplayName, getConceptId } from '../queries';
+import { applyCommands } from '../commands/applyCommands';
+import { getConceptDisplayName, getConceptId } from '../queries/queries';
 import type { Model } from '../records';
-import { formatCount } from '../wording';
+import { formatCount } from '../wording/wording';
 
 export interface DeletionPlan {
   recordIds: string[];

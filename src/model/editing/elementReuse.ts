@@ -1,15 +1,15 @@
 import { pickBounds } from '../../geometry/bounds';
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
-import type { Command } from '../command';
+import type { Command } from '../commands/command';
 import { createId } from '../ids';
 import {
   getAttachedConnections,
   getAttachedRelationships,
   getChildNodes,
   getElementNodes,
-} from '../queries';
+} from '../queries/queries';
 import type { Element, Model, ViewConnection, ViewNode } from '../records';
-import { createTextMatcher } from '../textSearch';
+import { createTextMatcher } from '../queries/textSearch';
 import { findRelationships } from './connecting';
 
 const MAX_SUGGESTION_COUNT = 4;

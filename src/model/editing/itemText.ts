@@ -1,6 +1,6 @@
-import type { Command } from '../command';
+import type { Command } from '../commands/command';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
-import { getConceptId } from '../queries';
+import { getConceptId } from '../queries/queries';
 import type { Model } from '../records';
 
 /** The `name` of a note, a group or a plain line is its label. */

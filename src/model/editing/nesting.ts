@@ -1,9 +1,9 @@
 import { containsBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { Command } from '../command';
+import type { Command } from '../commands/command';
 import type { Model } from '../records';
-import { getValidTypes } from '../relationshipValidity';
-import { formatCount } from '../wording';
+import { getValidTypes } from '../commands/relationshipValidity';
+import { formatCount } from '../wording/wording';
 import {
   buildConnectCommands,
   findRelationships,

@@ -1,5 +1,5 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
-import { getFirstView } from '../queries';
+import { getFirstView } from '../queries/queries';
 import { findHiddenNeighbourIds, getRelatableTypes } from './relatedElements';
 
 it('finds the neighbours in both directions that the view does not show', () => {

@@ -6,7 +6,7 @@ import {
 } from '../../notation/elementTypes';
 import { LAYERS } from '../../notation/layers';
 import { getCreatableTypes } from '../../notation/relationshipRanking';
-import { getAttachedRelationships, getViewNodes } from '../queries';
+import { getAttachedRelationships, getViewNodes } from '../queries/queries';
 import type { Model } from '../records';
 
 /** The elements related to those of `nodeIds` that the view does not show. */

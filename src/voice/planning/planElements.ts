@@ -1,4 +1,4 @@
-import { getElementDisplayName } from '../../model/queries';
+import { getElementDisplayName } from '../../model/queries/queries';
 import type { Element } from '../../model/records';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import { getNameKey } from '../nameIndex';

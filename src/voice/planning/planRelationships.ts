@@ -1,7 +1,7 @@
 import { createId } from '../../model/ids';
-import { getElementDisplayName } from '../../model/queries';
+import { getElementDisplayName } from '../../model/queries/queries';
 import type { Element, Relationship } from '../../model/records';
-import { getValidTypes } from '../../model/relationshipValidity';
+import { getValidTypes } from '../../model/commands/relationshipValidity';
 import type { Mention, Relation } from '../statement';
 import type { Pronoun } from '../vocabulary/functionWords';
 import type { Planner } from './planner';

@@ -1,6 +1,6 @@
-import { applyCommand } from '../../model/applyCommands';
-import type { Command } from '../../model/command';
-import { createDraft, type Draft } from '../../model/draft';
+import { applyCommand } from '../../model/commands/applyCommands';
+import type { Command } from '../../model/commands/command';
+import { createDraft, type Draft } from '../../model/commands/draft';
 import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
 import type { Element, Model } from '../../model/records';

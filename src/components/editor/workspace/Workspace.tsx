@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createStyleHook } from '../../../theme/theme';
+import { useAutoLayout } from '../../layout/useAutoLayout';
+import { Palette } from '../../palette/Palette';
+import { CanvasOverlay } from '../overlays/CanvasOverlay';
+import { EditorCanvas } from '../EditorCanvas';
+import { EditorHeader } from '../bars/EditorHeader';
+import { PanelHost } from './PanelHost';
+import { SheetHost } from './SheetHost';
+import { useRevealBesideChat } from './useRevealBesideChat';
+import { useWorkspaceLayout } from './useWorkspaceLayout';
+
+/** The canvas fills the area under the header and everything else overlays it, so no panel resizes it. */
+export function Workspace() {
+  const styles = useStyles();
+  const captureRef = useRef<View>(null);
+  const layout = useWorkspaceLayout();
+  const autoLayout = useAutoLayout();
+  useRevealBesideChat();
+
+  return (
+    <View style={styles.screen}>
+      <EditorHeader captureRef={captureRef} getLayoutItems={autoLayout.getMenuItems} />
+      <View style={styles.body}>
+        <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
+          <EditorCanvas coveredInsets={layout.coveredInsets} />
+        </View>
+        <CanvasOverlay insets={layout.overlayInsets} progress={autoLayout.progress} />
+        <PanelHost layout={layout} />
+        <Palette layout={layout} />
+      </View>
+      <SheetHost />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.canvasBackground },
+  body: { flex: 1, overflow: 'hidden' },
+}));

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useEditorState } from '../../../context/editorContext';
+import type { Element, ViewNode } from '../../../model/records';
+import { ELEMENT_GUIDE } from '../../../notation/definitions';
+import { ELEMENT_TYPES } from '../../../notation/elementTypes';
+import { ElementTypeSheet } from '../../editor/ElementTypeSheet';
+import { usePlaceElement } from '../../records/usePlaceElement';
+import { AddRelationshipAction } from '../relationships/AddRelationshipAction';
+import { AppearanceSection } from '../views/AppearanceSection';
+import { DeletionActions } from '../DeletionActions';
+import { FillColorSection } from '../appearance/FillColorSection';
+import { Definition } from '../InspectorLayout';
+import { ActionRow } from '../InspectorRows';
+import { PropertySection } from '../properties/PropertySection';
+import { RecordTextField } from '../text/RecordTextField';
+import { RelationshipSection } from '../relationships/RelationshipSection';
+import { useElementTypeChange } from './useElementTypeChange';
+
+function ChangeTypeAction({ element }: { element: Element }) {
+  const changeElementType = useElementTypeChange();
+  const [isChoosing, setIsChoosing] = useState(false);
+  return (
+    <>
+      <ActionRow icon="shuffle-outline" label="Change type" onPress={() => setIsChoosing(true)} />
+      {isChoosing && (
+        <ElementTypeSheet
+          title="Change type"
+          types={ELEMENT_TYPES.filter((type) => type !== element.type)}
+          onSelect={(type) => {
+            setIsChoosing(false);
+            void changeElementType(element.id, type);
+          }}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ElementInspector({ element, node }: { element: Element; node?: ViewNode }) {
+  const isEditable = useEditorState((state) => !state.isReadOnly);
+  const placeElement = usePlaceElement();
+  const { id, type } = element;
+  return (
+    <>
+      <RecordTextField recordId={id} field="name" label="Name" />
+      <RecordTextField
+        recordId={id}
+        field="description"
+        label="Description"
+        placeholder="What it is and why it matters"
+      />
+      <RelationshipSection conceptId={id}>
+        {isEditable && node && <AddRelationshipAction sourceNode={node} />}
+      </RelationshipSection>
+      <PropertySection record={element} />
+      <Definition text={ELEMENT_GUIDE[type].definition} />
+      <AppearanceSection conceptId={id}>
+        {isEditable && !node && (
+          <ActionRow icon="add" label="Add to this view" onPress={() => placeElement(id)} />
+        )}
+      </AppearanceSection>
+      {node && <FillColorSection nodes={[node]} />}
+      {isEditable && (
+        <View>
+          <ChangeTypeAction element={element} />
+          <DeletionActions itemIds={node ? [node.id] : []} recordIds={[id]} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../model/limits';
+import type { PropertyAnswer, PropertyRequest } from '../../../stores/app/feedbackStore';
+import { createStyleHook } from '../../../theme/theme';
+import { SPACING } from '../../../theme/tokens';
+import { Button } from '../../ui/Button';
+import { Dialog, DialogActions } from '../../ui/Dialog';
+import { IconButton } from '../../ui/IconButton';
+import { TextField } from '../../ui/TextField';
+import { OtherLanguages } from '../text/OtherLanguages';
+import { getSuggestions } from '../../../model/editing/propertyEditing';
+
+interface PropertyDialogProps extends PropertyRequest {
+  resolve(answer: PropertyAnswer): void;
+}
+
+function Suggestions({ texts, onSelect }: { texts: string[]; onSelect(text: string): void }) {
+  const styles = useStyles();
+  if (texts.length === 0) return null;
+  return (
+    <View style={styles.suggestions}>
+      {texts.map((text) => (
+        <Button
+          key={text}
+          variant="tinted"
+          label={text}
+          aria-label={`Use ${text}`}
+          style={styles.suggestion}
+          onPress={() => onSelect(text)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function PropertyForm({ property, knownProperties, resolve }: PropertyDialogProps) {
+  const styles = useStyles();
+  const valueInputRef = useRef<TextInput>(null);
+  const [name, setName] = useState(property?.name ?? '');
+  const [value, setValue] = useState(property?.value ?? '');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isNameMissing = name.trim() === '';
+  const knownNames = knownProperties.map((known) => known.name);
+  const knownValues = knownProperties.flatMap((known) => (known.name === name ? known.value : []));
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (!isNameMissing) resolve({ name, value });
+  }
+
+  return (
+    <>
+      <TextField
+        label="Property name"
+        placeholder="Owner, Status, Cost"
+        value={name}
+        error={isSubmitted && isNameMissing ? 'Enter a name for the property.' : undefined}
+        maxLength={Math.max(MAX_NAME_LENGTH, property?.name.length ?? 0)}
+        autoFocus={!property}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={setName}
+        onSubmitEditing={() => valueInputRef.current?.focus()}
+      />
+      <Suggestions texts={getSuggestions(knownNames, name)} onSelect={setName} />
+      <TextField
+        ref={valueInputRef}
+        label="Value"
+        value={value}
+        maxLength={Math.max(MAX_DESCRIPTION_LENGTH, property?.value.length ?? 0)}
+        multiline={property?.value.includes('\n')}
+        autoFocus={!!property}
+        returnKeyType="done"
+        onChangeText={setValue}
+        onSubmitEditing={submitForm}
+      />
+      <OtherLanguages translations={property?.valueTranslations} />
+      <Suggestions texts={getSuggestions(knownValues, value)} onSelect={setValue} />
+      <DialogActions>
+        {property && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete property"
+            color="error"
+            style={styles.deleteButton}
+            onPress={() => resolve('delete')}
+          />
+        )}
+        <Button label="Cancel" onPress={() => resolve(undefined)} />
+        <Button label={property ? 'Done' : 'Add'} variant="primary" onPress={submitForm} />
+      </DialogActions>
+    </>
+  );
+}
+
+export function PropertyDialog(props: PropertyDialogProps) {
+  return (
+    <Dialog
+      title={props.property ? 'Edit property' : 'New property'}
+      onCancel={() => props.resolve(undefined)}
+    >
+      <PropertyForm {...props} />
+    </Dialog>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  suggestion: { maxWidth: '100%', paddingHorizontal: SPACING.md },
+  deleteButton: { marginRight: 'auto' },
+}));

@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+
+import { useEditor, useEditorState } from '../../../context/editorContext';
+import { useExecute } from '../../../hooks/useExecute';
+import { useFeedback } from '../../../hooks/useFeedback';
+import type { Property } from '../../../model/records';
+import { AppText } from '../../ui/AppText';
+import { ActionRow, InspectorRow, RowSection } from '../InspectorRows';
+import { collectProperties, setProperty } from '../../../model/editing/propertyEditing';
+import { buildUpdateCommand, findPropertyOwner } from '../../../model/editing/recordEditing';
+
+interface PropertySectionProps {
+  /** The canvas, a view, an element or a relationship. */
+  record: { id: string; properties: readonly Property[] };
+  title?: string;
+  addLabel?: string;
+}
+
+export function PropertySection({
+  record: { id, properties },
+  title = 'Properties',
+  addLabel = 'Add property',
+}: PropertySectionProps) {
+  const editor = useEditor();
+  const execute = useExecute();
+  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const { requestProperty } = useFeedback();
+
+  /** An agent can change the selection or the record behind the dialog, so the record is read afterwards. */
+  async function editProperty(property?: Property): Promise<void> {
+    const knownProperties = collectProperties(editor.getState().model);
+    const answer = await requestProperty({ property, knownProperties });
+    if (!answer) return;
+    const { model } = editor.getState();
+    const current = findPropertyOwner(model, id)?.properties ?? [];
+    const changed =
+      answer === 'delete'
+        ? current.filter((other) => other !== property)
+        : setProperty(current, property, answer);
+    execute([buildUpdateCommand(model, id, { properties: changed })]);
+  }
+
+  return (
+    <RowSection
+      title={title}
+      items={properties}
+      renderItem={(property, index) => (
+        <InspectorRow
+          key={index}
+          label={`${property.name}: ${property.value || 'no value'}`}
+          onPress={isReadOnly ? undefined : () => editProperty(property)}
+        >
+          <AppText color="mutedText" numberOfLines={2} style={styles.name}>
+            {property.name}
+          </AppText>
+          <AppText numberOfLines={isReadOnly ? undefined : 3} style={styles.value}>
+            {property.value}
+          </AppText>
+        </InspectorRow>
+      )}
+    >
+      {!isReadOnly && <ActionRow icon="add" label={addLabel} onPress={() => editProperty()} />}
+    </RowSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { maxWidth: '50%' },
+  value: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+
+import { useEditor, useEditorState } from '../../../context/editorContext';
+import { useShowRejection } from '../../../hooks/useExecute';
+import { amendStep } from '../../../stores/editor/amendStep';
+import {
+  buildUpdateCommand,
+  getRecordText,
+  type TextFieldName,
+} from '../../../model/editing/recordEditing';
+
+interface Edit {
+  typedText: string;
+  /** What the model made of `typedText`: a name is trimmed, and a blank one gets a default. */
+  storedText: string;
+  maxLength: number;
+}
+
+/**
+ * Binds an input to a record's text. Every keystroke is written to the model, so there is never
+ * unsaved text to lose, and the keystrokes up to `endEdit` share one undo step.
+ */
+export function useRecordText(recordId: string, field: TextFieldName) {
+  const editor = useEditor();
+  const showRejection = useShowRejection();
+  const model = useEditorState((state) => state.model);
+  const stepIdRef = useRef<string>(undefined);
+  const [lastEdit, setLastEdit] = useState<Edit>();
+
+  const { text, translations, limit } = getRecordText(model, recordId, field);
+  // A change from outside, such as Undo or an inline rename, replaces what was typed.
+  const edit = lastEdit?.storedText === text ? lastEdit : undefined;
+  const maxLength = edit?.maxLength ?? Math.max(limit, text.length);
+
+  function changeText(typedText: string): void {
+    const command = buildUpdateCommand(model, recordId, { [field]: typedText });
+    const result = amendStep(editor, stepIdRef.current, [command]);
+    const [rejection] = result.rejections;
+    if (rejection) return showRejection(rejection);
+    stepIdRef.current = result.stepId;
+    const storedText = getRecordText(result.model, recordId, field).text;
+    setLastEdit({ typedText, storedText, maxLength });
+  }
+
+  function endEdit(): void {
+    stepIdRef.current = undefined;
+    setLastEdit(undefined);
+  }
+
+  return { text: edit?.typedText ?? text, translations, limit, maxLength, changeText, endEdit };
+}

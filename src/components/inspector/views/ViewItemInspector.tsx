@@ -1,0 +1,60 @@
+import { useEditorState } from '../../../context/editorContext';
+import { getChildNodes } from '../../../model/queries/queries';
+import type { ViewConnection, ViewNode } from '../../../model/records';
+import { getViewItemTypeLabel } from '../../../model/wording/recordSummary';
+import { useDeletion } from '../../editor/actions/useDeletion';
+import { EndSection } from '../relationships/EndSection';
+import { FillColorSection } from '../appearance/FillColorSection';
+import { Definition } from '../InspectorLayout';
+import { ActionRow, RowSection } from '../InspectorRows';
+import { RecordRow } from '../RecordRow';
+import { RecordTextField } from '../text/RecordTextField';
+
+/** A note, a view reference, a group or a plain line. */
+export function ViewItemInspector({ item }: { item: ViewNode | ViewConnection }) {
+  const model = useEditorState((state) => state.model);
+  const isEditable = useEditorState((state) => !state.isReadOnly);
+  const { removeFromView } = useDeletion();
+  const isNode = 'kind' in item;
+  const isNote = isNode && item.kind === 'note' && item.referencedViewId === undefined;
+  const typeLabel = getViewItemTypeLabel(item).toLowerCase();
+  return (
+    <>
+      <RowSection
+        title="Leads to"
+        items={item.referencedViewId === undefined ? [] : [item.referencedViewId]}
+        renderItem={(viewId) => <RecordRow key={viewId} recordId={viewId} detail="Open view" />}
+      />
+      <RecordTextField
+        recordId={item.id}
+        field="name"
+        label={isNote ? 'Text' : 'Name'}
+        isMultiline={isNote}
+      />
+      <RecordTextField recordId={item.id} field="description" label="Description" />
+      {isNode ? (
+        <>
+          <RowSection
+            title="Contains"
+            items={getChildNodes(model, item.id)}
+            renderItem={({ id }) => <RecordRow key={id} recordId={id} />}
+          />
+          <FillColorSection nodes={[item]} />
+        </>
+      ) : (
+        <EndSection sourceId={item.sourceId} targetId={item.targetId} />
+      )}
+      {isEditable && (
+        <ActionRow
+          icon="trash-outline"
+          label={`Delete ${typeLabel}`}
+          isDestructive
+          onPress={() => removeFromView([item.id])}
+        />
+      )}
+      <Definition
+        text={`A ${typeLabel} belongs to this view only and has no meaning in the model.`}
+      />
+    </>
+  );
+}

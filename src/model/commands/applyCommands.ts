@@ -1,0 +1,68 @@
+import type { Command, CommandType } from './command';
+import { createConnection, reconnect, setJoints, showRelationships } from './connectionCommands';
+import { deleteRecords } from './deleteRecords';
+import { changeElementType, createElement, updateElement } from './elementCommands';
+import { moveNodes, resizeNode, setGeometry } from './geometryCommands';
+import { createNode, reorderNodes, setParent, updateViewItem } from './nodeCommands';
+import {
+  createRelationship,
+  reverseRelationship,
+  updateRelationship,
+} from './relationshipCommands';
+import type { CommandHandler } from './validation';
+import { createView, duplicateView, updateCanvas, updateView } from './viewCommands';
+import { applyDiff, type RecordDiff } from '../history/diff';
+import { createDraft, getDraftDiff, type Draft } from './draft';
+import type { Tier } from '../limits';
+import type { Model } from '../records';
+import type { Rejection } from './rejection';
+
+const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
+  updateCanvas,
+  createElement,
+  updateElement,
+  changeElementType,
+  createRelationship,
+  updateRelationship,
+  reverseRelationship,
+  reconnect,
+  createView,
+  updateView,
+  duplicateView,
+  createNode,
+  moveNodes,
+  resizeNode,
+  setParent,
+  reorderNodes,
+  setGeometry,
+  createConnection,
+  showRelationships,
+  setJoints,
+  updateViewItem,
+  deleteRecords,
+};
+
+export interface BatchResult {
+  model: Model;
+  diff: RecordDiff;
+  /** One entry per command: its rejection, or undefined when it was applied. */
+  rejections: (Rejection | undefined)[];
+}
+
+export function applyCommand<Type extends CommandType>(
+  draft: Draft,
+  command: Command<Type>,
+): Rejection | undefined {
+  return HANDLERS[command.type](draft, command);
+}
+
+/**
+ * The only way to edit a model, and so the only enforcer of its rules. A rejected command changes
+ * nothing and the others still apply. `model` is not mutated, so a call also serves as a dry run.
+ */
+export function applyCommands(model: Model, commands: readonly Command[], tier: Tier): BatchResult {
+  const draft = createDraft(model, tier);
+  const rejections = commands.map((command) => applyCommand(draft, command));
+  const diff = getDraftDiff(model, draft);
+  return { model: applyDiff(model, diff), diff, rejections };
+}

@@ -1,0 +1,112 @@
+import type { Bounds, Point, Size } from '../../geometry/bounds';
+import type { ElementType } from '../../notation/elementTypes';
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import type { Canvas, ConnectionGeometry, Element, Relationship, View, ViewNode } from '../records';
+
+export type ConceptFields = Partial<
+  Pick<
+    Element,
+    'name' | 'nameTranslations' | 'description' | 'descriptionTranslations' | 'properties'
+  >
+>;
+
+export type RelationshipFields = ConceptFields &
+  Partial<Pick<Relationship, 'accessType' | 'influenceModifier' | 'isDirected'>>;
+
+export type ViewFields = ConceptFields & Partial<Pick<View, 'viewpoint' | 'colorPropertyName'>>;
+
+export type ViewItemFields = Partial<Pick<ViewNode, 'label' | 'description' | 'style'>>;
+
+export type NodeContent =
+  | { kind: 'element'; elementId: string }
+  | { kind: 'group' }
+  | { kind: 'note'; referencedViewId?: string };
+
+/**
+ * The parameters of each command. The caller supplies the id of a new record, so a later command
+ * of the same batch can refer to it. In `fields`, an optional field set to undefined is cleared.
+ */
+export interface CommandParameters {
+  updateCanvas: { fields: ConceptFields & Partial<Pick<Canvas, 'snapToGrid' | 'gridSize'>> };
+
+  /** Adds the element to the model only; createNode shows it on a view. */
+  createElement: { id: string; elementType: ElementType; fields?: ConceptFields };
+  updateElement: { id: string; fields: ConceptFields };
+  changeElementType: {
+    id: string;
+    elementType: ElementType;
+    /** Turns relationships that the new type forbids into associations instead of rejecting. */
+    shouldConvertRelationships?: boolean;
+  };
+
+  /** Adds the relationship to the model only; createConnection or showRelationships draws it. */
+  createRelationship: {
+    id: string;
+    relationshipType: RelationshipType;
+    sourceId: string;
+    targetId: string;
+    fields?: RelationshipFields;
+  };
+  updateRelationship: {
+    id: string;
+    relationshipType?: RelationshipType;
+    fields?: RelationshipFields;
+  };
+  reverseRelationship: { id: string; relationshipType?: RelationshipType };
+  /** Moves one end of a connection and of its relationship, whose other connections are removed. */
+  reconnect: {
+    connectionId: string;
+    end: 'source' | 'target';
+    nodeId: string;
+    relationshipType?: RelationshipType;
+  };
+
+  createView: { id: string; fields?: ViewFields };
+  updateView: { id: string; fields: ViewFields };
+  duplicateView: { id: string; sourceViewId: string; name: string };
+
+  /** `position` is the top-left corner, before snapping. */
+  createNode: {
+    id: string;
+    viewId: string;
+    content: NodeContent;
+    position: Point;
+    size?: Size;
+    parentId?: string;
+    fields?: ViewItemFields;
+  };
+  /** Moves the nodes with their descendants. The offset is snapped so that the first node lands on the grid. */
+  moveNodes: { ids: readonly string[]; offset: Point; isExact?: boolean };
+  resizeNode: { id: string; bounds: Bounds };
+  setParent: { ids: readonly string[]; parentId: string | undefined };
+  reorderNodes: { ids: readonly string[]; placement: 'front' | 'back' };
+  /** Stores computed geometry as given: no snapping, and nothing else follows. */
+  setGeometry: {
+    nodes: readonly (Bounds & { id: string })[];
+    connections: readonly (ConnectionGeometry & { id: string })[];
+  };
+
+  /** Without `relationshipId` the connection is a plain line. */
+  createConnection: {
+    id: string;
+    viewId: string;
+    sourceId: string;
+    targetId: string;
+    relationshipId?: string;
+    fields?: ViewItemFields;
+  };
+  /** Draws each missing relationship between these nodes and the nodes of their view. */
+  showRelationships: { nodeIds: readonly string[] };
+  /** Snaps the joints that the connection does not already have. */
+  setJoints: { connectionId: string; joints: readonly Point[] };
+
+  updateViewItem: { id: string; fields: ViewItemFields };
+  /** Deletes records of any table with everything that depends on them. Nested nodes stay. */
+  deleteRecords: { ids: readonly string[] };
+}
+
+export type CommandType = keyof CommandParameters;
+
+export type Command<Type extends CommandType = CommandType> = {
+  [Key in Type]: { type: Key } & CommandParameters[Key];
+}[Type];

@@ -1,0 +1,121 @@
+import isEqual from 'fast-deep-equal';
+
+import type { RecordChange, RecordDiff } from '../history/diff';
+import type { Tier } from '../limits';
+import {
+  TABLE_NAMES,
+  type Canvas,
+  type Model,
+  type ModelRecord,
+  type RecordsByTable,
+  type TableName,
+} from '../records';
+import { appendToGroup, findReferrers, getReferenceIds } from '../queries/references';
+
+/** Pending changes on top of an immutable table. Its cost follows the changes, not the table size. */
+export class DraftTable<Item extends ModelRecord> {
+  /** A removed record maps to undefined. */
+  private readonly pendingRecords = new Map<string, Item | undefined>();
+  private readonly pendingReferrerIds = new Map<string, string[]>();
+  size: number;
+
+  constructor(private readonly base: ReadonlyMap<string, Item>) {
+    this.size = base.size;
+  }
+
+  get(id: string): Item | undefined {
+    return this.pendingRecords.has(id) ? this.pendingRecords.get(id) : this.base.get(id);
+  }
+
+  getAll(): Item[] {
+    const ids = new Set([...this.base.keys(), ...this.pendingRecords.keys()]);
+    return [...ids].flatMap((id) => this.get(id) ?? []);
+  }
+
+  put(record: Item): void {
+    if (!this.get(record.id)) this.size += 1;
+    this.pendingRecords.set(record.id, record);
+    for (const id of getReferenceIds(record)) appendToGroup(this.pendingReferrerIds, id, record.id);
+  }
+
+  remove(id: string): void {
+    if (this.get(id)) this.size -= 1;
+    this.pendingRecords.set(id, undefined);
+  }
+
+  findReferrers(id: string): Item[] {
+    const referrers = findReferrers(this.base, id).filter(
+      (record) => !this.pendingRecords.has(record.id),
+    );
+    for (const referrerId of new Set(this.pendingReferrerIds.get(id))) {
+      const record = this.pendingRecords.get(referrerId);
+      if (record && getReferenceIds(record).includes(id)) referrers.push(record);
+    }
+    return referrers;
+  }
+
+  getChanges(): RecordChange<Item>[] {
+    return [...this.pendingRecords]
+      .map(([id, after]) => ({ id, before: this.base.get(id), after }))
+      .filter(({ before, after }) => !isEqual(before, after));
+  }
+}
+
+type DraftTables = { readonly [Table in TableName]: DraftTable<RecordsByTable[Table]> };
+
+/** The model as the commands of one batch see and change it. */
+export interface Draft extends DraftTables {
+  canvas: Canvas;
+  readonly tier: Tier;
+  /** The highest zIndex per view, computed on first use. */
+  readonly topZIndexes: Map<string, number>;
+}
+
+export function createDraft(model: Model, tier: Tier): Draft {
+  return {
+    tier,
+    canvas: model.canvas,
+    elements: new DraftTable(model.elements),
+    relationships: new DraftTable(model.relationships),
+    views: new DraftTable(model.views),
+    nodes: new DraftTable(model.nodes),
+    connections: new DraftTable(model.connections),
+    topZIndexes: new Map(),
+  };
+}
+
+export function getDraftDiff(model: Model, draft: Draft): RecordDiff {
+  return {
+    canvas: isEqual(model.canvas, draft.canvas)
+      ? undefined
+      : { before: model.canvas, after: draft.canvas },
+    elements: draft.elements.getChanges(),
+    relationships: draft.relationships.getChanges(),
+    views: draft.views.getChanges(),
+    nodes: draft.nodes.getChanges(),
+    connections: draft.connections.getChanges(),
+  };
+}
+
+export function hasRecord(draft: Draft, id: string): boolean {
+  return TABLE_NAMES.some((table) => draft[table].get(id));
+}
+
+export function getViewItems<Item extends RecordsByTable['nodes' | 'connections']>(
+  table: DraftTable<Item>,
+  viewId: string,
+): Item[] {
+  return table.findReferrers(viewId).filter((item) => item.viewId === viewId);
+}
+
+/** Returns a zIndex above every node and connection of the view. */
+export function allocateZIndex(draft: Draft, viewId: string): number {
+  const topZIndex =
+    draft.topZIndexes.get(viewId) ??
+    [...getViewItems(draft.nodes, viewId), ...getViewItems(draft.connections, viewId)].reduce(
+      (top, item) => Math.max(top, item.zIndex),
+      -1,
+    );
+  draft.topZIndexes.set(viewId, topZIndex + 1);
+  return topZIndex + 1;
+}

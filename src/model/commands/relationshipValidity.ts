@@ -1,0 +1,103 @@
+import { isJunctionType } from '../../notation/elementTypes';
+import { getCreatableTypes } from '../../notation/relationshipRanking';
+import { getAllowedTypes, type EndpointType } from '../../notation/relationshipTable';
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import type { Draft } from './draft';
+import type { Model, Relationship } from '../records';
+import { findReferrers } from '../queries/references';
+
+type Concepts = Model | Draft;
+type End = 'sourceId' | 'targetId';
+
+/** `id` names the relationship being changed, which then does not constrain its own junction. */
+export type RelationshipEnds = Pick<Relationship, End> & { id?: string };
+
+function getEndpointType(concepts: Concepts, id: string): EndpointType {
+  return concepts.elements.get(id)?.type ?? 'Relationship';
+}
+
+function isJunction(concepts: Concepts, id: string): boolean {
+  const element = concepts.elements.get(id);
+  return element !== undefined && isJunctionType(element.type);
+}
+
+/** A Grouping or Location can contain a junction without being one of the parties that it joins. */
+function isContainmentOfJunction(
+  concepts: Concepts,
+  relationship: Pick<Relationship, End | 'type'>,
+): boolean {
+  return (
+    (relationship.type === 'aggregation' || relationship.type === 'composition') &&
+    ['Grouping', 'Location'].includes(getEndpointType(concepts, relationship.sourceId)) &&
+    isJunction(concepts, relationship.targetId)
+  );
+}
+
+export function getJoinedRelationships(
+  concepts: Concepts,
+  junctionId: string,
+  excludedId?: string,
+): Relationship[] {
+  if (!isJunction(concepts, junctionId)) return [];
+  const table = concepts.relationships;
+  const attached =
+    'findReferrers' in table ? table.findReferrers(junctionId) : findReferrers(table, junctionId);
+  return attached.filter(
+    (relationship) =>
+      relationship.id !== excludedId && !isContainmentOfJunction(concepts, relationship),
+  );
+}
+
+/** The types of the concepts that `ends[end]` stands for: itself, or those beyond its junctions. */
+function resolveEndpointTypes(
+  concepts: Concepts,
+  ends: RelationshipEnds,
+  end: End,
+): EndpointType[] {
+  const ids = new Set([ends[end]]);
+  for (const id of ids) {
+    for (const relationship of getJoinedRelationships(concepts, id, ends.id))
+      ids.add(relationship[end]);
+  }
+  return [...ids].map((id) => getEndpointType(concepts, id));
+}
+
+/** The types that a new or changed relationship may have, the most usual first. */
+export function getValidTypes(concepts: Concepts, ends: RelationshipEnds): RelationshipType[] {
+  const joinedRelationships = [ends.sourceId, ends.targetId].flatMap((id) =>
+    getJoinedRelationships(concepts, id, ends.id),
+  );
+  const sourceTypes = resolveEndpointTypes(concepts, ends, 'sourceId');
+  const targetTypes = resolveEndpointTypes(concepts, ends, 'targetId');
+  const isValidAcrossJunctions = (type: RelationshipType) =>
+    joinedRelationships.every((relationship) => relationship.type === type) &&
+    sourceTypes.every((source) =>
+      targetTypes.every((target) => getCreatableTypes(source, target).includes(type)),
+    );
+
+  return getCreatableTypes(
+    getEndpointType(concepts, ends.sourceId),
+    getEndpointType(concepts, ends.targetId),
+  ).filter(
+    (type) => isContainmentOfJunction(concepts, { ...ends, type }) || isValidAcrossJunctions(type),
+  );
+}
+
+/** True when the table allows an existing relationship between its two direct ends. */
+export function isRelationshipAllowed(concepts: Concepts, relationship: Relationship): boolean {
+  const sourceType = getEndpointType(concepts, relationship.sourceId);
+  const targetType = getEndpointType(concepts, relationship.targetId);
+  return getAllowedTypes(sourceType, targetType).includes(relationship.type);
+}
+
+/** True when the table allows a relationship that leaves a junction from every concept that feeds it. */
+export function isAllowedFromJunctionSources(
+  concepts: Concepts,
+  relationship: Relationship,
+): boolean {
+  if (!isJunction(concepts, relationship.sourceId)) return true;
+  const targetType = getEndpointType(concepts, relationship.targetId);
+  return resolveEndpointTypes(concepts, relationship, 'sourceId').every((sourceType) =>
+    getAllowedTypes(sourceType, targetType).includes(relationship.type),
+  );
+}

@@ -1,0 +1,73 @@
+import type { Command, ConceptFields } from '../commands/command';
+import { MAX_CANVAS_NAME_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
+import type { Color, Model, Translations } from '../records';
+
+/** `name` stands for the label of a note, group or line. */
+export type TextFieldName = 'name' | 'description';
+
+export interface RecordText {
+  text: string;
+  translations?: Translations;
+  /** The limit for new text. Imported text can be longer. */
+  limit: number;
+}
+
+/** The canvas, element, relationship or view with this id. */
+export function findPropertyOwner(model: Model, id: string) {
+  if (id === model.canvas.id) return model.canvas;
+  return model.elements.get(id) ?? model.relationships.get(id) ?? model.views.get(id);
+}
+
+/** `recordId` names the canvas or a record of any table. A missing record has an empty text. */
+export function getRecordText(model: Model, recordId: string, field: TextFieldName): RecordText {
+  const isCanvas = recordId === model.canvas.id;
+  const concept = findPropertyOwner(model, recordId);
+  const item = model.nodes.get(recordId) ?? model.connections.get(recordId);
+
+  if (field === 'description') {
+    const { description = '', descriptionTranslations } = concept ?? item ?? {};
+    return {
+      text: description,
+      translations: descriptionTranslations,
+      limit: MAX_DESCRIPTION_LENGTH,
+    };
+  }
+  if (item)
+    return {
+      text: item.label,
+      translations: item.labelTranslations,
+      limit: MAX_DESCRIPTION_LENGTH,
+    };
+  return {
+    text: concept?.name ?? '',
+    translations: concept?.nameTranslations,
+    limit: isCanvas ? MAX_CANVAS_NAME_LENGTH : MAX_NAME_LENGTH,
+  };
+}
+
+/** The command that sets `fields` on the canvas or on a record of any table. */
+export function buildUpdateCommand(model: Model, id: string, fields: ConceptFields): Command {
+  if (id === model.canvas.id) return { type: 'updateCanvas', fields };
+  if (model.elements.has(id)) return { type: 'updateElement', id, fields };
+  if (model.relationships.has(id)) return { type: 'updateRelationship', id, fields };
+  if (model.views.has(id)) return { type: 'updateView', id, fields };
+  const { name, description } = fields;
+  return { type: 'updateViewItem', id, fields: { label: name, description } };
+}
+
+/** Sets the fill of each node among `ids` and keeps the rest of its style. Undefined clears the fill. */
+export function buildFillCommands(
+  model: Model,
+  ids: readonly string[],
+  fillColor: Color | undefined,
+): Command[] {
+  return ids.flatMap((id): Command[] => {
+    const node = model.nodes.get(id);
+    if (!node) return [];
+    const { fillColor: previousFillColor, ...otherStyle } = node.style ?? {};
+    if (previousFillColor?.hex === fillColor?.hex) return [];
+    const style = fillColor ? { ...otherStyle, fillColor } : otherStyle;
+    const fields = { style: Object.keys(style).length > 0 ? style : undefined };
+    return [{ type: 'updateViewItem', id, fields }];
+  });
+}

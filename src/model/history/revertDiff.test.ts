@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+
+import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary';
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { applyCommands } from '../commands/applyCommands';
+import type { Command } from '../commands/command';
+import { applyDiff, compareModels } from './diff';
+import { findDanglingReferences } from '../queries/integrity';
+import { collectSubtreeIds, getFirstView } from '../queries/queries';
+import type { Model } from '../records';
+import { revertDiff } from './revertDiff';
+
+const BASE_MODEL = buildModel({
+  elements: { A: 'ApplicationComponent', B: 'ApplicationComponent', C: 'Node' },
+  relationships: [
+    ['A', 'flow', 'B'],
+    ['C', 'serving', 'A'],
+  ],
+});
+
+function revertAfter(batch: Command[], laterCommands: Command[]) {
+  const changed = applyOrThrow(BASE_MODEL, batch);
+  const current = applyOrThrow(changed, laterCommands);
+  const reversal = revertDiff(current, compareModels(BASE_MODEL, changed));
+  return { ...reversal, model: applyDiff(current, reversal.diff) };
+}
+
+describe('revertDiff', () => {
+  it('keeps a later edit of another field', () => {
+    const { model } = revertAfter(
+      [{ type: 'updateElement', id: 'A', fields: { name: 'Renamed' } }],
+      [{ type: 'updateElement', id: 'A', fields: { description: 'Mine' } }],
+    );
+    expect(model.elements.get('A')).toMatchObject({ name: 'A', description: 'Mine' });
+  });
+
+  it('reports an added record that was edited', () => {
+    const { editedIds } = revertAfter(
+      [{ type: 'createElement', id: 'D', elementType: 'Goal' }],
+      [{ type: 'updateElement', id: 'D', fields: { name: 'Mine' } }],
+    );
+    expect(editedIds).toEqual(['D']);
+  });
+
+  it('does not restore a relationship whose other end is gone', () => {
+    const { unrestorableIds } = revertAfter(
+      [{ type: 'deleteRecords', ids: ['B'] }],
+      [{ type: 'deleteRecords', ids: ['A'] }],
+    );
+    expect(unrestorableIds).toEqual(['A-flow-B', 'A-flow-B-connection']);
+  });
+
+  it('does not restore a connection against the direction of its relationship', () => {
+    const { unrestorableIds } = revertAfter(
+      [{ type: 'deleteRecords', ids: ['B-node'] }],
+      [{ type: 'reverseRelationship', id: 'A-flow-B' }],
+    );
+    expect(unrestorableIds).toEqual(['A-flow-B-connection']);
+  });
+
+  it('keeps an added view that has become the only one', () => {
+    const { model } = revertAfter(
+      [{ type: 'createView', id: 'view' }],
+      [{ type: 'deleteRecords', ids: [getFirstView(BASE_MODEL).id] }],
+    );
+    expect([...model.views.keys()]).toEqual(['view']);
+  });
+});
+
+describe('revertDiff on generated edits', () => {
+  const OPTIONS = { seed: 4, numRuns: 400 };
+  const factoriesArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 12, size: 'max' });
+  const applyFactories = (
+    model: Model,
+    factories: ((model: Model, id: string) => Command)[],
+    idPrefix: string,
+  ) =>
+    factories.reduce(
+      (current, createCommand, index) =>
+        applyCommands(current, [createCommand(current, `${idPrefix}-${index}`)], 'pro').model,
+      model,
+    );
+  const historyArbitrary = fc
+    .tuple(factoriesArbitrary, factoriesArbitrary, factoriesArbitrary)
+    .map(([earlier, batch, later]) => {
+      const before = applyFactories(BASE_MODEL, earlier, 'earlier');
+      const after = applyFactories(before, batch, 'batch');
+      const revertOn = (model: Model) =>
+        applyDiff(model, revertDiff(model, compareModels(before, after)).diff);
+      return {
+        before,
+        revertedAtOnce: revertOn(after),
+        revertedLater: revertOn(applyFactories(after, later, 'later')),
+      };
+    });
+
+  it('restores the earlier model when nothing happened since', () => {
+    fc.assert(
+      fc.property(historyArbitrary, ({ before, revertedAtOnce }) => {
+        expect(revertedAtOnce).toEqual(before);
+      }),
+      OPTIONS,
+    );
+  });
+
+  it('never leaves a dangling reference', () => {
+    fc.assert(
+      fc.property(historyArbitrary, ({ revertedLater }) => {
+        expect(findDanglingReferences(revertedLater)).toEqual([]);
+      }),
+      OPTIONS,
+    );
+  });
+
+  it('never nests a node inside itself', () => {
+    fc.assert(
+      fc.property(historyArbitrary, ({ revertedLater: model }) =>
+        [...model.nodes.values()].every(
+          ({ id, parentId = '' }) => !collectSubtreeIds(model, [id]).has(parentId),
+        ),
+      ),
+      OPTIONS,
+    );
+  });
+});

@@ -1,0 +1,144 @@
+import isEqual from 'fast-deep-equal';
+
+import { applyCommands } from '../commands/applyCommands';
+import { applyDiff, compareModels, getAllChanges } from './diff';
+import type { RecordChange, RecordDiff } from './diff';
+import { findDanglingReferences } from '../queries/integrity';
+import { findTableName, getConceptId } from '../queries/queries';
+import { TABLE_NAMES, type Model, type ModelRecord, type ViewNode } from '../records';
+
+export interface Reversal {
+  /** Applies to the model that was passed to revertDiff. */
+  diff: RecordDiff;
+  /** Records of the reverted diff that were edited afterwards. */
+  editedIds: string[];
+  /** Later records that cannot exist without the reverted ones, and so are removed too. */
+  dependentIds: string[];
+  /** Removed records that stay removed, because a record that they refer to is gone. */
+  unrestorableIds: string[];
+}
+
+/** Panning a view is not an edit, so `viewport` is never compared. */
+function getDifferingFields<Item extends object>(first: Item, second: Item): (keyof Item)[] {
+  const fields = Object.keys({ ...first, ...second }).filter((field) => field !== 'viewport');
+  return (fields as (keyof Item)[]).filter((field) => !isEqual(first[field], second[field]));
+}
+
+/** Resets only the fields that the change set, so later edits of other fields survive. */
+function revertFields<Item extends object>(current: Item, before: Item, after: Item): Item {
+  const reverted = { ...current };
+  for (const field of getDifferingFields(before, after)) reverted[field] = before[field];
+  return getDifferingFields(current, reverted).length > 0 ? reverted : current;
+}
+
+/** Restores removed and updated records. Added records are left to the cascading delete. */
+function getRestoringChanges<Item extends ModelRecord>(
+  table: ReadonlyMap<string, Item>,
+  changes: readonly RecordChange<Item>[],
+): RecordChange<Item>[] {
+  return changes.flatMap(({ id, before, after }) => {
+    const current = table.get(id);
+    if (before && !after && !current) return [{ id, after: before }];
+    if (before && after && current) return [{ id, after: revertFields(current, before, after) }];
+    return [];
+  });
+}
+
+function hasValidAncestors(nodes: ReadonlyMap<string, ViewNode>, node: ViewNode): boolean {
+  if (node.parentId !== undefined && !nodes.has(node.parentId)) return false;
+  const ancestorIds = new Set([node.parentId]);
+  for (const id of ancestorIds) {
+    if (id !== undefined) ancestorIds.add(nodes.get(id)?.parentId);
+  }
+  return !ancestorIds.has(node.id);
+}
+
+/** A node outlives its parent and the view that it links to, so those references are cleared. */
+function clearOptionalReferences(model: Model, changes: RecordDiff['nodes']): Model {
+  if (changes.length === 0) return model;
+  const nodes = new Map(model.nodes);
+  for (const { id } of changes) {
+    const node = nodes.get(id);
+    if (!node) continue;
+    const parentId = hasValidAncestors(nodes, node) ? node.parentId : undefined;
+    const isLinkValid = model.views.has(node.referencedViewId ?? node.viewId);
+    if (parentId !== node.parentId || !isLinkValid) {
+      const referencedViewId = isLinkValid ? node.referencedViewId : undefined;
+      nodes.set(id, { ...node, parentId, referencedViewId });
+    }
+  }
+  return { ...model, nodes };
+}
+
+function restoreRecords(model: Model, diff: RecordDiff): Model {
+  const { canvas } = model;
+  const restored = applyDiff(model, {
+    canvas: diff.canvas && {
+      before: canvas,
+      after: revertFields(canvas, diff.canvas.before, diff.canvas.after),
+    },
+    elements: getRestoringChanges(model.elements, diff.elements),
+    relationships: getRestoringChanges(model.relationships, diff.relationships),
+    views: getRestoringChanges(model.views, diff.views),
+    nodes: getRestoringChanges(model.nodes, diff.nodes),
+    connections: getRestoringChanges(model.connections, diff.connections),
+  });
+  return clearOptionalReferences(restored, diff.nodes);
+}
+
+/** False when the connection's relationship was reversed or reconnected in the meantime. */
+function hasMatchingEnds(model: Model, connectionId: string): boolean {
+  const connection = model.connections.get(connectionId);
+  const relationship = model.relationships.get(connection?.relationshipId ?? '');
+  if (!connection || !relationship) return true;
+  return (['sourceId', 'targetId'] as const).every(
+    (end) => getConceptId(model, connection[end] ?? '') === relationship[end],
+  );
+}
+
+function findRemovableIds(model: Model, diff: RecordDiff): string[] {
+  const addedIds = getAllChanges(diff)
+    .filter(({ id, before }) => !before && findTableName(model, id))
+    .map(({ id }) => id);
+  // A model needs one view, so added views stay when no other view is left.
+  const hasOtherView = [...model.views.keys()].some((id) => !addedIds.includes(id));
+  return [
+    ...addedIds.filter((id) => hasOtherView || !model.views.has(id)),
+    ...findDanglingReferences(model).map(({ recordId }) => recordId),
+    ...diff.connections.map(({ id }) => id).filter((id) => !hasMatchingEnds(model, id)),
+  ];
+}
+
+function findEditedIds(model: Model, diff: RecordDiff): string[] {
+  return TABLE_NAMES.flatMap((table) =>
+    diff[table].flatMap(({ id, after }) => {
+      const current = model[table].get(id);
+      const isEdited = current && after && getDifferingFields(current, after).length > 0;
+      return isEdited ? [id] : [];
+    }),
+  );
+}
+
+/**
+ * Reverts one earlier diff on the current model and keeps the edits made since, as far as they can
+ * stand without it. It compares records and needs no history, so it also works after a restart.
+ */
+export function revertDiff(model: Model, diff: RecordDiff): Reversal {
+  const restored = restoreRecords(model, diff);
+  const ids = findRemovableIds(restored, diff);
+  const reverted = applyCommands(restored, [{ type: 'deleteRecords', ids }], 'pro').model;
+
+  const changes = getAllChanges(diff);
+  const addedIds = new Set(changes.filter(({ before }) => !before).map(({ id }) => id));
+  const reversalDiff = compareModels(model, reverted);
+  return {
+    diff: reversalDiff,
+    editedIds: findEditedIds(model, diff),
+    dependentIds: getAllChanges(reversalDiff)
+      .filter(({ id, after }) => !after && !addedIds.has(id))
+      .map(({ id }) => id),
+    unrestorableIds: changes
+      .filter(({ id, after }) => !after && !findTableName(reverted, id))
+      .map(({ id }) => id),
+  };
+}

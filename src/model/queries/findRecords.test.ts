@@ -1,0 +1,84 @@
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { getFirstView } from './queries';
+import { describeLocation, findRecords, getExcerpt } from './findRecords';
+
+const baseModel = buildModel({
+  elements: {
+    Billing: 'ApplicationComponent',
+    Intake: 'ApplicationService',
+    'Self service': 'BusinessProcess',
+    'Service desk': 'BusinessActor',
+    Service: 'Goal',
+  },
+  relationships: [['Billing', 'realization', 'Intake']],
+});
+const viewId = getFirstView(baseModel).id;
+const model = applyOrThrow(baseModel, [
+  { type: 'updateElement', id: 'Billing', fields: { description: 'Bills each service.' } },
+  { type: 'updateRelationship', id: 'Billing-realization-Intake', fields: { name: 'nightly' } },
+  {
+    type: 'createNode',
+    id: 'note',
+    viewId,
+    content: { kind: 'note' },
+    position: { x: 0, y: 400 },
+    fields: { label: 'Ask legal (a+b)' },
+  },
+]);
+
+function findIds(query: string): string[] {
+  return findRecords(model, query).map(({ recordId }) => recordId);
+}
+
+it('ranks an exact name, a prefix, a name, a type and a description in that order', () => {
+  expect(findIds('service')).toEqual([
+    'Service',
+    'Service desk',
+    'Self service',
+    'Intake',
+    'Billing',
+  ]);
+});
+
+it('requires every term, in any field', () => {
+  expect(findIds('actor service')).toEqual(['Service desk']);
+});
+
+it.each([
+  ['a relationship by its name', 'nightly', ['Billing-realization-Intake']],
+  ['a view by its name', 'main', [viewId]],
+  ['a note by its text, taken literally', '(a+b', ['note']],
+  ['nothing for a blank query', '  ', []],
+])('finds %s', (_, query, expected) => {
+  expect(findIds(query)).toEqual(expected);
+});
+
+it('returns the description when the match depends on it', () => {
+  expect(findRecords(model, 'bills')).toEqual([
+    { recordId: 'Billing', matchedDescription: 'Bills each service.' },
+  ]);
+});
+
+it('starts an excerpt at a word shortly before the match', () => {
+  const description = 'Raises an invoice for every shipped order and\ntracks its payment.';
+
+  expect(getExcerpt(description, 'PAYMENT')).toBe('…shipped order and tracks its payment.');
+});
+
+it('names the only view that shows a result', () => {
+  expect(describeLocation(model, 'Billing')).toBe('Main view');
+});
+
+it('counts the views when several show a result', () => {
+  const copied = applyOrThrow(model, [
+    { type: 'duplicateView', id: 'copy', sourceViewId: viewId, name: 'Copy' },
+  ]);
+
+  expect(describeLocation(copied, 'Billing')).toBe('2 views');
+});
+
+it('says when no view shows a result', () => {
+  const removed = applyOrThrow(model, [{ type: 'deleteRecords', ids: ['Billing-node'] }]);
+
+  expect(describeLocation(removed, 'Billing')).toBe('Not in any view');
+});

@@ -1,0 +1,58 @@
+import type { ModelRecord } from '../records';
+
+const REFERENCE_FIELDS = [
+  'viewId',
+  'elementId',
+  'relationshipId',
+  'parentId',
+  'sourceId',
+  'targetId',
+  'referencedViewId',
+] as const;
+
+type Referrer = { id: string } & { [Field in (typeof REFERENCE_FIELDS)[number]]?: string };
+
+/** The distinct ids of the records that `record` refers to. */
+export function getReferenceIds(record: Referrer): string[] {
+  const ids: string[] = [];
+  for (const field of REFERENCE_FIELDS) {
+    const id = record[field];
+    if (id !== undefined && !ids.includes(id)) ids.push(id);
+  }
+  return ids;
+}
+
+export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
+/** Tables are immutable, so an index stays valid for as long as its table is reachable. */
+const indexesByTable = new WeakMap<object, Map<string, ModelRecord[]>>();
+
+/** The records of `table` that refer to `id` through any field. */
+export function findReferrers<Item extends ModelRecord>(
+  table: ReadonlyMap<string, Item>,
+  id: string,
+): readonly Item[] {
+  let index = indexesByTable.get(table);
+  if (!index) {
+    index = new Map();
+    for (const record of table.values()) {
+      for (const referenceId of getReferenceIds(record)) appendToGroup(index, referenceId, record);
+    }
+    indexesByTable.set(table, index);
+  }
+  return (index.get(id) ?? []) as Item[];
+}
+
+/** The values of one reference field. Cheaper than an index where only membership matters. */
+export function collectReferencedIds<Item>(
+  table: ReadonlyMap<string, Item>,
+  getId: (record: Item) => string | undefined,
+): ReadonlySet<string | undefined> {
+  const ids = new Set<string | undefined>();
+  table.forEach((record) => ids.add(getId(record)));
+  return ids;
+}

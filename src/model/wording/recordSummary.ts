@@ -1,0 +1,66 @@
+import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
+import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
+import {
+  getConceptDisplayName,
+  getConceptId,
+  getElementDisplayName,
+  getElementNodes,
+  getRelationshipConnections,
+} from '../queries/queries';
+import type { Model, Relationship, ViewConnection, ViewNode } from '../records';
+import { getRelationshipPhrase } from './wording';
+
+export interface RecordSummary {
+  title: string;
+  typeLabel: string;
+}
+
+/** "Web shop serves Customer". */
+export function formatRelationshipSentence(model: Model, relationship: Relationship): string {
+  const sourceName = getConceptDisplayName(model, relationship.sourceId);
+  const targetName = getConceptDisplayName(model, relationship.targetId);
+  return `${sourceName} ${getRelationshipPhrase(relationship, 'outgoing')} ${targetName}`;
+}
+
+/** For a note, a group or a plain line. */
+export function getViewItemTypeLabel(item: ViewNode | ViewConnection): string {
+  if (!('kind' in item)) return 'Line';
+  if (item.kind === 'group') return 'Group';
+  return item.referencedViewId === undefined ? 'Note' : 'View reference';
+}
+
+/** How a record of any table is named in a list. A node or connection stands for its concept. */
+export function getRecordSummary(model: Model, recordId: string): RecordSummary {
+  const id = getConceptId(model, recordId) ?? recordId;
+  const element = model.elements.get(id);
+  if (element) {
+    const typeLabel = ELEMENT_DEFINITIONS[element.type].label;
+    return { title: getElementDisplayName(element), typeLabel };
+  }
+  const relationship = model.relationships.get(id);
+  if (relationship) {
+    const sentence = formatRelationshipSentence(model, relationship);
+    const name = relationship.name.trim();
+    const typeLabel = RELATIONSHIP_DEFINITIONS[relationship.type].label;
+    return { title: name ? `${name}: ${sentence}` : sentence, typeLabel };
+  }
+  const view = model.views.get(id);
+  if (view) return { title: view.name.trim() || 'View', typeLabel: 'View' };
+
+  const item = model.nodes.get(id) ?? model.connections.get(id);
+  if (!item) throw new RangeError(`recordId ${recordId} is not in the model`);
+  const typeLabel = getViewItemTypeLabel(item);
+  const referencedView = model.views.get(item.referencedViewId ?? '');
+  const title = item.label.trim() || referencedView?.name || typeLabel;
+  return { title: title.replace(/\s+/g, ' '), typeLabel };
+}
+
+/** One node or connection per view that shows the record, which is a concept or itself a view item. */
+export function getAppearances(model: Model, recordId: string): (ViewNode | ViewConnection)[] {
+  const item = model.nodes.get(recordId) ?? model.connections.get(recordId);
+  if (item) return [item];
+  const items = model.elements.has(recordId)
+    ? getElementNodes(model, recordId)
+    : getRelationshipConnections(model, recordId);
+  return [...new Map(items.map((shown) => [shown.viewId, shown])).values()];
+}

@@ -1,0 +1,30 @@
+import { RELATIONSHIP_DEFINITIONS, type AccessType } from '../../notation/relationshipTypes';
+import type { Relationship } from '../records';
+
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
+const ACCESS_PHRASES: Record<
+  Exclude<AccessType, 'access'>,
+  { phrase: string; inversePhrase: string }
+> = {
+  read: { phrase: 'reads', inversePhrase: 'is read by' },
+  write: { phrase: 'writes', inversePhrase: 'is written by' },
+  readWrite: { phrase: 'reads and writes', inversePhrase: 'is read and written by' },
+};
+
+/** "1 element", "1,200 elements". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${NUMBER_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** The verb phrase with the source (`outgoing`) or the target (`incoming`) as its subject. */
+export function getRelationshipPhrase(
+  { type, accessType = 'access' }: Pick<Relationship, 'type' | 'accessType'>,
+  direction: 'outgoing' | 'incoming',
+): string {
+  const phrases =
+    type === 'access' && accessType !== 'access'
+      ? ACCESS_PHRASES[accessType]
+      : RELATIONSHIP_DEFINITIONS[type];
+  return direction === 'outgoing' ? phrases.phrase : phrases.inversePhrase;
+}

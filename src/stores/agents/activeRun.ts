@@ -1,0 +1,70 @@
+import type { Chat, RunFailure } from '../../agents/chat';
+import * as edits from '../../agents/chatEdits';
+import type { Run, RunChat } from '../../agents/run';
+import { runRequest } from '../../agents/runRequest';
+import { selectChatEntry, type ChatDataStore } from './chatDataStore';
+import type { CoreStores } from '../coreStores';
+import type { EditorStore } from '../editor/editorStore';
+import { createRunCanvas } from './runCanvas';
+
+export interface ActiveRun {
+  /** Resolves once the run has ended and can change nothing more. */
+  completion: Promise<void>;
+  /** Ends the run at once and marks its pending message failed. */
+  stop(failure: RunFailure): void;
+  /** Ends a rate-limit countdown early. */
+  skipRetryDelay(): void;
+}
+
+interface RunOptions extends Pick<Run, 'client' | 'mode' | 'pack'> {
+  editor: EditorStore;
+  stores: CoreStores & { chatData: ChatDataStore };
+}
+
+/** Starts work on the latest request of the editor's chat, whose last message must be pending. */
+export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun {
+  const { chatData, feedback, library } = stores;
+  const canvasId = editor.getState().model.canvas.id;
+  const releaseCanvas = library.getState().retainCanvas(canvasId);
+  const controller = new AbortController();
+  const { signal } = controller;
+  let endRetryDelay: (() => void) | undefined;
+
+  function updateChat(getNextChat: (chat: Chat) => Chat): void {
+    if (!signal.aborted) chatData.getState().updateChat(canvasId, getNextChat);
+  }
+
+  function endRun(failure: RunFailure | undefined): void {
+    if (signal.aborted) return;
+    updateChat((chat) =>
+      failure ? edits.failPendingMessage(chat, failure) : edits.removeLastMessage(chat),
+    );
+    controller.abort();
+    endRetryDelay?.();
+    releaseCanvas();
+  }
+
+  const runChat: RunChat = {
+    getMessages: () => selectChatEntry(chatData.getState(), canvasId).chat?.messages ?? [],
+    postMessage: (content) => updateChat((chat) => edits.insertRunMessage(chat, content)),
+    updatePlan: (id, plan) => updateChat((chat) => edits.updateMessage(chat, id, { plan })),
+    setActivity: (activity) => updateChat((chat) => edits.updatePendingMessage(chat, activity)),
+    waitForRetry: (delayMs) =>
+      new Promise((resolve) => {
+        const timer = setTimeout(resolve, delayMs);
+        endRetryDelay = () => {
+          clearTimeout(timer);
+          resolve();
+        };
+      }),
+  };
+
+  const completion = new Promise<void>((resolve) => {
+    signal.addEventListener('abort', () => resolve());
+  });
+  const canvas = createRunCanvas(editor, feedback, signal);
+  runRequest({ ...settings, canvas, chat: runChat, signal }).then(endRun, (error: unknown) =>
+    endRun({ code: 'internalError', detail: String(error) }),
+  );
+  return { completion, stop: endRun, skipRetryDelay: () => endRetryDelay?.() };
+}

@@ -1,0 +1,20 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createChatActionStore, type ChatActions } from './chatActionStore';
+import { createChatDataStore, type ChatDataStore } from './chatDataStore';
+import type { CoreStores } from '../coreStores';
+import type { ProviderStores } from '../providers/providerStores';
+import { createSkillPackStore, type SkillPackStore } from './skillPackStore';
+
+export interface AgentStores {
+  chatData: ChatDataStore;
+  chats: StoreApi<ChatActions>;
+  skillPacks: SkillPackStore;
+}
+
+export function createAgentStores(stores: CoreStores & ProviderStores): AgentStores {
+  const chatData = createChatDataStore(stores);
+  const skillPacks = createSkillPackStore(stores.database);
+  const chats = createChatActionStore({ ...stores, chatData, skillPacks });
+  return { chatData, chats, skillPacks };
+}

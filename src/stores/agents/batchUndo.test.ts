@@ -1,0 +1,99 @@
+import { createElement, createRelationship } from '../../../dev/fakeModel/scriptedReply';
+import { createChatHarness } from '../../../test/support/chatHarness';
+
+/** The first card creates "CRM" and "Billing". The second creates "Server", which serves "CRM". */
+async function createTwoCards() {
+  const harness = await createChatHarness({
+    replies: [
+      [
+        createElement('ApplicationComponent', 'CRM'),
+        createElement('ApplicationComponent', 'Billing'),
+      ],
+      [createElement('Node', 'Server'), createRelationship('Server', 'serving', 'CRM')],
+    ],
+  });
+  await harness.sendMessage();
+  return { ...harness, getUndoneFlags: () => harness.getCards().map(({ isUndone }) => isUndone) };
+}
+
+describe('Undo on a card', () => {
+  it('keeps a later, unrelated edit without asking', async () => {
+    const harness = await createTwoCards();
+    harness.editor.getState().execute([{ type: 'createElement', id: 'goal', elementType: 'Goal' }]);
+    await harness.undoCard(1);
+    expect(harness.getElementNames()).toEqual(['CRM', 'Billing', 'Goal']);
+  });
+
+  it('says what else goes', async () => {
+    const harness = await createTwoCards();
+    void harness.undoCard(0);
+    expect((await harness.answerDialog(true)).message).toBe(
+      'This also removes the serving from “Server” to “CRM”.',
+    );
+  });
+
+  it('reverts that batch alone once the user agrees', async () => {
+    const harness = await createTwoCards();
+    void harness.undoCard(0);
+    await harness.answerDialog(true);
+    expect([harness.getElementNames(), harness.getUndoneFlags()]).toEqual([
+      ['Server'],
+      [true, false],
+    ]);
+  });
+
+  it('changes nothing when the user cancels', async () => {
+    const harness = await createTwoCards();
+    const model = harness.getModel();
+    void harness.undoCard(0);
+    await harness.answerDialog(false);
+    expect(harness.getModel()).toBe(model);
+  });
+
+  it('is one undo step when it is tapped twice', async () => {
+    const harness = await createTwoCards();
+    await Promise.all([harness.undoCard(1), harness.undoCard(1)]);
+    expect(harness.editor.getState().history.undoSteps).toHaveLength(3);
+  });
+
+  it('works after a restart, without asking', async () => {
+    const restarted = await createChatHarness(await (await createTwoCards()).getRestartOptions());
+    await restarted.undoCard(1);
+    expect(restarted.getElementNames()).toEqual(['CRM', 'Billing']);
+  });
+
+  it('is offered for the latest 50 batches', async () => {
+    const replies = Array.from({ length: 52 }, (_, index) => [
+      [createElement('Goal', `Goal ${index}`)],
+      'Done.',
+    ]);
+    const harness = await createChatHarness({ replies: replies.flat() });
+    for (let index = 0; index < 52; index += 1) await harness.sendMessage();
+    expect(harness.getCards().findIndex(({ diff }) => diff)).toBe(2);
+  });
+});
+
+describe("a card's state", () => {
+  it.each<[string, ('card' | 'undo' | 'redo')[], boolean[]]>([
+    ['toolbar Undo', ['undo'], [false, true]],
+    ['two toolbar Undos and a Redo', ['undo', 'undo', 'redo'], [false, true]],
+    ['toolbar Undo and Redo', ['undo', 'redo'], [false, false]],
+    ['card Undo and toolbar Undo', ['card', 'undo'], [false, false]],
+    ['card Undo, toolbar Undo and Redo', ['card', 'undo', 'redo'], [false, true]],
+    ['card Undo and two toolbar Undos', ['card', 'undo', 'undo'], [false, true]],
+  ])('follows %s', async (_, actions, expectedFlags) => {
+    const harness = await createTwoCards();
+    for (const action of actions) {
+      if (action === 'card') await harness.undoCard(1);
+      else harness.editor.getState()[action]();
+    }
+    expect(harness.getUndoneFlags()).toEqual(expectedFlags);
+  });
+
+  it('survives a restart', async () => {
+    const harness = await createTwoCards();
+    harness.editor.getState().undo();
+    const restarted = await createChatHarness(await harness.getRestartOptions());
+    expect(restarted.getCards().map(({ isUndone }) => isUndone)).toEqual([false, true]);
+  });
+});

@@ -1,0 +1,57 @@
+import { describeDeletion } from '../../agents/confirmations';
+import type { RunCanvas } from '../../agents/run';
+import type { EditorStore } from '../editor/editorStore';
+import type { Confirmation, FeedbackStore } from '../app/feedbackStore';
+
+/** Closes the dialog with a refusal when `signal` is aborted. */
+function requestAbortableConfirmation(
+  feedback: FeedbackStore,
+  confirmation: Confirmation,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const answer = feedback.getState().requestConfirmation(confirmation);
+  const dialog = feedback.getState().dialogs.at(-1);
+  signal.addEventListener('abort', () => dialog?.kind === 'confirmation' && dialog.resolve(false));
+  return answer;
+}
+
+/** Binds a run to one editor, whichever canvas is on screen later. */
+export function createRunCanvas(
+  editor: EditorStore,
+  feedback: FeedbackStore,
+  signal: AbortSignal,
+): RunCanvas {
+  let runViewId = editor.getState().activeViewId;
+
+  function getViewId(): string {
+    const { model, activeViewId } = editor.getState();
+    return model.views.has(runViewId) ? runViewId : activeViewId;
+  }
+
+  return {
+    selectedIds: editor.getState().selectedIds,
+    getState: editor.getState,
+    getViewId,
+
+    executeBatch(commands, viewId) {
+      // The editor follows the run to another view only while the user is watching the run's view.
+      const isWatching = editor.getState().activeViewId === getViewId();
+      const result = editor.getState().execute(commands, 'agent');
+      runViewId = viewId;
+      if (!isWatching) return result;
+
+      editor.getState().setActiveView(viewId);
+      const changedIds = result.diff.nodes
+        .filter(({ after }) => after?.viewId === viewId)
+        .map(({ id }) => id);
+      if (changedIds.length > 0) editor.getState().requestReveal(changedIds);
+      return result;
+    },
+
+    confirmDeletion(agentRole, diff) {
+      const question = describeDeletion(editor.getState().model, agentRole, diff);
+      const buttons = { confirmLabel: 'Delete', cancelLabel: 'Keep', isDestructive: true };
+      return requestAbortableConfirmation(feedback, { ...question, ...buttons }, signal);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Tier } from '../../model/limits';
+import type { Entitlement } from '../../services/entitlement';
+import type { Services } from '../../services/services';
+import {
+  getEffectiveTier,
+  readCachedEntitlement,
+  writeCachedEntitlement,
+} from '../../storage/entitlementCache';
+
+export interface EntitlementState {
+  tier: Tier;
+  expiresAt?: number;
+  /** Applies the cached entitlement, so that start-up does not wait for the service. */
+  loadCache(): Promise<void>;
+  /** Asks the service, and falls back to the cache when it is unreachable. */
+  refresh(): Promise<void>;
+  purchase(): Promise<'purchased' | 'unavailable' | 'unreachable'>;
+  restore(): Promise<'restored' | 'nothingToRestore' | 'unreachable'>;
+}
+
+export type EntitlementStore = StoreApi<EntitlementState>;
+
+export function createEntitlementStore({
+  entitlement: service,
+  keyValueStore,
+}: Pick<Services, 'entitlement' | 'keyValueStore'>): EntitlementStore {
+  return createStore<EntitlementState>((set, get) => {
+    function applyEntitlement(entitlement: Entitlement): void {
+      set({ tier: getEffectiveTier(entitlement, Date.now()), expiresAt: entitlement.expiresAt });
+    }
+
+    async function acceptEntitlement(entitlement: Entitlement): Promise<void> {
+      applyEntitlement(entitlement);
+      // The service's answer holds for this run even when the cache cannot be written.
+      await writeCachedEntitlement(keyValueStore, entitlement).catch(() => undefined);
+    }
+
+    return {
+      tier: 'free',
+
+      loadCache: async () => applyEntitlement(await readCachedEntitlement(keyValueStore)),
+
+      refresh: () => service.getEntitlement().then(acceptEntitlement, get().loadCache),
+
+      async purchase() {
+        const result = await service.purchase().catch(() => 'unreachable' as const);
+        if (typeof result === 'string') return result;
+        await acceptEntitlement(result);
+        return 'purchased';
+      },
+
+      async restore() {
+        const entitlement = await service.restore().catch(() => undefined);
+        if (!entitlement) return 'unreachable';
+        await acceptEntitlement(entitlement);
+        return get().tier === 'pro' ? 'restored' : 'nothingToRestore';
+      },
+    };
+  });
+}

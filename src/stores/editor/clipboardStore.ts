@@ -1,0 +1,10 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ClipboardContent } from '../../model/editing/clipboard';
+
+export type ClipboardStore = StoreApi<{ content?: ClipboardContent }>;
+
+/** Shared by all canvases, and kept in memory only. */
+export function createClipboardStore(): ClipboardStore {
+  return createStore(() => ({}));
+}

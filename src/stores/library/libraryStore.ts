@@ -1,0 +1,198 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
+import { getFirstView } from '../../model/queries/queries';
+import type { Model } from '../../model/records';
+import * as repository from '../../storage/canvasRepository';
+import { NewerDatabaseError, type Database } from '../../storage/database';
+import { createCanvasSession, type CanvasSession, type CanvasSummary } from './canvasSession';
+import { createEditorStore, type EditorAccess, type EditorStore } from '../editor/editorStore';
+import type { EntitlementStore } from '../app/entitlementStore';
+
+/** Saved canvases that stay loaded, with their undo history, after they are closed. */
+const MAX_IDLE_SESSION_COUNT = 3;
+
+export type AddCanvasResult =
+  | { code: 'added'; canvasId: string }
+  | { code: 'canvasLimitReached' }
+  | { code: 'elementLimitExceeded'; excessElementCount: number };
+
+export interface LibraryState {
+  status: 'loading' | 'ready' | 'unreadable' | 'newerVersion';
+  summaries: ReadonlyMap<string, CanvasSummary>;
+  /** Increases with every change that a save would write. */
+  changeCount: number;
+  loadSummaries(): Promise<void>;
+  canAddCanvas(): boolean;
+  /** Adds a new, imported or copied model, within the tier's limits. */
+  addCanvas(model: Model): AddCanvasResult;
+  /** Rejects when the stored canvas cannot be read. */
+  openCanvas(canvasId: string): Promise<EditorStore>;
+  /** Keeps an open canvas loaded until the returned function is called. */
+  retainCanvas(canvasId: string): () => void;
+  /** A model with at least the records of the canvas's active view. */
+  loadPreview(canvasId: string): Promise<Model>;
+  saveCanvas(canvasId: string): Promise<boolean>;
+  saveAllCanvases(): Promise<boolean>;
+  deleteCanvas(canvasId: string): Promise<void>;
+}
+
+export type LibraryStore = StoreApi<LibraryState>;
+
+export function createLibraryStore(
+  database: Database,
+  entitlement: EntitlementStore,
+): LibraryStore {
+  /** In order of use, the most recent last. */
+  const sessions = new Map<string, CanvasSession>();
+  const isFreeTier = () => entitlement.getState().tier === 'free';
+  const getSummary = (canvasId: string) => store.getState().summaries.get(canvasId);
+
+  function putSummary(summary: CanvasSummary): void {
+    store.setState(({ summaries }) => ({ summaries: new Map(summaries).set(summary.id, summary) }));
+  }
+
+  function updateSummary(canvasId: string, changes: Partial<CanvasSummary>): void {
+    const summary = getSummary(canvasId);
+    if (summary) putSummary({ ...summary, ...changes });
+  }
+
+  function getAccess(canvasId: string): EditorAccess {
+    return {
+      tier: entitlement.getState().tier,
+      isReadOnly: isFreeTier() && getSummary(canvasId)?.saveStatus !== 'memoryOnly',
+    };
+  }
+
+  function createSession(model: Model, isStored: boolean): CanvasSession {
+    const canvasId = model.canvas.id;
+    return createCanvasSession({
+      editor: createEditorStore(model, getAccess(canvasId), getSummary(canvasId)?.activeViewId),
+      database,
+      isStored,
+      getSummary: () => getSummary(canvasId),
+      updateSummary: (changes) => updateSummary(canvasId, changes),
+      onChange: () => store.setState(({ changeCount }) => ({ changeCount: changeCount + 1 })),
+    });
+  }
+
+  function markSessionUsed(canvasId: string, session: CanvasSession): void {
+    sessions.delete(canvasId);
+    const idleSessions = [...sessions].filter(
+      ([, other]) => other.retainCount === 0 && !other.hasUnsavedChanges(),
+    );
+    for (const [idleId, idleSession] of idleSessions.slice(0, -MAX_IDLE_SESSION_COUNT)) {
+      sessions.delete(idleId);
+      idleSession.close();
+    }
+    sessions.set(canvasId, session);
+  }
+
+  const store: LibraryStore = createStore<LibraryState>((set, get) => ({
+    status: 'loading',
+    summaries: new Map(),
+    changeCount: 0,
+
+    async loadSummaries() {
+      try {
+        const headers = await repository.listCanvasHeaders(database);
+        const stored = headers.map((header): [string, CanvasSummary] => [
+          header.id,
+          { ...header, saveStatus: 'saved' },
+        ]);
+        set({ status: 'ready', summaries: new Map([...stored, ...get().summaries]) });
+      } catch (error) {
+        set({ status: error instanceof NewerDatabaseError ? 'newerVersion' : 'unreadable' });
+      }
+    },
+
+    canAddCanvas() {
+      const memoryOnlyCount = [...get().summaries.values()].filter(
+        ({ saveStatus }) => saveStatus === 'memoryOnly',
+      ).length;
+      return !isFreeTier() || memoryOnlyCount < FREE_MAX_CANVAS_COUNT;
+    },
+
+    addCanvas(model) {
+      if (!get().canAddCanvas()) return { code: 'canvasLimitReached' };
+      const excessElementCount = model.elements.size - FREE_MAX_ELEMENT_COUNT;
+      if (isFreeTier() && excessElementCount > 0)
+        return { code: 'elementLimitExceeded', excessElementCount };
+
+      const { id, name } = model.canvas;
+      const now = Date.now();
+      putSummary({
+        id,
+        name,
+        elementCount: model.elements.size,
+        activeViewId: getFirstView(model).id,
+        createdAt: now,
+        updatedAt: now,
+        saveStatus: isFreeTier() ? 'memoryOnly' : 'saving',
+      });
+      markSessionUsed(id, createSession(model, false));
+      void get().saveCanvas(id);
+      return { code: 'added', canvasId: id };
+    },
+
+    async openCanvas(canvasId) {
+      const model =
+        sessions.get(canvasId)?.editor.getState().model ??
+        (await repository.loadCanvas(database, canvasId));
+      // A concurrent call may have created the session while this one was loading.
+      const session = sessions.get(canvasId) ?? createSession(model, true);
+      markSessionUsed(canvasId, session);
+      return session.editor;
+    },
+
+    retainCanvas(canvasId) {
+      const session = sessions.get(canvasId);
+      if (!session) throw new RangeError(`canvasId ${canvasId} is not open`);
+      session.retainCount += 1;
+      return () => void (session.retainCount -= 1);
+    },
+
+    async loadPreview(canvasId) {
+      return (
+        sessions.get(canvasId)?.editor.getState().model ??
+        repository.loadViewExcerpt(database, canvasId, getSummary(canvasId)?.activeViewId ?? '')
+      );
+    },
+
+    saveCanvas: async (canvasId) => sessions.get(canvasId)?.save() ?? true,
+
+    saveAllCanvases: async () =>
+      (await Promise.all([...sessions.values()].map((session) => session.save()))).every(Boolean),
+
+    async deleteCanvas(canvasId) {
+      const summary = getSummary(canvasId);
+      if (!summary) return;
+      // Without a summary no further save starts, so none can bring the rows back.
+      set({ summaries: new Map([...get().summaries].filter(([id]) => id !== canvasId)) });
+      try {
+        const isStored = (await sessions.get(canvasId)?.isStored()) ?? true;
+        if (isStored) await repository.deleteCanvas(database, canvasId);
+      } catch (error) {
+        putSummary(summary);
+        void get().saveCanvas(canvasId);
+        throw error;
+      }
+      const session = sessions.get(canvasId);
+      session?.editor.setState({ isReadOnly: true });
+      sessions.delete(canvasId);
+      session?.close();
+    },
+  }));
+
+  entitlement.subscribe(({ tier }, previous) => {
+    if (tier === previous.tier) return;
+    for (const [canvasId, { editor }] of sessions) {
+      if (tier === 'pro' && getSummary(canvasId)?.saveStatus === 'memoryOnly')
+        updateSummary(canvasId, { saveStatus: 'saving' });
+      editor.setState(getAccess(canvasId));
+    }
+    void store.getState().saveAllCanvases();
+  });
+
+  return store;
+}

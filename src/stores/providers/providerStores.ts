@@ -1,0 +1,154 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { PROVIDER_LABELS } from '../../api/providerCatalog';
+import { describePrivacy, type ProviderPrivacy } from '../../api/providerPrivacy';
+import type { ProviderSettings } from '../../api/providerSettings';
+import { createServerClient, type ServerClient } from '../../api/serverClient';
+import { createId } from '../../model/ids';
+import type { ModelClient } from '../../services/modelClient';
+import type { ProviderConfig, ProviderKind } from '../../services/providerConfig';
+import type { Services } from '../../services/services';
+import { getKeyRef, readApiKey, writeApiKey } from '../../storage/apiKeyRepository';
+import { readProviderConfigs, writeProviderConfigs } from '../../storage/providerRepository';
+import type { CoreStores } from '../coreStores';
+import { createDeviceModelStore, type DeviceModelStore } from './deviceModelStore';
+
+export interface ActiveProvider extends ProviderPrivacy {
+  /** For example "Local server". */
+  label: string;
+  client: ModelClient;
+}
+
+export interface ProviderState {
+  status: 'loading' | 'ready' | 'failed';
+  configs: readonly ProviderConfig[];
+  /** The configs whose key is on this device. A restored database has none. */
+  kindsWithKey: readonly ProviderKind[];
+  /** Undefined while no provider is set up. */
+  activeProvider?: ActiveProvider;
+  loadProviders(): Promise<void>;
+  /** Makes it the active provider. Like the other changes, it rejects when storage fails. */
+  saveProvider(settings: ProviderSettings): Promise<void>;
+  activateDeviceModel(modelId: string): Promise<void>;
+  /** Deletes the config and its key. */
+  removeProvider(kind: ProviderKind): Promise<void>;
+  /** Deletes the model's file, and the config that selects it. */
+  removeDeviceModel(modelId: string): Promise<void>;
+  /** A client for settings that need not be saved. */
+  createClient(settings: ProviderSettings): ServerClient;
+  /** A provider that takes precedence over the saved one, until undefined clears it. */
+  setOverride(provider: ActiveProvider | undefined): void;
+}
+
+export interface ProviderStores {
+  providers: StoreApi<ProviderState>;
+  deviceModels: DeviceModelStore;
+}
+
+export function createProviderStores(services: Services, stores: CoreStores): ProviderStores {
+  const { secureStore, network, cloudBaseUrls } = services;
+  const deviceModels = createDeviceModelStore(services, stores.feedback);
+  let savedProvider: ActiveProvider | undefined;
+  let overrideProvider: ActiveProvider | undefined;
+
+  /** A cloud provider's address is fixed, whatever its settings hold. */
+  function getBaseUrl({ kind, baseUrl = '' }: ProviderSettings): string {
+    return kind === 'ollama' ? baseUrl : cloudBaseUrls[kind];
+  }
+
+  function readSavedKey(settings: ProviderSettings): Promise<string | undefined> {
+    return readApiKey(secureStore, getKeyRef(settings.kind), getBaseUrl(settings));
+  }
+
+  function createClient(settings: ProviderSettings): ServerClient {
+    return createServerClient(network, async () => ({
+      ...settings,
+      baseUrl: getBaseUrl(settings),
+      apiKey: settings.apiKey ?? (await readSavedKey(settings)),
+    }));
+  }
+
+  function createActiveProvider({ kind, model, baseUrl }: ProviderConfig): ActiveProvider {
+    return {
+      label: PROVIDER_LABELS[kind],
+      ...describePrivacy({ kind, baseUrl }),
+      client:
+        kind === 'onDevice'
+          ? deviceModels.getState().createClient(model)
+          : createClient({ kind, model, baseUrl }),
+    };
+  }
+
+  const providers = createStore<ProviderState>((set, get) => {
+    async function applyConfigs(configs: readonly ProviderConfig[]): Promise<void> {
+      const kindsWithKey: ProviderKind[] = [];
+      for (const { kind, model, baseUrl } of configs) {
+        if (kind !== 'onDevice' && (await readSavedKey({ kind, model, baseUrl })))
+          kindsWithKey.push(kind);
+      }
+      const activeConfig = configs.find(({ active }) => active);
+      savedProvider = activeConfig && createActiveProvider(activeConfig);
+      set({ configs, kindsWithKey, activeProvider: overrideProvider ?? savedProvider });
+    }
+
+    async function saveConfigs(configs: readonly ProviderConfig[]): Promise<void> {
+      await writeProviderConfigs(stores.database, configs);
+      await applyConfigs(configs);
+    }
+
+    function activateConfig(fields: Pick<ProviderConfig, 'kind' | 'model' | 'baseUrl'>) {
+      const { configs } = get();
+      const id = configs.find(({ kind }) => kind === fields.kind)?.id ?? createId();
+      const otherConfigs = configs.filter(({ kind }) => kind !== fields.kind);
+      return saveConfigs([
+        ...otherConfigs.map((config) => ({ ...config, active: false })),
+        { id, ...fields, keyRef: getKeyRef(fields.kind), active: true },
+      ]);
+    }
+
+    return {
+      status: 'loading',
+      configs: [],
+      kindsWithKey: [],
+      createClient,
+
+      async loadProviders() {
+        try {
+          await deviceModels.getState().loadModels();
+          await applyConfigs(await readProviderConfigs(stores.database));
+          set({ status: 'ready' });
+        } catch {
+          set({ status: 'failed' });
+        }
+      },
+
+      async saveProvider(settings) {
+        const { kind, model, baseUrl, apiKey } = settings;
+        if (apiKey) await writeApiKey(secureStore, getKeyRef(kind), getBaseUrl(settings), apiKey);
+        await activateConfig({ kind, model, baseUrl });
+        // A key for the previous address has no further use.
+        if (!(await readSavedKey(settings))) await secureStore.removeItem(getKeyRef(kind));
+      },
+
+      activateDeviceModel: (model) => activateConfig({ kind: 'onDevice', model }),
+
+      async removeProvider(removedKind) {
+        await secureStore.removeItem(getKeyRef(removedKind));
+        await saveConfigs(get().configs.filter(({ kind }) => kind !== removedKind));
+      },
+
+      async removeDeviceModel(modelId) {
+        await deviceModels.getState().deleteModel(modelId);
+        if (get().configs.some(({ kind, model }) => kind === 'onDevice' && model === modelId))
+          await get().removeProvider('onDevice');
+      },
+
+      setOverride(provider) {
+        overrideProvider = provider;
+        set({ activeProvider: provider ?? savedProvider });
+      },
+    };
+  });
+
+  return { providers, deviceModels };
+}

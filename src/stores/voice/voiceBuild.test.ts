@@ -1,0 +1,88 @@
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import type { Model } from '../../model/records';
+import { createEditorStore } from '../editor/editorStore';
+import { buildInEditor, describePlanDeletion, planInEditor } from './voiceBuild';
+
+const ORIGIN = { x: 0, y: 0 };
+const MODEL = buildModel({ elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor' } });
+
+async function dictate(transcript: string, model: Model = MODEL, selectedIds: string[] = []) {
+  const editor = createEditorStore(model, { tier: 'free', isReadOnly: false });
+  editor.getState().setSelection(selectedIds);
+  await buildInEditor(editor, planInEditor(editor.getState(), transcript), { near: ORIGIN });
+  return editor;
+}
+
+it('builds several clauses as one undo step', async () => {
+  const editor = await dictate('add node Atlas, CRM runs on it, delete Sales and arrange');
+
+  editor.getState().undo();
+
+  expect(editor.getState().model).toEqual(MODEL);
+});
+
+it('marks the change as made by voice', async () => {
+  expect((await dictate('add node Atlas')).getState().lastChange.source).toBe('voice');
+});
+
+it('draws new elements and relationships on the active view', async () => {
+  const { nodes, connections } = (await dictate('CRM reads data object Lead')).getState().model;
+
+  expect([nodes.size, connections.size]).toEqual([3, 1]);
+});
+
+it('moves no existing node', async () => {
+  const { nodes } = (await dictate('add nodes Atlas and Zeus')).getState().model;
+
+  expect(nodes.get('CRM-node')).toMatchObject({ x: 40, y: 40 });
+});
+
+it('arranges the business layer above the application layer', async () => {
+  const { nodes } = (await dictate('CRM serves Sales then arrange')).getState().model;
+
+  expect(nodes.get('Sales-node')?.y).toBeLessThan(nodes.get('CRM-node')?.y ?? -Infinity);
+});
+
+it('shows an existing element that the view lacks instead of duplicating it', async () => {
+  const model = applyOrThrow(MODEL, [{ type: 'deleteRecords', ids: ['CRM-node'] }]);
+
+  const { elements, nodes } = (await dictate('add app CRM', model)).getState().model;
+
+  expect([elements.size, nodes.size]).toEqual([2, 2]);
+});
+
+it('takes "it" to mean the selected element', async () => {
+  const { elements } = (await dictate('rename it to Hub', MODEL, ['CRM-node'])).getState().model;
+
+  expect(elements.get('CRM')?.name).toBe('Hub');
+});
+
+it('brings the whole view on screen after arranging it', async () => {
+  const { revealRequest } = (await dictate('arrange')).getState();
+
+  expect(revealRequest).toEqual({ ids: ['CRM-node', 'Sales-node'] });
+});
+
+it('builds nothing when the layout is aborted', async () => {
+  const editor = createEditorStore(MODEL, { tier: 'free', isReadOnly: false });
+  const plan = planInEditor(editor.getState(), 'add node Atlas and arrange');
+
+  await buildInEditor(editor, plan, { near: ORIGIN, signal: AbortSignal.abort() });
+
+  expect(editor.getState().model).toBe(MODEL);
+});
+
+it.each([
+  ['delete CRM', { title: 'Delete “CRM”?', message: 'Its 1 relationship will be deleted too.' }],
+  ['delete Lead', undefined],
+  ['disconnect CRM from Sales', undefined],
+  ['add node Atlas, CRM runs on it, delete Atlas', undefined],
+])('describes the deletion in "%s" as %j', (transcript, expectedQuestion) => {
+  const model = buildModel({
+    elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor', Lead: 'DataObject' },
+    relationships: [['CRM', 'serving', 'Sales']],
+  });
+  const state = createEditorStore(model, { tier: 'free', isReadOnly: false }).getState();
+
+  expect(describePlanDeletion(state, planInEditor(state, transcript))).toEqual(expectedQuestion);
+});
