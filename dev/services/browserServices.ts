@@ -5,6 +5,7 @@ import { createUnavailableEntitlementService } from '../../src/device/unavailabl
 import type { Services } from '../../src/services/services';
 import { browserFiles } from './browserFiles';
 import { browserSharingServices } from './browserSharing';
+import { createFakeKeepAwake } from './fakeKeepAwake';
 import { createProviderStandIns } from './providerStandIns';
 import { createVoiceStandIns } from './voiceStandIns';
 
@@ -16,6 +17,7 @@ export function createBrowserServices(): Services {
     openDatabase: openSqliteConnection,
     files: browserFiles,
     haptics: { playFeedback: () => undefined },
+    keepAwake: createFakeKeepAwake(),
     systemTheme: { setAppearance: () => undefined },
     ...browserSharingServices,
     ...createProviderStandIns(),

@@ -17,6 +17,7 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
       link.download = formatFileName(title, format);
       link.click();
     },
+    deleteSharedFiles: async () => undefined,
   },
 
   printing: {

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../services/services';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
+import { deviceKeepAwake } from './keepAwake';
 import { devicePrinting } from './printing';
 import { createDeviceProviderServices } from './providerServices';
 import { deviceScreenCapture } from './screenCapture';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     printing: devicePrinting,
     screenCapture: deviceScreenCapture,
     haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
     systemTheme: deviceSystemTheme,
     ...createDeviceProviderServices(),
     ...createDeviceVoiceServices(),

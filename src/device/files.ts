@@ -33,21 +33,24 @@ function deleteFile(file: File): void {
   if (file.exists) file.delete();
 }
 
-export const deviceFiles: FileService = {
-  async pickFile() {
-    // Android has no MIME type for .archimate, so any filter would grey those files out.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    const asset = assets?.[0];
-    if (!asset) return undefined;
-    const copy = new File(asset.uri);
+async function openPicker({ multiple }: { multiple: boolean }): Promise<IncomingFile[]> {
+  // Android has no MIME type for .archimate, so any filter would grey those files out.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true, multiple });
+  return (assets ?? []).map(({ uri, name }) => {
+    const copy = new File(uri);
     return {
-      name: asset.name,
-      // Unlike asset.size, this is known also where the document provider reports none.
+      name,
+      // Unlike the asset's size, this is known also where the document provider reports none.
       byteCount: copy.size,
       readBytes: () => copy.bytes(),
       deleteCopy: () => deleteFile(copy),
     };
-  },
+  });
+}
+
+export const deviceFiles: FileService = {
+  pickFile: async () => (await openPicker({ multiple: false }))[0],
+  pickFiles: () => openPicker({ multiple: true }),
 
   subscribeToOpenedFiles(listener) {
     function handleUrl(url: string | null): void {

@@ -10,6 +10,8 @@ export interface IncomingFile {
 export interface FileService {
   /** Opens the document picker. Resolves with undefined when the user cancels. */
   pickFile(): Promise<IncomingFile | undefined>;
+  /** Like `pickFile`, for several files at once. Resolves with none when the user cancels. */
+  pickFiles(): Promise<IncomingFile[]>;
   /**
    * Reports files opened with Lintel from another app, and once per listener the one that launched
    * it. Returns the unsubscribe function.

@@ -2,6 +2,7 @@ import type { SqlConnection } from './database';
 import type { EntitlementService } from './entitlement';
 import type { FileService } from './files';
 import type { HapticsService } from './haptics';
+import type { KeepAwakeService } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
 import type { ProviderServices } from './providerServices';
 import type { PrintingService, ScreenCaptureService, SharingService } from './sharing';
@@ -18,5 +19,6 @@ export interface Services extends ProviderServices, VoiceServices {
   printing: PrintingService;
   screenCapture: ScreenCaptureService;
   haptics: HapticsService;
+  keepAwake: KeepAwakeService;
   systemTheme: SystemThemeService;
 }

@@ -1,15 +1,19 @@
 import type { Bounds } from '../geometry/bounds';
+import type { FileFormat } from './fileFormats';
 
 export interface OutgoingFile {
   /** User text without an extension. The service makes it safe for the file system. */
   title: string;
-  format: 'xml' | 'png' | 'json';
+  format: FileFormat;
   content: string | Uint8Array;
 }
 
+/** The only writer of files for other apps, so that `deleteSharedFiles` covers every export. */
 export interface SharingService {
   /** `anchor` is the control, in window coordinates, that the iPad's popover points at. */
   shareFile(file: OutgoingFile, anchor?: Bounds): Promise<void>;
+  /** Deletes the copies that `shareFile` left for the receiving apps to read. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface PrintingService {

@@ -1,6 +1,7 @@
 import { createDevControls, type DevSettings } from '../../dev/devControls';
 import { addWriteFailures } from '../../dev/services/failingConnection';
 import { createFakeEntitlementService } from '../../dev/services/fakeEntitlement';
+import { createFakeKeepAwake } from '../../dev/services/fakeKeepAwake';
 import { createMemoryStore } from '../../dev/services/memoryStore';
 import { createProviderStandIns } from '../../dev/services/providerStandIns';
 import { createVoiceStandIns } from '../../dev/services/voiceStandIns';
@@ -25,11 +26,19 @@ export async function createTestServices({
     entitlement: createFakeEntitlementService(controls),
     keyValueStore: createMemoryStore(),
     openDatabase: async () => addWriteFailures(connection, controls),
-    files: { pickFile: jest.fn(), subscribeToOpenedFiles: jest.fn(() => () => undefined) },
-    sharing: { shareFile: jest.fn(async () => undefined) },
+    files: {
+      pickFile: jest.fn(),
+      pickFiles: jest.fn(async () => []),
+      subscribeToOpenedFiles: jest.fn(() => () => undefined),
+    },
+    sharing: {
+      shareFile: jest.fn(async () => undefined),
+      deleteSharedFiles: jest.fn(async () => undefined),
+    },
     printing: { printHtml: jest.fn(async () => undefined) },
     screenCapture: { captureView: jest.fn(async () => new Uint8Array([1])) },
     haptics: { playFeedback: jest.fn() },
+    keepAwake: createFakeKeepAwake(),
     systemTheme: { setAppearance: jest.fn() },
     ...createProviderStandIns(createLoopbackNetwork()),
     ...createVoiceStandIns(),
