@@ -1,6 +1,7 @@
 import type { Bounds, Point } from '../geometry/bounds';
 import type { ElementType } from '../notation/elementTypes';
 import type { AccessType, RelationshipType } from '../notation/relationshipTypes';
+import type { Style, ViewAppearance } from './appearance/style';
 
 /** Where a record's displayed text stood among the languages of the imported file. */
 export interface Translations {
@@ -87,36 +88,13 @@ export interface Viewport extends Point {
   zoom: number;
 }
 
-export interface View extends Named {
+export interface View extends Named, ViewAppearance {
   sortIndex: number;
   viewpoint?: string;
   viewpointDefinitionId?: string;
   /** Absent until the view is first opened, when it is zoomed to fit. */
   viewport?: Viewport;
   properties: readonly Property[];
-  /** The name of the element property whose values colour this view. */
-  colorPropertyName?: string;
-}
-
-export interface Color {
-  /** Lower-case `#rrggbb`. */
-  hex: string;
-  /** 0 to 100. */
-  opacity?: number;
-}
-
-export interface Font {
-  name?: string;
-  size?: number;
-  styles?: readonly ('plain' | 'bold' | 'italic' | 'underline')[];
-  color?: Color;
-}
-
-export interface Style {
-  fillColor?: Color;
-  lineColor?: Color;
-  lineWidth?: number;
-  font?: Font;
 }
 
 interface ViewItem extends Labelled {

@@ -1,4 +1,4 @@
-import type { Color, Font } from '../../model/records';
+import type { Color, Font } from '../../model/appearance/style';
 import { getLayer, isElementType } from '../../notation/elementTypes';
 import type { ThemeColors } from '../../theme/colors';
 import { isContainerShape, type ConnectionShape, type NodeShape } from '../scene/shapes';
@@ -35,7 +35,7 @@ export interface NodeStyle {
   label: LabelStyle;
 }
 
-function getOpacity(color: Color): number {
+function getOpacity(color: Partial<Color>): number {
   return (color.opacity ?? 100) / 100;
 }
 
@@ -101,7 +101,9 @@ export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
   return {
     fill: opacity > 0 ? applyOpacity(fillHex, opacity) : undefined,
     stroke: {
-      color: lineColor ? getLineColor(lineColor, colors) : glyphColor,
+      color: lineColor?.hex
+        ? getLineColor({ ...lineColor, hex: lineColor.hex }, colors)
+        : glyphColor,
       width: getStrokeWidth(lineWidth, NODE_STROKE_WIDTH),
     },
     glyphColor,
@@ -111,7 +113,9 @@ export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
 
 export function getConnectionStroke({ style }: ConnectionShape, colors: ThemeColors): Stroke {
   return {
-    color: style?.lineColor ? getLineColor(style.lineColor, colors) : colors.connectorStroke,
+    color: style?.lineColor?.hex
+      ? getLineColor({ ...style.lineColor, hex: style.lineColor.hex }, colors)
+      : colors.connectorStroke,
     width: getStrokeWidth(style?.lineWidth, CONNECTION_STROKE_WIDTH),
   };
 }

@@ -1,7 +1,8 @@
 import { pickBounds } from '../../geometry/bounds';
 import type { PropertyLegend } from '../../model/appearance/propertyColoring';
 import { getChildNodes, getElementDisplayName } from '../../model/queries/queries';
-import type { Element, Model, Style, ViewNode } from '../../model/records';
+import type { Style } from '../../model/appearance/style';
+import type { Element, Model, ViewNode } from '../../model/records';
 import { isJunctionType } from '../../notation/elementTypes';
 import type { NodeShape } from './shapes';
 

@@ -6,7 +6,8 @@ import {
   type Point,
 } from '../../geometry/bounds';
 import { locateOnPolyline } from '../../geometry/polyline';
-import type { Relationship, Style } from '../../model/records';
+import type { Style } from '../../model/appearance/style';
+import type { Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
 
 /** Shapes hold everything that drawing and hit testing need, so neither reads the model. */

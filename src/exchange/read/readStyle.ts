@@ -1,4 +1,4 @@
-import type { Color, Font, Style } from '../../model/records';
+import type { Color, Font, Style } from '../../model/appearance/style';
 import { FONT_STYLES } from '../schema/exchangeSchema';
 import { findChild, type XmlNode } from '../xml/xmlNode';
 

@@ -1,4 +1,4 @@
-import type { Color, Font, Style } from '../../model/records';
+import type { Color, Font, Style } from '../../model/appearance/style';
 import { createNode, type XmlNode } from '../xml/xmlNode';
 
 export function createColorNode(name: string, { hex, opacity }: Color): XmlNode {
@@ -7,12 +7,12 @@ export function createColorNode(name: string, { hex, opacity }: Color): XmlNode 
     r: getChannel(1),
     g: getChannel(3),
     b: getChannel(5),
-    a: opacity?.toString(),
+    a: opacity === undefined ? undefined : String(Math.round(opacity)),
   });
 }
 
-function writeColor(name: string, color: Color | undefined): XmlNode[] {
-  return color ? [createColorNode(name, color)] : [];
+function writeColor(name: string, { hex, opacity }: Partial<Color> = {}): XmlNode[] {
+  return hex ? [createColorNode(name, { hex, opacity })] : [];
 }
 
 function writeFont(font: Font | undefined): XmlNode[] {

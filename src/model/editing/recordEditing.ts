@@ -1,6 +1,7 @@
 import type { Command, ConceptFields } from '../commands/command';
 import { MAX_CANVAS_NAME_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
-import type { Color, Model, Translations } from '../records';
+import type { Color } from '../appearance/style';
+import type { Model, Translations } from '../records';
 
 /** `name` stands for the label of a note, group or line. */
 export type TextFieldName = 'name' | 'description';
