@@ -27,11 +27,11 @@ export function createCanvasDriver(app: AppDriver) {
       const origin = await measureByTestId('diagram-canvas');
       const area = await measureByTestId('diagram-visible-area');
       const model = await app.readModel();
-      const viewId = await app.page.evaluate(async (canvasId) => {
+      const { viewId, viewport } = await app.page.evaluate(async (canvasId) => {
         const editor = await lintel.stores.library.getState().openCanvas(canvasId);
-        return editor.getState().activeViewId;
+        const { activeViewId, viewports } = editor.getState();
+        return { viewId: activeViewId, viewport: viewports.get(activeViewId) };
       }, model.canvas.id);
-      const viewport = model.views.get(viewId)?.viewport;
       const visibleArea = { ...area, x: area.x - origin.x, y: area.y - origin.y };
       if (viewport) return { model, viewId, viewport, visibleArea, origin };
       await setTimeout(POLL_INTERVAL_MS);

@@ -11,7 +11,7 @@ import { getKeyRef } from '../../src/storage/apiKeyRepository';
 import { saveCanvas } from '../../src/storage/canvasRepository';
 import { saveChat } from '../../src/storage/chatRepository';
 import { createDatabase } from '../../src/storage/database';
-import { MIGRATIONS } from '../../src/storage/migrations';
+import { MIGRATIONS } from '../../src/storage/migrations/migrations';
 import { writeProviderConfigs } from '../../src/storage/providerRepository';
 import { saveSkillPack } from '../../src/storage/skillPackRepository';
 import { FIXTURE_DIRECTORY, readDatabaseAsJson } from '../../test/support/databaseContent';
@@ -93,6 +93,7 @@ async function writeFixture(): Promise<void> {
         updatedAt: now,
       },
       saved,
+      new Map([[getFirstView(saved).id, { x: -20, y: 35.5, zoom: 0.75 }]]),
     );
   }
   await saveChat(database, chat);

@@ -1,6 +1,6 @@
 import type { Bounds } from '../geometry/bounds';
-import { compareModels } from '../model/history/diff';
 import type { EditorState } from '../stores/editor/editorStore';
+import { getDiffSince } from '../stores/editor/modelChange';
 import {
   createHighlightEffect,
   createLayoutEffect,
@@ -31,6 +31,7 @@ interface RunningEffect {
 
 export function createSceneTracker(initialState: EditorState): SceneTracker {
   let scene = createScene(initialState.model, initialState.activeViewId);
+  let appliedChange = initialState.lastChange;
   let dirtyAreas: Bounds[] = [];
   const effects = new Map<'layout' | 'highlight', RunningEffect>();
 
@@ -41,15 +42,17 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
   return {
     getScene: () => scene,
 
-    synchronize({ model, activeViewId, lastChange: { source } }, isMotionReduced) {
+    synchronize({ model, activeViewId, lastChange }, isMotionReduced) {
+      const diff = getDiffSince(appliedChange);
+      const { source } = lastChange;
+      appliedChange = lastChange;
       if (activeViewId !== scene.viewId) {
         scene = createScene(model, activeViewId);
         effects.clear();
         return 'switched';
       }
       if (model === scene.model) return 'stable';
-      // A listener that edits again can make this one skip a state, so `lastChange.diff` is not enough.
-      const changes = scene.applyDiff(model, compareModels(scene.model, model));
+      const changes = scene.applyDiff(model, diff);
       if (changes.length === 0) return 'stable';
 
       const shapes = changes.flatMap(({ before, after }) => [before ?? [], after ?? []].flat());

@@ -88,12 +88,13 @@ export interface Viewport extends Point {
   zoom: number;
 }
 
+/** By view id, and saved beside the model. A view has none until it is first opened. */
+export type Viewports = ReadonlyMap<string, Viewport>;
+
 export interface View extends Named, ViewAppearance {
   sortIndex: number;
   viewpoint?: string;
   viewpointDefinitionId?: string;
-  /** Absent until the view is first opened, when it is zoomed to fit. */
-  viewport?: Viewport;
   properties: readonly Property[];
 }
 
@@ -155,9 +156,28 @@ export const TABLE_NAMES: readonly TableName[] = [
   'connections',
 ];
 
+/** Builds an object with one entry per table. */
+export function mapTables<Result extends Record<TableName, unknown>>(
+  getValue: <Table extends TableName>(table: Table) => Result[Table],
+): Result {
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, getValue(table)])) as Result;
+}
+
 export type Tables = { readonly [Table in TableName]: ReadonlyMap<string, RecordsByTable[Table]> };
 
 /** One canvas with all its records. Immutable. An id is unique across all tables of a model. */
 export interface Model extends Tables {
   readonly canvas: Canvas;
+}
+
+/** `model[table]` with the record type of a generic `table`, which plain indexing loses. */
+export function getTable<Table extends TableName>(
+  tables: Tables,
+  table: Table,
+): ReadonlyMap<string, RecordsByTable[Table]> {
+  return tables[table];
+}
+
+export function createEmptyTables(): Tables {
+  return mapTables<Tables>(() => new Map<string, never>());
 }

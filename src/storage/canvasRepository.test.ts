@@ -1,5 +1,6 @@
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
+import { compareModels } from '../model/history/diff';
 import { getFirstView } from '../model/queries/queries';
 import {
   deleteCanvas,
@@ -7,6 +8,7 @@ import {
   loadCanvas,
   loadViewExcerpt,
   saveCanvas,
+  saveCanvasChanges,
 } from './canvasRepository';
 import { createDatabase } from './database';
 
@@ -33,6 +35,9 @@ function createHeader(model) {
   };
 }
 
+const saveEdit = (database, model) =>
+  saveCanvasChanges(database, createHeader(model), compareModels(original, model));
+
 async function openWithModel(model) {
   const connection = await openSqlJsConnection();
   const database = createDatabase(async () => connection);
@@ -49,7 +54,7 @@ it('loads the model that was saved', async () => {
 it('loads the edited model after an incremental save', async () => {
   const { database } = await openWithModel(original);
 
-  await saveCanvas(database, createHeader(edited), edited, original);
+  await saveEdit(database, edited);
 
   expect(await loadCanvas(database, canvasId)).toEqual(edited);
 });
@@ -63,7 +68,7 @@ it('writes only the header and the changed row for one edit', async () => {
   ]);
   const initialCount = await readChangeCount();
 
-  await saveCanvas(database, createHeader(renamed), renamed, original);
+  await saveEdit(database, renamed);
 
   expect((await readChangeCount()) - initialCount).toBe(2);
 });
@@ -123,7 +128,7 @@ describe('faults', () => {
       const database = createDatabase(async () =>
         terminateAfter(connection, statementCount, resolve),
       );
-      saveCanvas(database, createHeader(edited), edited, original).then(resolve);
+      saveEdit(database, edited).then(resolve);
     });
     // Reopening a file discards its open transaction, which is what SQLite's journal is for.
     await connection.execute('ROLLBACK').catch(() => undefined);
@@ -149,9 +154,7 @@ describe('faults', () => {
     await connection.execute('PRAGMA max_page_count = 1');
     const largeModel = { ...buildModelOfSize(300), canvas: original.canvas };
 
-    await expect(
-      saveCanvas(database, createHeader(largeModel), largeModel, original),
-    ).rejects.toThrow('database or disk is full');
+    await expect(saveEdit(database, largeModel)).rejects.toThrow('database or disk is full');
 
     expect(await loadCanvas(database, canvasId)).toEqual(original);
   });

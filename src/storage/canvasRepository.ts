@@ -1,15 +1,19 @@
-import { compareModels, type RecordChange } from '../model/history/diff';
+import { compareModels, type RecordChange, type RecordDiff } from '../model/history/diff';
 import { findDanglingReferences } from '../model/queries/integrity';
 import {
+  createEmptyTables,
   TABLE_NAMES,
   type Canvas,
   type Model,
   type ModelRecord,
   type RecordsByTable,
   type TableName,
+  type Tables,
+  type Viewports,
 } from '../model/records';
 import type { SqlConnection, SqlValue } from '../services/database';
 import type { Database } from './database';
+import { writeViewports } from './viewportRepository';
 
 /** What the canvas list shows. Times are milliseconds since the epoch. */
 export interface CanvasHeader {
@@ -58,25 +62,13 @@ async function writeChanges(
   }
 }
 
-function createModelWithoutRecords(canvas: Canvas): Model {
-  return {
-    canvas,
-    elements: new Map(),
-    relationships: new Map(),
-    views: new Map(),
-    nodes: new Map(),
-    connections: new Map(),
-  };
-}
-
-/** Writes the rows in which `model` differs from `savedModel`, in one transaction. */
-export function saveCanvas(
+/** Writes the header, the rows that `diff` changes and the given viewports, in one transaction. */
+export function saveCanvasChanges(
   database: Database,
   header: CanvasHeader,
-  model: Model,
-  savedModel?: Model,
+  diff: RecordDiff,
+  viewports: Viewports = new Map(),
 ): Promise<void> {
-  const diff = compareModels(savedModel ?? createModelWithoutRecords(model.canvas), model);
   return database.runTransaction(async (connection) => {
     await connection.run(
       `INSERT INTO canvases (id, name, element_count, active_view_id, created_at, updated_at)
@@ -92,14 +84,32 @@ export function saveCanvas(
         header.updatedAt,
       ],
     );
-    if (model.canvas !== savedModel?.canvas) {
+    if (diff.canvas) {
       await connection.run(
         'INSERT OR REPLACE INTO canvas_details (canvas_id, data) VALUES (?, ?)',
-        [header.id, JSON.stringify(model.canvas)],
+        [header.id, JSON.stringify(diff.canvas.after)],
       );
     }
     for (const table of TABLE_NAMES) await writeChanges(connection, header.id, table, diff[table]);
+    await writeViewports(connection, header.id, viewports);
   });
+}
+
+/** Writes a canvas that the database does not have yet. */
+export function saveCanvas(
+  database: Database,
+  header: CanvasHeader,
+  model: Model,
+  viewports?: Viewports,
+): Promise<void> {
+  const { canvas } = model;
+  const additions = compareModels({ canvas, ...createEmptyTables() }, model);
+  return saveCanvasChanges(
+    database,
+    header,
+    { ...additions, canvas: { before: canvas, after: canvas } },
+    viewports,
+  );
 }
 
 async function readCanvas(connection: SqlConnection, canvasId: string): Promise<Canvas> {
@@ -131,16 +141,19 @@ async function readTable<Table extends TableName>(
   );
 }
 
+async function readTables(connection: SqlConnection, canvasId: string): Promise<Tables> {
+  const entries = [];
+  for (const table of TABLE_NAMES)
+    entries.push([table, await readTable(connection, canvasId, table)]);
+  return Object.fromEntries(entries) as Tables;
+}
+
 /** Rejects when a row is corrupt. The stored rows are left as they are. */
 export function loadCanvas(database: Database, canvasId: string): Promise<Model> {
   return database.runTransaction(async (connection) => {
     const model: Model = {
       canvas: await readCanvas(connection, canvasId),
-      elements: await readTable(connection, canvasId, 'elements'),
-      relationships: await readTable(connection, canvasId, 'relationships'),
-      views: await readTable(connection, canvasId, 'views'),
-      nodes: await readTable(connection, canvasId, 'nodes'),
-      connections: await readTable(connection, canvasId, 'connections'),
+      ...(await readTables(connection, canvasId)),
     };
     const [dangling] = findDanglingReferences(model);
     if (dangling)
@@ -169,6 +182,7 @@ export function loadViewExcerpt(
     const elementIds = [...nodes.values()].map((node) => node.elementId);
     const relationshipIds = [...connections.values()].map((item) => item.relationshipId);
     return {
+      ...createEmptyTables(),
       canvas: await readCanvas(connection, canvasId),
       elements: await readTable(connection, canvasId, 'elements', createIdFilter(elementIds)),
       relationships: await readTable(

@@ -1,5 +1,5 @@
 import type { SqlConnection } from '../services/database';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS } from './migrations/migrations';
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
@@ -33,11 +33,12 @@ async function migrate(connection: SqlConnection): Promise<void> {
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-  for (const [index, sql] of MIGRATIONS.entries()) {
+  for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await runInTransaction(connection, () =>
-      connection.execute(`${sql}; PRAGMA user_version = ${index + 1}`),
-    );
+    await runInTransaction(connection, async () => {
+      await (typeof migration === 'string' ? connection.execute(migration) : migration(connection));
+      await connection.execute(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }
 

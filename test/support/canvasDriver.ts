@@ -48,8 +48,8 @@ export function createCanvasDriver(editor: EditorStore) {
       screen.getByTestId('diagram-visible-area', options).props.style,
     );
     const visibleArea = { x: area.left, y: area.top, width: area.width, height: area.height };
-    const { model, activeViewId: viewId } = editor.getState();
-    const viewport = model.views.get(viewId)?.viewport;
+    const { model, activeViewId: viewId, viewports } = editor.getState();
+    const viewport = viewports.get(viewId);
     if (!viewport) throw new Error(`view ${viewId} has no viewport after the layout event`);
     return { model, viewId, viewport, visibleArea, origin: { x: 0, y: 0 } };
   }

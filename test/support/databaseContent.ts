@@ -3,6 +3,7 @@ import { loadChat } from '../../src/storage/chatRepository';
 import type { Database } from '../../src/storage/database';
 import { readProviderConfigs } from '../../src/storage/providerRepository';
 import { listSkillPacks } from '../../src/storage/skillPackRepository';
+import { loadViewports } from '../../src/storage/viewportRepository';
 
 export const FIXTURE_DIRECTORY = 'test/fixtures/databases';
 
@@ -13,6 +14,7 @@ export async function readDatabaseAsJson(database: Database): Promise<string> {
     canvases.push({
       header,
       model: await loadCanvas(database, header.id),
+      viewports: Object.fromEntries(await loadViewports(database, header.id)),
       chat: await loadChat(database, header.id),
     });
   }

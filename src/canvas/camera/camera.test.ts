@@ -18,7 +18,11 @@ describe('touches', () => {
   it('pan with one finger on empty canvas', () => {
     const canvas = createCanvasHarness();
     canvas.dragBetween(EMPTY_POINT, { x: 700, y: 650 });
-    expect(getFirstView(canvas.getModel()).viewport).toEqual({ x: 200, y: -50, zoom: 1 });
+    expect(canvas.editor.getState().viewports.get(getFirstView(canvas.getModel()).id)).toEqual({
+      x: 200,
+      y: -50,
+      zoom: 1,
+    });
   });
 
   it('zoom about the fingers', () => {
@@ -92,13 +96,21 @@ describe('momentum', () => {
     const canvas = startFastPan();
     jest.advanceTimersByTime(100);
     canvas.sendTouch('up', PAN_END);
-    expect(getFirstView(canvas.getModel()).viewport).toEqual({ x: 80, y: 0, zoom: 1 });
+    expect(canvas.editor.getState().viewports.get(getFirstView(canvas.getModel()).id)).toEqual({
+      x: 80,
+      y: 0,
+      zoom: 1,
+    });
   });
 
   it('is absent with reduced motion', () => {
     const canvas = startFastPan(true);
     canvas.sendTouch('up', PAN_END);
-    expect(getFirstView(canvas.getModel()).viewport).toEqual({ x: 80, y: 0, zoom: 1 });
+    expect(canvas.editor.getState().viewports.get(getFirstView(canvas.getModel()).id)).toEqual({
+      x: 80,
+      y: 0,
+      zoom: 1,
+    });
   });
 
   it('stops at the next touch', () => {
@@ -106,7 +118,11 @@ describe('momentum', () => {
     canvas.sendTouch('up', PAN_END);
     canvas.tapAt(EMPTY_POINT);
     canvas.renderFrame(1000);
-    expect(getFirstView(canvas.getModel()).viewport).toEqual({ x: 80, y: 0, zoom: 1 });
+    expect(canvas.editor.getState().viewports.get(getFirstView(canvas.getModel()).id)).toEqual({
+      x: 80,
+      y: 0,
+      zoom: 1,
+    });
   });
 
   it('lets the touch that stops it select nothing', () => {

@@ -23,12 +23,12 @@ interface CameraCommandHost {
   requestFrame(): void;
 }
 
-/** The camera moves that do not come from a touch. Each stores its destination with the view at once. */
+/** The camera moves that do not come from a touch. Each stores its destination at once. */
 export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
   function storeViewport(): void {
     const { scene, editor, delegate } = host.getContext();
     const viewport = camera.getTarget();
-    if (!isDeepEqual(viewport, editor.model.views.get(scene.viewId)?.viewport))
+    if (!isDeepEqual(viewport, editor.viewports.get(scene.viewId)))
       editor.setViewport(scene.viewId, viewport);
     delegate.onZoomChange(viewport.zoom);
   }
@@ -54,7 +54,7 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
     /** Shows the active view where it was left, or fitted when it is opened for the first time. */
     restoreViewport(): void {
       const { scene, editor } = host.getContext();
-      const stored = editor.model.views.get(scene.viewId)?.viewport;
+      const stored = editor.viewports.get(scene.viewId);
       camera.jumpTo(stored ?? getFittedViewport());
     },
 

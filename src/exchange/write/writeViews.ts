@@ -140,7 +140,7 @@ function writeViewpoints(model: Model, context: WriteContext) {
   return { tags, viewpointIds };
 }
 
-/** The viewport and the colouring by a property are Lintel's own state, and are not written. */
+/** The colouring by a property is Lintel's own state, and is not written. */
 export function writeViews(model: Model, context: WriteContext): XmlNode[] {
   const { tags, viewpointIds } = writeViewpoints(model, context);
   const views = getSortedViews(model).map((view) => {

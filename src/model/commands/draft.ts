@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
-import type { RecordChange, RecordDiff } from '../history/diff';
+import { createDiff, type RecordChange, type RecordDiff } from '../history/diff';
 import type { Tier } from '../limits';
 import {
+  getTable,
+  mapTables,
   TABLE_NAMES,
   type Canvas,
   type Model,
@@ -75,26 +77,20 @@ export function createDraft(model: Model, tier: Tier): Draft {
   return {
     tier,
     canvas: model.canvas,
-    elements: new DraftTable(model.elements),
-    relationships: new DraftTable(model.relationships),
-    views: new DraftTable(model.views),
-    nodes: new DraftTable(model.nodes),
-    connections: new DraftTable(model.connections),
+    ...mapTables<DraftTables>(
+      <Table extends TableName>(table: Table) =>
+        new DraftTable(getTable(model, table)) as DraftTables[Table],
+    ),
     topZIndexes: new Map(),
   };
 }
 
 export function getDraftDiff(model: Model, draft: Draft): RecordDiff {
-  return {
-    canvas: isEqual(model.canvas, draft.canvas)
-      ? undefined
-      : { before: model.canvas, after: draft.canvas },
-    elements: draft.elements.getChanges(),
-    relationships: draft.relationships.getChanges(),
-    views: draft.views.getChanges(),
-    nodes: draft.nodes.getChanges(),
-    connections: draft.connections.getChanges(),
-  };
+  const tables: DraftTables = draft;
+  const canvas = isEqual(model.canvas, draft.canvas)
+    ? undefined
+    : { before: model.canvas, after: draft.canvas };
+  return createDiff(canvas, (table) => tables[table].getChanges());
 }
 
 export function hasRecord(draft: Draft, id: string): boolean {

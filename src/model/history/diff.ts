@@ -1,10 +1,13 @@
 import {
+  getTable,
+  mapTables,
   TABLE_NAMES,
   type Canvas,
   type Model,
   type ModelRecord,
   type RecordsByTable,
   type TableName,
+  type Tables,
 } from '../records';
 
 /** An added record has no `before`, and a removed record has no `after`. */
@@ -22,13 +25,30 @@ export interface RecordDiff extends TableChanges {
   readonly canvas?: { before: Canvas; after: Canvas };
 }
 
-export const EMPTY_DIFF: RecordDiff = {
-  elements: [],
-  relationships: [],
-  views: [],
-  nodes: [],
-  connections: [],
-};
+export const EMPTY_DIFF: RecordDiff = mapTables<TableChanges>(() => []);
+
+/** `diff[table]` with the record type of a generic `table`, which plain indexing loses. */
+export function getChanges<Table extends TableName>(
+  diff: TableChanges,
+  table: Table,
+): readonly RecordChange<RecordsByTable[Table]>[] {
+  return diff[table];
+}
+
+/** Builds a diff table by table. */
+export function createDiff(
+  canvas: RecordDiff['canvas'],
+  getTableChanges: <Table extends TableName>(
+    table: Table,
+  ) => readonly RecordChange<RecordsByTable[Table]>[],
+): RecordDiff {
+  return {
+    canvas,
+    ...mapTables<TableChanges>(
+      <Table extends TableName>(table: Table) => getTableChanges(table) as TableChanges[Table],
+    ),
+  };
+}
 
 export function isDiffEmpty(diff: RecordDiff): boolean {
   return !diff.canvas && TABLE_NAMES.every((table) => diff[table].length === 0);
@@ -43,14 +63,28 @@ function invertChanges<Item>(changes: readonly RecordChange<Item>[]): RecordChan
 }
 
 export function invertDiff(diff: RecordDiff): RecordDiff {
-  return {
-    canvas: diff.canvas && { before: diff.canvas.after, after: diff.canvas.before },
-    elements: invertChanges(diff.elements),
-    relationships: invertChanges(diff.relationships),
-    views: invertChanges(diff.views),
-    nodes: invertChanges(diff.nodes),
-    connections: invertChanges(diff.connections),
-  };
+  const canvas = diff.canvas && { before: diff.canvas.after, after: diff.canvas.before };
+  return createDiff(canvas, (table) => invertChanges(getChanges(diff, table)));
+}
+
+function composeChanges<Item>(changes: readonly RecordChange<Item>[]): RecordChange<Item>[] {
+  const changesById = new Map<string, RecordChange<Item>>();
+  for (const change of changes) {
+    const earlier = changesById.get(change.id);
+    changesById.set(change.id, earlier ? { ...earlier, after: change.after } : change);
+  }
+  return [...changesById.values()].filter(({ before, after }) => before !== after);
+}
+
+/** One diff with the effect of consecutive `diffs`. Changes that cancel out are dropped. */
+export function composeDiffs(diffs: readonly RecordDiff[]): RecordDiff {
+  if (diffs.length <= 1) return diffs[0] ?? EMPTY_DIFF;
+  const canvasChanges = diffs.flatMap(({ canvas }) => canvas ?? []);
+  const before = canvasChanges[0]?.before;
+  const after = canvasChanges.at(-1)?.after;
+  return createDiff(before && after && before !== after ? { before, after } : undefined, (table) =>
+    composeChanges(diffs.flatMap((diff) => getChanges(diff, table))),
+  );
 }
 
 /** An unchanged table keeps its identity, which selectors and indexes rely on. */
@@ -70,11 +104,10 @@ function applyChanges<Item>(
 export function applyDiff(model: Model, diff: RecordDiff): Model {
   return {
     canvas: diff.canvas?.after ?? model.canvas,
-    elements: applyChanges(model.elements, diff.elements),
-    relationships: applyChanges(model.relationships, diff.relationships),
-    views: applyChanges(model.views, diff.views),
-    nodes: applyChanges(model.nodes, diff.nodes),
-    connections: applyChanges(model.connections, diff.connections),
+    ...mapTables<Tables>(
+      <Table extends TableName>(table: Table) =>
+        applyChanges(getTable(model, table), getChanges(diff, table)) as Tables[Table],
+    ),
   };
 }
 
@@ -96,13 +129,9 @@ function compareTables<Item>(
 
 /** The diff that turns `before` into `after`. Records are compared by identity. */
 export function compareModels(before: Model, after: Model): RecordDiff {
-  return {
-    canvas:
-      before.canvas === after.canvas ? undefined : { before: before.canvas, after: after.canvas },
-    elements: compareTables(before.elements, after.elements),
-    relationships: compareTables(before.relationships, after.relationships),
-    views: compareTables(before.views, after.views),
-    nodes: compareTables(before.nodes, after.nodes),
-    connections: compareTables(before.connections, after.connections),
-  };
+  const canvas =
+    before.canvas === after.canvas ? undefined : { before: before.canvas, after: after.canvas };
+  return createDiff(canvas, (table) =>
+    compareTables(getTable(before, table), getTable(after, table)),
+  );
 }

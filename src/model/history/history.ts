@@ -1,5 +1,4 @@
 import type { RecordDiff } from './diff';
-import type { Model } from '../records';
 
 export interface HistoryStep {
   id: string;
@@ -27,16 +26,6 @@ export function moveStepToRedo({ undoSteps, redoSteps }: History): History {
 
 export function moveStepToUndo({ undoSteps, redoSteps }: History): History {
   return { undoSteps: [...undoSteps, ...redoSteps.slice(-1)], redoSteps: redoSteps.slice(0, -1) };
-}
-
-/** A step holds whole view records, and panning is not a step, so `model` has the newer viewports. */
-export function keepViewports(model: Model, diff: RecordDiff): RecordDiff {
-  const views = diff.views.map((change) => {
-    const current = model.views.get(change.id);
-    if (!current || !change.after || current.viewport === change.after.viewport) return change;
-    return { ...change, before: current, after: { ...change.after, viewport: current.viewport } };
-  });
-  return { ...diff, views };
 }
 
 /** A view in which `diff` changes something, preferably `preferredViewId`. */

@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
 import { applyCommands } from '../commands/applyCommands';
-import { applyDiff, compareModels, getAllChanges } from './diff';
+import { applyDiff, compareModels, createDiff, getAllChanges, getChanges } from './diff';
 import type { RecordChange, RecordDiff } from './diff';
 import { findDanglingReferences } from '../queries/integrity';
 import { findTableName, getConceptId } from '../queries/queries';
-import { TABLE_NAMES, type Model, type ModelRecord, type ViewNode } from '../records';
+import { getTable, TABLE_NAMES, type Model, type ModelRecord, type ViewNode } from '../records';
 
 export interface Reversal {
   /** Applies to the model that was passed to revertDiff. */
@@ -18,9 +18,8 @@ export interface Reversal {
   unrestorableIds: string[];
 }
 
-/** Panning a view is not an edit, so `viewport` is never compared. */
 function getDifferingFields<Item extends object>(first: Item, second: Item): (keyof Item)[] {
-  const fields = Object.keys({ ...first, ...second }).filter((field) => field !== 'viewport');
+  const fields = Object.keys({ ...first, ...second });
   return (fields as (keyof Item)[]).filter((field) => !isEqual(first[field], second[field]));
 }
 
@@ -71,18 +70,16 @@ function clearOptionalReferences(model: Model, changes: RecordDiff['nodes']): Mo
 }
 
 function restoreRecords(model: Model, diff: RecordDiff): Model {
-  const { canvas } = model;
-  const restored = applyDiff(model, {
-    canvas: diff.canvas && {
-      before: canvas,
-      after: revertFields(canvas, diff.canvas.before, diff.canvas.after),
-    },
-    elements: getRestoringChanges(model.elements, diff.elements),
-    relationships: getRestoringChanges(model.relationships, diff.relationships),
-    views: getRestoringChanges(model.views, diff.views),
-    nodes: getRestoringChanges(model.nodes, diff.nodes),
-    connections: getRestoringChanges(model.connections, diff.connections),
-  });
+  const canvas = diff.canvas && {
+    before: model.canvas,
+    after: revertFields(model.canvas, diff.canvas.before, diff.canvas.after),
+  };
+  const restored = applyDiff(
+    model,
+    createDiff(canvas, (table) =>
+      getRestoringChanges(getTable(model, table), getChanges(diff, table)),
+    ),
+  );
   return clearOptionalReferences(restored, diff.nodes);
 }
 

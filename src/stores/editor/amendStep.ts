@@ -1,8 +1,7 @@
 import { applyCommands } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
-import { applyDiff, compareModels, invertDiff, isDiffEmpty } from '../../model/history/diff';
-import { keepViewports } from '../../model/history/history';
-import type { EditorStore, ExecutionResult } from './editorStore';
+import { applyDiff, composeDiffs, invertDiff, isDiffEmpty } from '../../model/history/diff';
+import { getChangedState, type EditorStore, type ExecutionResult } from './editorStore';
 
 /**
  * Replaces the undo step `stepId` with the effect of `commands`, so that a run of keystrokes stays
@@ -18,14 +17,16 @@ export function amendStep(
   const step = history.undoSteps.at(-1);
   if (!step || step.id !== stepId || isReadOnly) return execute(commands);
 
-  const modelBeforeStep = applyDiff(model, keepViewports(model, invertDiff(step.diff)));
+  const modelBeforeStep = applyDiff(model, invertDiff(step.diff));
   const result = applyCommands(modelBeforeStep, commands, tier);
   if (result.rejections.some(Boolean)) return { ...result, model, stepId };
 
   const amendedSteps = isDiffEmpty(result.diff) ? [] : [{ id: stepId, diff: result.diff }];
   editor.setState({
-    model: result.model,
-    lastChange: { diff: compareModels(model, result.model), source: 'user' },
+    ...getChangedState(editor.getState(), result.model, {
+      diff: composeDiffs([invertDiff(step.diff), result.diff]),
+      source: 'user',
+    }),
     history: { undoSteps: [...history.undoSteps.slice(0, -1), ...amendedSteps], redoSteps: [] },
   });
   return { ...result, stepId: amendedSteps[0]?.id };

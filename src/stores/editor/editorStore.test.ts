@@ -69,7 +69,7 @@ it('keeps the viewport when the renaming of its view is undone', () => {
 
   getEditor().undo();
 
-  expect(getEditor().model.views.get('second').viewport).toEqual({ x: 10, y: 20, zoom: 2 });
+  expect(getEditor().viewports.get('second')).toEqual({ x: 10, y: 20, zoom: 2 });
 });
 
 it('opens the view in which an undone step changed something', () => {

@@ -12,7 +12,6 @@ import {
 import {
   EMPTY_HISTORY,
   findChangedViewId,
-  keepViewports,
   moveStepToRedo,
   moveStepToUndo,
   pushStep,
@@ -26,10 +25,8 @@ import {
   getFirstView,
   getRelationshipConnections,
 } from '../../model/queries/queries';
-import type { Model, Viewport } from '../../model/records';
-
-/** The canvas animates a `layout` change and highlights what `agent` and `voice` changed. */
-export type ChangeSource = 'user' | 'layout' | 'agent' | 'voice' | 'history' | 'viewport';
+import type { Model, Viewport, Viewports } from '../../model/records';
+import type { ChangeSource, ModelChange } from './modelChange';
 
 export interface EditorAccess {
   tier: Tier;
@@ -43,10 +40,11 @@ export interface ExecutionResult extends BatchResult {
 
 export interface EditorState extends EditorAccess {
   model: Model;
-  /** The change that produced `model`. A subscriber sees every change once. */
-  lastChange: { diff: RecordDiff; source: ChangeSource };
+  /** The change that produced `model`. */
+  lastChange: ModelChange;
   history: History;
   activeViewId: string;
+  viewports: Viewports;
   /** Nodes and connections of the active view, or one element or relationship that it does not show. */
   selectedIds: readonly string[];
   /** Each new object asks the canvas to bring these items of the active view on screen. */
@@ -63,17 +61,18 @@ export interface EditorState extends EditorAccess {
   /** Opens a view that shows the record, preferably the active one, and selects it there. */
   revealRecord(recordId: string): void;
   requestReveal(ids: readonly string[]): void;
-  /** Stored with the view, but not an edit: no undo step, and allowed when read-only. */
+  /** Saved, but not an edit: no undo step, and allowed when read-only. */
   setViewport(viewId: string, viewport: Viewport): void;
 }
 
 export type EditorStore = StoreApi<EditorState>;
 
-function getChangedState(
+export function getChangedState(
   state: EditorState,
   model: Model,
-  lastChange: EditorState['lastChange'],
+  lastChange: ModelChange,
 ): Partial<EditorState> {
+  state.lastChange.next = lastChange;
   const activeViewId = model.views.has(state.activeViewId)
     ? state.activeViewId
     : getFirstView(model).id;
@@ -98,6 +97,7 @@ export function createEditorStore(
   initialModel: Model,
   access: EditorAccess,
   initialViewId?: string,
+  initialViewports: Viewports = new Map(),
 ): EditorStore {
   return createStore<EditorState>((set, get) => {
     function commitStep(model: Model, diff: RecordDiff, source: ChangeSource): string | undefined {
@@ -110,13 +110,10 @@ export function createEditorStore(
       return step.id;
     }
 
-    function applyUnrecorded(diff: RecordDiff, source: ChangeSource, history: History): void {
-      set({ ...getChangedState(get(), applyDiff(get().model, diff), { diff, source }), history });
-    }
-
     /** Opens a view that the step changes, so that Undo and Redo never act out of sight. */
     function replayStep(diff: RecordDiff, history: History): void {
-      applyUnrecorded(keepViewports(get().model, diff), 'history', history);
+      const model = applyDiff(get().model, diff);
+      set({ ...getChangedState(get(), model, { diff, source: 'history' }), history });
       get().setActiveView(findChangedViewId(diff, get().activeViewId));
     }
 
@@ -129,6 +126,7 @@ export function createEditorStore(
         initialViewId && initialModel.views.has(initialViewId)
           ? initialViewId
           : getFirstView(initialModel).id,
+      viewports: initialViewports,
       selectedIds: [],
 
       execute(commands, source = 'user') {
@@ -180,15 +178,8 @@ export function createEditorStore(
 
       requestReveal: (ids) => set({ revealRequest: { ids } }),
 
-      setViewport(viewId, viewport) {
-        const view = get().model.views.get(viewId);
-        if (!view) return;
-        const diff = {
-          ...EMPTY_DIFF,
-          views: [{ id: viewId, before: view, after: { ...view, viewport } }],
-        };
-        applyUnrecorded(diff, 'viewport', get().history);
-      },
+      setViewport: (viewId, viewport) =>
+        set({ viewports: new Map(get().viewports).set(viewId, viewport) }),
     };
   });
 }

@@ -18,13 +18,12 @@ export interface FindingsStore {
 
 /**
  * Keeps an editor's findings up to date while it has subscribers. Each rule runs in a task of its
- * own, an edit cancels the run, and a viewport change causes none.
+ * own, and an edit cancels the run.
  */
 export function createFindingsStore(editor: EditorStore): FindingsStore {
   const listeners = new Set<() => void>();
   let state: FindingsState = { findings: [], status: 'unchecked' };
-  // Every edit replaces the history, and a viewport change does not.
-  let checkedHistory = editor.getState().history;
+  let checkedModel = editor.getState().model;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromEditor: (() => void) | undefined;
 
@@ -34,14 +33,14 @@ export function createFindingsStore(editor: EditorStore): FindingsStore {
   }
 
   function runCheck(checkIndex: number, earlierFindings: Finding[]): void {
-    const { model, history } = editor.getState();
+    const { model } = editor.getState();
     const check = CHECKS[checkIndex];
     if (check) {
       const findings = earlierFindings.concat(check(model));
       timer = setTimeout(() => runCheck(checkIndex + 1, findings), 0);
       return;
     }
-    checkedHistory = history;
+    checkedModel = model;
     setState({ findings: earlierFindings, status: 'current' });
   }
 
@@ -52,11 +51,10 @@ export function createFindingsStore(editor: EditorStore): FindingsStore {
   }
 
   function startWatching(): void {
-    unsubscribeFromEditor = editor.subscribe(({ history }, previous) => {
-      if (history !== previous.history) scheduleChecks(CHECK_DELAY_MS);
+    unsubscribeFromEditor = editor.subscribe(({ model }, previous) => {
+      if (model !== previous.model) scheduleChecks(CHECK_DELAY_MS);
     });
-    if (state.status !== 'current' || checkedHistory !== editor.getState().history)
-      scheduleChecks(0);
+    if (state.status !== 'current' || checkedModel !== editor.getState().model) scheduleChecks(0);
   }
 
   function stopWatching(): void {

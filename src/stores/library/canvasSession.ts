@@ -1,7 +1,9 @@
-import type { Model } from '../../model/records';
-import { saveCanvas, type CanvasHeader } from '../../storage/canvasRepository';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { saveCanvas, saveCanvasChanges, type CanvasHeader } from '../../storage/canvasRepository';
 import type { Database } from '../../storage/database';
-import type { EditorStore } from '../editor/editorStore';
+import type { EditorState, EditorStore } from '../editor/editorStore';
+import { getDiffSince } from '../editor/modelChange';
 
 export type SaveStatus = 'memoryOnly' | 'saving' | 'saved' | 'failed';
 
@@ -33,6 +35,31 @@ interface SessionOptions {
   onChange(): void;
 }
 
+/** The part of the editor's state that a save writes. */
+type SavedState = Pick<EditorState, 'lastChange' | 'activeViewId' | 'viewports'>;
+
+function selectSavedState({ lastChange, activeViewId, viewports }: EditorState): SavedState {
+  return { lastChange, activeViewId, viewports };
+}
+
+function writeCanvas(
+  database: Database,
+  header: CanvasHeader,
+  state: EditorState,
+  saved?: SavedState,
+): Promise<void> {
+  if (!saved) return saveCanvas(database, header, state.model, state.viewports);
+  const changedViewports = [...state.viewports].filter(
+    ([viewId, viewport]) => viewport !== saved.viewports.get(viewId),
+  );
+  return saveCanvasChanges(
+    database,
+    header,
+    getDiffSince(saved.lastChange),
+    new Map(changedViewports),
+  );
+}
+
 export function createCanvasSession({
   editor,
   database,
@@ -41,14 +68,14 @@ export function createCanvasSession({
   updateSummary,
   onChange,
 }: SessionOptions): CanvasSession {
-  let savedModel: Model | undefined = isStored ? editor.getState().model : undefined;
-  let savedViewId = editor.getState().activeViewId;
+  let savedState = isStored ? selectSavedState(editor.getState()) : undefined;
   let lastSave = Promise.resolve(true);
 
-  const unsubscribe = editor.subscribe(({ model, activeViewId, lastChange }, previous) => {
-    if (model === previous.model && activeViewId === previous.activeViewId) return;
+  const unsubscribe = editor.subscribe((state, previous) => {
+    if (shallow(selectSavedState(state), selectSavedState(previous))) return;
+    const { model, activeViewId } = state;
     if (activeViewId !== previous.activeViewId) updateSummary({ activeViewId });
-    if (model !== previous.model && lastChange.source !== 'viewport') {
+    if (model !== previous.model) {
       const saveStatus = getSummary()?.saveStatus;
       updateSummary({
         name: model.canvas.name,
@@ -61,8 +88,7 @@ export function createCanvasSession({
   });
 
   function hasUnsavedChanges(): boolean {
-    const { model, activeViewId } = editor.getState();
-    return model !== savedModel || activeViewId !== savedViewId;
+    return !shallow(selectSavedState(editor.getState()), savedState);
   }
 
   async function writeChanges(): Promise<boolean> {
@@ -73,15 +99,14 @@ export function createCanvasSession({
       if (summary.saveStatus !== 'saved') updateSummary({ saveStatus: 'saved' });
       return true;
     }
-    const { model, activeViewId } = editor.getState();
+    const state = editor.getState();
     try {
-      await saveCanvas(database, summary, model, savedModel);
+      await writeCanvas(database, summary, state, savedState);
     } catch {
       updateSummary({ saveStatus: 'failed' });
       return false;
     }
-    savedModel = model;
-    savedViewId = activeViewId;
+    savedState = selectSavedState(state);
     updateSummary({ saveStatus: hasUnsavedChanges() ? 'saving' : 'saved' });
     return true;
   }
@@ -90,7 +115,7 @@ export function createCanvasSession({
     editor,
     retainCount: 0,
     hasUnsavedChanges,
-    isStored: () => lastSave.then(() => savedModel !== undefined),
+    isStored: () => lastSave.then(() => savedState !== undefined),
     // Each write is a diff against the one before it, so writes must not overlap.
     save: () => (lastSave = lastSave.then(writeChanges)),
     close: unsubscribe,

@@ -2,6 +2,7 @@ import { buildModel, buildModelOfSize } from '../../../test/support/modelBuilder
 import { openSqlJsConnection } from '../../../test/support/sqlJsConnection';
 import { createTestStores } from '../../../test/support/testServices';
 import { listCanvasHeaders, loadCanvas } from '../../storage/canvasRepository';
+import { loadViewports } from '../../storage/viewportRepository';
 
 async function openLibrary(options) {
   const context = await createTestStores(options);
@@ -164,6 +165,18 @@ it('does not count panning as an update', async () => {
   editor.getState().setViewport(editor.getState().activeViewId, { x: 10, y: 10, zoom: 2 });
 
   expect(getLibrary().summaries).toBe(summaries);
+});
+
+it('saves the viewport beside the model', async () => {
+  const { editor, getLibrary, stores, canvasId } = await openLibrary({ tier: 'pro' });
+  const { activeViewId, setViewport } = editor.getState();
+  setViewport(activeViewId, { x: 10, y: 10, zoom: 2 });
+
+  await getLibrary().saveAllCanvases();
+
+  expect(await loadViewports(stores.database, canvasId)).toEqual(
+    new Map([[activeViewId, { x: 10, y: 10, zoom: 2 }]]),
+  );
 });
 
 describe.each([

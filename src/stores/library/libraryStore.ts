@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
 import { getFirstView } from '../../model/queries/queries';
-import type { Model } from '../../model/records';
+import type { Model, Viewports } from '../../model/records';
 import * as repository from '../../storage/canvasRepository';
 import { NewerDatabaseError, type Database } from '../../storage/database';
+import { loadViewports } from '../../storage/viewportRepository';
 import { createCanvasSession, type CanvasSession, type CanvasSummary } from './canvasSession';
 import { createEditorStore, type EditorAccess, type EditorStore } from '../editor/editorStore';
 import type { EntitlementStore } from '../app/entitlementStore';
@@ -64,16 +65,30 @@ export function createLibraryStore(
     };
   }
 
-  function createSession(model: Model, isStored: boolean): CanvasSession {
+  function createSession(model: Model, isStored: boolean, viewports?: Viewports): CanvasSession {
     const canvasId = model.canvas.id;
     return createCanvasSession({
-      editor: createEditorStore(model, getAccess(canvasId), getSummary(canvasId)?.activeViewId),
+      editor: createEditorStore(
+        model,
+        getAccess(canvasId),
+        getSummary(canvasId)?.activeViewId,
+        viewports,
+      ),
       database,
       isStored,
       getSummary: () => getSummary(canvasId),
       updateSummary: (changes) => updateSummary(canvasId, changes),
       onChange: () => store.setState(({ changeCount }) => ({ changeCount: changeCount + 1 })),
     });
+  }
+
+  async function loadSession(canvasId: string): Promise<CanvasSession> {
+    const model = await repository.loadCanvas(database, canvasId);
+    const viewports = await loadViewports(database, canvasId);
+    // A concurrent call may have created the session while this one was loading.
+    const session = sessions.get(canvasId) ?? createSession(model, true, viewports);
+    sessions.set(canvasId, session);
+    return session;
   }
 
   function markSessionUsed(canvasId: string, session: CanvasSession): void {
@@ -136,11 +151,7 @@ export function createLibraryStore(
     },
 
     async openCanvas(canvasId) {
-      const model =
-        sessions.get(canvasId)?.editor.getState().model ??
-        (await repository.loadCanvas(database, canvasId));
-      // A concurrent call may have created the session while this one was loading.
-      const session = sessions.get(canvasId) ?? createSession(model, true);
+      const session = sessions.get(canvasId) ?? (await loadSession(canvasId));
       markSessionUsed(canvasId, session);
       return session.editor;
     },

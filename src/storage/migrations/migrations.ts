@@ -1,3 +1,9 @@
+import type { SqlConnection } from '../../services/database';
+import { moveViewports } from './moveViewports';
+
+/** SQL, or a function for a migration that transforms stored records. Each runs in a transaction. */
+type Migration = string | ((connection: SqlConnection) => Promise<void>);
+
 const RECORD_COLUMNS = `
   canvas_id TEXT NOT NULL REFERENCES canvases (id) ON DELETE CASCADE,
   id TEXT NOT NULL,
@@ -8,7 +14,7 @@ const RECORD_COLUMNS = `
  * The migration at index N takes a database from version N to N + 1. A released migration never
  * changes. A `data` column holds one record as JSON, so a change to a record's shape needs one too.
  */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
   `
   CREATE TABLE canvases (
     id TEXT PRIMARY KEY,
@@ -43,4 +49,5 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX chat_messages_by_session ON chat_messages (session_id);
   `,
+  moveViewports,
 ];
