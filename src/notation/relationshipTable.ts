@@ -10,7 +10,8 @@ const SAME_TYPE_RELATIONSHIPS: readonly RelationshipType[] = [
   'aggregation',
   'specialization',
 ];
-const RELATIONSHIP_CONTAINERS: readonly EndpointType[] = ['Grouping', 'Location', 'Plateau'];
+/** The types that can aggregate or compose a relationship or a junction. */
+export const RELATIONSHIP_CONTAINERS: readonly EndpointType[] = ['Grouping', 'Location', 'Plateau'];
 
 const allowedTypesByPair = new Map<string, readonly RelationshipType[]>();
 

@@ -1,4 +1,5 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
+import { getElementKey } from '../identity';
 import { getAttachedRelationships, getElementDisplayName } from '../queries/queries';
 import type { Element, Model } from '../records';
 import { appendToGroup, collectReferencedIds } from '../queries/references';
@@ -7,9 +8,8 @@ import type { Finding } from './finding';
 export function findDuplicateElements(model: Model): Finding[] {
   const elementsByKey = new Map<string, Element[]>();
   for (const element of model.elements.values()) {
-    const name = element.name.trim().toLowerCase();
-    if (name !== '' && !isJunctionType(element.type))
-      appendToGroup(elementsByKey, `${element.type} ${name}`, element);
+    if (element.name.trim() !== '' && !isJunctionType(element.type))
+      appendToGroup(elementsByKey, getElementKey(element), element);
   }
   return [...elementsByKey.values()].flatMap((elements): Finding[] => {
     const [first, second] = elements;

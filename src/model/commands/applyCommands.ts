@@ -11,7 +11,7 @@ import {
 } from './relationshipCommands';
 import type { CommandHandler } from './validation';
 import { createView, duplicateView, updateCanvas, updateView } from './viewCommands';
-import { applyDiff, type RecordDiff } from '../history/diff';
+import { applyDiff, EMPTY_DIFF, type RecordDiff } from '../history/diff';
 import { createDraft, getDraftDiff, type Draft } from './draft';
 import type { Tier } from '../limits';
 import type { Model } from '../records';
@@ -45,8 +45,13 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
 export interface BatchResult {
   model: Model;
   diff: RecordDiff;
-  /** One entry per command: its rejection, or undefined when it was applied. */
+  /** One entry per command: its rejection, or undefined when it has none. */
   rejections: (Rejection | undefined)[];
+}
+
+export interface BatchOptions {
+  /** When true, one rejection leaves the whole model unchanged. */
+  isAtomic?: boolean;
 }
 
 export function applyCommand<Type extends CommandType>(
@@ -58,11 +63,18 @@ export function applyCommand<Type extends CommandType>(
 
 /**
  * The only way to edit a model, and so the only enforcer of its rules. A rejected command changes
- * nothing and the others still apply. `model` is not mutated, so a call also serves as a dry run.
+ * nothing, and the others still apply unless the batch is atomic. `model` is not mutated, so a call
+ * also serves as a dry run.
  */
-export function applyCommands(model: Model, commands: readonly Command[], tier: Tier): BatchResult {
+export function applyCommands(
+  model: Model,
+  commands: readonly Command[],
+  tier: Tier,
+  { isAtomic = false }: BatchOptions = {},
+): BatchResult {
   const draft = createDraft(model, tier);
   const rejections = commands.map((command) => applyCommand(draft, command));
+  if (isAtomic && rejections.some(Boolean)) return { model, diff: EMPTY_DIFF, rejections };
   const diff = getDraftDiff(model, draft);
   return { model: applyDiff(model, diff), diff, rejections };
 }

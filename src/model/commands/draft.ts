@@ -56,6 +56,18 @@ export class DraftTable<Item extends ModelRecord> {
     return referrers;
   }
 
+  /** Queries an index of the base table, and tests the pending records with `isMatch`. */
+  findIndexed(
+    queryIndex: (base: ReadonlyMap<string, Item>) => readonly Item[],
+    isMatch: (record: Item) => boolean,
+  ): Item[] {
+    const matches = queryIndex(this.base).filter(({ id }) => !this.pendingRecords.has(id));
+    for (const record of this.pendingRecords.values()) {
+      if (record && isMatch(record)) matches.push(record);
+    }
+    return matches;
+  }
+
   getChanges(): RecordChange<Item>[] {
     return [...this.pendingRecords]
       .map(([id, after]) => ({ id, before: this.base.get(id), after }))
@@ -72,6 +84,9 @@ export interface Draft extends DraftTables {
   /** The highest zIndex per view, computed on first use. */
   readonly topZIndexes: Map<string, number>;
 }
+
+/** What a query accepts when command handlers and operations both call it. */
+export type Concepts = Model | Draft;
 
 export function createDraft(model: Model, tier: Tier): Draft {
   return {

@@ -1,5 +1,6 @@
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Draft } from './draft';
+import { findEquivalentRelationship, getRelationshipKey } from '../identity';
 import type { Relationship } from '../records';
 import type { Rejection } from './rejection';
 import { getValidTypes } from './relationshipValidity';
@@ -26,42 +27,49 @@ export function changeRelationshipType(
   };
 }
 
-export function validateRelationship(
-  draft: Draft,
-  relationship: Relationship,
-): Rejection | undefined {
-  const { id, type, sourceId, targetId } = relationship;
+function validateEnds(draft: Draft, { sourceId, targetId }: Relationship): Rejection | undefined {
   const missingId = [sourceId, targetId].find(
     (endId) => !draft.elements.get(endId) && !draft.relationships.get(endId),
   );
-  if (missingId !== undefined) return rejectMissingRecord(missingId);
+  return missingId === undefined ? undefined : rejectMissingRecord(missingId);
+}
 
+function validateType(draft: Draft, relationship: Relationship): Rejection | undefined {
+  const { id, type, sourceId, targetId } = relationship;
   const allowedTypes = getValidTypes(draft, relationship);
   if (allowedTypes.includes(type)) return undefined;
   const reverseAllowedTypes = getValidTypes(draft, { id, sourceId: targetId, targetId: sourceId });
   return { code: 'invalidRelationship', relationshipType: type, allowedTypes, reverseAllowedTypes };
 }
 
+function validateUniqueness(draft: Draft, relationship: Relationship): Rejection | undefined {
+  const equivalent = findEquivalentRelationship(draft, relationship);
+  return equivalent && { code: 'duplicateRelationship', existingId: equivalent.id };
+}
+
+/** For a relationship that is new, or whose type or ends changed. */
+export function validateRelationship(
+  draft: Draft,
+  relationship: Relationship,
+): Rejection | undefined {
+  return (
+    validateEnds(draft, relationship) ??
+    validateType(draft, relationship) ??
+    validateUniqueness(draft, relationship)
+  );
+}
+
 export const createRelationship: CommandHandler<'createRelationship'> = (
   draft,
-  { id, relationshipType, sourceId, targetId, fields = {} },
+  { id, relationshipType: type, sourceId, targetId, fields = {} },
 ) => {
-  const relationship: Relationship = {
-    id,
-    type: relationshipType,
-    sourceId,
-    targetId,
-    name: '',
-    description: '',
-    properties: [],
-  };
+  const blank = { id, type, sourceId, targetId, name: '', description: '', properties: [] };
+  const relationship = changeRelationshipType(mergeFields<Relationship>(blank, fields, ''), type);
   const rejection =
     validateNewId(draft, id) ?? validateTexts(fields) ?? validateRelationship(draft, relationship);
   if (rejection) return rejection;
 
-  draft.relationships.put(
-    changeRelationshipType(mergeFields(relationship, fields, ''), relationshipType),
-  );
+  draft.relationships.put(relationship);
 };
 
 export const updateRelationship: CommandHandler<'updateRelationship'> = (
@@ -74,10 +82,12 @@ export const updateRelationship: CommandHandler<'updateRelationship'> = (
     mergeFields(relationship, fields, ''),
     relationshipType ?? relationship.type,
   );
-  // An imported relationship that the table forbids stays editable while it keeps its type.
+  // An imported relationship that is invalid or a duplicate stays editable in its other fields.
+  const hasSameKey = getRelationshipKey(updated) === getRelationshipKey(relationship);
   const rejection =
     validateTexts(fields, relationship) ??
-    (updated.type === relationship.type ? undefined : validateRelationship(draft, updated));
+    (updated.type === relationship.type ? undefined : validateType(draft, updated)) ??
+    (hasSameKey ? undefined : validateUniqueness(draft, updated));
   if (rejection) return rejection;
 
   draft.relationships.put(updated);

@@ -1,12 +1,15 @@
 import { isJunctionType } from '../../notation/elementTypes';
 import { getCreatableTypes } from '../../notation/relationshipRanking';
-import { getAllowedTypes, type EndpointType } from '../../notation/relationshipTable';
+import {
+  getAllowedTypes,
+  RELATIONSHIP_CONTAINERS,
+  type EndpointType,
+} from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { Draft } from './draft';
-import type { Model, Relationship } from '../records';
+import type { Concepts } from './draft';
+import type { Relationship } from '../records';
 import { findReferrers } from '../queries/references';
 
-type Concepts = Model | Draft;
 type End = 'sourceId' | 'targetId';
 
 /** `id` names the relationship being changed, which then does not constrain its own junction. */
@@ -21,14 +24,14 @@ function isJunction(concepts: Concepts, id: string): boolean {
   return element !== undefined && isJunctionType(element.type);
 }
 
-/** A Grouping or Location can contain a junction without being one of the parties that it joins. */
+/** A Grouping, Location or Plateau can contain a junction without being one of the parties that it joins. */
 function isContainmentOfJunction(
   concepts: Concepts,
   relationship: Pick<Relationship, End | 'type'>,
 ): boolean {
   return (
     (relationship.type === 'aggregation' || relationship.type === 'composition') &&
-    ['Grouping', 'Location'].includes(getEndpointType(concepts, relationship.sourceId)) &&
+    RELATIONSHIP_CONTAINERS.includes(getEndpointType(concepts, relationship.sourceId)) &&
     isJunction(concepts, relationship.targetId)
   );
 }

@@ -1,7 +1,9 @@
 import type { CommandParameters, CommandType } from './command';
 import { hasRecord, type Draft } from './draft';
+import { isSameName } from '../identity';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
-import type { Rejection } from './rejection';
+import type { Property } from '../records';
+import type { LimitedField, Rejection } from './rejection';
 
 /** A handler validates before it writes, so that a rejection leaves the draft unchanged. */
 export type CommandHandler<Type extends CommandType> = (
@@ -12,6 +14,8 @@ export type CommandHandler<Type extends CommandType> = (
 interface Texts {
   name?: string;
   description?: string;
+  influenceModifier?: string;
+  properties?: readonly Property[];
 }
 
 export function rejectMissingRecord(recordId: string): Rejection {
@@ -23,21 +27,60 @@ export function validateNewId(draft: Draft, id: string): Rejection | undefined {
 }
 
 /** An imported text over the limit can be edited as long as it does not grow. */
+function validateLength(
+  field: LimitedField,
+  limit: number,
+  text = '',
+  previousText = '',
+): Rejection | undefined {
+  const maxLength = Math.max(limit, previousText.length);
+  return text.length > maxLength ? { code: 'textTooLong', field, maxLength } : undefined;
+}
+
+function getLongestText(texts: readonly string[]): string {
+  return texts.reduce((longest, text) => (text.length > longest.length ? text : longest), '');
+}
+
+/** Imported properties with a blank or repeated name stay, but no edit adds to them. */
+function validateProperties(
+  properties: readonly Property[],
+  previous: readonly Property[],
+): Rejection | undefined {
+  const replaced = previous.filter((property) => !properties.includes(property));
+  const longestName = getLongestText(replaced.map(({ name }) => name));
+  const longestValue = getLongestText(replaced.map(({ value }) => value));
+  for (const { name, value } of properties.filter((property) => !previous.includes(property))) {
+    const countNamesakes = (list: readonly Property[]) =>
+      list.filter((other) => isSameName(other.name, name)).length;
+    const isAdded = countNamesakes(properties) > countNamesakes(previous);
+    if (isAdded && name.trim() === '') return { code: 'blankPropertyName' };
+    if (isAdded && countNamesakes(properties) > 1) return { code: 'duplicateProperty', name };
+    const rejection =
+      validateLength('propertyName', MAX_NAME_LENGTH, name, longestName) ??
+      validateLength('propertyValue', MAX_DESCRIPTION_LENGTH, value, longestValue);
+    if (rejection) return rejection;
+  }
+  return undefined;
+}
+
+/** Validates the texts and properties of `fields`, which replace those of `previous`. */
 export function validateTexts(
   fields: Texts,
   previous: Texts = {},
   maxNameLength = MAX_NAME_LENGTH,
 ): Rejection | undefined {
-  const maxLengths = { name: maxNameLength, description: MAX_DESCRIPTION_LENGTH };
-  for (const field of ['name', 'description'] as const) {
-    const maxLength = Math.max(maxLengths[field], previous[field]?.length ?? 0);
-    if ((fields[field]?.length ?? 0) > maxLength) return { code: 'textTooLong', field, maxLength };
-  }
-  return undefined;
+  const validateField = (field: 'name' | 'description' | 'influenceModifier', limit: number) =>
+    validateLength(field, limit, fields[field], previous[field]);
+  return (
+    validateField('name', maxNameLength) ??
+    validateField('description', MAX_DESCRIPTION_LENGTH) ??
+    validateField('influenceModifier', MAX_NAME_LENGTH) ??
+    (fields.properties && validateProperties(fields.properties, previous.properties ?? []))
+  );
 }
 
 /** Applies `fields` to `record`. A new name is trimmed, and a blank one becomes `defaultName`. */
-export function mergeFields<Item extends Required<Texts> & { properties: unknown }>(
+export function mergeFields<Item extends Required<Omit<Texts, 'influenceModifier'>>>(
   record: Item,
   fields: NoInfer<Partial<Item>>,
   defaultName: string,

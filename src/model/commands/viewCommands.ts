@@ -1,4 +1,3 @@
-import { DEFAULT_CANVAS_NAME } from '../defaults';
 import { getViewItems, type Draft } from './draft';
 import { createId } from '../ids';
 import { MAX_CANVAS_NAME_LENGTH } from '../limits';
@@ -20,7 +19,7 @@ export const updateCanvas: CommandHandler<'updateCanvas'> = (draft, { fields }) 
   const rejection = validateTexts(fields, draft.canvas, MAX_CANVAS_NAME_LENGTH);
   if (rejection) return rejection;
 
-  draft.canvas = mergeFields(draft.canvas, fields, DEFAULT_CANVAS_NAME);
+  draft.canvas = mergeFields(draft.canvas, fields, draft.canvas.name);
 };
 
 function getNextSortIndex(draft: Draft): number {
@@ -47,7 +46,7 @@ export const updateView: CommandHandler<'updateView'> = (draft, { id, fields }) 
   const rejection = validateTexts(fields, view);
   if (rejection) return rejection;
 
-  const updated = mergeFields(view, fields, UNTITLED_VIEW_NAME);
+  const updated = mergeFields(view, fields, view.name);
   draft.views.put(
     updated.viewpoint === view.viewpoint
       ? updated

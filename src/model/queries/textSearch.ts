@@ -1,4 +1,4 @@
-const NON_ASCII_CHARACTER = /[^\x00-\x7f]/;
+export const NON_ASCII_CHARACTER = /[^\x00-\x7f]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Lower case without accents. Unicode normalisation is slow on Hermes, so ASCII text skips it. */

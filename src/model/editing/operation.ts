@@ -1,0 +1,62 @@
+import type { ElementType } from '../../notation/elementTypes';
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import type { Command } from '../commands/command';
+
+/** What the user asked for, which the title of a confirmation names. */
+export type Intent =
+  | { kind: 'delete'; recordIds: readonly string[] }
+  | { kind: 'changeElementType'; recordIds: readonly string[]; elementType: ElementType }
+  | { kind: 'changeRelationshipType'; recordIds: readonly string[]; type: RelationshipType }
+  | { kind: 'reconnect'; recordIds: readonly string[] }
+  | { kind: 'merge'; recordIds: readonly string[] };
+
+/** An effect beyond the intent, on the records `recordIds` of the model before the operation. */
+export interface Consequence {
+  kind:
+    /** Relationships that are deleted because one of their ends is. */
+    | 'relationshipsDeleted'
+    /** Relationships that the new element type forbids, which become associations. */
+    | 'relationshipsConverted'
+    /** Relationships that change type because they share a junction with a changed one. */
+    | 'junctionRelationshipsChanged'
+    /** Relationships that become equivalent to another and are merged into it. */
+    | 'relationshipsMerged'
+    /** Relationships between merged elements, whose source and target become the same. */
+    | 'relationshipsLooped'
+    /** Merged elements with a name, in any language, that the remaining element lacks. */
+    | 'namesLost'
+    /** Nodes that take the default size of a junction or of an element. */
+    | 'nodesResized'
+    /** Nodes that leave their parent. */
+    | 'nodesUnnested'
+    /** Views that show a deleted relationship by nesting its ends. */
+    | 'nestingUnexplained'
+    /** Views that are deleted with their nodes and connections. */
+    | 'viewContentDeleted'
+    /** Nodes and connections that link to a deleted view. */
+    | 'viewLinksRemoved'
+    /** Views other than the active one that lose a connection. */
+    | 'connectionsRemoved'
+    /** Views other than the active one whose content changes. */
+    | 'otherViewsChanged';
+  recordIds: readonly string[];
+}
+
+/**
+ * An edit that is planned and not yet applied. The commands must be applied atomically, and only
+ * after the user has confirmed the consequences, if there are any.
+ */
+export interface Operation {
+  intent: Intent;
+  commands: Command[];
+  consequences: Consequence[];
+}
+
+/** The consequences that affect at least one record. */
+export function listConsequences(
+  idsByKind: Partial<Record<Consequence['kind'], Iterable<string>>>,
+): Consequence[] {
+  return Object.entries(idsByKind)
+    .map(([kind, ids]) => ({ kind: kind as Consequence['kind'], recordIds: [...new Set(ids)] }))
+    .filter(({ recordIds }) => recordIds.length > 0);
+}

@@ -1,0 +1,89 @@
+import type { Concepts } from './commands/draft';
+import { getElementDisplayName } from './queries/queries';
+import { appendToGroup, findReferrers } from './queries/references';
+import { NON_ASCII_CHARACTER } from './queries/textSearch';
+import type { Element, Model, Relationship } from './records';
+
+/** The fields that decide whether two relationships are the same. */
+export type RelationshipIdentity = Pick<
+  Relationship,
+  'type' | 'sourceId' | 'targetId' | 'accessType' | 'influenceModifier' | 'isDirected'
+> & { name?: string };
+
+/** Equal for names that differ only in case, whitespace or Unicode normalization form. */
+export function getNameKey(name: string): string {
+  const key = name.trim().replace(/\s+/g, ' ').toLowerCase();
+  return NON_ASCII_CHARACTER.test(key) ? key.normalize('NFC') : key;
+}
+
+export function isSameName(firstName: string, secondName: string): boolean {
+  return getNameKey(firstName) === getNameKey(secondName);
+}
+
+/** Equal for duplicate elements. Elements of different types can share a name. */
+export function getElementKey({ type, name }: Pick<Element, 'type' | 'name'>): string {
+  return `${type} ${getNameKey(name)}`;
+}
+
+/** Tables are immutable, so an index stays valid for as long as its table is reachable. */
+const nameIndexesByTable = new WeakMap<Model['elements'], Map<string, Element[]>>();
+
+function getNameIndex(table: Model['elements']): ReadonlyMap<string, readonly Element[]> {
+  let index = nameIndexesByTable.get(table);
+  if (!index) {
+    index = new Map();
+    for (const element of table.values())
+      appendToGroup(index, getNameKey(getElementDisplayName(element)), element);
+    nameIndexesByTable.set(table, index);
+  }
+  return index;
+}
+
+/** The elements of any type whose display name is `name`. */
+export function findElementsByName({ elements }: Concepts, name: string): readonly Element[] {
+  const key = getNameKey(name);
+  const findIndexed = (table: Model['elements']) => getNameIndex(table).get(key) ?? [];
+  if (!('findIndexed' in elements)) return findIndexed(elements);
+  return elements.findIndexed(
+    findIndexed,
+    (element) => getNameKey(getElementDisplayName(element)) === key,
+  );
+}
+
+/** Equal for equivalent relationships. An attribute that belongs to another type is ignored. */
+export function getRelationshipKey(relationship: RelationshipIdentity): string {
+  const { type, sourceId, targetId, name = '' } = relationship;
+  return JSON.stringify([
+    type,
+    sourceId,
+    targetId,
+    getNameKey(name),
+    type === 'access' && (relationship.accessType ?? 'access'),
+    type === 'influence' && getNameKey(relationship.influenceModifier ?? ''),
+    type === 'association' && (relationship.isDirected ?? false),
+  ]);
+}
+
+/** The relationships of any type from `sourceId` to `targetId`. */
+export function findRelationshipsBetween(
+  { relationships }: Concepts,
+  { sourceId, targetId }: Pick<Relationship, 'sourceId' | 'targetId'>,
+): Relationship[] {
+  const attached =
+    'findReferrers' in relationships
+      ? relationships.findReferrers(sourceId)
+      : findReferrers(relationships, sourceId);
+  return attached.filter((other) => other.sourceId === sourceId && other.targetId === targetId);
+}
+
+/** An equivalent relationship other than the one with `relationship.id`. */
+export function findEquivalentRelationship(
+  concepts: Concepts,
+  relationship: RelationshipIdentity & { id?: string },
+): Relationship | undefined {
+  return findRelationshipsBetween(concepts, relationship).find(
+    (other) =>
+      other.id !== relationship.id &&
+      getRelationshipKey(other) === getRelationshipKey(relationship),
+  );
+}
