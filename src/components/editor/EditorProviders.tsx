@@ -5,11 +5,9 @@ import { EditorContext } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import type { EditorStore } from '../../stores/editor/editorStore';
 import { createWorkspaceStore, followEditorState } from '../../stores/editor/workspaceStore';
-import { OverlayProvider } from '../ui/Overlay';
 import { CanvasHandleContext } from './canvasHandleContext';
 import { WorkspaceContext } from './workspace/workspaceContext';
 
-/** The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts. */
 export function EditorProviders({
   editor,
   children,
@@ -33,9 +31,7 @@ export function EditorProviders({
   return (
     <EditorContext value={editor}>
       <WorkspaceContext value={workspace}>
-        <CanvasHandleContext value={canvasHandle}>
-          <OverlayProvider>{children}</OverlayProvider>
-        </CanvasHandleContext>
+        <CanvasHandleContext value={canvasHandle}>{children}</CanvasHandleContext>
       </WorkspaceContext>
     </EditorContext>
   );

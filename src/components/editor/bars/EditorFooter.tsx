@@ -7,8 +7,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { Touchable } from '../../ui/Touchable';
+import { ActionButton } from '../actions/ActionButton';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { Separator } from './Toolbar';
 import { useChecksSummary } from './useChecksSummary';
@@ -47,7 +47,6 @@ function ZoomButton() {
 
 export function EditorFooter() {
   const { togglePanel } = useWorkspace().getInitialState();
-  const canvasHandle = useCanvasHandle();
   const checks = useChecksSummary();
   const [isCompact, setIsCompact] = useState(false);
 
@@ -71,11 +70,7 @@ export function EditorFooter() {
         </Touchable>
         <Separator />
         {!isCompact && <ZoomButton />}
-        <IconButton
-          icon="scan-outline"
-          label="Zoom to fit"
-          onPress={() => canvasHandle.current?.zoomToFit()}
-        />
+        <ActionButton id="zoomToFit" />
       </Card>
     </View>
   );

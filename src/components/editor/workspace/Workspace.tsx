@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../../theme/theme';
 import { useAutoLayout } from '../../layout/useAutoLayout';
 import { Palette } from '../../palette/Palette';
+import { OverlayProvider } from '../../ui/Overlay';
+import { useActionTable } from '../actions/actionTable';
+import { ActionTableContext } from '../actions/useActions';
 import { CanvasOverlay } from '../overlays/CanvasOverlay';
 import { EditorCanvas } from '../EditorCanvas';
 import { EditorHeader } from '../bars/EditorHeader';
@@ -18,21 +21,27 @@ export function Workspace() {
   const captureRef = useRef<View>(null);
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
+  const actionTable = useActionTable(captureRef, autoLayout.getMenuItems);
   useRevealBesideChat();
 
+  // The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts.
   return (
-    <View style={styles.screen}>
-      <EditorHeader captureRef={captureRef} getLayoutItems={autoLayout.getMenuItems} />
-      <View style={styles.body}>
-        <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
-          <EditorCanvas coveredInsets={layout.coveredInsets} />
+    <ActionTableContext value={actionTable}>
+      <OverlayProvider>
+        <View style={styles.screen}>
+          <EditorHeader />
+          <View style={styles.body}>
+            <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
+              <EditorCanvas coveredInsets={layout.coveredInsets} />
+            </View>
+            <CanvasOverlay insets={layout.overlayInsets} progress={autoLayout.progress} />
+            <PanelHost layout={layout} />
+            <Palette layout={layout} />
+          </View>
+          <SheetHost />
         </View>
-        <CanvasOverlay insets={layout.overlayInsets} progress={autoLayout.progress} />
-        <PanelHost layout={layout} />
-        <Palette layout={layout} />
-      </View>
-      <SheetHost />
-    </View>
+      </OverlayProvider>
+    </ActionTableContext>
   );
 }
 

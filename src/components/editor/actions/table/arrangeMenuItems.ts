@@ -1,13 +1,13 @@
-import type { Command } from '../../../model/commands/command';
+import type { Command } from '../../../../model/commands/command';
 import {
   buildAlignCommands,
   buildDistributeCommands,
   buildSameSizeCommands,
   type Alignment,
-} from '../../../model/editing/arrangement';
-import type { Model, ViewNode } from '../../../model/records';
-import type { MenuItem } from '../../../stores/app/feedbackStore';
-import type { IconName } from '../../ui/Icon';
+} from '../../../../model/editing/arrangement';
+import type { Model, ViewNode } from '../../../../model/records';
+import type { MenuItem } from '../../../../stores/app/feedbackStore';
+import type { IconName } from '../../../ui/Icon';
 
 const ALIGN_ITEMS: readonly [label: string, icon: IconName, alignment: Alignment][] = [
   ['Align left', 'arrow-back-outline', 'left'],

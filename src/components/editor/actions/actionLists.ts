@@ -1,0 +1,35 @@
+import type { ActionId } from './actionTable';
+
+/** Sections of actions. A divider separates the sections that have an available action. */
+export type ActionList = readonly (readonly ActionId[])[];
+
+export const EDITING_TOOLBAR: ActionList = [
+  ['undo', 'redo'],
+  ['snap', 'layout'],
+  ['find', 'save', 'share'],
+  ['voice'],
+];
+
+/** The toolbar's buttons that show their title in a wide window. */
+export const TITLED_ACTION_IDS: readonly ActionId[] = ['snap', 'layout', 'voice'];
+
+export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo']];
+
+export const PHONE_MENU: ActionList = [
+  ['browse', 'checks', 'find', 'zoomToFit'],
+  ['snap', 'layout', 'voice', 'chat'],
+  ['save', 'share'],
+];
+
+export const TITLE_MENU: ActionList = [['renameCanvas'], ['notationGuide']];
+
+export const SELECTION_TOOLBAR: ActionList = [
+  ['details', 'rename', 'reverse', 'arrange', 'duplicate', 'delete'],
+];
+
+export const SELECTION_MENU: ActionList = [
+  ['editDescription', 'changeRelationshipType', 'removeJoints', 'connect', 'addRelated'],
+  ['copy', 'selectMore', 'selectAll'],
+  ['bringToFront', 'sendToBack'],
+  ['removeFromView', 'deleteFromModel'],
+];

@@ -1,0 +1,35 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { MenuItem } from '../../../stores/app/feedbackStore';
+import { useArrangementActions } from './table/arrangementActions';
+import { useAssistantActions } from './table/assistantActions';
+import { useCanvasActions } from './table/canvasActions';
+import { useClipboardActions } from './table/clipboardActions';
+import { useConnectorActions } from './table/connectorActions';
+import { useDeletionActions } from './table/deletionActions';
+import { HISTORY_ACTIONS } from './table/historyActions';
+import { useNavigationActions } from './table/navigationActions';
+import { useSelectionActions } from './table/selectionActions';
+import { useSharingActions } from './table/sharingActions';
+
+/** Every action of the editor, by id. `actionLists.ts` says where each is listed. */
+export function useActionTable(
+  captureRef: RefObject<View | null>,
+  getLayoutItems: () => MenuItem[],
+) {
+  return {
+    ...HISTORY_ACTIONS,
+    ...useArrangementActions(getLayoutItems),
+    ...useAssistantActions(),
+    ...useCanvasActions(),
+    ...useClipboardActions(),
+    ...useConnectorActions(),
+    ...useDeletionActions(),
+    ...useNavigationActions(),
+    ...useSelectionActions(),
+    ...useSharingActions(captureRef),
+  };
+}
+
+export type ActionId = keyof ReturnType<typeof useActionTable>;

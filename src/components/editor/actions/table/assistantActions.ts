@@ -1,0 +1,22 @@
+import { useFeedback } from '../../../../hooks/useFeedback';
+import type { Action } from '../action';
+
+export function useAssistantActions() {
+  const { openUpgrade } = useFeedback();
+  return {
+    voice: {
+      title: 'Voice',
+      icon: 'mic-outline',
+      isEdit: true,
+      run: ({ workspace }) => workspace.openSheet({ kind: 'voice' }),
+    },
+    chat: {
+      title: 'AI',
+      icon: 'sparkles-outline',
+      isActive: ({ workspace }) => workspace.panels.at(-1) === 'chat',
+      isLocked: ({ tier }) => tier === 'free',
+      run: ({ tier, workspace }) =>
+        tier === 'free' ? openUpgrade() : workspace.togglePanel('chat'),
+    },
+  } satisfies Record<string, Action>;
+}

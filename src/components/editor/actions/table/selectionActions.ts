@@ -1,0 +1,81 @@
+import { useExecute } from '../../../../hooks/useExecute';
+import { buildPlacementCommands } from '../../../../layout/placement';
+import type { TextField } from '../../../../model/editing/itemText';
+import { findHiddenNeighbourIds } from '../../../../model/editing/relatedElements';
+import { getViewNodes } from '../../../../model/queries/queries';
+import { formatCount } from '../../../../model/wording/wording';
+import { useWorkspace } from '../../workspace/workspaceContext';
+import type { Action, ActionState } from '../action';
+import {
+  getSelectedConnection,
+  getSelectedNodeIds,
+  getSingleItemId,
+  hasSelectedItems,
+  hasSingleItem,
+} from './selectionQueries';
+
+function findRelatedIds(state: ActionState): string[] {
+  return findHiddenNeighbourIds(state.model, state.activeViewId, getSelectedNodeIds(state));
+}
+
+function startTextEdit(state: ActionState, field: TextField): void {
+  const itemId = getSingleItemId(state);
+  if (itemId !== undefined) state.workspace.startTextEdit(itemId, field);
+}
+
+export function useSelectionActions() {
+  const execute = useExecute();
+  const workspaceStore = useWorkspace();
+  return {
+    details: {
+      title: 'Details',
+      icon: 'information-circle-outline',
+      shortcut: { key: 'i', hasCommand: true },
+      isAvailable: ({ workspace }) => workspace.panels.at(-1) !== 'inspector',
+      run: ({ workspace }) => workspace.openPanel('inspector'),
+    },
+    rename: {
+      title: (state) => (getSelectedConnection(state) ? 'Edit label' : 'Rename'),
+      icon: 'pencil',
+      shortcut: { key: 'Enter' },
+      isEdit: true,
+      isAvailable: hasSingleItem,
+      run: (state) => startTextEdit(state, 'name'),
+    },
+    editDescription: {
+      title: 'Edit description',
+      icon: 'document-text-outline',
+      isEdit: true,
+      isAvailable: hasSingleItem,
+      run: (state) => startTextEdit(state, 'description'),
+    },
+    addRelated: {
+      title: 'Add related',
+      icon: 'git-network-outline',
+      isEdit: true,
+      isAvailable: (state) => findRelatedIds(state).length > 0,
+      getDetail: (state) =>
+        `${formatCount(findRelatedIds(state).length, 'element')} not on this view`,
+      run(state) {
+        const { model, activeViewId, selectedIds, requestReveal } = state;
+        const { diff } = execute(
+          buildPlacementCommands(model, activeViewId, findRelatedIds(state)),
+        );
+        requestReveal([...selectedIds, ...diff.nodes.map(({ id }) => id)]);
+      },
+    },
+    selectMore: {
+      title: 'Select more',
+      icon: 'add-circle-outline',
+      isAvailable: hasSelectedItems,
+      run: () => workspaceStore.setState({ isAddingToSelection: true }),
+    },
+    selectAll: {
+      title: 'Select all',
+      icon: 'apps-outline',
+      shortcut: { key: 'a', hasCommand: true },
+      run: ({ model, activeViewId, setSelection }) =>
+        setSelection(getViewNodes(model, activeViewId).map(({ id }) => id)),
+    },
+  } satisfies Record<string, Action>;
+}

@@ -1,0 +1,35 @@
+import type { Relationship, ViewConnection } from '../../../../model/records';
+import type { EditorState } from '../../../../stores/editor/editorStore';
+
+export function getSelectedNodeIds({ model, selectedIds }: EditorState): string[] {
+  return selectedIds.filter((id) => model.nodes.has(id));
+}
+
+export function hasSelectedNodes({ model, selectedIds }: EditorState): boolean {
+  return selectedIds.some((id) => model.nodes.has(id));
+}
+
+export function hasSelectedItems({ model, selectedIds }: EditorState): boolean {
+  return selectedIds.some((id) => model.nodes.has(id) || model.connections.has(id));
+}
+
+/** The id of the selected node or connection, when exactly one is selected. */
+export function getSingleItemId(state: EditorState): string | undefined {
+  return state.selectedIds.length === 1 && hasSelectedItems(state)
+    ? state.selectedIds[0]
+    : undefined;
+}
+
+export function hasSingleItem(state: EditorState): boolean {
+  return getSingleItemId(state) !== undefined;
+}
+
+export function getSelectedConnection(state: EditorState): ViewConnection | undefined {
+  const itemId = getSingleItemId(state);
+  return itemId === undefined ? undefined : state.model.connections.get(itemId);
+}
+
+export function getSelectedRelationship(state: EditorState): Relationship | undefined {
+  const relationshipId = getSelectedConnection(state)?.relationshipId;
+  return relationshipId === undefined ? undefined : state.model.relationships.get(relationshipId);
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useEditorState } from '../../../context/editorContext';
+import { useAnchor } from '../../../hooks/useAnchor';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
+import { TITLE_MENU } from '../actions/actionLists';
+import { useActions } from '../actions/useActions';
+import { formatCanvasStatus } from './statusWording';
+import { useSaveStatus } from './useSaveStatus';
+
+/** The canvas's name and status. It opens the menu of the actions on the whole canvas. */
+export function CanvasTitle() {
+  const [anchorRef, measureAnchor] = useAnchor();
+  const { showMenu } = useFeedback();
+  const { getMenuItems } = useActions();
+  const name = useEditorState((state) => state.model.canvas.name);
+  const elementCount = useEditorState((state) => state.model.elements.size);
+  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const saveStatus = useSaveStatus();
+  const status = formatCanvasStatus({ saveStatus, isReadOnly, elementCount });
+
+  async function openMenu(): Promise<void> {
+    const anchor = await measureAnchor();
+    showMenu({ anchor, items: getMenuItems(TITLE_MENU, anchor) });
+  }
+
+  return (
+    <Touchable
+      ref={anchorRef}
+      aria-label={`${name}, ${status}. Canvas menu`}
+      onPress={openMenu}
+      style={styles.title}
+    >
+      <View style={styles.nameRow}>
+        <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <Icon name="chevron-down" size={14} color="mutedText" />
+      </View>
+      <AppText
+        variant="caption"
+        color={saveStatus === 'failed' ? 'error' : 'mutedText'}
+        numberOfLines={1}
+      >
+        {status}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+});
