@@ -1,16 +1,20 @@
 import { DEFAULT_VIEWPORT } from '../src/canvas/camera/camera';
+import { getMotionViewport, type CameraMotion } from '../src/canvas/camera/cameraMotion';
 import { createCanvasController, type CanvasLayout } from '../src/canvas/canvasController';
 import type { Frame } from '../src/canvas/frame';
 import type { CanvasDelegate } from '../src/canvas/gestures/gestureContext';
-import {
-  trackTouch,
-  type TouchInput,
-  type TrackerState,
-} from '../src/canvas/gestures/touchTracker';
+import { INITIAL_TOUCH_RULES } from '../src/canvas/gestures/touchRules';
+import { trackTouch } from '../src/canvas/gestures/touchTracker';
+import type {
+  CanvasEvent,
+  PanDecision,
+  TouchInput,
+  TrackerState,
+} from '../src/canvas/gestures/touchTypes';
 import type { Point } from '../src/geometry/bounds';
 import { getFirstView } from '../src/model/queries/queries';
 import type { Model, Viewport } from '../src/model/records';
-import { createEditorStore } from '../src/stores/editor/editorStore';
+import { createEditorStore, type EditorStore } from '../src/stores/editor/editorStore';
 
 const SIZE = { width: 1194, height: 774 };
 
@@ -46,57 +50,78 @@ function installAnimationFrames(): () => void {
   };
 }
 
-/** Both halves of the gesture state machine and a real editor store, with no screen. Points are in surface coordinates. */
+const ignoreCall = () => undefined;
+
+export function createHeadlessDelegate(editor: EditorStore): CanvasDelegate {
+  return {
+    isAddingToSelection: false,
+    isMotionReduced: true,
+    execute: editor.getState().execute,
+    playFeedback: ignoreCall,
+    showToast: ignoreCall,
+    onTap: ignoreCall,
+    onDoubleTap: ignoreCall,
+    onConnectingChange: ignoreCall,
+    onConnect: ignoreCall,
+    onConnectToEmpty: ignoreCall,
+    onReconnect: ignoreCall,
+    onNest: ignoreCall,
+    onZoomChange: ignoreCall,
+  };
+}
+
+/**
+ * Both halves of the gesture state machine and a real editor store, with no screen. Points are in surface
+ * coordinates. Reanimated is absent: a camera animation ends at the next frame, and a pan has no momentum.
+ */
 export function createHeadlessCanvas(model: Model, options: HeadlessOptions = {}) {
   const { viewport: initialViewport = DEFAULT_VIEWPORT, isReadOnly = false } = options;
-  const runFrame = installAnimationFrames();
+  const runAnimationFrame = installAnimationFrames();
   const editor = createEditorStore(model, { tier: 'pro', isReadOnly });
   editor.getState().setViewport(getFirstView(model).id, initialViewport);
 
-  const ignoreCall = () => undefined;
-  const uiThread = { viewport: initialViewport, pressId: 0, pannablePressId: NaN };
+  let motion: CameraMotion = { kind: 'rest', commandId: 0, viewport: initialViewport };
+  let rules = INITIAL_TOUCH_RULES;
+  let panDecision: PanDecision | undefined;
+  let pressId = 0;
+  let delayedEvents: CanvasEvent[] | undefined;
   let trackerState: TrackerState = { mode: 'idle' };
   const controller = createCanvasController(
     editor,
     {
-      showViewport: (viewport) => Object.assign(uiThread, { viewport }),
-      permitPan: (pannablePressId) => Object.assign(uiThread, { pannablePressId }),
+      moveCamera: (command) => void (motion = command),
+      sendTouchRules: (nextRules) => void (rules = nextRules),
+      sendPanDecision: (decision) => void (panDecision = decision),
     },
-    {
-      isAddingToSelection: false,
-      isMotionReduced: true,
-      execute: editor.getState().execute,
-      playFeedback: ignoreCall,
-      showToast: ignoreCall,
-      onTap: ignoreCall,
-      onDoubleTap: ignoreCall,
-      onConnectingChange: ignoreCall,
-      onConnect: ignoreCall,
-      onConnectToEmpty: ignoreCall,
-      onReconnect: ignoreCall,
-      onNest: ignoreCall,
-      onZoomChange: ignoreCall,
-      ...options.delegate,
-    },
+    { ...createHeadlessDelegate(editor), ...options.delegate },
     HEADLESS_LAYOUT,
   );
   controller.start(options.onFrame ?? ignoreCall);
+
+  const getViewport = () => getMotionViewport(motion, 0);
+
+  function runFrame(): void {
+    if (motion.kind === 'timing') {
+      const end = { commandId: motion.commandId, viewport: motion.to };
+      motion = { kind: 'rest', ...end };
+      controller.handleEvent({ type: 'animationEnd', ...end });
+    }
+    runAnimationFrame();
+  }
 
   function sendTouch(phase: TouchInput['phase'], point: Point, { id = 0, isStylus = false } = {}) {
     const { state, events } = trackTouch(
       trackerState,
       { phase, pointer: { id, ...point, timeMs: Date.now() }, isStylus },
-      {
-        viewport: uiThread.viewport,
-        nextPressId: uiThread.pressId + 1,
-        canPan: uiThread.pannablePressId === uiThread.pressId,
-      },
+      { motion, viewport: getViewport(), nextPressId: pressId + 1, rules, panDecision },
     );
     trackerState = state;
     for (const event of events) {
-      if (event.type === 'press') uiThread.pressId = event.pressId;
-      if (event.type === 'camera') uiThread.viewport = event.viewport;
-      controller.handleEvent(event);
+      if (event.type === 'press') pressId = event.pressId;
+      if ('viewport' in event)
+        motion = { kind: 'rest', commandId: event.commandId, viewport: event.viewport };
+      if (delayedEvents) delayedEvents.push(event);
+      else controller.handleEvent(event);
     }
   }
 
@@ -105,7 +130,16 @@ export function createHeadlessCanvas(model: Model, options: HeadlessOptions = {}
     controller,
     runFrame,
     sendTouch,
-    getViewport: () => uiThread.viewport,
+    getViewport,
+
+    /** The JavaScript half receives no touch event until `sendTouches` returns. */
+    stallDuring(sendTouches: () => void) {
+      const events: CanvasEvent[] = [];
+      delayedEvents = events;
+      sendTouches();
+      delayedEvents = undefined;
+      for (const event of events) controller.handleEvent(event);
+    },
 
     tapAt(point: Point) {
       sendTouch('down', point);

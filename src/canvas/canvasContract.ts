@@ -31,6 +31,10 @@ export interface DiagramCanvasProps {
   coveredInsets: Insets;
   /** While true, a tap adds an item to the selection or removes it. */
   isAddingToSelection: boolean;
+  /** While true, every drag pans, nothing has handles and a long press does nothing. Taps still select. */
+  isPanOnly?: boolean;
+  /** While true, the minimum zoom extends down to the zoom at which the active view fits. */
+  canZoomOutToFit?: boolean;
   /** Floats next to the selection, inside the visible area, and hides during gestures. */
   selectionMenu?: ReactNode;
   /** Centred on a node or connection, which is kept in the visible area. The canvas omits that item's label. */

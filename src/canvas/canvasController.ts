@@ -2,10 +2,10 @@ import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { isOverlapping, type Bounds, type Point, type Size } from '../geometry/bounds';
-import type { Viewport } from '../model/records';
 import type { EditorStore } from '../stores/editor/editorStore';
 import { createCamera } from './camera/camera';
 import { createCameraCommands } from './camera/cameraCommands';
+import type { CameraCommand } from './camera/cameraMotion';
 import { getEdgeScrollVelocity } from './camera/edgeScrolling';
 import { toCanvasBounds, toCanvasPoint } from './camera/viewportMath';
 import type { DiagramCanvasHandle } from './canvasContract';
@@ -16,17 +16,20 @@ import type { CanvasDelegate, GestureContext } from './gestures/gestureContext';
 import { createGestureMachine } from './gestures/gestureMachine';
 import { getHandles } from './gestures/handles';
 import { createTapHandler } from './gestures/tapHandler';
-import type { CanvasEvent } from './gestures/touchTracker';
+import { createTouchRulesPublisher } from './gestures/touchRules';
+import type { CanvasEvent, PanDecision, TouchRules } from './gestures/touchTypes';
 import { findContainersAt } from './scene/hitTesting';
 import { createSceneTracker } from './sceneTracker';
 
 /** After a stalled frame, edge scrolling continues instead of leaping. */
 const MAX_SCROLL_STEP_MS = 32;
+const MODE_KEYS = ['isAddingToSelection', 'isPanOnly', 'canZoomOutToFit'] as const;
 
 /** The controller's outputs to the UI thread. */
 export interface CanvasHost {
-  showViewport(viewport: Viewport): void;
-  permitPan(pressId: number | undefined): void;
+  moveCamera(command: CameraCommand): void;
+  sendTouchRules(rules: TouchRules): void;
+  sendPanDecision(decision: PanDecision): void;
 }
 
 export interface CanvasLayout {
@@ -54,13 +57,19 @@ export function createCanvasController(
   let handledReveal = editor.getState().revealRequest;
   const status = createStore<CanvasStatus>(() => ({}));
   const scenes = createSceneTracker(editor.getState());
-  const camera = createCamera(host.showViewport);
+  const camera = createCamera(host.moveCamera);
+  const publishTouchRules = createTouchRulesPublisher(host.sendTouchRules);
   const { requestFrame, stop: stopFrames } = createFrameLoop(renderFrame);
   const taps = createTapHandler(getContext);
   const convertPoint = (point: Point) => toCanvasPoint(camera.getViewport(), point);
   const getVisibleBounds = () => toCanvasBounds(camera.getTarget(), layout.visibleArea);
   const gestures = createGestureMachine(
-    { getContext, toCanvasPoint: convertPoint, permitPan: host.permitPan, onStateChange: refresh },
+    {
+      getContext,
+      toCanvasPoint: convertPoint,
+      sendPanDecision: host.sendPanDecision,
+      onStateChange: refresh,
+    },
     taps,
   );
   const cameraCommands = createCameraCommands(camera, {
@@ -112,13 +121,24 @@ export function createCanvasController(
   }
 
   function renderFrame(elapsedMs: number): boolean {
-    const isCameraMoving = camera.advanceAnimation(elapsedMs) || scrollAtEdge(elapsedMs);
+    const isScrolling = scrollAtEdge(elapsedMs);
     const effectFrame = scenes.advanceEffects(elapsedMs);
     const context = getContext();
     const gesture = gestures.getState();
     const preview = gesture.name === 'dragging' ? gesture.preview : undefined;
     const connectingSourceId = taps.getConnectingSourceId();
     const isSelectionHidden = !!preview?.outlines || connectingSourceId !== undefined;
+    const hasHandles = isSelectionIdle() && !effectFrame?.shapes && !delegate.isPanOnly;
+    const handles = hasHandles ? getHandles(context) : [];
+    const isPanOnly =
+      delegate.isPanOnly || context.editor.isReadOnly || connectingSourceId !== undefined;
+    if (touchPhase === 'none')
+      publishTouchRules({
+        scene: context.scene,
+        handles,
+        isPanOnly,
+        minZoom: cameraCommands.getMinZoom(),
+      });
     presentFrame?.({
       ...effectFrame,
       ...preview,
@@ -127,11 +147,11 @@ export function createCanvasController(
       surfaceBounds: toCanvasBounds(camera.getViewport(), { x: 0, y: 0, ...layout.size }),
       zoom: context.zoom,
       selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
-      handles: isSelectionIdle() && !effectFrame?.shapes ? getHandles(context) : [],
+      handles,
       connectingSourceId,
       editedId: layout.editedId,
     });
-    return isCameraMoving || effectFrame !== undefined;
+    return isScrolling || effectFrame !== undefined;
   }
 
   function setConnectingSourceId(sourceId: string | undefined): void {
@@ -168,8 +188,8 @@ export function createCanvasController(
     switch (event.type) {
       case 'press':
         touchPhase = 'touching';
-        // The touch that stops a moving diagram was not aimed at an item, so it can only pan.
-        if (camera.stopMomentum()) return host.permitPan(event.pressId);
+        if (event.stopsMomentum) return;
+        // The UI thread may not have received the last command before this press.
         camera.finishAnimation();
         scenes.finishLayoutEffect();
         return gestures.press(event.point, event.pressId);
@@ -179,14 +199,18 @@ export function createCanvasController(
         return gestures.release(event.point);
       case 'cancel':
         return gestures.cancel();
-      case 'camera':
+      case 'cameraTouch':
         touchPhase = 'movingCamera';
-        camera.followTouch(event.viewport);
+        camera.followReport({ ...event, isAnimating: false });
         gestures.cancel();
         return refresh();
-      case 'panEnd':
-        if (!delegate.isMotionReduced) camera.startMomentum(event.samples);
-        return;
+      case 'animationFrame':
+        camera.followReport({ ...event, isAnimating: true });
+        return refresh();
+      case 'animationEnd':
+        camera.followReport({ ...event, isAnimating: false });
+        cameraCommands.storeViewport();
+        return refresh();
       case 'end':
         touchPhase = 'none';
         cameraCommands.storeViewport();
@@ -220,7 +244,7 @@ export function createCanvasController(
     handleEvent,
     setLayout,
     setDelegate(nextDelegate: CanvasDelegate): void {
-      const hasModeChanged = nextDelegate.isAddingToSelection !== delegate.isAddingToSelection;
+      const hasModeChanged = MODE_KEYS.some((key) => nextDelegate[key] !== delegate[key]);
       delegate = nextDelegate;
       if (hasModeChanged) refresh();
     },

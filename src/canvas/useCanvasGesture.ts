@@ -10,13 +10,16 @@ import {
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Viewport } from '../model/records';
-import {
-  trackTouch,
-  type CanvasEvent,
-  type TouchInput,
-  type TrackerState,
-} from './gestures/touchTracker';
+import { moveCamera, startMomentum, type AnimatedCamera } from './camera/animatedCamera';
+import { getMotionViewport } from './camera/cameraMotion';
+import { trackTouch } from './gestures/touchTracker';
+import type {
+  CanvasEvent,
+  PanDecision,
+  TouchInput,
+  TouchRules,
+  TrackerState,
+} from './gestures/touchTypes';
 
 export const CANVAS_GESTURE_TEST_ID = 'diagram-gesture';
 const STYLUS = PointerType.STYLUS;
@@ -40,8 +43,9 @@ function toTouchInputs(phase: TouchInput['phase'], event: GestureTouchEvent): To
 
 /** Feeds raw touches to the touch tracker on the UI thread, which moves `camera` without waiting for JavaScript. */
 export function useCanvasGesture(
-  camera: SharedValue<Viewport>,
-  pannablePressId: SharedValue<number | undefined>,
+  camera: AnimatedCamera,
+  rules: SharedValue<TouchRules>,
+  panDecision: SharedValue<PanDecision | undefined>,
   handleEvent: (event: CanvasEvent) => void,
 ): ManualGesture {
   const trackerState = useSharedValue<TrackerState>({ mode: 'idle' });
@@ -50,17 +54,26 @@ export function useCanvasGesture(
   return useMemo(() => {
     const trackInput = (input: TouchInput) => {
       'worklet';
-      const { state, events } = trackTouch(trackerState.get(), input, {
-        viewport: camera.get(),
+      const motion = camera.motion.get();
+      const { state, events, momentum } = trackTouch(trackerState.get(), input, {
+        motion,
+        viewport: getMotionViewport(motion, camera.progress.get()),
         nextPressId: pressId.get() + 1,
-        canPan: pannablePressId.get() === pressId.get(),
+        rules: rules.get(),
+        panDecision: panDecision.get(),
       });
       trackerState.set(state);
       for (const event of events) {
         if (event.type === 'press') pressId.set(event.pressId);
-        if (event.type === 'camera') camera.set(event.viewport);
+        if ('viewport' in event)
+          moveCamera(camera, {
+            kind: 'rest',
+            commandId: event.commandId,
+            viewport: event.viewport,
+          });
         scheduleOnRN(handleEvent, event);
       }
+      if (momentum) startMomentum(camera, momentum);
     };
     const trackTouches = (phase: TouchInput['phase'], event: GestureTouchEvent) => {
       'worklet';
@@ -95,5 +108,5 @@ export function useCanvasGesture(
         trackTouches('cancel', event);
         if (MUST_END_AFTER_CANCEL && event.state !== CANCELLED) manager.end();
       });
-  }, [camera, pannablePressId, handleEvent, trackerState, pressId]);
+  }, [camera, rules, panDecision, handleEvent, trackerState, pressId]);
 }

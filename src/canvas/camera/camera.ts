@@ -1,39 +1,23 @@
 import type { Bounds, Size } from '../../geometry/bounds';
-import { interpolatePoint } from '../../geometry/polyline';
 import type { Viewport } from '../../model/records';
 import type { Insets } from '../canvasContract';
-import { getEasedProgress } from '../easing';
-import { getMomentumTarget, MOMENTUM_DURATION_MS, type PointerSample } from './momentum';
+import type { CameraCommand } from './cameraMotion';
 
-const DURATIONS_MS = { command: 260, momentum: MOMENTUM_DURATION_MS };
 /** Keeps the visible area usable when a sheet and the keyboard cover nearly everything. */
 const MIN_VISIBLE_SIDE = 80;
 
 export const DEFAULT_VIEWPORT: Viewport = { x: 0, y: 0, zoom: 1 };
 
-/** The JavaScript thread's side of the camera. Pan and pinch move it on the UI thread and report back. */
+/** The JavaScript thread's copy of the camera. Touches and animations move it on the UI thread and report back. */
 export interface Camera {
   getViewport(): Viewport;
-  /** The viewport at the end of the running animation, if there is one. */
+  /** The viewport at the end of a running `animateTo`, or else the current one. */
   getTarget(): Viewport;
-  /** Records a viewport that the UI thread already shows. */
-  followTouch(viewport: Viewport): void;
+  /** Records a viewport of the UI thread, unless it predates the last command. */
+  followReport(report: { viewport: Viewport; commandId: number; isAnimating: boolean }): void;
   jumpTo(viewport: Viewport): void;
   animateTo(viewport: Viewport): void;
-  /** Continues a pan that ended with `samples`, if it was fast enough. */
-  startMomentum(samples: readonly PointerSample[]): void;
-  /** Stays at the current viewport. Returns false when there was no momentum. */
-  stopMomentum(): boolean;
   finishAnimation(): void;
-  /** Returns true while the animation needs more frames. */
-  advanceAnimation(elapsedMs: number): boolean;
-}
-
-interface CameraAnimation {
-  cause: keyof typeof DURATIONS_MS;
-  from: Viewport;
-  to: Viewport;
-  elapsedMs: number;
 }
 
 /** The part of the surface that no panel covers. */
@@ -46,62 +30,37 @@ export function getVisibleArea({ width, height }: Size, insets: Insets): Bounds 
   };
 }
 
-function interpolateViewport(from: Viewport, to: Viewport, fraction: number): Viewport {
-  // The visible width changes linearly, like the origin, so every point moves in a straight line.
-  const zoom = 1 / ((1 - fraction) / from.zoom + fraction / to.zoom);
-  return { ...interpolatePoint(from, to, fraction), zoom };
-}
-
-export function createCamera(showViewport: (viewport: Viewport) => void): Camera {
+export function createCamera(sendCommand: (command: CameraCommand) => void): Camera {
   let viewport = DEFAULT_VIEWPORT;
-  let animation: CameraAnimation | undefined;
-
-  function followTouch(next: Viewport): void {
-    animation = undefined;
-    viewport = next;
-  }
+  let target: Viewport | undefined;
+  let commandId = 0;
 
   function jumpTo(next: Viewport): void {
-    followTouch(next);
-    showViewport(next);
+    viewport = next;
+    target = undefined;
+    commandId += 1;
+    sendCommand({ kind: 'rest', commandId, viewport });
   }
 
   return {
     getViewport: () => viewport,
-    getTarget: () => animation?.to ?? viewport,
-    followTouch,
+    getTarget: () => target ?? viewport,
     jumpTo,
 
+    followReport(report) {
+      if (report.commandId !== commandId) return;
+      viewport = report.viewport;
+      if (!report.isAnimating) target = undefined;
+    },
+
     animateTo(to) {
-      animation = { cause: 'command', from: viewport, to, elapsedMs: 0 };
-    },
-
-    startMomentum(samples) {
-      const to = getMomentumTarget(viewport, samples);
-      if (to) animation = { cause: 'momentum', from: viewport, to, elapsedMs: 0 };
-    },
-
-    stopMomentum() {
-      if (animation?.cause !== 'momentum') return false;
-      animation = undefined;
-      return true;
+      target = to;
+      commandId += 1;
+      sendCommand({ kind: 'timing', commandId, from: viewport, to });
     },
 
     finishAnimation() {
-      if (animation) jumpTo(animation.to);
-    },
-
-    advanceAnimation(elapsedMs) {
-      if (!animation) return false;
-      animation.elapsedMs += elapsedMs;
-      const progress = getEasedProgress(animation.elapsedMs, DURATIONS_MS[animation.cause]);
-      if (progress === 1) {
-        jumpTo(animation.to);
-        return false;
-      }
-      viewport = interpolateViewport(animation.from, animation.to, progress);
-      showViewport(viewport);
-      return true;
+      if (target) jumpTo(target);
     },
   };
 }

@@ -1,13 +1,15 @@
 import isDeepEqual from 'fast-deep-equal';
 
 import { getCenter, type Bounds } from '../../geometry/bounds';
-import type { Viewport } from '../../model/records';
+import type { Model, Viewport } from '../../model/records';
 import type { GestureContext } from '../gestures/gestureContext';
 import { DEFAULT_VIEWPORT, type Camera } from './camera';
 import {
   anchorViewport,
   clampZoom,
+  DEFAULT_MIN_ZOOM,
   fitViewport,
+  getFitZoom,
   panViewportTo,
   revealInViewport,
   toCanvasPoint,
@@ -25,6 +27,23 @@ interface CameraCommandHost {
 
 /** The camera moves that do not come from a touch. Each stores its destination at once. */
 export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
+  let measured: { model: Model; viewId: string; bounds: Bounds | undefined } | undefined;
+
+  /** Cached, because each frame asks for the minimum zoom. */
+  function getContentBounds(): Bounds | undefined {
+    const { scene } = host.getContext();
+    const { model, viewId } = scene;
+    if (measured?.model !== model || measured.viewId !== viewId)
+      measured = { model, viewId, bounds: scene.getBounds(scene.shapes.keys()) };
+    return measured.bounds;
+  }
+
+  function getMinZoom(): number {
+    const content = host.getContext().delegate.canZoomOutToFit && getContentBounds();
+    if (!content) return DEFAULT_MIN_ZOOM;
+    return Math.min(getFitZoom(content, host.getVisibleArea()), DEFAULT_MIN_ZOOM);
+  }
+
   function storeViewport(): void {
     const { scene, editor, delegate } = host.getContext();
     const viewport = camera.getTarget();
@@ -42,14 +61,16 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
   }
 
   function getFittedViewport(): Viewport {
-    const { scene } = host.getContext();
-    const content = scene.getBounds(scene.shapes.keys());
+    const content = getContentBounds();
     const area = host.getVisibleArea();
-    return content ? fitViewport(content, area) : anchorViewport(DEFAULT_VIEWPORT, area, 1);
+    return content
+      ? fitViewport(content, area, getMinZoom())
+      : anchorViewport(DEFAULT_VIEWPORT, area, 1);
   }
 
   return {
     storeViewport,
+    getMinZoom,
 
     /** Shows the active view where it was left, or fitted when it is opened for the first time. */
     restoreViewport(): void {
@@ -62,14 +83,21 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
 
     setZoom(zoom: number): void {
       const center = getCenter(host.getVisibleArea());
-      moveTo(anchorViewport(toCanvasPoint(camera.getTarget(), center), center, clampZoom(zoom)));
+      moveTo(
+        anchorViewport(
+          toCanvasPoint(camera.getTarget(), center),
+          center,
+          clampZoom(zoom, getMinZoom()),
+        ),
+      );
     },
 
     /** Pans, and zooms out where the items need it. */
     revealItems(ids: readonly string[]): void {
       const content = host.getContext().scene.getBounds(ids);
-      if (content)
-        moveTo(revealInViewport(camera.getTarget(), content, host.getVisibleArea(), REVEAL_MARGIN));
+      if (!content) return;
+      const area = host.getVisibleArea();
+      moveTo(revealInViewport(camera.getTarget(), content, area, REVEAL_MARGIN, getMinZoom()));
     },
 
     /** Shows the centre of `content` at the centre of the visible area, without an animation. */

@@ -3,14 +3,14 @@ import type { Viewport } from '../../model/records';
 
 // Surface coordinates are points from the top-left corner of the drawing surface.
 
-const MIN_ZOOM = 0.25;
+export const DEFAULT_MIN_ZOOM = 0.25;
 const MAX_ZOOM = 4;
 const MAX_FIT_ZOOM = 1;
 const FIT_MARGIN = 20;
 
-export function clampZoom(zoom: number): number {
+export function clampZoom(zoom: number, minZoom: number): number {
   'worklet';
-  return Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
+  return Math.min(Math.max(zoom, minZoom), MAX_ZOOM);
 }
 
 export function toCanvasPoint({ x, y, zoom }: Viewport, surfacePoint: Point): Point {
@@ -41,7 +41,7 @@ export function toCanvasBounds(viewport: Viewport, surfaceBounds: Bounds): Bound
   };
 }
 
-function getFitZoom(content: Bounds, area: Bounds): number {
+export function getFitZoom(content: Bounds, area: Bounds): number {
   return Math.min(
     (area.width - 2 * FIT_MARGIN) / Math.max(content.width, 1),
     (area.height - 2 * FIT_MARGIN) / Math.max(content.height, 1),
@@ -49,8 +49,8 @@ function getFitZoom(content: Bounds, area: Bounds): number {
 }
 
 /** Centres `content` in `area`, a part of the surface, without enlarging it. */
-export function fitViewport(content: Bounds, area: Bounds): Viewport {
-  const zoom = clampZoom(Math.min(getFitZoom(content, area), MAX_FIT_ZOOM));
+export function fitViewport(content: Bounds, area: Bounds, minZoom: number): Viewport {
+  const zoom = clampZoom(Math.min(getFitZoom(content, area), MAX_FIT_ZOOM), minZoom);
   return anchorViewport(getCenter(content), getCenter(area), zoom);
 }
 
@@ -90,8 +90,9 @@ export function revealInViewport(
   content: Bounds,
   area: Bounds,
   margin: number,
+  minZoom: number,
 ): Viewport {
-  const zoom = clampZoom(getFitZoom(content, area));
+  const zoom = clampZoom(getFitZoom(content, area), minZoom);
   return zoom < viewport.zoom
     ? anchorViewport(getCenter(content), getCenter(area), zoom)
     : panViewportTo(viewport, content, area, margin);

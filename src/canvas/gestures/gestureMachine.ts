@@ -7,6 +7,7 @@ import { createPress, type Press } from './press';
 import { startRectangleDrag } from './rectangleDrag';
 import type { TapHandler } from './tapHandler';
 import { TOUCH_SLOP } from './touchTracker';
+import type { PanDecision } from './touchTypes';
 
 export const LONG_PRESS_DELAY_MS = 500;
 
@@ -22,8 +23,7 @@ export type GestureState =
 export interface GestureMachineHost {
   getContext(): GestureContext;
   toCanvasPoint(surfacePoint: Point): Point;
-  /** Tells the UI thread which press may pan the camera, if any. */
-  permitPan(pressId: number | undefined): void;
+  sendPanDecision(decision: PanDecision): void;
   onStateChange(): void;
 }
 
@@ -56,14 +56,14 @@ export function createGestureMachine(host: GestureMachineHost, taps: TapHandler)
     if (state.name !== 'idle') enterState({ name: 'idle' });
   }
 
-  function handleLongPress(press: Press): void {
+  function handleLongPress(press: Press, pressId: number): void {
     const { handle, shape } = press;
     if (handle?.kind === 'joint') {
       cancel();
       deleteJoint(host.getContext, handle);
     } else if (!handle && (!shape || isContainerShape(shape))) {
       const context = host.getContext();
-      host.permitPan(undefined);
+      host.sendPanDecision({ pressId, canPan: false });
       context.delegate.playFeedback('grab');
       continueDrag(press, startRectangleDrag(context, press.canvasPoint), press.surfacePoint);
     }
@@ -84,12 +84,14 @@ export function createGestureMachine(host: GestureMachineHost, taps: TapHandler)
     cancel,
 
     press(point, pressId) {
+      const context = host.getContext();
       const isConnecting = taps.getConnectingSourceId() !== undefined;
-      const press = createPress(host.getContext(), point, host.toCanvasPoint(point), isConnecting);
-      host.permitPan(press.startDrag ? undefined : pressId);
+      const isPanOnly = isConnecting || !!context.delegate.isPanOnly;
+      const press = createPress(context, point, host.toCanvasPoint(point), isPanOnly);
+      host.sendPanDecision({ pressId, canPan: !press.startDrag });
       enterState({ name: 'pressed', press });
-      if (!isConnecting)
-        longPressTimerId = setTimeout(() => handleLongPress(press), LONG_PRESS_DELAY_MS);
+      if (!isPanOnly)
+        longPressTimerId = setTimeout(() => handleLongPress(press, pressId), LONG_PRESS_DELAY_MS);
     },
 
     release(point) {

@@ -32,16 +32,15 @@ function startHandleDrag(context: GestureContext, handle: Handle, start: Point):
   }
 }
 
-/** While a connector waits for its target, nothing can be dragged. */
 export function createPress(
   context: GestureContext,
   surfacePoint: Point,
   canvasPoint: Point,
-  isConnecting: boolean,
+  isPanOnly: boolean,
 ): Press {
   const shape = findShapeAt(context.scene, canvasPoint, context.zoom);
   const press = { surfacePoint, canvasPoint, shape };
-  if (isConnecting || context.editor.isReadOnly) return press;
+  if (isPanOnly || context.editor.isReadOnly) return press;
 
   const handle = findHandleAt(context, canvasPoint);
   if (handle)

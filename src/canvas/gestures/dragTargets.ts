@@ -1,0 +1,39 @@
+import type { Bounds, Point } from '../../geometry/bounds';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import type { Shape } from '../scene/shapes';
+
+const VALUES_PER_TARGET = 4;
+
+/**
+ * The places where a drag may edit instead of panning, for the UI thread, which has no scene: x, y,
+ * width and height of each, in canvas coordinates. A typed array crosses threads as one copy.
+ */
+export type DragTargets = Float64Array;
+
+export const NO_DRAG_TARGETS: DragTargets = new Float64Array(0);
+
+export function buildDragTargets(
+  shapes: Iterable<Shape>,
+  handlePoints: readonly Point[],
+): DragTargets {
+  const values: number[] = [];
+  const addTarget = ({ x, y, width, height }: Bounds) => values.push(x, y, width, height);
+  for (const shape of shapes) if (shape.kind === 'node') addTarget(shape.bounds);
+  for (const point of handlePoints) addTarget({ ...point, width: 0, height: 0 });
+  return new Float64Array(values);
+}
+
+/** As in hit testing, a target smaller than a touch target in both directions is enlarged. */
+export function isOnDragTarget(targets: DragTargets, point: Point, zoom: number): boolean {
+  'worklet';
+  for (let index = 0; index < targets.length; index += VALUES_PER_TARGET) {
+    const offsetX = point.x - (targets[index] ?? 0);
+    const offsetY = point.y - (targets[index + 1] ?? 0);
+    const width = targets[index + 2] ?? 0;
+    const height = targets[index + 3] ?? 0;
+    const margin = Math.max((MIN_TOUCH_SIZE / zoom - Math.max(width, height)) / 2, 0);
+    const isInColumn = offsetX >= -margin && offsetX <= width + margin;
+    if (isInColumn && offsetY >= -margin && offsetY <= height + margin) return true;
+  }
+  return false;
+}

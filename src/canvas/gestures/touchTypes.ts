@@ -1,0 +1,73 @@
+import type { Point } from '../../geometry/bounds';
+import type { Viewport } from '../../model/records';
+import type { CameraMotion } from '../camera/cameraMotion';
+import type { Momentum, PointerSample } from '../camera/momentum';
+import type { DragTargets } from './dragTargets';
+
+export interface Pointer extends PointerSample {
+  id: number;
+}
+
+export interface TouchInput {
+  phase: 'down' | 'move' | 'up' | 'cancel';
+  pointer: Pointer;
+  isStylus: boolean;
+}
+
+/** What JavaScript tells the UI thread in advance, so that no touch waits for it. */
+export interface TouchRules {
+  /** A drag that starts anywhere else pans. */
+  dragTargets: DragTargets;
+  minZoom: number;
+}
+
+/** The result of hit testing or of a long press. It overrides `dragTargets` for one press. */
+export interface PanDecision {
+  pressId: number;
+  canPan: boolean;
+}
+
+/** From the UI thread to JavaScript. Points are in surface coordinates. `end` follows once every tracked pointer is lifted. */
+export type CanvasEvent =
+  | { type: 'press'; point: Point; pressId: number; stopsMomentum: boolean }
+  | { type: 'move' | 'release'; point: Point }
+  | {
+      type: 'cameraTouch' | 'animationFrame' | 'animationEnd';
+      viewport: Viewport;
+      commandId: number;
+    }
+  | { type: 'cancel' | 'end' };
+
+/** `anchor` is the canvas point that stays under the pointer, or between the two. */
+export type TrackerState =
+  | { mode: 'idle' }
+  | {
+      mode: 'pressing' | 'panning';
+      pressId: number;
+      pointer: Pointer;
+      start: Point;
+      /** The pointer's latest positions in a pan. */
+      samples: PointerSample[];
+      anchor: Point;
+      isStylus: boolean;
+      /** Holds until a `PanDecision` arrives. */
+      canPan: boolean;
+    }
+  | { mode: 'pinching'; first: Pointer; second: Pointer; anchor: Point; zoomPerDistance: number }
+  | { mode: 'afterPinch'; pointer: Pointer };
+
+export interface TrackerContext {
+  motion: CameraMotion;
+  viewport: Viewport;
+  /** The id for a press that this input starts. */
+  nextPressId: number;
+  rules: TouchRules;
+  panDecision: PanDecision | undefined;
+}
+
+export interface Transition {
+  state: TrackerState;
+  /** The camera comes to rest at the `viewport` of an event that has one. */
+  events: CanvasEvent[];
+  momentum?: Momentum;
+}
