@@ -123,19 +123,33 @@ export async function launchApp({
       const tables = TABLE_NAMES.map(
         (table) => [table, [...model[table]]] as [string, [string, unknown][]],
       );
+      const images = [...model.images.values()].map((image) => ({
+        ...image,
+        bytes: [...image.bytes],
+      }));
       await page.evaluate(
         (json) => {
-          const [canvas, entries] = JSON.parse(json) as [unknown, typeof tables];
+          const [canvas, entries, plainImages] = JSON.parse(json) as [
+            unknown,
+            typeof tables,
+            typeof images,
+          ];
           const maps = Object.fromEntries(
             entries.map(([table, records]) => [table, new Map(records)]),
           );
+          maps.images = new Map(
+            plainImages.map((image) => [
+              image.id,
+              { ...image, bytes: Uint8Array.from(image.bytes) },
+            ]),
+          );
           lintel.stores.library.getState().addCanvas({ canvas, ...maps } as Model);
         },
-        JSON.stringify([model.canvas, tables]),
+        JSON.stringify([model.canvas, tables, images]),
       );
     },
 
-    /** The current model of the most recently changed canvas. */
+    /** The current model of the most recently changed canvas, without its images. */
     async readModel(): Promise<Model> {
       const json = await page.evaluate(async () => {
         const library = lintel.stores.library.getState();
@@ -143,13 +157,14 @@ export async function launchApp({
           (first, second) => second.updatedAt - first.updatedAt,
         );
         const { model } = (await library.openCanvas(summary?.id ?? '')).getState();
-        return JSON.stringify(model, (_, value: unknown) =>
+        return JSON.stringify({ ...model, images: undefined }, (_, value: unknown) =>
           value instanceof Map ? [...value] : value,
         );
       });
       const model = JSON.parse(json) as Model;
       return {
         ...model,
+        images: new Map(),
         ...Object.fromEntries(
           TABLE_NAMES.map((table) => [table, new Map<string, unknown>(model[table])]),
         ),

@@ -65,6 +65,21 @@ it('prefixes an id that starts with a digit, without colliding with an existing 
   expect(xml).toMatch(/"id-7f-2" xsi:type="Device"[\s\S]*"id-7f" xsi:type="Path"/);
 });
 
+it('writes the default access type, which Archi would otherwise read as Write', () => {
+  const xml = exportAfterEdits(
+    { type: 'createElement', id: 'log', elementType: 'Artifact' },
+    {
+      type: 'createRelationship',
+      id: 'uses',
+      relationshipType: 'access',
+      sourceId: 'server',
+      targetId: 'log',
+    },
+  );
+
+  expect(xml).toContain('target="log" xsi:type="Access" accessType="Access"');
+});
+
 it('omits the folder item of a deleted element', () => {
   expect(exportAfterEdits({ type: 'deleteRecords', ids: ['server'] })).not.toContain('"server"');
 });

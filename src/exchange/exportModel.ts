@@ -1,9 +1,10 @@
-import type { Element, Model, OrganizationItem, Relationship } from '../model/records';
+import type { Element, Model, Relationship } from '../model/records';
 import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
 import { formatTypeName } from './schema/typeNames';
 import { createWriteContext, type WriteContext } from './write/writeContext';
+import { writeOrganizations } from './write/writeOrganizations';
 import { writeProperties, writePropertyDefinitions } from './write/writeProperties';
-import { writeLabelAndDescription, writeNameAndDescription } from './write/writeTexts';
+import { writeNameAndDescription } from './write/writeTexts';
 import { writeViews } from './write/writeViews';
 import { serializeXml } from './xml/serializeXml';
 import { convertFromOpaqueNode, createNode, wrapNodes, type XmlNode } from './xml/xmlNode';
@@ -28,7 +29,8 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
     source: context.recordIds.get(relationship.sourceId),
     target: context.recordIds.get(relationship.targetId),
     'xsi:type': formatTypeName(type),
-    accessType: type === 'access' && accessType ? formatTypeName(accessType) : undefined,
+    // Archi reads a missing accessType as Write.
+    accessType: type === 'access' ? formatTypeName(accessType ?? 'access') : undefined,
     modifier: type === 'influence' ? influenceModifier : undefined,
     isDirected: type === 'association' ? isDirected?.toString() : undefined,
   };
@@ -36,28 +38,6 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
     ...writeNameAndDescription(relationship, { isNameOptional: true }),
     ...writeProperties(relationship.properties, context),
   ]);
-}
-
-function resolveItemReference(id: string | undefined, context: WriteContext): string | undefined {
-  const canvasPartId = context.canvasPartIds.has(id) ? id : undefined;
-  return context.recordIds.get(id) ?? context.definitionIds.get(id) ?? canvasPartId;
-}
-
-/** An item for a deleted record is omitted, unless it contains other items. */
-function writeOrganizationItems(
-  items: readonly OrganizationItem[],
-  context: WriteContext,
-): XmlNode[] {
-  return items.flatMap((item) => {
-    const identifierRef = resolveItemReference(item.recordId, context);
-    const children = writeOrganizationItems(item.children, context);
-    if (item.recordId && !identifierRef && children.length === 0) return [];
-    const identifier = item.id ? context.allocateId(item.id) : undefined;
-    return createNode('item', { identifier, identifierRef }, [
-      ...writeLabelAndDescription(item),
-      ...children,
-    ]);
-  });
 }
 
 /** Writes `model` in the ArchiMate 3.1 exchange format. The result is always schema-valid. */
@@ -88,9 +68,7 @@ export function exportModel(model: Model): string {
       ...(canvas.metadata ? [convertFromOpaqueNode(canvas.metadata)] : []),
       ...wrapNodes('elements', elements),
       ...wrapNodes('relationships', relationships),
-      ...canvas.organizations.flatMap((items) =>
-        wrapNodes('organizations', writeOrganizationItems(items, context)),
-      ),
+      ...writeOrganizations(model, context),
       ...writePropertyDefinitions(context),
       ...views,
     ]),

@@ -193,9 +193,7 @@ describe('an ArchiMate 2.1 file', () => {
   });
 
   it('keeps its organization', () => {
-    expect(model.canvas.organizations).toMatchObject([
-      [{ label: 'Technology', children: [{ recordId: 'a' }] }],
-    ]);
+    expect(model.folders.get(model.elements.get('a').folderId).name).toBe('Technology');
   });
 
   it('is not faulted for its own vocabulary', () => {

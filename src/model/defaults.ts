@@ -1,7 +1,7 @@
 import type { Size } from '../geometry/bounds';
 import { isJunctionType, type ElementType } from '../notation/elementTypes';
 import { createId } from './ids';
-import type { Model, View } from './records';
+import { createEmptyTables, type Model, type View } from './records';
 
 export const DEFAULT_CANVAS_NAME = 'Untitled canvas';
 export const DEFAULT_VIEW_NAME = 'Main view';
@@ -39,10 +39,7 @@ export function createEmptyModel({
       propertyDefinitions: [],
       organizations: [],
     },
-    elements: new Map(),
-    relationships: new Map(),
+    ...createEmptyTables(),
     views: new Map([[view.id, view]]),
-    nodes: new Map(),
-    connections: new Map(),
   };
 }

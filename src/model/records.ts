@@ -1,4 +1,4 @@
-import type { Bounds, Point } from '../geometry/bounds';
+import type { Bounds, Point, Size } from '../geometry/bounds';
 import type { ElementType } from '../notation/elementTypes';
 import type { AccessType, RelationshipType } from '../notation/relationshipTypes';
 import type { Style, ViewAppearance } from './appearance/style';
@@ -39,9 +39,10 @@ export interface PropertyDefinition extends Named {
   type: 'string' | 'boolean' | 'currency' | 'date' | 'time' | 'number';
 }
 
+/** An item of the exchange format's organizations that is neither a Folder nor a `folderId`. */
 export interface OrganizationItem extends Labelled {
   id?: string;
-  /** A weak reference: it outlives its record, so that undoing a delete restores the membership. */
+  /** A weak reference: it outlives its record, so that undoing a delete restores the item. */
   recordId?: string;
   children: readonly OrganizationItem[];
 }
@@ -53,7 +54,32 @@ export interface OpaqueXmlNode {
   children: readonly (OpaqueXmlNode | string)[];
 }
 
-export interface Canvas extends Named {
+/** What an Archi file says about a record beyond the record's fields. Only its export reads this. */
+export interface ArchiExtras {
+  /** The xsi:type, where the record's fields imply another. */
+  typeName?: string;
+  /**
+   * Attributes by name, and features by `#` and their name: the uninterpreted ones, and those whose
+   * spelling the record's fields do not reproduce. Null stands for one that the file omits.
+   */
+  settings?: Readonly<Record<string, string | null>>;
+  /** Uninterpreted child tags. */
+  children?: readonly OpaqueXmlNode[];
+  /** The size that a node was given for a width or height of -1, which is written while it lasts. */
+  implicitSize?: Partial<Size>;
+  /** The offsets `[startX, startY, endX, endY]`, which are written while they give the joints. */
+  bendpoints?: readonly (readonly [number, number, number, number])[];
+}
+
+interface ArchiRecord {
+  archi?: ArchiExtras;
+}
+
+export type ModelFormat = 'exchange' | 'archi';
+
+export interface Canvas extends Named, ArchiRecord {
+  /** The format that the canvas was imported from. Absent for one that was drawn in Lintel. */
+  originalFormat?: ModelFormat;
   /** The imported model's identifier. `id` is always a UUID, so one file can be imported twice. */
   exchangeId?: string;
   exchangeVersion?: string;
@@ -61,18 +87,66 @@ export interface Canvas extends Named {
   gridSize: number;
   properties: readonly Property[];
   propertyDefinitions: readonly PropertyDefinition[];
-  /** One list of top-level items per tree. */
+  /** One list of top-level items per tree. Export writes the folders into the first tree. */
   organizations: readonly (readonly OrganizationItem[])[];
   metadata?: OpaqueXmlNode;
   viewpointDefinitions?: OpaqueXmlNode;
 }
 
-export interface Element extends Named {
+/** The kind of record that one of Archi's standard top-level folders holds. */
+export type FolderSection =
+  | 'strategy'
+  | 'business'
+  | 'application'
+  | 'technology'
+  | 'motivation'
+  | 'implementation'
+  | 'other'
+  | 'relationships'
+  | 'views';
+
+export interface Folder extends Named, ArchiRecord {
+  parentId?: string;
+  /** Of a standard top-level folder, which with its subfolders holds only records of that section. */
+  section?: FolderSection;
+  properties: readonly Property[];
+  /** True when the imported item had no identifier. An exchange export then writes none. */
+  hasDerivedId?: boolean;
+  /** The imported items that are not a plain tree, such as a record's second membership. */
+  otherItems?: readonly OrganizationItem[];
+}
+
+export interface Specialization extends ArchiRecord {
+  id: string;
+  name: string;
+  conceptType: ElementType | RelationshipType;
+  /** A weak reference: a file can name an image that it does not contain. */
+  imageId?: string;
+}
+
+export interface Image {
+  /** The path in Archi's archive, such as `images/logo.png`. */
+  id: string;
+  mediaType: string;
+  bytes: Uint8Array;
+}
+
+interface FolderMember extends Named, ArchiRecord {
+  /** A weak reference. A record without a folder, or whose folder is missing, is at the top level. */
+  folderId?: string;
+}
+
+interface Concept extends FolderMember {
+  /** A weak reference to a specialization of the concept's type. */
+  specializationId?: string;
+}
+
+export interface Element extends Concept {
   type: ElementType;
   properties: readonly Property[];
 }
 
-export interface Relationship extends Named {
+export interface Relationship extends Concept {
   type: RelationshipType;
   /** An element or another relationship. */
   sourceId: string;
@@ -91,14 +165,16 @@ export interface Viewport extends Point {
 /** By view id, and saved beside the model. A view has none until it is first opened. */
 export type Viewports = ReadonlyMap<string, Viewport>;
 
-export interface View extends Named, ViewAppearance {
+export interface View extends FolderMember, ViewAppearance {
+  /** Archi's two kinds of free-form view. Absent for an ArchiMate view. */
+  kind?: 'sketch' | 'canvas';
   sortIndex: number;
   viewpoint?: string;
   viewpointDefinitionId?: string;
   properties: readonly Property[];
 }
 
-interface ViewItem extends Labelled {
+interface ViewItem extends Labelled, ArchiRecord {
   id: string;
   viewId: string;
   /** Stacking order. A node is above its parent, and connections are above nodes. */
@@ -106,6 +182,7 @@ interface ViewItem extends Labelled {
   referencedViewId?: string;
   /** The imported view links after the first. Weak references, which only export reads. */
   additionalViewIds?: readonly string[];
+  properties?: readonly Property[];
   style?: Style;
 }
 
@@ -142,6 +219,8 @@ export interface RecordsByTable {
   views: View;
   nodes: ViewNode;
   connections: ViewConnection;
+  folders: Folder;
+  specializations: Specialization;
 }
 
 export type TableName = keyof RecordsByTable;
@@ -154,6 +233,8 @@ export const TABLE_NAMES: readonly TableName[] = [
   'views',
   'nodes',
   'connections',
+  'folders',
+  'specializations',
 ];
 
 /** Builds an object with one entry per table. */
@@ -168,6 +249,8 @@ export type Tables = { readonly [Table in TableName]: ReadonlyMap<string, Record
 /** One canvas with all its records. Immutable. An id is unique across all tables of a model. */
 export interface Model extends Tables {
   readonly canvas: Canvas;
+  /** Images are only ever added, and are no table, so that no diff holds their bytes. */
+  readonly images: ReadonlyMap<string, Image>;
 }
 
 /** `model[table]` with the record type of a generic `table`, which plain indexing loses. */
@@ -178,6 +261,6 @@ export function getTable<Table extends TableName>(
   return tables[table];
 }
 
-export function createEmptyTables(): Tables {
-  return mapTables<Tables>(() => new Map<string, never>());
+export function createEmptyTables(): Omit<Model, 'canvas'> {
+  return { ...mapTables<Tables>(() => new Map<string, never>()), images: new Map() };
 }

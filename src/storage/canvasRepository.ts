@@ -13,6 +13,7 @@ import {
 } from '../model/records';
 import type { SqlConnection, SqlValue } from '../services/database';
 import type { Database } from './database';
+import { readImages, writeImages } from './imageRepository';
 import { writeViewports } from './viewportRepository';
 
 /** What the canvas list shows. Times are milliseconds since the epoch. */
@@ -62,12 +63,13 @@ async function writeChanges(
   }
 }
 
-/** Writes the header, the rows that `diff` changes and the given viewports, in one transaction. */
+/** Writes the header, the rows that `diff` changes, `viewports` and `images`, in one transaction. */
 export function saveCanvasChanges(
   database: Database,
   header: CanvasHeader,
   diff: RecordDiff,
   viewports: Viewports = new Map(),
+  images: Model['images'] = new Map(),
 ): Promise<void> {
   return database.runTransaction(async (connection) => {
     await connection.run(
@@ -92,6 +94,7 @@ export function saveCanvasChanges(
     }
     for (const table of TABLE_NAMES) await writeChanges(connection, header.id, table, diff[table]);
     await writeViewports(connection, header.id, viewports);
+    await writeImages(connection, header.id, images);
   });
 }
 
@@ -109,6 +112,7 @@ export function saveCanvas(
     header,
     { ...additions, canvas: { before: canvas, after: canvas } },
     viewports,
+    model.images,
   );
 }
 
@@ -154,6 +158,7 @@ export function loadCanvas(database: Database, canvasId: string): Promise<Model>
     const model: Model = {
       canvas: await readCanvas(connection, canvasId),
       ...(await readTables(connection, canvasId)),
+      images: await readImages(connection, canvasId),
     };
     const [dangling] = findDanglingReferences(model);
     if (dangling)
@@ -181,8 +186,15 @@ export function loadViewExcerpt(
     const connections = await readTable(connection, canvasId, 'connections', viewFilter);
     const elementIds = [...nodes.values()].map((node) => node.elementId);
     const relationshipIds = [...connections.values()].map((item) => item.relationshipId);
+    const specializations = await readTable(connection, canvasId, 'specializations');
+    const imageIds = [
+      ...[...nodes.values()].map((node) => node.style?.imageId),
+      ...[...specializations.values()].map((specialization) => specialization.imageId),
+    ];
     return {
-      ...createEmptyTables(),
+      specializations,
+      folders: await readTable(connection, canvasId, 'folders'),
+      images: await readImages(connection, canvasId, imageIds),
       canvas: await readCanvas(connection, canvasId),
       elements: await readTable(connection, canvasId, 'elements', createIdFilter(elementIds)),
       relationships: await readTable(

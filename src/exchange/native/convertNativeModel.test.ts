@@ -25,12 +25,8 @@ describe('a current Archi file', () => {
     ]);
   });
 
-  it('keeps folders as the organization', () => {
-    expect(model.canvas.organizations[0][0].children[0]).toMatchObject({
-      id: '11',
-      label: 'Core',
-      children: [{ recordId: '20' }],
-    });
+  it('keeps the folder of an element', () => {
+    expect(model.elements.get('20').folderId).toBe('11');
   });
 
   it('keeps the kind of a junction', () => {

@@ -33,6 +33,7 @@ export function readModel(
 
   const canvas: Canvas = {
     id: createId(),
+    originalFormat: 'exchange',
     exchangeId: readId(root, context),
     exchangeVersion: root.attributes.version,
     ...texts,
@@ -41,10 +42,23 @@ export function readModel(
     gridSize,
     properties: [...readProperties(root, context), ...metadataProperties],
     propertyDefinitions,
-    organizations: readOrganizations(root, context),
+    organizations: [],
     metadata,
     viewpointDefinitions: viewpointDefinitions && convertToOpaqueNode(viewpointDefinitions),
   };
   const { elements, relationships } = concepts;
-  return { canvas, elements, relationships, ...viewTables };
+  const { folders, organizations } = readOrganizations(
+    root,
+    { ...concepts, ...viewTables },
+    context,
+  );
+  return {
+    canvas: { ...canvas, organizations },
+    elements,
+    relationships,
+    ...viewTables,
+    folders,
+    specializations: new Map(),
+    images: new Map(),
+  };
 }

@@ -1,4 +1,6 @@
-import type { OrganizationItem } from '../../model/records';
+import { extractFolders, type ExtractedFolders } from '../../model/folders/extractFolders';
+import { getMemberSection } from '../../model/folders/folderSections';
+import type { OrganizationItem, Tables } from '../../model/records';
 import { describeNode } from '../describeNode';
 import { quoteText } from '../report';
 import { findChildren, type XmlNode } from '../xml/xmlNode';
@@ -20,7 +22,21 @@ function readItems(parent: XmlNode, context: ReadContext): OrganizationItem[] {
   });
 }
 
-/** Must run after all records are read, since an item can refer to any of them. */
-export function readOrganizations(root: XmlNode, context: ReadContext): OrganizationItem[][] {
-  return findChildren(root, 'organizations').map((tree) => readItems(tree, context));
+/** Sets the `folderId` of the members. Must run last, since an item can refer to any record. */
+export function readOrganizations(
+  root: XmlNode,
+  { elements, relationships, views }: Pick<Tables, 'elements' | 'relationships' | 'views'>,
+  context: ReadContext,
+): ExtractedFolders {
+  const findMember = (id: string) => elements.get(id) ?? relationships.get(id) ?? views.get(id);
+  const trees = findChildren(root, 'organizations').map((tree) => readItems(tree, context));
+  const extracted = extractFolders(trees, (id) => {
+    const member = findMember(id);
+    return member && getMemberSection(member);
+  });
+  extracted.folderIdsByRecordId.forEach((folderId, id) => {
+    const member = findMember(id);
+    if (member) member.folderId = folderId;
+  });
+  return extracted;
 }

@@ -38,7 +38,10 @@ export function getViewpointTags({ canvas }: Model): XmlNode[] {
 export function createWriteContext(model: Model): WriteContext {
   const { exchangeId, propertyDefinitions, organizations } = model.canvas;
   const storedIds = TABLE_NAMES.flatMap((table) => [...model[table].keys()]);
-  const items = collectItems(organizations);
+  const items = collectItems([
+    ...organizations,
+    ...[...model.folders.values()].map((folder) => folder.otherItems ?? []),
+  ]);
   const canvasPartIds = [
     exchangeId,
     // An item with a reference is omitted with its record, so nothing may refer to it.

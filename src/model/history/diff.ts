@@ -104,6 +104,7 @@ function applyChanges<Item>(
 export function applyDiff(model: Model, diff: RecordDiff): Model {
   return {
     canvas: diff.canvas?.after ?? model.canvas,
+    images: model.images,
     ...mapTables<Tables>(
       <Table extends TableName>(table: Table) =>
         applyChanges(getTable(model, table), getChanges(diff, table)) as Tables[Table],

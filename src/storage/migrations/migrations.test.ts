@@ -18,6 +18,30 @@ it.each(MIGRATIONS.map((_, index) => index + 1))(
   },
 );
 
+describe('the migration to version 3', () => {
+  async function readDeletedServer() {
+    const connection = await openSqlJsConnection(readFileSync(`${FIXTURE_DIRECTORY}/version-1.db`));
+    await connection.execute(`
+      UPDATE chat_sessions SET canvas_id = (SELECT canvas_id FROM elements WHERE id = 'server');
+      UPDATE chat_messages SET data = json_set(data, '$.toolCall.diff.elements[0]',
+        json_object('id', 'server', 'before', json((SELECT data FROM elements WHERE id = 'server'))))
+      WHERE data ->> 'role' = 'tool';
+      DELETE FROM elements WHERE id = 'server'`);
+    const [{ json }] = await createDatabase(async () => connection).runTransaction((migrated) =>
+      migrated.getRows(
+        `SELECT data ->> '$.toolCall.diff.elements[0].before' AS json FROM chat_messages
+         WHERE data ->> 'role' = 'tool'`,
+        [],
+      ),
+    );
+    return JSON.parse(json);
+  }
+
+  it('gives its folder to a record that a tool card deleted', async () => {
+    expect((await readDeletedServer()).folderId).toBe('core');
+  });
+});
+
 describe('the migration to version 2', () => {
   const VIEWPORT = { x: -12.5, y: 40, zoom: 0.75 };
 

@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../../services/database';
+import { addFolders } from './addFolders';
 import { moveViewports } from './moveViewports';
 
 /** SQL, or a function for a migration that transforms stored records. Each runs in a transaction. */
@@ -50,4 +51,5 @@ export const MIGRATIONS: readonly Migration[] = [
   CREATE INDEX chat_messages_by_session ON chat_messages (session_id);
   `,
   moveViewports,
+  addFolders,
 ];
