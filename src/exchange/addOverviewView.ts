@@ -1,7 +1,7 @@
 import { computeLayout } from '../layout/layoutView';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
-import { DEFAULT_VIEW_NAME } from '../model/defaults';
+import { DEFAULT_VIEW_NAME, GROUP_SIZE } from '../model/defaults';
 import type { Model } from '../model/records';
 import type { IdAllocator } from './identifiers';
 
@@ -16,7 +16,7 @@ function applyAll(model: Model, commands: Command[]): Model {
 export function addOverviewView(model: Model, ids: IdAllocator): Model {
   const viewId = ids.inventId('id-view');
   const itemIds = new Map<string, string>();
-  const nodeCommands = [...model.elements.keys()].map((elementId): Command => {
+  const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {
     const id = ids.inventId(`${elementId}-node`);
     itemIds.set(elementId, id);
     return {
@@ -24,7 +24,8 @@ export function addOverviewView(model: Model, ids: IdAllocator): Model {
       id,
       viewId,
       content: { kind: 'element', elementId },
-      position: { x: 0, y: 0 },
+      // Side by side, because a Grouping takes in the nodes that it covers.
+      position: { x: index * GROUP_SIZE.width, y: 0 },
     };
   });
   const connectionCommands = [...model.relationships.values()].flatMap(

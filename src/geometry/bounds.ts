@@ -22,6 +22,14 @@ export function translatePoint(point: Point, offset: Point): Point {
   return { x: point.x + offset.x, y: point.y + offset.y };
 }
 
+export function translateBounds({ x, y, width, height }: Bounds, offset: Point): Bounds {
+  return { x: x + offset.x, y: y + offset.y, width, height };
+}
+
+export function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
 /** Copies the four bounds fields out of a wider record. */
 export function pickBounds({ x, y, width, height }: Bounds): Bounds {
   return { x, y, width, height };

@@ -1,6 +1,6 @@
 import { getCenter, type Bounds } from '../geometry/bounds';
 import type { ClipboardContent, PastePlacement } from '../model/editing/clipboard';
-import { CONTAINER_HEADER_HEIGHT, removeTopStrip } from '../model/editing/nesting';
+import { CONTAINER_HEADER_HEIGHT, removeTopStrip } from '../model/commands/containerBounds';
 import { getChildNodes } from '../model/queries/queries';
 import { FreeSpace } from './freeSpace';
 import { findFreePosition } from './placement';

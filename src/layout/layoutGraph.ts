@@ -1,4 +1,5 @@
 import type { Bounds } from '../geometry/bounds';
+import { isConnectionShownByNesting } from '../model/queries/nestedRelationships';
 import { getElementDisplayName, getViewConnections, getViewNodes } from '../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../model/records';
 import { ELEMENT_TYPES } from '../notation/elementTypes';
@@ -30,6 +31,8 @@ export interface LayoutEdge {
 export interface LayoutGraph {
   nodesById: Map<string, LayoutNode>;
   connections: ViewConnection[];
+  /** The connections that nesting stands for, which need no route. */
+  hiddenConnections: ReadonlySet<ViewConnection>;
   edges: LayoutEdge[];
 }
 
@@ -94,5 +97,8 @@ export function readLayoutGraph(model: Model, viewId: string): LayoutGraph {
       ? [{ source, target, type: relationship?.type ?? 'association', label }]
       : [];
   });
-  return { nodesById, connections, edges };
+  const hiddenConnections = new Set(
+    connections.filter((connection) => isConnectionShownByNesting(model, connection)),
+  );
+  return { nodesById, connections, hiddenConnections, edges };
 }

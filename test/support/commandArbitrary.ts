@@ -84,6 +84,14 @@ export const commandFactoryArbitrary = fc
           },
           { type: 'moveNodes', ids: [nodeId, otherNodeId], offset: point },
           { type: 'resizeNode', id: nodeId, bounds: { ...point, width: 200, height: 100 } },
+          {
+            type: 'alignNodes',
+            moves: [
+              { id: nodeId, offset: point },
+              { id: otherNodeId, offset: { x: point.y, y: 0 } },
+            ],
+          },
+          { type: 'setNodeSize', ids: [nodeId, otherNodeId], size: { width: 420, height: 260 } },
           { type: 'setParent', ids: [nodeId], parentId: flag ? otherNodeId : undefined },
           { type: 'reorderNodes', ids: [nodeId], placement: flag ? 'front' : 'back' },
           {

@@ -1,8 +1,7 @@
-import { isSamePoint, translatePoint, type Point } from '../../geometry/bounds';
+import { isSamePoint, translateBounds, translatePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
 import type { Command } from '../../model/commands/command';
 import { followEndNodes } from '../../model/commands/connectionFollowing';
-import { buildGrowCommands } from '../../model/editing/nesting';
 import { collectSubtreeIds } from '../../model/queries/queries';
 import type { ViewConnection, ViewNode } from '../../model/records';
 import { buildShapes } from '../scene/buildShapes';
@@ -11,7 +10,7 @@ import type { Scene } from '../scene/scene';
 import { compareStacking, type Shape } from '../scene/shapes';
 import { EXACT_TOLERANCE, findAlignment } from './alignmentGuides';
 import type { Drag, GestureContext } from './gestureContext';
-import { findDropParentId, findParentChanges, translateBounds, type Move } from './nesting';
+import { findDropParentId, findParentChanges, type Move } from './nesting';
 
 /** In surface points. With Snap on, the grid decides and guides only report. */
 const MAGNET_DISTANCE = 5;
@@ -68,14 +67,11 @@ function commitMove({ scene, delegate }: GestureContext, move: Move): void {
   if (offset.x === 0 && offset.y === 0) return;
   const getIds = (nodes: readonly ViewNode[]) => nodes.map(({ id }) => id);
   const parentChanges = [...findParentChanges(scene, move)];
-  const nestingCommands = parentChanges.flatMap(([parentId, nodes]): Command[] => [
-    { type: 'setParent', ids: getIds(nodes), parentId },
-    ...(parentId !== undefined && roots.length === 1
-      ? nodes.flatMap((node) =>
-          buildGrowCommands(scene.model, parentId, translateBounds(node, offset)),
-        )
-      : []),
-  ]);
+  const nestingCommands = parentChanges.map(([parentId, nodes]): Command => ({
+    type: 'setParent',
+    ids: getIds(nodes),
+    parentId,
+  }));
   const { stepId } = delegate.execute([
     { type: 'moveNodes', ids: getIds(roots), offset, isExact: true },
     ...nestingCommands,

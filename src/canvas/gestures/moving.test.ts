@@ -153,11 +153,11 @@ describe('dragging a corner handle', () => {
     expect(canvas.getBounds('A')).toEqual({ x: 100, y: 100, width: 200, height: 100 });
   });
 
-  it('stops at the children', () => {
+  it('stops at the padding around the children', () => {
     const canvas = createCanvasAfter(NEST_C_IN_B);
     canvas.editor.getState().setSelection(['B-node']);
     canvas.dragBetween({ x: 805, y: 505 }, { x: 300, y: 200 });
-    expect(canvas.getBounds('B')).toEqual({ x: 400, y: 100, width: 240, height: 360 });
+    expect(canvas.getBounds('B')).toEqual({ x: 400, y: 100, width: 260, height: 380 });
   });
 
   it('does not take a drag from the body of a node that is small on screen', () => {

@@ -1,13 +1,15 @@
 import {
   containsBounds,
   getCenter,
-  translatePoint,
+  getArea,
+  translateBounds,
   type Bounds,
   type Point,
 } from '../../geometry/bounds';
 import type { ViewNode } from '../../model/records';
 import { appendToGroup } from '../../model/queries/references';
 import { findContainersAt } from '../scene/hitTesting';
+import { getLineage } from '../scene/nodeShape';
 import type { Scene } from '../scene/scene';
 
 export interface Move {
@@ -18,20 +20,17 @@ export interface Move {
   offset: Point;
 }
 
-export function translateBounds({ x, y, width, height }: Bounds, offset: Point): Bounds {
-  return { ...translatePoint({ x, y }, offset), width, height };
-}
-
-/** One node can be dropped on any node that is no smaller. Several only nest where they fit. */
+/** One node can be dropped on any node that is no smaller. Several only nest where they fit. An ancestor keeps any node. */
 export function findDropParentId(scene: Scene, node: ViewNode, move: Move): string | undefined {
   const bounds = translateBounds(node, move.offset);
   const canTakeNode = (container: Bounds) =>
     move.roots.length === 1
-      ? container.width * container.height >= bounds.width * bounds.height
+      ? getArea(container) >= getArea(bounds)
       : containsBounds(container, bounds) && !containsBounds(bounds, container);
+  const lineageIds = getLineage(scene.model, node).map(({ id }) => id);
   return findContainersAt(scene, getCenter(bounds)).find(
     ({ id, bounds: container }) =>
-      !move.movingIds.has(id) && (id === node.parentId || canTakeNode(container)),
+      !move.movingIds.has(id) && (lineageIds.includes(id) || canTakeNode(container)),
   )?.id;
 }
 

@@ -1,8 +1,9 @@
 import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
 import { snapValue } from '../../geometry/snapping';
 import type { Command } from '../../model/commands/command';
+import { getRequiredBounds } from '../../model/commands/containerBounds';
 import { MIN_NODE_SIZE, resizeNode } from '../../model/commands/geometryCommands';
-import { collectSubtreeIds, getChildNodes } from '../../model/queries/queries';
+import { getChildNodes } from '../../model/queries/queries';
 import type { NodeShape } from '../scene/shapes';
 import { previewEdit } from './draftPreview';
 import type { Drag, GestureContext } from './gestureContext';
@@ -18,7 +19,7 @@ function getMinBounds({ x, y, width, height }: Bounds, { isLeft, isTop }: Corner
   };
 }
 
-/** A node cannot be made smaller than its children need. */
+/** A node cannot be made smaller than its children and its name need. */
 export function startResizeDrag(
   { scene, delegate }: GestureContext,
   { id, bounds }: NodeShape,
@@ -26,9 +27,9 @@ export function startResizeDrag(
   start: Point,
 ): Drag {
   const { model } = scene;
-  const subtreeIds = collectSubtreeIds(model, [id]);
-  const limit =
-    getUnionBounds([getMinBounds(bounds, corner), ...getChildNodes(model, id)]) ?? bounds;
+  const minBounds = getMinBounds(bounds, corner);
+  const required = getRequiredBounds(bounds, getChildNodes(model, id)) ?? minBounds;
+  const limit = getUnionBounds([minBounds, required]) ?? minBounds;
   const cornerX = corner.isLeft ? bounds.x : bounds.x + bounds.width;
   const cornerY = corner.isTop ? bounds.y : bounds.y + bounds.height;
   let command: Command<'resizeNode'> = { type: 'resizeNode', id, bounds };
@@ -47,7 +48,7 @@ export function startResizeDrag(
       if (hasChanged && model.canvas.snapToGrid) delegate.playFeedback('snap');
       command = { ...command, bounds: resized };
       return {
-        shapes: previewEdit(scene, subtreeIds, (draft) => resizeNode(draft, command)),
+        shapes: previewEdit(scene, [id], (draft) => resizeNode(draft, command)),
         outlines: [resized],
       };
     },

@@ -1,4 +1,4 @@
-import { getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
+import { getUnionBounds, type Point } from '../../geometry/bounds';
 import {
   computeLoopRoute,
   computeRoute,
@@ -6,6 +6,7 @@ import {
   type RouteEnd,
 } from '../../geometry/connectorRoute';
 import { locateOnPolyline } from '../../geometry/polyline';
+import { isConnectionShownByNesting } from '../../model/queries/nestedRelationships';
 import { getAttachedConnections } from '../../model/queries/queries';
 import type { Model, Relationship, ViewConnection } from '../../model/records';
 import { isRelationshipAllowed } from '../../model/commands/relationshipValidity';
@@ -67,16 +68,6 @@ function findRoute(connection: ViewConnection, lane: Lane, getShape: ShapeLookup
   return start && end ? computeRoute(start, end, joints, lane) : [];
 }
 
-function areEndsNested(model: Model, connection: ViewConnection, getShape: ShapeLookup): boolean {
-  const { sourceId = '', targetId = '' } = connection;
-  const source = getShape(sourceId);
-  const target = getShape(targetId);
-  const isParentAndChild =
-    model.nodes.get(sourceId)?.parentId === targetId ||
-    model.nodes.get(targetId)?.parentId === sourceId;
-  return isParentAndChild && !!source && !!target && isOverlapping(source.bounds, target.bounds);
-}
-
 function getLabel(connection: ViewConnection, relationship: Relationship | undefined): string {
   const name = relationship?.name.trim() || connection.label.trim();
   const modifier = relationship?.type === 'influence' ? relationship.influenceModifier : undefined;
@@ -113,7 +104,7 @@ export function createConnectionShape(
       isDirected: relationship.isDirected,
     },
     isForbidden: !!relationship && !isRelationshipAllowed(model, relationship),
-    isShownByNesting: !!relationship && areEndsNested(model, connection, getShape),
+    isShownByNesting: isConnectionShownByNesting(model, connection),
   };
 }
 

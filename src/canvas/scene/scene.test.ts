@@ -62,8 +62,16 @@ it('stacks children with their parent', () => {
   expect(drawnIds.slice(0, 3)).toEqual(['C-node', 'A-node', 'B-node']);
 });
 
-it('draws no line between a parent and its child', () => {
-  expect(getDrawnIds(buildCanvasModel(), NEST_B_IN_A)).not.toContain(CONNECTION_ID);
+it('draws no line for a composition of a parent and its child', () => {
+  const commands: Command[] = [
+    ...NEST_B_IN_A,
+    { type: 'updateRelationship', id: 'A-flow-B', relationshipType: 'composition' },
+  ];
+  expect(getDrawnIds(buildCanvasModel(), commands)).not.toContain(CONNECTION_ID);
+});
+
+it('draws a flow between a parent and its child', () => {
+  expect(getDrawnIds(buildCanvasModel(), NEST_B_IN_A)).toContain(CONNECTION_ID);
 });
 
 it('ends a connection on the middle of another', () => {

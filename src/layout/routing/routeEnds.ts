@@ -68,15 +68,6 @@ function hasRoomInside(container: Bounds, inner: Bounds): boolean {
   return containsBounds(container, expandBounds(inner, MIN_NESTING_INSET));
 }
 
-/** The canvas does not draw a relationship between a parent and its child. */
-function isShownByNesting(graph: LayoutGraph, connection: ViewConnection): boolean {
-  const { sourceId = '', targetId = '', relationshipId } = connection;
-  const getParentId = (id: string) => graph.nodesById.get(id)?.parent?.id;
-  return (
-    !!relationshipId && (getParentId(sourceId) === targetId || getParentId(targetId) === sourceId)
-  );
-}
-
 /** Undefined while an end has no position, and for a connection that gets no route. */
 export function createRequest(
   graph: LayoutGraph,
@@ -91,7 +82,7 @@ export function createRequest(
     return { id, source: { ...source, sides: ['top'] }, target: { ...target, sides: ['right'] } };
   if (!isOverlapping(source.node, target.node)) return { id, source, target };
 
-  if (isShownByNesting(graph, connection)) return undefined;
+  if (graph.hiddenConnections.has(connection)) return undefined;
   if (hasRoomInside(source.node, target.node))
     return { id, source: createBorderEnd(source.node, target.node), target };
   if (hasRoomInside(target.node, source.node))

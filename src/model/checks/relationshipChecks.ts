@@ -11,6 +11,7 @@ import {
   isAllowedFromJunctionSources,
   isRelationshipAllowed,
 } from '../commands/relationshipValidity';
+import { findNestedAppearances } from '../queries/nestedRelationships';
 import type { Finding, Fix } from './finding';
 
 /** Often drawn the wrong way round. Reversing any other type would change what the model says. */
@@ -85,17 +86,6 @@ export function findMixedJunctions(model: Model): Finding[] {
     }));
 }
 
-function isNestedIn(model: Model, childElementId: string, parentElementId: string): boolean {
-  return getElementNodes(model, childElementId).some(
-    ({ parentId }) =>
-      parentId !== undefined && model.nodes.get(parentId)?.elementId === parentElementId,
-  );
-}
-
-function isShownByNesting(model: Model, { sourceId, targetId }: Relationship): boolean {
-  return isNestedIn(model, targetId, sourceId) || isNestedIn(model, sourceId, targetId);
-}
-
 function findDrawingFix(model: Model, relationship: Relationship): Fix | undefined {
   const targetsByView = new Map<string, ViewNode>(
     getElementNodes(model, relationship.targetId).map((node) => [node.viewId, node]),
@@ -124,7 +114,8 @@ export function findUnusedRelationships(model: Model): Finding[] {
   const drawnIds = collectReferencedIds(model.connections, ({ relationshipId }) => relationshipId);
   return [...model.relationships.values()]
     .filter(
-      (relationship) => !drawnIds.has(relationship.id) && !isShownByNesting(model, relationship),
+      (relationship) =>
+        !drawnIds.has(relationship.id) && findNestedAppearances(model, relationship).length === 0,
     )
     .map((relationship) => ({
       rule: 'unused-relationship',

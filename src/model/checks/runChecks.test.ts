@@ -95,6 +95,7 @@ it.each([
 it('counts a relationship that nesting shows as used', () => {
   const model = editModel(
     { type: 'deleteRecords', ids: ['CRM-access-Order-connection'] },
+    { type: 'moveNodes', ids: ['CRM-node', 'Order-node'], offset: { x: 0, y: 400 } },
     { type: 'setParent', ids: ['Order-node'], parentId: 'CRM-node' },
   );
 

@@ -2,7 +2,7 @@ import type { Command, CommandType } from './command';
 import { createConnection, reconnect, setJoints, showRelationships } from './connectionCommands';
 import { deleteRecords } from './deleteRecords';
 import { changeElementType, createElement, updateElement } from './elementCommands';
-import { moveNodes, resizeNode, setGeometry } from './geometryCommands';
+import { alignNodes, moveNodes, resizeNode, setGeometry, setNodeSize } from './geometryCommands';
 import { createNode, reorderNodes, setParent, updateViewItem } from './nodeCommands';
 import {
   createRelationship,
@@ -31,7 +31,9 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   duplicateView,
   createNode,
   moveNodes,
+  alignNodes,
   resizeNode,
+  setNodeSize,
   setParent,
   reorderNodes,
   setGeometry,

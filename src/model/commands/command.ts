@@ -77,10 +77,15 @@ export interface CommandParameters {
   };
   /** Moves the nodes with their descendants. The offset is snapped so that the first node lands on the grid. */
   moveNodes: { ids: readonly string[]; offset: Point; isExact?: boolean };
+  /** Moves each node with its descendants by its own exact offset, all at once. */
+  alignNodes: { moves: readonly { id: string; offset: Point }[] };
   resizeNode: { id: string; bounds: Bounds };
+  /** Keeps each top-left corner and does not snap, so nodes off the grid get the same size too. */
+  setNodeSize: { ids: readonly string[]; size: Size };
+  /** The parent grows around the nodes. */
   setParent: { ids: readonly string[]; parentId: string | undefined };
   reorderNodes: { ids: readonly string[]; placement: 'front' | 'back' };
-  /** Stores computed geometry as given: no snapping, and nothing else follows. */
+  /** Stores computed geometry as given: no snapping, and no node changes its parent. */
   setGeometry: {
     nodes: readonly (Bounds & { id: string })[];
     connections: readonly (ConnectionGeometry & { id: string })[];

@@ -4,7 +4,8 @@ import { allocateZIndex, hasRecord, type Draft } from './draft';
 import { deriveId } from '../ids';
 import type { ViewNode } from '../records';
 import { deleteRecords } from './deleteRecords';
-import { getExistingNodes, validateNodeIds, validateViewItemTexts } from './nodeCommands';
+import { getExistingNodes } from './containment';
+import { validateNodeIds, validateViewItemTexts } from './nodeCommands';
 import { changeRelationshipType, validateRelationship } from './relationshipCommands';
 import { rejectMissingRecord, validateNewId, type CommandHandler } from './validation';
 

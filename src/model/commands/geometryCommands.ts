@@ -1,39 +1,59 @@
-import { pickBounds, translatePoint, type Bounds } from '../../geometry/bounds';
+import isEqual from 'fast-deep-equal';
+
+import {
+  getUnionBounds,
+  pickBounds,
+  translateBounds,
+  translatePoint,
+  type Bounds,
+  type Point,
+} from '../../geometry/bounds';
 import { snapPoint, snapValue } from '../../geometry/snapping';
-import { followEndNodes, type BoundsChange } from './connectionFollowing';
-import type { Draft } from './draft';
 import type { ViewNode } from '../records';
-import { getExistingNodes, validateNodeIds } from './nodeCommands';
+import { getRequiredBounds } from './containerBounds';
+import { getExistingNodes, growAncestors, releaseNodes, restoreContainment } from './containment';
+import type { Draft } from './draft';
+import { writeNodeBounds } from './nodeBounds';
+import { validateNodeIds } from './nodeCommands';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 
 export const MIN_NODE_SIZE = 20;
 
+function getIds(records: readonly { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+/** Resizes `nodes`, none to less than its children and its name need. Their parents grow with them. */
 export function changeNodeBounds(
   draft: Draft,
   nodes: readonly ViewNode[],
   getBounds: (node: ViewNode) => Bounds,
 ): void {
-  const changes = new Map<string | undefined, BoundsChange>();
-  const connections = new Set(nodes.flatMap((node) => draft.connections.findReferrers(node.id)));
-  for (const node of nodes) {
-    const after = { ...node, ...getBounds(node) };
-    changes.set(node.id, { before: node, after });
-    draft.nodes.put(after);
-  }
-  for (const connection of connections) {
-    if (
-      connection.joints.length === 0 &&
-      !connection.sourceAttachment &&
-      !connection.targetAttachment
-    )
-      continue;
-    const geometry = followEndNodes(
-      connection,
-      changes.get(connection.sourceId),
-      changes.get(connection.targetId),
-    );
-    draft.connections.put({ ...connection, ...geometry });
-  }
+  writeNodeBounds(draft, nodes, (node) => {
+    const bounds = getBounds(node);
+    const required = getRequiredBounds(node, draft.nodes.findReferrers(node.id));
+    return (required && getUnionBounds([bounds, required])) ?? bounds;
+  });
+  restoreContainment(draft, getIds(nodes));
+}
+
+/**
+ * Moves each node by its offset, and its descendants with it. Returns the ids of the nodes that do
+ * not lie within another of them.
+ */
+function translateSubtrees(draft: Draft, offsets: ReadonlyMap<string, Point>): string[] {
+  const getChildIds = (id: string) => getIds(draft.nodes.findReferrers(id));
+  const descendantIds = new Set([...offsets.keys()].flatMap(getChildIds));
+  for (const id of descendantIds) for (const childId of getChildIds(id)) descendantIds.add(childId);
+  const rootOffsets = [...offsets].filter(([id]) => !descendantIds.has(id));
+
+  const subtreeOffsets = new Map(rootOffsets);
+  for (const [id, offset] of subtreeOffsets)
+    for (const childId of getChildIds(id)) subtreeOffsets.set(childId, offset);
+  writeNodeBounds(draft, getExistingNodes(draft, subtreeOffsets.keys()), (node) =>
+    translateBounds(node, subtreeOffsets.get(node.id) ?? { x: 0, y: 0 }),
+  );
+  return rootOffsets.map(([id]) => id);
 }
 
 export const moveNodes: CommandHandler<'moveNodes'> = (draft, { ids, offset, isExact }) => {
@@ -47,14 +67,21 @@ export const moveNodes: CommandHandler<'moveNodes'> = (draft, { ids, offset, isE
     : { x: destination.x - anchor.x, y: destination.y - anchor.y };
   if (appliedOffset.x === 0 && appliedOffset.y === 0) return;
 
-  const subtreeIds = new Set(ids);
-  for (const id of subtreeIds) {
-    for (const child of draft.nodes.findReferrers(id)) subtreeIds.add(child.id);
-  }
-  changeNodeBounds(draft, getExistingNodes(draft, subtreeIds), (node) => ({
-    ...pickBounds(node),
-    ...translatePoint(node, appliedOffset),
-  }));
+  const rootIds = translateSubtrees(draft, new Map(ids.map((id) => [id, appliedOffset])));
+  releaseNodes(draft, rootIds);
+  restoreContainment(draft, rootIds, rootIds);
+};
+
+export const alignNodes: CommandHandler<'alignNodes'> = (draft, { moves }) => {
+  const rejection = validateNodeIds(draft, getIds(moves));
+  if (rejection) return rejection;
+
+  const offsets = moves
+    .filter(({ offset }) => offset.x !== 0 || offset.y !== 0)
+    .map(({ id, offset }) => [id, offset] as const);
+  if (offsets.length === 0) return;
+  releaseNodes(draft, translateSubtrees(draft, new Map(offsets)));
+  restoreContainment(draft, getIds(moves));
 };
 
 export const resizeNode: CommandHandler<'resizeNode'> = (draft, { id, bounds }) => {
@@ -71,7 +98,19 @@ export const resizeNode: CommandHandler<'resizeNode'> = (draft, { id, bounds }) 
     snapEdge(bounds.y + bounds.height, node.y + node.height) - y,
     MIN_NODE_SIZE,
   );
-  changeNodeBounds(draft, [node], () => ({ x, y, width, height }));
+  const resized = { x, y, width, height };
+  if (!isEqual(resized, pickBounds(node))) changeNodeBounds(draft, [node], () => resized);
+};
+
+export const setNodeSize: CommandHandler<'setNodeSize'> = (draft, { ids, size }) => {
+  const rejection = validateNodeIds(draft, ids);
+  if (rejection) return rejection;
+
+  const { width, height } = size;
+  const nodes = getExistingNodes(draft, new Set(ids)).filter(
+    (node) => node.width !== width || node.height !== height,
+  );
+  changeNodeBounds(draft, nodes, ({ x, y }) => ({ x, y, width, height }));
 };
 
 export const setGeometry: CommandHandler<'setGeometry'> = (draft, { nodes, connections }) => {
@@ -89,4 +128,7 @@ export const setGeometry: CommandHandler<'setGeometry'> = (draft, { nodes, conne
     if (connection)
       draft.connections.put({ ...connection, joints, sourceAttachment, targetAttachment });
   }
+  // The geometry can predate an edit, such as a child that was added while a layout ran.
+  const children = nodes.flatMap(({ id }) => draft.nodes.findReferrers(id));
+  growAncestors(draft, getIds([...nodes, ...children]));
 };

@@ -1,6 +1,6 @@
 import { snapPoint } from '../../geometry/snapping';
-import { isJunctionType } from '../../notation/elementTypes';
 import type { NodeContent, ViewItemFields } from './command';
+import { canContainNodes, getExistingNodes, isContainer, restoreContainment } from './containment';
 import { getDefaultSize, GROUP_SIZE, NOTE_SIZE } from '../defaults';
 import { allocateZIndex, getViewItems, type Draft } from './draft';
 import type { ViewNode } from '../records';
@@ -23,22 +23,12 @@ export function validateViewItemTexts(
   );
 }
 
-export function getExistingNodes(draft: Draft, ids: Iterable<string>): ViewNode[] {
-  return [...ids].flatMap((id) => draft.nodes.get(id) ?? []);
-}
-
 export function validateNodeIds(draft: Draft, ids: readonly string[]): Rejection | undefined {
   const missingId = ids.find((id) => !draft.nodes.get(id));
   return missingId === undefined ? undefined : rejectMissingRecord(missingId);
 }
 
-/** The exchange format gives a note no children, and a junction has no room for any. */
-function canContainNodes(draft: Draft, node: ViewNode): boolean {
-  const element = node.elementId === undefined ? undefined : draft.elements.get(node.elementId);
-  return element ? !isJunctionType(element.type) : node.kind === 'group';
-}
-
-function validateParent(
+export function validateParent(
   draft: Draft,
   child: Pick<ViewNode, 'id' | 'viewId'>,
   parentId: string | undefined,
@@ -83,7 +73,7 @@ export const createNode: CommandHandler<'createNode'> = (
   const element = content.kind === 'element' ? draft.elements.get(content.elementId) : undefined;
   const shapeSize = content.kind === 'group' ? GROUP_SIZE : NOTE_SIZE;
   const { width, height } = size ?? (element ? getDefaultSize(element.type) : shapeSize);
-  draft.nodes.put({
+  const node: ViewNode = {
     id,
     viewId,
     ...content,
@@ -95,7 +85,10 @@ export const createNode: CommandHandler<'createNode'> = (
     label: fields.label ?? '',
     description: fields.description ?? '',
     style: fields.style,
-  });
+  };
+  draft.nodes.put(node);
+  // Looking for enclosed nodes reads the whole view, which a batch of plain elements need not do.
+  if (parentId !== undefined || isContainer(draft, node)) restoreContainment(draft, [id]);
 };
 
 export const setParent: CommandHandler<'setParent'> = (draft, { ids, parentId }) => {
@@ -105,10 +98,11 @@ export const setParent: CommandHandler<'setParent'> = (draft, { ids, parentId })
     nodes.map((node) => validateParent(draft, node, parentId)).find(Boolean);
   if (rejection) return rejection;
 
-  for (const node of nodes) {
-    if (node.parentId !== parentId)
-      draft.nodes.put({ ...node, parentId, zIndex: allocateZIndex(draft, node.viewId) });
-  }
+  const changedNodes = nodes.filter((node) => node.parentId !== parentId);
+  for (const node of changedNodes)
+    draft.nodes.put({ ...node, parentId, zIndex: allocateZIndex(draft, node.viewId) });
+  const changedIds = changedNodes.map(({ id }) => id);
+  restoreContainment(draft, changedIds, changedIds);
 };
 
 export const reorderNodes: CommandHandler<'reorderNodes'> = (draft, { ids, placement }) => {

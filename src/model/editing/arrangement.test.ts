@@ -47,7 +47,7 @@ it.each([
 });
 
 it('gives nodes on and off the grid the largest width and height', () => {
-  const result = applyOrThrow(model, buildSameSizeCommands(model, nodes));
+  const result = applyOrThrow(model, buildSameSizeCommands(nodes));
 
   expect([getValues(result, 'width'), getValues(result, 'height')]).toEqual([
     [200, 200, 200],

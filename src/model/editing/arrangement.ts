@@ -1,7 +1,6 @@
 import { getUnionBounds, type Point } from '../../geometry/bounds';
 import type { Command } from '../commands/command';
-import { followEndNodes, type BoundsChange } from '../commands/connectionFollowing';
-import { collectSubtreeIds, getAttachedConnections, getChildNodes } from '../queries/queries';
+import { collectSubtreeIds, getChildNodes } from '../queries/queries';
 import type { Model, ViewNode } from '../records';
 
 export type Axis = 'x' | 'y';
@@ -28,9 +27,8 @@ export function getOutermostNodes(model: Model, itemIds: readonly string[]): Vie
   return nodes.filter(({ id }) => !descendantIds.has(id));
 }
 
-function buildMoveCommand(node: ViewNode, axis: Axis, coordinate: number): Command {
-  const offset: Point = { x: 0, y: 0, [axis]: Math.round(coordinate) - node[axis] };
-  return { type: 'moveNodes', ids: [node.id], offset, isExact: true };
+function getMove(node: ViewNode, axis: Axis, coordinate: number): { id: string; offset: Point } {
+  return { id: node.id, offset: { x: 0, y: 0, [axis]: Math.round(coordinate) - node[axis] } };
 }
 
 export function buildAlignCommands(nodes: readonly ViewNode[], alignment: Alignment): Command[] {
@@ -38,9 +36,10 @@ export function buildAlignCommands(nodes: readonly ViewNode[], alignment: Alignm
   if (!bounds) return [];
   const { axis, fraction } = ALIGNMENTS[alignment];
   const extent = EXTENTS[axis];
-  return nodes.map((node) =>
-    buildMoveCommand(node, axis, bounds[axis] + (bounds[extent] - node[extent]) * fraction),
+  const moves = nodes.map((node) =>
+    getMove(node, axis, bounds[axis] + (bounds[extent] - node[extent]) * fraction),
   );
+  return [{ type: 'alignNodes', moves }];
 }
 
 /** Makes the gaps between the nodes equal, within the bounds that they already span. */
@@ -52,37 +51,19 @@ export function buildDistributeCommands(nodes: readonly ViewNode[], axis: Axis):
   const gap = (bounds[extent] - totalExtent) / (nodes.length - 1);
 
   let coordinate = bounds[axis];
-  return [...nodes]
+  const moves = [...nodes]
     .sort((first, second) => first[axis] - second[axis])
     .map((node) => {
-      const command = buildMoveCommand(node, axis, coordinate);
+      const move = getMove(node, axis, coordinate);
       coordinate += node[extent] + gap;
-      return command;
+      return move;
     });
+  return [{ type: 'alignNodes', moves }];
 }
 
 /** Gives every node the largest width and height among them, so no label or child loses room. */
-export function buildSameSizeCommands(model: Model, nodes: readonly ViewNode[]): Command[] {
+export function buildSameSizeCommands(nodes: readonly ViewNode[]): Command[] {
   const width = nodes.reduce((maximum, node) => Math.max(maximum, node.width), 0);
   const height = nodes.reduce((maximum, node) => Math.max(maximum, node.height), 0);
-  const resizedNodes = nodes.filter((node) => node.width !== width || node.height !== height);
-  const changes = new Map<string | undefined, BoundsChange>(
-    resizedNodes.map((node) => [node.id, { before: node, after: { ...node, width, height } }]),
-  );
-  const connections = new Set(resizedNodes.flatMap(({ id }) => getAttachedConnections(model, id)));
-  // resizeNode would snap nodes that are off the grid to different sizes.
-  return [
-    {
-      type: 'setGeometry',
-      nodes: resizedNodes.map((node) => ({ ...node, width, height })),
-      connections: [...connections].map((connection) => ({
-        ...followEndNodes(
-          connection,
-          changes.get(connection.sourceId),
-          changes.get(connection.targetId),
-        ),
-        id: connection.id,
-      })),
-    },
-  ];
+  return [{ type: 'setNodeSize', ids: nodes.map(({ id }) => id), size: { width, height } }];
 }

@@ -155,7 +155,8 @@ export function buildPasteCommands(
       id: getPastedId(node.id),
       viewId,
       content: getNodeContent(model, node, ids),
-      position,
+      position: movePoint(node),
+      size: node,
       fields: getFields(node),
     })),
     ...nodes.map((node): Command => ({

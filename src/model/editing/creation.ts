@@ -1,25 +1,44 @@
-import type { Point, Size } from '../../geometry/bounds';
+import {
+  containsPoint,
+  getArea,
+  getCenter,
+  type Bounds,
+  type Point,
+  type Size,
+} from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
 import type { ElementType } from '../../notation/elementTypes';
 import type { Command } from '../commands/command';
+import { CONTAINER_HEADER_HEIGHT, CONTAINER_PADDING } from '../commands/containerBounds';
 import { getDefaultSize, GROUP_SIZE, NOTE_SIZE } from '../defaults';
 import { createId } from '../ids';
-import type { Model } from '../records';
-import { buildGrowCommands, CONTAINER_HEADER_HEIGHT, CONTAINER_PADDING } from './nesting';
+import { getViewNodes } from '../queries/queries';
+import type { Model, ViewNode } from '../records';
 
 /** What the palette creates: an element, or a shape that exists only on the view. */
 export type NodeType = ElementType | 'note' | 'group';
 
 const DEFAULT_GROUP_LABEL = 'Group';
 
-interface NodePlacement {
+export interface NodeDrop {
   viewId: string;
   center: Point;
-  parentId?: string;
+  /** The topmost node under `center` that can contain nodes. */
+  targetId?: string;
+}
+
+export interface NodeCreation {
+  commands: Command[];
+  nodeId: string;
+  parentId: string | undefined;
 }
 
 export function isShapeType(type: NodeType): type is 'note' | 'group' {
   return type === 'note' || type === 'group';
+}
+
+function isContainerType(type: NodeType): boolean {
+  return type === 'group' || type === 'Grouping';
 }
 
 export function getNodeTypeSize(type: NodeType): Size {
@@ -27,26 +46,42 @@ export function getNodeTypeSize(type: NodeType): Size {
   return type === 'group' ? GROUP_SIZE : getDefaultSize(type);
 }
 
-/** A nested node stays clear of its parent's name, and the parent grows to hold it. */
+/** A container goes around a target that is smaller than itself. Any other node goes inside. */
+function findParent(model: Model, type: NodeType, id: string | undefined): ViewNode | undefined {
+  const target = id === undefined ? undefined : model.nodes.get(id);
+  const isTooSmall = target && isContainerType(type) && getArea(target) < getArea(GROUP_SIZE);
+  return isTooSmall ? findParent(model, type, target.parentId) : target;
+}
+
+/** A nested node stays clear of its parent's name. */
+function getDropBounds(model: Model, size: Size, center: Point, parent?: ViewNode): Bounds {
+  const minX = parent ? parent.x + CONTAINER_PADDING : -Infinity;
+  const minY = parent ? parent.y + CONTAINER_HEADER_HEIGHT : -Infinity;
+  const position = {
+    x: Math.max(center.x - size.width / 2, minX),
+    y: Math.max(center.y - size.height / 2, minY),
+  };
+  return { ...snapPoint(position, model.canvas), ...size };
+}
+
+/** The smaller siblings of which a container at `bounds` covers the centre. */
+function findCoveredIds(model: Model, viewId: string, bounds: Bounds, parentId?: string): string[] {
+  return getViewNodes(model, viewId)
+    .filter((node) => node.parentId === parentId && getArea(node) < getArea(bounds))
+    .filter((node) => containsPoint(bounds, getCenter(node)))
+    .map(({ id }) => id);
+}
+
 export function buildCreateNodeCommands(
   model: Model,
   type: NodeType,
-  { viewId, center, parentId }: NodePlacement,
-): { commands: Command[]; nodeId: string } {
-  const size = getNodeTypeSize(type);
-  const parent = model.nodes.get(parentId ?? '');
-  const position = snapPoint(
-    {
-      x: Math.max(center.x - size.width / 2, parent ? parent.x + CONTAINER_PADDING : -Infinity),
-      y: Math.max(
-        center.y - size.height / 2,
-        parent ? parent.y + CONTAINER_HEADER_HEIGHT : -Infinity,
-      ),
-    },
-    model.canvas,
-  );
+  { viewId, center, targetId }: NodeDrop,
+): NodeCreation {
+  const parent = findParent(model, type, targetId);
+  const parentId = parent?.id;
+  const bounds = getDropBounds(model, getNodeTypeSize(type), center, parent);
   const [nodeId, elementId] = [createId(), createId()];
-  const node = { type: 'createNode', id: nodeId, viewId, position, parentId } as const;
+  const node = { type: 'createNode', id: nodeId, viewId, position: bounds, parentId } as const;
   const commands: Command[] = isShapeType(type)
     ? [
         {
@@ -59,8 +94,10 @@ export function buildCreateNodeCommands(
         { type: 'createElement', id: elementId, elementType: type },
         { ...node, content: { kind: 'element', elementId } },
       ];
-  return {
-    commands: [...commands, ...buildGrowCommands(model, parentId, { ...position, ...size })],
-    nodeId,
-  };
+  // The palette's tile is smaller than the container, so the user cannot aim its edges.
+  if (isContainerType(type)) {
+    const ids = findCoveredIds(model, viewId, bounds, parentId);
+    commands.push({ type: 'setParent', ids, parentId: nodeId });
+  }
+  return { commands, nodeId, parentId };
 }

@@ -1,4 +1,3 @@
-import { containsBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Command } from '../commands/command';
 import type { Model } from '../records';
@@ -18,10 +17,6 @@ const NESTING_TYPE_GROUPS: readonly (readonly RelationshipType[])[] = [
   ['composition', 'aggregation', 'assignment'],
   ['realization', 'access'],
 ];
-
-export const CONTAINER_PADDING = 20;
-/** The strip at the top of a container that shows its name. */
-export const CONTAINER_HEADER_HEIGHT = 40;
 
 export interface NestingOffer {
   options: RelationshipOptions;
@@ -66,32 +61,4 @@ export function getNestingOffer(
         ({ itemEnds }) => buildConnectCommands(model, parent.viewId, itemEnds, type).commands,
       ),
   };
-}
-
-export function removeTopStrip({ x, y, width, height }: Bounds, stripHeight: number): Bounds {
-  return { x, y: y + stripHeight, width, height: height - stripHeight };
-}
-
-/** Enlarges `parentId`, and then its ancestors, until each has room for the child and its own name. */
-export function buildGrowCommands(
-  model: Model,
-  parentId: string | undefined,
-  childBounds: Bounds,
-): Command[] {
-  const commands: Command[] = [];
-  let content = childBounds;
-  let parent = model.nodes.get(parentId ?? '');
-  // A child may reach into the header's lower half before its parent has to grow.
-  while (parent && !containsBounds(removeTopStrip(parent, CONTAINER_HEADER_HEIGHT / 2), content)) {
-    const padded = {
-      x: content.x - CONTAINER_PADDING,
-      y: content.y - CONTAINER_HEADER_HEIGHT,
-      width: content.width + 2 * CONTAINER_PADDING,
-      height: content.height + CONTAINER_HEADER_HEIGHT + CONTAINER_PADDING,
-    };
-    content = getUnionBounds([parent, padded]) ?? padded;
-    commands.push({ type: 'resizeNode', id: parent.id, bounds: content });
-    parent = model.nodes.get(parent.parentId ?? '');
-  }
-  return commands;
 }

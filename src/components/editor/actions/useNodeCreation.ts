@@ -27,10 +27,10 @@ export function useNodeCreation() {
   const { previewAll, executeAll } = useExecuteAll();
   const { offerNestingRelationship, pickRelationship } = useConnecting();
 
-  function planNode(type: NodeType, center: Point, parentId: string | undefined) {
+  function planNode(type: NodeType, center: Point, targetId: string | undefined) {
     finishTextEdit();
     const { model, activeViewId: viewId } = editor.getState();
-    return buildCreateNodeCommands(model, type, { viewId, center, parentId });
+    return buildCreateNodeCommands(model, type, { viewId, center, targetId });
   }
 
   function startNaming(type: NodeType, nodeId: string): void {
@@ -38,8 +38,8 @@ export function useNodeCreation() {
     else startTextEdit(nodeId, 'name');
   }
 
-  function createNode(type: NodeType, center: Point, parentId?: string): void {
-    const { commands, nodeId } = planNode(type, center, parentId);
+  function createNode(type: NodeType, center: Point, targetId?: string): void {
+    const { commands, nodeId, parentId } = planNode(type, center, targetId);
     if (!executeAll(commands)) return;
     editor.getState().setSelection([nodeId]);
     if (parentId === undefined) startNaming(type, nodeId);

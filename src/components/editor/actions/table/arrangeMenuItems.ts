@@ -46,7 +46,7 @@ export function getArrangeMenuItems(
     {
       label: 'Same size',
       icon: 'resize-outline',
-      onPress: () => execute(buildSameSizeCommands(model, nodes)),
+      onPress: () => execute(buildSameSizeCommands(nodes)),
     },
   ];
 }

@@ -1,0 +1,141 @@
+import {
+  containsBounds,
+  containsPoint,
+  getArea,
+  getCenter,
+  getUnionBounds,
+  isOverlapping,
+} from '../../geometry/bounds';
+import { isJunctionType } from '../../notation/elementTypes';
+import { appendToGroup } from '../queries/references';
+import type { ViewNode } from '../records';
+import { getGrownBounds, holdsContent } from './containerBounds';
+import { getViewItems, type Draft } from './draft';
+import { writeNodeBounds } from './nodeBounds';
+
+// A child lies inside its parent, below the name, and a container holds what it encloses. A command
+// restores this only around the nodes that it changes, so the rest of an imported view stays as is.
+
+export function getExistingNodes(draft: Draft, ids: Iterable<string>): ViewNode[] {
+  return [...ids].flatMap((id) => draft.nodes.get(id) ?? []);
+}
+
+function getParent(draft: Draft, { parentId }: ViewNode): ViewNode | undefined {
+  return parentId === undefined ? undefined : draft.nodes.get(parentId);
+}
+
+function getElementType(draft: Draft, { elementId }: ViewNode) {
+  return elementId === undefined ? undefined : draft.elements.get(elementId)?.type;
+}
+
+/** The exchange format gives a note no children, and a junction has no room for any. */
+export function canContainNodes(draft: Draft, node: ViewNode): boolean {
+  const type = getElementType(draft, node);
+  return type ? !isJunctionType(type) : node.kind === 'group';
+}
+
+/** True for a visual group, a Grouping and a node that has children. */
+export function isContainer(draft: Draft, node: ViewNode): boolean {
+  return (
+    node.kind === 'group' ||
+    getElementType(draft, node) === 'Grouping' ||
+    draft.nodes.findReferrers(node.id).length > 0
+  );
+}
+
+/** Gives each node whose centre has left its parent to the nearest ancestor that holds the centre. */
+export function releaseNodes(draft: Draft, ids: readonly string[]): void {
+  for (const node of getExistingNodes(draft, ids)) {
+    let holder = getParent(draft, node);
+    while (holder && !containsPoint(holder, getCenter(node))) holder = getParent(draft, holder);
+    if (holder?.id !== node.parentId) draft.nodes.put({ ...node, parentId: holder?.id });
+  }
+}
+
+/** Grows the parents that do not hold these nodes, and returns their ids. */
+function growParents(draft: Draft, ids: readonly string[]): string[] {
+  const childIdsByParentId = new Map<string, string[]>();
+  for (const { id, parentId } of getExistingNodes(draft, ids)) {
+    if (parentId !== undefined) appendToGroup(childIdsByParentId, parentId, id);
+  }
+  return [...childIdsByParentId].flatMap(([parentId, childIds]) => {
+    const parent = draft.nodes.get(parentId);
+    const content = getUnionBounds(getExistingNodes(draft, childIds));
+    if (!parent || !content || holdsContent(parent, content)) return [];
+    writeNodeBounds(draft, [parent], () => getGrownBounds(parent, content, draft.canvas));
+    return [parentId];
+  });
+}
+
+/** Grows the ancestors of these nodes until each holds its changed child. No node changes parent. */
+export function growAncestors(draft: Draft, ids: readonly string[]): void {
+  let pendingIds = ids;
+  while (pendingIds.length > 0) pendingIds = growParents(draft, pendingIds);
+}
+
+/** Takes in the `siblings` that `container` encloses, and goes behind those that it partly covers. */
+function takeInSiblings(
+  draft: Draft,
+  container: ViewNode,
+  siblings: readonly ViewNode[],
+): ViewNode[] {
+  const coveredIds = siblings
+    .filter((sibling) => isOverlapping(container, sibling) && getArea(sibling) < getArea(container))
+    .map(({ id }) => id);
+  // A smaller container may have taken a sibling in since `siblings` was read.
+  const covered = getExistingNodes(draft, coveredIds).filter(
+    ({ parentId }) => parentId === container.parentId,
+  );
+  const enclosed = covered.filter((sibling) => containsBounds(container, sibling));
+  for (const sibling of enclosed) draft.nodes.put({ ...sibling, parentId: container.id });
+
+  const hidesSibling = covered.some(
+    (sibling) => !containsBounds(container, sibling) && sibling.zIndex < container.zIndex,
+  );
+  if (hidesSibling && isContainer(draft, container)) {
+    const bottomZIndex = siblings.reduce((bottom, { zIndex }) => Math.min(bottom, zIndex), 0);
+    draft.nodes.put({ ...container, zIndex: bottomZIndex - 1 });
+  }
+  return enclosed;
+}
+
+/** Returns the ids of the nodes that were taken in. */
+function takeInEnclosedNodes(
+  draft: Draft,
+  ids: readonly string[],
+  excludedIds: ReadonlySet<string>,
+): string[] {
+  const siblingsByOwnerId = new Map<string, ViewNode[]>();
+  function getSiblings({ viewId, parentId }: ViewNode): ViewNode[] {
+    const siblings =
+      siblingsByOwnerId.get(parentId ?? viewId) ??
+      getViewItems(draft.nodes, viewId).filter(
+        (node) => node.parentId === parentId && !excludedIds.has(node.id),
+      );
+    siblingsByOwnerId.set(parentId ?? viewId, siblings);
+    return siblings;
+  }
+  // Smallest first, so that a node goes to the innermost container around it.
+  return getExistingNodes(draft, new Set(ids))
+    .filter((node) => canContainNodes(draft, node))
+    .sort((first, second) => getArea(first) - getArea(second))
+    .flatMap((container) => takeInSiblings(draft, container, getSiblings(container)))
+    .map(({ id }) => id);
+}
+
+/**
+ * Restores containment after these nodes got new bounds or a new parent. `rigidIds` changed as one
+ * piece, so none of them takes in another.
+ */
+export function restoreContainment(
+  draft: Draft,
+  ids: readonly string[],
+  rigidIds: readonly string[] = [],
+): void {
+  const excludedIds = new Set(rigidIds);
+  let pendingIds = ids;
+  while (pendingIds.length > 0) {
+    const takenIds = takeInEnclosedNodes(draft, pendingIds, excludedIds);
+    pendingIds = growParents(draft, [...pendingIds, ...takenIds]);
+  }
+}
