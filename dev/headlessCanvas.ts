@@ -58,7 +58,7 @@ export function createHeadlessDelegate(editor: EditorStore): CanvasDelegate {
     isMotionReduced: true,
     execute: editor.getState().execute,
     playFeedback: ignoreCall,
-    showToast: ignoreCall,
+    showUndoToast: ignoreCall,
     onTap: ignoreCall,
     onDoubleTap: ignoreCall,
     onConnectingChange: ignoreCall,

@@ -29,6 +29,8 @@ export interface AppliedBatch {
   detail: string;
   /** Dropped from old batches, which can then no longer be undone from their card. */
   diff?: RecordDiff;
+  /** The invalid relationships that the batch repaired or deleted, which Undo restores as they were. */
+  repairedIds?: readonly string[];
   /** The undo step that applied the batch. */
   stepId: string;
   /** The undo step that its card's Undo created. */

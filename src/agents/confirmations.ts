@@ -1,5 +1,6 @@
-import type { RecordDiff } from '../model/history/diff';
+import { applyDiff, type RecordDiff } from '../model/history/diff';
 import {
+  findTableName,
   getConceptDisplayName,
   getConceptId,
   getElementDisplayName,
@@ -37,9 +38,12 @@ function getRecordName(model: Model, id: string): string {
 
 /** What undoing a batch does to later work, or an empty string when it affects none. */
 export function describeReversal(model: Model, reversal: Reversal): string {
-  const { editedIds, dependentIds, unrestorableIds } = reversal;
+  const { editedIds, dependentIds, unrestorableIds, convertedIds, duplicateIds } = reversal;
+  const reverted = applyDiff(model, reversal.diff);
   const formatRecords = (ids: readonly string[]) =>
-    formatNameList([...new Set(ids.map((id) => getRecordName(model, id)))]);
+    formatNameList([
+      ...new Set(ids.map((id) => getRecordName(findTableName(model, id) ? model : reverted, id))),
+    ]);
   const conceptIds = dependentIds.filter((id) => !getConceptId(model, id));
   const appearanceCount = dependentIds.filter((id) => model.nodes.get(id)?.elementId).length;
   const sentences = [
@@ -50,6 +54,9 @@ export function describeReversal(model: Model, reversal: Reversal): string {
     conceptIds.length + appearanceCount === 0 &&
       dependentIds.length > 0 &&
       'Connectors drawn since will go too.',
+    convertedIds.length > 0 &&
+      `ArchiMate would no longer allow ${formatRecords(convertedIds)}, so ${convertedIds.length === 1 ? 'it becomes an association' : 'they become associations'}.`,
+    duplicateIds.length > 0 && `The model will have ${formatRecords(duplicateIds)} twice.`,
     unrestorableIds.length > 0 &&
       'Part of it cannot come back, because something it belonged to was deleted.',
   ];

@@ -1,5 +1,9 @@
+import isEqual from 'fast-deep-equal';
+
+import { applyCommands } from '../model/commands/applyCommands';
 import type { RecordDiff } from '../model/history/diff';
-import type { Rejection } from '../model/commands/rejection';
+import { findRepairedIds } from '../model/history/invalidRelationships';
+import type { Model } from '../model/records';
 import type { ModelMessage, ToolCall } from '../services/modelClient';
 import { summarizeBatch } from './batchSummary';
 import { getContextBudget } from './budget';
@@ -7,7 +11,6 @@ import type { PlanStep } from './chat';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
 import { getTeam } from './team';
-import { explainRejection } from './tools/rejectionText';
 import { tidyView } from './tools/tidyView';
 import { ToolError, type ToolContext } from './tools/tool';
 import { TOOLS } from './tools/toolRegistry';
@@ -16,13 +19,16 @@ import { Workspace } from './tools/workspace';
 const MAX_CALL_COUNT = 100;
 /** A result keeps this length however many calls share the budget. */
 const MIN_RESULT_LENGTH = 300;
+const MAX_DRY_RUN_COUNT = 3;
+const CONFLICT_MESSAGE =
+  'Nothing was applied, because the user is editing the same records. Read them again before you retry.';
 
 type ToolResult = Extract<ModelMessage, { role: 'tool' }>;
 
 interface DryRun {
+  baseModel: Model;
   workspace: Workspace;
-  /** Per call, its result and the range of `workspace.commands` that it added. */
-  outcomes: { result: ToolResult; startIndex: number; endIndex: number }[];
+  results: ToolResult[];
 }
 
 async function runCall(agent: Agent, call: ToolCall, callIndex: number, context: ToolContext) {
@@ -50,9 +56,8 @@ async function dryRunCalls(
     signal: run.signal,
   };
 
-  const outcomes: DryRun['outcomes'] = [];
+  const results: ToolResult[] = [];
   for (const [callIndex, call] of calls.entries()) {
-    const startIndex = workspace.commands.length;
     const answer = await runCall(agent, call, callIndex, context).then(
       (text) => ({ text, isError: false }),
       (error: unknown) => {
@@ -60,12 +65,34 @@ async function dryRunCalls(
         throw error;
       },
     );
-    const result = { role: 'tool', toolCallId: call.id, toolName: call.name, ...answer } as const;
-    outcomes.push({ result, startIndex, endIndex: workspace.commands.length });
+    results.push({ role: 'tool', toolCallId: call.id, toolName: call.name, ...answer });
   }
   workspace.flushPlacements();
   await tidyView(workspace, run.signal);
-  return { workspace, outcomes };
+  return { baseModel: model, workspace, results };
+}
+
+/** A layout yields to the user, whose edits can change what the dry run's commands would do. */
+function isOutdated({ canvas }: Run, { baseModel, workspace }: DryRun): boolean {
+  const { model, tier } = canvas.getState();
+  if (model === baseModel) return false;
+  const planned = applyCommands(baseModel, workspace.commands, tier);
+  const current = applyCommands(model, workspace.commands, tier);
+  return !isEqual([planned.diff, planned.rejections], [current.diff, current.rejections]);
+}
+
+/** Repeats an outdated dry run on the edited model. The last attempt can still be outdated. */
+async function dryRunUntilCurrent(
+  run: Run,
+  agent: Agent,
+  calls: readonly ToolCall[],
+  isDeletionDeclined: boolean,
+): Promise<DryRun> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const dryRun = await dryRunCalls(run, agent, calls, isDeletionDeclined);
+    const isLastAttempt = attemptCount === MAX_DRY_RUN_COUNT || run.signal.aborted;
+    if (isLastAttempt || !isOutdated(run, dryRun)) return dryRun;
+  }
 }
 
 /** True when an element is deleted together with relationships, which by hand needs consent too. */
@@ -76,17 +103,6 @@ function needsConfirmation(diff: RecordDiff): boolean {
   );
 }
 
-/** A command that passed the dry run is rejected when the user edited its records meanwhile. */
-function getFinalResults(
-  { outcomes }: DryRun,
-  rejections: readonly (Rejection | undefined)[],
-): ToolResult[] {
-  return outcomes.map(({ result, startIndex, endIndex }) => {
-    const rejection = rejections.slice(startIndex, endIndex).find(Boolean);
-    return rejection ? { ...result, text: explainRejection(rejection), isError: true } : result;
-  });
-}
-
 /** Runs the calls of one reply on a copy of the model, then applies them as one undo step. */
 export async function runToolBatch(
   run: Run,
@@ -94,17 +110,21 @@ export async function runToolBatch(
   calls: readonly ToolCall[],
 ): Promise<{ results: ToolResult[]; plan?: readonly PlanStep[] }> {
   const { canvas, chat, signal } = run;
-  let dryRun = await dryRunCalls(run, agent, calls, false);
+  let dryRun = await dryRunUntilCurrent(run, agent, calls, false);
   const plannedDiff = dryRun.workspace.getDiff();
   if (!signal.aborted && needsConfirmation(plannedDiff)) {
     const isConfirmed = await canvas.confirmDeletion(agent.role, plannedDiff);
-    if (!isConfirmed) dryRun = await dryRunCalls(run, agent, calls, true);
+    if (!isConfirmed) dryRun = await dryRunUntilCurrent(run, agent, calls, true);
   }
   if (signal.aborted) return { results: [] };
 
-  const { workspace } = dryRun;
-  const { diff, rejections, stepId } = canvas.executeBatch(workspace.commands, workspace.viewId);
-  const results = getFinalResults(dryRun, rejections);
+  const { workspace, results } = dryRun;
+  if (isOutdated(run, dryRun))
+    return {
+      results: results.map((result) => ({ ...result, text: CONFLICT_MESSAGE, isError: true })),
+    };
+
+  const { model, diff, stepId } = canvas.executeBatch(workspace.commands, workspace.viewId);
   if (stepId !== undefined) {
     const changes = results.filter(
       ({ isError, toolName }) =>
@@ -114,7 +134,13 @@ export async function runToolBatch(
       role: 'tool',
       agentRole: agent.role,
       text: changes.map(({ text }) => text).join(' '),
-      toolCall: { ...summarizeBatch(diff, workspace.arrangement), diff, stepId, isUndone: false },
+      toolCall: {
+        ...summarizeBatch(diff, workspace.arrangement),
+        diff,
+        repairedIds: findRepairedIds(model, diff),
+        stepId,
+        isUndone: false,
+      },
     });
   }
   return { results, plan: workspace.plan };

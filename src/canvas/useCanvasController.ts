@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../context/appContext';
 import { useEditor } from '../context/editorContext';
 import { useExecute } from '../hooks/useExecute';
-import { useFeedback } from '../hooks/useFeedback';
+import { useUndoToast } from '../hooks/useUndoToast';
 import type { DiagramCanvasProps } from './canvasContract';
 import { createCanvasController, type CanvasLayout } from './canvasController';
 import type { CanvasDelegate } from './gestures/gestureContext';
@@ -16,7 +16,7 @@ export function useCanvasController(props: DiagramCanvasProps, layout: CanvasLay
   const delegate: CanvasDelegate = {
     ...props,
     execute: useExecute(),
-    showToast: useFeedback().showToast,
+    showUndoToast: useUndoToast(),
     playFeedback: useServices().haptics.playFeedback,
     isMotionReduced: useReducedMotion(),
   };

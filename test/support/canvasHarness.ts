@@ -30,7 +30,7 @@ export function createCanvasHarness({
 }: Parameters<typeof createHeadlessCanvas>[1] & { model?: Model } = {}) {
   const delegate = {
     playFeedback: jest.fn(),
-    showToast: jest.fn(),
+    showUndoToast: jest.fn(),
     onDoubleTap: jest.fn(),
     onConnectingChange: jest.fn(),
     onConnect: jest.fn(),

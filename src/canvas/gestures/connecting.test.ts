@@ -115,13 +115,13 @@ describe('the selected connection', () => {
     expect(canvas.getJoints()).toEqual([{ x: 400, y: 300 }]);
   });
 
-  it('gets a deleted joint back from the toast, also after another edit', () => {
+  it('offers to undo the step that deleted a joint', () => {
     const canvas = selectConnection();
     canvas.holdAt(JOINT);
-    canvas.sendTouch('up', JOINT);
-    canvas.dragBetween(C_CENTER, EMPTY_POINT);
-    canvas.delegate.showToast.mock.calls[0][0].action.onPress();
-    expect(canvas.getJoints()).toEqual([JOINT]);
+    const stepId = canvas.editor.getState().history.undoSteps.at(-1).id;
+    expect(canvas.delegate.showUndoToast.mock.calls).toEqual([
+      [stepId, { tone: 'info', title: 'Joint deleted' }],
+    ]);
   });
 
   it('reports an end that is dragged to another node', () => {

@@ -2,7 +2,7 @@ import type { Bounds, Point } from '../../geometry/bounds';
 import type { Segment } from '../../geometry/polyline';
 import type { HapticsService } from '../../services/haptics';
 import type { EditorState } from '../../stores/editor/editorStore';
-import type { FeedbackState } from '../../stores/app/feedbackStore';
+import type { ShowUndoToast } from '../../stores/editor/undoFeedback';
 import type { DiagramCanvasProps } from '../canvasContract';
 import type { Scene } from '../scene/scene';
 import type { Shape } from '../scene/shapes';
@@ -13,8 +13,7 @@ export type CanvasDelegate = Omit<
   'ref' | 'coveredInsets' | 'selectionMenu' | 'inlineEditor'
 > &
   HapticsService &
-  Pick<EditorState, 'execute'> &
-  Pick<FeedbackState, 'showToast'> & { isMotionReduced: boolean };
+  Pick<EditorState, 'execute'> & { showUndoToast: ShowUndoToast; isMotionReduced: boolean };
 
 export interface GestureContext {
   scene: Scene;

@@ -49,17 +49,6 @@ export function deleteJoint(getContext: () => GestureContext, handle: JointHandl
   const { delegate } = getContext();
   const { stepId } = delegate.execute([buildJointCommand(handle, [])]);
   if (!stepId) return;
-
-  // The toast outlives later edits, and its Undo must not revert one of those.
-  function restoreJoint() {
-    const { editor } = getContext();
-    if (editor.history.undoSteps.at(-1)?.id === stepId) editor.undo();
-    else delegate.execute([buildJointCommand(handle, [handle.point])]);
-  }
   delegate.playFeedback('delete');
-  delegate.showToast({
-    tone: 'info',
-    title: 'Joint deleted',
-    action: { label: 'Undo', onPress: restoreJoint },
-  });
+  delegate.showUndoToast(stepId, { tone: 'info', title: 'Joint deleted' });
 }

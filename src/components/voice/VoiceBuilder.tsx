@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useEditorState } from '../../context/editorContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -13,7 +14,6 @@ import { PlanPreview } from './PlanPreview';
 import { RecordButton } from './RecordButton';
 import { TranscriptField } from './TranscriptField';
 import { useDictation, type Dictation } from './useDictation';
-import { useTranscript } from './useTranscript';
 import { useVoiceBuild, type VoiceBuildCallbacks } from './useVoiceBuild';
 
 // In a low window, above the keyboard and under a long preview, the record button is beside Build.
@@ -27,7 +27,8 @@ function getStatusText({ isListening, recognizer, failure }: Dictation): string 
 }
 
 export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
-  const [transcript, setTranscript] = useTranscript();
+  const transcript = useEditorState((state) => state.voiceTranscript);
+  const setTranscript = useEditorState((state) => state.setVoiceTranscript);
   const [isEditing, setIsEditing] = useState(false);
   const dictation = useDictation(transcript, setTranscript);
   const { provider, steps, canBuild, isBuilding, startBuild } = useVoiceBuild(

@@ -20,18 +20,15 @@ export function pushStep(history: History, step: HistoryStep): History {
   return { undoSteps: [...history.undoSteps, step].slice(-MAX_UNDO_STEP_COUNT), redoSteps: [] };
 }
 
+/** Without `step`, the last step is dropped. */
+export function replaceLastStep({ undoSteps }: History, step: HistoryStep | undefined): History {
+  return { undoSteps: [...undoSteps.slice(0, -1), ...(step ? [step] : [])], redoSteps: [] };
+}
+
 export function moveStepToRedo({ undoSteps, redoSteps }: History): History {
   return { undoSteps: undoSteps.slice(0, -1), redoSteps: [...redoSteps, ...undoSteps.slice(-1)] };
 }
 
 export function moveStepToUndo({ undoSteps, redoSteps }: History): History {
   return { undoSteps: [...undoSteps, ...redoSteps.slice(-1)], redoSteps: redoSteps.slice(0, -1) };
-}
-
-/** A view in which `diff` changes something, preferably `preferredViewId`. */
-export function findChangedViewId(diff: RecordDiff, preferredViewId: string): string {
-  const viewIds = [...diff.nodes, ...diff.connections].map(
-    ({ before, after }) => (after ?? before)?.viewId,
-  );
-  return viewIds.includes(preferredViewId) ? preferredViewId : (viewIds[0] ?? preferredViewId);
 }

@@ -4,10 +4,12 @@ import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary'
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { applyCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
+import { isRelationshipAllowed } from '../commands/relationshipValidity';
 import { applyDiff, compareModels } from './diff';
 import { findDanglingReferences } from '../queries/integrity';
 import { collectSubtreeIds, getFirstView } from '../queries/queries';
 import type { Model } from '../records';
+import { findRepairedIds } from './invalidRelationships';
 import { revertDiff } from './revertDiff';
 
 const BASE_MODEL = buildModel({
@@ -21,7 +23,7 @@ const BASE_MODEL = buildModel({
 function revertAfter(batch: Command[], laterCommands: Command[]) {
   const changed = applyOrThrow(BASE_MODEL, batch);
   const current = applyOrThrow(changed, laterCommands);
-  const reversal = revertDiff(current, compareModels(BASE_MODEL, changed));
+  const reversal = revertDiff(current, { diff: compareModels(BASE_MODEL, changed) });
   return { ...reversal, model: applyDiff(current, reversal.diff) };
 }
 
@@ -58,6 +60,30 @@ describe('revertDiff', () => {
     expect(unrestorableIds).toEqual(['A-flow-B-connection']);
   });
 
+  it('converts a restored relationship whose end has changed type', () => {
+    const { convertedIds } = revertAfter(
+      [{ type: 'deleteRecords', ids: ['A-flow-B'] }],
+      [{ type: 'changeElementType', id: 'B', elementType: 'DataObject' }],
+    );
+    expect(convertedIds).toEqual(['A-flow-B']);
+  });
+
+  it('reports a restored relationship that was drawn again', () => {
+    const { duplicateIds } = revertAfter(
+      [{ type: 'deleteRecords', ids: ['A-flow-B'] }],
+      [
+        {
+          type: 'createRelationship',
+          id: 'new',
+          relationshipType: 'flow',
+          sourceId: 'A',
+          targetId: 'B',
+        },
+      ],
+    );
+    expect(duplicateIds).toEqual(['A-flow-B']);
+  });
+
   it('keeps an added view that has become the only one', () => {
     const { model } = revertAfter(
       [{ type: 'createView', id: 'view' }],
@@ -85,8 +111,9 @@ describe('revertDiff on generated edits', () => {
     .map(([earlier, batch, later]) => {
       const before = applyFactories(BASE_MODEL, earlier, 'earlier');
       const after = applyFactories(before, batch, 'batch');
-      const revertOn = (model: Model) =>
-        applyDiff(model, revertDiff(model, compareModels(before, after)).diff);
+      const diff = compareModels(before, after);
+      const change = { diff, repairedIds: findRepairedIds(after, diff) };
+      const revertOn = (model: Model) => applyDiff(model, revertDiff(model, change).diff);
       return {
         before,
         revertedAtOnce: revertOn(after),
@@ -108,6 +135,15 @@ describe('revertDiff on generated edits', () => {
       fc.property(historyArbitrary, ({ revertedLater }) => {
         expect(findDanglingReferences(revertedLater)).toEqual([]);
       }),
+      OPTIONS,
+    );
+  });
+
+  it('never leaves a relationship that ArchiMate forbids', () => {
+    fc.assert(
+      fc.property(historyArbitrary, ({ revertedLater: model }) =>
+        [...model.relationships.values()].every((item) => isRelationshipAllowed(model, item)),
+      ),
       OPTIONS,
     );
   });

@@ -3,9 +3,17 @@ import isEqual from 'fast-deep-equal';
 import { applyCommands } from '../commands/applyCommands';
 import { applyDiff, compareModels, createDiff, getAllChanges, getChanges } from './diff';
 import type { RecordChange, RecordDiff } from './diff';
+import { findEquivalentRelationship } from '../identity';
+import { convertToAssociations, findInvalidatedIds } from './invalidRelationships';
 import { findDanglingReferences } from '../queries/integrity';
 import { findTableName, getConceptId } from '../queries/queries';
 import { getTable, TABLE_NAMES, type Model, type ModelRecord, type ViewNode } from '../records';
+
+export interface RevertibleChange {
+  diff: RecordDiff;
+  /** Relationships that were invalid before `diff`, and so may be invalid again after its reversal. */
+  repairedIds?: readonly string[];
+}
 
 export interface Reversal {
   /** Applies to the model that was passed to revertDiff. */
@@ -16,6 +24,10 @@ export interface Reversal {
   dependentIds: string[];
   /** Removed records that stay removed, because a record that they refer to is gone. */
   unrestorableIds: string[];
+  /** Relationships that become associations, because their type would be invalid. */
+  convertedIds: string[];
+  /** Restored relationships that are equivalent to another one. */
+  duplicateIds: string[];
 }
 
 function getDifferingFields<Item extends object>(first: Item, second: Item): (keyof Item)[] {
@@ -120,10 +132,14 @@ function findEditedIds(model: Model, diff: RecordDiff): string[] {
  * Reverts one earlier diff on the current model and keeps the edits made since, as far as they can
  * stand without it. It compares records and needs no history, so it also works after a restart.
  */
-export function revertDiff(model: Model, diff: RecordDiff): Reversal {
+export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleChange): Reversal {
   const restored = restoreRecords(model, diff);
   const ids = findRemovableIds(restored, diff);
-  const reverted = applyCommands(restored, [{ type: 'deleteRecords', ids }], 'pro').model;
+  const pruned = applyCommands(restored, [{ type: 'deleteRecords', ids }], 'pro').model;
+  const invalidIds = findInvalidatedIds(model, pruned, compareModels(model, pruned)).filter(
+    (id) => !repairedIds.includes(id),
+  );
+  const reverted = convertToAssociations(pruned, invalidIds);
 
   const changes = getAllChanges(diff);
   const addedIds = new Set(changes.filter(({ before }) => !before).map(({ id }) => id));
@@ -136,6 +152,10 @@ export function revertDiff(model: Model, diff: RecordDiff): Reversal {
       .map(({ id }) => id),
     unrestorableIds: changes
       .filter(({ id, after }) => !after && !findTableName(reverted, id))
+      .map(({ id }) => id),
+    convertedIds: invalidIds.filter((id) => reverted.relationships.has(id)),
+    duplicateIds: reversalDiff.relationships
+      .filter(({ after }) => after && findEquivalentRelationship(reverted, after))
       .map(({ id }) => id),
   };
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { trackHistory } from './batchUndo';
 import { createChatActionStore, type ChatActions } from './chatActionStore';
 import { createChatDataStore, type ChatDataStore } from './chatDataStore';
 import type { CoreStores } from '../coreStores';
@@ -16,5 +17,6 @@ export function createAgentStores(stores: CoreStores & ProviderStores): AgentSto
   const chatData = createChatDataStore(stores);
   const skillPacks = createSkillPackStore(stores.database);
   const chats = createChatActionStore({ ...stores, chatData, skillPacks });
+  stores.library.getState().subscribeToEditors((editor) => trackHistory(editor, chatData));
   return { chatData, chats, skillPacks };
 }

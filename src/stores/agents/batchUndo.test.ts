@@ -1,5 +1,6 @@
-import { createElement, createRelationship } from '../../../dev/fakeModel/scriptedReply';
+import { callTool, createElement, createRelationship } from '../../../dev/fakeModel/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
+import { buildModel } from '../../../test/support/modelBuilder';
 
 /** The first card creates "CRM" and "Billing". The second creates "Server", which serves "CRM". */
 async function createTwoCards() {
@@ -70,6 +71,49 @@ describe('Undo on a card', () => {
     const harness = await createChatHarness({ replies: replies.flat() });
     for (let index = 0; index < 52; index += 1) await harness.sendMessage();
     expect(harness.getCards().findIndex(({ diff }) => diff)).toBe(2);
+  });
+});
+
+describe('Undo on the card of a type change', () => {
+  const MODEL = buildModel({ elements: { Order: 'BusinessObject', CRM: 'ApplicationComponent' } });
+  const SERVING = { id: 'serving', sourceId: 'Order', targetId: 'CRM' };
+
+  async function changeType(model) {
+    const replies = [
+      [callTool('update_element', { element: 'Order', type: 'ApplicationService' })],
+    ];
+    const harness = await createChatHarness({ model, replies });
+    await harness.sendMessage();
+    return harness;
+  }
+
+  async function undoAfterDrawing() {
+    const harness = await changeType(MODEL);
+    harness.editor
+      .getState()
+      .execute([{ type: 'createRelationship', relationshipType: 'serving', ...SERVING }]);
+    void harness.undoCard(0);
+    return harness;
+  }
+
+  it('asks about a later relationship that the old type forbids', async () => {
+    const { answerDialog } = await undoAfterDrawing();
+    expect((await answerDialog(false)).message).toBe(
+      'ArchiMate would no longer allow the serving from “Order” to “CRM”, so it becomes an association.',
+    );
+  });
+
+  it('leaves that relationship valid', async () => {
+    const { answerDialog, getModel } = await undoAfterDrawing();
+    await answerDialog(true);
+    expect(getModel().relationships.get('serving').type).toBe('association');
+  });
+
+  it('keeps an imported relationship that was invalid before the change', async () => {
+    const imported = { ...SERVING, type: 'serving', name: '', description: '', properties: [] };
+    const harness = await changeType({ ...MODEL, relationships: new Map([['serving', imported]]) });
+    await harness.undoCard(0);
+    expect(harness.getModel().relationships.get('serving')).toEqual(imported);
   });
 });
 

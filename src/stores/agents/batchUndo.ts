@@ -6,12 +6,8 @@ import { selectChatEntry, type ChatDataStore } from './chatDataStore';
 import type { EditorStore } from '../editor/editorStore';
 import type { FeedbackStore } from '../app/feedbackStore';
 
-const trackedEditors = new WeakSet<EditorStore>();
-
 /** Keeps the tool cards in step with the toolbar's Undo and Redo, for as long as the editor lives. */
 export function trackHistory(editor: EditorStore, chatData: ChatDataStore): void {
-  if (trackedEditors.has(editor)) return;
-  trackedEditors.add(editor);
   editor.subscribe(({ model, history }, { history: previous }) => {
     const moves = [
       { direction: 'undo', step: history.redoSteps.at(-1), origin: previous.undoSteps.at(-1) },
@@ -39,7 +35,8 @@ export async function undoBatch(
   if (!batch?.diff || batch.isUndone) return;
 
   const { model } = editor.getState();
-  const reversal = revertDiff(model, batch.diff);
+  const change = { diff: batch.diff, repairedIds: batch.repairedIds };
+  const reversal = revertDiff(model, change);
   if (isDiffEmpty(reversal.diff)) {
     const detail = 'Later edits have removed or replaced all of it.';
     return feedback.getState().showToast({ tone: 'info', title: 'Nothing left to undo', detail });
@@ -56,8 +53,7 @@ export async function undoBatch(
     return;
   }
 
-  trackHistory(editor, chatData);
-  const revertStepId = editor.getState().commitDiff(reversal.diff, 'history');
+  const revertStepId = editor.getState().revertChange(change);
   if (revertStepId === undefined) return;
   chatData
     .getState()

@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isRunning, type Chat, type ChatSession } from '../../agents/chat';
 import { appendMessage, appendPendingMessage, removeLastMessage } from '../../agents/chatEdits';
 import { startRun, type ActiveRun } from './activeRun';
-import { trackHistory } from './batchUndo';
 import { selectChatEntry, type ChatDataStore } from './chatDataStore';
 import type { CoreStores } from '../coreStores';
 import type { ProviderStores } from '../providers/providerStores';
@@ -55,7 +54,6 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
     if (!preparedChat) return undefined;
 
     updateChat(canvasId, () => appendPendingMessage(preparedChat));
-    trackHistory(editor, chatData);
     const pack = selectSkillPack(skillPacks.getState(), chat.session.skillPackId);
     const run = startRun({ editor, stores, client, pack, mode: chat.session.mode });
     runs.set(canvasId, run);

@@ -34,8 +34,9 @@ export function createRunCanvas(
     getViewId,
 
     executeBatch(commands, viewId) {
-      // The editor follows the run to another view only while the user is watching the run's view.
-      const isWatching = editor.getState().activeViewId === getViewId();
+      // The editor follows the run only while the user is watching the run's view, and not typing.
+      const { activeViewId, textInput } = editor.getState();
+      const isWatching = activeViewId === getViewId() && !textInput;
       const result = editor.getState().execute(commands, 'agent');
       runViewId = viewId;
       if (!isWatching) return result;

@@ -1,9 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { applyCommands, type BatchResult } from '../../model/commands/applyCommands';
+import {
+  applyCommands,
+  type BatchOptions,
+  type BatchResult,
+} from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
 import {
   applyDiff,
+  composeDiffs,
   EMPTY_DIFF,
   invertDiff,
   isDiffEmpty,
@@ -11,12 +16,15 @@ import {
 } from '../../model/history/diff';
 import {
   EMPTY_HISTORY,
-  findChangedViewId,
   moveStepToRedo,
   moveStepToUndo,
   pushStep,
+  replaceLastStep,
   type History,
+  type HistoryStep,
 } from '../../model/history/history';
+import { locateChange } from '../../model/history/locateChange';
+import { revertDiff, type RevertibleChange } from '../../model/history/revertDiff';
 import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
 import {
@@ -38,6 +46,12 @@ export interface ExecutionResult extends BatchResult {
   stepId?: string;
 }
 
+/** A field in which the user is typing. */
+interface TextInput {
+  /** Writes the typed text to the model and ends the input. */
+  commit(): void;
+}
+
 export interface EditorState extends EditorAccess {
   model: Model;
   /** The change that produced `model`. */
@@ -49,13 +63,32 @@ export interface EditorState extends EditorAccess {
   selectedIds: readonly string[];
   /** Each new object asks the canvas to bring these items of the active view on screen. */
   revealRequest?: { ids: readonly string[] };
+  /** While it is set, an agent neither switches the view nor moves the camera. */
+  textInput?: TextInput;
+  /** The voice builder's text. It outlives the sheet, so that closing it by accident loses nothing. */
+  voiceTranscript: string;
 
   /** Applies the commands as one undo step. */
-  execute(commands: readonly Command[], source?: ChangeSource): ExecutionResult;
-  /** Commits a diff derived from the history as a new undo step, and returns the step's id. */
-  commitDiff(diff: RecordDiff, source: ChangeSource): string | undefined;
-  undo(): void;
-  redo(): void;
+  execute(
+    commands: readonly Command[],
+    source?: ChangeSource,
+    options?: BatchOptions,
+  ): ExecutionResult;
+  /**
+   * Replaces the undo step `stepId` with the effect of `commands`, so that a run of keystrokes stays
+   * one step. The commands apply atomically to the model as it was before that step. When `stepId`
+   * is not the latest step, they are executed as a new one.
+   */
+  amendStep(stepId: string | undefined, commands: readonly Command[]): ExecutionResult;
+  /** Reverts an earlier change as a new undo step, and returns the step's id. */
+  revertChange(change: RevertibleChange): string | undefined;
+  /** Brings the change on screen where a view shows it, and returns the step. */
+  undo(): HistoryStep | undefined;
+  redo(): HistoryStep | undefined;
+  /** Commits the text input before the canvas becomes read-only. */
+  setAccess(access: EditorAccess): void;
+  /** Sets `textInput` until the returned function is called. */
+  registerTextInput(textInput: TextInput): () => void;
   setActiveView(viewId: string): void;
   setSelection(ids: readonly string[]): void;
   /** Opens a view that shows the record, preferably the active one, and selects it there. */
@@ -63,11 +96,12 @@ export interface EditorState extends EditorAccess {
   requestReveal(ids: readonly string[]): void;
   /** Saved, but not an edit: no undo step, and allowed when read-only. */
   setViewport(viewId: string, viewport: Viewport): void;
+  setVoiceTranscript(voiceTranscript: string): void;
 }
 
 export type EditorStore = StoreApi<EditorState>;
 
-export function getChangedState(
+function getChangedState(
   state: EditorState,
   model: Model,
   lastChange: ModelChange,
@@ -110,11 +144,12 @@ export function createEditorStore(
       return step.id;
     }
 
-    /** Opens a view that the step changes, so that Undo and Redo never act out of sight. */
     function replayStep(diff: RecordDiff, history: History): void {
       const model = applyDiff(get().model, diff);
       set({ ...getChangedState(get(), model, { diff, source: 'history' }), history });
-      get().setActiveView(findChangedViewId(diff, get().activeViewId));
+      const { viewId, itemIds } = locateChange(model, diff, get().activeViewId);
+      get().setActiveView(viewId);
+      if (itemIds.length > 0) get().requestReveal(itemIds);
     }
 
     return {
@@ -128,8 +163,9 @@ export function createEditorStore(
           : getFirstView(initialModel).id,
       viewports: initialViewports,
       selectedIds: [],
+      voiceTranscript: '',
 
-      execute(commands, source = 'user') {
+      execute(commands, source = 'user', options) {
         const { model, tier, isReadOnly } = get();
         if (isReadOnly)
           return {
@@ -137,23 +173,59 @@ export function createEditorStore(
             diff: EMPTY_DIFF,
             rejections: commands.map(() => ({ code: 'readOnly' })),
           };
-        const result = applyCommands(model, commands, tier);
+        const result = applyCommands(model, commands, tier, options);
         return { ...result, stepId: commitStep(result.model, result.diff, source) };
       },
 
-      commitDiff: (diff, source) =>
-        get().isReadOnly ? undefined : commitStep(applyDiff(get().model, diff), diff, source),
+      amendStep(stepId, commands) {
+        const { model, history, tier, isReadOnly, execute } = get();
+        const step = history.undoSteps.at(-1);
+        if (!step || step.id !== stepId || isReadOnly)
+          return execute(commands, 'user', { isAtomic: true });
+
+        const inverse = invertDiff(step.diff);
+        const result = applyCommands(applyDiff(model, inverse), commands, tier, { isAtomic: true });
+        if (result.rejections.some(Boolean)) return { ...result, model, stepId };
+        const diff = composeDiffs([inverse, result.diff]);
+        const amendedStep = isDiffEmpty(result.diff) ? undefined : { ...step, diff: result.diff };
+        set({
+          ...getChangedState(get(), result.model, { diff, source: 'user' }),
+          history: replaceLastStep(history, amendedStep),
+        });
+        return { ...result, stepId: amendedStep?.id };
+      },
+
+      revertChange(change) {
+        const { model, isReadOnly } = get();
+        if (isReadOnly) return undefined;
+        const { diff } = revertDiff(model, change);
+        return commitStep(applyDiff(model, diff), diff, 'history');
+      },
 
       undo() {
         const { history, isReadOnly } = get();
-        const step = history.undoSteps.at(-1);
-        if (step && !isReadOnly) replayStep(invertDiff(step.diff), moveStepToRedo(history));
+        const step = isReadOnly ? undefined : history.undoSteps.at(-1);
+        if (step) replayStep(invertDiff(step.diff), moveStepToRedo(history));
+        return step;
       },
 
       redo() {
         const { history, isReadOnly } = get();
-        const step = history.redoSteps.at(-1);
-        if (step && !isReadOnly) replayStep(step.diff, moveStepToUndo(history));
+        const step = isReadOnly ? undefined : history.redoSteps.at(-1);
+        if (step) replayStep(step.diff, moveStepToUndo(history));
+        return step;
+      },
+
+      setAccess(nextAccess) {
+        if (nextAccess.isReadOnly) get().textInput?.commit();
+        set(nextAccess);
+      },
+
+      registerTextInput(textInput) {
+        set({ textInput });
+        return () => {
+          if (get().textInput === textInput) set({ textInput: undefined });
+        };
       },
 
       setActiveView(viewId) {
@@ -177,6 +249,8 @@ export function createEditorStore(
       },
 
       requestReveal: (ids) => set({ revealRequest: { ids } }),
+
+      setVoiceTranscript: (voiceTranscript) => set({ voiceTranscript }),
 
       setViewport: (viewId, viewport) =>
         set({ viewports: new Map(get().viewports).set(viewId, viewport) }),

@@ -5,6 +5,7 @@ import type { RelationshipOptions } from '../../model/editing/connecting';
 import { buildSetTextCommands, getItemText, type TextField } from '../../model/editing/itemText';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { EditorStore } from './editorStore';
+import { createFindingsStore, type FindingsStore } from './findingsStore';
 
 export type PanelName = 'inspector' | 'chat' | 'views' | 'find' | 'checks';
 
@@ -33,6 +34,7 @@ export interface TextDraft {
 
 /** What one editor screen shows around its canvas. None of it is saved. */
 export interface WorkspaceState {
+  findings: FindingsStore;
   /** The last one is on screen. Only the inspector stays open beneath another panel. */
   panels: readonly PanelName[];
   sheet?: SheetRequest;
@@ -62,7 +64,10 @@ export function createWorkspaceStore(
   editor: EditorStore,
   panels: readonly PanelName[],
 ): WorkspaceStore {
+  let unregisterTextInput: (() => void) | undefined;
+
   return createStore<WorkspaceState>((set, get) => ({
+    findings: createFindingsStore(editor),
     panels,
     isConnecting: false,
     isAddingToSelection: false,
@@ -93,6 +98,7 @@ export function createWorkspaceStore(
         isEditingText: true,
         isAddingToSelection: false,
       });
+      unregisterTextInput = editor.getState().registerTextInput({ commit: get().finishTextEdit });
     },
     setDraftText(text) {
       const { draft } = get();
@@ -102,11 +108,15 @@ export function createWorkspaceStore(
       const { draft, isEditingText } = get();
       if (!isEditingText) return;
       set({ isEditingText: false });
+      unregisterTextInput?.();
       if (!draft?.isChanged) return;
       const { model, execute } = editor.getState();
       execute(buildSetTextCommands(model, draft.itemId, draft.field, draft.text));
     },
-    discardDraft: () => set({ draft: undefined, isEditingText: false }),
+    discardDraft() {
+      set({ draft: undefined, isEditingText: false });
+      unregisterTextInput?.();
+    },
   }));
 }
 

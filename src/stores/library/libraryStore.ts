@@ -29,6 +29,8 @@ export interface LibraryState {
   addCanvas(model: Model): AddCanvasResult;
   /** Rejects when the stored canvas cannot be read. */
   openCanvas(canvasId: string): Promise<EditorStore>;
+  /** Calls `listener` with the editor of each canvas that is loaded from now on. */
+  subscribeToEditors(listener: (editor: EditorStore) => void): void;
   /** Keeps an open canvas loaded until the returned function is called. */
   retainCanvas(canvasId: string): () => void;
   /** A model with at least the records of the canvas's active view. */
@@ -46,6 +48,7 @@ export function createLibraryStore(
 ): LibraryStore {
   /** In order of use, the most recent last. */
   const sessions = new Map<string, CanvasSession>();
+  const editorListeners: ((editor: EditorStore) => void)[] = [];
   const isFreeTier = () => entitlement.getState().tier === 'free';
   const getSummary = (canvasId: string) => store.getState().summaries.get(canvasId);
 
@@ -67,13 +70,15 @@ export function createLibraryStore(
 
   function createSession(model: Model, isStored: boolean, viewports?: Viewports): CanvasSession {
     const canvasId = model.canvas.id;
+    const editor = createEditorStore(
+      model,
+      getAccess(canvasId),
+      getSummary(canvasId)?.activeViewId,
+      viewports,
+    );
+    for (const listener of editorListeners) listener(editor);
     return createCanvasSession({
-      editor: createEditorStore(
-        model,
-        getAccess(canvasId),
-        getSummary(canvasId)?.activeViewId,
-        viewports,
-      ),
+      editor,
       database,
       isStored,
       getSummary: () => getSummary(canvasId),
@@ -156,6 +161,8 @@ export function createLibraryStore(
       return session.editor;
     },
 
+    subscribeToEditors: (listener) => void editorListeners.push(listener),
+
     retainCanvas(canvasId) {
       const session = sessions.get(canvasId);
       if (!session) throw new RangeError(`canvasId ${canvasId} is not open`);
@@ -200,7 +207,7 @@ export function createLibraryStore(
     for (const [canvasId, { editor }] of sessions) {
       if (tier === 'pro' && getSummary(canvasId)?.saveStatus === 'memoryOnly')
         updateSummary(canvasId, { saveStatus: 'saving' });
-      editor.setState(getAccess(canvasId));
+      editor.getState().setAccess(getAccess(canvasId));
     }
     void store.getState().saveAllCanvases();
   });

@@ -8,7 +8,7 @@ import { useCanvasActions } from './table/canvasActions';
 import { useClipboardActions } from './table/clipboardActions';
 import { useConnectorActions } from './table/connectorActions';
 import { useDeletionActions } from './table/deletionActions';
-import { HISTORY_ACTIONS } from './table/historyActions';
+import { useHistoryActions } from './table/historyActions';
 import { useNavigationActions } from './table/navigationActions';
 import { useSelectionActions } from './table/selectionActions';
 import { useSharingActions } from './table/sharingActions';
@@ -19,7 +19,7 @@ export function useActionTable(
   getLayoutItems: () => MenuItem[],
 ) {
   return {
-    ...HISTORY_ACTIONS,
+    ...useHistoryActions(),
     ...useArrangementActions(getLayoutItems),
     ...useAssistantActions(),
     ...useCanvasActions(),

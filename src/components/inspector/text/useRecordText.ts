@@ -1,8 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useEditor, useEditorState } from '../../../context/editorContext';
 import { useShowRejection } from '../../../hooks/useExecute';
-import { amendStep } from '../../../stores/editor/amendStep';
 import {
   buildUpdateCommand,
   getRecordText,
@@ -32,19 +31,25 @@ export function useRecordText(recordId: string, field: TextFieldName) {
   const edit = lastEdit?.storedText === text ? lastEdit : undefined;
   const maxLength = edit?.maxLength ?? Math.max(limit, text.length);
 
+  function endEdit(): void {
+    stepIdRef.current = undefined;
+    setLastEdit(undefined);
+  }
+
+  const isTyping = lastEdit !== undefined;
+  useEffect(
+    () => (isTyping ? editor.getState().registerTextInput({ commit: endEdit }) : undefined),
+    [editor, isTyping],
+  );
+
   function changeText(typedText: string): void {
     const command = buildUpdateCommand(model, recordId, { [field]: typedText });
-    const result = amendStep(editor, stepIdRef.current, [command]);
+    const result = editor.getState().amendStep(stepIdRef.current, [command]);
     const [rejection] = result.rejections;
     if (rejection) return showRejection(rejection);
     stepIdRef.current = result.stepId;
     const storedText = getRecordText(result.model, recordId, field).text;
     setLastEdit({ typedText, storedText, maxLength });
-  }
-
-  function endEdit(): void {
-    stepIdRef.current = undefined;
-    setLastEdit(undefined);
   }
 
   return { text: edit?.typedText ?? text, translations, limit, maxLength, changeText, endEdit };

@@ -1,7 +1,6 @@
 import { buildModel } from '../../../test/support/modelBuilder';
 import type { Command } from '../../model/commands/command';
 import type { Model } from '../../model/records';
-import { amendStep } from './amendStep';
 import { createEditorStore, type EditorStore } from './editorStore';
 
 function createEditor(model: Model = buildModel({ elements: { A: 'Node', B: 'Node' } })) {
@@ -14,7 +13,7 @@ function buildRename(id: string, name: string): Command[] {
 
 function typeNames(editor: EditorStore, names: string[]): string | undefined {
   return names.reduce<string | undefined>(
-    (stepId, name) => amendStep(editor, stepId, buildRename('A', name)).stepId,
+    (stepId, name) => editor.getState().amendStep(stepId, buildRename('A', name)).stepId,
     undefined,
   );
 }
@@ -65,7 +64,7 @@ it('starts a new step after another edit', () => {
   const stepId = typeNames(editor, ['C']);
   editor.getState().execute(buildRename('B', 'Other'));
 
-  amendStep(editor, stepId, buildRename('A', 'CR'));
+  editor.getState().amendStep(stepId, buildRename('A', 'CR'));
   editor.getState().undo();
 
   expect([getName(editor, 'A'), getName(editor, 'B')]).toEqual(['C', 'Other']);
@@ -95,7 +94,7 @@ it('changes nothing once the canvas is read-only', () => {
   const stepId = typeNames(editor, ['C']);
   editor.setState({ isReadOnly: true });
 
-  amendStep(editor, stepId, buildRename('A', 'CR'));
+  editor.getState().amendStep(stepId, buildRename('A', 'CR'));
 
   expect(getName(editor)).toBe('C');
 });

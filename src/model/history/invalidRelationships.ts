@@ -1,0 +1,38 @@
+import { applyCommands } from '../commands/applyCommands';
+import type { Command } from '../commands/command';
+import { getValidTypes } from '../commands/relationshipValidity';
+import { getAttachedRelationships } from '../queries/queries';
+import type { Model } from '../records';
+import { applyDiff, invertDiff, type RecordDiff } from './diff';
+
+function isInvalid(model: Model, relationshipId: string): boolean {
+  const relationship = model.relationships.get(relationshipId);
+  return !!relationship && !getValidTypes(model, relationship).includes(relationship.type);
+}
+
+/** The relationships that are invalid in `after` only. `diff` leads from `before` to `after`. */
+export function findInvalidatedIds(before: Model, after: Model, diff: RecordDiff): string[] {
+  const attached = diff.elements
+    .filter((change) => change.before?.type !== change.after?.type)
+    .flatMap(({ id }) => getAttachedRelationships(after, id));
+  const candidateIds = new Set([...diff.relationships, ...attached].map(({ id }) => id));
+  return [...candidateIds].filter((id) => isInvalid(after, id) && !isInvalid(before, id));
+}
+
+/** The invalid, and so imported, relationships that `diff` repaired or deleted to produce `model`. */
+export function findRepairedIds(model: Model, diff: RecordDiff): string[] {
+  const inverse = invertDiff(diff);
+  return findInvalidatedIds(model, applyDiff(model, inverse), inverse);
+}
+
+/** Makes each relationship an association, as a type change does, or deletes it where it cannot be one. */
+export function convertToAssociations(model: Model, relationshipIds: readonly string[]): Model {
+  const commands = relationshipIds.map((id): Command => ({
+    type: 'updateRelationship',
+    id,
+    relationshipType: 'association',
+  }));
+  const converted = applyCommands(model, commands, 'pro').model;
+  const ids = relationshipIds.filter((id) => isInvalid(converted, id));
+  return applyCommands(converted, [{ type: 'deleteRecords', ids }], 'pro').model;
+}

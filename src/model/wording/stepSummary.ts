@@ -1,0 +1,37 @@
+import { getChanges, type RecordChange, type RecordDiff } from '../history/diff';
+import type { Model, ModelRecord, TableName } from '../records';
+import { getRecordSummary } from './recordSummary';
+import { formatCount } from './wording';
+
+/** A step is named after the first of these tables that it changes. */
+const NOUNS: [table: TableName, noun: string][] = [
+  ['views', 'view'],
+  ['elements', 'element'],
+  ['relationships', 'relationship'],
+  ['nodes', 'item'],
+  ['connections', 'connector'],
+];
+
+function getVerb(table: TableName, { before, after }: RecordChange<ModelRecord>): string {
+  if (!before) return 'adding';
+  if (!after) return table === 'nodes' || table === 'connections' ? 'removing' : 'deleting';
+  if ('name' in before && 'name' in after && before.name !== after.name) return 'renaming';
+  if ('x' in before && 'x' in after && (before.x !== after.x || before.y !== after.y))
+    return 'moving';
+  return 'editing';
+}
+
+/** What a step did, such as "renaming “CRM”" or "deleting 3 elements". `diff` leads from `before` to `after`. */
+export function describeStep(before: Model, after: Model, diff: RecordDiff): string {
+  for (const [table, noun] of NOUNS) {
+    const changes = getChanges(diff, table);
+    const [change] = changes;
+    if (!change) continue;
+    const verb = getVerb(table, change);
+    if (changes.length > 1) return `${verb} ${formatCount(changes.length, noun)}`;
+    const { title } = getRecordSummary(change.before ? before : after, change.id);
+    return `${verb} ${table === 'views' ? 'the view ' : ''}“${title}”`;
+  }
+  const isRenamed = before.canvas.name !== after.canvas.name;
+  return isRenamed ? 'renaming the canvas' : 'a change to the canvas';
+}
