@@ -10,7 +10,7 @@ const MODULE_ROWS = [
   ['model'],
   ['layout'],
   ['exchange'],
-  ['voice'],
+  ['voice', 'sketch'],
   ['services'],
   ['agents'],
   ['api'],
