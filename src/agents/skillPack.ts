@@ -20,17 +20,18 @@ function createTextSchema(maxLength: number) {
     .max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
+function describeUnknownTool(input: unknown): string {
+  return typeof input === 'string' ? `Lintel has no tool “${input}”.` : 'Must be a tool name.';
+}
+
 const AGENT_SCHEMA = z.object(
   {
     role: createTextSchema(SKILL_PACK_LIMITS.roleLength).min(1, 'Enter a role.'),
     systemPrompt: createTextSchema(SKILL_PACK_LIMITS.promptLength).min(1, 'Enter instructions.'),
     tools: z
-      .array(
-        z.enum(TOOL_NAMES, { error: ({ input }) => `Lintel has no tool “${String(input)}”.` }),
-        {
-          error: 'Must be a list of tool names.',
-        },
-      )
+      .array(z.enum(TOOL_NAMES, { error: ({ input }) => describeUnknownTool(input) }), {
+        error: 'Must be a list of tool names.',
+      })
       .min(1, 'Choose at least one tool.')
       .transform((names) => TOOL_NAMES.filter((name) => names.includes(name))),
   },

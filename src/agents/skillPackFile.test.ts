@@ -44,6 +44,10 @@ describe('a skill pack file', () => {
       'agents[0].tools[0]: Lintel has no tool “send_email”.',
       { ...PACK, agents: [{ ...AGENT, tools: ['send_email'] }] },
     ],
+    [
+      'agents[0].tools[0]: Must be a tool name.',
+      { ...PACK, agents: [{ ...AGENT, tools: [{ toString: 1 }] }] },
+    ],
     ['agents[0].systemPrompt: Must be text.', { ...PACK, agents: [{ ...AGENT, systemPrompt: 7 }] }],
   ])('is refused with: %s', async (reason, json) => {
     expect(await readText(JSON.stringify(json))).toEqual({ isOk: false, reason });

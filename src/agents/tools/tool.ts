@@ -38,8 +38,10 @@ function normalizeKeyword(text: string): string {
 
 /** An enum that also accepts "application_component" and "realisation", as models write them. */
 export function createKeywordSchema<const Value extends string>(values: readonly Value[]) {
-  const findValue = (input: unknown) =>
-    values.find((value) => normalizeKeyword(value) === normalizeKeyword(String(input))) ?? input;
+  const findValue = (input: unknown) => {
+    if (typeof input !== 'string') return input;
+    return values.find((value) => normalizeKeyword(value) === normalizeKeyword(input)) ?? input;
+  };
   return z.preprocess(findValue, z.enum(values));
 }
 
