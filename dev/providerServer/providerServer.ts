@@ -39,6 +39,7 @@ export async function startProviderServer() {
   const chatRequests: RecordedRequest[] = [];
   const issuedReplies: IssuedReply[] = [];
   const steps: Step[] = [];
+  let modelLoad = Promise.resolve();
 
   function createReplyStep({ text = '', toolCalls = [] }: ScriptedReply): Step {
     return (dialect) => {
@@ -80,6 +81,7 @@ export async function startProviderServer() {
     const body: unknown = json ? JSON.parse(json) : undefined;
     const request = { url: incoming.url ?? '', headers: incoming.headers, body };
     requests.push(request);
+    if (PRELOAD_SCHEMA.safeParse(body).success) await modelLoad;
     const response = answerRequest(request);
     if (!response) return;
     outgoing
@@ -101,5 +103,11 @@ export async function startProviderServer() {
     enqueueReply: (reply: ScriptedReply) => void steps.push(createReplyStep(reply)),
     enqueueResponse: (response: ScriptedResponse) => void steps.push(() => response),
     enqueueHang: () => void steps.push(() => undefined),
+    /** Ollama's load requests get no answer until the returned function is called. */
+    delayModelLoad(): () => void {
+      let finishLoad: () => void;
+      modelLoad = new Promise((resolve) => (finishLoad = resolve));
+      return () => finishLoad();
+    },
   };
 }

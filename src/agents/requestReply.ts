@@ -10,17 +10,22 @@ const MAX_RETRY_COUNT = 3;
 const FIRST_BACKOFF_DELAY_MS = 2000;
 /** A longer stated delay fails the message, so that the chat is not blocked by a countdown. */
 const MAX_RETRY_DELAY_MS = 120_000;
+const TRANSIENT_CODES: readonly ModelFailure['code'][] = [
+  'rateLimited',
+  'overloaded',
+  'modelLoading',
+  'serverError',
+];
 
 /** Undefined when the failure is not retried automatically. */
 function getRetryDelayMs(failure: ModelFailure, retryCount: number): number | undefined {
-  const isTransient = failure.code === 'rateLimited' || failure.code === 'overloaded';
-  if (!isTransient || retryCount >= MAX_RETRY_COUNT) return undefined;
-  const statedDelayMs = failure.code === 'rateLimited' ? failure.retryAfterMs : undefined;
+  if (!TRANSIENT_CODES.includes(failure.code) || retryCount >= MAX_RETRY_COUNT) return undefined;
+  const statedDelayMs = 'retryAfterMs' in failure ? failure.retryAfterMs : undefined;
   const delayMs = statedDelayMs ?? FIRST_BACKOFF_DELAY_MS * 2 ** retryCount;
   return delayMs <= MAX_RETRY_DELAY_MS ? delayMs : undefined;
 }
 
-/** One model call, repeated after a countdown while the provider is rate limited or overloaded. */
+/** One model call, repeated after a countdown while its failure is transient. */
 export async function requestReply(
   { client, chat, signal }: Run,
   agentRole: string,

@@ -1,5 +1,6 @@
 import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
 import { createChatHarness, flushPromises, type QueuedReply } from '../../test/support/chatHarness';
+import type { ModelFailure } from '../services/modelClient';
 import { CONTINUE_REQUEST } from './chat';
 
 const CREATE_CRM = [createElement('ApplicationComponent', 'CRM')];
@@ -173,6 +174,15 @@ describe('a rate limit', () => {
     const earlyCount = requests.length;
     await jest.advanceTimersByTimeAsync(1);
     expect([earlyCount, requests.length]).toEqual([1, 2]);
+  });
+
+  it.each<ModelFailure>([
+    { code: 'overloaded', retryAfterMs: 9000 },
+    { code: 'serverError', detail: 'Failed', retryAfterMs: 9000 },
+    { code: 'modelLoading', retryAfterMs: 9000 },
+  ])('also follows the stated delay of $code', async (failure) => {
+    const { getMessages } = await startRun([failure]);
+    expect(getMessages().at(-1)).toMatchObject({ status: 'pending', retryAt: 9000 });
   });
 
   it('fails the message after 3 automatic retries', async () => {

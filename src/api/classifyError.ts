@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ModelFailure } from '../services/modelClient';
+import type { ServerKind } from '../services/providerConfig';
 
 const MAX_DETAIL_LENGTH = 300;
 const MIN_KEY_FRAGMENT_LENGTH = 8;
@@ -15,7 +16,10 @@ const CONTEXT_PATTERN =
 const NO_TOOLS_PATTERN =
   /not support (tools|function call)|function calling is not enabled|--jinja/i;
 const REFUSAL_PATTERN = /content_policy_violation/;
+/** llama.cpp's message with status 503. */
+const LOADING_PATTERN = /^loading model/i;
 const OVERLOAD_STATUSES = [502, 503, 529];
+const TRANSIENT_CLIENT_STATUSES = [408, 409];
 
 export interface ErrorResponse {
   status: number;
@@ -40,6 +44,12 @@ function getRetryDelayMs({ headers }: ErrorResponse, bodyText: string): number |
   return delayMs === undefined ? undefined : Math.max(Math.round(delayMs), 0);
 }
 
+/** What the cloud providers' own SDKs retry. A local server's 500, such as a failed load, recurs. */
+function isTransient({ status, headers }: ErrorResponse, kind: ServerKind): boolean {
+  if (kind === 'ollama' || headers['x-should-retry'] === 'false') return false;
+  return status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(status);
+}
+
 /** Providers echo a key whole, or masked with its first and last characters showing. */
 function redactKey(message: string, apiKey: string | undefined): string {
   if (!apiKey) return message;
@@ -55,18 +65,21 @@ function redactKey(message: string, apiKey: string | undefined): string {
 /** Classifies by status and body, because providers disagree on which status means what. */
 export function classifyError(
   response: ErrorResponse,
-  { model, apiKey }: { model: string; apiKey?: string },
+  { kind, model, apiKey }: { kind: ServerKind; model: string; apiKey?: string },
 ): ModelFailure {
   const { status, body } = response;
   const bodyText = typeof body === 'object' ? JSON.stringify(body) : '';
   const message = MESSAGE_SCHEMA.safeParse(body).data;
+  const retryAfterMs = getRetryDelayMs(response, bodyText);
 
   if (status === 401 || BAD_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
   if (status === 402 || NO_CREDIT_PATTERN.test(bodyText)) return { code: 'noCredit' };
   if (status === 403 && BLOCKED_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
-  if (status === 429)
-    return { code: 'rateLimited', retryAfterMs: getRetryDelayMs(response, bodyText) };
-  if (OVERLOAD_STATUSES.includes(status)) return { code: 'overloaded' };
+  if (status === 429) return { code: 'rateLimited', retryAfterMs };
+  if (status === 503 && LOADING_PATTERN.test(message ?? ''))
+    return { code: 'modelLoading', retryAfterMs };
+  if (OVERLOAD_STATUSES.includes(status)) return { code: 'overloaded', retryAfterMs };
+  if (status === 403 && kind === 'ollama' && !message) return { code: 'accessDenied' };
   if (NO_TOOLS_PATTERN.test(bodyText)) return { code: 'toolsUnsupported' };
   if (CONTEXT_PATTERN.test(bodyText)) return { code: 'contextFull' };
   if (REFUSAL_PATTERN.test(bodyText)) return { code: 'refused' };
@@ -77,5 +90,6 @@ export function classifyError(
   const detail = message
     ? redactKey(message, apiKey).slice(0, MAX_DETAIL_LENGTH)
     : `The server answered with status ${status}.`;
+  if (isTransient(response, kind)) return { code: 'serverError', detail, retryAfterMs };
   return { code: 'providerError', detail };
 }

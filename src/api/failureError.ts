@@ -4,7 +4,11 @@ import type { ModelFailure } from '../services/modelClient';
 
 /** Carries an expected failure up to `captureFailure`. It never leaves this module's clients. */
 export class FailureError extends Error {
-  constructor(readonly failure: ModelFailure) {
+  constructor(
+    readonly failure: ModelFailure,
+    /** Absent unless a response with this HTTP status was the cause. */
+    readonly status?: number,
+  ) {
     super(`model request failed with code ${failure.code}`);
   }
 }

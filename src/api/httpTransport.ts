@@ -1,11 +1,13 @@
 import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
+import { logError } from '../logging/log';
 import type { ModelFailure } from '../services/modelClient';
 import type { ServerKind } from '../services/providerConfig';
 import type { NetworkService } from '../services/providerServices';
-import { classifyError } from './classifyError';
+import { classifyError, type ErrorResponse } from './classifyError';
 import { FailureError } from './failureError';
+import { createStreamingAdapter, readBodyText, type ResponseBody } from './streamingAdapter';
 
 export const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -38,16 +40,31 @@ interface SenderOptions {
   signal: AbortSignal;
 }
 
-function getBody({ status, headers, data }: AxiosResponse<unknown>, endpoint: Endpoint): unknown {
-  if (status >= 300 && status < 400) {
-    throw new FailureError({
-      code: 'providerError',
-      detail: "The server redirects to another address, which Lintel doesn't follow.",
-    });
+/** An error page can be HTML, which stays text. */
+function parseBody(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    logError('Parsing a response as JSON failed', error);
+    return text;
   }
-  if (status >= 400 || ERROR_BODY_SCHEMA.safeParse(data).success)
-    throw new FailureError(classifyError({ status, headers, body: data }, endpoint));
-  return data;
+}
+
+async function readResponse(response: AxiosResponse<ResponseBody>): Promise<ErrorResponse> {
+  let text = '';
+  await readBodyText(response.data, (chunk) => (text += chunk));
+  return { status: response.status, headers: response.headers, body: parseBody(text) };
+}
+
+function getBody(response: ErrorResponse, endpoint: Endpoint): unknown {
+  const { status, body } = response;
+  if (status >= 300 && status < 400) {
+    const detail = "The server redirects to another address, which Lintel doesn't follow.";
+    throw new FailureError({ code: 'providerError', detail }, status);
+  }
+  if (status >= 400 || ERROR_BODY_SCHEMA.safeParse(body).success)
+    throw new FailureError(classifyError(response, endpoint), status);
+  return body;
 }
 
 export function createSender({ network, endpoint, headers, signal }: SenderOptions): SendRequest {
@@ -66,22 +83,23 @@ export function createSender({ network, endpoint, headers, signal }: SenderOptio
     signal.addEventListener('abort', abort);
 
     const response = await axios
-      .request<unknown>({
+      .request<ResponseBody>({
         url: baseUrl + path,
         method: body ? 'POST' : 'GET',
         data: body,
         headers,
         signal: controller.signal,
-        validateStatus: null,
-        // XMLHttpRequest always follows a redirect, which would take the key and prompt elsewhere.
-        adapter: 'fetch',
-        fetchOptions: { redirect: 'manual' },
-        env: { fetch: network.fetch },
+        adapter: createStreamingAdapter(network),
       })
-      // The AxiosError is dropped because it holds the key and the prompt.
-      .catch(() => {
+      .then(readResponse)
+      // An AxiosError is not passed on, because it holds the key and the prompt.
+      .catch((error: unknown) => {
         if (signal.aborted) throw new FailureError({ code: 'cancelled' });
-        throw new FailureError(controller.signal.aborted ? { code: 'timeout' } : connectionFailure);
+        logError('A model request failed', error);
+        if (controller.signal.aborted) throw new FailureError({ code: 'timeout' });
+        // Closes the connection of a body that was not read to its end.
+        abort();
+        throw error instanceof FailureError ? error : new FailureError(connectionFailure);
       })
       .finally(() => {
         clearTimeout(timer);

@@ -24,5 +24,5 @@ export const DEFAULT_MODELS: Record<CloudKind, string> = {
   google: 'gemini-4-hydrogen',
   anthropic: 'claude-sonnet-5-6',
   xai: 'grok-4.7',
-  aimlapi: 'anthropic/claude-sonnet-5-6',
+  aimlapi: 'anthropic/claude-sonnet-5.6',
 };

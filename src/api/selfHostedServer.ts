@@ -1,4 +1,4 @@
-import { captureFailure, FailureError } from './failureError';
+import { FailureError } from './failureError';
 import { OLLAMA_TAGS_SCHEMA } from './formats/ollama';
 import type { SendRequest } from './httpTransport';
 
@@ -7,7 +7,10 @@ const COMPATIBLE_PATH_PATTERN = /\/v1$/;
 const CLOUD_TAG_PATTERN = /:(.*-)?cloud$/i;
 /** A connection to an absent or firewalled host is not refused. It gets no answer. */
 const PROBE_TIMEOUT_MS = 10_000;
-const WRONG_API_CODES = ['providerError', 'malformedReply', 'modelNotFound'];
+/** How a server without Ollama's API answers its path. LM Studio uses 200. */
+const WRONG_API_STATUSES = [200, 400, 404, 405, 501];
+/** A proxy in front of a /v1 server can refuse every other path. */
+const OTHER_PATH_CODES = ['providerError', 'accessDenied'];
 
 /** A base URL that ends in /v1 is a Chat Completions server, and any other is Ollama. */
 export function isOllamaUrl(baseUrl: string): boolean {
@@ -18,6 +21,29 @@ function normalizeModelName(name: string): string {
   return name.toLowerCase().replace(/:latest$/, '');
 }
 
+function isWrongApiError(error: FailureError, baseUrl: string): boolean {
+  if (WRONG_API_STATUSES.includes(error.status ?? 0)) return true;
+  return !isOllamaUrl(baseUrl) && OTHER_PATH_CODES.includes(error.failure.code);
+}
+
+/** Resolves with undefined when the server answers, but not as Ollama. */
+async function fetchOllamaTags(send: SendRequest, baseUrl: string) {
+  try {
+    const body = await send({
+      baseUrl: baseUrl.replace(COMPATIBLE_PATH_PATTERN, ''),
+      path: '/api/tags',
+      timeoutMs: PROBE_TIMEOUT_MS,
+    });
+    return OLLAMA_TAGS_SCHEMA.safeParse(body).data;
+  } catch (error) {
+    if (!(error instanceof FailureError)) throw error;
+    if (error.failure.code === 'timeout')
+      throw new FailureError({ code: 'serverUnreachable', baseUrl });
+    if (!isWrongApiError(error, baseUrl)) throw error;
+    return undefined;
+  }
+}
+
 /**
  * Returns a predicate for the models that the server would forward to Ollama's cloud.
  * A /v1 address is asked too, because Ollama also serves Chat Completions.
@@ -26,18 +52,8 @@ export async function fetchCloudModelPredicate(
   send: SendRequest,
   baseUrl: string,
 ): Promise<(model: string) => boolean> {
-  const request = {
-    baseUrl: baseUrl.replace(COMPATIBLE_PATH_PATTERN, ''),
-    path: '/api/tags',
-    timeoutMs: PROBE_TIMEOUT_MS,
-  };
-  const tags = await captureFailure(async () => OLLAMA_TAGS_SCHEMA.parse(await send(request)));
-
-  if (!tags.isOk && tags.failure.code === 'timeout')
-    throw new FailureError({ code: 'serverUnreachable', baseUrl });
-  if (!tags.isOk && !WRONG_API_CODES.includes(tags.failure.code))
-    throw new FailureError(tags.failure);
-  if (!tags.isOk && isOllamaUrl(baseUrl)) {
+  const tags = await fetchOllamaTags(send, baseUrl);
+  if (!tags && isOllamaUrl(baseUrl)) {
     throw new FailureError({
       code: 'providerError',
       detail:
@@ -45,7 +61,7 @@ export async function fetchCloudModelPredicate(
     });
   }
 
-  const remoteNames = (tags.isOk ? tags.models : [])
+  const remoteNames = (tags?.models ?? [])
     .filter(({ remote_host }) => remote_host)
     .map(({ name }) => normalizeModelName(name));
   return (model) =>

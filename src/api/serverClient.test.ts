@@ -176,12 +176,16 @@ describe('a self-hosted server', () => {
     expect(server.chatRequests[0]?.headers.authorization).toBe(`Bearer ${VALID_API_KEY}`);
   });
 
-  it('loads the Ollama model with the context size of the chat', async () => {
+  it('loads the Ollama model with the settings of the chat, so that it is not reloaded', async () => {
     const { server, chat } = await startServerClient('ollama');
 
     await chat();
 
-    expect(server.requests[1]?.body).toMatchObject({ messages: [], options: { num_ctx: 16_384 } });
+    expect(server.requests[1]?.body).toMatchObject({
+      messages: [],
+      shift: false,
+      options: { num_ctx: 16_384 },
+    });
   });
 
   it.each(['forwarded', 'Forwarded:latest', 'gpt-oss:120b-cloud', 'glm:cloud'])(

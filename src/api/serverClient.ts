@@ -21,8 +21,13 @@ const CLOUD_FORMATS: Record<CloudKind, WireFormat> = {
 const COMPATIBLE_SERVER_FORMAT = createChatCompletionsFormat('/models');
 
 const TUNING_REJECTION_PATTERN = /effort|reasoning|think|max_tokens/i;
+/** A server that already holds the model answers the load request sooner than this. */
+const LOAD_REPORT_DELAY_MS = 500;
 
 export type ModelListResult = Outcome<{ models: string[] }>;
+
+/** Called with true when a request starts to wait for the server to load its model, then with false. */
+export type LoadingListener = (isLoading: boolean) => void;
 
 export interface ServerClient extends ModelClient {
   listModels(signal: AbortSignal): Promise<ModelListResult>;
@@ -41,10 +46,26 @@ function isTuningRejection(error: unknown): boolean {
   );
 }
 
+async function reportSlowLoad(
+  load: Promise<void>,
+  onLoadingChange: LoadingListener,
+): Promise<void> {
+  let isReported = false;
+  const timer = setTimeout(() => {
+    isReported = true;
+    onLoadingChange(true);
+  }, LOAD_REPORT_DELAY_MS);
+  await load.finally(() => {
+    clearTimeout(timer);
+    if (isReported) onLoadingChange(false);
+  });
+}
+
 /** `loadEndpoint` runs for each call, so the client holds no key between calls. */
 export function createServerClient(
   network: NetworkService,
   loadEndpoint: () => Promise<Endpoint>,
+  onLoadingChange: LoadingListener = () => undefined,
 ): ServerClient {
   let isTuningAccepted = true;
 
@@ -73,7 +94,8 @@ export function createServerClient(
             detail: `“${model}” runs in Ollama's cloud, so nothing was sent. Choose a model that runs on the server.`,
           });
         }
-        await format.prepareModel?.(send, model);
+        if (format.prepareModel)
+          await reportSlowLoad(format.prepareModel(send, model), onLoadingChange);
 
         const sendChat = (hasTuning: boolean) =>
           send(format.buildChatRequest({ model, messages, tools, hasTuning }));

@@ -1,6 +1,7 @@
 import { VALID_API_KEY } from '../../dev/providerServer/dialect';
 import { startLoopbackServer } from '../../dev/providerServer/loopbackServer';
 import { startServerClient, type ServerName } from '../../test/support/serverClientDriver';
+import { closeAfterTest } from '../../test/support/testProvider';
 import type { ModelFailure } from '../services/modelClient';
 import { CLOUD_KINDS } from '../services/providerConfig';
 
@@ -90,7 +91,15 @@ const ROWS: Row[] = [
     createError({ message: 'exceeds the available context size' }),
     'contextFull',
   ],
-  ['compatible', 503, createError({ message: 'Loading model' }), 'overloaded'],
+  ['compatible', 503, createError({ message: 'Loading model' }), 'modelLoading'],
+  ['openai', 408, createError({}), 'serverError'],
+  ['openai', 409, createError({}), 'serverError'],
+  ['anthropic', 500, createError({ type: 'api_error' }), 'serverError'],
+  ['google', 504, createError({ status: 'DEADLINE_EXCEEDED' }), 'serverError'],
+  ['aimlapi', 524, '<html>A timeout occurred</html>', 'serverError'],
+  ['compatible', 500, createError({}), 'providerError'],
+  ['compatible', 403, '', 'accessDenied'],
+  ['compatible', 403, createError({ message: 'Model not allowed' }), 'providerError'],
 ];
 
 async function waitForRequest(requests: unknown[]): Promise<void> {
@@ -130,6 +139,36 @@ describe('the delay of a rate limit', () => {
 
     expect(failure).toEqual({ code: 'rateLimited', retryAfterMs });
   });
+});
+
+it.each([
+  [503, 'overloaded'],
+  [500, 'serverError'],
+])('reads retry-after with status %i', async (status, code) => {
+  const { server, getFailure } = await startServerClient('openai');
+  server.enqueueResponse({ status, headers: { 'retry-after': '9' }, body: {} });
+
+  expect(await getFailure()).toMatchObject({ code, retryAfterMs: 9000 });
+});
+
+it('does not call a 500 transient when the provider says not to retry', async () => {
+  const { server, getFailure } = await startServerClient('anthropic');
+  server.enqueueResponse({ status: 500, headers: { 'x-should-retry': 'false' }, body: {} });
+
+  expect((await getFailure())?.code).toBe('providerError');
+});
+
+it.each([
+  [403, { code: 'accessDenied' }],
+  [500, { code: 'providerError', detail: 'The server answered with status 500.' }],
+  [404, { code: 'providerError', detail: expect.stringContaining('No Ollama server answered') }],
+])('a local server that answers every request with %i gives %j', async (status, failure) => {
+  const server = closeAfterTest(
+    await startLoopbackServer((_, response) => response.writeHead(status).end()),
+  );
+  const { getFailure } = await startServerClient('ollama', { baseUrl: server.origin });
+
+  expect(await getFailure()).toEqual(failure);
 });
 
 it.each([VALID_API_KEY, 'test-key...', 'te***86'])('hides the key echoed as %s', async (echo) => {

@@ -34,7 +34,10 @@ export type ModelFailure =
   | { code: 'keyMissing' }
   | { code: 'rateLimited'; retryAfterMs?: number }
   | { code: 'noCredit' }
-  | { code: 'overloaded' }
+  | { code: 'overloaded'; retryAfterMs?: number }
+  | { code: 'modelLoading'; retryAfterMs?: number }
+  | { code: 'serverError'; detail: string; retryAfterMs?: number }
+  | { code: 'accessDenied' }
   | { code: 'timeout' }
   | { code: 'offline' }
   | { code: 'serverUnreachable'; baseUrl: string }
@@ -45,6 +48,8 @@ export type ModelFailure =
   | { code: 'refused' }
   | { code: 'emptyReply' }
   | { code: 'malformedReply' }
+  | { code: 'replyTooLarge' }
+  | { code: 'providerChanged' }
   | { code: 'cancelled' }
   | { code: 'providerError'; detail: string };
 

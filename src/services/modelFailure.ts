@@ -23,6 +23,16 @@ export function describeModelFailure(failure: ModelFailure): FailureDescription 
       };
     case 'overloaded':
       return { title: 'The provider is busy', detail: 'Try again in a moment.' };
+    case 'modelLoading':
+      return { title: 'The model is still loading', detail: 'Try again in a moment.' };
+    case 'serverError':
+      return { title: 'The provider had a problem', detail: failure.detail };
+    case 'accessDenied':
+      return {
+        title: 'The server refused access',
+        detail:
+          'Check that the server, and any proxy in front of it, accepts this device and its key.',
+      };
     case 'timeout':
       return { title: 'Timed out', detail: 'The model did not answer in time.' };
     case 'offline':
@@ -59,6 +69,16 @@ export function describeModelFailure(failure: ModelFailure): FailureDescription 
       return { title: 'The model sent an empty reply' };
     case 'malformedReply':
       return { title: "The reply couldn't be read", detail: 'None of it was applied.' };
+    case 'replyTooLarge':
+      return {
+        title: 'The reply is too large',
+        detail: 'None of it was applied. Ask for less at once.',
+      };
+    case 'providerChanged':
+      return {
+        title: 'Stopped',
+        detail: 'You changed or removed the AI provider, so it gets nothing more.',
+      };
     case 'cancelled':
       return { title: 'Stopped' };
     case 'providerError':

@@ -26,6 +26,10 @@ const FAILURES: RunFailure[] = [
   { code: 'emptyReply' },
   { code: 'malformedReply' },
   { code: 'interrupted' },
+  { code: 'replyTooLarge' },
+  { code: 'accessDenied' },
+  { code: 'serverError', detail: 'The server answered with status 500.' },
+  { code: 'providerChanged' },
 ];
 
 function setMessages(app: AppDriver, canvasId: string, messages: ChatMessage[]): Promise<void> {

@@ -8,6 +8,11 @@ import { createReply, getBearerHeaders, type WireFormat } from './wireFormat';
 
 /** The default can be as low as 4,096 tokens. */
 const OPTIONS = { num_ctx: 16_384 };
+/**
+ * Ollama reloads a model when a request's settings differ from those that it was loaded with.
+ * Without `truncate` and `shift`, an overflow silently drops the oldest messages.
+ */
+const SETTINGS = { stream: false, truncate: false, shift: false, options: OPTIONS };
 /** Loading a model can exceed the request timeout, and disconnecting aborts the load. */
 const LOAD_TIMEOUT_MS = 300_000;
 
@@ -48,7 +53,7 @@ function parseReply(body: unknown): AssistantMessage {
 export const OLLAMA_FORMAT: WireFormat = {
   getHeaders: getBearerHeaders,
   async prepareModel(send, model) {
-    const body = { model, messages: [], stream: false, options: OPTIONS };
+    const body = { model, messages: [], ...SETTINGS };
     await send({ path: '/api/chat', body, timeoutMs: LOAD_TIMEOUT_MS });
   },
   buildChatRequest: ({ model, messages, tools, hasTuning }) => ({
@@ -57,11 +62,7 @@ export const OLLAMA_FORMAT: WireFormat = {
       model,
       messages: messages.map(formatMessage),
       tools: formatFunctionTools(tools),
-      stream: false,
-      // By default an overflow silently drops the oldest messages.
-      truncate: false,
-      shift: false,
-      options: OPTIONS,
+      ...SETTINGS,
       ...(hasTuning && { think: false }),
     },
   }),

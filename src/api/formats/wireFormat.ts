@@ -11,6 +11,8 @@ import type { JsonRequest, SendRequest } from '../httpTransport';
 
 /** Reasoning counts towards the output limit. */
 export const MAX_OUTPUT_TOKENS = 16_000;
+/** Three times what `MAX_OUTPUT_TOKENS` gives. The chat stores and lays out all of a reply's text. */
+const MAX_REPLY_TEXT_LENGTH = 200_000;
 const MAX_PAGE_COUNT = 20;
 
 export interface ChatRequest {
@@ -71,6 +73,7 @@ export function createReply(
   toolCalls: ToolCall[],
   providerState?: unknown,
 ): AssistantMessage {
+  if (text.length > MAX_REPLY_TEXT_LENGTH) throw new FailureError({ code: 'replyTooLarge' });
   if (text.trim() === '' && toolCalls.length === 0) throw new FailureError({ code: 'emptyReply' });
   return { role: 'assistant', text: text.trim(), toolCalls, providerState };
 }

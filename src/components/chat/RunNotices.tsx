@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { CONTINUE_REQUEST, type ChatMessage, type RunFailure } from '../../agents/chat';
 import { describeRunFailure } from '../../agents/runFailure';
@@ -19,9 +20,13 @@ const PROVIDER_FAILURE_CODES: readonly RunFailure['code'][] = [
   'noCredit',
   'offline',
   'serverUnreachable',
+  'accessDenied',
   'modelNotFound',
   'toolsUnsupported',
 ];
+
+/** Ends of a run that are not errors. */
+const STOP_CODES: readonly RunFailure['code'][] = ['cancelled', 'proLapsed', 'providerChanged'];
 
 const LIMIT_TEXTS = {
   turns: {
@@ -57,18 +62,19 @@ export function CountdownNotice({ failure, retryAt }: { failure: RunFailure; ret
   );
 }
 
-/** Only the chat's last message can be retried. */
+/** Only the chat's last message can be retried, and only while a provider is set up. */
 export function FailureNotice({ failure, isLast }: { failure: RunFailure; isLast: boolean }) {
   const navigation = useNavigation();
   const retryAction = useRetryAction();
-  const isStopped = failure.code === 'cancelled' || failure.code === 'proLapsed';
+  const hasProvider = useStore(useStores().providers, (state) => !!state.activeProvider);
+  const isStopped = STOP_CODES.includes(failure.code);
   return (
     <View>
       <Notice
         tone={isStopped ? 'info' : 'error'}
         icon={isStopped ? 'stop-circle-outline' : undefined}
         {...describeRunFailure(failure)}
-        action={isLast ? retryAction : undefined}
+        action={isLast && hasProvider ? retryAction : undefined}
       />
       {isLast && PROVIDER_FAILURE_CODES.includes(failure.code) && (
         <Button

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { ChatMessage } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
@@ -10,9 +11,11 @@ import { useCanvasId } from './useChat';
 
 /** Stop has its own row: in place of Send, the second tap of a double tap would end the run. */
 export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }) {
-  const { chats } = useStores();
+  const { chats, providers } = useStores();
+  const isModelLoading = useStore(providers, (state) => state.loadingRequestCount > 0);
   const canvasId = useCanvasId();
   const { agentRole = 'The agent', retryAt } = pendingMessage;
+  const agentStatus = `${agentRole} is ${retryAt === undefined ? 'working' : 'waiting'}…`;
   return (
     <View style={styles.bar}>
       <ActivityIndicator size="small" color={useColors().accent} aria-label="Working" />
@@ -23,7 +26,7 @@ export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }
         numberOfLines={2}
         style={styles.text}
       >
-        {agentRole} is {retryAt === undefined ? 'working' : 'waiting'}…
+        {isModelLoading ? 'The server is loading the model…' : agentStatus}
       </AppText>
       <Button
         variant="link"

@@ -67,6 +67,11 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
   entitlement.subscribe(({ tier }) => {
     if (tier !== 'pro') runs.forEach((run) => run.stop({ code: 'proLapsed' }));
   });
+  // The chat's label names the active provider, so no run may outlast its provider.
+  providers.subscribe(({ activeProvider }, previous) => {
+    if (activeProvider !== previous.activeProvider)
+      runs.forEach((run) => run.stop({ code: 'providerChanged' }));
+  });
   library.subscribe(({ summaries }) => {
     for (const canvasId of runs.keys()) {
       if (summaries.has(canvasId)) continue;

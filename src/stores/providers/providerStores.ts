@@ -1,9 +1,14 @@
+import isDeepEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { PROVIDER_LABELS } from '../../api/providerCatalog';
 import { describePrivacy, type ProviderPrivacy } from '../../api/providerPrivacy';
 import type { ProviderSettings } from '../../api/providerSettings';
-import { createServerClient, type ServerClient } from '../../api/serverClient';
+import {
+  createServerClient,
+  type LoadingListener,
+  type ServerClient,
+} from '../../api/serverClient';
 import { createId } from '../../model/ids';
 import type { ModelClient } from '../../services/modelClient';
 import type { ProviderConfig, ProviderKind } from '../../services/providerConfig';
@@ -24,8 +29,10 @@ export interface ProviderState {
   configs: readonly ProviderConfig[];
   /** The configs whose key is on this device. A restored database has none. */
   kindsWithKey: readonly ProviderKind[];
-  /** Undefined while no provider is set up. */
+  /** Undefined while no provider is set up. Its identity changes only with its kind, address or model. */
   activeProvider?: ActiveProvider;
+  /** The active provider's requests that are waiting for its server to load the model. */
+  loadingRequestCount: number;
   loadProviders(): Promise<void>;
   /** Makes it the active provider. Like the other changes, it rejects when storage fails. */
   saveProvider(settings: ProviderSettings): Promise<void>;
@@ -45,6 +52,14 @@ export interface ProviderStores {
   deviceModels: DeviceModelStore;
 }
 
+/** The part of a config that decides where prompts go. */
+type Destination = Pick<ProviderConfig, 'kind' | 'model' | 'baseUrl'>;
+
+function getDestination(configs: readonly ProviderConfig[]): Destination | undefined {
+  const config = configs.find(({ active }) => active);
+  return config && { kind: config.kind, model: config.model, baseUrl: config.baseUrl };
+}
+
 export function createProviderStores(services: Services, stores: CoreStores): ProviderStores {
   const { secureStore, network, cloudBaseUrls } = services;
   const deviceModels = createDeviceModelStore(services, stores.feedback);
@@ -60,22 +75,32 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
     return readApiKey(secureStore, getKeyRef(settings.kind), getBaseUrl(settings));
   }
 
-  function createClient(settings: ProviderSettings): ServerClient {
-    return createServerClient(network, async () => ({
+  function createClient(
+    settings: ProviderSettings,
+    onLoadingChange?: LoadingListener,
+  ): ServerClient {
+    const loadEndpoint = async () => ({
       ...settings,
       baseUrl: getBaseUrl(settings),
       apiKey: settings.apiKey ?? (await readSavedKey(settings)),
+    });
+    return createServerClient(network, loadEndpoint, onLoadingChange);
+  }
+
+  function countLoadingRequest(isLoading: boolean): void {
+    providers.setState(({ loadingRequestCount }) => ({
+      loadingRequestCount: loadingRequestCount + (isLoading ? 1 : -1),
     }));
   }
 
-  function createActiveProvider({ kind, model, baseUrl }: ProviderConfig): ActiveProvider {
+  function createActiveProvider({ kind, model, baseUrl }: Destination): ActiveProvider {
     return {
       label: PROVIDER_LABELS[kind],
       ...describePrivacy({ kind, baseUrl }),
       client:
         kind === 'onDevice'
           ? deviceModels.getState().createClient(model)
-          : createClient({ kind, model, baseUrl }),
+          : createClient({ kind, model, baseUrl }, countLoadingRequest),
     };
   }
 
@@ -86,8 +111,9 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
         if (kind !== 'onDevice' && (await readSavedKey({ kind, model, baseUrl })))
           kindsWithKey.push(kind);
       }
-      const activeConfig = configs.find(({ active }) => active);
-      savedProvider = activeConfig && createActiveProvider(activeConfig);
+      const destination = getDestination(configs);
+      if (!isDeepEqual(destination, getDestination(get().configs)))
+        savedProvider = destination && createActiveProvider(destination);
       set({ configs, kindsWithKey, activeProvider: overrideProvider ?? savedProvider });
     }
 
@@ -96,7 +122,7 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
       await applyConfigs(configs);
     }
 
-    function activateConfig(fields: Pick<ProviderConfig, 'kind' | 'model' | 'baseUrl'>) {
+    function activateConfig(fields: Destination) {
       const { configs } = get();
       const id = configs.find(({ kind }) => kind === fields.kind)?.id ?? createId();
       const otherConfigs = configs.filter(({ kind }) => kind !== fields.kind);
@@ -110,6 +136,7 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
       status: 'loading',
       configs: [],
       kindsWithKey: [],
+      loadingRequestCount: 0,
       createClient,
 
       async loadProviders() {
