@@ -89,6 +89,7 @@ async function writeFixture(): Promise<void> {
         name,
         elementCount: saved.elements.size,
         activeViewId: getFirstView(saved).id,
+        isReading: saved === imported.model,
         createdAt: now,
         updatedAt: now,
       },

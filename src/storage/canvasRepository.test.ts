@@ -30,6 +30,7 @@ function createHeader(model) {
     name: model.canvas.name,
     elementCount: model.elements.size,
     activeViewId: getFirstView(model).id,
+    isReading: false,
     createdAt: 1,
     updatedAt: 2,
   };

@@ -22,19 +22,21 @@ export interface CanvasHeader {
   name: string;
   elementCount: number;
   activeViewId: string;
+  isReading: boolean;
   createdAt: number;
   updatedAt: number;
 }
 
-export function listCanvasHeaders(database: Database): Promise<CanvasHeader[]> {
-  return database.runTransaction((connection) =>
-    connection.getRows<CanvasHeader>(
+export async function listCanvasHeaders(database: Database): Promise<CanvasHeader[]> {
+  const rows = await database.runTransaction((connection) =>
+    connection.getRows<Omit<CanvasHeader, 'isReading'> & { isReading: 0 | 1 }>(
       `SELECT id, name, element_count AS elementCount, active_view_id AS activeViewId,
-         created_at AS createdAt, updated_at AS updatedAt
+         is_reading AS isReading, created_at AS createdAt, updated_at AS updatedAt
        FROM canvases`,
       [],
     ),
   );
+  return rows.map((row) => ({ ...row, isReading: row.isReading === 1 }));
 }
 
 /** Each statement takes all its rows as one JSON array, because every call crosses to native code. */
@@ -73,15 +75,18 @@ export function saveCanvasChanges(
 ): Promise<void> {
   return database.runTransaction(async (connection) => {
     await connection.run(
-      `INSERT INTO canvases (id, name, element_count, active_view_id, created_at, updated_at)
-       VALUES (?, ?, ?, ?, ?, ?)
+      `INSERT INTO canvases
+         (id, name, element_count, active_view_id, is_reading, created_at, updated_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT DO UPDATE SET name = excluded.name, element_count = excluded.element_count,
-         active_view_id = excluded.active_view_id, updated_at = excluded.updated_at`,
+         active_view_id = excluded.active_view_id, is_reading = excluded.is_reading,
+         updated_at = excluded.updated_at`,
       [
         header.id,
         header.name,
         header.elementCount,
         header.activeViewId,
+        Number(header.isReading),
         header.createdAt,
         header.updatedAt,
       ],

@@ -52,4 +52,5 @@ export const MIGRATIONS: readonly Migration[] = [
   `,
   moveViewports,
   addFolders,
+  'ALTER TABLE canvases ADD COLUMN is_reading INTEGER NOT NULL DEFAULT 0',
 ];

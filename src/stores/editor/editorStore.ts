@@ -59,6 +59,8 @@ export interface EditorState extends EditorAccess {
   history: History;
   activeViewId: string;
   viewports: Viewports;
+  /** Reading hides the editing controls. Unlike `isReadOnly`, it rejects no command. */
+  isReading: boolean;
   /** Nodes and connections of the active view, or one element or relationship that it does not show. */
   selectedIds: readonly string[];
   /** Each new object asks the canvas to bring these items of the active view on screen. */
@@ -89,6 +91,7 @@ export interface EditorState extends EditorAccess {
   setAccess(access: EditorAccess): void;
   /** Sets `textInput` until the returned function is called. */
   registerTextInput(textInput: TextInput): () => void;
+  setIsReading(isReading: boolean): void;
   setActiveView(viewId: string): void;
   setSelection(ids: readonly string[]): void;
   /** Opens a view that shows the record, preferably the active one, and selects it there. */
@@ -100,6 +103,11 @@ export interface EditorState extends EditorAccess {
 }
 
 export type EditorStore = StoreApi<EditorState>;
+
+/** Whether the editor shows its editing controls. */
+export function canEdit({ isReadOnly, isReading }: EditorState): boolean {
+  return !isReadOnly && !isReading;
+}
 
 function getChangedState(
   state: EditorState,
@@ -130,8 +138,11 @@ function findViewItem(model: Model, recordId: string, preferredViewId: string) {
 export function createEditorStore(
   initialModel: Model,
   access: EditorAccess,
-  initialViewId?: string,
-  initialViewports: Viewports = new Map(),
+  {
+    activeViewId: initialViewId,
+    viewports = new Map(),
+    isReading = false,
+  }: Partial<Pick<EditorState, 'activeViewId' | 'viewports' | 'isReading'>> = {},
 ): EditorStore {
   return createStore<EditorState>((set, get) => {
     function commitStep(model: Model, diff: RecordDiff, source: ChangeSource): string | undefined {
@@ -161,7 +172,8 @@ export function createEditorStore(
         initialViewId && initialModel.views.has(initialViewId)
           ? initialViewId
           : getFirstView(initialModel).id,
-      viewports: initialViewports,
+      viewports,
+      isReading,
       selectedIds: [],
       voiceTranscript: '',
 
@@ -226,6 +238,11 @@ export function createEditorStore(
         return () => {
           if (get().textInput === textInput) set({ textInput: undefined });
         };
+      },
+
+      setIsReading(isNowReading) {
+        get().textInput?.commit();
+        set({ isReading: isNowReading });
       },
 
       setActiveView(viewId) {

@@ -36,10 +36,15 @@ interface SessionOptions {
 }
 
 /** The part of the editor's state that a save writes. */
-type SavedState = Pick<EditorState, 'lastChange' | 'activeViewId' | 'viewports'>;
+type SavedState = Pick<EditorState, 'lastChange' | 'activeViewId' | 'viewports' | 'isReading'>;
 
-function selectSavedState({ lastChange, activeViewId, viewports }: EditorState): SavedState {
-  return { lastChange, activeViewId, viewports };
+function selectSavedState({
+  lastChange,
+  activeViewId,
+  viewports,
+  isReading,
+}: EditorState): SavedState {
+  return { lastChange, activeViewId, viewports, isReading };
 }
 
 function writeCanvas(
@@ -73,7 +78,8 @@ export function createCanvasSession({
 
   const unsubscribe = editor.subscribe((state, previous) => {
     if (shallow(selectSavedState(state), selectSavedState(previous))) return;
-    const { model, activeViewId } = state;
+    const { model, activeViewId, isReading } = state;
+    if (isReading !== previous.isReading) updateSummary({ isReading });
     if (activeViewId !== previous.activeViewId) updateSummary({ activeViewId });
     if (model !== previous.model) {
       const saveStatus = getSummary()?.saveStatus;

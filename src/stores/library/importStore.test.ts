@@ -46,6 +46,22 @@ it('exports an import byte for byte after a restart from SQLite', async () => {
   expect(exportModel(editor.getState().model)).toBe(HARBOUR_XML);
 });
 
+it.each([
+  ['for reading', () => undefined, true],
+  ['for editing once it was left so', (editor) => editor.getState().setIsReading(false), false],
+])('opens an imported canvas %s, after a restart', async (_, changeMode, expected) => {
+  const { importFile, getStatus, stores, services } = await setUpImport({ tier: 'pro' });
+  await importFile(createIncomingFile(HARBOUR_XML));
+  await stores.library.getState().saveAllCanvases();
+  changeMode(await stores.library.getState().openCanvas(getStatus().canvasId));
+  await stores.library.getState().saveAllCanvases();
+
+  const restarted = await createTestStores({ services });
+  const editor = await restarted.stores.library.getState().openCanvas(getStatus().canvasId);
+
+  expect(editor.getState().isReading).toBe(expected);
+});
+
 it('imports 25 elements on the free tier', async () => {
   const { importFile, getCanvasCount } = await setUpImport();
 

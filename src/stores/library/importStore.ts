@@ -71,7 +71,7 @@ export function createImportStore(
   function addCanvas(result: ImportResult): ImportOutcome {
     if (result.code === 'refused') return result;
     const { model, report } = result;
-    const added = library.getState().addCanvas(model);
+    const added = library.getState().addCanvas(model, { isReading: true });
     if (added.code !== 'added') return added;
     return { code: 'imported', canvasId: added.canvasId, canvasName: model.canvas.name, report };
   }

@@ -26,7 +26,7 @@ export interface LibraryState {
   loadSummaries(): Promise<void>;
   canAddCanvas(): boolean;
   /** Adds a new, imported or copied model, within the tier's limits. */
-  addCanvas(model: Model): AddCanvasResult;
+  addCanvas(model: Model, options?: { isReading: boolean }): AddCanvasResult;
   /** Rejects when the stored canvas cannot be read. */
   openCanvas(canvasId: string): Promise<EditorStore>;
   /** Calls `listener` with the editor of each canvas that is loaded from now on. */
@@ -70,12 +70,12 @@ export function createLibraryStore(
 
   function createSession(model: Model, isStored: boolean, viewports?: Viewports): CanvasSession {
     const canvasId = model.canvas.id;
-    const editor = createEditorStore(
-      model,
-      getAccess(canvasId),
-      getSummary(canvasId)?.activeViewId,
+    const { activeViewId, isReading } = getSummary(canvasId) ?? {};
+    const editor = createEditorStore(model, getAccess(canvasId), {
+      activeViewId,
+      isReading,
       viewports,
-    );
+    });
     for (const listener of editorListeners) listener(editor);
     return createCanvasSession({
       editor,
@@ -133,7 +133,7 @@ export function createLibraryStore(
       return !isFreeTier() || memoryOnlyCount < FREE_MAX_CANVAS_COUNT;
     },
 
-    addCanvas(model) {
+    addCanvas(model, { isReading } = { isReading: false }) {
       if (!get().canAddCanvas()) return { code: 'canvasLimitReached' };
       const excessElementCount = model.elements.size - FREE_MAX_ELEMENT_COUNT;
       if (isFreeTier() && excessElementCount > 0)
@@ -146,6 +146,7 @@ export function createLibraryStore(
         name,
         elementCount: model.elements.size,
         activeViewId: getFirstView(model).id,
+        isReading,
         createdAt: now,
         updatedAt: now,
         saveStatus: isFreeTier() ? 'memoryOnly' : 'saving',
