@@ -2,6 +2,7 @@ import { toCanvasBounds, toSurfacePoint } from '../src/canvas/camera/viewportMat
 import { getConnectHandlePoint } from '../src/canvas/gestures/handles';
 import { DOUBLE_TAP_DISTANCE } from '../src/canvas/gestures/tapHandler';
 import { buildViewShapes } from '../src/canvas/scene/buildShapes';
+import { createScene } from '../src/canvas/scene/scene';
 import { getLabelPoint, isContainerShape, type Shape } from '../src/canvas/scene/shapes';
 import { getCenter, translatePoint, type Bounds, type Point } from '../src/geometry/bounds';
 import { getDistance } from '../src/geometry/polyline';
@@ -72,9 +73,13 @@ function locateConnection(sourceName: string, targetName: string): Target {
 
 function locateConnectHandle(name: string): Target {
   return (snapshot) => {
-    const { viewport, visibleArea } = snapshot;
+    const { model, viewId, viewport, visibleArea } = snapshot;
     const { bounds } = findShape(snapshot, findNodeId(snapshot, name));
-    return getConnectHandlePoint(bounds, viewport.zoom, toCanvasBounds(viewport, visibleArea));
+    return getConnectHandlePoint(bounds, {
+      scene: createScene(model, viewId),
+      zoom: viewport.zoom,
+      visibleBounds: toCanvasBounds(viewport, visibleArea),
+    });
   };
 }
 

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { useEditorState } from '../context/editorContext';
-import { containsPoint, type Point, type Size } from '../geometry/bounds';
+import { containsPoint, getCenter, type Point, type Size } from '../geometry/bounds';
 import { useColors } from '../theme/theme';
 import { getVisibleArea } from './camera/camera';
 import type { DiagramCanvasProps } from './canvasContract';
@@ -37,7 +37,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const { visibleArea } = layout;
   const { controller, camera, gesture } = useCanvasController(props, layout);
   const picture = useFramePicture(controller);
-  const { menuAnchor, editorAnchor, legend } = useStore(controller.status);
+  const { menuCenter, editorAnchor, legend } = useStore(controller.status);
   const gridSize = useEditorState((state) => state.model.canvas.gridSize);
   const { canvasBackground } = useColors();
 
@@ -91,13 +91,13 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
       >
         {legend ? <LegendCard legend={legend} /> : null}
       </View>
-      {selectionMenu && menuAnchor ? (
-        <FloatingView {...floatingProps} anchor={menuAnchor} placement="adjacent">
+      {selectionMenu && menuCenter ? (
+        <FloatingView {...floatingProps} center={menuCenter}>
           {selectionMenu}
         </FloatingView>
       ) : null}
       {inlineEditor && editorAnchor ? (
-        <FloatingView {...floatingProps} anchor={editorAnchor} placement="centered">
+        <FloatingView {...floatingProps} center={getCenter(editorAnchor)}>
           {inlineEditor.content}
         </FloatingView>
       ) : null}

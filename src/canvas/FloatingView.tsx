@@ -2,32 +2,25 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Bounds, Size } from '../geometry/bounds';
+import type { Bounds, Point, Size } from '../geometry/bounds';
 import type { Viewport } from '../model/records';
-import { getFloatingPosition, type Placement } from './floatingPosition';
+import { getFloatingPosition } from './floatingPosition';
 
 interface FloatingViewProps {
   /** In canvas coordinates. */
-  anchor: Bounds;
-  placement: Placement;
+  center: Point;
   visibleArea: Bounds;
   camera: SharedValue<Viewport>;
   children: ReactNode;
 }
 
 /** A native view that follows a part of the diagram and keeps its own size. */
-export function FloatingView({
-  anchor,
-  placement,
-  visibleArea,
-  camera,
-  children,
-}: FloatingViewProps) {
+export function FloatingView({ center, visibleArea, camera, children }: FloatingViewProps) {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = getFloatingPosition(anchor, camera.get(), size, visibleArea, placement);
+    const { x, y } = getFloatingPosition(center, camera.get(), size, visibleArea);
     return { opacity: size.width > 0 ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
-  }, [anchor, camera, size, visibleArea, placement]);
+  }, [center, camera, size, visibleArea]);
 
   return (
     <Animated.View

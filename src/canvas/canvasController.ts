@@ -9,7 +9,7 @@ import type { CameraCommand } from './camera/cameraMotion';
 import { getEdgeScrollVelocity } from './camera/edgeScrolling';
 import { toCanvasBounds, toCanvasPoint } from './camera/viewportMath';
 import type { DiagramCanvasHandle } from './canvasContract';
-import { getLabelAnchor, getMenuAnchor, type CanvasStatus } from './canvasStatus';
+import { getLabelAnchor, type CanvasStatus } from './canvasStatus';
 import type { Frame } from './frame';
 import { createFrameLoop } from './frameLoop';
 import type { CanvasDelegate, GestureContext } from './gestures/gestureContext';
@@ -18,6 +18,7 @@ import { getHandles } from './gestures/handles';
 import { createTapHandler } from './gestures/tapHandler';
 import { createTouchRulesPublisher } from './gestures/touchRules';
 import type { CanvasEvent, PanDecision, TouchRules } from './gestures/touchTypes';
+import { getMenuCenter } from './menuPlacement';
 import { findContainersAt } from './scene/hitTesting';
 import { createSceneTracker } from './sceneTracker';
 
@@ -95,7 +96,9 @@ export function createCanvasController(
     const scene = scenes.getScene();
     const hasMenu = isSelectionIdle() && touchPhase !== 'movingCamera';
     const nextStatus = {
-      menuAnchor: hasMenu ? getMenuAnchor(getContext()) : undefined,
+      menuCenter: hasMenu
+        ? getMenuCenter({ ...getContext(), zoom: camera.getTarget().zoom })
+        : undefined,
       editorAnchor: getLabelAnchor(scene, layout.editedId),
       legend: scene.legend,
     };
@@ -177,7 +180,7 @@ export function createCanvasController(
     // A drag's preview was computed from shapes that no longer exist.
     if (outcome !== 'stable') gestures.cancel();
     const sourceId = taps.getConnectingSourceId();
-    if (sourceId !== undefined && !scenes.getScene().shapes.has(sourceId))
+    if (sourceId !== undefined && !isDeepEqual(editor.getState().selectedIds, [sourceId]))
       taps.setConnectingSourceId(undefined);
     if (outcome === 'switched') openView();
     handleRevealRequest();

@@ -1,6 +1,5 @@
-import { isOverlapping, type Bounds } from '../geometry/bounds';
+import type { Bounds, Point } from '../geometry/bounds';
 import type { PropertyLegend } from '../model/appearance/propertyColoring';
-import type { GestureContext } from './gestures/gestureContext';
 import type { Scene } from './scene/scene';
 import { getLabelPoint, isContainerShape } from './scene/shapes';
 
@@ -9,7 +8,7 @@ const CONTAINER_HEADER_HEIGHT = 44;
 /** What React renders around the drawing. It changes at the start and end of a gesture, never per frame. */
 export interface CanvasStatus {
   /** Absent while the selection menu is hidden. */
-  menuAnchor?: Bounds;
+  menuCenter?: Point;
   editorAnchor?: Bounds;
   legend?: PropertyLegend;
 }
@@ -22,13 +21,4 @@ export function getLabelAnchor(scene: Scene, itemId: string | undefined): Bounds
   return isContainerShape(shape)
     ? { ...shape.bounds, height: CONTAINER_HEADER_HEIGHT }
     : shape.bounds;
-}
-
-export function getMenuAnchor({
-  scene,
-  editor,
-  visibleBounds,
-}: GestureContext): Bounds | undefined {
-  const bounds = scene.getBounds(editor.selectedIds);
-  return bounds && isOverlapping(bounds, visibleBounds) ? bounds : undefined;
 }

@@ -2,12 +2,18 @@ import type { Point } from '../../geometry/bounds';
 import { computeRoute } from '../../geometry/connectorRoute';
 import { findShapeAt } from '../scene/hitTesting';
 import { getLineage } from '../scene/nodeShape';
+import type { Scene } from '../scene/scene';
 import type { NodeShape } from '../scene/shapes';
 import type { Drag, GestureContext } from './gestureContext';
 import type { Handle } from './handles';
 
 /** A drop needs no finger-sized tolerance, because the preview shows what is hit. */
 const DROP_PRECISION = 3;
+
+/** An element can have a relationship to itself. A line from any other item to itself means nothing. */
+export function canConnectItems({ model }: Scene, sourceId: string, targetId: string): boolean {
+  return sourceId !== targetId || model.nodes.get(sourceId)?.elementId !== undefined;
+}
 
 /** Drags a new connector from "+" to an item or to empty canvas. */
 export function startConnectDrag(
@@ -32,7 +38,7 @@ export function startConnectDrag(
     },
     commit() {
       if (targetId === undefined) delegate.onConnectToEmpty(source.id, dropPoint);
-      else delegate.onConnect(source.id, targetId);
+      else if (canConnectItems(scene, source.id, targetId)) delegate.onConnect(source.id, targetId);
     },
   };
 }

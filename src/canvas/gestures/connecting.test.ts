@@ -6,7 +6,7 @@ import {
   createCanvasHarness,
   EMPTY_POINT,
 } from '../../../test/support/canvasHarness';
-import { applyOrThrow } from '../../../test/support/modelBuilder';
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 
 jest.useFakeTimers();
 
@@ -48,6 +48,41 @@ describe('the green "+"', () => {
     canvas.tapAt(CONNECT_HANDLE);
     canvas.editor.getState().execute([{ type: 'deleteRecords', ids: ['A'] }]);
     expect(canvas.delegate.onConnectingChange).toHaveBeenLastCalledWith(false);
+  });
+
+  it('stops waiting when another item becomes the selection', () => {
+    const canvas = selectNodeA();
+    canvas.tapAt(CONNECT_HANDLE);
+    canvas.editor.getState().setSelection(['C-node']);
+    expect(canvas.delegate.onConnectingChange).toHaveBeenLastCalledWith(false);
+  });
+
+  it('connects an element to itself', () => {
+    const canvas = selectNodeA();
+    canvas.tapAt(CONNECT_HANDLE);
+    canvas.tapAt(A_CENTER);
+    expect(canvas.delegate.onConnect.mock.calls).toEqual([['A-node', 'A-node']]);
+  });
+
+  it('draws no line from a note to itself', () => {
+    const model = buildModel();
+    const [viewId] = model.views.keys();
+    const note = { id: 'note', viewId, content: { kind: 'note' }, position: { x: 100, y: 100 } };
+    const canvas = createCanvasHarness({
+      model: applyOrThrow(model, [{ type: 'createNode', ...note }]),
+    });
+    canvas.tapAt(A_CENTER);
+    canvas.controller.actions.startConnecting('note');
+    canvas.tapAt(A_CENTER);
+    expect(canvas.delegate.onConnect).not.toHaveBeenCalled();
+  });
+
+  it('moves to the free side at 50%, where it would cover the neighbour', () => {
+    const elements = { A: { type: 'Node', x: 300, y: 100 }, B: { type: 'Node', x: 500, y: 100 } };
+    const viewport = { x: 0, y: 0, zoom: 0.5 };
+    const canvas = createCanvasHarness({ model: buildModel({ elements }), viewport });
+    canvas.editor.getState().setSelection(['A-node']);
+    expect(canvas.renderFrame()?.handles[0]?.point).toEqual({ x: 228, y: 130 });
   });
 
   it('connects to the node that it is dragged to', () => {

@@ -1,13 +1,20 @@
-import { containsPoint, getCenter, type Bounds, type Point } from '../../geometry/bounds';
+import {
+  containsBounds,
+  containsPoint,
+  expandBounds,
+  getCenter,
+  type Bounds,
+  type Point,
+} from '../../geometry/bounds';
 import { getDistance, getSegments, interpolatePoint } from '../../geometry/polyline';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { findLeastCovering } from '../scene/coveredArea';
 import { isJunctionShape, type ConnectionShape, type NodeShape } from '../scene/shapes';
 import type { GestureContext } from './gestureContext';
 
 // Distances are in surface points, so that handles keep their size at every zoom.
 export const SELECTION_MARGIN = 5;
-const CONNECT_HANDLE_DISTANCE = 36;
-const MIN_CONNECT_HANDLE_DISTANCE = 18;
+const CONNECT_HANDLE_DISTANCES = [36, 22];
 const HANDLE_REACH = MIN_TOUCH_SIZE / 2;
 const MIN_SEGMENT_LENGTH = 36;
 /** Inside the selected node, a handle reaches at most this fraction of the node's shorter side. */
@@ -26,21 +33,35 @@ export type Handle = { point: Point } & (
   | { kind: 'end'; shape: ConnectionShape; end: 'source' | 'target' }
 );
 
-/** To the right of the node, or else to its left, or else on it at the edge of `visibleBounds`. */
-export function getConnectHandlePoint(bounds: Bounds, zoom: number, visibleBounds: Bounds): Point {
-  const reach = HANDLE_REACH / zoom;
-  const distance = CONNECT_HANDLE_DISTANCE / zoom;
+/**
+ * Beside the node, where it is visible and hides the least: right before left before above, and far
+ * before near. A node that leaves no such position has it on itself, at the edge of `visibleBounds`.
+ */
+export function getConnectHandlePoint(
+  bounds: Bounds,
+  { scene, zoom, visibleBounds }: Pick<GestureContext, 'scene' | 'zoom' | 'visibleBounds'>,
+): Point {
+  const center = getCenter(bounds);
   const right = bounds.x + bounds.width;
-  const rightX = Math.min(right + distance, visibleBounds.x + visibleBounds.width - reach);
-  const leftX = bounds.x - distance;
-  const isFlipped =
-    rightX < right + MIN_CONNECT_HANDLE_DISTANCE / zoom && leftX - reach >= visibleBounds.x;
-  return { x: isFlipped ? leftX : rightX, y: getCenter(bounds).y };
+  const reach = HANDLE_REACH / zoom;
+  const distances = CONNECT_HANDLE_DISTANCES.map((distance) => distance / zoom);
+  const getTarget = (point: Point) => expandBounds({ ...point, width: 0, height: 0 }, reach);
+  const candidates = [
+    ...distances.map((distance) => ({ x: right + distance, y: center.y })),
+    ...distances.map((distance) => ({ x: bounds.x - distance, y: center.y })),
+    ...distances.map((distance) => ({ x: center.x, y: bounds.y - distance })),
+  ].filter((point) => containsBounds(visibleBounds, getTarget(point)));
+  return (
+    findLeastCovering(scene, candidates, getTarget) ?? {
+      x: Math.min(right + reach, visibleBounds.x + visibleBounds.width - reach),
+      y: center.y,
+    }
+  );
 }
 
-function getNodeHandles(shape: NodeShape, { zoom, visibleBounds }: GestureContext): Handle[] {
+function getNodeHandles(shape: NodeShape, context: GestureContext): Handle[] {
   const { x, y, width, height } = shape.bounds;
-  const margin = SELECTION_MARGIN / zoom;
+  const margin = SELECTION_MARGIN / context.zoom;
   const corners = [true, false].flatMap((isTop) =>
     [true, false].map((isLeft) => ({ isLeft, isTop })),
   );
@@ -51,7 +72,7 @@ function getNodeHandles(shape: NodeShape, { zoom, visibleBounds }: GestureContex
     };
     return { kind: 'resize', shape, corner, point };
   });
-  const point = getConnectHandlePoint(shape.bounds, zoom, visibleBounds);
+  const point = getConnectHandlePoint(shape.bounds, context);
   return [{ kind: 'connect', shape, point }, ...(isJunctionShape(shape) ? [] : resizeHandles)];
 }
 

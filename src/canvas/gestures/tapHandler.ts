@@ -1,5 +1,6 @@
 import type { Point } from '../../geometry/bounds';
 import { getDistance } from '../../geometry/polyline';
+import { canConnectItems } from './connectDrag';
 import type { GestureContext } from './gestureContext';
 import type { Press } from './press';
 
@@ -61,13 +62,14 @@ export function createTapHandler(getContext: () => GestureContext): TapHandler {
 
   return {
     handleTap({ surfacePoint, shape, handle }) {
-      const { delegate } = getContext();
+      const { scene, delegate } = getContext();
       const previousTap = lastTap;
       const sourceId = connectingSourceId;
       forgetLastTap();
       if (sourceId !== undefined) {
         setConnectingSourceId(undefined);
-        if (shape) delegate.onConnect(sourceId, shape.id);
+        if (shape && canConnectItems(scene, sourceId, shape.id))
+          delegate.onConnect(sourceId, shape.id);
         return;
       }
       const isRepeated =

@@ -1,0 +1,28 @@
+import { createCanvasHarness } from '../../test/support/canvasHarness';
+import { buildModel } from '../../test/support/modelBuilder';
+
+jest.useFakeTimers();
+
+/** Selects the first of the nodes, which are 140 x 60 and lie in one column at these y values. */
+function getMenuCenter(...tops: number[]) {
+  const elements = Object.fromEntries(tops.map((y) => [y, { type: 'Node', x: 300, y }]));
+  const canvas = createCanvasHarness({ model: buildModel({ elements }) });
+  canvas.editor.getState().setSelection([`${tops[0]}-node`]);
+  return canvas.controller.status.getState().menuCenter;
+}
+
+it('places the selection menu below a node', () => {
+  expect(getMenuCenter(300)).toEqual({ x: 370, y: 410 });
+});
+
+it('places the selection menu above a node that has a neighbour below', () => {
+  expect(getMenuCenter(300, 400)).toEqual({ x: 370, y: 250 });
+});
+
+it('places the selection menu beyond the neighbours on both sides', () => {
+  expect(getMenuCenter(300, 400, 200)).toEqual({ x: 370, y: 490 });
+});
+
+it('places the selection menu above a node at the bottom edge', () => {
+  expect(getMenuCenter(700)).toEqual({ x: 370, y: 650 });
+});

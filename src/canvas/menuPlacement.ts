@@ -1,0 +1,39 @@
+import { getCenter, isOverlapping, type Bounds, type Point } from '../geometry/bounds';
+import type { GestureContext } from './gestures/gestureContext';
+import { findLeastCovering } from './scene/coveredArea';
+
+// Sizes and distances are in surface points.
+/** The menu of one node with a margin. The real size is known only once the position is. */
+const MENU_SIZE = { width: 236, height: 56 };
+/** From the selection to the menu. The smallest clears the touch targets of the handles. */
+const MENU_GAPS = Array.from({ length: 16 }, (_, index) => 22 + index * 8);
+
+/**
+ * The centre of the selection menu in canvas coordinates: the nearest position below or above the
+ * selection at which it hides the least. Undefined while the selection is not visible.
+ */
+export function getMenuCenter({
+  scene,
+  editor,
+  zoom,
+  visibleBounds,
+}: GestureContext): Point | undefined {
+  const selection = scene.getBounds(editor.selectedIds);
+  if (!selection || !isOverlapping(selection, visibleBounds)) return undefined;
+  const width = MENU_SIZE.width / zoom;
+  const height = MENU_SIZE.height / zoom;
+  const { x } = getCenter(selection);
+  const left = Math.max(
+    Math.min(x - width / 2, visibleBounds.x + visibleBounds.width - width),
+    visibleBounds.x,
+  );
+  const visibleTops = MENU_GAPS.flatMap((gap) => [
+    selection.y + selection.height + gap / zoom,
+    selection.y - gap / zoom - height,
+  ]).filter(
+    (top) => top >= visibleBounds.y && top + height <= visibleBounds.y + visibleBounds.height,
+  );
+  const getBounds = (y: number): Bounds => ({ x: left, y, width, height });
+  const top = findLeastCovering(scene, visibleTops, getBounds) ?? selection.y - height;
+  return { x, y: top + height / 2 };
+}
