@@ -27,13 +27,20 @@ const MAX_COUNT_WITHOUT_SEARCH = 2;
 export function CanvasListScreen() {
   const navigation = useNavigation();
   const library = useFocusedLibrary();
-  const actions = useCanvasActions();
   const startImport = useImport();
   const notices = useLibraryNotices(library);
   const hasSidebar = useHasSidebar();
   const isWide = useSizeClass() === 'wide';
   const insets = useSafeAreaInsets();
+  const actions = useCanvasActions();
   const [query, setQuery] = useState('');
+
+  // A search could hide the canvas that was just added.
+  const [canvasCount, setCanvasCount] = useState(library.summaries.size);
+  if (library.summaries.size !== canvasCount) {
+    if (library.summaries.size > canvasCount) setQuery('');
+    setCanvasCount(library.summaries.size);
+  }
 
   const summaries = [...library.summaries.values()].sort(
     (first, second) => second.updatedAt - first.updatedAt,

@@ -11,7 +11,7 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { MenuButton } from '../ui/MenuButton';
 import { Touchable } from '../ui/Touchable';
-import { CanvasPreview } from './CanvasPreview';
+import { CanvasPreview, PREVIEW_HEIGHT, type PreviewCache } from './CanvasPreview';
 import type { CanvasActions } from './useCanvasActions';
 
 interface CanvasCardProps {
@@ -19,6 +19,7 @@ interface CanvasCardProps {
   updatedText: string;
   width: number;
   actions: CanvasActions;
+  previewCache: PreviewCache;
 }
 
 export const CanvasCard = memo(function CanvasCard({
@@ -26,6 +27,7 @@ export const CanvasCard = memo(function CanvasCard({
   updatedText,
   width,
   actions,
+  previewCache,
 }: CanvasCardProps) {
   const isReadOnly = useTier() === 'free' && summary.saveStatus !== 'memoryOnly';
   const detail = `${formatCount(summary.elementCount, 'element')} · Updated ${updatedText}`;
@@ -54,15 +56,16 @@ export const CanvasCard = memo(function CanvasCard({
         aria-label={`Open ${summary.name}`}
         accessibilityHint={detail}
         onPress={() => actions.openCanvas(summary.id)}
+        style={styles.opener}
       >
-        <CanvasPreview summary={summary} width={width} />
+        <CanvasPreview summary={summary} width={width} cache={previewCache} />
         {badgeLabel && (
           <View style={styles.badge}>
             <Badge label={badgeLabel} />
           </View>
         )}
         <View style={styles.texts}>
-          <AppText variant="cardTitle" numberOfLines={1}>
+          <AppText variant="cardTitle" numberOfLines={3}>
             {summary.name}
           </AppText>
           <AppText variant="caption" color="mutedText" numberOfLines={2}>
@@ -80,6 +83,7 @@ export const CanvasCard = memo(function CanvasCard({
 });
 
 const styles = StyleSheet.create({
+  opener: { flexGrow: 1 },
   texts: {
     gap: 2,
     paddingVertical: SPACING.md,
@@ -87,5 +91,5 @@ const styles = StyleSheet.create({
     paddingRight: MIN_TOUCH_SIZE - SPACING.xs,
   },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  menuButton: { position: 'absolute', right: 0, bottom: SPACING.sm + 2 },
+  menuButton: { position: 'absolute', right: 0, top: PREVIEW_HEIGHT + SPACING.sm + 2 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import type { CanvasSummary } from '../../stores/library/canvasSession';
 import { SPACING } from '../../theme/tokens';
 import { usePageMetrics } from '../shell/Page';
 import { CanvasCard } from './CanvasCard';
+import type { PreviewCache } from './CanvasPreview';
 import { formatUpdatedTime } from './formatUpdatedTime';
 import { TemplateGallery } from './TemplateGallery';
 import type { CanvasActions } from './useCanvasActions';
@@ -43,14 +44,21 @@ export function CanvasGrid({
   const hasSidebar = useHasSidebar();
   const insets = useSafeAreaInsets();
   const now = useCurrentTime();
+  const listRef = useRef<FlatList<CanvasSummary>>(null);
+  const [previewCache] = useState<PreviewCache>(() => new Map());
   const columnCount = Math.max(
     Math.floor((contentWidth + CARD_GAP) / (MIN_CARD_WIDTH + CARD_GAP)),
     1,
   );
   const cardWidth = Math.floor((contentWidth - (columnCount - 1) * CARD_GAP) / columnCount);
 
+  // A canvas that was just created, duplicated, renamed or edited becomes the first.
+  const firstId = summaries[0]?.id;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstId]);
+
   return (
     <FlatList
+      ref={listRef}
       // FlatList cannot change its column count while mounted.
       key={columnCount}
       numColumns={columnCount}
@@ -71,6 +79,7 @@ export function CanvasGrid({
           updatedText={formatUpdatedTime(item.updatedAt, now)}
           width={cardWidth}
           actions={actions}
+          previewCache={previewCache}
         />
       )}
       ListHeaderComponent={header ? <>{header}</> : null}

@@ -1,18 +1,67 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Image, PixelRatio, View } from 'react-native';
 
-import { ViewThumbnail } from '../../canvas/ViewThumbnail';
+import { getDrawnShapes, renderThumbnailUri } from '../../canvas/drawing/viewImages';
+import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useStores } from '../../context/appContext';
-import { getViewNodes } from '../../model/queries/queries';
-import type { Model } from '../../model/records';
+import { logError } from '../../logging/log';
 import type { CanvasSummary } from '../../stores/library/canvasSession';
-import { createStyleHook } from '../../theme/theme';
+import { createStyleHook, useColors } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Icon, type IconName } from '../ui/Icon';
 
-const PREVIEW_HEIGHT = 150;
+export const PREVIEW_HEIGHT = 150;
+const IMAGE_HEIGHT = PREVIEW_HEIGHT - 2 * SPACING.md;
+
+/** `uri` is absent for an empty view. `version` identifies everything that the image depends on. */
+type Preview = { version: string; uri?: string; isUnreadable?: boolean };
+
+/** By canvas id. A list remounts the cards whose row changes, and they take their previews from here. */
+export type PreviewCache = Map<string, Preview>;
+
+interface CanvasPreviewProps {
+  summary: CanvasSummary;
+  width: number;
+  cache: PreviewCache;
+}
+
+function usePreview({ summary, width, cache }: CanvasPreviewProps): Preview | undefined {
+  const { library } = useStores();
+  const kit = useDrawingKit();
+  const colors = useColors();
+  const { id, activeViewId, updatedAt } = summary;
+  const [preview, setPreview] = useState(() => cache.get(id));
+
+  useEffect(() => {
+    const version = [activeViewId, updatedAt, width, colors.canvasBackground].join(' ');
+    if (cache.get(id)?.version === version) return;
+    let isCurrent = true;
+
+    async function loadPreview(): Promise<Preview> {
+      try {
+        const shapes = getDrawnShapes(await library.getState().loadPreview(id), activeViewId);
+        const size = { width, height: IMAGE_HEIGHT };
+        const uri = renderThumbnailUri(kit, shapes, { size, pixelRatio: PixelRatio.get(), colors });
+        return { version, uri };
+      } catch (error) {
+        logError('Drawing a preview failed', error);
+        return { version, isUnreadable: true };
+      }
+    }
+
+    void loadPreview().then((loaded) => {
+      if (!isCurrent) return;
+      cache.set(id, loaded);
+      setPreview(loaded);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [library, kit, colors, cache, id, activeViewId, updatedAt, width]);
+
+  return preview;
+}
 
 function Placeholder({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -25,42 +74,24 @@ function Placeholder({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-const UNREADABLE_PLACEHOLDER = <Placeholder icon="alert-circle-outline" text="Can't be read" />;
-
-/** The canvas's last opened view, loaded when its card comes on screen. */
-export function CanvasPreview({ summary, width }: { summary: CanvasSummary; width: number }) {
+/** The canvas's last opened view, loaded when its card first comes on screen. */
+export function CanvasPreview(props: CanvasPreviewProps) {
   const styles = useStyles();
-  const { library } = useStores();
-  const [preview, setPreview] = useState<Model | 'unreadable'>();
-  const { id, activeViewId, updatedAt } = summary;
-
-  useEffect(() => {
-    let isCurrent = true;
-    void library
-      .getState()
-      .loadPreview(id)
-      .catch(() => 'unreadable' as const)
-      .then((result) => isCurrent && setPreview(result));
-    return () => {
-      isCurrent = false;
-    };
-  }, [library, id, activeViewId, updatedAt]);
+  const width = props.width - 2 * SPACING.lg;
+  const preview = usePreview({ ...props, width });
 
   function renderContent() {
     if (!preview) return null;
-    if (preview === 'unreadable') return UNREADABLE_PLACEHOLDER;
-    if (getViewNodes(preview, activeViewId).length === 0)
-      return <Placeholder icon="shapes-outline" text="Nothing drawn yet" />;
-    // A damaged record can be valid JSON and still fail to draw, which must not hide the list.
+    const { uri, isUnreadable } = preview;
+    if (isUnreadable) return <Placeholder icon="alert-circle-outline" text="Can't be read" />;
+    if (!uri) return <Placeholder icon="shapes-outline" text="Nothing drawn yet" />;
     return (
-      <ErrorBoundary renderFallback={() => UNREADABLE_PLACEHOLDER}>
-        <ViewThumbnail
-          model={preview}
-          viewId={activeViewId}
-          width={width - 2 * SPACING.lg}
-          height={PREVIEW_HEIGHT - 2 * SPACING.md}
-        />
-      </ErrorBoundary>
+      <Image
+        aria-hidden
+        source={{ uri }}
+        fadeDuration={0}
+        style={{ width, height: IMAGE_HEIGHT }}
+      />
     );
   }
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useStores } from '../../context/appContext';
 import { copyModel } from '../../model/templates/copyModel';
+import { describeRejection } from '../../model/commands/rejection';
 import { createEmptyModel } from '../../model/defaults';
 import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';
 import type { Model } from '../../model/records';
@@ -63,9 +64,10 @@ export function useCanvasActions() {
         maxLength: MAX_CANVAS_NAME_LENGTH,
       });
       if (name === undefined) return;
-      (await library.openCanvas(id))
-        .getState()
-        .execute([{ type: 'updateCanvas', fields: { name } }]);
+      const { execute } = (await library.openCanvas(id)).getState();
+      const [rejection] = execute([{ type: 'updateCanvas', fields: { name } }]).rejections;
+      if (rejection)
+        return feedback.showToast({ tone: 'warning', ...describeRejection(rejection) });
       await library.saveCanvas(id);
     }
 
@@ -87,7 +89,8 @@ export function useCanvasActions() {
       openCanvas,
       createCanvas: () =>
         addAndOpenCanvas(createEmptyModel({ gridSize: stores.settings.getState().gridSize })),
-      createFromTemplate: (template: Template) => addAndOpenCanvas(buildStarterModel(template)),
+      createFromTemplate: (template: Template) =>
+        addAndOpenCanvas(buildStarterModel(template, stores.settings.getState().gridSize)),
       renameCanvas: (summary: CanvasSummary) =>
         reportFailure("Couldn't rename the canvas", renameCanvas(summary)),
       duplicateCanvas: (summary: CanvasSummary) =>

@@ -3,7 +3,7 @@ import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { applyCommands } from '../commands/applyCommands';
 import type { Command, ConceptFields, RelationshipFields } from '../commands/command';
-import { createEmptyModel, ELEMENT_SIZE } from '../defaults';
+import { createEmptyModel, DEFAULT_GRID_SIZE, ELEMENT_SIZE } from '../defaults';
 import { createId } from '../ids';
 import { getFirstView } from '../queries/queries';
 import type { Model } from '../records';
@@ -32,12 +32,17 @@ export interface StarterModel {
   }[];
 }
 
-function getCellPosition({ column, row }: Cell): Point {
-  return { x: ORIGIN + column * COLUMN_PITCH, y: ORIGIN + row * ROW_PITCH };
+/** The origin and the pitches are rounded up to the grid, so that snapping keeps the gaps equal. */
+function getCellPosition({ column, row }: Cell, gridSize: number): Point {
+  const roundUp = (length: number) => Math.ceil(length / gridSize) * gridSize;
+  return {
+    x: roundUp(ORIGIN) + column * roundUp(COLUMN_PITCH),
+    y: roundUp(ORIGIN) + row * roundUp(ROW_PITCH),
+  };
 }
 
-export function buildStarterModel(starter: StarterModel): Model {
-  const emptyModel = createEmptyModel({ name: starter.name });
+export function buildStarterModel(starter: StarterModel, gridSize = DEFAULT_GRID_SIZE): Model {
+  const emptyModel = createEmptyModel({ name: starter.name, gridSize });
   const viewId = getFirstView(emptyModel).id;
   const idsByName = new Map(
     starter.elements.map(({ name }) => [name, { elementId: createId(), nodeId: createId() }]),
@@ -63,7 +68,7 @@ export function buildStarterModel(starter: StarterModel): Model {
         id: nodeId,
         viewId,
         content: { kind: 'element', elementId },
-        position: getCellPosition(element),
+        position: getCellPosition(element, gridSize),
       },
     ];
   });
@@ -71,7 +76,9 @@ export function buildStarterModel(starter: StarterModel): Model {
     ({ type, fields, joint, ...ends }): Command[] => {
       const [source, target] = [getIds(ends.source), getIds(ends.target)];
       const [relationshipId, id] = [createId(), createId()];
-      const joints = joint ? [getCenter({ ...getCellPosition(joint), ...ELEMENT_SIZE })] : [];
+      const joints = joint
+        ? [getCenter({ ...getCellPosition(joint, gridSize), ...ELEMENT_SIZE })]
+        : [];
       return [
         {
           type: 'createRelationship',
