@@ -63,9 +63,9 @@ testApp('the fixes of all findings leave no issues', { tier: 'pro' }, async (app
   await tapToolbarAction(app, 'Model checks');
 
   await app.tapLabel('Reverse it');
-  await app.waitForText('2 issues in all views');
+  await app.waitForText('No errors · 2 suggestions');
   await app.tapLabel('Add to this view');
-  await app.waitForText('1 issue in all views');
+  await app.waitForText('No errors · 1 suggestion');
   await app.tapLabel('Delete the view');
 
   await app.waitForText('No issues found');

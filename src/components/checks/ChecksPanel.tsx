@@ -1,23 +1,26 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToggledSet } from '../../hooks/useToggledSet';
-import type { CheckRule } from '../../model/checks/finding';
-import { formatCount } from '../../model/wording/wording';
+import type { CheckRule, Finding } from '../../model/checks/finding';
 import { SPACING } from '../../theme/tokens';
+import { RestoringList } from '../editor/workspace/RestoringList';
+import { usePanelState } from '../editor/workspace/usePanelState';
 import { GroupHeading } from '../records/GroupHeading';
 import type { JumpCallbacks } from '../records/useJumpToRecord';
 import { AppText } from '../ui/AppText';
 import { EmptyState, LoadingState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { PanelHeader } from '../ui/PanelHeader';
-import { PanelFlatList } from '../ui/PanelScrolling';
 import { FindingCard } from './FindingCard';
-import { buildFindingRows, type FindingListRow } from './findingRows';
+import { formatFindingCounts } from './findingCounts';
+import { buildFindingRows, mergeFindings, type FindingListRow } from './findingRows';
 import { RULE_DESCRIPTIONS } from './ruleDescriptions';
 import { useFindings, useFindingsStatus } from './useFindings';
 
-const SEVERITY_ICONS = { error: 'alert-circle-outline', warning: 'warning-outline' } as const;
+const SEVERITY_ICONS = {
+  error: { name: 'alert-circle-outline', color: 'error' },
+  suggestion: { name: 'bulb-outline', color: 'mutedText' },
+} as const;
 
 interface RuleHeadingProps {
   row: Extract<FindingListRow, { kind: 'rule' }>;
@@ -31,7 +34,7 @@ function RuleHeading({ row: { rule, findingCount, isExpanded }, onToggle }: Rule
       <GroupHeading
         title={title}
         count={findingCount}
-        leading={<Icon name={SEVERITY_ICONS[severity]} size={18} color={severity} />}
+        leading={<Icon {...SEVERITY_ICONS[severity]} size={18} />}
         isExpanded={isExpanded}
         onPress={() => onToggle(rule)}
       />
@@ -57,23 +60,31 @@ function NoFindings() {
 
 export function ChecksPanel({ onClose, ...callbacks }: JumpCallbacks & { onClose(): void }) {
   const findings = useFindings();
-  const [collapsedRules, toggleRule] = useToggledSet<CheckRule>();
+  const [collapsedRules, setCollapsedRules] = usePanelState<CheckRule[]>('checks.collapsed', []);
+  const [pinnedFindings, setPinnedFindings] = useState<Finding[]>([]);
+  const pinFindings = () => setPinnedFindings(mergeFindings(pinnedFindings, findings));
   const rows = useMemo(
-    () => buildFindingRows(findings, collapsedRules),
-    [findings, collapsedRules],
+    () =>
+      findings.length > 0
+        ? buildFindingRows(findings, new Set(collapsedRules), pinnedFindings)
+        : [],
+    [findings, collapsedRules, pinnedFindings],
   );
+
+  function toggleRule(rule: CheckRule): void {
+    const otherRules = collapsedRules.filter((other) => other !== rule);
+    setCollapsedRules(collapsedRules.includes(rule) ? otherRules : [...otherRules, rule]);
+  }
+
   return (
     <View style={styles.panel}>
       <PanelHeader
         title="Model checks"
-        detail={
-          findings.length > 0
-            ? `${formatCount(findings.length, 'issue')} in all views`
-            : 'In all views'
-        }
+        detail={findings.length > 0 ? formatFindingCounts(findings) : 'In all views'}
         onClose={onClose}
       />
-      <PanelFlatList
+      <RestoringList
+        stateKey="checks.offset"
         data={rows}
         windowSize={5}
         contentContainerStyle={styles.content}
@@ -81,7 +92,12 @@ export function ChecksPanel({ onClose, ...callbacks }: JumpCallbacks & { onClose
           row.kind === 'rule' ? (
             <RuleHeading row={row} onToggle={toggleRule} />
           ) : (
-            <FindingCard finding={row.finding} {...callbacks} />
+            <FindingCard
+              finding={row.finding}
+              isResolved={row.isResolved}
+              onFix={pinFindings}
+              {...callbacks}
+            />
           )
         }
         ListEmptyComponent={NoFindings}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useEditor, useEditorState } from '../../context/editorContext';
-import { useExecute } from '../../hooks/useExecute';
 import type { Finding } from '../../model/checks/finding';
-import { SPACING } from '../../theme/tokens';
+import { canEdit } from '../../stores/editor/editorStore';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
 import { usePlaceElement } from '../records/usePlaceElement';
 import { AppText } from '../ui/AppText';
@@ -13,14 +13,18 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { getNextTargetId } from './findingRows';
 import { useFindingsStatus } from './useFindings';
+import { useFix } from './useFix';
 
 interface FindingCardProps extends JumpCallbacks {
   finding: Finding;
+  isResolved: boolean;
+  /** Called before a fix is applied. */
+  onFix(): void;
 }
 
-function FixButtons({ finding: { rule, recordIds, fix } }: { finding: Finding }) {
-  const editor = useEditor();
-  const execute = useExecute();
+function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFix'>) {
+  const { rule, recordIds, fix } = finding;
+  const applyFix = useFix();
   const placeElement = usePlaceElement();
   // A fix was computed for the model as it was checked, so it waits for the next run after an edit.
   const isOutdated = useFindingsStatus() !== 'current';
@@ -35,7 +39,10 @@ function FixButtons({ finding: { rule, recordIds, fix } }: { finding: Finding })
           variant="link"
           label="Add to this view"
           disabled={isOutdated}
-          onPress={() => placeElement(recordId)}
+          onPress={() => {
+            onFix();
+            placeElement(recordId);
+          }}
         />
       )}
       {fix && (
@@ -45,8 +52,8 @@ function FixButtons({ finding: { rule, recordIds, fix } }: { finding: Finding })
           disabled={isOutdated}
           style={styles.fix}
           onPress={() => {
-            execute(fix.commands);
-            if (rule === 'unused-relationship') editor.getState().revealRecord(recordId);
+            onFix();
+            applyFix(finding);
           }}
         />
       )}
@@ -54,8 +61,19 @@ function FixButtons({ finding: { rule, recordIds, fix } }: { finding: Finding })
   );
 }
 
-export function FindingCard({ finding, ...callbacks }: FindingCardProps) {
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
+function ResolvedLabel() {
+  return (
+    <View style={[styles.fixes, styles.resolved]}>
+      <Icon name="checkmark-circle" size={18} color="success" />
+      <AppText variant="emphasis" color="mutedText">
+        Resolved
+      </AppText>
+    </View>
+  );
+}
+
+export function FindingCard({ finding, isResolved, onFix, ...callbacks }: FindingCardProps) {
+  const isEditable = useEditorState(canEdit);
   const jumpToRecord = useJumpToRecord(callbacks);
   const editor = useEditor();
 
@@ -69,6 +87,7 @@ export function FindingCard({ finding, ...callbacks }: FindingCardProps) {
     <Card style={styles.card}>
       <Touchable
         aria-label={`Show: ${finding.message}`}
+        disabled={isResolved}
         style={styles.opener}
         onPress={showNextTarget}
       >
@@ -82,7 +101,11 @@ export function FindingCard({ finding, ...callbacks }: FindingCardProps) {
         </View>
         <Icon name="chevron-forward" size={16} color="mutedText" />
       </Touchable>
-      {!isReadOnly && <FixButtons finding={finding} />}
+      {isResolved ? (
+        <ResolvedLabel />
+      ) : (
+        isEditable && <FixButtons finding={finding} onFix={onFix} />
+      )}
     </Card>
   );
 }
@@ -97,6 +120,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.md,
+  },
+  resolved: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
   },
   fix: { maxWidth: '100%' },
 });

@@ -37,3 +37,13 @@ it.each([
 ])('leads from the selection %j to the duplicate %s', (selectedIds, expected) => {
   expect(getNextTargetId(model, duplicate, selectedIds)).toBe(expected);
 });
+
+it('keeps the row of a pinned finding that is resolved', () => {
+  const rows = buildFindingRows(findings.slice(2), new Set(), findings.slice(1));
+
+  expect(rows).toMatchObject([
+    { kind: 'rule', findingCount: 1 },
+    { key: 'unused-element C', isResolved: true },
+    { key: 'unused-element D', isResolved: false },
+  ]);
+});

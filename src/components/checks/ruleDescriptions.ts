@@ -4,13 +4,16 @@ interface RuleDescription {
   title: string;
   /** Why the rule matters. */
   explanation: string;
-  /** An error breaks the notation. A warning is valid ArchiMate, but probably not intended. */
-  severity: 'error' | 'warning';
+  /** The toast after a fix, for a rule that has one. */
+  fixedTitle?: string;
+  /** An error breaks the notation. A suggestion concerns valid ArchiMate that may not be intended. */
+  severity: 'error' | 'suggestion';
 }
 
 export const RULE_DESCRIPTIONS: Record<CheckRule, RuleDescription> = {
   'invalid-relationship': {
     title: 'Invalid relationships',
+    fixedTitle: 'Relationship corrected',
     explanation: 'The notation forbids these, and other tools may refuse the model.',
     severity: 'error',
   },
@@ -22,31 +25,36 @@ export const RULE_DESCRIPTIONS: Record<CheckRule, RuleDescription> = {
   'duplicate-element': {
     title: 'Duplicate elements',
     explanation: 'When one thing is modelled twice, each copy has only some of its relationships.',
-    severity: 'warning',
+    severity: 'suggestion',
   },
   'unused-element': {
     title: 'Elements in no view',
+    fixedTitle: 'Deleted from the model',
     explanation: 'They are exported with the model, but no reader of the views sees them.',
-    severity: 'warning',
+    severity: 'suggestion',
   },
   'unused-relationship': {
     title: 'Relationships in no view',
+    fixedTitle: 'Relationship drawn',
     explanation: 'They are part of the model, but no line or nesting shows them.',
-    severity: 'warning',
+    severity: 'suggestion',
   },
   'empty-view': {
     title: 'Empty views',
+    fixedTitle: 'View deleted',
     explanation: 'Put elements on them from the palette or the outline, or delete them.',
-    severity: 'warning',
+    severity: 'suggestion',
   },
   'viewpoint-violation': {
     title: 'Outside the viewpoint',
+    fixedTitle: 'Removed from the view',
     explanation: 'A viewpoint limits a view to the element types that its readers need.',
-    severity: 'warning',
+    severity: 'suggestion',
   },
   'nesting-without-relationship': {
     title: 'Nested without a relationship',
+    fixedTitle: 'Relationship added',
     explanation: 'Nesting suggests a relationship that the model does not have.',
-    severity: 'warning',
+    severity: 'suggestion',
   },
 };

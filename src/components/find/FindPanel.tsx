@@ -1,13 +1,14 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { formatCount } from '../../model/wording/wording';
 import { SPACING } from '../../theme/tokens';
+import { RestoringList } from '../editor/workspace/RestoringList';
+import { usePanelState } from '../editor/workspace/usePanelState';
 import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
 import { EmptyState } from '../ui/EmptyState';
 import { PanelHeader } from '../ui/PanelHeader';
-import { PanelFlatList } from '../ui/PanelScrolling';
 import { SearchField } from '../ui/SearchField';
 import { findRecords } from '../../model/queries/findRecords';
 import { FindResultRow } from './FindResultRow';
@@ -20,8 +21,8 @@ export function FindPanel({ onClose, ...callbacks }: FindPanelProps) {
   const editor = useEditor();
   const jumpToRecord = useJumpToRecord(callbacks);
   const model = useDeferredValue(useEditorState((state) => state.model));
-  const [typedQuery, setTypedQuery] = useState('');
-  const [visitedId, setVisitedId] = useState<string>();
+  const [typedQuery, setTypedQuery] = usePanelState('find.query', '');
+  const [visitedId, setVisitedId] = usePanelState<string | undefined>('find.visitedId', undefined);
   const query = useDeferredValue(typedQuery);
   const results = useMemo(() => findRecords(model, query), [model, query]);
   const hasQuery = query.trim() !== '';
@@ -46,12 +47,13 @@ export function FindPanel({ onClose, ...callbacks }: FindPanelProps) {
       <SearchField
         placeholder="Name, type or description"
         value={typedQuery}
-        autoFocus
+        autoFocus={typedQuery === ''}
         style={styles.search}
         onChangeText={setTypedQuery}
         onSubmitEditing={revealFirstResult}
       />
-      <PanelFlatList
+      <RestoringList
+        stateKey="find.offset"
         data={results}
         keyExtractor={(result) => result.recordId}
         initialNumToRender={14}

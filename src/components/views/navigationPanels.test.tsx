@@ -78,6 +78,18 @@ describe('find', () => {
     });
   });
 
+  it('opens again with its query', async () => {
+    await renderAndPress('Find');
+    await enterText('Name, type or description', 'mainframe');
+    await pressLabel('Close panel');
+
+    await pressLabel('Find');
+
+    expect(await screen.findByLabelText('Name, type or description')).toHaveDisplayValue(
+      'mainframe',
+    );
+  });
+
   it('opens the inspector for a result that no view shows', async () => {
     await renderAndPress('Find');
 
@@ -95,9 +107,26 @@ describe('a finding', () => {
     expect(editor.getState().selectedIds).toEqual(['Claim-association-Settlement-connection']);
   });
 
-  it('goes away after its fix', async () => {
+  it('is no longer counted after its fix', async () => {
     await renderAndPress('Model checks', 'Reverse it');
 
-    expect(await screen.findByText('2 issues in all views')).toBeOnTheScreen();
+    expect(await screen.findByText('No errors · 2 suggestions')).toBeOnTheScreen();
+  });
+
+  it('keeps its row after its fix, so that a second tap hits no other fix', async () => {
+    await renderAndPress('Model checks', 'Delete from model');
+
+    await screen.findByText('Resolved');
+
+    expect(screen.getByLabelText(/^Show: .*Archive/)).toBeDisabled();
+  });
+
+  it('offers Undo after its fix', async () => {
+    const { getModel } = await renderAndPress('Model checks', 'Delete from model');
+    await screen.findByText('Deleted from the model');
+
+    await pressLabel('Undo');
+
+    expect(getModel().elements.has('Archive')).toBe(true);
   });
 });

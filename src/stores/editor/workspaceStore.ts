@@ -37,6 +37,8 @@ export interface WorkspaceState {
   findings: FindingsStore;
   /** The last one is on screen. Only the inspector stays open beneath another panel. */
   panels: readonly PanelName[];
+  /** What closed panels restore when they open again. It is mutable, and no subscriber is notified. */
+  panelStates: Map<string, unknown>;
   sheet?: SheetRequest;
   isConnecting: boolean;
   isAddingToSelection: boolean;
@@ -69,6 +71,7 @@ export function createWorkspaceStore(
   return createStore<WorkspaceState>((set, get) => ({
     findings: createFindingsStore(editor),
     panels,
+    panelStates: new Map(),
     isConnecting: false,
     isAddingToSelection: false,
     zoom: 1,

@@ -61,7 +61,7 @@ export function EditorFooter() {
       <Card isFloating style={styles.card}>
         <Touchable
           aria-label="Model checks"
-          accessibilityHint={checks.text}
+          accessibilityHint={checks.detail}
           onPress={() => togglePanel('checks')}
           style={styles.button}
         >

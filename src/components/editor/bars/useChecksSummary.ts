@@ -1,14 +1,27 @@
 import { formatCount } from '../../../model/wording/wording';
+import { countErrors, formatFindingCounts } from '../../checks/findingCounts';
 import { useFindings, useFindingsStatus } from '../../checks/useFindings';
 import type { ColorName } from '../../ui/AppText';
 import type { IconName } from '../../ui/Icon';
 
-/** The model checks' indicator, in the footer or a phone's menu. */
-export function useChecksSummary(): { text: string; icon: IconName; color: ColorName } {
-  const findingCount = useFindings().length;
+interface ChecksSummary {
+  /** For the footer. It leaves out suggestions, which a sound model has too. */
+  text: string;
+  detail: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+export function useChecksSummary(): ChecksSummary {
+  const findings = useFindings();
   if (useFindingsStatus() === 'unchecked')
-    return { text: 'Checking…', icon: 'time-outline', color: 'mutedText' };
-  return findingCount === 0
-    ? { text: 'No issues', icon: 'checkmark-circle-outline', color: 'primaryText' }
-    : { text: formatCount(findingCount, 'issue'), icon: 'warning-outline', color: 'warning' };
+    return { text: 'Checking…', detail: 'Checking…', icon: 'time-outline', color: 'mutedText' };
+  const detail = formatFindingCounts(findings);
+  const errorCount = countErrors(findings);
+  if (errorCount > 0) {
+    const text = formatCount(errorCount, 'error');
+    return { text, detail, icon: 'alert-circle-outline', color: 'error' };
+  }
+  const text = findings.length > 0 ? 'No errors' : 'No issues';
+  return { text, detail, icon: 'checkmark-circle-outline', color: 'primaryText' };
 }

@@ -47,6 +47,7 @@ export function PanelHost({ layout }: { layout: WorkspaceLayout }) {
   const { closePanel } = workspace.getInitialState();
   const panel = useWorkspaceState((state) => state.panels.at(-1));
   const isChatLocked = useEditorState((state) => state.tier === 'free') && panel === 'chat';
+  const activeViewId = useEditorState((state) => state.activeViewId);
   const isFocused = useIsFocused();
   const { dockedPanelWidth, overlayInsets } = layout;
   useHardwareBack(closePanel, isFocused && dockedPanelWidth > 0 && panel !== 'inspector');
@@ -76,7 +77,8 @@ export function PanelHost({ layout }: { layout: WorkspaceLayout }) {
   const isFullHeight = isFullHeightPanel(panel);
   return (
     <Sheet
-      key={panel}
+      // A raised half-height sheet would hide the view that it opens, so it mounts again.
+      key={isFullHeight ? panel : activeViewId}
       isModal={isFullHeight}
       heights={isFullHeight ? FULL_SHEET_HEIGHTS : HALF_SHEET_HEIGHTS}
       onClose={closePanel}

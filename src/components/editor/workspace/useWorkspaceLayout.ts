@@ -17,9 +17,6 @@ export function useWorkspaceLayout(): WorkspaceLayout {
   const panel = useWorkspaceState((state) => state.panels.at(-1));
   const { hasHintBar, hasPasteBar } = useFloatingBars();
   const barCount = [hasHintBar, hasPasteBar].filter(Boolean).length;
-  const isPicking = useWorkspaceState(
-    ({ sheet }) => sheet?.kind === 'relationship' && sheet.reversed?.presentation === 'button',
-  );
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   return useMemo(
     () =>
@@ -31,8 +28,7 @@ export function useWorkspaceLayout(): WorkspaceLayout {
         panel,
         isReadOnly,
         barCount,
-        isPicking,
       }),
-    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, barCount, isPicking],
+    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, barCount],
   );
 }

@@ -23,11 +23,6 @@ const PANEL_WIDTHS: Record<PanelName, number> = {
 /** The share of the window's height at which a phone's panel sheet first rests. */
 export const SHEET_HEIGHT_FRACTION = 0.5;
 
-/** The relationship picker's height with five types, which most pairs have. */
-const PICKER_HEIGHT = 430;
-/** A lower window has no room for the diagram above the picker. */
-const MIN_HEIGHT_BESIDE_PICKER = 700;
-
 export type PaletteMode = 'panel' | 'rail' | 'tray' | 'hidden';
 
 interface LayoutInput {
@@ -38,8 +33,6 @@ interface LayoutInput {
   panel: PanelName | undefined;
   isReadOnly: boolean;
   barCount: number;
-  /** Whether the relationship picker is open for two items that should stay in sight. */
-  isPicking: boolean;
 }
 
 export interface WorkspaceLayout {
@@ -48,13 +41,13 @@ export interface WorkspaceLayout {
   dockedPanelWidth: number;
   /** The margins around the area in which hints and the footer float. */
   overlayInsets: Insets;
-  /** `overlayInsets` with the strips, the bars and the relationship picker. */
+  /** `overlayInsets` with the strips and the bars. */
   coveredInsets: Insets;
 }
 
-/** These panels have an input above or below a long list, for which half the window is too little. */
+/** These panels hold a long list, for which half the window is too little. */
 export function isFullHeightPanel(panel: PanelName): boolean {
-  return panel === 'chat' || panel === 'find' || panel === 'views';
+  return panel !== 'inspector';
 }
 
 function getPaletteMode({ sizeClass, windowSize, panel, isReadOnly }: LayoutInput): PaletteMode {
@@ -83,8 +76,6 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
     bottom: Math.max(safeArea.bottom + trayHeight, sheetHeight, keyboardHeight),
   };
   const floatingHeight = STRIP_HEIGHT + barCount * BAR_HEIGHT;
-  const pickerHeight =
-    input.isPicking && windowSize.height > MIN_HEIGHT_BESIDE_PICKER ? PICKER_HEIGHT : 0;
   return {
     paletteMode,
     dockedPanelWidth,
@@ -92,7 +83,7 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
     coveredInsets: {
       ...overlayInsets,
       top: input.isReadOnly ? STRIP_HEIGHT : 0,
-      bottom: Math.max(overlayInsets.bottom + floatingHeight, pickerHeight),
+      bottom: overlayInsets.bottom + floatingHeight,
     },
   };
 }

@@ -22,7 +22,7 @@ export function useNavigationActions() {
     checks: {
       title: 'Model checks',
       icon: checks.icon,
-      getDetail: () => checks.text,
+      getDetail: () => checks.detail,
       run: ({ workspace }) => workspace.togglePanel('checks'),
     },
     zoomToFit: {
