@@ -98,6 +98,11 @@ module.exports = defineConfig([
           selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]`,
           message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
         },
+        {
+          selector:
+            'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+          message: 'Pass the error to logError, or use logRejection (src/logging/log.ts).',
+        },
       ],
     },
   },

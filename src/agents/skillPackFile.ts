@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { z } from 'zod';
 
+import { logError, logRejection } from '../logging/log';
 import type { IncomingFile } from '../services/files';
 import { truncateText } from './budget';
 import { validateSkillPack, type SkillPackContent } from './skillPack';
@@ -38,7 +39,8 @@ function parseSkillPackFile(bytes: Uint8Array): SkillPackImport {
   let json: unknown;
   try {
     json = JSON.parse(legacyHookDecode(bytes, 'utf-8'));
-  } catch {
+  } catch (error) {
+    logError('Parsing a skill pack failed', error);
     return refuseImport('It is not valid JSON.');
   }
   const header = HEADER_SCHEMA.safeParse(json).data;
@@ -57,7 +59,7 @@ export async function readSkillPackFile(file: IncomingFile): Promise<SkillPackIm
   const maxByteCount = MAX_FILE_KILOBYTE_COUNT * 1024;
   const sizeRefusal = refuseImport(`It is larger than ${MAX_FILE_KILOBYTE_COUNT} KB.`);
   if ((file.byteCount ?? 0) > maxByteCount) return sizeRefusal;
-  const bytes = await file.readBytes().catch(() => undefined);
+  const bytes = await file.readBytes().catch(logRejection('Reading a skill pack file failed'));
   if (!bytes) return refuseImport("It couldn't be read.");
   return bytes.length > maxByteCount ? sizeRefusal : parseSkillPackFile(bytes);
 }

@@ -27,12 +27,10 @@ export function isSameOrigin(firstUrl: string, secondUrl: string): boolean {
 
 /** Without a scheme, a local host gets http and any other https. */
 function parseUrl(text: string): URL | undefined {
-  try {
-    if (SCHEME_PATTERN.test(text)) return new URL(text);
-    return new URL(`${isLocalUrl(`http://${text}`) ? 'http' : 'https'}://${text}`);
-  } catch {
-    return undefined;
-  }
+  const hasScheme = SCHEME_PATTERN.test(text);
+  const url = hasScheme ? text : `http://${text}`;
+  if (!URL.canParse(url)) return undefined;
+  return new URL(hasScheme || isLocalUrl(url) ? url : `https://${text}`);
 }
 
 function findUrlProblem(url: URL): string | undefined {

@@ -2,6 +2,7 @@ import * as skiaApi from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
+import { logRejection } from '../logging/log';
 import { FONT_ASSETS } from '../theme/fontAssets';
 import { createDrawingKit, type DrawingKit, type FontFiles } from './drawing/drawingKit';
 
@@ -24,7 +25,7 @@ export function DrawingFontsProvider({ children }: { children: ReactNode }) {
     loadFontFiles()
       .then((fontFiles) => setKit(createDrawingKit(skiaApi, fontFiles)))
       // The system's fonts stay in use.
-      .catch(() => undefined);
+      .catch(logRejection('Loading the drawing fonts failed'));
   }, []);
 
   return <DrawingKitContext value={kit}>{children}</DrawingKitContext>;

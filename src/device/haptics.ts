@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 
+import { logRejection } from '../logging/log';
 import type { HapticsService } from '../services/haptics';
 
 const PLAYERS = {
@@ -10,5 +11,6 @@ const PLAYERS = {
 
 export const deviceHaptics: HapticsService = {
   // Many tablets have no vibration motor, and a missing haptic is not an error.
-  playFeedback: (kind) => void PLAYERS[kind]().catch(() => undefined),
+  playFeedback: (kind) =>
+    void PLAYERS[kind]().catch(logRejection('Playing haptic feedback failed')),
 };

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { XMLValidator } from 'fast-xml-parser';
 
+import { logError } from '../logging/log';
 import { MAX_FILE_BYTE_COUNT } from './limits';
 import type { Refusal } from './refusal';
 import { compactXml, type CompactXml } from './xml/compactXml';
@@ -25,7 +26,8 @@ function decodeBytes(bytes: Uint8Array): { text: string } | { refusal: Refusal }
   const encoding = DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
   try {
     return { text: legacyHookDecode(bytes, encoding) };
-  } catch {
+  } catch (error) {
+    logError('Decoding a file failed', error);
     return { refusal: { code: 'unknownEncoding', encoding } };
   }
 }

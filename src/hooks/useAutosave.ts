@@ -1,28 +1,14 @@
 import { useEffect } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { useStores } from '../context/appContext';
+import { startAutosave } from '../stores/library/autosave';
 import { useAppStateChange } from './useAppStateChange';
-
-const AUTOSAVE_DELAY_MS = 1000;
 
 /** Runs above all screens, because an agent can edit a canvas that is no longer on screen. */
 export function useAutosave(): void {
-  const { library } = useStores();
-  const scheduleSave = useDebouncedCallback(
-    () => library.getState().saveAllCanvases(),
-    AUTOSAVE_DELAY_MS,
-  );
+  const { library, chatData } = useStores();
 
-  useEffect(() => {
-    const unsubscribe = library.subscribe((state, previous) => {
-      if (state.changeCount !== previous.changeCount) scheduleSave();
-    });
-    return () => {
-      unsubscribe();
-      scheduleSave.cancel();
-    };
-  }, [library, scheduleSave]);
+  useEffect(() => startAutosave(library, chatData), [library, chatData]);
 
   useAppStateChange((status) => {
     if (status !== 'active') void library.getState().saveAllCanvases();

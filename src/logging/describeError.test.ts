@@ -1,4 +1,4 @@
-import { describeError } from './describeError';
+import { describeError, isStorageFullError } from './describeError';
 
 it.each([
   ['an API key', 'Incorrect API key provided: sk-secret'],
@@ -37,4 +37,12 @@ it('keeps the functions and positions of a Hermes stack, without paths', () => {
   expect(describeError(Object.assign(new Error('failed'), { stack }))).toBe(
     'Error\n  at saveCanvas 1:20456\n  at anonymous 1:99',
   );
+});
+
+it.each([
+  ['write failed: ENOSPC (No space left on device)', true],
+  ['You can’t save the file because the volume is out of space.', true],
+  ['Maximum call stack size exceeded', false],
+])('tells whether "%s" means full storage', (message, expected) => {
+  expect(isStorageFullError(new Error(message))).toBe(expected);
 });

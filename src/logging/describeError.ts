@@ -26,6 +26,7 @@ const KNOWN_PHRASES = new RegExp(
   ].join('|'),
   'i',
 );
+const STORAGE_FULL_PHRASES = /disk is full|no space left|ENOSPC|enough space|out of space/i;
 const ERROR_CODE = /^[A-Z][A-Z_\d]{2,39}$/;
 const ERROR_NAME = /^\w{0,40}(?:Error|Exception)$/;
 /** A function's name and its position in the bundle, without the path. */
@@ -64,4 +65,9 @@ function summarizeError(error: unknown, depth: number): string {
 export function describeError(error: unknown): string {
   const frames = error instanceof Error ? getFrames(error) : [];
   return [summarizeError(error, 0), ...frames].join('\n');
+}
+
+/** Matches the messages of SQLite, POSIX and Foundation. */
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof Error && STORAGE_FULL_PHRASES.test(error.message);
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AboutSection, PrivacySection } from '../components/settings/InformationSections';
 import { LICENCES } from '../components/settings/licences';
 import { PageLinks, PreferenceSections } from '../components/settings/PreferenceSections';
+import { ProblemLog } from '../components/settings/ProblemLog';
 import { Page } from '../components/shell/Page';
 import { RowGroup } from '../components/ui/Card';
 import { ListRow } from '../components/ui/ListRow';
@@ -12,16 +13,20 @@ import { SPACING } from '../theme/tokens';
 
 export function SettingsScreen() {
   const hasSidebar = useHasSidebar();
-  const [isShowingLicences, setIsShowingLicences] = useState(false);
+  const [detail, setDetail] = useState<'log' | 'licences'>();
 
-  if (isShowingLicences) {
+  if (detail === 'log') {
     return (
-      <Page
-        key="licences"
-        name="Settings"
-        title="Licences"
-        onBack={() => setIsShowingLicences(false)}
-      >
+      <Page key="log" name="Settings" title="Problem log" onBack={() => setDetail(undefined)}>
+        <View style={styles.column}>
+          <ProblemLog />
+        </View>
+      </Page>
+    );
+  }
+  if (detail === 'licences') {
+    return (
+      <Page key="licences" name="Settings" title="Licences" onBack={() => setDetail(undefined)}>
         <View style={styles.column}>
           <RowGroup>
             {LICENCES.map(({ name, terms }) => (
@@ -38,7 +43,10 @@ export function SettingsScreen() {
         {!hasSidebar && <PageLinks />}
         <PreferenceSections />
         <PrivacySection />
-        <AboutSection onShowLicences={() => setIsShowingLicences(true)} />
+        <AboutSection
+          onShowLog={() => setDetail('log')}
+          onShowLicences={() => setDetail('licences')}
+        />
       </View>
     </Page>
   );

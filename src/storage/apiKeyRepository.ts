@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logError } from '../logging/log';
 import { isSameOrigin } from '../api/address';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { ProviderKind } from '../services/providerConfig';
@@ -20,7 +21,10 @@ export async function readApiKey(
   baseUrl: string,
 ): Promise<string | undefined> {
   // Android rejects an entry that it can no longer decrypt. The remedy is that of a missing one.
-  const json = await secureStore.getItem(keyRef).catch(() => null);
+  const json = await secureStore.getItem(keyRef).catch((error: unknown) => {
+    logError('Reading an API key failed', error);
+    return null;
+  });
   const entry = parseStoredJson(ENTRY_SCHEMA, json);
   return entry && isSameOrigin(entry.origin, baseUrl) ? entry.apiKey : undefined;
 }

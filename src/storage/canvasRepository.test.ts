@@ -150,6 +150,23 @@ describe('faults', () => {
     expect(await loadAfterTermination(12)).toEqual(getState(edited));
   });
 
+  it('saves again after a ROLLBACK has failed, without the abandoned writes', async () => {
+    const { connection } = await openWithModel(original);
+    const execute = jest.fn(connection.execute);
+    const database = createDatabase(async () => ({ ...connection, execute }));
+    await expect(
+      database.runTransaction(async () => {
+        await connection.run('DELETE FROM nodes', []);
+        execute.mockRejectedValueOnce(new Error('disk I/O error'));
+        throw new Error('disk I/O error');
+      }),
+    ).rejects.toThrow('disk I/O error');
+
+    await saveEdit(database, edited);
+
+    expect(await loadCanvas(database, canvasId)).toEqual(edited);
+  });
+
   it('keeps the stored canvas when the disk is full', async () => {
     const { database, connection } = await openWithModel(original);
     await connection.execute('PRAGMA max_page_count = 1');

@@ -1,3 +1,4 @@
+import { logError, logRejection } from '../logging/log';
 import type { SqlConnection } from '../services/database';
 import { MIGRATIONS } from './migrations/migrations';
 
@@ -12,18 +13,29 @@ export interface Database {
   runTransaction<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
 }
 
+/** A failed ROLLBACK can leave its transaction open, in which no other can begin. */
+async function beginTransaction(connection: SqlConnection): Promise<void> {
+  try {
+    await connection.execute('BEGIN');
+  } catch (error) {
+    logError('Beginning a transaction failed', error);
+    await connection.execute('ROLLBACK');
+    await connection.execute('BEGIN');
+  }
+}
+
 async function runInTransaction<Result>(
   connection: SqlConnection,
   task: (connection: SqlConnection) => Promise<Result>,
 ): Promise<Result> {
-  await connection.execute('BEGIN');
+  await beginTransaction(connection);
   try {
     const result = await task(connection);
     await connection.execute('COMMIT');
     return result;
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
-    await connection.execute('ROLLBACK').catch(() => undefined);
+    await connection.execute('ROLLBACK').catch(logRejection('Rolling back a transaction failed'));
     throw error;
   }
 }

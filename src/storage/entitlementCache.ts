@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logError } from '../logging/log';
 import type { Tier } from '../model/limits';
 import type { Entitlement } from '../services/entitlement';
 import type { KeyValueStore } from '../services/keyValueStore';
@@ -16,7 +17,10 @@ const ENTITLEMENT_SCHEMA = z.object({
 
 /** An absent or unreadable entry reads as a free tier that was never checked. */
 export async function readCachedEntitlement(store: KeyValueStore): Promise<Entitlement> {
-  const json = await store.getItem(CACHE_KEY).catch(() => null);
+  const json = await store.getItem(CACHE_KEY).catch((error: unknown) => {
+    logError('Reading the cached entitlement failed', error);
+    return null;
+  });
   return parseStoredJson(ENTITLEMENT_SCHEMA, json) ?? { tier: 'free', lastCheckedAt: 0 };
 }
 

@@ -3,10 +3,12 @@ import { createDatabase, type Database } from '../storage/database';
 import { createClipboardStore, type ClipboardStore } from './editor/clipboardStore';
 import { createEntitlementStore, type EntitlementStore } from './app/entitlementStore';
 import { createFeedbackStore, type FeedbackStore } from './app/feedbackStore';
+import { createLogStore, type LogStore } from './app/logStore';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createSettingsStore, type SettingsStore } from './app/settingsStore';
 
 export interface CoreStores {
+  log: LogStore;
   database: Database;
   settings: SettingsStore;
   entitlement: EntitlementStore;
@@ -16,9 +18,11 @@ export interface CoreStores {
 }
 
 export function createCoreStores(services: Services): CoreStores {
+  const log = createLogStore(services.keyValueStore);
   const database = createDatabase(services.openDatabase);
   const entitlement = createEntitlementStore(services);
   return {
+    log,
     database,
     entitlement,
     settings: createSettingsStore(services.keyValueStore),

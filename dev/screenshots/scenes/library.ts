@@ -83,6 +83,8 @@ export default [
       // The development build covers the page with a report of the error.
       await app.page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
       await captureState('error-screen');
+      await app.tapLabel('Show log');
+      await captureState('error-log');
       app.consoleErrors.length = 0;
     },
   },

@@ -1,3 +1,4 @@
+import { createEmptyModel } from '../../../src/model/defaults';
 import type { Scene } from '../scene';
 
 export default [
@@ -10,6 +11,20 @@ export default [
       await captureState('about');
       await app.tapLabel('Licences');
       await captureState('licences');
+    },
+  },
+  {
+    name: 'settings-log',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await app.tapLabel('Settings');
+      await app.getByLabel('Problem log').scrollIntoViewIfNeeded();
+      await app.tapLabel('Problem log');
+      await captureState('empty');
+      await app.setDevSettings({ isSaveFailing: true });
+      await app.addCanvas(createEmptyModel());
+      await app.page.getByText('Saving a canvas failed').first().tap();
+      await captureState('entries');
     },
   },
 ] satisfies Scene[];

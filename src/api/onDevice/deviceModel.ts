@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { logError } from '../../logging/log';
+
 const FAILURE_SCHEMA = z.discriminatedUnion('code', [
   z.object({ code: z.enum(['interrupted', 'copyFailed', 'notGguf', 'incomplete', 'missing']) }),
   z.object({ code: z.literal('httpError'), status: z.number() }),
@@ -42,7 +44,8 @@ export function getNameFromUrl(url: string): string {
   const segment = pathname.split('/').findLast((name) => /\.gguf$/i.test(name)) ?? hostname;
   try {
     return formatModelName(decodeURIComponent(segment));
-  } catch {
+  } catch (error) {
+    logError("Decoding a model's address failed", error);
     return formatModelName(segment);
   }
 }

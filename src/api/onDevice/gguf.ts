@@ -1,3 +1,5 @@
+import { logError } from '../../logging/log';
+
 /** "GGUF" as a little-endian integer. */
 const MAGIC = 0x46554747;
 const SUPPORTED_VERSIONS = [2, 3];
@@ -104,7 +106,8 @@ export function findGgufProblem(
   if (!isGguf) return 'notGguf';
   try {
     return readRequiredByteCount(reader) <= fileByteCount ? undefined : 'incomplete';
-  } catch {
+  } catch (error) {
+    logError("Reading a model file's header failed", error);
     return 'incomplete';
   }
 }

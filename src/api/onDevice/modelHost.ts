@@ -1,3 +1,4 @@
+import { logRejection } from '../../logging/log';
 import type { ChatResult, ModelClient, ModelFailure } from '../../services/modelClient';
 import type { ModelFileService } from '../../services/modelFiles';
 import type { CompletionRequest, ModelRuntime, RuntimeContext } from '../../services/modelRuntime';
@@ -59,7 +60,7 @@ export function createModelHost(
 
   function enqueueTask(task: () => Promise<void>): Promise<void> {
     const result = queue.then(task);
-    queue = result.catch(() => undefined);
+    queue = result.catch(logRejection('A task of the on-device model failed'));
     return result;
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { logError } from '../../logging/log';
 import { useStores } from '../../context/appContext';
 import type { EditorStore } from '../../stores/editor/editorStore';
 import { useSaveCanvas } from './actions/useSaveCanvas';
@@ -27,7 +28,10 @@ export function useOpenCanvas(canvasId: string): OpenCanvasState {
           releaseCanvas = library.getState().retainCanvas(canvasId);
           setState({ status: 'open', editor });
         },
-        () => setState({ status: 'unreadable' }),
+        (error: unknown) => {
+          logError('Opening a canvas failed', error);
+          setState({ status: 'unreadable' });
+        },
       );
     return () => {
       isMounted = false;

@@ -1,5 +1,7 @@
 import { useCallback, useRef } from 'react';
 
+import { getFailureAdvice } from '../settings/failureAdvice';
+import { logError } from '../../logging/log';
 import { useServices, useStores } from '../../context/appContext';
 import { exportModel } from '../../exchange/exportModel';
 import type { Bounds } from '../../geometry/bounds';
@@ -29,11 +31,12 @@ export function useExport(): (model: Model, anchor?: Bounds) => Promise<void> {
         const content = exportModel(model);
         if (feedback.getState().toast === WORKING_TOAST) dismissToast();
         await sharing.shareFile({ title: model.canvas.name, format: 'xml', content }, anchor);
-      } catch {
+      } catch (error) {
+        logError('Exporting a model failed', error);
         showToast({
           tone: 'error',
           title: 'The model could not be exported',
-          detail: 'Check that this device has free storage.',
+          detail: getFailureAdvice(error),
           action: { label: 'Retry', onPress: () => void shareModel(model, anchor) },
         });
       } finally {

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
+import { logError } from '../../logging/log';
 import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -71,7 +72,8 @@ export function useAutoLayout(): AutoLayout {
   }
 
   function startLayout(options: LayoutOptions): void {
-    runLayout(options).catch(() => {
+    runLayout(options).catch((error: unknown) => {
+      logError('Laying out a view failed', error);
       setStatus(undefined);
       showToast({
         tone: 'error',

@@ -32,7 +32,8 @@ export function useLibraryNotices(library: LibraryState): Toast[] {
     notices.push({
       tone: 'error',
       title: "Some changes aren't saved",
-      detail: 'They are kept until the app closes. Check the free storage space, then try again.',
+      detail:
+        'Lintel keeps trying, but they are lost if the app closes. Check the free storage space.',
       action: { label: 'Retry', onPress: library.saveAllCanvases },
     });
   }

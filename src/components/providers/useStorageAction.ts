@@ -1,3 +1,4 @@
+import { logError } from '../../logging/log';
 import { useFeedback } from '../../hooks/useFeedback';
 
 /** Returns a function that runs a change to storage, and shows `failureTitle` if it rejects. */
@@ -6,7 +7,8 @@ export function useStorageAction() {
   return async function runAction(failureTitle: string, action: () => Promise<void>) {
     try {
       await action();
-    } catch {
+    } catch (error) {
+      logError('Storing an AI provider failed', error);
       showToast({
         tone: 'error',
         title: failureTitle,

@@ -46,7 +46,12 @@ export function PrivacySection() {
   );
 }
 
-export function AboutSection({ onShowLicences }: { onShowLicences(): void }) {
+interface AboutSectionProps {
+  onShowLog(): void;
+  onShowLicences(): void;
+}
+
+export function AboutSection({ onShowLog, onShowLicences }: AboutSectionProps) {
   return (
     <Section title="About">
       <RowGroup>
@@ -55,6 +60,11 @@ export function AboutSection({ onShowLicences }: { onShowLicences(): void }) {
           title="Not a certified ArchiMate tool"
           detail="Lintel follows the ArchiMate 3.2 notation, but is not certified by The Open Group. ArchiMate is a registered trademark of The Open Group."
           lineCount={0}
+        />
+        <ListRow
+          title="Problem log"
+          onPress={onShowLog}
+          trailing={<Icon name="chevron-forward" size={16} color="mutedText" />}
         />
         <ListRow
           title="Licences"

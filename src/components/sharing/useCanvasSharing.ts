@@ -1,6 +1,7 @@
 import { useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
+import { logError } from '../../logging/log';
 import { renderViewImage } from '../../canvas/drawing/viewImages';
 import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useServices, useStores } from '../../context/appContext';
@@ -108,7 +109,8 @@ export function useCanvasSharing(
         return await sharing.shareFile({ title, format: 'png', content: png }, anchor);
       const { html, orientation } = createPrintDocument(title, png);
       await printing.printHtml(html, orientation);
-    } catch {
+    } catch (error) {
+      logError('Sharing or printing a view failed', error);
       feedback.getState().showToast({
         tone: 'error',
         title: FAILURE_TITLES[action.destination],

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { logError } from '../../logging/log';
 import type { Agent, SkillPack } from '../../agents/skillPack';
 import { formatSkillPackFile } from '../../agents/skillPackFile';
 import { useServices, useStores } from '../../context/appContext';
@@ -63,7 +64,8 @@ export function SkillPackDetailPage({
 
   async function sharePack() {
     const file = { title: pack.name, format: 'json', content: formatSkillPackFile(pack) } as const;
-    await sharing.shareFile(file, await measureShareAnchor()).catch(() => {
+    await sharing.shareFile(file, await measureShareAnchor()).catch((error: unknown) => {
+      logError('Sharing a skill pack failed', error);
       showToast({ tone: 'error', title: "Couldn't share the pack", detail: 'Try again.' });
     });
   }
@@ -79,7 +81,8 @@ export function SkillPackDetailPage({
     await skillPacks
       .getState()
       .deletePack(pack.id)
-      .then(onBack, () => {
+      .then(onBack, (error: unknown) => {
+        logError('Deleting a skill pack failed', error);
         showToast({ tone: 'error', title: "Couldn't delete the pack", detail: 'Try again.' });
       });
   }

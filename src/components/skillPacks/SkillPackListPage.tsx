@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { logError } from '../../logging/log';
 import type { SkillPackContent } from '../../agents/skillPack';
 import { BLANK_SKILL_PACK } from '../../agents/skillPackDraft';
 import { readSkillPackFile } from '../../agents/skillPackFile';
@@ -37,7 +38,8 @@ export function SkillPackListPage({ onOpen, onCreate }: SkillPackListPageProps) 
 
   const createPack = requirePro(() => onCreate(BLANK_SKILL_PACK, 'new'));
   const importPack = requirePro(async () => {
-    const file = await files.pickFile().catch(() => {
+    const file = await files.pickFile().catch((error: unknown) => {
+      logError('Picking a skill pack file failed', error);
       setRefusal({ title: "Couldn't open that file", detail: 'Choose it again.' });
     });
     if (!file) return;

@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
 
+import { getFailureAdvice } from '../settings/failureAdvice';
+import { logError } from '../../logging/log';
 import { validateSkillPack, type SkillPackContent } from '../../agents/skillPack';
 import { useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -62,8 +64,9 @@ export function useSkillPackForm({
     await skillPacks
       .getState()
       .savePack(validation.content, packId)
-      .then(onSaved, () => {
-        const detail = 'Your changes are still here. Free some storage and try again.';
+      .then(onSaved, (error: unknown) => {
+        logError('Saving a skill pack failed', error);
+        const detail = `Your changes are still here. ${getFailureAdvice(error)}`;
         showToast({ tone: 'error', title: "Couldn't save the pack", detail });
       });
     isSaving.current = false;

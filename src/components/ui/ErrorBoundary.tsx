@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
+import { logError } from '../../logging/log';
+
 interface ErrorBoundaryProps {
   /** `retry` renders `children` again. */
   renderFallback(retry: () => void): ReactNode;
@@ -11,6 +13,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    logError('Showing a screen failed', error);
   }
 
   override render() {

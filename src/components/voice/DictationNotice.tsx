@@ -1,3 +1,4 @@
+import { logError } from '../../logging/log';
 import { useServices } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { SpeechRecognizer } from '../../services/voiceServices';
@@ -12,13 +13,14 @@ export function DictationNotice({ dictation }: { dictation: Dictation }) {
   const { failure, recognizer, isListening, refresh } = dictation;
 
   function installLanguage(networkRecognizer: SpeechRecognizer) {
-    speech.installLanguage(networkRecognizer).then(refresh, () =>
+    speech.installLanguage(networkRecognizer).then(refresh, (error: unknown) => {
+      logError('Installing a speech language failed', error);
       showToast({
         tone: 'error',
         title: "English couldn't be downloaded",
         detail: "Try again, or add it in the device's speech settings.",
-      }),
-    );
+      });
+    });
   }
 
   if (failure) return <Notice {...getSpeechFailureNotice(failure, openSystemSettings)} />;

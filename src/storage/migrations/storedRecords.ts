@@ -1,3 +1,4 @@
+import { logError } from '../../logging/log';
 import type { SqlConnection } from '../../services/database';
 
 /**
@@ -53,6 +54,7 @@ export async function transformStoredRows<Data>(
       if (transformed) updates.push([rowId, transformed]);
     } catch (error) {
       if (!(error instanceof TypeError)) throw error;
+      logError('Migrating a damaged row failed', error);
     }
   }
   await connection.run(

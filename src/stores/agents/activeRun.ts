@@ -1,3 +1,4 @@
+import { logError } from '../../logging/log';
 import type { Chat, RunFailure } from '../../agents/chat';
 import * as edits from '../../agents/chatEdits';
 import type { Run, RunChat } from '../../agents/run';
@@ -63,8 +64,9 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
     signal.addEventListener('abort', () => resolve());
   });
   const canvas = createRunCanvas(editor, feedback, signal);
-  runRequest({ ...settings, canvas, chat: runChat, signal }).then(endRun, (error: unknown) =>
-    endRun({ code: 'internalError', detail: String(error) }),
-  );
+  runRequest({ ...settings, canvas, chat: runChat, signal }).then(endRun, (error: unknown) => {
+    logError('An agent run failed', error);
+    endRun({ code: 'internalError', detail: String(error) });
+  });
   return { completion, stop: endRun, skipRetryDelay: () => endRetryDelay?.() };
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logError } from '../../logging/log';
 import { DEFAULT_SKILL_PACK } from '../../agents/bundledPacks';
 import type { Chat } from '../../agents/chat';
 import { failPendingMessage } from '../../agents/chatEdits';
@@ -62,7 +63,10 @@ export function createChatDataStore({ database, library }: CoreStores): ChatData
       (await library.getState().saveCanvas(canvasId)) &&
       (await repository.saveChat(database, chat, savedChats.get(canvasId)).then(
         () => true,
-        () => false,
+        (error: unknown) => {
+          logError('Saving a chat failed', error);
+          return false;
+        },
       ));
     if (isSaved) savedChats.set(canvasId, chat);
     updateEntry(canvasId, { storageFailure: isSaved ? undefined : 'save' });
@@ -78,7 +82,8 @@ export function createChatDataStore({ database, library }: CoreStores): ChatData
         code: 'interrupted',
       });
       updateEntry(canvasId, { chat, storageFailure: undefined });
-    } catch {
+    } catch (error) {
+      logError('Loading a chat failed', error);
       updateEntry(canvasId, { storageFailure: 'load' });
     }
   }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logError } from '../../logging/log';
 import { BUNDLED_SKILL_PACKS, DEFAULT_SKILL_PACK } from '../../agents/bundledPacks';
 import type { SkillPack, SkillPackContent } from '../../agents/skillPack';
 import { createId } from '../../model/ids';
@@ -34,7 +35,8 @@ export function createSkillPackStore(database: Database): SkillPackStore {
       try {
         const ownPacks = await repository.listSkillPacks(database);
         set({ status: 'ready', packs: [...BUNDLED_SKILL_PACKS, ...ownPacks] });
-      } catch {
+      } catch (error) {
+        logError('Loading the skill packs failed', error);
         set({ status: 'failed' });
       }
     },

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logError, logRejection } from '../../logging/log';
 import type { Tier } from '../../model/limits';
 import type { Entitlement } from '../../services/entitlement';
 import type { Services } from '../../services/services';
@@ -34,7 +35,9 @@ export function createEntitlementStore({
     async function acceptEntitlement(entitlement: Entitlement): Promise<void> {
       applyEntitlement(entitlement);
       // The service's answer holds for this run even when the cache cannot be written.
-      await writeCachedEntitlement(keyValueStore, entitlement).catch(() => undefined);
+      await writeCachedEntitlement(keyValueStore, entitlement).catch(
+        logRejection('Caching the entitlement failed'),
+      );
     }
 
     return {
@@ -42,17 +45,24 @@ export function createEntitlementStore({
 
       loadCache: async () => applyEntitlement(await readCachedEntitlement(keyValueStore)),
 
-      refresh: () => service.getEntitlement().then(acceptEntitlement, get().loadCache),
+      refresh: () =>
+        service.getEntitlement().then(acceptEntitlement, (error: unknown) => {
+          logError('Checking the entitlement failed', error);
+          return get().loadCache();
+        }),
 
       async purchase() {
-        const result = await service.purchase().catch(() => 'unreachable' as const);
+        const result = await service.purchase().catch((error: unknown) => {
+          logError('Purchasing Pro failed', error);
+          return 'unreachable' as const;
+        });
         if (typeof result === 'string') return result;
         await acceptEntitlement(result);
         return 'purchased';
       },
 
       async restore() {
-        const entitlement = await service.restore().catch(() => undefined);
+        const entitlement = await service.restore().catch(logRejection('Restoring Pro failed'));
         if (!entitlement) return 'unreachable';
         await acceptEntitlement(entitlement);
         return get().tier === 'pro' ? 'restored' : 'nothingToRestore';

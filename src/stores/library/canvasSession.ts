@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { logError } from '../../logging/log';
 import { saveCanvas, saveCanvasChanges, type CanvasHeader } from '../../storage/canvasRepository';
 import type { Database } from '../../storage/database';
 import type { EditorState, EditorStore } from '../editor/editorStore';
@@ -19,7 +20,7 @@ export interface CanvasSession {
   hasUnsavedChanges(): boolean;
   /** Waits for the pending saves, then resolves with whether the database has the canvas. */
   isStored(): Promise<boolean>;
-  /** Resolves with false when the write failed. The edits then stay in memory for the next attempt. */
+  /** Resolves with false when edits could not be written. They then stay in memory for the next attempt. */
   save(): Promise<boolean>;
   /** Stops tracking the editor. */
   close(): void;
@@ -100,15 +101,14 @@ export function createCanvasSession({
   async function writeChanges(): Promise<boolean> {
     const summary = getSummary();
     if (!summary || summary.saveStatus === 'memoryOnly') return true;
-    if (!hasUnsavedChanges()) {
-      // A return to the stored view leaves nothing to write, also after a failed save.
-      if (summary.saveStatus !== 'saved') updateSummary({ saveStatus: 'saved' });
-      return true;
-    }
+    if (!hasUnsavedChanges()) return true;
     const state = editor.getState();
     try {
       await writeCanvas(database, summary, state, savedState);
-    } catch {
+    } catch (error) {
+      logError('Saving a canvas failed', error);
+      // Opening a canvas sets its viewport, and the loss of that is not worth an alarm.
+      if (state.lastChange === savedState?.lastChange) return true;
       updateSummary({ saveStatus: 'failed' });
       return false;
     }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logError } from '../../logging/log';
 import type {
   ListeningSession,
   SpeechFailure,
@@ -110,9 +111,12 @@ export function createDictationStore(
       interimLength: 0,
 
       async refresh() {
-        const readiness = await readReadiness().catch((): Readiness => ({
-          failure: 'unavailable',
-        }));
+        const readiness = await readReadiness().catch((error: unknown): Readiness => {
+          logError('Checking speech recognition failed', error);
+          return {
+            failure: 'unavailable',
+          };
+        });
         if (get().status === 'idle') set(readiness);
       },
 
@@ -120,7 +124,10 @@ export function createDictationStore(
         if (get().status !== 'idle') return;
         pendingRequest = request;
         set({ status: 'starting', failure: undefined });
-        await prepareSession(request).catch(() => setIdle('unavailable'));
+        await prepareSession(request).catch((error: unknown) => {
+          logError('Starting dictation failed', error);
+          setIdle('unavailable');
+        });
       },
 
       stop() {

@@ -6,7 +6,8 @@ import { useFeedback } from '../../../hooks/useFeedback';
 export const SAVE_FAILURE = {
   tone: 'error',
   title: "Couldn't save this canvas",
-  detail: 'Your edits are kept while Lintel is open. Check the free space on this device.',
+  detail:
+    'Lintel keeps your edits and tries again while it is open. Check the free space on this device.',
 } as const;
 
 /** Saves at once, and reports a failure in a toast with Retry. */
