@@ -1,8 +1,8 @@
 import { drawRelationshipLine } from './drawing/drawRelationshipLine';
 import type { Painter } from './drawing/painter';
-import { CONNECTION_STROKE_WIDTH } from './drawing/shapeStyles';
+import { CONNECTION_STROKE_WIDTH } from './drawing/styles/strokeStyles';
 import { DrawnImage } from './DrawnImage';
-import type { RelationshipNotation } from './scene/shapes';
+import { getRelationshipLine, type RelationshipNotation } from './scene/lineNotation';
 
 const HEIGHT = 20;
 
@@ -13,7 +13,7 @@ export function RelationshipGlyph({ width = 64, ...notation }: RelationshipGlyph
   function drawLine(painter: Painter) {
     const route = [1, width - 1].map((x) => ({ x, y: HEIGHT / 2 }));
     const stroke = { color: painter.colors.connectorStroke, width: CONNECTION_STROKE_WIDTH };
-    drawRelationshipLine(painter, route, notation, stroke);
+    drawRelationshipLine(painter, route, getRelationshipLine(notation), stroke);
   }
 
   return (

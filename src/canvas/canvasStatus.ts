@@ -1,7 +1,8 @@
 import type { Bounds, Point } from '../geometry/bounds';
 import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import { getLabelPoint } from './scene/labelPosition';
 import type { Scene } from './scene/scene';
-import { getLabelPoint, isContainerShape } from './scene/shapes';
+import { isContainerShape } from './scene/shapes';
 
 const CONTAINER_HEADER_HEIGHT = 44;
 

@@ -6,10 +6,13 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useColors } from '../theme/theme';
 import type { CanvasController } from './canvasController';
 import { createFrameRecorder } from './drawing/frameRecorder';
-import { recordCanvas } from './drawing/pictures';
+import { createRecorderPool } from './drawing/pictures';
 import { useDrawingKit } from './DrawingFontsProvider';
 
-const EMPTY_PICTURE = recordCanvas(Skia, { x: 0, y: 0, width: 1, height: 1 }, () => undefined);
+const EMPTY_PICTURE = createRecorderPool(Skia)(
+  { x: 0, y: 0, width: 1, height: 1 },
+  () => undefined,
+);
 
 /** Replaced pictures, oldest first, which the UI thread may still be reading. */
 const retiredPictures: SkPicture[] = [];
@@ -45,7 +48,10 @@ export function useFramePicture(controller: CanvasController): SharedValue<SkPic
       if (shownPicture !== EMPTY_PICTURE) retirePicture(shownPicture);
       shownPicture = picture;
     }
-    const stop = controller.start((frame) => showPicture(recorder.recordFrame(frame)));
+    const stop = controller.start((frame) => {
+      const picture = recorder.recordFrame(frame);
+      if (picture) showPicture(picture);
+    });
     return () => {
       stop();
       showPicture(EMPTY_PICTURE);

@@ -4,6 +4,8 @@ type Channels = [red: number, green: number, blue: number];
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
 const MIX_STEP = 0.1;
+const MIN_PALE_CHANNEL = 160;
+const MAX_GRAY_CHROMA = 24;
 
 function parseChannels(hex: string): Channels {
   const value = parseInt(hex.slice(1, 7), 16);
@@ -24,6 +26,28 @@ export function mixColors(from: string, to: string, fraction: number): string {
     (value, index) => value + ((toChannels[index] ?? value) - value) * fraction,
   );
   return `#${channels.map(formatChannel).join('')}`;
+}
+
+/** True for a colour that is mostly white. */
+export function isPaleColor(hex: string): boolean {
+  return Math.min(...parseChannels(hex)) >= MIN_PALE_CHANNEL;
+}
+
+/** True also for black and white. */
+export function isGrayColor(hex: string): boolean {
+  const channels = parseChannels(hex);
+  return Math.max(...channels) - Math.min(...channels) <= MAX_GRAY_CHROMA;
+}
+
+/** The colour that differs from `darkBase` as the pale `hex` differs from white, in the same hue. */
+export function transferTint(hex: string, darkBase: string): string {
+  const channels = parseChannels(hex);
+  const whiteness = Math.min(...channels);
+  const grayness = 255 - Math.max(...channels);
+  const tinted = parseChannels(darkBase).map(
+    (base, index) => base + ((channels[index] ?? 0) - whiteness) * 0.7 + grayness * 0.4,
+  );
+  return `#${tinted.map(formatChannel).join('')}`;
 }
 
 function toLinear(channel: number): number {
@@ -48,8 +72,9 @@ export function isDarkColor(hex: string): boolean {
 
 /** Lightens or darkens `hex` just enough to reach `minContrast` on `background`. */
 export function ensureContrast(hex: string, background: string, minContrast: number): string {
+  if (getContrast(hex, background) >= minContrast) return hex;
   const extreme = isDarkColor(background) ? WHITE : BLACK;
-  for (let fraction = 0; fraction < 1; fraction += MIX_STEP) {
+  for (let fraction = MIX_STEP; fraction < 1; fraction += MIX_STEP) {
     const color = mixColors(hex, extreme, fraction);
     if (getContrast(color, background) >= minContrast) return color;
   }

@@ -11,7 +11,7 @@ import type { Shape } from '../scene/shapes';
 import { applyOpacity, WHITE } from './colorMath';
 import { drawRelationshipLine } from './drawRelationshipLine';
 import type { Painter } from './painter';
-import { getConnectionStroke } from './shapeStyles';
+import { getConnectionStroke } from './styles/strokeStyles';
 
 // `unit` is the length of one surface point in canvas coordinates.
 
@@ -30,7 +30,7 @@ function drawSelection(painter: Painter, shape: Shape, unit: number): void {
   const { selectionStroke: color } = painter.colors;
   painter.drawPolyline(shape.route, { color: applyOpacity(color, 0.18), width: 7 * unit });
   const stroke = { ...getConnectionStroke(shape, painter.colors), color };
-  drawRelationshipLine(painter, shape.route, shape.notation, stroke);
+  drawRelationshipLine(painter, shape.route, shape.line, stroke);
 }
 
 function drawHalo(painter: Painter, shape: Shape, hex: string, opacity: number, unit: number) {

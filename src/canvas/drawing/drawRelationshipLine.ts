@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry/bounds';
 import { getDistance, interpolatePoint } from '../../geometry/polyline';
-import { RELATIONSHIP_DEFINITIONS, type Marker } from '../../notation/relationshipTypes';
-import type { RelationshipNotation } from '../scene/shapes';
+import type { Marker } from '../../notation/relationshipTypes';
+import type { LineNotation } from '../scene/lineNotation';
 import type { Painter, Stroke } from './painter';
 
 /** In stroke widths. The round caps add one width to each dash. */
@@ -57,19 +57,6 @@ const MARKER_FIGURES: Record<Exclude<Marker, 'none' | 'dot'>, MarkerFigure> = {
   hollowDiamond: createDiamond('hollow'),
 };
 
-export function getMarkers(notation: RelationshipNotation | undefined): [Marker, Marker] {
-  if (!notation) return ['none', 'none'];
-  // The type's generic glyph, which has no access type, shows the arrow.
-  const { type, accessType = 'write', isDirected } = notation;
-  const { sourceMarker, targetMarker } = RELATIONSHIP_DEFINITIONS[type];
-  if (type === 'association' && isDirected) return ['none', 'halfArrow'];
-  if (type !== 'access') return [sourceMarker, targetMarker];
-  return [
-    accessType === 'read' || accessType === 'readWrite' ? targetMarker : 'none',
-    accessType === 'write' || accessType === 'readWrite' ? targetMarker : 'none',
-  ];
-}
-
 /** Draws the marker at the start of `route`, and returns the part of the route that remains visible. */
 function drawStartMarker(
   painter: Painter,
@@ -99,17 +86,15 @@ function drawStartMarker(
   return [getPoint(Math.min(lineInset, length), 0), ...route.slice(nextIndex)];
 }
 
-/** The line and both markers. Without `notation` it is a plain line. */
+/** The line and both markers. */
 export function drawRelationshipLine(
   painter: Painter,
   route: readonly Point[],
-  notation: RelationshipNotation | undefined,
+  { sourceMarker, targetMarker, lineStyle }: LineNotation,
   stroke: Stroke,
 ): void {
-  const [sourceMarker, targetMarker] = getMarkers(notation);
   const fromSource = drawStartMarker(painter, route, sourceMarker, stroke);
   const fromTarget = drawStartMarker(painter, [...fromSource].reverse(), targetMarker, stroke);
-  const pattern = notation && DASH_PATTERNS[RELATIONSHIP_DEFINITIONS[notation.type].lineStyle];
-  const dash = pattern?.map((length) => length * stroke.width);
+  const dash = DASH_PATTERNS[lineStyle]?.map((length) => length * stroke.width);
   painter.drawPolyline(fromTarget, { ...stroke, dash });
 }

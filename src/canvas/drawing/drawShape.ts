@@ -1,39 +1,26 @@
 import { expandBounds, translatePoint } from '../../geometry/bounds';
-import { getDistance, locateOnPolyline } from '../../geometry/polyline';
-import { OUTER_LABEL_SIZE, type ConnectionShape, type Shape } from '../scene/shapes';
-import { applyOpacity } from './colorMath';
-import { drawNode } from './drawNode';
+import { locateOnPolyline } from '../../geometry/polyline';
+import { placeConnectionLabel } from '../scene/labelPosition';
+import type { ConnectionShape, Shape } from '../scene/shapes';
+import { drawBackedText } from './drawBackedText';
 import { drawRelationshipLine } from './drawRelationshipLine';
-import type { Painter } from './painter';
-import { getConnectionLabelStyle, getConnectionStroke } from './shapeStyles';
+import { drawNode } from './nodes/drawNode';
+import type { Painter, TextLayout } from './painter';
+import { getConnectionLabelStyle } from './styles/labelStyles';
+import { getConnectionStroke } from './styles/strokeStyles';
 
-const MIN_LABEL_WIDTH = 72;
-const LABEL_WIDTH_STEP = 8;
-const LABEL_GAP = 4;
-const LABEL_BACKGROUND_OPACITY = 0.8;
 const FLAG_RADIUS = 7;
 
-/** A label sits above a horizontal segment and on top of any other. */
-function drawConnectionLabel(painter: Painter, shape: ConnectionShape): void {
-  const { point, segment } = locateOnPolyline(shape.route, shape.labelFraction);
-  const isHorizontal = Math.abs(segment[0].y - segment[1].y) < 1;
-  // Whole steps let the label keep its cached layout while the segment is dragged longer.
-  const freeWidth = (Math.floor(getDistance(...segment) / LABEL_WIDTH_STEP) - 1) * LABEL_WIDTH_STEP;
-  const { width: maxWidth, height } = OUTER_LABEL_SIZE;
-  const width = isHorizontal ? Math.min(Math.max(freeWidth, MIN_LABEL_WIDTH), maxWidth) : maxWidth;
-  const y = point.y - (isHorizontal ? height + LABEL_GAP : height / 2);
-  const text = painter.layOutText(
-    shape.label,
-    {
-      ...getConnectionLabelStyle(shape, painter.colors),
-      align: 'center',
-      verticalAlign: isHorizontal ? 'bottom' : 'middle',
-    },
-    [{ x: point.x - width / 2, y, width, height }],
-  );
-  const fill = applyOpacity(painter.colors.canvasBackground, LABEL_BACKGROUND_OPACITY);
-  painter.drawRectangle(expandBounds(text.bounds, 1.5), 3, { fill });
-  text.draw();
+function layOutConnectionLabel(painter: Painter, shape: ConnectionShape): TextLayout {
+  const { box, align, verticalAlign } = placeConnectionLabel(shape);
+  const style = { ...getConnectionLabelStyle(shape, painter.colors), align, verticalAlign };
+  const text = painter.layOutText(shape.label, style, [box]);
+  const lineAlign = shape.style?.textAlignment ?? align;
+  if (lineAlign === align || !shape.label.includes('\n')) return text;
+  // The style aligns the lines with each other, and leaves the label where it is.
+  return painter.layOutText(shape.label, { ...style, align: lineAlign }, [
+    expandBounds(text.bounds, 1),
+  ]);
 }
 
 /** An exclamation mark on a relationship that the notation does not allow. */
@@ -50,7 +37,8 @@ export function drawShape(painter: Painter, shape: Shape): void {
   if (shape.kind === 'node') return drawNode(painter, shape);
   if (shape.isShownByNesting) return;
   const stroke = getConnectionStroke(shape, painter.colors);
-  drawRelationshipLine(painter, shape.route, shape.notation, stroke);
-  if (shape.label) drawConnectionLabel(painter, shape);
+  drawRelationshipLine(painter, shape.route, shape.line, stroke);
+  if (shape.label)
+    drawBackedText(painter, layOutConnectionLabel(painter, shape), painter.colors.canvasBackground);
   if (shape.isForbidden) drawForbiddenFlag(painter, shape);
 }

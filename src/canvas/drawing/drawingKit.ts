@@ -10,7 +10,7 @@ import type { Bounds } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import { createCache, type Cache } from './cache';
 import type { Painter } from './painter';
-import { recordCanvas } from './pictures';
+import { createRecorderPool } from './pictures';
 import type { SkiaApi } from './skiaApi';
 import { createPainterFactory } from './skiaPainter';
 
@@ -51,14 +51,15 @@ function registerFonts({ Skia }: SkiaApi, fontFiles: FontFiles): SkTypefaceFontP
 
 export function createDrawingKit(api: SkiaApi, fontFiles: FontFiles): DrawingKit {
   const { Skia } = api;
-  const createPainter = createPainterFactory(api, registerFonts(api, fontFiles));
+  const recordCanvas = createRecorderPool(Skia);
+  const createPainter = createPainterFactory(api, registerFonts(api, fontFiles), recordCanvas);
 
   return {
     api,
     imageUris: createCache(MAX_CACHED_IMAGE_COUNT),
 
     recordPicture: ({ bounds, draw }, colors) =>
-      recordCanvas(Skia, bounds, (canvas) => draw(createPainter(canvas, colors), canvas)),
+      recordCanvas(bounds, (canvas) => draw(createPainter(canvas, colors), canvas)),
 
     renderImage({ bounds, draw }, colors, scale, encode) {
       const width = Math.max(1, Math.round(bounds.width * scale));

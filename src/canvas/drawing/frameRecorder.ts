@@ -1,4 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
+import isDeepEqual from 'fast-deep-equal';
 
 import { expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
@@ -8,6 +9,7 @@ import { getExtent, type Shape } from '../scene/shapes';
 import type { DrawingKit } from './drawingKit';
 import { drawOverlay } from './drawOverlay';
 import { drawShape } from './drawShape';
+import { getMinFontSize, skipSmallText } from './legibleText';
 import { drawPictureAt } from './pictures';
 import { alignToTiles, createTileCache } from './tileCache';
 
@@ -15,8 +17,11 @@ import { alignToTiles, createTileCache } from './tileCache';
 const OVERSCAN = 160;
 
 export interface FrameRecorder {
-  /** The picture is in canvas coordinates. The caller disposes of it. */
-  recordFrame(frame: Frame): SkPicture;
+  /**
+   * The picture is in canvas coordinates, and the caller disposes of it. Undefined when the previous
+   * picture shows this frame too, as it does during a pan that reaches no new tile.
+   */
+  recordFrame(frame: Frame): SkPicture | undefined;
   dispose(): void;
 }
 
@@ -24,9 +29,16 @@ function getMissingIds(ids: ReadonlySet<string>, otherIds: ReadonlySet<string>):
   return [...ids].filter((id) => !otherIds.has(id));
 }
 
+/** Everything but the scene that decides what the frame's picture shows. */
+function getPictureInputs({ scene, dirtyAreas, surfaceBounds, ...overlay }: Frame) {
+  return { ...overlay, area: alignToTiles(expandBounds(surfaceBounds, OVERSCAN / overlay.zoom)) };
+}
+
 export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): FrameRecorder {
   const tiles = createTileCache();
   let recordedScene: Scene | undefined;
+  let recordedInputs: ReturnType<typeof getPictureInputs> | undefined;
+  let minFontSize = 0;
   /** The shapes that the tiles leave out, because the frame draws its own version of them. */
   let replacedIds: ReadonlySet<string> = new Set();
   let editedId: string | undefined;
@@ -36,7 +48,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
     return kit.recordPicture(
       {
         bounds,
-        draw(painter, canvas) {
+        draw(fullPainter, canvas) {
+          const painter = skipSmallText(fullPainter, minFontSize);
           // Without antialiasing, neighbouring clips share no pixel and leave no seam.
           canvas.clipRect(bounds, kit.api.ClipOp.Intersect, false);
           for (const shape of shapes)
@@ -48,7 +61,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
   }
 
   function invalidateTiles(frame: Frame): void {
-    if (frame.scene !== recordedScene) tiles.clear();
+    if (frame.scene !== recordedScene || getMinFontSize(frame.zoom) !== minFontSize) tiles.clear();
+    minFontSize = getMinFontSize(frame.zoom);
     const replacedShapes = [...(frame.shapes ?? []), ...(frame.translated?.shapes ?? [])];
     const nextReplacedIds = new Set(replacedShapes.map(({ id }) => id));
     const changedIds = [
@@ -72,9 +86,13 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
 
   return {
     recordFrame(frame) {
+      const inputs = getPictureInputs(frame);
+      const isSceneUnchanged = frame.scene === recordedScene && frame.dirtyAreas.length === 0;
+      if (isSceneUnchanged && isDeepEqual(inputs, recordedInputs)) return undefined;
+      recordedInputs = inputs;
       invalidateTiles(frame);
       setTranslatedShapes(frame.translated?.shapes);
-      const area = alignToTiles(expandBounds(frame.surfaceBounds, OVERSCAN / frame.zoom));
+      const { area } = inputs;
       const pictures = tiles.getPictures(area, (bounds) => {
         const shapes = frame.scene.findShapes(bounds).filter(({ id }) => !replacedIds.has(id));
         return shapes.length > 0 ? recordShapes(shapes, bounds) : undefined;
@@ -83,7 +101,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
       return kit.recordPicture(
         {
           bounds: area,
-          draw(painter, canvas) {
+          draw(fullPainter, canvas) {
+            const painter = skipSmallText(fullPainter, minFontSize);
             for (const picture of pictures) canvas.drawPicture(picture);
             if (translated && frame.translated)
               drawPictureAt(canvas, translated.picture, frame.translated.offset);

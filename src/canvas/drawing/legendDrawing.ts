@@ -3,6 +3,7 @@ import type { PropertyLegend } from '../../model/appearance/propertyColoring';
 import { NO_VALUE_HEX } from '../scene/nodeShape';
 import type { Drawing } from './drawingKit';
 import type { Painter, TextStyle } from './painter';
+import { getThemedFill } from './styles/fillPalette';
 
 const WIDTH = 168;
 const PADDING = 10;
@@ -45,7 +46,7 @@ export function createLegendDrawing(legend: PropertyLegend, origin: Point): Draw
       rows.forEach(({ value, hex }, index) => {
         const y = origin.y + PADDING + (index + 1) * ROW_HEIGHT + (ROW_HEIGHT - SWATCH_SIZE) / 2;
         painter.drawRectangle({ x: left, y, width: SWATCH_SIZE, height: SWATCH_SIZE }, 3, {
-          fill: hex,
+          fill: getThemedFill(hex, painter.colors).fill,
           stroke: { color: mutedText, width: 0.75 },
         });
         drawText(painter, value, index + 1, SWATCH_SIZE + 8);

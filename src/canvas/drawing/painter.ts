@@ -1,4 +1,6 @@
-import type { Bounds, Point } from '../../geometry/bounds';
+import type { Bounds, Point, Size } from '../../geometry/bounds';
+import type { TextAlignment, TextPosition } from '../../model/appearance/style';
+import type { Image } from '../../model/records';
 import type { ThemeColors } from '../../theme/colors';
 
 export interface Stroke {
@@ -8,8 +10,16 @@ export interface Stroke {
   dash?: readonly number[];
 }
 
+/** A linear gradient between two points, in the coordinates of the primitive that it fills. */
+export interface Gradient {
+  start: Point;
+  end: Point;
+  colors: readonly [start: string, end: string];
+}
+
+/** Colours are `#rrggbb` or `#rrggbbaa`. Strokes have round caps and joins. */
 export interface Appearance {
-  fill?: string;
+  fill?: string | Gradient;
   stroke?: Stroke;
 }
 
@@ -20,9 +30,11 @@ export interface TextStyle {
   weight: 'regular' | 'medium' | 'bold';
   isItalic?: boolean;
   isUnderlined?: boolean;
-  align: 'left' | 'center';
-  verticalAlign: 'top' | 'middle' | 'bottom';
+  align: TextAlignment;
+  verticalAlign: TextPosition;
 }
+
+export type TextBoxes = readonly [Bounds, ...Bounds[]];
 
 export interface TextLayout {
   /** The tight bounds of the lines. */
@@ -41,5 +53,21 @@ export interface Painter {
   /** `appearance` is scaled with the path. */
   drawSvgPath(pathData: string, origin: Point, scale: number, appearance: Appearance): void;
   /** Sets the text as large as possible in the first of the alternative `boxes` that takes it. */
-  layOutText(text: string, style: TextStyle, boxes: readonly [Bounds, ...Bounds[]]): TextLayout;
+  layOutText(text: string, style: TextStyle, boxes: TextBoxes): TextLayout;
+  /** In pixels. Undefined for an image that cannot be decoded. */
+  measureImage(image: Image): Size | undefined;
+  /** Stretches an image that can be decoded to `bounds`, and shows the part inside `clip`. */
+  drawImage(image: Image, bounds: Bounds, clip: Bounds, opacity: number): void;
+}
+
+const ALIGNMENT_FRACTIONS = { left: 0, top: 0, center: 0.5, middle: 0.5, right: 1, bottom: 1 };
+
+/** The bounds of lines of this size inside `box`. */
+export function alignText({ width, height }: Size, box: Bounds, style: TextStyle): Bounds {
+  return {
+    x: box.x + (box.width - width) * ALIGNMENT_FRACTIONS[style.align],
+    y: box.y + (box.height - height) * ALIGNMENT_FRACTIONS[style.verticalAlign],
+    width,
+    height,
+  };
 }

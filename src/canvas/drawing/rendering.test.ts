@@ -4,19 +4,28 @@ import { loadHeadlessDrawingKit } from '../../../dev/headlessDrawingKit';
 import { A_CENTER, buildCanvasModel } from '../../../test/support/canvasHarness';
 import { buildModel } from '../../../test/support/modelBuilder';
 import { containsBounds, type Bounds } from '../../geometry/bounds';
+import { FIGURES } from '../../model/appearance/style';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
-import { ELEMENT_TYPES } from '../../notation/elementTypes';
+import { ELEMENT_TYPES, isJunctionType } from '../../notation/elementTypes';
 import { LIGHT_COLORS } from '../../theme/colors';
 import type { Frame } from '../frame';
 import type { NodeShape } from '../scene/shapes';
-import type { DrawingKit } from './drawingKit';
-import { drawNode } from './drawNode';
+import { createDrawingKit, type DrawingKit } from './drawingKit';
 import { createFrameRecorder, type FrameRecorder } from './frameRecorder';
+import { drawNode } from './nodes/drawNode';
 import type { Painter } from './painter';
 import { renderViewImage } from './viewImages';
 
 const ARCHI_BOUNDS = { x: 0, y: 0, width: 120, height: 55 };
+const NODE: NodeShape = {
+  kind: 'node',
+  id: 'node',
+  nodeType: 'Node',
+  label: '',
+  bounds: ARCHI_BOUNDS,
+  stackingOrder: [],
+};
 
 let kit: DrawingKit;
 beforeAll(async () => {
@@ -33,6 +42,12 @@ function renderFrame(recorder: FrameRecorder, frame: Frame): string {
   );
 }
 
+function captureFrame(model: Model): Frame {
+  const onFrame = jest.fn();
+  createHeadlessCanvas(model, { onFrame }).runFrame();
+  return onFrame.mock.lastCall[0];
+}
+
 function measureLabel(label: string, overrides?: Partial<NodeShape>): Bounds | undefined {
   let labelBounds: Bounds | undefined;
   function drawMeasured(painter: Painter) {
@@ -41,18 +56,7 @@ function measureLabel(label: string, overrides?: Partial<NodeShape>): Bounds | u
       labelBounds = layout.bounds;
       return layout;
     };
-    drawNode(
-      { ...painter, layOutText },
-      {
-        kind: 'node',
-        id: 'node',
-        figure: 'Node',
-        label,
-        bounds: ARCHI_BOUNDS,
-        stackingOrder: [],
-        ...overrides,
-      },
-    );
+    drawNode({ ...painter, layOutText }, { ...NODE, label, ...overrides });
   }
   kit.recordPicture({ bounds: ARCHI_BOUNDS, draw: drawMeasured }, LIGHT_COLORS);
   return labelBounds;
@@ -116,6 +120,109 @@ it('records as many pictures for a view of 3,000 nodes as for one of 300', () =>
   }
 
   expect(countPictures(3000)).toBe(countPictures(300));
+});
+
+it('records nothing during a pan that reaches no new tile', () => {
+  const recorder = createFrameRecorder(kit, LIGHT_COLORS);
+  const frame = captureFrame(buildCanvasModel());
+  recorder.recordFrame(frame);
+
+  const surfaceBounds = { ...frame.surfaceBounds, x: frame.surfaceBounds.x + 10 };
+
+  expect(recorder.recordFrame({ ...frame, surfaceBounds })).toBeUndefined();
+});
+
+it.each([
+  ['a pan to new tiles', { surfaceBounds: { x: 2000, y: 0, width: 800, height: 600 } }],
+  ['a selection', { selectedIds: ['A-node'] }],
+  ['a changed shape', { dirtyAreas: [ARCHI_BOUNDS] }],
+])('records again after %s', (_, change) => {
+  const recorder = createFrameRecorder(kit, LIGHT_COLORS);
+  const frame = captureFrame(buildCanvasModel());
+  recorder.recordFrame(frame);
+
+  expect(recorder.recordFrame({ ...frame, ...change })).toBeDefined();
+});
+
+it('creates two recorders for all the tiles and labels of a frame', () => {
+  const PictureRecorder = jest.fn(kit.api.Skia.PictureRecorder);
+  const countingKit = createDrawingKit(
+    { ...kit.api, Skia: { ...kit.api.Skia, PictureRecorder } },
+    [],
+  );
+
+  createFrameRecorder(countingKit, LIGHT_COLORS).recordFrame(
+    captureFrame(generateModel({ elementCount: 100 })),
+  );
+
+  expect(PictureRecorder).toHaveBeenCalledTimes(2);
+});
+
+it('builds no paragraph at a zoom at which labels cannot be read', () => {
+  const ParagraphBuilder = { Make: jest.fn() };
+  const countingKit = createDrawingKit(
+    { ...kit.api, Skia: { ...kit.api.Skia, ParagraphBuilder } },
+    [],
+  );
+
+  createFrameRecorder(countingKit, LIGHT_COLORS).recordFrame({
+    ...captureFrame(buildCanvasModel()),
+    zoom: 0.25,
+  });
+
+  expect(ParagraphBuilder.Make).not.toHaveBeenCalled();
+});
+
+it('draws the labels again after zooming in', () => {
+  const recorder = createFrameRecorder(kit, LIGHT_COLORS);
+  const frame = captureFrame(buildCanvasModel());
+  recorder.recordFrame({ ...frame, zoom: 0.25 });
+
+  expect(renderFrame(recorder, frame)).toBe(
+    renderFrame(createFrameRecorder(kit, LIGHT_COLORS), frame),
+  );
+});
+
+it.each(FIGURES.filter((figure) => figure !== 'image'))(
+  'keeps the label of every type inside the figure %s',
+  (figure) => {
+    const types = ELEMENT_TYPES.filter((type) => !isJunctionType(type));
+    const overflowingTypes = types.filter(
+      (nodeType) =>
+        !containsBounds(
+          ARCHI_BOUNDS,
+          measureLabel('Order handling', { nodeType, style: { figure } }),
+        ),
+    );
+    expect(overflowingTypes).toEqual([]);
+  },
+);
+
+it('puts a label where its alignment and position say', () => {
+  const { x, y, width, height } = measureLabel('CRM', {
+    style: { textAlignment: 'right', textPosition: 'bottom' },
+  });
+  expect([x + width, y + height].map(Math.round)).toEqual([115, 48]);
+});
+
+describe('an image', () => {
+  function renderImageNode(bytes?: Uint8Array): string {
+    const image = { record: bytes && { id: 'logo', mediaType: 'image/png', bytes } };
+    const shape = { ...NODE, nodeType: 'note', style: { figure: 'image' }, image };
+    const drawing = { bounds: ARCHI_BOUNDS, draw: (painter) => drawNode(painter, shape) };
+    return kit.renderImage(drawing, LIGHT_COLORS, 1, (result) => result.encodeToBase64());
+  }
+
+  it('is drawn when it can be decoded', () => {
+    expect(renderImageNode(renderSharedImage(buildCanvasModel()))).not.toBe(renderImageNode());
+  });
+
+  it.each([[[]], [[1, 2, 3]], [[0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10]]])(
+    'of the bytes %j is drawn as the placeholder of a missing one',
+    (bytes) => {
+      expect(renderImageNode(Uint8Array.from(bytes))).toBe(renderImageNode());
+    },
+  );
 });
 
 it('draws every element type', () => {

@@ -5,10 +5,13 @@ export type SkiaApi = Pick<
   typeof ReactNativeSkia,
   | 'Skia'
   | 'ClipOp'
+  | 'FilterMode'
   | 'FontSlant'
+  | 'MipmapMode'
   | 'PaintStyle'
   | 'StrokeCap'
   | 'StrokeJoin'
   | 'TextAlign'
   | 'TextDecoration'
+  | 'TileMode'
 >;

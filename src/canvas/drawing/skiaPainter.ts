@@ -4,31 +4,40 @@ import type {
   SkPaint,
   SkPath,
   SkPathEffect,
+  SkShader,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
 import type { Point } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import { createCache } from './cache';
-import type { Appearance, Painter } from './painter';
-import { drawPictureAt } from './pictures';
+import { createImageDecoder } from './imageDecoder';
+import { alignText, type Appearance, type Gradient, type Painter } from './painter';
+import { drawPictureAt, type RecordCanvas } from './pictures';
 import type { SkiaApi } from './skiaApi';
 import { createTextFitter } from './textFitter';
 
 const MAX_CACHED_OBJECT_COUNT = 256;
-const VERTICAL_ALIGN_FRACTIONS = { top: 0, middle: 0.5, bottom: 1 };
 
 export type PainterFactory = (canvas: SkCanvas, colors: ThemeColors) => Painter;
 
 /** The painters of one factory share its paints, paths and laid-out texts. */
-export function createPainterFactory(api: SkiaApi, fonts: SkTypefaceFontProvider): PainterFactory {
-  const { Skia, PaintStyle, StrokeCap, StrokeJoin } = api;
-  const fitText = createTextFitter(api, fonts);
+export function createPainterFactory(
+  api: SkiaApi,
+  fonts: SkTypefaceFontProvider,
+  recordCanvas: RecordCanvas,
+): PainterFactory {
+  const { Skia, ClipOp, FilterMode, MipmapMode, PaintStyle, StrokeCap, StrokeJoin, TileMode } = api;
+  const fitText = createTextFitter(api, fonts, recordCanvas);
+  const decodeImage = createImageDecoder(api);
   const skiaColors = createCache<SkColor>(MAX_CACHED_OBJECT_COUNT);
   const svgPaths = createCache<SkPath>(MAX_CACHED_OBJECT_COUNT, (path) => path.dispose());
   const dashes = createCache<SkPathEffect>(MAX_CACHED_OBJECT_COUNT, (dash) => dash.dispose());
+  const shaders = createCache<SkShader>(MAX_CACHED_OBJECT_COUNT, (shader) => shader.dispose());
 
   const fillPaint = Skia.Paint();
+  const gradientPaint = Skia.Paint();
+  const imagePaint = Skia.Paint();
   const strokePaint = Skia.Paint();
   strokePaint.setStyle(PaintStyle.Stroke);
   strokePaint.setStrokeCap(StrokeCap.Round);
@@ -37,6 +46,10 @@ export function createPainterFactory(api: SkiaApi, fonts: SkTypefaceFontProvider
   const getColor = (color: string) => skiaColors.getOrCreate(color, () => Skia.Color(color));
   const getDash = (dash: readonly number[]) =>
     dashes.getOrCreate(dash.join(), () => Skia.PathEffect.MakeDash([...dash]));
+  const getShader = ({ start, end, colors }: Gradient) =>
+    shaders.getOrCreate([start.x, start.y, end.x, end.y, ...colors].join(), () =>
+      Skia.Shader.MakeLinearGradient(start, end, colors.map(getColor), null, TileMode.Clamp),
+    );
 
   function parseSvgPath(pathData: string): SkPath {
     const path = Skia.Path.MakeFromSVGString(pathData);
@@ -45,7 +58,10 @@ export function createPainterFactory(api: SkiaApi, fonts: SkTypefaceFontProvider
   }
 
   function applyPaints({ fill, stroke }: Appearance, draw: (paint: SkPaint) => void): void {
-    if (fill) {
+    if (typeof fill === 'object') {
+      gradientPaint.setShader(getShader(fill));
+      draw(gradientPaint);
+    } else if (fill) {
       fillPaint.setColor(getColor(fill));
       draw(fillPaint);
     }
@@ -85,14 +101,36 @@ export function createPainterFactory(api: SkiaApi, fonts: SkTypefaceFontProvider
       },
 
       layOutText(text, style, boxes) {
-        const { picture, boxIndex, width, height } = fitText(text, style, boxes);
-        const box = boxes[boxIndex] ?? boxes[0];
-        const x = style.align === 'center' ? box.x + (box.width - width) / 2 : box.x;
-        const y = box.y + (box.height - height) * VERTICAL_ALIGN_FRACTIONS[style.verticalAlign];
+        const fitted = fitText(text, style, boxes);
+        const box = boxes[fitted.boxIndex] ?? boxes[0];
+        const bounds = alignText(fitted, box, style);
         return {
-          bounds: { x, y, width, height },
-          draw: () => drawPictureAt(canvas, picture, { x: box.x, y }),
+          bounds,
+          draw: () => drawPictureAt(canvas, fitted.picture, { x: box.x, y: bounds.y }),
         };
+      },
+
+      measureImage(image) {
+        const decoded = decodeImage(image);
+        return decoded ? { width: decoded.width(), height: decoded.height() } : undefined;
+      },
+
+      drawImage(image, bounds, clip, opacity) {
+        const decoded = decodeImage(image);
+        if (!decoded) throw new TypeError(`image ${image.id} cannot be decoded`);
+        const source = { x: 0, y: 0, width: decoded.width(), height: decoded.height() };
+        imagePaint.setAlphaf(opacity);
+        canvas.save();
+        canvas.clipRect(clip, ClipOp.Intersect, true);
+        canvas.drawImageRectOptions(
+          decoded,
+          source,
+          bounds,
+          FilterMode.Linear,
+          MipmapMode.Linear,
+          imagePaint,
+        );
+        canvas.restore();
       },
     };
   };

@@ -9,7 +9,7 @@ import { expandBounds, type Size } from '../../geometry/bounds';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { createCache } from './cache';
 import type { TextStyle } from './painter';
-import { recordCanvas } from './pictures';
+import type { RecordCanvas } from './pictures';
 import type { SkiaApi } from './skiaApi';
 
 const MIN_FONT_SIZE = 8;
@@ -31,8 +31,13 @@ export type TextFitter = (
   boxes: readonly [Size, ...Size[]],
 ) => FittedText;
 
-export function createTextFitter(api: SkiaApi, fonts: SkTypefaceFontProvider): TextFitter {
+export function createTextFitter(
+  api: SkiaApi,
+  fonts: SkTypefaceFontProvider,
+  recordCanvas: RecordCanvas,
+): TextFitter {
   const { Skia, FontSlant, TextAlign, TextDecoration } = api;
+  const textAligns = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
   // Each builder owns a font collection, which is too costly to create per label.
   const builders = createCache<SkParagraphBuilder>(MAX_CACHED_BUILDER_COUNT);
   const fittedTexts = createCache<FittedText>(MAX_CACHED_TEXT_COUNT, ({ picture }) =>
@@ -43,7 +48,7 @@ export function createTextFitter(api: SkiaApi, fonts: SkTypefaceFontProvider): T
     const builder = builders.getOrCreate(`${style.align} ${maxLines}`, () =>
       Skia.ParagraphBuilder.Make(
         {
-          textAlign: style.align === 'center' ? TextAlign.Center : TextAlign.Left,
+          textAlign: textAligns[style.align],
           replaceTabCharacters: true,
           // The native binding throws on a key whose value is undefined.
           ...(maxLines === undefined ? {} : { maxLines, ellipsis: '…' }),
@@ -70,7 +75,7 @@ export function createTextFitter(api: SkiaApi, fonts: SkTypefaceFontProvider): T
     const width = paragraph.getLongestLine();
     const height = paragraph.getHeight();
     const bounds = { x: 0, y: 0, width: paragraph.getMaxWidth(), height };
-    const picture = recordCanvas(Skia, expandBounds(bounds, height), (canvas) =>
+    const picture = recordCanvas(expandBounds(bounds, height), (canvas) =>
       paragraph.paint(canvas, 0, 0),
     );
     paragraph.dispose();

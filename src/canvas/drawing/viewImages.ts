@@ -8,6 +8,7 @@ import { WHITE } from './colorMath';
 import type { Drawing, DrawingKit } from './drawingKit';
 import { drawShape } from './drawShape';
 import { createLegendDrawing } from './legendDrawing';
+import { getMinFontSize, MIN_LABEL_SCALE, skipSmallText } from './legibleText';
 import type { Painter } from './painter';
 
 /** The texture size that every supported GPU, and so every receiving app, can display. */
@@ -15,8 +16,6 @@ const MAX_IMAGE_SIDE = 4096;
 const MAX_SHARED_SCALE = 3;
 const SHARED_MARGIN = 16;
 const MAX_THUMBNAIL_ZOOM = 0.6;
-/** Pixels per unit. Below this, a label of 12 units is under 4 pixels high and cannot be read. */
-const MIN_LABEL_SCALE = 1 / 3;
 const PAPER_COLORS: ThemeColors = { ...LIGHT_COLORS, canvasBackground: WHITE };
 
 export interface ViewImage {
@@ -31,8 +30,8 @@ export function getDrawnShapes(model: Model, viewId: string): Shape[] {
 }
 
 function drawShapes(painter: Painter, shapes: readonly Shape[], scale: number): void {
-  for (const shape of shapes)
-    drawShape(painter, scale < MIN_LABEL_SCALE ? { ...shape, label: '' } : shape);
+  const legiblePainter = skipSmallText(painter, getMinFontSize(scale));
+  for (const shape of shapes) drawShape(legiblePainter, shape);
 }
 
 export function renderImageUri(

@@ -98,7 +98,9 @@ export function getHandles(context: GestureContext): Handle[] {
   if (!shape || selectedIds.length > 1 || isReadOnly || context.delegate.isAddingToSelection)
     return [];
   if (shape.kind === 'node') return getNodeHandles(shape, context);
-  return shape.isShownByNesting ? [] : getConnectionHandles(shape, context.zoom);
+  if (shape.isShownByNesting) return [];
+  const handles = getConnectionHandles(shape, context.zoom);
+  return shape.isRouteFixed ? handles.filter(({ kind }) => kind === 'end') : handles;
 }
 
 function getReach({ shape }: Handle, point: Point, zoom: number): number {

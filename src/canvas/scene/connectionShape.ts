@@ -1,15 +1,18 @@
-import { getUnionBounds, type Point } from '../../geometry/bounds';
+import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
 import {
   computeLoopRoute,
   computeRoute,
   type Lane,
   type RouteEnd,
 } from '../../geometry/connectorRoute';
+import { computeManhattanRoute } from '../../geometry/manhattanRoute';
 import { locateOnPolyline } from '../../geometry/polyline';
+import { getConnectionLabel } from '../../model/appearance/labels/itemLabels';
 import { isConnectionShownByNesting } from '../../model/queries/nestedRelationships';
 import { getAttachedConnections } from '../../model/queries/queries';
-import type { Model, Relationship, ViewConnection } from '../../model/records';
+import type { Model, ViewConnection } from '../../model/records';
 import { isRelationshipAllowed } from '../../model/commands/relationshipValidity';
+import { getConnectionLine } from './lineNotation';
 import type { ConnectionShape, Shape } from './shapes';
 
 type ShapeLookup = (id: string) => Shape | undefined;
@@ -17,7 +20,13 @@ type ShapeLookup = (id: string) => Shape | undefined;
 /** Parallel connections spread their labels over this fraction of their length. */
 const LABEL_SPREAD = 0.7;
 
-function hasAutomaticRoute(connection: ViewConnection): boolean {
+function isManhattanRouted(model: Model, { viewId, sourceId, targetId }: ViewConnection): boolean {
+  const hasBothEnds = sourceId !== undefined && targetId !== undefined;
+  return hasBothEnds && model.views.get(viewId)?.routing === 'manhattan';
+}
+
+function hasAutomaticRoute(model: Model, connection: ViewConnection): boolean {
+  if (isManhattanRouted(model, connection)) return true;
   const { sourceId, targetId, joints, sourceAttachment, targetAttachment } = connection;
   // A loop through fewer than two joints would double back on itself.
   if (sourceId !== undefined && sourceId === targetId) return joints.length < 2;
@@ -38,9 +47,9 @@ export function getParallelConnections(
 }
 
 function findLane(model: Model, connection: ViewConnection): Lane {
-  if (!hasAutomaticRoute(connection)) return { index: 0, count: 1 };
+  if (!hasAutomaticRoute(model, connection)) return { index: 0, count: 1 };
   const others = getParallelConnections(model, connection).filter(
-    (other) => other.id !== connection.id && hasAutomaticRoute(other),
+    (other) => other.id !== connection.id && hasAutomaticRoute(model, other),
   );
   const earlier = others.filter(
     ({ id, zIndex }) =>
@@ -55,23 +64,30 @@ function getRouteEnd(shape: Shape | undefined, attachment?: Point): RouteEnd | u
   return point && { bounds: { ...point, width: 0, height: 0 } };
 }
 
-function findRoute(connection: ViewConnection, lane: Lane, getShape: ShapeLookup): Point[] {
+function findManhattanRoute(source: Bounds, target: Bounds, lane: Lane): Point[] {
+  const [start, end] = computeRoute({ bounds: source }, { bounds: target }, [], lane);
+  if (!start || !end) return [];
+  return computeManhattanRoute({ bounds: source, anchor: start }, { bounds: target, anchor: end });
+}
+
+function findRoute(
+  model: Model,
+  connection: ViewConnection,
+  lane: Lane,
+  getShape: ShapeLookup,
+): Point[] {
   const { sourceId = '', targetId = '', joints } = connection;
   const source = getRouteEnd(getShape(sourceId), connection.sourceAttachment);
   const target = getRouteEnd(getShape(targetId), connection.targetAttachment);
-  if (source && sourceId && sourceId === targetId && hasAutomaticRoute(connection))
+  if (source && sourceId && sourceId === targetId && hasAutomaticRoute(model, connection))
     return computeLoopRoute(source.bounds, lane);
+  if (source && target && isManhattanRouted(model, connection))
+    return findManhattanRoute(source.bounds, target.bounds, lane);
 
   // An imported plain line can lack an end, and then stops at its outermost joint.
   const start = source ?? getRouteEnd(undefined, joints[0]);
   const end = target ?? getRouteEnd(undefined, joints.at(-1));
   return start && end ? computeRoute(start, end, joints, lane) : [];
-}
-
-function getLabel(connection: ViewConnection, relationship: Relationship | undefined): string {
-  const name = relationship?.name.trim() || connection.label.trim();
-  const modifier = relationship?.type === 'influence' ? relationship.influenceModifier : undefined;
-  return modifier && modifier !== name ? `${name} ${modifier}`.trim() : name;
 }
 
 /** Undefined for a line that has no position at all. */
@@ -81,7 +97,7 @@ export function createConnectionShape(
   getShape: ShapeLookup,
 ): ConnectionShape | undefined {
   const lane = findLane(model, connection);
-  const route = findRoute(connection, lane, getShape);
+  const route = findRoute(model, connection, lane, getShape);
   const bounds = getUnionBounds(route);
   if (!bounds) return undefined;
 
@@ -94,15 +110,12 @@ export function createConnectionShape(
     id: connection.id,
     bounds,
     route,
-    label: getLabel(connection, relationship),
+    isRouteFixed: isManhattanRouted(model, connection),
+    label: getConnectionLabel(model, connection),
     labelFraction: isHorizontal ? 0.5 : 0.5 + (isForward ? labelOffset : -labelOffset),
     style: connection.style,
     stackingOrder: [connection.zIndex],
-    notation: relationship && {
-      type: relationship.type,
-      accessType: relationship.accessType ?? 'access',
-      isDirected: relationship.isDirected,
-    },
+    line: getConnectionLine(model, connection),
     isForbidden: !!relationship && !isRelationshipAllowed(model, relationship),
     isShownByNesting: isConnectionShownByNesting(model, connection),
   };

@@ -56,6 +56,6 @@ export function findShapeAt(scene: Scene, point: Point, zoom: number): Shape | u
 export function findContainersAt(scene: Scene, point: Point): NodeShape[] {
   return findShapesNear(scene, point, 0)
     .filter(isNodeShape)
-    .filter(({ figure }) => figure !== 'note' && figure !== 'viewReference')
+    .filter(({ nodeType }) => nodeType !== 'note' && nodeType !== 'viewReference')
     .filter((shape) => !isJunctionShape(shape) && containsPoint(shape.bounds, point));
 }

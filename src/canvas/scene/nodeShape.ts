@@ -1,10 +1,12 @@
 import { pickBounds } from '../../geometry/bounds';
+import { getNodeLabel } from '../../model/appearance/labels/itemLabels';
+import { getLegendEntries } from '../../model/appearance/legendEntries';
 import type { PropertyLegend } from '../../model/appearance/propertyColoring';
-import { getChildNodes, getElementDisplayName } from '../../model/queries/queries';
 import type { Style } from '../../model/appearance/style';
-import type { Element, Model, ViewNode } from '../../model/records';
-import { isJunctionType } from '../../notation/elementTypes';
-import type { NodeShape } from './shapes';
+import { getNodeType, getShownImageId } from '../../model/appearance/styleDefaults';
+import { getChildNodes } from '../../model/queries/queries';
+import type { Model, ViewNode } from '../../model/records';
+import type { NodeShape, ShapeImage, ShapeLegendEntry } from './shapes';
 
 /** The fill of an element that lacks the property by which its view is coloured. */
 export const NO_VALUE_HEX = '#f4f4f7';
@@ -19,31 +21,28 @@ export function getLineage(model: Model, node: ViewNode): ViewNode[] {
   return lineage;
 }
 
-function getLegendStyle(element: Element, legend: PropertyLegend, style?: Style): Style {
-  const value = element.properties.find(({ name }) => name === legend.propertyName)?.value;
-  const hex = legend.entries.find((entry) => entry.value === value)?.hex ?? NO_VALUE_HEX;
-  return { ...style, fillColor: { hex } };
-}
-
-function getContent(
+function getStyle(
   model: Model,
   node: ViewNode,
   legend: PropertyLegend | undefined,
-): Pick<NodeShape, 'figure' | 'label' | 'style'> {
-  const { elementId, referencedViewId, label, style } = node;
-  const element = elementId === undefined ? undefined : model.elements.get(elementId);
-  if (element) {
-    return {
-      figure: element.type,
-      label: isJunctionType(element.type) ? '' : getElementDisplayName(element),
-      style: legend && element.type !== 'Grouping' ? getLegendStyle(element, legend, style) : style,
-    };
-  }
-  if (node.kind === 'group') return { figure: 'group', label, style };
-  const view = referencedViewId === undefined ? undefined : model.views.get(referencedViewId);
-  return view
-    ? { figure: 'viewReference', label: view.name || label, style }
-    : { figure: 'note', label, style };
+): Style | undefined {
+  const element = model.elements.get(node.elementId ?? '');
+  if (!legend || !element || element.type === 'Grouping') return node.style;
+  const value = element.properties.find(({ name }) => name === legend.propertyName)?.value;
+  const hex = legend.entries.find((entry) => entry.value === value)?.hex ?? NO_VALUE_HEX;
+  return { ...node.style, fillColor: { hex } };
+}
+
+function findImage(model: Model, imageId: string | undefined): ShapeImage | undefined {
+  return imageId === undefined ? undefined : { record: model.images.get(imageId) };
+}
+
+function findLegendEntries(model: Model, node: ViewNode): ShapeLegendEntry[] | undefined {
+  if (node.kind !== 'note' || !node.style?.legend) return undefined;
+  return getLegendEntries(model, node.viewId, node.style.legend).map(({ imageId, ...entry }) => ({
+    ...entry,
+    image: findImage(model, imageId),
+  }));
 }
 
 export function createNodeShape(
@@ -56,7 +55,11 @@ export function createNodeShape(
     kind: 'node',
     id: node.id,
     bounds: pickBounds(node),
-    ...getContent(model, node, legend),
+    nodeType: getNodeType(model, node),
+    label: getNodeLabel(model, node),
+    style: getStyle(model, node, legend),
+    image: findImage(model, getShownImageId(model, node)),
+    legendEntries: findLegendEntries(model, node),
     headerHeight: childTop === Infinity ? undefined : childTop - node.y,
     stackingOrder: getLineage(model, node)
       .map(({ zIndex }) => zIndex)

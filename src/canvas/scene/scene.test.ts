@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildCanvasModel, CONNECTION_ID } from '../../../test/support/canvasHarness';
 import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { DEFAULT_LEGEND } from '../../model/appearance/styleDefaults';
 import { applyCommands } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
 import { getFirstView } from '../../model/queries/queries';
@@ -54,6 +55,65 @@ it('reports only the shapes that an edit changes', () => {
   const command: Command = { type: 'moveNodes', ids: ['A-node'], offset: { x: 0, y: 20 } };
   const { model, diff } = applyCommands(scene.model, [command], 'pro');
   expect(scene.applyDiff(model, diff).map(({ id }) => id)).toEqual(['A-node', CONNECTION_ID]);
+});
+
+it.each([
+  [
+    '${name}: ${property:Owner}',
+    { type: 'updateElement', id: 'A', fields: { properties: [{ name: 'Owner', value: 'Sales' }] } },
+    'A: Sales',
+  ],
+  ['$flow:target{name}', { type: 'updateElement', id: 'B', fields: { name: 'Ledger' } }, 'Ledger'],
+  ['$model{name}', { type: 'updateCanvas', fields: { name: 'Harbour' } }, 'Harbour'],
+])(
+  'updates the label %s after an edit of what it shows',
+  (labelExpression, command, expectedLabel) => {
+    const scene = openScene(buildCanvasModel(), [
+      { type: 'updateViewItem', id: 'A-node', fields: { style: { labelExpression } } },
+    ]);
+    const { model, diff } = applyCommands(scene.model, [command], 'pro');
+    scene.applyDiff(model, diff);
+    expect(scene.shapes.get('A-node').label).toBe(expectedLabel);
+  },
+);
+
+it('updates a legend when a type leaves the view', () => {
+  const initialModel = buildModel({ elements: { A: 'Node', B: 'Goal' } });
+  const viewId = getFirstView(initialModel).id;
+  const scene = openScene(initialModel, [
+    {
+      type: 'createNode',
+      id: 'legend',
+      viewId,
+      content: { kind: 'note' },
+      position: { x: 0, y: 400 },
+      fields: { style: { legend: DEFAULT_LEGEND } },
+    },
+  ]);
+  const { model, diff } = applyCommands(
+    scene.model,
+    [{ type: 'deleteRecords', ids: ['B'] }],
+    'pro',
+  );
+  scene.applyDiff(model, diff);
+  expect(scene.shapes.get('legend').legendEntries).toEqual([{ type: 'Node', label: 'Node' }]);
+});
+
+it('routes in right angles once the view has Manhattan routing', () => {
+  const initialModel = buildModel({
+    elements: { A: { type: 'Node', x: 0, y: 0 }, C: { type: 'Node', x: 200, y: 200 } },
+    relationships: [['A', 'flow', 'C']],
+  });
+  const scene = openScene(initialModel);
+  const command = { type: 'updateView', id: scene.viewId, fields: { routing: 'manhattan' } };
+  const { model, diff } = applyCommands(scene.model, [command], 'pro');
+  scene.applyDiff(model, diff);
+  expect(scene.shapes.get('A-flow-C-connection').route).toEqual([
+    { x: 100, y: 60 },
+    { x: 100, y: 130 },
+    { x: 240, y: 130 },
+    { x: 240, y: 200 },
+  ]);
 });
 
 it('stacks children with their parent', () => {

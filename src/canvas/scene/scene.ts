@@ -5,16 +5,10 @@ import { getUnionBounds, type Bounds } from '../../geometry/bounds';
 import { toIndexBox } from '../../geometry/indexBox';
 import type { RecordChange, RecordDiff } from '../../model/history/diff';
 import { getPropertyLegend } from '../../model/appearance/propertyColoring';
-import {
-  collectSubtreeIds,
-  getElementNodes,
-  getRelationshipConnections,
-  getViewNodes,
-} from '../../model/queries/queries';
+import { getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
-import { findReferrers } from '../../model/queries/references';
 import { buildShapes, buildViewShapes, type ShapeSource } from './buildShapes';
-import { addDependentConnections, getParallelConnections } from './connectionShape';
+import { findAffectedIds, findOutdatedIds, isDerivedShape } from './sceneDependencies';
 import { compareStacking, getExtent, isDrawn, type Shape } from './shapes';
 
 export type ShapeChange = RecordChange<Shape>;
@@ -35,37 +29,11 @@ export interface Scene extends ShapeSource {
 
 type IndexEntry = BBox & { shape: Shape };
 
-function getVersions<Item>({ before, after }: RecordChange<Item>): Item[] {
-  return [before, after].filter((record) => record !== undefined);
-}
-
-function getIds(records: readonly { id: string }[]): string[] {
-  return records.map(({ id }) => id);
-}
-
-/** The ids of the nodes and connections, of any view, whose shape the diff can have changed. */
-function findAffectedIds(model: Model, diff: RecordDiff): string[] {
-  const renamedViews = diff.views.filter(({ before, after }) => before?.name !== after?.name);
-  const parentIds = diff.nodes.flatMap(getVersions).flatMap(({ parentId }) => parentId ?? []);
-  const itemIds = addDependentConnections(model, [
-    ...collectSubtreeIds(model, getIds(diff.nodes)),
-    ...getIds(diff.elements.flatMap(({ id }) => getElementNodes(model, id))),
-    ...getIds(renamedViews.flatMap(({ id }) => findReferrers(model.nodes, id))),
-    ...getIds(diff.relationships.flatMap(({ id }) => getRelationshipConnections(model, id))),
-    ...getIds(diff.connections),
-    ...getIds(
-      diff.connections
-        .flatMap(getVersions)
-        .flatMap((connection) => getParallelConnections(model, connection)),
-    ),
-  ]);
-  return [...itemIds, ...parentIds];
-}
-
 export function createScene(initialModel: Model, viewId: string): Scene {
   const shapes = buildViewShapes(initialModel, viewId);
   const entries = new Map<string, IndexEntry>();
   const index = new RBush<IndexEntry>();
+  const derivedShapes = new Map<string, Shape>();
 
   function addToIndex(addedShapes: readonly Shape[]): void {
     const added = addedShapes
@@ -73,6 +41,7 @@ export function createScene(initialModel: Model, viewId: string): Scene {
       .map((shape) => ({ ...toIndexBox(getExtent(shape)), shape }));
     for (const entry of added) entries.set(entry.shape.id, entry);
     index.load(added);
+    for (const shape of addedShapes.filter(isDerivedShape)) derivedShapes.set(shape.id, shape);
   }
 
   function applyChanges(changes: readonly ShapeChange[]): void {
@@ -80,6 +49,7 @@ export function createScene(initialModel: Model, viewId: string): Scene {
       const entry = entries.get(id);
       if (entry) index.remove(entry);
       entries.delete(id);
+      derivedShapes.delete(id);
       if (after) shapes.set(id, after);
       else shapes.delete(id);
     }
@@ -98,7 +68,10 @@ export function createScene(initialModel: Model, viewId: string): Scene {
     getBounds: (ids) => getUnionBounds([...ids].flatMap((id) => shapes.get(id)?.bounds ?? [])),
 
     applyDiff(model, diff) {
-      const affectedIds = new Set(findAffectedIds(model, diff));
+      const affectedIds = new Set([
+        ...findAffectedIds(scene, model, diff),
+        ...findOutdatedIds(model, derivedShapes.values()),
+      ]);
       const legend = getPropertyLegend(model, viewId);
       if (!isDeepEqual(legend, scene.legend)) {
         scene.legend = legend;

@@ -5,10 +5,12 @@ import {
   type Bounds,
   type Point,
 } from '../../geometry/bounds';
-import { locateOnPolyline } from '../../geometry/polyline';
+import type { LegendEntry } from '../../model/appearance/legendEntries';
 import type { Style } from '../../model/appearance/style';
-import type { Relationship } from '../../model/records';
-import type { ElementType } from '../../notation/elementTypes';
+import type { NodeType } from '../../model/appearance/styleDefaults';
+import type { Image } from '../../model/records';
+import { OUTER_LABEL_SIZE, placeConnectionLabel } from './labelPosition';
+import type { LineNotation } from './lineNotation';
 
 /** Shapes hold everything that drawing and hit testing need, so neither reads the model. */
 interface ShapeBase {
@@ -20,21 +22,30 @@ interface ShapeBase {
   stackingOrder: readonly number[];
 }
 
+export interface ShapeImage {
+  /** Absent when the imported file named an image that it did not contain. */
+  record?: Image;
+}
+
+export type ShapeLegendEntry = Omit<LegendEntry, 'imageId'> & { image?: ShapeImage };
+
 export interface NodeShape extends ShapeBase {
   kind: 'node';
-  figure: ElementType | 'group' | 'note' | 'viewReference';
+  nodeType: NodeType;
+  image?: ShapeImage;
+  /** What a legend note lists instead of its label. */
+  legendEntries?: readonly ShapeLegendEntry[];
   /** The height above the topmost child. Absent for a node without children. */
   headerHeight?: number;
 }
 
-export type RelationshipNotation = Pick<Relationship, 'type' | 'accessType' | 'isDirected'>;
-
 export interface ConnectionShape extends ShapeBase {
   kind: 'connection';
   route: readonly Point[];
-  /** Absent for a plain line. */
-  notation?: RelationshipNotation;
-  /** The label's position, as a fraction of the route's length. */
+  /** True in a view with Manhattan routing, where joints have no effect. */
+  isRouteFixed: boolean;
+  line: LineNotation;
+  /** A middle label's position, as a fraction of the route's length. */
   labelFraction: number;
   isForbidden: boolean;
   /** The nesting of its ends shows the relationship, so no line is drawn. */
@@ -43,18 +54,17 @@ export interface ConnectionShape extends ShapeBase {
 
 export type Shape = NodeShape | ConnectionShape;
 
-/** The largest size of a label that is drawn outside its shape. */
-export const OUTER_LABEL_SIZE = { width: 150, height: 44 };
 const MAX_ICON_SIZE = 40;
 /** Covers stroke widths and markers. */
 const EXTENT_MARGIN = 16;
 
-export function isJunctionShape({ figure }: NodeShape): boolean {
-  return figure === 'AndJunction' || figure === 'OrJunction';
+export function isJunctionShape({ nodeType }: NodeShape): boolean {
+  return nodeType === 'AndJunction' || nodeType === 'OrJunction';
 }
 
 /** Too small to hold its name, which is drawn below it. */
-export function isIconShape({ bounds }: NodeShape): boolean {
+export function isIconShape({ bounds, nodeType }: NodeShape): boolean {
+  if (nodeType === 'note' || nodeType === 'group') return false;
   return bounds.width <= MAX_ICON_SIZE && bounds.height <= MAX_ICON_SIZE;
 }
 
@@ -66,22 +76,31 @@ export function isDrawn(shape: Shape): boolean {
 export function isContainerShape(shape: Shape): boolean {
   return (
     shape.kind === 'node' &&
-    (shape.headerHeight !== undefined || shape.figure === 'group' || shape.figure === 'Grouping')
+    (shape.headerHeight !== undefined ||
+      shape.nodeType === 'group' ||
+      shape.nodeType === 'Grouping')
   );
 }
 
-export function getLabelPoint(shape: ConnectionShape): Point {
-  return locateOnPolyline(shape.route, shape.labelFraction).point;
+/** The room for a label that is drawn outside the shape. */
+export function getOuterLabelBox(shape: Shape): Bounds | undefined {
+  if (!shape.label) return undefined;
+  if (shape.kind === 'connection') return placeConnectionLabel(shape).box;
+  if (!isIconShape(shape)) return undefined;
+  const { width, height } = OUTER_LABEL_SIZE;
+  return {
+    x: getCenter(shape.bounds).x - width / 2,
+    y: shape.bounds.y + shape.bounds.height + 2,
+    width,
+    height,
+  };
 }
 
 /** Bounds that contain every pixel of the shape. */
 export function getExtent(shape: Shape): Bounds {
-  const extent = expandBounds(shape.bounds, EXTENT_MARGIN);
-  if (!shape.label || (shape.kind === 'node' && !isIconShape(shape))) return extent;
-  const { x, y } = shape.kind === 'node' ? getCenter(shape.bounds) : getLabelPoint(shape);
-  const { width, height } = OUTER_LABEL_SIZE;
-  const labelArea = { x: x - width / 2, y: y - height, width, height: 2 * height };
-  return getUnionBounds([extent, expandBounds(labelArea, 2 * EXTENT_MARGIN)]) ?? extent;
+  const labelBox = getOuterLabelBox(shape);
+  const bounds = labelBox && getUnionBounds([shape.bounds, labelBox]);
+  return expandBounds(bounds ?? shape.bounds, EXTENT_MARGIN);
 }
 
 /** Sorts from bottom to top. */

@@ -1,6 +1,9 @@
+import type { ElementType } from '../../notation/elementTypes';
 import { getChildNodes } from '../queries/queries';
 import type { Model, ViewNode } from '../records';
 import type { Figure, LegendOptions, LineStyle, TextAlignment, TextPosition } from './style';
+
+export type NodeType = ElementType | 'group' | 'note' | 'viewReference';
 
 export interface StyleDefaults {
   figure: Figure;
@@ -38,12 +41,33 @@ export function isViewReference(model: Model, node: ViewNode): boolean {
   return node.kind === 'note' && model.views.has(node.referencedViewId ?? '');
 }
 
+export function getNodeType(model: Model, node: ViewNode): NodeType {
+  if (node.kind === 'group') return 'group';
+  if (isViewReference(model, node)) return 'viewReference';
+  return model.elements.get(node.elementId ?? '')?.type ?? 'note';
+}
+
+export function getTypeDefaults(nodeType: NodeType, hasChildren: boolean): StyleDefaults {
+  if (nodeType === 'group' || nodeType === 'note') return ANNOTATION;
+  if (nodeType === 'Grouping') return GROUPING;
+  return hasChildren ? PARENT_BOX : BOX;
+}
+
 /**
  * What the absent settings of `node.style` mean. Archi's defaults differ, so a file format has to
  * state these values.
  */
 export function getStyleDefaults(model: Model, node: ViewNode): StyleDefaults {
-  if (node.kind !== 'element' && !isViewReference(model, node)) return ANNOTATION;
-  if (model.elements.get(node.elementId ?? '')?.type === 'Grouping') return GROUPING;
-  return getChildNodes(model, node.id).length > 0 ? PARENT_BOX : BOX;
+  return getTypeDefaults(getNodeType(model, node), getChildNodes(model, node.id).length > 0);
+}
+
+/** The node's own image or that of its element's specialization. */
+export function getShownImageId(
+  model: Model,
+  { style, elementId = '' }: ViewNode,
+): string | undefined {
+  const element = model.elements.get(elementId);
+  const source = style?.imageSource ?? (style?.imageId ? 'custom' : 'specialization');
+  if (!element || source === 'custom') return style?.imageId;
+  return model.specializations.get(element.specializationId ?? '')?.imageId;
 }

@@ -1,0 +1,47 @@
+import type { Font } from '../../../model/appearance/style';
+import type { ThemeColors } from '../../../theme/colors';
+import { getFontSize, CONNECTION_FONT_SIZE } from '../../scene/fontSizes';
+import type { ConnectionShape } from '../../scene/shapes';
+import { BLACK, ensureContrast, getContrast, isDarkColor, isGrayColor, WHITE } from '../colorMath';
+import type { TextStyle } from '../painter';
+
+const MIN_TEXT_CONTRAST = 4.5;
+
+export type LabelStyle = Omit<TextStyle, 'align' | 'verticalAlign'>;
+
+/** A stated hue can carry meaning, so it is adjusted until it is readable. A grey is replaced. */
+export function getTextColor(
+  font: Font | undefined,
+  defaultHex: string,
+  background: string,
+): string {
+  const statedHex = font?.color?.hex;
+  if (statedHex && !isGrayColor(statedHex))
+    return ensureContrast(statedHex, background, MIN_TEXT_CONTRAST);
+  const readableHex = [statedHex, defaultHex].find(
+    (hex) => hex !== undefined && getContrast(hex, background) >= MIN_TEXT_CONTRAST,
+  );
+  return readableHex ?? (isDarkColor(background) ? WHITE : BLACK);
+}
+
+export function getLabelStyle(
+  font: Font | undefined,
+  defaults: LabelStyle,
+  background: string,
+): LabelStyle {
+  return {
+    color: getTextColor(font, defaults.color, background),
+    fontSize: getFontSize(font, defaults.fontSize),
+    weight: font?.styles?.includes('bold') ? 'bold' : defaults.weight,
+    isItalic: font?.styles?.includes('italic'),
+    isUnderlined: font?.styles?.includes('underline'),
+  };
+}
+
+export function getConnectionLabelStyle(shape: ConnectionShape, colors: ThemeColors): LabelStyle {
+  return getLabelStyle(
+    shape.style?.font,
+    { color: colors.mutedText, fontSize: CONNECTION_FONT_SIZE, weight: 'regular' },
+    colors.canvasBackground,
+  );
+}

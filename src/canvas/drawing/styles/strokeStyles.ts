@@ -1,0 +1,33 @@
+import type { Color } from '../../../model/appearance/style';
+import type { ThemeColors } from '../../../theme/colors';
+import type { ConnectionShape } from '../../scene/shapes';
+import { applyOpacity, ensureContrast, isDarkColor } from '../colorMath';
+import type { Stroke } from '../painter';
+
+export const CONNECTION_STROKE_WIDTH = 1.5;
+const MAX_STROKE_WIDTH = 8;
+const MIN_DARK_LINE_CONTRAST = 6;
+
+export function getStrokeWidth(lineWidth: number | undefined, defaultWidth: number): number {
+  return Math.min(Math.max(lineWidth ?? 0, defaultWidth), MAX_STROKE_WIDTH);
+}
+
+/** A stated colour was chosen for white paper, and is made visible on the theme's canvas. */
+export function getLineColor(
+  { hex, opacity = 100 }: Partial<Color> = {},
+  defaultHex: string,
+  { canvasBackground }: ThemeColors,
+): string {
+  const visibleHex =
+    hex && isDarkColor(canvasBackground)
+      ? ensureContrast(hex, canvasBackground, MIN_DARK_LINE_CONTRAST)
+      : hex;
+  return applyOpacity(visibleHex ?? defaultHex, opacity / 100);
+}
+
+export function getConnectionStroke({ style }: ConnectionShape, colors: ThemeColors): Stroke {
+  return {
+    color: getLineColor(style?.lineColor, colors.connectorStroke, colors),
+    width: getStrokeWidth(style?.lineWidth, CONNECTION_STROKE_WIDTH),
+  };
+}

@@ -1,0 +1,41 @@
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { getConnectionLine, getRelationshipLine } from './lineNotation';
+
+it.each([
+  ['access', 'none', 'none'],
+  ['read', 'smallOpenArrow', 'none'],
+  ['write', 'none', 'smallOpenArrow'],
+  ['readWrite', 'smallOpenArrow', 'smallOpenArrow'],
+])('gives the access type %s the markers %s and %s', (accessType, sourceMarker, targetMarker) => {
+  expect(getRelationshipLine({ type: 'access', accessType })).toMatchObject({
+    sourceMarker,
+    targetMarker,
+  });
+});
+
+it('gives a directed association a half arrowhead', () => {
+  expect(getRelationshipLine({ type: 'association', isDirected: true }).targetMarker).toBe(
+    'halfArrow',
+  );
+});
+
+it('gives a plain line the arrowheads and dashes of its style', () => {
+  const style = { sourceArrowhead: 'hollow', targetArrowhead: 'filled', lineStyle: 'dotted' };
+  expect(getConnectionLine(buildModel(), { style })).toEqual({
+    sourceMarker: 'hollowTriangle',
+    targetMarker: 'filledArrow',
+    lineStyle: 'dotted',
+  });
+});
+
+it('leaves out the marker at a junction that hides them', () => {
+  const model = applyOrThrow(
+    buildModel({
+      elements: { A: 'BusinessProcess', J: 'OrJunction' },
+      relationships: [['A', 'triggering', 'J']],
+    }),
+    [{ type: 'updateViewItem', id: 'J-node', fields: { style: { areMarkersHidden: true } } }],
+  );
+  const connection = model.connections.get('A-triggering-J-connection');
+  expect(getConnectionLine(model, connection).targetMarker).toBe('none');
+});

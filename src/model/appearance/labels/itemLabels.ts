@@ -1,0 +1,84 @@
+import { isJunctionType } from '../../../notation/elementTypes';
+import { getConceptId, getElementDisplayName } from '../../queries/queries';
+import type { Model, Property, ViewConnection, ViewNode } from '../../records';
+import { isViewReference } from '../styleDefaults';
+import { expandExpression, type Field } from './expandExpression';
+import { findLabelSubject } from './labelSubjects';
+
+const ACCESS_LABELS = { access: 'Access', read: 'Read', write: 'Write', readWrite: 'Read/Write' };
+
+function getValues(properties: readonly Property[], propertyName: string): string[] {
+  return properties.filter(({ name }) => name === propertyName).map(({ value }) => value);
+}
+
+function formatProperties(properties: readonly Property[], parameters: readonly string[]): string {
+  const [separator, ...nameParts] = parameters;
+  return separator === undefined
+    ? properties.map(({ name, value }) => `${name}: ${value}`).join('\n')
+    : getValues(properties, nameParts.join(':')).join(separator);
+}
+
+function readField(model: Model, item: ViewNode | ViewConnection, field: Field) {
+  const subject = findLabelSubject(model, item, field.prefix);
+  const properties = subject?.properties ?? [];
+  const relationship = model.relationships.get(getConceptId(model, item.id) ?? '');
+  switch (field.name) {
+    case 'name':
+      return subject?.name ?? '';
+    case 'documentation':
+    case 'doc':
+      return subject?.description ?? '';
+    case 'content':
+      return subject?.content ?? '';
+    case 'type':
+      return subject?.typeLabel ?? '';
+    case 'specialization':
+      return model.specializations.get(subject?.specializationId ?? '')?.name ?? '';
+    case 'property':
+      return getValues(properties, field.parameters.join(':'))[0] ?? '';
+    case 'properties':
+      return formatProperties(properties, field.parameters);
+    case 'propertiesvalues':
+      return properties.map(({ value }) => value).join('\n');
+    case 'viewpoint':
+      return model.views.get(item.viewId)?.viewpoint ?? 'None';
+    case 'strength':
+      return relationship?.influenceModifier ?? '';
+    case 'accessType':
+      return relationship?.type === 'access'
+        ? ACCESS_LABELS[relationship.accessType ?? 'access']
+        : '';
+    default:
+      return undefined;
+  }
+}
+
+function expandLabel(model: Model, item: ViewNode | ViewConnection): string | undefined {
+  const expression = item.style?.labelExpression;
+  if (!expression) return undefined;
+  return expandExpression(expression, (field) => readField(model, item, field)).trimEnd();
+}
+
+/** The text that is drawn on a node. */
+export function getNodeLabel(model: Model, node: ViewNode): string {
+  const element = model.elements.get(node.elementId ?? '');
+  if (element && isJunctionType(element.type)) return '';
+  const expandedLabel = expandLabel(model, node);
+  if (expandedLabel !== undefined) return expandedLabel;
+  if (element) return node.label.trim() || getElementDisplayName(element);
+  const view = isViewReference(model, node)
+    ? model.views.get(node.referencedViewId ?? '')
+    : undefined;
+  return view?.name || node.label;
+}
+
+/** The text that is drawn beside a connection. */
+export function getConnectionLabel(model: Model, connection: ViewConnection): string {
+  if (connection.style?.isLabelHidden) return '';
+  const expandedLabel = expandLabel(model, connection);
+  if (expandedLabel !== undefined) return expandedLabel.trim();
+  const relationship = model.relationships.get(connection.relationshipId ?? '');
+  const name = relationship?.name.trim() || connection.label.trim();
+  const modifier = relationship?.type === 'influence' ? relationship.influenceModifier : undefined;
+  return modifier && modifier !== name ? `${name} ${modifier}`.trim() : name;
+}
