@@ -2,10 +2,9 @@ import isEqual from 'fast-deep-equal';
 
 import type { RecordChange, RecordDiff } from '../model/history/diff';
 import { getElementDisplayName } from '../model/queries/queries';
-import { formatCount } from '../model/wording/wording';
+import { formatCount, formatNameList } from '../model/wording/wording';
 import { getAddedRecords, type Arrangement } from './tools/workspace';
 
-const MAX_LISTED_NAME_COUNT = 3;
 const ALGORITHM_LABELS = { layered: 'Layered', grid: 'Grid' };
 
 interface Phrase {
@@ -21,12 +20,6 @@ function splitChanges<Item>(changes: readonly RecordChange<Item>[]) {
     updated: changes.flatMap(({ before, after }) => (before && after) || []),
     removed: changes.flatMap(({ before, after }) => (!after && before) || []),
   };
-}
-
-export function formatNameList(names: readonly string[]): string {
-  const listed = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  return otherCount > 0 ? `${listed} and ${otherCount} more` : listed;
 }
 
 function createPhrase(verb: string, count: number, noun: string, detail?: string): Phrase[] {

@@ -35,9 +35,3 @@ export function formatWithinLength<Item>(
   if (lines.length < items.length) lines.push(`(${items.length - lines.length} more not shown)`);
   return lines.join('\n');
 }
-
-/** Never splits a surrogate pair, because providers reject a lone surrogate. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}

@@ -1,39 +1,28 @@
-import { applyDiff, type RecordDiff } from '../model/history/diff';
-import {
-  findTableName,
-  getConceptDisplayName,
-  getConceptId,
-  getElementDisplayName,
-} from '../model/queries/queries';
-import type { Model } from '../model/records';
+import type { Operation } from '../model/editing/operation';
+import { applyDiff } from '../model/history/diff';
 import type { Reversal } from '../model/history/revertDiff';
-import { formatCount } from '../model/wording/wording';
-import { formatNameList } from './batchSummary';
+import { findTableName, getConceptId } from '../model/queries/queries';
+import type { Model } from '../model/records';
+import { getConfirmation, type OperationQuestion } from '../model/wording/confirmation';
+import { quoteRecordTitle } from '../model/wording/recordSummary';
+import { formatCount, formatNameList } from '../model/wording/wording';
 
-/** The question before an agent deletes elements that have relationships. */
-export function describeDeletion(model: Model, agentRole: string, diff: RecordDiff) {
-  const names = diff.elements.flatMap(({ before, after }) =>
-    before && !after ? [`“${getElementDisplayName(before)}”`] : [],
-  );
-  const relationshipCount = diff.relationships.filter(({ after }) => !after).length;
-  return {
-    title: `Delete ${names.length === 1 ? names[0] : formatCount(names.length, 'element')}?`,
-    message: `${agentRole} wants to delete ${formatNameList(names)} from “${model.canvas.name}”, together with ${formatCount(relationshipCount, 'relationship')}.`,
-  };
-}
-
-function getRecordName(model: Model, id: string): string {
-  const conceptId = getConceptId(model, id) ?? id;
-  const relationship = model.relationships.get(conceptId);
-  if (relationship) {
-    const [source, target] = [relationship.sourceId, relationship.targetId].map((endId) =>
-      getConceptDisplayName(model, endId),
-    );
-    return `the ${relationship.type} from “${source}” to “${target}”`;
-  }
-  if (model.elements.has(conceptId)) return `“${getConceptDisplayName(model, conceptId)}”`;
-  const view = model.views.get(id);
-  return view ? `the view “${view.name}”` : `a ${model.nodes.get(id)?.kind ?? 'line'}`;
+/** The question that touch asks, preceded by who wants what: the user has selected nothing. */
+export function getAgentConfirmation(
+  model: Model,
+  agentRole: string,
+  operations: readonly Operation[],
+): OperationQuestion | undefined {
+  const question = getConfirmation(model, operations);
+  if (!question) return undefined;
+  const titles = operations
+    .flatMap(({ intent }) => intent.recordIds)
+    .filter((id) => findTableName(model, id))
+    .map((id) => quoteRecordTitle(model, id));
+  const verb = operations.every(({ intent }) => intent.kind === 'delete') ? 'delete' : 'change';
+  const subject = formatNameList([...new Set(titles)]) || 'a new element';
+  const request = `${agentRole} wants to ${verb} ${subject} in “${model.canvas.name}”.`;
+  return { ...question, message: `${request}\n\n${question.message}` };
 }
 
 /** What undoing a batch does to later work, or an empty string when it affects none. */
@@ -42,7 +31,9 @@ export function describeReversal(model: Model, reversal: Reversal): string {
   const reverted = applyDiff(model, reversal.diff);
   const formatRecords = (ids: readonly string[]) =>
     formatNameList([
-      ...new Set(ids.map((id) => getRecordName(findTableName(model, id) ? model : reverted, id))),
+      ...new Set(
+        ids.map((id) => quoteRecordTitle(findTableName(model, id) ? model : reverted, id)),
+      ),
     ]);
   const conceptIds = dependentIds.filter((id) => !getConceptId(model, id));
   const appearanceCount = dependentIds.filter((id) => model.nodes.get(id)?.elementId).length;

@@ -1,3 +1,4 @@
+import { findElementsByName } from '../model/identity';
 import { MAX_NAME_LENGTH } from '../model/limits';
 import {
   getAttachedRelationships,
@@ -5,30 +6,12 @@ import {
   getElementNodes,
 } from '../model/queries/queries';
 import type { Element, Model, Relationship } from '../model/records';
-import { appendToGroup } from '../model/queries/references';
-import { formatWithinLength, truncateText } from './budget';
+import { truncateText } from '../model/wording/wording';
+import { formatWithinLength } from './budget';
 
 /** A JSON string without line breaks or `<`, so that the text cannot close a section of a prompt. */
 export function quoteText(text: string, maxLength = MAX_NAME_LENGTH): string {
   return JSON.stringify(truncateText(text, maxLength)).replaceAll('<', '\\u003c');
-}
-
-export function normalizeName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
-const nameIndexesByTable = new WeakMap<Model['elements'], Map<string, Element[]>>();
-
-/** Ignores case and spacing. */
-export function findElementsByName(model: Model, name: string): readonly Element[] {
-  let index = nameIndexesByTable.get(model.elements);
-  if (!index) {
-    index = new Map();
-    for (const element of model.elements.values())
-      appendToGroup(index, normalizeName(getElementDisplayName(element)), element);
-    nameIndexesByTable.set(model.elements, index);
-  }
-  return index.get(normalizeName(name)) ?? [];
 }
 
 /** The shortest quoted reference that identifies the element: its name, `Type:name`, or its id. */

@@ -2,7 +2,7 @@ import { generateModel } from '../../dev/benchmarks/generatedModel';
 import { applyOrThrow, buildModel } from '../../test/support/modelBuilder';
 import { getFirstView } from '../model/queries/queries';
 import type { Model } from '../model/records';
-import { truncateText } from './budget';
+import { truncateText } from '../model/wording/wording';
 import { ENTERPRISE_ARCHITECT } from './bundledAgents';
 import type { ChatMessage } from './chat';
 import { buildTurnMessages } from './prompts';

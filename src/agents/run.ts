@@ -1,8 +1,8 @@
 import type { BatchResult } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
-import type { RecordDiff } from '../model/history/diff';
 import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
+import type { OperationQuestion } from '../model/wording/confirmation';
 import type { ModelClient } from '../services/modelClient';
 import type { ChatMessage, ChatMode, MessageContent, PlanStep } from './chat';
 import type { SkillPack } from './skillPack';
@@ -17,7 +17,7 @@ export interface RunCanvas {
   /** Applies the commands as one undo step, and continues on `viewId`. */
   executeBatch(commands: readonly Command[], viewId: string): BatchResult & { stepId?: string };
   /** Asks the user whether the removals in `diff` may happen. */
-  confirmDeletion(agentRole: string, diff: RecordDiff): Promise<boolean>;
+  requestConfirmation(question: OperationQuestion): Promise<boolean>;
 }
 
 /** The chat that a run reports to. */

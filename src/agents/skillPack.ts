@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeName } from './modelText';
+import { getNameKey } from '../model/identity';
 import { TOOL_NAMES } from './tools/toolNames';
 
 export const SKILL_PACK_LIMITS = {
@@ -55,7 +55,7 @@ const SKILL_PACK_CONTENT_SCHEMA = z.object({
     .min(1, 'Add at least one agent.')
     .max(SKILL_PACK_LIMITS.agentCount, `Use at most ${SKILL_PACK_LIMITS.agentCount} agents.`)
     .superRefine((agents, context) => {
-      const roles = agents.map(({ role }) => normalizeName(role));
+      const roles = agents.map(({ role }) => getNameKey(role));
       roles.forEach((role, index) => {
         if (role && roles.indexOf(role) < index) {
           const message = 'Another agent has this role.';

@@ -1,4 +1,4 @@
-import { truncateText } from './budget';
+import { truncateText } from '../model/wording/wording';
 import { SKILL_PACK_LIMITS, type Agent, type SkillPackContent } from './skillPack';
 import type { ToolName } from './tools/toolNames';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { logError, logRejection } from '../logging/log';
 import type { IncomingFile } from '../services/files';
-import { truncateText } from './budget';
+import { truncateText } from '../model/wording/wording';
 import { validateSkillPack, type SkillPackContent } from './skillPack';
 
 const FILE_FORMAT = 'lintel-skill-pack';

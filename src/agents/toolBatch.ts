@@ -1,13 +1,14 @@
 import isEqual from 'fast-deep-equal';
 
 import { applyCommands } from '../model/commands/applyCommands';
-import type { RecordDiff } from '../model/history/diff';
+import type { Operation } from '../model/editing/operation';
 import { findRepairedIds } from '../model/history/invalidRelationships';
 import type { Model } from '../model/records';
 import type { ModelMessage, ToolCall } from '../services/modelClient';
 import { summarizeBatch } from './batchSummary';
 import { getContextBudget } from './budget';
 import type { PlanStep } from './chat';
+import { getAgentConfirmation } from './confirmations';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
 import { getTeam } from './team';
@@ -28,6 +29,7 @@ type ToolResult = Extract<ModelMessage, { role: 'tool' }>;
 interface DryRun {
   baseModel: Model;
   workspace: Workspace;
+  operations: readonly Operation[];
   results: ToolResult[];
 }
 
@@ -43,14 +45,16 @@ async function dryRunCalls(
   run: Run,
   agent: Agent,
   calls: readonly ToolCall[],
-  isDeletionDeclined: boolean,
+  isDeclined: boolean,
 ): Promise<DryRun> {
   const { model, tier } = run.canvas.getState();
   const workspace = new Workspace(model, tier, run.canvas.getViewId());
   const sharedLength = getContextBudget(run.client).toolResultLength / calls.length;
   const context: ToolContext = {
     workspace,
-    isDeletionDeclined,
+    baseModel: model,
+    operations: [],
+    isDeclined,
     maxResultLength: Math.max(sharedLength, MIN_RESULT_LENGTH),
     specialistRoles: getTeam(run.pack).specialists.map(({ role }) => role),
     signal: run.signal,
@@ -69,7 +73,7 @@ async function dryRunCalls(
   }
   workspace.flushPlacements();
   await tidyView(workspace, run.signal);
-  return { baseModel: model, workspace, results };
+  return { baseModel: model, workspace, operations: context.operations, results };
 }
 
 /** A layout yields to the user, whose edits can change what the dry run's commands would do. */
@@ -86,21 +90,13 @@ async function dryRunUntilCurrent(
   run: Run,
   agent: Agent,
   calls: readonly ToolCall[],
-  isDeletionDeclined: boolean,
+  isDeclined: boolean,
 ): Promise<DryRun> {
   for (let attemptCount = 1; ; attemptCount += 1) {
-    const dryRun = await dryRunCalls(run, agent, calls, isDeletionDeclined);
+    const dryRun = await dryRunCalls(run, agent, calls, isDeclined);
     const isLastAttempt = attemptCount === MAX_DRY_RUN_COUNT || run.signal.aborted;
     if (isLastAttempt || !isOutdated(run, dryRun)) return dryRun;
   }
-}
-
-/** True when an element is deleted together with relationships, which by hand needs consent too. */
-function needsConfirmation(diff: RecordDiff): boolean {
-  const deletedIds = new Set(diff.elements.filter(({ after }) => !after).map(({ id }) => id));
-  return diff.relationships.some(
-    ({ before }) => before && (deletedIds.has(before.sourceId) || deletedIds.has(before.targetId)),
-  );
 }
 
 /** Runs the calls of one reply on a copy of the model, then applies them as one undo step. */
@@ -111,9 +107,9 @@ export async function runToolBatch(
 ): Promise<{ results: ToolResult[]; plan?: readonly PlanStep[] }> {
   const { canvas, chat, signal } = run;
   let dryRun = await dryRunUntilCurrent(run, agent, calls, false);
-  const plannedDiff = dryRun.workspace.getDiff();
-  if (!signal.aborted && needsConfirmation(plannedDiff)) {
-    const isConfirmed = await canvas.confirmDeletion(agent.role, plannedDiff);
+  const question = getAgentConfirmation(dryRun.baseModel, agent.role, dryRun.operations);
+  if (!signal.aborted && question) {
+    const isConfirmed = await canvas.requestConfirmation(question);
     if (!isConfirmed) dryRun = await dryRunUntilCurrent(run, agent, calls, true);
   }
   if (signal.aborted) return { results: [] };

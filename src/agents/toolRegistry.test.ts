@@ -24,7 +24,7 @@ describe('deleting an element', () => {
   it('names what goes with it', async () => {
     const { message } = await (await startDeletion()).answerDialog(true);
     expect(message).toBe(
-      'Enterprise architect wants to delete “Billing” from “Shop”, together with 1 relationship.',
+      'Enterprise architect wants to delete “Billing” in “Shop”.\n\nIts 1 relationship will be deleted too.',
     );
   });
 

@@ -1,6 +1,6 @@
-import type { Concepts } from './commands/draft';
+import { findTableReferrers, type Concepts } from './commands/draft';
 import { getElementDisplayName } from './queries/queries';
-import { appendToGroup, findReferrers } from './queries/references';
+import { appendToGroup } from './queries/references';
 import { NON_ASCII_CHARACTER } from './queries/textSearch';
 import type { Element, Model, Relationship } from './records';
 
@@ -69,11 +69,9 @@ export function findRelationshipsBetween(
   { relationships }: Concepts,
   { sourceId, targetId }: Pick<Relationship, 'sourceId' | 'targetId'>,
 ): Relationship[] {
-  const attached =
-    'findReferrers' in relationships
-      ? relationships.findReferrers(sourceId)
-      : findReferrers(relationships, sourceId);
-  return attached.filter((other) => other.sourceId === sourceId && other.targetId === targetId);
+  return findTableReferrers(relationships, sourceId).filter(
+    (other) => other.sourceId === sourceId && other.targetId === targetId,
+  );
 }
 
 /** An equivalent relationship other than the one with `relationship.id`. */
@@ -86,4 +84,21 @@ export function findEquivalentRelationship(
       other.id !== relationship.id &&
       getRelationshipKey(other) === getRelationshipKey(relationship),
   );
+}
+
+/** The relationships that are equivalent to `request` in the attributes that it states. */
+export function findMatchingRelationships(
+  concepts: Concepts,
+  request: RelationshipIdentity,
+): Relationship[] {
+  return findRelationshipsBetween(concepts, request).filter((other) => {
+    const completedRequest = {
+      ...request,
+      name: request.name ?? other.name,
+      accessType: request.accessType ?? other.accessType,
+      influenceModifier: request.influenceModifier ?? other.influenceModifier,
+      isDirected: request.isDirected ?? other.isDirected,
+    };
+    return getRelationshipKey(completedRequest) === getRelationshipKey(other);
+  });
 }

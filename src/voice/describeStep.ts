@@ -79,20 +79,35 @@ export function describeStep(step: PlanStep): { title: string; detail: string } 
   const name = getElementDisplayName(step.element);
   const typeLabel = getTypeLabel(step.element.type);
   switch (step.kind) {
-    case 'addElement':
-      return {
-        title: name,
-        detail: step.isGuessed ? `${typeLabel} · add commas if this is wrong` : typeLabel,
-      };
+    case 'addElement': {
+      const details = [
+        typeLabel,
+        step.isGuessed && 'add commas if this is wrong',
+        step.similarName && `new, beside “${step.similarName}”`,
+      ];
+      return { title: name, detail: details.filter(Boolean).join(' · ') };
+    }
+    case 'matchLoosely':
+      return { title: name, detail: `Closest match for “${step.spokenName}”` };
     case 'reuseElement':
       return { title: name, detail: `${typeLabel} · already in the model` };
     case 'renameElement':
       return { title: `Rename ${step.previousName} to ${name}`, detail: typeLabel };
-    case 'changeType':
+    case 'changeType': {
+      const details = [
+        `Was ${getTypeLabel(step.previousType).toLowerCase()}`,
+        step.convertedCount > 0 &&
+          formatCount(
+            step.convertedCount,
+            'relationship becomes an association',
+            'relationships become associations',
+          ),
+      ];
       return {
         title: `Change ${name} to ${typeLabel.toLowerCase()}`,
-        detail: `Was ${getTypeLabel(step.previousType).toLowerCase()}`,
+        detail: details.filter(Boolean).join(' · '),
       };
+    }
     case 'deleteElement':
       return {
         title: `Delete ${name}`,

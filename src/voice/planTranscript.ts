@@ -1,9 +1,15 @@
 import type { Tier } from '../model/limits';
+import { getFirstView } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { formatName } from './naming';
 import { parseTranscript } from './parsing/parseTranscript';
 import type { Plan } from './plan';
-import { planAddition, planDeletion, planRename, planTypeChange } from './planning/planElements';
+import {
+  planAddition,
+  planElementDeletion,
+  planElementTypeChange,
+  planRename,
+} from './planning/planElements';
 import { Planner } from './planning/planner';
 import { planDisconnection, planRelation } from './planning/planRelationships';
 import type { Statement } from './statement';
@@ -13,6 +19,8 @@ export const MAX_TRANSCRIPT_LENGTH = 4000;
 
 interface PlanOptions {
   tier: Tier;
+  /** The view to build on. Defaults to the first. */
+  viewId?: string;
   /** What "it" and "them" mean until the transcript names an element. */
   selectedElementIds?: readonly string[];
 }
@@ -28,9 +36,9 @@ function planStatement(planner: Planner, statement: Statement): void {
     case 'rename':
       return planRename(planner, statement.mention, formatName(statement.nameTokens));
     case 'changeType':
-      return planTypeChange(planner, statement.mention, statement.elementType);
+      return planElementTypeChange(planner, statement.mention, statement.elementType);
     case 'delete':
-      return planDeletion(planner, statement.mentions);
+      return planElementDeletion(planner, statement.mentions);
     case 'arrange':
       planner.plan.steps.push(statement);
       return;
@@ -49,14 +57,14 @@ function planStatement(planner: Planner, statement: Statement): void {
 export function planTranscript(
   model: Model,
   transcript: string,
-  { tier, selectedElementIds = [] }: PlanOptions,
+  { tier, viewId = getFirstView(model).id, selectedElementIds = [] }: PlanOptions,
 ): Plan {
-  const planner = new Planner(model, tier, selectedElementIds);
+  const planner = new Planner(model, tier, viewId, selectedElementIds);
   if (transcript.length > MAX_TRANSCRIPT_LENGTH) {
     planner.reportProblem({ code: 'transcriptTooLong', maxLength: MAX_TRANSCRIPT_LENGTH });
     return planner.plan;
   }
-  for (const { text, statement } of parseTranscript(transcript, planner.nameIndex)) {
+  for (const { text, statement } of parseTranscript(transcript, planner.looseIndex)) {
     planner.phrase = text;
     planStatement(planner, statement);
   }

@@ -74,3 +74,14 @@ export function buildModelOfSize(elementCount: number): Model {
   ]);
   return buildModel({ elements: Object.fromEntries(entries) });
 }
+
+/** Adds a duplicate of the first view, with the id "copy" and the name "Copy". */
+export function addViewCopy(model: Model): Model {
+  const sourceViewId = getFirstView(model).id;
+  return applyOrThrow(model, [{ type: 'duplicateView', id: 'copy', sourceViewId, name: 'Copy' }]);
+}
+
+/** The parent grows around the node. */
+export function nestNode(model: Model, nodeId: string, parentId: string): Model {
+  return applyOrThrow(model, [{ type: 'setParent', ids: [nodeId], parentId }]);
+}

@@ -22,6 +22,8 @@ function summarizeStep(step: PlanStep): string {
       return `${type}:${name}`;
     case 'reuseElement':
       return `=${name}`;
+    case 'matchLoosely':
+      return `~${name}`;
     case 'renameElement':
       return `${step.previousName} => ${name}`;
     case 'changeType':
@@ -33,7 +35,8 @@ function summarizeStep(step: PlanStep): string {
 
 /**
  * The plan for `transcript` on one line, with "; " between its steps: `Node:A` adds an element,
- * `A >serving> B` a relationship, `=` reuses, `-` deletes, `=>` changes, and `!` is a problem.
+ * `A >serving> B` a relationship, `=` reuses, `-` deletes, `=>` changes, `~` is a loose
+ * match and `!` is a problem.
  */
 export function summarizePlan(
   transcript: string,

@@ -5,6 +5,7 @@ import { findFreePosition } from '../../layout/placement';
 import type { Command } from '../../model/commands/command';
 import { NOTE_SIZE } from '../../model/defaults';
 import { FILL_COLORS } from '../../model/appearance/fillColors';
+import { buildFillCommands } from '../../model/editing/recordEditing';
 import { createId } from '../../model/ids';
 import { getViewNodes } from '../../model/queries/queries';
 import type { ViewNode } from '../../model/records';
@@ -38,15 +39,8 @@ export const colorElementsTool = defineTool({
     workspace.flushPlacements();
     const nodes = elements.flatMap((reference) => resolveNodes(workspace, reference));
     const hex = HEX_BY_COLOR_NAME.get(color);
-    workspace.applyCommands(
-      nodes
-        .filter(({ style }) => style?.fillColor?.hex !== hex)
-        .map(({ id, style }): Command => ({
-          type: 'updateViewItem',
-          id,
-          fields: { style: { ...style, fillColor: hex ? { hex } : undefined } },
-        })),
-    );
+    const nodeIds = nodes.map(({ id }) => id);
+    workspace.applyCommands(buildFillCommands(workspace.model, nodeIds, hex ? { hex } : undefined));
     return `Coloured ${formatCount(nodes.length, 'element')} ${color}.`;
   },
 });

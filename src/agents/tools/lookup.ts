@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { findElementsByName, getNameKey, isSameName } from '../../model/identity';
 import { getElementDisplayName, getSortedViews } from '../../model/queries/queries';
 import type { Element, Model, View } from '../../model/records';
-import { findElementsByName, formatElement, normalizeName, quoteText } from '../modelText';
+import { formatElement, quoteText } from '../modelText';
 import { ToolError } from './tool';
 import type { Workspace } from './workspace';
 
@@ -15,7 +16,7 @@ export const ELEMENT_REFERENCE = z.string().describe('Element name, Type:name or
 export const VIEW_REFERENCE = z.string().describe('View name. Default: the current view');
 
 function getBigrams(text: string): Set<string> {
-  const name = normalizeName(text);
+  const name = getNameKey(text);
   return new Set(Array.from(name.slice(1), (_, index) => name.slice(index, index + 2)));
 }
 
@@ -69,7 +70,7 @@ export function resolveElement(model: Model, reference: string): Element {
 }
 
 export function findViewByName(model: Model, name: string): View | undefined {
-  return getSortedViews(model).find((view) => normalizeName(view.name) === normalizeName(name));
+  return getSortedViews(model).find((view) => isSameName(view.name, name));
 }
 
 /** The named view, or without a name the working view. */

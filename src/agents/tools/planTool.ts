@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '../../model/limits';
-import { truncateText } from '../budget';
+import { truncateText } from '../../model/wording/wording';
 import type { PlanStep } from '../chat';
-import { normalizeName, quoteText } from '../modelText';
+import { isSameName } from '../../model/identity';
+import { quoteText } from '../modelText';
 import { MAX_STEP_COUNT } from '../team';
 import { defineTool, ToolError } from './tool';
 
@@ -22,7 +23,7 @@ export const submitPlanTool = defineTool({
   }),
   run({ steps }, { workspace, specialistRoles }) {
     workspace.plan = steps.map(({ title, role, instruction }, index): PlanStep => {
-      const agentRole = specialistRoles.find((name) => normalizeName(name) === normalizeName(role));
+      const agentRole = specialistRoles.find((name) => isSameName(name, role));
       if (!agentRole)
         throw new ToolError(`${quoteText(role)} is not one of: ${specialistRoles.join(', ')}.`);
       const status = index < MAX_STEP_COUNT ? 'pending' : 'skipped';

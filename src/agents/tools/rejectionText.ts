@@ -14,8 +14,6 @@ export function explainRejection(rejection: Rejection): string {
         : `Valid with source and target swapped: ${formatTypes(reverseAllowedTypes)}.`;
       return `${relationshipType} is not valid from this source to this target. Valid types: ${formatTypes(allowedTypes)}. ${reverseHint}`;
     }
-    case 'relationshipsWouldBeInvalid':
-      return 'Some relationships of this element are not valid for the new type. Delete them first, and create valid ones after the change.';
     case 'recordNotFound':
       return 'The user removed something that this call needs. Read the model again.';
     default: {

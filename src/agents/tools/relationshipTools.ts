@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { createId } from '../../model/ids';
-import { getAttachedRelationships } from '../../model/queries/queries';
-import type { Model, Relationship } from '../../model/records';
+import { planDeletion } from '../../model/editing/deletion';
+import { ensureRelationship } from '../../model/editing/ensure';
+import { findMatchingRelationships } from '../../model/identity';
+import type { Model } from '../../model/records';
 import { RELATIONSHIP_TYPES } from '../../notation/relationshipTypes';
-import { formatRelationship, normalizeName } from '../modelText';
+import { formatRelationship } from '../modelText';
+import { applyOperation } from './applyOperation';
 import { ELEMENT_REFERENCE, resolveElement } from './lookup';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
 
@@ -13,23 +15,14 @@ const RELATIONSHIP_IDENTITY = z.object({
   source: ELEMENT_REFERENCE,
   target: ELEMENT_REFERENCE,
   name: z.string().describe('A label, such as what a flow carries').optional(),
+  accessType: createKeywordSchema(['read', 'write', 'readWrite'])
+    .describe('For access only')
+    .optional(),
+  influenceModifier: z.enum(['++', '+', '-', '--']).describe('For influence only').optional(),
 });
 
-/** Without `name`, relationships of any name match. */
-function findRelationships(
-  model: Model,
-  { type, source, target, name }: z.output<typeof RELATIONSHIP_IDENTITY>,
-): { sourceId: string; targetId: string; matches: Relationship[] } {
-  const sourceId = resolveElement(model, source).id;
-  const targetId = resolveElement(model, target).id;
-  const matches = getAttachedRelationships(model, sourceId).filter(
-    (relationship) =>
-      relationship.type === type &&
-      relationship.sourceId === sourceId &&
-      relationship.targetId === targetId &&
-      (!name || normalizeName(relationship.name) === normalizeName(name)),
-  );
-  return { sourceId, targetId, matches };
+function resolveEnds(model: Model, source: string, target: string) {
+  return { sourceId: resolveElement(model, source).id, targetId: resolveElement(model, target).id };
 }
 
 export const createRelationshipTool = defineTool({
@@ -37,49 +30,49 @@ export const createRelationshipTool = defineTool({
   description:
     'Creates a relationship from source to target, if ArchiMate allows it. The source is the whole, performer, realiser, provider or sender. An identical one is reused.',
   isEditing: true,
-  schema: RELATIONSHIP_IDENTITY.extend({
-    accessType: createKeywordSchema(['read', 'write', 'readWrite'])
-      .describe('For access only')
-      .optional(),
-    influenceModifier: z.enum(['++', '+', '-', '--']).describe('For influence only').optional(),
-  }),
-  run({ accessType, influenceModifier, ...identity }, { workspace }) {
-    const { sourceId, targetId, matches } = findRelationships(workspace.model, identity);
-    const existing = matches.find(
-      (match) => match.type !== 'access' || !accessType || match.accessType === accessType,
-    );
-    if (existing) {
-      workspace.queueRelationship(existing.id);
-      return `Reused the existing ${formatRelationship(workspace.model, existing)}.`;
-    }
-
-    const id = createId();
-    const { type: relationshipType, name } = identity;
-    const fields = { name, accessType, influenceModifier };
-    workspace.applyCommands([
-      { type: 'createRelationship', id, relationshipType, sourceId, targetId, fields },
-    ]);
+  schema: RELATIONSHIP_IDENTITY,
+  run({ source, target, ...attributes }, { workspace }) {
+    const { model, viewId } = workspace;
+    const request = { ...attributes, ...resolveEnds(model, source, target) };
+    const { id, isExisting, commands } = ensureRelationship(model, viewId, request);
+    workspace.applyCommands(commands);
     workspace.queueRelationship(id);
-    const created = workspace.model.relationships.get(id);
-    if (!created) throw new RangeError(`relationship ${id} is missing after createRelationship`);
-    return `Created ${formatRelationship(workspace.model, created)}.`;
+
+    const relationship = workspace.model.relationships.get(id);
+    if (!relationship) throw new RangeError(`relationship ${id} is missing after its commands`);
+    const text = formatRelationship(model, relationship);
+    if (isExisting) return `Reused the existing ${text}.`;
+    const { type, sourceId, targetId } = request;
+    const siblings = findMatchingRelationships(model, { type, sourceId, targetId })
+      .map((sibling) => formatRelationship(model, sibling))
+      .join(', ');
+    return `Created ${text}.${siblings && ` The model also has ${siblings}.`}`;
   },
 });
 
 export const deleteRelationshipTool = defineTool({
   label: 'Delete relationships',
-  description: 'Deletes the relationships of this type from source to target.',
+  description:
+    'Deletes the relationships of this type from source to target that have the given attributes.',
   isEditing: true,
   schema: RELATIONSHIP_IDENTITY,
-  run(identity, { workspace, isDeletionDeclined }) {
-    const { model } = workspace;
-    const { matches } = findRelationships(model, identity);
+  run({ source, target, ...attributes }, context) {
+    const { model, viewId } = context.workspace;
+    const matches = findMatchingRelationships(model, {
+      ...attributes,
+      ...resolveEnds(model, source, target),
+    });
     if (matches.length === 0)
       throw new ToolError('No such relationship. describe_model lists those of an element.');
-    if (isDeletionDeclined)
-      throw new ToolError('The user declined the deletions in this reply. Do not try again.');
 
-    workspace.applyCommands([{ type: 'deleteRecords', ids: matches.map(({ id }) => id) }]);
+    applyOperation(
+      context,
+      planDeletion(
+        model,
+        viewId,
+        matches.map(({ id }) => id),
+      ),
+    );
     return `Deleted ${matches.map((match) => formatRelationship(model, match)).join(', ')}.`;
   },
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Operation } from '../../model/editing/operation';
+import type { Model } from '../../model/records';
 import type { JsonSchema } from '../../services/modelClient';
 import type { Workspace } from './workspace';
 
@@ -9,8 +11,12 @@ export class ToolError extends Error {}
 export interface ToolContext {
   workspace: Workspace;
   maxResultLength: number;
-  /** True when the user refused this batch's deletions. */
-  isDeletionDeclined: boolean;
+  /** The model as the user sees it, before any call of this batch. */
+  baseModel: Model;
+  /** The operations of this batch so far, whose consequences the user confirms together. */
+  operations: Operation[];
+  /** True when the user refused this batch's confirmation. */
+  isDeclined: boolean;
   specialistRoles: readonly string[];
   signal: AbortSignal;
 }

@@ -31,7 +31,11 @@ function StepSymbol({ step }: { step: PlanStep }) {
 
 function getDetailColor(step: PlanStep) {
   if (step.kind === 'deleteElement' && step.relationshipCount > 0) return 'error';
-  return step.kind === 'addElement' && step.isGuessed ? 'warning' : 'mutedText';
+  const needsAttention =
+    step.kind === 'matchLoosely' ||
+    (step.kind === 'addElement' && (step.isGuessed || step.similarName !== undefined)) ||
+    (step.kind === 'changeType' && step.convertedCount > 0);
+  return needsAttention ? 'warning' : 'mutedText';
 }
 
 function StepRow({ step }: { step: PlanStep }) {
@@ -68,14 +72,15 @@ function StepList({ title, steps }: { title: string; steps: readonly PlanStep[] 
   );
 }
 
-const GROUP_TITLES = ['Will delete', "Won't build", 'Will build'] as const;
+const GROUP_TITLES = ['Check these names', 'Will delete', "Won't build", 'Will build'] as const;
 
 function getGroupTitle({ kind }: PlanStep): (typeof GROUP_TITLES)[number] {
+  if (kind === 'matchLoosely') return 'Check these names';
   if (kind === 'deleteElement' || kind === 'deleteRelationship') return 'Will delete';
   return kind === 'problem' ? "Won't build" : 'Will build';
 }
 
-/** Deletions and problems come first, so that they are seen without scrolling. */
+/** Loose matches, deletions and problems come first, so that they are seen without scrolling. */
 export function PlanPreview({ steps }: { steps: readonly PlanStep[] }) {
   return GROUP_TITLES.map((title) => (
     <StepList

@@ -5,8 +5,9 @@ import { useStores } from '../../context/appContext';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import type { Point } from '../../geometry/bounds';
 import { useFeedback } from '../../hooks/useFeedback';
+import { getConfirmation } from '../../model/wording/confirmation';
 import { formatCount } from '../../model/wording/wording';
-import { buildInEditor, describePlanDeletion, planInEditor } from '../../stores/voice/voiceBuild';
+import { buildInEditor, planInEditor } from '../../stores/voice/voiceBuild';
 import { describeStep } from '../../voice/describeStep';
 
 /** Without it, the second tap of a double tap would reach the palette, the chat or a dialog. */
@@ -31,6 +32,7 @@ export function useVoiceBuild(
   const editor = useEditor();
   const model = useEditorState((state) => state.model);
   const tier = useEditorState((state) => state.tier);
+  const activeViewId = useEditorState((state) => state.activeViewId);
   const selectedIds = useEditorState((state) => state.selectedIds);
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const activeProvider = useStore(providers, (state) => state.activeProvider);
@@ -39,12 +41,12 @@ export function useVoiceBuild(
 
   const previewedText = useDeferredValue(provider ? '' : transcript);
   const { steps } = useMemo(
-    () => planInEditor({ model, tier, selectedIds }, previewedText),
-    [model, tier, selectedIds, previewedText],
+    () => planInEditor({ model, tier, activeViewId, selectedIds }, previewedText),
+    [model, tier, activeViewId, selectedIds, previewedText],
   );
   const hasWork = provider
     ? transcript.trim() !== ''
-    : steps.some(({ kind }) => kind !== 'problem');
+    : steps.some(({ kind }) => kind !== 'problem' && kind !== 'matchLoosely');
 
   function sendToAgent() {
     void chats.getState().sendMessage(model.canvas.id, transcript.trim());
@@ -54,10 +56,8 @@ export function useVoiceBuild(
 
   async function buildWithParser(signal: AbortSignal) {
     const plan = planInEditor(editor.getState(), transcript);
-    const question = describePlanDeletion(editor.getState(), plan);
-    const isConfirmed =
-      !question ||
-      (await requestConfirmation({ ...question, confirmLabel: 'Delete', isDestructive: true }));
+    const question = getConfirmation(editor.getState().model, plan.operations);
+    const isConfirmed = !question || (await requestConfirmation(question));
     if (!isConfirmed || signal.aborted) return setIsBuilding(false);
 
     await buildInEditor(editor, plan, { near: callbacks.getPlacementPoint(), signal });

@@ -4,7 +4,9 @@ import { deleteRecords } from './deleteRecords';
 import { changeElementType, createElement, updateElement } from './elementCommands';
 import { alignNodes, moveNodes, resizeNode, setGeometry, setNodeSize } from './geometryCommands';
 import { createNode, reorderNodes, setParent, updateViewItem } from './nodeCommands';
+import { mergeElements } from './mergeCommands';
 import {
+  changeRelationshipTypes,
   createRelationship,
   reverseRelationship,
   updateRelationship,
@@ -22,8 +24,10 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   createElement,
   updateElement,
   changeElementType,
+  mergeElements,
   createRelationship,
   updateRelationship,
+  changeRelationshipTypes,
   reverseRelationship,
   reconnect,
   createView,

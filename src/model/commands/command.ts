@@ -38,6 +38,8 @@ export interface CommandParameters {
     /** Turns relationships that the new type forbids into associations instead of rejecting. */
     shouldConvertRelationships?: boolean;
   };
+  /** Moves everything of `duplicateIds`, which have the same type, to `id`, and deletes them. */
+  mergeElements: { id: string; duplicateIds: readonly string[] };
 
   /** Adds the relationship to the model only; createConnection or showRelationships draws it. */
   createRelationship: {
@@ -52,8 +54,13 @@ export interface CommandParameters {
     relationshipType?: RelationshipType;
     fields?: RelationshipFields;
   };
+  /** Validates the relationships after all have changed, so those at a junction can change together. */
+  changeRelationshipTypes: { ids: readonly string[]; relationshipType: RelationshipType };
   reverseRelationship: { id: string; relationshipType?: RelationshipType };
-  /** Moves one end of a connection and of its relationship, whose other connections are removed. */
+  /**
+   * Moves one end of a connection and of its relationship. Its other connections follow on views
+   * that show the new end, and are removed from the rest.
+   */
   reconnect: {
     connectionId: string;
     end: 'source' | 'target';

@@ -2,7 +2,7 @@ import { isSamePoint, type Point } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
 import { allocateZIndex, hasRecord, type Draft } from './draft';
 import { deriveId } from '../ids';
-import type { ViewNode } from '../records';
+import type { ViewConnection, ViewNode } from '../records';
 import { deleteRecords } from './deleteRecords';
 import { getExistingNodes } from './containment';
 import { validateNodeIds, validateViewItemTexts } from './nodeCommands';
@@ -128,26 +128,32 @@ export const reconnect: CommandHandler<'reconnect'> = (
   if (node.viewId !== connection.viewId) return { code: 'invalidEndpoint' };
 
   const endField = `${end}Id` as const;
+  const moveEnd = (moved: ViewConnection, endNodeId: string) =>
+    draft.connections.put({ ...moved, [endField]: endNodeId, [`${end}Attachment`]: undefined });
   const relationship =
     connection.relationshipId === undefined
       ? undefined
       : draft.relationships.get(connection.relationshipId);
-  if (relationship && relationship[endField] !== node.elementId) {
-    if (node.elementId === undefined) return { code: 'invalidEndpoint' };
-    const updated = changeRelationshipType(
-      { ...relationship, [endField]: node.elementId },
-      relationshipType ?? relationship.type,
-    );
-    const rejection = validateRelationship(draft, updated);
-    if (rejection) return rejection;
-
-    draft.relationships.put(updated);
-    const staleIds = draft.connections
-      .findReferrers(relationship.id)
-      .map(({ id }) => id)
-      .filter((id) => id !== connectionId);
-    draft.connections.put({ ...connection, [endField]: nodeId, [`${end}Attachment`]: undefined });
-    return deleteRecords(draft, { ids: staleIds });
+  if (!relationship || relationship[endField] === node.elementId) {
+    moveEnd(connection, nodeId);
+    return undefined;
   }
-  draft.connections.put({ ...connection, [endField]: nodeId, [`${end}Attachment`]: undefined });
+
+  if (node.elementId === undefined) return { code: 'invalidEndpoint' };
+  const updated = changeRelationshipType(
+    { ...relationship, [endField]: node.elementId },
+    relationshipType ?? relationship.type,
+  );
+  const rejection = validateRelationship(draft, updated);
+  if (rejection) return rejection;
+
+  draft.relationships.put(updated);
+  const endNodes = [node, ...draft.nodes.findReferrers(node.elementId)];
+  const staleIds: string[] = [];
+  for (const shown of draft.connections.findReferrers(relationship.id)) {
+    const endNode = endNodes.find(({ viewId }) => viewId === shown.viewId);
+    if (endNode) moveEnd(shown, endNode.id);
+    else staleIds.push(shown.id);
+  }
+  return deleteRecords(draft, { ids: staleIds });
 };

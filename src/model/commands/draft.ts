@@ -88,6 +88,14 @@ export interface Draft extends DraftTables {
 /** What a query accepts when command handlers and operations both call it. */
 export type Concepts = Model | Draft;
 
+/** The records of a model's or a draft's table that refer to `id`. */
+export function findTableReferrers<Item extends ModelRecord>(
+  table: DraftTable<Item> | ReadonlyMap<string, Item>,
+  id: string,
+): readonly Item[] {
+  return table instanceof DraftTable ? table.findReferrers(id) : findReferrers(table, id);
+}
+
 export function createDraft(model: Model, tier: Tier): Draft {
   return {
     tier,

@@ -1,11 +1,18 @@
 import { getCenter } from '../../geometry/bounds';
 import { ELEMENT_DEFINITIONS, isJunctionType, type ElementType } from '../../notation/elementTypes';
+import { isToolDefaultFill } from '../appearance/toolDefaultFills';
 import { getDefaultSize } from '../defaults';
 import type { Draft } from './draft';
 import { FREE_MAX_ELEMENT_COUNT, isElementTypeLocked } from '../limits';
 import type { Element, Relationship } from '../records';
 import type { Rejection } from './rejection';
-import { getValidTypes } from './relationshipValidity';
+import { mergeEquivalentRelationships } from './mergeCommands';
+import {
+  collectJoinedRelationships,
+  getValidTypes,
+  isAllowedFromJunctionSources,
+  isRelationshipAllowed,
+} from './relationshipValidity';
 import { changeNodeBounds } from './geometryCommands';
 import { changeRelationshipType } from './relationshipCommands';
 import {
@@ -54,10 +61,51 @@ export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fiel
   draft.elements.put(mergeFields(element, fields, ELEMENT_DEFINITIONS[element.type].label));
 };
 
-function getValidRelationships(draft: Draft, elementId: string): Relationship[] {
-  return draft.relationships
-    .findReferrers(elementId)
-    .filter((relationship) => getValidTypes(draft, relationship).includes(relationship.type));
+/**
+ * An imported relationship can fail one test and pass another, such as a flow that the table allows
+ * and Lintel does not create. It counts as invalidated when it fails a test that it used to pass.
+ */
+const VALIDITY_TESTS: ((draft: Draft, relationship: Relationship) => boolean)[] = [
+  (draft, relationship) => getValidTypes(draft, relationship).includes(relationship.type),
+  isRelationshipAllowed,
+  isAllowedFromJunctionSources,
+];
+
+/** Puts `changed` in the draft, and returns the relationships that its type invalidates. */
+function putRetypedElement(draft: Draft, changed: Element): Relationship[] {
+  const attached = draft.relationships.findReferrers(changed.id);
+  const candidates = collectJoinedRelationships(draft, attached).map((relationship) => ({
+    relationship,
+    passedTests: VALIDITY_TESTS.filter((isValid) => isValid(draft, relationship)),
+  }));
+  draft.elements.put(changed);
+  return candidates
+    .filter(({ relationship, passedTests }) =>
+      passedTests.some((isValid) => !isValid(draft, relationship)),
+    )
+    .map(({ relationship }) => relationship);
+}
+
+/** All relationships at a junction have one type, so those joined to `invalidated` change too. */
+function convertToAssociations(draft: Draft, invalidated: readonly Relationship[]): void {
+  const converted = collectJoinedRelationships(draft, invalidated).filter(
+    ({ type }) => type !== 'association',
+  );
+  for (const relationship of converted)
+    draft.relationships.put(changeRelationshipType(relationship, 'association'));
+  mergeEquivalentRelationships(
+    draft,
+    converted.map(({ id }) => id),
+  );
+}
+
+/** Files state even the default fill of a layer, which would misstate the layer of the new type. */
+function clearDefaultFills(draft: Draft, element: Element, elementType: ElementType): void {
+  for (const node of draft.nodes.findReferrers(element.id)) {
+    const hex = node.style?.fillColor?.hex;
+    if (isToolDefaultFill(hex, element.type) && !isToolDefaultFill(hex, elementType))
+      draft.nodes.put({ ...node, style: { ...node.style, fillColor: undefined } });
+  }
 }
 
 /** For a change to or from a junction, which is too small for a name and for nested nodes. */
@@ -82,12 +130,9 @@ export const changeElementType: CommandHandler<'changeElementType'> = (
   const rejection = validateUnlocked(draft, elementType);
   if (rejection) return rejection;
 
-  const validBefore = getValidRelationships(draft, id);
   const hasDefaultName = element.name === ELEMENT_DEFINITIONS[element.type].label;
   const name = hasDefaultName ? ELEMENT_DEFINITIONS[elementType].label : element.name;
-  draft.elements.put({ ...element, type: elementType, name });
-  const validAfter = new Set(getValidRelationships(draft, id));
-  const invalidated = validBefore.filter((relationship) => !validAfter.has(relationship));
+  const invalidated = putRetypedElement(draft, { ...element, type: elementType, name });
 
   if (invalidated.length > 0 && !shouldConvertRelationships) {
     draft.elements.put(element);
@@ -96,8 +141,8 @@ export const changeElementType: CommandHandler<'changeElementType'> = (
       relationshipIds: invalidated.map((relationship) => relationship.id),
     };
   }
-  for (const relationship of invalidated)
-    draft.relationships.put(changeRelationshipType(relationship, 'association'));
+  convertToAssociations(draft, invalidated);
+  clearDefaultFills(draft, element, elementType);
   if (isJunctionType(element.type) !== isJunctionType(elementType))
     resetNodes(draft, id, elementType);
 };

@@ -28,6 +28,7 @@ export type Rejection =
       reverseAllowedTypes: RelationshipType[];
     }
   | { code: 'relationshipsWouldBeInvalid'; relationshipIds: string[] }
+  | { code: 'notMergeable' }
   | { code: 'invalidEndpoint' }
   | { code: 'invalidParent' }
   | { code: 'lastView' };
@@ -83,6 +84,11 @@ export function describeRejection(rejection: Rejection): { title: string; detail
       return {
         title: "The new type doesn't fit its relationships",
         detail: 'Change or delete those relationships first.',
+      };
+    case 'notMergeable':
+      return {
+        title: "These can't be merged",
+        detail: 'Only elements of the same type can be merged, and junctions never.',
       };
     case 'invalidEndpoint':
       return { title: "These can't be connected", detail: 'Choose another element on this view.' };

@@ -93,6 +93,23 @@ export const updateRelationship: CommandHandler<'updateRelationship'> = (
   draft.relationships.put(updated);
 };
 
+export const changeRelationshipTypes: CommandHandler<'changeRelationshipTypes'> = (
+  draft,
+  { ids, relationshipType },
+) => {
+  const missingId = ids.find((id) => !draft.relationships.get(id));
+  if (missingId !== undefined) return rejectMissingRecord(missingId);
+  const originals = ids
+    .flatMap((id) => draft.relationships.get(id) ?? [])
+    .filter(({ type }) => type !== relationshipType);
+  const changed = originals.map((original) => changeRelationshipType(original, relationshipType));
+
+  for (const relationship of changed) draft.relationships.put(relationship);
+  const rejection = changed.map((item) => validateRelationship(draft, item)).find(Boolean);
+  if (rejection) for (const original of originals) draft.relationships.put(original);
+  return rejection;
+};
+
 export const reverseRelationship: CommandHandler<'reverseRelationship'> = (
   draft,
   { id, relationshipType },

@@ -6,9 +6,8 @@ import {
   type EndpointType,
 } from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { Concepts } from './draft';
+import { findTableReferrers, type Concepts } from './draft';
 import type { Relationship } from '../records';
-import { findReferrers } from '../queries/references';
 
 type End = 'sourceId' | 'targetId';
 
@@ -42,13 +41,29 @@ export function getJoinedRelationships(
   excludedId?: string,
 ): Relationship[] {
   if (!isJunction(concepts, junctionId)) return [];
-  const table = concepts.relationships;
-  const attached =
-    'findReferrers' in table ? table.findReferrers(junctionId) : findReferrers(table, junctionId);
-  return attached.filter(
+  return findTableReferrers(concepts.relationships, junctionId).filter(
     (relationship) =>
       relationship.id !== excludedId && !isContainmentOfJunction(concepts, relationship),
   );
+}
+
+/** `relationships` and all that are joined to them through junctions, which must share their type. */
+export function collectJoinedRelationships(
+  concepts: Concepts,
+  relationships: readonly Relationship[],
+): Relationship[] {
+  const relationshipsById = new Map(relationships.map((item) => [item.id, item]));
+  const visitedEndIds = new Set<string>();
+  for (const relationship of relationshipsById.values()) {
+    if (isContainmentOfJunction(concepts, relationship)) continue;
+    for (const endId of [relationship.sourceId, relationship.targetId]) {
+      if (visitedEndIds.has(endId)) continue;
+      visitedEndIds.add(endId);
+      for (const joined of getJoinedRelationships(concepts, endId))
+        relationshipsById.set(joined.id, joined);
+    }
+  }
+  return [...relationshipsById.values()];
 }
 
 /** The types of the concepts that `ends[end]` stands for: itself, or those beyond its junctions. */

@@ -1,12 +1,8 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { getFirstView } from '../queries/queries';
-import type { Model, Relationship } from '../records';
-import {
-  buildConnectCommands,
-  getRelationshipOptions,
-  isDuplicateRelationship,
-} from './connecting';
+import type { Model } from '../records';
+import { buildConnectCommands, getRelationshipOptions } from './connecting';
 
 const model = buildModel({
   elements: { A: 'ApplicationComponent', B: 'ApplicationComponent' },
@@ -57,6 +53,15 @@ describe('buildConnectCommands', () => {
     });
   });
 
+  it('draws a labelled flow that the view does not show', () => {
+    const hidden = applyOrThrow(model, [
+      { type: 'updateRelationship', id: 'A-flow-B', fields: { name: 'orders' } },
+      { type: 'deleteRecords', ids: ['A-flow-B-connection'] },
+    ]);
+
+    expect(countAfterConnecting(hidden, 'B-node', 'flow').relationshipCount).toBe(1);
+  });
+
   it('joins a note with a plain line', () => {
     const withNote = applyOrThrow(model, [
       {
@@ -94,27 +99,5 @@ describe('getRelationshipOptions', () => {
     });
 
     expect([...types, ...reverseOnlyTypes]).not.toContain('flow');
-  });
-});
-
-describe('isDuplicateRelationship', () => {
-  const flow: Relationship = {
-    id: 'other',
-    type: 'flow',
-    sourceId: 'A',
-    targetId: 'B',
-    name: '',
-    description: '',
-    properties: [],
-  };
-
-  it.each([
-    ['the same ends, type and name', {}, true],
-    ['another name', { name: 'orders' }, false],
-    ['another type', { type: 'serving' }, false],
-    ['the other direction', { sourceId: 'B', targetId: 'A' }, false],
-    ['the same id', { id: 'A-flow-B' }, false],
-  ] as const)('compares a relationship with %s', (_, fields, expected) => {
-    expect(isDuplicateRelationship(model, { ...flow, ...fields })).toBe(expected);
   });
 });

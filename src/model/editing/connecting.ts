@@ -3,14 +3,10 @@ import { isExcludedFromCreation } from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Command } from '../commands/command';
 import { createId } from '../ids';
-import {
-  getAttachedConnections,
-  getAttachedRelationships,
-  getConceptDisplayName,
-  getConceptId,
-} from '../queries/queries';
-import type { Model, Relationship } from '../records';
+import { getAttachedConnections, getConceptDisplayName, getConceptId } from '../queries/queries';
+import type { Model } from '../records';
 import { getValidTypes, type RelationshipEnds } from '../commands/relationshipValidity';
+import { ensureRelationship } from './ensure';
 
 /** Two nodes or connections of one view. */
 export interface ItemEnds {
@@ -50,10 +46,13 @@ export function summarizeEnd(model: Model, conceptId: string): EndSummary {
   };
 }
 
-export function getRelationshipOptions(model: Model, ends: RelationshipEnds): RelationshipOptions {
+export function getRelationshipOptions(
+  model: Model,
+  ends: RelationshipEnds,
+  types = getValidTypes(model, ends),
+): RelationshipOptions {
   const source = summarizeEnd(model, ends.sourceId);
   const target = summarizeEnd(model, ends.targetId);
-  const types = getValidTypes(model, ends);
   // The notation allows an excluded type in this direction, so calling it reverse-only would be wrong.
   const isExcluded = (type: RelationshipType) =>
     isExcludedFromCreation(
@@ -67,26 +66,9 @@ export function getRelationshipOptions(model: Model, ends: RelationshipEnds): Re
   return { source, target, types, reverseOnlyTypes };
 }
 
-export function findRelationships(
-  model: Model,
-  { sourceId, targetId }: RelationshipEnds,
-): Relationship[] {
-  return getAttachedRelationships(model, sourceId).filter(
-    (relationship) => relationship.sourceId === sourceId && relationship.targetId === targetId,
-  );
-}
-
-/** True when another relationship has the ends, the type and the name of `changed`. */
-export function isDuplicateRelationship(model: Model, changed: Relationship): boolean {
-  return findRelationships(model, changed).some(
-    ({ id, type, name }) => id !== changed.id && type === changed.type && name === changed.name,
-  );
-}
-
 /**
- * Joins two view items, with a plain line when `type` is undefined. An existing relationship of
- * that type is drawn instead of duplicated. When it is already drawn between the two items, there
- * are no commands, unless it is labelled: two flows can carry different things.
+ * Joins two view items, with a plain line when `type` is undefined. There are no commands when an
+ * equivalent relationship is already drawn between the two items.
  */
 export function buildConnectCommands(
   model: Model,
@@ -94,36 +76,18 @@ export function buildConnectCommands(
   ends: ItemEnds,
   type?: RelationshipType,
 ): { commands: Command[]; connectionId: string } {
-  const id = createId();
   const conceptEnds = getConceptEnds(model, ends);
-  const buildConnection = (relationshipId?: string): Command => ({
-    type: 'createConnection',
-    id,
-    viewId,
-    ...ends,
-    relationshipId,
-  });
-  if (!conceptEnds || !type) return { commands: [buildConnection()], connectionId: id };
-
-  const findConnection = (relationship: Relationship) =>
+  const relationship =
+    conceptEnds && type && ensureRelationship(model, viewId, { ...conceptEnds, type });
+  const relationshipId = relationship?.id;
+  const drawn =
+    relationship &&
     getAttachedConnections(model, ends.sourceId).find(
-      ({ relationshipId, targetId }) =>
-        relationshipId === relationship.id && targetId === ends.targetId,
+      (line) => line.relationshipId === relationshipId && line.targetId === ends.targetId,
     );
-  const identical = findRelationships(model, conceptEnds).filter((other) => other.type === type);
-  const undrawn = identical.find((relationship) => !findConnection(relationship));
-  if (undrawn) return { commands: [buildConnection(undrawn.id)], connectionId: id };
-
-  const unlabelled = identical.find(({ name }) => name === '');
-  const drawn = unlabelled && findConnection(unlabelled);
   if (drawn) return { commands: [], connectionId: drawn.id };
 
-  const relationshipId = createId();
-  return {
-    commands: [
-      { type: 'createRelationship', id: relationshipId, relationshipType: type, ...conceptEnds },
-      buildConnection(relationshipId),
-    ],
-    connectionId: id,
-  };
+  const id = createId();
+  const connection: Command = { type: 'createConnection', id, viewId, ...ends, relationshipId };
+  return { commands: [...(relationship?.commands ?? []), connection], connectionId: id };
 }

@@ -18,10 +18,7 @@ function getSuggestedNames(start: Model, text: string): string[] {
 }
 
 function reuseBilling(start: Model) {
-  const node = start.nodes.get('New-node');
-  if (!node) throw new Error('the model has no node "New-node"');
-  const { commands, nodeId } = buildReuseCommands(start, node, 'Billing');
-  return { result: applyOrThrow(start, commands), nodeId };
+  return applyOrThrow(start, buildReuseCommands(start, 'New-node', 'Billing'));
 }
 
 it('suggests matching elements of the same type, the shortest name first', () => {
@@ -41,17 +38,19 @@ it('suggests nothing for an element whose description would be lost', () => {
 });
 
 it('shows the existing element where the new one was', () => {
-  const { result, nodeId } = reuseBilling(model);
-
-  expect(result.nodes.get(nodeId)).toMatchObject({ elementId: 'Billing', x: 920, y: 40 });
+  expect(reuseBilling(model).nodes.get('New-node')).toMatchObject({
+    elementId: 'Billing',
+    x: 920,
+    y: 40,
+  });
 });
 
 it('deletes the new element', () => {
-  expect(reuseBilling(model).result.elements.has('New')).toBe(false);
+  expect(reuseBilling(model).elements.has('New')).toBe(false);
 });
 
 it('moves the relationships to the existing element', () => {
-  expect([...reuseBilling(model).result.relationships.values()]).toMatchObject([
+  expect([...reuseBilling(model).relationships.values()]).toMatchObject([
     { sourceId: 'Shop', targetId: 'Billing' },
   ]);
 });
@@ -67,5 +66,46 @@ it('does not duplicate a relationship that the existing element has', () => {
     },
   ]);
 
-  expect([...reuseBilling(related).result.relationships.keys()]).toEqual(['existing']);
+  expect([...reuseBilling(related).relationships.keys()]).toEqual(['existing']);
+});
+
+it('keeps the description and properties of a relationship that the existing element has too', () => {
+  const fields = { description: 'Nightly', properties: [{ name: 'Format', value: 'CSV' }] };
+  const related = applyOrThrow(model, [
+    { type: 'updateRelationship', id: 'Shop-flow-New', fields },
+    {
+      type: 'createRelationship',
+      id: 'existing',
+      relationshipType: 'flow',
+      sourceId: 'Shop',
+      targetId: 'Billing',
+    },
+  ]);
+
+  expect([...reuseBilling(related).relationships.values()]).toMatchObject([fields]);
+});
+
+it('keeps a write access beside a read access', () => {
+  const accessing = applyOrThrow(
+    buildModel({
+      elements: {
+        Billing: 'ApplicationComponent',
+        New: 'ApplicationComponent',
+        Bill: 'DataObject',
+      },
+      relationships: [
+        ['Billing', 'access', 'Bill'],
+        ['New', 'access', 'Bill'],
+      ],
+    }),
+    [
+      { type: 'updateRelationship', id: 'Billing-access-Bill', fields: { accessType: 'read' } },
+      { type: 'updateRelationship', id: 'New-access-Bill', fields: { accessType: 'write' } },
+    ],
+  );
+
+  expect([...reuseBilling(accessing).relationships.values()]).toMatchObject([
+    { sourceId: 'Billing', accessType: 'read' },
+    { sourceId: 'Billing', accessType: 'write' },
+  ]);
 });

@@ -1,11 +1,11 @@
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Command } from '../commands/command';
+import { findRelationshipsBetween } from '../identity';
 import type { Model } from '../records';
 import { getValidTypes } from '../commands/relationshipValidity';
 import { formatCount } from '../wording/wording';
 import {
   buildConnectCommands,
-  findRelationships,
   getConceptEnds,
   reverseEnds,
   summarizeEnd,
@@ -35,7 +35,7 @@ export function getNestingOffer(
     const ends = getConceptEnds(model, itemEnds);
     if (!ends || ends.sourceId === ends.targetId) return [];
     const isRelated = [ends, reverseEnds(ends)].some(
-      (pair) => findRelationships(model, pair).length > 0,
+      (pair) => findRelationshipsBetween(model, pair).length > 0,
     );
     return isRelated ? [] : [{ itemEnds, ends, validTypes: getValidTypes(model, ends) }];
   });

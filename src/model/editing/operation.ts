@@ -10,35 +10,39 @@ export type Intent =
   | { kind: 'reconnect'; recordIds: readonly string[] }
   | { kind: 'merge'; recordIds: readonly string[] };
 
+type ConsequenceKind =
+  /** Relationships that are deleted because one of their ends is. */
+  | 'relationshipsDeleted'
+  /** Relationships that the new element type forbids, which become associations. */
+  | 'relationshipsConverted'
+  /** Relationships that change type because they share a junction with a changed one. */
+  | 'junctionRelationshipsChanged'
+  /** Relationships that become equivalent to another and are merged into it. */
+  | 'relationshipsMerged'
+  /** Relationships between merged elements, whose source and target become the same. */
+  | 'relationshipsLooped'
+  /** Merged elements with a name, in any language, that the remaining element lacks. */
+  | 'namesLost'
+  /** Nodes that take the default size of a junction or of an element. */
+  | 'nodesResized'
+  /** Nodes that leave their parent. */
+  | 'nodesUnnested'
+  /** Views that show a deleted relationship by nesting its ends. */
+  | 'nestingUnexplained'
+  /** Views that are deleted with their nodes and connections. */
+  | 'viewContentDeleted'
+  /** Nodes and connections that link to a deleted view. */
+  | 'viewLinksRemoved'
+  /** Views that lose a connection of a reconnected relationship. */
+  | 'connectionsRemoved'
+  /** Other views on which the connection of a reconnected relationship follows. */
+  | 'connectionsMoved'
+  /** Views other than the active one whose content changes. */
+  | 'otherViewsChanged';
+
 /** An effect beyond the intent, on the records `recordIds` of the model before the operation. */
 export interface Consequence {
-  kind:
-    /** Relationships that are deleted because one of their ends is. */
-    | 'relationshipsDeleted'
-    /** Relationships that the new element type forbids, which become associations. */
-    | 'relationshipsConverted'
-    /** Relationships that change type because they share a junction with a changed one. */
-    | 'junctionRelationshipsChanged'
-    /** Relationships that become equivalent to another and are merged into it. */
-    | 'relationshipsMerged'
-    /** Relationships between merged elements, whose source and target become the same. */
-    | 'relationshipsLooped'
-    /** Merged elements with a name, in any language, that the remaining element lacks. */
-    | 'namesLost'
-    /** Nodes that take the default size of a junction or of an element. */
-    | 'nodesResized'
-    /** Nodes that leave their parent. */
-    | 'nodesUnnested'
-    /** Views that show a deleted relationship by nesting its ends. */
-    | 'nestingUnexplained'
-    /** Views that are deleted with their nodes and connections. */
-    | 'viewContentDeleted'
-    /** Nodes and connections that link to a deleted view. */
-    | 'viewLinksRemoved'
-    /** Views other than the active one that lose a connection. */
-    | 'connectionsRemoved'
-    /** Views other than the active one whose content changes. */
-    | 'otherViewsChanged';
+  kind: ConsequenceKind;
   recordIds: readonly string[];
 }
 
@@ -54,9 +58,30 @@ export interface Operation {
 
 /** The consequences that affect at least one record. */
 export function listConsequences(
-  idsByKind: Partial<Record<Consequence['kind'], Iterable<string>>>,
+  idsByKind: Partial<Record<ConsequenceKind, Iterable<string>>>,
 ): Consequence[] {
   return Object.entries(idsByKind)
-    .map(([kind, ids]) => ({ kind: kind as Consequence['kind'], recordIds: [...new Set(ids)] }))
+    .map(([kind, ids]) => ({ kind: kind as ConsequenceKind, recordIds: [...new Set(ids)] }))
     .filter(({ recordIds }) => recordIds.length > 0);
+}
+
+/** The ids of the records that the consequence `kind` affects, or none. */
+export function getAffectedIds(operation: Operation, kind: ConsequenceKind): readonly string[] {
+  return operation.consequences.find((consequence) => consequence.kind === kind)?.recordIds ?? [];
+}
+
+/** `operations` with all deletions as one, which is last. A batch of deletions is one question. */
+export function combineDeletions(operations: readonly Operation[]): Operation[] {
+  const deletions = operations.filter(({ intent }) => intent.kind === 'delete');
+  if (deletions.length <= 1) return [...operations];
+  const kinds = deletions.flatMap(({ consequences }) => consequences.map(({ kind }) => kind));
+  const combined: Operation = {
+    intent: { kind: 'delete', recordIds: deletions.flatMap(({ intent }) => intent.recordIds) },
+    commands: deletions.flatMap(({ commands }) => commands),
+    consequences: [...new Set(kinds)].map((kind) => ({
+      kind,
+      recordIds: [...new Set(deletions.flatMap((deletion) => getAffectedIds(deletion, kind)))],
+    })),
+  };
+  return [...operations.filter(({ intent }) => intent.kind !== 'delete'), combined];
 }

@@ -1,6 +1,9 @@
 import { rankByFrequency } from '../appearance/propertyColoring';
+import type { Command } from '../commands/command';
+import { isSameName } from '../identity';
 import type { Model, Property } from '../records';
 import { createTextMatcher } from '../queries/textSearch';
+import { buildUpdateCommand, findPropertyOwner } from './recordEditing';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -11,18 +14,49 @@ function mergeProperty(previous: Property, name: string, value: string): Propert
   return { name, value, ...(valueTranslations && { valueTranslations }) };
 }
 
-/** Replaces `previous` with the entered name and value, or appends them when it is not in the list. */
-export function setProperty(
+function getProperties(model: Model, ownerId: string): readonly Property[] {
+  return findPropertyOwner(model, ownerId)?.properties ?? [];
+}
+
+interface PropertyEntry extends Pick<Property, 'name' | 'value'> {
+  /** The property being edited. Without it, the entry sets the property of its name. */
+  previous?: Property;
+}
+
+/** The property, other than the one being edited, that already has the name of `entry`. */
+export function findNamesake(
   properties: readonly Property[],
-  previous: Property | undefined,
-  entered: Pick<Property, 'name' | 'value'>,
-): Property[] {
-  const name = entered.name === previous?.name ? entered.name : entered.name.trim();
-  const value = entered.value === previous?.value ? entered.value : entered.value.trim();
-  if (!previous || !properties.includes(previous)) return [...properties, { name, value }];
+  { name, previous }: Omit<PropertyEntry, 'value'>,
+): Property | undefined {
+  if (previous && isSameName(previous.name, name)) return undefined;
+  return properties.find((property) => isSameName(property.name, name));
+}
+
+function applyEntry(properties: readonly Property[], entry: PropertyEntry): Property[] {
+  const previous = properties.find((property) => property === entry.previous);
+  const replaced = previous ?? properties.find(({ name }) => isSameName(name, entry.name));
+  const value = entry.value === replaced?.value ? entry.value : entry.value.trim();
+  if (!replaced) return [...properties, { name: entry.name.trim(), value }];
+  const name = previous && entry.name !== previous.name ? entry.name.trim() : replaced.name;
   return properties.map((property) =>
-    property === previous ? mergeProperty(previous, name, value) : property,
+    property === replaced ? mergeProperty(replaced, name, value) : property,
   );
+}
+
+/** Sets each entry on the canvas or record `ownerId`. Other properties keep their values and order. */
+export function setProperties(
+  model: Model,
+  ownerId: string,
+  entries: readonly PropertyEntry[],
+): Command[] {
+  if (entries.length === 0) return [];
+  const properties = entries.reduce(applyEntry, getProperties(model, ownerId));
+  return [buildUpdateCommand(model, ownerId, { properties })];
+}
+
+export function deleteProperty(model: Model, ownerId: string, property: Property): Command[] {
+  const properties = getProperties(model, ownerId).filter((other) => other !== property);
+  return [buildUpdateCommand(model, ownerId, { properties })];
 }
 
 export function collectProperties(model: Model): Property[] {

@@ -1,5 +1,7 @@
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
+import { MAX_NAME_LENGTH } from '../limits';
+import { findNestedAppearances } from '../queries/nestedRelationships';
 import {
   getConceptDisplayName,
   getConceptId,
@@ -8,7 +10,7 @@ import {
   getRelationshipConnections,
 } from '../queries/queries';
 import type { Model, Relationship, ViewConnection, ViewNode } from '../records';
-import { getRelationshipPhrase } from './wording';
+import { getRelationshipPhrase, truncateText } from './wording';
 
 export interface RecordSummary {
   title: string;
@@ -55,12 +57,24 @@ export function getRecordSummary(model: Model, recordId: string): RecordSummary 
   return { title: title.replace(/\s+/g, ' '), typeLabel };
 }
 
+/** The record's title as a sentence quotes it. A long one, such as the text of a note, is cut. */
+export function quoteRecordTitle(model: Model, recordId: string): string {
+  return `“${truncateText(getRecordSummary(model, recordId).title, MAX_NAME_LENGTH)}”`;
+}
+
 /** One node or connection per view that shows the record, which is a concept or itself a view item. */
 export function getAppearances(model: Model, recordId: string): (ViewNode | ViewConnection)[] {
   const item = model.nodes.get(recordId) ?? model.connections.get(recordId);
   if (item) return [item];
-  const items = model.elements.has(recordId)
-    ? getElementNodes(model, recordId)
-    : getRelationshipConnections(model, recordId);
+  const relationship = model.relationships.get(recordId);
+  // The last item of a view wins, so a connection takes precedence over a nested node.
+  const items = relationship
+    ? [
+        ...findNestedAppearances(model, relationship),
+        ...getRelationshipConnections(model, recordId),
+      ]
+    : model.elements.has(recordId)
+      ? getElementNodes(model, recordId)
+      : [];
   return [...new Map(items.map((shown) => [shown.viewId, shown])).values()];
 }

@@ -29,7 +29,7 @@ describe('Undo on a card', () => {
     const harness = await createTwoCards();
     void harness.undoCard(0);
     expect((await harness.answerDialog(true)).message).toBe(
-      'This also removes the serving from “Server” to “CRM”.',
+      'This also removes “Server serves CRM”.',
     );
   });
 
@@ -99,7 +99,7 @@ describe('Undo on the card of a type change', () => {
   it('asks about a later relationship that the old type forbids', async () => {
     const { answerDialog } = await undoAfterDrawing();
     expect((await answerDialog(false)).message).toBe(
-      'ArchiMate would no longer allow the serving from “Order” to “CRM”, so it becomes an association.',
+      'ArchiMate would no longer allow “Order serves CRM”, so it becomes an association.',
     );
   });
 

@@ -1,4 +1,3 @@
-import { describeDeletion } from '../../agents/confirmations';
 import type { RunCanvas } from '../../agents/run';
 import type { EditorStore } from '../editor/editorStore';
 import type { Confirmation, FeedbackStore } from '../app/feedbackStore';
@@ -49,10 +48,9 @@ export function createRunCanvas(
       return result;
     },
 
-    confirmDeletion(agentRole, diff) {
-      const question = describeDeletion(editor.getState().model, agentRole, diff);
-      const buttons = { confirmLabel: 'Delete', cancelLabel: 'Keep', isDestructive: true };
-      return requestAbortableConfirmation(feedback, { ...question, ...buttons }, signal);
+    requestConfirmation(question) {
+      const cancelLabel = question.isDestructive ? 'Keep' : 'Cancel';
+      return requestAbortableConfirmation(feedback, { ...question, cancelLabel }, signal);
     },
   };
 }

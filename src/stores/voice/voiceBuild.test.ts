@@ -1,7 +1,8 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { Model } from '../../model/records';
+import { getConfirmation } from '../../model/wording/confirmation';
 import { createEditorStore } from '../editor/editorStore';
-import { buildInEditor, describePlanDeletion, planInEditor } from './voiceBuild';
+import { buildInEditor, planInEditor } from './voiceBuild';
 
 const ORIGIN = { x: 0, y: 0 };
 const MODEL = buildModel({ elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor' } });
@@ -73,16 +74,20 @@ it('builds nothing when the layout is aborted', async () => {
 });
 
 it.each([
-  ['delete CRM', { title: 'Delete “CRM”?', message: 'Its 1 relationship will be deleted too.' }],
+  ['delete CRM', 'Delete “CRM”?'],
+  ['delete CRM and Lead', 'Delete 2 items?'],
+  ['change CRM to a data object', 'Change “CRM” to data object?'],
   ['delete Lead', undefined],
   ['disconnect CRM from Sales', undefined],
   ['add node Atlas, CRM runs on it, delete Atlas', undefined],
-])('describes the deletion in "%s" as %j', (transcript, expectedQuestion) => {
+])('confirms "%s" with the title %j', (transcript, expectedTitle) => {
   const model = buildModel({
     elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor', Lead: 'DataObject' },
     relationships: [['CRM', 'serving', 'Sales']],
   });
   const state = createEditorStore(model, { tier: 'free', isReadOnly: false }).getState();
 
-  expect(describePlanDeletion(state, planInEditor(state, transcript))).toEqual(expectedQuestion);
+  const { operations } = planInEditor(state, transcript);
+
+  expect(getConfirmation(model, operations)?.title).toBe(expectedTitle);
 });

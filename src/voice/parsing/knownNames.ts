@@ -1,4 +1,4 @@
-import { getKeyVariants, type NameIndex } from '../nameIndex';
+import { getKeyVariants, type LooseIndex } from '../looseNames';
 import { joinKeys, type Tokens } from '../token';
 
 const MAX_NAME_TOKEN_COUNT = 20;
@@ -6,7 +6,7 @@ const MAX_NAME_TOKEN_COUNT = 20;
 /** The names of the model's elements and those that the transcript has introduced so far. */
 export class KnownNames {
   constructor(
-    private readonly index: NameIndex,
+    private readonly index: LooseIndex,
     private readonly declaredKeys: ReadonlySet<string> = new Set(),
   ) {}
 

@@ -40,15 +40,15 @@ function startsTypedItem(tokens: Tokens, index: number, item: Tokens): boolean {
   const typeIndex = skipDeterminer(tokens, index);
   const type = TYPE_WORDS.matchAt(tokens, typeIndex);
   if (!type) return !itemType && isWord(tokens[index], 'a', 'an');
-  const nameIndex = typeIndex + type.length;
-  if (NAMING_MARKERS.matchAt(tokens, nameIndex)) return true;
-  if (nameIndex === tokens.length || isListSeparator(tokens[nameIndex])) return false;
+  const looseIndex = typeIndex + type.length;
+  if (NAMING_MARKERS.matchAt(tokens, looseIndex)) return true;
+  if (looseIndex === tokens.length || isListSeparator(tokens[looseIndex])) return false;
   if (typeIndex > index) return DETERMINERS.matchAt(tokens, index)?.value === 0;
   if (tokens[index]?.isCapitalized) return false;
   if (type.value.strength === STRENGTH.full) return true;
-  if (tokens[index - 1]?.isCapitalized && tokens[nameIndex]?.isCapitalized) return true;
+  if (tokens[index - 1]?.isCapitalized && tokens[looseIndex]?.isCapitalized) return true;
   const isSureType = type.value.strength === STRENGTH.strong || type.value === itemType?.value;
-  return isSureType && hasTypedLastItem(tokens, nameIndex);
+  return isSureType && hasTypedLastItem(tokens, looseIndex);
 }
 
 /** "… and process Checkout" shows that the words before it are a list, not one name. */

@@ -102,13 +102,13 @@ function matchRepeatedCommand(context: ScanContext, index: number): CommandAncho
   } = context;
   if (anchor?.kind !== 'command' || !isListSeparator(tokens[index])) return undefined;
   if (anchor.word.kind !== 'connect' && anchor.word.kind !== 'rename') return undefined;
-  const nameIndex = skipDeterminer(tokens, index + 1);
-  const nameLength = names.getLengthAt(tokens, nameIndex);
+  const looseIndex = skipDeterminer(tokens, index + 1);
+  const nameLength = names.getLengthAt(tokens, looseIndex);
   const isPreposition = (token: Token | undefined) => isWord(token, 'to', 'with');
   const isRepeated =
     nameLength > 0 &&
-    isPreposition(tokens[nameIndex + nameLength]) &&
-    !RELATIONSHIP_NOUNS.matchAt(tokens, skipDeterminer(tokens, nameIndex + nameLength + 1)) &&
+    isPreposition(tokens[looseIndex + nameLength]) &&
+    !RELATIONSHIP_NOUNS.matchAt(tokens, skipDeterminer(tokens, looseIndex + nameLength + 1)) &&
     tokens.slice(anchor.endIndex, index).some(isPreposition);
   return isRepeated ? { ...anchor, startIndex: index, endIndex: index + 1 } : undefined;
 }

@@ -97,9 +97,9 @@ export function parseMention(tokens: Tokens, names: KnownNames): Mention {
   if (pronoun && !isAcronym) return createPronounMention(pronoun, tokens);
 
   const substituteLength = TYPE_SUBSTITUTES.matchAt(tokens, 0)?.length ?? 0;
-  const nameIndex = NAMING_MARKERS.skipForward(tokens, substituteLength);
-  if (substituteLength > 0 && nameIndex > substituteLength && nameIndex < tokens.length)
-    return { ...createNameMention(tokens.slice(nameIndex)), tokens, repeatsType: true };
+  const looseIndex = NAMING_MARKERS.skipForward(tokens, substituteLength);
+  if (substituteLength > 0 && looseIndex > substituteLength && looseIndex < tokens.length)
+    return { ...createNameMention(tokens.slice(looseIndex)), tokens, repeatsType: true };
 
   const startIndex = skipDeterminer(tokens);
   if (startIndex >= tokens.length) return createNameMention(tokens);

@@ -75,10 +75,10 @@ function parseAdd(body: Tokens, names: KnownNames): Statement {
 
 /** "the CRM Salesforce". */
 function splitAfterName(body: Tokens, names: KnownNames): [Tokens, Tokens] | undefined {
-  const nameIndex = skipDeterminer(body);
-  const endIndex = nameIndex + (isWord(body[0], 'it') ? 1 : names.getLengthAt(body, nameIndex));
+  const looseIndex = skipDeterminer(body);
+  const endIndex = looseIndex + (isWord(body[0], 'it') ? 1 : names.getLengthAt(body, looseIndex));
   const rest = body.slice(endIndex);
-  const hasNewName = endIndex > nameIndex && LINKING_WORDS.skipForward(rest) < rest.length;
+  const hasNewName = endIndex > looseIndex && LINKING_WORDS.skipForward(rest) < rest.length;
   return hasNewName ? [body.slice(0, endIndex), rest] : undefined;
 }
 

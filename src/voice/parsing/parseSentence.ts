@@ -69,10 +69,10 @@ function splitTransfer(
   if (names.has(object)) return undefined;
   const sides = splitAtPreposition(object, prepositions, names);
   if (sides || !prepositions.includes('to')) return sides;
-  const nameIndex = skipDeterminer(object);
-  const payloadIndex = nameIndex + names.getLengthAt(object, nameIndex);
+  const looseIndex = skipDeterminer(object);
+  const payloadIndex = looseIndex + names.getLengthAt(object, looseIndex);
   const hasRecipientFirst =
-    payloadIndex > nameIndex && isWord(object[payloadIndex], 'the', 'a', 'an');
+    payloadIndex > looseIndex && isWord(object[payloadIndex], 'the', 'a', 'an');
   return hasRecipientFirst
     ? [object.slice(payloadIndex), object.slice(0, payloadIndex)]
     : undefined;

@@ -1,4 +1,4 @@
-import type { NameIndex } from '../nameIndex';
+import type { LooseIndex } from '../looseNames';
 import { UNKNOWN_STATEMENT, type Clause } from '../statement';
 import { isWord, joinTexts, type Tokens } from '../token';
 import { CLAUSE_BREAKS } from '../vocabulary/functionWords';
@@ -38,9 +38,9 @@ function splitAtClauseBreaks(tokens: Tokens): Tokens[] {
  * Reads the clauses of `transcript` from left to right. Each command or verb anchors one clause, and
  * the names that earlier clauses introduce help to find the boundaries of later ones.
  */
-export function parseTranscript(transcript: string, nameIndex: NameIndex): Clause[] {
+export function parseTranscript(transcript: string, looseIndex: LooseIndex): Clause[] {
   const clauses: Clause[] = [];
-  let names = new KnownNames(nameIndex);
+  let names = new KnownNames(looseIndex);
 
   function closeClause(tokens: Tokens, clause: OpenClause, endIndex: number) {
     const statement = parseClause(tokens, clause, endIndex, names);

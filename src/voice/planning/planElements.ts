@@ -1,14 +1,19 @@
+import { planDeletion } from '../../model/editing/deletion';
+import { buildNewElement, ensureElement } from '../../model/editing/ensure';
+import { getAffectedIds } from '../../model/editing/operation';
+import { getConvertedIds, planTypeChange } from '../../model/editing/typeChange';
 import { getElementDisplayName } from '../../model/queries/queries';
 import type { Element } from '../../model/records';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
-import { getNameKey } from '../nameIndex';
+import { getLooseKey } from '../looseNames';
 import { getMentionName } from '../naming';
 import type { PlanStep } from '../plan';
 import type { Mention } from '../statement';
 import type { Planner } from './planner';
 import {
+  chooseCandidate,
   findCandidates,
-  getAmbiguityProblem,
+  findLooseMatches,
   resolveExisting,
   resolvePronoun,
 } from './resolveMention';
@@ -19,13 +24,31 @@ const MAX_NAME_WORD_COUNT = 16;
 export function createElement(
   planner: Planner,
   mention: Mention,
-  elementType: ElementType,
+  type: ElementType,
 ): Element | undefined {
   if (mention.hasUnclearName || mention.nameTokens.length > MAX_NAME_WORD_COUNT)
     return planner.reportProblem({ code: 'unclearName' });
-  const isTypeLabel = mention.nameTokens.length === 0 && !mention.typeWord?.isDescriptive;
-  const name = isTypeLabel ? ELEMENT_DEFINITIONS[elementType].label : getMentionName(mention);
-  return planner.addElement(elementType, name, mention.isGuessed);
+  const isUnnamed = mention.nameTokens.length === 0;
+  const isTypeLabel = isUnnamed && !mention.typeWord?.isDescriptive;
+  const name = isTypeLabel ? ELEMENT_DEFINITIONS[type].label : getMentionName(mention);
+  const { draft, plan } = planner;
+  const similar = isUnnamed
+    ? undefined
+    : findLooseMatches(planner, name).find((other) => other.type === type);
+  // "Add two databases" creates two, although both are named after their type.
+  const { id, isExisting, commands } = isUnnamed
+    ? buildNewElement({ type, name })
+    : ensureElement(draft, { type, name });
+  for (const command of commands) planner.tryCommand(command, name);
+  const element = draft.elements.get(id);
+  if (!element) return undefined;
+  if (isExisting) return reuseElement(planner, element);
+
+  planner.newLooseKeys.set(id, getLooseKey(element));
+  const similarName = similar && getElementDisplayName(similar);
+  plan.steps.push({ kind: 'addElement', element, isGuessed: mention.isGuessed, similarName });
+  plan.visibleElementIds.add(id);
+  return element;
 }
 
 function reuseElement(planner: Planner, element: Element): Element {
@@ -39,12 +62,12 @@ function addMention(planner: Planner, mention: Mention): (Element | undefined)[]
   if (mention.pronoun)
     return resolveExisting(planner, mention).map((element) => reuseElement(planner, element));
   const candidates = findCandidates(planner, mention, mention.typeWord !== undefined);
-  const [existing] = candidates;
+  if (candidates.elements.length > 0) {
+    const existing = chooseCandidate(planner, mention, candidates);
+    return [existing && reuseElement(planner, existing)];
+  }
   const [previous] = mention.repeatsType ? resolvePronoun(planner, 'last') : [];
   const elementType = mention.typeWord?.types[0] ?? previous?.type;
-  if (candidates.length > 1)
-    return [planner.reportProblem(getAmbiguityProblem(mention, candidates))];
-  if (existing) return [reuseElement(planner, existing)];
   if (!elementType)
     return [planner.reportProblem({ code: 'missingType', name: getMentionName(mention) })];
 
@@ -72,7 +95,7 @@ function recordChange(planner: Planner, id: string, createStep: (element: Elemen
   const wasJustAdded = lastStep?.kind === 'addElement' && lastStep.element.id === id;
   if (wasJustAdded) lastStep.element = element;
   else steps.push(createStep(element));
-  planner.newNameKeys.set(id, getNameKey(element));
+  planner.newLooseKeys.set(id, getLooseKey(element));
   planner.antecedents.recentIds.push(id);
   Object.assign(planner.antecedents, { subjectIds: [id], objectIds: [id] });
 }
@@ -90,20 +113,35 @@ export function planRename(planner: Planner, mention: Mention, name: string): vo
   }));
 }
 
-export function planTypeChange(planner: Planner, mention: Mention, elementType: ElementType): void {
+export function planElementTypeChange(
+  planner: Planner,
+  mention: Mention,
+  elementType: ElementType,
+): void {
   for (const { id, type: previousType } of resolveExisting(planner, mention)) {
-    if (planner.tryCommand({ type: 'changeElementType', id, elementType }))
-      recordChange(planner, id, (element) => ({ kind: 'changeType', element, previousType }));
+    const operation = planner.tryOperation((model, viewId) =>
+      planTypeChange(model, viewId, id, elementType),
+    );
+    if (!operation) continue;
+    const convertedCount = getConvertedIds(operation).length;
+    recordChange(planner, id, (element) => ({
+      kind: 'changeType',
+      element,
+      previousType,
+      convertedCount,
+    }));
   }
 }
 
-export function planDeletion(planner: Planner, mentions: readonly Mention[]): void {
-  const { draft, plan } = planner;
+export function planElementDeletion(planner: Planner, mentions: readonly Mention[]): void {
+  const { plan } = planner;
   for (const mention of mentions) {
     for (const element of resolveExisting(planner, mention)) {
-      const previousCount = draft.relationships.size;
-      if (!planner.tryCommand({ type: 'deleteRecords', ids: [element.id] })) continue;
-      const relationshipCount = previousCount - draft.relationships.size;
+      const operation = planner.tryOperation((model, viewId) =>
+        planDeletion(model, viewId, [element.id]),
+      );
+      if (!operation) continue;
+      const relationshipCount = getAffectedIds(operation, 'relationshipsDeleted').length;
       plan.steps.push({ kind: 'deleteElement', element, relationshipCount });
       plan.visibleElementIds.delete(element.id);
     }

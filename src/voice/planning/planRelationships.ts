@@ -1,6 +1,8 @@
-import { createId } from '../../model/ids';
+import { planDeletion } from '../../model/editing/deletion';
+import { ensureRelationship } from '../../model/editing/ensure';
+import { findRelationshipsBetween } from '../../model/identity';
 import { getElementDisplayName } from '../../model/queries/queries';
-import type { Element, Relationship } from '../../model/records';
+import type { Element } from '../../model/records';
 import { getValidTypes } from '../../model/commands/relationshipValidity';
 import type { Mention, Relation } from '../statement';
 import type { Pronoun } from '../vocabulary/functionWords';
@@ -9,12 +11,6 @@ import { orderEnds, resolveSide } from './resolveEnds';
 import { resolveExisting } from './resolveMention';
 
 const MAX_PAIR_COUNT = 100;
-
-function findRelationships(planner: Planner, source: Element, target: Element): Relationship[] {
-  return planner.draft.relationships
-    .findReferrers(source.id)
-    .filter(({ sourceId, targetId }) => sourceId === source.id && targetId === target.id);
-}
 
 function relatePair(planner: Planner, subject: Element, object: Element, relation: Relation): void {
   const { draft, plan } = planner;
@@ -30,23 +26,18 @@ function relatePair(planner: Planner, subject: Element, object: Element, relatio
   if (!reading) throw new RangeError('relation.meanings must not be empty');
 
   const { source, target, type, accessType, influenceModifier } = reading;
-  const { name } = relation;
-  const existing = findRelationships(planner, source, target).find(
-    (other) =>
-      other.type === type &&
-      (!accessType || other.accessType === accessType) &&
-      (!influenceModifier || other.influenceModifier === influenceModifier) &&
-      (!name || other.name.toLowerCase() === name.toLowerCase()),
-  );
-  const id = existing?.id ?? createId();
-  if (!existing) {
-    const ends = { sourceId: source.id, targetId: target.id };
-    const fields = { name, accessType, influenceModifier };
-    planner.tryCommand({ type: 'createRelationship', id, relationshipType: type, ...ends, fields });
-  }
+  const { id, isExisting, commands } = ensureRelationship(draft, planner.viewId, {
+    type,
+    sourceId: source.id,
+    targetId: target.id,
+    name: relation.name,
+    accessType,
+    influenceModifier,
+  });
+  for (const command of commands) planner.tryCommand(command);
   const relationship = draft.relationships.get(id);
   if (!relationship) return;
-  const kind = existing ? 'reuseRelationship' : 'addRelationship';
+  const kind = isExisting ? 'reuseRelationship' : 'addRelationship';
   plan.steps.push({ kind, relationship, source, target });
   plan.visibleElementIds.add(source.id).add(target.id);
 }
@@ -60,7 +51,7 @@ function isOverLimit(planner: Planner, { subjects, objects }: Relation): boolean
 /** What "it" means after the verb. In "an object and an app that reads it", it cannot be the app. */
 function getObjectPronoun(planner: Planner, subjects: readonly Element[]): Pronoun {
   const { recentIds, objectIds } = planner.antecedents;
-  if (planner.newNameKeys.size === 0 && objectIds.length > 0) return 'previousObject';
+  if (planner.newLooseKeys.size === 0 && objectIds.length > 0) return 'previousObject';
   return subjects.some(({ id }) => id === recentIds.at(-1)) ? 'secondLast' : 'last';
 }
 
@@ -88,7 +79,7 @@ export function planRelation(planner: Planner, relation: Relation): void {
   const addedIds = plan.steps
     .slice(firstStepIndex)
     .flatMap((step) => (step.kind === 'addElement' ? step.element.id : []));
-  if (planner.newNameKeys.size === 0) antecedents.recentIds.push(subjects.at(-1)?.id);
+  if (planner.newLooseKeys.size === 0) antecedents.recentIds.push(subjects.at(-1)?.id);
   antecedents.recentIds.push(...addedIds);
 }
 
@@ -103,14 +94,18 @@ export function planDisconnection(planner: Planner, relation: Relation): void {
         { source: subject, target: object },
         { source: object, target: subject },
       ].flatMap((ends) =>
-        findRelationships(planner, ends.source, ends.target)
+        findRelationshipsBetween(planner.draft, {
+          sourceId: ends.source.id,
+          targetId: ends.target.id,
+        })
           .filter((relationship) => !type || relationship.type === type)
           .map((relationship) => ({ ...ends, relationship })),
       );
       const names = [getElementDisplayName(subject), getElementDisplayName(object)] as const;
       if (matches.length === 0) planner.reportProblem({ code: 'notConnected', names });
       for (const match of matches) {
-        if (planner.tryCommand({ type: 'deleteRecords', ids: [match.relationship.id] }))
+        const ids = [match.relationship.id];
+        if (planner.tryOperation((model, viewId) => planDeletion(model, viewId, ids)))
           planner.plan.steps.push({ kind: 'deleteRelationship', ...match });
       }
     }

@@ -1,11 +1,11 @@
 import { applyCommand } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
-import { createDraft, type Draft } from '../../model/commands/draft';
-import { createId } from '../../model/ids';
+import { createDraft, getDraftDiff, type Draft } from '../../model/commands/draft';
+import type { Operation } from '../../model/editing/operation';
+import { applyDiff } from '../../model/history/diff';
 import type { Tier } from '../../model/limits';
-import type { Element, Model } from '../../model/records';
-import type { ElementType } from '../../notation/elementTypes';
-import { getNameIndex, getNameKey, type NameIndex } from '../nameIndex';
+import type { Model } from '../../model/records';
+import { getLooseIndex, type LooseIndex } from '../looseNames';
 import type { Plan, Problem } from '../plan';
 
 /** What pronouns refer to. An id is undefined where the element could not be built. */
@@ -19,20 +19,25 @@ export interface Antecedents {
 
 /** The plan so far, with the model as its commands leave it. */
 export class Planner {
-  readonly plan: Plan = { steps: [], commands: [], visibleElementIds: new Set() };
+  readonly plan: Plan = { steps: [], commands: [], operations: [], visibleElementIds: new Set() };
   readonly draft: Draft;
-  readonly nameIndex: NameIndex;
+  readonly looseIndex: LooseIndex;
   readonly antecedents: Antecedents;
-  /** The name keys of the elements that this transcript created or renamed, by element id. */
-  readonly newNameKeys = new Map<string, string>();
+  /** The loose keys of the elements that this transcript created or renamed, by element id. */
+  readonly newLooseKeys = new Map<string, string>();
   /** The clause being planned, which a problem quotes. */
   phrase = '';
 
-  constructor(model: Model, tier: Tier, selectedIds: readonly string[]) {
-    this.draft = createDraft(model, tier);
-    this.nameIndex = getNameIndex(model);
+  constructor(
+    private readonly baseModel: Model,
+    tier: Tier,
+    readonly viewId: string,
+    selectedIds: readonly string[],
+  ) {
+    this.draft = createDraft(baseModel, tier);
+    this.looseIndex = getLooseIndex(baseModel);
     const recentIds =
-      selectedIds.length > 0 ? [...selectedIds] : [...model.elements.keys()].slice(-2);
+      selectedIds.length > 0 ? [...selectedIds] : [...baseModel.elements.keys()].slice(-2);
     this.antecedents = { recentIds, groupIds: selectedIds, subjectIds: [], objectIds: [] };
   }
 
@@ -48,14 +53,12 @@ export class Planner {
     return !rejection;
   }
 
-  addElement(elementType: ElementType, name: string, isGuessed?: boolean): Element | undefined {
-    const id = createId();
-    this.tryCommand({ type: 'createElement', id, elementType, fields: { name } }, name);
-    const element = this.draft.elements.get(id);
-    if (!element) return undefined;
-    this.newNameKeys.set(id, getNameKey(element));
-    this.plan.steps.push({ kind: 'addElement', element, isGuessed });
-    this.plan.visibleElementIds.add(id);
-    return element;
+  /** Plans an operation on the model as the plan leaves it. Undefined when it is rejected. */
+  tryOperation(planOperation: (model: Model, viewId: string) => Operation): Operation | undefined {
+    const model = applyDiff(this.baseModel, getDraftDiff(this.baseModel, this.draft));
+    const operation = planOperation(model, this.viewId);
+    if (!operation.commands.every((command) => this.tryCommand(command))) return undefined;
+    this.plan.operations.push(operation);
+    return operation;
   }
 }

@@ -6,8 +6,8 @@ import type { Meaning } from '../vocabulary/relationshipWords';
 import { createElement } from './planElements';
 import type { Planner } from './planner';
 import {
+  chooseCandidate,
   findCandidates,
-  getAmbiguityProblem,
   getUnknownProblem,
   resolveExisting,
   resolvePronoun,
@@ -36,7 +36,7 @@ export function orderEnds<End>(
 function getPossibleTypes(planner: Planner, mention: Mention): readonly ElementType[] {
   const elements = mention.pronoun
     ? resolvePronoun(planner, mention.pronoun)
-    : findCandidates(planner, mention);
+    : findCandidates(planner, mention).elements;
   return elements.length > 0 ? elements.map(({ type }) => type) : (mention.typeWord?.types ?? []);
 }
 
@@ -75,11 +75,11 @@ function chooseType(types: readonly ElementType[], context: VerbContext): Elemen
 /** Finds or creates the elements of one end. Of several namesakes, the verb may suit only one. */
 function resolveEnd(planner: Planner, mention: Mention, context: VerbContext): Element[] {
   if (mention.pronoun) return resolveExisting(planner, mention);
-  const candidates = filterByVerb(findCandidates(planner, mention), ({ type }) => type, context);
-  if (candidates.length === 1) return [...candidates];
-  if (candidates.length > 1) {
-    planner.reportProblem(getAmbiguityProblem(mention, candidates));
-    return [];
+  const candidates = findCandidates(planner, mention);
+  const elements = filterByVerb(candidates.elements, ({ type }) => type, context);
+  if (elements.length > 0) {
+    const existing = chooseCandidate(planner, mention, { ...candidates, elements });
+    return existing ? [existing] : [];
   }
   const elementType = chooseType(mention.typeWord?.types ?? [], context);
   const element = elementType

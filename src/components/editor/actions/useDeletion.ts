@@ -1,24 +1,20 @@
 import { useEditor } from '../../../context/editorContext';
 import { useExecute } from '../../../hooks/useExecute';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { describeDeletion, planDeletion } from '../../../model/editing/deletion';
+import { useOperation } from '../../../hooks/useOperation';
+import { planDeletion } from '../../../model/editing/deletion';
 import { getConceptId } from '../../../model/queries/queries';
 
 export function useDeletion() {
   const editor = useEditor();
+  const runOperation = useOperation();
   const execute = useExecute();
-  const { requestConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
 
   return {
-    /** `ids` are nodes, connections, elements or relationships. Asks first when more than those would go. */
+    /** `ids` are records of any table. Asks first when more than those would go. */
     async deleteFromModel(ids: readonly string[]): Promise<void> {
-      const { model, activeViewId } = editor.getState();
-      const plan = planDeletion(model, activeViewId, ids);
-      const question = describeDeletion(model, plan);
-      const isConfirmed =
-        !question ||
-        (await requestConfirmation({ ...question, confirmLabel: 'Delete', isDestructive: true }));
-      if (isConfirmed) execute([{ type: 'deleteRecords', ids: plan.recordIds }]);
+      await runOperation((model, activeViewId) => planDeletion(model, activeViewId, ids));
     },
 
     /** `itemIds` are nodes and connections. Their elements and relationships stay in the model. */

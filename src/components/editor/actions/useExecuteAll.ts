@@ -21,9 +21,10 @@ export function useExecuteAll() {
   }
 
   function executeAll(commands: readonly Command[]): boolean {
-    if (!previewAll(commands)) return false;
-    editor.getState().execute(commands);
-    return true;
+    const { rejections } = editor.getState().execute(commands, 'user', { isAtomic: true });
+    const rejection = rejections.find(Boolean);
+    if (rejection) showRejection(rejection);
+    return !rejection;
   }
 
   return { previewAll, executeAll };

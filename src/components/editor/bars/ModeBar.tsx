@@ -48,9 +48,7 @@ function SuggestionBar({ nodeId, elements }: { nodeId: string; elements: readonl
   function reuseElement(elementId: string): void {
     discardDraft();
     const { model, setSelection } = editor.getState();
-    const node = model.nodes.get(nodeId);
-    const reuse = node && buildReuseCommands(model, node, elementId);
-    if (reuse && executeAll(reuse.commands)) setSelection([reuse.nodeId]);
+    if (executeAll(buildReuseCommands(model, nodeId, elementId))) setSelection([nodeId]);
   }
 
   function keepNewElement(): void {

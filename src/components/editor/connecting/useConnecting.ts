@@ -1,14 +1,19 @@
 import { useEditor } from '../../../context/editorContext';
 import { useFeedback } from '../../../hooks/useFeedback';
-import type { Command } from '../../../model/commands/command';
+import { useOperation } from '../../../hooks/useOperation';
 import {
   buildConnectCommands,
   getConceptEnds,
   getRelationshipOptions,
-  isDuplicateRelationship,
   reverseEnds,
 } from '../../../model/editing/connecting';
 import { getNestingOffer } from '../../../model/editing/nesting';
+import {
+  getChangeableTypes,
+  getReconnectedRelationship,
+  planReconnection,
+  planRelationshipTypeChange,
+} from '../../../model/editing/relationshipChange';
 import type { Model, Relationship } from '../../../model/records';
 import type { RelationshipEnds } from '../../../model/commands/relationshipValidity';
 import type { RelationshipType } from '../../../notation/relationshipTypes';
@@ -21,6 +26,7 @@ export function useConnecting() {
   const { openSheet } = useWorkspace().getInitialState();
   const { showToast } = useFeedback();
   const { executeAll } = useExecuteAll();
+  const runOperation = useOperation();
 
   function pickRelationship(
     model: Model,
@@ -37,25 +43,9 @@ export function useConnecting() {
     });
   }
 
-  /** `changed` is the relationship as `command` would leave it. */
-  function executeUnlessDuplicate(changed: Relationship, command: Command): void {
-    if (!isDuplicateRelationship(editor.getState().model, changed))
-      return void executeAll([command]);
-    showToast({
-      tone: 'info',
-      title: 'Already connected that way',
-      detail: 'The model has that relationship. To keep both, give this one its own label first.',
-    });
-  }
-
   /** Keeps the type of `changed` where it is valid for its new ends, and otherwise asks for another. */
-  function changeEnds(
-    changed: Relationship,
-    buildCommand: (type: RelationshipType) => Command,
-  ): void {
+  function changeEnds(changed: Relationship, applyType: (type: RelationshipType) => void): void {
     const options = getRelationshipOptions(editor.getState().model, changed);
-    const applyType = (type: RelationshipType) =>
-      executeUnlessDuplicate({ ...changed, type }, buildCommand(type));
     if (options.types.includes(changed.type)) return applyType(changed.type);
     openSheet({
       kind: 'relationship',
@@ -94,37 +84,45 @@ export function useConnecting() {
     },
 
     changeRelationshipType(relationship: Relationship): void {
-      pickRelationship(editor.getState().model, relationship, (relationshipType, isReversed) => {
-        const type = isReversed ? 'reverseRelationship' : 'updateRelationship';
-        const changed = isReversed ? reverseEnds(relationship) : relationship;
-        executeUnlessDuplicate(
-          { ...changed, type: relationshipType },
-          { type, id: relationship.id, relationshipType },
-        );
+      const { id } = relationship;
+      const { model } = editor.getState();
+      openSheet({
+        kind: 'relationship',
+        title: 'Choose a relationship',
+        options: getRelationshipOptions(
+          model,
+          relationship,
+          getChangeableTypes(model, relationship),
+        ),
+        reversed: {
+          options: getRelationshipOptions(model, reverseEnds(relationship)),
+          presentation: 'button',
+        },
+        onSelect(type, isReversed) {
+          if (isReversed) executeAll([{ type: 'reverseRelationship', id, relationshipType: type }]);
+          else void runOperation((current) => planRelationshipTypeChange(current, id, type));
+        },
       });
     },
 
     reverseRelationship(relationship: Relationship): void {
-      changeEnds(reverseEnds(relationship), (relationshipType) => ({
-        type: 'reverseRelationship',
-        id: relationship.id,
-        relationshipType,
-      }));
+      changeEnds(reverseEnds(relationship), (relationshipType) =>
+        executeAll([{ type: 'reverseRelationship', id: relationship.id, relationshipType }]),
+      );
     },
 
     reconnectEnd(connectionId: string, end: 'source' | 'target', nodeId: string): void {
-      const { model } = editor.getState();
-      const command = { type: 'reconnect', connectionId, end, nodeId } as const;
-      const relationship = model.relationships.get(
-        model.connections.get(connectionId)?.relationshipId ?? '',
-      );
-      const elementId = model.nodes.get(nodeId)?.elementId;
-      if (!relationship || elementId === undefined || relationship[`${end}Id`] === elementId)
-        return void executeAll([command]);
-      changeEnds({ ...relationship, [`${end}Id`]: elementId }, (relationshipType) => ({
-        ...command,
-        relationshipType,
-      }));
+      const reconnect = (relationshipType?: RelationshipType) =>
+        void runOperation((model) =>
+          planReconnection(model, { connectionId, end, nodeId, relationshipType }),
+        );
+      const changed = getReconnectedRelationship(editor.getState().model, {
+        connectionId,
+        end,
+        nodeId,
+      });
+      if (changed) changeEnds(changed, reconnect);
+      else reconnect();
     },
 
     /** `onDone` is called after the answer, or at once when no relationship fits. */

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useEditorState } from '../../../context/editorContext';
+import { useOperation } from '../../../hooks/useOperation';
+import { planTypeChange } from '../../../model/editing/typeChange';
 import type { Element, ViewNode } from '../../../model/records';
 import { ELEMENT_GUIDE } from '../../../notation/definitions';
 import { ELEMENT_TYPES } from '../../../notation/elementTypes';
@@ -16,10 +18,9 @@ import { ActionRow } from '../InspectorRows';
 import { PropertySection } from '../properties/PropertySection';
 import { RecordTextField } from '../text/RecordTextField';
 import { RelationshipSection } from '../relationships/RelationshipSection';
-import { useElementTypeChange } from './useElementTypeChange';
 
 function ChangeTypeAction({ element }: { element: Element }) {
-  const changeElementType = useElementTypeChange();
+  const runOperation = useOperation();
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
@@ -30,7 +31,7 @@ function ChangeTypeAction({ element }: { element: Element }) {
           types={ELEMENT_TYPES.filter((type) => type !== element.type)}
           onSelect={(type) => {
             setIsChoosing(false);
-            void changeElementType(element.id, type);
+            void runOperation((model, viewId) => planTypeChange(model, viewId, element.id, type));
           }}
           onClose={() => setIsChoosing(false)}
         />

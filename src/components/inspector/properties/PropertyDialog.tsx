@@ -2,15 +2,18 @@ import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../model/limits';
+import type { Property } from '../../../model/records';
+import { truncateText } from '../../../model/wording/wording';
 import type { PropertyAnswer, PropertyRequest } from '../../../stores/app/feedbackStore';
 import { createStyleHook } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Dialog, DialogActions } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
 import { OtherLanguages } from '../text/OtherLanguages';
-import { getSuggestions } from '../../../model/editing/propertyEditing';
+import { findNamesake, getSuggestions } from '../../../model/editing/propertyEditing';
 
 interface PropertyDialogProps extends PropertyRequest {
   resolve(answer: PropertyAnswer): void;
@@ -35,19 +38,27 @@ function Suggestions({ texts, onSelect }: { texts: string[]; onSelect(text: stri
   );
 }
 
-function PropertyForm({ property, knownProperties, resolve }: PropertyDialogProps) {
+function getNameError(name: string, namesake: Property | undefined): string | undefined {
+  if (name.trim() === '') return 'Enter a name for the property.';
+  return namesake && `There is already a property called “${namesake.name}”.`;
+}
+
+function PropertyForm({ property, ownProperties, knownProperties, resolve }: PropertyDialogProps) {
   const styles = useStyles();
   const valueInputRef = useRef<TextInput>(null);
   const [name, setName] = useState(property?.name ?? '');
   const [value, setValue] = useState(property?.value ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isNameMissing = name.trim() === '';
+  const namesake = findNamesake(ownProperties, { name, previous: property });
+  const replaced = property ? undefined : namesake;
+  const nameError = getNameError(name, property && namesake);
+  const addLabel = replaced ? 'Replace' : 'Add';
   const knownNames = knownProperties.map((known) => known.name);
   const knownValues = knownProperties.flatMap((known) => (known.name === name ? known.value : []));
 
   function submitForm(): void {
     setIsSubmitted(true);
-    if (!isNameMissing) resolve({ name, value });
+    if (!nameError) resolve({ name, value });
   }
 
   return (
@@ -56,7 +67,7 @@ function PropertyForm({ property, knownProperties, resolve }: PropertyDialogProp
         label="Property name"
         placeholder="Owner, Status, Cost"
         value={name}
-        error={isSubmitted && isNameMissing ? 'Enter a name for the property.' : undefined}
+        error={isSubmitted ? nameError : undefined}
         maxLength={Math.max(MAX_NAME_LENGTH, property?.name.length ?? 0)}
         autoFocus={!property}
         returnKeyType="next"
@@ -76,6 +87,13 @@ function PropertyForm({ property, knownProperties, resolve }: PropertyDialogProp
         onChangeText={setValue}
         onSubmitEditing={submitForm}
       />
+      {replaced && (
+        <Notice
+          tone="warning"
+          title={`“${replaced.name}” is already set`}
+          detail={`This replaces its value${replaced.value && `, “${truncateText(replaced.value, MAX_NAME_LENGTH)}”`}.`}
+        />
+      )}
       <OtherLanguages translations={property?.valueTranslations} />
       <Suggestions texts={getSuggestions(knownValues, value)} onSelect={setValue} />
       <DialogActions>
@@ -89,7 +107,7 @@ function PropertyForm({ property, knownProperties, resolve }: PropertyDialogProp
           />
         )}
         <Button label="Cancel" onPress={() => resolve(undefined)} />
-        <Button label={property ? 'Done' : 'Add'} variant="primary" onPress={submitForm} />
+        <Button label={property ? 'Done' : addLabel} variant="primary" onPress={submitForm} />
       </DialogActions>
     </>
   );

@@ -6,8 +6,11 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import type { Property } from '../../../model/records';
 import { AppText } from '../../ui/AppText';
 import { ActionRow, InspectorRow, RowSection } from '../InspectorRows';
-import { collectProperties, setProperty } from '../../../model/editing/propertyEditing';
-import { buildUpdateCommand, findPropertyOwner } from '../../../model/editing/recordEditing';
+import {
+  collectProperties,
+  deleteProperty,
+  setProperties,
+} from '../../../model/editing/propertyEditing';
 
 interface PropertySectionProps {
   /** The canvas, a view, an element or a relationship. */
@@ -29,15 +32,11 @@ export function PropertySection({
   /** An agent can change the selection or the record behind the dialog, so the record is read afterwards. */
   async function editProperty(property?: Property): Promise<void> {
     const knownProperties = collectProperties(editor.getState().model);
-    const answer = await requestProperty({ property, knownProperties });
+    const answer = await requestProperty({ property, ownProperties: properties, knownProperties });
     if (!answer) return;
     const { model } = editor.getState();
-    const current = findPropertyOwner(model, id)?.properties ?? [];
-    const changed =
-      answer === 'delete'
-        ? current.filter((other) => other !== property)
-        : setProperty(current, property, answer);
-    execute([buildUpdateCommand(model, id, { properties: changed })]);
+    if (answer !== 'delete') execute(setProperties(model, id, [{ ...answer, previous: property }]));
+    else if (property) execute(deleteProperty(model, id, property));
   }
 
   return (

@@ -31,7 +31,7 @@ export function RecordTextField({
   isMultiline = field === 'description',
 }: RecordTextFieldProps) {
   const isReadOnly = useEditorState((state) => state.isReadOnly);
-  const { text, translations, limit, maxLength, changeText, endEdit } = useRecordText(
+  const { text, error, translations, limit, maxLength, changeText, endEdit } = useRecordText(
     recordId,
     field,
   );
@@ -44,6 +44,7 @@ export function RecordTextField({
         value={text}
         placeholder={isReadOnly ? undefined : placeholder}
         hint={isReadOnly ? undefined : getLengthHint(text.length, limit)}
+        error={error}
         maxLength={maxLength}
         multiline={isWrapped}
         submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}

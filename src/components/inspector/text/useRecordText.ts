@@ -8,11 +8,15 @@ import {
   type TextFieldName,
 } from '../../../model/editing/recordEditing';
 
+const DUPLICATE_NAME_ERROR = 'These two are already connected that way. Use another name.';
+
 interface Edit {
   typedText: string;
-  /** What the model made of `typedText`: a name is trimmed, and a blank one gets a default. */
+  /** What the model made of `typedText`: a name is trimmed, and a blank one is replaced. */
   storedText: string;
   maxLength: number;
+  /** Why the model does not hold `typedText`. */
+  error?: string;
 }
 
 /**
@@ -42,15 +46,32 @@ export function useRecordText(recordId: string, field: TextFieldName) {
     [editor, isTyping],
   );
 
+  /** "Order" can be on the way to "Order lines", so it stays in the input and out of the model. */
+  function holdDuplicateName(typedText: string): void {
+    const result = editor.getState().amendStep(stepIdRef.current, []);
+    stepIdRef.current = result.stepId;
+    const storedText = getRecordText(result.model, recordId, field).text;
+    setLastEdit({ typedText, storedText, maxLength, error: DUPLICATE_NAME_ERROR });
+  }
+
   function changeText(typedText: string): void {
     const command = buildUpdateCommand(model, recordId, { [field]: typedText });
     const result = editor.getState().amendStep(stepIdRef.current, [command]);
     const [rejection] = result.rejections;
+    if (rejection?.code === 'duplicateRelationship') return holdDuplicateName(typedText);
     if (rejection) return showRejection(rejection);
     stepIdRef.current = result.stepId;
     const storedText = getRecordText(result.model, recordId, field).text;
     setLastEdit({ typedText, storedText, maxLength });
   }
 
-  return { text: edit?.typedText ?? text, translations, limit, maxLength, changeText, endEdit };
+  return {
+    text: edit?.typedText ?? text,
+    error: edit?.error,
+    translations,
+    limit,
+    maxLength,
+    changeText,
+    endEdit,
+  };
 }

@@ -1,5 +1,6 @@
 import { useFeedback } from '../../../../hooks/useFeedback';
 import { planDeletion } from '../../../../model/editing/deletion';
+import { getAffectedIds } from '../../../../model/editing/operation';
 import { getConceptId } from '../../../../model/queries/queries';
 import { buildMenuItems, type Action, type ActionState } from '../action';
 import { useDeletion } from '../useDeletion';
@@ -41,7 +42,8 @@ export function useDeletionActions() {
       // What other views also show can leave this view alone, so the user chooses.
       run(state, anchor) {
         const { model, activeViewId, selectedIds } = state;
-        if (planDeletion(model, activeViewId, selectedIds).otherViewCount === 0)
+        const operation = planDeletion(model, activeViewId, selectedIds);
+        if (getAffectedIds(operation, 'otherViewsChanged').length === 0)
           return deleteFromModel.run(state);
         const choices = [removeFromView, deleteFromModel];
         showMenu({ anchor, items: buildMenuItems([choices], state, ({ run }) => run(state)) });

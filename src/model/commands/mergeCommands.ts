@@ -1,0 +1,79 @@
+import { isJunctionType } from '../../notation/elementTypes';
+import { findEquivalentRelationship } from '../identity';
+import type { Relationship, ViewConnection } from '../records';
+import type { Draft } from './draft';
+import { mergeContent } from './mergeContent';
+import { rejectMissingRecord, type CommandHandler } from './validation';
+
+/** Moves the relationship ends on `oldId` to `newId`, and returns the ids of those relationships. */
+function moveRelationshipEnds(draft: Draft, oldId: string, newId: string): string[] {
+  const replaceId = (id: string) => (id === oldId ? newId : id);
+  const relationships = draft.relationships.findReferrers(oldId);
+  for (const relationship of relationships) {
+    const [sourceId, targetId] = [
+      replaceId(relationship.sourceId),
+      replaceId(relationship.targetId),
+    ];
+    draft.relationships.put({ ...relationship, sourceId, targetId });
+  }
+  return relationships.map(({ id }) => id);
+}
+
+/** True when `connection` holds no text or attachment, and would repeat a line of `relationshipId`. */
+function isRedundant(draft: Draft, connection: ViewConnection, relationshipId: string): boolean {
+  const { id, sourceId, targetId, label, description } = connection;
+  return (
+    label === '' &&
+    description === '' &&
+    draft.connections.findReferrers(id).length === 0 &&
+    draft.connections
+      .findReferrers(relationshipId)
+      .some((other) => other.sourceId === sourceId && other.targetId === targetId)
+  );
+}
+
+function mergeRelationship(draft: Draft, kept: Relationship, duplicate: Relationship): void {
+  draft.relationships.put(mergeContent(kept, duplicate));
+  draft.relationships.remove(duplicate.id);
+  for (const connection of draft.connections.findReferrers(duplicate.id)) {
+    if (isRedundant(draft, connection, kept.id)) draft.connections.remove(connection.id);
+    else draft.connections.put({ ...connection, relationshipId: kept.id });
+  }
+}
+
+/** Merges each of the relationships `ids` that has an equivalent into it. The earliest id survives. */
+export function mergeEquivalentRelationships(draft: Draft, ids: readonly string[]): void {
+  const pendingIds = [...ids];
+  for (let id = pendingIds.pop(); id !== undefined; id = pendingIds.pop()) {
+    const duplicate = draft.relationships.get(id);
+    const kept = duplicate && findEquivalentRelationship(draft, duplicate);
+    if (!kept) continue;
+    mergeRelationship(draft, kept, duplicate);
+    pendingIds.push(...moveRelationshipEnds(draft, id, kept.id));
+  }
+}
+
+export const mergeElements: CommandHandler<'mergeElements'> = (draft, { id, duplicateIds }) => {
+  const element = draft.elements.get(id);
+  const missingId = duplicateIds.find((duplicateId) => !draft.elements.get(duplicateId));
+  if (!element || missingId !== undefined) return rejectMissingRecord(missingId ?? id);
+  const duplicates = [...new Set(duplicateIds)]
+    .filter((duplicateId) => duplicateId !== id)
+    .flatMap((duplicateId) => draft.elements.get(duplicateId) ?? []);
+  // Merged junctions would relate elements that neither of them related.
+  if (isJunctionType(element.type) || duplicates.some(({ type }) => type !== element.type))
+    return { code: 'notMergeable' };
+
+  draft.elements.put(duplicates.reduce(mergeContent, element));
+  const movedIds = duplicates.flatMap((duplicate) => {
+    for (const node of draft.nodes.findReferrers(duplicate.id))
+      draft.nodes.put({ ...node, elementId: id });
+    draft.elements.remove(duplicate.id);
+    return moveRelationshipEnds(draft, duplicate.id, id);
+  });
+  mergeEquivalentRelationships(draft, movedIds);
+
+  const mergedIds = new Set<string | undefined>(duplicateIds);
+  for (const note of draft.nodes.getAll().filter(({ conceptId }) => mergedIds.has(conceptId)))
+    draft.nodes.put({ ...note, conceptId: id });
+};

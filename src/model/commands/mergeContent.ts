@@ -1,0 +1,88 @@
+import { isSameName } from '../identity';
+import type { Element, Property, Relationship, Translations } from '../records';
+
+type TranslatedText = [text: string, translations: Translations | undefined];
+
+function keepFirstText(keptText: string, otherText: string): string {
+  return keptText.trim() === '' ? otherText : keptText;
+}
+
+/** Appends `otherText` as a paragraph, unless `keptText` already has that paragraph. */
+function appendParagraph(keptText: string, otherText: string): string {
+  if (keptText.trim() === '') return otherText;
+  const paragraph = otherText.trim();
+  const isRepeated = `\n\n${keptText.trim()}\n\n`.includes(`\n\n${paragraph}\n\n`);
+  return paragraph === '' || isRepeated ? keptText : `${keptText}\n\n${otherText}`;
+}
+
+/** Combines two texts per language. A displayed text without a language has that of the other. */
+function mergeTexts(
+  [keptText, keptTranslations]: TranslatedText,
+  [otherText, otherTranslations]: TranslatedText,
+  combineTexts: (keptText: string, otherText: string) => string,
+): TranslatedText {
+  const language = keptTranslations?.language ?? otherTranslations?.language;
+  const displayed = { language, text: keptText };
+  const others = (keptTranslations?.others ?? []).map((entry) => ({ ...entry }));
+  const otherEntries = [
+    { language: otherTranslations?.language ?? language, text: otherText },
+    ...(otherTranslations?.others ?? []),
+  ];
+  for (const otherEntry of otherEntries) {
+    const entry = [displayed, ...others].find((kept) => kept.language === otherEntry.language);
+    if (entry) entry.text = combineTexts(entry.text, otherEntry.text);
+    else others.push({ ...otherEntry });
+  }
+  const translations = keptTranslations ?? otherTranslations;
+  return [displayed.text, translations && { ...translations, language, others }];
+}
+
+/** Two different values of one name are both kept, which ArchiMate allows. */
+function mergeProperties(kept: readonly Property[], others: readonly Property[]): Property[] {
+  const properties = [...kept];
+  for (const other of others) {
+    const same = properties.find(
+      ({ name, value }) => value === other.value && isSameName(name, other.name),
+    );
+    if (!same) {
+      properties.push(other);
+    } else if (other.valueTranslations) {
+      const [, valueTranslations] = mergeTexts(
+        [same.value, same.valueTranslations],
+        [other.value, other.valueTranslations],
+        appendParagraph,
+      );
+      properties[properties.indexOf(same)] = { ...same, valueTranslations };
+    }
+  }
+  return properties;
+}
+
+/** `kept` with the description, properties, other languages and specialization of `other` added. */
+export function mergeContent<Concept extends Element | Relationship>(
+  kept: Concept,
+  other: Concept,
+): Concept {
+  const [description, descriptionTranslations] = mergeTexts(
+    [kept.description, kept.descriptionTranslations],
+    [other.description, other.descriptionTranslations],
+    appendParagraph,
+  );
+  // The translations of a different name would not translate `kept.name`.
+  const [, nameTranslations] = isSameName(kept.name, other.name)
+    ? mergeTexts(
+        [kept.name, kept.nameTranslations],
+        [other.name, other.nameTranslations],
+        keepFirstText,
+      )
+    : [kept.name, kept.nameTranslations];
+  const specializationId = kept.specializationId ?? other.specializationId;
+  return {
+    ...kept,
+    ...(specializationId && { specializationId }),
+    ...(nameTranslations && { nameTranslations }),
+    ...(descriptionTranslations && { descriptionTranslations }),
+    description,
+    properties: mergeProperties(kept.properties, other.properties),
+  };
+}

@@ -1,0 +1,186 @@
+import fc from 'fast-check';
+
+import { addViewCopy, applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { applyCommands } from '../commands/applyCommands';
+import { getRelationshipKey } from '../identity';
+import { findDanglingReferences } from '../queries/integrity';
+import { getFirstView } from '../queries/queries';
+import { getConfirmation } from '../wording/confirmation';
+import { planElementMerge } from './elementMerge';
+
+const model = buildModel({
+  elements: { A: 'Node', B: 'Node', C: 'Node', Client: 'Node', Goal: 'Goal' },
+  relationships: [
+    ['A', 'flow', 'Client'],
+    ['B', 'flow', 'Client'],
+    ['C', 'serving', 'Client'],
+  ],
+});
+
+function planMerge(start, duplicateIds = ['B', 'C']) {
+  return planElementMerge(start, getFirstView(start).id, 'A', duplicateIds);
+}
+
+function merge(start, duplicateIds?) {
+  return applyOrThrow(start, planMerge(start, duplicateIds).commands);
+}
+
+function setElementFields(fieldsById) {
+  return applyOrThrow(
+    model,
+    Object.entries(fieldsById).map(([id, fields]) => ({ type: 'updateElement', id, fields })),
+  );
+}
+
+it('shows the kept element in the nodes of the duplicates', () => {
+  expect(merge(model).nodes.get('C-node')).toEqual({
+    ...model.nodes.get('C-node'),
+    elementId: 'A',
+  });
+});
+
+it('moves the relationships and merges the equivalent ones', () => {
+  expect([...merge(model).relationships.values()]).toMatchObject([
+    { id: 'A-flow-Client', sourceId: 'A' },
+    { id: 'C-serving-Client', sourceId: 'A' },
+  ]);
+});
+
+it('keeps the connection of a merged relationship', () => {
+  expect(merge(model).connections.get('B-flow-Client-connection')?.relationshipId).toBe(
+    'A-flow-Client',
+  );
+});
+
+it('moves a relationship that ends on a merged relationship', () => {
+  const annotated = applyOrThrow(model, [
+    {
+      type: 'createRelationship',
+      id: 'why',
+      relationshipType: 'association',
+      sourceId: 'Goal',
+      targetId: 'B-flow-Client',
+    },
+  ]);
+
+  expect(merge(annotated).relationships.get('why')?.targetId).toBe('A-flow-Client');
+});
+
+it('joins the distinct descriptions', () => {
+  const described = setElementFields({
+    A: { description: 'Old' },
+    B: { description: 'New' },
+    C: { description: 'Old' },
+  });
+
+  expect(merge(described).elements.get('A')?.description).toBe('Old\n\nNew');
+});
+
+it('joins descriptions beyond the limit for new text', () => {
+  const described = setElementFields({
+    A: { description: 'a'.repeat(4000) },
+    B: { description: 'b'.repeat(4000) },
+  });
+
+  expect(merge(described).elements.get('A')?.description).toHaveLength(8002);
+});
+
+it('keeps every distinct property value', () => {
+  const owned = setElementFields({
+    A: { properties: [{ name: 'Owner', value: 'IT' }] },
+    B: { properties: [{ name: 'Owner', value: 'Sales' }] },
+    C: { properties: [{ name: 'owner', value: 'IT' }] },
+  });
+
+  expect(merge(owned).elements.get('A')?.properties).toEqual([
+    { name: 'Owner', value: 'IT' },
+    { name: 'Owner', value: 'Sales' },
+  ]);
+});
+
+it('joins descriptions per language', () => {
+  const translated = setElementFields({
+    A: { description: 'Old', descriptionTranslations: { language: 'en', index: 0, others: [] } },
+    B: {
+      description: 'Nieuw',
+      descriptionTranslations: {
+        language: 'nl',
+        index: 0,
+        others: [{ language: 'en', text: 'New' }],
+      },
+    },
+  });
+
+  expect(merge(translated).elements.get('A')).toMatchObject({
+    description: 'Old\n\nNew',
+    descriptionTranslations: { language: 'en', others: [{ language: 'nl', text: 'Nieuw' }] },
+  });
+});
+
+it('takes the translations of the same name', () => {
+  const nameTranslations = { language: 'en', index: 0, others: [{ language: 'nl', text: 'Een' }] };
+
+  const result = merge(setElementFields({ B: { name: 'a', nameTranslations } }));
+
+  expect(result.elements.get('A')).toMatchObject({ name: 'A', nameTranslations });
+});
+
+it('asks nothing for an unrelated namesake on the same view', () => {
+  const namesake = setElementFields({ C: { name: 'A' } });
+
+  expect(getConfirmation(namesake, [planMerge(namesake, ['C'])])).toBeUndefined();
+});
+
+it('announces lost names, merged relationships and other views', () => {
+  const twoViews = addViewCopy(model);
+
+  expect(getConfirmation(twoViews, [planMerge(twoViews, ['B'])])).toMatchObject({
+    title: 'Merge 1 element into “A”?',
+    message:
+      'The name of “B” differs, and will be lost. 1 relationship would repeat another, and will be merged with it. Descriptions and properties are kept. This also changes 1 other view.',
+  });
+});
+
+it('announces a relationship between the merged elements', () => {
+  expect(planMerge(model, ['Client']).consequences).toContainEqual({
+    kind: 'relationshipsLooped',
+    recordIds: ['A-flow-Client'],
+  });
+});
+
+it('rejects elements of different types', () => {
+  expect(applyCommands(model, planMerge(model, ['Goal']).commands, 'pro').rejections).toEqual([
+    { code: 'notMergeable' },
+  ]);
+});
+
+it('leaves any model sound, without duplicates and with every relationship description', () => {
+  const idArbitrary = fc.constantFrom('A', 'B', 'C', 'D');
+  const relationshipsArbitrary = fc.uniqueArray(
+    fc.tuple(idArbitrary, fc.constantFrom('flow', 'serving'), idArbitrary),
+    { selector: String },
+  );
+  fc.assert(
+    fc.property(relationshipsArbitrary, fc.array(idArbitrary), (relationships, duplicateIds) => {
+      const built = buildModel({
+        elements: { A: 'Node', B: 'Node', C: 'Node', D: 'Node' },
+        relationships,
+      });
+      const ids = [...built.relationships.keys()];
+      const start = applyOrThrow(
+        built,
+        ids.map((id) => ({ type: 'updateRelationship', id, fields: { description: id } })),
+      );
+
+      const result = merge(start, duplicateIds);
+
+      const merged = [...result.relationships.values()];
+      expect(findDanglingReferences(result)).toEqual([]);
+      expect(new Set(merged.map(getRelationshipKey)).size).toBe(merged.length);
+      expect(merged.flatMap(({ description }) => description.split('\n\n')).sort()).toEqual(
+        ids.sort(),
+      );
+    }),
+    { seed: 11, numRuns: 200 },
+  );
+});
