@@ -63,7 +63,8 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
       measureOrigin();
       const origin = windowOriginRef.current;
       const point = { x: windowPoint.x - origin.x, y: windowPoint.y - origin.y };
-      return containsPoint(visibleArea, point) ? controller.toCanvasPoint(point) : undefined;
+      const area = { ...visibleArea, height: layout.size.height - visibleArea.y };
+      return containsPoint(area, point) ? controller.toCanvasPoint(point) : undefined;
     },
   }));
 

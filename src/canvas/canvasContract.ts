@@ -13,7 +13,7 @@ export interface DiagramCanvasHandle {
   zoomToFit(): void;
   /** Zooms about the centre of the visible area. */
   setZoom(zoom: number): void;
-  /** Undefined when `windowPoint` is outside the canvas or under a panel. */
+  /** Undefined when `windowPoint` is outside the canvas or under a panel at its top or sides. */
   toCanvasPoint(windowPoint: Point): Point | undefined;
   /** The part of the view that no panel covers, in canvas coordinates. */
   getVisibleBounds(): Bounds;

@@ -77,7 +77,7 @@ function* routeAffectedConnections(model: Model, graph: LayoutGraph, nodes: read
   return yield* routeConnections(graph, yield* findAffectedConnections(model, graph, nodes));
 }
 
-function* layOutView(
+export function* layOutView(
   model: Model,
   viewId: string,
   { algorithm, nodeIds }: LayoutOptions,

@@ -2,16 +2,16 @@ import { getCenter, getUnionBounds, type Bounds, type Point, type Size } from '.
 import type { Command } from '../model/commands/command';
 import { getDefaultSize } from '../model/defaults';
 import { createId } from '../model/ids';
-import { getAttachedRelationships, getViewNodes } from '../model/queries/queries';
+import { getAttachedRelationships, getElementNodes, getViewNodes } from '../model/queries/queries';
 import type { Element, Model } from '../model/records';
 import { BAND_COUNT, getBandIndex } from './bands';
+import { createConnectorTest } from './connectorSpace';
 import { FreeSpace, PITCH_GAP } from './freeSpace';
 import { DIRECTION_PREFERENCES } from './relationshipDirection';
 
 const EMPTY_VIEW_CENTER: Point = { x: 110, y: 70 };
 
 interface PlacedElement extends Bounds {
-  nodeId: string;
   bandIndex: number | undefined;
 }
 
@@ -42,17 +42,10 @@ export function findFreePosition(
 
 function collectPlacedElements(model: Model, viewId: string): PlacedElements {
   const placed: PlacedElements = new Map();
-  for (const { id, elementId = '', x, y, width, height } of getViewNodes(model, viewId)) {
-    const element = model.elements.get(elementId);
+  for (const { elementId, x, y, width, height } of getViewNodes(model, viewId)) {
+    const element = elementId === undefined ? undefined : model.elements.get(elementId);
     if (element)
-      placed.set(elementId, {
-        nodeId: id,
-        bandIndex: getBandIndex(element.type),
-        x,
-        y,
-        width,
-        height,
-      });
+      placed.set(element.id, { bandIndex: getBandIndex(element.type), x, y, width, height });
   }
   return placed;
 }
@@ -97,29 +90,43 @@ function getBandRange(bandIndex: number | undefined, placed: PlacedElements) {
   return top <= bottom ? { top, bottom } : { top: -Infinity, bottom: Infinity };
 }
 
-/**
- * Shows the elements on the view without moving anything: each new node goes next to a related
- * node, or else around `near`, in its band. `model` must already hold the elements.
- */
-export function buildPlacementCommands(
+/** The elements and relationships among `conceptIds`, with the ends of each relationship before it. */
+function collectConcepts(model: Model, conceptIds: readonly string[]) {
+  const elementIds = new Set<string>();
+  const relationshipIds: string[] = [];
+  const visitedIds = new Set<string>();
+  function visitConcept(id: string): void {
+    if (visitedIds.has(id)) return;
+    visitedIds.add(id);
+    if (model.elements.has(id)) elementIds.add(id);
+    const relationship = model.relationships.get(id);
+    if (!relationship) return;
+    visitConcept(relationship.sourceId);
+    visitConcept(relationship.targetId);
+    relationshipIds.push(id);
+  }
+  conceptIds.forEach(visitConcept);
+  return { elementIds, relationshipIds };
+}
+
+/** Each new node goes next to a related node, or else around `near`, in its band and off connectors. */
+function buildNodeCommands(
   model: Model,
   viewId: string,
-  elementIds: readonly string[],
-  { near }: { near?: Point } = {},
-): Command[] {
+  elements: readonly Element[],
+  near: Point | undefined,
+): Command<'createNode'>[] {
+  if (elements.length === 0) return [];
   const viewNodes = getViewNodes(model, viewId);
   const viewBounds = getUnionBounds(viewNodes);
   const defaultCenter = near ?? (viewBounds ? getCenter(viewBounds) : EMPTY_VIEW_CENTER);
   const space = new FreeSpace(viewNodes, model.canvas);
   const placed = collectPlacedElements(model, viewId);
-  const newElements = [...new Set(elementIds)]
-    .flatMap((id) => (placed.has(id) ? [] : (model.elements.get(id) ?? [])))
-    .sort(
-      (first, second) =>
-        (getBandIndex(first.type) ?? BAND_COUNT) - (getBandIndex(second.type) ?? BAND_COUNT),
-    );
+  const isOnConnector = createConnectorTest(model, viewId);
+  const getBand = ({ type }: Element) => getBandIndex(type) ?? BAND_COUNT;
+  const topFirst = [...elements].sort((first, second) => getBand(first) - getBand(second));
 
-  const commands = newElements.map((element): Command => {
+  return topFirst.map((element) => {
     const bandIndex = getBandIndex(element.type);
     const size = getDefaultSize(element.type);
     const center = findCenterByRelationship(model, element, placed) ?? defaultCenter;
@@ -130,15 +137,36 @@ export function buildPlacementCommands(
     const tolerance = model.canvas.gridSize;
     const position = space.findPosition(preferred, {
       isAligned: true,
-      isAllowed: ({ y }) => y >= top - tolerance && y <= bottom + tolerance,
+      isAllowed: (bounds) =>
+        bounds.y >= top - tolerance && bounds.y <= bottom + tolerance && !isOnConnector(bounds),
     });
 
-    const id = createId();
     space.occupy({ ...position, ...size });
-    placed.set(element.id, { nodeId: id, bandIndex, ...position, ...size });
+    placed.set(element.id, { bandIndex, ...position, ...size });
     const content = { kind: 'element', elementId: element.id } as const;
-    return { type: 'createNode', id, viewId, content, position };
+    return { type: 'createNode', id: createId(), viewId, content, position };
   });
-  const nodeIds = elementIds.flatMap((id) => placed.get(id)?.nodeId ?? []);
-  return [...commands, { type: 'showRelationships', nodeIds }];
+}
+
+/**
+ * Shows elements and relationships that `model` holds on the view, without moving anything. A new
+ * node brings its relationships to the view's nodes, and a relationship brings its ends. The
+ * connections get no routes: `buildShowCommands` adds those.
+ */
+export function buildPlacementCommands(
+  model: Model,
+  viewId: string,
+  conceptIds: readonly string[],
+  { near }: { near?: Point } = {},
+): Command[] {
+  const { elementIds, relationshipIds } = collectConcepts(model, conceptIds);
+  const newElements = [...elementIds]
+    .filter((id) => !getElementNodes(model, id).some((node) => node.viewId === viewId))
+    .flatMap((id) => model.elements.get(id) ?? []);
+  const nodeCommands = buildNodeCommands(model, viewId, newElements, near);
+  return [
+    ...nodeCommands,
+    { type: 'showRelationships', nodeIds: nodeCommands.map(({ id }) => id) },
+    { type: 'drawRelationships', viewId, ids: relationshipIds },
+  ];
 }

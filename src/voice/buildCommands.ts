@@ -1,6 +1,6 @@
 import type { Point } from '../geometry/bounds';
 import { computeLayoutAsync } from '../layout/layoutView';
-import { buildPlacementCommands } from '../layout/placement';
+import { buildShowCommandsAsync } from '../layout/showOnView';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
 import type { Tier } from '../model/limits';
@@ -25,15 +25,18 @@ export async function buildCommands(
   { tier, viewId, near, signal }: BuildOptions,
 ): Promise<Command[]> {
   const editedModel = applyCommands(model, plan.commands, tier).model;
-  const placement = buildPlacementCommands(editedModel, viewId, [...plan.visibleElementIds], {
-    near,
-  });
-  const commands = [...plan.commands, ...placement];
+  const relationshipIds = plan.steps.flatMap((step) =>
+    'relationship' in step ? step.relationship.id : [],
+  );
+  const conceptIds = [...plan.visibleElementIds, ...relationshipIds];
+  const showing = await buildShowCommandsAsync(editedModel, viewId, conceptIds, { near, signal });
+  if (!showing) return [];
+  const commands = [...plan.commands, ...showing];
 
   const algorithm = plan.steps.findLast((step) => step.kind === 'arrange')?.algorithm;
   if (!algorithm) return commands;
 
-  const placedModel = applyCommands(editedModel, placement, tier).model;
-  const layout = await computeLayoutAsync(placedModel, viewId, { algorithm, signal });
+  const shownModel = applyCommands(editedModel, showing, tier).model;
+  const layout = await computeLayoutAsync(shownModel, viewId, { algorithm, signal });
   return layout ? [...commands, layout] : [];
 }

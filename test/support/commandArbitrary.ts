@@ -102,6 +102,7 @@ export const commandFactoryArbitrary = fc
             targetId: flag ? otherNodeId : connectionId,
           },
           { type: 'showRelationships', nodeIds: [nodeId, otherNodeId] },
+          { type: 'drawRelationships', viewId, ids: [relationshipId] },
           { type: 'setJoints', connectionId, joints: [point] },
           {
             type: 'updateViewItem',

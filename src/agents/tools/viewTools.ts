@@ -38,6 +38,7 @@ export const layoutTool = defineTool({
     workspace.applyCommands([command]);
     const elementCount = getViewElements(workspace.model, view.id).length;
     workspace.arrangement = { algorithm, elementCount };
+    workspace.arrangedViewIds.add(view.id);
     return `Arranged view ${quoteText(view.name)} (${algorithm}).`;
   },
 });

@@ -2,10 +2,9 @@ import { buildPlacementCommands } from '../../layout/placement';
 import { applyCommands } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
 import { compareModels, type RecordChange, type RecordDiff } from '../../model/history/diff';
-import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
-import { getElementNodes, getRelationshipConnections } from '../../model/queries/queries';
-import type { Model, Relationship, ViewNode } from '../../model/records';
+import { getElementNodes } from '../../model/queries/queries';
+import type { Model, ViewNode } from '../../model/records';
 import type { PlanStep } from '../chat';
 import { explainRejection } from './rejectionText';
 import { ToolError } from './tool';
@@ -24,13 +23,14 @@ export class Workspace {
   readonly commands: Command[] = [];
   model: Model;
   arrangement?: Arrangement;
+  readonly arrangedViewIds = new Set<string>();
   plan?: readonly PlanStep[];
 
   private readonly queuedElementIds = new Set<string>();
   private readonly queuedRelationshipIds = new Set<string>();
 
   constructor(
-    private readonly baseModel: Model,
+    readonly baseModel: Model,
     private readonly tier: Tier,
     public viewId: string,
   ) {
@@ -75,37 +75,14 @@ export class Workspace {
       (id) => this.model.relationships.get(id) ?? [],
     );
     const isShown = (id: string) => this.queuedElementIds.has(id) || this.findNodes(id).length > 0;
-    const endIds = relationships
-      .map(({ sourceId, targetId }) => [sourceId, targetId])
-      .filter((ids) => ids.some(isShown));
-    const elementIds = [...new Set([...this.queuedElementIds, ...endIds.flat()])].filter(
-      (id) => this.model.elements.has(id) && this.findNodes(id).length === 0,
-    );
+    // A relationship between two elements that the view lacks stays off the view.
+    const relationshipIds = relationships
+      .filter(({ sourceId, targetId }) => isShown(sourceId) || isShown(targetId))
+      .map(({ id }) => id);
+    const conceptIds = [...this.queuedElementIds, ...relationshipIds];
     this.queuedElementIds.clear();
     this.queuedRelationshipIds.clear();
-
-    if (elementIds.length > 0)
-      this.applyCommands(buildPlacementCommands(this.model, this.viewId, elementIds));
-    this.applyCommands(relationships.flatMap((item) => this.buildConnectionCommands(item)));
-  }
-
-  private buildConnectionCommands(relationship: Relationship): Command[] {
-    const { viewId } = this;
-    const [source] = this.findNodes(relationship.sourceId);
-    const [target] = this.findNodes(relationship.targetId);
-    const isDrawn = getRelationshipConnections(this.model, relationship.id).some(
-      (connection) => connection.viewId === viewId,
-    );
-    if (!source || !target || isDrawn) return [];
-    const ends = { sourceId: source.id, targetId: target.id };
-    return [
-      {
-        type: 'createConnection',
-        id: createId(),
-        viewId,
-        relationshipId: relationship.id,
-        ...ends,
-      },
-    ];
+    if (conceptIds.length > 0)
+      this.applyCommands(buildPlacementCommands(this.model, this.viewId, conceptIds));
   }
 }

@@ -5,7 +5,7 @@ import type { Finding } from '../../model/checks/finding';
 import { canEdit } from '../../stores/editor/editorStore';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
-import { usePlaceElement } from '../records/usePlaceElement';
+import { useShowOnView } from '../records/useShowOnView';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -25,7 +25,7 @@ interface FindingCardProps extends JumpCallbacks {
 function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFix'>) {
   const { rule, recordIds, fix } = finding;
   const applyFix = useFix();
-  const placeElement = usePlaceElement();
+  const showOnView = useShowOnView();
   // A fix was computed for the model as it was checked, so it waits for the next run after an edit.
   const isOutdated = useFindingsStatus() !== 'current';
   const [recordId = ''] = recordIds;
@@ -41,7 +41,7 @@ function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFi
           disabled={isOutdated}
           onPress={() => {
             onFix();
-            placeElement(recordId);
+            void showOnView([recordId]);
           }}
         />
       )}

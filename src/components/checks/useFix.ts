@@ -1,6 +1,7 @@
 import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useUndoToast } from '../../hooks/useUndoToast';
+import { addRoutingCommands } from '../../layout/showOnView';
 import type { Finding } from '../../model/checks/finding';
 import { getRecordSummary } from '../../model/wording/recordSummary';
 import { RULE_DESCRIPTIONS } from './ruleDescriptions';
@@ -13,7 +14,7 @@ export function useFix(): (finding: Finding) => void {
   return ({ rule, recordIds: [recordId], fix }) => {
     if (!fix || recordId === undefined) return;
     const { model, revealRecord } = editor.getState();
-    const { stepId } = execute(fix.commands);
+    const { stepId } = execute(addRoutingCommands(model, fix.commands));
     if (stepId === undefined) return;
     if (rule === 'unused-relationship') revealRecord(recordId);
     showUndoToast(stepId, {

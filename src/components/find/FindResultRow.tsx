@@ -5,6 +5,7 @@ import { getRecordSummary } from '../../model/wording/recordSummary';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { RecordTile, ROW_TILE_SIZE } from '../records/RecordTile';
+import { ShowOnViewButton } from '../records/ShowOnViewButton';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { describeLocation, getExcerpt, type FindResult } from '../../model/queries/findRecords';
@@ -22,37 +23,43 @@ export function FindResultRow(props: FindResultRowProps) {
   const { title, typeLabel } = getRecordSummary(model, recordId);
   const details = [typeLabel, describeLocation(model, recordId)].filter(Boolean);
   return (
-    <Touchable
-      aria-label={[title, ...details].join(', ')}
-      aria-selected={isSelected}
-      style={[styles.row, isSelected && styles.selected]}
-      onPress={onPress}
-    >
-      <View style={styles.tile}>
-        <RecordTile model={model} recordId={recordId} size={ROW_TILE_SIZE} />
-      </View>
-      <View style={styles.texts}>
-        <AppText variant="emphasis" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="mutedText" numberOfLines={2}>
-          {details.join(' · ')}
-        </AppText>
-        {matchedDescription !== undefined && (
-          <AppText variant="caption" numberOfLines={2} style={styles.excerpt}>
-            {getExcerpt(matchedDescription, query)}
+    <View style={[styles.row, isSelected && styles.selected]}>
+      <Touchable
+        aria-label={[title, ...details].join(', ')}
+        aria-selected={isSelected}
+        style={styles.opener}
+        onPress={onPress}
+      >
+        <View style={styles.tile}>
+          <RecordTile model={model} recordId={recordId} size={ROW_TILE_SIZE} />
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="emphasis" numberOfLines={2}>
+            {title}
           </AppText>
-        )}
-      </View>
-    </Touchable>
+          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+            {details.join(' · ')}
+          </AppText>
+          {matchedDescription !== undefined && (
+            <AppText variant="caption" numberOfLines={2} style={styles.excerpt}>
+              {getExcerpt(matchedDescription, query)}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <ShowOnViewButton recordId={recordId} name={title} />
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  row: {
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  opener: {
+    flex: 1,
     flexDirection: 'row',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
   selected: { backgroundColor: colors.accentBackground },

@@ -15,19 +15,26 @@ interface InspectorRowProps {
   label: string;
   /** Without it the row is plain text. */
   onPress?(): void;
+  /** A control of its own at the end of the row. */
+  accessory?: ReactNode;
   children: ReactNode;
 }
 
-export function InspectorRow({ label, onPress, children }: InspectorRowProps) {
+export function InspectorRow({ label, onPress, accessory, children }: InspectorRowProps) {
   const styles = useStyles();
-  const style = [styles.row, styles.divided];
-  return onPress ? (
-    <Touchable aria-label={label} style={style} onPress={onPress}>
-      {children}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={label} style={style}>
-      {children}
+  const style = [styles.row, styles.text];
+  return (
+    <View style={styles.divided}>
+      {onPress ? (
+        <Touchable aria-label={label} style={style} onPress={onPress}>
+          {children}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={style}>
+          {children}
+        </View>
+      )}
+      {accessory}
     </View>
   );
 }
@@ -105,7 +112,12 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs + 2,
   },
-  divided: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  divided: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   text: { flex: 1 },
   emptyText: { paddingTop: SPACING.sm },
 }));

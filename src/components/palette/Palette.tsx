@@ -12,7 +12,7 @@ import { createStyleHook } from '../../theme/theme';
 import { FLOATING_SHADOW } from '../../theme/tokens';
 import { useNodeCreation } from '../editor/actions/useNodeCreation';
 import {
-  getDropPoint,
+  isAboveBottomPanels,
   PALETTE_WIDTH,
   RAIL_WIDTH,
   TRAY_HEIGHT,
@@ -58,8 +58,8 @@ export const Palette = memo(function Palette({ layout }: { layout: WorkspaceLayo
     endDrag(type, releasePoint) {
       setDraggedType(undefined);
       closeFlyout();
-      const dropPoint = releasePoint && getDropPoint(layout, windowHeight, releasePoint);
-      if (dropPoint) createAtWindowPoint(type, dropPoint);
+      if (releasePoint && isAboveBottomPanels(layout, windowHeight, releasePoint))
+        createAtWindowPoint(type, releasePoint);
     },
     tapTile(type) {
       setDraggedType(undefined);

@@ -10,10 +10,9 @@ import type { EditorState } from '../../stores/editor/editorStore';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { ROW_TILE_SIZE } from '../records/RecordTile';
+import { ShowOnViewButton } from '../records/ShowOnViewButton';
 import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
-import { usePlaceElement } from '../records/usePlaceElement';
 import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
 const PRESENCE_LABELS = {
@@ -41,9 +40,7 @@ export const OutlineElementRow = memo(function OutlineElementRow(props: OutlineE
   const styles = useStyles();
   const presence = useEditorState((state) => getPresence(state, element.id));
   const isSelected = useEditorState((state) => isElementSelected(state, element.id));
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
   const jumpToRecord = useJumpToRecord(callbacks);
-  const placeElement = usePlaceElement();
   const name = getElementDisplayName(element);
   const typeLabel = ELEMENT_DEFINITIONS[element.type].label;
 
@@ -68,14 +65,7 @@ export const OutlineElementRow = memo(function OutlineElementRow(props: OutlineE
           )}
         </View>
       </Touchable>
-      {presence !== 'activeView' && !isReadOnly && (
-        <IconButton
-          icon="add-circle-outline"
-          label={`Add ${name} to this view`}
-          color="accent"
-          onPress={() => placeElement(element.id)}
-        />
-      )}
+      <ShowOnViewButton recordId={element.id} name={name} />
     </View>
   );
 });

@@ -13,13 +13,18 @@ const MAX_THOROUGH_ROUTE_COUNT = 120;
 const FAST_SEARCHES = [
   { estimateWeight: 5, maxStepCount: 800 },
   { estimateWeight: 40, maxStepCount: 500 },
-  { estimateWeight: 1000, maxStepCount: Infinity },
 ];
 const THOROUGH_SEARCHES = [{ estimateWeight: 1, maxStepCount: 4000 }, ...FAST_SEARCHES];
+/** The last search heads straight for the target, and its steps grow with the width of the grid. */
+const GREEDY_ESTIMATE_WEIGHT = 1000;
+const MIN_GREEDY_STEP_COUNT = 2000;
+const GREEDY_STEPS_PER_STRIP = 6;
 const SEARCH_SHARE = 0.9;
 
 interface Route {
   request: RouteRequest;
+  /** True when `request` has its ends swapped, so that `path` starts at the real target. */
+  isReversed: boolean;
   distance: number;
   path: Step[];
 }
@@ -31,11 +36,29 @@ function getDistance({ source, target }: RouteRequest): number {
 }
 
 function* findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): LayoutTask<Step[]> {
-  for (const { estimateWeight, maxStepCount } of isThorough ? THOROUGH_SEARCHES : FAST_SEARCHES) {
+  const stripCount = grid.columns.length + grid.rows.length;
+  const greedySearch = {
+    estimateWeight: GREEDY_ESTIMATE_WEIGHT,
+    maxStepCount: MIN_GREEDY_STEP_COUNT + GREEDY_STEPS_PER_STRIP * stripCount,
+  };
+  const searches = [...(isThorough ? THOROUGH_SEARCHES : FAST_SEARCHES), greedySearch];
+  for (const { estimateWeight, maxStepCount } of searches) {
     const path = yield* new PathSearch(grid, request, estimateWeight).findPath(maxStepCount);
     if (path) return path;
   }
   return [];
+}
+
+/**
+ * A search for a target that other nodes enclose visits every free tile before it crosses one of
+ * them. From the enclosed end it is short. With both ends enclosed, the path can stay empty.
+ */
+function* updatePath(grid: TileGrid, route: Route, isThorough: boolean): LayoutTask {
+  route.path = yield* findPath(grid, route.request, isThorough);
+  if (route.path.length > 0 || route.isReversed) return;
+  route.request = { source: route.request.target, target: route.request.source };
+  route.isReversed = true;
+  route.path = yield* findPath(grid, route.request, isThorough);
 }
 
 /** Adds the path to the counts of its tiles, or with a `change` of -1 removes it. */
@@ -72,7 +95,7 @@ function listPoints({ source, target }: RouteRequest, segments: readonly Segment
   });
 }
 
-/** For each request, the points of an orthogonal route that does not run on top of `fixedRoutes`. */
+/** For each request, the points of an orthogonal route that does not run on top of `fixedRoutes`, or none when the search gives up. */
 export function* findRoutes(
   obstacles: readonly Obstacle[],
   requests: readonly RouteRequest[],
@@ -82,6 +105,7 @@ export function* findRoutes(
   yield 0;
   const routes = requests.map((request): Route => ({
     request,
+    isReversed: false,
     distance: getDistance(request),
     path: [],
   }));
@@ -94,7 +118,7 @@ export function* findRoutes(
     yield progress;
     if (route.path.length > 0 && !isSharingTiles(route.path)) continue;
     updateTileCounts(route.path, -1);
-    route.path = yield* runSubtask(findPath(grid, route.request, isThorough), progress, progress);
+    yield* runSubtask(updatePath(grid, route, isThorough), progress, progress);
     updateTileCounts(route.path, 1);
   }
 
@@ -106,5 +130,8 @@ export function* findRoutes(
   const segments = segmentLists.flat();
   yield* runSubtask(assignTracks(segments), SEARCH_SHARE, 1);
   if (fixedRoutes.length > 0) avoidFixedRoutes(segments, fixedRoutes, grid);
-  return requests.map((request, index) => listPoints(request, segmentLists[index] ?? []));
+  return routes.map(({ request, isReversed }, index) => {
+    const points = listPoints(request, segmentLists[index] ?? []);
+    return isReversed ? points.reverse() : points;
+  });
 }

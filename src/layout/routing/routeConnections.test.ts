@@ -1,7 +1,8 @@
 import { applyLayout } from '../../../test/support/layoutDriver';
 import { measureLayoutQuality } from '../../../test/support/layoutQuality';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
-import type { Bounds } from '../../geometry/bounds';
+import { buildScatteredModel } from '../../../test/support/routingModels';
+import { containsPoint, type Bounds } from '../../geometry/bounds';
 import type { Command } from '../../model/commands/command';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
@@ -95,4 +96,24 @@ it('approaches the middle of a line beside a route that is in line with it', () 
   ]);
 
   expect(measureFirstView(tidyConnectors(model)).coincidentPairCount).toBe(0);
+});
+
+describe('an end that other nodes enclose', () => {
+  function tidyFlow(sourceId: string, targetId: string) {
+    const { connections } = tidyConnectors(buildScatteredModel(sourceId, targetId));
+    return connections.get(`${sourceId}-flow-${targetId}-connection`);
+  }
+
+  it('gets a route from its source to its own border', () => {
+    const { sourceAttachment, targetAttachment } = tidyFlow('S0', 'A4');
+
+    expect([
+      containsPoint(createBounds(0, 0), sourceAttachment),
+      containsPoint(createBounds(12540, 8060), targetAttachment),
+    ]).toEqual([true, true]);
+  });
+
+  it('gets a direct line when the other end is enclosed too', () => {
+    expect(tidyFlow('B4', 'A4')).toMatchObject({ joints: [], sourceAttachment: undefined });
+  });
 });

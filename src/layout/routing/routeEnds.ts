@@ -35,7 +35,7 @@ function findEnd(graph: LayoutGraph, routes: Routes, id = ''): ConnectionEnd | u
   const node = graph.nodesById.get(id);
   if (node) return { node, sides: ALL_SIDES };
   const route = routes.get(id);
-  if (!route) return undefined;
+  if (!route?.length) return undefined;
 
   const { point, segment } = locateOnPolyline(route, 0.5);
   const midpoint = { x: Math.round(point.x), y: Math.round(point.y) };

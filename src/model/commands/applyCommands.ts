@@ -1,5 +1,11 @@
 import type { Command, CommandType } from './command';
-import { createConnection, reconnect, setJoints, showRelationships } from './connectionCommands';
+import {
+  createConnection,
+  drawRelationships,
+  reconnect,
+  setJoints,
+  showRelationships,
+} from './connectionCommands';
 import { deleteRecords } from './deleteRecords';
 import { changeElementType, createElement, updateElement } from './elementCommands';
 import { alignNodes, moveNodes, resizeNode, setGeometry, setNodeSize } from './geometryCommands';
@@ -43,6 +49,7 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   setGeometry,
   createConnection,
   showRelationships,
+  drawRelationships,
   setJoints,
   updateViewItem,
   deleteRecords,

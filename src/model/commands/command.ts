@@ -109,6 +109,8 @@ export interface CommandParameters {
   };
   /** Draws each missing relationship between these nodes and the nodes of their view. */
   showRelationships: { nodeIds: readonly string[] };
+  /** Draws each of these relationships that the view lacks and has both ends of. */
+  drawRelationships: { viewId: string; ids: readonly string[] };
   /** Snaps the joints that the connection does not already have. */
   setJoints: { connectionId: string; joints: readonly Point[] };
 

@@ -50,6 +50,29 @@ export const createConnection: CommandHandler<'createConnection'> = (
   });
 };
 
+type ViewItem = ViewNode | ViewConnection;
+
+function drawRelationship(
+  draft: Draft,
+  relationshipId: string,
+  source: ViewItem,
+  target: ViewItem,
+): void {
+  // A dry run and the real run must agree on the id, because a later command can refer to it.
+  let id = deriveId(relationshipId, source.id, target.id);
+  while (hasRecord(draft, id)) id = deriveId(id);
+  const ends = { sourceId: source.id, targetId: target.id };
+  createConnection(draft, { id, viewId: source.viewId, relationshipId, ...ends });
+}
+
+/** The first node or connection of the view that shows the element or relationship. */
+function findViewItem(draft: Draft, viewId: string, conceptId: string): ViewItem | undefined {
+  return [
+    ...draft.nodes.findReferrers(conceptId),
+    ...draft.connections.findReferrers(conceptId),
+  ].find((item) => item.viewId === viewId);
+}
+
 function showNodeRelationships(draft: Draft, node: ViewNode, elementId: string): void {
   const { viewId } = node;
   const shownIds = new Set(
@@ -59,21 +82,11 @@ function showNodeRelationships(draft: Draft, node: ViewNode, elementId: string):
     const findEndNode = (endId: string) =>
       endId === elementId
         ? node
-        : draft.nodes.findReferrers(endId).find((candidate) => candidate.viewId === viewId);
+        : draft.nodes.findReferrers(endId).find((other) => other.viewId === viewId);
     const source = findEndNode(relationship.sourceId);
     const target = findEndNode(relationship.targetId);
-    if (source && target && !shownIds.has(relationship.id)) {
-      // A dry run and the real run must agree on the id, because a later command can refer to it.
-      let id = deriveId(relationship.id, source.id, target.id);
-      while (hasRecord(draft, id)) id = deriveId(id);
-      createConnection(draft, {
-        id,
-        viewId,
-        relationshipId: relationship.id,
-        sourceId: source.id,
-        targetId: target.id,
-      });
-    }
+    if (source && target && !shownIds.has(relationship.id))
+      drawRelationship(draft, relationship.id, source, target);
   }
 }
 
@@ -83,6 +96,18 @@ export const showRelationships: CommandHandler<'showRelationships'> = (draft, { 
 
   for (const node of getExistingNodes(draft, nodeIds)) {
     if (node.elementId !== undefined) showNodeRelationships(draft, node, node.elementId);
+  }
+};
+
+export const drawRelationships: CommandHandler<'drawRelationships'> = (draft, { viewId, ids }) => {
+  const missingId = ids.find((id) => !draft.relationships.get(id));
+  if (missingId !== undefined) return rejectMissingRecord(missingId);
+
+  for (const { id, sourceId, targetId } of ids.flatMap((id) => draft.relationships.get(id) ?? [])) {
+    const source = findViewItem(draft, viewId, sourceId);
+    const target = findViewItem(draft, viewId, targetId);
+    if (source && target && !findViewItem(draft, viewId, id))
+      drawRelationship(draft, id, source, target);
   }
 };
 

@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../queries/queries';
-import { findHiddenNeighbourIds, getRelatableTypes } from './relatedElements';
+import { findRelatedElementIds, getRelatableTypes } from './relatedElements';
 
 it('finds the neighbours in both directions that the view does not show', () => {
   const model = applyOrThrow(
@@ -16,7 +16,24 @@ it('finds the neighbours in both directions that the view does not show', () => 
     [{ type: 'deleteRecords', ids: ['B-node', 'C-node', 'E-node'] }],
   );
 
-  expect(findHiddenNeighbourIds(model, getFirstView(model).id, ['A-node'])).toEqual(['B', 'C']);
+  expect(findRelatedElementIds(model, getFirstView(model).id, ['A-node'])).toEqual(['B', 'C']);
+});
+
+it("leaves out the neighbours that the view's viewpoint does not allow", () => {
+  const shown = buildModel({
+    elements: { CRM: 'ApplicationComponent', Lead: 'DataObject', Server: 'Node' },
+    relationships: [
+      ['CRM', 'access', 'Lead'],
+      ['Server', 'serving', 'CRM'],
+    ],
+  });
+  const viewId = getFirstView(shown).id;
+  const model = applyOrThrow(shown, [
+    { type: 'deleteRecords', ids: ['Lead-node', 'Server-node'] },
+    { type: 'updateView', id: viewId, fields: { viewpoint: 'Application Cooperation' } },
+  ]);
+
+  expect(findRelatedElementIds(model, viewId, ['CRM-node'])).toEqual(['Lead']);
 });
 
 it("puts the types of the source's layer first", () => {

@@ -6,20 +6,26 @@ import {
 } from '../../notation/elementTypes';
 import { LAYERS } from '../../notation/layers';
 import { getCreatableTypes } from '../../notation/relationshipRanking';
+import { getViewpointTypes } from '../../notation/viewpoints';
 import { getAttachedRelationships, getViewNodes } from '../queries/queries';
 import type { Model } from '../records';
 
-/** The elements related to those of `nodeIds` that the view does not show. */
-export function findHiddenNeighbourIds(
+/** The elements related to those of `nodeIds` that the view lacks and its viewpoint allows. */
+export function findRelatedElementIds(
   model: Model,
   viewId: string,
   nodeIds: readonly string[],
 ): string[] {
   const shownIds = new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId));
-  const neighbourIds = nodeIds
-    .flatMap((id) => getAttachedRelationships(model, model.nodes.get(id)?.elementId ?? ''))
+  const allowedTypes = getViewpointTypes(model.views.get(viewId)?.viewpoint);
+  const neighborIds = nodeIds
+    .flatMap((id) => model.nodes.get(id)?.elementId ?? [])
+    .flatMap((elementId) => getAttachedRelationships(model, elementId))
     .flatMap(({ sourceId, targetId }) => [sourceId, targetId]);
-  return [...new Set(neighbourIds)].filter((id) => model.elements.has(id) && !shownIds.has(id));
+  return [...new Set(neighborIds)]
+    .flatMap((id) => model.elements.get(id) ?? [])
+    .filter(({ id, type }) => !shownIds.has(id) && (allowedTypes?.has(type) ?? true))
+    .map(({ id }) => id);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { measureLayoutQuality } from '../../../test/support/layoutQuality';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { Model } from '../../model/records';
 import { getConfirmation } from '../../model/wording/confirmation';
@@ -90,4 +91,20 @@ it.each([
   const { operations } = planInEditor(state, transcript);
 
   expect(getConfirmation(model, operations)?.title).toBe(expectedTitle);
+});
+
+it.each([
+  ['an empty view', buildModel()],
+  ['a view with other nodes', buildModel({ elements: { Sales: 'BusinessActor' } })],
+])('draws no line through a node or on another line on %s', async (_, initialModel) => {
+  const editor = await dictate(
+    'Add an app called CRM. It reads data object Customer and runs on server Atlas.',
+    initialModel,
+  );
+  const { model, activeViewId } = editor.getState();
+
+  expect(measureLayoutQuality(model, activeViewId)).toMatchObject({
+    throughNodeCount: 0,
+    coincidentPairCount: 0,
+  });
 });

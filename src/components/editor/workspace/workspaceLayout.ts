@@ -1,7 +1,6 @@
 import type { Insets } from '../../../canvas/canvasContract';
 import type { Point, Size } from '../../../geometry/bounds';
 import type { SizeClass } from '../../../hooks/useSizeClass';
-import { ELEMENT_SIZE } from '../../../model/defaults';
 import type { PanelName } from '../../../stores/editor/workspaceStore';
 
 export const PALETTE_WIDTH = 252;
@@ -88,16 +87,11 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
   };
 }
 
-/**
- * The window point at which a tile released at `point` lands. The bottom strip looks like canvas, so
- * a drop there lands just above it. Undefined over the tray, a sheet or the keyboard.
- */
-export function getDropPoint(
-  { overlayInsets, coveredInsets }: WorkspaceLayout,
+/** False over the tray, a sheet or the keyboard. The strip in which the bars float counts as canvas. */
+export function isAboveBottomPanels(
+  { overlayInsets }: WorkspaceLayout,
   windowHeight: number,
-  point: Point,
-): Point | undefined {
-  if (point.y > windowHeight - overlayInsets.bottom) return undefined;
-  const maxY = windowHeight - coveredInsets.bottom - ELEMENT_SIZE.height / 2;
-  return { x: point.x, y: Math.min(point.y, maxY) };
+  windowPoint: Point,
+): boolean {
+  return windowPoint.y <= windowHeight - overlayInsets.bottom;
 }

@@ -8,7 +8,6 @@ import type { Element, ViewNode } from '../../../model/records';
 import { ELEMENT_GUIDE } from '../../../notation/definitions';
 import { ELEMENT_TYPES } from '../../../notation/elementTypes';
 import { ElementTypeSheet } from '../../editor/ElementTypeSheet';
-import { usePlaceElement } from '../../records/usePlaceElement';
 import { AddRelationshipAction } from '../relationships/AddRelationshipAction';
 import { AppearanceSection } from '../views/AppearanceSection';
 import { DeletionActions } from '../DeletionActions';
@@ -42,7 +41,6 @@ function ChangeTypeAction({ element }: { element: Element }) {
 
 export function ElementInspector({ element, node }: { element: Element; node?: ViewNode }) {
   const isEditable = useEditorState((state) => !state.isReadOnly);
-  const placeElement = usePlaceElement();
   const { id, type } = element;
   return (
     <>
@@ -58,11 +56,7 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
       </RelationshipSection>
       <PropertySection record={element} />
       <Definition text={ELEMENT_GUIDE[type].definition} />
-      <AppearanceSection conceptId={id}>
-        {isEditable && !node && (
-          <ActionRow icon="add" label="Add to this view" onPress={() => placeElement(id)} />
-        )}
-      </AppearanceSection>
+      <AppearanceSection conceptId={id} />
       {node && <FillColorSection nodes={[node]} />}
       {isEditable && (
         <View>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RelationshipGlyph } from '../../../canvas/RelationshipGlyph';
 import { useEditorState } from '../../../context/editorContext';
+import { ShowOnViewButton } from '../../records/ShowOnViewButton';
 import { AppText } from '../../ui/AppText';
 import { InspectorRow, RowSection } from '../InspectorRows';
 import { getRelationshipLinks } from './relationshipLinks';
@@ -23,7 +24,12 @@ export function RelationshipSection({ conceptId, children }: RelationshipSection
       title="Relationships"
       items={getRelationshipLinks(model, conceptId)}
       renderItem={({ relationship: { id, type, accessType, isDirected }, phrase, otherName }) => (
-        <InspectorRow key={id} label={`${phrase} ${otherName}`} onPress={() => revealRecord(id)}>
+        <InspectorRow
+          key={id}
+          label={`${phrase} ${otherName}`}
+          onPress={() => revealRecord(id)}
+          accessory={<ShowOnViewButton recordId={id} name={`“${phrase} ${otherName}”`} />}
+        >
           <RelationshipGlyph {...{ type, accessType, isDirected }} width={GLYPH_WIDTH} />
           <AppText color="mutedText" numberOfLines={3} style={styles.text}>
             {phrase} <AppText variant="emphasis">{otherName}</AppText>

@@ -1,18 +1,14 @@
-import type { ReactNode } from 'react';
-
 import { useEditorState } from '../../../context/editorContext';
 import { getAppearances } from '../../../model/wording/recordSummary';
 import { formatViewSize } from '../../../model/queries/viewList';
-import { RowSection } from '../InspectorRows';
+import { useCanShowOnView, useShowOnView } from '../../records/useShowOnView';
+import { ActionRow, RowSection } from '../InspectorRows';
 import { RecordRow } from '../RecordRow';
 
-interface AppearanceSectionProps {
-  conceptId: string;
-  children?: ReactNode;
-}
-
 /** The views that show an element or a relationship, each leading to it there. */
-export function AppearanceSection({ conceptId, children }: AppearanceSectionProps) {
+export function AppearanceSection({ conceptId }: { conceptId: string }) {
+  const showOnView = useShowOnView();
+  const canShow = useCanShowOnView(conceptId);
   const model = useEditorState((state) => state.model);
   const activeViewId = useEditorState((state) => state.activeViewId);
   return (
@@ -29,7 +25,13 @@ export function AppearanceSection({ conceptId, children }: AppearanceSectionProp
         />
       )}
     >
-      {children}
+      {canShow && (
+        <ActionRow
+          icon="add"
+          label="Add to this view"
+          onPress={() => void showOnView([conceptId])}
+        />
+      )}
     </RowSection>
   );
 }

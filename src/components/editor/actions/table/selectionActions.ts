@@ -1,9 +1,8 @@
-import { useExecute } from '../../../../hooks/useExecute';
-import { buildPlacementCommands } from '../../../../layout/placement';
 import type { TextField } from '../../../../model/editing/itemText';
-import { findHiddenNeighbourIds } from '../../../../model/editing/relatedElements';
+import { findRelatedElementIds } from '../../../../model/editing/relatedElements';
 import { getViewNodes } from '../../../../model/queries/queries';
 import { formatCount } from '../../../../model/wording/wording';
+import { useShowOnView } from '../../../records/useShowOnView';
 import { useWorkspace } from '../../workspace/workspaceContext';
 import type { Action, ActionState } from '../action';
 import {
@@ -15,7 +14,7 @@ import {
 } from './selectionQueries';
 
 function findRelatedIds(state: ActionState): string[] {
-  return findHiddenNeighbourIds(state.model, state.activeViewId, getSelectedNodeIds(state));
+  return findRelatedElementIds(state.model, state.activeViewId, getSelectedNodeIds(state));
 }
 
 function startTextEdit(state: ActionState, field: TextField): void {
@@ -24,7 +23,7 @@ function startTextEdit(state: ActionState, field: TextField): void {
 }
 
 export function useSelectionActions() {
-  const execute = useExecute();
+  const showOnView = useShowOnView();
   const workspaceStore = useWorkspace();
   return {
     details: {
@@ -56,13 +55,7 @@ export function useSelectionActions() {
       isAvailable: (state) => findRelatedIds(state).length > 0,
       getDetail: (state) =>
         `${formatCount(findRelatedIds(state).length, 'element')} not on this view`,
-      run(state) {
-        const { model, activeViewId, selectedIds, requestReveal } = state;
-        const { diff } = execute(
-          buildPlacementCommands(model, activeViewId, findRelatedIds(state)),
-        );
-        requestReveal([...selectedIds, ...diff.nodes.map(({ id }) => id)]);
-      },
+      run: (state) => showOnView(findRelatedIds(state)),
     },
     selectMore: {
       title: 'Select more',
