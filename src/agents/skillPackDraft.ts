@@ -1,8 +1,6 @@
-import { truncateText } from '../model/wording/wording';
+import { collectNameKeys, getCopyName } from '../model/wording/copyName';
 import { SKILL_PACK_LIMITS, type Agent, type SkillPackContent } from './skillPack';
 import type { ToolName } from './tools/toolNames';
-
-const COPY_SUFFIX = ' copy';
 
 /** A new agent can only read, until its author gives it more. */
 export const BLANK_AGENT: Agent = {
@@ -18,10 +16,14 @@ export const BLANK_SKILL_PACK: SkillPackContent = {
   agents: [BLANK_AGENT],
 };
 
-export function copySkillPack(pack: SkillPackContent): SkillPackContent {
-  const { name, description, suggestions, agents } = pack;
-  const stem = truncateText(name, SKILL_PACK_LIMITS.nameLength - COPY_SUFFIX.length);
-  return { name: `${stem}${COPY_SUFFIX}`, description, suggestions, agents };
+/** A copy whose name differs from those of `packs`. */
+export function copySkillPack(
+  pack: SkillPackContent,
+  packs: readonly SkillPackContent[],
+): SkillPackContent {
+  const { description, suggestions, agents } = pack;
+  const name = getCopyName(pack.name, collectNameKeys(packs), SKILL_PACK_LIMITS.nameLength);
+  return { name, description, suggestions, agents };
 }
 
 export function toggleTool(tools: readonly ToolName[], name: ToolName): ToolName[] {

@@ -46,12 +46,16 @@ export class FreeSpace {
   }
 
   /** Like findPosition, but undefined when `area` has no room. */
-  findPositionWithin(preferred: Bounds, area: Bounds): Point | undefined {
+  findPositionWithin(
+    preferred: Bounds,
+    area: Bounds,
+    isAllowed: SearchOptions['isAllowed'] = () => true,
+  ): Point | undefined {
     const step = getSearchStep(preferred, FINE_STEPS_PER_PITCH);
     const maxRadius = Math.max(area.width / step.x, area.height / step.y);
-    const isAllowed = (bounds: Bounds) => containsBounds(area, bounds);
+    const isInArea = (bounds: Bounds) => containsBounds(area, bounds) && isAllowed(bounds);
     for (let radius = 0; radius <= maxRadius; radius++) {
-      const position = this.searchRing(preferred, step, radius, isAllowed);
+      const position = this.searchRing(preferred, step, radius, isInArea);
       if (position) return position;
     }
     return undefined;

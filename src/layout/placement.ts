@@ -1,6 +1,7 @@
 import { getCenter, getUnionBounds, type Bounds, type Point, type Size } from '../geometry/bounds';
 import type { Command } from '../model/commands/command';
 import { getDefaultSize } from '../model/defaults';
+import { getNodeTypeSize, type NodeType } from '../model/editing/creation';
 import { createId } from '../model/ids';
 import { getAttachedRelationships, getElementNodes, getViewNodes } from '../model/queries/queries';
 import type { Element, Model } from '../model/records';
@@ -22,8 +23,8 @@ function centerBounds(size: Size, center: Point): Bounds {
 }
 
 /**
- * The top-left corner for a new node whose centre should be `near`. The node stays inside `within`
- * when there is room.
+ * The top-left corner for a new node whose centre should be `near`. The node keeps off nodes and
+ * connectors, and stays inside `within` when there is room.
  */
 export function findFreePosition(
   model: Model,
@@ -34,10 +35,26 @@ export function findFreePosition(
 ): Point {
   const space = new FreeSpace(getViewNodes(model, viewId), model.canvas);
   const preferred = centerBounds(size, near);
-  return (
-    (within && space.findPositionWithin(preferred, within)) ??
-    space.findPosition(preferred, { isAligned: true })
-  );
+  const isOnConnector = createConnectorTest(model, viewId);
+  const isAllowed = (bounds: Bounds) => !isOnConnector(bounds);
+  // In a dense diagram, a node on a connector is better than a node out of sight.
+  const positionWithin =
+    within &&
+    (space.findPositionWithin(preferred, within, isAllowed) ??
+      space.findPositionWithin(preferred, within));
+  return positionWithin ?? space.findPosition(preferred, { isAligned: true, isAllowed });
+}
+
+/** The centre for a node that the user adds without pointing at a position. */
+export function findFreeCenter(
+  model: Model,
+  viewId: string,
+  type: NodeType,
+  visibleBounds: Bounds,
+): Point {
+  const size = getNodeTypeSize(type);
+  const position = findFreePosition(model, viewId, size, getCenter(visibleBounds), visibleBounds);
+  return getCenter({ ...position, ...size });
 }
 
 function collectPlacedElements(model: Model, viewId: string): PlacedElements {

@@ -38,7 +38,7 @@ export function SkillPacksScreen() {
       <SkillPackDetailPage
         pack={openPack}
         onEdit={() => setEditing({ content: openPack, origin: 'existing' })}
-        onDuplicate={() => setEditing({ content: copySkillPack(openPack), origin: 'new' })}
+        onDuplicate={() => setEditing({ content: copySkillPack(openPack, packs), origin: 'new' })}
         onBack={() => setOpenPackId(undefined)}
       />
     );

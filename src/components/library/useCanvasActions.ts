@@ -72,7 +72,8 @@ export function useCanvasActions() {
     }
 
     async function duplicateCanvas({ id }: CanvasSummary): Promise<void> {
-      addCanvas(copyModel((await library.openCanvas(id)).getState().model));
+      const { model } = (await library.openCanvas(id)).getState();
+      addCanvas(copyModel(model, stores.library.getState().summaries.values()));
     }
 
     async function deleteCanvas({ id, name }: CanvasSummary): Promise<void> {

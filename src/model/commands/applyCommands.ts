@@ -9,6 +9,7 @@ import {
 import { deleteRecords } from './deleteRecords';
 import { changeElementType, createElement, updateElement } from './elementCommands';
 import { alignNodes, moveNodes, resizeNode, setGeometry, setNodeSize } from './geometryCommands';
+import { insertCopies } from './insertCopies';
 import { createNode, reorderNodes, setParent, updateViewItem } from './nodeCommands';
 import { mergeElements } from './mergeCommands';
 import {
@@ -51,6 +52,7 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   showRelationships,
   drawRelationships,
   setJoints,
+  insertCopies,
   updateViewItem,
   deleteRecords,
 };

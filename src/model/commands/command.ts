@@ -1,7 +1,16 @@
 import type { Bounds, Point, Size } from '../../geometry/bounds';
 import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { Canvas, ConnectionGeometry, Element, Relationship, View, ViewNode } from '../records';
+import type {
+  Canvas,
+  ConnectionGeometry,
+  Element,
+  Relationship,
+  Specialization,
+  View,
+  ViewConnection,
+  ViewNode,
+} from '../records';
 
 export type ConceptFields = Partial<
   Pick<
@@ -113,6 +122,15 @@ export interface CommandParameters {
   drawRelationships: { viewId: string; ids: readonly string[] };
   /** Snaps the joints that the connection does not already have. */
   setJoints: { connectionId: string; joints: readonly Point[] };
+
+  /** Adds whole records that copy existing ones. The nodes and connections go on top, in order. */
+  insertCopies: {
+    specializations: readonly Specialization[];
+    elements: readonly Element[];
+    relationships: readonly Relationship[];
+    nodes: readonly ViewNode[];
+    connections: readonly ViewConnection[];
+  };
 
   updateViewItem: { id: string; fields: ViewItemFields };
   /** Deletes records of any table with everything that depends on them. Nested nodes stay. */

@@ -1,5 +1,5 @@
 import { containsPoint, translatePoint, type Bounds, type Point } from '../../geometry/bounds';
-import type { ConnectionGeometry } from '../records';
+import type { ConnectionGeometry, ViewConnection } from '../records';
 
 /** The bounds of a connection's end node before and after a move or resize. */
 export interface BoundsChange {
@@ -86,6 +86,12 @@ function reverseGeometry({
     sourceAttachment: targetAttachment,
     targetAttachment: sourceAttachment,
   };
+}
+
+/** The same line, drawn from its target to its source. */
+export function reverseConnection(connection: ViewConnection): ViewConnection {
+  const { sourceId, targetId } = connection;
+  return { ...connection, ...reverseGeometry(connection), sourceId: targetId, targetId: sourceId };
 }
 
 /** The geometry of a connection after its end nodes changed. The drag preview and the commands share it. */

@@ -29,9 +29,14 @@ function validateUnlocked(draft: Draft, elementType: ElementType): Rejection | u
     : undefined;
 }
 
-function validateElementCount(draft: Draft): Rejection | undefined {
-  const isFull = draft.tier === 'free' && draft.elements.size >= FREE_MAX_ELEMENT_COUNT;
-  return isFull
+/** Applies the tier's limits to the addition of one element of each of `types`. */
+export function validateNewElements(
+  draft: Draft,
+  types: readonly ElementType[],
+): Rejection | undefined {
+  const rejection = types.map((type) => validateUnlocked(draft, type)).find(Boolean);
+  if (rejection || draft.tier !== 'free' || types.length === 0) return rejection;
+  return draft.elements.size + types.length > FREE_MAX_ELEMENT_COUNT
     ? { code: 'elementLimitReached', maxElementCount: FREE_MAX_ELEMENT_COUNT }
     : undefined;
 }
@@ -41,10 +46,7 @@ export const createElement: CommandHandler<'createElement'> = (
   { id, elementType, fields = {} },
 ) => {
   const rejection =
-    validateNewId(draft, id) ??
-    validateUnlocked(draft, elementType) ??
-    validateElementCount(draft) ??
-    validateTexts(fields);
+    validateNewId(draft, id) ?? validateNewElements(draft, [elementType]) ?? validateTexts(fields);
   if (rejection) return rejection;
 
   const { label } = ELEMENT_DEFINITIONS[elementType];

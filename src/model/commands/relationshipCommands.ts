@@ -1,4 +1,5 @@
 import type { RelationshipType } from '../../notation/relationshipTypes';
+import { reverseConnection } from './connectionFollowing';
 import type { Draft } from './draft';
 import { findEquivalentRelationship, getRelationshipKey } from '../identity';
 import type { Relationship } from '../records';
@@ -124,14 +125,6 @@ export const reverseRelationship: CommandHandler<'reverseRelationship'> = (
   if (rejection) return rejection;
 
   draft.relationships.put(reversed);
-  for (const connection of draft.connections.findReferrers(id)) {
-    draft.connections.put({
-      ...connection,
-      sourceId: connection.targetId,
-      targetId: connection.sourceId,
-      sourceAttachment: connection.targetAttachment,
-      targetAttachment: connection.sourceAttachment,
-      joints: [...connection.joints].reverse(),
-    });
-  }
+  for (const connection of draft.connections.findReferrers(id))
+    draft.connections.put(reverseConnection(connection));
 };

@@ -7,7 +7,7 @@ import {
   type Size,
 } from '../../geometry/bounds';
 import { snapPoint } from '../../geometry/snapping';
-import type { ElementType } from '../../notation/elementTypes';
+import { isJunctionType, type ElementType } from '../../notation/elementTypes';
 import type { Command } from '../commands/command';
 import { CONTAINER_HEADER_HEIGHT, CONTAINER_PADDING } from '../commands/containerBounds';
 import { getDefaultSize, GROUP_SIZE, NOTE_SIZE } from '../defaults';
@@ -20,14 +20,14 @@ export type NodeType = ElementType | 'note' | 'group';
 
 const DEFAULT_GROUP_LABEL = 'Group';
 
-export interface NodeDrop {
+interface NodeDrop {
   viewId: string;
   center: Point;
   /** The topmost node under `center` that can contain nodes. */
   targetId?: string;
 }
 
-export interface NodeCreation {
+interface NodeCreation {
   commands: Command[];
   nodeId: string;
   parentId: string | undefined;
@@ -35,6 +35,11 @@ export interface NodeCreation {
 
 export function isShapeType(type: NodeType): type is 'note' | 'group' {
   return type === 'note' || type === 'group';
+}
+
+/** A junction shows no name. */
+export function isNamedType(type: NodeType): boolean {
+  return isShapeType(type) || !isJunctionType(type);
 }
 
 function isContainerType(type: NodeType): boolean {

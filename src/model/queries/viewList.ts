@@ -1,9 +1,10 @@
-import { appendNameSuffix } from '../templates/copyModel';
+import { getNameKey } from '../identity';
 import { MAX_NAME_LENGTH } from '../limits';
 import { getSortedViews } from './queries';
 import type { Model, View } from '../records';
 import { createTextMatcher } from './textSearch';
 import { getViewElements } from './viewElements';
+import { collectNameKeys, getCopyName } from '../wording/copyName';
 import { formatCount } from '../wording/wording';
 
 /** The views whose name, viewpoint or description matches `query`, in the model's order. */
@@ -19,21 +20,13 @@ export function formatViewSize(model: Model, viewId: string): string {
   return formatCount(getViewElements(model, viewId).length, 'element');
 }
 
-function findUnusedName(model: Model, formatName: (attempt: number) => string): string {
-  const usedNames = new Set(Array.from(model.views.values(), (view) => view.name));
-  let attempt = 1;
-  while (usedNames.has(formatName(attempt))) attempt += 1;
-  return formatName(attempt);
-}
-
 export function getNewViewName(model: Model): string {
-  return findUnusedName(model, (attempt) => `View ${model.views.size + attempt}`);
+  const takenKeys = collectNameKeys(model.views.values());
+  let viewNumber = model.views.size + 1;
+  while (takenKeys.has(getNameKey(`View ${viewNumber}`))) viewNumber += 1;
+  return `View ${viewNumber}`;
 }
 
-/** "Overview copy", then "Overview copy 2". A long name is shortened to stay within the limit. */
 export function getViewCopyName(model: Model, name: string): string {
-  return findUnusedName(model, (attempt) => {
-    const suffix = attempt === 1 ? ' copy' : ` copy ${attempt}`;
-    return appendNameSuffix(name, suffix, MAX_NAME_LENGTH);
-  });
+  return getCopyName(name, collectNameKeys(model.views.values()), MAX_NAME_LENGTH);
 }

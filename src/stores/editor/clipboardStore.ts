@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ClipboardContent } from '../../model/editing/clipboard';
+import type { ClipboardContent } from '../../model/editing/copying/clipboard';
 
 export type ClipboardStore = StoreApi<{ content?: ClipboardContent }>;
 

@@ -1,14 +1,8 @@
 import { useStores } from '../../../context/appContext';
 import { useEditor } from '../../../context/editorContext';
-import { getCenter } from '../../../geometry/bounds';
-import { findDuplicatePlacement } from '../../../layout/duplicatePlacement';
-import { findFreePosition } from '../../../layout/placement';
-import {
-  buildPasteCommands,
-  copyItems,
-  type ClipboardContent,
-  type PastePlacement,
-} from '../../../model/editing/clipboard';
+import { findDuplicatePlacement, findPastePlacement } from '../../../layout/pastePlacement';
+import { copyItems, type ClipboardContent } from '../../../model/editing/copying/clipboard';
+import { buildPasteCommands, type PastePlacement } from '../../../model/editing/copying/paste';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { useConnecting } from '../connecting/useConnecting';
 import { useExecuteAll } from './useExecuteAll';
@@ -24,8 +18,8 @@ export function useClipboard() {
   const copySelectedItems = () => copyItems(editor.getState().model, editor.getState().selectedIds);
 
   function insertContent(content: ClipboardContent, placement: PastePlacement): void {
-    const { model, activeViewId: viewId, setSelection, requestReveal } = editor.getState();
-    const { commands, nodeIds } = buildPasteCommands(model, content, { viewId, ...placement });
+    const { model, setSelection, requestReveal } = editor.getState();
+    const { commands, nodeIds } = buildPasteCommands(model, content, placement);
     if (!executeAll(commands)) return;
     setSelection(nodeIds);
     requestReveal(nodeIds);
@@ -49,14 +43,7 @@ export function useClipboard() {
       const visibleBounds = canvasHandle.current?.getVisibleBounds();
       if (!content || !visibleBounds) return;
       const { model, activeViewId } = editor.getState();
-      const position = findFreePosition(
-        model,
-        activeViewId,
-        content.bounds,
-        getCenter(visibleBounds),
-        visibleBounds,
-      );
-      insertContent(content, { position });
+      insertContent(content, findPastePlacement(model, activeViewId, content, visibleBounds));
     },
 
     clearClipboard: () => clipboard.setState({ content: undefined }),

@@ -1,6 +1,6 @@
 import { useEditor } from '../../../context/editorContext';
-import { getCenter, type Point } from '../../../geometry/bounds';
-import { findFreePosition } from '../../../layout/placement';
+import type { Point } from '../../../geometry/bounds';
+import { findFreeCenter } from '../../../layout/placement';
 import {
   buildConnectCommands,
   getConceptEnds,
@@ -8,11 +8,9 @@ import {
 } from '../../../model/editing/connecting';
 import {
   buildCreateNodeCommands,
-  getNodeTypeSize,
-  isShapeType,
+  isNamedType,
   type NodeType,
 } from '../../../model/editing/creation';
-import { isJunctionType } from '../../../notation/elementTypes';
 import type { RelationshipType } from '../../../notation/relationshipTypes';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { useConnecting } from '../connecting/useConnecting';
@@ -34,8 +32,9 @@ export function useNodeCreation() {
   }
 
   function startNaming(type: NodeType, nodeId: string): void {
-    if (!isShapeType(type) && isJunctionType(type)) editor.getState().setSelection([nodeId]);
-    else startTextEdit(nodeId, 'name');
+    if (isNamedType(type)) return startTextEdit(nodeId, 'name');
+    editor.getState().setSelection([nodeId]);
+    editor.getState().requestReveal([nodeId]);
   }
 
   function createNode(type: NodeType, center: Point, targetId?: string): void {
@@ -58,15 +57,7 @@ export function useNodeCreation() {
       const visibleBounds = canvasHandle.current?.getVisibleBounds();
       if (!visibleBounds) return;
       const { model, activeViewId } = editor.getState();
-      const size = getNodeTypeSize(type);
-      const position = findFreePosition(
-        model,
-        activeViewId,
-        size,
-        getCenter(visibleBounds),
-        visibleBounds,
-      );
-      createNode(type, getCenter({ ...position, ...size }));
+      createNode(type, findFreeCenter(model, activeViewId, type, visibleBounds));
     },
 
     /** Asks for the relationship, then creates it and the node as one undo step. */

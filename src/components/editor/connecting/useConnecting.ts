@@ -1,6 +1,7 @@
 import { useEditor } from '../../../context/editorContext';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useOperation } from '../../../hooks/useOperation';
+import { addRoutingCommands } from '../../../layout/showOnView';
 import {
   buildConnectCommands,
   getConceptEnds,
@@ -58,7 +59,8 @@ export function useConnecting() {
   return {
     pickRelationship,
 
-    connectItems(sourceId: string, targetId: string): void {
+    /** `shouldRoute` is for ends that were chosen from a list, out of sight of what lies between them. */
+    connectItems(sourceId: string, targetId: string, { shouldRoute = false } = {}): void {
       const ends = { sourceId, targetId };
       function connect(type?: RelationshipType, isReversed = false): void {
         const { model, activeViewId, setSelection } = editor.getState();
@@ -75,7 +77,8 @@ export function useConnecting() {
             detail: 'To add another relationship of this type, label this one first.',
           });
         }
-        if (executeAll(commands)) setSelection([connectionId]);
+        if (executeAll(shouldRoute ? addRoutingCommands(model, commands) : commands))
+          setSelection([connectionId]);
       }
       const { model } = editor.getState();
       const conceptEnds = getConceptEnds(model, ends);

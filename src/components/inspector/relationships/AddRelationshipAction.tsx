@@ -20,7 +20,7 @@ export function AddRelationshipAction({ sourceNode }: { sourceNode: ViewNode }) 
           sourceNode={sourceNode}
           onSelect={(targetId) => {
             setIsChoosingTarget(false);
-            connectItems(sourceNode.id, targetId);
+            connectItems(sourceNode.id, targetId, { shouldRoute: true });
           }}
           onClose={() => setIsChoosingTarget(false)}
         />

@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel } from '../../test/support/modelBuilder';
-import { copyItems } from '../model/editing/clipboard';
-import { findDuplicatePlacement } from './duplicatePlacement';
+import { copyItems } from '../model/editing/copying/clipboard';
+import { findDuplicatePlacement } from './pastePlacement';
 
 function placeDuplicate(containerWidth: number) {
   const model = applyOrThrow(
@@ -28,5 +28,5 @@ it("puts a duplicate beside the original in the original's container", () => {
 });
 
 it('puts a duplicate outside a container that is full', () => {
-  expect(placeDuplicate(180)).toEqual({ position: expect.anything() });
+  expect(placeDuplicate(180)).not.toHaveProperty('parentId');
 });
