@@ -37,6 +37,28 @@ describe('parseMarkdown', () => {
     expect(getPlainText('| Name | Owner |\n|-|-|\n| CRM | Sales |')).toEqual(['CRM\nOwner: Sales']);
   });
 
+  it('keeps the line breaks of a paragraph and of a code block', () => {
+    expect(getPlainText('a\nb\n\n```\nc\nd\n```')).toEqual(['a\nb', 'c\nd']);
+  });
+
+  it('keeps unmatched emphasis as one span of text', () => {
+    const text = '*a '.repeat(6333).trim();
+    expect(parseMarkdown(text)).toEqual([{ kind: 'paragraph', listDepth: 0, spans: [{ text }] }]);
+  });
+
+  it.each([
+    ['thousands of spans', '*a* '.repeat(4000)],
+    [
+      'a table that repeats a long heading',
+      `|a|${'b'.repeat(9000)}|\n|-|-|\n${'|c|\n'.repeat(500)}`,
+    ],
+    ['a table with millions of cells', `${'|a'.repeat(2000)}\n${'|-'.repeat(2000)}\n${'a\n'.repeat(5000)}`],
+    ['deeply nested emphasis', `${'*a '.repeat(3000)}${'a* '.repeat(3000)}`],
+    ['a deeply nested list', `${'- '.repeat(40)}a`],
+  ])('leaves %s plain', (_, text) => {
+    expect(getPlainText(text)).toEqual([text]);
+  });
+
   it('leaves deeply nested text plain', () => {
     expect(getPlainText('>'.repeat(5000))).toEqual(['>'.repeat(5000)]);
   });
