@@ -52,7 +52,10 @@ describe('parseMarkdown', () => {
       'a table that repeats a long heading',
       `|a|${'b'.repeat(9000)}|\n|-|-|\n${'|c|\n'.repeat(500)}`,
     ],
-    ['a table with millions of cells', `${'|a'.repeat(2000)}\n${'|-'.repeat(2000)}\n${'a\n'.repeat(5000)}`],
+    [
+      'a table with millions of cells',
+      `${'|a'.repeat(2000)}\n${'|-'.repeat(2000)}\n${'a\n'.repeat(5000)}`,
+    ],
     ['deeply nested emphasis', `${'*a '.repeat(3000)}${'a* '.repeat(3000)}`],
     ['a deeply nested list', `${'- '.repeat(40)}a`],
   ])('leaves %s plain', (_, text) => {
