@@ -1,5 +1,6 @@
 import { ZodError } from 'zod';
 
+import { logError } from '../logging/log';
 import type { ModelFailure } from '../services/modelClient';
 
 /** Carries an expected failure up to `captureFailure`. It never leaves this module's clients. */
@@ -32,6 +33,7 @@ export async function captureFailure<Value extends object>(
   try {
     return { isOk: true, ...(await task()) };
   } catch (error) {
+    if (!(error instanceof FailureError)) logError('A model call failed', error);
     return { isOk: false, failure: toFailure(error) };
   }
 }

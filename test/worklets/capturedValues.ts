@@ -26,7 +26,11 @@ export function getInitDataName(node: types.Node | null | undefined): string | u
   return /^_worklet_\d+_init_data$/.test(name) ? name : undefined;
 }
 
-function classifyExpression(path: NodePath, keys: string[], location: SourceLocation): ValueKind {
+export function classifyExpression(
+  path: NodePath,
+  keys: string[],
+  location: SourceLocation,
+): ValueKind {
   if (getInitDataName(path.node)) return 'worklet';
   if (path.isFunction()) return 'plainFunction';
   if (path.isIdentifier()) return classifyValue(path, [path.node.name, ...keys], location);

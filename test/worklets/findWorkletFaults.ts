@@ -1,11 +1,17 @@
 import { types, type NodePath } from '@babel/core';
 import { basename } from 'node:path';
 
-import { classifyValue, getInitDataName, type ValueKind } from './capturedValues';
+import {
+  classifyExpression,
+  classifyValue,
+  getInitDataName,
+  type ValueKind,
+} from './capturedValues';
 import { createModuleLoader, parseProgram, type ReadSource } from './transformedModules';
 
 /** Their first argument is meant to be a function of the JavaScript thread. */
 const SCHEDULER_NAMES = ['scheduleOnRN', 'runOnJS'];
+const GESTURE_CALLBACK_PATTERN = /^on(Begin|Start|Update|Change|End|Finalize|Touches\w+)$/;
 /** The methods of shared values and of the built-in types that can be copied to the UI thread. */
 const UI_THREAD_METHOD_NAMES = [
   ...['get', 'set', 'modify'],
@@ -93,20 +99,35 @@ function isDefinedLater(factoryCall: NodePath, name: string): boolean {
   return isInSameFunction && (binding.path.node.start ?? 0) > (factoryCall.node.start ?? 0);
 }
 
+/** The plugin misses a gesture's callbacks unless the chain starts with `Gesture`. */
+function getGestureCallbackName(call: NodePath<types.CallExpression>): string | undefined {
+  const { callee } = call.node;
+  if (!types.isMemberExpression(callee) || !types.isIdentifier(callee.property)) return undefined;
+  const { name } = callee.property;
+  if (!GESTURE_CALLBACK_PATTERN.test(name) || call.node.arguments.length === 0) return undefined;
+  return call.getStatementParent()?.toString().includes('.runOnJS(true)') ? undefined : name;
+}
+
 /** Describes each use of a captured function that would throw on a device's UI thread. */
 export function findWorkletFaults(filePaths: readonly string[], readSource: ReadSource): string[] {
   const loadModule = createModuleLoader(readSource);
   const faults = new Set<string>();
   for (const filePath of filePaths) {
+    const location = { filePath, loadModule };
     loadModule(filePath).traverse({
       CallExpression(path) {
+        const callbackName = getGestureCallbackName(path);
+        const callback = path.get('arguments.0') as NodePath;
+        if (callbackName && classifyExpression(callback, [], location) === 'plainFunction')
+          faults.add(`${basename(filePath)}: ${callbackName} is not a worklet`);
+
         const initDataName = getInitDataName(path.node);
         if (!initDataName) return;
         for (const use of findCapturedUses(getWorkletCode(path, initDataName))) {
           const subject = `${basename(filePath)}: ${use.names.join('.')}`;
           if (isDefinedLater(path, use.names[0] ?? ''))
             faults.add(`${subject} is captured before its definition`);
-          if (!isSafeUse(use, classifyValue(path, use.names, { filePath, loadModule })))
+          if (!isSafeUse(use, classifyValue(path, use.names, location)))
             faults.add(`${subject} is not a worklet`);
         }
       },

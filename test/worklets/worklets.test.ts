@@ -43,6 +43,7 @@ describe('the check', () => {
     ['helper', `const helper = () => 1; export function run(a) { 'worklet'; a.map(helper); }`],
     ['onEnd', `export const create = (onEnd) => () => { 'worklet'; onEnd?.(); };`],
     ['props.onEnd', `export const create = (props) => () => { 'worklet'; props.onEnd(); };`],
+    ['onEnd', `export const create = (gesture) => gesture.onEnd(() => 1);`],
     ['STORE.get', `const STORE = { get() {} }; export function run() { 'worklet'; STORE.get(); }`],
     [
       'Keyboard.dismiss',

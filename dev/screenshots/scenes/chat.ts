@@ -10,6 +10,7 @@ import {
   waitForRunEnd,
 } from '../../browser/chatDriver';
 import { openModel, tapToolbarAction } from '../../browser/editorDriver';
+import { runWithProviderServer } from '../../browser/providerDriver';
 import type { FakeModelBehavior } from '../../fakeModel/fakeModel';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
@@ -31,6 +32,13 @@ const FAILURES: RunFailure[] = [
   { code: 'serverError', detail: 'The server answered with status 500.' },
   { code: 'providerChanged' },
 ];
+
+const FORMATTED_REPLY = [
+  '## Hosting',
+  '**Web shop** runs on *one* node, `prod-1`.',
+  '1. Add a second node\n   - in another region\n2. Retire the ~~old~~ gateway',
+  '| Application | Node |\n|-|-|\n| Billing | Mainframe |',
+].join('\n\n');
 
 function setMessages(app: AppDriver, canvasId: string, messages: ChatMessage[]): Promise<void> {
   return app.page.evaluate(
@@ -156,6 +164,36 @@ export default [
         await captureState(failure.code);
       }
     },
+  },
+  {
+    name: 'chat-local-server',
+    options: { tier: 'pro' },
+    run: (app, captureState) =>
+      runWithProviderServer(app, async (server) => {
+        await app.page.evaluate(
+          (baseUrl) =>
+            lintel.stores.providers
+              .getState()
+              .saveProvider({ kind: 'ollama', model: 'qwen3:8b', baseUrl }),
+          server.ollamaUrl,
+        );
+        await openModel(app, createSampleModel());
+        await tapToolbarAction(app, 'AI');
+        server.enqueueReply({ text: FORMATTED_REPLY });
+        const finishLoad = server.delayModelLoad();
+        await sendChatMessage(app, 'What runs where?');
+        await app.waitForText('The server is loading the model…');
+        await captureState('loading');
+        finishLoad();
+        await waitForRunEnd(app);
+        await captureState('formatted');
+        server.delayModelLoad();
+        await sendChatMessage(app, 'Add a node named Mainframe');
+        await app.waitForText('The server is loading the model…');
+        await app.page.evaluate(() => lintel.stores.providers.getState().removeProvider('ollama'));
+        await app.waitForText('Stopped');
+        await captureState('removed');
+      }),
   },
   {
     name: 'chat-long',

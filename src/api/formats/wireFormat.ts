@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logError } from '../../logging/log';
 import type {
   AssistantMessage,
   ModelMessage,
@@ -63,7 +64,8 @@ export function splitMessages(messages: readonly ModelMessage[]): {
 export function parseArguments(json: string): unknown {
   try {
     return JSON.parse(json || '{}');
-  } catch {
+  } catch (error) {
+    logError('Parsing the arguments of a tool call failed', error);
     return json;
   }
 }

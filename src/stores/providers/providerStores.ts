@@ -9,6 +9,7 @@ import {
   type LoadingListener,
   type ServerClient,
 } from '../../api/serverClient';
+import { logError } from '../../logging/log';
 import { createId } from '../../model/ids';
 import type { ModelClient } from '../../services/modelClient';
 import type { ProviderConfig, ProviderKind } from '../../services/providerConfig';
@@ -144,7 +145,8 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
           await deviceModels.getState().loadModels();
           await applyConfigs(await readProviderConfigs(stores.database));
           set({ status: 'ready' });
-        } catch {
+        } catch (error) {
+          logError('Loading the providers failed', error);
           set({ status: 'failed' });
         }
       },
