@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildModel } from '../test/support/modelBuilder';
 import { pressLabel, renderApp } from '../test/support/renderApp';
-import { loadCanvas } from './storage/canvasRepository';
+import { loadCanvas } from './storage/canvasLoading';
 
 const createModel = (name = 'Landscape') =>
   buildModel({ name, elements: { CRM: 'ApplicationComponent' } });

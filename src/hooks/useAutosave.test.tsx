@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { buildModel } from '../../test/support/modelBuilder';
 import { createTestStores } from '../../test/support/testServices';
 import { AppContext } from '../context/appContext';
-import { loadCanvas } from '../storage/canvasRepository';
+import { loadCanvas } from '../storage/canvasLoading';
 import { useAutosave } from './useAutosave';
 
 async function editWithAutosave() {

@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { DamageReport } from '../components/damage/DamageReport';
 import { EditorProviders } from '../components/editor/EditorProviders';
 import { useOpenCanvas } from '../components/editor/useOpenCanvas';
 import { Workspace } from '../components/editor/workspace/Workspace';
@@ -17,6 +18,7 @@ export function EditorScreen({ route, navigation }: StackScreenProps<RouteParame
     return (
       <EditorProviders editor={canvas.editor}>
         <Workspace />
+        <DamageReport />
       </EditorProviders>
     );
   }
@@ -28,7 +30,7 @@ export function EditorScreen({ route, navigation }: StackScreenProps<RouteParame
         <EmptyState
           icon="alert-circle-outline"
           title="This canvas can't be read"
-          detail="Its saved data is damaged. Lintel has left it as it is, and your other canvases aren't affected."
+          detail="Lintel couldn't read its storage, and has changed nothing. Try opening the canvas again. Settings has a problem log."
         >
           <Button label="Back to canvases" variant="primary" onPress={navigation.goBack} />
         </EmptyState>

@@ -1,19 +1,15 @@
 import { compareModels, type RecordChange, type RecordDiff } from '../model/history/diff';
-import { findDanglingReferences } from '../model/queries/integrity';
 import {
   createEmptyTables,
   TABLE_NAMES,
-  type Canvas,
   type Model,
   type ModelRecord,
-  type RecordsByTable,
   type TableName,
-  type Tables,
   type Viewports,
 } from '../model/records';
-import type { SqlConnection, SqlValue } from '../services/database';
+import type { SqlConnection } from '../services/database';
 import type { Database } from './database';
-import { readImages, writeImages } from './imageRepository';
+import { writeImages } from './imageRepository';
 import { writeViewports } from './viewportRepository';
 
 /** What the canvas list shows. Times are milliseconds since the epoch. */
@@ -119,100 +115,6 @@ export function saveCanvas(
     viewports,
     model.images,
   );
-}
-
-async function readCanvas(connection: SqlConnection, canvasId: string): Promise<Canvas> {
-  const [row] = await connection.getRows<{ data: string }>(
-    'SELECT data FROM canvas_details WHERE canvas_id = ?',
-    [canvasId],
-  );
-  if (!row) throw new RangeError(`canvasId ${canvasId} has no row in canvas_details`);
-  return JSON.parse(row.data) as Canvas;
-}
-
-async function readTable<Table extends TableName>(
-  connection: SqlConnection,
-  canvasId: string,
-  table: Table,
-  filter?: { condition: string; parameter: SqlValue },
-): Promise<Map<string, RecordsByTable[Table]>> {
-  const rows = await connection.getRows<{ id: string; data: string }>(
-    `SELECT id, data FROM ${table} WHERE canvas_id = ? AND ${filter?.condition ?? 'true'} ORDER BY rowid`,
-    filter ? [canvasId, filter.parameter] : [canvasId],
-  );
-  return new Map(
-    rows.map((row) => {
-      const record = JSON.parse(row.data) as RecordsByTable[Table] | null;
-      if (record?.id !== row.id)
-        throw new TypeError(`row ${row.id} of ${table} holds no record with that id`);
-      return [row.id, record];
-    }),
-  );
-}
-
-async function readTables(connection: SqlConnection, canvasId: string): Promise<Tables> {
-  const entries = [];
-  for (const table of TABLE_NAMES)
-    entries.push([table, await readTable(connection, canvasId, table)]);
-  return Object.fromEntries(entries) as Tables;
-}
-
-/** Rejects when a row is corrupt. The stored rows are left as they are. */
-export function loadCanvas(database: Database, canvasId: string): Promise<Model> {
-  return database.runTransaction(async (connection) => {
-    const model: Model = {
-      canvas: await readCanvas(connection, canvasId),
-      ...(await readTables(connection, canvasId)),
-      images: await readImages(connection, canvasId),
-    };
-    const [dangling] = findDanglingReferences(model);
-    if (dangling)
-      throw new RangeError(
-        `record ${dangling.recordId} refers to missing record ${dangling.missingId}`,
-      );
-    return model;
-  });
-}
-
-/** Loads only the records that one view draws, for a thumbnail. */
-export function loadViewExcerpt(
-  database: Database,
-  canvasId: string,
-  viewId: string,
-): Promise<Model> {
-  const viewFilter = { condition: `data ->> 'viewId' = ?`, parameter: viewId };
-  const createIdFilter = (ids: (string | undefined)[]) => ({
-    condition: 'id IN (SELECT value FROM json_each(?))',
-    parameter: JSON.stringify(ids),
-  });
-
-  return database.runTransaction(async (connection) => {
-    const nodes = await readTable(connection, canvasId, 'nodes', viewFilter);
-    const connections = await readTable(connection, canvasId, 'connections', viewFilter);
-    const elementIds = [...nodes.values()].map((node) => node.elementId);
-    const relationshipIds = [...connections.values()].map((item) => item.relationshipId);
-    const specializations = await readTable(connection, canvasId, 'specializations');
-    const imageIds = [
-      ...[...nodes.values()].map((node) => node.style?.imageId),
-      ...[...specializations.values()].map((specialization) => specialization.imageId),
-    ];
-    return {
-      specializations,
-      folders: await readTable(connection, canvasId, 'folders'),
-      images: await readImages(connection, canvasId, imageIds),
-      canvas: await readCanvas(connection, canvasId),
-      elements: await readTable(connection, canvasId, 'elements', createIdFilter(elementIds)),
-      relationships: await readTable(
-        connection,
-        canvasId,
-        'relationships',
-        createIdFilter(relationshipIds),
-      ),
-      views: await readTable(connection, canvasId, 'views'),
-      nodes,
-      connections,
-    };
-  });
 }
 
 export function deleteCanvas(database: Database, canvasId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Chat, ChatMessage } from '../agents/chat';
 import type { SqlConnection } from '../services/database';
 import type { Database } from './database';
+import { isRecordDiff } from './validation/recordValidators';
 
 const SESSION_SCHEMA = z.object({
   id: z.string(),
@@ -15,6 +16,13 @@ const SESSION_SCHEMA = z.object({
 function isMessage(value: unknown): value is ChatMessage {
   const { id, text } = (value ?? {}) as Partial<ChatMessage>;
   return typeof id === 'string' && typeof text === 'string';
+}
+
+/** The card stays, without an Undo that would put damaged records into the model. */
+function dropInvalidDiff(message: ChatMessage): ChatMessage {
+  const { toolCall } = message;
+  if (toolCall?.diff === undefined || isRecordDiff(toolCall.diff)) return message;
+  return { ...message, toolCall: { ...toolCall, diff: undefined } };
 }
 
 async function readJsonRows(
@@ -37,7 +45,7 @@ export function loadChat(database: Database, canvasId: string): Promise<Chat | u
     const session = SESSION_SCHEMA.safeParse(sessions.at(-1)).data;
     if (!session) return undefined;
     const messages = await readJsonRows(connection, 'chat_messages', 'session_id', session.id);
-    return { session, messages: messages.filter(isMessage) };
+    return { session, messages: messages.filter(isMessage).map(dropInvalidDiff) };
   });
 }
 

@@ -1,4 +1,5 @@
-import { listCanvasHeaders, loadCanvas } from '../../src/storage/canvasRepository';
+import { loadCanvas } from '../../src/storage/canvasLoading';
+import { listCanvasHeaders } from '../../src/storage/canvasRepository';
 import { loadChat } from '../../src/storage/chatRepository';
 import type { Database } from '../../src/storage/database';
 import { readProviderConfigs } from '../../src/storage/providerRepository';

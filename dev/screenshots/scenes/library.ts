@@ -1,4 +1,5 @@
 import { createEmptyModel } from '../../../src/model/defaults';
+import { TABLE_NAMES } from '../../../src/model/records';
 import { buildStarterModel } from '../../../src/model/templates/starterModel';
 import { TEMPLATES } from '../../../src/model/templates/templates';
 import type { Automation } from '../../AutomationBridge';
@@ -56,6 +57,40 @@ export default [
       await captureState('storage-error');
       await app.setDevSettings({ isSaveFailing: false, tier: 'free' });
       await captureState('read-only');
+    },
+  },
+  {
+    name: 'damaged-canvas',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await app.addCanvas(createSampleModel());
+      // The rows are copied to a canvas that has no session, so that opening it reads them.
+      await app.page.evaluate(async (tables) => {
+        const { library, database } = lintel.stores;
+        await library.getState().saveAllCanvases();
+        await database.runTransaction(async (connection) => {
+          await connection.execute(`
+            INSERT INTO canvases (id, name, element_count, active_view_id, created_at, updated_at)
+              SELECT 'damaged', 'Warehouse', element_count, active_view_id, 1, updated_at FROM canvases;
+            INSERT INTO canvas_details
+              SELECT 'damaged', json_set(data, '$.id', 'damaged', '$.name', 'Warehouse') FROM canvas_details`);
+          for (const table of tables)
+            await connection.execute(
+              `INSERT INTO ${table} SELECT 'damaged', id, data FROM ${table}`,
+            );
+          await connection.execute(`
+            UPDATE elements SET data = json_set(data, '$.type', 7) WHERE rowid = (SELECT max(rowid) FROM elements);
+            UPDATE nodes SET data = json_set(data, '$.parentId', id)
+              WHERE rowid = (SELECT min(rowid) FROM nodes WHERE canvas_id = 'damaged')`);
+        });
+        await library.getState().loadSummaries();
+      }, TABLE_NAMES);
+      await app.tapLabel('Open Warehouse');
+      await app.tapLabel("Set aside: can't be read, 1");
+      await captureState('report');
+      await app.tapLabel('Make a repaired copy');
+      await app.waitForText('Repaired copy created');
+      await captureState('repaired');
     },
   },
   {

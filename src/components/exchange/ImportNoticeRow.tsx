@@ -18,7 +18,7 @@ const OUTCOME_ICONS: Record<NoticeOutcome, { name: IconName; color: ColorName }>
 };
 
 /** One kind of fault. A tap lists where it occurred. */
-export function ImportNoticeRow({ notice }: { notice: ImportNotice }) {
+export function ImportNoticeRow({ notice }: { notice: Omit<ImportNotice, 'code'> }) {
   const { outcome, title, count, details } = notice;
   const [isExpanded, setIsExpanded] = useState(false);
   const heading = (

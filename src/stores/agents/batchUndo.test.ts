@@ -63,6 +63,16 @@ describe('Undo on a card', () => {
     expect(restarted.getElementNames()).toEqual(['CRM', 'Billing']);
   });
 
+  it('is not offered for a stored diff that is damaged', async () => {
+    const harness = await createTwoCards();
+    const options = await harness.getRestartOptions();
+    await harness.connection.execute(
+      `UPDATE chat_messages SET data = json_replace(data, '$.toolCall.diff.relationships[0].after.type', 7)`,
+    );
+    const restarted = await createChatHarness(options);
+    expect(restarted.getCards().map(({ diff }) => diff !== undefined)).toEqual([true, false]);
+  });
+
   it('is offered for the latest 50 batches', async () => {
     const replies = Array.from({ length: 52 }, (_, index) => [
       [createElement('Goal', `Goal ${index}`)],

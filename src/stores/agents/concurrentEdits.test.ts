@@ -2,7 +2,7 @@ import { callTool, createElement } from '../../../dev/fakeModel/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
 import { SHOP_MODEL } from '../../../test/support/toolCalls';
 import * as layout from '../../layout/layoutView';
-import { loadCanvas } from '../../storage/canvasRepository';
+import { loadCanvas } from '../../storage/canvasLoading';
 import { createWorkspaceStore, followEditorState } from '../editor/workspaceStore';
 
 jest.mock('../../layout/layoutView', () => {

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { logError } from '../../logging/log';
 import { saveCanvas, saveCanvasChanges, type CanvasHeader } from '../../storage/canvasRepository';
 import type { Database } from '../../storage/database';
+import type { Damage } from '../../storage/validation/damage';
 import type { EditorState, EditorStore } from '../editor/editorStore';
 import { getDiffSince } from '../editor/modelChange';
 
@@ -10,6 +11,8 @@ export type SaveStatus = 'memoryOnly' | 'saving' | 'saved' | 'failed';
 
 export interface CanvasSummary extends CanvasHeader {
   saveStatus: SaveStatus;
+  /** Known once the canvas has been opened. Never empty. */
+  damages?: readonly Damage[];
 }
 
 /** A canvas that is loaded into memory. */

@@ -1,7 +1,8 @@
 import { buildModel, buildModelOfSize } from '../../../test/support/modelBuilder';
 import { openSqlJsConnection } from '../../../test/support/sqlJsConnection';
 import { createTestStores } from '../../../test/support/testServices';
-import { listCanvasHeaders, loadCanvas } from '../../storage/canvasRepository';
+import { loadCanvas } from '../../storage/canvasLoading';
+import { listCanvasHeaders } from '../../storage/canvasRepository';
 import { loadViewports } from '../../storage/viewportRepository';
 
 async function openLibrary(options) {
@@ -139,6 +140,41 @@ it('does not store a canvas that is deleted during its first save', async () => 
   await deleteCanvas(canvasId);
 
   expect(await listCanvasHeaders(stores.database)).toEqual([]);
+});
+
+describe('a canvas with a damaged row', () => {
+  const DAMAGED_DATA = '{"id": "CR';
+
+  async function reopenDamaged() {
+    const { connection, services, canvasId } = await openLibrary({ tier: 'pro' });
+    await connection.run('UPDATE elements SET data = ?', [DAMAGED_DATA]);
+    const { library } = (await createTestStores({ tier: 'pro', services })).stores;
+    const editor = await library.getState().openCanvas(canvasId);
+    return { connection, library, editor, canvasId };
+  }
+
+  it('opens and says what was set aside', async () => {
+    const { library, canvasId } = await reopenDamaged();
+
+    expect(library.getState().summaries.get(canvasId).damages).toEqual([
+      { kind: 'unreadable', table: 'elements' },
+      { kind: 'orphaned', table: 'nodes' },
+    ]);
+  });
+
+  it('keeps the rows that were set aside when an edit is saved', async () => {
+    const { connection, library, editor } = await reopenDamaged();
+    editor.getState().execute([{ type: 'createElement', id: 'goal', elementType: 'Goal' }]);
+
+    await library.getState().saveAllCanvases();
+
+    expect(
+      await connection.getRows(
+        'SELECT id, data FROM elements UNION ALL SELECT id, null FROM nodes ORDER BY id',
+        [],
+      ),
+    ).toMatchObject([{ id: 'CRM', data: DAMAGED_DATA }, { id: 'CRM-node' }, { id: 'goal' }]);
+  });
 });
 
 it('does not count panning as an update', async () => {

@@ -1,10 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logCounts, logError } from '../../logging/log';
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model, Viewports } from '../../model/records';
+import { loadCanvas, loadViewExcerpt } from '../../storage/canvasLoading';
 import * as repository from '../../storage/canvasRepository';
 import { NewerDatabaseError, type Database } from '../../storage/database';
+import type { Damage } from '../../storage/validation/damage';
 import { loadViewports } from '../../storage/viewportRepository';
 import { createCanvasSession, type CanvasSession, type CanvasSummary } from './canvasSession';
 import { createEditorStore, type EditorAccess, type EditorStore } from '../editor/editorStore';
@@ -27,7 +30,7 @@ export interface LibraryState {
   canAddCanvas(): boolean;
   /** Adds a new, imported or copied model, within the tier's limits. */
   addCanvas(model: Model, options?: { isReading: boolean }): AddCanvasResult;
-  /** Rejects when the stored canvas cannot be read. */
+  /** Opens what is sound of a damaged canvas. Rejects when the database cannot be read. */
   openCanvas(canvasId: string): Promise<EditorStore>;
   /** Calls `listener` with the editor of each canvas that is loaded from now on. */
   subscribeToEditors(listener: (editor: EditorStore) => void): void;
@@ -88,7 +91,12 @@ export function createLibraryStore(
   }
 
   async function loadSession(canvasId: string): Promise<CanvasSession> {
-    const model = await repository.loadCanvas(database, canvasId);
+    const damages: Damage[] = [];
+    const model = await loadCanvas(database, canvasId, (damage) => damages.push(damage));
+    if (damages.length > 0) {
+      logCounts('A canvas has damaged records', { recordCount: damages.length });
+      updateSummary(canvasId, { damages, elementCount: model.elements.size });
+    }
     const viewports = await loadViewports(database, canvasId);
     // A concurrent call may have created the session while this one was loading.
     const session = sessions.get(canvasId) ?? createSession(model, true, viewports);
@@ -122,6 +130,7 @@ export function createLibraryStore(
         ]);
         set({ status: 'ready', summaries: new Map([...stored, ...get().summaries]) });
       } catch (error) {
+        logError('Loading the canvas list failed', error);
         set({ status: error instanceof NewerDatabaseError ? 'newerVersion' : 'unreadable' });
       }
     },
@@ -172,9 +181,11 @@ export function createLibraryStore(
     },
 
     async loadPreview(canvasId) {
+      const summary = getSummary(canvasId);
+      if (!summary) throw new RangeError(`canvasId ${canvasId} is not in the library`);
       return (
         sessions.get(canvasId)?.editor.getState().model ??
-        repository.loadViewExcerpt(database, canvasId, getSummary(canvasId)?.activeViewId ?? '')
+        loadViewExcerpt(database, canvasId, summary.activeViewId)
       );
     },
 

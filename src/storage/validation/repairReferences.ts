@@ -1,0 +1,112 @@
+import { findAnchoredLinks } from '../../exchange/read/findAnchoredLinks';
+import { createId } from '../../model/ids';
+import type { RecordsByTable, TableName, ViewConnection, ViewNode } from '../../model/records';
+import type { DamageListener } from './damage';
+import { findName } from './parseRecord';
+
+const RECOVERED_VIEW_NAME = 'Recovered view';
+
+/** The tables while they are loaded, before they become an immutable model. */
+export type LoadedTables = { [Table in TableName]: Map<string, RecordsByTable[Table]> };
+
+/** The records whose parent is missing or fails `canContain`, and one record of each parent cycle. */
+function findBadlyNested<Item extends { id: string; parentId?: string }>(
+  records: ReadonlyMap<string, Item>,
+  canContain: (parent: Item, child: Item) => boolean,
+): Item[] {
+  const badlyNested: Item[] = [];
+  /** For each visited record, the record from which the walk that first reached it started. */
+  const walkOrigins = new Map<Item, Item>();
+  records.forEach((origin) => {
+    let record = origin;
+    while (record.parentId !== undefined && !walkOrigins.has(record)) {
+      walkOrigins.set(record, origin);
+      const parent = records.get(record.parentId);
+      if (!parent || !canContain(parent, record) || walkOrigins.get(parent) === origin)
+        return void badlyNested.push(record);
+      record = parent;
+    }
+  });
+  return badlyNested;
+}
+
+/**
+ * Makes every reference in `tables` resolve, in place. A record that cannot exist without its target
+ * is removed, an optional reference is cleared, and a blank view stands in for a missing one.
+ */
+export function repairReferences(tables: LoadedTables, onDamage: DamageListener): void {
+  const { elements, relationships, views, nodes, connections, folders } = tables;
+
+  function keepRecords<Table extends TableName>(
+    table: Table,
+    isKept: (record: RecordsByTable[Table]) => boolean,
+  ): void {
+    tables[table].forEach((record, id) => {
+      if (isKept(record)) return;
+      onDamage({ kind: 'orphaned', table, name: getName(record) });
+      tables[table].delete(id);
+    });
+  }
+
+  function keepAnchoredLinks<Table extends 'relationships' | 'connections'>(
+    table: Table,
+    anchors: ReadonlyMap<string, unknown>,
+  ): void {
+    const anchoredLinks = findAnchoredLinks([...tables[table].values()], anchors);
+    if (anchoredLinks.size < tables[table].size)
+      keepRecords(table, (link) => anchoredLinks.has(link));
+  }
+
+  function clearField<Table extends TableName>(
+    table: Table,
+    record: RecordsByTable[Table],
+    field: 'parentId' | 'referencedViewId',
+  ): void {
+    onDamage({ kind: 'detached', table, name: getName(record) });
+    tables[table].set(record.id, { ...record, [field]: undefined });
+  }
+
+  function getName(record: object): string | undefined {
+    const { elementId } = record as Partial<ViewNode>;
+    return findName(elementId === undefined ? record : elements.get(elementId));
+  }
+
+  function addRecoveredView(id: string): void {
+    const sortIndex = Math.max(-1, ...[...views.values()].map((view) => view.sortIndex)) + 1;
+    views.set(id, { id, name: RECOVERED_VIEW_NAME, description: '', sortIndex, properties: [] });
+    onDamage({ kind: 'replaced', table: 'views', name: RECOVERED_VIEW_NAME });
+  }
+
+  function hasTargets({ relationshipId, viewId, sourceId, targetId }: ViewConnection): boolean {
+    const isEndSound = (endId: string | undefined) =>
+      endId === undefined
+        ? relationshipId === undefined
+        : (nodes.get(endId) ?? connections.get(endId))?.viewId === viewId;
+    return (
+      (relationshipId === undefined || relationships.has(relationshipId)) &&
+      views.has(viewId) &&
+      isEndSound(sourceId) &&
+      isEndSound(targetId)
+    );
+  }
+
+  keepAnchoredLinks('relationships', elements);
+  keepRecords('nodes', ({ kind, elementId }) =>
+    elementId === undefined ? kind !== 'element' : elements.has(elementId),
+  );
+  nodes.forEach(({ viewId }) => views.has(viewId) || addRecoveredView(viewId));
+  if (views.size === 0) addRecoveredView(createId());
+  keepRecords('connections', hasTargets);
+  keepAnchoredLinks('connections', nodes);
+
+  for (const node of findBadlyNested(nodes, (parent, child) => parent.viewId === child.viewId))
+    clearField('nodes', node, 'parentId');
+  for (const folder of findBadlyNested(folders, () => true))
+    clearField('folders', folder, 'parentId');
+  for (const table of ['nodes', 'connections'] as const) {
+    tables[table].forEach((item) => {
+      if (item.referencedViewId !== undefined && !views.has(item.referencedViewId))
+        clearField(table, item, 'referencedViewId');
+    });
+  }
+}
