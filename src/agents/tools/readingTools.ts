@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
 import { runChecks } from '../../model/checks/runChecks';
-import { getElementDisplayName } from '../../model/queries/queries';
-import { createTextMatcher } from '../../model/queries/textSearch';
+import { createRecordMatcher } from '../../model/queries/findRecords';
 import { formatCount } from '../../model/wording/wording';
-import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { formatWithinLength } from '../budget';
 import { formatOverview, formatView } from '../modelContext';
 import { formatElement, formatElementDetails, quoteText } from '../modelText';
@@ -32,20 +30,14 @@ export const describeModelTool = defineTool({
 
 export const findElementsTool = defineTool({
   label: 'Find elements',
-  description: 'Searches the whole model by name, type, layer, description and property value.',
+  description: 'Searches the whole model by name, type, layer, description and properties.',
   isEditing: false,
   schema: z.object({
     query: z.string().describe('Words that must all occur. Omit to list every element').optional(),
     offset: z.number().describe('Matches to skip, for the next page').optional(),
   }),
   run({ query = '', offset = 0 }, { workspace: { model }, maxResultLength }) {
-    const isMatch = createTextMatcher(query);
-    const matches = [...model.elements.values()].filter((element) => {
-      const { label, layer } = ELEMENT_DEFINITIONS[element.type];
-      const values = element.properties.map(({ value }) => value);
-      const name = getElementDisplayName(element);
-      return isMatch(name, element.type, label, layer, element.description, ...values);
-    });
+    const matches = [...model.elements.values()].filter(createRecordMatcher(query));
     const page = matches.slice(Math.max(offset, 0));
     const lines = formatWithinLength(page, (item) => formatElement(model, item), maxResultLength);
     return `Found ${formatCount(matches.length, 'element')}.\n${lines}`.trim();

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import type { Model } from '../../model/records';
-import { getRecordSummary } from '../../model/wording/recordSummary';
+import { describeLocation, getRecordSummary } from '../../model/wording/recordSummary';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { RecordTile, ROW_TILE_SIZE } from '../records/RecordTile';
 import { ShowOnViewButton } from '../records/ShowOnViewButton';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { describeLocation, getExcerpt, type FindResult } from '../../model/queries/findRecords';
+import { getExcerpt, type FindResult } from '../../model/queries/findRecords';
 
 interface FindResultRowProps extends FindResult {
   model: Model;
@@ -18,7 +18,7 @@ interface FindResultRowProps extends FindResult {
 }
 
 export function FindResultRow(props: FindResultRowProps) {
-  const { model, query, recordId, matchedDescription, isSelected, onPress } = props;
+  const { model, query, recordId, matchedDetails, isSelected, onPress } = props;
   const styles = useStyles();
   const { title, typeLabel } = getRecordSummary(model, recordId);
   const details = [typeLabel, describeLocation(model, recordId)].filter(Boolean);
@@ -40,9 +40,9 @@ export function FindResultRow(props: FindResultRowProps) {
           <AppText variant="caption" color="mutedText" numberOfLines={2}>
             {details.join(' · ')}
           </AppText>
-          {matchedDescription !== undefined && (
+          {matchedDetails !== undefined && (
             <AppText variant="caption" numberOfLines={2} style={styles.excerpt}>
-              {getExcerpt(matchedDescription, query)}
+              {getExcerpt(matchedDetails, query)}
             </AppText>
           )}
         </View>

@@ -130,6 +130,20 @@ describe('an element', () => {
     expect(getModel().elements.get('Claim')?.properties).toEqual([{ name: 'Owner', value: '' }]);
   });
 
+  it('offers to replace the value of a property name that it has', async () => {
+    const { getModel } = await renderSelection('Portal-node');
+    await pressLabel('Add property');
+    await typeTexts('Property name', 'status');
+    await typeTexts('Value', 'Retiring');
+    await screen.findByText('This replaces its value, “Live”.');
+
+    await pressLabel('Replace');
+
+    expect(getModel().elements.get('Portal')?.properties).toEqual([
+      { name: 'Status', value: 'Retiring' },
+    ]);
+  });
+
   it('refuses a property without a name', async () => {
     await renderSelection('Claim-node');
 
@@ -143,7 +157,7 @@ describe('an element', () => {
     const { getModel } = await renderSelection('Portal-node');
     await pressLabel('Change type');
     await pressLabel('Data object');
-    await screen.findByText('Change to data object?');
+    await screen.findByText('Change “Portal” to data object?');
 
     await pressLabel('Cancel');
 
@@ -177,6 +191,34 @@ describe('a relationship', () => {
 
     expect(getModel().relationships.get(id)).toMatchObject(expected);
   });
+
+  it.each([
+    [['orders', 'orders out'], 'orders out'],
+    [['order', 'orders'], ''],
+  ])(
+    'beside a flow named “orders” takes the keystrokes %j as “%s”',
+    async (texts, expectedName) => {
+      const { editor, getModel } = await renderSelection('Portal-flow-Ledger-connection');
+      const ends = { sourceId: 'Portal', targetId: 'Ledger' };
+      await act(async () => {
+        editor
+          .getState()
+          .execute([
+            {
+              type: 'createRelationship',
+              id: 'other',
+              relationshipType: 'flow',
+              ...ends,
+              fields: { name: 'orders' },
+            },
+          ]);
+      });
+
+      await typeTexts('Name', ...texts);
+
+      expect(getModel().relationships.get('Portal-flow-Ledger')?.name).toBe(expectedName);
+    },
+  );
 
   it('has a notice when the table forbids it', async () => {
     await renderSelection('Claim-association-Settlement-connection');

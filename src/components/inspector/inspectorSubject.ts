@@ -6,9 +6,12 @@ import type {
   ViewConnection,
   ViewNode,
 } from '../../model/records';
-import { formatRelationshipSentence, getRecordSummary } from '../../model/wording/recordSummary';
+import {
+  formatViewSize,
+  formatRelationshipSentence,
+  getRecordSummary,
+} from '../../model/wording/recordSummary';
 import { formatCount } from '../../model/wording/wording';
-import { formatViewSize } from '../../model/queries/viewList';
 
 /** What the inspector shows. `node` and `connection` are absent for a concept that is in no view. */
 export type InspectorSubject =

@@ -62,6 +62,7 @@ export function useCanvasActions() {
         initialValue,
         confirmLabel: 'Rename',
         maxLength: MAX_CANVAS_NAME_LENGTH,
+        blankError: 'Enter a name for the canvas.',
       });
       if (name === undefined) return;
       const { execute } = (await library.openCanvas(id)).getState();

@@ -11,25 +11,30 @@ import { TextField } from '../ui/TextField';
 
 function TextForm({ request }: { request: Extract<DialogRequest, { kind: 'text' }> }) {
   const [text, setText] = useState(request.initialValue);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const error = text.trim() === '' ? request.blankError : undefined;
+
+  function submitText(): void {
+    setIsSubmitted(true);
+    if (!error) request.resolve(text);
+  }
+
   return (
     <>
       <TextField
         label={request.label}
         value={text}
+        error={isSubmitted ? error : undefined}
         onChangeText={setText}
         maxLength={Math.max(request.maxLength, request.initialValue.length)}
         multiline={request.isMultiline}
         autoFocus
         selectTextOnFocus={!request.isMultiline}
-        onSubmitEditing={request.isMultiline ? undefined : () => request.resolve(text)}
+        onSubmitEditing={request.isMultiline ? undefined : submitText}
       />
       <DialogActions>
         <Button label="Cancel" onPress={() => request.resolve(undefined)} />
-        <Button
-          label={request.confirmLabel}
-          variant="primary"
-          onPress={() => request.resolve(text)}
-        />
+        <Button label={request.confirmLabel} variant="primary" onPress={submitText} />
       </DialogActions>
     </>
   );

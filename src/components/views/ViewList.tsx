@@ -8,7 +8,8 @@ import type { JumpCallbacks } from '../records/useJumpToRecord';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { PanelFlatList } from '../ui/PanelScrolling';
-import { searchViews } from '../../model/queries/viewList';
+import { createRecordMatcher } from '../../model/queries/findRecords';
+import { getSortedViews } from '../../model/queries/queries';
 import { ViewRow } from './ViewRow';
 
 const ROW_HEIGHT = 72;
@@ -21,7 +22,10 @@ export function ViewList({ query, onNavigate, onShowDetails }: ViewListProps) {
   const model = useDeferredValue(useEditorState((state) => state.model));
   const activeViewId = useEditorState((state) => state.activeViewId);
   const { fontScale } = useWindowDimensions();
-  const views = useMemo(() => searchViews(model, query), [model, query]);
+  const views = useMemo(
+    () => getSortedViews(model).filter(createRecordMatcher(query)),
+    [model, query],
+  );
   const rowHeight = Math.ceil(ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
   const listRef = useRef<FlatList<ViewRecord>>(null);
   const [listHeight, setListHeight] = useState(0);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ViewThumbnail } from '../../canvas/ViewThumbnail';
 import { useEditorState } from '../../context/editorContext';
 import type { Model, View as ViewRecord } from '../../model/records';
-import { getRecordSummary } from '../../model/wording/recordSummary';
+import { formatViewSize, getRecordSummary } from '../../model/wording/recordSummary';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -13,7 +13,6 @@ import { AppText } from '../ui/AppText';
 import { MenuButton } from '../ui/MenuButton';
 import { Touchable } from '../ui/Touchable';
 import { useViewActions } from './useViewActions';
-import { formatViewSize } from '../../model/queries/viewList';
 
 const THUMBNAIL_SIZE = { width: 72, height: 54 };
 

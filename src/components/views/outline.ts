@@ -2,8 +2,8 @@ import { getElementDisplayName } from '../../model/queries/queries';
 import type { Element, Model } from '../../model/records';
 import { appendToGroup } from '../../model/queries/references';
 import { sortByText } from '../../model/queries/sorting';
-import { createTextMatcher } from '../../model/queries/textSearch';
-import { ELEMENT_DEFINITIONS, getLayer } from '../../notation/elementTypes';
+import { createRecordMatcher } from '../../model/queries/findRecords';
+import { getLayer } from '../../notation/elementTypes';
 import { LAYERS, type Layer } from '../../notation/layers';
 
 export type OutlineRow =
@@ -14,16 +14,16 @@ export function sortElements(elements: Model['elements']): Element[] {
   return sortByText(elements.values(), getElementDisplayName);
 }
 
-/** A heading per layer that has a match for `query` by name or type, followed by those matches. */
+/** A heading per layer that has a match for `query`, followed by those matches. */
 export function buildOutlineRows(
   sortedElements: readonly Element[],
   query: string,
   collapsedLayers: ReadonlySet<Layer>,
 ): OutlineRow[] {
-  const matches = createTextMatcher(query);
+  const matches = createRecordMatcher(query);
   const rowsByLayer = new Map<Layer, OutlineRow[]>();
   for (const element of sortedElements) {
-    if (matches(element.name, ELEMENT_DEFINITIONS[element.type].label)) {
+    if (matches(element)) {
       const row: OutlineRow = { kind: 'element', key: `element ${element.id}`, element };
       appendToGroup(rowsByLayer, getLayer(element.type), row);
     }

@@ -1,20 +1,29 @@
 import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useOperation } from '../../hooks/useOperation';
+import { planDeletion } from '../../model/editing/deletion';
 import { createId } from '../../model/ids';
 import { MAX_NAME_LENGTH } from '../../model/limits';
-import { getViewNodes } from '../../model/queries/queries';
 import type { View } from '../../model/records';
-import { getNewViewName, getViewCopyName } from '../../model/queries/viewList';
+import { getNewViewName, getViewCopyName } from '../../model/wording/viewNames';
 
 export function useViewActions() {
   const editor = useEditor();
+  const runOperation = useOperation();
   const execute = useExecute();
-  const { requestText, requestConfirmation } = useFeedback();
+  const { requestText } = useFeedback();
 
   function requestName(title: string, confirmLabel: string, initialValue: string) {
     const maxLength = MAX_NAME_LENGTH;
-    return requestText({ title, label: 'View name', initialValue, confirmLabel, maxLength });
+    return requestText({
+      title,
+      label: 'View name',
+      initialValue,
+      confirmLabel,
+      maxLength,
+      blankError: 'Enter a name for the view.',
+    });
   }
 
   return {
@@ -41,17 +50,7 @@ export function useViewActions() {
     },
 
     async deleteView(view: View): Promise<void> {
-      const isEmpty = getViewNodes(editor.getState().model, view.id).length === 0;
-      const isConfirmed =
-        isEmpty ||
-        (await requestConfirmation({
-          title: `Delete “${view.name}”?`,
-          message:
-            'Its layout, notes and groups are deleted. Its elements and relationships stay in the model.',
-          confirmLabel: 'Delete view',
-          isDestructive: true,
-        }));
-      if (isConfirmed) execute([{ type: 'deleteRecords', ids: [view.id] }]);
+      await runOperation((model, activeViewId) => planDeletion(model, activeViewId, [view.id]));
     },
   };
 }

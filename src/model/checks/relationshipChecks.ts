@@ -1,5 +1,6 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
+import { findRejection } from '../commands/applyCommands';
 import { createId } from '../ids';
 import { getElementDisplayName, getElementNodes } from '../queries/queries';
 import type { Model, Relationship, ViewNode } from '../records';
@@ -7,7 +8,6 @@ import { formatRelationshipSentence } from '../wording/recordSummary';
 import { collectReferencedIds } from '../queries/references';
 import {
   getJoinedRelationships,
-  getValidTypes,
   isAllowedFromJunctionSources,
   isRelationshipAllowed,
 } from '../commands/relationshipValidity';
@@ -26,19 +26,15 @@ function getJunctionTypes(model: Model, conceptId: string): string[] {
   return [...new Set(getJoinedRelationships(model, conceptId).map(({ type }) => type))].sort();
 }
 
-function findValidityFix(
-  model: Model,
-  { id, type, sourceId, targetId }: Relationship,
-): Fix | undefined {
-  const reverseTypes = getValidTypes(model, { id, sourceId: targetId, targetId: sourceId });
-  if (REVERSIBLE_TYPES.includes(type) && reverseTypes.includes(type)) {
-    return { label: 'Reverse it', commands: [{ type: 'reverseRelationship', id }] };
-  }
-  if (!getValidTypes(model, { id, sourceId, targetId }).includes('association')) return undefined;
-  return {
+/** The first fix that the rules accept. One that would duplicate a relationship is not offered. */
+function findValidityFix(model: Model, { id, type }: Relationship): Fix | undefined {
+  const reversal: Fix = { label: 'Reverse it', commands: [{ type: 'reverseRelationship', id }] };
+  const conversion: Fix = {
     label: 'Make it an association',
     commands: [{ type: 'updateRelationship', id, relationshipType: 'association' }],
   };
+  const fixes = REVERSIBLE_TYPES.includes(type) ? [reversal, conversion] : [conversion];
+  return fixes.find(({ commands }) => !findRejection(model, commands, 'pro'));
 }
 
 function isInvalid(model: Model, relationship: Relationship): boolean {

@@ -93,3 +93,13 @@ export function applyCommands(
   const diff = getDraftDiff(model, draft);
   return { model: applyDiff(model, diff), diff, rejections };
 }
+
+/** The first rejection that applyCommands would report, without the cost of building the model. */
+export function findRejection(
+  model: Model,
+  commands: readonly Command[],
+  tier: Tier,
+): Rejection | undefined {
+  const draft = createDraft(model, tier);
+  return commands.map((command) => applyCommand(draft, command)).find(Boolean);
+}

@@ -1,7 +1,8 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../queries/queries';
 import { getLengthHint } from '../../components/inspector/text/lengthHint';
-import { buildFillCommands, buildUpdateCommand, getRecordText } from './recordEditing';
+import { buildFillCommands, buildUpdateCommand } from './recordEditing';
+import { getRecordText } from './recordText';
 
 const baseModel = buildModel({
   elements: { A: 'Node', B: 'Node' },

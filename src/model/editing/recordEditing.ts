@@ -1,49 +1,11 @@
 import type { Command, ConceptFields } from '../commands/command';
-import { MAX_CANVAS_NAME_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
 import type { Color } from '../appearance/style';
-import type { Model, Translations } from '../records';
-
-/** `name` stands for the label of a note, group or line. */
-export type TextFieldName = 'name' | 'description';
-
-export interface RecordText {
-  text: string;
-  translations?: Translations;
-  /** The limit for new text. Imported text can be longer. */
-  limit: number;
-}
+import type { Model } from '../records';
 
 /** The canvas, element, relationship or view with this id. */
 export function findPropertyOwner(model: Model, id: string) {
   if (id === model.canvas.id) return model.canvas;
   return model.elements.get(id) ?? model.relationships.get(id) ?? model.views.get(id);
-}
-
-/** `recordId` names the canvas or a record of any table. A missing record has an empty text. */
-export function getRecordText(model: Model, recordId: string, field: TextFieldName): RecordText {
-  const isCanvas = recordId === model.canvas.id;
-  const concept = findPropertyOwner(model, recordId);
-  const item = model.nodes.get(recordId) ?? model.connections.get(recordId);
-
-  if (field === 'description') {
-    const { description = '', descriptionTranslations } = concept ?? item ?? {};
-    return {
-      text: description,
-      translations: descriptionTranslations,
-      limit: MAX_DESCRIPTION_LENGTH,
-    };
-  }
-  if (item)
-    return {
-      text: item.label,
-      translations: item.labelTranslations,
-      limit: MAX_DESCRIPTION_LENGTH,
-    };
-  return {
-    text: concept?.name ?? '',
-    translations: concept?.nameTranslations,
-    limit: isCanvas ? MAX_CANVAS_NAME_LENGTH : MAX_NAME_LENGTH,
-  };
 }
 
 /** The command that sets `fields` on the canvas or on a record of any table. */

@@ -1,7 +1,6 @@
 import { RELATIONSHIP_TYPES, type RelationshipType } from '../../notation/relationshipTypes';
-import { applyCommand, applyCommands } from '../commands/applyCommands';
+import { applyCommands, findRejection } from '../commands/applyCommands';
 import type { Command, CommandParameters } from '../commands/command';
-import { createDraft } from '../commands/draft';
 import { collectJoinedRelationships, getValidTypes } from '../commands/relationshipValidity';
 import type { Model, Relationship } from '../records';
 import { getNestingViewIds, getOtherViewIds, getRemovedRecords } from './consequences';
@@ -22,11 +21,7 @@ export function getChangeableTypes(model: Model, relationship: Relationship): Re
   if (ids.length === 1) return validTypes;
   const sharedTypes = RELATIONSHIP_TYPES.filter(
     (relationshipType) =>
-      !applyCommand(createDraft(model, 'pro'), {
-        type: 'changeRelationshipTypes',
-        ids,
-        relationshipType,
-      }),
+      !findRejection(model, [{ type: 'changeRelationshipTypes', ids, relationshipType }], 'pro'),
   );
   return [...new Set([...validTypes, ...sharedTypes])];
 }

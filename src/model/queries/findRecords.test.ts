@@ -1,6 +1,7 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { getFirstView } from './queries';
-import { describeLocation, findRecords, getExcerpt } from './findRecords';
+import { describeLocation } from '../wording/recordSummary';
+import { createRecordMatcher, findRecords, getExcerpt } from './findRecords';
 
 const baseModel = buildModel({
   elements: {
@@ -55,7 +56,7 @@ it.each([
 
 it('returns the description when the match depends on it', () => {
   expect(findRecords(model, 'bills')).toEqual([
-    { recordId: 'Billing', matchedDescription: 'Bills each service.' },
+    { recordId: 'Billing', matchedDetails: 'Bills each service.' },
   ]);
 });
 
@@ -81,4 +82,35 @@ it('says when no view shows a result', () => {
   const removed = applyOrThrow(model, [{ type: 'deleteRecords', ids: ['Billing-node'] }]);
 
   expect(describeLocation(removed, 'Billing')).toBe('Not in any view');
+});
+
+it('finds an element by a property, and returns the property', () => {
+  const owned = applyOrThrow(model, [
+    {
+      type: 'updateElement',
+      id: 'Billing',
+      fields: { description: '', properties: [{ name: 'Owner', value: 'Treasury' }] },
+    },
+  ]);
+
+  expect(findRecords(owned, 'treasury')).toEqual([
+    { recordId: 'Billing', matchedDetails: 'Owner: Treasury' },
+  ]);
+});
+
+it.each([
+  ['', ['Main view', 'Overview', 'Costs']],
+  ['OVER', ['Overview']],
+  ['layered', ['Overview']],
+  ['board', ['Costs']],
+  ['missing', []],
+])('matches the views for the query "%s"', (query, expectedNames) => {
+  const { views } = applyOrThrow(buildModel(), [
+    { type: 'createView', id: 'a', fields: { name: 'Overview', viewpoint: 'Layered' } },
+    { type: 'createView', id: 'b', fields: { name: 'Costs', description: 'For the board' } },
+  ]);
+
+  const matches = [...views.values()].filter(createRecordMatcher(query));
+
+  expect(matches.map(({ name }) => name)).toEqual(expectedNames);
 });

@@ -1,22 +1,49 @@
-import type { Model } from '../records';
-import { getAppearances, getViewItemTypeLabel } from '../wording/recordSummary';
-import { createTextMatcher, foldText } from './textSearch';
-import { formatCount } from '../wording/wording';
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
+import type { Element, Model, Relationship, View, ViewConnection, ViewNode } from '../records';
+import { getViewItemTypeLabel } from '../wording/recordSummary';
+import { createTextMatcher, foldText } from './textSearch';
 
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 160;
 
+type SearchableRecord = Element | Relationship | View | ViewNode | ViewConnection;
+
 export interface FindResult {
   recordId: string;
-  /** Present when the match depends on the description. */
-  matchedDescription?: string;
+  /** The description and properties. Present when the match depends on them. */
+  matchedDetails?: string;
+}
+
+function getTypeText(record: SearchableRecord): string {
+  if ('viewId' in record) return getViewItemTypeLabel(record);
+  if ('sortIndex' in record) return `View ${record.viewpoint ?? ''}`;
+  if ('sourceId' in record) return RELATIONSHIP_DEFINITIONS[record.type].label;
+  const { label, layer } = ELEMENT_DEFINITIONS[record.type];
+  return `${label} ${record.type} ${layer === 'other' ? '' : layer}`;
+}
+
+/** What a search reads of a record. */
+function getSearchTexts(record: SearchableRecord): [name: string, type: string, details: string] {
+  let details = record.description;
+  for (const { name, value } of record.properties ?? [])
+    details += `${details && ' · '}${name}: ${value}`;
+  return ['viewId' in record ? record.label : record.name, getTypeText(record), details];
 }
 
 /**
- * The elements, views, relationships, notes, groups and lines that match every term of `query`.
- * Exact names come first, then names that start with it, other names, types and descriptions.
+ * The matcher is true when each term of `query` occurs in a record's name, type, layer, viewpoint,
+ * description or properties. A blank query matches all.
+ */
+export function createRecordMatcher(query: string): (record: SearchableRecord) => boolean {
+  if (query.trim() === '') return () => true;
+  const matches = createTextMatcher(query);
+  return (record) => matches(...getSearchTexts(record));
+}
+
+/**
+ * The elements, views, relationships, notes, groups and lines that match `query`. Exact names come
+ * first, then names that start with it, other names, types and details. A blank query finds none.
  */
 export function findRecords(model: Model, query: string): FindResult[] {
   const foldedQuery = foldText(query.trim());
@@ -26,38 +53,30 @@ export function findRecords(model: Model, query: string): FindResult[] {
   const byPrefix: FindResult[] = [];
   const byName: FindResult[] = [];
   const byType: FindResult[] = [];
-  const byDescription: FindResult[] = [];
+  const byDetails: FindResult[] = [];
 
-  function testRecord(recordId: string, name: string, typeLabel: string, description: string) {
-    if (!matches(name, typeLabel, description)) return;
+  function rankRecord(record: SearchableRecord): void {
+    const [name, type, details] = getSearchTexts(record);
+    if (!matches(name, type, details)) return;
+    const recordId = record.id;
     const foldedName = foldText(name);
     if (foldedName === foldedQuery) exact.push({ recordId });
     else if (foldedName.startsWith(foldedQuery)) byPrefix.push({ recordId });
     else if (matches(name)) byName.push({ recordId });
-    else if (matches(name, typeLabel)) byType.push({ recordId });
-    else byDescription.push({ recordId, matchedDescription: description });
+    else if (matches(name, type)) byType.push({ recordId });
+    else byDetails.push({ recordId, matchedDetails: details });
   }
 
-  for (const { id, name, type, description } of model.elements.values())
-    testRecord(id, name, ELEMENT_DEFINITIONS[type].label, description);
-  for (const { id, name, description } of model.views.values())
-    testRecord(id, name, 'View', description);
-  for (const { id, name, type, description } of model.relationships.values())
-    testRecord(id, name, RELATIONSHIP_DEFINITIONS[type].label, description);
-  for (const node of model.nodes.values()) {
-    if (node.elementId === undefined)
-      testRecord(node.id, node.label, getViewItemTypeLabel(node), node.description);
-  }
-  for (const line of model.connections.values()) {
-    if (line.relationshipId === undefined)
-      testRecord(line.id, line.label, getViewItemTypeLabel(line), line.description);
-  }
-  return [exact, byPrefix, byName, byType, byDescription].flat();
+  for (const table of [model.elements, model.views, model.relationships]) table.forEach(rankRecord);
+  for (const node of model.nodes.values()) if (node.elementId === undefined) rankRecord(node);
+  for (const line of model.connections.values())
+    if (line.relationshipId === undefined) rankRecord(line);
+  return [exact, byPrefix, byName, byType, byDetails].flat();
 }
 
-/** The part of `description` from shortly before the first term of `query` that occurs in it. */
-export function getExcerpt(description: string, query: string): string {
-  const text = description.replace(/\s+/g, ' ').trim();
+/** The part of `details` from shortly before the first term of `query` that occurs in it. */
+export function getExcerpt(details: string, query: string): string {
+  const text = details.replace(/\s+/g, ' ').trim();
   const foldedText = foldText(text);
   const termIndexes = foldText(query.trim())
     .split(/\s+/)
@@ -66,13 +85,4 @@ export function getExcerpt(description: string, query: string): string {
   const start = text.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
   const end = start + EXCERPT_LENGTH;
   return `${start > 0 ? '…' : ''}${text.slice(start, end)}${end < text.length ? '…' : ''}`;
-}
-
-/** Where a jump to the record leads. Undefined for a view. */
-export function describeLocation(model: Model, recordId: string): string | undefined {
-  if (model.views.has(recordId)) return undefined;
-  const [first, ...others] = getAppearances(model, recordId);
-  if (!first) return 'Not in any view';
-  if (others.length > 0) return formatCount(others.length + 1, 'view');
-  return model.views.get(first.viewId)?.name;
 }

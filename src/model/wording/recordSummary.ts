@@ -9,8 +9,9 @@ import {
   getElementNodes,
   getRelationshipConnections,
 } from '../queries/queries';
+import { getViewElements } from '../queries/viewElements';
 import type { Model, Relationship, ViewConnection, ViewNode } from '../records';
-import { getRelationshipPhrase, truncateText } from './wording';
+import { formatCount, getRelationshipPhrase, truncateText } from './wording';
 
 export interface RecordSummary {
   title: string;
@@ -77,4 +78,18 @@ export function getAppearances(model: Model, recordId: string): (ViewNode | View
       ? getElementNodes(model, recordId)
       : [];
   return [...new Map(items.map((shown) => [shown.viewId, shown])).values()];
+}
+
+/** Where a jump to the record leads. Undefined for a view. */
+export function describeLocation(model: Model, recordId: string): string | undefined {
+  if (model.views.has(recordId)) return undefined;
+  const [first, ...others] = getAppearances(model, recordId);
+  if (!first) return 'Not in any view';
+  if (others.length > 0) return formatCount(others.length + 1, 'view');
+  return model.views.get(first.viewId)?.name;
+}
+
+/** "13 elements". An element that is drawn twice counts once. */
+export function formatViewSize(model: Model, viewId: string): string {
+  return formatCount(getViewElements(model, viewId).length, 'element');
 }

@@ -47,6 +47,8 @@ export interface TextRequest {
   confirmLabel: string;
   maxLength: number;
   isMultiline?: boolean;
+  /** When present, a blank text is refused with this error. */
+  blankError?: string;
 }
 
 export interface PropertyRequest {

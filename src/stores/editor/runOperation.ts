@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { applyCommands } from '../../model/commands/applyCommands';
+import { findRejection } from '../../model/commands/applyCommands';
 import type { Rejection } from '../../model/commands/rejection';
 import type { Operation } from '../../model/editing/operation';
 import type { Model } from '../../model/records';
@@ -27,7 +27,7 @@ export async function runOperation(
     const operation = planOperation(model, activeViewId);
     const question = getConfirmation(model, [operation]);
     const willBeRejected = () =>
-      isReadOnly || applyCommands(model, operation.commands, tier).rejections.some(Boolean);
+      isReadOnly || findRejection(model, operation.commands, tier) !== undefined;
     if (!question || isEqual(question, confirmedQuestion) || willBeRejected()) {
       const rejection = execute(operation.commands, 'user', { isAtomic: true }).rejections.find(
         Boolean,

@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Point } from '../../geometry/bounds';
 import type { RelationshipOptions } from '../../model/editing/connecting';
-import { buildSetTextCommands, getItemText, type TextField } from '../../model/editing/itemText';
+import {
+  buildSetTextCommand,
+  getRecordText,
+  type TextFieldName,
+} from '../../model/editing/recordText';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { EditorStore } from './editorStore';
 import { createFindingsStore, type FindingsStore } from './findingsStore';
@@ -27,7 +31,7 @@ export type SheetRequest =
 
 export interface TextDraft {
   itemId: string;
-  field: TextField;
+  field: TextFieldName;
   text: string;
   isChanged: boolean;
 }
@@ -53,7 +57,7 @@ export interface WorkspaceState {
   openSheet(sheet: SheetRequest): void;
   closeSheet(): void;
   /** Selects the item and opens the inline editor on it. */
-  startTextEdit(itemId: string, field: TextField): void;
+  startTextEdit(itemId: string, field: TextFieldName): void;
   setDraftText(text: string): void;
   /** Commits the draft and closes the inline editor. */
   finishTextEdit(): void;
@@ -95,7 +99,7 @@ export function createWorkspaceStore(
     startTextEdit(itemId, field) {
       get().finishTextEdit();
       editor.getState().setSelection([itemId]);
-      const text = getItemText(editor.getState().model, itemId, field);
+      const { text } = getRecordText(editor.getState().model, itemId, field);
       set({
         draft: { itemId, field, text, isChanged: false },
         isEditingText: true,
@@ -114,7 +118,7 @@ export function createWorkspaceStore(
       unregisterTextInput?.();
       if (!draft?.isChanged) return;
       const { model, execute } = editor.getState();
-      execute(buildSetTextCommands(model, draft.itemId, draft.field, draft.text));
+      execute([buildSetTextCommand(model, draft.itemId, draft.field, draft.text)]);
     },
     discardDraft() {
       set({ draft: undefined, isEditingText: false });

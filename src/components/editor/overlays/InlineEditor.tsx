@@ -5,11 +5,10 @@ import { useEditor } from '../../../context/editorContext';
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import {
-  getItemText,
-  getMaxTextLength,
+  getRecordText,
   isMultilineText,
-  type TextField,
-} from '../../../model/editing/itemText';
+  type TextFieldName,
+} from '../../../model/editing/recordText';
 import type { Model } from '../../../model/records';
 import { getLayer } from '../../../notation/elementTypes';
 import type { ThemeColors } from '../../../theme/colors';
@@ -47,14 +46,14 @@ function getNodeCoverStyle(
   };
 }
 
-function getFieldLabel(model: Model, itemId: string, field: TextField): string {
+function getFieldLabel(model: Model, itemId: string, field: TextFieldName): string {
   if (field === 'description') return 'Description';
   if (model.connections.has(itemId)) return 'Label';
   return model.nodes.get(itemId)?.kind === 'note' ? 'Note' : 'Name';
 }
 
 /** Edits a text of a node or connection on the canvas. Leaving the input keeps what was typed. */
-export function InlineEditor({ itemId, field }: { itemId: string; field: TextField }) {
+export function InlineEditor({ itemId, field }: { itemId: string; field: TextFieldName }) {
   const styles = useStyles();
   const editor = useEditor();
   const workspace = useWorkspace();
@@ -77,11 +76,12 @@ export function InlineEditor({ itemId, field }: { itemId: string; field: TextFie
     if (status === 'background') finishOwnEdit();
   });
 
+  const { text, maxLength } = getRecordText(model, itemId, field);
   const inputProps = {
     'aria-label': `Edit ${label.toLowerCase()}`,
     autoFocus: true,
-    defaultValue: getItemText(model, itemId, field),
-    maxLength: getMaxTextLength(model, itemId, field),
+    defaultValue: text,
+    maxLength,
     disableFullscreenUI: true,
     onChangeText: workspace.getInitialState().setDraftText,
     onBlur: finishOwnEdit,

@@ -6,7 +6,7 @@ import { SPACING } from '../../../theme/tokens';
 import { TextField } from '../../ui/TextField';
 import { getLengthHint } from './lengthHint';
 import { OtherLanguages } from './OtherLanguages';
-import type { TextFieldName } from '../../../model/editing/recordEditing';
+import type { TextFieldName } from '../../../model/editing/recordText';
 import { useRecordText } from './useRecordText';
 
 /** A longer text scrolls inside the field, so that the caret stays above the keyboard. */

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { useEditor, useEditorState } from '../../../context/editorContext';
 import { useShowRejection } from '../../../hooks/useExecute';
 import {
-  buildUpdateCommand,
+  buildSetTextCommand,
   getRecordText,
   type TextFieldName,
-} from '../../../model/editing/recordEditing';
+} from '../../../model/editing/recordText';
 
 const DUPLICATE_NAME_ERROR = 'These two are already connected that way. Use another name.';
 
@@ -30,10 +30,11 @@ export function useRecordText(recordId: string, field: TextFieldName) {
   const stepIdRef = useRef<string>(undefined);
   const [lastEdit, setLastEdit] = useState<Edit>();
 
-  const { text, translations, limit } = getRecordText(model, recordId, field);
+  const stored = getRecordText(model, recordId, field);
+  const { text, translations, limit } = stored;
   // A change from outside, such as Undo or an inline rename, replaces what was typed.
   const edit = lastEdit?.storedText === text ? lastEdit : undefined;
-  const maxLength = edit?.maxLength ?? Math.max(limit, text.length);
+  const maxLength = edit?.maxLength ?? stored.maxLength;
 
   function endEdit(): void {
     stepIdRef.current = undefined;
@@ -55,7 +56,7 @@ export function useRecordText(recordId: string, field: TextFieldName) {
   }
 
   function changeText(typedText: string): void {
-    const command = buildUpdateCommand(model, recordId, { [field]: typedText });
+    const command = buildSetTextCommand(model, recordId, field, typedText);
     const result = editor.getState().amendStep(stepIdRef.current, [command]);
     const [rejection] = result.rejections;
     if (rejection?.code === 'duplicateRelationship') return holdDuplicateName(typedText);

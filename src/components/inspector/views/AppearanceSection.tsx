@@ -1,6 +1,5 @@
 import { useEditorState } from '../../../context/editorContext';
-import { getAppearances } from '../../../model/wording/recordSummary';
-import { formatViewSize } from '../../../model/queries/viewList';
+import { formatViewSize, getAppearances } from '../../../model/wording/recordSummary';
 import { useCanShowOnView, useShowOnView } from '../../records/useShowOnView';
 import { ActionRow, RowSection } from '../InspectorRows';
 import { RecordRow } from '../RecordRow';

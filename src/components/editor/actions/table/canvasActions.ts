@@ -34,6 +34,7 @@ export function useCanvasActions() {
           initialValue: model.canvas.name,
           confirmLabel: 'Rename',
           maxLength: MAX_CANVAS_NAME_LENGTH,
+          blankError: 'Enter a name for the canvas.',
         });
         if (name !== undefined && name !== model.canvas.name)
           execute([{ type: 'updateCanvas', fields: { name } }]);

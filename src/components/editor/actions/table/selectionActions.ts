@@ -1,4 +1,4 @@
-import type { TextField } from '../../../../model/editing/itemText';
+import type { TextFieldName } from '../../../../model/editing/recordText';
 import { findRelatedElementIds } from '../../../../model/editing/relatedElements';
 import { getViewNodes } from '../../../../model/queries/queries';
 import { formatCount } from '../../../../model/wording/wording';
@@ -17,7 +17,7 @@ function findRelatedIds(state: ActionState): string[] {
   return findRelatedElementIds(state.model, state.activeViewId, getSelectedNodeIds(state));
 }
 
-function startTextEdit(state: ActionState, field: TextField): void {
+function startTextEdit(state: ActionState, field: TextFieldName): void {
   const itemId = getSingleItemId(state);
   if (itemId !== undefined) state.workspace.startTextEdit(itemId, field);
 }
