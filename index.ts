@@ -3,7 +3,8 @@ import { createElement } from 'react';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/device/deviceServices';
+import { startAppRuntime } from './src/stores/appRuntime';
 
-const services = createDeviceServices();
+const runtime = startAppRuntime(createDeviceServices());
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { runtime }));

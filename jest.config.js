@@ -36,7 +36,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/test/support/nativeResolver.js',
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
     testPathIgnorePatterns: IGNORED_PATHS,
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],

@@ -98,6 +98,7 @@ function createPlugins(rootDirectory) {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     `${rootDirectory}/config/withAndroidBackupRules`,
+    `${rootDirectory}/config/withAndroidActivityLifecycle`,
     [
       'expo-speech-recognition',
       {
@@ -110,6 +111,8 @@ function createPlugins(rootDirectory) {
     [
       'expo-build-properties',
       {
+        // A build made with Xcode 27 closes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
         android: {
           // Android allows plain HTTP for all hosts or none. src/api limits it to local addresses.
           usesCleartextTraffic: true,

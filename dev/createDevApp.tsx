@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { App } from '../src/App';
 import type { KeyValueStore } from '../src/services/keyValueStore';
 import type { Services } from '../src/services/services';
+import { startAppRuntime } from '../src/stores/appRuntime';
 import { AutomationBridge } from './AutomationBridge';
 import { createDevControls, type DevControls, type DevSettings } from './devControls';
 import { DevMenu } from './menu/DevMenu';
@@ -22,15 +23,15 @@ async function loadDevControls(store: KeyValueStore): Promise<DevControls> {
 /** The app with the fakes handed in and the dev menu above it. */
 export async function createDevApp(platformServices: Services): Promise<ComponentType> {
   const controls = await loadDevControls(platformServices.keyValueStore);
-  const services: Services = {
+  const runtime = startAppRuntime({
     ...platformServices,
     entitlement: createFakeEntitlementService(controls),
     openDatabase: async () => addWriteFailures(await platformServices.openDatabase(), controls),
-  };
+  });
 
   return function DevApp() {
     return (
-      <App services={services}>
+      <App runtime={runtime}>
         <DevMenu controls={controls} />
         <AutomationBridge controls={controls} />
       </App>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildModel } from '../test/support/modelBuilder';
 import { pressLabel, renderApp } from '../test/support/renderApp';
@@ -135,3 +136,89 @@ it('starts a queued text dialog with its own text', async () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Second');
 });
+
+describe('the life cycle', () => {
+  it('keeps a free canvas when the activity is recreated', async () => {
+    const { recreateActivity } = await renderWithCanvases(['Landscape'], { tier: 'free' });
+
+    await recreateActivity();
+
+    expect(await screen.findByLabelText('Open Landscape')).toBeOnTheScreen();
+  });
+
+  it('does not interrupt a download when the activity is recreated', async () => {
+    const { stores, services, recreateActivity } = await renderApp();
+    services.modelFiles.startDownload = () => ({ result: new Promise(() => undefined) });
+    await act(async () => void stores.deviceModels.getState().addModelFromUrl('https://a.example'));
+
+    await recreateActivity();
+
+    expect(stores.deviceModels.getState().models).toMatchObject([{ status: 'downloading' }]);
+  });
+
+  it('asks for the launch file once, also after a render error', async () => {
+    const { stores, services } = await renderApp();
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    await act(async () => stores.feedback.getState().showToast({ tone: 'info', title: {} }));
+
+    await pressLabel('Back to canvases');
+
+    await screen.findByLabelText('New canvas');
+    expect(services.files.subscribeToOpenedFiles).toHaveBeenCalledTimes(1);
+    consoleError.mockRestore();
+  });
+
+  it.each(['inactive', 'background'])('saves an edit when the app becomes %s', async (status) => {
+    AppState.addEventListener.mockClear();
+    const { stores, openModel } = await renderApp({ tier: 'pro' });
+    const model = createModel();
+    const editor = await openModel(model);
+
+    const storedModel = await act(async () => {
+      editor.getState().execute([{ type: 'updateElement', id: 'CRM', fields: { name: 'ERP' } }]);
+      for (const [, listener] of [...AppState.addEventListener.mock.calls]) listener(status);
+      await new Promise(setImmediate);
+      return loadCanvas(stores.database, model.canvas.id);
+    });
+
+    expect(storedModel.elements.get('CRM').name).toBe('ERP');
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('the back button on the canvas list', () => {
+    async function pressBack(tier) {
+      await renderWithCanvases(['Landscape'], { tier });
+      const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReset();
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      return exitApp;
+    }
+
+    it('closes the app when every canvas is saved', async () => {
+      expect(await pressBack('pro')).toHaveBeenCalledTimes(1);
+    });
+
+    it.each([
+      ['Close Lintel', 1],
+      ['Keep working', 0],
+    ])('warns of a free canvas, and "%s" exits %i times', async (label, exitCount) => {
+      const exitApp = await pressBack('free');
+
+      await pressLabel(label);
+
+      expect(exitApp).toHaveBeenCalledTimes(exitCount);
+    });
+
+    it('dismisses its own warning', async () => {
+      const exitApp = await pressBack('free');
+      await screen.findByText('Unsaved canvases will be lost');
+
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect([screen.queryByText('Unsaved canvases will be lost'), exitApp.mock.calls]).toEqual([
+        null,
+        [],
+      ]);
+    });
+  });
+}

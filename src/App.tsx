@@ -4,41 +4,32 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { DrawingFontsProvider } from './canvas/DrawingFontsProvider';
 import { AppShell } from './components/shell/AppShell';
 import { AppContext } from './context/appContext';
-import type { Services } from './services/services';
-import { createAppStores, type AppStores } from './stores/appStores';
+import type { AppRuntime } from './stores/appRuntime';
 import { FONT_ASSETS } from './theme/fontAssets';
 import { COLORS_BY_SCHEME, ColorSchemeContext } from './theme/theme';
 
 interface AppProps {
-  services: Services;
+  runtime: AppRuntime;
   /** Rendered above the screens, inside the app's providers. */
   children?: ReactNode;
 }
 
-/** Loads what the first frame depends on, then starts what can arrive later. */
-async function startStores({ settings, entitlement, library }: AppStores): Promise<void> {
-  void library.getState().loadSummaries();
-  await Promise.all([settings.persist.rehydrate(), entitlement.getState().loadCache()]);
-  void entitlement.getState().refresh();
-}
-
-export function App({ services, children }: AppProps) {
-  const [dependencies] = useState(() => ({ services, stores: createAppStores(services) }));
+export function App({ runtime, children }: AppProps) {
+  const { services, stores, readiness } = runtime;
   const [areStoresReady, setAreStoresReady] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
-  const appearance = useStore(dependencies.stores.settings, (settings) => settings.appearance);
+  const appearance = useStore(stores.settings, (settings) => settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
-  useEffect(() => {
-    void startStores(dependencies.stores).then(() => setAreStoresReady(true));
-  }, [dependencies]);
+  useEffect(() => void readiness.then(() => setAreStoresReady(true)), [readiness]);
 
   useEffect(() => services.systemTheme.setAppearance(appearance), [services, appearance]);
 
@@ -51,10 +42,12 @@ export function App({ services, children }: AppProps) {
           style={[styles.root, { backgroundColor: COLORS_BY_SCHEME[scheme].screenBackground }]}
         >
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <AppContext value={dependencies}>
+            <AppContext value={runtime}>
               <ColorSchemeContext value={scheme}>
                 <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-                <AppShell>{children}</AppShell>
+                <KeyboardProvider>
+                  <AppShell>{children}</AppShell>
+                </KeyboardProvider>
               </ColorSchemeContext>
             </AppContext>
           </SafeAreaProvider>

@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import withAndroidActivityLifecycle from '../config/withAndroidActivityLifecycle';
+
 let config;
 let infoPlist;
 let manifest;
@@ -15,6 +17,14 @@ beforeAll(() => {
 });
 
 describe('iOS', () => {
+  it('adopts the scene life cycle, without which an Xcode 27 build closes at launch', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   it('asks only for the microphone, speech and the local network, each in its own words', () => {
     const usageTexts = Object.entries(infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription'),
@@ -81,6 +91,14 @@ describe('Android', () => {
     });
   });
 
+  it('keeps its activity when a keyboard is attached', () => {
+    const configChanges = manifest.application[0].activity[0].$['android:configChanges'];
+
+    expect(configChanges.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
   it('opens XML files from other apps', () => {
     const data = manifest.application[0].activity[0]['intent-filter'].flatMap(
       (filter) => filter.data ?? [],
@@ -89,5 +107,43 @@ describe('Android', () => {
     expect(data).toContainEqual({
       $: { 'android:scheme': 'content', 'android:mimeType': 'text/xml' },
     });
+  });
+});
+
+describe("Android's MainActivity", () => {
+  const templateSource = execFileSync(
+    'tar',
+    [
+      '-xzOf',
+      'node_modules/expo/template.tgz',
+      'package/android/app/src/main/java/com/helloworld/MainActivity.kt',
+    ],
+    { encoding: 'utf8' },
+  );
+
+  async function applyPlugin(contents) {
+    const { mainActivity } = withAndroidActivityLifecycle({}).mods.android;
+    const modResults = { path: 'MainActivity.kt', contents };
+    return (await mainActivity({ modResults, modRequest: {} })).modResults.contents;
+  }
+
+  it('drops a replayed launch file before React Native starts', async () => {
+    expect(await applyPlugin(templateSource)).toMatch(
+      /fun onCreate.*LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*intent\.data = null.*super\.onCreate/s,
+    );
+  });
+
+  it('makes a later file the initial URL', async () => {
+    expect(await applyPlugin(templateSource)).toMatch(/fun onNewIntent.*\s+setIntent\(intent\)/);
+  });
+
+  it('is unchanged by a second prebuild', async () => {
+    const source = await applyPlugin(templateSource);
+
+    expect(await applyPlugin(source)).toBe(source);
+  });
+
+  it('fails the prebuild when the template has changed', async () => {
+    await expect(applyPlugin('class MainActivity')).rejects.toThrow('lacks the declaration');
   });
 });

@@ -67,6 +67,8 @@ export function createMemoryModelFiles({
   return {
     blobs,
     startDownload,
+    recoverResumeData: (fileName) =>
+      getBlob(fileName).size > 0 ? String(getBlob(fileName).size) : undefined,
     getAvailableByteCount: () =>
       [...blobs.values()].reduce((byteCount, blob) => byteCount - blob.size, capacityByteCount),
     getByteCount: (fileName) => blobs.get(fileName)?.size,

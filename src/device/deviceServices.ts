@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../services/services';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
-import { deviceKeepAwake } from './keepAwake';
+import { createDeviceKeepAwake } from './keepAwake';
 import { devicePrinting } from './printing';
 import { createDeviceProviderServices } from './providerServices';
 import { deviceScreenCapture } from './screenCapture';
@@ -23,7 +23,7 @@ export function createDeviceServices(): Services {
     printing: devicePrinting,
     screenCapture: deviceScreenCapture,
     haptics: deviceHaptics,
-    keepAwake: deviceKeepAwake,
+    keepAwake: createDeviceKeepAwake(),
     systemTheme: deviceSystemTheme,
     ...createDeviceProviderServices(),
     ...createDeviceVoiceServices(),

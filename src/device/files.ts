@@ -12,13 +12,6 @@ const INBOX_URL = /^file:.*\/Data\/Application\/[^/]+\/Documents\/Inbox\//;
 const MODEL_FILE_NAME = /[^:]+\.(xml|archimate)$/i;
 const FALLBACK_FILE_NAME = 'Shared file';
 
-/**
- * Linking reports the launch URL for the activity's whole life, so a listener that subscribes again
- * must not get it twice. Android can start a new activity, with a new URL and a new listener, in the
- * same JavaScript runtime.
- */
-const knownListeners = new WeakSet<object>();
-
 function createOpenedFile(url: string): IncomingFile {
   const file = new File(url);
   return {
@@ -31,6 +24,11 @@ function createOpenedFile(url: string): IncomingFile {
 
 function deleteFile(file: File): void {
   if (file.exists) file.delete();
+}
+
+/** iOS reports the launch URL for the life of the process, also to a scene that reconnects. */
+function isDeletedInboxCopy(url: string): boolean {
+  return INBOX_URL.test(url) && !new File(url).exists;
 }
 
 async function openPicker({ multiple }: { multiple: boolean }): Promise<IncomingFile[]> {
@@ -53,12 +51,16 @@ export const deviceFiles: FileService = {
   pickFiles: () => openPicker({ multiple: true }),
 
   subscribeToOpenedFiles(listener) {
-    function handleUrl(url: string | null): void {
-      if (url && DOCUMENT_URL.test(url)) listener(createOpenedFile(url));
+    let lastUrl: string | undefined;
+    function handleUrl(url: string): void {
+      lastUrl = url;
+      if (DOCUMENT_URL.test(url)) listener(createOpenedFile(url));
     }
-    if (!knownListeners.has(listener)) void Linking.getInitialURL().then(handleUrl);
-    knownListeners.add(listener);
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    void Linking.getInitialURL().then((url) => {
+      // On Android, a file that arrives during the launch is both an event and the initial URL.
+      if (url && url !== lastUrl && !isDeletedInboxCopy(url)) handleUrl(url);
+    });
     return () => subscription.remove();
   },
 };

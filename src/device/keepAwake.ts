@@ -1,15 +1,35 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
-import { createId } from '../model/ids';
+import { logRejection } from '../logging/log';
 import type { KeepAwakeService } from '../services/keepAwake';
 
-/** Android rejects both calls while it has no activity, and then there is no screen to keep on. */
-const ignoreMissingActivity = () => undefined;
+const TAG = 'lintel';
 
-export const deviceKeepAwake: KeepAwakeService = {
-  acquireLock() {
-    const tag = createId();
-    activateKeepAwakeAsync(tag).catch(ignoreMissingActivity);
-    return () => void deactivateKeepAwake(tag).catch(ignoreMissingActivity);
-  },
-};
+// Android rejects both calls while it has no activity. The next activity applies the locks again.
+const activate = () =>
+  void activateKeepAwakeAsync(TAG).catch(logRejection('Suspending auto-lock failed'));
+const deactivate = () =>
+  void deactivateKeepAwake(TAG).catch(logRejection('Restoring auto-lock failed'));
+
+export function createDeviceKeepAwake(): KeepAwakeService {
+  const locks = new Set<symbol>();
+
+  // A recreated activity lacks the window flag, which Android sets only for the first active tag.
+  AppState.addEventListener('change', (status) => {
+    if (status !== 'active') return;
+    deactivate();
+    if (locks.size > 0) activate();
+  });
+
+  return {
+    acquireLock() {
+      const lock = Symbol();
+      if (locks.size === 0) activate();
+      locks.add(lock);
+      return () => {
+        if (locks.delete(lock) && locks.size === 0) deactivate();
+      };
+    },
+  };
+}

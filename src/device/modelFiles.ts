@@ -11,8 +11,28 @@ function getFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
-function startDownload({ url, fileName, resumeData, onProgress }: DownloadRequest): FileDownload {
+function getByteCount(fileName: string): number | undefined {
   const file = getFile(fileName);
+  return file.exists ? file.size : undefined;
+}
+
+/**
+ * Android writes straight to the destination, and its resume data is the byte offset. On iOS the
+ * background session resumes by itself, and expo-file-system drops the resume data of a failure.
+ */
+function recoverResumeData(fileName: string): string | undefined {
+  const byteCount = Platform.OS === 'android' ? getByteCount(fileName) : undefined;
+  return byteCount ? String(byteCount) : undefined;
+}
+
+function startDownload(request: DownloadRequest): FileDownload {
+  const { url, fileName, onProgress } = request;
+  const file = getFile(fileName);
+  // Android would pad a purged partial file with zeros up to a stored offset.
+  const resumeData =
+    Platform.OS === 'android' && request.resumeData
+      ? recoverResumeData(fileName)
+      : request.resumeData;
   const task = resumeData
     ? DownloadTask.fromSavable({ url, fileUri: file.uri, isDirectory: false, resumeData })
     : File.createDownloadTask(url, file);
@@ -40,12 +60,9 @@ export const deviceModelFiles: ModelFileService = {
   getAvailableByteCount: () => Paths.availableDiskSpace,
   getUri: (fileName) => getFile(fileName).uri,
   renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
+  getByteCount,
   startDownload,
-
-  getByteCount(fileName) {
-    const file = getFile(fileName);
-    return file.exists ? file.size : undefined;
-  },
+  recoverResumeData,
 
   async readPrefix(fileName, byteCount) {
     const handle = getFile(fileName).open(FileMode.ReadOnly);

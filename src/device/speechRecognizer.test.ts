@@ -21,26 +21,38 @@ function createCapabilities({
 
 describe('on iOS', () => {
   it.each(['en-GB', 'en-GB-u-hc-h23'])('stays on the device for the locale %s', async (locale) => {
-    expect(await findIosRecognizer(createCapabilities(), locale)).toEqual({ locale: 'en-GB' });
+    expect(await findIosRecognizer(createCapabilities(), locale, 'en-GB')).toEqual({
+      locale: 'en-GB',
+    });
   });
 
   it.each(['nl-NL', 'en-NL'])('names Apple for the device locale %s', async (locale) => {
-    expect(await findIosRecognizer(createCapabilities(), locale)).toEqual({
+    expect(await findIosRecognizer(createCapabilities(), locale, locale)).toEqual({
       locale: 'en-US',
       audioRecipient: 'Apple',
     });
   });
 
+  it.each(['nl-NL', 'en-US', undefined])(
+    'names Apple when the app is en-GB and the system language is %s',
+    async (systemLanguage) => {
+      expect(await findIosRecognizer(createCapabilities(), 'en-GB', systemLanguage)).toEqual({
+        locale: 'en-GB',
+        audioRecipient: 'Apple',
+      });
+    },
+  );
+
   it('names Apple when the device has no on-device model', async () => {
     expect(
-      await findIosRecognizer(createCapabilities({ supportsOnDevice: false }), 'en-GB'),
+      await findIosRecognizer(createCapabilities({ supportsOnDevice: false }), 'en-GB', 'en-GB'),
     ).toEqual({ locale: 'en-GB', audioRecipient: 'Apple' });
   });
 
   it('finds nothing when recognition is unavailable', async () => {
     const capabilities = createCapabilities({ isAvailable: false, supportsOnDevice: false });
 
-    expect(await findIosRecognizer(capabilities, 'en-GB')).toBeUndefined();
+    expect(await findIosRecognizer(capabilities, 'en-GB', 'en-GB')).toBeUndefined();
   });
 });
 

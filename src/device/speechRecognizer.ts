@@ -1,5 +1,6 @@
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
+import { logRejection } from '../logging/log';
 import type { SpeechRecognizer } from '../services/voiceServices';
 
 export type RecognitionCapabilities = Pick<
@@ -22,15 +23,19 @@ function findEnglishLocale(locales: readonly string[], deviceLocale: string): st
 
 /**
  * iOS silently ignores `requiresOnDeviceRecognition` for a locale without an on-device model, and
- * reports support for the device's own locale only. Any other locale may reach Apple.
+ * reports support only for its default speech locale, which it does not name. That default follows
+ * `systemLanguage`, the user's first language. `appLocale` does not: Lintel is English only, so a
+ * Spanish-language device in the US reports en-US. The answer is trusted only where both agree.
  */
 export async function findIosRecognizer(
   recognition: RecognitionCapabilities,
-  deviceLocale: string,
+  appLocale: string,
+  systemLanguage: string | undefined,
 ): Promise<SpeechRecognizer | undefined> {
   const { locales } = await recognition.getSupportedLocales({});
-  const locale = findEnglishLocale(locales, deviceLocale);
-  if (locale && recognition.supportsOnDeviceRecognition()) return { locale };
+  const locale = findEnglishLocale(locales, appLocale);
+  if (locale && locale === systemLanguage && recognition.supportsOnDeviceRecognition())
+    return { locale };
   if (!recognition.isRecognitionAvailable()) return undefined;
   return { locale: locale ?? DEFAULT_LOCALE, audioRecipient: 'Apple' };
 }
@@ -45,9 +50,10 @@ export async function findAndroidRecognizer(
     apiLevel >= MIN_ON_DEVICE_API_LEVEL && recognition.supportsOnDeviceRecognition();
   const networkSupport = { locales: [deviceLocale], installedLocales: [] };
   // An on-device service that cannot list its models rejects, but the network service still works.
-  const { locales, installedLocales } = hasOnDeviceService
-    ? await recognition.getSupportedLocales({}).catch(() => networkSupport)
-    : networkSupport;
+  const onDeviceSupport = hasOnDeviceService
+    ? await recognition.getSupportedLocales({}).catch(logRejection('Listing speech models failed'))
+    : undefined;
+  const { locales, installedLocales } = onDeviceSupport ?? networkSupport;
 
   const installedLocale =
     findEnglishLocale(installedLocales, deviceLocale) ??

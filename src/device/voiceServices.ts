@@ -2,7 +2,7 @@ import {
   ExpoSpeechRecognitionModule as recognition,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Settings } from 'react-native';
 
 import type {
   SpeechFailure,
@@ -31,12 +31,17 @@ function toPermission(response: { granted: boolean; status: string }): SpeechPer
   return response.status === 'denied' ? 'refused' : 'undetermined';
 }
 
+function getIosSystemLanguage(): string | undefined {
+  const languages: readonly string[] | undefined = Settings.get('AppleLanguages');
+  return languages?.[0];
+}
+
 const deviceSpeech: SpeechService = {
   findRecognizer() {
     const { locale } = new Intl.DateTimeFormat().resolvedOptions();
     return Platform.OS === 'android'
       ? findAndroidRecognizer(recognition, locale, Platform.Version)
-      : findIosRecognizer(recognition, locale);
+      : findIosRecognizer(recognition, locale, getIosSystemLanguage());
   },
 
   // The speech permission of iOS covers sending audio to Apple, so on-device recognition omits it.

@@ -1,18 +1,13 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import {
-  Keyboard,
-  TextInput,
-  type LayoutChangeEvent,
-  type ScrollView,
-  type View,
-} from 'react-native';
+import { TextInput, type LayoutChangeEvent, type ScrollView, type View } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
 /** Leaves room for the hint or the error under the input. */
-const INPUT_MARGIN = 32;
+export const INPUT_MARGIN = 32;
 
 /**
- * Props for a ScrollView that the keyboard shortens, which keep its focused input in sight.
- * Android does this by itself, and iOS does not.
+ * Props for a panel's ScrollView, which keep its focused input in sight when the keyboard shortens it.
+ * KeyboardAwareScrollView cannot serve there: it measures the input once, before a sheet has risen.
  */
 export function useFocusedInputScrolling() {
   const ref = useRef<ScrollView>(null);
@@ -20,7 +15,7 @@ export function useFocusedInputScrolling() {
   const visibleHeightRef = useRef(0);
 
   function revealFocusedInput(): void {
-    if (!Keyboard.isVisible() || !innerViewRef.current) return;
+    if (!KeyboardController.isVisible() || !innerViewRef.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       innerViewRef.current,
       (_left, top, _width, height) => {
@@ -35,7 +30,7 @@ export function useFocusedInputScrolling() {
 
   const handleKeyboardShow = useEffectEvent(revealFocusedInput);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => handleKeyboardShow());
     return () => subscription.remove();
   }, []);
 

@@ -1,26 +1,29 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, type KeyboardEvent } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-/** How much of the window's bottom the keyboard covers. iOS reports it early, Android only afterwards. */
-export function useKeyboardHeight(): number {
-  const frame = useSafeAreaFrame();
+/** The keyboard's top edge in window coordinates. Only iOS reports it. */
+function useKeyboardTop(): number | undefined {
   const [keyboardTop, setKeyboardTop] = useState(() =>
-    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
+    Platform.OS === 'ios' ? Keyboard.metrics()?.screenY : undefined,
   );
-
   useEffect(() => {
-    const handleShow = (event: KeyboardEvent) => setKeyboardTop(event.endCoordinates.screenY);
-    const handleHide = () => setKeyboardTop(undefined);
-    const subscriptions = [
-      Keyboard.addListener('keyboardWillShow', handleShow),
-      Keyboard.addListener('keyboardDidShow', handleShow),
-      Keyboard.addListener('keyboardWillHide', handleHide),
-      Keyboard.addListener('keyboardDidHide', handleHide),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    const subscription = Keyboard.addListener('keyboardWillChangeFrame', ({ endCoordinates }) =>
+      setKeyboardTop(endCoordinates.screenY),
+    );
+    return () => subscription.remove();
   }, []);
+  return keyboardTop;
+}
 
-  // iOS reports a screenY of 0 when the user prefers cross-fade transitions.
-  return keyboardTop ? Math.max(frame.y + frame.height - keyboardTop, 0) : 0;
+/** How much of the window's bottom the keyboard covers. */
+export function useKeyboardHeight(): number {
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const keyboardTop = useKeyboardTop();
+  const frame = useSafeAreaFrame();
+  // iOS reports a top of 0 when the user prefers cross-fade transitions.
+  if (!keyboardTop) return keyboardHeight;
+  // An iPad window can end above the screen's bottom, and then meets only part of the keyboard.
+  return Math.min(keyboardHeight, Math.max(frame.y + frame.height - keyboardTop, 0));
 }

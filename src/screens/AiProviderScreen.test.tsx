@@ -54,6 +54,29 @@ it('does not show a key once it is saved', async () => {
   expect(screen.getByLabelText('API key')).toHaveDisplayValue('');
 });
 
+it('masks the next key after a shown one is saved', async () => {
+  await openScreen();
+  typeKey(VALID_API_KEY);
+  await pressLabel('Show key');
+  await pressLabel('Save');
+  await screen.findByLabelText('OpenAI, Key saved, in use');
+
+  typeKey('next');
+
+  expect(screen.getByLabelText('API key')).toHaveProp('secureTextEntry', true);
+});
+
+it('keeps the screen awake during a connection test', async () => {
+  const { services } = await openScreen();
+  const acquireLock = jest.spyOn(services.keepAwake, 'acquireLock');
+  typeKey('wrong');
+
+  await pressLabel('Test connection');
+
+  await screen.findByText('Key rejected');
+  expect([acquireLock.mock.calls.length, services.keepAwake.getLockCount()]).toEqual([1, 0]);
+});
+
 it('keeps the typed key when saving fails', async () => {
   const { setDevSettings } = await openScreen();
   await setDevSettings({ isSaveFailing: true });

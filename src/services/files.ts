@@ -13,8 +13,8 @@ export interface FileService {
   /** Like `pickFile`, for several files at once. Resolves with none when the user cancels. */
   pickFiles(): Promise<IncomingFile[]>;
   /**
-   * Reports files opened with Lintel from another app, and once per listener the one that launched
-   * it. Returns the unsubscribe function.
+   * Reports the file that launched Lintel, and then each file opened with it from another app.
+   * Returns the unsubscribe function.
    */
   subscribeToOpenedFiles(listener: (file: IncomingFile) => void): () => void;
 }

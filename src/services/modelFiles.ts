@@ -1,7 +1,7 @@
 export interface DownloadRequest {
   url: string;
   fileName: string;
-  /** From an earlier `pause`, to continue that download. */
+  /** From `pause` or `recoverResumeData`, to continue that download. */
   resumeData?: string;
   /** `totalByteCount` is undefined when the server does not state it. */
   onProgress(writtenByteCount: number, totalByteCount: number | undefined): void;
@@ -35,4 +35,6 @@ export interface ModelFileService {
   /** Resolves with undefined when the user cancels. */
   pickFile(): Promise<PickedFile | undefined>;
   startDownload(request: DownloadRequest): FileDownload;
+  /** For a download that ended without a pause. Undefined when it must start again. */
+  recoverResumeData(fileName: string): string | undefined;
 }

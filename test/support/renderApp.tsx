@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import { AutomationBridge, type Automation } from '../../dev/AutomationBridge';
 import type { DevSettings } from '../../dev/devControls';
 import { App } from '../../src/App';
 import type { Model } from '../../src/model/records';
+import { startAppRuntime } from '../../src/stores/appRuntime';
 import { createTestServices, type TestOptions } from './testServices';
 
 const WINDOW_SIZES = {
@@ -26,21 +27,28 @@ export async function renderApp({
   const metrics = { ...WINDOW_SIZES[size], scale: 2, fontScale: 1 };
   Dimensions.set({ window: metrics, screen: metrics });
   const context = await createTestServices(options);
-  render(
-    <App services={context.services}>
+  const runtime = startAppRuntime(context.services);
+  const { stores } = runtime;
+
+  const createTree = (key: string) => (
+    <App key={key} runtime={runtime}>
       <AutomationBridge controls={context.controls} />
-    </App>,
+    </App>
   );
+  // Queries need a root view that outlasts a recreation.
+  render(createTree('first'), { wrapper: View });
   const getAutomation = (): Automation => globalThis.lintel;
   await waitFor(() => {
     expect(getAutomation()?.controls).toBe(context.controls);
-    expect(getAutomation().stores.library.getState().status).not.toBe('loading');
+    expect(stores.library.getState().status).not.toBe('loading');
   });
-  const { stores } = getAutomation();
 
   return {
     ...context,
     stores,
+
+    /** As Android does after a change of font size or language: a new tree in the same process. */
+    recreateActivity: () => screen.rerenderAsync(createTree('recreated')),
 
     async setDevSettings(settings: Partial<DevSettings>) {
       context.controls.setState(settings);

@@ -1,6 +1,5 @@
 import { cleanup, configure } from '@testing-library/react-native/pure';
-import { TextDecoder } from 'node:util';
-import { View } from 'react-native';
+import { NativeModules, View } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
@@ -13,8 +12,30 @@ jest.requireActual('react-native-reanimated').setUpTests();
 // React Native's own mock never calls back, which would leave every menu waiting for its anchor.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);
 
-// Where Buffer exists, @exodus/bytes expects Node's TextDecoder and not Expo's UTF-8-only one.
-globalThis.TextDecoder = TextDecoder;
+// @exodus/bytes takes a global Buffer at import to mean Node's TextDecoder. A device has no Buffer,
+// and Expo's UTF-8-only TextDecoder.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = Buffer;
+
+// The library's own mock emits no events, so it replaces only the components, which need native views.
+jest.mock('react-native-keyboard-controller', () => {
+  const { KeyboardController, KeyboardEvents, useKeyboardState } = jest.requireActual(
+    'react-native-keyboard-controller',
+  );
+  return {
+    ...jest.requireActual('react-native-keyboard-controller/jest'),
+    KeyboardController,
+    KeyboardEvents,
+    useKeyboardState,
+  };
+});
+NativeModules.KeyboardController = {
+  getConstants: () => ({ keyboardBorderRadius: 0 }),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
 
 configure({ asyncUtilTimeout: 20_000 });
 

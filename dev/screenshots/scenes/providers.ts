@@ -116,6 +116,7 @@ export default [
       const bytes = createGgufFile(24_000_000);
       const { origin, close } = await startModelFileServer({
         '/compact-1b-q4.gguf': { bytes, fault: 'hang' },
+        '/medium-3b-q4.gguf': { bytes, fault: 'hang' },
         '/large-70b-q8.gguf': { bytes, fault: 'hang', statedByteCount: 4_700_000_000 },
       });
       try {
@@ -133,6 +134,11 @@ export default [
         await downloadModel(app, `${origin}/${LONG_NAME}.gguf`, /no file at this address/);
         await downloadModel(app, `${origin}/large-70b-q8.gguf`, /^Not enough space/);
         await captureState('failed');
+        await downloadModel(app, `${origin}/medium-3b-q4.gguf`, /12 MB of 24 MB/);
+        await close();
+        await app.waitForText(/^Interrupted/);
+        discardRequestErrors(app);
+        await captureState('interrupted');
         await app.tapLabel('Delete compact-1b-q4');
         await captureState('delete');
       } finally {

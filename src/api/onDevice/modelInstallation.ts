@@ -25,6 +25,11 @@ export function classifyDownloadError(error: unknown): DeviceModelFailure {
   return status ? { code: 'httpError', status: Number(status) } : { code: 'interrupted' };
 }
 
+/** A dropped connection or a server fault leaves the bytes so far valid. */
+export function isTransientFailure(failure: DeviceModelFailure): boolean {
+  return failure.code === 'interrupted' || (failure.code === 'httpError' && failure.status >= 500);
+}
+
 /** Checks the partial file's size against the expected one, and its content against its header. */
 export async function findFileFailure(
   files: ModelFileService,

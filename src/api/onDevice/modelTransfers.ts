@@ -1,3 +1,4 @@
+import { logError } from '../../logging/log';
 import type { FileDownload, ModelFileService, PickedFile } from '../../services/modelFiles';
 import {
   getFileName,
@@ -5,17 +6,33 @@ import {
   type DeviceModel,
   type DeviceModelFailure,
 } from './deviceModel';
-import { classifyDownloadError, findFileFailure, findSpaceFailure } from './modelInstallation';
+import {
+  classifyDownloadError,
+  findFileFailure,
+  findSpaceFailure,
+  isTransientFailure,
+} from './modelInstallation';
 
 /** A download or a copy. One that is no longer in `transfers` has ended and changes nothing. */
 interface Transfer {
   modelId: string;
+  /** The size that the finished file must have, once it is known. */
+  byteCount?: number;
   /** Set while the download can be paused. */
   download?: FileDownload;
 }
 
-export function getFailureChanges(failure: DeviceModelFailure): Partial<DeviceModel> {
-  return { status: 'failed', failure, writtenByteCount: 0, resumeData: undefined };
+/** Keeps a download that can continue as paused. Otherwise deletes the partial file. */
+export function settleFailure(
+  files: ModelFileService,
+  modelId: string,
+  failure: DeviceModelFailure,
+): Partial<DeviceModel> {
+  const fileName = getPartialFileName(modelId);
+  const resumeData = isTransientFailure(failure) ? files.recoverResumeData(fileName) : undefined;
+  if (!resumeData) files.deleteFile(fileName);
+  const writtenByteCount = files.getByteCount(fileName) ?? 0;
+  return { status: resumeData ? 'paused' : 'failed', failure, writtenByteCount, resumeData };
 }
 
 /** Brings model files onto the device, and reports each step through `updateModel`. */
@@ -26,27 +43,26 @@ export function createModelTransfers(
   const transfers = new Map<string, Transfer>();
   const isCurrent = (transfer: Transfer) => transfers.get(transfer.modelId) === transfer;
 
-  function beginTransfer(modelId: string): Transfer {
-    const transfer = { modelId };
+  function beginTransfer(modelId: string, byteCount: number | undefined): Transfer {
+    const transfer = { modelId, byteCount };
     transfers.set(modelId, transfer);
     return transfer;
   }
 
-  function cancelTransfer(modelId: string): void {
+  function endTransfer(modelId: string): void {
     transfers.get(modelId)?.download?.cancel();
     transfers.delete(modelId);
-    files.deleteFile(getPartialFileName(modelId));
   }
 
   function failTransfer(transfer: Transfer, failure: DeviceModelFailure): void {
     if (!isCurrent(transfer)) return;
-    cancelTransfer(transfer.modelId);
-    updateModel(transfer.modelId, getFailureChanges(failure));
+    endTransfer(transfer.modelId);
+    updateModel(transfer.modelId, settleFailure(files, transfer.modelId, failure));
   }
 
-  async function installFile(transfer: Transfer, expectedByteCount: number | undefined) {
+  async function installFile(transfer: Transfer) {
     const { modelId } = transfer;
-    const failure = await findFileFailure(files, modelId, expectedByteCount);
+    const failure = await findFileFailure(files, modelId, transfer.byteCount);
     if (failure) return failTransfer(transfer, failure);
     if (!isCurrent(transfer)) return;
     files.renameFile(getPartialFileName(modelId), getFileName(modelId));
@@ -54,44 +70,67 @@ export function createModelTransfers(
     updateModel(modelId, { status: 'ready', byteCount: files.getByteCount(getFileName(modelId)) });
   }
 
+  /** Makes one request. Resolves with false when the download was paused. */
+  async function requestFile(transfer: Transfer, url: string, resumeData: string | undefined) {
+    const { modelId } = transfer;
+    const fileName = getPartialFileName(modelId);
+    // A request for the range after the last byte would be refused.
+    if (resumeData && transfer.byteCount && files.getByteCount(fileName) === transfer.byteCount)
+      return true;
+
+    function onProgress(writtenByteCount: number, totalByteCount: number | undefined) {
+      if (!isCurrent(transfer)) return;
+      // Android's last progress event reports the written bytes as the total, so the first is kept.
+      const byteCount = (transfer.byteCount ??= totalByteCount);
+      updateModel(modelId, { writtenByteCount, byteCount });
+      const failure = findSpaceFailure(files, (byteCount ?? writtenByteCount) - writtenByteCount);
+      if (failure) failTransfer(transfer, failure);
+    }
+
+    const download = files.startDownload({ url, fileName, resumeData, onProgress });
+    transfer.download = download;
+    return (await download.result) === 'completed';
+  }
+
+  /** Requests the rest after a dropped connection, as long as each request adds to the file. */
+  async function receiveFile(transfer: Transfer, url: string, resumeData: string | undefined) {
+    const fileName = getPartialFileName(transfer.modelId);
+    const getWrittenByteCount = () => files.getByteCount(fileName) ?? 0;
+    if (!resumeData) files.deleteFile(fileName);
+    for (;;) {
+      const startByteCount = getWrittenByteCount();
+      try {
+        return await requestFile(transfer, url, resumeData);
+      } catch (error) {
+        if (!isCurrent(transfer) || !transfer.download) throw error;
+        logError('Downloading a model failed', error);
+        resumeData = files.recoverResumeData(fileName);
+        if (!resumeData || getWrittenByteCount() <= startByteCount) throw error;
+      }
+    }
+  }
+
   return {
-    cancelTransfer,
+    cancelTransfer(modelId: string): void {
+      endTransfer(modelId);
+      files.deleteFile(getPartialFileName(modelId));
+    },
 
     /** Starts the download, or continues it if it has `resumeData`. Resolves when it stops. */
-    async downloadModel({ id, url, resumeData, writtenByteCount }: DeviceModel): Promise<void> {
+    async downloadModel({ id, url, resumeData, ...model }: DeviceModel): Promise<void> {
       if (!url || transfers.has(id)) return;
-      const transfer = beginTransfer(id);
-      // Android's last progress event reports the written bytes as the total, so the first is kept.
-      let byteCount: number | undefined;
-
-      function reportProgress(writtenByteCount: number, totalByteCount: number | undefined) {
-        if (!isCurrent(transfer)) return;
-        byteCount ??= totalByteCount;
-        updateModel(id, { writtenByteCount, byteCount });
-        const failure = findSpaceFailure(files, (byteCount ?? writtenByteCount) - writtenByteCount);
-        if (failure) failTransfer(transfer, failure);
-      }
-
+      const transfer = beginTransfer(id, resumeData ? model.byteCount : undefined);
       updateModel(id, {
         status: 'downloading',
         failure: undefined,
         resumeData: undefined,
-        writtenByteCount: resumeData ? writtenByteCount : 0,
+        writtenByteCount: resumeData ? model.writtenByteCount : 0,
       });
       try {
-        const fileName = getPartialFileName(id);
-        if (!resumeData) files.deleteFile(fileName);
-        const download = files.startDownload({
-          url,
-          fileName,
-          resumeData,
-          onProgress: reportProgress,
-        });
-        transfer.download = download;
-        if ((await download.result) === 'paused') return;
+        if (!(await receiveFile(transfer, url, resumeData))) return;
         transfer.download = undefined;
         // A download that completed while it was being paused is installed all the same.
-        await installFile(transfer, byteCount);
+        await installFile(transfer);
       } catch (error) {
         failTransfer(transfer, classifyDownloadError(error));
       }
@@ -114,13 +153,14 @@ export function createModelTransfers(
     },
 
     async copyModel(modelId: string, file: PickedFile): Promise<void> {
-      const transfer = beginTransfer(modelId);
+      const transfer = beginTransfer(modelId, file.byteCount || undefined);
       const failure = findSpaceFailure(files, file.byteCount);
       if (failure) return failTransfer(transfer, failure);
       try {
         await file.copyTo(getPartialFileName(modelId));
-        await installFile(transfer, file.byteCount || undefined);
-      } catch {
+        await installFile(transfer);
+      } catch (error) {
+        logError('Copying a model failed', error);
         failTransfer(transfer, { code: 'copyFailed' });
       }
     },

@@ -1,26 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices, useStores } from '../../context/appContext';
+import { useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import { ImportFailureDialog } from './ImportFailureDialog';
 import { ImportProgressDialog } from './ImportProgressDialog';
 import { ImportReportDialog } from './ImportReportDialog';
 
-/** Shows the current import above every screen, and imports files opened from other apps. */
+/** Shows the current import above every screen. */
 export function ImportHost() {
   const navigation = useNavigation();
-  const { files } = useServices();
   const { openUpgrade } = useFeedback();
-  const { job, importFile, pickAndImport, dismissJob } = useStore(useStores().imports);
-  // The limits that apply to a launching file are known only once the tier and library have loaded.
-  const isLibraryLoaded = useStore(useStores().library, (state) => state.status !== 'loading');
-
-  useEffect(
-    () => (isLibraryLoaded ? files.subscribeToOpenedFiles(importFile) : undefined),
-    [isLibraryLoaded, files, importFile],
-  );
+  const { job, pickAndImport, dismissJob } = useStore(useStores().imports);
 
   if (!job) return null;
   const { file, status } = job;

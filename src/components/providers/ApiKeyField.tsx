@@ -17,6 +17,8 @@ export function ApiKeyField({
   ...props
 }: TextFieldProps & { keyStatus: SavedKeyStatus }) {
   const [isRevealed, setIsRevealed] = useState(false);
+  // An empty field has no Hide key button, and the next key must start masked.
+  if (isRevealed && !props.value) setIsRevealed(false);
   return (
     <TextField
       secureTextEntry={!isRevealed}

@@ -1,6 +1,11 @@
 import type { DeviceModel } from '../../api/onDevice/deviceModel';
 import type { ProviderConfig } from '../../services/providerConfig';
-import { describeDeviceStatus, describeServerStatus, formatByteCount } from './providerWording';
+import {
+  describeDeviceModel,
+  describeDeviceStatus,
+  describeServerStatus,
+  formatByteCount,
+} from './providerWording';
 
 const CONFIG: ProviderConfig = { id: 'a', kind: 'ollama', model: 'm', keyRef: 'k', active: true };
 
@@ -33,4 +38,11 @@ it('counts only ready models', () => {
   ];
 
   expect(describeDeviceStatus(models)).toBe('1 model · 1.9 GB');
+});
+
+it('says how far an interrupted download has come', () => {
+  const progress = { byteCount: 1_900_000_000, writtenByteCount: 700_000_000 };
+  const model = { id: 'a', name: 'A', status: 'paused', failure: { code: 'interrupted' } };
+
+  expect(describeDeviceModel({ ...model, ...progress })).toBe('Interrupted · 700 MB of 1.9 GB');
 });

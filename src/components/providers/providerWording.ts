@@ -70,10 +70,12 @@ function describeFileFailure(failure: DeviceModelFailure): string {
 
 export function describeDeviceModel(model: DeviceModel): string {
   const { status, failure, byteCount, writtenByteCount } = model;
-  if (failure) return describeFileFailure(failure);
+  if (failure && status === 'failed') return describeFileFailure(failure);
   if (status === 'ready') return `Ready · ${formatByteCount(byteCount ?? 0)}`;
   if (status === 'copying') return `Copying · ${formatByteCount(byteCount ?? 0)}`;
   if (status === 'downloading' && writtenByteCount === 0) return 'Connecting…';
   const total = byteCount ? ` of ${formatByteCount(byteCount)}` : ' so far';
-  return `${status === 'paused' ? 'Paused · ' : ''}${formatByteCount(writtenByteCount)}${total}`;
+  const progress = `${formatByteCount(writtenByteCount)}${total}`;
+  if (status === 'downloading') return progress;
+  return `${failure ? 'Interrupted' : 'Paused'} · ${progress}`;
 }

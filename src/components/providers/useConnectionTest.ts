@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { testConnection } from '../../api/connectionTest';
+import { useServices } from '../../context/appContext';
+import { runWithScreenAwake } from '../../services/keepAwake';
 import type { ModelClient, ModelFailure } from '../../services/modelClient';
 
 export type ConnectionState =
   { status: 'idle' | 'testing' | 'connected' } | { status: 'failed'; failure: ModelFailure };
 
 export function useConnectionTest() {
+  const { keepAwake } = useServices();
   const [state, setState] = useState<ConnectionState>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -22,7 +25,9 @@ export function useConnectionTest() {
     const controller = new AbortController();
     controllerRef.current = controller;
     setState({ status: 'testing' });
-    const failure = await testConnection(client, controller.signal);
+    const failure = await runWithScreenAwake(keepAwake, () =>
+      testConnection(client, controller.signal),
+    );
     if (!controller.signal.aborted)
       setState(failure ? { status: 'failed', failure } : { status: 'connected' });
   }

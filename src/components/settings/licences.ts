@@ -18,6 +18,6 @@ export const LICENCES: readonly { name: string; terms: string }[] = [
   {
     name: 'Other libraries',
     terms:
-      'MIT. Async Storage, axios, Bottom Sheet, @exodus/bytes, expo-speech-recognition, fast-deep-equal, fast-xml-parser, marked, RBush, Reanimated Color Picker, Safe Area Context, uuid, View Shot, Zod and Zustand, by their authors',
+      'MIT. Async Storage, axios, Bottom Sheet, @exodus/bytes, expo-speech-recognition, fast-deep-equal, fast-xml-parser, Keyboard Controller, marked, RBush, Reanimated Color Picker, Safe Area Context, uuid, View Shot, Zod and Zustand, by their authors',
   },
 ];

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useAutosave } from '../../hooks/useAutosave';
 import { useEntitlementRefresh } from '../../hooks/useEntitlementRefresh';
-import { useProviderLifecycle } from '../../hooks/useProviderLifecycle';
+import { useModelRelease } from '../../hooks/useModelRelease';
+import { useOpenedFileImport } from '../../hooks/useOpenedFileImport';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { OverlayProvider } from '../ui/Overlay';
@@ -16,7 +17,8 @@ import { ToastHost } from './ToastHost';
 export function AppShell({ children }: { children?: ReactNode }) {
   useAutosave();
   useEntitlementRefresh();
-  useProviderLifecycle();
+  useModelRelease();
+  useOpenedFileImport();
   return (
     <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
       <OverlayProvider>

@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFocusedInputScrolling } from '../../hooks/useFocusedInputScrolling';
+import { INPUT_MARGIN } from '../../hooks/useFocusedInputScrolling';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useHasSidebar } from '../../hooks/useSizeClass';
 import type { PageName } from '../../navigation/routes';
 import { createStyleHook } from '../../theme/theme';
@@ -12,6 +14,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Sidebar, SIDEBAR_WIDTH } from './Sidebar';
+import { WindowControlsSpacer } from './WindowControlsSpacer';
 
 interface PageProps {
   name: PageName;
@@ -56,7 +59,7 @@ export function Page({
   const hasSidebar = useHasSidebar();
   const insets = useSafeAreaInsets();
   const { padding } = usePageMetrics();
-  const scrollingProps = useFocusedInputScrolling();
+  const keyboardHeight = useKeyboardHeight();
   const isFocused = useIsFocused();
   const isAboveEditor = useNavigationState(
     ({ routes }) => routes.at(-2)?.name === 'Editor' && routes.at(-1)?.name === name,
@@ -87,7 +90,7 @@ export function Page({
   return (
     <View style={styles.page}>
       {hasSidebar && <Sidebar activePage={name} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={[styles.fill, !isScrollable && { paddingBottom: keyboardHeight }]}>
         <SafeAreaView
           edges={hasSidebar ? ['top', 'right'] : ['top', 'left', 'right']}
           style={!hasSidebar && styles.bar}
@@ -95,6 +98,7 @@ export function Page({
           <View
             style={[styles.header, hasSidebar && styles.wideHeader, { paddingHorizontal: padding }]}
           >
+            {!hasSidebar && <WindowControlsSpacer />}
             {!hasSidebar && compactHeading ? (
               <View style={styles.fill}>{compactHeading}</View>
             ) : (
@@ -105,8 +109,8 @@ export function Page({
         </SafeAreaView>
         <SafeAreaView edges={hasSidebar ? ['right'] : ['left', 'right']} style={styles.fill}>
           {isScrollable ? (
-            <ScrollView
-              {...scrollingProps}
+            <KeyboardAwareScrollView
+              bottomOffset={INPUT_MARGIN}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
@@ -119,12 +123,12 @@ export function Page({
             >
               {!hasSidebar && subtitleText}
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             children
           )}
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Brand } from './Brand';
+import { WindowControlsSpacer } from './WindowControlsSpacer';
 
 export const SIDEBAR_WIDTH = 280;
 
@@ -29,6 +30,7 @@ export function Sidebar({ activePage }: { activePage: PageName }) {
 
   return (
     <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.sidebar}>
+      <WindowControlsSpacer />
       <View style={styles.brand}>
         <Brand isSpread />
       </View>

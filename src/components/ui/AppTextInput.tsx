@@ -1,9 +1,9 @@
-import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
+import { use, useEffect, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../theme/theme';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
+import { SheetFocusContext } from './sheetKeyboard';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -12,7 +12,16 @@ export interface AppTextInputProps extends TextInputProps {
 /** An unframed, themed input. Inside a sheet it registers its focus, so the sheet rises above the keyboard. */
 export function AppTextInput({ style, onFocus, onBlur, ...props }: AppTextInputProps) {
   const colors = useColors();
-  const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
+  const setSheetFocus = use(SheetFocusContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  // An input that unmounts with the focus fires no blur event.
+  useEffect(() => {
+    if (!isFocused) return;
+    setSheetFocus?.(true);
+    return () => setSheetFocus?.(false);
+  }, [isFocused, setSheetFocus]);
+
   return (
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -20,12 +29,11 @@ export function AppTextInput({ style, onFocus, onBlur, ...props }: AppTextInputP
       selectionColor={colors.accent}
       style={[styles.input, { color: colors.primaryText }, style]}
       onFocus={(event) => {
-        keyboardState?.set({ ...keyboardState.get(), target: event.nativeEvent.target });
+        setIsFocused(true);
         onFocus?.(event);
       }}
       onBlur={(event) => {
-        if (keyboardState && keyboardState.get().target === event.nativeEvent.target)
-          keyboardState.set({ ...keyboardState.get(), target: undefined });
+        setIsFocused(false);
         onBlur?.(event);
       }}
       {...props}

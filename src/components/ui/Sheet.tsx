@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { SheetFocusContext, useSheetKeyboard } from './sheetKeyboard';
 
 const MAX_SHEET_WIDTH = 520;
 const ANIMATION_CONFIG = { duration: 240 };
@@ -42,8 +43,24 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const snapPoints = useMemo(() => heights && [...heights], [heights]);
+  const { keyboardHeight, setHasFocus } = useSheetKeyboard();
+  const isRaised = keyboardHeight > 0;
+  const topIndex = (heights?.length ?? 1) - 1;
+  const [restingIndex, setRestingIndex] = useState(0);
+  // The number of snap points stays the same, so that the current index remains valid.
+  const snapPoints = useMemo(
+    () => heights && (isRaised ? [...heights.slice(0, -1), '100%'] : [...heights]),
+    [heights, isRaised],
+  );
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight);
   const marginHorizontal = Math.max((width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
+
+  function handleSnap(index: number): void {
+    if (index < 0 || (isRaised && index === topIndex)) return;
+    // The keyboard would cover a sheet that was dragged down.
+    if (isRaised) Keyboard.dismiss();
+    setRestingIndex(index);
+  }
 
   const header = title !== undefined && (
     <View style={[styles.header, heights && styles.inset]}>
@@ -66,9 +83,10 @@ export function Sheet({
         accessibilityRole={null}
         accessibilityLabel={null}
         snapPoints={snapPoints}
+        index={isRaised ? topIndex : restingIndex}
+        onChange={handleSnap}
         enableDynamicSizing={!heights}
         enablePanDownToClose
-        keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION_CONFIG}
         topInset={insets.top + SPACING.sm}
         onClose={onClose}
@@ -77,21 +95,27 @@ export function Sheet({
         handleIndicatorStyle={styles.handle}
         handleStyle={styles.handleArea}
       >
-        {heights ? (
-          <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
-            {header}
-            {children}
-          </View>
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              style={[styles.inset, styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
-            >
+        <SheetFocusContext value={setHasFocus}>
+          {heights ? (
+            <View style={[styles.fill, { paddingBottom }]}>
               {header}
               {children}
             </View>
-          </BottomSheetScrollView>
-        )}
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={[
+                  styles.inset,
+                  styles.content,
+                  { paddingBottom: paddingBottom + SPACING.xl },
+                ]}
+              >
+                {header}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </SheetFocusContext>
       </BottomSheet>
     </Overlay>
   );

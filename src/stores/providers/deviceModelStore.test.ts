@@ -27,7 +27,7 @@ async function startDevice(
   const download = (path = '/My%20model.gguf') => actions.addModelFromUrl(server.origin + path);
 
   return {
-    ...{ ...fake, server, files, stores, actions, getModel, download },
+    ...{ ...fake, server, files, stores, services, actions, getModel, download },
     async downloadHalf() {
       void download();
       while (getModel().writtenByteCount < 100_000) await new Promise(setImmediate);
@@ -94,7 +94,6 @@ describe('a download', () => {
   });
 
   it.each<[string, ServedFile, string]>([
-    ['a dropped connection', { bytes: BYTES, fault: 'disconnect' }, 'interrupted'],
     ['a file cut short on the server', { bytes: BYTES.subarray(0, 150_000) }, 'incomplete'],
     ['a web page', { bytes: Buffer.from('<html>Sign in</html>') }, 'notGguf'],
     ['an empty file', { bytes: new Uint8Array() }, 'notGguf'],
@@ -142,24 +141,106 @@ describe('a download', () => {
     expect(getModel().failure).toEqual({ code: 'noSpace', missingByteCount: 100_000_000 });
   });
 
-  it('can be started again after a failure', async () => {
-    const servedFile: ServedFile = { bytes: BYTES, fault: 'disconnect' };
-    const { download, actions, getModel } = await startDevice(servedFile);
+  it('keeps the screen awake until it stops', async () => {
+    const device = await startDevice({ bytes: BYTES, fault: 'hang' });
+    await device.downloadHalf();
+    const lockCount = device.services.keepAwake.getLockCount();
+
+    await device.actions.pauseDownload(device.getModel().id);
+
+    await new Promise(setImmediate);
+    expect([lockCount, device.services.keepAwake.getLockCount()]).toEqual([1, 0]);
+  });
+});
+
+describe('a dropped download', () => {
+  /** Writes half of the file, and then fails every request with `message`. */
+  async function dropDownload(message = 'Connection reset') {
+    const device = await startDevice();
+    const { startDownload } = device.files;
+    device.files.startDownload = jest.fn(({ fileName, onProgress }) => {
+      device.files.blobs.set(fileName, new Blob([BYTES.subarray(0, 100_000)]));
+      onProgress(100_000, 200_000);
+      return { result: Promise.reject(new Error(message)), cancel: jest.fn() };
+    });
+    await device.download();
+    const requestCount = device.files.startDownload.mock.calls.length;
+    device.files.startDownload = startDownload;
+    return { ...device, requestCount };
+  }
+
+  it('requests the rest by itself', async () => {
+    const { download, getModel, server } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
+
     await download();
 
-    servedFile.fault = undefined;
-    await actions.downloadModel(getModel().id);
-
-    expect(getModel()).toMatchObject({ status: 'ready', failure: undefined });
+    expect([server.rangeHeaders, getModel().status]).toEqual([
+      [undefined, expect.stringMatching(/^bytes=[1-9]/)],
+      'ready',
+    ]);
   });
 
-  it('has failed after the process ended during it', async () => {
+  it.each(['Connection reset', 'HTTP 503'])(
+    'waits for the user once "%s" stops all progress',
+    async (message) => {
+      const { getModel, requestCount } = await dropDownload(message);
+
+      expect([requestCount, getModel()]).toMatchObject([
+        2,
+        { status: 'paused', writtenByteCount: 100_000 },
+      ]);
+    },
+  );
+
+  it('continues from its last byte when resumed', async () => {
+    const { actions, getModel, server } = await dropDownload();
+
+    await actions.downloadModel(getModel().id);
+
+    expect([server.rangeHeaders, getModel()]).toMatchObject([
+      ['bytes=100000-'],
+      { status: 'ready', failure: undefined },
+    ]);
+  });
+
+  it('starts again after the server has refused the range', async () => {
+    const { actions, getModel, server } = await dropDownload('HTTP 416');
+
+    await actions.downloadModel(getModel().id);
+
+    expect([server.rangeHeaders, getModel().status]).toEqual([[undefined], 'ready']);
+  });
+
+  it('fails and keeps no file where the platform cannot recover it', async () => {
+    const { download, getModel, files } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
+    files.recoverResumeData = () => undefined;
+
+    await download();
+
+    expect([getModel(), files.blobs.size]).toMatchObject([
+      { status: 'failed', failure: { code: 'interrupted' } },
+      0,
+    ]);
+  });
+
+  it('can be resumed after the process ended during it', async () => {
     const { downloadHalf, restartApp } = await startDevice({ bytes: BYTES, fault: 'hang' });
     await downloadHalf();
 
     const store = await restartApp();
 
-    expect(store.getState().models).toMatchObject([{ failure: { code: 'interrupted' } }]);
+    expect(store.getState().models).toMatchObject([
+      { status: 'paused', writtenByteCount: 100_000, byteCount: 200_000 },
+    ]);
+  });
+
+  it('is installed without a request when its last byte had arrived', async () => {
+    const { actions, getModel, files, server } = await dropDownload();
+    files.blobs.set(`${getModel().id}.part`, new Blob([BYTES]));
+
+    await actions.downloadModel(getModel().id);
+
+    expect([server.rangeHeaders, getModel().status]).toEqual([[], 'ready']);
   });
 });
 

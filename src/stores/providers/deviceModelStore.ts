@@ -4,13 +4,13 @@ import {
   formatModelName,
   getFileName,
   getNameFromUrl,
-  getPartialFileName,
   type DeviceModel,
 } from '../../api/onDevice/deviceModel';
 import { createModelHost } from '../../api/onDevice/modelHost';
 import { findRestartFailure } from '../../api/onDevice/modelInstallation';
-import { createModelTransfers, getFailureChanges } from '../../api/onDevice/modelTransfers';
+import { createModelTransfers, settleFailure } from '../../api/onDevice/modelTransfers';
 import { createId } from '../../model/ids';
+import { runWithScreenAwake } from '../../services/keepAwake';
 import type { ModelClient } from '../../services/modelClient';
 import type { Services } from '../../services/services';
 import { readDeviceModels, writeDeviceModels } from '../../storage/deviceModelRepository';
@@ -37,7 +37,7 @@ export interface DeviceModelState {
 export type DeviceModelStore = StoreApi<DeviceModelState>;
 
 export function createDeviceModelStore(
-  { modelFiles: files, modelRuntime, keyValueStore }: Services,
+  { modelFiles: files, modelRuntime, keyValueStore, keepAwake }: Services,
   feedback: FeedbackStore,
 ): DeviceModelStore {
   return createStore<DeviceModelState>((set, get) => {
@@ -55,12 +55,13 @@ export function createDeviceModelStore(
       );
     }
 
-    /** Progress is not stored, only a change of status. */
+    /** Progress is not stored, only a change of status or of the total size. */
     function updateModel(modelId: string, changes: Partial<DeviceModel>): void {
+      const previous = get().models.find(({ id }) => id === modelId);
       const models = get().models.map((model) =>
-        model.id === modelId ? { ...model, ...changes } : model,
+        model === previous ? { ...model, ...changes } : model,
       );
-      if (changes.status) saveModels(models);
+      if (changes.status || changes.byteCount !== previous?.byteCount) saveModels(models);
       else set({ models });
     }
 
@@ -73,13 +74,8 @@ export function createDeviceModelStore(
     function restoreModel(model: DeviceModel): DeviceModel {
       const failure = findRestartFailure(files, model);
       if (!failure) return model;
-      deleteFiles(model.id);
-      return { ...model, ...getFailureChanges(failure) };
-    }
-
-    function deleteFiles(modelId: string): void {
-      files.deleteFile(getPartialFileName(modelId));
-      files.deleteFile(getFileName(modelId));
+      files.deleteFile(getFileName(model.id));
+      return { ...model, ...settleFailure(files, model.id, failure) };
     }
 
     return {
@@ -99,13 +95,13 @@ export function createDeviceModelStore(
         if (!file) return;
         const name = formatModelName(file.name);
         const model = addModel({ name, status: 'copying', byteCount: file.byteCount });
-        await transfers.copyModel(model.id, file);
+        await runWithScreenAwake(keepAwake, () => transfers.copyModel(model.id, file));
       },
 
       async downloadModel(modelId) {
         const model = get().models.find(({ id }) => id === modelId);
         if (model && files.getByteCount(getFileName(modelId)) === undefined)
-          await transfers.downloadModel(model);
+          await runWithScreenAwake(keepAwake, () => transfers.downloadModel(model));
       },
 
       pauseDownload: transfers.pauseDownload,
@@ -114,7 +110,7 @@ export function createDeviceModelStore(
         transfers.cancelTransfer(modelId);
         const isReady = get().models.some(({ id, status }) => id === modelId && status === 'ready');
         if (isReady) await host.releaseModel();
-        deleteFiles(modelId);
+        files.deleteFile(getFileName(modelId));
         saveModels(get().models.filter(({ id }) => id !== modelId));
       },
 

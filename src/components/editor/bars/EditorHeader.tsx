@@ -6,6 +6,7 @@ import { useEditorState } from '../../../context/editorContext';
 import { useSizeClass } from '../../../hooks/useSizeClass';
 import { createStyleHook } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
+import { WindowControlsSpacer } from '../../shell/WindowControlsSpacer';
 import { IconButton } from '../../ui/IconButton';
 import { CanvasTitle } from './CanvasTitle';
 import { PhoneToolbar, Toolbar } from './Toolbar';
@@ -22,6 +23,7 @@ export function EditorHeader() {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
       <View style={[styles.row, isPhone && styles.phoneRow]}>
+        <WindowControlsSpacer />
         <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
         <View style={styles.titleArea}>
           <CanvasTitle />

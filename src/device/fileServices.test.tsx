@@ -1,0 +1,326 @@
+import {
+  createNativeError,
+  nativeFileSystem,
+  nativeModules,
+} from '../../test/support/nativeModules';
+
+import { Directory, File, Paths } from 'expo-file-system';
+import { Linking, Platform } from 'react-native';
+
+import { classifyDownloadError } from '../api/onDevice/modelInstallation';
+import { deviceFiles } from './files';
+import { deviceModelFiles } from './modelFiles';
+import { deviceSharing } from './sharing';
+
+const { getDocumentAsync } = nativeModules.ExpoDocumentPicker;
+const { shareAsync } = nativeModules.ExpoSharing;
+const { FileSystemDownloadTask } = nativeFileSystem;
+const INBOX = 'file:///var/mobile/Containers/Data/Application/1A/Documents/Inbox';
+const CANCELLED_PICK = { canceled: true, assets: null };
+const isAndroid = Platform.OS === 'android';
+
+function writeFile(uri: string, content = 'abc'): File {
+  const file = new File(uri);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file;
+}
+
+/** Makes the next picker return a cached copy of each file, with no size, as some providers do. */
+function preparePick(...names: string[]): File[] {
+  const copies = names.map((name, index) => writeFile(`${Paths.cache.uri}picker/${index}`, name));
+  const assets = copies.map(({ uri }, index) => ({ uri, name: names[index], size: null }));
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+  return copies;
+}
+
+describe('the document picker', () => {
+  it('returns the name, size and bytes of a file', async () => {
+    preparePick('a.xml');
+
+    const file = await deviceFiles.pickFile();
+
+    expect([file.name, file.byteCount, (await file.readBytes())[0]]).toEqual(['a.xml', 5, 97]);
+  });
+
+  it('returns several files of any type', async () => {
+    preparePick('elements.csv', 'relations.csv');
+
+    const files = await deviceFiles.pickFiles();
+
+    expect([files.map(({ name }) => name), getDocumentAsync.mock.lastCall[0]]).toMatchObject([
+      ['elements.csv', 'relations.csv'],
+      { multiple: true, type: ['*/*'] },
+    ]);
+  });
+
+  it('returns nothing when it is cancelled', async () => {
+    getDocumentAsync.mockResolvedValue(CANCELLED_PICK);
+
+    expect([await deviceFiles.pickFile(), await deviceFiles.pickFiles()]).toEqual([undefined, []]);
+  });
+
+  it('rejects when the provider cannot deliver the file', async () => {
+    getDocumentAsync.mockRejectedValue(createNativeError('ERR_FAILED_TO_READ_DOCUMENT'));
+
+    await expect(deviceFiles.pickFile()).rejects.toThrow('ERR_FAILED_TO_READ_DOCUMENT');
+  });
+
+  it('deletes its cached copy', async () => {
+    const [copy] = preparePick('a.xml');
+
+    (await deviceFiles.pickFile()).deleteCopy();
+
+    expect(copy.exists).toBe(false);
+  });
+});
+
+describe('"Open with"', () => {
+  function emitUrl(url: string): void {
+    Linking.addEventListener.mock.lastCall[1]({ url });
+  }
+
+  /** `earlyUrl` arrives as an event before the initial URL is known. */
+  async function launchWith(launchUrl: string | null, earlyUrl?: string) {
+    Linking.getInitialURL.mockResolvedValue(launchUrl);
+    const files = [];
+    deviceFiles.subscribeToOpenedFiles((file) => files.push(file));
+    if (earlyUrl) emitUrl(earlyUrl);
+    await new Promise(setImmediate);
+    return files;
+  }
+
+  it.each([
+    ['file:///app/My%20model.xml', 'My model.xml'],
+    ['content://storage/document/primary%3Amodel.archimate', 'model.archimate'],
+    ['content://mail/attachments/0.1', 'Shared file'],
+  ])('reports the launch URL %s as the file "%s"', async (url, expectedName) => {
+    expect(await launchWith(url)).toMatchObject([{ name: expectedName }]);
+  });
+
+  it('reports a file once that is both an event and the initial URL', async () => {
+    expect(await launchWith('content://files/a.xml', 'content://files/a.xml')).toHaveLength(1);
+  });
+
+  it('reports the launch file of a second activity in the same runtime', async () => {
+    await launchWith('content://files/first.xml');
+
+    expect(await launchWith('content://files/second.xml')).toMatchObject([{ name: 'second.xml' }]);
+  });
+
+  it('does not report an imported Inbox copy to a reconnected scene', async () => {
+    const { uri } = writeFile(`${INBOX}/model.xml`);
+    const [file] = await launchWith(uri);
+
+    file.deleteCopy();
+
+    expect(await launchWith(uri)).toEqual([]);
+  });
+
+  it('ignores a link that is not a file', async () => {
+    expect(await launchWith('lintel://canvas')).toEqual([]);
+  });
+
+  it('reports a file each time that it is opened while the app runs', async () => {
+    const files = await launchWith('content://files/a.xml');
+
+    emitUrl('content://files/a.xml');
+
+    expect(files).toHaveLength(2);
+  });
+
+  it("does not delete the user's own file", async () => {
+    const original = writeFile('file:///storage/emulated/0/Documents/Inbox/model.xml');
+    const [file] = await launchWith(original.uri);
+
+    file.deleteCopy?.();
+
+    expect(original.exists).toBe(true);
+  });
+
+  it('rejects the read of a file that has gone', async () => {
+    const [file] = await launchWith('content://files/gone.xml');
+
+    await expect(file.readBytes()).rejects.toThrow();
+  });
+});
+
+describe('sharing', () => {
+  const EXPORT = { title: 'Harbour', format: 'xml', content: '<model>é</model>' };
+
+  async function shareFile(file = EXPORT, anchor?): Promise<File> {
+    await deviceSharing.shareFile(file, anchor);
+    return new File(shareAsync.mock.lastCall[0]);
+  }
+
+  it('hands over text as UTF-8, under a safe name', async () => {
+    const file = await shareFile({ ...EXPORT, title: '../Harbour' });
+
+    expect([file.name, await file.text()]).toEqual(['Harbour.xml', '<model>é</model>']);
+  });
+
+  it('hands over bytes unchanged', async () => {
+    const file = await shareFile({ ...EXPORT, format: 'zip', content: Uint8Array.of(80, 0, 255) });
+
+    expect([...(await file.bytes())]).toEqual([80, 0, 255]);
+  });
+
+  it("passes the format's types and the iPad's anchor", async () => {
+    const anchor = { x: 1, y: 2, width: 44, height: 44 };
+
+    await shareFile({ ...EXPORT, format: 'pdf' }, anchor);
+
+    expect(shareAsync.mock.lastCall[1]).toMatchObject({
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+      anchor,
+    });
+  });
+
+  it('does not overwrite a file that an earlier receiver can read', async () => {
+    const firstFile = await shareFile();
+
+    await shareFile({ ...EXPORT, content: 'later' });
+
+    expect(await firstFile.text()).toBe('<model>é</model>');
+  });
+
+  it('rejects and keeps no file when the share sheet cannot open', async () => {
+    shareAsync.mockRejectedValue(createNativeError('ERR_SHARING_IN_PROGRESS'));
+
+    await expect(shareFile()).rejects.toThrow('ERR_SHARING_IN_PROGRESS');
+
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+  });
+
+  it('deletes every shared file, and no model file', async () => {
+    writeFile(deviceModelFiles.getUri('a.gguf'));
+    await shareFile();
+    await shareFile({ ...EXPORT, format: 'png' });
+
+    await deviceSharing.deleteSharedFiles();
+
+    expect(new Directory(Paths.cache).list().map(({ name }) => name)).toEqual(['models']);
+  });
+
+  it('has nothing to delete on a first launch', async () => {
+    await expect(deviceSharing.deleteSharedFiles()).resolves.toBeUndefined();
+  });
+});
+
+describe('a model download', () => {
+  const FILE_NAME = 'a.part';
+  const URL = 'https://models.example/a.gguf';
+
+  afterEach(() => jest.restoreAllMocks());
+
+  /** The native task stays pending until the test settles it. */
+  function startDownload(resumeData?: string) {
+    const nativeCall = {};
+    for (const method of ['start', 'resume']) {
+      jest.spyOn(FileSystemDownloadTask.prototype, method).mockImplementation(function (...args) {
+        return new Promise((resolve, reject) =>
+          Object.assign(nativeCall, { task: this, method, args, resolve, reject }),
+        );
+      });
+    }
+    const onProgress = jest.fn();
+    const request = { url: URL, fileName: FILE_NAME, resumeData, onProgress };
+    return { download: deviceModelFiles.startDownload(request), nativeCall, onProgress };
+  }
+
+  it('completes in the model directory', async () => {
+    const { download, nativeCall } = startDownload();
+
+    nativeCall.resolve(nativeCall.args[1].uri);
+
+    expect([await download.result, nativeCall.args[1].uri]).toEqual([
+      'completed',
+      `${Paths.cache.uri}models/a.part`,
+    ]);
+  });
+
+  it.each([
+    [{ bytesWritten: 5n, totalBytes: 9n }, [5, 9]],
+    [{ bytesWritten: 5, totalBytes: -1 }, [5, undefined]],
+  ])('reports progress event %# in numbers', (event, expectedArguments) => {
+    const { nativeCall, onProgress } = startDownload();
+
+    nativeCall.task.emit('progress', event);
+
+    expect(onProgress.mock.calls).toEqual([expectedArguments]);
+  });
+
+  it('returns the resume data of a pause', async () => {
+    const { download, nativeCall } = startDownload();
+
+    const pausing = download.pause();
+    nativeCall.resolve(null);
+
+    expect([await pausing, await download.result]).toEqual(['mock-resume-data', 'paused']);
+  });
+
+  it('reports no progress after it is cancelled', async () => {
+    const { download, nativeCall, onProgress } = startDownload();
+
+    download.cancel();
+    nativeCall.task.emit('progress', { bytesWritten: 5, totalBytes: 9 });
+
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['Unable to download a file: HTTP 404', { code: 'httpError', status: 404 }],
+    ['Unable to download a file: server returned HTTP 503', { code: 'httpError', status: 503 }],
+    ['Unable to download a file: unexpected end of stream', { code: 'interrupted' }],
+  ])('classifies the error "%s"', async (message, expectedFailure) => {
+    const { download, nativeCall } = startDownload();
+
+    nativeCall.reject(createNativeError('ERR_UNABLE_TO_DOWNLOAD', message));
+
+    expect(await download.result.catch(classifyDownloadError)).toEqual(expectedFailure);
+  });
+
+  it('can be recovered from a partial file on Android only', () => {
+    writeFile(deviceModelFiles.getUri(FILE_NAME), '12345');
+
+    expect(deviceModelFiles.recoverResumeData(FILE_NAME)).toBe(isAndroid ? '5' : undefined);
+  });
+
+  it("resumes at the partial file's end on Android, and from the stored data on iOS", () => {
+    writeFile(deviceModelFiles.getUri(FILE_NAME), '12345');
+
+    const { nativeCall } = startDownload('900');
+
+    expect([nativeCall.method, nativeCall.args[2]]).toEqual(['resume', isAndroid ? '5' : '900']);
+  });
+
+  it('starts again on Android when the system has purged the partial file', () => {
+    expect(startDownload('900').nativeCall.method).toBe(isAndroid ? 'start' : 'resume');
+  });
+});
+
+describe('a picked model file', () => {
+  it('can be read from the model directory', async () => {
+    preparePick('GGUF.gguf');
+
+    await (await deviceModelFiles.pickFile()).copyTo('a.part');
+    deviceModelFiles.renameFile('a.part', 'a.gguf');
+
+    expect([...(await deviceModelFiles.readPrefix('a.gguf', 2))]).toEqual([71, 71]);
+  });
+
+  it("leaves Android's original, and not iOS's temporary copy", async () => {
+    const [source] = preparePick('a.gguf');
+
+    await (await deviceModelFiles.pickFile()).copyTo('a.part');
+
+    expect(source.exists).toBe(isAndroid);
+  });
+
+  it('is undefined when the picker is cancelled', async () => {
+    getDocumentAsync.mockResolvedValue(CANCELLED_PICK);
+
+    expect(await deviceModelFiles.pickFile()).toBeUndefined();
+  });
+});

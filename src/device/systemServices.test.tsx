@@ -1,0 +1,233 @@
+import { createNativeError, nativeModules, nativeViewShot } from '../../test/support/nativeModules';
+
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { AppState, Platform, Settings } from 'react-native';
+
+import { PROVIDER_LABELS } from '../api/providerCatalog';
+import { getKeyRef } from '../storage/apiKeyRepository';
+import { createDeviceKeepAwake } from './keepAwake';
+import { devicePrinting } from './printing';
+import { createDeviceProviderServices } from './providerServices';
+import { deviceScreenCapture } from './screenCapture';
+import { createDeviceVoiceServices } from './voiceServices';
+
+jest.mock('llama.rn', () => ({}));
+jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { get: jest.fn() } }));
+
+describe('printing', () => {
+  const { print } = nativeModules.ExpoPrint;
+
+  it('passes the page and its orientation', async () => {
+    await devicePrinting.printHtml('<p>Harbour</p>', 'landscape');
+
+    expect(print).toHaveBeenCalledWith({ html: '<p>Harbour</p>', orientation: 'landscape' });
+  });
+
+  it('resolves when the user closes the dialog', async () => {
+    print.mockRejectedValue(createNativeError('ERR_PRINT_INCOMPLETE'));
+
+    await expect(devicePrinting.printHtml('<p/>', 'portrait')).resolves.toBeUndefined();
+  });
+
+  it('rejects when the job fails', async () => {
+    print.mockRejectedValue(createNativeError('ERR_PRINTING_JOB_FAILED'));
+
+    await expect(devicePrinting.printHtml('<p/>', 'portrait')).rejects.toThrow('JOB_FAILED');
+  });
+});
+
+describe('a screen capture', () => {
+  const VIEW_REF = { current: 42 };
+
+  it('is returned as bytes, without a temporary file', async () => {
+    nativeViewShot.captureRef.mockResolvedValue('iVBORw==');
+
+    const bytes = await deviceScreenCapture.captureView(VIEW_REF);
+
+    expect([[...bytes], nativeViewShot.captureRef.mock.lastCall]).toMatchObject([
+      [137, 80, 78, 71],
+      [42, { format: 'png', result: 'base64' }],
+    ]);
+  });
+
+  it('rejects when the view cannot be drawn', async () => {
+    nativeViewShot.captureRef.mockRejectedValue(new Error('Failed to capture view snapshot'));
+
+    await expect(deviceScreenCapture.captureView(VIEW_REF)).rejects.toThrow('Failed to capture');
+  });
+});
+
+describe('the secure store', () => {
+  const native = nativeModules.ExpoSecureStore;
+  const { secureStore } = createDeviceProviderServices();
+  const THIS_DEVICE_ONLY = { keychainAccessible: native.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+  it.each(Object.keys(PROVIDER_LABELS))('keeps the key of %s on this device', async (kind) => {
+    await secureStore.setItem(getKeyRef(kind), 'secret');
+
+    expect(native.setValueWithKeyAsync.mock.calls).toEqual([
+      ['secret', getKeyRef(kind), THIS_DEVICE_ONLY],
+    ]);
+  });
+
+  it('returns null for a key that a backup did not restore', async () => {
+    native.getValueWithKeyAsync.mockResolvedValue(null);
+
+    expect(await secureStore.getItem('key')).toBeNull();
+  });
+
+  it('rejects when the keychain is locked', async () => {
+    native.getValueWithKeyAsync.mockRejectedValue(createNativeError('ERR_KEY_CHAIN'));
+
+    await expect(secureStore.getItem('key')).rejects.toThrow('ERR_KEY_CHAIN');
+  });
+
+  it('deletes a key', async () => {
+    await secureStore.removeItem('key');
+
+    expect(native.deleteValueWithKeyAsync).toHaveBeenCalledWith('key', THIS_DEVICE_ONLY);
+  });
+});
+
+it.each([
+  [{ isConnected: false }, false],
+  [{ isConnected: true, isInternetReachable: false }, true],
+  [{}, true],
+])('takes the network state %j as connected: %s', async (state, isExpectedConnected) => {
+  nativeModules.ExpoNetwork.getNetworkStateAsync.mockResolvedValue(state);
+
+  expect(await createDeviceProviderServices().network.isConnected()).toBe(isExpectedConnected);
+});
+
+describe('keeping the screen awake', () => {
+  const { activate, deactivate } = nativeModules.ExpoKeepAwake;
+
+  it('lasts until the last lock is released', () => {
+    const keepAwake = createDeviceKeepAwake();
+    const [releaseFirst, releaseSecond] = [keepAwake.acquireLock(), keepAwake.acquireLock()];
+
+    releaseFirst();
+    releaseFirst();
+    const earlyCallCount = deactivate.mock.calls.length;
+    releaseSecond();
+
+    expect([earlyCallCount, deactivate.mock.calls.length]).toEqual([0, 1]);
+  });
+
+  it('is applied again to the next activity after a rejection', async () => {
+    activate.mockRejectedValueOnce(createNativeError('ERR_MISSING_ACTIVITY'));
+    createDeviceKeepAwake().acquireLock();
+    await new Promise(setImmediate);
+
+    AppState.addEventListener.mock.lastCall[1]('active');
+
+    expect(activate).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('speech', () => {
+  const native = nativeModules.ExpoSpeechRecognition;
+  const { speech } = createDeviceVoiceServices();
+  const ON_DEVICE = { locale: 'en-GB' };
+  const NETWORK = { locale: 'en-GB', audioRecipient: 'Apple' };
+  const emitEvent = (name, event?) => ExpoSpeechRecognitionModule.emit(name, event);
+
+  afterEach(() => emitEvent('end'));
+
+  function startListening(recognizer = ON_DEVICE) {
+    const options = { vocabulary: [], onResult: jest.fn(), onEnd: jest.fn() };
+    return { ...options, session: speech.startListening(recognizer, options) };
+  }
+
+  if (Platform.OS === 'ios') {
+    it.each([
+      [['en-US', 'es-US'], undefined],
+      [['es-US', 'en-US'], 'Apple'],
+      [undefined, 'Apple'],
+    ])('with the system languages %j goes to %s', async (languages, expectedRecipient) => {
+      const dateFormat = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+      dateFormat.mockReturnValueOnce({ locale: 'en-US' });
+      Settings.get.mockImplementation((key) => (key === 'AppleLanguages' ? languages : undefined));
+      native.getSupportedLocales.mockResolvedValue({ locales: ['en-US', 'es-US'] });
+      native.supportsOnDeviceRecognition.mockReturnValue(true);
+      native.isRecognitionAvailable.mockReturnValue(true);
+
+      expect((await speech.findRecognizer()).audioRecipient).toBe(expectedRecipient);
+    });
+  }
+
+  it.each([
+    [ON_DEVICE, 'requestMicrophonePermissionsAsync'],
+    [NETWORK, 'requestPermissionsAsync'],
+  ])('with %j reports the refusal of %s', async (recognizer, method) => {
+    native[method].mockResolvedValue({ granted: false, status: 'denied', canAskAgain: false });
+
+    expect(await speech.requestPermission(recognizer)).toBe('refused');
+  });
+
+  it('requires on-device recognition, in the checked locale, when it is promised', () => {
+    startListening();
+
+    expect(native.start).toHaveBeenLastCalledWith(
+      expect.objectContaining({ lang: 'en-GB', requiresOnDeviceRecognition: true }),
+    );
+  });
+
+  it('delivers the first alternative of a result that follows a stop', () => {
+    const { onResult, session } = startListening();
+
+    session.stop();
+    emitEvent('result', { results: [{ transcript: 'CRM' }, { transcript: 'Sea' }], isFinal: true });
+
+    expect(onResult.mock.calls).toEqual([['CRM', true]]);
+  });
+
+  it('ignores a result without alternatives', () => {
+    const { onResult } = startListening();
+
+    emitEvent('result', { results: [], isFinal: true });
+
+    expect(onResult).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['not-allowed', 'permissionRefused'],
+    ['no-speech', 'nothingHeard'],
+    ['language-not-supported', 'unavailable'],
+    ['network', 'network'],
+    ['audio-capture', 'interrupted'],
+    ['aborted', undefined],
+  ])('ends after the error %s with the failure %s', (error, failure) => {
+    const { onEnd } = startListening();
+
+    emitEvent('error', { error });
+    emitEvent('end');
+
+    expect(onEnd.mock.calls).toEqual([[failure]]);
+  });
+
+  it('releases the microphone and calls nothing back after an abort', () => {
+    const { session, onEnd } = startListening();
+
+    session.abort();
+    emitEvent('end');
+
+    expect([native.abort.mock.calls.length, onEnd.mock.calls.length]).toEqual([1, 0]);
+  });
+});
+
+describe('text decoding', () => {
+  it("runs beside Expo's TextDecoder, which reads only UTF-8", () => {
+    expect(() => new TextDecoder('utf-16le')).toThrow(RangeError);
+  });
+
+  it.each([
+    ['utf-8', [0xef, 0xbb, 0xbf, 0xc3, 0xa9, 0xe2, 0x82, 0xac]],
+    ['utf-16le', [0xff, 0xfe, 0xe9, 0x00, 0xac, 0x20]],
+    ['utf-16be', [0xfe, 0xff, 0x00, 0xe9, 0x20, 0xac]],
+    ['windows-1252', [0xe9, 0x80]],
+  ])('reads %s', (encoding, bytes) => {
+    expect(legacyHookDecode(Uint8Array.from(bytes), encoding)).toBe('é€');
+  });
+});

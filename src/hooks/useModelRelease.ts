@@ -1,0 +1,10 @@
+import { useStores } from '../context/appContext';
+import { useAppStateChange } from './useAppStateChange';
+
+/** Frees an on-device model's memory in the background, so that the system does not end the app. */
+export function useModelRelease(): void {
+  const { deviceModels } = useStores();
+  useAppStateChange((status) => {
+    if (status === 'background') void deviceModels.getState().releaseModel();
+  });
+}
