@@ -191,3 +191,70 @@ describe('a rejected call tells the agent', () => {
     expect((await runCalls(calls)).getToolResults().at(-1)).toContain(expectedText);
   });
 });
+
+describe('the rules of every input', () => {
+  const influence = (influenceModifier: string) =>
+    callTool('create_relationship', {
+      type: 'influence',
+      source: 'Billing',
+      target: 'Growth',
+      influenceModifier,
+    });
+
+  it('creates an influence of another strength, and names the existing one', async () => {
+    const harness = await runCalls([
+      createElement('Goal', 'Growth'),
+      influence('+'),
+      influence('-'),
+    ]);
+    expect(harness.getToolResults().at(-1)).toBe(
+      'Created "Billing" -influence-> "Growth" "-". The model also has "Billing" -influence-> "Growth" "+".',
+    );
+  });
+
+  it('deletes only the influence of the given strength', async () => {
+    const deletion = { ...influence('+'), name: 'delete_relationship' };
+    const harness = await runCalls([
+      createElement('Goal', 'Growth'),
+      influence('+'),
+      influence('-'),
+      deletion,
+    ]);
+    expect([...harness.getModel().relationships.values()].slice(1)).toMatchObject([
+      { influenceModifier: '-' },
+    ]);
+  });
+
+  it('refuses a property value over the limit', async () => {
+    const properties = [{ name: 'Notes', value: 'x'.repeat(50_000) }];
+    const harness = await runCalls([
+      callTool('update_element', { element: 'Billing', properties }),
+    ]);
+    expect(harness.getToolResults()).toEqual([
+      'That property value is too long. Use at most 4000 characters.',
+    ]);
+  });
+
+  it.each([
+    [
+      'a type change that invalidates a relationship',
+      [callTool('update_element', { element: 'Billing', type: 'Gap' })],
+    ],
+    [
+      'an element whose relationships were deleted first',
+      [
+        callTool('delete_relationship', {
+          type: 'realization',
+          source: 'Billing',
+          target: 'Invoicing',
+        }),
+        callTool('delete_element', { element: 'Billing' }),
+      ],
+    ],
+  ])('changes nothing when the user declines %s', async (_, calls) => {
+    const harness = await createChatHarness({ model: SHOP_MODEL, replies: [calls] });
+    void harness.sendMessage();
+    await harness.answerDialog(false);
+    expect(harness.getModel()).toBe(SHOP_MODEL);
+  });
+});

@@ -84,3 +84,42 @@ it.each([
 ])('previews "%s" in plain words', (transcript, title, detail) => {
   expect(describeLastStep(transcript)).toEqual({ title, detail });
 });
+
+describe('name identity', () => {
+  const model = buildModel({
+    elements: {
+      'Release 1.1': 'Plateau',
+      'Level -1': 'Location',
+      'Web shop': 'ApplicationComponent',
+    },
+  });
+
+  it('creates two elements whose numbers differ by a point', () => {
+    expect(summarizePlan('add plateau Release 1.1, add plateau Release 11')).toBe(
+      'Plateau:Release 1.1; Plateau:Release 11',
+    );
+  });
+
+  it.each(['delete Release 11', 'delete Release 1 1', 'delete Release 1-1', 'delete Level 1'])(
+    'finds no element for "%s"',
+    (transcript) => {
+      expect(summarizePlan(transcript, model)).toBe('!unknownName');
+    },
+  );
+
+  it('flags a loose match', () => {
+    expect(summarizePlan('delete Web-shop', model)).toBe('~Web shop; -Web shop');
+  });
+
+  it('prefers the exact name to a loose match', () => {
+    expect(summarizePlan('add app Web-shop. Delete Web shop', model)).toBe(
+      'ApplicationComponent:Web-shop; -Web shop',
+    );
+  });
+
+  it('names the similar element beside a new one', () => {
+    const [step] = planTranscript(model, 'add app Web-shop', { tier: 'pro' }).steps;
+
+    expect(describeStep(step).detail).toBe('Application component · new, beside “Web shop”');
+  });
+});

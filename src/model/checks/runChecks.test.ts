@@ -157,3 +157,24 @@ it('reports a nesting once when several views have it', () => {
 
   expect(getRules(copied)).toEqual(['nesting-without-relationship']);
 });
+
+it.each(['aggregation', 'composition'] as const)(
+  'accepts the %s of a junction by a plateau',
+  (type) => {
+    const model = buildModel({
+      elements: {
+        Knead: 'BusinessProcess',
+        Or: 'OrJunction',
+        Bake: 'BusinessProcess',
+        Now: 'Plateau',
+      },
+      relationships: [
+        ['Knead', 'triggering', 'Or'],
+        ['Or', 'triggering', 'Bake'],
+        ['Now', type, 'Or'],
+      ],
+    });
+
+    expect(runChecks(model)).toEqual([]);
+  },
+);

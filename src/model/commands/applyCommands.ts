@@ -1,3 +1,4 @@
+import { convertToAssociations } from './associationConversion';
 import type { Command, CommandType } from './command';
 import {
   createConnection,
@@ -35,6 +36,7 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   createRelationship,
   updateRelationship,
   changeRelationshipTypes,
+  convertToAssociations,
   reverseRelationship,
   reconnect,
   createView,

@@ -65,6 +65,8 @@ export interface CommandParameters {
   };
   /** Validates the relationships after all have changed, so those at a junction can change together. */
   changeRelationshipTypes: { ids: readonly string[]; relationshipType: RelationshipType };
+  /** Also converts the relationships at their junctions, and merges those that become equivalent. */
+  convertToAssociations: { ids: readonly string[] };
   reverseRelationship: { id: string; relationshipType?: RelationshipType };
   /**
    * Moves one end of a connection and of its relationship. Its other connections follow on views

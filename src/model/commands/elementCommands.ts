@@ -6,7 +6,7 @@ import type { Draft } from './draft';
 import { FREE_MAX_ELEMENT_COUNT, isElementTypeLocked } from '../limits';
 import type { Element, Relationship } from '../records';
 import type { Rejection } from './rejection';
-import { mergeEquivalentRelationships } from './mergeCommands';
+import { convertToAssociations } from './associationConversion';
 import {
   collectJoinedRelationships,
   getValidTypes,
@@ -14,7 +14,6 @@ import {
   isRelationshipAllowed,
 } from './relationshipValidity';
 import { changeNodeBounds } from './geometryCommands';
-import { changeRelationshipType } from './relationshipCommands';
 import {
   mergeFields,
   rejectMissingRecord,
@@ -73,8 +72,8 @@ const VALIDITY_TESTS: ((draft: Draft, relationship: Relationship) => boolean)[] 
   isAllowedFromJunctionSources,
 ];
 
-/** Puts `changed` in the draft, and returns the relationships that its type invalidates. */
-function putRetypedElement(draft: Draft, changed: Element): Relationship[] {
+/** Puts `changed` in the draft, and returns the ids of the relationships that its type invalidates. */
+function putRetypedElement(draft: Draft, changed: Element): string[] {
   const attached = draft.relationships.findReferrers(changed.id);
   const candidates = collectJoinedRelationships(draft, attached).map((relationship) => ({
     relationship,
@@ -85,20 +84,7 @@ function putRetypedElement(draft: Draft, changed: Element): Relationship[] {
     .filter(({ relationship, passedTests }) =>
       passedTests.some((isValid) => !isValid(draft, relationship)),
     )
-    .map(({ relationship }) => relationship);
-}
-
-/** All relationships at a junction have one type, so those joined to `invalidated` change too. */
-function convertToAssociations(draft: Draft, invalidated: readonly Relationship[]): void {
-  const converted = collectJoinedRelationships(draft, invalidated).filter(
-    ({ type }) => type !== 'association',
-  );
-  for (const relationship of converted)
-    draft.relationships.put(changeRelationshipType(relationship, 'association'));
-  mergeEquivalentRelationships(
-    draft,
-    converted.map(({ id }) => id),
-  );
+    .map(({ relationship }) => relationship.id);
 }
 
 /** Files state even the default fill of a layer, which would misstate the layer of the new type. */
@@ -134,16 +120,16 @@ export const changeElementType: CommandHandler<'changeElementType'> = (
 
   const hasDefaultName = element.name === ELEMENT_DEFINITIONS[element.type].label;
   const name = hasDefaultName ? ELEMENT_DEFINITIONS[elementType].label : element.name;
-  const invalidated = putRetypedElement(draft, { ...element, type: elementType, name });
+  const invalidIds = putRetypedElement(draft, { ...element, type: elementType, name });
 
-  if (invalidated.length > 0 && !shouldConvertRelationships) {
+  if (invalidIds.length > 0 && !shouldConvertRelationships) {
     draft.elements.put(element);
     return {
       code: 'relationshipsWouldBeInvalid',
-      relationshipIds: invalidated.map((relationship) => relationship.id),
+      relationshipIds: invalidIds,
     };
   }
-  convertToAssociations(draft, invalidated);
+  convertToAssociations(draft, { ids: invalidIds });
   clearDefaultFills(draft, element, elementType);
   if (isJunctionType(element.type) !== isJunctionType(elementType))
     resetNodes(draft, id, elementType);

@@ -28,14 +28,13 @@ export function planTypeChange(
     (before, after) =>
       before.elementId === id && (before.width !== after.width || before.height !== after.height),
   );
-  const unnestedIds = getUpdatedIds(
+  const reparentedIds = getUpdatedIds(
     diff.nodes,
     (before, after) => before.parentId !== after.parentId,
   );
   const isResizeUnseen = resizedNodeIds.some(
     (nodeId) => model.nodes.get(nodeId)?.viewId !== activeViewId,
   );
-  const isShrinkingParent = isJunctionType(elementType) && unnestedIds.length > 0;
   return {
     intent: { kind: 'changeElementType', recordIds: [id], elementType },
     commands,
@@ -43,8 +42,8 @@ export function planTypeChange(
       relationshipsConverted: convertedIds.filter((changedId) => attachedIds.has(changedId)),
       junctionRelationshipsChanged: convertedIds.filter((changedId) => !attachedIds.has(changedId)),
       relationshipsMerged: mergedIds,
-      nodesResized: isResizeUnseen || isShrinkingParent ? resizedNodeIds : [],
-      nodesUnnested: isShrinkingParent ? unnestedIds : [],
+      nodesResized: isResizeUnseen || reparentedIds.length > 0 ? resizedNodeIds : [],
+      nodesUnnested: isJunctionType(elementType) ? reparentedIds : [],
       otherViewsChanged: isResizeUnseen ? getOtherViewIds(diff, activeViewId) : [],
     }),
   };

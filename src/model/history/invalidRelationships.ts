@@ -1,5 +1,3 @@
-import { applyCommands } from '../commands/applyCommands';
-import type { Command } from '../commands/command';
 import { getValidTypes } from '../commands/relationshipValidity';
 import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
@@ -23,16 +21,4 @@ export function findInvalidatedIds(before: Model, after: Model, diff: RecordDiff
 export function findRepairedIds(model: Model, diff: RecordDiff): string[] {
   const inverse = invertDiff(diff);
   return findInvalidatedIds(model, applyDiff(model, inverse), inverse);
-}
-
-/** Makes each relationship an association, as a type change does, or deletes it where it cannot be one. */
-export function convertToAssociations(model: Model, relationshipIds: readonly string[]): Model {
-  const commands = relationshipIds.map((id): Command => ({
-    type: 'updateRelationship',
-    id,
-    relationshipType: 'association',
-  }));
-  const converted = applyCommands(model, commands, 'pro').model;
-  const ids = relationshipIds.filter((id) => isInvalid(converted, id));
-  return applyCommands(converted, [{ type: 'deleteRecords', ids }], 'pro').model;
 }

@@ -1,10 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
 import { applyCommands } from '../commands/applyCommands';
+import { getUpdatedIds } from '../editing/consequences';
 import { applyDiff, compareModels, createDiff, getAllChanges, getChanges } from './diff';
 import type { RecordChange, RecordDiff } from './diff';
 import { findEquivalentRelationship } from '../identity';
-import { convertToAssociations, findInvalidatedIds } from './invalidRelationships';
+import { findInvalidatedIds } from './invalidRelationships';
 import { findDanglingReferences } from '../queries/integrity';
 import { findTableName, getConceptId } from '../queries/queries';
 import { getTable, TABLE_NAMES, type Model, type ModelRecord, type ViewNode } from '../records';
@@ -139,7 +140,11 @@ export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleC
   const invalidIds = findInvalidatedIds(model, pruned, compareModels(model, pruned)).filter(
     (id) => !repairedIds.includes(id),
   );
-  const reverted = convertToAssociations(pruned, invalidIds);
+  const reverted = applyCommands(
+    pruned,
+    [{ type: 'convertToAssociations', ids: invalidIds }],
+    'pro',
+  ).model;
 
   const changes = getAllChanges(diff);
   const addedIds = new Set(changes.filter(({ before }) => !before).map(({ id }) => id));
@@ -153,7 +158,10 @@ export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleC
     unrestorableIds: changes
       .filter(({ id, after }) => !after && !findTableName(reverted, id))
       .map(({ id }) => id),
-    convertedIds: invalidIds.filter((id) => reverted.relationships.has(id)),
+    convertedIds: getUpdatedIds(
+      compareModels(pruned, reverted).relationships,
+      (before, after) => before.type !== after.type,
+    ),
     duplicateIds: reversalDiff.relationships
       .filter(({ after }) => after && findEquivalentRelationship(reverted, after))
       .map(({ id }) => id),
