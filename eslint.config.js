@@ -103,6 +103,15 @@ module.exports = defineConfig([
             'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
           message: 'Pass the error to logError, or use logRejection (src/logging/log.ts).',
         },
+        {
+          selector: [
+            'AssignmentPattern[left.name=/^id$|Id$/][right.raw="\'\'"]',
+            'LogicalExpression[right.raw="\'\'"][left.name=/^id$|Id$/]',
+            'LogicalExpression[right.raw="\'\'"][left.property.name=/^id$|Id$/]',
+            'LogicalExpression[right.raw="\'\'"][left.expression.property.name=/^id$|Id$/]',
+          ].join(', '),
+          message: 'A missing id is undefined. An IdMap (src/model/ids.ts) accepts that as a key.',
+        },
       ],
     },
   },

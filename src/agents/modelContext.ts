@@ -39,7 +39,7 @@ export function formatView(model: Model, view: View, maxLength: number): string 
   if (elements.length === 0) return `${heading} empty.`;
 
   const relationships = getViewConnections(model, view.id).flatMap(
-    ({ relationshipId }) => model.relationships.get(relationshipId ?? '') ?? [],
+    ({ relationshipId }) => model.relationships.get(relationshipId) ?? [],
   );
   const bodyLength = maxLength - heading.length;
   const elementLines = formatWithinLength(

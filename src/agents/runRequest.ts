@@ -32,7 +32,7 @@ async function runSingleAgent(run: Run): Promise<ModelFailure | undefined> {
 
 /** Runs the pending steps of the request's plan, and then the narrator. */
 async function runPlan(run: Run, team: Team): Promise<ModelFailure | undefined> {
-  const { id = '', plan: initialPlan = [] } = findPlanMessage(run) ?? {};
+  const { id, plan: initialPlan = [] } = findPlanMessage(run) ?? {};
   let plan: readonly PlanStep[] = initialPlan;
   for (const step of initialPlan.filter(({ status }) => status === 'pending')) {
     // The user can choose another pack between a failure and its Retry.
@@ -43,7 +43,7 @@ async function runPlan(run: Run, team: Team): Promise<ModelFailure | undefined> 
 
     const status = result.code === 'answered' ? 'done' : 'unfinished';
     plan = plan.map((other) => (other === step ? { ...step, status } : other));
-    run.chat.updatePlan(id, plan);
+    if (id !== undefined) run.chat.updatePlan(id, plan);
   }
 
   const result = await runAgentTurn(run, team.narrator, NARRATOR_ASSIGNMENT);

@@ -1,4 +1,5 @@
 import type { Bounds } from '../geometry/bounds';
+import type { IdMap } from '../model/ids';
 import { isConnectionShownByNesting } from '../model/queries/nestedRelationships';
 import { getElementDisplayName, getViewConnections, getViewNodes } from '../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../model/records';
@@ -29,7 +30,7 @@ export interface LayoutEdge {
 }
 
 export interface LayoutGraph {
-  nodesById: Map<string, LayoutNode>;
+  nodesById: IdMap<LayoutNode>;
   connections: ViewConnection[];
   /** The connections that nesting stands for, which need no route. */
   hiddenConnections: ReadonlySet<ViewConnection>;
@@ -42,7 +43,7 @@ function compareViewItems(first: ViewNode | ViewConnection, second: ViewNode | V
 }
 
 function createLayoutNode(model: Model, node: ViewNode): LayoutNode {
-  const element = model.elements.get(node.elementId ?? '');
+  const element = model.elements.get(node.elementId);
   return {
     id: node.id,
     x: node.x,
@@ -75,8 +76,10 @@ export function listSubtrees(roots: readonly LayoutNode[]): LayoutNode[] {
 
 export function readLayoutGraph(model: Model, viewId: string): LayoutGraph {
   const viewNodes = getViewNodes(model, viewId).sort(compareViewItems);
-  const nodesById = new Map(viewNodes.map((node) => [node.id, createLayoutNode(model, node)]));
-  for (const { id, parentId = '' } of viewNodes) {
+  const nodesById: IdMap<LayoutNode> = new Map(
+    viewNodes.map((node) => [node.id, createLayoutNode(model, node)]),
+  );
+  for (const { id, parentId } of viewNodes) {
     const node = nodesById.get(id);
     const parent = nodesById.get(parentId);
     if (!node || !parent) continue;
@@ -85,13 +88,13 @@ export function readLayoutGraph(model: Model, viewId: string): LayoutGraph {
   }
 
   // A connection that ends on another one pulls its node toward that one's source.
-  const findEndNode = (id = '') =>
-    nodesById.get(id) ?? nodesById.get(model.connections.get(id)?.sourceId ?? '');
+  const findEndNode = (id: string | undefined) =>
+    nodesById.get(id) ?? nodesById.get(model.connections.get(id)?.sourceId);
   const connections = getViewConnections(model, viewId).sort(compareViewItems);
   const edges = connections.flatMap((connection): LayoutEdge[] => {
     const source = findEndNode(connection.sourceId);
     const target = findEndNode(connection.targetId);
-    const relationship = model.relationships.get(connection.relationshipId ?? '');
+    const relationship = model.relationships.get(connection.relationshipId);
     const label = relationship?.name || connection.label;
     return source && target
       ? [{ source, target, type: relationship?.type ?? 'association', label }]

@@ -11,3 +11,9 @@ export function createId(): string {
 export function deriveId(...sourceIds: string[]): string {
   return v5(sourceIds.join(' '), v5.URL);
 }
+
+/** A map by id that can be asked for an optional reference, and has no entry for an absent one. */
+export interface IdMap<Item> extends ReadonlyMap<string, Item> {
+  get(id: string | undefined): Item | undefined;
+  has(id: string | undefined): boolean;
+}

@@ -2,6 +2,7 @@ import type { Bounds, Point, Size } from '../geometry/bounds';
 import type { ElementType } from '../notation/elementTypes';
 import type { AccessType, RelationshipType } from '../notation/relationshipTypes';
 import type { Style, ViewAppearance } from './appearance/style';
+import type { IdMap } from './ids';
 
 /** Where a record's displayed text stood among the languages of the imported file. */
 export interface Translations {
@@ -244,20 +245,20 @@ export function mapTables<Result extends Record<TableName, unknown>>(
   return Object.fromEntries(TABLE_NAMES.map((table) => [table, getValue(table)])) as Result;
 }
 
-export type Tables = { readonly [Table in TableName]: ReadonlyMap<string, RecordsByTable[Table]> };
+export type Tables = { readonly [Table in TableName]: IdMap<RecordsByTable[Table]> };
 
 /** One canvas with all its records. Immutable. An id is unique across all tables of a model. */
 export interface Model extends Tables {
   readonly canvas: Canvas;
   /** Images are only ever added, and are no table, so that no diff holds their bytes. */
-  readonly images: ReadonlyMap<string, Image>;
+  readonly images: IdMap<Image>;
 }
 
 /** `model[table]` with the record type of a generic `table`, which plain indexing loses. */
 export function getTable<Table extends TableName>(
   tables: Tables,
   table: Table,
-): ReadonlyMap<string, RecordsByTable[Table]> {
+): IdMap<RecordsByTable[Table]> {
   return tables[table];
 }
 

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { importModel } from '../../src/exchange/importModel';
 import { loadWithDamages, storeModel } from '../support/storedCanvas';
 
-const { REFERENCE_DIRECTORY } = process.env;
+const REFERENCE_DIRECTORY = process.env.REFERENCE_DIRECTORY;
 const fileNames = readdirSync(REFERENCE_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter(
   (fileName) => /\.(xml|archimate)$/.test(fileName),
 );

@@ -1,3 +1,4 @@
+import type { IdMap } from '../../model/ids';
 import {
   expandBounds,
   isOverlapping,
@@ -114,10 +115,10 @@ export function drawOverlay(painter: Painter, frame: Frame, area: Bounds): void 
   const { accent, success } = painter.colors;
   const { highlight } = frame;
   const unit = 1 / frame.zoom;
-  const previewShapes = new Map(frame.shapes?.map((shape) => [shape.id, shape]));
+  const previewShapes: IdMap<Shape> = new Map(frame.shapes?.map((shape) => [shape.id, shape]));
   const findVisibleShapes = (ids: readonly (string | undefined)[]) =>
     ids
-      .flatMap((id = '') => previewShapes.get(id) ?? frame.scene.shapes.get(id) ?? [])
+      .flatMap((id) => previewShapes.get(id) ?? frame.scene.shapes.get(id) ?? [])
       .filter(({ bounds }) => isOverlapping(bounds, area));
 
   for (const shape of findVisibleShapes(highlight?.ids ?? []))

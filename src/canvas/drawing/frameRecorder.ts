@@ -70,7 +70,7 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
       ...getMissingIds(nextReplacedIds, replacedIds),
       ...(frame.editedId === editedId ? [] : [editedId, frame.editedId]),
     ];
-    const changedShapes = changedIds.flatMap((id = '') => frame.scene.shapes.get(id) ?? []);
+    const changedShapes = changedIds.flatMap((id) => frame.scene.shapes.get(id) ?? []);
     tiles.invalidate([...frame.dirtyAreas, ...changedShapes.map(getExtent)]);
     recordedScene = frame.scene;
     replacedIds = nextReplacedIds;

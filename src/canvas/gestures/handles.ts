@@ -94,7 +94,7 @@ function getConnectionHandles(shape: ConnectionShape, zoom: number): Handle[] {
 /** Only a single selected item of an editable canvas has handles. */
 export function getHandles(context: GestureContext): Handle[] {
   const { selectedIds, isReadOnly } = context.editor;
-  const shape = context.scene.shapes.get(selectedIds[0] ?? '');
+  const shape = context.scene.shapes.get(selectedIds[0]);
   if (!shape || selectedIds.length > 1 || isReadOnly || context.delegate.isAddingToSelection)
     return [];
   if (shape.kind === 'node') return getNodeHandles(shape, context);

@@ -17,13 +17,13 @@ const MAGNET_DISTANCE = 5;
 
 /** The shapes that move as one piece, and the connections that must be routed again each frame. */
 function partitionAffectedItems({ model, shapes }: Scene, movingIds: ReadonlySet<string>) {
+  const isMoving = (id: string | undefined) => id !== undefined && movingIds.has(id);
   const rigidShapes: Shape[] = [];
   const stretchedConnections: ViewConnection[] = [];
   for (const id of addDependentConnections(model, movingIds)) {
     const connection = model.connections.get(id);
-    const { sourceId = '', targetId = '' } = connection ?? {};
     const shape = shapes.get(id);
-    if (connection && !(movingIds.has(sourceId) && movingIds.has(targetId)))
+    if (connection && !(isMoving(connection.sourceId) && isMoving(connection.targetId)))
       stretchedConnections.push(connection);
     else if (shape) rigidShapes.push(shape);
   }
@@ -46,9 +46,10 @@ function routeStretchedConnections(
     const shape = scene.shapes.get(id);
     return shape && rigidIds.has(id) ? translateShape(shape, offset) : shape;
   }
-  function getBoundsChange(id = '') {
-    const before = rigidIds.has(id) ? scene.model.nodes.get(id) : undefined;
-    return before && { before, after: translateBounds(before, offset) };
+  function getBoundsChange(id: string | undefined) {
+    const before = scene.model.nodes.get(id);
+    if (!before || !rigidIds.has(before.id)) return undefined;
+    return { before, after: translateBounds(before, offset) };
   }
   const movedConnections = connections.map((connection) => ({
     ...connection,
@@ -94,7 +95,9 @@ export function startMoveDrag(context: GestureContext, grabbedNode: ViewNode, st
     model,
     selectedNodes.map(({ id }) => id),
   );
-  const roots = selectedNodes.filter(({ parentId = '' }) => !movingIds.has(parentId));
+  const roots = selectedNodes.filter(
+    ({ parentId }) => parentId === undefined || !movingIds.has(parentId),
+  );
   const { rigidShapes, stretchedConnections } = partitionAffectedItems(scene, movingIds);
   const rigidIds = new Set(rigidShapes.map(({ id }) => id));
   const outline = scene.getBounds(movingIds) ?? grabbedNode;

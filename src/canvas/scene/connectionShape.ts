@@ -76,9 +76,10 @@ function findRoute(
   lane: Lane,
   getShape: ShapeLookup,
 ): Point[] {
-  const { sourceId = '', targetId = '', joints } = connection;
-  const source = getRouteEnd(getShape(sourceId), connection.sourceAttachment);
-  const target = getRouteEnd(getShape(targetId), connection.targetAttachment);
+  const { sourceId, targetId, joints } = connection;
+  const getEndShape = (id: string | undefined) => (id === undefined ? undefined : getShape(id));
+  const source = getRouteEnd(getEndShape(sourceId), connection.sourceAttachment);
+  const target = getRouteEnd(getEndShape(targetId), connection.targetAttachment);
   if (source && sourceId && sourceId === targetId && hasAutomaticRoute(model, connection))
     return computeLoopRoute(source.bounds, lane);
   if (source && target && isManhattanRouted(model, connection))
@@ -101,8 +102,9 @@ export function createConnectionShape(
   const bounds = getUnionBounds(route);
   if (!bounds) return undefined;
 
-  const relationship = model.relationships.get(connection.relationshipId ?? '');
-  const isForward = (connection.sourceId ?? '') <= (connection.targetId ?? '');
+  const relationship = model.relationships.get(connection.relationshipId);
+  const { sourceId, targetId } = connection;
+  const isForward = !sourceId || !targetId || sourceId <= targetId;
   const labelOffset = ((lane.index + 0.5) / lane.count - 0.5) * LABEL_SPREAD;
   const isHorizontal = bounds.height === 0;
   return {
@@ -124,11 +126,12 @@ export function createConnectionShape(
 /** Orders connections so that each follows those that it ends on. A cycle is left as it is. */
 export function orderByDependency(connections: readonly ViewConnection[]): ViewConnection[] {
   const pending = new Map(connections.map((connection) => [connection.id, connection]));
+  const isPending = (id: string | undefined) => id !== undefined && pending.has(id);
   const ordered: ViewConnection[] = [];
   for (let previousSize = Infinity; pending.size < previousSize;) {
     previousSize = pending.size;
     pending.forEach((connection) => {
-      if (pending.has(connection.sourceId ?? '') || pending.has(connection.targetId ?? '')) return;
+      if (isPending(connection.sourceId) || isPending(connection.targetId)) return;
       ordered.push(connection);
       pending.delete(connection.id);
     });

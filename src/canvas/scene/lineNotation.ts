@@ -43,14 +43,14 @@ function getPlainLine({ sourceArrowhead, targetArrowhead, lineStyle }: Style = {
   };
 }
 
-function isMarkerHiddenAt(model: Model, endId = ''): boolean {
+function isMarkerHiddenAt(model: Model, endId: string | undefined): boolean {
   const node = model.nodes.get(endId);
-  const element = model.elements.get(node?.elementId ?? '');
+  const element = model.elements.get(node?.elementId);
   return !!node?.style?.areMarkersHidden && !!element && isJunctionType(element.type);
 }
 
 export function getConnectionLine(model: Model, connection: ViewConnection): LineNotation {
-  const relationship = model.relationships.get(connection.relationshipId ?? '');
+  const relationship = model.relationships.get(connection.relationshipId);
   if (!relationship) return getPlainLine(connection.style);
   const { type, accessType = 'access', isDirected } = relationship;
   const line = getRelationshipLine({ type, accessType, isDirected });

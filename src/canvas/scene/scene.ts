@@ -3,6 +3,7 @@ import RBush, { type BBox } from 'rbush';
 
 import { getUnionBounds, type Bounds } from '../../geometry/bounds';
 import { toIndexBox } from '../../geometry/indexBox';
+import type { IdMap } from '../../model/ids';
 import type { RecordChange, RecordDiff } from '../../model/history/diff';
 import { getPropertyLegend } from '../../model/appearance/propertyColoring';
 import { getViewNodes } from '../../model/queries/queries';
@@ -16,7 +17,7 @@ export type ShapeChange = RecordChange<Shape>;
 /** The shapes of one view, with a spatial index. Mutable: `applyDiff` keeps it up to date. */
 export interface Scene extends ShapeSource {
   readonly viewId: string;
-  readonly shapes: ReadonlyMap<string, Shape>;
+  readonly shapes: IdMap<Shape>;
   /** The drawn shapes whose extent meets `area`. */
   findUnsortedShapes(area: Bounds): Shape[];
   /** The same, from bottom to top. */

@@ -33,8 +33,11 @@ export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
       ...(diff?.connections ?? []).flatMap(({ id }) => model.connections.get(id) ?? []),
     ];
     const viewId = items[0]?.viewId;
-    if (viewId === undefined)
-      return revealRecord(diff?.elements[0]?.id ?? diff?.views[0]?.id ?? '');
+    if (viewId === undefined) {
+      const change = diff?.elements[0] ?? diff?.views[0];
+      if (change) revealRecord(change.id);
+      return;
+    }
     const ids = items.filter((item) => item.viewId === viewId).map(({ id }) => id);
     setActiveView(viewId);
     setSelection(ids);

@@ -48,9 +48,9 @@ export function mergeFindings(earlier: readonly Finding[], later: readonly Findi
 export function getNextTargetId(
   model: Model,
   { rule, recordIds }: Finding,
-  [selectedId = '']: readonly string[],
+  [selectedId]: readonly string[],
 ): string | undefined {
-  if (rule !== 'duplicate-element') return recordIds[0];
+  if (rule !== 'duplicate-element' || selectedId === undefined) return recordIds[0];
   const selectedIndex = recordIds.indexOf(getConceptId(model, selectedId) ?? selectedId);
   return recordIds[(selectedIndex + 1) % recordIds.length];
 }

@@ -28,7 +28,7 @@ export function getInspectorSubject(
 ): InspectorSubject {
   if (selectedIds.length > 1) return { kind: 'several', ids: selectedIds };
 
-  const [id = ''] = selectedIds;
+  const [id] = selectedIds;
   const node = model.nodes.get(id);
   const connection = model.connections.get(id);
   const element = model.elements.get(node?.elementId ?? id);

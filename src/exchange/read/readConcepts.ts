@@ -1,3 +1,4 @@
+import type { IdMap } from '../../model/ids';
 import type { Element, Property, Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
@@ -22,10 +23,10 @@ const TYPE_SPECIFIC_ATTRIBUTES = Object.entries({
 });
 
 export interface Concepts {
-  elements: Map<string, Element>;
-  relationships: Map<string, Relationship>;
+  elements: IdMap<Element>;
+  relationships: Map<string, Relationship> & IdMap<Relationship>;
   /** Differs from a lookup by id only where a relationship had the identifier of an element. */
-  relationshipsByFileId: Map<string, Relationship>;
+  relationshipsByFileId: Map<string, Relationship> & IdMap<Relationship>;
 }
 
 function describeTypedNode(node: XmlNode): string {

@@ -6,9 +6,6 @@ import { findChild, findChildren, type XmlNode } from '../xml/xmlNode';
 import { findAnchoredLinks } from './findAnchoredLinks';
 import { readPoint, readViewItem, type ViewScope } from './viewScope';
 
-/** No record has this id, so a connection that ends on it is dropped. */
-const UNRESOLVED_ID = '';
-
 /** Returns undefined for a connection that shows a missing relationship. */
 function readConnection(
   tag: XmlNode,
@@ -16,7 +13,7 @@ function readConnection(
   scope: ViewScope,
 ): ViewConnection | undefined {
   const { relationshipRef } = tag.attributes;
-  const relationship = scope.concepts.relationshipsByFileId.get(relationshipRef ?? '');
+  const relationship = scope.concepts.relationshipsByFileId.get(relationshipRef);
   if (relationshipRef && !relationship) return undefined;
 
   const sourceTag = findChild(tag, 'sourceAttachment');
@@ -31,7 +28,10 @@ function readConnection(
   });
 }
 
-/** Generated files often name an element, or nothing, where a connection must name a node. */
+/**
+ * Generated files often name an element, or nothing, where a connection must name a node. The
+ * resolver returns undefined for a line without that end, and null for an end that it cannot find.
+ */
 function createEndResolver(nodes: ReadonlyMap<string, ViewNode>, scope: ViewScope) {
   const nodeIdsByElementId = new Map<string | undefined, string[]>();
   for (const node of nodes.values()) {
@@ -41,11 +41,11 @@ function createEndResolver(nodes: ReadonlyMap<string, ViewNode>, scope: ViewScop
   return (tag: XmlNode, end: 'source' | 'target', conceptId: string | undefined) => {
     const reference = tag.attributes[end];
     if (!reference && !conceptId) return undefined;
-    const itemId = scope.itemIdsByFileId.get(reference ?? '');
+    const itemId = reference && scope.itemIdsByFileId.get(reference);
     if (itemId) return itemId;
 
     const [nodeId, ...otherIds] = nodeIdsByElementId.get(conceptId ?? reference) ?? [];
-    if (!nodeId || otherIds.length > 0) return UNRESOLVED_ID;
+    if (!nodeId || otherIds.length > 0) return null;
     const subject = describeNode(tag, scope.viewTag);
     scope.context.log.addNotice('repairedConnection', `the ${end} of ${subject}`);
     return nodeId;
@@ -68,13 +68,16 @@ export function readConnections(
 
   // An end can be a later connection, so ends are resolved once all ids are registered.
   const resolveEnd = createEndResolver(nodes, scope);
+  const resolved: ViewConnection[] = [];
   for (const [connection, tag] of candidates) {
-    const relationship = scope.concepts.relationships.get(connection.relationshipId ?? '');
-    connection.sourceId = resolveEnd(tag, 'source', relationship?.sourceId);
-    connection.targetId = resolveEnd(tag, 'target', relationship?.targetId);
+    const relationship = scope.concepts.relationships.get(connection.relationshipId);
+    const sourceId = resolveEnd(tag, 'source', relationship?.sourceId);
+    const targetId = resolveEnd(tag, 'target', relationship?.targetId);
+    if (sourceId !== null && targetId !== null)
+      resolved.push(Object.assign(connection, { sourceId, targetId }));
   }
 
-  const anchored = findAnchoredLinks([...candidates.keys()], nodes);
+  const anchored = findAnchoredLinks(resolved, nodes);
   for (const [connection, tag] of candidates) {
     if (!anchored.has(connection)) reportDangling(tag);
   }

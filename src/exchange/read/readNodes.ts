@@ -41,7 +41,7 @@ function readConceptLink(
     return undefined;
   }
   const concept =
-    concepts.elements.get(conceptRef ?? '') ?? concepts.relationshipsByFileId.get(conceptRef ?? '');
+    concepts.elements.get(conceptRef) ?? concepts.relationshipsByFileId.get(conceptRef);
   if (conceptRef && !concept) context.log.addNotice('danglingLink', subject);
   return { conceptId: concept?.id, conceptPath: xpathPart || undefined };
 }

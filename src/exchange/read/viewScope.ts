@@ -1,3 +1,4 @@
+import type { IdMap } from '../../model/ids';
 import type { Point } from '../../geometry/bounds';
 import { describeNode } from '../describeNode';
 import { findChildren, type XmlNode } from '../xml/xmlNode';
@@ -10,7 +11,7 @@ import { readLabelAndDescription } from './readTexts';
 export interface ViewScope {
   context: ReadContext;
   concepts: Concepts;
-  viewIdsByFileId: ReadonlyMap<string, string>;
+  viewIdsByFileId: IdMap<string>;
   viewTag: XmlNode;
   viewId: string;
   /** Added to every point. */
@@ -25,7 +26,7 @@ export function readPoint({ attributes }: XmlNode, { offset }: ViewScope): Point
 
 function readViewReferences(tag: XmlNode, scope: ViewScope): string[] {
   return findChildren(tag, 'viewRef').flatMap(({ attributes }) => {
-    const viewId = scope.viewIdsByFileId.get(attributes.ref ?? '');
+    const viewId = scope.viewIdsByFileId.get(attributes.ref);
     if (!viewId) scope.context.log.addNotice('danglingLink', describeNode(tag, scope.viewTag));
     return viewId ?? [];
   });

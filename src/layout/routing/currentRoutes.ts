@@ -14,7 +14,11 @@ type NodeIndex = RBush<BBox & { node: LayoutNode }>;
 export type Routes = Map<string, readonly Point[]>;
 
 /** An end that is not a node is taken to be at its attachment. */
-function findCurrentEnd(graph: LayoutGraph, id = '', attachment?: Point): RouteEnd | undefined {
+function findCurrentEnd(
+  graph: LayoutGraph,
+  id: string | undefined,
+  attachment?: Point,
+): RouteEnd | undefined {
   const bounds = graph.nodesById.get(id) ?? (attachment && { ...attachment, width: 0, height: 0 });
   return bounds && { bounds, attachment };
 }

@@ -31,7 +31,12 @@ export interface ConnectionRequest extends RouteRequest {
 }
 
 /** Undefined for a missing end, and for a connection that has no route yet. */
-function findEnd(graph: LayoutGraph, routes: Routes, id = ''): ConnectionEnd | undefined {
+function findEnd(
+  graph: LayoutGraph,
+  routes: Routes,
+  id: string | undefined,
+): ConnectionEnd | undefined {
+  if (id === undefined) return undefined;
   const node = graph.nodesById.get(id);
   if (node) return { node, sides: ALL_SIDES };
   const route = routes.get(id);

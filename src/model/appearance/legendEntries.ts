@@ -16,7 +16,7 @@ export interface LegendEntry {
 
 function createEntry(
   model: Model,
-  { type, specializationId = '' }: Element | Relationship,
+  { type, specializationId }: Element | Relationship,
   options: LegendOptions,
 ): LegendEntry | undefined {
   const specialization = model.specializations.get(specializationId);
@@ -47,7 +47,7 @@ export function getLegendEntries(
   options: LegendOptions,
 ): LegendEntry[] {
   const relationships = getViewConnections(model, viewId).flatMap(
-    ({ relationshipId = '' }) => model.relationships.get(relationshipId) ?? [],
+    ({ relationshipId }) => model.relationships.get(relationshipId) ?? [],
   );
   const entries = new Map<string, LegendEntry>();
   for (const concept of [...getViewElements(model, viewId), ...relationships]) {

@@ -29,8 +29,8 @@ export function extractFolders(
   const usedSections = new Set<FolderSection>();
 
   /** The same path gives the same id, so that two versions of a file can be merged. */
-  function deriveFolderId(name: string, parentId = ''): string {
-    let id = deriveId('folder', parentId, name);
+  function deriveFolderId(name: string, parentId?: string): string {
+    let id = deriveId(['folder', parentId, name].join(' '));
     while (folders.has(id)) id = deriveId(id);
     return id;
   }

@@ -99,7 +99,7 @@ function restoreRecords(model: Model, diff: RecordDiff): Model {
 /** False when the connection's relationship was reversed or reconnected in the meantime. */
 function hasMatchingEnds(model: Model, connectionId: string): boolean {
   const connection = model.connections.get(connectionId);
-  const relationship = model.relationships.get(connection?.relationshipId ?? '');
+  const relationship = model.relationships.get(connection?.relationshipId);
   if (!connection || !relationship) return true;
   return (['sourceId', 'targetId'] as const).every(
     (end) => getConceptId(model, connection[end] ?? '') === relationship[end],

@@ -31,7 +31,10 @@ export async function buildInEditor(
   if (commands.length === 0) return;
   const isArranged = plan.steps.some(({ kind }) => kind === 'arrange');
   const nodeIds = getViewNodes(execute(commands, 'voice').model, viewId)
-    .filter(({ elementId = '' }) => isArranged || plan.visibleElementIds.has(elementId))
+    .filter(
+      ({ elementId }) =>
+        isArranged || (elementId !== undefined && plan.visibleElementIds.has(elementId)),
+    )
     .map(({ id }) => id);
   if (nodeIds.length > 0) requestReveal(nodeIds);
 }

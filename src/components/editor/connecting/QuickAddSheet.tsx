@@ -24,7 +24,7 @@ function getGroups(sourceType: ElementType | undefined): PaletteGroup[] {
 export function QuickAddSheet({ sourceId, center, onClose }: QuickAddSheetProps) {
   const { createConnected } = useNodeCreation();
   const source = useEditorState(({ model }) =>
-    model.elements.get(model.nodes.get(sourceId)?.elementId ?? ''),
+    model.elements.get(model.nodes.get(sourceId)?.elementId),
   );
   return (
     <PaletteSheet

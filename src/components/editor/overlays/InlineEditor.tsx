@@ -33,7 +33,7 @@ function getNodeCoverStyle(
   colors: ThemeColors,
 ): ViewStyle {
   const node = model.nodes.get(itemId);
-  const element = model.elements.get(node?.elementId ?? '');
+  const element = model.elements.get(node?.elementId);
   if (!node || !element) return { width: SINGLE_LINE_WIDTH };
   const width = node.width * zoom + 2 * COVER_MARGIN;
   const height = node.height * zoom + 2 * COVER_MARGIN;

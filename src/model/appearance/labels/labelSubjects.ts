@@ -23,7 +23,7 @@ export interface LabelSubject {
 
 const LINK_PREFIX = /^([a-z]+):(source|target)$/;
 
-function findRecordSubject(model: Model, id = ''): LabelSubject | undefined {
+function findRecordSubject(model: Model, id: string | undefined): LabelSubject | undefined {
   const element = model.elements.get(id);
   if (element) return { ...element, typeLabel: ELEMENT_DEFINITIONS[element.type].label };
   const relationship = model.relationships.get(id);
@@ -41,7 +41,8 @@ function getShownRecordId(model: Model, itemId: string): string | undefined {
   return node && isViewReference(model, node) ? node.referencedViewId : getConceptId(model, itemId);
 }
 
-function findItemSubject(model: Model, itemId = ''): LabelSubject | undefined {
+function findItemSubject(model: Model, itemId: string | undefined): LabelSubject | undefined {
+  if (itemId === undefined) return undefined;
   const shownSubject = findRecordSubject(model, getShownRecordId(model, itemId));
   const node = model.nodes.get(itemId);
   const item = node ?? model.connections.get(itemId);
@@ -52,7 +53,7 @@ function findItemSubject(model: Model, itemId = ''): LabelSubject | undefined {
   return { typeLabel: node ? 'Group' : 'Connection', name: label, description, properties };
 }
 
-function findFolderSubject(model: Model, id = ''): LabelSubject | undefined {
+function findFolderSubject(model: Model, id: string | undefined): LabelSubject | undefined {
   const record = model.elements.get(id) ?? model.relationships.get(id) ?? model.views.get(id);
   return findRecordSubject(model, record?.folderId);
 }
@@ -68,10 +69,11 @@ function findLinkedSubject(model: Model, itemId: string, prefix: string): LabelS
   const connection = getAttachedConnections(model, itemId).find(
     (candidate) =>
       candidate[nearEnd] === itemId &&
-      (model.relationships.get(candidate.relationshipId ?? '')?.type ?? 'connection') === linkType,
+      (model.relationships.get(candidate.relationshipId)?.type ?? 'connection') === linkType,
   );
   if (connection) return findItemSubject(model, connection[farEnd]);
-  const conceptId = getConceptId(model, itemId) ?? '';
+  const conceptId = getConceptId(model, itemId);
+  if (conceptId === undefined) return undefined;
   const relationship = getAttachedRelationships(model, conceptId).find(
     (candidate) => candidate[nearEnd] === conceptId && candidate.type === linkType,
   );
