@@ -83,7 +83,7 @@ export function describeStep(step: PlanStep): { title: string; detail: string } 
       const details = [
         typeLabel,
         step.isGuessed && 'add commas if this is wrong',
-        step.similarName && `new, beside “${step.similarName}”`,
+        step.similarName && `new, not the same as “${step.similarName}”`,
       ];
       return { title: name, detail: details.filter(Boolean).join(' · ') };
     }
