@@ -120,6 +120,8 @@ describe('name identity', () => {
   it('names the similar element beside a new one', () => {
     const [step] = planTranscript(model, 'add app Web-shop', { tier: 'pro' }).steps;
 
-    expect(describeStep(step).detail).toBe('Application component · new, not the same as “Web shop”');
+    expect(describeStep(step).detail).toBe(
+      'Application component · new, not the same as “Web shop”',
+    );
   });
 });

@@ -78,10 +78,20 @@ export function applyCommand<Type extends CommandType>(
   return HANDLERS[command.type](draft, command);
 }
 
+/** What applyCommands would do, without the cost of copying the changed tables. */
+export function dryRunCommands(
+  model: Model,
+  commands: readonly Command[],
+  tier: Tier,
+): Omit<BatchResult, 'model'> {
+  const draft = createDraft(model, tier);
+  const rejections = commands.map((command) => applyCommand(draft, command));
+  return { diff: getDraftDiff(model, draft), rejections };
+}
+
 /**
  * The only way to edit a model, and so the only enforcer of its rules. A rejected command changes
- * nothing, and the others still apply unless the batch is atomic. `model` is not mutated, so a call
- * also serves as a dry run.
+ * nothing, and the others still apply unless the batch is atomic. `model` is not mutated.
  */
 export function applyCommands(
   model: Model,
@@ -89,19 +99,15 @@ export function applyCommands(
   tier: Tier,
   { isAtomic = false }: BatchOptions = {},
 ): BatchResult {
-  const draft = createDraft(model, tier);
-  const rejections = commands.map((command) => applyCommand(draft, command));
+  const { diff, rejections } = dryRunCommands(model, commands, tier);
   if (isAtomic && rejections.some(Boolean)) return { model, diff: EMPTY_DIFF, rejections };
-  const diff = getDraftDiff(model, draft);
   return { model: applyDiff(model, diff), diff, rejections };
 }
 
-/** The first rejection that applyCommands would report, without the cost of building the model. */
 export function findRejection(
   model: Model,
   commands: readonly Command[],
   tier: Tier,
 ): Rejection | undefined {
-  const draft = createDraft(model, tier);
-  return commands.map((command) => applyCommand(draft, command)).find(Boolean);
+  return dryRunCommands(model, commands, tier).rejections.find(Boolean);
 }

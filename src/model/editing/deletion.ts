@@ -1,4 +1,4 @@
-import { applyCommands } from '../commands/applyCommands';
+import { dryRunCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
 import { getConceptId } from '../queries/queries';
 import type { Model } from '../records';
@@ -14,7 +14,7 @@ export function planDeletion(
   const idSet = new Set(ids.map((id) => getConceptId(model, id) ?? id));
   const recordIds = [...idSet];
   const commands: Command[] = [{ type: 'deleteRecords', ids: recordIds }];
-  const { diff } = applyCommands(model, commands, 'pro');
+  const { diff } = dryRunCommands(model, commands, 'pro');
   const removedItems = [...getRemovedRecords(diff.nodes), ...getRemovedRecords(diff.connections)];
   const changedViewIds = removedItems.map(({ viewId }) => viewId);
   const isUnlinked = (before: { referencedViewId?: string }, after: typeof before) =>

@@ -1,5 +1,5 @@
 import { RELATIONSHIP_TYPES, type RelationshipType } from '../../notation/relationshipTypes';
-import { applyCommands, findRejection } from '../commands/applyCommands';
+import { dryRunCommands, findRejection } from '../commands/applyCommands';
 import type { Command, CommandParameters } from '../commands/command';
 import { collectJoinedRelationships, getValidTypes } from '../commands/relationshipValidity';
 import type { Model, Relationship } from '../records';
@@ -68,7 +68,7 @@ export function planReconnection(
   const connection = model.connections.get(connectionId);
   if (!connection) return { intent, commands, consequences: [] };
 
-  const { diff } = applyCommands(model, commands, 'pro');
+  const { diff } = dryRunCommands(model, commands, 'pro');
   const losingViewIds = getRemovedRecords(diff.connections).map(({ viewId }) => viewId);
   const changedViewIds = getOtherViewIds(diff, connection.viewId);
   return {

@@ -1,5 +1,5 @@
 import { isJunctionType, type ElementType } from '../../notation/elementTypes';
-import { applyCommands } from '../commands/applyCommands';
+import { dryRunCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
 import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
@@ -16,7 +16,7 @@ export function planTypeChange(
   const commands: Command[] = [
     { type: 'changeElementType', id, elementType, shouldConvertRelationships: true },
   ];
-  const { diff } = applyCommands(model, commands, 'pro');
+  const { diff } = dryRunCommands(model, commands, 'pro');
   const mergedIds = getRemovedRecords(diff.relationships).map((merged) => merged.id);
   const convertedIds = [
     ...getUpdatedIds(diff.relationships, (before, after) => before.type !== after.type),

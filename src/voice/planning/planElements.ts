@@ -1,6 +1,4 @@
-import { planDeletion } from '../../model/editing/deletion';
 import { buildNewElement, ensureElement } from '../../model/editing/ensure';
-import { getAffectedIds } from '../../model/editing/operation';
 import { getConvertedIds, planTypeChange } from '../../model/editing/typeChange';
 import { getElementDisplayName } from '../../model/queries/queries';
 import type { Element } from '../../model/records';
@@ -119,10 +117,8 @@ export function planElementTypeChange(
   elementType: ElementType,
 ): void {
   for (const { id, type: previousType } of resolveExisting(planner, mention)) {
-    const operation = planner.tryOperation((model, viewId) =>
-      planTypeChange(model, viewId, id, elementType),
-    );
-    if (!operation) continue;
+    const operation = planTypeChange(planner.buildModel(), planner.viewId, id, elementType);
+    if (!planner.tryOperation(operation)) continue;
     const convertedCount = getConvertedIds(operation).length;
     recordChange(planner, id, (element) => ({
       kind: 'changeType',
@@ -134,14 +130,12 @@ export function planElementTypeChange(
 }
 
 export function planElementDeletion(planner: Planner, mentions: readonly Mention[]): void {
-  const { plan } = planner;
+  const { draft, plan } = planner;
   for (const mention of mentions) {
     for (const element of resolveExisting(planner, mention)) {
-      const operation = planner.tryOperation((model, viewId) =>
-        planDeletion(model, viewId, [element.id]),
-      );
-      if (!operation) continue;
-      const relationshipCount = getAffectedIds(operation, 'relationshipsDeleted').length;
+      const previousCount = draft.relationships.size;
+      if (!planner.tryDeletion(element.id)) continue;
+      const relationshipCount = previousCount - draft.relationships.size;
       plan.steps.push({ kind: 'deleteElement', element, relationshipCount });
       plan.visibleElementIds.delete(element.id);
     }

@@ -1,4 +1,3 @@
-import { planDeletion } from '../../model/editing/deletion';
 import { ensureRelationship } from '../../model/editing/ensure';
 import { findRelationshipsBetween } from '../../model/identity';
 import { getElementDisplayName } from '../../model/queries/queries';
@@ -104,8 +103,7 @@ export function planDisconnection(planner: Planner, relation: Relation): void {
       const names = [getElementDisplayName(subject), getElementDisplayName(object)] as const;
       if (matches.length === 0) planner.reportProblem({ code: 'notConnected', names });
       for (const match of matches) {
-        const ids = [match.relationship.id];
-        if (planner.tryOperation((model, viewId) => planDeletion(model, viewId, ids)))
+        if (planner.tryDeletion(match.relationship.id))
           planner.plan.steps.push({ kind: 'deleteRelationship', ...match });
       }
     }

@@ -1,6 +1,7 @@
 import { applyCommand } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
 import { createDraft, getDraftDiff, type Draft } from '../../model/commands/draft';
+import { planDeletion } from '../../model/editing/deletion';
 import type { Operation } from '../../model/editing/operation';
 import { applyDiff } from '../../model/history/diff';
 import type { Tier } from '../../model/limits';
@@ -53,12 +54,20 @@ export class Planner {
     return !rejection;
   }
 
-  /** Plans an operation on the model as the plan leaves it. Undefined when it is rejected. */
-  tryOperation(planOperation: (model: Model, viewId: string) => Operation): Operation | undefined {
-    const model = applyDiff(this.baseModel, getDraftDiff(this.baseModel, this.draft));
-    const operation = planOperation(model, this.viewId);
-    if (!operation.commands.every((command) => this.tryCommand(command))) return undefined;
-    this.plan.operations.push(operation);
-    return operation;
+  /** Applies `operation`, and records it for the confirmation. Returns false when it is rejected. */
+  tryOperation(operation: Operation): boolean {
+    const isApplied = operation.commands.every((command) => this.tryCommand(command));
+    if (isApplied) this.plan.operations.push(operation);
+    return isApplied;
+  }
+
+  /** Planned on `baseModel`, which is the model that the user sees and is already indexed. */
+  tryDeletion(conceptId: string): boolean {
+    return this.tryOperation(planDeletion(this.baseModel, this.viewId, [conceptId]));
+  }
+
+  /** The model as the plan leaves it. Copies the changed tables. */
+  buildModel(): Model {
+    return applyDiff(this.baseModel, getDraftDiff(this.baseModel, this.draft));
   }
 }
