@@ -58,6 +58,25 @@ testApp('one finger that rests before it lifts pans by exactly its movement', {}
   );
 });
 
+testApp('a fast pan continues after the finger lifts', {}, async (app) => {
+  const canvas = createCanvasDriver(app);
+  await openModel(app, buildJointModel());
+  const { viewport } = await canvas.readSnapshot();
+  const startMs = Date.now();
+
+  // The page's clock makes the speed 2.5 points per millisecond on any machine.
+  await app.touch.dispatchTouches('touchStart', [{ x: 800, y: 650 }]);
+  for (const [index, x] of [750, 700, 650, 600].entries()) {
+    await app.page.evaluate(`Date.now = () => ${startMs + index * 20}`);
+    await app.touch.dispatchTouches('touchMove', [{ x, y: 650 }]);
+  }
+  await app.touch.dispatchTouches('touchEnd', []);
+
+  await waitUntil(async () =>
+    expect((await canvas.readSnapshot()).viewport.x).toBeGreaterThan(viewport.x + 200),
+  );
+});
+
 testApp('a pinch zooms about the fingers', {}, async (app) => {
   const canvas = createCanvasDriver(app);
   await openModel(app, buildJointModel());
