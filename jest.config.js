@@ -1,5 +1,5 @@
 /** Packages that ship only ES modules, which Jest must transform. */
-const ESM_PACKAGES = ['rbush', 'quickselect', 'uuid', '@exodus/bytes', 'marked'];
+const ESM_PACKAGES = ['rbush', 'quickselect', 'uuid', '@exodus/bytes'];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
