@@ -27,7 +27,7 @@ export async function exportOpenCanvas(app: AppDriver): Promise<{ name: string; 
   await tapToolbarAction(app, 'Share');
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),
-    app.tapLabel(/^Export/),
+    app.tapLabel(/^Export as exchange XML/),
   ]);
   return {
     name: download.suggestedFilename(),

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { exportModel } from '../../src/exchange/exportModel';
+import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
 import { importModel } from '../../src/exchange/importModel';
 import { describeRefusal } from '../../src/exchange/refusal';
 import { formatNotice } from '../../src/exchange/report';
@@ -10,7 +10,8 @@ import { applyCommands } from '../../src/model/commands/applyCommands';
 import { runChecks } from '../../src/model/checks/runChecks';
 import type { Model } from '../../src/model/records';
 
-const USAGE = 'Usage: npm run -s convert -- FILE [--report | --check] [--layout layered|grid]';
+const USAGE =
+  'Usage: npm run -s convert -- FILE... [--report | --check] [--layout layered|grid] [--format exchange|archi]';
 const REFUSAL_EXIT_CODE = 2;
 
 function parseArguments() {
@@ -20,15 +21,16 @@ function parseArguments() {
       report: { type: 'boolean' },
       check: { type: 'boolean' },
       layout: { type: 'string' },
+      format: { type: 'string', default: 'exchange' },
     },
   });
-  const [path] = positionals;
-  if (!path || positionals.length > 1)
-    throw new RangeError(`expected one FILE, got ${positionals.length}`);
+  if (positionals.length === 0) throw new RangeError('expected a FILE, got none');
+  const format = MODEL_FORMATS.find((name) => name === values.format);
+  if (!format) throw new RangeError(`--format must be exchange or archi, got "${values.format}"`);
   const algorithm = (['layered', 'grid'] as const).find((name) => name === values.layout);
   if (values.layout !== undefined && !algorithm)
     throw new RangeError(`--layout must be layered or grid, got "${values.layout}"`);
-  return { ...values, algorithm, bytes: readFileSync(path) };
+  return { ...values, algorithm, format, files: positionals.map((path) => readFileSync(path)) };
 }
 
 function layOutViews(model: Model, algorithm: 'layered' | 'grid'): Model {
@@ -40,8 +42,13 @@ function printJson(value: unknown): void {
   console.log(JSON.stringify(value, undefined, 2));
 }
 
-function convertFile({ bytes, algorithm, ...flags }: ReturnType<typeof parseArguments>): number {
-  const result = importModel(bytes);
+function convertFile({
+  files,
+  algorithm,
+  format,
+  ...flags
+}: ReturnType<typeof parseArguments>): number {
+  const result = importModel(files);
   if (result.code === 'refused') {
     const { cause, advice } = describeRefusal(result.refusal);
     console.error(`${cause} ${advice}`);
@@ -60,7 +67,7 @@ function convertFile({ bytes, algorithm, ...flags }: ReturnType<typeof parseArgu
     printJson(
       runChecks(model).map(({ rule, recordIds, message }) => ({ rule, recordIds, message })),
     );
-  else process.stdout.write(exportModel(model));
+  else process.stdout.write(EXPORT_FORMATS[format].exportModel(model));
   return 0;
 }
 

@@ -3,7 +3,7 @@ import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
 import { DEFAULT_VIEW_NAME, GROUP_SIZE } from '../model/defaults';
 import type { Model } from '../model/records';
-import type { IdAllocator } from './identifiers';
+import { createIdAllocator, listModelIds } from './identifiers';
 
 /** Of elements plus relationships. Beyond it, routing the connectors would stall an import on a phone. */
 const MAX_LAYERED_CONCEPT_COUNT = 500;
@@ -13,7 +13,8 @@ function applyAll(model: Model, commands: Command[]): Model {
 }
 
 /** Gives a model without views one laid-out view of all its elements. */
-export function addOverviewView(model: Model, ids: IdAllocator): Model {
+export function addOverviewView(model: Model): Model {
+  const ids = createIdAllocator(() => listModelIds(model));
   const viewId = ids.inventId('id-view');
   const itemIds = new Map<string, string>();
   const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {

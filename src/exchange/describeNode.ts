@@ -1,3 +1,4 @@
+import type { Element, Relationship } from '../model/records';
 import { quoteText } from './report';
 import type { XmlNode } from './xml/xmlNode';
 
@@ -9,6 +10,25 @@ const USER_TERMS = new Map([
   ['item', 'folder'],
   ['propertyDefinition', 'property'],
 ]);
+
+/** Such as `folder “Core”`. */
+export function describeNamed(term: string, name: string | undefined): string {
+  return name?.trim() ? `${term} ${quoteText(name)}` : `an unnamed ${term}`;
+}
+
+/** Such as `flow from “Till” to “Ledger”`. */
+export function describeRelationship(
+  { type, sourceId, targetId }: Pick<Relationship, 'type' | 'sourceId' | 'targetId'>,
+  elements: ReadonlyMap<string, Element>,
+  relationships?: ReadonlyMap<string, Relationship>,
+): string {
+  const describeEnd = (id: string) => {
+    const element = elements.get(id);
+    if (!element) return relationships?.has(id) ? 'a relationship' : 'something missing';
+    return element.name.trim() ? quoteText(element.name) : 'an unnamed element';
+  };
+  return `${type} from ${describeEnd(sourceId)} to ${describeEnd(targetId)}`;
+}
 
 /** Names a tag for the report, such as `shape “n4” in view “Overview”`. */
 export function describeNode(node: XmlNode, view?: XmlNode): string {

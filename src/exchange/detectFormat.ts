@@ -1,10 +1,10 @@
-import type { Refusal } from './refusal';
+import { RefusalError } from './refusal';
 import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
 import { findChild, isArchiMateNamespace, type XmlNode } from './xml/xmlNode';
 
-export type FileFormat = 'version3' | 'unofficialNamespace' | 'version2' | 'native';
+export type FileFormat = 'version3' | 'unofficialNamespace' | 'version2' | 'archi';
 
-const NATIVE_NAMESPACE = /(archimatetool\.com|bolton\.ac\.uk)\/archimate/;
+const ARCHI_NAMESPACE = /(archimatetool\.com|bolton\.ac\.uk)\/archimate/;
 const VERSION_2_NAMESPACE = /opengroup\.org\/xsd\/archimate\/?(_v2p1|2\.1\/?)?$/;
 const VERSION_4_NAMESPACE = /opengroup\.org\/xsd\/archimate\/4/;
 
@@ -17,15 +17,15 @@ function findNamespace({ attributes }: XmlNode): string {
   return namespaces.find(isArchiMateNamespace) ?? attributes.xmlns ?? '';
 }
 
-export function detectFormat(root: XmlNode): { format: FileFormat } | { refusal: Refusal } {
+export function detectFormat(root: XmlNode): FileFormat {
   const namespace = findNamespace(root);
   if (namespace && !isArchiMateNamespace(namespace))
-    return { refusal: { code: 'foreignNamespace', namespace } };
-  if (VERSION_4_NAMESPACE.test(namespace)) return { refusal: { code: 'version4' } };
+    throw new RefusalError({ code: 'foreignNamespace', namespace });
+  if (VERSION_4_NAMESPACE.test(namespace)) throw new RefusalError({ code: 'version4' });
 
   // Generated files mix the namespace of one format with the tags of the other. The tags decide.
-  const isNative = NATIVE_NAMESPACE.test(namespace) || findChild(root, 'folder');
-  if (isNative && !findChild(root, 'elements')) return { format: 'native' };
-  if (VERSION_2_NAMESPACE.test(namespace)) return { format: 'version2' };
-  return { format: namespace === EXCHANGE_NAMESPACE ? 'version3' : 'unofficialNamespace' };
+  const isArchi = ARCHI_NAMESPACE.test(namespace) || findChild(root, 'folder');
+  if (isArchi && !findChild(root, 'elements')) return 'archi';
+  if (VERSION_2_NAMESPACE.test(namespace)) return 'version2';
+  return namespace === EXCHANGE_NAMESPACE ? 'version3' : 'unofficialNamespace';
 }

@@ -43,7 +43,11 @@ it('escapes markup in a name', () => {
 });
 
 it('removes the characters that XML cannot hold, and keeps emoji', () => {
-  expect(exportAfterEdits(renameServer('a\0\x1B\uFFFF\uD83Db 🚢'))).toContain('<name>ab 🚢</name>');
+  expect(exportAfterEdits(renameServer('\0\x1Ba\uFFFF\uD83Db 🚢'))).toContain('<name>ab 🚢</name>');
+});
+
+it('writes control characters between words as a space', () => {
+  expect(exportAfterEdits(renameServer('Quay\v\fserver'))).toBe(HARBOUR_XML);
 });
 
 it('escapes quotes and line breaks in an attribute', () => {

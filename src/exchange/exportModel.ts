@@ -3,13 +3,22 @@ import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
 import { formatTypeName } from './schema/typeNames';
 import { createWriteContext, type WriteContext } from './write/writeContext';
 import { writeOrganizations } from './write/writeOrganizations';
-import { writeProperties, writePropertyDefinitions } from './write/writeProperties';
+import {
+  writeConceptProperties,
+  writeProperties,
+  writePropertyDefinitions,
+} from './write/writeProperties';
 import { writeNameAndDescription } from './write/writeTexts';
 import { writeViews } from './write/writeViews';
 import { serializeXml } from './xml/serializeXml';
-import { convertFromOpaqueNode, createNode, wrapNodes, type XmlNode } from './xml/xmlNode';
+import {
+  convertFromOpaqueNode,
+  createNode,
+  wrapNodes,
+  XSI_NAMESPACE,
+  type XmlNode,
+} from './xml/xmlNode';
 
-const XSI_NAMESPACE = 'http://www.w3.org/2001/XMLSchema-instance';
 const DUBLIN_CORE_NAMESPACE = 'http://purl.org/dc/elements/1.1/';
 const EXCHANGE_SCHEMA_LOCATION = `${EXCHANGE_NAMESPACE} http://www.opengroup.org/xsd/archimate/3.1/archimate3_Diagram.xsd`;
 const DUBLIN_CORE_SCHEMA_LOCATION = `${DUBLIN_CORE_NAMESPACE} http://www.opengroup.org/xsd/archimate/3.1/dc.xsd`;
@@ -18,7 +27,7 @@ function writeElement(element: Element, context: WriteContext): XmlNode {
   const attributes = { identifier: context.recordIds.get(element.id), 'xsi:type': element.type };
   return createNode('element', attributes, [
     ...writeNameAndDescription(element),
-    ...writeProperties(element.properties, context),
+    ...writeConceptProperties(element, context),
   ]);
 }
 
@@ -36,7 +45,7 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
   };
   return createNode('relationship', attributes, [
     ...writeNameAndDescription(relationship, { isNameOptional: true }),
-    ...writeProperties(relationship.properties, context),
+    ...writeConceptProperties(relationship, context),
   ]);
 }
 

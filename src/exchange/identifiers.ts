@@ -1,3 +1,5 @@
+import { TABLE_NAMES, type Model } from '../model/records';
+
 /** The letters of the common scripts that every edition of XML 1.0 accepts in a name. */
 const LETTERS =
   'A-Za-zÀ-ÖØ-öø-ıĴ-ľŁ-ňŊ-žΑ-ΡΣ-ώЁ-ЌЎ-яё-ќ\\u3041-\\u3094\\u30A1-\\u30FA\\u4E00-\\u9FA5\\uAC00-\\uD7A3';
@@ -12,6 +14,11 @@ export function isValidExchangeId(id: string): boolean {
 export function formatExchangeId(id: string): string {
   const name = id.replace(NON_ID_CHARACTERS, '_');
   return isValidExchangeId(name) ? name : `id-${name}`;
+}
+
+/** The id of the model in its file, and those of its records. */
+export function listModelIds(model: Model): (string | undefined)[] {
+  return [model.canvas.exchangeId, ...TABLE_NAMES.flatMap((table) => [...model[table].keys()])];
 }
 
 /** Hands out distinct ids. The same sequence of calls always gives the same ids. */

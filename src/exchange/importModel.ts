@@ -1,30 +1,41 @@
+import { isRelationshipAllowed } from '../model/commands/relationshipValidity';
+import { DEFAULT_CANVAS_NAME } from '../model/defaults';
 import { getConceptDisplayName } from '../model/queries/queries';
 import type { Model } from '../model/records';
-import { isRelationshipAllowed } from '../model/commands/relationshipValidity';
 import { addOverviewView } from './addOverviewView';
+import { markViewsAsGenerated } from './archi/generatedView';
+import { attachImages } from './archi/images';
+import { readArchiModel } from './archi/read/readArchiModel';
 import { detectFormat } from './detectFormat';
-import { createIdAllocator } from './identifiers';
-import { convertNativeModel } from './native/convertNativeModel';
-import type { ReadContext } from './read/readContext';
-import { readModel, type CanvasDefaults } from './read/readModel';
-import type { Refusal } from './refusal';
+import { readModel } from './read/readModel';
+import { RefusalError, type Refusal } from './refusal';
+import { repairConnectionEnds } from './repairConnectionEnds';
 import { createNoticeLog, quoteText, type ImportReport, type NoticeLog } from './report';
 import { checkSchema } from './schema/checkSchema';
 import { screenFile } from './screenFile';
+import { assembleRepository } from './sources/assembleRepository';
+import { convertCsvTables } from './sources/convertCsvTables';
+import { openSource, type Source } from './sources/openSource';
 import { parseXml } from './xml/parseXml';
-import { collectDescendants } from './xml/xmlNode';
 
-const REPLACEMENT_CHARACTER = '\uFFFD';
-
-export interface ImportOptions extends CanvasDefaults {
+export interface ImportOptions {
   /** A BCP 47 tag. Where a text has several languages, this one is displayed, else the first. */
   language?: string;
+  /** The canvas name for a model that has none. */
+  fallbackName?: string;
+  gridSize?: number;
 }
 
 export type ImportResult =
   { code: 'imported'; model: Model; report: ImportReport } | { code: 'refused'; refusal: Refusal };
 
 export type ImportStep = 'checking' | 'parsing' | 'building' | 'layingOut';
+
+export interface ImportProgress {
+  step: ImportStep;
+  /** The share of the step that is done, where the step can tell. */
+  fraction?: number;
+}
 
 function flagInvalidRelationships(model: Model, log: NoticeLog): void {
   const describeEnd = (id: string) => quoteText(getConceptDisplayName(model, id));
@@ -51,52 +62,89 @@ function createReport(model: Model, log: NoticeLog): ImportReport {
   };
 }
 
-/** Yields each step before it runs, so that a caller can paint progress or stop in between. */
-export function* importModelInSteps(
-  bytes: Uint8Array,
-  options: ImportOptions = {},
-): Generator<ImportStep, ImportResult> {
-  yield 'checking';
-  const file = screenFile(bytes);
-  if ('refusal' in file) return { code: 'refused', refusal: file.refusal };
+function* readSource(
+  source: Source,
+  log: NoticeLog,
+  language: string | undefined,
+): Generator<ImportProgress, Model> {
+  if (source.kind === 'csv') {
+    yield { step: 'building' };
+    return readArchiModel(convertCsvTables(source.tables, log), log);
+  }
+  if (source.kind === 'repository') {
+    const files = assembleRepository(source.entries, log);
+    let file = files.next();
+    for (; !file.done; file = files.next()) yield { step: 'parsing', fraction: file.value };
+    yield { step: 'building' };
+    return readArchiModel(file.value, log);
+  }
 
-  yield 'parsing';
-  const parsed = parseXml(file.xml);
-  if ('refusal' in parsed) return { code: 'refused', refusal: parsed.refusal };
-  const detected = detectFormat(parsed.root);
-  if ('refusal' in detected) return { code: 'refused', refusal: detected.refusal };
-
-  yield 'building';
-  const { format } = detected;
-  const log = createNoticeLog();
+  const xml = screenFile(source.bytes, log, 'model');
+  yield { step: 'parsing' };
+  const root = parseXml(xml);
+  const format = detectFormat(root);
+  yield { step: 'building' };
+  if (format === 'archi') return readArchiModel(root, log);
   if (format !== 'version3') log.addNotice(format);
-  if (file.xml.body.includes(REPLACEMENT_CHARACTER)) log.addNotice('unreadableCharacters');
-  const root = format === 'native' ? convertNativeModel(parsed.root, log) : parsed.root;
-  checkSchema(root, log, format !== 'native' && format !== 'version2');
+  checkSchema(root, log, format !== 'version2');
+  return readModel(root, log, language);
+}
 
-  const context: ReadContext = {
-    log,
-    ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.identifier)),
-    language: options.language,
-    isInvalidIdReported: format !== 'native',
-    propertyDefinitions: new Map(),
-  };
-  const model = readModel(root, context, options);
+function applyCanvasDefaults(model: Model, options: ImportOptions, log: NoticeLog): Model {
+  const { fallbackName = DEFAULT_CANVAS_NAME, gridSize = model.canvas.gridSize } = options;
+  const isNamed = model.canvas.name.trim() !== '';
+  if (!isNamed) log.addNotice('unnamedModel');
+  const name = isNamed ? model.canvas.name : fallbackName;
+  return { ...model, canvas: { ...model.canvas, name, gridSize } };
+}
+
+function* importFiles(
+  files: readonly Uint8Array[],
+  options: ImportOptions,
+): Generator<ImportProgress, ImportResult> {
+  yield { step: 'checking' };
+  const log = createNoticeLog();
+  const source = openSource(files);
+  const records = yield* readSource(source, log, options.language);
   const skippedElementCount = log.getCount('unknownElementType');
-  if (model.elements.size === 0 && (model.views.size === 0 || skippedElementCount > 0))
-    return { code: 'refused', refusal: { code: 'nothingReadable', skippedElementCount } };
+  if (records.elements.size === 0 && (records.views.size === 0 || skippedElementCount > 0))
+    throw new RefusalError({ code: 'nothingReadable', skippedElementCount });
+
+  const model = applyCanvasDefaults(attachImages(records, source.images, log), options, log);
+  repairConnectionEnds(model, log);
   flagInvalidRelationships(model, log);
   if (model.views.size > 0) return { code: 'imported', model, report: createReport(model, log) };
 
-  yield 'layingOut';
+  yield { step: 'layingOut' };
   log.addNotice('generatedView');
-  const report = createReport(model, log);
-  return { code: 'imported', model: addOverviewView(model, context.ids), report };
+  const laidOut = addOverviewView(model);
+  const isArchi = model.canvas.originalFormat === 'archi';
+  return {
+    code: 'imported',
+    model: isArchi ? markViewsAsGenerated(laidOut) : laidOut,
+    report: createReport(model, log),
+  };
 }
 
-/** Reads an ArchiMate exchange file (3.x or 2.1) or an unzipped Archi model. */
-export function importModel(bytes: Uint8Array, options?: ImportOptions): ImportResult {
-  const steps = importModelInSteps(bytes, options);
+/** Yields before each piece of work, so that a caller can paint progress or stop in between. */
+export function* importModelInSteps(
+  files: readonly Uint8Array[],
+  options: ImportOptions = {},
+): Generator<ImportProgress, ImportResult> {
+  try {
+    return yield* importFiles(files, options);
+  } catch (error) {
+    if (error instanceof RefusalError) return { code: 'refused', refusal: error.refusal };
+    throw error;
+  }
+}
+
+/** Reads an exchange file, an Archi model, a coArchi repository, or several of Archi's CSV files. */
+export function importModel(
+  files: Uint8Array | readonly Uint8Array[],
+  options?: ImportOptions,
+): ImportResult {
+  const steps = importModelInSteps([files].flat(), options);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;

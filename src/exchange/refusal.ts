@@ -1,10 +1,23 @@
-import { MAX_FILE_MEGABYTE_COUNT, MAX_XML_DEPTH } from './limits';
+import {
+  MAX_EXPANDED_MEGABYTE_COUNT,
+  MAX_FILE_MEGABYTE_COUNT,
+  MAX_XML_DEPTH,
+  MAX_ZIP_ENTRY_COUNT,
+} from './limits';
 
 const MAX_QUOTATION_LENGTH = 160;
 
+export type CsvTableKind = 'elements' | 'relations' | 'properties';
+
 export type Refusal =
-  | { code: 'unreadable' | 'empty' | 'tooLarge' | 'tooDeep' | 'zipped' | 'notXml' }
+  | { code: 'unreadable' | 'empty' | 'tooLarge' | 'tooDeep' | 'notXml' }
   | { code: 'entityDeclaration' | 'version4' }
+  | { code: 'damagedZip' | 'unsupportedZip' | 'noModelInZip' | 'tooManyEntries' | 'expandsTooFar' }
+  | { code: 'severalFiles' | 'severalModels' | 'partOfRepository' | 'csvWithoutElements' }
+  | { code: 'escapingPath'; path: string }
+  | { code: 'damagedRepositoryFile'; path: string; refusal: Refusal }
+  | { code: 'partOfCsvSet'; table: CsvTableKind }
+  | { code: 'damagedCsv'; table: CsvTableKind; row: number }
   | { code: 'unknownEncoding'; encoding: string }
   | { code: 'foreignRoot'; rootName: string }
   | { code: 'foreignNamespace'; namespace: string }
@@ -12,8 +25,18 @@ export type Refusal =
   | { code: 'malformed'; cause: string; line?: number }
   | { code: 'nothingReadable'; skippedElementCount: number };
 
+/** Ends an import from any depth. `importModel` returns its refusal as a value. */
+export class RefusalError extends Error {
+  constructor(readonly refusal: Refusal) {
+    super(`the file was refused with code ${refusal.code}`);
+  }
+}
+
 const EXPECTED_FILE_ADVICE =
-  'Choose an ArchiMate exchange file (.xml) or an Archi model (.archimate).';
+  'Choose an Archi model (.archimate), an ArchiMate exchange file (.xml), a coArchi repository as a ZIP, or Archi’s CSV files.';
+const CSV_ADVICE =
+  'Choose elements.csv, relations.csv and properties.csv together, or a ZIP that holds them.';
+const SMALLER_MODEL_ADVICE = 'Export a part of the model, or fewer views.';
 const EXPORT_AGAIN_ADVICE = 'Export it again from the tool that made it.';
 
 /** Text from a file can have any length. */
@@ -34,18 +57,74 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
     case 'tooLarge':
       return {
         cause: `The file is larger than ${MAX_FILE_MEGABYTE_COUNT} MB, the most that Lintel imports.`,
-        advice: 'Export a part of the model, or fewer views.',
+        advice: SMALLER_MODEL_ADVICE,
       };
     case 'tooDeep':
       return {
         cause: `The file is nested more than ${MAX_XML_DEPTH} levels deep, the most that Lintel imports.`,
         advice: 'Flatten its deepest folders or groups and export it again.',
       };
-    case 'zipped':
+    case 'damagedZip':
       return {
-        cause: 'The file is a ZIP archive, which is how Archi saves a model that contains images.',
-        advice:
-          'In Archi, choose File > Export > Model To Open Exchange File, then import that XML file.',
+        cause: 'The file is a ZIP archive that is damaged or incomplete.',
+        advice: 'Download or save it again.',
+      };
+    case 'unsupportedZip':
+      return {
+        cause: 'The ZIP archive has a password, or uses a compression that Lintel does not read.',
+        advice: 'Unpack it, then compress it again without a password.',
+      };
+    case 'noModelInZip':
+      return { cause: 'The ZIP archive holds no model.', advice: EXPECTED_FILE_ADVICE };
+    case 'tooManyEntries':
+      return {
+        cause: `The ZIP archive holds more than ${MAX_ZIP_ENTRY_COUNT.toLocaleString('en-GB')} files, the most that Lintel imports.`,
+        advice: 'Open the model in Archi and save it as one .archimate file.',
+      };
+    case 'expandsTooFar':
+      return {
+        cause: `The ZIP archive unpacks to more than ${MAX_EXPANDED_MEGABYTE_COUNT} MB, the most that Lintel imports.`,
+        advice: SMALLER_MODEL_ADVICE,
+      };
+    case 'escapingPath':
+      return {
+        cause: `The ZIP archive holds a path that leads outside it: “${shortenText(refusal.path)}”.`,
+        advice: 'Ask its sender for a new copy.',
+      };
+    case 'severalFiles':
+      return {
+        cause: 'Only Archi’s CSV files can be imported together.',
+        advice: 'Choose one model at a time.',
+      };
+    case 'severalModels':
+      return {
+        cause: 'These files hold more than one model.',
+        advice: 'Choose one model at a time.',
+      };
+    case 'partOfRepository':
+      return {
+        cause: 'The file is one part of a coArchi repository.',
+        advice: 'Download the whole repository as a ZIP, and choose that.',
+      };
+    case 'damagedRepositoryFile':
+      return {
+        cause: `“${shortenText(refusal.path)}” in the repository cannot be read. ${describeRefusal(refusal.refusal).cause}`,
+        advice: 'Resolve any merge conflict in it, then download the repository again.',
+      };
+    case 'partOfCsvSet':
+      return {
+        cause: `The file is one part of Archi’s CSV export: the ${refusal.table}.`,
+        advice: CSV_ADVICE,
+      };
+    case 'csvWithoutElements':
+      return {
+        cause: 'These files from Archi’s CSV export lack the elements.',
+        advice: CSV_ADVICE,
+      };
+    case 'damagedCsv':
+      return {
+        cause: `Row ${refusal.row} of the ${refusal.table} file has a stray quotation mark or separator.`,
+        advice: 'Correct it in a spreadsheet, or export it again.',
       };
     case 'notXml':
       return { cause: 'The file is not XML.', advice: EXPECTED_FILE_ADVICE };

@@ -2,6 +2,9 @@ import { shortenText } from './refusal';
 
 const MAX_DETAIL_COUNT = 50;
 
+/** What a decoder puts in place of bytes that are invalid in the file's encoding. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export type NoticeOutcome = 'omitted' | 'flagged' | 'repaired' | 'noted';
 
 /** In report order. */
@@ -12,9 +15,12 @@ const NOTICE_KINDS = {
   danglingNode: ['omitted', 'Shapes of a missing element were left off their view'],
   danglingConnection: ['omitted', 'Connectors that lead to nothing were left off their view'],
   danglingLink: ['omitted', 'Links to something missing were removed'],
+  danglingProperty: ['omitted', 'Properties of something missing were left out'],
+  unusedImage: ['omitted', 'Images that nothing shows were left out'],
   unsupportedContent: ['omitted', 'Content that Lintel cannot store was left out'],
   invalidRelationship: ['flagged', 'Relationships that ArchiMate does not allow were kept'],
   unreadableCharacters: ['flagged', 'Some characters could not be read and show as �'],
+  missingImage: ['flagged', 'Images that the file does not contain show as placeholders'],
   duplicateId: ['repaired', 'Identifiers that were used twice were made unique'],
   missingId: ['repaired', 'Missing identifiers were added'],
   invalidId: ['repaired', 'Invalid identifiers will be corrected on export'],
@@ -23,14 +29,14 @@ const NOTICE_KINDS = {
   missingDefinition: ['repaired', 'Properties without a definition were given one'],
   repairedNode: ['repaired', 'Shapes were turned into groups to keep their contents'],
   repairedConnection: ['repaired', 'Connectors were attached to the shapes of their elements'],
+  reversedConnection: ['repaired', 'Connectors that ran against their relationship were reversed'],
+  mismatchedConnection: ['repaired', 'Connectors between the wrong shapes became plain lines'],
+  misplacedRecord: ['repaired', 'Items outside their standard folder will be exported inside it'],
+  controlCharacters: ['repaired', 'Control characters became spaces or were removed'],
   customMetadata: ['repaired', 'Custom metadata became properties of the model'],
   version2: ['noted', 'The model was converted from ArchiMate 2.1 and will export as 3'],
   unofficialNamespace: ['noted', 'The file names no official format and was read as ArchiMate 3'],
-  native: [
-    'noted',
-    'Converted from Archi’s own format, without its figure and text layout settings',
-  ],
-  sketch: ['noted', 'Sketches and canvases became views of notes and groups'],
+  keptContent: ['noted', 'Content that Lintel does not know was kept, and exports to Archi'],
   unnamedModel: ['noted', 'The model has no name, so Lintel gave it one'],
   generatedView: ['noted', 'The file has no view, so Lintel laid one out'],
 } as const satisfies Record<string, readonly [NoticeOutcome, string]>;

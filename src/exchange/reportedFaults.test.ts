@@ -1,3 +1,4 @@
+import { BAKERY_ZIP } from '../../test/support/archiFiles';
 import {
   buildElementFile,
   buildFile,
@@ -7,8 +8,6 @@ import {
   TWO_NODES,
 } from '../../test/support/exchangeFiles';
 import { exportModel } from './exportModel';
-import { importModel } from './importModel';
-import { describeRefusal } from './refusal';
 
 /** The export of a file, without its indentation. */
 function convertFile(xml: string, language?: string): string {
@@ -108,13 +107,7 @@ describe('inputs that users report other tools to fail on', () => {
     expect(convertFile(prefixedXml)).toBe(convertFile(HARBOUR_XML));
   });
 
-  it('says that a zipped Archi file is one, and how to export XML from Archi', () => {
-    const { refusal } = importModel(Buffer.from('PK\x03\x04\x14\x00model.xml'));
-
-    expect(describeRefusal(refusal)).toEqual({
-      cause: 'The file is a ZIP archive, which is how Archi saves a model that contains images.',
-      advice:
-        'In Archi, choose File > Export > Model To Open Exchange File, then import that XML file.',
-    });
+  it('reads a zipped Archi file with its images', () => {
+    expect(importOrThrow(BAKERY_ZIP).model.images.size).toBe(1);
   });
 });

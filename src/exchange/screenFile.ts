@@ -2,13 +2,14 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { XMLValidator } from 'fast-xml-parser';
 
 import { logError } from '../logging/log';
-import { MAX_FILE_BYTE_COUNT } from './limits';
-import type { Refusal } from './refusal';
+import { ARCHI_NAMESPACE } from './archi/vocabulary';
+import { RefusalError, type Refusal } from './refusal';
+import { REPLACEMENT_CHARACTER, type NoticeLog } from './report';
 import { compactXml, type CompactXml } from './xml/compactXml';
+import { replaceControlsInXml } from './xml/controlCharacters';
 import { getLocalName } from './xml/xmlNode';
 
 const HEADER_BYTE_COUNT = 200;
-const ZIP_SIGNATURE = 'PK\x03\x04';
 /** A declaration that can be read as ASCII is not in UTF-16, whatever it states. */
 const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
 const COMMENT_OR_START_TAG = /<!--[\s\S]*?(?:-->|$)|<([^?!\s>/\0]+)/g;
@@ -18,17 +19,14 @@ function countLines(text: string): number {
   return text.split('\n').length;
 }
 
-function decodeBytes(bytes: Uint8Array): { text: string } | { refusal: Refusal } {
-  if (bytes.length > MAX_FILE_BYTE_COUNT) return { refusal: { code: 'tooLarge' } };
+function decodeBytes(bytes: Uint8Array): string {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
-  if (header.startsWith(ZIP_SIGNATURE)) return { refusal: { code: 'zipped' } };
-
   const encoding = DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
   try {
-    return { text: legacyHookDecode(bytes, encoding) };
+    return legacyHookDecode(bytes, encoding);
   } catch (error) {
     logError('Decoding a file failed', error);
-    return { refusal: { code: 'unknownEncoding', encoding } };
+    throw new RefusalError({ code: 'unknownEncoding', encoding });
   }
 }
 
@@ -55,21 +53,34 @@ function locateSyntaxError(text: string, rootName: string): Refusal {
   return { code: 'malformed', cause, line: line + skippedLineCount };
 }
 
-/** Decodes a file and refuses, before any parsing, what cannot be a well-formed model. */
-export function screenFile(bytes: Uint8Array): { xml: CompactXml } | { refusal: Refusal } {
-  const decoded = decodeBytes(bytes);
-  if ('refusal' in decoded) return decoded;
-  const content = decoded.text.trimStart();
-  if (!content) return { refusal: { code: 'empty' } };
-  const rootName = content.startsWith('<') ? findRootName(content) : undefined;
-  if (!rootName) return { refusal: { code: 'notXml' } };
-  if (getLocalName(rootName).toLowerCase() !== 'model')
-    return { refusal: { code: 'foreignRoot', rootName } };
-  if (hasEntityDeclaration(content)) return { refusal: { code: 'entityDeclaration' } };
-
-  const xml = compactXml(content);
-  const isWellFormed = [xml.body, xml.stylePool].every(
-    (text) => XMLValidator.validate(text) === true,
+function refuseForeignRoot(rootName: string, content: string): never {
+  const isRepositoryFile =
+    /^(archimate|canvas):/.test(rootName) && content.includes(ARCHI_NAMESPACE);
+  throw new RefusalError(
+    isRepositoryFile ? { code: 'partOfRepository' } : { code: 'foreignRoot', rootName },
   );
-  return isWellFormed ? { xml } : { refusal: locateSyntaxError(decoded.text, rootName) };
+}
+
+/** Decodes a file and refuses, before any parsing, what is not well-formed XML with that root. */
+export function screenFile(
+  bytes: Uint8Array,
+  log: NoticeLog,
+  expectedRootName?: string,
+): CompactXml {
+  const text = decodeBytes(bytes);
+  const content = text.trimStart();
+  if (!content) throw new RefusalError({ code: 'empty' });
+  const rootName = content.startsWith('<') ? findRootName(content) : undefined;
+  if (!rootName) throw new RefusalError({ code: 'notXml' });
+  if (expectedRootName && getLocalName(rootName).toLowerCase() !== expectedRootName)
+    refuseForeignRoot(rootName, content);
+  if (hasEntityDeclaration(content)) throw new RefusalError({ code: 'entityDeclaration' });
+
+  const printable = replaceControlsInXml(content);
+  if (printable !== content) log.addNotice('controlCharacters');
+  if (content.includes(REPLACEMENT_CHARACTER)) log.addNotice('unreadableCharacters');
+  const xml = compactXml(printable);
+  if ([xml.body, xml.stylePool].some((part) => XMLValidator.validate(part) !== true))
+    throw new RefusalError(locateSyntaxError(text, rootName));
+  return xml;
 }

@@ -70,6 +70,8 @@ export interface ArchiExtras {
   implicitSize?: Partial<Size>;
   /** The offsets `[startX, startY, endX, endY]`, which are written while they give the joints. */
   bendpoints?: readonly (readonly [number, number, number, number])[];
+  /** Of a view that import laid out: the checksum of its content at that time. */
+  generatedChecksum?: number;
 }
 
 interface ArchiRecord {

@@ -177,6 +177,12 @@ function normalizeViewpointName(name: string): string {
   return name.toLowerCase().replace(/[^a-z]/g, '');
 }
 
+/** The standard's spelling of `name`, or undefined for a viewpoint outside the standard. */
+export function findViewpointName(name = ''): string | undefined {
+  const key = normalizeViewpointName(name);
+  return key ? VIEWPOINT_NAMES.find((other) => normalizeViewpointName(other) === key) : undefined;
+}
+
 const typesByName = new Map(
   Object.entries(VIEWPOINTS).map(([name, types]) => [
     normalizeViewpointName(name),

@@ -12,7 +12,7 @@ const IMPORT_WAIT_OPTIONS = { timeout: 30_000 };
 
 async function pressExport(): Promise<void> {
   await pressLabel('Share');
-  await pressLabel(/^Export/);
+  await pressLabel(/^Export as exchange XML/);
 }
 
 it('check 6: imports an export as a new canvas with 5 elements, 4 relationships and the same positions', async () => {
@@ -24,7 +24,7 @@ it('check 6: imports an export as a new canvas with 5 elements, 4 relationships 
   const [{ content }] = services.sharing.shareFile.mock.lastCall;
   await pressLabel('Back');
 
-  services.files.pickFile.mockResolvedValue(createIncomingFile(content));
+  services.files.pickFiles.mockResolvedValue([createIncomingFile(content)]);
   await pressLabel('Import');
 
   expect(await screen.findByLabelText('5 elements', {}, IMPORT_WAIT_OPTIONS)).toBeOnTheScreen();

@@ -8,6 +8,8 @@ import { test } from 'node:test';
 import { exportModel } from '../../src/exchange/exportModel';
 import { importModel } from '../../src/exchange/importModel';
 import { createEmptyModel } from '../../src/model/defaults';
+import { exportArchiXml } from '../support/archiFiles';
+import { findArchiViolations } from '../support/archiModelChecker';
 import {
   createEditedModelArbitrary,
   createMutatedFileArbitrary,
@@ -19,7 +21,6 @@ const SEED = 20270110;
 const MODEL_DIRECTORY = path.join(process.env.REFERENCE_DIRECTORY, 'models');
 const SCHEMA_DIRECTORY = path.join(process.env.REFERENCE_DIRECTORY, 'schema');
 const REFUSAL_CODES = {
-  'native-zipped.archimate': 'zipped',
   'archimate-js-unofficial-4.xml': 'version4',
 };
 /** The manifest counts nothing in this file, which has Archi's tags under the exchange namespace. */
@@ -74,6 +75,10 @@ for (const entry of JSON.parse(readFileSync(path.join(MODEL_DIRECTORY, 'manifest
 
   test(`${entry.file} is exported schema-valid`, () => {
     expect(findSchemaErrors(exportModel(importOrThrow(bytes).model))).toEqual([]);
+  });
+
+  test(`${entry.file} is exported to Archi within its model checker's rules`, () => {
+    expect(findArchiViolations(exportArchiXml(importOrThrow(bytes).model))).toEqual([]);
   });
 
   test(`${entry.file} is unchanged by a second round trip`, () => {

@@ -71,9 +71,9 @@ export function createMutatedFileArbitrary(xml: string) {
     );
 }
 
-/** The Harbour model after a sequence of edits. New records have the ids `<idPrefix><number>`. */
-export function createEditedModelArbitrary(idPrefix: string) {
-  const { model: initialModel } = importOrThrow(HARBOUR_XML);
+/** The model of `xml` after a sequence of edits. New records have the ids `<idPrefix><number>`. */
+export function createEditedModelArbitrary(idPrefix: string, xml = HARBOUR_XML) {
+  const { model: initialModel } = importOrThrow(xml);
   return fc.array(commandFactoryArbitrary, { maxLength: 40, size: 'max' }).map((factories) =>
     factories.reduce((model: Model, createCommand, index) => {
       const command: Command = createCommand(model, `${idPrefix}${index}`);

@@ -9,10 +9,16 @@ import { FileRow } from './FileRow';
 
 type ImportFailure = Exclude<ImportOutcome, { code: 'imported' }>;
 
-function describeFailure(failure: ImportFailure): { title: string; cause: string; advice: string } {
+function describeFailure(
+  failure: ImportFailure,
+  fileCount: number,
+): { title: string; cause: string; advice: string } {
   switch (failure.code) {
     case 'refused':
-      return { title: 'Can’t import this file', ...describeRefusal(failure.refusal) };
+      return {
+        title: fileCount > 1 ? 'Can’t import these files' : 'Can’t import this file',
+        ...describeRefusal(failure.refusal),
+      };
     case 'canvasLimitReached':
       return {
         title: 'No room for another canvas',
@@ -32,7 +38,7 @@ function describeFailure(failure: ImportFailure): { title: string; cause: string
 }
 
 interface ImportFailureDialogProps {
-  fileName: string;
+  fileNames: readonly string[];
   failure: ImportFailure;
   onClose(): void;
   onPickAnother(): void;
@@ -40,22 +46,22 @@ interface ImportFailureDialogProps {
 }
 
 export function ImportFailureDialog({
-  fileName,
+  fileNames,
   failure,
   onClose,
   onPickAnother,
   onUpgrade,
 }: ImportFailureDialogProps) {
-  const { title, cause, advice } = describeFailure(failure);
+  const { title, cause, advice } = describeFailure(failure, fileNames.length);
   const isRefused = failure.code === 'refused';
   return (
     <Dialog title={title} onCancel={onClose}>
-      <FileRow fileName={fileName} />
+      <FileRow fileNames={fileNames} />
       <Notice tone={isRefused ? 'error' : 'warning'} title={cause} detail={advice} />
       <DialogActions>
         <Button label="Close" onPress={onClose} />
         {isRefused ? (
-          <Button label="Choose another file" variant="primary" onPress={onPickAnother} />
+          <Button label="Choose again" variant="primary" onPress={onPickAnother} />
         ) : (
           <Button label="See Pro" variant="primary" onPress={onUpgrade} />
         )}

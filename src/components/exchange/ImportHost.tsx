@@ -14,14 +14,15 @@ export function ImportHost() {
   const { job, pickAndImport, dismissJob } = useStore(useStores().imports);
 
   if (!job) return null;
-  const { file, status } = job;
+  const { status } = job;
+  const fileNames = job.files.map(({ name }) => name);
   const dismissBefore = (action: () => void) => () => {
     dismissJob();
     action();
   };
 
   if (status.code === 'working')
-    return <ImportProgressDialog fileName={file.name} step={status.step} onCancel={dismissJob} />;
+    return <ImportProgressDialog fileNames={fileNames} progress={status} onCancel={dismissJob} />;
   if (status.code === 'imported') {
     return (
       <ImportReportDialog
@@ -36,7 +37,7 @@ export function ImportHost() {
   }
   return (
     <ImportFailureDialog
-      fileName={file.name}
+      fileNames={fileNames}
       failure={status}
       onClose={dismissJob}
       onPickAnother={dismissBefore(pickAndImport)}

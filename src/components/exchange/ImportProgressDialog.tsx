@@ -8,28 +8,29 @@ import { Dialog, DialogActions } from '../ui/Dialog';
 import { ProgressBar } from '../ui/ProgressBar';
 import { FileRow } from './FileRow';
 
-/** `fraction` is about the share of the work that precedes the step. */
-const STEPS: Record<ImportProgress['step'], { label: string; fraction: number }> = {
-  opening: { label: 'Opening the file…', fraction: 0.05 },
-  checking: { label: 'Checking the file…', fraction: 0.1 },
-  parsing: { label: 'Reading the model…', fraction: 0.3 },
-  building: { label: 'Building the views…', fraction: 0.75 },
-  layingOut: { label: 'Laying out a view…', fraction: 0.9 },
+/** `start` and `end` are about the shares of the work that are done before and after the step. */
+const STEPS: Record<ImportProgress['step'], { label: string; start: number; end: number }> = {
+  opening: { label: 'Opening the file…', start: 0.05, end: 0.1 },
+  checking: { label: 'Checking the file…', start: 0.1, end: 0.3 },
+  parsing: { label: 'Reading the model…', start: 0.3, end: 0.75 },
+  building: { label: 'Building the views…', start: 0.75, end: 0.9 },
+  layingOut: { label: 'Laying out a view…', start: 0.9, end: 1 },
 };
 
 interface ImportProgressDialogProps {
-  fileName: string;
-  step: ImportProgress['step'];
+  fileNames: readonly string[];
+  progress: ImportProgress;
   onCancel(): void;
 }
 
-export function ImportProgressDialog({ fileName, step, onCancel }: ImportProgressDialogProps) {
+export function ImportProgressDialog({ fileNames, progress, onCancel }: ImportProgressDialogProps) {
   const colors = useColors();
-  const { label, fraction } = STEPS[step];
+  const { label, start, end } = STEPS[progress.step];
+  const fraction = start + (end - start) * (progress.fraction ?? 0);
   return (
     <Dialog title="Importing" onCancel={onCancel}>
       <FileRow
-        fileName={fileName}
+        fileNames={fileNames}
         trailing={<ActivityIndicator color={colors.accent} aria-hidden />}
       />
       <ProgressBar fraction={fraction} label="Import progress" />

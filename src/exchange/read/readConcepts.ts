@@ -2,7 +2,7 @@ import type { IdMap } from '../../model/ids';
 import type { Element, Property, Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import { describeNode } from '../describeNode';
+import { describeNode, describeRelationship } from '../describeNode';
 import { quoteText } from '../report';
 import {
   ACCESS_TYPES,
@@ -105,17 +105,12 @@ export function readConcepts(root: XmlNode, context: ReadContext): Concepts {
     relationshipsByFileId: new Map(),
   };
   const anchored = findAnchoredLinks([...candidates.keys()], elements);
-  const describeEnd = (id: string) => quoteText(elements.get(id)?.name || id);
   for (const [relationship, node] of candidates) {
     if (anchored.has(relationship)) {
       concepts.relationships.set(relationship.id, relationship);
       registerByFileId(concepts.relationshipsByFileId, node, relationship);
     } else {
-      const { type, sourceId, targetId } = relationship;
-      context.log.addNotice(
-        'danglingRelationship',
-        `${type} from ${describeEnd(sourceId)} to ${describeEnd(targetId)}`,
-      );
+      context.log.addNotice('danglingRelationship', describeRelationship(relationship, elements));
     }
   }
   return concepts;

@@ -10,8 +10,6 @@ export interface ReadContext {
   ids: IdAllocator;
   /** A BCP 47 tag: the language of the texts to display. */
   language: string | undefined;
-  /** False for Archi's own format, whose identifiers need not be valid as xs:ID. */
-  isInvalidIdReported: boolean;
   /** By identifier in the file. */
   propertyDefinitions: Map<string, PropertyDefinition>;
 }
@@ -25,8 +23,7 @@ export function readId(node: XmlNode, context: ReadContext, view?: XmlNode): str
   }
   const id = context.ids.claimId(identifier);
   if (id !== identifier) context.log.addNotice('duplicateId', describeNode(node, view));
-  else if (context.isInvalidIdReported && !isValidExchangeId(id))
-    context.log.addNotice('invalidId', describeNode(node, view));
+  else if (!isValidExchangeId(id)) context.log.addNotice('invalidId', describeNode(node, view));
   return id;
 }
 

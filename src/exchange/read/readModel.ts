@@ -1,33 +1,30 @@
-import { DEFAULT_CANVAS_NAME, DEFAULT_GRID_SIZE } from '../../model/defaults';
+import { DEFAULT_GRID_SIZE } from '../../model/defaults';
 import { createId } from '../../model/ids';
 import type { Canvas, Model } from '../../model/records';
-import { convertToOpaqueNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
+import { createIdAllocator } from '../identifiers';
+import type { NoticeLog } from '../report';
+import { collectDescendants, convertToOpaqueNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
 import { readConcepts } from './readConcepts';
 import { readId, type ReadContext } from './readContext';
 import { readMetadata } from './readMetadata';
 import { readOrganizations } from './readOrganizations';
 import { readProperties, readPropertyDefinitions } from './readProperties';
+import { readSpecializations } from './readSpecializations';
 import { readNameAndDescription } from './readTexts';
 import { findViewpointTags, readViews } from './readViews';
 
-export interface CanvasDefaults {
-  /** The canvas name for a model that has none. */
-  fallbackName?: string;
-  gridSize?: number;
-}
-
-/** Builds the records from a tree that conforms to the schema. The model may have no view yet. */
-export function readModel(
-  root: XmlNode,
-  context: ReadContext,
-  { fallbackName = DEFAULT_CANVAS_NAME, gridSize = DEFAULT_GRID_SIZE }: CanvasDefaults,
-): Model {
+/** Builds the records from a tree that conforms to the schema. The model may have no view and no name yet. */
+export function readModel(root: XmlNode, log: NoticeLog, language: string | undefined): Model {
+  const context: ReadContext = {
+    log,
+    ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.identifier)),
+    language,
+    propertyDefinitions: new Map(),
+  };
   const propertyDefinitions = readPropertyDefinitions(root, context);
   const concepts = readConcepts(root, context);
   const viewTables = readViews(root, concepts, context);
   const texts = readNameAndDescription(root, context);
-  const isNamed = texts.name.trim() !== '';
-  if (!isNamed) context.log.addNotice('unnamedModel');
   const { metadata, properties: metadataProperties } = readMetadata(root, context.log);
   const [viewpointDefinitions] = wrapNodes('viewpoints', findViewpointTags(root));
 
@@ -37,9 +34,8 @@ export function readModel(
     exchangeId: readId(root, context),
     exchangeVersion: root.attributes.version,
     ...texts,
-    name: isNamed ? texts.name : fallbackName,
     snapToGrid: true,
-    gridSize,
+    gridSize: DEFAULT_GRID_SIZE,
     properties: [...readProperties(root, context), ...metadataProperties],
     propertyDefinitions,
     organizations: [],
@@ -58,7 +54,7 @@ export function readModel(
     relationships,
     ...viewTables,
     folders,
-    specializations: new Map(),
+    specializations: readSpecializations(concepts),
     images: new Map(),
   };
 }

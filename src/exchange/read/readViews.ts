@@ -44,7 +44,12 @@ export function readViews(root: XmlNode, concepts: Concepts, context: ReadContex
 
   for (const scope of scopes) {
     const viewNodes = readNodes(scope);
-    for (const node of viewNodes.values()) nodes.set(node.id, node);
+    for (const node of viewNodes.values()) {
+      // Export writes the view's name as the label of a link, which then follows a rename.
+      const linkedView = node.kind === 'note' ? views.get(node.referencedViewId ?? '') : undefined;
+      if (node.label === linkedView?.name) node.label = '';
+      nodes.set(node.id, node);
+    }
     for (const connection of readConnections(viewNodes, scope))
       connections.set(connection.id, connection);
   }

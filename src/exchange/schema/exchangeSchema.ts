@@ -1,13 +1,14 @@
 import { ELEMENT_TYPES } from '../../notation/elementTypes';
 import { RELATIONSHIP_TYPES } from '../../notation/relationshipTypes';
+import { MAX_COORDINATE } from '../limits';
 import type { AttributeRule, TagRule } from './tagRule';
 import { ACCESS_TYPES, formatTypeName } from './typeNames';
 
 export const EXCHANGE_NAMESPACE = 'http://www.opengroup.org/xsd/archimate/3.0/';
 export const PROPERTY_TYPES = ['string', 'boolean', 'currency', 'date', 'time', 'number'] as const;
 export const FONT_STYLES = ['plain', 'bold', 'italic', 'underline'] as const;
-
-const MAX_COORDINATE = 10_000_000;
+/** Archi restores a specialization only from the property definition with this identifier. */
+export const SPECIALIZATION_DEFINITION_ID = 'specialization';
 
 const STRING: AttributeRule = { kind: 'string' };
 /** Identifiers, references and type names. The readers resolve them and report what is missing. */

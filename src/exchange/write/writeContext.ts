@@ -5,10 +5,12 @@ import {
   type PropertyDefinition,
 } from '../../model/records';
 import { createIdAllocator, formatExchangeId, isValidExchangeId } from '../identifiers';
+import { SPECIALIZATION_DEFINITION_ID } from '../schema/exchangeSchema';
 import { convertFromOpaqueNode, type XmlNode } from '../xml/xmlNode';
 
 /** What the writers of one export share. The maps lead from a stored id to its xs:ID. */
 export interface WriteContext {
+  model: Model;
   recordIds: ReadonlyMap<string | undefined, string>;
   definitionIds: Map<string | undefined, string>;
   /** The imported definitions, then those that export makes for properties without one. */
@@ -35,8 +37,17 @@ export function getViewpointTags({ canvas }: Model): XmlNode[] {
     : [];
 }
 
+function listDefinitions({ canvas, specializations }: Model): readonly PropertyDefinition[] {
+  const id = SPECIALIZATION_DEFINITION_ID;
+  const { propertyDefinitions } = canvas;
+  if (specializations.size === 0 || propertyDefinitions.some((other) => other.id === id))
+    return propertyDefinitions;
+  return [...propertyDefinitions, { id, name: 'Specialization', description: '', type: 'string' }];
+}
+
 export function createWriteContext(model: Model): WriteContext {
-  const { exchangeId, propertyDefinitions, organizations } = model.canvas;
+  const { exchangeId, organizations } = model.canvas;
+  const propertyDefinitions = listDefinitions(model);
   const storedIds = TABLE_NAMES.flatMap((table) => [...model[table].keys()]);
   const items = collectItems([
     ...organizations,
@@ -58,12 +69,16 @@ export function createWriteContext(model: Model): WriteContext {
     isValidExchangeId(id) ? claimId(id) : inventId(formatExchangeId(id));
 
   return {
+    model,
     recordIds: new Map(storedIds.map((id) => [id, allocateId(id)])),
     definitionIds: new Map(propertyDefinitions.map(({ id }) => [id, allocateId(id)])),
     definitionsById: new Map(propertyDefinitions.map((definition) => [definition.id, definition])),
     // Reversed, so that the first of several definitions with one name wins.
     definitionsByName: new Map(
-      [...propertyDefinitions].reverse().map((definition) => [definition.name, definition]),
+      propertyDefinitions
+        .filter(({ id }) => id !== SPECIALIZATION_DEFINITION_ID)
+        .reverse()
+        .map((definition) => [definition.name, definition]),
     ),
     canvasPartIds: new Set(canvasPartIds.filter((id) => id && isValidExchangeId(id))),
     allocateId,

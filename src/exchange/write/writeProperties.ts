@@ -1,4 +1,6 @@
-import type { Property, PropertyDefinition } from '../../model/records';
+import { getSpecialization } from '../../model/folders/specializations';
+import type { Element, Property, PropertyDefinition, Relationship } from '../../model/records';
+import { SPECIALIZATION_DEFINITION_ID } from '../schema/exchangeSchema';
 import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
 import type { WriteContext } from './writeContext';
 import { writeNameAndDescription, writeText } from './writeTexts';
@@ -34,6 +36,22 @@ export function writeProperties(properties: readonly Property[], context: WriteC
     ),
   );
   return wrapNodes('properties', nodes);
+}
+
+/** The format has no specializations, so one is written as the first property, as Archi does. */
+export function writeConceptProperties(
+  concept: Element | Relationship,
+  context: WriteContext,
+): XmlNode[] {
+  const specialization = getSpecialization(context.model, concept);
+  const definition = context.definitionsById.get(SPECIALIZATION_DEFINITION_ID);
+  if (!specialization || !definition) return writeProperties(concept.properties, context);
+  const property = {
+    name: definition.name,
+    value: specialization.name,
+    definitionId: definition.id,
+  };
+  return writeProperties([property, ...concept.properties], context);
 }
 
 /** Must run after every writeProperties call, since those add definitions. */

@@ -1,7 +1,13 @@
 import type { Color, Font, Style } from '../../model/appearance/style';
+import { getToolDefaultFills } from '../../model/appearance/toolDefaultFills';
+import type { ElementType } from '../../notation/elementTypes';
 import { createNode, type XmlNode } from '../xml/xmlNode';
 
-export function createColorNode(name: string, { hex, opacity }: Color): XmlNode {
+/** Archi's defaults, for an opacity without a colour, which the format cannot state. */
+const DEFAULT_FILL = '#ffffff';
+const DEFAULT_LINE_COLOR = '#5c5c5c';
+
+function createColorNode(name: string, { hex, opacity }: Color): XmlNode {
   const getChannel = (index: number) => String(parseInt(hex.slice(index, index + 2), 16));
   return createNode(name, {
     r: getChannel(1),
@@ -11,8 +17,15 @@ export function createColorNode(name: string, { hex, opacity }: Color): XmlNode 
   });
 }
 
-function writeColor(name: string, { hex, opacity }: Partial<Color> = {}): XmlNode[] {
-  return hex ? [createColorNode(name, { hex, opacity })] : [];
+function writeColor(name: string, color: Partial<Color> = {}, defaultHex?: string): XmlNode[] {
+  const { opacity = 100, hex = opacity < 100 ? defaultHex : undefined } = color;
+  return hex ? [createColorNode(name, { ...color, hex })] : [];
+}
+
+/** The outline as it is drawn. */
+function getLineColor({ lineColor, isLineColorDerived, lineStyle, figure }: Style) {
+  const color = isLineColorDerived ? { opacity: lineColor?.opacity } : lineColor;
+  return lineStyle === 'none' || figure === 'borderless' ? { ...color, opacity: 0 } : color;
 }
 
 function writeFont(font: Font | undefined): XmlNode[] {
@@ -25,13 +38,14 @@ function writeFont(font: Font | undefined): XmlNode[] {
   return [createNode('font', attributes, writeColor('color', font.color))];
 }
 
-export function writeStyle(style: Style | undefined): XmlNode[] {
+export function writeStyle(style: Style | undefined, elementType?: ElementType): XmlNode[] {
   if (!style) return [];
-  return [
-    createNode('style', { lineWidth: style.lineWidth?.toString() }, [
-      ...writeColor('fillColor', style.fillColor),
-      ...writeColor('lineColor', style.lineColor),
-      ...writeFont(style.font),
-    ]),
+  const [defaultFill = DEFAULT_FILL] = elementType ? getToolDefaultFills(elementType) : [];
+  const children = [
+    ...writeColor('fillColor', style.fillColor, defaultFill),
+    ...writeColor('lineColor', getLineColor(style), DEFAULT_LINE_COLOR),
+    ...writeFont(style.font),
   ];
+  const lineWidth = style.lineWidth?.toString();
+  return children.length > 0 || lineWidth ? [createNode('style', { lineWidth }, children)] : [];
 }

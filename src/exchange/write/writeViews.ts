@@ -1,4 +1,6 @@
 import { getUnionBounds, type Point } from '../../geometry/bounds';
+import { getConnectionLabel, getNodeLabel } from '../../model/appearance/labels/itemLabels';
+import { isViewReference } from '../../model/appearance/styleDefaults';
 import { getSortedViews, getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, View, ViewConnection, ViewNode } from '../../model/records';
 import { appendToGroup } from '../../model/queries/references';
@@ -41,13 +43,25 @@ function formatLength(length: number): string {
   return String(Math.max(Math.round(length), 1));
 }
 
+/** Other tools show only the label, so it holds an expression's result and a linked view's name. */
+function getExportedLabel(model: Model, item: ViewNode | ViewConnection): string {
+  const isNode = 'kind' in item;
+  const isComputed =
+    item.style?.labelExpression || (isNode && !item.label && isViewReference(model, item));
+  if (!isComputed) return item.label;
+  return isNode ? getNodeLabel(model, item) : getConnectionLabel(model, item);
+}
+
 function writeViewItemContent(item: ViewNode | ViewConnection, context: WriteContext): XmlNode[] {
   const viewIds = [item.referencedViewId, ...(item.additionalViewIds ?? [])].flatMap(
     (id) => context.recordIds.get(id) ?? [],
   );
+  const { model } = context;
+  const element = 'kind' in item ? model.elements.get(item.elementId ?? '') : undefined;
+  const label = getExportedLabel(model, item);
   return [
-    ...writeLabelAndDescription(item),
-    ...writeStyle(item.style),
+    ...writeLabelAndDescription(label === item.label ? item : { ...item, label }),
+    ...writeStyle(item.style, element?.type),
     ...viewIds.map((ref) => createNode('viewRef', { ref })),
   ];
 }

@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
 import { MAX_XML_DEPTH } from '../limits';
-import type { Refusal } from '../refusal';
+import { RefusalError, type Refusal } from '../refusal';
 import { POOL_INDEX_ATTRIBUTE, type CompactXml } from './compactXml';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, TEXT_KEY, type OrderedNode } from './orderedTree';
 import { getLocalName, isArchiMateNamespace, type XmlAttributes, type XmlNode } from './xmlNode';
@@ -85,13 +85,10 @@ function convertParserError(error: unknown): Refusal {
  * Parses well-formed XML. ArchiMate's tags lose their namespace prefix, and attributes keep theirs.
  * Equal styles are one shared node.
  */
-export function parseXml({
-  body,
-  stylePool,
-}: CompactXml): { root: XmlNode } | { refusal: Refusal } {
+export function parseXml({ body, stylePool }: CompactXml): XmlNode {
   try {
-    return { root: parseDocument(body, parseDocument(stylePool, []).children) };
+    return parseDocument(body, parseDocument(stylePool, []).children);
   } catch (error) {
-    return { refusal: convertParserError(error) };
+    throw new RefusalError(convertParserError(error));
   }
 }

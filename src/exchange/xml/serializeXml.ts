@@ -1,6 +1,6 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
-import { MAX_XML_DEPTH } from '../limits';
+import { replaceControls } from './controlCharacters';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, TEXT_KEY, type OrderedNode } from './orderedTree';
 import type { XmlAttributes, XmlNode } from './xmlNode';
 
@@ -12,6 +12,8 @@ const ILLEGAL_CHARACTERS = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/g
 /** A reader normalizes a literal carriage return, and in an attribute also a tab or line feed. */
 const TEXT_SPECIALS = /[&<>\r]/g;
 const ATTRIBUTE_SPECIALS = /[&<>"\r\n\t]/g;
+/** Most values have none of these, and need only this one test. */
+const SPECIAL_OR_ILLEGAL = /[^ !#-%'-;=?-\uD7FF]/;
 const NAMED_REFERENCES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -25,18 +27,21 @@ const builder = new XMLBuilder({
   suppressEmptyNode: true,
   // The builder's own escaping covers neither illegal characters nor whitespace.
   processEntities: false,
-  maxNestedTags: MAX_XML_DEPTH + 1,
+  // The writers bound the depth.
+  maxNestedTags: Infinity,
 });
 
 function escapeValue(value: string, specials: RegExp): string {
-  return value
+  if (!SPECIAL_OR_ILLEGAL.test(value)) return value;
+  return replaceControls(value)
     .replace(ILLEGAL_CHARACTERS, '')
     .replace(specials, (special) => NAMED_REFERENCES[special] ?? `&#${special.charCodeAt(0)};`);
 }
 
 function convertNode(node: XmlNode): OrderedNode {
   const attributes: XmlAttributes = {};
-  for (const [name, value] of Object.entries(node.attributes)) {
+  for (const name in node.attributes) {
+    const value = node.attributes[name];
     if (value !== undefined) attributes[name] = escapeValue(value, ATTRIBUTE_SPECIALS);
   }
   const content = node.text

@@ -1,5 +1,7 @@
 import type { OpaqueXmlNode } from '../../model/records';
 
+export const XSI_NAMESPACE = 'http://www.w3.org/2001/XMLSchema-instance';
+
 export type XmlAttributes = Record<string, string | undefined>;
 
 /** An XML tag. The exchange format has no mixed content, so the text is separate from the children. */
@@ -71,7 +73,7 @@ export function convertToOpaqueNode({ name, attributes, children, text }: XmlNod
   return {
     name,
     attributes: Object.fromEntries(entries),
-    children: text ? [text] : children.map(convertToOpaqueNode),
+    children: text && children.length === 0 ? [text] : children.map(convertToOpaqueNode),
   };
 }
 

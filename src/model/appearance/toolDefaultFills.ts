@@ -22,8 +22,12 @@ const FILLS_BY_TYPE: Partial<Record<ElementType, readonly string[]>> = {
   OrJunction: ['#000000'],
 };
 
+/** Archi's current default comes first. */
+export function getToolDefaultFills(type: ElementType): readonly string[] {
+  return FILLS_BY_TYPE[type] ?? FILLS_BY_LAYER[getLayer(type)] ?? [];
+}
+
 /** True when a modelling tool fills elements of `type` with `hex` unless its user picks a colour. */
 export function isToolDefaultFill(hex: string | undefined, type: ElementType): boolean {
-  const fills = FILLS_BY_TYPE[type] ?? FILLS_BY_LAYER[getLayer(type)] ?? [];
-  return hex !== undefined && fills.includes(hex);
+  return hex !== undefined && getToolDefaultFills(type).includes(hex);
 }

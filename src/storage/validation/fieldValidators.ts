@@ -70,6 +70,7 @@ export const isXmlNode: Validator<OpaqueXmlNode> = objectOf<OpaqueXmlNode>({
 
 export const isArchiExtras = objectOf<ArchiExtras>({
   typeName: optional(isString),
+  generatedChecksum: optional(isNumber),
   settings: optional(
     dictionaryOf((value): value is string | null => value === null || isString(value)),
   ),

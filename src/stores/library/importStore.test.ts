@@ -93,10 +93,9 @@ describe('with two free canvases', () => {
 
     await pickAndImport();
 
-    expect([stores.feedback.getState().isUpgradeOpen, services.files.pickFile.mock.calls]).toEqual([
-      true,
-      [],
-    ]);
+    expect([stores.feedback.getState().isUpgradeOpen, services.files.pickFiles.mock.calls]).toEqual(
+      [true, []],
+    );
   });
 
   it('explains the limit for a file from another app', async () => {
@@ -170,16 +169,16 @@ it.each([
 
 it('opens one picker for a double tap', async () => {
   const { pickAndImport, services } = await setUpImport();
-  services.files.pickFile.mockResolvedValue(undefined);
+  services.files.pickFiles.mockResolvedValue([]);
 
   await Promise.all([pickAndImport(), pickAndImport()]);
 
-  expect(services.files.pickFile).toHaveBeenCalledTimes(1);
+  expect(services.files.pickFiles).toHaveBeenCalledTimes(1);
 });
 
 it('shows a failure of the picker', async () => {
   const { pickAndImport, services, stores } = await setUpImport();
-  services.files.pickFile.mockRejectedValue(new Error('copy failed'));
+  services.files.pickFiles.mockRejectedValue(new Error('copy failed'));
 
   await pickAndImport();
 
@@ -194,5 +193,5 @@ it('imports a file that arrived during another import once that is dismissed', a
 
   dismissJob();
 
-  expect((await waitForStatus(({ code }) => code === 'imported')).file.name).toBe('second.xml');
+  expect((await waitForStatus(({ code }) => code === 'imported')).files[0].name).toBe('second.xml');
 });

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { importModelInSteps, type ImportResult, type ImportStep } from '../../exchange/importModel';
+import { logError } from '../../logging/log';
 import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
 import type { Refusal } from '../../exchange/refusal';
 import type { ImportReport } from '../../exchange/report';
@@ -9,7 +10,10 @@ import type { Services } from '../../services/services';
 import type { CoreStores } from '../coreStores';
 import { waitForPaint } from './waitForPaint';
 
-export type ImportProgress = { code: 'working'; step: ImportStep | 'opening' };
+/** The longest that an import keeps the thread from painting, where its steps allow. */
+const PAINT_INTERVAL_MS = 100;
+
+export type ImportProgress = { code: 'working'; step: ImportStep | 'opening'; fraction?: number };
 
 export type ImportOutcome =
   | { code: 'imported'; canvasId: string; canvasName: string; report: ImportReport }
@@ -19,8 +23,8 @@ export type ImportOutcome =
 
 export interface ImportState {
   /** The import on screen: running, or finished and not yet dismissed. */
-  job?: { file: IncomingFile; status: ImportProgress | ImportOutcome };
-  /** Opens the picker and imports the chosen file. */
+  job?: { files: readonly IncomingFile[]; status: ImportProgress | ImportOutcome };
+  /** Opens the picker and imports the chosen model, which can be several files. */
   pickAndImport(): Promise<void>;
   /** A file that arrives while a job is on screen waits until that job is dismissed. */
   importFile(file: IncomingFile): Promise<void>;
@@ -35,36 +39,44 @@ function refuseFile(code: 'tooLarge' | 'unreadable'): ImportResult {
 }
 
 export function createImportStore(
-  { files }: Pick<Services, 'files'>,
+  services: Pick<Services, 'files'>,
   { library, settings, feedback }: CoreStores,
 ): ImportStore {
-  const waitingFiles: IncomingFile[] = [];
+  const waitingJobs: (readonly IncomingFile[])[] = [];
   let isPicking = false;
 
-  const isCurrentFile = (file: IncomingFile) => store.getState().job?.file === file;
+  const isCurrentJob = (files: readonly IncomingFile[]) => store.getState().job?.files === files;
 
   /** Resolves with false when the job was dismissed in the meantime. */
-  async function showStep(file: IncomingFile, step: ImportProgress['step']): Promise<boolean> {
-    store.setState({ job: { file, status: { code: 'working', step } } });
+  async function showProgress(
+    files: readonly IncomingFile[],
+    progress: Omit<ImportProgress, 'code'>,
+  ): Promise<boolean> {
+    store.setState({ job: { files, status: { code: 'working', ...progress } } });
     await waitForPaint();
-    return isCurrentFile(file);
+    return isCurrentJob(files);
   }
 
   /** Resolves with undefined when the user cancels. */
-  async function readFile(file: IncomingFile): Promise<ImportResult | undefined> {
-    if (!(await showStep(file, 'opening'))) return undefined;
-    if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return refuseFile('tooLarge');
-    const bytes = await file.readBytes();
-    if (!isCurrentFile(file)) return undefined;
+  async function readFiles(files: readonly IncomingFile[]): Promise<ImportResult | undefined> {
+    if (!(await showProgress(files, { step: 'opening' }))) return undefined;
+    if (files.reduce((sum, { byteCount = 0 }) => sum + byteCount, 0) > MAX_FILE_BYTE_COUNT)
+      return refuseFile('tooLarge');
+    const contents = await Promise.all(files.map((file) => file.readBytes()));
+    if (!isCurrentJob(files)) return undefined;
 
-    const steps = importModelInSteps(bytes, {
+    const steps = importModelInSteps(contents, {
       language: new Intl.DateTimeFormat().resolvedOptions().locale,
-      fallbackName: file.name.replace(/\.\w+$/, '') || undefined,
+      fallbackName: files[0]?.name.replace(/\.\w+$/, '') || undefined,
       gridSize: settings.getState().gridSize,
     });
-    for (let step = steps.next(); ; step = steps.next()) {
-      if (step.done) return step.value;
-      if (!(await showStep(file, step.value))) return undefined;
+    let painted: { step?: ImportStep; time: number } = { time: 0 };
+    for (let next = steps.next(); ; next = steps.next()) {
+      if (next.done) return next.value;
+      const { step } = next.value;
+      if (step === painted.step && Date.now() - painted.time < PAINT_INTERVAL_MS) continue;
+      if (!(await showProgress(files, next.value))) return undefined;
+      painted = { step, time: Date.now() };
     }
   }
 
@@ -76,13 +88,23 @@ export function createImportStore(
     return { code: 'imported', canvasId: added.canvasId, canvasName: model.canvas.name, report };
   }
 
-  async function runJob(file: IncomingFile): Promise<void> {
+  async function runJob(files: readonly IncomingFile[]): Promise<void> {
     if (!library.getState().canAddCanvas())
-      return store.setState({ job: { file, status: { code: 'canvasLimitReached' } } });
-    const result = await readFile(file).catch(() => refuseFile('unreadable'));
+      return store.setState({ job: { files, status: { code: 'canvasLimitReached' } } });
+    const result = await readFiles(files).catch((error: unknown) => {
+      logError('Importing a model failed', error);
+      return refuseFile('unreadable');
+    });
     // A tap on Cancel during the last step is delivered only once the thread is free.
     await waitForPaint();
-    if (result && isCurrentFile(file)) store.setState({ job: { file, status: addCanvas(result) } });
+    if (result && isCurrentJob(files))
+      store.setState({ job: { files, status: addCanvas(result) } });
+  }
+
+  async function importFiles(files: readonly IncomingFile[]): Promise<void> {
+    if (store.getState().job) return void waitingJobs.push(files);
+    await runJob(files);
+    for (const file of files) file.deleteCopy?.();
   }
 
   const store: ImportStore = createStore<ImportState>((set, get) => ({
@@ -90,7 +112,8 @@ export function createImportStore(
       if (isPicking || get().job) return;
       if (!library.getState().canAddCanvas()) return feedback.getState().openUpgrade();
       isPicking = true;
-      const file = await files.pickFile().catch(() => {
+      const files = await services.files.pickFiles().catch((error: unknown) => {
+        logError('Picking files failed', error);
         feedback.getState().showToast({
           tone: 'error',
           title: 'The file could not be opened',
@@ -98,19 +121,15 @@ export function createImportStore(
         });
       });
       isPicking = false;
-      if (file) await get().importFile(file);
+      if (files && files.length > 0) await importFiles(files);
     },
 
-    async importFile(file) {
-      if (get().job) return void waitingFiles.push(file);
-      await runJob(file);
-      file.deleteCopy?.();
-    },
+    importFile: (file) => importFiles([file]),
 
     dismissJob() {
       set({ job: undefined });
-      const nextFile = waitingFiles.shift();
-      if (nextFile) void get().importFile(nextFile);
+      const nextFiles = waitingJobs.shift();
+      if (nextFiles) void importFiles(nextFiles);
     },
   }));
   return store;

@@ -1,9 +1,19 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
+import { listExportFormats } from '../../../../exchange/exportFormats';
 import { useExport } from '../../../exchange/useExport';
 import { useCanvasSharing } from '../../../sharing/useCanvasSharing';
 import type { Action } from '../action';
+
+const EXPORT_ITEMS = {
+  exchange: {
+    label: 'Export as exchange XML',
+    detail: 'For any ArchiMate tool',
+    icon: 'code-download-outline',
+  },
+  archi: { label: 'Export for Archi', detail: 'An .archimate file', icon: 'cube-outline' },
+} as const;
 
 export function useSharingActions(captureRef: RefObject<View | null>) {
   const getImageItems = useCanvasSharing(captureRef);
@@ -14,14 +24,12 @@ export function useSharingActions(captureRef: RefObject<View | null>) {
       icon: 'share-outline',
       getMenuItems: ({ model, tier }, anchor) => [
         ...getImageItems(anchor),
-        {
-          label: 'Export',
-          detail: 'ArchiMate exchange XML',
-          icon: 'code-download-outline',
+        ...listExportFormats(model).map((format, index) => ({
+          ...EXPORT_ITEMS[format],
           isLocked: tier === 'free',
-          hasDividerAbove: true,
-          onPress: () => void exportModel(model, anchor),
-        },
+          hasDividerAbove: index === 0,
+          onPress: () => void exportModel(model, format, anchor),
+        })),
       ],
     },
   } satisfies Record<string, Action>;

@@ -1,3 +1,10 @@
+import type { View } from '../../../model/records';
+import { findViewpointName } from '../../../notation/viewpoints';
+import type { Codec } from './codec';
+import { decodeTexts, encodeTexts, type Texts } from './recordCodecs';
+
+const MANHATTAN_ROUTER = '2';
+
 /** Archi 3 and older store an index into this list. */
 const LEGACY_VIEWPOINTS = [
   undefined,
@@ -36,7 +43,7 @@ const IRREGULAR_VIEWPOINTS = new Map([
   ['implementation_migration', 'Implementation and Migration'],
 ]);
 
-export function convertNativeViewpoint(viewpointId: string | undefined): string | undefined {
+function decodeViewpoint(viewpointId: string | undefined): string | undefined {
   if (!viewpointId) return undefined;
   if (/^\d+$/.test(viewpointId)) return LEGACY_VIEWPOINTS[Number(viewpointId)];
   return (
@@ -44,3 +51,23 @@ export function convertNativeViewpoint(viewpointId: string | undefined): string 
     viewpointId.replaceAll('_', ' ').replace(/\b\w/g, (letter) => letter.toUpperCase())
   );
 }
+
+/** Undefined for a viewpoint outside the standard, for which Archi has no id. */
+export function encodeViewpoint(viewpoint: string | undefined): string | undefined {
+  const name = findViewpointName(viewpoint);
+  const irregular = [...IRREGULAR_VIEWPOINTS].find(([, candidate]) => candidate === name);
+  return irregular?.[0] ?? name?.toLowerCase().replaceAll(' ', '_');
+}
+
+export const VIEW_CODEC: Codec<Texts & Pick<View, 'viewpoint' | 'routing'>> = {
+  decode: (settings) => ({
+    ...decodeTexts(settings),
+    viewpoint: decodeViewpoint(settings.viewpoint),
+    routing: settings.connectionRouterType === MANHATTAN_ROUTER ? 'manhattan' : undefined,
+  }),
+  encode: (fields) => ({
+    ...encodeTexts(fields),
+    viewpoint: encodeViewpoint(fields.viewpoint),
+    connectionRouterType: fields.routing === 'manhattan' ? MANHATTAN_ROUTER : undefined,
+  }),
+};

@@ -1,0 +1,77 @@
+import { createFolderLookup } from '../../../model/folders/folderTree';
+import { getMemberSection, type FolderMember } from '../../../model/folders/folderSections';
+import { DEFAULT_GRID_SIZE } from '../../../model/defaults';
+import { createId } from '../../../model/ids';
+import type { Canvas, Model } from '../../../model/records';
+import { describeNamed, describeRelationship } from '../../describeNode';
+import { createIdAllocator } from '../../identifiers';
+import type { NoticeLog } from '../../report';
+import { collectDescendants, type XmlNode } from '../../xml/xmlNode';
+import { getVersionRules } from '../archiVersion';
+import { omitUndefined } from '../codecs/codec';
+import { MODEL_CODEC } from '../codecs/recordCodecs';
+import { readConcepts, readProfiles } from './readConcepts';
+import { readFolders } from './readFolders';
+import { decodeContent, readId, splitTag } from './readTag';
+import type { ArchiReadContext, TagStructure } from './readTag';
+import { isViewTag, readViews } from './readViews';
+
+const MODEL_STRUCTURE: TagStructure = {
+  references: ['xmlns', 'xmlns:xsi', 'xmlns:archimate', 'xmlns:canvas'],
+  childNames: ['folder', 'element', 'profile'],
+};
+
+/** Archi refuses to save a record outside the standard folder of its section. */
+function moveMisplacedMembers(model: Model, { log, rules }: ArchiReadContext): void {
+  const { getSection, findSectionFolder } = createFolderLookup(model.folders);
+  const describeMember = (member: FolderMember) =>
+    'sourceId' in member
+      ? describeRelationship(member, model.elements, model.relationships)
+      : describeNamed('type' in member ? 'element' : 'view', member.name);
+
+  for (const members of [model.elements, model.relationships, model.views]) {
+    for (const member of members.values()) {
+      const section = getMemberSection(member);
+      const folderSection = getSection(member.folderId);
+      if (folderSection === section || !member.folderId) continue;
+      // A record in a top-level folder of the author's stays there. Export nests that folder.
+      if (folderSection) member.folderId = findSectionFolder(section)?.id;
+      if (!rules.isLegacy) log.addNotice('misplacedRecord', describeMember(member));
+    }
+  }
+}
+
+/** Builds the records from Archi's own format. The model may have no view and no name yet. */
+export function readArchiModel(root: XmlNode, log: NoticeLog): Model {
+  const context: ArchiReadContext = {
+    log,
+    ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.id)),
+    rules: getVersionRules(root.attributes.version),
+  };
+  const content = splitTag(root, MODEL_STRUCTURE);
+  const profileTags = content.childrenByName.get('profile') ?? [];
+  const { folders, members } = readFolders(content, context);
+  const { specializations, unknownProfiles } = readProfiles(profileTags, context);
+  const conceptTags = members.filter((member) => !isViewTag(member));
+  const concepts = readConcepts(conceptTags, specializations, context);
+  const viewTables = readViews(members.filter(isViewTag), concepts, context);
+
+  const describeModel = () => 'the model';
+  const { archi, ...texts } = decodeContent(content, MODEL_CODEC, describeModel, log);
+  const children = [...(archi?.children ?? []), ...unknownProfiles];
+  const canvas: Canvas = omitUndefined({
+    id: createId(),
+    originalFormat: 'archi',
+    exchangeId: readId(root, describeModel, context),
+    ...texts,
+    snapToGrid: true,
+    gridSize: DEFAULT_GRID_SIZE,
+    properties: content.properties,
+    propertyDefinitions: [],
+    organizations: [],
+    archi: children.length > 0 ? { ...archi, children } : archi,
+  });
+  const model = { canvas, ...concepts, ...viewTables, folders, images: new Map() };
+  moveMisplacedMembers(model, context);
+  return model;
+}

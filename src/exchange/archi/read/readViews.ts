@@ -1,0 +1,71 @@
+import type { View, ViewConnection, ViewNode } from '../../../model/records';
+import { describeNamed } from '../../describeNode';
+import { omitUndefined } from '../codecs/codec';
+import { encodeViewpoint, VIEW_CODEC } from '../codecs/viewCodec';
+import { getTypeName } from '../vocabulary';
+import type { DiagramScope } from './diagramScope';
+import type { ArchiConcepts } from './readConcepts';
+import { readConnections } from './readConnections';
+import type { MemberTag } from './readFolders';
+import { readNodes } from './readNodes';
+import { decodeContent, readId, splitTag } from './readTag';
+import type { ArchiReadContext, TagStructure } from './readTag';
+
+const VIEW_STRUCTURE: TagStructure = { references: [], childNames: ['child'] };
+const VIEW_KINDS = new Map<string, View['kind']>([
+  ['ArchimateDiagramModel', undefined],
+  ['DiagramModel', undefined],
+  ['SketchModel', 'sketch'],
+  ['CanvasModel', 'canvas'],
+]);
+
+export function isViewTag({ tag }: MemberTag): boolean {
+  return VIEW_KINDS.has(getTypeName(tag));
+}
+
+export function readViews(
+  members: readonly MemberTag[],
+  concepts: ArchiConcepts,
+  context: ArchiReadContext,
+) {
+  const views = new Map<string, View>();
+  const nodes = new Map<string, ViewNode>();
+  const connections = new Map<string, ViewConnection>();
+
+  // A shape can link to a later view, so all views are read before any content.
+  const diagrams = members.map(({ tag, folderId }, sortIndex) => {
+    const content = splitTag(tag, VIEW_STRUCTURE);
+    const { settings } = content;
+    const { viewpoint } = VIEW_CODEC.decode(settings);
+    // A legacy file numbers its viewpoints, which the exported version does not.
+    if (context.rules.isLegacy) settings.viewpoint = encodeViewpoint(viewpoint);
+    const describeView = () => describeNamed('view', settings.name);
+    const view: View = omitUndefined({
+      id: readId(tag, describeView, context),
+      kind: VIEW_KINDS.get(getTypeName(tag)),
+      ...decodeContent(content, VIEW_CODEC, describeView, context.log),
+      viewpoint,
+      properties: content.properties,
+      folderId,
+      sortIndex,
+    });
+    views.set(view.id, view);
+    return { view, content };
+  });
+
+  for (const { view, content } of diagrams) {
+    const scope: DiagramScope = {
+      ...context,
+      ...concepts,
+      view,
+      views,
+      viewNodes: new Map(),
+      itemIdsByFileId: new Map(),
+      connectionTags: [],
+    };
+    readNodes(content, { x: 0, y: 0 }, scope);
+    for (const node of scope.viewNodes.values()) nodes.set(node.id, node);
+    for (const connection of readConnections(scope)) connections.set(connection.id, connection);
+  }
+  return { views, nodes, connections };
+}

@@ -1,0 +1,145 @@
+import type { FolderMember } from '../../../model/folders/folderSections';
+import { getSpecialization } from '../../../model/folders/specializations';
+import type { Element, Model, Relationship, Specialization, View } from '../../../model/records';
+import { createIdAllocator, listModelIds } from '../../identifiers';
+import { XSI_NAMESPACE, type XmlNode } from '../../xml/xmlNode';
+import { getVersionRules } from '../archiVersion';
+import { encodeSettings } from '../codecs/codec';
+import {
+  createElementCodec,
+  createRelationshipCodec,
+  FOLDER_CODEC,
+  MODEL_CODEC,
+  SPECIALIZATION_CODEC,
+} from '../codecs/recordCodecs';
+import { VIEW_CODEC } from '../codecs/viewCodec';
+import {
+  ARCHI_NAMESPACE,
+  CANVAS_NAMESPACE,
+  FOLDER_TYPES,
+  formatConceptType,
+  VIEW_TYPE_NAMES,
+} from '../vocabulary';
+import { arrangeFolders, type FolderBranch } from './arrangeFolders';
+import { chooseVersion } from './chooseVersion';
+import { writeDiagram } from './writeDiagram';
+import { writeTag, type ArchiWriteContext } from './writeTag';
+
+/** In a reference, Archi takes these for the separator of a list, a URI or a type. */
+const RESERVED_ID_CHARACTERS = /[\s#:]/g;
+
+function createIdFormatter(model: Model): ArchiWriteContext['formatId'] {
+  const { inventId } = createIdAllocator(() => listModelIds(model));
+  const replacements = new Map<string, string>();
+  return (id) => {
+    if (id.search(RESERVED_ID_CHARACTERS) < 0) return id;
+    const replacement = replacements.get(id) ?? inventId(id.replace(RESERVED_ID_CHARACTERS, '_'));
+    replacements.set(id, replacement);
+    return replacement;
+  };
+}
+
+function writeConcept(concept: Element | Relationship, context: ArchiWriteContext): XmlNode {
+  const { model, formatId } = context;
+  const isRelationship = 'sourceId' in concept;
+  const settings = isRelationship
+    ? encodeSettings(createRelationshipCodec(concept.type), concept, concept.archi)
+    : encodeSettings(createElementCodec(concept.type), concept, concept.archi);
+  const specialization = getSpecialization(model, concept);
+  return writeTag('element', {
+    attributes: {
+      'xsi:type': `archimate:${formatConceptType(concept.type)}`,
+      name: settings.name,
+      id: formatId(concept.id),
+      profiles: specialization && formatId(specialization.id),
+      source: isRelationship ? formatId(concept.sourceId) : undefined,
+      target: isRelationship ? formatId(concept.targetId) : undefined,
+    },
+    settings,
+    record: concept,
+  });
+}
+
+function writeView(view: View, context: ArchiWriteContext): XmlNode {
+  const children = writeDiagram(view.id, context);
+  const settings = encodeSettings(VIEW_CODEC, view, view.archi);
+  const kind = view.kind ?? 'diagram';
+  // Archi knows a viewpoint only on an ArchiMate view.
+  if (view.kind) settings.viewpoint = undefined;
+  return writeTag('element', {
+    attributes: {
+      'xsi:type': VIEW_TYPE_NAMES[kind],
+      name: settings.name,
+      id: context.formatId(view.id),
+      connectionRouterType: settings.connectionRouterType,
+    },
+    settings,
+    record: view,
+    children,
+  });
+}
+
+function writeFolder({ folder, subfolders, members }: FolderBranch, context: ArchiWriteContext) {
+  const settings = encodeSettings(FOLDER_CODEC, folder, folder.archi);
+  const writeMember = (member: FolderMember) =>
+    'type' in member ? writeConcept(member, context) : writeView(member, context);
+  const subfolderTags: XmlNode[] = subfolders.map((branch) => writeFolder(branch, context));
+  return writeTag('folder', {
+    attributes: {
+      name: settings.name,
+      id: context.formatId(folder.id),
+      type: folder.section && FOLDER_TYPES[folder.section],
+    },
+    settings,
+    record: folder,
+    children: subfolderTags,
+    trailingChildren: members.map(writeMember),
+  });
+}
+
+function writeProfile(specialization: Specialization, context: ArchiWriteContext): XmlNode {
+  const settings = encodeSettings(SPECIALIZATION_CODEC, specialization, specialization.archi);
+  return writeTag('profile', {
+    attributes: {
+      name: settings.name,
+      id: context.formatId(specialization.id),
+      imagePath: settings.imagePath,
+      conceptType: formatConceptType(specialization.conceptType),
+    },
+    settings,
+    record: specialization,
+  });
+}
+
+function usesCanvasTypes({ views, nodes, connections }: Model): boolean {
+  return (
+    [...views.values()].some(({ kind }) => kind === 'canvas') ||
+    [...nodes.values(), ...connections.values()].some(({ archi }) =>
+      archi?.typeName?.startsWith('canvas:'),
+    )
+  );
+}
+
+/** The tree of Archi's `model.xml`. It meets the rules of Archi's model checker. */
+export function writeArchiModel(model: Model): XmlNode {
+  const { canvas } = model;
+  const version = chooseVersion(model);
+  const context = { model, rules: getVersionRules(version), formatId: createIdFormatter(model) };
+  const settings = encodeSettings(MODEL_CODEC, canvas, canvas.archi);
+  return writeTag('archimate:model', {
+    attributes: {
+      'xmlns:xsi': XSI_NAMESPACE,
+      'xmlns:archimate': ARCHI_NAMESPACE,
+      'xmlns:canvas': usesCanvasTypes(model) ? CANVAS_NAMESPACE : undefined,
+      name: settings.name,
+      id: context.formatId(canvas.exchangeId ?? canvas.id),
+      version,
+    },
+    settings,
+    record: canvas,
+    children: arrangeFolders(model).map((branch) => writeFolder(branch, context)),
+    trailingChildren: [...model.specializations.values()].map((specialization) =>
+      writeProfile(specialization, context),
+    ),
+  });
+}

@@ -1,0 +1,138 @@
+import { findUsedImages } from './archi/images';
+import { encodeViewpoint } from './archi/codecs/viewCodec';
+import { getStyleDefaults } from '../model/appearance/styleDefaults';
+import type { Style } from '../model/appearance/style';
+import type {
+  ArchiExtras,
+  Model,
+  ModelFormat,
+  Translations,
+  ViewConnection,
+  ViewNode,
+} from '../model/records';
+
+/** The settings for which the exchange format has no tag, and Archi no default to apply. */
+const ARCHI_ONLY_SETTINGS: readonly (keyof Style)[] = [
+  'lineStyle',
+  'gradientSide',
+  'isIconVisible',
+  'iconColor',
+  'areMarkersHidden',
+  'isLabelHidden',
+  'labelPosition',
+  'labelAnchor',
+  'sourceArrowhead',
+  'targetArrowhead',
+];
+/** Other spellings of what the record's fields hold, whose loss changes nothing. */
+const SPELLING_NAMES = /^(font|version|name|xmlns.*|.*Color|.*schemaLocation)$/;
+
+function countItems<Item>(items: Iterable<Item>, isCounted: (item: Item) => unknown): number {
+  return [...items].filter(isCounted).length;
+}
+
+/** A kind of content, and how many records have it. */
+type Loss = readonly [label: string, count: number];
+
+function listNamedRecords({ canvas, elements, relationships, views, folders }: Model) {
+  return [
+    canvas,
+    ...elements.values(),
+    ...relationships.values(),
+    ...views.values(),
+    ...folders.values(),
+  ];
+}
+
+/** A reader of the export applies Lintel's defaults or Archi's, so either is no loss. */
+function hasOwnLayout(model: Model, node: ViewNode): boolean {
+  const { figure, textAlignment, textPosition } = node.style ?? {};
+  if (!figure && !textAlignment && !textPosition) return false;
+  const defaults = getStyleDefaults(model, node);
+  const isGrouping = model.elements.get(node.elementId ?? '')?.type === 'Grouping';
+  return Boolean(
+    (figure && figure !== defaults.figure && !isGrouping) ||
+    (textAlignment && textAlignment !== defaults.textAlignment) ||
+    (textPosition && textPosition !== defaults.textPosition && textPosition !== 'top'),
+  );
+}
+
+function hasUninterpretedContent({ archi }: { archi?: ArchiExtras }): boolean {
+  const names = Object.entries(archi?.settings ?? {}).filter(([, value]) => value);
+  return Boolean(archi?.children) || names.some(([name]) => !SPELLING_NAMES.test(name));
+}
+
+function hasArchiOnlyStyle(model: Model, item: ViewNode | ViewConnection): boolean {
+  const hasSetting = ARCHI_ONLY_SETTINGS.some((name) => item.style?.[name] !== undefined);
+  return hasSetting || ('kind' in item && hasOwnLayout(model, item));
+}
+
+function listExchangeLosses(model: Model): Loss[] {
+  const { views, nodes, connections, folders } = model;
+  const items = [...nodes.values(), ...connections.values()];
+  return [
+    ['Images', findUsedImages(model).length],
+    [
+      'Sketches and canvases, which become plain views',
+      countItems(views.values(), ({ kind }) => kind),
+    ],
+    [
+      'Label expressions, which become plain text',
+      countItems(items, ({ style }) => style?.labelExpression),
+    ],
+    ['Legends', countItems(items, ({ style }) => style?.legend)],
+    [
+      'Figures, line styles and text layout',
+      countItems(items, (item) => hasArchiOnlyStyle(model, item)),
+    ],
+    ['Manhattan routing', countItems(views.values(), ({ routing }) => routing)],
+    [
+      'Properties of folders, shapes and connectors',
+      countItems([...folders.values(), ...items], ({ properties }) => properties?.length),
+    ],
+    [
+      'Other Archi settings',
+      countItems([...listNamedRecords(model), ...items], hasUninterpretedContent),
+    ],
+  ];
+}
+
+function hasOtherLanguages(translations: Translations | undefined): boolean {
+  return Boolean(translations?.others.length);
+}
+
+function listArchiLosses(model: Model): Loss[] {
+  const { canvas, views, folders, connections } = model;
+  const translatedCount = countItems(
+    listNamedRecords(model),
+    ({ nameTranslations, descriptionTranslations, properties }) =>
+      hasOtherLanguages(nameTranslations) ||
+      hasOtherLanguages(descriptionTranslations) ||
+      properties.some(({ valueTranslations }) => hasOtherLanguages(valueTranslations)),
+  );
+  const otherItems = [...folders.values()].flatMap((folder) => folder.otherItems ?? []);
+  return [
+    ['Texts in other languages', translatedCount],
+    [
+      'Lines with a loose end',
+      countItems(connections.values(), (line) => !line.sourceId || !line.targetId),
+    ],
+    [
+      'Data types of properties',
+      countItems(canvas.propertyDefinitions, ({ type }) => type !== 'string'),
+    ],
+    [
+      'Viewpoints outside the standard',
+      countItems(views.values(), ({ viewpoint }) => viewpoint && !encodeViewpoint(viewpoint)),
+    ],
+    ['Viewpoint definitions', canvas.viewpointDefinitions?.children.length ?? 0],
+    ['Metadata entries', canvas.metadata?.children.length ?? 0],
+    ['Folder entries beyond a plain tree', otherItems.length + canvas.organizations.flat().length],
+  ];
+}
+
+/** What an export in `format` leaves out and the other format holds, in the user's words. */
+export function listExportLosses(model: Model, format: ModelFormat): string[] {
+  const losses = format === 'exchange' ? listExchangeLosses(model) : listArchiLosses(model);
+  return losses.filter(([, count]) => count > 0).map(([label, count]) => `${label} (${count})`);
+}
