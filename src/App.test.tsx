@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
+import { createIncomingFile, HARBOUR_XML } from '../test/support/exchangeFiles';
 import { buildModel } from '../test/support/modelBuilder';
 import { pressLabel, renderApp } from '../test/support/renderApp';
+import { storeModel } from '../test/support/storedCanvas';
 import { loadCanvas } from './storage/canvasLoading';
 
 const createModel = (name = 'Landscape') =>
@@ -113,6 +115,42 @@ it('keeps a free canvas through a render error', async () => {
 
   await waitFor(() => expect(screen.getByLabelText('Open Landscape')).toBeOnTheScreen());
   consoleError.mockRestore();
+});
+
+it('shares the log of a render error from the error screen', async () => {
+  const { stores, services } = await renderApp();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await act(async () => stores.feedback.getState().showToast({ tone: 'info', title: {} }));
+
+  await pressLabel('Show log');
+  await pressLabel('Share log');
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile.mock.lastCall[0].content).toContain(
+      'Showing a screen failed',
+    ),
+  );
+  consoleError.mockRestore();
+});
+
+it('says in the import report that the canvas is not saved yet', async () => {
+  const { stores, setDevSettings } = await renderApp({ tier: 'pro' });
+  await setDevSettings({ isSaveFailing: true });
+
+  await act(() => stores.imports.getState().importFile(createIncomingFile(HARBOUR_XML)));
+
+  expect(await screen.findByText('Not saved yet')).toBeOnTheScreen();
+});
+
+it('opens a damaged canvas and names what was set aside', async () => {
+  const { connection } = await storeModel(createModel());
+  await connection.execute(`UPDATE elements SET data = json_set(data, '$.type', 7)`);
+  await renderApp({ tier: 'pro', services: { openDatabase: async () => connection } });
+
+  await pressLabel('Open Landscape');
+  await pressLabel("Set aside: can't be read, 1");
+
+  expect(screen.getByText('Element “CRM”')).toBeOnTheScreen();
 });
 
 it("applies the chosen appearance to the system's own controls", async () => {

@@ -27,7 +27,8 @@ export function getAgentConfirmation(
 
 /** What undoing a batch does to later work, or an empty string when it affects none. */
 export function describeReversal(model: Model, reversal: Reversal): string {
-  const { editedIds, dependentIds, unrestorableIds, convertedIds, duplicateIds } = reversal;
+  const { editedIds, dependentIds, unrestorableIds, convertedIds, duplicateIds, detachedIds } =
+    reversal;
   const reverted = applyDiff(model, reversal.diff);
   const formatRecords = (ids: readonly string[]) =>
     formatNameList([
@@ -47,6 +48,7 @@ export function describeReversal(model: Model, reversal: Reversal): string {
       'Connectors drawn since will go too.',
     convertedIds.length > 0 &&
       `ArchiMate would no longer allow ${formatRecords(convertedIds)}, so ${convertedIds.length === 1 ? 'it becomes an association' : 'they become associations'}.`,
+    detachedIds.length > 0 && `This ends the nesting of ${formatRecords(detachedIds)}.`,
     duplicateIds.length > 0 && `The model will have ${formatRecords(duplicateIds)} twice.`,
     unrestorableIds.length > 0 &&
       'Part of it cannot come back, because something it belonged to was deleted.',

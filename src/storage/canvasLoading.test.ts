@@ -65,9 +65,9 @@ it('reports the damaged record and those that need it', async () => {
 
   expect(damages).toEqual([
     { kind: 'unreadable', table: 'elements', name: 'CRM' },
-    { kind: 'orphaned', table: 'relationships' },
+    { kind: 'orphaned', table: 'relationships', endName: 'Sales' },
     { kind: 'orphaned', table: 'nodes' },
-    { kind: 'orphaned', table: 'connections' },
+    { kind: 'orphaned', table: 'connections', endName: 'Sales' },
   ]);
 });
 

@@ -70,4 +70,14 @@ export default [
       await captureState('export-locked');
     },
   },
+  {
+    name: 'import-unsaved',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await app.setDevSettings({ isSaveFailing: true });
+      await pickImportFile(app, 'Harbour.xml', HARBOUR_XML);
+      await app.waitForText('Not saved yet');
+      await captureState('report');
+    },
+  },
 ] satisfies Scene[];

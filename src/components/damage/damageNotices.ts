@@ -22,10 +22,12 @@ const NOUNS: Record<Damage['table'], string> = {
   specializations: 'specialisation',
 };
 
-function describeRecord({ table, name }: Damage): string {
+function describeRecord({ table, name, endName }: Damage): string {
   const noun = NOUNS[table];
   if (table === 'canvas') return noun;
-  return name === undefined ? `${table === 'elements' ? 'an' : 'a'} ${noun}` : `${noun} “${name}”`;
+  if (name !== undefined) return `${noun} “${name}”`;
+  const article = table === 'elements' ? 'an' : 'a';
+  return endName === undefined ? `${article} ${noun}` : `${article} ${noun} at “${endName}”`;
 }
 
 /** One notice per kind of damage that occurred, with the losses first. */

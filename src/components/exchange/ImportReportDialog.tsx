@@ -11,6 +11,7 @@ import { Card, Divider } from '../ui/Card';
 import { Dialog, DialogActions } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { ImportNoticeRow } from './ImportNoticeRow';
+import { UnsavedImportNotice } from './UnsavedImportNotice';
 
 /** The notices scroll within this share of the window, so that the buttons stay in view. */
 const NOTICE_HEIGHT_FRACTION = 0.42;
@@ -51,6 +52,7 @@ export function ImportReportDialog({
       <AppText color="mutedText" numberOfLines={2}>
         {canvasName}
       </AppText>
+      <UnsavedImportNotice />
       <View style={styles.tiles}>
         <CountTile count={report.elementCount} noun="element" />
         <CountTile count={report.relationshipCount} noun="relationship" />

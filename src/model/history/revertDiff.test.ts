@@ -84,6 +84,23 @@ describe('revertDiff', () => {
     expect(duplicateIds).toEqual(['A-flow-B']);
   });
 
+  it('detaches a later child from a parent that returns to its old size', () => {
+    const { model } = revertAfter(
+      [{ type: 'resizeNode', id: 'C-node', bounds: { x: 480, y: 40, width: 600, height: 400 } }],
+      [
+        {
+          type: 'createNode',
+          id: 'note',
+          viewId: getFirstView(BASE_MODEL).id,
+          content: { kind: 'note' },
+          position: { x: 800, y: 300 },
+          parentId: 'C-node',
+        },
+      ],
+    );
+    expect(model.nodes.get('note').parentId).toBeUndefined();
+  });
+
   it('keeps an added view that has become the only one', () => {
     const { model } = revertAfter(
       [{ type: 'createView', id: 'view' }],

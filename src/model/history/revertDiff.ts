@@ -4,6 +4,7 @@ import { applyCommands } from '../commands/applyCommands';
 import { getUpdatedIds } from '../editing/consequences';
 import { applyDiff, compareModels, createDiff, getAllChanges, getChanges } from './diff';
 import type { RecordChange, RecordDiff } from './diff';
+import { detachNodes, findDisplacedNodes } from './displacedNodes';
 import { findEquivalentRelationship } from '../identity';
 import { findInvalidatedIds } from './invalidRelationships';
 import { findDanglingReferences } from '../queries/integrity';
@@ -25,6 +26,8 @@ export interface Reversal {
   dependentIds: string[];
   /** Removed records that stay removed, because a record that they refer to is gone. */
   unrestorableIds: string[];
+  /** Nodes that leave their parent, because they would lie outside it. */
+  detachedIds: string[];
   /** Relationships that become associations, because their type would be invalid. */
   convertedIds: string[];
   /** Restored relationships that are equivalent to another one. */
@@ -101,9 +104,10 @@ function hasMatchingEnds(model: Model, connectionId: string): boolean {
   const connection = model.connections.get(connectionId);
   const relationship = model.relationships.get(connection?.relationshipId);
   if (!connection || !relationship) return true;
-  return (['sourceId', 'targetId'] as const).every(
-    (end) => getConceptId(model, connection[end] ?? '') === relationship[end],
-  );
+  return (['sourceId', 'targetId'] as const).every((end) => {
+    const endId = connection[end];
+    return endId !== undefined && getConceptId(model, endId) === relationship[end];
+  });
 }
 
 function findRemovableIds(model: Model, diff: RecordDiff): string[] {
@@ -140,18 +144,22 @@ export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleC
   const invalidIds = findInvalidatedIds(model, pruned, compareModels(model, pruned)).filter(
     (id) => !repairedIds.includes(id),
   );
-  const reverted = applyCommands(
+  const converted = applyCommands(
     pruned,
     [{ type: 'convertToAssociations', ids: invalidIds }],
     'pro',
   ).model;
+  const editedIds = findEditedIds(model, diff);
+  const displacedNodes = findDisplacedNodes(model, converted, diff, editedIds);
+  const reverted = detachNodes(converted, displacedNodes);
 
   const changes = getAllChanges(diff);
   const addedIds = new Set(changes.filter(({ before }) => !before).map(({ id }) => id));
   const reversalDiff = compareModels(model, reverted);
   return {
     diff: reversalDiff,
-    editedIds: findEditedIds(model, diff),
+    editedIds,
+    detachedIds: displacedNodes.map(({ id }) => id),
     dependentIds: getAllChanges(reversalDiff)
       .filter(({ id, after }) => !after && !addedIds.has(id))
       .map(({ id }) => id),

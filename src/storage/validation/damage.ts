@@ -16,6 +16,8 @@ export interface Damage {
   table: TableName | 'canvas';
   /** Undefined when the record has none, or it cannot be read. */
   name?: string;
+  /** Of a relationship or connection that is set aside: the name of an end that is sound. */
+  endName?: string;
 }
 
 export type DamageListener = (damage: Damage) => void;

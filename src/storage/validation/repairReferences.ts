@@ -43,7 +43,7 @@ export function repairReferences(tables: LoadedTables, onDamage: DamageListener)
   ): void {
     tables[table].forEach((record, id) => {
       if (isKept(record)) return;
-      onDamage({ kind: 'orphaned', table, name: getName(record) });
+      onDamage({ kind: 'orphaned', table, name: getName(record), endName: getEndName(record) });
       tables[table].delete(id);
     });
   }
@@ -69,6 +69,16 @@ export function repairReferences(tables: LoadedTables, onDamage: DamageListener)
   function getName(record: object): string | undefined {
     const { elementId } = record as Partial<ViewNode>;
     return findName(elementId === undefined ? record : elements.get(elementId));
+  }
+
+  function getEndName({
+    sourceId,
+    targetId,
+  }: Pick<ViewConnection, 'id' | 'sourceId' | 'targetId'>): string | undefined {
+    const [end] = [sourceId, targetId].flatMap((id) =>
+      id === undefined ? [] : (elements.get(id) ?? nodes.get(id) ?? []),
+    );
+    return end && getName(end);
   }
 
   function addRecoveredView(id: string): void {
