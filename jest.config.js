@@ -9,6 +9,7 @@ const NATIVE_PACKAGES = [
   '@shopify/react-native-skia',
   '@gorhom',
   'llama.rn',
+  'reanimated-color-picker',
 ];
 
 const IGNORED_PATHS = ['/node_modules/', '<rootDir>/test/e2e/', '<rootDir>/test/conformance/'];
@@ -44,7 +45,11 @@ function createNativeProject(platform) {
       '@shopify/react-native-skia/jestSetup.js',
       '<rootDir>/test/support/setUpNative.ts',
     ],
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    // Metro bundles the sources of these packages, from which Babel extracts their worklets.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^reanimated-color-picker$': 'reanimated-color-picker/lib/src',
+    },
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
   };
 }

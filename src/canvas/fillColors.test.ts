@@ -1,4 +1,4 @@
-import { FILL_COLORS } from '../model/appearance/fillColors';
+import { FILL_COLORS, INK_COLORS, parseHexColor } from '../model/appearance/fillColors';
 import { LIGHT_COLORS } from '../theme/colors';
 import { getContrast } from './drawing/colorMath';
 
@@ -23,4 +23,17 @@ describe.each(FILL_COLORS)('the fill $label', ({ hex }) => {
 
     expect(otherHexes.filter((other) => getColorDistance(hex, other) < 55)).toEqual([]);
   });
+});
+
+it.each(INK_COLORS)('keeps the line and text colour $label readable on white', ({ hex }) => {
+  expect(getContrast(hex, '#ffffff')).toBeGreaterThanOrEqual(4.5);
+});
+
+it.each([
+  [' #3B82F6 ', '#3b82f6'],
+  ['f80', '#ff8800'],
+  ['#12345', undefined],
+  ['blue', undefined],
+])('parses the colour %j as %s', (text, expectedHex) => {
+  expect(parseHexColor(text)).toBe(expectedHex);
 });

@@ -5,7 +5,7 @@ import { findFreePosition } from '../../layout/placement';
 import type { Command } from '../../model/commands/command';
 import { NOTE_SIZE } from '../../model/defaults';
 import { FILL_COLORS } from '../../model/appearance/fillColors';
-import { buildFillCommands } from '../../model/editing/recordEditing';
+import { buildAppearanceCommands } from '../../model/editing/appearanceEditing';
 import { createId } from '../../model/ids';
 import { getViewNodes } from '../../model/queries/queries';
 import type { ViewNode } from '../../model/records';
@@ -40,7 +40,7 @@ export const colorElementsTool = defineTool({
     const nodes = elements.flatMap((reference) => resolveNodes(workspace, reference));
     const hex = HEX_BY_COLOR_NAME.get(color);
     const nodeIds = nodes.map(({ id }) => id);
-    workspace.applyCommands(buildFillCommands(workspace.model, nodeIds, hex ? { hex } : undefined));
+    workspace.applyCommands(buildAppearanceCommands(workspace.model, nodeIds, { fillHex: hex }));
     return `Coloured ${formatCount(nodes.length, 'element')} ${color}.`;
   },
 });

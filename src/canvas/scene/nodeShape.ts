@@ -3,7 +3,7 @@ import { getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import { getLegendEntries } from '../../model/appearance/legendEntries';
 import type { PropertyLegend } from '../../model/appearance/propertyColoring';
 import type { Style } from '../../model/appearance/style';
-import { getNodeType, getShownImageId } from '../../model/appearance/styleDefaults';
+import { getDrawnType, getShownImageId } from '../../model/appearance/styleDefaults';
 import { getChildNodes } from '../../model/queries/queries';
 import type { Model, ViewNode } from '../../model/records';
 import type { NodeShape, ShapeImage, ShapeLegendEntry } from './shapes';
@@ -26,7 +26,7 @@ function getStyle(
   node: ViewNode,
   legend: PropertyLegend | undefined,
 ): Style | undefined {
-  const element = model.elements.get(node.elementId ?? '');
+  const element = model.elements.get(node.elementId);
   if (!legend || !element || element.type === 'Grouping') return node.style;
   const value = element.properties.find(({ name }) => name === legend.propertyName)?.value;
   const hex = legend.entries.find((entry) => entry.value === value)?.hex ?? NO_VALUE_HEX;
@@ -55,7 +55,7 @@ export function createNodeShape(
     kind: 'node',
     id: node.id,
     bounds: pickBounds(node),
-    nodeType: getNodeType(model, node),
+    nodeType: getDrawnType(model, node),
     label: getNodeLabel(model, node),
     style: getStyle(model, node, legend),
     image: findImage(model, getShownImageId(model, node)),

@@ -7,7 +7,7 @@ import {
 } from '../../geometry/bounds';
 import type { LegendEntry } from '../../model/appearance/legendEntries';
 import type { Style } from '../../model/appearance/style';
-import type { NodeType } from '../../model/appearance/styleDefaults';
+import type { DrawnType } from '../../model/appearance/styleDefaults';
 import type { Image } from '../../model/records';
 import { OUTER_LABEL_SIZE, placeConnectionLabel } from './labelPosition';
 import type { LineNotation } from './lineNotation';
@@ -31,7 +31,7 @@ export type ShapeLegendEntry = Omit<LegendEntry, 'imageId'> & { image?: ShapeIma
 
 export interface NodeShape extends ShapeBase {
   kind: 'node';
-  nodeType: NodeType;
+  nodeType: DrawnType;
   image?: ShapeImage;
   /** What a legend note lists instead of its label. */
   legendEntries?: readonly ShapeLegendEntry[];

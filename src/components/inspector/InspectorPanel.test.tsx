@@ -201,17 +201,15 @@ describe('a relationship', () => {
       const { editor, getModel } = await renderSelection('Portal-flow-Ledger-connection');
       const ends = { sourceId: 'Portal', targetId: 'Ledger' };
       await act(async () => {
-        editor
-          .getState()
-          .execute([
-            {
-              type: 'createRelationship',
-              id: 'other',
-              relationshipType: 'flow',
-              ...ends,
-              fields: { name: 'orders' },
-            },
-          ]);
+        editor.getState().execute([
+          {
+            type: 'createRelationship',
+            id: 'other',
+            relationshipType: 'flow',
+            ...ends,
+            fields: { name: 'orders' },
+          },
+        ]);
       });
 
       await typeTexts('Name', ...texts);
@@ -236,6 +234,44 @@ it('fills several nodes at once', async () => {
     (id) => getModel().nodes.get(id)?.style?.fillColor?.hex,
   );
   expect(hexes).toEqual(['#7db8ff', '#7db8ff']);
+});
+
+describe('the Appearance section', () => {
+  it('applies a typed colour, and asks again for one that is none', async () => {
+    const { getModel } = await renderSelection('Portal-node');
+    await pressLabel('Custom fill');
+    await typeTexts('Hex code', 'teal');
+    await pressLabel('Apply');
+    expect(screen.getByText(/Enter six digits/)).toBeOnTheScreen();
+
+    await typeTexts('Hex code', '12AB9F');
+    await pressLabel('Apply');
+
+    expect(getModel().nodes.get('Portal-node').style).toEqual({ fillColor: { hex: '#12ab9f' } });
+  });
+
+  it('shows a property in the label', async () => {
+    const { getModel } = await renderSelection('Portal-node');
+
+    await pressLabel('Label: Name');
+    await pressLabel('Name and Status');
+
+    expect(getModel().nodes.get('Portal-node').style.labelExpression).toBe(
+      '${name}\n${property:Status}',
+    );
+  });
+
+  it('pastes a copied style onto a selection', async () => {
+    const { getModel, selectRecords } = await renderSelection('Portal-node');
+    await pressLabel('Bold');
+    await pressLabel('Copy style');
+    await selectRecords('Ledger-node', 'note');
+
+    await pressLabel('Paste style');
+
+    const styles = ['Ledger-node', 'note'].map((id) => getModel().nodes.get(id).style);
+    expect(styles).toEqual([{ font: { styles: ['bold'] } }, { font: { styles: ['bold'] } }]);
+  });
 });
 
 it('leads from a view reference to its view', async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
@@ -40,17 +40,18 @@ export function InspectorRow({ label, onPress, accessory, children }: InspectorR
 }
 
 interface ActionRowProps {
+  ref?: Ref<View>;
   label: string;
   icon: IconName;
   isDestructive?: boolean;
   onPress(): void;
 }
 
-export function ActionRow({ label, icon, isDestructive, onPress }: ActionRowProps) {
+export function ActionRow({ ref, label, icon, isDestructive, onPress }: ActionRowProps) {
   const styles = useStyles();
   const color = isDestructive ? 'error' : 'accent';
   return (
-    <Touchable aria-label={label} style={styles.row} onPress={onPress}>
+    <Touchable ref={ref} aria-label={label} style={styles.row} onPress={onPress}>
       <Icon name={icon} size={18} color={color} />
       <AppText variant="emphasis" color={color} style={styles.text}>
         {label}

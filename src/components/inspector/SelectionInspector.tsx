@@ -1,12 +1,11 @@
 import { useEditorState } from '../../context/editorContext';
 import { DeletionActions } from './DeletionActions';
-import { FillColorSection } from './appearance/FillColorSection';
+import { ItemAppearanceSection } from './appearance/ItemAppearanceSection';
 import { RowSection } from './InspectorRows';
 import { RecordRow } from './RecordRow';
 
 /** Several nodes and connections of the active view. */
 export function SelectionInspector({ ids }: { ids: readonly string[] }) {
-  const nodes = useEditorState((state) => state.model.nodes);
   const isEditable = useEditorState((state) => !state.isReadOnly);
   return (
     <>
@@ -15,7 +14,7 @@ export function SelectionInspector({ ids }: { ids: readonly string[] }) {
         items={ids}
         renderItem={(id) => <RecordRow key={id} recordId={id} />}
       />
-      <FillColorSection nodes={ids.flatMap((id) => nodes.get(id) ?? [])} />
+      <ItemAppearanceSection itemIds={ids} />
       {isEditable && <DeletionActions itemIds={ids} recordIds={ids} />}
     </>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAnchor } from '../../hooks/useAnchor';
@@ -13,13 +14,22 @@ interface SelectFieldProps {
   /** Read by screen readers, before the value. */
   label: string;
   valueLabel: string;
+  /** A sample of the value, such as its colour. */
+  leading?: ReactNode;
   getItems(): readonly MenuItem[];
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the current choice and opens a menu of the others. */
-export function SelectField({ label, valueLabel, getItems, disabled, style }: SelectFieldProps) {
+export function SelectField({
+  label,
+  valueLabel,
+  leading,
+  getItems,
+  disabled,
+  style,
+}: SelectFieldProps) {
   const styles = useStyles();
   const [anchorRef, measureAnchor] = useAnchor();
   const { showMenu } = useFeedback();
@@ -31,6 +41,7 @@ export function SelectField({ label, valueLabel, getItems, disabled, style }: Se
       style={[styles.frame, style]}
       onPress={async () => showMenu({ anchor: await measureAnchor(), items: getItems() })}
     >
+      {leading}
       <AppText numberOfLines={1} style={styles.value}>
         {valueLabel}
       </AppText>

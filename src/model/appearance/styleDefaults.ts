@@ -3,7 +3,7 @@ import { getChildNodes } from '../queries/queries';
 import type { Model, ViewNode } from '../records';
 import type { Figure, LegendOptions, LineStyle, TextAlignment, TextPosition } from './style';
 
-export type NodeType = ElementType | 'group' | 'note' | 'viewReference';
+export type DrawnType = ElementType | 'group' | 'note' | 'viewReference';
 
 export interface StyleDefaults {
   figure: Figure;
@@ -38,16 +38,16 @@ const GROUPING: StyleDefaults = { ...ANNOTATION, lineStyle: 'dashed', fillOpacit
 
 /** A note that stands for another view. */
 export function isViewReference(model: Model, node: ViewNode): boolean {
-  return node.kind === 'note' && model.views.has(node.referencedViewId ?? '');
+  return node.kind === 'note' && model.views.has(node.referencedViewId);
 }
 
-export function getNodeType(model: Model, node: ViewNode): NodeType {
+export function getDrawnType(model: Model, node: ViewNode): DrawnType {
   if (node.kind === 'group') return 'group';
   if (isViewReference(model, node)) return 'viewReference';
-  return model.elements.get(node.elementId ?? '')?.type ?? 'note';
+  return model.elements.get(node.elementId)?.type ?? 'note';
 }
 
-export function getTypeDefaults(nodeType: NodeType, hasChildren: boolean): StyleDefaults {
+export function getTypeDefaults(nodeType: DrawnType, hasChildren: boolean): StyleDefaults {
   if (nodeType === 'group' || nodeType === 'note') return ANNOTATION;
   if (nodeType === 'Grouping') return GROUPING;
   return hasChildren ? PARENT_BOX : BOX;
@@ -58,16 +58,13 @@ export function getTypeDefaults(nodeType: NodeType, hasChildren: boolean): Style
  * state these values.
  */
 export function getStyleDefaults(model: Model, node: ViewNode): StyleDefaults {
-  return getTypeDefaults(getNodeType(model, node), getChildNodes(model, node.id).length > 0);
+  return getTypeDefaults(getDrawnType(model, node), getChildNodes(model, node.id).length > 0);
 }
 
 /** The node's own image or that of its element's specialization. */
-export function getShownImageId(
-  model: Model,
-  { style, elementId = '' }: ViewNode,
-): string | undefined {
+export function getShownImageId(model: Model, { style, elementId }: ViewNode): string | undefined {
   const element = model.elements.get(elementId);
   const source = style?.imageSource ?? (style?.imageId ? 'custom' : 'specialization');
   if (!element || source === 'custom') return style?.imageId;
-  return model.specializations.get(element.specializationId ?? '')?.imageId;
+  return model.specializations.get(element.specializationId)?.imageId;
 }

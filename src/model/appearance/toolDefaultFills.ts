@@ -1,9 +1,9 @@
 import { getLayer, type ElementType } from '../../notation/elementTypes';
-import type { Layer } from '../../notation/layers';
+import { LAYERS, type Layer } from '../../notation/layers';
 
 const TECHNOLOGY_FILLS = ['#c9e7b7', '#afffaf', '#cdffcc'];
 
-/** As exported by current and older versions of Archi, by Bizzdesign and by Visual Paradigm. */
+/** As exported by today's Archi, and then by its older versions, Bizzdesign and Visual Paradigm. */
 const FILLS_BY_LAYER: Partial<Record<Layer, readonly string[]>> = {
   strategy: ['#f5deaa'],
   business: ['#ffffb5', '#ffffaf', '#feff99'],
@@ -30,4 +30,9 @@ export function getToolDefaultFills(type: ElementType): readonly string[] {
 /** True when a modelling tool fills elements of `type` with `hex` unless its user picks a colour. */
 export function isToolDefaultFill(hex: string | undefined, type: ElementType): boolean {
   return hex !== undefined && getToolDefaultFills(type).includes(hex);
+}
+
+/** The layer whose elements today's Archi fills with `hex` by default. */
+export function findArchiFillLayer(hex: string): Layer | undefined {
+  return LAYERS.find((layer) => FILLS_BY_LAYER[layer]?.[0] === hex);
 }

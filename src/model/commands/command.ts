@@ -22,7 +22,8 @@ export type ConceptFields = Partial<
 export type RelationshipFields = ConceptFields &
   Partial<Pick<Relationship, 'accessType' | 'influenceModifier' | 'isDirected'>>;
 
-export type ViewFields = ConceptFields & Partial<Pick<View, 'viewpoint' | 'colorPropertyName'>>;
+export type ViewFields = ConceptFields &
+  Partial<Pick<View, 'viewpoint' | 'colorPropertyName' | 'routing'>>;
 
 export type ViewItemFields = Partial<Pick<ViewNode, 'label' | 'description' | 'style'>>;
 

@@ -59,7 +59,14 @@ export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fiel
   const rejection = validateTexts(fields, element);
   if (rejection) return rejection;
 
-  draft.elements.put(mergeFields(element, fields, ELEMENT_DEFINITIONS[element.type].label));
+  const updated = mergeFields(element, fields, ELEMENT_DEFINITIONS[element.type].label);
+  draft.elements.put(updated);
+  if (updated.name === element.name) return;
+  // Some tools repeat the name as each node's label, which would go on showing the old name.
+  for (const node of draft.nodes.findReferrers(id)) {
+    if (node.label !== '' && node.label.trim() === element.name.trim())
+      draft.nodes.put({ ...node, label: updated.name });
+  }
 };
 
 /**

@@ -19,6 +19,10 @@ export function validateViewItemTexts(
 ): Rejection | undefined {
   return (
     validateTexts({ description: fields.label }, { description: previous.label }) ??
+    validateTexts(
+      { description: fields.style?.labelExpression },
+      { description: previous.style?.labelExpression },
+    ) ??
     validateTexts(fields, previous)
   );
 }

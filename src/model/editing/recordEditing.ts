@@ -1,5 +1,4 @@
 import type { Command, ConceptFields } from '../commands/command';
-import type { Color } from '../appearance/style';
 import type { Model } from '../records';
 
 /** The canvas, element, relationship or view with this id. */
@@ -16,21 +15,4 @@ export function buildUpdateCommand(model: Model, id: string, fields: ConceptFiel
   if (model.views.has(id)) return { type: 'updateView', id, fields };
   const { name, description } = fields;
   return { type: 'updateViewItem', id, fields: { label: name, description } };
-}
-
-/** Sets the fill of each node among `ids` and keeps the rest of its style. Undefined clears the fill. */
-export function buildFillCommands(
-  model: Model,
-  ids: readonly string[],
-  fillColor: Color | undefined,
-): Command[] {
-  return ids.flatMap((id): Command[] => {
-    const node = model.nodes.get(id);
-    if (!node) return [];
-    const { fillColor: previousFillColor, ...otherStyle } = node.style ?? {};
-    if (previousFillColor?.hex === fillColor?.hex) return [];
-    const style = fillColor ? { ...otherStyle, fillColor } : otherStyle;
-    const fields = { style: Object.keys(style).length > 0 ? style : undefined };
-    return [{ type: 'updateViewItem', id, fields }];
-  });
 }

@@ -29,6 +29,8 @@ export function formatRelationshipSentence(model: Model, relationship: Relations
 export function getViewItemTypeLabel(item: ViewNode | ViewConnection): string {
   if (!('kind' in item)) return 'Line';
   if (item.kind === 'group') return 'Group';
+  if (item.style?.legend) return 'Legend';
+  if (item.style?.figure === 'image') return 'Image';
   return item.referencedViewId === undefined ? 'Note' : 'View reference';
 }
 
@@ -53,7 +55,7 @@ export function getRecordSummary(model: Model, recordId: string): RecordSummary 
   const item = model.nodes.get(id) ?? model.connections.get(id);
   if (!item) throw new RangeError(`recordId ${recordId} is not in the model`);
   const typeLabel = getViewItemTypeLabel(item);
-  const referencedView = model.views.get(item.referencedViewId ?? '');
+  const referencedView = model.views.get(item.referencedViewId);
   const title = item.label.trim() || referencedView?.name || typeLabel;
   return { title: title.replace(/\s+/g, ' '), typeLabel };
 }

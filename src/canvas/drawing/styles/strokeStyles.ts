@@ -8,8 +8,9 @@ export const CONNECTION_STROKE_WIDTH = 1.5;
 const MAX_STROKE_WIDTH = 8;
 const MIN_DARK_LINE_CONTRAST = 6;
 
+/** A `lineWidth` of 1 is every tool's default, and so is drawn as `defaultWidth`. */
 export function getStrokeWidth(lineWidth: number | undefined, defaultWidth: number): number {
-  return Math.min(Math.max(lineWidth ?? 0, defaultWidth), MAX_STROKE_WIDTH);
+  return Math.min(defaultWidth + Math.max((lineWidth ?? 1) - 1, 0), MAX_STROKE_WIDTH);
 }
 
 /** A stated colour was chosen for white paper, and is made visible on the theme's canvas. */

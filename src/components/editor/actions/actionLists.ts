@@ -30,6 +30,7 @@ export const SELECTION_TOOLBAR: ActionList = [
 export const SELECTION_MENU: ActionList = [
   ['editDescription', 'changeRelationshipType', 'removeJoints', 'connect', 'addRelated'],
   ['copy', 'selectMore', 'selectAll'],
+  ['copyStyle', 'pasteStyle'],
   ['bringToFront', 'sendToBack'],
   ['removeFromView', 'deleteFromModel'],
 ];

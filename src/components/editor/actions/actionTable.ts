@@ -2,6 +2,7 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { MenuItem } from '../../../stores/app/feedbackStore';
+import { useAppearanceActions } from './table/appearanceActions';
 import { useArrangementActions } from './table/arrangementActions';
 import { useAssistantActions } from './table/assistantActions';
 import { useCanvasActions } from './table/canvasActions';
@@ -20,6 +21,7 @@ export function useActionTable(
 ) {
   return {
     ...useHistoryActions(),
+    ...useAppearanceActions(),
     ...useArrangementActions(getLayoutItems),
     ...useAssistantActions(),
     ...useCanvasActions(),

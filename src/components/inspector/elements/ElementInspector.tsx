@@ -11,7 +11,7 @@ import { ElementTypeSheet } from '../../editor/ElementTypeSheet';
 import { AddRelationshipAction } from '../relationships/AddRelationshipAction';
 import { AppearanceSection } from '../views/AppearanceSection';
 import { DeletionActions } from '../DeletionActions';
-import { FillColorSection } from '../appearance/FillColorSection';
+import { ItemAppearanceSection } from '../appearance/ItemAppearanceSection';
 import { Definition } from '../InspectorLayout';
 import { ActionRow } from '../InspectorRows';
 import { PropertySection } from '../properties/PropertySection';
@@ -55,9 +55,9 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
         {isEditable && node && <AddRelationshipAction sourceNode={node} />}
       </RelationshipSection>
       <PropertySection record={element} />
+      {node && <ItemAppearanceSection itemIds={[node.id]} />}
       <Definition text={ELEMENT_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />
-      {node && <FillColorSection nodes={[node]} />}
       {isEditable && (
         <View>
           <ChangeTypeAction element={element} />

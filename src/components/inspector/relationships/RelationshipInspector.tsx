@@ -10,6 +10,7 @@ import { useConnecting } from '../../editor/connecting/useConnecting';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { AppearanceSection } from '../views/AppearanceSection';
+import { ItemAppearanceSection } from '../appearance/ItemAppearanceSection';
 import { DeletionActions } from '../DeletionActions';
 import { EndSection } from './EndSection';
 import { Definition } from '../InspectorLayout';
@@ -77,6 +78,7 @@ export function RelationshipInspector({ relationship, connection }: Relationship
       <EndSection sourceId={sourceId} targetId={targetId} />
       <RelationshipSection conceptId={id} />
       <PropertySection record={relationship} />
+      {connection && <ItemAppearanceSection itemIds={[connection.id]} />}
       <Definition text={RELATIONSHIP_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />
       {isEditable && (

@@ -11,9 +11,11 @@ import { Section } from '../../ui/Section';
 import { SelectField } from '../../ui/SelectField';
 import { RowSection } from '../InspectorRows';
 import { PropertyColorSection } from '../appearance/PropertyColorSection';
+import { RoutingSection } from '../appearance/RoutingSection';
 import { PropertySection } from '../properties/PropertySection';
 import { getNodesInReadingOrder } from '../readingOrder';
 import { RecordRow } from '../RecordRow';
+import { TableActionRow } from '../TableActionRow';
 import { RecordTextField } from '../text/RecordTextField';
 
 const NO_VIEWPOINT_LABEL = 'None';
@@ -47,7 +49,11 @@ function ContentSection({ viewId }: { viewId: string }) {
       title="On this view"
       items={nodes}
       renderItem={({ id }) => <RecordRow key={id} recordId={id} />}
-    />
+    >
+      <TableActionRow id="addTitle" />
+      <TableActionRow id="addLegend" />
+      <TableActionRow id="addViewLink" />
+    </RowSection>
   );
 }
 
@@ -91,6 +97,7 @@ export function ViewInspector({ view }: { view: View }) {
       />
       <ViewpointSection view={view} />
       <PropertyColorSection viewId={view.id} />
+      <RoutingSection view={view} />
       <PropertySection record={view} />
       <ContentSection viewId={view.id} />
       <Divider />

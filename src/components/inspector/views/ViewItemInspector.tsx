@@ -4,7 +4,7 @@ import type { ViewConnection, ViewNode } from '../../../model/records';
 import { getViewItemTypeLabel } from '../../../model/wording/recordSummary';
 import { useDeletion } from '../../editor/actions/useDeletion';
 import { EndSection } from '../relationships/EndSection';
-import { FillColorSection } from '../appearance/FillColorSection';
+import { ItemAppearanceSection } from '../appearance/ItemAppearanceSection';
 import { Definition } from '../InspectorLayout';
 import { ActionRow, RowSection } from '../InspectorRows';
 import { RecordRow } from '../RecordRow';
@@ -17,6 +17,7 @@ export function ViewItemInspector({ item }: { item: ViewNode | ViewConnection })
   const { removeFromView } = useDeletion();
   const isNode = 'kind' in item;
   const isNote = isNode && item.kind === 'note' && item.referencedViewId === undefined;
+  const hasText = !item.style?.legend && item.style?.figure !== 'image';
   const typeLabel = getViewItemTypeLabel(item).toLowerCase();
   return (
     <>
@@ -25,25 +26,25 @@ export function ViewItemInspector({ item }: { item: ViewNode | ViewConnection })
         items={item.referencedViewId === undefined ? [] : [item.referencedViewId]}
         renderItem={(viewId) => <RecordRow key={viewId} recordId={viewId} detail="Open view" />}
       />
-      <RecordTextField
-        recordId={item.id}
-        field="name"
-        label={isNote ? 'Text' : 'Name'}
-        isMultiline={isNote}
-      />
+      {hasText && (
+        <RecordTextField
+          recordId={item.id}
+          field="name"
+          label={isNote ? 'Text' : 'Name'}
+          isMultiline={isNote}
+        />
+      )}
       <RecordTextField recordId={item.id} field="description" label="Description" />
       {isNode ? (
-        <>
-          <RowSection
-            title="Contains"
-            items={getChildNodes(model, item.id)}
-            renderItem={({ id }) => <RecordRow key={id} recordId={id} />}
-          />
-          <FillColorSection nodes={[item]} />
-        </>
+        <RowSection
+          title="Contains"
+          items={getChildNodes(model, item.id)}
+          renderItem={({ id }) => <RecordRow key={id} recordId={id} />}
+        />
       ) : (
         <EndSection sourceId={item.sourceId} targetId={item.targetId} />
       )}
+      <ItemAppearanceSection itemIds={[item.id]} />
       {isEditable && (
         <ActionRow
           icon="trash-outline"
@@ -53,7 +54,7 @@ export function ViewItemInspector({ item }: { item: ViewNode | ViewConnection })
         />
       )}
       <Definition
-        text={`A ${typeLabel} belongs to this view only and has no meaning in the model.`}
+        text={`This ${typeLabel} belongs to its view only and has no meaning in the model.`}
       />
     </>
   );

@@ -74,3 +74,11 @@ it('gives a connection with a hidden label no text', () => {
   const style = { labelExpression: '${type}', isLabelHidden: true };
   expect(getConnectionLabel(model, { ...connection, style })).toBe('');
 });
+
+it('shows the new name on a node whose own label repeated the old one', () => {
+  const renamed = applyOrThrow(model, [
+    { type: 'updateViewItem', id: node.id, fields: { label: 'CRM' } },
+    { type: 'updateElement', id: 'CRM', fields: { name: 'Contacts' } },
+  ]);
+  expect(getNodeLabel(renamed, renamed.nodes.get(node.id))).toBe('Contacts');
+});

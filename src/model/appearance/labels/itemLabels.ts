@@ -21,7 +21,7 @@ function formatProperties(properties: readonly Property[], parameters: readonly 
 function readField(model: Model, item: ViewNode | ViewConnection, field: Field) {
   const subject = findLabelSubject(model, item, field.prefix);
   const properties = subject?.properties ?? [];
-  const relationship = model.relationships.get(getConceptId(model, item.id) ?? '');
+  const relationship = model.relationships.get(getConceptId(model, item.id));
   switch (field.name) {
     case 'name':
       return subject?.name ?? '';
@@ -33,7 +33,7 @@ function readField(model: Model, item: ViewNode | ViewConnection, field: Field) 
     case 'type':
       return subject?.typeLabel ?? '';
     case 'specialization':
-      return model.specializations.get(subject?.specializationId ?? '')?.name ?? '';
+      return model.specializations.get(subject?.specializationId)?.name ?? '';
     case 'property':
       return getValues(properties, field.parameters.join(':'))[0] ?? '';
     case 'properties':
@@ -53,22 +53,30 @@ function readField(model: Model, item: ViewNode | ViewConnection, field: Field) 
   }
 }
 
-function expandLabel(model: Model, item: ViewNode | ViewConnection): string | undefined {
-  const expression = item.style?.labelExpression;
+/** Undefined without an expression. */
+export function expandLabel(
+  model: Model,
+  item: ViewNode | ViewConnection,
+  expression = item.style?.labelExpression,
+): string | undefined {
   if (!expression) return undefined;
   return expandExpression(expression, (field) => readField(model, item, field)).trimEnd();
 }
 
+/** An exchange file can give an element's node a label, which is drawn instead of the name. */
+export function hasOwnElementLabel(model: Model, itemId: string): boolean {
+  const node = model.nodes.get(itemId);
+  return node?.kind === 'element' && node.label.trim() !== '';
+}
+
 /** The text that is drawn on a node. */
 export function getNodeLabel(model: Model, node: ViewNode): string {
-  const element = model.elements.get(node.elementId ?? '');
+  const element = model.elements.get(node.elementId);
   if (element && isJunctionType(element.type)) return '';
   const expandedLabel = expandLabel(model, node);
   if (expandedLabel !== undefined) return expandedLabel;
   if (element) return node.label.trim() || getElementDisplayName(element);
-  const view = isViewReference(model, node)
-    ? model.views.get(node.referencedViewId ?? '')
-    : undefined;
+  const view = isViewReference(model, node) ? model.views.get(node.referencedViewId) : undefined;
   return view?.name || node.label;
 }
 
@@ -77,7 +85,7 @@ export function getConnectionLabel(model: Model, connection: ViewConnection): st
   if (connection.style?.isLabelHidden) return '';
   const expandedLabel = expandLabel(model, connection);
   if (expandedLabel !== undefined) return expandedLabel.trim();
-  const relationship = model.relationships.get(connection.relationshipId ?? '');
+  const relationship = model.relationships.get(connection.relationshipId);
   const name = relationship?.name.trim() || connection.label.trim();
   const modifier = relationship?.type === 'influence' ? relationship.influenceModifier : undefined;
   return modifier && modifier !== name ? `${name} ${modifier}`.trim() : name;
