@@ -54,10 +54,15 @@ function* findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): 
  * them. From the enclosed end it is short. With both ends enclosed, the path can stay empty.
  */
 function* updatePath(grid: TileGrid, route: Route, isThorough: boolean): LayoutTask {
-  route.path = yield* findPath(grid, route.request, isThorough);
-  if (route.path.length > 0 || route.isReversed) return;
-  route.request = { source: route.request.target, target: route.request.source };
-  route.isReversed = true;
+  if (!route.isReversed) {
+    const reversed = { source: route.request.target, target: route.request.source };
+    // A thorough search is long enough to be worth sparing, where the enclosure is plain to see.
+    const isEnclosed = isThorough && new PathSearch(grid, reversed, 1).isSourceEnclosed();
+    route.path = isEnclosed ? [] : yield* findPath(grid, route.request, isThorough);
+    if (route.path.length > 0) return;
+    route.request = reversed;
+    route.isReversed = true;
+  }
   route.path = yield* findPath(grid, route.request, isThorough);
 }
 

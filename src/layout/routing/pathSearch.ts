@@ -103,6 +103,13 @@ export class PathSearch {
     return path.reverse();
   }
 
+  /** True when the first step in every direction enters another node. Ends this search. */
+  isSourceEnclosed(): boolean {
+    this.leaveSource();
+    // The cost of a first step can be negative, so it is compared with half of the obstacle's.
+    return (this.queue.pop()?.cost ?? 0) > OBSTACLE_COST / 2;
+  }
+
   private isInTarget({ obstacles }: Tile): boolean {
     return obstacles.length > 0 && obstacles.includes(this.request.target.node);
   }
