@@ -102,7 +102,7 @@ function takeInSiblings(
 /** Returns the ids of the nodes that were taken in. */
 function takeInEnclosedNodes(
   draft: Draft,
-  ids: readonly string[],
+  ids: ReadonlySet<string>,
   excludedIds: ReadonlySet<string>,
 ): string[] {
   const siblingsByOwnerId = new Map<string, ViewNode[]>();
@@ -116,7 +116,7 @@ function takeInEnclosedNodes(
     return siblings;
   }
   // Smallest first, so that a node goes to the innermost container around it.
-  return getExistingNodes(draft, new Set(ids))
+  return getExistingNodes(draft, ids)
     .filter((node) => canContainNodes(draft, node))
     .sort((first, second) => getArea(first) - getArea(second))
     .flatMap((container) => takeInSiblings(draft, container, getSiblings(container)))
@@ -133,9 +133,12 @@ export function restoreContainment(
   rigidIds: readonly string[] = [],
 ): void {
   const excludedIds = new Set(rigidIds);
-  let pendingIds = ids;
-  while (pendingIds.length > 0) {
-    const takenIds = takeInEnclosedNodes(draft, pendingIds, excludedIds);
-    pendingIds = growParents(draft, [...pendingIds, ...takenIds]);
+  const changedIds = new Set(ids);
+  // A parent that grows can take in more nodes, which are then siblings of its changed children.
+  for (let isSettled = false; !isSettled;) {
+    const takenIds = takeInEnclosedNodes(draft, changedIds, excludedIds);
+    const grownIds = growParents(draft, [...changedIds, ...takenIds]);
+    for (const id of grownIds) changedIds.add(id);
+    isSettled = takenIds.length === 0 && grownIds.length === 0;
   }
 }

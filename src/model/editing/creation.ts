@@ -2,6 +2,7 @@ import {
   containsPoint,
   getArea,
   getCenter,
+  getUnionBounds,
   type Bounds,
   type Point,
   type Size,
@@ -9,7 +10,11 @@ import {
 import { snapPoint } from '../../geometry/snapping';
 import { isJunctionType, type ElementType } from '../../notation/elementTypes';
 import type { Command } from '../commands/command';
-import { CONTAINER_HEADER_HEIGHT, CONTAINER_PADDING } from '../commands/containerBounds';
+import {
+  CONTAINER_HEADER_HEIGHT,
+  CONTAINER_PADDING,
+  getGrownBounds,
+} from '../commands/containerBounds';
 import { getDefaultSize, GROUP_SIZE, NOTE_SIZE } from '../defaults';
 import { createId } from '../ids';
 import { getViewNodes } from '../queries/queries';
@@ -69,12 +74,22 @@ function getDropBounds(model: Model, size: Size, center: Point, parent?: ViewNod
   return { ...snapPoint(position, model.canvas), ...size };
 }
 
-/** The smaller siblings of which a container at `bounds` covers the centre. */
-function findCoveredIds(model: Model, viewId: string, bounds: Bounds, parentId?: string): string[] {
-  return getViewNodes(model, viewId)
-    .filter((node) => node.parentId === parentId && getArea(node) < getArea(bounds))
-    .filter((node) => containsPoint(bounds, getCenter(node)))
-    .map(({ id }) => id);
+/**
+ * Enlarges a container's `bounds` around the smaller siblings whose centres it covers. The palette's
+ * tile is smaller than the container, so the user cannot aim its edges.
+ */
+function fitAroundSiblings(
+  model: Model,
+  viewId: string,
+  bounds: Bounds,
+  parentId?: string,
+): Bounds {
+  const content = getUnionBounds(
+    getViewNodes(model, viewId)
+      .filter((node) => node.parentId === parentId && getArea(node) < getArea(bounds))
+      .filter((node) => containsPoint(bounds, getCenter(node))),
+  );
+  return content ? getGrownBounds(bounds, content, model.canvas) : bounds;
 }
 
 export function buildCreateNodeCommands(
@@ -84,9 +99,19 @@ export function buildCreateNodeCommands(
 ): NodeCreation {
   const parent = findParent(model, type, targetId);
   const parentId = parent?.id;
-  const bounds = getDropBounds(model, getNodeTypeSize(type), center, parent);
+  const dropped = getDropBounds(model, getNodeTypeSize(type), center, parent);
+  const { x, y, ...size } = isContainerType(type)
+    ? fitAroundSiblings(model, viewId, dropped, parentId)
+    : dropped;
   const [nodeId, elementId] = [createId(), createId()];
-  const node = { type: 'createNode', id: nodeId, viewId, position: bounds, parentId } as const;
+  const node = {
+    type: 'createNode',
+    id: nodeId,
+    viewId,
+    position: { x, y },
+    size,
+    parentId,
+  } as const;
   const commands: Command[] = isShapeType(type)
     ? [
         {
@@ -99,10 +124,5 @@ export function buildCreateNodeCommands(
         { type: 'createElement', id: elementId, elementType: type },
         { ...node, content: { kind: 'element', elementId } },
       ];
-  // The palette's tile is smaller than the container, so the user cannot aim its edges.
-  if (isContainerType(type)) {
-    const ids = findCoveredIds(model, viewId, bounds, parentId);
-    commands.push({ type: 'setParent', ids, parentId: nodeId });
-  }
   return { commands, nodeId, parentId };
 }
