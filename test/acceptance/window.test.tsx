@@ -134,7 +134,10 @@ describe('the keyboard', () => {
 describe("a phone's inspector sheet", () => {
   it('returns to half height when the keyboard closes', async () => {
     await openInspector('phone');
+    await screen.findByLabelText('Name');
+    const { onChange: reportSnap } = screen.UNSAFE_getByType(BottomSheet).props;
     await typeIn('Name', 336);
+    await act(async () => reportSnap(1));
     const raisedHeight = getSheetHeight();
 
     await hideKeyboard();

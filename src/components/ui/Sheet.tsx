@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
-import { SheetFocusContext, useSheetKeyboard } from './sheetKeyboard';
+import { SheetFocusContext, useSheetKeyboard, useSheetSnapping } from './sheetKeyboard';
 
 const MAX_SHEET_WIDTH = 520;
 const ANIMATION_CONFIG = { duration: 240 };
@@ -44,23 +44,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { keyboardHeight, setHasFocus } = useSheetKeyboard();
-  const isRaised = keyboardHeight > 0;
-  const topIndex = (heights?.length ?? 1) - 1;
-  const [restingIndex, setRestingIndex] = useState(0);
-  // The number of snap points stays the same, so that the current index remains valid.
-  const snapPoints = useMemo(
-    () => heights && (isRaised ? [...heights.slice(0, -1), '100%'] : [...heights]),
-    [heights, isRaised],
-  );
+  const snapProps = useSheetSnapping(heights, keyboardHeight > 0);
   const paddingBottom = Math.max(insets.bottom, keyboardHeight);
   const marginHorizontal = Math.max((width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
-
-  function handleSnap(index: number): void {
-    if (index < 0 || (isRaised && index === topIndex)) return;
-    // The keyboard would cover a sheet that was dragged down.
-    if (isRaised) Keyboard.dismiss();
-    setRestingIndex(index);
-  }
 
   const header = title !== undefined && (
     <View style={[styles.header, heights && styles.inset]}>
@@ -82,9 +68,7 @@ export function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        snapPoints={snapPoints}
-        index={isRaised ? topIndex : restingIndex}
-        onChange={handleSnap}
+        {...snapProps}
         enableDynamicSizing={!heights}
         enablePanDownToClose
         animationConfigs={ANIMATION_CONFIG}

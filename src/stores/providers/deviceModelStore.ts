@@ -9,6 +9,7 @@ import {
 import { createModelHost } from '../../api/onDevice/modelHost';
 import { findRestartFailure } from '../../api/onDevice/modelInstallation';
 import { createModelTransfers, settleFailure } from '../../api/onDevice/modelTransfers';
+import { logError } from '../../logging/log';
 import { createId } from '../../model/ids';
 import { runWithScreenAwake } from '../../services/keepAwake';
 import type { ModelClient } from '../../services/modelClient';
@@ -46,13 +47,14 @@ export function createDeviceModelStore(
 
     function saveModels(models: readonly DeviceModel[]): void {
       set({ models });
-      writeDeviceModels(keyValueStore, models).catch(() =>
+      writeDeviceModels(keyValueStore, models).catch((error: unknown) => {
+        logError('Saving the model list failed', error);
         feedback.getState().showToast({
           tone: 'error',
           title: "Couldn't save the list of models",
           detail: 'Free some space on this device.',
-        }),
-      );
+        });
+      });
     }
 
     /** Progress is not stored, only a change of status or of the total size. */
