@@ -114,3 +114,16 @@ it.each([
 
   expect(matches.map(({ name }) => name)).toEqual(expectedNames);
 });
+
+it.each([
+  ['shop ledger', ['Shop-flow-Ledger']],
+  ['ledger flow', ['Shop-flow-Ledger']],
+  ['shop', ['Shop']],
+])('finds a relationship by more than the name of one end: "%s"', (query, expected) => {
+  const shopModel = buildModel({
+    elements: { Shop: 'Node', Ledger: 'Node' },
+    relationships: [['Shop', 'flow', 'Ledger']],
+  });
+
+  expect(findRecords(shopModel, query).map(({ recordId }) => recordId)).toEqual(expected);
+});

@@ -2,6 +2,7 @@ import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
 import type { Element, Model, Relationship, View, ViewConnection, ViewNode } from '../records';
 import { getViewItemTypeLabel } from '../wording/recordSummary';
+import { getConceptDisplayName } from './queries';
 import { createTextMatcher, foldText } from './textSearch';
 
 const EXCERPT_LEAD_LENGTH = 24;
@@ -43,7 +44,8 @@ export function createRecordMatcher(query: string): (record: SearchableRecord) =
 
 /**
  * The elements, views, relationships, notes, groups and lines that match `query`. Exact names come
- * first, then names that start with it, other names, types and details. A blank query finds none.
+ * first, then names that start with it, other names, types and details, and last the
+ * relationships that it names by their ends. A blank query finds none.
  */
 export function findRecords(model: Model, query: string): FindResult[] {
   const foldedQuery = foldText(query.trim());
@@ -54,11 +56,23 @@ export function findRecords(model: Model, query: string): FindResult[] {
   const byName: FindResult[] = [];
   const byType: FindResult[] = [];
   const byDetails: FindResult[] = [];
+  const byEnds: FindResult[] = [];
+  const hasSeveralTerms = /\s/.test(foldedQuery);
+
+  /** The name of one end alone would list every relationship of that element. */
+  function matchesEnds({ sourceId, targetId }: Relationship, type: string): boolean {
+    const endNames = [sourceId, targetId].map((id) => getConceptDisplayName(model, id));
+    return matches(type, ...endNames) && !endNames.some((endName) => matches(endName));
+  }
 
   function rankRecord(record: SearchableRecord): void {
     const [name, type, details] = getSearchTexts(record);
-    if (!matches(name, type, details)) return;
     const recordId = record.id;
+    if (!matches(name, type, details)) {
+      const relationship = hasSeveralTerms && model.relationships.get(recordId);
+      if (relationship && matchesEnds(relationship, type)) byEnds.push({ recordId });
+      return;
+    }
     const foldedName = foldText(name);
     if (foldedName === foldedQuery) exact.push({ recordId });
     else if (foldedName.startsWith(foldedQuery)) byPrefix.push({ recordId });
@@ -71,7 +85,7 @@ export function findRecords(model: Model, query: string): FindResult[] {
   for (const node of model.nodes.values()) if (node.elementId === undefined) rankRecord(node);
   for (const line of model.connections.values())
     if (line.relationshipId === undefined) rankRecord(line);
-  return [exact, byPrefix, byName, byType, byDetails].flat();
+  return [exact, byPrefix, byName, byType, byDetails, byEnds].flat();
 }
 
 /** The part of `details` from shortly before the first term of `query` that occurs in it. */
