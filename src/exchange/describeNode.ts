@@ -1,3 +1,4 @@
+import type { IdMap } from '../model/ids';
 import type { Element, Relationship } from '../model/records';
 import { quoteText } from './report';
 import type { XmlNode } from './xml/xmlNode';
@@ -18,11 +19,15 @@ export function describeNamed(term: string, name: string | undefined): string {
 
 /** Such as `flow from “Till” to “Ledger”`. */
 export function describeRelationship(
-  { type, sourceId, targetId }: Pick<Relationship, 'type' | 'sourceId' | 'targetId'>,
-  elements: ReadonlyMap<string, Element>,
-  relationships?: ReadonlyMap<string, Relationship>,
+  {
+    type,
+    sourceId,
+    targetId,
+  }: Pick<Relationship, 'type'> & { sourceId?: string; targetId?: string },
+  elements: IdMap<Element>,
+  relationships?: IdMap<Relationship>,
 ): string {
-  const describeEnd = (id: string) => {
+  const describeEnd = (id: string | undefined) => {
     const element = elements.get(id);
     if (!element) return relationships?.has(id) ? 'a relationship' : 'something missing';
     return element.name.trim() ? quoteText(element.name) : 'an unnamed element';

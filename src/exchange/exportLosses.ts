@@ -49,7 +49,7 @@ function hasOwnLayout(model: Model, node: ViewNode): boolean {
   const { figure, textAlignment, textPosition } = node.style ?? {};
   if (!figure && !textAlignment && !textPosition) return false;
   const defaults = getStyleDefaults(model, node);
-  const isGrouping = model.elements.get(node.elementId ?? '')?.type === 'Grouping';
+  const isGrouping = model.elements.get(node.elementId)?.type === 'Grouping';
   return Boolean(
     (figure && figure !== defaults.figure && !isGrouping) ||
     (textAlignment && textAlignment !== defaults.textAlignment) ||

@@ -22,10 +22,10 @@ function reverseConnection(connection: ViewConnection): void {
 export function repairConnectionEnds(model: Model, log: NoticeLog): void {
   // A connection comes after those that it ends on, whose repair can change what they show.
   for (const connection of findAnchoredLinks([...model.connections.values()], model.nodes)) {
-    const relationship = model.relationships.get(connection.relationshipId ?? '');
+    const relationship = model.relationships.get(connection.relationshipId);
     if (!relationship) continue;
-    const sourceId = getConceptId(model, connection.sourceId ?? '');
-    const targetId = getConceptId(model, connection.targetId ?? '');
+    const sourceId = getConceptId(model, connection.sourceId);
+    const targetId = getConceptId(model, connection.targetId);
     if (sourceId === relationship.sourceId && targetId === relationship.targetId) continue;
 
     const isReversed = sourceId === relationship.targetId && targetId === relationship.sourceId;

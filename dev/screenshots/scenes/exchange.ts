@@ -71,7 +71,7 @@ export default [
     },
   },
   {
-    name: 'import-unsaved',
+    name: 'exchange-unsaved',
     options: { tier: 'pro' },
     async run(app, captureState) {
       await app.setDevSettings({ isSaveFailing: true });

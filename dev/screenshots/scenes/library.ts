@@ -60,7 +60,7 @@ export default [
     },
   },
   {
-    name: 'damaged-canvas',
+    name: 'library-damaged',
     options: { tier: 'pro' },
     async run(app, captureState) {
       await app.addCanvas(createSampleModel());

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { logError } from '../../logging/log';
 import { useStores } from '../../context/appContext';
 import { copyModel } from '../../model/templates/copyModel';
 import { describeRejection } from '../../model/commands/rejection';
@@ -46,13 +47,14 @@ export function useCanvasActions() {
     }
 
     function reportFailure(title: string, task: Promise<unknown>): void {
-      task.catch(() =>
+      task.catch((error: unknown) => {
+        logError('Changing the canvas list failed', error);
         feedback.showToast({
           tone: 'error',
           title,
           detail: "Lintel couldn't reach its stored data. Nothing was changed.",
-        }),
-      );
+        });
+      });
     }
 
     async function renameCanvas({ id, name: initialValue }: CanvasSummary): Promise<void> {

@@ -46,7 +46,10 @@ export function readViews(root: XmlNode, concepts: Concepts, context: ReadContex
     const viewNodes = readNodes(scope);
     for (const node of viewNodes.values()) {
       // Export writes the view's name as the label of a link, which then follows a rename.
-      const linkedView = node.kind === 'note' ? views.get(node.referencedViewId ?? '') : undefined;
+      const linkedView =
+        node.kind === 'note' && node.referencedViewId
+          ? views.get(node.referencedViewId)
+          : undefined;
       if (node.label === linkedView?.name) node.label = '';
       nodes.set(node.id, node);
     }

@@ -57,7 +57,7 @@ function writeViewItemContent(item: ViewNode | ViewConnection, context: WriteCon
     (id) => context.recordIds.get(id) ?? [],
   );
   const { model } = context;
-  const element = 'kind' in item ? model.elements.get(item.elementId ?? '') : undefined;
+  const element = 'kind' in item ? model.elements.get(item.elementId) : undefined;
   const label = getExportedLabel(model, item);
   return [
     ...writeLabelAndDescription(label === item.label ? item : { ...item, label }),

@@ -104,10 +104,9 @@ function hasMatchingEnds(model: Model, connectionId: string): boolean {
   const connection = model.connections.get(connectionId);
   const relationship = model.relationships.get(connection?.relationshipId);
   if (!connection || !relationship) return true;
-  return (['sourceId', 'targetId'] as const).every((end) => {
-    const endId = connection[end];
-    return endId !== undefined && getConceptId(model, endId) === relationship[end];
-  });
+  return (['sourceId', 'targetId'] as const).every(
+    (end) => getConceptId(model, connection[end]) === relationship[end],
+  );
 }
 
 function findRemovableIds(model: Model, diff: RecordDiff): string[] {

@@ -76,7 +76,7 @@ export function collectSubtreeIds(model: Model, nodeIds: Iterable<string>): Set<
 }
 
 /** The id of the element or relationship that a node or connection shows. */
-export function getConceptId(model: Model, viewItemId: string): string | undefined {
+export function getConceptId(model: Model, viewItemId: string | undefined): string | undefined {
   return (
     model.nodes.get(viewItemId)?.elementId ?? model.connections.get(viewItemId)?.relationshipId
   );

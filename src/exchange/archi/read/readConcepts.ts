@@ -1,3 +1,4 @@
+import type { IdMap } from '../../../model/ids';
 import { isSpecializationOf } from '../../../model/folders/specializations';
 import type { Element, Relationship, Specialization } from '../../../model/records';
 import type { ElementType } from '../../../notation/elementTypes';
@@ -27,7 +28,7 @@ const RELATIONSHIP_STRUCTURE: TagStructure = {
 
 export interface ArchiConcepts {
   elements: Map<string, Element>;
-  relationships: Map<string, Relationship>;
+  relationships: IdMap<Relationship>;
   specializations: Map<string, Specialization>;
 }
 
@@ -83,10 +84,17 @@ export function readConcepts(
     });
   }
 
-  function readRelationship({ tag, folderId }: MemberTag, type: RelationshipType): Relationship {
+  function readRelationship(
+    { tag, folderId }: MemberTag,
+    type: RelationshipType,
+  ): Relationship | undefined {
     const content = splitTag(tag, RELATIONSHIP_STRUCTURE);
-    const { source: sourceId = '', target: targetId = '' } = tag.attributes;
+    const { source: sourceId, target: targetId } = tag.attributes;
     const describeOwner = () => describeRelationship({ type, sourceId, targetId }, elements);
+    if (sourceId === undefined || targetId === undefined) {
+      log.addNotice('danglingRelationship', describeOwner());
+      return undefined;
+    }
     return omitUndefined({
       id: readId(tag, describeOwner, context),
       ...decodeContent(content, createRelationshipCodec(type), describeOwner, log),
@@ -109,7 +117,7 @@ export function readConcepts(
   const candidates = otherMembers.flatMap((member) => {
     const typeName = getTypeName(member.tag);
     const type = findRelationshipType(typeName);
-    if (type) return readRelationship(member, type);
+    if (type) return readRelationship(member, type) ?? [];
     const { name, source } = member.tag.attributes;
     const isRelationship = typeName.endsWith('Relationship') || source !== undefined;
     const subject = describeNamed(isRelationship ? 'relationship' : 'element', name);

@@ -25,9 +25,6 @@ const CONNECTION_STRUCTURE: TagStructure = {
   childNames: ['bendpoint', 'sourceConnection'],
 };
 
-/** No record has this id, so a connection that ends on it is dropped. */
-const UNRESOLVED_ID = '';
-
 interface Candidate {
   sourceFileId: string | undefined;
   targetFileId: string | undefined;
@@ -54,7 +51,7 @@ function readCandidates(scope: DiagramScope): Map<ViewConnection, Candidate> {
     queueConnections(tag, content, scope);
     const { source, target, name } = tag.attributes;
     const relationshipId = tag.attributes.archimateRelationship ?? tag.attributes.relationship;
-    const relationship = scope.relationships.get(relationshipId ?? '');
+    const relationship = scope.relationships.get(relationshipId);
     const describeConnection = () =>
       relationship
         ? `${describeRelationship(relationship, scope.elements, scope.relationships)} in ${describeNamed('view', view.name)}`
@@ -94,10 +91,11 @@ function readCandidates(scope: DiagramScope): Map<ViewConnection, Candidate> {
 export function readConnections(scope: DiagramScope): ViewConnection[] {
   const candidates = readCandidates(scope);
   for (const [connection, { sourceFileId, targetFileId }] of candidates) {
-    connection.sourceId = scope.itemIdsByFileId.get(sourceFileId) ?? UNRESOLVED_ID;
-    connection.targetId = scope.itemIdsByFileId.get(targetFileId) ?? UNRESOLVED_ID;
+    connection.sourceId = scope.itemIdsByFileId.get(sourceFileId);
+    connection.targetId = scope.itemIdsByFileId.get(targetFileId);
   }
-  const anchored = findAnchoredLinks([...candidates.keys()], scope.viewNodes);
+  const resolved = [...candidates.keys()].filter(({ sourceId, targetId }) => sourceId && targetId);
+  const anchored = findAnchoredLinks(resolved, scope.viewNodes);
 
   const centers = new Map<string | undefined, Point>();
   for (const node of scope.viewNodes.values()) centers.set(node.id, getNodeCenter(node));

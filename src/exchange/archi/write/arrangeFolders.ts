@@ -33,7 +33,7 @@ export function arrangeFolders(model: Model): FolderBranch[] {
     const id = branchesBySection.size > 0 ? deriveId(folder.id, section ?? '') : folder.id;
     const branch: FolderBranch = { folder: { ...folder, id }, subfolders: [], members: [] };
     branches.set(folder.id, branchesBySection.set(section, branch));
-    const parent = model.folders.get(folder.parentId ?? '');
+    const parent = model.folders.get(folder.parentId);
     if (parent) getBranch(parent, section).subfolders.push(branch);
     else if (section && !folder.section) getSectionBranch(section).subfolders.push(branch);
     else roots.push(branch);
@@ -58,7 +58,7 @@ export function arrangeFolders(model: Model): FolderBranch[] {
   for (const members of [model.elements.values(), model.relationships.values(), views]) {
     for (const member of members) {
       const section = getMemberSection(member);
-      const folder = model.folders.get(member.folderId ?? '');
+      const folder = model.folders.get(member.folderId);
       const isFitting = folder && (getSection(folder.id) ?? section) === section;
       (isFitting ? getBranch(folder, section) : getSectionBranch(section)).members.push(member);
     }
@@ -68,7 +68,7 @@ export function arrangeFolders(model: Model): FolderBranch[] {
   function placeFolder(folder: Folder): FolderSection | undefined {
     const placed = branches.get(folder.id);
     if (placed) return [...placed.keys()][0];
-    const parent = model.folders.get(folder.parentId ?? '');
+    const parent = model.folders.get(folder.parentId);
     const section = parent && placeFolder(parent);
     getBranch(folder, section);
     return section;

@@ -6,7 +6,7 @@ import { getNodeType, resolveStyle } from './encodeViewItem';
 
 function isChangedOnOpening(model: Model, node: ViewNode, rules: VersionRules): boolean {
   const { textAlignment, fillColor, lineColor } = resolveStyle(model, node);
-  const elementType = model.elements.get(node.elementId ?? '')?.type;
+  const elementType = model.elements.get(node.elementId)?.type;
   const isCenteredGroup =
     textAlignment === 'center' && isGroupShape(getNodeType(node), elementType);
   const hasOwnLineOpacity = encodeOpacity(lineColor?.opacity) !== encodeOpacity(fillColor?.opacity);

@@ -25,7 +25,7 @@ export function getNodeType(node: ViewNode): NodeType {
 /** The node's style with Lintel's defaults, where Archi's can differ. */
 export function resolveStyle(model: Model, node: ViewNode): Style {
   const { style = {} } = node;
-  const isGrouping = model.elements.get(node.elementId ?? '')?.type === 'Grouping';
+  const isGrouping = model.elements.get(node.elementId)?.type === 'Grouping';
   if (style.figure && style.textAlignment && style.textPosition && !isGrouping) return style;
 
   const defaults = getStyleDefaults(model, node);
@@ -48,9 +48,9 @@ function applyCustomLabel(style: Style | undefined, label: string, name: string 
 export function encodeNode(node: ViewNode, { model, rules, formatId }: ArchiWriteContext) {
   const { label, description, referencedViewId } = node;
   const type = getNodeType(node);
-  const element = model.elements.get(node.elementId ?? '');
+  const element = model.elements.get(node.elementId);
   const isReference = type === REFERENCE_NODE;
-  const shown = isReference ? model.views.get(referencedViewId ?? '') : element;
+  const shown = isReference ? model.views.get(referencedViewId) : element;
   const style = applyCustomLabel(resolveStyle(model, node), label, shown?.name);
 
   const codec = createNodeCodec(type, element?.type, rules);
@@ -68,7 +68,7 @@ export function encodeConnection(
   { model, formatId }: ArchiWriteContext,
 ): { typeName: string | undefined; settings: Settings } {
   const { label, description, referencedViewId, archi } = connection;
-  const relationship = model.relationships.get(connection.relationshipId ?? '');
+  const relationship = model.relationships.get(connection.relationshipId);
   const style = applyCustomLabel(connection.style, label, relationship?.name);
   const codec = relationship ? RELATIONSHIP_CONNECTION_CODEC : LINE_CODEC;
   const settings = encodeSettings(codec, { label, description, style }, archi);
