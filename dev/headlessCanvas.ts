@@ -61,6 +61,7 @@ export function createHeadlessDelegate(editor: EditorStore): CanvasDelegate {
     showUndoToast: ignoreCall,
     onTap: ignoreCall,
     onDoubleTap: ignoreCall,
+    onInteractionChange: ignoreCall,
     onConnectingChange: ignoreCall,
     onConnect: ignoreCall,
     onConnectToEmpty: ignoreCall,

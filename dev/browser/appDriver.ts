@@ -119,7 +119,7 @@ export async function launchApp({
     },
 
     /** Adds a canvas to the list without opening it. */
-    async addCanvas(model: Model) {
+    async addCanvas(model: Model, options = { isReading: false }) {
       const tables = TABLE_NAMES.map(
         (table) => [table, [...model[table]]] as [string, [string, unknown][]],
       );
@@ -128,7 +128,7 @@ export async function launchApp({
         bytes: [...image.bytes],
       }));
       await page.evaluate(
-        (json) => {
+        ([json, canvasOptions]) => {
           const [canvas, entries, plainImages] = JSON.parse(json) as [
             unknown,
             typeof tables,
@@ -143,9 +143,9 @@ export async function launchApp({
               { ...image, bytes: Uint8Array.from(image.bytes) },
             ]),
           );
-          lintel.stores.library.getState().addCanvas({ canvas, ...maps } as Model);
+          lintel.stores.library.getState().addCanvas({ canvas, ...maps } as Model, canvasOptions);
         },
-        JSON.stringify([model.canvas, tables, images]),
+        [JSON.stringify([model.canvas, tables, images]), options] as const,
       );
     },
 

@@ -16,13 +16,13 @@ const PHONE_VISIBLE_LABELS = ['Back', 'Undo', 'Redo', 'More', 'Voice'];
 export async function openModel(
   app: AppDriver,
   model: Model,
-  { hasHint = false } = {},
+  { hasHint = false, isReading = false } = {},
 ): Promise<void> {
   if (!hasHint)
     await app.page.evaluate(() =>
       lintel.stores.settings.setState({ hasDismissedCanvasHint: true }),
     );
-  await app.addCanvas(model);
+  await app.addCanvas(model, { isReading });
   await app.tapLabel(`Open ${model.canvas.name}`);
   await waitForEditor(app);
 }
@@ -30,7 +30,7 @@ export async function openModel(
 /** Waits until the editor is on screen and its transition has ended. */
 export async function waitForEditor(app: AppDriver): Promise<void> {
   await app.getByLabel('Back').waitFor();
-  await app.getByLabel('Undo').waitFor();
+  await app.getByLabel(/Canvas menu$/).waitFor();
   await app.getByLabel('Back').tap({ trial: true });
 }
 
@@ -42,9 +42,10 @@ export async function tapToolbarAction(app: AppDriver, label: string): Promise<v
   await app.tapLabel(label);
 }
 
-/** Shows the selection in the inspector, which is already docked in landscape. */
+/** Shows the selection in the inspector, which opens by itself in landscape. */
 export async function openInspector(app: AppDriver): Promise<void> {
   if (app.size !== 'landscape') await app.tapLabel('Details');
+  await app.getByLabel('Close panel').waitFor();
 }
 
 /** Opens a palette group, such as "Business", unless it is already expanded. */

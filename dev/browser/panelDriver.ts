@@ -53,7 +53,7 @@ export async function openViews(app: AppDriver): Promise<void> {
   if (app.size === 'phone') {
     // The header can have a control with the same label, which the opening menu covers.
     await app.tapLabel('More');
-    await app.page.getByRole('menuitem', { name: 'Views', exact: true }).tap();
+    await app.page.getByRole('menuitem', { name: 'Browse', exact: true }).tap();
   } else {
     await app.tapLabel('Views');
   }

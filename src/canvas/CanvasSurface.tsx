@@ -33,6 +33,7 @@ interface CanvasSurfaceProps {
   camera: SharedValue<Viewport>;
   picture: SharedValue<SkPicture>;
   gridSize: number;
+  hasGrid: boolean;
 }
 
 /** The endless dot grid and the current frame, both positioned by the camera on the UI thread. */
@@ -40,6 +41,7 @@ export const CanvasSurface = memo(function CanvasSurface({
   camera,
   picture,
   gridSize,
+  hasGrid,
 }: CanvasSurfaceProps) {
   const { gridDot } = useColors();
   const dotColor = useMemo(() => [...Skia.Color(gridDot)], [gridDot]);
@@ -57,7 +59,7 @@ export const CanvasSurface = memo(function CanvasSurface({
 
   return (
     <Canvas style={styles.canvas} colorSpace="srgb">
-      {GRID_SHADER && (
+      {hasGrid && GRID_SHADER && (
         <Fill>
           <Shader source={GRID_SHADER} uniforms={uniforms} />
         </Fill>

@@ -12,6 +12,7 @@ import type { CanvasLayout } from './canvasController';
 import { CanvasSurface } from './CanvasSurface';
 import { FloatingView } from './FloatingView';
 import { LegendCard } from './LegendCard';
+import { Minimap } from './Minimap';
 import { useCanvasController } from './useCanvasController';
 import { useFramePicture } from './useFramePicture';
 
@@ -19,13 +20,14 @@ function useCanvasLayout(props: DiagramCanvasProps, measuredSize: Size | undefin
   const windowSize = useWindowDimensions();
   const { width, height } = measuredSize ?? windowSize;
   const { top, right, bottom, left } = props.coveredInsets;
+  const { reservedWidth } = props;
   const isMeasured = measuredSize !== undefined;
   const editedId = props.inlineEditor?.itemId;
   return useMemo(() => {
     const size = { width, height };
     const visibleArea = getVisibleArea(size, { top, right, bottom, left });
-    return { size, visibleArea, isMeasured, editedId };
-  }, [width, height, top, right, bottom, left, isMeasured, editedId]);
+    return { size, visibleArea, isMeasured, reservedWidth, editedId };
+  }, [width, height, top, right, bottom, left, isMeasured, reservedWidth, editedId]);
 }
 
 export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
@@ -37,7 +39,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const { visibleArea } = layout;
   const { controller, camera, gesture } = useCanvasController(props, layout);
   const picture = useFramePicture(controller);
-  const { menuCenter, editorAnchor, legend } = useStore(controller.status);
+  const { menuCenter, editorAnchor, legend, minimapContent } = useStore(controller.status);
   const gridSize = useEditorState((state) => state.model.canvas.gridSize);
   const { canvasBackground } = useColors();
 
@@ -77,13 +79,18 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
           accessible
           role="img"
           aria-label="Diagram"
-          accessibilityHint="The outline under Views lists its elements"
+          accessibilityHint="The outline under Browse lists its elements"
           testID="diagram-canvas"
           collapsable={false}
           style={StyleSheet.absoluteFill}
           onLayout={handleLayout}
         >
-          <CanvasSurface camera={camera} picture={picture} gridSize={gridSize} />
+          <CanvasSurface
+            camera={camera}
+            picture={picture}
+            gridSize={gridSize}
+            hasGrid={!props.isPanOnly}
+          />
         </View>
       </GestureDetector>
       <View
@@ -92,6 +99,9 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
       >
         {legend ? <LegendCard legend={legend} /> : null}
       </View>
+      {minimapContent && (
+        <Minimap {...floatingProps} content={minimapContent} onSelectPoint={controller.centerOn} />
+      )}
       {selectionMenu && menuCenter ? (
         <FloatingView {...floatingProps} center={menuCenter}>
           {selectionMenu}

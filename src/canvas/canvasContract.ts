@@ -27,14 +27,16 @@ export interface DiagramCanvasHandle {
 /** The canvas reads the editor store from EditorContext and executes its own geometric commands. */
 export interface DiagramCanvasProps {
   ref?: Ref<DiagramCanvasHandle>;
-  /** The margins that panels, sheets and the keyboard cover. Changing them moves the camera only to keep the selection visible. */
+  /** The margins that panels, sheets and the keyboard cover. Changing them moves the camera only to keep the selection visible or a fitted view fitted. */
   coveredInsets: Insets;
   /** While true, a tap adds an item to the selection or removes it. */
   isAddingToSelection: boolean;
-  /** While true, every drag pans, nothing has handles and a long press does nothing. Taps still select. */
+  /** While true, every drag pans, there is no grid, nothing has handles and a long press does nothing. Taps still select. */
   isPanOnly?: boolean;
-  /** While true, the minimum zoom extends down to the zoom at which the active view fits. */
-  canZoomOutToFit?: boolean;
+  /** Shows a minimap while the view is not wholly visible. */
+  hasMinimap?: boolean;
+  /** The width on the right that a panel may soon cover. A fitted view avoids it where that costs no zoom. */
+  reservedWidth?: number;
   /** Floats next to the selection, inside the visible area, and hides during gestures. */
   selectionMenu?: ReactNode;
   /** Centred on a node or connection, which is kept in the visible area. The canvas omits that item's label. */
@@ -43,6 +45,8 @@ export interface DiagramCanvasProps {
   onDoubleTap(itemId: string): void;
   /** A tap on an item or on empty canvas, after the selection was updated. */
   onTap(itemId: string | undefined): void;
+  /** True from a touch until no second tap of a double-tap can follow. */
+  onInteractionChange(isInteracting: boolean): void;
   onConnectingChange(isConnecting: boolean): void;
   /** The ends are nodes or connections. */
   onConnect(sourceId: string, targetId: string): void;

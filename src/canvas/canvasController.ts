@@ -1,7 +1,14 @@
 import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
-import { isOverlapping, type Bounds, type Point, type Size } from '../geometry/bounds';
+import {
+  containsBounds,
+  getCenter,
+  isOverlapping,
+  type Bounds,
+  type Point,
+  type Size,
+} from '../geometry/bounds';
 import type { EditorStore } from '../stores/editor/editorStore';
 import { createCamera } from './camera/camera';
 import { createCameraCommands } from './camera/cameraCommands';
@@ -24,7 +31,7 @@ import { createSceneTracker } from './sceneTracker';
 
 /** After a stalled frame, edge scrolling continues instead of leaping. */
 const MAX_SCROLL_STEP_MS = 32;
-const MODE_KEYS = ['isAddingToSelection', 'isPanOnly', 'canZoomOutToFit'] as const;
+const MODE_KEYS = ['isAddingToSelection', 'isPanOnly', 'hasMinimap'] as const;
 
 /** The controller's outputs to the UI thread. */
 export interface CanvasHost {
@@ -39,6 +46,7 @@ export interface CanvasLayout {
   visibleArea: Bounds;
   /** False while `size` is an estimate. */
   isMeasured: boolean;
+  reservedWidth?: number;
   editedId?: string;
 }
 
@@ -55,13 +63,14 @@ export function createCanvasController(
   let layout = initialLayout;
   let presentFrame: ((frame: Frame) => void) | undefined;
   let touchPhase: 'none' | 'touching' | 'movingCamera' = 'none';
+  let isInteracting = false;
   let handledReveal = editor.getState().revealRequest;
   const status = createStore<CanvasStatus>(() => ({}));
   const scenes = createSceneTracker(editor.getState());
   const camera = createCamera(host.moveCamera);
   const publishTouchRules = createTouchRulesPublisher(host.sendTouchRules);
   const { requestFrame, stop: stopFrames } = createFrameLoop(renderFrame);
-  const taps = createTapHandler(getContext);
+  const taps = createTapHandler(getContext, refresh);
   const convertPoint = (point: Point) => toCanvasPoint(camera.getViewport(), point);
   const getVisibleBounds = () => toCanvasBounds(camera.getTarget(), layout.visibleArea);
   const gestures = createGestureMachine(
@@ -76,6 +85,7 @@ export function createCanvasController(
   const cameraCommands = createCameraCommands(camera, {
     getContext,
     getVisibleArea: () => layout.visibleArea,
+    getReservedWidth: () => layout.reservedWidth,
     requestFrame: refresh,
   });
 
@@ -92,7 +102,19 @@ export function createCanvasController(
     );
   }
 
+  function getMinimapContent(): Bounds | undefined {
+    const content = delegate.hasMinimap ? cameraCommands.getContentBounds() : undefined;
+    return content && !containsBounds(getVisibleBounds(), content) ? content : undefined;
+  }
+
+  function reportInteraction(): void {
+    const wasInteracting = isInteracting;
+    isInteracting = touchPhase !== 'none' || taps.isAwaitingSecondTap();
+    if (isInteracting !== wasInteracting) delegate.onInteractionChange(isInteracting);
+  }
+
   function refresh(): void {
+    reportInteraction();
     const scene = scenes.getScene();
     const hasMenu = isSelectionIdle() && touchPhase !== 'movingCamera';
     const nextStatus = {
@@ -101,6 +123,7 @@ export function createCanvasController(
         : undefined,
       editorAnchor: getLabelAnchor(scene, layout.editedId),
       legend: scene.legend,
+      minimapContent: getMinimapContent(),
     };
     if (!isDeepEqual(nextStatus, status.getState())) status.setState(nextStatus);
     if (presentFrame) requestFrame();
@@ -225,6 +248,7 @@ export function createCanvasController(
   function setLayout(nextLayout: CanvasLayout): void {
     const previous = layout;
     const previousBounds = getVisibleBounds();
+    const wasFitted = cameraCommands.isFitted();
     layout = nextLayout;
     const scene = scenes.getScene();
     const selection = scene.getBounds(editor.getState().selectedIds);
@@ -233,12 +257,13 @@ export function createCanvasController(
     const content =
       getLabelAnchor(scene, layout.editedId) ??
       (hasAreaChanged && wasSelectionVisible ? selection : undefined);
+    const canMoveCamera = touchPhase !== 'movingCamera' && gestures.getState().name === 'idle';
     // Only a rotation or a resized window changes the width. Panels change the visible area.
     if (previous.isMeasured && previous.size.width !== layout.size.width)
-      cameraCommands.centerOn(previousBounds);
+      cameraCommands.centerOn(getCenter(previousBounds));
     if (layout.isMeasured && !previous.isMeasured) openView();
-    else if (content && touchPhase !== 'movingCamera' && gestures.getState().name === 'idle')
-      cameraCommands.keepVisible(content);
+    else if (canMoveCamera && content) cameraCommands.keepVisible(content);
+    else if (canMoveCamera && hasAreaChanged && wasFitted) cameraCommands.zoomToFit();
     refresh();
   }
 
@@ -267,6 +292,7 @@ export function createCanvasController(
     },
 
     toCanvasPoint: convertPoint,
+    centerOn: cameraCommands.centerOn,
 
     actions: {
       zoomToFit: cameraCommands.zoomToFit,

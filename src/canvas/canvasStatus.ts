@@ -12,11 +12,13 @@ export interface CanvasStatus {
   menuCenter?: Point;
   editorAnchor?: Bounds;
   legend?: PropertyLegend;
+  /** The bounds of the whole view, while a minimap should show them. */
+  minimapContent?: Bounds;
 }
 
 /** The area of the item's label, in canvas coordinates. */
 export function getLabelAnchor(scene: Scene, itemId: string | undefined): Bounds | undefined {
-  const shape = scene.shapes.get(itemId ?? '');
+  const shape = itemId === undefined ? undefined : scene.shapes.get(itemId);
   if (!shape) return undefined;
   if (shape.kind === 'connection') return { ...getLabelPoint(shape), width: 0, height: 0 };
   return isContainerShape(shape)

@@ -1,18 +1,24 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DamageReport } from '../components/damage/DamageReport';
+import { HeaderBar } from '../components/editor/bars/HeaderBar';
 import { EditorProviders } from '../components/editor/EditorProviders';
 import { useOpenCanvas } from '../components/editor/useOpenCanvas';
 import { Workspace } from '../components/editor/workspace/Workspace';
+import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
 import { EmptyState, LoadingState } from '../components/ui/EmptyState';
+import { useStores } from '../context/appContext';
 import type { RouteParameters } from '../navigation/routes';
 import { createStyleHook } from '../theme/theme';
 
 export function EditorScreen({ route, navigation }: StackScreenProps<RouteParameters, 'Editor'>) {
   const styles = useStyles();
-  const canvas = useOpenCanvas(route.params.canvasId);
+  const { canvasId } = route.params;
+  const canvas = useOpenCanvas(canvasId);
+  const name = useStore(useStores().library, (state) => state.summaries.get(canvasId)?.name);
 
   if (canvas.status === 'open') {
     return (
@@ -23,7 +29,14 @@ export function EditorScreen({ route, navigation }: StackScreenProps<RouteParame
     );
   }
   return (
-    <SafeAreaView style={styles.screen}>
+    <View style={styles.screen}>
+      <HeaderBar
+        title={
+          <AppText role="heading" variant="cardTitle" numberOfLines={1}>
+            {name}
+          </AppText>
+        }
+      />
       {canvas.status === 'loading' ? (
         <LoadingState label="Opening canvas…" />
       ) : (
@@ -35,7 +48,7 @@ export function EditorScreen({ route, navigation }: StackScreenProps<RouteParame
           <Button label="Back to canvases" variant="primary" onPress={navigation.goBack} />
         </EmptyState>
       )}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { createReviewModel } from '../../dev/reviewModel';
 import { renderApp } from './renderApp';
 
-/** Opens the review model on Pro, in landscape, where the inspector is docked from the start. */
+/** Opens the review model on Pro, in landscape, where the inspector opens with a selection. */
 export async function renderReviewModel(model = createReviewModel()) {
   const app = await renderApp({ tier: 'pro' });
   const editor = await app.openModel(model);

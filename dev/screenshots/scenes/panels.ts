@@ -62,8 +62,6 @@ export default [
       await app.tapLabel('Colour by: Layer');
       await app.tapLabel('Status');
       await captureState('colour-by');
-      await app.getByLabel('Add canvas property').scrollIntoViewIfNeeded();
-      await captureState('canvas');
       for (const [stateName, ids] of Object.entries(SELECTIONS_BY_STATE)) {
         await selectRecords(app, ids);
         await captureState(stateName);

@@ -1,15 +1,16 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import { getCenter, type Bounds } from '../../geometry/bounds';
+import { expandBounds, getCenter, type Bounds, type Point } from '../../geometry/bounds';
 import type { Model, Viewport } from '../../model/records';
+import { SPACING } from '../../theme/tokens';
+import { createLegendDrawing } from '../drawing/legendDrawing';
 import type { GestureContext } from '../gestures/gestureContext';
 import { DEFAULT_VIEWPORT, type Camera } from './camera';
+import { fitView } from './viewFitting';
 import {
   anchorViewport,
   clampZoom,
   DEFAULT_MIN_ZOOM,
-  fitViewport,
-  getFitZoom,
   panViewportTo,
   revealInViewport,
   toCanvasPoint,
@@ -22,6 +23,7 @@ interface CameraCommandHost {
   getContext(): GestureContext;
   /** The uncovered part of the surface. */
   getVisibleArea(): Bounds;
+  getReservedWidth(): number | undefined;
   requestFrame(): void;
 }
 
@@ -39,9 +41,7 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
   }
 
   function getMinZoom(): number {
-    const content = host.getContext().delegate.canZoomOutToFit && getContentBounds();
-    if (!content) return DEFAULT_MIN_ZOOM;
-    return Math.min(getFitZoom(content, host.getVisibleArea()), DEFAULT_MIN_ZOOM);
+    return Math.min(getFittedViewport().zoom, DEFAULT_MIN_ZOOM);
   }
 
   function storeViewport(): void {
@@ -63,14 +63,19 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
   function getFittedViewport(): Viewport {
     const content = getContentBounds();
     const area = host.getVisibleArea();
-    return content
-      ? fitViewport(content, area, getMinZoom())
-      : anchorViewport(DEFAULT_VIEWPORT, area, 1);
+    if (!content) return anchorViewport(DEFAULT_VIEWPORT, area, 1);
+    const { legend } = host.getContext().scene;
+    const legendSize =
+      legend && expandBounds(createLegendDrawing(legend, area).bounds, SPACING.md / 2);
+    return fitView(content, area, { legendSize, reservedWidth: host.getReservedWidth() });
   }
 
   return {
     storeViewport,
     getMinZoom,
+    getContentBounds,
+    isFitted: () =>
+      getContentBounds() !== undefined && isDeepEqual(camera.getTarget(), getFittedViewport()),
 
     /** Shows the active view where it was left, or fitted when it is opened for the first time. */
     restoreViewport(): void {
@@ -100,10 +105,10 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
       moveTo(revealInViewport(camera.getTarget(), content, area, REVEAL_MARGIN, getMinZoom()));
     },
 
-    /** Shows the centre of `content` at the centre of the visible area, without an animation. */
-    centerOn(content: Bounds): void {
+    /** Shows `canvasPoint` at the centre of the visible area, without an animation. */
+    centerOn(canvasPoint: Point): void {
       const { zoom } = camera.getTarget();
-      camera.jumpTo(anchorViewport(getCenter(content), getCenter(host.getVisibleArea()), zoom));
+      camera.jumpTo(anchorViewport(canvasPoint, getCenter(host.getVisibleArea()), zoom));
       storeViewport();
     },
 

@@ -49,8 +49,8 @@ export function getFitZoom(content: Bounds, area: Bounds): number {
 }
 
 /** Centres `content` in `area`, a part of the surface, without enlarging it. */
-export function fitViewport(content: Bounds, area: Bounds, minZoom: number): Viewport {
-  const zoom = clampZoom(Math.min(getFitZoom(content, area), MAX_FIT_ZOOM), minZoom);
+export function fitViewport(content: Bounds, area: Bounds): Viewport {
+  const zoom = Math.min(getFitZoom(content, area), MAX_FIT_ZOOM);
   return anchorViewport(getCenter(content), getCenter(area), zoom);
 }
 

@@ -44,6 +44,10 @@ export function renderImageUri(
   return `data:image/png;base64,${base64}`;
 }
 
+export function getThumbnailZoom(content: Size, size: Size): number {
+  return Math.min(size.width / content.width, size.height / content.height, MAX_THUMBNAIL_ZOOM);
+}
+
 /** The whole view, fitted and centred in `size`. Undefined for an empty view. */
 export function renderThumbnailUri(
   kit: DrawingKit,
@@ -52,11 +56,7 @@ export function renderThumbnailUri(
 ): string | undefined {
   const content = getUnionBounds(shapes.map(({ bounds }) => expandBounds(bounds, 4)));
   if (!content || size.width <= 0 || size.height <= 0) return undefined;
-  const zoom = Math.min(
-    size.width / content.width,
-    size.height / content.height,
-    MAX_THUMBNAIL_ZOOM,
-  );
+  const zoom = getThumbnailZoom(content, size);
   const center = getCenter(content);
   const width = size.width / zoom;
   const height = size.height / zoom;

@@ -104,7 +104,7 @@ describe('with isPanOnly', () => {
   });
 });
 
-describe('with canZoomOutToFit, a view that fits at a zoom of 0.1', () => {
+describe('a view that fits at a zoom of 0.1', () => {
   const contentWidth = (HEADLESS_LAYOUT.size.width - 40) * 10;
   const model = buildModel({
     elements: {
@@ -112,7 +112,7 @@ describe('with canZoomOutToFit, a view that fits at a zoom of 0.1', () => {
       B: { type: 'ApplicationComponent', x: contentWidth - 140, y: 0 },
     },
   });
-  const options = { model, delegate: { canZoomOutToFit: true } };
+  const options = { model };
 
   it('is fitted', () => {
     const canvas = createDrawnCanvas(options);

@@ -14,6 +14,7 @@ export interface TapHandler {
   /** The item whose connector waits for a tap on its target. */
   getConnectingSourceId(): string | undefined;
   setConnectingSourceId(sourceId: string | undefined): void;
+  isAwaitingSecondTap(): boolean;
   /** Makes the next tap a first tap. */
   forgetLastTap(): void;
 }
@@ -22,7 +23,10 @@ function toggleId(ids: readonly string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
 }
 
-export function createTapHandler(getContext: () => GestureContext): TapHandler {
+export function createTapHandler(
+  getContext: () => GestureContext,
+  onDoubleTapTimeout: () => void,
+): TapHandler {
   let connectingSourceId: string | undefined;
   let lastTap: { itemId: string; point: Point } | undefined;
   let frameId: number | undefined;
@@ -38,7 +42,10 @@ export function createTapHandler(getContext: () => GestureContext): TapHandler {
     lastTap = { itemId, point };
     // The timeout starts with the next frame, so rendering the new selection does not use it up.
     frameId = requestAnimationFrame(() => {
-      timerId = setTimeout(forgetLastTap, DOUBLE_TAP_TIMEOUT_MS);
+      timerId = setTimeout(() => {
+        forgetLastTap();
+        onDoubleTapTimeout();
+      }, DOUBLE_TAP_TIMEOUT_MS);
     });
   }
 
@@ -82,6 +89,7 @@ export function createTapHandler(getContext: () => GestureContext): TapHandler {
     },
     getConnectingSourceId: () => connectingSourceId,
     setConnectingSourceId,
+    isAwaitingSecondTap: () => lastTap !== undefined,
     forgetLastTap,
   };
 }

@@ -28,7 +28,6 @@ function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFi
   const showOnView = useShowOnView();
   // A fix was computed for the model as it was checked, so it waits for the next run after an edit.
   const isOutdated = useFindingsStatus() !== 'current';
-  const [recordId = ''] = recordIds;
   const canPlace = rule === 'unused-element';
   if (!fix && !canPlace) return null;
 
@@ -41,7 +40,7 @@ function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFi
           disabled={isOutdated}
           onPress={() => {
             onFix();
-            void showOnView([recordId]);
+            void showOnView(recordIds);
           }}
         />
       )}
@@ -53,7 +52,7 @@ function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFi
           style={styles.fix}
           onPress={() => {
             onFix();
-            applyFix(finding);
+            void applyFix(finding);
           }}
         />
       )}

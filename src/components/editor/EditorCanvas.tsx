@@ -1,21 +1,25 @@
 import { Keyboard } from 'react-native';
 
-import type { Insets } from '../../canvas/canvasContract';
 import { DiagramCanvas } from '../../canvas/DiagramCanvas';
 import { useEditor, useEditorState } from '../../context/editorContext';
+import { canEdit } from '../../stores/editor/editorStore';
+import { isPanelShown } from '../../stores/editor/workspaceStore';
 import { useCanvasHandle } from './canvasHandleContext';
 import { InlineEditor } from './overlays/InlineEditor';
 import { SelectionMenu } from './overlays/SelectionMenu';
 import { useConnecting } from './connecting/useConnecting';
 import { useWorkspace, useWorkspaceState } from './workspace/workspaceContext';
+import type { WorkspaceLayout } from './workspace/workspaceLayout';
 
 /** The diagram, with its gestures bound to the editor's pickers and modes. */
-export function EditorCanvas({ coveredInsets }: { coveredInsets: Insets }) {
+export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const editor = useEditor();
   const workspace = useWorkspace();
   const { startTextEdit, finishTextEdit, openSheet, openPanel } = workspace.getInitialState();
   const canvasHandle = useCanvasHandle();
   const { connectItems, reconnectEnd, offerNestingRelationship } = useConnecting();
+  const isEditable = useEditorState(canEdit);
+  const isInspectorShown = useWorkspaceState((state) => isPanelShown(state, 'inspector'));
   const isAddingToSelection = useWorkspaceState((state) => state.isAddingToSelection);
   const editedId = useWorkspaceState((state) =>
     state.isEditingText ? state.draft?.itemId : undefined,
@@ -32,12 +36,23 @@ export function EditorCanvas({ coveredInsets }: { coveredInsets: Insets }) {
     selectedIds.some((id) => model.nodes.has(id) || model.connections.has(id)),
   );
 
+  /** Returns false when the item is no link to a view. */
+  function followViewLink(itemId: string): boolean {
+    const { model, setActiveView } = editor.getState();
+    const viewId = model.nodes.get(itemId)?.referencedViewId;
+    if (viewId !== undefined) setActiveView(viewId);
+    return viewId !== undefined;
+  }
+
+  /** The chat stays, because a tap beside it selects what the next message refers to. */
+  function readItem(itemId: string): void {
+    if (!followViewLink(itemId) && !isPanelShown(workspace.getState(), 'chat'))
+      openPanel('inspector');
+  }
+
   function handleDoubleTap(itemId: string): void {
-    const { model, isReadOnly, setActiveView } = editor.getState();
-    const referencedViewId = model.nodes.get(itemId)?.referencedViewId;
-    if (referencedViewId !== undefined) setActiveView(referencedViewId);
-    else if (isReadOnly) openPanel('inspector');
-    else if (!isAddingToSelection) startTextEdit(itemId, 'name');
+    if (!isEditable) readItem(itemId);
+    else if (!followViewLink(itemId)) startTextEdit(itemId, 'name');
   }
 
   function handleTap(itemId: string | undefined): void {
@@ -45,14 +60,20 @@ export function EditorCanvas({ coveredInsets }: { coveredInsets: Insets }) {
     if (isEditingText && itemId === draft?.itemId) return;
     finishTextEdit();
     Keyboard.dismiss();
+    if (!isEditable && itemId !== undefined && !isAddingToSelection) readItem(itemId);
   }
 
   return (
     <DiagramCanvas
       ref={canvasHandle}
-      coveredInsets={coveredInsets}
+      coveredInsets={layout.coveredInsets}
+      reservedWidth={layout.reservedWidth}
+      isPanOnly={!isEditable}
+      hasMinimap={!isEditable && !layout.sheetPanel}
       isAddingToSelection={isAddingToSelection}
-      selectionMenu={hasSelection && !isBusy ? <SelectionMenu /> : undefined}
+      selectionMenu={
+        hasSelection && !isBusy && (isEditable || !isInspectorShown) ? <SelectionMenu /> : undefined
+      }
       inlineEditor={
         editedId && editedField
           ? {
@@ -73,6 +94,7 @@ export function EditorCanvas({ coveredInsets }: { coveredInsets: Insets }) {
         if (isConnecting) finishTextEdit();
         workspace.setState({ isConnecting });
       }}
+      onInteractionChange={(isInteracting) => workspace.setState({ isInteracting })}
       onConnect={connectItems}
       onConnectToEmpty={(sourceId, center) => openSheet({ kind: 'quickAdd', sourceId, center })}
       onReconnect={reconnectEnd}

@@ -4,7 +4,8 @@ import type { DiagramCanvasHandle } from '../../canvas/canvasContract';
 import { EditorContext } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import type { EditorStore } from '../../stores/editor/editorStore';
-import { createWorkspaceStore, followEditorState } from '../../stores/editor/workspaceStore';
+import { followEditorState } from '../../stores/editor/followEditorState';
+import { createWorkspaceStore } from '../../stores/editor/workspaceStore';
 import { CanvasHandleContext } from './canvasHandleContext';
 import { WorkspaceContext } from './workspace/workspaceContext';
 
@@ -17,8 +18,9 @@ export function EditorProviders({
 }) {
   const canvasHandle = useRef<DiagramCanvasHandle>(null);
   const isWide = useSizeClass() === 'wide';
-  // Docked from the start, the inspector cannot cover a node between the taps of a double-tap.
-  const [workspace] = useState(() => createWorkspaceStore(editor, isWide ? ['inspector'] : []));
+  const [workspace] = useState(() => createWorkspaceStore(editor, { isWide }));
+
+  useEffect(() => workspace.getState().setIsWide(isWide), [workspace, isWide]);
 
   useEffect(() => {
     const unsubscribe = followEditorState(workspace, editor);

@@ -12,16 +12,30 @@ interface InspectorLayoutProps {
   title: string;
   detail: string;
   tile: ReactNode;
+  trailing?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
 
-export function InspectorLayout({ title, detail, tile, onClose, children }: InspectorLayoutProps) {
+export function InspectorLayout({
+  title,
+  detail,
+  tile,
+  trailing,
+  onClose,
+  children,
+}: InspectorLayoutProps) {
   const styles = useStyles();
   const scrollingProps = useFocusedInputScrolling();
   return (
     <View style={styles.panel}>
-      <PanelHeader title={title} detail={detail} leading={tile} onClose={onClose} />
+      <PanelHeader
+        title={title}
+        detail={detail}
+        leading={tile}
+        trailing={trailing}
+        onClose={onClose}
+      />
       <PanelScrollView {...scrollingProps} contentContainerStyle={styles.content}>
         {children}
       </PanelScrollView>

@@ -68,6 +68,9 @@ describe('a text field', () => {
     const canvas = { ...model.canvas, description: 'x'.repeat(5000) };
     await renderReviewModel({ ...model, canvas });
 
+    await pressLabel(/Canvas menu$/);
+    await pressLabel('Canvas details');
+
     expect(await screen.findByLabelText('Canvas description')).toHaveProp('maxLength', 5000);
   });
 
@@ -77,12 +80,13 @@ describe('a text field', () => {
     expect(await screen.findByText('Abrechnungsdienst')).toBeOnTheScreen();
   });
 
-  it('is not editable on a read-only canvas', async () => {
-    const { editor } = await renderSelection('Portal-node');
+  it('is replaced by text on a read-only canvas', async () => {
+    const { editor } = await renderSelection('Settlement-node');
 
     await act(async () => editor.setState({ isReadOnly: true }));
 
-    expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true);
+    expect(screen.queryByLabelText('Description')).toBeNull();
+    expect(screen.getByText('Pays each approved claim and books it overnight.')).toBeOnTheScreen();
   });
 });
 

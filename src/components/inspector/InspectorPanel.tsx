@@ -1,4 +1,8 @@
 import { useEditorState } from '../../context/editorContext';
+import { canEdit } from '../../stores/editor/editorStore';
+import { SubjectDetails } from '../details/SubjectDetails';
+import { ActionMenuButton } from '../editor/actions/ActionButton';
+import { SELECTION_MENU } from '../editor/actions/actionLists';
 import { IconTile, RecordTile } from '../records/RecordTile';
 import { ElementInspector } from './elements/ElementInspector';
 import { InspectorLayout } from './InspectorLayout';
@@ -27,11 +31,12 @@ function SubjectContent({ subject }: { subject: InspectorSubject }) {
   }
 }
 
-/** The details of the selection, or of the view and the canvas when nothing is selected. */
+/** The details of the selection, or of the view when nothing is selected. */
 export function InspectorPanel({ onClose }: { onClose(): void }) {
   const model = useEditorState((state) => state.model);
   const activeViewId = useEditorState((state) => state.activeViewId);
   const selectedIds = useEditorState((state) => state.selectedIds);
+  const isEditable = useEditorState(canEdit);
   const subject = getInspectorSubject(model, activeViewId, selectedIds);
   const { recordId, title, detail } = getInspectorHeading(model, subject);
   return (
@@ -47,9 +52,14 @@ export function InspectorPanel({ onClose }: { onClose(): void }) {
           <IconTile icon="copy-outline" />
         )
       }
+      // The floating selection menu is hidden while a reader has this panel.
+      trailing={
+        !isEditable &&
+        selectedIds.length > 0 && <ActionMenuButton label="More actions" list={SELECTION_MENU} />
+      }
       onClose={onClose}
     >
-      <SubjectContent subject={subject} />
+      {isEditable ? <SubjectContent subject={subject} /> : <SubjectDetails subject={subject} />}
     </InspectorLayout>
   );
 }

@@ -3,8 +3,9 @@ import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
-import { useServices } from '../../context/appContext';
+import { useServices, useStores } from '../../context/appContext';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { NodeType } from '../../model/editing/creation';
 import { LAYER_LABELS } from '../../notation/layers';
@@ -15,7 +16,6 @@ import {
   isAboveBottomPanels,
   PALETTE_WIDTH,
   RAIL_WIDTH,
-  TRAY_HEIGHT,
   type WorkspaceLayout,
 } from '../editor/workspace/workspaceLayout';
 import { Backdrop } from '../ui/Backdrop';
@@ -33,6 +33,9 @@ export const Palette = memo(function Palette({ layout }: { layout: WorkspaceLayo
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const { haptics } = useServices();
+  const { settings } = useStores();
+  const isFolded = useStore(settings, (state) => state.isPaletteFolded);
+  const setIsFolded = (isPaletteFolded: boolean) => settings.setState({ isPaletteFolded });
   const groups = usePaletteGroups();
   const { createAtWindowPoint, createInFreeSpace } = useNodeCreation();
   const position = useSharedValue({ x: 0, y: 0 });
@@ -81,13 +84,14 @@ export const Palette = memo(function Palette({ layout }: { layout: WorkspaceLayo
     <PaletteDragContext value={drag}>
       {mode === 'panel' && (
         <View style={getSideStyle(PALETTE_WIDTH)}>
-          <PalettePanel {...listProps} />
+          <PalettePanel {...listProps} onFold={() => setIsFolded(true)} />
         </View>
       )}
       {mode === 'rail' && (
         <View aria-hidden={hasFlyout} style={getSideStyle(RAIL_WIDTH)}>
           <PaletteRail
             groups={groups}
+            onUnfold={layout.canFoldPalette ? () => setIsFolded(false) : undefined}
             onOpenSearch={() => setFlyout('search')}
             onOpenGroup={(title) => {
               onOpenTitleChange(title);
@@ -106,8 +110,8 @@ export const Palette = memo(function Palette({ layout }: { layout: WorkspaceLayo
         </View>
       )}
       {mode === 'tray' && (
-        <View style={[styles.tray, { height: TRAY_HEIGHT + safeArea.bottom }]}>
-          <PaletteTray {...listProps} />
+        <View style={[styles.tray, { height: layout.trayHeight + safeArea.bottom }]}>
+          <PaletteTray {...listProps} isFolded={isFolded} onFoldedChange={setIsFolded} />
         </View>
       )}
       {draggedType && <DragPreview type={draggedType} position={position} />}

@@ -6,6 +6,7 @@ import { useColors } from '../../theme/theme';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { Touchable } from '../ui/Touchable';
 import { DraggableTile } from './DraggableTile';
@@ -18,6 +19,7 @@ interface PalettePanelProps {
   openTitle: string | undefined;
   onOpenTitleChange(title: string | undefined): void;
   isSearchFocused?: boolean;
+  onFold?(): void;
 }
 
 function GroupHeader({
@@ -61,6 +63,7 @@ export function PalettePanel({
   openTitle,
   onOpenTitleChange,
   isSearchFocused,
+  onFold,
 }: PalettePanelProps) {
   const [query, setQuery] = useState('');
   const matchingGroups = filterGroups(groups, query);
@@ -73,13 +76,24 @@ export function PalettePanel({
 
   return (
     <>
-      <SearchField
-        placeholder="Search elements"
-        value={query}
-        onChangeText={setQuery}
-        autoFocus={isSearchFocused}
-        style={styles.search}
-      />
+      <View style={styles.searchRow}>
+        <SearchField
+          placeholder="Search elements"
+          value={query}
+          onChangeText={setQuery}
+          autoFocus={isSearchFocused}
+          style={styles.search}
+        />
+        {onFold && (
+          <IconButton
+            icon="chevron-back-outline"
+            label="Fold the palette"
+            color="mutedText"
+            onPress={onFold}
+            style={styles.foldButton}
+          />
+        )}
+      </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {matchingGroups.map((group) => {
           const isOpen = isSearching || group.title === openTitle;
@@ -108,7 +122,14 @@ export function PalettePanel({
 }
 
 const styles = StyleSheet.create({
-  search: { margin: SPACING.md, marginBottom: SPACING.xs },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  search: { flex: 1 },
+  foldButton: { marginRight: -SPACING.md },
   list: { paddingBottom: SPACING.lg },
   header: {
     minHeight: MIN_TOUCH_SIZE,

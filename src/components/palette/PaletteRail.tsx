@@ -24,15 +24,25 @@ interface PaletteRailProps {
   groups: readonly PaletteGroup[];
   onOpenGroup(title: string): void;
   onOpenSearch(): void;
+  /** Absent where the window has no room for the full palette. */
+  onUnfold?(): void;
 }
 
-export function PaletteRail({ groups, onOpenGroup, onOpenSearch }: PaletteRailProps) {
+export function PaletteRail({ groups, onOpenGroup, onOpenSearch, onUnfold }: PaletteRailProps) {
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.rail}
     >
+      {onUnfold && (
+        <IconButton
+          icon="chevron-forward-outline"
+          label="Unfold the palette"
+          color="mutedText"
+          onPress={onUnfold}
+        />
+      )}
       <IconButton icon="search-outline" label="Search the palette" onPress={onOpenSearch} />
       {groups.map(({ title, layer }) => {
         const label = `${title} elements`;

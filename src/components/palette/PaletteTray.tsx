@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { createStyleHook } from '../../theme/theme';
@@ -10,17 +11,41 @@ import { Touchable } from '../ui/Touchable';
 import { DraggableTile } from './DraggableTile';
 import type { PaletteGroup } from './paletteGroups';
 
+/** How much of the preceding tabs stays in sight when the row scrolls to the open one. */
+const TAB_LEAD = 84;
+
 interface PaletteTrayProps {
   groups: readonly PaletteGroup[];
   openTitle: string | undefined;
+  isFolded: boolean;
   onOpenTitleChange(title: string): void;
+  onFoldedChange(isFolded: boolean): void;
 }
 
-/** A phone's palette: a row of layers above a row of tiles. */
-export function PaletteTray({ groups, openTitle, onOpenTitleChange }: PaletteTrayProps) {
+/** A phone's palette: a row of layers above a row of tiles, which folds away. */
+export function PaletteTray({
+  groups,
+  openTitle,
+  isFolded,
+  onOpenTitleChange,
+  onFoldedChange,
+}: PaletteTrayProps) {
   const styles = useStyles();
   const { openSheet } = useWorkspace().getInitialState();
-  const openGroup = groups.find(({ title }) => title === openTitle) ?? groups[0];
+  const openGroup = isFolded
+    ? undefined
+    : (groups.find(({ title }) => title === openTitle) ?? groups[0]);
+
+  const tabsRef = useRef<ScrollView>(null);
+
+  function scrollToTab({ nativeEvent }: LayoutChangeEvent): void {
+    tabsRef.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - TAB_LEAD, 0), animated: false });
+  }
+
+  function showGroup(title: string): void {
+    onOpenTitleChange(title);
+    onFoldedChange(false);
+  }
 
   return (
     <>
@@ -32,6 +57,7 @@ export function PaletteTray({ groups, openTitle, onOpenTitleChange }: PaletteTra
           onPress={() => openSheet({ kind: 'voice' })}
         />
         <ScrollView
+          ref={tabsRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
@@ -43,9 +69,10 @@ export function PaletteTray({ groups, openTitle, onOpenTitleChange }: PaletteTra
               <Touchable
                 key={group.title}
                 role="tab"
+                onLayout={isOpen ? scrollToTab : undefined}
                 aria-label={`${group.title} elements`}
                 aria-selected={isOpen}
-                onPress={() => onOpenTitleChange(group.title)}
+                onPress={() => showGroup(group.title)}
                 style={styles.tab}
               >
                 <View style={[styles.pill, isOpen && styles.openPill]}>
@@ -66,6 +93,12 @@ export function PaletteTray({ groups, openTitle, onOpenTitleChange }: PaletteTra
           label="Search the palette"
           color="mutedText"
           onPress={() => openSheet({ kind: 'paletteSearch' })}
+        />
+        <IconButton
+          icon={isFolded ? 'chevron-up-outline' : 'chevron-down-outline'}
+          label={isFolded ? 'Unfold the palette' : 'Fold the palette'}
+          color="mutedText"
+          onPress={() => onFoldedChange(!isFolded)}
         />
       </View>
       <ScrollView

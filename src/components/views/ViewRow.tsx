@@ -6,6 +6,7 @@ import { useEditorState } from '../../context/editorContext';
 import type { Model, View as ViewRecord } from '../../model/records';
 import { formatViewSize, getRecordSummary } from '../../model/wording/recordSummary';
 import type { MenuItem } from '../../stores/app/feedbackStore';
+import { canEdit } from '../../stores/editor/editorStore';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import type { JumpCallbacks } from '../records/useJumpToRecord';
@@ -26,7 +27,7 @@ export const ViewRow = memo(function ViewRow(props: ViewRowProps) {
   const { model, view, height, onNavigate, onShowDetails } = props;
   const styles = useStyles();
   const isActive = useEditorState((state) => state.activeViewId === view.id);
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const isEditable = useEditorState(canEdit);
   const setActiveView = useEditorState((state) => state.setActiveView);
   const setSelection = useEditorState((state) => state.setSelection);
   const { renameView, duplicateView, deleteView } = useViewActions();
@@ -46,7 +47,7 @@ export const ViewRow = memo(function ViewRow(props: ViewRowProps) {
   }
 
   function getMenuItems(): MenuItem[] {
-    const isDisabled = isReadOnly;
+    const isDisabled = !isEditable;
     return [
       { label: 'View details', icon: 'information-circle-outline', onPress: showDetails },
       { label: 'Rename', icon: 'pencil-outline', isDisabled, onPress: () => renameView(view) },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { formatCount } from '../../model/wording/wording';
+import { canEdit } from '../../stores/editor/editorStore';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { PanelHeader } from '../ui/PanelHeader';
@@ -27,7 +28,7 @@ interface ViewsPanelProps {
 export function ViewsPanel({ onClose, onShowDetails }: ViewsPanelProps) {
   const viewCount = useEditorState((state) => state.model.views.size);
   const elementCount = useEditorState((state) => state.model.elements.size);
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const isEditable = useEditorState(canEdit);
   const { addView } = useViewActions();
   const isPhone = useSizeClass() === 'phone';
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('views');
@@ -50,7 +51,7 @@ export function ViewsPanel({ onClose, onShowDetails }: ViewsPanelProps) {
         title="Views and outline"
         detail={`${formatCount(viewCount, 'view')} · ${formatCount(elementCount, 'element')}`}
         trailing={
-          !isReadOnly && (
+          isEditable && (
             <IconButton
               icon="add"
               label="New view"

@@ -3,7 +3,8 @@ import { createChatHarness } from '../../../test/support/chatHarness';
 import { SHOP_MODEL } from '../../../test/support/toolCalls';
 import * as layout from '../../layout/layoutView';
 import { loadCanvas } from '../../storage/canvasLoading';
-import { createWorkspaceStore, followEditorState } from '../editor/workspaceStore';
+import { followEditorState } from '../editor/followEditorState';
+import { createWorkspaceStore } from '../editor/workspaceStore';
 
 jest.mock('../../layout/layoutView', () => {
   const actual = jest.requireActual('../../layout/layoutView');
@@ -108,7 +109,7 @@ describe("an edit during an agent's layout", () => {
 describe('a name that is being typed on the canvas', () => {
   async function startTyping(replies = []) {
     const harness = await createChatHarness({ model: SHOP_MODEL, replies });
-    const workspace = createWorkspaceStore(harness.editor, []);
+    const workspace = createWorkspaceStore(harness.editor);
     followEditorState(workspace, harness.editor);
     workspace.getState().startTextEdit('Billing-node', 'name');
     workspace.getState().setDraftText('Invoi');

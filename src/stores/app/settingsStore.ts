@@ -10,12 +10,14 @@ export interface Settings {
   /** The grid size of new canvases. */
   gridSize: number;
   hasDismissedCanvasHint: boolean;
+  isPaletteFolded: boolean;
 }
 
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   gridSize: DEFAULT_GRID_SIZE,
   hasDismissedCanvasHint: false,
+  isPaletteFolded: false,
 };
 
 /** `setState` changes and stores a setting. */

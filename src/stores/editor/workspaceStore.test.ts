@@ -1,14 +1,16 @@
 import { buildModel } from '../../../test/support/modelBuilder';
 import { createEditorStore } from './editorStore';
-import { createWorkspaceStore, followEditorState, type PanelName } from './workspaceStore';
+import { followEditorState } from './followEditorState';
+import { createWorkspaceStore } from './workspaceStore';
 
-function createStores(panels: PanelName[] = []) {
+function createStores(panels = []) {
   const model = buildModel({
     elements: { A: 'Node', B: 'Node' },
     relationships: [['A', 'flow', 'B']],
   });
   const editor = createEditorStore(model, { tier: 'pro', isReadOnly: false });
-  const workspace = createWorkspaceStore(editor, panels);
+  const workspace = createWorkspaceStore(editor);
+  workspace.setState({ panels });
   followEditorState(workspace, editor);
   return { editor, workspace, actions: workspace.getState() };
 }
@@ -19,7 +21,7 @@ describe('panels', () => {
 
     actions.openPanel('find');
     actions.openPanel('chat');
-    actions.closePanel();
+    actions.closePanel('chat');
 
     expect(workspace.getState().panels).toEqual(['inspector']);
   });

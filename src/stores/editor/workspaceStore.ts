@@ -8,10 +8,16 @@ import {
   type TextFieldName,
 } from '../../model/editing/recordText';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import type { EditorStore } from './editorStore';
+import { canEdit, type EditorStore } from './editorStore';
 import { createFindingsStore, type FindingsStore } from './findingsStore';
-
-export type PanelName = 'inspector' | 'chat' | 'views' | 'find' | 'checks';
+import {
+  addPanel,
+  getShownPanels,
+  rebuildPanels,
+  type PanelName,
+  type PanelStack,
+} from './panelStack';
+import { EMPTY_TRAIL, stepAlongTrail, type TrailDirection, type ViewTrail } from './viewTrail';
 
 export interface RelationshipRequest {
   title: string;
@@ -39,11 +45,16 @@ export interface TextDraft {
 /** What one editor screen shows around its canvas. None of it is saved. */
 export interface WorkspaceState {
   findings: FindingsStore;
-  /** The last one is on screen. Only the inspector stays open beneath another panel. */
-  panels: readonly PanelName[];
+  isWide: boolean;
+  panels: PanelStack;
+  /** Once the user has closed the inspector of a selection, it opens only on request. */
+  isInspectorDismissed: boolean;
   /** What closed panels restore when they open again. It is mutable, and no subscriber is notified. */
   panelStates: Map<string, unknown>;
   sheet?: SheetRequest;
+  viewTrail: ViewTrail;
+  /** Whether a finger is on the canvas, or the second tap of a double-tap can still follow. */
+  isInteracting: boolean;
   isConnecting: boolean;
   isAddingToSelection: boolean;
   zoom: number;
@@ -51,9 +62,11 @@ export interface WorkspaceState {
   draft?: TextDraft;
   isEditingText: boolean;
 
+  setIsWide(isWide: boolean): void;
   openPanel(panel: PanelName): void;
-  closePanel(): void;
+  closePanel(panel: PanelName): void;
   togglePanel(panel: PanelName): void;
+  followTrail(direction: TrailDirection): void;
   openSheet(sheet: SheetRequest): void;
   closeSheet(): void;
   /** Selects the item and opens the inline editor on it. */
@@ -66,29 +79,55 @@ export interface WorkspaceState {
 
 export type WorkspaceStore = StoreApi<WorkspaceState>;
 
-export function createWorkspaceStore(
-  editor: EditorStore,
-  panels: readonly PanelName[],
-): WorkspaceStore {
+export function isPanelShown({ panels, isWide }: WorkspaceState, panel: PanelName): boolean {
+  return getShownPanels(panels, isWide).includes(panel);
+}
+
+export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {}): WorkspaceStore {
   let unregisterTextInput: (() => void) | undefined;
 
   return createStore<WorkspaceState>((set, get) => ({
     findings: createFindingsStore(editor),
-    panels,
+    isWide,
+    panels: [],
+    isInspectorDismissed: false,
     panelStates: new Map(),
+    viewTrail: EMPTY_TRAIL,
+    isInteracting: false,
     isConnecting: false,
     isAddingToSelection: false,
     zoom: 1,
     isEditingText: false,
 
+    setIsWide: (isNowWide) =>
+      set({ isWide: isNowWide, panels: rebuildPanels(get().panels, isNowWide) }),
+
     openPanel(panel) {
       get().finishTextEdit();
-      const isInspectorKept = panel !== 'inspector' && get().panels.includes('inspector');
-      set({ panels: isInspectorKept ? ['inspector', panel] : [panel] });
+      set((state) => ({
+        panels: addPanel(state.panels, panel, state.isWide),
+        isInspectorDismissed: state.isInspectorDismissed && panel !== 'inspector',
+      }));
     },
-    closePanel: () => set({ panels: get().panels.slice(0, -1) }),
+    closePanel(panel) {
+      const editorState = editor.getState();
+      const isEditingSelection = canEdit(editorState) && editorState.selectedIds.length > 0;
+      set((state) => ({
+        panels: state.panels.filter((other) => other !== panel),
+        isInspectorDismissed:
+          panel === 'inspector' ? isEditingSelection : state.isInspectorDismissed,
+      }));
+    },
     togglePanel: (panel) =>
-      get().panels.at(-1) === panel ? get().closePanel() : get().openPanel(panel),
+      isPanelShown(get(), panel) ? get().closePanel(panel) : get().openPanel(panel),
+
+    followTrail(direction) {
+      const step = stepAlongTrail(get().viewTrail, direction, editor.getState());
+      if (!step) return;
+      editor.getState().setActiveView(step.viewId);
+      // This replaces the trail that the change of view has just extended.
+      set({ viewTrail: step.trail });
+    },
 
     openSheet(sheet) {
       get().finishTextEdit();
@@ -125,16 +164,4 @@ export function createWorkspaceStore(
       unregisterTextInput?.();
     },
   }));
-}
-
-/** Ends the modes that depend on the selection or on write access. Returns the unsubscribe function. */
-export function followEditorState(workspace: WorkspaceStore, editor: EditorStore): () => void {
-  return editor.subscribe(({ selectedIds, activeViewId, isReadOnly }, previous) => {
-    const { draft, finishTextEdit, discardDraft } = workspace.getState();
-    if (draft && (isReadOnly || selectedIds.length !== 1 || selectedIds[0] !== draft.itemId)) {
-      finishTextEdit();
-      discardDraft();
-    }
-    if (activeViewId !== previous.activeViewId) workspace.setState({ isAddingToSelection: false });
-  });
 }

@@ -2,22 +2,22 @@ import { buildModel } from '../../../../test/support/modelBuilder';
 import { createEditorStore } from '../../../stores/editor/editorStore';
 import { buildMenuItems, getActionStatus } from './action';
 
-function createState({ isReadOnly = false } = {}) {
-  return createEditorStore(buildModel({}), { tier: 'pro', isReadOnly }).getState();
+function createState({ isReadOnly = false, isReading = false } = {}) {
+  return createEditorStore(buildModel({}), { tier: 'pro', isReadOnly }, { isReading }).getState();
 }
 
 function createAction(title, fields = {}) {
   return { title, icon: 'add', run: jest.fn(), ...fields };
 }
 
-it('makes an edit unavailable and disabled on a read-only canvas', () => {
-  const status = getActionStatus(
-    createAction('Delete', { isEdit: true }),
-    createState({ isReadOnly: true }),
-  );
+it.each([{ isReadOnly: true }, { isReading: true }])(
+  'makes an edit unavailable with %j',
+  (mode) => {
+    const status = getActionStatus(createAction('Delete', { isEdit: true }), createState(mode));
 
-  expect(status).toMatchObject({ isAvailable: false, isEnabled: false });
-});
+    expect(status).toMatchObject({ isAvailable: false, isEnabled: false });
+  },
+);
 
 it('lists a disabled action and omits an unavailable one', () => {
   const section = [

@@ -1,6 +1,6 @@
 import type { Bounds } from '../../../geometry/bounds';
 import type { MenuItem } from '../../../stores/app/feedbackStore';
-import type { EditorState } from '../../../stores/editor/editorStore';
+import { canEdit, type EditorState } from '../../../stores/editor/editorStore';
 import type { WorkspaceState } from '../../../stores/editor/workspaceStore';
 import type { IconName } from '../../ui/Icon';
 
@@ -22,7 +22,7 @@ interface ActionDescription {
   title: string | ((state: ActionState) => string);
   icon: IconName;
   shortcut?: Shortcut;
-  /** An edit is unavailable while the canvas cannot be edited. */
+  /** An edit is unavailable while the canvas is being read, or is read-only. */
   isEdit?: boolean;
   isDestructive?: boolean;
   /** An unavailable action is not listed. */
@@ -55,7 +55,7 @@ export interface ActionStatus {
 }
 
 export function getActionStatus(action: Action, state: ActionState): ActionStatus {
-  const isAvailable = !(action.isEdit && state.isReadOnly) && (action.isAvailable?.(state) ?? true);
+  const isAvailable = (!action.isEdit || canEdit(state)) && (action.isAvailable?.(state) ?? true);
   return {
     title: typeof action.title === 'string' ? action.title : action.title(state),
     icon: action.icon,

@@ -7,13 +7,17 @@ export const EDITING_TOOLBAR: ActionList = [
   ['undo', 'redo'],
   ['snap', 'layout'],
   ['find', 'save', 'share'],
-  ['voice'],
+  ['read', 'voice'],
 ];
 
-/** The toolbar's buttons that show their title in a wide window. */
-export const TITLED_ACTION_IDS: readonly ActionId[] = ['snap', 'layout', 'voice'];
+export const READING_TOOLBAR: ActionList = [['browse', 'find', 'share']];
 
-export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo']];
+/** The toolbar's buttons that show their title in a wide window. */
+export const TITLED_ACTION_IDS: readonly ActionId[] = ['browse', 'snap', 'layout', 'read', 'voice'];
+
+export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo', 'read']];
+
+export const PHONE_READING_TOOLBAR: ActionList = [['find', 'edit']];
 
 export const PHONE_MENU: ActionList = [
   ['browse', 'checks', 'find', 'zoomToFit'],
@@ -21,7 +25,10 @@ export const PHONE_MENU: ActionList = [
   ['save', 'share'],
 ];
 
-export const TITLE_MENU: ActionList = [['renameCanvas'], ['notationGuide']];
+export const TITLE_MENU: ActionList = [
+  ['renameCanvas', 'canvasDetails', 'viewDetails'],
+  ['checks', 'notationGuide'],
+];
 
 export const SELECTION_TOOLBAR: ActionList = [
   ['details', 'rename', 'reverse', 'arrange', 'duplicate', 'delete'],

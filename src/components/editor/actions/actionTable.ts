@@ -11,6 +11,7 @@ import { useConnectorActions } from './table/connectorActions';
 import { useDeletionActions } from './table/deletionActions';
 import { useHistoryActions } from './table/historyActions';
 import { useNavigationActions } from './table/navigationActions';
+import { READING_ACTIONS } from './table/readingActions';
 import { useSelectionActions } from './table/selectionActions';
 import { useSharingActions } from './table/sharingActions';
 
@@ -20,6 +21,7 @@ export function useActionTable(
   getLayoutItems: () => MenuItem[],
 ) {
   return {
+    ...READING_ACTIONS,
     ...useHistoryActions(),
     ...useAppearanceActions(),
     ...useArrangementActions(getLayoutItems),

@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useEditorState } from '../../../context/editorContext';
 import { useAnchor } from '../../../hooks/useAnchor';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useSizeClass } from '../../../hooks/useSizeClass';
+import { getRecordSummary } from '../../../model/wording/recordSummary';
+import { canEdit } from '../../../stores/editor/editorStore';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import { TITLE_MENU } from '../actions/actionLists';
 import { useActions } from '../actions/useActions';
-import { formatCanvasStatus } from './statusWording';
+import { formatCanvasStatus, formatViewStatus } from './statusWording';
 import { useSaveStatus } from './useSaveStatus';
 
 /** The canvas's name and status. It opens the menu of the actions on the whole canvas. */
@@ -21,7 +24,17 @@ export function CanvasTitle() {
   const elementCount = useEditorState((state) => state.model.elements.size);
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const saveStatus = useSaveStatus();
-  const status = formatCanvasStatus({ saveStatus, isReadOnly, elementCount });
+  const isPhone = useSizeClass() === 'phone';
+  // A phone's reader has no other place for the view's name.
+  const viewName = useEditorState((state) =>
+    isPhone && !canEdit(state)
+      ? getRecordSummary(state.model, state.activeViewId).title
+      : undefined,
+  );
+  const status =
+    viewName === undefined
+      ? formatCanvasStatus({ saveStatus, isReadOnly, elementCount })
+      : formatViewStatus(saveStatus, viewName);
 
   async function openMenu(): Promise<void> {
     const anchor = await measureAnchor();

@@ -2,7 +2,9 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { isRunning } from '../../../agents/chat';
+import { useEditorState } from '../../../context/editorContext';
 import { useSizeClass } from '../../../hooks/useSizeClass';
+import { canEdit } from '../../../stores/editor/editorStore';
 import { createStyleHook } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { useChatEntry } from '../../chat/useChat';
@@ -12,6 +14,8 @@ import {
   EDITING_TOOLBAR,
   PHONE_EDITING_TOOLBAR,
   PHONE_MENU,
+  PHONE_READING_TOOLBAR,
+  READING_TOOLBAR,
   TITLED_ACTION_IDS,
   type ActionList,
 } from '../actions/actionLists';
@@ -50,21 +54,37 @@ function ChatButton() {
   );
 }
 
+function EditButton() {
+  const { runAction } = useActions();
+  const { title, icon, isAvailable } = useActionStatus('edit');
+  return isAvailable && <Button label={title} icon={icon} onPress={() => runAction('edit')} />;
+}
+
 export function Toolbar() {
   const styles = useStyles();
   const isWide = useSizeClass() === 'wide';
+  const isEditable = useEditorState(canEdit);
   return (
     <View role="toolbar" style={styles.toolbar}>
-      <ActionButtons list={EDITING_TOOLBAR} hasTitles={isWide} />
+      {isEditable ? (
+        <ActionButtons list={EDITING_TOOLBAR} hasTitles={isWide} />
+      ) : (
+        <>
+          <ActionButtons list={READING_TOOLBAR} hasTitles />
+          <Separator />
+          <EditButton />
+        </>
+      )}
       <ChatButton />
     </View>
   );
 }
 
 export function PhoneToolbar() {
+  const isEditable = useEditorState(canEdit);
   return (
     <View role="toolbar" style={useStyles().toolbar}>
-      <ActionButtons list={PHONE_EDITING_TOOLBAR} />
+      <ActionButtons list={isEditable ? PHONE_EDITING_TOOLBAR : PHONE_READING_TOOLBAR} />
       <ActionMenuButton label="More" list={PHONE_MENU} />
     </View>
   );

@@ -25,3 +25,9 @@ export function formatCanvasStatus({ saveStatus, isReadOnly, elementCount }: Can
       : formatCount(elementCount, 'element');
   return `${label} · ${count}`;
 }
+
+/** The view's name, after the save status where that needs attention. */
+export function formatViewStatus(saveStatus: SaveStatus, viewName: string): string {
+  const isAtRisk = saveStatus === 'memoryOnly' || saveStatus === 'failed';
+  return isAtRisk ? `${SAVE_STATUS_LABELS[saveStatus]} · ${viewName}` : viewName;
+}

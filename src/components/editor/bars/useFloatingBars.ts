@@ -3,8 +3,10 @@ import { useStore } from 'zustand';
 import { useStores } from '../../../context/appContext';
 import { useEditorState } from '../../../context/editorContext';
 import { useSizeClass } from '../../../hooks/useSizeClass';
-import type { EditorState } from '../../../stores/editor/editorStore';
+import { canEdit, type EditorState } from '../../../stores/editor/editorStore';
 import { useWorkspaceState } from '../workspace/workspaceContext';
+
+const MAX_HINT_ELEMENT_COUNT = 5;
 
 /** As a selector this runs on every store change, so it stops at the view's first node. */
 export function isActiveViewEmpty({ model, activeViewId }: EditorState): boolean {
@@ -14,19 +16,28 @@ export function isActiveViewEmpty({ model, activeViewId }: EditorState): boolean
   return true;
 }
 
+/** The beginner's hint shows until it is dismissed, and only while a near-empty canvas is edited. */
+export function useIsHintDue(): boolean {
+  const isDismissed = useStore(useStores().settings, (state) => state.hasDismissedCanvasHint);
+  return useEditorState(
+    (state) =>
+      !isDismissed && canEdit(state) && state.model.elements.size <= MAX_HINT_ELEMENT_COUNT,
+  );
+}
+
 /** Which bars float at the bottom of the canvas. */
 export function useFloatingBars(): { hasHintBar: boolean; hasPasteBar: boolean } {
-  const { settings, clipboard } = useStores();
+  const { clipboard } = useStores();
   const isPhone = useSizeClass() === 'phone';
   const hasRoom = useWorkspaceState(
     ({ isEditingText, panels }) => !isEditingText && !(isPhone && panels.length > 0),
   );
-  const isEditable = useEditorState((state) => !state.isReadOnly);
-  const isHintDismissed = useStore(settings, (state) => state.hasDismissedCanvasHint);
-  const isHintDue = useEditorState((state) => !isHintDismissed && !isActiveViewEmpty(state));
+  const isEditable = useEditorState(canEdit);
+  const isHintDue = useIsHintDue();
+  const isViewEmpty = useEditorState((state) => isHintDue && isActiveViewEmpty(state));
   const hasCopiedItems = useStore(clipboard, (state) => state.content !== undefined);
   return {
-    hasHintBar: hasRoom && isEditable && isHintDue,
+    hasHintBar: hasRoom && isHintDue && !isViewEmpty,
     hasPasteBar: hasRoom && isEditable && hasCopiedItems,
   };
 }

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Insets } from '../../../canvas/canvasContract';
 import { useStores } from '../../../context/appContext';
 import { useEditorState } from '../../../context/editorContext';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useSizeClass } from '../../../hooks/useSizeClass';
 import { describeRejection } from '../../../model/commands/rejection';
 import { formatCount } from '../../../model/wording/wording';
+import { canEdit } from '../../../stores/editor/editorStore';
 import { SPACING } from '../../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -17,6 +17,8 @@ import { EditorFooter } from '../bars/EditorFooter';
 import { EmptyViewHint } from './EmptyViewHint';
 import { FloatingBar } from '../bars/FloatingBar';
 import { ModeBar } from '../bars/ModeBar';
+import { ReadingFooter } from '../bars/ReadingFooter';
+import type { WorkspaceLayout } from '../workspace/workspaceLayout';
 import { SelectionMenuDock } from './SelectionMenu';
 import { useClipboard } from '../actions/useClipboard';
 import { isActiveViewEmpty, useFloatingBars } from '../bars/useFloatingBars';
@@ -75,20 +77,26 @@ function HintBar() {
 }
 
 /** Everything that floats over the uncovered part of the canvas. Touches pass between the cards. */
-export function CanvasOverlay({ insets, progress }: { insets: Insets; progress: ReactNode }) {
-  const hasFooter = useSizeClass() !== 'phone';
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
+export function CanvasOverlay({
+  layout,
+  progress,
+}: {
+  layout: WorkspaceLayout;
+  progress: ReactNode;
+}) {
+  const isPhone = useSizeClass() === 'phone';
+  const isEditable = useEditorState(canEdit);
   const isViewEmpty = useEditorState(isActiveViewEmpty);
   const { hasHintBar, hasPasteBar } = useFloatingBars();
 
   return (
-    <View style={[styles.overlay, insets]}>
+    <View style={[styles.overlay, layout.overlayInsets]}>
       <View style={styles.stack}>
         <StatusNotice />
         {progress}
       </View>
       <View style={[styles.stack, styles.middle]}>
-        {isViewEmpty && <EmptyViewHint isReadOnly={isReadOnly} />}
+        {isViewEmpty && <EmptyViewHint isEditable={isEditable} />}
       </View>
       <View style={styles.stack}>
         {/* Above the bars, so that its appearance never moves a bar from under a finger. */}
@@ -96,7 +104,8 @@ export function CanvasOverlay({ insets, progress }: { insets: Insets; progress: 
         <ModeBar>
           {hasHintBar && <HintBar />}
           {hasPasteBar && <PasteBar />}
-          {hasFooter && <EditorFooter />}
+          {isEditable && !isPhone && <EditorFooter />}
+          {!isEditable && !layout.sheetPanel && <ReadingFooter />}
         </ModeBar>
       </View>
     </View>

@@ -1,5 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useStores } from '../../../context/appContext';
 import { createStyleHook } from '../../../theme/theme';
@@ -9,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon, type IconName } from '../../ui/Icon';
+import { useIsHintDue } from '../bars/useFloatingBars';
 
 /** A lower window, such as a phone's in landscape, would clip the card. */
 const MIN_TEACHING_HEIGHT = 600;
@@ -36,11 +36,11 @@ const FIRST_STEPS: readonly { icon: IconName; color: ColorName; title: string; d
   ];
 
 /** Fills an empty view. Until it is dismissed once, it teaches the three main gestures. */
-export function EmptyViewHint({ isReadOnly }: { isReadOnly: boolean }) {
+export function EmptyViewHint({ isEditable }: { isEditable: boolean }) {
   const styles = useStyles();
   const { settings } = useStores();
   const hasRoomToTeach = useWindowDimensions().height >= MIN_TEACHING_HEIGHT;
-  const isTeaching = useStore(settings, (state) => !state.hasDismissedCanvasHint) && !isReadOnly;
+  const isTeaching = useIsHintDue();
 
   if (!isTeaching || !hasRoomToTeach) {
     return (
@@ -49,9 +49,9 @@ export function EmptyViewHint({ isReadOnly }: { isReadOnly: boolean }) {
           icon="shapes-outline"
           title="This view is empty"
           detail={
-            isReadOnly
-              ? undefined
-              : 'Drag an element from the palette, or describe what to build with Voice.'
+            isEditable
+              ? 'Drag an element from the palette, or describe what to build with Voice.'
+              : undefined
           }
         />
       </View>

@@ -3,19 +3,26 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import type { Insets } from '../../../canvas/canvasContract';
 import { useEditorState } from '../../../context/editorContext';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
-import type { PanelName } from '../../../stores/editor/workspaceStore';
+import type { PanelName } from '../../../stores/editor/panelStack';
 import { createStyleHook } from '../../../theme/theme';
 import { TRANSITION_DURATION_MS } from '../../../theme/tokens';
 import { ChatPanel } from '../../chat/ChatPanel';
 import { ChecksPanel } from '../../checks/ChecksPanel';
 import { FindPanel } from '../../find/FindPanel';
+import { CanvasPanel } from '../../inspector/CanvasPanel';
 import { InspectorPanel } from '../../inspector/InspectorPanel';
 import { Sheet } from '../../ui/Sheet';
 import { ViewsPanel } from '../../views/ViewsPanel';
-import { useWorkspace, useWorkspaceState } from './workspaceContext';
-import { isFullHeightPanel, SHEET_HEIGHT_FRACTION, type WorkspaceLayout } from './workspaceLayout';
+import { useWorkspace } from './workspaceContext';
+import {
+  PANEL_LAYOUTS,
+  SHEET_HEIGHT_FRACTION,
+  type Dock,
+  type WorkspaceLayout,
+} from './workspaceLayout';
 
 const FULL_SHEET_HEIGHT = '90%';
 const HALF_SHEET_HEIGHTS = [`${SHEET_HEIGHT_FRACTION * 100}%`, FULL_SHEET_HEIGHT];
@@ -23,80 +30,87 @@ const FULL_SHEET_HEIGHTS = [FULL_SHEET_HEIGHT];
 
 function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): void }) {
   const { closePanel, openPanel } = useWorkspace().getInitialState();
-  const showDetails = () => openPanel('inspector');
+  const onClose = () => closePanel(panel);
+  const onShowDetails = () => openPanel('inspector');
   switch (panel) {
     case 'inspector':
-      return <InspectorPanel onClose={closePanel} />;
+      return <InspectorPanel onClose={onClose} />;
+    case 'canvas':
+      return <CanvasPanel onClose={onClose} />;
     case 'chat':
-      return <ChatPanel onClose={closePanel} />;
+      return <ChatPanel onClose={onClose} />;
     case 'views':
-      return <ViewsPanel onClose={closePanel} onShowDetails={showDetails} />;
+      return <ViewsPanel {...{ onClose, onShowDetails }} />;
     case 'find':
-      return <FindPanel onClose={closePanel} onNavigate={onNavigate} onShowDetails={showDetails} />;
+      return <FindPanel {...{ onClose, onNavigate, onShowDetails }} />;
     case 'checks':
-      return (
-        <ChecksPanel onClose={closePanel} onNavigate={onNavigate} onShowDetails={showDetails} />
-      );
+      return <ChecksPanel {...{ onClose, onNavigate, onShowDetails }} />;
   }
 }
 
-/** Shows the open panel docked on the right, or as a sheet on a phone. */
-export function PanelHost({ layout }: { layout: WorkspaceLayout }) {
+function DockedPanel({ dock: { panel, side, width }, insets }: { dock: Dock; insets: Insets }) {
   const styles = useStyles();
-  const workspace = useWorkspace();
-  const { closePanel } = workspace.getInitialState();
-  const panel = useWorkspaceState((state) => state.panels.at(-1));
-  const isChatLocked = useEditorState((state) => state.tier === 'free') && panel === 'chat';
-  const activeViewId = useEditorState((state) => state.activeViewId);
-  const isFocused = useIsFocused();
-  const { dockedPanelWidth, overlayInsets } = layout;
-  useHardwareBack(closePanel, isFocused && dockedPanelWidth > 0 && panel !== 'inspector');
-
-  useEffect(() => {
-    if (isChatLocked) closePanel();
-  }, [isChatLocked, closePanel]);
-
-  if (!panel) return null;
-  if (dockedPanelWidth > 0) {
-    return (
-      <View
-        style={[styles.dock, { width: overlayInsets.right, paddingBottom: overlayInsets.bottom }]}
+  const { closePanel } = useWorkspace().getInitialState();
+  useHardwareBack(() => closePanel(panel), useIsFocused());
+  return (
+    <View
+      style={[styles.dock, styles[side], { width: insets[side], paddingBottom: insets.bottom }]}
+    >
+      <Animated.View
+        key={panel}
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        style={[styles.content, { maxWidth: width }]}
       >
-        <Animated.View
-          key={panel}
-          entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-          style={[styles.content, { maxWidth: dockedPanelWidth }]}
-        >
-          <PanelContent panel={panel} onNavigate={() => undefined} />
-        </Animated.View>
-      </View>
-    );
-  }
+        <PanelContent panel={panel} onNavigate={() => undefined} />
+      </Animated.View>
+    </View>
+  );
+}
+
+function SheetPanel({ panel }: { panel: PanelName }) {
+  const workspace = useWorkspace();
+  const activeViewId = useEditorState((state) => state.activeViewId);
+  const isFullHeight = PANEL_LAYOUTS[panel].sheet === 'full';
   // Under another screen the sheet would still take Android's back button.
-  if (!isFocused) return null;
-  const isFullHeight = isFullHeightPanel(panel);
+  if (!useIsFocused()) return null;
   return (
     <Sheet
-      // A raised half-height sheet would hide the view that it opens, so it mounts again.
-      key={isFullHeight ? panel : activeViewId}
+      // A raised half sheet would hide the view that it opens, so it mounts again.
+      key={isFullHeight ? panel : `${panel} ${activeViewId}`}
       isModal={isFullHeight}
       heights={isFullHeight ? FULL_SHEET_HEIGHTS : HALF_SHEET_HEIGHTS}
-      onClose={closePanel}
+      onClose={() => workspace.getState().closePanel(panel)}
     >
       <PanelContent panel={panel} onNavigate={() => workspace.setState({ panels: [] })} />
     </Sheet>
   );
 }
 
+/** Shows the open panels docked at the sides, or the top one as a sheet on a phone. */
+export function PanelHost({ layout }: { layout: WorkspaceLayout }) {
+  const { closePanel } = useWorkspace().getInitialState();
+  const isChatLocked = useEditorState((state) => state.tier === 'free');
+
+  useEffect(() => {
+    if (isChatLocked) closePanel('chat');
+  }, [isChatLocked, closePanel]);
+
+  if (layout.sheetPanel) return <SheetPanel panel={layout.sheetPanel} />;
+  return layout.docks.map((dock) => (
+    <DockedPanel key={dock.side} dock={dock} insets={layout.overlayInsets} />
+  ));
+}
+
 const useStyles = createStyleHook((colors) => ({
   dock: {
     position: 'absolute',
     top: 0,
-    right: 0,
     bottom: 0,
+    flexDirection: 'row',
     backgroundColor: colors.surfaceBackground,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.border,
+    borderColor: colors.border,
   },
+  left: { left: 0, justifyContent: 'flex-end', borderRightWidth: 1 },
+  right: { right: 0, borderLeftWidth: 1 },
   content: { flex: 1 },
 }));

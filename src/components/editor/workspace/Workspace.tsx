@@ -12,7 +12,7 @@ import { EditorCanvas } from '../EditorCanvas';
 import { EditorHeader } from '../bars/EditorHeader';
 import { PanelHost } from './PanelHost';
 import { SheetHost } from './SheetHost';
-import { useRevealBesideChat } from './useRevealBesideChat';
+import { useRevealBesidePanels } from './useRevealBesidePanels';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
 
 /** The canvas fills the area under the header and everything else overlays it, so no panel resizes it. */
@@ -22,7 +22,7 @@ export function Workspace() {
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
   const actionTable = useActionTable(captureRef, autoLayout.getMenuItems);
-  useRevealBesideChat();
+  useRevealBesidePanels();
 
   // The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts.
   return (
@@ -32,9 +32,9 @@ export function Workspace() {
           <EditorHeader />
           <View style={styles.body}>
             <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
-              <EditorCanvas coveredInsets={layout.coveredInsets} />
+              <EditorCanvas layout={layout} />
             </View>
-            <CanvasOverlay insets={layout.overlayInsets} progress={autoLayout.progress} />
+            <CanvasOverlay layout={layout} progress={autoLayout.progress} />
             <PanelHost layout={layout} />
             <Palette layout={layout} />
           </View>

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
+import { useStores } from '../../../context/appContext';
 import { useEditorState } from '../../../context/editorContext';
 import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import { useSizeClass } from '../../../hooks/useSizeClass';
+import { canEdit } from '../../../stores/editor/editorStore';
 import { useFloatingBars } from '../bars/useFloatingBars';
 import { useWorkspaceState } from './workspaceContext';
 import { getWorkspaceLayout, type WorkspaceLayout } from './workspaceLayout';
@@ -14,7 +17,9 @@ export function useWorkspaceLayout(): WorkspaceLayout {
   const windowSize = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const panel = useWorkspaceState((state) => state.panels.at(-1));
+  const panels = useWorkspaceState((state) => state.panels);
+  const isPaletteFolded = useStore(useStores().settings, (state) => state.isPaletteFolded);
+  const isEditable = useEditorState(canEdit);
   const { hasHintBar, hasPasteBar } = useFloatingBars();
   const barCount = [hasHintBar, hasPasteBar].filter(Boolean).length;
   const isReadOnly = useEditorState((state) => state.isReadOnly);
@@ -25,10 +30,22 @@ export function useWorkspaceLayout(): WorkspaceLayout {
         windowSize,
         safeArea,
         keyboardHeight,
-        panel,
+        panels,
+        isEditable,
+        isPaletteFolded,
         isReadOnly,
         barCount,
       }),
-    [sizeClass, windowSize, safeArea, keyboardHeight, panel, isReadOnly, barCount],
+    [
+      sizeClass,
+      windowSize,
+      safeArea,
+      keyboardHeight,
+      panels,
+      isEditable,
+      isPaletteFolded,
+      isReadOnly,
+      barCount,
+    ],
   );
 }

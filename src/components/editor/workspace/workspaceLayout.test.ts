@@ -5,14 +5,16 @@ const WIDE = {
   windowSize: { width: 1194, height: 834 },
   safeArea: { top: 24, right: 0, bottom: 20, left: 0 },
   keyboardHeight: 0,
-  panel: undefined,
+  panels: [],
+  isEditable: true,
+  isPaletteFolded: false,
   isReadOnly: false,
   barCount: 0,
 } as const;
 const PHONE = { ...WIDE, sizeClass: 'phone', windowSize: { width: 390, height: 844 } } as const;
 
 it('covers the canvas with the palette, the inspector and the footer', () => {
-  expect(getWorkspaceLayout({ ...WIDE, panel: 'inspector' }).coveredInsets).toEqual({
+  expect(getWorkspaceLayout({ ...WIDE, panels: ['inspector'] }).coveredInsets).toEqual({
     top: 0,
     left: 252,
     right: 280,
@@ -21,16 +23,29 @@ it('covers the canvas with the palette, the inspector and the footer', () => {
 });
 
 it('folds the palette to a rail beside the chat', () => {
-  expect(getWorkspaceLayout({ ...WIDE, panel: 'chat' }).paletteMode).toBe('rail');
+  expect(getWorkspaceLayout({ ...WIDE, panels: ['chat'] }).paletteMode).toBe('rail');
 });
 
-it('hides the palette of a read-only canvas', () => {
-  expect(getWorkspaceLayout({ ...WIDE, isReadOnly: true }).paletteMode).toBe('hidden');
+it('leaves a reader the whole width', () => {
+  expect(getWorkspaceLayout({ ...WIDE, isEditable: false })).toMatchObject({
+    paletteMode: 'hidden',
+    coveredInsets: { left: 0, right: 0 },
+  });
+});
+
+it('shows a folded palette as a rail', () => {
+  expect(getWorkspaceLayout({ ...WIDE, isPaletteFolded: true }).paletteMode).toBe('rail');
+});
+
+it('docks the views on the left and the details on the right', () => {
+  const layout = getWorkspaceLayout({ ...WIDE, isEditable: false, panels: ['views', 'inspector'] });
+
+  expect(layout.coveredInsets).toMatchObject({ left: 320, right: 320 });
 });
 
 it("shows a phone's inspector as a sheet over the lower half", () => {
-  expect(getWorkspaceLayout({ ...PHONE, panel: 'inspector' })).toMatchObject({
-    dockedPanelWidth: 0,
+  expect(getWorkspaceLayout({ ...PHONE, panels: ['inspector'] })).toMatchObject({
+    sheetPanel: 'inspector',
     coveredInsets: { right: 0, bottom: 494 },
   });
 });
@@ -38,7 +53,7 @@ it("shows a phone's inspector as a sheet over the lower half", () => {
 it.each(['chat', 'find', 'views', 'checks'] as const)(
   "leaves the canvas its whole area behind a phone's %s sheet",
   (panel) => {
-    expect(getWorkspaceLayout({ ...PHONE, panel }).coveredInsets.bottom).toBe(236);
+    expect(getWorkspaceLayout({ ...PHONE, panels: [panel] }).coveredInsets.bottom).toBe(236);
   },
 );
 

@@ -1,25 +1,36 @@
 import type { Insets } from '../../../canvas/canvasContract';
 import type { Point, Size } from '../../../geometry/bounds';
 import type { SizeClass } from '../../../hooks/useSizeClass';
-import type { PanelName } from '../../../stores/editor/workspaceStore';
+import {
+  getShownPanels,
+  LEFT_PANEL,
+  type PanelName,
+  type PanelStack,
+} from '../../../stores/editor/panelStack';
 
 export const PALETTE_WIDTH = 252;
 export const RAIL_WIDTH = 64;
-export const TRAY_HEIGHT = 144;
+const TRAY_HEIGHT = 144;
+const FOLDED_TRAY_HEIGHT = 59;
 /** A strip along the canvas's edge in which the footer, a phone's selection menu or a notice floats. */
 const STRIP_HEIGHT = 72;
 /** What each floating bar adds to the bottom strip. */
 const BAR_HEIGHT = 60;
 
-const PANEL_WIDTHS: Record<PanelName, number> = {
-  inspector: 280,
-  views: 320,
-  find: 320,
-  checks: 320,
-  chat: 380,
+/** A half sheet leaves the upper half of a phone to the diagram. */
+export const PANEL_LAYOUTS: Record<PanelName, { width: number; sheet: 'half' | 'full' }> = {
+  inspector: { width: 280, sheet: 'half' },
+  canvas: { width: 320, sheet: 'full' },
+  views: { width: 320, sheet: 'full' },
+  find: { width: 320, sheet: 'full' },
+  checks: { width: 320, sheet: 'full' },
+  chat: { width: 380, sheet: 'full' },
 };
 
-/** The share of the window's height at which a phone's panel sheet first rests. */
+/** The inspector's width while it shows text, which needs longer lines than fields do. */
+const DETAILS_WIDTH = 320;
+
+/** The share of the window's height at which a half sheet first rests. */
 export const SHEET_HEIGHT_FRACTION = 0.5;
 
 export type PaletteMode = 'panel' | 'rail' | 'tray' | 'hidden';
@@ -29,60 +40,93 @@ interface LayoutInput {
   windowSize: Size;
   safeArea: Insets;
   keyboardHeight: number;
-  panel: PanelName | undefined;
+  panels: PanelStack;
+  isEditable: boolean;
   isReadOnly: boolean;
+  isPaletteFolded: boolean;
   barCount: number;
+}
+
+export interface Dock {
+  panel: PanelName;
+  side: 'left' | 'right';
+  width: number;
 }
 
 export interface WorkspaceLayout {
   paletteMode: PaletteMode;
-  /** 0 when no panel is docked. */
-  dockedPanelWidth: number;
+  /** Whether the palette's full form fits, so that the user chooses between it and the folded one. */
+  canFoldPalette: boolean;
+  trayHeight: number;
+  docks: readonly Dock[];
+  sheetPanel: PanelName | undefined;
+  /** The width that the inspector will cover once something is selected. */
+  reservedWidth: number;
   /** The margins around the area in which hints and the footer float. */
   overlayInsets: Insets;
   /** `overlayInsets` with the strips and the bars. */
   coveredInsets: Insets;
 }
 
-/** These panels hold a long list, for which half the window is too little. */
-export function isFullHeightPanel(panel: PanelName): boolean {
-  return panel !== 'inspector';
+/** A phone in landscape is too low for a tray or a sheet, but wide enough to dock a panel. */
+function isUprightPhone({ sizeClass, windowSize }: LayoutInput): boolean {
+  return sizeClass === 'phone' && windowSize.height > windowSize.width;
 }
 
-function getPaletteMode({ sizeClass, windowSize, panel, isReadOnly }: LayoutInput): PaletteMode {
-  if (isReadOnly) return 'hidden';
-  if (sizeClass === 'phone' && windowSize.height > windowSize.width) return 'tray';
-  return sizeClass === 'wide' && panel !== 'chat' ? 'panel' : 'rail';
+function getPaletteLayout(input: LayoutInput) {
+  const { sizeClass, panels, isEditable, isPaletteFolded } = input;
+  if (!isEditable) return { mode: 'hidden', canFold: false, width: 0, height: 0 } as const;
+  if (isUprightPhone(input)) {
+    const height = isPaletteFolded ? FOLDED_TRAY_HEIGHT : TRAY_HEIGHT;
+    return { mode: 'tray', canFold: true, width: 0, height } as const;
+  }
+  const canFold = sizeClass === 'wide' && !panels.includes('chat') && !panels.includes(LEFT_PANEL);
+  return canFold && !isPaletteFolded
+    ? ({ mode: 'panel', canFold, width: PALETTE_WIDTH, height: 0 } as const)
+    : ({ mode: 'rail', canFold, width: RAIL_WIDTH, height: 0 } as const);
+}
+
+function getDock(panel: PanelName, isEditable: boolean): Dock {
+  return {
+    panel,
+    side: panel === LEFT_PANEL ? 'left' : 'right',
+    width: panel === 'inspector' && !isEditable ? DETAILS_WIDTH : PANEL_LAYOUTS[panel].width,
+  };
 }
 
 export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
-  const { sizeClass, windowSize, safeArea, keyboardHeight, panel, barCount } = input;
-  const isPhone = sizeClass === 'phone';
-  const paletteMode = getPaletteMode(input);
-  const paletteWidth = { panel: PALETTE_WIDTH, rail: RAIL_WIDTH, tray: 0, hidden: 0 }[paletteMode];
-  // A phone in landscape is too low for a sheet beside the diagram, but wide enough to dock a panel.
-  const hasSheetPanels = isPhone && windowSize.height > windowSize.width;
-  const dockedPanelWidth = panel && !hasSheetPanels ? PANEL_WIDTHS[panel] : 0;
-  // The other sheets close when they lead to a record, so the camera keeps the area that it returns to.
-  const sheetHeight =
-    hasSheetPanels && panel === 'inspector' ? windowSize.height * SHEET_HEIGHT_FRACTION : 0;
-  const trayHeight = paletteMode === 'tray' ? TRAY_HEIGHT : 0;
+  const { windowSize, safeArea, keyboardHeight, isEditable, barCount } = input;
+  const isWide = input.sizeClass === 'wide';
+  const palette = getPaletteLayout(input);
+  const shownPanels = getShownPanels(input.panels, isWide);
+  const sheetPanel = isUprightPhone(input) ? shownPanels[0] : undefined;
+  const docks = sheetPanel ? [] : shownPanels.map((panel) => getDock(panel, isEditable));
+  const getDockWidth = (side: Dock['side']) => docks.find((dock) => dock.side === side)?.width ?? 0;
+  // A full sheet closes when it leads to a record, so the camera keeps the area that it returns to.
+  const isHalfSheet = sheetPanel && PANEL_LAYOUTS[sheetPanel].sheet === 'half';
+  const sheetHeight = isHalfSheet ? windowSize.height * SHEET_HEIGHT_FRACTION : 0;
+  const isInspectorExpected = isWide && isEditable && getDockWidth('right') === 0;
 
   const overlayInsets = {
     top: 0,
-    left: safeArea.left + paletteWidth,
-    right: safeArea.right + dockedPanelWidth,
-    bottom: Math.max(safeArea.bottom + trayHeight, sheetHeight, keyboardHeight),
+    left: safeArea.left + palette.width + getDockWidth('left'),
+    right: safeArea.right + getDockWidth('right'),
+    bottom: Math.max(safeArea.bottom + palette.height, sheetHeight, keyboardHeight),
   };
-  const floatingHeight = STRIP_HEIGHT + barCount * BAR_HEIGHT;
+  // Above a reader's half sheet nothing floats.
+  const stripHeight = isHalfSheet && !isEditable ? 0 : STRIP_HEIGHT;
   return {
-    paletteMode,
-    dockedPanelWidth,
+    paletteMode: palette.mode,
+    canFoldPalette: palette.canFold,
+    trayHeight: palette.height,
+    docks,
+    sheetPanel,
+    reservedWidth: isInspectorExpected ? PANEL_LAYOUTS.inspector.width : 0,
     overlayInsets,
     coveredInsets: {
       ...overlayInsets,
       top: input.isReadOnly ? STRIP_HEIGHT : 0,
-      bottom: overlayInsets.bottom + floatingHeight,
+      bottom: overlayInsets.bottom + stripHeight + barCount * BAR_HEIGHT,
     },
   };
 }

@@ -4,6 +4,7 @@ import { useEditor, useEditorState } from '../../../context/editorContext';
 import { useExecute } from '../../../hooks/useExecute';
 import { useFeedback } from '../../../hooks/useFeedback';
 import type { Property } from '../../../model/records';
+import { canEdit } from '../../../stores/editor/editorStore';
 import { AppText } from '../../ui/AppText';
 import { ActionRow, InspectorRow, RowSection } from '../InspectorRows';
 import {
@@ -26,7 +27,7 @@ export function PropertySection({
 }: PropertySectionProps) {
   const editor = useEditor();
   const execute = useExecute();
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const isEditable = useEditorState(canEdit);
   const { requestProperty } = useFeedback();
 
   /** An agent can change the selection or the record behind the dialog, so the record is read afterwards. */
@@ -47,18 +48,18 @@ export function PropertySection({
         <InspectorRow
           key={index}
           label={`${property.name}: ${property.value || 'no value'}`}
-          onPress={isReadOnly ? undefined : () => editProperty(property)}
+          onPress={isEditable ? () => editProperty(property) : undefined}
         >
           <AppText color="mutedText" numberOfLines={2} style={styles.name}>
             {property.name}
           </AppText>
-          <AppText numberOfLines={isReadOnly ? undefined : 3} style={styles.value}>
+          <AppText numberOfLines={isEditable ? 3 : undefined} style={styles.value}>
             {property.value}
           </AppText>
         </InspectorRow>
       )}
     >
-      {!isReadOnly && <ActionRow icon="add" label={addLabel} onPress={() => editProperty()} />}
+      {isEditable && <ActionRow icon="add" label={addLabel} onPress={() => editProperty()} />}
     </RowSection>
   );
 }

@@ -9,7 +9,7 @@ import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SelectField } from '../../ui/SelectField';
 
-const ACCESS_LABELS: Record<AccessType, string> = {
+export const ACCESS_LABELS: Record<AccessType, string> = {
   access: 'Unspecified',
   read: 'Read',
   write: 'Write',

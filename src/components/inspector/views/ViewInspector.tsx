@@ -4,9 +4,6 @@ import { useEditorState } from '../../../context/editorContext';
 import { useExecute } from '../../../hooks/useExecute';
 import type { View } from '../../../model/records';
 import { VIEWPOINT_NAMES } from '../../../notation/viewpoints';
-import { AppText } from '../../ui/AppText';
-import { Divider } from '../../ui/Card';
-import { GridSizeControl } from '../../ui/GridSizeControl';
 import { Section } from '../../ui/Section';
 import { SelectField } from '../../ui/SelectField';
 import { RowSection } from '../InspectorRows';
@@ -21,14 +18,12 @@ import { RecordTextField } from '../text/RecordTextField';
 const NO_VIEWPOINT_LABEL = 'None';
 
 function ViewpointSection({ view }: { view: View }) {
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
   const execute = useExecute();
   return (
     <Section title="Viewpoint">
       <SelectField
         label="Viewpoint"
         valueLabel={view.viewpoint ?? NO_VIEWPOINT_LABEL}
-        disabled={isReadOnly}
         getItems={() =>
           [undefined, ...VIEWPOINT_NAMES].map((viewpoint) => ({
             label: viewpoint ?? NO_VIEWPOINT_LABEL,
@@ -57,34 +52,6 @@ function ContentSection({ viewId }: { viewId: string }) {
   );
 }
 
-function CanvasSection() {
-  const canvas = useEditorState((state) => state.model.canvas);
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
-  const execute = useExecute();
-  return (
-    <>
-      <AppText role="heading" variant="cardTitle">
-        Canvas
-      </AppText>
-      <RecordTextField
-        recordId={canvas.id}
-        field="description"
-        label="Canvas description"
-        placeholder="The purpose and scope of the model"
-      />
-      <Section title="Grid size">
-        <GridSizeControl
-          value={canvas.gridSize}
-          disabled={isReadOnly}
-          onChange={(gridSize) => execute([{ type: 'updateCanvas', fields: { gridSize } }])}
-        />
-      </Section>
-      <PropertySection record={canvas} title="Canvas properties" addLabel="Add canvas property" />
-    </>
-  );
-}
-
-/** The active view, and below it the canvas. */
 export function ViewInspector({ view }: { view: View }) {
   return (
     <>
@@ -100,8 +67,6 @@ export function ViewInspector({ view }: { view: View }) {
       <RoutingSection view={view} />
       <PropertySection record={view} />
       <ContentSection viewId={view.id} />
-      <Divider />
-      <CanvasSection />
     </>
   );
 }

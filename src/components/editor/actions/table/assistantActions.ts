@@ -1,4 +1,5 @@
 import { useFeedback } from '../../../../hooks/useFeedback';
+import { isPanelShown } from '../../../../stores/editor/workspaceStore';
 import type { Action } from '../action';
 
 export function useAssistantActions() {
@@ -13,7 +14,7 @@ export function useAssistantActions() {
     chat: {
       title: 'AI',
       icon: 'sparkles-outline',
-      isActive: ({ workspace }) => workspace.panels.at(-1) === 'chat',
+      isActive: ({ workspace }) => isPanelShown(workspace, 'chat'),
       isLocked: ({ tier }) => tier === 'free',
       run: ({ tier, workspace }) =>
         tier === 'free' ? openUpgrade() : workspace.togglePanel('chat'),

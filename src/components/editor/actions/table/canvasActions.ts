@@ -40,6 +40,19 @@ export function useCanvasActions() {
           execute([{ type: 'updateCanvas', fields: { name } }]);
       },
     },
+    canvasDetails: {
+      title: 'Canvas details',
+      icon: 'albums-outline',
+      run: ({ workspace }) => workspace.openPanel('canvas'),
+    },
+    viewDetails: {
+      title: 'View details',
+      icon: 'information-circle-outline',
+      run({ setSelection, workspace }) {
+        setSelection([]);
+        workspace.openPanel('inspector');
+      },
+    },
     notationGuide: {
       title: 'Notation guide',
       icon: 'shapes-outline',

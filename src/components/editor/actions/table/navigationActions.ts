@@ -1,3 +1,4 @@
+import { isPanelShown } from '../../../../stores/editor/workspaceStore';
 import { useChecksSummary } from '../../bars/useChecksSummary';
 import { useCanvasHandle } from '../../canvasHandleContext';
 import type { Action } from '../action';
@@ -7,8 +8,10 @@ export function useNavigationActions() {
   const checks = useChecksSummary();
   return {
     browse: {
-      title: 'Views',
-      icon: 'layers-outline',
+      title: 'Browse',
+      icon: 'folder-outline',
+      shortcut: { key: 'b', hasCommand: true },
+      isActive: ({ workspace }) => isPanelShown(workspace, 'views'),
       getDetail: ({ model, activeViewId }) => model.views.get(activeViewId)?.name,
       run: ({ workspace }) => workspace.togglePanel('views'),
     },
@@ -16,7 +19,7 @@ export function useNavigationActions() {
       title: 'Find',
       icon: 'search-outline',
       shortcut: { key: 'f', hasCommand: true },
-      isActive: ({ workspace }) => workspace.panels.at(-1) === 'find',
+      isActive: ({ workspace }) => isPanelShown(workspace, 'find'),
       run: ({ workspace }) => workspace.togglePanel('find'),
     },
     checks: {

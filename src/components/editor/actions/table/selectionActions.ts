@@ -3,6 +3,7 @@ import { findRelatedElementIds } from '../../../../model/editing/relatedElements
 import { getViewNodes } from '../../../../model/queries/queries';
 import { formatCount } from '../../../../model/wording/wording';
 import { useShowOnView } from '../../../records/useShowOnView';
+import { isPanelShown } from '../../../../stores/editor/workspaceStore';
 import { useWorkspace } from '../../workspace/workspaceContext';
 import type { Action, ActionState } from '../action';
 import {
@@ -30,7 +31,7 @@ export function useSelectionActions() {
       title: 'Details',
       icon: 'information-circle-outline',
       shortcut: { key: 'i', hasCommand: true },
-      isAvailable: ({ workspace }) => workspace.panels.at(-1) !== 'inspector',
+      isAvailable: ({ workspace }) => !isPanelShown(workspace, 'inspector'),
       run: ({ workspace }) => workspace.openPanel('inspector'),
     },
     rename: {

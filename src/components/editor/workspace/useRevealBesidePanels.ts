@@ -4,31 +4,33 @@ import { useEditor } from '../../../context/editorContext';
 import { containsBounds } from '../../../geometry/bounds';
 import { useSizeClass } from '../../../hooks/useSizeClass';
 import { getViewNodes } from '../../../model/queries/queries';
+import { LEFT_PANEL } from '../../../stores/editor/panelStack';
 import type { WorkspaceState } from '../../../stores/editor/workspaceStore';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
 
-function isChatOpen({ panels }: WorkspaceState): boolean {
-  return panels.at(-1) === 'chat';
+/** A value that changes when the chat or the left panel opens or closes. */
+function getWidePanelsKey({ panels }: WorkspaceState): string {
+  return panels.filter((panel) => panel === 'chat' || panel === LEFT_PANEL).join();
 }
 
 /**
- * In a wide window the chat takes room on the right and the folding palette frees it on the left.
- * A diagram that was wholly visible follows that shift, when the chat opens and when it closes.
+ * In a wide window the chat and the left panel take room, and the folding palette frees some. A
+ * diagram that was wholly visible follows that shift, when either opens and when it closes.
  */
-export function useRevealBesideChat(): void {
+export function useRevealBesidePanels(): void {
   const editor = useEditor();
   const workspace = useWorkspace();
   const canvasHandle = useCanvasHandle();
   const isWide = useSizeClass() === 'wide';
-  const isOpen = useWorkspaceState(isChatOpen);
+  const panelsKey = useWorkspaceState(getWidePanelsKey);
   const nodeIdsToReveal = useRef<readonly string[]>([]);
 
   // The subscription runs before the render, while the canvas still has its previous visible area.
   useEffect(
     () =>
       workspace.subscribe((state, previous) => {
-        if (isChatOpen(state) === isChatOpen(previous)) return;
+        if (getWidePanelsKey(state) === getWidePanelsKey(previous)) return;
         const visibleBounds = canvasHandle.current?.getVisibleBounds();
         const nodes = getViewNodes(editor.getState().model, editor.getState().activeViewId);
         const isWhollyVisible =
@@ -41,5 +43,5 @@ export function useRevealBesideChat(): void {
   useEffect(() => {
     if (nodeIdsToReveal.current.length > 0)
       editor.getState().requestReveal(nodeIdsToReveal.current);
-  }, [editor, isOpen]);
+  }, [editor, panelsKey]);
 }

@@ -1,0 +1,36 @@
+import { containsBounds, type Bounds, type Size } from '../../geometry/bounds';
+import type { Viewport } from '../../model/records';
+import { fitViewport, getFitZoom, panViewportTo, toCanvasBounds } from './viewportMath';
+
+/** Surface points between the view and the reserved strip. */
+const RESERVED_MARGIN = 20;
+
+/** What the fitted view keeps clear of, inside the visible area. */
+interface FitObstacles {
+  /** The legend in the top-right corner, with its margin. */
+  legendSize?: Size;
+  /** A strip on the right that a panel may soon cover. It is avoided only where that costs no zoom. */
+  reservedWidth?: number;
+}
+
+/** `area` without the legend's column or row, whichever leaves `content` larger. */
+function excludeLegend(content: Bounds, area: Bounds, legendSize: Size | undefined): Bounds {
+  if (!legendSize) return area;
+  const beside = { ...area, width: area.width - legendSize.width };
+  const below = { ...area, y: area.y + legendSize.height, height: area.height - legendSize.height };
+  const larger = getFitZoom(content, beside) >= getFitZoom(content, below) ? beside : below;
+  return getFitZoom(content, larger) > 0 ? larger : area;
+}
+
+/** The viewport that shows the whole of `content` in `area`, at any zoom up to 100%. */
+export function fitView(
+  content: Bounds,
+  area: Bounds,
+  { legendSize, reservedWidth = 0 }: FitObstacles,
+): Viewport {
+  const fitArea = excludeLegend(content, area, legendSize);
+  const centered = fitViewport(content, fitArea);
+  const narrowArea = { ...fitArea, width: Math.min(fitArea.width, area.width - reservedWidth) };
+  const shifted = panViewportTo(centered, content, narrowArea, RESERVED_MARGIN);
+  return containsBounds(toCanvasBounds(shifted, narrowArea), content) ? shifted : centered;
+}
