@@ -19,6 +19,7 @@ import {
   reverseRelationship,
   updateRelationship,
 } from './relationshipCommands';
+import { replaceContent } from './replaceContent';
 import type { CommandHandler } from './validation';
 import { createView, duplicateView, updateCanvas, updateView } from './viewCommands';
 import { applyDiff, EMPTY_DIFF, type RecordDiff } from '../history/diff';
@@ -55,6 +56,7 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   drawRelationships,
   setJoints,
   insertCopies,
+  replaceContent,
   updateViewItem,
   deleteRecords,
 };

@@ -5,6 +5,7 @@ import type {
   Canvas,
   ConnectionGeometry,
   Element,
+  Model,
   Relationship,
   Specialization,
   View,
@@ -134,6 +135,9 @@ export interface CommandParameters {
     nodes: readonly ViewNode[];
     connections: readonly ViewConnection[];
   };
+
+  /** Makes the model equal to `content`, such as a version or a merge's result. The canvas keeps its id. */
+  replaceContent: { content: Model };
 
   updateViewItem: { id: string; fields: ViewItemFields };
   /** Deletes records of any table with everything that depends on them. Nested nodes stay. */

@@ -1,0 +1,53 @@
+import { isSameValue } from '../comparison/isSameValue';
+import { findDanglingReferences } from '../queries/integrity';
+import { getTable, TABLE_NAMES, type Model, type RecordsByTable, type TableName } from '../records';
+import type { Draft, DraftTable } from './draft';
+import { validateNewElements } from './elementCommands';
+import type { Rejection } from './rejection';
+import { rejectMissingRecord, type CommandHandler } from './validation';
+
+function findDuplicateId(content: Model): string | undefined {
+  const ids = new Set<string>();
+  for (const table of TABLE_NAMES) {
+    for (const id of content[table].keys()) {
+      if (ids.has(id)) return id;
+      ids.add(id);
+    }
+  }
+  return undefined;
+}
+
+function validateContent(draft: Draft, content: Model): Rejection | undefined {
+  if (content.views.size === 0) return { code: 'lastView' };
+  const duplicateId = findDuplicateId(content);
+  if (duplicateId !== undefined) return { code: 'duplicateId', recordId: duplicateId };
+  const [dangling] = findDanglingReferences(content);
+  if (dangling) return rejectMissingRecord(dangling.missingId);
+  const newElements = [...content.elements.values()].filter(({ id }) => !draft.elements.get(id));
+  return validateNewElements(
+    draft,
+    newElements.map(({ type }) => type),
+  );
+}
+
+function replaceTable<Table extends TableName>(draft: Draft, content: Model, table: Table): void {
+  const tables: { [Name in TableName]: DraftTable<RecordsByTable[Name]> } = draft;
+  const records = getTable(content, table);
+  for (const { id } of tables[table].getAll()) {
+    if (!records.has(id)) tables[table].remove(id);
+  }
+  records.forEach((record, id) => {
+    if (!isSameValue(tables[table].get(id), record)) tables[table].put(record);
+  });
+}
+
+/** The rules for texts and relationships bind new content, which a version or a file is not. The tier's still apply. */
+export const replaceContent: CommandHandler<'replaceContent'> = (draft, { content }) => {
+  const rejection = validateContent(draft, content);
+  if (rejection) return rejection;
+
+  const canvas = { ...content.canvas, id: draft.canvas.id };
+  if (!isSameValue(draft.canvas, canvas)) draft.canvas = canvas;
+  for (const table of TABLE_NAMES) replaceTable(draft, content, table);
+  draft.topZIndexes.clear();
+};

@@ -1,0 +1,132 @@
+import type { Style } from '../appearance/style';
+import type { Canvas, ModelRecord, Property } from '../records';
+import { isSameValue } from './isSameValue';
+
+/**
+ * The unit in which records are compared and merged: a record key, a group of keys such as
+ * `position`, `property:` and a property name, or `style:` and a style key.
+ */
+export type Field = string;
+
+export type ComparedRecord = ModelRecord | Canvas;
+
+const PROPERTY_PREFIX = 'property:';
+const STYLE_PREFIX = 'style:';
+
+/** Keys whose values only make sense together. */
+const KEYS_BY_FIELD: Partial<Record<Field, string[]>> = {
+  name: ['name', 'nameTranslations'],
+  description: ['description', 'descriptionTranslations'],
+  label: ['label', 'labelTranslations'],
+  ends: ['sourceId', 'targetId'],
+  position: ['x', 'y', 'parentId'],
+  size: ['width', 'height'],
+  route: ['joints', 'sourceAttachment', 'targetAttachment'],
+};
+
+const FIELDS_BY_KEY = new Map(
+  Object.entries(KEYS_BY_FIELD).flatMap(([field, keys = []]) => keys.map((key) => [key, field])),
+);
+
+/** Settings of this device's copy, and numbers that every import assigns anew. */
+const UNCOMPARED_KEYS = new Set([
+  'id',
+  'exchangeId',
+  'originalFormat',
+  'snapToGrid',
+  'gridSize',
+  'propertyDefinitions',
+  'hasDerivedId',
+  'sortIndex',
+  'zIndex',
+]);
+
+function getValue(record: object | undefined, key: string): unknown {
+  return (record as Record<string, unknown> | undefined)?.[key];
+}
+
+function getProperties(record: ComparedRecord): readonly Property[] {
+  return ('properties' in record && record.properties) || [];
+}
+
+function getStyle(record: ComparedRecord): Style | undefined {
+  return 'style' in record ? record.style : undefined;
+}
+
+export function getPropertyName(field: Field): string | undefined {
+  return field.startsWith(PROPERTY_PREFIX) ? field.slice(PROPERTY_PREFIX.length) : undefined;
+}
+
+export function isStyleField(field: Field): boolean {
+  return field.startsWith(STYLE_PREFIX);
+}
+
+/** An imported record can have several properties of one name. */
+export function getNamedProperties(record: ComparedRecord, name: string): Property[] {
+  return getProperties(record).filter((property) => property.name === name);
+}
+
+function findChangedKeys(before: object | undefined, after: object | undefined): string[] {
+  return Object.keys({ ...before, ...after }).filter(
+    (key) => !isSameValue(getValue(before, key), getValue(after, key)),
+  );
+}
+
+/** A property's definition is not compared, because every export numbers the definitions anew. */
+function findChangedPropertyNames(before: ComparedRecord, after: ComparedRecord): string[] {
+  const getValues = (record: ComparedRecord, name: string) =>
+    getNamedProperties(record, name).map(({ value, valueTranslations }) => [
+      value,
+      valueTranslations,
+    ]);
+  const properties = [...getProperties(after), ...getProperties(before)];
+  return [...new Set(properties.map(({ name }) => name))].filter(
+    (name) => !isSameValue(getValues(before, name), getValues(after, name)),
+  );
+}
+
+export function findChangedFields(before: ComparedRecord, after: ComparedRecord): Field[] {
+  const fields = findChangedKeys(before, after).flatMap((key) => {
+    if (key === 'properties')
+      return findChangedPropertyNames(before, after).map((name) => PROPERTY_PREFIX + name);
+    if (key === 'style')
+      return findChangedKeys(getStyle(before), getStyle(after)).map((name) => STYLE_PREFIX + name);
+    return UNCOMPARED_KEYS.has(key) ? [] : (FIELDS_BY_KEY.get(key) ?? key);
+  });
+  return [...new Set(fields)];
+}
+
+function copyKeys<Item extends object>(target: Item, source: object | undefined, keys: string[]) {
+  const entries = Object.entries({
+    ...target,
+    ...Object.fromEntries(keys.map((key) => [key, getValue(source, key)])),
+  });
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined)) as Item;
+}
+
+/** The properties of that name take the index of the first one that they replace, or go last. */
+function copyProperties(target: ComparedRecord, source: ComparedRecord, name: string): Property[] {
+  const properties = getProperties(target);
+  const others = properties.filter((property) => property.name !== name);
+  const firstIndex = properties.findIndex((property) => property.name === name);
+  const index = firstIndex === -1 ? others.length : firstIndex;
+  return [...others.slice(0, index), ...getNamedProperties(source, name), ...others.slice(index)];
+}
+
+/** `target` with the value that `source` has in `field`. */
+export function copyField<Item extends ComparedRecord>(
+  target: Item,
+  source: Item,
+  field: Field,
+): Item {
+  const name = getPropertyName(field);
+  if (name !== undefined) {
+    const copy = { ...target, properties: copyProperties(target, source, name) };
+    const hasSourceProperties = findChangedPropertyNames(copy, source).length === 0;
+    return hasSourceProperties ? copyKeys(target, source, ['properties']) : copy;
+  }
+  if (!isStyleField(field)) return copyKeys(target, source, KEYS_BY_FIELD[field] ?? [field]);
+  const keys = [field.slice(STYLE_PREFIX.length)];
+  const style = copyKeys(getStyle(target) ?? {}, getStyle(source), keys);
+  return copyKeys(target, Object.keys(style).length > 0 ? { style } : undefined, ['style']);
+}
