@@ -63,6 +63,17 @@ export default [
     },
   },
   {
+    name: 'consequences-label',
+    async run(app, captureState) {
+      await openModel(app, createBakeryModel());
+      await selectRecords(app, ['Web shop-flow-Chill-connection']);
+      await app.tapLabel('Edit label');
+      await app.page.getByRole('textbox', { name: 'Edit label' }).fill('orders');
+      await app.waitForText('Already connected that way');
+      await captureState('duplicate');
+    },
+  },
+  {
     name: 'consequences-voice',
     async run(app, captureState) {
       await openModel(app, createBakeryModel());

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { useEditor } from '../../../context/editorContext';
+import { useEditor, useEditorState } from '../../../context/editorContext';
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { findRejection } from '../../../model/commands/applyCommands';
+import { describeRejection } from '../../../model/commands/rejection';
 import {
+  buildSetTextCommand,
   getRecordText,
   isMultilineText,
   type TextFieldName,
@@ -50,6 +53,23 @@ function getFieldLabel(model: Model, itemId: string, field: TextFieldName): stri
   if (field === 'description') return 'Description';
   if (model.connections.has(itemId)) return 'Label';
   return model.nodes.get(itemId)?.kind === 'note' ? 'Note' : 'Name';
+}
+
+/** Says while the user types why the text would not be kept, such as a label that is a duplicate. */
+function DraftError() {
+  const styles = useStyles();
+  const draft = useWorkspaceState((state) => state.draft);
+  const model = useEditorState((state) => state.model);
+  const tier = useEditorState((state) => state.tier);
+  if (!draft?.isChanged) return null;
+  const command = buildSetTextCommand(model, draft.itemId, draft.field, draft.text);
+  const rejection = findRejection(model, [command], tier);
+  if (!rejection) return null;
+  return (
+    <AppText variant="caption" color="error" role="alert" style={styles.error}>
+      {describeRejection(rejection).title}
+    </AppText>
+  );
 }
 
 /** Edits a text of a node or connection on the canvas. Leaving the input keeps what was typed. */
@@ -99,6 +119,7 @@ export function InlineEditor({ itemId, field }: { itemId: string; field: TextFie
           onSubmitEditing={finishOwnEdit}
           style={styles.singleLine}
         />
+        <DraftError />
       </Card>
     );
   }
@@ -124,6 +145,7 @@ const useStyles = createStyleHook((colors) => ({
     fontFamily: FONT_FAMILIES.medium,
     textAlign: 'center',
   },
+  error: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm, textAlign: 'center' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
