@@ -82,6 +82,7 @@ export default [
         .getByLabel('Transcript')
         .fill('Add app Web-shop. Delete chills. Change Knead to a business object.');
       await app.getByLabel('Transcript').blur();
+      await app.waitForText('Check these names');
       await captureState('preview');
       await app.tapLabel('Build');
       await app.waitForText('Make these 2 changes?');

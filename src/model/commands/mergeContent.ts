@@ -58,7 +58,7 @@ function mergeProperties(kept: readonly Property[], others: readonly Property[])
   return properties;
 }
 
-/** `kept` with the description, properties, other languages and specialization of `other` added. */
+/** `kept` with the description, properties and other languages of `other`, and what else it lacks. */
 export function mergeContent<Concept extends Element | Relationship>(
   kept: Concept,
   other: Concept,
@@ -77,8 +77,10 @@ export function mergeContent<Concept extends Element | Relationship>(
       )
     : [kept.name, kept.nameTranslations];
   const specializationId = kept.specializationId ?? other.specializationId;
+  const archi = kept.archi ?? other.archi;
   return {
     ...kept,
+    ...(archi && { archi }),
     ...(specializationId && { specializationId }),
     ...(nameTranslations && { nameTranslations }),
     ...(descriptionTranslations && { descriptionTranslations }),

@@ -148,6 +148,18 @@ it('announces a relationship between the merged elements', () => {
   });
 });
 
+it('takes the first specialization and announces a second', () => {
+  const specialized = setElementFields({
+    B: { specializationId: 'cloud' },
+    C: { specializationId: 'rack' },
+  });
+
+  expect(planMerge(specialized).consequences).toContainEqual({
+    kind: 'specializationsLost',
+    recordIds: ['C'],
+  });
+});
+
 it('rejects elements of different types', () => {
   expect(applyCommands(model, planMerge(model, ['Goal']).commands, 'pro').rejections).toEqual([
     { code: 'notMergeable' },

@@ -18,7 +18,7 @@ function hasNameMissingFrom(duplicate: Element, merged: Element | undefined): bo
 
 /**
  * Merges `duplicateIds` into the element `id`, which takes over their relationships, nodes,
- * descriptions, properties and other languages. Only a different name can be lost.
+ * descriptions, properties and other languages. A different name or specialization is lost.
  */
 export function planElementMerge(
   model: Model,
@@ -28,12 +28,19 @@ export function planElementMerge(
 ): Operation {
   const commands: Command[] = [{ type: 'mergeElements', id, duplicateIds }];
   const { diff, model: mergedModel } = applyCommands(model, commands, 'pro');
+  const kept = mergedModel.elements.get(id);
+  const duplicates = getRemovedRecords(diff.elements);
   return {
     intent: { kind: 'merge', recordIds: [...new Set([id, ...duplicateIds])] },
     commands,
     consequences: listConsequences({
-      namesLost: getRemovedRecords(diff.elements)
-        .filter((duplicate) => hasNameMissingFrom(duplicate, mergedModel.elements.get(id)))
+      namesLost: duplicates
+        .filter((duplicate) => hasNameMissingFrom(duplicate, kept))
+        .map((duplicate) => duplicate.id),
+      specializationsLost: duplicates
+        .filter(
+          ({ specializationId }) => specializationId && specializationId !== kept?.specializationId,
+        )
         .map((duplicate) => duplicate.id),
       relationshipsMerged: getRemovedRecords(diff.relationships).map((merged) => merged.id),
       relationshipsLooped: getUpdatedIds(

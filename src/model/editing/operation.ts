@@ -23,6 +23,8 @@ type ConsequenceKind =
   | 'relationshipsLooped'
   /** Merged elements with a name, in any language, that the remaining element lacks. */
   | 'namesLost'
+  /** Merged elements whose specialization differs from that of the remaining element. */
+  | 'specializationsLost'
   /** Nodes that take the default size of a junction or of an element. */
   | 'nodesResized'
   /** Nodes that leave their parent. */

@@ -43,6 +43,8 @@ export function describeConsequence(
       return `${relationships} between them will start and end on the same element.`;
     case 'namesLost':
       return `The name of ${formatNames()} differs${isTranslationOnly(model, recordIds, intent) ? ' in another language' : ''}, and will be lost.`;
+    case 'specializationsLost':
+      return `The specialization of ${formatNames()} differs, and will be lost.`;
     case 'nodesResized':
       return `Its ${count === 1 ? 'shape' : formatCount(count, 'shape')} will change size.`;
     case 'nodesUnnested':
