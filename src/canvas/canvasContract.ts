@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 
 import type { Bounds, Point } from '../geometry/bounds';
+import type { Marks } from './marks';
 
 export interface Insets {
   top: number;
@@ -37,6 +38,8 @@ export interface DiagramCanvasProps {
   hasMinimap?: boolean;
   /** The width on the right that a panel may soon cover. A fitted view avoids it where that costs no zoom. */
   reservedWidth?: number;
+  /** Points out changes or an impact. */
+  marks?: Marks;
   /** Floats next to the selection, inside the visible area, and hides during gestures. */
   selectionMenu?: ReactNode;
   /** Centred on a node or connection, which is kept in the visible area. The canvas omits that item's label. */

@@ -31,7 +31,7 @@ import { createSceneTracker } from './sceneTracker';
 
 /** After a stalled frame, edge scrolling continues instead of leaping. */
 const MAX_SCROLL_STEP_MS = 32;
-const MODE_KEYS = ['isAddingToSelection', 'isPanOnly', 'hasMinimap'] as const;
+const MODE_KEYS = ['isAddingToSelection', 'isPanOnly', 'marks', 'hasMinimap'] as const;
 
 /** The controller's outputs to the UI thread. */
 export interface CanvasHost {
@@ -174,6 +174,7 @@ export function createCanvasController(
       zoom: context.zoom,
       selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
       handles,
+      marks: delegate.marks,
       connectingSourceId,
       editedId: layout.editedId,
     });

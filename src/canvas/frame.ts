@@ -2,6 +2,7 @@ import type { Bounds } from '../geometry/bounds';
 import type { EffectFrame } from './changeEffects';
 import type { Preview } from './gestures/gestureContext';
 import type { Handle } from './gestures/handles';
+import type { Marks } from './marks';
 import type { Scene } from './scene/scene';
 
 /** Everything that one picture of the canvas shows. */
@@ -14,6 +15,7 @@ export interface Frame extends EffectFrame, Preview {
   zoom: number;
   selectedIds: readonly string[];
   handles: readonly Handle[];
+  marks?: Marks;
   connectingSourceId?: string;
   /** The item whose label the inline editor replaces. */
   editedId?: string;

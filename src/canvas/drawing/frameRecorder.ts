@@ -4,9 +4,11 @@ import isDeepEqual from 'fast-deep-equal';
 import { expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import type { Frame } from '../frame';
+import type { Marks } from '../marks';
 import type { Scene } from '../scene/scene';
 import { getExtent, type Shape } from '../scene/shapes';
 import type { DrawingKit } from './drawingKit';
+import { drawMarkedShape, drawMarks } from './drawMarks';
 import { drawOverlay } from './drawOverlay';
 import { drawShape } from './drawShape';
 import { getMinFontSize, skipSmallText } from './legibleText';
@@ -29,14 +31,15 @@ function getMissingIds(ids: ReadonlySet<string>, otherIds: ReadonlySet<string>):
   return [...ids].filter((id) => !otherIds.has(id));
 }
 
-/** Everything but the scene that decides what the frame's picture shows. */
-function getPictureInputs({ scene, dirtyAreas, surfaceBounds, ...overlay }: Frame) {
+/** Everything but the scene and the marks that decides what the frame's picture shows. */
+function getPictureInputs({ scene, marks, dirtyAreas, surfaceBounds, ...overlay }: Frame) {
   return { ...overlay, area: alignToTiles(expandBounds(surfaceBounds, OVERSCAN / overlay.zoom)) };
 }
 
 export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): FrameRecorder {
   const tiles = createTileCache();
   let recordedScene: Scene | undefined;
+  let recordedMarks: Marks | undefined;
   let recordedInputs: ReturnType<typeof getPictureInputs> | undefined;
   let minFontSize = 0;
   /** The shapes that the tiles leave out, because the frame draws its own version of them. */
@@ -44,7 +47,11 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
   let editedId: string | undefined;
   let translated: { shapes: readonly Shape[]; picture: SkPicture } | undefined;
 
-  function recordShapes(shapes: readonly Shape[], bounds: Bounds): SkPicture {
+  function recordShapes(
+    { scene, marks }: Frame,
+    shapes: readonly Shape[],
+    bounds: Bounds,
+  ): SkPicture {
     return kit.recordPicture(
       {
         bounds,
@@ -52,16 +59,22 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
           const painter = skipSmallText(fullPainter, minFontSize);
           // Without antialiasing, neighbouring clips share no pixel and leave no seam.
           canvas.clipRect(bounds, kit.api.ClipOp.Intersect, false);
-          for (const shape of shapes)
-            drawShape(painter, shape.id === editedId ? { ...shape, label: '' } : shape);
+          for (const shape of shapes) {
+            const shown = shape.id === editedId ? { ...shape, label: '' } : shape;
+            drawMarkedShape(painter, shown, scene.model, marks);
+          }
         },
       },
       colors,
     );
   }
 
+  function isRecorded({ scene, marks }: Frame): boolean {
+    return scene === recordedScene && marks === recordedMarks;
+  }
+
   function invalidateTiles(frame: Frame): void {
-    if (frame.scene !== recordedScene || getMinFontSize(frame.zoom) !== minFontSize) tiles.clear();
+    if (!isRecorded(frame) || getMinFontSize(frame.zoom) !== minFontSize) tiles.clear();
     minFontSize = getMinFontSize(frame.zoom);
     const replacedShapes = [...(frame.shapes ?? []), ...(frame.translated?.shapes ?? [])];
     const nextReplacedIds = new Set(replacedShapes.map(({ id }) => id));
@@ -73,29 +86,31 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
     const changedShapes = changedIds.flatMap((id) => frame.scene.shapes.get(id) ?? []);
     tiles.invalidate([...frame.dirtyAreas, ...changedShapes.map(getExtent)]);
     recordedScene = frame.scene;
+    recordedMarks = frame.marks;
     replacedIds = nextReplacedIds;
     editedId = frame.editedId;
   }
 
-  function setTranslatedShapes(shapes: readonly Shape[] | undefined): void {
+  function recordTranslatedShapes(frame: Frame): void {
+    const shapes = frame.translated?.shapes;
     if (shapes === translated?.shapes) return;
     translated?.picture.dispose();
     const bounds = shapes && getUnionBounds(shapes.map(getExtent));
-    translated = bounds && { shapes, picture: recordShapes(shapes, bounds) };
+    translated = bounds && { shapes, picture: recordShapes(frame, shapes, bounds) };
   }
 
   return {
     recordFrame(frame) {
       const inputs = getPictureInputs(frame);
-      const isSceneUnchanged = frame.scene === recordedScene && frame.dirtyAreas.length === 0;
+      const isSceneUnchanged = isRecorded(frame) && frame.dirtyAreas.length === 0;
       if (isSceneUnchanged && isDeepEqual(inputs, recordedInputs)) return undefined;
       recordedInputs = inputs;
       invalidateTiles(frame);
-      setTranslatedShapes(frame.translated?.shapes);
+      recordTranslatedShapes(frame);
       const { area } = inputs;
       const pictures = tiles.getPictures(area, (bounds) => {
         const shapes = frame.scene.findShapes(bounds).filter(({ id }) => !replacedIds.has(id));
-        return shapes.length > 0 ? recordShapes(shapes, bounds) : undefined;
+        return shapes.length > 0 ? recordShapes(frame, shapes, bounds) : undefined;
       });
 
       return kit.recordPicture(
@@ -109,6 +124,7 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
             for (const shape of frame.shapes ?? []) {
               if (isOverlapping(shape.bounds, area)) drawShape(painter, shape);
             }
+            drawMarks(fullPainter, frame, area);
             drawOverlay(painter, frame, area);
           },
         },
@@ -118,7 +134,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
 
     dispose() {
       tiles.clear();
-      setTranslatedShapes(undefined);
+      translated?.picture.dispose();
+      translated = undefined;
     },
   };
 }

@@ -245,3 +245,24 @@ it.each([
   const model = buildModel({ elements: { A: 'Node', B: { type: 'Node', x, y: 0 } } });
   expect(renderViewImage(kit, model, getFirstView(model).id)?.hasLabels).toBe(hasLabels);
 });
+
+describe('marks', () => {
+  const frame = captureFrame(buildCanvasModel());
+  const markElement = (id, mark) => ({ ...frame, marks: { byId: new Map([[id, mark]]) } });
+  const renderAlone = (shown) => renderFrame(createFrameRecorder(kit, LIGHT_COLORS), shown);
+
+  it('reach the node of a marked element', () => {
+    const mark = { tone: 'success', badge: '+', outline: 'solid' };
+
+    expect(renderAlone(markElement('A', mark))).not.toBe(renderAlone(frame));
+    expect(renderAlone(markElement('A', mark))).toBe(renderAlone(markElement('A-node', mark)));
+  });
+
+  it('replace the cached tiles when they change', () => {
+    const recorder = createFrameRecorder(kit, LIGHT_COLORS);
+    const dimmed = markElement('B', { tone: 'error', isDimmed: true });
+    renderFrame(recorder, markElement('A', { tone: 'error', isDimmed: true }));
+
+    expect(renderFrame(recorder, { ...dimmed, dirtyAreas: [] })).toBe(renderAlone(dimmed));
+  });
+});
