@@ -20,6 +20,11 @@ export interface RouteEnd {
   /** Has no area when the end is a point, such as the middle of another connector. */
   bounds: Bounds;
   attachment?: Point;
+  /**
+   * With it, a line that faces no side ends this far inside the nearest corner on each axis. Without
+   * it, such a line aims at the centre.
+   */
+  cornerInset?: number;
 }
 
 /** A connector's position among those that join the same two ends and have no joints. */
@@ -57,14 +62,17 @@ function findNearestBorderPoint(bounds: Bounds, inside: Point): Point {
 }
 
 /** The point on the border from which a line leads to `next`, at a right angle where it can. */
-function findAnchor({ bounds, attachment }: RouteEnd, next: Point): Point {
+function findAnchor({ bounds, attachment, cornerInset }: RouteEnd, next: Point): Point {
   if (attachment && !containsPoint(expandBounds(bounds, -BORDER_TOLERANCE), attachment))
     return clampPoint(attachment, bounds);
   if (containsPoint(bounds, next)) return findNearestBorderPoint(bounds, next);
   if (attachment) return findExitPoint(bounds, attachment, next);
   const nearest = clampPoint(next, bounds);
   const isFacingSide = nearest.x === next.x || nearest.y === next.y;
-  return isFacingSide ? nearest : findExitPoint(bounds, getCenter(bounds), next);
+  if (isFacingSide) return nearest;
+  return cornerInset === undefined
+    ? findExitPoint(bounds, getCenter(bounds), next)
+    : clampPoint(next, expandBounds(bounds, -cornerInset));
 }
 
 function getLaneOffset({ index, count }: Lane, availableWidth: number): number {
@@ -81,6 +89,14 @@ function getOverlap(first: Bounds, second: Bounds): Bounds {
     width: Math.min(first.x + first.width, second.x + second.width) - x,
     height: Math.min(first.y + first.height, second.y + second.height) - y,
   };
+}
+
+function routeBetweenCorners(source: RouteEnd, target: RouteEnd): Point[] {
+  const gapCenter = getCenter(getOverlap(source.bounds, target.bounds));
+  const start = findAnchor(source, gapCenter);
+  const end = findAnchor(target, gapCenter);
+  // An end that aims at its centre does so from the other end.
+  return [findAnchor(source, end), findAnchor(target, start)];
 }
 
 function routeDiagonally(source: Bounds, target: Bounds, lane: Lane): Point[] {
@@ -103,13 +119,18 @@ function routeOutwards(inner: Bounds, outer: Bounds, lane: Lane): Point[] {
   return [clampPoint(end, inner), end];
 }
 
-function routeDirectly(source: Bounds, target: Bounds, lane: Lane): Point[] {
+function routeDirectly(sourceEnd: RouteEnd, targetEnd: RouteEnd, lane: Lane): Point[] {
+  const { bounds: source } = sourceEnd;
+  const { bounds: target } = targetEnd;
   if (containsBounds(target, source)) return routeOutwards(source, target, lane);
   if (containsBounds(source, target)) return routeOutwards(target, source, lane).reverse();
 
   const overlap = getOverlap(source, target);
   const isVertical = overlap.width > overlap.height;
   const sharedWidth = Math.max(overlap.width, overlap.height);
+  const usesCorners = (sourceEnd.cornerInset ?? targetEnd.cornerInset) !== undefined;
+  if (usesCorners && sharedWidth < 0 && lane.count === 1)
+    return routeBetweenCorners(sourceEnd, targetEnd);
   if (sharedWidth < (lane.count - 1) * MIN_LANE_SPACING * 2)
     return routeDiagonally(source, target, lane);
 
@@ -152,5 +173,5 @@ export function computeRoute(
     return [findAnchor(source, end), end];
   }
   if (target.attachment) return computeRoute(target, source, [], lane).reverse();
-  return routeDirectly(source.bounds, target.bounds, lane);
+  return routeDirectly(source, target, lane);
 }

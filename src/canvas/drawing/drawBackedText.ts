@@ -2,7 +2,7 @@ import { expandBounds } from '../../geometry/bounds';
 import { applyOpacity } from './colorMath';
 import type { Painter, TextLayout } from './painter';
 
-const BACKGROUND_OPACITY = 0.8;
+const BACKGROUND_OPACITY = 0.92;
 
 /** Keeps text readable over a line, a symbol or an image. */
 export function drawBackedText(painter: Painter, text: TextLayout, backgroundHex: string): void {

@@ -1,3 +1,4 @@
+import { CHARACTER_WIDTH } from '../scene/fontSizes';
 import { applyOpacity } from './colorMath';
 import { alignText, type Painter, type TextLayout } from './painter';
 
@@ -5,8 +6,6 @@ import { alignText, type Painter, type TextLayout } from './painter';
 export const MIN_LABEL_SCALE = 1 / 3;
 /** The smallest font size that is drawn just below MIN_LABEL_SCALE. */
 const FIRST_MIN_FONT_SIZE = 16;
-/** The width of an average character, in font sizes. */
-const CHARACTER_WIDTH = 0.5;
 const BAR_OPACITY = 0.22;
 
 /** It doubles each time that the scale halves, so that a pinch rarely changes what is drawn. */

@@ -205,6 +205,12 @@ it('puts a label where its alignment and position say', () => {
   expect([x + width, y + height].map(Math.round)).toEqual([115, 48]);
 });
 
+it('moves a name aside for an image at its left', () => {
+  const style = { imagePosition: 'left', textAlignment: 'left' } as const;
+  const placeholderRight = 23;
+  expect(measureLabel('Underwriting', { style, image: {} }).x).toBeGreaterThan(placeholderRight);
+});
+
 describe('an image', () => {
   function renderImageNode(bytes?: Uint8Array): string {
     const image = { record: bytes && { id: 'logo', mediaType: 'image/png', bytes } };

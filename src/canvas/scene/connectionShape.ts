@@ -1,18 +1,14 @@
 import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
-import {
-  computeLoopRoute,
-  computeRoute,
-  type Lane,
-  type RouteEnd,
-} from '../../geometry/connectorRoute';
+import { computeLoopRoute, computeRoute, type Lane } from '../../geometry/connectorRoute';
 import { computeManhattanRoute } from '../../geometry/manhattanRoute';
-import { locateOnPolyline } from '../../geometry/polyline';
 import { getConnectionLabel } from '../../model/appearance/labels/itemLabels';
 import { isConnectionShownByNesting } from '../../model/queries/nestedRelationships';
 import { getAttachedConnections } from '../../model/queries/queries';
 import type { Model, ViewConnection } from '../../model/records';
 import { isRelationshipAllowed } from '../../model/commands/relationshipValidity';
+import { getMiddleFraction } from './archiConventions';
 import { getConnectionLine } from './lineNotation';
+import { createPointEnd, getRouteEnd, moveOntoOutline } from './routeEnds';
 import type { ConnectionShape, Shape } from './shapes';
 
 type ShapeLookup = (id: string) => Shape | undefined;
@@ -58,12 +54,6 @@ function findLane(model: Model, connection: ViewConnection): Lane {
   return { index: earlier.length, count: others.length + 1 };
 }
 
-function getRouteEnd(shape: Shape | undefined, attachment?: Point): RouteEnd | undefined {
-  if (shape?.kind === 'node') return { bounds: shape.bounds, attachment };
-  const point = shape ? locateOnPolyline(shape.route, 0.5).point : attachment;
-  return point && { bounds: { ...point, width: 0, height: 0 } };
-}
-
 function findManhattanRoute(source: Bounds, target: Bounds, lane: Lane): Point[] {
   const [start, end] = computeRoute({ bounds: source }, { bounds: target }, [], lane);
   if (!start || !end) return [];
@@ -74,20 +64,19 @@ function findRoute(
   model: Model,
   connection: ViewConnection,
   lane: Lane,
-  getShape: ShapeLookup,
+  [sourceShape, targetShape]: (Shape | undefined)[],
 ): Point[] {
   const { sourceId, targetId, joints } = connection;
-  const getEndShape = (id: string | undefined) => (id === undefined ? undefined : getShape(id));
-  const source = getRouteEnd(getEndShape(sourceId), connection.sourceAttachment);
-  const target = getRouteEnd(getEndShape(targetId), connection.targetAttachment);
+  const source = getRouteEnd(model, sourceShape, connection.sourceAttachment);
+  const target = getRouteEnd(model, targetShape, connection.targetAttachment);
   if (source && sourceId && sourceId === targetId && hasAutomaticRoute(model, connection))
     return computeLoopRoute(source.bounds, lane);
   if (source && target && isManhattanRouted(model, connection))
     return findManhattanRoute(source.bounds, target.bounds, lane);
 
   // An imported plain line can lack an end, and then stops at its outermost joint.
-  const start = source ?? getRouteEnd(undefined, joints[0]);
-  const end = target ?? getRouteEnd(undefined, joints.at(-1));
+  const start = source ?? createPointEnd(joints[0]);
+  const end = target ?? createPointEnd(joints.at(-1));
   return start && end ? computeRoute(start, end, joints, lane) : [];
 }
 
@@ -98,15 +87,20 @@ export function createConnectionShape(
   getShape: ShapeLookup,
 ): ConnectionShape | undefined {
   const lane = findLane(model, connection);
-  const route = findRoute(model, connection, lane, getShape);
+  const { sourceId, targetId } = connection;
+  const endShapes = [sourceId, targetId].map((id) => (id === undefined ? undefined : getShape(id)));
+  const route = findRoute(model, connection, lane, endShapes).map((point, index, { length }) => {
+    if (index === 0) return moveOntoOutline(point, endShapes[0]);
+    return index === length - 1 ? moveOntoOutline(point, endShapes[1]) : point;
+  });
   const bounds = getUnionBounds(route);
   if (!bounds) return undefined;
 
   const relationship = model.relationships.get(connection.relationshipId);
-  const { sourceId, targetId } = connection;
   const isForward = !sourceId || !targetId || sourceId <= targetId;
   const labelOffset = ((lane.index + 0.5) / lane.count - 0.5) * LABEL_SPREAD;
   const isHorizontal = bounds.height === 0;
+  const middleFraction = getMiddleFraction(model, route);
   return {
     kind: 'connection',
     id: connection.id,
@@ -114,7 +108,10 @@ export function createConnectionShape(
     route,
     isRouteFixed: isManhattanRouted(model, connection),
     label: getConnectionLabel(model, connection),
-    labelFraction: isHorizontal ? 0.5 : 0.5 + (isForward ? labelOffset : -labelOffset),
+    labelFraction:
+      isHorizontal || lane.count === 1
+        ? middleFraction
+        : 0.5 + (isForward ? labelOffset : -labelOffset),
     style: connection.style,
     stackingOrder: [connection.zIndex],
     line: getConnectionLine(model, connection),

@@ -2,6 +2,11 @@ import type { Font } from '../../model/appearance/style';
 
 export const NODE_FONT_SIZE = 13;
 export const CONNECTION_FONT_SIZE = 11;
+/** The width of an average character, in font sizes. */
+export const CHARACTER_WIDTH = 0.53;
+/** Windows draws a point as 4/3 pixels, and macOS as one. Only the family tells them apart. */
+const WINDOWS_FAMILY = /^(Segoe|Calibri|Tahoma|Microsoft|Malgun|Meiryo|Yu Gothic|Consolas|Aptos)/;
+const WINDOWS_DEFAULT_POINT_SIZE = 9;
 /** Tools write their default font as 9 to 12 points, and lay out their boxes for 12 pixels. */
 const MAX_DEFAULT_POINT_SIZE = 12;
 const MIN_POINT_SIZE = 3;
@@ -11,6 +16,8 @@ const MAX_POINT_SIZE = 200;
 export function getFontSize(font: Font | undefined, defaultSize: number): number {
   if (font?.size === undefined) return defaultSize;
   const pointSize = Math.min(Math.max(font.size, MIN_POINT_SIZE), MAX_POINT_SIZE);
+  if (pointSize > WINDOWS_DEFAULT_POINT_SIZE && font.name && WINDOWS_FAMILY.test(font.name))
+    return (pointSize * 4) / 3;
   if (pointSize > MAX_DEFAULT_POINT_SIZE) return pointSize;
   return Math.min((pointSize * 4) / 3, MAX_DEFAULT_POINT_SIZE, defaultSize);
 }

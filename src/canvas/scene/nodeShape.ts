@@ -6,10 +6,13 @@ import type { Style } from '../../model/appearance/style';
 import { getDrawnType, getShownImageId } from '../../model/appearance/styleDefaults';
 import { getChildNodes } from '../../model/queries/queries';
 import type { Model, ViewNode } from '../../model/records';
+import { ARCHI_POINT_SIZE, followsArchiConventions } from './archiConventions';
 import type { NodeShape, ShapeImage, ShapeLegendEntry } from './shapes';
 
 /** The fill of an element that lacks the property by which its view is coloured. */
 export const NO_VALUE_HEX = '#f4f4f7';
+/** Of the image on a block or a sticky of Archi's canvas views. */
+const MAX_CANVAS_IMAGE_SIZE = 100;
 
 /** The node and its ancestors, from the node outwards. */
 export function getLineage(model: Model, node: ViewNode): ViewNode[] {
@@ -26,15 +29,27 @@ function getStyle(
   node: ViewNode,
   legend: PropertyLegend | undefined,
 ): Style | undefined {
+  const style = followsArchiConventions(model)
+    ? {
+        ...node.style,
+        font: { ...node.style?.font, size: node.style?.font?.size ?? ARCHI_POINT_SIZE },
+      }
+    : node.style;
   const element = model.elements.get(node.elementId);
-  if (!legend || !element || element.type === 'Grouping') return node.style;
+  if (!legend || !element || element.type === 'Grouping') return style;
   const value = element.properties.find(({ name }) => name === legend.propertyName)?.value;
   const hex = legend.entries.find((entry) => entry.value === value)?.hex ?? NO_VALUE_HEX;
-  return { ...node.style, fillColor: { hex } };
+  return { ...style, fillColor: { hex } };
 }
 
 function findImage(model: Model, imageId: string | undefined): ShapeImage | undefined {
   return imageId === undefined ? undefined : { record: model.images.get(imageId) };
+}
+
+function findNodeImage(model: Model, node: ViewNode): ShapeImage | undefined {
+  const image = findImage(model, getShownImageId(model, node));
+  const isOnCanvasView = model.views.get(node.viewId)?.kind === 'canvas';
+  return image && isOnCanvasView ? { ...image, maxSize: MAX_CANVAS_IMAGE_SIZE } : image;
 }
 
 function findLegendEntries(model: Model, node: ViewNode): ShapeLegendEntry[] | undefined {
@@ -58,7 +73,7 @@ export function createNodeShape(
     nodeType: getDrawnType(model, node),
     label: getNodeLabel(model, node),
     style: getStyle(model, node, legend),
-    image: findImage(model, getShownImageId(model, node)),
+    image: findNodeImage(model, node),
     legendEntries: findLegendEntries(model, node),
     headerHeight: childTop === Infinity ? undefined : childTop - node.y,
     stackingOrder: getLineage(model, node)

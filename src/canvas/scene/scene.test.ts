@@ -116,6 +116,17 @@ it('routes in right angles once the view has Manhattan routing', () => {
   ]);
 });
 
+it('ends a connection on the body of a Grouping beside its tab', () => {
+  const model = buildModel({
+    elements: { A: { type: 'Node', x: 200, y: 0 }, G: { type: 'Grouping', x: 0, y: 200 } },
+    relationships: [['A', 'association', 'G']],
+  });
+  expect(openScene(model).shapes.get('A-association-G-connection').route.at(-1)).toEqual({
+    x: 270,
+    y: 222,
+  });
+});
+
 it('stacks children with their parent', () => {
   const raiseParent: Command = { type: 'reorderNodes', ids: ['A-node'], placement: 'front' };
   const drawnIds = getDrawnIds(buildCanvasModel(), [...NEST_B_IN_A, raiseParent]);

@@ -25,6 +25,8 @@ interface ShapeBase {
 export interface ShapeImage {
   /** Absent when the imported file named an image that it did not contain. */
   record?: Image;
+  /** A larger image is scaled down until its longer side has this length. */
+  maxSize?: number;
 }
 
 export type ShapeLegendEntry = Omit<LegendEntry, 'imageId'> & { image?: ShapeImage };
@@ -54,6 +56,8 @@ export interface ConnectionShape extends ShapeBase {
 
 export type Shape = NodeShape | ConnectionShape;
 
+/** The tab of a group, which grows with its name. */
+export const TAB = { minWidth: 60, height: 22, padding: 8 };
 const MAX_ICON_SIZE = 40;
 /** Covers stroke widths and markers. */
 const EXTENT_MARGIN = 16;

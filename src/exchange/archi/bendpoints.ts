@@ -1,4 +1,4 @@
-import type { Bounds, Point } from '../../geometry/bounds';
+import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
 import type { ArchiExtras, ViewConnection } from '../../model/records';
 
 export type Bendpoints = NonNullable<ArchiExtras['bendpoints']>;
@@ -11,12 +11,13 @@ export function getNodeCenter({ x, y, width, height }: Bounds): Point {
   return { x: x + Math.floor(width / 2), y: y + Math.floor(height / 2) };
 }
 
-/** The middle point of a route, or the middle of its middle segment. */
+/**
+ * The offsets to a connection are from the centre of its bounds, although the line ends on its
+ * middle. The centres of its ends stand in for the points where it leaves them.
+ */
 function getRouteCenter(source: Point, joints: readonly Point[], target: Point): Point {
-  const route = [source, ...joints, target];
-  const before = route[Math.floor((route.length - 1) / 2)] ?? source;
-  const after = route[Math.floor(route.length / 2)] ?? target;
-  return { x: Math.floor((before.x + after.x) / 2), y: Math.floor((before.y + after.y) / 2) };
+  const bounds = getUnionBounds([source, ...joints, target]);
+  return bounds ? getNodeCenter(bounds) : source;
 }
 
 /** A bendpoint is an offset from the centre of each end, weighted by its position along the line. */

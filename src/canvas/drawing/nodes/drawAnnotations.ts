@@ -1,13 +1,10 @@
-import type { NodeShape } from '../../scene/shapes';
+import { TAB, type NodeShape } from '../../scene/shapes';
 import type { Painter, TextLayout } from '../painter';
 import type { NodeStyle } from '../styles/nodeStyles';
 import { drawLegendEntries } from './drawLegendEntries';
 import { getPaddedBoxes, insetBounds } from './labelBoxes';
 import { drawBody, drawInnerLabel, toPoints } from './nodeParts';
 
-const TAB_HEIGHT = 22;
-const MIN_TAB_WIDTH = 60;
-const TAB_PADDING = 8;
 const FOLD_SIZE = 12;
 const NOTE_PADDING = 8;
 
@@ -17,12 +14,12 @@ function layOutTabLabel(painter: Painter, shape: NodeShape, style: NodeStyle): T
     return painter.layOutText(
       label,
       style.label,
-      getPaddedBoxes(insetBounds(bounds, TAB_HEIGHT - 2, 0, 0, 0)),
+      getPaddedBoxes(insetBounds(bounds, TAB.height, 0, 0, 0)),
     );
-  const maxHeight = Math.max(2 * TAB_HEIGHT, 2 * style.label.fontSize);
-  const header = { ...bounds, height: Math.max(Math.min(headerHeight, maxHeight), TAB_HEIGHT) };
+  const maxHeight = Math.max(2 * TAB.height, 2 * style.label.fontSize);
+  const header = { ...bounds, height: Math.max(Math.min(headerHeight, maxHeight), TAB.height) };
   return painter.layOutText(label, style.label, [
-    insetBounds(header, 3, TAB_PADDING, 3, TAB_PADDING),
+    insetBounds(header, 3, TAB.padding, 3, TAB.padding),
   ]);
 }
 
@@ -31,9 +28,9 @@ export function drawTabbedBox(painter: Painter, shape: NodeShape, style: NodeSty
   const { x, y, width, height } = shape.bounds;
   const text = shape.label ? layOutTabLabel(painter, shape, style) : undefined;
   const tabText = style.label.verticalAlign === 'top' ? text?.bounds : undefined;
-  const textRight = tabText ? tabText.x + tabText.width + TAB_PADDING : x;
-  const tabRight = Math.min(Math.max(textRight, x + MIN_TAB_WIDTH), x + width);
-  const tabBottom = y + Math.min(Math.max((tabText?.height ?? 0) + 6, TAB_HEIGHT - 2), height);
+  const textRight = tabText ? tabText.x + tabText.width + TAB.padding : x;
+  const tabRight = Math.min(Math.max(textRight, x + TAB.minWidth), x + width);
+  const tabBottom = y + Math.min(Math.max((tabText?.height ?? 0) + 6, TAB.height), height);
   const outline = toPoints(
     [x, y],
     [tabRight, y],

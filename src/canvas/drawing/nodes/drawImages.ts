@@ -18,8 +18,14 @@ const PLACEHOLDER_GLYPH: Glyph = {
 };
 
 /** Undefined when the image is missing from the model or cannot be decoded. */
-function measureImage(painter: Painter, { record }: ShapeImage): Size | undefined {
-  return record && painter.measureImage(record);
+function measureImage(
+  painter: Painter,
+  { record, maxSize = Infinity }: ShapeImage,
+): Size | undefined {
+  const size = record && painter.measureImage(record);
+  if (!size) return undefined;
+  const scale = Math.min(maxSize / Math.max(size.width, size.height), 1);
+  return { width: size.width * scale, height: size.height * scale };
 }
 
 function isIconSize({ width, height }: Size): boolean {
