@@ -57,6 +57,18 @@ describe('the canvas list', () => {
     expect(await screen.findByLabelText('Open Target')).toBeOnTheScreen();
   });
 
+  it('says why a rename is refused when Pro expires behind its dialog', async () => {
+    const { stores, setDevSettings } = await renderWithCanvases(['Landscape']);
+    await pressLabel('Actions for Landscape');
+    await pressLabel('Rename');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Target');
+    await setDevSettings({ tier: 'free' });
+
+    await pressLabel('Rename');
+
+    await waitFor(() => expect(stores.feedback.getState().toast?.title).toMatch(/read-only/i));
+  });
+
   it('duplicates a canvas', async () => {
     await renderWithCanvases(['Landscape']);
 
