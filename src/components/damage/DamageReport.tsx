@@ -26,7 +26,8 @@ export function DamageReport() {
 
   function openRepairedCopy(): void {
     setIsDismissed(true);
-    const result = library.getState().addCanvas(copyModel(editor.getState().model));
+    const { addCanvas, summaries } = library.getState();
+    const result = addCanvas(copyModel(editor.getState().model, summaries.values()));
     if (result.code !== 'added') return openUpgrade();
     navigation.dispatch(StackActions.replace('Editor', { canvasId: result.canvasId }));
     showToast({
