@@ -1,7 +1,7 @@
 import type { IdMap } from '../model/ids';
 import type { Element, Relationship } from '../model/records';
 import { quoteText } from './report';
-import type { XmlNode } from './xml/xmlNode';
+import { collectDescendants, type XmlNode } from './xml/xmlNode';
 
 /** A name comes first, or nearly. Searching all children for each fault would take quadratic time. */
 const MAX_NAME_INDEX = 3;
@@ -19,11 +19,7 @@ export function describeNamed(term: string, name: string | undefined): string {
 
 /** Such as `flow from “Till” to “Ledger”`. */
 export function describeRelationship(
-  {
-    type,
-    sourceId,
-    targetId,
-  }: Pick<Relationship, 'type'> & { sourceId?: string; targetId?: string },
+  { type, sourceId, targetId }: { type: string; sourceId?: string; targetId?: string },
   elements: IdMap<Element>,
   relationships?: IdMap<Relationship>,
 ): string {
@@ -35,13 +31,54 @@ export function describeRelationship(
   return `${type} from ${describeEnd(sourceId)} to ${describeEnd(targetId)}`;
 }
 
-/** Names a tag for the report, such as `shape “n4” in view “Overview”`. */
-export function describeNode(node: XmlNode, view?: XmlNode): string {
-  const nameNode = node.children
+/** Names a tag of an exchange file for the report, such as `shape “CRM” in view “Overview”`. */
+export type DescribeTag = (tag: XmlNode, view?: XmlNode) => string;
+
+function findName(tag: XmlNode | undefined): string | undefined {
+  const nameTag = tag?.children
     .slice(0, MAX_NAME_INDEX + 1)
     .find(({ name }) => name === 'name' || name === 'label');
-  const name = nameNode?.text.trim() || (node.attributes.identifier ?? node.attributes.id);
-  const term = USER_TERMS.get(node.name) ?? node.name;
-  const subject = name ? `${term} ${quoteText(name)}` : `an unnamed ${term}`;
-  return view && view !== node ? `${subject} in ${describeNode(view)}` : subject;
+  return nameTag?.text.trim() || undefined;
+}
+
+/** A tag without a name is known by the concept that it shows, or by its ends. */
+export function createTagDescriber(root: XmlNode): DescribeTag {
+  let tagsById: Map<string | undefined, XmlNode> | undefined;
+
+  function findTag(id: string | undefined): XmlNode | undefined {
+    if (id === undefined) return undefined;
+    // Reversed, so that the first of several tags with one identifier wins.
+    tagsById ??= new Map(
+      collectDescendants(root)
+        .reverse()
+        .map((tag) => [tag.attributes.identifier ?? tag.attributes.id, tag]),
+    );
+    return tagsById.get(id);
+  }
+
+  function findShownName(tag: XmlNode | undefined): string | undefined {
+    return findName(tag) ?? findName(findTag(tag?.attributes.elementRef));
+  }
+
+  function describeSubject(tag: XmlNode): string {
+    const term = USER_TERMS.get(tag.name) ?? tag.name;
+    const name = findShownName(tag);
+    const sourceName = findShownName(findTag(tag.attributes.source));
+    const targetName = findShownName(findTag(tag.attributes.target));
+    const { x, y } = tag.attributes;
+    if (!name && x && y) return `the ${term} at ${x}, ${y}`;
+    if (name || !(sourceName || targetName)) return describeNamed(term, name);
+    return [
+      term,
+      sourceName && `from ${quoteText(sourceName)}`,
+      targetName && `to ${quoteText(targetName)}`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  return (tag, view) =>
+    view && view !== tag
+      ? `${describeSubject(tag)} in ${describeSubject(view)}`
+      : describeSubject(tag);
 }

@@ -13,7 +13,7 @@ import { formatExchangeId } from './identifiers';
 import { importModel } from './importModel';
 
 const SEED = 20270110;
-const ID_FIELDS = ['id', 'viewId', 'parentId', 'sourceId', 'targetId'];
+const ID_FIELDS = ['id', 'viewId', 'parentId', 'sourceId', 'targetId', 'folderId'];
 
 /** The model as plain data, with ids in their exported form and ranks in place of sort keys. */
 function normalizeModel(model: Model): unknown {
@@ -37,6 +37,8 @@ function normalizeModel(model: Model): unknown {
   };
   const json = JSON.stringify(content, (field, value) => {
     if (['zIndex', 'sortIndex', 'definitionId'].includes(field)) return undefined;
+    // The format holds only the name of a specialization.
+    if (field === 'specializationId') return model.specializations.get(value)?.name;
     return ID_FIELDS.includes(field) && value ? formatExchangeId(value) : value;
   });
   return JSON.parse(json);

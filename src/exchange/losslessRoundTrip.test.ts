@@ -24,7 +24,7 @@ it.each(['other', 'viewpoint', 'm'])('keeps a folder item that refers to "%s"', 
 
 it('reports a folder item that refers to nothing', () => {
   expect(importOrThrow(buildFolderFile('<item identifierRef="gone"/>')).messages).toEqual([
-    'Links to something missing were removed (1): entry “gone” in folder “Mine”.',
+    'Links to something missing were removed (1): an entry in folder “Mine”.',
   ]);
 });
 

@@ -24,8 +24,8 @@ export function repairConnectionEnds(model: Model, log: NoticeLog): void {
   for (const connection of findAnchoredLinks([...model.connections.values()], model.nodes)) {
     const relationship = model.relationships.get(connection.relationshipId);
     if (!relationship) continue;
-    const sourceId = getConceptId(model, connection.sourceId);
-    const targetId = getConceptId(model, connection.targetId);
+    const sourceId = connection.sourceId && getConceptId(model, connection.sourceId);
+    const targetId = connection.targetId && getConceptId(model, connection.targetId);
     if (sourceId === relationship.sourceId && targetId === relationship.targetId) continue;
 
     const isReversed = sourceId === relationship.targetId && targetId === relationship.sourceId;

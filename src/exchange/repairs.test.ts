@@ -138,7 +138,7 @@ describe('views', () => {
 
     expect(model.nodes.get('na').width).toBe(120);
     expect(messages).toEqual([
-      'Missing or invalid values were corrected (1): w=“-1” in shape “na” in view “Overview”.',
+      'Missing or invalid values were corrected (1): width “-1” in shape “A” in view “Overview”.',
     ]);
   });
 
@@ -236,7 +236,7 @@ describe('extensions', () => {
     const { messages } = importOrThrow(buildViewFile('<x:legend/>'));
 
     expect(messages).toEqual([
-      'Content that Lintel cannot store was left out (1): <legend> in view “Overview”.',
+      'Content that Lintel cannot store was left out (1): “legend” in view “Overview”.',
     ]);
   });
 });

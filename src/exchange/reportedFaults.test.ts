@@ -33,7 +33,7 @@ describe('inputs that users report other tools to fail on', () => {
 
     expect([...model.nodes.keys()]).toEqual(['na', 'nb']);
     expect(messages).toEqual([
-      'Shapes of a missing element were left off their view (1): shape “bad” in view “Overview”.',
+      'Shapes of a missing element were left off their view (1): the shape at 0, 0 in view “Overview”.',
     ]);
   });
 

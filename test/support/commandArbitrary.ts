@@ -31,7 +31,9 @@ export const commandFactoryArbitrary = fc
   .map(
     ({ commandIndex, firstIndex, secondIndex, elementType, relationshipType, name, point, flag }) =>
       (model: Model, id: string): Command => {
-        const { elements, relationships, views, nodes, connections } = model;
+        const { elements, relationships, views, nodes, connections, folders, specializations } =
+          model;
+        const folderId = pickId([folders], secondIndex);
         const elementId = pickId([elements], firstIndex);
         const relationshipId = pickId([relationships], firstIndex);
         const viewId = pickId([views], secondIndex);
@@ -112,6 +114,25 @@ export const commandFactoryArbitrary = fc
             id: nodeId,
             fields: { style: { fillColor: { hex: '#ff8800' } } },
           },
+          { type: 'createFolder', id, parentId: flag ? folderId : undefined, fields: { name } },
+          { type: 'updateFolder', id: folderId, fields: { name } },
+          {
+            type: 'moveToFolder',
+            ids: [pickId([elements, relationships, views, folders], firstIndex)],
+            folderId,
+          },
+          {
+            type: 'createSpecialization',
+            id,
+            conceptType: elements.get(elementId)?.type ?? elementType,
+            name,
+          },
+          {
+            type: 'setSpecialization',
+            ids: [elementId],
+            specializationId: pickId([specializations], secondIndex),
+          },
+          { type: 'deleteRecords', ids: [pickId([folders, specializations], firstIndex)] },
           {
             type: 'deleteRecords',
             ids: [

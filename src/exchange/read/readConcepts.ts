@@ -2,7 +2,7 @@ import type { IdMap } from '../../model/ids';
 import type { Element, Property, Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import { describeNode, describeRelationship } from '../describeNode';
+import { describeRelationship } from '../describeNode';
 import { quoteText } from '../report';
 import {
   ACCESS_TYPES,
@@ -29,9 +29,9 @@ export interface Concepts {
   relationshipsByFileId: Map<string, Relationship> & IdMap<Relationship>;
 }
 
-function describeTypedNode(node: XmlNode): string {
+function describeTypedNode(node: XmlNode, context: ReadContext): string {
   const typeName = node.attributes['xsi:type'];
-  return `${describeNode(node)} ${typeName ? `of type ${quoteText(typeName)}` : 'without a type'}`;
+  return `${context.describeTag(node)} ${typeName ? `of type ${quoteText(typeName)}` : 'without a type'}`;
 }
 
 /** ArchiMate 2.1 has one junction type, so Archi records the kind in a property. */
@@ -48,7 +48,7 @@ function readElements(root: XmlNode, context: ReadContext): Map<string, Element>
   for (const node of findByPath(root, 'elements', 'element')) {
     const type = findElementType(node.attributes['xsi:type']);
     if (!type) {
-      context.log.addNotice('unknownElementType', describeTypedNode(node));
+      context.log.addNotice('unknownElementType', describeTypedNode(node, context));
       continue;
     }
     const id = readId(node, context);
@@ -85,7 +85,10 @@ function readRelationship(
 
   for (const [name, owningType] of TYPE_SPECIFIC_ATTRIBUTES) {
     if (node.attributes[name] && type !== owningType)
-      context.log.addNotice('unsupportedContent', `${name}= in ${describeTypedNode(node)}`);
+      context.log.addNotice(
+        'unsupportedContent',
+        `${quoteText(name)} in ${describeTypedNode(node, context)}`,
+      );
   }
   return relationship;
 }
@@ -96,7 +99,7 @@ export function readConcepts(root: XmlNode, context: ReadContext): Concepts {
   for (const node of findByPath(root, 'relationships', 'relationship')) {
     const type = findRelationshipType(node.attributes['xsi:type']);
     if (type) candidates.set(readRelationship(node, type, context), node);
-    else context.log.addNotice('unknownRelationshipType', describeTypedNode(node));
+    else context.log.addNotice('unknownRelationshipType', describeTypedNode(node, context));
   }
 
   const concepts: Concepts = {

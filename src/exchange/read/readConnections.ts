@@ -1,6 +1,5 @@
 import type { ViewConnection, ViewNode } from '../../model/records';
 import { appendToGroup } from '../../model/queries/references';
-import { describeNode } from '../describeNode';
 import { normalizeTypeName } from '../schema/typeNames';
 import { findChild, findChildren, type XmlNode } from '../xml/xmlNode';
 import { findAnchoredLinks } from './findAnchoredLinks';
@@ -46,7 +45,7 @@ function createEndResolver(nodes: ReadonlyMap<string, ViewNode>, scope: ViewScop
 
     const [nodeId, ...otherIds] = nodeIdsByElementId.get(conceptId ?? reference) ?? [];
     if (!nodeId || otherIds.length > 0) return null;
-    const subject = describeNode(tag, scope.viewTag);
+    const subject = scope.context.describeTag(tag, scope.viewTag);
     scope.context.log.addNotice('repairedConnection', `the ${end} of ${subject}`);
     return nodeId;
   };
@@ -57,7 +56,10 @@ export function readConnections(
   scope: ViewScope,
 ): ViewConnection[] {
   const reportDangling = (tag: XmlNode) =>
-    scope.context.log.addNotice('danglingConnection', describeNode(tag, scope.viewTag));
+    scope.context.log.addNotice(
+      'danglingConnection',
+      scope.context.describeTag(tag, scope.viewTag),
+    );
 
   const candidates = new Map<ViewConnection, XmlNode>();
   for (const tag of findChildren(scope.viewTag, 'connection')) {

@@ -1,5 +1,5 @@
 import type { PropertyDefinition } from '../../model/records';
-import { describeNode } from '../describeNode';
+import type { DescribeTag } from '../describeNode';
 import { isValidExchangeId, type IdAllocator } from '../identifiers';
 import type { NoticeLog } from '../report';
 import type { XmlNode } from '../xml/xmlNode';
@@ -7,6 +7,7 @@ import type { XmlNode } from '../xml/xmlNode';
 /** What the readers of one file share. */
 export interface ReadContext {
   log: NoticeLog;
+  describeTag: DescribeTag;
   ids: IdAllocator;
   /** A BCP 47 tag: the language of the texts to display. */
   language: string | undefined;
@@ -18,12 +19,13 @@ export interface ReadContext {
 export function readId(node: XmlNode, context: ReadContext, view?: XmlNode): string {
   const { identifier } = node.attributes;
   if (!identifier) {
-    context.log.addNotice('missingId', describeNode(node, view));
+    context.log.addNotice('missingId', context.describeTag(node, view));
     return context.ids.inventId(`id-${node.name}`);
   }
   const id = context.ids.claimId(identifier);
-  if (id !== identifier) context.log.addNotice('duplicateId', describeNode(node, view));
-  else if (!isValidExchangeId(id)) context.log.addNotice('invalidId', describeNode(node, view));
+  if (id !== identifier) context.log.addNotice('duplicateId', context.describeTag(node, view));
+  else if (!isValidExchangeId(id))
+    context.log.addNotice('invalidId', context.describeTag(node, view));
   return id;
 }
 

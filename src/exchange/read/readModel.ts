@@ -1,6 +1,7 @@
 import { DEFAULT_GRID_SIZE } from '../../model/defaults';
 import { createId } from '../../model/ids';
 import type { Canvas, Model } from '../../model/records';
+import { createTagDescriber } from '../describeNode';
 import { createIdAllocator } from '../identifiers';
 import type { NoticeLog } from '../report';
 import { collectDescendants, convertToOpaqueNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
@@ -17,6 +18,7 @@ import { findViewpointTags, readViews } from './readViews';
 export function readModel(root: XmlNode, log: NoticeLog, language: string | undefined): Model {
   const context: ReadContext = {
     log,
+    describeTag: createTagDescriber(root),
     ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.identifier)),
     language,
     propertyDefinitions: new Map(),

@@ -1,5 +1,4 @@
 import type { ViewNode } from '../../model/records';
-import { describeNode } from '../describeNode';
 import { normalizeTypeName } from '../schema/typeNames';
 import { findChild, type XmlNode } from '../xml/xmlNode';
 import { readPoint, readViewItem, type ViewScope } from './viewScope';
@@ -19,11 +18,11 @@ function findNodeKind(tag: XmlNode, scope: ViewScope): ViewNode['kind'] | undefi
   const { log } = scope.context;
   if (findChild(tag, 'node')) {
     if (typeName || isElementMissing)
-      log.addNotice('repairedNode', describeNode(tag, scope.viewTag));
+      log.addNotice('repairedNode', scope.context.describeTag(tag, scope.viewTag));
     return 'group';
   }
   if (!isElementMissing) return 'note';
-  log.addNotice('danglingNode', describeNode(tag, scope.viewTag));
+  log.addNotice('danglingNode', scope.context.describeTag(tag, scope.viewTag));
   return undefined;
 }
 
@@ -35,7 +34,7 @@ function readConceptLink(
 ): Pick<ViewNode, 'conceptId' | 'conceptPath'> | undefined {
   const { conceptRef, xpathPart } = tag.attributes;
   if (!conceptRef && !xpathPart) return undefined;
-  const subject = describeNode(tag, viewTag);
+  const subject = context.describeTag(tag, viewTag);
   if (kind !== 'note') {
     context.log.addNotice('unsupportedContent', `the link to a concept in ${subject}`);
     return undefined;

@@ -1,8 +1,6 @@
 import { extractFolders, type ExtractedFolders } from '../../model/folders/extractFolders';
 import { getMemberSection } from '../../model/folders/folderSections';
 import type { OrganizationItem, Tables } from '../../model/records';
-import { describeNode } from '../describeNode';
-import { quoteText } from '../report';
 import { findChildren, type XmlNode } from '../xml/xmlNode';
 import { readId, type ReadContext } from './readContext';
 import { readLabelAndDescription } from './readTexts';
@@ -11,8 +9,8 @@ function readItems(parent: XmlNode, context: ReadContext): OrganizationItem[] {
   return findChildren(parent, 'item').map((tag) => {
     const { identifier, identifierRef } = tag.attributes;
     if (identifierRef && !context.ids.isIdKnown(identifierRef)) {
-      const location = parent.name === 'item' ? describeNode(parent) : 'the top folder';
-      context.log.addNotice('danglingLink', `entry ${quoteText(identifierRef)} in ${location}`);
+      const location = parent.name === 'item' ? context.describeTag(parent) : 'the top folder';
+      context.log.addNotice('danglingLink', `an entry in ${location}`);
     }
     return Object.assign(readLabelAndDescription(tag, context), {
       id: identifier ? readId(tag, context) : undefined,

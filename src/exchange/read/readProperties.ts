@@ -1,5 +1,4 @@
 import type { Property, PropertyDefinition } from '../../model/records';
-import { describeNode } from '../describeNode';
 import { createIdAllocator } from '../identifiers';
 import { quoteText } from '../report';
 import { PROPERTY_TYPES } from '../schema/exchangeSchema';
@@ -34,7 +33,7 @@ export function readProperties(owner: XmlNode, context: ReadContext): Property[]
       if (!definition)
         context.log.addNotice(
           'missingDefinition',
-          `${quoteText(reference)} of ${describeNode(owner)}`,
+          `${quoteText(reference)} of ${context.describeTag(owner)}`,
         );
 
       const value = readText(node, 'value', context);

@@ -1,5 +1,4 @@
 import type { View, ViewConnection, ViewNode } from '../../model/records';
-import { describeNode } from '../describeNode';
 import { extractOffset } from '../viewOffset';
 import { findByPath, type XmlNode } from '../xml/xmlNode';
 import type { Concepts } from './readConcepts';
@@ -27,7 +26,7 @@ export function readViews(root: XmlNode, concepts: Concepts, context: ReadContex
     const { viewpoint, viewpointRef } = viewTag.attributes;
     const { offset, properties } = extractOffset(readProperties(viewTag, context));
     const isViewpointMissing = viewpointRef !== undefined && !viewpointIds.has(viewpointRef);
-    if (isViewpointMissing) context.log.addNotice('danglingLink', describeNode(viewTag));
+    if (isViewpointMissing) context.log.addNotice('danglingLink', context.describeTag(viewTag));
 
     registerByFileId(viewIdsByFileId, viewTag, viewId);
     views.set(viewId, {

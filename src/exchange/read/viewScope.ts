@@ -1,6 +1,5 @@
 import type { IdMap } from '../../model/ids';
 import type { Point } from '../../geometry/bounds';
-import { describeNode } from '../describeNode';
 import { findChildren, type XmlNode } from '../xml/xmlNode';
 import type { Concepts } from './readConcepts';
 import { readId, registerByFileId, type ReadContext } from './readContext';
@@ -27,7 +26,8 @@ export function readPoint({ attributes }: XmlNode, { offset }: ViewScope): Point
 function readViewReferences(tag: XmlNode, scope: ViewScope): string[] {
   return findChildren(tag, 'viewRef').flatMap(({ attributes }) => {
     const viewId = scope.viewIdsByFileId.get(attributes.ref);
-    if (!viewId) scope.context.log.addNotice('danglingLink', describeNode(tag, scope.viewTag));
+    if (!viewId)
+      scope.context.log.addNotice('danglingLink', scope.context.describeTag(tag, scope.viewTag));
     return viewId ?? [];
   });
 }

@@ -1,4 +1,4 @@
-import { describeNode } from '../describeNode';
+import { createTagDescriber, type DescribeTag } from '../describeNode';
 import { quoteText, type NoticeCode, type NoticeLog } from '../report';
 import { createNode, createTextNode, findChild, getLocalName, type XmlNode } from '../xml/xmlNode';
 import { compileSchema, type CompiledRule } from './compileSchema';
@@ -8,8 +8,32 @@ import { repairValue } from './valueRules';
 const MODEL_RULE = compileSchema(EXCHANGE_SCHEMA, 'model');
 const XML_BOOKKEEPING_ATTRIBUTE = /^xmlns|schemaLocation$|^xml:space$/i;
 
+const USER_TERMS = new Map([
+  ['x', 'horizontal position'],
+  ['y', 'vertical position'],
+  ['w', 'width'],
+  ['h', 'height'],
+  ['r', 'red'],
+  ['g', 'green'],
+  ['b', 'blue'],
+  ['a', 'opacity'],
+  ['lineWidth', 'line width'],
+  ['accessType', 'access type'],
+  ['isDirected', 'direction'],
+  ['xml:lang', 'language'],
+  ['bendpoint', 'joint'],
+  ['documentation', 'description'],
+  ['name', 'name'],
+]);
+
+/** A tag or attribute in the user's words, or else as the file spells it. */
+function describePart(name: string): string {
+  return USER_TERMS.get(name) ?? quoteText(getLocalName(name));
+}
+
 interface Scope {
   log: NoticeLog;
+  describeTag: DescribeTag;
   /** False for the formats in which another vocabulary and order are correct. */
   isStructureReported: boolean;
   /** The nearest enclosing tag that the user knows by name, and its view. */
@@ -18,12 +42,12 @@ interface Scope {
 }
 
 function addNotice(
-  { log, owner, view, isStructureReported }: Scope,
+  { log, describeTag, owner, view, isStructureReported }: Scope,
   code: NoticeCode,
   fault: string,
 ) {
   if (code !== 'repairedStructure' || isStructureReported)
-    log.addNotice(code, `${fault} in ${describeNode(owner, view)}`);
+    log.addNotice(code, `${fault} in ${describeTag(owner, view)}`);
 }
 
 /** Handles an attribute under a name that the rule does not have. Returns its proper name, if any. */
@@ -38,14 +62,18 @@ function renameAttribute(node: XmlNode, name: string, rule: CompiledRule, scope:
   if (properName && node.attributes[properName] === undefined) {
     node.attributes[properName] = value;
     if (spelling === name || !name.includes(':'))
-      addNotice(scope, 'repairedStructure', `${name}= for ${properName}=`);
+      addNotice(scope, 'repairedStructure', `${quoteText(name)} for ${describePart(properName)}`);
     return properName;
   }
   if (child?.rule.source.text && !findChild(node, child.name)) {
     node.children.unshift(createTextNode(child.name, value));
-    addNotice(scope, 'repairedStructure', `${name}= for <${child.name}>`);
+    addNotice(scope, 'repairedStructure', `a misplaced ${describePart(child.name)}`);
   } else {
-    addNotice(scope, 'unsupportedContent', `${name}=${quoteText(value)}`);
+    addNotice(
+      scope,
+      'unsupportedContent',
+      `${quoteText(getLocalName(name))} with the value ${quoteText(value)}`,
+    );
   }
   return undefined;
 }
@@ -69,17 +97,21 @@ function checkAttributes(node: XmlNode, rule: CompiledRule, scope: Scope): boole
     // ArchiMate 2.1 separates the items of a list with bars.
     const code = attribute.rule.kind === 'list' ? 'repairedStructure' : 'repairedValue';
     if (repaired !== undefined || !attribute.rule.isEssential)
-      addNotice(scope, code, `${name}=${quoteText(value)}`);
+      addNotice(scope, code, `${describePart(name)} ${quoteText(value)}`);
   }
 
   for (const { name, rule: attributeRule } of rule.requiredAttributes) {
     if (attributes[name] !== undefined) continue;
     if (attributeRule.isEssential) {
-      addNotice(scope, 'unsupportedContent', `<${node.name}> without a valid ${name}`);
+      addNotice(
+        scope,
+        'unsupportedContent',
+        `${describePart(node.name)} without a valid ${describePart(name)}`,
+      );
       return false;
     }
     attributes[name] = attributeRule.fallback;
-    addNotice(scope, 'repairedValue', `no ${name}`);
+    addNotice(scope, 'repairedValue', `no ${describePart(name)}`);
   }
   return true;
 }
@@ -90,15 +122,19 @@ function adoptChild(child: XmlNode, rule: CompiledRule, scope: Scope): XmlNode |
   const properName = rule.children.get(spelling)?.name;
   const containerName = rule.containers.get(spelling);
   if (properName) {
-    addNotice(scope, 'repairedStructure', `<${child.name}> for <${properName}>`);
+    addNotice(
+      scope,
+      'repairedStructure',
+      `${quoteText(child.name)} for ${describePart(properName)}`,
+    );
     child.name = properName;
     return child;
   }
   if (containerName) {
-    addNotice(scope, 'repairedStructure', `<${child.name}> outside <${containerName}>`);
+    addNotice(scope, 'repairedStructure', `a misplaced ${describePart(child.name)}`);
     return createNode(containerName, {}, [child]);
   }
-  addNotice(scope, 'unsupportedContent', `<${child.name}>`);
+  addNotice(scope, 'unsupportedContent', describePart(child.name));
   return undefined;
 }
 
@@ -113,7 +149,7 @@ function checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): void {
     const childRule = child && rule.children.get(child.name);
     if (!childRule || !checkNode(child, childRule.rule, scope)) continue;
     if (singleNames.includes(child.name)) {
-      addNotice(scope, 'unsupportedContent', `a second <${child.name}>`);
+      addNotice(scope, 'unsupportedContent', `a second ${describePart(child.name)}`);
       continue;
     }
     if (childRule.rule.source.isSingle) singleNames.push(child.name);
@@ -142,7 +178,7 @@ function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boole
   if (text) {
     node.text = repairValue(node.text, text) ?? '';
     if (node.children.length > 0)
-      addNotice(scope, 'unsupportedContent', `markup in <${node.name}>`);
+      addNotice(scope, 'unsupportedContent', `the formatting of a ${describePart(node.name)}`);
     node.children = [];
     return true;
   }
@@ -152,7 +188,7 @@ function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boole
 
   if (requiredChild && !findChild(node, requiredChild)) {
     node.children.unshift(createTextNode(requiredChild, looseText));
-    addNotice(scope, 'repairedValue', `no <${requiredChild}>`);
+    addNotice(scope, 'repairedValue', `no ${describePart(requiredChild)}`);
   } else if (looseText) {
     addNotice(scope, 'unsupportedContent', `the text ${quoteText(looseText)}`);
   }
@@ -165,5 +201,10 @@ function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boole
  */
 export function checkSchema(root: XmlNode, log: NoticeLog, isStructureReported: boolean): void {
   root.name = 'model';
-  checkNode(root, MODEL_RULE, { log, isStructureReported, owner: root });
+  checkNode(root, MODEL_RULE, {
+    log,
+    describeTag: createTagDescriber(root),
+    isStructureReported,
+    owner: root,
+  });
 }

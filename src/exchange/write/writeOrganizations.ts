@@ -1,5 +1,4 @@
-import { getSortedViews } from '../../model/queries/queries';
-import { appendToGroup } from '../../model/queries/references';
+import { groupByFolder } from '../../model/folders/folderContent';
 import type { Folder, Model, OrganizationItem } from '../../model/records';
 import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
 import type { WriteContext } from './writeContext';
@@ -25,35 +24,22 @@ function writeItems(items: readonly OrganizationItem[], context: WriteContext): 
 }
 
 function writeFolders(model: Model, context: WriteContext): XmlNode[] {
-  const foldersByParentId = new Map<string | undefined, Folder[]>();
-  for (const folder of model.folders.values())
-    appendToGroup(foldersByParentId, folder.parentId, folder);
-
-  const memberItemsByFolderId = new Map<string, XmlNode[]>();
-  for (const members of [
-    model.elements.values(),
-    model.relationships.values(),
-    getSortedViews(model),
-  ]) {
-    for (const { id, folderId } of members) {
-      if (!folderId) continue;
-      const item = createNode('item', { identifierRef: context.recordIds.get(id) });
-      appendToGroup(memberItemsByFolderId, folderId, item);
-    }
-  }
+  const { subfolders, members } = groupByFolder(model);
 
   function writeFolder(folder: Folder): XmlNode {
     const identifier = folder.hasDerivedId ? undefined : context.recordIds.get(folder.id);
     const texts = { ...folder, label: folder.name, labelTranslations: folder.nameTranslations };
     return createNode('item', { identifier }, [
       ...writeLabelAndDescription(texts),
-      ...(foldersByParentId.get(folder.id) ?? []).map(writeFolder),
-      ...(memberItemsByFolderId.get(folder.id) ?? []),
+      ...(subfolders.get(folder.id) ?? []).map(writeFolder),
+      ...(members.get(folder.id) ?? []).map(({ id }) =>
+        createNode('item', { identifierRef: context.recordIds.get(id) }),
+      ),
       ...writeItems(folder.otherItems ?? [], context),
     ]);
   }
 
-  return (foldersByParentId.get(undefined) ?? []).map(writeFolder);
+  return (subfolders.get(undefined) ?? []).map(writeFolder);
 }
 
 export function writeOrganizations(model: Model, context: WriteContext): XmlNode[] {

@@ -9,6 +9,8 @@ import {
 } from './connectionCommands';
 import { deleteRecords } from './deleteRecords';
 import { changeElementType, createElement, updateElement } from './elementCommands';
+import { assignFolders } from './folderAssignment';
+import { createFolder, moveToFolder, updateFolder } from './folderCommands';
 import { alignNodes, moveNodes, resizeNode, setGeometry, setNodeSize } from './geometryCommands';
 import { insertCopies } from './insertCopies';
 import { createNode, reorderNodes, setParent, updateViewItem } from './nodeCommands';
@@ -20,6 +22,11 @@ import {
   updateRelationship,
 } from './relationshipCommands';
 import { replaceContent } from './replaceContent';
+import {
+  createSpecialization,
+  renameSpecialization,
+  setSpecialization,
+} from './specializationCommands';
 import type { CommandHandler } from './validation';
 import { createView, duplicateView, updateCanvas, updateView } from './viewCommands';
 import { applyDiff, EMPTY_DIFF, type RecordDiff } from '../history/diff';
@@ -58,6 +65,12 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   insertCopies,
   replaceContent,
   updateViewItem,
+  createFolder,
+  updateFolder,
+  moveToFolder,
+  createSpecialization,
+  renameSpecialization,
+  setSpecialization,
   deleteRecords,
 };
 
@@ -88,6 +101,7 @@ export function dryRunCommands(
 ): Omit<BatchResult, 'model'> {
   const draft = createDraft(model, tier);
   const rejections = commands.map((command) => applyCommand(draft, command));
+  assignFolders(model, draft);
   return { diff: getDraftDiff(model, draft), rejections };
 }
 

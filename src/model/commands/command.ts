@@ -140,7 +140,16 @@ export interface CommandParameters {
   replaceContent: { content: Model };
 
   updateViewItem: { id: string; fields: ViewItemFields };
-  /** Deletes records of any table with everything that depends on them. Nested nodes stay. */
+
+  createFolder: { id: string; parentId?: string; fields?: ConceptFields };
+  updateFolder: { id: string; fields: ConceptFields };
+  /** Moves folders, elements, relationships and views. An undefined `folderId` is the top level. */
+  moveToFolder: { ids: readonly string[]; folderId: string | undefined };
+  createSpecialization: { id: string; conceptType: Specialization['conceptType']; name: string };
+  renameSpecialization: { id: string; name: string };
+  setSpecialization: { ids: readonly string[]; specializationId: string | undefined };
+
+  /** Deletes records of any table with everything that depends on them. Nested nodes and a folder's content stay. */
   deleteRecords: { ids: readonly string[] };
 }
 

@@ -1,5 +1,7 @@
 import { hasRecord, type Draft, type DraftTable } from './draft';
 import { TABLE_NAMES, type ViewConnection, type ViewNode } from '../records';
+import { emptyFolders } from './folderCommands';
+import { removeSpecializationUses } from './specializationCommands';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 
 /** `ids` and the ids of all records that cannot exist without them. */
@@ -35,7 +37,10 @@ export const deleteRecords: CommandHandler<'deleteRecords'> = (draft, { ids }) =
   if (missingId !== undefined) return rejectMissingRecord(missingId);
   const views = [...new Set(ids)].flatMap((id) => draft.views.get(id) ?? []);
   if (views.length >= draft.views.size) return { code: 'lastView' };
+  if (ids.some((id) => draft.folders.get(id)?.section)) return { code: 'standardFolder' };
 
+  emptyFolders(draft, new Set(ids.filter((id) => draft.folders.get(id))));
+  removeSpecializationUses(draft, new Set(ids.filter((id) => draft.specializations.get(id))));
   const deletedIds = collectDependentIds(draft, ids);
   for (const view of views) {
     unlinkView(draft.nodes, view);

@@ -1,5 +1,7 @@
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS, type RelationshipType } from '../../notation/relationshipTypes';
+import { SECTION_NAMES } from '../folders/folderSections';
+import type { FolderSection } from '../records';
 
 const FIELD_LABELS = {
   name: 'name',
@@ -31,6 +33,11 @@ export type Rejection =
   | { code: 'notMergeable' }
   | { code: 'invalidEndpoint' }
   | { code: 'invalidParent' }
+  | { code: 'standardFolder' | 'folderCycle' }
+  | { code: 'folderTooDeep'; maxDepth: number }
+  | { code: 'wrongFolderSection'; section: FolderSection }
+  | { code: 'blankSpecializationName' | 'wrongSpecializationType' }
+  | { code: 'duplicateSpecialization'; name: string }
   | { code: 'lastView' };
 
 /** The rejection in the user's words. */
@@ -94,6 +101,35 @@ export function describeRejection(rejection: Rejection): { title: string; detail
       return { title: "These can't be connected", detail: 'Choose another element on this view.' };
     case 'invalidParent':
       return { title: "That can't be nested there", detail: 'Choose another element or group.' };
+    case 'standardFolder':
+      return {
+        title: "A standard folder can't be moved or deleted",
+        detail: 'Archi needs it at the top level.',
+      };
+    case 'folderCycle':
+      return { title: "A folder can't go inside itself", detail: 'Choose another folder.' };
+    case 'folderTooDeep':
+      return {
+        title: 'That folder is too deep',
+        detail: `Folders nest up to ${rejection.maxDepth} levels.`,
+      };
+    case 'wrongFolderSection':
+      return {
+        title: `That doesn't belong in “${SECTION_NAMES[rejection.section]}”`,
+        detail: 'A standard folder holds only its own kind. Choose another folder.',
+      };
+    case 'blankSpecializationName':
+      return { title: 'A specialization needs a name', detail: 'Enter a name for it.' };
+    case 'duplicateSpecialization':
+      return {
+        title: `This type already has the specialization “${rejection.name}”`,
+        detail: 'Use that one, or choose another name.',
+      };
+    case 'wrongSpecializationType':
+      return {
+        title: 'That specialization is for another type',
+        detail: 'Choose one of this type, or add a new one.',
+      };
     case 'lastView':
       return {
         title: 'A canvas needs one view',

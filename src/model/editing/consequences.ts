@@ -30,3 +30,12 @@ export function getNestingViewIds(model: Model, relationshipIds: readonly string
     .flatMap((relationship) => findNestedAppearances(model, relationship))
     .map(({ viewId }) => viewId);
 }
+
+/** The concepts that keep existing and lose their specialization. */
+export function getUnspecializedIds({ elements, relationships }: RecordDiff): string[] {
+  return getUpdatedIds<{ specializationId?: string }>(
+    [...elements, ...relationships],
+    (before, after) =>
+      before.specializationId !== undefined && after.specializationId === undefined,
+  );
+}

@@ -2,7 +2,12 @@ import { dryRunCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
 import { getConceptId } from '../queries/queries';
 import type { Model } from '../records';
-import { getNestingViewIds, getRemovedRecords, getUpdatedIds } from './consequences';
+import {
+  getNestingViewIds,
+  getRemovedRecords,
+  getUnspecializedIds,
+  getUpdatedIds,
+} from './consequences';
 import { listConsequences, type Operation } from './operation';
 
 /** Deletes records of any table from the model. A node or connection stands for its concept. */
@@ -23,10 +28,20 @@ export function planDeletion(
     intent: { kind: 'delete', recordIds },
     commands,
     consequences: listConsequences({
-      relationshipsDeleted: diff.relationships.map(({ id }) => id).filter((id) => !idSet.has(id)),
+      relationshipsDeleted: getRemovedRecords(diff.relationships)
+        .map(({ id }) => id)
+        .filter((id) => !idSet.has(id)),
       nestingUnexplained: getNestingViewIds(model, recordIds),
       viewContentDeleted: changedViewIds.filter((id) => idSet.has(id)),
       viewLinksRemoved: getUpdatedIds([...diff.nodes, ...diff.connections], isUnlinked),
+      folderContentMoved: [
+        ...getUpdatedIds(diff.folders, (before, after) => before.parentId !== after.parentId),
+        ...getUpdatedIds<{ folderId?: string }>(
+          [...diff.elements, ...diff.relationships, ...diff.views],
+          (before, after) => before.folderId !== after.folderId,
+        ),
+      ],
+      specializationsRemoved: getUnspecializedIds(diff),
       otherViewsChanged: changedViewIds.filter((id) => id !== activeViewId && !idSet.has(id)),
     }),
   };

@@ -39,6 +39,12 @@ type ConsequenceKind =
   | 'connectionsRemoved'
   /** Other views on which the connection of a reconnected relationship follows. */
   | 'connectionsMoved'
+  /** Folders and records that move to the parent of a deleted folder. */
+  | 'folderContentMoved'
+  /** Folders and records that are deleted with their folder. */
+  | 'folderContentDeleted'
+  /** Concepts whose specialization is deleted, or is not one of their new type. */
+  | 'specializationsRemoved'
   /** Views other than the active one whose content changes. */
   | 'otherViewsChanged';
 

@@ -3,7 +3,12 @@ import { dryRunCommands, findRejection } from '../commands/applyCommands';
 import type { Command, CommandParameters } from '../commands/command';
 import { collectJoinedRelationships, getValidTypes } from '../commands/relationshipValidity';
 import type { Model, Relationship } from '../records';
-import { getNestingViewIds, getOtherViewIds, getRemovedRecords } from './consequences';
+import {
+  getNestingViewIds,
+  getOtherViewIds,
+  getRemovedRecords,
+  getUnspecializedIds,
+} from './consequences';
 import { listConsequences, type Operation } from './operation';
 
 /** The ids of `relationship` and of the relationships that must share `type` with it. */
@@ -34,11 +39,13 @@ export function planRelationshipTypeChange(
 ): Operation {
   const relationship = model.relationships.get(id);
   const ids = relationship ? getIdsToChange(model, relationship, type) : [id];
+  const commands: Command[] = [{ type: 'changeRelationshipTypes', ids, relationshipType: type }];
   return {
     intent: { kind: 'changeRelationshipType', recordIds: [id], type },
-    commands: [{ type: 'changeRelationshipTypes', ids, relationshipType: type }],
+    commands,
     consequences: listConsequences({
       junctionRelationshipsChanged: ids.filter((changedId) => changedId !== id),
+      specializationsRemoved: getUnspecializedIds(dryRunCommands(model, commands, 'pro').diff),
     }),
   };
 }

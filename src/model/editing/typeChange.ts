@@ -3,7 +3,12 @@ import { dryRunCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
 import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
-import { getOtherViewIds, getRemovedRecords, getUpdatedIds } from './consequences';
+import {
+  getOtherViewIds,
+  getRemovedRecords,
+  getUnspecializedIds,
+  getUpdatedIds,
+} from './consequences';
 import { getAffectedIds, listConsequences, type Operation } from './operation';
 
 /** Changes an element's type. Relationships that the new type forbids become associations. */
@@ -44,6 +49,7 @@ export function planTypeChange(
       relationshipsMerged: mergedIds,
       nodesResized: isResizeUnseen || reparentedIds.length > 0 ? resizedNodeIds : [],
       nodesUnnested: isJunctionType(elementType) ? reparentedIds : [],
+      specializationsRemoved: getUnspecializedIds(diff),
       otherViewsChanged: isResizeUnseen ? getOtherViewIds(diff, activeViewId) : [],
     }),
   };

@@ -19,6 +19,14 @@ function isTranslationOnly(model: Model, recordIds: readonly string[], intent: I
   return new Set(ids.map((id) => getNameKey(getRecordSummary(model, id).title))).size === 1;
 }
 
+function formatSpecializations(model: Model, conceptIds: readonly string[]): string {
+  const names = conceptIds.flatMap((id) => {
+    const concept = model.elements.get(id) ?? model.relationships.get(id);
+    return model.specializations.get(concept?.specializationId)?.name ?? [];
+  });
+  return formatNameList([...new Set(names)].map((name) => `“${name}”`));
+}
+
 /** One paragraph of a confirmation. All of `recordIds` must be in `model`. */
 export function describeConsequence(
   model: Model,
@@ -59,6 +67,12 @@ export function describeConsequence(
       return `Its connector will be removed from ${formatNames()}, where the new end is not shown.`;
     case 'connectionsMoved':
       return `Its connector on ${formatNames()} will move too.`;
+    case 'folderContentMoved':
+      return `${formatNames()} will move up a level.`;
+    case 'folderContentDeleted':
+      return `${formatNames()} will be deleted from the model with it.`;
+    case 'specializationsRemoved':
+      return `${formatNames()} will no longer be specialized as ${formatSpecializations(model, recordIds)}.`;
     case 'otherViewsChanged':
       return `This also changes ${formatCount(count, 'other view')}.`;
   }

@@ -51,6 +51,10 @@ export function getRecordSummary(model: Model, recordId: string): RecordSummary 
   }
   const view = model.views.get(id);
   if (view) return { title: view.name.trim() || 'View', typeLabel: 'View' };
+  const folder = model.folders.get(id);
+  if (folder) return { title: folder.name.trim() || 'Folder', typeLabel: 'Folder' };
+  const specialization = model.specializations.get(id);
+  if (specialization) return { title: specialization.name, typeLabel: 'Specialization' };
 
   const item = model.nodes.get(id) ?? model.connections.get(id);
   if (!item) throw new RangeError(`recordId ${recordId} is not in the model`);

@@ -10,7 +10,11 @@ const NOUNS: [table: TableName, noun: string][] = [
   ['relationships', 'relationship'],
   ['nodes', 'item'],
   ['connections', 'connector'],
+  ['folders', 'folder'],
+  ['specializations', 'specialization'],
 ];
+
+const GROUPING_TABLES: TableName[] = ['folders', 'specializations'];
 
 function getVerb(table: TableName, { before, after }: RecordChange<ModelRecord>): string {
   if (!before) return 'adding';
@@ -23,14 +27,18 @@ function getVerb(table: TableName, { before, after }: RecordChange<ModelRecord>)
 
 /** What a step did, such as "renaming “CRM”" or "deleting 3 elements". `diff` leads from `before` to `after`. */
 export function describeStep(before: Model, after: Model, diff: RecordDiff): string {
-  for (const [table, noun] of NOUNS) {
+  // Deleting one of these also updates the records that refer to it.
+  const deletedGroupings = NOUNS.filter(
+    ([table]) => GROUPING_TABLES.includes(table) && diff[table].some(({ after }) => !after),
+  );
+  for (const [table, noun] of [...deletedGroupings, ...NOUNS]) {
     const changes = getChanges(diff, table);
     const [change] = changes;
     if (!change) continue;
     const verb = getVerb(table, change);
     if (changes.length > 1) return `${verb} ${formatCount(changes.length, noun)}`;
     const { title } = getRecordSummary(change.before ? before : after, change.id);
-    return `${verb} ${table === 'views' ? 'the view ' : ''}“${title}”`;
+    return `${verb} ${table === 'views' || GROUPING_TABLES.includes(table) ? `the ${noun} ` : ''}“${title}”`;
   }
   const isRenamed = before.canvas.name !== after.canvas.name;
   return isRenamed ? 'renaming the canvas' : 'a change to the canvas';

@@ -1,5 +1,5 @@
-import type { IdMap } from '../../../model/ids';
 import { isSpecializationOf } from '../../../model/folders/specializations';
+import type { IdMap } from '../../../model/ids';
 import type { Element, Relationship, Specialization } from '../../../model/records';
 import type { ElementType } from '../../../notation/elementTypes';
 import type { RelationshipType } from '../../../notation/relationshipTypes';
@@ -27,7 +27,7 @@ const RELATIONSHIP_STRUCTURE: TagStructure = {
 };
 
 export interface ArchiConcepts {
-  elements: Map<string, Element>;
+  elements: IdMap<Element>;
   relationships: IdMap<Relationship>;
   specializations: Map<string, Specialization>;
 }
@@ -84,18 +84,15 @@ export function readConcepts(
     });
   }
 
-  function readRelationship(
-    { tag, folderId }: MemberTag,
-    type: RelationshipType,
-  ): Relationship | undefined {
-    const content = splitTag(tag, RELATIONSHIP_STRUCTURE);
+  function readRelationship({ tag, folderId }: MemberTag, type: RelationshipType): Relationship[] {
     const { source: sourceId, target: targetId } = tag.attributes;
+    const content = splitTag(tag, RELATIONSHIP_STRUCTURE);
     const describeOwner = () => describeRelationship({ type, sourceId, targetId }, elements);
-    if (sourceId === undefined || targetId === undefined) {
+    if (!sourceId || !targetId) {
       log.addNotice('danglingRelationship', describeOwner());
-      return undefined;
+      return [];
     }
-    return omitUndefined({
+    const relationship = omitUndefined({
       id: readId(tag, describeOwner, context),
       ...decodeContent(content, createRelationshipCodec(type), describeOwner, log),
       sourceId,
@@ -104,6 +101,7 @@ export function readConcepts(
       folderId,
       specializationId: readSpecializationId(tag, type),
     });
+    return [relationship];
   }
 
   const elements = new Map<string, Element>();
@@ -117,7 +115,7 @@ export function readConcepts(
   const candidates = otherMembers.flatMap((member) => {
     const typeName = getTypeName(member.tag);
     const type = findRelationshipType(typeName);
-    if (type) return readRelationship(member, type) ?? [];
+    if (type) return readRelationship(member, type);
     const { name, source } = member.tag.attributes;
     const isRelationship = typeName.endsWith('Relationship') || source !== undefined;
     const subject = describeNamed(isRelationship ? 'relationship' : 'element', name);

@@ -30,7 +30,7 @@ export function arrangeFolders(model: Model): FolderBranch[] {
     const existing = branchesBySection.get(section);
     if (existing) return existing;
 
-    const id = branchesBySection.size > 0 ? deriveId(folder.id, section ?? '') : folder.id;
+    const id = section && branchesBySection.size > 0 ? deriveId(folder.id, section) : folder.id;
     const branch: FolderBranch = { folder: { ...folder, id }, subfolders: [], members: [] };
     branches.set(folder.id, branchesBySection.set(section, branch));
     const parent = model.folders.get(folder.parentId);
