@@ -90,6 +90,7 @@ async function writeFixture(): Promise<void> {
         elementCount: saved.elements.size,
         activeViewId: getFirstView(saved).id,
         isReading: saved === imported.model,
+        presentedViewIds: saved === imported.model ? [...saved.views.keys()] : undefined,
         createdAt: now,
         updatedAt: now,
       },

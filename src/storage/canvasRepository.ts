@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { compareModels, type RecordChange, type RecordDiff } from '../model/history/diff';
 import {
   createEmptyTables,
@@ -10,6 +12,7 @@ import {
 import type { SqlConnection } from '../services/database';
 import type { Database } from './database';
 import { writeImages } from './imageRepository';
+import { parseStoredJson } from './storedJson';
 import { writeViewports } from './viewportRepository';
 
 /** What the canvas list shows. Times are milliseconds since the epoch. */
@@ -19,20 +22,34 @@ export interface CanvasHeader {
   elementCount: number;
   activeViewId: string;
   isReading: boolean;
+  /** Absent until the user has chosen views to present. */
+  presentedViewIds?: readonly string[];
   createdAt: number;
   updatedAt: number;
 }
 
+type HeaderRow = Omit<CanvasHeader, 'isReading' | 'presentedViewIds'> & {
+  isReading: 0 | 1;
+  presentedViewIds: string | null;
+};
+
+const VIEW_IDS_SCHEMA = z.array(z.string());
+
 export async function listCanvasHeaders(database: Database): Promise<CanvasHeader[]> {
   const rows = await database.runTransaction((connection) =>
-    connection.getRows<Omit<CanvasHeader, 'isReading'> & { isReading: 0 | 1 }>(
+    connection.getRows<HeaderRow>(
       `SELECT id, name, element_count AS elementCount, active_view_id AS activeViewId,
-         is_reading AS isReading, created_at AS createdAt, updated_at AS updatedAt
+         is_reading AS isReading, presented_view_ids AS presentedViewIds,
+         created_at AS createdAt, updated_at AS updatedAt
        FROM canvases`,
       [],
     ),
   );
-  return rows.map((row) => ({ ...row, isReading: row.isReading === 1 }));
+  return rows.map(({ isReading, presentedViewIds, ...row }) => ({
+    ...row,
+    isReading: isReading === 1,
+    presentedViewIds: parseStoredJson(VIEW_IDS_SCHEMA, presentedViewIds),
+  }));
 }
 
 /** Each statement takes all its rows as one JSON array, because every call crosses to native code. */
@@ -72,17 +89,19 @@ export function saveCanvasChanges(
   return database.runTransaction(async (connection) => {
     await connection.run(
       `INSERT INTO canvases
-         (id, name, element_count, active_view_id, is_reading, created_at, updated_at)
-       VALUES (?, ?, ?, ?, ?, ?, ?)
+         (id, name, element_count, active_view_id, is_reading, presented_view_ids, created_at,
+          updated_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT DO UPDATE SET name = excluded.name, element_count = excluded.element_count,
          active_view_id = excluded.active_view_id, is_reading = excluded.is_reading,
-         updated_at = excluded.updated_at`,
+         presented_view_ids = excluded.presented_view_ids, updated_at = excluded.updated_at`,
       [
         header.id,
         header.name,
         header.elementCount,
         header.activeViewId,
         Number(header.isReading),
+        header.presentedViewIds ? JSON.stringify(header.presentedViewIds) : null,
         header.createdAt,
         header.updatedAt,
       ],

@@ -53,4 +53,5 @@ export const MIGRATIONS: readonly Migration[] = [
   moveViewports,
   addFolders,
   'ALTER TABLE canvases ADD COLUMN is_reading INTEGER NOT NULL DEFAULT 0',
+  'ALTER TABLE canvases ADD COLUMN presented_view_ids TEXT',
 ];

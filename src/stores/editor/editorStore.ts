@@ -61,6 +61,8 @@ export interface EditorState extends EditorAccess {
   viewports: Viewports;
   /** Reading hides the editing controls. Unlike `isReadOnly`, it rejects no command. */
   isReading: boolean;
+  /** The saved choice of views to present, in order. It can name a deleted view, which Undo may restore. */
+  presentedViewIds?: readonly string[];
   /** Nodes and connections of the active view, or one element or relationship that it does not show. */
   selectedIds: readonly string[];
   /** Each new object asks the canvas to bring these items of the active view on screen. */
@@ -92,6 +94,8 @@ export interface EditorState extends EditorAccess {
   /** Sets `textInput` until the returned function is called. */
   registerTextInput(textInput: TextInput): () => void;
   setIsReading(isReading: boolean): void;
+  /** Saved, but not an edit. */
+  setPresentedViewIds(viewIds: readonly string[]): void;
   setActiveView(viewId: string): void;
   setSelection(ids: readonly string[]): void;
   /** Opens a view that shows the record, preferably the active one, and selects it there. */
@@ -142,7 +146,10 @@ export function createEditorStore(
     activeViewId: initialViewId,
     viewports = new Map(),
     isReading = false,
-  }: Partial<Pick<EditorState, 'activeViewId' | 'viewports' | 'isReading'>> = {},
+    presentedViewIds,
+  }: Partial<
+    Pick<EditorState, 'activeViewId' | 'viewports' | 'isReading' | 'presentedViewIds'>
+  > = {},
 ): EditorStore {
   return createStore<EditorState>((set, get) => {
     function commitStep(model: Model, diff: RecordDiff, source: ChangeSource): string | undefined {
@@ -174,6 +181,7 @@ export function createEditorStore(
           : getFirstView(initialModel).id,
       viewports,
       isReading,
+      presentedViewIds,
       selectedIds: [],
       voiceTranscript: '',
 
@@ -244,6 +252,8 @@ export function createEditorStore(
         get().textInput?.commit();
         set({ isReading: isNowReading });
       },
+
+      setPresentedViewIds: (viewIds) => set({ presentedViewIds: viewIds }),
 
       setActiveView(viewId) {
         if (viewId !== get().activeViewId && get().model.views.has(viewId))

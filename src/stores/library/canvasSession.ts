@@ -40,15 +40,19 @@ interface SessionOptions {
 }
 
 /** The part of the editor's state that a save writes. */
-type SavedState = Pick<EditorState, 'lastChange' | 'activeViewId' | 'viewports' | 'isReading'>;
+type SavedState = Pick<
+  EditorState,
+  'lastChange' | 'activeViewId' | 'viewports' | 'isReading' | 'presentedViewIds'
+>;
 
 function selectSavedState({
   lastChange,
   activeViewId,
   viewports,
   isReading,
+  presentedViewIds,
 }: EditorState): SavedState {
-  return { lastChange, activeViewId, viewports, isReading };
+  return { lastChange, activeViewId, viewports, isReading, presentedViewIds };
 }
 
 function writeCanvas(
@@ -82,7 +86,8 @@ export function createCanvasSession({
 
   const unsubscribe = editor.subscribe((state, previous) => {
     if (shallow(selectSavedState(state), selectSavedState(previous))) return;
-    const { model, activeViewId, isReading } = state;
+    const { model, activeViewId, isReading, presentedViewIds } = state;
+    if (presentedViewIds !== previous.presentedViewIds) updateSummary({ presentedViewIds });
     if (isReading !== previous.isReading) updateSummary({ isReading });
     if (activeViewId !== previous.activeViewId) updateSummary({ activeViewId });
     if (model !== previous.model) {

@@ -4,6 +4,7 @@ import { createTestStores } from '../../../test/support/testServices';
 import { loadCanvas } from '../../storage/canvasLoading';
 import { listCanvasHeaders } from '../../storage/canvasRepository';
 import { loadViewports } from '../../storage/viewportRepository';
+import { createLibraryStore } from './libraryStore';
 
 async function openLibrary(options) {
   const context = await createTestStores(options);
@@ -238,4 +239,16 @@ describe.each([
   it('makes the save fail visibly', async () => {
     expect((await openFile()).getSaveStatus()).toBe('failed');
   });
+});
+
+it('opens a canvas with the views that were chosen to present', async () => {
+  const { editor, getLibrary, canvasId, stores } = await openLibrary({ tier: 'pro' });
+  editor.getState().setPresentedViewIds(['second', 'first']);
+  await getLibrary().saveAllCanvases();
+
+  const restartedLibrary = createLibraryStore(stores.database, stores.entitlement);
+  await restartedLibrary.getState().loadSummaries();
+  const reopened = await restartedLibrary.getState().openCanvas(canvasId);
+
+  expect(reopened.getState().presentedViewIds).toEqual(['second', 'first']);
 });

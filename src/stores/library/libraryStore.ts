@@ -73,10 +73,11 @@ export function createLibraryStore(
 
   function createSession(model: Model, isStored: boolean, viewports?: Viewports): CanvasSession {
     const canvasId = model.canvas.id;
-    const { activeViewId, isReading } = getSummary(canvasId) ?? {};
+    const { activeViewId, isReading, presentedViewIds } = getSummary(canvasId) ?? {};
     const editor = createEditorStore(model, getAccess(canvasId), {
       activeViewId,
       isReading,
+      presentedViewIds,
       viewports,
     });
     for (const listener of editorListeners) listener(editor);
