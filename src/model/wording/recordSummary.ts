@@ -2,6 +2,7 @@ import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
 import { MAX_NAME_LENGTH } from '../limits';
 import { findNestedAppearances } from '../queries/nestedRelationships';
+import { getNodeLabel } from '../appearance/labels/itemLabels';
 import {
   getConceptDisplayName,
   getConceptId,
@@ -59,8 +60,8 @@ export function getRecordSummary(model: Model, recordId: string): RecordSummary 
   const item = model.nodes.get(id) ?? model.connections.get(id);
   if (!item) throw new RangeError(`recordId ${recordId} is not in the model`);
   const typeLabel = getViewItemTypeLabel(item);
-  const referencedView = model.views.get(item.referencedViewId);
-  const title = item.label.trim() || referencedView?.name || typeLabel;
+  const label = 'kind' in item ? getNodeLabel(model, item) : item.label;
+  const title = label.trim() || typeLabel;
   return { title: title.replace(/\s+/g, ' '), typeLabel };
 }
 
