@@ -20,8 +20,6 @@ export default [
       await expandPanel(app, 'Main view');
       await app.getByLabel('Add a link to a view').scrollIntoViewIfNeeded();
       await captureState('view');
-      await app.tapLabel('Add a title');
-      await selectRecords(app, []);
       await app.tapLabel('Add a legend');
       await captureState('legend');
 
