@@ -3,17 +3,30 @@ import { readFile } from 'node:fs/promises';
 import type { AppDriver } from './appDriver';
 import { tapToolbarAction, waitForEditor } from './editorDriver';
 
-/** Taps Import on the canvas list, and answers the picker with a file of this content. */
-export async function pickImportFile(
+/** Taps Import on the canvas list, and answers the picker with files of these names and contents. */
+export async function pickImportFiles(
   app: AppDriver,
-  name: string,
-  content: string | Buffer,
+  contentsByName: Record<string, string | Uint8Array>,
 ): Promise<void> {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.tapLabel('Import'),
   ]);
-  await chooser.setFiles({ name, mimeType: 'application/xml', buffer: Buffer.from(content) });
+  await chooser.setFiles(
+    Object.entries(contentsByName).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+export function pickImportFile(
+  app: AppDriver,
+  name: string,
+  content: string | Uint8Array,
+): Promise<void> {
+  return pickImportFiles(app, { [name]: content });
 }
 
 export async function importAndOpen(app: AppDriver, content: string | Buffer): Promise<void> {
@@ -23,11 +36,11 @@ export async function importAndOpen(app: AppDriver, content: string | Buffer): P
 }
 
 /** Exports the open canvas. In a browser, the share sheet's stand-in is a download. */
-export async function exportOpenCanvas(app: AppDriver): Promise<{ name: string; content: string }> {
+export async function exportOpenCanvas(app: AppDriver, itemLabel = /^Export as exchange XML/): Promise<{ name: string; content: string }> {
   await tapToolbarAction(app, 'Share');
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),
-    app.tapLabel(/^Export as exchange XML/),
+    app.tapLabel(itemLabel),
   ]);
   return {
     name: download.suggestedFilename(),

@@ -14,11 +14,12 @@ export const LICENCES: readonly { name: string; terms: string }[] = [
   { name: 'Reanimated, Worklets, Gesture Handler and Screens', terms: 'MIT. Software Mansion' },
   { name: 'React Navigation', terms: 'MIT. React Navigation contributors' },
   { name: 'llama.rn and llama.cpp', terms: 'MIT. Their authors' },
+  { name: 'crc-32', terms: 'Apache-2.0. SheetJS LLC' },
   { name: 'entities', terms: 'BSD-2-Clause. Felix Böhm' },
   { name: 'SQLite', terms: 'Public domain' },
   {
     name: 'Other libraries',
     terms:
-      'MIT. Async Storage, axios, Bottom Sheet, @exodus/bytes, expo-speech-recognition, fast-deep-equal, fast-xml-parser, Keyboard Controller, markdown-it, RBush, Reanimated Color Picker, Safe Area Context, uuid, View Shot, Zod and Zustand, by their authors',
+      'MIT. Async Storage, axios, Bottom Sheet, @exodus/bytes, expo-speech-recognition, fast-deep-equal, fast-xml-parser, fflate, Keyboard Controller, markdown-it, Papa Parse, RBush, Reanimated Color Picker, Safe Area Context, uuid, View Shot, Zod and Zustand, by their authors',
   },
 ];

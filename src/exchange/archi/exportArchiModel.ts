@@ -1,9 +1,9 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
 
 import type { Model } from '../../model/records';
-import { serializeXml } from '../xml/serializeXml';
 import { findUsedImages } from './images';
 import { MODEL_ENTRY_PATH } from './vocabulary';
+import { printArchiXml } from './write/printArchiXml';
 import { writeArchiModel } from './write/writeArchiModel';
 
 /** A higher level takes several times as long on a phone, for a slightly smaller file. */
@@ -11,7 +11,7 @@ const COMPRESSION_LEVEL = 1;
 
 /** Writes `model` in Archi's own format: XML text, or the bytes of a ZIP when it has images. */
 export function exportArchiModel(model: Model): string | Uint8Array {
-  const xml = serializeXml(writeArchiModel(model));
+  const xml = printArchiXml(writeArchiModel(model));
   const images = findUsedImages(model);
   if (images.length === 0) return xml;
 

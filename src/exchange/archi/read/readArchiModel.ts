@@ -10,6 +10,7 @@ import { collectDescendants, type XmlNode } from '../../xml/xmlNode';
 import { getVersionRules } from '../archiVersion';
 import { omitUndefined } from '../codecs/codec';
 import { MODEL_CODEC } from '../codecs/recordCodecs';
+import { createViewItemCodecs } from '../codecs/viewItemCodecs';
 import { readConcepts, readProfiles } from './readConcepts';
 import { readFolders } from './readFolders';
 import { decodeContent, readId, splitTag } from './readTag';
@@ -43,10 +44,12 @@ function moveMisplacedMembers(model: Model, { log, rules }: ArchiReadContext): v
 
 /** Builds the records from Archi's own format. The model may have no view and no name yet. */
 export function readArchiModel(root: XmlNode, log: NoticeLog): Model {
+  const rules = getVersionRules(root.attributes.version);
   const context: ArchiReadContext = {
     log,
     ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.id)),
-    rules: getVersionRules(root.attributes.version),
+    rules,
+    codecs: createViewItemCodecs(rules),
   };
   const content = splitTag(root, MODEL_STRUCTURE);
   const profileTags = content.childrenByName.get('profile') ?? [];

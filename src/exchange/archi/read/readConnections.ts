@@ -13,7 +13,6 @@ import {
   type Bendpoints,
 } from '../bendpoints';
 import { omitUndefined } from '../codecs/codec';
-import { LINE_CODEC, RELATIONSHIP_CONNECTION_CODEC } from '../codecs/connectionCodec';
 import { CANVAS_CONNECTION_TYPE_NAME, getTypeName } from '../vocabulary';
 import { describeItem, queueConnections, readItemId, readLinkedViewId } from './diagramScope';
 import type { DiagramScope } from './diagramScope';
@@ -62,7 +61,7 @@ function readCandidates(scope: DiagramScope): Map<ViewConnection, Candidate> {
     }
 
     const referencedViewId = readLinkedViewId(tag, content, describeConnection, scope);
-    const codec = relationship ? RELATIONSHIP_CONNECTION_CODEC : LINE_CODEC;
+    const codec = relationship ? scope.codecs.relationshipConnection : scope.codecs.line;
     const connection: ViewConnection = omitUndefined({
       id: readItemId(tag, describeConnection, scope),
       viewId: view.id,

@@ -4,7 +4,6 @@ import { isJunctionType, type ElementType } from '../../../notation/elementTypes
 import { MAX_COORDINATE } from '../../limits';
 import type { XmlNode } from '../../xml/xmlNode';
 import { omitUndefined } from '../codecs/codec';
-import { createNodeCodec } from '../codecs/nodeCodec';
 import { ELEMENT_NODE, findNodeType, GROUP_NODE, inferNodeType, NOTE_NODE } from '../nodeTypes';
 import type { NodeType } from '../nodeTypes';
 import { getTypeName } from '../vocabulary';
@@ -74,7 +73,7 @@ function readNode(tag: XmlNode, parent: Point & { id?: string }, scope: DiagramS
   const height = readCoordinate(bounds.height, reportBounds);
   const implicitSize = getImplicitSize(type, element?.type);
   const referencedViewId = readLinkedViewId(tag, content, describeShape, scope);
-  const codec = createNodeCodec(type, element?.type, scope.rules);
+  const codec = scope.codecs.getNodeCodec(type, element?.type);
 
   const node: ViewNode = omitUndefined({
     id: readItemId(tag, describeShape, scope),

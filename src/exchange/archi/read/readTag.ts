@@ -12,6 +12,7 @@ import {
   type Codec,
   type Settings,
 } from '../codecs/codec';
+import type { ViewItemCodecs } from '../codecs/viewItemCodecs';
 import { isNil, isTypeAttribute, TEXT_TAG_NAMES } from '../vocabulary';
 
 /** What the readers of one Archi file share. */
@@ -19,6 +20,7 @@ export interface ArchiReadContext {
   log: NoticeLog;
   ids: IdAllocator;
   rules: VersionRules;
+  codecs: ViewItemCodecs;
 }
 
 /** The attributes and child tags of a class that link records, and that its reader handles. */

@@ -3,8 +3,6 @@ import { getStyleDefaults } from '../../../model/appearance/styleDefaults';
 import type { Model, ViewConnection, ViewNode } from '../../../model/records';
 import { getLocalName } from '../../xml/xmlNode';
 import { encodeSettings, type Settings } from '../codecs/codec';
-import { LINE_CODEC, RELATIONSHIP_CONNECTION_CODEC } from '../codecs/connectionCodec';
-import { createNodeCodec } from '../codecs/nodeCodec';
 import { findNodeType, inferNodeType, REFERENCE_NODE, type NodeType } from '../nodeTypes';
 import { LINKED_VIEW_FEATURE } from '../vocabulary';
 import type { ArchiWriteContext } from './writeTag';
@@ -45,7 +43,12 @@ function applyCustomLabel(style: Style | undefined, label: string, name: string 
   return isCustom && !style?.labelExpression ? { ...style, labelExpression: label } : style;
 }
 
-export function encodeNode(node: ViewNode, { model, rules, formatId }: ArchiWriteContext) {
+function addLink(settings: Settings, viewId: string | undefined, { formatId }: ArchiWriteContext) {
+  return viewId ? { ...settings, [LINKED_VIEW_FEATURE]: formatId(viewId) } : settings;
+}
+
+export function encodeNode(node: ViewNode, context: ArchiWriteContext) {
+  const { model, codecs } = context;
   const { label, description, referencedViewId } = node;
   const type = getNodeType(node);
   const element = model.elements.get(node.elementId);
@@ -53,25 +56,24 @@ export function encodeNode(node: ViewNode, { model, rules, formatId }: ArchiWrit
   const shown = isReference ? model.views.get(referencedViewId) : element;
   const style = applyCustomLabel(resolveStyle(model, node), label, shown?.name);
 
-  const codec = createNodeCodec(type, element?.type, rules);
+  const codec = codecs.getNodeCodec(type, element?.type);
   const settings = encodeSettings(codec, { label, description, style }, node.archi);
-  if (referencedViewId && !isReference) settings[LINKED_VIEW_FEATURE] = formatId(referencedViewId);
   return {
     typeName: type.name,
-    settings,
+    settings: isReference ? settings : addLink(settings, referencedViewId, context),
     referencedViewId: isReference ? referencedViewId : undefined,
   };
 }
 
-export function encodeConnection(
-  connection: ViewConnection,
-  { model, formatId }: ArchiWriteContext,
-): { typeName: string | undefined; settings: Settings } {
+export function encodeConnection(connection: ViewConnection, context: ArchiWriteContext) {
+  const { model, codecs } = context;
   const { label, description, referencedViewId, archi } = connection;
   const relationship = model.relationships.get(connection.relationshipId);
   const style = applyCustomLabel(connection.style, label, relationship?.name);
-  const codec = relationship ? RELATIONSHIP_CONNECTION_CODEC : LINE_CODEC;
+  const codec = relationship ? codecs.relationshipConnection : codecs.line;
   const settings = encodeSettings(codec, { label, description, style }, archi);
-  if (referencedViewId) settings[LINKED_VIEW_FEATURE] = formatId(referencedViewId);
-  return { typeName: relationship ? RELATIONSHIP_CONNECTION_TYPE_NAME : archi?.typeName, settings };
+  return {
+    typeName: relationship ? RELATIONSHIP_CONNECTION_TYPE_NAME : archi?.typeName,
+    settings: addLink(settings, referencedViewId, context),
+  };
 }

@@ -13,6 +13,7 @@ import {
   SPECIALIZATION_CODEC,
 } from '../codecs/recordCodecs';
 import { VIEW_CODEC } from '../codecs/viewCodec';
+import { createViewItemCodecs } from '../codecs/viewItemCodecs';
 import {
   ARCHI_NAMESPACE,
   CANVAS_NAMESPACE,
@@ -124,7 +125,8 @@ function usesCanvasTypes({ views, nodes, connections }: Model): boolean {
 export function writeArchiModel(model: Model): XmlNode {
   const { canvas } = model;
   const version = chooseVersion(model);
-  const context = { model, rules: getVersionRules(version), formatId: createIdFormatter(model) };
+  const codecs = createViewItemCodecs(getVersionRules(version));
+  const context = { model, codecs, formatId: createIdFormatter(model) };
   const settings = encodeSettings(MODEL_CODEC, canvas, canvas.archi);
   return writeTag('archimate:model', {
     attributes: {

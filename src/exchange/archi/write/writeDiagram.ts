@@ -35,8 +35,8 @@ function writeBounds(node: ViewNode, parent: Point): XmlNode {
       ? '-1'
       : String(Math.max(Math.round(node[side]), 1));
   return createNode('bounds', {
-    x: String(Math.round(node.x) - Math.round(parent.x)),
-    y: String(Math.round(node.y) - Math.round(parent.y)),
+    x: formatNonZero(Math.round(node.x) - Math.round(parent.x)),
+    y: formatNonZero(Math.round(node.y) - Math.round(parent.y)),
     width: formatLength('width'),
     height: formatLength('height'),
   });

@@ -1,14 +1,14 @@
 import type { ArchiExtras, Model, Property } from '../../../model/records';
 import { convertFromOpaqueNode, createNode, createTextNode } from '../../xml/xmlNode';
 import type { XmlAttributes, XmlNode } from '../../xml/xmlNode';
-import type { VersionRules } from '../archiVersion';
 import { FEATURE_PREFIX, type Settings } from '../codecs/codec';
+import type { ViewItemCodecs } from '../codecs/viewItemCodecs';
 import { isNil, TEXT_TAG_NAMES } from '../vocabulary';
 
 /** What the writers of one Archi file share. */
 export interface ArchiWriteContext {
   model: Model;
-  rules: VersionRules;
+  codecs: ViewItemCodecs;
   /** The id in the file of the record with this id. */
   formatId(id: string): string;
 }
