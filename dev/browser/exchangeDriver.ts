@@ -29,14 +29,17 @@ export function pickImportFile(
   return pickImportFiles(app, { [name]: content });
 }
 
-export async function importAndOpen(app: AppDriver, content: string | Buffer): Promise<void> {
+export async function importAndOpen(app: AppDriver, content: string | Uint8Array): Promise<void> {
   await pickImportFile(app, 'model.xml', content);
   await app.tapLabel('Open canvas');
   await waitForEditor(app);
 }
 
 /** Exports the open canvas. In a browser, the share sheet's stand-in is a download. */
-export async function exportOpenCanvas(app: AppDriver, itemLabel = /^Export as exchange XML/): Promise<{ name: string; content: string }> {
+export async function downloadExport(
+  app: AppDriver,
+  itemLabel: RegExp,
+): Promise<{ name: string; bytes: Buffer }> {
   await tapToolbarAction(app, 'Share');
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),
@@ -44,6 +47,11 @@ export async function exportOpenCanvas(app: AppDriver, itemLabel = /^Export as e
   ]);
   return {
     name: download.suggestedFilename(),
-    content: await readFile(await download.path(), 'utf8'),
+    bytes: await readFile(await download.path()),
   };
+}
+
+export async function exportOpenCanvas(app: AppDriver): Promise<{ name: string; content: string }> {
+  const { name, bytes } = await downloadExport(app, /^Export as exchange XML/);
+  return { name, content: bytes.toString('utf8') };
 }

@@ -10,6 +10,7 @@ import type {
   ViewConnection,
   ViewNode,
 } from '../model/records';
+import { findMismatchedConnectionIds } from './connectionEnds';
 
 /** The settings for which the exchange format has no tag, and Archi no default to apply. */
 const ARCHI_ONLY_SETTINGS: readonly (keyof Style)[] = [
@@ -126,6 +127,10 @@ function listArchiLosses(model: Model): Loss[] {
       countItems(views.values(), ({ viewpoint }) => viewpoint && !encodeViewpoint(viewpoint)),
     ],
     ['Viewpoint definitions', canvas.viewpointDefinitions?.children.length ?? 0],
+    [
+      'Connectors that miss their relationship’s ends, which become plain lines',
+      findMismatchedConnectionIds(model).size,
+    ],
     ['Metadata entries', canvas.metadata?.children.length ?? 0],
     ['Folder entries beyond a plain tree', otherItems.length + canvas.organizations.flat().length],
   ];

@@ -9,7 +9,7 @@ import { readArchiModel } from './archi/read/readArchiModel';
 import { detectFormat } from './detectFormat';
 import { readModel } from './read/readModel';
 import { RefusalError, type Refusal } from './refusal';
-import { repairConnectionEnds } from './repairConnectionEnds';
+import { repairConnectionEnds } from './connectionEnds';
 import { createNoticeLog, quoteText, type ImportReport, type NoticeLog } from './report';
 import { checkSchema } from './schema/checkSchema';
 import { screenFile } from './screenFile';

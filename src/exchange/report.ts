@@ -20,6 +20,10 @@ const NOTICE_KINDS = {
   unsupportedContent: ['omitted', 'Content that Lintel cannot store was left out'],
   invalidRelationship: ['flagged', 'Relationships that ArchiMate does not allow were kept'],
   unreadableCharacters: ['flagged', 'Some characters could not be read and show as �'],
+  mismatchedConnection: [
+    'flagged',
+    'Connectors that miss the ends of their relationship were kept',
+  ],
   missingImage: ['flagged', 'Images that the file does not contain show as placeholders'],
   duplicateId: ['repaired', 'Identifiers that were used twice were made unique'],
   missingId: ['repaired', 'Missing identifiers were added'],
@@ -30,7 +34,6 @@ const NOTICE_KINDS = {
   repairedNode: ['repaired', 'Shapes were turned into groups to keep their contents'],
   repairedConnection: ['repaired', 'Connectors were attached to the shapes of their elements'],
   reversedConnection: ['repaired', 'Connectors that ran against their relationship were reversed'],
-  mismatchedConnection: ['repaired', 'Connectors between the wrong shapes became plain lines'],
   misplacedRecord: ['repaired', 'Items outside their standard folder will be exported inside it'],
   controlCharacters: ['repaired', 'Control characters became spaces or were removed'],
   customMetadata: ['repaired', 'Custom metadata became properties of the model'],

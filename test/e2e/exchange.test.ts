@@ -1,4 +1,5 @@
 import { expect } from 'expect';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { createCanvasDriver } from '../../dev/browser/canvasDriver';
 import {
@@ -7,9 +8,16 @@ import {
   tapToolbarAction,
   waitForEditor,
 } from '../../dev/browser/editorDriver';
-import { exportOpenCanvas, importAndOpen, pickImportFile } from '../../dev/browser/exchangeDriver';
+import {
+  downloadExport,
+  exportOpenCanvas,
+  importAndOpen,
+  pickImportFile,
+  pickImportFiles,
+} from '../../dev/browser/exchangeDriver';
 import { openFind, openViews, waitForPanel } from '../../dev/browser/panelDriver';
 import { exportModel } from '../../src/exchange/exportModel';
+import { BAKERY_XML, BAKERY_ZIP, IMAGE_BYTES } from '../support/archiFiles';
 import { buildChainModel, getPositionsByName, HARBOUR_XML } from '../support/exchangeFiles';
 import { buildModelOfSize } from '../support/modelBuilder';
 import { testApp, waitUntil } from './support/appTest';
@@ -93,3 +101,41 @@ testApp(
     await app.waitForText('No canvases yet');
   },
 );
+
+testApp(
+  'an Archi model with an image survives a reload and exports unchanged',
+  { isMenuHidden: false },
+  async (app) => {
+    await app.tapLabel('Dev menu');
+    await app.tapLabel('Pro');
+    await app.tapLabel('Done');
+    await importAndOpen(app, BAKERY_ZIP);
+    await app.tapLabel('Back');
+    await app.reload();
+    await app.tapLabel('Open Bakery');
+    await waitForEditor(app);
+
+    const { name, bytes } = await downloadExport(app, /^Export for Archi/);
+
+    const entries = unzipSync(bytes);
+    expect({
+      name,
+      xml: strFromU8(entries['model.xml']),
+      image: [...entries['images/loaf.png']],
+    }).toEqual({
+      name: 'Bakery.archimate',
+      xml: BAKERY_XML,
+      image: [...IMAGE_BYTES],
+    });
+  },
+);
+
+testApp('CSV files that are picked together become one canvas', { tier: 'free' }, async (app) => {
+  await pickImportFiles(app, {
+    'elements.csv': 'ID,Type,Name\na,BusinessActor,Baker\nb,BusinessRole,Oven keeper',
+    'relations.csv': 'ID,Type,Source,Target\nr,AssignmentRelationship,a,b',
+  });
+  await app.waitForText('Model imported');
+
+  expect((await app.readModel()).relationships.get('r').sourceId).toBe('a');
+});

@@ -85,19 +85,26 @@ export default [
   },
   {
     name: 'archi-files',
+    options: { tier: 'pro' },
     async run(app, captureState) {
-      await app.setDevState({ tier: 'pro' });
       await pickImportFile(app, 'elements.csv', ELEMENTS_CSV);
       await app.waitForText('Can’t import this file');
       await captureState('one-csv-file');
       await app.tapLabel('Close');
 
-      await pickImportFiles(app, { 'relations.csv': RELATIONS_CSV, 'properties.csv': 'ID,Key,Value' });
+      await pickImportFiles(app, {
+        'relations.csv': RELATIONS_CSV,
+        'properties.csv': 'ID,Key,Value',
+      });
       await app.waitForText('Can’t import these files');
       await captureState('incomplete-csv-set');
       await app.tapLabel('Close');
 
-      await pickImportFile(app, 'Bakery.archimate', BAKERY_XML.replace('id="bake"', 'id="bake" oven="2"'));
+      await pickImportFile(
+        app,
+        'Bakery.archimate',
+        BAKERY_XML.replace('id="bake"', 'id="bake" oven="2"'),
+      );
       await app.tapLabel(/^Content that Lintel does not know/);
       await captureState('report');
       await app.tapLabel('Open canvas');

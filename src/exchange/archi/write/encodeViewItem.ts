@@ -66,14 +66,16 @@ export function encodeNode(node: ViewNode, context: ArchiWriteContext) {
 }
 
 export function encodeConnection(connection: ViewConnection, context: ArchiWriteContext) {
-  const { model, codecs } = context;
-  const { label, description, referencedViewId, archi } = connection;
-  const relationship = model.relationships.get(connection.relationshipId);
+  const { model, codecs, mismatchedConnectionIds } = context;
+  const { id, label, description, referencedViewId, archi } = connection;
+  const relationshipId = mismatchedConnectionIds.has(id) ? undefined : connection.relationshipId;
+  const relationship = model.relationships.get(relationshipId);
   const style = applyCustomLabel(connection.style, label, relationship?.name);
   const codec = relationship ? codecs.relationshipConnection : codecs.line;
   const settings = encodeSettings(codec, { label, description, style }, archi);
   return {
     typeName: relationship ? RELATIONSHIP_CONNECTION_TYPE_NAME : archi?.typeName,
+    relationshipId,
     settings: addLink(settings, referencedViewId, context),
   };
 }

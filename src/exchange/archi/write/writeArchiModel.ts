@@ -1,6 +1,7 @@
 import type { FolderMember } from '../../../model/folders/folderSections';
 import { getSpecialization } from '../../../model/folders/specializations';
 import type { Element, Model, Relationship, Specialization, View } from '../../../model/records';
+import { findMismatchedConnectionIds } from '../../connectionEnds';
 import { createIdAllocator, listModelIds } from '../../identifiers';
 import { XSI_NAMESPACE, type XmlNode } from '../../xml/xmlNode';
 import { getVersionRules } from '../archiVersion';
@@ -126,7 +127,12 @@ export function writeArchiModel(model: Model): XmlNode {
   const { canvas } = model;
   const version = chooseVersion(model);
   const codecs = createViewItemCodecs(getVersionRules(version));
-  const context = { model, codecs, formatId: createIdFormatter(model) };
+  const context = {
+    model,
+    codecs,
+    mismatchedConnectionIds: findMismatchedConnectionIds(model),
+    formatId: createIdFormatter(model),
+  };
   const settings = encodeSettings(MODEL_CODEC, canvas, canvas.archi);
   return writeTag('archimate:model', {
     attributes: {

@@ -96,7 +96,7 @@ export function writeDiagram(viewId: string, context: ArchiWriteContext): XmlNod
     connectionsBySourceId.get(sourceId)?.map(writeConnection) ?? [];
 
   function writeConnection(connection: ViewConnection): XmlNode {
-    const { typeName, settings } = encodeConnection(connection, context);
+    const { typeName, relationshipId, settings } = encodeConnection(connection, context);
     return writeTag('sourceConnection', {
       attributes: {
         'xsi:type': typeName,
@@ -110,7 +110,7 @@ export function writeDiagram(viewId: string, context: ArchiWriteContext): XmlNod
         textPosition: settings.textPosition,
         source: formatReference(connection.sourceId),
         target: formatReference(connection.targetId),
-        archimateRelationship: formatReference(connection.relationshipId),
+        archimateRelationship: formatReference(relationshipId),
       },
       settings,
       record: connection,

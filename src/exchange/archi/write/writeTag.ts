@@ -9,6 +9,7 @@ import { isNil, TEXT_TAG_NAMES } from '../vocabulary';
 export interface ArchiWriteContext {
   model: Model;
   codecs: ViewItemCodecs;
+  mismatchedConnectionIds: ReadonlySet<string>;
   /** The id in the file of the record with this id. */
   formatId(id: string): string;
 }

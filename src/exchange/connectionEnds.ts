@@ -1,0 +1,62 @@
+import { getConceptId } from '../model/queries/queries';
+import { findReferrers } from '../model/queries/references';
+import type { Model, ViewConnection } from '../model/records';
+import { describeNamed, describeRelationship } from './describeNode';
+import type { NoticeLog } from './report';
+
+function reverseConnection(connection: ViewConnection): void {
+  const { sourceId, targetId, sourceAttachment, targetAttachment, joints } = connection;
+  Object.assign(connection, {
+    sourceId: targetId,
+    targetId: sourceId,
+    sourceAttachment: targetAttachment,
+    targetAttachment: sourceAttachment,
+    joints: [...joints].reverse(),
+  });
+}
+
+function isBetween(model: Model, connection: ViewConnection, sourceId: string, targetId: string) {
+  const shows = (itemId: string | undefined, conceptId: string) =>
+    itemId !== undefined && getConceptId(model, itemId) === conceptId;
+  return shows(connection.sourceId, sourceId) && shows(connection.targetId, targetId);
+}
+
+/**
+ * Reverses each connection that runs against its relationship, in place. One between the shapes of
+ * other concepts is only reported: some tools draw a relationship to a part of its end.
+ */
+export function repairConnectionEnds(model: Model, log: NoticeLog): void {
+  for (const connection of model.connections.values()) {
+    const relationship = model.relationships.get(connection.relationshipId);
+    if (!relationship) continue;
+    const { sourceId, targetId } = relationship;
+    if (isBetween(model, connection, sourceId, targetId)) continue;
+
+    const isReversed = isBetween(model, connection, targetId, sourceId);
+    if (isReversed) reverseConnection(connection);
+    const view = describeNamed('view', model.views.get(connection.viewId)?.name);
+    log.addNotice(
+      isReversed ? 'reversedConnection' : 'mismatchedConnection',
+      `${describeRelationship(relationship, model.elements, model.relationships)} in ${view}`,
+    );
+  }
+}
+
+/**
+ * The connections that Archi accepts only as plain lines: those whose ends are not their
+ * relationship's, and those of a relationship that ends on such a connection.
+ */
+export function findMismatchedConnectionIds(model: Model): Set<string> {
+  const ids = new Set<string>();
+  for (const connection of model.connections.values()) {
+    const relationship = model.relationships.get(connection.relationshipId);
+    if (relationship && !isBetween(model, connection, relationship.sourceId, relationship.targetId))
+      ids.add(connection.id);
+  }
+  for (const id of ids) {
+    for (const attached of findReferrers(model.connections, id)) {
+      if (attached.relationshipId) ids.add(attached.id);
+    }
+  }
+  return ids;
+}
