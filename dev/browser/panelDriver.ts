@@ -57,7 +57,8 @@ export async function openViews(app: AppDriver): Promise<void> {
   } else {
     await app.tapLabel('Views');
   }
-  await waitForPanel(app, 'Views and outline');
+  if (app.size === 'phone') await waitForPanel(app, 'Browse');
+  else await app.getByLabel(/^Search .* and folders$/).waitFor();
 }
 
 export async function openFind(app: AppDriver, query: string): Promise<void> {
@@ -66,7 +67,7 @@ export async function openFind(app: AppDriver, query: string): Promise<void> {
   await app.getByLabel('Name, type or description').fill(query);
 }
 
-/** Shows the inspector at any size, through the Views panel. */
+/** Shows the inspector at any size, through Browse. */
 export async function openViewDetails(app: AppDriver, viewName: string): Promise<void> {
   await openViews(app);
   await app.tapLabel(`Actions for view ${viewName}`);

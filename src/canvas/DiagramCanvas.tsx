@@ -79,7 +79,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
           accessible
           role="img"
           aria-label="Diagram"
-          accessibilityHint="The outline under Browse lists its elements"
+          accessibilityHint="Browse lists its elements"
           testID="diagram-canvas"
           collapsable={false}
           style={StyleSheet.absoluteFill}

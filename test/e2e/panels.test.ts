@@ -34,7 +34,7 @@ testApp(
     await openModel(app, createReviewModel());
     await openViewDetails(app, 'Main view');
     await openViews(app);
-    const start = await app.getCenterOf(app.getByText('Views and outline'));
+    const start = await app.getCenterOf(app.page.getByRole('heading', { name: 'Browse' }));
 
     await app.touch.dragBetween(start, { ...start, y: 840 });
 
@@ -43,13 +43,14 @@ testApp(
   },
 );
 
-testApp('a new view is filled from the outline', { tier: 'pro' }, async (app) => {
+testApp('a new view is filled from Browse', { tier: 'pro' }, async (app) => {
   await openModel(app, createReviewModel());
   await openViews(app);
+  await app.tapLabel('New');
   await app.tapLabel('New view');
   await app.tapLabel('Create');
 
-  await app.tapLabel('Outline');
+  await app.tapLabel('Elements');
   await app.tapLabel('Add Portal to this view');
   await app.tapLabel('Add Ledger to this view');
   await app.tapLabel('Close panel');

@@ -87,12 +87,12 @@ export default [
       await captureState('findings');
       await app.tapLabel('Close panel');
       await openViews(app);
-      await app.tapLabel('Outline');
-      await captureState('outline');
-      await app.getByLabel('Search the outline').fill('node');
-      await captureState('outline-search');
-      await app.getByLabel('Search the outline').fill('zebra');
-      await captureState('outline-no-match');
+      await app.tapLabel('Elements');
+      await captureState('elements');
+      await app.getByLabel('Search elements and folders').fill('node');
+      await captureState('elements-search');
+      await app.getByLabel('Search elements and folders').fill('zebra');
+      await captureState('elements-no-match');
       await app.tapLabel('Close panel');
       await openFind(app, '');
       await captureState('find-empty');
@@ -110,14 +110,14 @@ export default [
       await openViews(app);
       await app.getByLabel('Open view View 2').locator('img').waitFor({ state: 'attached' });
       await captureState('many');
-      await app.getByLabel('Search views').fill('24');
+      await app.getByLabel('Search views and folders').fill('24');
       await captureState('search');
       await app.tapLabel('Actions for view View 24');
       await captureState('menu');
       await app.tapLabel('Delete');
       await captureState('delete');
       await app.tapLabel('Cancel');
-      await app.getByLabel('Search views').fill('zebra');
+      await app.getByLabel('Search views and folders').fill('zebra');
       await captureState('no-match');
     },
   },

@@ -42,7 +42,7 @@ export const RULE_DESCRIPTIONS: Record<CheckRule, RuleDescription> = {
   'empty-view': {
     title: 'Empty views',
     fixedTitle: 'View deleted',
-    explanation: 'Put elements on them from the palette or the outline, or delete them.',
+    explanation: 'Put elements on them from the palette or Browse, or delete them.',
     severity: 'suggestion',
   },
   'viewpoint-violation': {

@@ -75,7 +75,7 @@ export function FindPanel({ onClose, ...callbacks }: FindPanelProps) {
             detail={
               hasQuery
                 ? 'Check the spelling, or use fewer words.'
-                : 'Elements, relationships, views and notes. Tap a result to go there.'
+                : 'Elements, relationships, views and notes, also by a property or in another language. Tap a result to go there.'
             }
           />
         }

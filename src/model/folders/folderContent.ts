@@ -3,6 +3,8 @@ import { appendToGroup } from '../queries/references';
 import type { Folder, Model } from '../records';
 import type { FolderMember } from './folderSections';
 
+export type FolderTables = Pick<Model, 'folders' | 'elements' | 'relationships' | 'views'>;
+
 /** By folder id. The key undefined stands for the top level. */
 export interface FolderContents {
   subfolders: ReadonlyMap<string | undefined, readonly Folder[]>;
@@ -10,7 +12,7 @@ export interface FolderContents {
 }
 
 /** In the model's order: elements, relationships, then views. Costs one pass over them. */
-export function groupByFolder(model: Model): FolderContents {
+export function groupByFolder(model: FolderTables): FolderContents {
   const subfolders = new Map<string | undefined, Folder[]>();
   const members = new Map<string | undefined, FolderMember[]>();
   for (const folder of model.folders.values()) appendToGroup(subfolders, folder.parentId, folder);

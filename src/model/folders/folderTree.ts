@@ -46,3 +46,13 @@ export function createFolderLookup(folders: ReadonlyMap<string, Folder>) {
     findSectionFolder: (section: FolderSection) => foldersBySection.get(section),
   };
 }
+
+/** An imported folder can have a blank name. */
+export function getFolderDisplayName(folder: Folder): string {
+  return folder.name.trim() || 'Folder';
+}
+
+/** "Views › Target state". Empty for a missing folder. */
+export function formatFolderPath(folders: FolderTable, folderId: string | undefined): string {
+  return getFolderPath(folders, folderId).map(getFolderDisplayName).join(' › ');
+}

@@ -127,3 +127,34 @@ it.each([
 
   expect(findRecords(shopModel, query).map(({ recordId }) => recordId)).toEqual(expected);
 });
+
+const GERMAN = { index: 0, others: [{ language: 'de', text: 'Abrechnung' }] };
+
+it.each([
+  ['name', { description: '', nameTranslations: GERMAN }, 'Abrechnung'],
+  ['description', { description: 'Bills', descriptionTranslations: GERMAN }, 'Bills · Abrechnung'],
+  [
+    'property',
+    { description: '', properties: [{ name: 'Area', value: 'Bills', valueTranslations: GERMAN }] },
+    'Area: Bills · Abrechnung',
+  ],
+])('finds an element by another language of its %s', (_, fields, matchedDetails) => {
+  const translated = applyOrThrow(model, [{ type: 'updateElement', id: 'Billing', fields }]);
+
+  expect(findRecords(translated, 'abrechnung')).toEqual([{ recordId: 'Billing', matchedDetails }]);
+});
+
+it('finds an element by its specialization', () => {
+  const specialized = applyOrThrow(model, [
+    { type: 'createSpecialization', id: 'api', conceptType: 'ApplicationService', name: 'API' },
+    { type: 'setSpecialization', ids: ['Intake'], specializationId: 'api' },
+  ]);
+
+  expect(findRecords(specialized, 'api')).toEqual([
+    { recordId: 'Intake', matchedDetails: 'Specialization: API' },
+  ]);
+});
+
+it('finds a relationship by its name together with an end', () => {
+  expect(findIds('nightly intake')).toEqual(['Billing-realization-Intake']);
+});

@@ -1,6 +1,15 @@
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
-import type { Element, Model, Relationship, View, ViewConnection, ViewNode } from '../records';
+import { getSpecialization } from '../folders/specializations';
+import type {
+  Element,
+  Model,
+  Relationship,
+  Translations,
+  View,
+  ViewConnection,
+  ViewNode,
+} from '../records';
 import { getViewItemTypeLabel } from '../wording/recordSummary';
 import { getConceptDisplayName } from './queries';
 import { createTextMatcher, foldText } from './textSearch';
@@ -12,7 +21,7 @@ type SearchableRecord = Element | Relationship | View | ViewNode | ViewConnectio
 
 export interface FindResult {
   recordId: string;
-  /** The description and properties. Present when the match depends on them. */
+  /** The specialization, other languages, description and properties. Present when the match depends on them. */
   matchedDetails?: string;
 }
 
@@ -24,22 +33,44 @@ function getTypeText(record: SearchableRecord): string {
   return `${label} ${record.type} ${layer === 'other' ? '' : layer}`;
 }
 
+/** Skips a blank text. */
+function appendText(text: string, addition: string): string {
+  return text && addition ? `${text} · ${addition}` : text || addition;
+}
+
+function appendTranslations(text: string, translations: Translations | undefined): string {
+  return translations?.others.reduce((all, other) => appendText(all, other.text), text) ?? text;
+}
+
 /** What a search reads of a record. */
-function getSearchTexts(record: SearchableRecord): [name: string, type: string, details: string] {
-  let details = record.description;
-  for (const { name, value } of record.properties ?? [])
-    details += `${details && ' · '}${name}: ${value}`;
-  return ['viewId' in record ? record.label : record.name, getTypeText(record), details];
+function getSearchTexts(
+  record: SearchableRecord,
+  specializationName?: string,
+): [name: string, type: string, details: string] {
+  const isViewItem = 'viewId' in record;
+  let details = specializationName ? `Specialization: ${specializationName}` : '';
+  details = appendTranslations(
+    details,
+    isViewItem ? record.labelTranslations : record.nameTranslations,
+  );
+  details = appendText(details, record.description);
+  details = appendTranslations(details, record.descriptionTranslations);
+  for (const { name, value, valueTranslations } of record.properties ?? [])
+    details = appendTranslations(appendText(details, `${name}: ${value}`), valueTranslations);
+  return [isViewItem ? record.label : record.name, getTypeText(record), details];
 }
 
 /**
  * The matcher is true when each term of `query` occurs in a record's name, type, layer, viewpoint,
- * description or properties. A blank query matches all.
+ * description or properties, in any language, or in `contextText`. A blank query matches all.
  */
-export function createRecordMatcher(query: string): (record: SearchableRecord) => boolean {
+export function createRecordMatcher(
+  query: string,
+  contextText = '',
+): (record: SearchableRecord) => boolean {
   if (query.trim() === '') return () => true;
   const matches = createTextMatcher(query);
-  return (record) => matches(...getSearchTexts(record));
+  return (record) => matches(contextText, ...getSearchTexts(record));
 }
 
 /**
@@ -60,13 +91,14 @@ export function findRecords(model: Model, query: string): FindResult[] {
   const hasSeveralTerms = /\s/.test(foldedQuery);
 
   /** The name of one end alone would list every relationship of that element. */
-  function matchesEnds({ sourceId, targetId }: Relationship, type: string): boolean {
+  function matchesEnds({ sourceId, targetId, name }: Relationship, type: string): boolean {
     const endNames = [sourceId, targetId].map((id) => getConceptDisplayName(model, id));
-    return matches(type, ...endNames) && !endNames.some((endName) => matches(endName));
+    return matches(name, type, ...endNames) && !endNames.some((endName) => matches(endName));
   }
 
   function rankRecord(record: SearchableRecord): void {
-    const [name, type, details] = getSearchTexts(record);
+    const specialization = 'type' in record ? getSpecialization(model, record) : undefined;
+    const [name, type, details] = getSearchTexts(record, specialization?.name);
     const recordId = record.id;
     if (!matches(name, type, details)) {
       const relationship = hasSeveralTerms && model.relationships.get(recordId);

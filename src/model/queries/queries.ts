@@ -16,7 +16,7 @@ export function findTableName(model: Model, id: string): TableName | undefined {
   return TABLE_NAMES.find((table) => model[table].has(id));
 }
 
-export function getSortedViews(model: Model): View[] {
+export function getSortedViews(model: Pick<Model, 'views'>): View[] {
   return [...model.views.values()].sort((first, second) => first.sortIndex - second.sortIndex);
 }
 
@@ -85,6 +85,10 @@ export function getConceptId(model: Model, viewItemId: string | undefined): stri
 /** An imported element can have a blank name, which is stored as it is and shown as its type. */
 export function getElementDisplayName(element: Element): string {
   return element.name.trim() || ELEMENT_DEFINITIONS[element.type].label;
+}
+
+export function getViewDisplayName(view: View): string {
+  return view.name.trim() || 'View';
 }
 
 export function getConceptDisplayName(model: Model, conceptId: string): string {

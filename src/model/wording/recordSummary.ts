@@ -1,5 +1,6 @@
 import { ELEMENT_DEFINITIONS } from '../../notation/elementTypes';
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
+import { getFolderDisplayName } from '../folders/folderTree';
 import { MAX_NAME_LENGTH } from '../limits';
 import { findNestedAppearances } from '../queries/nestedRelationships';
 import { getNodeLabel } from '../appearance/labels/itemLabels';
@@ -9,6 +10,7 @@ import {
   getElementDisplayName,
   getElementNodes,
   getRelationshipConnections,
+  getViewDisplayName,
 } from '../queries/queries';
 import { getViewElements } from '../queries/viewElements';
 import type { Model, Relationship, ViewConnection, ViewNode } from '../records';
@@ -51,9 +53,9 @@ export function getRecordSummary(model: Model, recordId: string): RecordSummary 
     return { title: name ? `${name}: ${sentence}` : sentence, typeLabel };
   }
   const view = model.views.get(id);
-  if (view) return { title: view.name.trim() || 'View', typeLabel: 'View' };
+  if (view) return { title: getViewDisplayName(view), typeLabel: 'View' };
   const folder = model.folders.get(id);
-  if (folder) return { title: folder.name.trim() || 'Folder', typeLabel: 'Folder' };
+  if (folder) return { title: getFolderDisplayName(folder), typeLabel: 'Folder' };
   const specialization = model.specializations.get(id);
   if (specialization) return { title: specialization.name, typeLabel: 'Specialization' };
 
@@ -87,9 +89,13 @@ export function getAppearances(model: Model, recordId: string): (ViewNode | View
   return [...new Map(items.map((shown) => [shown.viewId, shown])).values()];
 }
 
-/** Where a jump to the record leads. Undefined for a view. */
+/** Where a jump to the record leads. For a view, its folder, unless that is the standard one. */
 export function describeLocation(model: Model, recordId: string): string | undefined {
-  if (model.views.has(recordId)) return undefined;
+  const view = model.views.get(recordId);
+  if (view) {
+    const folder = model.folders.get(view.folderId);
+    return folder && !folder.section ? getFolderDisplayName(folder) : undefined;
+  }
   const [first, ...others] = getAppearances(model, recordId);
   if (!first) return 'Not in any view';
   if (others.length > 0) return formatCount(others.length + 1, 'view');

@@ -9,13 +9,13 @@ import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import type { PanelName } from '../../../stores/editor/panelStack';
 import { createStyleHook } from '../../../theme/theme';
 import { TRANSITION_DURATION_MS } from '../../../theme/tokens';
+import { BrowsePanel } from '../../browse/BrowsePanel';
 import { ChatPanel } from '../../chat/ChatPanel';
 import { ChecksPanel } from '../../checks/ChecksPanel';
 import { FindPanel } from '../../find/FindPanel';
 import { CanvasPanel } from '../../inspector/CanvasPanel';
 import { InspectorPanel } from '../../inspector/InspectorPanel';
 import { Sheet } from '../../ui/Sheet';
-import { ViewsPanel } from '../../views/ViewsPanel';
 import { useWorkspace } from './workspaceContext';
 import {
   PANEL_LAYOUTS,
@@ -40,7 +40,7 @@ function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): v
     case 'chat':
       return <ChatPanel onClose={onClose} />;
     case 'views':
-      return <ViewsPanel {...{ onClose, onShowDetails }} />;
+      return <BrowsePanel {...{ onClose, onShowDetails }} />;
     case 'find':
       return <FindPanel {...{ onClose, onNavigate, onShowDetails }} />;
     case 'checks':

@@ -53,7 +53,7 @@ function TargetList({ model, sourceNode, onSelect }: RelationshipTargetSheetProp
           <EmptyState
             icon="search-outline"
             title="No elements match"
-            detail="To connect an element from another view, first add it here from the outline."
+            detail="To connect an element from another view, first add it here from Browse."
           />
         }
       />

@@ -20,7 +20,7 @@ async function enterText(label: string, text: string): Promise<void> {
 
 describe('the view list', () => {
   it('opens a new view', async () => {
-    const { editor, getModel } = await renderAndPress('Views', 'New view');
+    const { editor, getModel } = await renderAndPress('Views', 'New', 'New view');
 
     await enterText('View name', 'Roadmap');
     await pressLabel('Create');
@@ -52,8 +52,8 @@ describe('the view list', () => {
   });
 });
 
-it('puts an element from the outline on the view with its relationships', async () => {
-  const { editor, getModel } = await renderAndPress('Views', 'Outline');
+it('puts an element from Browse on the view with its relationships', async () => {
+  const { editor, getModel } = await renderAndPress('Views', 'Elements');
 
   await pressLabel('Add Mainframe to this view');
 

@@ -2,6 +2,7 @@ import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOperation } from '../../hooks/useOperation';
+import type { Command } from '../../model/commands/command';
 import { planDeletion } from '../../model/editing/deletion';
 import { createId } from '../../model/ids';
 import { MAX_NAME_LENGTH } from '../../model/limits';
@@ -28,11 +29,13 @@ export function useViewActions() {
 
   return {
     /** Resolves with true when a view was added and opened. */
-    async addView(): Promise<boolean> {
+    async addView(folderId?: string): Promise<boolean> {
       const name = await requestName('New view', 'Create', getNewViewName(editor.getState().model));
       if (name === undefined) return false;
       const id = createId();
-      const { stepId } = execute([{ type: 'createView', id, fields: { name } }]);
+      const commands: Command[] = [{ type: 'createView', id, fields: { name } }];
+      if (folderId !== undefined) commands.push({ type: 'moveToFolder', ids: [id], folderId });
+      const { stepId } = execute(commands);
       editor.getState().setActiveView(id);
       return stepId !== undefined;
     },
