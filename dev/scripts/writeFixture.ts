@@ -7,20 +7,22 @@ import { applyCommands } from '../../src/model/commands/applyCommands';
 import { createId } from '../../src/model/ids';
 import { getFirstView } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
+import { copyModel } from '../../src/model/templates/copyModel';
 import { getKeyRef } from '../../src/storage/apiKeyRepository';
 import { saveCanvas } from '../../src/storage/canvasRepository';
 import { saveChat } from '../../src/storage/chatRepository';
 import { createDatabase } from '../../src/storage/database';
+import { markCanvasDeleted } from '../../src/storage/deletionRepository';
 import { MIGRATIONS } from '../../src/storage/migrations/migrations';
 import { writeProviderConfigs } from '../../src/storage/providerRepository';
 import { saveSkillPack } from '../../src/storage/skillPackRepository';
+import { saveVersion } from '../../src/storage/versions/versionRepository';
 import { FIXTURE_DIRECTORY, readDatabaseAsJson } from '../../test/support/databaseContent';
 import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
 import { createSampleModel } from '../sampleModel';
 
 /** Adds an element to the sample model as an agent would, and returns the chat that records it. */
-function createModelWithChat(createdAt: number): { model: Model; chat: Chat } {
-  const sample = createSampleModel();
+function createModelWithChat(sample: Model, createdAt: number): { model: Model; chat: Chat } {
   const { model, diff } = applyCommands(
     sample,
     [
@@ -76,11 +78,14 @@ async function writeFixture(): Promise<void> {
   const imported = importModel(readFileSync('dev/fixtures/harbour.xml'));
   if (imported.code === 'refused') throw new Error('dev/fixtures/harbour.xml was refused');
   const now = Date.now();
-  const { model, chat } = createModelWithChat(now);
+  const sample = createSampleModel();
+  const { model, chat } = createModelWithChat(sample, now);
   const connection = await openSqlJsConnection();
   const database = createDatabase(async () => connection);
 
-  for (const saved of [imported.model, model]) {
+  const deletedModel = copyModel(model);
+
+  for (const saved of [imported.model, model, deletedModel]) {
     const { id, name } = saved.canvas;
     await saveCanvas(
       database,
@@ -98,6 +103,24 @@ async function writeFixture(): Promise<void> {
       new Map([[getFirstView(saved).id, { x: -20, y: 35.5, zoom: 0.75 }]]),
     );
   }
+  await markCanvasDeleted(database, deletedModel.canvas.id, now);
+  await saveVersion(database, imported.model.canvas.id, {
+    kind: 'import',
+    fileName: 'harbour.xml',
+    createdAt: now,
+    model: imported.model,
+  });
+  await saveVersion(database, model.canvas.id, {
+    kind: 'beforeAgent',
+    createdAt: now,
+    model: sample,
+  });
+  await saveVersion(database, model.canvas.id, {
+    kind: 'named',
+    name: 'With CRM',
+    createdAt: now,
+    model,
+  });
   await saveChat(database, chat);
   await saveSkillPack(database, {
     ...DEFAULT_SKILL_PACK,

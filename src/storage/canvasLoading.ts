@@ -9,7 +9,7 @@ import {
 import type { SqlConnection, SqlValue } from '../services/database';
 import type { Database } from './database';
 import { readImages } from './imageRepository';
-import type { DamageListener } from './validation/damage';
+import { ignoreDamage, type DamageListener } from './validation/damage';
 import { parseRecord, type RecordRow } from './validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from './validation/recordValidators';
 import { repairReferences, type LoadedTables } from './validation/repairReferences';
@@ -18,8 +18,6 @@ interface RowFilter {
   condition: string;
   parameter: SqlValue;
 }
-
-const ignoreDamage: DamageListener = () => undefined;
 
 function createCanvasReader(connection: SqlConnection, canvasId: string, onDamage: DamageListener) {
   return {

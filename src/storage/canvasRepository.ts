@@ -28,28 +28,35 @@ export interface CanvasHeader {
   updatedAt: number;
 }
 
-type HeaderRow = Omit<CanvasHeader, 'isReading' | 'presentedViewIds'> & {
+export type HeaderRow = Omit<CanvasHeader, 'isReading' | 'presentedViewIds'> & {
   isReading: 0 | 1;
   presentedViewIds: string | null;
 };
 
 const VIEW_IDS_SCHEMA = z.array(z.string());
 
-export async function listCanvasHeaders(database: Database): Promise<CanvasHeader[]> {
-  const rows = await database.runTransaction((connection) =>
-    connection.getRows<HeaderRow>(
-      `SELECT id, name, element_count AS elementCount, active_view_id AS activeViewId,
-         is_reading AS isReading, presented_view_ids AS presentedViewIds,
-         created_at AS createdAt, updated_at AS updatedAt
-       FROM canvases`,
-      [],
-    ),
-  );
-  return rows.map(({ isReading, presentedViewIds, ...row }) => ({
+export const HEADER_COLUMNS = `id, name, element_count AS elementCount,
+  active_view_id AS activeViewId, is_reading AS isReading, presented_view_ids AS presentedViewIds,
+  created_at AS createdAt, updated_at AS updatedAt`;
+
+export function parseHeaderRow({ isReading, presentedViewIds, ...row }: HeaderRow): CanvasHeader {
+  return {
     ...row,
     isReading: isReading === 1,
     presentedViewIds: parseStoredJson(VIEW_IDS_SCHEMA, presentedViewIds),
-  }));
+  };
+}
+
+/** Without the canvases in Recently deleted. */
+export async function listCanvasHeaders(database: Database): Promise<CanvasHeader[]> {
+  const rows = await database.runTransaction((connection) =>
+    connection.getRows<HeaderRow>(
+      `SELECT ${HEADER_COLUMNS} FROM canvases
+       WHERE id NOT IN (SELECT canvas_id FROM deleted_canvases)`,
+      [],
+    ),
+  );
+  return rows.map(parseHeaderRow);
 }
 
 /** Each statement takes all its rows as one JSON array, because every call crosses to native code. */

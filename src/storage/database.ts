@@ -13,6 +13,16 @@ export interface Database {
   runTransaction<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
 }
 
+/** Runs the transactions that `task` starts on its argument as one, so that all or none commit. */
+export function combineTransactions(
+  database: Database,
+  task: (database: Database) => Promise<void>,
+): Promise<void> {
+  return database.runTransaction((connection) =>
+    task({ runTransaction: (innerTask) => innerTask(connection) }),
+  );
+}
+
 /** A failed ROLLBACK can leave its transaction open, in which no other can begin. */
 async function beginTransaction(connection: SqlConnection): Promise<void> {
   try {

@@ -7,9 +7,16 @@ export async function writeImages(
   canvasId: string,
   images: Model['images'],
 ): Promise<void> {
+  if (images.size === 0) return;
+  const rows = await connection.getRows<{ id: string }>(
+    'SELECT id FROM images WHERE canvas_id = ?',
+    [canvasId],
+  );
+  const storedIds = new Set(rows.map(({ id }) => id));
   for (const { id, mediaType, bytes } of images.values()) {
+    if (storedIds.has(id)) continue;
     await connection.run(
-      'INSERT OR IGNORE INTO images (canvas_id, id, media_type, bytes) VALUES (?, ?, ?, ?)',
+      'INSERT INTO images (canvas_id, id, media_type, bytes) VALUES (?, ?, ?, ?)',
       [canvasId, id, mediaType, bytes],
     );
   }

@@ -36,7 +36,7 @@ function createLossConfirmation(losses: readonly string[], format: ModelFormat):
 /** Returns a function that says what the format leaves out, then opens the share sheet. Pro only. */
 export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds) => Promise<void> {
   const { sharing } = useServices();
-  const { feedback } = useStores();
+  const { feedback, library } = useStores();
   const tier = useTier();
   const isExportingRef = useRef(false);
 
@@ -52,6 +52,7 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
           await waitForPaint();
           const { extension, exportModel } = EXPORT_FORMATS[format];
           const content = exportModel(model);
+          library.getState().queueVersion(model.canvas.id, { kind: 'export', model });
           if (feedback.getState().toast === WORKING_TOAST) dismissToast();
           await sharing.shareFile({ title: model.canvas.name, format: extension, content }, anchor);
         } catch (error) {
@@ -73,6 +74,6 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
         return;
       await shareModel();
     },
-    [tier, sharing, feedback],
+    [tier, sharing, feedback, library],
   );
 }

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../../services/database';
 import { addFolders } from './addFolders';
+import { ADD_VERSIONS } from './addVersions';
 import { moveViewports } from './moveViewports';
 
 /** SQL, or a function for a migration that transforms stored records. Each runs in a transaction. */
@@ -54,4 +55,5 @@ export const MIGRATIONS: readonly Migration[] = [
   addFolders,
   'ALTER TABLE canvases ADD COLUMN is_reading INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE canvases ADD COLUMN presented_view_ids TEXT',
+  ADD_VERSIONS,
 ];

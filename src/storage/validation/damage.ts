@@ -21,3 +21,5 @@ export interface Damage {
 }
 
 export type DamageListener = (damage: Damage) => void;
+
+export const ignoreDamage: DamageListener = () => undefined;

@@ -24,7 +24,7 @@ interface RunOptions extends Pick<Run, 'client' | 'mode' | 'pack'> {
 
 /** Starts work on the latest request of the editor's chat, whose last message must be pending. */
 export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun {
-  const { chatData, feedback, library } = stores;
+  const { chatData, library } = stores;
   const canvasId = editor.getState().model.canvas.id;
   const releaseCanvas = library.getState().retainCanvas(canvasId);
   const controller = new AbortController();
@@ -63,7 +63,7 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
   const completion = new Promise<void>((resolve) => {
     signal.addEventListener('abort', () => resolve());
   });
-  const canvas = createRunCanvas(editor, feedback, signal);
+  const canvas = createRunCanvas(editor, stores, signal);
   runRequest({ ...settings, canvas, chat: runChat, signal }).then(endRun, (error: unknown) => {
     logError('An agent run failed', error);
     endRun({ code: 'internalError', detail: String(error) });

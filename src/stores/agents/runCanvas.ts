@@ -1,4 +1,5 @@
 import type { RunCanvas } from '../../agents/run';
+import type { CoreStores } from '../coreStores';
 import type { EditorStore } from '../editor/editorStore';
 import type { Confirmation, FeedbackStore } from '../app/feedbackStore';
 
@@ -17,9 +18,10 @@ function requestAbortableConfirmation(
 /** Binds a run to one editor, whichever canvas is on screen later. */
 export function createRunCanvas(
   editor: EditorStore,
-  feedback: FeedbackStore,
+  { feedback, library }: CoreStores,
   signal: AbortSignal,
 ): RunCanvas {
+  let hasVersion = false;
   let runViewId = editor.getState().activeViewId;
 
   function getViewId(): string {
@@ -34,8 +36,12 @@ export function createRunCanvas(
 
     executeBatch(commands, viewId) {
       // The editor follows the run only while the user is watching the run's view, and not typing.
-      const { activeViewId, textInput } = editor.getState();
+      const { model, activeViewId, textInput } = editor.getState();
       const isWatching = activeViewId === getViewId() && !textInput;
+      if (!hasVersion && commands.length > 0) {
+        library.getState().queueVersion(model.canvas.id, { kind: 'beforeAgent' });
+        hasVersion = true;
+      }
       const result = editor.getState().execute(commands, 'agent');
       runViewId = viewId;
       if (!isWatching) return result;

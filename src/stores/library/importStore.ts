@@ -80,11 +80,12 @@ export function createImportStore(
     }
   }
 
-  function addCanvas(result: ImportResult): ImportOutcome {
+  function addCanvas(result: ImportResult, fileName?: string): ImportOutcome {
     if (result.code === 'refused') return result;
     const { model, report } = result;
     const added = library.getState().addCanvas(model, { isReading: true });
     if (added.code !== 'added') return added;
+    library.getState().queueVersion(added.canvasId, { kind: 'import', fileName });
     return { code: 'imported', canvasId: added.canvasId, canvasName: model.canvas.name, report };
   }
 
@@ -98,7 +99,7 @@ export function createImportStore(
     // A tap on Cancel during the last step is delivered only once the thread is free.
     await waitForPaint();
     if (result && isCurrentJob(files))
-      store.setState({ job: { files, status: addCanvas(result) } });
+      store.setState({ job: { files, status: addCanvas(result, files[0]?.name) } });
   }
 
   async function importFiles(files: readonly IncomingFile[]): Promise<void> {

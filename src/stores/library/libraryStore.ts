@@ -8,8 +8,14 @@ import { loadCanvas, loadViewExcerpt } from '../../storage/canvasLoading';
 import * as repository from '../../storage/canvasRepository';
 import { NewerDatabaseError, type Database } from '../../storage/database';
 import type { Damage } from '../../storage/validation/damage';
+import { loadLatestVersionHeader, loadMergeBases } from '../../storage/versions/versionRepository';
 import { loadViewports } from '../../storage/viewportRepository';
-import { createCanvasSession, type CanvasSession, type CanvasSummary } from './canvasSession';
+import {
+  createCanvasSession,
+  type CanvasSession,
+  type CanvasSummary,
+  type VersionRequest,
+} from './canvasSession';
 import { createEditorStore, type EditorAccess, type EditorStore } from '../editor/editorStore';
 import type { EntitlementStore } from '../app/entitlementStore';
 
@@ -40,6 +46,12 @@ export interface LibraryState {
   loadPreview(canvasId: string): Promise<Model>;
   saveCanvas(canvasId: string): Promise<boolean>;
   saveAllCanvases(): Promise<boolean>;
+  /** Captures the model of an open canvas now, and writes it in the background with the pending edits. */
+  queueVersion(canvasId: string, request: VersionRequest): void;
+  /** Resolves with whether the version was written. */
+  saveVersion(canvasId: string, request: VersionRequest): Promise<boolean>;
+  /** The latest versions that were saved at an import, an export or a merge, newest first. */
+  loadMergeBases(canvasId: string): Promise<Model[]>;
   deleteCanvas(canvasId: string): Promise<void>;
 }
 
@@ -71,20 +83,35 @@ export function createLibraryStore(
     };
   }
 
-  function createSession(model: Model, isStored: boolean, viewports?: Viewports): CanvasSession {
+  function getOpenSession(canvasId: string): CanvasSession {
+    const session = sessions.get(canvasId);
+    if (!session) throw new RangeError(`canvasId ${canvasId} is not open`);
+    return session;
+  }
+
+  function createSession(
+    model: Model,
+    stored?: { viewports: Viewports; lastVersionTime?: number },
+  ): CanvasSession {
     const canvasId = model.canvas.id;
-    const { activeViewId, isReading, presentedViewIds } = getSummary(canvasId) ?? {};
+    const {
+      activeViewId,
+      isReading,
+      presentedViewIds,
+      createdAt = Date.now(),
+    } = getSummary(canvasId) ?? {};
     const editor = createEditorStore(model, getAccess(canvasId), {
       activeViewId,
       isReading,
       presentedViewIds,
-      viewports,
+      viewports: stored?.viewports,
     });
     for (const listener of editorListeners) listener(editor);
     return createCanvasSession({
       editor,
       database,
-      isStored,
+      isStored: stored !== undefined,
+      lastVersionTime: stored?.lastVersionTime ?? createdAt,
       getSummary: () => getSummary(canvasId),
       updateSummary: (changes) => updateSummary(canvasId, changes),
       onChange: () => store.setState(({ changeCount }) => ({ changeCount: changeCount + 1 })),
@@ -99,8 +126,9 @@ export function createLibraryStore(
       updateSummary(canvasId, { damages, elementCount: model.elements.size });
     }
     const viewports = await loadViewports(database, canvasId);
+    const lastVersionTime = (await loadLatestVersionHeader(database, canvasId))?.createdAt;
     // A concurrent call may have created the session while this one was loading.
-    const session = sessions.get(canvasId) ?? createSession(model, true, viewports);
+    const session = sessions.get(canvasId) ?? createSession(model, { viewports, lastVersionTime });
     sessions.set(canvasId, session);
     return session;
   }
@@ -161,7 +189,7 @@ export function createLibraryStore(
         updatedAt: now,
         saveStatus: isFreeTier() ? 'memoryOnly' : 'saving',
       });
-      markSessionUsed(id, createSession(model, false));
+      markSessionUsed(id, createSession(model));
       void get().saveCanvas(id);
       return { code: 'added', canvasId: id };
     },
@@ -175,8 +203,7 @@ export function createLibraryStore(
     subscribeToEditors: (listener) => void editorListeners.push(listener),
 
     retainCanvas(canvasId) {
-      const session = sessions.get(canvasId);
-      if (!session) throw new RangeError(`canvasId ${canvasId} is not open`);
+      const session = getOpenSession(canvasId);
       session.retainCount += 1;
       return () => void (session.retainCount -= 1);
     },
@@ -194,6 +221,15 @@ export function createLibraryStore(
 
     saveAllCanvases: async () =>
       (await Promise.all([...sessions.values()].map((session) => session.save()))).every(Boolean),
+
+    queueVersion: (canvasId, request) => getOpenSession(canvasId).queueVersion(request),
+
+    saveVersion: (canvasId, request) => getOpenSession(canvasId).saveVersion(request),
+
+    async loadMergeBases(canvasId) {
+      await get().saveCanvas(canvasId);
+      return loadMergeBases(database, canvasId);
+    },
 
     async deleteCanvas(canvasId) {
       const summary = getSummary(canvasId);

@@ -1,0 +1,149 @@
+import {
+  mapTables,
+  TABLE_NAMES,
+  type Canvas,
+  type Model,
+  type RecordsByTable,
+  type TableName,
+} from '../../model/records';
+import type { SqlConnection } from '../../services/database';
+import { ignoreDamage } from '../validation/damage';
+import { parseRecord, type RecordRow } from '../validation/parseRecord';
+import { isCanvas, RECORD_VALIDATORS } from '../validation/recordValidators';
+import type { LoadedTables } from '../validation/repairReferences';
+
+// A row of version_records belongs to every version from its start_sequence up to, and excluding,
+// its end_sequence. A record that does not change is therefore stored once.
+
+/** JavaScript serializes this many records between two statements, during which an edit waits. */
+const BATCH_RECORD_COUNT = 400;
+
+export interface VersionRow extends RecordRow {
+  tableName: TableName | 'canvas';
+}
+
+export interface VersionKey {
+  canvasId: string;
+  sequence: number;
+}
+
+async function writeTable(
+  connection: SqlConnection,
+  { canvasId, sequence }: VersionKey,
+  tableName: VersionRow['tableName'],
+  records: readonly { id: string }[],
+): Promise<void> {
+  await connection.run(
+    `UPDATE version_records SET end_sequence = ?3
+     WHERE canvas_id = ?1 AND table_name = ?2 AND end_sequence IS NULL
+       AND id NOT IN (SELECT value FROM json_each(?4))`,
+    [canvasId, tableName, sequence, JSON.stringify(records.map(({ id }) => id))],
+  );
+  for (let index = 0; index < records.length; index += BATCH_RECORD_COUNT) {
+    const batch = JSON.stringify(records.slice(index, index + BATCH_RECORD_COUNT));
+    // CROSS JOIN fixes the join order: one index lookup per record of the batch.
+    await connection.run(
+      `UPDATE version_records SET end_sequence = ?3 WHERE rowid IN (
+         SELECT stored.rowid FROM json_each(?4) AS record CROSS JOIN version_records AS stored
+         WHERE stored.canvas_id = ?1 AND stored.table_name = ?2 AND stored.id = record.value ->> 'id'
+           AND stored.end_sequence IS NULL AND stored.data <> record.value)`,
+      [canvasId, tableName, sequence, batch],
+    );
+    await connection.run(
+      `INSERT INTO version_records (canvas_id, table_name, id, start_sequence, data)
+       SELECT ?1, ?2, record.value ->> 'id', ?3, record.value FROM json_each(?4) AS record
+       WHERE NOT EXISTS (
+         SELECT 1 FROM version_records AS stored
+         WHERE stored.canvas_id = ?1 AND stored.table_name = ?2 AND stored.id = record.value ->> 'id'
+           AND stored.end_sequence IS NULL)`,
+      [canvasId, tableName, sequence, batch],
+    );
+  }
+}
+
+/** Writes the records in which `model` differs from the latest version, which `key` must follow. */
+export async function writeVersionRecords(
+  connection: SqlConnection,
+  key: VersionKey,
+  model: Model,
+): Promise<void> {
+  await writeTable(connection, key, 'canvas', [{ ...model.canvas, id: key.canvasId }]);
+  for (const table of TABLE_NAMES)
+    await writeTable(connection, key, table, [...model[table].values()]);
+}
+
+export function deleteUnusedVersionRecords(
+  connection: SqlConnection,
+  canvasId: string,
+): Promise<void> {
+  return connection.run(
+    `DELETE FROM version_records
+     WHERE canvas_id = ?1 AND end_sequence IS NOT NULL AND NOT EXISTS (
+       SELECT 1 FROM versions
+       WHERE canvas_id = ?1 AND sequence >= start_sequence AND sequence < end_sequence)`,
+    [canvasId],
+  );
+}
+
+/** In the order in which the records were first stored, which an export follows. */
+export function readVersionRows(
+  connection: SqlConnection,
+  { canvasId, sequence }: VersionKey,
+): Promise<VersionRow[]> {
+  return connection.getRows(
+    `SELECT table_name AS tableName, id, data FROM version_records AS stored
+     WHERE canvas_id = ?1 AND start_sequence <= ?2 AND (end_sequence IS NULL OR end_sequence > ?2)
+     ORDER BY (SELECT min(rowid) FROM version_records
+               WHERE canvas_id = ?1 AND table_name = stored.table_name AND id = stored.id)`,
+    [canvasId, sequence],
+  );
+}
+
+/** The rows that only the earlier version holds, and those that only the later one holds. */
+export async function readDifferingRows(
+  connection: SqlConnection,
+  canvasId: string,
+  earlierSequence: number,
+  laterSequence: number,
+): Promise<{ earlierRows: VersionRow[]; laterRows: VersionRow[] }> {
+  const readRows = (indexName: string, condition: string) =>
+    connection.getRows<VersionRow>(
+      `SELECT table_name AS tableName, id, data FROM version_records INDEXED BY ${indexName}
+       WHERE canvas_id = ?1 AND ${condition}`,
+      [canvasId, earlierSequence, laterSequence],
+    );
+  return {
+    earlierRows: await readRows(
+      'version_records_by_end',
+      'start_sequence <= ?2 AND end_sequence > ?2 AND end_sequence <= ?3',
+    ),
+    laterRows: await readRows(
+      'version_records_by_start',
+      'start_sequence > ?2 AND start_sequence <= ?3 AND (end_sequence IS NULL OR end_sequence > ?3)',
+    ),
+  };
+}
+
+function parseTable<Table extends TableName>(rows: readonly VersionRow[], table: Table) {
+  const records = new Map<string, RecordsByTable[Table]>();
+  for (const row of rows) {
+    if (row.tableName !== table) continue;
+    const record = parseRecord(row, table, RECORD_VALIDATORS[table], ignoreDamage);
+    if (record) records.set(row.id, record);
+  }
+  return records;
+}
+
+/** Leaves out the rows that are not valid records. */
+export function parseVersionRows(rows: readonly VersionRow[]): {
+  canvas?: Canvas;
+  tables: LoadedTables;
+} {
+  const canvasRow = rows.find(({ tableName }) => tableName === 'canvas');
+  return {
+    canvas: canvasRow && parseRecord(canvasRow, 'canvas', isCanvas, ignoreDamage),
+    tables: mapTables<LoadedTables>(
+      <Table extends TableName>(table: Table) => parseTable(rows, table) as LoadedTables[Table],
+    ),
+  };
+}

@@ -1,0 +1,132 @@
+import type { Model } from '../../model/records';
+import type { SqlConnection } from '../../services/database';
+import type { Database } from '../database';
+import { readImages, writeImages } from '../imageRepository';
+import { ignoreDamage } from '../validation/damage';
+import { repairReferences } from '../validation/repairReferences';
+import { MERGE_BASE_KINDS, type NewVersion, type VersionHeader } from './version';
+import {
+  deleteUnusedVersionRecords,
+  parseVersionRows,
+  readVersionRows,
+  writeVersionRecords,
+  type VersionKey,
+} from './versionRecords';
+import { findExpiredVersions } from './versionThinning';
+
+const MAX_MERGE_BASE_COUNT = 5;
+
+interface HeaderRow extends Omit<VersionHeader, 'name' | 'fileName'> {
+  name: string | null;
+  fileName: string | null;
+}
+
+/** Oldest first. */
+export async function readVersionHeaders(
+  connection: SqlConnection,
+  canvasId: string,
+): Promise<VersionHeader[]> {
+  const rows = await connection.getRows<HeaderRow>(
+    `SELECT sequence, kind, name, file_name AS fileName, created_at AS createdAt
+     FROM versions WHERE canvas_id = ? ORDER BY sequence`,
+    [canvasId],
+  );
+  return rows.map((row) => ({
+    ...row,
+    name: row.name ?? undefined,
+    fileName: row.fileName ?? undefined,
+  }));
+}
+
+export function loadLatestVersionHeader(
+  database: Database,
+  canvasId: string,
+): Promise<VersionHeader | undefined> {
+  return database.runTransaction(async (connection) =>
+    (await readVersionHeaders(connection, canvasId)).at(-1),
+  );
+}
+
+/** Adds the version and thins out the older ones. The canvas's row must exist. */
+export function saveVersion(
+  database: Database,
+  canvasId: string,
+  { model, ...details }: NewVersion,
+): Promise<void> {
+  return database.runTransaction(async (connection) => {
+    const headers = await readVersionHeaders(connection, canvasId);
+    const sequence = (headers.at(-1)?.sequence ?? 0) + 1;
+    const { kind, name = null, fileName = null, createdAt } = details;
+    await connection.run(
+      `INSERT INTO versions (canvas_id, sequence, kind, name, file_name, created_at)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+      [canvasId, sequence, kind, name, fileName, createdAt],
+    );
+    await writeVersionRecords(connection, { canvasId, sequence }, model);
+    await writeImages(connection, canvasId, model.images);
+
+    const expiredVersions = findExpiredVersions([...headers, { ...details, sequence }]);
+    if (expiredVersions.length === 0) return;
+    await connection.run(
+      'DELETE FROM versions WHERE canvas_id = ? AND sequence IN (SELECT value FROM json_each(?))',
+      [canvasId, JSON.stringify(expiredVersions.map((version) => version.sequence))],
+    );
+    await deleteUnusedVersionRecords(connection, canvasId);
+  });
+}
+
+export function renameVersion(
+  database: Database,
+  { canvasId, sequence }: VersionKey,
+  name: string,
+): Promise<void> {
+  return database.runTransaction((connection) =>
+    connection.run('UPDATE versions SET name = ? WHERE canvas_id = ? AND sequence = ?', [
+      name,
+      canvasId,
+      sequence,
+    ]),
+  );
+}
+
+/** Undefined when the row of the canvas's details is unreadable. */
+async function readVersion(
+  connection: SqlConnection,
+  key: VersionKey,
+  images: Model['images'],
+): Promise<Model | undefined> {
+  const { canvas, tables } = parseVersionRows(await readVersionRows(connection, key));
+  if (!canvas) return undefined;
+  repairReferences(tables, ignoreDamage);
+  return { canvas, ...tables, images };
+}
+
+/** Loads what is sound of the version. It shares the canvas's images. */
+export function loadVersion(database: Database, key: VersionKey): Promise<Model> {
+  return database.runTransaction(async (connection) => {
+    const { canvasId, sequence } = key;
+    const headers = await readVersionHeaders(connection, canvasId);
+    const model =
+      headers.some((header) => header.sequence === sequence) &&
+      (await readVersion(connection, key, await readImages(connection, canvasId)));
+    if (!model) throw new RangeError(`canvasId ${canvasId} has no readable version ${sequence}`);
+    return model;
+  });
+}
+
+/** The latest versions that were saved at an import, an export or a merge, newest first. */
+export function loadMergeBases(database: Database, canvasId: string): Promise<Model[]> {
+  return database.runTransaction(async (connection) => {
+    const headers = (await readVersionHeaders(connection, canvasId))
+      .filter(({ kind }) => MERGE_BASE_KINDS.includes(kind))
+      .slice(-MAX_MERGE_BASE_COUNT)
+      .reverse();
+    const images = await readImages(connection, canvasId);
+    const models: Model[] = [];
+    for (const { sequence } of headers) {
+      const model = await readVersion(connection, { canvasId, sequence }, images);
+      if (model) models.push(model);
+    }
+    return models;
+  });
+}
