@@ -260,6 +260,28 @@ it('shows the first-canvas hint on a canvas that starts with elements', async ()
   expect(await screen.findByText(/^Drag in an element/)).toBeOnTheScreen();
 });
 
+it('shows no hint on a canvas of six elements', async () => {
+  const app = await renderApp();
+
+  await app.openModel(buildModelOfSize(6));
+
+  await screen.findByLabelText('Undo');
+  expect(screen.queryByText(/^Drag in an element/)).toBeNull();
+});
+
+it('keeps Back in the header while a canvas opens', async () => {
+  const { stores } = await renderApp();
+  await act(async () => stores.library.getState().addCanvas(buildModel({ name: 'Large' })));
+  await act(async () =>
+    stores.library.setState({ openCanvas: () => new Promise(() => undefined) }),
+  );
+
+  await pressLabel('Open Large');
+
+  await screen.findByText('Opening canvas…');
+  expect(screen.getByLabelText('Back')).toBeOnTheScreen();
+});
+
 it("names the active view in a phone's header when there are several", async () => {
   const app = await renderApp({ size: 'phone' });
   const editor = await app.openModel(

@@ -1,8 +1,20 @@
 import { expect } from 'expect';
 
 import { generateModel } from '../../dev/benchmarks/generatedModel';
-import { openInspector, openModel, tapToolbarAction } from '../../dev/browser/editorDriver';
-import { openFind, openViewDetails, openViews, waitForPanel } from '../../dev/browser/panelDriver';
+import { createCanvasDriver } from '../../dev/browser/canvasDriver';
+import {
+  openInspector,
+  openModel,
+  tapToolbarAction,
+  waitForSheet,
+} from '../../dev/browser/editorDriver';
+import {
+  expandPanel,
+  openFind,
+  openViewDetails,
+  openViews,
+  waitForPanel,
+} from '../../dev/browser/panelDriver';
 import { createReviewModel } from '../../dev/reviewModel';
 import { testApp, waitUntil } from './support/appTest';
 
@@ -85,3 +97,40 @@ testApp('a list of 250 views opens at the active one', { tier: 'pro' }, async (a
     expect(bounds?.y).toBeLessThan(760);
   });
 });
+
+testApp(
+  'a phone lowers the raised inspector for a view that it opens',
+  { tier: 'pro', size: 'phone' },
+  async (app) => {
+    await openModel(app, createReviewModel());
+    await createCanvasDriver(app).tapNode('Ledger');
+    await openInspector(app);
+    await waitForPanel(app, 'Ledger');
+    await expandPanel(app, 'Ledger');
+
+    await app.tapLabel('Hosting, 2 elements');
+
+    await waitUntil(async () => {
+      const bounds = await app.getByLabel('Close panel').boundingBox();
+      expect(bounds?.y).toBeGreaterThan(420);
+      expect(bounds?.y).toBeLessThan(520);
+    });
+  },
+);
+
+testApp(
+  'the relationship picker leaves the diagram where it is',
+  { size: 'phone' },
+  async (app) => {
+    await openModel(app, createReviewModel());
+    const canvas = createCanvasDriver(app);
+    await canvas.tapNode('Claim');
+    await canvas.tapConnectHandle('Claim');
+    const { viewport } = await canvas.readSnapshot();
+
+    await canvas.tapNode('Ledger');
+
+    await waitForSheet(app, 'Cancel');
+    expect((await canvas.readSnapshot()).viewport).toEqual(viewport);
+  },
+);

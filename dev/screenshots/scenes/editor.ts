@@ -64,8 +64,8 @@ export default [
     options: { tier: 'pro' },
     async run(app, captureState) {
       await importAndOpen(app, readFileSync('dev/fixtures/harbour.xml'));
-      await captureState('hint');
-      await app.tapLabel('Got it');
+      await app.tapLabel('Edit');
+      await captureState('imported');
       if (app.size !== 'phone') return;
       for (const windowSize of OTHER_WINDOW_SIZES) {
         await app.page.setViewportSize(windowSize);

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createReviewModel } from '../../../dev/reviewModel';
+import { applyOrThrow } from '../../../test/support/modelBuilder';
 import { pressLabel } from '../../../test/support/renderApp';
 import { renderReviewModel } from '../../../test/support/renderReviewModel';
 import { getSortedViews } from '../../model/queries/queries';
@@ -119,6 +121,17 @@ describe('a finding', () => {
     await screen.findByText('Resolved');
 
     expect(screen.getByLabelText(/^Show: .*Archive/)).toBeDisabled();
+  });
+
+  it('announces the links to an empty view before it deletes the view', async () => {
+    const content = { kind: 'note', referencedViewId: 'target' };
+    const link = { id: 'link', viewId: 'hosting', content, position: { x: 40, y: 200 } };
+    await renderReviewModel(applyOrThrow(createReviewModel(), [{ type: 'createNode', ...link }]));
+    await pressLabel('Model checks');
+
+    await pressLabel('Delete the view');
+
+    expect(await screen.findByText(/1 link/)).toBeOnTheScreen();
   });
 
   it('offers Undo after its fix', async () => {

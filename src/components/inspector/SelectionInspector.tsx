@@ -1,4 +1,3 @@
-import { useEditorState } from '../../context/editorContext';
 import { DeletionActions } from './DeletionActions';
 import { ItemAppearanceSection } from './appearance/ItemAppearanceSection';
 import { RowSection } from './InspectorRows';
@@ -6,7 +5,6 @@ import { RecordRow } from './RecordRow';
 
 /** Several nodes and connections of the active view. */
 export function SelectionInspector({ ids }: { ids: readonly string[] }) {
-  const isEditable = useEditorState((state) => !state.isReadOnly);
   return (
     <>
       <RowSection
@@ -15,7 +13,7 @@ export function SelectionInspector({ ids }: { ids: readonly string[] }) {
         renderItem={(id) => <RecordRow key={id} recordId={id} />}
       />
       <ItemAppearanceSection itemIds={ids} />
-      {isEditable && <DeletionActions itemIds={ids} recordIds={ids} />}
+      <DeletionActions itemIds={ids} recordIds={ids} />
     </>
   );
 }

@@ -5,7 +5,6 @@ const GRID_SIZE_OPTIONS = [5, 10, 20, 40].map((value) => ({ value, label: String
 interface GridSizeControlProps {
   value: number;
   onChange(gridSize: number): void;
-  disabled?: boolean;
 }
 
 export function GridSizeControl(props: GridSizeControlProps) {

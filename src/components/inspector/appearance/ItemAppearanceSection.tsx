@@ -93,10 +93,9 @@ function FurtherConnectorSettings({ appearance }: SettingsProps) {
 
 /** How the selected nodes and connections are drawn: the common choices, and the rest on request. */
 export function ItemAppearanceSection({ itemIds }: { itemIds: readonly string[] }) {
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
   const appearance = useAppearance(itemIds);
   const [isExpanded, setIsExpanded] = useState(false);
-  if (isReadOnly || appearance.kinds.size === 0) return null;
+  if (appearance.kinds.size === 0) return null;
 
   const [CommonSettings, FurtherSettings] = isConnectorSelection(appearance)
     ? [CommonConnectorSettings, FurtherConnectorSettings]

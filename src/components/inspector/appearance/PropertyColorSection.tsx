@@ -45,7 +45,6 @@ function Legend({ propertyName, entries, omittedValueCount }: PropertyLegend) {
 
 export function PropertyColorSection({ viewId }: { viewId: string }) {
   const model = useEditorState((state) => state.model);
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
   const execute = useExecute();
   const legend = getPropertyLegend(model, viewId);
 
@@ -68,7 +67,6 @@ export function PropertyColorSection({ viewId }: { viewId: string }) {
       <SelectField
         label="Colour by"
         valueLabel={legend?.propertyName ?? NO_PROPERTY_LABEL}
-        disabled={isReadOnly}
         getItems={getMenuItems}
       />
       {legend && <Legend {...legend} />}

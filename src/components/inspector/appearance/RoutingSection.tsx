@@ -1,4 +1,3 @@
-import { useEditorState } from '../../../context/editorContext';
 import { useExecute } from '../../../hooks/useExecute';
 import type { View } from '../../../model/records';
 import { AppText } from '../../ui/AppText';
@@ -11,7 +10,6 @@ const ROUTINGS = [
 ] as const;
 
 export function RoutingSection({ view }: { view: View }) {
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
   const execute = useExecute();
   return (
     <Section title="Connectors">
@@ -19,7 +17,6 @@ export function RoutingSection({ view }: { view: View }) {
         label="Connectors"
         options={ROUTINGS}
         value={view.routing}
-        disabled={isReadOnly}
         onChange={(routing) => execute([{ type: 'updateView', id: view.id, fields: { routing } }])}
       />
       {view.routing === 'manhattan' && (

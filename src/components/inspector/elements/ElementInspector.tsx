@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useEditorState } from '../../../context/editorContext';
 import { useOperation } from '../../../hooks/useOperation';
 import { planTypeChange } from '../../../model/editing/typeChange';
 import type { Element, ViewNode } from '../../../model/records';
@@ -40,7 +39,6 @@ function ChangeTypeAction({ element }: { element: Element }) {
 }
 
 export function ElementInspector({ element, node }: { element: Element; node?: ViewNode }) {
-  const isEditable = useEditorState((state) => !state.isReadOnly);
   const { id, type } = element;
   return (
     <>
@@ -52,18 +50,16 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
         placeholder="What it is and why it matters"
       />
       <RelationshipSection conceptId={id}>
-        {isEditable && node && <AddRelationshipAction sourceNode={node} />}
+        {node && <AddRelationshipAction sourceNode={node} />}
       </RelationshipSection>
       <PropertySection record={element} />
       {node && <ItemAppearanceSection itemIds={[node.id]} />}
       <Definition text={ELEMENT_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />
-      {isEditable && (
-        <View>
-          <ChangeTypeAction element={element} />
-          <DeletionActions itemIds={node ? [node.id] : []} recordIds={[id]} />
-        </View>
-      )}
+      <View>
+        <ChangeTypeAction element={element} />
+        <DeletionActions itemIds={node ? [node.id] : []} recordIds={[id]} />
+      </View>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useEditorState } from '../../../context/editorContext';
 import { useExecute } from '../../../hooks/useExecute';
 import { useFeedback } from '../../../hooks/useFeedback';
 import type { RelationshipFields } from '../../../model/commands/command';
@@ -31,18 +30,16 @@ const DIRECTION_OPTIONS = [
 
 interface AttributeProps {
   relationship: Relationship;
-  disabled: boolean;
   onChange(fields: RelationshipFields): void;
 }
 
-function AccessTypeField({ relationship, disabled, onChange }: AttributeProps) {
+function AccessTypeField({ relationship, onChange }: AttributeProps) {
   const currentType = relationship.accessType ?? 'access';
   return (
     <Section title="Access type">
       <SelectField
         label="Access type"
         valueLabel={ACCESS_LABELS[currentType]}
-        disabled={disabled}
         getItems={() =>
           (Object.keys(ACCESS_LABELS) as AccessType[]).map((accessType) => ({
             label: ACCESS_LABELS[accessType],
@@ -55,11 +52,7 @@ function AccessTypeField({ relationship, disabled, onChange }: AttributeProps) {
   );
 }
 
-function StrengthField({
-  relationship: { influenceModifier },
-  disabled,
-  onChange,
-}: AttributeProps) {
+function StrengthField({ relationship: { influenceModifier }, onChange }: AttributeProps) {
   const { requestText } = useFeedback();
   const currentOption = STRENGTH_OPTIONS.find(({ value }) => value === influenceModifier);
 
@@ -79,7 +72,6 @@ function StrengthField({
       <SelectField
         label="Strength"
         valueLabel={currentOption?.label ?? influenceModifier ?? ''}
-        disabled={disabled}
         getItems={() => [
           ...STRENGTH_OPTIONS.map((option) => ({
             label: option.label,
@@ -93,14 +85,13 @@ function StrengthField({
   );
 }
 
-function DirectionField({ relationship, disabled, onChange }: AttributeProps) {
+function DirectionField({ relationship, onChange }: AttributeProps) {
   return (
     <Section title="Direction">
       <SegmentedControl
         label="Direction"
         options={DIRECTION_OPTIONS}
         value={relationship.isDirected ?? false}
-        disabled={disabled}
         onChange={(isDirected) => onChange({ isDirected })}
       />
     </Section>
@@ -112,7 +103,6 @@ export function RelationshipAttributes({ relationship }: { relationship: Relatio
   const execute = useExecute();
   const props: AttributeProps = {
     relationship,
-    disabled: useEditorState((state) => state.isReadOnly),
     onChange: (fields) => execute([{ type: 'updateRelationship', id: relationship.id, fields }]),
   };
   switch (relationship.type) {

@@ -60,13 +60,12 @@ interface RelationshipInspectorProps {
 }
 
 export function RelationshipInspector({ relationship, connection }: RelationshipInspectorProps) {
-  const isEditable = useEditorState((state) => !state.isReadOnly);
   const { id, type } = relationship;
   const { sourceId, targetId } = connection ?? relationship;
   return (
     <>
       <ForbiddenNotice relationship={relationship} />
-      {isEditable && <TypeButtons relationship={relationship} />}
+      <TypeButtons relationship={relationship} />
       <RelationshipAttributes relationship={relationship} />
       <RecordTextField recordId={id} field="name" label="Name" placeholder="A label on the line" />
       <RecordTextField
@@ -81,9 +80,7 @@ export function RelationshipInspector({ relationship, connection }: Relationship
       {connection && <ItemAppearanceSection itemIds={[connection.id]} />}
       <Definition text={RELATIONSHIP_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />
-      {isEditable && (
-        <DeletionActions itemIds={connection ? [connection.id] : []} recordIds={[id]} />
-      )}
+      <DeletionActions itemIds={connection ? [connection.id] : []} recordIds={[id]} />
     </>
   );
 }

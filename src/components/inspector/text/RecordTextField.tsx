@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEditorState } from '../../../context/editorContext';
 import { SPACING } from '../../../theme/tokens';
 import { TextField } from '../../ui/TextField';
 import { getLengthHint } from './lengthHint';
@@ -30,7 +29,6 @@ export function RecordTextField({
   placeholder,
   isMultiline = field === 'description',
 }: RecordTextFieldProps) {
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
   const { text, error, translations, limit, maxLength, changeText, endEdit } = useRecordText(
     recordId,
     field,
@@ -42,13 +40,12 @@ export function RecordTextField({
       <TextField
         label={label}
         value={text}
-        placeholder={isReadOnly ? undefined : placeholder}
-        hint={isReadOnly ? undefined : getLengthHint(text.length, limit)}
+        placeholder={placeholder}
+        hint={getLengthHint(text.length, limit)}
         error={error}
         maxLength={maxLength}
         multiline={isWrapped}
         submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
-        readOnly={isReadOnly}
         returnKeyType={isMultiline ? 'default' : 'done'}
         onChangeText={changeText}
         onBlur={endEdit}

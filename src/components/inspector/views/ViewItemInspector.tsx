@@ -13,7 +13,6 @@ import { RecordTextField } from '../text/RecordTextField';
 /** A note, a view reference, a group or a plain line. */
 export function ViewItemInspector({ item }: { item: ViewNode | ViewConnection }) {
   const model = useEditorState((state) => state.model);
-  const isEditable = useEditorState((state) => !state.isReadOnly);
   const { removeFromView } = useDeletion();
   const isNode = 'kind' in item;
   const isNote = isNode && item.kind === 'note' && item.referencedViewId === undefined;
@@ -45,14 +44,12 @@ export function ViewItemInspector({ item }: { item: ViewNode | ViewConnection })
         <EndSection sourceId={item.sourceId} targetId={item.targetId} />
       )}
       <ItemAppearanceSection itemIds={[item.id]} />
-      {isEditable && (
-        <ActionRow
-          icon="trash-outline"
-          label={`Delete ${typeLabel}`}
-          isDestructive
-          onPress={() => removeFromView([item.id])}
-        />
-      )}
+      <ActionRow
+        icon="trash-outline"
+        label={`Delete ${typeLabel}`}
+        isDestructive
+        onPress={() => removeFromView([item.id])}
+      />
       <Definition
         text={`This ${typeLabel} belongs to its view only and has no meaning in the model.`}
       />
