@@ -1,3 +1,4 @@
+import { Portal, PortalHost } from '@gorhom/portal';
 import { View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -11,6 +12,7 @@ import { anchorViewport, toCanvasPoint, toSurfacePoint } from './camera/viewport
 import { getThumbnailZoom } from './drawing/viewImages';
 import { ViewThumbnail } from './ViewThumbnail';
 
+const HOST_NAME = 'minimap';
 const TABLET_SIZE = { width: 136, height: 124 };
 const PHONE_SIZE = { width: 104, height: 96 };
 const PADDING = SPACING.sm;
@@ -66,21 +68,28 @@ export function Minimap({ content, visibleArea, camera, onSelectPoint }: Minimap
     top: visibleArea.y + visibleArea.height - size.height - 2 * BORDER_WIDTH - SPACING.xs,
   };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label="Minimap"
-      style={[styles.card, position]}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={followTouch}
-      onResponderMove={followTouch}
-    >
-      <View style={[styles.map, size]}>
-        <ViewThumbnail model={model} viewId={viewId} {...imageSize} />
-        <Animated.View style={[styles.frame, frameStyle]} />
+    <Portal hostName={HOST_NAME}>
+      <View
+        accessible
+        role="img"
+        aria-label="Minimap"
+        style={[styles.card, position]}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={followTouch}
+        onResponderMove={followTouch}
+      >
+        <View style={[styles.map, size]}>
+          <ViewThumbnail model={model} viewId={viewId} {...imageSize} />
+          <Animated.View style={[styles.frame, frameStyle]} />
+        </View>
       </View>
-    </View>
+    </Portal>
   );
+}
+
+/** Must share the canvas's origin. It is a sibling of the canvas, so that a screen capture omits the minimap. */
+export function MinimapHost() {
+  return <PortalHost name={HOST_NAME} />;
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -34,7 +34,7 @@ export interface DiagramCanvasProps {
   isAddingToSelection: boolean;
   /** While true, every drag pans, there is no grid, nothing has handles and a long press does nothing. Taps still select. */
   isPanOnly?: boolean;
-  /** Shows a minimap while the view is not wholly visible. */
+  /** Shows a minimap, in the MinimapHost, while the view is not wholly visible. */
   hasMinimap?: boolean;
   /** The width on the right that a panel may soon cover. A fitted view avoids it where that costs no zoom. */
   reservedWidth?: number;

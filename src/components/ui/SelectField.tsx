@@ -17,11 +17,19 @@ interface SelectFieldProps {
   /** A sample of the value, such as its colour. */
   leading?: ReactNode;
   getItems(): readonly MenuItem[];
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the current choice and opens a menu of the others. */
-export function SelectField({ label, valueLabel, leading, getItems, style }: SelectFieldProps) {
+export function SelectField({
+  label,
+  valueLabel,
+  leading,
+  getItems,
+  disabled,
+  style,
+}: SelectFieldProps) {
   const styles = useStyles();
   const [anchorRef, measureAnchor] = useAnchor();
   const { showMenu } = useFeedback();
@@ -29,6 +37,7 @@ export function SelectField({ label, valueLabel, leading, getItems, style }: Sel
     <Touchable
       ref={anchorRef}
       aria-label={`${label}: ${valueLabel}`}
+      disabled={disabled}
       style={[styles.frame, style]}
       onPress={async () => showMenu({ anchor: await measureAnchor(), items: getItems() })}
     >

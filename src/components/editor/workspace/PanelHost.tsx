@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import type { Insets } from '../../../canvas/canvasContract';
 import { useEditorState } from '../../../context/editorContext';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { canEdit } from '../../../stores/editor/editorStore';
 import type { PanelName } from '../../../stores/editor/panelStack';
 import { createStyleHook } from '../../../theme/theme';
 import { TRANSITION_DURATION_MS } from '../../../theme/tokens';
@@ -51,7 +52,9 @@ function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): v
 function DockedPanel({ dock: { panel, side, width }, insets }: { dock: Dock; insets: Insets }) {
   const styles = useStyles();
   const { closePanel } = useWorkspace().getInitialState();
-  useHardwareBack(() => closePanel(panel), useIsFocused());
+  // An inspector that opens with each selection must not take the back button from the inline editor.
+  const isAutomatic = useEditorState(canEdit) && panel === 'inspector';
+  useHardwareBack(() => closePanel(panel), useIsFocused() && !isAutomatic);
   return (
     <View
       style={[styles.dock, styles[side], { width: insets[side], paddingBottom: insets.bottom }]}

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MinimapHost } from '../../../canvas/Minimap';
 import { createStyleHook } from '../../../theme/theme';
 import { useAutoLayout } from '../../layout/useAutoLayout';
 import { Palette } from '../../palette/Palette';
@@ -34,6 +35,7 @@ export function Workspace() {
             <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
               <EditorCanvas layout={layout} />
             </View>
+            <MinimapHost />
             <CanvasOverlay layout={layout} progress={autoLayout.progress} />
             <PanelHost layout={layout} />
             <Palette layout={layout} />
