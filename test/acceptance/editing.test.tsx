@@ -207,7 +207,7 @@ it('says so when a saved canvas cannot be read', async () => {
   const library = earlierRun.stores.library.getState();
   library.addCanvas(buildModel({ name: 'Damaged', elements: { A: 'Node' } }));
   await library.saveAllCanvases();
-  await earlierRun.connection.execute(`UPDATE elements SET data = '{'`);
+  await earlierRun.connection.execute('DROP TABLE nodes');
   await renderApp({ tier: 'pro', services: earlierRun.services });
 
   await pressLabel('Open Damaged');

@@ -49,7 +49,7 @@ it('imports a file opened from another app while a canvas is open', async () => 
   await act(() => notifyOfFile(createIncomingFile(HARBOUR_XML)));
   await pressLabel('Open canvas');
 
-  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Arrivals');
+  expect(await screen.findByText('Arrivals')).toBeOnTheScreen();
 });
 
 it('opens the Upgrade sheet instead of exporting on the free tier', async () => {

@@ -48,6 +48,7 @@ testApp(
     await app.tapLabel('Pro');
     await app.tapLabel('Done');
     await importAndOpen(app, HARBOUR_XML);
+    await app.tapLabel('Edit');
     await openViews(app);
     await app.tapLabel('Open view Hosting');
     await app.tapLabel('Close panel');
@@ -74,6 +75,7 @@ testApp(
   { tier: 'pro', size: 'phone' },
   async (app) => {
     await importAndOpen(app, HARBOUR_XML);
+    await app.tapLabel('Edit');
     await openFind(app, 'database');
     await app.tapLabel('Database, System software, Hosting');
     await openInspector(app);

@@ -92,7 +92,6 @@ testApp(
     const canvas = createCanvasDriver(app);
     await createCanvas(app);
     await app.tapLabel('Got it');
-    await app.tapLabel('Close panel');
 
     for (const [column, [domain, applications]] of Object.entries(
       APPLICATIONS_BY_DOMAIN,
@@ -100,6 +99,8 @@ testApp(
       await openPaletteGroup(app, 'Other');
       await dragFromPalette(app, 'Grouping', { x: 460 + column * 240, y: 200 });
       await typeInlineText(app, domain);
+      // The third domain needs the inspector's room. Once closed, it stays closed.
+      if (column === 0) await app.tapLabel('Close panel');
       const center = await findNodeCenter(app, domain);
       const origin = { x: center.x - GROUP_SIZE.width / 2, y: center.y - GROUP_SIZE.height / 2 };
       await canvas.dragBetween(

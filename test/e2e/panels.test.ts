@@ -65,7 +65,6 @@ testApp('a new view is filled from Browse', { tier: 'pro' }, async (app) => {
   await app.tapLabel('Elements');
   await app.tapLabel('Add Portal to this view');
   await app.tapLabel('Add Ledger to this view');
-  await app.tapLabel('Close panel');
   await app.tapLabel('Flow from Portal');
 
   await app.getByLabel('View 4, This view').waitFor();
