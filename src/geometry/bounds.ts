@@ -70,6 +70,14 @@ export function isOverlapping(first: Bounds, second: Bounds): boolean {
   );
 }
 
+export function getOverlapArea(first: Bounds, second: Bounds): number {
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  const width = right - Math.max(first.x, second.x);
+  const height = bottom - Math.max(first.y, second.y);
+  return width > 0 && height > 0 ? width * height : 0;
+}
+
 /** The smallest bounds around all items, or undefined when `items` is empty. */
 export function getUnionBounds(items: Iterable<Point & Partial<Size>>): Bounds | undefined {
   let left = Infinity;

@@ -1,4 +1,4 @@
-import type { Point } from './bounds';
+import { getCenter, isOverlapping, type Bounds, type Point } from './bounds';
 
 export type Segment = readonly [start: Point, end: Point];
 
@@ -12,6 +12,32 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
 
 export function getSegments(points: readonly Point[]): Segment[] {
   return points.slice(1).map((end, index) => [points[index] ?? end, end]);
+}
+
+export function getPolylineLength(points: readonly Point[]): number {
+  return getSegments(points).reduce((sum, segment) => sum + getDistance(...segment), 0);
+}
+
+export function getSegmentBounds([start, end]: Segment): Bounds {
+  return {
+    x: Math.min(start.x, end.x),
+    y: Math.min(start.y, end.y),
+    width: Math.abs(end.x - start.x),
+    height: Math.abs(end.y - start.y),
+  };
+}
+
+/** True when `segment` passes through the inside of `bounds`. */
+export function intersectsSegment(bounds: Bounds, segment: Segment): boolean {
+  if (!isOverlapping(bounds, getSegmentBounds(segment))) return false;
+  const [start, end] = segment;
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const center = getCenter(bounds);
+  // Both are distances along the segment's normal, times the segment's length.
+  const centerDistance = Math.abs(deltaX * (center.y - start.y) - deltaY * (center.x - start.x));
+  const halfExtent = (Math.abs(deltaX) * bounds.height + Math.abs(deltaY) * bounds.width) / 2;
+  return centerDistance < halfExtent;
 }
 
 function getDistanceToSegment(point: Point, [start, end]: Segment): number {
@@ -32,7 +58,7 @@ export function locateOnPolyline(
   fraction: number,
 ): { point: Point; segment: Segment } {
   const segments = getSegments(points);
-  let remainingLength = fraction * segments.reduce((sum, ends) => sum + getDistance(...ends), 0);
+  let remainingLength = fraction * getPolylineLength(points);
   for (const segment of segments) {
     const length = getDistance(...segment);
     if (remainingLength <= length || segment === segments.at(-1))

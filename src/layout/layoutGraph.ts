@@ -1,9 +1,10 @@
-import type { Bounds } from '../geometry/bounds';
+import { getUnionBounds, type Bounds, type Point } from '../geometry/bounds';
+import { getConnectionLabel, getNodeLabel } from '../model/appearance/labels/itemLabels';
 import type { IdMap } from '../model/ids';
 import { isConnectionShownByNesting } from '../model/queries/nestedRelationships';
-import { getElementDisplayName, getViewConnections, getViewNodes } from '../model/queries/queries';
+import { getViewConnections, getViewNodes } from '../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../model/records';
-import { ELEMENT_TYPES } from '../notation/elementTypes';
+import { ELEMENT_TYPES, isJunctionType } from '../notation/elementTypes';
 import type { RelationshipType } from '../notation/relationshipTypes';
 import { getBandIndex } from './bands';
 
@@ -13,6 +14,8 @@ export interface LayoutNode extends Bounds {
   name: string;
   /** True when the name is in a tab at the left, and false when it is centred. */
   hasNameTab: boolean;
+  isNote: boolean;
+  isJunction: boolean;
   /** The index of the element type in palette order. Groups and notes come last. */
   typeIndex: number;
   bandIndex: number | undefined;
@@ -23,6 +26,7 @@ export interface LayoutNode extends Bounds {
 }
 
 export interface LayoutEdge {
+  connection: ViewConnection;
   source: LayoutNode;
   target: LayoutNode;
   type: RelationshipType;
@@ -33,7 +37,7 @@ export interface LayoutGraph {
   nodesById: IdMap<LayoutNode>;
   connections: ViewConnection[];
   /** The connections that nesting stands for, which need no route. */
-  hiddenConnections: ReadonlySet<ViewConnection>;
+  hiddenConnections: Set<ViewConnection>;
   edges: LayoutEdge[];
 }
 
@@ -50,8 +54,10 @@ function createLayoutNode(model: Model, node: ViewNode): LayoutNode {
     y: node.y,
     width: node.width,
     height: node.height,
-    name: element ? getElementDisplayName(element) : node.label,
+    name: getNodeLabel(model, node),
     hasNameTab: !element || element.type === 'Grouping',
+    isNote: node.kind === 'note',
+    isJunction: !!element && isJunctionType(element.type),
     typeIndex: element ? ELEMENT_TYPES.indexOf(element.type) : ELEMENT_TYPES.length,
     bandIndex: element && getBandIndex(element.type),
     parent: undefined,
@@ -72,6 +78,15 @@ export function listSubtrees(roots: readonly LayoutNode[]): LayoutNode[] {
   const nodes = new Set(roots);
   for (const node of nodes) for (const child of node.children) nodes.add(child);
   return [...nodes];
+}
+
+/** Moves `roots` and their descendants so that the top-left corner of all is at `position`. */
+export function moveSubtrees(roots: readonly LayoutNode[], position: Point): void {
+  const { x, y } = getUnionBounds(roots) ?? position;
+  for (const node of listSubtrees(roots)) {
+    node.x += position.x - x;
+    node.y += position.y - y;
+  }
 }
 
 export function readLayoutGraph(model: Model, viewId: string): LayoutGraph {
@@ -95,13 +110,22 @@ export function readLayoutGraph(model: Model, viewId: string): LayoutGraph {
     const source = findEndNode(connection.sourceId);
     const target = findEndNode(connection.targetId);
     const relationship = model.relationships.get(connection.relationshipId);
-    const label = relationship?.name || connection.label;
+    const label = getConnectionLabel(model, connection);
     return source && target
-      ? [{ source, target, type: relationship?.type ?? 'association', label }]
+      ? [{ connection, source, target, type: relationship?.type ?? 'association', label }]
       : [];
   });
   const hiddenConnections = new Set(
     connections.filter((connection) => isConnectionShownByNesting(model, connection)),
   );
   return { nodesById, connections, hiddenConnections, edges };
+}
+
+/** The nodes whose bounds or parent differ from those in `model`. */
+export function listMovedNodes(model: Model, graph: LayoutGraph): LayoutNode[] {
+  return [...graph.nodesById.values()].filter(({ id, x, y, width, height, parent }) => {
+    const stored = model.nodes.get(id);
+    if (!stored || stored.parentId !== parent?.id) return true;
+    return stored.x !== x || stored.y !== y || stored.width !== width || stored.height !== height;
+  });
 }

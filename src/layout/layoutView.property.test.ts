@@ -16,7 +16,7 @@ function measureFirstView(model: Model) {
   return measureLayoutQuality(model, getFirstView(model).id);
 }
 
-describe.each(['layered', 'grid'] as const)('%s layout of any view', (algorithm) => {
+describe.each(['layered', 'nested', 'grid'] as const)('%s layout of any view', (algorithm) => {
   // The properties share one sample, because laying it out takes most of the time.
   const results = fc
     .sample(anyViews, SHARED_SAMPLE)

@@ -1,81 +1,29 @@
-import { getUnionBounds, pickBounds, type Point } from '../geometry/bounds';
-import { snapPoint, type GridSettings } from '../geometry/snapping';
+import { pickBounds } from '../geometry/bounds';
 import type { Command } from '../model/commands/command';
 import type { Model } from '../model/records';
-import { arrangeNodes, type Arrangement } from './arrangement/arrangeNodes';
 import { swapChildren } from './arrangement/childSwapping';
 import { arrangeGrid } from './arrangement/gridArrangement';
 import { arrangeLayered } from './arrangement/layeredArrangement';
-import { listSubtrees, readLayoutGraph, type LayoutGraph, type LayoutNode } from './layoutGraph';
-import {
-  runSubtask,
-  runTask,
-  runTaskInSlices,
-  type LayoutTask,
-  type TaskControls,
-} from './layoutTask';
-import { findAffectedConnections } from './routing/currentRoutes';
-import { routeConnections } from './routing/routeConnections';
-import { fitSelection, moveSubtrees } from './selectionFitting';
+import { listMovedNodes, listSubtrees, readLayoutGraph } from './layoutGraph';
+import { runTask, runTaskInSlices, type LayoutTask, type TaskControls } from './layoutTask';
+import { nestParts } from './partNesting';
+import { layOutSelection } from './selectionLayout';
+import { layOutWholeView } from './wholeViewLayout';
 
 export interface LayoutOptions {
-  /** `connectors` reroutes without moving nodes. */
-  algorithm: 'layered' | 'grid' | 'connectors';
+  /** `nested` puts parts inside their wholes first. `connectors` reroutes without moving nodes. */
+  algorithm: 'layered' | 'nested' | 'grid' | 'connectors';
   /** The nodes to lay out, with their descendants. Absent for the whole view. */
   nodeIds?: readonly string[];
 }
 
+const LAYERED_ARRANGEMENT = { arrangeSiblings: arrangeLayered, refineNested: swapChildren };
 const ARRANGEMENTS = {
-  layered: { arrangeSiblings: arrangeLayered, refineNested: swapChildren },
+  layered: LAYERED_ARRANGEMENT,
+  nested: LAYERED_ARRANGEMENT,
   grid: { arrangeSiblings: arrangeGrid },
   connectors: undefined,
 };
-/** Leaves room for routes around the outside, so that their coordinates stay positive. */
-const VIEW_ORIGIN: Point = { x: 60, y: 60 };
-const ARRANGEMENT_SHARE = 0.5;
-
-function getGridStep({ snapToGrid, gridSize }: GridSettings): number {
-  return snapToGrid ? gridSize : 1;
-}
-
-function* arrangeView(
-  graph: LayoutGraph,
-  arrangement: Arrangement,
-  grid: GridSettings,
-): LayoutTask {
-  const roots = [...graph.nodesById.values()].filter(({ parent }) => !parent);
-  yield* arrangeNodes(roots, graph.edges, arrangement, getGridStep(grid));
-  moveSubtrees(roots, snapPoint(VIEW_ORIGIN, grid));
-}
-
-/** Selected nodes that have the same parent are arranged together and stay in that parent. */
-function* arrangeSelection(
-  graph: LayoutGraph,
-  selection: ReadonlySet<LayoutNode>,
-  arrangement: Arrangement,
-  grid: GridSettings,
-): LayoutTask {
-  const roots = [...graph.nodesById.values()].filter(
-    (node) => selection.has(node) && !(node.parent && selection.has(node.parent)),
-  );
-  const parents = [...new Set(roots.map(({ parent }) => parent))];
-  for (const [index, parent] of parents.entries()) {
-    const siblings = roots.filter((node) => node.parent === parent);
-    const origin = getUnionBounds(siblings) ?? VIEW_ORIGIN;
-    const task = arrangeNodes(siblings, graph.edges, arrangement, getGridStep(grid));
-    yield* runSubtask(task, index / parents.length, (index + 1) / parents.length);
-    fitSelection(graph, siblings, origin, grid);
-  }
-}
-
-function hasMoved(model: Model, node: LayoutNode): boolean {
-  const { x, y, width, height } = model.nodes.get(node.id) ?? node;
-  return node.x !== x || node.y !== y || node.width !== width || node.height !== height;
-}
-
-function* routeAffectedConnections(model: Model, graph: LayoutGraph, nodes: readonly LayoutNode[]) {
-  return yield* routeConnections(graph, yield* findAffectedConnections(model, graph, nodes));
-}
 
 export function* layOutView(
   model: Model,
@@ -86,20 +34,15 @@ export function* layOutView(
   yield 0;
   const selection =
     nodeIds && new Set(listSubtrees(nodeIds.flatMap((id) => graph.nodesById.get(id) ?? [])));
-  const arrangement = ARRANGEMENTS[algorithm];
-  if (arrangement) {
-    const task = selection
-      ? arrangeSelection(graph, selection, arrangement, model.canvas)
-      : arrangeView(graph, arrangement, model.canvas);
-    yield* runSubtask(task, 0, ARRANGEMENT_SHARE);
-  }
-
-  const movedNodes = [...graph.nodesById.values()].filter((node) => hasMoved(model, node));
-  const routing = selection
-    ? routeAffectedConnections(model, graph, [...new Set([...selection, ...movedNodes])])
-    : routeConnections(graph, graph.connections);
-  const connections = yield* runSubtask(routing, arrangement ? ARRANGEMENT_SHARE : 0, 1);
-  const nodes = movedNodes.map((node) => ({ id: node.id, ...pickBounds(node) }));
+  if (algorithm === 'nested') nestParts(graph, selection);
+  const connections = selection
+    ? yield* layOutSelection(model, graph, selection, ARRANGEMENTS[algorithm])
+    : yield* layOutWholeView(graph, ARRANGEMENTS[algorithm], model.canvas);
+  const nodes = listMovedNodes(model, graph).map((node) => ({
+    id: node.id,
+    ...pickBounds(node),
+    ...(algorithm === 'nested' && { parentId: node.parent?.id }),
+  }));
   return { type: 'setGeometry', nodes, connections };
 }
 

@@ -1,23 +1,24 @@
 import {
-  containsBounds,
   expandBounds,
   getUnionBounds,
+  isOverlapping,
+  pickBounds,
   type Bounds,
   type Point,
 } from '../geometry/bounds';
-import type { GridSettings } from '../geometry/snapping';
-import { CONTAINER_PADDING, getHeaderHeight } from './arrangement/spacing';
+import { getGridStep, roundUp, type GridSettings } from '../geometry/snapping';
+import { CONTAINER_PADDING } from '../model/commands/containerBounds';
+import { getHeaderHeight } from './arrangement/spacing';
 import { FreeSpace } from './freeSpace';
-import { listSubtrees, type LayoutGraph, type LayoutNode } from './layoutGraph';
+import { listSubtrees, moveSubtrees, type LayoutGraph, type LayoutNode } from './layoutGraph';
 
-/** Moves `roots` and their descendants so that the top-left corner of all is at `position`. */
-export function moveSubtrees(roots: readonly LayoutNode[], position: Point): void {
-  const { x, y } = getUnionBounds(roots) ?? position;
-  for (const node of listSubtrees(roots)) {
-    node.x += position.x - x;
-    node.y += position.y - y;
-  }
-}
+/** A node that grows toward a sibling keeps this gap to it, or their previous gap if that is smaller. */
+const RETAINED_GAP = 40;
+
+const AXES = [
+  { position: 'x', size: 'width' },
+  { position: 'y', size: 'height' },
+] as const;
 
 /** The part of `container` below its name and inside its padding. */
 function getContentBounds(container: LayoutNode): Bounds {
@@ -36,33 +37,79 @@ function findPosition(space: FreeSpace, preferred: Bounds, parent: LayoutNode | 
   );
 }
 
+function listSiblings(graph: LayoutGraph, block: readonly LayoutNode[]): LayoutNode[] {
+  const members = new Set(block);
+  const parent = block[0]?.parent;
+  const candidates = parent?.children ?? [...graph.nodesById.values()];
+  return candidates.filter((node) => node.parent === parent && !members.has(node));
+}
+
 /**
- * Moves the arranged siblings `roots`, as one block, to the free position nearest to `origin`. A
- * parent that has to grow for them is then fitted among its own siblings in the same way.
+ * Makes room for bounds that grew from `before` to `after`. All `siblings` to the right shift by one
+ * distance, and all below by another, so their rows and columns stay aligned. Returns those shifted.
+ */
+function shiftSiblings(
+  siblings: readonly LayoutNode[],
+  before: Bounds,
+  after: Bounds,
+  step: number,
+): LayoutNode[] {
+  const grown = { ...before };
+  return AXES.flatMap(({ position, size }) => {
+    const previousEnd = before[position] + before[size];
+    const end = Math.max(previousEnd, after[position] + after[size]);
+    grown[size] = end - before[position];
+    const requiredArea = { ...grown, [size]: grown[size] + RETAINED_GAP };
+    const following = siblings.filter((node) => node[position] >= previousEnd);
+    const distance = following
+      .filter((node) => isOverlapping(node, requiredArea))
+      .map((node) => end + Math.min(node[position] - previousEnd, RETAINED_GAP) - node[position])
+      .reduce((max, value) => Math.max(max, value), 0);
+    if (distance === 0) return [];
+    for (const node of listSubtrees(following)) node[position] += roundUp(distance, step);
+    return following;
+  });
+}
+
+/** Grows the ancestors of the siblings `movedNodes` to the right and down, each where it is. */
+function growAncestors(graph: LayoutGraph, movedNodes: readonly LayoutNode[], step: number): void {
+  const parent = movedNodes[0]?.parent;
+  const content = getUnionBounds(movedNodes);
+  if (!parent || !content) return;
+  const before = pickBounds(parent);
+  for (const { position, size } of AXES) {
+    const requiredSize = content[position] + content[size] + CONTAINER_PADDING - parent[position];
+    if (requiredSize > parent[size]) parent[size] = roundUp(requiredSize, step);
+  }
+  if (parent.width === before.width && parent.height === before.height) return;
+  const shifted = shiftSiblings(listSiblings(graph, [parent]), before, parent, step);
+  growAncestors(graph, [parent, ...shifted], step);
+}
+
+/**
+ * Positions the arranged siblings `block`, which covered `previousBounds`. A block with a container
+ * stays there, and its siblings make room. Any other block, and one that was interleaved with its
+ * siblings, takes the nearest free position.
  */
 export function fitSelection(
   graph: LayoutGraph,
-  roots: readonly LayoutNode[],
-  origin: Point,
+  block: readonly LayoutNode[],
+  previousBounds: Bounds,
   grid: GridSettings,
 ): void {
-  moveSubtrees(roots, origin);
-  let block = roots;
-  for (let bounds = getUnionBounds(block); bounds; bounds = getUnionBounds(block)) {
-    const parent = block[0]?.parent;
-    const members = new Set(block);
-    const siblings = [...graph.nodesById.values()].filter(
-      (node) => node.parent === parent && !members.has(node),
-    );
-    const position = findPosition(new FreeSpace(listSubtrees(siblings), grid), bounds, parent);
-    moveSubtrees(block, position);
-    if (!parent || containsBounds(getContentBounds(parent), { ...bounds, ...position })) return;
-
-    parent.width = Math.max(parent.width, position.x + bounds.width + CONTAINER_PADDING - parent.x);
-    parent.height = Math.max(
-      parent.height,
-      position.y + bounds.height + CONTAINER_PADDING - parent.y,
-    );
-    block = [parent];
+  const step = getGridStep(grid);
+  const siblings = listSiblings(graph, block);
+  const { width, height } = getUnionBounds(block) ?? previousBounds;
+  const isInterleaved =
+    block.length > 1 && siblings.some((sibling) => isOverlapping(sibling, previousBounds));
+  if (isInterleaved || block.every(({ children }) => children.length === 0)) {
+    const space = new FreeSpace(listSubtrees(siblings), grid);
+    const preferred = { ...previousBounds, width, height };
+    moveSubtrees(block, findPosition(space, preferred, block[0]?.parent));
+    return growAncestors(graph, block, step);
   }
+  const position = { x: roundUp(previousBounds.x, step), y: roundUp(previousBounds.y, step) };
+  moveSubtrees(block, position);
+  const shifted = shiftSiblings(siblings, previousBounds, { ...position, width, height }, step);
+  growAncestors(graph, [...block, ...shifted], step);
 }

@@ -1,6 +1,6 @@
 import { expandBounds, translatePoint } from '../../geometry/bounds';
 import { locateOnPolyline } from '../../geometry/polyline';
-import { placeConnectionLabel } from '../scene/labelPosition';
+import { getLabelBox } from '../scene/labelPosition';
 import type { ConnectionShape, Shape } from '../scene/shapes';
 import { drawBackedText } from './drawBackedText';
 import { drawRelationshipLine } from './drawRelationshipLine';
@@ -12,7 +12,7 @@ import { getConnectionStroke } from './styles/strokeStyles';
 const FLAG_RADIUS = 7;
 
 function layOutConnectionLabel(painter: Painter, shape: ConnectionShape): TextLayout {
-  const { box, align, verticalAlign } = placeConnectionLabel(shape);
+  const { box, align, verticalAlign } = getLabelBox(shape);
   const style = { ...getConnectionLabelStyle(shape, painter.colors), align, verticalAlign };
   const text = painter.layOutText(shape.label, style, [box]);
   const lineAlign = shape.style?.textAlignment ?? align;

@@ -1,4 +1,4 @@
-import { CHARACTER_WIDTH } from '../scene/fontSizes';
+import { CHARACTER_WIDTH } from '../../model/appearance/fontSizes';
 import { applyOpacity } from './colorMath';
 import { alignText, type Painter, type TextLayout } from './painter';
 

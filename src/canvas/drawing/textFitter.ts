@@ -5,17 +5,16 @@ import type {
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 
-import { expandBounds, type Size } from '../../geometry/bounds';
+import { expandBounds, getArea, type Size } from '../../geometry/bounds';
+import { LINE_HEIGHT_FACTOR } from '../../layout/labels/textMetrics';
+import { listFittingFontSizes } from '../../model/appearance/fontSizes';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { createCache } from './cache';
 import type { TextStyle } from './painter';
 import type { RecordCanvas } from './pictures';
 import type { SkiaApi } from './skiaApi';
 
-const MIN_FONT_SIZE = 8;
 const UNLIMITED_WIDTH = 100_000;
-const SHRINK_FACTOR = 0.92;
-const LINE_HEIGHT_FACTOR = 1.2;
 const MAX_CACHED_TEXT_COUNT = 3000;
 const MAX_CACHED_BUILDER_COUNT = 64;
 
@@ -30,6 +29,14 @@ export type TextFitter = (
   style: TextStyle,
   boxes: readonly [Size, ...Size[]],
 ) => FittedText;
+
+/** The largest of `boxes` that is at least `wordWidth` wide, or else the widest. */
+function findTruncationBox(boxes: readonly [Size, ...Size[]], wordWidth: number): Size {
+  const wideBoxes = boxes.filter(({ width }) => width >= wordWidth);
+  return wideBoxes.length > 0
+    ? wideBoxes.reduce((best, box) => (getArea(box) > getArea(best) ? box : best))
+    : boxes.reduce((best, box) => (box.width > best.width ? box : best));
+}
 
 export function createTextFitter(
   api: SkiaApi,
@@ -83,12 +90,13 @@ export function createTextFitter(
   }
 
   const fitText: TextFitter = (text, style, boxes) => {
-    const minFontSize = Math.min(style.fontSize, MIN_FONT_SIZE);
-    for (let fontSize = style.fontSize; fontSize > minFontSize; fontSize *= SHRINK_FACTOR) {
+    const fontSizes = listFittingFontSizes(style.fontSize);
+    let wordWidth = 0;
+    for (const fontSize of fontSizes) {
       const paragraph = buildParagraph(text, style, fontSize);
       // Skia reports the widest word correctly only from a layout that breaks none.
       paragraph.layout(UNLIMITED_WIDTH);
-      const wordWidth = Math.ceil(paragraph.getMinIntrinsicWidth());
+      wordWidth = Math.ceil(paragraph.getMinIntrinsicWidth());
       const boxIndex = boxes.findIndex(({ width, height }) => {
         if (wordWidth > width) return false;
         paragraph.layout(width);
@@ -97,11 +105,12 @@ export function createTextFitter(
       if (boxIndex >= 0) return consumeParagraph(paragraph, boxIndex);
       paragraph.dispose();
     }
-    const lastBox = boxes.at(-1) ?? boxes[0];
-    const maxLines = Math.max(1, Math.floor(lastBox.height / (minFontSize * LINE_HEIGHT_FACTOR)));
+    const minFontSize = Math.min(...fontSizes);
+    const box = findTruncationBox(boxes, wordWidth);
+    const maxLines = Math.max(1, Math.floor(box.height / (minFontSize * LINE_HEIGHT_FACTOR)));
     const paragraph = buildParagraph(text, style, minFontSize, maxLines);
-    paragraph.layout(lastBox.width);
-    return consumeParagraph(paragraph, boxes.length - 1);
+    paragraph.layout(box.width);
+    return consumeParagraph(paragraph, boxes.indexOf(box));
   };
 
   return (text, style, boxes) => {

@@ -1,7 +1,7 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../../model/queries/queries';
 import { buildViewShapes } from './buildShapes';
-import { getFontSize, NODE_FONT_SIZE } from './fontSizes';
+import { getFontSize, NODE_FONT_SIZE } from '../../model/appearance/fontSizes';
 import { getLabelPoint } from './labelPosition';
 
 const CONNECTION_ID = 'A-flow-B-connection';

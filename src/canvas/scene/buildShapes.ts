@@ -4,6 +4,7 @@ import type { Model, ViewConnection, ViewNode } from '../../model/records';
 import { createConnectionShape, orderByDependency } from './connectionShape';
 import { createNodeShape } from './nodeShape';
 import type { Shape } from './shapes';
+import { ViewLabels } from './viewLabels';
 
 export interface ShapeSource {
   model: Model;
@@ -12,7 +13,10 @@ export interface ShapeSource {
   shapes: Pick<ReadonlyMap<string, Shape>, 'get'>;
 }
 
-/** The given records can differ from those in `source.model`, as they do during a drag. */
+/**
+ * The given records can differ from those in `source.model`, as they do during a drag. A shape keeps
+ * the label placement and shared font size of its version in `source.shapes`.
+ */
 export function buildShapes(
   { model, legend, shapes: otherShapes }: ShapeSource,
   nodes: readonly ViewNode[],
@@ -20,18 +24,33 @@ export function buildShapes(
 ): Map<string, Shape> {
   const shapes = new Map<string, Shape>();
   const getShape = (id: string) => shapes.get(id) ?? otherShapes.get(id);
-  for (const node of nodes) shapes.set(node.id, createNodeShape(model, node, legend));
+  for (const node of nodes) {
+    const shape = createNodeShape(model, node, legend);
+    const previous = otherShapes.get(node.id);
+    shape.sharedFontSize = previous?.kind === 'node' ? previous.sharedFontSize : undefined;
+    shapes.set(node.id, shape);
+  }
   for (const connection of orderByDependency(connections)) {
     const shape = createConnectionShape(model, connection, getShape);
-    if (shape) shapes.set(shape.id, shape);
+    if (!shape) continue;
+    const previous = otherShapes.get(shape.id);
+    shape.labelPlacement = previous?.kind === 'connection' ? previous.labelPlacement : undefined;
+    shapes.set(shape.id, shape);
   }
   return shapes;
 }
 
-export function buildViewShapes(model: Model, viewId: string): Map<string, Shape> {
-  return buildShapes(
+/** A caller that updates the shapes later keeps `labels`. */
+export function buildViewShapes(
+  model: Model,
+  viewId: string,
+  labels = new ViewLabels(),
+): Map<string, Shape> {
+  const shapes = buildShapes(
     { model, legend: getPropertyLegend(model, viewId), shapes: new Map() },
     getViewNodes(model, viewId),
     getViewConnections(model, viewId),
   );
+  for (const shape of labels.update(shapes, [...shapes.keys()])) shapes.set(shape.id, shape);
+  return shapes;
 }

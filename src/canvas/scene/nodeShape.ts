@@ -1,4 +1,5 @@
 import { pickBounds } from '../../geometry/bounds';
+import { isIconSize } from '../../model/appearance/iconSize';
 import { getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import { getLegendEntries } from '../../model/appearance/legendEntries';
 import type { PropertyLegend } from '../../model/appearance/propertyColoring';
@@ -60,6 +61,12 @@ function findLegendEntries(model: Model, node: ViewNode): ShapeLegendEntry[] | u
   }));
 }
 
+/** The type that stands in for its name would be drawn outside it, over its neighbors. */
+function isUnnamedIcon(model: Model, node: ViewNode): boolean {
+  const hasOwnLabel = node.label !== '' || !!node.style?.labelExpression;
+  return isIconSize(node) && !hasOwnLabel && model.elements.get(node.elementId)?.name === '';
+}
+
 export function createNodeShape(
   model: Model,
   node: ViewNode,
@@ -71,7 +78,8 @@ export function createNodeShape(
     id: node.id,
     bounds: pickBounds(node),
     nodeType: getDrawnType(model, node),
-    label: getNodeLabel(model, node),
+    parentId: node.parentId,
+    label: isUnnamedIcon(model, node) ? '' : getNodeLabel(model, node),
     style: getStyle(model, node, legend),
     image: findNodeImage(model, node),
     legendEntries: findLegendEntries(model, node),

@@ -5,7 +5,7 @@ import { getTypeDefaults } from '../../model/appearance/styleDefaults';
 import type { Model } from '../../model/records';
 import { ELEMENT_DEFINITIONS, isElementType } from '../../notation/elementTypes';
 import { followsArchiConventions, getMiddleFraction } from './archiConventions';
-import { CHARACTER_WIDTH, getFontSize, NODE_FONT_SIZE } from './fontSizes';
+import { CHARACTER_WIDTH, getFontSize, NODE_FONT_SIZE } from '../../model/appearance/fontSizes';
 import { isJunctionShape, TAB, type NodeShape, type Shape } from './shapes';
 
 /** From the corner of the bounds to a rounded or cut corner, along each axis. */

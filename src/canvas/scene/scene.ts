@@ -11,6 +11,7 @@ import type { Model } from '../../model/records';
 import { buildShapes, buildViewShapes, type ShapeSource } from './buildShapes';
 import { findAffectedIds, findOutdatedIds, isDerivedShape } from './sceneDependencies';
 import { compareStacking, getExtent, isDrawn, type Shape } from './shapes';
+import { ViewLabels } from './viewLabels';
 
 export type ShapeChange = RecordChange<Shape>;
 
@@ -31,7 +32,8 @@ export interface Scene extends ShapeSource {
 type IndexEntry = BBox & { shape: Shape };
 
 export function createScene(initialModel: Model, viewId: string): Scene {
-  const shapes = buildViewShapes(initialModel, viewId);
+  const labels = new ViewLabels();
+  const shapes = buildViewShapes(initialModel, viewId, labels);
   const entries = new Map<string, IndexEntry>();
   const index = new RBush<IndexEntry>();
   const derivedShapes = new Map<string, Shape>();
@@ -45,16 +47,29 @@ export function createScene(initialModel: Model, viewId: string): Scene {
     for (const shape of addedShapes.filter(isDerivedShape)) derivedShapes.set(shape.id, shape);
   }
 
-  function applyChanges(changes: readonly ShapeChange[]): void {
-    for (const { id, after } of changes) {
+  function updateIndex(changes: readonly ShapeChange[]): void {
+    for (const { id } of changes) {
       const entry = entries.get(id);
       if (entry) index.remove(entry);
       entries.delete(id);
       derivedShapes.delete(id);
+    }
+    addToIndex(changes.flatMap(({ after }) => after ?? []));
+  }
+
+  /** Replaces or removes the shapes of `ids`, and then the shapes whose labels adapt to them. */
+  function replaceShapes(ids: readonly string[], rebuilt: IdMap<Shape>): ShapeChange[] {
+    const changes = new Map<string, ShapeChange>();
+    function setShape(id: string, after: Shape | undefined): void {
+      const previous = shapes.get(id);
+      if (isDeepEqual(previous, after)) return;
+      changes.set(id, { id, before: changes.has(id) ? changes.get(id)?.before : previous, after });
       if (after) shapes.set(id, after);
       else shapes.delete(id);
     }
-    addToIndex(changes.flatMap(({ after }) => after ?? []));
+    for (const id of ids) setShape(id, rebuilt.get(id));
+    for (const shape of labels.update(shapes, [...changes.keys()])) setShape(shape.id, shape);
+    return [...changes.values()];
   }
 
   const scene: Scene = {
@@ -87,10 +102,8 @@ export function createScene(initialModel: Model, viewId: string): Scene {
         ids.flatMap((id) => model.nodes.get(id) ?? []).filter(isInView),
         ids.flatMap((id) => model.connections.get(id) ?? []).filter(isInView),
       );
-      const changes = ids
-        .map((id) => ({ id, before: shapes.get(id), after: rebuiltShapes.get(id) }))
-        .filter(({ before, after }) => !isDeepEqual(before, after));
-      applyChanges(changes);
+      const changes = replaceShapes(ids, rebuiltShapes);
+      updateIndex(changes);
       return changes;
     },
   };

@@ -5,11 +5,13 @@ import {
   type Bounds,
   type Point,
 } from '../../geometry/bounds';
+import type { LabelPlacement } from '../../layout/labels/labelCandidates';
+import { ICON_NAME_SIZE, isIconSize } from '../../model/appearance/iconSize';
 import type { LegendEntry } from '../../model/appearance/legendEntries';
 import type { Style } from '../../model/appearance/style';
 import type { DrawnType } from '../../model/appearance/styleDefaults';
 import type { Image } from '../../model/records';
-import { OUTER_LABEL_SIZE, placeConnectionLabel } from './labelPosition';
+import { getLabelBox } from './labelPosition';
 import type { LineNotation } from './lineNotation';
 
 /** Shapes hold everything that drawing and hit testing need, so neither reads the model. */
@@ -34,6 +36,9 @@ export type ShapeLegendEntry = Omit<LegendEntry, 'imageId'> & { image?: ShapeIma
 export interface NodeShape extends ShapeBase {
   kind: 'node';
   nodeType: DrawnType;
+  parentId?: string;
+  /** Replaces the style's font size when a sibling's name needs a smaller one. */
+  sharedFontSize?: number;
   image?: ShapeImage;
   /** What a legend note lists instead of its label. */
   legendEntries?: readonly ShapeLegendEntry[];
@@ -47,8 +52,10 @@ export interface ConnectionShape extends ShapeBase {
   /** True in a view with Manhattan routing, where joints have no effect. */
   isRouteFixed: boolean;
   line: LineNotation;
-  /** A middle label's position, as a fraction of the route's length. */
+  /** A middle label's preferred position, as a fraction of the route's length. */
   labelFraction: number;
+  /** Where the label avoids the view's other shapes. Absent for the preferred position. */
+  labelPlacement?: LabelPlacement;
   isForbidden: boolean;
   /** The nesting of its ends shows the relationship, so no line is drawn. */
   isShownByNesting: boolean;
@@ -58,7 +65,6 @@ export type Shape = NodeShape | ConnectionShape;
 
 /** The tab of a group, which grows with its name. */
 export const TAB = { minWidth: 60, height: 22, padding: 8 };
-const MAX_ICON_SIZE = 40;
 /** Covers stroke widths and markers. */
 const EXTENT_MARGIN = 16;
 
@@ -69,7 +75,7 @@ export function isJunctionShape({ nodeType }: NodeShape): boolean {
 /** Too small to hold its name, which is drawn below it. */
 export function isIconShape({ bounds, nodeType }: NodeShape): boolean {
   if (nodeType === 'note' || nodeType === 'group') return false;
-  return bounds.width <= MAX_ICON_SIZE && bounds.height <= MAX_ICON_SIZE;
+  return isIconSize(bounds);
 }
 
 export function isDrawn(shape: Shape): boolean {
@@ -89,9 +95,9 @@ export function isContainerShape(shape: Shape): boolean {
 /** The room for a label that is drawn outside the shape. */
 export function getOuterLabelBox(shape: Shape): Bounds | undefined {
   if (!shape.label) return undefined;
-  if (shape.kind === 'connection') return placeConnectionLabel(shape).box;
+  if (shape.kind === 'connection') return getLabelBox(shape).box;
   if (!isIconShape(shape)) return undefined;
-  const { width, height } = OUTER_LABEL_SIZE;
+  const { width, height } = ICON_NAME_SIZE;
   return {
     x: getCenter(shape.bounds).x - width / 2,
     y: shape.bounds.y + shape.bounds.height + 2,

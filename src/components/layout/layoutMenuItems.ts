@@ -1,5 +1,7 @@
+import { readLayoutGraph } from '../../layout/layoutGraph';
 import type { LayoutOptions } from '../../layout/layoutView';
-import { getChildNodes, getViewConnections, getViewNodes } from '../../model/queries/queries';
+import { listPartEdges } from '../../layout/partNesting';
+import { getChildNodes } from '../../model/queries/queries';
 import type { EditorState } from '../../stores/editor/editorStore';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 
@@ -17,6 +19,13 @@ const CHOICES: readonly LayoutChoice[] = [
     icon: 'git-network-outline',
   },
   {
+    algorithm: 'nested',
+    label: 'Nested',
+    selectionLabel: 'Nested: selection only',
+    detail: 'Parts inside their wholes',
+    icon: 'albums-outline',
+  },
+  {
     algorithm: 'grid',
     label: 'Grid',
     selectionLabel: 'Grid: selection only',
@@ -32,15 +41,19 @@ const CHOICES: readonly LayoutChoice[] = [
   },
 ];
 
-/** The three layouts for the active view, then for the selection when it holds a node. */
+/** The layouts for the active view, then for a selection of several nodes or a container. */
 export function buildLayoutMenuItems(
   { model, activeViewId, selectedIds, isReadOnly }: EditorState,
   runLayout: (options: LayoutOptions) => void,
 ): MenuItem[] {
-  const hasNodes = getViewNodes(model, activeViewId).length > 0;
-  const hasConnections = getViewConnections(model, activeViewId).length > 0;
-  const isDisabled = ({ algorithm }: LayoutChoice) =>
-    isReadOnly || !(algorithm === 'connectors' ? hasConnections : hasNodes);
+  const graph = readLayoutGraph(model, activeViewId);
+  const inputCounts = {
+    layered: graph.nodesById.size,
+    nested: listPartEdges(graph).length,
+    grid: graph.nodesById.size,
+    connectors: graph.connections.length,
+  };
+  const isDisabled = ({ algorithm }: LayoutChoice) => isReadOnly || inputCounts[algorithm] === 0;
 
   const viewItems = CHOICES.map((choice) => ({
     label: choice.label,

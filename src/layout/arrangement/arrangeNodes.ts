@@ -9,6 +9,9 @@ import { CONNECTED_GAP } from './spacing';
 /** Bounds the work for a leaf of extreme size; its columns or rows grow instead. */
 const MAX_LEAF_SPAN = 12;
 
+/** The share of a layout's progress that comes before the routing. */
+export const ARRANGEMENT_SHARE = 0.5;
+
 export interface Arrangement {
   /** Gives each sibling its `cells`, counted from (0, 0), given their sizes and the edges among them. */
   arrangeSiblings(siblings: readonly LayoutNode[], edges: readonly LayoutEdge[]): LayoutTask;

@@ -1,5 +1,7 @@
+import { roundUp } from '../../geometry/snapping';
+import { CONTAINER_PADDING } from '../../model/commands/containerBounds';
 import type { LayoutEdge, LayoutNode } from '../layoutGraph';
-import { CONTAINER_PADDING, getBaseGap, getHeaderHeight, getLabelGaps } from './spacing';
+import { getBaseGap, getHeaderHeight, getLabelGaps } from './spacing';
 
 /** The share of the base gap that remains next to a container's border. */
 const BORDER_GAP_SHARE = 2 / 3;
@@ -28,10 +30,6 @@ interface Extent {
   last: TableLine;
   leadingInset: number;
   trailingInset: number;
-}
-
-function roundUp(value: number, step: number): number {
-  return Math.ceil(value / step) * step;
 }
 
 function createExtent(node: LayoutNode, allLines: TableLine[], { position, size }: Axis): Extent {

@@ -1,7 +1,9 @@
 import type { Bounds } from '../../geometry/bounds';
+import { NODE_FONT_SIZE } from '../../model/appearance/fontSizes';
+import { listLabelSizes } from '../labels/labelSizes';
+import { getWrappedSize, measureText } from '../labels/textMetrics';
 import type { LayoutEdge, LayoutNode } from '../layoutGraph';
 
-export const CONTAINER_PADDING = 20;
 /** Holds an arrowhead at each end and three parallel segments between them. */
 export const CONNECTED_GAP = 60;
 const UNCONNECTED_GAP = 20;
@@ -9,8 +11,6 @@ const UNCONNECTED_GAP = 20;
 const GAP_PER_SEGMENT = 20;
 const MAX_GAP = 180;
 
-// Layout cannot measure text, so it estimates from the font's mean advance.
-export const CHARACTER_WIDTH = 7;
 const LINE_HEIGHT = 16;
 const MAX_NAME_LINE_COUNT = 3;
 const NAME_MARGIN = 24;
@@ -35,11 +35,12 @@ export function getBaseGap(edges: readonly LayoutEdge[], cellCount: number): num
 /** The gap that a column needs before it for the labels between it and the previous column. */
 export function getLabelGaps(edges: readonly LayoutEdge[]): Map<number, number> {
   const gaps = new Map<number, number>();
-  for (const { source, target, label } of edges) {
+  for (const { connection, source, target, label } of edges) {
     const [left, right] = source.cells.x < target.cells.x ? [source, target] : [target, source];
     const column = right.cells.x;
     if (!label || left.cells.x + left.cells.width !== column) continue;
-    const gap = Math.min(MAX_GAP, label.length * CHARACTER_WIDTH + LABEL_MARGIN);
+    const [size] = listLabelSizes({ label, style: connection.style });
+    const gap = Math.min(MAX_GAP, (size?.width ?? 0) + LABEL_MARGIN);
     gaps.set(column, Math.max(gaps.get(column) ?? 0, gap));
   }
   return gaps;
@@ -47,6 +48,6 @@ export function getLabelGaps(edges: readonly LayoutEdge[]): Map<number, number> 
 
 /** The room above the children for the name of `container`, at its current width. */
 export function getHeaderHeight({ name, width }: LayoutNode): number {
-  const lineCount = Math.ceil((name.length * CHARACTER_WIDTH) / Math.max(1, width - GLYPH_WIDTH));
-  return NAME_MARGIN + LINE_HEIGHT * Math.min(Math.max(lineCount, 1), MAX_NAME_LINE_COUNT);
+  const { lineCount } = getWrappedSize(measureText(name), NODE_FONT_SIZE, width - GLYPH_WIDTH);
+  return NAME_MARGIN + LINE_HEIGHT * Math.min(lineCount, MAX_NAME_LINE_COUNT);
 }

@@ -1,9 +1,9 @@
 import RBush, { type BBox } from 'rbush';
 
-import { containsPoint, getUnionBounds, isOverlapping, type Point } from '../../geometry/bounds';
+import { containsPoint, type Point } from '../../geometry/bounds';
 import { computeRoute, type RouteEnd } from '../../geometry/connectorRoute';
 import { toIndexBox } from '../../geometry/indexBox';
-import { getSegments } from '../../geometry/polyline';
+import { getSegmentBounds, getSegments, intersectsSegment } from '../../geometry/polyline';
 import { getAttachedConnections } from '../../model/queries/queries';
 import type { Model, ViewConnection } from '../../model/records';
 import type { LayoutGraph, LayoutNode } from '../layoutGraph';
@@ -44,27 +44,39 @@ export function getCurrentRoutes(
 /** A node that holds an end of the route is a container of that end, and does not block it. */
 function isRouteBlocked(route: readonly Point[], nodeIndex: NodeIndex): boolean {
   const ends = [...route.slice(0, 1), ...route.slice(-1)];
-  const segmentBounds = getSegments(route).flatMap((segment) => getUnionBounds(segment) ?? []);
-  return segmentBounds.some((bounds) =>
+  return getSegments(route).some((segment) =>
     nodeIndex
-      .search(toIndexBox(bounds))
+      .search(toIndexBox(getSegmentBounds(segment)))
       .some(
-        ({ node }) => isOverlapping(node, bounds) && !ends.some((end) => containsPoint(node, end)),
+        ({ node }) =>
+          intersectsSegment(node, segment) && !ends.some((end) => containsPoint(node, end)),
       ),
   );
 }
 
-/** The connections that end on one of `nodes` or run into one, and those that end on them. */
+function createNodeIndex(nodes: Iterable<LayoutNode>): NodeIndex {
+  const index: NodeIndex = new RBush();
+  return index.load([...nodes].map((node) => ({ ...toIndexBox(node), node })));
+}
+
+/**
+ * The connections that need a new route: those that end on `selection`, those that run into it or
+ * into `movedNodes`, those that followed a moved node into any other, and those that end on them.
+ */
 export function* findAffectedConnections(
   model: Model,
   graph: LayoutGraph,
-  nodes: readonly LayoutNode[],
+  selection: ReadonlySet<LayoutNode>,
+  movedNodes: readonly LayoutNode[],
 ): LayoutTask<ViewConnection[]> {
-  const nodeIndex: NodeIndex = new RBush();
-  nodeIndex.load(nodes.map((node) => ({ ...toIndexBox(node), node })));
-  const affectedIds = new Set(nodes.map(({ id }) => id));
-  for (const [id, route] of getCurrentRoutes(graph, graph.connections)) {
-    if (isRouteBlocked(route, nodeIndex)) affectedIds.add(id);
+  const changedNodeIndex = createNodeIndex(new Set([...selection, ...movedNodes]));
+  const allNodeIndex = createNodeIndex(graph.nodesById.values());
+  const affectedIds = new Set([...selection].map(({ id }) => id));
+  const routes = getCurrentRoutes(graph, graph.connections);
+  for (const connection of graph.connections) {
+    const hasFollowed = connection !== model.connections.get(connection.id);
+    const nodeIndex = hasFollowed ? allNodeIndex : changedNodeIndex;
+    if (isRouteBlocked(routes.get(connection.id) ?? [], nodeIndex)) affectedIds.add(connection.id);
     yield 0;
   }
   for (const id of affectedIds) {

@@ -6,6 +6,8 @@ import { getCurrentRoutes, type Routes } from './currentRoutes';
 import { findRoutes } from './findRoutes';
 import { createRequest, listApproachObstacles, type ConnectionRequest } from './routeEnds';
 
+export type RoutedConnection = ConnectionGeometry & { id: string };
+
 /** Moves the first segment sideways so that it starts exactly at `midpoint`. */
 function startAtMidpoint(points: Point[], midpoint: Point | undefined): Point[] {
   const [first, second, ...rest] = points;
@@ -58,7 +60,7 @@ function getGeometry(connection: ViewConnection, route: readonly Point[] = []): 
 export function* routeConnections(
   graph: LayoutGraph,
   connections: readonly ViewConnection[],
-): LayoutTask<(ConnectionGeometry & { id: string })[]> {
+): LayoutTask<RoutedConnection[]> {
   const rerouted = new Set(connections);
   const routes = getCurrentRoutes(
     graph,

@@ -1,7 +1,8 @@
 import RBush, { type BBox } from 'rbush';
 
 import type { Bounds } from '../../geometry/bounds';
-import { CHARACTER_WIDTH } from '../arrangement/spacing';
+import { NODE_FONT_SIZE } from '../../model/appearance/fontSizes';
+import { estimateTextWidth } from '../labels/textMetrics';
 
 /** Cuts lie on multiples of this, so that no strip is too narrow for a track. */
 const CUT_STEP = 5;
@@ -13,7 +14,8 @@ const MIN_CLEARANCE = 15;
 const NEAR_BORDER_COST = 120;
 /** More than one bend costs, and less than two. */
 const NAME_CROSSING_COST = 250;
-const HEADER_HEIGHT = 32;
+/** The strip at the top of a container that the first two lines of its name cover. */
+const NAME_STRIP_HEIGHT = 32;
 
 export interface Obstacle extends Bounds {
   children: readonly unknown[];
@@ -158,7 +160,7 @@ export class TileGrid {
     };
     for (const { minX, minY, maxX, maxY, obstacle } of this.boxes.search(surroundings)) {
       const isInside = x > minX && x < maxX && y > minY && y < maxY;
-      const isInHeader = isInside && obstacle.children.length > 0 && y < minY + HEADER_HEIGHT;
+      const isInHeader = isInside && obstacle.children.length > 0 && y < minY + NAME_STRIP_HEIGHT;
       if (isInside) tile.obstacles.push(obstacle);
       if (isNear(x, minX) || isNear(x, maxX)) raiseCost(tile.vertical, NEAR_BORDER_COST);
       if (isNear(y, minY) || isNear(y, maxY) || isInHeader)
@@ -174,7 +176,7 @@ function raiseCost(lane: Lane, cost: number): void {
 }
 
 function isInNameSpan({ x, width, name = '', hasNameTab }: Obstacle, position: number): boolean {
-  const nameWidth = name.length * CHARACTER_WIDTH;
+  const nameWidth = estimateTextWidth(name, NODE_FONT_SIZE);
   const start = hasNameTab ? x : x + (width - nameWidth) / 2;
   return position > start && position < start + nameWidth;
 }

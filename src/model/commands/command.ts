@@ -105,9 +105,9 @@ export interface CommandParameters {
   /** The parent grows around the nodes. */
   setParent: { ids: readonly string[]; parentId: string | undefined };
   reorderNodes: { ids: readonly string[]; placement: 'front' | 'back' };
-  /** Stores computed geometry as given: no snapping, and no node changes its parent. */
+  /** Stores computed geometry as given: no snapping, and only `parentId` changes a node's parent. */
   setGeometry: {
-    nodes: readonly (Bounds & { id: string })[];
+    nodes: readonly (Bounds & { id: string; parentId?: string })[];
     connections: readonly (ConnectionGeometry & { id: string })[];
   };
 

@@ -14,7 +14,7 @@ import { getRequiredBounds } from './containerBounds';
 import { getExistingNodes, growAncestors, releaseNodes, restoreContainment } from './containment';
 import type { Draft } from './draft';
 import { writeNodeBounds } from './nodeBounds';
-import { validateNodeIds } from './nodeCommands';
+import { validateNodeIds, validateParent } from './nodeCommands';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 
 export const MIN_NODE_SIZE = 20;
@@ -119,9 +119,16 @@ export const setGeometry: CommandHandler<'setGeometry'> = (draft, { nodes, conne
     connections.find(({ id }) => !draft.connections.get(id));
   if (missing) return rejectMissingRecord(missing.id);
 
-  for (const bounds of nodes) {
-    const node = draft.nodes.get(bounds.id);
-    if (node) draft.nodes.put({ ...node, ...pickBounds(bounds) });
+  const newParentIds = new Map(nodes.map(({ id, parentId }) => [id, parentId]));
+  const getParentId = (id: string) => newParentIds.get(id) ?? draft.nodes.get(id)?.parentId;
+  const rejection = getExistingNodes(draft, newParentIds.keys())
+    .map((node) => validateParent(draft, node, newParentIds.get(node.id), getParentId))
+    .find(Boolean);
+  if (rejection) return rejection;
+
+  for (const { id, parentId, ...bounds } of nodes) {
+    const node = draft.nodes.get(id);
+    if (node) draft.nodes.put({ ...node, ...pickBounds(bounds), ...(parentId && { parentId }) });
   }
   for (const { id, joints, sourceAttachment, targetAttachment } of connections) {
     const connection = draft.connections.get(id);

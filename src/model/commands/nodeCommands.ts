@@ -36,6 +36,7 @@ export function validateParent(
   draft: Draft,
   child: Pick<ViewNode, 'id' | 'viewId'>,
   parentId: string | undefined,
+  getParentId = (id: string) => draft.nodes.get(id)?.parentId,
 ): Rejection | undefined {
   if (parentId === undefined) return undefined;
   const parent = draft.nodes.get(parentId);
@@ -43,10 +44,9 @@ export function validateParent(
   if (parent.viewId !== child.viewId || !canContainNodes(draft, parent))
     return { code: 'invalidParent' };
 
-  let ancestorId: string | undefined = parentId;
-  while (ancestorId !== undefined && ancestorId !== child.id)
-    ancestorId = draft.nodes.get(ancestorId)?.parentId;
-  return ancestorId === child.id ? { code: 'invalidParent' } : undefined;
+  const ancestorIds = new Set([parentId]);
+  for (const id of ancestorIds) ancestorIds.add(getParentId(id) ?? id);
+  return ancestorIds.has(child.id) ? { code: 'invalidParent' } : undefined;
 }
 
 function validateContent(draft: Draft, content: NodeContent): Rejection | undefined {

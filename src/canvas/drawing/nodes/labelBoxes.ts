@@ -39,7 +39,10 @@ export function getPaddedBoxes(area: Bounds, padding = PADDING): TextBoxes {
 }
 
 /** Alternative areas for a name that stay clear of the glyph, the best-looking first. */
-export function getBoxesBesideGlyph(area: Bounds, { align, verticalAlign }: TextStyle): TextBoxes {
+export function getBoxesBesideGlyph(
+  area: Bounds,
+  { align, verticalAlign }: Pick<TextStyle, 'align' | 'verticalAlign'>,
+): TextBoxes {
   const side = GLYPH_AREA.width;
   // A centred name keeps the glyph's width free on both sides for as long as it can.
   const left = align === 'center' ? side : PADDING;

@@ -1,4 +1,5 @@
 import { isOverlapping, type Bounds, type Point } from '../../../geometry/bounds';
+import { ICON_NAME_FONT_SIZE } from '../../../model/appearance/iconSize';
 import { getOuterLabelBox, type NodeShape } from '../../scene/shapes';
 import { drawBackedText } from '../drawBackedText';
 import type { Appearance, Painter, TextBoxes } from '../painter';
@@ -54,7 +55,11 @@ export function drawInnerLabel(
 export function drawOuterLabel(painter: Painter, shape: NodeShape): void {
   const box = getOuterLabelBox(shape);
   if (!box) return;
-  const style = { color: painter.colors.primaryText, fontSize: 11, weight: 'medium' } as const;
+  const style = {
+    color: painter.colors.primaryText,
+    fontSize: ICON_NAME_FONT_SIZE,
+    weight: 'medium',
+  } as const;
   painter
     .layOutText(shape.label, { ...style, align: 'center', verticalAlign: 'top' }, [box])
     .draw();

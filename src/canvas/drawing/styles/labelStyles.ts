@@ -1,6 +1,7 @@
+import { getLabelFontSize, isSignLabel } from '../../../layout/labels/labelSizes';
 import type { Font } from '../../../model/appearance/style';
 import type { ThemeColors } from '../../../theme/colors';
-import { getFontSize, CONNECTION_FONT_SIZE } from '../../scene/fontSizes';
+import { getFontSize, CONNECTION_FONT_SIZE } from '../../../model/appearance/fontSizes';
 import type { ConnectionShape } from '../../scene/shapes';
 import { BLACK, ensureContrast, getContrast, isDarkColor, isGrayColor, WHITE } from '../colorMath';
 import type { TextStyle } from '../painter';
@@ -39,9 +40,9 @@ export function getLabelStyle(
 }
 
 export function getConnectionLabelStyle(shape: ConnectionShape, colors: ThemeColors): LabelStyle {
-  return getLabelStyle(
-    shape.style?.font,
-    { color: colors.mutedText, fontSize: CONNECTION_FONT_SIZE, weight: 'regular' },
-    colors.canvasBackground,
-  );
+  const defaults: LabelStyle = isSignLabel(shape.label)
+    ? { color: colors.primaryText, fontSize: CONNECTION_FONT_SIZE, weight: 'bold' }
+    : { color: colors.mutedText, fontSize: CONNECTION_FONT_SIZE, weight: 'regular' };
+  const style = getLabelStyle(shape.style?.font, defaults, colors.canvasBackground);
+  return { ...style, fontSize: getLabelFontSize(shape) };
 }

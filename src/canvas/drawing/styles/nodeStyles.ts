@@ -3,7 +3,7 @@ import type { Figure, LineStyle, Side } from '../../../model/appearance/style';
 import { getTypeDefaults } from '../../../model/appearance/styleDefaults';
 import { getLayer, isElementType } from '../../../notation/elementTypes';
 import type { LayerColors, ThemeColors } from '../../../theme/colors';
-import { NODE_FONT_SIZE } from '../../scene/fontSizes';
+import { NODE_FONT_SIZE } from '../../../model/appearance/fontSizes';
 import { isContainerShape, type NodeShape } from '../../scene/shapes';
 import { applyOpacity, ensureContrast, isDarkColor, mixColors, WHITE } from '../colorMath';
 import type { Appearance, Gradient, Stroke, TextStyle } from '../painter';
@@ -105,6 +105,7 @@ export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
     background,
     label: {
       ...getLabelStyle(style.font, labelDefaults, background),
+      ...(shape.sharedFontSize && { fontSize: shape.sharedFontSize }),
       align: style.textAlignment ?? defaults.textAlignment,
       verticalAlign: style.textPosition ?? defaults.textPosition,
     },

@@ -80,6 +80,11 @@ export function getNodeLabel(model: Model, node: ViewNode): string {
   return view?.name || node.label;
 }
 
+/** A hyphen is too short to read beside a dashed line, so a negative sign is drawn as a minus. */
+function formatModifier(modifier: string): string {
+  return /^-+$/.test(modifier) ? '−'.repeat(modifier.length) : modifier;
+}
+
 /** The text that is drawn beside a connection. */
 export function getConnectionLabel(model: Model, connection: ViewConnection): string {
   if (connection.style?.isLabelHidden) return '';
@@ -88,5 +93,7 @@ export function getConnectionLabel(model: Model, connection: ViewConnection): st
   const relationship = model.relationships.get(connection.relationshipId);
   const name = relationship?.name.trim() || connection.label.trim();
   const modifier = relationship?.type === 'influence' ? relationship.influenceModifier : undefined;
-  return modifier && modifier !== name ? `${name} ${modifier}`.trim() : name;
+  if (!modifier) return name;
+  const sign = formatModifier(modifier);
+  return modifier === name ? sign : `${name} ${sign}`.trim();
 }

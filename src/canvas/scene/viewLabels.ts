@@ -1,0 +1,49 @@
+import { LabelLayout, type LabelLayoutItem } from '../../layout/labels/labelLayout';
+import { SharedFontSizes } from './sharedFontSizes';
+import { isContainerShape, isDrawn, type Shape } from './shapes';
+
+function toLayoutItem(shape: Shape): LabelLayoutItem {
+  if (shape.kind === 'connection') return shape;
+  const { id, bounds, label, nodeType } = shape;
+  const hasNameTab = nodeType === 'group' || nodeType === 'Grouping';
+  return { id, bounds, label, hasNameTab, isContainer: isContainerShape(shape) };
+}
+
+function hasConnectionLabel(shape: Shape | undefined): boolean {
+  return shape?.kind === 'connection' && shape.label !== '';
+}
+
+/** The fields of a view's shapes that depend on other shapes: `labelPlacement` and `sharedFontSize`. */
+export class ViewLabels {
+  private readonly fontSizes = new SharedFontSizes();
+  /** Created with the first labelled connection, so that a view without one pays nothing. */
+  private layout: LabelLayout | undefined;
+
+  /** `shapes` is the whole view after `changedIds` changed. Returns the shapes to replace in it. */
+  update(shapes: ReadonlyMap<string, Shape>, changedIds: readonly string[]): Shape[] {
+    const ids = new Set([
+      ...changedIds,
+      ...this.fontSizes.update(shapes, changedIds),
+      ...this.placeLabels(shapes, changedIds),
+    ]);
+    const replacements: Shape[] = [];
+    for (const id of ids) {
+      const shape = shapes.get(id);
+      const labelPlacement = this.layout?.getResult(id)?.placement;
+      const sharedFontSize = this.fontSizes.getSize(id);
+      if (shape?.kind === 'connection' && shape.labelPlacement !== labelPlacement)
+        replacements.push({ ...shape, labelPlacement });
+      if (shape?.kind === 'node' && shape.sharedFontSize !== sharedFontSize)
+        replacements.push({ ...shape, sharedFontSize });
+    }
+    return replacements;
+  }
+
+  private placeLabels(shapes: ReadonlyMap<string, Shape>, changedIds: readonly string[]): string[] {
+    if (!this.layout && !changedIds.some((id) => hasConnectionLabel(shapes.get(id)))) return [];
+    const ids = this.layout ? changedIds : [...shapes.keys()];
+    const drawnShapes = ids.flatMap((id) => shapes.get(id) ?? []).filter(isDrawn);
+    this.layout ??= new LabelLayout();
+    return this.layout.update(drawnShapes.map(toLayoutItem), changedIds);
+  }
+}
