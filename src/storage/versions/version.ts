@@ -34,6 +34,8 @@ export interface VersionHeader extends VersionDetails {
   sequence: number;
 }
 
+export type MergeBase = Pick<NewVersion, 'kind' | 'model'>;
+
 export type ChangeCounts = Record<Change['kind'], number>;
 
 export interface VersionSummary extends VersionHeader {

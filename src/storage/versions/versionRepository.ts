@@ -4,7 +4,7 @@ import type { Database } from '../database';
 import { readImages, writeImages } from '../imageRepository';
 import { ignoreDamage } from '../validation/damage';
 import { repairReferences } from '../validation/repairReferences';
-import { MERGE_BASE_KINDS, type NewVersion, type VersionHeader } from './version';
+import { MERGE_BASE_KINDS, type MergeBase, type NewVersion, type VersionHeader } from './version';
 import {
   deleteUnusedVersionRecords,
   parseVersionRows,
@@ -115,18 +115,18 @@ export function loadVersion(database: Database, key: VersionKey): Promise<Model>
 }
 
 /** The latest versions that were saved at an import, an export or a merge, newest first. */
-export function loadMergeBases(database: Database, canvasId: string): Promise<Model[]> {
+export function loadMergeBases(database: Database, canvasId: string): Promise<MergeBase[]> {
   return database.runTransaction(async (connection) => {
     const headers = (await readVersionHeaders(connection, canvasId))
       .filter(({ kind }) => MERGE_BASE_KINDS.includes(kind))
       .slice(-MAX_MERGE_BASE_COUNT)
       .reverse();
     const images = await readImages(connection, canvasId);
-    const models: Model[] = [];
-    for (const { sequence } of headers) {
+    const bases: MergeBase[] = [];
+    for (const { sequence, kind } of headers) {
       const model = await readVersion(connection, { canvasId, sequence }, images);
-      if (model) models.push(model);
+      if (model) bases.push({ kind, model });
     }
-    return models;
+    return bases;
   });
 }

@@ -8,6 +8,7 @@ import { loadCanvas, loadViewExcerpt } from '../../storage/canvasLoading';
 import * as repository from '../../storage/canvasRepository';
 import { NewerDatabaseError, type Database } from '../../storage/database';
 import type { Damage } from '../../storage/validation/damage';
+import type { MergeBase } from '../../storage/versions/version';
 import { loadLatestVersionHeader, loadMergeBases } from '../../storage/versions/versionRepository';
 import { loadViewports } from '../../storage/viewportRepository';
 import {
@@ -51,7 +52,7 @@ export interface LibraryState {
   /** Resolves with whether the version was written. */
   saveVersion(canvasId: string, request: VersionRequest): Promise<boolean>;
   /** The latest versions that were saved at an import, an export or a merge, newest first. */
-  loadMergeBases(canvasId: string): Promise<Model[]>;
+  loadMergeBases(canvasId: string): Promise<MergeBase[]>;
   deleteCanvas(canvasId: string): Promise<void>;
 }
 
