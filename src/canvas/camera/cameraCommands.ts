@@ -1,9 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import { expandBounds, getCenter, type Bounds, type Point } from '../../geometry/bounds';
+import { getCenter, type Bounds, type Point } from '../../geometry/bounds';
 import type { Model, Viewport } from '../../model/records';
-import { SPACING } from '../../theme/tokens';
-import { createLegendDrawing } from '../drawing/legendDrawing';
+import { getLegendClearance } from '../drawing/legendDrawing';
 import type { GestureContext } from '../gestures/gestureContext';
 import { DEFAULT_VIEWPORT, type Camera } from './camera';
 import { fitView } from './viewFitting';
@@ -65,8 +64,7 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
     const area = host.getVisibleArea();
     if (!content) return anchorViewport(DEFAULT_VIEWPORT, area, 1);
     const { legend } = host.getContext().scene;
-    const legendSize =
-      legend && expandBounds(createLegendDrawing(legend, area).bounds, SPACING.md / 2);
+    const legendSize = legend && getLegendClearance(legend);
     return fitView(content, area, { legendSize, reservedWidth: host.getReservedWidth() });
   }
 

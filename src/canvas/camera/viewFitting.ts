@@ -22,14 +22,14 @@ function excludeLegend(content: Bounds, area: Bounds, legendSize: Size | undefin
   return getFitZoom(content, larger) > 0 ? larger : area;
 }
 
-/** The viewport that shows the whole of `content` in `area`, at any zoom up to 100%. */
+/** The viewport that shows the whole of `content` in `area`, at any zoom up to `maxZoom`, by default 100%. */
 export function fitView(
   content: Bounds,
   area: Bounds,
-  { legendSize, reservedWidth = 0 }: FitObstacles,
+  { legendSize, reservedWidth = 0, maxZoom }: FitObstacles & { maxZoom?: number },
 ): Viewport {
   const fitArea = excludeLegend(content, area, legendSize);
-  const centered = fitViewport(content, fitArea);
+  const centered = fitViewport(content, fitArea, maxZoom);
   const narrowArea = { ...fitArea, width: Math.min(fitArea.width, area.width - reservedWidth) };
   const shifted = panViewportTo(centered, content, narrowArea, RESERVED_MARGIN);
   return containsBounds(toCanvasBounds(shifted, narrowArea), content) ? shifted : centered;

@@ -48,9 +48,9 @@ export function getFitZoom(content: Bounds, area: Bounds): number {
   );
 }
 
-/** Centres `content` in `area`, a part of the surface, without enlarging it. */
-export function fitViewport(content: Bounds, area: Bounds): Viewport {
-  const zoom = Math.min(getFitZoom(content, area), MAX_FIT_ZOOM);
+/** Centres `content` in `area`, a part of the surface, enlarged to at most `maxZoom`. */
+export function fitViewport(content: Bounds, area: Bounds, maxZoom = MAX_FIT_ZOOM): Viewport {
+  const zoom = Math.min(getFitZoom(content, area), maxZoom);
   return anchorViewport(getCenter(content), getCenter(area), zoom);
 }
 

@@ -1,5 +1,6 @@
-import { expandBounds, type Point } from '../../geometry/bounds';
+import { expandBounds, type Point, type Size } from '../../geometry/bounds';
 import type { PropertyLegend } from '../../model/appearance/propertyColoring';
+import { SPACING } from '../../theme/tokens';
 import { NO_VALUE_HEX } from '../scene/nodeShape';
 import type { Drawing } from './drawingKit';
 import type { Painter, TextStyle } from './painter';
@@ -53,4 +54,9 @@ export function createLegendDrawing(legend: PropertyLegend, origin: Point): Draw
       });
     },
   };
+}
+
+/** The size of the legend's card on screen with its margin, which a fitted view keeps clear of. */
+export function getLegendClearance(legend: PropertyLegend): Size {
+  return expandBounds(createLegendDrawing(legend, { x: 0, y: 0 }).bounds, SPACING.md / 2);
 }

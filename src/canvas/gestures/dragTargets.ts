@@ -12,6 +12,16 @@ export type DragTargets = Float64Array;
 
 export const NO_DRAG_TARGETS: DragTargets = new Float64Array(0);
 
+const FAR_COORDINATE = 1e12;
+
+/** With this, no drag of one pointer pans. */
+export const WHOLE_CANVAS_DRAG_TARGET: DragTargets = new Float64Array([
+  -FAR_COORDINATE,
+  -FAR_COORDINATE,
+  2 * FAR_COORDINATE,
+  2 * FAR_COORDINATE,
+]);
+
 export function buildDragTargets(
   shapes: Iterable<Shape>,
   handlePoints: readonly Point[],

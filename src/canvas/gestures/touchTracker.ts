@@ -39,7 +39,7 @@ function startPress({ pointer, isStylus }: TouchInput, context: TrackerContext):
   const events: CanvasEvent[] = [];
   if (motion.kind !== 'rest')
     events.push({ type: 'animationEnd', viewport, commandId: motion.commandId });
-  events.push({ type: 'press', point: pointer, pressId, stopsMomentum });
+  events.push({ type: 'press', point: pointer, pressId, isStylus, stopsMomentum });
   return {
     state: {
       mode: 'pressing',

@@ -29,7 +29,7 @@ export interface PanDecision {
 
 /** From the UI thread to JavaScript. Points are in surface coordinates. `end` follows once every tracked pointer is lifted. */
 export type CanvasEvent =
-  | { type: 'press'; point: Point; pressId: number; stopsMomentum: boolean }
+  | { type: 'press'; point: Point; pressId: number; isStylus: boolean; stopsMomentum: boolean }
   | { type: 'move' | 'release'; point: Point }
   | {
       type: 'cameraTouch' | 'animationFrame' | 'animationEnd';

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
-import { buildViewTree, type MemberTree } from '../../model/folders/memberTree';
+import { buildViewTree, listMembers, type MemberTree } from '../../model/folders/memberTree';
 import type { View } from '../../model/records';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import { canEdit } from '../../stores/editor/editorStore';
 import { SPACING } from '../../theme/tokens';
+import { useWorkspace } from '../editor/workspace/workspaceContext';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import type { BrowseListProps } from './browseTabs';
@@ -19,15 +20,22 @@ export function ViewList({ query, ...callbacks }: BrowseListProps) {
   const activeViewPath = useActiveViewPath();
   const isEditable = useEditorState(canEdit);
   const { addView } = useViewActions();
+  const { startPresentation } = useWorkspace().getInitialState();
   const hasHint = isEditable && tree.memberCount === 1 && query === '';
 
   function getFolderItems(subtree: MemberTree<View>): MenuItem[] {
+    const presentItem: MenuItem = {
+      label: 'Present this folder',
+      icon: 'play-outline',
+      isDisabled: subtree.memberCount === 0,
+      onPress: () => startPresentation(listMembers(subtree).map(({ id }) => id)),
+    };
     const newViewItem: MenuItem = {
       label: 'New view inside',
       icon: 'layers-outline',
       onPress: async () => (await addView(subtree.folder?.id)) && callbacks.onNavigate(),
     };
-    return isEditable ? [newViewItem] : [];
+    return isEditable ? [presentItem, newViewItem] : [presentItem];
   }
 
   return (

@@ -1,4 +1,7 @@
 import { useEditorState } from '../../context/editorContext';
+import type { FolderMember } from '../../model/folders/folderSections';
+import { formatFolderPath } from '../../model/folders/folderTree';
+import { getSpecialization } from '../../model/folders/specializations';
 import { getChildNodes } from '../../model/queries/queries';
 import type { Element, Relationship, View, ViewConnection, ViewNode } from '../../model/records';
 import { ELEMENT_GUIDE, RELATIONSHIP_GUIDE } from '../../notation/definitions';
@@ -25,6 +28,16 @@ function ValueSection({ title, value }: { title: string; value: string | undefin
   );
 }
 
+function SpecializationValue({ concept }: { concept: Element | Relationship }) {
+  const name = useEditorState(({ model }) => getSpecialization(model, concept)?.name);
+  return <ValueSection title="Specialization" value={name} />;
+}
+
+function FolderValue({ member }: { member: FolderMember }) {
+  const path = useEditorState(({ model }) => formatFolderPath(model.folders, member.folderId));
+  return <ValueSection title="Folder" value={path} />;
+}
+
 function RecordSection({ title, records }: { title: string; records: readonly { id: string }[] }) {
   return (
     <RowSection
@@ -39,6 +52,8 @@ function ElementDetails({ element }: { element: Element }) {
   return (
     <>
       <RecordTexts recordId={element.id} />
+      <SpecializationValue concept={element} />
+      <FolderValue member={element} />
       <PropertySection record={element} />
       <RelationshipSection conceptId={element.id} />
       <AppearanceSection conceptId={element.id} />
@@ -55,6 +70,8 @@ function RelationshipDetails(props: { relationship: Relationship; connection?: V
       <RecordTexts recordId={id} isNameInHeader={false} />
       <ValueSection title="Access type" value={accessType && ACCESS_LABELS[accessType]} />
       <ValueSection title="Strength" value={influenceModifier} />
+      <SpecializationValue concept={props.relationship} />
+      <FolderValue member={props.relationship} />
       <PropertySection record={props.relationship} />
       <EndSection sourceId={sourceId} targetId={targetId} />
       <RelationshipSection conceptId={id} />
@@ -70,6 +87,7 @@ function ViewDetails({ view }: { view: View }) {
     <>
       <RecordTexts recordId={view.id} />
       <ValueSection title="Viewpoint" value={view.viewpoint} />
+      <FolderValue member={view} />
       <PropertySection record={view} />
       <RecordSection title="On this view" records={getNodesInReadingOrder(model, view.id)} />
     </>

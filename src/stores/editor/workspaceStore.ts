@@ -17,6 +17,7 @@ import {
   type PanelName,
   type PanelStack,
 } from './panelStack';
+import { createPresentationStore, type PresentationStore } from './presentationStore';
 import { EMPTY_TRAIL, stepAlongTrail, type TrailDirection, type ViewTrail } from './viewTrail';
 
 export interface RelationshipRequest {
@@ -31,6 +32,7 @@ export interface RelationshipRequest {
 
 export type SheetRequest =
   | { kind: 'voice' }
+  | { kind: 'presentation' }
   | { kind: 'paletteSearch' }
   | { kind: 'quickAdd'; sourceId: string; center: Point }
   | ({ kind: 'relationship' } & RelationshipRequest);
@@ -45,6 +47,7 @@ export interface TextDraft {
 /** What one editor screen shows around its canvas. None of it is saved. */
 export interface WorkspaceState {
   findings: FindingsStore;
+  presentation: PresentationStore;
   isWide: boolean;
   panels: PanelStack;
   /** Once the user has closed the inspector of a selection, it opens only on request. */
@@ -69,6 +72,7 @@ export interface WorkspaceState {
   followTrail(direction: TrailDirection): void;
   openSheet(sheet: SheetRequest): void;
   closeSheet(): void;
+  startPresentation(viewIds: readonly string[]): void;
   /** Selects the item and opens the inline editor on it. */
   startTextEdit(itemId: string, field: TextFieldName): void;
   setDraftText(text: string): void;
@@ -88,6 +92,7 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
 
   return createStore<WorkspaceState>((set, get) => ({
     findings: createFindingsStore(editor),
+    presentation: createPresentationStore(),
     isWide,
     panels: [],
     isInspectorDismissed: false,
@@ -134,6 +139,12 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
       set({ sheet });
     },
     closeSheet: () => set({ sheet: undefined }),
+
+    startPresentation(viewIds) {
+      editor.getState().textInput?.commit();
+      get().closeSheet();
+      get().presentation.getState().start(editor.getState().model, viewIds);
+    },
 
     startTextEdit(itemId, field) {
       get().finishTextEdit();

@@ -37,7 +37,7 @@ export interface TreeRowProps extends Omit<TouchableProps, 'children' | 'style' 
   accessory?: ReactNode;
   isActive?: boolean;
   isTitleStrong?: boolean;
-  /** A long press opens these. */
+  /** A long press opens these, and so does a tap on a row without `onPress`. */
   getMenuItems?(): readonly MenuItem[];
 }
 
@@ -57,6 +57,8 @@ export function TreeRow({
   const height = useTreeRowHeight();
   const [anchorRef, measureAnchor] = useAnchor();
   const { showMenu } = useFeedback();
+  const openMenu =
+    getMenuItems && (async () => showMenu({ anchor: await measureAnchor(), items: getMenuItems() }));
   const paddingLeft = SPACING.sm + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH;
 
   return (
@@ -66,10 +68,8 @@ export function TreeRow({
         aria-label={title}
         aria-selected={isActive}
         style={[styles.target, { paddingLeft }]}
-        onLongPress={
-          getMenuItems &&
-          (async () => showMenu({ anchor: await measureAnchor(), items: getMenuItems() }))
-        }
+        onPress={openMenu}
+        onLongPress={openMenu}
         {...props}
       >
         {leading}

@@ -10,10 +10,10 @@ export const EDITING_TOOLBAR: ActionList = [
   ['read', 'voice'],
 ];
 
-export const READING_TOOLBAR: ActionList = [['browse', 'find', 'share']];
+export const READING_TOOLBAR: ActionList = [['browse', 'find', 'present', 'share']];
 
 /** The toolbar's buttons that show their title in a wide window. */
-export const TITLED_ACTION_IDS: readonly ActionId[] = ['browse', 'snap', 'layout', 'read', 'voice'];
+export const TITLED_ACTION_IDS: readonly ActionId[] = ['browse', 'present', 'snap', 'layout', 'read', 'voice'];
 
 export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo', 'read']];
 
@@ -27,7 +27,7 @@ export const PHONE_MENU: ActionList = [
 
 export const TITLE_MENU: ActionList = [
   ['renameCanvas', 'canvasDetails', 'viewDetails'],
-  ['checks', 'notationGuide'],
+  ['present', 'checks', 'notationGuide'],
 ];
 
 export const SELECTION_TOOLBAR: ActionList = [

@@ -22,6 +22,7 @@ export function ReadingFooter() {
       }
       renderTrailing={(isCompact) => (
         <>
+          {isPhone && <ActionButton id="present" />}
           {!isCompact && <ZoomButton />}
           <ActionButton id="zoomToFit" />
         </>

@@ -1,6 +1,7 @@
 import { getCenter } from '../../../geometry/bounds';
 import { PaletteSheet } from '../../palette/PaletteSheet';
 import { usePaletteGroups } from '../../palette/usePaletteGroups';
+import { PresentationSheet } from '../../presenting/PresentationSheet';
 import { VoiceSheet } from '../../voice/VoiceSheet';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { QuickAddSheet } from '../connecting/QuickAddSheet';
@@ -34,6 +35,8 @@ export function SheetHost() {
           onClose={closeSheet}
         />
       );
+    case 'presentation':
+      return <PresentationSheet onClose={closeSheet} />;
     case 'voice':
       return (
         <VoiceSheet

@@ -5,6 +5,7 @@ import { MinimapHost } from '../../../canvas/Minimap';
 import { createStyleHook } from '../../../theme/theme';
 import { useAutoLayout } from '../../layout/useAutoLayout';
 import { Palette } from '../../palette/Palette';
+import { PresentationHost } from '../../presenting/PresentationHost';
 import { OverlayProvider } from '../../ui/Overlay';
 import { useActionTable } from '../actions/actionTable';
 import { ActionTableContext } from '../actions/useActions';
@@ -41,6 +42,7 @@ export function Workspace() {
             <Palette layout={layout} />
           </View>
           <SheetHost />
+<PresentationHost />
         </View>
       </OverlayProvider>
     </ActionTableContext>

@@ -14,6 +14,7 @@ import { ItemAppearanceSection } from '../appearance/ItemAppearanceSection';
 import { Definition } from '../InspectorLayout';
 import { ActionRow } from '../InspectorRows';
 import { PropertySection } from '../properties/PropertySection';
+import { SpecializationSection } from '../SpecializationSection';
 import { RecordTextField } from '../text/RecordTextField';
 import { RelationshipSection } from '../relationships/RelationshipSection';
 
@@ -53,6 +54,7 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
         {node && <AddRelationshipAction sourceNode={node} />}
       </RelationshipSection>
       <PropertySection record={element} />
+      <SpecializationSection concept={element} />
       {node && <ItemAppearanceSection itemIds={[node.id]} />}
       <Definition text={ELEMENT_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />

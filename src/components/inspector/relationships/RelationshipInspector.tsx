@@ -15,6 +15,7 @@ import { DeletionActions } from '../DeletionActions';
 import { EndSection } from './EndSection';
 import { Definition } from '../InspectorLayout';
 import { PropertySection } from '../properties/PropertySection';
+import { SpecializationSection } from '../SpecializationSection';
 import { RecordTextField } from '../text/RecordTextField';
 import { RelationshipAttributes } from './RelationshipAttributes';
 import { RelationshipSection } from './RelationshipSection';
@@ -77,6 +78,7 @@ export function RelationshipInspector({ relationship, connection }: Relationship
       <EndSection sourceId={sourceId} targetId={targetId} />
       <RelationshipSection conceptId={id} />
       <PropertySection record={relationship} />
+      <SpecializationSection concept={relationship} />
       {connection && <ItemAppearanceSection itemIds={[connection.id]} />}
       <Definition text={RELATIONSHIP_GUIDE[type].definition} />
       <AppearanceSection conceptId={id} />

@@ -20,6 +20,14 @@ export const READING_ACTIONS = {
     isAvailable: ({ isReading, isReadOnly }) => isReading && !isReadOnly,
     run: ({ setIsReading }) => setIsReading(false),
   },
+  present: {
+    title: 'Present',
+    icon: 'play-outline',
+    run: ({ model, activeViewId, workspace }) =>
+      model.views.size === 1
+        ? workspace.startPresentation([activeViewId])
+        : workspace.openSheet({ kind: 'presentation' }),
+  },
   previousView: {
     title: 'Previous view',
     icon: 'arrow-back',

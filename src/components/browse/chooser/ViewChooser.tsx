@@ -1,0 +1,97 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useEditorState } from '../../../context/editorContext';
+import { createStyleHook } from '../../../theme/theme';
+import { SPACING } from '../../../theme/tokens';
+import { Button } from '../../ui/Button';
+import type { IconName } from '../../ui/Icon';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
+import { ChoiceList } from './ChoiceList';
+import { OrderList } from './OrderList';
+
+const SHEET_HEIGHTS = ['90%'];
+
+const STEPS = [
+  { value: 'choice', label: 'Choose' },
+  { value: 'order', label: 'Order' },
+] as const;
+
+interface ViewChooserProps {
+  title: string;
+  closeLabel?: string;
+  /** In order. An id that is no view is dropped. */
+  initialViewIds: readonly string[];
+  confirmIcon?: IconName;
+  getConfirmLabel(viewCount: number): string;
+  onChange?(viewIds: readonly string[]): void;
+  /** `viewIds` is never empty. The sheet stays open until it is unmounted. */
+  onConfirm(viewIds: readonly string[]): void;
+  onClose(): void;
+  /** Controls above the confirming button. */
+  children?: ReactNode;
+}
+
+function ChooserContent(props: ViewChooserProps) {
+  const styles = useStyles();
+  const views = useEditorState((state) => state.model.views);
+  const [chosenIds, setChosenIds] = useState(props.initialViewIds);
+  const viewIds = chosenIds.filter((id) => views.has(id));
+  const [step, setStep] = useState<(typeof STEPS)[number]['value']>(
+    viewIds.length > 1 ? 'order' : 'choice',
+  );
+
+  function changeViewIds(nextIds: readonly string[]): void {
+    setChosenIds(nextIds);
+    props.onChange?.(nextIds);
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label="Step"
+        options={STEPS}
+        value={step}
+        style={styles.steps}
+        onChange={setStep}
+      />
+      {step === 'choice' ? (
+        <ChoiceList viewIds={viewIds} onChange={changeViewIds} />
+      ) : (
+        <OrderList viewIds={viewIds} onChange={changeViewIds} />
+      )}
+      <View style={styles.footer}>
+        {props.children}
+        <Button
+          label={viewIds.length > 0 ? props.getConfirmLabel(viewIds.length) : 'Choose a view first'}
+          icon={props.confirmIcon}
+          variant="primary"
+          disabled={viewIds.length === 0}
+          onPress={() => props.onConfirm(viewIds)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** A sheet in which views are chosen, one by one or by folder, and put in order. */
+export function ViewChooser(props: ViewChooserProps) {
+  const { title, closeLabel, onClose } = props;
+  return (
+    <Sheet {...{ title, closeLabel, onClose }} heights={SHEET_HEIGHTS}>
+      <ChooserContent {...props} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  steps: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
