@@ -1,20 +1,11 @@
 import { DEFAULT_VIEWPORT } from '../src/canvas/camera/camera';
-import { getMotionViewport, type CameraMotion } from '../src/canvas/camera/cameraMotion';
 import { createCanvasController, type CanvasLayout } from '../src/canvas/canvasController';
 import type { Frame } from '../src/canvas/frame';
 import type { CanvasDelegate } from '../src/canvas/gestures/gestureContext';
-import { INITIAL_TOUCH_RULES } from '../src/canvas/gestures/touchRules';
-import { trackTouch } from '../src/canvas/gestures/touchTracker';
-import type {
-  CanvasEvent,
-  PanDecision,
-  TouchInput,
-  TrackerState,
-} from '../src/canvas/gestures/touchTypes';
-import type { Point } from '../src/geometry/bounds';
 import { getFirstView } from '../src/model/queries/queries';
 import type { Model, Viewport } from '../src/model/records';
 import { createEditorStore, type EditorStore } from '../src/stores/editor/editorStore';
+import { createHeadlessUiThread } from './headlessUiThread';
 
 const SIZE = { width: 1194, height: 774 };
 
@@ -29,25 +20,6 @@ interface HeadlessOptions {
   isReadOnly?: boolean;
   delegate?: Partial<CanvasDelegate>;
   onFrame?(frame: Frame): void;
-}
-
-/** Node has no animation frames, so this installs them. The returned function runs the pending ones. */
-function installAnimationFrames(): () => void {
-  const callbacks = new Map<number, () => void>();
-  let lastId = 0;
-  Object.assign(globalThis, {
-    requestAnimationFrame(callback: () => void) {
-      lastId += 1;
-      callbacks.set(lastId, callback);
-      return lastId;
-    },
-    cancelAnimationFrame: (id: number) => callbacks.delete(id),
-  });
-  return () => {
-    const pendingCallbacks = [...callbacks.values()];
-    callbacks.clear();
-    for (const callback of pendingCallbacks) callback();
-  };
 }
 
 const ignoreCall = () => undefined;
@@ -71,86 +43,22 @@ export function createHeadlessDelegate(editor: EditorStore): CanvasDelegate {
   };
 }
 
-/**
- * Both halves of the gesture state machine and a real editor store, with no screen. Points are in surface
- * coordinates. Reanimated is absent: a camera animation ends at the next frame, and a pan has no momentum.
- */
+/** Both halves of the gesture state machine and a real editor store, with no screen. */
 export function createHeadlessCanvas(model: Model, options: HeadlessOptions = {}) {
   const { viewport: initialViewport = DEFAULT_VIEWPORT, isReadOnly = false } = options;
-  const runAnimationFrame = installAnimationFrames();
   const editor = createEditorStore(model, { tier: 'pro', isReadOnly });
   editor.getState().setViewport(getFirstView(model).id, initialViewport);
 
-  let motion: CameraMotion = { kind: 'rest', commandId: 0, viewport: initialViewport };
-  let rules = INITIAL_TOUCH_RULES;
-  let panDecision: PanDecision | undefined;
-  let pressId = 0;
-  let delayedEvents: CanvasEvent[] | undefined;
-  let trackerState: TrackerState = { mode: 'idle' };
-  const controller = createCanvasController(
-    editor,
-    {
-      moveCamera: (command) => void (motion = command),
-      sendTouchRules: (nextRules) => void (rules = nextRules),
-      sendPanDecision: (decision) => void (panDecision = decision),
-    },
-    { ...createHeadlessDelegate(editor), ...options.delegate },
-    HEADLESS_LAYOUT,
+  const uiThread = createHeadlessUiThread(
+    (host) =>
+      createCanvasController(
+        editor,
+        host,
+        { ...createHeadlessDelegate(editor), ...options.delegate },
+        HEADLESS_LAYOUT,
+      ),
+    initialViewport,
   );
-  controller.start(options.onFrame ?? ignoreCall);
-
-  const getViewport = () => getMotionViewport(motion, 0);
-
-  function runFrame(): void {
-    if (motion.kind === 'timing') {
-      const end = { commandId: motion.commandId, viewport: motion.to };
-      motion = { kind: 'rest', ...end };
-      controller.handleEvent({ type: 'animationEnd', ...end });
-    }
-    runAnimationFrame();
-  }
-
-  function sendTouch(phase: TouchInput['phase'], point: Point, { id = 0, isStylus = false } = {}) {
-    const { state, events } = trackTouch(
-      trackerState,
-      { phase, pointer: { id, ...point, timeMs: Date.now() }, isStylus },
-      { motion, viewport: getViewport(), nextPressId: pressId + 1, rules, panDecision },
-    );
-    trackerState = state;
-    for (const event of events) {
-      if (event.type === 'press') pressId = event.pressId;
-      if ('viewport' in event)
-        motion = { kind: 'rest', commandId: event.commandId, viewport: event.viewport };
-      if (delayedEvents) delayedEvents.push(event);
-      else controller.handleEvent(event);
-    }
-  }
-
-  return {
-    editor,
-    controller,
-    runFrame,
-    sendTouch,
-    getViewport,
-
-    /** The JavaScript half receives no touch event until `sendTouches` returns. */
-    stallDuring(sendTouches: () => void) {
-      const events: CanvasEvent[] = [];
-      delayedEvents = events;
-      sendTouches();
-      delayedEvents = undefined;
-      for (const event of events) controller.handleEvent(event);
-    },
-
-    tapAt(point: Point) {
-      sendTouch('down', point);
-      sendTouch('up', point);
-    },
-
-    dragBetween(from: Point, to: Point) {
-      sendTouch('down', from);
-      sendTouch('move', to);
-      sendTouch('up', to);
-    },
-  };
+  uiThread.controller.start(options.onFrame ?? ignoreCall);
+  return { editor, ...uiThread };
 }

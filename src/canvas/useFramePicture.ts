@@ -35,7 +35,9 @@ function retirePicture(picture: SkPicture): void {
 }
 
 /** Runs the controller and publishes each of its frames to the UI thread, without a React render. */
-export function useFramePicture(controller: Pick<CanvasController, 'start'>): SharedValue<SkPicture> {
+export function useFramePicture(
+  controller: Pick<CanvasController, 'start'>,
+): SharedValue<SkPicture> {
   const kit = useDrawingKit();
   const colors = useColors();
   const sharedPicture = useSharedValue(EMPTY_PICTURE);

@@ -13,7 +13,9 @@ import { useCanvasGesture } from './useCanvasGesture';
 const INITIAL_MOTION: CameraMotion = { kind: 'rest', commandId: 0, viewport: DEFAULT_VIEWPORT };
 
 /** The canvas's state on the UI thread, connected in both directions to a controller that is created once. */
-export function useUiThread<Controller extends Pick<CanvasController, 'handleEvent'>>(createController: (host: CanvasHost) => Controller) {
+export function useUiThread<Controller extends Pick<CanvasController, 'handleEvent'>>(
+  createController: (host: CanvasHost) => Controller,
+) {
   const motion = useSharedValue(INITIAL_MOTION);
   const progress = useSharedValue(0);
   const rules = useSharedValue(INITIAL_TOUCH_RULES);

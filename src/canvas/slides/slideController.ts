@@ -88,7 +88,11 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
     const canPan = isZoomed() && !props.isPointerOn;
     const dragTargets = canPan ? NO_DRAG_TARGETS : WHOLE_CANVAS_DRAG_TARGET;
     host.sendTouchRules({ ...INITIAL_TOUCH_RULES, dragTargets, minZoom: fitted.zoom });
-    status.setState({ isZoomed: isZoomed(), isEmpty: scene.shapes.size === 0, legend: scene.legend });
+    status.setState({
+      isZoomed: isZoomed(),
+      isEmpty: scene.shapes.size === 0,
+      legend: scene.legend,
+    });
     requestFrame();
   }
 

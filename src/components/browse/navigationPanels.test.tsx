@@ -54,6 +54,42 @@ describe('the view list', () => {
   });
 });
 
+it('renames a new folder', async () => {
+  const { getModel } = await renderAndPress('Views', 'New', 'New folder');
+  await enterText('Folder name', 'Drafts');
+  await pressLabel('Create');
+
+  await pressLabel('Actions for folder Drafts');
+  await pressLabel('Rename');
+  await enterText('Folder name', 'Proposals');
+  await pressLabel('Rename');
+
+  expect([...getModel().folders.values()].map(({ name }) => name)).toEqual(['Proposals']);
+});
+
+describe('a presentation', () => {
+  const START_LABELS = ['Read', 'Present', 'All listed views', 'Present 3 views'];
+
+  it('keeps the screen awake until it ends', async () => {
+    const { services } = await renderAndPress(...START_LABELS);
+    await screen.findByText('1 of 3');
+    const lockCount = services.keepAwake.getLockCount();
+
+    await pressLabel('End presentation');
+
+    expect([lockCount, services.keepAwake.getLockCount()]).toEqual([1, 0]);
+  });
+
+  it('goes to the next view for a screen reader', async () => {
+    await renderAndPress(...START_LABELS);
+    const diagram = await screen.findByLabelText('Presented view');
+
+    fireEvent(diagram, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(await screen.findByRole('heading', { name: 'Hosting' })).toBeOnTheScreen();
+  });
+});
+
 it('puts an element from Browse on the view with its relationships', async () => {
   const { editor, getModel } = await renderAndPress('Views', 'Elements');
 

@@ -87,7 +87,11 @@ export function SpecializationSection({ concept }: { concept: Element | Relation
 
   return (
     <Section title="Specialization">
-      <SelectField label="Specialization" valueLabel={current?.name ?? 'None'} getItems={getItems} />
+      <SelectField
+        label="Specialization"
+        valueLabel={current?.name ?? 'None'}
+        getItems={getItems}
+      />
     </Section>
   );
 }

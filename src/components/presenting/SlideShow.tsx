@@ -28,7 +28,11 @@ type SlideShowProps = Pick<PresentationState, 'showNext' | 'showPrevious' | 'exi
 /** A screen reader changes the view and exits on the diagram itself, because the controls fade. */
 function getAccessibilityProps(props: SlideShowProps, title: string): AccessibilityProps {
   const { slides, showNext, showPrevious, exit } = props;
-  const handlers: Record<string, () => void> = { increment: showNext, decrement: showPrevious, exit };
+  const handlers: Record<string, () => void> = {
+    increment: showNext,
+    decrement: showPrevious,
+    exit,
+  };
   return {
     accessibilityRole: 'adjustable',
     'aria-label': 'Presented view',

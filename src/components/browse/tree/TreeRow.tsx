@@ -58,7 +58,8 @@ export function TreeRow({
   const [anchorRef, measureAnchor] = useAnchor();
   const { showMenu } = useFeedback();
   const openMenu =
-    getMenuItems && (async () => showMenu({ anchor: await measureAnchor(), items: getMenuItems() }));
+    getMenuItems &&
+    (async () => showMenu({ anchor: await measureAnchor(), items: getMenuItems() }));
   const paddingLeft = SPACING.sm + Math.min(depth, MAX_INDENTED_DEPTH) * INDENT_WIDTH;
 
   return (

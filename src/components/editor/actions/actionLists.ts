@@ -13,7 +13,14 @@ export const EDITING_TOOLBAR: ActionList = [
 export const READING_TOOLBAR: ActionList = [['browse', 'find', 'present', 'share']];
 
 /** The toolbar's buttons that show their title in a wide window. */
-export const TITLED_ACTION_IDS: readonly ActionId[] = ['browse', 'present', 'snap', 'layout', 'read', 'voice'];
+export const TITLED_ACTION_IDS: readonly ActionId[] = [
+  'browse',
+  'present',
+  'snap',
+  'layout',
+  'read',
+  'voice',
+];
 
 export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo', 'read']];
 

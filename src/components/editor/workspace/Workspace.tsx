@@ -42,7 +42,7 @@ export function Workspace() {
             <Palette layout={layout} />
           </View>
           <SheetHost />
-<PresentationHost />
+          <PresentationHost />
         </View>
       </OverlayProvider>
     </ActionTableContext>
