@@ -8,6 +8,7 @@ const MODULE_ROWS = [
   ['notation'],
   ['geometry'],
   ['model'],
+  ['analysis'],
   ['layout'],
   ['exchange'],
   ['voice', 'sketch'],

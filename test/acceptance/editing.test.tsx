@@ -166,6 +166,7 @@ it('brings a related element onto the view with its connector', async () => {
 
   await pressLabel('More actions');
   await pressLabel('Add related');
+  await pressLabel('All related');
 
   const { nodes, connections } = editor.getState().model;
   expect([nodes.size, connections.size]).toEqual([2, 1]);

@@ -5,6 +5,7 @@ import { getSpecialization } from '../../model/folders/specializations';
 import { getChildNodes } from '../../model/queries/queries';
 import type { Element, Relationship, View, ViewConnection, ViewNode } from '../../model/records';
 import { ELEMENT_GUIDE, RELATIONSHIP_GUIDE } from '../../notation/definitions';
+import { ImpactButton } from '../impact/ImpactButton';
 import { Definition } from '../inspector/InspectorLayout';
 import { RowSection } from '../inspector/InspectorRows';
 import type { InspectorSubject } from '../inspector/inspectorSubject';
@@ -51,6 +52,7 @@ function RecordSection({ title, records }: { title: string; records: readonly { 
 function ElementDetails({ element }: { element: Element }) {
   return (
     <>
+      <ImpactButton />
       <RecordTexts recordId={element.id} />
       <SpecializationValue concept={element} />
       <FolderValue member={element} />

@@ -4,6 +4,7 @@ import { DiagramCanvas } from '../../canvas/DiagramCanvas';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
+import { useImpactMarks } from '../impact/useImpact';
 import { useCanvasHandle } from './canvasHandleContext';
 import { InlineEditor } from './overlays/InlineEditor';
 import { SelectionMenu } from './overlays/SelectionMenu';
@@ -18,6 +19,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const { startTextEdit, finishTextEdit, openSheet, openPanel } = workspace.getInitialState();
   const canvasHandle = useCanvasHandle();
   const { connectItems, reconnectEnd, offerNestingRelationship } = useConnecting();
+  const impactMarks = useImpactMarks();
   const isEditable = useEditorState(canEdit);
   const isInspectorShown = useWorkspaceState((state) => isPanelShown(state, 'inspector'));
   const isAddingToSelection = useWorkspaceState((state) => state.isAddingToSelection);
@@ -44,10 +46,10 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
     return viewId !== undefined;
   }
 
-  /** The chat stays, because a tap beside it selects what the next message refers to. */
+  /** The chat and an impact stay, because each refers to what a tap beside it selects. */
   function readItem(itemId: string): void {
-    if (!followViewLink(itemId) && !isPanelShown(workspace.getState(), 'chat'))
-      openPanel('inspector');
+    const isPanelKept = !!impactMarks || isPanelShown(workspace.getState(), 'chat');
+    if (!followViewLink(itemId) && !isPanelKept) openPanel('inspector');
   }
 
   function handleDoubleTap(itemId: string): void {
@@ -68,6 +70,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
       ref={canvasHandle}
       coveredInsets={layout.coveredInsets}
       reservedWidth={layout.reservedWidth}
+      marks={impactMarks}
       isPanOnly={!isEditable}
       hasMinimap={!isEditable && !layout.sheetPanel}
       isAddingToSelection={isAddingToSelection}

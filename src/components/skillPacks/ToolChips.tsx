@@ -4,10 +4,10 @@ import { toggleTool } from '../../agents/skillPackDraft';
 import { TOOL_NAMES, type ToolName } from '../../agents/tools/toolNames';
 import { TOOLS } from '../../agents/tools/toolRegistry';
 import { createStyleHook } from '../../theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 
 export function ToolList({ tools }: { tools: readonly ToolName[] }) {
   const styles = useStyles();
@@ -33,33 +33,17 @@ interface ToolPickerProps {
 }
 
 export function ToolPicker({ tools, onChange }: ToolPickerProps) {
-  const styles = useStyles();
   return (
-    <View style={styles.picker}>
-      {TOOL_NAMES.map((name) => {
-        const isChecked = tools.includes(name);
-        return (
-          <Touchable
-            key={name}
-            role="checkbox"
-            aria-label={TOOLS[name].label}
-            aria-checked={isChecked}
-            onPress={() => onChange(toggleTool(tools, name))}
-            style={styles.target}
-          >
-            <View style={[styles.chip, styles.option, isChecked && styles.checked]}>
-              <Icon
-                name={isChecked ? 'checkmark' : 'add'}
-                size={16}
-                color={isChecked ? 'accent' : 'mutedText'}
-              />
-              <AppText variant="label" color={isChecked ? 'primaryText' : 'mutedText'}>
-                {TOOLS[name].label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+    <View style={useStyles().picker}>
+      {TOOL_NAMES.map((name) => (
+        <Chip
+          key={name}
+          label={TOOLS[name].label}
+          icon={tools.includes(name) ? 'checkmark' : 'add'}
+          isChecked={tools.includes(name)}
+          onPress={() => onChange(toggleTool(tools, name))}
+        />
+      ))}
     </View>
   );
 }
@@ -67,7 +51,6 @@ export function ToolPicker({ tools, onChange }: ToolPickerProps) {
 const useStyles = createStyleHook((colors) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm - 2 },
   picker: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,11 +60,4 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.insetBackground,
   },
-  option: {
-    paddingVertical: SPACING.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceBackground,
-  },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
 }));

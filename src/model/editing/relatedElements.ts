@@ -10,22 +10,31 @@ import { getViewpointTypes } from '../../notation/viewpoints';
 import { getAttachedRelationships, getViewNodes } from '../queries/queries';
 import type { Model } from '../records';
 
-/** The elements related to those of `nodeIds` that the view lacks and its viewpoint allows. */
+/** The distinct elements among `ids` that the view lacks and its viewpoint allows. */
+export function selectAddableElementIds(
+  model: Model,
+  viewId: string,
+  ids: readonly string[],
+): string[] {
+  const shownIds = new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId));
+  const allowedTypes = getViewpointTypes(model.views.get(viewId)?.viewpoint);
+  return [...new Set(ids)]
+    .flatMap((id) => model.elements.get(id) ?? [])
+    .filter(({ id, type }) => !shownIds.has(id) && (allowedTypes?.has(type) ?? true))
+    .map(({ id }) => id);
+}
+
+/** The elements related to those of `nodeIds` that can be added to the view. */
 export function findRelatedElementIds(
   model: Model,
   viewId: string,
   nodeIds: readonly string[],
 ): string[] {
-  const shownIds = new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId));
-  const allowedTypes = getViewpointTypes(model.views.get(viewId)?.viewpoint);
   const neighborIds = nodeIds
     .flatMap((id) => model.nodes.get(id)?.elementId ?? [])
     .flatMap((elementId) => getAttachedRelationships(model, elementId))
     .flatMap(({ sourceId, targetId }) => [sourceId, targetId]);
-  return [...new Set(neighborIds)]
-    .flatMap((id) => model.elements.get(id) ?? [])
-    .filter(({ id, type }) => !shownIds.has(id) && (allowedTypes?.has(type) ?? true))
-    .map(({ id }) => id);
+  return selectAddableElementIds(model, viewId, neighborIds);
 }
 
 /**

@@ -13,3 +13,9 @@ export function getNewViewName(model: Model): string {
 export function getViewCopyName(model: Model, name: string): string {
   return getCopyName(name, collectNameKeys(model.views.values()), MAX_NAME_LENGTH);
 }
+
+/** `name` itself, unless a view has it already. */
+export function getUniqueViewName(model: Model, name: string): string {
+  const isTaken = collectNameKeys(model.views.values()).has(getNameKey(name));
+  return isTaken ? getViewCopyName(model, name) : name;
+}

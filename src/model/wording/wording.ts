@@ -37,6 +37,12 @@ export function getRelationshipPhrase(
   return direction === 'outgoing' ? phrases.phrase : phrases.inversePhrase;
 }
 
+/** Shortens a verb phrase for a row: "is served by" becomes "Served by". */
+export function formatRowPhrase(phrase: string): string {
+  const shortPhrase = phrase.replace(/^(is|receives a) /, '');
+  return shortPhrase.charAt(0).toUpperCase() + shortPhrase.slice(1);
+}
+
 /** Never splits a surrogate pair, because providers reject a lone surrogate. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { DEFAULT_IMPACT_RULE, type ImpactRule } from '../../analysis/impact/impactRule';
 import type { Point } from '../../geometry/bounds';
 import type { RelationshipOptions } from '../../model/editing/connecting';
 import {
@@ -55,6 +56,8 @@ export interface WorkspaceState {
   /** What closed panels restore when they open again. It is mutable, and no subscriber is notified. */
   panelStates: Map<string, unknown>;
   sheet?: SheetRequest;
+  impactSubjectId?: string;
+  impactRule: ImpactRule;
   viewTrail: ViewTrail;
   /** Whether a finger is on the canvas, or the second tap of a double-tap can still follow. */
   isInteracting: boolean;
@@ -69,6 +72,8 @@ export interface WorkspaceState {
   openPanel(panel: PanelName): void;
   closePanel(panel: PanelName): void;
   togglePanel(panel: PanelName): void;
+  /** Opens the impact panel on the element `subjectId`. */
+  showImpact(subjectId: string): void;
   followTrail(direction: TrailDirection): void;
   openSheet(sheet: SheetRequest): void;
   closeSheet(): void;
@@ -97,6 +102,7 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
     panels: [],
     isInspectorDismissed: false,
     panelStates: new Map(),
+    impactRule: DEFAULT_IMPACT_RULE,
     viewTrail: EMPTY_TRAIL,
     isInteracting: false,
     isConnecting: false,
@@ -125,6 +131,13 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
     },
     togglePanel: (panel) =>
       isPanelShown(get(), panel) ? get().closePanel(panel) : get().openPanel(panel),
+
+    showImpact(impactSubjectId) {
+      set({ impactSubjectId });
+      get().openPanel('impact');
+      // The selection's handles and menu would cover the marks.
+      editor.getState().setSelection([]);
+    },
 
     followTrail(direction) {
       const step = stepAlongTrail(get().viewTrail, direction, editor.getState());

@@ -38,7 +38,7 @@ export const TITLE_MENU: ActionList = [
 ];
 
 export const SELECTION_TOOLBAR: ActionList = [
-  ['details', 'rename', 'reverse', 'arrange', 'duplicate', 'delete'],
+  ['details', 'impact', 'rename', 'reverse', 'arrange', 'duplicate', 'delete'],
 ];
 
 export const SELECTION_MENU: ActionList = [

@@ -10,6 +10,7 @@ import { useClipboardActions } from './table/clipboardActions';
 import { useConnectorActions } from './table/connectorActions';
 import { useDeletionActions } from './table/deletionActions';
 import { useHistoryActions } from './table/historyActions';
+import { useImpactActions } from './table/impactActions';
 import { useNavigationActions } from './table/navigationActions';
 import { READING_ACTIONS } from './table/readingActions';
 import { useSelectionActions } from './table/selectionActions';
@@ -30,6 +31,7 @@ export function useActionTable(
     ...useClipboardActions(),
     ...useConnectorActions(),
     ...useDeletionActions(),
+    ...useImpactActions(),
     ...useNavigationActions(),
     ...useSelectionActions(),
     ...useSharingActions(captureRef),

@@ -14,6 +14,7 @@ import { BrowsePanel } from '../../browse/BrowsePanel';
 import { ChatPanel } from '../../chat/ChatPanel';
 import { ChecksPanel } from '../../checks/ChecksPanel';
 import { FindPanel } from '../../find/FindPanel';
+import { ImpactPanel } from '../../impact/ImpactPanel';
 import { CanvasPanel } from '../../inspector/CanvasPanel';
 import { InspectorPanel } from '../../inspector/InspectorPanel';
 import { Sheet } from '../../ui/Sheet';
@@ -25,9 +26,13 @@ import {
   type WorkspaceLayout,
 } from './workspaceLayout';
 
+const HALF_SHEET_HEIGHT = `${SHEET_HEIGHT_FRACTION * 100}%`;
 const FULL_SHEET_HEIGHT = '90%';
-const HALF_SHEET_HEIGHTS = [`${SHEET_HEIGHT_FRACTION * 100}%`, FULL_SHEET_HEIGHT];
-const FULL_SHEET_HEIGHTS = [FULL_SHEET_HEIGHT];
+const SHEET_HEIGHTS = {
+  half: [HALF_SHEET_HEIGHT, FULL_SHEET_HEIGHT],
+  fixedHalf: [HALF_SHEET_HEIGHT],
+  full: [FULL_SHEET_HEIGHT],
+};
 
 function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): void }) {
   const { closePanel, openPanel } = useWorkspace().getInitialState();
@@ -38,6 +43,8 @@ function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): v
       return <InspectorPanel onClose={onClose} />;
     case 'canvas':
       return <CanvasPanel onClose={onClose} />;
+    case 'impact':
+      return <ImpactPanel onClose={onClose} />;
     case 'chat':
       return <ChatPanel onClose={onClose} />;
     case 'views':
@@ -73,15 +80,15 @@ function DockedPanel({ dock: { panel, side, width }, insets }: { dock: Dock; ins
 function SheetPanel({ panel }: { panel: PanelName }) {
   const workspace = useWorkspace();
   const activeViewId = useEditorState((state) => state.activeViewId);
-  const isFullHeight = PANEL_LAYOUTS[panel].sheet === 'full';
+  const { sheet } = PANEL_LAYOUTS[panel];
   // Under another screen the sheet would still take Android's back button.
   if (!useIsFocused()) return null;
   return (
     <Sheet
       // A raised half sheet would hide the view that it opens, so it mounts again.
-      key={isFullHeight ? panel : `${panel} ${activeViewId}`}
-      isModal={isFullHeight}
-      heights={isFullHeight ? FULL_SHEET_HEIGHTS : HALF_SHEET_HEIGHTS}
+      key={sheet === 'half' ? `${panel} ${activeViewId}` : panel}
+      isModal={sheet === 'full'}
+      heights={SHEET_HEIGHTS[sheet]}
       onClose={() => workspace.getState().closePanel(panel)}
     >
       <PanelContent panel={panel} onNavigate={() => workspace.setState({ panels: [] })} />

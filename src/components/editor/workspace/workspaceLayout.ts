@@ -17,13 +17,17 @@ const STRIP_HEIGHT = 72;
 /** What each floating bar adds to the bottom strip. */
 const BAR_HEIGHT = 60;
 
-/** A half sheet leaves the upper half of a phone to the diagram. */
-export const PANEL_LAYOUTS: Record<PanelName, { width: number; sheet: 'half' | 'full' }> = {
+/** A half sheet leaves the upper half of a phone to the diagram. A fixed one cannot be raised. */
+export const PANEL_LAYOUTS: Record<
+  PanelName,
+  { width: number; sheet: 'half' | 'fixedHalf' | 'full' }
+> = {
   inspector: { width: 280, sheet: 'half' },
   canvas: { width: 320, sheet: 'full' },
   views: { width: 320, sheet: 'full' },
   find: { width: 320, sheet: 'full' },
   checks: { width: 320, sheet: 'full' },
+  impact: { width: 380, sheet: 'fixedHalf' },
   chat: { width: 380, sheet: 'full' },
 };
 
@@ -103,7 +107,7 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
   const docks = sheetPanel ? [] : shownPanels.map((panel) => getDock(panel, isEditable));
   const getDockWidth = (side: Dock['side']) => docks.find((dock) => dock.side === side)?.width ?? 0;
   // A full sheet closes when it leads to a record, so the camera keeps the area that it returns to.
-  const isHalfSheet = sheetPanel && PANEL_LAYOUTS[sheetPanel].sheet === 'half';
+  const isHalfSheet = sheetPanel && PANEL_LAYOUTS[sheetPanel].sheet !== 'full';
   const sheetHeight = isHalfSheet ? windowSize.height * SHEET_HEIGHT_FRACTION : 0;
   const isInspectorExpected = isWide && isEditable && getDockWidth('right') === 0;
 

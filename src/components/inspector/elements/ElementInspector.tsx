@@ -7,6 +7,7 @@ import type { Element, ViewNode } from '../../../model/records';
 import { ELEMENT_GUIDE } from '../../../notation/definitions';
 import { ELEMENT_TYPES } from '../../../notation/elementTypes';
 import { ElementTypeSheet } from '../../editor/ElementTypeSheet';
+import { ImpactButton } from '../../impact/ImpactButton';
 import { AddRelationshipAction } from '../relationships/AddRelationshipAction';
 import { AppearanceSection } from '../views/AppearanceSection';
 import { DeletionActions } from '../DeletionActions';
@@ -53,6 +54,7 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
       <RelationshipSection conceptId={id}>
         {node && <AddRelationshipAction sourceNode={node} />}
       </RelationshipSection>
+      <ImpactButton />
       <PropertySection record={element} />
       <SpecializationSection concept={element} />
       {node && <ItemAppearanceSection itemIds={[node.id]} />}

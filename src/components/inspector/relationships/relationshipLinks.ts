@@ -1,6 +1,6 @@
 import { getAttachedRelationships, getConceptDisplayName } from '../../../model/queries/queries';
 import type { Model, Relationship } from '../../../model/records';
-import { getRelationshipPhrase } from '../../../model/wording/wording';
+import { formatRowPhrase, getRelationshipPhrase } from '../../../model/wording/wording';
 
 /** A relationship as seen from one of its ends. */
 export interface RelationshipLink {
@@ -8,12 +8,6 @@ export interface RelationshipLink {
   /** "Realizes", "Served by". */
   phrase: string;
   otherName: string;
-}
-
-/** Shortens a verb phrase for a row: "is served by" becomes "Served by". */
-function formatRowPhrase(phrase: string): string {
-  const shortPhrase = phrase.replace(/^(is|receives a) /, '');
-  return shortPhrase.charAt(0).toUpperCase() + shortPhrase.slice(1);
 }
 
 /** The outgoing relationships of an element or relationship, then the incoming ones. */

@@ -1,22 +1,14 @@
 import type { TextFieldName } from '../../../../model/editing/recordText';
-import { findRelatedElementIds } from '../../../../model/editing/relatedElements';
 import { getViewNodes } from '../../../../model/queries/queries';
-import { formatCount } from '../../../../model/wording/wording';
-import { useShowOnView } from '../../../records/useShowOnView';
 import { isPanelShown } from '../../../../stores/editor/workspaceStore';
 import { useWorkspace } from '../../workspace/workspaceContext';
 import type { Action, ActionState } from '../action';
 import {
   getSelectedConnection,
-  getSelectedNodeIds,
   getSingleItemId,
   hasSelectedItems,
   hasSingleItem,
 } from './selectionQueries';
-
-function findRelatedIds(state: ActionState): string[] {
-  return findRelatedElementIds(state.model, state.activeViewId, getSelectedNodeIds(state));
-}
 
 function startTextEdit(state: ActionState, field: TextFieldName): void {
   const itemId = getSingleItemId(state);
@@ -24,7 +16,6 @@ function startTextEdit(state: ActionState, field: TextFieldName): void {
 }
 
 export function useSelectionActions() {
-  const showOnView = useShowOnView();
   const workspaceStore = useWorkspace();
   return {
     details: {
@@ -48,15 +39,6 @@ export function useSelectionActions() {
       isEdit: true,
       isAvailable: hasSingleItem,
       run: (state) => startTextEdit(state, 'description'),
-    },
-    addRelated: {
-      title: 'Add related',
-      icon: 'git-network-outline',
-      isEdit: true,
-      isAvailable: (state) => findRelatedIds(state).length > 0,
-      getDetail: (state) =>
-        `${formatCount(findRelatedIds(state).length, 'element')} not on this view`,
-      run: (state) => showOnView(findRelatedIds(state)),
     },
     selectMore: {
       title: 'Select more',

@@ -33,3 +33,10 @@ export function getSelectedRelationship(state: EditorState): Relationship | unde
   const relationshipId = getSelectedConnection(state)?.relationshipId;
   return relationshipId === undefined ? undefined : state.model.relationships.get(relationshipId);
 }
+
+/** The only selected element, whether a node shows it or it is in no view. */
+export function getSelectedElementId({ model, selectedIds }: EditorState): string | undefined {
+  const [id] = selectedIds;
+  if (id === undefined || selectedIds.length > 1) return undefined;
+  return model.elements.has(id) ? id : model.nodes.get(id)?.elementId;
+}

@@ -1,0 +1,126 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ImpactRule } from '../../analysis/impact/impactRule';
+import { formatImpactCount, getImpactTitle } from '../../analysis/impact/impactWording';
+import type { Impact } from '../../analysis/impact/traceImpact';
+import { useEditor, useEditorState } from '../../context/editorContext';
+import { useSizeClass } from '../../hooks/useSizeClass';
+import { getViewNodes } from '../../model/queries/queries';
+import { SPACING } from '../../theme/tokens';
+import { getSelectedElementId } from '../editor/actions/table/selectionQueries';
+import { useWorkspace } from '../editor/workspace/workspaceContext';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { PanelHeader } from '../ui/PanelHeader';
+import { PanelFlatList } from '../ui/PanelScrolling';
+import { ImpactRow } from './ImpactRow';
+import { DepthControl, DirectionControl, KindChips } from './ImpactRuleControls';
+import { useImpact } from './useImpact';
+import { useSaveImpactView } from './useSaveImpactView';
+
+function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) {
+  const { revealRecord } = useEditor().getInitialState();
+  const workspace = useWorkspace();
+  const model = useEditorState((state) => state.model);
+  const viewId = useEditorState((state) => state.activeViewId);
+  const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const selectedId = useEditorState(getSelectedElementId);
+  const { isSaving, saveView } = useSaveImpactView(onClose);
+  const isPhone = useSizeClass() === 'phone';
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const entries = useMemo(() => [...impact.entries.values()], [impact]);
+  const shownIds = useMemo(
+    () => new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId)),
+    [model, viewId],
+  );
+  const absentCount = entries.filter(({ elementId }) => !shownIds.has(elementId)).length;
+  const canFoldOptions = isPhone && entries.length > 0;
+  const hasAllOptions = !canFoldOptions || areOptionsOpen;
+  const controlProps = {
+    rule: impact.rule,
+    onChange: (impactRule: ImpactRule) => workspace.setState({ impactRule }),
+  };
+
+  return (
+    <View style={styles.panel}>
+      <PanelHeader
+        title={getImpactTitle(model, impact)}
+        detail={
+          formatImpactCount(impact) + (absentCount > 0 ? `, ${absentCount} not on this view` : '')
+        }
+        trailing={
+          canFoldOptions && (
+            <IconButton
+              icon={areOptionsOpen ? 'options' : 'options-outline'}
+              label="Direction and kinds"
+              aria-expanded={areOptionsOpen}
+              onPress={() => setAreOptionsOpen(!areOptionsOpen)}
+            />
+          )
+        }
+        onClose={onClose}
+      />
+      <View style={styles.controls}>
+        {hasAllOptions && <DirectionControl {...controlProps} />}
+        <DepthControl {...controlProps} />
+        {hasAllOptions && <KindChips {...controlProps} />}
+      </View>
+      <PanelFlatList
+        data={entries}
+        keyExtractor={(entry) => entry.elementId}
+        initialNumToRender={14}
+        windowSize={5}
+        renderItem={({ item }) => (
+          <ImpactRow
+            {...{ model, impact }}
+            entry={item}
+            isOnView={shownIds.has(item.elementId)}
+            isSelected={item.elementId === selectedId}
+            onPress={() => revealRecord(item.elementId)}
+            onTrace={() => workspace.getState().showImpact(item.elementId)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="git-branch-outline"
+            title="No dependencies found"
+            detail="Try the other direction, or switch on more kinds of relationship."
+          />
+        }
+      />
+      {entries.length > 0 && !isReadOnly && (
+        <Button
+          variant="primary"
+          icon="layers-outline"
+          label="Save as a view"
+          isBusy={isSaving}
+          style={styles.save}
+          onPress={() => saveView(impact)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ImpactPanel({ onClose }: { onClose(): void }) {
+  const impact = useImpact();
+  if (impact) return <ImpactResult impact={impact} onClose={onClose} />;
+  return (
+    <View style={styles.panel}>
+      <PanelHeader title="Impact" onClose={onClose} />
+      <EmptyState
+        icon="trash-outline"
+        title="This element was deleted"
+        detail="Undo brings it back. Or select another element and tap Impact."
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  controls: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  save: { marginHorizontal: SPACING.lg, marginVertical: SPACING.md },
+});
