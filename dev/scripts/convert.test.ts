@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
+import { BAKERY_XML } from '../../test/support/archiFiles';
 import { HARBOUR_XML } from '../../test/support/exchangeFiles';
 
 const HARBOUR_PATH = 'dev/fixtures/harbour.xml';
@@ -14,6 +15,12 @@ function runConvert(...scriptArguments: string[]) {
 
 it('prints the export', () => {
   expect(runConvert(HARBOUR_PATH)).toMatchObject({ status: 0, stdout: HARBOUR_XML });
+});
+
+it('prints the Archi export with --format archi', () => {
+  const { stdout } = runConvert('dev/fixtures/bakery.archimate', '--format', 'archi');
+
+  expect(stdout).toBe(BAKERY_XML);
 });
 
 it('prints the counts and messages with --report', () => {
