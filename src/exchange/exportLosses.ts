@@ -32,8 +32,14 @@ function countItems<Item>(items: Iterable<Item>, isCounted: (item: Item) => unkn
   return [...items].filter(isCounted).length;
 }
 
-/** A kind of content, and how many records have it. */
-type Loss = readonly [label: string, count: number];
+/** A kind of content that an export leaves out, in the user's words. */
+export interface ExportLoss {
+  label: string;
+  /** Of the records that have it. */
+  count: number;
+  /** What is written instead, if anything. */
+  outcome?: string;
+}
 
 function listNamedRecords({ canvas, elements, relationships, views, folders }: Model) {
   return [
@@ -68,33 +74,35 @@ function hasArchiOnlyStyle(model: Model, item: ViewNode | ViewConnection): boole
   return hasSetting || ('kind' in item && hasOwnLayout(model, item));
 }
 
-function listExchangeLosses(model: Model): Loss[] {
+function listExchangeLosses(model: Model): ExportLoss[] {
   const { views, nodes, connections, folders } = model;
   const items = [...nodes.values(), ...connections.values()];
   return [
-    ['Images', findUsedImages(model).length],
-    [
-      'Sketches and canvases, which become plain views',
-      countItems(views.values(), ({ kind }) => kind),
-    ],
-    [
-      'Label expressions, which become plain text',
-      countItems(items, ({ style }) => style?.labelExpression),
-    ],
-    ['Legends', countItems(items, ({ style }) => style?.legend)],
-    [
-      'Figures, line styles and text layout',
-      countItems(items, (item) => hasArchiOnlyStyle(model, item)),
-    ],
-    ['Manhattan routing', countItems(views.values(), ({ routing }) => routing)],
-    [
-      'Properties of folders, shapes and connectors',
-      countItems([...folders.values(), ...items], ({ properties }) => properties?.length),
-    ],
-    [
-      'Other Archi settings',
-      countItems([...listNamedRecords(model), ...items], hasUninterpretedContent),
-    ],
+    { label: 'Images', count: findUsedImages(model).length },
+    {
+      label: 'Sketches and canvases',
+      count: countItems(views.values(), ({ kind }) => kind),
+      outcome: 'Become plain views',
+    },
+    {
+      label: 'Label expressions',
+      count: countItems(items, ({ style }) => style?.labelExpression),
+      outcome: 'Become plain text',
+    },
+    { label: 'Legends', count: countItems(items, ({ style }) => style?.legend) },
+    {
+      label: 'Figures, line styles and text layout',
+      count: countItems(items, (item) => hasArchiOnlyStyle(model, item)),
+    },
+    { label: 'Manhattan routing', count: countItems(views.values(), ({ routing }) => routing) },
+    {
+      label: 'Properties of folders, shapes and connectors',
+      count: countItems([...folders.values(), ...items], ({ properties }) => properties?.length),
+    },
+    {
+      label: 'Other Archi settings',
+      count: countItems([...listNamedRecords(model), ...items], hasUninterpretedContent),
+    },
   ];
 }
 
@@ -102,7 +110,7 @@ function hasOtherLanguages(translations: Translations | undefined): boolean {
   return Boolean(translations?.others.length);
 }
 
-function listArchiLosses(model: Model): Loss[] {
+function listArchiLosses(model: Model): ExportLoss[] {
   const { canvas, views, folders, connections } = model;
   const translatedCount = countItems(
     listNamedRecords(model),
@@ -113,31 +121,38 @@ function listArchiLosses(model: Model): Loss[] {
   );
   const otherItems = [...folders.values()].flatMap((folder) => folder.otherItems ?? []);
   return [
-    ['Texts in other languages', translatedCount],
-    [
-      'Lines with a loose end',
-      countItems(connections.values(), (line) => !line.sourceId || !line.targetId),
-    ],
-    [
-      'Data types of properties',
-      countItems(canvas.propertyDefinitions, ({ type }) => type !== 'string'),
-    ],
-    [
-      'Viewpoints outside the standard',
-      countItems(views.values(), ({ viewpoint }) => viewpoint && !encodeViewpoint(viewpoint)),
-    ],
-    ['Viewpoint definitions', canvas.viewpointDefinitions?.children.length ?? 0],
-    [
-      'Connectors that miss their relationship’s ends, which become plain lines',
-      findMismatchedConnectionIds(model).size,
-    ],
-    ['Metadata entries', canvas.metadata?.children.length ?? 0],
-    ['Folder entries beyond a plain tree', otherItems.length + canvas.organizations.flat().length],
+    { label: 'Texts in other languages', count: translatedCount },
+    {
+      label: 'Lines with a loose end',
+      count: countItems(connections.values(), (line) => !line.sourceId || !line.targetId),
+    },
+    {
+      label: 'Data types of properties',
+      count: countItems(canvas.propertyDefinitions, ({ type }) => type !== 'string'),
+    },
+    {
+      label: 'Viewpoints outside the standard',
+      count: countItems(
+        views.values(),
+        ({ viewpoint }) => viewpoint && !encodeViewpoint(viewpoint),
+      ),
+    },
+    { label: 'Viewpoint definitions', count: canvas.viewpointDefinitions?.children.length ?? 0 },
+    {
+      label: 'Connectors that miss their relationship’s ends',
+      count: findMismatchedConnectionIds(model).size,
+      outcome: 'Become plain lines',
+    },
+    { label: 'Metadata entries', count: canvas.metadata?.children.length ?? 0 },
+    {
+      label: 'Folder entries beyond a plain tree',
+      count: otherItems.length + canvas.organizations.flat().length,
+    },
   ];
 }
 
-/** What an export in `format` leaves out and the other format holds, in the user's words. */
-export function listExportLosses(model: Model, format: ModelFormat): string[] {
+/** What an export in `format` leaves out and the other format holds. */
+export function listExportLosses(model: Model, format: ModelFormat): ExportLoss[] {
   const losses = format === 'exchange' ? listExchangeLosses(model) : listArchiLosses(model);
-  return losses.filter(([, count]) => count > 0).map(([label, count]) => `${label} (${count})`);
+  return losses.filter(({ count }) => count > 0);
 }

@@ -171,11 +171,16 @@ describe('an exchange export', () => {
 });
 
 describe('the losses that an export announces', () => {
+  const formatLosses = (content, format) =>
+    listExportLosses(importOrThrow(content).model, format).map(
+      ({ label, count }) => `${label} (${count})`,
+    );
+
   it('list what only Archi’s format holds', () => {
-    expect(listExportLosses(importOrThrow(BAKERY_ZIP).model, 'exchange')).toEqual([
+    expect(formatLosses(BAKERY_ZIP, 'exchange')).toEqual([
       'Images (1)',
-      'Sketches and canvases, which become plain views (2)',
-      'Label expressions, which become plain text (1)',
+      'Sketches and canvases (2)',
+      'Label expressions (1)',
       'Legends (1)',
       'Figures, line styles and text layout (15)',
       'Manhattan routing (1)',
@@ -185,7 +190,7 @@ describe('the losses that an export announces', () => {
   });
 
   it('list what only the exchange format holds', () => {
-    expect(listExportLosses(importOrThrow(HARBOUR_XML).model, 'archi')).toEqual([
+    expect(formatLosses(HARBOUR_XML, 'archi')).toEqual([
       'Texts in other languages (2)',
       'Data types of properties (1)',
       'Viewpoint definitions (1)',
@@ -197,6 +202,6 @@ describe('the losses that an export announces', () => {
     ['archi', BAKERY_ZIP],
     ['exchange', HARBOUR_XML],
   ])('are none in the original format %s', (format, content) => {
-    expect(listExportLosses(importOrThrow(content).model, format)).toEqual([]);
+    expect(formatLosses(content, format)).toEqual([]);
   });
 });

@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { BAKERY_XML } from '../support/archiFiles';
 import {
   buildChainModel,
   createIncomingFile,
   getPositionsByName,
   HARBOUR_XML,
+  importOrThrow,
 } from '../support/exchangeFiles';
 import { pressLabel, renderApp } from '../support/renderApp';
 
@@ -50,6 +52,22 @@ it('imports a file opened from another app while a canvas is open', async () => 
   await pressLabel('Open canvas');
 
   expect(await screen.findByText('Arrivals')).toBeOnTheScreen();
+});
+
+it('says what exchange XML leaves out of an Archi model, and exports for Archi instead', async () => {
+  const { openModel, services } = await renderApp({ tier: 'pro' });
+  await openModel(importOrThrow(BAKERY_XML).model);
+
+  await pressExport();
+  await screen.findByLabelText('Legends, 1');
+  await pressLabel('Export for Archi instead');
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
+  expect(services.sharing.shareFile.mock.lastCall[0]).toEqual({
+    title: 'Bakery',
+    format: 'archimate',
+    content: BAKERY_XML,
+  });
 });
 
 it('opens the Upgrade sheet instead of exporting on the free tier', async () => {

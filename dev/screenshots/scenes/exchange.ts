@@ -112,7 +112,7 @@ export default [
       await tapToolbarAction(app, 'Share');
       await captureState('export-menu');
       await app.tapLabel(/^Export as exchange XML/);
-      await app.waitForText('This file will leave some things out');
+      await app.waitForText('Only Archi’s format holds these');
       await captureState('export-losses');
     },
   },

@@ -3,35 +3,15 @@ import { useCallback, useRef } from 'react';
 import { getFailureAdvice } from '../settings/failureAdvice';
 import { logError } from '../../logging/log';
 import { useServices, useStores } from '../../context/appContext';
-import { EXPORT_FORMATS } from '../../exchange/exportFormats';
+import { EXPORT_FORMATS, MODEL_FORMATS } from '../../exchange/exportFormats';
 import { listExportLosses } from '../../exchange/exportLosses';
 import type { Bounds } from '../../geometry/bounds';
 import { useTier } from '../../hooks/useTier';
 import type { Model, ModelFormat } from '../../model/records';
-import type { Confirmation, Toast } from '../../stores/app/feedbackStore';
+import type { Toast } from '../../stores/app/feedbackStore';
 import { waitForPaint } from '../../stores/library/waitForPaint';
 
 const WORKING_TOAST: Toast = { tone: 'info', title: 'Preparing the export…' };
-
-const LOSS_TEXTS: Record<ModelFormat, { introduction: string; advice: string }> = {
-  exchange: {
-    introduction: 'Only Archi’s format holds:',
-    advice: 'Choose “Export for Archi” to keep them.',
-  },
-  archi: {
-    introduction: 'Only exchange XML holds:',
-    advice: 'Choose “Export as exchange XML” to keep them.',
-  },
-};
-
-function createLossConfirmation(losses: readonly string[], format: ModelFormat): Confirmation {
-  const { introduction, advice } = LOSS_TEXTS[format];
-  return {
-    title: 'This file will leave some things out',
-    message: [introduction, ...losses.map((loss) => `•  ${loss}`), '', advice].join('\n'),
-    confirmLabel: 'Export anyway',
-  };
-}
 
 /** Returns a function that says what the format leaves out, then opens the share sheet. Pro only. */
 export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds) => Promise<void> {
@@ -41,10 +21,10 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
   const isExportingRef = useRef(false);
 
   return useCallback(
-    async (model, format, anchor) => {
-      const { showToast, dismissToast, openUpgrade, requestConfirmation } = feedback.getState();
+    async (model, requestedFormat, anchor) => {
+      const { showToast, dismissToast, openUpgrade, requestExportFormat } = feedback.getState();
 
-      async function shareModel(): Promise<void> {
+      async function shareModel(format: ModelFormat): Promise<void> {
         if (isExportingRef.current) return;
         isExportingRef.current = true;
         try {
@@ -61,7 +41,7 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
             tone: 'error',
             title: 'The model could not be exported',
             detail: getFailureAdvice(error),
-            action: { label: 'Retry', onPress: () => void shareModel() },
+            action: { label: 'Retry', onPress: () => void shareModel(format) },
           });
         } finally {
           isExportingRef.current = false;
@@ -69,10 +49,16 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
       }
 
       if (tier === 'free') return openUpgrade();
-      const losses = listExportLosses(model, format);
-      if (losses.length > 0 && !(await requestConfirmation(createLossConfirmation(losses, format))))
-        return;
-      await shareModel();
+      const losses = listExportLosses(model, requestedFormat);
+      if (losses.length === 0) return shareModel(requestedFormat);
+      const format = await requestExportFormat({
+        format: requestedFormat,
+        losses,
+        isAlternativeLossless: MODEL_FORMATS.some(
+          (other) => other !== requestedFormat && listExportLosses(model, other).length === 0,
+        ),
+      });
+      if (format) await shareModel(format);
     },
     [tier, sharing, feedback, library],
   );

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import type { DialogRequest } from '../../stores/app/feedbackStore';
+import { ExportLossDialog } from '../exchange/ExportLossDialog';
 import { PropertyDialog } from '../inspector/properties/PropertyDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -45,6 +46,7 @@ export function DialogHost() {
   if (!request) return null;
 
   if (request.kind === 'property') return <PropertyDialog key={request.id} {...request} />;
+  if (request.kind === 'exportLosses') return <ExportLossDialog key={request.id} {...request} />;
   if (request.kind === 'text') {
     return (
       <Dialog key={request.id} title={request.title} onCancel={() => request.resolve(undefined)}>

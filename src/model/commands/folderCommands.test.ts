@@ -7,6 +7,7 @@ import {
 } from '../../../test/support/exchangeFiles';
 import { applyOrThrow } from '../../../test/support/modelBuilder';
 import { applyDiff, invertDiff } from '../history/diff';
+import { revertDiff } from '../history/revertDiff';
 import { applyCommands, findRejection } from './applyCommands';
 import type { Command } from './command';
 
@@ -134,6 +135,15 @@ describe('a new record', () => {
     const model = applyOrThrow(imported, [createElement('Goal')]);
 
     expect(model.folders.get(model.elements.get('new').folderId).name).toBe('Motivation');
+  });
+
+  it('is reverted on its own, also when it brought its standard folder along', () => {
+    const imported = importOrganization(
+      '<item><label>Application</label><item identifierRef="a"/></item>',
+    );
+    const { model, diff } = applyCommands(imported, [createElement('Goal')], 'pro');
+
+    expect(applyDiff(model, revertDiff(model, diff).diff).elements.has('new')).toBe(false);
   });
 
   it('joins the top-level folder that holds all records of its section', () => {

@@ -112,6 +112,8 @@ function hasMatchingEnds(model: Model, connectionId: string): boolean {
 function findRemovableIds(model: Model, diff: RecordDiff): string[] {
   const addedIds = getAllChanges(diff)
     .filter(({ id, before }) => !before && findTableName(model, id))
+    // A standard folder cannot be deleted, also when a new record brought it along.
+    .filter(({ id }) => !model.folders.get(id)?.section)
     .map(({ id }) => id);
   // A model needs one view, so added views stay when no other view is left.
   const hasOtherView = [...model.views.keys()].some((id) => !addedIds.includes(id));

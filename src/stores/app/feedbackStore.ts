@@ -1,9 +1,10 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ExportLoss } from '../../exchange/exportLosses';
 import type { Bounds } from '../../geometry/bounds';
 import { createId } from '../../model/ids';
-import type { Property } from '../../model/records';
+import type { ModelFormat, Property } from '../../model/records';
 
 export type Tone = 'info' | 'success' | 'warning' | 'error';
 
@@ -62,7 +63,15 @@ export interface PropertyRequest {
 
 export type PropertyAnswer = Pick<Property, 'name' | 'value'> | 'delete' | undefined;
 
+export interface ExportLossRequest {
+  format: ModelFormat;
+  losses: readonly ExportLoss[];
+  /** True when the other format would leave out nothing, so that it is offered. */
+  isAlternativeLossless: boolean;
+}
+
 export type DialogRequest =
+  | ({ kind: 'exportLosses'; resolve(format: ModelFormat | undefined): void } & ExportLossRequest)
   | ({ kind: 'confirmation'; resolve(isConfirmed: boolean): void } & Confirmation)
   | ({ kind: 'text'; resolve(text: string | undefined): void } & TextRequest)
   | ({ kind: 'property'; resolve(answer: PropertyAnswer): void } & PropertyRequest);
@@ -82,6 +91,8 @@ export interface FeedbackState {
   requestText(request: TextRequest): Promise<string | undefined>;
   /** Resolves with undefined when the user cancels. */
   requestProperty(request: PropertyRequest): Promise<PropertyAnswer>;
+  /** Resolves with the format to export in, or with undefined when the user cancels. */
+  requestExportFormat(request: ExportLossRequest): Promise<ModelFormat | undefined>;
   openUpgrade(): void;
   closeUpgrade(): void;
 }
@@ -115,6 +126,8 @@ export function createFeedbackStore(): FeedbackStore {
       requestText: (request) => enqueueDialog((resolve) => ({ kind: 'text', ...request, resolve })),
       requestProperty: (request) =>
         enqueueDialog((resolve) => ({ kind: 'property', ...request, resolve })),
+      requestExportFormat: (request) =>
+        enqueueDialog((resolve) => ({ kind: 'exportLosses', ...request, resolve })),
       openUpgrade: () => set({ isUpgradeOpen: true }),
       closeUpgrade: () => set({ isUpgradeOpen: false }),
     };
