@@ -1,4 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import { BAKERY_XML } from '../../test/support/archiFiles';
 import { HARBOUR_XML } from '../../test/support/exchangeFiles';

@@ -2,16 +2,21 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
-import { importModel } from '../../src/exchange/importModel';
-import { describeRefusal } from '../../src/exchange/refusal';
+import { importModel, type ImportedFile } from '../../src/exchange/importModel';
+import type { BaseCandidate } from '../../src/exchange/merging/findBase';
+import { matchIds } from '../../src/exchange/merging/matchIds';
+import { prepareMerge } from '../../src/exchange/merging/prepareMerge';
+import { describeRefusal, RefusalError } from '../../src/exchange/refusal';
 import { formatNotice } from '../../src/exchange/report';
 import { computeLayout } from '../../src/layout/layoutView';
 import { applyCommands } from '../../src/model/commands/applyCommands';
 import { runChecks } from '../../src/model/checks/runChecks';
+import { applyMerge } from '../../src/model/merge/applyMerge';
 import type { Model } from '../../src/model/records';
+import { describeConflict } from '../../src/model/wording/conflictWording';
 
 const USAGE =
-  'Usage: npm run -s convert -- FILE... [--report | --check] [--layout layered|grid] [--format exchange|archi]';
+  'Usage: npm run -s convert -- FILE... [--report | --check] [--layout layered|grid] [--format exchange|archi] [--merge THEIRS [--base BASE]]';
 const REFUSAL_EXIT_CODE = 2;
 
 function parseArguments() {
@@ -21,6 +26,8 @@ function parseArguments() {
       report: { type: 'boolean' },
       check: { type: 'boolean' },
       layout: { type: 'string' },
+      merge: { type: 'string' },
+      base: { type: 'string' },
       format: { type: 'string', default: 'exchange' },
     },
   });
@@ -30,7 +37,13 @@ function parseArguments() {
   const algorithm = (['layered', 'grid'] as const).find((name) => name === values.layout);
   if (values.layout !== undefined && !algorithm)
     throw new RangeError(`--layout must be layered or grid, got "${values.layout}"`);
-  return { ...values, algorithm, format, files: positionals.map((path) => readFileSync(path)) };
+  if (values.base !== undefined && values.merge === undefined)
+    throw new RangeError('--base needs --merge');
+  const [merge, base] = [values.merge, values.base].map((path) =>
+    path === undefined ? undefined : readFileSync(path),
+  );
+  const files = positionals.map((path) => readFileSync(path));
+  return { ...values, algorithm, format, files, merge, base };
 }
 
 function layOutViews(model: Model, algorithm: 'layered' | 'grid'): Model {
@@ -42,33 +55,53 @@ function printJson(value: unknown): void {
   console.log(JSON.stringify(value, undefined, 2));
 }
 
+/** Throws a RefusalError for a file that the app refuses. */
+function importFile(content: Uint8Array | readonly Uint8Array[]): ImportedFile {
+  const result = importModel(content);
+  if (result.code === 'refused') throw new RefusalError(result.refusal);
+  return result;
+}
+
+/** Takes every change, and keeps the value of `ours` in a conflict. */
+function mergeFile(ours: Model, content: Uint8Array, baseContent?: Uint8Array): Model {
+  const file = importFile(content);
+  const candidates: BaseCandidate[] = baseContent
+    ? [{ model: matchIds(importFile(baseContent).model, [ours]), origin: 'import' }]
+    : [];
+  const { plan } = prepareMerge(ours, file, candidates);
+  const { model, convertedIds } = applyMerge(plan, plan.changes);
+  for (const notice of file.report.notices) console.error(`THEIRS: ${formatNotice(notice)}`);
+  if (baseContent && !plan.base) console.error('BASE is another model, and was not used.');
+  for (const conflict of plan.conflicts) {
+    const { title, detail, ours: kept, theirs } = describeConflict(plan, conflict);
+    console.error(
+      `Conflict in ${title} (${conflict.subject.id}): ${detail}. FILE: ${kept}. THEIRS: ${theirs}.`,
+    );
+  }
+  for (const id of convertedIds) console.error(`Relationship ${id} became an association.`);
+  return model;
+}
+
 function convertFile({
   files,
+  merge,
+  base,
   algorithm,
   format,
   ...flags
-}: ReturnType<typeof parseArguments>): number {
-  const result = importModel(files);
-  if (result.code === 'refused') {
-    const { cause, advice } = describeRefusal(result.refusal);
-    console.error(`${cause} ${advice}`);
-    return REFUSAL_EXIT_CODE;
-  }
-
+}: ReturnType<typeof parseArguments>): void {
+  const result = importFile(files);
   const { notices, ...counts } = result.report;
   const messages = notices.map(formatNotice);
-  if (flags.report) {
-    printJson({ ...counts, messages });
-    return 0;
-  }
+  if (flags.report) return printJson({ ...counts, messages });
   for (const message of messages) console.error(message);
-  const model = algorithm ? layOutViews(result.model, algorithm) : result.model;
+  const merged = merge ? mergeFile(result.model, merge, base) : result.model;
+  const model = algorithm ? layOutViews(merged, algorithm) : merged;
   if (flags.check)
     printJson(
       runChecks(model).map(({ rule, recordIds, message }) => ({ rule, recordIds, message })),
     );
   else process.stdout.write(EXPORT_FORMATS[format].exportModel(model));
-  return 0;
 }
 
 function runScript(): number {
@@ -79,7 +112,15 @@ function runScript(): number {
     console.error(`${error instanceof Error ? error.message : error}\n${USAGE}`);
     return 1;
   }
-  return convertFile(options);
+  try {
+    convertFile(options);
+    return 0;
+  } catch (error) {
+    if (!(error instanceof RefusalError)) throw error;
+    const { cause, advice } = describeRefusal(error.refusal);
+    console.error(`${cause} ${advice}`);
+    return REFUSAL_EXIT_CODE;
+  }
 }
 
 process.exitCode = runScript();

@@ -26,8 +26,13 @@ export interface ImportOptions {
   gridSize?: number;
 }
 
+export interface ImportedFile {
+ model: Model;
+ report: ImportReport;
+}
+
 export type ImportResult =
-  { code: 'imported'; model: Model; report: ImportReport } | { code: 'refused'; refusal: Refusal };
+ ({ code: 'imported' } & ImportedFile) | { code: 'refused'; refusal: Refusal };
 
 export type ImportStep = 'checking' | 'parsing' | 'building' | 'layingOut';
 

@@ -98,11 +98,12 @@ export function dryRunCommands(
   model: Model,
   commands: readonly Command[],
   tier: Tier,
-): Omit<BatchResult, 'model'> {
+): Omit<BatchResult, 'model'> & Pick<Model, 'images'> {
   const draft = createDraft(model, tier);
   const rejections = commands.map((command) => applyCommand(draft, command));
-  assignFolders(model, draft);
-  return { diff: getDraftDiff(model, draft), rejections };
+  // A version or a merge's result says for itself which folder each record is in.
+  if (!commands.some(({ type }) => type === 'replaceContent')) assignFolders(model, draft);
+  return { diff: getDraftDiff(model, draft), rejections, images: draft.images };
 }
 
 /**
@@ -115,9 +116,9 @@ export function applyCommands(
   tier: Tier,
   { isAtomic = false }: BatchOptions = {},
 ): BatchResult {
-  const { diff, rejections } = dryRunCommands(model, commands, tier);
+  const { diff, rejections, images } = dryRunCommands(model, commands, tier);
   if (isAtomic && rejections.some(Boolean)) return { model, diff: EMPTY_DIFF, rejections };
-  return { model: applyDiff(model, diff), diff, rejections };
+  return { model: { ...applyDiff(model, diff), images }, diff, rejections };
 }
 
 export function findRejection(

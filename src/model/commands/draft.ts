@@ -80,6 +80,7 @@ type DraftTables = { readonly [Table in TableName]: DraftTable<RecordsByTable[Ta
 /** The model as the commands of one batch see and change it. */
 export interface Draft extends DraftTables {
   canvas: Canvas;
+  images: Model['images'];
   readonly tier: Tier;
   /** The highest zIndex per view, computed on first use. */
   readonly topZIndexes: Map<string, number>;
@@ -100,6 +101,7 @@ export function createDraft(model: Model, tier: Tier): Draft {
   return {
     tier,
     canvas: model.canvas,
+    images: model.images,
     ...mapTables<DraftTables>(
       <Table extends TableName>(table: Table) =>
         new DraftTable(getTable(model, table)) as DraftTables[Table],

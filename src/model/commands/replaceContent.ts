@@ -49,5 +49,7 @@ export const replaceContent: CommandHandler<'replaceContent'> = (draft, { conten
   const canvas = { ...content.canvas, id: draft.canvas.id };
   if (!isSameValue(draft.canvas, canvas)) draft.canvas = canvas;
   for (const table of TABLE_NAMES) replaceTable(draft, content, table);
+  if ([...content.images.keys()].some((id) => !draft.images.has(id)))
+    draft.images = new Map([...content.images, ...draft.images]);
   draft.topZIndexes.clear();
 };

@@ -41,6 +41,13 @@ const UNCOMPARED_KEYS = new Set([
   'zIndex',
 ]);
 
+/** What an absent key means. One format writes these values out, and another omits them. */
+const DEFAULT_VALUES: Partial<Record<string, unknown>> = {
+  accessType: 'access',
+  influenceModifier: '',
+  isDirected: false,
+};
+
 function getValue(record: object | undefined, key: string): unknown {
   return (record as Record<string, unknown> | undefined)?.[key];
 }
@@ -66,10 +73,23 @@ export function getNamedProperties(record: ComparedRecord, name: string): Proper
   return getProperties(record).filter((property) => property.name === name);
 }
 
+/** False for an absent value and for an empty text or list. An order always has a value. */
+export function hasFieldValue(record: ComparedRecord | undefined, field: Field): boolean {
+  if (!record) return false;
+  if (field === 'stacking' || field === 'viewOrder') return true;
+  const name = getPropertyName(field);
+  if (name !== undefined) return getNamedProperties(record, name).length > 0;
+  const values = isStyleField(field)
+    ? [getValue(getStyle(record), field.slice(STYLE_PREFIX.length))]
+    : (KEYS_BY_FIELD[field] ?? [field]).map((key) => getValue(record, key));
+  return values.flat().some((value) => value !== undefined && value !== '');
+}
+
 function findChangedKeys(before: object | undefined, after: object | undefined): string[] {
-  return Object.keys({ ...before, ...after }).filter(
-    (key) => !isSameValue(getValue(before, key), getValue(after, key)),
-  );
+  return Object.keys({ ...before, ...after }).filter((key) => {
+    const fallback = DEFAULT_VALUES[key];
+    return !isSameValue(getValue(before, key) ?? fallback, getValue(after, key) ?? fallback);
+  });
 }
 
 /** A property's definition is not compared, because every export numbers the definitions anew. */

@@ -3,7 +3,7 @@ import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
 import { applyDiff, invertDiff, type RecordDiff } from './diff';
 
-function isInvalid(model: Model, relationshipId: string): boolean {
+export function isRelationshipInvalid(model: Model, relationshipId: string): boolean {
   const relationship = model.relationships.get(relationshipId);
   return !!relationship && !getValidTypes(model, relationship).includes(relationship.type);
 }
@@ -14,7 +14,9 @@ export function findInvalidatedIds(before: Model, after: Model, diff: RecordDiff
     .filter((change) => change.before?.type !== change.after?.type)
     .flatMap(({ id }) => getAttachedRelationships(after, id));
   const candidateIds = new Set([...diff.relationships, ...attached].map(({ id }) => id));
-  return [...candidateIds].filter((id) => isInvalid(after, id) && !isInvalid(before, id));
+  return [...candidateIds].filter(
+    (id) => isRelationshipInvalid(after, id) && !isRelationshipInvalid(before, id),
+  );
 }
 
 /** The invalid, and so imported, relationships that `diff` repaired or deleted to produce `model`. */

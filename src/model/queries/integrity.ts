@@ -12,3 +12,24 @@ export function findDanglingReferences(model: Model): { recordId: string; missin
     ),
   );
 }
+
+/** The records whose parent is missing or fails `canContain`, and one record of each parent cycle. */
+export function findBadlyNested<Item extends { id: string; parentId?: string }>(
+  records: ReadonlyMap<string, Item>,
+  canContain: (parent: Item, child: Item) => boolean,
+): Item[] {
+  const badlyNested: Item[] = [];
+  /** For each visited record, the record from which the walk that first reached it started. */
+  const walkOrigins = new Map<Item, Item>();
+  records.forEach((origin) => {
+    let record = origin;
+    while (record.parentId !== undefined && !walkOrigins.has(record)) {
+      walkOrigins.set(record, origin);
+      const parent = records.get(record.parentId);
+      if (!parent || !canContain(parent, record) || walkOrigins.get(parent) === origin)
+        return void badlyNested.push(record);
+      record = parent;
+    }
+  });
+  return badlyNested;
+}

@@ -1,6 +1,6 @@
 import type { ModelRecord } from '../records';
 
-const REFERENCE_FIELDS = [
+export const REFERENCE_FIELDS = [
   'viewId',
   'elementId',
   'relationshipId',

@@ -1,5 +1,6 @@
 import { findAnchoredLinks } from '../../exchange/read/findAnchoredLinks';
 import { createId } from '../../model/ids';
+import { findBadlyNested } from '../../model/queries/integrity';
 import type { RecordsByTable, TableName, ViewConnection, ViewNode } from '../../model/records';
 import type { DamageListener } from './damage';
 import { findName } from './parseRecord';
@@ -8,27 +9,6 @@ const RECOVERED_VIEW_NAME = 'Recovered view';
 
 /** The tables while they are loaded, before they become an immutable model. */
 export type LoadedTables = { [Table in TableName]: Map<string, RecordsByTable[Table]> };
-
-/** The records whose parent is missing or fails `canContain`, and one record of each parent cycle. */
-function findBadlyNested<Item extends { id: string; parentId?: string }>(
-  records: ReadonlyMap<string, Item>,
-  canContain: (parent: Item, child: Item) => boolean,
-): Item[] {
-  const badlyNested: Item[] = [];
-  /** For each visited record, the record from which the walk that first reached it started. */
-  const walkOrigins = new Map<Item, Item>();
-  records.forEach((origin) => {
-    let record = origin;
-    while (record.parentId !== undefined && !walkOrigins.has(record)) {
-      walkOrigins.set(record, origin);
-      const parent = records.get(record.parentId);
-      if (!parent || !canContain(parent, record) || walkOrigins.get(parent) === origin)
-        return void badlyNested.push(record);
-      record = parent;
-    }
-  });
-  return badlyNested;
-}
 
 /**
  * Makes every reference in `tables` resolve, in place. A record that cannot exist without its target

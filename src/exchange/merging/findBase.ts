@@ -1,0 +1,54 @@
+import { findDifferences, type Difference } from '../../model/comparison/differences';
+import type { Model } from '../../model/records';
+import { getModelKey } from './matchIds';
+
+/** A version that the other side may have started from. */
+export interface BaseCandidate {
+  /** Unless `origin` is `export`, a model with an `originalFormat` is exactly what a file of that format gave. */
+  model: Model;
+  origin: 'import' | 'export' | 'merge';
+}
+
+/** False for two models that have elements, but none in common. */
+function sharesElements(first: Model, second: Model): boolean {
+  if (first.elements.size === 0 || second.elements.size === 0) return true;
+  return [...second.elements.keys()].some((id) => first.elements.has(id));
+}
+
+/** True when `ours` has none of the changes that led from `previous` to the merged file. */
+function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
+  const getKey = ({ id, field }: Difference) => `${id}\n${field}`;
+  const changes = findDifferences(previous, merged);
+  const missingKeys = new Set(findDifferences(ours, merged).map(getKey));
+  return changes.length > 0 && changes.every((change) => missingKeys.has(getKey(change)));
+}
+
+/** The candidate with the fewest differences from `theirs`, and of several the first. */
+function findClosest(theirs: Model, bases: readonly BaseCandidate[]): BaseCandidate | undefined {
+  if (bases.length <= 1) return bases[0];
+  const distances = bases.map(({ model }) => findDifferences(model, theirs).length);
+  return bases[distances.indexOf(Math.min(...distances))];
+}
+
+/**
+ * The version that `theirs` most likely started from. `candidates` are the newest first. A merge
+ * that was undone is no base, or its changes would count as reverted here and never be offered again.
+ */
+export function findBase(
+  ours: Model,
+  theirs: Model,
+  candidates: readonly BaseCandidate[],
+): BaseCandidate | undefined {
+  const bases = candidates.filter(
+    ({ model }) =>
+      getModelKey(model.canvas) === getModelKey(theirs.canvas) &&
+      sharesElements(model, theirs) &&
+      sharesElements(model, ours),
+  );
+  const closest = findClosest(theirs, bases);
+  if (closest?.origin !== 'merge') return closest;
+  const previous = findClosest(closest.model, bases.slice(bases.indexOf(closest) + 1));
+  if (!previous || !isMergeUndone(ours, closest.model, previous.model)) return closest;
+  const otherBases = bases.filter((base) => base !== closest);
+  return findBase(ours, theirs, otherBases);
+}

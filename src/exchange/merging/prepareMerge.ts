@@ -1,0 +1,52 @@
+import { combineChanges } from '../../model/merge/applyMerge';
+import { planMerge, type MergePlan } from '../../model/merge/planMerge';
+import type { Model } from '../../model/records';
+import type { ImportedFile, ImportOptions } from '../importModel';
+import { findBase, type BaseCandidate } from './findBase';
+import { getModelKey, isRelated, matchIds, separateIds } from './matchIds';
+import { createContentFilter, projectModel } from './projection';
+
+export interface PreparedMerge {
+  plan: MergePlan;
+  /** The base for the next file from the same source: this file, with what its format cannot hold. */
+  getNextBase(): Model;
+}
+
+/**
+ * Plans the merge of an imported file into `ours`. `candidates` are the newest first, and `options`
+ * are those that the file was imported with.
+ */
+export function prepareMerge(
+  ours: Model,
+  file: ImportedFile,
+  candidates: readonly BaseCandidate[],
+  options: ImportOptions = {},
+): PreparedMerge {
+  const filterContent = createContentFilter(file);
+  const known = [ours, ...candidates.map(({ model }) => model)];
+  const matched = matchIds(file.model, known);
+  const isSameModel =
+    getModelKey(file.model.canvas) === getModelKey(ours.canvas) || isRelated(matched, ours);
+  const completeFile = isSameModel ? matched : matchIds(separateIds(file.model, ours), known);
+  const theirs = filterContent(completeFile);
+
+  const base = findBase(ours, theirs, candidates);
+  const reference = base?.model ?? ours;
+  const isComparable = base
+    ? base.origin !== 'export' && reference.canvas.originalFormat === theirs.canvas.originalFormat
+    : !isSameModel;
+  const projection = filterContent(
+    isComparable ? reference : projectModel(reference, theirs, options),
+  );
+
+  function getNextBase(): Model {
+    if (!base && !isSameModel) return completeFile;
+    if (isComparable && theirs === completeFile) return theirs;
+    const update = planMerge({ ours: reference, theirs, base: reference, projection });
+    const model = combineChanges(update, update.changes);
+    const { exchangeId } = theirs.canvas;
+    return { ...model, canvas: { ...model.canvas, exchangeId, originalFormat: undefined } };
+  }
+
+  return { plan: planMerge({ ours, theirs, base: base?.model, projection }), getNextBase };
+}

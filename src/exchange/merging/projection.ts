@@ -1,0 +1,65 @@
+import { strToU8 } from 'fflate';
+
+import type { IdMap } from '../../model/ids';
+import type { Model, ViewConnection, ViewNode } from '../../model/records';
+import { EXPORT_FORMATS } from '../exportFormats';
+import { importModel, type ImportedFile, type ImportOptions } from '../importModel';
+import { matchIds } from './matchIds';
+
+function hasGeneratedView({ report }: ImportedFile): boolean {
+  return report.notices.some(({ code }) => code === 'generatedView');
+}
+
+function removeViews(model: Model): Model {
+  return { ...model, views: new Map(), nodes: new Map(), connections: new Map() };
+}
+
+function removeFolders(model: Model): Model {
+  const unfile = <Item extends object>(table: ReadonlyMap<string, Item>) =>
+    new Map([...table].map(([id, record]) => [id, { ...record, folderId: undefined }]));
+  return {
+    ...model,
+    folders: new Map(),
+    elements: unfile(model.elements),
+    relationships: unfile(model.relationships),
+    views: unfile(model.views),
+  };
+}
+
+/** Views and folders are optional in an exchange file, and Archi's CSV files have neither. */
+export function createContentFilter(file: ImportedFile): (model: Model) => Model {
+  const folders = [...file.model.folders.values()];
+  const hasViews = !hasGeneratedView(file);
+  const hasFolders = hasViews ? folders.length > 0 : folders.some(({ section }) => !section);
+  return (model) => {
+    const filtered = hasViews ? model : removeViews(model);
+    return hasFolders || model.folders.size === 0 ? filtered : removeFolders(filtered);
+  };
+}
+
+/** An exchange export spells out the label of an expression or a view link, which is no text of the item's own. */
+function adoptDerivedLabels<Item extends ViewNode | ViewConnection>(
+  projected: IdMap<Item>,
+  original: IdMap<Item>,
+  incoming: IdMap<Item>,
+): IdMap<Item> {
+  const items = new Map(projected);
+  projected.forEach((item, id) => {
+    if (item.label !== '' && original.get(id)?.label === '')
+      items.set(id, { ...item, label: incoming.get(id)?.label ?? '' });
+  });
+  return items;
+}
+
+/** `model` after an export in the format of `theirs` and an import, with its own ids. */
+export function projectModel(model: Model, theirs: Model, options: ImportOptions): Model {
+  const content = EXPORT_FORMATS[theirs.canvas.originalFormat ?? 'exchange'].exportModel(model);
+  const result = importModel(typeof content === 'string' ? strToU8(content) : content, options);
+  if (result.code === 'refused') return model;
+  const projection = matchIds(result.model, [model]);
+  return {
+    ...projection,
+    nodes: adoptDerivedLabels(projection.nodes, model.nodes, theirs.nodes),
+    connections: adoptDerivedLabels(projection.connections, model.connections, theirs.connections),
+  };
+}

@@ -1,0 +1,112 @@
+import { applyCommands } from '../commands/applyCommands';
+import type { Command } from '../commands/command';
+import { filterByKind, type Change } from '../comparison/changes';
+import { getComparedRecord, type Difference } from '../comparison/differences';
+import { copyField } from '../comparison/fields';
+import { compareModels } from '../history/diff';
+import { findInvalidatedIds, isRelationshipInvalid } from '../history/invalidRelationships';
+import { deriveId } from '../ids';
+import { findDanglingReferences } from '../queries/integrity';
+import { findTableName } from '../queries/queries';
+import { getReferenceIds } from '../queries/references';
+import type { Model, PropertyDefinition } from '../records';
+import { arrangeViews } from './arrangeViews';
+import type { Sides } from './planMerge';
+import { clearOptionalReferences, matchConnectionEnds } from './repairMerge';
+import { createWorkingModel, putRecord, type WorkingModel } from './workingModel';
+
+export interface MergeResult {
+  model: Model;
+  /** Relationships that became associations, because the two sides together made their type invalid. */
+  convertedIds: string[];
+}
+
+function addRecords(result: WorkingModel, theirs: Model, additions: readonly Difference[]): void {
+  for (const { table, id } of additions) {
+    const record = table === 'canvas' ? undefined : theirs[table].get(id);
+    if (table !== 'canvas' && record) putRecord(result, table, record);
+  }
+}
+
+/** Returns false, and keeps our value, when the file's value refers to a record that was not accepted. */
+function takeField(result: WorkingModel, theirs: Model, difference: Difference): boolean {
+  const { table, id, field = '' } = difference;
+  if (table === 'canvas') {
+    result.canvas = copyField(result.canvas, theirs.canvas, field);
+    return true;
+  }
+  const record = result[table].get(id);
+  const source = theirs[table].get(id);
+  if (!record || !source) return false;
+  const changed = copyField(record, source, field);
+  const isResolved = (referenceId: string) =>
+    findTableName(result, referenceId) ?? theirs.folders.get(referenceId)?.section;
+  if (!getReferenceIds(changed).every(isResolved)) return false;
+  putRecord(result, table, changed);
+  return true;
+}
+
+function mergeDefinitions({ ours, theirs }: Sides): readonly PropertyDefinition[] {
+  const definitions = ours.canvas.propertyDefinitions;
+  const names = new Set(definitions.map(({ name }) => name));
+  const ids = new Set(definitions.map(({ id }) => id));
+  const added = theirs.canvas.propertyDefinitions
+    .filter(({ name }) => !names.has(name))
+    .map((item) => (ids.has(item.id) ? { ...item, id: deriveId(item.id, item.name) } : item));
+  return [...definitions, ...added];
+}
+
+/** A canvas needs one view, so a deletion that would take the last one is left out. */
+function keepOneView(ours: Model, changes: readonly Change[]): readonly Change[] {
+  const filterViews = (kind: Change['kind']) =>
+    changes.filter((change) => change.kind === kind && change.subject.table === 'views');
+  const deletions = filterViews('deleted');
+  const isViewLeft = ours.views.size + filterViews('added').length > deletions.length;
+  return isViewLeft ? changes : changes.filter((change) => change !== deletions[0]);
+}
+
+function applyCommand(model: Model, command: Command): Model {
+  return applyCommands(model, [command], 'pro').model;
+}
+
+/** A relationship that is invalid on one side already is kept as it is, like any imported one. */
+function convertInvalidated(model: Model, { ours, theirs }: Sides): MergeResult {
+  const ids = findInvalidatedIds(ours, model, compareModels(ours, model)).filter(
+    (id) => !isRelationshipInvalid(theirs, id),
+  );
+  return { model: applyCommand(model, { type: 'convertToAssociations', ids }), convertedIds: ids };
+}
+
+/** `ours` with the changes. Its references all resolve, but a relationship's type may have become invalid. */
+export function combineChanges(sides: Sides, changes: readonly Change[]): Model {
+  const { ours, theirs } = sides;
+  if (changes.length === 0) return ours;
+  const differences = keepOneView(ours, changes).flatMap((change) => change.differences);
+  const additions = filterByKind(differences, 'added');
+  const deletions = filterByKind(differences, 'deleted');
+
+  const result = createWorkingModel({
+    ...ours,
+    canvas: { ...ours.canvas, propertyDefinitions: mergeDefinitions(sides) },
+    images: new Map([...theirs.images, ...ours.images]),
+  });
+  addRecords(result, theirs, additions);
+  const takenFields = filterByKind(differences, 'changed').filter((difference) =>
+    takeField(result, theirs, difference),
+  );
+  for (const { table, id } of deletions) if (table === 'folders') result.folders.delete(id);
+  clearOptionalReferences(result, theirs);
+  arrangeViews(result, sides, [...additions, ...takenFields, ...deletions]);
+
+  const ids = [
+    ...deletions.filter((deletion) => getComparedRecord(result, deletion)).map(({ id }) => id),
+    ...matchConnectionEnds(result),
+    ...findDanglingReferences(result).map(({ recordId }) => recordId),
+  ];
+  return applyCommand(result, { type: 'deleteRecords', ids });
+}
+
+/** `ours` with the accepted changes and conflicts. The result is sound, whichever are accepted. */
+export function applyMerge(sides: Sides, acceptedChanges: readonly Change[]): MergeResult {
+  return convertInvalidated(combineChanges(sides, acceptedChanges), sides);
+}

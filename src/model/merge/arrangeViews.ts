@@ -1,0 +1,42 @@
+import type { Difference } from '../comparison/differences';
+import { mergeGeometry } from './mergeGeometry';
+import { mergeStacking, mergeViewOrder, type OrderSources } from './mergeOrder';
+import type { Sides } from './planMerge';
+import type { WorkingModel } from './workingModel';
+
+/** Fits the two sides' geometry and order together, wherever the `taken` differences touch them. */
+export function arrangeViews(
+  result: WorkingModel,
+  sides: Sides,
+  taken: readonly Difference[],
+): void {
+  const { ours, theirs } = sides;
+  const collectIds = (isMatch: (difference: Difference) => boolean) =>
+    new Set(taken.filter(isMatch).map(({ id }) => id));
+  const collectViewIds = (ids: Iterable<string>) =>
+    new Set(
+      [...ids].flatMap((id) => (result.nodes.get(id) ?? result.connections.get(id))?.viewId ?? []),
+    );
+  const deletedIds = collectIds(({ kind }) => kind === 'deleted');
+  const getSources = (isOrderTaken: boolean): OrderSources =>
+    isOrderTaken
+      ? { primary: theirs, secondary: ours, deletedIds }
+      : { primary: ours, secondary: theirs, deletedIds };
+
+  const movedIds = collectIds(
+    ({ table, kind, field }) => table === 'nodes' && (kind === 'added' || field === 'position'),
+  );
+  const changedViewIds = collectViewIds(collectIds(({ kind }) => kind !== 'deleted'));
+  mergeGeometry(result, sides, changedViewIds, movedIds);
+
+  const restackedViewIds = collectIds(({ field }) => field === 'stacking');
+  const insertedIds = [...movedIds].filter(
+    (id) => !ours.nodes.has(id) || ours.nodes.get(id)?.parentId !== result.nodes.get(id)?.parentId,
+  );
+  for (const viewId of new Set([...restackedViewIds, ...collectViewIds(insertedIds)]))
+    mergeStacking(result, viewId, getSources(restackedViewIds.has(viewId)));
+
+  const isViewOrderTaken = taken.some(({ field }) => field === 'viewOrder');
+  if (isViewOrderTaken || result.views.size > ours.views.size)
+    mergeViewOrder(result, getSources(isViewOrderTaken));
+}

@@ -1,0 +1,62 @@
+import { filterByKind } from '../comparison/changes';
+import { getComparedRecord, type Difference } from '../comparison/differences';
+import { findTableName } from '../queries/queries';
+import { getReferenceIds } from '../queries/references';
+import type { Element, Model } from '../records';
+
+/** What one side of a merge did since the base. */
+export interface EditLog {
+  addedIds: ReadonlySet<string>;
+  deletedIds: ReadonlySet<string>;
+  /** The records that this side added or edited, and all that those cannot exist without. */
+  neededIds: ReadonlySet<string>;
+  /** True when this side set the field, which it did for every field of a record that it added. */
+  hasChanged(difference: Difference): boolean;
+}
+
+const WEAK_REFERENCE_FIELDS = ['folderId', 'specializationId'] as const;
+
+function getFieldKey({ id, field }: Difference): string {
+  return `${id}\n${field}`;
+}
+
+function collectIds(differences: readonly Difference[], kind: Difference['kind']): Set<string> {
+  return new Set(filterByKind(differences, kind).map(({ id }) => id));
+}
+
+function getUsedIds(model: Model, difference: Difference): string[] {
+  const { id, kind, field } = difference;
+  if (kind === 'deleted') return [];
+  // A route follows the nodes at its ends, so it changes without anybody editing the connection.
+  const connection = model.connections.get(id);
+  if (connection && (field === 'route' || field === 'archi')) return [connection.viewId];
+  const record: Partial<Pick<Element, 'id' | 'folderId' | 'specializationId'>> =
+    getComparedRecord(model, difference) ?? {};
+  const weakIds = WEAK_REFERENCE_FIELDS.filter((key) => kind === 'added' || key === field).flatMap(
+    (key) => record[key] ?? [],
+  );
+  return [id, ...weakIds];
+}
+
+function collectNeededIds(model: Model, differences: readonly Difference[]): Set<string> {
+  const ids = new Set(differences.flatMap((difference) => getUsedIds(model, difference)));
+  for (const id of ids) {
+    const table = findTableName(model, id);
+    const record = table && model[table].get(id);
+    for (const referenceId of record ? getReferenceIds(record) : []) ids.add(referenceId);
+  }
+  return ids;
+}
+
+/** `differences` lead from the base to `model`. */
+export function createEditLog(model: Model, differences: readonly Difference[]): EditLog {
+  const addedIds = collectIds(differences, 'added');
+  const fieldKeys = new Set(filterByKind(differences, 'changed').map(getFieldKey));
+  return {
+    addedIds,
+    deletedIds: collectIds(differences, 'deleted'),
+    neededIds: collectNeededIds(model, differences),
+    hasChanged: (difference) =>
+      addedIds.has(difference.id) || fieldKeys.has(getFieldKey(difference)),
+  };
+}

@@ -1,0 +1,153 @@
+import {
+  assignFieldDifference,
+  collectChanges,
+  filterByKind,
+  groupDependents,
+  groupDifferences,
+  sortChanges,
+  type Change,
+  type ModelPair,
+} from '../comparison/changes';
+import { findDifferences, getComparedRecord, type Difference } from '../comparison/differences';
+import { hasFieldValue } from '../comparison/fields';
+import type { Model } from '../records';
+import { createEditLog, type EditLog } from './editLog';
+
+export interface Sides {
+  ours: Model;
+  theirs: Model;
+}
+
+interface MergeInput extends Sides {
+  /** The version that both sides started from. */
+  base?: Model;
+  /**
+   * `base`, or without one `ours`, as it would come out of a file in the format of `theirs`. What
+   * that format drops or rewrites then does not count as a change.
+   */
+  projection?: Model;
+}
+
+/** Each change and conflict leads from `ours` to `theirs`: accepting it takes the file's side. */
+export interface MergePlan extends Omit<MergeInput, 'projection'> {
+  /** Made in the file only. */
+  changes: Change[];
+  /** An `added` conflict was deleted here and used in the file, and a `deleted` one the reverse. */
+  conflicts: Change[];
+  /** The changes made here since `base`. */
+  localChangeCount: number;
+}
+
+type Candidates = Pick<MergePlan, 'changes' | 'conflicts'>;
+
+function partition<Item>(items: readonly Item[], isMatch: (item: Item) => boolean) {
+  return [items.filter(isMatch), items.filter((item) => !isMatch(item))] as const;
+}
+
+function groupFieldChanges(models: ModelPair, differences: readonly Difference[]): Change[] {
+  return collectChanges(differences, (difference) => assignFieldDifference(models, difference));
+}
+
+/** One conflict per field, except that a view's layout is decided as a whole. */
+function groupFieldConflicts(models: ModelPair, differences: readonly Difference[]): Change[] {
+  return collectChanges(differences, (difference) => {
+    const assignment = assignFieldDifference(models, difference);
+    const field = assignment.subject.id === difference.id ? difference.field : 'ends';
+    const suffix = assignment.kind === 'layout' ? '' : field;
+    return { ...assignment, key: `conflict ${assignment.key} ${suffix}` };
+  });
+}
+
+function isNeeded(change: Change, log: EditLog): boolean {
+  return change.differences.some(({ id }) => log.neededIds.has(id));
+}
+
+function planThreeWay(
+  models: ModelPair,
+  differences: readonly Difference[],
+  local: EditLog,
+  incoming: EditLog,
+): Candidates {
+  const [contestedFields, fields] = partition(
+    filterByKind(differences, 'changed').filter(incoming.hasChanged),
+    local.hasChanged,
+  );
+
+  // A new record never takes one along that the other side deleted, which needs a decision.
+  const [additions, localDeletions] = partition(
+    groupDependents(
+      models.after,
+      filterByKind(differences, 'added'),
+      (owner, dependent) => !incoming.addedIds.has(owner.id) || incoming.addedIds.has(dependent.id),
+    ),
+    ({ subject }) => incoming.addedIds.has(subject.id),
+  );
+  const [contestedDeletions, deletions] = partition(
+    groupDependents(models.before, filterByKind(differences, 'deleted'), (owner) =>
+      incoming.deletedIds.has(owner.id),
+    ).filter(({ subject }) => incoming.deletedIds.has(subject.id)),
+    (change) => isNeeded(change, local),
+  );
+  const restorations = localDeletions.filter(
+    (change) => local.deletedIds.has(change.subject.id) && isNeeded(change, incoming),
+  );
+
+  return {
+    changes: [...additions, ...groupFieldChanges(models, fields), ...deletions],
+    conflicts: [
+      ...restorations,
+      ...groupFieldConflicts(models, contestedFields),
+      ...contestedDeletions,
+    ],
+  };
+}
+
+/** Additions are taken, differing values are conflicts, and nothing is deleted. */
+function planTwoWay(
+  models: ModelPair,
+  differences: readonly Difference[],
+  incoming: EditLog,
+): Candidates {
+  const hasValue = (model: Model, difference: Difference) =>
+    hasFieldValue(getComparedRecord(model, difference), difference.field ?? '');
+  const [contestedFields, fields] = partition(
+    filterByKind(differences, 'changed')
+      .filter(incoming.hasChanged)
+      .filter((difference) => hasValue(models.after, difference)),
+    (difference) => hasValue(models.before, difference),
+  );
+  const additions = filterByKind(differences, 'added').filter(({ id }) =>
+    incoming.addedIds.has(id),
+  );
+  return {
+    changes: [...groupDependents(models.after, additions), ...groupFieldChanges(models, fields)],
+    conflicts: groupFieldConflicts(models, contestedFields),
+  };
+}
+
+/** Sorts the differences between two models into the file's changes and conflicts. */
+export function planMerge({
+  ours,
+  theirs,
+  base,
+  projection = base ?? ours,
+}: MergeInput): MergePlan {
+  const models = { before: ours, after: theirs };
+  const differences = findDifferences(ours, theirs);
+  const incomingDifferences =
+    projection === ours ? differences : findDifferences(projection, theirs);
+  const localDifferences = base ? findDifferences(base, ours) : [];
+  const incoming = createEditLog(theirs, incomingDifferences);
+  const { changes, conflicts } = base
+    ? planThreeWay(models, differences, createEditLog(ours, localDifferences), incoming)
+    : planTwoWay(models, differences, incoming);
+  return {
+    ours,
+    theirs,
+    base,
+    changes: sortChanges(changes),
+    conflicts: sortChanges(conflicts),
+    localChangeCount: groupDifferences({ before: base ?? ours, after: ours }, localDifferences)
+      .length,
+  };
+}

@@ -1,0 +1,55 @@
+import { reverseConnection } from '../commands/connectionFollowing';
+import { findBadlyNested } from '../queries/integrity';
+import { getConceptId } from '../queries/queries';
+import type { Model } from '../records';
+import type { WorkingModel } from './workingModel';
+
+/** Archi makes its standard folders by itself, so a file does not list them among its changes. */
+function addSectionFolders(result: WorkingModel, theirs: Model): void {
+  for (const { parentId } of [...result.folders.values()]) {
+    const parent = theirs.folders.get(parentId);
+    if (parent?.section && !result.folders.has(parent.id)) result.folders.set(parent.id, parent);
+  }
+}
+
+/** Clears each parent and view link whose target was not accepted, and breaks parent cycles. */
+export function clearOptionalReferences(result: WorkingModel, theirs: Model): void {
+  const { nodes, connections, folders, views } = result;
+  addSectionFolders(result, theirs);
+  for (const folder of findBadlyNested(folders, () => true))
+    folders.set(folder.id, { ...folder, parentId: undefined });
+  for (const node of findBadlyNested(nodes, (parent, child) => parent.viewId === child.viewId))
+    nodes.set(node.id, { ...node, parentId: undefined });
+
+  function unlinkViews<Item extends { label: string; referencedViewId?: string }>(
+    items: Map<string, Item>,
+  ): void {
+    items.forEach((item, id) => {
+      if (item.referencedViewId === undefined || views.has(item.referencedViewId)) return;
+      const label = item.label || (theirs.views.get(item.referencedViewId)?.name ?? '');
+      items.set(id, { ...item, label, referencedViewId: undefined });
+    });
+  }
+
+  unlinkViews(nodes);
+  unlinkViews(connections);
+}
+
+/**
+ * Reverses each connection whose relationship the other side reversed. Returns the ids of those
+ * whose relationship now has other ends.
+ */
+export function matchConnectionEnds(result: WorkingModel): string[] {
+  const mismatchedIds: string[] = [];
+  result.connections.forEach((connection, id) => {
+    const relationship = result.relationships.get(connection.relationshipId);
+    if (!relationship || !connection.sourceId || !connection.targetId) return;
+    const sourceId = getConceptId(result, connection.sourceId);
+    const targetId = getConceptId(result, connection.targetId);
+    if (sourceId === relationship.sourceId && targetId === relationship.targetId) return;
+    if (sourceId === relationship.targetId && targetId === relationship.sourceId)
+      result.connections.set(id, reverseConnection(connection));
+    else mismatchedIds.push(id);
+  });
+  return mismatchedIds;
+}
