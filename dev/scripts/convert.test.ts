@@ -51,3 +51,26 @@ it('exits with 2 and the cause when it refuses a file', () => {
     stderr: expect.stringContaining('The file is not XML.'),
   });
 });
+
+describe('with --merge', () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'lintel-merge-'));
+  afterAll(() => rmSync(directory, { recursive: true }));
+
+  function writeVariant(fileName: string, newNames: Record<string, string>): string {
+    const filePath = path.join(directory, fileName);
+    const renameElement = (xml, [name, newName]) => xml.replace(`>${name}<`, `>${newName}<`);
+    writeFileSync(filePath, Object.entries(newNames).reduce(renameElement, HARBOUR_XML));
+    return filePath;
+  }
+
+  it('takes the changes, keeps FILE’s value in a conflict and lists it', () => {
+    const ours = writeVariant('ours.xml', { Moor: 'Dock' });
+    const theirs = writeVariant('theirs.xml', { Moor: 'Tie up', Schedule: 'Timetable' });
+
+    expect(runConvert(ours, '--merge', theirs, '--base', HARBOUR_PATH)).toMatchObject({
+      status: 0,
+      stdout: HARBOUR_XML.replace('>Moor<', '>Dock<').replace('>Schedule<', '>Timetable<'),
+      stderr: expect.stringContaining('Name was Moor. FILE: Dock. THEIRS: Tie up.'),
+    });
+  });
+});

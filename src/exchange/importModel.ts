@@ -27,12 +27,12 @@ export interface ImportOptions {
 }
 
 export interface ImportedFile {
- model: Model;
- report: ImportReport;
+  model: Model;
+  report: ImportReport;
 }
 
 export type ImportResult =
- ({ code: 'imported' } & ImportedFile) | { code: 'refused'; refusal: Refusal };
+  ({ code: 'imported' } & ImportedFile) | { code: 'refused'; refusal: Refusal };
 
 export type ImportStep = 'checking' | 'parsing' | 'building' | 'layingOut';
 

@@ -1,10 +1,11 @@
 import type { Change, ModelPair } from '../comparison/changes';
 import type { Difference, RecordReference } from '../comparison/differences';
 import { isStyleField, type Field } from '../comparison/fields';
+import { MAX_NAME_LENGTH } from '../limits';
 import type { Model } from '../records';
-import { describeFieldChange } from './fieldWording';
+import { describeFieldChange, shortenValue } from './fieldWording';
 import { getRecordSummary } from './recordSummary';
-import { formatCount } from './wording';
+import { formatCount, truncateText } from './wording';
 
 const MAX_SUMMARIZED_COUNT = 2;
 
@@ -30,7 +31,9 @@ export function getSubjectTitle(model: Model, { table, id }: RecordReference): s
   if (table === 'canvas') return model.canvas.name;
   const record = model[table].get(id);
   const isListed = table !== 'folders' && table !== 'specializations';
-  return record && 'name' in record && !isListed ? record.name : getRecordSummary(model, id).title;
+  const title =
+    record && 'name' in record && !isListed ? record.name : getRecordSummary(model, id).title;
+  return truncateText(title, MAX_NAME_LENGTH);
 }
 
 function countRecords(differences: readonly Difference[], isMatch: (item: Difference) => boolean) {
@@ -89,7 +92,7 @@ export function describeChange(
 
 function summarizeChange(models: ModelPair, change: Change): string {
   const model = getSubjectModel(models, change);
-  const title = getSubjectTitle(model, change.subject);
+  const title = shortenValue(getSubjectTitle(model, change.subject));
   const isViewItem = model.nodes.has(change.subject.id) || model.connections.has(change.subject.id);
   if (change.kind === 'added') return `added ${title}`;
   if (change.kind === 'deleted') return `${isViewItem ? 'removed' : 'deleted'} ${title}`;
