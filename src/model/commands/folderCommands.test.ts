@@ -143,7 +143,7 @@ describe('a new record', () => {
     );
     const { model, diff } = applyCommands(imported, [createElement('Goal')], 'pro');
 
-    expect(applyDiff(model, revertDiff(model, diff).diff).elements.has('new')).toBe(false);
+    expect(applyDiff(model, revertDiff(model, { diff }).diff).elements.has('new')).toBe(false);
   });
 
   it('joins the top-level folder that holds all records of its section', () => {
