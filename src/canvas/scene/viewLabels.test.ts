@@ -72,7 +72,6 @@ describe('the font size of a short name', () => {
 
 it('draws no type name below an unnamed icon', () => {
   const model = applyOrThrow(buildModel({ elements: { A: 'BusinessInterface' } }), [
-    renameElement('A', ''),
     {
       type: 'setGeometry',
       nodes: [{ id: 'A-node', x: 0, y: 0, width: 30, height: 30 }],
@@ -80,7 +79,9 @@ it('draws no type name below an unnamed icon', () => {
     },
   ]);
 
-  expect(openScene(model).shapes.get('A-node').label).toBe('');
+  const elements = new Map([['A', { ...model.elements.get('A'), name: '' }]]);
+
+  expect(openScene({ ...model, elements }).shapes.get('A-node').label).toBe('');
 });
 
 it('draws a negative influence with minus signs', () => {
