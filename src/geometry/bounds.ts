@@ -10,6 +10,8 @@ export interface Size {
 
 export type Bounds = Point & Size;
 
+export const EMPTY_BOUNDS: Bounds = { x: 0, y: 0, width: 0, height: 0 };
+
 export function getCenter(bounds: Bounds): Point {
   return { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
 }

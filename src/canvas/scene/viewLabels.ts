@@ -1,4 +1,5 @@
-import { LabelLayout, type LabelLayoutItem } from '../../layout/labels/labelLayout';
+import { LabelLayout } from '../../layout/labels/labelLayout';
+import type { LabelLayoutItem } from '../../layout/labels/obstacleIndex';
 import { SharedFontSizes } from './sharedFontSizes';
 import { isContainerShape, isDrawn, type Shape } from './shapes';
 
@@ -43,7 +44,8 @@ export class ViewLabels {
     if (!this.layout && !changedIds.some((id) => hasConnectionLabel(shapes.get(id)))) return [];
     const ids = this.layout ? changedIds : [...shapes.keys()];
     const drawnShapes = ids.flatMap((id) => shapes.get(id) ?? []).filter(isDrawn);
+    const removedIds = this.layout ? changedIds : [];
     this.layout ??= new LabelLayout();
-    return this.layout.update(drawnShapes.map(toLayoutItem), changedIds);
+    return this.layout.update(drawnShapes.map(toLayoutItem), removedIds);
   }
 }

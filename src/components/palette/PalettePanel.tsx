@@ -140,5 +140,5 @@ const styles = StyleSheet.create({
   },
   swatch: { width: 10, height: 10, borderWidth: 1, borderRadius: 3 },
   title: { flex: 1, fontFamily: FONT_FAMILIES.semibold },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: SPACING.xs + 2 },
 });

@@ -2,24 +2,31 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
 import { useTier } from '../../hooks/useTier';
+import { estimateTextWidth } from '../../layout/labels/textMetrics';
 import { isShapeType, type NodeType } from '../../model/editing/creation';
 import { isElementTypeLocked } from '../../model/limits';
 import { createStyleHook } from '../../theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { getShortTypeLabel, getTypeLabel } from './paletteGroups';
 
-const TILE_WIDTH = 76;
-/** A long word, such as "Communication", extends into the space between tiles. */
-const LABEL_WIDTH = 85;
+const TILE_WIDTH = 80;
+/** Narrower than the tile, so that the labels of neighboring tiles never touch. */
+const LABEL_WIDTH = 75;
 /** The largest scale at which two lines of a label fit the phone's tray. */
 const MAX_LABEL_SCALE = 1.3;
 
 /** Tiles widen with large text, so that no word of a label is split. */
 export function useTileScale(): number {
   return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_LABEL_SCALE);
+}
+
+/** A label with a word wider than LABEL_WIDTH, such as "Communication", is set smaller. */
+function getLabelFontSize(label: string): number {
+  const wordWidth = Math.max(...label.split(' ').map((word) => estimateTextWidth(word, 1)));
+  return Math.min(TEXT_STYLES.tag.fontSize, LABEL_WIDTH / wordWidth);
 }
 
 export interface TypeTileProps extends TouchableProps {
@@ -48,6 +55,7 @@ export function TypeTile({ type, hasFullLabel, ...props }: TypeTileProps) {
   const scale = useTileScale();
   const isLocked = !isShapeType(type) && isElementTypeLocked(type, tier);
   const label = getTypeLabel(type);
+  const caption = hasFullLabel ? label : getShortTypeLabel(type);
   return (
     <Touchable
       aria-label={isLocked ? `${label}, Pro` : label}
@@ -67,9 +75,9 @@ export function TypeTile({ type, hasFullLabel, ...props }: TypeTileProps) {
         color={isLocked ? 'mutedText' : 'primaryText'}
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={[styles.label, { width: LABEL_WIDTH * scale, maxWidth: LABEL_WIDTH * scale }]}
+        style={[styles.label, { width: LABEL_WIDTH * scale, fontSize: getLabelFontSize(caption) }]}
       >
-        {hasFullLabel ? label : getShortTypeLabel(type)}
+        {caption}
       </AppText>
     </Touchable>
   );

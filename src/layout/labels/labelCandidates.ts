@@ -25,7 +25,8 @@ const MAX_DISTANCE_COST = 160;
 /** More than one crossing line costs, so only a collision overrides a position that the style states. */
 const STATED_POSITION_COST = 120;
 
-export interface LabeledRoute extends LabelText {
+export interface LabeledLine extends LabelText {
+  id: string;
   route: readonly Point[];
   /** Where a label in the middle belongs, as a fraction of the route's length. */
   labelFraction: number;
@@ -83,27 +84,27 @@ function listAnchors([start, end]: Segment): [Anchor, ...Anchor[]] {
   return isDescending ? ['center', 'topRight', 'bottomLeft'] : ['center', 'topLeft', 'bottomRight'];
 }
 
-function getPreferredFraction({ route, labelFraction, style }: LabeledRoute): number {
+function getPreferredFraction({ route, labelFraction, style }: LabeledLine): number {
   const { labelPosition = 'middle' } = style ?? {};
   if (labelPosition === 'middle') return labelFraction;
   const fraction = Math.min(END_DISTANCE / (getPolylineLength(route) || 1), 0.5);
   return labelPosition === 'source' ? fraction : 1 - fraction;
 }
 
-function getPreferredAnchor({ style }: LabeledRoute, [start, end]: Segment): Anchor {
+function getPreferredAnchor({ style }: LabeledLine, [start, end]: Segment): Anchor {
   const { labelPosition, labelAnchor = 'center' } = style ?? {};
   if (labelPosition === 'source') return getEndAnchor(start, end);
   if (labelPosition === 'target') return getEndAnchor(end, start);
   return labelAnchor === 'center' ? listAnchors([start, end])[0] : labelAnchor;
 }
 
-export function hasStatedPosition({ style = {} }: LabeledRoute): boolean {
+export function hasStatedPosition({ style = {} }: LabeledLine): boolean {
   const { labelPosition = 'middle', labelAnchor = 'center' } = style;
   return labelPosition !== 'middle' || labelAnchor !== 'center';
 }
 
 /** Where the style puts the label, or else above a horizontal segment and on top of any other. */
-export function getPreferredCandidate(line: LabeledRoute): LabelCandidate {
+export function getPreferredCandidate(line: LabeledLine): LabelCandidate {
   const fraction = getPreferredFraction(line);
   const { point, segment } = locateOnPolyline(line.route, fraction);
   const [size = { width: 0, height: 0 }] = listLabelSizes(line);
@@ -126,8 +127,8 @@ function listSampleDistances(route: readonly Point[]): number[] {
   return distances;
 }
 
-/** Other points, anchors and sizes than the preferred ones, the cheapest first. */
-export function listAlternativeCandidates(line: LabeledRoute): LabelCandidate[] {
+/** The anchors and sizes at each point of the route, the points nearest to the preferred one first. */
+export function* generateAlternatives(line: LabeledLine): Generator<LabelCandidate[]> {
   const length = getPolylineLength(line.route) || 1;
   const preferredDistance = getPreferredFraction(line) * length;
   const getOffset = (distance: number) => Math.abs(distance - preferredDistance);
@@ -137,17 +138,16 @@ export function listAlternativeCandidates(line: LabeledRoute): LabelCandidate[] 
   const sizes = listLabelSizes(line);
   const baseCost = hasStatedPosition(line) ? STATED_POSITION_COST : 0;
 
-  const candidates = distances.flatMap((distance) => {
+  for (const distance of distances) {
     const fraction = distance / length;
     const { point, segment } = locateOnPolyline(line.route, fraction);
     const pointCost = baseCost + Math.min(Math.round(getOffset(distance)), MAX_DISTANCE_COST);
-    return listAnchors(segment).flatMap((anchor, anchorIndex) =>
+    yield listAnchors(segment).flatMap((anchor, anchorIndex) =>
       sizes.map(({ width, height }, sizeIndex) => ({
         placement: { width, height, fraction, anchor },
         point,
         cost: pointCost + anchorIndex * ALTERNATIVE_ANCHOR_COST + sizeIndex * NARROWER_SIZE_COST,
       })),
     );
-  });
-  return candidates.sort((first, second) => first.cost - second.cost);
+  }
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { isOverlapping } from '../../geometry/bounds';
-import { LabelLayout, type LabelLayoutItem } from './labelLayout';
+import { LabelLayout } from './labelLayout';
+import type { LabelLayoutItem } from './obstacleIndex';
 
 function createLine(id: string, [x1, y1, x2, y2]: number[], label = 'pays', style = {}) {
   const route = [

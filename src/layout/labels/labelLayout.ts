@@ -3,20 +3,10 @@ import RBush, { type BBox } from 'rbush';
 
 import { toIndexBox } from '../../geometry/indexBox';
 import { getPolylineLength } from '../../geometry/polyline';
-import { hasStatedPosition, type LabeledRoute } from './labelCandidates';
-import {
-  createObstacle,
-  listNodeObstacles,
-  listRouteObstacles,
-  type LabelObstacle,
-  type ObstacleNode,
-} from './labelObstacles';
+import { hasStatedPosition, type LabeledLine } from './labelCandidates';
+import { createObstacle, type LabelObstacle } from './labelObstacles';
+import { ObstacleIndex, type LabelLayoutItem } from './obstacleIndex';
 import { placeLabel, type LabelResult } from './placeLabel';
-
-type LabeledLine = LabeledRoute & { id: string };
-
-/** A node or a drawn connection, with or without a label. */
-export type LabelLayoutItem = ObstacleNode | LabeledLine;
 
 interface Label {
   line: LabeledLine;
@@ -40,8 +30,8 @@ function compareLabels(first: Label, second: Label): number {
  */
 export class LabelLayout {
   private readonly labels = new Map<string, Label>();
-  private readonly obstaclesById = new Map<string, LabelObstacle[]>();
-  private readonly obstacleIndex = new RBush<LabelObstacle>();
+  private readonly itemIndex = new ObstacleIndex();
+  private readonly labelIndex = new RBush<LabelObstacle>();
   private readonly searchIndex = new RBush<BBox & { label: Label }>();
 
   getResult(id: string): LabelResult | undefined {
@@ -50,37 +40,32 @@ export class LabelLayout {
 
   /** Adds or replaces `items`, drops `removedIds`, and returns the ids of the labels placed again. */
   update(items: readonly LabelLayoutItem[], removedIds: readonly string[] = []): string[] {
-    const replacedIds = [...removedIds, ...items.map(({ id }) => id)];
-    const removed = replacedIds.flatMap((id) => this.removeItem(id));
-    const added = items.flatMap((item) => this.addItem(item));
-    this.obstacleIndex.load(added);
-    const nearbyLabels = this.findLabelsNear([...removed, ...added]);
-    const addedLabels = items.flatMap(({ id }) => this.labels.get(id) ?? []);
-    return this.placeLabels([...addedLabels, ...nearbyLabels]);
-  }
-
-  private addItem(item: LabelLayoutItem): LabelObstacle[] {
-    const isLine = 'route' in item;
-    const obstacles = isLine ? listRouteObstacles(item.id, item.route) : listNodeObstacles(item);
-    this.obstaclesById.set(item.id, obstacles);
-    if (isLine && item.label) this.labels.set(item.id, { line: item, priority: getPriority(item) });
-    return obstacles;
+    const itemIds = items.map(({ id }) => id);
+    const removed = [...removedIds, ...itemIds].flatMap((id) => this.removeItem(id));
+    this.itemIndex.addItems(items);
+    const added =
+      this.labels.size > 0 ? itemIds.flatMap((id) => this.itemIndex.getItemObstacles(id)) : [];
+    const addedLabels = items
+      .filter((item) => 'route' in item)
+      .filter(({ label }) => label !== '')
+      .map((line) => ({ line, priority: getPriority(line) }));
+    for (const label of addedLabels) this.labels.set(label.line.id, label);
+    return this.placeLabels([...addedLabels, ...this.findLabelsNear([...removed, ...added])]);
   }
 
   /** Returns the obstacles that the item and its label were. */
   private removeItem(id: string): LabelObstacle[] {
-    const obstacles = this.obstaclesById.get(id) ?? [];
+    const obstacles = this.itemIndex.getItemObstacles(id);
     const placed = this.labels.get(id)?.placed;
-    for (const obstacle of obstacles) this.obstacleIndex.remove(obstacle);
+    this.itemIndex.removeItem(id);
     this.removeFromIndexes(placed);
-    this.obstaclesById.delete(id);
     this.labels.delete(id);
     return placed ? [...obstacles, placed.obstacle] : obstacles;
   }
 
   private removeFromIndexes(placed: Label['placed']): void {
     if (!placed) return;
-    this.obstacleIndex.remove(placed.obstacle);
+    this.labelIndex.remove(placed.obstacle);
     this.searchIndex.remove(placed.searchBox);
   }
 
@@ -109,17 +94,18 @@ export class LabelLayout {
   private placeAgain(label: Label): LabelObstacle[] {
     const previous = label.placed;
     this.removeFromIndexes(previous);
-    const isRelevant = ({ kind, ownerId }: LabelObstacle) => {
-      const other = kind === 'label' ? this.labels.get(ownerId) : undefined;
-      return !other || compareLabels(other, label) < 0;
+    const isEarlier = ({ ownerId }: LabelObstacle) => {
+      const other = this.labels.get(ownerId);
+      return !!other && compareLabels(other, label) < 0;
     };
-    const result = placeLabel(label.line, (area) =>
-      this.obstacleIndex.search(toIndexBox(area)).filter(isRelevant),
-    );
+    const result = placeLabel(label.line, (area) => [
+      ...this.itemIndex.findObstacles(area),
+      ...this.labelIndex.search(toIndexBox(area)).filter(isEarlier),
+    ]);
     const obstacle = createObstacle('label', label.line.id, result.bounds);
     const searchBox = { ...toIndexBox(result.searchedArea), label };
     label.placed = { result, obstacle, searchBox };
-    this.obstacleIndex.insert(obstacle);
+    this.labelIndex.insert(obstacle);
     this.searchIndex.insert(searchBox);
     if (isDeepEqual(previous?.result.bounds, result.bounds)) return [];
     return previous ? [previous.obstacle, obstacle] : [obstacle];

@@ -1,6 +1,12 @@
 import type { BBox } from 'rbush';
 
-import { expandBounds, getOverlapArea, type Bounds, type Point } from '../../geometry/bounds';
+import {
+  expandBounds,
+  getOverlapArea,
+  getUnionBounds,
+  type Bounds,
+  type Point,
+} from '../../geometry/bounds';
 import { toIndexBox } from '../../geometry/indexBox';
 import {
   getDistance,
@@ -14,7 +20,7 @@ import { NODE_FONT_SIZE } from '../../model/appearance/fontSizes';
 import { ICON_NAME_FONT_SIZE, ICON_NAME_SIZE, isIconSize } from '../../model/appearance/iconSize';
 import { estimateTextWidth, getWrappedSize, measureText } from './textMetrics';
 
-const MARKER_LENGTH = 14;
+export const MARKER_LENGTH = 14;
 const MARKER_HALF_WIDTH = 4.5;
 const CONTAINER_NAME_HEIGHT = 22;
 const CONTAINER_NAME_MARGIN = 8;
@@ -76,15 +82,26 @@ function getContainerNameBounds({ bounds, label, hasNameTab }: ObstacleNode): Bo
   const textWidth = estimateTextWidth(label, NODE_FONT_SIZE);
   const width = Math.min(textWidth + 2 * CONTAINER_NAME_MARGIN, bounds.width);
   const x = hasNameTab ? bounds.x : bounds.x + (bounds.width - width) / 2;
-  return { x, y: bounds.y, width, height: CONTAINER_NAME_HEIGHT };
+  return { x, y: bounds.y, width, height: Math.min(CONTAINER_NAME_HEIGHT, bounds.height) };
+}
+
+function hasOuterName({ bounds, label, isContainer }: ObstacleNode): boolean {
+  return !isContainer && label !== '' && isIconSize(bounds);
+}
+
+/** Bounds around all obstacles of `node`. */
+export function getNodeExtent(node: ObstacleNode): Bounds {
+  if (!hasOuterName(node)) return node.bounds;
+  return getUnionBounds([node.bounds, getIconNameBounds(node)]) ?? node.bounds;
 }
 
 export function listNodeObstacles(node: ObstacleNode): LabelObstacle[] {
   const { id, bounds } = node;
   if (!node.isContainer) {
     const body = createObstacle('node', id, bounds);
-    const hasOuterName = node.label !== '' && isIconSize(bounds);
-    return hasOuterName ? [body, createObstacle('name', id, getIconNameBounds(node))] : [body];
+    return hasOuterName(node)
+      ? [body, createObstacle('name', id, getIconNameBounds(node))]
+      : [body];
   }
   const { minX, minY, maxX, maxY } = toIndexBox(bounds);
   const outline = [

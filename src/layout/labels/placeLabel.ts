@@ -1,10 +1,17 @@
-import { containsPoint, expandBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
 import {
+  containsPoint,
+  EMPTY_BOUNDS,
+  expandBounds,
+  getUnionBounds,
+  type Bounds,
+} from '../../geometry/bounds';
+import { areBoxesTouching, toIndexBox } from '../../geometry/indexBox';
+import {
+  generateAlternatives,
   getLabelBounds,
   getPreferredCandidate,
-  listAlternativeCandidates,
   type LabelCandidate,
-  type LabeledRoute,
+  type LabeledLine,
   type LabelPlacement,
 } from './labelCandidates';
 import { getCollisionCost, type LabelObstacle, type ObstacleKind } from './labelObstacles';
@@ -12,7 +19,7 @@ import { getCollisionCost, type LabelObstacle, type ObstacleKind } from './label
 /** Two labels closer than this read as one text. */
 const LABEL_SPACING = 3;
 /** Bounds the search in a dense view, where no candidate is free. */
-const MAX_OBSTACLE_TEST_COUNT = 1500;
+const MAX_OBSTACLE_COUNT = 400;
 
 export interface LabelResult {
   placement: LabelPlacement;
@@ -25,7 +32,7 @@ export interface LabelResult {
 
 /** A label may interrupt its own line, and may lie on a node that is the background of its whole route. */
 function isExempt(
-  { id, route }: LabeledRoute & { id: string },
+  { id, route }: LabeledLine,
   { anchor }: LabelPlacement,
   { kind, ownerId, bounds }: LabelObstacle,
 ): boolean {
@@ -33,35 +40,52 @@ function isExempt(
   return kind === 'node' && route.every((point) => containsPoint(expandBounds(bounds, -1), point));
 }
 
+function evaluateCandidate(
+  line: LabeledLine,
+  { placement, point, cost }: LabelCandidate,
+  obstacles: readonly LabelObstacle[],
+) {
+  const bounds = getLabelBounds(point, placement);
+  const area = expandBounds(bounds, LABEL_SPACING);
+  const box = toIndexBox(area);
+  const result = { placement, bounds, cost, collisions: [] as ObstacleKind[] };
+  for (const obstacle of obstacles) {
+    if (!areBoxesTouching(obstacle, box)) continue;
+    const collisionCost = getCollisionCost(obstacle.kind === 'label' ? area : bounds, obstacle);
+    if (collisionCost === 0 || isExempt(line, placement, obstacle)) continue;
+    result.cost += collisionCost;
+    result.collisions.push(obstacle.kind);
+  }
+  return result;
+}
+
+function getSearchArea(candidates: readonly LabelCandidate[]): Bounds {
+  const boxes = candidates.map(({ point, placement }) => getLabelBounds(point, placement));
+  return expandBounds(getUnionBounds(boxes) ?? EMPTY_BOUNDS, LABEL_SPACING);
+}
+
 /** The only rule for where a connection's label is: the candidate with the lowest total cost. */
 export function placeLabel(
-  line: LabeledRoute & { id: string },
+  line: LabeledLine,
   findObstacles: (area: Bounds) => LabelObstacle[],
 ): LabelResult {
-  const testedAreas: Bounds[] = [];
-  let testCount = 0;
-
-  function evaluateCandidate({ placement, point, cost }: LabelCandidate) {
-    const bounds = getLabelBounds(point, placement);
-    const area = expandBounds(bounds, LABEL_SPACING);
-    const result = { placement, bounds, cost, collisions: [] as ObstacleKind[] };
-    testedAreas.push(area);
-    for (const obstacle of findObstacles(area)) {
-      testCount += 1;
-      const collisionCost = getCollisionCost(obstacle.kind === 'label' ? area : bounds, obstacle);
-      if (collisionCost === 0 || isExempt(line, placement, obstacle)) continue;
-      result.cost += collisionCost;
-      result.collisions.push(obstacle.kind);
+  const preferred = getPreferredCandidate(line);
+  let searchedArea = getSearchArea([preferred]);
+  let best = evaluateCandidate(line, preferred, findObstacles(searchedArea));
+  let obstacleCount = 0;
+  for (const candidates of best.cost > 0 ? generateAlternatives(line) : []) {
+    const cheaper = candidates.filter(({ cost }) => cost < best.cost);
+    if (cheaper.length === 0 || obstacleCount > MAX_OBSTACLE_COUNT) break;
+    const area = getSearchArea(cheaper);
+    const obstacles = findObstacles(area);
+    obstacleCount += obstacles.length;
+    searchedArea = getUnionBounds([searchedArea, area]) ?? area;
+    for (const candidate of cheaper) {
+      if (candidate.cost >= best.cost) continue;
+      const result = evaluateCandidate(line, candidate, obstacles);
+      if (result.cost < best.cost) best = result;
     }
-    return result;
-  }
-
-  let best = evaluateCandidate(getPreferredCandidate(line));
-  for (const candidate of best.cost > 0 ? listAlternativeCandidates(line) : []) {
-    if (candidate.cost >= best.cost || testCount > MAX_OBSTACLE_TEST_COUNT) break;
-    const result = evaluateCandidate(candidate);
-    if (result.cost < best.cost) best = result;
   }
   const { placement, bounds, collisions } = best;
-  return { placement, bounds, collisions, searchedArea: getUnionBounds(testedAreas) ?? bounds };
+  return { placement, bounds, collisions, searchedArea };
 }

@@ -1,5 +1,6 @@
 import { getCenter, type Bounds, type Point } from '../../geometry/bounds';
 import { runSubtask, type LayoutTask } from '../layoutTask';
+import { findChannelPath } from './channelPath';
 import { avoidFixedRoutes } from './fixedRoutes';
 import { PathSearch, type RouteRequest, type Step } from './pathSearch';
 import { splitIntoSegments, type Segment } from './segments';
@@ -8,6 +9,13 @@ import { assignTracks } from './tracks';
 
 /** Up to this many routes get a thorough search, and a second one that knows all other routes. */
 const MAX_THOROUGH_ROUTE_COUNT = 120;
+/**
+ * With more routes than that and a greater mean length, crossings are everywhere, and a search that
+ * avoids them only adds bends and time. Such routes follow the gaps between the nodes instead.
+ */
+const MAX_MEAN_DISTANCE_FOR_SEARCH = 2000;
+/** A shorter route is searched all the same, because it can be straight. */
+const MIN_CHANNEL_ROUTE_DISTANCE = 400;
 
 /** When a search exceeds its steps, the next and greedier one takes over. */
 const FAST_SEARCHES = [
@@ -117,13 +125,18 @@ export function* findRoutes(
   // Short routes have the fewest alternatives, so they go first.
   const shortestFirst = [...routes].sort((first, second) => first.distance - second.distance);
   const isThorough = routes.length <= MAX_THOROUGH_ROUTE_COUNT;
+  const meanDistance = routes.reduce((sum, { distance }) => sum + distance, 0) / routes.length;
+  const followsChannels = !isThorough && meanDistance > MAX_MEAN_DISTANCE_FOR_SEARCH;
   const searchOrder = isThorough ? [...shortestFirst, ...shortestFirst] : shortestFirst;
   for (const [index, route] of searchOrder.entries()) {
     const progress = (SEARCH_SHARE * index) / searchOrder.length;
     yield progress;
     if (route.path.length > 0 && !isSharingTiles(route.path)) continue;
     updateTileCounts(route.path, -1);
-    yield* runSubtask(updatePath(grid, route, isThorough), progress, progress);
+    const isLong = followsChannels && route.distance > MIN_CHANNEL_ROUTE_DISTANCE;
+    const channelPath = isLong ? findChannelPath(grid, route.request) : undefined;
+    if (channelPath) route.path = channelPath;
+    else yield* runSubtask(updatePath(grid, route, isThorough), progress, progress);
     updateTileCounts(route.path, 1);
   }
 
