@@ -104,6 +104,7 @@ export function BrowseTree<Member extends FolderMember>(props: BrowseTreeProps<M
         rows={rows}
         query={query}
         focusedKey={focusedKeys.at(-1)}
+        offsetKey={`${props.stateKey}.offset`}
         renderItem={({ item }) =>
           item.kind === 'folder' ? renderFolderRow(item) : renderMemberRow(item)
         }

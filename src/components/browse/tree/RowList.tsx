@@ -1,67 +1,87 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, type FlatList, type FlatListProps, type ViewToken } from 'react-native';
+import { StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
 
 import { SPACING } from '../../../theme/tokens';
-import { PanelFlatList } from '../../ui/PanelScrolling';
+import { useWorkspace } from '../../editor/workspace/workspaceContext';
 import { useTreeRowHeight } from './TreeRow';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
+/** The share of the list's height above a row that it scrolls to. */
+const FOCUS_POSITION = 0.3;
 
 interface RowListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
   rows: readonly Row[];
-  /** The list scrolls to this row when it opens and when the key changes. */
+  /** The list brings this row into sight when it opens and when the key changes. */
   focusedKey?: string;
-  /** A change of it scrolls to the top, or to the focused row once it is blank. */
+  /** A change of it scrolls to the top, and then to the focused row if it is blank. */
   query?: string;
+  /** With a key in the workspace's `panelStates`, the list opens at the offset at which it closed. */
+  offsetKey?: string;
 }
 
-/** A virtualized list of `TreeRow`s. */
+/** A virtualized list of `TreeRow`s. It is not a PanelFlatList, whose offset a sheet resets while it slides in. */
 export function RowList<Row extends { key: string }>({
   rows,
   focusedKey,
   query = '',
+  offsetKey,
   ...props
 }: RowListProps<Row>) {
+  const { panelStates } = useWorkspace().getInitialState();
   const rowHeight = useTreeRowHeight();
   const listRef = useRef<FlatList<Row>>(null);
-  const visibleKeys = useRef<readonly string[]>([]);
+  const position = useRef({ query, offset: Number((offsetKey && panelStates.get(offsetKey)) ?? 0) });
   const pendingKey = useRef<string>(undefined);
   const [listHeight, setListHeight] = useState(0);
-  // FlatList throws when this callback changes.
-  const [storeVisibleKeys] = useState(() => ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    visibleKeys.current = viewableItems.map(({ key }) => key);
-  });
+  const isMeasured = listHeight > 0;
+
+  function storeOffset(offset: number): void {
+    position.current = { query, offset };
+    if (offsetKey) panelStates.set(offsetKey, offset);
+  }
+
+  function scrollTo(offset: number): void {
+    storeOffset(offset);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  const restoreOffset = useEffectEvent(() =>
+    scrollTo(position.current.query === query ? position.current.offset : 0),
+  );
 
   // The row of a new record arrives after its key, because the rows follow a deferred model.
-  const scrollToPendingRow = useEffectEvent(() => {
-    const key = pendingKey.current;
-    const index = key === undefined ? -1 : rows.findIndex((row) => row.key === key);
-    if (key === undefined || index < 0) return;
+  const revealPendingRow = useEffectEvent(() => {
+    const index = pendingKey.current ? rows.findIndex(({ key }) => key === pendingKey.current) : -1;
+    if (index < 0) return;
     pendingKey.current = undefined;
-    if (!visibleKeys.current.includes(key))
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+    const top = index * rowHeight;
+    const { offset } = position.current;
+    if (top >= offset && top + rowHeight <= offset + listHeight) return;
+    const maxOffset = rows.length * rowHeight + SPACING.lg - listHeight;
+    scrollTo(Math.max(Math.min(top - listHeight * FOCUS_POSITION, maxOffset), 0));
   });
+
   useEffect(() => {
-    visibleKeys.current = [];
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+    if (isMeasured) restoreOffset();
+  }, [isMeasured, query]);
   useEffect(() => {
-    pendingKey.current = query === '' && listHeight > 0 ? focusedKey : undefined;
-    scrollToPendingRow();
-  }, [focusedKey, listHeight, query]);
-  useEffect(() => scrollToPendingRow(), [rows]);
+    pendingKey.current = isMeasured && query === '' ? focusedKey : undefined;
+    revealPendingRow();
+  }, [isMeasured, focusedKey, query]);
+  useEffect(() => revealPendingRow(), [rows]);
 
   return (
-    <PanelFlatList
+    <FlatList
       ref={listRef}
       data={rows}
       getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
       initialNumToRender={16}
       windowSize={3}
       contentContainerStyle={styles.content}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={storeVisibleKeys}
-      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => storeOffset(nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       {...props}
     />
   );
