@@ -11,10 +11,16 @@ import { useUiThread } from '../useUiThread';
 import { LaserPointer, useLaserPointer } from './LaserPointer';
 import { createSlideController, type SlideProps } from './slideController';
 
+export interface SlideOverlayProps {
+  isZoomed: boolean;
+  isEmpty: boolean;
+  zoomToFit(): void;
+}
+
 interface SlideCanvasProps extends Omit<SlideProps, 'isMotionReduced' | 'onPointerMove'> {
   accessibility: AccessibilityProps;
   /** Renders what floats above the view. */
-  renderOverlay(slide: { isZoomed: boolean; isEmpty: boolean; zoomToFit(): void }): ReactNode;
+  renderOverlay(props: SlideOverlayProps): ReactNode;
 }
 
 /** One view, fitted, that a finger can swipe, pinch or point at. It fills its parent. */

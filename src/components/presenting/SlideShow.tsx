@@ -4,22 +4,18 @@ import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getVisibleArea } from '../../canvas/camera/camera';
-import { SlideCanvas } from '../../canvas/slides/SlideCanvas';
+import { SlideCanvas, type SlideOverlayProps } from '../../canvas/slides/SlideCanvas';
 import { useServices } from '../../context/appContext';
 import type { Size } from '../../geometry/bounds';
-import { useSizeClass } from '../../hooks/useSizeClass';
 import { getRecordSummary } from '../../model/wording/recordSummary';
 import type { PresentationState, Slides } from '../../stores/editor/presentationStore';
 import { createStyleHook } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
-import { WindowControlsSpacer } from '../shell/WindowControlsSpacer';
-import { AppText } from '../ui/AppText';
+import { BREAKPOINTS, SPACING } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Fading, SlideControls } from './SlideControls';
+import { SLIDE_BAR_HEIGHT, SlideHeader } from './SlideHeader';
 import { useFadingControls } from './useFadingControls';
-
-const HEADER_HEIGHT = 64;
 
 type SlideShowProps = Pick<PresentationState, 'showNext' | 'showPrevious' | 'exit'> & {
   slides: Slides;
@@ -53,7 +49,6 @@ export function SlideShow(props: SlideShowProps) {
   const { keepAwake } = useServices();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const isPhone = useSizeClass() === 'phone';
   const [measuredSize, setMeasuredSize] = useState<Size>();
   const [isPointerOn, setIsPointerOn] = useState(false);
   // While a finger only points, no tap could bring the controls back.
@@ -64,7 +59,13 @@ export function SlideShow(props: SlideShowProps) {
   if (viewId === undefined) throw new RangeError(`index ${index} is outside viewIds`);
   const { title } = getRecordSummary(model, viewId);
   const size = measuredSize ?? { width: windowSize.width, height: windowSize.height };
-  const headerBottom = insets.top + HEADER_HEIGHT;
+  // A narrow header has no room for the controls beside the title.
+  const hasFooter = size.width < BREAKPOINTS.tablet;
+  const area = getVisibleArea(size, {
+    ...insets,
+    top: insets.top + SLIDE_BAR_HEIGHT,
+    bottom: insets.bottom + (hasFooter ? SLIDE_BAR_HEIGHT : 0),
+  });
   const slideCount = viewIds.length;
 
   function keepControlsAfter(action: () => void): () => void {
@@ -72,6 +73,48 @@ export function SlideShow(props: SlideShowProps) {
       action();
       showControls();
     };
+  }
+
+  function renderOverlay({ isZoomed, isEmpty, zoomToFit }: SlideOverlayProps) {
+    const controls = (
+      <SlideControls
+        {...{ index, slideCount, isPointerOn, isZoomed }}
+        onPrevious={keepControlsAfter(showPrevious)}
+        onNext={keepControlsAfter(showNext)}
+        onTogglePointer={keepControlsAfter(() => setIsPointerOn(!isPointerOn))}
+        onZoomToFit={keepControlsAfter(zoomToFit)}
+      />
+    );
+    return (
+      <>
+        {isEmpty && (
+          <View style={styles.emptyView}>
+            <EmptyState icon="layers-outline" title="This view is empty" />
+          </View>
+        )}
+        <SlideHeader title={title}>
+          <Fading isVisible={areVisible} style={styles.headerControls}>
+            {!hasFooter && controls}
+            <IconButton icon="close-outline" label="End presentation" onPress={exit} />
+          </Fading>
+        </SlideHeader>
+        {hasFooter && (
+          <Fading
+            isVisible={areVisible}
+            style={[styles.footer, { bottom: insets.bottom + SPACING.md }]}
+          >
+            {controls}
+          </Fading>
+        )}
+      </>
+    );
+  }
+
+  /** A swipe past the last view shows the way out. */
+  function handleSwipe(direction: 'next' | 'previous'): void {
+    if (direction === 'previous') showPrevious();
+    else if (index < slideCount - 1) showNext();
+    else showControls();
   }
 
   return (
@@ -83,74 +126,18 @@ export function SlideShow(props: SlideShowProps) {
     >
       <StatusBar hidden />
       <SlideCanvas
-        {...{ model, viewId, index, slideCount, size, isPointerOn }}
-        area={getVisibleArea(size, { ...insets, top: headerBottom })}
+        {...{ model, viewId, index, slideCount, size, area, isPointerOn, renderOverlay }}
         accessibility={getAccessibilityProps(props, title)}
-        onSwipe={(direction) => {
-          if (direction === 'previous') showPrevious();
-          else if (index < slideCount - 1) showNext();
-          else showControls();
-        }}
+        onSwipe={handleSwipe}
         onTap={toggleControls}
-        renderOverlay={({ isZoomed, isEmpty, zoomToFit }) => (
-          <>
-            {isEmpty && (
-              <View style={styles.emptyView}>
-                <EmptyState icon="layers-outline" title="This view is empty" />
-              </View>
-            )}
-            <Fading
-              isVisible={areVisible}
-              style={[styles.footer, { bottom: insets.bottom + SPACING.lg }]}
-            >
-              <SlideControls
-                {...{ index, slideCount, isPointerOn, isZoomed }}
-                onPrevious={keepControlsAfter(showPrevious)}
-                onNext={keepControlsAfter(showNext)}
-                onTogglePointer={keepControlsAfter(() => setIsPointerOn(!isPointerOn))}
-                onZoomToFit={keepControlsAfter(zoomToFit)}
-              />
-            </Fading>
-          </>
-        )}
       />
-      <View
-        style={[
-          styles.header,
-          {
-            minHeight: headerBottom,
-            paddingTop: insets.top,
-            paddingLeft: insets.left + (isPhone ? SPACING.lg : SPACING.xl),
-            paddingRight: insets.right + SPACING.sm,
-          },
-        ]}
-      >
-        <WindowControlsSpacer />
-        <AppText
-          role="heading"
-          variant={isPhone ? 'sectionTitle' : 'pageTitle'}
-          numberOfLines={isPhone ? 2 : 1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <Fading isVisible={areVisible}>
-          <IconButton icon="close-outline" label="End presentation" onPress={exit} />
-        </Fading>
-      </View>
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvasBackground },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    backgroundColor: colors.canvasBackground,
-  },
-  title: { flex: 1 },
+  headerControls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   emptyView: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   footer: { position: 'absolute', alignSelf: 'center' },
 }));

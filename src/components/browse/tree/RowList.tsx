@@ -30,7 +30,10 @@ export function RowList<Row extends { key: string }>({
   const { panelStates } = useWorkspace().getInitialState();
   const rowHeight = useTreeRowHeight();
   const listRef = useRef<FlatList<Row>>(null);
-  const position = useRef({ query, offset: Number((offsetKey && panelStates.get(offsetKey)) ?? 0) });
+  const position = useRef({
+    query,
+    offset: Number((offsetKey && panelStates.get(offsetKey)) ?? 0),
+  });
   const pendingKey = useRef<string>(undefined);
   const [listHeight, setListHeight] = useState(0);
   const isMeasured = listHeight > 0;

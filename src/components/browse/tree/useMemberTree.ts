@@ -23,10 +23,12 @@ export function useMemberTree<Member>(buildTree: (tables: FolderTables) => Membe
 
 /** The ids of the active view's folders, the top-level one first, and then of the view. */
 export function useActiveViewPath(): string[] {
-  return useEditorState(
+  const path = useEditorState(
     useShallow(({ model, activeViewId }) => [
       ...getFolderPath(model.folders, model.views.get(activeViewId)?.folderId).map(({ id }) => id),
       activeViewId,
     ]),
   );
+  // The list renders every row again for a new path, which must not delay the view itself.
+  return useDeferredValue(path);
 }
