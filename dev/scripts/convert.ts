@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { DEFAULT_IMPACT_RULE } from '../../src/analysis/impact/impactRule';
+import { traceImpact } from '../../src/analysis/impact/traceImpact';
 import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
 import { importModel, type ImportedFile } from '../../src/exchange/importModel';
 import type { BaseCandidate } from '../../src/exchange/merging/findBase';
@@ -16,7 +18,7 @@ import type { Model } from '../../src/model/records';
 import { describeConflict } from '../../src/model/wording/conflictWording';
 
 const USAGE =
-  'Usage: npm run -s convert -- FILE... [--report | --check] [--layout layered|grid] [--format exchange|archi] [--merge THEIRS [--base BASE]]';
+  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|grid] [--format exchange|archi] [--merge THEIRS [--base BASE]]';
 const REFUSAL_EXIT_CODE = 2;
 
 function parseArguments() {
@@ -25,6 +27,7 @@ function parseArguments() {
     options: {
       report: { type: 'boolean' },
       check: { type: 'boolean' },
+      impact: { type: 'string' },
       layout: { type: 'string' },
       merge: { type: 'string' },
       base: { type: 'string' },
@@ -53,6 +56,13 @@ function layOutViews(model: Model, algorithm: 'layered' | 'grid'): Model {
 
 function printJson(value: unknown): void {
   console.log(JSON.stringify(value, undefined, 2));
+}
+
+function printImpact(model: Model, id: string): void {
+  if (!model.elements.has(id))
+    throw new RangeError(`--impact must be the id of an element, got "${id}"`);
+  const { entries } = traceImpact(model, id, DEFAULT_IMPACT_RULE);
+  printJson([...entries.values()].map(({ elementId, depth }) => ({ elementId, depth })));
 }
 
 /** Throws a RefusalError for a file that the app refuses. */
@@ -97,6 +107,7 @@ function convertFile({
   for (const message of messages) console.error(message);
   const merged = merge ? mergeFile(result.model, merge, base) : result.model;
   const model = algorithm ? layOutViews(merged, algorithm) : merged;
+  if (flags.impact !== undefined) return printImpact(model, flags.impact);
   if (flags.check)
     printJson(
       runChecks(model).map(({ rule, recordIds, message }) => ({ rule, recordIds, message })),
@@ -105,18 +116,14 @@ function convertFile({
 }
 
 function runScript(): number {
-  let options: ReturnType<typeof parseArguments>;
   try {
-    options = parseArguments();
-  } catch (error) {
-    console.error(`${error instanceof Error ? error.message : error}\n${USAGE}`);
-    return 1;
-  }
-  try {
-    convertFile(options);
+    convertFile(parseArguments());
     return 0;
   } catch (error) {
-    if (!(error instanceof RefusalError)) throw error;
+    if (!(error instanceof RefusalError)) {
+      console.error(`${error instanceof Error ? error.message : error}\n${USAGE}`);
+      return 1;
+    }
     const { cause, advice } = describeRefusal(error.refusal);
     console.error(`${cause} ${advice}`);
     return REFUSAL_EXIT_CODE;

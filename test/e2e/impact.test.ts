@@ -2,7 +2,7 @@ import { expect } from 'expect';
 
 import type { AppDriver } from '../../dev/browser/appDriver';
 import { createCanvasDriver } from '../../dev/browser/canvasDriver';
-import { openModel, tapInSheet } from '../../dev/browser/editorDriver';
+import { openModel } from '../../dev/browser/editorDriver';
 import { waitForPanel } from '../../dev/browser/panelDriver';
 import { createSampleModel } from '../../dev/sampleModel';
 import { getViewElements } from '../../src/model/queries/viewElements';
@@ -12,7 +12,8 @@ async function openImpact(app: AppDriver) {
   await openModel(app, createSampleModel(), { isReading: true });
   const canvas = createCanvasDriver(app);
   await canvas.tapNode('Billing');
-  await tapInSheet(app, 'Show impact');
+  await waitForPanel(app, 'Billing');
+  await app.tapLabel('Show impact');
   await waitForPanel(app, 'If Billing goes');
   return canvas;
 }
@@ -33,6 +34,6 @@ testApp('phone: an impact is saved as a view', { size: 'phone' }, async (app) =>
   await waitUntil(async () => {
     const { model, viewId } = await canvas.readSnapshot();
     const names = getViewElements(model, viewId).map(({ name }) => name);
-    expect(names.sort()).toEqual(['Billing', 'Invoicing', 'Ship order']);
+    expect(names.sort()).toEqual(['Billing', 'Invoicing', 'Next-day delivery', 'Ship order']);
   });
 });

@@ -1,5 +1,5 @@
 import { createCanvasDriver } from '../../browser/canvasDriver';
-import { openModel, tapInSheet } from '../../browser/editorDriver';
+import { openModel } from '../../browser/editorDriver';
 import { waitForPanel } from '../../browser/panelDriver';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
@@ -10,7 +10,8 @@ export default [
     async run(app, captureState) {
       await openModel(app, createSampleModel(), { isReading: true });
       await createCanvasDriver(app).tapNode('Billing');
-      await tapInSheet(app, 'Show impact');
+      await waitForPanel(app, 'Billing');
+      await app.tapLabel('Show impact');
       await waitForPanel(app, 'If Billing goes');
       await captureState('affected');
       await app.tapLabel(/^Ship order, 2 steps/);

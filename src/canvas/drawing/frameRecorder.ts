@@ -124,8 +124,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
             for (const shape of frame.shapes ?? []) {
               if (isOverlapping(shape.bounds, area)) drawShape(painter, shape);
             }
-            drawMarks(fullPainter, frame, area);
             drawOverlay(painter, frame, area);
+            drawMarks(fullPainter, frame, area);
           },
         },
         colors,

@@ -5,6 +5,7 @@ import { useEditor, useEditorState } from '../../context/editorContext';
 import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
 import { useImpactMarks } from '../impact/useImpact';
+import { getSelectedElementId } from './actions/table/selectionQueries';
 import { useCanvasHandle } from './canvasHandleContext';
 import { InlineEditor } from './overlays/InlineEditor';
 import { SelectionMenu } from './overlays/SelectionMenu';
@@ -37,6 +38,12 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const hasSelection = useEditorState(({ model, selectedIds }) =>
     selectedIds.some((id) => model.nodes.has(id) || model.connections.has(id)),
   );
+
+  const isImpactSelected = useEditorState((state) => {
+    const elementId = getSelectedElementId(state);
+    return elementId !== undefined && !!impactMarks?.byId.has(elementId);
+  });
+  const isSelectionExplained = isImpactSelected || (!isEditable && isInspectorShown);
 
   /** Returns false when the item is no link to a view. */
   function followViewLink(itemId: string): boolean {
@@ -75,7 +82,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
       hasMinimap={!isEditable && !layout.sheetPanel}
       isAddingToSelection={isAddingToSelection}
       selectionMenu={
-        hasSelection && !isBusy && (isEditable || !isInspectorShown) ? <SelectionMenu /> : undefined
+        hasSelection && !isBusy && !isSelectionExplained ? <SelectionMenu /> : undefined
       }
       inlineEditor={
         editedId && editedField

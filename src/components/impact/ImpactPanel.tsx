@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import type { ImpactRule } from '../../analysis/impact/impactRule';
 import { formatImpactCount, getImpactTitle } from '../../analysis/impact/impactWording';
-import type { Impact } from '../../analysis/impact/traceImpact';
+import type { Impact, ImpactEntry } from '../../analysis/impact/traceImpact';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { getViewNodes } from '../../model/queries/queries';
@@ -21,7 +21,7 @@ import { useImpact } from './useImpact';
 import { useSaveImpactView } from './useSaveImpactView';
 
 function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) {
-  const { revealRecord } = useEditor().getInitialState();
+  const { revealRecord, setSelection } = useEditor().getInitialState();
   const workspace = useWorkspace();
   const model = useEditorState((state) => state.model);
   const viewId = useEditorState((state) => state.activeViewId);
@@ -40,8 +40,17 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
   const hasAllOptions = !canFoldOptions || areOptionsOpen;
   const controlProps = {
     rule: impact.rule,
-    onChange: (impactRule: ImpactRule) => workspace.setState({ impactRule }),
+    onChange(impactRule: ImpactRule) {
+      setSelection([]);
+      workspace.setState({ impactRule });
+    },
   };
+
+  const listRef = useRef<FlatList<ImpactEntry>>(null);
+  const selectedIndex = entries.findIndex(({ elementId }) => elementId === selectedId);
+  useEffect(() => {
+    if (selectedIndex >= 0) listRef.current?.scrollToIndex({ index: selectedIndex });
+  }, [selectedIndex]);
 
   return (
     <View style={styles.panel}>
@@ -68,10 +77,14 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
         {hasAllOptions && <KindChips {...controlProps} />}
       </View>
       <PanelFlatList
+        ref={listRef}
         data={entries}
         keyExtractor={(entry) => entry.elementId}
         initialNumToRender={14}
         windowSize={5}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
         renderItem={({ item }) => (
           <ImpactRow
             {...{ model, impact }}

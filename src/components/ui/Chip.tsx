@@ -40,7 +40,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs + 1,
-    paddingHorizontal: SPACING.sm + 2,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -27,7 +27,7 @@ export const PANEL_LAYOUTS: Record<
   views: { width: 320, sheet: 'full' },
   find: { width: 320, sheet: 'full' },
   checks: { width: 320, sheet: 'full' },
-  impact: { width: 380, sheet: 'fixedHalf' },
+  impact: { width: 392, sheet: 'fixedHalf' },
   chat: { width: 380, sheet: 'full' },
 };
 
