@@ -7,8 +7,11 @@ import { AiProviderScreen } from '../screens/AiProviderScreen';
 import { CanvasListScreen } from '../screens/CanvasListScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { NotationGuideScreen } from '../screens/NotationGuideScreen';
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SkillPacksScreen } from '../screens/SkillPacksScreen';
+import { VersionScreen } from '../screens/VersionScreen';
+import { VersionsScreen } from '../screens/VersionsScreen';
 import { useColors } from '../theme/theme';
 import type { RouteParameters } from './routes';
 
@@ -34,6 +37,7 @@ export function RootNavigator() {
       >
         <Stack.Group screenOptions={hasSidebar ? { animation: 'none' } : {}}>
           <Stack.Screen name="CanvasList" component={CanvasListScreen} />
+          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
           <Stack.Screen name="NotationGuide" component={NotationGuideScreen} />
           <Stack.Screen name="SkillPacks" component={SkillPacksScreen} />
           <Stack.Screen name="AiProvider" component={AiProviderScreen} />
@@ -44,6 +48,12 @@ export function RootNavigator() {
           name="Editor"
           component={EditorScreen}
           getId={({ params }) => params.canvasId}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Versions" component={VersionsScreen} />
+        <Stack.Screen
+          name="Version"
+          component={VersionScreen}
           options={{ gestureEnabled: false }}
         />
       </Stack.Navigator>

@@ -1,6 +1,9 @@
+import type { VersionHeader } from '../storage/versions/version';
+
 /** The sidebar's pages, in order. `icon` is the filled Ionicons name. */
 export const PAGES = [
   { name: 'CanvasList', title: 'Canvases', icon: 'albums' },
+  { name: 'RecentlyDeleted', title: 'Recently deleted', icon: 'trash' },
   { name: 'NotationGuide', title: 'Notation guide', icon: 'shapes' },
   { name: 'SkillPacks', title: 'Skill packs', icon: 'extension-puzzle' },
   { name: 'AiProvider', title: 'AI provider', icon: 'sparkles' },
@@ -9,7 +12,11 @@ export const PAGES = [
 
 export type PageName = (typeof PAGES)[number]['name'];
 
-export type RouteParameters = Record<PageName, undefined> & { Editor: { canvasId: string } };
+export type RouteParameters = Record<PageName, undefined> & {
+  Editor: { canvasId: string };
+  Versions: { canvasId: string };
+  Version: { canvasId: string; version: VersionHeader };
+};
 
 declare global {
   // React Navigation types useNavigation() through this interface.

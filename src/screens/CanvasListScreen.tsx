@@ -5,7 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ImportHost } from '../components/exchange/ImportHost';
 import { useImport } from '../components/exchange/useImport';
-import { CanvasGrid } from '../components/library/CanvasGrid';
+import { CanvasCard } from '../components/library/CanvasCard';
+import { CardGrid } from '../components/library/CardGrid';
+import { formatUpdatedTime } from '../components/library/formatUpdatedTime';
+import { TemplateGallery } from '../components/library/TemplateGallery';
 import { useCanvasActions } from '../components/library/useCanvasActions';
 import { useExitConfirmation } from '../components/library/useExitConfirmation';
 import { useFocusedLibrary } from '../components/library/useFocusedLibrary';
@@ -17,6 +20,8 @@ import { EmptyState, LoadingState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { Notice } from '../components/ui/Notice';
 import { SearchField } from '../components/ui/SearchField';
+import { useStores } from '../context/appContext';
+import { useAppStateChange } from '../hooks/useAppStateChange';
 import { useHasSidebar, useSizeClass } from '../hooks/useSizeClass';
 import { createTextMatcher } from '../model/queries/textSearch';
 import { SPACING } from '../theme/tokens';
@@ -34,6 +39,10 @@ export function CanvasListScreen() {
   const insets = useSafeAreaInsets();
   const actions = useCanvasActions();
   const [query, setQuery] = useState('');
+
+  // This screen is always mounted, and a tablet can go weeks between two launches.
+  const { recentlyDeleted } = useStores();
+  useAppStateChange((status) => status === 'active' && recentlyDeleted.getState().refresh());
 
   // A search could hide the canvas that was just added.
   const [canvasCount, setCanvasCount] = useState(library.summaries.size);
@@ -121,11 +130,23 @@ export function CanvasListScreen() {
       actions={hasSidebar ? sidebarActions : settingsButton}
       isScrollable={false}
     >
-      <CanvasGrid
-        summaries={summaries.filter(({ name }) => isMatch(name))}
-        actions={actions}
+      <CardGrid
+        items={summaries.filter(({ name }) => isMatch(name))}
+        renderCard={(summary, { width, now, previewCache }) => (
+          <CanvasCard
+            summary={summary}
+            updatedText={formatUpdatedTime(summary.updatedAt, now)}
+            width={width}
+            actions={actions}
+            previewCache={previewCache}
+          />
+        )}
         emptyState={renderEmptyState()}
-        hasTemplates={query === '' && library.status !== 'loading'}
+        renderFooter={(cardWidth) =>
+          query === '' && library.status !== 'loading' ? (
+            <TemplateGallery cardWidth={cardWidth} onSelect={actions.createFromTemplate} />
+          ) : null
+        }
         header={
           (hasSearchRow || notices.length > 0) && (
             <>

@@ -142,9 +142,3 @@ export function saveCanvas(
     model.images,
   );
 }
-
-export function deleteCanvas(database: Database, canvasId: string): Promise<void> {
-  return database.runTransaction((connection) =>
-    connection.run('DELETE FROM canvases WHERE id = ?', [canvasId]),
-  );
-}

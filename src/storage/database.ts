@@ -76,7 +76,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   async function getConnection(): Promise<SqlConnection> {
     connection ??= await openConnection();
     if (!isMigrated) {
-      await connection.execute('PRAGMA foreign_keys = ON');
+      // Without secure_delete, the text of a permanently deleted canvas stays in the file's free pages.
+      await connection.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
       await migrate(connection);
       isMigrated = true;
     }

@@ -10,9 +10,16 @@ export interface AppRuntime {
   readiness: Promise<void>;
 }
 
-async function startStores({ settings, entitlement, library, providers }: AppStores) {
+async function startStores({
+  settings,
+  entitlement,
+  library,
+  providers,
+  recentlyDeleted,
+}: AppStores) {
   void library.getState().loadSummaries();
   void providers.getState().loadProviders();
+  void recentlyDeleted.getState().refresh();
   await Promise.all([settings.persist.rehydrate(), entitlement.getState().loadCache()]);
   void entitlement.getState().refresh();
 }

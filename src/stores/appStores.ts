@@ -2,12 +2,23 @@ import type { Services } from '../services/services';
 import { createAgentStores, type AgentStores } from './agents/agentStores';
 import { createCoreStores, type CoreStores } from './coreStores';
 import { createImportStore, type ImportStore } from './library/importStore';
+import {
+  createRecentlyDeletedStore,
+  type RecentlyDeletedStore,
+} from './library/recentlyDeletedStore';
 import { createProviderStores, type ProviderStores } from './providers/providerStores';
 
-export type AppStores = CoreStores & ProviderStores & AgentStores & { imports: ImportStore };
+export type AppStores = CoreStores &
+  ProviderStores &
+  AgentStores & { imports: ImportStore; recentlyDeleted: RecentlyDeletedStore };
 
 export function createAppStores(services: Services): AppStores {
   const coreStores = createCoreStores(services);
   const stores = { ...coreStores, ...createProviderStores(services, coreStores) };
-  return { ...stores, ...createAgentStores(stores), imports: createImportStore(services, stores) };
+  return {
+    ...stores,
+    ...createAgentStores(stores),
+    recentlyDeleted: createRecentlyDeletedStore(stores),
+    imports: createImportStore(services, stores),
+  };
 }

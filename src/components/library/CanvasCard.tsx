@@ -1,17 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useTier } from '../../hooks/useTier';
 import { formatCount } from '../../model/wording/wording';
 import type { CanvasSummary } from '../../stores/library/canvasSession';
 import type { MenuItem } from '../../stores/app/feedbackStore';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
-import { MenuButton } from '../ui/MenuButton';
-import { Touchable } from '../ui/Touchable';
-import { CanvasPreview, PREVIEW_HEIGHT, type PreviewCache } from './CanvasPreview';
+import type { PreviewCache } from './CanvasPreview';
+import { PreviewCard } from './PreviewCard';
 import type { CanvasActions } from './useCanvasActions';
 
 interface CanvasCardProps {
@@ -51,45 +45,15 @@ export const CanvasCard = memo(function CanvasCard({
   ];
 
   return (
-    <Card style={{ width }}>
-      <Touchable
-        aria-label={`Open ${summary.name}`}
-        accessibilityHint={detail}
-        onPress={() => actions.openCanvas(summary.id)}
-        style={styles.opener}
-      >
-        <CanvasPreview summary={summary} width={width} cache={previewCache} />
-        {badgeLabel && (
-          <View style={styles.badge}>
-            <Badge label={badgeLabel} />
-          </View>
-        )}
-        <View style={styles.texts}>
-          <AppText variant="cardTitle" numberOfLines={3}>
-            {summary.name}
-          </AppText>
-          <AppText variant="caption" color="mutedText" numberOfLines={2}>
-            {detail}
-          </AppText>
-        </View>
-      </Touchable>
-      <MenuButton
-        label={`Actions for ${summary.name}`}
-        getItems={getMenuItems}
-        style={styles.menuButton}
-      />
-    </Card>
+    <PreviewCard
+      header={summary}
+      detail={detail}
+      badgeLabel={badgeLabel}
+      width={width}
+      previewCache={previewCache}
+      label={`Open ${summary.name}`}
+      onPress={() => actions.openCanvas(summary.id)}
+      getMenuItems={getMenuItems}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  opener: { flexGrow: 1 },
-  texts: {
-    gap: 2,
-    paddingVertical: SPACING.md,
-    paddingLeft: SPACING.lg - 2,
-    paddingRight: MIN_TOUCH_SIZE - SPACING.xs,
-  },
-  badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
-  menuButton: { position: 'absolute', right: 0, top: PREVIEW_HEIGHT + SPACING.sm + 2 },
 });

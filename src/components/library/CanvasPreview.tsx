@@ -5,7 +5,7 @@ import { getDrawnShapes, renderThumbnailUri } from '../../canvas/drawing/viewIma
 import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useStores } from '../../context/appContext';
 import { logError } from '../../logging/log';
-import type { CanvasSummary } from '../../stores/library/canvasSession';
+import type { CanvasHeader } from '../../storage/canvasRepository';
 import { createStyleHook, useColors } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -21,16 +21,16 @@ type Preview = { version: string; uri?: string; isUnreadable?: boolean };
 export type PreviewCache = Map<string, Preview>;
 
 interface CanvasPreviewProps {
-  summary: CanvasSummary;
+  header: CanvasHeader;
   width: number;
   cache: PreviewCache;
 }
 
-function usePreview({ summary, width, cache }: CanvasPreviewProps): Preview | undefined {
+function usePreview({ header, width, cache }: CanvasPreviewProps): Preview | undefined {
   const { library } = useStores();
   const kit = useDrawingKit();
   const colors = useColors();
-  const { id, activeViewId, updatedAt } = summary;
+  const { id, activeViewId, updatedAt } = header;
   const [preview, setPreview] = useState(() => cache.get(id));
 
   useEffect(() => {
@@ -40,7 +40,10 @@ function usePreview({ summary, width, cache }: CanvasPreviewProps): Preview | un
 
     async function loadPreview(): Promise<Preview> {
       try {
-        const shapes = getDrawnShapes(await library.getState().loadPreview(id), activeViewId);
+        const shapes = getDrawnShapes(
+          await library.getState().loadPreview({ id, activeViewId }),
+          activeViewId,
+        );
         const size = { width, height: IMAGE_HEIGHT };
         const uri = renderThumbnailUri(kit, shapes, { size, pixelRatio: PixelRatio.get(), colors });
         return { version, uri };

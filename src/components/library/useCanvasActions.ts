@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { logError } from '../../logging/log';
 import { useStores } from '../../context/appContext';
+import { useFailureReport } from '../../hooks/useFailureReport';
 import { copyModel } from '../../model/templates/copyModel';
 import { describeRejection } from '../../model/commands/rejection';
 import { createEmptyModel } from '../../model/defaults';
@@ -11,13 +11,24 @@ import type { Model } from '../../model/records';
 import { buildStarterModel } from '../../model/templates/starterModel';
 import type { Template } from '../../model/templates/templates';
 import { formatCount } from '../../model/wording/wording';
-import type { CanvasSummary } from '../../stores/library/canvasSession';
+import { RETENTION_DAY_COUNT } from '../../storage/deletionRepository';
+import type { CanvasSummary, SaveStatus } from '../../stores/library/canvasSession';
+
+const RETENTION_MESSAGE = `It stays in Recently deleted for ${RETENTION_DAY_COUNT} days, with its chats and versions.`;
+
+const DELETION_MESSAGES: Record<SaveStatus, string> = {
+  memoryOnly: "Its elements and views are deleted with it. This can't be undone.",
+  saving: RETENTION_MESSAGE,
+  saved: RETENTION_MESSAGE,
+  failed: `What couldn't be saved is lost. The rest stays in Recently deleted for ${RETENTION_DAY_COUNT} days.`,
+};
 
 export type CanvasActions = ReturnType<typeof useCanvasActions>;
 
 export function useCanvasActions() {
   const stores = useStores();
   const navigation = useNavigation();
+  const reportFailure = useFailureReport();
 
   return useMemo(() => {
     const library = stores.library.getState();
@@ -46,17 +57,6 @@ export function useCanvasActions() {
       if (navigation.isFocused() && addCanvas(model)) openCanvas(model.canvas.id);
     }
 
-    function reportFailure(title: string, task: Promise<unknown>): void {
-      task.catch((error: unknown) => {
-        logError('Changing the canvas list failed', error);
-        feedback.showToast({
-          tone: 'error',
-          title,
-          detail: "Lintel couldn't reach its stored data. Nothing was changed.",
-        });
-      });
-    }
-
     async function renameCanvas({ id, name: initialValue }: CanvasSummary): Promise<void> {
       const name = await feedback.requestText({
         title: 'Rename canvas',
@@ -79,14 +79,25 @@ export function useCanvasActions() {
       addCanvas(copyModel(model, stores.library.getState().summaries.values()));
     }
 
-    async function deleteCanvas({ id, name }: CanvasSummary): Promise<void> {
+    async function deleteCanvas({ id, name, saveStatus }: CanvasSummary): Promise<void> {
       const isConfirmed = await feedback.requestConfirmation({
         title: `Delete “${name}”?`,
-        message: "Its elements, views and chats are deleted with it. This can't be undone.",
+        message: DELETION_MESSAGES[saveStatus],
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (isConfirmed) await library.deleteCanvas(id);
+      if (!isConfirmed) return;
+      const isRecoverable = await library.deleteCanvas(id);
+      if (!isRecoverable) return;
+      const { recoverCanvas } = stores.recentlyDeleted.getState();
+      feedback.showToast({
+        tone: 'success',
+        title: 'Moved to Recently deleted',
+        action: {
+          label: 'Undo',
+          onPress: () => reportFailure("Couldn't restore the canvas", recoverCanvas(id)),
+        },
+      });
     }
 
     return {
@@ -102,5 +113,5 @@ export function useCanvasActions() {
       deleteCanvas: (summary: CanvasSummary) =>
         reportFailure("Couldn't delete the canvas", deleteCanvas(summary)),
     };
-  }, [stores, navigation]);
+  }, [stores, navigation, reportFailure]);
 }

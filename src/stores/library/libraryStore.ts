@@ -5,8 +5,9 @@ import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limit
 import { getFirstView } from '../../model/queries/queries';
 import type { Model, Viewports } from '../../model/records';
 import { loadCanvas, loadViewExcerpt } from '../../storage/canvasLoading';
-import * as repository from '../../storage/canvasRepository';
+import { listCanvasHeaders, type CanvasHeader } from '../../storage/canvasRepository';
 import { NewerDatabaseError, type Database } from '../../storage/database';
+import { markCanvasDeleted } from '../../storage/deletionRepository';
 import type { Damage } from '../../storage/validation/damage';
 import type { MergeBase } from '../../storage/versions/version';
 import { loadLatestVersionHeader, loadMergeBases } from '../../storage/versions/versionRepository';
@@ -44,7 +45,7 @@ export interface LibraryState {
   /** Keeps an open canvas loaded until the returned function is called. */
   retainCanvas(canvasId: string): () => void;
   /** A model with at least the records of the canvas's active view. */
-  loadPreview(canvasId: string): Promise<Model>;
+  loadPreview(header: Pick<CanvasHeader, 'id' | 'activeViewId'>): Promise<Model>;
   saveCanvas(canvasId: string): Promise<boolean>;
   saveAllCanvases(): Promise<boolean>;
   /** Captures the model of an open canvas now, and writes it in the background with the pending edits. */
@@ -53,7 +54,8 @@ export interface LibraryState {
   saveVersion(canvasId: string, request: VersionRequest): Promise<boolean>;
   /** The latest versions that were saved at an import, an export or a merge, newest first. */
   loadMergeBases(canvasId: string): Promise<MergeBase[]>;
-  deleteCanvas(canvasId: string): Promise<void>;
+  /** Resolves with true when Recently deleted keeps the canvas, as it does every stored one. */
+  deleteCanvas(canvasId: string): Promise<boolean>;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -153,7 +155,7 @@ export function createLibraryStore(
 
     async loadSummaries() {
       try {
-        const headers = await repository.listCanvasHeaders(database);
+        const headers = await listCanvasHeaders(database);
         const stored = headers.map((header): [string, CanvasSummary] => [
           header.id,
           { ...header, saveStatus: 'saved' },
@@ -209,14 +211,8 @@ export function createLibraryStore(
       return () => void (session.retainCount -= 1);
     },
 
-    async loadPreview(canvasId) {
-      const summary = getSummary(canvasId);
-      if (!summary) throw new RangeError(`canvasId ${canvasId} is not in the library`);
-      return (
-        sessions.get(canvasId)?.editor.getState().model ??
-        loadViewExcerpt(database, canvasId, summary.activeViewId)
-      );
-    },
+    loadPreview: async ({ id, activeViewId }) =>
+      sessions.get(id)?.editor.getState().model ?? loadViewExcerpt(database, id, activeViewId),
 
     saveCanvas: async (canvasId) => sessions.get(canvasId)?.save() ?? true,
 
@@ -233,13 +229,14 @@ export function createLibraryStore(
     },
 
     async deleteCanvas(canvasId) {
+      await get().saveCanvas(canvasId);
       const summary = getSummary(canvasId);
-      if (!summary) return;
-      // Without a summary no further save starts, so none can bring the rows back.
+      if (!summary) return false;
+      // Without a summary no further save starts.
       set({ summaries: new Map([...get().summaries].filter(([id]) => id !== canvasId)) });
+      const isStored = (await sessions.get(canvasId)?.isStored()) ?? true;
       try {
-        const isStored = (await sessions.get(canvasId)?.isStored()) ?? true;
-        if (isStored) await repository.deleteCanvas(database, canvasId);
+        if (isStored) await markCanvasDeleted(database, canvasId, Date.now());
       } catch (error) {
         putSummary(summary);
         void get().saveCanvas(canvasId);
@@ -249,6 +246,7 @@ export function createLibraryStore(
       session?.editor.setState({ isReadOnly: true });
       sessions.delete(canvasId);
       session?.close();
+      return isStored;
     },
   }));
 

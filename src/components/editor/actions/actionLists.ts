@@ -34,6 +34,7 @@ export const PHONE_MENU: ActionList = [
 
 export const TITLE_MENU: ActionList = [
   ['renameCanvas', 'canvasDetails', 'viewDetails'],
+  ['versions'],
   ['present', 'checks', 'notationGuide'],
 ];
 

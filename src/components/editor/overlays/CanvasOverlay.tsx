@@ -79,9 +79,11 @@ function HintBar() {
 /** Everything that floats over the uncovered part of the canvas. Touches pass between the cards. */
 export function CanvasOverlay({
   layout,
+  notice = <StatusNotice />,
   progress,
 }: {
   layout: WorkspaceLayout;
+  notice?: ReactNode;
   progress: ReactNode;
 }) {
   const isPhone = useSizeClass() === 'phone';
@@ -92,7 +94,7 @@ export function CanvasOverlay({
   return (
     <View style={[styles.overlay, layout.overlayInsets]}>
       <View style={styles.stack}>
-        <StatusNotice />
+        {notice}
         {progress}
       </View>
       <View style={[styles.stack, styles.middle]}>

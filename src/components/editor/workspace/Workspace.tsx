@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MinimapHost } from '../../../canvas/Minimap';
@@ -17,8 +17,14 @@ import { SheetHost } from './SheetHost';
 import { useRevealBesidePanels } from './useRevealBesidePanels';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
 
+interface WorkspaceProps {
+  header?: ReactNode;
+  /** Replaces the notice of a failed save or a read-only canvas. */
+  notice?: ReactNode;
+}
+
 /** The canvas fills the area under the header and everything else overlays it, so no panel resizes it. */
-export function Workspace() {
+export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps) {
   const styles = useStyles();
   const captureRef = useRef<View>(null);
   const layout = useWorkspaceLayout();
@@ -31,13 +37,13 @@ export function Workspace() {
     <ActionTableContext value={actionTable}>
       <OverlayProvider>
         <View style={styles.screen}>
-          <EditorHeader />
+          {header}
           <View style={styles.body}>
             <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
               <EditorCanvas layout={layout} />
             </View>
             <MinimapHost />
-            <CanvasOverlay layout={layout} progress={autoLayout.progress} />
+            <CanvasOverlay layout={layout} notice={notice} progress={autoLayout.progress} />
             <PanelHost layout={layout} />
             <Palette layout={layout} />
           </View>

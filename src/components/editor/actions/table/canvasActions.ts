@@ -10,7 +10,7 @@ import { useSaveCanvas } from '../useSaveCanvas';
 export function useCanvasActions() {
   const navigation = useNavigation();
   const execute = useExecute();
-  const { requestText, showToast } = useFeedback();
+  const { requestText, showToast, openUpgrade } = useFeedback();
   const saveCanvas = useSaveCanvas(useEditorState((state) => state.model.canvas.id));
   return {
     save: {
@@ -52,6 +52,15 @@ export function useCanvasActions() {
         setSelection([]);
         workspace.openPanel('inspector');
       },
+    },
+    versions: {
+      title: 'Versions',
+      icon: 'time-outline',
+      isLocked: ({ tier }) => tier === 'free',
+      run: ({ model, tier }) =>
+        tier === 'free'
+          ? openUpgrade()
+          : navigation.navigate('Versions', { canvasId: model.canvas.id }),
     },
     notationGuide: {
       title: 'Notation guide',
