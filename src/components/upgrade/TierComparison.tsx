@@ -14,6 +14,7 @@ const ROWS: readonly { feature: string; free: Allowance; pro: Allowance }[] = [
   { feature: 'Element palette', free: 'Core', pro: 'Full' },
   { feature: 'Voice, print and share', free: true, pro: true },
   { feature: 'Save and export', free: false, pro: true },
+  { feature: 'Versions, Recently deleted', free: false, pro: true },
   { feature: 'AI agents and skill packs', free: false, pro: true },
 ];
 

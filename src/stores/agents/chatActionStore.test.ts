@@ -70,9 +70,10 @@ describe('a run', () => {
     ]);
   });
 
-  it('leaves no row behind when its canvas is deleted', async () => {
+  it('leaves no row behind when its canvas is deleted permanently', async () => {
     const harness = await startPendingRun();
     await harness.stores.library.getState().deleteCanvas(harness.canvasId);
+    await harness.stores.recentlyDeleted.getState().purgeCanvases([harness.canvasId]);
     await harness.deliverReply();
     const rows = await harness.connection.getRows(
       'SELECT id FROM canvases UNION SELECT id FROM chat_messages',
