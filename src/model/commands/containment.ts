@@ -10,7 +10,7 @@ import { isJunctionType } from '../../notation/elementTypes';
 import { appendToGroup } from '../queries/references';
 import type { ViewNode } from '../records';
 import { getGrownBounds, holdsContent } from './containerBounds';
-import { getViewItems, type Draft } from './draft';
+import type { Draft } from './draft';
 import { writeNodeBounds } from './nodeBounds';
 
 // A child lies inside its parent, below the name, and a container holds what it encloses. A command
@@ -102,16 +102,19 @@ function takeInSiblings(
 /** Returns the ids of the nodes that were taken in. */
 function takeInEnclosedNodes(
   draft: Draft,
-  ids: ReadonlySet<string>,
+  ids: readonly string[],
   excludedIds: ReadonlySet<string>,
 ): string[] {
   const siblingsByOwnerId = new Map<string, ViewNode[]>();
   function getSiblings({ viewId, parentId }: ViewNode): ViewNode[] {
     const siblings =
       siblingsByOwnerId.get(parentId ?? viewId) ??
-      getViewItems(draft.nodes, viewId).filter(
-        (node) => node.parentId === parentId && !excludedIds.has(node.id),
-      );
+      draft.nodes
+        .findReferrers(parentId ?? viewId)
+        .filter(
+          (node) =>
+            node.viewId === viewId && node.parentId === parentId && !excludedIds.has(node.id),
+        );
     siblingsByOwnerId.set(parentId ?? viewId, siblings);
     return siblings;
   }
@@ -134,11 +137,12 @@ export function restoreContainment(
 ): void {
   const excludedIds = new Set(rigidIds);
   const changedIds = new Set(ids);
-  // A parent that grows can take in more nodes, which are then siblings of its changed children.
-  for (let isSettled = false; !isSettled;) {
-    const takenIds = takeInEnclosedNodes(draft, changedIds, excludedIds);
-    const grownIds = growParents(draft, [...changedIds, ...takenIds]);
+  let pendingIds = [...changedIds];
+  while (pendingIds.length > 0) {
+    const takenIds = takeInEnclosedNodes(draft, pendingIds, excludedIds);
+    const grownIds = growParents(draft, [...pendingIds, ...takenIds]);
     for (const id of grownIds) changedIds.add(id);
-    isSettled = takenIds.length === 0 && grownIds.length === 0;
+    // The nodes that a parent takes in become siblings of its changed children, which can enclose them.
+    pendingIds = takenIds.length > 0 ? [...changedIds] : grownIds;
   }
 }
