@@ -31,7 +31,9 @@ export function useDeletedCanvasActions() {
       confirmLabel: 'Delete permanently',
       isDestructive: true,
     });
-    if (isConfirmed) await purgeCanvases(canvases.map(({ id }) => id));
+    if (!isConfirmed) return;
+    await purgeCanvases(canvases.map(({ id }) => id));
+    showToast({ tone: 'success', title: 'Deleted permanently' });
   }
 
   return {

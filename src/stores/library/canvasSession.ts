@@ -69,23 +69,18 @@ function selectSavedState({
   return { lastChange, activeViewId, viewports, isReading, presentedViewIds };
 }
 
-function writeCanvas(
-  database: Database,
+/** Reads the diff now: by the time that the transaction begins, the editor can have later changes. */
+function prepareCanvasWrite(
   header: CanvasHeader,
-  state: EditorState,
+  { model, viewports }: EditorState,
   saved?: SavedState,
-): Promise<void> {
-  if (!saved) return saveCanvas(database, header, state.model, state.viewports);
-  const changedViewports = [...state.viewports].filter(
-    ([viewId, viewport]) => viewport !== saved.viewports.get(viewId),
+): (database: Database) => Promise<void> {
+  if (!saved) return (database) => saveCanvas(database, header, model, viewports);
+  const diff = getDiffSince(saved.lastChange);
+  const changedViewports = new Map(
+    [...viewports].filter(([viewId, viewport]) => viewport !== saved.viewports.get(viewId)),
   );
-  return saveCanvasChanges(
-    database,
-    header,
-    getDiffSince(saved.lastChange),
-    new Map(changedViewports),
-    state.model.images,
-  );
+  return (database) => saveCanvasChanges(database, header, diff, changedViewports, model.images);
 }
 
 export function createCanvasSession({
@@ -132,9 +127,10 @@ export function createCanvasSession({
     const summary = getSummary();
     if (!summary) return true;
     const state = editor.getState();
+    const writeCanvas = prepareCanvasWrite(summary, state, savedState);
     try {
       await combineTransactions(database, async (transaction) => {
-        await writeCanvas(transaction, summary, state, savedState);
+        await writeCanvas(transaction);
         for (const version of versions) await saveVersion(transaction, summary.id, version);
       });
     } catch (error) {

@@ -119,6 +119,23 @@ describe('a failed save', () => {
   });
 });
 
+it('does not store an edit that is made while a save waits, and then undone', async () => {
+  const { renameElement, getLibrary, editor, stores, readStoredName } = await openLibrary({
+    tier: 'pro',
+  });
+  editor.getState().execute([{ type: 'updateCanvas', fields: { name: 'Shop' } }]);
+  void stores.database.runTransaction(async () => {
+    await waitForPendingTasks();
+    renameElement('ERP');
+  });
+  await getLibrary().saveAllCanvases();
+
+  editor.getState().undo();
+  await getLibrary().saveAllCanvases();
+
+  expect(await readStoredName()).toBe('CRM');
+});
+
 it('does not bring back a canvas that is deleted with a save pending', async () => {
   const { renameElement, getLibrary, canvasId, stores } = await openLibrary({ tier: 'pro' });
   renameElement('ERP');
