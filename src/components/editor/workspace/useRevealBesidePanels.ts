@@ -22,7 +22,7 @@ export function useRevealBesidePanels(): void {
   const editor = useEditor();
   const workspace = useWorkspace();
   const canvasHandle = useCanvasHandle();
-  const isWide = useSizeClass() === 'wide';
+  const isTablet = useSizeClass() !== 'phone';
   const panelsKey = useWorkspaceState(getWidePanelsKey);
   const nodeIdsToReveal = useRef<readonly string[]>([]);
 
@@ -35,9 +35,9 @@ export function useRevealBesidePanels(): void {
         const nodes = getViewNodes(editor.getState().model, editor.getState().activeViewId);
         const isWhollyVisible =
           visibleBounds && nodes.every((node) => containsBounds(visibleBounds, node));
-        nodeIdsToReveal.current = isWide && isWhollyVisible ? nodes.map(({ id }) => id) : [];
+        nodeIdsToReveal.current = isTablet && isWhollyVisible ? nodes.map(({ id }) => id) : [];
       }),
-    [workspace, editor, canvasHandle, isWide],
+    [workspace, editor, canvasHandle, isTablet],
   );
 
   useEffect(() => {
