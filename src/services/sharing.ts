@@ -16,9 +16,21 @@ export interface SharingService {
   deleteSharedFiles(): Promise<void>;
 }
 
+export type PageOrientation = 'portrait' | 'landscape';
+
+/** Android takes the margin from the document's `@page` rule, and iOS from the service. */
+export const PAGE_MARGIN_PT = 36;
+
+/** Self-contained HTML for A4 pages. */
+export interface PrintDocument {
+  html: string;
+  orientation: PageOrientation;
+}
+
 export interface PrintingService {
   /** Resolves also when the user cancels the print dialog. */
-  printHtml(html: string, orientation: 'portrait' | 'landscape'): Promise<void>;
+  printDocument(document: PrintDocument): Promise<void>;
+  createPdf(document: PrintDocument): Promise<Uint8Array>;
 }
 
 export interface ScreenCaptureService {

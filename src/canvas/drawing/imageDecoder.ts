@@ -4,7 +4,7 @@ import type { Image } from '../../model/records';
 import type { SkiaApi } from './skiaApi';
 
 /** A small file can declare a huge image. This many pixels take 128 MB once they are drawn. */
-const MAX_PIXEL_COUNT = 32_000_000;
+export const MAX_PIXEL_COUNT = 32_000_000;
 
 /** Null for an image that Skia cannot decode, or that is too large. */
 export type ImageDecoder = (image: Image) => SkImage | null;

@@ -2,8 +2,7 @@ import { expandBounds, type Point, type Size } from '../../geometry/bounds';
 import type { PropertyLegend } from '../../model/appearance/propertyColoring';
 import { SPACING } from '../../theme/tokens';
 import { NO_VALUE_HEX } from '../scene/nodeShape';
-import type { Drawing } from './drawingKit';
-import type { Painter, TextStyle } from './painter';
+import type { Painter, PortableDrawing, TextStyle } from './painter';
 import { getThemedFill } from './styles/fillPalette';
 
 const WIDTH = 168;
@@ -17,7 +16,7 @@ export function getLegendRows(legend: PropertyLegend): PropertyLegend['entries']
   return [...entries, { value, hex: NO_VALUE_HEX }];
 }
 
-export function createLegendDrawing(legend: PropertyLegend, origin: Point): Drawing {
+export function createLegendDrawing(legend: PropertyLegend, origin: Point): PortableDrawing {
   const rows = getLegendRows(legend);
   const bounds = { ...origin, width: WIDTH, height: (rows.length + 1) * ROW_HEIGHT + 2 * PADDING };
   const left = origin.x + PADDING;

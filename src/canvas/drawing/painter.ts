@@ -60,6 +60,12 @@ export interface Painter {
   drawImage(image: Image, bounds: Bounds, clip: Bounds, opacity: number): void;
 }
 
+/** A drawing that needs only the primitives, so that any painter can draw it. */
+export interface PortableDrawing {
+  bounds: Bounds;
+  draw(painter: Painter): void;
+}
+
 const ALIGNMENT_FRACTIONS = { left: 0, top: 0, center: 0.5, middle: 0.5, right: 1, bottom: 1 };
 
 /** The bounds of lines of this size inside `box`. */

@@ -43,7 +43,7 @@ function getStyle(
   return { ...style, fillColor: { hex } };
 }
 
-function findImage(model: Model, imageId: string | undefined): ShapeImage | undefined {
+export function findImage(model: Model, imageId: string | undefined): ShapeImage | undefined {
   return imageId === undefined ? undefined : { record: model.images.get(imageId) };
 }
 

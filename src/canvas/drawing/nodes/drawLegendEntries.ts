@@ -17,11 +17,12 @@ const MIN_ROW_HEIGHT = 16;
 const SAMPLE_WIDTH = 26;
 const MAX_FONT_SIZE = 12;
 
-function drawSample(
+/** The glyph of an element type or the line of a relationship type, centred in `area`. */
+export function drawLegendSample(
   painter: Painter,
   { type, image }: ShapeLegendEntry,
   area: Bounds,
-  style: NodeStyle,
+  color: string,
   isColored: boolean,
 ) {
   const { x, y } = getCenter(area);
@@ -29,7 +30,7 @@ function drawSample(
   if (image) return drawImage(painter, image, expandBounds(tile, -1));
   if (!isElementType(type)) {
     const route = [area.x, area.x + area.width].map((endX) => ({ x: endX, y }));
-    const stroke = { color: style.label.color, width: 1.1 };
+    const stroke = { color, width: 1.1 };
     return drawRelationshipLine(painter, route, getRelationshipLine({ type }), stroke);
   }
   const { layer, glyph } = ELEMENT_DEFINITIONS[type];
@@ -41,7 +42,7 @@ function drawSample(
     getGlyph(glyph),
     glyphArea,
     glyphArea.width,
-    isColored ? stroke : style.label.color,
+    isColored ? stroke : color,
   );
 }
 
@@ -67,7 +68,8 @@ export function drawLegendEntries(
   entries.forEach((entry, index) => {
     const x = area.x + Math.floor(index / rowCount) * width;
     const row = { x, y: area.y + (index % rowCount) * height, width, height };
-    drawSample(painter, entry, { ...row, width: SAMPLE_WIDTH }, style, colorScheme !== 'none');
+    const sampleArea = { ...row, width: SAMPLE_WIDTH };
+    drawLegendSample(painter, entry, sampleArea, style.label.color, colorScheme !== 'none');
     painter
       .layOutText(entry.label, textStyle, [insetBounds(row, 0, 2, 0, SAMPLE_WIDTH + 4)])
       .draw();

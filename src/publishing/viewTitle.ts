@@ -1,0 +1,24 @@
+import { DEFAULT_VIEW_NAME } from '../model/defaults';
+import { getViewDisplayName } from '../model/queries/queries';
+import type { Model, View } from '../model/records';
+
+export interface ViewTitle {
+  /** Also the name of the file. */
+  title: string;
+  subtitle?: string;
+}
+
+export function requireView(model: Model, viewId: string): View {
+  const view = model.views.get(viewId);
+  if (!view) throw new RangeError(`viewId ${viewId} is not a view of the model`);
+  return view;
+}
+
+/** The view's name over the canvas's. A canvas's only view takes its name until it has its own. */
+export function getViewTitle(model: Model, viewId: string): ViewTitle {
+  const name = getViewDisplayName(requireView(model, viewId));
+  const canvasName = model.canvas.name;
+  const isUnnamed = model.views.size === 1 && name === DEFAULT_VIEW_NAME;
+  if (isUnnamed || name === canvasName) return { title: canvasName };
+  return { title: name, subtitle: canvasName };
+}
