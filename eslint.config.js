@@ -20,6 +20,7 @@ const MODULE_ROWS = [
   ['stores'],
   ['theme', 'context', 'hooks'],
   ['canvas'],
+  ['publishing'],
   ['components', 'screens', 'navigation'],
 ];
 const PLAIN_MODULES = MODULE_ROWS.flat().slice(0, MODULE_ROWS.flat().indexOf('device'));

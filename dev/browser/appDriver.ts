@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
-import { chromium, type Locator } from 'playwright-core';
+import type { Locator } from 'playwright-core';
 
 import { getCenter, type Point } from '../../src/geometry/bounds';
 import { TABLE_NAMES, type Model } from '../../src/model/records';
 import type { Automation } from '../AutomationBridge';
 import type { DevSettings } from '../devControls';
+import { launchChromium } from './chromium';
 import { createTouchInput } from './touchInput';
 
 declare const lintel: Automation;
@@ -28,12 +28,6 @@ export interface LaunchOptions extends Partial<DevSettings> {
 
 export type AppDriver = Awaited<ReturnType<typeof launchApp>>;
 
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
-}
-
 /** Opens the dev entry point, freshly installed, in a touch-enabled Chromium. */
 export async function launchApp({
   size = 'landscape',
@@ -42,7 +36,7 @@ export async function launchApp({
   ...devSettings
 }: LaunchOptions = {}) {
   const url = process.env.LINTEL_URL ?? 'http://localhost:8081';
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await launchChromium();
   const page = await browser.newPage({
     viewport: WINDOW_SIZES[size],
     deviceScaleFactor: pixelRatio,

@@ -22,7 +22,7 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
 
   printing: {
     // expo-print ignores the HTML in a browser and prints the whole page.
-    async printHtml(html) {
+    async printDocument({ html }) {
       document.getElementById(PRINT_FRAME_ID)?.remove();
       const frame = document.createElement('iframe');
       frame.id = PRINT_FRAME_ID;
@@ -30,6 +30,13 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
       frame.srcdoc = html;
       frame.onload = () => frame.contentWindow?.print();
       document.body.append(frame);
+    },
+
+    // dev/pdfEndpoint.js converts it with Chromium.
+    async createPdf({ html }) {
+      const response = await fetch('/pdf', { method: 'POST', body: html });
+      if (!response.ok) throw new Error(`POST /pdf failed: ${await response.text()}`);
+      return new Uint8Array(await response.arrayBuffer());
     },
   },
 };

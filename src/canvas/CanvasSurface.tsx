@@ -17,7 +17,6 @@ import { useColors } from '../theme/theme';
 /** Surface points. A denser grid shows every second, fourth or eighth dot. */
 const MIN_DOT_SPACING = 14;
 
-/** Transparent between the dots, because a screen capture on Android draws this view over the legend. */
 const GRID_SHADER = Skia.RuntimeEffect.Make(`
   uniform float2 offset;
   uniform float spacing;

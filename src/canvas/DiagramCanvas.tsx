@@ -15,6 +15,7 @@ import { LegendCard } from './LegendCard';
 import { Minimap } from './Minimap';
 import { useCanvasController } from './useCanvasController';
 import { useFramePicture } from './useFramePicture';
+import { useScreenCapture } from './useScreenCapture';
 
 function useCanvasLayout(props: DiagramCanvasProps, measuredSize: Size | undefined): CanvasLayout {
   const windowSize = useWindowDimensions();
@@ -39,6 +40,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const { visibleArea } = layout;
   const { controller, camera, gesture } = useCanvasController(props, layout);
   const picture = useFramePicture(controller);
+  const { surfaceRef, captureScreen } = useScreenCapture(controller, layout);
   const { menuCenter, editorAnchor, legend, minimapContent } = useStore(controller.status);
   const gridSize = useEditorState((state) => state.model.canvas.gridSize);
   const { canvasBackground } = useColors();
@@ -61,6 +63,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
 
   useImperativeHandle(ref, () => ({
     ...controller.actions,
+    captureScreen,
     toCanvasPoint(windowPoint) {
       measureOrigin();
       const origin = windowOriginRef.current;
@@ -85,12 +88,12 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
           style={StyleSheet.absoluteFill}
           onLayout={handleLayout}
         >
-          <CanvasSurface
+          <View ref={surfaceRef} collapsable={false} style={[styles.root, { backgroundColor: canvasBackground }]}><CanvasSurface
             camera={camera}
             picture={picture}
             gridSize={gridSize}
             hasGrid={!props.isPanOnly}
-          />
+          /></View>
         </View>
       </GestureDetector>
       <View

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 
 import type { Bounds, Point } from '../geometry/bounds';
+import type { PropertyLegend } from '../model/appearance/propertyColoring';
 import type { Marks } from './marks';
 
 export interface Insets {
@@ -8,6 +9,15 @@ export interface Insets {
   right: number;
   bottom: number;
   left: number;
+}
+
+export interface ScreenCapture {
+  /** The whole drawing surface, without what floats above it. */
+  png: Uint8Array;
+  /** In points, as is `visibleArea`. */
+  surfaceWidth: number;
+  visibleArea: Bounds;
+  legend: PropertyLegend | undefined;
 }
 
 export interface DiagramCanvasHandle {
@@ -23,6 +33,8 @@ export interface DiagramCanvasHandle {
   /** Enters the mode in which the next tap picks a target, as tapping "+" does. */
   startConnecting(sourceId: string): void;
   cancelConnecting(): void;
+  /** Without the selection and its handles. */
+  captureScreen(): Promise<ScreenCapture>;
 }
 
 /** The canvas reads the editor store from EditorContext and executes its own geometric commands. */

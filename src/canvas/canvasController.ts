@@ -64,6 +64,7 @@ export function createCanvasController(
   let presentFrame: ((frame: Frame) => void) | undefined;
   let touchPhase: 'none' | 'touching' | 'movingCamera' = 'none';
   let isInteracting = false;
+  let isCapturing = false;
   let handledReveal = editor.getState().revealRequest;
   const status = createStore<CanvasStatus>(() => ({}));
   const scenes = createSceneTracker(editor.getState());
@@ -153,7 +154,7 @@ export function createCanvasController(
     const gesture = gestures.getState();
     const preview = gesture.name === 'dragging' ? gesture.preview : undefined;
     const connectingSourceId = taps.getConnectingSourceId();
-    const isSelectionHidden = !!preview?.outlines || connectingSourceId !== undefined;
+    const isSelectionHidden = isCapturing || !!preview?.outlines || connectingSourceId !== undefined;
     const hasHandles = isSelectionIdle() && !effectFrame?.shapes && !delegate.isPanOnly;
     const handles = hasHandles ? getHandles(context) : [];
     const isPanOnly =
@@ -173,7 +174,7 @@ export function createCanvasController(
       surfaceBounds: toCanvasBounds(camera.getViewport(), { x: 0, y: 0, ...layout.size }),
       zoom: context.zoom,
       selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
-      handles,
+      handles: isCapturing ? [] : handles,
       marks: delegate.marks,
       connectingSourceId,
       editedId: layout.editedId,
@@ -272,6 +273,10 @@ export function createCanvasController(
     status,
     handleEvent,
     setLayout,
+    setIsCapturing(nextIsCapturing: boolean): void {
+      isCapturing = nextIsCapturing;
+      refresh();
+    },
     setDelegate(nextDelegate: CanvasDelegate): void {
       const hasModeChanged = MODE_KEYS.some((key) => nextDelegate[key] !== delegate[key]);
       delegate = nextDelegate;
@@ -302,6 +307,6 @@ export function createCanvasController(
       findContainerAt: (point) => findContainersAt(scenes.getScene(), point)[0]?.id,
       startConnecting: setConnectingSourceId,
       cancelConnecting: () => setConnectingSourceId(undefined),
-    } satisfies Omit<DiagramCanvasHandle, 'toCanvasPoint'>,
+    } satisfies Omit<DiagramCanvasHandle, 'captureScreen' | 'toCanvasPoint'>,
   };
 }

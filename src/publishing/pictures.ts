@@ -1,11 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { ScreenCapture } from '../canvas/canvasContract';
 import type { Drawing, DrawingKit } from '../canvas/drawing/drawingKit';
 import { createLegendDrawing } from '../canvas/drawing/legendDrawing';
 import { getMinFontSize, MIN_LABEL_SCALE, skipSmallText } from '../canvas/drawing/legibleText';
 import type { TextStyle } from '../canvas/drawing/painter';
-import { expandBounds, type Bounds } from '../geometry/bounds';
-import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import { expandBounds } from '../geometry/bounds';
 import type { Model } from '../model/records';
 import type { ThemeColors } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
@@ -88,15 +88,6 @@ export function renderViewImage(
   const scale = Math.min(MAX_SCALE, MAX_IMAGE_SIDE / Math.max(width, height));
   const png = renderOpaquePng(kit, drawing, PAPER_COLORS, scale);
   return { png, hasLabels: scale >= MIN_LABEL_SCALE };
-}
-
-export interface ScreenCapture {
-  /** The whole drawing surface, without what floats above it. */
-  png: Uint8Array;
-  /** In points, as is `visibleArea`. */
-  surfaceWidth: number;
-  visibleArea: Bounds;
-  legend: PropertyLegend | undefined;
 }
 
 function createCaptureDrawing(kit: DrawingKit, image: SkImage, capture: ScreenCapture): Drawing {

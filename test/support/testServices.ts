@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { createDevControls, type DevSettings } from '../../dev/devControls';
 import { addWriteFailures } from '../../dev/services/failingConnection';
 import { createFakeEntitlementService } from '../../dev/services/fakeEntitlement';
@@ -35,8 +37,8 @@ export async function createTestServices({
       shareFile: jest.fn(async () => undefined),
       deleteSharedFiles: jest.fn(async () => undefined),
     },
-    printing: { printHtml: jest.fn(async () => undefined) },
-    screenCapture: { captureView: jest.fn(async () => new Uint8Array([1])) },
+    printing: { printDocument: jest.fn(async () => undefined), createPdf: jest.fn(async () => Buffer.from('%PDF')) },
+    screenCapture: { captureView: jest.fn(async () => readFileSync('assets/logo.png')) },
     haptics: { playFeedback: jest.fn() },
     keepAwake: createFakeKeepAwake(),
     systemTheme: { setAppearance: jest.fn() },

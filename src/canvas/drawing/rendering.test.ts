@@ -15,7 +15,7 @@ import { createDrawingKit, type DrawingKit } from './drawingKit';
 import { createFrameRecorder, type FrameRecorder } from './frameRecorder';
 import { drawNode } from './nodes/drawNode';
 import type { Painter } from './painter';
-import { renderViewImage } from './viewImages';
+import { renderViewImage } from '../../publishing/pictures';
 
 const ARCHI_BOUNDS = { x: 0, y: 0, width: 120, height: 55 };
 const NODE: NodeShape = {

@@ -1,132 +1,105 @@
-import { useRef, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { useRef } from 'react';
 
-import { logError } from '../../logging/log';
-import { renderViewImage } from '../../canvas/drawing/viewImages';
 import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useServices, useStores } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
 import type { Bounds } from '../../geometry/bounds';
-import { getViewNodes } from '../../model/queries/queries';
-import type { EditorState } from '../../stores/editor/editorStore';
-import type { MenuItem, Toast } from '../../stores/app/feedbackStore';
-import { TRANSITION_DURATION_MS } from '../../theme/tokens';
-import { createPrintDocument } from './printDocument';
+import { logError } from '../../logging/log';
+import { renderScreenImage, renderViewImage } from '../../publishing/pictures';
+import { createViewPage } from '../../publishing/report/viewPage';
+import { createViewSvg } from '../../publishing/svg/viewSvg';
+import { getViewTitle } from '../../publishing/viewTitle';
+import type { Toast } from '../../stores/app/feedbackStore';
+import { waitForPaint } from '../../stores/library/waitForPaint';
+import { useColors } from '../../theme/theme';
+import { useCanvasHandle } from '../editor/canvasHandleContext';
+import { getFailureAdvice } from '../settings/failureAdvice';
 
-interface SharingAction extends Pick<MenuItem, 'label' | 'detail' | 'icon' | 'hasDividerAbove'> {
-  subject: 'screen' | 'view';
-  destination: 'share' | 'print';
-}
-
-const ACTIONS: readonly SharingAction[] = [
-  {
-    label: 'Share screen',
-    detail: 'What you see now',
-    icon: 'crop-outline',
-    subject: 'screen',
-    destination: 'share',
-  },
-  {
-    label: 'Share whole view',
-    detail: 'A sharp image on white',
-    icon: 'image-outline',
-    subject: 'view',
-    destination: 'share',
-  },
-  {
-    label: 'Print screen',
-    icon: 'print-outline',
-    hasDividerAbove: true,
-    subject: 'screen',
-    destination: 'print',
-  },
-  { label: 'Print whole view', icon: 'print-outline', subject: 'view', destination: 'print' },
-];
-
-const WORKING_TOAST: Toast = { tone: 'info', title: 'Preparing the image…' };
+const WORKING_TOAST: Toast = { tone: 'info', title: 'Preparing the picture…' };
 const NO_LABELS_TOAST: Toast = {
   tone: 'warning',
-  title: 'The image has no names',
-  detail: 'This view is too large to read in one image. Use Share screen for a part of it.',
+  title: 'The picture has no names',
+  detail: 'This view is too large for one picture. Printing and SVG keep every name.',
+};
+const NOTHING_VISIBLE_TOAST: Toast = {
+  tone: 'warning',
+  title: 'There is nothing to print here',
+  detail: 'Move to a part of the diagram, or choose Print whole view.',
 };
 const FAILURE_TITLES = {
-  share: 'The image could not be shared',
-  print: 'The image could not be printed',
+  shareScreen: 'The picture could not be shared',
+  shareView: 'The picture could not be shared',
+  printScreen: 'The view could not be printed',
+  printView: 'The view could not be printed',
+  exportSvg: 'The view could not be exported',
 };
 
-function getImageTitle({ model, activeViewId }: EditorState): string {
-  const viewName = model.views.size > 1 ? model.views.get(activeViewId)?.name : undefined;
-  return viewName ? `${model.canvas.name} – ${viewName}` : model.canvas.name;
-}
+export type SharingJob = keyof typeof FAILURE_TITLES;
 
-/** Lets the menu close and the last state change reach the screen. */
-function waitForTransition(): Promise<void> {
-  return new Promise((resolve) =>
-    requestAnimationFrame(() => setTimeout(resolve, TRANSITION_DURATION_MS)),
-  );
-}
+/** Opens the system's share sheet or print dialog. */
+type Delivery = () => Promise<void>;
 
-/** Returns a function that builds the print and share items of a menu. `anchor` is for the iPad's popover. */
-export function useCanvasSharing(
-  captureRef: RefObject<View | null>,
-): (anchor?: Bounds) => MenuItem[] {
-  const { sharing, printing, screenCapture } = useServices();
+/** Returns a function that shares or prints the open view. `anchor` is for the iPad's popover. */
+export function useCanvasSharing(): (job: SharingJob, anchor?: Bounds) => Promise<void> {
+  const { sharing, printing } = useServices();
   const { feedback } = useStores();
+  const { showToast, dismissToast } = feedback.getInitialState();
   const editor = useEditor();
+  const canvasHandle = useCanvasHandle();
   const kit = useDrawingKit();
-  const isRenderingRef = useRef(false);
+  const colors = useColors();
+  const isPreparingRef = useRef(false);
 
-  /** Handles and the selection menu do not belong in the picture. */
-  async function captureScreen(): Promise<Uint8Array> {
-    const { selectedIds, setSelection } = editor.getState();
-    setSelection([]);
-    await waitForTransition();
-    return screenCapture.captureView(captureRef).finally(() => setSelection(selectedIds));
-  }
-
-  async function renderView(): Promise<Uint8Array | undefined> {
-    feedback.getState().showToast(WORKING_TOAST);
-    await waitForTransition();
+  async function prepareJob(job: SharingJob, anchor?: Bounds): Promise<Delivery | undefined> {
+    const canvas = canvasHandle.current;
     const { model, activeViewId } = editor.getState();
-    const image = renderViewImage(kit, model, activeViewId);
-    if (feedback.getState().toast === WORKING_TOAST) feedback.getState().dismissToast();
-    if (image && !image.hasLabels) feedback.getState().showToast(NO_LABELS_TOAST);
-    return image?.png;
+    const heading = getViewTitle(model, activeViewId);
+    const shareFile = (format: 'png' | 'svg', content: string | Uint8Array) => () =>
+      sharing.shareFile({ title: heading.title, format, content }, anchor);
+
+    switch (job) {
+      case 'shareScreen': {
+        const capture = await canvas?.captureScreen();
+        return capture && shareFile('png', renderScreenImage(kit, capture, heading, colors));
+      }
+      case 'shareView': {
+        const { png, hasLabels } = renderViewImage(kit, model, activeViewId, heading);
+        if (!hasLabels) showToast(NO_LABELS_TOAST);
+        return shareFile('png', png);
+      }
+      case 'exportSvg':
+        return shareFile('svg', createViewSvg(model, activeViewId));
+      case 'printScreen':
+      case 'printView': {
+        const area = job === 'printScreen' ? canvas?.getVisibleBounds() : undefined;
+        const page = createViewPage(model, activeViewId, area);
+        if (!page) showToast(NOTHING_VISIBLE_TOAST);
+        return page && (() => printing.printDocument(page));
+      }
+    }
   }
 
-  async function runAction(action: SharingAction, anchor: Bounds | undefined): Promise<void> {
-    if (isRenderingRef.current) return;
-    isRenderingRef.current = true;
+  async function runJob(job: SharingJob, anchor?: Bounds): Promise<void> {
+    if (isPreparingRef.current) return;
+    isPreparingRef.current = true;
     try {
-      const png = await (action.subject === 'screen' ? captureScreen() : renderView()).finally(
-        () => {
-          isRenderingRef.current = false;
-        },
-      );
-      if (!png) return;
-      const title = getImageTitle(editor.getState());
-      if (action.destination === 'share')
-        return await sharing.shareFile({ title, format: 'png', content: png }, anchor);
-      const { html, orientation } = createPrintDocument(title, png);
-      await printing.printHtml(html, orientation);
+      showToast(WORKING_TOAST);
+      await waitForPaint();
+      const deliver = await prepareJob(job, anchor).finally(() => {
+        isPreparingRef.current = false;
+        if (feedback.getState().toast === WORKING_TOAST) dismissToast();
+      });
+      await deliver?.();
     } catch (error) {
-      logError('Sharing or printing a view failed', error);
-      feedback.getState().showToast({
+      logError(`The sharing job ${job} failed`, error);
+      showToast({
         tone: 'error',
-        title: FAILURE_TITLES[action.destination],
-        detail: 'Your canvas is unchanged.',
-        action: { label: 'Retry', onPress: () => void runAction(action, anchor) },
+        title: FAILURE_TITLES[job],
+        detail: getFailureAdvice(error),
+        action: { label: 'Retry', onPress: () => void runJob(job, anchor) },
       });
     }
   }
 
-  return (anchor) => {
-    const { model, activeViewId } = editor.getState();
-    const isViewEmpty = getViewNodes(model, activeViewId).length === 0;
-    return ACTIONS.map((action) => ({
-      ...action,
-      isDisabled: isViewEmpty && action.subject === 'view',
-      onPress: () => void runAction(action, anchor),
-    }));
-  };
+  return runJob;
 }

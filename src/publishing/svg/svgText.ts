@@ -60,7 +60,7 @@ export function fitLines(text: string, style: TextStyle, boxes: TextBoxes): Fitt
   }
 
   const fontSize = Math.min(...fontSizes);
-  const box = boxes[boxes.indexOf(findTruncationBox(boxes, wordWidth * fontSize) as Bounds)] ?? boxes[0];
+  const box = findTruncationBox(boxes, wordWidth * fontSize);
   const maxWidth = box.width / fontSize;
   const lines = breakLines(splitLongWords(words, maxWidth, style.weight), maxWidth);
   const maxLineCount = Math.max(1, Math.floor(box.height / (fontSize * LINE_HEIGHT_FACTOR)));

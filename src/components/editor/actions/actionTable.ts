@@ -1,6 +1,3 @@
-import type { RefObject } from 'react';
-import type { View } from 'react-native';
-
 import type { MenuItem } from '../../../stores/app/feedbackStore';
 import { useAppearanceActions } from './table/appearanceActions';
 import { useArrangementActions } from './table/arrangementActions';
@@ -18,7 +15,6 @@ import { useSharingActions } from './table/sharingActions';
 
 /** Every action of the editor, by id. `actionLists.ts` says where each is listed. */
 export function useActionTable(
-  captureRef: RefObject<View | null>,
   getLayoutItems: () => MenuItem[],
 ) {
   return {
@@ -34,7 +30,7 @@ export function useActionTable(
     ...useImpactActions(),
     ...useNavigationActions(),
     ...useSelectionActions(),
-    ...useSharingActions(captureRef),
+    ...useSharingActions(),
   };
 }
 

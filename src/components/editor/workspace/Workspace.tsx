@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MinimapHost } from '../../../canvas/Minimap';
@@ -26,10 +26,9 @@ interface WorkspaceProps {
 /** The canvas fills the area under the header and everything else overlays it, so no panel resizes it. */
 export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps) {
   const styles = useStyles();
-  const captureRef = useRef<View>(null);
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
-  const actionTable = useActionTable(captureRef, autoLayout.getMenuItems);
+  const actionTable = useActionTable(autoLayout.getMenuItems);
   useRevealBesidePanels();
 
   // The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts.
@@ -39,7 +38,7 @@ export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps)
         <View style={styles.screen}>
           {header}
           <View style={styles.body}>
-            <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
+            <View style={StyleSheet.absoluteFill}>
               <EditorCanvas layout={layout} />
             </View>
             <MinimapHost />

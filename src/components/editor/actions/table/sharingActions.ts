@@ -1,10 +1,18 @@
-import type { RefObject } from 'react';
-import type { View } from 'react-native';
-
+import { useStores } from '../../../../context/appContext';
 import { listExportFormats } from '../../../../exchange/exportFormats';
+import type { Bounds } from '../../../../geometry/bounds';
+import { getViewNodes } from '../../../../model/queries/queries';
+import type { MenuItem } from '../../../../stores/app/feedbackStore';
 import { useExport } from '../../../exchange/useExport';
 import { useCanvasSharing } from '../../../sharing/useCanvasSharing';
-import type { Action } from '../action';
+import type { Action, ActionState } from '../action';
+
+const VIEW_ITEMS = [
+  { job: 'shareScreen', label: 'Share screen', detail: 'What you see now', icon: 'crop-outline' },
+  { job: 'shareView', label: 'Share whole view', detail: 'A sharp picture on white', icon: 'image-outline' },
+  { job: 'printScreen', label: 'Print screen', icon: 'print-outline', hasDividerAbove: true },
+  { job: 'printView', label: 'Print whole view', icon: 'print-outline' },
+] as const;
 
 const EXPORT_ITEMS = {
   exchange: {
@@ -15,22 +23,39 @@ const EXPORT_ITEMS = {
   archi: { label: 'Export for Archi', detail: 'An .archimate file', icon: 'cube-outline' },
 } as const;
 
-export function useSharingActions(captureRef: RefObject<View | null>) {
-  const getImageItems = useCanvasSharing(captureRef);
+export function useSharingActions() {
+  const { openUpgrade } = useStores().feedback.getInitialState();
+  const runJob = useCanvasSharing();
   const exportModel = useExport();
+
+  function getMenuItems(state: ActionState, anchor: Bounds | undefined): MenuItem[] {
+    const { model, activeViewId, tier } = state;
+    const isLocked = tier === 'free';
+    const isViewEmpty = getViewNodes(model, activeViewId).length === 0;
+    return [
+      ...VIEW_ITEMS.map(({ job, ...item }) => ({
+        ...item,
+        isDisabled: isViewEmpty,
+        onPress: () => void runJob(job, anchor),
+      })),
+      {
+        label: 'Export view as SVG',
+        detail: 'Sharp at any size, with real text',
+        icon: 'shapes-outline',
+        hasDividerAbove: true,
+        isLocked,
+        isDisabled: isViewEmpty,
+        onPress: () => (isLocked ? openUpgrade() : void runJob('exportSvg', anchor)),
+      },
+      ...listExportFormats(model).map((format) => ({
+        ...EXPORT_ITEMS[format],
+        isLocked,
+        onPress: () => void exportModel(model, format, anchor),
+      })),
+    ];
+  }
+
   return {
-    share: {
-      title: 'Share',
-      icon: 'share-outline',
-      getMenuItems: ({ model, tier }, anchor) => [
-        ...getImageItems(anchor),
-        ...listExportFormats(model).map((format, index) => ({
-          ...EXPORT_ITEMS[format],
-          isLocked: tier === 'free',
-          hasDividerAbove: index === 0,
-          onPress: () => void exportModel(model, format, anchor),
-        })),
-      ],
-    },
+    share: { title: 'Share', icon: 'share-outline', getMenuItems },
   } satisfies Record<string, Action>;
 }
