@@ -25,7 +25,9 @@ export async function measureFontAdvances() {
   function measureFamily(family: string): number[] {
     const data = Skia.Data.fromBytes(readFontFile(family));
     const font = Skia.Font(Skia.Typeface.MakeFreeTypeFaceFromData(data) ?? undefined, UNITS_PER_EM);
-    return font.getGlyphWidths(font.getGlyphIDs(String.fromCodePoint(...codePoints))).map(Math.round);
+    return font
+      .getGlyphWidths(font.getGlyphIDs(String.fromCodePoint(...codePoints)))
+      .map(Math.round);
   }
 
   return {

@@ -88,12 +88,18 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
           style={StyleSheet.absoluteFill}
           onLayout={handleLayout}
         >
-          <View ref={surfaceRef} collapsable={false} style={[styles.root, { backgroundColor: canvasBackground }]}><CanvasSurface
-            camera={camera}
-            picture={picture}
-            gridSize={gridSize}
-            hasGrid={!props.isPanOnly}
-          /></View>
+          <View
+            ref={surfaceRef}
+            collapsable={false}
+            style={[styles.root, { backgroundColor: canvasBackground }]}
+          >
+            <CanvasSurface
+              camera={camera}
+              picture={picture}
+              gridSize={gridSize}
+              hasGrid={!props.isPanOnly}
+            />
+          </View>
         </View>
       </GestureDetector>
       <View

@@ -154,7 +154,8 @@ export function createCanvasController(
     const gesture = gestures.getState();
     const preview = gesture.name === 'dragging' ? gesture.preview : undefined;
     const connectingSourceId = taps.getConnectingSourceId();
-    const isSelectionHidden = isCapturing || !!preview?.outlines || connectingSourceId !== undefined;
+    const isSelectionHidden =
+      isCapturing || !!preview?.outlines || connectingSourceId !== undefined;
     const hasHandles = isSelectionIdle() && !effectFrame?.shapes && !delegate.isPanOnly;
     const handles = hasHandles ? getHandles(context) : [];
     const isPanOnly =

@@ -37,7 +37,10 @@ export async function createTestServices({
       shareFile: jest.fn(async () => undefined),
       deleteSharedFiles: jest.fn(async () => undefined),
     },
-    printing: { printDocument: jest.fn(async () => undefined), createPdf: jest.fn(async () => Buffer.from('%PDF')) },
+    printing: {
+      printDocument: jest.fn(async () => undefined),
+      createPdf: jest.fn(async () => Buffer.from('%PDF')),
+    },
     screenCapture: { captureView: jest.fn(async () => readFileSync('assets/logo.png')) },
     haptics: { playFeedback: jest.fn() },
     keepAwake: createFakeKeepAwake(),

@@ -31,7 +31,10 @@ export type TextFitter = (
 ) => FittedText;
 
 /** The largest of `boxes` that is at least `wordWidth` wide, or else the widest. */
-export function findTruncationBox<Box extends Size>(boxes: readonly [Box, ...Box[]], wordWidth: number): Box {
+export function findTruncationBox<Box extends Size>(
+  boxes: readonly [Box, ...Box[]],
+  wordWidth: number,
+): Box {
   const wideBoxes = boxes.filter(({ width }) => width >= wordWidth);
   return wideBoxes.length > 0
     ? wideBoxes.reduce((best, box) => (getArea(box) > getArea(best) ? box : best))

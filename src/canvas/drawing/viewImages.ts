@@ -51,4 +51,3 @@ export function renderThumbnailUri(
   const drawing: Drawing = { bounds, draw: (painter) => drawShapes(painter, shapes, scale) };
   return renderImageUri(kit, drawing, colors, scale);
 }
-

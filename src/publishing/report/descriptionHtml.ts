@@ -1,7 +1,11 @@
 import { parseTextBlocks, type PlainTextBlock } from '../../model/wording/textBlocks';
 import { escapeMarkup } from '../markup';
 
-function formatBlock({ text, marker, isNested }: PlainTextBlock, index: number, blocks: PlainTextBlock[]) {
+function formatBlock(
+  { text, marker, isNested }: PlainTextBlock,
+  index: number,
+  blocks: PlainTextBlock[],
+) {
   const content = escapeMarkup(text);
   if (!marker) return `<p dir="auto">${content}</p>`;
   const listStart = blocks[index - 1]?.marker ? '' : '<ul>';

@@ -38,7 +38,10 @@ export function formatElementTable(model: Model, viewId: string): string {
   const elements = listElements(model, viewId);
   if (elements.length === 0) return '';
   const columns = [
-    { title: 'Description', cells: elements.map(({ description }) => formatDescription(description)) },
+    {
+      title: 'Description',
+      cells: elements.map(({ description }) => formatDescription(description)),
+    },
     { title: 'Properties', cells: elements.map(formatProperties) },
   ].filter(({ cells }) => cells.some((cell) => cell !== ''));
 

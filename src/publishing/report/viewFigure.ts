@@ -51,7 +51,11 @@ export interface FigureContext {
   definitions: SvgDefinitions;
 }
 
-function formatTypeLegend({ model, definitions }: FigureContext, viewId: string, isColored: boolean) {
+function formatTypeLegend(
+  { model, definitions }: FigureContext,
+  viewId: string,
+  isColored: boolean,
+) {
   const items = getLegendEntries(model, viewId, DEFAULT_LEGEND).map(({ imageId, ...entry }) => {
     const bounds = isElementType(entry.type) ? ELEMENT_SAMPLE : RELATIONSHIP_SAMPLE;
     const shownEntry = { ...entry, image: findImage(model, imageId) };
@@ -68,7 +72,11 @@ function formatTypeLegend({ model, definitions }: FigureContext, viewId: string,
 }
 
 /** The diagram as vectors, over legends that keep their size however far the diagram is reduced. */
-export function formatFigure(context: FigureContext, viewId: string, drawing: PortableDrawing): string {
+export function formatFigure(
+  context: FigureContext,
+  viewId: string,
+  drawing: PortableDrawing,
+): string {
   const { model, orientation, definitions } = context;
   const { bounds } = drawing;
   // A share of the page's width is the same in every web view, whatever it takes a pixel to be.

@@ -9,7 +9,11 @@ import { createHtmlDocument } from './htmlDocument';
 import { chooseOrientation, formatFigure } from './viewFigure';
 
 /** One page with the view, or its part in `area`, turned to suit it. Undefined when that is empty. */
-export function createViewPage(model: Model, viewId: string, area?: Bounds): PrintDocument | undefined {
+export function createViewPage(
+  model: Model,
+  viewId: string,
+  area?: Bounds,
+): PrintDocument | undefined {
   const drawing = createShapesDrawing(model, viewId, area);
   if (!drawing) return undefined;
   const { title, subtitle = '' } = getViewTitle(model, viewId);

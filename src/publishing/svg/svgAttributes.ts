@@ -3,7 +3,11 @@ import type { Bounds, Point } from '../../geometry/bounds';
 import { escapeMarkup, formatNumber } from '../markup';
 
 const OPAQUE_HEX_LENGTH = '#rrggbb'.length;
-const OPACITY_NAMES = { fill: 'fill-opacity', stroke: 'stroke-opacity', 'stop-color': 'stop-opacity' };
+const OPACITY_NAMES = {
+  fill: 'fill-opacity',
+  stroke: 'stroke-opacity',
+  'stop-color': 'stop-opacity',
+};
 
 /** With a leading space. Office suites do not read `#rrggbbaa`, so the opacity is its own attribute. */
 export function formatPaint(name: keyof typeof OPACITY_NAMES, color: string): string {

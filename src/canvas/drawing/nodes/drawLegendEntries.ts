@@ -37,13 +37,7 @@ export function drawLegendSample(
   const { fill, stroke } = painter.colors.layers[layer];
   if (isColored) painter.drawRectangle(tile, 4, { fill });
   const glyphArea = expandBounds(tile, -2);
-  drawGlyph(
-    painter,
-    getGlyph(glyph),
-    glyphArea,
-    glyphArea.width,
-    isColored ? stroke : color,
-  );
+  drawGlyph(painter, getGlyph(glyph), glyphArea, glyphArea.width, isColored ? stroke : color);
 }
 
 /** The rows of a legend note, in columns that share its width. */

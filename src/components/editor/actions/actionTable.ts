@@ -14,9 +14,7 @@ import { useSelectionActions } from './table/selectionActions';
 import { useSharingActions } from './table/sharingActions';
 
 /** Every action of the editor, by id. `actionLists.ts` says where each is listed. */
-export function useActionTable(
-  getLayoutItems: () => MenuItem[],
-) {
+export function useActionTable(getLayoutItems: () => MenuItem[]) {
   return {
     ...READING_ACTIONS,
     ...useHistoryActions(),

@@ -9,7 +9,12 @@ import type { Action, ActionState } from '../action';
 
 const VIEW_ITEMS = [
   { job: 'shareScreen', label: 'Share screen', detail: 'What you see now', icon: 'crop-outline' },
-  { job: 'shareView', label: 'Share whole view', detail: 'A sharp picture on white', icon: 'image-outline' },
+  {
+    job: 'shareView',
+    label: 'Share whole view',
+    detail: 'A sharp picture on white',
+    icon: 'image-outline',
+  },
   { job: 'printScreen', label: 'Print screen', icon: 'print-outline', hasDividerAbove: true },
   { job: 'printView', label: 'Print whole view', icon: 'print-outline' },
 ] as const;
