@@ -35,7 +35,8 @@ export const browserSharingServices: Pick<Services, 'sharing' | 'printing' | 'sc
     // dev/pdfEndpoint.js converts it with Chromium.
     async createPdf({ html }) {
       const response = await fetch('/pdf', { method: 'POST', body: html });
-      if (!response.ok) throw new Error(`POST /pdf failed: ${await response.text()}`);
+      if (response.headers.get('Content-Type') !== 'application/pdf')
+        throw new Error(`POST /pdf returned no PDF: ${await response.text()}`);
       return new Uint8Array(await response.arrayBuffer());
     },
   },

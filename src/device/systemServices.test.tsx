@@ -1,6 +1,7 @@
 import { createNativeError, nativeModules, nativeViewShot } from '../../test/support/nativeModules';
 
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { File, Paths } from 'expo-file-system';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { AppState, Platform, Settings } from 'react-native';
 
@@ -16,24 +17,42 @@ jest.mock('llama.rn', () => ({}));
 jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { get: jest.fn() } }));
 
 describe('printing', () => {
-  const { print } = nativeModules.ExpoPrint;
+  const { print, printToFileAsync } = nativeModules.ExpoPrint;
+  const PAGE = { html: '<p>Harbour</p>', orientation: 'landscape' };
+  const PDF_URI = `${Paths.cache.uri}Print/1.pdf`;
 
-  it('passes the page and its orientation', async () => {
-    await devicePrinting.printHtml('<p>Harbour</p>', 'landscape');
+  it('passes the page with its size and margins', async () => {
+    await devicePrinting.printDocument(PAGE);
 
-    expect(print).toHaveBeenCalledWith({ html: '<p>Harbour</p>', orientation: 'landscape' });
+    expect(print).toHaveBeenCalledWith({
+      ...PAGE,
+      width: 842,
+      height: 595,
+      margins: { top: 36, right: 36, bottom: 36, left: 36 },
+    });
   });
 
   it('resolves when the user closes the dialog', async () => {
     print.mockRejectedValue(createNativeError('ERR_PRINT_INCOMPLETE'));
 
-    await expect(devicePrinting.printHtml('<p/>', 'portrait')).resolves.toBeUndefined();
+    await expect(devicePrinting.printDocument(PAGE)).resolves.toBeUndefined();
   });
 
   it('rejects when the job fails', async () => {
     print.mockRejectedValue(createNativeError('ERR_PRINTING_JOB_FAILED'));
 
-    await expect(devicePrinting.printHtml('<p/>', 'portrait')).rejects.toThrow('JOB_FAILED');
+    await expect(devicePrinting.printDocument(PAGE)).rejects.toThrow('JOB_FAILED');
+  });
+
+  it('returns the bytes of a PDF and leaves no file behind', async () => {
+    const file = new File(PDF_URI);
+    file.create({ intermediates: true });
+    file.write('%PDF');
+    printToFileAsync.mockResolvedValue({ uri: PDF_URI, numberOfPages: 1 });
+
+    const bytes = await devicePrinting.createPdf(PAGE);
+
+    expect([[...bytes], file.exists]).toEqual([[37, 80, 68, 70], false]);
   });
 });
 

@@ -8,7 +8,7 @@ export const nativeModules = {
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
   ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   ExpoNetwork: { getNetworkStateAsync: jest.fn() },
-  ExpoPrint: { print: jest.fn() },
+  ExpoPrint: { print: jest.fn(), printToFileAsync: jest.fn() },
   ExpoSecureStore: {
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
     getValueWithKeyAsync: jest.fn(),

@@ -40,3 +40,8 @@ export function measureTextWidth(text: string, weight: FontWeight): number {
   for (const character of text) width += advances.get(character) ?? estimateAdvance(character);
   return width;
 }
+
+/** False when `measureTextWidth` has to estimate a character of the text. */
+export function hasKnownWidth(text: string): boolean {
+  return [...text].every((character) => ADVANCES.regular.has(character));
+}

@@ -51,8 +51,7 @@ export function formatElementTable(model: Model, viewId: string): string {
     const details = columns.map(({ cells }) => `<td>${cells[index]}</td>`).join('');
     return `<tr>${name}<td>${formatType(model, element)}</td>${details}</tr>`;
   });
-  return `<h3>Elements</h3>
-<div class="elements"><table${columns.length > 0 ? ' class="detailed"' : ''}>
+  return `<div class="elements"><h3>Elements</h3><table${columns.length > 0 ? ' class="detailed"' : ''}>
 <thead><tr><th class="name">Name</th><th class="type">Type</th>${headings}</tr></thead>
 <tbody>
 ${rows.join('\n')}

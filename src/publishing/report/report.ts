@@ -3,7 +3,6 @@ import type { LayoutTask } from '../../layout/layoutTask';
 import { getFolderDisplayName, getFolderPath } from '../../model/folders/folderTree';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, View } from '../../model/records';
-import { formatViewSize } from '../../model/wording/recordSummary';
 import { formatCount } from '../../model/wording/wording';
 import type { PrintDocument } from '../../services/sharing';
 import { escapeMarkup } from '../markup';
@@ -62,8 +61,8 @@ function formatContents(model: Model, chapters: readonly Chapter[]): string {
     const folder = folders[index];
     const isNewFolder = folder !== (folders[index - 1] ?? '');
     const heading = isNewFolder ? `<h3>${escapeMarkup(folder || 'Views')}</h3>` : '';
-    const size = `<span class="muted">${formatViewSize(model, chapter.view.id)}</span>`;
-    return `${heading}<a href="#view-${chapter.number}">${formatChapterTitle(model, chapter)}${size}</a>`;
+    const viewpoint = `<span class="muted">${escapeMarkup(chapter.view.viewpoint ?? '')}</span>`;
+    return `${heading}<a href="#view-${chapter.number}">${formatChapterTitle(model, chapter)}${viewpoint}</a>`;
   });
   return `<nav id="contents">\n<h2>Contents</h2>\n${rows.join('\n')}\n</nav>`;
 }

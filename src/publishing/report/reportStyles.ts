@@ -30,7 +30,7 @@ nav h3 { margin: 1.2em 0 0.2em; font-size: 0.9em; color: ${mutedText}; }
 nav h2 { margin-bottom: 0.6em; }
 nav a { display: flex; padding: 0.4em 0; border-bottom: 1px solid ${border}; }
 nav .number { flex: none; min-width: 2em; }
-nav .muted { flex: none; margin-left: auto; padding-left: 1em; }
+nav .muted { margin-left: auto; padding-left: 1em; text-align: right; overflow-wrap: normal; }
 .diagram { margin: 0.6em 0; }
 .diagram svg { display: block; height: auto; margin: 0 auto; }
 .legend { display: flex; flex-wrap: wrap; gap: 0.25em 1.3em; margin: 0.4em 0 0; padding: 0; list-style: none; font-size: 0.85em; }
@@ -61,7 +61,7 @@ body { font-size: 9.5pt; }
 .back { display: none; }
 .diagram svg { width: var(--page-share); }
 h2, h3, section > header { page-break-after: avoid; }
-.diagram, .legend, tr, nav a { page-break-inside: avoid; }`;
+.diagram, .legend, .elements, tr, nav a { page-break-inside: avoid; }`;
 
 export function formatStyles(orientation: PageOrientation): string {
   return `@page { size: A4 ${orientation}; margin: ${PAGE_MARGIN_PT}pt; @bottom-right { content: counter(page); font: 8pt ${FONT_STACK}; color: ${mutedText}; } }

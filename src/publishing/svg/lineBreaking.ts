@@ -37,8 +37,10 @@ function splitWords(paragraph: string): string[] {
 }
 
 export function measureWords(text: string, weight: FontWeight): MeasuredText {
+  // The space ends the last word of a paragraph, as it does that of a wrapped line.
   return text
-    .split(/\r\n?|\n/)
+    .replace(/\r\n?|\n/g, ' \n')
+    .split('\n')
     .map((paragraph) => splitWords(paragraph).map((word) => measureWord(word, weight)));
 }
 
@@ -66,7 +68,7 @@ export function breakLines(text: MeasuredText, maxWidth: number): Line[] {
         x = 0;
       }
       line.text += word.text;
-      line.width = x + word.width;
+      if (word.width > 0) line.width = x + word.width;
       x += word.advance;
     }
     lines.push(line);

@@ -3,6 +3,7 @@ import { findTruncationBox } from '../../canvas/drawing/textFitter';
 import type { Bounds } from '../../geometry/bounds';
 import { LINE_HEIGHT_FACTOR } from '../../layout/labels/textMetrics';
 import { listFittingFontSizes } from '../../model/appearance/fontSizes';
+import { hasKnownWidth } from '../../model/appearance/textWidth';
 import { escapeMarkup, formatNumber } from '../markup';
 import {
   appendEllipsis,
@@ -73,6 +74,20 @@ export function fitLines(text: string, style: TextStyle, boxes: TextBoxes): Fitt
   return alignLines(keptLines, fontSize, box, true);
 }
 
+function formatLine({ text, width }: Line, position: string, fontSize: number): string {
+  const content = text.trimEnd();
+  // A reader without Inter gets another font, which is scaled to the width that was fitted.
+  const length =
+    content !== '' && hasKnownWidth(content)
+      ? ` textLength="${formatNumber(width * fontSize)}" lengthAdjust="spacingAndGlyphs"`
+      : '';
+  // A renderer collapses ordinary spaces, and with them the indentation of a note.
+  const spaced = content.replace(/^ +| {2,}/g, (spaces) => '\u00a0'.repeat(spaces.length));
+  // The space keeps the words of two lines apart for search. It has its own position, so it moves no line.
+  const separator = content === text ? '' : `<tspan ${position}> </tspan>`;
+  return `<tspan ${position}${length}>${escapeMarkup(spaced)}</tspan>${separator}`;
+}
+
 /** One `text` element. A text that was cut off has its whole content as a tooltip. */
 export function formatText(text: string, style: TextStyle, fitted: FittedLines): string {
   const { lines, fontSize, bounds, isTruncated } = fitted;
@@ -81,13 +96,8 @@ export function formatText(text: string, style: TextStyle, fitted: FittedLines):
   const lineHeight = getLineHeight(fontSize);
   const firstBaseline = bounds.y + lineHeight / 2 + fontSize * BASELINE_OFFSET;
   const spans = lines.map((line, index) => {
-    const content = line.text.trimEnd();
     const y = formatNumber(firstBaseline + index * lineHeight);
-    // A renderer collapses ordinary spaces, and with them the indentation of a note.
-    const spaced = content.replace(/^ +| {2,}/g, (spaces) => '\u00a0'.repeat(spaces.length));
-    const gap = line.text === content && !text.includes('\n') ? '' : ' ';
-    const separator = index < lines.length - 1 ? gap : '';
-    return `<tspan x="${x}" y="${y}">${escapeMarkup(spaced)}</tspan>${separator}`;
+    return formatLine(line, `x="${x}" y="${y}"`, fontSize);
   });
   const attributes =
     `font-size="${formatNumber(fontSize)}" text-anchor="${anchor.name}"` +

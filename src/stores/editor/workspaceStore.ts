@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_IMPACT_RULE, type ImpactRule } from '../../analysis/impact/impactRule';
-import type { Point } from '../../geometry/bounds';
+import type { Bounds, Point } from '../../geometry/bounds';
 import type { RelationshipOptions } from '../../model/editing/connecting';
 import {
   buildSetTextCommand,
@@ -34,6 +34,7 @@ export interface RelationshipRequest {
 export type SheetRequest =
   | { kind: 'voice' }
   | { kind: 'presentation' }
+  | { kind: 'report'; anchor: Bounds | undefined }
   | { kind: 'paletteSearch' }
   | { kind: 'quickAdd'; sourceId: string; center: Point }
   | ({ kind: 'relationship' } & RelationshipRequest);

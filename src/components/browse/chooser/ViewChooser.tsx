@@ -24,6 +24,7 @@ interface ViewChooserProps {
   /** In order. An id that is no view is dropped. */
   initialViewIds: readonly string[];
   confirmIcon?: IconName;
+  isConfirmDisabled?: boolean;
   getConfirmLabel(viewCount: number): string;
   onChange?(viewIds: readonly string[]): void;
   /** `viewIds` is never empty. The sheet stays open until it is unmounted. */
@@ -67,7 +68,7 @@ function ChooserContent(props: ViewChooserProps) {
           label={viewIds.length > 0 ? props.getConfirmLabel(viewIds.length) : 'Choose a view first'}
           icon={props.confirmIcon}
           variant="primary"
-          disabled={viewIds.length === 0}
+          disabled={viewIds.length === 0 || props.isConfirmDisabled}
           onPress={() => props.onConfirm(viewIds)}
         />
       </View>

@@ -2,6 +2,7 @@ import { getCenter } from '../../../geometry/bounds';
 import { PaletteSheet } from '../../palette/PaletteSheet';
 import { usePaletteGroups } from '../../palette/usePaletteGroups';
 import { PresentationSheet } from '../../presenting/PresentationSheet';
+import { ReportSheet } from '../../sharing/ReportSheet';
 import { VoiceSheet } from '../../voice/VoiceSheet';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { QuickAddSheet } from '../connecting/QuickAddSheet';
@@ -23,6 +24,8 @@ export function SheetHost() {
       return <RelationshipPicker request={sheet} onClose={closeSheet} />;
     case 'quickAdd':
       return <QuickAddSheet sourceId={sheet.sourceId} center={sheet.center} onClose={closeSheet} />;
+    case 'report':
+      return <ReportSheet anchor={sheet.anchor} onClose={closeSheet} />;
     case 'paletteSearch':
       return (
         <PaletteSheet

@@ -34,7 +34,7 @@ export function useSharingActions() {
   const exportModel = useExport();
 
   function getMenuItems(state: ActionState, anchor: Bounds | undefined): MenuItem[] {
-    const { model, activeViewId, tier } = state;
+    const { model, activeViewId, tier, workspace } = state;
     const isLocked = tier === 'free';
     const isViewEmpty = getViewNodes(model, activeViewId).length === 0;
     return [
@@ -43,6 +43,13 @@ export function useSharingActions() {
         isDisabled: isViewEmpty,
         onPress: () => void runJob(job, anchor),
       })),
+      {
+        label: 'Report',
+        detail: 'Chosen views as PDF, web page or print',
+        icon: 'document-text-outline',
+        isDisabled: model.nodes.size === 0,
+        onPress: () => workspace.openSheet({ kind: 'report', anchor }),
+      },
       {
         label: 'Export view as SVG',
         detail: 'Sharp at any size, with real text',
