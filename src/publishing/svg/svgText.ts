@@ -64,7 +64,7 @@ export function fitLines(text: string, style: TextStyle, boxes: TextBoxes): Fitt
   const box = findTruncationBox(boxes, wordWidth * fontSize);
   const maxWidth = box.width / fontSize;
   const lines = breakLines(splitLongWords(words, maxWidth, style.weight), maxWidth);
-  const maxLineCount = Math.max(1, Math.floor(box.height / (fontSize * LINE_HEIGHT_FACTOR)));
+  const maxLineCount = Math.max(1, Math.floor(box.height / getLineHeight(fontSize)));
   if (lines.length <= maxLineCount) return alignLines(lines, fontSize, box);
   const keptLines = lines
     .slice(0, maxLineCount)
