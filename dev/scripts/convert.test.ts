@@ -26,6 +26,27 @@ it('prints the Archi export with --format archi', () => {
   expect(stdout).toBe(BAKERY_XML);
 });
 
+it('prints the report of all views with --format html', () => {
+  const { stdout } = runConvert(HARBOUR_PATH, '--format', 'html');
+
+  expect(stdout.match(/<section id="view-\d">/g)).toHaveLength(2);
+});
+
+it('prints a view with --format svg', () => {
+  const [, viewId] = /<view identifier="([^"]+)"/.exec(HARBOUR_XML);
+
+  const { stdout } = runConvert(HARBOUR_PATH, '--format', 'svg', '--view', viewId);
+
+  expect(stdout).toMatch(/^<\?xml .*\n<svg [^]*<text [^]*<\/svg>\n$/);
+});
+
+it('exits with 1 for an unknown --view', () => {
+  expect(runConvert(HARBOUR_PATH, '--format', 'svg', '--view', 'none')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('needs --view with one of these ids, got "none"'),
+  });
+});
+
 it('prints the counts and messages with --report', () => {
   expect(JSON.parse(runConvert(HARBOUR_PATH, '--report').stdout)).toEqual({
     elementCount: 9,

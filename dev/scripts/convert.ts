@@ -3,7 +3,6 @@ import { parseArgs } from 'node:util';
 
 import { DEFAULT_IMPACT_RULE } from '../../src/analysis/impact/impactRule';
 import { traceImpact } from '../../src/analysis/impact/traceImpact';
-import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
 import { importModel, type ImportedFile } from '../../src/exchange/importModel';
 import type { BaseCandidate } from '../../src/exchange/merging/findBase';
 import { matchIds } from '../../src/exchange/merging/matchIds';
@@ -16,9 +15,10 @@ import { runChecks } from '../../src/model/checks/runChecks';
 import { applyMerge } from '../../src/model/merge/applyMerge';
 import type { Model } from '../../src/model/records';
 import { describeConflict } from '../../src/model/wording/conflictWording';
+import { getFormatter } from './outputFormats';
 
 const USAGE =
-  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|grid] [--format exchange|archi] [--merge THEIRS [--base BASE]]';
+  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|grid] [--format exchange|archi|html | --format svg --view ID] [--merge THEIRS [--base BASE]]';
 const REFUSAL_EXIT_CODE = 2;
 
 function parseArguments() {
@@ -32,11 +32,11 @@ function parseArguments() {
       merge: { type: 'string' },
       base: { type: 'string' },
       format: { type: 'string', default: 'exchange' },
+      view: { type: 'string' },
     },
   });
   if (positionals.length === 0) throw new RangeError('expected a FILE, got none');
-  const format = MODEL_FORMATS.find((name) => name === values.format);
-  if (!format) throw new RangeError(`--format must be exchange or archi, got "${values.format}"`);
+  const formatModel = getFormatter(values.format, values.view);
   const algorithm = (['layered', 'grid'] as const).find((name) => name === values.layout);
   if (values.layout !== undefined && !algorithm)
     throw new RangeError(`--layout must be layered or grid, got "${values.layout}"`);
@@ -46,7 +46,7 @@ function parseArguments() {
     path === undefined ? undefined : readFileSync(path),
   );
   const files = positionals.map((path) => readFileSync(path));
-  return { ...values, algorithm, format, files, merge, base };
+  return { ...values, algorithm, formatModel, files, merge, base };
 }
 
 function layOutViews(model: Model, algorithm: 'layered' | 'grid'): Model {
@@ -97,7 +97,7 @@ function convertFile({
   merge,
   base,
   algorithm,
-  format,
+  formatModel,
   ...flags
 }: ReturnType<typeof parseArguments>): void {
   const result = importFile(files);
@@ -112,7 +112,7 @@ function convertFile({
     printJson(
       runChecks(model).map(({ rule, recordIds, message }) => ({ rule, recordIds, message })),
     );
-  else process.stdout.write(EXPORT_FORMATS[format].exportModel(model));
+  else process.stdout.write(formatModel(model));
 }
 
 function runScript(): number {

@@ -7,9 +7,6 @@ import { createViewSvg } from '../../src/publishing/svg/viewSvg';
 
 const FORMATS = [...MODEL_FORMATS, 'html', 'svg'] as const;
 
-/** An argument that turns out to be wrong once the file has been read. */
-export class ArgumentError extends Error {}
-
 type Formatter = (model: Model) => string | Uint8Array;
 
 function formatReport(model: Model): string {
@@ -21,7 +18,7 @@ function formatViewSvg(model: Model, viewId: string | undefined): string {
   if (viewId !== undefined && model.views.has(viewId)) return createViewSvg(model, viewId);
   const views = [...model.views.values()].map(({ id, name }) => `  ${id}  ${name}`);
   const actual = viewId === undefined ? 'none' : `"${viewId}"`;
-  throw new ArgumentError(
+  throw new RangeError(
     `--format svg needs --view with one of these ids, got ${actual}:\n${views.join('\n')}`,
   );
 }

@@ -23,7 +23,9 @@ function shareScreen(legend?) {
     painter.drawRectangle(SURFACE, 0, { fill: '#ff0000' });
     painter.drawRectangle(VISIBLE_AREA, 0, { fill: '#0000ff' });
   }
-  const png = kit.renderImage({ bounds: SURFACE, draw }, LIGHT_COLORS, 2, (image) => image.encodeToBytes());
+  const png = kit.renderImage({ bounds: SURFACE, draw }, LIGHT_COLORS, 2, (image) =>
+    image.encodeToBytes(),
+  );
   const capture = { png, surfaceWidth: SURFACE.width, visibleArea: VISIBLE_AREA, legend };
   const { Skia } = kit.api;
   const image = Skia.Image.MakeImageFromEncoded(

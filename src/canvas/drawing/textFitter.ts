@@ -6,7 +6,7 @@ import type {
 } from '@shopify/react-native-skia';
 
 import { expandBounds, getArea, type Size } from '../../geometry/bounds';
-import { LINE_HEIGHT_FACTOR } from '../../layout/labels/textMetrics';
+import { getLineHeight, LINE_HEIGHT_FACTOR } from '../../layout/labels/textMetrics';
 import { listFittingFontSizes } from '../../model/appearance/fontSizes';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { createCache } from './cache';
@@ -110,7 +110,7 @@ export function createTextFitter(
     }
     const minFontSize = Math.min(...fontSizes);
     const box = findTruncationBox(boxes, wordWidth);
-    const maxLines = Math.max(1, Math.floor(box.height / (minFontSize * LINE_HEIGHT_FACTOR)));
+    const maxLines = Math.max(1, Math.floor(box.height / getLineHeight(minFontSize)));
     const paragraph = buildParagraph(text, style, minFontSize, maxLines);
     paragraph.layout(box.width);
     return consumeParagraph(paragraph, boxes.indexOf(box));

@@ -2,6 +2,11 @@ import type { Size } from '../../geometry/bounds';
 
 export const LINE_HEIGHT_FACTOR = 1.2;
 
+/** Skia rounds the height of each line. */
+export function getLineHeight(fontSize: number): number {
+  return Math.round(fontSize * LINE_HEIGHT_FACTOR);
+}
+
 /** The advances of Inter, in hundredths of the font size, rounded up to a multiple of 4. */
 const CHARACTERS_BY_ADVANCE = {
   28: 'Iijl',
@@ -79,7 +84,6 @@ export function getWrappedSize(
       x += word.advance * fontSize;
     }
   }
-  // The paragraph rounds the height of each line.
-  const height = lineCount * Math.round(fontSize * LINE_HEIGHT_FACTOR);
+  const height = lineCount * getLineHeight(fontSize);
   return { width: Math.ceil(width), height, lineCount };
 }

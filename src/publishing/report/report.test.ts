@@ -43,7 +43,9 @@ describe('a report', () => {
 
   it('lists the elements by layer, with only the columns that have content', () => {
     const properties = [{ name: 'Owner', value: 'Finance' }];
-    const model = applyOrThrow(MODEL, [{ type: 'updateElement', id: 'Ledger', fields: { properties } }]);
+    const model = applyOrThrow(MODEL, [
+      { type: 'updateElement', id: 'Ledger', fields: { properties } },
+    ]);
 
     expect(readElement(createHtml(model), 'table')).toBe(
       'Name Type Properties Clerk Business actor Ledger Application component Owner: Finance',
@@ -54,7 +56,9 @@ describe('a report', () => {
     const fields = { description: 'Steps:\n- Freeze\n- Move' };
     const model = applyOrThrow(MODEL, [{ type: 'updateView', id: MAIN_ID, fields }]);
 
-    expect(createHtml(model)).toMatch(/Steps:<\/p><ul><li>.*Freeze.*<\/li><li>.*Move.*<\/li><\/ul>/);
+    expect(createHtml(model)).toMatch(
+      /Steps:<\/p><ul><li>.*Freeze.*<\/li><li>.*Move.*<\/li><\/ul>/,
+    );
   });
 
   it('says that a view is empty', () => {
@@ -73,7 +77,11 @@ describe('a report', () => {
       { type: 'createSpecialization', id: 'kind', conceptType: 'BusinessActor', name: text },
       { type: 'setSpecialization', ids: ['Clerk'], specializationId: 'kind' },
       { type: 'updateElement', id: 'Ledger', fields: { ...fields, properties } },
-      { type: 'updateView', id: MAIN_ID, fields: { ...fields, viewpoint: text, colorPropertyName: text } },
+      {
+        type: 'updateView',
+        id: MAIN_ID,
+        fields: { ...fields, viewpoint: text, colorPropertyName: text },
+      },
     ]);
 
     const html = createHtml(model);

@@ -15,7 +15,8 @@ const STYLE: TextStyle = {
   verticalAlign: 'middle',
 };
 
-const getLines = (text: string) => fitLines(text, STYLE, [BOX]).lines.map((line) => line.text.trimEnd());
+const getLines = (text: string) =>
+  fitLines(text, STYLE, [BOX]).lines.map((line) => line.text.trimEnd());
 
 it.each([
   ['Home & Away Policy Administration', ['Home & Away', 'Policy', 'Administration']],
@@ -32,7 +33,10 @@ it.each(['CRM', 'Customer Relationship Management System', 'Kundenverwaltung', '
     const kit = await loadHeadlessDrawingKit();
     let skiaBounds;
     kit.recordPicture(
-      { bounds: BOX, draw: (painter) => (skiaBounds = painter.layOutText(text, STYLE, [BOX]).bounds) },
+      {
+        bounds: BOX,
+        draw: (painter) => (skiaBounds = painter.layOutText(text, STYLE, [BOX]).bounds),
+      },
       PAPER_COLORS,
     );
 

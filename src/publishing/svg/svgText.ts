@@ -1,7 +1,7 @@
 import { alignText, type TextBoxes, type TextStyle } from '../../canvas/drawing/painter';
 import { findTruncationBox } from '../../canvas/drawing/textFitter';
 import type { Bounds } from '../../geometry/bounds';
-import { LINE_HEIGHT_FACTOR } from '../../layout/labels/textMetrics';
+import { getLineHeight } from '../../layout/labels/textMetrics';
 import { listFittingFontSizes } from '../../model/appearance/fontSizes';
 import { hasKnownWidth } from '../../model/appearance/textWidth';
 import { escapeMarkup, formatNumber } from '../markup';
@@ -28,11 +28,6 @@ export interface FittedLines {
   fontSize: number;
   bounds: Bounds;
   isTruncated: boolean;
-}
-
-/** Skia rounds the height of each line. */
-function getLineHeight(fontSize: number): number {
-  return Math.round(fontSize * LINE_HEIGHT_FACTOR);
 }
 
 function getMaxWidth(runs: readonly Line[]): number {

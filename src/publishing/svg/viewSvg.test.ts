@@ -41,7 +41,16 @@ it('keeps a wrapped name searchable', () => {
 });
 
 it('writes any name as text', () => {
-  const fragment = fc.constantFrom('<script>', '</text>', ']]>', '&', '"', '\u0000', '\ud800', 'a ');
+  const fragment = fc.constantFrom(
+    '<script>',
+    '</text>',
+    ']]>',
+    '&',
+    '"',
+    '\u0000',
+    '\ud800',
+    'a ',
+  );
   const model = buildModel({ elements: { A: 'Node' } });
   const allowedNames = [...listTagNames(createSvg(model))];
   fc.assert(
@@ -60,7 +69,11 @@ it('writes any name as text', () => {
 it('draws the colour legend', () => {
   const model = buildModel({ elements: { A: 'Node' } });
   const colored = applyOrThrow(model, [
-    { type: 'updateElement', id: 'A', fields: { properties: [{ name: 'Life', value: 'Retired' }] } },
+    {
+      type: 'updateElement',
+      id: 'A',
+      fields: { properties: [{ name: 'Life', value: 'Retired' }] },
+    },
     { type: 'updateView', id: getFirstView(model).id, fields: { colorPropertyName: 'Life' } },
   ]);
 
