@@ -8,6 +8,7 @@ export async function renderReviewModel(model = createReviewModel()) {
   const app = await renderApp({ tier: 'pro' });
   const editor = await app.openModel(model);
   return {
+    services: app.services,
     editor,
     getModel: () => editor.getState().model,
     selectRecords: (...ids: string[]) => act(async () => editor.getState().setSelection(ids)),
