@@ -1,6 +1,6 @@
 import { expandBounds, translatePoint } from '../../geometry/bounds';
 import { locateOnPolyline } from '../../geometry/polyline';
-import { getLabelBox } from '../scene/labelPosition';
+import { getLabelBox, isLabelDrawn } from '../scene/labelPosition';
 import type { ConnectionShape, Shape } from '../scene/shapes';
 import { drawBackedText } from './drawBackedText';
 import { drawRelationshipLine } from './drawRelationshipLine';
@@ -38,7 +38,7 @@ export function drawShape(painter: Painter, shape: Shape): void {
   if (shape.isShownByNesting) return;
   const stroke = getConnectionStroke(shape, painter.colors);
   drawRelationshipLine(painter, shape.route, shape.line, stroke);
-  if (shape.label)
+  if (isLabelDrawn(shape))
     drawBackedText(painter, layOutConnectionLabel(painter, shape), painter.colors.canvasBackground);
   if (shape.isForbidden) drawForbiddenFlag(painter, shape);
 }

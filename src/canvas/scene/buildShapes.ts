@@ -40,17 +40,19 @@ export function buildShapes(
   return shapes;
 }
 
-/** A caller that updates the shapes later keeps `labels`. */
+/** A caller that updates the shapes later keeps `labels`, and can leave connection labels pending in it. */
 export function buildViewShapes(
   model: Model,
   viewId: string,
   labels = new ViewLabels(),
+  getMaxLabelCount = (_shapeCount: number) => Infinity,
 ): Map<string, Shape> {
   const shapes = buildShapes(
     { model, legend: getPropertyLegend(model, viewId), shapes: new Map() },
     getViewNodes(model, viewId),
     getViewConnections(model, viewId),
   );
-  for (const shape of labels.update(shapes, [...shapes.keys()])) shapes.set(shape.id, shape);
+  for (const shape of labels.update(shapes, [...shapes.keys()], getMaxLabelCount(shapes.size)))
+    shapes.set(shape.id, shape);
   return shapes;
 }

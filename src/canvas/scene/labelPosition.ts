@@ -17,6 +17,18 @@ interface LabelBox {
   verticalAlign: TextPosition;
 }
 
+/** Stands for a placement that a later frame computes. Such a label is not drawn, so it is never seen to move. */
+export const PENDING_PLACEMENT: LabelPlacement = {
+  fraction: 0.5,
+  anchor: 'center',
+  width: 0,
+  height: 0,
+};
+
+export function isLabelDrawn({ label, labelPlacement }: ConnectionShape): boolean {
+  return label !== '' && labelPlacement !== PENDING_PLACEMENT;
+}
+
 function getPlacement(shape: ConnectionShape): LabelPlacement {
   return shape.labelPlacement ?? getPreferredCandidate(shape).placement;
 }

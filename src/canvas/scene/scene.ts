@@ -27,13 +27,22 @@ export interface Scene extends ShapeSource {
   getBounds(ids: Iterable<string>): Bounds | undefined;
   /** Rebuilds only the shapes that depend on the diff's records, and returns those that changed. */
   applyDiff(model: Model, diff: RecordDiff): ShapeChange[];
+  /** True while the connection labels are not yet drawn. `applyDiff` places them all. */
+  hasPendingLabels(): boolean;
+  /** Returns no change until the last label is placed. */
+  placePendingLabels(maxLabelCount: number): ShapeChange[];
 }
 
 type IndexEntry = BBox & { shape: Shape };
 
-export function createScene(initialModel: Model, viewId: string): Scene {
+/** The connection labels beyond `getMaxLabelCount` are left pending. */
+export function createScene(
+  initialModel: Model,
+  viewId: string,
+  getMaxLabelCount?: (shapeCount: number) => number,
+): Scene {
   const labels = new ViewLabels();
-  const shapes = buildViewShapes(initialModel, viewId, labels);
+  const shapes = buildViewShapes(initialModel, viewId, labels, getMaxLabelCount);
   const entries = new Map<string, IndexEntry>();
   const index = new RBush<IndexEntry>();
   const derivedShapes = new Map<string, Shape>();
@@ -58,7 +67,11 @@ export function createScene(initialModel: Model, viewId: string): Scene {
   }
 
   /** Replaces or removes the shapes of `ids`, and then the shapes whose labels adapt to them. */
-  function replaceShapes(ids: readonly string[], rebuilt: IdMap<Shape>): ShapeChange[] {
+  function replaceShapes(
+    ids: readonly string[],
+    rebuilt: IdMap<Shape>,
+    maxLabelCount?: number,
+  ): ShapeChange[] {
     const changes = new Map<string, ShapeChange>();
     function setShape(id: string, after: Shape | undefined): void {
       const previous = shapes.get(id);
@@ -68,7 +81,8 @@ export function createScene(initialModel: Model, viewId: string): Scene {
       else shapes.delete(id);
     }
     for (const id of ids) setShape(id, rebuilt.get(id));
-    for (const shape of labels.update(shapes, [...changes.keys()])) setShape(shape.id, shape);
+    for (const shape of labels.update(shapes, [...changes.keys()], maxLabelCount))
+      setShape(shape.id, shape);
     return [...changes.values()];
   }
 
@@ -82,6 +96,14 @@ export function createScene(initialModel: Model, viewId: string): Scene {
     findShapes: (area) => scene.findUnsortedShapes(area).sort(compareStacking),
 
     getBounds: (ids) => getUnionBounds([...ids].flatMap((id) => shapes.get(id)?.bounds ?? [])),
+
+    hasPendingLabels: () => labels.hasPendingLabels,
+
+    placePendingLabels(maxLabelCount) {
+      const changes = replaceShapes([], shapes, maxLabelCount);
+      updateIndex(changes);
+      return changes;
+    },
 
     applyDiff(model, diff) {
       const affectedIds = new Set([

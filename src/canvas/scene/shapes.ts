@@ -11,7 +11,7 @@ import type { LegendEntry } from '../../model/appearance/legendEntries';
 import type { Style } from '../../model/appearance/style';
 import type { DrawnType } from '../../model/appearance/styleDefaults';
 import type { Image } from '../../model/records';
-import { getLabelBox } from './labelPosition';
+import { getLabelBox, isLabelDrawn } from './labelPosition';
 import type { LineNotation } from './lineNotation';
 
 /** Shapes hold everything that drawing and hit testing need, so neither reads the model. */
@@ -95,7 +95,7 @@ export function isContainerShape(shape: Shape): boolean {
 /** The room for a label that is drawn outside the shape. */
 export function getOuterLabelBox(shape: Shape): Bounds | undefined {
   if (!shape.label) return undefined;
-  if (shape.kind === 'connection') return getLabelBox(shape).box;
+  if (shape.kind === 'connection') return isLabelDrawn(shape) ? getLabelBox(shape).box : undefined;
   if (!isIconShape(shape)) return undefined;
   const { width, height } = ICON_NAME_SIZE;
   return {

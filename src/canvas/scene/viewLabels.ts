@@ -1,5 +1,6 @@
 import { LabelLayout } from '../../layout/labels/labelLayout';
 import type { LabelLayoutItem } from '../../layout/labels/obstacleIndex';
+import { PENDING_PLACEMENT } from './labelPosition';
 import { SharedFontSizes } from './sharedFontSizes';
 import { isContainerShape, isDrawn, type Shape } from './shapes';
 
@@ -20,17 +21,32 @@ export class ViewLabels {
   /** Created with the first labelled connection, so that a view without one pays nothing. */
   private layout: LabelLayout | undefined;
 
-  /** `shapes` is the whole view after `changedIds` changed. Returns the shapes to replace in it. */
-  update(shapes: ReadonlyMap<string, Shape>, changedIds: readonly string[]): Shape[] {
+  get hasPendingLabels(): boolean {
+    return this.layout?.hasPendingLabels ?? false;
+  }
+
+  /**
+   * `shapes` is the whole view after `changedIds` changed. Returns the shapes to replace in it. The
+   * connection labels beyond `maxLabelCount` are left to the next update, and none is drawn until all are placed.
+   */
+  update(
+    shapes: ReadonlyMap<string, Shape>,
+    changedIds: readonly string[],
+    maxLabelCount = Infinity,
+  ): Shape[] {
+    const hadPendingLabels = this.hasPendingLabels;
+    const placedIds = this.placeLabels(shapes, changedIds, maxLabelCount);
+    const isComplete = !this.hasPendingLabels;
     const ids = new Set([
       ...changedIds,
       ...this.fontSizes.update(shapes, changedIds),
-      ...this.placeLabels(shapes, changedIds),
+      ...(hadPendingLabels && isComplete ? shapes.keys() : placedIds),
     ]);
     const replacements: Shape[] = [];
     for (const id of ids) {
       const shape = shapes.get(id);
-      const labelPlacement = this.layout?.getResult(id)?.placement;
+      const isPending = !isComplete && hasConnectionLabel(shape);
+      const labelPlacement = isPending ? PENDING_PLACEMENT : this.layout?.getResult(id)?.placement;
       const sharedFontSize = this.fontSizes.getSize(id);
       if (shape?.kind === 'connection' && shape.labelPlacement !== labelPlacement)
         replacements.push({ ...shape, labelPlacement });
@@ -40,12 +56,16 @@ export class ViewLabels {
     return replacements;
   }
 
-  private placeLabels(shapes: ReadonlyMap<string, Shape>, changedIds: readonly string[]): string[] {
+  private placeLabels(
+    shapes: ReadonlyMap<string, Shape>,
+    changedIds: readonly string[],
+    maxLabelCount: number,
+  ): string[] {
     if (!this.layout && !changedIds.some((id) => hasConnectionLabel(shapes.get(id)))) return [];
     const ids = this.layout ? changedIds : [...shapes.keys()];
     const drawnShapes = ids.flatMap((id) => shapes.get(id) ?? []).filter(isDrawn);
     const removedIds = this.layout ? changedIds : [];
     this.layout ??= new LabelLayout();
-    return this.layout.update(drawnShapes.map(toLayoutItem), removedIds);
+    return this.layout.update(drawnShapes.map(toLayoutItem), removedIds, maxLabelCount);
   }
 }

@@ -33,13 +33,23 @@ export class LabelLayout {
   private readonly itemIndex = new ObstacleIndex();
   private readonly labelIndex = new RBush<LabelObstacle>();
   private readonly searchIndex = new RBush<BBox & { label: Label }>();
+  /** The labels that an update's `maxLabelCount` left to the next update. */
+  private pendingLabels: readonly Label[] = [];
+
+  get hasPendingLabels(): boolean {
+    return this.pendingLabels.length > 0;
+  }
 
   getResult(id: string): LabelResult | undefined {
     return this.labels.get(id)?.placed?.result;
   }
 
   /** Adds or replaces `items`, drops `removedIds`, and returns the ids of the labels placed again. */
-  update(items: readonly LabelLayoutItem[], removedIds: readonly string[] = []): string[] {
+  update(
+    items: readonly LabelLayoutItem[],
+    removedIds: readonly string[] = [],
+    maxLabelCount = Infinity,
+  ): string[] {
     const itemIds = items.map(({ id }) => id);
     const removed = [...removedIds, ...itemIds].flatMap((id) => this.removeItem(id));
     this.itemIndex.addItems(items);
@@ -50,7 +60,11 @@ export class LabelLayout {
       .filter(({ label }) => label !== '')
       .map((line) => ({ line, priority: getPriority(line) }));
     for (const label of addedLabels) this.labels.set(label.line.id, label);
-    return this.placeLabels([...addedLabels, ...this.findLabelsNear([...removed, ...added])]);
+    const pendingLabels = this.pendingLabels.filter(
+      (label) => this.labels.get(label.line.id) === label,
+    );
+    const nearLabels = this.findLabelsNear([...removed, ...added]);
+    return this.placeLabels([...pendingLabels, ...addedLabels, ...nearLabels], maxLabelCount);
   }
 
   /** Returns the obstacles that the item and its label were. */
@@ -74,11 +88,15 @@ export class LabelLayout {
   }
 
   /** In order of priority. A label that moves queues the later labels around it. */
-  private placeLabels(labels: readonly Label[]): string[] {
+  private placeLabels(labels: readonly Label[], maxLabelCount: number): string[] {
     const queued = new Set(labels);
     const compareDescending = (first: Label, second: Label) => compareLabels(second, first);
     const queue = [...queued].sort(compareDescending);
-    for (let label = queue.pop(); label; label = queue.pop()) {
+    const placedIds: string[] = [];
+    while (placedIds.length < maxLabelCount) {
+      const label = queue.pop();
+      if (!label) break;
+      placedIds.push(label.line.id);
       const previousCount = queued.size;
       for (const other of this.findLabelsNear(this.placeAgain(label))) {
         if (queued.has(other) || compareLabels(other, label) < 0) continue;
@@ -87,7 +105,8 @@ export class LabelLayout {
       }
       if (queued.size > previousCount) queue.sort(compareDescending);
     }
-    return [...queued].map(({ line }) => line.id);
+    this.pendingLabels = queue;
+    return placedIds;
   }
 
   /** Returns the label's previous and new obstacle, or none when it has not moved. */
