@@ -1,0 +1,137 @@
+import { getNameKey } from '../../model/identity';
+import { appendToGroup } from '../../model/queries/references';
+import { sortByText } from '../../model/queries/sorting';
+import { createTextMatcher } from '../../model/queries/textSearch';
+import type { Element, Model } from '../../model/records';
+import type { ColumnFilter, SortOrder, TableColumn, TableQuery } from '../../model/savedTable';
+import { listElements } from '../listElements';
+import { createValueParser, type ValueParser } from '../values/valueParser';
+import { createCellReader, getColumnKey, getColumnTitle } from './columns';
+
+export interface TableRow {
+  element: Element;
+  /** One text per column, as it is stored. */
+  cells: readonly string[];
+}
+
+export interface ResolvedColumn {
+  definition: TableColumn;
+  key: string;
+  title: string;
+  /** Derived from all elements of the table's types, so that a filter does not change it. */
+  parser: ValueParser;
+}
+
+export interface Table {
+  columns: readonly ResolvedColumn[];
+  rows: readonly TableRow[];
+}
+
+/** All rows in order of name, before any filter. */
+export function readTable(
+  model: Model,
+  query: Pick<TableQuery, 'elementTypes' | 'columns'>,
+): Table {
+  const readers = query.columns.map((column) => createCellReader(model, column));
+  const rows = listElements(model, query.elementTypes).map((element) => ({
+    element,
+    cells: readers.map((readCell) => readCell(element)),
+  }));
+  const columns = query.columns.map((definition, index) => {
+    const canHoldValues = definition.kind === 'property' || definition.kind === 'viewCount';
+    return {
+      definition,
+      key: getColumnKey(definition),
+      title: getColumnTitle(definition),
+      parser: createValueParser(canHoldValues ? rows.map((row) => getCellText(row, index)) : []),
+    };
+  });
+  return { columns, rows };
+}
+
+export function getCellText(row: TableRow, columnIndex: number): string {
+  return row.cells[columnIndex] ?? '';
+}
+
+function getColumnIndex({ columns }: Table, column: TableColumn): number {
+  return columns.findIndex(({ key }) => key === getColumnKey(column));
+}
+
+/** A filter on a column that the table lacks passes every row. */
+function createRowFilter(table: Table, filter: ColumnFilter): (row: TableRow) => boolean {
+  const index = getColumnIndex(table, filter.column);
+  const parser = table.columns[index]?.parser;
+  if (!parser) return () => true;
+  const valueKeys = filter.values && new Set(filter.values.map(getNameKey));
+  const min = parser.parse(filter.min ?? '');
+  const max = parser.parse(filter.max ?? '');
+  return (row) => {
+    const text = getCellText(row, index);
+    if (valueKeys && !valueKeys.has(getNameKey(text))) return false;
+    if (min === undefined && max === undefined) return true;
+    const value = parser.parse(text);
+    return value !== undefined && value >= (min ?? value) && value <= (max ?? value);
+  };
+}
+
+/** In either direction: numbers or dates, then other texts, then blank cells. Ties keep their order. */
+function sortRows(table: Table, rows: TableRow[], { column, isDescending }: SortOrder): TableRow[] {
+  const index = getColumnIndex(table, column);
+  const parser = table.columns[index]?.parser;
+  if (!parser) return rows;
+  if (column.kind === 'name') return isDescending ? rows.reverse() : rows;
+
+  const rowsByText = new Map<string, TableRow[]>();
+  for (const row of rows) appendToGroup(rowsByText, getCellText(row, index).trim(), row);
+  const groups = Array.from(rowsByText, ([text, rows]) => ({
+    text,
+    rows,
+    value: parser.parse(text) ?? NaN,
+  }));
+  const valueGroups = groups
+    .filter(({ value }) => !Number.isNaN(value))
+    .sort((first, second) => first.value - second.value);
+  const textGroups = sortByText(
+    groups.filter(({ text, value }) => text !== '' && Number.isNaN(value)),
+    ({ text }) => text,
+  );
+  return [valueGroups, textGroups]
+    .flatMap((sorted) => (isDescending ? sorted.reverse() : sorted))
+    .flatMap((group) => group.rows)
+    .concat(rowsByText.get('') ?? []);
+}
+
+/** `table` with the rows that pass the filters and contain `searchText`, in the query's order. */
+export function arrangeTable(
+  table: Table,
+  { filters = [], sortOrder }: Pick<TableQuery, 'filters' | 'sortOrder'>,
+  searchText = '',
+): Table {
+  const matchesSearch = createTextMatcher(searchText);
+  const rowFilters = filters.map((filter) => createRowFilter(table, filter));
+  const rows = table.rows.filter(
+    (row) => rowFilters.every((passes) => passes(row)) && matchesSearch(...row.cells),
+  );
+  return { columns: table.columns, rows: sortOrder ? sortRows(table, rows, sortOrder) : rows };
+}
+
+export function buildTable(model: Model, query: TableQuery): Table {
+  return arrangeTable(readTable(model, query), query);
+}
+
+export interface ColumnTotal {
+  column: ResolvedColumn;
+  sum: number;
+}
+
+/** The sum of each property column that holds numbers in one unit. */
+export function getTotals({ columns, rows }: Table): ColumnTotal[] {
+  return columns.flatMap((column, index) => {
+    if (column.definition.kind !== 'property' || !column.parser.isSummable) return [];
+    const sum = rows.reduce(
+      (sum, row) => sum + (column.parser.parse(getCellText(row, index)) ?? 0),
+      0,
+    );
+    return [{ column, sum }];
+  });
+}

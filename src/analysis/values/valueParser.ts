@@ -1,0 +1,84 @@
+import { formatDate, parseDate, YEAR_PATTERN, type DateOrder } from './dates';
+import { formatQuantity, parseQuantity, type DecimalSeparator } from './numbers';
+
+export interface ValueParser {
+  kind: 'number' | 'date' | 'text';
+  /** False for dates, texts, and numbers in more than one unit, such as € and $. */
+  isSummable: boolean;
+  /** A number, or a date's UTC milliseconds. Undefined for a text that is not of this kind. */
+  parse(text: string): number | undefined;
+  /** A parsed or computed value in the notation of the texts, such as "€2,702,000". */
+  format(value: number): string;
+}
+
+/** One notation, with the values of the texts that it accepts. */
+interface Reading extends ValueParser {
+  valuesByText: ReadonlyMap<string, number>;
+}
+
+const TEXT_PARSER: ValueParser = {
+  kind: 'text',
+  isSummable: false,
+  parse: () => undefined,
+  format: String,
+};
+
+function readNumbers(texts: readonly string[], separator: DecimalSeparator): Reading {
+  const valuesByText = new Map<string, number>();
+  const units = new Set<string>();
+  for (const text of texts) {
+    const quantity = parseQuantity(text, separator);
+    if (quantity) valuesByText.set(text, quantity.value);
+    if (quantity?.unit) units.add(quantity.unit);
+  }
+  const [unit = ''] = units.size === 1 ? units : [];
+  return {
+    kind: 'number',
+    isSummable: units.size <= 1,
+    valuesByText,
+    parse: (text) => valuesByText.get(text) ?? parseQuantity(text.trim(), separator)?.value,
+    format: (value) => formatQuantity({ value, unit }, separator),
+  };
+}
+
+function readDates(texts: readonly string[], order: DateOrder): Reading {
+  const valuesByText = new Map<string, number>();
+  for (const text of texts) {
+    const time = parseDate(text, order);
+    if (time !== undefined) valuesByText.set(text, time);
+  }
+  const hasOnlyYears = [...valuesByText.keys()].every((text) => YEAR_PATTERN.test(text));
+  return {
+    kind: 'date',
+    isSummable: false,
+    valuesByText,
+    parse: (text) => valuesByText.get(text) ?? parseDate(text.trim(), order),
+    format: (time) => (hasOnlyYears ? String(new Date(time).getUTCFullYear()) : formatDate(time)),
+  };
+}
+
+/** In order of preference, for texts that several notations accept. */
+const READERS: ((texts: readonly string[]) => Reading)[] = [
+  (texts) => readDates(texts, 'dayFirst'),
+  (texts) => readNumbers(texts, '.'),
+  (texts) => readNumbers(texts, ','),
+  (texts) => readDates(texts, 'monthFirst'),
+];
+
+/**
+ * The parser for all values of one property. "1.234" and "03/04/2027" are ambiguous alone, so the
+ * notation is the one that accepts the most of `texts`. It must accept more than half of those that
+ * are not blank, which lets a few "n/a" stand among numbers.
+ */
+export function createValueParser(texts: readonly string[]): ValueParser {
+  const filledTexts = texts.map((text) => text.trim()).filter(Boolean);
+  const candidates = [...new Set(filledTexts)].filter((text) => /\d/.test(text));
+  let best: Reading | undefined;
+  for (const read of READERS) {
+    const reading = read(candidates);
+    if (!best || reading.valuesByText.size > best.valuesByText.size) best = reading;
+    if (best.valuesByText.size === candidates.length) break;
+  }
+  const parsedCount = filledTexts.filter((text) => best?.valuesByText.has(text)).length;
+  return best && parsedCount > filledTexts.length / 2 ? best : TEXT_PARSER;
+}
