@@ -3,14 +3,15 @@ import { readFile } from 'node:fs/promises';
 import type { AppDriver } from './appDriver';
 import { tapToolbarAction, waitForEditor } from './editorDriver';
 
-/** Taps Import on the canvas list, and answers the picker with files of these names and contents. */
+/** Taps the control that opens the picker, and answers with files of these names and contents. */
 export async function pickImportFiles(
   app: AppDriver,
   contentsByName: Record<string, string | Uint8Array>,
+  controlLabel = 'Import',
 ): Promise<void> {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.tapLabel('Import'),
+    app.tapLabel(controlLabel),
   ]);
   await chooser.setFiles(
     Object.entries(contentsByName).map(([name, content]) => ({
@@ -27,6 +28,12 @@ export function pickImportFile(
   content: string | Uint8Array,
 ): Promise<void> {
   return pickImportFiles(app, { [name]: content });
+}
+
+export async function pickUpdateFile(app: AppDriver, name: string, content: string): Promise<void> {
+  await app.tapLabel(/Canvas menu$/);
+  await pickImportFiles(app, { [name]: content }, 'Update from file');
+  await app.waitForText('Reviewing changes');
 }
 
 export async function importAndOpen(app: AppDriver, content: string | Uint8Array): Promise<void> {

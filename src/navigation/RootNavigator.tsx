@@ -8,6 +8,7 @@ import { CanvasListScreen } from '../screens/CanvasListScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { NotationGuideScreen } from '../screens/NotationGuideScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeletedScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SkillPacksScreen } from '../screens/SkillPacksScreen';
 import { VersionScreen } from '../screens/VersionScreen';
@@ -56,6 +57,7 @@ export function RootNavigator() {
           component={VersionScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

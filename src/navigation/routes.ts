@@ -13,7 +13,7 @@ export const PAGES = [
 export type PageName = (typeof PAGES)[number]['name'];
 
 export type RouteParameters = Record<PageName, undefined> & {
-  Editor: { canvasId: string };
+  Editor: { canvasId: string }; Review: undefined;
   Versions: { canvasId: string };
   Version: { canvasId: string; version: VersionHeader };
 };

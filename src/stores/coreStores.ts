@@ -6,6 +6,7 @@ import { createFeedbackStore, type FeedbackStore } from './app/feedbackStore';
 import { createLogStore, type LogStore } from './app/logStore';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createSettingsStore, type SettingsStore } from './app/settingsStore';
+import { createReviewRequestStore, type ReviewRequestStore } from './review/reviewRequest';
 
 export interface CoreStores {
   log: LogStore;
@@ -15,6 +16,7 @@ export interface CoreStores {
   feedback: FeedbackStore;
   library: LibraryStore;
   clipboard: ClipboardStore;
+  reviewRequests: ReviewRequestStore;
 }
 
 export function createCoreStores(services: Services): CoreStores {
@@ -29,5 +31,6 @@ export function createCoreStores(services: Services): CoreStores {
     feedback: createFeedbackStore(),
     library: createLibraryStore(database, entitlement),
     clipboard: createClipboardStore(),
+    reviewRequests: createReviewRequestStore(),
   };
 }

@@ -28,6 +28,8 @@ it('check 6: imports an export as a new canvas with 5 elements, 4 relationships 
 
   services.files.pickFiles.mockResolvedValue([createIncomingFile(content)]);
   await pressLabel('Import');
+  await screen.findByText('This model is already here', {}, IMPORT_WAIT_OPTIONS);
+  await pressLabel(/^Add as a separate canvas/);
 
   expect(await screen.findByLabelText('5 elements', {}, IMPORT_WAIT_OPTIONS)).toBeOnTheScreen();
   expect(screen.getByLabelText('4 relationships')).toBeOnTheScreen();

@@ -31,7 +31,10 @@ testApp(
     const { content } = await exportOpenCanvas(app);
     await app.tapLabel('Back');
 
-    await importAndOpen(app, content);
+    await pickImportFile(app, 'model.xml', content);
+    await app.tapLabel(/^Add as a separate canvas/);
+    await app.tapLabel('Open canvas');
+    await waitForEditor(app);
 
     const imported = await app.readModel();
     expect(imported.canvas.id).not.toBe(original.canvas.id);

@@ -1,7 +1,7 @@
 import { mixColors } from './colorMath';
 import type { Appearance, Painter, Stroke } from './painter';
 
-const DIMMED_STRENGTH = 0.32;
+const DIMMED_STRENGTH = 0.38;
 const HEX_LENGTH = '#rrggbb'.length;
 
 /** A painter whose colours are mixed with the canvas's, so that dimmed shapes still cover each other. */

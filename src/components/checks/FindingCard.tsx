@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useEditor, useEditorState } from '../../context/editorContext';
+import { useAnchor } from '../../hooks/useAnchor';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { Finding } from '../../model/checks/finding';
 import { canEdit } from '../../stores/editor/editorStore';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { useElementMerge } from '../records/useElementMerge';
 import { useJumpToRecord, type JumpCallbacks } from '../records/useJumpToRecord';
 import { useShowOnView } from '../records/useShowOnView';
 import { AppText } from '../ui/AppText';
@@ -26,10 +29,14 @@ function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFi
   const { rule, recordIds, fix } = finding;
   const applyFix = useFix();
   const showOnView = useShowOnView();
+  const listMergeItems = useElementMerge();
+  const [anchorRef, measureAnchor] = useAnchor();
+  const { showMenu } = useFeedback();
   // A fix was computed for the model as it was checked, so it waits for the next run after an edit.
   const isOutdated = useFindingsStatus() !== 'current';
   const canPlace = rule === 'unused-element';
-  if (!fix && !canPlace) return null;
+  const canMerge = rule === 'duplicate-element';
+  if (!fix && !canPlace && !canMerge) return null;
 
   return (
     <View style={styles.fixes}>
@@ -42,6 +49,17 @@ function FixButtons({ finding, onFix }: Pick<FindingCardProps, 'finding' | 'onFi
             onFix();
             void showOnView(recordIds);
           }}
+        />
+      )}
+      {canMerge && (
+        <Button
+          ref={anchorRef}
+          variant="link"
+          label="Merge into one"
+          disabled={isOutdated}
+          onPress={async () =>
+            showMenu({ anchor: await measureAnchor(), items: listMergeItems(recordIds, onFix) })
+          }
         />
       )}
       {fix && (

@@ -7,7 +7,7 @@ import { Dialog, DialogActions } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { FileRow } from './FileRow';
 
-type ImportFailure = Exclude<ImportOutcome, { code: 'imported' }>;
+type ImportFailure = Exclude<ImportOutcome, { code: 'imported' | 'alreadyHere' | 'compared' }>;
 
 function describeFailure(
   failure: ImportFailure,

@@ -11,7 +11,8 @@ interface PanelHeaderProps {
   leading?: ReactNode;
   /** Controls before the close button. */
   trailing?: ReactNode;
-  onClose(): void;
+  /** Without it the panel has no close button. */
+  onClose?(): void;
 }
 
 /** The first row of an editor panel, docked or in a sheet. */
@@ -31,7 +32,14 @@ export function PanelHeader({ title, detail, leading, trailing, onClose }: Panel
       </View>
       <View style={styles.actions}>
         {trailing}
-        <IconButton icon="close-outline" label="Close panel" color="mutedText" onPress={onClose} />
+        {onClose && (
+          <IconButton
+            icon="close-outline"
+            label="Close panel"
+            color="mutedText"
+            onPress={onClose}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,18 +1,12 @@
 import { findDifferences, type Difference } from '../../model/comparison/differences';
 import type { Model } from '../../model/records';
-import { getModelKey } from './matchIds';
+import { getModelKey, sharesElements } from './matchIds';
 
 /** A version that the other side may have started from. */
 export interface BaseCandidate {
   /** Unless `origin` is `export`, a model with an `originalFormat` is exactly what a file of that format gave. */
   model: Model;
   origin: 'import' | 'export' | 'merge';
-}
-
-/** False for two models that have elements, but none in common. */
-function sharesElements(first: Model, second: Model): boolean {
-  if (first.elements.size === 0 || second.elements.size === 0) return true;
-  return [...second.elements.keys()].some((id) => first.elements.has(id));
 }
 
 /** True when `ours` has none of the changes that led from `previous` to the merged file. */

@@ -96,6 +96,12 @@ export function matchIds(model: Model, known: readonly Model[]): Model {
   return renameRecords(model, newIds);
 }
 
+/** False for two models that have elements, but none in common. */
+export function sharesElements(first: Model, second: Model): boolean {
+  if (first.elements.size === 0 || second.elements.size === 0) return true;
+  return [...second.elements.keys()].some((id) => first.elements.has(id));
+}
+
 /** Small tools number their records from 1, so unrelated models can share ids. Most names then differ. */
 export function isRelated(first: Model, second: Model): boolean {
   const pairs = [...first.elements.values()].flatMap((element) => {

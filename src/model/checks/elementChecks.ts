@@ -15,7 +15,7 @@ export function findDuplicateElements(model: Model): Finding[] {
     const [first, second] = elements;
     if (!first || !second) return [];
     const typeLabel = ELEMENT_DEFINITIONS[first.type].label.toLowerCase();
-    const message = `${elements.length} elements of type ${typeLabel} are named “${first.name.trim()}”. Rename them, or keep one and reuse it.`;
+    const message = `${elements.length} elements of type ${typeLabel} are named “${first.name.trim()}”. Merge them, or rename them.`;
     return [{ rule: 'duplicate-element', recordIds: elements.map(({ id }) => id), message }];
   });
 }

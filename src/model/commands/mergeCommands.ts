@@ -1,6 +1,6 @@
 import { isJunctionType } from '../../notation/elementTypes';
 import { findEquivalentRelationship } from '../identity';
-import type { Relationship, ViewConnection } from '../records';
+import type { Element, Relationship, ViewConnection } from '../records';
 import type { Draft } from './draft';
 import { mergeContent } from './mergeContent';
 import { rejectMissingRecord, type CommandHandler } from './validation';
@@ -53,6 +53,11 @@ export function mergeEquivalentRelationships(draft: Draft, ids: readonly string[
   }
 }
 
+/** Merged junctions would relate elements that neither of them related. */
+export function canMergeElements(elements: readonly Element[]): boolean {
+  return elements.every(({ type }) => type === elements[0]?.type && !isJunctionType(type));
+}
+
 export const mergeElements: CommandHandler<'mergeElements'> = (draft, { id, duplicateIds }) => {
   const element = draft.elements.get(id);
   const missingId = duplicateIds.find((duplicateId) => !draft.elements.get(duplicateId));
@@ -60,9 +65,7 @@ export const mergeElements: CommandHandler<'mergeElements'> = (draft, { id, dupl
   const duplicates = [...new Set(duplicateIds)]
     .filter((duplicateId) => duplicateId !== id)
     .flatMap((duplicateId) => draft.elements.get(duplicateId) ?? []);
-  // Merged junctions would relate elements that neither of them related.
-  if (isJunctionType(element.type) || duplicates.some(({ type }) => type !== element.type))
-    return { code: 'notMergeable' };
+  if (!canMergeElements([element, ...duplicates])) return { code: 'notMergeable' };
 
   draft.elements.put(duplicates.reduce(mergeContent, element));
   const movedIds = duplicates.flatMap((duplicate) => {

@@ -1,5 +1,6 @@
 import { applyCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
+import { canMergeElements } from '../commands/mergeCommands';
 import { isSameName } from '../identity';
 import type { Element, Model } from '../records';
 import { getOtherViewIds, getRemovedRecords, getUpdatedIds } from './consequences';
@@ -14,6 +15,13 @@ function hasNameMissingFrom(duplicate: Element, merged: Element | undefined): bo
   return getAllNames(duplicate).some(
     (name) => name.trim() !== '' && !keptNames.some((keptName) => isSameName(keptName, name)),
   );
+}
+
+/** The distinct elements that the nodes show, if there are several and they can be merged. Otherwise none. */
+export function listMergeableIds(model: Model, nodeIds: readonly string[]): string[] {
+  const elements = nodeIds.map((id) => model.elements.get(model.nodes.get(id)?.elementId));
+  const distinct = [...new Set(elements)].filter((element) => element !== undefined);
+  return distinct.length > 1 && canMergeElements(distinct) ? distinct.map(({ id }) => id) : [];
 }
 
 /**

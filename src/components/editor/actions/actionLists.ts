@@ -34,7 +34,7 @@ export const PHONE_MENU: ActionList = [
 
 export const TITLE_MENU: ActionList = [
   ['renameCanvas', 'canvasDetails', 'viewDetails'],
-  ['versions'],
+  ['versions', 'updateFromFile'],
   ['present', 'checks', 'notationGuide'],
 ];
 
@@ -43,7 +43,7 @@ export const SELECTION_TOOLBAR: ActionList = [
 ];
 
 export const SELECTION_MENU: ActionList = [
-  ['editDescription', 'changeRelationshipType', 'removeJoints', 'connect', 'addRelated'],
+  ['editDescription', 'changeRelationshipType', 'removeJoints', 'connect', 'addRelated', 'mergeElements'],
   ['copy', 'selectMore', 'selectAll'],
   ['copyStyle', 'pasteStyle'],
   ['bringToFront', 'sendToBack'],

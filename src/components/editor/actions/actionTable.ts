@@ -8,6 +8,7 @@ import { useConnectorActions } from './table/connectorActions';
 import { useDeletionActions } from './table/deletionActions';
 import { useHistoryActions } from './table/historyActions';
 import { useImpactActions } from './table/impactActions';
+import { useMergeActions } from './table/mergeActions';
 import { useNavigationActions } from './table/navigationActions';
 import { READING_ACTIONS } from './table/readingActions';
 import { useSelectionActions } from './table/selectionActions';
@@ -26,6 +27,7 @@ export function useActionTable(getLayoutItems: () => MenuItem[]) {
     ...useConnectorActions(),
     ...useDeletionActions(),
     ...useImpactActions(),
+    ...useMergeActions(),
     ...useNavigationActions(),
     ...useSelectionActions(),
     ...useSharingActions(),

@@ -1,0 +1,58 @@
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { applyMerge } from '../../model/merge/applyMerge';
+import type { MergePlan } from '../../model/merge/planMerge';
+import { formatCount } from '../../model/wording/wording';
+import type { FileUpdate } from '../../stores/review/fileUpdate';
+import { getAcceptedChanges } from '../../stores/review/reviewStore';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+
+export function describeLocalChanges({ localChangeCount }: MergePlan): string {
+  if (localChangeCount === 0) return 'You have changed nothing since the last exchange.';
+  if (localChangeCount === 1) return 'Your change since the last exchange stays.';
+  return `Your ${formatCount(localChangeCount, 'change')} since the last exchange stay.`;
+}
+
+/** What the user should know before the list. */
+export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'report'>) {
+  const plan = useStore(review, (state) => state.plan);
+  const acceptedKeys = useDeferredValue(useStore(review, (state) => state.acceptedKeys));
+  const convertedCount = useMemo(
+    () => applyMerge(plan, getAcceptedChanges({ plan, acceptedKeys })).convertedIds.length,
+    [plan, acceptedKeys],
+  );
+  const unreadCount = report.skippedElementCount + report.droppedRelationshipCount;
+  return (
+    <View style={styles.notices}>
+      {plan.base ? (
+        <AppText color="mutedText">{describeLocalChanges(plan)}</AppText>
+      ) : (
+        <Notice
+          tone="info"
+          title="No shared version to go by"
+          detail="What is new in the file is added, you choose where the two differ, and nothing is deleted."
+        />
+      )}
+      {unreadCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(unreadCount, 'item')} in the file can’t be read`}
+          detail="Check the deletions below, because such an item counts as missing from the file."
+        />
+      )}
+      {convertedCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(convertedCount, 'relationship')} will change to association`}
+          detail="Your changes and the file’s together leave no other valid type."
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg } });
