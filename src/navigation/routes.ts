@@ -13,7 +13,8 @@ export const PAGES = [
 export type PageName = (typeof PAGES)[number]['name'];
 
 export type RouteParameters = Record<PageName, undefined> & {
-  Editor: { canvasId: string }; Review: undefined;
+  Editor: { canvasId: string };
+  Review: undefined;
   Versions: { canvasId: string };
   Version: { canvasId: string; version: VersionHeader };
 };

@@ -44,8 +44,9 @@ export async function startFileUpdate(
   const bases = await loadMergeBases(canvasId);
   const { fileName, report, options } = file;
   let candidates = bases.map(({ kind, model }): BaseCandidate => ({
- model,
- origin: kind === 'export' || kind === 'merge' ? kind : 'import' }));
+    model,
+    origin: kind === 'export' || kind === 'merge' ? kind : 'import',
+  }));
   let prepared = prepareMerge(editor.getState().model, file, candidates, options);
   const review = createReviewStore(prepared.plan, editor.getState().activeViewId);
 

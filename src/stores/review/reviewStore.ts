@@ -85,8 +85,8 @@ export function createReviewStore(initialPlan: MergePlan, preferredViewId?: stri
         const newKeys = plan.changes.map(({ key }) => key).filter((key) => !knownKeys.has(key));
         set({ plan, acceptedKeys: new Set([...get().acceptedKeys, ...newKeys]) });
         updatePreview();
- const [firstChange] = listEntries(plan);
- if (firstChange) get().showChange(firstChange);
+        const [firstChange] = listEntries(plan);
+        if (firstChange) get().showChange(firstChange);
       },
 
       setAccepted(changes, isAccepted) {

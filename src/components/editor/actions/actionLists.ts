@@ -43,7 +43,14 @@ export const SELECTION_TOOLBAR: ActionList = [
 ];
 
 export const SELECTION_MENU: ActionList = [
-  ['editDescription', 'changeRelationshipType', 'removeJoints', 'connect', 'addRelated', 'mergeElements'],
+  [
+    'editDescription',
+    'changeRelationshipType',
+    'removeJoints',
+    'connect',
+    'addRelated',
+    'mergeElements',
+  ],
   ['copy', 'selectMore', 'selectAll'],
   ['copyStyle', 'pasteStyle'],
   ['bringToFront', 'sendToBack'],
