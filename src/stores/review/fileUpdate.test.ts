@@ -126,7 +126,9 @@ describe('an update', () => {
 
     const restarted = (await createTestStores({ services })).stores;
     const { model } = (await restarted.library.getState().openCanvas(canvasId)).getState();
-    const versions = await restarted.database.runTransaction((connection) => readVersionHeaders(connection, canvasId));
+    const versions = await restarted.database.runTransaction((connection) =>
+      readVersionHeaders(connection, canvasId),
+    );
 
     expect(findDifferences(model, getModel())).toEqual([]);
     expect(versions.map(({ kind }) => kind).sort()).toEqual(['beforeMerge', 'import', 'merge']);
