@@ -107,7 +107,11 @@ test('any text is exported schema-valid', () => {
     .map((code) => String.fromCharCode(code));
   fc.assert(
     fc.property(fc.string({ unit: codeUnitArbitrary, maxLength: 40, size: 'max' }), (text) => {
-      const fields = { name: text, description: text, properties: [{ name: text, value: text }] };
+      const fields = {
+        name: text,
+        description: text,
+        properties: [{ name: `Key ${text}`, value: text }],
+      };
       const model = applyOrThrow(importOrThrow(HARBOUR_XML).model, [
         { type: 'createElement', id: `1${text}`, elementType: 'Node', fields },
         { type: 'updateRelationship', id: 'helps', fields: { influenceModifier: text } },

@@ -115,7 +115,7 @@ testApp(
     await app.tapLabel('Pro');
     await app.tapLabel('Done');
     await importAndOpen(app, BAKERY_ZIP);
-    await app.tapLabel('Back');
+    await app.waitForText('Saved · 6 elements');
     await app.reload();
     await app.tapLabel('Open Bakery');
     await waitForEditor(app);

@@ -1,4 +1,5 @@
 import {
+  buildFile,
   buildNativeFile,
   importOrThrow,
   NATIVE_HARBOUR_XML,
@@ -135,5 +136,21 @@ describe('a legacy Archi file', () => {
 
   it('names a numbered viewpoint', () => {
     expect(model.views.get('4').viewpoint).toBe('Layered');
+  });
+});
+
+describe('Archi’s tags under the root of an exchange file', () => {
+  const { model } = importOrThrow(
+    buildFile(
+      '<folder id="f"><element xsi:type="archimate:ArchiMateDiagramModel" id="v"/></folder>',
+    ),
+  );
+
+  it('keep the identifier of the model', () => {
+    expect(model.canvas.exchangeId).toBe('m');
+  });
+
+  it('keep a view whose type differs in letter case', () => {
+    expect([...model.views.keys()]).toEqual(['v']);
   });
 });

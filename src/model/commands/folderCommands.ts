@@ -24,7 +24,7 @@ export function putMember(draft: Draft, member: FolderMember): void {
   else draft.elements.put(member);
 }
 
-export function getAllMembers(draft: Draft): FolderMember[] {
+function getAllMembers(draft: Draft): FolderMember[] {
   return [...draft.elements.getAll(), ...draft.relationships.getAll(), ...draft.views.getAll()];
 }
 

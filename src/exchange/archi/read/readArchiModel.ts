@@ -44,6 +44,10 @@ function moveMisplacedMembers(model: Model, { log, rules }: ArchiReadContext): v
 
 /** Builds the records from Archi's own format. The model may have no view and no name yet. */
 export function readArchiModel(root: XmlNode, log: NoticeLog): Model {
+  // Generated files put Archi's tags under the root of an exchange file.
+  const { id, identifier, name, version } = root.attributes;
+  if (!id && identifier) root.attributes = { id: identifier, name, version };
+
   const rules = getVersionRules(root.attributes.version);
   const context: ArchiReadContext = {
     log,

@@ -12,15 +12,16 @@ import { decodeContent, readId, splitTag } from './readTag';
 import type { ArchiReadContext, TagStructure } from './readTag';
 
 const VIEW_STRUCTURE: TagStructure = { references: [], childNames: ['child'] };
+/** By class name in lower case, since generated files vary in it. */
 const VIEW_KINDS = new Map<string, View['kind']>([
-  ['ArchimateDiagramModel', undefined],
-  ['DiagramModel', undefined],
-  ['SketchModel', 'sketch'],
-  ['CanvasModel', 'canvas'],
+  ['archimatediagrammodel', undefined],
+  ['diagrammodel', undefined],
+  ['sketchmodel', 'sketch'],
+  ['canvasmodel', 'canvas'],
 ]);
 
 export function isViewTag({ tag }: MemberTag): boolean {
-  return VIEW_KINDS.has(getTypeName(tag));
+  return VIEW_KINDS.has(getTypeName(tag).toLowerCase());
 }
 
 export function readViews(
@@ -42,7 +43,7 @@ export function readViews(
     const describeView = () => describeNamed('view', settings.name);
     const view: View = omitUndefined({
       id: readId(tag, describeView, context),
-      kind: VIEW_KINDS.get(getTypeName(tag)),
+      kind: VIEW_KINDS.get(getTypeName(tag).toLowerCase()),
       ...decodeContent(content, VIEW_CODEC, describeView, context.log),
       viewpoint,
       properties: content.properties,
