@@ -47,8 +47,8 @@ describe('the open view', () => {
   });
 
   it('reports a failed share', async () => {
-    const sharing = { shareFile: () => Promise.reject(new Error('disk full')) };
-    await openShareMenu({ services: { sharing } });
+    const { services } = await openShareMenu();
+    services.sharing.shareFile.mockRejectedValue(new Error('disk full'));
 
     await pressLabel(/^Share screen/);
 
