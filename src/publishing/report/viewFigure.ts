@@ -21,7 +21,8 @@ const DIAGRAM_AREAS: Record<PageOrientation, Size> = {
   landscape: { width: 1025, height: 540 },
   portrait: { width: 697, height: 780 },
 };
-const MAX_PRINT_SCALE = 1.25;
+/** A small diagram is not enlarged, which leaves room for its table on the same page. */
+const MAX_PRINT_SCALE = 1;
 const ELEMENT_SAMPLE = { x: 0, y: 0, width: 20, height: 20 };
 const RELATIONSHIP_SAMPLE = { x: 1, y: 0, width: 34, height: 20 };
 
