@@ -20,9 +20,11 @@ export class ViewLabels {
   private readonly fontSizes = new SharedFontSizes();
   /** Created with the first labelled connection, so that a view without one pays nothing. */
   private layout: LabelLayout | undefined;
+  /** True when an update that could place no label has left creating the layout to the next. */
+  private isLayoutDeferred = false;
 
   get hasPendingLabels(): boolean {
-    return this.layout?.hasPendingLabels ?? false;
+    return this.layout?.hasPendingLabels ?? this.isLayoutDeferred;
   }
 
   /**
@@ -61,7 +63,12 @@ export class ViewLabels {
     changedIds: readonly string[],
     maxLabelCount: number,
   ): string[] {
-    if (!this.layout && !changedIds.some((id) => hasConnectionLabel(shapes.get(id)))) return [];
+    if (!this.layout) {
+      const isLayoutNeeded =
+        this.isLayoutDeferred || changedIds.some((id) => hasConnectionLabel(shapes.get(id)));
+      this.isLayoutDeferred = isLayoutNeeded && maxLabelCount <= 0;
+      if (!isLayoutNeeded || this.isLayoutDeferred) return [];
+    }
     const ids = this.layout ? changedIds : [...shapes.keys()];
     const drawnShapes = ids.flatMap((id) => shapes.get(id) ?? []).filter(isDrawn);
     const removedIds = this.layout ? changedIds : [];
