@@ -21,7 +21,7 @@ export function VersionScreen({ route, navigation }: StackScreenProps<RouteParam
 
   if (state.status === 'open') {
     const notice = (
-      <FloatingBar icon="time-outline" text="You’re reading an earlier version.">
+      <FloatingBar icon="time-outline" text="This is an earlier version.">
         <Button
           variant="link"
           label="Back to today"

@@ -32,13 +32,50 @@ testApp('a restore is undone by its toast', { tier: 'pro', size: 'phone' }, asyn
   await openVersionBeforeDeletion(app);
 
   await app.tapLabel('Restore');
-  await app.waitForText(/^Restore the version of/);
+  await app.waitForText('Restore this version?');
   await app.tapLabel('Restore');
-  await app.waitForText(/^Restored the version of/);
+  await app.waitForText('Version restored');
   expect(await readElementIds(app)).toEqual(['Billing']);
   await app.tapLabel('Undo');
 
   await waitUntil(async () => expect(await readElementIds(app)).toEqual([]));
+});
+
+testApp('a version is compared with today', { tier: 'pro' }, async (app) => {
+  await openVersionBeforeDeletion(app);
+
+  await app.tapLabel('Compare with today');
+
+  await app.waitForText(/^Changes since/);
+  await app.getByLabel(/Billing.*Deleted/).waitFor();
+});
+
+testApp('a version is restored from its comparison', { tier: 'pro' }, async (app) => {
+  await openVersionBeforeDeletion(app);
+  await app.tapLabel('Compare with today');
+
+  await app.tapLabel('Restore this version');
+  await app.waitForText('Restore this version?');
+  await app.tapLabel('Restore');
+
+  await waitForEditor(app);
+  expect(await readElementIds(app)).toEqual(['Billing']);
+});
+
+testApp('a deleted element is pasted back from a version', { tier: 'pro' }, async (app) => {
+  await openVersionBeforeDeletion(app);
+  await app.tapLabel('Find');
+  await app.page.keyboard.type('Billing');
+  await app.tapLabel(/^Billing/);
+  await app.tapLabel('More actions');
+  await app.tapLabel('Copy');
+
+  await app.tapLabel('Back to today');
+  await app.tapLabel('Paste');
+
+  await waitUntil(async () =>
+    expect([...(await app.readModel()).elements.values()]).toMatchObject([{ name: 'Billing' }]),
+  );
 });
 
 testApp('a version is copied to a new canvas', { tier: 'pro' }, async (app) => {

@@ -89,11 +89,15 @@ export default [
 
       await openVersion(app, /^Steering committee/);
       await captureState('preview');
+      await app.tapLabel('Compare with today');
+      await app.waitForText(/^Changes since/);
+      await captureState('comparison');
+      await app.tapLabel('Back');
       await app.tapLabel('Restore');
-      await app.waitForText(/^Restore the version of/);
+      await app.waitForText('Restore this version?');
       await captureState('restore');
       await app.tapLabel('Restore');
-      await app.waitForText(/^Restored the version of/);
+      await app.waitForText('Version restored');
       await captureState('restored');
     },
   },

@@ -25,7 +25,7 @@ export function VersionTitle({ version }: { version: VersionHeader }) {
 /** Takes the place of the editor's header while a version is being read. */
 export function VersionHeaderBar({ version }: { version: VersionHeader }) {
   const isPhone = useSizeClass() === 'phone';
-  const { restore, nameVersion, copyToNewCanvas } = useVersionActions();
+  const { restore, compareWithToday, nameVersion, copyToNewCanvas } = useVersionActions();
 
   const getMenuItems = (): MenuItem[] => [
     {
@@ -37,6 +37,12 @@ export function VersionHeaderBar({ version }: { version: VersionHeader }) {
   ];
   const buttons = (
     <View style={[styles.buttons, isPhone && styles.buttonRow]}>
+      <Button
+        label="Compare with today"
+        icon="git-compare-outline"
+        onPress={compareWithToday}
+        style={isPhone && styles.phoneButton}
+      />
       <Button
         label="Restore"
         icon="arrow-undo-outline"

@@ -3,7 +3,7 @@ import type { StackNavigationProp } from '@react-navigation/stack';
 import { useRef } from 'react';
 
 import { useStores } from '../../context/appContext';
-import { useEditorState } from '../../context/editorContext';
+import { useEditor } from '../../context/editorContext';
 import { useShowRejection } from '../../hooks/useExecute';
 import { useFailureReport } from '../../hooks/useFailureReport';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -12,6 +12,7 @@ import type { RouteParameters } from '../../navigation/routes';
 import { renameVersion } from '../../storage/versions/versionRepository';
 import { showUndoToast } from '../../stores/editor/undoFeedback';
 import { restoreVersion } from '../../stores/library/restoreVersion';
+import { useOpenComparison } from '../review/useOpenComparison';
 import { VERSION_NAME_REQUEST } from './versionNameRequest';
 import { formatVersionTime } from './versionWording';
 
@@ -21,16 +22,18 @@ export function useVersionActions() {
   const { canvasId, version } = useRoute<RouteProp<RouteParameters, 'Version'>>().params;
   const { database, library, feedback, entitlement } = useStores();
   const { requestConfirmation, requestText, showToast, openUpgrade } = useFeedback();
-  const model = useEditorState((state) => state.model);
+  const editor = useEditor();
+  const { model } = editor.getInitialState();
   const reportFailure = useFailureReport();
   const showRejection = useShowRejection();
+  const openComparison = useOpenComparison();
   const isRestoringRef = useRef(false);
 
   async function confirmRestore(): Promise<void> {
     const time = formatVersionTime(version, Date.now());
     const isConfirmed = await requestConfirmation({
-      title: `Restore the version of ${time}?`,
-      message: 'The canvas as it is now is kept as a version, and you can undo the restore.',
+      title: 'Restore this version?',
+      message: `The canvas goes back to ${time}. Its current state is kept as a version, and you can undo the restore.`,
       confirmLabel: 'Restore',
     });
     if (!isConfirmed) return;
@@ -51,7 +54,8 @@ export function useVersionActions() {
         navigation.popTo('Editor', { canvasId });
         showUndoToast(await library.getState().openCanvas(canvasId), feedback, result.stepId, {
           tone: 'success',
-          title: `Restored the version of ${time}`,
+          title: 'Version restored',
+ detail: `The canvas is as it was on ${time}.`,
         });
     }
   }
@@ -61,6 +65,24 @@ export function useVersionActions() {
     isRestoringRef.current = true;
     const task = confirmRestore().finally(() => (isRestoringRef.current = false));
     reportFailure("Couldn't restore the version", task);
+  }
+
+  async function compareWithToday(): Promise<void> {
+    const today = (await library.getState().openCanvas(canvasId)).getState().model;
+    openComparison({
+      title: `Changes since ${formatVersionTime(version, Date.now())}`,
+      before: model,
+      after: today,
+      viewId: editor.getState().activeViewId,
+      action: {
+        label: 'Restore this version',
+        // A restore closes the comparison together with the screens below it.
+        run() {
+          restore();
+          return false;
+        },
+      },
+    });
   }
 
   async function nameVersion(): Promise<void> {
@@ -82,6 +104,7 @@ export function useVersionActions() {
   return {
     restore,
     copyToNewCanvas,
+    compareWithToday: () => reportFailure("Couldn't compare the version", compareWithToday()),
     nameVersion: () => reportFailure("Couldn't name the version", nameVersion()),
   };
 }
