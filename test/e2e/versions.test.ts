@@ -65,7 +65,7 @@ testApp('a version is restored from its comparison', { tier: 'pro' }, async (app
 testApp('a deleted element is pasted back from a version', { tier: 'pro' }, async (app) => {
   await openVersionBeforeDeletion(app);
   await app.tapLabel('Find');
-  await app.page.keyboard.type('Billing');
+  await app.getByLabel('Name, type or description').fill('Billing');
   await app.tapLabel(/^Billing/);
   await app.tapLabel('More actions');
   await app.tapLabel('Copy');

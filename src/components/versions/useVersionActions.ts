@@ -55,7 +55,7 @@ export function useVersionActions() {
         showUndoToast(await library.getState().openCanvas(canvasId), feedback, result.stepId, {
           tone: 'success',
           title: 'Version restored',
- detail: `The canvas is as it was on ${time}.`,
+          detail: `The canvas is as it was on ${time}.`,
         });
     }
   }

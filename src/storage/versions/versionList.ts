@@ -10,6 +10,7 @@ import type { ChangeCounts, VersionSummary } from './version';
 import {
   parseVersionRows,
   readDifferingRows,
+  type DifferingRows,
   type VersionKey,
   type VersionRow,
 } from './versionRecords';
@@ -23,7 +24,7 @@ const COUNTS_SCHEMA = z.object({
 });
 
 /** Compares models that hold only the records that differ, so the cost follows the change's size. */
-function countChanges(earlierRows: VersionRow[], laterRows: VersionRow[]): ChangeCounts {
+function countChanges({ earlierRows, laterRows }: DifferingRows): ChangeCounts {
   const blankModel = createEmptyModel();
   function createPartialModel(rows: VersionRow[]) {
     const { canvas = blankModel.canvas, tables } = parseVersionRows(rows);
@@ -55,7 +56,7 @@ async function readChangeCounts(
   if (cachedCounts) return cachedCounts;
 
   const rows = await readDifferingRows(connection, canvasId, earlierSequence, sequence);
-  const counts = countChanges(rows.earlierRows, rows.laterRows);
+  const counts = countChanges(rows);
   // A full disk must not hide the list.
   await connection
     .run(

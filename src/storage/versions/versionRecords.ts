@@ -22,6 +22,12 @@ export interface VersionRow extends RecordRow {
   tableName: TableName | 'canvas';
 }
 
+/** The rows that only the earlier of two versions holds, and those that only the later one holds. */
+export interface DifferingRows {
+  earlierRows: VersionRow[];
+  laterRows: VersionRow[];
+}
+
 export interface VersionKey {
   canvasId: string;
   sequence: number;
@@ -99,13 +105,12 @@ export function readVersionRows(
   );
 }
 
-/** The rows that only the earlier version holds, and those that only the later one holds. */
 export async function readDifferingRows(
   connection: SqlConnection,
   canvasId: string,
   earlierSequence: number,
   laterSequence: number,
-): Promise<{ earlierRows: VersionRow[]; laterRows: VersionRow[] }> {
+): Promise<DifferingRows> {
   const readRows = (indexName: string, condition: string) =>
     connection.getRows<VersionRow>(
       `SELECT table_name AS tableName, id, data FROM version_records INDEXED BY ${indexName}
@@ -124,6 +129,12 @@ export async function readDifferingRows(
   };
 }
 
+/** A version before its references are repaired. `canvas` is absent when its row is unreadable. */
+export interface VersionContent {
+  canvas?: Canvas;
+  tables: LoadedTables;
+}
+
 function parseTable<Table extends TableName>(rows: readonly VersionRow[], table: Table) {
   const records = new Map<string, RecordsByTable[Table]>();
   for (const row of rows) {
@@ -135,10 +146,7 @@ function parseTable<Table extends TableName>(rows: readonly VersionRow[], table:
 }
 
 /** Leaves out the rows that are not valid records. */
-export function parseVersionRows(rows: readonly VersionRow[]): {
-  canvas?: Canvas;
-  tables: LoadedTables;
-} {
+export function parseVersionRows(rows: readonly VersionRow[]): VersionContent {
   const canvasRow = rows.find(({ tableName }) => tableName === 'canvas');
   return {
     canvas: canvasRow && parseRecord(canvasRow, 'canvas', isCanvas, ignoreDamage),
@@ -146,4 +154,19 @@ export function parseVersionRows(rows: readonly VersionRow[]): {
       <Table extends TableName>(table: Table) => parseTable(rows, table) as LoadedTables[Table],
     ),
   };
+}
+
+/** The earlier version, in new tables that share their unchanged records with `later`. */
+export function deriveEarlierContent(
+  later: VersionContent,
+  { earlierRows, laterRows }: DifferingRows,
+): VersionContent {
+  const earlier = parseVersionRows(earlierRows);
+  const tables = mapTables<LoadedTables>(<Table extends TableName>(table: Table) => {
+    const records = new Map<string, RecordsByTable[Table]>(later.tables[table]);
+    for (const { tableName, id } of laterRows) if (tableName === table) records.delete(id);
+    earlier.tables[table].forEach((record, id) => records.set(id, record));
+    return records as LoadedTables[Table];
+  });
+  return { canvas: earlier.canvas ?? later.canvas, tables };
 }

@@ -7,9 +7,12 @@ import { repairReferences } from '../validation/repairReferences';
 import { MERGE_BASE_KINDS, type MergeBase, type NewVersion, type VersionHeader } from './version';
 import {
   deleteUnusedVersionRecords,
+  deriveEarlierContent,
   parseVersionRows,
+  readDifferingRows,
   readVersionRows,
   writeVersionRecords,
+  type VersionContent,
   type VersionKey,
 } from './versionRecords';
 import { findExpiredVersions } from './versionThinning';
@@ -89,16 +92,13 @@ export function renameVersion(
   );
 }
 
-/** Undefined when the row of the canvas's details is unreadable. */
-async function readVersion(
-  connection: SqlConnection,
-  key: VersionKey,
+/** Repairs the tables in place. Undefined when the canvas's details are unreadable. */
+function buildModel(
+  { canvas, tables }: VersionContent,
   images: Model['images'],
-): Promise<Model | undefined> {
-  const { canvas, tables } = parseVersionRows(await readVersionRows(connection, key));
-  if (!canvas) return undefined;
+): Model | undefined {
   repairReferences(tables, ignoreDamage);
-  return { canvas, ...tables, images };
+  return canvas && { canvas, ...tables, images };
 }
 
 /** Loads what is sound of the version. It shares the canvas's images. */
@@ -106,25 +106,37 @@ export function loadVersion(database: Database, key: VersionKey): Promise<Model>
   return database.runTransaction(async (connection) => {
     const { canvasId, sequence } = key;
     const headers = await readVersionHeaders(connection, canvasId);
-    const model =
-      headers.some((header) => header.sequence === sequence) &&
-      (await readVersion(connection, key, await readImages(connection, canvasId)));
-    if (!model) throw new RangeError(`canvasId ${canvasId} has no readable version ${sequence}`);
+    if (!headers.some((header) => header.sequence === sequence))
+      throw new RangeError(`canvasId ${canvasId} has no version ${sequence}`);
+    const content = parseVersionRows(await readVersionRows(connection, key));
+    const model = buildModel(content, await readImages(connection, canvasId));
+    if (!model)
+      throw new Error(`version ${sequence} of canvasId ${canvasId} has no valid canvas row`);
     return model;
   });
 }
 
-/** The latest versions that were saved at an import, an export or a merge, newest first. */
+/**
+ * The latest versions that were saved at an import, an export or a merge, newest first.
+ * Only the newest is read whole, and the others as their differences from it.
+ */
 export function loadMergeBases(database: Database, canvasId: string): Promise<MergeBase[]> {
   return database.runTransaction(async (connection) => {
     const headers = (await readVersionHeaders(connection, canvasId))
       .filter(({ kind }) => MERGE_BASE_KINDS.includes(kind))
       .slice(-MAX_MERGE_BASE_COUNT)
       .reverse();
+    const newestSequence = headers[0]?.sequence;
+    if (newestSequence === undefined) return [];
+
+    const newest = parseVersionRows(
+      await readVersionRows(connection, { canvasId, sequence: newestSequence }),
+    );
     const images = await readImages(connection, canvasId);
     const bases: MergeBase[] = [];
     for (const { sequence, kind } of headers) {
-      const model = await readVersion(connection, { canvasId, sequence }, images);
+      const rows = await readDifferingRows(connection, canvasId, sequence, newestSequence);
+      const model = buildModel(deriveEarlierContent(newest, rows), images);
       if (model) bases.push({ kind, model });
     }
     return bases;
