@@ -21,9 +21,12 @@ export function getModelKey({ id, exchangeId }: Pick<Canvas, 'id' | 'exchangeId'
   return getPortableId(exchangeId ?? id);
 }
 
-function matchExportedIds(model: Model, known: readonly Model[], table: TableName) {
-  const isKnown = (id: string) => known.some((other) => other[table].has(id));
-  const unknownIds = [...model[table].keys()].filter((id) => !isKnown(id));
+function matchExportedIds(
+  model: Model,
+  known: readonly Model[],
+  table: TableName,
+  unknownIds: readonly string[],
+) {
   if (unknownIds.length === 0) return [];
   const missingIds = known.flatMap((other) =>
     [...other[table].keys()].filter((id) => !model[table].has(id)),
@@ -74,24 +77,27 @@ function matchSpecializations(model: Model, known: readonly Model[]): [string, s
   });
 }
 
-function deriveIds(model: Model, shouldDerive: (id: string, table: TableName) => boolean) {
+function deriveIds(model: Model, ids: readonly string[]): [string, string][] {
   const modelKey = getModelKey(model.canvas);
-  return TABLE_NAMES.flatMap((table) =>
-    [...model[table].keys()]
-      .filter((id) => shouldDerive(id, table))
-      .map((id): [string, string] => [id, deriveId(modelKey, id)]),
-  );
+  return ids.map((id) => [id, deriveId(modelKey, id)]);
 }
 
 /** `model` with the ids that its records have in the `known` models, which went through no file. */
 export function matchIds(model: Model, known: readonly Model[]): Model {
-  const isOfOtherTable = (id: string, table: TableName) =>
-    known.some((other) => !other[table].has(id) && findTableName(other, id));
-  const newIds = new Map([
-    ...deriveIds(model, isOfOtherTable),
-    ...matchSpecializations(model, known),
-    ...TABLE_NAMES.flatMap((table) => matchExportedIds(model, known, table)),
-  ]);
+  const tableMatches = TABLE_NAMES.flatMap((table) => {
+    const unknownIds = known.reduce(
+      (ids, other) => ids.filter((id) => !other[table].has(id)),
+      [...model[table].keys()],
+    );
+    const idsOfOtherTables = unknownIds.filter((id) =>
+      known.some((other) => findTableName(other, id)),
+    );
+    return [
+      ...deriveIds(model, idsOfOtherTables),
+      ...matchExportedIds(model, known, table, unknownIds),
+    ];
+  });
+  const newIds = new Map([...matchSpecializations(model, known), ...tableMatches]);
   matchFolders(model, known, newIds);
   return renameRecords(model, newIds);
 }
@@ -114,11 +120,9 @@ export function isRelated(first: Model, second: Model): boolean {
 
 /** Gives an unrelated `model` ids of its own if it shares any with `ours`. The same file always gets the same. */
 export function separateIds(model: Model, ours: Model): Model {
-  const isShareable = (table: TableName) => table === 'folders' || table === 'specializations';
-  const hasSharedId = TABLE_NAMES.some(
-    (table) =>
-      !isShareable(table) && [...model[table].keys()].some((id) => findTableName(ours, id)),
-  );
-  if (!hasSharedId) return model;
-  return renameRecords(model, new Map(deriveIds(model, (_, table) => !isShareable(table))));
+  const ids = TABLE_NAMES.filter(
+    (table) => table !== 'folders' && table !== 'specializations',
+  ).flatMap((table) => [...model[table].keys()]);
+  const hasSharedId = ids.some((id) => findTableName(ours, id));
+  return hasSharedId ? renameRecords(model, new Map(deriveIds(model, ids))) : model;
 }

@@ -29,9 +29,13 @@ export class DraftTable<Item extends ModelRecord> {
     return this.pendingRecords.has(id) ? this.pendingRecords.get(id) : this.base.get(id);
   }
 
+  /** Includes the ids of removed records. */
+  getIds(): Set<string> {
+    return new Set([...this.base.keys(), ...this.pendingRecords.keys()]);
+  }
+
   getAll(): Item[] {
-    const ids = new Set([...this.base.keys(), ...this.pendingRecords.keys()]);
-    return [...ids].flatMap((id) => this.get(id) ?? []);
+    return [...this.getIds()].flatMap((id) => this.get(id) ?? []);
   }
 
   put(record: Item): void {

@@ -32,13 +32,15 @@ function validateContent(draft: Draft, content: Model): Rejection | undefined {
 
 function replaceTable<Table extends TableName>(draft: Draft, content: Model, table: Table): void {
   const tables: { [Name in TableName]: DraftTable<RecordsByTable[Name]> } = draft;
+  const draftTable = tables[table];
   const records = getTable(content, table);
-  for (const { id } of tables[table].getAll()) {
-    if (!records.has(id)) tables[table].remove(id);
-  }
   records.forEach((record, id) => {
-    if (!isSameValue(tables[table].get(id), record)) tables[table].put(record);
+    if (!isSameValue(draftTable.get(id), record)) draftTable.put(record);
   });
+  if (draftTable.size === records.size) return;
+  for (const id of draftTable.getIds()) {
+    if (!records.has(id)) draftTable.remove(id);
+  }
 }
 
 /** The rules for texts and relationships bind new content, which a version or a file is not. The tier's still apply. */

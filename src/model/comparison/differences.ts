@@ -28,13 +28,19 @@ export function toRelativeNode(model: Model, node: ViewNode): ViewNode {
   return parent ? { ...node, x: node.x - parent.x, y: node.y - parent.y } : node;
 }
 
-function findTableDifferences(before: Model, after: Model, table: TableName): Difference[] {
+function findTableDifferences(
+  before: Model,
+  after: Model,
+  table: TableName,
+  comparedIds: ReadonlySet<string> | undefined,
+): Difference[] {
   const differences: Difference[] = [];
   if (before[table] === after[table]) return differences;
 
   after[table].forEach((record, id) => {
     const previous = before[table].get(id);
     if (!previous) return void differences.push({ table, id, kind: 'added' });
+    if (comparedIds && !comparedIds.has(id)) return;
     const isNode = 'x' in previous && 'x' in record;
     const first = isNode ? toRelativeNode(before, previous) : previous;
     const second = isNode ? toRelativeNode(after, record) : record;
@@ -62,9 +68,14 @@ function findStackingDifferences(before: Model, after: Model): Difference[] {
 
 /**
  * Compares two models by identifier and by value. The order of views and of nodes counts as the
- * field `viewOrder` of the canvas and `stacking` of a view, whatever numbers express it.
+ * field `viewOrder` of the canvas and `stacking` of a view, whatever numbers express it. With
+ * `comparedIds`, the values of other records that both models have are not compared.
  */
-export function findDifferences(before: Model, after: Model): Difference[] {
+export function findDifferences(
+  before: Model,
+  after: Model,
+  comparedIds?: ReadonlySet<string>,
+): Difference[] {
   const canvasFields = findChangedFields(before.canvas, after.canvas);
   if (isViewOrderChanged(before, after)) canvasFields.push('viewOrder');
   return [
@@ -74,7 +85,7 @@ export function findDifferences(before: Model, after: Model): Difference[] {
       kind: 'changed',
       field,
     })),
-    ...TABLE_NAMES.flatMap((table) => findTableDifferences(before, after, table)),
+    ...TABLE_NAMES.flatMap((table) => findTableDifferences(before, after, table, comparedIds)),
     ...findStackingDifferences(before, after),
   ];
 }

@@ -6,7 +6,6 @@ import { copyField } from '../comparison/fields';
 import { compareModels } from '../history/diff';
 import { findInvalidatedIds, isRelationshipInvalid } from '../history/invalidRelationships';
 import { deriveId } from '../ids';
-import { findDanglingReferences } from '../queries/integrity';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
 import type { Model, PropertyDefinition } from '../records';
@@ -44,6 +43,12 @@ function takeField(result: WorkingModel, theirs: Model, difference: Difference):
   if (!getReferenceIds(changed).every(isResolved)) return false;
   putRecord(result, table, changed);
   return true;
+}
+
+/** True for an added record that refers to one that was not accepted, or that was deleted here. */
+function isOrphaned(result: WorkingModel, addition: Difference): boolean {
+  const record = getComparedRecord(result, addition);
+  return !!record && getReferenceIds(record).some((id) => !findTableName(result, id));
 }
 
 function mergeDefinitions({ ours, theirs }: Sides): readonly PropertyDefinition[] {
@@ -101,7 +106,7 @@ export function combineChanges(sides: Sides, changes: readonly Change[]): Model 
   const ids = [
     ...deletions.filter((deletion) => getComparedRecord(result, deletion)).map(({ id }) => id),
     ...matchConnectionEnds(result),
-    ...findDanglingReferences(result).map(({ recordId }) => recordId),
+    ...additions.filter((addition) => isOrphaned(result, addition)).map(({ id }) => id),
   ];
   return applyCommand(result, { type: 'deleteRecords', ids });
 }

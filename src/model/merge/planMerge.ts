@@ -133,9 +133,12 @@ export function planMerge({
   projection = base ?? ours,
 }: MergeInput): MergePlan {
   const models = { before: ours, after: theirs };
-  const differences = findDifferences(ours, theirs);
-  const incomingDifferences =
-    projection === ours ? differences : findDifferences(projection, theirs);
+  const incomingDifferences = findDifferences(projection, theirs);
+  const differences = findDifferences(
+    ours,
+    theirs,
+    new Set(incomingDifferences.map(({ id }) => id)),
+  );
   const localDifferences = base ? findDifferences(base, ours) : [];
   const incoming = createEditLog(theirs, incomingDifferences);
   const { changes, conflicts } = base

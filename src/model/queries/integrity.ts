@@ -1,16 +1,20 @@
-import { findTableName } from './queries';
 import { TABLE_NAMES, type Model } from '../records';
-import { getReferenceIds } from './references';
+import { REFERENCE_FIELDS, type Referrer } from './references';
 
 /** The references whose target is missing from the model. A sound model has none. */
 export function findDanglingReferences(model: Model): { recordId: string; missingId: string }[] {
-  return TABLE_NAMES.flatMap((table) =>
-    [...model[table].values()].flatMap((record) =>
-      getReferenceIds(record)
-        .filter((id) => !findTableName(model, id))
-        .map((missingId) => ({ recordId: record.id, missingId })),
-    ),
-  );
+  const ids = new Set(TABLE_NAMES.flatMap((table) => [...model[table].keys()]));
+  const references: { recordId: string; missingId: string }[] = [];
+  for (const table of TABLE_NAMES) {
+    model[table].forEach((record: Referrer) => {
+      for (const field of REFERENCE_FIELDS) {
+        const id = record[field];
+        if (id !== undefined && !ids.has(id))
+          references.push({ recordId: record.id, missingId: id });
+      }
+    });
+  }
+  return references;
 }
 
 /** The records whose parent is missing or fails `canContain`, and one record of each parent cycle. */

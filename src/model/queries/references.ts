@@ -10,7 +10,7 @@ export const REFERENCE_FIELDS = [
   'referencedViewId',
 ] as const;
 
-type Referrer = { id: string } & { [Field in (typeof REFERENCE_FIELDS)[number]]?: string };
+export type Referrer = { id: string } & { [Field in (typeof REFERENCE_FIELDS)[number]]?: string };
 
 /** The distinct ids of the records that `record` refers to. */
 export function getReferenceIds(record: Referrer): string[] {
