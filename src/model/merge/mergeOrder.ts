@@ -33,14 +33,16 @@ function mergeSequences(primaryIds: readonly string[], secondaryIds: readonly st
     collectRuns(primaryIds, secondarySet),
     collectRuns(secondaryIds, new Set(primaryIds)),
   ];
-  const getRuns = (anchorId?: string) => runs.map((runsById) => runsById.get(anchorId) ?? []);
   const compareRuns = ([first = '']: string[], [second = '']: string[]) =>
     first < second ? -1 : 1;
+  const listFollowers = (anchorId?: string) =>
+    runs
+      .map((runsById) => runsById.get(anchorId) ?? [])
+      .sort(compareRuns)
+      .flat();
   return [
-    ...getRuns().flat(),
-    ...primaryIds
-      .filter((id) => secondarySet.has(id))
-      .flatMap((id) => [id, ...getRuns(id).sort(compareRuns).flat()]),
+    ...listFollowers(),
+    ...primaryIds.filter((id) => secondarySet.has(id)).flatMap((id) => [id, ...listFollowers(id)]),
   ];
 }
 
@@ -53,7 +55,13 @@ export function mergeViewOrder(
     getSortedViews(model)
       .map(({ id }) => id)
       .filter((id) => result.views.has(id) && !deletedIds.has(id));
-  mergeSequences(listIds(primary), listIds(secondary))
+  const [primaryIds, secondaryIds] = [listIds(primary), listIds(secondary)];
+  // The views of another model go after ours, so that the canvas keeps its first view.
+  const isOtherModel = !secondaryIds.some((id) => primary.views.has(id));
+  const ids = isOtherModel
+    ? [...primaryIds, ...secondaryIds]
+    : mergeSequences(primaryIds, secondaryIds);
+  ids
     .flatMap((id) => result.views.get(id) ?? [])
     .forEach((view, sortIndex) => result.views.set(view.id, { ...view, sortIndex }));
 }
