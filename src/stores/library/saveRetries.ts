@@ -1,16 +1,14 @@
 import type { ChatDataStore } from '../agents/chatDataStore';
 import type { LibraryStore } from './libraryStore';
 
-const AUTOSAVE_DELAY_MS = 1000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
 /**
- * Saves after a pause in editing, and repeats every failed save of a canvas or a chat with
- * exponential backoff. Returns the function that stops it.
+ * Repeats every failed save of a canvas or a chat with exponential backoff. Returns the function
+ * that stops it.
  */
-export function startAutosave(library: LibraryStore, chatData: ChatDataStore): () => void {
-  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+export function startSaveRetries(library: LibraryStore, chatData: ChatDataStore): () => void {
   /** Stays set until its retry has finished. */
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -43,18 +41,13 @@ export function startAutosave(library: LibraryStore, chatData: ChatDataStore): (
   }
 
   const unsubscribeFromChats = chatData.subscribe(scheduleRetry);
-  const unsubscribeFromLibrary = library.subscribe(({ changeCount }, previous) => {
-    if (changeCount === previous.changeCount) return scheduleRetry();
-    clearTimeout(saveTimer);
-    saveTimer = setTimeout(library.getState().saveAllCanvases, AUTOSAVE_DELAY_MS);
-  });
+  const unsubscribeFromLibrary = library.subscribe(scheduleRetry);
   scheduleRetry();
 
   return () => {
     isStopped = true;
     unsubscribeFromChats();
     unsubscribeFromLibrary();
-    clearTimeout(saveTimer);
     clearTimeout(retryTimer);
   };
 }
