@@ -10,6 +10,7 @@ import {
   type Dialect,
   type IssuedReply,
 } from './dialect';
+import { formatEventStream, splitIntoFragments } from './streamEvents';
 
 const TOOL_SCHEMA = z.strictObject({
   name: z.string(),
@@ -23,6 +24,7 @@ const MESSAGE_SCHEMA = z.strictObject({
 const REQUEST_SCHEMA = z.strictObject({
   model: z.string(),
   max_tokens: z.number(),
+  stream: z.boolean(),
   system: z.string().optional(),
   output_config: z.strictObject({ effort: z.literal('low') }).optional(),
   messages: z.array(MESSAGE_SCHEMA).min(1),
@@ -45,6 +47,35 @@ function formatContent({ text, calls, signature }: IssuedReply): unknown[] {
   ];
 }
 
+function formatBlockEvents({ text, calls, signature }: IssuedReply): object[] {
+  const blocks = [
+    {
+      start: { type: 'thinking', thinking: '', signature: '' },
+      deltas: [{ type: 'signature_delta', signature }],
+    },
+    {
+      start: { type: 'text', text: '' },
+      deltas: splitIntoFragments(text).map((fragment) => ({ type: 'text_delta', text: fragment })),
+    },
+    ...calls.map(({ id, name, arguments: input }) => ({
+      start: { type: 'tool_use', id, name, input: {} },
+      deltas: splitIntoFragments(JSON.stringify(input)).map((fragment) => ({
+        type: 'input_json_delta',
+        partial_json: fragment,
+      })),
+    })),
+  ];
+  return blocks.flatMap(({ start, deltas }, index) => [
+    { type: 'content_block_start', index, content_block: start },
+    ...deltas.map((delta) => ({ type: 'content_block_delta', index, delta })),
+    { type: 'content_block_stop', index },
+  ]);
+}
+
+function getStopReason({ calls }: IssuedReply): string {
+  return calls.length > 0 ? 'tool_use' : 'end_turn';
+}
+
 export const ANTHROPIC_DIALECT: Dialect = {
   chatPathPattern: /^\/v1\/messages$/,
   modelListPath: '/v1/models',
@@ -65,8 +96,16 @@ export const ANTHROPIC_DIALECT: Dialect = {
     }
   },
   formatReply: (reply) => ({
-    stop_reason: reply.calls.length > 0 ? 'tool_use' : 'end_turn',
+    stop_reason: getStopReason(reply),
     content: formatContent(reply),
   }),
+  formatStream: (reply) =>
+    formatEventStream([
+      { type: 'message_start', message: { role: 'assistant', content: [] } },
+      { type: 'ping' },
+      ...formatBlockEvents(reply),
+      { type: 'message_delta', delta: { stop_reason: getStopReason(reply) } },
+      { type: 'message_stop' },
+    ]),
   formatModelPage: (query) => formatIdPage(query, 'after_id'),
 };

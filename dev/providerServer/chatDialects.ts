@@ -8,6 +8,7 @@ import {
   type Dialect,
   type IssuedReply,
 } from './dialect';
+import { formatEventStream, formatLineStream, splitIntoFragments } from './streamEvents';
 
 const TOOL_SCHEMA = z.strictObject({
   type: z.literal('function'),
@@ -19,13 +20,13 @@ const TOOL_SCHEMA = z.strictObject({
 });
 const COMMON_FIELDS = {
   model: z.string(),
+  stream: z.boolean(),
   messages: z.array(z.looseObject({ role: z.enum(['system', 'user', 'assistant', 'tool']) })),
   tools: z.array(TOOL_SCHEMA).min(1).optional(),
 };
 const COMPLETIONS_SCHEMA = z.strictObject({ ...COMMON_FIELDS, max_tokens: z.number().optional() });
 const OLLAMA_SCHEMA = z.strictObject({
   ...COMMON_FIELDS,
-  stream: z.literal(false),
   truncate: z.literal(false),
   shift: z.literal(false),
   think: z.literal(false).optional(),
@@ -47,7 +48,7 @@ function createValidator(
   };
 }
 
-function formatCompletionsMessage({ text, calls, signature }: IssuedReply): unknown {
+function formatCompletionsMessage({ text, calls, signature }: IssuedReply) {
   return {
     role: 'assistant',
     content: text || null,
@@ -60,13 +61,50 @@ function formatCompletionsMessage({ text, calls, signature }: IssuedReply): unkn
   };
 }
 
-function formatOllamaMessage({ text, calls, signature }: IssuedReply): unknown {
+function formatOllamaMessage({ text, calls, signature }: IssuedReply) {
   return {
     role: 'assistant',
     content: text,
     thinking: signature,
     tool_calls: calls.map(({ id, ...call }) => ({ id, function: call })),
   };
+}
+
+function getFinishReason({ calls }: IssuedReply): string {
+  return calls.length > 0 ? 'tool_calls' : 'stop';
+}
+
+function formatCompletionsChunks(reply: IssuedReply): object[] {
+  const callDeltas = formatCompletionsMessage(reply).tool_calls.flatMap((call, index) => [
+    { ...call, index, function: { name: call.function.name, arguments: '' } },
+    ...splitIntoFragments(call.function.arguments).map((fragment) => ({
+      index,
+      function: { arguments: fragment },
+    })),
+  ]);
+  const deltas = [
+    { role: 'assistant', content: '' },
+    ...splitIntoFragments(reply.text).map((content) => ({ content })),
+    ...callDeltas.map((callDelta) => ({ tool_calls: [callDelta] })),
+  ];
+  return [
+    ...deltas.map((delta) => ({ choices: [{ finish_reason: null, delta }] })),
+    { choices: [{ finish_reason: getFinishReason(reply), delta: {} }] },
+    { choices: [], usage: {} },
+  ];
+}
+
+function formatOllamaChunks(reply: IssuedReply): object[] {
+  const { thinking, tool_calls } = formatOllamaMessage(reply);
+  const deltas = [
+    { content: '', thinking },
+    ...splitIntoFragments(reply.text).map((content) => ({ content })),
+    ...tool_calls.map((call) => ({ content: '', tool_calls: [call] })),
+  ];
+  return [
+    ...deltas.map((message) => ({ done: false, message })),
+    { done: true, done_reason: 'stop', message: { content: '' } },
+  ];
 }
 
 /** LM Studio and llama.cpp. */
@@ -78,11 +116,12 @@ export const COMPATIBLE_DIALECT: Dialect = {
   formatReply: (reply) => ({
     choices: [
       {
-        finish_reason: reply.calls.length > 0 ? 'tool_calls' : 'stop',
+        finish_reason: getFinishReason(reply),
         message: formatCompletionsMessage(reply),
       },
     ],
   }),
+  formatStream: (reply) => formatEventStream([...formatCompletionsChunks(reply), '[DONE]']),
   formatModelPage: () => ({ data: [{ id: 'model-a' }, { id: 'model-b' }] }),
 };
 
@@ -107,6 +146,7 @@ export const OLLAMA_DIALECT: Dialect = {
   findKeyRejection: () => undefined,
   validateRequest: createValidator(OLLAMA_SCHEMA, formatOllamaMessage),
   formatReply: (reply) => ({ done_reason: 'stop', message: formatOllamaMessage(reply) }),
+  formatStream: (reply) => formatLineStream(formatOllamaChunks(reply)),
   formatModelPage: () => ({
     models: [
       { name: 'qwen3:8b' },

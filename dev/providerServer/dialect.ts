@@ -31,6 +31,7 @@ export interface Dialect {
   /** Throws for a request that the provider rejects, or that would make it store the prompt. */
   validateRequest(body: unknown, headers: IncomingHttpHeaders, issued: IssuedReply[]): void;
   formatReply(reply: IssuedReply): unknown;
+  formatStream(reply: IssuedReply): ScriptedResponse;
   formatModelPage(query: URLSearchParams): unknown;
 }
 

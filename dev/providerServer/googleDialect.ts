@@ -8,6 +8,7 @@ import {
   type Dialect,
   type IssuedReply,
 } from './dialect';
+import { formatEventStream, splitIntoFragments } from './streamEvents';
 
 const PARTS_SCHEMA = z.array(z.record(z.string(), z.unknown())).min(1);
 const DECLARATION_SCHEMA = z.strictObject({
@@ -45,12 +46,16 @@ const KEY_REJECTION = {
   },
 };
 
-function formatContent({ text, calls, signature }: IssuedReply): unknown {
+function formatContent({ text, calls, signature }: IssuedReply) {
   const callParts = calls.map(({ id, name, arguments: args }) => ({
     functionCall: { id, name, args },
     thoughtSignature: signature,
   }));
-  return { role: 'model', parts: [{ text: 'Reasoning', thought: true }, { text }, ...callParts] };
+  const textParts = splitIntoFragments(text).map((fragment) => ({ text: fragment }));
+  return {
+    role: 'model',
+    parts: [{ text: 'Reasoning', thought: true }, ...textParts, ...callParts],
+  };
 }
 
 function formatModel(name: string, method: string): unknown {
@@ -58,7 +63,7 @@ function formatModel(name: string, method: string): unknown {
 }
 
 export const GOOGLE_DIALECT: Dialect = {
-  chatPathPattern: /^\/v1\/models\/[^/]+:generateContent$/,
+  chatPathPattern: /^\/v1\/models\/[^/]+:(streamG|g)enerateContent$/,
   modelListPath: '/v1/models',
   findKeyRejection: (headers) =>
     headers['x-goog-api-key'] === VALID_API_KEY ? undefined : KEY_REJECTION,
@@ -76,6 +81,13 @@ export const GOOGLE_DIALECT: Dialect = {
   formatReply: (reply) => ({
     candidates: [{ finishReason: 'STOP', content: formatContent(reply) }],
   }),
+  formatStream: (reply) =>
+    formatEventStream([
+      ...formatContent(reply).parts.map((part) => ({
+        candidates: [{ content: { parts: [part] } }],
+      })),
+      { candidates: [{ finishReason: 'STOP', content: { parts: [{ text: '' }] } }] },
+    ]),
   formatModelPage: (query) =>
     query.get('pageToken') === 'page+2='
       ? { models: [formatModel('model-b', 'generateContent'), formatModel('e', 'embedContent')] }

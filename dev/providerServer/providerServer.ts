@@ -22,6 +22,8 @@ const DIALECTS: Record<string, Dialect> = {
 };
 const PRELOAD_SCHEMA = z.object({ messages: z.tuple([]) });
 
+const STREAM_SCHEMA = z.object({ stream: z.literal(true) });
+
 export interface RecordedRequest {
   url: string;
   headers: IncomingHttpHeaders;
@@ -29,7 +31,7 @@ export interface RecordedRequest {
 }
 
 /** Undefined leaves the request unanswered. */
-type Step = (dialect: Dialect) => ScriptedResponse | undefined;
+type Step = (dialect: Dialect, isStreamed: boolean) => ScriptedResponse | undefined;
 
 export type ProviderServer = Awaited<ReturnType<typeof startProviderServer>>;
 
@@ -42,12 +44,14 @@ export async function startProviderServer() {
   let modelLoad = Promise.resolve();
 
   function createReplyStep({ text = '', toolCalls = [] }: ScriptedReply): Step {
-    return (dialect) => {
+    return (dialect, isStreamed) => {
       const number = issuedReplies.length + 1;
       const calls = toolCalls.map((call, index) => ({ id: `call-${number}-${index}`, ...call }));
       const reply = { text, calls, signature: `signature-${number}` };
       issuedReplies.push(reply);
-      return { status: 200, body: dialect.formatReply(reply) };
+      return isStreamed
+        ? dialect.formatStream(reply)
+        : { status: 200, body: dialect.formatReply(reply) };
     };
   }
 
@@ -73,7 +77,9 @@ export async function startProviderServer() {
     } catch (error) {
       return { status: 400, body: { error: { message: String(error) } } };
     }
-    return (steps.shift() ?? createReplyStep({ text: 'Done.' }))(dialect);
+    const isStreamed =
+      searchParams.get('alt') === 'sse' || STREAM_SCHEMA.safeParse(request.body).success;
+    return (steps.shift() ?? createReplyStep({ text: 'Done.' }))(dialect, isStreamed);
   }
 
   const { origin, close } = await startLoopbackServer(async (incoming, outgoing) => {

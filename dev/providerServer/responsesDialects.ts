@@ -9,6 +9,7 @@ import {
   type Dialect,
   type IssuedReply,
 } from './dialect';
+import { formatEventStream, splitIntoFragments } from './streamEvents';
 
 const TOOL_SCHEMA = z.strictObject({
   type: z.literal('function'),
@@ -20,6 +21,7 @@ const TOOL_SCHEMA = z.strictObject({
 const REQUEST_SCHEMA = z.strictObject({
   model: z.string(),
   store: z.literal(false),
+  stream: z.boolean(),
   max_output_tokens: z.number(),
   reasoning: z.strictObject({ effort: z.literal('low') }).optional(),
   input: z.array(z.record(z.string(), z.unknown())).min(1),
@@ -65,6 +67,16 @@ export const OPENAI_DIALECT: Dialect = {
     }
   },
   formatReply: (reply) => ({ status: 'completed', error: null, output: formatOutput(reply) }),
+  formatStream: (reply) =>
+    formatEventStream([
+      { type: 'response.created', response: { status: 'in_progress', error: null, output: [] } },
+      ...splitIntoFragments(reply.text).map((delta) => ({
+        type: 'response.output_text.delta',
+        delta,
+      })),
+      { type: 'response.function_call_arguments.delta', delta: '{' },
+      { type: 'response.completed', response: OPENAI_DIALECT.formatReply(reply) },
+    ]),
   formatModelPage: (query) => formatIdPage(query, 'after'),
 };
 

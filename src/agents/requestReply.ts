@@ -34,8 +34,9 @@ export async function requestReply(
 ): Promise<ChatResult> {
   for (let retryCount = 0; !signal.aborted; retryCount += 1) {
     chat.setActivity({ agentRole, failure: undefined, retryAt: undefined });
-    const result = await client.chat(messages, tools, signal);
+    const result = await client.chat(messages, tools, signal, chat.setStreamedText);
     if (signal.aborted) break;
+    chat.setStreamedText('');
     if (result.isOk) return result;
 
     const delayMs = getRetryDelayMs(result.failure, retryCount);

@@ -27,6 +27,8 @@ export interface RunChat {
   updatePlan(messageId: string, plan: readonly PlanStep[]): void;
   /** Updates the pending message. */
   setActivity(activity: Pick<MessageContent, 'agentRole' | 'failure' | 'retryAt'>): void;
+  /** Shows the reply that is arriving. It is not saved, and an empty text removes it. */
+  setStreamedText(text: string): void;
   /** Resolves after `delayMs`, or earlier when the user presses Retry or the run is stopped. */
   waitForRetry(delayMs: number): Promise<void>;
 }

@@ -8,11 +8,18 @@ import type { NetworkService } from '../services/providerServices';
 import { classifyError, type ErrorResponse } from './classifyError';
 import { FailureError } from './failureError';
 import { createStreamingAdapter, readBodyText, type ResponseBody } from './streamingAdapter';
+import { createEventParser } from './streams/eventParser';
+import type { ReplyStream } from './streams/replyStream';
 
+/** Counts from the request, and then from the last data. */
 export const REQUEST_TIMEOUT_MS = 60_000;
 
 /** Some providers report an error with status 200. */
 const ERROR_BODY_SCHEMA = z.object({ error: z.union([z.string(), z.object({})]) });
+
+/** A stream has sent its status already, so a later error is classified as the server's own. */
+const STREAM_ERROR_STATUS = 500;
+const CUT_STREAM_BODY = { error: 'The reply ended before it was complete.' };
 
 export interface Endpoint {
   kind: ServerKind;
@@ -28,6 +35,9 @@ export interface JsonRequest {
   /** A request with a body is a POST. */
   body?: object;
   timeoutMs?: number;
+  /** Reads the response if it is a stream. */
+  stream?: ReplyStream;
+  onFragment?(text: string): void;
 }
 
 /** Resolves with the body of a successful response, and rejects with a FailureError. */
@@ -40,6 +50,10 @@ interface SenderOptions {
   signal: AbortSignal;
 }
 
+function isErrorBody(body: unknown): boolean {
+  return ERROR_BODY_SCHEMA.safeParse(body).success;
+}
+
 /** An error page can be HTML, which stays text. */
 function parseBody(text: string): unknown {
   try {
@@ -50,10 +64,32 @@ function parseBody(text: string): unknown {
   }
 }
 
-async function readResponse(response: AxiosResponse<ResponseBody>): Promise<ErrorResponse> {
+async function readResponse(
+  { status, headers, data }: AxiosResponse<ResponseBody>,
+  { stream, onFragment }: JsonRequest,
+  onData: () => void,
+): Promise<ErrorResponse> {
   let text = '';
-  await readBodyText(response.data, (chunk) => (text += chunk));
-  return { status: response.status, headers: response.headers, body: parseBody(text) };
+  let errorEvent: unknown;
+  const parseEvents =
+    stream &&
+    createEventParser(String(headers['content-type']), (eventData) => {
+      const event = parseBody(eventData);
+      if (isErrorBody(event)) errorEvent = event;
+      else {
+        const fragment = stream.addEvent(event);
+        onFragment?.(fragment);
+      }
+    });
+  const isStream = status < 300 && parseEvents;
+  await readBodyText(data, (chunk) => {
+    onData();
+    if (isStream) parseEvents(chunk);
+    else text += chunk;
+  });
+  if (!isStream) return { status, headers, body: parseBody(text) };
+  const body = errorEvent ?? stream.getBody() ?? CUT_STREAM_BODY;
+  return { status: isErrorBody(body) ? STREAM_ERROR_STATUS : status, headers, body };
 }
 
 function getBody(response: ErrorResponse, endpoint: Endpoint): unknown {
@@ -62,7 +98,7 @@ function getBody(response: ErrorResponse, endpoint: Endpoint): unknown {
     const detail = "The server redirects to another address, which Lintel doesn't follow.";
     throw new FailureError({ code: 'providerError', detail }, status);
   }
-  if (status >= 400 || ERROR_BODY_SCHEMA.safeParse(body).success)
+  if (status >= 400 || isErrorBody(body))
     throw new FailureError(classifyError(response, endpoint), status);
   return body;
 }
@@ -73,13 +109,18 @@ export function createSender({ network, endpoint, headers, signal }: SenderOptio
       ? { code: 'serverUnreachable', baseUrl: endpoint.baseUrl }
       : { code: 'offline' };
 
-  return async ({ baseUrl = endpoint.baseUrl, path, body, timeoutMs = REQUEST_TIMEOUT_MS }) => {
+  return async (request) => {
+    const { baseUrl = endpoint.baseUrl, path, body, timeoutMs = REQUEST_TIMEOUT_MS } = request;
     if (signal.aborted) throw new FailureError({ code: 'cancelled' });
 
-    // The platforms' own timeouts measure idle time, and Android reports its as a network error.
+    // Android reports its own timeout as a network error.
     const controller = new AbortController();
     const abort = () => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
+    let timer = setTimeout(abort, timeoutMs);
+    function restartTimer(): void {
+      clearTimeout(timer);
+      timer = setTimeout(abort, timeoutMs);
+    }
     signal.addEventListener('abort', abort);
 
     const response = await axios
@@ -91,7 +132,7 @@ export function createSender({ network, endpoint, headers, signal }: SenderOptio
         signal: controller.signal,
         adapter: createStreamingAdapter(network),
       })
-      .then(readResponse)
+      .then((axiosResponse) => readResponse(axiosResponse, request, restartTimer))
       // An AxiosError is not passed on, because it holds the key and the prompt.
       .catch((error: unknown) => {
         if (signal.aborted) throw new FailureError({ code: 'cancelled' });
@@ -99,7 +140,8 @@ export function createSender({ network, endpoint, headers, signal }: SenderOptio
         if (controller.signal.aborted) throw new FailureError({ code: 'timeout' });
         // Closes the connection of a body that was not read to its end.
         abort();
-        throw error instanceof FailureError ? error : new FailureError(connectionFailure);
+        const isReplyError = error instanceof FailureError || error instanceof z.ZodError;
+        throw isReplyError ? error : new FailureError(connectionFailure);
       })
       .finally(() => {
         clearTimeout(timer);

@@ -7,8 +7,9 @@ import { createChatCompletionsFormat } from './formats/chatCompletions';
 import { GEMINI_FORMAT } from './formats/gemini';
 import { OLLAMA_FORMAT } from './formats/ollama';
 import { OPENAI_FORMAT, XAI_FORMAT } from './formats/responses';
-import type { WireFormat } from './formats/wireFormat';
+import type { ChatRequest, WireFormat } from './formats/wireFormat';
 import { createSender, type Endpoint } from './httpTransport';
+import { createTextCollector } from './replyText';
 import { fetchCloudModelPredicate, isOllamaUrl } from './selfHostedServer';
 
 const CLOUD_FORMATS: Record<CloudKind, WireFormat> = {
@@ -20,7 +21,11 @@ const CLOUD_FORMATS: Record<CloudKind, WireFormat> = {
 };
 const COMPATIBLE_SERVER_FORMAT = createChatCompletionsFormat('/models');
 
-const TUNING_REJECTION_PATTERN = /effort|reasoning|think|max_tokens/i;
+/** The optional parts of a request, and what a provider's rejection of each mentions. */
+const REJECTION_PATTERNS = {
+  isStreamed: /\bstream/i,
+  hasTuning: /effort|reasoning|think|max_tokens/i,
+};
 /** A server that already holds the model answers the load request sooner than this. */
 const LOAD_REPORT_DELAY_MS = 500;
 
@@ -38,11 +43,13 @@ function getWireFormat({ kind, baseUrl }: Endpoint): WireFormat {
   return isOllamaUrl(baseUrl) ? OLLAMA_FORMAT : COMPATIBLE_SERVER_FORMAT;
 }
 
-function isTuningRejection(error: unknown): boolean {
-  return (
-    error instanceof FailureError &&
-    error.failure.code === 'providerError' &&
-    TUNING_REJECTION_PATTERN.test(error.failure.detail)
+type RequestOptions = Pick<ChatRequest, keyof typeof REJECTION_PATTERNS>;
+
+function findRejectedOption(error: unknown, options: RequestOptions) {
+  if (!(error instanceof FailureError) || error.failure.code !== 'providerError') return undefined;
+  const { detail } = error.failure;
+  return (['isStreamed', 'hasTuning'] as const).find(
+    (name) => options[name] && REJECTION_PATTERNS[name].test(detail),
   );
 }
 
@@ -67,7 +74,7 @@ export function createServerClient(
   loadEndpoint: () => Promise<Endpoint>,
   onLoadingChange: LoadingListener = () => undefined,
 ): ServerClient {
-  let isTuningAccepted = true;
+  let acceptedOptions: RequestOptions = { isStreamed: true, hasTuning: true };
 
   async function openSession(signal: AbortSignal) {
     const endpoint = await loadEndpoint();
@@ -85,7 +92,7 @@ export function createServerClient(
   }
 
   return {
-    chat: (messages, tools, signal) =>
+    chat: (messages, tools, signal, onText) =>
       captureFailure(async () => {
         const { format, send, model, isForwarded } = await openSession(signal);
         if (isForwarded(model)) {
@@ -97,16 +104,23 @@ export function createServerClient(
         if (format.prepareModel)
           await reportSlowLoad(format.prepareModel(send, model), onLoadingChange);
 
-        const sendChat = (hasTuning: boolean) =>
-          send(format.buildChatRequest({ model, messages, tools, hasTuning }));
-        // No provider publishes which models accept the optional parameters.
-        const body = await sendChat(isTuningAccepted).catch(async (error: unknown) => {
-          if (!isTuningAccepted || !isTuningRejection(error)) throw error;
-          const untunedBody = await sendChat(false);
-          isTuningAccepted = false;
-          return untunedBody;
-        });
-        return { message: format.parseReply(body) };
+        // No provider publishes which models accept the optional parts.
+        async function sendChat(options: RequestOptions): Promise<unknown> {
+          try {
+            const body = await send({
+              ...format.buildChatRequest({ model, messages, tools, ...options }),
+              stream: format.createStream(),
+              onFragment: createTextCollector(onText),
+            });
+            acceptedOptions = options;
+            return body;
+          } catch (error) {
+            const rejectedOption = findRejectedOption(error, options);
+            if (!rejectedOption) throw error;
+            return sendChat({ ...options, [rejectedOption]: false });
+          }
+        }
+        return { message: format.parseReply(await sendChat(acceptedOptions)) };
       }),
 
     listModels: (signal) =>

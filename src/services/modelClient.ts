@@ -56,6 +56,9 @@ export type ModelFailure =
 export type ChatResult =
   { isOk: true; message: AssistantMessage } | { isOk: false; failure: ModelFailure };
 
+/** Receives the whole text of a reply so far, each time that it grows. */
+export type TextListener = (text: string) => void;
+
 export interface ModelClient {
   /** True for a model with a small context, which needs short prompts. */
   hasSmallContext?: boolean;
@@ -64,5 +67,6 @@ export interface ModelClient {
     messages: readonly ModelMessage[],
     tools: readonly ToolDefinition[],
     signal: AbortSignal,
+    onText?: TextListener,
   ): Promise<ChatResult>;
 }

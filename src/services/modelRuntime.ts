@@ -28,7 +28,10 @@ export interface RuntimeContext {
     template: null,
     options: { enable_thinking: boolean },
   ) => Promise<{ prompt: string }>;
-  completion: (request: CompletionRequest, onToken: () => void) => Promise<Completion>;
+  completion: (
+    request: CompletionRequest,
+    onToken: (data: { token: string }) => void,
+  ) => Promise<Completion>;
   /** The pending completion then resolves. */
   stopCompletion: () => Promise<void>;
   release: () => Promise<void>;

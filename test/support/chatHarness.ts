@@ -1,14 +1,20 @@
 import { toChatResult, type ScriptedReply } from '../../dev/fakeModel/scriptedReply';
 import type { ChatMode } from '../../src/agents/chat';
 import type { Model } from '../../src/model/records';
-import type { ModelClient, ModelFailure, ModelMessage } from '../../src/services/modelClient';
+import type {
+  ModelClient,
+  ModelFailure,
+  ModelMessage,
+  TextListener,
+} from '../../src/services/modelClient';
 import { undoBatch } from '../../src/stores/agents/batchUndo';
 import { selectChatEntry } from '../../src/stores/agents/chatDataStore';
 import { buildModel } from './modelBuilder';
 import { createTestStores, type TestOptions } from './testServices';
 
 /** A function runs when the model is called, and can delay the reply. */
-export type QueuedReply = ScriptedReply | ModelFailure | (() => Promise<ScriptedReply>);
+export type QueuedReply =
+  ScriptedReply | ModelFailure | ((onText: TextListener) => Promise<ScriptedReply>);
 
 /** Resolves after all promise callbacks that are ready have run. */
 export function flushPromises(): Promise<void> {
@@ -26,10 +32,10 @@ export function createDeferredReply(reply: ScriptedReply) {
 function createQueuedModel(replies: QueuedReply[]) {
   const requests: { messages: readonly ModelMessage[]; toolNames: string[] }[] = [];
   const client: ModelClient = {
-    async chat(messages, tools) {
+    async chat(messages, tools, _signal, onText = () => undefined) {
       requests.push({ messages, toolNames: tools.map(({ name }) => name) });
       const reply = replies.shift() ?? 'Done.';
-      if (typeof reply === 'function') return toChatResult(await reply());
+      if (typeof reply === 'function') return toChatResult(await reply(onText));
       const isFailure = typeof reply === 'object' && 'code' in reply;
       return isFailure ? { isOk: false, failure: reply } : toChatResult(reply);
     },

@@ -17,7 +17,7 @@ const DEFAULT_RESULT: Result = {
 
 interface PendingCompletion {
   parameters: CompletionParams;
-  emitToken(): void;
+  emitToken(token?: string): void;
   finish(result: Partial<Result>): void;
   fail(error: Error): void;
 }
@@ -38,11 +38,12 @@ export function createFakeModelRuntime({ memoryByteCount = 8e9 } = {}) {
         getFormattedChat: async (messages, _template, { enable_thinking }) => ({
           prompt: `${messages.map(({ role }) => `<${role}>`).join('')}${enable_thinking ? '<think>' : ''}`,
         }),
-        completion: (request, emitToken) =>
+        completion: (request, onToken) =>
           new Promise<Result>((resolve, reject) => {
             if (pending) throw new Error('Context is busy');
             events.push('complete');
             const finish = (result: Partial<Result>) => resolve({ ...DEFAULT_RESULT, ...result });
+            const emitToken = (token = ' ') => onToken({ token });
             pending = { parameters: request, emitToken, finish, fail: reject };
           }).finally(() => (pending = undefined)),
         async stopCompletion() {

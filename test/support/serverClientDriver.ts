@@ -1,7 +1,7 @@
 import { VALID_API_KEY } from '../../dev/providerServer/dialect';
 import type { Endpoint } from '../../src/api/httpTransport';
 import { createServerClient } from '../../src/api/serverClient';
-import type { ModelMessage, ToolDefinition } from '../../src/services/modelClient';
+import type { ModelMessage, TextListener, ToolDefinition } from '../../src/services/modelClient';
 import type { ServerKind } from '../../src/services/providerConfig';
 import { startTestProvider } from './testProvider';
 
@@ -26,7 +26,11 @@ export const PROMPT: ModelMessage[] = [
 /** A real client for one provider, connected to the loopback server. */
 export async function startServerClient(
   name: ServerName,
-  { isOnline, ...overrides }: Partial<Endpoint> & { isOnline?: boolean } = {},
+  {
+    isOnline,
+    onText,
+    ...overrides
+  }: Partial<Endpoint> & { isOnline?: boolean; onText?: TextListener } = {},
 ) {
   const { server, services } = await startTestProvider({ isOnline });
   const baseUrls = {
@@ -44,7 +48,7 @@ export async function startServerClient(
   const client = createServerClient(services.network, async () => endpoint);
   const controller = new AbortController();
   const chat = (messages = PROMPT, tools = [CREATE_TOOL]) =>
-    client.chat(messages, tools, controller.signal);
+    client.chat(messages, tools, controller.signal, onText);
 
   return {
     server,

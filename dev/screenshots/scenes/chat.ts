@@ -37,7 +37,8 @@ const FORMATTED_REPLY = [
   '## Hosting',
   '**Web shop** runs on *one* node, `prod-1`.',
   '1. Add a second node\n   - in another region\n2. Retire the ~~old~~ gateway',
-  '| Application | Node |\n|-|-|\n| Billing | Mainframe |',
+  '| Application | Node | Owner |\n|-|-|-|\n| Billing | Cloud cluster | Finance IT |\n| Web shop | Cloud cluster | Digital |',
+  '- [x] Back up PostgreSQL\n- [ ] Test the failover',
 ].join('\n\n');
 
 function setMessages(app: AppDriver, canvasId: string, messages: ChatMessage[]): Promise<void> {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AssistantMessage } from '../../services/modelClient';
 import { FailureError } from '../failureError';
+import { createAnthropicStream } from '../streams/anthropicStream';
 import {
   createReply,
   getBearerHeaders,
@@ -66,13 +67,14 @@ function parseReply(body: unknown): AssistantMessage {
 /** Anthropic's Messages API. */
 export const ANTHROPIC_FORMAT: WireFormat = {
   getHeaders: (apiKey) => ({ ...getBearerHeaders(apiKey), 'anthropic-version': API_VERSION }),
-  buildChatRequest({ model, messages, tools, hasTuning }) {
+  buildChatRequest({ model, messages, tools, hasTuning, isStreamed }) {
     const { systemText, turns } = splitMessages(messages);
     return {
       path: '/messages',
       body: {
         model,
         max_tokens: MAX_OUTPUT_TOKENS,
+        stream: isStreamed,
         system: systemText,
         messages: turns.map((turn) => ({
           role: turn.role === 'assistant' ? 'assistant' : 'user',
@@ -89,6 +91,7 @@ export const ANTHROPIC_FORMAT: WireFormat = {
       },
     };
   },
+  createStream: createAnthropicStream,
   parseReply,
   listModels: (send) => listModelIds(send, '/models', 'after_id'),
 };

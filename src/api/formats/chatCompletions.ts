@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AssistantMessage, ModelMessage, ToolDefinition } from '../../services/modelClient';
 import { FailureError } from '../failureError';
+import { createChatCompletionsStream } from '../streams/chatCompletionsStream';
 import {
   createReply,
   getBearerHeaders,
@@ -10,9 +11,6 @@ import {
   parseArguments,
   type WireFormat,
 } from './wireFormat';
-
-/** Local servers can leave a model's reasoning at the start of its text. */
-const REASONING_PATTERN = /^\s*<think>[\s\S]*?<\/think>/;
 
 const CALL_SCHEMA = z.looseObject({
   id: z.string(),
@@ -66,22 +64,24 @@ function parseReply(body: unknown): AssistantMessage {
     name: call.function.name,
     arguments: parseArguments(call.function.arguments),
   }));
-  return createReply((message.content ?? '').replace(REASONING_PATTERN, ''), toolCalls, message);
+  return createReply(message.content ?? '', toolCalls, message);
 }
 
 /** The Chat Completions API. `modelListPath` is where the server lists its chat models. */
 export function createChatCompletionsFormat(modelListPath: string): WireFormat {
   return {
     getHeaders: getBearerHeaders,
-    buildChatRequest: ({ model, messages, tools, hasTuning }) => ({
+    buildChatRequest: ({ model, messages, tools, hasTuning, isStreamed }) => ({
       path: '/chat/completions',
       body: {
         model,
+        stream: isStreamed,
         messages: messages.map(formatMessage),
         tools: formatFunctionTools(tools),
         ...(hasTuning && { max_tokens: MAX_OUTPUT_TOKENS }),
       },
     }),
+    createStream: createChatCompletionsStream,
     parseReply,
     listModels: (send) => listModelIds(send, modelListPath),
   };

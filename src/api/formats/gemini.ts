@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createId } from '../../model/ids';
 import type { AssistantMessage, ModelFailure } from '../../services/modelClient';
 import { FailureError } from '../failureError';
+import { createGeminiStream } from '../streams/geminiStream';
 import {
   collectPages,
   createReply,
@@ -94,15 +95,16 @@ function parseReply(body: unknown): AssistantMessage {
 /** Google's generateContent API. */
 export const GEMINI_FORMAT: WireFormat = {
   getHeaders: (apiKey = '') => ({ 'x-goog-api-key': apiKey }),
-  buildChatRequest({ model, messages, tools, hasTuning }) {
+  buildChatRequest({ model, messages, tools, hasTuning, isStreamed }) {
     const { systemText, turns } = splitMessages(messages);
     const functionDeclarations = tools.map(({ name, description, parameters }) => ({
       name,
       description,
       parametersJsonSchema: parameters,
     }));
+    const method = isStreamed ? 'streamGenerateContent?alt=sse' : 'generateContent';
     return {
-      path: `/models/${encodeURIComponent(model.replace(MODEL_PREFIX_PATTERN, ''))}:generateContent`,
+      path: `/models/${encodeURIComponent(model.replace(MODEL_PREFIX_PATTERN, ''))}:${method}`,
       body: {
         store: false,
         systemInstruction: systemText && { parts: [{ text: systemText }] },
@@ -118,6 +120,7 @@ export const GEMINI_FORMAT: WireFormat = {
       },
     };
   },
+  createStream: createGeminiStream,
   parseReply,
   listModels: (send) =>
     collectPages(async (cursor) => {

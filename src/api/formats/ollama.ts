@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createId } from '../../model/ids';
 import type { AssistantMessage, ModelMessage } from '../../services/modelClient';
 import { FailureError } from '../failureError';
+import { createOllamaStream } from '../streams/ollamaStream';
 import { formatFunctionTools } from './chatCompletions';
 import { createReply, getBearerHeaders, type WireFormat } from './wireFormat';
 
@@ -12,7 +13,7 @@ const OPTIONS = { num_ctx: 16_384 };
  * Ollama reloads a model when a request's settings differ from those that it was loaded with.
  * Without `truncate` and `shift`, an overflow silently drops the oldest messages.
  */
-const SETTINGS = { stream: false, truncate: false, shift: false, options: OPTIONS };
+const SETTINGS = { truncate: false, shift: false, options: OPTIONS };
 /** Loading a model can exceed the request timeout, and disconnecting aborts the load. */
 const LOAD_TIMEOUT_MS = 300_000;
 
@@ -53,19 +54,21 @@ function parseReply(body: unknown): AssistantMessage {
 export const OLLAMA_FORMAT: WireFormat = {
   getHeaders: getBearerHeaders,
   async prepareModel(send, model) {
-    const body = { model, messages: [], ...SETTINGS };
+    const body = { model, messages: [], stream: false, ...SETTINGS };
     await send({ path: '/api/chat', body, timeoutMs: LOAD_TIMEOUT_MS });
   },
-  buildChatRequest: ({ model, messages, tools, hasTuning }) => ({
+  buildChatRequest: ({ model, messages, tools, hasTuning, isStreamed }) => ({
     path: '/api/chat',
     body: {
       model,
       messages: messages.map(formatMessage),
       tools: formatFunctionTools(tools),
+      stream: isStreamed,
       ...SETTINGS,
       ...(hasTuning && { think: false }),
     },
   }),
+  createStream: createOllamaStream,
   parseReply,
   async listModels(send) {
     const { models } = OLLAMA_TAGS_SCHEMA.parse(await send({ path: '/api/tags' }));

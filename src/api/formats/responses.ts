@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AssistantMessage, ModelMessage } from '../../services/modelClient';
 import { FailureError } from '../failureError';
+import { createResponsesStream } from '../streams/responsesStream';
 import {
   createReply,
   getBearerHeaders,
@@ -63,12 +64,13 @@ function parseReply(body: unknown): AssistantMessage {
 /** OpenAI's Responses API. */
 export const OPENAI_FORMAT: WireFormat = {
   getHeaders: getBearerHeaders,
-  buildChatRequest: ({ model, messages, tools, hasTuning }) => ({
+  buildChatRequest: ({ model, messages, tools, hasTuning, isStreamed }) => ({
     path: '/responses',
     body: {
       model,
       // Both providers store responses for 30 days by default.
       store: false,
+      stream: isStreamed,
       max_output_tokens: MAX_OUTPUT_TOKENS,
       input: messages.flatMap(formatItems),
       ...(hasTuning && { reasoning: { effort: 'low' } }),
@@ -77,6 +79,7 @@ export const OPENAI_FORMAT: WireFormat = {
       }),
     },
   }),
+  createStream: createResponsesStream,
   parseReply,
   listModels: (send) => listModelIds(send, '/models'),
 };

@@ -9,11 +9,11 @@ import type {
 } from '../../services/modelClient';
 import { FailureError } from '../failureError';
 import type { JsonRequest, SendRequest } from '../httpTransport';
+import { getVisibleText } from '../replyText';
+import type { ReplyStream } from '../streams/replyStream';
 
 /** Reasoning counts towards the output limit. */
 export const MAX_OUTPUT_TOKENS = 16_000;
-/** Three times what `MAX_OUTPUT_TOKENS` gives. The chat stores and lays out all of a reply's text. */
-const MAX_REPLY_TEXT_LENGTH = 200_000;
 const MAX_PAGE_COUNT = 20;
 
 export interface ChatRequest {
@@ -22,6 +22,7 @@ export interface ChatRequest {
   tools: readonly ToolDefinition[];
   /** Whether to send the optional parameters, such as low reasoning effort, that some models reject. */
   hasTuning: boolean;
+  isStreamed: boolean;
 }
 
 export interface WireFormat {
@@ -29,6 +30,7 @@ export interface WireFormat {
   /** Runs before each chat request, and rejects when the model cannot be used. */
   prepareModel?(send: SendRequest, model: string): Promise<void>;
   buildChatRequest(request: ChatRequest): JsonRequest;
+  createStream(): ReplyStream;
   /** Throws a FailureError for an unusable reply, and a ZodError for an unexpected shape. */
   parseReply(body: unknown): AssistantMessage;
   listModels(send: SendRequest): Promise<string[]>;
@@ -71,13 +73,13 @@ export function parseArguments(json: string): unknown {
 }
 
 export function createReply(
-  text: string,
+  rawText: string,
   toolCalls: ToolCall[],
   providerState?: unknown,
 ): AssistantMessage {
-  if (text.length > MAX_REPLY_TEXT_LENGTH) throw new FailureError({ code: 'replyTooLarge' });
-  if (text.trim() === '' && toolCalls.length === 0) throw new FailureError({ code: 'emptyReply' });
-  return { role: 'assistant', text: text.trim(), toolCalls, providerState };
+  const text = getVisibleText(rawText);
+  if (text === '' && toolCalls.length === 0) throw new FailureError({ code: 'emptyReply' });
+  return { role: 'assistant', text, toolCalls, providerState };
 }
 
 const MODEL_PAGE_SCHEMA = z.object({

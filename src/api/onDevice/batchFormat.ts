@@ -1,3 +1,4 @@
+import { parse as parsePartialJson } from 'partial-json';
 import { z } from 'zod';
 
 import { createId } from '../../model/ids';
@@ -10,6 +11,7 @@ import type {
 import type { Completion, CompletionRequest, RuntimeMessage } from '../../services/modelRuntime';
 import { FailureError } from '../failureError';
 import { createReply, parseArguments, splitMessages, type Turn } from '../formats/wireFormat';
+import { getVisibleText } from '../replyText';
 
 // Small models are weak at tool calls, and llama.rn yields one call per reply. So a reply is one
 // JSON object, enforced by a grammar, that holds a whole batch.
@@ -115,6 +117,13 @@ export function buildCompletionRequest(
       response_format: { type: 'json_schema', json_schema: { schema: createBatchSchema(tools) } },
     }),
   };
+}
+
+/** The text to show of a completion that is still being generated. */
+export function getPartialReply(text: string, hasTools: boolean): string {
+  if (!hasTools || text.trim() === '') return getVisibleText(text);
+  const batch = BATCH_SCHEMA.safeParse(parsePartialJson(text)).data;
+  return batch?.calls.length === 0 ? batch.reply : '';
 }
 
 export function parseCompletion(completion: Completion, hasTools: boolean): AssistantMessage {

@@ -272,3 +272,16 @@ describe('calls', () => {
     expect((await result).isOk).toBe(true);
   });
 });
+
+it('reports the text of a reply while its JSON is incomplete', async () => {
+  const { host, waitForCompletion } = createTestHost();
+  const texts: string[] = [];
+  const { signal } = new AbortController();
+  void host.createClient('a.gguf').chat(PROMPT, [CREATE_TOOL], signal, (text) => texts.push(text));
+  const { emitToken, finish } = await waitForCompletion();
+
+  for (const token of ['{', '"calls":[],"re', 'ply":"All', ' done']) emitToken(token);
+  finish({});
+
+  expect(texts).toEqual(['', '', 'All', 'All done']);
+});

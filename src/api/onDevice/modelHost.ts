@@ -1,10 +1,20 @@
 import { logRejection } from '../../logging/log';
-import type { ChatResult, ModelClient, ModelFailure } from '../../services/modelClient';
+import type {
+  ChatResult,
+  ModelClient,
+  ModelFailure,
+  TextListener,
+} from '../../services/modelClient';
 import type { ModelFileService } from '../../services/modelFiles';
 import type { CompletionRequest, ModelRuntime, RuntimeContext } from '../../services/modelRuntime';
 import { captureFailure, FailureError, getErrorMessage } from '../failureError';
 import { REQUEST_TIMEOUT_MS } from '../httpTransport';
-import { buildCompletionRequest, buildRuntimeMessages, parseCompletion } from './batchFormat';
+import {
+  buildCompletionRequest,
+  buildRuntimeMessages,
+  getPartialReply,
+  parseCompletion,
+} from './batchFormat';
 
 const CONTEXT_PARAMETERS = {
   // The default is the model's training context, which can exhaust the device's memory.
@@ -100,18 +110,25 @@ export function createModelHost(
   }
 
   /** A device may need minutes for a long reply, so the timeout applies between tokens. */
-  async function runCompletion(call: Call, context: RuntimeContext, request: CompletionRequest) {
+  async function runCompletion(
+    call: Call,
+    context: RuntimeContext,
+    request: CompletionRequest,
+    onText: TextListener,
+  ) {
+    let text = '';
     const startTimer = (timeoutMs: number) =>
       setTimeout(() => failCall(call, { code: 'timeout' }), timeoutMs);
     let timer = startTimer(FIRST_TOKEN_TIMEOUT_MS);
     runningCall = call;
     try {
-      return await context.completion(request, () => {
+      return await context.completion(request, ({ token }) => {
         if (call !== runningCall) return;
         clearTimeout(timer);
         timer = startTimer(REQUEST_TIMEOUT_MS);
         // A stop that arrives before the native completion has begun is lost.
         if (call.isEnded) void context.stopCompletion();
+        else onText((text += token));
       });
     } catch (error) {
       const isContextFull = getErrorMessage(error).includes('Context is full');
@@ -142,7 +159,7 @@ export function createModelHost(
   return {
     createClient: (fileName) => ({
       hasSmallContext: true,
-      chat: (messages, tools, signal) =>
+      chat: (messages, tools, signal, onText) =>
         new Promise((resolve) => {
           const call = createCall(signal, resolve);
           async function generateReply() {
@@ -156,7 +173,9 @@ export function createModelHost(
             );
             if (call.isEnded) throw new FailureError({ code: 'cancelled' });
             const request = buildCompletionRequest(prompt, tools);
-            const completion = await runCompletion(call, context, request);
+            const completion = await runCompletion(call, context, request, (text) =>
+              onText?.(getPartialReply(text, tools.length > 0)),
+            );
             return { message: parseCompletion(completion, tools.length > 0) };
           }
           void enqueueTask(async () => {

@@ -1,15 +1,20 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import type { ChatMessage } from '../../agents/chat';
 import { createStyleHook } from '../../theme/theme';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AgentAvatar, AVATAR_SIZE, useAgentLabelColor } from './AgentAvatar';
-import { MarkdownText } from './MarkdownText';
 import { PlanSteps } from './PlanSteps';
+import { ReplyText } from './ReplyText';
 import { CountdownNotice, FailureNotice, LimitNotice } from './RunNotices';
 import { ToolCard } from './ToolCard';
+import { useChatEntry } from './useChat';
+
+/** A streamed reply is parsed and drawn at most this often. */
+const STREAM_INTERVAL_MS = 120;
 
 interface MessageRowProps {
   message: ChatMessage;
@@ -36,10 +41,17 @@ function AgentMessage({ message, isContinuation, isRunning, onReveal }: MessageR
         )}
         {toolCall && <ToolCard messageId={id} batch={toolCall} onReveal={onReveal} />}
         {plan && <PlanSteps plan={plan} isRunning={isRunning} />}
-        {!toolCall && !plan && <MarkdownText text={text} />}
+        {!toolCall && !plan && <ReplyText text={text} onReveal={onReveal} />}
       </View>
     </View>
   );
+}
+
+function StreamedMessage(props: MessageRowProps) {
+  const streamedText = useChatEntry((entry) => entry.streamedText);
+  const [text] = useDebounce(streamedText, STREAM_INTERVAL_MS, { maxWait: STREAM_INTERVAL_MS });
+  if (!streamedText || !text) return null;
+  return <AgentMessage {...props} message={{ ...props.message, text }} />;
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
@@ -53,7 +65,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
     );
   }
   if (status === 'done' && !limit) return <AgentMessage {...props} />;
-  if (!failure && !limit) return null;
+  if (!failure && !limit) return status === 'pending' && <StreamedMessage {...props} />;
   return (
     <View style={styles.row}>
       {limit && <LimitNotice limit={limit} isLast={props.isLast} />}

@@ -6,6 +6,8 @@ export interface TextSpan {
   isItalic?: boolean;
   isCode?: boolean;
   isStruck?: boolean;
+  /** The element whose name this span is. */
+  elementId?: string;
 }
 
 /** Nested lists and quotes are flattened into blocks with a depth. */
@@ -15,7 +17,19 @@ export interface TextBlock {
   listDepth: number;
   /** The bullet or number of a list item's first block. */
   marker?: string;
+  /** Of a task list's item, which has a checkbox for a marker. */
+  isChecked?: boolean;
 }
+
+/** The first row is the header. */
+export interface TableBlock {
+  kind: 'table';
+  rows: TextSpan[][][];
+}
+
+type Block = TextBlock | TableBlock;
+
+export type SpanSplitter = (span: TextSpan) => TextSpan[];
 
 /** A token with the tokens between it and its closing token. */
 interface TokenNode {
@@ -29,10 +43,10 @@ const MAX_FORMATTED_LENGTH = 20_000;
 const MAX_CELL_COUNT = 6000;
 /** Each span is a native text node. */
 const MAX_SPAN_COUNT = 2000;
-/** A table repeats its headings in every row, so the result can be longer than the source. */
-const MAX_RESULT_LENGTH = 3 * MAX_FORMATTED_LENGTH;
 /** The parser drops the blocks that nest deeper, and the functions below recurse per level. */
 const MAX_NESTING = 24;
+
+const TASK_PATTERN = /^\[([ xX])\] /;
 
 const FORMATS_BY_TYPE: Record<string, Omit<TextSpan, 'text'>> = {
   strong_open: { isBold: true },
@@ -81,37 +95,31 @@ function toSpans(nodes: readonly TokenNode[], format: Omit<TextSpan, 'text'> = {
   });
 }
 
-/** A table is too wide for the panel, so each row becomes a list item of "heading: value" lines. */
-function toTableBlocks(table: TokenNode, listDepth: number): TextBlock[] {
-  const [headerRow, ...rows] = table.children.flatMap((section) => section.children);
-  const headings = (headerRow?.children ?? []).map((cell) =>
-    toSpans([cell])
-      .map(({ text }) => text)
-      .join(''),
-  );
-  return rows.map(({ children: cells }) => ({
-    kind: 'paragraph',
-    listDepth: listDepth + 1,
-    marker: '•',
-    spans: cells.flatMap((cell, index) =>
-      index === 0
-        ? toSpans([cell], { isBold: true })
-        : [{ text: `\n${headings[index]}: ` }, ...toSpans([cell])],
-    ),
-  }));
+function toTableBlock(table: TokenNode): TableBlock {
+  const rows = table.children.flatMap((section) => section.children);
+  return { kind: 'table', rows: rows.map((row) => row.children.map((cell) => toSpans([cell]))) };
 }
 
-function toListBlocks({ token, children }: TokenNode, listDepth: number): TextBlock[] {
+function addListMarker(block: TextBlock, marker: string): TextBlock {
+  const [first, ...others] = block.spans;
+  const [taskPrefix, state] = TASK_PATTERN.exec(first?.text ?? '') ?? [];
+  if (!first || !taskPrefix) return { ...block, marker };
+  const spans = [{ ...first, text: first.text.slice(taskPrefix.length) }, ...others];
+  return { ...block, spans, isChecked: state !== ' ' };
+}
+
+function toListBlocks({ token, children }: TokenNode, listDepth: number): Block[] {
   const start = Number(token.attrGet('start') ?? 1);
   return children.flatMap((item, itemIndex) => {
     const marker = token.type === 'ordered_list_open' ? `${start + itemIndex}.` : '•';
     const [first, ...others] = toBlocks(item.children, listDepth + 1);
-    return first ? [{ ...first, marker }, ...others] : [];
+    if (!first) return [];
+    return [first.kind === 'table' ? first : addListMarker(first, marker), ...others];
   });
 }
 
-function toBlocks(nodes: readonly TokenNode[], listDepth: number): TextBlock[] {
-  return nodes.flatMap((node): TextBlock[] => {
+function toBlocks(nodes: readonly TokenNode[], listDepth: number): Block[] {
+  return nodes.flatMap((node): Block[] => {
     const { token, children } = node;
     switch (token.type) {
       case 'paragraph_open':
@@ -124,9 +132,11 @@ function toBlocks(nodes: readonly TokenNode[], listDepth: number): TextBlock[] {
           { kind: 'code', listDepth, spans: [{ text: token.content.trimEnd(), isCode: true }] },
         ];
       case 'blockquote_open':
-        return toBlocks(children, listDepth).map((block) => ({ ...block, kind: 'quote' }));
+        return toBlocks(children, listDepth).map((block) =>
+          block.kind === 'table' ? block : { ...block, kind: 'quote' },
+        );
       case 'table_open':
-        return toTableBlocks(node, listDepth);
+        return [toTableBlock(node)];
       case 'bullet_list_open':
       case 'ordered_list_open':
         return toListBlocks(node, listDepth);
@@ -136,17 +146,25 @@ function toBlocks(nodes: readonly TokenNode[], listDepth: number): TextBlock[] {
   });
 }
 
-function isTooLargeToDraw(blocks: readonly TextBlock[]): boolean {
-  const spans = blocks.flatMap((block) => block.spans);
-  const length = spans.reduce((sum, { text }) => sum + text.length, 0);
-  return Math.max(spans.length, blocks.length) > MAX_SPAN_COUNT || length > MAX_RESULT_LENGTH;
+function splitSpans(block: Block, splitSpan: SpanSplitter): Block {
+  return block.kind === 'table'
+    ? { ...block, rows: block.rows.map((cells) => cells.map((spans) => spans.flatMap(splitSpan))) }
+    : { ...block, spans: block.spans.flatMap(splitSpan) };
 }
 
-export function parseMarkdown(text: string): TextBlock[] {
-  const plainBlocks: TextBlock[] = [{ kind: 'paragraph', listDepth: 0, spans: [{ text }] }];
+/** An empty cell or block is a native node too. */
+function isTooLargeToDraw(blocks: readonly Block[]): boolean {
+  const spanLists = blocks.flatMap((block) =>
+    block.kind === 'table' ? block.rows.flat() : [block.spans],
+  );
+  return Math.max(spanLists.length, spanLists.flat().length) > MAX_SPAN_COUNT;
+}
+
+export function parseMarkdown(text: string, splitSpan: SpanSplitter = (span) => [span]): Block[] {
+  const plainBlocks: Block[] = [{ kind: 'paragraph', listDepth: 0, spans: [{ text }] }];
   if (isTooLargeToParse(text)) return plainBlocks;
   const tokens = parser.parse(text, {});
   if (isNestedTooDeeply(tokens)) return plainBlocks;
-  const blocks = toBlocks(buildTree(tokens), 0);
+  const blocks = toBlocks(buildTree(tokens), 0).map((block) => splitSpans(block, splitSpan));
   return isTooLargeToDraw(blocks) ? plainBlocks : blocks;
 }

@@ -35,8 +35,22 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
     if (!signal.aborted) chatData.getState().updateChat(canvasId, getNextChat);
   }
 
+  function setStreamedText(text: string): void {
+    if (!signal.aborted) chatData.getState().setStreamedText(canvasId, text);
+  }
+
+  /** What the user has already read of a stopped reply stays in the chat. */
+  function keepStreamedText(): void {
+    const { chat, streamedText: text } = selectChatEntry(chatData.getState(), canvasId);
+    if (!text) return;
+    const agentRole = chat?.messages.at(-1)?.agentRole;
+    runChat.postMessage({ role: 'agent', agentRole, text: `${text}…` });
+    setStreamedText('');
+  }
+
   function endRun(failure: RunFailure | undefined): void {
     if (signal.aborted) return;
+    keepStreamedText();
     updateChat((chat) =>
       failure ? edits.failPendingMessage(chat, failure) : edits.removeLastMessage(chat),
     );
@@ -50,6 +64,7 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
     postMessage: (content) => updateChat((chat) => edits.insertRunMessage(chat, content)),
     updatePlan: (id, plan) => updateChat((chat) => edits.updateMessage(chat, id, { plan })),
     setActivity: (activity) => updateChat((chat) => edits.updatePendingMessage(chat, activity)),
+    setStreamedText,
     waitForRetry: (delayMs) =>
       new Promise((resolve) => {
         const timer = setTimeout(resolve, delayMs);

@@ -185,3 +185,49 @@ describe('with a full disk', () => {
     expect(restarted.getMessages().map(({ text }) => text)).toEqual(['Hello', 'Done.']);
   });
 });
+
+describe('a streamed reply', () => {
+  async function startStreamedRun() {
+    const { getReply, resolveReply } = createDeferredReply('The CRM is ready.');
+    let showText;
+    const harness = await createChatHarness({
+      replies: [
+        (onText) => {
+          showText = onText;
+          return getReply();
+        },
+      ],
+    });
+    void harness.sendMessage();
+    await flushPromises();
+    return { ...harness, showText, resolveReply };
+  }
+
+  it('changes no saved message while it arrives', async () => {
+    const { getEntry, showText } = await startStreamedRun();
+    const { chat } = getEntry();
+
+    showText('The CRM');
+
+    expect(getEntry().chat).toBe(chat);
+  });
+
+  it('is replaced by the whole reply', async () => {
+    const { getMessages, showText, resolveReply } = await startStreamedRun();
+    showText('The CRM');
+
+    resolveReply();
+    await flushPromises();
+
+    expect(getMessages().map(({ text }) => text)).toEqual(['Build it', 'The CRM is ready.']);
+  });
+
+  it('stays as far as it arrived after Stop', async () => {
+    const { getMessages, showText, stopRun } = await startStreamedRun();
+    showText('The CRM');
+
+    stopRun();
+
+    expect(getMessages()[1].text).toBe('The CRM…');
+  });
+});

@@ -13,6 +13,8 @@ export interface ChatEntry {
   chat?: Chat;
   /** The unsent text of the input. */
   draft: string;
+  /** The reply that is arriving, which is saved only once it has ended. */
+  streamedText?: string;
   storageFailure?: 'load' | 'save';
 }
 
@@ -25,6 +27,7 @@ export interface ChatDataState {
   /** Replaces a loaded chat and saves it. */
   updateChat(canvasId: string, getNextChat: (chat: Chat) => Chat): void;
   setDraft(canvasId: string, draft: string): void;
+  setStreamedText(canvasId: string, text: string): void;
 }
 
 export type ChatDataStore = StoreApi<ChatDataState>;
@@ -108,6 +111,7 @@ export function createChatDataStore({ database, library }: CoreStores): ChatData
     },
 
     setDraft: (canvasId, draft) => updateEntry(canvasId, { draft }),
+    setStreamedText: (canvasId, streamedText) => updateEntry(canvasId, { streamedText }),
   }));
 
   library.subscribe(({ summaries }) => {
