@@ -3,6 +3,7 @@ import type { ElementType } from '../notation/elementTypes';
 import type { AccessType, RelationshipType } from '../notation/relationshipTypes';
 import type { Style, ViewAppearance } from './appearance/style';
 import type { IdMap } from './ids';
+import type { SavedTable } from './savedTable';
 
 /** Where a record's displayed text stood among the languages of the imported file. */
 export interface Translations {
@@ -94,6 +95,8 @@ export interface Canvas extends Named, ArchiRecord {
   organizations: readonly (readonly OrganizationItem[])[];
   metadata?: OpaqueXmlNode;
   viewpointDefinitions?: OpaqueXmlNode;
+  /** No file format holds these, so no export writes them and no merge compares them. */
+  savedTables?: readonly SavedTable[];
 }
 
 /** The kind of record that one of Archi's standard top-level folders holds. */

@@ -28,6 +28,7 @@ import {
   setSpecialization,
 } from './specializationCommands';
 import type { CommandHandler } from './validation';
+import { deleteTable, saveTable } from './tableCommands';
 import { createView, duplicateView, updateCanvas, updateView } from './viewCommands';
 import { applyDiff, EMPTY_DIFF, type RecordDiff } from '../history/diff';
 import { createDraft, getDraftDiff, type Draft } from './draft';
@@ -37,6 +38,8 @@ import type { Rejection } from './rejection';
 
 const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   updateCanvas,
+  saveTable,
+  deleteTable,
   createElement,
   updateElement,
   changeElementType,

@@ -12,6 +12,7 @@ import type {
   ViewConnection,
   ViewNode,
 } from '../records';
+import type { SavedTable } from '../savedTable';
 
 export type ConceptFields = Partial<
   Pick<
@@ -39,6 +40,9 @@ export type NodeContent =
  */
 export interface CommandParameters {
   updateCanvas: { fields: ConceptFields & Partial<Pick<Canvas, 'snapToGrid' | 'gridSize'>> };
+  /** Adds the table, or replaces the one with its id. */
+  saveTable: { table: SavedTable };
+  deleteTable: { id: string };
 
   /** Adds the element to the model only; createNode shows it on a view. */
   createElement: { id: string; elementType: ElementType; fields?: ConceptFields };

@@ -4,6 +4,7 @@ import { getTable, TABLE_NAMES, type Model, type RecordsByTable, type TableName 
 import type { Draft, DraftTable } from './draft';
 import { validateNewElements } from './elementCommands';
 import type { Rejection } from './rejection';
+import { keepSavedTables } from './tableCommands';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 
 function findDuplicateId(content: Model): string | undefined {
@@ -48,7 +49,7 @@ export const replaceContent: CommandHandler<'replaceContent'> = (draft, { conten
   const rejection = validateContent(draft, content);
   if (rejection) return rejection;
 
-  const canvas = { ...content.canvas, id: draft.canvas.id };
+  const canvas = keepSavedTables({ ...content.canvas, id: draft.canvas.id }, draft.canvas);
   if (!isSameValue(draft.canvas, canvas)) draft.canvas = canvas;
   for (const table of TABLE_NAMES) replaceTable(draft, content, table);
   if ([...content.images.keys()].some((id) => !draft.images.has(id)))

@@ -35,6 +35,7 @@ const UNCOMPARED_KEYS = new Set([
   'originalFormat',
   'snapToGrid',
   'gridSize',
+  'savedTables',
   'propertyDefinitions',
   'hasDerivedId',
   'sortIndex',

@@ -25,6 +25,15 @@ function getVerb(table: TableName, { before, after }: RecordChange<ModelRecord>)
   return 'editing';
 }
 
+function describeTableStep(before: Model, after: Model): string | undefined {
+  const { savedTables: tablesBefore = [] } = before.canvas;
+  const { savedTables: tablesAfter = [] } = after.canvas;
+  const previous = tablesBefore.find((table) => !tablesAfter.includes(table));
+  const current = tablesAfter.find((table) => !tablesBefore.includes(table));
+  if (current) return `${previous ? 'editing' : 'adding'} the ${current.kind} “${current.name}”`;
+  return previous && `deleting the ${previous.kind} “${previous.name}”`;
+}
+
 /** What a step did, such as "renaming “CRM”" or "deleting 3 elements". `diff` leads from `before` to `after`. */
 export function describeStep(before: Model, after: Model, diff: RecordDiff): string {
   // Deleting one of these also updates the records that refer to it.
@@ -40,6 +49,6 @@ export function describeStep(before: Model, after: Model, diff: RecordDiff): str
     const { title } = getRecordSummary(change.before ? before : after, change.id);
     return `${verb} ${table === 'views' || GROUPING_TABLES.includes(table) ? `the ${noun} ` : ''}“${title}”`;
   }
-  const isRenamed = before.canvas.name !== after.canvas.name;
-  return isRenamed ? 'renaming the canvas' : 'a change to the canvas';
+  if (before.canvas.name !== after.canvas.name) return 'renaming the canvas';
+  return describeTableStep(before, after) ?? 'a change to the canvas';
 }

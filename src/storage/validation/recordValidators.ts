@@ -24,6 +24,7 @@ import {
   LABELED_SHAPE,
   NAMED_SHAPE,
 } from './fieldValidators';
+import { isSavedTable } from './savedTableValidators';
 import { isStyle } from './styleValidators';
 import {
   arrayOf,
@@ -78,6 +79,7 @@ export const isCanvas = recordOf<Canvas>({
   organizations: arrayOf(arrayOf(isOrganizationItem)),
   metadata: optional(isXmlNode),
   viewpointDefinitions: optional(isXmlNode),
+  savedTables: optional(arrayOf(isSavedTable)),
 });
 
 /** The compiler holds each of these to its type in `model/records.ts`, field by field. */
