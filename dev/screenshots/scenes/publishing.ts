@@ -13,7 +13,7 @@ async function openReportSheet(app: AppDriver): Promise<void> {
 
 export default [
   {
-    name: 'report',
+    name: 'publishing-report',
     options: { tier: 'pro' },
     async run(app, captureState) {
       await openModel(app, createReviewModel());
@@ -32,7 +32,7 @@ export default [
     },
   },
   {
-    name: 'report-free',
+    name: 'publishing-report-free',
     async run(app, captureState) {
       await openModel(app, createSampleModel());
       await tapToolbarAction(app, 'Share');
@@ -47,7 +47,7 @@ export default [
     },
   },
   {
-    name: 'report-refused',
+    name: 'publishing-report-refused',
     options: { tier: 'pro' },
     async run(app, captureState) {
       await openModel(app, generateModel({ elementCount: 20_500, viewCount: 410 }));
