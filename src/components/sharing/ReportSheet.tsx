@@ -84,6 +84,7 @@ export function ReportSheet({ anchor, onClose }: ReportSheetProps) {
       <ViewChooser
         title="Report"
         initialViewIds={viewIds}
+        initialStep="choice"
         confirmIcon={isLocked ? 'lock-closed-outline' : icon}
         isConfirmDisabled={isTooLarge && !isLocked}
         getConfirmLabel={(count) =>

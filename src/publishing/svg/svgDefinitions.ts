@@ -23,7 +23,7 @@ export interface ImageHeader extends Size {
   mediaType: string;
 }
 
-function readImageHeader({ id, bytes }: Image): ImageHeader | undefined {
+function readImageHeader({ bytes }: Image): ImageHeader | undefined {
   try {
     const { width, height, type } = imageSize(bytes);
     const mediaType = type && MEDIA_TYPES.get(type);
@@ -31,7 +31,7 @@ function readImageHeader({ id, bytes }: Image): ImageHeader | undefined {
     const isDrawable = pixelCount > 0 && pixelCount <= MAX_PIXEL_COUNT;
     return mediaType && isDrawable ? { width, height, mediaType } : undefined;
   } catch (error) {
-    logError(`Reading the header of image ${id} failed`, error);
+    logError('Reading the header of an image failed', error);
     return undefined;
   }
 }

@@ -18,11 +18,14 @@ const STEPS = [
   { value: 'order', label: 'Order' },
 ] as const;
 
+type Step = (typeof STEPS)[number]['value'];
+
 interface ViewChooserProps {
   title: string;
   closeLabel?: string;
   /** In order. An id that is no view is dropped. */
   initialViewIds: readonly string[];
+  initialStep?: Step;
   confirmIcon?: IconName;
   isConfirmDisabled?: boolean;
   getConfirmLabel(viewCount: number): string;
@@ -39,8 +42,8 @@ function ChooserContent(props: ViewChooserProps) {
   const views = useEditorState((state) => state.model.views);
   const [chosenIds, setChosenIds] = useState(props.initialViewIds);
   const viewIds = chosenIds.filter((id) => views.has(id));
-  const [step, setStep] = useState<(typeof STEPS)[number]['value']>(
-    viewIds.length > 1 ? 'order' : 'choice',
+  const [step, setStep] = useState<Step>(
+    props.initialStep ?? (viewIds.length > 1 ? 'order' : 'choice'),
   );
 
   function changeViewIds(nextIds: readonly string[]): void {

@@ -45,14 +45,14 @@ export function useSharingActions() {
       })),
       {
         label: 'Report',
-        detail: 'Chosen views as PDF, web page or print',
+        detail: 'PDF, web page or print',
         icon: 'document-text-outline',
         isDisabled: model.nodes.size === 0,
         onPress: () => workspace.openSheet({ kind: 'report', anchor }),
       },
       {
         label: 'Export view as SVG',
-        detail: 'Sharp at any size, with real text',
+        detail: 'Sharp at any size',
         icon: 'shapes-outline',
         hasDividerAbove: true,
         isLocked,
