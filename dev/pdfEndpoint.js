@@ -1,9 +1,22 @@
 const { text } = require('node:stream/consumers');
 const tsx = require('tsx/cjs/api');
 
+/** What a device's web view does for expo-print. The page can run no script and reach no address. */
+async function renderPdf(html) {
+  const { launchChromium } = tsx.require('./browser/chromium.ts', __filename);
+  const browser = await launchChromium();
+  try {
+    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    await page.route('**', (route) => route.abort());
+    await page.setContent(html);
+    return await page.pdf({ preferCSSPageSize: true });
+  } finally {
+    await browser.close();
+  }
+}
+
 async function respondWithPdf(request, response) {
   try {
-    const { renderPdf } = tsx.require('./browser/chromium.ts', __filename);
     const pdf = await renderPdf(await text(request));
     response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf);
   } catch (error) {

@@ -14,7 +14,7 @@ import { formatElementTable } from './elementTable';
 import { createHtmlDocument } from './htmlDocument';
 import { chooseOrientation, formatFigure, type FigureContext } from './viewFigure';
 
-/** Shapes and connectors. This many make about 20 MB of HTML, which a web view must lay out at once. */
+/** Shapes and connectors. This many make about 30 MB of HTML, which a web view must lay out at once. */
 export const MAX_REPORT_ITEM_COUNT = 40_000;
 /** The share of the work that builds the shapes of all views. */
 const SHAPES_SHARE = 0.5;
