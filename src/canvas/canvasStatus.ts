@@ -1,10 +1,9 @@
 import type { Bounds, Point } from '../geometry/bounds';
 import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import { CONTAINER_HEADER_HEIGHT } from '../model/commands/containerBounds';
 import { getLabelPoint } from './scene/labelPosition';
 import type { Scene } from './scene/scene';
 import { isContainerShape } from './scene/shapes';
-
-const CONTAINER_HEADER_HEIGHT = 44;
 
 /** What React renders around the drawing. It changes at the start and end of a gesture, never per frame. */
 export interface CanvasStatus {

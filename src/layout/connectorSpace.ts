@@ -13,7 +13,7 @@ import { readLayoutGraph } from './layoutGraph';
 import { getCurrentRoutes } from './routing/currentRoutes';
 
 /** A line closer than this to a node looks attached to it. */
-const CLEARANCE = 10;
+const MIN_CONNECTOR_DISTANCE = 10;
 
 /** Returns a test for whether a node with the given bounds would lie on a connector of the view. */
 export function createConnectorTest(model: Model, viewId: string): (bounds: Bounds) => boolean {
@@ -25,7 +25,7 @@ export function createConnectorTest(model: Model, viewId: string): (bounds: Boun
       .map((segment) => ({ ...toIndexBox(getSegmentBounds(segment)), segment })),
   );
   return (bounds) => {
-    const area = expandBounds(bounds, CLEARANCE);
+    const area = expandBounds(bounds, MIN_CONNECTOR_DISTANCE);
     return index.search(toIndexBox(area)).some(({ segment }) => intersectsSegment(area, segment));
   };
 }

@@ -6,7 +6,7 @@ import { snapPoint, type GridSettings } from '../geometry/snapping';
 import { listRingOffsets } from './ringSearch';
 
 /** The smallest gap to a neighbour. A connector's arrowhead fits into it. */
-const CLEARANCE = 39;
+const MIN_NODE_GAP = 39;
 /** The gap between bounds that are one pitch apart. */
 export const PITCH_GAP = 60;
 const FINE_STEPS_PER_PITCH = 4;
@@ -32,7 +32,7 @@ export class FreeSpace {
     this.occupied.load(occupiedBounds.map(toIndexBox));
   }
 
-  occupy(bounds: Bounds): void {
+  markOccupied(bounds: Bounds): void {
     this.occupied.insert(toIndexBox(bounds));
   }
 
@@ -73,7 +73,10 @@ export class FreeSpace {
         this.grid,
       );
       const bounds = { x, y, width: preferred.width, height: preferred.height };
-      if (isAllowed(bounds) && !this.occupied.collides(toIndexBox(expandBounds(bounds, CLEARANCE))))
+      if (
+        isAllowed(bounds) &&
+        !this.occupied.collides(toIndexBox(expandBounds(bounds, MIN_NODE_GAP)))
+      )
         return { x, y };
     }
     return undefined;

@@ -213,13 +213,8 @@ describe('tidying connectors', () => {
   it('gives parallel connections their own attachments', () => {
     const { connections } = tidyConnectors(row);
 
-    expect([
-      connections.get('A-flow-B-connection')?.sourceAttachment,
-      connections.get('B-flow-A-connection')?.targetAttachment,
-    ]).toEqual([
-      { x: 140, y: 118 },
-      { x: 140, y: 142 },
-    ]);
+    expect(connections.get('A-flow-B-connection')?.sourceAttachment).toEqual({ x: 140, y: 118 });
+    expect(connections.get('B-flow-A-connection')?.targetAttachment).toEqual({ x: 140, y: 142 });
   });
 
   it("leads a self-loop around its node's top-right corner", () => {

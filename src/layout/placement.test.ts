@@ -7,7 +7,7 @@ import type { Model } from '../model/records';
 import { buildPlacementCommands, findFreePosition } from './placement';
 
 /** Takes the elements off the view and places them again. */
-function placeAgain(model: Model, elementIds: string[]): Model {
+function updatePlacement(model: Model, elementIds: string[]): Model {
   const ids = elementIds.map((id) => `${id}-node`);
   const cleared = applyOrThrow(model, [{ type: 'deleteRecords', ids }]);
   return applyOrThrow(cleared, buildPlacementCommands(cleared, getFirstView(model).id, elementIds));
@@ -57,15 +57,20 @@ describe('buildPlacementCommands', () => {
   });
 
   it('puts a triggered element to the right of its trigger', () => {
-    expect(getElementNodes(placeAgain(pair, ['Ship']), 'Ship')).toMatchObject([{ x: 600, y: 400 }]);
+    expect(getElementNodes(updatePlacement(pair, ['Ship']), 'Ship')).toMatchObject([
+      { x: 600, y: 400 },
+    ]);
   });
 
   it('draws the relationships of a new node', () => {
-    expect(placeAgain(pair, ['Ship']).connections.size).toBe(1);
+    expect(updatePlacement(pair, ['Ship']).connections.size).toBe(1);
   });
 
   it('moves no existing node', () => {
-    expect(getNodeBounds(placeAgain(pair, ['Ship']), 'Order')).toMatchObject({ x: 400, y: 400 });
+    expect(getNodeBounds(updatePlacement(pair, ['Ship']), 'Order')).toMatchObject({
+      x: 400,
+      y: 400,
+    });
   });
 
   it('adds no second node for an element that the view shows', () => {
@@ -79,7 +84,7 @@ describe('buildPlacementCommands', () => {
       elements: { Server: 'Node', Clerk: 'BusinessRole', CRM: 'ApplicationComponent' },
     });
 
-    expect(listRows(placeAgain(model, ['Server', 'Clerk', 'CRM']))).toEqual([
+    expect(listRows(updatePlacement(model, ['Server', 'Clerk', 'CRM']))).toEqual([
       ['Clerk'],
       ['CRM'],
       ['Server'],
@@ -89,7 +94,7 @@ describe('buildPlacementCommands', () => {
   it('lets none of many new nodes overlap', () => {
     const model = buildModelOfSize(40);
 
-    const placed = placeAgain(model, [...model.elements.keys()]);
+    const placed = updatePlacement(model, [...model.elements.keys()]);
 
     expect(measureLayoutQuality(placed, getFirstView(model).id).nodeOverlapCount).toBe(0);
   });

@@ -158,7 +158,7 @@ function buildNodeCommands(
         bounds.y >= top - tolerance && bounds.y <= bottom + tolerance && !isOnConnector(bounds),
     });
 
-    space.occupy({ ...position, ...size });
+    space.markOccupied({ ...position, ...size });
     placed.set(element.id, { bandIndex, ...position, ...size });
     const content = { kind: 'element', elementId: element.id } as const;
     return { type: 'createNode', id: createId(), viewId, content, position };

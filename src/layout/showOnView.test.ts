@@ -31,13 +31,15 @@ function countRoutesThroughNodes(model) {
 it('routes a relationship around the node between its ends', () => {
   const model = showConcepts(deleteRecords(row, 'A-flow-C-connection', 'D'), ['A-flow-C']);
 
-  expect([model.connections.size, countRoutesThroughNodes(model)]).toEqual([1, 0]);
+  expect(model.connections.size).toBe(1);
+  expect(countRoutesThroughNodes(model)).toBe(0);
 });
 
 it('routes the relationships that an element brings', () => {
   const model = showConcepts(deleteRecords(row, 'A-flow-C', 'D-node'), ['D']);
 
-  expect([model.connections.size, countRoutesThroughNodes(model)]).toEqual([3, 0]);
+  expect(model.connections.size).toBe(3);
+  expect(countRoutesThroughNodes(model)).toBe(0);
 });
 
 it('brings the missing end of a relationship', () => {

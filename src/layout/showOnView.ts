@@ -35,8 +35,8 @@ export function* routeAdditions(
 /** Lays the view out when all its nodes are new in `after`, and otherwise routes its new connections. */
 export function* tidyAdditions(before: Model, after: Model, viewId: string): LayoutTask<Command[]> {
   const nodes = getViewNodes(after, viewId);
-  const isNewPicture = nodes.length > 1 && nodes.every(({ id }) => !before.nodes.has(id));
-  return isNewPicture
+  const areAllNodesNew = nodes.length > 1 && nodes.every(({ id }) => !before.nodes.has(id));
+  return areAllNodesNew
     ? [yield* layOutView(after, viewId, { algorithm: 'layered' })]
     : yield* routeAdditions(before, after, viewId);
 }

@@ -2,7 +2,7 @@ import { getUnionBounds, type Point } from '../geometry/bounds';
 import { getGridStep, snapPoint, type GridSettings } from '../geometry/snapping';
 import { ARRANGEMENT_SHARE, arrangeNodes, type Arrangement } from './arrangement/arrangeNodes';
 import { CONNECTED_GAP } from './arrangement/spacing';
-import { findCrowdedRoutes, lengthenRoutes } from './labels/labelSpace';
+import { findLabelCollisionRoutes, lengthenRoutes } from './labels/labelSpace';
 import { moveSubtrees, type LayoutGraph } from './layoutGraph';
 import { runSubtask, type LayoutTask } from './layoutTask';
 import { routeConnections, type RoutedConnection } from './routing/routeConnections';
@@ -44,9 +44,9 @@ function* routeWithLabelSpace(graph: LayoutGraph, step: number): LayoutTask<Rout
   if (!hasLabels || connections.length > MAX_CONNECTION_COUNT_FOR_SPACING) return connections;
   for (let round = 0; round < MAX_SPACING_ROUND_COUNT; round++) {
     const routes = new Map(connections.map((routed) => [routed.id, listPoints(routed)]));
-    const crowdedRoutes = findCrowdedRoutes(graph, routes);
-    if (crowdedRoutes.length === 0) break;
-    lengthenRoutes(graph, crowdedRoutes, step);
+    const collisionRoutes = findLabelCollisionRoutes(graph, routes);
+    if (collisionRoutes.length === 0) break;
+    lengthenRoutes(graph, collisionRoutes, step);
     connections = yield* runSubtask(routeConnections(graph, graph.connections), 1, 1);
   }
   return connections;

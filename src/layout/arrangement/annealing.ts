@@ -83,7 +83,7 @@ function createMove(table: CellTable, vertex: Vertex, position: Point): Move | u
   return isPossible ? { vertex, x, y, partner } : undefined;
 }
 
-/** Simulated annealing: random moves, of which ever fewer may raise the cost. */
+/** Simulated annealing: random moves, whose tolerated cost increase falls with `temperature`. */
 export function* annealPlacement(placement: CellPlacement, random: Random): LayoutTask {
   const { vertices } = placement.component;
   const sweepCount = Math.min(MAX_SWEEP_COUNT, SWEEPS_PER_VERTEX * vertices.length);
@@ -102,7 +102,7 @@ export function* annealPlacement(placement: CellPlacement, random: Random): Layo
   }
 }
 
-/** Tries the likeliest positions for the ends of each line that is not ideal, which chance can miss. */
+/** For each line that is not ideal, tries the positions aligned with or adjacent to its other end. */
 export function* refinePlacement(placement: CellPlacement): LayoutTask {
   const { vertices } = placement.component;
   placement.refreshCosts();

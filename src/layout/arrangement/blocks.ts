@@ -17,7 +17,7 @@ export interface Block {
   height: number;
   slices: [Slice, ...Slice[]];
   /** The cells of the nodes, and those between linked nodes, where the routes will run. */
-  footprint: Point[];
+  occupiedCells: Point[];
 }
 
 /** Closes the empty columns or rows, so that the first is 0, and returns how many remain. */
@@ -68,8 +68,12 @@ export function createBlock({ vertices, links }: Component): Block {
   const linkAreas = links.flatMap(
     ({ source, target }) => getUnionBounds([source.node.cells, target.node.cells]) ?? [],
   );
-  const footprint = listCells([...nodes.map(({ cells }) => cells), ...linkAreas], width, height);
-  return { nodes, width, height, slices: findSlices(nodes, height), footprint };
+  const occupiedCells = listCells(
+    [...nodes.map(({ cells }) => cells), ...linkAreas],
+    width,
+    height,
+  );
+  return { nodes, width, height, slices: findSlices(nodes, height), occupiedCells };
 }
 
 export function findSlice({ slices }: Block, row: number): Slice {

@@ -83,17 +83,20 @@ export class CellPlacement {
   tryMove(move: Move, tolerance: number): void {
     const { vertex, partner } = move;
     const lines = partner ? this.listSwapLines(vertex, partner) : this.getLines(vertex);
-    let budget = tolerance + this.getMaxGain(move, lines);
-    if (budget < 0) return;
+    let remainingTolerance = tolerance + this.getMaxGain(move, lines);
+    if (remainingTolerance < 0) return;
 
     this.toggleMove(move, lines);
-    // Detours are cheaper to find than conflicts, so they get the first chance to reject the move.
-    for (const line of lines) budget -= getDetourCost(line, this.table);
+    // getDetourCost is faster than sumConflictCosts, so it is subtracted first.
+    for (const line of lines) remainingTolerance -= getDetourCost(line, this.table);
     let hasConflict = false;
     for (const line of lines) {
-      const conflictCost = budget < 0 ? 0 : sumConflictCosts(line, this.conflictLines, 0, budget);
-      budget -= conflictCost;
-      if (budget < 0) return this.toggleMove(move, lines);
+      const conflictCost =
+        remainingTolerance < 0
+          ? 0
+          : sumConflictCosts(line, this.conflictLines, 0, remainingTolerance);
+      remainingTolerance -= conflictCost;
+      if (remainingTolerance < 0) return this.toggleMove(move, lines);
       hasConflict ||= conflictCost > 0 || line.conflictCost > 0;
     }
     if (hasConflict) this.updateConflictCosts(move, lines);
@@ -133,10 +136,10 @@ export class CellPlacement {
   }
 
   private toggleMove(move: Move, lines: readonly Line[]): void {
-    if (!move.partner) this.table.remove(move.vertex);
+    if (!move.partner) this.table.removeVertex(move.vertex);
     togglePositions(move);
-    this.table.add(move.vertex);
-    if (move.partner) this.table.add(move.partner);
+    this.table.addVertex(move.vertex);
+    if (move.partner) this.table.addVertex(move.partner);
     for (const line of lines) updateLine(line);
   }
 }

@@ -23,16 +23,16 @@ export class CellTable {
     return true;
   }
 
-  add(vertex: Vertex): void {
+  addVertex(vertex: Vertex): void {
     this.fillCells(vertex, vertex);
   }
 
-  remove(vertex: Vertex): void {
+  removeVertex(vertex: Vertex): void {
     this.fillCells(vertex, undefined);
   }
 
   /** Moves `vertex` to the nearest position at which it can be placed, and adds it there. */
-  addNearby(vertex: Vertex): void {
+  addAtNearestFreeCell(vertex: Vertex): void {
     for (let radius = 0; ; radius++) {
       const offset = listRingOffsets(radius).find(({ x, y }) =>
         this.canPlace(vertex, vertex.x + x, vertex.y + y),
@@ -40,7 +40,7 @@ export class CellTable {
       if (!offset) continue;
       vertex.x += offset.x;
       vertex.y += offset.y;
-      return this.add(vertex);
+      return this.addVertex(vertex);
     }
   }
 

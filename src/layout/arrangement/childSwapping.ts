@@ -36,7 +36,7 @@ export function* swapChildren(
     vertex.x = cells.x;
     vertex.y = cells.y;
     if (children.length > 0) continue;
-    table.add(vertex);
+    table.addVertex(vertex);
     if (parent && parent.children.length <= MAX_CHILD_COUNT)
       leavesByParent.set(parent, [...(leavesByParent.get(parent) ?? []), vertex]);
   }

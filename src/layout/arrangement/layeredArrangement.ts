@@ -39,7 +39,7 @@ function* attemptPlacement(
   orderChains(component.vertices);
   const table = new CellTable();
   for (const vertex of [...component.vertices].sort(compareByPriority)) {
-    table.addNearby(vertex);
+    table.addAtNearestFreeCell(vertex);
     yield STRESS_END;
   }
   const placement = new CellPlacement(component, table, frame);

@@ -4,16 +4,16 @@ import type { LayoutTask } from '../layoutTask';
 import { createBlock, findSlice, type Block, type Slice } from './blocks';
 import type { Component } from './siblingGraph';
 
-/** How much area is given up for as many columns as rows, which is a landscape page. */
+/** The share of area that `score` adds for each unit of `aspectError`. */
 const ASPECT_RATIO_WEIGHT = 0.08;
-/** In a container, fewer rows leave more children with a straight way out. */
+/** Columns per row in a container. With fewer rows, more children have a straight route to its border. */
 const NESTED_ASPECT_RATIO = 3;
 const WIDTH_GROWTH_FACTOR = 1.15;
 /** The widest packing that is tried, relative to the side of a square of the same area. */
 const MAX_WIDTH_PER_SIDE = 2.2;
 
 /** The rows of one band while blocks are packed into them. */
-class Shelf {
+class BandRows {
   /** The height that the blocks which span several bands need. */
   spanningHeight = 0;
   height = 0;
@@ -24,7 +24,7 @@ class Shelf {
 
   constructor(private readonly columnCount: number) {}
 
-  occupy(x: number, y: number): void {
+  markOccupied(x: number, y: number): void {
     this.occupiedCells.add(y * this.columnCount + x);
     this.height = Math.max(this.height, y + 1);
   }
@@ -33,8 +33,8 @@ class Shelf {
     this.reservedColumns.add(x);
   }
 
-  /** Puts the block at the first position, row by row, at which its footprint is free. */
-  insert(block: Block): Point | undefined {
+  /** Puts `block` at the first position, row by row, at which its `occupiedCells` are free. */
+  insertBlock(block: Block): Point | undefined {
     const { columnCount, lastPlacement } = this;
     const isSameSize =
       lastPlacement?.block.width === block.width && lastPlacement.block.height === block.height;
@@ -47,31 +47,31 @@ class Shelf {
       const x = cellIndex % columnCount;
       const y = (cellIndex - x) / columnCount;
       if (x + block.width > columnCount) continue;
-      if (!block.footprint.every((cell) => this.isFree(x + cell.x, y + cell.y))) continue;
-      for (const cell of block.footprint) this.occupy(x + cell.x, y + cell.y);
+      if (!block.occupiedCells.every((cell) => this.isCellFree(x + cell.x, y + cell.y))) continue;
+      for (const cell of block.occupiedCells) this.markOccupied(x + cell.x, y + cell.y);
       this.lastPlacement = { block, cellIndex };
       return { x, y };
     }
     return undefined;
   }
 
-  private isFree(x: number, y: number): boolean {
+  private isCellFree(x: number, y: number): boolean {
     const isReserved = y >= this.spanningHeight && this.reservedColumns.has(x);
     return !isReserved && !this.occupiedCells.has(y * this.columnCount + x);
   }
 }
 
 interface Packing {
-  shelves: Shelf[];
+  bands: BandRows[];
   /** `y` counts from the top of the block's band. */
   positions: Map<Block, Point>;
   score: number;
 }
 
-function getShelf(shelves: readonly Shelf[], bandIndex: number): Shelf {
-  const shelf = shelves[bandIndex];
-  if (!shelf) throw new RangeError(`bandIndex must be at most ${BAND_COUNT}, got ${bandIndex}`);
-  return shelf;
+function getBandRows(bands: readonly BandRows[], bandIndex: number): BandRows {
+  const band = bands[bandIndex];
+  if (!band) throw new RangeError(`bandIndex must be at most ${BAND_COUNT}, got ${bandIndex}`);
+  return band;
 }
 
 function isSpanning({ slices }: Block): boolean {
@@ -79,49 +79,49 @@ function isSpanning({ slices }: Block): boolean {
 }
 
 /** The first of several slices is as low in its band as it can be, close to the second. */
-function getSliceOffset(block: Block, slice: Slice, shelf: Shelf): number {
-  return isSpanning(block) && slice.top === 0 ? shelf.spanningHeight - slice.height : 0;
+function getSliceOffset(block: Block, slice: Slice, band: BandRows): number {
+  return isSpanning(block) && slice.top === 0 ? band.spanningHeight - slice.height : 0;
 }
 
-function insertSpanningBlock(block: Block, left: number, shelves: readonly Shelf[]): void {
-  for (const { x, y } of block.footprint) {
+function insertSpanningBlock(block: Block, left: number, bands: readonly BandRows[]): void {
+  for (const { x, y } of block.occupiedCells) {
     const slice = findSlice(block, y);
-    const shelf = getShelf(shelves, slice.bandIndex);
-    shelf.occupy(left + x, getSliceOffset(block, slice, shelf) + y - slice.top);
+    const band = getBandRows(bands, slice.bandIndex);
+    band.markOccupied(left + x, getSliceOffset(block, slice, band) + y - slice.top);
     const nextBandIndex = findSlice(block, y + 1).bandIndex;
     for (let index = slice.bandIndex; index < nextBandIndex; index++) {
-      const passedShelf = getShelf(shelves, index);
-      const top = passedShelf === shelf ? getSliceOffset(block, slice, shelf) + slice.height : 0;
-      for (let row = top; row < passedShelf.spanningHeight; row++)
-        passedShelf.occupy(left + x, row);
-      passedShelf.reserveColumn(left + x);
+      const passedBand = getBandRows(bands, index);
+      const top = passedBand === band ? getSliceOffset(block, slice, band) + slice.height : 0;
+      for (let row = top; row < passedBand.spanningHeight; row++)
+        passedBand.markOccupied(left + x, row);
+      passedBand.reserveColumn(left + x);
     }
   }
 }
 
 /** Blocks that span bands stand side by side, and the others fill the free cells of their band. */
 function packIntoWidth(blocks: readonly Block[], columnCount: number): Packing | undefined {
-  const shelves = Array.from({ length: BAND_COUNT + 1 }, () => new Shelf(columnCount));
+  const bands = Array.from({ length: BAND_COUNT + 1 }, () => new BandRows(columnCount));
   for (const { bandIndex, height } of blocks.filter(isSpanning).flatMap(({ slices }) => slices)) {
-    const shelf = getShelf(shelves, bandIndex);
-    shelf.spanningHeight = Math.max(shelf.spanningHeight, height);
+    const band = getBandRows(bands, bandIndex);
+    band.spanningHeight = Math.max(band.spanningHeight, height);
   }
   const positions = new Map<Block, Point>();
   let width = 0;
   for (const block of blocks) {
-    if (isSpanning(block)) insertSpanningBlock(block, width, shelves);
+    if (isSpanning(block)) insertSpanningBlock(block, width, bands);
     const position = isSpanning(block)
       ? { x: width, y: 0 }
-      : getShelf(shelves, block.slices[0].bandIndex).insert(block);
+      : getBandRows(bands, block.slices[0].bandIndex).insertBlock(block);
     if (!position) return undefined;
     positions.set(block, position);
     width = Math.max(width, position.x + block.width);
   }
-  const height = shelves.reduce((sum, shelf) => sum + shelf.height, 0);
+  const height = bands.reduce((sum, band) => sum + band.height, 0);
   const aspectRatio = blocks[0]?.nodes[0]?.parent ? NESTED_ASPECT_RATIO : 1;
   const aspectError = Math.log(width / height / aspectRatio) ** 2;
   const score = width * height * (1 + ASPECT_RATIO_WEIGHT * aspectError);
-  return { shelves, positions, score };
+  return { bands, positions, score };
 }
 
 /** From the narrowest width that can hold the blocks to one that is sure to hold them all. */
@@ -139,14 +139,12 @@ function listColumnCounts(blocks: readonly Block[]): number[] {
   return [...counts, maxCount];
 }
 
-function applyPacking({ shelves, positions }: Packing): void {
+function applyPacking({ bands, positions }: Packing): void {
   for (const [block, { x, y }] of positions) {
     for (const { cells } of block.nodes) {
       const slice = findSlice(block, cells.y);
-      const bandTop = shelves
-        .slice(0, slice.bandIndex)
-        .reduce((sum, { height }) => sum + height, 0);
-      const sliceOffset = getSliceOffset(block, slice, getShelf(shelves, slice.bandIndex));
+      const bandTop = bands.slice(0, slice.bandIndex).reduce((sum, { height }) => sum + height, 0);
+      const sliceOffset = getSliceOffset(block, slice, getBandRows(bands, slice.bandIndex));
       cells.x += x;
       cells.y += bandTop + sliceOffset + y - slice.top;
     }

@@ -7,7 +7,7 @@ import type { LayoutEdge, LayoutNode } from '../layoutGraph';
 /** Holds an arrowhead at each end and three parallel segments between them. */
 export const CONNECTED_GAP = 60;
 const UNCONNECTED_GAP = 20;
-/** What each further segment per gap adds. Routes crowd in the centre, so this is two tracks. */
+/** Added for each unit of `segmentsPerGap`. It is two tracks, because central gaps exceed the mean. */
 const GAP_PER_SEGMENT = 20;
 const MAX_GAP = 180;
 

@@ -35,7 +35,7 @@ export function tryPlacingAsTree(component: Component): boolean {
     subtreeWidths.set(vertex, Math.max(vertex.width, childrenWidth));
   }
 
-  // Until its turn, a vertex's `x` is the left edge of its subtree.
+  // Until the loop reaches a vertex, its `x` is the left edge of its subtree.
   for (const vertex of hierarchy) {
     let left = vertex.x;
     for (const child of listChildren(vertex)) {

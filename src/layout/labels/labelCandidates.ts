@@ -7,7 +7,7 @@ import {
   type Segment,
 } from '../../geometry/polyline';
 import { ANCHORS, type Anchor } from '../../model/appearance/style';
-import { listLabelSizes, type LabelText } from './labelSizes';
+import { isSignLabel, listLabelSizes, type LabelText } from './labelSizes';
 
 /** Between a label and the line that it lies beside. It clears the width of an arrowhead. */
 const LABEL_GAP = 5;
@@ -20,9 +20,9 @@ const MAX_SAMPLE_COUNT = 24;
 // Costs are in units of distance along the route, from the preferred point.
 const ALTERNATIVE_ANCHOR_COST = 12;
 const NARROWER_SIZE_COST = 20;
-/** A longer distance costs no more than this, so that any free position beats a collision. */
+/** Below the cost of covering a node, so that any free position is preferred to that. */
 const MAX_DISTANCE_COST = 160;
-/** More than one crossing line costs, so only a collision overrides a position that the style states. */
+/** Exceeds the cost of one crossing line, which therefore leaves a stated position as it is. */
 const STATED_POSITION_COST = 120;
 
 export interface LabeledLine extends LabelText {
@@ -77,11 +77,17 @@ function getEndAnchor(end: Point, inner: Point): Anchor {
 }
 
 /** The anchors that suit the direction of a segment, the best first. */
-function listAnchors([start, end]: Segment): [Anchor, ...Anchor[]] {
+function listSegmentAnchors([start, end]: Segment): Anchor[] {
   if (Math.abs(start.y - end.y) < 1) return ['top', 'bottom', 'center'];
   if (Math.abs(start.x - end.x) < 1) return ['center', 'right', 'left'];
   const isDescending = (end.x - start.x) * (end.y - start.y) > 0;
   return isDescending ? ['center', 'topRight', 'bottomLeft'] : ['center', 'topLeft', 'bottomRight'];
+}
+
+/** A sign on top of a dashed line looks like one of its dashes, so it goes beside the line. */
+function listAnchors({ label }: LabeledLine, segment: Segment): Anchor[] {
+  const anchors = listSegmentAnchors(segment);
+  return isSignLabel(label) ? anchors.filter((anchor) => anchor !== 'center') : anchors;
 }
 
 function getPreferredFraction({ route, labelFraction, style }: LabeledLine): number {
@@ -91,11 +97,12 @@ function getPreferredFraction({ route, labelFraction, style }: LabeledLine): num
   return labelPosition === 'source' ? fraction : 1 - fraction;
 }
 
-function getPreferredAnchor({ style }: LabeledLine, [start, end]: Segment): Anchor {
-  const { labelPosition, labelAnchor = 'center' } = style ?? {};
+function getPreferredAnchor(line: LabeledLine, [start, end]: Segment): Anchor {
+  const { labelPosition, labelAnchor = 'center' } = line.style ?? {};
   if (labelPosition === 'source') return getEndAnchor(start, end);
   if (labelPosition === 'target') return getEndAnchor(end, start);
-  return labelAnchor === 'center' ? listAnchors([start, end])[0] : labelAnchor;
+  const [defaultAnchor = 'center'] = listAnchors(line, [start, end]);
+  return labelAnchor === 'center' ? defaultAnchor : labelAnchor;
 }
 
 export function hasStatedPosition({ style = {} }: LabeledLine): boolean {
@@ -142,7 +149,7 @@ export function* generateAlternatives(line: LabeledLine): Generator<LabelCandida
     const fraction = distance / length;
     const { point, segment } = locateOnPolyline(line.route, fraction);
     const pointCost = baseCost + Math.min(Math.round(getOffset(distance)), MAX_DISTANCE_COST);
-    yield listAnchors(segment).flatMap((anchor, anchorIndex) =>
+    yield listAnchors(line, segment).flatMap((anchor, anchorIndex) =>
       sizes.map(({ width, height }, sizeIndex) => ({
         placement: { width, height, fraction, anchor },
         point,

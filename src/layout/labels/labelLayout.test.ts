@@ -52,6 +52,12 @@ it.each([
   );
 });
 
+it('places the sign of an influence beside a vertical line', () => {
+  const layout = layOutLabels([createLine('line', DOWNWARD, '−')]);
+
+  expect(layout.getResult('line').placement.anchor).toBe('right');
+});
+
 it('wraps a label that is wider than the gap between its nodes', () => {
   const layout = layOutLabels([
     createNode('A', [-140, -40, 140, 80]),

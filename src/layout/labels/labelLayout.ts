@@ -4,7 +4,7 @@ import RBush, { type BBox } from 'rbush';
 import { toIndexBox } from '../../geometry/indexBox';
 import { getPolylineLength } from '../../geometry/polyline';
 import { hasStatedPosition, type LabeledLine } from './labelCandidates';
-import { createObstacle, type LabelObstacle } from './labelObstacles';
+import { createLabelObstacle, type LabelObstacle } from './labelObstacles';
 import { ObstacleIndex, type LabelLayoutItem } from './obstacleIndex';
 import { placeLabel, type LabelResult } from './placeLabel';
 
@@ -98,7 +98,7 @@ export class LabelLayout {
       if (!label) break;
       placedIds.push(label.line.id);
       const previousCount = queued.size;
-      for (const other of this.findLabelsNear(this.placeAgain(label))) {
+      for (const other of this.findLabelsNear(this.updatePlacement(label))) {
         if (queued.has(other) || compareLabels(other, label) < 0) continue;
         queued.add(other);
         queue.push(other);
@@ -110,7 +110,7 @@ export class LabelLayout {
   }
 
   /** Returns the label's previous and new obstacle, or none when it has not moved. */
-  private placeAgain(label: Label): LabelObstacle[] {
+  private updatePlacement(label: Label): LabelObstacle[] {
     const previous = label.placed;
     this.removeFromIndexes(previous);
     const isEarlier = ({ ownerId }: LabelObstacle) => {
@@ -121,7 +121,7 @@ export class LabelLayout {
       ...this.itemIndex.findObstacles(area),
       ...this.labelIndex.search(toIndexBox(area)).filter(isEarlier),
     ]);
-    const obstacle = createObstacle('label', label.line.id, result.bounds);
+    const obstacle = createLabelObstacle(label.line.id, result.bounds);
     const searchBox = { ...toIndexBox(result.searchedArea), label };
     label.placed = { result, obstacle, searchBox };
     this.labelIndex.insert(obstacle);

@@ -22,6 +22,8 @@ import { estimateTextWidth, getWrappedSize, measureText } from './textMetrics';
 
 export const MARKER_LENGTH = 14;
 const MARKER_HALF_WIDTH = 4.5;
+/** Two labels closer than this read as one text. */
+const LABEL_SPACING = { x: 9, y: 3 };
 const CONTAINER_NAME_HEIGHT = 22;
 const CONTAINER_NAME_MARGIN = 8;
 
@@ -57,7 +59,7 @@ export interface ObstacleNode {
   hasNameTab: boolean;
 }
 
-export function createObstacle(
+function createObstacle(
   kind: ObstacleKind,
   ownerId: string,
   bounds: Bounds,
@@ -65,6 +67,16 @@ export function createObstacle(
 ): LabelObstacle {
   const { minX, minY, maxX, maxY } = toIndexBox(bounds);
   return { minX, minY, maxX, maxY, kind, ownerId, bounds, segment };
+}
+
+/** A placed label, with the spacing that other labels keep from it. */
+export function createLabelObstacle(id: string, { x, y, width, height }: Bounds): LabelObstacle {
+  return createObstacle('label', id, {
+    x: x - LABEL_SPACING.x,
+    y: y - LABEL_SPACING.y,
+    width: width + 2 * LABEL_SPACING.x,
+    height: height + 2 * LABEL_SPACING.y,
+  });
 }
 
 function createSegmentObstacles(kind: ObstacleKind, ownerId: string, points: readonly Point[]) {

@@ -11,7 +11,7 @@ const INSERTED_SPACE = 40;
 const ILLEGIBLE_COLLISIONS: readonly ObstacleKind[] = ['label', 'marker', 'name', 'node'];
 
 /** The routes among `routes` whose label has no legible position. */
-export function findCrowdedRoutes(graph: LayoutGraph, routes: Routes): (readonly Point[])[] {
+export function findLabelCollisionRoutes(graph: LayoutGraph, routes: Routes): (readonly Point[])[] {
   const lines = graph.edges.flatMap(({ connection, label }) => {
     const { id, style } = connection;
     const route = routes.get(id);

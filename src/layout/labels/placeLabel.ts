@@ -16,8 +16,6 @@ import {
 } from './labelCandidates';
 import { getCollisionCost, type LabelObstacle, type ObstacleKind } from './labelObstacles';
 
-/** Two labels closer than this read as one text. */
-const LABEL_SPACING = 3;
 /** Bounds the search in a dense view, where no candidate is free. */
 const MAX_OBSTACLE_COUNT = 400;
 
@@ -46,12 +44,11 @@ function evaluateCandidate(
   obstacles: readonly LabelObstacle[],
 ) {
   const bounds = getLabelBounds(point, placement);
-  const area = expandBounds(bounds, LABEL_SPACING);
-  const box = toIndexBox(area);
+  const box = toIndexBox(bounds);
   const result = { placement, bounds, cost, collisions: [] as ObstacleKind[] };
   for (const obstacle of obstacles) {
     if (!areBoxesTouching(obstacle, box)) continue;
-    const collisionCost = getCollisionCost(obstacle.kind === 'label' ? area : bounds, obstacle);
+    const collisionCost = getCollisionCost(bounds, obstacle);
     if (collisionCost === 0 || isExempt(line, placement, obstacle)) continue;
     result.cost += collisionCost;
     result.collisions.push(obstacle.kind);
@@ -61,7 +58,7 @@ function evaluateCandidate(
 
 function getSearchArea(candidates: readonly LabelCandidate[]): Bounds {
   const boxes = candidates.map(({ point, placement }) => getLabelBounds(point, placement));
-  return expandBounds(getUnionBounds(boxes) ?? EMPTY_BOUNDS, LABEL_SPACING);
+  return getUnionBounds(boxes) ?? EMPTY_BOUNDS;
 }
 
 /** The only rule for where a connection's label is: the candidate with the lowest total cost. */

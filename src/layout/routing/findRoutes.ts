@@ -7,14 +7,14 @@ import { splitIntoSegments, type Segment } from './segments';
 import { TileGrid, type Obstacle } from './tileGrid';
 import { assignTracks } from './tracks';
 
-/** Up to this many routes get a thorough search, and a second one that knows all other routes. */
-const MAX_THOROUGH_ROUTE_COUNT = 120;
+/** Up to this many routes start with an exact search, and get a second pass that counts all other routes. */
+const MAX_EXACT_SEARCH_ROUTE_COUNT = 120;
 /**
- * With more routes than that and a greater mean length, crossings are everywhere, and a search that
- * avoids them only adds bends and time. Such routes follow the gaps between the nodes instead.
+ * Above MAX_EXACT_SEARCH_ROUTE_COUNT routes of a greater mean `distance` than this, a search cannot
+ * avoid crossings and only adds bends. Such routes use findChannelPath.
  */
 const MAX_MEAN_DISTANCE_FOR_SEARCH = 2000;
-/** A shorter route is searched all the same, because it can be straight. */
+/** A route with a smaller `distance` is always searched, because it can be straight. */
 const MIN_CHANNEL_ROUTE_DISTANCE = 400;
 
 /** When a search exceeds its steps, the next and greedier one takes over. */
@@ -22,7 +22,7 @@ const FAST_SEARCHES = [
   { estimateWeight: 5, maxStepCount: 800 },
   { estimateWeight: 40, maxStepCount: 500 },
 ];
-const THOROUGH_SEARCHES = [{ estimateWeight: 1, maxStepCount: 4000 }, ...FAST_SEARCHES];
+const EXACT_SEARCHES = [{ estimateWeight: 1, maxStepCount: 4000 }, ...FAST_SEARCHES];
 /** The last search heads straight for the target, and its steps grow with the width of the grid. */
 const GREEDY_ESTIMATE_WEIGHT = 1000;
 const MIN_GREEDY_STEP_COUNT = 2000;
@@ -43,13 +43,17 @@ function getDistance({ source, target }: RouteRequest): number {
   return Math.abs(end.x - start.x) + Math.abs(end.y - start.y);
 }
 
-function* findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): LayoutTask<Step[]> {
+function* findPath(
+  grid: TileGrid,
+  request: RouteRequest,
+  isExactSearch: boolean,
+): LayoutTask<Step[]> {
   const stripCount = grid.columns.length + grid.rows.length;
   const greedySearch = {
     estimateWeight: GREEDY_ESTIMATE_WEIGHT,
     maxStepCount: MIN_GREEDY_STEP_COUNT + GREEDY_STEPS_PER_STRIP * stripCount,
   };
-  const searches = [...(isThorough ? THOROUGH_SEARCHES : FAST_SEARCHES), greedySearch];
+  const searches = [...(isExactSearch ? EXACT_SEARCHES : FAST_SEARCHES), greedySearch];
   for (const { estimateWeight, maxStepCount } of searches) {
     const path = yield* new PathSearch(grid, request, estimateWeight).findPath(maxStepCount);
     if (path) return path;
@@ -61,17 +65,17 @@ function* findPath(grid: TileGrid, request: RouteRequest, isThorough: boolean): 
  * A search for a target that other nodes enclose visits every free tile before it crosses one of
  * them. From the enclosed end it is short. With both ends enclosed, the path can stay empty.
  */
-function* updatePath(grid: TileGrid, route: Route, isThorough: boolean): LayoutTask {
+function* updatePath(grid: TileGrid, route: Route, isExactSearch: boolean): LayoutTask {
   if (!route.isReversed) {
     const reversed = { source: route.request.target, target: route.request.source };
-    // A thorough search is long enough to be worth sparing, where the enclosure is plain to see.
-    const isEnclosed = isThorough && new PathSearch(grid, reversed, 1).isSourceEnclosed();
-    route.path = isEnclosed ? [] : yield* findPath(grid, route.request, isThorough);
+    // An exact search would use all of its `maxStepCount` before it fails on an enclosed target.
+    const isEnclosed = isExactSearch && new PathSearch(grid, reversed, 1).isSourceEnclosed();
+    route.path = isEnclosed ? [] : yield* findPath(grid, route.request, isExactSearch);
     if (route.path.length > 0) return;
     route.request = reversed;
     route.isReversed = true;
   }
-  route.path = yield* findPath(grid, route.request, isThorough);
+  route.path = yield* findPath(grid, route.request, isExactSearch);
 }
 
 /** Adds the path to the counts of its tiles, or with a `change` of -1 removes it. */
@@ -108,7 +112,7 @@ function listPoints({ source, target }: RouteRequest, segments: readonly Segment
   });
 }
 
-/** For each request, the points of an orthogonal route that does not run on top of `fixedRoutes`, or none when the search gives up. */
+/** For each request, the points of an orthogonal route that does not run on top of `fixedRoutes`, or none when every search exceeds its `maxStepCount`. */
 export function* findRoutes(
   obstacles: readonly Obstacle[],
   requests: readonly RouteRequest[],
@@ -124,10 +128,10 @@ export function* findRoutes(
   }));
   // Short routes have the fewest alternatives, so they go first.
   const shortestFirst = [...routes].sort((first, second) => first.distance - second.distance);
-  const isThorough = routes.length <= MAX_THOROUGH_ROUTE_COUNT;
+  const isExactSearch = routes.length <= MAX_EXACT_SEARCH_ROUTE_COUNT;
   const meanDistance = routes.reduce((sum, { distance }) => sum + distance, 0) / routes.length;
-  const followsChannels = !isThorough && meanDistance > MAX_MEAN_DISTANCE_FOR_SEARCH;
-  const searchOrder = isThorough ? [...shortestFirst, ...shortestFirst] : shortestFirst;
+  const followsChannels = !isExactSearch && meanDistance > MAX_MEAN_DISTANCE_FOR_SEARCH;
+  const searchOrder = isExactSearch ? [...shortestFirst, ...shortestFirst] : shortestFirst;
   for (const [index, route] of searchOrder.entries()) {
     const progress = (SEARCH_SHARE * index) / searchOrder.length;
     yield progress;
@@ -136,7 +140,7 @@ export function* findRoutes(
     const isLong = followsChannels && route.distance > MIN_CHANNEL_ROUTE_DISTANCE;
     const channelPath = isLong ? findChannelPath(grid, route.request) : undefined;
     if (channelPath) route.path = channelPath;
-    else yield* runSubtask(updatePath(grid, route, isThorough), progress, progress);
+    else yield* runSubtask(updatePath(grid, route, isExactSearch), progress, progress);
     updateTileCounts(route.path, 1);
   }
 

@@ -14,7 +14,7 @@ interface Span {
 class TrackUsage {
   private readonly spans = new Map<string, Span[]>();
 
-  add(isHorizontal: boolean, track: number, from: number, to: number): void {
+  addSpan(isHorizontal: boolean, track: number, from: number, to: number): void {
     const key = `${isHorizontal}:${track}`;
     const spans = this.spans.get(key) ?? [];
     spans.push({ start: Math.min(from, to), end: Math.max(from, to) });
@@ -44,8 +44,8 @@ export function avoidFixedRoutes(
 ): void {
   const usage = new TrackUsage();
   for (const [start, end] of fixedRoutes.flatMap(getSegments)) {
-    if (start.y === end.y) usage.add(true, start.y, start.x, end.x);
-    else if (start.x === end.x) usage.add(false, start.x, start.y, end.y);
+    if (start.y === end.y) usage.addSpan(true, start.y, start.x, end.x);
+    else if (start.x === end.x) usage.addSpan(false, start.x, start.y, end.y);
   }
   for (const segment of segments) {
     const { isHorizontal, strip } = segment;
@@ -56,6 +56,6 @@ export function avoidFixedRoutes(
         (track) =>
           track > strip.start && track < strip.end && !usage.isUsed(isHorizontal, track, span),
       ) ?? segment.track;
-    usage.add(isHorizontal, segment.track, span.start, span.end);
+    usage.addSpan(isHorizontal, segment.track, span.start, span.end);
   }
 }

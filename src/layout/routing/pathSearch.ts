@@ -19,7 +19,7 @@ const CROSSING_COST = 600;
 /** Routes that share a tile in which one of them bends often have to cross somewhere. */
 const SHARED_BEND_COST = 60;
 const SHARED_LANE_COST = 10;
-const CROWDED_LANE_COST = 200;
+const OVER_CAPACITY_LANE_COST = 200;
 /** Finite, so that a node that others enclose still gets a route. */
 const OBSTACLE_COST = 100_000_000;
 const OFF_CENTER_COST_PER_UNIT = 0.3;
@@ -65,7 +65,7 @@ function getLaneCost({ strip, routeCount, proximityCost, tile }: Lane): number {
   return (
     proximityCost +
     routeCount * SHARED_LANE_COST +
-    (excessCount > 0 ? excessCount * CROWDED_LANE_COST : 0)
+    (excessCount > 0 ? excessCount * OVER_CAPACITY_LANE_COST : 0)
   );
 }
 
@@ -90,12 +90,12 @@ export class PathSearch {
    * undefined when the search needs more than `maxStepCount` steps.
    */
   *findPath(maxStepCount: number): LayoutTask<Step[] | undefined> {
-    this.leaveSource();
+    this.enqueueSourceExits();
     let step = this.queue.pop();
     for (let stepCount = 0; step && !this.isInTarget(step.lane.tile); stepCount++) {
       if (stepCount > maxStepCount) return undefined;
       if ((stepCount + 1) % STEPS_PER_YIELD === 0) yield 0;
-      if (step.cost <= step.lane.bestCost) this.expand(step);
+      if (step.cost <= step.lane.bestCost) this.expandStep(step);
       step = this.queue.pop();
     }
     const path: Step[] = [];
@@ -105,7 +105,7 @@ export class PathSearch {
 
   /** True when the first step in every direction enters another node. Ends this search. */
   isSourceEnclosed(): boolean {
-    this.leaveSource();
+    this.enqueueSourceExits();
     // The cost of a first step can be negative, so it is compared with half of the obstacle's.
     return (this.queue.pop()?.cost ?? 0) > OBSTACLE_COST / 2;
   }
@@ -114,7 +114,7 @@ export class PathSearch {
     return obstacles.length > 0 && obstacles.includes(this.request.target.node);
   }
 
-  private leaveSource(): void {
+  private enqueueSourceExits(): void {
     const { node, sides } = this.request.source;
     const box = getCutBox(node);
     const columns = sliceStrips(this.grid.columns, box.minX, box.maxX);
@@ -127,27 +127,27 @@ export class PathSearch {
       for (const strip of isHorizontal ? rows : columns) {
         const [column, row] = isHorizontal ? [border, strip] : [strip, border];
         const cost = getAttachmentCost(node, isHorizontal, strip) - (border.end - border.start) / 2;
-        this.advance(column, row, isHorizontal, sign, cost, undefined);
+        this.enqueueStep(column, row, isHorizontal, sign, cost, undefined);
       }
     }
   }
 
-  private expand(step: Step): void {
+  private expandStep(step: Step): void {
     const { lane, sign, cost } = step;
     const { tile, isHorizontal } = lane;
     const { column, row } = tile;
     const crossLane = isHorizontal ? tile.vertical : tile.horizontal;
     const straightCost = crossLane.routeCount * CROSSING_COST + tile.bendCount * SHARED_BEND_COST;
-    this.advance(column, row, isHorizontal, sign, cost + straightCost, step);
+    this.enqueueStep(column, row, isHorizontal, sign, cost + straightCost, step);
 
     const sharedCount = lane.routeCount + crossLane.routeCount + tile.bendCount / 2;
     const bendCost = BEND_COST + sharedCount * SHARED_BEND_COST + getLaneCost(crossLane);
-    this.advance(column, row, !isHorizontal, 1, cost + bendCost, step);
-    this.advance(column, row, !isHorizontal, -1, cost + bendCost, step);
+    this.enqueueStep(column, row, !isHorizontal, 1, cost + bendCost, step);
+    this.enqueueStep(column, row, !isHorizontal, -1, cost + bendCost, step);
   }
 
   /** Queues the step from the tile at `column` and `row` to its neighbour. */
-  private advance(
+  private enqueueStep(
     column: Strip,
     row: Strip,
     isHorizontal: boolean,

@@ -1,3 +1,4 @@
+import { generateModel } from '../../../dev/benchmarks/generatedModel';
 import { applyLayout } from '../../../test/support/layoutDriver';
 import { measureLayoutQuality } from '../../../test/support/layoutQuality';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
@@ -104,16 +105,33 @@ describe('an end that other nodes enclose', () => {
     return connections.get(`${sourceId}-flow-${targetId}-connection`);
   }
 
-  it('gets a route from its source to its own border', () => {
-    const { sourceAttachment, targetAttachment } = tidyFlow('S0', 'A4');
+  it('gets a route that starts on its source', () => {
+    expect(containsPoint(createBounds(0, 0), tidyFlow('S0', 'A4').sourceAttachment)).toBe(true);
+  });
 
-    expect([
-      containsPoint(createBounds(0, 0), sourceAttachment),
-      containsPoint(createBounds(12540, 8060), targetAttachment),
-    ]).toEqual([true, true]);
+  it('gets a route that ends on its own border', () => {
+    const { targetAttachment } = tidyFlow('S0', 'A4');
+
+    expect(containsPoint(createBounds(12540, 8060), targetAttachment)).toBe(true);
   });
 
   it('gets a direct line when the other end is enclosed too', () => {
     expect(tidyFlow('B4', 'A4')).toMatchObject({ joints: [], sourceAttachment: undefined });
   });
+});
+
+describe('the long routes of a large grid', () => {
+  const model = applyLayout(generateModel({ elementCount: 300 }), { algorithm: 'grid' });
+  const quality = measureFirstView(model);
+
+  it('follow the gaps, with at most three bends on average', () => {
+    expect(quality.bendCount).toBeLessThanOrEqual(900);
+  });
+
+  it.each(['throughNodeCount', 'coincidentPairCount', 'diagonalCount'])(
+    'have a %s of 0',
+    (figure) => {
+      expect(quality[figure]).toBe(0);
+    },
+  );
 });

@@ -69,7 +69,7 @@ function createBorderEnd(container: Bounds, inner: Bounds): ConnectionEnd {
     : createEnd({ x: x + width, y, width: 1, height }, 'left');
 }
 
-function hasRoomInside(container: Bounds, inner: Bounds): boolean {
+function containsWithInset(container: Bounds, inner: Bounds): boolean {
   return containsBounds(container, expandBounds(inner, MIN_NESTING_INSET));
 }
 
@@ -88,9 +88,9 @@ export function createRequest(
   if (!isOverlapping(source.node, target.node)) return { id, source, target };
 
   if (graph.hiddenConnections.has(connection)) return undefined;
-  if (hasRoomInside(source.node, target.node))
+  if (containsWithInset(source.node, target.node))
     return { id, source: createBorderEnd(source.node, target.node), target };
-  if (hasRoomInside(target.node, source.node))
+  if (containsWithInset(target.node, source.node))
     return { id, source, target: createBorderEnd(target.node, source.node) };
   return undefined;
 }

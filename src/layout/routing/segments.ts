@@ -96,7 +96,7 @@ function findSideAtDivergence(firstStart: Cursor, secondStart: Cursor): number {
   return 0;
 }
 
-const STRONG_PREFERENCE = 10;
+const CROSSING_PREFERENCE_WEIGHT = 10;
 
 /**
  * Positive when `first` should have the higher track of two overlapping segments. The magnitude is
@@ -112,6 +112,6 @@ export function getOrderPreference(first: Segment, second: Segment): number {
     { segment: second, isForward: !isSameHeading },
   );
   const agreement = Math.sign(sideAhead + sideBehind);
-  if (agreement !== 0) return getRightHandSign(forward) * agreement * STRONG_PREFERENCE;
+  if (agreement !== 0) return getRightHandSign(forward) * agreement * CROSSING_PREFERENCE_WEIGHT;
   return getRightHandSign(forward) * (sideAhead || -1);
 }

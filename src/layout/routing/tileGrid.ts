@@ -12,7 +12,7 @@ const MAX_UNDIVIDED_WIDTH = 200;
 /** A segment closer than this to a node's border looks attached to it and cramps arrowheads. */
 const MIN_CLEARANCE = 15;
 const NEAR_BORDER_COST = 120;
-/** More than one bend costs, and less than two. */
+/** Between one and two times BEND_COST of the path search. */
 const NAME_CROSSING_COST = 250;
 /** The strip at the top of a container that the first two lines of its name cover. */
 const NAME_STRIP_HEIGHT = 32;
@@ -132,7 +132,7 @@ export class TileGrid {
     this.boxes.load(boxes);
   }
 
-  /** Marks the costs that one search leaves in the lanes, which saves clearing them for the next. */
+  /** A lane's `bestCost` is valid only for its `searchId`, so no search has to clear the lanes. */
   allocateSearchId(): number {
     return ++this.searchCount;
   }

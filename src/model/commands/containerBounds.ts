@@ -1,5 +1,5 @@
 import { containsBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
-import type { GridSettings } from '../../geometry/snapping';
+import { getGridStep, roundUp, type GridSettings } from '../../geometry/snapping';
 
 export const CONTAINER_PADDING = 20;
 /** The strip at the top of a container that shows its name. */
@@ -43,17 +43,16 @@ export function holdsContent(container: Bounds, content: Bounds): boolean {
 
 /** `container`, with each edge that is too close to `content` moved outwards onto the grid. */
 export function getGrownBounds(container: Bounds, content: Bounds, grid: GridSettings): Bounds {
-  const step = grid.snapToGrid ? grid.gridSize : 1;
+  const step = getGridStep(grid);
   // Adding 0 turns -0 into 0.
   const roundDown = (value: number) => Math.floor(value / step) * step + 0;
-  const roundUp = (value: number) => Math.ceil(value / step) * step + 0;
   const current = getEdges(container);
   const padded = getPaddedEdges(content);
   return createBounds({
     left: padded.left < current.left ? roundDown(padded.left) : current.left,
     top: padded.top < current.top ? roundDown(padded.top) : current.top,
-    right: padded.right > current.right ? roundUp(padded.right) : current.right,
-    bottom: padded.bottom > current.bottom ? roundUp(padded.bottom) : current.bottom,
+    right: padded.right > current.right ? roundUp(padded.right, step) : current.right,
+    bottom: padded.bottom > current.bottom ? roundUp(padded.bottom, step) : current.bottom,
   });
 }
 
