@@ -18,7 +18,7 @@ import { describeConflict } from '../../src/model/wording/conflictWording';
 import { getFormatter } from './outputFormats';
 
 const USAGE =
-  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|grid] [--format exchange|archi|html | --format svg --view ID] [--merge THEIRS [--base BASE]]';
+  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|nested|grid] [--format exchange|archi|html | --format svg --view ID] [--merge THEIRS [--base BASE]]';
 const REFUSAL_EXIT_CODE = 2;
 
 function parseArguments() {
@@ -37,9 +37,9 @@ function parseArguments() {
   });
   if (positionals.length === 0) throw new RangeError('expected a FILE, got none');
   const formatModel = getFormatter(values.format, values.view);
-  const algorithm = (['layered', 'grid'] as const).find((name) => name === values.layout);
+  const algorithm = (['layered', 'nested', 'grid'] as const).find((name) => name === values.layout);
   if (values.layout !== undefined && !algorithm)
-    throw new RangeError(`--layout must be layered or grid, got "${values.layout}"`);
+    throw new RangeError(`--layout must be layered, nested or grid, got "${values.layout}"`);
   if (values.base !== undefined && values.merge === undefined)
     throw new RangeError('--base needs --merge');
   const [merge, base] = [values.merge, values.base].map((path) =>
@@ -49,7 +49,7 @@ function parseArguments() {
   return { ...values, algorithm, formatModel, files, merge, base };
 }
 
-function layOutViews(model: Model, algorithm: 'layered' | 'grid'): Model {
+function layOutViews(model: Model, algorithm: 'layered' | 'nested' | 'grid'): Model {
   const commands = [...model.views.keys()].map((id) => computeLayout(model, id, { algorithm }));
   return applyCommands(model, commands, 'pro').model;
 }

@@ -5,7 +5,7 @@ import { getElementDisplayName } from '../model/queries/queries';
 import { formatCount, formatNameList } from '../model/wording/wording';
 import { getAddedRecords, type Arrangement } from './tools/workspace';
 
-const ALGORITHM_LABELS = { layered: 'Layered', grid: 'Grid' };
+const ALGORITHM_LABELS = { layered: 'Layered', nested: 'Nested', grid: 'Grid' };
 
 interface Phrase {
   verb: string;

@@ -23,10 +23,10 @@ const ELEMENTS_ON_VIEW = z.object({
 export const layoutTool = defineTool({
   label: 'Arrange views',
   description:
-    'Rearranges a whole view. layered stacks the layers and follows the relationships; grid suits catalogues and maps.',
+    'Rearranges a whole view. layered stacks the layers and follows the relationships; nested puts parts inside their wholes, for capability maps; grid suits catalogues.',
   isEditing: true,
   schema: z.object({
-    algorithm: createKeywordSchema(['layered', 'grid']),
+    algorithm: createKeywordSchema(['layered', 'nested', 'grid']),
     view: VIEW_REFERENCE.optional(),
   }),
   async run({ algorithm, view: viewName }, { workspace, signal }) {

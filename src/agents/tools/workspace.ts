@@ -10,7 +10,7 @@ import { explainRejection } from './rejectionText';
 import { ToolError } from './tool';
 
 export interface Arrangement {
-  algorithm: 'layered' | 'grid';
+  algorithm: 'layered' | 'nested' | 'grid';
   elementCount: number;
 }
 

@@ -26,15 +26,15 @@ const RIGHTWARD = [0, 0, 400, 0];
 const DOWNWARD = [0, 0, 0, 400];
 
 it.each([
-  ['above a horizontal line', RIGHTWARD, {}, { x: 186.5, y: -18 }],
-  ['on a vertical line', DOWNWARD, {}, { x: -13.5, y: 193.5 }],
+  ['above a horizontal line', RIGHTWARD, {}, { x: 187, y: -18 }],
+  ['on a vertical line', DOWNWARD, {}, { x: -13, y: 193.5 }],
   ['at the source', RIGHTWARD, { labelPosition: 'source' }, { x: 19, y: -18 }],
   ['at the target', DOWNWARD, { labelPosition: 'target' }, { x: 5, y: 368 }],
-  ['at its anchor', DOWNWARD, { labelAnchor: 'left' }, { x: -32, y: 193.5 }],
+  ['at its anchor', DOWNWARD, { labelAnchor: 'left' }, { x: -31, y: 193.5 }],
 ])('places a label %s', (_, points, style, expectedPosition) => {
   const layout = layOutLabels([createLine('line', points, 'pays', style)]);
 
-  expect(layout.getResult('line').bounds).toEqual({ ...expectedPosition, width: 27, height: 13 });
+  expect(layout.getResult('line').bounds).toEqual({ ...expectedPosition, width: 26, height: 13 });
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import type { Size } from '../../geometry/bounds';
+import { measureTextWidth } from '../../model/appearance/textWidth';
 
 export const LINE_HEIGHT_FACTOR = 1.2;
 
@@ -7,33 +8,10 @@ export function getLineHeight(fontSize: number): number {
   return Math.round(fontSize * LINE_HEIGHT_FACTOR);
 }
 
-/** The advances of Inter, in hundredths of the font size, rounded up to a multiple of 4. */
-const CHARACTERS_BY_ADVANCE = {
-  28: 'Iijl',
-  32: " !',.:;",
-  36: '`t|',
-  40: '()/[\\]fr',
-  48: '1{}"-^',
-  56: '?_ksxz',
-  60: '57FJLacehnouvy',
-  68: '$&*+−<=>~4BKRSTY',
-  76: 'AVXCDGHNU',
-  84: 'OQw',
-  92: 'Mm',
-  100: '%@W',
-};
-const DEFAULT_ADVANCE = 64;
-/** CJK, Hangul and emoji. A line can break after each of them. */
-const FIRST_WIDE_CHARACTER = '\u2e80';
-const WIDE_ADVANCE = 104;
-/** A run of characters without a break opportunity, with the spaces after it. */
+/** Covers kerning, which measureTextWidth leaves out. */
+const WIDTH_MARGIN_FACTOR = 1.015;
+/** A run of characters without a break opportunity, with the spaces after it. Each CJK character is one. */
 const WORD_PATTERN = /(?:[\u2e80-\u{10ffff}]|[^ \u2e80-\u{10ffff}]+) */gu;
-
-const ADVANCES = new Map(
-  Object.entries(CHARACTERS_BY_ADVANCE).flatMap(([advance, characters]) =>
-    [...characters].map((character) => [character, Number(advance)] as const),
-  ),
-);
 
 interface Word {
   width: number;
@@ -44,14 +22,9 @@ interface Word {
 /** The words of each line of a text, at a font size of 1. */
 export type MeasuredText = readonly (readonly Word[])[];
 
-/** The width on one line. Layout has no font engine, so this is an estimate, slightly too high. */
+/** The width on one line. It is an upper bound for the regular and the medium weight. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  let advance = 0;
-  for (const character of text)
-    advance +=
-      ADVANCES.get(character) ??
-      (character < FIRST_WIDE_CHARACTER ? DEFAULT_ADVANCE : WIDE_ADVANCE);
-  return (advance * fontSize) / 100;
+  return measureTextWidth(text, 'medium') * fontSize * WIDTH_MARGIN_FACTOR;
 }
 
 const SPACE_WIDTH = estimateTextWidth(' ', 1);
