@@ -5,6 +5,7 @@ import type {
   Canvas,
   ConnectionGeometry,
   Element,
+  Image,
   Model,
   Relationship,
   Specialization,
@@ -133,6 +134,7 @@ export interface CommandParameters {
 
   /** Adds whole records that copy existing ones. The nodes and connections go on top, in order. */
   insertCopies: {
+    images: readonly Image[];
     specializations: readonly Specialization[];
     elements: readonly Element[];
     relationships: readonly Relationship[];

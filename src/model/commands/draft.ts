@@ -7,6 +7,7 @@ import {
   mapTables,
   TABLE_NAMES,
   type Canvas,
+  type Image,
   type Model,
   type ModelRecord,
   type RecordsByTable,
@@ -143,4 +144,14 @@ export function allocateZIndex(draft: Draft, viewId: string): number {
     );
   draft.topZIndexes.set(viewId, topZIndex + 1);
   return topZIndex + 1;
+}
+
+/** An image's id is its path in Archi's archive, which Archi makes unique, so a known id is kept. */
+export function addImages(draft: Draft, images: readonly Image[]): void {
+  const newImages = images.filter(({ id }) => !draft.images.has(id));
+  if (newImages.length > 0)
+    draft.images = new Map([
+      ...draft.images,
+      ...newImages.map((image) => [image.id, image] as const),
+    ]);
 }

@@ -1,7 +1,7 @@
 import { getReferenceIds } from '../queries/references';
 import type { CommandParameters } from './command';
 import { restoreContainment } from './containment';
-import { allocateZIndex, hasRecord, type Draft } from './draft';
+import { addImages, allocateZIndex, hasRecord, type Draft } from './draft';
 import { validateNewElements } from './elementCommands';
 import { validateParent } from './nodeCommands';
 import type { Rejection } from './rejection';
@@ -35,6 +35,7 @@ export const insertCopies: CommandHandler<'insertCopies'> = (draft, copies) => {
     roots.map((node) => validateParent(draft, node, node.parentId)).find(Boolean);
   if (rejection) return rejection;
 
+  addImages(draft, copies.images);
   for (const specialization of specializations) draft.specializations.put(specialization);
   for (const element of elements) draft.elements.put(element);
   for (const relationship of relationships) draft.relationships.put(relationship);

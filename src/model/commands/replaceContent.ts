@@ -1,7 +1,7 @@
 import { isSameValue } from '../comparison/isSameValue';
 import { findDanglingReferences } from '../queries/integrity';
 import { getTable, TABLE_NAMES, type Model, type RecordsByTable, type TableName } from '../records';
-import type { Draft, DraftTable } from './draft';
+import { addImages, type Draft, type DraftTable } from './draft';
 import { validateNewElements } from './elementCommands';
 import type { Rejection } from './rejection';
 import { keepSavedTables } from './tableCommands';
@@ -52,7 +52,6 @@ export const replaceContent: CommandHandler<'replaceContent'> = (draft, { conten
   const canvas = keepSavedTables({ ...content.canvas, id: draft.canvas.id }, draft.canvas);
   if (!isSameValue(draft.canvas, canvas)) draft.canvas = canvas;
   for (const table of TABLE_NAMES) replaceTable(draft, content, table);
-  if ([...content.images.keys()].some((id) => !draft.images.has(id)))
-    draft.images = new Map([...content.images, ...draft.images]);
+  addImages(draft, [...content.images.values()]);
   draft.topZIndexes.clear();
 };

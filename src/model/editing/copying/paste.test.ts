@@ -144,6 +144,16 @@ function importRecord(model, table, id, fields) {
   return { ...model, [table]: records };
 }
 
+it("carries a shape's image into another canvas", () => {
+  const image = { id: 'images/logo.png', mediaType: 'image/png', bytes: new Uint8Array([1]) };
+  const styled = importRecord(source, 'nodes', 'A-node', { style: { imageId: image.id } });
+  const illustrated = { ...styled, images: new Map([[image.id, image]]) };
+
+  const { model } = pasteItems(illustrated, ['A-node'], buildModel());
+
+  expect([...model.images.values()]).toEqual([image]);
+});
+
 describe('after the relationship changed', () => {
   function pasteAfter(command) {
     const target = applyOrThrow(source, [command, { type: 'createView', id: 'second' }]);

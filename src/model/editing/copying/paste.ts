@@ -88,8 +88,13 @@ export function buildPasteCommands(
   const offset = { x: position.x - content.bounds.x, y: position.y - content.bounds.y };
   const paste: Paste = { model, content, concepts, viewId, offset, itemIds: new Map() };
   const nodes = copyNodes(paste, parentId);
+  const imageIds = [
+    ...nodes.map(({ style }) => style?.imageId),
+    ...concepts.newSpecializations.map(({ imageId }) => imageId),
+  ];
   const command: Command = {
     type: 'insertCopies',
+    images: imageIds.flatMap((id) => content.model.images.get(id) ?? []),
     specializations: concepts.newSpecializations,
     elements: concepts.newElements,
     relationships: concepts.newRelationships,
