@@ -12,10 +12,10 @@ import { describeChange } from '../../src/model/wording/changeWording';
 import { describeConflict } from '../../src/model/wording/conflictWording';
 import { commandFactoryArbitrary } from './commandArbitrary';
 
-export const editsArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 12, size: 'max' });
+const editsArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 12, size: 'max' });
 
 /** Applies the edits one by one. New records get the ids `${idPrefix}-0` and so on. */
-export function applyEdits(model: Model, edits, idPrefix: string): Model {
+function applyEdits(model: Model, edits, idPrefix: string): Model {
   return edits.reduce(
     (edited, createCommand, index) =>
       applyCommands(edited, [createCommand(edited, `${idPrefix}-${index}`)], 'pro').model,

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -23,6 +23,7 @@ import { IconButton } from '../ui/IconButton';
 import { buildReviewMarks } from './reviewMarks';
 
 const FOOTER_HEIGHT = 72;
+const MIN_READABLE_ZOOM = 0.75;
 
 /** A diagram that only pans has no gesture that edits. */
 function ignoreGesture(): void {}
@@ -64,6 +65,20 @@ function ViewButton({ review }: { review: ReviewStore }) {
   );
 }
 
+/** Revealing a change only zooms out, and a large view is fitted at a zoom that hides its names. */
+function useZoomToFocus(review: ReviewStore): void {
+  const canvasHandle = useCanvasHandle();
+  const workspace = useWorkspace();
+  const focus = useStore(review, (state) => state.focus);
+  useEffect(() => {
+    const { selectedIds, requestReveal } = review.getState().preview.getState();
+    if (!focus || focus.isFromDiagram || selectedIds.length === 0) return;
+    if (workspace.getState().zoom >= MIN_READABLE_ZOOM) return;
+    canvasHandle.current?.setZoom(MIN_READABLE_ZOOM);
+    requestReveal(selectedIds);
+  }, [focus, review, workspace, canvasHandle]);
+}
+
 /** The preview with its marks. `insets` are the margins that the list and the system cover. */
 export function ReviewCanvas({ review, insets }: { review: ReviewStore; insets: Insets }) {
   const canvasHandle = useCanvasHandle();
@@ -71,6 +86,7 @@ export function ReviewCanvas({ review, insets }: { review: ReviewStore; insets: 
   const plan = useStore(review, (state) => state.plan);
   const acceptedKeys = useStore(review, (state) => state.acceptedKeys);
   const marks = useMemo(() => buildReviewMarks(plan, acceptedKeys), [plan, acceptedKeys]);
+  useZoomToFocus(review);
   return (
     <View style={StyleSheet.absoluteFill}>
       <DiagramCanvas

@@ -4,7 +4,7 @@ import { isSameValue } from './isSameValue';
 import { isStackingChanged, isViewOrderChanged } from './ordering';
 
 /** Stands for the canvas, whose own id differs between two copies of a model. No record id has a space at its end. */
-export const CANVAS_ID = 'canvas ';
+const CANVAS_ID = 'canvas ';
 
 export interface RecordReference {
   table: TableName | 'canvas';
@@ -23,7 +23,7 @@ export function getComparedRecord(
 }
 
 /** The node with its position measured from its parent, so that moving a container is one change. */
-export function toRelativeNode(model: Model, node: ViewNode): ViewNode {
+function toRelativeNode(model: Model, node: ViewNode): ViewNode {
   const parent = model.nodes.get(node.parentId);
   return parent ? { ...node, x: node.x - parent.x, y: node.y - parent.y } : node;
 }

@@ -1,13 +1,16 @@
 type JsonObject = Readonly<Record<string, unknown>>;
 
 function isSameObject(first: JsonObject, second: JsonObject): boolean {
+  let definedCount = 0;
   for (const key in first) {
-    if (first[key] !== second[key] && !isSameValue(first[key], second[key])) return false;
+    const value = first[key];
+    if (value !== second[key] && !isSameValue(value, second[key])) return false;
+    if (value !== undefined) definedCount += 1;
   }
   for (const key in second) {
-    if (first[key] === undefined && second[key] !== undefined) return false;
+    if (second[key] !== undefined) definedCount -= 1;
   }
-  return true;
+  return definedCount === 0;
 }
 
 /**

@@ -41,7 +41,7 @@ function countRecords(differences: readonly Difference[], isMatch: (item: Differ
 }
 
 /** "3 shapes moved, 1 connector rerouted". */
-export function describeLayout(differences: readonly Difference[]): string {
+function describeLayout(differences: readonly Difference[]): string {
   const phrases = LAYOUT_PHRASES.flatMap(([noun, verb, isMatch]) => {
     const count = countRecords(differences, ({ field = '' }) => isMatch(field));
     return count > 0 ? `${formatCount(count, noun)} ${verb}` : [];
