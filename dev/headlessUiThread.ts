@@ -43,12 +43,15 @@ export function createHeadlessUiThread<Controller extends Pick<CanvasController,
   let rules = INITIAL_TOUCH_RULES;
   let panDecision: PanDecision | undefined;
   let pressId = 0;
+  let lastStylusTimeMs: number | undefined;
+  let lastFadedPressId = 0;
   let delayedEvents: CanvasEvent[] | undefined;
   let trackerState: TrackerState = { mode: 'idle' };
   const controller = createController({
     moveCamera: (command) => void (motion = command),
     sendTouchRules: (nextRules) => void (rules = nextRules),
     sendPanDecision: (decision) => void (panDecision = decision),
+    fadeStrokes: (_firstPressId, lastPressId) => void (lastFadedPressId = lastPressId),
   });
 
   const getViewport = () => getMotionViewport(motion, 0);
@@ -66,9 +69,17 @@ export function createHeadlessUiThread<Controller extends Pick<CanvasController,
     const { state, events } = trackTouch(
       trackerState,
       { phase, pointer: { id, ...point, timeMs: Date.now() }, isStylus },
-      { motion, viewport: getViewport(), nextPressId: pressId + 1, rules, panDecision },
+      {
+        motion,
+        viewport: getViewport(),
+        nextPressId: pressId + 1,
+        rules,
+        panDecision,
+        lastStylusTimeMs,
+      },
     );
     trackerState = state;
+    if ('isStylus' in state && state.isStylus) lastStylusTimeMs = Date.now();
     for (const event of events) {
       if (event.type === 'press') pressId = event.pressId;
       if ('viewport' in event)
@@ -83,6 +94,7 @@ export function createHeadlessUiThread<Controller extends Pick<CanvasController,
     runFrame,
     sendTouch,
     getViewport,
+    hasLastStrokeFaded: () => lastFadedPressId === pressId,
 
     /** The JavaScript half receives no touch event until `sendTouches` returns. */
     stallDuring(sendTouches: () => void) {

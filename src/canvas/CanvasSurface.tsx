@@ -13,6 +13,8 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Viewport } from '../model/records';
 import { useColors } from '../theme/theme';
+import { InkLayer } from './ink/InkLayer';
+import type { Ink } from './ink/useInk';
 
 /** Surface points. A denser grid shows every second, fourth or eighth dot. */
 const MIN_DOT_SPACING = 14;
@@ -33,6 +35,7 @@ interface CanvasSurfaceProps {
   picture: SharedValue<SkPicture>;
   gridSize: number;
   hasGrid: boolean;
+  ink?: Ink;
 }
 
 /** The endless dot grid and the current frame, both positioned by the camera on the UI thread. */
@@ -41,8 +44,9 @@ export const CanvasSurface = memo(function CanvasSurface({
   picture,
   gridSize,
   hasGrid,
+  ink,
 }: CanvasSurfaceProps) {
-  const { gridDot } = useColors();
+  const { gridDot, selectionStroke } = useColors();
   const dotColor = useMemo(() => [...Skia.Color(gridDot)], [gridDot]);
   const uniforms = useDerivedValue(() => {
     const { x, y, zoom } = camera.get();
@@ -65,6 +69,7 @@ export const CanvasSurface = memo(function CanvasSurface({
       )}
       <Group transform={transform}>
         <Picture picture={picture} />
+        {ink && <InkLayer ink={ink} camera={camera} color={selectionStroke} />}
       </Group>
     </Canvas>
   );

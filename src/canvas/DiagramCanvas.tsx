@@ -24,24 +24,27 @@ function useCanvasLayout(props: DiagramCanvasProps, measuredSize: Size | undefin
   const { reservedWidth } = props;
   const isMeasured = measuredSize !== undefined;
   const editedId = props.inlineEditor?.itemId;
+  const typeRowId = props.typeRow?.itemId;
   return useMemo(() => {
     const size = { width, height };
     const visibleArea = getVisibleArea(size, { top, right, bottom, left });
-    return { size, visibleArea, isMeasured, reservedWidth, editedId };
-  }, [width, height, top, right, bottom, left, isMeasured, reservedWidth, editedId]);
+    return { size, visibleArea, isMeasured, reservedWidth, editedId, typeRowId };
+  }, [width, height, top, right, bottom, left, isMeasured, reservedWidth, editedId, typeRowId]);
 }
 
 export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
-  const { selectionMenu, inlineEditor } = props;
+  const { selectionMenu, inlineEditor, typeRow } = props;
   const rootRef = useRef<View>(null);
   const windowOriginRef = useRef<Point>({ x: 0, y: 0 });
   const [measuredSize, setMeasuredSize] = useState<Size>();
   const layout = useCanvasLayout(props, measuredSize);
   const { visibleArea } = layout;
-  const { controller, camera, gesture } = useCanvasController(props, layout);
+  const { controller, camera, gesture, ink } = useCanvasController(props, layout);
   const picture = useFramePicture(controller);
   const { surfaceRef, captureScreen } = useScreenCapture(controller, layout);
-  const { menuCenter, editorAnchor, legend, minimapContent } = useStore(controller.status);
+  const { menuCenter, typeRowCenter, editorAnchor, legend, minimapContent } = useStore(
+    controller.status,
+  );
   const gridSize = useEditorState((state) => state.model.canvas.gridSize);
   const { canvasBackground } = useColors();
 
@@ -98,6 +101,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
               picture={picture}
               gridSize={gridSize}
               hasGrid={!props.isPanOnly}
+              ink={ink}
             />
           </View>
         </View>
@@ -114,6 +118,11 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
       {selectionMenu && menuCenter ? (
         <FloatingView {...floatingProps} center={menuCenter}>
           {selectionMenu}
+        </FloatingView>
+      ) : null}
+      {typeRow && typeRowCenter ? (
+        <FloatingView {...floatingProps} center={typeRowCenter}>
+          {typeRow.content}
         </FloatingView>
       ) : null}
       {inlineEditor && editorAnchor ? (

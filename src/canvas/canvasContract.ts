@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 
 import type { Bounds, Point } from '../geometry/bounds';
 import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import type { SketchIntent } from '../sketch/interpretInk';
 import type { Marks } from './marks';
 
 export interface Insets {
@@ -56,6 +57,10 @@ export interface DiagramCanvasProps {
   selectionMenu?: ReactNode;
   /** Centred on a node or connection, which is kept in the visible area. The canvas omits that item's label. */
   inlineEditor?: { itemId: string; content: ReactNode };
+  /** Floats next to a node or connection, as the selection menu does. */
+  typeRow?: { itemId: string; content: ReactNode };
+  /** While true, one finger draws ink as a stylus does. */
+  isSketching?: boolean;
 
   onDoubleTap(itemId: string): void;
   /** A tap on an item or on empty canvas, after the selection was updated. */
@@ -71,6 +76,8 @@ export interface DiagramCanvasProps {
   onReconnect(connectionId: string, end: 'source' | 'target', nodeId: string): void;
   /** A drag, already committed, gave these nodes a new parent. */
   onNest(nodeIds: readonly string[], parentId: string): void;
+  /** Drawn ink has a meaning. Without this callback, nothing draws ink. */
+  onSketch?(intent: SketchIntent): void;
   /** Called when a gesture ends, not per frame. */
   onZoomChange(zoom: number): void;
 }

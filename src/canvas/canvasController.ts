@@ -25,19 +25,27 @@ import { getHandles } from './gestures/handles';
 import { createTapHandler } from './gestures/tapHandler';
 import { createTouchRulesPublisher } from './gestures/touchRules';
 import type { CanvasEvent, PanDecision, TouchRules } from './gestures/touchTypes';
-import { getMenuCenter } from './menuPlacement';
+import { createInkSession } from './ink/inkSession';
+import { getMenuCenter, getTypeRowCenter } from './menuPlacement';
 import { findContainersAt } from './scene/hitTesting';
 import { createSceneTracker } from './sceneTracker';
 
 /** After a stalled frame, edge scrolling continues instead of leaping. */
 const MAX_SCROLL_STEP_MS = 32;
-const MODE_KEYS = ['isAddingToSelection', 'isPanOnly', 'marks', 'hasMinimap'] as const;
+const MODE_KEYS = [
+  'isAddingToSelection',
+  'isPanOnly',
+  'isSketching',
+  'marks',
+  'hasMinimap',
+] as const;
 
 /** The controller's outputs to the UI thread. */
 export interface CanvasHost {
   moveCamera(command: CameraCommand): void;
   sendTouchRules(rules: TouchRules): void;
   sendPanDecision(decision: PanDecision): void;
+  fadeStrokes(firstPressId: number, lastPressId: number): void;
 }
 
 export interface CanvasLayout {
@@ -48,6 +56,7 @@ export interface CanvasLayout {
   isMeasured: boolean;
   reservedWidth?: number;
   editedId?: string;
+  typeRowId?: string;
 }
 
 export type CanvasController = ReturnType<typeof createCanvasController>;
@@ -62,7 +71,7 @@ export function createCanvasController(
   let delegate = initialDelegate;
   let layout = initialLayout;
   let presentFrame: ((frame: Frame) => void) | undefined;
-  let touchPhase: 'none' | 'touching' | 'movingCamera' = 'none';
+  let touchPhase: 'none' | 'touching' | 'inking' | 'movingCamera' = 'none';
   let isInteracting = false;
   let isCapturing = false;
   let handledReveal = editor.getState().revealRequest;
@@ -72,6 +81,7 @@ export function createCanvasController(
   const publishTouchRules = createTouchRulesPublisher(host.sendTouchRules);
   const { requestFrame, stop: stopFrames } = createFrameLoop(renderFrame);
   const taps = createTapHandler(getContext, refresh);
+  const ink = createInkSession(getContext, host.fadeStrokes);
   const convertPoint = (point: Point) => toCanvasPoint(camera.getViewport(), point);
   const getVisibleBounds = () => toCanvasBounds(camera.getTarget(), layout.visibleArea);
   const gestures = createGestureMachine(
@@ -117,11 +127,18 @@ export function createCanvasController(
   function refresh(): void {
     reportInteraction();
     const scene = scenes.getScene();
-    const hasMenu = isSelectionIdle() && touchPhase !== 'movingCamera';
+    const { typeRowId } = layout;
+    const isGestureActive =
+      touchPhase === 'inking' ||
+      touchPhase === 'movingCamera' ||
+      gestures.getState().name === 'dragging';
+    const context = { ...getContext(), zoom: camera.getTarget().zoom };
     const nextStatus = {
-      menuCenter: hasMenu
-        ? getMenuCenter({ ...getContext(), zoom: camera.getTarget().zoom })
-        : undefined,
+      menuCenter: isSelectionIdle() && !isGestureActive ? getMenuCenter(context) : undefined,
+      typeRowCenter:
+        typeRowId !== undefined && !isGestureActive
+          ? getTypeRowCenter(context, typeRowId)
+          : undefined,
       editorAnchor: getLabelAnchor(scene, layout.editedId),
       legend: scene.legend,
       minimapContent: getMinimapContent(),
@@ -160,12 +177,15 @@ export function createCanvasController(
     const handles = hasHandles ? getHandles(context) : [];
     const isPanOnly =
       delegate.isPanOnly || context.editor.isReadOnly || connectingSourceId !== undefined;
+    const inkPointers = delegate.isSketching ? 'all' : 'stylus';
     if (touchPhase === 'none')
       publishTouchRules({
         scene: context.scene,
         handles,
         isPanOnly,
         minZoom: cameraCommands.getMinZoom(),
+        inkPointers: isPanOnly || !delegate.onSketch ? 'none' : inkPointers,
+        selectedIds: context.editor.selectedIds,
       });
     presentFrame?.({
       ...effectFrame,
@@ -197,6 +217,7 @@ export function createCanvasController(
   }
 
   function openView(): void {
+    ink.clearStrokes();
     cameraCommands.restoreViewport();
     if (layout.isMeasured) cameraCommands.storeViewport();
   }
@@ -217,11 +238,19 @@ export function createCanvasController(
     switch (event.type) {
       case 'press':
         touchPhase = 'touching';
+        ink.pauseTimeout();
         if (event.stopsMomentum) return;
         // The UI thread may not have received the last command before this press.
         camera.finishAnimation();
         scenes.finishLayoutEffect();
-        return gestures.press(event.point, event.pressId);
+        return gestures.press(event.point, event.pressId, event.canInk);
+      case 'inkStart':
+        touchPhase = 'inking';
+        gestures.cancel();
+        return refresh();
+      case 'inkEnd':
+        touchPhase = 'touching';
+        return ink.addStroke(event.stroke);
       case 'move':
         return gestures.move(event.point);
       case 'release':
@@ -242,6 +271,7 @@ export function createCanvasController(
         return refresh();
       case 'end':
         touchPhase = 'none';
+        ink.restartTimeout();
         cameraCommands.storeViewport();
         handleRevealRequest();
         return refresh();
@@ -260,7 +290,10 @@ export function createCanvasController(
     const content =
       getLabelAnchor(scene, layout.editedId) ??
       (hasAreaChanged && wasSelectionVisible ? selection : undefined);
-    const canMoveCamera = touchPhase !== 'movingCamera' && gestures.getState().name === 'idle';
+    const canMoveCamera =
+      touchPhase !== 'movingCamera' &&
+      touchPhase !== 'inking' &&
+      gestures.getState().name === 'idle';
     // Only a rotation or a resized window changes the width. Panels change the visible area.
     if (previous.isMeasured && previous.size.width !== layout.size.width)
       cameraCommands.centerOn(getCenter(previousBounds));
@@ -294,6 +327,7 @@ export function createCanvasController(
         unsubscribe();
         presentFrame = undefined;
         gestures.cancel();
+        ink.pauseTimeout();
         stopFrames();
       };
     },

@@ -9,6 +9,7 @@ import { isContainerShape } from './scene/shapes';
 export interface CanvasStatus {
   /** Absent while the selection menu is hidden. */
   menuCenter?: Point;
+  typeRowCenter?: Point;
   editorAnchor?: Bounds;
   legend?: PropertyLegend;
   /** The bounds of the whole view, while a minimap should show them. */

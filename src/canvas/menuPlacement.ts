@@ -1,27 +1,28 @@
-import { getCenter, isOverlapping, type Bounds, type Point } from '../geometry/bounds';
+import { getCenter, isOverlapping, type Bounds, type Point, type Size } from '../geometry/bounds';
 import type { GestureContext } from './gestures/gestureContext';
 import { findLeastCovering } from './scene/coveredArea';
 
 // Sizes and distances are in surface points.
 /** The menu of one node with a margin. The real size is known only once the position is. */
 const MENU_SIZE = { width: 236, height: 56 };
+/** The types of an element and of its relationship, with a margin. */
+const TYPE_ROW_SIZE = { width: 520, height: 120 };
 /** From the selection to the menu. The smallest clears the touch targets of the handles. */
 const MENU_GAPS = Array.from({ length: 16 }, (_, index) => 22 + index * 8);
 
 /**
- * The centre of the selection menu in canvas coordinates: the nearest position below or above the
- * selection at which it hides the least. Undefined while the selection is not visible.
+ * The centre of a menu in canvas coordinates: the nearest position below or above the items `ids`
+ * at which it hides the least. Undefined while they are not visible.
  */
-export function getMenuCenter({
-  scene,
-  editor,
-  zoom,
-  visibleBounds,
-}: GestureContext): Point | undefined {
-  const selection = scene.getBounds(editor.selectedIds);
+function findCenterBeside(
+  { scene, zoom, visibleBounds }: GestureContext,
+  ids: readonly string[],
+  size: Size,
+): Point | undefined {
+  const selection = scene.getBounds(ids);
   if (!selection || !isOverlapping(selection, visibleBounds)) return undefined;
-  const width = MENU_SIZE.width / zoom;
-  const height = MENU_SIZE.height / zoom;
+  const width = size.width / zoom;
+  const height = size.height / zoom;
   const { x } = getCenter(selection);
   const left = Math.max(
     Math.min(x - width / 2, visibleBounds.x + visibleBounds.width - width),
@@ -36,4 +37,12 @@ export function getMenuCenter({
   const getBounds = (y: number): Bounds => ({ x: left, y, width, height });
   const top = findLeastCovering(scene, visibleTops, getBounds) ?? selection.y - height;
   return { x, y: top + height / 2 };
+}
+
+export function getMenuCenter(context: GestureContext): Point | undefined {
+  return findCenterBeside(context, context.editor.selectedIds, MENU_SIZE);
+}
+
+export function getTypeRowCenter(context: GestureContext, itemId: string): Point | undefined {
+  return findCenterBeside(context, [itemId], TYPE_ROW_SIZE);
 }

@@ -20,12 +20,12 @@ export function useCanvasController(props: DiagramCanvasProps, layout: CanvasLay
     playFeedback: useServices().haptics.playFeedback,
     isMotionReduced: useReducedMotion(),
   };
-  const { controller, camera, gesture } = useUiThread((host) =>
+  const { controller, camera, gesture, ink } = useUiThread((host) =>
     createCanvasController(editor, host, delegate, layout),
   );
 
   useLayoutEffect(() => controller.setDelegate(delegate));
   useLayoutEffect(() => controller.setLayout(layout), [controller, layout]);
 
-  return { controller, camera, gesture };
+  return { controller, camera, gesture, ink };
 }

@@ -20,6 +20,8 @@ import type {
   TouchRules,
   TrackerState,
 } from './gestures/touchTypes';
+import { updateStrokes } from './ink/updateStrokes';
+import type { Ink } from './ink/useInk';
 
 export const CANVAS_GESTURE_TEST_ID = 'diagram-gesture';
 const STYLUS = PointerType.STYLUS;
@@ -46,23 +48,33 @@ export function useCanvasGesture(
   camera: AnimatedCamera,
   rules: SharedValue<TouchRules>,
   panDecision: SharedValue<PanDecision | undefined>,
+  { strokes, fadingRange }: Ink,
   handleEvent: (event: CanvasEvent) => void,
 ): ManualGesture {
   const trackerState = useSharedValue<TrackerState>({ mode: 'idle' });
   const pressId = useSharedValue(0);
+  const lastStylusTimeMs = useSharedValue<number | undefined>(undefined);
 
   return useMemo(() => {
     const trackInput = (input: TouchInput) => {
       'worklet';
       const motion = camera.motion.get();
-      const { state, events, momentum } = trackTouch(trackerState.get(), input, {
+      const previous = trackerState.get();
+      const transition = trackTouch(previous, input, {
         motion,
         viewport: getMotionViewport(motion, camera.progress.get()),
         nextPressId: pressId.get() + 1,
         rules: rules.get(),
         panDecision: panDecision.get(),
+        lastStylusTimeMs: lastStylusTimeMs.get(),
       });
+      const { state, events, momentum } = transition;
       trackerState.set(state);
+      if ('isStylus' in state && state.isStylus) lastStylusTimeMs.set(input.pointer.timeMs);
+      if (state.mode === 'inking' || previous.mode === 'inking')
+        strokes.set(
+          updateStrokes(strokes.get(), previous, transition, fadingRange.get().firstPressId),
+        );
       for (const event of events) {
         if (event.type === 'press') pressId.set(event.pressId);
         if ('viewport' in event)
@@ -108,5 +120,15 @@ export function useCanvasGesture(
         trackTouches('cancel', event);
         if (MUST_END_AFTER_CANCEL && event.state !== CANCELLED) manager.end();
       });
-  }, [camera, rules, panDecision, handleEvent, trackerState, pressId]);
+  }, [
+    camera,
+    rules,
+    panDecision,
+    handleEvent,
+    trackerState,
+    pressId,
+    lastStylusTimeMs,
+    strokes,
+    fadingRange,
+  ]);
 }

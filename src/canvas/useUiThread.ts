@@ -8,6 +8,7 @@ import { getMotionViewport, type CameraMotion } from './camera/cameraMotion';
 import type { CanvasController, CanvasHost } from './canvasController';
 import { INITIAL_TOUCH_RULES } from './gestures/touchRules';
 import type { PanDecision } from './gestures/touchTypes';
+import { useInk } from './ink/useInk';
 import { useCanvasGesture } from './useCanvasGesture';
 
 const INITIAL_MOTION: CameraMotion = { kind: 'rest', commandId: 0, viewport: DEFAULT_VIEWPORT };
@@ -20,12 +21,14 @@ export function useUiThread<Controller extends Pick<CanvasController, 'handleEve
   const progress = useSharedValue(0);
   const rules = useSharedValue(INITIAL_TOUCH_RULES);
   const panDecision = useSharedValue<PanDecision | undefined>(undefined);
+  const ink = useInk();
   const animatedCamera = useMemo(() => ({ motion, progress }), [motion, progress]);
   const [controller] = useState(() =>
     createController({
       moveCamera: (command) => moveCamera(animatedCamera, command),
       sendTouchRules: (nextRules) => rules.set(nextRules),
       sendPanDecision: (decision) => panDecision.set(decision),
+      fadeStrokes: ink.fadeStrokes,
     }),
   );
   const { handleEvent } = controller;
@@ -46,6 +49,6 @@ export function useUiThread<Controller extends Pick<CanvasController, 'handleEve
     [motion, progress, handleEvent],
   );
 
-  const gesture = useCanvasGesture(animatedCamera, rules, panDecision, handleEvent);
-  return { controller, camera, gesture };
+  const gesture = useCanvasGesture(animatedCamera, rules, panDecision, ink, handleEvent);
+  return { controller, camera, gesture, ink };
 }

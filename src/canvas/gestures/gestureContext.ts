@@ -10,7 +10,7 @@ import type { Shape } from '../scene/shapes';
 /** Everything outside the canvas that a gesture reads or calls. */
 export type CanvasDelegate = Omit<
   DiagramCanvasProps,
-  'ref' | 'coveredInsets' | 'selectionMenu' | 'inlineEditor'
+  'ref' | 'coveredInsets' | 'selectionMenu' | 'inlineEditor' | 'typeRow'
 > &
   HapticsService &
   Pick<EditorState, 'execute'> & { showUndoToast: ShowUndoToast; isMotionReduced: boolean };

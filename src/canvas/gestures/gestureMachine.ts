@@ -30,7 +30,8 @@ export interface GestureMachineHost {
 /** The JavaScript thread's half of the gestures. Its input is one pointer, in surface coordinates. */
 export interface GestureMachine {
   getState(): GestureState;
-  press(point: Point, pressId: number): void;
+  /** With `canInk` the press can only be a tap, because the UI thread turns its movement into ink. */
+  press(point: Point, pressId: number, canInk: boolean): void;
   move(point: Point): void;
   release(point: Point): void;
   cancel(): void;
@@ -83,10 +84,10 @@ export function createGestureMachine(host: GestureMachineHost, taps: TapHandler)
     move,
     cancel,
 
-    press(point, pressId) {
+    press(point, pressId, canInk) {
       const context = host.getContext();
       const isConnecting = taps.getConnectingSourceId() !== undefined;
-      const isPanOnly = isConnecting || !!context.delegate.isPanOnly;
+      const isPanOnly = canInk || isConnecting || !!context.delegate.isPanOnly;
       const press = createPress(context, point, host.toCanvasPoint(point), isPanOnly);
       host.sendPanDecision({ pressId, canPan: !press.startDrag });
       enterState({ name: 'pressed', press });

@@ -10,6 +10,8 @@ import type { TouchRules } from './touchTypes';
 export const INITIAL_TOUCH_RULES: TouchRules = {
   dragTargets: NO_DRAG_TARGETS,
   minZoom: DEFAULT_MIN_ZOOM,
+  inkPointers: 'none',
+  selectionTargets: NO_DRAG_TARGETS,
 };
 
 interface TouchRulesInput {
@@ -17,6 +19,8 @@ interface TouchRulesInput {
   handles: readonly Handle[];
   isPanOnly: boolean;
   minZoom: number;
+  inkPointers: TouchRules['inkPointers'];
+  selectedIds: readonly string[];
 }
 
 /** The returned function can be called every frame: it sends rules only when its input has changed. */
@@ -24,15 +28,31 @@ export function createTouchRulesPublisher(sendRules: (rules: TouchRules) => void
   let sentModel: Model | undefined;
   let sentOptions: unknown;
 
-  return ({ scene, handles, isPanOnly, minZoom }: TouchRulesInput): void => {
+  return ({
+    scene,
+    handles,
+    isPanOnly,
+    minZoom,
+    inkPointers,
+    selectedIds,
+  }: TouchRulesInput): void => {
     const handlePoints = handles.map(({ point }) => point);
-    const options = { viewId: scene.viewId, handlePoints, isPanOnly, minZoom };
+    const options = {
+      viewId: scene.viewId,
+      handlePoints,
+      isPanOnly,
+      minZoom,
+      inkPointers,
+      selectedIds,
+    };
     if (scene.model === sentModel && isDeepEqual(options, sentOptions)) return;
     sentModel = scene.model;
     sentOptions = options;
     const dragTargets = isPanOnly
       ? NO_DRAG_TARGETS
       : buildDragTargets(scene.shapes.values(), handlePoints);
-    sendRules({ dragTargets, minZoom });
+    const selectedShapes = selectedIds.flatMap((id) => scene.shapes.get(id) ?? []);
+    const selectionTargets = buildDragTargets(selectedShapes, handlePoints);
+    sendRules({ dragTargets, minZoom, inkPointers, selectionTargets });
   };
 }

@@ -2,6 +2,7 @@ import type { Point } from '../../geometry/bounds';
 import { appendSample, getMomentum } from '../camera/momentum';
 import { anchorViewport, clampZoom, toCanvasPoint } from '../camera/viewportMath';
 import { isOnDragTarget } from './dragTargets';
+import { isStylusBesidePalm, revertTouch } from './palmRejection';
 import type {
   CanvasEvent,
   Pointer,
@@ -36,20 +37,25 @@ function startPress({ pointer, isStylus }: TouchInput, context: TrackerContext):
   // The touch that stops a moving diagram was not aimed at an item, so it can only pan.
   const stopsMomentum = motion.kind === 'decay';
   const canPan = stopsMomentum || !isOnDragTarget(context.rules.dragTargets, anchor, viewport.zoom);
+  const { inkPointers, selectionTargets } = context.rules;
+  const isInkPointer = inkPointers === 'all' || (inkPointers === 'stylus' && isStylus);
+  const canInk = isInkPointer && !isOnDragTarget(selectionTargets, anchor, viewport.zoom);
   const events: CanvasEvent[] = [];
   if (motion.kind !== 'rest')
     events.push({ type: 'animationEnd', viewport, commandId: motion.commandId });
-  events.push({ type: 'press', point: pointer, pressId, isStylus, stopsMomentum });
+  events.push({ type: 'press', point: pointer, pressId, isStylus, stopsMomentum, canInk });
   return {
     state: {
       mode: 'pressing',
       pressId,
       pointer,
       start: pointer,
+      startViewport: viewport,
       samples: [],
       anchor,
       isStylus,
       canPan,
+      canInk,
     },
     events,
   };
@@ -62,9 +68,13 @@ function trackDown(state: TrackerState, input: TouchInput, context: TrackerConte
   if (state.mode === 'idle') return startPress(input, context);
   if ('isStylus' in state && state.isStylus) return { state, events: [] };
   // A stylus takes over from whatever a resting hand has started.
-  if (isStylus) {
-    const press = startPress(input, context);
-    return { state: press.state, events: [{ type: 'cancel' }, ...press.events] };
+  if (isStylus || isStylusBesidePalm(state, pointer, context)) {
+    const hasMovedCamera = state.mode !== 'pressing' && state.mode !== 'inking';
+    const press = startPress(
+      { ...input, isStylus: true },
+      hasMovedCamera ? { ...context, viewport: state.startViewport } : context,
+    );
+    return { state: press.state, events: [...revertTouch(state, context), ...press.events] };
   }
   if (state.mode === 'pinching') return { state, events: [] };
   return {
@@ -74,6 +84,7 @@ function trackDown(state: TrackerState, input: TouchInput, context: TrackerConte
       second: pointer,
       anchor: toCanvasPoint(viewport, getMidpoint(state.pointer, pointer)),
       zoomPerDistance: viewport.zoom / getSpan(state.pointer, pointer),
+      startViewport: state.startViewport,
     },
     events: [{ type: 'cancel' }],
   };
@@ -95,6 +106,19 @@ function trackMove(state: TrackerState, pointer: Pointer, context: TrackerContex
   if (state.mode === 'idle' || state.pointer.id !== pointer.id) return { state, events: [] };
   if (state.mode === 'afterPinch') return { state: { ...state, pointer }, events: [] };
 
+  if (state.mode === 'inking') {
+    const points = [...state.stroke.points, toCanvasPoint(context.viewport, pointer)];
+    return { state: { ...state, pointer, stroke: { ...state.stroke, points } }, events: [] };
+  }
+  if (state.canInk && getSpan(state.start, pointer) > TOUCH_SLOP) {
+    const { pressId, anchor, isStylus, startViewport } = state;
+    const stroke = { pressId, points: [anchor, toCanvasPoint(context.viewport, pointer)] };
+    return {
+      state: { mode: 'inking', pointer, isStylus, stroke, startViewport },
+      events: [{ type: 'inkStart' }],
+    };
+  }
+
   const { panDecision } = context;
   const canPan = panDecision?.pressId === state.pressId ? panDecision.canPan : state.canPan;
   const isPanning =
@@ -115,11 +139,15 @@ function trackUp(state: TrackerState, pointer: Pointer): Transition {
     const { first, second } = state;
     if (pointer.id !== first.id && pointer.id !== second.id) return { state, events: [] };
     const remaining = pointer.id === first.id ? second : first;
-    return { state: { mode: 'afterPinch', pointer: remaining }, events: [] };
+    return {
+      state: { mode: 'afterPinch', pointer: remaining, startViewport: state.startViewport },
+      events: [],
+    };
   }
   if (state.mode === 'idle' || state.pointer.id !== pointer.id) return { state, events: [] };
   const events: CanvasEvent[] = [{ type: 'end' }];
   if (state.mode === 'pressing') events.unshift({ type: 'release', point: pointer });
+  if (state.mode === 'inking') events.unshift({ type: 'inkEnd', stroke: state.stroke });
   const momentum =
     state.mode === 'panning' ? getMomentum(appendSample(state.samples, pointer)) : undefined;
   return { state: { mode: 'idle' }, events, momentum };
@@ -134,6 +162,7 @@ export function trackTouch(
   if (input.phase === 'down') return trackDown(state, input, context);
   if (input.phase === 'move') return trackMove(state, input.pointer, context);
   if (input.phase === 'up') return trackUp(state, input.pointer);
-  const events: CanvasEvent[] = state.mode === 'idle' ? [] : [{ type: 'cancel' }, { type: 'end' }];
-  return { state: { mode: 'idle' }, events };
+  if (state.mode === 'idle') return { state, events: [] };
+  // Both systems cancel a touch once they recognize it as a palm.
+  return { state: { mode: 'idle' }, events: [...revertTouch(state, context), { type: 'end' }] };
 }

@@ -19,6 +19,10 @@ export interface TouchRules {
   /** A drag that starts anywhere else pans. */
   dragTargets: DragTargets;
   minZoom: number;
+  /** Which pointers draw ink instead of panning or dragging. */
+  inkPointers: 'none' | 'stylus' | 'all';
+  /** The selected nodes and the handles, which those pointers still drag. */
+  selectionTargets: DragTargets;
 }
 
 /** The result of hit testing or of a long press. It overrides `dragTargets` for one press. */
@@ -27,9 +31,24 @@ export interface PanDecision {
   canPan: boolean;
 }
 
+/** Unlike other points of an event, `points` are in canvas coordinates. */
+export interface InkStroke {
+  pressId: number;
+  points: Point[];
+}
+
 /** From the UI thread to JavaScript. Points are in surface coordinates. `end` follows once every tracked pointer is lifted. */
 export type CanvasEvent =
-  | { type: 'press'; point: Point; pressId: number; isStylus: boolean; stopsMomentum: boolean }
+  | {
+      type: 'press';
+      point: Point;
+      pressId: number;
+      isStylus: boolean;
+      stopsMomentum: boolean;
+      canInk: boolean;
+    }
+  | { type: 'inkStart' }
+  | { type: 'inkEnd'; stroke: InkStroke }
   | { type: 'move' | 'release'; point: Point }
   | {
       type: 'cameraTouch' | 'animationFrame' | 'animationEnd';
@@ -38,23 +57,42 @@ export type CanvasEvent =
     }
   | { type: 'cancel' | 'end' };
 
-/** `anchor` is the canvas point that stays under the pointer, or between the two. */
+/**
+ * `anchor` is the canvas point that stays under the pointer, or between the two. `startViewport` is
+ * restored when the touch turns out to be a palm.
+ */
 export type TrackerState =
   | { mode: 'idle' }
   | {
       mode: 'pressing' | 'panning';
       pressId: number;
       pointer: Pointer;
-      start: Point;
+      start: Pointer;
+      startViewport: Viewport;
       /** The pointer's latest positions in a pan. */
       samples: PointerSample[];
       anchor: Point;
       isStylus: boolean;
       /** Holds until a `PanDecision` arrives. */
       canPan: boolean;
+      canInk: boolean;
     }
-  | { mode: 'pinching'; first: Pointer; second: Pointer; anchor: Point; zoomPerDistance: number }
-  | { mode: 'afterPinch'; pointer: Pointer };
+  | {
+      mode: 'inking';
+      pointer: Pointer;
+      isStylus: boolean;
+      stroke: InkStroke;
+      startViewport: Viewport;
+    }
+  | {
+      mode: 'pinching';
+      first: Pointer;
+      second: Pointer;
+      anchor: Point;
+      zoomPerDistance: number;
+      startViewport: Viewport;
+    }
+  | { mode: 'afterPinch'; pointer: Pointer; startViewport: Viewport };
 
 export interface TrackerContext {
   motion: CameraMotion;
@@ -63,6 +101,8 @@ export interface TrackerContext {
   nextPressId: number;
   rules: TouchRules;
   panDecision: PanDecision | undefined;
+  /** When a stylus was last down. */
+  lastStylusTimeMs: number | undefined;
 }
 
 export interface Transition {

@@ -1,0 +1,52 @@
+import { interpretInk, type SketchIntent } from '../../sketch/interpretInk';
+import type { GestureContext } from '../gestures/gestureContext';
+import type { InkStroke } from '../gestures/touchTypes';
+import { getSketchView } from './sketchView';
+
+/** How long ink without a meaning waits for the further strokes of a box. */
+export const NEXT_STROKE_TIMEOUT_MS = 900;
+/** Four sides and one correction. */
+const MAX_BOX_STROKE_COUNT = 5;
+
+/** Collects strokes until they mean something or time out, and then fades them. */
+export function createInkSession(
+  getContext: () => GestureContext,
+  fadeStrokes: (firstPressId: number, lastPressId: number) => void,
+) {
+  let pendingStrokes: InkStroke[] = [];
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function clearStrokes(): void {
+    clearTimeout(timeoutId);
+    const [first, last] = [pendingStrokes[0], pendingStrokes.at(-1)];
+    if (first && last) fadeStrokes(first.pressId, last.pressId);
+    pendingStrokes = [];
+  }
+
+  /** Tries the latest strokes together, and then ever fewer, so that a stray mark spoils no box. */
+  function findIntent(): SketchIntent | undefined {
+    const strokes = pendingStrokes.slice(-MAX_BOX_STROKE_COUNT).map(({ points }) => points);
+    const view = getSketchView(getContext());
+    for (let index = 0; index < strokes.length; index += 1) {
+      const intent = interpretInk(strokes.slice(index), view);
+      if (intent) return intent;
+    }
+    return undefined;
+  }
+
+  return {
+    clearStrokes,
+    pauseTimeout: () => clearTimeout(timeoutId),
+    restartTimeout(): void {
+      clearTimeout(timeoutId);
+      if (pendingStrokes.length > 0) timeoutId = setTimeout(clearStrokes, NEXT_STROKE_TIMEOUT_MS);
+    },
+    addStroke(stroke: InkStroke): void {
+      pendingStrokes.push(stroke);
+      const intent = findIntent();
+      if (!intent) return;
+      clearStrokes();
+      getContext().delegate.onSketch?.(intent);
+    },
+  };
+}

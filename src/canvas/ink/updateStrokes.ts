@@ -1,0 +1,19 @@
+import type { InkStroke, TrackerState, Transition } from '../gestures/touchTypes';
+
+/** `strokes` after a transition from `previous`: with the growing stroke, and without a cancelled one. */
+export function updateStrokes(
+  strokes: InkStroke[],
+  previous: TrackerState,
+  { state, events }: Transition,
+  firstVisiblePressId: number,
+): InkStroke[] {
+  'worklet';
+  if (state.mode === 'inking') {
+    const earlierStrokes = strokes.filter(
+      ({ pressId }) => pressId >= firstVisiblePressId && pressId < state.stroke.pressId,
+    );
+    return [...earlierStrokes, state.stroke];
+  }
+  const isCancelled = previous.mode === 'inking' && !events.some(({ type }) => type === 'inkEnd');
+  return isCancelled ? strokes.slice(0, -1) : strokes;
+}

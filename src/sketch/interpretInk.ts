@@ -1,0 +1,88 @@
+import {
+  containsBounds,
+  containsPoint,
+  expandBounds,
+  getCenter,
+  getUnionBounds,
+  type Bounds,
+  type Point,
+  type Size,
+} from '../geometry/bounds';
+import { getDefaultSize } from '../model/defaults';
+import { findEnclosedIds } from './findEnclosedIds';
+import { findScribbledIds } from './findScribbledIds';
+import type { Stroke } from './ink';
+import { recognizeInk } from './recognizeInk';
+import { findNodeNear, type SketchView } from './sketchView';
+
+// Distances are in screen points.
+const START_REACH = 8;
+/** A stroke often stops short of its target. */
+const END_REACH = 16;
+/** A stroke that ends nearer to its source slipped off it. */
+const MIN_SOURCE_DISTANCE = 24;
+/** A box keeps its drawn size from this multiple of the usual size, on screen and on the canvas. */
+const MIN_CUSTOM_SIZE_FACTOR = 2;
+const USUAL_SIZE = getDefaultSize('BusinessActor');
+
+/** What ink asks for, in canvas coordinates. */
+export type SketchIntent =
+  | { kind: 'create'; center: Point; size?: Size }
+  | { kind: 'createConnected'; sourceId: string; center: Point }
+  | { kind: 'connect'; sourceId: string; targetId: string }
+  | { kind: 'select' | 'remove'; ids: string[] };
+
+function interpretBox(bounds: Bounds, { nodes, zoom }: SketchView): SketchIntent | undefined {
+  const center = getCenter(bounds);
+  if (nodes.some((node) => !node.isContainer && containsPoint(node.bounds, center)))
+    return undefined;
+  const { width, height } = bounds;
+  const factor = Math.min(width / USUAL_SIZE.width, height / USUAL_SIZE.height) * Math.min(zoom, 1);
+  const size = factor >= MIN_CUSTOM_SIZE_FACTOR ? { width, height } : undefined;
+  return { kind: 'create', center, size };
+}
+
+/** The centre of a node of the usual size whose border a line from `start` meets at `end`. */
+function getCenterBeyond(start: Point, end: Point): Point {
+  const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
+  const scale =
+    Math.min(USUAL_SIZE.width / Math.abs(deltaX), USUAL_SIZE.height / Math.abs(deltaY)) / 2;
+  return { x: end.x + deltaX * scale, y: end.y + deltaY * scale };
+}
+
+function interpretOpenStroke(
+  stroke: Stroke,
+  isLine: boolean,
+  view: SketchView,
+): SketchIntent | undefined {
+  const [start, end] = [stroke[0], stroke.at(-1)];
+  const source = start && findNodeNear(view, start, START_REACH);
+  if (!source || !end || containsPoint(source.bounds, end)) return undefined;
+  const targets = view.nodes.filter(({ bounds }) => !containsBounds(bounds, source.bounds));
+  const target = findNodeNear({ ...view, nodes: targets }, end, END_REACH);
+  if (target) return { kind: 'connect', sourceId: source.id, targetId: target.id };
+  const sourceArea = expandBounds(source.bounds, MIN_SOURCE_DISTANCE / view.zoom);
+  if (!isLine || containsPoint(sourceArea, end)) return undefined;
+  return { kind: 'createConnected', sourceId: source.id, center: getCenterBeyond(start, end) };
+}
+
+/** What `strokes`, in canvas coordinates, mean on `view`. Only a box can have several strokes. */
+export function interpretInk(
+  strokes: readonly Stroke[],
+  view: SketchView,
+): SketchIntent | undefined {
+  const [stroke] = strokes;
+  const bounds = getUnionBounds(strokes.flat());
+  if (!stroke || !bounds) return undefined;
+  const { kind } = recognizeInk(
+    strokes.map((points) => points.map(({ x, y }) => ({ x: x * view.zoom, y: y * view.zoom }))),
+  );
+  if (strokes.length > 1 && kind !== 'box') return undefined;
+
+  const enclosedIds = findEnclosedIds(strokes, bounds, view);
+  if (enclosedIds.length > 0) return { kind: 'select', ids: enclosedIds };
+  if (kind === 'box') return interpretBox(bounds, view);
+  if (kind !== 'scribble') return interpretOpenStroke(stroke, kind === 'line', view);
+  const ids = findScribbledIds(stroke, view);
+  return ids.length > 0 ? { kind: 'remove', ids } : undefined;
+}
