@@ -1,7 +1,6 @@
 import { exportModel } from '../../src/exchange/exportModel';
 import { applyCommands } from '../../src/model/commands/applyCommands';
 import { createEmptyModel } from '../../src/model/defaults';
-import { getFirstView } from '../../src/model/queries/queries';
 import { buildCommands } from '../../src/voice/buildCommands';
 import { describeStep } from '../../src/voice/describeStep';
 import { planTranscript } from '../../src/voice/planTranscript';
@@ -15,10 +14,7 @@ async function printDictation(transcript: string): Promise<void> {
     const { title, detail } = describeStep(step);
     console.error(`${title}: ${detail}`);
   }
-  const commands = await buildCommands(model, plan, {
-    tier: 'pro',
-    viewId: getFirstView(model).id,
-  });
+  const commands = await buildCommands(model, plan, { tier: 'pro' });
   process.stdout.write(exportModel(applyCommands(model, commands, 'pro').model));
 }
 

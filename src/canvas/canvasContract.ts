@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import type { Bounds, Point } from '../geometry/bounds';
 import type { PropertyLegend } from '../model/appearance/propertyColoring';
 import type { SketchIntent } from '../sketch/interpretInk';
+import type { Model } from '../model/records';
 import type { Marks } from './marks';
 
 export interface Insets {
@@ -53,6 +54,8 @@ export interface DiagramCanvasProps {
   reservedWidth?: number;
   /** Points out changes or an impact. */
   marks?: Marks;
+  /** What this model adds to the active view is drawn as ghosts, and kept in the visible area. */
+  ghostModel?: Model;
   /** Floats next to the selection, inside the visible area, and hides during gestures. */
   selectionMenu?: ReactNode;
   /** Centred on a node or connection, which is kept in the visible area. The canvas omits that item's label. */

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   containsBounds,
   getCenter,
+  getUnionBounds,
   isOverlapping,
   type Bounds,
   type Point,
@@ -27,7 +28,9 @@ import { createTouchRulesPublisher } from './gestures/touchRules';
 import type { CanvasEvent, PanDecision, TouchRules } from './gestures/touchTypes';
 import { createInkSession } from './ink/inkSession';
 import { getMenuCenter, getTypeRowCenter } from './menuPlacement';
+import { buildGhostShapes } from './scene/ghostShapes';
 import { findContainersAt } from './scene/hitTesting';
+import type { Shape } from './scene/shapes';
 import { createSceneTracker } from './sceneTracker';
 
 /** After a stalled frame, edge scrolling continues instead of leaping. */
@@ -73,6 +76,7 @@ export function createCanvasController(
   let presentFrame: ((frame: Frame) => void) | undefined;
   let touchPhase: 'none' | 'touching' | 'inking' | 'movingCamera' = 'none';
   let isInteracting = false;
+  let ghosts: readonly Shape[] | undefined;
   let isCapturing = false;
   let handledReveal = editor.getState().revealRequest;
   const status = createStore<CanvasStatus>(() => ({}));
@@ -197,6 +201,7 @@ export function createCanvasController(
       selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
       handles: isCapturing ? [] : handles,
       marks: delegate.marks,
+      ghosts,
       connectingSourceId,
       editedId: layout.editedId,
     });
@@ -214,6 +219,13 @@ export function createCanvasController(
     if (revealRequest === handledReveal || touchPhase !== 'none') return;
     handledReveal = revealRequest;
     cameraCommands.revealItems(revealRequest?.ids ?? []);
+  }
+
+  function updateGhosts(): void {
+    ghosts = delegate.ghostModel && buildGhostShapes(scenes.getScene(), delegate.ghostModel);
+    const bounds = ghosts && getUnionBounds(ghosts.map((shape) => shape.bounds));
+    if (bounds && touchPhase === 'none') cameraCommands.revealBounds(bounds);
+    refresh();
   }
 
   function openView(): void {
@@ -313,7 +325,9 @@ export function createCanvasController(
     },
     setDelegate(nextDelegate: CanvasDelegate): void {
       const hasModeChanged = MODE_KEYS.some((key) => nextDelegate[key] !== delegate[key]);
+      const hasNewGhosts = nextDelegate.ghostModel !== delegate.ghostModel;
       delegate = nextDelegate;
+      if (hasNewGhosts) updateGhosts();
       if (hasModeChanged) refresh();
     },
 

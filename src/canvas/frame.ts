@@ -4,6 +4,7 @@ import type { Preview } from './gestures/gestureContext';
 import type { Handle } from './gestures/handles';
 import type { Marks } from './marks';
 import type { Scene } from './scene/scene';
+import type { Shape } from './scene/shapes';
 
 /** Everything that one picture of the canvas shows. */
 export interface Frame extends EffectFrame, Preview {
@@ -16,6 +17,8 @@ export interface Frame extends EffectFrame, Preview {
   selectedIds: readonly string[];
   handles: readonly Handle[];
   marks?: Marks;
+  /** Shapes that an edit would add, drawn faintly. */
+  ghosts?: readonly Shape[];
   connectingSourceId?: string;
   /** The item whose label the inline editor replaces. */
   editedId?: string;

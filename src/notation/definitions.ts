@@ -305,3 +305,27 @@ export const RELATIONSHIP_GUIDE: Record<RelationshipType, GuideEntry> = {
     example: 'A contract is associated with a customer',
   },
 };
+
+/** What each relationship may connect, in the user's words. `relationshipTable.ts` decides each pair. */
+export const RELATIONSHIP_RULE_SUMMARIES: Record<RelationshipType, string> = {
+  composition:
+    'Always allowed between two elements of the same type. A component, node or actor can also be composed of its interfaces, a product of its services, and a grouping, location or plateau of elements of other types.',
+  aggregation:
+    'Always allowed between two elements of the same type. A collaboration can also aggregate its members, a product its services, and a grouping, location or plateau elements of other types.',
+  assignment:
+    'From who or what is responsible to what it does, fills or hosts: an actor to a role, a role or component to its behaviour, an interface to a service, a node to an artifact.',
+  realization:
+    'From the more concrete element to the more abstract one: behaviour to its service, a lower layer to a higher one, and almost any element to a requirement or goal.',
+  serving:
+    'From the provider to the user. Both ends act or are behaviour, in the same layer or in different ones. Objects and motivation elements neither serve nor are served.',
+  access:
+    'From behaviour, or whatever performs it, to an object such as a business object, data object or artifact. It starts there also when the arrow shows reading.',
+  influence:
+    'From almost any element to a motivation element, such as a driver, goal or requirement.',
+  triggering:
+    'From behaviour to the behaviour that follows it, or between those who perform it. Also between work packages, implementation events and plateaus. Never to or from an object.',
+  flow: 'Between behaviour, or between those who perform it. What flows is the name of the relationship, not one of its ends.',
+  specialization:
+    'Between two elements of the same type. A contract and a business object count as one type, as do a constraint and a requirement.',
+  association: 'Allowed between any two elements, and between an element and a relationship.',
+};

@@ -1,42 +1,67 @@
-import type { Point } from '../geometry/bounds';
+import { getUnionBounds, type Point } from '../geometry/bounds';
 import { computeLayoutAsync } from '../layout/layoutView';
 import { buildShowCommandsAsync } from '../layout/showOnView';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
+import { NOTE_SIZE } from '../model/defaults';
+import { createId } from '../model/ids';
 import type { Tier } from '../model/limits';
+import { getViewNodes } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import type { Plan } from './plan';
 
+const NOTE_GAP = 40;
+
 interface BuildOptions {
   tier: Tier;
-  viewId: string;
   /** Where elements without a related node go. */
   near?: Point;
   signal?: AbortSignal;
 }
 
+/** Notes go in a column to the right of the view's content. */
+function buildNoteCommands(model: Model, viewId: string, texts: readonly string[]): Command[] {
+  const { x = 0, y = NOTE_GAP, width = 0 } = getUnionBounds(getViewNodes(model, viewId)) ?? {};
+  return texts.map((label, index) => ({
+    type: 'createNode',
+    id: createId(),
+    viewId,
+    content: { kind: 'note' },
+    position: { x: x + width + NOTE_GAP, y: y + index * (NOTE_SIZE.height + NOTE_GAP) },
+    fields: { label },
+  }));
+}
+
 /**
- * The plan's commands, then those that show its elements on the view and arrange it.
+ * The plan's commands, then those that show its additions on their views and arrange them.
  * Resolves with no commands when `signal` aborts the layout.
  */
 export async function buildCommands(
   model: Model,
   plan: Plan,
-  { tier, viewId, near, signal }: BuildOptions,
+  { tier, near, signal }: BuildOptions,
 ): Promise<Command[]> {
-  const editedModel = applyCommands(model, plan.commands, tier).model;
-  const relationshipIds = plan.steps.flatMap((step) =>
-    'relationship' in step ? step.relationship.id : [],
-  );
-  const conceptIds = [...plan.visibleElementIds, ...relationshipIds];
-  const showing = await buildShowCommandsAsync(editedModel, viewId, conceptIds, { near, signal });
-  if (!showing) return [];
-  const commands = [...plan.commands, ...showing];
+  const commands: Command[] = [];
+  let editedModel = model;
+  function appendCommands(addedCommands: readonly Command[]) {
+    commands.push(...addedCommands);
+    editedModel = applyCommands(editedModel, addedCommands, tier).model;
+  }
 
-  const algorithm = plan.steps.findLast((step) => step.kind === 'arrange')?.algorithm;
-  if (!algorithm) return commands;
-
-  const shownModel = applyCommands(editedModel, showing, tier).model;
-  const layout = await computeLayoutAsync(shownModel, viewId, { algorithm, signal });
-  return layout ? [...commands, layout] : [];
+  appendCommands(plan.commands);
+  for (const [viewId, { conceptIds, noteTexts, algorithm }] of plan.additionsByViewId) {
+    const showing = await buildShowCommandsAsync(editedModel, viewId, [...conceptIds], {
+      near,
+      signal,
+    });
+    if (!showing) return [];
+    appendCommands(showing);
+    if (algorithm) {
+      const layout = await computeLayoutAsync(editedModel, viewId, { algorithm, signal });
+      if (!layout) return [];
+      appendCommands([layout]);
+    }
+    appendCommands(buildNoteCommands(editedModel, viewId, noteTexts));
+  }
+  return commands;
 }

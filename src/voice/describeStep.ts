@@ -9,32 +9,44 @@ function getTypeLabel(type: ElementType): string {
   return ELEMENT_DEFINITIONS[type].label;
 }
 
+function getAmbiguityAdvice({
+  isShared,
+  types,
+}: Extract<Problem, { code: 'ambiguousName' }>): string {
+  if (!isShared) return 'Say its full name.';
+  return types.length > 1
+    ? `Say which type: ${types.map(getTypeLabel).join(' or ').toLowerCase()}.`
+    : 'Select the one that you mean, and say “it”.';
+}
+
 function describeProblem(problem: Problem): string {
   switch (problem.code) {
     case 'notUnderstood':
       return 'Not understood. Try “add business actor Customer” or “CRM serves Customer”.';
+    case 'question':
+      return 'A question or a condition builds nothing. Say it as a statement.';
+    case 'negated':
+      return 'What you say is not so builds nothing.';
     case 'retracted':
-      return 'You took this back. Say the whole phrase again to build it.';
+      return 'You took this back.';
     case 'unclearName':
-      return "It isn't clear what the name is. Say the type, then the name, or put the name in quotation marks.";
+      return "It isn't clear where the name ends. Put it in quotation marks.";
+    case 'unclearTarget':
+      return "It isn't clear what should go. Name each element, or select them first.";
     case 'ignoredDetail':
-      return 'Only the relationship itself is built, without this detail.';
+      return 'The rest is built without this detail.';
     case 'missingType':
       return `Say what type it is, such as “add application component ${problem.name}”.`;
     case 'unknownName':
-      return `There is no element called “${problem.name}”. ${
-        problem.suggestion
-          ? `Did you mean “${problem.suggestion}”?`
-          : 'Add it first, with its type.'
+      return `There is no element called “${problem.name}”.${
+        problem.suggestion ? ` Did you mean “${problem.suggestion}”?` : ''
       }`;
     case 'ambiguousName':
-      return `More than one element matches “${problem.name}”. ${
-        problem.types.length > 1
-          ? `Say which type: ${problem.types.map(getTypeLabel).join(' or ').toLowerCase()}.`
-          : 'Say its name, or select it and say “it”.'
-      }`;
+      return `More than one element matches “${problem.name}”. ${getAmbiguityAdvice(problem)}`;
     case 'noAntecedent':
-      return "It isn't clear which element this means. Say its name.";
+      return "It isn't clear which elements this means. Name them.";
+    case 'notOnView':
+      return `“${problem.name}” isn't on this view.`;
     case 'sameElement':
       return `Both ends are “${problem.name}”. Name two different elements.`;
     case 'notConnected':
@@ -70,6 +82,9 @@ export function describeStep(step: PlanStep): { title: string; detail: string } 
   if ('relationship' in step) return describeRelationship(step);
   if (step.kind === 'arrange')
     return { title: 'Arrange the view', detail: step.algorithm === 'grid' ? 'Grid' : 'Layered' };
+  if (step.kind === 'addView')
+    return { title: step.name, detail: step.isExisting ? 'View · already in the model' : 'View' };
+  if (step.kind === 'addNote') return { title: step.text, detail: 'Note' };
   if (step.kind === 'problem')
     return {
       title: step.phrase ? `“${step.phrase}”` : 'This text is too long',
@@ -82,7 +97,7 @@ export function describeStep(step: PlanStep): { title: string; detail: string } 
     case 'addElement': {
       const details = [
         typeLabel,
-        step.isGuessed && 'add commas if this is wrong',
+        step.hasGuessedBoundary && 'add commas if this is wrong',
         step.similarName && `new, not the same as “${step.similarName}”`,
       ];
       return { title: name, detail: details.filter(Boolean).join(' · ') };
@@ -91,6 +106,15 @@ export function describeStep(step: PlanStep): { title: string; detail: string } 
       return { title: name, detail: `Closest match for “${step.spokenName}”` };
     case 'reuseElement':
       return { title: name, detail: `${typeLabel} · already in the model` };
+    case 'removeFromView':
+      return { title: `Remove ${name} from this view`, detail: 'It stays in the model' };
+    case 'setProperty':
+      return { title: `${step.name} of ${name}: ${step.value}`, detail: 'Property' };
+    case 'describe':
+      return {
+        title: `${name}: ${step.description}`,
+        detail: step.isReplacement ? 'Replaces the description' : 'Description',
+      };
     case 'renameElement':
       return { title: `Rename ${step.previousName} to ${name}`, detail: typeLabel };
     case 'changeType': {

@@ -15,7 +15,7 @@ const NUMBER_PATTERN = /(?:\B[-.])?\d+(?:[.,]\d+)*/g;
 /** Tables are immutable, so the live preview indexes a model once, not once per word. */
 const indexesByTable = new WeakMap<Model['elements'], LooseIndex>();
 
-export function getLooseKey(element: Element): string {
+function getLooseKey(element: Element): string {
   return normalizeText(getElementDisplayName(element));
 }
 
@@ -27,6 +27,25 @@ export function getLooseIndex(model: Model): LooseIndex {
     appendToGroup(index, getLooseKey(element), element);
   indexesByTable.set(model.elements, index);
   return index;
+}
+
+const lastWordIndexesByTable = new WeakMap<Model['elements'], LooseIndex>();
+
+/** The elements whose name ends with the word `key`. */
+export function getElementsByLastWord({ elements }: Model, key: string): readonly Element[] {
+  let index = lastWordIndexesByTable.get(elements);
+  if (!index) {
+    const groups = new Map<string, Element[]>();
+    for (const element of elements.values())
+      appendToGroup(
+        groups,
+        element.name.slice(element.name.lastIndexOf(' ') + 1).toLowerCase(),
+        element,
+      );
+    index = groups;
+    lastWordIndexesByTable.set(elements, index);
+  }
+  return index.get(key) ?? [];
 }
 
 /** `key`, then its plural or singular: recognizers often add or drop a final s. */

@@ -32,6 +32,7 @@ function readPhrases(tableName: string): string[][] {
 describe.each([
   ['elements', buildModel()],
   ['relationships', buildModel()],
+  ['descriptions', buildModel()],
   ['existingModel', EXISTING_MODEL],
 ])('the phrase table %s', (tableName, model) => {
   it.each(readPhrases(tableName))('plans "%s"', (transcript, expectedSummary) => {

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { buildModel } from '../../test/support/modelBuilder';
 import { applyCommands } from '../model/commands/applyCommands';
-import { getFirstView } from '../model/queries/queries';
 import { buildCommands } from './buildCommands';
 import { describeStep } from './describeStep';
 import { MAX_TRANSCRIPT_LENGTH, planTranscript } from './planTranscript';
@@ -20,7 +19,7 @@ const WORDS =
   `add|create|i need|make|connect|link|rename|delete|disconnect|arrange|change|call it|send
 |a|an|the|three|and|and|,|.|to|to|from|with|as|between|called|then|please|um|not|is|are|which|that|it
 |them|app|apps|node|roles|business process|service|product|data object|junction|flow|serves|uses|reads
-|sends|runs on|part of|used by|flows from|CRM|crm|Sales|Order to cash|Billing|x|1|no wait|because|"|&|constructor|__proto__`
+|sends|runs on|part of|used by|flows from|CRM|crm|Sales|Order to cash|Billing|x|1|no wait|because|"|&|we have|stores|in|each triggering the next|set the owner of|add a view|add a note|describe|from this view|i mean|constructor|__proto__`
     .split('|')
     .map((word) => word.trim());
 
@@ -45,7 +44,7 @@ it('describes every step of any transcript', () => {
 });
 
 it('previews only commands that the model then accepts', async () => {
-  const options = { tier: 'free', viewId: getFirstView(MODEL).id } as const;
+  const options = { tier: 'free' } as const;
   await fc.assert(
     fc.asyncProperty(transcriptArbitrary, async (transcript) => {
       const plan = planTranscript(MODEL, transcript, options);

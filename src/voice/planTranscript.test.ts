@@ -1,7 +1,8 @@
-import { buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
-import { summarizePlan } from '../../test/support/planSummary';
+import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
+import { summarizePlan, summarizeStep } from '../../test/support/planSummary';
 import { describeStep } from './describeStep';
 import { EXAMPLE_PHRASES } from './examplePhrases';
+import { getOmittedPhrases, hasEffect, type PlanStep, type StepEdit } from './plan';
 import { planTranscript } from './planTranscript';
 
 const MODEL = buildModel({
@@ -31,7 +32,7 @@ it('builds up to the free limit and reports the elements beyond it', () => {
 
 it('does not take "it" for an earlier element when the last one was refused', () => {
   expect(summarizePlan('add node Atlas add product Loan delete it', MODEL, 'free')).toBe(
-    'Node:Atlas; !elementTypeLocked; !noAntecedent',
+    'Node:Atlas; !elementTypeLocked; !unclearTarget',
   );
 });
 
@@ -65,17 +66,28 @@ it.each([
   ['CRM writes Lead', 'CRM writes Lead', 'Access'],
   ['add nodes jira confluence and google drive', 'Google drive', 'Node'],
   ['add nodes alpha beta', 'Beta', 'Node · add commas if this is wrong'],
-  ['add product Loan', '“Loan”', 'Product is a Pro element. The free tier has the core palette.'],
+  [
+    'add product Loan',
+    '“add product Loan”',
+    'Product is a Pro element. The free tier has the core palette.',
+  ],
   [
     'Lead accesses CRM',
     '“Lead accesses CRM”',
     "Access isn't valid between these two. It is valid in the other direction.",
   ],
   [
-    'CRM serves Presales',
-    '“CRM serves Presales”',
+    'delete Presales',
+    '“delete Presales”',
     'There is no element called “Presales”. Did you mean “Sales”?',
   ],
+  [
+    'everything uses CRM',
+    '“everything uses CRM”',
+    "It isn't clear which elements this means. Name them.",
+  ],
+  ['remove CRM from this view', 'Remove CRM from this view', 'It stays in the model'],
+  ['set the owner of CRM to marketing', 'Owner of CRM: Marketing', 'Property'],
   [
     'add role Sales. Delete Sales.',
     '“Delete Sales”',
@@ -83,6 +95,100 @@ it.each([
   ],
 ])('previews "%s" in plain words', (transcript, title, detail) => {
   expect(describeLastStep(transcript)).toEqual({ title, detail });
+});
+
+it('advises selecting one of two elements with the same name and type', () => {
+  const model = applyOrThrow(MODEL, [
+    { type: 'createElement', id: 'copy', elementType: 'DataObject', fields: { name: 'Lead' } },
+  ]);
+
+  const [step] = planTranscript(model, 'delete Lead', { tier: 'free' }).steps;
+
+  expect(describeStep(step).detail).toContain('Select the one that you mean');
+});
+
+it('guesses a type that the free tier has', () => {
+  expect(summarizePlan('we have a forklift', buildModel(), 'free')).toBe('Device?:Forklift');
+});
+
+it('quotes only the part of a clause that is left out', () => {
+  const plan = planTranscript(MODEL, 'Lead serves Sales. CRM triggers Sales and Lead.', {
+    tier: 'pro',
+  });
+
+  expect(getOmittedPhrases(plan)).toEqual(['Lead serves Sales', 'CRM triggers Lead']);
+});
+
+describe('a deletion by pronoun', () => {
+  function findDeletedNames(transcript: string, selectedElementIds: string[] = []) {
+    const { steps } = planTranscript(MODEL, transcript, { tier: 'pro', selectedElementIds });
+    return steps.flatMap((step) => (step.kind === 'deleteElement' ? step.element.name : []));
+  }
+
+  it.each([
+    ['delete that', []],
+    ['delete all of them', []],
+    ['delete it', ['CRM', 'Sales']],
+    ['CRM serves Sales, delete it', []],
+    ['add nodes A, B and C. Add apps D and E. Delete all of them', []],
+    ['maybe delete those', ['CRM', 'Sales']],
+    ['should I delete it', ['CRM']],
+  ])('deletes nothing for "%s" with the selection %j', (transcript, selectedIds) => {
+    expect(findDeletedNames(transcript, selectedIds)).toEqual([]);
+  });
+
+  it('deletes the whole selection for "all of them"', () => {
+    expect(findDeletedNames('delete all of them', ['CRM', 'Sales', 'Lead'])).toEqual([
+      'CRM',
+      'Sales',
+      'Lead',
+    ]);
+  });
+});
+
+describe('an edit of the preview', () => {
+  const transcript = 'the shop talks to a gateway and the gateway uses CRM';
+
+  /** Edits the row at `index`, then plans `laterTranscript` with that edit. */
+  function summarizeEdit(
+    index: number,
+    edit: (step: PlanStep) => StepEdit,
+    laterTranscript = transcript,
+  ) {
+    const step = planTranscript(MODEL, transcript, { tier: 'pro' }).steps[index];
+    const edits = new Map([[String(step.key), edit(step)]]);
+    const { steps } = planTranscript(MODEL, laterTranscript, { tier: 'pro', edits });
+    return steps.filter(hasEffect).map(summarizeStep);
+  }
+
+  it('keeps the relationships of a renamed element', () => {
+    expect(summarizeEdit(1, () => ({ name: 'Adyen' })).slice(2)).toEqual([
+      'Shop >flow> Adyen',
+      'CRM >serving> Adyen',
+    ]);
+  });
+
+  it('no longer marks a chosen type as a guess', () => {
+    expect(summarizeEdit(1, () => ({ elementType: 'Node' }))[1]).toBe('Node:Gateway');
+  });
+
+  it('drops the relationships of a dropped element', () => {
+    expect(summarizeEdit(1, (droppedStep) => ({ droppedStep }))).toEqual([
+      'ApplicationComponent?:Shop',
+    ]);
+  });
+
+  it('changes the type of a relationship', () => {
+    expect(summarizeEdit(2, () => ({ relationshipType: 'triggering' }))[2]).toBe(
+      'Shop >triggering> Gateway',
+    );
+  });
+
+  it('holds while the transcript grows', () => {
+    expect(summarizeEdit(0, () => ({ name: 'Store' }), `add node Atlas. ${transcript}`)[1]).toBe(
+      'ApplicationComponent?:Store',
+    );
+  });
 });
 
 describe('name identity', () => {

@@ -6,6 +6,8 @@ export interface Token {
   key: string;
   /** True when a capital letter marks the word as part of a name. */
   isCapitalized: boolean;
+  /** The position in the transcript. Undefined for a word that was not spoken as such. */
+  index?: number;
 }
 
 export type Tokens = readonly Token[];
@@ -20,6 +22,12 @@ export function normalizeText(text: string): string {
     .replace(/([a-z]{3})is(e|ing|ation)/g, '$1iz$2')
     .replace(/&/g, 'and')
     .replace(IGNORED_CHARACTERS, '');
+}
+
+export function createWordTokens(phrase: string): Tokens {
+  return phrase
+    .split(' ')
+    .map((text) => ({ kind: 'word', text, key: normalizeText(text), isCapitalized: false }));
 }
 
 export function joinKeys(tokens: Tokens): string {

@@ -104,7 +104,7 @@ it.each([
 });
 
 it.each([
-  ['the sheet closes', () => pressLabel('Cancel')],
+  ['the builder closes', () => pressLabel('Close panel')],
   ['the app goes to the background', () => emitAppState('background')],
 ])('releases the microphone when %s', async (_event, leave) => {
   const { speech } = await openEditor();
@@ -115,6 +115,32 @@ it.each([
   await leave();
 
   await waitFor(() => expect(speech.isListening()).toBe(false));
+});
+
+it('keeps the phrases that Build left out, and only those', async () => {
+  const { editor } = await openEditor();
+  await pressLabel('Voice');
+  await typeTranscript('add node Atlas. Paint it blue.');
+
+  await pressLabel('Build');
+  await waitForSheetToClose();
+
+  expect(editor.getState().voiceTranscript).toBe('Paint it blue');
+});
+
+it('builds a row with the type that was chosen in the preview', async () => {
+  const { editor } = await openEditor();
+  await pressLabel('Voice');
+  await typeTranscript('add Billing');
+  await pressLabel('Change the type of Billing');
+  await pressLabel('Business process');
+
+  await pressLabel('Build');
+  await waitForSheetToClose();
+
+  expect([...editor.getState().model.elements.values()]).toMatchObject([
+    { type: 'BusinessProcess' },
+  ]);
 });
 
 it('sends the transcript to the agent on Pro with a provider', async () => {

@@ -4,8 +4,10 @@ import type { Tier } from '../../src/model/limits';
 import type { PlanStep } from '../../src/voice/plan';
 import { planTranscript } from '../../src/voice/planTranscript';
 
-function summarizeStep(step: PlanStep): string {
+export function summarizeStep(step: PlanStep): string {
   if (step.kind === 'arrange') return `arrange ${step.algorithm}`;
+  if (step.kind === 'addView') return `view ${step.name}`;
+  if (step.kind === 'addNote') return `note ${step.text}`;
   if (step.kind === 'problem') {
     const { problem } = step;
     return `!${problem.code === 'rejected' ? problem.rejection.code : problem.code}`;
@@ -19,7 +21,7 @@ function summarizeStep(step: PlanStep): string {
   const { type, name } = step.element;
   switch (step.kind) {
     case 'addElement':
-      return `${type}:${name}`;
+      return `${type}${step.guessedTypes ? '?' : ''}:${name}`;
     case 'reuseElement':
       return `=${name}`;
     case 'matchLoosely':
@@ -28,6 +30,12 @@ function summarizeStep(step: PlanStep): string {
       return `${step.previousName} => ${name}`;
     case 'changeType':
       return `${name} => ${type}`;
+    case 'setProperty':
+      return `${name}.${step.name} = ${step.value}`;
+    case 'describe':
+      return `${name} "${step.description}"`;
+    case 'removeFromView':
+      return `hide ${name}`;
     case 'deleteElement':
       return `-${name}`;
   }
@@ -35,7 +43,7 @@ function summarizeStep(step: PlanStep): string {
 
 /**
  * The plan for `transcript` on one line, with "; " between its steps: `Node:A` adds an element,
- * `A >serving> B` a relationship, `=` reuses, `-` deletes, `=>` changes, `~` is a loose
+ * `Node?:A` one of a guessed type, `A >serving> B` a relationship, `=` reuses, `-` deletes, `=>` changes, `~` is a loose
  * match and `!` is a problem.
  */
 export function summarizePlan(

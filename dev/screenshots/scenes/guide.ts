@@ -17,8 +17,13 @@ export default [
       await app.tapLabel(/^To,/);
       await captureState('relationship');
       await app.tapLabel('Back');
+      await app.tapLabel('Composition');
+      await captureState('rule');
+      await app.tapLabel('Back');
       await app.tapLabel('Method');
       await captureState('method');
+      await app.getByLabel('Search the guide').fill('database');
+      await captureState('synonym');
       await app.getByLabel('Search the guide').fill('sprocket');
       await captureState('no-match');
     },

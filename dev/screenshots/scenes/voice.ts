@@ -1,3 +1,4 @@
+import { createEmptyModel } from '../../../src/model/defaults';
 import type { AppDriver } from '../../browser/appDriver';
 import { chooseFakeModel } from '../../browser/chatDriver';
 import { openModel, tapToolbarAction } from '../../browser/editorDriver';
@@ -16,11 +17,37 @@ async function openVoiceSheet(app: AppDriver, script: Partial<SpeechScript>) {
 }
 
 async function closeVoiceSheet(app: AppDriver) {
-  await app.tapLabel('Cancel');
+  await app.tapLabel('Close panel');
   await app.getByText('Voice builder').waitFor({ state: 'detached' });
 }
 
 export default [
+  {
+    name: 'voice-description',
+    async run(app, captureState) {
+      await openModel(app, createEmptyModel());
+      await openVoiceSheet(app, {});
+      await app.tapLabel('Start listening');
+      await app.waitForText('Listening on this device');
+      await createSpeechDriver(app).emitResult(
+        'our customers use a web shop that talks to a payment gateway and stores orders in a postgres database',
+        false,
+      );
+      await app.waitForText('Postgres database');
+      await captureState('ghosts');
+
+      await app.tapLabel('Stop listening');
+      await app.tapLabel('Drop Payment gateway');
+      await app.tapLabel('Change the type of Web shop');
+      await captureState('editing');
+      await app.tapLabel('All types…');
+      await captureState('all-types');
+      await app.tapLabel('Cancel');
+      await app.tapLabel('Build');
+      await app.getByText('Voice builder').waitFor({ state: 'detached' });
+      await captureState('built');
+    },
+  },
   {
     name: 'voice-build',
     async run(app, captureState) {
@@ -44,6 +71,7 @@ export default [
       await captureState('listening');
 
       await app.tapLabel('Stop listening');
+      await app.tapLabel('Edit transcript');
       await app
         .getByLabel('Transcript')
         .fill(`Add app ${LONG_NAME}. Delete Billing. Paint it blue. Add product Gift card.`);

@@ -68,6 +68,12 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
     return fitView(content, area, { legendSize, reservedWidth: host.getReservedWidth() });
   }
 
+  /** Pans, and zooms out where `content` needs it. */
+  function revealBounds(content: Bounds): void {
+    const area = host.getVisibleArea();
+    moveTo(revealInViewport(camera.getTarget(), content, area, REVEAL_MARGIN, getMinZoom()));
+  }
+
   return {
     storeViewport,
     getMinZoom,
@@ -95,12 +101,11 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
       );
     },
 
-    /** Pans, and zooms out where the items need it. */
+    revealBounds,
+
     revealItems(ids: readonly string[]): void {
       const content = host.getContext().scene.getBounds(ids);
-      if (!content) return;
-      const area = host.getVisibleArea();
-      moveTo(revealInViewport(camera.getTarget(), content, area, REVEAL_MARGIN, getMinZoom()));
+      if (content) revealBounds(content);
     },
 
     /** Shows `canvasPoint` at the centre of the visible area, without an animation. */

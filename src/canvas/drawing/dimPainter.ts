@@ -5,9 +5,9 @@ const DIMMED_STRENGTH = 0.38;
 const HEX_LENGTH = '#rrggbb'.length;
 
 /** A painter whose colours are mixed with the canvas's, so that dimmed shapes still cover each other. */
-export function dimPainter(painter: Painter): Painter {
+export function dimPainter(painter: Painter, strength = DIMMED_STRENGTH): Painter {
   const dimColor = (color: string) =>
-    mixColors(painter.colors.canvasBackground, color, DIMMED_STRENGTH) + color.slice(HEX_LENGTH);
+    mixColors(painter.colors.canvasBackground, color, strength) + color.slice(HEX_LENGTH);
   const dimStroke = (stroke: Stroke) => ({ ...stroke, color: dimColor(stroke.color) });
 
   function dimAppearance({ fill, stroke }: Appearance): Appearance {
@@ -33,6 +33,6 @@ export function dimPainter(painter: Painter): Painter {
     layOutText: (text, style, boxes) =>
       painter.layOutText(text, { ...style, color: dimColor(style.color) }, boxes),
     drawImage: (image, bounds, clip, opacity) =>
-      painter.drawImage(image, bounds, clip, opacity * DIMMED_STRENGTH),
+      painter.drawImage(image, bounds, clip, opacity * strength),
   };
 }

@@ -8,6 +8,7 @@ import type { Marks } from '../marks';
 import type { Scene } from '../scene/scene';
 import { getExtent, type Shape } from '../scene/shapes';
 import type { DrawingKit } from './drawingKit';
+import { drawGhosts } from './drawGhosts';
 import { drawMarkedShape, drawMarks } from './drawMarks';
 import { drawOverlay } from './drawOverlay';
 import { drawShape } from './drawShape';
@@ -125,6 +126,7 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
               if (isOverlapping(shape.bounds, area)) drawShape(painter, shape);
             }
             drawOverlay(painter, frame, area);
+            drawGhosts(painter, frame);
             drawMarks(fullPainter, frame, area);
           },
         },

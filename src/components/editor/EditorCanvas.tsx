@@ -24,6 +24,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const isEditable = useEditorState(canEdit);
   const isInspectorShown = useWorkspaceState((state) => isPanelShown(state, 'inspector'));
   const isAddingToSelection = useWorkspaceState((state) => state.isAddingToSelection);
+  const ghostModel = useWorkspaceState((state) => state.ghostModel);
   const editedId = useWorkspaceState((state) =>
     state.isEditingText ? state.draft?.itemId : undefined,
   );
@@ -78,6 +79,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
       coveredInsets={layout.coveredInsets}
       reservedWidth={layout.reservedWidth}
       marks={impactMarks}
+      ghostModel={ghostModel}
       isPanOnly={!isEditable}
       hasMinimap={!isEditable && !layout.sheetPanel}
       isAddingToSelection={isAddingToSelection}

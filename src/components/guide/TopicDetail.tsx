@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
 import { formatCount, getRelationshipPhrase } from '../../model/wording/wording';
+import { RELATIONSHIP_RULE_SUMMARIES } from '../../notation/definitions';
 import { TABLE_ELEMENT_TYPES } from '../../notation/elementGroups';
 import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import { LAYER_LABELS } from '../../notation/layers';
@@ -79,15 +80,26 @@ function ElementConnections({ type, onSelect }: { type: ElementType; onSelect: S
   ));
 }
 
+/** An end that any type can be says nothing that the rule does not, so it gets no row. */
 function RelationshipEnds({ type, onSelect }: { type: RelationshipType; onSelect: SelectTopic }) {
+  const ends = [
+    { title: 'From', types: getEndTypes(type, 'outgoing') },
+    { title: 'To', types: getEndTypes(type, 'incoming') },
+  ].filter(({ types }) => types.length < TABLE_ELEMENT_TYPES.length);
   return (
     <Section title="What it can connect">
-      <RowGroup>
-        <TypeSetRow title="From" types={getEndTypes(type, 'outgoing')} onSelect={onSelect} />
-        <TypeSetRow title="To" types={getEndTypes(type, 'incoming')} onSelect={onSelect} />
-      </RowGroup>
+      <Card style={styles.rule}>
+        <AppText>{RELATIONSHIP_RULE_SUMMARIES[type]}</AppText>
+      </Card>
+      {ends.length > 0 && (
+        <RowGroup>
+          {ends.map((end) => (
+            <TypeSetRow key={end.title} {...end} onSelect={onSelect} />
+          ))}
+        </RowGroup>
+      )}
       <AppText variant="caption" color="mutedText">
-        Not every source goes with every target. Open an element type to see its exact partners.
+        Open an element type to see its exact partners.
       </AppText>
     </Section>
   );
@@ -123,6 +135,7 @@ export function TopicDetail({ topic, onSelect }: { topic: GuideTopic; onSelect: 
 const styles = StyleSheet.create({
   column: { maxWidth: 760, gap: SPACING.xl },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
+  rule: { padding: SPACING.lg },
   texts: { flex: 1, gap: SPACING.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chips: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

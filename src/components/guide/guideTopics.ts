@@ -13,6 +13,8 @@ import {
   RELATIONSHIP_TYPES,
   type RelationshipType,
 } from '../../notation/relationshipTypes';
+import { getTypeSynonyms } from '../../voice/vocabulary/typeWords';
+import { getRelationshipSynonyms } from '../../voice/vocabulary/verbs';
 
 export type GuideTopic =
   { kind: 'element'; type: ElementType } | { kind: 'relationship'; type: RelationshipType };
@@ -48,12 +50,34 @@ export function getRelationshipGroups(): TopicGroup[] {
   ];
 }
 
+/** Spells "realisation" and "behaviour" the American way, so that either spelling finds both. */
+function unifySpelling(text: string): string {
+  return text
+    .replace(/(real|special|organ|general|util)is/gi, '$1iz')
+    .replace(/iour/gi, 'ior')
+    .replace(/artefact/gi, 'artifact')
+    .replace(/centre/gi, 'center');
+}
+
+function getSynonyms(topic: GuideTopic): string[] {
+  return topic.kind === 'element'
+    ? getTypeSynonyms(topic.type)
+    : getRelationshipSynonyms(topic.type);
+}
+
+/** Also finds a type by the words that the voice builder accepts for it. */
 export function searchTopics(query: string): TopicGroup[] {
-  const isMatch = createTextMatcher(query);
+  const matchesQuery = createTextMatcher(unifySpelling(query));
+  const isMatch = (title: string, topic: GuideTopic) =>
+    matchesQuery(
+      unifySpelling(
+        [title, ...Object.values(describeTopic(topic)), ...getSynonyms(topic)].join('\n'),
+      ),
+    );
   return [...getElementGroups(), ...getRelationshipGroups()]
     .map(({ title, topics }) => ({
       title,
-      topics: topics.filter((topic) => isMatch(title, ...Object.values(describeTopic(topic)))),
+      topics: topics.filter((topic) => isMatch(title, topic)),
     }))
     .filter(({ topics }) => topics.length > 0);
 }

@@ -31,7 +31,7 @@ export function PaletteTray({
   onFoldedChange,
 }: PaletteTrayProps) {
   const styles = useStyles();
-  const { openSheet } = useWorkspace().getInitialState();
+  const { openSheet, openPanel } = useWorkspace().getInitialState();
   const openGroup = isFolded
     ? undefined
     : (groups.find(({ title }) => title === openTitle) ?? groups[0]);
@@ -50,12 +50,7 @@ export function PaletteTray({
   return (
     <>
       <View style={styles.layerRow}>
-        <IconButton
-          icon="mic-outline"
-          label="Voice"
-          isActive
-          onPress={() => openSheet({ kind: 'voice' })}
-        />
+        <IconButton icon="mic-outline" label="Voice" isActive onPress={() => openPanel('voice')} />
         <ScrollView
           ref={tabsRef}
           horizontal

@@ -10,10 +10,10 @@ import type { Dictation } from './useDictation';
 export function DictationNotice({ dictation }: { dictation: Dictation }) {
   const { speech, openSystemSettings } = useServices();
   const { showToast } = useFeedback();
-  const { failure, recognizer, isListening, refresh } = dictation;
+  const { failure, recognizer, isListening, checkReadiness } = dictation;
 
   function installLanguage(networkRecognizer: SpeechRecognizer) {
-    speech.installLanguage(networkRecognizer).then(refresh, (error: unknown) => {
+    speech.installLanguage(networkRecognizer).then(checkReadiness, (error: unknown) => {
       logError('Installing a speech language failed', error);
       showToast({
         tone: 'error',

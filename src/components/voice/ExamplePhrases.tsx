@@ -12,7 +12,7 @@ export function ExamplePhrases({ onSelect }: { onSelect(phrase: string): void })
   return (
     <View style={styles.list}>
       <AppText variant="label" color="mutedText">
-        Try saying
+        Try saying or typing
       </AppText>
       {EXAMPLE_PHRASES.map((phrase) => (
         <Touchable

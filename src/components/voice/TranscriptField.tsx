@@ -9,10 +9,10 @@ import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
 const LINE_HEIGHT = 24;
-const LINE_COUNT = 3;
 
 interface TranscriptFieldProps {
   text: string;
+  lineCount: number;
   isListening: boolean;
   /** The length of the end of `text` that the recognizer may still revise. */
   interimLength: number;
@@ -23,6 +23,7 @@ interface TranscriptFieldProps {
 /** Shows the words as they are heard. A tap turns it into a text input. */
 export function TranscriptField({
   text,
+  lineCount,
   isListening,
   interimLength,
   onChangeText,
@@ -31,47 +32,54 @@ export function TranscriptField({
   const styles = useStyles();
   const [shouldFocus, setShouldFocus] = useState(false);
 
-  if (isListening) {
-    const finalLength = text.length - interimLength;
-    return (
-      <Touchable
-        aria-label="Edit transcript"
-        accessibilityHint={text}
-        style={styles.field}
-        onPress={() => {
-          setShouldFocus(true);
-          onEditingChange(true);
-        }}
-      >
-        <View style={styles.lines}>
+  // Dictated text keeps its end in view until it is tapped. An input would scroll to its start.
+  const [isDictated, setIsDictated] = useState(false);
+  if (isListening && !isDictated) setIsDictated(true);
+  const isReadOnly = isListening || (isDictated && text !== '');
+  const finalLength = text.length - interimLength;
+  const height = LINE_HEIGHT * lineCount;
+
+  function startEditing() {
+    setIsDictated(false);
+    onEditingChange(true);
+  }
+
+  return (
+    <View style={styles.field}>
+      {isReadOnly ? (
+        <Touchable
+          aria-label="Edit transcript"
+          accessibilityHint={text}
+          style={[styles.lines, { height }]}
+          onPress={() => {
+            setShouldFocus(true);
+            startEditing();
+          }}
+        >
           <AppText style={[styles.text, styles.liveText]}>
             {text.slice(0, finalLength)}
             <AppText color="mutedText" style={styles.text}>
               {text ? text.slice(finalLength) : 'Say what to build…'}
             </AppText>
           </AppText>
-        </View>
-      </Touchable>
-    );
-  }
-
-  return (
-    <View style={styles.field}>
-      <AppTextInput
-        aria-label="Transcript"
-        placeholder="Say or type what to build"
-        multiline
-        autoFocus={shouldFocus}
-        value={text}
-        onChangeText={onChangeText}
-        onFocus={() => {
-          setShouldFocus(false);
-          onEditingChange(true);
-        }}
-        onBlur={() => onEditingChange(false)}
-        style={[styles.lines, styles.text, styles.input]}
-      />
-      {text !== '' && (
+        </Touchable>
+      ) : (
+        <AppTextInput
+          aria-label="Transcript"
+          placeholder="Type here, or tap the microphone"
+          multiline
+          autoFocus={shouldFocus}
+          value={text}
+          onChangeText={onChangeText}
+          onFocus={() => {
+            setShouldFocus(false);
+            startEditing();
+          }}
+          onBlur={() => onEditingChange(false)}
+          style={[styles.lines, styles.text, styles.input, { height }]}
+        />
+      )}
+      {text !== '' && !isListening && (
         <IconButton
           icon="close-circle"
           label="Clear transcript"
@@ -91,10 +99,10 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.insetBackground,
   },
-  lines: { height: LINE_HEIGHT * LINE_COUNT, overflow: 'hidden' },
+  lines: { marginRight: MIN_TOUCH_SIZE - SPACING.xl, overflow: 'hidden' },
   text: { fontSize: 17, lineHeight: LINE_HEIGHT },
   // Anchored at the bottom, so that the newest words stay in view as the text grows.
   liveText: { position: 'absolute', left: 0, right: 0, bottom: 0, minHeight: '100%' },
-  input: { marginRight: MIN_TOUCH_SIZE - SPACING.xl, overflow: 'scroll', textAlignVertical: 'top' },
+  input: { overflow: 'scroll', textAlignVertical: 'top' },
   clearButton: { position: 'absolute', top: 2, right: 0 },
 }));

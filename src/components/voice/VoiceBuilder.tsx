@@ -1,12 +1,15 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { useEditorState } from '../../context/editorContext';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { PanelHeader } from '../ui/PanelHeader';
 import { PanelScrollView } from '../ui/PanelScrolling';
 import { DictationNotice } from './DictationNotice';
 import { ExamplePhrases } from './ExamplePhrases';
@@ -22,8 +25,13 @@ const MAX_SPACIOUS_STEP_COUNT = 3;
 
 function getStatusText({ isListening, recognizer, failure }: Dictation): string {
   if (isListening) return recognizer?.audioRecipient ? 'Listening' : 'Listening on this device';
-  if (failure === 'permissionRefused') return 'The microphone is off';
-  return failure === 'unavailable' ? 'Type above to build' : 'Tap to speak';
+  if (failure === 'permissionRefused') return 'The microphone is off. Type above to build';
+  return failure === 'unavailable' ? 'Type above to build' : 'Tap to speak, or type above';
+}
+
+function getLineCount(isLowWindow: boolean, isPhone: boolean): number {
+  if (isLowWindow) return 3;
+  return isPhone ? 4 : 6;
 }
 
 export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
@@ -31,26 +39,38 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
   const setTranscript = useEditorState((state) => state.setVoiceTranscript);
   const [isEditing, setIsEditing] = useState(false);
   const dictation = useDictation(transcript, setTranscript);
-  const { provider, steps, canBuild, isBuilding, startBuild } = useVoiceBuild(
+  const { provider, steps, editStep, canBuild, isBuilding, startBuild } = useVoiceBuild(
     transcript,
-    () => setTranscript(''),
     callbacks,
   );
-  const { isListening, interimLength, refresh, abort } = dictation;
+  const { isListening, interimLength, checkReadiness, abort } = dictation;
+  const isLowWindow = useWindowDimensions().height - useKeyboardHeight() < MIN_SPACIOUS_HEIGHT;
+  const isPhone = useSizeClass() === 'phone';
   const isCompact =
-    useWindowDimensions().height < MIN_SPACIOUS_HEIGHT ||
-    (!isListening && (isEditing || steps.length > MAX_SPACIOUS_STEP_COUNT));
+    isLowWindow || (!isListening && (isEditing || steps.length > MAX_SPACIOUS_STEP_COUNT));
 
-  useEffect(() => void refresh(), [refresh]);
-  useAppStateChange((appState) => appState === 'active' && void refresh());
+  useEffect(() => void checkReadiness(), [checkReadiness]);
+  useAppStateChange((appState) => appState === 'active' && void checkReadiness());
+
+  // A low window has no room to pin a failure above the preview, so it scrolls to it.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (dictation.failure) scrollRef.current?.scrollTo({ y: 0 });
+  }, [dictation.failure]);
 
   // A phrase that is still being spoken is incomplete, not wrong.
   const isLastStepPending = interimLength > 0 && steps.at(-1)?.kind === 'problem';
 
   return (
     <View style={styles.container}>
-      <View style={styles.inset}>
+      <PanelHeader
+        title="Voice builder"
+        detail="Describe what to build, by voice or by typing"
+        onClose={callbacks.onClose}
+      />
+      <View style={[styles.inset, styles.header]}>
         <TranscriptField
+          lineCount={getLineCount(isLowWindow, isPhone)}
           text={transcript}
           isListening={isListening}
           interimLength={interimLength}
@@ -60,9 +80,10 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
             setIsEditing(isNowEditing);
           }}
         />
+        {dictation.failure && !isLowWindow && <DictationNotice dictation={dictation} />}
       </View>
-      <PanelScrollView contentContainerStyle={[styles.inset, styles.details]}>
-        <DictationNotice dictation={dictation} />
+      <PanelScrollView ref={scrollRef} contentContainerStyle={[styles.inset, styles.details]}>
+        {(!dictation.failure || isLowWindow) && <DictationNotice dictation={dictation} />}
         {provider && (
           <Notice
             tone="info"
@@ -79,7 +100,10 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
             }}
           />
         ) : (
-          <PlanPreview steps={isLastStepPending ? steps.slice(0, -1) : steps} />
+          <PlanPreview
+            steps={isLastStepPending ? steps.slice(0, -1) : steps}
+            onEditStep={editStep}
+          />
         )}
       </PanelScrollView>
       <View style={[styles.inset, styles.footer, isCompact && styles.compactFooter]}>
@@ -117,7 +141,8 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  inset: { paddingHorizontal: SPACING.lg + SPACING.xs },
+  inset: { paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.md },
   details: { gap: SPACING.md, paddingVertical: SPACING.md },
   footer: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   compactFooter: { flexDirection: 'row' },

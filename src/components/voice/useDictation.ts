@@ -26,7 +26,7 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
       }),
     ),
   );
-  const { status, recognizer, failure, interimLength, start, stop, abort, refresh } =
+  const { status, recognizer, failure, interimLength, start, stop, abort, checkReadiness } =
     useStore(store);
 
   useEffect(() => abort, [abort]);
@@ -50,6 +50,6 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
     interimLength,
     toggleListening,
     abort,
-    refresh,
+    checkReadiness,
   };
 }

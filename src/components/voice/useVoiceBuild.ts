@@ -1,75 +1,75 @@
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import { useEditor, useEditorState } from '../../context/editorContext';
-import type { Point } from '../../geometry/bounds';
+import { getCenter, type Point } from '../../geometry/bounds';
 import { useFeedback } from '../../hooks/useFeedback';
-import { getConfirmation } from '../../model/wording/confirmation';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { formatCount } from '../../model/wording/wording';
-import { buildInEditor, planInEditor } from '../../stores/voice/voiceBuild';
-import { describeStep } from '../../voice/describeStep';
+import { canEdit } from '../../stores/editor/editorStore';
+import { getOmittedPhrases } from '../../voice/plan';
+import { useCanvasHandle } from '../editor/canvasHandleContext';
+import { useGhosts } from './useGhosts';
+import { usePlan } from './usePlan';
 
 /** Without it, the second tap of a double tap would reach the palette, the chat or a dialog. */
 const BUILD_DELAY_MS = 300;
 
 export interface VoiceBuildCallbacks {
   onClose(): void;
-  /** Called instead of `onClose` when the transcript went to the chat. Must unmount the sheet. */
+  /** Called instead of `onClose` when the transcript went to the chat. Must unmount the builder. */
   onSentToAgent(): void;
-  /** The canvas point around which new elements are placed. */
-  getPlacementPoint(): Point;
+}
+
+/** The center of the visible area when a dictation began. The camera follows the ghosts, so they must not follow it. */
+function usePlacementPoint(isBlank: boolean): () => Point {
+  const canvasHandle = useCanvasHandle();
+  const activeViewId = useEditorState((state) => state.activeViewId);
+  const pointRef = useRef<Point>(undefined);
+  useEffect(() => {
+    pointRef.current = undefined;
+  }, [isBlank, activeViewId]);
+  return () => {
+    pointRef.current ??= canvasHandle.current
+      ? getCenter(canvasHandle.current.getVisibleBounds())
+      : { x: 0, y: 0 };
+    return pointRef.current;
+  };
 }
 
 /** The live preview of `transcript`, and Build: by the agent where there is one, else by the parser. */
-export function useVoiceBuild(
-  transcript: string,
-  clearTranscript: () => void,
-  callbacks: VoiceBuildCallbacks,
-) {
+export function useVoiceBuild(transcript: string, callbacks: VoiceBuildCallbacks) {
   const { providers, chats } = useStores();
-  const { requestConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const editor = useEditor();
-  const model = useEditorState((state) => state.model);
-  const tier = useEditorState((state) => state.tier);
-  const activeViewId = useEditorState((state) => state.activeViewId);
-  const selectedIds = useEditorState((state) => state.selectedIds);
-  const isReadOnly = useEditorState((state) => state.isReadOnly);
-  const activeProvider = useStore(providers, (state) => state.activeProvider);
-  const provider = tier === 'pro' ? activeProvider : undefined;
+  const { setVoiceTranscript } = editor.getInitialState();
+  const isPro = useEditorState((state) => state.tier === 'pro');
+  const isEditable = useEditorState(canEdit);
+  const provider = useStore(providers, (state) => (isPro ? state.activeProvider : undefined));
   const [isBuilding, setIsBuilding] = useState(false);
-
-  const previewedText = useDeferredValue(provider ? '' : transcript);
-  const { steps } = useMemo(
-    () => planInEditor({ model, tier, activeViewId, selectedIds }, previewedText),
-    [model, tier, activeViewId, selectedIds, previewedText],
-  );
-  const hasWork = provider
-    ? transcript.trim() !== ''
-    : steps.some(({ kind }) => kind !== 'problem' && kind !== 'matchLoosely');
+  const isBlank = transcript.trim() === '';
+  const { plan, canBuild, editStep, buildPlan } = usePlan(provider ? '' : transcript);
+  const getPlacementPoint = usePlacementPoint(isBlank);
+  useGhosts(useSizeClass() === 'phone' ? undefined : plan, getPlacementPoint);
 
   function sendToAgent() {
-    void chats.getState().sendMessage(model.canvas.id, transcript.trim());
-    clearTranscript();
+    void chats.getState().sendMessage(editor.getState().model.canvas.id, transcript.trim());
+    setVoiceTranscript('');
     callbacks.onSentToAgent();
   }
 
   async function buildWithParser(signal: AbortSignal) {
-    const plan = planInEditor(editor.getState(), transcript);
-    const question = getConfirmation(editor.getState().model, plan.operations);
-    const isConfirmed = !question || (await requestConfirmation(question));
-    if (!isConfirmed || signal.aborted) return setIsBuilding(false);
-
-    await buildInEditor(editor, plan, { near: callbacks.getPlacementPoint(), signal });
-    if (signal.aborted) return;
-    clearTranscript();
+    const builtPlan = await buildPlan({ near: getPlacementPoint(), signal });
+    if (!builtPlan) return setIsBuilding(false);
+    const omittedPhrases = getOmittedPhrases(builtPlan);
+    setVoiceTranscript(omittedPhrases.join('\n'));
     callbacks.onClose();
-    const problems = plan.steps.filter(({ kind }) => kind === 'problem').map(describeStep);
-    if (problems.length === 0) return;
+    if (omittedPhrases.length === 0) return;
     showToast({
       tone: 'warning',
-      title: `Built, with ${formatCount(problems.length, 'phrase')} left out`,
-      detail: problems[0]?.title,
+      title: `Built, with ${formatCount(omittedPhrases.length, 'phrase')} left out`,
+      detail: 'Open Voice to correct what was left out.',
     });
   }
 
@@ -77,7 +77,7 @@ export function useVoiceBuild(
     provider ? sendToAgent() : buildWithParser(signal),
   );
 
-  // Closing the sheet cancels the build, including a long layout.
+  // Closing the builder cancels the build, including a long layout.
   useEffect(() => {
     if (!isBuilding) return;
     const controller = new AbortController();
@@ -90,8 +90,9 @@ export function useVoiceBuild(
 
   return {
     provider,
-    steps,
-    canBuild: hasWork && !isReadOnly,
+    steps: plan.steps,
+    editStep,
+    canBuild: provider ? isEditable && !isBlank : canBuild,
     isBuilding,
     startBuild: () => setIsBuilding(true),
   };

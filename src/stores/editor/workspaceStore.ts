@@ -8,6 +8,7 @@ import {
   getRecordText,
   type TextFieldName,
 } from '../../model/editing/recordText';
+import type { Model } from '../../model/records';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { canEdit, type EditorStore } from './editorStore';
 import { createFindingsStore, type FindingsStore } from './findingsStore';
@@ -32,7 +33,6 @@ export interface RelationshipRequest {
 }
 
 export type SheetRequest =
-  | { kind: 'voice' }
   | { kind: 'presentation' }
   | { kind: 'report'; anchor: Bounds | undefined }
   | { kind: 'paletteSearch' }
@@ -59,6 +59,8 @@ export interface WorkspaceState {
   sheet?: SheetRequest;
   impactSubjectId?: string;
   impactRule: ImpactRule;
+  /** The model as the voice builder's preview would leave it. */
+  ghostModel?: Model;
   viewTrail: ViewTrail;
   /** Whether a finger is on the canvas, or the second tap of a double-tap can still follow. */
   isInteracting: boolean;

@@ -23,7 +23,7 @@ export interface DictationState {
   /** The length of the end of the text that the recognizer may still revise. */
   interimLength: number;
   /** Reads the recognizer and the permission without prompting. */
-  refresh(): Promise<void>;
+  checkReadiness(): Promise<void>;
   start(request: DictationRequest): Promise<void>;
   /** Stops listening and accepts the final result. */
   stop(): void;
@@ -98,7 +98,7 @@ export function createDictationStore(
 
       const hasConsented = await ensureConsent(recognizer);
       if (isCancelled()) return;
-      if (!hasConsented) return setIdle();
+      if (!hasConsented) return setIdle((await readReadiness()).failure);
 
       const permission = await speech.requestPermission(recognizer);
       if (isCancelled()) return;
@@ -110,7 +110,7 @@ export function createDictationStore(
       status: 'idle',
       interimLength: 0,
 
-      async refresh() {
+      async checkReadiness() {
         const readiness = await readReadiness().catch((error: unknown): Readiness => {
           logError('Checking speech recognition failed', error);
           return {

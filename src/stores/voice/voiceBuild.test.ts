@@ -1,9 +1,10 @@
 import { measureLayoutQuality } from '../../../test/support/layoutQuality';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { getConfirmation } from '../../model/wording/confirmation';
 import { createEditorStore } from '../editor/editorStore';
-import { buildInEditor, planInEditor } from './voiceBuild';
+import { buildGhostModel, buildInEditor, planInEditor } from './voiceBuild';
 
 const ORIGIN = { x: 0, y: 0 };
 const MODEL = buildModel({ elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor' } });
@@ -28,9 +29,9 @@ it('marks the change as made by voice', async () => {
 });
 
 it('draws new elements and relationships on the active view', async () => {
-  const { nodes, connections } = (await dictate('CRM reads data object Lead')).getState().model;
+  const { model } = (await dictate('CRM reads data object Lead')).getState();
 
-  expect([nodes.size, connections.size]).toEqual([3, 1]);
+  expect(model).toMatchObject({ nodes: { size: 3 }, connections: { size: 1 } });
 });
 
 it('moves no existing node', async () => {
@@ -48,9 +49,9 @@ it('arranges the business layer above the application layer', async () => {
 it('shows an existing element that the view lacks instead of duplicating it', async () => {
   const model = applyOrThrow(MODEL, [{ type: 'deleteRecords', ids: ['CRM-node'] }]);
 
-  const { elements, nodes } = (await dictate('add app CRM', model)).getState().model;
+  const { nodes } = (await dictate('add app CRM', model)).getState().model;
 
-  expect([elements.size, nodes.size]).toEqual([2, 2]);
+  expect([...nodes.values()].map(({ elementId }) => elementId)).toEqual(['Sales', 'CRM']);
 });
 
 it('takes "it" to mean the selected element', async () => {
@@ -63,6 +64,40 @@ it('brings the whole view on screen after arranging it', async () => {
   const { revealRequest } = (await dictate('arrange')).getState();
 
   expect(revealRequest).toEqual({ ids: ['CRM-node', 'Sales-node'] });
+});
+
+it('removes only the shape for "from this view"', async () => {
+  const { model } = (await dictate('remove the CRM from this view')).getState();
+
+  expect(model).toMatchObject({ elements: { size: 2 }, nodes: { size: 1 } });
+});
+
+it('opens a new view with what was said after it', async () => {
+  const { model, activeViewId } = (
+    await dictate('add a view called target state and add CRM')
+  ).getState();
+
+  expect(getViewNodes(model, activeViewId)).toMatchObject([{ elementId: 'CRM' }]);
+});
+
+it('adds a note with the spoken text', async () => {
+  const { nodes } = (await dictate('add a note saying ask the vendor')).getState().model;
+
+  expect([...nodes.values()].at(-1)).toMatchObject({ kind: 'note', label: 'Ask the vendor' });
+});
+
+it('places the ghosts where the build then puts the elements', async () => {
+  const transcript = 'CRM runs on a linux server and stores leads in a postgres database';
+  const state = createEditorStore(MODEL, { tier: 'free', isReadOnly: false }).getState();
+  const getPositions = ({ nodes }: Model) => [...nodes.values()].map(({ x, y }) => ({ x, y }));
+
+  const ghostModel = await buildGhostModel(state, planInEditor(state, transcript), {
+    near: ORIGIN,
+  });
+
+  expect(getPositions(ghostModel)).toEqual(
+    getPositions((await dictate(transcript)).getState().model),
+  );
 });
 
 it('builds nothing when the layout is aborted', async () => {

@@ -1,9 +1,17 @@
 import type { Point } from '../../geometry/bounds';
+import { applyCommands } from '../../model/commands/applyCommands';
 import { getViewNodes } from '../../model/queries/queries';
+import type { Model } from '../../model/records';
 import { buildCommands } from '../../voice/buildCommands';
-import type { Plan } from '../../voice/plan';
+import type { Plan, StepEdits } from '../../voice/plan';
 import { planTranscript } from '../../voice/planTranscript';
 import type { EditorState, EditorStore } from '../editor/editorStore';
+
+export interface BuildControls {
+  /** Where elements without a related node go. */
+  near: Point;
+  signal?: AbortSignal;
+}
 
 export function planInEditor(
   {
@@ -13,27 +21,55 @@ export function planInEditor(
     selectedIds,
   }: Pick<EditorState, 'model' | 'tier' | 'activeViewId' | 'selectedIds'>,
   transcript: string,
+  edits?: StepEdits,
 ): Plan {
   const selectedElementIds = selectedIds.flatMap(
     (id) => model.nodes.get(id)?.elementId ?? model.elements.get(id)?.id ?? [],
   );
-  return planTranscript(model, transcript, { tier, viewId: activeViewId, selectedElementIds });
+  return planTranscript(model, transcript, {
+    tier,
+    viewId: activeViewId,
+    selectedElementIds,
+    edits,
+  });
 }
 
-/** Builds `plan` on the active view as one undo step, and brings the result on screen. */
+/** The model as building `plan` would leave it, except that no existing node is arranged. */
+export async function buildGhostModel(
+  { model, tier }: Pick<EditorState, 'model' | 'tier'>,
+  plan: Plan,
+  controls: BuildControls,
+): Promise<Model> {
+  const additionsByViewId = new Map(
+    [...plan.additionsByViewId].map(([viewId, additions]) => [
+      viewId,
+      { ...additions, algorithm: undefined },
+    ]),
+  );
+  const commands = await buildCommands(
+    model,
+    { ...plan, additionsByViewId },
+    { tier, ...controls },
+  );
+  return applyCommands(model, commands, tier).model;
+}
+
+/** Builds `plan` as one undo step, opens the view that it ends on, and brings the result on screen. */
 export async function buildInEditor(
   editor: EditorStore,
   plan: Plan,
-  options: { near: Point; signal?: AbortSignal },
+  controls: BuildControls,
 ): Promise<void> {
-  const { model, tier, activeViewId: viewId, execute, requestReveal } = editor.getState();
-  const commands = await buildCommands(model, plan, { tier, viewId, ...options });
-  if (commands.length === 0) return;
-  const isArranged = plan.steps.some(({ kind }) => kind === 'arrange');
-  const nodeIds = getViewNodes(execute(commands, 'voice').model, viewId)
+  const { model, tier, execute, setActiveView, requestReveal } = editor.getState();
+  const commands = await buildCommands(model, plan, { tier, ...controls });
+  if (controls.signal?.aborted) return;
+  const builtModel = commands.length > 0 ? execute(commands, 'voice').model : model;
+  if (plan.viewId !== editor.getState().activeViewId) setActiveView(plan.viewId);
+  const { conceptIds, algorithm } = plan.additionsByViewId.get(plan.viewId) ?? {};
+  const nodeIds = getViewNodes(builtModel, plan.viewId)
     .filter(
-      ({ elementId }) =>
-        isArranged || (elementId !== undefined && plan.visibleElementIds.has(elementId)),
+      ({ id, elementId }) =>
+        algorithm || !model.nodes.has(id) || (elementId && conceptIds?.has(elementId)),
     )
     .map(({ id }) => id);
   if (nodeIds.length > 0) requestReveal(nodeIds);

@@ -1,69 +1,115 @@
 import { applyCommand } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
 import { createDraft, getDraftDiff, type Draft } from '../../model/commands/draft';
-import { planDeletion } from '../../model/editing/deletion';
 import type { Operation } from '../../model/editing/operation';
 import { applyDiff } from '../../model/history/diff';
 import type { Tier } from '../../model/limits';
-import type { Model } from '../../model/records';
+import type { Element, Model } from '../../model/records';
 import { getLooseIndex, type LooseIndex } from '../looseNames';
-import type { Plan, Problem } from '../plan';
+import {
+  hasEffect,
+  type Plan,
+  type PlanStep,
+  type Problem,
+  type StepEdits,
+  type ViewAdditions,
+} from '../plan';
+import type { Statement } from '../statement';
+import { Antecedents } from './antecedents';
 
-/** What pronouns refer to. An id is undefined where the element could not be built. */
-export interface Antecedents {
-  /** The elements added or renamed, oldest first. "It" is the last. */
-  recentIds: (string | undefined)[];
-  groupIds: readonly string[];
-  subjectIds: readonly string[];
-  objectIds: readonly string[];
+interface PlannerOptions {
+  tier: Tier;
+  viewId: string;
+  selectedElementIds: readonly string[];
+  edits: StepEdits;
 }
 
 /** The plan so far, with the model as its commands leave it. */
 export class Planner {
-  readonly plan: Plan = { steps: [], commands: [], operations: [], visibleElementIds: new Set() };
+  readonly plan: Plan;
   readonly draft: Draft;
+  readonly edits: StepEdits;
   readonly looseIndex: LooseIndex;
   readonly antecedents: Antecedents;
-  /** The loose keys of the elements that this transcript created or renamed, by element id. */
-  readonly newLooseKeys = new Map<string, string>();
-  /** The clause being planned, which a problem quotes. */
-  phrase = '';
+  /** The spoken names of the elements that this transcript created or renamed, by element id. */
+  readonly spokenNames = new Map<string, string>();
+  /** The step keys of the elements that this transcript created, whose ids differ in each plan. */
+  readonly stepKeys = new Map<string, string>();
+  /** The loose keys of the new elements that the user dropped from the preview. */
+  readonly droppedKeys = new Set<string>();
+  /** The statements after the current one, which also tell an element's type. */
+  laterStatements: readonly Statement[] = [];
 
   constructor(
-    private readonly baseModel: Model,
-    tier: Tier,
-    readonly viewId: string,
-    selectedIds: readonly string[],
+    readonly baseModel: Model,
+    { tier, viewId, selectedElementIds, edits }: PlannerOptions,
   ) {
+    this.plan = { steps: [], commands: [], operations: [], additionsByViewId: new Map(), viewId };
     this.draft = createDraft(baseModel, tier);
+    this.edits = edits;
     this.looseIndex = getLooseIndex(baseModel);
-    const recentIds =
-      selectedIds.length > 0 ? [...selectedIds] : [...baseModel.elements.keys()].slice(-2);
-    this.antecedents = { recentIds, groupIds: selectedIds, subjectIds: [], objectIds: [] };
+    this.antecedents = new Antecedents(selectedElementIds, baseModel.elements);
   }
 
-  reportProblem(problem: Problem, phrase = this.phrase): undefined {
+  /** A problem quotes the whole clause, unless another part of the clause is built. */
+  planClause(text: string, planSteps: () => void): void {
+    const firstIndex = this.plan.steps.length;
+    planSteps();
+    const steps = this.plan.steps.slice(firstIndex);
+    const isPartlyBuilt = steps.some(hasEffect);
+    for (const step of steps) {
+      if (step.kind === 'problem' && !(isPartlyBuilt && step.phrase)) step.phrase = text;
+    }
+  }
+
+  /** `phrase` is the part of the clause that the problem concerns. */
+  reportProblem(problem: Problem, phrase = ''): undefined {
     this.plan.steps.push({ kind: 'problem', phrase, problem });
   }
 
-  /** Applies `command` under the rules of every edit. Reports a rejection and returns false. */
-  tryCommand(command: Command, phrase = this.phrase): boolean {
-    const rejection = applyCommand(this.draft, command);
-    if (rejection) this.reportProblem({ code: 'rejected', rejection }, phrase);
-    else this.plan.commands.push(command);
-    return !rejection;
+  getAdditions(): ViewAdditions {
+    const { additionsByViewId, viewId } = this.plan;
+    const additions = additionsByViewId.get(viewId) ?? { conceptIds: new Set(), noteTexts: [] };
+    additionsByViewId.set(viewId, additions);
+    return additions;
+  }
+
+  getElements(ids: Iterable<string>): Element[] {
+    return [...ids].flatMap((id) => this.draft.elements.get(id) ?? []);
+  }
+
+  createStepKey(label: string, ...elements: Element[]): string {
+    return [label, ...elements.map(({ id }) => this.stepKeys.get(id) ?? id)].join('|');
+  }
+
+  /** Lists the row as dropped and returns true, if the user dropped it. */
+  skipDroppedStep(key: string): boolean {
+    const { droppedStep } = this.edits.get(key) ?? {};
+    if (droppedStep) this.addStep({ ...droppedStep, isDropped: true });
+    return droppedStep !== undefined;
+  }
+
+  /** A statement that is repeated keeps its first row. */
+  addStep(step: PlanStep): void {
+    const { steps } = this.plan;
+    if (step.key === undefined || !steps.some(({ key }) => key === step.key)) steps.push(step);
+  }
+
+  /** Applies `commands` under the rules of every edit. Reports a rejection and returns false. */
+  tryCommands(commands: readonly Command[], phrase?: string): boolean {
+    return commands.every((command) => {
+      const rejection = applyCommand(this.draft, command);
+      if (rejection) this.reportProblem({ code: 'rejected', rejection }, phrase);
+      else this.plan.commands.push(command);
+      return !rejection;
+    });
   }
 
   /** Applies `operation`, and records it for the confirmation. Returns false when it is rejected. */
   tryOperation(operation: Operation): boolean {
-    const isApplied = operation.commands.every((command) => this.tryCommand(command));
+    const isApplied = this.tryCommands(operation.commands);
     if (isApplied) this.plan.operations.push(operation);
     return isApplied;
-  }
-
-  /** Planned on `baseModel`, which is the model that the user sees and is already indexed. */
-  tryDeletion(conceptId: string): boolean {
-    return this.tryOperation(planDeletion(this.baseModel, this.viewId, [conceptId]));
   }
 
   /** The model as the plan leaves it. Copies the changed tables. */

@@ -6,7 +6,8 @@ export interface Match<Value> {
   length: number;
 }
 
-const MAX_PHRASE_LENGTH = 6;
+const NO_MATCHES: readonly never[] = [];
+const MAX_PHRASE_LENGTH = 4;
 
 /** The vocabulary lists its phrases in comma-separated strings. */
 export function splitPhrases(phrases: string): string[] {
@@ -29,17 +30,24 @@ export class PhraseTable<Value> {
     }
   }
 
-  matchAt(tokens: Tokens, startIndex: number): Match<Value> | undefined {
-    let match: Match<Value> | undefined;
+  /** Every phrase that starts at `startIndex`, the shortest first. */
+  findMatchesAt(tokens: Tokens, startIndex: number): readonly Match<Value>[] {
+    if (!this.keyPrefixes.has(tokens[startIndex]?.key ?? '')) return NO_MATCHES;
+    const matches: Match<Value>[] = [];
     let key = '';
     for (let index = startIndex; ; index += 1) {
       const token = tokens[index];
-      if (token?.kind !== 'word') return match;
+      if (token?.kind !== 'word') return matches;
       key += token.key;
-      if (!this.keyPrefixes.has(key)) return match;
+      if (!this.keyPrefixes.has(key)) return matches;
       const value = this.valuesByKey.get(key);
-      if (value !== undefined) match = { value, length: index - startIndex + 1 };
+      if (value !== undefined) matches.push({ value, length: index - startIndex + 1 });
     }
+  }
+
+  matchAt(tokens: Tokens, startIndex: number): Match<Value> | undefined {
+    const matches = this.findMatchesAt(tokens, startIndex);
+    return matches[matches.length - 1];
   }
 
   /** `endIndex` is exclusive. */

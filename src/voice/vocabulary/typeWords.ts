@@ -2,13 +2,15 @@ import { ELEMENT_DEFINITIONS, ELEMENT_TYPES, type ElementType } from '../../nota
 import { addSuffixS } from './inflection';
 import { combinePhrases, PhraseTable, splitPhrases } from './phraseTable';
 
-/** How surely a phrase states a type. A weak word is also common in names: "Product catalogue". */
+/** How certainly a phrase states a type. A weak word is also common in names: "Product catalogue". */
 export const STRENGTH = { weak: 1, strong: 2, full: 3 } as const;
+
+type Strength = (typeof STRENGTH)[keyof typeof STRENGTH];
 
 export interface TypeWord {
   /** The first is the default. A relationship or an existing element can select another. */
   types: readonly ElementType[];
-  strength: number;
+  strength: Strength;
   isPlural: boolean;
   /** True for a word that stays in a name that it follows: "the sales team". */
   isDescriptive: boolean;
@@ -50,7 +52,7 @@ const FULL_SYNONYMS: Synonyms[] = [
 const STRONG_SYNONYMS: Synonyms[] = [
   ['actor', 'BusinessActor'],
   ['role', 'BusinessRole'],
-  ['app, component, microservice', 'ApplicationComponent'],
+  ['app, component, microservice, subcomponent', 'ApplicationComponent'],
   ['node', 'Node'],
   ['capability', 'Capability'],
   ['stakeholder', 'Stakeholder'],
@@ -69,25 +71,28 @@ const WEAK_SYNONYMS: Synonyms[] = [
   ['process', 'BusinessProcess', 'ApplicationProcess', 'TechnologyProcess'],
   ['function', 'BusinessFunction', 'ApplicationFunction', 'TechnologyFunction'],
   ['event', 'BusinessEvent', 'ApplicationEvent', 'TechnologyEvent', 'ImplementationEvent'],
-  ['service', 'ApplicationService', 'BusinessService', 'TechnologyService'],
   ['interface', 'ApplicationInterface', 'BusinessInterface', 'TechnologyInterface'],
   ['collaboration', 'BusinessCollaboration', 'ApplicationCollaboration', 'TechnologyCollaboration'],
   ['interaction', 'BusinessInteraction', 'ApplicationInteraction', 'TechnologyInteraction'],
   ['object', 'BusinessObject', 'DataObject'],
-  ['application, module', 'ApplicationComponent'],
-  ['system', 'ApplicationComponent', 'SystemSoftware', 'Node'],
-  ['server', 'Node', 'Device', 'SystemSoftware'],
+  ['application', 'ApplicationComponent'],
   ['software, operating system, middleware, dbms', 'SystemSoftware'],
   ['person, organisation, company', 'BusinessActor'],
   ['roll', 'BusinessRole'],
-  ['activity, workflow', 'BusinessProcess'],
+  ['activity, workflow, step, task', 'BusinessProcess'],
+  ['stage, phase', 'BusinessProcess', 'ValueStream', 'WorkPackage'],
+  ['aim, ambition', 'Goal'],
   ['principal', 'Principle'],
-  ['project', 'WorkPackage'],
+  ['project, programme, initiative', 'WorkPackage'],
   ['milestone', 'ImplementationEvent'],
   ['group', 'Grouping'],
 ];
 
 const DESCRIPTIVE_SYNONYMS: Synonyms[] = [
+  ['system', 'ApplicationComponent', 'SystemSoftware', 'Node'],
+  ['module, tool, platform', 'ApplicationComponent'],
+  ['service', 'ApplicationService', 'BusinessService', 'TechnologyService'],
+  ['server', 'Node', 'Device', 'SystemSoftware'],
   ['team, department, business unit, user', 'BusinessActor', 'BusinessRole'],
   ['api, endpoint, user interface', 'ApplicationInterface'],
   ['mobile app, web app, web application, website', 'ApplicationComponent'],
@@ -110,7 +115,7 @@ const IRREGULAR_PLURALS = new Map([
   ['piece of equipment', 'pieces of equipment'],
 ]);
 
-function createEntries(synonyms: Synonyms[], strength: number, isDescriptive = false) {
+function createEntries(synonyms: Synonyms[], strength: Strength, isDescriptive = false) {
   return synonyms.flatMap(([phrases, ...types]) =>
     splitPhrases(phrases).flatMap((phrase): [string, TypeWord][] => {
       const word = { types, strength, isDescriptive, isPlural: false };
@@ -137,3 +142,10 @@ export const TYPE_WORDS = new PhraseTable<TypeWord>([
   ...createEntries([...LABELS, ...WEAK_SYNONYMS], STRENGTH.weak),
   ...createEntries(DESCRIPTIVE_SYNONYMS, STRENGTH.weak, true),
 ]);
+
+/** The words, other than its label, that the voice builder accepts for `type`. */
+export function getTypeSynonyms(type: ElementType): string[] {
+  return [...FULL_SYNONYMS, ...STRONG_SYNONYMS, ...WEAK_SYNONYMS, ...DESCRIPTIVE_SYNONYMS]
+    .filter(([, ...types]) => types.includes(type))
+    .flatMap(([phrases]) => splitPhrases(phrases));
+}

@@ -18,6 +18,7 @@ import { EmptyViewHint } from './EmptyViewHint';
 import { FloatingBar } from '../bars/FloatingBar';
 import { ModeBar } from '../bars/ModeBar';
 import { ReadingFooter } from '../bars/ReadingFooter';
+import { useWorkspaceState } from '../workspace/workspaceContext';
 import type { WorkspaceLayout } from '../workspace/workspaceLayout';
 import { SelectionMenuDock } from './SelectionMenu';
 import { useClipboard } from '../actions/useClipboard';
@@ -89,6 +90,7 @@ export function CanvasOverlay({
   const isPhone = useSizeClass() === 'phone';
   const isEditable = useEditorState(canEdit);
   const isViewEmpty = useEditorState(isActiveViewEmpty);
+  const hasGhosts = useWorkspaceState((state) => state.ghostModel !== undefined);
   const { hasHintBar, hasPasteBar } = useFloatingBars();
 
   return (
@@ -98,7 +100,7 @@ export function CanvasOverlay({
         {progress}
       </View>
       <View style={[styles.stack, styles.middle]}>
-        {isViewEmpty && <EmptyViewHint isEditable={isEditable} />}
+        {isViewEmpty && !hasGhosts && <EmptyViewHint isEditable={isEditable} />}
       </View>
       <View style={styles.stack}>
         {/* Above the bars, so that its appearance never moves a bar from under a finger. */}

@@ -18,6 +18,7 @@ import { ImpactPanel } from '../../impact/ImpactPanel';
 import { CanvasPanel } from '../../inspector/CanvasPanel';
 import { InspectorPanel } from '../../inspector/InspectorPanel';
 import { Sheet } from '../../ui/Sheet';
+import { VoiceBuilder } from '../../voice/VoiceBuilder';
 import { useWorkspace } from './workspaceContext';
 import {
   PANEL_LAYOUTS,
@@ -47,6 +48,8 @@ function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): v
       return <ImpactPanel onClose={onClose} />;
     case 'chat':
       return <ChatPanel onClose={onClose} />;
+    case 'voice':
+      return <VoiceBuilder onClose={onClose} onSentToAgent={() => openPanel('chat')} />;
     case 'views':
       return <BrowsePanel {...{ onClose, onShowDetails }} />;
     case 'find':

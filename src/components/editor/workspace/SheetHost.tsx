@@ -1,19 +1,15 @@
-import { getCenter } from '../../../geometry/bounds';
 import { PaletteSheet } from '../../palette/PaletteSheet';
 import { usePaletteGroups } from '../../palette/usePaletteGroups';
 import { PresentationSheet } from '../../presenting/PresentationSheet';
 import { ReportSheet } from '../../sharing/ReportSheet';
-import { VoiceSheet } from '../../voice/VoiceSheet';
-import { useCanvasHandle } from '../canvasHandleContext';
 import { QuickAddSheet } from '../connecting/QuickAddSheet';
 import { RelationshipPicker } from '../connecting/RelationshipPicker';
 import { useNodeCreation } from '../actions/useNodeCreation';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
 
 export function SheetHost() {
-  const { closeSheet, openPanel } = useWorkspace().getInitialState();
+  const { closeSheet } = useWorkspace().getInitialState();
   const sheet = useWorkspaceState((state) => state.sheet);
-  const canvasHandle = useCanvasHandle();
   const paletteGroups = usePaletteGroups();
   const { createInFreeSpace } = useNodeCreation();
 
@@ -40,20 +36,5 @@ export function SheetHost() {
       );
     case 'presentation':
       return <PresentationSheet onClose={closeSheet} />;
-    case 'voice':
-      return (
-        <VoiceSheet
-          onClose={closeSheet}
-          onSentToAgent={() => {
-            closeSheet();
-            openPanel('chat');
-          }}
-          getPlacementPoint={() =>
-            canvasHandle.current
-              ? getCenter(canvasHandle.current.getVisibleBounds())
-              : { x: 0, y: 0 }
-          }
-        />
-      );
   }
 }

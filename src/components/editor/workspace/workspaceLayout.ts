@@ -29,6 +29,7 @@ export const PANEL_LAYOUTS: Record<
   checks: { width: 320, sheet: 'full' },
   impact: { width: 392, sheet: 'fixedHalf' },
   chat: { width: 380, sheet: 'full' },
+  voice: { width: 400, sheet: 'full' },
 };
 
 /** The inspector's width while it shows text, which needs longer lines than fields do. */
@@ -84,7 +85,11 @@ function getPaletteLayout(input: LayoutInput) {
     const height = isPaletteFolded ? FOLDED_TRAY_HEIGHT : TRAY_HEIGHT;
     return { mode: 'tray', canFold: true, width: 0, height } as const;
   }
-  const canFold = sizeClass === 'wide' && !panels.includes('chat') && !panels.includes(LEFT_PANEL);
+  const canFold =
+    sizeClass === 'wide' &&
+    !panels.includes('chat') &&
+    !panels.includes('voice') &&
+    !panels.includes(LEFT_PANEL);
   return canFold && !isPaletteFolded
     ? ({ mode: 'panel', canFold, width: PALETTE_WIDTH, height: 0 } as const)
     : ({ mode: 'rail', canFold, width: RAIL_WIDTH, height: 0 } as const);

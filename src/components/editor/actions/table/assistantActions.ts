@@ -9,7 +9,8 @@ export function useAssistantActions() {
       title: 'Voice',
       icon: 'mic-outline',
       isEdit: true,
-      run: ({ workspace }) => workspace.openSheet({ kind: 'voice' }),
+      isActive: ({ workspace }) => isPanelShown(workspace, 'voice'),
+      run: ({ workspace }) => workspace.togglePanel('voice'),
     },
     chat: {
       title: 'AI',

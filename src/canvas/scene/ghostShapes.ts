@@ -1,0 +1,16 @@
+import { getViewConnections, getViewNodes } from '../../model/queries/queries';
+import type { Model } from '../../model/records';
+import { buildShapes } from './buildShapes';
+import type { Scene } from './scene';
+import { compareStacking, isDrawn, type Shape } from './shapes';
+
+/** The shapes that `model` has on the scene's view, and that the scene lacks. */
+export function buildGhostShapes({ viewId, legend, shapes }: Scene, model: Model): Shape[] {
+  const isNew = ({ id }: { id: string }) => !shapes.has(id);
+  const ghosts = buildShapes(
+    { model, legend, shapes },
+    getViewNodes(model, viewId).filter(isNew),
+    getViewConnections(model, viewId).filter(isNew),
+  );
+  return [...ghosts.values()].filter(isDrawn).sort(compareStacking);
+}

@@ -1,0 +1,135 @@
+import { isWord, normalizeText, type Token, type Tokens } from '../token';
+import {
+  CORRECTION_MARKERS,
+  FILLERS,
+  NAMING_MARKERS,
+  REQUESTS,
+  SPOKEN_PUNCTUATION,
+} from '../vocabulary/functionWords';
+import { createPhraseSet } from '../vocabulary/phraseTable';
+
+const QUOTED_PATTERN = /["“][^"“”\n]+["”]|['‘][^'‘’\n]+['’](?![a-z])/;
+const PUNCTUATION_PATTERN = /[,;!?\n…]|:(?!\d)|\.+(?!\w)/;
+/** A full stop, comma or colon inside a word stays: "Node.js", "1,000". */
+const WORD_PATTERN = /(?:[^\s.,;:!?…"“”]|\.(?=\w)|[,:](?=\d))+/;
+const TOKEN_PATTERN = new RegExp(
+  `(${QUOTED_PATTERN.source})|(${PUNCTUATION_PATTERN.source})|${WORD_PATTERN.source}`,
+  'g',
+);
+const CONTRACTION_PATTERN =
+  /\b(it|that|there|which|who|what|here|i|we|they|you)['’](s|re|m|ve|ll|d)\b/gi;
+const EXPANSIONS: Record<string, string> = {
+  s: 'is',
+  re: 'are',
+  m: 'am',
+  ve: 'have',
+  ll: 'will',
+  d: 'would',
+};
+
+const NAMING_PHRASES = createPhraseSet(NAMING_MARKERS);
+/** A recognizer punctuates the pause around these, but it ends nothing. */
+const JOINING_PHRASES = createPhraseSet(`${NAMING_MARKERS}, ${CORRECTION_MARKERS}, no`);
+const REQUEST_PHRASES = createPhraseSet(`${REQUESTS}, how about, what about`);
+
+export const QUESTION_MARK: Token = { kind: 'comma', text: '?', key: '', isCapitalized: false };
+const COMMA: Token = { kind: 'comma', text: ',', key: '', isCapitalized: false };
+
+const STUTTERED_KEYS = ['add', 'create', 'the', 'an', 'and', 'called', 'named', 'to', 'is', 'i'];
+
+function scanSentences(transcript: string): Token[][] {
+  // Capitals mark names only when some words start without one.
+  const hasMixedCase = /(^|\s)[a-z]/.test(transcript);
+  let sentence: Token[] = [];
+  const sentences = [sentence];
+  for (const { 0: match, 1: quoted, 2: punctuation, index } of transcript.matchAll(TOKEN_PATTERN)) {
+    const text = quoted ? quoted.slice(1, -1).trim() : match;
+    const key = normalizeText(text);
+    if (punctuation && !',:'.includes(punctuation)) {
+      const isRequest = sentence.some((_, index) => REQUEST_PHRASES.matchAt(sentence, index));
+      const isTag = isWord(sentence.at(-1), 'right', 'okay', 'ok');
+      if (punctuation === '?' && !isRequest && !isTag) sentence.push(QUESTION_MARK);
+      sentence = [];
+      sentences.push(sentence);
+    } else if (key === '') {
+      sentence.push(COMMA);
+    } else {
+      const isCapitalized = hasMixedCase && sentence.length > 0 && /^[A-Z]/.test(text);
+      sentence.push({ kind: quoted ? 'quoted' : 'word', text, key, isCapitalized, index });
+    }
+  }
+  return sentences;
+}
+
+function applySpokenPunctuation(tokens: Tokens): Token[][] {
+  let sentence: Token[] = [];
+  const sentences = [sentence];
+  for (let index = 0; index < tokens.length;) {
+    const match = SPOKEN_PUNCTUATION.matchAt(tokens, index);
+    if (match?.value === '.') {
+      sentence = [];
+      sentences.push(sentence);
+    } else {
+      sentence.push(...(match ? [COMMA] : tokens.slice(index, index + 1)));
+    }
+    index += match?.length ?? 1;
+  }
+  return sentences;
+}
+
+/** Also removes the commas with which a recognizer sets a filler off. "ER" is a name. */
+function removeFillers(tokens: Tokens): Token[] {
+  const retainedTokens: Token[] = [];
+  for (let index = 0; index < tokens.length;) {
+    const token = tokens[index] ?? COMMA;
+    const isAcronym = token.isCapitalized && token.text === token.text.toUpperCase();
+    const filler = isAcronym ? undefined : FILLERS.matchAt(tokens, index);
+    index += filler?.length ?? 1;
+    if (!filler) {
+      const isStutter =
+        isWord(token, ...STUTTERED_KEYS) && retainedTokens.at(-1)?.key === token.key;
+      if (!isStutter) retainedTokens.push(token);
+    } else if (tokens[index] === COMMA) {
+      index += 1;
+      if (retainedTokens.at(-1) === COMMA) retainedTokens.pop();
+    }
+  }
+  return retainedTokens;
+}
+
+function joinSentences(sentences: Token[][]): Token[][] {
+  const joined: Token[][] = [];
+  for (const sentence of sentences) {
+    const previous = joined.at(-1);
+    const isContinued =
+      previous?.at(-1) !== QUESTION_MARK &&
+      (NAMING_PHRASES.matchBefore(previous ?? []) ?? JOINING_PHRASES.matchAt(sentence, 0));
+    if (previous && isContinued) previous.push(...sentence);
+    else joined.push([...sentence]);
+  }
+  return joined.map((tokens) =>
+    tokens.filter(
+      (token, index) =>
+        token !== COMMA ||
+        !(JOINING_PHRASES.matchBefore(tokens, index) ?? JOINING_PHRASES.matchAt(tokens, index + 1)),
+    ),
+  );
+}
+
+function expandContractions(text: string): string {
+  return text.replace(
+    CONTRACTION_PATTERN,
+    (_, word: string, suffix: string) => `${word} ${EXPANSIONS[suffix.toLowerCase()]}`,
+  );
+}
+
+/**
+ * The sentences of `transcript`, without fillers. Unpunctuated speech is one sentence. A question
+ * that is no request ends with `QUESTION_MARK`.
+ */
+export function tokenize(transcript: string): Tokens[] {
+  const sentences = scanSentences(expandContractions(transcript))
+    .flatMap(applySpokenPunctuation)
+    .map(removeFillers);
+  return joinSentences(sentences.filter((tokens) => tokens.length > 0));
+}
