@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import type { PropertyLegend } from '../analysis/heatMaps/heatMap';
 import { SPACING } from '../theme/tokens';
-import { createLegendDrawing, getLegendRows } from './drawing/legendDrawing';
+import { createScreenLegendDrawing, getLegendRows } from './drawing/legendDrawing';
 import { DrawnImage } from './DrawnImage';
 
 /** The key to a view's property colours, drawn as it is in print. */
 export function LegendCard({ legend }: { legend: PropertyLegend }) {
-  const values = getLegendRows(legend).map(({ value }) => value);
+  const values = getLegendRows(legend).map(({ label }) => label);
   return (
     <View
       accessible
@@ -15,10 +15,7 @@ export function LegendCard({ legend }: { legend: PropertyLegend }) {
       aria-label={`Coloured by ${legend.propertyName}: ${values.join(', ')}`}
       style={styles.card}
     >
-      <DrawnImage
-        cacheKey={JSON.stringify(legend)}
-        drawing={createLegendDrawing(legend, { x: 0, y: 0 })}
-      />
+      <DrawnImage cacheKey={JSON.stringify(legend)} drawing={createScreenLegendDrawing(legend)} />
     </View>
   );
 }

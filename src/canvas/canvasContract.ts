@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 
 import type { Bounds, Point } from '../geometry/bounds';
-import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import type { PropertyLegend } from '../analysis/heatMaps/heatMap';
 import type { SketchIntent } from '../sketch/interpretInk';
 import type { Model } from '../model/records';
 import type { Marks } from './marks';

@@ -1,5 +1,5 @@
 import type { Bounds, Point } from '../geometry/bounds';
-import type { PropertyLegend } from '../model/appearance/propertyColoring';
+import type { PropertyLegend } from '../analysis/heatMaps/heatMap';
 import { CONTAINER_HEADER_HEIGHT } from '../model/commands/containerBounds';
 import { getLabelPoint } from './scene/labelPosition';
 import type { Scene } from './scene/scene';

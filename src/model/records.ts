@@ -1,7 +1,7 @@
 import type { Bounds, Point, Size } from '../geometry/bounds';
 import type { ElementType } from '../notation/elementTypes';
 import type { AccessType, RelationshipType } from '../notation/relationshipTypes';
-import type { Style, ViewAppearance } from './appearance/style';
+import type { CategoryColor, Style, ViewAppearance } from './appearance/style';
 import type { IdMap } from './ids';
 import type { SavedTable } from './savedTable';
 
@@ -97,6 +97,8 @@ export interface Canvas extends Named, ArchiRecord {
   viewpointDefinitions?: OpaqueXmlNode;
   /** No file format holds these, so no export writes them and no merge compares them. */
   savedTables?: readonly SavedTable[];
+  /** Like `savedTables`, neither exported nor compared. */
+  categoryColors?: readonly CategoryColor[];
 }
 
 /** The kind of record that one of Archi's standard top-level folders holds. */

@@ -5,7 +5,7 @@ import type { PortableDrawing } from '../canvas/drawing/painter';
 import { getDrawnShapes } from '../canvas/drawing/viewImages';
 import { getExtent } from '../canvas/scene/shapes';
 import { expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../geometry/bounds';
-import { getPropertyLegend } from '../model/appearance/propertyColoring';
+import { getHeatMap } from '../analysis/heatMaps/heatMap';
 import type { Model } from '../model/records';
 import { LIGHT_COLORS, type ThemeColors } from '../theme/colors';
 
@@ -35,7 +35,7 @@ export function createShapesDrawing(
 export function createViewDrawing(model: Model, viewId: string): PortableDrawing {
   const shapes = createShapesDrawing(model, viewId);
   const content = shapes?.bounds ?? { x: 0, y: 0, width: 0, height: 0 };
-  const legend = shapes && getPropertyLegend(model, viewId);
+  const legend = shapes && getHeatMap(model, viewId)?.legend;
   const legendDrawing =
     legend && createLegendDrawing(legend, { x: content.x + content.width, y: content.y + MARGIN });
   const union = getUnionBounds([content, legendDrawing?.bounds ?? content]) ?? content;

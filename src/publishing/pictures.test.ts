@@ -46,7 +46,7 @@ it('crops a capture to the visible area, under a heading', () => {
 });
 
 it('draws the legend over the capture', () => {
-  const { readColor } = shareScreen({ propertyName: 'Life', entries: [], omittedValueCount: 0 });
+  const { readColor } = shareScreen({ propertyName: 'Life', scale: 'categories', entries: [] });
 
   expect(readColor(370, 40)).toEqual([255, 255, 255]);
 });

@@ -59,7 +59,7 @@ function routeStretchedConnections(
       getBoundsChange(connection.targetId),
     ),
   }));
-  const source = { model: scene.model, legend: scene.legend, shapes: { get: getMovedShape } };
+  const source = { model: scene.model, heatMap: scene.heatMap, shapes: { get: getMovedShape } };
   return [...buildShapes(source, [], movedConnections).values()];
 }
 

@@ -1,4 +1,4 @@
-import { getPropertyLegend, type PropertyLegend } from '../../model/appearance/propertyColoring';
+import { getHeatMap, type HeatMap } from '../../analysis/heatMaps/heatMap';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../../model/records';
 import { createConnectionShape, orderByDependency } from './connectionShape';
@@ -8,7 +8,7 @@ import { ViewLabels } from './viewLabels';
 
 export interface ShapeSource {
   model: Model;
-  legend: PropertyLegend | undefined;
+  heatMap: HeatMap | undefined;
   /** The shapes of the view's other items, on which a connection can end. */
   shapes: Pick<ReadonlyMap<string, Shape>, 'get'>;
 }
@@ -18,14 +18,14 @@ export interface ShapeSource {
  * the label placement and shared font size of its version in `source.shapes`.
  */
 export function buildShapes(
-  { model, legend, shapes: otherShapes }: ShapeSource,
+  { model, heatMap, shapes: otherShapes }: ShapeSource,
   nodes: readonly ViewNode[],
   connections: readonly ViewConnection[],
 ): Map<string, Shape> {
   const shapes = new Map<string, Shape>();
   const getShape = (id: string) => shapes.get(id) ?? otherShapes.get(id);
   for (const node of nodes) {
-    const shape = createNodeShape(model, node, legend);
+    const shape = createNodeShape(model, node, heatMap);
     const previous = otherShapes.get(node.id);
     shape.sharedFontSize = previous?.kind === 'node' ? previous.sharedFontSize : undefined;
     shapes.set(node.id, shape);
@@ -48,7 +48,7 @@ export function buildViewShapes(
   getMaxLabelCount = (_shapeCount: number) => Infinity,
 ): Map<string, Shape> {
   const shapes = buildShapes(
-    { model, legend: getPropertyLegend(model, viewId), shapes: new Map() },
+    { model, heatMap: getHeatMap(model, viewId), shapes: new Map() },
     getViewNodes(model, viewId),
     getViewConnections(model, viewId),
   );

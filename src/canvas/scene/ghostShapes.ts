@@ -1,3 +1,4 @@
+import { getHeatMap } from '../../analysis/heatMaps/heatMap';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { buildShapes } from './buildShapes';
@@ -5,10 +6,10 @@ import type { Scene } from './scene';
 import { compareStacking, isDrawn, type Shape } from './shapes';
 
 /** The shapes that `model` has on the scene's view, and that the scene lacks. */
-export function buildGhostShapes({ viewId, legend, shapes }: Scene, model: Model): Shape[] {
+export function buildGhostShapes({ viewId, shapes }: Scene, model: Model): Shape[] {
   const isNew = ({ id }: { id: string }) => !shapes.has(id);
   const ghosts = buildShapes(
-    { model, legend, shapes },
+    { model, heatMap: getHeatMap(model, viewId), shapes },
     getViewNodes(model, viewId).filter(isNew),
     getViewConnections(model, viewId).filter(isNew),
   );

@@ -1,8 +1,8 @@
+import { NO_VALUE_HEX, type HeatMap } from '../../analysis/heatMaps/heatMap';
 import { pickBounds } from '../../geometry/bounds';
 import { isIconSize } from '../../model/appearance/iconSize';
 import { getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import { getLegendEntries } from '../../model/appearance/legendEntries';
-import type { PropertyLegend } from '../../model/appearance/propertyColoring';
 import type { Style } from '../../model/appearance/style';
 import { getDrawnType, getShownImageId } from '../../model/appearance/styleDefaults';
 import { getChildNodes } from '../../model/queries/queries';
@@ -10,8 +10,6 @@ import type { Model, ViewNode } from '../../model/records';
 import { ARCHI_POINT_SIZE, followsArchiConventions } from './archiConventions';
 import type { NodeShape, ShapeImage, ShapeLegendEntry } from './shapes';
 
-/** The fill of an element that lacks the property by which its view is coloured. */
-export const NO_VALUE_HEX = '#f4f4f7';
 /** Of the image on a block or a sticky of Archi's canvas views. */
 const MAX_CANVAS_IMAGE_SIZE = 100;
 
@@ -25,11 +23,7 @@ export function getLineage(model: Model, node: ViewNode): ViewNode[] {
   return lineage;
 }
 
-function getStyle(
-  model: Model,
-  node: ViewNode,
-  legend: PropertyLegend | undefined,
-): Style | undefined {
+function getStyle(model: Model, node: ViewNode, heatMap: HeatMap | undefined): Style | undefined {
   const style = followsArchiConventions(model)
     ? {
         ...node.style,
@@ -37,10 +31,11 @@ function getStyle(
       }
     : node.style;
   const element = model.elements.get(node.elementId);
-  if (!legend || !element || element.type === 'Grouping') return style;
-  const value = element.properties.find(({ name }) => name === legend.propertyName)?.value;
-  const hex = legend.entries.find((entry) => entry.value === value)?.hex ?? NO_VALUE_HEX;
-  return { ...style, fillColor: { hex } };
+  const cell = heatMap?.cellsByNodeId.get(node.id);
+  if (!heatMap || (!element && !cell)) return style;
+  const isUnfilled = !cell && element?.type === 'Grouping';
+  const fillColor = isUnfilled ? undefined : { hex: cell?.hex ?? NO_VALUE_HEX };
+  return { ...style, fillColor, gradientSide: undefined };
 }
 
 export function findImage(model: Model, imageId: string | undefined): ShapeImage | undefined {
@@ -70,8 +65,10 @@ function isUnnamedIcon(model: Model, node: ViewNode): boolean {
 export function createNodeShape(
   model: Model,
   node: ViewNode,
-  legend: PropertyLegend | undefined,
+  heatMap: HeatMap | undefined,
 ): NodeShape {
+  const cell = heatMap?.cellsByNodeId.get(node.id);
+  const label = isUnnamedIcon(model, node) ? '' : getNodeLabel(model, node);
   const childTop = getChildNodes(model, node.id).reduce((top, { y }) => Math.min(top, y), Infinity);
   return {
     kind: 'node',
@@ -79,8 +76,9 @@ export function createNodeShape(
     bounds: pickBounds(node),
     nodeType: getDrawnType(model, node),
     parentId: node.parentId,
-    label: isUnnamedIcon(model, node) ? '' : getNodeLabel(model, node),
-    style: getStyle(model, node, legend),
+    label: cell?.totalText ? [label, cell.totalText].filter(Boolean).join(' · ') : label,
+    style: getStyle(model, node, heatMap),
+    hasHeatFill: cell && true,
     image: findNodeImage(model, node),
     legendEntries: findLegendEntries(model, node),
     headerHeight: childTop === Infinity ? undefined : childTop - node.y,

@@ -1,15 +1,19 @@
 import isDeepEqual from 'fast-deep-equal';
 import RBush, { type BBox } from 'rbush';
 
+import { getHeatMap, type PropertyLegend } from '../../analysis/heatMaps/heatMap';
 import { getUnionBounds, type Bounds } from '../../geometry/bounds';
 import { toIndexBox } from '../../geometry/indexBox';
 import type { IdMap } from '../../model/ids';
 import type { RecordChange, RecordDiff } from '../../model/history/diff';
-import { getPropertyLegend } from '../../model/appearance/propertyColoring';
-import { getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { buildShapes, buildViewShapes, type ShapeSource } from './buildShapes';
-import { findAffectedIds, findOutdatedIds, isDerivedShape } from './sceneDependencies';
+import {
+  findAffectedIds,
+  findOutdatedIds,
+  findRecoloredIds,
+  isDerivedShape,
+} from './sceneDependencies';
 import { compareStacking, getExtent, isDrawn, type Shape } from './shapes';
 import { ViewLabels } from './viewLabels';
 
@@ -19,6 +23,8 @@ export type ShapeChange = RecordChange<Shape>;
 export interface Scene extends ShapeSource {
   readonly viewId: string;
   readonly shapes: IdMap<Shape>;
+  /** The heat map's legend, which stays the same object until its content changes. */
+  legend: PropertyLegend | undefined;
   /** The drawn shapes whose extent meets `area`. */
   findUnsortedShapes(area: Bounds): Shape[];
   /** The same, from bottom to top. */
@@ -86,10 +92,12 @@ export function createScene(
     return [...changes.values()];
   }
 
+  const initialHeatMap = getHeatMap(initialModel, viewId);
   const scene: Scene = {
     model: initialModel,
     viewId,
-    legend: getPropertyLegend(initialModel, viewId),
+    heatMap: initialHeatMap,
+    legend: initialHeatMap?.legend,
     shapes,
 
     findUnsortedShapes: (area) => index.search(toIndexBox(area)).map(({ shape }) => shape),
@@ -106,15 +114,14 @@ export function createScene(
     },
 
     applyDiff(model, diff) {
+      const heatMap = getHeatMap(model, viewId);
       const affectedIds = new Set([
         ...findAffectedIds(scene, model, diff),
         ...findOutdatedIds(model, derivedShapes.values()),
+        ...findRecoloredIds(scene, heatMap),
       ]);
-      const legend = getPropertyLegend(model, viewId);
-      if (!isDeepEqual(legend, scene.legend)) {
-        scene.legend = legend;
-        for (const { id } of getViewNodes(model, viewId)) affectedIds.add(id);
-      }
+      if (!isDeepEqual(heatMap?.legend, scene.legend)) scene.legend = heatMap?.legend;
+      scene.heatMap = heatMap;
       scene.model = model;
 
       const ids = [...affectedIds];

@@ -1,3 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import type { HeatMap } from '../../analysis/heatMaps/heatMap';
 import { getConnectionLabel, getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import type { RecordChange, RecordDiff } from '../../model/history/diff';
 import {
@@ -16,6 +19,7 @@ interface ShownView {
   /** The model before the diff. */
   model: Model;
   viewId: string;
+  heatMap: HeatMap | undefined;
 }
 
 function getVersions<Item>({ before, after }: RecordChange<Item>): Item[] {
@@ -58,6 +62,15 @@ export function findAffectedIds(view: ShownView, model: Model, diff: RecordDiff)
     ? [...getViewNodes(model, view.viewId), ...getViewConnections(model, view.viewId)]
     : [];
   return [...itemIds, ...parentIds, ...getIds(viewItems)];
+}
+
+/** The nodes that `heatMap` shows otherwise than the view did. One value can regrade the others. */
+export function findRecoloredIds(view: ShownView, heatMap: HeatMap | undefined): string[] {
+  if (!view.heatMap && !heatMap) return [];
+  const nodeIds = getIds(getViewNodes(view.model, view.viewId));
+  if (!view.heatMap || !heatMap) return nodeIds;
+  const previousCells = view.heatMap.cellsByNodeId;
+  return nodeIds.filter((id) => !isDeepEqual(previousCells.get(id), heatMap.cellsByNodeId.get(id)));
 }
 
 /** True for a shape that can show any record of the model: a legend or a label expression. */

@@ -40,6 +40,8 @@ export interface NodeShape extends ShapeBase {
   /** Replaces the style's font size when a sibling's name needs a smaller one. */
   sharedFontSize?: number;
   image?: ShapeImage;
+  /** The fill stands for a value, so it is drawn as its swatch is, also on a container. */
+  hasHeatFill?: boolean;
   /** What a legend note lists instead of its label. */
   legendEntries?: readonly ShapeLegendEntry[];
   /** The height above the topmost child. Absent for a node without children. */

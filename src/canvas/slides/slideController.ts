@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import type { Bounds, Point, Size } from '../../geometry/bounds';
-import type { PropertyLegend } from '../../model/appearance/propertyColoring';
+import type { PropertyLegend } from '../../analysis/heatMaps/heatMap';
 import type { Model, Viewport } from '../../model/records';
 import { createCamera, DEFAULT_VIEWPORT } from '../camera/camera';
 import { fitView } from '../camera/viewFitting';

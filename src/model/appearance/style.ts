@@ -109,9 +109,25 @@ interface ConnectionStyle {
 /** How a node or a connection is drawn. `getStyleDefaults` says what an absent setting means. */
 export interface Style extends SharedStyle, NodeStyle, ConnectionStyle {}
 
+export const AGGREGATIONS = ['sum', 'average'] as const;
+
+export type Aggregation = (typeof AGGREGATIONS)[number];
+
+/** The colour of one value of a property, in every view. Both keys are name keys. */
+export interface CategoryColor {
+  propertyKey: string;
+  valueKey: string;
+  /** Lower-case `#rrggbb`. */
+  hex: string;
+  /** Absent for an automatic colour, which is stored only so that it does not change. */
+  isChosen?: boolean;
+}
+
 export interface ViewAppearance {
   /** The name of the element property whose values colour this view. */
   colorPropertyName?: string;
+  /** Colours a container by the numbers of its parts. Absent: by its own value. */
+  colorAggregation?: Aggregation;
   /** Routes every connection in right angles, and ignores its joints. */
   routing?: 'manhattan';
 }

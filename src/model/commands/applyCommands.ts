@@ -1,4 +1,5 @@
 import { convertToAssociations } from './associationConversion';
+import { setCategoryColor } from './categoryColorCommands';
 import type { Command, CommandType } from './command';
 import {
   createConnection,
@@ -40,6 +41,7 @@ const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
   updateCanvas,
   saveTable,
   deleteTable,
+  setCategoryColor,
   createElement,
   updateElement,
   changeElementType,

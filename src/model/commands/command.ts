@@ -26,7 +26,7 @@ export type RelationshipFields = ConceptFields &
   Partial<Pick<Relationship, 'accessType' | 'influenceModifier' | 'isDirected'>>;
 
 export type ViewFields = ConceptFields &
-  Partial<Pick<View, 'viewpoint' | 'colorPropertyName' | 'routing'>>;
+  Partial<Pick<View, 'viewpoint' | 'colorPropertyName' | 'colorAggregation' | 'routing'>>;
 
 export type ViewItemFields = Partial<Pick<ViewNode, 'label' | 'description' | 'style'>>;
 
@@ -44,6 +44,8 @@ export interface CommandParameters {
   /** Adds the table, or replaces the one with its id. */
   saveTable: { table: SavedTable };
   deleteTable: { id: string };
+  /** An undefined `hex` gives the value an automatic colour again. */
+  setCategoryColor: { propertyName: string; value: string; hex: string | undefined };
 
   /** Adds the element to the model only; createNode shows it on a view. */
   createElement: { id: string; elementType: ElementType; fields?: ConceptFields };

@@ -49,7 +49,9 @@ export const replaceContent: CommandHandler<'replaceContent'> = (draft, { conten
   const rejection = validateContent(draft, content);
   if (rejection) return rejection;
 
-  const canvas = keepSavedTables({ ...content.canvas, id: draft.canvas.id }, draft.canvas);
+  // No comparison lists the category colours, so they stay as they are.
+  const { id, categoryColors = content.canvas.categoryColors } = draft.canvas;
+  const canvas = keepSavedTables({ ...content.canvas, id, categoryColors }, draft.canvas);
   if (!isSameValue(draft.canvas, canvas)) draft.canvas = canvas;
   for (const table of TABLE_NAMES) replaceTable(draft, content, table);
   addImages(draft, [...content.images.values()]);

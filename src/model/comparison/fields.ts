@@ -36,6 +36,7 @@ const UNCOMPARED_KEYS = new Set([
   'snapToGrid',
   'gridSize',
   'savedTables',
+  'categoryColors',
   'propertyDefinitions',
   'hasDerivedId',
   'sortIndex',

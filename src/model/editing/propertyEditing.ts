@@ -1,7 +1,7 @@
-import { rankByFrequency } from '../appearance/propertyColoring';
 import type { Command } from '../commands/command';
 import { isSameName } from '../identity';
 import type { Model, Property } from '../records';
+import { rankByFrequency } from '../queries/sorting';
 import { createTextMatcher } from '../queries/textSearch';
 import { buildUpdateCommand, findPropertyOwner } from './recordEditing';
 

@@ -15,3 +15,14 @@ export function sortByText<Item>(items: Iterable<Item>, getText: (item: Item) =>
     .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
     .map(({ item }) => item);
 }
+
+/** The distinct texts that are not blank, the most frequent first and ties in alphabetical order. */
+export function rankByFrequency(texts: readonly string[]): string[] {
+  const counts = new Map<string, number>();
+  for (const text of texts) {
+    if (text.trim() !== '') counts.set(text, (counts.get(text) ?? 0) + 1);
+  }
+  return sortByText(counts, ([text]) => text)
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([text]) => text);
+}

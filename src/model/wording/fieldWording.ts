@@ -24,6 +24,7 @@ const FIELD_LABELS: Partial<Record<Field, string>> = {
   specializationId: 'Specialization',
   viewpoint: 'Viewpoint',
   colorPropertyName: 'Colour by property',
+  colorAggregation: 'Colour of containers',
   referencedViewId: 'Linked view',
   elementId: 'Element',
   viewOrder: 'Order of the views',
@@ -61,6 +62,7 @@ function formatKnownField(model: Model, record: WordedKeys, field: Field): strin
     case 'influenceModifier':
     case 'viewpoint':
     case 'colorPropertyName':
+    case 'colorAggregation':
       return record[field] ?? '';
     case 'type':
       return (

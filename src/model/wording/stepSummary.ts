@@ -50,5 +50,6 @@ export function describeStep(before: Model, after: Model, diff: RecordDiff): str
     return `${verb} ${table === 'views' || GROUPING_TABLES.includes(table) ? `the ${noun} ` : ''}“${title}”`;
   }
   if (before.canvas.name !== after.canvas.name) return 'renaming the canvas';
+  if (before.canvas.categoryColors !== after.canvas.categoryColors) return 'changing a colour';
   return describeTableStep(before, after) ?? 'a change to the canvas';
 }

@@ -5,7 +5,7 @@ import { getThemedFill } from '../../canvas/drawing/styles/fillPalette';
 import { findImage } from '../../canvas/scene/nodeShape';
 import type { Size } from '../../geometry/bounds';
 import { getLegendEntries } from '../../model/appearance/legendEntries';
-import { getPropertyLegend, type PropertyLegend } from '../../model/appearance/propertyColoring';
+import { getHeatMap, type PropertyLegend } from '../../analysis/heatMaps/heatMap';
 import { DEFAULT_LEGEND } from '../../model/appearance/styleDefaults';
 import type { Model } from '../../model/records';
 import { isElementType } from '../../notation/elementTypes';
@@ -39,9 +39,9 @@ export function chooseOrientation(sizes: readonly Size[]): PageOrientation {
 }
 
 function formatColorLegend(legend: PropertyLegend): string {
-  const items = getLegendRows(legend).map(({ value, hex }) => {
+  const items = getLegendRows(legend).map(({ label, hex }) => {
     const fill = escapeMarkup(getThemedFill(hex, PAPER_COLORS).fill);
-    return `<li><span class="swatch" style="background: ${fill}"></span>${escapeMarkup(value)}</li>`;
+    return `<li><span class="swatch" style="background: ${fill}"></span>${escapeMarkup(label)}</li>`;
   });
   return `<ul class="legend"><li><b>${escapeMarkup(legend.propertyName)}</b></li>${items.join('')}</ul>`;
 }
@@ -85,7 +85,7 @@ export function formatFigure(
     (bounds.width * getPrintScale(bounds, orientation)) / DIAGRAM_AREAS[orientation].width;
   const style = `--width: ${formatNumber(bounds.width)}px; --page-share: ${formatNumber(pageShare * 100)}%`;
   const label = escapeMarkup(getViewTitle(model, viewId).title);
-  const legend = getPropertyLegend(model, viewId);
+  const legend = getHeatMap(model, viewId)?.legend;
   return `<figure>
 <div class="diagram"><svg role="img" aria-label="${label}" ${formatViewBox(bounds)} style="${style}">${paintSvgGroup(drawing, definitions)}</svg></div>
 <figcaption>${legend ? formatColorLegend(legend) : ''}${formatTypeLegend(context, viewId, !legend)}</figcaption>

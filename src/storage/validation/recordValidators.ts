@@ -25,7 +25,7 @@ import {
   NAMED_SHAPE,
 } from './fieldValidators';
 import { isSavedTable } from './savedTableValidators';
-import { isStyle } from './styleValidators';
+import { isAggregation, isCategoryColor, isStyle } from './styleValidators';
 import {
   arrayOf,
   isBoolean,
@@ -80,6 +80,7 @@ export const isCanvas = recordOf<Canvas>({
   metadata: optional(isXmlNode),
   viewpointDefinitions: optional(isXmlNode),
   savedTables: optional(arrayOf(isSavedTable)),
+  categoryColors: optional(arrayOf(isCategoryColor)),
 });
 
 /** The compiler holds each of these to its type in `model/records.ts`, field by field. */
@@ -104,6 +105,7 @@ export const RECORD_VALIDATORS: { [Table in TableName]: ObjectValidator<RecordsB
     viewpoint: optional(isString),
     viewpointDefinitionId: optional(isString),
     colorPropertyName: optional(isString),
+    colorAggregation: optional(isAggregation),
     routing: optional(oneOf(['manhattan'])),
   }),
 

@@ -1,4 +1,5 @@
 import {
+  AGGREGATIONS,
   ANCHORS,
   ARROWHEADS,
   FIGURES,
@@ -7,6 +8,7 @@ import {
   SIDES,
   TEXT_ALIGNMENTS,
   TEXT_POSITIONS,
+  type CategoryColor,
   type Color,
   type Font,
   type LegendOptions,
@@ -75,4 +77,13 @@ export const isStyle = objectOf<Style>({
   labelAnchor: optional(oneOf(ANCHORS)),
   sourceArrowhead: optional(oneOf(ARROWHEADS)),
   targetArrowhead: optional(oneOf(ARROWHEADS)),
+});
+
+export const isAggregation = oneOf(AGGREGATIONS);
+
+export const isCategoryColor = objectOf<CategoryColor>({
+  propertyKey: isString,
+  valueKey: isString,
+  hex: isHex,
+  isChosen: optional(isBoolean),
 });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { keepCategoryColors } from '../../analysis/heatMaps/keepCategoryColors';
 import {
   applyCommands,
   type BatchOptions,
@@ -193,7 +194,7 @@ export function createEditorStore(
             diff: EMPTY_DIFF,
             rejections: commands.map(() => ({ code: 'readOnly' })),
           };
-        const result = applyCommands(model, commands, tier, options);
+        const result = keepCategoryColors(model, applyCommands(model, commands, tier, options));
         return { ...result, stepId: commitStep(result.model, result.diff, source) };
       },
 
@@ -204,7 +205,11 @@ export function createEditorStore(
           return execute(commands, 'user', { isAtomic: true });
 
         const inverse = invertDiff(step.diff);
-        const result = applyCommands(applyDiff(model, inverse), commands, tier, { isAtomic: true });
+        const base = applyDiff(model, inverse);
+        const result = keepCategoryColors(
+          base,
+          applyCommands(base, commands, tier, { isAtomic: true }),
+        );
         if (result.rejections.some(Boolean)) return { ...result, model, stepId };
         const diff = composeDiffs([inverse, result.diff]);
         const amendedStep = isDiffEmpty(result.diff) ? undefined : { ...step, diff: result.diff };

@@ -86,7 +86,10 @@ export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
   const { hex, opacity: percentage = hex ? 100 : defaults.fillOpacity } = style.fillColor ?? {};
   const palette = hex ? getThemedFill(hex, colors) : getDefaultColors(shape, colors);
   const isTinted =
-    isContainerShape(shape) && palette.fill === hex && isDarkColor(colors.canvasBackground);
+    isContainerShape(shape) &&
+    !shape.hasHeatFill &&
+    palette.fill === hex &&
+    isDarkColor(colors.canvasBackground);
   const opacity = (percentage / 100) * (isTinted ? DARK_CONTAINER_OPACITY : 1);
   const background = mixColors(colors.canvasBackground, palette.fill, opacity);
   const derivedHex = hex

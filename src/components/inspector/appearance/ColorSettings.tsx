@@ -24,16 +24,32 @@ interface ColorSettingProps {
   name: keyof typeof COLOR_SETTINGS;
 }
 
-function useColorSetting({ appearance, name }: ColorSettingProps) {
+interface ColorChoice {
+  title: string;
+  noun: string;
+  namedColors: readonly { label: string; hex: string }[];
+  /** Undefined for the default colour. */
+  currentHex: string | undefined;
+  isMixed: boolean;
+  onChange(hex: string | undefined): void;
+}
+
+function getColorChoice({ appearance, name }: ColorSettingProps): ColorChoice {
+  return {
+    ...COLOR_SETTINGS[name],
+    currentHex: appearance.values[name],
+    isMixed: appearance.mixedNames.has(name),
+    onChange: (hex) => appearance.changeSettings({ [name]: hex }),
+  };
+}
+
+function useColorChoice({ title, noun, namedColors, currentHex, isMixed, onChange }: ColorChoice) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { title, noun, namedColors } = COLOR_SETTINGS[name];
-  const currentHex = appearance.values[name];
-  const isMixed = appearance.mixedNames.has(name);
   const options = [{ label: 'Default', hex: undefined }, ...namedColors].map(({ label, hex }) => ({
     label,
     hex,
     isChecked: !isMixed && hex === currentHex,
-    onPress: () => appearance.changeSettings({ [name]: hex }),
+    onPress: () => onChange(hex),
   }));
   const isCustom = !isMixed && !options.some(({ isChecked }) => isChecked);
   const customOption = {
@@ -48,16 +64,15 @@ function useColorSetting({ appearance, name }: ColorSettingProps) {
       initialHex={currentHex ?? namedColors[0]?.hex ?? FILL_COLORS[0].hex}
       onClose={(hex) => {
         setIsDialogOpen(false);
-        if (hex) appearance.changeSettings({ [name]: hex });
+        if (hex) onChange(hex);
       }}
     />
   );
   return { title, noun, currentHex, options, customOption, dialog };
 }
 
-/** The selection's main colour, with every named colour one tap away. */
-export function ColorGrid(props: ColorSettingProps) {
-  const { title, noun, options, customOption, dialog } = useColorSetting(props);
+function ChoiceGrid(choice: ColorChoice) {
+  const { title, noun, options, customOption, dialog } = useColorChoice(choice);
   return (
     <>
       <SwatchGrid label={title}>
@@ -71,9 +86,21 @@ export function ColorGrid(props: ColorSettingProps) {
   );
 }
 
+/** The selection's main colour, with every named colour one tap away. */
+export function ColorGrid(props: ColorSettingProps) {
+  return <ChoiceGrid {...getColorChoice(props)} />;
+}
+
+/** The same grid for a fill that is no setting of the selection. */
+export function FillGrid(props: Pick<ColorChoice, 'title' | 'currentHex' | 'onChange'>) {
+  return <ChoiceGrid {...COLOR_SETTINGS.fillHex} {...props} isMixed={false} />;
+}
+
 /** Nothing when no selected item has the setting. */
 export function ColorRow(props: ColorSettingProps) {
-  const { title, currentHex, options, customOption, dialog } = useColorSetting(props);
+  const { title, currentHex, options, customOption, dialog } = useColorChoice(
+    getColorChoice(props),
+  );
   if (!props.appearance.settingNames.has(props.name)) return null;
   const items = [...options, { ...customOption, hasDividerAbove: true }];
   const valueLabel = items.find(({ isChecked }) => isChecked)?.label ?? MIXED_LABEL;

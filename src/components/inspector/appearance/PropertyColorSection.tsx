@@ -1,52 +1,57 @@
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 
-import { useEditorState } from '../../../context/editorContext';
-import { useExecute } from '../../../hooks/useExecute';
+import { getHeatMap } from '../../../analysis/heatMaps/heatMap';
 import {
   getColorablePropertyNames,
-  getPropertyLegend,
-} from '../../../model/appearance/propertyColoring';
-import type { PropertyLegend } from '../../../model/appearance/propertyColoring';
-import { formatCount } from '../../../model/wording/wording';
+  getPropertyValues,
+} from '../../../analysis/heatMaps/propertyValues';
+import { useEditorState } from '../../../context/editorContext';
+import { useExecute } from '../../../hooks/useExecute';
+import { AGGREGATIONS, type Aggregation } from '../../../model/appearance/style';
+import { getViewNodes } from '../../../model/queries/queries';
 import type { MenuItem } from '../../../stores/app/feedbackStore';
-import { SPACING } from '../../../theme/tokens';
-import { AppText } from '../../ui/AppText';
 import { Section } from '../../ui/Section';
 import { SelectField } from '../../ui/SelectField';
+import { PropertyLegendRows } from './PropertyLegendRows';
+import { SelectRow } from './SettingRows';
 
 const NO_PROPERTY_LABEL = 'Layer';
+const OWN_VALUE_LABEL = 'Own value';
+const AGGREGATION_LABELS: Record<Aggregation, string> = {
+  sum: 'Sum of parts',
+  average: 'Average of parts',
+};
 
-function Legend({ propertyName, entries, omittedValueCount }: PropertyLegend) {
+/** Nothing unless the view has a container and the property's values can be added up. */
+function AggregationRow({ viewId, propertyName }: { viewId: string; propertyName: string }) {
+  const model = useEditorState((state) => state.model);
+  const execute = useExecute();
+  const hasContainer = getViewNodes(model, viewId).some(({ parentId }) => parentId !== undefined);
+  if (!hasContainer || !getPropertyValues(model, propertyName).parser.isSummable) return null;
+
+  const current = model.views.get(viewId)?.colorAggregation;
+  const getLabel = (aggregation?: Aggregation) =>
+    aggregation ? AGGREGATION_LABELS[aggregation] : OWN_VALUE_LABEL;
   return (
-    <>
-      <View style={styles.entries}>
-        {entries.map(({ value, hex }) => (
-          <View key={value} style={styles.entry}>
-            <View style={[styles.swatch, { backgroundColor: hex }]} />
-            <AppText variant="caption" numberOfLines={1} style={styles.value}>
-              {value}
-            </AppText>
-          </View>
-        ))}
-      </View>
-      {entries.length === 0 && (
-        <AppText variant="caption" color="mutedText">
-          No element on this view has a value for {propertyName}.
-        </AppText>
-      )}
-      {omittedValueCount > 0 && (
-        <AppText variant="caption" color="mutedText">
-          No distinct colour is left for {formatCount(omittedValueCount, 'rarer value')}.
-        </AppText>
-      )}
-    </>
+    <SelectRow
+      label="Containers"
+      valueLabel={getLabel(current)}
+      getItems={() =>
+        [undefined, ...AGGREGATIONS].map((colorAggregation) => ({
+          label: getLabel(colorAggregation),
+          isChecked: colorAggregation === current,
+          onPress: () =>
+            execute([{ type: 'updateView', id: viewId, fields: { colorAggregation } }]),
+        }))
+      }
+    />
   );
 }
 
 export function PropertyColorSection({ viewId }: { viewId: string }) {
   const model = useEditorState((state) => state.model);
   const execute = useExecute();
-  const legend = getPropertyLegend(model, viewId);
+  const legend = useMemo(() => getHeatMap(model, viewId)?.legend, [model, viewId]);
 
   function getMenuItems(): MenuItem[] {
     const names = getColorablePropertyNames(model, viewId);
@@ -69,14 +74,8 @@ export function PropertyColorSection({ viewId }: { viewId: string }) {
         valueLabel={legend?.propertyName ?? NO_PROPERTY_LABEL}
         getItems={getMenuItems}
       />
-      {legend && <Legend {...legend} />}
+      {legend && <AggregationRow viewId={viewId} propertyName={legend.propertyName} />}
+      {legend && <PropertyLegendRows legend={legend} />}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
-  entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
-  swatch: { width: 12, height: 12, borderRadius: 3 },
-  value: { flexShrink: 1 },
-});
