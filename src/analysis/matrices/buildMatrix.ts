@@ -3,12 +3,12 @@ import type { Element, Model, Relationship } from '../../model/records';
 import type { MatrixQuery } from '../../model/savedTable';
 import { getAllowedTypes } from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import { listElements } from '../listElements';
+import { listElements } from '../elements';
 import { DerivationGraph, isUndirected, type DerivationStep } from './derivationGraph';
 
 export type MatrixCell = 'direct' | 'indirect' | undefined;
 
-export interface MatrixRow {
+interface MatrixRow {
   element: Element;
   /** One per column. */
   cells: readonly MatrixCell[];
@@ -16,9 +16,14 @@ export interface MatrixRow {
   total: number;
 }
 
-export interface MatrixColumn {
+interface MatrixColumn {
   element: Element;
   total: number;
+}
+
+export interface CellEnds {
+  sourceId: string;
+  targetId: string;
 }
 
 export interface Matrix {
@@ -35,7 +40,7 @@ function getTargetId(relationship: Relationship, sourceId: string): string | und
 /** The relationships that make the cell from `sourceId` to `targetId` direct. */
 export function findDirectRelationships(
   model: Model,
-  { type, sourceId, targetId }: { type: RelationshipType; sourceId: string; targetId: string },
+  { type, sourceId, targetId }: CellEnds & { type: RelationshipType },
 ): Relationship[] {
   return getAttachedRelationships(model, sourceId).filter(
     (other) => other.type === type && getTargetId(other, sourceId) === targetId,
@@ -46,7 +51,7 @@ export function findDirectRelationships(
 export function findIndirectPath(
   model: Model,
   query: MatrixQuery,
-  { sourceId, targetId }: { sourceId: string; targetId: string },
+  { sourceId, targetId }: CellEnds,
 ): DerivationStep[] {
   return new DerivationGraph(model, query).findPath(sourceId, targetId);
 }

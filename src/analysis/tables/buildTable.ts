@@ -4,7 +4,7 @@ import { sortByText } from '../../model/queries/sorting';
 import { createTextMatcher } from '../../model/queries/textSearch';
 import type { Element, Model } from '../../model/records';
 import type { ColumnFilter, SortOrder, TableColumn, TableQuery } from '../../model/savedTable';
-import { listElements } from '../listElements';
+import { listElements } from '../elements';
 import { createValueParser, type ValueParser } from '../values/valueParser';
 import { createCellReader, getColumnKey, getColumnTitle } from './columns';
 
@@ -29,7 +29,7 @@ export interface Table {
 
 /** All rows in order of name, before any filter. */
 export function readTable(
-  model: Model,
+  model: Pick<Model, 'elements' | 'nodes'>,
   query: Pick<TableQuery, 'elementTypes' | 'columns'>,
 ): Table {
   const readers = query.columns.map((column) => createCellReader(model, column));
@@ -53,7 +53,7 @@ export function getCellText(row: TableRow, columnIndex: number): string {
   return row.cells[columnIndex] ?? '';
 }
 
-function getColumnIndex({ columns }: Table, column: TableColumn): number {
+export function getColumnIndex({ columns }: Table, column: TableColumn): number {
   return columns.findIndex(({ key }) => key === getColumnKey(column));
 }
 
@@ -119,7 +119,7 @@ export function buildTable(model: Model, query: TableQuery): Table {
   return arrangeTable(readTable(model, query), query);
 }
 
-export interface ColumnTotal {
+interface ColumnTotal {
   column: ResolvedColumn;
   sum: number;
 }

@@ -32,7 +32,10 @@ function createPropertyReader(propertyName: string): (element: Element) => strin
 }
 
 /** The function that gives an element's text in `column`. */
-export function createCellReader(model: Model, column: TableColumn): (element: Element) => string {
+export function createCellReader(
+  model: Pick<Model, 'nodes'>,
+  column: TableColumn,
+): (element: Element) => string {
   switch (column.kind) {
     case 'name':
       return getElementDisplayName;

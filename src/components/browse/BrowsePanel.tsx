@@ -1,14 +1,21 @@
 import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createMatrix } from '../../analysis/matrices/defaultMatrices';
+import { createTable } from '../../analysis/tables/defaultTables';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { buildViewTree } from '../../model/folders/memberTree';
+import type { Model } from '../../model/records';
+import type { SavedTable } from '../../model/savedTable';
 import { formatCount } from '../../model/wording/wording';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import { canEdit } from '../../stores/editor/editorStore';
 import { SPACING } from '../../theme/tokens';
 import { usePanelState } from '../editor/workspace/usePanelState';
+import { useWorkspace } from '../editor/workspace/workspaceContext';
+import { TABLE_ICONS } from '../tables/list/TableList';
+import { useTableActions } from '../tables/useTableActions';
 import { MenuButton } from '../ui/MenuButton';
 import { PanelHeader } from '../ui/PanelHeader';
 import { SearchField } from '../ui/SearchField';
@@ -31,15 +38,18 @@ export function BrowsePanel({ onClose, onShowDetails }: BrowsePanelProps) {
   const isPhone = useSizeClass() === 'phone';
   const { addView } = useViewActions();
   const { addFolder } = useFolderActions();
+  const { applyTable } = useTableActions();
+  const { closeTable } = useWorkspace().getInitialState();
   const [tabName, setTabName] = usePanelState<BrowseTabName>('browse.tab', 'views');
   const [query, setQuery] = usePanelState('browse.query', '');
   const deferredQuery = useDeferredValue(query);
   const { List, searchPlaceholder } =
     BROWSE_TABS.find(({ value }) => value === tabName) ?? BROWSE_TABS[0];
-  // On a phone the panel covers the record that it leads to.
+  // An open table covers the record that a row leads to, and on a phone so does the panel.
   const onNavigate = useCallback(() => {
+    closeTable();
     if (isPhone) onClose();
-  }, [isPhone, onClose]);
+  }, [isPhone, onClose, closeTable]);
   // A tablet's reading toolbar has Browse, which names the panel and closes it.
   const hasHeader = isEditable || isPhone;
 
@@ -60,10 +70,18 @@ export function BrowsePanel({ onClose, onShowDetails }: BrowsePanelProps) {
     if (await addFolder(parent?.id)) showTab(isForElements ? 'elements' : 'views');
   }
 
+  function addTable(createDefinition: (model: Model) => SavedTable): void {
+    showTab('tables');
+    onNavigate();
+    applyTable(createDefinition(editor.getState().model));
+  }
+
   function getNewItems(): MenuItem[] {
     return [
       { label: 'New view', icon: 'layers-outline', onPress: createView },
       { label: 'New folder', icon: 'folder-outline', onPress: createFolder },
+      { label: 'New table', icon: TABLE_ICONS.table, onPress: () => addTable(createTable) },
+      { label: 'New matrix', icon: TABLE_ICONS.matrix, onPress: () => addTable(createMatrix) },
     ];
   }
 

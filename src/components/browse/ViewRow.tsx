@@ -6,6 +6,7 @@ import type { View } from '../../model/records';
 import { formatViewSize } from '../../model/wording/recordSummary';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import { canEdit } from '../../stores/editor/editorStore';
+import { useWorkspaceState } from '../editor/workspace/workspaceContext';
 import type { JumpCallbacks } from '../records/useJumpToRecord';
 import { MenuButton } from '../ui/MenuButton';
 import type { MemberRowProps } from './BrowseTree';
@@ -17,7 +18,8 @@ export function ViewRow(props: MemberRowProps<View> & JumpCallbacks) {
   const { item, moveItems, checkboxProps, onNavigate, onShowDetails } = props;
   const view = item.member;
   const editor = useEditor();
-  const isActive = useEditorState((state) => state.activeViewId === view.id);
+  const isDiagramShown = useWorkspaceState((state) => state.openTable === undefined);
+  const isActive = useEditorState((state) => state.activeViewId === view.id) && isDiagramShown;
   const isEditable = useEditorState(canEdit);
   const { renameView, duplicateView, deleteView } = useViewActions();
   const { setActiveView, setSelection } = editor.getInitialState();

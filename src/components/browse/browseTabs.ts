@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { JumpCallbacks } from '../records/useJumpToRecord';
+import { TableList } from '../tables/list/TableList';
 import { ElementList } from './ElementList';
 import { ViewList } from './ViewList';
 
@@ -23,6 +24,7 @@ export const BROWSE_TABS = [
     searchPlaceholder: 'Search elements and folders',
     List: ElementList,
   },
+  { value: 'tables', label: 'Tables', searchPlaceholder: 'Search tables', List: TableList },
 ] as const satisfies readonly BrowseTab[];
 
 export type BrowseTabName = (typeof BROWSE_TABS)[number]['value'];

@@ -41,7 +41,10 @@ export function getChildNodes(model: Model, nodeId: string): readonly ViewNode[]
 }
 
 /** The nodes that show the element, in all views. */
-export function getElementNodes(model: Model, elementId: string): readonly ViewNode[] {
+export function getElementNodes(
+  model: Pick<Model, 'nodes'>,
+  elementId: string,
+): readonly ViewNode[] {
   return findReferrers(model.nodes, elementId);
 }
 

@@ -55,6 +55,8 @@ export interface TextRequest {
 export interface PropertyRequest {
   /** Undefined for a new property. */
   property?: Property;
+  /** The number of elements that get the property, when it is set from a table. */
+  ownerCount?: number;
   /** The properties of the record, which a new name must not repeat unnoticed. */
   ownProperties: readonly Property[];
   /** The properties of the whole model, from which names and values are suggested. */

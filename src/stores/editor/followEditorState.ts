@@ -1,4 +1,5 @@
 import { canEdit, type EditorState, type EditorStore } from './editorStore';
+import { getOpenTable } from './openTable';
 import { LEFT_PANEL } from './panelStack';
 import { extendTrail } from './viewTrail';
 import type { WorkspaceState, WorkspaceStore } from './workspaceStore';
@@ -16,6 +17,15 @@ function isInspectorDue(workspace: WorkspaceState, editor: EditorState): boolean
     !isInspectorDismissed &&
     !isBusy
   );
+}
+
+/** A table closes when it is deleted, and when something on the diagram beneath it is selected. */
+function isTableObsolete(workspace: WorkspaceState, { model, selectedIds }: EditorState): boolean {
+  if (!workspace.openTable) return false;
+  const hasItemSelected = selectedIds.some(
+    (id) => model.nodes.has(id) || model.connections.has(id),
+  );
+  return hasItemSelected || !getOpenTable({ model, workspace });
 }
 
 /** Keeps the workspace's modes, inspector and trail in step with the editor, until the returned function is called. */
@@ -44,6 +54,7 @@ export function followEditorState(workspace: WorkspaceStore, editor: EditorStore
         isAddingToSelection: false,
         viewTrail: extendTrail(viewTrail, previous.activeViewId),
       });
+    if (isTableObsolete(workspace.getState(), state)) workspace.getState().closeTable();
     if (selectedIds.length === 0 && previous.selectedIds.length > 0) hideInspector();
     showInspectorIfDue();
   });

@@ -12,6 +12,7 @@ import type { Model } from '../../model/records';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { canEdit, type EditorStore } from './editorStore';
 import { createFindingsStore, type FindingsStore } from './findingsStore';
+import type { OpenTable } from './openTable';
 import {
   addPanel,
   getShownPanels,
@@ -57,6 +58,7 @@ export interface WorkspaceState {
   /** What closed panels restore when they open again. It is mutable, and no subscriber is notified. */
   panelStates: Map<string, unknown>;
   sheet?: SheetRequest;
+  openTable?: OpenTable;
   impactSubjectId?: string;
   impactRule: ImpactRule;
   /** The model as the voice builder's preview would leave it. */
@@ -77,6 +79,8 @@ export interface WorkspaceState {
   togglePanel(panel: PanelName): void;
   /** Opens the impact panel on the element `subjectId`. */
   showImpact(subjectId: string): void;
+  showTable(openTable: OpenTable): void;
+  closeTable(): void;
   followTrail(direction: TrailDirection): void;
   openSheet(sheet: SheetRequest): void;
   closeSheet(): void;
@@ -136,11 +140,17 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
       isPanelShown(get(), panel) ? get().closePanel(panel) : get().openPanel(panel),
 
     showImpact(impactSubjectId) {
-      set({ impactSubjectId });
+      set({ impactSubjectId, openTable: undefined });
       get().openPanel('impact');
       // The selection's handles and menu would cover the marks.
       editor.getState().setSelection([]);
     },
+
+    showTable(openTable) {
+      if (openTable.id !== get().openTable?.id) editor.getState().setSelection([]);
+      set({ openTable, panels: get().panels.filter((panel) => panel !== 'impact') });
+    },
+    closeTable: () => set({ openTable: undefined }),
 
     followTrail(direction) {
       const step = stepAlongTrail(get().viewTrail, direction, editor.getState());

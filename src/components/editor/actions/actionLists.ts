@@ -20,6 +20,7 @@ export const TITLED_ACTION_IDS: readonly ActionId[] = [
   'layout',
   'read',
   'voice',
+  'saveTable',
 ];
 
 export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo', 'read']];
@@ -32,8 +33,19 @@ export const PHONE_MENU: ActionList = [
   ['save', 'share'],
 ];
 
+export const TABLE_EDITING_TOOLBAR: ActionList = [
+  ['undo', 'redo'],
+  ['browse', 'saveTable'],
+];
+
+export const TABLE_READING_TOOLBAR: ActionList = [['browse']];
+
+export const PHONE_TABLE_TOOLBAR: ActionList = [['undo', 'redo', 'edit']];
+
+export const PHONE_TABLE_MENU: ActionList = [['browse', 'saveTable', 'renameTable'], ['chat']];
+
 export const TITLE_MENU: ActionList = [
-  ['renameCanvas', 'canvasDetails', 'viewDetails'],
+  ['renameTable', 'renameCanvas', 'canvasDetails', 'viewDetails'],
   ['versions', 'updateFromFile'],
   ['present', 'checks', 'notationGuide'],
 ];

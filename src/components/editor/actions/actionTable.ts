@@ -11,6 +11,7 @@ import { useImpactActions } from './table/impactActions';
 import { useMergeActions } from './table/mergeActions';
 import { useNavigationActions } from './table/navigationActions';
 import { READING_ACTIONS } from './table/readingActions';
+import { useSavedTableActions } from './table/savedTableActions';
 import { useSelectionActions } from './table/selectionActions';
 import { useSharingActions } from './table/sharingActions';
 
@@ -29,6 +30,7 @@ export function useActionTable(getLayoutItems: () => MenuItem[]) {
     ...useImpactActions(),
     ...useMergeActions(),
     ...useNavigationActions(),
+    ...useSavedTableActions(),
     ...useSelectionActions(),
     ...useSharingActions(),
   };

@@ -16,7 +16,7 @@ import { formatCanvasStatus, formatViewStatus } from './statusWording';
 import { useSaveStatus } from './useSaveStatus';
 
 /** The canvas's name and status. It opens the menu of the actions on the whole canvas. */
-export function CanvasTitle() {
+export function CanvasTitle({ subject }: { subject?: string }) {
   const [anchorRef, measureAnchor] = useAnchor();
   const { showMenu } = useFeedback();
   const { getMenuItems } = useActions();
@@ -31,10 +31,11 @@ export function CanvasTitle() {
       ? getRecordSummary(state.model, state.activeViewId).title
       : undefined,
   );
+  const shownName = subject ?? viewName;
   const status =
-    viewName === undefined
+    shownName === undefined
       ? formatCanvasStatus({ saveStatus, isReadOnly, elementCount })
-      : formatViewStatus(saveStatus, viewName);
+      : formatViewStatus(saveStatus, shownName);
 
   async function openMenu(): Promise<void> {
     const anchor = await measureAnchor();

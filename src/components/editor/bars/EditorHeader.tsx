@@ -3,8 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useEditorState } from '../../../context/editorContext';
 import { useSizeClass } from '../../../hooks/useSizeClass';
 import { canEdit } from '../../../stores/editor/editorStore';
+import { useOpenTable } from '../../tables/useOpenTable';
 import { CanvasTitle } from './CanvasTitle';
 import { HeaderBar } from './HeaderBar';
+import { TableHeader } from './TableHeader';
 import { PhoneToolbar, Toolbar } from './Toolbar';
 import { ViewSwitcher } from './ViewSwitcher';
 
@@ -17,6 +19,8 @@ export function EditorHeader() {
   );
   const viewSwitcher = hasViewSwitcher && <ViewSwitcher chevron="chevron-down" />;
   const isLandscape = width > height;
+  const table = useOpenTable();
+  if (table) return <TableHeader table={table} />;
   return (
     <HeaderBar title={<CanvasTitle />} secondRow={!isLandscape && viewSwitcher}>
       {isLandscape && viewSwitcher && <View style={styles.inlineSwitcher}>{viewSwitcher}</View>}

@@ -12,12 +12,14 @@ import { IconButton } from '../../ui/IconButton';
 interface HeaderBarProps {
   title: ReactNode;
   secondRow?: ReactNode;
+  /** Replaces going back to the previous screen. */
+  back?: { label: string; onPress(): void };
   /** The controls after the title. */
   children?: ReactNode;
 }
 
 /** The frame of the editor's header, with Back. It needs no open canvas. */
-export function HeaderBar({ title, secondRow, children }: HeaderBarProps) {
+export function HeaderBar({ title, secondRow, back, children }: HeaderBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isPhone = useSizeClass() === 'phone';
@@ -25,7 +27,7 @@ export function HeaderBar({ title, secondRow, children }: HeaderBarProps) {
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
       <View style={[styles.row, isPhone && styles.phoneRow]}>
         <WindowControlsSpacer />
-        <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
+        <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} {...back} />
         <View style={styles.titleArea}>{title}</View>
         {children}
       </View>

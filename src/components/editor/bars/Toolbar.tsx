@@ -36,7 +36,7 @@ export function ActionButtons({ list, hasTitles }: { list: ActionList; hasTitles
   ));
 }
 
-function ChatButton() {
+export function ChatButton() {
   const styles = useStyles();
   const { runAction } = useActions();
   const { title, isActive } = useActionStatus('chat');
@@ -54,7 +54,7 @@ function ChatButton() {
   );
 }
 
-function EditButton() {
+export function EditButton() {
   const { runAction } = useActions();
   const { title, icon, isAvailable } = useActionStatus('edit');
   return isAvailable && <Button label={title} icon={icon} onPress={() => runAction('edit')} />;

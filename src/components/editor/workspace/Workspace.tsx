@@ -6,6 +6,8 @@ import { createStyleHook } from '../../../theme/theme';
 import { useAutoLayout } from '../../layout/useAutoLayout';
 import { Palette } from '../../palette/Palette';
 import { PresentationHost } from '../../presenting/PresentationHost';
+import { TableHost } from '../../tables/TableHost';
+import { useOpenTable } from '../../tables/useOpenTable';
 import { OverlayProvider } from '../../ui/Overlay';
 import { useActionTable } from '../actions/actionTable';
 import { ActionTableContext } from '../actions/useActions';
@@ -29,6 +31,7 @@ export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps)
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
   const actionTable = useActionTable(autoLayout.getMenuItems);
+  const table = useOpenTable();
   useRevealBesidePanels();
 
   // The OverlayProvider is innermost, so that sheets and dialogs can read the editor's contexts.
@@ -38,11 +41,17 @@ export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps)
         <View style={styles.screen}>
           {header}
           <View style={styles.body}>
-            <View style={StyleSheet.absoluteFill}>
+            <View aria-hidden={table !== undefined} style={StyleSheet.absoluteFill}>
               <EditorCanvas layout={layout} />
             </View>
-            <MinimapHost />
-            <CanvasOverlay layout={layout} notice={notice} progress={autoLayout.progress} />
+            {table ? (
+              <TableHost table={table} layout={layout} />
+            ) : (
+              <>
+                <MinimapHost />
+                <CanvasOverlay layout={layout} notice={notice} progress={autoLayout.progress} />
+              </>
+            )}
             <PanelHost layout={layout} />
             <Palette layout={layout} />
           </View>

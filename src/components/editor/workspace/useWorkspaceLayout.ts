@@ -19,7 +19,8 @@ export function useWorkspaceLayout(): WorkspaceLayout {
   const keyboardHeight = useKeyboardHeight();
   const panels = useWorkspaceState((state) => state.panels);
   const isPaletteFolded = useStore(useStores().settings, (state) => state.isPaletteFolded);
-  const isEditable = useEditorState(canEdit);
+  const isDiagramShown = useWorkspaceState((state) => state.openTable === undefined);
+  const isEditable = useEditorState(canEdit) && isDiagramShown;
   const { hasHintBar, hasPasteBar } = useFloatingBars();
   const barCount = [hasHintBar, hasPasteBar].filter(Boolean).length;
   const isReadOnly = useEditorState((state) => state.isReadOnly);

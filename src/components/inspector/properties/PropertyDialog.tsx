@@ -3,7 +3,7 @@ import { View, type TextInput } from 'react-native';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../../model/limits';
 import type { Property } from '../../../model/records';
-import { truncateText } from '../../../model/wording/wording';
+import { formatCount, truncateText } from '../../../model/wording/wording';
 import type { PropertyAnswer, PropertyRequest } from '../../../stores/app/feedbackStore';
 import { createStyleHook } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
@@ -43,7 +43,8 @@ function getNameError(name: string, namesake: Property | undefined): string | un
   return namesake && `There is already a property called “${namesake.name}”.`;
 }
 
-function PropertyForm({ property, ownProperties, knownProperties, resolve }: PropertyDialogProps) {
+function PropertyForm(props: PropertyDialogProps) {
+  const { property, ownerCount, ownProperties, knownProperties, resolve } = props;
   const styles = useStyles();
   const valueInputRef = useRef<TextInput>(null);
   const [name, setName] = useState(property?.name ?? '');
@@ -52,7 +53,7 @@ function PropertyForm({ property, ownProperties, knownProperties, resolve }: Pro
   const namesake = findNamesake(ownProperties, { name, previous: property });
   const replaced = property ? undefined : namesake;
   const nameError = getNameError(name, property && namesake);
-  const addLabel = replaced ? 'Replace' : 'Add';
+  const addLabel = replaced ? 'Replace' : ownerCount ? 'Set' : 'Add';
   const knownNames = knownProperties.map((known) => known.name);
   const knownValues = knownProperties.flatMap((known) => (known.name === name ? known.value : []));
 
@@ -113,12 +114,14 @@ function PropertyForm({ property, ownProperties, knownProperties, resolve }: Pro
   );
 }
 
+function getTitle({ property, ownerCount }: PropertyRequest): string {
+  if (ownerCount) return `Set a property on ${formatCount(ownerCount, 'element')}`;
+  return property ? 'Edit property' : 'New property';
+}
+
 export function PropertyDialog(props: PropertyDialogProps) {
   return (
-    <Dialog
-      title={props.property ? 'Edit property' : 'New property'}
-      onCancel={() => props.resolve(undefined)}
-    >
+    <Dialog title={getTitle(props)} onCancel={() => props.resolve(undefined)}>
       <PropertyForm {...props} />
     </Dialog>
   );

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import type { SavedTable } from '../../model/savedTable';
+import { createStyleHook } from '../../theme/theme';
+import { useWorkspace } from '../editor/workspace/workspaceContext';
+import type { WorkspaceLayout } from '../editor/workspace/workspaceLayout';
+import { MatrixPage } from './matrix/MatrixPage';
+import { TablePage } from './table/TablePage';
+
+/** Covers the diagram with a table or a matrix, which keeps clear of the panels and the keyboard. */
+export function TableHost({ table, layout }: { table: SavedTable; layout: WorkspaceLayout }) {
+  const styles = useStyles();
+  const { closeTable } = useWorkspace().getInitialState();
+  const [outerWidth, setOuterWidth] = useState(0);
+  const { left, right, bottom } = layout.overlayInsets;
+  const width = outerWidth - left - right;
+  useHardwareBack(closeTable, useIsFocused());
+
+  return (
+    <View
+      style={[styles.host, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
+      onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 &&
+        (table.kind === 'table' ? (
+          <TablePage key={table.id} definition={table} width={width} />
+        ) : (
+          <MatrixPage key={table.id} definition={table} width={width} />
+        ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  host: { flex: 1, backgroundColor: colors.surfaceBackground },
+}));
