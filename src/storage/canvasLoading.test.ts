@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createPortfolioModel } from '../../dev/portfolioModel';
 import { createEditedModelArbitrary } from '../../test/support/exchangeArbitraries';
 import { HARBOUR_XML, importOrThrow } from '../../test/support/exchangeFiles';
 import { applyOrThrow, buildModel } from '../../test/support/modelBuilder';
@@ -26,6 +27,31 @@ async function loadAfter(sql) {
   await connection.execute(sql);
   return loadWithDamages(database, MODEL.canvas.id);
 }
+
+it('loads saved tables and matrices as they were stored', async () => {
+  const portfolio = createPortfolioModel();
+  const [table] = portfolio.canvas.savedTables;
+  const column = table.columns[1];
+  const filters = [{ column, values: ['Sales'], min: '1', max: '2' }];
+  const stored = applyOrThrow(portfolio, [
+    { type: 'saveTable', table: { ...table, filters, sortOrder: { column, isDescending: true } } },
+  ]);
+  const { database } = await storeModel(stored);
+
+  const { model } = await loadWithDamages(database, stored.canvas.id);
+
+  expect(model.canvas.savedTables).toEqual(stored.canvas.savedTables);
+});
+
+it('opens a canvas whose saved tables are damaged, and reports them', async () => {
+  const damagedTables = '[{"id":"t","kind":"table"}]';
+
+  const { damages } = await loadAfter(
+    setField('canvases', MODEL.canvas.id, 'savedTables', damagedTables),
+  );
+
+  expect(damages).toEqual([{ kind: 'fieldsDropped', table: 'canvas', name: 'Shop' }]);
+});
 
 it('loads only the shown elements for a thumbnail', async () => {
   const { database } = await storeModel(

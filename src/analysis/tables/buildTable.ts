@@ -6,7 +6,7 @@ import type { Element, Model } from '../../model/records';
 import type { ColumnFilter, SortOrder, TableColumn, TableQuery } from '../../model/savedTable';
 import { listElements } from '../elements';
 import { createValueParser, type ValueParser } from '../values/valueParser';
-import { createCellReader, getColumnKey, getColumnTitle } from './columns';
+import { canHoldAmounts, createCellReader, getColumnKey, getColumnTitle } from './columns';
 
 export interface TableRow {
   element: Element;
@@ -20,6 +20,8 @@ export interface ResolvedColumn {
   title: string;
   /** Derived from all elements of the table's types, so that a filter does not change it. */
   parser: ValueParser;
+  /** Whether the column has a total, and its integers are shown with separators. */
+  hasAmounts: boolean;
 }
 
 export interface Table {
@@ -39,11 +41,13 @@ export function readTable(
   }));
   const columns = query.columns.map((definition, index) => {
     const canHoldValues = definition.kind === 'property' || definition.kind === 'viewCount';
+    const parser = createValueParser(canHoldValues ? rows.map((row) => getCellText(row, index)) : []);
     return {
       definition,
       key: getColumnKey(definition),
       title: getColumnTitle(definition),
-      parser: createValueParser(canHoldValues ? rows.map((row) => getCellText(row, index)) : []),
+      parser,
+      hasAmounts: parser.isSummable && canHoldAmounts(definition),
     };
   });
   return { columns, rows };
@@ -64,7 +68,7 @@ function createRowFilter(table: Table, filter: ColumnFilter): (row: TableRow) =>
   if (!parser) return () => true;
   const valueKeys = filter.values && new Set(filter.values.map(getNameKey));
   const min = parser.parse(filter.min ?? '');
-  const max = parser.parse(filter.max ?? '');
+  const max = parser.parseUpperLimit(filter.max ?? '');
   return (row) => {
     const text = getCellText(row, index);
     if (valueKeys && !valueKeys.has(getNameKey(text))) return false;
@@ -127,7 +131,7 @@ interface ColumnTotal {
 /** The sum of each property column that holds numbers in one unit. */
 export function getTotals({ columns, rows }: Table): ColumnTotal[] {
   return columns.flatMap((column, index) => {
-    if (column.definition.kind !== 'property' || !column.parser.isSummable) return [];
+    if (!column.hasAmounts) return [];
     const sum = rows.reduce(
       (sum, row) => sum + (column.parser.parse(getCellText(row, index)) ?? 0),
       0,

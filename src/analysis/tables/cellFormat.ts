@@ -7,8 +7,8 @@ const UNGROUPED_INTEGER_PATTERN = /^[1-9]\d{3,14}$/;
 const MAX_LENGTH = 200;
 
 /** The text as it is shown: "240000" gains separators among numbers, and a long text is cut. */
-export function formatCellText({ parser }: ResolvedColumn, text: string): string {
-  return parser.isSummable && UNGROUPED_INTEGER_PATTERN.test(text)
+export function formatCellText({ parser, hasAmounts }: ResolvedColumn, text: string): string {
+  return hasAmounts && UNGROUPED_INTEGER_PATTERN.test(text)
     ? parser.format(Number(text))
     : truncateText(text, MAX_LENGTH);
 }

@@ -11,6 +11,8 @@ const FIELD_TITLES: Record<FieldColumnKind, string> = {
   viewCount: 'Views',
 };
 
+const IDENTIFIER_NAME_PATTERN = /(^|[\s_-])(id|code|no|nr|number|version|port|phone|year|level)\.?$/i;
+
 export function getColumnTitle(column: TableColumn): string {
   return column.kind === 'property' ? column.name : FIELD_TITLES[column.kind];
 }
@@ -18,6 +20,11 @@ export function getColumnTitle(column: TableColumn): string {
 /** Equal for columns that show the same cells. */
 export function getColumnKey(column: TableColumn): string {
   return column.kind === 'property' ? `property ${getNameKey(column.name)}` : column.kind;
+}
+
+/** False for a property whose name says that its numbers identify something, such as "CMDB ID". */
+export function canHoldAmounts(column: TableColumn): boolean {
+  return column.kind === 'property' && !IDENTIFIER_NAME_PATTERN.test(column.name.trim());
 }
 
 /** A repeated property counts by its first value, which is the one that `setProperties` sets. */

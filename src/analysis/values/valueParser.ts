@@ -1,4 +1,4 @@
-import { formatDate, parseDate, YEAR_PATTERN, type DateOrder } from './dates';
+import { formatDate, parsePeriod, YEAR_PATTERN, type DateOrder } from './dates';
 import { formatQuantity, parseQuantity, type DecimalSeparator } from './numbers';
 
 export interface ValueParser {
@@ -7,6 +7,8 @@ export interface ValueParser {
   isSummable: boolean;
   /** A number, or a date's UTC milliseconds. Undefined for a text that is not of this kind. */
   parse(text: string): number | undefined;
+  /** As `parse`, but a month, quarter or year stands for its last day. */
+  parseUpperLimit(text: string): number | undefined;
   /** A parsed or computed value in the notation of the texts, such as "€2,702,000". */
   format(value: number): string;
 }
@@ -20,6 +22,7 @@ const TEXT_PARSER: ValueParser = {
   kind: 'text',
   isSummable: false,
   parse: () => undefined,
+  parseUpperLimit: () => undefined,
   format: String,
 };
 
@@ -32,11 +35,14 @@ function readNumbers(texts: readonly string[], separator: DecimalSeparator): Rea
     if (quantity?.unit) units.add(quantity.unit);
   }
   const [unit = ''] = units.size === 1 ? units : [];
+  const parse = (text: string) =>
+    valuesByText.get(text) ?? parseQuantity(text.trim(), separator)?.value;
   return {
     kind: 'number',
     isSummable: units.size <= 1,
     valuesByText,
-    parse: (text) => valuesByText.get(text) ?? parseQuantity(text.trim(), separator)?.value,
+    parse,
+    parseUpperLimit: parse,
     format: (value) => formatQuantity({ value, unit }, separator),
   };
 }
@@ -44,7 +50,7 @@ function readNumbers(texts: readonly string[], separator: DecimalSeparator): Rea
 function readDates(texts: readonly string[], order: DateOrder): Reading {
   const valuesByText = new Map<string, number>();
   for (const text of texts) {
-    const time = parseDate(text, order);
+    const time = parsePeriod(text, order)?.firstDay;
     if (time !== undefined) valuesByText.set(text, time);
   }
   const hasOnlyYears = [...valuesByText.keys()].every((text) => YEAR_PATTERN.test(text));
@@ -52,7 +58,8 @@ function readDates(texts: readonly string[], order: DateOrder): Reading {
     kind: 'date',
     isSummable: false,
     valuesByText,
-    parse: (text) => valuesByText.get(text) ?? parseDate(text.trim(), order),
+    parse: (text) => valuesByText.get(text) ?? parsePeriod(text.trim(), order)?.firstDay,
+    parseUpperLimit: (text) => parsePeriod(text.trim(), order)?.lastDay,
     format: (time) => (hasOnlyYears ? String(new Date(time).getUTCFullYear()) : formatDate(time)),
   };
 }

@@ -150,3 +150,37 @@ describe('the trail of views', () => {
     expect(getActiveViewId()).toBe('first');
   });
 });
+
+describe('an open table', () => {
+  function openSavedTable() {
+    const stores = createStores();
+    const table = { id: 'table', name: 'Nodes', kind: 'table', elementTypes: [], columns: [] };
+    stores.execute([{ type: 'saveTable', table }]);
+    stores.showTable({ id: 'table' });
+    return { ...stores, isOpen: () => stores.workspace.getState().openTable !== undefined };
+  }
+
+  it('stays open while an element is inspected', () => {
+    const { setSelection, isOpen } = openSavedTable();
+
+    setSelection(['A']);
+
+    expect(isOpen()).toBe(true);
+  });
+
+  it('closes when an element is revealed on the diagram', () => {
+    const { revealRecord, isOpen } = openSavedTable();
+
+    revealRecord('A');
+
+    expect(isOpen()).toBe(false);
+  });
+
+  it('closes when Undo removes it', () => {
+    const { undo, isOpen } = openSavedTable();
+
+    undo();
+
+    expect(isOpen()).toBe(false);
+  });
+});
