@@ -44,10 +44,8 @@ it('loads saved tables and matrices as they were stored', async () => {
 });
 
 it('opens a canvas whose saved tables are damaged, and reports them', async () => {
-  const damagedTables = '[{"id":"t","kind":"table"}]';
-
   const { damages } = await loadAfter(
-    setField('canvases', MODEL.canvas.id, 'savedTables', damagedTables),
+    `UPDATE canvas_details SET data = json_set(data, '$.savedTables', json('[{"kind":"table"}]'));`,
   );
 
   expect(damages).toEqual([{ kind: 'fieldsDropped', table: 'canvas', name: 'Shop' }]);

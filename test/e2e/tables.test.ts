@@ -24,12 +24,25 @@ function createLargeModel(): Model {
   const model = generateModel({ elementCount: 1000, relationshipCount: 0, viewCount: 50 });
   const [sourceType, targetType] = ['ApplicationComponent', 'BusinessProcess'] as const;
   const elements = [...model.elements.values()].map((element, index) => {
-    const fields = index < 500 ? { type: sourceType, name: `App ${index}` } : { type: targetType, name: `Process ${index}` };
+    const fields =
+      index < 500
+        ? { type: sourceType, name: `App ${index}` }
+        : { type: targetType, name: `Process ${index}` };
     return [element.id, { ...element, ...fields }] as const;
   });
   const types = { sourceType, relationshipType: 'serving', targetType } as const;
-  const matrix = { id: 'm', name: 'Large', kind: 'matrix', ...types, isIndirectShown: true } as const;
-  return { ...model, canvas: { ...model.canvas, savedTables: [matrix] }, elements: new Map(elements) };
+  const matrix = {
+    id: 'm',
+    name: 'Large',
+    kind: 'matrix',
+    ...types,
+    isIndirectShown: true,
+  } as const;
+  return {
+    ...model,
+    canvas: { ...model.canvas, savedTables: [matrix] },
+    elements: new Map(elements),
+  };
 }
 
 testApp('a column is filled in by Return and a suggestion', {}, async (app) => {
@@ -81,7 +94,10 @@ testApp('several rows get a property, are merged, and go on a view', {}, async (
 
   await app.tapLabel('Merge');
   await tapMenuItem(app, 'Keep “CRM”');
-  await app.page.getByRole('dialog').getByLabel(/^Merge/).tap();
+  await app.page
+    .getByRole('dialog')
+    .getByLabel(/^Merge/)
+    .tap();
   await app.waitForText(/^10 rows/);
 
   await app.tapLabel('Add to view');

@@ -17,7 +17,7 @@ async function selectRows(app: AppDriver): Promise<void> {
 
 export default [
   {
-    name: 'table',
+    name: 'tables-table',
     async run(app, captureState) {
       await openModel(app, createPortfolioModel());
       await openTable(app, 'table Applications');
@@ -48,7 +48,7 @@ export default [
     },
   },
   {
-    name: 'matrix',
+    name: 'tables-matrix',
     async run(app, captureState) {
       await openModel(app, createPortfolioModel());
       await openViews(app);

@@ -56,7 +56,9 @@ it.each([
 });
 
 it('shows a relationship that is also derivable as direct', () => {
-  expect(getFunctionCell('A composition B, B serving C, A serving C', 'A serving C')).toBe('direct');
+  expect(getFunctionCell('A composition B, B serving C, A serving C', 'A serving C')).toBe(
+    'direct',
+  );
 });
 
 it('shows an undirected association in both directions', () => {

@@ -24,7 +24,7 @@ function applyRules([a, p, b], [c, q, d]) {
 
 function computeClosure(relationships) {
   const closure = new Map(relationships.map((item) => [item.join(' '), item]));
-  for (let size = 0; size < closure.size; ) {
+  for (let size = 0; size < closure.size;) {
     size = closure.size;
     const items = [...closure.values()];
     for (const item of items.flatMap((first) => items.flatMap((next) => applyRules(first, next))))

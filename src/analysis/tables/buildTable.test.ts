@@ -54,7 +54,9 @@ describe('rows', () => {
   it('finds a property whose name differs in case', () => {
     const query = { elementTypes: [], columns: [VALUE] };
 
-    expect(buildTable(buildModelWithValues({ A: '5' }, 'COST'), query).rows[0].cells).toEqual(['5']);
+    expect(buildTable(buildModelWithValues({ A: '5' }, 'COST'), query).rows[0].cells).toEqual([
+      '5',
+    ]);
   });
 });
 

@@ -41,7 +41,9 @@ export function readTable(
   }));
   const columns = query.columns.map((definition, index) => {
     const canHoldValues = definition.kind === 'property' || definition.kind === 'viewCount';
-    const parser = createValueParser(canHoldValues ? rows.map((row) => getCellText(row, index)) : []);
+    const parser = createValueParser(
+      canHoldValues ? rows.map((row) => getCellText(row, index)) : [],
+    );
     return {
       definition,
       key: getColumnKey(definition),

@@ -11,7 +11,8 @@ const FIELD_TITLES: Record<FieldColumnKind, string> = {
   viewCount: 'Views',
 };
 
-const IDENTIFIER_NAME_PATTERN = /(^|[\s_-])(id|code|no|nr|number|version|port|phone|year|level)\.?$/i;
+const IDENTIFIER_NAME_PATTERN =
+  /(^|[\s_-])(id|code|no|nr|number|version|port|phone|year|level)\.?$/i;
 
 export function getColumnTitle(column: TableColumn): string {
   return column.kind === 'property' ? column.name : FIELD_TITLES[column.kind];

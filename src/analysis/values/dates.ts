@@ -25,7 +25,11 @@ interface Period {
   lastDay: number;
 }
 
-function getMonths(year: string | undefined, month: number, monthCount: number): Period | undefined {
+function getMonths(
+  year: string | undefined,
+  month: number,
+  monthCount: number,
+): Period | undefined {
   if (!(month >= 1 && month <= MONTH_NAMES.length)) return undefined;
   return {
     firstDay: Date.UTC(Number(year), month - 1, 1),

@@ -3,7 +3,13 @@ import { planMerge } from '../merge/planMerge';
 import { describeStep } from '../wording/stepSummary';
 import { applyCommands, findRejection } from './applyCommands';
 
-const TABLE = { id: 't', name: 'Nodes', kind: 'table', elementTypes: [], columns: [{ kind: 'name' }] };
+const TABLE = {
+  id: 't',
+  name: 'Nodes',
+  kind: 'table',
+  elementTypes: [],
+  columns: [{ kind: 'name' }],
+};
 const base = buildModel({ elements: { A: 'Node' } });
 const saveTable = (model, fields = {}) =>
   applyOrThrow(model, [{ type: 'saveTable', table: { ...TABLE, ...fields } }]);

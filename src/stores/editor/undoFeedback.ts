@@ -10,15 +10,16 @@ export function moveInHistory(
   editor: EditorStore,
   feedback: FeedbackStore,
   direction: 'undo' | 'redo',
+  { isDiagramShown = true } = {},
 ): void {
   const previous = editor.getState();
   const step = previous[direction]();
   if (!step) return;
 
   const { model, activeViewId, lastChange, revealRequest } = editor.getState();
-  const hasViewSwitched = activeViewId !== previous.activeViewId;
+  const hasViewSwitched = isDiagramShown && activeViewId !== previous.activeViewId;
   const isRevealed = revealRequest !== previous.revealRequest && isChangeDrawn(lastChange.diff);
-  if (isRevealed && !hasViewSwitched) return;
+  if (isDiagramShown && isRevealed && !hasViewSwitched) return;
   feedback.getState().showToast({
     tone: 'info',
     title:

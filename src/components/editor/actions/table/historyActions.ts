@@ -13,7 +13,8 @@ export function useHistoryActions() {
       shortcut: { key: 'z', hasCommand: true },
       isEdit: true,
       isEnabled: ({ history }) => history.undoSteps.length > 0,
-      run: () => moveInHistory(editor, feedback, 'undo'),
+      run: ({ workspace }) =>
+        moveInHistory(editor, feedback, 'undo', { isDiagramShown: !workspace.openTable }),
     },
     redo: {
       title: 'Redo',
@@ -21,7 +22,8 @@ export function useHistoryActions() {
       shortcut: { key: 'z', hasCommand: true, hasShift: true },
       isEdit: true,
       isEnabled: ({ history }) => history.redoSteps.length > 0,
-      run: () => moveInHistory(editor, feedback, 'redo'),
+      run: ({ workspace }) =>
+        moveInHistory(editor, feedback, 'redo', { isDiagramShown: !workspace.openTable }),
     },
   } satisfies Record<string, Action>;
 }
