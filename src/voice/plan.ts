@@ -25,7 +25,7 @@ export interface RelationshipSummary {
   target: Element;
 }
 
-export type StepContent =
+type StepContent =
   | {
       kind: 'addElement';
       element: Element;

@@ -45,7 +45,7 @@ async function typeTranscript(text: string): Promise<void> {
   await act(async () => fireEvent.changeText(input, text));
 }
 
-function waitForSheetToClose(): Promise<void> {
+function waitForBuilderToClose(): Promise<void> {
   return waitFor(() => expect(screen.queryByText('Voice builder')).toBeNull());
 }
 
@@ -70,6 +70,16 @@ it('removes the Settings prompt on return once the permission is granted', async
   expect(screen.queryByLabelText('Open Settings')).toBeNull();
 });
 
+it('keeps the Settings prompt after "Type instead"', async () => {
+  await openEditor({ permission: 'refused', recognizer: 'network' });
+  await pressLabel('Voice');
+  await pressLabel('Start listening');
+
+  await pressLabel('Type instead');
+
+  expect(await screen.findByLabelText('Open Settings')).toBeOnTheScreen();
+});
+
 it('builds typed text once when Build is tapped twice', async () => {
   const { getNames } = await openEditor({ permission: 'refused' });
   await pressLabel('Voice');
@@ -81,7 +91,7 @@ it('builds typed text once when Build is tapped twice', async () => {
     fireEvent.press(buildButton);
   });
 
-  await waitForSheetToClose();
+  await waitForBuilderToClose();
 
   expect(getNames()).toEqual(['Node']);
 });
@@ -123,7 +133,7 @@ it('keeps the phrases that Build left out, and only those', async () => {
   await typeTranscript('add node Atlas. Paint it blue.');
 
   await pressLabel('Build');
-  await waitForSheetToClose();
+  await waitForBuilderToClose();
 
   expect(editor.getState().voiceTranscript).toBe('Paint it blue');
 });
@@ -136,7 +146,7 @@ it('builds a row with the type that was chosen in the preview', async () => {
   await pressLabel('Business process');
 
   await pressLabel('Build');
-  await waitForSheetToClose();
+  await waitForBuilderToClose();
 
   expect([...editor.getState().model.elements.values()]).toMatchObject([
     { type: 'BusinessProcess' },
@@ -162,7 +172,7 @@ it('builds with the parser on the free tier even when a provider is set up', asy
   await typeTranscript('add node Atlas');
 
   await pressLabel('Build');
-  await waitForSheetToClose();
+  await waitForBuilderToClose();
 
   expect(app.getNames()).toEqual(['Atlas']);
 });

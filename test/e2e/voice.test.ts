@@ -32,10 +32,10 @@ testApp('builds a dictation on a phone as one undo step', { size: 'phone' }, asy
 testApp('corrects a misheard transcript by tapping it', {}, async (app) => {
   const speech = createSpeechDriver(app);
   await openModel(app, createEmptyModel());
-  await speech.setScript({ utterance: 'add node at last' });
+  await speech.setScript({ utterance: 'add node outlast' });
   await tapToolbarAction(app, 'Voice');
   await app.tapLabel('Start listening');
-  await app.waitForText('At last');
+  await app.waitForText('Outlast');
 
   await app.tapLabel('Edit transcript');
   await app.getByLabel('Transcript').fill('add node Atlas');

@@ -10,13 +10,13 @@ import type { Scene } from '../scene';
 const LONG_NAME =
   'Regional customer onboarding and identity verification platform for small and medium businesses';
 
-async function openVoiceSheet(app: AppDriver, script: Partial<SpeechScript>) {
+async function openVoiceBuilder(app: AppDriver, script: Partial<SpeechScript>) {
   await createSpeechDriver(app).setScript({ utterance: '', ...script });
   await tapToolbarAction(app, 'Voice');
   await app.waitForText('Voice builder');
 }
 
-async function closeVoiceSheet(app: AppDriver) {
+async function closeVoiceBuilder(app: AppDriver) {
   await app.tapLabel('Close panel');
   await app.getByText('Voice builder').waitFor({ state: 'detached' });
 }
@@ -26,7 +26,7 @@ export default [
     name: 'voice-description',
     async run(app, captureState) {
       await openModel(app, createEmptyModel());
-      await openVoiceSheet(app, {});
+      await openVoiceBuilder(app, {});
       await app.tapLabel('Start listening');
       await app.waitForText('Listening on this device');
       await createSpeechDriver(app).emitResult(
@@ -53,7 +53,7 @@ export default [
     async run(app, captureState) {
       const speech = createSpeechDriver(app);
       await openModel(app, createSampleModel());
-      await openVoiceSheet(app, {});
+      await openVoiceBuilder(app, {});
       await captureState('idle');
 
       await app.tapLabel('Start listening');
@@ -101,15 +101,15 @@ export default [
     name: 'voice-access',
     async run(app, captureState) {
       await openModel(app, createSampleModel());
-      await openVoiceSheet(app, { permission: 'refused' });
+      await openVoiceBuilder(app, { permission: 'refused' });
       await captureState('permission-refused');
-      await closeVoiceSheet(app);
+      await closeVoiceBuilder(app);
 
-      await openVoiceSheet(app, { recognizer: 'none' });
+      await openVoiceBuilder(app, { recognizer: 'none' });
       await captureState('unavailable');
-      await closeVoiceSheet(app);
+      await closeVoiceBuilder(app);
 
-      await openVoiceSheet(app, { recognizer: 'network', permission: 'granted' });
+      await openVoiceBuilder(app, { recognizer: 'network', permission: 'granted' });
       await captureState('network');
       await app.tapLabel('Start listening');
       await captureState('consent');
@@ -121,7 +121,7 @@ export default [
     async run(app, captureState) {
       await chooseFakeModel(app, 'scripted');
       await openModel(app, createSampleModel());
-      await openVoiceSheet(app, {});
+      await openVoiceBuilder(app, {});
       await app.getByLabel('Transcript').fill('Model how we handle returns, from shop to refund');
       await app.getByLabel('Transcript').blur();
       await captureState('ready');

@@ -35,12 +35,13 @@ function getAdditionCost(statement: Statement, input: Input, startIndex: number)
 }
 
 /** Without a verb, only a clearly typed element counts: "business actor Customer", "a server called Atlas". */
-function isDeclaration([{ tokens, nameTokens, typeWord } = IT]: Mentions): boolean {
+function isDeclaration([{ tokens, phraseTokens, nameTokens, typeWord } = IT]: Mentions): boolean {
   if (!typeWord || nameTokens.length === 0 || DEFINITE_ARTICLES.matchAt(tokens, 0)) return false;
   if (typeWord.strength === STRENGTH.full) return true;
+  const isIntroduced = tokens.length > phraseTokens.length || tokens.some((token) => isWord(token, 'called', 'named'));
   const isTypeFirst = tokens.at(-1) === nameTokens.at(-1) && tokens.length > nameTokens.length;
   return (
-    isTypeFirst && (typeWord.strength === STRENGTH.strong || tokens.length > nameTokens.length + 1)
+    isTypeFirst && (typeWord.strength === STRENGTH.strong || isIntroduced)
   );
 }
 

@@ -1,39 +1,13 @@
-import { createNameMention, createPronounMention, type Mention, type Mentions } from '../statement';
+import { createNameMention, createPronounMention, type Mentions } from '../statement';
 import { isWord, type Tokens } from '../token';
-import { ACTIVITY_GERUNDS, ACTIVITY_VERBS, GOAL_VERBS } from '../vocabulary/actionVerbs';
-import {
-  CORRECTION_MARKERS,
-  DETERMINERS,
-  NAMING_MARKERS,
-  PRONOUNS,
-  TYPE_SUBSTITUTES,
-} from '../vocabulary/functionWords';
-import { hasPluralEnding } from '../vocabulary/inflection';
+import { GOAL_VERBS } from '../vocabulary/actionVerbs';
+import { CORRECTION_MARKERS, DETERMINERS, NAMING_MARKERS, PRONOUNS, TYPE_SUBSTITUTES } from '../vocabulary/functionWords';
 import { FIXED_COMPOUNDS, NON_ELEMENT_NOUNS } from '../vocabulary/nameWords';
-import { findNounTypes, PROCESS_TYPES } from '../vocabulary/nounTypes';
-import { TYPE_WORDS } from '../vocabulary/typeWords';
+import { findNounTypes } from '../vocabulary/nounTypes';
+import { createListRule } from './listRules';
 import { KNOWN_NAME, NEW_NAMES } from './nameRules';
-import {
-  addCost,
-  matchAny,
-  matchAnyWords,
-  matchList,
-  matchOptional,
-  matchSequence,
-  matchTable,
-  matchWhere,
-  type Rule,
-} from './rule';
-import { precedesSeparator, precedesType } from './sentence';
-import {
-  createTypeFirstRule,
-  createTypeLastRule,
-  createUnnamedRule,
-  DETERMINER,
-  SEPARATOR,
-  TYPE,
-  type Register,
-} from './typedMentionRules';
+import { addCost, matchAny, matchAnyWords, matchOptional, matchSequence, matchTable, matchWhere, type Rule } from './rule';
+import { createTypeFirstRule, createTypeLastRule, createUnnamedRule, DETERMINER, TYPE, type Register } from './typedMentionRules';
 
 const UNTYPED_NAME_COST = 2;
 
@@ -160,105 +134,7 @@ function createGroupRule(register: Register): Rule<Mentions> {
   );
 }
 
-/** Passes a type to its neighbor: "two actors, one called Alice …", "Billing, an app". */
-function shareTypes(mentions: Mentions): Mentions {
-  const shared: Mention[] = [];
-  for (const mention of mentions) {
-    const previous = shared.at(-1);
-    const isBareName = previous?.tokens.length === previous?.nameTokens.length;
-    const isApposition = mention.nameTokens.length === 0 && isWord(mention.tokens[0], 'a', 'an');
-    if (mention.repeatsType && previous?.typeWord) {
-      if (previous.nameTokens.length === 0 && previous.typeWord.isPlural) shared.pop();
-      shared.push({ ...mention, typeWord: previous.typeWord });
-    } else if (previous && isBareName && isApposition && !previous.typeWord && !previous.pronoun) {
-      shared.splice(-1, 1, { ...previous, typeWord: mention.typeWord });
-    } else {
-      shared.push(mention);
-    }
-  }
-  return shared;
-}
-
-/** "three apps" in "three apps, a CRM, an ERP and a shop" announces the list and is no item of it. */
-function dropListHeading(mentions: Mentions): Mentions {
-  const [heading, ...items] = mentions;
-  if (!heading || items.length < 2) return mentions;
-  const isCategory =
-    TYPE_WORDS.matchAll(heading.phraseTokens)?.isPlural &&
-    heading.count === undefined &&
-    hasDeterminerOrType([heading]);
-  if (heading.count !== items.length && !isCategory) return mentions;
-  const types = heading.typeWord?.types ?? heading.likelyTypes;
-  const isOfCategory = items.every(
-    ({ likelyTypes }) => !likelyTypes || likelyTypes.some((type) => types?.includes(type)),
-  );
-  return isOfCategory
-    ? items.map((item) => ({ ...item, likelyTypes: item.likelyTypes ?? types }))
-    : mentions;
-}
-
-function hasDeterminerOrType([mention]: Mentions): boolean {
-  return (
-    !!mention &&
-    (mention.typeWord !== undefined || mention.tokens.length > mention.phraseTokens.length)
-  );
-}
-
-/** Speech has no commas, so items may also stand side by side, provided that an "and" follows. */
-function createListRule(group: Rule<Mentions>): Rule<Mentions> {
-  const separated = matchSequence([SEPARATOR, group], ([, mentions]) => mentions, 0.5);
-  const adjacent = addCost(group, (mentions, { tokens, words }, startIndex) => {
-    if (hasDeterminerOrType(mentions)) return 0.5;
-    // The "backend" of "a node backend" starts no item.
-    return words[startIndex]?.isHeadNoun && !hasPluralEnding(tokens[startIndex - 1]?.key ?? '')
-      ? 4
-      : 1;
-  });
-  const items = matchWhere(precedesSeparator, matchList(adjacent, adjacent));
-  const next = matchAny(
-    separated,
-    matchSequence([items, separated], ([middle, last]) => [...middle, ...last]),
-    matchWhere(
-      precedesType,
-      addCost(group, ([mention]) =>
-        mention?.typeWord && mention.nameTokens.length > 0 ? 1.5 : Infinity,
-      ),
-    ),
-  );
-  return matchAny(
-    matchSequence(['[both]', matchList(group, next)], ([mentions]) =>
-      dropListHeading(shareTypes(mentions)),
-    ),
-  );
-}
-
 export const MENTION = createGroupRule('description');
 export const MENTIONS = createListRule(MENTION);
 export const DECLARATIONS = createListRule(createGroupRule('command'));
 
-export function createActivityMention(verbTokens: Tokens, objectTokens: Tokens = []): Mention {
-  return { ...createNameMention([...verbTokens, ...objectTokens]), likelyTypes: PROCESS_TYPES };
-}
-
-/** "book an appointment" is the process "Book appointment". */
-function createActivityRule(verb: Rule<unknown>): Rule<Mentions> {
-  const verbTokens = matchSequence([verb], (_, tokens) => tokens);
-  return matchAnyWords(
-    matchSequence([verbTokens, DETERMINER, NEW_NAMES.untyped], ([tokens, , objectTokens]) => [
-      createActivityMention(tokens, objectTokens),
-    ]),
-    matchSequence([verbTokens, '[it, them]'], ([tokens]) => [createActivityMention(tokens)], 2),
-  );
-}
-
-export const ACTIVITY = createActivityRule(matchTable(ACTIVITY_VERBS));
-
-/** "bake the pizza": the article shows that the unknown word before it is a verb. */
-export const UNLISTED_ACTIVITY = createActivityRule(({ words }, startIndex) =>
-  words[startIndex]?.wordClass === 'content' && words[startIndex + 1]?.wordClass === 'determiner'
-    ? [{ value: true, endIndex: startIndex + 1, cost: 2 }]
-    : [],
-);
-
-export const ACTIVITIES = createListRule(ACTIVITY);
-export const GERUND_ACTIVITIES = createListRule(createActivityRule(matchTable(ACTIVITY_GERUNDS)));

@@ -43,7 +43,7 @@ const FIRST_WORD_CLASSES: Record<NameStyle, readonly WordClass[]> = {
 };
 
 const LAST_WORD_CLASSES: readonly WordClass[] = ['content', 'nounOrVerb', 'verb', 'command'];
-const MAX_WORD_COUNTS = { untyped: 6, noun: 10, activity: 12, sentence: 16 };
+const MAX_WORD_COUNTS = { untyped: 6, noun: 14, activity: 14, sentence: 16 };
 const KEYWORD_START_COST = 1.5;
 const KNOWN_NOUN_BONUS = 0.6;
 
@@ -74,6 +74,9 @@ function getWordCost(input: Input, style: NameStyle, startIndex: number, index: 
       TYPE_WORDS.matchAt(tokens, index)?.value.strength === STRENGTH.strong
     )
       return 4;
+    // "called on call rota".
+    const isNamed = isWord(tokens[index - 1], 'called', 'named');
+    if (isNamed && word.wordClass === 'preposition') return KEYWORD_START_COST;
     if (FIRST_WORD_CLASSES[style].includes(word.wordClass)) return KEYWORD_START_COST;
     return word.wordClass === 'content' || word.wordClass === 'verb' ? classCost : NEVER;
   }

@@ -1,32 +1,15 @@
 import type { Mention, Mentions } from '../statement';
 import { joinTexts, type Tokens } from '../token';
-import {
-  ADVERBIALS,
-  ADVERBS,
-  FORMS_OF_BE,
-  MODALS,
-  NAMING_MARKERS,
-  NEGATIONS,
-  type GrammaticalNumber,
-} from '../vocabulary/functionWords';
+import { ADVERBIALS, ADVERBS, FORMS_OF_BE, MODALS, NAMING_MARKERS, NEGATIONS, type GrammaticalNumber } from '../vocabulary/functionWords';
 import { APPLICATION_TYPES, PROCESS_TYPES } from '../vocabulary/nounTypes';
 import { createPhraseSet, PhraseTable } from '../vocabulary/phraseTable';
 import { VERBS, type Frame, type Verb } from '../vocabulary/verbs';
-import { ACTIVITIES, CORRECTION, GERUND_ACTIVITIES, MENTION, MENTIONS } from './mentionRules';
+import { ACTIVITIES, GERUND_ACTIVITIES } from './activityRules';
+import { CORRECTION, MENTION, MENTIONS } from './mentionRules';
 import { NEW_NAMES } from './nameRules';
-import {
-  addCost,
-  matchAny,
-  matchAnyWords,
-  matchList,
-  matchOptional,
-  matchSequence,
-  matchTable,
-  type Input,
-  type Rule,
-} from './rule';
+import { addCost, matchAny, matchAnyWords, matchList, matchOptional, matchSequence, matchTable, type Input, type Rule } from './rule';
 
-export interface VerbGroup {
+interface VerbGroup {
   verb: Verb;
   text: string;
   /** The number that the subject must have. */
@@ -37,7 +20,7 @@ export interface VerbGroup {
 }
 
 /** The parts that may follow the object. */
-export interface Adjuncts {
+interface Adjuncts {
   /** The process of "to book appointments" or "for invoicing". */
   purposes?: Mentions;
   /** The element of "through the portal". */

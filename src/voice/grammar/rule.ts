@@ -16,7 +16,7 @@ export interface Input extends Sentence {
 }
 
 /** The parses of each memoized rule, by start index. */
-export type ParseCache = Map<Rule<unknown>, (readonly Parse<unknown>[] | undefined)[]>;
+type ParseCache = Map<Rule<unknown>, (readonly Parse<unknown>[] | undefined)[]>;
 
 /** One reading of the tokens up to `endIndex`, which is exclusive. A lower `cost` is more likely. */
 export interface Parse<Value> {

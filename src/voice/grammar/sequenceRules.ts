@@ -2,8 +2,9 @@ import { createNameMention, type Mentions, type Relation, type Statement } from 
 import { isWord } from '../token';
 import { CONTAINS, reverseMeanings, TRIGGERS } from '../vocabulary/meanings';
 import { VERBS } from '../vocabulary/verbs';
+import { ACTIVITIES, ACTIVITY, UNLISTED_ACTIVITY } from './activityRules';
 import { createRelateStatement } from './clauseRules';
-import { ACTIVITIES, ACTIVITY, MENTION, MENTIONS, UNLISTED_ACTIVITY } from './mentionRules';
+import { MENTION, MENTIONS } from './mentionRules';
 import { NEW_NAMES } from './nameRules';
 import { matchAny, matchList, matchSequence, matchTable } from './rule';
 

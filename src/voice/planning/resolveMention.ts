@@ -19,7 +19,7 @@ const GENERAL_NOUNS = createPhraseSet(
 );
 
 /** The existing elements that a mention may mean. */
-export interface Candidates {
+interface Candidates {
   elements: readonly Element[];
   /** The words that matched, when no element has exactly that name. */
   looseText?: string;

@@ -15,7 +15,7 @@ export interface Meaning {
 
 export type Meanings = readonly Meaning[];
 
-export function createMeanings(...types: RelationshipType[]): Meanings {
+function createMeanings(...types: RelationshipType[]): Meanings {
   return types.map((type) => ({ type }));
 }
 
