@@ -38,11 +38,10 @@ function getAdditionCost(statement: Statement, input: Input, startIndex: number)
 function isDeclaration([{ tokens, phraseTokens, nameTokens, typeWord } = IT]: Mentions): boolean {
   if (!typeWord || nameTokens.length === 0 || DEFINITE_ARTICLES.matchAt(tokens, 0)) return false;
   if (typeWord.strength === STRENGTH.full) return true;
-  const isIntroduced = tokens.length > phraseTokens.length || tokens.some((token) => isWord(token, 'called', 'named'));
+  const isIntroduced =
+    tokens.length > phraseTokens.length || tokens.some((token) => isWord(token, 'called', 'named'));
   const isTypeFirst = tokens.at(-1) === nameTokens.at(-1) && tokens.length > nameTokens.length;
-  return (
-    isTypeFirst && (typeWord.strength === STRENGTH.strong || isIntroduced)
-  );
+  return isTypeFirst && (typeWord.strength === STRENGTH.strong || isIntroduced);
 }
 
 export const ADDITIONS = matchAny<Statement>(

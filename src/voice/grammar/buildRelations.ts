@@ -2,7 +2,17 @@ import { formatName } from '../naming';
 import type { Mention, Mentions, Relation } from '../statement';
 import { createWordTokens } from '../token';
 import { ACTIVITY_VERBS } from '../vocabulary/actionVerbs';
-import { ACCESSES, FLOWS, HOSTS, PERFORMS, READS, reverseMeanings, SERVES, WRITES, type Meanings } from '../vocabulary/meanings';
+import {
+  ACCESSES,
+  FLOWS,
+  HOSTS,
+  PERFORMS,
+  READS,
+  reverseMeanings,
+  SERVES,
+  WRITES,
+  type Meanings,
+} from '../vocabulary/meanings';
 import { DATA_STORE_TYPES, DATA_TYPES } from '../vocabulary/nounTypes';
 import { createPhraseSet } from '../vocabulary/phraseTable';
 import type { Frame } from '../vocabulary/verbs';

@@ -1,14 +1,36 @@
-import { createNameMention, createOmission, createPronounMention, getMentions, type Mentions, type Statement } from '../statement';
+import {
+  createNameMention,
+  createOmission,
+  createPronounMention,
+  getMentions,
+  type Mentions,
+  type Statement,
+} from '../statement';
 import { isWord } from '../token';
 import { type GrammaticalNumber } from '../vocabulary/functionWords';
 import { hasPluralEnding } from '../vocabulary/inflection';
-import { AGGREGATES, ASSOCIATES, CONTAINS, HAS, HOSTS, reverseMeanings, SERVES, type Meanings } from '../vocabulary/meanings';
+import {
+  AGGREGATES,
+  ASSOCIATES,
+  CONTAINS,
+  HAS,
+  HOSTS,
+  reverseMeanings,
+  SERVES,
+  type Meanings,
+} from '../vocabulary/meanings';
 import { HOST_TYPES } from '../vocabulary/nounTypes';
 import { createPhraseSet, PhraseTable } from '../vocabulary/phraseTable';
 import { VERBS } from '../vocabulary/verbs';
 import { buildRelations } from './buildRelations';
 import { MENTION, MENTIONS } from './mentionRules';
-import { isRecognized, isUsage, PREDICATE, RECOGNIZED_MENTIONS, type Predicate } from './predicateRules';
+import {
+  isRecognized,
+  isUsage,
+  PREDICATE,
+  RECOGNIZED_MENTIONS,
+  type Predicate,
+} from './predicateRules';
 import { matchAny, matchSequence, matchTable, type Input, type Rule } from './rule';
 import { followsPause } from './sentence';
 

@@ -2,7 +2,14 @@ import { formatName } from '../naming';
 import { type Relation, type Statement } from '../statement';
 import { isWord } from '../token';
 import { NAMING_MARKERS } from '../vocabulary/functionWords';
-import { ASSIGNS, ASSOCIATES, FLOWS, RELATIONSHIP_NOUNS, USUAL, type Meanings } from '../vocabulary/meanings';
+import {
+  ASSIGNS,
+  ASSOCIATES,
+  FLOWS,
+  RELATIONSHIP_NOUNS,
+  USUAL,
+  type Meanings,
+} from '../vocabulary/meanings';
 import { combinePhrases, PhraseTable } from '../vocabulary/phraseTable';
 import { formatPayloads } from './buildRelations';
 import { createClause } from './clauseRules';

@@ -11,7 +11,12 @@ import { MENTION, MENTIONS } from './mentionRules';
 import { NEW_NAMES } from './nameRules';
 import { RECOGNIZED_MENTIONS } from './predicateRules';
 import { addCost, matchAny, matchList, matchSequence } from './rule';
-import { createTypedMentions, DETERMINER, matchTypeThenNames, QUALIFIED_TYPE } from './typedMentionRules';
+import {
+  createTypedMentions,
+  DETERMINER,
+  matchTypeThenNames,
+  QUALIFIED_TYPE,
+} from './typedMentionRules';
 
 const IS = 'is, are, is now, will be, should be, would be';
 

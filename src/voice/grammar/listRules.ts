@@ -74,8 +74,7 @@ export function createListRule(group: Rule<Mentions>): Rule<Mentions> {
     matchSequence([items, separated], ([middle, last]) => [...middle, ...last]),
     matchWhere(
       precedesType,
-      addCost(group, ([mention]) => (isTypedItem(mention) ? 1.5 : Infinity),
-      ),
+      addCost(group, ([mention]) => (isTypedItem(mention) ? 1.5 : Infinity)),
     ),
   );
   return matchAny(
@@ -84,4 +83,3 @@ export function createListRule(group: Rule<Mentions>): Rule<Mentions> {
     ),
   );
 }
-

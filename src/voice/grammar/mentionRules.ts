@@ -1,13 +1,35 @@
 import { createNameMention, createPronounMention, type Mentions } from '../statement';
 import { isWord, type Tokens } from '../token';
 import { GOAL_VERBS } from '../vocabulary/actionVerbs';
-import { CORRECTION_MARKERS, DETERMINERS, NAMING_MARKERS, PRONOUNS, TYPE_SUBSTITUTES } from '../vocabulary/functionWords';
+import {
+  CORRECTION_MARKERS,
+  DETERMINERS,
+  NAMING_MARKERS,
+  PRONOUNS,
+  TYPE_SUBSTITUTES,
+} from '../vocabulary/functionWords';
 import { FIXED_COMPOUNDS, NON_ELEMENT_NOUNS } from '../vocabulary/nameWords';
 import { findNounTypes } from '../vocabulary/nounTypes';
 import { createListRule } from './listRules';
 import { KNOWN_NAME, NEW_NAMES } from './nameRules';
-import { addCost, matchAny, matchAnyWords, matchOptional, matchSequence, matchTable, matchWhere, type Rule } from './rule';
-import { createTypeFirstRule, createTypeLastRule, createUnnamedRule, DETERMINER, TYPE, type Register } from './typedMentionRules';
+import {
+  addCost,
+  matchAny,
+  matchAnyWords,
+  matchOptional,
+  matchSequence,
+  matchTable,
+  matchWhere,
+  type Rule,
+} from './rule';
+import {
+  createTypeFirstRule,
+  createTypeLastRule,
+  createUnnamedRule,
+  DETERMINER,
+  TYPE,
+  type Register,
+} from './typedMentionRules';
 
 const UNTYPED_NAME_COST = 2;
 
@@ -137,4 +159,3 @@ function createGroupRule(register: Register): Rule<Mentions> {
 export const MENTION = createGroupRule('description');
 export const MENTIONS = createListRule(MENTION);
 export const DECLARATIONS = createListRule(createGroupRule('command'));
-

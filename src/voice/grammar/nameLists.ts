@@ -1,7 +1,13 @@
 import { createNameMention, type Mention } from '../statement';
 import { isListSeparator, isWord, type Token, type Tokens } from '../token';
 import { ACTIVITY_VERBS } from '../vocabulary/actionVerbs';
-import { FIXED_COMPOUNDS, HEAD_NOUNS, LINKING_WORDS, MODIFIERS, PROPER_SPELLINGS } from '../vocabulary/nameWords';
+import {
+  FIXED_COMPOUNDS,
+  HEAD_NOUNS,
+  LINKING_WORDS,
+  MODIFIERS,
+  PROPER_SPELLINGS,
+} from '../vocabulary/nameWords';
 import { findNounTypes } from '../vocabulary/nounTypes';
 
 const MAX_COMPOUND_LENGTH = 3;

@@ -1,13 +1,31 @@
 import type { Mention, Mentions } from '../statement';
 import { joinTexts, type Tokens } from '../token';
-import { ADVERBIALS, ADVERBS, FORMS_OF_BE, MODALS, NAMING_MARKERS, NEGATIONS, type GrammaticalNumber } from '../vocabulary/functionWords';
+import {
+  ADVERBIALS,
+  ADVERBS,
+  FORMS_OF_BE,
+  MODALS,
+  NAMING_MARKERS,
+  NEGATIONS,
+  type GrammaticalNumber,
+} from '../vocabulary/functionWords';
 import { APPLICATION_TYPES, PROCESS_TYPES } from '../vocabulary/nounTypes';
 import { createPhraseSet, PhraseTable } from '../vocabulary/phraseTable';
 import { VERBS, type Frame, type Verb } from '../vocabulary/verbs';
 import { ACTIVITIES, GERUND_ACTIVITIES } from './activityRules';
 import { CORRECTION, MENTION, MENTIONS } from './mentionRules';
 import { NEW_NAMES } from './nameRules';
-import { addCost, matchAny, matchAnyWords, matchList, matchOptional, matchSequence, matchTable, type Input, type Rule } from './rule';
+import {
+  addCost,
+  matchAny,
+  matchAnyWords,
+  matchList,
+  matchOptional,
+  matchSequence,
+  matchTable,
+  type Input,
+  type Rule,
+} from './rule';
 
 interface VerbGroup {
   verb: Verb;

@@ -1,6 +1,14 @@
 import { createOmission, type Statement } from '../statement';
 import { isWord, joinTexts, type Tokens } from '../token';
-import { ADVERBIALS, CORRECTION_MARKERS, HEDGED_DELETIONS, INITIAL_QUESTION_OPENERS, NEGATIONS, QUESTION_OPENERS, RETRACTION_MARKERS } from '../vocabulary/functionWords';
+import {
+  ADVERBIALS,
+  CORRECTION_MARKERS,
+  HEDGED_DELETIONS,
+  INITIAL_QUESTION_OPENERS,
+  NEGATIONS,
+  QUESTION_OPENERS,
+  RETRACTION_MARKERS,
+} from '../vocabulary/functionWords';
 import { combinePhrases, createPhraseSet, type PhraseTable } from '../vocabulary/phraseTable';
 import { addCost, matchAny, matchSequence, type Rule } from './rule';
 import { followsPause } from './sentence';

@@ -1,5 +1,11 @@
 import { isWord, normalizeText, type Token, type Tokens } from '../token';
-import { CORRECTION_MARKERS, FILLERS, NAMING_MARKERS, REQUESTS, SPOKEN_PUNCTUATION } from '../vocabulary/functionWords';
+import {
+  CORRECTION_MARKERS,
+  FILLERS,
+  NAMING_MARKERS,
+  REQUESTS,
+  SPOKEN_PUNCTUATION,
+} from '../vocabulary/functionWords';
 import { createPhraseSet } from '../vocabulary/phraseTable';
 
 const QUOTED_PATTERN = /["“][^"“”\n]+["”]|['‘][^'‘’\n]+['’](?![a-z])/;

@@ -7,7 +7,15 @@ import { ACTOR_TYPES, findNounTypes } from '../vocabulary/nounTypes';
 import { STRENGTH, TYPE_WORDS, type TypeWord } from '../vocabulary/typeWords';
 import { splitNameList } from './nameLists';
 import { getNameStyle, NEW_NAMES, type NameStyle } from './nameRules';
-import { addCost, matchAnyWords, matchList, matchOptional, matchSequence, matchTable, type Rule } from './rule';
+import {
+  addCost,
+  matchAnyWords,
+  matchList,
+  matchOptional,
+  matchSequence,
+  matchTable,
+  type Rule,
+} from './rule';
 
 /** A command declares its names, so its type words are types. In a description they are often names. */
 export type Register = 'command' | 'description';
