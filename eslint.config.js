@@ -128,6 +128,7 @@ module.exports = defineConfig([
             {
               regex: '^(react|expo|@expo|@react|@shopify|@gorhom|llama)',
               message: 'This module is plain TypeScript.',
+              allowTypeImports: true,
             },
           ],
         },

@@ -4,6 +4,7 @@ import { openSqliteConnection } from '../../src/device/sqliteConnection';
 import { createUnavailableEntitlementService } from '../../src/device/unavailableEntitlement';
 import type { Services } from '../../src/services/services';
 import { browserFiles } from './browserFiles';
+import { browserHardwareInput } from './browserHardwareInput';
 import { browserSharingServices } from './browserSharing';
 import { createFakeKeepAwake } from './fakeKeepAwake';
 import { createProviderStandIns } from './providerStandIns';
@@ -17,6 +18,7 @@ export function createBrowserServices(): Services {
     openDatabase: openSqliteConnection,
     files: browserFiles,
     haptics: { playFeedback: () => undefined },
+    hardwareInput: browserHardwareInput,
     keepAwake: createFakeKeepAwake(),
     systemTheme: { setAppearance: () => undefined },
     ...browserSharingServices,

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../services/services';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
+import { deviceHardwareInput } from './hardwareInput';
 import { createDeviceKeepAwake } from './keepAwake';
 import { devicePrinting } from './printing';
 import { createDeviceProviderServices } from './providerServices';
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     printing: devicePrinting,
     screenCapture: deviceScreenCapture,
     haptics: deviceHaptics,
+    hardwareInput: deviceHardwareInput,
     keepAwake: createDeviceKeepAwake(),
     systemTheme: deviceSystemTheme,
     ...createDeviceProviderServices(),

@@ -2,6 +2,7 @@ import type { SqlConnection } from './database';
 import type { EntitlementService } from './entitlement';
 import type { FileService } from './files';
 import type { HapticsService } from './haptics';
+import type { HardwareInputService } from './hardwareInput';
 import type { KeepAwakeService } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
 import type { ProviderServices } from './providerServices';
@@ -19,6 +20,7 @@ export interface Services extends ProviderServices, VoiceServices {
   printing: PrintingService;
   screenCapture: ScreenCaptureService;
   haptics: HapticsService;
+  hardwareInput: HardwareInputService;
   keepAwake: KeepAwakeService;
   systemTheme: SystemThemeService;
 }

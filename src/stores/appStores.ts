@@ -1,6 +1,7 @@
 import type { Services } from '../services/services';
 import { createAgentStores, type AgentStores } from './agents/agentStores';
 import { createCoreStores, type CoreStores } from './coreStores';
+import { createKeyboardStore, type KeyboardStore } from './keyboard/keyboardStore';
 import { createImportStore, type ImportStore } from './library/importStore';
 import {
   createRecentlyDeletedStore,
@@ -10,7 +11,11 @@ import { createProviderStores, type ProviderStores } from './providers/providerS
 
 export type AppStores = CoreStores &
   ProviderStores &
-  AgentStores & { imports: ImportStore; recentlyDeleted: RecentlyDeletedStore };
+  AgentStores & {
+    imports: ImportStore;
+    keyboard: KeyboardStore;
+    recentlyDeleted: RecentlyDeletedStore;
+  };
 
 export function createAppStores(services: Services): AppStores {
   const coreStores = createCoreStores(services);
@@ -19,6 +24,7 @@ export function createAppStores(services: Services): AppStores {
     ...stores,
     ...createAgentStores(stores),
     recentlyDeleted: createRecentlyDeletedStore(stores),
+    keyboard: createKeyboardStore(),
     imports: createImportStore(services, stores),
   };
 }

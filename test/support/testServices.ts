@@ -9,6 +9,7 @@ import { createProviderStandIns } from '../../dev/services/providerStandIns';
 import { createVoiceStandIns } from '../../dev/services/voiceStandIns';
 import type { Services } from '../../src/services/services';
 import { createAppStores } from '../../src/stores/appStores';
+import { createFakeHardwareInput } from './fakeHardwareInput';
 import { createLoopbackNetwork } from './loopbackNetwork';
 import { openSqlJsConnection } from './sqlJsConnection';
 
@@ -43,6 +44,7 @@ export async function createTestServices({
     },
     screenCapture: { captureView: jest.fn(async () => readFileSync('assets/logo.png')) },
     haptics: { playFeedback: jest.fn() },
+    hardwareInput: createFakeHardwareInput(),
     keepAwake: createFakeKeepAwake(),
     systemTheme: { setAppearance: jest.fn() },
     ...createProviderStandIns(createLoopbackNetwork()),

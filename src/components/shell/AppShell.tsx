@@ -10,6 +10,7 @@ import { OverlayProvider } from '../ui/Overlay';
 import { UpgradeSheet } from '../upgrade/UpgradeSheet';
 import { DialogHost } from './DialogHost';
 import { ErrorScreen } from './ErrorScreen';
+import { KeyboardHost } from './KeyboardHost';
 import { MenuHost } from './MenuHost';
 import { ToastHost } from './ToastHost';
 
@@ -29,6 +30,7 @@ export function AppShell({ children }: { children?: ReactNode }) {
         <MenuHost />
       </OverlayProvider>
       <ToastHost />
+      <KeyboardHost />
     </ErrorBoundary>
   );
 }

@@ -1,6 +1,7 @@
 import { use, useEffect, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useStores } from '../../context/appContext';
 import { useColors } from '../../theme/theme';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/tokens';
 import { SheetFocusContext } from './sheetKeyboard';
@@ -13,6 +14,7 @@ export interface AppTextInputProps extends TextInputProps {
 export function AppTextInput({ style, onFocus, onBlur, ...props }: AppTextInputProps) {
   const colors = useColors();
   const setSheetFocus = use(SheetFocusContext);
+  const { addFocusedField } = useStores().keyboard.getInitialState();
   const [isFocused, setIsFocused] = useState(false);
 
   // An input that unmounts with the focus fires no blur event.
@@ -21,6 +23,8 @@ export function AppTextInput({ style, onFocus, onBlur, ...props }: AppTextInputP
     setSheetFocus?.(true);
     return () => setSheetFocus?.(false);
   }, [isFocused, setSheetFocus]);
+
+  useEffect(() => (isFocused ? addFocusedField() : undefined), [isFocused, addFocusedField]);
 
   return (
     <TextInput

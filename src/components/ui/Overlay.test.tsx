@@ -1,19 +1,25 @@
 import { render, screen } from '@testing-library/react-native';
 import { Keyboard, Text, TextInput } from 'react-native';
 
+import { AppContext } from '../../context/appContext';
+import { createKeyboardStore } from '../../stores/keyboard/keyboardStore';
 import { Overlay, OverlayProvider } from './Overlay';
+
+const runtime = { stores: { keyboard: createKeyboardStore() } };
 
 /** One overlay per name, each with an uncontrolled input, above the text "Screen". */
 function createTree(names: string[], isModal = true) {
   return (
-    <OverlayProvider>
-      <Text>Screen</Text>
-      {names.map((name) => (
-        <Overlay key={name} isModal={isModal} onDismiss={jest.fn()}>
-          <TextInput aria-label={name} />
-        </Overlay>
-      ))}
-    </OverlayProvider>
+    <AppContext value={runtime}>
+      <OverlayProvider>
+        <Text>Screen</Text>
+        {names.map((name) => (
+          <Overlay key={name} isModal={isModal} onDismiss={jest.fn()}>
+            <TextInput aria-label={name} />
+          </Overlay>
+        ))}
+      </OverlayProvider>
+    </AppContext>
   );
 }
 

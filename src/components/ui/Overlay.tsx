@@ -13,6 +13,8 @@ import Animated from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useKeyHandler } from '../../hooks/useKeyHandler';
+import type { KeyEvent } from '../../services/hardwareInput';
 
 /** The open overlays of one provider, the topmost last. */
 function createOverlayStack() {
@@ -47,15 +49,17 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 
 interface OverlayProps extends ComponentProps<typeof Animated.View> {
   isModal?: boolean;
-  /** Called by Android's back button and by VoiceOver's escape gesture. */
+  /** Called by Android's back button, the Escape key and VoiceOver's escape gesture. */
   onDismiss(): void;
+  /** Gets the other keys of a hardware keyboard, and returns true for one that it used. */
+  onKey?(event: KeyEvent): boolean;
 }
 
 /**
  * A layer that fills the nearest OverlayProvider. It renders there one commit later, so a
  * controlled input must keep its state inside `children` or its caret jumps.
  */
-export function Overlay({ isModal = true, onDismiss, ...props }: OverlayProps) {
+export function Overlay({ isModal = true, onDismiss, onKey, ...props }: OverlayProps) {
   const id = useId();
   const stack = use(OverlayStackContext);
   if (!stack) throw new Error('OverlayProvider is not mounted above this component');
@@ -64,6 +68,14 @@ export function Overlay({ isModal = true, onDismiss, ...props }: OverlayProps) {
     return index >= 0 && overlays.slice(index + 1).some((above) => above.isModal);
   });
   useHardwareBack(onDismiss);
+  useKeyHandler({
+    layer: isModal ? 'modal' : 'overlay',
+    handleKey(event) {
+      if (event.code !== 'Escape') return onKey?.(event) ?? false;
+      if (event.phase === 'down') onDismiss();
+      return true;
+    },
+  });
 
   useEffect(() => {
     // The keyboard of an input behind the overlay would cover it.

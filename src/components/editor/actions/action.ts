@@ -2,18 +2,11 @@ import type { Bounds } from '../../../geometry/bounds';
 import type { MenuItem } from '../../../stores/app/feedbackStore';
 import { canEdit, type EditorState } from '../../../stores/editor/editorStore';
 import type { WorkspaceState } from '../../../stores/editor/workspaceStore';
+import type { Shortcut } from '../../../stores/keyboard/shortcut';
 import type { IconName } from '../../ui/Icon';
 
 export interface ActionState extends EditorState {
   workspace: WorkspaceState;
-}
-
-export interface Shortcut {
-  /** A lower-case character, or a `KeyboardEvent.key` name such as `Backspace`. */
-  key: string;
-  /** Command on Apple keyboards, Control on others. */
-  hasCommand?: boolean;
-  hasShift?: boolean;
 }
 
 type Predicate = (state: ActionState) => boolean;
