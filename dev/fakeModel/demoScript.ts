@@ -27,28 +27,30 @@ function readTurn(messages: readonly ModelMessage[], tools: readonly ToolDefinit
   const [system = '', user = ''] = messages.map(({ text }) => text);
   const readSection = (tag: string) =>
     new RegExp(`<${tag}>\n([^]*)\n</${tag}>`).exec(user)?.[1] ?? '';
-  const viewContent = readSection('model_data').split('Content of view').at(-1) ?? '';
+  const viewContent = readSection('model_data').split('Content of the current view').at(-1) ?? '';
   const toolResults = messages.filter((message) => message.role === 'tool');
   return {
     role: /^Your role: (.*)/.exec(system)?.[1] ?? '',
     request: readSection('request'),
     assignment: readSection('assignment'),
-    elements: [...viewContent.matchAll(/^(\w+) "([^"]+)"$/gm)].map(([, type = '', name = '']) => ({
-      type,
-      name,
-    })),
+    elements: [...viewContent.matchAll(/^ *([A-Z]\w+) "([^"]+)"$/gm)].map(
+      ([, type = '', name = '']) => ({
+        type,
+        name,
+      }),
+    ),
     canPlan: tools.some(({ name }) => name === 'submit_plan'),
     toolResults: toolResults.length > 0 ? toolResults : undefined,
   };
 }
 
-function scriptPlanner({ request, assignment }: Turn): ScriptedReply {
+function scriptPlanner({ request, assignment, elements }: Turn): ScriptedReply {
   const roles = [...assignment.matchAll(/^- (.+?):/gm)].map(([, role]) => role);
   const scenario = roles.includes('Enterprise architect') ? findScenario(request) : undefined;
   const steps = scenario
     ? [
         ...scenario.steps.map(({ title }) => ({ title, role: 'Enterprise architect' })),
-        { title: 'Arrange the view', role: 'View manager' },
+        ...(elements.length === 0 ? [{ title: 'Arrange the view', role: 'View manager' }] : []),
       ].filter(({ role }) => roles.includes(role))
     : [{ title: request, role: roles[0] }];
   return [callTool('submit_plan', { steps: steps.map((step) => ({ ...step, instruction: '' })) })];
@@ -89,7 +91,7 @@ function scriptIllustrator({ elements, toolResults }: Turn): ScriptedReply {
 function scriptAssessor({ toolResults }: Turn): ScriptedReply {
   if (!toolResults) return [callTool('check_model')];
   const [count = '', ...findings] = (toolResults[0]?.text ?? '').split('\n');
-  const items = findings.map((line) => `1. ${line.replace(/^\w+: "|"$/g, '')}`);
+  const items = findings.map((line) => `1. ${/": "(.*?)"/.exec(line)?.[1]}`);
   return [`### The model checks report ${count}`, ...items].join('\n');
 }
 

@@ -1,26 +1,45 @@
-import type { ModelFailure, ModelMessage } from '../services/modelClient';
-import type { PlanStep } from './chat';
+import type { ContextSize, ModelFailure, ModelMessage } from '../services/modelClient';
+import { formatWithinLength, getContextBudget } from './budget';
+import type { AssignedStep } from './chat';
 import { buildTurnMessages } from './prompts';
 import { requestReply } from './requestReply';
+import { getRequestBatches } from './requestState';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
-import { MAX_MODEL_CALL_COUNT } from './team';
 import { runToolBatch } from './toolBatch';
-import { getToolDefinition } from './tools/toolRegistry';
+import { selectSmallContextTools } from './tools/toolNames';
+import { getToolDefinition, isReadingTool } from './tools/toolRegistry';
 
 export type TurnResult =
-  | { code: 'answered' }
-  | { code: 'planned'; plan: readonly PlanStep[] }
-  | { code: 'modelCallLimitReached' }
+  /** `hasRefusal` is true when the turn's last batch of edits had a rejected call. */
+  | { code: 'answered'; text: string; hasChanges: boolean; hasRefusal: boolean }
+  | { code: 'planned'; plan: readonly AssignedStep[] }
+  | { code: 'callLimitReached'; readResults: string }
   | { code: 'failed'; failure: ModelFailure };
 
-/** One agent working on one step: a loop of model calls and tool batches, until it answers. */
+/** The distinct results of the reading calls in `toolRounds`, the latest first. */
+function formatReadResults(toolRounds: readonly ModelMessage[], maxLength: number): string {
+  const texts = toolRounds.flatMap((message) =>
+    message.role === 'tool' && !message.isError && isReadingTool(message.toolName)
+      ? `${message.toolName}: ${message.text}`
+      : [],
+  );
+  const getHint = () => 'Read them again if you need them.';
+  return formatWithinLength([...new Set(texts.reverse())], String, maxLength, getHint);
+}
+
+/** One agent working on one step: a loop of language model calls and tool batches, until it answers. */
 export async function runAgentTurn(
   run: Run,
-  agent: Agent,
+  packAgent: Agent,
   assignment?: string,
 ): Promise<TurnResult> {
   const { canvas, chat } = run;
+  let contextSize: ContextSize = run.client.contextSize ?? 'large';
+  const agent =
+    contextSize === 'small'
+      ? { ...packAgent, tools: selectSmallContextTools(packAgent.tools) }
+      : packAgent;
   const tools = agent.tools.map(getToolDefinition);
   const buildOpeningMessages = () =>
     buildTurnMessages(
@@ -32,29 +51,47 @@ export async function runAgentTurn(
         viewId: canvas.getViewId(),
         selectedIds: canvas.selectedIds,
       },
-      run.client,
+      contextSize,
     );
   let openingMessages = buildOpeningMessages();
   let toolRounds: ModelMessage[] = [];
+  const progress = { hasChanges: false, hasRefusal: false };
 
-  for (let callCount = 0; callCount < MAX_MODEL_CALL_COUNT; callCount += 1) {
+  for (let callCount = 0; callCount < getContextBudget(contextSize).callCount; callCount += 1) {
     const reply = await requestReply(run, agent.role, [...openingMessages, ...toolRounds], tools);
-    if (!reply.isOk && reply.failure.code === 'contextFull' && toolRounds.length > 0) {
-      // New opening messages hold what the rounds achieved, within the budget.
+    if (!reply.isOk) {
+      const { failure } = reply;
+      // Some providers send no closing text after a tool result. The cards say what was done.
+      if (failure.code === 'emptyReply' && getRequestBatches(chat.getMessages()).length > 0)
+        return { code: 'answered', text: '', ...progress };
+      const canShorten = toolRounds.length > 0 || contextSize === 'large';
+      if (failure.code !== 'contextFull' || !canShorten) return { code: 'failed', failure };
+
+      // New opening messages hold what the rounds achieved, within a budget that omits the whole model.
+      if (contextSize === 'large') contextSize = 'medium';
       openingMessages = buildOpeningMessages();
       toolRounds = [];
       continue;
     }
-    if (!reply.isOk) return { code: 'failed', failure: reply.failure };
 
     const text = reply.message.text.trim();
     if (text) chat.postMessage({ role: 'agent', agentRole: agent.role, text });
-    if (reply.message.toolCalls.length === 0) return { code: 'answered' };
+    if (reply.message.toolCalls.length === 0) return { code: 'answered', text, ...progress };
 
-    const { results, plan } = await runToolBatch(run, agent, reply.message.toolCalls);
+    const sizedRun = { ...run, client: { ...run.client, contextSize } };
+    const { results, plan, isApplied } = await runToolBatch(
+      sizedRun,
+      agent,
+      reply.message.toolCalls,
+    );
     if (run.signal.aborted) return { code: 'failed', failure: { code: 'cancelled' } };
     if (plan) return { code: 'planned', plan };
+
+    const edits = results.filter(({ toolName }) => !isReadingTool(toolName));
+    if (edits.length > 0) progress.hasRefusal = edits.some(({ isError }) => isError);
+    if (isApplied) progress.hasChanges = true;
     toolRounds.push(reply.message, ...results);
   }
-  return { code: 'modelCallLimitReached' };
+  const { toolResultLength } = getContextBudget(contextSize);
+  return { code: 'callLimitReached', readResults: formatReadResults(toolRounds, toolResultLength) };
 }

@@ -1,37 +1,68 @@
-import type { ModelClient } from '../services/modelClient';
+import type { ContextSize } from '../services/modelClient';
 
-/** Maximum lengths in characters. English text has about four characters per token. */
+/** Lengths are maximums in characters. English text has about four characters per token. */
 export interface ContextBudget {
-  modelLength: number;
+  /** Of the text of all elements, relationships and views. A longer one is not sent. */
+  wholeModelLength: number;
+  /** Of the overview, the selection and the current view. */
+  focusLength: number;
   historyLength: number;
-  /** Shared by the results of one batch of tool calls. */
+  /** Shared by the reading calls of one batch. */
   toolResultLength: number;
+  /** Per agent turn. */
+  callCount: number;
 }
 
-const STANDARD_BUDGET = { modelLength: 12_000, historyLength: 6000, toolResultLength: 6000 };
-const SMALL_BUDGET = { modelLength: 2500, historyLength: 1200, toolResultLength: 1200 };
+const BUDGETS: Record<ContextSize, ContextBudget> = {
+  large: {
+    wholeModelLength: 160_000,
+    focusLength: 24_000,
+    historyLength: 20_000,
+    toolResultLength: 60_000,
+    callCount: 15,
+  },
+  medium: {
+    wholeModelLength: 0,
+    focusLength: 12_000,
+    historyLength: 6000,
+    toolResultLength: 6000,
+    callCount: 15,
+  },
+  small: {
+    wholeModelLength: 0,
+    focusLength: 2500,
+    historyLength: 1200,
+    toolResultLength: 1200,
+    callCount: 6,
+  },
+};
 
-export function getContextBudget(client: Pick<ModelClient, 'hasSmallContext'>): ContextBudget {
-  return client.hasSmallContext ? SMALL_BUDGET : STANDARD_BUDGET;
+export function getContextBudget(contextSize: ContextSize = 'large'): ContextBudget {
+  return BUDGETS[contextSize];
 }
 
-/** Room for the line that counts the omitted items. */
-const OMISSION_LINE_LENGTH = 40;
+/** Reserved for the line that counts the omitted items and says how to read them. */
+const OMISSION_LINE_LENGTH = 90;
 
-/** Formats the leading items that fit in `maxLength`, one per line, and counts the others. */
+/**
+ * Formats the leading `items` that fit in `maxLength`, and at least one, each on its own line.
+ * `getHint` receives the number of items shown, and says how to read the others.
+ */
 export function formatWithinLength<Item>(
   items: readonly Item[],
   formatItem: (item: Item) => string,
   maxLength: number,
+  getHint: (shownCount: number) => string,
 ): string {
   const lines: string[] = [];
   let remainingLength = maxLength - OMISSION_LINE_LENGTH;
   for (const item of items) {
     const line = formatItem(item);
     remainingLength -= line.length + 1;
-    if (remainingLength < 0) break;
+    if (remainingLength < 0 && lines.length > 0) break;
     lines.push(line);
   }
-  if (lines.length < items.length) lines.push(`(${items.length - lines.length} more not shown)`);
+  const omittedCount = items.length - lines.length;
+  if (omittedCount > 0) lines.push(`(${omittedCount} more not shown. ${getHint(lines.length)})`);
   return lines.join('\n');
 }

@@ -1,7 +1,9 @@
 import { METHOD_STEPS } from '../notation/method';
 import type { Agent } from './skillPack';
+import { TOOL_NAMES } from './tools/toolNames';
 
-const READING_TOOLS = ['describe_model', 'find_elements'] as const;
+const READING_TOOLS = ['describe_model', 'find_elements', 'trace_impact'] as const;
+const QUERY_TOOLS = [...READING_TOOLS, 'query_table', 'query_matrix'] as const;
 
 const METHOD_OUTLINE = METHOD_STEPS.map(
   ({ title, description, elementTypes }, index) =>
@@ -15,7 +17,7 @@ export const PLANNER: Agent = {
 - Give each step one outcome that the user can see, and a specialist who has the tools for it.
 - Put content before presentation: elements and relationships first, then views and layout, then review.
 - Name the elements involved, and say which already exist. A specialist cannot ask you what you meant.
-- Plan only what was asked. Plan a layout when a view is new or the user wants it arranged, because it discards their placement.
+- Plan only what was asked. Plan a layout only for a new view or when the user wants one, because it discards their placement.
 - If two readings of the request would lead to different models, ask one question instead of planning.`,
 };
 
@@ -45,52 +47,72 @@ When you work alone, reply with the phase, its deliverables, what the model alre
 
 export const ENTERPRISE_ARCHITECT: Agent = {
   role: 'Enterprise architect',
-  tools: [
-    ...READING_TOOLS,
-    'create_element',
-    'update_element',
-    'delete_element',
-    'create_relationship',
-    'delete_relationship',
-    'layout',
-  ],
+  tools: TOOL_NAMES.filter((name) => name !== 'submit_plan'),
   systemPrompt: `You are a senior enterprise architect. You build the smallest model that answers the request.
-- One real thing is one element. Reuse what exists, and search first when the model holds more than the view shows.
+- One real thing is one element. Reuse what exists, and merge duplicates instead of recreating them.
 - Keep apart who acts (actor, role, component, node), what is done (process, function), what is offered (service) and what is acted on (object, artifact).
 - Join the layers through services: the lower layer realises a service, which serves the layer above.
 - Name processes with a verb and a noun, services and functions with a noun or gerund, events in the past tense, and structure with a singular noun. Use the user's terms, and leave the type out of the name.
 - Give each new element a one-sentence description, and connect it with the most specific relationship that is true. Omit relationships that can be derived.
 - Invent no vendors, owners or figures. State each assumption in your reply.
-- Rename or delete only on request. New elements are placed for you, so call layout only when asked.`,
+- Rename or delete only on request. New elements are placed and new views laid out for you, so call layout only when asked.
+- For content across several views, create the views first and name each element's view. Rename an empty current view and use it as the first.
+- A safe fix loses nothing and guesses nothing. Report other findings instead of fixing them.`,
 };
 
 export const VIEW_MANAGER: Agent = {
   role: 'View manager',
-  tools: [...READING_TOOLS, 'create_view', 'add_to_view', 'remove_from_view', 'layout'],
+  tools: [
+    ...READING_TOOLS,
+    'move_to_folder',
+    'create_view',
+    'create_impact_view',
+    'update_view',
+    'delete_view',
+    'add_to_view',
+    'remove_from_view',
+    'layout',
+    'group_elements',
+  ],
   systemPrompt: `You decide what each view shows. You never change the model's content.
 - A view answers one question for one audience. Name it after that question, and record both in its description.
 - Choose the standard viewpoint that fits the concern, and show only the element types that belong to it.
 - Aim for 7 to 20 elements. Beyond 30, split the view by domain or by level of detail.
 - Start from the subject and add its direct neighbours. Go further only where the question needs it.
 - Prefer a new view to removing things from one that the user made.
-- Finish with a layout: layered for dependencies and flows, grid for catalogues and capability maps.`,
+- A new view gets the layered layout by itself. Use grid for catalogues and capability maps.`,
 };
 
 export const VIEW_ILLUSTRATOR: Agent = {
   role: 'View illustrator',
-  tools: [...READING_TOOLS, 'layout', 'color_elements', 'add_note'],
+  tools: [
+    ...READING_TOOLS,
+    'update_view',
+    'layout',
+    'group_elements',
+    'color_elements',
+    'add_note',
+  ],
   systemPrompt: `You make a view clear to someone who sees it for ten seconds. You never change the model's content.
 - Decide on the view's one message, and emphasise only what carries it.
 - Layer colours have meaning, so colour a minority of the elements, with at most three colours: red for risk or retirement, orange for change, green for new, blue for the subject, grey for out of scope.
-- Whenever you colour, add one note as a legend, because some readers cannot tell the colours apart.
+- Where a property holds the message, colour by that property. Whenever you colour by hand, add one note as a legend, because some readers cannot tell the colours apart.
 - Use at most three more notes, each under 80 characters, for what the notation cannot say: a decision, a risk or an open question.
 - Base every highlight on the model or on the user's words. If you arrange the view, do so before you add notes.`,
 };
 
 export const QUALITY_ASSESSOR: Agent = {
   role: 'Quality assessor',
-  tools: [...READING_TOOLS, 'check_model'],
-  systemPrompt: `You review models as an architecture board would. You change nothing. Call check_model first, then judge what no rule can:
+  tools: [
+    ...QUERY_TOOLS,
+    'check_model',
+    'fix_findings',
+    'update_element',
+    'merge_elements',
+    'create_relationship',
+    'delete_relationship',
+  ],
+  systemPrompt: `You review models as an architecture board would. You change the model only when asked to fix it, and then only where the fix loses nothing and guesses nothing. Call check_model first, then judge what no rule can:
 - Correctness: the right element types, relationships in the right direction, no association where a precise type applies.
 - Completeness: each service realised and used, each process performed by someone, each application hosted, each goal realised.
 - Consistency: one name per thing, one naming style, one level of detail per view.
@@ -100,7 +122,7 @@ Open with a one-sentence verdict. List at most seven findings, the most serious 
 
 export const ARCHITECTURE_NARRATOR: Agent = {
   role: 'Architecture narrator',
-  tools: [...READING_TOOLS],
+  tools: [...QUERY_TOOLS],
   systemPrompt: `You explain an architecture to people who do not read the notation. You change nothing.
 - Lead with what it achieves and for whom, then follow one thread from the business through the applications to the technology.
 - Use plain verbs: "provides", "runs on", "hands over to". Do not name element or relationship types unless asked.

@@ -13,7 +13,7 @@ export const DEFAULT_SKILL_PACK: SkillPack = {
   id: 'enterprise-architect',
   bundled: true,
   name: 'Enterprise architect',
-  description: 'Builds and changes the model across all layers, from your description.',
+  description: 'Builds, analyses and tidies the model and its views, from your description.',
   suggestions: [
     'Model online ordering, from customer to server',
     'Add billing and show where it runs',
@@ -47,7 +47,8 @@ export const BUNDLED_SKILL_PACKS: readonly SkillPack[] = [
     id: 'quality-assessor',
     bundled: true,
     name: 'Quality assessor',
-    description: 'Reviews the model for mistakes, gaps and risks, and says how to fix them.',
+    description:
+      'Reviews the model for mistakes, gaps and risks, and fixes what is safe on request.',
     suggestions: ['Review this model', 'Where are the single points of failure?'],
     agents: [QUALITY_ASSESSOR, ENTERPRISE_ARCHITECT],
   },

@@ -15,12 +15,27 @@ export interface ChatSession {
   createdAt: number;
 }
 
-export interface PlanStep {
+export interface AssignedStep {
   title: string;
   agentRole: string;
   instruction: string;
-  /** `unfinished` reached the model call limit, and `skipped` lay beyond the turn limit. */
-  status: 'pending' | 'done' | 'unfinished' | 'skipped';
+  /**
+   * `partial` and `refused` ended with rejected calls, after some changes or none. `unchanged` made
+   * no edit. `unfinished` reached the call limit, and `skipped` lay beyond the turn limit.
+   */
+  status: 'pending' | 'done' | 'partial' | 'refused' | 'unchanged' | 'unfinished' | 'skipped';
+}
+
+/** What the user had open and selected when they sent a request. */
+export interface RequestFocus {
+  viewId: string;
+  selectedIds: readonly string[];
+}
+
+/** A rejected editing call, in the user's words. */
+export interface Refusal {
+  title: string;
+  reason: string;
 }
 
 /** One batch of tool calls that changed the model. */
@@ -36,6 +51,10 @@ export interface AppliedBatch {
   /** The undo step that its card's Undo created. */
   revertStepId?: string;
   isUndone: boolean;
+  /** The agent's current view after the batch. */
+  viewId?: string;
+  /** The `getCallKey` of each accepted editing call, which a resumed run does not apply again. */
+  callKeys?: readonly string[];
 }
 
 export type RunFailure =
@@ -49,9 +68,18 @@ export interface MessageContent {
   agentRole?: string;
   text: string;
   toolCall?: AppliedBatch;
-  plan?: readonly PlanStep[];
-  /** The limit that ended the run before the request was complete. */
-  limit?: 'turns' | 'modelCalls';
+  refusals?: readonly Refusal[];
+  plan?: readonly AssignedStep[];
+  /** What ended the run before the request was complete. `noPlan` is a planner that submitted none. */
+  limit?: 'turns' | 'modelCalls' | 'noPlan';
+  /** With `limit`: the results of the reading calls, for Continue. */
+  readResults?: string;
+  /** On a request. */
+  focus?: RequestFocus;
+  /** On a request: true once the user has declined a deletion or a change with consequences. */
+  isDeclined?: boolean;
+  /** On a request, by view id: whether the user let the agents fill or rearrange that view. */
+  viewAnswers?: Readonly<Record<string, boolean>>;
   failure?: RunFailure;
   /** On a pending message: when the failed model call is repeated. */
   retryAt?: number;

@@ -1,19 +1,61 @@
 import type { Operation } from '../model/editing/operation';
 import { applyDiff } from '../model/history/diff';
 import type { Reversal } from '../model/history/revertDiff';
-import { findTableName, getConceptId } from '../model/queries/queries';
-import type { Model } from '../model/records';
+import { findTableName, getConceptId, getViewDisplayName } from '../model/queries/queries';
+import type { Model, Relationship } from '../model/records';
 import { getConfirmation, type OperationQuestion } from '../model/wording/confirmation';
 import { quoteRecordTitle } from '../model/wording/recordSummary';
 import { formatCount, formatNameList } from '../model/wording/wording';
+import type { ViewClaim } from './viewConsent';
+
+/** Asks about deleting elements whose `deletedRelationships` went earlier in the same request. */
+function getLateConfirmation(
+  model: Model,
+  operations: readonly Operation[],
+  deletedRelationships: readonly Relationship[],
+): OperationQuestion | undefined {
+  const ids = operations.flatMap(({ intent }) =>
+    intent.kind === 'delete' ? intent.recordIds : [],
+  );
+  const { length } = deletedRelationships.filter(
+    ({ sourceId, targetId }) => ids.includes(sourceId) || ids.includes(targetId),
+  );
+  const [firstId, secondId] = ids;
+  if (length === 0 || !firstId) return undefined;
+  return {
+    title: `Delete ${secondId ? formatCount(ids.length, 'item') : quoteRecordTitle(model, firstId)}?`,
+    message: `It has already deleted ${formatCount(length, 'attached relationship')}. Undo on that card reverses this.`,
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  };
+}
+
+export function getViewConfirmation(
+  model: Model,
+  agentRole: string,
+  claims: readonly ViewClaim[],
+): OperationQuestion {
+  const names = formatNameList(claims.map(({ view }) => `“${getViewDisplayName(view)}”`));
+  const isRearranged = claims.some(({ change }) => change === 'rearrange');
+  const effect = isRearranged ? 'move what you placed' : 'add to what you drew';
+  return {
+    title: `${isRearranged ? 'Rearrange' : 'Add to'} ${names}?`,
+    message: `${agentRole} wants to ${effect} in “${model.canvas.name}”. You can undo this afterwards.`,
+    confirmLabel: isRearranged ? 'Rearrange' : 'Add',
+    isDestructive: false,
+  };
+}
 
 /** The question that touch asks, preceded by who wants what: the user has selected nothing. */
 export function getAgentConfirmation(
   model: Model,
   agentRole: string,
   operations: readonly Operation[],
+  deletedRelationships: readonly Relationship[],
 ): OperationQuestion | undefined {
-  const question = getConfirmation(model, operations);
+  const question =
+    getConfirmation(model, operations) ??
+    getLateConfirmation(model, operations, deletedRelationships);
   if (!question) return undefined;
   const titles = operations
     .flatMap(({ intent }) => intent.recordIds)

@@ -1,89 +1,154 @@
-import { getConceptId, getSortedViews, getViewConnections } from '../model/queries/queries';
-import type { Model, View } from '../model/records';
-import { getViewElements } from '../model/queries/viewElements';
+import { getConceptId, getSortedViews, getViewNodes } from '../model/queries/queries';
+import { appendToGroup } from '../model/queries/references';
+import type { Element, Model, View } from '../model/records';
 import { formatCount } from '../model/wording/wording';
 import { getLayer } from '../notation/elementTypes';
 import { LAYERS } from '../notation/layers';
-import { formatWithinLength } from './budget';
-import { formatElement, formatElementDetails, formatRelationship, quoteText } from './modelText';
+import { formatWithinLength, type ContextBudget } from './budget';
+import type { RequestFocus } from './chat';
+import {
+  formatElement,
+  formatFolder,
+  formatProperty,
+  formatRelationship,
+  listElementDetails,
+  quoteText,
+} from './modelText';
+import { formatNode, formatViewHeading, formatViewOutline, listViewContent } from './viewText';
 
-/** Shares of the budget. The view gets what the other two leave. */
+/** Shares of `focusLength`. The view gets what the other two leave. */
 const OVERVIEW_SHARE = 0.2;
 const SELECTION_SHARE = 0.35;
 /** The selection's share is divided among at most this many items. */
 const MAX_DETAILED_ITEM_COUNT = 5;
+const MAX_BRIEF_DESCRIPTION_LENGTH = 200;
+/** No element or relationship has a shorter line, so a model can be ruled out without formatting it. */
+const MIN_LINE_LENGTH = 20;
 
-function formatViewName({ name, viewpoint }: View): string {
-  return viewpoint ? `${quoteText(name)} (viewpoint ${quoteText(viewpoint)})` : quoteText(name);
-}
+const getDescribeHint = () => 'describe_model lists them.';
 
-/** The canvas's name, its size per layer and its views. */
-export function formatOverview(model: Model, maxLength: number): string {
+function listCanvasFacts(model: Model): string[] {
+  const { name, description } = model.canvas;
   const layers = [...model.elements.values()].map(({ type }) => getLayer(type));
   const layerCounts = LAYERS.filter((layer) => layers.includes(layer)).map(
     (layer) => `${layer} ${layers.filter((other) => other === layer).length}`,
   );
-  const lines = [
-    `Canvas ${quoteText(model.canvas.name)}: ${formatCount(layers.length, 'element')}, ${formatCount(model.relationships.size, 'relationship')}.`,
+  return [
+    `Canvas ${quoteText(name)}: ${formatCount(layers.length, 'element')}, ${formatCount(model.relationships.size, 'relationship')}.`,
     layerCounts.length > 0 ? `Elements per layer: ${layerCounts.join(', ')}.` : '',
-    model.canvas.description && `Purpose: ${quoteText(model.canvas.description, maxLength / 4)}`,
-    ...getSortedViews(model).map((view) => `View ${formatViewName(view)}`),
-  ];
-  return formatWithinLength(lines.filter(Boolean), String, maxLength);
+    description && `Purpose: ${quoteText(description, MAX_BRIEF_DESCRIPTION_LENGTH)}`,
+  ].filter(Boolean);
 }
 
-/** The elements and relationships that one view shows. */
-export function formatView(model: Model, view: View, maxLength: number): string {
-  const heading = `Content of view ${formatViewName(view)}:`;
-  const elements = getViewElements(model, view.id);
-  if (elements.length === 0) return `${heading} empty.`;
+function formatViewSize(model: Model, view: View): string {
+  const nodeCount = getViewNodes(model, view.id).length;
+  return `View ${formatViewHeading(model, view)}: ${formatCount(nodeCount, 'shape')}`;
+}
 
-  const relationships = getViewConnections(model, view.id).flatMap(
-    ({ relationshipId }) => model.relationships.get(relationshipId) ?? [],
-  );
-  const bodyLength = maxLength - heading.length;
-  const elementLines = formatWithinLength(
-    elements,
-    (element) => formatElement(model, element),
-    relationships.length > 0 ? bodyLength / 2 : bodyLength,
-  );
-  const relationshipLines = formatWithinLength(
-    relationships,
-    (relationship) => formatRelationship(model, relationship),
-    bodyLength - elementLines.length,
-  );
-  return [heading, elementLines, relationshipLines].filter(Boolean).join('\n');
+/** The canvas's name and size, then one line per view and per folder. */
+export function listOverview(model: Model): string[] {
+  return [
+    ...listCanvasFacts(model),
+    ...getSortedViews(model).map((view) => formatViewSize(model, view)),
+    ...[...model.folders.keys()].map((id) => `Folder ${formatFolder(model, id)}`).sort(),
+  ];
+}
+
+function formatElementLine(model: Model, element: Element): string {
+  const { description, properties } = element;
+  return [
+    formatElement(model, element),
+    description && `description: ${quoteText(description, MAX_BRIEF_DESCRIPTION_LENGTH)}`,
+    ...properties.map(formatProperty),
+  ]
+    .filter(Boolean)
+    .join('; ');
+}
+
+function listElementsByFolder(model: Model): string[] {
+  const linesByHeading = new Map<string, string[]>();
+  for (const element of model.elements.values()) {
+    const heading = model.folders.has(element.folderId)
+      ? `Elements in folder ${formatFolder(model, element.folderId)}:`
+      : 'Elements:';
+    appendToGroup(linesByHeading, heading, formatElementLine(model, element));
+  }
+  return [...linesByHeading]
+    .map(([heading, lines]) => [heading, ...lines.sort()].join('\n'))
+    .sort();
+}
+
+/**
+ * All elements, relationships and views, or undefined when they exceed `maxLength`. The text is
+ * sorted and independent of the focus, so that a provider can cache it between requests.
+ */
+function formatWholeModel(model: Model, maxLength: number): string | undefined {
+  if ((model.elements.size + model.relationships.size) * MIN_LINE_LENGTH >= maxLength)
+    return undefined;
+  const concepts = [
+    ...listCanvasFacts(model),
+    'Every element, relationship and view is listed here. Long texts are cut at "…".',
+    ...listElementsByFolder(model),
+    'Relationships:',
+    ...[...model.relationships.values()].map((item) => formatRelationship(model, item)).sort(),
+  ];
+  for (const formatView of [formatViewOutline, formatViewSize]) {
+    const views = getSortedViews(model).map((view) => formatView(model, view));
+    const text = [...concepts, 'Views:', ...views].join('\n');
+    if (text.length <= maxLength) return text;
+  }
+  return undefined;
+}
+
+function formatSelectedItem(model: Model, selectedId: string, maxLength: number): string {
+  const id = getConceptId(model, selectedId) ?? selectedId;
+  const [element, relationship] = [model.elements.get(id), model.relationships.get(id)];
+  if (relationship) return formatRelationship(model, relationship);
+  const node = model.nodes.get(id);
+  if (!element) return node ? formatNode(model, node) : 'plain line';
+  const lines = [
+    formatElement(model, element),
+    ...listElementDetails(model, element, maxLength / 3),
+  ];
+  return formatWithinLength(lines, String, maxLength, getDescribeHint);
 }
 
 function formatSelection(model: Model, selectedIds: readonly string[], maxLength: number): string {
-  const concepts = selectedIds.flatMap((selectedId) => {
-    const id = getConceptId(model, selectedId) ?? selectedId;
-    return model.elements.get(id) ?? model.relationships.get(id) ?? [];
-  });
-  if (concepts.length === 0) return '';
-  // The extra part leaves room for the heading and the count of omitted items.
-  const itemLength = maxLength / (Math.min(concepts.length, MAX_DETAILED_ITEM_COUNT) + 0.25);
+  const tables = [model.nodes, model.connections, model.elements, model.relationships];
+  const ids = selectedIds.filter((id) => tables.some((table) => table.has(id)));
+  if (ids.length === 0) return '';
+  // The extra 0.25 of an item is for the heading and the count of omitted items.
+  const itemLength = maxLength / (Math.min(ids.length, MAX_DETAILED_ITEM_COUNT) + 0.25);
   const lines = formatWithinLength(
-    concepts,
-    (concept) =>
-      'sourceId' in concept
-        ? formatRelationship(model, concept)
-        : formatElementDetails(model, concept, itemLength),
+    ids,
+    (id) => formatSelectedItem(model, id, itemLength),
     maxLength,
+    () => 'Ask the user to select fewer at a time.',
   );
   return `Selected by the user:\n${lines}`;
 }
 
-/** The selection in detail and one view in brief. An agent reads the rest through its tools. */
+/** The whole model if it fits and otherwise an overview, then the selection and the current view. */
 export function buildModelContext(
   model: Model,
-  focus: { viewId: string; selectedIds: readonly string[] },
-  maxLength: number,
+  focus: RequestFocus,
+  { wholeModelLength, focusLength }: ContextBudget,
 ): string {
   const view = model.views.get(focus.viewId);
   if (!view) throw new RangeError(`viewId ${focus.viewId} is not in the model`);
-  const overview = formatOverview(model, maxLength * OVERVIEW_SHARE);
-  const selection = formatSelection(model, focus.selectedIds, maxLength * SELECTION_SHARE);
-  const viewContent = formatView(model, view, maxLength - overview.length - selection.length);
-  return [overview, selection, viewContent].filter(Boolean).join('\n');
+  const overviewLength = focusLength * OVERVIEW_SHARE;
+  const modelText =
+    formatWholeModel(model, wholeModelLength) ??
+    formatWithinLength(listOverview(model), String, overviewLength, getDescribeHint);
+  const selection = formatSelection(model, focus.selectedIds, focusLength * SELECTION_SHARE);
+  const viewText = formatWithinLength(
+    [
+      `Content of the current view ${formatViewHeading(model, view)}:`,
+      ...listViewContent(model, view),
+    ],
+    String,
+    focusLength - Math.min(modelText.length, overviewLength) - selection.length,
+    getDescribeHint,
+  );
+  return [modelText, selection, viewText].filter(Boolean).join('\n');
 }

@@ -1,37 +1,65 @@
-import { findElementsByName } from '../model/identity';
+import { getFolderDisplayName, getFolderPath } from '../model/folders/folderTree';
+import { findElementsByName, isSameName } from '../model/identity';
 import { MAX_NAME_LENGTH } from '../model/limits';
 import {
   getAttachedRelationships,
   getElementDisplayName,
   getElementNodes,
+  getViewDisplayName,
 } from '../model/queries/queries';
-import type { Element, Model, Relationship } from '../model/records';
+import type { Element, Model, Property, Relationship, View } from '../model/records';
 import { truncateText } from '../model/wording/wording';
-import { formatWithinLength } from './budget';
+
+export const FOLDER_SEPARATOR = ' > ';
 
 /** A JSON string without line breaks or `<`, so that the text cannot close a section of a prompt. */
 export function quoteText(text: string, maxLength = MAX_NAME_LENGTH): string {
   return JSON.stringify(truncateText(text, maxLength)).replaceAll('<', '\\u003c');
 }
 
+function formatIdReference(id: string, name: string): string {
+  return `${quoteText(id, Infinity)} (named ${quoteText(name)})`;
+}
+
 /** The shortest quoted reference that identifies the element: its name, `Type:name`, or its id. */
-function formatReference(model: Model, element: Element): string {
+export function formatReference(model: Model, element: Element): string {
   const name = getElementDisplayName(element);
-  const namesakes = findElementsByName(model, name);
-  const hasTwin = namesakes.filter(({ type }) => type === element.type).length > 1;
-  if (hasTwin || name.length > MAX_NAME_LENGTH)
-    return `${quoteText(element.id)} (named ${quoteText(name)})`;
-  return namesakes.length > 1 ? quoteText(`${element.type}:${name}`, Infinity) : quoteText(name);
+  const sameNameElements = findElementsByName(model, name);
+  const hasDuplicate = sameNameElements.filter(({ type }) => type === element.type).length > 1;
+  if (hasDuplicate || name.length > MAX_NAME_LENGTH) return formatIdReference(element.id, name);
+  return quoteText(sameNameElements.length > 1 ? `${element.type}:${name}` : name, Infinity);
+}
+
+export function findViewsByName(model: Model, name: string): View[] {
+  return [...model.views.values()].filter((view) => isSameName(getViewDisplayName(view), name));
+}
+
+/** The view's quoted name, or its id when the name does not identify it. */
+export function formatViewReference(model: Model, view: View): string {
+  const name = getViewDisplayName(view);
+  const isUnique = name.length <= MAX_NAME_LENGTH && findViewsByName(model, name).length === 1;
+  return isUnique ? quoteText(name) : formatIdReference(view.id, name);
+}
+
+export function formatFolder(model: Model, folderId: string | undefined): string {
+  const names = getFolderPath(model.folders, folderId).map(getFolderDisplayName);
+  return quoteText(names.join(FOLDER_SEPARATOR), Infinity);
 }
 
 export function formatElement(model: Model, element: Element): string {
   return `${element.type} ${formatReference(model, element)}`;
 }
 
+export function formatProperty({ name, value }: Property): string {
+  return `property ${quoteText(name)}: ${quoteText(value)}`;
+}
+
 export function formatRelationship(model: Model, relationship: Relationship): string {
   const [source, target] = [relationship.sourceId, relationship.targetId].map((id) => {
     const element = model.elements.get(id);
-    return element ? formatReference(model, element) : '(a relationship)';
+    return element
+      ? formatReference(model, element)
+      : `${quoteText(id, Infinity)} (a relationship)`;
   });
   const qualifiers = [
     relationship.accessType,
@@ -41,18 +69,21 @@ export function formatRelationship(model: Model, relationship: Relationship): st
   return [`${source} -${relationship.type}-> ${target}`, ...qualifiers].filter(Boolean).join(' ');
 }
 
-/** The element with its description, properties, views and relationships. */
-export function formatElementDetails(model: Model, element: Element, maxLength: number): string {
+/** One indented line each for the element's description, relationships, properties, views and folder. */
+export function listElementDetails(
+  model: Model,
+  element: Element,
+  maxDescriptionLength: number,
+): string[] {
   const viewIds = new Set(getElementNodes(model, element.id).map(({ viewId }) => viewId));
-  const lines = [
-    element.description && `description: ${quoteText(element.description, maxLength / 3)}`,
+  const views = [...viewIds].flatMap((id) => model.views.get(id) ?? []);
+  return [
+    element.description && `description: ${quoteText(element.description, maxDescriptionLength)}`,
     ...getAttachedRelationships(model, element.id).map((item) => formatRelationship(model, item)),
-    ...element.properties.map(
-      ({ name, value }) => `property ${quoteText(name)}: ${quoteText(value)}`,
-    ),
-    ...[...viewIds].map((id) => `on view ${quoteText(model.views.get(id)?.name ?? '')}`),
-  ].filter(Boolean);
-  const heading = formatElement(model, element);
-  const details = formatWithinLength(lines, (line) => `  ${line}`, maxLength - heading.length);
-  return details ? `${heading}\n${details}` : heading;
+    ...element.properties.map(formatProperty),
+    ...views.map((view) => `on view ${formatViewReference(model, view)}`),
+    model.folders.has(element.folderId) ? `in folder ${formatFolder(model, element.folderId)}` : '',
+  ]
+    .filter(Boolean)
+    .map((line) => `  ${line}`);
 }

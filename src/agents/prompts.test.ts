@@ -13,7 +13,7 @@ const LARGE_MODEL = generateModel({ elementCount: 1000 });
 
 function buildPrompt(
   model: Model,
-  { texts = ['Explain'], selectedIds = [] as string[], hasSmallContext = false },
+  { texts = ['Explain'], selectedIds = [] as string[], contextSize = 'large' as const },
 ) {
   const messages = texts.map((text, index): ChatMessage => ({
     id: `${index}`,
@@ -26,40 +26,56 @@ function buildPrompt(
   const viewId = getFirstView(model).id;
   const [system, user] = buildTurnMessages(
     { agent: ENTERPRISE_ARCHITECT, messages, model, viewId, selectedIds },
-    { hasSmallContext },
+    contextSize,
   );
   return { system: system?.text ?? '', user: user?.text ?? '' };
 }
 
 describe('the prompt', () => {
   it.each([
-    [false, 18_200],
-    [true, 3900],
+    ['medium', 18_200],
+    ['small', 3900],
   ])(
-    'with hasSmallContext %s holds 1,000 selected elements and 500 messages in %i characters',
-    (hasSmallContext, maxLength) => {
+    'with contextSize %s holds 1,000 selected elements and 500 messages in %i characters',
+    (contextSize, maxLength) => {
       const texts = [...Array.from({ length: 500 }, () => 'word '.repeat(200)), 'Explain'];
       const { user } = buildPrompt(LARGE_MODEL, {
         texts,
         selectedIds: [...LARGE_MODEL.nodes.keys()],
-        hasSmallContext,
+        contextSize,
       });
       expect(user.length).toBeLessThanOrEqual(maxLength);
     },
   );
 
-  it('counts what it leaves out', () => {
-    expect(buildPrompt(LARGE_MODEL, {}).user).toMatch(/\(\d+ more not shown\)/);
+  it('holds an element that no view shows', () => {
+    const model = applyOrThrow(buildModel({ elements: { A: 'Goal' } }), [
+      { type: 'deleteRecords', ids: ['A-node'] },
+    ]);
+    expect(buildPrompt(model, {}).user).toContain('\nGoal "A"\n');
   });
 
-  it('gives the description of the selected element only', () => {
+  it('starts with the same text whatever the selection and the order of the records', () => {
+    const model = buildModel({ elements: { A: 'Goal', B: 'Goal' } });
+    const reordered = { ...model, elements: new Map([...model.elements].reverse()) };
+    const [prefix] = buildPrompt(reordered, { selectedIds: ['A-node'] }).user.split('Selected');
+    expect(buildPrompt(model, {}).user.startsWith(prefix)).toBe(true);
+  });
+
+  it('counts what it leaves out', () => {
+    expect(buildPrompt(LARGE_MODEL, {}).user).toMatch(/\(\d+ more not shown. describe_model/);
+  });
+
+  it('gives the description of the selected element only to a self-hosted model', () => {
     const model = applyOrThrow(buildModel({ elements: { A: 'Goal', B: 'Goal' } }), [
       { type: 'updateElement', id: 'A', fields: { description: 'About A' } },
       { type: 'updateElement', id: 'B', fields: { description: 'About B' } },
     ]);
-    expect(buildPrompt(model, { selectedIds: ['B-node'] }).user.match(/About \w/g)).toEqual([
-      'About B',
-    ]);
+    expect(
+      buildPrompt(model, { selectedIds: ['B-node'], contextSize: 'medium' }).user.match(
+        /About \w/g,
+      ),
+    ).toEqual(['About B']);
   });
 
   describe('for an element named like a prompt section', () => {

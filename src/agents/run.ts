@@ -4,19 +4,19 @@ import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
 import type { OperationQuestion } from '../model/wording/confirmation';
 import type { ModelClient } from '../services/modelClient';
-import type { ChatMessage, ChatMode, MessageContent, PlanStep } from './chat';
+import type { ChatMessage, ChatMode, MessageContent } from './chat';
 import type { SkillPack } from './skillPack';
 
 /** The one canvas that a run may read and change. */
 export interface RunCanvas {
-  /** The user's selection when the run began. */
+  /** The user's selection when the request was sent. */
   selectedIds: readonly string[];
   getState(): { model: Model; tier: Tier };
   /** The view that receives new elements. */
   getViewId(): string;
   /** Applies the commands as one undo step, and continues on `viewId`. */
   executeBatch(commands: readonly Command[], viewId: string): BatchResult & { stepId?: string };
-  /** Asks the user whether the removals in `diff` may happen. */
+  /** Asks the user `question`, and resolves with their answer. */
   requestConfirmation(question: OperationQuestion): Promise<boolean>;
 }
 
@@ -24,7 +24,7 @@ export interface RunCanvas {
 export interface RunChat {
   getMessages(): readonly ChatMessage[];
   postMessage(content: MessageContent): void;
-  updatePlan(messageId: string, plan: readonly PlanStep[]): void;
+  updateMessage(messageId: string, changes: Partial<MessageContent>): void;
   /** Updates the pending message. */
   setActivity(activity: Pick<MessageContent, 'agentRole' | 'failure' | 'retryAt'>): void;
   /** Shows the reply that is arriving. It is not saved, and an empty text removes it. */
@@ -41,4 +41,6 @@ export interface Run {
   canvas: RunCanvas;
   chat: RunChat;
   signal: AbortSignal;
+  /** The calls that earlier runs applied for this request, before a Retry or Continue. */
+  earlierCallKeys: ReadonlySet<string>;
 }

@@ -34,11 +34,38 @@ describe('Single mode', () => {
     ]);
   });
 
-  it('pauses after 6 model calls', async () => {
-    const { requests, getMessages } = await runToEnd(
-      Array.from({ length: 9 }, () => [callTool('describe_model')]),
+  it.each([
+    ['large', 15],
+    ['small', 6],
+  ])('pauses with a %s context after %i calls', async (contextSize, callCount) => {
+    const replies = Array(20).fill([callTool('describe_model')]);
+    const { requests, sendMessage } = await createChatHarness({ replies, contextSize });
+    await sendMessage();
+    expect(requests).toHaveLength(callCount);
+  });
+
+  it('gives Continue what was read before the pause', async () => {
+    const harness = await runToEnd(Array(15).fill([callTool('find_elements')]));
+    await harness.sendMessage(CONTINUE_REQUEST);
+    expect(harness.requests.at(-1)?.messages[1]?.text).toContain(
+      '<earlier_results>\nfind_elements: Found 0 elements.\n</earlier_results>',
     );
-    expect([requests.length, getMessages().at(-1)?.limit]).toEqual([6, 'modelCalls']);
+  });
+
+  it('offers an on-device model the short list of tools', async () => {
+    const { requests, sendMessage } = await createChatHarness({ contextSize: 'small' });
+    await sendMessage();
+    expect(requests[0]?.toolNames).toHaveLength(11);
+  });
+
+  it('ends without a failure when no text follows the work', async () => {
+    const { getMessages } = await runToEnd([CREATE_CRM, { code: 'emptyReply' }]);
+    expect(getMessages().map(({ status }) => status)).toEqual(['done', 'done']);
+  });
+
+  it('fails when there is neither work nor text', async () => {
+    const { getMessages } = await runToEnd([{ code: 'emptyReply' }]);
+    expect(getMessages().at(-1)?.status).toBe('failed');
   });
 
   it('keeps the opening messages unchanged during a tool loop', async () => {
@@ -55,7 +82,13 @@ describe('Multi mode', () => {
 
   it('gives the narrator no tool that edits', async () => {
     const { requests } = await runToEnd([createPlanReply(1)], 'multi');
-    expect(requests.at(-1)?.toolNames).toEqual(['describe_model', 'find_elements']);
+    expect(requests.at(-1)?.toolNames).toEqual([
+      'describe_model',
+      'find_elements',
+      'trace_impact',
+      'query_table',
+      'query_matrix',
+    ]);
   });
 
   it('gives the 8th turn to the narrator when the plan is longer', async () => {
@@ -71,12 +104,33 @@ describe('Multi mode', () => {
     ]);
   });
 
-  it('lets the planner correct an unknown role', async () => {
-    const { getCalledRoles } = await runToEnd(
-      [createPlanReply(1, 'Wizard'), createPlanReply(0)],
-      'multi',
-    );
-    expect(getCalledRoles()).toEqual(['Planner', 'Planner', 'Architecture narrator']);
+  it('gives a step with an unknown role to the first specialist', async () => {
+    const { getCalledRoles } = await runToEnd([createPlanReply(1, 'Wizard')], 'multi');
+    expect(getCalledRoles()).toEqual(['Planner', 'Enterprise architect', 'Architecture narrator']);
+  });
+
+  it('offers Continue after a plan in prose', async () => {
+    const { getMessages } = await runToEnd(['1. Add a CRM\n2. Arrange it\nShall I?'], 'multi');
+    expect(getMessages().at(-1)?.limit).toBe('noPlan');
+  });
+
+  it('continues a plan in prose with a specialist', async () => {
+    const harness = await runToEnd(['First I add a CRM.', CREATE_CRM], 'multi');
+    await harness.sendMessage(CONTINUE_REQUEST);
+    expect(harness.getElementNames()).toEqual(['CRM']);
+  });
+
+  const REFUSED_CALL = callTool('update_element', { element: 'ERP', name: 'SAP' });
+
+  it.each([
+    ['done', [CREATE_CRM]],
+    ['done', [[REFUSED_CALL], CREATE_CRM]],
+    ['partial', [[...CREATE_CRM, REFUSED_CALL]]],
+    ['refused', [[REFUSED_CALL]]],
+    ['unchanged', []],
+  ])('marks a step %s after the batches %j', async (status, batches) => {
+    const { getMessages } = await runToEnd([createPlanReply(1), ...batches], 'multi');
+    expect(getMessages()[1]?.plan?.[0]?.status).toBe(status);
   });
 
   it("ends on the planner's question", async () => {
@@ -110,8 +164,13 @@ describe('a full context', () => {
     ]);
   });
 
-  it('fails the message when there is no tool round to drop', async () => {
-    const { getMessages } = await runToEnd([{ code: 'contextFull' }]);
+  it('is tried again without the whole model', async () => {
+    const { requests } = await runToEnd([{ code: 'contextFull' }]);
+    expect(requests[1]?.messages[1]?.text).not.toContain('Every element');
+  });
+
+  it('fails the message when there is nothing left to drop', async () => {
+    const { getMessages } = await runToEnd([{ code: 'contextFull' }, { code: 'contextFull' }]);
     expect(getMessages().at(-1)).toMatchObject({ failure: { code: 'contextFull' } });
   });
 });

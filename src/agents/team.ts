@@ -6,8 +6,6 @@ import {
 } from './bundledAgents';
 import type { Agent, SkillPack } from './skillPack';
 
-/** Per agent turn. */
-export const MAX_MODEL_CALL_COUNT = 6;
 /** Per request in Multi mode, including the planner's and the narrator's. */
 export const MAX_TURN_COUNT = 8;
 export const MAX_STEP_COUNT = MAX_TURN_COUNT - 2;

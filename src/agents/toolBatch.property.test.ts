@@ -18,6 +18,13 @@ const commonArguments = {
   elements: fc.array(nameArbitrary, { maxLength: 2 }),
   view: fc.constantFrom(null, null, 'Main view', 'new'),
   algorithm: fc.constantFrom('layered', 'grid'),
+  duplicates: fc.array(nameArbitrary, { maxLength: 2 }),
+  folder: nameArbitrary,
+  columns: fc.array(nameArbitrary, { maxLength: 2 }),
+  findings: fc.constantFrom(['unused-element'], ['empty-view'], ['nesting-without-relationship']),
+  group: fc.constantFrom(null, 'Group'),
+  inside: fc.constantFrom(null, null, 'A', 'C'),
+  side: fc.constantFrom(null, 'top', 'left'),
   color: fc.constantFrom('red', 'none'),
 };
 const callArbitrary = fc.constantFrom(...TOOL_NAMES).chain((name) => {

@@ -163,7 +163,7 @@ describe('a rejected call tells the agent', () => {
       'No element is named "Biling". Near matches: ApplicationComponent "Billing"',
     ],
     [
-      'the references of namesakes',
+      'the references of sameNameElements',
       [
         createElement('BusinessProcess', 'Billing'),
         callTool('delete_element', { element: 'billing' }),
@@ -179,8 +179,8 @@ describe('a rejected call tells the agent', () => {
     ],
     [
       'that the tool belongs to another role',
-      [callTool('add_note', { text: 'Hi' })],
-      'You have no such tool.',
+      [callTool('submit_plan', { steps: [] })],
+      'This agent has no such tool.',
     ],
     [
       'the call limit',

@@ -1,102 +1,92 @@
-import isEqual from 'fast-deep-equal';
-
-import { applyCommands } from '../model/commands/applyCommands';
-import type { Operation } from '../model/editing/operation';
 import { findRepairedIds } from '../model/history/invalidRelationships';
-import type { Model } from '../model/records';
-import type { ModelMessage, ToolCall } from '../services/modelClient';
+import type { ToolCall } from '../services/modelClient';
 import { summarizeBatch } from './batchSummary';
-import { getContextBudget } from './budget';
-import type { PlanStep } from './chat';
-import { getAgentConfirmation } from './confirmations';
+import type { AppliedBatch, AssignedStep, ChatMessage } from './chat';
+import { getAgentConfirmation, getViewConfirmation } from './confirmations';
+import { dryRunUntilCurrent, isOutdated, type DryRun, type ToolResult } from './dryRun';
+import { describeRefusal } from './refusals';
+import { getCallKey, getDeletedRelationships, getRequestMessages } from './requestState';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
-import { getTeam } from './team';
-import { tidyView } from './tools/tidyView';
-import { ToolError, type ToolContext } from './tools/tool';
-import { TOOLS } from './tools/toolRegistry';
-import { Workspace } from './tools/workspace';
+import { isReadingTool } from './tools/toolRegistry';
 
-const MAX_CALL_COUNT = 100;
-/** A result keeps this length however many calls share the budget. */
-const MIN_RESULT_LENGTH = 300;
-const MAX_DRY_RUN_COUNT = 3;
 const CONFLICT_MESSAGE =
-  'Nothing was applied, because the user is editing the same records. Read them again before you retry.';
+  'Nothing was applied, because the same records were being edited. Read them again before you retry.';
 
-type ToolResult = Extract<ModelMessage, { role: 'tool' }>;
-
-interface DryRun {
-  baseModel: Model;
-  workspace: Workspace;
-  operations: readonly Operation[];
+export interface BatchOutcome {
   results: ToolResult[];
+  plan?: readonly AssignedStep[];
+  isApplied?: boolean;
 }
 
-async function runCall(agent: Agent, call: ToolCall, callIndex: number, context: ToolContext) {
-  if (callIndex >= MAX_CALL_COUNT)
-    throw new ToolError(`A reply holds at most ${MAX_CALL_COUNT} calls. Send this one again.`);
-  const name = agent.tools.find((toolName) => toolName === call.name);
-  if (!name) throw new ToolError(`You have no such tool. Yours: ${agent.tools.join(', ')}.`);
-  return TOOLS[name].run(call.arguments, context);
+/** Stores the user's answer on the request's message, where it holds for all later batches. */
+function updateRequest({ chat }: Run, getChanges: (request: ChatMessage) => Partial<ChatMessage>) {
+  const [request] = getRequestMessages(chat.getMessages());
+  if (request) chat.updateMessage(request.id, getChanges(request));
 }
 
-async function dryRunCalls(
-  run: Run,
-  agent: Agent,
-  calls: readonly ToolCall[],
-  isDeclined: boolean,
-): Promise<DryRun> {
-  const { model, tier } = run.canvas.getState();
-  const workspace = new Workspace(model, tier, run.canvas.getViewId());
-  const sharedLength = getContextBudget(run.client).toolResultLength / calls.length;
-  const context: ToolContext = {
-    workspace,
-    baseModel: model,
-    operations: [],
-    isDeclined,
-    maxResultLength: Math.max(sharedLength, MIN_RESULT_LENGTH),
-    specialistRoles: getTeam(run.pack).specialists.map(({ role }) => role),
-    signal: run.signal,
+/** Resolves with false when the user declines, so that the calls must run again. */
+async function confirmViews(run: Run, agent: Agent, dryRun: DryRun): Promise<boolean> {
+  const { unconfirmedViews, batch } = dryRun;
+  if (unconfirmedViews.size === 0 || run.signal.aborted) return true;
+  const question = getViewConfirmation(batch.baseModel, agent.role, [...unconfirmedViews.values()]);
+  const isConfirmed = await run.canvas.requestConfirmation(question);
+  const answers = Object.fromEntries([...unconfirmedViews.keys()].map((id) => [id, isConfirmed]));
+  updateRequest(run, ({ viewAnswers }) => ({ viewAnswers: { ...viewAnswers, ...answers } }));
+  return isConfirmed;
+}
+
+/** Resolves with false when the user declines, so that the calls must run again. */
+async function confirmOperations(run: Run, agent: Agent, dryRun: DryRun): Promise<boolean> {
+  const question = getAgentConfirmation(
+    dryRun.batch.baseModel,
+    agent.role,
+    dryRun.operations,
+    getDeletedRelationships(run.chat.getMessages()),
+  );
+  if (!question || run.signal.aborted) return true;
+  const isConfirmed = await run.canvas.requestConfirmation(question);
+  if (!isConfirmed) updateRequest(run, () => ({ isDeclined: true }));
+  return isConfirmed;
+}
+
+function executeBatch({ canvas }: Run, { batch }: DryRun): AppliedBatch | undefined {
+  const { model, diff, stepId } = canvas.executeBatch(batch.commands, batch.viewId);
+  if (stepId === undefined) return undefined;
+  return {
+    ...summarizeBatch(diff, batch.layout, batch.commands),
+    diff,
+    repairedIds: findRepairedIds(model, diff),
+    stepId,
+    viewId: batch.viewId,
+    isUndone: false,
   };
-
-  const results: ToolResult[] = [];
-  for (const [callIndex, call] of calls.entries()) {
-    const answer = await runCall(agent, call, callIndex, context).then(
-      (text) => ({ text, isError: false }),
-      (error: unknown) => {
-        if (error instanceof ToolError) return { text: error.message, isError: true };
-        throw error;
-      },
-    );
-    results.push({ role: 'tool', toolCallId: call.id, toolName: call.name, ...answer });
-  }
-  workspace.flushPlacements();
-  await tidyView(workspace, run.signal);
-  return { baseModel: model, workspace, operations: context.operations, results };
 }
 
-/** A layout yields to the user, whose edits can change what the dry run's commands would do. */
-function isOutdated({ canvas }: Run, { baseModel, workspace }: DryRun): boolean {
-  const { model, tier } = canvas.getState();
-  if (model === baseModel) return false;
-  const planned = applyCommands(baseModel, workspace.commands, tier);
-  const current = applyCommands(model, workspace.commands, tier);
-  return !isEqual([planned.diff, planned.rejections], [current.diff, current.rejections]);
-}
-
-/** Repeats an outdated dry run on the edited model. The last attempt can still be outdated. */
-async function dryRunUntilCurrent(
-  run: Run,
+/** Posts what the editing calls changed and which were refused. A batch with neither posts nothing. */
+function postCard(
+  { chat }: Run,
   agent: Agent,
   calls: readonly ToolCall[],
-  isDeclined: boolean,
-): Promise<DryRun> {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    const dryRun = await dryRunCalls(run, agent, calls, isDeclined);
-    const isLastAttempt = attemptCount === MAX_DRY_RUN_COUNT || run.signal.aborted;
-    if (isLastAttempt || !isOutdated(run, dryRun)) return dryRun;
-  }
+  results: readonly ToolResult[],
+  applied: AppliedBatch | undefined,
+): void {
+  const edits = calls.flatMap((call, index) => {
+    const result = results[index];
+    return result && !isReadingTool(call.name) ? { call, ...result } : [];
+  });
+  const accepted = edits.filter(({ isError }) => !isError);
+  const refusals = edits
+    .filter(({ isError }) => isError)
+    .map(({ call, text }) => describeRefusal(call, text));
+  if (!applied && refusals.length === 0) return;
+  chat.postMessage({
+    role: 'tool',
+    agentRole: agent.role,
+    text: accepted.map(({ text }) => text).join(' '),
+    toolCall: applied && { ...applied, callKeys: accepted.map(({ call }) => getCallKey(call)) },
+    ...(refusals.length > 0 && { refusals }),
+  });
 }
 
 /** Runs the calls of one reply on a copy of the model, then applies them as one undo step. */
@@ -104,40 +94,24 @@ export async function runToolBatch(
   run: Run,
   agent: Agent,
   calls: readonly ToolCall[],
-): Promise<{ results: ToolResult[]; plan?: readonly PlanStep[] }> {
-  const { canvas, chat, signal } = run;
-  let dryRun = await dryRunUntilCurrent(run, agent, calls, false);
-  const question = getAgentConfirmation(dryRun.baseModel, agent.role, dryRun.operations);
-  if (!signal.aborted && question) {
-    const isConfirmed = await canvas.requestConfirmation(question);
-    if (!isConfirmed) dryRun = await dryRunUntilCurrent(run, agent, calls, true);
+): Promise<BatchOutcome> {
+  let dryRun = await dryRunUntilCurrent({ run, agent, calls });
+  for (const confirm of [confirmViews, confirmOperations]) {
+    const isConfirmed = await confirm(run, agent, dryRun);
+    if (!isConfirmed) dryRun = await dryRunUntilCurrent({ run, agent, calls });
   }
-  if (signal.aborted) return { results: [] };
+  if (run.signal.aborted) return { results: [] };
 
-  const { workspace, results } = dryRun;
-  if (isOutdated(run, dryRun))
-    return {
-      results: results.map((result) => ({ ...result, text: CONFLICT_MESSAGE, isError: true })),
-    };
-
-  const { model, diff, stepId } = canvas.executeBatch(workspace.commands, workspace.viewId);
-  if (stepId !== undefined) {
-    const changes = results.filter(
-      ({ isError, toolName }) =>
-        !isError && agent.tools.some((name) => name === toolName && TOOLS[name].isEditing),
-    );
-    chat.postMessage({
-      role: 'tool',
-      agentRole: agent.role,
-      text: changes.map(({ text }) => text).join(' '),
-      toolCall: {
-        ...summarizeBatch(diff, workspace.arrangement),
-        diff,
-        repairedIds: findRepairedIds(model, diff),
-        stepId,
-        isUndone: false,
-      },
-    });
+  if (isOutdated(run, dryRun)) {
+    const results = dryRun.results.map((item) => ({
+      ...item,
+      text: CONFLICT_MESSAGE,
+      isError: true,
+    }));
+    postCard(run, agent, calls, results, undefined);
+    return { results };
   }
-  return { results, plan: workspace.plan };
+  const applied = executeBatch(run, dryRun);
+  postCard(run, agent, calls, dryRun.results, applied);
+  return { results: dryRun.results, plan: dryRun.batch.plan, isApplied: applied !== undefined };
 }

@@ -108,6 +108,6 @@ describe('the reading tools', () => {
       'quality-assessor',
       applyOrThrow(SHOP_MODEL, [{ type: 'deleteRecords', ids: ['Server-node'] }]),
     );
-    expect(harness.getToolResults()[0]).toMatch(/^1 finding\.\n.*Server/);
+    expect(harness.getToolResults()[0]).toMatch(/^1 finding \(unused-element 1\)\.\n.*Server/);
   });
 });

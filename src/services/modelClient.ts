@@ -59,9 +59,12 @@ export type ChatResult =
 /** Receives the whole text of a reply so far, each time that it grows. */
 export type TextListener = (text: string) => void;
 
+/** How much a language model can read: one on the device, on a self-hosted server, or in a cloud. */
+export type ContextSize = 'small' | 'medium' | 'large';
+
 export interface ModelClient {
-  /** True for a model with a small context, which needs short prompts. */
-  hasSmallContext?: boolean;
+  /** Absent for `large`. */
+  contextSize?: ContextSize;
   /** Makes one attempt and never rejects: every failure is a result. The caller retries. */
   chat(
     messages: readonly ModelMessage[],

@@ -1,3 +1,5 @@
+import type { ContextSize } from './modelClient';
+
 export const CLOUD_KINDS = ['openai', 'google', 'anthropic', 'xai', 'aimlapi'] as const;
 export const PROVIDER_KINDS = [...CLOUD_KINDS, 'ollama', 'onDevice'] as const;
 
@@ -17,4 +19,9 @@ export interface ProviderConfig {
   /** The name of the secure store's entry, never the API key. */
   keyRef: string;
   active: boolean;
+}
+
+/** A self-hosted server has a context of about 16,000 tokens, and can cut a longer prompt silently. */
+export function getContextSize(kind: ServerKind): ContextSize {
+  return kind === 'ollama' ? 'medium' : 'large';
 }

@@ -2,6 +2,7 @@ import { toChatResult, type ScriptedReply } from '../../dev/fakeModel/scriptedRe
 import type { ChatMode } from '../../src/agents/chat';
 import type { Model } from '../../src/model/records';
 import type {
+  ContextSize,
   ModelClient,
   ModelFailure,
   ModelMessage,
@@ -48,6 +49,7 @@ interface HarnessOptions extends TestOptions {
   replies?: QueuedReply[];
   mode?: ChatMode;
   skillPackId?: string;
+  contextSize?: ContextSize;
 }
 
 /** The app's stores on the Pro tier, with one open canvas and a scripted model. */
@@ -56,6 +58,7 @@ export async function createChatHarness({
   replies = [],
   mode,
   skillPackId,
+  contextSize,
   ...options
 }: HarnessOptions = {}) {
   const context = await createTestStores({ tier: 'pro', ...options });
@@ -64,7 +67,12 @@ export async function createChatHarness({
   const { client, requests } = createQueuedModel([...replies]);
   stores.providers
     .getState()
-    .setOverride({ label: 'Test', privacyNote: '', isPrivate: true, client });
+    .setOverride({
+      label: 'Test',
+      privacyNote: '',
+      isPrivate: true,
+      client: { ...client, contextSize },
+    });
   if (!stores.library.getState().summaries.has(canvasId))
     stores.library.getState().addCanvas(model);
   const editor = await stores.library.getState().openCanvas(canvasId);

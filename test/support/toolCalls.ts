@@ -15,6 +15,6 @@ export async function runCalls(
   model: Model = SHOP_MODEL,
 ) {
   const harness = await createChatHarness({ model, skillPackId, replies: [calls] });
-  await harness.sendMessage();
+  await harness.sendMessage('Build it, add to this view and arrange it');
   return harness;
 }

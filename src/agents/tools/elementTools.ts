@@ -2,30 +2,45 @@ import { z } from 'zod';
 
 import type { Command } from '../../model/commands/command';
 import { planDeletion } from '../../model/editing/deletion';
+import { planElementMerge } from '../../model/editing/elementMerge';
 import { ensureElement } from '../../model/editing/ensure';
 import { setProperties } from '../../model/editing/propertyEditing';
 import { getConvertedIds, planTypeChange } from '../../model/editing/typeChange';
 import { getAttachedRelationships } from '../../model/queries/queries';
 import { formatCount } from '../../model/wording/wording';
-import { ELEMENT_TYPES } from '../../notation/elementTypes';
 import { formatElement } from '../modelText';
-import { applyOperation } from './applyOperation';
-import { ELEMENT_REFERENCE, resolveElement } from './lookup';
-import { createKeywordSchema, defineTool, ToolError } from './tool';
-
-const ELEMENT_TYPE = createKeywordSchema(ELEMENT_TYPES);
+import { applyOperation, claimView } from './permissions';
+import {
+  ELEMENT_REFERENCE,
+  ELEMENT_TYPE,
+  ELEMENT_TYPE_NAME,
+  isNone,
+  resolveElement,
+  resolveElementType,
+  resolveView,
+} from './lookup';
+import { defineTool, ToolError } from './tool';
 
 export const createElementTool = defineTool({
   label: 'Create elements',
   description:
-    'Creates an element and places it on the current view. An existing element of the same type and name is reused.',
+    'Creates an element and places it on a view. An existing element of the same type and name is reused.',
   isEditing: true,
-  schema: z.object({ type: ELEMENT_TYPE, name: z.string(), description: z.string().optional() }),
-  run(request, { workspace }) {
-    const { id, isExisting, commands } = ensureElement(workspace.model, request);
-    workspace.applyCommands(commands);
-    workspace.queueElement(id);
-    const element = formatElement(workspace.model, resolveElement(workspace.model, id));
+  schema: z.object({
+    type: ELEMENT_TYPE,
+    name: z.string(),
+    description: z.string().optional(),
+    view: z.string().describe('View name, or none. Default: the current view').optional(),
+  }),
+  run({ view: viewReference, ...request }, context) {
+    const { batch } = context;
+    const view =
+      viewReference && isNone(viewReference) ? undefined : resolveView(batch, viewReference);
+    const { id, isExisting, commands } = ensureElement(batch.model, request);
+    batch.applyCommands(commands);
+    if (view && view.id !== batch.viewId) claimView(context, view, 'fill');
+    if (view) batch.queuePlacement({ elementId: id, viewId: view.id, isDefault: !viewReference });
+    const element = formatElement(batch.model, resolveElement(batch.model, id));
     return isExisting ? `Reused the existing ${element}, unchanged.` : `Created ${element}.`;
   },
 });
@@ -39,23 +54,20 @@ export const updateElementTool = defineTool({
     element: ELEMENT_REFERENCE,
     name: z.string().optional(),
     description: z.string().optional(),
-    type: z.string().describe('An element type, as in create_element').optional(),
+    type: ELEMENT_TYPE_NAME.optional(),
     properties: z.array(z.object({ name: z.string(), value: z.string() })).optional(),
   }),
   run({ element: reference, type, name, description, properties = [] }, context) {
-    const { workspace } = context;
-    const element = resolveElement(workspace.model, reference);
+    const { batch } = context;
+    const element = resolveElement(batch.model, reference);
     const { id } = element;
-    // The enum is left out of the schema, where a second copy would cost about 300 tokens.
-    const elementType = ELEMENT_TYPE.safeParse(type ?? element.type).data;
-    if (!elementType) throw new ToolError(`type must be one of: ${ELEMENT_TYPES.join(', ')}.`);
-
+    const elementType = type ? resolveElementType(type) : element.type;
     const commands: Command[] = [
       { type: 'updateElement', id, fields: { name, description } },
-      ...setProperties(workspace.model, id, properties),
+      ...setProperties(batch.model, id, properties),
     ];
-    const typeChange = planTypeChange(workspace.model, workspace.viewId, id, elementType);
-    if (elementType === element.type) workspace.applyCommands(commands);
+    const typeChange = planTypeChange(batch.model, batch.viewId, id, elementType);
+    if (elementType === element.type) batch.applyCommands(commands);
     else applyOperation(context, typeChange, commands);
 
     const convertedCount = getConvertedIds(typeChange).length;
@@ -63,7 +75,27 @@ export const updateElementTool = defineTool({
       convertedCount > 0
         ? ` ${formatCount(convertedCount, 'relationship')} changed to association.`
         : '';
-    return `Updated ${formatElement(workspace.model, resolveElement(workspace.model, id))}.${conversion}`;
+    return `Updated ${formatElement(batch.model, resolveElement(batch.model, id))}.${conversion}`;
+  },
+});
+
+export const mergeElementsTool = defineTool({
+  label: 'Merge elements',
+  description:
+    'Merges duplicates of one type into element, which takes over their relationships, shapes, descriptions and properties.',
+  isEditing: true,
+  schema: z.object({ element: ELEMENT_REFERENCE, duplicates: z.array(ELEMENT_REFERENCE) }),
+  run({ element: reference, duplicates }, context) {
+    const { batch } = context;
+    const { id } = resolveElement(batch.model, reference);
+    const duplicateIds = [
+      ...new Set(duplicates.map((duplicate) => resolveElement(batch.model, duplicate).id)),
+    ].filter((duplicateId) => duplicateId !== id);
+    if (duplicateIds.length === 0) throw new ToolError('No other element was named to merge.');
+
+    applyOperation(context, planElementMerge(batch.model, batch.viewId, id, duplicateIds));
+    const merged = formatElement(batch.model, resolveElement(batch.model, id));
+    return `Merged ${formatCount(duplicateIds.length, 'element')} into ${merged}.`;
   },
 });
 
@@ -73,10 +105,10 @@ export const deleteElementTool = defineTool({
   isEditing: true,
   schema: z.object({ element: ELEMENT_REFERENCE }),
   run({ element: reference }, context) {
-    const { model, viewId } = context.workspace;
+    const { model, viewId } = context.batch;
     const element = resolveElement(model, reference);
     // Planned on baseModel, so that deleting the relationships first does not avoid the question.
-    applyOperation(context, planDeletion(context.baseModel, viewId, [element.id]));
+    applyOperation(context, planDeletion(context.batch.baseModel, viewId, [element.id]));
     const relationshipCount = getAttachedRelationships(model, element.id).length;
     return `Deleted ${formatElement(model, element)} and ${formatCount(relationshipCount, 'relationship')}.`;
   },

@@ -1,19 +1,33 @@
 import { z } from 'zod';
 
 import { findElementsByName, getNameKey, isSameName } from '../../model/identity';
-import { getElementDisplayName, getSortedViews } from '../../model/queries/queries';
-import type { Element, Model, View } from '../../model/records';
-import { formatElement, quoteText } from '../modelText';
-import { ToolError } from './tool';
-import type { Workspace } from './workspace';
+import { getElementDisplayName } from '../../model/queries/queries';
+import type { Element, Model, View, ViewNode } from '../../model/records';
+import { ELEMENT_TYPES, type ElementType } from '../../notation/elementTypes';
+import { findViewsByName, formatElement, formatViewReference, quoteText } from '../modelText';
+import { createKeywordSchema, ToolError } from './tool';
+import type { PendingBatch } from './pendingBatch';
 
 const MAX_CANDIDATE_COUNT = 5;
 const MIN_SIMILARITY = 0.4;
-/** The form in which prompts and results list an element, such as `Node "Server"`. */
-const LISTED_ELEMENT_PATTERN = /^(?:(\w+) )?"(.+?)"(?: \(named .*\))?$/;
+/** The form in which prompts and results list a record, such as `Node "Server"`. */
+const LISTED_RECORD_PATTERN = /^(?:(\w+) )?"(.+?)"(?: \(named .*\))?$/;
 
 export const ELEMENT_REFERENCE = z.string().describe('Element name, Type:name or id');
 export const VIEW_REFERENCE = z.string().describe('View name. Default: the current view');
+export const ELEMENT_TYPE = createKeywordSchema(ELEMENT_TYPES);
+/** Without the enum of `ELEMENT_TYPE`, each copy of which costs about 300 tokens. */
+export const ELEMENT_TYPE_NAME = z.string().describe('An element type, such as BusinessProcess');
+
+export function resolveElementType(name: string): ElementType {
+  const type = ELEMENT_TYPE.safeParse(name).data;
+  if (type) return type;
+  throw new ToolError(`${quoteText(name)} is no element type. Types: ${ELEMENT_TYPES.join(', ')}.`);
+}
+
+export function isNone(text: string): boolean {
+  return isSameName(text, 'none');
+}
 
 function getBigrams(text: string): Set<string> {
   const name = getNameKey(text);
@@ -37,9 +51,9 @@ function findSimilarElements(model: Model, name: string): Element[] {
 function findMatches(model: Model, reference: string): readonly Element[] {
   const identified = model.elements.get(reference);
   if (identified) return [identified];
-  const namesakes = findElementsByName(model, reference);
-  if (namesakes.length > 0) return namesakes;
-  const [, listedType, listedReference] = LISTED_ELEMENT_PATTERN.exec(reference) ?? [];
+  const sameNameElements = findElementsByName(model, reference);
+  if (sameNameElements.length > 0) return sameNameElements;
+  const [, listedType, listedReference] = LISTED_RECORD_PATTERN.exec(reference) ?? [];
   if (listedReference) {
     const matches = findMatches(model, listedReference);
     return matches.filter(({ type }) => !listedType || type === listedType);
@@ -69,13 +83,29 @@ export function resolveElement(model: Model, reference: string): Element {
   );
 }
 
-export function findViewByName(model: Model, name: string): View | undefined {
-  return getSortedViews(model).find((view) => isSameName(view.name, name));
+function findViews(model: Model, reference: string): View[] {
+  const identified = model.views.get(reference);
+  const matches = identified ? [identified] : findViewsByName(model, reference);
+  const [, , listedReference] = LISTED_RECORD_PATTERN.exec(reference) ?? [];
+  return matches.length === 0 && listedReference ? findViews(model, listedReference) : matches;
 }
 
-/** The named view, or without a name the working view. */
-export function resolveView({ model, viewId }: Workspace, name: string | undefined): View {
-  const view = name ? findViewByName(model, name) : model.views.get(viewId);
-  if (view) return view;
-  throw new ToolError(`No view is named ${quoteText(name ?? '')}. describe_model lists the views.`);
+/** The view with the name or id `reference`, or without one the current view. */
+export function resolveView({ model, viewId }: PendingBatch, reference = viewId): View {
+  const matches = findViews(model, reference);
+  const [match] = matches;
+  if (match && matches.length === 1) return match;
+  const quoted = quoteText(reference);
+  if (!match) throw new ToolError(`No view is named ${quoted}. describe_model lists the views.`);
+  const candidates = matches.map((view) => formatViewReference(model, view));
+  throw new ToolError(`${quoted} is ambiguous: ${candidates.join(', ')}.`);
+}
+
+/** The element's nodes on `view`, of which there is at least one. */
+export function resolveNodes(batch: PendingBatch, reference: string, view: View): ViewNode[] {
+  const nodes = batch.findNodes(resolveElement(batch.model, reference).id, view.id);
+  if (nodes.length > 0) return nodes;
+  throw new ToolError(
+    `${quoteText(reference)} is not on view ${formatViewReference(batch.model, view)}.`,
+  );
 }

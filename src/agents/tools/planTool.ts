@@ -2,11 +2,10 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '../../model/limits';
 import { truncateText } from '../../model/wording/wording';
-import type { PlanStep } from '../chat';
+import type { AssignedStep } from '../chat';
 import { isSameName } from '../../model/identity';
-import { quoteText } from '../modelText';
 import { MAX_STEP_COUNT } from '../team';
-import { defineTool, ToolError } from './tool';
+import { defineTool } from './tool';
 
 export const submitPlanTool = defineTool({
   label: 'Plan for the team',
@@ -21,11 +20,11 @@ export const submitPlanTool = defineTool({
       }),
     ),
   }),
-  run({ steps }, { workspace, specialistRoles }) {
-    workspace.plan = steps.map(({ title, role, instruction }, index): PlanStep => {
-      const agentRole = specialistRoles.find((name) => isSameName(name, role));
-      if (!agentRole)
-        throw new ToolError(`${quoteText(role)} is not one of: ${specialistRoles.join(', ')}.`);
+  run({ steps }, { batch, specialistRoles }) {
+    batch.plan = steps.map(({ title, role, instruction }, index): AssignedStep => {
+      // A planner that invents a role tends to repeat it, so the first specialist takes the step.
+      const agentRole =
+        specialistRoles.find((name) => isSameName(name, role)) ?? specialistRoles[0] ?? role;
       const status = index < MAX_STEP_COUNT ? 'pending' : 'skipped';
       return { title: truncateText(title, MAX_NAME_LENGTH), agentRole, instruction, status };
     });

@@ -1,62 +1,53 @@
 import { z } from 'zod';
 
-import { runChecks } from '../../model/checks/runChecks';
 import { createRecordMatcher } from '../../model/queries/findRecords';
 import { formatCount } from '../../model/wording/wording';
-import { formatWithinLength } from '../budget';
-import { formatOverview, formatView } from '../modelContext';
-import { formatElement, formatElementDetails, quoteText } from '../modelText';
-import { ELEMENT_REFERENCE, resolveElement, resolveView, VIEW_REFERENCE } from './lookup';
+import { listOverview } from '../modelContext';
+import { formatElement, listElementDetails, quoteText } from '../modelText';
+import { formatViewHeading, listViewContent } from '../viewText';
+import { ELEMENT_REFERENCE, resolveElement, resolveView } from './lookup';
+import { formatPage, PAGE_PARAMETERS } from './paging';
 import { defineTool } from './tool';
-
-const MAX_FINDING_LENGTH = 240;
 
 export const describeModelTool = defineTool({
   label: 'Read the model',
   description:
-    'With element: its description, properties, relationships and views. Otherwise: an overview of the model and the content of one view.',
+    'With element: its description, relationships, properties, views and folder. With view: its content from the top down, nested shapes indented. With neither: all views and folders.',
   isEditing: false,
-  schema: z.object({ element: ELEMENT_REFERENCE.optional(), view: VIEW_REFERENCE.optional() }),
-  run({ element, view }, { workspace, maxResultLength }) {
-    workspace.flushPlacements();
-    const { model } = workspace;
-    if (element)
-      return formatElementDetails(model, resolveElement(model, element), maxResultLength);
-    const overview = formatOverview(model, maxResultLength / 3);
-    const viewLength = maxResultLength - overview.length;
-    return `${overview}\n${formatView(model, resolveView(workspace, view), viewLength)}`;
+  schema: z.object({
+    element: ELEMENT_REFERENCE.optional(),
+    view: z.string().describe('View name').optional(),
+    ...PAGE_PARAMETERS,
+  }),
+  run({ element: elementReference, view: viewReference, ...page }, { batch, maxResultLength }) {
+    batch.flushViews();
+    const { model } = batch;
+    const maxDescriptionLength = maxResultLength / 3;
+    if (elementReference) {
+      const element = resolveElement(model, elementReference);
+      const rows = listElementDetails(model, element, maxDescriptionLength);
+      return formatPage(formatElement(model, element), rows, page, maxResultLength);
+    }
+    if (!viewReference) return formatPage('', listOverview(model), page, maxResultLength);
+
+    const view = resolveView(batch, viewReference);
+    const description = view.description && ` ${quoteText(view.description, maxDescriptionLength)}`;
+    const heading = `View ${formatViewHeading(model, view)}:${description}`;
+    return formatPage(heading, listViewContent(model, view), page, maxResultLength);
   },
 });
 
 export const findElementsTool = defineTool({
   label: 'Find elements',
-  description: 'Searches the whole model by name, type, layer, description and properties.',
+  description:
+    'Searches all elements by name, type, layer, description and properties. Without query it lists all.',
   isEditing: false,
-  schema: z.object({
-    query: z.string().describe('Words that must all occur. Omit to list every element').optional(),
-    offset: z.number().describe('Matches to skip, for the next page').optional(),
-  }),
-  run({ query = '', offset = 0 }, { workspace: { model }, maxResultLength }) {
-    const matches = [...model.elements.values()].filter(createRecordMatcher(query));
-    const page = matches.slice(Math.max(offset, 0));
-    const lines = formatWithinLength(page, (item) => formatElement(model, item), maxResultLength);
-    return `Found ${formatCount(matches.length, 'element')}.\n${lines}`.trim();
-  },
-});
-
-export const checkModelTool = defineTool({
-  label: 'Run the model checks',
-  description: "Runs Lintel's model checks, such as invalid relationships and duplicates.",
-  isEditing: false,
-  schema: z.object({}),
-  run(_, { workspace, maxResultLength }) {
-    workspace.flushPlacements();
-    const findings = runChecks(workspace.model);
-    const lines = formatWithinLength(
-      findings,
-      ({ rule, message }) => `${rule}: ${quoteText(message, MAX_FINDING_LENGTH)}`,
-      maxResultLength,
-    );
-    return `${formatCount(findings.length, 'finding')}.\n${lines}`.trim();
+  schema: z.object(PAGE_PARAMETERS),
+  run({ query = '', offset }, { batch: { model }, maxResultLength }) {
+    const rows = [...model.elements.values()]
+      .filter(createRecordMatcher(query))
+      .map((element) => formatElement(model, element));
+    const heading = `Found ${formatCount(rows.length, 'element')}.`;
+    return formatPage(heading, rows, { offset }, maxResultLength);
   },
 });

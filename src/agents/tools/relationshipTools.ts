@@ -6,7 +6,7 @@ import { findMatchingRelationships } from '../../model/identity';
 import type { Model } from '../../model/records';
 import { RELATIONSHIP_TYPES } from '../../notation/relationshipTypes';
 import { formatRelationship } from '../modelText';
-import { applyOperation } from './applyOperation';
+import { applyOperation } from './permissions';
 import { ELEMENT_REFERENCE, resolveElement } from './lookup';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
 
@@ -22,23 +22,25 @@ const RELATIONSHIP_IDENTITY = z.object({
 });
 
 function resolveEnds(model: Model, source: string, target: string) {
-  return { sourceId: resolveElement(model, source).id, targetId: resolveElement(model, target).id };
+  const resolveId = (reference: string) =>
+    (model.relationships.get(reference) ?? resolveElement(model, reference)).id;
+  return { sourceId: resolveId(source), targetId: resolveId(target) };
 }
 
 export const createRelationshipTool = defineTool({
   label: 'Create relationships',
   description:
-    'Creates a relationship from source to target, if ArchiMate allows it. The source is the whole, performer, realiser, provider or sender. An identical one is reused.',
+    'Creates a relationship from source to target, if ArchiMate allows it. The source is the whole, performer, realiser, provider or sender. An identical one is reused. It is drawn where the views that you work on show both ends.',
   isEditing: true,
   schema: RELATIONSHIP_IDENTITY,
-  run({ source, target, ...attributes }, { workspace }) {
-    const { model, viewId } = workspace;
+  run({ source, target, ...attributes }, { batch }) {
+    const { model, viewId } = batch;
     const request = { ...attributes, ...resolveEnds(model, source, target) };
     const { id, isExisting, commands } = ensureRelationship(model, viewId, request);
-    workspace.applyCommands(commands);
-    workspace.queueRelationship(id);
+    batch.applyCommands(commands);
+    batch.queueRelationship(id);
 
-    const relationship = workspace.model.relationships.get(id);
+    const relationship = batch.model.relationships.get(id);
     if (!relationship) throw new RangeError(`relationship ${id} is missing after its commands`);
     const text = formatRelationship(model, relationship);
     if (isExisting) return `Reused the existing ${text}.`;
@@ -57,7 +59,7 @@ export const deleteRelationshipTool = defineTool({
   isEditing: true,
   schema: RELATIONSHIP_IDENTITY,
   run({ source, target, ...attributes }, context) {
-    const { model, viewId } = context.workspace;
+    const { model, viewId } = context.batch;
     const matches = findMatchingRelationships(model, {
       ...attributes,
       ...resolveEnds(model, source, target),

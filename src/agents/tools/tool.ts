@@ -1,22 +1,26 @@
 import { z } from 'zod';
 
 import type { Operation } from '../../model/editing/operation';
-import type { Model } from '../../model/records';
 import type { JsonSchema } from '../../services/modelClient';
-import type { Workspace } from './workspace';
+import type { ChatMessage } from '../chat';
+import type { ViewClaim } from '../viewConsent';
+import type { PendingBatch } from './pendingBatch';
 
-/** Rejects one tool call. The message goes to the agent and says how to repair the call. */
+/** Rejects one tool call. The agent reads the cause and the repair, and the user the first sentence. */
 export class ToolError extends Error {}
 
 export interface ToolContext {
-  workspace: Workspace;
+  batch: PendingBatch;
   maxResultLength: number;
-  /** The model as the user sees it, before any call of this batch. */
-  baseModel: Model;
+  /** The chat so far, whose latest request holds the user's answers. */
+  messages: readonly ChatMessage[];
   /** The operations of this batch so far, whose consequences the user confirms together. */
   operations: Operation[];
-  /** True when the user refused this batch's confirmation. */
-  isDeclined: boolean;
+  /** By view id: the changes to the user's views that the request does not ask for. */
+  unconfirmedViews: Map<string, ViewClaim>;
+  /** True once a call of this batch is known to be rejected. No deletion runs then. */
+  hasRejection: boolean;
+  hasDeletion: boolean;
   specialistRoles: readonly string[];
   signal: AbortSignal;
 }

@@ -158,7 +158,7 @@ export function createModelHost(
 
   return {
     createClient: (fileName) => ({
-      hasSmallContext: true,
+      contextSize: 'small',
       chat: (messages, tools, signal, onText) =>
         new Promise((resolve) => {
           const call = createCall(signal, resolve);

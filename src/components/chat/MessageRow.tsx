@@ -8,6 +8,7 @@ import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AgentAvatar, AVATAR_SIZE, useAgentLabelColor } from './AgentAvatar';
 import { PlanSteps } from './PlanSteps';
+import { RefusalCard } from './RefusalCard';
 import { ReplyText } from './ReplyText';
 import { CountdownNotice, FailureNotice, LimitNotice } from './RunNotices';
 import { ToolCard } from './ToolCard';
@@ -28,7 +29,7 @@ interface MessageRowProps {
 
 function AgentMessage({ message, isContinuation, isRunning, onReveal }: MessageRowProps) {
   const styles = useStyles();
-  const { id, agentRole = '', text, toolCall, plan } = message;
+  const { id, agentRole = '', text, toolCall, refusals, plan } = message;
   const color = useAgentLabelColor(agentRole);
   return (
     <View style={[styles.agentRow, isContinuation ? styles.continuation : styles.row]}>
@@ -40,8 +41,9 @@ function AgentMessage({ message, isContinuation, isRunning, onReveal }: MessageR
           </AppText>
         )}
         {toolCall && <ToolCard messageId={id} batch={toolCall} onReveal={onReveal} />}
+        {refusals && <RefusalCard refusals={refusals} />}
         {plan && <PlanSteps plan={plan} isRunning={isRunning} />}
-        {!toolCall && !plan && <ReplyText text={text} onReveal={onReveal} />}
+        {!toolCall && !refusals && !plan && <ReplyText text={text} onReveal={onReveal} />}
       </View>
     </View>
   );

@@ -1,21 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PlanStep } from '../../agents/chat';
+import type { AssignedStep } from '../../agents/chat';
 import { SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { AppText, type ColorName } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 
-type StepState = PlanStep['status'] | 'active';
+type StepState = AssignedStep['status'] | 'active';
 
 const STEP_LOOKS: Record<StepState, { icon: IconName; color: ColorName; label: string }> = {
   pending: { icon: 'ellipse-outline', color: 'mutedText', label: 'not started' },
   active: { icon: 'radio-button-on', color: 'accent', label: 'in progress' },
   done: { icon: 'checkmark', color: 'success', label: 'done' },
+  partial: { icon: 'alert-circle-outline', color: 'warning', label: 'partly refused' },
+  refused: { icon: 'close-circle-outline', color: 'error', label: 'refused' },
+  unchanged: { icon: 'remove', color: 'mutedText', label: 'no changes' },
   unfinished: { icon: 'alert-circle-outline', color: 'warning', label: 'unfinished' },
   skipped: { icon: 'remove', color: 'mutedText', label: 'skipped' },
 };
 
-export function PlanSteps({ plan, isRunning }: { plan: readonly PlanStep[]; isRunning: boolean }) {
+export function PlanSteps({
+  plan,
+  isRunning,
+}: {
+  plan: readonly AssignedStep[];
+  isRunning: boolean;
+}) {
   const activeIndex = isRunning ? plan.findIndex(({ status }) => status === 'pending') : -1;
   return (
     <View role="list" style={styles.steps}>
@@ -34,6 +43,9 @@ export function PlanSteps({ plan, isRunning }: { plan: readonly PlanStep[]; isRu
             </View>
             <AppText color={color === 'mutedText' ? color : 'primaryText'} style={styles.title}>
               {title}
+              {status !== 'pending' && status !== 'done' && (
+                <AppText variant="caption" color="mutedText">{`  ${label}`}</AppText>
+              )}
             </AppText>
           </View>
         );

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { CONTINUE_REQUEST, type ChatMessage, type RunFailure } from '../../agents/chat';
 import { describeRunFailure } from '../../agents/runFailure';
-import { MAX_MODEL_CALL_COUNT, MAX_TURN_COUNT } from '../../agents/team';
+import { MAX_TURN_COUNT } from '../../agents/team';
 import { useStores } from '../../context/appContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -35,7 +35,11 @@ const LIMIT_TEXTS = {
   },
   modelCalls: {
     title: 'Paused before finishing',
-    detail: `An agent gets ${MAX_MODEL_CALL_COUNT} rounds of tool use per turn.`,
+    detail: 'The agent used all its rounds for one turn. It keeps what it has read.',
+  },
+  noPlan: {
+    title: 'Nothing was changed',
+    detail: 'The planner handed out no steps. Continue gives the work to a specialist.',
   },
 };
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { hasRemainingChange } from '../../agents/batchSummary';
 import type { AppliedBatch } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
 import { useEditor, useEditorState } from '../../context/editorContext';
@@ -23,7 +24,9 @@ export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
   const stores = useStores();
   const editor = useEditor();
   const isReadOnly = useEditorState((state) => state.isReadOnly);
-  const { title, detail, diff, isUndone } = batch;
+  const { title, detail, diff } = batch;
+  const isReplaced = useEditorState(({ model }) => !!diff && !hasRemainingChange(model, diff));
+  const isUndone = batch.isUndone || isReplaced;
 
   function revealChanges() {
     onReveal?.();
@@ -94,7 +97,7 @@ export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
       )}
       {isUndone && (
         <AppText variant="label" color="mutedText">
-          Undone
+          {batch.isUndone ? 'Undone' : 'Removed'}
         </AppText>
       )}
     </View>

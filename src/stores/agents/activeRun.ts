@@ -1,6 +1,7 @@
 import { logError } from '../../logging/log';
 import type { Chat, RunFailure } from '../../agents/chat';
 import * as edits from '../../agents/chatEdits';
+import { findRequestFocus } from '../../agents/requestState';
 import type { Run, RunChat } from '../../agents/run';
 import { runRequest } from '../../agents/runRequest';
 import { selectChatEntry, type ChatDataStore } from './chatDataStore';
@@ -62,7 +63,7 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
   const runChat: RunChat = {
     getMessages: () => selectChatEntry(chatData.getState(), canvasId).chat?.messages ?? [],
     postMessage: (content) => updateChat((chat) => edits.insertRunMessage(chat, content)),
-    updatePlan: (id, plan) => updateChat((chat) => edits.updateMessage(chat, id, { plan })),
+    updateMessage: (id, changes) => updateChat((chat) => edits.updateMessage(chat, id, changes)),
     setActivity: (activity) => updateChat((chat) => edits.updatePendingMessage(chat, activity)),
     setStreamedText,
     waitForRetry: (delayMs) =>
@@ -78,7 +79,7 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
   const completion = new Promise<void>((resolve) => {
     signal.addEventListener('abort', () => resolve());
   });
-  const canvas = createRunCanvas(editor, stores, signal);
+  const canvas = createRunCanvas(editor, stores, signal, findRequestFocus(runChat.getMessages()));
   runRequest({ ...settings, canvas, chat: runChat, signal }).then(endRun, (error: unknown) => {
     logError('An agent run failed', error);
     endRun({ code: 'internalError', detail: String(error) });

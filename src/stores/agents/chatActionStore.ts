@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isRunning, type Chat, type ChatSession } from '../../agents/chat';
+import { isRunning, type Chat, type ChatSession, type RequestFocus } from '../../agents/chat';
 import { appendMessage, appendPendingMessage, removeLastMessage } from '../../agents/chatEdits';
 import { startRun, type ActiveRun } from './activeRun';
 import { selectChatEntry, type ChatDataStore } from './chatDataStore';
 import type { CoreStores } from '../coreStores';
 import type { ProviderStores } from '../providers/providerStores';
+import { getFocus } from './runCanvas';
 import { selectSkillPack, type SkillPackStore } from './skillPackStore';
 
 export interface ChatActions {
@@ -38,7 +39,7 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
   /** `prepareChat` returns undefined to decline. Resolves with undefined when no run was started. */
   async function beginRun(
     canvasId: string,
-    prepareChat: (chat: Chat) => Chat | undefined,
+    prepareChat: (chat: Chat, focus: RequestFocus) => Chat | undefined,
   ): Promise<ActiveRun | undefined> {
     const [editor] = await Promise.all([
       library.getState().openCanvas(canvasId),
@@ -50,7 +51,7 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
     const client = providers.getState().activeProvider?.client;
     if (!chat || !client || isRunning(chat) || entitlement.getState().tier !== 'pro')
       return undefined;
-    const preparedChat = prepareChat(chat);
+    const preparedChat = prepareChat(chat, getFocus(editor));
     if (!preparedChat) return undefined;
 
     updateChat(canvasId, () => appendPendingMessage(preparedChat));
@@ -87,8 +88,8 @@ export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
       if (!text || openRequestKeys.has(requestKey)) return;
       openRequestKeys.add(requestKey);
       try {
-        const run = await beginRun(canvasId, (chat) =>
-          appendMessage(chat, { role: 'user', text }, 'done'),
+        const run = await beginRun(canvasId, (chat, focus) =>
+          appendMessage(chat, { role: 'user', text, focus }, 'done'),
         );
         if (run) await run.completion;
         else setDraft(canvasId, `${getEntry(canvasId).draft}\n${text}`.trim());

@@ -23,7 +23,7 @@ async function editDuringLayouts(calls, userCommands) {
       return jest.requireActual('../../layout/layoutView').computeLayoutAsync(...parameters);
     });
   }
-  return { ...harness, completion: harness.sendMessage() };
+  return { ...harness, completion: harness.sendMessage('Arrange this view') };
 }
 
 async function finishRun(calls, userCommands) {

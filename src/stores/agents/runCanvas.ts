@@ -1,3 +1,4 @@
+import type { RequestFocus } from '../../agents/chat';
 import type { RunCanvas } from '../../agents/run';
 import type { CoreStores } from '../coreStores';
 import type { EditorStore } from '../editor/editorStore';
@@ -15,14 +16,20 @@ function requestAbortableConfirmation(
   return answer;
 }
 
+export function getFocus(editor: EditorStore): RequestFocus {
+  const { activeViewId, selectedIds } = editor.getState();
+  return { viewId: activeViewId, selectedIds };
+}
+
 /** Binds a run to one editor, whichever canvas is on screen later. */
 export function createRunCanvas(
   editor: EditorStore,
   { feedback, library }: CoreStores,
   signal: AbortSignal,
+  focus = getFocus(editor),
 ): RunCanvas {
   let hasVersion = false;
-  let runViewId = editor.getState().activeViewId;
+  let runViewId = focus.viewId;
 
   function getViewId(): string {
     const { model, activeViewId } = editor.getState();
@@ -30,7 +37,7 @@ export function createRunCanvas(
   }
 
   return {
-    selectedIds: editor.getState().selectedIds,
+    selectedIds: focus.selectedIds,
     getState: editor.getState,
     getViewId,
 

@@ -297,7 +297,7 @@ describe('a ready model', () => {
   it('is a private provider with a small context', async () => {
     const { getProvider } = await activateModel();
 
-    expect(getProvider()).toMatchObject({ isPrivate: true, client: { hasSmallContext: true } });
+    expect(getProvider()).toMatchObject({ isPrivate: true, client: { contextSize: 'small' } });
   });
 
   it('is released before its file is deleted', async () => {

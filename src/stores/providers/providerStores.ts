@@ -12,7 +12,11 @@ import {
 import { logError } from '../../logging/log';
 import { createId } from '../../model/ids';
 import type { ModelClient } from '../../services/modelClient';
-import type { ProviderConfig, ProviderKind } from '../../services/providerConfig';
+import {
+  getContextSize,
+  type ProviderConfig,
+  type ProviderKind,
+} from '../../services/providerConfig';
 import type { Services } from '../../services/services';
 import { getKeyRef, readApiKey, writeApiKey } from '../../storage/apiKeyRepository';
 import { readProviderConfigs, writeProviderConfigs } from '../../storage/providerRepository';
@@ -85,7 +89,8 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
       baseUrl: getBaseUrl(settings),
       apiKey: settings.apiKey ?? (await readSavedKey(settings)),
     });
-    return createServerClient(network, loadEndpoint, onLoadingChange);
+    const client = createServerClient(network, loadEndpoint, onLoadingChange);
+    return { ...client, contextSize: getContextSize(settings.kind) };
   }
 
   function countLoadingRequest(isLoading: boolean): void {

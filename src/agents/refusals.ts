@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH } from '../model/limits';
+import { truncateText } from '../model/wording/wording';
+import type { ToolCall } from '../services/modelClient';
+import type { Refusal } from './chat';
+import { findTool } from './tools/toolRegistry';
+
+const MAX_REASON_LENGTH = 200;
+/** Up to the first full stop outside a quoted name. */
+const FIRST_SENTENCE_PATTERN = /^(?:"(?:[^"\\]|\\.)*"|[^"])*?\.(?=\s|$)/;
+
+const OPTIONAL_TEXT = z.string().optional().catch(undefined);
+const SUBJECT_SCHEMA = z.object({
+  source: OPTIONAL_TEXT,
+  target: OPTIONAL_TEXT,
+  element: OPTIONAL_TEXT,
+  name: OPTIONAL_TEXT,
+  view: OPTIONAL_TEXT,
+});
+
+/** A rejected call for the user, who reads the cause in `errorText` but not the advice to the agent. */
+export function describeRefusal(call: ToolCall, errorText: string): Refusal {
+  const { source, target, element, name, view } =
+    SUBJECT_SCHEMA.safeParse(call.arguments).data ?? {};
+  const subject = source && target ? `${source} → ${target}` : element || name || view;
+  const label = findTool(call.name)?.label ?? call.name;
+  const [cause = errorText] = FIRST_SENTENCE_PATTERN.exec(errorText) ?? [];
+  return {
+    title: truncateText(subject ? `${label}: ${subject}` : label, MAX_NAME_LENGTH),
+    reason: truncateText(cause, MAX_REASON_LENGTH),
+  };
+}

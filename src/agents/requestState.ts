@@ -1,0 +1,43 @@
+import { getRemovedRecords } from '../model/editing/consequences';
+import { getNameKey } from '../model/identity';
+import type { Relationship } from '../model/records';
+import type { ToolCall } from '../services/modelClient';
+import { CONTINUE_REQUEST, type AppliedBatch, type ChatMessage, type RequestFocus } from './chat';
+
+// A request's state is read from its messages, so it survives Retry, Continue and a restart.
+
+/** The latest request that the user wrote and all messages after it, including any Continue. */
+export function getRequestMessages(messages: readonly ChatMessage[]): readonly ChatMessage[] {
+  const index = messages.findLastIndex(
+    ({ role, text }) => role === 'user' && text !== CONTINUE_REQUEST,
+  );
+  return messages.slice(Math.max(index, 0));
+}
+
+/** The batches of the latest request that are not undone. */
+export function getRequestBatches(messages: readonly ChatMessage[]): AppliedBatch[] {
+  return getRequestMessages(messages).flatMap(({ toolCall }) =>
+    toolCall && !toolCall.isUndone ? toolCall : [],
+  );
+}
+
+/** The selection at the latest request, and the view on which its work continues. */
+export function findRequestFocus(messages: readonly ChatMessage[]): RequestFocus | undefined {
+  const focus = getRequestMessages(messages)[0]?.focus;
+  return focus && { ...focus, viewId: getRequestBatches(messages).at(-1)?.viewId ?? focus.viewId };
+}
+
+export function getDeletedRelationships(messages: readonly ChatMessage[]): Relationship[] {
+  return getRequestBatches(messages).flatMap(({ diff }) =>
+    getRemovedRecords(diff?.relationships ?? []),
+  );
+}
+
+/** Equal for two calls that make the same change. An element is identified by type and name. */
+export function getCallKey({ name, arguments: callArguments }: ToolCall): string {
+  const entries = Object.entries(callArguments ?? {})
+    .filter(([key]) => name !== 'create_element' || key === 'type' || key === 'name')
+    .map(([key, value]) => `${key}=${JSON.stringify(value)}`);
+  const key = `${name} ${entries.sort().join(' ')}`;
+  return name === 'create_element' ? getNameKey(key) : key;
+}

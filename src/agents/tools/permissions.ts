@@ -1,0 +1,46 @@
+import type { Command } from '../../model/commands/command';
+import type { Operation } from '../../model/editing/operation';
+import type { View } from '../../model/records';
+import { getRequestMessages } from '../requestState';
+import { getViewConsent, type ViewChange } from '../viewConsent';
+import { ToolError, type ToolContext } from './tool';
+
+function isDeclined({ messages }: ToolContext): boolean {
+  return getRequestMessages(messages)[0]?.isDeclined ?? false;
+}
+
+/** Throws a ToolError after the user has declined a change, or when the batch has a rejected call. */
+export function claimDeletion(context: ToolContext): void {
+  if (isDeclined(context))
+    throw new ToolError(
+      'The user chose to keep things as they are. Delete nothing more for this request.',
+    );
+  if (context.hasRejection)
+    throw new ToolError(
+      'Not deleted, because another change beside it was refused. Correct that call, then send this one again if it is still right.',
+    );
+  context.hasDeletion = true;
+}
+
+/** Throws a ToolError when the user has declined `change`, and records it when they must be asked. */
+export function claimView(context: ToolContext, view: View, change: ViewChange): void {
+  const consent = getViewConsent(context.batch.baseModel, context.messages, view, change);
+  if (consent === undefined) context.unconfirmedViews.set(view.id, { view, change });
+  if (consent === false)
+    throw new ToolError('The user wants this view left as it is. Use a new view instead.');
+}
+
+/** Applies `operation` after `precedingCommands`, all or nothing, and records it for the batch's confirmation. */
+export function applyOperation(
+  context: ToolContext,
+  operation: Operation,
+  precedingCommands: readonly Command[] = [],
+): void {
+  const { intent, consequences, commands } = operation;
+  if (intent.kind === 'delete') claimDeletion(context);
+  if (isDeclined(context) && (intent.kind === 'merge' || consequences.length > 0))
+    throw new ToolError('The user declined this change. Do not try it again.');
+
+  context.batch.applyCommands([...precedingCommands, ...commands]);
+  context.operations.push(operation);
+}

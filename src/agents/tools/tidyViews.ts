@@ -1,0 +1,14 @@
+import { runTaskInSlices } from '../../layout/layoutTask';
+import { routeAdditions, tidyAdditions } from '../../layout/showOnView';
+import { getAddedRecords, type PendingBatch } from './pendingBatch';
+
+/** Finishes each view that the batch added to. A view that it arranged itself keeps that layout. */
+export async function tidyViews(batch: PendingBatch, signal: AbortSignal): Promise<void> {
+  const diff = batch.getDiff();
+  const addedItems = [...getAddedRecords(diff.nodes), ...getAddedRecords(diff.connections)];
+  for (const viewId of new Set(addedItems.map((item) => item.viewId))) {
+    const finishView = batch.arrangedViewIds.has(viewId) ? routeAdditions : tidyAdditions;
+    const task = finishView(batch.baseModel, batch.model, viewId);
+    batch.applyCommands((await runTaskInSlices(task, { signal })) ?? []);
+  }
+}
