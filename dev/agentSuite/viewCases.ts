@@ -1,4 +1,3 @@
-import { getPropertyLegend } from '../../src/model/appearance/propertyColoring';
 import { collectSubtreeIds } from '../../src/model/queries/queries';
 import { getViewElements } from '../../src/model/queries/viewElements';
 import {
@@ -49,8 +48,7 @@ export const VIEW_CASES: SuiteCase[] = [
         'each has a Lifecycle': components.every(({ properties }) =>
           properties.some(({ name, value }) => name === 'Lifecycle' && value !== ''),
         ),
-        'the view is coloured by it':
-          !!view && getPropertyLegend(after, view.id)?.propertyName === 'Lifecycle',
+        'the view is coloured by it': view?.colorPropertyName === 'Lifecycle',
       };
     },
   },

@@ -2,7 +2,6 @@ import { callTool, createElement, createRelationship } from '../../../dev/fakeMo
 import { applyOrThrow, buildModel, nestNode } from '../../../test/support/modelBuilder';
 import { runCalls, SHOP_MODEL } from '../../../test/support/toolCalls';
 import { containsBounds } from '../../geometry/bounds';
-import { getPropertyLegend } from '../../model/appearance/propertyColoring';
 import { formatFolderPath } from '../../model/folders/folderTree';
 import { getFirstView, getSortedViews } from '../../model/queries/queries';
 import { getViewElements } from '../../model/queries/viewElements';
@@ -191,7 +190,7 @@ describe('the other editing tools', () => {
       setProperty('Billing', 'Lifecycle', 'Live'),
       callTool('update_view', { colorByProperty: 'lifecycle' }),
     ]);
-    expect(getPropertyLegend(getModel(), VIEW_ID)?.propertyName).toBe('Lifecycle');
+    expect(getModel().views.get(VIEW_ID)?.colorPropertyName).toBe('Lifecycle');
   });
 
   it('go on in another view after deleting the current one', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getColorablePropertyNames } from '../../model/appearance/propertyColoring';
+import { getColorablePropertyNames } from '../../analysis/heatMaps/propertyValues';
 import { planDeletion } from '../../model/editing/deletion';
 import { isSameName } from '../../model/identity';
 import { createId } from '../../model/ids';
