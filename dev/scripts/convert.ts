@@ -15,10 +15,11 @@ import { runChecks } from '../../src/model/checks/runChecks';
 import { applyMerge } from '../../src/model/merge/applyMerge';
 import type { Model } from '../../src/model/records';
 import { describeConflict } from '../../src/model/wording/conflictWording';
+import { applyRows, parseTypeArgument } from './applyRows';
 import { getFormatter } from './outputFormats';
 
 const USAGE =
-  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|nested|grid] [--format exchange|archi|html | --format svg --view ID] [--merge THEIRS [--base BASE]]';
+  'Usage: npm run -s convert -- FILE... [--report | --check | --impact ID] [--layout layered|nested|grid] [--format exchange|archi|html | --format svg --view ID] [--merge THEIRS [--base BASE]] [--rows SHEET [--type TYPE]]';
 const REFUSAL_EXIT_CODE = 2;
 
 function parseArguments() {
@@ -31,6 +32,8 @@ function parseArguments() {
       layout: { type: 'string' },
       merge: { type: 'string' },
       base: { type: 'string' },
+      rows: { type: 'string' },
+      type: { type: 'string' },
       format: { type: 'string', default: 'exchange' },
       view: { type: 'string' },
     },
@@ -42,11 +45,14 @@ function parseArguments() {
     throw new RangeError(`--layout must be layered, nested or grid, got "${values.layout}"`);
   if (values.base !== undefined && values.merge === undefined)
     throw new RangeError('--base needs --merge');
-  const [merge, base] = [values.merge, values.base].map((path) =>
+  if (values.type !== undefined && values.rows === undefined)
+    throw new RangeError('--type needs --rows');
+  const rowType = parseTypeArgument(values.type);
+  const [merge, base, rows] = [values.merge, values.base, values.rows].map((path) =>
     path === undefined ? undefined : readFileSync(path),
   );
   const files = positionals.map((path) => readFileSync(path));
-  return { ...values, algorithm, formatModel, files, merge, base };
+  return { ...values, algorithm, formatModel, files, merge, base, rows, rowType };
 }
 
 function layOutViews(model: Model, algorithm: 'layered' | 'nested' | 'grid'): Model {
@@ -92,21 +98,24 @@ function mergeFile(ours: Model, content: Uint8Array, baseContent?: Uint8Array): 
   return model;
 }
 
-function convertFile({
+async function convertFile({
   files,
   merge,
   base,
+  rows,
+  rowType,
   algorithm,
   formatModel,
   ...flags
-}: ReturnType<typeof parseArguments>): void {
+}: ReturnType<typeof parseArguments>): Promise<void> {
   const result = importFile(files);
   const { notices, ...counts } = result.report;
   const messages = notices.map(formatNotice);
   if (flags.report) return printJson({ ...counts, messages });
   for (const message of messages) console.error(message);
   const merged = merge ? mergeFile(result.model, merge, base) : result.model;
-  const model = algorithm ? layOutViews(merged, algorithm) : merged;
+  const filled = rows ? await applyRows(merged, rows, rowType) : merged;
+  const model = algorithm ? layOutViews(filled, algorithm) : filled;
   if (flags.impact !== undefined) return printImpact(model, flags.impact);
   if (flags.check)
     printJson(
@@ -115,9 +124,9 @@ function convertFile({
   else process.stdout.write(formatModel(model));
 }
 
-function runScript(): number {
+async function runScript(): Promise<number> {
   try {
-    convertFile(parseArguments());
+    await convertFile(parseArguments());
     return 0;
   } catch (error) {
     if (!(error instanceof RefusalError)) {
@@ -130,4 +139,6 @@ function runScript(): number {
   }
 }
 
-process.exitCode = runScript();
+void runScript().then((exitCode) => {
+  process.exitCode = exitCode;
+});

@@ -4,6 +4,7 @@ import {
   MAX_XML_DEPTH,
   MAX_ZIP_ENTRY_COUNT,
 } from './limits';
+import { describeSheetFault, type SheetFault } from './spreadsheets/sheetFault';
 
 const MAX_QUOTATION_LENGTH = 160;
 
@@ -18,6 +19,7 @@ export type Refusal =
   | { code: 'damagedRepositoryFile'; path: string; refusal: Refusal }
   | { code: 'partOfCsvSet'; table: CsvTableKind }
   | { code: 'damagedCsv'; table: CsvTableKind; row: number }
+  | { code: 'spreadsheet'; fault: SheetFault }
   | { code: 'unknownEncoding'; encoding: string }
   | { code: 'foreignRoot'; rootName: string }
   | { code: 'foreignNamespace'; namespace: string }
@@ -32,8 +34,12 @@ export class RefusalError extends Error {
   }
 }
 
+export function createSheetRefusal(fault: SheetFault): RefusalError {
+  return new RefusalError({ code: 'spreadsheet', fault });
+}
+
 const EXPECTED_FILE_ADVICE =
-  'Choose an Archi model (.archimate), an ArchiMate exchange file (.xml), a coArchi repository as a ZIP, or Archi’s CSV files.';
+  'Choose an Archi model (.archimate), an ArchiMate exchange file (.xml), a coArchi repository as a ZIP, Archi’s CSV files, or a spreadsheet (.xlsx or .csv).';
 const CSV_ADVICE =
   'Choose elements.csv, relations.csv and properties.csv together, or a ZIP that holds them.';
 const SMALLER_MODEL_ADVICE = 'Export a part of the model, or fewer views.';
@@ -126,6 +132,8 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
         cause: `Row ${refusal.row} of the ${refusal.table} file has a stray quotation mark or separator.`,
         advice: 'Correct it in a spreadsheet, or export it again.',
       };
+    case 'spreadsheet':
+      return describeSheetFault(refusal.fault);
     case 'notXml':
       return { cause: 'The file is not XML.', advice: EXPECTED_FILE_ADVICE };
     case 'entityDeclaration':

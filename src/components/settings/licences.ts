@@ -20,6 +20,6 @@ export const LICENCES: readonly { name: string; terms: string }[] = [
   {
     name: 'Other libraries',
     terms:
-      'MIT. Async Storage, axios, Bottom Sheet, @exodus/bytes, eventsource-parser, expo-key-event, expo-speech-recognition, fast-deep-equal, fast-xml-parser, fflate, image-size, Keyboard Controller, markdown-it, Papa Parse, partial-json, RBush, Reanimated Color Picker, Safe Area Context, use-debounce, uuid, View Shot, Zod and Zustand, by their authors',
+      'MIT. Async Storage, axios, Bottom Sheet, @exodus/bytes, eventsource-parser, expo-key-event, expo-speech-recognition, fast-deep-equal, fast-xml-parser, fflate, image-size, Keyboard Controller, markdown-it, Papa Parse, partial-json, RBush, read-excel-file, Reanimated Color Picker, Safe Area Context, saxen, use-debounce, uuid, View Shot, write-excel-file, Zod and Zustand, by their authors',
   },
 ];

@@ -3,13 +3,14 @@ import Papa from 'papaparse';
 
 import { RefusalError, type CsvTableKind } from '../refusal';
 import { REPLACEMENT_CHARACTER } from '../report';
+import { ARCHI_ESCAPE } from '../spreadsheets/formulaEscapes';
 import { replaceControls } from '../xml/controlCharacters';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+export const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for within this many bytes, below any title or comment rows. */
 const HEADER_BYTE_COUNT = 2048;
 /** Archi's "Excel compatible" option writes `="007"` to protect leading zeros and spaces. */
-const EXCEL_LITERAL = /^="([\s\S]*)"$/;
+export const EXCEL_LITERAL = /^="([\s\S]*)"$/;
 
 /** The columns that identify each file, in the order in which they are tried. */
 const REQUIRED_COLUMNS: readonly (readonly [CsvTableKind, readonly string[]])[] = [
@@ -37,6 +38,10 @@ function findKind(row: readonly string[]): CsvTableKind | undefined {
   return REQUIRED_COLUMNS.find(([, columns]) => columns.every((key) => keys.includes(key)))?.[0];
 }
 
+function readCell(text: string): string {
+  return EXCEL_LITERAL.exec(text)?.[1] ?? ARCHI_ESCAPE.unescapeCell(text);
+}
+
 function parseRows(text: string, delimiter: string) {
   return Papa.parse<string[]>(text, { delimiter, comments: '#', skipEmptyLines: 'greedy' });
 }
@@ -62,7 +67,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable | undefined {
     if (cells.slice(keys.length).some((cell) => cell.trim()))
       throw new RefusalError({ code: 'damagedCsv', table: kind, row: headerIndex + index + 2 });
     return new Map(
-      keys.map((key, column) => [key, cells[column]?.replace(EXCEL_LITERAL, '$1') ?? '']),
+      keys.map((key, column) => [key, readCell(cells[column] ?? '')]),
     );
   });
   return { kind, columnNames, rows, hasUnreadableCharacters: text.includes(REPLACEMENT_CHARACTER) };

@@ -43,6 +43,13 @@ function applyEntry(properties: readonly Property[], entry: PropertyEntry): Prop
   );
 }
 
+export function applyPropertyEntries(
+  properties: readonly Property[],
+  entries: readonly PropertyEntry[],
+): readonly Property[] {
+  return entries.reduce(applyEntry, properties);
+}
+
 /** Sets each entry on the canvas or record `ownerId`. Other properties keep their values and order. */
 export function setProperties(
   model: Model,
@@ -50,7 +57,7 @@ export function setProperties(
   entries: readonly PropertyEntry[],
 ): Command[] {
   if (entries.length === 0) return [];
-  const properties = entries.reduce(applyEntry, getProperties(model, ownerId));
+  const properties = applyPropertyEntries(getProperties(model, ownerId), entries);
   return [buildUpdateCommand(model, ownerId, { properties })];
 }
 

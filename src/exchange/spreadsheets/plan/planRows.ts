@@ -1,0 +1,74 @@
+import type { Command } from '../../../model/commands/command';
+import type { Tier } from '../../../model/limits';
+import type { Model } from '../../../model/records';
+import { hasKeyColumn } from '../columns';
+import { parseElementType, parseRelationshipType } from '../typeCells';
+import { planElementRow } from './planElementRow';
+import { planRelationshipRow } from './planRelationshipRow';
+import { RowDraft } from './rowDraft';
+import { listDataRows, type RowOptions } from './rowOptions';
+import { RowFaultError, type RowOutcome, type RowResult, type RowStatus } from './rowOutcome';
+import { createRowParser, type ParsedRow } from './rowValues';
+
+/** The first row of Archi's elements.csv describes the model itself. */
+const ARCHI_MODEL_TYPE = /^archimatemodel$/i;
+
+export interface RowPlan {
+  /** The model that `commands` apply to without a rejection. */
+  model: Model;
+  commands: readonly Command[];
+  /** In the order of the rows. */
+  outcomes: Record<RowStatus, RowOutcome[]>;
+}
+
+function isRelationshipRow({ type, source, target }: ParsedRow): boolean {
+  if (parseElementType(type)) return false;
+  return source !== '' || target !== '' || parseRelationshipType(type) !== undefined;
+}
+
+/** Rows that may rename an element come before those that match by name, and relationships last. */
+function getPhase(model: Model, row: ParsedRow): number {
+  if (isRelationshipRow(row)) return 2;
+  return model.elements.has(row.id) ? 0 : 1;
+}
+
+function getRowTitle(rowDraft: RowDraft, row: ParsedRow): string {
+  const getName = (text: string) => rowDraft.findConcept(text)?.name || text;
+  if (isRelationshipRow(row) && (row.source || row.target))
+    return `${getName(row.source) || '?'} → ${getName(row.target) || '?'}`;
+  return row.name || getName(row.id) || 'Without a name';
+}
+
+/** What the rows would do to `model`. A refused row changes nothing, and the others still apply. */
+export function planRows(model: Model, options: RowOptions, tier: Tier): RowPlan {
+  const rows = (hasKeyColumn(options.columns) ? listDataRows(options) : [])
+    .map(createRowParser(options))
+    .filter(({ type }) => !ARCHI_MODEL_TYPE.test(type));
+  const rowDraft = new RowDraft(model, tier);
+  const listedIds = new Set(rows.map(({ id }) => id));
+
+  function planRow(row: ParsedRow): RowResult {
+    try {
+      if (row.hasExtraCells) throw new RowFaultError({ code: 'extraCells' });
+      return isRelationshipRow(row)
+        ? planRelationshipRow(rowDraft, row, options.relationshipType)
+        : planElementRow(rowDraft, row, { defaultType: options.elementType, listedIds });
+    } catch (error) {
+      if (error instanceof RowFaultError) return { status: 'refused', fault: error.fault };
+      throw error;
+    }
+  }
+
+  const planned = rows
+    .map((row) => ({ row, phase: getPhase(model, row) }))
+    .sort((first, second) => first.phase - second.phase || first.row.number - second.row.number)
+    .map(({ row }) => ({
+      ...planRow(row),
+      rowNumber: row.number,
+      title: getRowTitle(rowDraft, row),
+    }))
+    .sort((first, second) => first.rowNumber - second.rowNumber);
+  const outcomes: RowPlan['outcomes'] = { added: [], changed: [], unchanged: [], refused: [] };
+  for (const outcome of planned) outcomes[outcome.status].push(outcome);
+  return { model, commands: rowDraft.commands, outcomes };
+}

@@ -1,0 +1,93 @@
+import type { ConceptFields } from '../../../model/commands/command';
+import { applyPropertyEntries } from '../../../model/editing/propertyEditing';
+import { getNameKey, isSameName } from '../../../model/identity';
+import type { Element } from '../../../model/records';
+import { FIELD_ROLES, type FieldRole } from '../columns';
+import { normalizeCell, type SheetRow } from '../sheet';
+import type { RowOptions } from './rowOptions';
+import { RowFaultError, type FieldChange } from './rowOutcome';
+
+/** A description or a property that a row sets. An empty text erases it. */
+export interface RowValue {
+  /** Equal for the columns that set the same thing. */
+  key: string;
+  label: string;
+  text: string;
+}
+
+/** A row by the roles of its columns. A field without a column is empty. */
+export interface ParsedRow extends Record<FieldRole, string> {
+  number: number;
+  hasExtraCells: boolean;
+  values: readonly RowValue[];
+}
+
+const DESCRIPTION_KEY = 'description';
+
+export function createRowParser(options: RowOptions): (row: SheetRow) => ParsedRow {
+  const { columns, shouldEraseBlanks } = options;
+  const indexes = new Map(
+    FIELD_ROLES.map((role) => [role, columns.findIndex((column) => column.role === role)]),
+  );
+  const valueColumns = columns.flatMap(({ role, title }, index) => {
+    if (role === 'description') return [{ index, key: DESCRIPTION_KEY, label: 'Description' }];
+    return role === 'property' ? [{ index, key: `property ${getNameKey(title)}`, label: title }] : [];
+  });
+
+  return ({ number, cells }) => {
+    const getField = (role: FieldRole) => cells[indexes.get(role) ?? -1] ?? '';
+    return {
+      number,
+      hasExtraCells: cells.slice(columns.length).some(Boolean),
+      id: getField('id'),
+      type: getField('type'),
+      name: getField('name'),
+      description: getField('description'),
+      source: getField('source'),
+      target: getField('target'),
+      sourceType: getField('sourceType'),
+      targetType: getField('targetType'),
+      values: valueColumns
+        .map(({ index, key, label }) => ({ key, label, text: cells[index] ?? '' }))
+        .filter(({ text }) => text !== '' || shouldEraseBlanks),
+    };
+  };
+}
+
+type Texts = Pick<Element, 'name' | 'description' | 'properties'>;
+
+export const BLANK_TEXTS: Texts = { name: '', description: '', properties: [] };
+
+/** The fields that make `record` agree with `row`. A name keeps its spelling, and is never erased. */
+export function compareWithRow(
+  record: Texts,
+  row: ParsedRow,
+): { fields: ConceptFields; changes: FieldChange[] } {
+  const fields: ConceptFields = {};
+  const changes: FieldChange[] = [];
+  if (row.name !== '' && !isSameName(row.name, record.name)) {
+    fields.name = row.name;
+    changes.push({ label: 'Name', before: record.name, after: row.name });
+  }
+
+  const textsByKey = new Map<string, string>();
+  for (const { key, label, text } of row.values) {
+    if ((textsByKey.get(key) ?? text) !== text)
+      throw new RowFaultError({ code: 'conflictingColumns', label });
+    textsByKey.set(key, text);
+
+    const properties = fields.properties ?? record.properties;
+    const isDescription = key === DESCRIPTION_KEY;
+    const before = isDescription
+      ? record.description
+      : (properties.find(({ name }) => isSameName(name, label))?.value ?? '');
+    if (normalizeCell(before) === text) continue;
+
+    changes.push({ label, before, after: text });
+    if (isDescription) fields.description = text;
+    else if (text === '')
+      fields.properties = properties.filter(({ name }) => !isSameName(name, label));
+    else fields.properties = applyPropertyEntries(properties, [{ name: label, value: text }]);
+  }
+  return { fields, changes };
+}

@@ -1,0 +1,59 @@
+import Papa from 'papaparse';
+
+import { MAX_SHEET_COLUMN_COUNT, MAX_SHEET_ROW_NUMBER } from '../../limits';
+import { createSheetRefusal } from '../../refusal';
+import { DELIMITERS, EXCEL_LITERAL } from '../../sources/csvTable';
+import { replaceControls } from '../../xml/controlCharacters';
+import { findKnownHeader } from '../columns';
+import { SPREADSHEET_ESCAPE } from '../formulaEscapes';
+import { countFilledCells, normalizeCell, type Sheet, type SheetRow } from '../sheet';
+import { MAX_FILLED_ROW_COUNT } from './sheetSize';
+
+const HEAD_LENGTH = 16 * 1024;
+
+function readCell(text: string): string {
+  const cell = normalizeCell(replaceControls(text));
+  return SPREADSHEET_ESCAPE.unescapeCell(cell.replace(EXCEL_LITERAL, '$1'));
+}
+
+/**
+ * The delimiter that gives the widest known header, because a title above the header defeats Papa
+ * Parse's own guess. The tab comes first, so that a single column keeps its commas.
+ */
+function findDelimiter(text: string): string {
+  const head = text.slice(0, HEAD_LENGTH);
+  const candidates = ['\t', ...DELIMITERS].flatMap((delimiter) => {
+    const { data } = Papa.parse<string[]>(head, { delimiter, skipEmptyLines: 'greedy' });
+    const header = findKnownHeader(data.map((cells, number) => ({ number, cells })));
+    return header ? [{ delimiter, width: countFilledCells(header) }] : [];
+  });
+  const [widest] = candidates.sort((first, second) => second.width - first.width);
+  if (widest) return widest.delimiter;
+  const guess = Papa.parse(head, { delimitersToGuess: DELIMITERS, skipEmptyLines: 'greedy' });
+  return guess.errors.some(({ type }) => type === 'Delimiter') ? '\t' : guess.meta.delimiter;
+}
+
+/** Reads CSV or pasted cells. Throws a RefusalError as soon as a limit is passed. */
+export function readDelimitedText(text: string): Sheet {
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  // One file can mix line endings, and Papa Parse splits on only one kind.
+  const unifiedText = text.replace(/\r\n?/g, '\n');
+  Papa.parse<string[]>(unifiedText, {
+    delimiter: findDelimiter(unifiedText),
+    newline: '\n',
+    // The fast mode splits the whole text before it reports the first row.
+    fastMode: false,
+    step({ data, errors }) {
+      rowNumber++;
+      if (errors.length > 0) throw createSheetRefusal({ code: 'strayQuote', rowNumber });
+      if (data.length > MAX_SHEET_COLUMN_COUNT)
+        throw createSheetRefusal({ code: 'tooManyColumns' });
+      const cells = data.map(readCell);
+      if (cells.some(Boolean)) rows.push({ number: rowNumber, cells });
+      if (rows.length > MAX_FILLED_ROW_COUNT || rowNumber > MAX_SHEET_ROW_NUMBER)
+        throw createSheetRefusal({ code: 'tooManyRows' });
+    },
+  });
+  return { name: '', rows };
+}
