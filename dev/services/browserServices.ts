@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { deviceClipboard } from '../../src/device/clipboard';
 import { openSqliteConnection } from '../../src/device/sqliteConnection';
 import { createUnavailableEntitlementService } from '../../src/device/unavailableEntitlement';
 import type { Services } from '../../src/services/services';
@@ -17,6 +18,7 @@ export function createBrowserServices(): Services {
     keyValueStore: AsyncStorage,
     openDatabase: openSqliteConnection,
     files: browserFiles,
+    clipboard: deviceClipboard,
     haptics: { playFeedback: () => undefined },
     hardwareInput: browserHardwareInput,
     keepAwake: createFakeKeepAwake(),

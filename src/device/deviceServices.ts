@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../services/services';
+import { deviceClipboard } from './clipboard';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { deviceHardwareInput } from './hardwareInput';
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     keyValueStore: AsyncStorage,
     openDatabase: openSqliteConnection,
     files: deviceFiles,
+    clipboard: deviceClipboard,
     sharing: deviceSharing,
     printing: devicePrinting,
     screenCapture: deviceScreenCapture,

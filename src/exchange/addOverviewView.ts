@@ -12,10 +12,9 @@ function applyAll(model: Model, commands: Command[]): Model {
   return applyCommands(model, commands, 'pro').model;
 }
 
-/** Gives a model without views one laid-out view of all its elements. */
-export function addOverviewView(model: Model): Model {
+/** Draws all elements and relationships on the empty view `viewId`, laid out. */
+export function drawOverview(model: Model, viewId: string): Model {
   const ids = createIdAllocator(() => listModelIds(model));
-  const viewId = ids.inventId('id-view');
   const itemIds = new Map<string, string>();
   const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {
     const id = ids.inventId(`${elementId}-node`);
@@ -41,10 +40,7 @@ export function addOverviewView(model: Model): Model {
     },
   );
 
-  const unconnected = applyAll(model, [
-    { type: 'createView', id: viewId, fields: { name: DEFAULT_VIEW_NAME } },
-    ...nodeCommands,
-  ]);
+  const unconnected = applyAll(model, nodeCommands);
   const connected = applyAll(unconnected, connectionCommands);
   // A layout of the nodes alone has no connectors to route, and leaves them straight.
   const layout =
@@ -52,4 +48,11 @@ export function addOverviewView(model: Model): Model {
       ? computeLayout(unconnected, viewId, { algorithm: 'grid' })
       : computeLayout(connected, viewId, { algorithm: 'layered' });
   return applyAll(connected, [layout]);
+}
+
+/** Gives a model without views one laid-out view of all its elements. */
+export function addOverviewView(model: Model): Model {
+  const id = createIdAllocator(() => listModelIds(model)).inventId('id-view');
+  const fields = { name: DEFAULT_VIEW_NAME };
+  return drawOverview(applyAll(model, [{ type: 'createView', id, fields }]), id);
 }

@@ -13,6 +13,7 @@ import { useCanvasActions } from '../components/library/useCanvasActions';
 import { useExitConfirmation } from '../components/library/useExitConfirmation';
 import { useFocusedLibrary } from '../components/library/useFocusedLibrary';
 import { useLibraryNotices } from '../components/library/useLibraryNotices';
+import { RowImportHost } from '../components/rows/RowImportHost';
 import { Brand } from '../components/shell/Brand';
 import { Page } from '../components/shell/Page';
 import { Button } from '../components/ui/Button';
@@ -41,7 +42,7 @@ export function CanvasListScreen() {
   const [query, setQuery] = useState('');
 
   // This screen is always mounted, and a tablet can go weeks between two launches.
-  const { recentlyDeleted } = useStores();
+  const { recentlyDeleted, rowImports } = useStores();
   useAppStateChange((status) => status === 'active' && recentlyDeleted.getState().refresh());
 
   // A search could hide the canvas that was just added.
@@ -71,6 +72,11 @@ export function CanvasListScreen() {
   const hasSearchRow = !isWide && (summaries.length > MAX_COUNT_WITHOUT_SEARCH || query !== '');
   const buttons = (
     <>
+      <IconButton
+        icon="clipboard-outline"
+        label="Paste cells as a new canvas"
+        onPress={() => rowImports.getState().pasteCells({})}
+      />
       <Button label="Import" icon="download-outline" onPress={startImport} />
       <Button
         label="New canvas"
@@ -164,6 +170,7 @@ export function CanvasListScreen() {
         </View>
       )}
       <ImportHost />
+      <RowImportHost />
     </Page>
   );
 }

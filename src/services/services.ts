@@ -1,3 +1,4 @@
+import type { ClipboardService } from './clipboard';
 import type { SqlConnection } from './database';
 import type { EntitlementService } from './entitlement';
 import type { FileService } from './files';
@@ -16,6 +17,7 @@ export interface Services extends ProviderServices, VoiceServices {
   keyValueStore: KeyValueStore;
   openDatabase(): Promise<SqlConnection>;
   files: FileService;
+  clipboard: ClipboardService;
   sharing: SharingService;
   printing: PrintingService;
   screenCapture: ScreenCaptureService;

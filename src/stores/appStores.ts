@@ -8,11 +8,13 @@ import {
   type RecentlyDeletedStore,
 } from './library/recentlyDeletedStore';
 import { createProviderStores, type ProviderStores } from './providers/providerStores';
+import { createRowImportStore, type RowImportStore } from './rows/rowImportStore';
 
 export type AppStores = CoreStores &
   ProviderStores &
   AgentStores & {
     imports: ImportStore;
+    rowImports: RowImportStore;
     keyboard: KeyboardStore;
     recentlyDeleted: RecentlyDeletedStore;
   };
@@ -20,11 +22,13 @@ export type AppStores = CoreStores &
 export function createAppStores(services: Services): AppStores {
   const coreStores = createCoreStores(services);
   const stores = { ...coreStores, ...createProviderStores(services, coreStores) };
+  const rowImports = createRowImportStore(services, stores);
   return {
     ...stores,
     ...createAgentStores(stores),
     recentlyDeleted: createRecentlyDeletedStore(stores),
     keyboard: createKeyboardStore(),
-    imports: createImportStore(services, stores),
+    rowImports,
+    imports: createImportStore(services, stores, rowImports),
   };
 }

@@ -34,6 +34,7 @@ export async function createTestServices({
       pickFiles: jest.fn(async () => []),
       subscribeToOpenedFiles: jest.fn(() => () => undefined),
     },
+    clipboard: { readText: jest.fn(async () => '') },
     sharing: {
       shareFile: jest.fn(async () => undefined),
       deleteSharedFiles: jest.fn(async () => undefined),

@@ -5,7 +5,7 @@ import { pickImportFile, pickImportFiles } from '../../browser/exchangeDriver';
 import type { Scene } from '../scene';
 
 const BAKERY_XML = readFileSync('dev/fixtures/bakery.archimate', 'utf8');
-const ELEMENTS_CSV = 'ID,Type,Name\na,BusinessActor,Baker';
+const PROPERTIES_CSV = 'ID,Key,Value';
 const RELATIONS_CSV = 'ID,Type,Source,Target';
 
 export default [
@@ -13,14 +13,14 @@ export default [
     name: 'archi-files',
     options: { tier: 'pro' },
     async run(app, captureState) {
-      await pickImportFile(app, 'elements.csv', ELEMENTS_CSV);
-      await app.waitForText('Can’t import this file');
+      await pickImportFile(app, 'properties.csv', PROPERTIES_CSV);
+      await app.waitForText('Can’t import these rows');
       await captureState('one-csv-file');
       await app.tapLabel('Close');
 
       await pickImportFiles(app, {
         'relations.csv': RELATIONS_CSV,
-        'properties.csv': 'ID,Key,Value',
+        'properties.csv': PROPERTIES_CSV,
       });
       await app.waitForText('Can’t import these files');
       await captureState('incomplete-csv-set');

@@ -15,6 +15,7 @@ const STEPS: Record<ImportProgress['step'], { label: string; start: number; end:
   parsing: { label: 'Reading the model…', start: 0.3, end: 0.75 },
   building: { label: 'Building the views…', start: 0.75, end: 0.9 },
   layingOut: { label: 'Laying out a view…', start: 0.9, end: 1 },
+  readingRows: { label: 'Reading the rows…', start: 0.3, end: 1 },
   comparing: { label: 'Comparing with the canvas…', start: 0.9, end: 1 },
 };
 

@@ -5,10 +5,12 @@ import { logError } from '../../logging/log';
 import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
 import type { Refusal } from '../../exchange/refusal';
 import type { ImportReport } from '../../exchange/report';
+import { isSpreadsheetName } from '../../exchange/spreadsheets/read/readSheets';
 import type { IncomingFile } from '../../services/files';
 import type { Services } from '../../services/services';
 import type { CoreStores } from '../coreStores';
 import { startFileUpdate, type FileUpdate, type IncomingModel } from '../review/fileUpdate';
+import type { RowImportStore } from '../rows/rowImportStore';
 import { findSameModel } from './findSameModel';
 import { waitForPaint } from './waitForPaint';
 
@@ -17,7 +19,7 @@ const PAINT_INTERVAL_MS = 100;
 
 export type ImportProgress = {
   code: 'working';
-  step: ImportStep | 'opening' | 'comparing';
+  step: ImportStep | 'opening' | 'comparing' | 'readingRows';
   fraction?: number;
 };
 
@@ -42,7 +44,7 @@ interface ImportRequest {
 export interface ImportState {
   /** The import on screen: running, or finished and not yet dismissed. */
   job?: ImportRequest & { status: ImportProgress | ImportOutcome };
-  /** Opens the picker and imports the chosen model, which can be several files. */
+  /** Opens the picker and imports the chosen model, which can be several files. A spreadsheet goes to `rowImports`. */
   pickAndImport(): Promise<void>;
   /** Opens the picker and compares the chosen model with the canvas. */
   pickAndMerge(canvasId: string): Promise<void>;
@@ -63,6 +65,7 @@ function refuseFile(code: 'tooLarge' | 'unreadable'): Refused {
 export function createImportStore(
   services: Pick<Services, 'files'>,
   stores: CoreStores,
+  rowImports: RowImportStore,
 ): ImportStore {
   const { library, settings, feedback, entitlement } = stores;
   const waitingJobs: ImportRequest[] = [];
@@ -160,6 +163,9 @@ export function createImportStore(
 
   async function importFiles(request: ImportRequest): Promise<void> {
     if (store.getState().job) return void waitingJobs.push(request);
+    const [first] = request.files;
+    if (first && request.files.length === 1 && !request.targetId && isSpreadsheetName(first.name))
+      return rowImports.getState().importFile(first, {});
     await runJob(request);
     for (const file of request.files) file.deleteCopy?.();
   }

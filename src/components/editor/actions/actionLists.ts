@@ -14,6 +14,8 @@ export const READING_TOOLBAR: ActionList = [['browse', 'find', 'present', 'share
 
 /** The toolbar's buttons that show their title in a wide window. */
 export const TITLED_ACTION_IDS: readonly ActionId[] = [
+  'importRows',
+  'exportTable',
   'browse',
   'present',
   'snap',
@@ -36,17 +38,18 @@ export const PHONE_MENU: ActionList = [
 export const TABLE_EDITING_TOOLBAR: ActionList = [
   ['undo', 'redo'],
   ['browse', 'saveTable'],
+  ['importRows', 'exportTable'],
 ];
 
-export const TABLE_READING_TOOLBAR: ActionList = [['browse']];
+export const TABLE_READING_TOOLBAR: ActionList = [['browse', 'exportTable']];
 
 export const PHONE_TABLE_TOOLBAR: ActionList = [['undo', 'redo', 'edit']];
 
-export const PHONE_TABLE_MENU: ActionList = [['browse', 'saveTable', 'renameTable'], ['chat']];
+export const PHONE_TABLE_MENU: ActionList = [['browse', 'saveTable', 'renameTable'], ['importRows', 'exportTable'], ['chat']];
 
 export const TITLE_MENU: ActionList = [
   ['renameTable', 'renameCanvas', 'canvasDetails', 'viewDetails'],
-  ['versions', 'updateFromFile'],
+  ['versions', 'updateFromFile', 'importRows'],
   ['present', 'checks', 'notationGuide'],
 ];
 

@@ -14,6 +14,7 @@ import { READING_ACTIONS } from './table/readingActions';
 import { useSavedTableActions } from './table/savedTableActions';
 import { useSelectionActions } from './table/selectionActions';
 import { useSharingActions } from './table/sharingActions';
+import { useSpreadsheetActions } from './table/spreadsheetActions';
 
 /** Every action of the editor, by id. `actionLists.ts` says where each is listed. */
 export function useActionTable(getLayoutItems: () => MenuItem[]) {
@@ -33,6 +34,7 @@ export function useActionTable(getLayoutItems: () => MenuItem[]) {
     ...useSavedTableActions(),
     ...useSelectionActions(),
     ...useSharingActions(),
+    ...useSpreadsheetActions(),
   };
 }
 

@@ -30,7 +30,7 @@ export function planElementRow(
   const type = statedType ?? defaultType;
   if (row.name === '' && !statedType) throw new RowFaultError({ code: 'unknownId', text: row.id });
   const named = row.name && rowDraft.findElement(row.name, type, row.id ? listedIds : undefined);
-  if (named) return rowDraft.updateRecord(named, { ...row, name: named.name });
+  if (named) return rowDraft.updateRecord(named, row);
   if (!type) throw new RowFaultError({ code: 'missingType' });
 
   const id = rowDraft.getNewId(row) ?? createId();

@@ -3,6 +3,7 @@ import type { Command } from '../../../model/commands/command';
 import { createDraft, hasRecord, type Draft } from '../../../model/commands/draft';
 import { findElementsByName, getNameKey } from '../../../model/identity';
 import type { Tier } from '../../../model/limits';
+import { getElementDisplayName } from '../../../model/queries/queries';
 import { appendToGroup } from '../../../model/queries/references';
 import type { Element, Model, Relationship } from '../../../model/records';
 import type { ElementType } from '../../../notation/elementTypes';
@@ -97,7 +98,9 @@ export class RowDraft {
 
   updateRecord(record: Element | Relationship, row: ParsedRow): RowResult {
     const { id, type } = record;
-    const { fields, changes } = compareWithRow(record, row);
+    // A table shows and exports an unnamed element under its type's label.
+    const name = 'sourceId' in record ? record.name : getElementDisplayName(record);
+    const { fields, changes } = compareWithRow({ ...record, name }, row);
     this.checkEarlierRows(
       id,
       row,

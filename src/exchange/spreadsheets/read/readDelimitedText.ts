@@ -10,6 +10,8 @@ import { countFilledCells, normalizeCell, type Sheet, type SheetRow } from '../s
 import { MAX_FILLED_ROW_COUNT } from './sheetSize';
 
 const HEAD_LENGTH = 16 * 1024;
+/** An empty row of a file that is read as one column, and so is not split at its delimiter. */
+const ONLY_DELIMITERS = /^[,;|]*$/;
 
 function readCell(text: string): string {
   const cell = normalizeCell(replaceControls(text));
@@ -50,7 +52,8 @@ export function readDelimitedText(text: string): Sheet {
       if (data.length > MAX_SHEET_COLUMN_COUNT)
         throw createSheetRefusal({ code: 'tooManyColumns' });
       const cells = data.map(readCell);
-      if (cells.some(Boolean)) rows.push({ number: rowNumber, cells });
+      const isEmpty = cells.length === 1 ? ONLY_DELIMITERS.test(cells.join()) : !cells.some(Boolean);
+      if (!isEmpty) rows.push({ number: rowNumber, cells });
       if (rows.length > MAX_FILLED_ROW_COUNT || rowNumber > MAX_SHEET_ROW_NUMBER)
         throw createSheetRefusal({ code: 'tooManyRows' });
     },

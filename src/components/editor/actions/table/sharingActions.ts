@@ -4,6 +4,7 @@ import type { Bounds } from '../../../../geometry/bounds';
 import { getViewNodes } from '../../../../model/queries/queries';
 import type { MenuItem } from '../../../../stores/app/feedbackStore';
 import { useExport } from '../../../exchange/useExport';
+import { useSpreadsheetExport } from '../../../rows/useSpreadsheetExport';
 import { useCanvasSharing } from '../../../sharing/useCanvasSharing';
 import type { Action, ActionState } from '../action';
 
@@ -32,6 +33,7 @@ export function useSharingActions() {
   const { openUpgrade } = useStores().feedback.getInitialState();
   const runJob = useCanvasSharing();
   const exportModel = useExport();
+  const exportSpreadsheet = useSpreadsheetExport();
 
   function getMenuItems(state: ActionState, anchor: Bounds | undefined): MenuItem[] {
     const { model, activeViewId, tier, workspace } = state;
@@ -64,6 +66,14 @@ export function useSharingActions() {
         isLocked,
         onPress: () => void exportModel(model, format, anchor),
       })),
+      {
+        label: 'Export as Archi’s CSV',
+        detail: 'Without views and folders',
+        icon: 'grid-outline',
+        isLocked,
+        isDisabled: model.elements.size === 0,
+        onPress: () => void exportSpreadsheet(model, { format: 'archiCsv' }, anchor),
+      },
     ];
   }
 

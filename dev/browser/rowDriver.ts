@@ -1,0 +1,27 @@
+import type { AppDriver } from './appDriver';
+import { pickImportFiles } from './exchangeDriver';
+
+export async function copyText(app: AppDriver, text: string): Promise<void> {
+  await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+}
+
+export async function openImportRowsMenu(app: AppDriver): Promise<void> {
+  await app.tapLabel(/Canvas menu$/);
+  await app.tapLabel('Import rows');
+}
+
+/** Picks a spreadsheet for the open canvas. */
+export async function pickRowsFile(
+  app: AppDriver,
+  name: string,
+  content: string | Uint8Array,
+): Promise<void> {
+  await openImportRowsMenu(app);
+  await pickImportFiles(app, { [name]: content }, 'Choose a file');
+}
+
+/** Only a phone shows one pane at a time. */
+export async function showPane(app: AppDriver, pane: 'Columns' | 'Preview'): Promise<void> {
+  if (app.size === 'phone') await app.tapLabel(pane);
+}

@@ -1,0 +1,93 @@
+import { buildModel } from '../../../test/support/modelBuilder';
+import { createTestStores } from '../../../test/support/testServices';
+
+const CSV = 'Name,Type,Owner\nCRM,,Sales\nHub,Node,IT';
+
+beforeAll(() => {
+  globalThis.requestAnimationFrame = setImmediate;
+});
+
+function createFile(text = CSV) {
+  return { name: 'Systems.csv', readBytes: async () => Buffer.from(text), deleteCopy: jest.fn() };
+}
+
+async function setUpCanvas(model = buildModel({ elements: { CRM: 'ApplicationComponent' } })) {
+  const { stores, services } = await createTestStores({ tier: 'pro' });
+  const { canvasId } = stores.library.getState().addCanvas(model);
+  const editor = await stores.library.getState().openCanvas(canvasId);
+  const getStatus = () => stores.rowImports.getState().job?.status;
+  return { ...stores.rowImports.getState(), stores, services, editor, model, getStatus };
+}
+
+it('applies all rows as one undo step', async () => {
+  const { importFile, applyRows, editor, model } = await setUpCanvas();
+  await importFile(createFile(), { editor });
+  await applyRows();
+  expect(editor.getState().model.elements.size).toBe(2);
+
+  editor.getState().undo();
+
+  expect(editor.getState().model.elements).toEqual(model.elements);
+});
+
+it('queues a version before the rows apply', async () => {
+  const { importFile, applyRows, editor, stores } = await setUpCanvas();
+  const queued = [];
+  stores.library.setState({
+    queueVersion: (_, request) => queued.push([request, editor.getState().model.elements.size]),
+  });
+  await importFile(createFile(), { editor });
+
+  await applyRows();
+
+  expect(queued).toEqual([[{ kind: 'beforeRows', fileName: 'Systems.csv' }, 1]]);
+});
+
+it('previews again when the canvas changed under the preview', async () => {
+  const { importFile, applyRows, editor, getStatus } = await setUpCanvas();
+  await importFile(createFile(), { editor });
+  editor.getState().execute([{ type: 'deleteRecords', ids: ['CRM'] }]);
+
+  await applyRows();
+
+  expect([getStatus().isRefreshed, editor.getState().model.elements.size]).toEqual([true, 0]);
+});
+
+it('draws pasted rows on a blank canvas', async () => {
+  const { pasteCells, applyRows, editor, services } = await setUpCanvas(buildModel());
+  services.clipboard.readText.mockResolvedValue('Hub\nDepot');
+  await pasteCells({ editor, elementType: 'Node' });
+
+  await applyRows();
+
+  expect(editor.getState().model.nodes.size).toBe(2);
+});
+
+it("makes a canvas from a spreadsheet that the list's Import receives", async () => {
+  const { applyRows, stores } = await setUpCanvas();
+  await stores.imports.getState().importFile(createFile());
+
+  const canvasId = await applyRows();
+
+  expect(stores.library.getState().summaries.get(canvasId).name).toBe('Systems');
+});
+
+it('refuses an oversized file without reading it, and deletes its copy', async () => {
+  const { importFile, getStatus } = await setUpCanvas();
+  const file = { ...createFile(), byteCount: 33 * 1024 * 1024, readBytes: jest.fn() };
+
+  await importFile(file, {});
+
+  expect(getStatus().refusal.fault).toEqual({ code: 'tooLarge' });
+  expect([file.readBytes.mock.calls, file.deleteCopy.mock.calls]).toEqual([[], [[]]]);
+});
+
+it('shows no preview after a cancellation', async () => {
+  const { importFile, dismissJob, getStatus } = await setUpCanvas();
+  const completion = importFile(createFile(), {});
+
+  dismissJob();
+  await completion;
+
+  expect(getStatus()).toBeUndefined();
+});

@@ -1,0 +1,170 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
+import { createSheetRefusal, RefusalError, type Refusal } from '../../exchange/refusal';
+import { planRows, type RowPlan } from '../../exchange/spreadsheets/plan/planRows';
+import { createRowOptions, type RowOptions } from '../../exchange/spreadsheets/plan/rowOptions';
+import { readSheets } from '../../exchange/spreadsheets/read/readSheets';
+import type { Sheet } from '../../exchange/spreadsheets/sheet';
+import { logError } from '../../logging/log';
+import { createEmptyModel } from '../../model/defaults';
+import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';
+import type { Model } from '../../model/records';
+import { truncateText } from '../../model/wording/wording';
+import type { ElementType } from '../../notation/elementTypes';
+import type { IncomingFile } from '../../services/files';
+import type { Services } from '../../services/services';
+import type { CoreStores } from '../coreStores';
+import type { EditorStore } from '../editor/editorStore';
+import { waitForPaint } from '../library/waitForPaint';
+import { addCanvasFromRows, applyRowsToCanvas } from './applyRowPlan';
+
+export interface RowTarget {
+  /** Absent for a new canvas. */
+  editor?: EditorStore;
+  /** Of the rows that name none, such as the type of the open table. */
+  elementType?: ElementType;
+}
+
+interface RowRequest extends RowTarget {
+  /** Absent for pasted cells. */
+  fileName?: string;
+}
+
+export interface RowPreview {
+  code: 'preview';
+  sheets: readonly Sheet[];
+  options: RowOptions;
+  plan: RowPlan;
+  isApplying?: boolean;
+  /** True when the canvas changed under the last preview, which was therefore not applied. */
+  isRefreshed?: boolean;
+}
+
+type JobStatus = { code: 'reading' } | { code: 'refused'; refusal: Refusal } | RowPreview;
+
+export interface RowImportState {
+  /** The import on screen. Nothing changes until `applyRows`. */
+  job?: { request: RowRequest; status: JobStatus };
+  pickFile(target: RowTarget): Promise<void>;
+  pasteCells(target: RowTarget): Promise<void>;
+  importFile(file: IncomingFile, target: RowTarget): Promise<void>;
+  updateOptions(changes: Partial<RowOptions>): void;
+  /** Resolves with the id of the canvas that it added, if any. */
+  applyRows(): Promise<string | undefined>;
+  dismissJob(): void;
+}
+
+export type RowImportStore = StoreApi<RowImportState>;
+
+export function createRowImportStore(
+  services: Pick<Services, 'files' | 'clipboard'>,
+  stores: CoreStores,
+): RowImportStore {
+  const { entitlement, settings } = stores;
+  let isPicking = false;
+
+  const isCurrentJob = (request: RowRequest) => store.getState().job?.request === request;
+  const setStatus = (request: RowRequest, status: JobStatus) =>
+    store.setState({ job: { request, status } });
+
+  function getTargetModel({ editor, fileName = '' }: RowRequest): Model {
+    if (editor) return editor.getState().model;
+    const name = truncateText(fileName.replace(/\.\w+$/, '').trim(), MAX_CANVAS_NAME_LENGTH);
+    return createEmptyModel({ name: name || undefined, gridSize: settings.getState().gridSize });
+  }
+
+  function createPreview(
+    request: RowRequest,
+    { sheets, options }: Pick<RowPreview, 'sheets' | 'options'>,
+  ): RowPreview {
+    const plan = planRows(getTargetModel(request), options, entitlement.getState().tier);
+    return { code: 'preview', sheets, options, plan };
+  }
+
+  function refreshPreview(changes: Partial<RowOptions> = {}): void {
+    const { job } = store.getState();
+    if (job?.status.code !== 'preview' || job.status.isApplying) return;
+    const { sheets, options } = job.status;
+    setStatus(
+      job.request,
+      createPreview(job.request, { sheets, options: { ...options, ...changes } }),
+    );
+  }
+
+  async function startJob(request: RowRequest, readContent: () => Promise<Uint8Array | string>) {
+    request.editor?.getState().textInput?.commit();
+    setStatus(request, { code: 'reading' });
+    await waitForPaint();
+    try {
+      const { sheets, defaultSheet } = await readSheets(await readContent());
+      // A tap on Cancel is delivered only once the thread is free.
+      await waitForPaint();
+      if (!isCurrentJob(request)) return;
+      const options = createRowOptions(defaultSheet, request.elementType);
+      setStatus(request, createPreview(request, { sheets, options }));
+    } catch (error) {
+      if (!(error instanceof RefusalError)) logError('Reading a spreadsheet failed', error);
+      const refusal: Refusal = error instanceof RefusalError ? error.refusal : { code: 'unreadable' };
+      if (isCurrentJob(request)) setStatus(request, { code: 'refused', refusal });
+    }
+  }
+
+  const store: RowImportStore = createStore<RowImportState>((set, get) => ({
+    async pickFile(target) {
+      if (isPicking) return;
+      isPicking = true;
+      const file = await services.files.pickFile().catch((error: unknown) => {
+        logError('Picking a spreadsheet failed', error);
+        setStatus({ ...target, fileName: 'Spreadsheet' }, { code: 'refused', refusal: { code: 'unreadable' } });
+      });
+      isPicking = false;
+      if (file) await get().importFile(file, target);
+    },
+
+    pasteCells: (target) =>
+      startJob({ ...target, fileName: undefined }, () =>
+        services.clipboard.readText().catch((error: unknown) => {
+          logError('Reading the clipboard failed', error);
+          return '';
+        }),
+      ),
+
+    async importFile(file, target) {
+      await startJob({ ...target, fileName: file.name }, () => {
+        if ((file.byteCount ?? 0) > MAX_FILE_BYTE_COUNT)
+          throw createSheetRefusal({ code: 'tooLarge' });
+        return file.readBytes();
+      });
+      file.deleteCopy?.();
+    },
+
+    updateOptions: refreshPreview,
+
+    async applyRows() {
+      const { job } = get();
+      if (job?.status.code !== 'preview' || job.status.isApplying) return undefined;
+      const { request, status } = job;
+      setStatus(request, { ...status, isApplying: true });
+      await waitForPaint();
+      if (!isCurrentJob(request)) return undefined;
+
+      const { editor, fileName } = request;
+      if (!editor) {
+        const canvasId = addCanvasFromRows(stores, status.plan);
+        set({ job: canvasId ? undefined : job });
+        return canvasId;
+      }
+      if (editor.getState().model === status.plan.model) {
+        applyRowsToCanvas(stores, editor, status.plan, fileName);
+        get().dismissJob();
+      } else setStatus(request, { ...createPreview(request, status), isRefreshed: true });
+      return undefined;
+    },
+
+    dismissJob: () => set({ job: undefined }),
+  }));
+
+  entitlement.subscribe(({ tier }, previous) => tier !== previous.tier && refreshPreview());
+  return store;
+}
