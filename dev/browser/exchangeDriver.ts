@@ -42,12 +42,11 @@ export async function importAndOpen(app: AppDriver, content: string | Uint8Array
   await waitForEditor(app);
 }
 
-/** Exports the open canvas. In a browser, the share sheet's stand-in is a download. */
-export async function downloadExport(
+/** Taps a control that shares a file. In a browser, the share sheet's stand-in is a download. */
+export async function downloadFile(
   app: AppDriver,
-  itemLabel: RegExp,
+  itemLabel: string | RegExp,
 ): Promise<{ name: string; bytes: Buffer }> {
-  await tapToolbarAction(app, 'Share');
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),
     app.tapLabel(itemLabel),
@@ -56,6 +55,12 @@ export async function downloadExport(
     name: download.suggestedFilename(),
     bytes: await readFile(await download.path()),
   };
+}
+
+/** Exports the open canvas. */
+export async function downloadExport(app: AppDriver, itemLabel: RegExp) {
+  await tapToolbarAction(app, 'Share');
+  return downloadFile(app, itemLabel);
 }
 
 export async function exportOpenCanvas(app: AppDriver): Promise<{ name: string; content: string }> {

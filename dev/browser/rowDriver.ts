@@ -1,5 +1,7 @@
 import type { AppDriver } from './appDriver';
-import { pickImportFiles } from './exchangeDriver';
+import { tapToolbarAction } from './editorDriver';
+import { downloadFile, pickImportFiles } from './exchangeDriver';
+import { tapMenuItem } from './tableDriver';
 
 export async function copyText(app: AppDriver, text: string): Promise<void> {
   await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -8,7 +10,7 @@ export async function copyText(app: AppDriver, text: string): Promise<void> {
 
 export async function openImportRowsMenu(app: AppDriver): Promise<void> {
   await app.tapLabel(/Canvas menu$/);
-  await app.tapLabel('Import rows');
+  await tapMenuItem(app, 'Import rows');
 }
 
 /** Picks a spreadsheet for the open canvas. */
@@ -19,6 +21,12 @@ export async function pickRowsFile(
 ): Promise<void> {
   await openImportRowsMenu(app);
   await pickImportFiles(app, { [name]: content }, 'Choose a file');
+}
+
+/** Exports the open table or matrix. */
+export async function downloadTable(app: AppDriver, itemLabel: 'Excel workbook' | 'CSV') {
+  await tapToolbarAction(app, 'Export');
+  return downloadFile(app, itemLabel);
 }
 
 /** Only a phone shows one pane at a time. */

@@ -1,8 +1,9 @@
 import { writeWorkbook } from '../../../src/exchange/spreadsheets/write/writeSheet';
-import { openModel, waitForEditor } from '../../browser/editorDriver';
+import { openModel, tapToolbarAction, waitForEditor } from '../../browser/editorDriver';
 import { copyText, pickRowsFile, showPane } from '../../browser/rowDriver';
+import { openTable, tapMenuItem } from '../../browser/tableDriver';
+import { createPortfolioModel } from '../../portfolioModel';
 import { APPLICATION_ROWS, joinRows } from '../../sampleRows';
-import { createSampleUpdate } from '../../sampleUpdate';
 import type { Scene } from '../scene';
 
 export default [
@@ -22,7 +23,7 @@ export default [
       await captureState('new-canvas');
       await app.tapLabel('Back');
 
-      await openModel(app, createSampleUpdate().sent);
+      await openModel(app, createPortfolioModel());
       await pickRowsFile(app, 'Legacy.csv', Buffer.from('Name\nCafé', 'latin1'));
       await app.waitForText('Can’t import these rows');
       await captureState('refused-file');
@@ -43,7 +44,7 @@ export default [
       await showPane(app, 'Columns');
       await app.tapLabel('Column Notes: Property');
       await captureState('columns');
-      await app.page.getByRole('menuitem', { name: 'Description' }).tap();
+      await tapMenuItem(app, 'Description');
       await app.tapLabel(/^Import \d rows/);
       await app.waitForText(/^Imported \d rows/);
       await captureState('applied');
@@ -51,6 +52,11 @@ export default [
       await pickRowsFile(app, 'Portfolio.csv', joinRows(APPLICATION_ROWS.slice(0, 5), ';'));
       await app.waitForText('Up to date');
       await captureState('up-to-date');
+      await app.tapLabel('Cancel');
+
+      await openTable(app, 'table Applications');
+      await tapToolbarAction(app, 'Export');
+      await captureState('export');
     },
   },
 ] satisfies Scene[];

@@ -38,7 +38,11 @@ function ChoiceRow({ title, detail, label = title, isDimmed, ...fieldProps }: Ch
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="emphasis" color={isDimmed ? 'mutedText' : 'primaryText'} numberOfLines={2}>
+        <AppText
+          variant="emphasis"
+          color={isDimmed ? 'mutedText' : 'primaryText'}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {!!detail && (

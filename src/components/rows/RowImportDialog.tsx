@@ -93,7 +93,8 @@ export function RowImportDialog({
           <Divider />
           <View style={styles.footer}>
             <AppText variant="caption" color="mutedText" aria-live="polite" style={styles.fill}>
-              {refused.length > 0 && `${formatCount(refused.length, 'refused row')} will be left out.`}
+              {refused.length > 0 &&
+                `${formatCount(refused.length, 'refused row')} will be left out.`}
             </AppText>
             <Button
               variant="primary"

@@ -42,7 +42,11 @@ export function RowImportHost() {
         <Notice tone="error" title={cause} detail={advice} />
         <DialogActions>
           <Button label="Close" onPress={dismissJob} />
-          <Button label={isPasted ? 'Paste again' : 'Choose again'} variant="primary" onPress={retry} />
+          <Button
+            label={isPasted ? 'Paste again' : 'Choose again'}
+            variant="primary"
+            onPress={retry}
+          />
         </DialogActions>
       </Dialog>
     );

@@ -66,9 +66,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable | undefined {
   const rows = data.slice(headerIndex + 1).map((cells, index) => {
     if (cells.slice(keys.length).some((cell) => cell.trim()))
       throw new RefusalError({ code: 'damagedCsv', table: kind, row: headerIndex + index + 2 });
-    return new Map(
-      keys.map((key, column) => [key, readCell(cells[column] ?? '')]),
-    );
+    return new Map(keys.map((key, column) => [key, readCell(cells[column] ?? '')]));
   });
   return { kind, columnNames, rows, hasUnreadableCharacters: text.includes(REPLACEMENT_CHARACTER) };
 }

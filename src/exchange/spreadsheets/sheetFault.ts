@@ -34,7 +34,10 @@ export function describeSheetFault(fault: SheetFault): { cause: string; advice: 
     case 'tooManyCells':
       return describeLimit(`spans more than ${formatCount(MAX_WORKBOOK_CELL_COUNT, 'cell')}`);
     case 'noRows':
-      return { cause: 'The spreadsheet has no rows.', advice: 'Choose one with a row per element.' };
+      return {
+        cause: 'The spreadsheet has no rows.',
+        advice: 'Choose one with a row per element.',
+      };
     case 'emptyClipboard':
       return {
         cause: 'There are no cells to paste.',

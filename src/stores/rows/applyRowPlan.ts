@@ -24,7 +24,8 @@ function describeResult({ model, outcomes }: RowPlan) {
   const counts = Object.entries({ added, changed, refused })
     .filter(([, { length }]) => length > 0)
     .map(([status, { length }]) => `${length.toLocaleString('en-GB')} ${status}`);
-  const hint = added.length > 0 && !isBlank(model) ? ' What is new is in Browse, on no view yet.' : '';
+  const hint =
+    added.length > 0 && !isBlank(model) ? ' What is new is in Browse, on no view yet.' : '';
   return {
     tone: 'success',
     title: `Imported ${formatCount(added.length + changed.length, 'row')}`,

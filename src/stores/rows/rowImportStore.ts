@@ -105,7 +105,8 @@ export function createRowImportStore(
       setStatus(request, createPreview(request, { sheets, options }));
     } catch (error) {
       if (!(error instanceof RefusalError)) logError('Reading a spreadsheet failed', error);
-      const refusal: Refusal = error instanceof RefusalError ? error.refusal : { code: 'unreadable' };
+      const refusal: Refusal =
+        error instanceof RefusalError ? error.refusal : { code: 'unreadable' };
       if (isCurrentJob(request)) setStatus(request, { code: 'refused', refusal });
     }
   }
@@ -116,7 +117,10 @@ export function createRowImportStore(
       isPicking = true;
       const file = await services.files.pickFile().catch((error: unknown) => {
         logError('Picking a spreadsheet failed', error);
-        setStatus({ ...target, fileName: 'Spreadsheet' }, { code: 'refused', refusal: { code: 'unreadable' } });
+        setStatus(
+          { ...target, fileName: 'Spreadsheet' },
+          { code: 'refused', refusal: { code: 'unreadable' } },
+        );
       });
       isPicking = false;
       if (file) await get().importFile(file, target);

@@ -45,7 +45,11 @@ export const TABLE_READING_TOOLBAR: ActionList = [['browse', 'exportTable']];
 
 export const PHONE_TABLE_TOOLBAR: ActionList = [['undo', 'redo', 'edit']];
 
-export const PHONE_TABLE_MENU: ActionList = [['browse', 'saveTable', 'renameTable'], ['importRows', 'exportTable'], ['chat']];
+export const PHONE_TABLE_MENU: ActionList = [
+  ['browse', 'saveTable', 'renameTable'],
+  ['importRows', 'exportTable'],
+  ['chat'],
+];
 
 export const TITLE_MENU: ActionList = [
   ['renameTable', 'renameCanvas', 'canvasDetails', 'viewDetails'],

@@ -31,7 +31,9 @@ export function createRowParser(options: RowOptions): (row: SheetRow) => ParsedR
   );
   const valueColumns = columns.flatMap(({ role, title }, index) => {
     if (role === 'description') return [{ index, key: DESCRIPTION_KEY, label: 'Description' }];
-    return role === 'property' ? [{ index, key: `property ${getNameKey(title)}`, label: title }] : [];
+    return role === 'property'
+      ? [{ index, key: `property ${getNameKey(title)}`, label: title }]
+      : [];
   });
 
   return ({ number, cells }) => {

@@ -52,7 +52,8 @@ export function readDelimitedText(text: string): Sheet {
       if (data.length > MAX_SHEET_COLUMN_COUNT)
         throw createSheetRefusal({ code: 'tooManyColumns' });
       const cells = data.map(readCell);
-      const isEmpty = cells.length === 1 ? ONLY_DELIMITERS.test(cells.join()) : !cells.some(Boolean);
+      const isEmpty =
+        cells.length === 1 ? ONLY_DELIMITERS.test(cells.join()) : !cells.some(Boolean);
       if (!isEmpty) rows.push({ number: rowNumber, cells });
       if (rows.length > MAX_FILLED_ROW_COUNT || rowNumber > MAX_SHEET_ROW_NUMBER)
         throw createSheetRefusal({ code: 'tooManyRows' });

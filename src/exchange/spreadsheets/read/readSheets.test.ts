@@ -10,7 +10,10 @@ const CSV = 'Name,Type,Owner\nCafé,Node,"IT, north"\nDepot,Node,Sales\n';
 
 async function readContent(content) {
   const options = createRowOptions((await readSheets(content)).defaultSheet);
-  return [options.columns.map(({ role }) => role), ...listDataRows(options).map((row) => row.cells)];
+  return [
+    options.columns.map(({ role }) => role),
+    ...listDataRows(options).map((row) => row.cells),
+  ];
 }
 
 function getFault(content) {

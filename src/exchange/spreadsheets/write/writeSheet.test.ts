@@ -22,7 +22,11 @@ const MODEL = applyOrThrow(
     relationships: [['CRM', 'access', 'Order']],
   }),
   [
-    { type: 'updateElement', id: 'CRM', fields: { description: '- a\n- b', properties: PROPERTIES } },
+    {
+      type: 'updateElement',
+      id: 'CRM',
+      fields: { description: '- a\n- b', properties: PROPERTIES },
+    },
     { type: 'updateRelationship', id: 'CRM-access-Order', fields: { accessType: 'readWrite' } },
   ],
 );
