@@ -14,7 +14,7 @@ const FALLBACK_TYPES: MatrixTypes = {
 };
 
 /** The combinations of types that the model's relationships have, the most frequent first. */
-export function rankMatrixTypes(model: Model): { types: MatrixTypes; count: number }[] {
+export function rankMatrixTypes(model: Model): MatrixTypes[] {
   const usesByKey = new Map<string, { types: MatrixTypes; count: number }>();
   for (const { type: relationshipType, sourceId, targetId } of model.relationships.values()) {
     const sourceType = model.elements.get(sourceId)?.type;
@@ -25,13 +25,13 @@ export function rankMatrixTypes(model: Model): { types: MatrixTypes; count: numb
     if (use) use.count++;
     else usesByKey.set(key, { types: { sourceType, relationshipType, targetType }, count: 1 });
   }
-  return [...usesByKey.values()].sort((first, second) => second.count - first.count);
+  return [...usesByKey.values()].sort((first, second) => second.count - first.count).map(({ types }) => types);
 }
 
 /** Without `types`, a matrix of the model's most frequent relationships. */
 export function createMatrix(
   model: Model,
-  types = rankMatrixTypes(model)[0]?.types ?? FALLBACK_TYPES,
+  types = rankMatrixTypes(model)[0] ?? FALLBACK_TYPES,
 ): SavedMatrix {
   const name = formatMatrixTypes(types);
   return { id: createId(), kind: 'matrix', name, ...types, isIndirectShown: true };

@@ -2,7 +2,8 @@ import { getAttachedRelationships } from '../../model/queries/queries';
 import type { Model, Relationship } from '../../model/records';
 import type { MatrixQuery } from '../../model/savedTable';
 import { ELEMENT_TYPES, isJunctionType } from '../../notation/elementTypes';
-import { canDeriveThrough, getDerivationRule } from './derivationRules';
+import type { RelationshipType } from '../../notation/relationshipTypes';
+import { canDeriveThrough, getDerivationRule, type DerivationRule } from './derivationRules';
 
 /** One step of a chain, from one element to the next. */
 export interface DerivationStep {
@@ -17,11 +18,28 @@ export interface DerivationStep {
 interface ChainState {
   elementId: string;
   isDerived: boolean;
-  transitions: { step: DerivationStep; next: ChainState }[];
+  nextStates: ChainState[];
+  /** The step to each of `nextStates`. */
+  steps: DerivationStep[];
   /** The last search that reached this state. A number is cheaper to test than a set per search. */
   searchIndex: number;
   /** How that search reached it. */
   previous?: ChainState;
+}
+
+/** An element through which a chain may pass. */
+interface GraphNode {
+  initial: ChainState;
+  derived: ChainState;
+}
+
+function createState(elementId: string, isDerived: boolean): ChainState {
+  return { elementId, isDerived, nextStates: [], steps: [], searchIndex: 0, previous: undefined };
+}
+
+function addTransition(from: ChainState, to: ChainState, step: DerivationStep): void {
+  from.nextStates.push(to);
+  from.steps.push(step);
 }
 
 export function isUndirected({ type, isDirected }: Relationship): boolean {
@@ -34,7 +52,6 @@ function findEndIds(model: Model, relationship: Relationship): string[] {
     const element = model.elements.get(id);
     return element !== undefined && isJunctionType(element.type);
   };
-  if (!isJunction(relationship.targetId)) return [relationship.targetId];
   const ids = new Set([relationship.targetId]);
   for (const id of ids) {
     if (!isJunction(id)) continue;
@@ -46,87 +63,77 @@ function findEndIds(model: Model, relationship: Relationship): string[] {
 
 /** The chains that derive one relationship type between two element types. */
 export class DerivationGraph {
-  private readonly initialStates = new Map<string, ChainState>();
-  private readonly derivedStates = new Map<string, ChainState>();
+  private readonly nodes = new Map<string, GraphNode>();
+  private readonly rule: DerivationRule;
+  private readonly derivedType: RelationshipType;
   private searchCount = 0;
 
   constructor(model: Model, query: Omit<MatrixQuery, 'isIndirectShown'>) {
-    const { sourceType, relationshipType, targetType } = query;
-    const { before, after } = getDerivationRule(relationshipType);
-    const followedTypes = new Set([...before, relationshipType, ...after.types]);
+    this.derivedType = query.relationshipType;
+    this.rule = getDerivationRule(query.relationshipType);
     const passableTypes = new Set(
       ELEMENT_TYPES.filter(
-        (type) => !isJunctionType(type) && canDeriveThrough(type, sourceType, targetType),
+        (type) => !isJunctionType(type) && canDeriveThrough(type, query.sourceType, query.targetType),
       ),
     );
-    const isPassable = (id: string) => {
-      const element = model.elements.get(id);
-      return element !== undefined && passableTypes.has(element.type);
-    };
-
-    for (const relationship of model.relationships.values()) {
-      const { type, sourceId } = relationship;
-      if (!followedTypes.has(type) || !isPassable(sourceId)) continue;
-      for (const targetId of findEndIds(model, relationship).filter(isPassable)) {
-        const step = { sourceId, targetId, relationship };
-        const addTransition = (from: ChainState, next: ChainState) =>
-          from.transitions.push({ step, next });
-        if (before.includes(type))
-          addTransition(this.getState(sourceId, false), this.getState(targetId, false));
-        if (type === relationshipType)
-          addTransition(this.getState(sourceId, false), this.getState(targetId, true));
-        if (type === relationshipType && isUndirected(relationship))
-          addTransition(this.getState(targetId, false), this.getState(sourceId, true));
-        if (after.types.includes(type)) {
-          const [fromId, toId] = after.isReversed ? [targetId, sourceId] : [sourceId, targetId];
-          addTransition(this.getState(fromId, true), this.getState(toId, true));
-        }
-      }
-    }
+    model.elements.forEach(({ id, type }) => {
+      if (passableTypes.has(type))
+        this.nodes.set(id, { initial: createState(id, false), derived: createState(id, true) });
+    });
+    model.relationships.forEach((relationship) => {
+      const { sourceId, targetId } = relationship;
+      if (this.nodes.has(targetId)) return this.addStep({ sourceId, targetId, relationship });
+      for (const endId of findEndIds(model, relationship))
+        this.addStep({ sourceId, targetId: endId, relationship });
+    });
   }
 
-  private getState(elementId: string, isDerived: boolean): ChainState {
-    const states = isDerived ? this.derivedStates : this.initialStates;
-    let state = states.get(elementId);
-    if (!state) {
-      state = { elementId, isDerived, transitions: [], searchIndex: 0 };
-      states.set(elementId, state);
+  private addStep(step: DerivationStep): void {
+    const source = this.nodes.get(step.sourceId);
+    const target = this.nodes.get(step.targetId);
+    if (!source || !target) return;
+    const { type } = step.relationship;
+    const { before, after } = this.rule;
+    if (before.includes(type)) addTransition(source.initial, target.initial, step);
+    if (type === this.derivedType) {
+      addTransition(source.initial, target.derived, step);
+      if (isUndirected(step.relationship)) addTransition(target.initial, source.derived, step);
     }
-    return state;
+    if (!after.types.includes(type)) return;
+    if (after.isReversed) addTransition(target.derived, source.derived, step);
+    else addTransition(source.derived, target.derived, step);
   }
 
-  /** Breadth first, so `previous` leads back along a shortest chain. */
-  private searchFrom(sourceId: string): ChainState[] {
+  /** The other elements, of any type, to which a chain leads from `sourceId`. The search is breadth first. */
+  findTargetIds(sourceId: string): string[] {
+    const start = this.nodes.get(sourceId)?.initial;
+    if (!start) return [];
     const searchIndex = ++this.searchCount;
-    const start = this.getState(sourceId, false);
     start.searchIndex = searchIndex;
     start.previous = undefined;
     const states = [start];
-    for (const state of states) {
-      for (const { next } of state.transitions) {
+    const targetIds: string[] = [];
+    // Without a JIT, a for-of loop allocates an iterator per state.
+    for (let index = 0, state; (state = states[index]); index++) {
+      if (state.isDerived && state.elementId !== sourceId) targetIds.push(state.elementId);
+      for (let nextIndex = 0, next; (next = state.nextStates[nextIndex]); nextIndex++) {
         if (next.searchIndex === searchIndex) continue;
         next.searchIndex = searchIndex;
         next.previous = state;
         states.push(next);
       }
     }
-    return states.filter((state) => state.isDerived && state.elementId !== sourceId);
-  }
-
-  /** The other elements, of any type, to which a chain leads from `sourceId`. */
-  findTargetIds(sourceId: string): string[] {
-    return this.searchFrom(sourceId).map((state) => state.elementId);
+    return targetIds;
   }
 
   /** A shortest chain, in order from `sourceId`. Empty when there is none. */
   findPath(sourceId: string, targetId: string): DerivationStep[] {
-    const steps: DerivationStep[] = [];
-    let state = this.searchFrom(sourceId).find(({ elementId }) => elementId === targetId);
-    while (state?.previous) {
-      const transition = state.previous.transitions.find(({ next }) => next === state);
-      if (transition) steps.unshift(transition.step);
-      state = state.previous;
+    if (!this.findTargetIds(sourceId).includes(targetId)) return [];
+    const path: DerivationStep[] = [];
+    for (let state = this.nodes.get(targetId)?.derived; state?.previous; state = state.previous) {
+      const step = state.previous.steps[state.previous.nextStates.indexOf(state)];
+      if (step) path.unshift(step);
     }
-    return steps;
+    return path;
   }
 }

@@ -16,7 +16,7 @@ interface Continuation {
 }
 
 /** A chain derives a type when it has a relationship of that type, with these before and after it. */
-interface DerivationRule {
+export interface DerivationRule {
   before: readonly RelationshipType[];
   after: Continuation;
 }

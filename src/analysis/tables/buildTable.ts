@@ -87,24 +87,19 @@ function sortRows(table: Table, rows: TableRow[], { column, isDescending }: Sort
   if (!parser) return rows;
   if (column.kind === 'name') return isDescending ? rows.reverse() : rows;
 
+  const valueRows: { row: TableRow; value: number }[] = [];
   const rowsByText = new Map<string, TableRow[]>();
-  for (const row of rows) appendToGroup(rowsByText, getCellText(row, index).trim(), row);
-  const groups = Array.from(rowsByText, ([text, rows]) => ({
-    text,
-    rows,
-    value: parser.parse(text) ?? NaN,
-  }));
-  const valueGroups = groups
-    .filter(({ value }) => !Number.isNaN(value))
-    .sort((first, second) => first.value - second.value);
-  const textGroups = sortByText(
-    groups.filter(({ text, value }) => text !== '' && Number.isNaN(value)),
-    ({ text }) => text,
-  );
-  return [valueGroups, textGroups]
-    .flatMap((sorted) => (isDescending ? sorted.reverse() : sorted))
-    .flatMap((group) => group.rows)
-    .concat(rowsByText.get('') ?? []);
+  for (const row of rows) {
+    const text = getCellText(row, index);
+    const value = parser.parse(text);
+    if (value === undefined) appendToGroup(rowsByText, text.trim(), row);
+    else valueRows.push({ row, value: isDescending ? -value : value });
+  }
+  valueRows.sort((first, second) => first.value - second.value);
+  const texts = sortByText([...rowsByText.keys()].filter(Boolean), (text) => text);
+  if (isDescending) texts.reverse();
+  const textRows = [...texts, ''].flatMap((text) => rowsByText.get(text) ?? []);
+  return valueRows.map(({ row }) => row).concat(textRows);
 }
 
 /** `table` with the rows that pass the filters and contain `searchText`, in the query's order. */

@@ -6,7 +6,7 @@ import { rejectMissingRecord, validateTexts, type CommandHandler } from './valid
 /** A saved table has a name, and its first column is the elements' names. */
 function normalizeTable(table: SavedTable): SavedTable {
   const name = table.name.trim() || `Untitled ${table.kind}`;
-  if (table.kind === 'matrix') return { ...table, name };
+  if (table.kind === 'matrix' || table.columns[0]?.kind === 'name') return { ...table, name };
   const otherColumns = table.columns.filter(({ kind }) => kind !== 'name');
   return { ...table, name, columns: [{ kind: 'name' }, ...otherColumns] };
 }

@@ -27,9 +27,8 @@ function formatTypes(table: SavedTable): string {
 
 export function listSavedRows({ canvas }: Model): TableListRow[] {
   return sortByText(canvas.savedTables ?? [], ({ name }) => name).map((saved) => {
-    const kindLabel = saved.kind === 'table' ? 'Table' : 'Matrix';
     const types = formatTypes(saved);
-    const detail = types === saved.name ? kindLabel : `${kindLabel} · ${types}`;
+    const detail = types === saved.name ? undefined : types;
     return { key: saved.id, kind: saved.kind, title: saved.name, detail, saved };
   });
 }
@@ -43,10 +42,9 @@ export function listSuggestedRows(model: Model): TableListRow[] {
     detail: formatCount(count, 'element'),
     createTable: () => createTable(model, type),
   }));
-  const matrices = rankMatrixTypes(model).map(({ types, count }) => ({
+  const matrices = rankMatrixTypes(model).map((types) => ({
     kind: 'matrix' as const,
     title: formatMatrixTypes(types),
-    detail: formatCount(count, 'relationship'),
     createTable: () => createMatrix(model, types),
   }));
   return [...tables.slice(0, SUGGESTED_TABLE_COUNT), ...matrices.slice(0, SUGGESTED_MATRIX_COUNT)]

@@ -12,7 +12,7 @@ const MAX_COMPACT_WIDTH = 600;
 const ROW_HEIGHT = 48;
 const SIZES = {
   regular: { rowHeaderWidth: 230, columnWidth: 104, totalWidth: 68, headerHeight: 76 },
-  compact: { rowHeaderWidth: 120, columnWidth: 74, totalWidth: 48, headerHeight: 60 },
+  compact: { rowHeaderWidth: 120, columnWidth: 84, totalWidth: 48, headerHeight: 60 },
 };
 
 interface MatrixGridProps {

@@ -35,11 +35,13 @@ interface RowSelectionBarProps {
   definition: SavedElementTable;
   elementIds: readonly string[];
   hasTitles: boolean;
+  /** For a list, which has no header with a checkbox. */
+  onSelectAll?(): void;
   onClear(): void;
 }
 
 export function RowSelectionBar(props: RowSelectionBarProps) {
-  const { definition, elementIds, hasTitles: hasTitle, onClear } = props;
+  const { definition, elementIds, hasTitles: hasTitle, onSelectAll, onClear } = props;
   const styles = useStyles();
   const actions = useRowActions(definition, elementIds);
   return (
@@ -49,6 +51,9 @@ export function RowSelectionBar(props: RowSelectionBarProps) {
         <AppText aria-live="polite" variant="emphasis" numberOfLines={1} style={styles.count}>
           {elementIds.length} selected
         </AppText>
+        {onSelectAll && (
+<IconButton icon="checkmark-done-outline" label="Select all rows" onPress={onSelectAll} />
+)}
         <Separator />
         <BarButton
           label="Set property"
@@ -82,7 +87,7 @@ export function RowSelectionBar(props: RowSelectionBarProps) {
 }
 
 const useStyles = createStyleHook(() => ({
-  frame: { marginTop: 'auto', alignItems: 'center', padding: SPACING.md },
+  frame: { marginTop: 'auto', alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   bar: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', padding: 2 },
   count: { flexShrink: 1, paddingRight: SPACING.xs },
   button: { paddingHorizontal: SPACING.md },

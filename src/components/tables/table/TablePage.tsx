@@ -42,7 +42,7 @@ export function TablePage({ definition, width }: { definition: SavedElementTable
   const textScale = useTextScale();
   const isCompact = width < MIN_GRID_WIDTH;
   useEffect(() => () => draft.getState().commitEdit(), [draft]);
-  // The added row must not take the scroll position back after an edit elsewhere.
+  // Otherwise the grid would scroll back to the added row after each later edit.
   useEffect(() => draft.subscribe(() => setAddedId(undefined)), [draft]);
 
   const { elementTypes, columns, filters, sortOrder } = definition;
@@ -70,6 +70,10 @@ export function TablePage({ definition, width }: { definition: SavedElementTable
   function toggleRows(ids: readonly string[]): void {
     draft.getState().commitEdit();
     setCheckedIds(toggleIds([...selectedIds], ids));
+  }
+
+  function selectAllRows(): void {
+    setCheckedIds(table.rows.map(({ element }) => element.id));
   }
 
   function showAddedRow(elementId: string): void {
@@ -103,6 +107,7 @@ export function TablePage({ definition, width }: { definition: SavedElementTable
           definition={definition}
           hasTitles={width >= MIN_TITLED_BAR_WIDTH * textScale}
           elementIds={[...selectedIds]}
+          onSelectAll={isCompact ? selectAllRows : undefined}
           onClear={() => setCheckedIds([])}
         />
       )}
