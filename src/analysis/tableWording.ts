@@ -38,7 +38,10 @@ export function formatMatrixTypes(query: Omit<MatrixQuery, 'isIndirectShown'>): 
 
 /** "4 of 11 rows · Cost 2,702,000". */
 export function formatTableSummary(table: Table, unfilteredRowCount: number): string {
-  const prefix = table.rows.length === unfilteredRowCount ? '' : `${table.rows.length.toLocaleString('en-GB')} of `;
+  const prefix =
+    table.rows.length === unfilteredRowCount
+      ? ''
+      : `${table.rows.length.toLocaleString('en-GB')} of `;
   return [
     `${prefix}${formatCount(unfilteredRowCount, 'row')}`,
     ...getTotals(table).map(({ column, sum }) => `${column.title} ${column.parser.format(sum)}`),

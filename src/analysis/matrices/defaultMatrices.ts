@@ -25,7 +25,9 @@ export function rankMatrixTypes(model: Model): MatrixTypes[] {
     if (use) use.count++;
     else usesByKey.set(key, { types: { sourceType, relationshipType, targetType }, count: 1 });
   }
-  return [...usesByKey.values()].sort((first, second) => second.count - first.count).map(({ types }) => types);
+  return [...usesByKey.values()]
+    .sort((first, second) => second.count - first.count)
+    .map(({ types }) => types);
 }
 
 /** Without `types`, a matrix of the model's most frequent relationships. */

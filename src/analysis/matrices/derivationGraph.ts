@@ -73,7 +73,8 @@ export class DerivationGraph {
     this.rule = getDerivationRule(query.relationshipType);
     const passableTypes = new Set(
       ELEMENT_TYPES.filter(
-        (type) => !isJunctionType(type) && canDeriveThrough(type, query.sourceType, query.targetType),
+        (type) =>
+          !isJunctionType(type) && canDeriveThrough(type, query.sourceType, query.targetType),
       ),
     );
     model.elements.forEach(({ id, type }) => {

@@ -179,3 +179,23 @@ describe('a finding', () => {
     expect(getModel().elements.has('Archive')).toBe(true);
   });
 });
+
+describe('the table list', () => {
+  it('adds a row to a new table', async () => {
+    const { getModel } = await renderAndPress('Views', 'New', 'New table');
+
+    await pressLabel(/^Add application component/);
+    await enterText(/^Name of the new/, 'Archive');
+    await pressLabel('Done');
+
+    expect([...getModel().elements.values()].at(-1).name).toBe('Archive');
+  });
+
+  it('saves a change of a new matrix', async () => {
+    const { getModel } = await renderAndPress('Views', 'New', 'New matrix');
+
+    await pressLabel('Show indirect');
+
+    expect(getModel().canvas.savedTables).toMatchObject([{ isIndirectShown: false }]);
+  });
+});

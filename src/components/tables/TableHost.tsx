@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { SavedTable } from '../../model/savedTable';
@@ -14,22 +13,17 @@ import { TablePage } from './table/TablePage';
 export function TableHost({ table, layout }: { table: SavedTable; layout: WorkspaceLayout }) {
   const styles = useStyles();
   const { closeTable } = useWorkspace().getInitialState();
-  const [outerWidth, setOuterWidth] = useState(0);
   const { left, right, bottom } = layout.overlayInsets;
-  const width = outerWidth - left - right;
+  const width = useWindowDimensions().width - left - right;
   useHardwareBack(closeTable, useIsFocused());
 
   return (
-    <View
-      style={[styles.host, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
-      onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}
-    >
-      {width > 0 &&
-        (table.kind === 'table' ? (
-          <TablePage key={table.id} definition={table} width={width} />
-        ) : (
-          <MatrixPage key={table.id} definition={table} width={width} />
-        ))}
+    <View style={[styles.host, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      {table.kind === 'table' ? (
+        <TablePage key={table.id} definition={table} width={width} />
+      ) : (
+        <MatrixPage key={table.id} definition={table} width={width} />
+      )}
     </View>
   );
 }

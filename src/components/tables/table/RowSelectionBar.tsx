@@ -52,8 +52,8 @@ export function RowSelectionBar(props: RowSelectionBarProps) {
           {elementIds.length} selected
         </AppText>
         {onSelectAll && (
-<IconButton icon="checkmark-done-outline" label="Select all rows" onPress={onSelectAll} />
-)}
+          <IconButton icon="checkmark-done-outline" label="Select all rows" onPress={onSelectAll} />
+        )}
         <Separator />
         <BarButton
           label="Set property"
@@ -87,7 +87,12 @@ export function RowSelectionBar(props: RowSelectionBarProps) {
 }
 
 const useStyles = createStyleHook(() => ({
-  frame: { marginTop: 'auto', alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  frame: {
+    marginTop: 'auto',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
   bar: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', padding: 2 },
   count: { flexShrink: 1, paddingRight: SPACING.xs },
   button: { paddingHorizontal: SPACING.md },
