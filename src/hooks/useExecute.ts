@@ -29,8 +29,8 @@ export function useExecute(): EditorState['execute'] {
   const editor = useEditor();
   const showRejection = useShowRejection();
   return useCallback(
-    (commands, source) => {
-      const result = editor.getState().execute(commands, source);
+    (commands, source, options) => {
+      const result = editor.getState().execute(commands, source, options);
       const rejection = result.rejections.find(Boolean);
       if (rejection) showRejection(rejection);
       return result;

@@ -57,7 +57,7 @@ function buildCategoryMap(model: Model, viewId: string, propertyName: string): H
   const colors = assignCategoryColors(model, propertyName);
   const cellsByNodeId = new Map<string, HeatCell>();
   const texts: string[] = [];
-  for (const { id, elementId = '' } of getViewNodes(model, viewId)) {
+  for (const { id, elementId } of getViewNodes(model, viewId)) {
     const text = textsByElementId.get(elementId) ?? '';
     const color = colors.get(getNameKey(text));
     if (color) cellsByNodeId.set(id, { hex: color.hex });
@@ -75,8 +75,7 @@ function buildCategoryMap(model: Model, viewId: string, propertyName: string): H
 
 function buildGradedMap(model: Model, viewId: string, propertyName: string): HeatMap {
   const { textsByElementId, parser } = getPropertyValues(model, propertyName);
-  const getValue = ({ elementId = '' }: ViewNode) =>
-    parser.parse(textsByElementId.get(elementId) ?? '');
+  const getValue = ({ elementId }: ViewNode) => parser.parse(textsByElementId.get(elementId) ?? '');
   const aggregation = parser.isSummable ? model.views.get(viewId)?.colorAggregation : undefined;
   const totals = aggregation && getContainerTotals(model, viewId, aggregation, getValue);
   const valuesByNodeId = new Map<string, number>();

@@ -1,4 +1,5 @@
 import { getNameKey } from '../../model/identity';
+import type { IdMap } from '../../model/ids';
 import { rankByFrequency } from '../../model/queries/sorting';
 import { getViewElements } from '../../model/queries/viewElements';
 import type { Model } from '../../model/records';
@@ -8,7 +9,7 @@ import { createValueParser, type ValueParser } from '../values/valueParser';
 /** One property across the whole model, so that every view reads and colours it alike. */
 export interface PropertyValues {
   /** Without the elements whose value is blank. */
-  textsByElementId: ReadonlyMap<string, string>;
+  textsByElementId: IdMap<string>;
   parser: ValueParser;
 }
 

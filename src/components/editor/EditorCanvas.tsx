@@ -4,6 +4,7 @@ import { DiagramCanvas } from '../../canvas/DiagramCanvas';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
+import { useGapMarks } from '../gaps/useGapAnalysis';
 import { useImpactMarks } from '../impact/useImpact';
 import { getSelectedElementId } from './actions/table/selectionQueries';
 import { useCanvasHandle } from './canvasHandleContext';
@@ -21,6 +22,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const canvasHandle = useCanvasHandle();
   const { connectItems, reconnectEnd, offerNestingRelationship } = useConnecting();
   const impactMarks = useImpactMarks();
+  const marks = useGapMarks() ?? impactMarks;
   const isEditable = useEditorState(canEdit);
   const isInspectorShown = useWorkspaceState((state) => isPanelShown(state, 'inspector'));
   const isAddingToSelection = useWorkspaceState((state) => state.isAddingToSelection);
@@ -40,11 +42,11 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
     selectedIds.some((id) => model.nodes.has(id) || model.connections.has(id)),
   );
 
-  const isImpactSelected = useEditorState((state) => {
+  const isMarkSelected = useEditorState((state) => {
     const elementId = getSelectedElementId(state);
-    return elementId !== undefined && !!impactMarks?.byId.has(elementId);
+    return elementId !== undefined && !!marks?.byId.has(elementId);
   });
-  const isSelectionExplained = isImpactSelected || (!isEditable && isInspectorShown);
+  const isSelectionExplained = isMarkSelected || (!isEditable && isInspectorShown);
 
   /** Returns false when the item is no link to a view. */
   function followViewLink(itemId: string): boolean {
@@ -54,9 +56,9 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
     return viewId !== undefined;
   }
 
-  /** The chat and an impact stay, because each refers to what a tap beside it selects. */
+  /** The chat and an analysis stay, because each refers to what a tap beside it selects. */
   function readItem(itemId: string): void {
-    const isPanelKept = !!impactMarks || isPanelShown(workspace.getState(), 'chat');
+    const isPanelKept = !!marks || isPanelShown(workspace.getState(), 'chat');
     if (!followViewLink(itemId) && !isPanelKept) openPanel('inspector');
   }
 
@@ -78,7 +80,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
       ref={canvasHandle}
       coveredInsets={layout.coveredInsets}
       reservedWidth={layout.reservedWidth}
-      marks={impactMarks}
+      marks={marks}
       ghostModel={ghostModel}
       isPanOnly={!isEditable}
       hasMinimap={!isEditable && !layout.sheetPanel}

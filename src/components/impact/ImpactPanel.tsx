@@ -3,13 +3,15 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 
 import type { ImpactRule } from '../../analysis/impact/impactRule';
 import { formatImpactCount, getImpactTitle } from '../../analysis/impact/impactWording';
-import type { Impact, ImpactEntry } from '../../analysis/impact/traceImpact';
+import { traceImpact, type Impact, type ImpactEntry } from '../../analysis/impact/traceImpact';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
+import { buildImpactView } from '../../layout/impactView';
 import { getViewNodes } from '../../model/queries/queries';
 import { SPACING } from '../../theme/tokens';
 import { getSelectedElementId } from '../editor/actions/table/selectionQueries';
 import { useWorkspace } from '../editor/workspace/workspaceContext';
+import { useSaveNewView } from '../records/useSaveNewView';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -18,7 +20,6 @@ import { PanelFlatList } from '../ui/PanelScrolling';
 import { ImpactRow } from './ImpactRow';
 import { DepthControl, DirectionControl, KindChips } from './ImpactRuleControls';
 import { useImpact } from './useImpact';
-import { useSaveImpactView } from './useSaveImpactView';
 
 function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) {
   const { revealRecord, setSelection } = useEditor().getInitialState();
@@ -27,7 +28,7 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
   const viewId = useEditorState((state) => state.activeViewId);
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const selectedId = useEditorState(getSelectedElementId);
-  const { isSaving, saveView } = useSaveImpactView(onClose);
+  const { isSaving, saveView } = useSaveNewView('Saved as a view', onClose);
   const isPhone = useSizeClass() === 'phone';
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const entries = useMemo(() => [...impact.entries.values()], [impact]);
@@ -110,7 +111,15 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
           label="Save as a view"
           isBusy={isSaving}
           style={styles.save}
-          onPress={() => saveView(impact)}
+          onPress={() =>
+            saveView((current, newViewId) =>
+              buildImpactView(
+                current,
+                newViewId,
+                traceImpact(current, impact.subjectId, impact.rule),
+              ),
+            )
+          }
         />
       )}
     </View>

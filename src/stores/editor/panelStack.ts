@@ -1,5 +1,5 @@
 export type PanelName =
-  'inspector' | 'chat' | 'voice' | 'views' | 'find' | 'checks' | 'impact' | 'canvas';
+  'inspector' | 'chat' | 'voice' | 'views' | 'find' | 'checks' | 'impact' | 'gap' | 'canvas';
 
 /**
  * The open panels. The last is on screen, and only the inspector stays open beneath another. A wide

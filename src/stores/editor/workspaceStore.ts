@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { GapScopes } from '../../analysis/gaps/gapScopes';
 import { DEFAULT_IMPACT_RULE, type ImpactRule } from '../../analysis/impact/impactRule';
 import type { Bounds, Point } from '../../geometry/bounds';
 import type { RelationshipOptions } from '../../model/editing/connecting';
@@ -60,6 +61,8 @@ export interface WorkspaceState {
   sheet?: SheetRequest;
   openTable?: OpenTable;
   impactSubjectId?: string;
+  /** Absent until the user chooses, and the panel suggests a pair. */
+  gapScopes?: GapScopes;
   impactRule: ImpactRule;
   /** The model as the voice builder's preview would leave it. */
   ghostModel?: Model;

@@ -54,7 +54,7 @@ export const PHONE_TABLE_MENU: ActionList = [
 export const TITLE_MENU: ActionList = [
   ['renameTable', 'renameCanvas', 'canvasDetails', 'viewDetails'],
   ['versions', 'updateFromFile', 'importRows'],
-  ['present', 'checks', 'notationGuide'],
+  ['present', 'baselineAndTarget', 'checks', 'notationGuide'],
 ];
 
 export const SELECTION_TOOLBAR: ActionList = [

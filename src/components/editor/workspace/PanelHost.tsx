@@ -14,6 +14,7 @@ import { BrowsePanel } from '../../browse/BrowsePanel';
 import { ChatPanel } from '../../chat/ChatPanel';
 import { ChecksPanel } from '../../checks/ChecksPanel';
 import { FindPanel } from '../../find/FindPanel';
+import { GapPanel } from '../../gaps/GapPanel';
 import { ImpactPanel } from '../../impact/ImpactPanel';
 import { CanvasPanel } from '../../inspector/CanvasPanel';
 import { InspectorPanel } from '../../inspector/InspectorPanel';
@@ -44,6 +45,8 @@ function PanelContent({ panel, onNavigate }: { panel: PanelName; onNavigate(): v
       return <InspectorPanel onClose={onClose} />;
     case 'canvas':
       return <CanvasPanel onClose={onClose} />;
+    case 'gap':
+      return <GapPanel onClose={onClose} />;
     case 'impact':
       return <ImpactPanel onClose={onClose} />;
     case 'chat':

@@ -9,13 +9,13 @@ import type { WorkspaceState } from '../../../stores/editor/workspaceStore';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
 
-/** A value that changes when the chat, an impact or the left panel opens or closes. */
+/** A value that changes when the chat, an analysis or the left panel opens or closes. */
 function getWidePanelsKey({ panels }: WorkspaceState): string {
-  return panels.filter((panel) => ['chat', 'impact', LEFT_PANEL].includes(panel)).join();
+  return panels.filter((panel) => ['chat', 'impact', 'gap', LEFT_PANEL].includes(panel)).join();
 }
 
 /**
- * In a wide window the chat, an impact and the left panel take room, and the folding palette frees some. A
+ * In a wide window the chat, an analysis and the left panel take room, and the folding palette frees some. A
  * diagram that was wholly visible follows that shift, when either opens and when it closes.
  */
 export function useRevealBesidePanels(): void {

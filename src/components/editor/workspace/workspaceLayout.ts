@@ -27,6 +27,7 @@ export const PANEL_LAYOUTS: Record<
   views: { width: 320, sheet: 'full' },
   find: { width: 320, sheet: 'full' },
   checks: { width: 320, sheet: 'full' },
+  gap: { width: 392, sheet: 'fixedHalf' },
   impact: { width: 392, sheet: 'fixedHalf' },
   chat: { width: 380, sheet: 'full' },
   voice: { width: 400, sheet: 'full' },

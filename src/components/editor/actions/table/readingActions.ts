@@ -28,6 +28,11 @@ export const READING_ACTIONS = {
         ? workspace.startPresentation([activeViewId])
         : workspace.openSheet({ kind: 'presentation' }),
   },
+  baselineAndTarget: {
+    title: 'Baseline and target',
+    icon: 'git-compare-outline',
+    run: ({ workspace }) => workspace.openPanel('gap'),
+  },
   previousView: {
     title: 'Previous view',
     icon: 'arrow-back',

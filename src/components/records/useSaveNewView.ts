@@ -1,15 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { traceImpact, type Impact } from '../../analysis/impact/traceImpact';
 import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useUndoToast } from '../../hooks/useUndoToast';
-import { buildImpactView } from '../../layout/impactView';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices, type LayoutTask } from '../../layout/layoutTask';
+import type { Command } from '../../model/commands/command';
 import { createId } from '../../model/ids';
+import type { Model } from '../../model/records';
 
-/** Saves an impact as a new view and opens it. Unmounting cancels a layout that is still running. */
-export function useSaveImpactView(onSaved: () => void) {
+type ViewBuilder = (model: Model, viewId: string) => LayoutTask<Command[]>;
+
+/** Saves a generated view and opens it. Unmounting cancels a layout that is still running. */
+export function useSaveNewView(toastTitle: string, onSaved: () => void) {
   const editor = useEditor();
   const execute = useExecute();
   const showUndoToast = useUndoToast();
@@ -17,10 +19,10 @@ export function useSaveImpactView(onSaved: () => void) {
   const controllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function saveView({ subjectId, rule }: Impact): Promise<void> {
+  async function saveView(buildView: ViewBuilder): Promise<void> {
     const { model, setActiveView } = editor.getState();
     const viewId = createId();
-    const task = buildImpactView(model, viewId, traceImpact(model, subjectId, rule));
+    const task = buildView(model, viewId);
     controllerRef.current = new AbortController();
     setIsSaving(true);
     const commands = await runTaskInSlices(task, { signal: controllerRef.current.signal }).finally(
@@ -32,7 +34,7 @@ export function useSaveImpactView(onSaved: () => void) {
     onSaved();
     setActiveView(viewId);
     const detail = edited.views.get(viewId)?.name;
-    showUndoToast(stepId, { tone: 'success', title: 'Saved as a view', detail });
+    showUndoToast(stepId, { tone: 'success', title: toastTitle, detail });
   }
 
   return { isSaving, saveView };
