@@ -17,8 +17,6 @@ import {
 } from './versionRecords';
 import { findExpiredVersions } from './versionThinning';
 
-const MAX_MERGE_BASE_COUNT = 5;
-
 interface HeaderRow extends Omit<VersionHeader, 'name' | 'fileName'> {
   name: string | null;
   fileName: string | null;
@@ -117,14 +115,13 @@ export function loadVersion(database: Database, key: VersionKey): Promise<Model>
 }
 
 /**
- * The latest versions that were saved at an import, an export or a merge, newest first.
+ * All versions that were saved at an import, an export or a merge, newest first.
  * Only the newest is read whole, and the others as their differences from it.
  */
 export function loadMergeBases(database: Database, canvasId: string): Promise<MergeBase[]> {
   return database.runTransaction(async (connection) => {
     const headers = (await readVersionHeaders(connection, canvasId))
       .filter(({ kind }) => MERGE_BASE_KINDS.includes(kind))
-      .slice(-MAX_MERGE_BASE_COUNT)
       .reverse();
     const newestSequence = headers[0]?.sequence;
     if (newestSequence === undefined) return [];
