@@ -30,9 +30,14 @@ export function runTask<Result>(task: LayoutTask<Result>): Result {
 }
 
 /** Yields to the event loop between time slices. Resolves with undefined once `signal` aborts. */
+export function runTaskInSlices<Result>(task: LayoutTask<Result>): Promise<Result>;
+export function runTaskInSlices<Result>(
+  task: LayoutTask<Result>,
+  controls: TaskControls,
+): Promise<Result | undefined>;
 export async function runTaskInSlices<Result>(
   task: LayoutTask<Result>,
-  { signal, onProgress }: TaskControls,
+  { signal, onProgress }: TaskControls = {},
 ): Promise<Result | undefined> {
   while (!signal?.aborted) {
     const sliceEnd = Date.now() + TIME_SLICE_MS;

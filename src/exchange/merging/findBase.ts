@@ -1,3 +1,4 @@
+import type { LayoutTask } from '../../layout/layoutTask';
 import { findDifferences, type Difference } from '../../model/comparison/differences';
 import type { Model } from '../../model/records';
 import { getModelKey, sharesElements } from './matchIds';
@@ -18,9 +19,16 @@ function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
 }
 
 /** The candidate with the fewest differences from `theirs`, and of several the first. */
-function findClosest(theirs: Model, bases: readonly BaseCandidate[]): BaseCandidate | undefined {
+function* findClosest(
+  theirs: Model,
+  bases: readonly BaseCandidate[],
+): LayoutTask<BaseCandidate | undefined> {
   if (bases.length <= 1) return bases[0];
-  const distances = bases.map(({ model }) => findDifferences(model, theirs).length);
+  const distances: number[] = [];
+  for (const { model } of bases) {
+    yield distances.length / bases.length;
+    distances.push(findDifferences(model, theirs).length);
+  }
   return bases[distances.indexOf(Math.min(...distances))];
 }
 
@@ -28,21 +36,21 @@ function findClosest(theirs: Model, bases: readonly BaseCandidate[]): BaseCandid
  * The version that `theirs` most likely started from. `candidates` are the newest first. A merge
  * that was undone is no base, or its changes would count as reverted here and never be offered again.
  */
-export function findBase(
+export function* findBase(
   ours: Model,
   theirs: Model,
   candidates: readonly BaseCandidate[],
-): BaseCandidate | undefined {
+): LayoutTask<BaseCandidate | undefined> {
   const bases = candidates.filter(
     ({ model }) =>
       getModelKey(model.canvas) === getModelKey(theirs.canvas) &&
       sharesElements(model, theirs) &&
       sharesElements(model, ours),
   );
-  const closest = findClosest(theirs, bases);
+  const closest = yield* findClosest(theirs, bases);
   if (closest?.origin !== 'merge') return closest;
-  const previous = findClosest(closest.model, bases.slice(bases.indexOf(closest) + 1));
+  const previous = yield* findClosest(closest.model, bases.slice(bases.indexOf(closest) + 1));
   if (!previous || !isMergeUndone(ours, closest.model, previous.model)) return closest;
   const otherBases = bases.filter((base) => base !== closest);
-  return findBase(ours, theirs, otherBases);
+  return yield* findBase(ours, theirs, otherBases);
 }

@@ -1,3 +1,4 @@
+import { runSubtask, runTask, type LayoutTask } from '../../layout/layoutTask';
 import { combineChanges } from '../../model/merge/applyMerge';
 import { planMerge, type MergePlan } from '../../model/merge/planMerge';
 import type { Model } from '../../model/records';
@@ -16,12 +17,12 @@ export interface PreparedMerge {
  * Plans the merge of an imported file into `ours`. `candidates` are the newest first, and `options`
  * are those that the file was imported with.
  */
-export function prepareMerge(
+export function* createMergeTask(
   ours: Model,
   file: ImportedFile,
   candidates: readonly BaseCandidate[],
   options: ImportOptions = {},
-): PreparedMerge {
+): LayoutTask<PreparedMerge> {
   const filterContent = createContentFilter(file);
   const known = [ours, ...candidates.map(({ model }) => model)];
   const matched = matchIds(file.model, known);
@@ -30,14 +31,17 @@ export function prepareMerge(
   const completeFile = isSameModel ? matched : matchIds(separateIds(file.model, ours), known);
   const theirs = filterContent(completeFile);
 
-  const base = findBase(ours, theirs, candidates);
+  const base = yield* runSubtask(findBase(ours, theirs, candidates), 0, 0.2);
   const reference = base?.model ?? ours;
   const isComparable = base
     ? base.origin !== 'export' && reference.canvas.originalFormat === theirs.canvas.originalFormat
     : !isSameModel;
   const projection = filterContent(
-    isComparable ? reference : projectModel(reference, theirs, options),
+    isComparable
+      ? reference
+      : yield* runSubtask(projectModel(reference, theirs, options), 0.2, 0.9),
   );
+  yield 0.9;
 
   function getNextBase(): Model {
     if (!base && !isSameModel) return completeFile;
@@ -49,4 +53,9 @@ export function prepareMerge(
   }
 
   return { plan: planMerge({ ours, theirs, base: base?.model, projection }), getNextBase };
+}
+
+/** Runs createMergeTask without a pause. */
+export function prepareMerge(...parameters: Parameters<typeof createMergeTask>): PreparedMerge {
+  return runTask(createMergeTask(...parameters));
 }

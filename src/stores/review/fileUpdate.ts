@@ -1,7 +1,8 @@
 import type { ImportedFile, ImportOptions } from '../../exchange/importModel';
 import type { BaseCandidate } from '../../exchange/merging/findBase';
-import { prepareMerge } from '../../exchange/merging/prepareMerge';
+import { createMergeTask, prepareMerge } from '../../exchange/merging/prepareMerge';
 import type { ImportReport } from '../../exchange/report';
+import { runTaskInSlices } from '../../layout/layoutTask';
 import type { Rejection } from '../../model/commands/rejection';
 import { applyMerge } from '../../model/merge/applyMerge';
 import type { EditorStore } from '../editor/editorStore';
@@ -47,7 +48,9 @@ export async function startFileUpdate(
     model,
     origin: kind === 'export' || kind === 'merge' ? kind : 'import',
   }));
-  let prepared = prepareMerge(editor.getState().model, file, candidates, options);
+  let prepared = await runTaskInSlices(
+    createMergeTask(editor.getState().model, file, candidates, options),
+  );
   const review = createReviewStore(prepared.plan, editor.getState().activeViewId);
 
   function prepareAgain(): void {
