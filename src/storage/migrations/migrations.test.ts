@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import { FIXTURE_DIRECTORY, readDatabaseAsJson } from '../../../test/support/databaseContent';
+import { importOrThrow } from '../../../test/support/exchangeFiles';
 import { openSqlJsConnection } from '../../../test/support/sqlJsConnection';
+import { exportArchiModel } from '../../exchange/archi/exportArchiModel';
+import { exportModel } from '../../exchange/exportModel';
+import { loadCanvas } from '../canvasLoading';
 import { createDatabase } from '../database';
 import { loadViewports } from '../viewportRepository';
 import { MIGRATIONS } from './migrations';
@@ -17,6 +21,38 @@ it.each(MIGRATIONS.map((_, index) => index + 1))(
     expect(content).toEqual(JSON.parse(readFileSync(`${fixtureStem}.json`, 'utf8')));
   },
 );
+
+describe('a specialization that version 1 kept as a property', () => {
+  async function loadMigratedModel() {
+    const connection = await openSqlJsConnection(readFileSync(`${FIXTURE_DIRECTORY}/version-1.db`));
+    await connection.execute(`
+      UPDATE elements SET data = json_set(data, '$.properties', json('[
+        {"name": "Specialization", "value": "Blade", "definitionId": "specialization"},
+        {"name": "Specialization", "value": "Typed by the user"}]'))
+      WHERE id = 'server'`);
+    const [{ canvasId }] = await connection.getRows(
+      `SELECT canvas_id AS canvasId FROM elements WHERE id = 'server'`,
+      [],
+    );
+    return loadCanvas(
+      createDatabase(async () => connection),
+      canvasId,
+    );
+  }
+
+  it.each([
+    ['exchange', exportModel],
+    ['Archi', exportArchiModel],
+  ])('is a specialization in the %s export', async (_, exportFile) => {
+    const { elements, specializations } = importOrThrow(
+      exportFile(await loadMigratedModel()),
+    ).model;
+
+    const { specializationId, properties } = elements.get('server');
+    expect(specializations.get(specializationId).name).toBe('Blade');
+    expect(properties).toMatchObject([{ name: 'Specialization', value: 'Typed by the user' }]);
+  });
+});
 
 describe('the migration to version 3', () => {
   async function readDeletedServer() {

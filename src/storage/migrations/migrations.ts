@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../../services/database';
 import { addFolders } from './addFolders';
+import { addSpecializations } from './addSpecializations';
 import { ADD_VERSIONS } from './addVersions';
 import { moveViewports } from './moveViewports';
 
@@ -56,4 +57,5 @@ export const MIGRATIONS: readonly Migration[] = [
   'ALTER TABLE canvases ADD COLUMN is_reading INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE canvases ADD COLUMN presented_view_ids TEXT',
   ADD_VERSIONS,
+  addSpecializations,
 ];
