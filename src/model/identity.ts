@@ -74,16 +74,23 @@ export function findRelationshipsBetween(
   );
 }
 
-/** An equivalent relationship other than the one with `relationship.id`. */
-export function findEquivalentRelationship(
+/** The equivalent relationships other than the one with `relationship.id`. */
+export function findEquivalentRelationships(
   concepts: Concepts,
   relationship: RelationshipIdentity & { id?: string },
-): Relationship | undefined {
-  return findRelationshipsBetween(concepts, relationship).find(
+): Relationship[] {
+  return findRelationshipsBetween(concepts, relationship).filter(
     (other) =>
       other.id !== relationship.id &&
       getRelationshipKey(other) === getRelationshipKey(relationship),
   );
+}
+
+export function findEquivalentRelationship(
+  concepts: Concepts,
+  relationship: RelationshipIdentity & { id?: string },
+): Relationship | undefined {
+  return findEquivalentRelationships(concepts, relationship)[0];
 }
 
 /** The relationships that are equivalent to `request` in the attributes that it states. */

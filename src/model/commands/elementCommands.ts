@@ -14,6 +14,7 @@ import {
   isRelationshipAllowed,
 } from './relationshipValidity';
 import { changeNodeBounds } from './geometryCommands';
+import { updateRepeatedName } from './nodeLabels';
 import {
   mergeFields,
   rejectMissingRecord,
@@ -62,10 +63,9 @@ export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fiel
   const updated = mergeFields(element, fields, ELEMENT_DEFINITIONS[element.type].label);
   draft.elements.put(updated);
   if (updated.name === element.name) return;
-  // Some tools repeat the name as each node's label, which would go on showing the old name.
   for (const node of draft.nodes.findReferrers(id)) {
-    if (node.label !== '' && node.label.trim() === element.name.trim())
-      draft.nodes.put({ ...node, label: updated.name });
+    const relabeled = updateRepeatedName(node, element.name, updated.name);
+    if (relabeled !== node) draft.nodes.put(relabeled);
   }
 };
 

@@ -1,8 +1,10 @@
 import { isJunctionType } from '../../notation/elementTypes';
-import { findEquivalentRelationship } from '../identity';
+import { getSpecialization } from '../folders/specializations';
+import { findEquivalentRelationships } from '../identity';
 import type { Element, Relationship, ViewConnection } from '../records';
 import type { Draft } from './draft';
-import { mergeContent } from './mergeContent';
+import { hasSettingConflict, mergeContent } from './mergeContent';
+import { updateRepeatedName } from './nodeLabels';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 
 /** Moves the relationship ends on `oldId` to `newId`, and returns the ids of those relationships. */
@@ -19,12 +21,16 @@ function moveRelationshipEnds(draft: Draft, oldId: string, newId: string): strin
   return relationships.map(({ id }) => id);
 }
 
-/** True when `connection` holds no text or attachment, and would repeat a line of `relationshipId`. */
+/** True when `connection` holds no text, link or attachment, and would repeat a line of `relationshipId`. */
 function isRedundant(draft: Draft, connection: ViewConnection, relationshipId: string): boolean {
-  const { id, sourceId, targetId, label, description } = connection;
+  const { id, sourceId, targetId, label, description, properties, referencedViewId, style } =
+    connection;
   return (
     label === '' &&
     description === '' &&
+    !properties?.length &&
+    referencedViewId === undefined &&
+    !style?.labelExpression &&
     draft.connections.findReferrers(id).length === 0 &&
     draft.connections
       .findReferrers(relationshipId)
@@ -41,12 +47,24 @@ function mergeRelationship(draft: Draft, kept: Relationship, duplicate: Relation
   }
 }
 
-/** Merges each of the relationships `ids` that has an equivalent into it. The earliest id survives. */
+/** True when one relationship can hold the specializations and Archi settings of both. */
+function canMergeRelationships(draft: Draft, kept: Relationship, duplicate: Relationship): boolean {
+  const keptSpecialization = getSpecialization(draft, kept);
+  const specialization = getSpecialization(draft, duplicate);
+  const isSpecializationKept =
+    !keptSpecialization || !specialization || keptSpecialization === specialization;
+  return isSpecializationKept && !hasSettingConflict(kept, duplicate);
+}
+
+/** Merges each of the relationships `ids` into an equivalent one, if nothing is lost. The earliest id survives. */
 export function mergeEquivalentRelationships(draft: Draft, ids: readonly string[]): void {
   const pendingIds = [...ids];
   for (let id = pendingIds.pop(); id !== undefined; id = pendingIds.pop()) {
     const duplicate = draft.relationships.get(id);
-    const kept = duplicate && findEquivalentRelationship(draft, duplicate);
+    if (!duplicate) continue;
+    const kept = findEquivalentRelationships(draft, duplicate).find((other) =>
+      canMergeRelationships(draft, other, duplicate),
+    );
     if (!kept) continue;
     mergeRelationship(draft, kept, duplicate);
     pendingIds.push(...moveRelationshipEnds(draft, id, kept.id));
@@ -70,7 +88,7 @@ export const mergeElements: CommandHandler<'mergeElements'> = (draft, { id, dupl
   draft.elements.put(duplicates.reduce(mergeContent, element));
   const movedIds = duplicates.flatMap((duplicate) => {
     for (const node of draft.nodes.findReferrers(duplicate.id))
-      draft.nodes.put({ ...node, elementId: id });
+      draft.nodes.put({ ...updateRepeatedName(node, duplicate.name, element.name), elementId: id });
     draft.elements.remove(duplicate.id);
     return moveRelationshipEnds(draft, duplicate.id, id);
   });

@@ -1,5 +1,6 @@
+import { isSameValue } from '../comparison/isSameValue';
 import { isSameName } from '../identity';
-import type { Element, Property, Relationship, Translations } from '../records';
+import type { ArchiExtras, Element, Property, Relationship, Translations } from '../records';
 
 type TranslatedText = [text: string, translations: Translations | undefined];
 
@@ -58,6 +59,31 @@ function mergeProperties(kept: readonly Property[], others: readonly Property[])
   return properties;
 }
 
+/** Where both have a setting of one name, that of `kept` stays. */
+function mergeArchiExtras(kept?: ArchiExtras, other?: ArchiExtras): ArchiExtras | undefined {
+  if (!kept || !other) return kept ?? other;
+  const keptChildren = kept.children ?? [];
+  const newChildren = (other.children ?? []).filter(
+    (child) => !keptChildren.some((keptChild) => isSameValue(keptChild, child)),
+  );
+  return {
+    ...kept,
+    ...(other.settings && { settings: { ...other.settings, ...kept.settings } }),
+    ...(newChildren.length > 0 && { children: [...keptChildren, ...newChildren] }),
+  };
+}
+
+/** True when `kept` has another value for an uninterpreted Archi setting of `other`. */
+export function hasSettingConflict(
+  kept: Element | Relationship,
+  other: Element | Relationship,
+): boolean {
+  const keptSettings = kept.archi?.settings ?? {};
+  return Object.entries(other.archi?.settings ?? {}).some(
+    ([name, value]) => Boolean(value) && name in keptSettings && keptSettings[name] !== value,
+  );
+}
+
 /** `kept` with the description, properties and other languages of `other`, and what else it lacks. */
 export function mergeContent<Concept extends Element | Relationship>(
   kept: Concept,
@@ -77,7 +103,7 @@ export function mergeContent<Concept extends Element | Relationship>(
       )
     : [kept.name, kept.nameTranslations];
   const specializationId = kept.specializationId ?? other.specializationId;
-  const archi = kept.archi ?? other.archi;
+  const archi = mergeArchiExtras(kept.archi, other.archi);
   return {
     ...kept,
     ...(archi && { archi }),

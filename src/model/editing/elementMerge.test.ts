@@ -160,6 +160,72 @@ it('takes the first specialization and announces a second', () => {
   });
 });
 
+function setFields(start, table, fieldsById) {
+  const records = [...start[table]].map(([id, record]) => [id, { ...record, ...fieldsById[id] }]);
+  return { ...start, [table]: new Map(records) };
+}
+
+it('replaces a label that repeats the name of a duplicate', () => {
+  const labeled = setFields(model, 'nodes', { 'B-node': { label: 'B' } });
+
+  expect(merge(labeled).nodes.get('B-node').label).toBe('A');
+});
+
+describe('uninterpreted Archi content', () => {
+  const createTag = (name) => ({ name, attributes: {}, children: [] });
+  const extended = setFields(model, 'elements', {
+    A: { archi: { settings: { '#owner': 'IT' }, children: [createTag('audit')] } },
+    B: { archi: { settings: { '#cost': '5' }, children: [createTag('audit'), createTag('plan')] } },
+    C: { archi: { settings: { '#owner': 'HR' } } },
+  });
+
+  it('is combined', () => {
+    expect(merge(extended, ['B']).elements.get('A').archi).toEqual({
+      settings: { '#owner': 'IT', '#cost': '5' },
+      children: [createTag('audit'), createTag('plan')],
+    });
+  });
+
+  it('is announced as lost where a value differs', () => {
+    expect(planMerge(extended).consequences).toContainEqual({
+      kind: 'settingsLost',
+      recordIds: ['C'],
+    });
+  });
+});
+
+describe('equivalent relationships', () => {
+  const createSpecialization = (id) => [id, { id, name: id, conceptType: 'flow' }];
+  const specializations = new Map(['batch', 'stream'].map(createSpecialization));
+
+  it.each([
+    ['specializations', { specializationId: 'batch' }, { specializationId: 'stream' }],
+    [
+      'Archi settings',
+      { archi: { settings: { '#rate': '1' } } },
+      { archi: { settings: { '#rate': '2' } } },
+    ],
+  ])('both stay when their %s differ', (_, first, second) => {
+    const start = setFields({ ...model, specializations }, 'relationships', {
+      'A-flow-Client': first,
+      'B-flow-Client': second,
+    });
+
+    expect([...merge(start, ['B']).relationships.values()].slice(0, 2)).toMatchObject([
+      first,
+      second,
+    ]);
+  });
+
+  it('pass a specialization on to the one that has none', () => {
+    const start = setFields({ ...model, specializations }, 'relationships', {
+      'B-flow-Client': { specializationId: 'stream' },
+    });
+
+    expect(merge(start, ['B']).relationships.get('A-flow-Client').specializationId).toBe('stream');
+  });
+});
+
 it('rejects elements of different types', () => {
   expect(applyCommands(model, planMerge(model, ['Goal']).commands, 'pro').rejections).toEqual([
     { code: 'notMergeable' },

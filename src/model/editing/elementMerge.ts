@@ -1,6 +1,7 @@
 import { applyCommands } from '../commands/applyCommands';
 import type { Command } from '../commands/command';
 import { canMergeElements } from '../commands/mergeCommands';
+import { hasSettingConflict } from '../commands/mergeContent';
 import { isSameName } from '../identity';
 import type { Element, Model } from '../records';
 import { getOtherViewIds, getRemovedRecords, getUpdatedIds } from './consequences';
@@ -26,7 +27,7 @@ export function listMergeableIds(model: Model, nodeIds: readonly string[]): stri
 
 /**
  * Merges `duplicateIds` into the element `id`, which takes over their relationships, nodes,
- * descriptions, properties and other languages. A different name or specialization is lost.
+ * descriptions, properties and other languages. A different name, specialization or Archi setting is lost.
  */
 export function planElementMerge(
   model: Model,
@@ -49,6 +50,9 @@ export function planElementMerge(
         .filter(
           ({ specializationId }) => specializationId && specializationId !== kept?.specializationId,
         )
+        .map((duplicate) => duplicate.id),
+      settingsLost: duplicates
+        .filter((duplicate) => kept && hasSettingConflict(kept, duplicate))
         .map((duplicate) => duplicate.id),
       relationshipsMerged: getRemovedRecords(diff.relationships).map((merged) => merged.id),
       relationshipsLooped: getUpdatedIds(

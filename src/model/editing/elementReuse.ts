@@ -21,6 +21,7 @@ function isReplaceable(model: Model, node: ViewNode, element: Element): boolean 
     !isJunctionType(element.type) &&
     !element.nameTranslations?.others.length &&
     element.specializationId === undefined &&
+    element.archi === undefined &&
     element.description === '' &&
     element.properties.length === 0 &&
     getElementNodes(model, element.id).length === 1 &&

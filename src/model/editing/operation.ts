@@ -25,6 +25,8 @@ type ConsequenceKind =
   | 'namesLost'
   /** Merged elements whose specialization differs from that of the remaining element. */
   | 'specializationsLost'
+  /** Merged elements with an uninterpreted Archi setting for which the remaining element has another value. */
+  | 'settingsLost'
   /** Nodes that take the default size of a junction or of an element. */
   | 'nodesResized'
   /** Nodes that leave their parent. */

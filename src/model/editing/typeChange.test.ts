@@ -112,3 +112,21 @@ it.each([
 
   expect(result.nodes.get('Sales-node')?.style?.fillColor?.hex).toBe(expectedHex);
 });
+
+it('announces the specialization of a relationship that is merged into an association', () => {
+  const parallel = buildModel({
+    elements: { CRM: 'ApplicationComponent', Sales: 'BusinessProcess' },
+    relationships: [
+      ['CRM', 'serving', 'Sales'],
+      ['CRM', 'association', 'Sales'],
+    ],
+  });
+  const specialized = applyOrThrow(parallel, [
+    { type: 'createSpecialization', id: 'api', conceptType: 'serving', name: 'API' },
+    { type: 'setSpecialization', ids: ['CRM-serving-Sales'], specializationId: 'api' },
+  ]);
+
+  expect(changeType(specialized, 'CRM', 'DataObject').message).toContain(
+    'will no longer be specialized as “API”',
+  );
+});

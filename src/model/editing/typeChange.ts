@@ -22,7 +22,8 @@ export function planTypeChange(
     { type: 'changeElementType', id, elementType, shouldConvertRelationships: true },
   ];
   const { diff } = dryRunCommands(model, commands, 'pro');
-  const mergedIds = getRemovedRecords(diff.relationships).map((merged) => merged.id);
+  const merged = getRemovedRecords(diff.relationships);
+  const mergedIds = merged.map((relationship) => relationship.id);
   const convertedIds = [
     ...getUpdatedIds(diff.relationships, (before, after) => before.type !== after.type),
     ...mergedIds,
@@ -49,7 +50,12 @@ export function planTypeChange(
       relationshipsMerged: mergedIds,
       nodesResized: isResizeUnseen || reparentedIds.length > 0 ? resizedNodeIds : [],
       nodesUnnested: isJunctionType(elementType) ? reparentedIds : [],
-      specializationsRemoved: getUnspecializedIds(diff),
+      specializationsRemoved: [
+        ...getUnspecializedIds(diff),
+        ...merged
+          .filter(({ specializationId }) => specializationId)
+          .map((relationship) => relationship.id),
+      ],
       otherViewsChanged: isResizeUnseen ? getOtherViewIds(diff, activeViewId) : [],
     }),
   };

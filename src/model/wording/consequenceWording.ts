@@ -53,6 +53,8 @@ export function describeConsequence(
       return `The name of ${formatNames()} differs${isTranslationOnly(model, recordIds, intent) ? ' in another language' : ''}, and will be lost.`;
     case 'specializationsLost':
       return `The specialization of ${formatNames()} differs, and will be lost.`;
+    case 'settingsLost':
+      return `${formatNames()} ${count === 1 ? 'has' : 'have'} a different value in a setting that only Archi uses. That value will be lost.`;
     case 'nodesResized':
       return `Its ${count === 1 ? 'shape' : formatCount(count, 'shape')} will change size.`;
     case 'nodesUnnested':
