@@ -17,7 +17,7 @@ export function drawOverview(model: Model, viewId: string): Model {
   const ids = createIdAllocator(() => listModelIds(model));
   const itemIds = new Map<string, string>();
   const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {
-    const id = ids.inventId(`${elementId}-node`);
+    const id = ids.generateUniqueId(`${elementId}-node`);
     itemIds.set(elementId, id);
     return {
       type: 'createNode',
@@ -34,7 +34,7 @@ export function drawOverview(model: Model, viewId: string): Model {
       const targetId = itemIds.get(relationship.targetId);
       if (!sourceId || !targetId) return [];
       const relationshipId = relationship.id;
-      const id = ids.inventId(`${relationshipId}-connection`);
+      const id = ids.generateUniqueId(`${relationshipId}-connection`);
       itemIds.set(relationshipId, id);
       return [{ type: 'createConnection', id, viewId, relationshipId, sourceId, targetId }];
     },
@@ -52,7 +52,7 @@ export function drawOverview(model: Model, viewId: string): Model {
 
 /** Gives a model without views one laid-out view of all its elements. */
 export function addOverviewView(model: Model): Model {
-  const id = createIdAllocator(() => listModelIds(model)).inventId('id-view');
+  const id = createIdAllocator(() => listModelIds(model)).generateUniqueId('id-view');
   const fields = { name: DEFAULT_VIEW_NAME };
   return drawOverview(applyAll(model, [{ type: 'createView', id, fields }]), id);
 }

@@ -26,7 +26,7 @@ export interface IdAllocator {
   /** Returns `id` itself the first time, and a numbered variant of it afterwards. */
   claimId(id: string): string;
   /** Returns `stem`, or a numbered variant of it, that no later `claimId` call will ask for. */
-  inventId(stem: string): string;
+  generateUniqueId(stem: string): string;
   /** True for an id that has been claimed or is reserved. */
   isIdKnown(id: string): boolean;
 }
@@ -43,7 +43,7 @@ export function createIdAllocator(
     return usedIds.has(id) || (reservedIds ??= new Set(listReservedIds())).has(id);
   }
 
-  function inventId(stem: string): string {
+  function generateUniqueId(stem: string): string {
     let id = stem;
     while (isIdKnown(id)) {
       const suffix = (lastSuffixes.get(stem) ?? 1) + 1;
@@ -55,10 +55,10 @@ export function createIdAllocator(
   }
 
   function claimId(id: string): string {
-    if (usedIds.has(id)) return inventId(id);
+    if (usedIds.has(id)) return generateUniqueId(id);
     usedIds.add(id);
     return id;
   }
 
-  return { claimId, inventId, isIdKnown };
+  return { claimId, generateUniqueId, isIdKnown };
 }

@@ -6,7 +6,7 @@ import type { Model } from '../../src/model/records';
 import { commandFactoryArbitrary } from './commandArbitrary';
 import { HARBOUR_XML, importOrThrow } from './exchangeFiles';
 
-const AWKWARD_VALUES = [
+const EDGE_CASE_VALUES = [
   '',
   ' ',
   '-7',
@@ -26,7 +26,7 @@ const MUTATIONS: ((xml: string, first: number, second: number) => string)[] = [
     `${xml.slice(0, index % xml.length)}${'<>&"\0/'[code % 6]}${xml.slice(index % xml.length)}`,
   (xml, index) => replaceMatch(xml, /\s[\w:]+="[^"]*"/g, index, () => ''),
   (xml, index, choice) =>
-    replaceMatch(xml, /"[^"]*"/g, index, () => `"${pickItem(AWKWARD_VALUES, choice)}"`),
+    replaceMatch(xml, /"[^"]*"/g, index, () => `"${pickItem(EDGE_CASE_VALUES, choice)}"`),
   (xml, index, choice) =>
     replaceMatch(xml, /"[^"]*"/g, index, () => pickItem(xml.match(/"[^"]*"/g), choice)),
   (xml, index) => replaceMatch(xml, /^.*<.*(\/>|<\/\w+>)$(?<!^\s*<\/\w+>)/gm, index, () => ''),

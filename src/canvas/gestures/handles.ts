@@ -15,7 +15,7 @@ import type { GestureContext } from './gestureContext';
 // Distances are in surface points, so that handles keep their size at every zoom.
 export const SELECTION_MARGIN = 5;
 const CONNECT_HANDLE_DISTANCES = [36, 22];
-const HANDLE_REACH = MIN_TOUCH_SIZE / 2;
+const HANDLE_HIT_RADIUS = MIN_TOUCH_SIZE / 2;
 const MIN_SEGMENT_LENGTH = 36;
 /** Inside the selected node, a handle reaches at most this fraction of the node's shorter side. */
 const INNER_REACH_FRACTION = 0.25;
@@ -43,7 +43,7 @@ export function getConnectHandlePoint(
 ): Point {
   const center = getCenter(bounds);
   const right = bounds.x + bounds.width;
-  const reach = HANDLE_REACH / zoom;
+  const reach = HANDLE_HIT_RADIUS / zoom;
   const distances = CONNECT_HANDLE_DISTANCES.map((distance) => distance / zoom);
   const getTarget = (point: Point) => expandBounds({ ...point, width: 0, height: 0 }, reach);
   const candidates = [
@@ -104,7 +104,7 @@ export function getHandles(context: GestureContext): Handle[] {
 }
 
 function getReach({ shape }: Handle, point: Point, zoom: number): number {
-  const reach = HANDLE_REACH / zoom;
+  const reach = HANDLE_HIT_RADIUS / zoom;
   if (shape.kind !== 'node' || !containsPoint(shape.bounds, point)) return reach;
   const { width, height } = shape.bounds;
   return Math.min(reach, Math.min(width, height) * INNER_REACH_FRACTION);

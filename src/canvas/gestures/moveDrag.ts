@@ -13,7 +13,7 @@ import type { Drag, GestureContext } from './gestureContext';
 import { findDropParentId, findParentChanges, type Move } from './nesting';
 
 /** In surface points. With Snap on, the grid decides and guides only report. */
-const MAGNET_DISTANCE = 5;
+const GUIDE_SNAP_DISTANCE = 5;
 
 /** The shapes that move as one piece, and the connections that must be routed again each frame. */
 function partitionAffectedItems({ model, shapes }: Scene, movingIds: ReadonlySet<string>) {
@@ -102,7 +102,7 @@ export function startMoveDrag(context: GestureContext, grabbedNode: ViewNode, st
   const rigidIds = new Set(rigidShapes.map(({ id }) => id));
   const outline = scene.getBounds(movingIds) ?? grabbedNode;
   const { snapToGrid } = model.canvas;
-  const tolerance = snapToGrid ? EXACT_TOLERANCE : MAGNET_DISTANCE / context.zoom;
+  const tolerance = snapToGrid ? EXACT_TOLERANCE : GUIDE_SNAP_DISTANCE / context.zoom;
   let move: Move = { roots, movingIds, offset: { x: 0, y: 0 } };
   let guideCount = 0;
 

@@ -7,8 +7,8 @@ import { isContainerShape, isJunctionShape, type NodeShape, type Shape } from '.
 /** How near a connection a touch must be, in surface points. */
 const CONNECTION_REACH = MIN_TOUCH_SIZE / 2;
 const CONNECTION_REACH_IN_CONTAINER = 12;
-/** The width of a node's rim, in canvas units, that belongs to the node even on a connection. */
-const NODE_RIM = 12;
+/** The width of a node's border zone, in canvas units, that belongs to the node even on a connection. */
+const NODE_BORDER_HIT_WIDTH = 12;
 const CONNECTION_REACH_ON_NODE = 3;
 
 function findShapesNear(scene: Scene, point: Point, reach: number): Shape[] {
@@ -39,7 +39,7 @@ export function findShapeAt(scene: Scene, point: Point, zoom: number): Shape | u
   const nodes = shapes.filter(isNodeShape);
   const node = nodes.find(({ bounds }) => containsPoint(bounds, point));
   if (node && !isContainerShape(node)) {
-    const isOnRim = !containsPoint(expandBounds(node.bounds, -NODE_RIM), point);
+    const isOnRim = !containsPoint(expandBounds(node.bounds, -NODE_BORDER_HIT_WIDTH), point);
     return isOnRim
       ? node
       : (findNearestConnection(shapes, point, CONNECTION_REACH_ON_NODE) ?? node);

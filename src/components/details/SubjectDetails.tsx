@@ -15,7 +15,7 @@ import { RecordRow } from '../inspector/RecordRow';
 import { EndSection } from '../inspector/relationships/EndSection';
 import { ACCESS_LABELS } from '../inspector/relationships/RelationshipAttributes';
 import { RelationshipSection } from '../inspector/relationships/RelationshipSection';
-import { AppearanceSection } from '../inspector/views/AppearanceSection';
+import { OccurrenceSection } from '../inspector/views/OccurrenceSection';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
 import { RecordTexts } from './RecordTexts';
@@ -58,7 +58,7 @@ function ElementDetails({ element }: { element: Element }) {
       <FolderValue member={element} />
       <PropertySection record={element} />
       <RelationshipSection conceptId={element.id} />
-      <AppearanceSection conceptId={element.id} />
+      <OccurrenceSection conceptId={element.id} />
       <Definition text={ELEMENT_GUIDE[element.type].definition} />
     </>
   );
@@ -77,7 +77,7 @@ function RelationshipDetails(props: { relationship: Relationship; connection?: V
       <PropertySection record={props.relationship} />
       <EndSection sourceId={sourceId} targetId={targetId} />
       <RelationshipSection conceptId={id} />
-      <AppearanceSection conceptId={id} />
+      <OccurrenceSection conceptId={id} />
       <Definition text={RELATIONSHIP_GUIDE[type].definition} />
     </>
   );

@@ -9,7 +9,7 @@ import { Touchable } from '../ui/Touchable';
 import type { PaletteGroup } from './paletteGroups';
 
 /** The type whose glyph stands for each layer. */
-const LAYER_EMBLEMS: Record<Layer, ElementType> = {
+const ICON_TYPES_BY_LAYER: Record<Layer, ElementType> = {
   strategy: 'Capability',
   business: 'BusinessActor',
   application: 'ApplicationComponent',
@@ -59,7 +59,7 @@ export function PaletteRail({ groups, onOpenGroup, onOpenSearch, onUnfold }: Pal
         return (
           <Touchable key={title} aria-label={label} onPress={() => onOpenGroup(title)}>
             <View style={styles.glyph}>
-              <ElementTile type={LAYER_EMBLEMS[layer]} />
+              <ElementTile type={ICON_TYPES_BY_LAYER[layer]} />
             </View>
           </Touchable>
         );

@@ -114,8 +114,8 @@ export function isRelated(first: Model, second: Model): boolean {
     const other = second.elements.get(element.id);
     return other ? { element, other } : [];
   });
-  const namesakes = pairs.filter(({ element, other }) => isSameName(element.name, other.name));
-  return namesakes.length > 0 && namesakes.length * 2 >= pairs.length;
+  const sameNamePairs = pairs.filter(({ element, other }) => isSameName(element.name, other.name));
+  return sameNamePairs.length > 0 && sameNamePairs.length * 2 >= pairs.length;
 }
 
 /** Gives an unrelated `model` ids of its own if it shares any with `ours`. The same file always gets the same. */

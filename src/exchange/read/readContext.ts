@@ -20,7 +20,7 @@ export function readId(node: XmlNode, context: ReadContext, view?: XmlNode): str
   const { identifier } = node.attributes;
   if (!identifier) {
     context.log.addNotice('missingId', context.describeTag(node, view));
-    return context.ids.inventId(`id-${node.name}`);
+    return context.ids.generateUniqueId(`id-${node.name}`);
   }
   const id = context.ids.claimId(identifier);
   if (id !== identifier) context.log.addNotice('duplicateId', context.describeTag(node, view));

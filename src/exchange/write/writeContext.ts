@@ -20,7 +20,7 @@ export interface WriteContext {
   canvasPartIds: ReadonlySet<string | undefined>;
   /** Returns `id` if it is valid and still free, and otherwise a valid id that resembles it. */
   allocateId(id: string): string;
-  inventId(stem: string): string;
+  generateUniqueId(stem: string): string;
 }
 
 function collectItems(trees: readonly (readonly OrganizationItem[])[]): OrganizationItem[] {
@@ -59,14 +59,14 @@ export function createWriteContext(model: Model): WriteContext {
     ...items.filter((item) => !item.recordId).map(({ id }) => id),
     ...getViewpointTags(model).map((tag) => tag.attributes.identifier),
   ];
-  const { claimId, inventId } = createIdAllocator(() => [
+  const { claimId, generateUniqueId } = createIdAllocator(() => [
     ...storedIds,
     ...propertyDefinitions.map(({ id }) => id),
     ...items.map(({ id }) => id),
     ...canvasPartIds,
   ]);
   const allocateId = (id: string) =>
-    isValidExchangeId(id) ? claimId(id) : inventId(formatExchangeId(id));
+    isValidExchangeId(id) ? claimId(id) : generateUniqueId(formatExchangeId(id));
 
   return {
     model,
@@ -82,6 +82,6 @@ export function createWriteContext(model: Model): WriteContext {
     ),
     canvasPartIds: new Set(canvasPartIds.filter((id) => id && isValidExchangeId(id))),
     allocateId,
-    inventId,
+    generateUniqueId,
   };
 }

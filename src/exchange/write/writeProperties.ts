@@ -6,7 +6,7 @@ import type { WriteContext } from './writeContext';
 import { writeNameAndDescription, writeText } from './writeTexts';
 
 function addDefinition(name: string, context: WriteContext): PropertyDefinition {
-  const id = context.inventId(`propid-${context.definitionsById.size + 1}`);
+  const id = context.generateUniqueId(`propid-${context.definitionsById.size + 1}`);
   const definition: PropertyDefinition = { id, name, description: '', type: 'string' };
   context.definitionIds.set(id, id);
   context.definitionsById.set(id, definition);

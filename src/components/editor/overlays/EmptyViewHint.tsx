@@ -11,7 +11,7 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { useIsHintDue } from '../bars/useFloatingBars';
 
 /** A lower window, such as a phone's in landscape, would clip the card. */
-const MIN_TEACHING_HEIGHT = 600;
+const MIN_WINDOW_HEIGHT_FOR_STEPS = 600;
 
 const FIRST_STEPS: readonly { icon: IconName; color: ColorName; title: string; detail: string }[] =
   [
@@ -39,10 +39,10 @@ const FIRST_STEPS: readonly { icon: IconName; color: ColorName; title: string; d
 export function EmptyViewHint({ isEditable }: { isEditable: boolean }) {
   const styles = useStyles();
   const { settings } = useStores();
-  const hasRoomToTeach = useWindowDimensions().height >= MIN_TEACHING_HEIGHT;
+  const isTallEnoughForSteps = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STEPS;
   const isTeaching = useIsHintDue();
 
-  if (!isTeaching || !hasRoomToTeach) {
+  if (!isTeaching || !isTallEnoughForSteps) {
     return (
       <View style={styles.passive}>
         <EmptyState

@@ -9,7 +9,7 @@ import { ELEMENT_TYPES } from '../../../notation/elementTypes';
 import { ElementTypeSheet } from '../../editor/ElementTypeSheet';
 import { ImpactButton } from '../../impact/ImpactButton';
 import { AddRelationshipAction } from '../relationships/AddRelationshipAction';
-import { AppearanceSection } from '../views/AppearanceSection';
+import { OccurrenceSection } from '../views/OccurrenceSection';
 import { DeletionActions } from '../DeletionActions';
 import { ItemAppearanceSection } from '../appearance/ItemAppearanceSection';
 import { Definition } from '../InspectorLayout';
@@ -59,7 +59,7 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
       <SpecializationSection concept={element} />
       {node && <ItemAppearanceSection itemIds={[node.id]} />}
       <Definition text={ELEMENT_GUIDE[type].definition} />
-      <AppearanceSection conceptId={id} />
+      <OccurrenceSection conceptId={id} />
       <View>
         <ChangeTypeAction element={element} />
         <DeletionActions itemIds={node ? [node.id] : []} recordIds={[id]} />

@@ -9,7 +9,7 @@ import { SPACING } from '../../../theme/tokens';
 import { useConnecting } from '../../editor/connecting/useConnecting';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { AppearanceSection } from '../views/AppearanceSection';
+import { OccurrenceSection } from '../views/OccurrenceSection';
 import { ItemAppearanceSection } from '../appearance/ItemAppearanceSection';
 import { DeletionActions } from '../DeletionActions';
 import { EndSection } from './EndSection';
@@ -81,7 +81,7 @@ export function RelationshipInspector({ relationship, connection }: Relationship
       <SpecializationSection concept={relationship} />
       {connection && <ItemAppearanceSection itemIds={[connection.id]} />}
       <Definition text={RELATIONSHIP_GUIDE[type].definition} />
-      <AppearanceSection conceptId={id} />
+      <OccurrenceSection conceptId={id} />
       <DeletionActions itemIds={connection ? [connection.id] : []} recordIds={[id]} />
     </>
   );

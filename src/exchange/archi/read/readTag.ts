@@ -163,7 +163,7 @@ export function readId(
   { ids, log }: ArchiReadContext,
 ): string {
   const fileId = tag.attributes.id;
-  const id = fileId ? ids.claimId(fileId) : ids.inventId(`id-${tag.name}`);
+  const id = fileId ? ids.claimId(fileId) : ids.generateUniqueId(`id-${tag.name}`);
   if (id !== fileId) log.addNotice(fileId ? 'duplicateId' : 'missingId', describeOwner());
   return id;
 }

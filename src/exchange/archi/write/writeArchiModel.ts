@@ -31,11 +31,12 @@ import { writeTag, type ArchiWriteContext } from './writeTag';
 const RESERVED_ID_CHARACTERS = /[\s#:]/g;
 
 function createIdFormatter(model: Model): ArchiWriteContext['formatId'] {
-  const { inventId } = createIdAllocator(() => listModelIds(model));
+  const { generateUniqueId } = createIdAllocator(() => listModelIds(model));
   const replacements = new Map<string, string>();
   return (id) => {
     if (id.search(RESERVED_ID_CHARACTERS) < 0) return id;
-    const replacement = replacements.get(id) ?? inventId(id.replace(RESERVED_ID_CHARACTERS, '_'));
+    const replacement =
+      replacements.get(id) ?? generateUniqueId(id.replace(RESERVED_ID_CHARACTERS, '_'));
     replacements.set(id, replacement);
     return replacement;
   };

@@ -5,7 +5,7 @@ import { ActionRow, RowSection } from '../InspectorRows';
 import { RecordRow } from '../RecordRow';
 
 /** The views that show an element or a relationship, each leading to it there. */
-export function AppearanceSection({ conceptId }: { conceptId: string }) {
+export function OccurrenceSection({ conceptId }: { conceptId: string }) {
   const showOnView = useShowOnView();
   const canShow = useCanShowOnView(conceptId);
   const model = useEditorState((state) => state.model);
