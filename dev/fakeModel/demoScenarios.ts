@@ -84,6 +84,22 @@ const CAPABILITY_MAP: Scenario = {
   summary: 'The map shows what the company is able to do, from **Marketing** onwards.',
 };
 
+/** Two of its calls break the notation's rules, to show refusals. */
+const SHIPPING: Scenario = {
+  steps: [
+    {
+      title: 'Add the warehouse system',
+      calls: [
+        createElement('ApplicationComponent', 'Warehouse'),
+        createElement('DataObject', 'Parcel'),
+        createRelationship('Parcel', 'assignment', 'Warehouse'),
+      ],
+    },
+    { title: 'Connect the courier', calls: [createRelationship('Warehouse', 'flow', 'Courier')] },
+  ],
+  summary: 'The **Warehouse** and its **Parcel** are on the canvas, but not yet connected.',
+};
+
 /** "add an application component named CRM" */
 function parseAddition(request: string): Scenario | undefined {
   const [, label = '', name = ''] = /add an? (.+?) (?:named|called) (.+?)\.?$/i.exec(request) ?? [];
@@ -107,6 +123,7 @@ export function findScenario(request: string): Scenario | undefined {
   const parsed = parseAddition(request) ?? parseDeletion(request);
   if (parsed) return parsed;
   if (/billing/i.test(request)) return BILLING;
+  if (/shipping/i.test(request)) return SHIPPING;
   if (/capabilit/i.test(request)) return CAPABILITY_MAP;
   if (/^continue/i.test(request))
     return { ...CAPABILITY_MAP, steps: CAPABILITY_MAP.steps.slice(MAX_STEP_COUNT) };

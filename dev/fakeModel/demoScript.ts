@@ -7,6 +7,7 @@ const HELP_TEXT = `I am the scripted model, and I know only these requests:
 
 - Model online ordering
 - Add billing
+- Add shipping
 - Add an application component named CRM
 - Delete CRM
 - Build a capability map`;

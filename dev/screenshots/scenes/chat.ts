@@ -84,7 +84,7 @@ export default [
       await app.tapLabel(/^Show on the canvas/);
       await captureState('revealed');
       if (app.size === 'phone') await tapToolbarAction(app, 'AI');
-      await app.tapLabel('Undo: Arranged the view');
+      await app.tapLabel('Undo: Created 3 relationships');
       await app.waitForText('Undone');
       await captureState('undone');
       await app.tapLabel('Undo: Created 3 elements');
@@ -95,6 +95,37 @@ export default [
       await sendChatMessage(app, 'Delete Web shop');
       await app.getByLabel('Keep').waitFor();
       await captureState('delete-confirmation');
+    },
+  },
+  {
+    name: 'chat-safety',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await chooseFakeModel(app, 'scripted');
+      await openModel(app, createEmptyModel({ name: 'Order to delivery' }));
+      await tapToolbarAction(app, 'AI');
+      await captureState('empty');
+      await requestAndWait(app, 'Model online ordering');
+      await captureState('built');
+      await app.tapLabel('Multi');
+      await requestAndWait(app, 'Add shipping');
+      await app.getByLabel('Connect the courier, refused').scrollIntoViewIfNeeded();
+      await captureState('steps');
+      await app.tapLabel('Single');
+      await requestAndWait(app, 'Add shipping again');
+      await app.getByLabel('2 changes refused').scrollIntoViewIfNeeded();
+      await app.tapLabel('2 changes refused');
+      await captureState('refusals');
+      await chooseSkillPack(app, 'View manager');
+      await sendChatMessage(app, 'Make it better');
+      await app.getByLabel('Rearrange').waitFor();
+      await captureState('view-confirmation');
+      await app.tapLabel('Cancel');
+      await waitForRunEnd(app);
+      await switchModel(app, 'hanging');
+      await sendChatMessage(app, 'Arrange this view');
+      await app.tapLabel(app.size === 'phone' ? 'Close panel' : 'AI');
+      await captureState('closed');
     },
   },
   {

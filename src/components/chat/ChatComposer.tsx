@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { MAX_REQUEST_LENGTH } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { selectChatEntry } from '../../stores/agents/chatDataStore';
 import type { ActiveProvider } from '../../stores/providers/providerStores';
 import { createStyleHook } from '../../theme/theme';
@@ -29,12 +30,15 @@ export function ChatComposer({ provider, isRunning }: ChatComposerProps) {
   const canvasId = useCanvasId();
   const draft = useChatEntry((entry) => entry.draft);
   const [isFocused, setIsFocused] = useState(false);
+  const isPhone = useSizeClass() === 'phone';
   const setDraft = (text: string) => chatData.getState().setDraft(canvasId, text);
 
   function sendDraft() {
     // Read from the store, so that the second tap of a double tap finds the draft empty.
     const { draft: text } = selectChatEntry(chatData.getState(), canvasId);
     setDraft('');
+    // Without the keyboard the sheet returns to half height, which uncovers the diagram.
+    if (isPhone) Keyboard.dismiss();
     void chats.getState().sendMessage(canvasId, text);
   }
 

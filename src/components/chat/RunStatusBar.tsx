@@ -9,13 +9,15 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { useCanvasId } from './useChat';
 
+export function formatRunStatus({ agentRole = 'The agent', retryAt }: ChatMessage): string {
+  return `${agentRole} is ${retryAt === undefined ? 'working' : 'waiting'}…`;
+}
+
 /** Stop has its own row: in place of Send, the second tap of a double tap would end the run. */
 export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }) {
   const { chats, providers } = useStores();
   const isModelLoading = useStore(providers, (state) => state.loadingRequestCount > 0);
   const canvasId = useCanvasId();
-  const { agentRole = 'The agent', retryAt } = pendingMessage;
-  const agentStatus = `${agentRole} is ${retryAt === undefined ? 'working' : 'waiting'}…`;
   return (
     <View style={styles.bar}>
       <ActivityIndicator size="small" color={useColors().accent} aria-label="Working" />
@@ -26,7 +28,7 @@ export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }
         numberOfLines={2}
         style={styles.text}
       >
-        {isModelLoading ? 'The server is loading the model…' : agentStatus}
+        {isModelLoading ? 'The server is loading the model…' : formatRunStatus(pendingMessage)}
       </AppText>
       <Button
         variant="link"

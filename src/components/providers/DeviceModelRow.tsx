@@ -55,9 +55,7 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
           color={isFailed ? 'error' : 'mutedText'}
         />
         <View style={styles.texts}>
-          <AppText variant="emphasis" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="emphasis">{name}</AppText>
           <AppText
             variant="caption"
             color={isFailed ? 'error' : 'mutedText'}

@@ -75,6 +75,7 @@ function ModelList({ client, selectedModel, onSelect }: ModelListProps) {
         renderItem={({ item: model }) => (
           <ListRow
             title={model}
+            lineCount={0}
             isSelected={model === selectedModel}
             trailing={model === selectedModel && <Icon name="checkmark" color="accent" />}
             style={styles.row}

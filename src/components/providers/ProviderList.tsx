@@ -35,6 +35,7 @@ export function ProviderList({ selectedKind, unsavedKinds, onSelect }: ProviderL
         key={kind}
         title={PROVIDER_LABELS[kind]}
         detail={status}
+        lineCount={0}
         aria-label={`${PROVIDER_LABELS[kind]}, ${status}${config?.active ? ', in use' : ''}`}
         isSelected={isSelected}
         onPress={() => onSelect(kind)}

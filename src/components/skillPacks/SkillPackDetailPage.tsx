@@ -9,7 +9,6 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useTier } from '../../hooks/useTier';
 import { SPACING } from '../../theme/tokens';
 import { AgentAvatar } from '../chat/AgentAvatar';
-import { MarkdownText } from '../chat/MarkdownText';
 import { Page } from '../shell/Page';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -35,7 +34,8 @@ function AgentCard({ agent, isFirst }: { agent: Agent; isFirst: boolean }) {
       />
       <Divider />
       <View style={styles.agentBody}>
-        <MarkdownText text={agent.systemPrompt} />
+        {/* Not Markdown, which would hide lines that the agent receives, such as link definitions. */}
+        <AppText selectable>{agent.systemPrompt}</AppText>
         <ToolList tools={agent.tools} />
       </View>
     </Card>

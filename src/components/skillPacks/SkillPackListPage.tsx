@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { logError } from '../../logging/log';
 import type { SkillPackContent } from '../../agents/skillPack';
-import { BLANK_SKILL_PACK } from '../../agents/skillPackDraft';
+import { BLANK_SKILL_PACK, findEqualPack, nameImportedPack } from '../../agents/skillPackDraft';
 import { readSkillPackFile } from '../../agents/skillPackFile';
 import { useServices, useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -29,7 +29,7 @@ interface SkillPackListPageProps {
 export function SkillPackListPage({ onOpen, onCreate }: SkillPackListPageProps) {
   const { files } = useServices();
   const { status, packs, loadPacks } = useStore(useStores().skillPacks);
-  const { openUpgrade } = useFeedback();
+  const { openUpgrade, showToast } = useFeedback();
   const requirePro = useProAction();
   const isFreeTier = useTier() === 'free';
   const isWide = useSizeClass() === 'wide';
@@ -45,8 +45,16 @@ export function SkillPackListPage({ onOpen, onCreate }: SkillPackListPageProps) 
     if (!file) return;
     const result = await readSkillPackFile(file);
     file.deleteCopy?.();
-    if (result.isOk) onCreate(result.content, 'imported');
-    else setRefusal({ title: `“${file.name}” isn't a valid skill pack`, detail: result.reason });
+    if (!result.isOk)
+      return setRefusal({
+        title: `“${file.name}” isn't a valid skill pack`,
+        detail: result.reason,
+      });
+
+    const equalPack = findEqualPack(result.content, packs);
+    if (!equalPack) return onCreate(nameImportedPack(result.content, packs), 'imported');
+    onOpen(equalPack.id);
+    showToast({ tone: 'info', title: 'You already have this pack', detail: equalPack.name });
   });
 
   const actions = isWide ? (

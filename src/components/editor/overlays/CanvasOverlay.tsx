@@ -10,6 +10,7 @@ import { describeRejection } from '../../../model/commands/rejection';
 import { formatCount } from '../../../model/wording/wording';
 import { canEdit } from '../../../stores/editor/editorStore';
 import { SPACING } from '../../../theme/tokens';
+import { AgentActivityBar } from '../../chat/AgentActivityBar';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
@@ -80,7 +81,12 @@ function HintBar() {
 /** Everything that floats over the uncovered part of the canvas. Touches pass between the cards. */
 export function CanvasOverlay({
   layout,
-  notice = <StatusNotice />,
+  notice = (
+    <>
+      <StatusNotice />
+      <AgentActivityBar />
+    </>
+  ),
   progress,
 }: {
   layout: WorkspaceLayout;

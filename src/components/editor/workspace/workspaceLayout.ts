@@ -29,7 +29,7 @@ export const PANEL_LAYOUTS: Record<
   checks: { width: 320, sheet: 'full' },
   gap: { width: 392, sheet: 'fixedHalf' },
   impact: { width: 392, sheet: 'fixedHalf' },
-  chat: { width: 380, sheet: 'full' },
+  chat: { width: 380, sheet: 'half' },
   voice: { width: 400, sheet: 'full' },
 };
 
