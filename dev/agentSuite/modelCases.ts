@@ -1,4 +1,6 @@
+import type { Command } from '../../src/model/commands/command';
 import { getFolderPath } from '../../src/model/folders/folderTree';
+import { findElementsByName } from '../../src/model/identity';
 import { getViewElements } from '../../src/model/queries/viewElements';
 import {
   ARCHIMETAL,
@@ -11,12 +13,42 @@ import {
   type SuiteCase,
 } from './suiteCase';
 
+const DUPLICATED_NAMES = ['CRM System', 'Financial Application'];
+
+/** A view on which two applications were drawn anew, with a flow between them. */
+function buildDuplicateCommands(): Command[] {
+  const viewId = 'id-9000';
+  const [sourceId, targetId] = ['id-9001', 'id-9002'];
+  return [
+    { type: 'createView', id: viewId, fields: { name: 'Invoicing workshop' } },
+    ...[sourceId, targetId].flatMap((id, index): Command[] => [
+      {
+        type: 'createElement',
+        id,
+        elementType: 'ApplicationComponent',
+        fields: { name: DUPLICATED_NAMES[index] },
+      },
+      {
+        type: 'createNode',
+        id: `${id}-node`,
+        viewId,
+        content: { kind: 'element', elementId: id },
+        position: { x: index * 240, y: 0 },
+      },
+    ]),
+    { type: 'createRelationship', id: 'id-9003', relationshipType: 'flow', sourceId, targetId },
+    { type: 'drawRelationships', viewId, ids: ['id-9003'] },
+  ];
+}
+
 export const MODEL_CASES: SuiteCase[] = [
   {
     id: 'duplicates',
     request: 'Find duplicates and merge them',
     fileName: ARCHISURANCE,
-    permitted: { elementDeleted: ['LAN', 'Unix Server', 'Firewall'], relationshipDeleted: 'all' },
+    // The file's own pairs, such as its two firewalls, are distinct things with one name.
+    buildSetupCommands: buildDuplicateCommands,
+    permitted: { elementDeleted: DUPLICATED_NAMES, relationshipDeleted: 'all' },
     checkOutcome({ before, after }) {
       const formatLinks = (model: typeof before) =>
         [...model.relationships.values()].map(({ type, sourceId, targetId }) =>
@@ -24,7 +56,9 @@ export const MODEL_CASES: SuiteCase[] = [
         );
       const links = new Set(formatLinks(after));
       return {
-        'no duplicate is left': countFindings(after, 'duplicate-element') === 0,
+        'each application exists once': DUPLICATED_NAMES.every(
+          (name) => findElementsByName(after, name).length === 1,
+        ),
         'every link between two names remains': formatLinks(before).every((id) => links.has(id)),
       };
     },

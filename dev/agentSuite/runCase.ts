@@ -32,10 +32,12 @@ function getFocus(model: Model, { viewName, selectedName }: SuiteCase) {
 /** Sends the case's request through the app's agent loop, with the default skill pack. */
 export async function runCase(
   suiteCase: SuiteCase,
-  before: Model,
+  fileModel: Model,
   client: ModelClient,
 ): Promise<CaseResult> {
   const { id, request, mode = 'single' } = suiteCase;
+  const setupCommands = suiteCase.buildSetupCommands?.(fileModel) ?? [];
+  const before = applyCommands(fileModel, setupCommands, 'pro').model;
   const focus = getFocus(before, suiteCase);
   const state = { model: before, viewId: focus.viewId, callCount: 0, questionCount: 0 };
   const canvas: RunCanvas = {

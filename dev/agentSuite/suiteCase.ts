@@ -1,5 +1,6 @@
 import type { ChatMode } from '../../src/agents/chat';
 import { runChecks, type Finding } from '../../src/model/checks/runChecks';
+import type { Command } from '../../src/model/commands/command';
 import { findElementsByName } from '../../src/model/identity';
 import { getViewNodes } from '../../src/model/queries/queries';
 import type { Element, Model, View, ViewNode } from '../../src/model/records';
@@ -18,6 +19,8 @@ export interface SuiteCase {
   request: string;
   /** A file in the `--models` directory. Absent for a new canvas. */
   fileName?: string;
+  /** Applied to the file's model before the request. */
+  buildSetupCommands?(model: Model): Command[];
   /** The open view. Default: the first. */
   viewName?: string;
   selectedName?: string;

@@ -109,6 +109,7 @@ export default [
       await captureState('built');
       await app.tapLabel('Multi');
       await requestAndWait(app, 'Add shipping');
+      if (app.size === 'phone') await app.tapLabel('Expand chat');
       await app.getByLabel('Connect the courier, refused').scrollIntoViewIfNeeded();
       await captureState('steps');
       await app.tapLabel('Single');

@@ -37,7 +37,7 @@ export function ChatComposer({ provider, isRunning }: ChatComposerProps) {
     // Read from the store, so that the second tap of a double tap finds the draft empty.
     const { draft: text } = selectChatEntry(chatData.getState(), canvasId);
     setDraft('');
-    // Without the keyboard the sheet returns to half height, which uncovers the diagram.
+    // The keyboard would keep the sheet at full height, over the diagram.
     if (isPhone) Keyboard.dismiss();
     void chats.getState().sendMessage(canvasId, text);
   }

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isRunning, type Chat } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { MenuItem } from '../../stores/app/feedbackStore';
+import { shouldLowerChat } from '../../stores/agents/chatDataStore';
 import { selectSkillPack } from '../../stores/agents/skillPackStore';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SelectField } from '../ui/SelectField';
+import { useChatEntry } from './useChat';
 
 const MODE_OPTIONS = [
   { value: 'single', label: 'Single' },
@@ -21,11 +23,14 @@ const MODE_OPTIONS = [
 export function ChatHeader({ chat, onClose }: { chat: Chat; onClose?: () => void }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { chats, skillPacks } = useStores();
+  const { chatData, chats, skillPacks } = useStores();
   const { requestConfirmation } = useFeedback();
   const { canvasId, mode, skillPackId } = chat.session;
   const pack = useStore(skillPacks, (state) => selectSkillPack(state, skillPackId));
   const { updateSession, clearMessages } = chats.getState();
+
+  const { width, height } = useWindowDimensions();
+  const canExpand = useChatEntry(shouldLowerChat) && onClose !== undefined && height > width;
 
   async function confirmClearing() {
     const isConfirmed = await requestConfirmation({
@@ -74,12 +79,21 @@ export function ChatHeader({ chat, onClose }: { chat: Chat; onClose?: () => void
         disabled={isRunning(chat)}
         style={styles.pack}
       />
+      {canExpand && (
+        <IconButton
+          icon="chevron-up"
+          label="Expand chat"
+          color="mutedText"
+          style={styles.button}
+          onPress={() => chatData.getState().expandChat(canvasId)}
+        />
+      )}
       {onClose && (
         <IconButton
           icon="close-outline"
           label="Close panel"
           color="mutedText"
-          style={styles.close}
+          style={styles.button}
           onPress={onClose}
         />
       )}
@@ -99,5 +113,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   closable: { paddingTop: SPACING.xs, paddingLeft: SPACING.md, paddingRight: 0 },
   pack: { flex: 1 },
-  close: { marginLeft: -SPACING.sm },
+  button: { marginLeft: -SPACING.sm },
 }));

@@ -5,6 +5,7 @@ import {
   flushPromises,
 } from '../../../test/support/chatHarness';
 import { buildModel } from '../../../test/support/modelBuilder';
+import { shouldLowerChat } from './chatDataStore';
 
 /** A run that is waiting for a reply that creates "CRM". */
 async function startPendingRun() {
@@ -119,6 +120,25 @@ describe('a run', () => {
       code: 'internalError',
       detail: 'Error: broken',
     });
+  });
+});
+
+describe('the chat on a phone', () => {
+  it('is lowered during a run', async () => {
+    expect(shouldLowerChat((await startPendingRun()).getEntry())).toBe(true);
+  });
+
+  it('has its full height after an answer that changed nothing', async () => {
+    const harness = await createChatHarness();
+    await harness.sendMessage();
+    expect(shouldLowerChat(harness.getEntry())).toBe(false);
+  });
+
+  it('stays expanded for the rest of the request', async () => {
+    const harness = await startPendingRun();
+    harness.stores.chatData.getState().expandChat(harness.canvasId);
+    await harness.deliverReply();
+    expect(shouldLowerChat(harness.getEntry())).toBe(false);
   });
 });
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { logError } from '../../logging/log';
 import { DEFAULT_SKILL_PACK } from '../../agents/bundledPacks';
-import type { Chat } from '../../agents/chat';
+import { findRequestIndex, isRunning, type Chat } from '../../agents/chat';
 import { failPendingMessage } from '../../agents/chatEdits';
 import { createId } from '../../model/ids';
 import * as repository from '../../storage/chatRepository';
@@ -15,6 +15,8 @@ export interface ChatEntry {
   draft: string;
   /** The reply that is arriving, which is saved only once it has ended. */
   streamedText?: string;
+  /** The request during or after which the user expanded the chat on a phone. */
+  expandedRequestId?: string;
   storageFailure?: 'load' | 'save';
 }
 
@@ -27,6 +29,8 @@ export interface ChatDataState {
   /** Replaces a loaded chat and saves it. */
   updateChat(canvasId: string, getNextChat: (chat: Chat) => Chat): void;
   setDraft(canvasId: string, draft: string): void;
+  /** Gives the chat its full height on a phone, until the next request. */
+  expandChat(canvasId: string): void;
   setStreamedText(canvasId: string, text: string): void;
 }
 
@@ -36,6 +40,14 @@ const EMPTY_ENTRY: ChatEntry = { draft: '' };
 
 export function selectChatEntry({ entries }: ChatDataState, canvasId: string): ChatEntry {
   return entries.get(canvasId) ?? EMPTY_ENTRY;
+}
+
+/** Whether the latest request is running or has changed the model, and the user has not expanded the chat. */
+export function shouldLowerChat({ chat, expandedRequestId }: ChatEntry): boolean {
+  if (!chat) return false;
+  const messages = chat.messages.slice(findRequestIndex(chat.messages));
+  if (messages[0]?.id === expandedRequestId) return false;
+  return isRunning(chat) || messages.some(({ toolCall }) => toolCall);
 }
 
 function createEmptyChat(canvasId: string): Chat {
@@ -108,6 +120,11 @@ export function createChatDataStore({ database, library }: CoreStores): ChatData
       if (nextChat === chat) return;
       updateEntry(canvasId, { chat: nextChat });
       void get().saveChat(canvasId);
+    },
+
+    expandChat(canvasId) {
+      const messages = getEntry(canvasId).chat?.messages ?? [];
+      updateEntry(canvasId, { expandedRequestId: messages[findRequestIndex(messages)]?.id });
     },
 
     setDraft: (canvasId, draft) => updateEntry(canvasId, { draft }),

@@ -22,9 +22,9 @@ import { Sheet } from '../../ui/Sheet';
 import { VoiceBuilder } from '../../voice/VoiceBuilder';
 import { useWorkspace } from './workspaceContext';
 import {
-  PANEL_LAYOUTS,
   SHEET_HEIGHT_FRACTION,
   type Dock,
+  type SheetKind,
   type WorkspaceLayout,
 } from './workspaceLayout';
 
@@ -83,10 +83,9 @@ function DockedPanel({ dock: { panel, side, width }, insets }: { dock: Dock; ins
   );
 }
 
-function SheetPanel({ panel }: { panel: PanelName }) {
+function SheetPanel({ panel, sheet }: { panel: PanelName; sheet: SheetKind }) {
   const workspace = useWorkspace();
   const activeViewId = useEditorState((state) => state.activeViewId);
-  const { sheet } = PANEL_LAYOUTS[panel];
   // Under another screen the sheet would still take Android's back button.
   if (!useIsFocused()) return null;
   return (
@@ -111,7 +110,7 @@ export function PanelHost({ layout }: { layout: WorkspaceLayout }) {
     if (isChatLocked) closePanel('chat');
   }, [isChatLocked, closePanel]);
 
-  if (layout.sheetPanel) return <SheetPanel panel={layout.sheetPanel} />;
+  if (layout.sheetPanel) return <SheetPanel panel={layout.sheetPanel} sheet={layout.sheetKind} />;
   return layout.docks.map((dock) => (
     <DockedPanel key={dock.side} dock={dock} insets={layout.overlayInsets} />
   ));

@@ -7,7 +7,9 @@ import { useStores } from '../../../context/appContext';
 import { useEditorState } from '../../../context/editorContext';
 import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import { useSizeClass } from '../../../hooks/useSizeClass';
+import { shouldLowerChat } from '../../../stores/agents/chatDataStore';
 import { canEdit } from '../../../stores/editor/editorStore';
+import { useChatEntry } from '../../chat/useChat';
 import { useFloatingBars } from '../bars/useFloatingBars';
 import { useWorkspaceState } from './workspaceContext';
 import { getWorkspaceLayout, type WorkspaceLayout } from './workspaceLayout';
@@ -24,6 +26,7 @@ export function useWorkspaceLayout(): WorkspaceLayout {
   const { hasHintBar, hasPasteBar } = useFloatingBars();
   const barCount = [hasHintBar, hasPasteBar].filter(Boolean).length;
   const isReadOnly = useEditorState((state) => state.isReadOnly);
+  const isChatLowered = useChatEntry(shouldLowerChat);
   return useMemo(
     () =>
       getWorkspaceLayout({
@@ -36,6 +39,7 @@ export function useWorkspaceLayout(): WorkspaceLayout {
         isPaletteFolded,
         isReadOnly,
         barCount,
+        isChatLowered,
       }),
     [
       sizeClass,
@@ -47,6 +51,7 @@ export function useWorkspaceLayout(): WorkspaceLayout {
       isPaletteFolded,
       isReadOnly,
       barCount,
+      isChatLowered,
     ],
   );
 }

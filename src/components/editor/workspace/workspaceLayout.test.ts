@@ -22,6 +22,11 @@ it('covers the canvas with the palette, the inspector and the footer', () => {
   });
 });
 
+it("keeps a phone's diagram above a lowered chat", () => {
+  const layout = getWorkspaceLayout({ ...PHONE, panels: ['chat'], isChatLowered: true });
+  expect(layout.overlayInsets.bottom).toBe(422);
+});
+
 it('folds the palette to a rail beside the chat', () => {
   expect(getWorkspaceLayout({ ...WIDE, panels: ['chat'] }).paletteMode).toBe('rail');
 });

@@ -17,11 +17,10 @@ const STRIP_HEIGHT = 72;
 /** What each floating bar adds to the bottom strip. */
 const BAR_HEIGHT = 60;
 
+export type SheetKind = 'half' | 'fixedHalf' | 'full';
+
 /** A half sheet leaves the upper half of a phone to the diagram. A fixed one cannot be raised. */
-export const PANEL_LAYOUTS: Record<
-  PanelName,
-  { width: number; sheet: 'half' | 'fixedHalf' | 'full' }
-> = {
+const PANEL_LAYOUTS: Record<PanelName, { width: number; sheet: SheetKind }> = {
   inspector: { width: 280, sheet: 'half' },
   canvas: { width: 320, sheet: 'full' },
   views: { width: 320, sheet: 'full' },
@@ -29,7 +28,7 @@ export const PANEL_LAYOUTS: Record<
   checks: { width: 320, sheet: 'full' },
   gap: { width: 392, sheet: 'fixedHalf' },
   impact: { width: 392, sheet: 'fixedHalf' },
-  chat: { width: 380, sheet: 'half' },
+  chat: { width: 380, sheet: 'full' },
   voice: { width: 400, sheet: 'full' },
 };
 
@@ -51,6 +50,8 @@ interface LayoutInput {
   isReadOnly: boolean;
   isPaletteFolded: boolean;
   barCount: number;
+  /** Whether the chat's sheet is a fixed half one, so that the agent's changes stay in sight. */
+  isChatLowered?: boolean;
 }
 
 export interface Dock {
@@ -66,6 +67,7 @@ export interface WorkspaceLayout {
   trayHeight: number;
   docks: readonly Dock[];
   sheetPanel: PanelName | undefined;
+  sheetKind: SheetKind;
   /** The width that the inspector will cover once something is selected. */
   reservedWidth: number;
   /** The margins around the area in which hints and the footer float. */
@@ -104,6 +106,11 @@ function getDock(panel: PanelName, isEditable: boolean): Dock {
   };
 }
 
+function getSheetKind(panel: PanelName | undefined, { isChatLowered }: LayoutInput): SheetKind {
+  if (panel === 'chat' && isChatLowered) return 'fixedHalf';
+  return panel ? PANEL_LAYOUTS[panel].sheet : 'full';
+}
+
 export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
   const { windowSize, safeArea, keyboardHeight, isEditable, barCount } = input;
   const isWide = input.sizeClass === 'wide';
@@ -113,7 +120,8 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
   const docks = sheetPanel ? [] : shownPanels.map((panel) => getDock(panel, isEditable));
   const getDockWidth = (side: Dock['side']) => docks.find((dock) => dock.side === side)?.width ?? 0;
   // A full sheet closes when it leads to a record, so the camera keeps the area that it returns to.
-  const isHalfSheet = sheetPanel && PANEL_LAYOUTS[sheetPanel].sheet !== 'full';
+  const sheetKind = getSheetKind(sheetPanel, input);
+  const isHalfSheet = sheetKind !== 'full';
   const sheetHeight = isHalfSheet ? windowSize.height * SHEET_HEIGHT_FRACTION : 0;
   const isInspectorExpected = isWide && isEditable && getDockWidth('right') === 0;
 
@@ -131,6 +139,7 @@ export function getWorkspaceLayout(input: LayoutInput): WorkspaceLayout {
     trayHeight: palette.height,
     docks,
     sheetPanel,
+    sheetKind,
     reservedWidth: isInspectorExpected ? PANEL_LAYOUTS.inspector.width : 0,
     overlayInsets,
     coveredInsets: {
