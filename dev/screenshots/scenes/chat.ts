@@ -84,13 +84,13 @@ export default [
       await app.tapLabel(/^Show on the canvas/);
       await captureState('revealed');
       if (app.size === 'phone') await tapToolbarAction(app, 'AI');
-      await app.tapLabel('Undo: Created 3 relationships');
-      await app.waitForText('Undone');
-      await captureState('undone');
       await app.tapLabel('Undo: Created 3 elements');
       await app.getByLabel('Undo anyway').waitFor();
       await captureState('undo-confirmation');
       await app.tapLabel('Cancel');
+      await app.tapLabel('Undo: Created 3 relationships');
+      await app.waitForText('Undone');
+      await captureState('undone');
       await app.tapLabel('Single');
       await sendChatMessage(app, 'Delete Web shop');
       await app.getByLabel('Keep').waitFor();
