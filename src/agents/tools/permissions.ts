@@ -13,7 +13,7 @@ function isDeclined({ messages }: ToolContext): boolean {
 export function claimDeletion(context: ToolContext): void {
   if (isDeclined(context))
     throw new ToolError(
-      'The user chose to keep things as they are. Delete nothing more for this request.',
+      'Kept, because a deletion or change was declined. Delete nothing more for this request.',
     );
   if (context.hasRejection)
     throw new ToolError(
@@ -27,7 +27,9 @@ export function claimView(context: ToolContext, view: View, change: ViewChange):
   const consent = getViewConsent(context.batch.baseModel, context.messages, view, change);
   if (consent === undefined) context.unconfirmedViews.set(view.id, { view, change });
   if (consent === false)
-    throw new ToolError('The user wants this view left as it is. Use a new view instead.');
+    throw new ToolError(
+      'The view stays as it is, because the change was declined. Use a new view instead.',
+    );
 }
 
 /** Applies `operation` after `precedingCommands`, all or nothing, and records it for the batch's confirmation. */
@@ -39,7 +41,9 @@ export function applyOperation(
   const { intent, consequences, commands } = operation;
   if (intent.kind === 'delete') claimDeletion(context);
   if (isDeclined(context) && (intent.kind === 'merge' || consequences.length > 0))
-    throw new ToolError('The user declined this change. Do not try it again.');
+    throw new ToolError(
+      'Not changed, because a deletion or change was declined. Do not try it again.',
+    );
 
   context.batch.applyCommands([...precedingCommands, ...commands]);
   context.operations.push(operation);

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../ui/Icon';
 
 type StepState = AssignedStep['status'] | 'active';
 
-const STEP_LOOKS: Record<StepState, { icon: IconName; color: ColorName; label: string }> = {
+const STEP_APPEARANCES: Record<StepState, { icon: IconName; color: ColorName; label: string }> = {
   pending: { icon: 'ellipse-outline', color: 'mutedText', label: 'not started' },
   active: { icon: 'radio-button-on', color: 'accent', label: 'in progress' },
   done: { icon: 'checkmark', color: 'success', label: 'done' },
@@ -29,7 +29,7 @@ export function PlanSteps({
   return (
     <View role="list" style={styles.steps}>
       {plan.map(({ title, status }, index) => {
-        const { icon, color, label } = STEP_LOOKS[index === activeIndex ? 'active' : status];
+        const { icon, color, label } = STEP_APPEARANCES[index === activeIndex ? 'active' : status];
         return (
           <View
             key={index}

@@ -25,8 +25,8 @@ export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
   const editor = useEditor();
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const { title, detail, diff } = batch;
-  const isReplaced = useEditorState(({ model }) => !!diff && !hasRemainingChange(model, diff));
-  const isUndone = batch.isUndone || isReplaced;
+  const isReverted = useEditorState(({ model }) => !!diff && !hasRemainingChange(model, diff));
+  const isUndone = batch.isUndone || isReverted;
 
   function revealChanges() {
     onReveal?.();
@@ -97,7 +97,7 @@ export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
       )}
       {isUndone && (
         <AppText variant="label" color="mutedText">
-          {batch.isUndone ? 'Undone' : 'Removed'}
+          {batch.isUndone ? 'Undone' : 'Reverted'}
         </AppText>
       )}
     </View>
