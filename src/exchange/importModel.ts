@@ -8,7 +8,7 @@ import { attachImages } from './archi/images';
 import { readArchiModel } from './archi/read/readArchiModel';
 import { detectFormat } from './detectFormat';
 import { readModel } from './read/readModel';
-import { RefusalError, type Refusal } from './refusal';
+import { RefusalError, type CsvTableKind, type Refusal } from './refusal';
 import { repairConnectionEnds } from './connectionEnds';
 import { createNoticeLog, quoteText, type ImportReport, type NoticeLog } from './report';
 import { checkSchema } from './schema/checkSchema';
@@ -29,6 +29,8 @@ export interface ImportOptions {
 export interface ImportedFile {
   model: Model;
   report: ImportReport;
+  /** Of a model from Archi's CSV files: which of them were picked. */
+  csvTableKinds?: CsvTableKind[];
 }
 
 export type ImportResult =
@@ -128,6 +130,7 @@ function* importFiles(
     code: 'imported',
     model: isArchi ? markViewsAsGenerated(laidOut) : laidOut,
     report: createReport(model, log),
+    csvTableKinds: source.kind === 'csv' ? source.tables.map(({ kind }) => kind) : undefined,
   };
 }
 

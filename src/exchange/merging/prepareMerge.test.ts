@@ -8,6 +8,7 @@ import { applyMerge } from '../../model/merge/applyMerge';
 import { renameRecords } from '../../model/merge/renameRecords';
 import { describeChange } from '../../model/wording/changeWording';
 import { EXPORT_FORMATS } from '../exportFormats';
+import { importModel } from '../importModel';
 import { prepareMerge } from './prepareMerge';
 
 const MODELS = {
@@ -87,6 +88,51 @@ it('keeps the views when the file has none', () => {
   const file = importOrThrow(HARBOUR_XML.replace(/<views>.*<\/views>/s, ''));
 
   expect(mergeFile(model, file, [{ model, origin: 'import' }]).model.views).toEqual(model.views);
+});
+
+describe('Archi’s CSV files', () => {
+  const { model } = importOrThrow(`
+    <archimate:model xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"
+        xmlns:archimate="http://www.archimatetool.com/archimate" name="Bakery" id="m" version="4.9.0">
+      <folder name="Business" id="f1" type="business">
+        <element xsi:type="archimate:BusinessProcess" name="Bake" id="a" profiles="p1">
+          <feature name="plugin.score" value="7"/>
+          <property key="Owner" value="Board"/>
+        </element>
+        <element xsi:type="archimate:BusinessObject" name="Recipe" id="b"/>
+      </folder>
+      <folder name="Other" id="f2" type="other">
+        <element xsi:type="archimate:Junction" id="j" type="or"/>
+      </folder>
+      <folder name="Relations" id="f3" type="relations">
+        <element xsi:type="archimate:AccessRelationship" id="r" source="a" target="b" accessType="1"/>
+      </folder>
+      <profile name="Batch" id="p1" imagePath="images/oven.png" conceptType="BusinessProcess"/>
+      <profile name="Unused" id="p2" conceptType="BusinessObject"/>
+    </archimate:model>`);
+  const ELEMENTS = [
+    'ID,Type,Name,Documentation,Specialization',
+    'm,ArchimateModel,Bakery,,',
+    'a,BusinessProcess,Bake,,Batch',
+    'b,BusinessObject,Formula,,',
+    'j,Junction,,,',
+  ];
+  const RELATIONS = ['ID,Type,Name,Documentation,Source,Target', 'r,AccessRelationship,,,a,b'];
+  const PROPERTIES = ['ID,Key,Value', 'a,Owner,Board', 'r,Access_Type,Read', 'j,Junction_Type,Or'];
+
+  describe.each(['import', 'export'])('against a base from an %s', (origin) => {
+    it.each([
+      ['all three', [ELEMENTS, RELATIONS, PROPERTIES]],
+      ['those without relations', [ELEMENTS, PROPERTIES]],
+      ['those without properties', [ELEMENTS, RELATIONS]],
+    ])('%s change only what was edited', (_, tables) => {
+      const file = importModel(tables.map((rows) => Buffer.from(rows.join('\n'))));
+
+      expect(mergeFile(model, file, [{ model, origin }]).details).toEqual([
+        'Formula: Renamed from Recipe',
+      ]);
+    });
+  });
 });
 
 describe('the base', () => {

@@ -3,9 +3,10 @@ import { combineChanges } from '../../model/merge/applyMerge';
 import { planMerge, type MergePlan } from '../../model/merge/planMerge';
 import type { Model } from '../../model/records';
 import type { ImportedFile, ImportOptions } from '../importModel';
+import { createContentFilter } from './contentFilter';
 import { findBase, type BaseCandidate } from './findBase';
 import { getModelKey, isRelated, matchIds, separateIds } from './matchIds';
-import { createContentFilter, projectModel } from './projection';
+import { projectModel } from './projection';
 
 export interface PreparedMerge {
   plan: MergePlan;

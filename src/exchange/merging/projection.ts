@@ -6,40 +6,9 @@ import { createWorkingModel, putRecord } from '../../model/merge/workingModel';
 import { TABLE_NAMES, type Model, type ViewConnection, type ViewNode } from '../../model/records';
 import { chooseVersion } from '../archi/write/chooseVersion';
 import { EXPORT_FORMATS } from '../exportFormats';
-import { importModel, type ImportedFile, type ImportOptions } from '../importModel';
+import { importModel, type ImportOptions } from '../importModel';
 import { createExcerpt, planExcerpts } from './excerpt';
 import { matchIds } from './matchIds';
-
-function hasGeneratedView({ report }: ImportedFile): boolean {
-  return report.notices.some(({ code }) => code === 'generatedView');
-}
-
-function removeViews(model: Model): Model {
-  return { ...model, views: new Map(), nodes: new Map(), connections: new Map() };
-}
-
-function removeFolders(model: Model): Model {
-  const unfile = <Item extends object>(table: ReadonlyMap<string, Item>) =>
-    new Map([...table].map(([id, record]) => [id, { ...record, folderId: undefined }]));
-  return {
-    ...model,
-    folders: new Map(),
-    elements: unfile(model.elements),
-    relationships: unfile(model.relationships),
-    views: unfile(model.views),
-  };
-}
-
-/** Views and folders are optional in an exchange file, and Archi's CSV files have neither. */
-export function createContentFilter(file: ImportedFile): (model: Model) => Model {
-  const folders = [...file.model.folders.values()];
-  const hasViews = !hasGeneratedView(file);
-  const hasFolders = hasViews ? folders.length > 0 : folders.some(({ section }) => !section);
-  return (model) => {
-    const filtered = hasViews ? model : removeViews(model);
-    return hasFolders || model.folders.size === 0 ? filtered : removeFolders(filtered);
-  };
-}
 
 /** An exchange export spells out the label of an expression or a view link, which is no text of the item's own. */
 function adoptDerivedLabels<Item extends ViewNode | ViewConnection>(
