@@ -5,6 +5,7 @@ import { TABLE_NAMES, type Model } from '../../src/model/records';
 import type { Automation } from '../AutomationBridge';
 import type { DevSettings } from '../devControls';
 import { launchChromium } from './chromium';
+import { createPenInput } from './penInput';
 import { createTouchInput } from './touchInput';
 
 declare const lintel: Automation;
@@ -89,6 +90,7 @@ export async function launchApp({
     page,
     size,
     touch: createTouchInput(await page.context().newCDPSession(page)),
+    pen: createPenInput(await page.context().newCDPSession(page)),
     consoleErrors,
     externalRequestUrls,
     getByLabel,

@@ -103,15 +103,8 @@ export async function tapInSheet(app: AppDriver, label: string | RegExp): Promis
   await (await waitForSheet(app, label)).tap();
 }
 
-/**
- * Taps the relationship picker's row for a type, such as "Serving", and waits for the sheet to close.
- * Where both directions are listed, `sourceName` selects one.
- */
-export async function pickRelationship(
-  app: AppDriver,
-  typeLabel: string,
-  sourceName = '',
-): Promise<void> {
-  await tapInSheet(app, new RegExp(`^${typeLabel}, ${sourceName}`));
+/** Taps the relationship picker's row for a type, such as "Serving", and waits for the sheet to close. */
+export async function pickRelationship(app: AppDriver, typeLabel: string): Promise<void> {
+  await tapInSheet(app, new RegExp(`^${typeLabel}, `));
   await app.getByLabel('Dismiss').waitFor({ state: 'detached' });
 }

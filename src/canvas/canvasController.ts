@@ -189,7 +189,8 @@ export function createCanvasController(
         isPanOnly,
         minZoom: cameraCommands.getMinZoom(),
         inkPointers: isPanOnly || !delegate.onSketch ? 'none' : inkPointers,
-        selectedIds: context.editor.selectedIds,
+        // A stroke from the node that was just sketched connects it.
+        selectedIds: context.editor.selectedIds.filter((id) => id !== layout.typeRowId),
       });
     presentFrame?.({
       ...effectFrame,

@@ -6,10 +6,10 @@ import {
   dragFromPalette,
   openPaletteGroup,
   pickRelationship,
-  tapInSheet,
   typeInlineText,
   waitForEditor,
 } from '../../dev/browser/editorDriver';
+import { tapInTypeRow } from '../../dev/browser/sketchDriver';
 import { getCenter, translatePoint, type Point } from '../../src/geometry/bounds';
 import { GROUP_SIZE } from '../../src/model/defaults';
 import { getConceptDisplayName } from '../../src/model/queries/queries';
@@ -46,7 +46,7 @@ testApp('a layered course exercise on the free tier', { tier: 'free' }, async (a
   await dragFromPalette(app, 'Business actor', { x: 520, y: 130 });
   await typeInlineText(app, 'Student');
 
-  // Each layer costs one drag, two taps and the typing.
+  // Each layer costs one drag, the type and the typing. The stack is drawn against its arrows.
   let previousName = 'Student';
   for (const [typeLabel, relationshipLabel, name] of [
     ['Business service', 'Serving', 'Lending'],
@@ -57,8 +57,9 @@ testApp('a layered course exercise on the free tier', { tier: 'free' }, async (a
   ] as const) {
     const { x, y } = await findNodeCenter(app, previousName);
     await canvas.dragFromConnectHandle(previousName, { x, y: y + 100 });
-    await tapInSheet(app, typeLabel);
-    await pickRelationship(app, relationshipLabel, typeLabel);
+    await tapInTypeRow(app, typeLabel);
+    await tapInTypeRow(app, 'Reverse');
+    await tapInTypeRow(app, relationshipLabel);
     await typeInlineText(app, name);
     previousName = name;
   }

@@ -18,6 +18,7 @@ import {
 } from '../../browser/editorDriver';
 import { importAndOpen } from '../../browser/exchangeDriver';
 import { createSampleModel } from '../../sampleModel';
+import { tapInTypeRow } from '../../browser/sketchDriver';
 import type { Scene } from '../scene';
 
 declare const lintel: Automation;
@@ -152,12 +153,12 @@ export default [
       await captureState('cancelled');
       await canvas.tapNode('Order');
       await canvas.dragFromConnectHandle('Order', { x: 110, y: 310 });
-      await waitForSheet(app, 'Search types');
+      await app.getByLabel('Edit name').waitFor();
       await captureState('quick-add');
+      await tapInTypeRow(app, 'More types');
+      await waitForSheet(app, 'Search types');
+      await captureState('more-types');
       await tapInSheet(app, 'Application component');
-      await waitForSheet(app, /^Access, /);
-      await captureState('both-directions');
-      await pickRelationship(app, 'Access');
       await app.getByLabel('Edit name').fill('Bill');
       await captureState('suggestion');
       await app.tapLabel('Use existing Billing');

@@ -1,16 +1,20 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { DiagramCanvas } from '../../canvas/DiagramCanvas';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
+import { SPACING } from '../../theme/tokens';
 import { useGapMarks } from '../gaps/useGapAnalysis';
 import { useImpactMarks } from '../impact/useImpact';
 import { getSelectedElementId } from './actions/table/selectionQueries';
 import { useCanvasHandle } from './canvasHandleContext';
 import { InlineEditor } from './overlays/InlineEditor';
-import { SelectionMenu } from './overlays/SelectionMenu';
+import { DockedOnPhone, SelectionMenu } from './overlays/SelectionMenu';
 import { useConnecting } from './connecting/useConnecting';
+import { TypeRowCard } from './sketching/TypeRowCard';
+import { useQuickAdd } from './sketching/useQuickAdd';
+import { useSketching } from './sketching/useSketching';
 import { useWorkspace, useWorkspaceState } from './workspace/workspaceContext';
 import type { WorkspaceLayout } from './workspace/workspaceLayout';
 
@@ -18,9 +22,11 @@ import type { WorkspaceLayout } from './workspace/workspaceLayout';
 export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const editor = useEditor();
   const workspace = useWorkspace();
-  const { startTextEdit, finishTextEdit, openSheet, openPanel } = workspace.getInitialState();
+  const { startTextEdit, finishTextEdit, openPanel } = workspace.getInitialState();
   const canvasHandle = useCanvasHandle();
   const { connectItems, reconnectEnd, offerNestingRelationship } = useConnecting();
+  const { addElement } = useQuickAdd();
+  const applySketch = useSketching();
   const impactMarks = useImpactMarks();
   const marks = useGapMarks() ?? impactMarks;
   const isEditable = useEditorState(canEdit);
@@ -31,11 +37,21 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
     state.isEditingText ? state.draft?.itemId : undefined,
   );
   const editedField = useWorkspaceState((state) => state.draft?.field);
+  // A change of type replaces the default name, so the editor starts again.
+  const editedType = useEditorState(
+    ({ model }) => model.elements.get(model.nodes.get(editedId)?.elementId)?.type,
+  );
+  const isSketching = useWorkspaceState((state) => state.isSketching);
+  const typeRow = useWorkspaceState((state) => state.typeRow);
+  const typeRowId = typeRow?.node?.id ?? typeRow?.connection?.id;
+  const { left, right } = layout.coveredInsets;
+  const visibleWidth = useWindowDimensions().width - left - right;
   const isBusy = useWorkspaceState(
     (state) =>
       state.isEditingText ||
       state.isConnecting ||
       state.isAddingToSelection ||
+      state.typeRow !== undefined ||
       state.sheet !== undefined,
   );
   const hasSelection = useEditorState(({ model, selectedIds }) =>
@@ -71,6 +87,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
     const { isEditingText, draft } = workspace.getState();
     if (isEditingText && itemId === draft?.itemId) return;
     finishTextEdit();
+    workspace.setState({ typeRow: undefined });
     Keyboard.dismiss();
     if (!isEditable && itemId !== undefined && !isAddingToSelection) readItem(itemId);
   }
@@ -94,7 +111,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
               itemId: editedId,
               content: (
                 <InlineEditor
-                  key={`${editedId} ${editedField}`}
+                  key={`${editedId} ${editedField} ${editedType}`}
                   itemId={editedId}
                   field={editedField}
                 />
@@ -102,6 +119,20 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
             }
           : undefined
       }
+      typeRow={
+        typeRow && typeRowId
+          ? {
+              itemId: typeRowId,
+              content: (
+                <DockedOnPhone>
+                  <TypeRowCard row={typeRow} maxWidth={visibleWidth - 2 * SPACING.lg} />
+                </DockedOnPhone>
+              ),
+            }
+          : undefined
+      }
+      isSketching={isSketching}
+      onSketch={applySketch}
       onDoubleTap={handleDoubleTap}
       onTap={handleTap}
       onConnectingChange={(isConnecting) => {
@@ -110,7 +141,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
       }}
       onInteractionChange={(isInteracting) => workspace.setState({ isInteracting })}
       onConnect={connectItems}
-      onConnectToEmpty={(sourceId, center) => openSheet({ kind: 'quickAdd', sourceId, center })}
+      onConnectToEmpty={(sourceId, center) => addElement(center, { sourceId })}
       onReconnect={reconnectEnd}
       onNest={(nodeIds, parentId) => offerNestingRelationship(nodeIds, parentId)}
       onZoomChange={(zoom) => workspace.setState({ zoom })}

@@ -25,9 +25,11 @@ export type NodeType = ElementType | 'note' | 'group';
 
 const DEFAULT_GROUP_LABEL = 'Group';
 
-interface NodeDrop {
+export interface NodeDrop {
   viewId: string;
   center: Point;
+  /** Replaces the type's default size. */
+  size?: Size;
   /** The topmost node under `center` that can contain nodes. */
   targetId?: string;
 }
@@ -63,6 +65,11 @@ function findParent(model: Model, type: NodeType, id: string | undefined): ViewN
   return isTooSmall ? findParent(model, type, target.parentId) : target;
 }
 
+function snapSize({ width, height }: Size, { canvas }: Model): Size {
+  const { x, y } = snapPoint({ x: Math.round(width), y: Math.round(height) }, canvas);
+  return { width: x, height: y };
+}
+
 /** A nested node stays clear of its parent's name. */
 function getDropBounds(model: Model, size: Size, center: Point, parent?: ViewNode): Bounds {
   const minX = parent ? parent.x + CONTAINER_PADDING : -Infinity;
@@ -95,11 +102,16 @@ function fitAroundSiblings(
 export function buildCreateNodeCommands(
   model: Model,
   type: NodeType,
-  { viewId, center, targetId }: NodeDrop,
+  { viewId, center, size: requestedSize, targetId }: NodeDrop,
 ): NodeCreation {
   const parent = findParent(model, type, targetId);
   const parentId = parent?.id;
-  const dropped = getDropBounds(model, getNodeTypeSize(type), center, parent);
+  const dropped = getDropBounds(
+    model,
+    requestedSize ? snapSize(requestedSize, model) : getNodeTypeSize(type),
+    center,
+    parent,
+  );
   const { x, y, ...size } = isContainerType(type)
     ? fitAroundSiblings(model, viewId, dropped, parentId)
     : dropped;
@@ -124,5 +136,31 @@ export function buildCreateNodeCommands(
         { type: 'createElement', id: elementId, elementType: type },
         { ...node, content: { kind: 'element', elementId } },
       ];
+  return { commands, nodeId, parentId };
+}
+
+/** A visual group around `nodes`, inside their parent where they share one. */
+export function buildGroupCommands(model: Model, nodes: readonly ViewNode[]): NodeCreation {
+  const [first] = nodes;
+  const content = getUnionBounds(nodes);
+  if (!first || !content) throw new RangeError('nodes must not be empty');
+  const parentId = nodes.every((node) => node.parentId === first.parentId)
+    ? first.parentId
+    : undefined;
+  const { x, y, ...size } = getGrownBounds(content, content, model.canvas);
+  const nodeId = createId();
+  const commands: Command[] = [
+    {
+      type: 'createNode',
+      id: nodeId,
+      viewId: first.viewId,
+      position: { x, y },
+      size,
+      parentId,
+      content: { kind: 'group' },
+      fields: { label: DEFAULT_GROUP_LABEL },
+    },
+    { type: 'setParent', ids: nodes.map(({ id }) => id), parentId: nodeId },
+  ];
   return { commands, nodeId, parentId };
 }

@@ -98,3 +98,24 @@ it('changes nothing once the canvas is read-only', () => {
 
   expect(getName(editor)).toBe('C');
 });
+
+it('undoes an extended step together with its extension', () => {
+  const editor = createEditor();
+  const { stepId } = editor.getState().execute(buildRename('A', 'CRM'));
+  editor.getState().extendStep(stepId, buildRename('B', 'Billing'));
+
+  editor.getState().undo();
+
+  expect([getName(editor, 'A'), getName(editor, 'B')]).toEqual(['A', 'B']);
+});
+
+it('makes the extension of an earlier step a step of its own', () => {
+  const editor = createEditor();
+  const { stepId } = editor.getState().execute(buildRename('A', 'CRM'));
+  editor.getState().execute(buildRename('A', 'ERP'));
+  editor.getState().extendStep(stepId, buildRename('B', 'Billing'));
+
+  editor.getState().undo();
+
+  expect([getName(editor, 'A'), getName(editor, 'B')]).toEqual(['ERP', 'B']);
+});

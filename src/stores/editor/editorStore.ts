@@ -85,6 +85,8 @@ export interface EditorState extends EditorAccess {
    * is not the latest step, they are executed as a new one.
    */
   amendStep(stepId: string | undefined, commands: readonly Command[]): ExecutionResult;
+  /** Applies `commands` atomically, within the undo step `stepId` while that is the latest, and else as a new one. */
+  extendStep(stepId: string | undefined, commands: readonly Command[]): ExecutionResult;
   /** Reverts an earlier change as a new undo step, and returns the step's id. */
   revertChange(change: RevertibleChange): string | undefined;
   /** Brings the change on screen where a view shows it, and returns the step. */
@@ -218,6 +220,23 @@ export function createEditorStore(
           history: replaceLastStep(history, amendedStep),
         });
         return { ...result, stepId: amendedStep?.id };
+      },
+
+      extendStep(stepId, commands) {
+        const { model, history, tier, isReadOnly, execute } = get();
+        const step = history.undoSteps.at(-1);
+        if (!step || step.id !== stepId || isReadOnly)
+          return execute(commands, 'user', { isAtomic: true });
+
+        const result = applyCommands(model, commands, tier, { isAtomic: true });
+        if (isDiffEmpty(result.diff)) return { ...result, stepId };
+        const diff = composeDiffs([step.diff, result.diff]);
+        const extendedStep = isDiffEmpty(diff) ? undefined : { ...step, diff };
+        set({
+          ...getChangedState(get(), result.model, { diff: result.diff, source: 'user' }),
+          history: replaceLastStep(history, extendedStep),
+        });
+        return { ...result, stepId: extendedStep?.id };
       },
 
       revertChange(change) {

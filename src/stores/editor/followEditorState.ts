@@ -1,14 +1,19 @@
 import { canEdit, type EditorState, type EditorStore } from './editorStore';
 import { getOpenTable } from './openTable';
 import { LEFT_PANEL } from './panelStack';
+import { isTypeRowStale } from './typeRow';
 import { extendTrail } from './viewTrail';
 import type { WorkspaceState, WorkspaceStore } from './workspaceStore';
 
 /** In a wide window an edited selection has the inspector, once it can cover no target of a tap. */
 function isInspectorDue(workspace: WorkspaceState, editor: EditorState): boolean {
-  const { isWide, panels, isInspectorDismissed, sheet } = workspace;
+  const { isWide, panels, isInspectorDismissed, sheet, typeRow } = workspace;
   const isBusy =
-    workspace.isInteracting || workspace.isConnecting || workspace.isAddingToSelection || !!sheet;
+    workspace.isInteracting ||
+    workspace.isConnecting ||
+    workspace.isAddingToSelection ||
+    !!sheet ||
+    !!typeRow;
   return (
     isWide &&
     canEdit(editor) &&
@@ -49,6 +54,9 @@ export function followEditorState(workspace: WorkspaceStore, editor: EditorStore
       finishTextEdit();
       discardDraft();
     }
+    const { typeRow } = workspace.getState();
+    if (typeRow && isTypeRowStale(typeRow, state, previous))
+      workspace.setState({ typeRow: undefined });
     if (state.activeViewId !== previous.activeViewId)
       workspace.setState({
         isAddingToSelection: false,
@@ -59,7 +67,10 @@ export function followEditorState(workspace: WorkspaceStore, editor: EditorStore
     showInspectorIfDue();
   });
   const unsubscribeFromWorkspace = workspace.subscribe((state, previous) => {
-    if (state.isConnecting && !previous.isConnecting) hideInspector();
+    if (state.isConnecting && !previous.isConnecting) {
+      hideInspector();
+      workspace.setState({ typeRow: undefined });
+    }
     showInspectorIfDue();
   });
 

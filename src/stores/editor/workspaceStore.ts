@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { GapScopes } from '../../analysis/gaps/gapScopes';
 import { DEFAULT_IMPACT_RULE, type ImpactRule } from '../../analysis/impact/impactRule';
-import type { Bounds, Point } from '../../geometry/bounds';
+import type { Bounds } from '../../geometry/bounds';
 import type { RelationshipOptions } from '../../model/editing/connecting';
 import {
   buildSetTextCommand,
@@ -22,14 +22,15 @@ import {
   type PanelStack,
 } from './panelStack';
 import { createPresentationStore, type PresentationStore } from './presentationStore';
+import type { TypeRow } from './typeRow';
 import { EMPTY_TRAIL, stepAlongTrail, type TrailDirection, type ViewTrail } from './viewTrail';
 
 export interface RelationshipRequest {
   title: string;
   closeLabel?: string;
   options: RelationshipOptions;
-  /** The other direction, behind a Reverse button or listed too, which saves a tap. */
-  reversed?: { options: RelationshipOptions; presentation: 'button' | 'list' };
+  /** The other direction, behind a Reverse button. */
+  reversedOptions?: RelationshipOptions;
   onSelect(type: RelationshipType, isReversed: boolean): void;
   onCancel?(): void;
 }
@@ -38,7 +39,7 @@ export type SheetRequest =
   | { kind: 'presentation' }
   | { kind: 'report'; anchor: Bounds | undefined }
   | { kind: 'paletteSearch' }
-  | { kind: 'quickAdd'; sourceId: string; center: Point }
+  | { kind: 'quickAdd'; sourceId: string | undefined }
   | ({ kind: 'relationship' } & RelationshipRequest);
 
 export interface TextDraft {
@@ -71,6 +72,9 @@ export interface WorkspaceState {
   isInteracting: boolean;
   isConnecting: boolean;
   isAddingToSelection: boolean;
+  /** Whether one finger draws ink, as a stylus always does. */
+  isSketching: boolean;
+  typeRow?: TypeRow;
   zoom: number;
   /** The text in the inline editor. It outlasts the editor, to keep the name suggestions on offer. */
   draft?: TextDraft;
@@ -117,6 +121,7 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
     isInteracting: false,
     isConnecting: false,
     isAddingToSelection: false,
+    isSketching: false,
     zoom: 1,
     isEditingText: false,
 

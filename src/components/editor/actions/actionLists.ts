@@ -5,19 +5,20 @@ export type ActionList = readonly (readonly ActionId[])[];
 
 export const EDITING_TOOLBAR: ActionList = [
   ['undo', 'redo'],
-  ['snap', 'layout'],
+  ['sketch', 'snap', 'layout'],
   ['find', 'save', 'share'],
   ['read', 'voice'],
 ];
 
 export const READING_TOOLBAR: ActionList = [['browse', 'find', 'present', 'share']];
 
-/** The toolbar's buttons that show their title in a wide window. */
+/** The buttons that show their title in the selection menu, and in a wide window's toolbar. */
 export const TITLED_ACTION_IDS: readonly ActionId[] = [
   'importRows',
   'exportTable',
   'browse',
   'present',
+  'group',
   'snap',
   'layout',
   'read',
@@ -31,7 +32,7 @@ export const PHONE_READING_TOOLBAR: ActionList = [['find', 'edit']];
 
 export const PHONE_MENU: ActionList = [
   ['browse', 'checks', 'find', 'zoomToFit'],
-  ['snap', 'layout', 'voice', 'chat'],
+  ['sketch', 'snap', 'layout', 'voice', 'chat'],
   ['save', 'share'],
 ];
 
@@ -58,7 +59,7 @@ export const TITLE_MENU: ActionList = [
 ];
 
 export const SELECTION_TOOLBAR: ActionList = [
-  ['details', 'impact', 'rename', 'reverse', 'arrange', 'duplicate', 'delete'],
+  ['details', 'impact', 'rename', 'reverse', 'group', 'arrange', 'duplicate', 'delete'],
 ];
 
 export const SELECTION_MENU: ActionList = [

@@ -15,6 +15,7 @@ import { useSavedTableActions } from './table/savedTableActions';
 import { useSelectionActions } from './table/selectionActions';
 import { useSharingActions } from './table/sharingActions';
 import { useSpreadsheetActions } from './table/spreadsheetActions';
+import { useSketchActions } from './table/sketchActions';
 
 /** Every action of the editor, by id. `actionLists.ts` says where each is listed. */
 export function useActionTable(getLayoutItems: () => MenuItem[]) {
@@ -35,6 +36,7 @@ export function useActionTable(getLayoutItems: () => MenuItem[]) {
     ...useSelectionActions(),
     ...useSharingActions(),
     ...useSpreadsheetActions(),
+    ...useSketchActions(),
   };
 }
 

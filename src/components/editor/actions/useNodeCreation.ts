@@ -2,16 +2,10 @@ import { useEditor } from '../../../context/editorContext';
 import type { Point } from '../../../geometry/bounds';
 import { findFreeCenter } from '../../../layout/placement';
 import {
-  buildConnectCommands,
-  getConceptEnds,
-  reverseEnds,
-} from '../../../model/editing/connecting';
-import {
   buildCreateNodeCommands,
   isNamedType,
   type NodeType,
 } from '../../../model/editing/creation';
-import type { RelationshipType } from '../../../notation/relationshipTypes';
 import { useCanvasHandle } from '../canvasHandleContext';
 import { useConnecting } from '../connecting/useConnecting';
 import { useExecuteAll } from './useExecuteAll';
@@ -22,14 +16,8 @@ export function useNodeCreation() {
   const editor = useEditor();
   const canvasHandle = useCanvasHandle();
   const { startTextEdit, finishTextEdit } = useWorkspace().getInitialState();
-  const { previewAll, executeAll } = useExecuteAll();
-  const { offerNestingRelationship, pickRelationship } = useConnecting();
-
-  function planNode(type: NodeType, center: Point, targetId: string | undefined) {
-    finishTextEdit();
-    const { model, activeViewId: viewId } = editor.getState();
-    return buildCreateNodeCommands(model, type, { viewId, center, targetId });
-  }
+  const { executeAll } = useExecuteAll();
+  const { offerNestingRelationship } = useConnecting();
 
   function startNaming(type: NodeType, nodeId: string): void {
     if (isNamedType(type)) return startTextEdit(nodeId, 'name');
@@ -38,7 +26,13 @@ export function useNodeCreation() {
   }
 
   function createNode(type: NodeType, center: Point, targetId?: string): void {
-    const { commands, nodeId, parentId } = planNode(type, center, targetId);
+    finishTextEdit();
+    const { model, activeViewId: viewId } = editor.getState();
+    const { commands, nodeId, parentId } = buildCreateNodeCommands(model, type, {
+      viewId,
+      center,
+      targetId,
+    });
     if (!executeAll(commands)) return;
     editor.getState().setSelection([nodeId]);
     if (parentId === undefined) startNaming(type, nodeId);
@@ -58,31 +52,6 @@ export function useNodeCreation() {
       if (!visibleBounds) return;
       const { model, activeViewId } = editor.getState();
       createNode(type, findFreeCenter(model, activeViewId, type, visibleBounds));
-    },
-
-    /** Asks for the relationship, then creates it and the node as one undo step. */
-    createConnected(type: NodeType, sourceId: string, center: Point): void {
-      const { commands, nodeId } = planNode(
-        type,
-        center,
-        canvasHandle.current?.findContainerAt(center),
-      );
-      const model = previewAll(commands);
-      if (!model) return;
-      const ends = { sourceId, targetId: nodeId };
-      const connect = (relationshipType?: RelationshipType, isReversed = false) => {
-        const viewId = editor.getState().activeViewId;
-        const connection = buildConnectCommands(
-          model,
-          viewId,
-          isReversed ? reverseEnds(ends) : ends,
-          relationshipType,
-        );
-        if (executeAll([...commands, ...connection.commands])) startNaming(type, nodeId);
-      };
-      const conceptEnds = getConceptEnds(model, ends);
-      if (conceptEnds) pickRelationship(model, conceptEnds, connect, 'list');
-      else connect();
     },
   };
 }

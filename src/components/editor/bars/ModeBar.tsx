@@ -6,6 +6,7 @@ import { useEditor, useEditorState } from '../../../context/editorContext';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { buildReuseCommands, findReuseSuggestions } from '../../../model/editing/elementReuse';
 import type { Element } from '../../../model/records';
+import { canEdit } from '../../../stores/editor/editorStore';
 import { SPACING } from '../../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -36,6 +37,17 @@ function SelectingBar() {
       text={`${selectedCount} selected · Tap to add or remove`}
     >
       <Button variant="link" label="Done" onPress={stopSelecting} style={styles.link} />
+    </FloatingBar>
+  );
+}
+
+function SketchingBar() {
+  const workspace = useWorkspace();
+  const stopSketching = () => workspace.setState({ isSketching: false });
+  useHardwareBack(stopSketching, useIsFocused());
+  return (
+    <FloatingBar icon="brush-outline" text="Draw boxes and lines. Two fingers pan.">
+      <Button variant="link" label="Done" onPress={stopSketching} style={styles.link} />
     </FloatingBar>
   );
 }
@@ -90,6 +102,9 @@ function SuggestionBar({ nodeId, elements }: { nodeId: string; elements: readonl
 export function ModeBar({ children }: { children: ReactNode }) {
   const isConnecting = useWorkspaceState((state) => state.isConnecting);
   const isAddingToSelection = useWorkspaceState((state) => state.isAddingToSelection);
+  const isSketching = useWorkspaceState((state) => state.isSketching);
+  const isEditingText = useWorkspaceState((state) => state.isEditingText);
+  const isEditable = useEditorState(canEdit);
   const draft = useWorkspaceState((state) => state.draft);
   const model = useEditorState((state) => state.model);
   const suggestions = useMemo(
@@ -104,6 +119,7 @@ export function ModeBar({ children }: { children: ReactNode }) {
   if (isAddingToSelection) return <SelectingBar />;
   if (draft && suggestions.length > 0)
     return <SuggestionBar nodeId={draft.itemId} elements={suggestions} />;
+  if (isSketching && isEditable) return isEditingText ? null : <SketchingBar />;
   return children;
 }
 

@@ -93,16 +93,13 @@ interface RelationshipPickerProps {
 export function RelationshipPicker({ request, onClose }: RelationshipPickerProps) {
   const styles = useStyles();
   const [isReversed, setIsReversed] = useState(false);
-  const { reversed } = request;
-  const options = isReversed && reversed ? reversed.options : request.options;
-  const isListingBoth = reversed?.presentation === 'list';
-  const limits = isListingBoth ? '' : describeLimits(options);
-  // An association has no direction, so it is listed once.
-  const reversedTypes = reversed?.options.types.filter((type) => type !== 'association') ?? [];
+  const { reversedOptions } = request;
+  const options = isReversed && reversedOptions ? reversedOptions : request.options;
+  const limits = describeLimits(options);
 
-  function selectType(type: RelationshipType, isReversedType: boolean): void {
+  function selectType(type: RelationshipType): void {
     onClose();
-    request.onSelect(type, isReversedType);
+    request.onSelect(type, isReversed);
   }
 
   return (
@@ -116,17 +113,9 @@ export function RelationshipPicker({ request, onClose }: RelationshipPickerProps
     >
       <Direction
         options={options}
-        onSelect={(type) => selectType(type, isReversed)}
-        onReverse={
-          reversed?.presentation === 'button' ? () => setIsReversed(!isReversed) : undefined
-        }
+        onSelect={selectType}
+        onReverse={reversedOptions && (() => setIsReversed(!isReversed))}
       />
-      {isListingBoth && reversedTypes.length > 0 && (
-        <Direction
-          options={{ ...reversed.options, types: reversedTypes }}
-          onSelect={(type) => selectType(type, true)}
-        />
-      )}
       {limits !== '' && (
         <View style={styles.note}>
           <Icon name="information-circle-outline" size={16} color="mutedText" />

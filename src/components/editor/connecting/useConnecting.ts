@@ -33,13 +33,12 @@ export function useConnecting() {
     model: Model,
     ends: RelationshipEnds,
     onSelect: (type: RelationshipType, isReversed: boolean) => void,
-    presentation: 'button' | 'list' = 'button',
   ): void {
     openSheet({
       kind: 'relationship',
       title: 'Choose a relationship',
       options: getRelationshipOptions(model, ends),
-      reversed: { options: getRelationshipOptions(model, reverseEnds(ends)), presentation },
+      reversedOptions: getRelationshipOptions(model, reverseEnds(ends)),
       onSelect,
     });
   }
@@ -57,8 +56,6 @@ export function useConnecting() {
   }
 
   return {
-    pickRelationship,
-
     /** `shouldRoute` is for ends that were chosen from a list, out of sight of what lies between them. */
     connectItems(sourceId: string, targetId: string, { shouldRoute = false } = {}): void {
       const ends = { sourceId, targetId };
@@ -97,10 +94,7 @@ export function useConnecting() {
           relationship,
           getChangeableTypes(model, relationship),
         ),
-        reversed: {
-          options: getRelationshipOptions(model, reverseEnds(relationship)),
-          presentation: 'button',
-        },
+        reversedOptions: getRelationshipOptions(model, reverseEnds(relationship)),
         onSelect(type, isReversed) {
           if (isReversed) executeAll([{ type: 'reverseRelationship', id, relationshipType: type }]);
           else void runOperation((current) => planRelationshipTypeChange(current, id, type));

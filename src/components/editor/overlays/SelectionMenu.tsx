@@ -1,4 +1,5 @@
 import { Portal, PortalHost } from '@gorhom/portal';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSizeClass } from '../../../hooks/useSizeClass';
@@ -13,19 +14,22 @@ const DOCK_NAME = 'selectionMenuDock';
 function SelectionCard() {
   return (
     <Card isFloating role="toolbar" aria-label="Selection" style={styles.menu}>
-      <ActionButtons list={SELECTION_TOOLBAR} />
+      <ActionButtons list={SELECTION_TOOLBAR} hasTitles />
       <ActionMenuButton label="More actions" list={SELECTION_MENU} />
     </Card>
   );
 }
 
-/** Floats next to the selection. On a phone it would hide whole nodes there, so it is docked. */
+/** A menu floats next to its items. On a phone it would hide whole nodes there, so it is docked. */
+export function DockedOnPhone({ children }: { children: ReactNode }) {
+  return useSizeClass() === 'phone' ? <Portal hostName={DOCK_NAME}>{children}</Portal> : children;
+}
+
 export function SelectionMenu() {
-  if (useSizeClass() !== 'phone') return <SelectionCard />;
   return (
-    <Portal hostName={DOCK_NAME}>
+    <DockedOnPhone>
       <SelectionCard />
-    </Portal>
+    </DockedOnPhone>
   );
 }
 

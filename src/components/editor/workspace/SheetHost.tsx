@@ -2,8 +2,8 @@ import { PaletteSheet } from '../../palette/PaletteSheet';
 import { usePaletteGroups } from '../../palette/usePaletteGroups';
 import { PresentationSheet } from '../../presenting/PresentationSheet';
 import { ReportSheet } from '../../sharing/ReportSheet';
-import { QuickAddSheet } from '../connecting/QuickAddSheet';
 import { RelationshipPicker } from '../connecting/RelationshipPicker';
+import { QuickAddSheet } from '../sketching/QuickAddSheet';
 import { useNodeCreation } from '../actions/useNodeCreation';
 import { useWorkspace, useWorkspaceState } from './workspaceContext';
 
@@ -19,7 +19,7 @@ export function SheetHost() {
     case 'relationship':
       return <RelationshipPicker request={sheet} onClose={closeSheet} />;
     case 'quickAdd':
-      return <QuickAddSheet sourceId={sheet.sourceId} center={sheet.center} onClose={closeSheet} />;
+      return <QuickAddSheet sourceId={sheet.sourceId} onClose={closeSheet} />;
     case 'report':
       return <ReportSheet anchor={sheet.anchor} onClose={closeSheet} />;
     case 'paletteSearch':

@@ -1,15 +1,13 @@
 import { useEditorState } from '../../../context/editorContext';
-import type { Point } from '../../../geometry/bounds';
 import { getRelatableTypes } from '../../../model/editing/relatedElements';
 import { getElementDisplayName } from '../../../model/queries/queries';
 import { ELEMENT_TYPES, type ElementType } from '../../../notation/elementTypes';
 import { groupByLayer, SHAPE_GROUP, type PaletteGroup } from '../../palette/paletteGroups';
 import { PaletteSheet } from '../../palette/PaletteSheet';
-import { useNodeCreation } from '../actions/useNodeCreation';
+import { useQuickAdd } from './useQuickAdd';
 
 interface QuickAddSheetProps {
-  sourceId: string;
-  center: Point;
+  sourceId: string | undefined;
   onClose(): void;
 }
 
@@ -20,19 +18,19 @@ function getGroups(sourceType: ElementType | undefined): PaletteGroup[] {
   return [...groupByLayer(specificTypes), associationGroup, SHAPE_GROUP];
 }
 
-/** Offers the types of a new node that is connected to `sourceId`. */
-export function QuickAddSheet({ sourceId, center, onClose }: QuickAddSheetProps) {
-  const { createConnected } = useNodeCreation();
+/** Offers every type for the node that was just added, first those that fit `sourceId`. */
+export function QuickAddSheet({ sourceId, onClose }: QuickAddSheetProps) {
+  const { correctElement } = useQuickAdd();
   const source = useEditorState(({ model }) =>
     model.elements.get(model.nodes.get(sourceId)?.elementId),
   );
   return (
     <PaletteSheet
-      title={source ? `Connect ${getElementDisplayName(source)} to a new…` : 'Connect to a new…'}
+      title={source ? `Connect ${getElementDisplayName(source)} to a new…` : 'Choose a type'}
       groups={getGroups(source?.type)}
       onSelect={(type) => {
         onClose();
-        createConnected(type, sourceId, center);
+        correctElement(type);
       }}
       onClose={onClose}
     />

@@ -1,0 +1,175 @@
+import { traceBox, traceBoxSides, tracePath } from '../../../dev/sketchStrokes';
+import {
+  A_CENTER,
+  C_CENTER,
+  createCanvasHarness,
+  EMPTY_POINT,
+} from '../../../test/support/canvasHarness';
+import type { Point } from '../../geometry/bounds';
+import type { CanvasDelegate } from '../gestures/gestureContext';
+import { LONG_PRESS_DELAY_MS } from '../gestures/gestureMachine';
+import { MIN_PALM_REST_MS, STYLUS_IN_HAND_TIMEOUT_MS } from '../gestures/palmRejection';
+import { NEXT_STROKE_TIMEOUT_MS } from './inkSession';
+
+jest.useFakeTimers();
+
+const ORIGIN = { x: 0, y: 0, zoom: 1 };
+const BOX = { x: 100, y: 300, width: 140, height: 60 };
+const BOX_INTENT = { kind: 'create', center: { x: 170, y: 330 } };
+const STYLUS = { isStylus: true };
+const PALM = { id: 1 };
+const DRIFTED_POINT = { x: EMPTY_POINT.x - 30, y: EMPTY_POINT.y };
+
+function createSketchCanvas(delegate: Partial<CanvasDelegate> = {}) {
+  const onSketch = jest.fn();
+  const canvas = createCanvasHarness({ delegate: { ...delegate, onSketch } });
+  canvas.renderFrame();
+  return {
+    ...canvas,
+    getIntents: () => onSketch.mock.calls.flat(),
+    drawStroke(points: Point[], pointer = STYLUS) {
+      points.forEach((point, index) =>
+        canvas.sendTouch(index === 0 ? 'down' : 'move', point, pointer),
+      );
+      canvas.sendTouch('up', points.at(-1), pointer);
+    },
+  };
+}
+
+describe('a stylus', () => {
+  it('draws while JavaScript stalls', () => {
+    const canvas = createSketchCanvas();
+    canvas.stallDuring(() => canvas.drawStroke(traceBox(BOX)));
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
+  });
+
+  it('draws from a node that is not selected', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke(tracePath(A_CENTER, C_CENTER));
+    expect(canvas.getIntents()).toEqual([
+      { kind: 'connect', sourceId: 'A-node', targetId: 'C-node' },
+    ]);
+  });
+
+  it('draws after resting for the time of a long press', () => {
+    const canvas = createSketchCanvas();
+    canvas.sendTouch('down', BOX, STYLUS);
+    jest.advanceTimersByTime(LONG_PRESS_DELAY_MS);
+    canvas.drawStroke(traceBox(BOX));
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
+  });
+
+  it('selects a node with a tap and then drags it', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke([A_CENTER]);
+    canvas.renderFrame();
+    canvas.drawStroke(tracePath(A_CENTER, { x: 170, y: 330 }));
+    expect(canvas.getBounds('A')).toMatchObject({ x: 100, y: 300 });
+  });
+
+  it('pans while the canvas is being read', () => {
+    const canvas = createSketchCanvas({ isPanOnly: true });
+    canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
+    expect(canvas.getViewport()).toEqual({ ...ORIGIN, x: 30 });
+  });
+});
+
+describe('ink without a meaning', () => {
+  it('waits for the further sides of a box', () => {
+    const canvas = createSketchCanvas();
+    for (const side of traceBoxSides(BOX)) {
+      canvas.drawStroke(side);
+      jest.advanceTimersByTime(NEXT_STROKE_TIMEOUT_MS - 1);
+    }
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
+  });
+
+  it('fades at the timeout', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
+    expect(canvas.hasLastStrokeFaded()).toBe(false);
+    jest.advanceTimersByTime(NEXT_STROKE_TIMEOUT_MS);
+    expect(canvas.hasLastStrokeFaded()).toBe(true);
+  });
+
+  it('does not spoil the next box', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
+    canvas.drawStroke(traceBox(BOX));
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
+  });
+});
+
+describe('a finger', () => {
+  it('pans', () => {
+    const canvas = createSketchCanvas();
+    canvas.dragBetween(EMPTY_POINT, DRIFTED_POINT);
+    expect(canvas.getViewport()).toEqual({ ...ORIGIN, x: 30 });
+  });
+
+  it('draws with isSketching', () => {
+    const canvas = createSketchCanvas({ isSketching: true });
+    canvas.drawStroke(traceBox(BOX), { isStylus: false });
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
+  });
+
+  it('discards its ink when a second finger starts a pinch', () => {
+    const canvas = createSketchCanvas({ isSketching: true });
+    canvas.sendTouch('down', A_CENTER);
+    canvas.sendTouch('move', C_CENTER);
+    canvas.sendTouch('down', EMPTY_POINT, { id: 1 });
+    canvas.sendTouch('up', C_CENTER);
+    expect(canvas.getIntents()).toEqual([]);
+  });
+});
+
+describe('a palm', () => {
+  function restPalm(canvas: ReturnType<typeof createSketchCanvas>): void {
+    canvas.sendTouch('down', EMPTY_POINT, PALM);
+    canvas.sendTouch('move', DRIFTED_POINT, PALM);
+    jest.advanceTimersByTime(MIN_PALM_REST_MS);
+  }
+
+  it('neither pans nor pinches after the stylus', () => {
+    const canvas = createSketchCanvas();
+    canvas.sendTouch('down', A_CENTER, STYLUS);
+    restPalm(canvas);
+    canvas.sendTouch('move', C_CENTER, STYLUS);
+    canvas.sendTouch('up', C_CENTER, STYLUS);
+    canvas.sendTouch('move', EMPTY_POINT, PALM);
+    expect(canvas.getViewport()).toEqual(ORIGIN);
+  });
+
+  it('has its pan reverted when the stylus lands', () => {
+    const canvas = createSketchCanvas();
+    restPalm(canvas);
+    canvas.drawStroke(traceBox(BOX));
+    expect([canvas.getViewport(), canvas.getIntents()]).toEqual([ORIGIN, [BOX_INTENT]]);
+  });
+
+  it('has its pinch reverted when the system cancels it', () => {
+    const canvas = createSketchCanvas();
+    restPalm(canvas);
+    canvas.sendTouch('down', { x: 950, y: 650 }, { id: 2 });
+    canvas.sendTouch('move', { x: 990, y: 690 }, { id: 2 });
+    canvas.sendTouch('cancel', DRIFTED_POINT, PALM);
+    expect(canvas.getViewport()).toEqual(ORIGIN);
+  });
+
+  it('yields to a stylus in use that is reported as a finger', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke([EMPTY_POINT]);
+    restPalm(canvas);
+    canvas.drawStroke(traceBox(BOX), { isStylus: false });
+    expect([canvas.getViewport(), canvas.getIntents()]).toEqual([ORIGIN, [BOX_INTENT]]);
+  });
+
+  it('is the first finger of a pinch once the stylus is out of use', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke([EMPTY_POINT]);
+    jest.advanceTimersByTime(STYLUS_IN_HAND_TIMEOUT_MS);
+    restPalm(canvas);
+    canvas.drawStroke(tracePath({ x: 770, y: 600 }, { x: 670, y: 600 }), { isStylus: false });
+    expect(canvas.getViewport().zoom).toBe(2);
+  });
+});
