@@ -6,7 +6,7 @@ import { findLeastCovering } from './scene/coveredArea';
 /** The menu of one node with a margin. The real size is known only once the position is. */
 const MENU_SIZE = { width: 236, height: 56 };
 /** The types of an element and of its relationship, with a margin. */
-const TYPE_ROW_SIZE = { width: 640, height: 120 };
+const TYPE_ROW_SIZE = { width: 720, height: 120 };
 /** From the selection to the menu. The smallest clears the touch targets of the handles. */
 const MENU_GAPS = Array.from({ length: 16 }, (_, index) => 22 + index * 8);
 

@@ -18,14 +18,18 @@ const EVENT_TYPES = { onTouchesDown: 1, onTouchesMove: 2, onTouchesUp: 3 } as co
 const STATE_MANAGER = { handlerTag: 0, begin() {}, activate() {}, fail() {}, end() {} };
 
 /** fireGestureHandler cannot send touch events, so this calls the gesture's own callbacks. */
-async function sendTouch(callbackName: keyof typeof EVENT_TYPES, { x, y }: Point): Promise<void> {
+async function sendTouch(
+  callbackName: keyof typeof EVENT_TYPES,
+  { x, y }: Point,
+  pointerType = PointerType.TOUCH,
+): Promise<void> {
   const { handlers, handlerTag } = getByGestureTestId(CANVAS_GESTURE_TEST_ID) as ManualGesture;
   const touches = [{ id: 0, x, y, absoluteX: x, absoluteY: y }];
   const event = {
     handlerTag,
     eventType: EVENT_TYPES[callbackName],
     state: State.ACTIVE,
-    pointerType: PointerType.TOUCH,
+    pointerType,
     numberOfTouches: callbackName === 'onTouchesUp' ? 0 : 1,
     changedTouches: touches,
     allTouches: touches,
@@ -33,6 +37,17 @@ async function sendTouch(callbackName: keyof typeof EVENT_TYPES, { x, y }: Point
   handlers[callbackName]?.(event, STATE_MANAGER);
   // The event reaches the JavaScript half of the gestures in a microtask.
   await Promise.resolve();
+}
+
+/** `points` are in surface coordinates. */
+export function drawWithStylus(points: readonly Point[]): Promise<void> {
+  return act(async () => {
+    // The canvas tells the UI thread with each frame which pointers draw.
+    await new Promise(requestAnimationFrame);
+    for (const [index, point] of points.entries())
+      await sendTouch(index === 0 ? 'onTouchesDown' : 'onTouchesMove', point, PointerType.STYLUS);
+    await sendTouch('onTouchesUp', points.at(-1), PointerType.STYLUS);
+  });
 }
 
 /** Touches on the canvas of the rendered app. */

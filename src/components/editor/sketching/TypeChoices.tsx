@@ -11,6 +11,8 @@ interface TypeChoicesProps<Type extends string> {
   types: readonly Type[];
   selectedType: Type | undefined;
   getLabel(type: Type): string;
+  /** Puts each label below its glyph, so that more types fit. */
+  isStacked?: boolean;
   renderGlyph(type: Type): ReactNode;
   onSelect(type: Type): void;
   /** A button after the types, which stays in sight while they scroll. */
@@ -38,14 +40,14 @@ export function TypeChoices<Type extends string>(props: TypeChoicesProps<Type>) 
               aria-label={props.getLabel(type)}
               aria-checked={isSelected}
               onPress={() => props.onSelect(type)}
-              style={[styles.choice, isSelected && styles.selected]}
+              style={[
+                styles.choice,
+                props.isStacked && styles.stacked,
+                isSelected && styles.selected,
+              ]}
             >
               {props.renderGlyph(type)}
-              <AppText
-                variant="caption"
-                color={isSelected ? 'accent' : undefined}
-                style={styles.label}
-              >
+              <AppText variant="caption" color={isSelected ? 'accent' : undefined}>
                 {props.getLabel(type).replace(' ', '\n')}
               </AppText>
             </Touchable>
@@ -66,8 +68,14 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.xs + 2,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
   },
+  stacked: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: SPACING.xs + 2,
+  },
   selected: { backgroundColor: colors.accentBackground },
-  label: { paddingVertical: SPACING.xs },
 }));

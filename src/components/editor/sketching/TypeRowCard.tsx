@@ -21,7 +21,7 @@ import { useWorkspace } from '../workspace/workspaceContext';
 import { TypeChoices } from './TypeChoices';
 import { useQuickAdd } from './useQuickAdd';
 
-const MAX_WIDTH = 640;
+const MAX_WIDTH = 720;
 
 function ElementChoices({ row, type }: { row: TypeRow; type: ElementType }) {
   const { openSheet } = useWorkspace().getInitialState();
@@ -54,10 +54,11 @@ function RelationshipChoices({ connection }: { connection: AddedConnection }) {
   return (
     <TypeChoices
       label="Relationship type"
+      isStacked
       types={getConnectionTypes(baseModel, connection.ends)}
       selectedType={model.relationships.get(relationshipId)?.type}
       getLabel={(type) => RELATIONSHIP_DEFINITIONS[type].label}
-      renderGlyph={(type) => <RelationshipGlyph type={type} width={32} />}
+      renderGlyph={(type) => <RelationshipGlyph type={type} width={44} />}
       onSelect={(type) => correctConnection(connection.ends, type)}
     >
       <IconButton

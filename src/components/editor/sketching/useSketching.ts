@@ -41,6 +41,7 @@ export function useSketching(): (intent: SketchIntent) => void {
         return workspace.setState({ typeRow: undefined });
       }
       case 'remove':
+        workspace.setState({ typeRow: undefined });
         return removeItems(intent.ids);
     }
   };
