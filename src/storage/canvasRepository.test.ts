@@ -35,6 +35,19 @@ it('loads the edited model after an incremental save', async () => {
   expect(await loadCanvas(database, canvasId)).toEqual(edited);
 });
 
+it('loads a chosen category colour and the aggregation of a view', async () => {
+  const { database } = await storeModel(original);
+  const [viewId] = original.views.keys();
+  const colored = applyOrThrow(original, [
+    { type: 'updateView', id: viewId, fields: { colorAggregation: 'sum' } },
+    { type: 'setCategoryColor', propertyName: 'Owner', value: 'Sales', hex: '#b694f5' },
+  ]);
+
+  await saveEdit(database, colored);
+
+  expect(await loadCanvas(database, canvasId)).toEqual(colored);
+});
+
 it('writes only the header and the changed row for one edit', async () => {
   const { database, connection } = await storeModel(original);
   const readChangeCount = async () =>

@@ -2,14 +2,16 @@ import { expandBounds, translatePoint } from '../../geometry/bounds';
 import { locateOnPolyline } from '../../geometry/polyline';
 import { getLabelBox, isLabelDrawn } from '../scene/labelPosition';
 import type { ConnectionShape, Shape } from '../scene/shapes';
+import { isDarkColor } from './colorMath';
 import { drawBackedText } from './drawBackedText';
 import { drawRelationshipLine } from './drawRelationshipLine';
 import { drawNode } from './nodes/drawNode';
-import type { Painter, TextLayout } from './painter';
+import type { Painter, Stroke, TextLayout } from './painter';
 import { getConnectionLabelStyle } from './styles/labelStyles';
 import { getConnectionStroke } from './styles/strokeStyles';
 
 const FLAG_RADIUS = 7;
+const CASING_WIDTH = 1;
 
 function layOutConnectionLabel(painter: Painter, shape: ConnectionShape): TextLayout {
   const { box, align, verticalAlign } = getLabelBox(shape);
@@ -33,10 +35,19 @@ function drawForbiddenFlag(painter: Painter, { route, label }: ConnectionShape):
   painter.drawCircle(getPoint(3.3), 1, { fill: color });
 }
 
+/** A dark edge around the dark theme's light line, which a heat map's bright containers would hide. */
+function drawCasing(painter: Painter, { route, line }: ConnectionShape, stroke: Stroke): void {
+  const color = painter.colors.canvasBackground;
+  if (!isDarkColor(color)) return;
+  const casing = { color, width: stroke.width + 2 * CASING_WIDTH };
+  drawRelationshipLine(painter, route, { ...line, lineStyle: 'solid' }, casing);
+}
+
 export function drawShape(painter: Painter, shape: Shape): void {
   if (shape.kind === 'node') return drawNode(painter, shape);
   if (shape.isShownByNesting) return;
   const stroke = getConnectionStroke(shape, painter.colors);
+  if (shape.isOnHeatMap) drawCasing(painter, shape, stroke);
   drawRelationshipLine(painter, shape.route, shape.line, stroke);
   if (isLabelDrawn(shape))
     drawBackedText(painter, layOutConnectionLabel(painter, shape), painter.colors.canvasBackground);

@@ -33,6 +33,7 @@ export function buildShapes(
   for (const connection of orderByDependency(connections)) {
     const shape = createConnectionShape(model, connection, getShape);
     if (!shape) continue;
+    if (heatMap) shape.isOnHeatMap = true;
     const previous = otherShapes.get(shape.id);
     shape.labelPlacement = previous?.kind === 'connection' ? previous.labelPlacement : undefined;
     shapes.set(shape.id, shape);

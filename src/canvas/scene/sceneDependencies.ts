@@ -64,11 +64,12 @@ export function findAffectedIds(view: ShownView, model: Model, diff: RecordDiff)
   return [...itemIds, ...parentIds, ...getIds(viewItems)];
 }
 
-/** The nodes that `heatMap` shows otherwise than the view did. One value can regrade the others. */
+/** The items that `heatMap` shows otherwise than the view did. One value can regrade the others. */
 export function findRecoloredIds(view: ShownView, heatMap: HeatMap | undefined): string[] {
   if (!view.heatMap && !heatMap) return [];
   const nodeIds = getIds(getViewNodes(view.model, view.viewId));
-  if (!view.heatMap || !heatMap) return nodeIds;
+  if (!view.heatMap || !heatMap)
+    return [...nodeIds, ...getIds(getViewConnections(view.model, view.viewId))];
   const previousCells = view.heatMap.cellsByNodeId;
   return nodeIds.filter((id) => !isDeepEqual(previousCells.get(id), heatMap.cellsByNodeId.get(id)));
 }

@@ -59,6 +59,7 @@ export interface ConnectionShape extends ShapeBase {
   /** Where the label avoids the view's other shapes. Absent for the preferred position. */
   labelPlacement?: LabelPlacement;
   isForbidden: boolean;
+  isOnHeatMap?: boolean;
   /** The nesting of its ends shows the relationship, so no line is drawn. */
   isShownByNesting: boolean;
 }

@@ -16,8 +16,8 @@ const EMPTY_TEXTS: Record<GapStatus, string> = {
   retired: 'Everything in the baseline is also in the target.',
   kept: 'The two have nothing in common.',
 };
-const EMPTY_PLATEAUS_TEXT =
-  'Both plateaus are empty. Draw elements inside a plateau, or connect it to them with an aggregation.';
+const EMPTY_PLATEAU_TEXT =
+  'A plateau is empty. Draw its elements inside it, or connect it to them with an aggregation.';
 
 interface GapListProps {
   gap: GapAnalysis;
@@ -29,8 +29,9 @@ export function GapList({ gap, status, onShow }: GapListProps) {
   const styles = useStyles();
   const model = useEditorState((state) => state.model);
   const selectedId = useEditorState(({ selectedIds: [id] }) => getConceptId(model, id) ?? id);
-  const hasContent = Object.values(gap.idsByStatus).some((ids) => ids.length > 0);
-  const arePlateausEmpty = !hasContent && !model.views.has(gap.baselineId);
+  const { new: newIds, retired: retiredIds, kept: keptIds } = gap.idsByStatus;
+  const isSideEmpty = keptIds.length === 0 && (newIds.length === 0 || retiredIds.length === 0);
+  const isPlateauEmpty = isSideEmpty && !model.views.has(gap.baselineId);
 
   function renderRow({ item: id }: { item: string }) {
     const { title, typeLabel } = getRecordSummary(model, id);
@@ -60,7 +61,7 @@ export function GapList({ gap, status, onShow }: GapListProps) {
       renderItem={renderRow}
       ListEmptyComponent={
         <AppText color="mutedText" style={styles.empty}>
-          {arePlateausEmpty ? EMPTY_PLATEAUS_TEXT : EMPTY_TEXTS[status]}
+          {isPlateauEmpty ? EMPTY_PLATEAU_TEXT : EMPTY_TEXTS[status]}
         </AppText>
       }
     />

@@ -35,14 +35,19 @@ export function useGapAnalysis(): GapAnalysis | undefined {
   }, [model, chosenScopes]);
 }
 
-/** As in a comparison, only elements get a sign. Around two plateaus, what neither holds is dimmed. */
+/** As in a comparison, only changed elements get a sign. Around two plateaus, what neither holds is dimmed. */
 function buildGapMarks(model: Model, gap: GapAnalysis): Marks {
   const byId = new Map<string, Mark>();
   for (const id of [gap.baselineId, gap.targetId]) byId.set(id, { tone: GAP_MARKS.kept.tone });
   for (const status of GAP_STATUSES) {
     const mark = GAP_MARKS[status];
     for (const id of gap.idsByStatus[status])
-      byId.set(id, model.elements.has(id) ? mark : { tone: mark.tone, isDimmed: mark.isDimmed });
+      byId.set(
+        id,
+        model.elements.has(id) && status !== 'kept'
+          ? mark
+          : { tone: mark.tone, isDimmed: mark.isDimmed },
+      );
   }
   return { byId, isRestDimmed: !model.views.has(gap.baselineId) };
 }

@@ -31,7 +31,10 @@ export const READING_ACTIONS = {
   baselineAndTarget: {
     title: 'Baseline and target',
     icon: 'git-compare-outline',
-    run: ({ workspace }) => workspace.openPanel('gap'),
+    run({ workspace }) {
+      workspace.closeTable();
+      workspace.openPanel('gap');
+    },
   },
   previousView: {
     title: 'Previous view',
