@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { useServices } from '../context/appContext';
 import { useEditorState } from '../context/editorContext';
 import { containsPoint, getCenter, type Point, type Size } from '../geometry/bounds';
 import { useColors } from '../theme/theme';
@@ -16,6 +17,7 @@ import { Minimap } from './Minimap';
 import { useCanvasController } from './useCanvasController';
 import { useFramePicture } from './useFramePicture';
 import { useScreenCapture } from './useScreenCapture';
+import { useScrolling } from './useScrolling';
 
 function useCanvasLayout(props: DiagramCanvasProps, measuredSize: Size | undefined): CanvasLayout {
   const windowSize = useWindowDimensions();
@@ -40,6 +42,8 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const layout = useCanvasLayout(props, measuredSize);
   const { visibleArea } = layout;
   const { controller, camera, gesture, ink } = useCanvasController(props, layout);
+  const { ScrollArea } = useServices().hardwareInput;
+  const handleScroll = useScrolling(controller.handleScroll);
   const picture = useFramePicture(controller);
   const { surfaceRef, captureScreen } = useScreenCapture(controller, layout);
   const { menuCenter, typeRowCenter, editorAnchor, legend, minimapContent } = useStore(
@@ -80,32 +84,34 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const floatingProps = { visibleArea, camera };
   return (
     <View ref={rootRef} style={[styles.root, { backgroundColor: canvasBackground }]}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label="Diagram"
-          accessibilityHint="Browse lists its elements"
-          testID="diagram-canvas"
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-          onLayout={handleLayout}
-        >
+      <ScrollArea onScroll={handleScroll}>
+        <GestureDetector gesture={gesture}>
           <View
-            ref={surfaceRef}
+            accessible
+            role="img"
+            aria-label="Diagram"
+            accessibilityHint="Browse lists its elements"
+            testID="diagram-canvas"
             collapsable={false}
-            style={[styles.root, { backgroundColor: canvasBackground }]}
+            style={StyleSheet.absoluteFill}
+            onLayout={handleLayout}
           >
-            <CanvasSurface
-              camera={camera}
-              picture={picture}
-              gridSize={gridSize}
-              hasGrid={!props.isPanOnly}
-              ink={ink}
-            />
+            <View
+              ref={surfaceRef}
+              collapsable={false}
+              style={[styles.root, { backgroundColor: canvasBackground }]}
+            >
+              <CanvasSurface
+                camera={camera}
+                picture={picture}
+                gridSize={gridSize}
+                hasGrid={!props.isPanOnly}
+                ink={ink}
+              />
+            </View>
           </View>
-        </View>
-      </GestureDetector>
+        </GestureDetector>
+      </ScrollArea>
       <View
         testID="diagram-visible-area"
         style={[styles.visibleArea, { left, top, width, height }]}

@@ -10,6 +10,7 @@ import {
   type Point,
   type Size,
 } from '../geometry/bounds';
+import type { ScrollStep } from '../services/hardwareInput';
 import type { EditorStore } from '../stores/editor/editorStore';
 import { createCamera } from './camera/camera';
 import { createCameraCommands } from './camera/cameraCommands';
@@ -319,6 +320,11 @@ export function createCanvasController(
   return {
     status,
     handleEvent,
+    handleScroll(step: ScrollStep): void {
+      if (touchPhase !== 'none') return;
+      cameraCommands.applyScroll(step);
+      refresh();
+    },
     setLayout,
     setIsCapturing(nextIsCapturing: boolean): void {
       isCapturing = nextIsCapturing;

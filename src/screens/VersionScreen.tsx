@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { View } from 'react-native';
 
+import { VERSION_ACTION_IDS } from '../components/editor/actions/actionLists';
 import { FloatingBar } from '../components/editor/bars/FloatingBar';
 import { HeaderBar } from '../components/editor/bars/HeaderBar';
 import { EditorProviders } from '../components/editor/EditorProviders';
@@ -32,7 +33,11 @@ export function VersionScreen({ route, navigation }: StackScreenProps<RouteParam
     );
     return (
       <EditorProviders editor={state.editor}>
-        <Workspace header={<VersionHeaderBar version={version} />} notice={notice} />
+        <Workspace
+          header={<VersionHeaderBar version={version} />}
+          notice={notice}
+          actionIds={VERSION_ACTION_IDS}
+        />
       </EditorProviders>
     );
   }

@@ -1,7 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import { getCenter, type Bounds, type Point } from '../../geometry/bounds';
+import { getCenter, translatePoint, type Bounds, type Point } from '../../geometry/bounds';
 import type { Model, Viewport } from '../../model/records';
+import type { ScrollStep } from '../../services/hardwareInput';
 import { getLegendClearance } from '../drawing/legendDrawing';
 import type { GestureContext } from '../gestures/gestureContext';
 import { DEFAULT_VIEWPORT, type Camera } from './camera';
@@ -99,6 +100,16 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
           clampZoom(zoom, getMinZoom()),
         ),
       );
+    },
+
+    /** Keeps the canvas point under the pointer there while it zooms. */
+    applyScroll({ point, offset, scale }: ScrollStep): void {
+      const viewport = camera.getViewport();
+      const zoom = scale === 1 ? viewport.zoom : clampZoom(viewport.zoom * scale, getMinZoom());
+      camera.jumpTo(
+        anchorViewport(toCanvasPoint(viewport, point), translatePoint(point, offset), zoom),
+      );
+      storeViewport();
     },
 
     revealBounds,

@@ -1,6 +1,8 @@
 import { Keyboard, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DiagramCanvas } from '../../canvas/DiagramCanvas';
+import { useStores } from '../../context/appContext';
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
@@ -31,7 +33,9 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const marks = useGapMarks() ?? impactMarks;
   const isEditable = useEditorState(canEdit);
   const isInspectorShown = useWorkspaceState((state) => isPanelShown(state, 'inspector'));
-  const isAddingToSelection = useWorkspaceState((state) => state.isAddingToSelection);
+  const isShiftHeld = useStore(useStores().keyboard, (state) => state.hasShift);
+  const isAddingToSelection =
+    useWorkspaceState((state) => state.isAddingToSelection) || isShiftHeld;
   const ghostModel = useWorkspaceState((state) => state.ghostModel);
   const editedId = useWorkspaceState((state) =>
     state.isEditingText ? state.draft?.itemId : undefined,

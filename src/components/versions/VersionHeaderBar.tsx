@@ -6,6 +6,7 @@ import type { VersionHeader } from '../../storage/versions/version';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import { SPACING } from '../../theme/tokens';
 import { ActionButton } from '../editor/actions/ActionButton';
+import { useActions } from '../editor/actions/useActions';
 import { HeaderBar } from '../editor/bars/HeaderBar';
 import { HeaderTitle } from '../editor/bars/HeaderTitle';
 import { Button } from '../ui/Button';
@@ -26,6 +27,7 @@ export function VersionTitle({ version }: { version: VersionHeader }) {
 export function VersionHeaderBar({ version }: { version: VersionHeader }) {
   const isPhone = useSizeClass() === 'phone';
   const { restore, compareWithToday, nameVersion, copyToNewCanvas } = useVersionActions();
+  const actions = useActions();
 
   const getMenuItems = (): MenuItem[] => [
     {
@@ -34,6 +36,7 @@ export function VersionHeaderBar({ version }: { version: VersionHeader }) {
       onPress: nameVersion,
     },
     { label: 'Copy to a new canvas', icon: 'copy-outline', onPress: copyToNewCanvas },
+    ...actions.getMenuItems([['commandBar']]),
   ];
   const buttons = (
     <View style={[styles.buttons, isPhone && styles.buttonRow]}>

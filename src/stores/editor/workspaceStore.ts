@@ -36,6 +36,8 @@ export interface RelationshipRequest {
 }
 
 export type SheetRequest =
+  | { kind: 'commandBar' }
+  | { kind: 'shortcuts' }
   | { kind: 'presentation' }
   | { kind: 'report'; anchor: Bounds | undefined }
   | { kind: 'paletteSearch' }

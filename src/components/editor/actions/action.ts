@@ -15,6 +15,8 @@ interface ActionDescription {
   title: string | ((state: ActionState) => string);
   icon: IconName;
   shortcut?: Shortcut;
+  /** The command bar does not list it. */
+  isKeyOnly?: boolean;
   /** An edit is unavailable while the canvas is being read, or is read-only. */
   isEdit?: boolean;
   isDestructive?: boolean;

@@ -56,6 +56,45 @@ export const TITLE_MENU: ActionList = [
   ['renameTable', 'renameCanvas', 'canvasDetails', 'viewDetails'],
   ['versions', 'updateFromFile', 'importRows'],
   ['present', 'baselineAndTarget', 'checks', 'notationGuide'],
+  ['commandBar', 'shortcuts'],
+];
+
+/** The command bar lists these first, and then every other action. */
+export const COMMAND_BAR_SUGGESTIONS: readonly ActionId[] = [
+  'edit',
+  'find',
+  'browse',
+  'layout',
+  'checks',
+  'present',
+  'share',
+  'shortcuts',
+];
+
+/**
+ * What the keys and the command bar offer in a saved version. It is open under its canvas's id, so
+ * the chat, an export or a save would act on the canvas of today.
+ */
+export const VERSION_ACTION_IDS: readonly ActionId[] = [
+  'commandBar',
+  'shortcuts',
+  'cancel',
+  'find',
+  'browse',
+  'details',
+  'impact',
+  'present',
+  'copy',
+  'selectAll',
+  'selectNext',
+  'selectPrevious',
+  'zoomIn',
+  'zoomOut',
+  'zoomToFit',
+  'nextListedView',
+  'previousListedView',
+  'nextView',
+  'previousView',
 ];
 
 export const SELECTION_TOOLBAR: ActionList = [
@@ -71,7 +110,7 @@ export const SELECTION_MENU: ActionList = [
     'addRelated',
     'mergeElements',
   ],
-  ['copy', 'selectMore', 'selectAll'],
+  ['cut', 'copy', 'selectMore', 'selectAll'],
   ['copyStyle', 'pasteStyle'],
   ['bringToFront', 'sendToBack'],
   ['removeFromView', 'deleteFromModel'],

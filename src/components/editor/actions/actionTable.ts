@@ -8,8 +8,10 @@ import { useConnectorActions } from './table/connectorActions';
 import { useDeletionActions } from './table/deletionActions';
 import { useHistoryActions } from './table/historyActions';
 import { useImpactActions } from './table/impactActions';
+import { useKeyboardActions } from './table/keyboardActions';
 import { useMergeActions } from './table/mergeActions';
 import { useNavigationActions } from './table/navigationActions';
+import { useNudgeActions } from './table/nudgeActions';
 import { READING_ACTIONS } from './table/readingActions';
 import { useSavedTableActions } from './table/savedTableActions';
 import { useSelectionActions } from './table/selectionActions';
@@ -30,8 +32,10 @@ export function useActionTable(getLayoutItems: () => MenuItem[]) {
     ...useConnectorActions(),
     ...useDeletionActions(),
     ...useImpactActions(),
+    ...useKeyboardActions(),
     ...useMergeActions(),
     ...useNavigationActions(),
+    ...useNudgeActions(),
     ...useSavedTableActions(),
     ...useSelectionActions(),
     ...useSharingActions(),

@@ -1,3 +1,4 @@
+import { ShortcutSheet } from '../../keyboard/ShortcutSheet';
 import { PaletteSheet } from '../../palette/PaletteSheet';
 import { usePaletteGroups } from '../../palette/usePaletteGroups';
 import { PresentationSheet } from '../../presenting/PresentationSheet';
@@ -15,7 +16,10 @@ export function SheetHost() {
 
   switch (sheet?.kind) {
     case undefined:
+    case 'commandBar': // KeyboardCommands renders it.
       return null;
+    case 'shortcuts':
+      return <ShortcutSheet onClose={closeSheet} />;
     case 'relationship':
       return <RelationshipPicker request={sheet} onClose={closeSheet} />;
     case 'quickAdd':

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { MinimapHost } from '../../../canvas/Minimap';
 import { createStyleHook } from '../../../theme/theme';
+import { KeyboardCommands } from '../../keyboard/KeyboardCommands';
 import { useAutoLayout } from '../../layout/useAutoLayout';
 import { Palette } from '../../palette/Palette';
 import { PresentationHost } from '../../presenting/PresentationHost';
 import { TableHost } from '../../tables/TableHost';
 import { useOpenTable } from '../../tables/useOpenTable';
 import { OverlayProvider } from '../../ui/Overlay';
-import { useActionTable } from '../actions/actionTable';
+import { useActionTable, type ActionId } from '../actions/actionTable';
 import { ActionTableContext } from '../actions/useActions';
 import { CanvasOverlay } from '../overlays/CanvasOverlay';
 import { EditorCanvas } from '../EditorCanvas';
@@ -23,10 +24,12 @@ interface WorkspaceProps {
   header?: ReactNode;
   /** Replaces the notice of a failed save or a read-only canvas. */
   notice?: ReactNode;
+  /** Limits the shortcuts and the command bar to these actions. */
+  actionIds?: readonly ActionId[];
 }
 
 /** The canvas fills the area under the header and everything else overlays it, so no panel resizes it. */
-export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps) {
+export function Workspace({ header = <EditorHeader />, notice, actionIds }: WorkspaceProps) {
   const styles = useStyles();
   const layout = useWorkspaceLayout();
   const autoLayout = useAutoLayout();
@@ -56,6 +59,7 @@ export function Workspace({ header = <EditorHeader />, notice }: WorkspaceProps)
             <Palette layout={layout} />
           </View>
           <SheetHost />
+          <KeyboardCommands actionIds={actionIds} />
           <PresentationHost />
         </View>
       </OverlayProvider>

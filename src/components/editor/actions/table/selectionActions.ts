@@ -8,6 +8,7 @@ import {
   getSingleItemId,
   hasSelectedItems,
   hasSingleItem,
+  isDiagramShown,
 } from './selectionQueries';
 
 function startTextEdit(state: ActionState, field: TextFieldName): void {
@@ -50,6 +51,7 @@ export function useSelectionActions() {
       title: 'Select all',
       icon: 'apps-outline',
       shortcut: { key: 'a', hasCommand: true },
+      isAvailable: isDiagramShown,
       run: ({ model, activeViewId, setSelection }) =>
         setSelection(getViewNodes(model, activeViewId).map(({ id }) => id)),
     },

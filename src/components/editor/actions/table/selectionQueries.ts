@@ -1,5 +1,11 @@
 import type { Relationship, ViewConnection } from '../../../../model/records';
 import type { EditorState } from '../../../../stores/editor/editorStore';
+import type { ActionState } from '../action';
+
+/** False while a table takes the diagram's place. */
+export function isDiagramShown({ workspace }: ActionState): boolean {
+  return workspace.openTable === undefined;
+}
 
 export function getSelectedNodeIds({ model, selectedIds }: EditorState): string[] {
   return selectedIds.filter((id) => model.nodes.has(id));
