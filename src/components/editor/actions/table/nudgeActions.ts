@@ -1,8 +1,8 @@
-import { useRef } from 'react';
+import { useMemo } from 'react';
 
 import { useEditor } from '../../../../context/editorContext';
-import { translatePoint, type Point } from '../../../../geometry/bounds';
-import { getOutermostNodes } from '../../../../model/editing/arrangement';
+import type { Point } from '../../../../geometry/bounds';
+import { createNudger } from '../../../../stores/editor/nudging';
 import type { IconName } from '../../../ui/Icon';
 import type { Action } from '../action';
 import { hasSelectedNodes } from './selectionQueries';
@@ -16,36 +16,13 @@ const DIRECTIONS = {
 
 const FAR_STEP_COUNT = 5;
 
-interface NudgeRun {
-  stepId: string | undefined;
-  selectedIds: readonly string[];
-  offset: Point;
-}
-
 export function useNudgeActions() {
   const editor = useEditor();
-  const lastRunRef = useRef<NudgeRun>(undefined);
-
-  /** Consecutive nudges of one selection are one undo step. A step is a grid cell while Snap is on. */
-  function nudgeSelection(direction: Point, stepCount: number): void {
-    const { model, selectedIds, history, amendStep } = editor.getState();
-    const distance = stepCount * (model.canvas.snapToGrid ? model.canvas.gridSize : 1);
-    const step = { x: direction.x * distance, y: direction.y * distance };
-    const lastRun = lastRunRef.current;
-    const isContinued =
-      lastRun?.stepId !== undefined &&
-      lastRun.stepId === history.undoSteps.at(-1)?.id &&
-      lastRun.selectedIds === selectedIds;
-    const offset = isContinued ? translatePoint(lastRun.offset, step) : step;
-    const ids = getOutermostNodes(model, selectedIds).map(({ id }) => id);
-    const { stepId } = amendStep(isContinued ? lastRun.stepId : undefined, [
-      { type: 'moveNodes', ids, offset, isExact: true },
-    ]);
-    lastRunRef.current = { stepId, selectedIds, offset };
-  }
+  const nudgeSelection = useMemo(() => createNudger(editor), [editor]);
 
   function createAction(name: keyof typeof DIRECTIONS, isFar = false): Action {
-    const { key, icon, ...direction } = DIRECTIONS[name];
+    const { key, icon, x, y } = DIRECTIONS[name];
+    const stepCount = isFar ? FAR_STEP_COUNT : 1;
     return {
       title: `${isFar ? 'Move' : 'Nudge'} ${name}`,
       icon,
@@ -53,7 +30,7 @@ export function useNudgeActions() {
       isEdit: true,
       isAvailable: hasSelectedNodes,
       isKeyOnly: true,
-      run: () => nudgeSelection(direction, isFar ? FAR_STEP_COUNT : 1),
+      run: () => nudgeSelection({ x: x * stepCount, y: y * stepCount }),
     };
   }
 
