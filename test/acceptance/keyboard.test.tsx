@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createFolderModel } from '../../dev/folderModel';
 import { createCanvasDriver } from '../support/canvasDriver';
 import { createFakeHardwareInput, createKeyEvent } from '../support/fakeHardwareInput';
 import { addViewCopy, buildModel } from '../support/modelBuilder';
@@ -80,6 +81,14 @@ it('withholds the keys while a menu is open, until Escape closes it', async () =
   expect(getState().model.nodes.get('Billing-node')).toMatchObject({ x: 40, y: 60 });
 });
 
+it('chooses between the two deletions with the arrow keys', async () => {
+  const { pressKeys, getState } = await openEditor(addViewCopy(MODEL));
+
+  await pressKeys('Backspace', 'ArrowUp', 'Enter', 'Command+Enter');
+
+  expect(getState().model.elements.has('Billing')).toBe(false);
+});
+
 it('withholds the keys while another screen covers the editor', async () => {
   const { pressKeys, getState } = await openEditor();
   await pressLabel(/Canvas menu$/);
@@ -114,6 +123,16 @@ it('runs the first result of the command bar on Return', async () => {
   await act(async () => fireEvent(field, 'submitEditing'));
 
   expect(getState().model.nodes.size).toBe(3);
+});
+
+it('opens the view whose name is typed in the command bar, and adds no link to it', async () => {
+  const { pressKeys, getState } = await openEditor(createFolderModel());
+  await pressKeys('Command+KeyK');
+
+  const field = await typeCommand('roadm');
+  await act(async () => fireEvent(field, 'submitEditing'));
+
+  expect(getState().activeViewId).toBe('Roadmap');
 });
 
 it('offers no sentence in the command bar while reading', async () => {

@@ -12,7 +12,7 @@ export default [
       await openModel(app, createFolderModel());
       await bar.openByTouch();
       await captureState('command-bar');
-      await bar.searchFor('pa', 'Pa');
+      await bar.searchFor('pa', 'Payment providers, View');
       await captureState('results');
       await bar.searchFor('the loyalty app serves the customer', 'Build this sentence');
       await captureState('sentence');

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { useEditor } from '../../context/editorContext';
-import { COMMAND_BAR_SUGGESTIONS } from '../editor/actions/actionLists';
+import { COMMAND_BAR_MENUS, COMMAND_BAR_SUGGESTIONS } from '../editor/actions/actionLists';
 import type { ActionId } from '../editor/actions/actionTable';
 import { useActions } from '../editor/actions/useActions';
 import { useWorkspace } from '../editor/workspace/workspaceContext';
 import type { ActionEntry } from './commandResults';
 
-/** The actions that were enabled when the bar opened, each followed by the items of its menu. */
+/** The actions that were enabled when the bar opened, and the items of their menus. */
 export function useActionEntries(actionIds: readonly ActionId[]): ActionEntry[] {
   const { table, getStatus, runAction } = useActions();
   const editor = useEditor();
@@ -18,7 +18,8 @@ export function useActionEntries(actionIds: readonly ActionId[]): ActionEntry[] 
     const { title, icon, isEnabled, isActive, isLocked, isDestructive } = getStatus(id);
     if (!isEnabled || action.isKeyOnly) return [];
     const state = { ...editor.getState(), workspace: workspace.getState() };
-    const menuItems = 'getMenuItems' in action ? action.getMenuItems(state, undefined) : [];
+    const hasListedItems = 'getMenuItems' in action && COMMAND_BAR_MENUS.includes(id);
+    const menuItems = hasListedItems ? action.getMenuItems(state, undefined) : [];
     return [
       {
         label: title,

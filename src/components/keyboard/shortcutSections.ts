@@ -1,5 +1,6 @@
+import { CONFIRM_SHORTCUT } from '../../stores/keyboard/shortcut';
 import type { ActionId } from '../editor/actions/actionTable';
-import { COMMAND_LABEL } from './keyLabels';
+import { COMMAND_LABEL, getKeyLabels } from './keyLabels';
 
 /** An action's keys come from the action table. Its title does too, unless the row has one. */
 export type ShortcutRow =
@@ -19,6 +20,8 @@ export const SHORTCUT_SECTIONS: readonly { title: string; rows: readonly Shortcu
       { id: 'edit' },
       { id: 'save' },
       { id: 'cancel' },
+      { title: 'Choose in a menu', labels: ['↑', '↓', 'Return'] },
+      { title: 'Confirm a question', labels: getKeyLabels(CONFIRM_SHORTCUT) },
       { id: 'shortcuts' },
     ],
   },

@@ -55,7 +55,12 @@ export function DialogHost() {
     );
   }
   return (
-    <Dialog key={request.id} title={request.title} onCancel={() => request.resolve(false)}>
+    <Dialog
+      key={request.id}
+      title={request.title}
+      onCancel={() => request.resolve(false)}
+      onConfirm={() => request.resolve(true)}
+    >
       <AppText color="mutedText">{request.message}</AppText>
       <DialogActions>
         <Button label={request.cancelLabel ?? 'Cancel'} onPress={() => request.resolve(false)} />

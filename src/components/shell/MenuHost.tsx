@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import type { Menu, MenuItem } from '../../stores/app/feedbackStore';
+import { useColors } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Backdrop } from '../ui/Backdrop';
@@ -14,10 +15,18 @@ import { Icon } from '../ui/Icon';
 import { Overlay } from '../ui/Overlay';
 import { Touchable } from '../ui/Touchable';
 import { getMenuPosition } from './menuPosition';
+import { useMenuKeys } from './useMenuKeys';
 
 const ESTIMATED_ROW_HEIGHT = 50;
 
-function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
+interface MenuRowProps {
+  item: MenuItem;
+  isHighlighted: boolean;
+  onPress(): void;
+}
+
+function MenuRow({ item, isHighlighted, onPress }: MenuRowProps) {
+  const { accentBackground } = useColors();
   const color = item.isDestructive ? 'error' : 'primaryText';
   return (
     <>
@@ -27,11 +36,8 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
         aria-label={item.label}
         aria-checked={item.isChecked}
         disabled={item.isDisabled}
-        style={styles.row}
-        onPress={() => {
-          onClose();
-          item.onPress();
-        }}
+        style={[styles.row, isHighlighted && { backgroundColor: accentBackground }]}
+        onPress={onPress}
       >
         {item.icon && <Icon name={item.icon} color={color} />}
         <View style={styles.texts}>
@@ -54,6 +60,12 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
 function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const { highlightedItem, handleKey } = useMenuKeys(menu.items, chooseItem);
+
+  function chooseItem(item: MenuItem): void {
+    onClose();
+    item.onPress();
+  }
 
   // A rotation moves the anchor. A change of height alone can be the keyboard closing.
   useEffect(() => {
@@ -74,7 +86,7 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
   const position = getMenuPosition(anchor, menu.items.length * ESTIMATED_ROW_HEIGHT, area, frame);
 
   return (
-    <Overlay onDismiss={onClose}>
+    <Overlay onDismiss={onClose} onKey={handleKey}>
       <Backdrop onPress={onClose} isDimmed={false} />
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
@@ -83,8 +95,15 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
         <Card role="menu" isFloating style={styles.card}>
           <FlatList
             data={menu.items}
+            extraData={highlightedItem}
             initialNumToRender={30}
-            renderItem={({ item }) => <MenuRow item={item} onClose={onClose} />}
+            renderItem={({ item }) => (
+              <MenuRow
+                item={item}
+                isHighlighted={item === highlightedItem}
+                onPress={() => chooseItem(item)}
+              />
+            )}
           />
         </Card>
       </Animated.View>

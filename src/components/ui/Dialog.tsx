@@ -4,6 +4,8 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import type { KeyEvent } from '../../services/hardwareInput';
+import { CONFIRM_SHORTCUT, matchesShortcut } from '../../stores/keyboard/shortcut';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -20,11 +22,13 @@ interface DialogProps {
   title: string;
   /** Called by Android's back button. A tap outside does nothing, so typed text is not lost. */
   onCancel(): void;
+  /** Called by a hardware keyboard's shortcut for confirming. */
+  onConfirm?(): void;
   children: ReactNode;
 }
 
 /** A centred modal card that is open while it is mounted. See Overlay for controlled inputs. */
-export function Dialog({ title, onCancel, children }: DialogProps) {
+export function Dialog({ title, onCancel, onConfirm, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const margins = {
@@ -33,8 +37,16 @@ export function Dialog({ title, onCancel, children }: DialogProps) {
     marginRight: insets.right,
     marginBottom: Math.max(insets.bottom, keyboardHeight),
   };
+
+  function handleKey(event: KeyEvent): boolean {
+    if (!onConfirm || event.phase !== 'down' || !matchesShortcut(event, CONFIRM_SHORTCUT))
+      return false;
+    onConfirm();
+    return true;
+  }
+
   return (
-    <Overlay role="dialog" aria-label={title} onDismiss={onCancel}>
+    <Overlay role="dialog" aria-label={title} onDismiss={onCancel} onKey={handleKey}>
       <Backdrop />
       <View style={[styles.center, margins]}>
         <Animated.View style={[styles.frame, FADE_IN]}>

@@ -8,6 +8,9 @@ export interface Shortcut {
   hasShift?: boolean;
 }
 
+/** With Command, so that the Return which raised a question cannot also answer it. */
+export const CONFIRM_SHORTCUT: Shortcut = { key: 'Enter', hasCommand: true };
+
 const VISIBLE_ASCII_CHARACTER = /^[!-~]$/;
 const DIGIT_OR_SYMBOL = /^[^a-z]$/;
 const LETTER_OR_DIGIT_CODE = /^(?:Key|Digit)(.)$/;

@@ -71,6 +71,9 @@ export const COMMAND_BAR_SUGGESTIONS: readonly ActionId[] = [
   'shortcuts',
 ];
 
+/** The command bar also finds the items of these menus. Those of others are named after records. */
+export const COMMAND_BAR_MENUS: readonly ActionId[] = ['layout', 'arrange', 'share'];
+
 /**
  * What the keys and the command bar offer in a saved version. It is open under its canvas's id, so
  * the chat, an export or a save would act on the canvas of today.
