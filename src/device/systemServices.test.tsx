@@ -1,12 +1,14 @@
 import { createNativeError, nativeModules, nativeViewShot } from '../../test/support/nativeModules';
 
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { AppState, Platform, Settings } from 'react-native';
 
 import { PROVIDER_LABELS } from '../api/providerCatalog';
 import { getKeyRef } from '../storage/apiKeyRepository';
+import { deviceHardwareInput } from './hardwareInput';
 import { createDeviceKeepAwake } from './keepAwake';
 import { devicePrinting } from './printing';
 import { createDeviceProviderServices } from './providerServices';
@@ -15,6 +17,35 @@ import { createDeviceVoiceServices } from './voiceServices';
 
 jest.mock('llama.rn', () => ({}));
 jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { get: jest.fn() } }));
+
+describe('the key listener', () => {
+  const { KeyListener } = deviceHardwareInput;
+  const { startListening, stopListening, addListener } = nativeModules.ExpoKeyEvent;
+
+  beforeEach(() => addListener.mockReturnValue({ remove: jest.fn() }));
+
+  it('reports Control as the command modifier', () => {
+    const onKey = jest.fn();
+    const { unmount } = render(<KeyListener onKey={onKey} />);
+    const [, emitKeyPress] = addListener.mock.calls.find(([name]) => name === 'onKeyPress');
+
+    act(() => emitKeyPress({ key: Platform.OS === 'ios' ? '29' : '54', ctrlKey: true }));
+
+    expect(onKey).toHaveBeenCalledWith(
+      expect.objectContaining({ phase: 'down', code: 'KeyZ', hasCommand: true }),
+    );
+    unmount();
+  });
+
+  it('holds the key focus only while it is mounted', async () => {
+    const { unmount } = render(<KeyListener onKey={jest.fn()} />);
+    await waitFor(() => expect(startListening).toHaveBeenCalledTimes(1));
+
+    unmount();
+
+    expect(stopListening).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe('printing', () => {
   const { print, printToFileAsync } = nativeModules.ExpoPrint;

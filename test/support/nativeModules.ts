@@ -7,7 +7,7 @@ import { NativeModules } from 'react-native';
 export const nativeModules = {
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
   ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
-  ExpoKeyEvent: { startListening: jest.fn(), stopListening: jest.fn() },
+  ExpoKeyEvent: { startListening: jest.fn(), stopListening: jest.fn(), addListener: jest.fn() },
   ExpoNetwork: { getNetworkStateAsync: jest.fn() },
   ExpoPrint: { print: jest.fn(), printToFileAsync: jest.fn() },
   ExpoSecureStore: {

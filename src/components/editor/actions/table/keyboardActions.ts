@@ -42,12 +42,14 @@ export function useKeyboardActions() {
   const canvasHandle = useCanvasHandle();
   const workspaceStore = useWorkspace();
 
-  /** Ends the innermost of a mode, the selection and a panel. */
+  /** Ends the innermost of a mode, the type row, the selection and a panel. */
   function cancelInnermost({ workspace, selectedIds, setSelection }: ActionState): void {
     const topPanel = workspace.panels.at(-1);
     if (workspace.isConnecting) canvasHandle.current?.cancelConnecting();
     else if (workspace.isAddingToSelection) workspaceStore.setState({ isAddingToSelection: false });
+    else if (workspace.typeRow) workspaceStore.setState({ typeRow: undefined });
     else if (selectedIds.length > 0) setSelection([]);
+    else if (workspace.isSketching) workspaceStore.setState({ isSketching: false });
     else if (topPanel) workspace.closePanel(topPanel);
   }
 
