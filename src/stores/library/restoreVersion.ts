@@ -1,5 +1,6 @@
+import { dryRunCommands } from '../../model/commands/applyCommands';
 import type { Rejection } from '../../model/commands/rejection';
-import { findDifferences } from '../../model/comparison/differences';
+import { isDiffEmpty } from '../../model/history/diff';
 import type { Model } from '../../model/records';
 import type { LibraryStore } from './libraryStore';
 
@@ -7,6 +8,12 @@ export type RestoreResult =
   | { code: 'restored'; stepId: string }
   | { code: 'unchanged' | 'saveFailed' }
   | { code: 'rejected'; rejection: Rejection };
+
+/** A comparison would miss what it does not list, such as a saved table or the order of properties. */
+function isAlreadyRestored(model: Model, content: Model): boolean {
+  const { diff, rejections } = dryRunCommands(model, [{ type: 'replaceContent', content }], 'pro');
+  return isDiffEmpty(diff) && !rejections.some(Boolean);
+}
 
 /** Makes the canvas equal to `content` in one undo step, once its current state is a saved version. */
 export async function restoreVersion(
@@ -17,7 +24,7 @@ export async function restoreVersion(
   const editor = await library.getState().openCanvas(canvasId);
   const { model, isReadOnly } = editor.getState();
   if (isReadOnly) return { code: 'rejected', rejection: { code: 'readOnly' } };
-  if (findDifferences(model, content).length === 0) return { code: 'unchanged' };
+  if (isAlreadyRestored(model, content)) return { code: 'unchanged' };
 
   const isSaved = await library.getState().saveVersion(canvasId, { kind: 'beforeRestore' });
   if (!isSaved) return { code: 'saveFailed' };

@@ -1,7 +1,7 @@
 import { createElement } from '../../../dev/fakeModel/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
 import { createIncomingFile, HARBOUR_XML } from '../../../test/support/exchangeFiles';
-import { buildModel } from '../../../test/support/modelBuilder';
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { createTestStores } from '../../../test/support/testServices';
 import { listVersions } from '../../storage/versions/versionList';
 import { loadVersion } from '../../storage/versions/versionRepository';
@@ -235,6 +235,15 @@ describe('restoring', () => {
     await setDevSettings({ tier: 'free' });
 
     expect(await restore()).toEqual({ code: 'rejected', rejection: { code: 'readOnly' } });
+  });
+
+  it('brings back a saved table whose deletion is the only change', async () => {
+    const { library, getModel } = await openCanvas();
+    const table = { id: 'apps', name: 'Apps', kind: 'table', elementTypes: [], columns: [] };
+
+    await restoreVersion(library, canvasId, applyOrThrow(original, [{ type: 'saveTable', table }]));
+
+    expect(getModel().canvas.savedTables).toMatchObject([{ name: 'Apps' }]);
   });
 
   it('saves no version when the canvas is already the same', async () => {
