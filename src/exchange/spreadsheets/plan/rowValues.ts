@@ -2,6 +2,7 @@ import type { ConceptFields } from '../../../model/commands/command';
 import { applyPropertyEntries } from '../../../model/editing/propertyEditing';
 import { getNameKey, isSameName } from '../../../model/identity';
 import type { Element } from '../../../model/records';
+import { REPLACEMENT_CHARACTER } from '../../report';
 import { FIELD_ROLES, type FieldRole } from '../columns';
 import { normalizeCell, type SheetRow } from '../sheet';
 import type { RowOptions } from './rowOptions';
@@ -56,6 +57,11 @@ export function createRowParser(options: RowOptions): (row: SheetRow) => ParsedR
   };
 }
 
+/** write-excel-file drops the mark of an unreadable letter, which must not come back as an edit. */
+function getComparedText(text: string): string {
+  return normalizeCell(text.replaceAll(REPLACEMENT_CHARACTER, ''));
+}
+
 type Texts = Pick<Element, 'name' | 'description' | 'properties'>;
 
 export const BLANK_TEXTS: Texts = { name: '', description: '', properties: [] };
@@ -67,7 +73,7 @@ export function compareWithRow(
 ): { fields: ConceptFields; changes: FieldChange[] } {
   const fields: ConceptFields = {};
   const changes: FieldChange[] = [];
-  if (row.name !== '' && !isSameName(row.name, record.name)) {
+  if (row.name !== '' && !isSameName(getComparedText(row.name), getComparedText(record.name))) {
     fields.name = row.name;
     changes.push({ label: 'Name', before: record.name, after: row.name });
   }
@@ -83,7 +89,7 @@ export function compareWithRow(
     const before = isDescription
       ? record.description
       : (properties.find(({ name }) => isSameName(name, label))?.value ?? '');
-    if (normalizeCell(before) === text) continue;
+    if (getComparedText(before) === getComparedText(text)) continue;
 
     changes.push({ label, before, after: text });
     if (isDescription) fields.description = text;

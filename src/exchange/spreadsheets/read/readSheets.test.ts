@@ -38,6 +38,7 @@ it.each([
   ['UTF-16', Buffer.from(`\uFEFF${CSV}`, 'utf16le')],
   ['mixed line endings', Buffer.from(CSV.replace('\n', '\r\n'))],
   ['case and spaces', Buffer.from(CSV.replace('Name,Type', ' NAME , type').replace('é', 'é '))],
+  ['a stray NUL', Buffer.from(CSV.replace('Sales', 'Sales\0'))],
   ['empty rows', Buffer.from(CSV.replaceAll('\n', '\n\n,,\n'))],
   ['a title', Buffer.from(`Servers; all; sites; 2027\nSource,CMDB\n\n${CSV}`)],
 ])('reads the same rows from %s', async (_, content) => {
@@ -84,6 +85,7 @@ it.each([
   ['an .xls file', Buffer.from('d0cf11e0a1b11ae1', 'hex'), { code: 'legacyWorkbook' }],
   ['another ZIP', zipSync({ 'a.txt': strToU8('a') }), { code: 'damagedWorkbook' }],
   ['XML', Buffer.from('<?xml version="1.0"?><model/>'), { code: 'notText' }],
+  ['UTF-16 without a byte order mark', Buffer.from(CSV, 'utf16le'), { code: 'notText' }],
   ['an empty file', Buffer.from(',,\n'), { code: 'noRows' }],
   ['an empty clipboard', '', { code: 'emptyClipboard' }],
   ['50,001 rows', `Name${'\nx'.repeat(50_001)}`, { code: 'tooManyRows' }],

@@ -14,7 +14,8 @@ import { checkRowCount } from './sheetSize';
 const SPREADSHEET_EXTENSION = /\.(csv|tsv|xlsx|xlsm|xls|ods|numbers)$/i;
 /** An .xls file and an encrypted .xlsx file are both OLE compound files. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const FOREIGN_TEXT = /^\s*(<[?!a-z]|%PDF)/i;
+/** Markup, a PDF, or the run of NULs that binary data and UTF-16 without a byte order mark have. */
+const FOREIGN_TEXT = /^\s*(<[?!a-z]|%PDF)|\0.?\0/i;
 
 export interface Workbook {
   /** Those that have rows. */
@@ -31,7 +32,7 @@ function decodeText(bytes: Uint8Array): string {
   if (COMPOUND_FILE_SIGNATURE.every((byte, index) => bytes[index] === byte))
     throw createSheetRefusal({ code: 'legacyWorkbook' });
   const text = legacyHookDecode(bytes);
-  if (FOREIGN_TEXT.test(text) || text.includes('\0')) throw createSheetRefusal({ code: 'notText' });
+  if (FOREIGN_TEXT.test(text)) throw createSheetRefusal({ code: 'notText' });
   const unreadableIndex = getBOMEncoding(bytes) ? -1 : text.indexOf(REPLACEMENT_CHARACTER);
   if (unreadableIndex < 0) return text;
   const rowNumber = text.slice(0, unreadableIndex).split(/\r\n?|\n/).length;

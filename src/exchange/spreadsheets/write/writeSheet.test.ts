@@ -75,13 +75,20 @@ it('writes no formula into a workbook', async () => {
 });
 
 describe.each(WRITERS)('%s', (_, write) => {
-  async function planExport(model) {
-    const { defaultSheet } = await readSheets(await write(listTableCells(MODEL, TABLE)));
+  async function planExport(model, exportedModel = MODEL) {
+    const { defaultSheet } = await readSheets(await write(listTableCells(exportedModel, TABLE)));
     return planRows(model, createRowOptions(defaultSheet), 'pro');
   }
 
   it('changes nothing in the canvas that it came from', async () => {
     expect((await planExport(MODEL)).outcomes).toMatchObject({ unchanged: [{ title: 'CRM' }] });
+  });
+
+  it('changes no text that has unreadable letters', async () => {
+    const fields = { name: 'Caf\uFFFD', description: 'G\uFFFDn\uFFFDral' };
+    const model = applyOrThrow(MODEL, [{ type: 'updateElement', id: 'CRM', fields }]);
+
+    expect((await planExport(model, model)).commands).toEqual([]);
   });
 
   it('recreates its elements in an empty canvas', async () => {
