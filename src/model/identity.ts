@@ -17,7 +17,7 @@ export function getNameKey(name: string): string {
 }
 
 export function isSameName(firstName: string, secondName: string): boolean {
-  return getNameKey(firstName) === getNameKey(secondName);
+  return firstName === secondName || getNameKey(firstName) === getNameKey(secondName);
 }
 
 /** Equal for duplicate elements. Elements of different types can share a name. */

@@ -74,8 +74,7 @@ const FALLBACK_ORDER: readonly RelationshipType[] = [
   'association',
 ];
 
-/** The types that a new relationship may have, the most usual first and association last. */
-export function getCreatableTypes(source: EndpointType, target: EndpointType): RelationshipType[] {
+function rankCreatableTypes(source: EndpointType, target: EndpointType): RelationshipType[] {
   const allowedTypes = getAllowedTypes(source, target);
   const types = FALLBACK_ORDER.filter(
     (type) => allowedTypes.includes(type) && !isExcludedFromCreation(type, source, target),
@@ -86,4 +85,17 @@ export function getCreatableTypes(source: EndpointType, target: EndpointType): R
   );
   if (!preference) return types;
   return [preference[2], ...types.filter((type) => type !== preference[2])];
+}
+
+const creatableTypesByPair = new Map<string, readonly RelationshipType[]>();
+
+/** The types that a new relationship may have, the most usual first and association last. */
+export function getCreatableTypes(
+  source: EndpointType,
+  target: EndpointType,
+): readonly RelationshipType[] {
+  const pair = `${source} ${target}`;
+  const types = creatableTypesByPair.get(pair) ?? rankCreatableTypes(source, target);
+  creatableTypesByPair.set(pair, types);
+  return types;
 }

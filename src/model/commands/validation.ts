@@ -1,6 +1,6 @@
 import type { CommandParameters, CommandType } from './command';
 import { hasRecord, type Draft } from './draft';
-import { isSameName } from '../identity';
+import { getNameKey } from '../identity';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../limits';
 import type { Property } from '../records';
 import type { LimitedField, Rejection } from './rejection';
@@ -49,12 +49,15 @@ function validateProperties(
   const replaced = previous.filter((property) => !properties.includes(property));
   const longestName = getLongestText(replaced.map(({ name }) => name));
   const longestValue = getLongestText(replaced.map(({ value }) => value));
+  const keys = properties.map(({ name }) => getNameKey(name));
+  const previousKeys = previous.map(({ name }) => getNameKey(name));
   for (const { name, value } of properties.filter((property) => !previous.includes(property))) {
-    const countNamesakes = (list: readonly Property[]) =>
-      list.filter((other) => isSameName(other.name, name)).length;
-    const isAdded = countNamesakes(properties) > countNamesakes(previous);
-    if (isAdded && name.trim() === '') return { code: 'blankPropertyName' };
-    if (isAdded && countNamesakes(properties) > 1) return { code: 'duplicateProperty', name };
+    const key = getNameKey(name);
+    const countNamesakes = (list: readonly string[]) =>
+      list.filter((other) => other === key).length;
+    const isAdded = countNamesakes(keys) > countNamesakes(previousKeys);
+    if (isAdded && key === '') return { code: 'blankPropertyName' };
+    if (isAdded && countNamesakes(keys) > 1) return { code: 'duplicateProperty', name };
     const rejection =
       validateLength('propertyName', MAX_NAME_LENGTH, name, longestName) ??
       validateLength('propertyValue', MAX_DESCRIPTION_LENGTH, value, longestValue);

@@ -63,9 +63,9 @@ export function planRows(model: Model, options: RowOptions, tier: Tier): RowPlan
     .map((row) => ({ row, phase: getPhase(model, row) }))
     .sort((first, second) => first.phase - second.phase || first.row.number - second.row.number)
     .map(({ row }) => ({
-      ...planRow(row),
       rowNumber: row.number,
       title: getRowTitle(rowDraft, row),
+      ...planRow(row),
     }))
     .sort((first, second) => first.rowNumber - second.rowNumber);
   const outcomes: RowPlan['outcomes'] = { added: [], changed: [], unchanged: [], refused: [] };

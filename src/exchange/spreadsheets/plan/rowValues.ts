@@ -25,6 +25,10 @@ export interface ParsedRow extends Record<FieldRole, string> {
 
 const DESCRIPTION_KEY = 'description';
 
+function getPropertyKey(name: string): string {
+  return `property ${getNameKey(name)}`;
+}
+
 export function createRowParser(options: RowOptions): (row: SheetRow) => ParsedRow {
   const { columns, shouldEraseBlanks } = options;
   const indexes = new Map(
@@ -32,9 +36,7 @@ export function createRowParser(options: RowOptions): (row: SheetRow) => ParsedR
   );
   const valueColumns = columns.flatMap(({ role, title }, index) => {
     if (role === 'description') return [{ index, key: DESCRIPTION_KEY, label: 'Description' }];
-    return role === 'property'
-      ? [{ index, key: `property ${getNameKey(title)}`, label: title }]
-      : [];
+    return role === 'property' ? [{ index, key: getPropertyKey(title), label: title }] : [];
   });
 
   return ({ number, cells }) => {
@@ -62,6 +64,10 @@ function getComparedText(text: string): string {
   return normalizeCell(text.replaceAll(REPLACEMENT_CHARACTER, ''));
 }
 
+function isSameText(stored: string, cell: string): boolean {
+  return stored === cell || (stored !== '' && getComparedText(stored) === getComparedText(cell));
+}
+
 type Texts = Pick<Element, 'name' | 'description' | 'properties'>;
 
 export const BLANK_TEXTS: Texts = { name: '', description: '', properties: [] };
@@ -78,18 +84,19 @@ export function compareWithRow(
     changes.push({ label: 'Name', before: record.name, after: row.name });
   }
 
+  const propertyKeys = record.properties.map(({ name }) => getPropertyKey(name));
   const textsByKey = new Map<string, string>();
   for (const { key, label, text } of row.values) {
-    if ((textsByKey.get(key) ?? text) !== text)
-      throw new RowFaultError({ code: 'conflictingColumns', label });
+    if (textsByKey.get(key) === text) continue;
+    if (textsByKey.has(key)) throw new RowFaultError({ code: 'conflictingColumns', label });
     textsByKey.set(key, text);
 
     const properties = fields.properties ?? record.properties;
     const isDescription = key === DESCRIPTION_KEY;
     const before = isDescription
       ? record.description
-      : (properties.find(({ name }) => isSameName(name, label))?.value ?? '');
-    if (getComparedText(before) === getComparedText(text)) continue;
+      : (record.properties[propertyKeys.indexOf(key)]?.value ?? '');
+    if (isSameText(before, text)) continue;
 
     changes.push({ label, before, after: text });
     if (isDescription) fields.description = text;

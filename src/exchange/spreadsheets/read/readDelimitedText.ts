@@ -14,6 +14,7 @@ const HEAD_LENGTH = 16 * 1024;
 const ONLY_DELIMITERS = /^[,;|]*$/;
 
 function readCell(text: string): string {
+  if (text === '') return text;
   const cell = normalizeCell(replaceControls(text));
   return SPREADSHEET_ESCAPE.unescapeCell(cell.replace(EXCEL_LITERAL, '$1'));
 }
