@@ -65,7 +65,7 @@ describe('after random edits', () => {
       for (const [index, model] of models.entries()) expect(await load(index + 1)).toEqual(model);
     }));
 
-  it('loads the latest five merge bases as they were saved', () =>
+  it('loads all merge bases as they were saved', () =>
     assertForEveryHistory(async (models, { database, canvasId }) => {
       const bases = await loadMergeBases(database, canvasId);
       expect(bases.map(({ model }) => model)).toEqual([...models].reverse());
