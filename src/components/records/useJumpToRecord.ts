@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 
 import { useEditor } from '../../context/editorContext';
 import { getAppearances } from '../../model/wording/recordSummary';
+import { useWorkspace } from '../editor/workspace/workspaceContext';
 
 export interface JumpCallbacks {
   /** Called after a jump to a view or to an item on one. */
@@ -12,12 +13,14 @@ export interface JumpCallbacks {
 
 export function useJumpToRecord(callbacks: JumpCallbacks): (recordId: string) => void {
   const editor = useEditor();
+  const { closeTable } = useWorkspace().getInitialState();
   return (recordId) => {
     const { model, revealRecord } = editor.getState();
     Keyboard.dismiss();
     revealRecord(recordId);
-    if (model.views.has(recordId) || getAppearances(model, recordId).length > 0)
-      callbacks.onNavigate();
-    else callbacks.onShowDetails();
+    if (!model.views.has(recordId) && getAppearances(model, recordId).length === 0)
+      return callbacks.onShowDetails();
+    closeTable();
+    callbacks.onNavigate();
   };
 }

@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { SavedTable } from '../../model/savedTable';
 import { createStyleHook } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { SaveFailureNotice } from '../editor/overlays/SaveFailureNotice';
 import { useWorkspace } from '../editor/workspace/workspaceContext';
 import type { WorkspaceLayout } from '../editor/workspace/workspaceLayout';
 import { MatrixPage } from './matrix/MatrixPage';
@@ -19,6 +21,7 @@ export function TableHost({ table, layout }: { table: SavedTable; layout: Worksp
 
   return (
     <View style={[styles.host, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <SaveFailureNotice style={styles.notice} />
       {table.kind === 'table' ? (
         <TablePage key={table.id} definition={table} width={width} />
       ) : (
@@ -29,5 +32,6 @@ export function TableHost({ table, layout }: { table: SavedTable; layout: Worksp
 }
 
 const useStyles = createStyleHook((colors) => ({
+  notice: { margin: SPACING.md },
   host: { flex: 1, backgroundColor: colors.surfaceBackground },
 }));

@@ -13,7 +13,6 @@ import { SPACING } from '../../../theme/tokens';
 import { AgentActivityBar } from '../../chat/AgentActivityBar';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { Notice } from '../../ui/Notice';
 import { EditorFooter } from '../bars/EditorFooter';
 import { EmptyViewHint } from './EmptyViewHint';
 import { FloatingBar } from '../bars/FloatingBar';
@@ -21,21 +20,16 @@ import { ModeBar } from '../bars/ModeBar';
 import { ReadingFooter } from '../bars/ReadingFooter';
 import { useWorkspaceState } from '../workspace/workspaceContext';
 import type { WorkspaceLayout } from '../workspace/workspaceLayout';
+import { SaveFailureNotice } from './SaveFailureNotice';
 import { SelectionMenuDock } from './SelectionMenu';
 import { useClipboard } from '../actions/useClipboard';
 import { isActiveViewEmpty, useFloatingBars } from '../bars/useFloatingBars';
-import { SAVE_FAILURE } from '../actions/useSaveCanvas';
 import { useSaveStatus } from '../bars/useSaveStatus';
 
 function StatusNotice() {
-  const { library } = useStores();
   const { openUpgrade } = useFeedback();
-  const canvasId = useEditorState((state) => state.model.canvas.id);
   const isReadOnly = useEditorState((state) => state.isReadOnly);
-  if (useSaveStatus() === 'failed') {
-    const action = { label: 'Retry', onPress: () => library.getState().saveCanvas(canvasId) };
-    return <Notice {...SAVE_FAILURE} action={action} isFloating style={styles.notice} />;
-  }
+  if (useSaveStatus() === 'failed') return <SaveFailureNotice isFloating style={styles.notice} />;
   if (!isReadOnly) return null;
   return (
     <FloatingBar icon="lock-closed-outline" text={describeRejection({ code: 'readOnly' }).detail}>
