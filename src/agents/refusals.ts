@@ -28,6 +28,6 @@ export function describeRefusal(call: ToolCall, errorText: string): Refusal {
   const [cause = errorText] = FIRST_SENTENCE_PATTERN.exec(errorText) ?? [];
   return {
     title: truncateText(subject ? `${label}: ${subject}` : label, MAX_NAME_LENGTH),
-    reason: truncateText(cause, MAX_REASON_LENGTH),
+    reason: truncateText(cause.charAt(0).toUpperCase() + cause.slice(1), MAX_REASON_LENGTH),
   };
 }

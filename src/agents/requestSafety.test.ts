@@ -131,7 +131,7 @@ describe('a card', () => {
     expect(getMessages()[1]?.refusals).toEqual([
       {
         title: 'Create relationships: Billing → Server',
-        reason: 'composition is not valid from this source to this target.',
+        reason: 'Composition is not valid from this source to this target.',
       },
     ]);
   });
