@@ -93,6 +93,7 @@ export function RowImportDialog({
           <Divider />
           <View style={styles.footer}>
             <AppText variant="caption" color="mutedText" aria-live="polite" style={styles.fill}>
+              {!hasKeyColumn(preview.options.columns) && 'Choose which column holds the names.'}
               {refused.length > 0 &&
                 `${formatCount(refused.length, 'refused row')} will be left out.`}
             </AppText>
