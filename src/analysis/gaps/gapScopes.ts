@@ -13,7 +13,7 @@ export interface GapScopes {
 const BASELINE_NAME = /\b(baseline|as.?is|current|today)\b/i;
 const TARGET_NAME = /\b(target|to.?be|future)\b/i;
 
-export function getScopeKind(model: Model, scopeId: string): ScopeKind | undefined {
+function getScopeKind(model: Model, scopeId: string): ScopeKind | undefined {
   if (model.views.has(scopeId)) return 'view';
   return model.elements.get(scopeId)?.type === 'Plateau' ? 'plateau' : undefined;
 }

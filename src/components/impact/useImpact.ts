@@ -22,7 +22,7 @@ export function useImpact(): Impact | undefined {
   );
 }
 
-export function getImpactTone({ rule }: Impact) {
+function getImpactTone({ rule }: Impact) {
   return rule.direction === 'affects' ? 'error' : 'selectionStroke';
 }
 

@@ -59,7 +59,7 @@ export function matchOptional<Value>(rule: Rule<Value>): Rule<Value | undefined>
   };
 }
 
-export const COMMA: Rule<true> = ({ tokens }, startIndex) =>
+const COMMA: Rule<true> = ({ tokens }, startIndex) =>
   tokens[startIndex]?.kind === 'comma' ? [{ value: true, endIndex: startIndex + 1, cost: 0 }] : [];
 
 function compilePart(part: Part): Rule<unknown> {
