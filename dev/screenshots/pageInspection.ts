@@ -27,6 +27,8 @@ export function findControlFaults(page: Page): Promise<string[]> {
       ].flatMap((control) => {
         const { width, height } = control.getBoundingClientRect();
         if (width === 0 || control.closest('[aria-hidden="true"]')) return [];
+        // WCAG exempts a link within a sentence from the target size.
+        if (control.getAttribute('role') === 'link' && control.tagName === 'SPAN') return [];
         const label = control.getAttribute('aria-label') ?? control.innerText;
         const faults = [
           !label && 'has no label',
