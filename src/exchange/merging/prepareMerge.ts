@@ -5,6 +5,8 @@ import type { Model } from '../../model/records';
 import type { ImportedFile, ImportOptions } from '../importModel';
 import { createContentFilter } from './contentFilter';
 import { findBase, type BaseCandidate } from './findBase';
+import { collapseFolderCopies } from './folderCopies';
+import { findImpliedDifferences } from './impliedDifferences';
 import { getModelKey, isRelated, matchIds, separateIds } from './matchIds';
 import { projectModel } from './projection';
 
@@ -30,30 +32,47 @@ export function* createMergeTask(
   const isSameModel =
     getModelKey(file.model.canvas) === getModelKey(ours.canvas) || isRelated(matched, ours);
   const completeFile = isSameModel ? matched : matchIds(separateIds(file.model, ours), known);
-  const theirs = filterContent(completeFile);
+  const filteredFile = filterContent(completeFile);
 
-  const base = yield* runSubtask(findBase(ours, theirs, candidates), 0, 0.2);
+  const base = yield* runSubtask(findBase(ours, filteredFile, candidates), 0, 0.2);
+  const format = file.model.canvas.originalFormat;
   const reference = base?.model ?? ours;
   const isComparable = base
-    ? base.origin !== 'export' && reference.canvas.originalFormat === theirs.canvas.originalFormat
+    ? base.origin !== 'export' && reference.canvas.originalFormat === format
     : !isSameModel;
-  const projection = filterContent(
-    isComparable
-      ? reference
-      : yield* runSubtask(projectModel(reference, theirs, options), 0.2, 0.9),
+  const isArchiExport = !isComparable && format === 'archi';
+  const normalizeFolders = (model: Model) =>
+    isArchiExport ? collapseFolderCopies(model, reference) : model;
+  const theirs = normalizeFolders(filteredFile);
+  const projection = normalizeFolders(
+    filterContent(
+      isComparable
+        ? reference
+        : yield* runSubtask(projectModel(reference, filteredFile, options), 0.2, 0.9),
+    ),
   );
+  const impliedDifferences = isArchiExport
+    ? findImpliedDifferences({ base: reference, projection, theirs })
+    : [];
   yield 0.9;
 
   function getNextBase(): Model {
     if (!base && !isSameModel) return completeFile;
     if (isComparable && theirs === completeFile) return theirs;
-    const update = planMerge({ ours: reference, theirs, base: reference, projection });
+    const update = planMerge({
+      ours: reference,
+      theirs,
+      base: reference,
+      projection,
+      impliedDifferences,
+    });
     const model = combineChanges(update, update.changes);
     const { exchangeId } = theirs.canvas;
     return { ...model, canvas: { ...model.canvas, exchangeId, originalFormat: undefined } };
   }
 
-  return { plan: planMerge({ ours, theirs, base: base?.model, projection }), getNextBase };
+  const plan = planMerge({ ours, theirs, base: base?.model, projection, impliedDifferences });
+  return { plan, getNextBase };
 }
 
 /** Runs createMergeTask without a pause. */

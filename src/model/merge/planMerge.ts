@@ -26,10 +26,12 @@ interface MergeInput extends Sides {
    * that format drops or rewrites then does not count as a change.
    */
   projection?: Model;
+  /** Count as changes of the file, except in a field that was changed or a record that was deleted here. */
+  impliedDifferences?: readonly Difference[];
 }
 
 /** Each change and conflict leads from `ours` to `theirs`: accepting it takes the file's side. */
-export interface MergePlan extends Omit<MergeInput, 'projection'> {
+export interface MergePlan extends Omit<MergeInput, 'projection' | 'impliedDifferences'> {
   /** Made in the file only. */
   changes: Change[];
   /** An `added` conflict was deleted here and used in the file, and a `deleted` one the reverse. */
@@ -131,18 +133,25 @@ export function planMerge({
   theirs,
   base,
   projection = base ?? ours,
+  impliedDifferences = [],
 }: MergeInput): MergePlan {
   const models = { before: ours, after: theirs };
-  const incomingDifferences = findDifferences(projection, theirs);
+  const localDifferences = base ? findDifferences(base, ours) : [];
+  const local = createEditLog(ours, localDifferences);
+  const incomingDifferences = [
+    ...findDifferences(projection, theirs),
+    ...impliedDifferences.filter(
+      (difference) => !local.hasChanged(difference) && !local.deletedIds.has(difference.id),
+    ),
+  ];
   const differences = findDifferences(
     ours,
     theirs,
     new Set(incomingDifferences.map(({ id }) => id)),
   );
-  const localDifferences = base ? findDifferences(base, ours) : [];
   const incoming = createEditLog(theirs, incomingDifferences);
   const { changes, conflicts } = base
-    ? planThreeWay(models, differences, createEditLog(ours, localDifferences), incoming)
+    ? planThreeWay(models, differences, local, incoming)
     : planTwoWay(models, differences, incoming);
   return {
     ours,

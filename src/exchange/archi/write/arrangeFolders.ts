@@ -15,6 +15,16 @@ export interface FolderBranch {
   members: FolderMember[];
 }
 
+/** The id of the copy of a folder in `section`. A merge may have added an earlier copy to `folders`. */
+export function getFolderCopyId(
+  folders: Model['folders'],
+  folderId: string,
+  section: FolderSection,
+): string {
+  const id = deriveId(folderId, section);
+  return folders.has(id) ? getFolderCopyId(folders, id, section) : id;
+}
+
 /**
  * Archi requires each record to be within the standard top-level folder of its section. Any other
  * top-level folder is therefore repeated inside the standard folder of each section that it holds.
@@ -30,7 +40,8 @@ export function arrangeFolders(model: Model): FolderBranch[] {
     const existing = branchesBySection.get(section);
     if (existing) return existing;
 
-    const id = section && branchesBySection.size > 0 ? deriveId(folder.id, section) : folder.id;
+    const isCopy = section && branchesBySection.size > 0;
+    const id = isCopy ? getFolderCopyId(model.folders, folder.id, section) : folder.id;
     const branch: FolderBranch = { folder: { ...folder, id }, subfolders: [], members: [] };
     branches.set(folder.id, branchesBySection.set(section, branch));
     const parent = model.folders.get(folder.parentId);

@@ -1,0 +1,81 @@
+import { getDrawnType, getTypeDefaults } from '../../model/appearance/styleDefaults';
+import type { Difference } from '../../model/comparison/differences';
+import { findChangedFields } from '../../model/comparison/fields';
+import { collectReferencedIds } from '../../model/queries/references';
+import type { Model } from '../../model/records';
+
+interface ExportedModels {
+  base: Model;
+  /** `base` after an export to Archi's format and an import. */
+  projection: Model;
+  theirs: Model;
+}
+
+/** Each style key whose default an Archi export writes out, with the key of that default. */
+const RESOLVED_STYLE_KEYS = [
+  ['figure', 'figure'],
+  ['textAlignment', 'textAlignment'],
+  ['textPosition', 'textPosition'],
+  ['fillColor', 'fillOpacity'],
+] as const;
+
+/** A section folder that the export made is an addition once the file has edited it. */
+function findEditedFolders({ base, projection, theirs }: ExportedModels): Difference[] {
+  return [...theirs.folders.values()].flatMap((folder): Difference[] => {
+    const exported = projection.folders.get(folder.id);
+    const isEdited = exported && findChangedFields(exported, folder).length > 0;
+    return isEdited && !base.folders.has(folder.id)
+      ? [{ table: 'folders', id: folder.id, kind: 'added' }]
+      : [];
+  });
+}
+
+/** A default depends on the node's children and element type, which the file may have changed. */
+function findOutdatedDefaults({ base, theirs }: ExportedModels): Difference[] {
+  const baseParentIds = collectReferencedIds(base.nodes, ({ parentId }) => parentId);
+  const theirParentIds = collectReferencedIds(theirs.nodes, ({ parentId }) => parentId);
+  return [...theirs.nodes.values()].flatMap((node) => {
+    const baseNode = base.nodes.get(node.id);
+    if (!baseNode) return [];
+    const before = getTypeDefaults(getDrawnType(base, baseNode), baseParentIds.has(node.id));
+    const after = getTypeDefaults(getDrawnType(theirs, node), theirParentIds.has(node.id));
+    if (before === after) return [];
+    return RESOLVED_STYLE_KEYS.filter(
+      ([key, defaultKey]) => !baseNode.style?.[key] && before[defaultKey] !== after[defaultKey],
+    ).map(([key]): Difference => ({
+      table: 'nodes',
+      id: node.id,
+      kind: 'changed',
+      field: `style:${key}`,
+    }));
+  });
+}
+
+/** The export converts attachments to joints, which no longer follow an end that the file moves or resizes. */
+function findOutdatedRoutes({ base, projection, theirs }: ExportedModels): Difference[] {
+  function hasOtherBounds(nodeId: string | undefined): boolean {
+    const before = projection.nodes.get(nodeId);
+    const after = theirs.nodes.get(nodeId);
+    return (['x', 'y', 'width', 'height'] as const).some((key) => before?.[key] !== after?.[key]);
+  }
+
+  return [...theirs.connections.values()].flatMap(({ id, sourceId, targetId }): Difference[] => {
+    const original = base.connections.get(id);
+    const hasAttachment = original?.sourceAttachment ?? original?.targetAttachment;
+    return hasAttachment && [sourceId, targetId].some(hasOtherBounds)
+      ? [{ table: 'connections', id, kind: 'changed', field: 'route' }]
+      : [];
+  });
+}
+
+/**
+ * What an Archi export derived from `base`, and would derive differently after the file's edits.
+ * `base` must store it explicitly to equal `theirs`, although `projection` has it already.
+ */
+export function findImpliedDifferences(models: ExportedModels): Difference[] {
+  return [
+    ...findEditedFolders(models),
+    ...findOutdatedDefaults(models),
+    ...findOutdatedRoutes(models),
+  ];
+}
