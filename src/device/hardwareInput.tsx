@@ -2,6 +2,7 @@ import { useKeyEventListener } from 'expo-key-event';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type {
   HardwareInputService,
@@ -53,17 +54,18 @@ function KeyListener({ onKey }: KeyListenerProps) {
 function IosScrollArea({ onScroll, children }: ScrollAreaProps) {
   const pan = Gesture.Pan()
     .enableTrackpadTwoFingerGesture(true)
-    .runOnJS(true)
     .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
       if (numberOfPointers === 0)
-        onScroll({ point: { x, y }, offset: { x: changeX, y: changeY }, scale: 1 });
+        scheduleOnRN(onScroll, { point: { x, y }, offset: { x: changeX, y: changeY }, scale: 1 });
     });
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ numberOfPointers, focalX, focalY, scaleChange }) => {
-      if (numberOfPointers === 0)
-        onScroll({ point: { x: focalX, y: focalY }, offset: { x: 0, y: 0 }, scale: scaleChange });
-    });
+  const pinch = Gesture.Pinch().onChange(({ numberOfPointers, focalX, focalY, scaleChange }) => {
+    if (numberOfPointers === 0)
+      scheduleOnRN(onScroll, {
+        point: { x: focalX, y: focalY },
+        offset: { x: 0, y: 0 },
+        scale: scaleChange,
+      });
+  });
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>

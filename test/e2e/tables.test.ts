@@ -121,24 +121,28 @@ testApp('a matrix cell adds and removes its relationship', {}, async (app) => {
   await app.getByLabel('HR portal serves Hire staff: no').waitFor();
 });
 
-testApp('a large matrix renders what is visible, under fixed headers', {}, async (app) => {
-  await openModel(app, createLargeModel());
-  await openTable(app, 'matrix Large');
-  const rowHeader = await getBounds(app, /^App 9,/);
-  const columnHeader = await getBounds(app, /^Process 506,/);
+testApp(
+  'a large matrix renders what is visible, under fixed headers',
+  { tier: 'pro' },
+  async (app) => {
+    await openModel(app, createLargeModel());
+    await openTable(app, 'matrix Large');
+    const rowHeader = await getBounds(app, /^App 9,/);
+    const columnHeader = await getBounds(app, /^Process 506,/);
 
-  await app.touch.dragBetween({ x: 900, y: 500 }, { x: 600, y: 500 });
-  await app.touch.dragBetween({ x: 700, y: 600 }, { x: 700, y: 400 });
+    await app.touch.dragBetween({ x: 900, y: 500 }, { x: 600, y: 500 });
+    await app.touch.dragBetween({ x: 700, y: 600 }, { x: 700, y: 400 });
 
-  await waitUntil(async () => {
-    const cell = await getBounds(app, 'App 9 serves Process 506: no');
-    expect(cell.x).toBeLessThan(columnHeader.x);
-    expect(cell.y).toBeLessThan(rowHeader.y);
-    expect(await getBounds(app, /^App 9,/)).toMatchObject({ x: rowHeader.x, y: cell.y });
-    expect(await getBounds(app, /^Process 506,/)).toMatchObject({ x: cell.x, y: columnHeader.y });
-  });
-  expect(await app.page.getByLabel(/ serves Process /).count()).toBeLessThan(400);
-});
+    await waitUntil(async () => {
+      const cell = await getBounds(app, 'App 9 serves Process 506: no');
+      expect(cell.x).toBeLessThan(columnHeader.x);
+      expect(cell.y).toBeLessThan(rowHeader.y);
+      expect(await getBounds(app, /^App 9,/)).toMatchObject({ x: rowHeader.x, y: cell.y });
+      expect(await getBounds(app, /^Process 506,/)).toMatchObject({ x: cell.x, y: columnHeader.y });
+    });
+    expect(await app.page.getByLabel(/ serves Process /).count()).toBeLessThan(400);
+  },
+);
 
 testApp('a reader sorts a suggested table without changing the canvas', {}, async (app) => {
   const model = createPortfolioModel();

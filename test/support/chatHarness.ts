@@ -65,14 +65,12 @@ export async function createChatHarness({
   const { stores, services } = context;
   const canvasId = model.canvas.id;
   const { client, requests } = createQueuedModel([...replies]);
-  stores.providers
-    .getState()
-    .setOverride({
-      label: 'Test',
-      privacyNote: '',
-      isPrivate: true,
-      client: { ...client, contextSize },
-    });
+  stores.providers.getState().setOverride({
+    label: 'Test',
+    privacyNote: '',
+    isPrivate: true,
+    client: { ...client, contextSize },
+  });
   if (!stores.library.getState().summaries.has(canvasId))
     stores.library.getState().addCanvas(model);
   const editor = await stores.library.getState().openCanvas(canvasId);

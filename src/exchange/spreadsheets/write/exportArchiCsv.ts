@@ -53,7 +53,7 @@ export function exportArchiCsv(model: Model): Uint8Array {
     concept.name,
     concept.description,
     ...endIds,
-    model.specializations.get(concept.specializationId ?? '')?.name ?? '',
+    model.specializations.get(concept.specializationId)?.name ?? '',
   ];
   const listPropertyRows = (concept: Concept) => {
     const attribute = getAttribute(concept);
