@@ -46,7 +46,7 @@ async function typeTranscript(text: string): Promise<void> {
 }
 
 function waitForBuilderToClose(): Promise<void> {
-  return waitFor(() => expect(screen.queryByText('Voice builder')).toBeNull());
+  return waitFor(() => expect(screen.queryByText('Voice builder')).not.toBeOnTheScreen());
 }
 
 it('check 10: with the microphone refused, Voice shows the Settings prompt', async () => {
