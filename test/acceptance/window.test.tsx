@@ -7,6 +7,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppTextInput } from '../../src/components/ui/AppTextInput';
 import { OverlayProvider } from '../../src/components/ui/Overlay';
 import { Sheet } from '../../src/components/ui/Sheet';
+import { AppContext } from '../../src/context/appContext';
+import { createKeyboardStore } from '../../src/stores/keyboard/keyboardStore';
 import { createCanvasDriver } from '../support/canvasDriver';
 import { hideKeyboard, showKeyboard } from '../support/keyboardEvents';
 import { buildModel } from '../support/modelBuilder';
@@ -178,11 +180,13 @@ describe.each([[['70%']], [undefined]])('a sheet with the heights %j', (heights)
   async function openSheet() {
     await resizeWindow(IPAD_SCREEN);
     await renderAsync(
-      <OverlayProvider>
-        <Sheet heights={heights} onClose={jest.fn()}>
-          <AppTextInput aria-label="Search" />
-        </Sheet>
-      </OverlayProvider>,
+      <AppContext value={{ stores: { keyboard: createKeyboardStore() } }}>
+        <OverlayProvider>
+          <Sheet heights={heights} onClose={jest.fn()}>
+            <AppTextInput aria-label="Search" />
+          </Sheet>
+        </OverlayProvider>
+      </AppContext>,
       { wrapper: GestureHandlerRootView },
     );
     const restingClearance = getBottomClearance('Search');
