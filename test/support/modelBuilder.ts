@@ -11,7 +11,7 @@ interface ModelSpecification {
   /** Keys are both id and name. The node of element "A" has the id "A-node". */
   elements?: Record<string, ElementType | { type: ElementType; x: number; y: number }>;
   /** The relationship has the id "A-serving-B", and its connection "A-serving-B-connection". */
-  relationships?: [source: string, type: RelationshipType, target: string][];
+  relationships?: (readonly [source: string, type: RelationshipType, target: string])[];
 }
 
 /** Applies commands on the Pro tier, and throws when one is rejected. */
