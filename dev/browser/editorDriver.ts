@@ -72,7 +72,7 @@ export async function dragFromPalette(
 
 /** Replaces the text of the open inline editor, by typing, and confirms it. */
 export async function typeInlineText(app: AppDriver, text: string): Promise<void> {
-  const input = app.getByLabel(/^Edit (name|label)$/).and(app.page.locator('input:focus'));
+  const input = app.getByLabel('Edit name').and(app.page.locator('input:focus'));
   await input.fill(text);
   await input.press('Enter');
   await input.waitFor({ state: 'detached' });

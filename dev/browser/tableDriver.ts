@@ -6,7 +6,7 @@ export async function openTable(app: AppDriver, kindAndName: string): Promise<vo
   await openViews(app);
   await app.tapLabel('Tables');
   await app.tapLabel(`Open ${kindAndName}`);
-  await app.getByLabel('Back to the diagram').waitFor();
+  await app.getByLabel('Back to the view').waitFor();
   if (app.size !== 'phone') await app.tapLabel('Close panel');
   await app.getByLabel('Search tables').waitFor({ state: 'detached' });
 }

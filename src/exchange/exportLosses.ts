@@ -80,7 +80,7 @@ function listExchangeLosses(model: Model): ExportLoss[] {
   return [
     { label: 'Images', count: findUsedImages(model).length },
     {
-      label: 'Sketches and canvases',
+      label: 'Archi sketches and canvases',
       count: countItems(views.values(), ({ kind }) => kind),
       outcome: 'Become plain views',
     },

@@ -179,7 +179,7 @@ describe('the losses that an export announces', () => {
   it('list what only Archi’s format holds', () => {
     expect(formatLosses(BAKERY_ZIP, 'exchange')).toEqual([
       'Images (1)',
-      'Sketches and canvases (2)',
+      'Archi sketches and canvases (2)',
       'Label expressions (1)',
       'Legends (1)',
       'Figures, line styles and text layout (15)',

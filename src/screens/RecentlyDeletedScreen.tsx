@@ -32,7 +32,7 @@ function NoCanvases() {
         title="Deleted canvases can't be read"
         detail="Lintel couldn't read its storage, and has changed nothing."
       >
-        <Button label="Try again" variant="tinted" onPress={refresh} />
+        <Button label="Retry" variant="tinted" onPress={refresh} />
       </EmptyState>
     );
   if (isFree)

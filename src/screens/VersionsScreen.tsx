@@ -60,7 +60,7 @@ export function VersionsScreen({
           title="The versions can't be read"
           detail="Lintel couldn't read its storage, and has changed nothing."
         >
-          <Button label="Try again" variant="tinted" onPress={reloadList} />
+          <Button label="Retry" variant="tinted" onPress={reloadList} />
         </EmptyState>
       );
     return (

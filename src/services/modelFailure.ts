@@ -24,7 +24,7 @@ export function describeModelFailure(failure: ModelFailure): FailureDescription 
     case 'overloaded':
       return { title: 'The provider is busy', detail: 'Try again in a moment.' };
     case 'modelLoading':
-      return { title: 'The model is still loading', detail: 'Try again in a moment.' };
+      return { title: 'The AI model is still loading', detail: 'Try again in a moment.' };
     case 'serverError':
       return { title: 'The provider had a problem', detail: failure.detail };
     case 'accessDenied':
@@ -34,7 +34,7 @@ export function describeModelFailure(failure: ModelFailure): FailureDescription 
           'Check that the server, and any proxy in front of it, accepts this device and its key.',
       };
     case 'timeout':
-      return { title: 'Timed out', detail: 'The model did not answer in time.' };
+      return { title: 'Timed out', detail: 'The AI model did not answer in time.' };
     case 'offline':
       return { title: 'Offline – use a local or on-device model' };
     case 'serverUnreachable':
@@ -45,17 +45,17 @@ export function describeModelFailure(failure: ModelFailure): FailureDescription 
       };
     case 'modelNotFound':
       return {
-        title: 'Model not found',
+        title: 'AI model not found',
         detail: `“${failure.model}” is not available. Choose another under AI provider.`,
       };
     case 'toolsUnsupported':
       return {
-        title: "This model can't use the modelling tools",
+        title: "This AI model can't use the modelling tools",
         detail: 'Choose a model that supports tool calling.',
       };
     case 'contextFull':
       return {
-        title: 'Too much for this model',
+        title: 'Too much for this AI model',
         detail: 'Ask for less at once, or choose a model with a larger context.',
       };
     case 'truncated':
@@ -64,9 +64,9 @@ export function describeModelFailure(failure: ModelFailure): FailureDescription 
         detail: 'None of it was applied. Ask for less at once.',
       };
     case 'refused':
-      return { title: 'The model declined this request', detail: 'Try wording it differently.' };
+      return { title: 'The AI model declined this request', detail: 'Try wording it differently.' };
     case 'emptyReply':
-      return { title: 'The model sent an empty reply' };
+      return { title: 'The AI model sent an empty reply' };
     case 'malformedReply':
       return { title: "The reply couldn't be read", detail: 'None of it was applied.' };
     case 'replyTooLarge':

@@ -10,7 +10,7 @@ import { pressLabel, renderApp } from '../support/renderApp';
 import { createTestStores } from '../support/testServices';
 
 async function dragFromPalette(type: ElementType): Promise<void> {
-  await screen.findByLabelText('Search elements');
+  await screen.findByLabelText('Search types');
   const dropEvent = { absoluteX: 600, absoluteY: 400 };
   await act(async () =>
     fireGestureHandler(getByGestureTestId(`palette-${type}`), [
@@ -181,7 +181,7 @@ it('offers no palette and no editing once Pro has lapsed', async () => {
   await app.setDevSettings({ tier: 'free' });
 
   expect(await screen.findByText('Read-only · 1 element')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Search elements')).toBeNull();
+  expect(screen.queryByLabelText('Search types')).toBeNull();
   expect(screen.queryByLabelText('Delete')).toBeNull();
 });
 

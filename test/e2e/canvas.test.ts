@@ -105,6 +105,7 @@ testApp('the free tier shares the screen and the whole view as images', {}, asyn
 
   for (const label of [/^Share screen/, /^Share whole view/]) {
     await tapToolbarAction(app, 'Share');
+    await app.tapLabel('Picture');
     const [download] = await Promise.all([app.page.waitForEvent('download'), app.tapLabel(label)]);
     const png = await readFile(await download.path());
 

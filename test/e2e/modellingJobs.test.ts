@@ -123,7 +123,7 @@ testApp(
       await canvas.tapNode(source);
       await canvas.dragFromConnectHandle(source, target);
       await pickRelationship(app, 'Flow');
-      await app.tapLabel('Edit label');
+      await app.tapLabel('Rename');
       await typeInlineText(app, label);
     }
 

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { AppDriver } from '../../dev/browser/appDriver';
 import { createCanvasDriver } from '../../dev/browser/canvasDriver';
 import { openModel, tapInSheet, tapToolbarAction } from '../../dev/browser/editorDriver';
-import { downloadExport } from '../../dev/browser/exchangeDriver';
+import { downloadFile } from '../../dev/browser/exchangeDriver';
 import { waitForPanel } from '../../dev/browser/panelDriver';
 import { createReviewModel } from '../../dev/reviewModel';
 import { testApp } from './support/appTest';
@@ -50,7 +50,9 @@ testApp('Share screen leaves out what the panels cover', { tier: 'pro' }, async 
   await waitForPanel(app, 'Ledger');
   const visibleArea = await app.page.getByTestId('diagram-visible-area').boundingBox();
 
-  const { bytes } = await downloadExport(app, /^Share screen/);
+  await tapToolbarAction(app, 'Share');
+  await app.tapLabel('Picture');
+  const { bytes } = await downloadFile(app, /^Share screen/);
 
   expect(bytes.readUInt32BE(PNG_WIDTH_OFFSET)).toBe(visibleArea.width);
   await waitForPanel(app, 'Ledger');

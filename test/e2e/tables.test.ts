@@ -73,7 +73,7 @@ testApp('a sorted table is still sorted after a reload', { tier: 'pro' }, async 
 
   await app.tapLabel('Cost column');
   await tapMenuItem(app, 'Sort descending');
-  await app.tapLabel('Back to the diagram');
+  await app.tapLabel('Back to the view');
   await app.waitForText(/^Saved · /);
   await app.reload();
 
@@ -117,7 +117,7 @@ testApp('a matrix cell adds and removes its relationship', {}, async (app) => {
   await app.tapLabel('HR portal serves Hire staff: no');
   await app.tapLabel('HR portal serves Hire staff: direct');
 
-  await app.waitForText('Removed the relationship from HR portal to Hire staff');
+  await app.waitForText('Deleted the relationship from HR portal to Hire staff');
   await app.getByLabel('HR portal serves Hire staff: no').waitFor();
 });
 

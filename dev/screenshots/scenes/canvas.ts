@@ -27,8 +27,9 @@ export default [
       await app.touch.dispatchTouches('touchEnd', []);
 
       await tapToolbarAction(app, 'Share');
-      await app.getByLabel(/^Share whole view/).waitFor();
       await captureState('share-menu');
+      await app.tapLabel('Picture');
+      await captureState('picture-menu');
     },
   },
   {

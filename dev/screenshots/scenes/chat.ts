@@ -81,7 +81,7 @@ export default [
       await app.tapLabel('Multi');
       await requestAndWait(app, 'Add billing to the order flow and show where it runs.');
       await captureState('multi');
-      await app.tapLabel(/^Show on the canvas/);
+      await app.tapLabel(/^Show on the view/);
       await captureState('revealed');
       if (app.size === 'phone') await tapToolbarAction(app, 'AI');
       await app.tapLabel('Undo: Created 3 elements');
@@ -215,14 +215,14 @@ export default [
         server.enqueueReply({ text: FORMATTED_REPLY });
         const finishLoad = server.delayModelLoad();
         await sendChatMessage(app, 'What runs where?');
-        await app.waitForText('The server is loading the model…');
+        await app.waitForText('The server is loading the AI model…');
         await captureState('loading');
         finishLoad();
         await waitForRunEnd(app);
         await captureState('formatted');
         server.delayModelLoad();
         await sendChatMessage(app, 'Add a node named Mainframe');
-        await app.waitForText('The server is loading the model…');
+        await app.waitForText('The server is loading the AI model…');
         await app.page.evaluate(() => lintel.stores.providers.getState().removeProvider('ollama'));
         await app.waitForText('Stopped');
         await captureState('removed');

@@ -67,8 +67,8 @@ export default [
     async run(app, captureState) {
       await openModel(app, createBakeryModel());
       await selectRecords(app, ['Web shop-flow-Chill-connection']);
-      await app.tapLabel('Edit label');
-      await app.page.getByRole('textbox', { name: 'Edit label' }).fill('orders');
+      await app.tapLabel('Rename');
+      await app.page.getByRole('textbox', { name: 'Edit name' }).fill('orders');
       await app.waitForText('Already connected that way');
       await captureState('duplicate');
     },

@@ -125,7 +125,7 @@ export default [
       await captureState('adding');
       await app.tapLabel('Done');
       await captureState('several');
-      await app.tapLabel('Arrange');
+      await app.tapLabel('Align');
       await captureState('arrange');
       await app.tapLabel('Align left');
       await app.tapLabel('More actions');

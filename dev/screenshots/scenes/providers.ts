@@ -16,7 +16,7 @@ const FAILURES = [
   ['rate-limited', 429, 'Slow down', 'Rate limited'],
   ['no-credit', 402, 'Payment required', 'No credit left'],
   ['busy', 503, 'Overloaded', 'The provider is busy'],
-  ['unknown-model', 404, 'The model does not exist', 'Model not found'],
+  ['unknown-model', 404, 'The model does not exist', 'AI model not found'],
   ['other-error', 400, 'This region is not supported.', 'The request failed'],
 ] as const;
 
@@ -64,7 +64,7 @@ export default [
           await testConnection(app, title);
           await captureState(stateName);
         }
-        await testConnection(app, "This model can't use the modelling tools");
+        await testConnection(app, "This AI model can't use the modelling tools");
         await captureState('no-tools');
         await app.page.context().setOffline(true);
         await testConnection(app, /^Offline/);

@@ -27,7 +27,7 @@ export default [
       const respondWithNothing = await request;
       await captureState('working');
       await respondWithNothing();
-      await app.waitForText('The report could not be made');
+      await app.waitForText("Couldn't make the report");
       await captureState('failed');
     },
   },

@@ -102,7 +102,7 @@ export default [
     },
   },
   {
-    name: 'recently-deleted',
+    name: 'versions-deleted',
     options: { tier: 'pro' },
     async run(app, captureState) {
       const models = [MODEL, ...TEMPLATES.slice(0, 2).map((item) => buildStarterModel(item))];

@@ -31,15 +31,15 @@ const FIRST_TOKEN_TIMEOUT_MS = 300_000;
 
 const UNLOADED_FAILURE: ModelFailure = {
   code: 'providerError',
-  detail: 'The model was unloaded before it finished. Keep Lintel open while it works.',
+  detail: 'The AI model was unloaded before it finished. Keep Lintel open while it works.',
 };
 const MISSING_FILE_FAILURE: ModelFailure = {
   code: 'providerError',
-  detail: 'The model is no longer on this device. Add it again under AI provider.',
+  detail: 'The AI model is no longer on this device. Add it again under AI provider.',
 };
 const OVERSIZED_FILE_FAILURE: ModelFailure = {
   code: 'providerError',
-  detail: "This model needs more than half of this device's memory. Choose a smaller one.",
+  detail: "This AI model needs more than half of this device's memory. Choose a smaller one.",
 };
 
 /** One chat call. `end` answers the caller at once, while the native work winds down. */

@@ -22,7 +22,7 @@ import { useCanvasId, useChatEntry } from './useChat';
 
 const NO_PROVIDER_TEXTS = {
   title: 'Choose an AI provider',
-  detail: 'Use your own API key, a server on your network, or a model on this device.',
+  detail: 'Use your own API key, a server on your network, or an AI model on this device.',
 };
 
 interface PanelProps {

@@ -28,7 +28,7 @@ export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }
         numberOfLines={2}
         style={styles.text}
       >
-        {isModelLoading ? 'The server is loading the model…' : formatRunStatus(pendingMessage)}
+        {isModelLoading ? 'The server is loading the AI model…' : formatRunStatus(pendingMessage)}
       </AppText>
       <Button
         variant="link"

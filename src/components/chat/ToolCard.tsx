@@ -77,7 +77,7 @@ export function ToolCard({ messageId, batch, onReveal }: ToolCardProps) {
     <View style={[styles.card, !isUndone && styles.applied]}>
       {isRevertible ? (
         <Touchable
-          aria-label={`Show on the canvas: ${title} ${detail}`}
+          aria-label={`Show on the view: ${title} ${detail}`}
           onPress={revealChanges}
           style={styles.summary}
         >

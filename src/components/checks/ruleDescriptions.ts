@@ -36,7 +36,7 @@ export const RULE_DESCRIPTIONS: Record<CheckRule, RuleDescription> = {
   'unused-relationship': {
     title: 'Relationships in no view',
     fixedTitle: 'Relationship drawn',
-    explanation: 'They are part of the model, but no line or nesting shows them.',
+    explanation: 'They are part of the model, but no connector or nesting shows them.',
     severity: 'suggestion',
   },
   'empty-view': {

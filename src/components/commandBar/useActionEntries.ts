@@ -29,7 +29,7 @@ export function useActionEntries(actionIds: readonly ActionId[]): ActionEntry[] 
         ...{ icon, isLocked, isDestructive },
       },
       ...menuItems
-        .filter(({ isDisabled }) => !isDisabled)
+        .filter(({ isDisabled, hasSubmenu }) => !isDisabled && !hasSubmenu)
         .map((item) => ({ icon, ...item, menuTitle: title })),
     ];
   }

@@ -19,7 +19,7 @@ const TEXTS = {
   archi: {
     title: 'Only exchange XML holds these',
     message: 'The Archi file will leave them out. Your canvas keeps them.',
-    alternative: { format: 'exchange', label: 'Export as XML' },
+    alternative: { format: 'exchange', label: 'Export as exchange XML' },
   },
 } as const;
 

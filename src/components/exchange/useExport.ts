@@ -39,7 +39,7 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
           logError('Exporting a model failed', error);
           showToast({
             tone: 'error',
-            title: 'The model could not be exported',
+            title: "Couldn't export the model",
             detail: getFailureAdvice(error),
             action: { label: 'Retry', onPress: () => void shareModel(format) },
           });

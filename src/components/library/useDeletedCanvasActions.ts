@@ -27,7 +27,7 @@ export function useDeletedCanvasActions() {
       : formatCount(canvases.length, 'canvas', 'canvases');
     const isConfirmed = await requestConfirmation({
       title: `Delete ${subject} permanently?`,
-      message: `${onlyCanvas ? 'Its' : 'Their'} elements, views, chats and versions are removed from this device. This can't be undone.`,
+      message: `${onlyCanvas ? 'Its' : 'Their'} elements, views, chats and versions are deleted from this device. This can't be undone.`,
       confirmLabel: 'Delete permanently',
       isDestructive: true,
     });

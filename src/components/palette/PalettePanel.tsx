@@ -78,7 +78,7 @@ export function PalettePanel({
     <>
       <View style={styles.searchRow}>
         <SearchField
-          placeholder="Search elements"
+          placeholder="Search types"
           value={query}
           onChangeText={setQuery}
           autoFocus={isSearchFocused}

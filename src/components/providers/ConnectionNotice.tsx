@@ -12,13 +12,17 @@ export function ConnectionNotice({ state, onStop }: { state: ConnectionState; on
           tone="info"
           icon="pulse-outline"
           title="Testing…"
-          detail="Asking the model for one small tool call."
+          detail="Asking the AI model for one small tool call."
           action={{ label: 'Stop', onPress: onStop }}
         />
       );
     case 'connected':
       return (
-        <Notice tone="success" title="Connected" detail="This model can use the modelling tools." />
+        <Notice
+          tone="success"
+          title="Connected"
+          detail="This AI model can use the modelling tools."
+        />
       );
     case 'failed':
       return <Notice tone="error" {...describeSetupFailure(state.failure)} />;

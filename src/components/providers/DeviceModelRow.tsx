@@ -27,7 +27,7 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
 
   function confirmDeletion(): Promise<boolean> {
     return requestConfirmation({
-      title: isTransferring ? 'Cancel the download?' : 'Delete this model?',
+      title: isTransferring ? 'Cancel the download?' : 'Delete this AI model?',
       message: isTransferring
         ? `What has been downloaded of “${name}” is deleted.`
         : `“${name}” is deleted from this device.`,
@@ -39,7 +39,7 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
 
   async function deleteModel() {
     if (isFailed || (await confirmDeletion()))
-      await runAction("Couldn't delete the model", () => removeDeviceModel(id));
+      await runAction("Couldn't delete the AI model", () => removeDeviceModel(id));
   }
 
   const renderButton = (label: string, onPress: () => Promise<void>) => (

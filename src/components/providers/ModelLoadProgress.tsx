@@ -13,9 +13,9 @@ export function ModelLoadProgress() {
   return (
     <View style={styles.progress}>
       <AppText variant="caption" color="mutedText">
-        Loading the model · {Math.round(fraction * 100)}%
+        Loading the AI model · {Math.round(fraction * 100)}%
       </AppText>
-      <ProgressBar fraction={fraction} label="Loading the model" />
+      <ProgressBar fraction={fraction} label="Loading the AI model" />
     </View>
   );
 }

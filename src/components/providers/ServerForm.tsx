@@ -59,7 +59,7 @@ export function ServerForm({ title, ...props }: ServerFormProps & { title: strin
         {config && (
           <IconButton
             icon="trash-outline"
-            label="Remove provider"
+            label="Delete settings"
             color="mutedText"
             style={styles.removeButton}
             onPress={form.removeProvider}

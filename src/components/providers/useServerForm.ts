@@ -91,13 +91,13 @@ export function useServerForm({ kind, draft, onChangeDraft }: ServerFormProps) {
 
     async removeProvider() {
       const isConfirmed = await requestConfirmation({
-        title: `Remove ${label}?`,
-        message: 'Its settings and its key are deleted from this device.',
-        confirmLabel: 'Remove',
+        title: `Delete the settings of ${label}?`,
+        message: 'Its key is deleted from this device too.',
+        confirmLabel: 'Delete',
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await runAction(`Couldn't remove ${label}`, async () => {
+      await runAction(`Couldn't delete the settings of ${label}`, async () => {
         await providers.removeProvider(kind);
         onChangeDraft(undefined);
         setErrors({});

@@ -47,7 +47,7 @@ export function ChangeSubject({
     <Touchable
       aria-label={`${title}, ${detail}`}
       aria-selected={isFocused}
-      accessibilityHint="Shows it on the diagram"
+      accessibilityHint="Shows it on the view"
       style={styles.row}
       onPress={onPress}
     >

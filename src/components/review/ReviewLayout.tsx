@@ -91,7 +91,7 @@ export function ReviewLayout({
               isAtBottom && (
                 <IconButton
                   icon={isExpanded ? 'chevron-down' : 'chevron-up'}
-                  label={isExpanded ? 'Show the diagram' : 'Expand the list'}
+                  label={isExpanded ? 'Show the view' : 'Expand the list'}
                   color="mutedText"
                   onPress={() => setIsExpanded(!isExpanded)}
                 />

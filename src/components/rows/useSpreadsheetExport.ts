@@ -47,7 +47,7 @@ export function useSpreadsheetExport() {
       logError(`Exporting as ${job.format} failed`, error);
       showToast({
         tone: 'error',
-        title: 'The spreadsheet could not be exported',
+        title: "Couldn't export the spreadsheet",
         detail: getFailureAdvice(error),
         action: { label: 'Retry', onPress: () => void exportSpreadsheet(model, job, anchor) },
       });

@@ -13,7 +13,7 @@ const PRIVACY_FACTS: readonly { icon: IconName; title: string; detail: string }[
   },
   {
     icon: 'tablet-portrait-outline',
-    title: 'Your models stay on this device',
+    title: 'Your canvases stay on this device',
     detail: "Saved canvases are part of the device's own backup.",
   },
   {

@@ -41,7 +41,7 @@ export function PreferenceSections() {
             onChange={(value) => settings.setState({ gridSize: value })}
           />
           <AppText variant="caption" color="mutedText">
-            For new canvases. An existing canvas has its own grid size in its view details.
+            For new canvases. An existing canvas has its own, in its canvas details.
           </AppText>
         </Card>
       </Section>

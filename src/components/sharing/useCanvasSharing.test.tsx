@@ -23,6 +23,7 @@ describe('the open view', () => {
   it('is printed as vectors under its name on the free tier', async () => {
     const { services } = await openShareMenu();
 
+    await pressLabel('Print');
     await pressLabel('Print whole view');
 
     await waitFor(() =>
@@ -36,6 +37,7 @@ describe('the open view', () => {
   it('is shared as a picture with its name, from the button that opened the menu', async () => {
     const { services } = await openShareMenu();
 
+    await pressLabel('Picture');
     await pressLabel(/^Share screen/);
 
     await waitFor(() =>
@@ -50,14 +52,16 @@ describe('the open view', () => {
     const { services } = await openShareMenu();
     services.sharing.shareFile.mockRejectedValue(new Error('disk full'));
 
+    await pressLabel('Picture');
     await pressLabel(/^Share screen/);
 
-    expect(await screen.findByText('The picture could not be shared')).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't share the picture")).toBeOnTheScreen();
   });
 
   it('is not exported as SVG on the free tier', async () => {
     const { services, stores } = await openShareMenu();
 
+    await pressLabel('Picture');
     await pressLabel(/^Export view as SVG/);
 
     expect(stores.feedback.getState().isUpgradeOpen).toBe(true);
@@ -100,7 +104,7 @@ describe('a report', () => {
     const { services } = await openReportSheet({ tier: 'pro' });
     services.printing.createPdf.mockRejectedValueOnce(new Error('web view crashed'));
     await pressLabel('Export 2 views');
-    await screen.findByText('The report could not be made');
+    await screen.findByText("Couldn't make the report");
 
     await pressLabel('Export 2 views');
 

@@ -24,14 +24,14 @@ const NO_LABELS_TOAST: Toast = {
 const NOTHING_VISIBLE_TOAST: Toast = {
   tone: 'warning',
   title: 'There is nothing to print here',
-  detail: 'Move to a part of the diagram, or choose Print whole view.',
+  detail: 'Move to a part of the view, or choose Print whole view.',
 };
 const FAILURE_TITLES = {
-  shareScreen: 'The picture could not be shared',
-  shareView: 'The picture could not be shared',
-  printScreen: 'The view could not be printed',
-  printView: 'The view could not be printed',
-  exportSvg: 'The view could not be exported',
+  shareScreen: "Couldn't share the picture",
+  shareView: "Couldn't share the picture",
+  printScreen: "Couldn't print the view",
+  printView: "Couldn't print the view",
+  exportSvg: "Couldn't export the view",
 };
 
 export type SharingJob = keyof typeof FAILURE_TITLES;

@@ -52,6 +52,7 @@ function MenuRow({ item, isHighlighted, onPress }: MenuRowProps) {
         </View>
         {item.isChecked && <Icon name="checkmark" color="accent" />}
         {item.isLocked && <Icon name="lock-closed" size={14} color="mutedText" />}
+        {item.hasSubmenu && <Icon name="chevron-forward" size={16} color="mutedText" />}
       </Touchable>
     </>
   );

@@ -35,7 +35,7 @@ export function AgentForm({ agent, index, getError, onChange, onRemove }: AgentF
         {onRemove && (
           <IconButton
             icon="trash-outline"
-            label={`Remove agent ${index + 1}`}
+            label={`Delete agent ${index + 1}`}
             color="mutedText"
             onPress={onRemove}
           />

@@ -33,9 +33,9 @@ export function SkillPackEditorPage({
     const canRemove =
       !agents[index]?.systemPrompt ||
       (await requestConfirmation({
-        title: `Remove agent ${index + 1}?`,
-        message: 'Its instructions are removed with it.',
-        confirmLabel: 'Remove',
+        title: `Delete agent ${index + 1}?`,
+        message: 'Its instructions are deleted with it.',
+        confirmLabel: 'Delete',
         isDestructive: true,
       }));
     if (canRemove) updateDraft({ agents: agents.filter((_, other) => other !== index) });

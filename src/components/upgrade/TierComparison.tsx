@@ -12,11 +12,12 @@ const ROWS: readonly { feature: string; free: Allowance; pro: Allowance }[] = [
   { feature: 'Canvases', free: String(FREE_MAX_CANVAS_COUNT), pro: 'Unlimited' },
   { feature: 'Elements per canvas', free: String(FREE_MAX_ELEMENT_COUNT), pro: 'Unlimited' },
   { feature: 'Element palette', free: 'Core', pro: 'Full' },
-  { feature: 'Voice, pencil and keyboard', free: true, pro: true },
-  { feature: 'Impact, tables, heat maps', free: true, pro: true },
-  { feature: 'Present, print and share', free: true, pro: true },
-  { feature: 'Save, export and reports', free: false, pro: true },
-  { feature: 'Versions and merging files', free: false, pro: true },
+  { feature: 'Voice, sketch and import', free: true, pro: true },
+  { feature: 'Impact, tables and checks', free: true, pro: true },
+  { feature: 'Present, print and pictures', free: true, pro: true },
+  { feature: 'Save and export files', free: false, pro: true },
+  { feature: 'Versions, Recently deleted', free: false, pro: true },
+  { feature: 'Update from file', free: false, pro: true },
   { feature: 'AI agents and skill packs', free: false, pro: true },
 ];
 

@@ -5,7 +5,8 @@ const NOTICES: Record<SpeechFailure, Toast> = {
   permissionRefused: {
     tone: 'warning',
     title: 'Microphone access is off',
-    detail: 'Allow the microphone and speech recognition in Settings, or type instead.',
+    detail:
+      'Allow the microphone and speech recognition in the device’s settings, or type instead.',
   },
   unavailable: {
     tone: 'info',

@@ -80,7 +80,7 @@ export function describeRejection(rejection: Rejection): { title: string; detail
     case 'duplicateRelationship':
       return {
         title: 'Already connected that way',
-        detail: 'The model has that relationship. To keep both, give them different labels.',
+        detail: 'The model has that relationship. To keep both, give them different names.',
       };
     case 'invalidRelationship':
       return {

@@ -37,7 +37,7 @@ it('names a note by its text on one line', () => {
 it('names a view reference without a label by its view', () => {
   expect(getRecordSummary(addNode({ kind: 'note', referencedViewId: viewId }), 'added')).toEqual({
     title: 'Main view',
-    typeLabel: 'View reference',
+    typeLabel: 'Link to a view',
   });
 });
 

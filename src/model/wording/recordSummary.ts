@@ -34,7 +34,7 @@ export function getViewItemTypeLabel(item: ViewNode | ViewConnection): string {
   if (item.kind === 'group') return 'Group';
   if (item.style?.legend) return 'Legend';
   if (item.style?.figure === 'image') return 'Image';
-  return item.referencedViewId === undefined ? 'Note' : 'View reference';
+  return item.referencedViewId === undefined ? 'Note' : 'Link to a view';
 }
 
 /** How a record of any table is named in a list. A node or connection stands for its concept. */

@@ -24,6 +24,8 @@ export interface MenuItem {
   isDisabled?: boolean;
   isDestructive?: boolean;
   hasDividerAbove?: boolean;
+  /** `onPress` opens another menu. */
+  hasSubmenu?: boolean;
   onPress(): void;
 }
 

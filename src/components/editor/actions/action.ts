@@ -80,6 +80,7 @@ export function buildMenuItems<ListedAction extends Action>(
         isDisabled: !status.isEnabled,
         isLocked: status.isLocked,
         isDestructive: status.isDestructive,
+        hasSubmenu: 'getMenuItems' in action,
         onPress: () => runAction(action),
       },
     ];

@@ -55,8 +55,8 @@ export const PHONE_TABLE_MENU: ActionList = [
 export const TITLE_MENU: ActionList = [
   ['renameTable', 'renameCanvas', 'canvasDetails', 'viewDetails'],
   ['versions', 'updateFromFile', 'importRows'],
-  ['present', 'baselineAndTarget', 'checks', 'notationGuide'],
-  ['commandBar', 'shortcuts'],
+  ['checks', 'baselineAndTarget'],
+  ['commandBar', 'notationGuide'],
 ];
 
 /** The command bar lists these first, and then every other action. */
@@ -72,7 +72,13 @@ export const COMMAND_BAR_SUGGESTIONS: readonly ActionId[] = [
 ];
 
 /** The command bar also finds the items of these menus. Those of others are named after records. */
-export const COMMAND_BAR_MENUS: readonly ActionId[] = ['layout', 'arrange', 'share'];
+export const COMMAND_BAR_MENUS: readonly ActionId[] = [
+  'layout',
+  'arrange',
+  'share',
+  'picture',
+  'print',
+];
 
 /**
  * What the keys and the command bar offer in a saved version. It is open under its canvas's id, so

@@ -24,7 +24,7 @@ export function TableHeader({ table }: { table: SavedTable }) {
   return (
     <HeaderBar
       title={<CanvasTitle subject={`${table.name} · ${table.kind}`} />}
-      back={{ label: 'Back to the diagram', onPress: closeTable }}
+      back={{ label: 'Back to the view', onPress: closeTable }}
     >
       <View role="toolbar" style={styles.toolbar}>
         {isPhone ? (

@@ -71,7 +71,7 @@ export function useConnecting() {
           showToast({
             tone: 'info',
             title: 'Already connected',
-            detail: 'To add another relationship of this type, label this one first.',
+            detail: 'To add another relationship of this type, name this one first.',
           });
         }
         if (executeAll(shouldRoute ? addRoutingCommands(model, commands) : commands))

@@ -51,7 +51,6 @@ function getNodeCoverStyle(
 
 function getFieldLabel(model: Model, itemId: string, field: TextFieldName): string {
   if (field === 'description') return 'Description';
-  if (model.connections.has(itemId)) return 'Label';
   return model.nodes.get(itemId)?.kind === 'note' ? 'Note' : 'Name';
 }
 

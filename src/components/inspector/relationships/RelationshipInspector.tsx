@@ -68,7 +68,12 @@ export function RelationshipInspector({ relationship, connection }: Relationship
       <ForbiddenNotice relationship={relationship} />
       <TypeButtons relationship={relationship} />
       <RelationshipAttributes relationship={relationship} />
-      <RecordTextField recordId={id} field="name" label="Name" placeholder="A label on the line" />
+      <RecordTextField
+        recordId={id}
+        field="name"
+        label="Name"
+        placeholder="Shown on its connector"
+      />
       <RecordTextField
         recordId={id}
         field="description"

@@ -18,7 +18,7 @@ import { useMatrixEditing } from './useMatrixEditing';
 
 function getHint({ isIndirectShown }: SavedMatrix, isEditable: boolean, canAdd: boolean): string {
   const editingHint = canAdd
-    ? 'Tap a cell to add or remove the relationship.'
+    ? 'Tap a cell to add or delete the relationship.'
     : 'This relationship can’t be added between these types.';
   const tapHint = isEditable ? editingHint : 'Tap a relationship to see its details.';
   return isIndirectShown

@@ -31,7 +31,7 @@ export function useMatrixEditing(type: RelationshipType) {
     );
     return runOperation(
       (model, viewId) => planDeletion(model, viewId, [id]),
-      `Removed the relationship from ${sourceName} to ${targetName}`,
+      `Deleted the relationship from ${sourceName} to ${targetName}`,
     );
   }
 
@@ -46,7 +46,7 @@ export function useMatrixEditing(type: RelationshipType) {
       const isEditable = canEdit(editor.getState());
       const relationships = findDirectRelationships(editor.getState().model, { type, ...ends });
       const items = relationships.map((relationship) => ({
-        label: `${isEditable ? 'Remove' : 'Show'} “${getRelationshipTitle(relationship)}”`,
+        label: `${isEditable ? 'Delete' : 'Show'} “${getRelationshipTitle(relationship)}”`,
         isDestructive: isEditable,
         onPress: () =>
           isEditable ? deleteRelationship(relationship) : showDetails(relationship.id),

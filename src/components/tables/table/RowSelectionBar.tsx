@@ -77,7 +77,7 @@ export function RowSelectionBar(props: RowSelectionBarProps) {
         )}
         <IconButton
           icon="trash-outline"
-          label="Delete from the model"
+          label="Delete from model"
           color="error"
           onPress={actions.deleteElements}
         />

@@ -23,7 +23,7 @@ export function useArrangementActions(getLayoutItems: () => MenuItem[]) {
       getMenuItems: getLayoutItems,
     },
     arrange: {
-      title: 'Arrange',
+      title: 'Align',
       icon: 'grid-outline',
       isEdit: true,
       isAvailable: ({ model, selectedIds }) => getOutermostNodes(model, selectedIds).length > 1,

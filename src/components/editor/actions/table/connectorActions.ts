@@ -45,7 +45,7 @@ export function useConnectorActions() {
       },
     },
     removeJoints: {
-      title: 'Remove joints',
+      title: 'Delete joints',
       icon: 'remove-outline',
       isEdit: true,
       isAvailable: (state) => (getSelectedConnection(state)?.joints.length ?? 0) > 0,

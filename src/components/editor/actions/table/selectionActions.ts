@@ -4,7 +4,6 @@ import { isPanelShown } from '../../../../stores/editor/workspaceStore';
 import { useWorkspace } from '../../workspace/workspaceContext';
 import type { Action, ActionState } from '../action';
 import {
-  getSelectedConnection,
   getSingleItemId,
   hasSelectedItems,
   hasSingleItem,
@@ -27,7 +26,7 @@ export function useSelectionActions() {
       run: ({ workspace }) => workspace.openPanel('inspector'),
     },
     rename: {
-      title: (state) => (getSelectedConnection(state) ? 'Edit label' : 'Rename'),
+      title: 'Rename',
       icon: 'pencil',
       shortcut: { key: 'Enter' },
       isEdit: true,

@@ -6,9 +6,9 @@ import type { MenuItem } from '../../../../stores/app/feedbackStore';
 import { useExport } from '../../../exchange/useExport';
 import { useSpreadsheetExport } from '../../../rows/useSpreadsheetExport';
 import { useCanvasSharing } from '../../../sharing/useCanvasSharing';
-import type { Action, ActionState } from '../action';
+import { buildMenuItems, type Action, type ActionState } from '../action';
 
-const VIEW_ITEMS = [
+const PICTURE_ITEMS = [
   { job: 'shareScreen', label: 'Share screen', detail: 'What you see now', icon: 'crop-outline' },
   {
     job: 'shareView',
@@ -16,8 +16,11 @@ const VIEW_ITEMS = [
     detail: 'A sharp picture on white',
     icon: 'image-outline',
   },
-  { job: 'printScreen', label: 'Print screen', icon: 'print-outline', hasDividerAbove: true },
-  { job: 'printView', label: 'Print whole view', icon: 'print-outline' },
+] as const;
+
+const PRINT_ITEMS = [
+  { job: 'printScreen', label: 'Print screen', detail: 'What you see now', icon: 'crop-outline' },
+  { job: 'printView', label: 'Print whole view', detail: 'On one page', icon: 'print-outline' },
 ] as const;
 
 const EXPORT_ITEMS = {
@@ -29,40 +32,60 @@ const EXPORT_ITEMS = {
   archi: { label: 'Export for Archi', detail: 'An .archimate file', icon: 'cube-outline' },
 } as const;
 
+function hasViewNodes({ model, activeViewId }: ActionState): boolean {
+  return getViewNodes(model, activeViewId).length > 0;
+}
+
 export function useSharingActions() {
-  const { openUpgrade } = useStores().feedback.getInitialState();
+  const { openUpgrade, showMenu } = useStores().feedback.getInitialState();
   const runJob = useCanvasSharing();
   const exportModel = useExport();
   const exportSpreadsheet = useSpreadsheetExport();
 
-  function getMenuItems(state: ActionState, anchor: Bounds | undefined): MenuItem[] {
-    const { model, activeViewId, tier, workspace } = state;
-    const isLocked = tier === 'free';
-    const isViewEmpty = getViewNodes(model, activeViewId).length === 0;
-    return [
-      ...VIEW_ITEMS.map(({ job, ...item }) => ({
+  const picture = {
+    title: 'Picture',
+    icon: 'image-outline',
+    isEnabled: hasViewNodes,
+    getMenuItems: ({ tier }, anchor): MenuItem[] => [
+      ...PICTURE_ITEMS.map(({ job, ...item }) => ({
         ...item,
-        isDisabled: isViewEmpty,
         onPress: () => void runJob(job, anchor),
       })),
-      {
-        label: 'Report',
-        detail: 'PDF, web page or print',
-        icon: 'document-text-outline',
-        isDisabled: model.nodes.size === 0,
-        onPress: () => workspace.openSheet({ kind: 'report', anchor }),
-      },
       {
         label: 'Export view as SVG',
         detail: 'Sharp at any size',
         icon: 'shapes-outline',
-        hasDividerAbove: true,
-        isLocked,
-        isDisabled: isViewEmpty,
-        onPress: () => (isLocked ? openUpgrade() : void runJob('exportSvg', anchor)),
+        isLocked: tier === 'free',
+        onPress: () => (tier === 'free' ? openUpgrade() : void runJob('exportSvg', anchor)),
       },
-      ...listExportFormats(model).map((format) => ({
+    ],
+  } satisfies Action;
+
+  const print = {
+    title: 'Print',
+    icon: 'print-outline',
+    isEnabled: hasViewNodes,
+    getMenuItems: (_state, anchor): MenuItem[] =>
+      PRINT_ITEMS.map(({ job, ...item }) => ({ ...item, onPress: () => void runJob(job, anchor) })),
+  } satisfies Action;
+
+  function listShareItems(state: ActionState, anchor: Bounds | undefined): MenuItem[] {
+    const { model, tier, workspace } = state;
+    const isLocked = tier === 'free';
+    return [
+      ...buildMenuItems([[picture, print]], state, ({ getMenuItems }) =>
+        showMenu({ anchor, items: getMenuItems(state, anchor) }),
+      ),
+      {
+        label: 'Report',
+        detail: 'Several views, as PDF or web page',
+        icon: 'document-text-outline',
+        isDisabled: model.nodes.size === 0,
+        onPress: () => workspace.openSheet({ kind: 'report', anchor }),
+      },
+      ...listExportFormats(model).map((format, index) => ({
         ...EXPORT_ITEMS[format],
+        hasDividerAbove: index === 0,
         isLocked,
         onPress: () => void exportModel(model, format, anchor),
       })),
@@ -78,6 +101,8 @@ export function useSharingActions() {
   }
 
   return {
-    share: { title: 'Share', icon: 'share-outline', getMenuItems },
+    share: { title: 'Share', icon: 'share-outline', getMenuItems: listShareItems },
+    picture,
+    print,
   } satisfies Record<string, Action>;
 }
