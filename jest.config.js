@@ -24,6 +24,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
   testPathIgnorePatterns: IGNORED_PATHS,
+  setupFilesAfterEnv: ['<rootDir>/test/support/tableEquality.ts'],
   transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: createTransformIgnorePatterns([
     ...ESM_PACKAGES,
@@ -44,6 +45,7 @@ function createNativeProject(platform) {
     setupFilesAfterEnv: [
       '@shopify/react-native-skia/jestSetup.js',
       '<rootDir>/test/support/setUpNative.ts',
+      '<rootDir>/test/support/tableEquality.ts',
     ],
     // Metro bundles the sources of these packages, from which Babel extracts their worklets.
     moduleNameMapper: {

@@ -1,6 +1,6 @@
+import { defineTableIndex } from './collections/tableIndex';
 import { findTableReferrers, type Concepts } from './commands/draft';
 import { getElementDisplayName } from './queries/queries';
-import { appendToGroup } from './queries/references';
 import { NON_ASCII_CHARACTER } from './queries/textSearch';
 import type { Element, Model, Relationship } from './records';
 
@@ -25,19 +25,9 @@ export function getElementKey({ type, name }: Pick<Element, 'type' | 'name'>): s
   return `${type} ${getNameKey(name)}`;
 }
 
-/** Tables are immutable, so an index stays valid for as long as its table is reachable. */
-const nameIndexesByTable = new WeakMap<Model['elements'], Map<string, Element[]>>();
-
-function getNameIndex(table: Model['elements']): ReadonlyMap<string, readonly Element[]> {
-  let index = nameIndexesByTable.get(table);
-  if (!index) {
-    index = new Map();
-    for (const element of table.values())
-      appendToGroup(index, getNameKey(getElementDisplayName(element)), element);
-    nameIndexesByTable.set(table, index);
-  }
-  return index;
-}
+const getNameIndex = defineTableIndex<Element>((element) => [
+  getNameKey(getElementDisplayName(element)),
+]);
 
 /** The elements of any type whose display name is `name`. */
 export function findElementsByName({ elements }: Concepts, name: string): readonly Element[] {

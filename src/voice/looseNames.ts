@@ -1,5 +1,5 @@
+import { defineTableIndex, type TableIndex } from '../model/collections/tableIndex';
 import { getElementDisplayName } from '../model/queries/queries';
-import { appendToGroup } from '../model/queries/references';
 import type { Element, Model } from '../model/records';
 import { normalizeText } from './token';
 
@@ -7,45 +7,26 @@ import { normalizeText } from './token';
  * Elements by a key that ignores what a recognizer cannot hear. It finds where a name ends in a
  * transcript, and is the fallback when no element has the exact name. It does not define identity.
  */
-export type LooseIndex = ReadonlyMap<string, readonly Element[]>;
+export type LooseIndex = TableIndex<Element>;
 
 /** A leading minus sign or decimal point belongs to the number, unless it joins it to a word. */
 const NUMBER_PATTERN = /(?:\B[-.])?\d+(?:[.,]\d+)*/g;
 
-/** Tables are immutable, so the live preview indexes a model once, not once per word. */
-const indexesByTable = new WeakMap<Model['elements'], LooseIndex>();
+const getLooseKeyIndex = defineTableIndex<Element>((element) => [
+  normalizeText(getElementDisplayName(element)),
+]);
 
-function getLooseKey(element: Element): string {
-  return normalizeText(getElementDisplayName(element));
+const getLastWordIndex = defineTableIndex<Element>(({ name }) => [
+  name.slice(name.lastIndexOf(' ') + 1).toLowerCase(),
+]);
+
+export function getLooseIndex({ elements }: Model): LooseIndex {
+  return getLooseKeyIndex(elements);
 }
-
-export function getLooseIndex(model: Model): LooseIndex {
-  const cachedIndex = indexesByTable.get(model.elements);
-  if (cachedIndex) return cachedIndex;
-  const index = new Map<string, Element[]>();
-  for (const element of model.elements.values())
-    appendToGroup(index, getLooseKey(element), element);
-  indexesByTable.set(model.elements, index);
-  return index;
-}
-
-const lastWordIndexesByTable = new WeakMap<Model['elements'], LooseIndex>();
 
 /** The elements whose name ends with the word `key`. */
 export function getElementsByLastWord({ elements }: Model, key: string): readonly Element[] {
-  let index = lastWordIndexesByTable.get(elements);
-  if (!index) {
-    const groups = new Map<string, Element[]>();
-    for (const element of elements.values())
-      appendToGroup(
-        groups,
-        element.name.slice(element.name.lastIndexOf(' ') + 1).toLowerCase(),
-        element,
-      );
-    index = groups;
-    lastWordIndexesByTable.set(elements, index);
-  }
-  return index.get(key) ?? [];
+  return getLastWordIndex(elements).get(key) ?? [];
 }
 
 /** `key`, then its plural or singular: recognizers often add or drop a final s. */

@@ -98,7 +98,7 @@ export function applyCommand<Type extends CommandType>(
   return HANDLERS[command.type](draft, command);
 }
 
-/** What applyCommands would do, without the cost of copying the changed tables. */
+/** What applyCommands would do, without building the changed model. */
 export function dryRunCommands(
   model: Model,
   commands: readonly Command[],

@@ -1,3 +1,5 @@
+import { updateTable } from '../collections/derivedValues';
+import { PersistentMap } from '../collections/persistentMap';
 import {
   getTable,
   mapTables,
@@ -87,20 +89,16 @@ export function composeDiffs(diffs: readonly RecordDiff[]): RecordDiff {
   );
 }
 
-/** An unchanged table keeps its identity, which selectors and indexes rely on. */
-function applyChanges<Item>(
+function applyChanges<Item extends ModelRecord>(
   table: ReadonlyMap<string, Item>,
   changes: readonly RecordChange<Item>[],
 ): ReadonlyMap<string, Item> {
-  if (changes.length === 0) return table;
-  const changedTable = new Map(table);
-  for (const { id, after } of changes) {
-    if (after) changedTable.set(id, after);
-    else changedTable.delete(id);
-  }
-  return changedTable;
+  const recordsById = new Map<string, Item | undefined>();
+  for (const { id, after } of changes) recordsById.set(id, after);
+  return updateTable(table, recordsById);
 }
 
+/** Its cost follows `diff`, not `model`. An unchanged table keeps its identity. */
 export function applyDiff(model: Model, diff: RecordDiff): Model {
   return {
     canvas: diff.canvas?.after ?? model.canvas,
@@ -112,19 +110,29 @@ export function applyDiff(model: Model, diff: RecordDiff): Model {
   };
 }
 
-function compareTables<Item>(
+/** The records of `table` that can differ from those of `other`. */
+function getUnsharedRecords<Item extends ModelRecord>(
+  table: ReadonlyMap<string, Item>,
+  other: ReadonlyMap<string, Item>,
+): Iterable<Item> {
+  return table instanceof PersistentMap && other instanceof PersistentMap
+    ? (table as PersistentMap<Item>).getUnsharedValues(other as PersistentMap<Item>)
+    : table.values();
+}
+
+function compareTables<Item extends ModelRecord>(
   before: ReadonlyMap<string, Item>,
   after: ReadonlyMap<string, Item>,
 ): RecordChange<Item>[] {
   if (before === after) return [];
   const changes: RecordChange<Item>[] = [];
-  after.forEach((record, id) => {
-    const previous = before.get(id);
-    if (previous !== record) changes.push({ id, before: previous, after: record });
-  });
-  before.forEach((record, id) => {
-    if (!after.has(id)) changes.push({ id, before: record });
-  });
+  for (const record of getUnsharedRecords(after, before)) {
+    const previous = before.get(record.id);
+    if (previous !== record) changes.push({ id: record.id, before: previous, after: record });
+  }
+  for (const record of getUnsharedRecords(before, after)) {
+    if (!after.has(record.id)) changes.push({ id: record.id, before: record });
+  }
   return changes;
 }
 

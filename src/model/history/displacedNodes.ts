@@ -1,4 +1,5 @@
 import { containsBounds } from '../../geometry/bounds';
+import { updateTable } from '../collections/derivedValues';
 import { getChildNodes } from '../queries/queries';
 import type { Model, ViewNode } from '../records';
 import type { RecordDiff } from './diff';
@@ -35,8 +36,6 @@ export function findDisplacedNodes(
 }
 
 export function detachNodes(model: Model, detached: readonly ViewNode[]): Model {
-  if (detached.length === 0) return model;
-  const nodes = new Map(model.nodes);
-  for (const node of detached) nodes.set(node.id, { ...node, parentId: undefined });
-  return { ...model, nodes };
+  const changes = new Map(detached.map((node) => [node.id, { ...node, parentId: undefined }]));
+  return { ...model, nodes: updateTable<ViewNode>(model.nodes, changes) };
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { updateTable } from '../collections/derivedValues';
 import { applyCommands } from '../commands/applyCommands';
 import { getUpdatedIds } from '../editing/consequences';
 import { applyDiff, compareModels, createDiff, getAllChanges, getChanges } from './diff';
@@ -70,8 +71,7 @@ function hasValidAncestors(nodes: ReadonlyMap<string, ViewNode>, node: ViewNode)
 
 /** A node outlives its parent and the view that it links to, so those references are cleared. */
 function clearOptionalReferences(model: Model, changes: RecordDiff['nodes']): Model {
-  if (changes.length === 0) return model;
-  const nodes = new Map(model.nodes);
+  let nodes: ReadonlyMap<string, ViewNode> = model.nodes;
   for (const { id } of changes) {
     const node = nodes.get(id);
     if (!node) continue;
@@ -79,7 +79,7 @@ function clearOptionalReferences(model: Model, changes: RecordDiff['nodes']): Mo
     const isLinkValid = model.views.has(node.referencedViewId ?? node.viewId);
     if (parentId !== node.parentId || !isLinkValid) {
       const referencedViewId = isLinkValid ? node.referencedViewId : undefined;
-      nodes.set(id, { ...node, parentId, referencedViewId });
+      nodes = updateTable(nodes, new Map([[id, { ...node, parentId, referencedViewId }]]));
     }
   }
   return { ...model, nodes };

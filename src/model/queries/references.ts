@@ -1,3 +1,4 @@
+import { defineTableIndex } from '../collections/tableIndex';
 import type { ModelRecord } from '../records';
 
 export const REFERENCE_FIELDS = [
@@ -28,23 +29,14 @@ export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, v
   else groups.set(key, [value]);
 }
 
-/** Tables are immutable, so an index stays valid for as long as its table is reachable. */
-const indexesByTable = new WeakMap<object, Map<string, ModelRecord[]>>();
+const getReferrerIndex = defineTableIndex<ModelRecord>(getReferenceIds);
 
 /** The records of `table` that refer to `id` through any field. */
 export function findReferrers<Item extends ModelRecord>(
   table: ReadonlyMap<string, Item>,
   id: string,
 ): readonly Item[] {
-  let index = indexesByTable.get(table);
-  if (!index) {
-    index = new Map();
-    for (const record of table.values()) {
-      for (const referenceId of getReferenceIds(record)) appendToGroup(index, referenceId, record);
-    }
-    indexesByTable.set(table, index);
-  }
-  return (index.get(id) ?? []) as Item[];
+  return (getReferrerIndex(table).get(id) ?? []) as Item[];
 }
 
 /** The values of one reference field. Cheaper than an index where only membership matters. */

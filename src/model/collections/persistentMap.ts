@@ -1,0 +1,149 @@
+import type { IdMap } from '../ids';
+
+const CHUNK_BIT_COUNT = 7;
+const CHUNK_SIZE = 1 << CHUNK_BIT_COUNT;
+const CHUNK_MASK = CHUNK_SIZE - 1;
+/** Above this size, `recentSlots` is merged into a copy of `baseSlots`. */
+const MAX_RECENT_SLOT_COUNT = 256;
+
+/** The new value per key. Undefined removes the key. */
+export type MapChanges<Value> = ReadonlyMap<string, Value | undefined>;
+
+type Chunk<Value> = readonly (Value | undefined)[];
+
+/**
+ * An immutable map whose updates share all unchanged storage. Each key has a slot, which is an index
+ * into the values. The values are stored in chunks, and an update copies only the chunks it changes.
+ *
+ * Iteration is in slot order. That is insertion order, except that a removed key keeps its slot, so
+ * a record that Undo restores returns to its position.
+ */
+export class PersistentMap<Value extends object> implements IdMap<Value> {
+  private constructor(
+    private readonly baseSlots: IdMap<number>,
+    /** The slots after `baseSlots`. They are kept apart so that adding a key copies only these. */
+    private readonly recentSlots: IdMap<number>,
+    private readonly chunks: readonly Chunk<Value>[],
+    readonly size: number,
+  ) {}
+
+  static from<Value extends object>(map: ReadonlyMap<string, Value>): PersistentMap<Value> {
+    if (map instanceof PersistentMap) return map as PersistentMap<Value>;
+    const slots = new Map<string, number>();
+    for (const key of map.keys()) slots.set(key, slots.size);
+    const values = Array.from(map.values());
+    const chunks = [];
+    for (let slot = 0; slot < values.length; slot += CHUNK_SIZE)
+      chunks.push(values.slice(slot, slot + CHUNK_SIZE));
+    return new PersistentMap(slots, new Map(), chunks, map.size);
+  }
+
+  get(key: string | undefined): Value | undefined {
+    const slot = this.baseSlots.get(key) ?? this.recentSlots.get(key);
+    return slot === undefined
+      ? undefined
+      : this.chunks[slot >> CHUNK_BIT_COUNT]?.[slot & CHUNK_MASK];
+  }
+
+  has(key: string | undefined): boolean {
+    return this.get(key) !== undefined;
+  }
+
+  /** Slots ascend in iteration order. Undefined for a key that the map has never had. */
+  getSlot(key: string): number | undefined {
+    return this.baseSlots.get(key) ?? this.recentSlots.get(key);
+  }
+
+  update(changes: MapChanges<Value>): PersistentMap<Value> {
+    const { baseSlots, recentSlots } = this.allocateSlots(changes);
+    const chunks = this.chunks.slice();
+    const copiedChunks = new Map<number, (Value | undefined)[]>();
+    let { size } = this;
+    changes.forEach((value, key) => {
+      const slot = baseSlots.get(key) ?? recentSlots.get(key);
+      if (slot === undefined) return;
+      const chunkIndex = slot >> CHUNK_BIT_COUNT;
+      let chunk = copiedChunks.get(chunkIndex);
+      if (!chunk) {
+        chunk = chunks[chunkIndex]?.slice() ?? [];
+        copiedChunks.set(chunkIndex, chunk);
+        chunks[chunkIndex] = chunk;
+      }
+      size += (value ? 1 : 0) - (chunk[slot & CHUNK_MASK] ? 1 : 0);
+      chunk[slot & CHUNK_MASK] = value;
+    });
+    return new PersistentMap(baseSlots, recentSlots, chunks, size);
+  }
+
+  /** The values outside the chunks shared with `other`, which include all that differ from it. */
+  getUnsharedValues(other: PersistentMap<Value>): Value[] {
+    const chunks = this.chunks.filter((chunk, index) => chunk !== other.chunks[index]);
+    return joinChunks(chunks).filter(isPresent);
+  }
+
+  values(): MapIterator<Value> {
+    const values = joinChunks(this.chunks);
+    return (values.length === this.size ? (values as Value[]) : values.filter(isPresent)).values();
+  }
+
+  keys(): MapIterator<string> {
+    const keys = this.getKeysBySlot();
+    if (keys.length === this.size) return keys.values();
+    const values = joinChunks(this.chunks);
+    return keys.filter((_, slot) => values[slot]).values();
+  }
+
+  entries(): MapIterator<[string, Value]> {
+    const entries: [string, Value][] = [];
+    this.forEach((value, key) => entries.push([key, value]));
+    return entries.values();
+  }
+
+  [Symbol.iterator](): MapIterator<[string, Value]> {
+    return this.entries();
+  }
+
+  forEach(visit: (value: Value, key: string, map: this) => void): void {
+    const values = joinChunks(this.chunks);
+    this.getKeysBySlot().forEach((key, slot) => {
+      const value = values[slot];
+      if (value) visit(value, key, this);
+    });
+  }
+
+  /** Without this, `JSON.stringify` would write the chunks and omit the keys. */
+  toJSON(): [string, Value][] {
+    return [...this.entries()];
+  }
+
+  private getKeysBySlot(): string[] {
+    return Array.from(this.baseSlots.keys()).concat(Array.from(this.recentSlots.keys()));
+  }
+
+  /** The slots with one more for each key that `changes` adds for the first time. */
+  private allocateSlots(changes: MapChanges<Value>) {
+    const { baseSlots, recentSlots } = this;
+    const newKeys: string[] = [];
+    changes.forEach((value, key) => {
+      if (value && this.getSlot(key) === undefined) newKeys.push(key);
+    });
+    if (newKeys.length === 0) return { baseSlots, recentSlots };
+
+    const slotCount = baseSlots.size + recentSlots.size;
+    const slots = new Map(recentSlots);
+    newKeys.forEach((key, index) => slots.set(key, slotCount + index));
+    if (slots.size <= MAX_RECENT_SLOT_COUNT) return { baseSlots, recentSlots: slots };
+    const mergedSlots = new Map(baseSlots);
+    slots.forEach((slot, key) => mergedSlots.set(key, slot));
+    return { baseSlots: mergedSlots, recentSlots: new Map<string, number>() };
+  }
+}
+
+function isPresent<Value>(value: Value | undefined): value is Value {
+  return value !== undefined;
+}
+
+/** `concat` copies whole chunks, and is many times faster than `flat`. */
+function joinChunks<Value>(chunks: readonly Chunk<Value>[]): (Value | undefined)[] {
+  return ([] as (Value | undefined)[]).concat(...chunks);
+}
