@@ -1,8 +1,7 @@
 import { toCanvasBounds, toSurfacePoint } from '../src/canvas/camera/viewportMath';
 import { getConnectHandlePoint } from '../src/canvas/gestures/handles';
 import { DOUBLE_TAP_DISTANCE } from '../src/canvas/gestures/tapHandler';
-import { buildViewShapes } from '../src/canvas/scene/buildShapes';
-import { createScene } from '../src/canvas/scene/scene';
+import { buildViewShapes, createScene } from '../src/canvas/scene/scene';
 import { getLabelPoint } from '../src/canvas/scene/labelPosition';
 import { isContainerShape, type Shape } from '../src/canvas/scene/shapes';
 import { getCenter, translatePoint, type Bounds, type Point } from '../src/geometry/bounds';

@@ -1,6 +1,6 @@
 import { DEFAULT_VIEWPORT } from '../src/canvas/camera/camera';
 import { createCanvasController, type CanvasLayout } from '../src/canvas/canvasController';
-import type { Frame } from '../src/canvas/frame';
+import type { FramePresenter } from '../src/canvas/frame';
 import type { CanvasDelegate } from '../src/canvas/gestures/gestureContext';
 import { getFirstView } from '../src/model/queries/queries';
 import type { Model, Viewport } from '../src/model/records';
@@ -19,7 +19,7 @@ interface HeadlessOptions {
   viewport?: Viewport;
   isReadOnly?: boolean;
   delegate?: Partial<CanvasDelegate>;
-  onFrame?(frame: Frame): void;
+  onFrame?: FramePresenter;
 }
 
 const ignoreCall = () => undefined;
@@ -59,6 +59,6 @@ export function createHeadlessCanvas(model: Model, options: HeadlessOptions = {}
       ),
     initialViewport,
   );
-  uiThread.controller.start(options.onFrame ?? ignoreCall);
+  uiThread.controller.start(options.onFrame ?? (() => 'complete'));
   return { editor, ...uiThread };
 }

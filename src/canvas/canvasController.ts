@@ -19,7 +19,7 @@ import { getEdgeScrollVelocity } from './camera/edgeScrolling';
 import { toCanvasBounds, toCanvasPoint } from './camera/viewportMath';
 import type { DiagramCanvasHandle } from './canvasContract';
 import { getLabelAnchor, type CanvasStatus } from './canvasStatus';
-import type { Frame } from './frame';
+import type { FramePresenter } from './frame';
 import { createFrameLoop } from './frameLoop';
 import type { CanvasDelegate, GestureContext } from './gestures/gestureContext';
 import { createGestureMachine } from './gestures/gestureMachine';
@@ -74,7 +74,7 @@ export function createCanvasController(
 ) {
   let delegate = initialDelegate;
   let layout = initialLayout;
-  let presentFrame: ((frame: Frame) => void) | undefined;
+  let presentFrame: FramePresenter | undefined;
   let touchPhase: 'none' | 'touching' | 'inking' | 'movingCamera' = 'none';
   let isInteracting = false;
   let ghosts: readonly Shape[] | undefined;
@@ -193,11 +193,11 @@ export function createCanvasController(
         // A stroke from the node that was just sketched connects it.
         selectedIds: context.editor.selectedIds.filter((id) => id !== layout.typeRowId),
       });
-    presentFrame?.({
+    const presentation = presentFrame?.({
       ...effectFrame,
       ...preview,
       scene: context.scene,
-      dirtyAreas: scenes.takeDirtyAreas(),
+      dirtyAreas: context.scene.takeDirtyAreas(),
       surfaceBounds: toCanvasBounds(camera.getViewport(), { x: 0, y: 0, ...layout.size }),
       zoom: context.zoom,
       selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
@@ -206,8 +206,10 @@ export function createCanvasController(
       ghosts,
       connectingSourceId,
       editedId: layout.editedId,
+      isCaptured: isCapturing,
     });
-    return isScrolling || effectFrame !== undefined;
+    const isUnfinished = presentation === 'partial' || context.scene.hasPendingLabels;
+    return isScrolling || effectFrame !== undefined || isUnfinished;
   }
 
   function setConnectingSourceId(sourceId: string | undefined): void {
@@ -339,7 +341,7 @@ export function createCanvasController(
     },
 
     /** Follows the editor and presents frames until the returned function is called. */
-    start(onFrame: (frame: Frame) => void): () => void {
+    start(onFrame: FramePresenter): () => void {
       presentFrame = onFrame;
       const unsubscribe = editor.subscribe(handleEditorChange);
       handleEditorChange();

@@ -22,4 +22,9 @@ export interface Frame extends EffectFrame, Preview {
   connectingSourceId?: string;
   /** The item whose label the inline editor replaces. */
   editedId?: string;
+  /** True for a frame that is about to be captured, and so must be recorded whole. */
+  isCaptured?: boolean;
 }
+
+/** Shows a frame. After `partial`, the controller presents another although nothing has changed. */
+export type FramePresenter = (frame: Frame) => 'complete' | 'partial';

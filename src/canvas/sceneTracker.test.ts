@@ -1,60 +1,85 @@
 import { generateModel, nameRelationships } from '../../dev/benchmarks/generatedModel';
 import { createEditorStore } from '../stores/editor/editorStore';
 import { createScene } from './scene/scene';
+import { compareStacking } from './scene/shapes';
 import { createSceneTracker } from './sceneTracker';
 
-const largeModel = nameRelationships(generateModel({ elementCount: 200 }));
+const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+const largeModel = nameRelationships(generateModel({ elementCount: 320 }));
 
 function openView(model) {
   const editor = createEditorStore(model, { tier: 'pro', isReadOnly: false });
   const tracker = createSceneTracker(editor.getState());
+
+  /** Returns the shapes that the frame draws. */
+  function runFrame() {
+    tracker.advanceEffects(16);
+    return tracker.getScene().findShapes(EVERYWHERE);
+  }
+
   return {
-    editor,
     tracker,
-    getCompleteShapes: () =>
-      createScene(editor.getState().model, editor.getState().activeViewId).shapes,
+    runFrame,
     runAllFrames() {
-      while (tracker.advanceEffects(16));
+      runFrame();
+      while (tracker.getScene().hasPendingLabels) tracker.advanceEffects(16);
+      return runFrame();
+    },
+    execute(command) {
+      editor.getState().execute([command]);
+      tracker.synchronize(editor.getState(), true);
+    },
+    getCompleteShapes() {
+      const { model: currentModel, activeViewId } = editor.getState();
+      return createScene(currentModel, activeViewId).listShapes().sort(compareStacking);
     },
   };
 }
 
 it('places the labels of a small view before its first frame', () => {
-  const { tracker, getCompleteShapes } = openView(
-    nameRelationships(generateModel({ elementCount: 30 })),
-  );
+  const view = openView(nameRelationships(generateModel({ elementCount: 30 })));
 
-  expect(tracker.getScene().shapes).toEqual(getCompleteShapes());
+  expect(view.runFrame()).toEqual(view.getCompleteShapes());
 });
 
 describe('a large view', () => {
-  it('opens before its labels are placed', () => {
-    expect(openView(largeModel).tracker.getScene().hasPendingLabels()).toBe(true);
+  it('is drawn before its labels are placed', () => {
+    const view = openView(largeModel);
+
+    view.runFrame();
+
+    expect(view.tracker.getScene().hasPendingLabels).toBe(true);
   });
 
   it('has the same labels after its frames as when all are placed at once', () => {
-    const { tracker, runAllFrames, getCompleteShapes } = openView(largeModel);
+    const view = openView(largeModel);
 
-    runAllFrames();
-
-    expect(tracker.getScene().shapes).toEqual(getCompleteShapes());
+    expect(view.runAllFrames()).toEqual(view.getCompleteShapes());
   });
 
   it('redraws the labels that it has placed', () => {
-    const { tracker, runAllFrames } = openView(largeModel);
+    const view = openView(largeModel);
 
-    runAllFrames();
+    view.runAllFrames();
 
-    expect(tracker.takeDirtyAreas()).not.toEqual([]);
+    expect(view.tracker.getScene().takeDirtyAreas()).not.toEqual([]);
   });
 
-  it('places all labels when it is edited between two frames', () => {
-    const { editor, tracker, getCompleteShapes } = openView(largeModel);
-    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) tracker.advanceEffects(16);
+  it('has the same labels when it is edited between two frames', () => {
+    const view = openView(largeModel);
+    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) view.runFrame();
 
-    editor.getState().execute([{ type: 'deleteRecords', ids: ['element-20'] }]);
-    tracker.synchronize(editor.getState(), true);
+    view.execute({ type: 'deleteRecords', ids: ['element-20'] });
 
-    expect(tracker.getScene().shapes).toEqual(getCompleteShapes());
+    expect(view.runAllFrames()).toEqual(view.getCompleteShapes());
+  });
+
+  it('follows an edit of all its shapes', () => {
+    const view = openView(largeModel);
+    view.runFrame();
+
+    view.execute({ type: 'moveNodes', ids: [...largeModel.nodes.keys()], offset: { x: 40, y: 0 } });
+
+    expect(view.runAllFrames()).toEqual(view.getCompleteShapes());
   });
 });

@@ -1,4 +1,3 @@
-import type { Bounds } from '../geometry/bounds';
 import type { EditorState } from '../stores/editor/editorStore';
 import { getDiffSince } from '../stores/editor/modelChange';
 import {
@@ -8,29 +7,15 @@ import {
   type ChangeEffect,
   type EffectFrame,
 } from './changeEffects';
-import { createScene, type Scene, type ShapeChange } from './scene/scene';
-import { getExtent } from './scene/shapes';
-
-/** Opening a view may cost as much as building this many shapes. Labels beyond that follow in later frames. */
-const OPENING_SHAPE_BUDGET = 400;
-/** Placing one connection label costs about as much as building this many shapes. */
-const SHAPES_PER_LABEL = 10;
-const LABELS_PER_FRAME = 12;
-
-function openScene({ model, activeViewId }: Pick<EditorState, 'model' | 'activeViewId'>): Scene {
-  const getMaxLabelCount = (shapeCount: number) =>
-    (OPENING_SHAPE_BUDGET - shapeCount) / SHAPES_PER_LABEL;
-  return createScene(model, activeViewId, getMaxLabelCount);
-}
+import { LABELS_PER_FRAME, openScene } from './scene/openScene';
+import type { Scene } from './scene/scene';
 
 /** Keeps the active view's scene in step with the editor, and runs the effects of its changes. */
 export interface SceneTracker {
   getScene(): Scene;
   /** `rearranged` means that a shape was moved or removed. */
   synchronize(editor: EditorState, isMotionReduced: boolean): 'switched' | 'rearranged' | 'stable';
-  /** The extents of the shapes that changed since the previous call. */
-  takeDirtyAreas(): Bounds[];
-  /** Also places pending labels. Undefined when neither needs another frame. */
+  /** Also places pending labels. Undefined when no effect is running. */
   advanceEffects(elapsedMs: number): EffectFrame | undefined;
   /** A touch is tested against the final geometry, so the shapes must show it. */
   finishLayoutEffect(): void;
@@ -42,16 +27,10 @@ interface RunningEffect {
 }
 
 export function createSceneTracker(initialState: EditorState): SceneTracker {
-  let scene = openScene(initialState);
+  let scene = openScene(initialState.model, initialState.activeViewId);
   let appliedChange = initialState.lastChange;
   let isSceneShown = false;
-  let dirtyAreas: Bounds[] = [];
   const effects = new Map<'layout' | 'highlight', RunningEffect>();
-
-  function addDirtyAreas(changes: readonly ShapeChange[]): void {
-    const shapes = changes.flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
-    dirtyAreas = dirtyAreas.concat(shapes.map(getExtent));
-  }
 
   function startEffect(kind: 'layout' | 'highlight', getFrame: ChangeEffect | undefined): void {
     if (getFrame) effects.set(kind, { getFrame, elapsedMs: 0 });
@@ -65,16 +44,20 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
       const { source } = lastChange;
       appliedChange = lastChange;
       if (activeViewId !== scene.viewId) {
-        scene = openScene({ model, activeViewId });
+        scene = openScene(model, activeViewId);
         isSceneShown = false;
         effects.clear();
         return 'switched';
       }
       if (model === scene.model) return 'stable';
-      const changes = scene.applyDiff(model, diff);
+      const changes = scene.applyDiff(model, diff, LABELS_PER_FRAME);
+      if (!changes) {
+        scene = openScene(model, activeViewId);
+        effects.clear();
+        return 'rearranged';
+      }
       if (changes.length === 0) return 'stable';
 
-      addDirtyAreas(changes);
       effects.delete('layout');
       if ((source === 'layout' || source === 'agent') && !isMotionReduced)
         startEffect('layout', createLayoutEffect(scene, changes));
@@ -83,12 +66,9 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
       return changes.some((change) => !change.after || hasMoved(change)) ? 'rearranged' : 'stable';
     },
 
-    takeDirtyAreas: () => dirtyAreas.splice(0),
-
     advanceEffects(elapsedMs) {
       // The first frame shows the view, and spends no time on labels.
-      if (isSceneShown && scene.hasPendingLabels())
-        addDirtyAreas(scene.placePendingLabels(LABELS_PER_FRAME));
+      if (isSceneShown) scene.placeLabels(LABELS_PER_FRAME);
       isSceneShown = true;
       const combinedFrame: EffectFrame = {};
       effects.forEach((effect, kind) => {
@@ -97,7 +77,7 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
         if (frame) Object.assign(combinedFrame, frame);
         else effects.delete(kind);
       });
-      return effects.size > 0 || scene.hasPendingLabels() ? combinedFrame : undefined;
+      return effects.size > 0 ? combinedFrame : undefined;
     },
 
     finishLayoutEffect: () => void effects.delete('layout'),

@@ -5,7 +5,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { useColors } from '../theme/theme';
 import type { CanvasController } from './canvasController';
-import { createFrameRecorder } from './drawing/frameRecorder';
+import { createFrameRecorder, TILE_BUDGET_MS } from './drawing/frameRecorder';
 import { createRecorderPool } from './drawing/pictures';
 import { useDrawingKit } from './DrawingFontsProvider';
 
@@ -43,7 +43,7 @@ export function useFramePicture(
   const sharedPicture = useSharedValue(EMPTY_PICTURE);
 
   useEffect(() => {
-    const recorder = createFrameRecorder(kit, colors);
+    const recorder = createFrameRecorder(kit, colors, TILE_BUDGET_MS);
     let shownPicture = EMPTY_PICTURE;
     function showPicture(picture: SkPicture) {
       sharedPicture.set(picture);
@@ -53,6 +53,7 @@ export function useFramePicture(
     const stop = controller.start((frame) => {
       const picture = recorder.recordFrame(frame);
       if (picture) showPicture(picture);
+      return recorder.isComplete() ? 'complete' : 'partial';
     });
     return () => {
       stop();

@@ -1,4 +1,4 @@
-import { buildViewShapes } from '../../src/canvas/scene/buildShapes';
+import { buildViewShapes } from '../../src/canvas/scene/scene';
 import { getLabelBox } from '../../src/canvas/scene/labelPosition';
 import { isContainerShape, isDrawn } from '../../src/canvas/scene/shapes';
 import { isOverlapping, type Bounds } from '../../src/geometry/bounds';

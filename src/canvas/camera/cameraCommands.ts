@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 
 import { getCenter, translatePoint, type Bounds, type Point } from '../../geometry/bounds';
-import type { Model, Viewport } from '../../model/records';
+import type { Viewport } from '../../model/records';
 import type { ScrollStep } from '../../services/hardwareInput';
 import { getLegendClearance } from '../drawing/legendDrawing';
 import type { GestureContext } from '../gestures/gestureContext';
@@ -29,16 +29,7 @@ interface CameraCommandHost {
 
 /** The camera moves that do not come from a touch. Each stores its destination at once. */
 export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
-  let measured: { model: Model; viewId: string; bounds: Bounds | undefined } | undefined;
-
-  /** Cached, because each frame asks for the minimum zoom. */
-  function getContentBounds(): Bounds | undefined {
-    const { scene } = host.getContext();
-    const { model, viewId } = scene;
-    if (measured?.model !== model || measured.viewId !== viewId)
-      measured = { model, viewId, bounds: scene.getBounds(scene.shapes.keys()) };
-    return measured.bounds;
-  }
+  const getContentBounds = () => host.getContext().scene.getContentBounds();
 
   function getMinZoom(): number {
     return Math.min(getFittedViewport().zoom, DEFAULT_MIN_ZOOM);

@@ -3,6 +3,7 @@ type Channels = [red: number, green: number, blue: number];
 
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
+const MAX_CACHED_LUMINANCE_COUNT = 1024;
 const MIX_STEP = 0.1;
 const MIN_PALE_CHANNEL = 160;
 const MAX_GRAY_CHROMA = 24;
@@ -21,6 +22,7 @@ export function applyOpacity(hex: string, opacity: number): string {
 }
 
 export function mixColors(from: string, to: string, fraction: number): string {
+  if (fraction === 1) return to;
   const toChannels = parseChannels(to);
   const channels = parseChannels(from).map(
     (value, index) => value + ((toChannels[index] ?? value) - value) * fraction,
@@ -55,9 +57,17 @@ function toLinear(channel: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
+/** Each shape that is drawn asks for several, and a view has few colours. */
+const luminancesByHex = new Map<string, number>();
+
 function getLuminance(hex: string): number {
+  const knownLuminance = luminancesByHex.get(hex);
+  if (knownLuminance !== undefined) return knownLuminance;
   const [red, green, blue] = parseChannels(hex);
-  return 0.2126 * toLinear(red) + 0.7152 * toLinear(green) + 0.0722 * toLinear(blue);
+  const luminance = 0.2126 * toLinear(red) + 0.7152 * toLinear(green) + 0.0722 * toLinear(blue);
+  if (luminancesByHex.size >= MAX_CACHED_LUMINANCE_COUNT) luminancesByHex.clear();
+  luminancesByHex.set(hex, luminance);
+  return luminance;
 }
 
 /** The WCAG contrast ratio, from 1 to 21. */

@@ -1,5 +1,5 @@
 import type { Point } from '../../geometry/bounds';
-import { getDistance, interpolatePoint } from '../../geometry/polyline';
+import { getDistance } from '../../geometry/polyline';
 import type { Marker } from '../../notation/relationshipTypes';
 import type { LineNotation } from '../scene/lineNotation';
 import type { Painter, Stroke } from './painter';
@@ -10,9 +10,14 @@ const DOT_RADIUS = 3.5;
 /** A shorter segment has no reliable direction for a marker. */
 const MIN_DIRECTION_LENGTH = 3;
 
+/** The distance back from the tip, and the distance to the side. */
+interface MarkerOffset {
+  back: number;
+  side: number;
+}
+
 interface MarkerFigure {
-  /** Pairs of the distance back from the tip and the distance to the side. */
-  outline: readonly (readonly [back: number, side: number])[];
+  outline: readonly MarkerOffset[];
   paint: 'open' | 'hollow' | 'filled';
   /** How far from the tip the line stops. */
   lineInset: number;
@@ -20,20 +25,20 @@ interface MarkerFigure {
 
 function createArrow(length: number, halfWidth: number, paint: MarkerFigure['paint']) {
   const outline = [
-    [length, halfWidth],
-    [0, 0],
-    [length, -halfWidth],
-  ] as const;
+    { back: length, side: halfWidth },
+    { back: 0, side: 0 },
+    { back: length, side: -halfWidth },
+  ];
   return { outline, paint, lineInset: paint === 'open' ? 0 : length };
 }
 
 function createDiamond(paint: MarkerFigure['paint']): MarkerFigure {
   return {
     outline: [
-      [0, 0],
-      [8, 4.5],
-      [16, 0],
-      [8, -4.5],
+      { back: 0, side: 0 },
+      { back: 8, side: 4.5 },
+      { back: 16, side: 0 },
+      { back: 8, side: -4.5 },
     ],
     paint,
     lineInset: 16,
@@ -47,8 +52,8 @@ const MARKER_FIGURES: Record<Exclude<Marker, 'none' | 'dot'>, MarkerFigure> = {
   smallOpenArrow: createArrow(6, 3.5, 'open'),
   halfArrow: {
     outline: [
-      [10, 6],
-      [0, 0],
+      { back: 10, side: 6 },
+      { back: 0, side: 0 },
     ],
     paint: 'open',
     lineInset: 0,
@@ -57,6 +62,14 @@ const MARKER_FIGURES: Record<Exclude<Marker, 'none' | 'dot'>, MarkerFigure> = {
   hollowDiamond: createDiamond('hollow'),
 };
 
+/** `direction` is the unit vector from `tip` along the line. */
+function getMarkerPoint(tip: Point, direction: Point, back: number, side: number): Point {
+  return {
+    x: tip.x + direction.x * back - direction.y * side,
+    y: tip.y + direction.y * back + direction.x * side,
+  };
+}
+
 /** Draws the marker at the start of `route`, and returns the part of the route that remains visible. */
 function drawStartMarker(
   painter: Painter,
@@ -64,26 +77,27 @@ function drawStartMarker(
   marker: Marker,
   stroke: Stroke,
 ): readonly Point[] {
-  const [tip] = route;
+  const tip = route[0];
   if (!tip || marker === 'none') return route;
   const nextIndex = route.findIndex((point) => getDistance(tip, point) >= MIN_DIRECTION_LENGTH);
   const next = route[nextIndex];
   if (!next) return route;
 
   const length = getDistance(tip, next);
-  const getPoint = (back: number, side: number): Point => {
-    const { x, y } = interpolatePoint(tip, next, back / length);
-    return { x: x - ((next.y - tip.y) * side) / length, y: y + ((next.x - tip.x) * side) / length };
-  };
+  const direction = { x: (next.x - tip.x) / length, y: (next.y - tip.y) / length };
   if (marker === 'dot') {
-    painter.drawCircle(getPoint(DOT_RADIUS, 0), DOT_RADIUS, { fill: stroke.color });
+    painter.drawCircle(getMarkerPoint(tip, direction, DOT_RADIUS, 0), DOT_RADIUS, {
+      fill: stroke.color,
+    });
     return route;
   }
   const { outline, paint, lineInset } = MARKER_FIGURES[marker];
-  const points = outline.map(([back, side]) => getPoint(back, side));
+  const points = outline.map(({ back, side }) => getMarkerPoint(tip, direction, back, side));
   if (paint === 'open') painter.drawPolyline(points, stroke);
   else painter.drawPolygon(points, { stroke, fill: paint === 'filled' ? stroke.color : undefined });
-  return [getPoint(Math.min(lineInset, length), 0), ...route.slice(nextIndex)];
+  return [getMarkerPoint(tip, direction, Math.min(lineInset, length), 0)].concat(
+    route.slice(nextIndex),
+  );
 }
 
 /** The line and both markers. */
@@ -94,7 +108,7 @@ export function drawRelationshipLine(
   stroke: Stroke,
 ): void {
   const fromSource = drawStartMarker(painter, route, sourceMarker, stroke);
-  const fromTarget = drawStartMarker(painter, [...fromSource].reverse(), targetMarker, stroke);
+  const fromTarget = drawStartMarker(painter, fromSource.slice().reverse(), targetMarker, stroke);
   const dash = DASH_PATTERNS[lineStyle]?.map((length) => length * stroke.width);
-  painter.drawPolyline(fromTarget, { ...stroke, dash });
+  painter.drawPolyline(fromTarget, { color: stroke.color, width: stroke.width, dash });
 }

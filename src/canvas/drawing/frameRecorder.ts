@@ -18,6 +18,8 @@ import { alignToTiles, createTileCache } from './tileCache';
 
 /** Surface points that are recorded beyond each edge, so the UI thread can pan ahead of this one. */
 const OVERSCAN = 160;
+/** With the tile that exceeds it and the rest of the frame, a task stays under 50 ms. */
+export const TILE_BUDGET_MS = 25;
 
 export interface FrameRecorder {
   /**
@@ -25,6 +27,8 @@ export interface FrameRecorder {
    * picture shows this frame too, as it does during a pan that reaches no new tile.
    */
   recordFrame(frame: Frame): SkPicture | undefined;
+  /** False when the last picture lacks tiles or has stale ones, which further frames record. */
+  isComplete(): boolean;
   dispose(): void;
 }
 
@@ -37,11 +41,17 @@ function getPictureInputs({ scene, marks, dirtyAreas, surfaceBounds, ...overlay 
   return { ...overlay, area: alignToTiles(expandBounds(surfaceBounds, OVERSCAN / overlay.zoom)) };
 }
 
-export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): FrameRecorder {
+/** A frame stops recording tiles after `budgetMs`, unless it is captured. */
+export function createFrameRecorder(
+  kit: DrawingKit,
+  colors: ThemeColors,
+  budgetMs = Infinity,
+): FrameRecorder {
   const tiles = createTileCache();
   let recordedScene: Scene | undefined;
   let recordedMarks: Marks | undefined;
   let recordedInputs: ReturnType<typeof getPictureInputs> | undefined;
+  let isComplete = true;
   let minFontSize = 0;
   /** The shapes that the tiles leave out, because the frame draws its own version of them. */
   let replacedIds: ReadonlySet<string> = new Set();
@@ -70,12 +80,19 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
     );
   }
 
+  function recordTile(frame: Frame, bounds: Bounds): SkPicture | undefined {
+    const shapes = frame.scene.findShapes(bounds).filter(({ id }) => !replacedIds.has(id));
+    return shapes.length > 0 ? recordShapes(frame, shapes, bounds) : undefined;
+  }
+
   function isRecorded({ scene, marks }: Frame): boolean {
     return scene === recordedScene && marks === recordedMarks;
   }
 
   function invalidateTiles(frame: Frame): void {
-    if (!isRecorded(frame) || getMinFontSize(frame.zoom) !== minFontSize) tiles.clear();
+    if (frame.scene.viewId !== recordedScene?.viewId) tiles.clear();
+    else if (!isRecorded(frame) || getMinFontSize(frame.zoom) !== minFontSize)
+      tiles.invalidateAll();
     minFontSize = getMinFontSize(frame.zoom);
     const replacedShapes = [...(frame.shapes ?? []), ...(frame.translated?.shapes ?? [])];
     const nextReplacedIds = new Set(replacedShapes.map(({ id }) => id));
@@ -104,22 +121,26 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
     recordFrame(frame) {
       const inputs = getPictureInputs(frame);
       const isSceneUnchanged = isRecorded(frame) && frame.dirtyAreas.length === 0;
-      if (isSceneUnchanged && isDeepEqual(inputs, recordedInputs)) return undefined;
+      if (isComplete && isSceneUnchanged && isDeepEqual(inputs, recordedInputs)) return undefined;
       recordedInputs = inputs;
+      const deadlineMs = frame.isCaptured ? Infinity : performance.now() + budgetMs;
       invalidateTiles(frame);
       recordTranslatedShapes(frame);
       const { area } = inputs;
-      const pictures = tiles.getPictures(area, (bounds) => {
-        const shapes = frame.scene.findShapes(bounds).filter(({ id }) => !replacedIds.has(id));
-        return shapes.length > 0 ? recordShapes(frame, shapes, bounds) : undefined;
+      const tileResult = tiles.getPictures({
+        area,
+        visibleArea: frame.surfaceBounds,
+        recordTile: (bounds) => recordTile(frame, bounds),
+        isOutOfTime: () => performance.now() > deadlineMs,
       });
+      isComplete = tileResult.isComplete;
 
       return kit.recordPicture(
         {
           bounds: area,
           draw(fullPainter, canvas) {
             const painter = skipSmallText(fullPainter, minFontSize);
-            for (const picture of pictures) canvas.drawPicture(picture);
+            for (const picture of tileResult.pictures) canvas.drawPicture(picture);
             if (translated && frame.translated)
               drawPictureAt(canvas, translated.picture, frame.translated.offset);
             for (const shape of frame.shapes ?? []) {
@@ -133,6 +154,8 @@ export function createFrameRecorder(kit: DrawingKit, colors: ThemeColors): Frame
         colors,
       );
     },
+
+    isComplete: () => isComplete,
 
     dispose() {
       tiles.clear();

@@ -1,18 +1,42 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { containsBounds, expandBounds, isOverlapping, type Bounds } from '../../geometry/bounds';
+import {
+  containsBounds,
+  expandBounds,
+  getCenter,
+  isOverlapping,
+  type Bounds,
+} from '../../geometry/bounds';
 
 const MIN_TILE_SIZE = 640;
-/** More than a tablet shows at 25%. A larger area gets larger tiles. */
-const MAX_TILE_COUNT = 192;
+/** More than a view of 5,000 nodes covers. A larger area gets larger tiles. */
+const MAX_TILE_COUNT = 768;
 /** Tiles more than this many tiles outside the requested area are dropped. */
 const RETAINED_TILE_COUNT = 4;
 
-/** Pictures of the static scene on a square grid. A tile without shapes has no picture. */
+interface Tile {
+  bounds: Bounds;
+  /** Undefined for a tile without shapes, and before the first recording. */
+  picture: SkPicture | undefined;
+  /** A `stale` tile shows its previous picture until it is recorded again. */
+  state: 'missing' | 'stale' | 'current';
+}
+
+interface TileRequest {
+  area: Bounds;
+  /** The part of `area` that is on screen, which is recorded first. */
+  visibleArea: Bounds;
+  recordTile(bounds: Bounds): SkPicture | undefined;
+  /** Asked after each tile. */
+  isOutOfTime(): boolean;
+}
+
+/** Pictures of the static scene on a square grid. */
 export interface TileCache {
-  /** Records the tiles of `area` that are missing. The pictures stay valid until the next call. */
-  getPictures(area: Bounds, recordTile: (bounds: Bounds) => SkPicture | undefined): SkPicture[];
+  /** Records the tiles that are not current while time remains. The pictures stay valid until the next call. */
+  getPictures(request: TileRequest): { pictures: SkPicture[]; isComplete: boolean };
   invalidate(areas: readonly Bounds[]): void;
+  invalidateAll(): void;
   clear(): void;
 }
 
@@ -33,8 +57,22 @@ function getTileSize({ width, height }: Bounds): number {
   return MIN_TILE_SIZE * 2 ** Math.max(Math.ceil(Math.log2(scale)), 0);
 }
 
+/** Visible tiles first, the stale before the missing, and then from the centre outwards. */
+function sortByUrgency(tiles: readonly Tile[], visibleArea: Bounds): Tile[] {
+  const center = getCenter(visibleArea);
+  return tiles
+    .map((tile) => {
+      const { x, y } = getCenter(tile.bounds);
+      const visibleRank = tile.state === 'stale' ? 0 : 1;
+      const rank = isOverlapping(tile.bounds, visibleArea) ? visibleRank : 2;
+      return { tile, rank, distance: Math.hypot(x - center.x, y - center.y) };
+    })
+    .sort((first, second) => first.rank - second.rank || first.distance - second.distance)
+    .map(({ tile }) => tile);
+}
+
 export function createTileCache(): TileCache {
-  const tiles = new Map<string, { bounds: Bounds; picture: SkPicture | undefined }>();
+  const tiles = new Map<string, Tile>();
 
   function removeTiles(shouldRemove: (bounds: Bounds) => boolean): void {
     tiles.forEach(({ bounds, picture }, key) => {
@@ -45,31 +83,52 @@ export function createTileCache(): TileCache {
     });
   }
 
-  return {
-    getPictures(requestedArea, recordTile) {
-      const tileSize = getTileSize(requestedArea);
-      const area = alignToTiles(requestedArea, tileSize);
-      removeTiles((bounds) => bounds.width !== tileSize);
-      const pictures: SkPicture[] = [];
-      for (let y = area.y; y < area.y + area.height; y += tileSize) {
-        for (let x = area.x; x < area.x + area.width; x += tileSize) {
-          const key = `${x} ${y}`;
-          const bounds = { x, y, width: tileSize, height: tileSize };
-          const tile = tiles.get(key) ?? { bounds, picture: recordTile(bounds) };
-          tiles.set(key, tile);
-          if (tile.picture) pictures.push(tile.picture);
-        }
+  function markStale(isStale: (bounds: Bounds) => boolean): void {
+    tiles.forEach((tile) => {
+      if (tile.state === 'current' && isStale(tile.bounds)) tile.state = 'stale';
+    });
+  }
+
+  function listTiles(requestedArea: Bounds): Tile[] {
+    const tileSize = getTileSize(requestedArea);
+    const area = alignToTiles(requestedArea, tileSize);
+    const retainedArea = expandBounds(area, RETAINED_TILE_COUNT * tileSize);
+    removeTiles((bounds) => bounds.width !== tileSize || !containsBounds(retainedArea, bounds));
+    const areaTiles: Tile[] = [];
+    for (let y = area.y; y < area.y + area.height; y += tileSize) {
+      for (let x = area.x; x < area.x + area.width; x += tileSize) {
+        const key = `${x} ${y}`;
+        const bounds = { x, y, width: tileSize, height: tileSize };
+        const tile = tiles.get(key) ?? { bounds, picture: undefined, state: 'missing' };
+        tiles.set(key, tile);
+        areaTiles.push(tile);
       }
-      const retainedArea = expandBounds(area, RETAINED_TILE_COUNT * tileSize);
-      removeTiles((bounds) => !containsBounds(retainedArea, bounds));
-      return pictures;
+    }
+    return areaTiles;
+  }
+
+  return {
+    getPictures({ area, visibleArea, recordTile, isOutOfTime }) {
+      const areaTiles = listTiles(area);
+      const outdatedTiles = areaTiles.filter(({ state }) => state !== 'current');
+      for (const tile of sortByUrgency(outdatedTiles, visibleArea)) {
+        tile.picture?.dispose();
+        tile.picture = recordTile(tile.bounds);
+        tile.state = 'current';
+        if (isOutOfTime()) break;
+      }
+      return {
+        pictures: areaTiles.flatMap(({ picture }) => picture ?? []),
+        isComplete: outdatedTiles.every(({ state }) => state === 'current'),
+      };
     },
 
     invalidate(areas) {
       if (areas.length > 0)
-        removeTiles((bounds) => areas.some((area) => isOverlapping(area, bounds)));
+        markStale((bounds) => areas.some((area) => isOverlapping(area, bounds)));
     },
 
+    invalidateAll: () => markStale(() => true),
     clear: () => removeTiles(() => true),
   };
 }

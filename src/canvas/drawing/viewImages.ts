@@ -1,7 +1,7 @@
 import { expandBounds, getCenter, getUnionBounds, type Size } from '../../geometry/bounds';
 import type { Model } from '../../model/records';
 import type { ThemeColors } from '../../theme/colors';
-import { buildViewShapes } from '../scene/buildShapes';
+import { buildViewShapes } from '../scene/scene';
 import { compareStacking, isDrawn, type Shape } from '../scene/shapes';
 import type { Drawing, DrawingKit } from './drawingKit';
 import { drawShape } from './drawShape';

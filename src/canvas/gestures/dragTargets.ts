@@ -1,6 +1,5 @@
 import type { Bounds, Point } from '../../geometry/bounds';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import type { Shape } from '../scene/shapes';
 
 const VALUES_PER_TARGET = 4;
 
@@ -23,14 +22,19 @@ export const WHOLE_CANVAS_DRAG_TARGET: DragTargets = new Float64Array([
 ]);
 
 export function buildDragTargets(
-  shapes: Iterable<Shape>,
+  nodes: readonly Bounds[],
   handlePoints: readonly Point[],
 ): DragTargets {
-  const values: number[] = [];
-  const addTarget = ({ x, y, width, height }: Bounds) => values.push(x, y, width, height);
-  for (const shape of shapes) if (shape.kind === 'node') addTarget(shape.bounds);
-  for (const point of handlePoints) addTarget({ ...point, width: 0, height: 0 });
-  return new Float64Array(values);
+  const targets = nodes.concat(handlePoints.map(({ x, y }) => ({ x, y, width: 0, height: 0 })));
+  const values = new Float64Array(targets.length * VALUES_PER_TARGET);
+  targets.forEach(({ x, y, width, height }, targetIndex) => {
+    const index = targetIndex * VALUES_PER_TARGET;
+    values[index] = x;
+    values[index + 1] = y;
+    values[index + 2] = width;
+    values[index + 3] = height;
+  });
+  return values;
 }
 
 /** As in hit testing, a target smaller than a touch target in both directions is enlarged. */

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 
+import { getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { DEFAULT_MIN_ZOOM } from '../camera/viewportMath';
 import type { Scene } from '../scene/scene';
@@ -50,9 +51,9 @@ export function createTouchRulesPublisher(sendRules: (rules: TouchRules) => void
     sentOptions = options;
     const dragTargets = isPanOnly
       ? NO_DRAG_TARGETS
-      : buildDragTargets(scene.shapes.values(), handlePoints);
-    const selectedShapes = selectedIds.flatMap((id) => scene.shapes.get(id) ?? []);
-    const selectionTargets = buildDragTargets(selectedShapes, handlePoints);
+      : buildDragTargets(getViewNodes(scene.model, scene.viewId), handlePoints);
+    const selectedNodes = selectedIds.flatMap((id) => scene.model.nodes.get(id) ?? []);
+    const selectionTargets = buildDragTargets(selectedNodes, handlePoints);
     sendRules({ dragTargets, minZoom, inkPointers, selectionTargets });
   };
 }

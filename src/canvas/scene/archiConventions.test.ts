@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../../model/queries/queries';
-import { buildViewShapes } from './buildShapes';
+import { buildViewShapes } from './scene';
 import { getFontSize, NODE_FONT_SIZE } from '../../model/appearance/fontSizes';
 import { getLabelPoint } from './labelPosition';
 

@@ -1,3 +1,4 @@
+import type { HeatMap } from '../../analysis/heatMaps/heatMap';
 import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
 import { computeLoopRoute, computeRoute, type Lane } from '../../geometry/connectorRoute';
 import { computeManhattanRoute } from '../../geometry/manhattanRoute';
@@ -11,7 +12,7 @@ import { getConnectionLine } from './lineNotation';
 import { createPointEnd, getRouteEnd, moveOntoOutline } from './routeEnds';
 import type { ConnectionShape, Shape } from './shapes';
 
-type ShapeLookup = (id: string) => Shape | undefined;
+type ShapeLookup = (id: string | undefined) => Shape | undefined;
 
 /** Parallel connections spread their labels over this fraction of their length. */
 const LABEL_SPREAD = 0.7;
@@ -64,7 +65,8 @@ function findRoute(
   model: Model,
   connection: ViewConnection,
   lane: Lane,
-  [sourceShape, targetShape]: (Shape | undefined)[],
+  sourceShape: Shape | undefined,
+  targetShape: Shape | undefined,
 ): Point[] {
   const { sourceId, targetId, joints } = connection;
   const source = getRouteEnd(model, sourceShape, connection.sourceAttachment);
@@ -84,15 +86,19 @@ function findRoute(
 export function createConnectionShape(
   model: Model,
   connection: ViewConnection,
+  heatMap: HeatMap | undefined,
   getShape: ShapeLookup,
 ): ConnectionShape | undefined {
   const lane = findLane(model, connection);
   const { sourceId, targetId } = connection;
-  const endShapes = [sourceId, targetId].map((id) => (id === undefined ? undefined : getShape(id)));
-  const route = findRoute(model, connection, lane, endShapes).map((point, index, { length }) => {
-    if (index === 0) return moveOntoOutline(point, endShapes[0]);
-    return index === length - 1 ? moveOntoOutline(point, endShapes[1]) : point;
-  });
+  const source = getShape(sourceId);
+  const target = getShape(targetId);
+  const route = findRoute(model, connection, lane, source, target).map(
+    (point, index, { length }) => {
+      if (index === 0) return moveOntoOutline(point, source);
+      return index === length - 1 ? moveOntoOutline(point, target) : point;
+    },
+  );
   const bounds = getUnionBounds(route);
   if (!bounds) return undefined;
 
@@ -116,6 +122,7 @@ export function createConnectionShape(
     stackingOrder: [connection.zIndex],
     line: getConnectionLine(model, connection),
     isForbidden: !!relationship && !isRelationshipAllowed(model, relationship),
+    isOnHeatMap: heatMap && true,
     isShownByNesting: isConnectionShownByNesting(model, connection),
   };
 }

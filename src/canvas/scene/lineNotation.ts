@@ -45,8 +45,8 @@ function getPlainLine({ sourceArrowhead, targetArrowhead, lineStyle }: Style = {
 
 function isMarkerHiddenAt(model: Model, endId: string | undefined): boolean {
   const node = model.nodes.get(endId);
-  const element = model.elements.get(node?.elementId);
-  return !!node?.style?.areMarkersHidden && !!element && isJunctionType(element.type);
+  const element = node?.style?.areMarkersHidden && model.elements.get(node.elementId);
+  return !!element && isJunctionType(element.type);
 }
 
 export function getConnectionLine(model: Model, connection: ViewConnection): LineNotation {
@@ -55,7 +55,7 @@ export function getConnectionLine(model: Model, connection: ViewConnection): Lin
   const { type, accessType = 'access', isDirected } = relationship;
   const line = getRelationshipLine({ type, accessType, isDirected });
   return {
-    ...line,
+    lineStyle: line.lineStyle,
     sourceMarker: isMarkerHiddenAt(model, connection.sourceId) ? 'none' : line.sourceMarker,
     targetMarker: isMarkerHiddenAt(model, connection.targetId) ? 'none' : line.targetMarker,
   };

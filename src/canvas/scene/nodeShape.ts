@@ -82,8 +82,11 @@ export function createNodeShape(
     image: findNodeImage(model, node),
     legendEntries: findLegendEntries(model, node),
     headerHeight: childTop === Infinity ? undefined : childTop - node.y,
-    stackingOrder: getLineage(model, node)
-      .map(({ zIndex }) => zIndex)
-      .reverse(),
+    stackingOrder:
+      node.parentId === undefined
+        ? [node.zIndex]
+        : getLineage(model, node)
+            .map(({ zIndex }) => zIndex)
+            .reverse(),
   };
 }

@@ -1,14 +1,18 @@
 import fc from 'fast-check';
 
+import { generateModel, nameRelationships } from '../../../dev/benchmarks/generatedModel';
 import { buildCanvasModel, CONNECTION_ID } from '../../../test/support/canvasHarness';
 import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { getUnionBounds } from '../../geometry/bounds';
+import { areBoxesTouching, toIndexBox } from '../../geometry/indexBox';
 import { DEFAULT_LEGEND } from '../../model/appearance/styleDefaults';
 import { applyCommands } from '../../model/commands/applyCommands';
 import type { Command } from '../../model/commands/command';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { createScene } from './scene';
+import { compareStacking, getExtent } from './shapes';
 
 const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 const NEST_B_IN_A: Command[] = [
@@ -20,34 +24,82 @@ function openScene(model: Model, commands: Command[] = []) {
   return createScene(applyOrThrow(model, commands), getFirstView(model).id);
 }
 
+function findLabeledShapes(scene, area = EVERYWHERE) {
+  scene.findShapes(area);
+  scene.placeLabels();
+  return scene.findShapes(area);
+}
+
 function getDrawnIds(model: Model, commands: Command[]): string[] {
   return openScene(model, commands)
     .findShapes(EVERYWHERE)
     .map(({ id }) => id);
 }
 
-it('equals a scene built anew after any sequence of commands', () => {
-  const initialModel = buildModel({
-    elements: { A: 'ApplicationComponent', B: 'ApplicationComponent', C: 'Node', D: 'Grouping' },
-    relationships: [
-      ['A', 'serving', 'B'],
-      ['B', 'flow', 'A'],
-      ['A', 'flow', 'A'],
-      ['C', 'serving', 'A'],
-    ],
-  });
+/** Calls `verify` after each edit of random sequences. */
+function assertAfterEdits(verify: (scene, editIndex: number) => void): void {
+  const initialModel = nameRelationships(
+    buildModel({
+      elements: { A: 'ApplicationComponent', B: 'ApplicationComponent', C: 'Node', D: 'Grouping' },
+      relationships: [
+        ['A', 'serving', 'B'],
+        ['B', 'flow', 'A'],
+        ['A', 'flow', 'A'],
+        ['C', 'serving', 'A'],
+      ],
+    }),
+  );
   const factoriesArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 30, size: 'max' });
   const property = fc.property(factoriesArbitrary, (factories) => {
     const scene = openScene(initialModel);
     factories.forEach((createCommand, index) => {
       const command = createCommand(scene.model, `new-${index}`);
       const { model, diff } = applyCommands(scene.model, [command], 'pro');
-      scene.applyDiff(model, diff);
+      scene.applyDiff(model, diff, index % 3);
+      verify(scene, index);
     });
-    const expectedShapes = createScene(scene.model, scene.viewId).findShapes(EVERYWHERE);
-    expect(scene.findShapes(EVERYWHERE)).toEqual(expectedShapes);
   });
-  fc.assert(property, { seed: 20270110, numRuns: 200 });
+  fc.assert(property, { seed: 20270110, numRuns: 100 });
+}
+
+describe('after any sequence of commands, a scene', () => {
+  it('equals one built anew', () => {
+    assertAfterEdits((scene, editIndex) => {
+      // The edits in between find shapes unbuilt and labels pending.
+      if (editIndex % 4 !== 3) return;
+      const expectedShapes = findLabeledShapes(createScene(scene.model, scene.viewId));
+      expect(findLabeledShapes(scene)).toEqual(expectedShapes);
+    });
+  });
+
+  it('has content bounds around all its shapes', () => {
+    assertAfterEdits((scene) => {
+      const shapes = createScene(scene.model, scene.viewId).listShapes(0);
+      expect(scene.getContentBounds()).toEqual(getUnionBounds(shapes.map(({ bounds }) => bounds)));
+    });
+  });
+});
+
+describe('a large view', () => {
+  const model = nameRelationships(generateModel({ elementCount: 400, relationshipCount: 600 }));
+  const area = { x: 2000, y: 1200, width: 600, height: 400 };
+
+  it('builds no shape far from the searched area', () => {
+    const scene = openScene(model);
+
+    scene.findShapes(area);
+
+    expect(scene.shapes.getBuiltShape('connection-0')).toBeUndefined();
+  });
+
+  it('shows the same in an area as when it is built whole', () => {
+    const expectedShapes = openScene(model)
+      .listShapes()
+      .filter((shape) => areBoxesTouching(toIndexBox(getExtent(shape)), toIndexBox(area)))
+      .sort(compareStacking);
+
+    expect(findLabeledShapes(openScene(model), area)).toEqual(expectedShapes);
+  });
 });
 
 it('reports only the shapes that an edit changes', () => {

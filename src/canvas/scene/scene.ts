@@ -1,141 +1,192 @@
 import isDeepEqual from 'fast-deep-equal';
-import RBush, { type BBox } from 'rbush';
 
-import { getHeatMap, type PropertyLegend } from '../../analysis/heatMaps/heatMap';
+import { getHeatMap, type HeatMap, type PropertyLegend } from '../../analysis/heatMaps/heatMap';
 import { getUnionBounds, type Bounds } from '../../geometry/bounds';
 import { toIndexBox } from '../../geometry/indexBox';
-import type { IdMap } from '../../model/ids';
 import type { RecordChange, RecordDiff } from '../../model/history/diff';
-import type { Model } from '../../model/records';
-import { buildShapes, buildViewShapes, type ShapeSource } from './buildShapes';
+import { getViewConnections, getViewNodes } from '../../model/queries/queries';
+import type { Model, ViewConnection, ViewNode } from '../../model/records';
+import type { ShapeSource } from './buildShapes';
+import { canChangeContentBounds, findContentBounds } from './contentBounds';
 import {
   findAffectedIds,
   findOutdatedIds,
   findRecoloredIds,
-  isDerivedShape,
+  isDerivedItem,
 } from './sceneDependencies';
-import { compareStacking, getExtent, isDrawn, type Shape } from './shapes';
+import { ShapeIndex } from './shapeIndex';
+import { compareStacking, getExtent, type NodeShape, type Shape } from './shapes';
+import { SharedFontSizes } from './sharedFontSizes';
 import { ViewLabels } from './viewLabels';
+
+/** A new scene is quicker than an update of more shapes. */
+const MAX_UPDATED_SHAPE_COUNT = 600;
 
 export type ShapeChange = RecordChange<Shape>;
 
-/** The shapes of one view, with a spatial index. Mutable: `applyDiff` keeps it up to date. */
-export interface Scene extends ShapeSource {
-  readonly viewId: string;
-  readonly shapes: IdMap<Shape>;
+/**
+ * The shapes of one view, each built on first use. Mutable: `applyDiff` keeps it up to date. A
+ * connection's label is not drawn until a search has requested it and `placeLabels` has placed it.
+ */
+export class Scene implements ShapeSource {
+  heatMap: HeatMap | undefined;
   /** The heat map's legend, which stays the same object until its content changes. */
   legend: PropertyLegend | undefined;
+  readonly shapes: ShapeIndex = new ShapeIndex(this);
+  private readonly labels = new ViewLabels(this.shapes);
+  private readonly fontSizes = new SharedFontSizes();
+  private readonly derivedIds = new Set<string>();
+  private content: { bounds: Bounds | undefined } | undefined;
+  private readonly dirtyAreas: Bounds[] = [];
+
+  constructor(
+    public model: Model,
+    readonly viewId: string,
+  ) {
+    this.heatMap = getHeatMap(model, viewId);
+    this.legend = this.heatMap?.legend;
+    this.addItems(getViewNodes(model, viewId), getViewConnections(model, viewId));
+  }
+
+  get hasPendingLabels(): boolean {
+    return this.labels.hasPendingLabels;
+  }
+
+  getSharedFontSize(shape: NodeShape): number | undefined {
+    return this.fontSizes.getSize(this, shape);
+  }
+
+  getLabelPlacement(connectionId: string) {
+    return this.labels.getPlacement(connectionId);
+  }
+
   /** The drawn shapes whose extent meets `area`. */
-  findUnsortedShapes(area: Bounds): Shape[];
-  /** The same, from bottom to top. */
-  findShapes(area: Bounds): Shape[];
+  findUnsortedShapes(area: Bounds): Shape[] {
+    return this.shapes.findShapes(toIndexBox(area));
+  }
+
+  /** The same, from bottom to top. It requests the labels that can appear in `area`. */
+  findShapes(area: Bounds): Shape[] {
+    const shapes = this.findUnsortedShapes(area);
+    this.labels.requestLabels(toIndexBox(area));
+    return shapes.sort(compareStacking);
+  }
+
+  /** Every shape, with up to `maxLabelCount` labels placed. */
+  listShapes(maxLabelCount = Infinity): Shape[] {
+    const ids = this.shapes.listIds();
+    this.labels.requestAllLabels(ids);
+    this.placeLabels(maxLabelCount);
+    return ids.flatMap((id) => this.shapes.get(id) ?? []);
+  }
+
   /** The bounds around these items, or undefined when the view shows none of them. */
-  getBounds(ids: Iterable<string>): Bounds | undefined;
-  /** Rebuilds only the shapes that depend on the diff's records, and returns those that changed. */
-  applyDiff(model: Model, diff: RecordDiff): ShapeChange[];
-  /** True while the connection labels are not yet drawn. `applyDiff` places them all. */
-  hasPendingLabels(): boolean;
-  /** Returns no change until the last label is placed. */
-  placePendingLabels(maxLabelCount: number): ShapeChange[];
+  getBounds(ids: Iterable<string>): Bounds | undefined {
+    return getUnionBounds([...ids].flatMap((id) => this.shapes.get(id)?.bounds ?? []));
+  }
+
+  /** The bounds around all items, or undefined for an empty view. */
+  getContentBounds(): Bounds | undefined {
+    this.content ??= { bounds: findContentBounds(this.model, this.viewId, this.shapes) };
+    return this.content.bounds;
+  }
+
+  /** The extents of the shapes that changed since the previous call. */
+  takeDirtyAreas(): Bounds[] {
+    return this.dirtyAreas.splice(0);
+  }
+
+  /** Places up to `maxLabelCount` of the requested labels. */
+  placeLabels(maxLabelCount = Infinity): void {
+    for (const shape of this.labels.placeLabels(maxLabelCount)) this.replaceShape(shape);
+  }
+
+  /**
+   * Rebuilds only the shapes that depend on the diff's records, and returns those that changed.
+   * Undefined when they are too many: the scene is then unchanged, and must be replaced.
+   */
+  applyDiff(model: Model, diff: RecordDiff, maxLabelCount = Infinity): ShapeChange[] | undefined {
+    const heatMap = getHeatMap(model, this.viewId);
+    const ids = this.findAffectedIds(model, diff, heatMap);
+    if (ids.length > MAX_UPDATED_SHAPE_COUNT) return undefined;
+    const previousShapes = ids.map(this.shapes.get);
+    const previousSource = { model: this.model, heatMap: this.heatMap, viewId: this.viewId };
+    if (!isDeepEqual(heatMap?.legend, this.legend)) this.legend = heatMap?.legend;
+    this.heatMap = heatMap;
+    this.model = model;
+
+    const resizedIds = this.fontSizes.update(previousSource, this, ids);
+    this.replaceItems(ids);
+    for (const id of resizedIds) this.updateFontSize(id);
+    const hasChanged = (id: string, index: number) =>
+      !isDeepEqual(previousShapes[index], this.shapes.get(id));
+    this.labels.updateItems(ids.filter(hasChanged));
+    this.placeLabels(maxLabelCount);
+
+    const changes = ids
+      .map((id, index) => ({ id, before: previousShapes[index], after: this.shapes.get(id) }))
+      .filter(({ before, after }) => !isDeepEqual(before, after));
+    for (const change of changes) {
+      this.addDirtyAreas(change.before, change.after);
+      if (canChangeContentBounds(this.content?.bounds, change)) this.content = undefined;
+    }
+    return changes;
+  }
+
+  private findAffectedIds(model: Model, diff: RecordDiff, heatMap: HeatMap | undefined): string[] {
+    const ids = new Set([
+      ...findAffectedIds(this, model, diff),
+      ...findOutdatedIds(this, model, this.derivedIds),
+      ...findRecoloredIds(this, heatMap),
+    ]);
+    return [...ids].filter(
+      (id) =>
+        this.shapes.has(id) ||
+        (model.nodes.get(id) ?? model.connections.get(id))?.viewId === this.viewId,
+    );
+  }
+
+  private addItems(nodes: readonly ViewNode[], connections: readonly ViewConnection[]): void {
+    this.shapes.addItems(nodes, connections);
+    for (const { id } of [...nodes.filter(isDerivedItem), ...connections.filter(isDerivedItem)])
+      this.derivedIds.add(id);
+  }
+
+  private replaceItems(ids: readonly string[]): void {
+    for (const id of ids) {
+      this.shapes.removeItem(id);
+      this.derivedIds.delete(id);
+    }
+    const isInView = (item: { viewId: string }) => item.viewId === this.viewId;
+    this.addItems(
+      ids.flatMap((id) => this.model.nodes.get(id) ?? []).filter(isInView),
+      ids.flatMap((id) => this.model.connections.get(id) ?? []).filter(isInView),
+    );
+  }
+
+  private updateFontSize(id: string): void {
+    const shape = this.shapes.getBuiltShape(id);
+    if (shape?.kind === 'node')
+      this.replaceShape({ ...shape, sharedFontSize: this.getSharedFontSize(shape) });
+  }
+
+  private replaceShape(shape: Shape): void {
+    this.addDirtyAreas(this.shapes.get(shape.id), shape);
+    this.shapes.replaceShape(shape);
+  }
+
+  private addDirtyAreas(before: Shape | undefined, after: Shape | undefined): void {
+    if (before) this.dirtyAreas.push(getExtent(before));
+    if (after) this.dirtyAreas.push(getExtent(after));
+  }
 }
 
-type IndexEntry = BBox & { shape: Shape };
+export function createScene(model: Model, viewId: string): Scene {
+  return new Scene(model, viewId);
+}
 
-/** The connection labels beyond `getMaxLabelCount` are left pending. */
-export function createScene(
-  initialModel: Model,
-  viewId: string,
-  getMaxLabelCount?: (shapeCount: number) => number,
-): Scene {
-  const labels = new ViewLabels();
-  const shapes = buildViewShapes(initialModel, viewId, labels, getMaxLabelCount);
-  const entries = new Map<string, IndexEntry>();
-  const index = new RBush<IndexEntry>();
-  const derivedShapes = new Map<string, Shape>();
-
-  function addToIndex(addedShapes: readonly Shape[]): void {
-    const added = addedShapes
-      .filter(isDrawn)
-      .map((shape) => ({ ...toIndexBox(getExtent(shape)), shape }));
-    for (const entry of added) entries.set(entry.shape.id, entry);
-    index.load(added);
-    for (const shape of addedShapes.filter(isDerivedShape)) derivedShapes.set(shape.id, shape);
-  }
-
-  function updateIndex(changes: readonly ShapeChange[]): void {
-    for (const { id } of changes) {
-      const entry = entries.get(id);
-      if (entry) index.remove(entry);
-      entries.delete(id);
-      derivedShapes.delete(id);
-    }
-    addToIndex(changes.flatMap(({ after }) => after ?? []));
-  }
-
-  /** Replaces or removes the shapes of `ids`, and then the shapes whose labels adapt to them. */
-  function replaceShapes(
-    ids: readonly string[],
-    rebuilt: IdMap<Shape>,
-    maxLabelCount?: number,
-  ): ShapeChange[] {
-    const changes = new Map<string, ShapeChange>();
-    function setShape(id: string, after: Shape | undefined): void {
-      const previous = shapes.get(id);
-      if (isDeepEqual(previous, after)) return;
-      changes.set(id, { id, before: changes.has(id) ? changes.get(id)?.before : previous, after });
-      if (after) shapes.set(id, after);
-      else shapes.delete(id);
-    }
-    for (const id of ids) setShape(id, rebuilt.get(id));
-    for (const shape of labels.update(shapes, [...changes.keys()], maxLabelCount))
-      setShape(shape.id, shape);
-    return [...changes.values()];
-  }
-
-  const initialHeatMap = getHeatMap(initialModel, viewId);
-  const scene: Scene = {
-    model: initialModel,
-    viewId,
-    heatMap: initialHeatMap,
-    legend: initialHeatMap?.legend,
-    shapes,
-
-    findUnsortedShapes: (area) => index.search(toIndexBox(area)).map(({ shape }) => shape),
-    findShapes: (area) => scene.findUnsortedShapes(area).sort(compareStacking),
-
-    getBounds: (ids) => getUnionBounds([...ids].flatMap((id) => shapes.get(id)?.bounds ?? [])),
-
-    hasPendingLabels: () => labels.hasPendingLabels,
-
-    placePendingLabels(maxLabelCount) {
-      const changes = replaceShapes([], shapes, maxLabelCount);
-      updateIndex(changes);
-      return changes;
-    },
-
-    applyDiff(model, diff) {
-      const heatMap = getHeatMap(model, viewId);
-      const affectedIds = new Set([
-        ...findAffectedIds(scene, model, diff),
-        ...findOutdatedIds(model, derivedShapes.values()),
-        ...findRecoloredIds(scene, heatMap),
-      ]);
-      if (!isDeepEqual(heatMap?.legend, scene.legend)) scene.legend = heatMap?.legend;
-      scene.heatMap = heatMap;
-      scene.model = model;
-
-      const ids = [...affectedIds];
-      const isInView = (item: { viewId: string }) => item.viewId === viewId;
-      const rebuiltShapes = buildShapes(
-        scene,
-        ids.flatMap((id) => model.nodes.get(id) ?? []).filter(isInView),
-        ids.flatMap((id) => model.connections.get(id) ?? []).filter(isInView),
-      );
-      const changes = replaceShapes(ids, rebuiltShapes);
-      updateIndex(changes);
-      return changes;
-    },
-  };
-  addToIndex([...shapes.values()]);
-  return scene;
+/** Every shape of a view, with all labels placed. */
+export function buildViewShapes(model: Model, viewId: string): Map<string, Shape> {
+  const shapes = createScene(model, viewId).listShapes();
+  return new Map(shapes.map((shape) => [shape.id, shape]));
 }

@@ -11,15 +11,16 @@ import {
   getViewNodes,
 } from '../../model/queries/queries';
 import { findReferrers } from '../../model/queries/references';
-import type { Model } from '../../model/records';
+import type { Model, ViewConnection, ViewNode } from '../../model/records';
 import { addDependentConnections, getParallelConnections } from './connectionShape';
-import type { Shape } from './shapes';
+import type { ShapeIndex } from './shapeIndex';
 
 interface ShownView {
   /** The model before the diff. */
   model: Model;
   viewId: string;
   heatMap: HeatMap | undefined;
+  shapes: ShapeIndex;
 }
 
 function getVersions<Item>({ before, after }: RecordChange<Item>): Item[] {
@@ -74,19 +75,25 @@ export function findRecoloredIds(view: ShownView, heatMap: HeatMap | undefined):
   return nodeIds.filter((id) => !isDeepEqual(previousCells.get(id), heatMap.cellsByNodeId.get(id)));
 }
 
-/** True for a shape that can show any record of the model: a legend or a label expression. */
-export function isDerivedShape({ style }: Shape): boolean {
-  return !!style?.labelExpression || !!style?.legend;
+/** True for an item that can show any record of the model: a legend or a label expression. */
+export function isDerivedItem({ style }: ViewNode | ViewConnection): boolean {
+  return !!style && (!!style.labelExpression || !!style.legend);
 }
 
-function isOutdated(model: Model, { id, label, style }: Shape): boolean {
+function getLabel(model: Model, id: string): string | undefined {
   const node = model.nodes.get(id);
-  if (node) return !!style?.legend || getNodeLabel(model, node) !== label;
   const connection = model.connections.get(id);
-  return !!connection && getConnectionLabel(model, connection) !== label;
+  return node ? getNodeLabel(model, node) : connection && getConnectionLabel(model, connection);
 }
 
 /** An expression also depends on records that are missing, so evaluating it is the only exact test. */
-export function findOutdatedIds(model: Model, derivedShapes: Iterable<Shape>): string[] {
-  return getIds([...derivedShapes].filter((shape) => isOutdated(model, shape)));
+export function findOutdatedIds(
+  { model: previous, shapes }: ShownView,
+  model: Model,
+  derivedIds: Iterable<string>,
+): string[] {
+  const getShownLabel = (id: string) => shapes.getBuiltShape(id)?.label ?? getLabel(previous, id);
+  return [...derivedIds].filter(
+    (id) => !!model.nodes.get(id)?.style?.legend || getLabel(model, id) !== getShownLabel(id),
+  );
 }

@@ -69,7 +69,7 @@ export type Shape = NodeShape | ConnectionShape;
 /** The tab of a group, which grows with its name. */
 export const TAB = { minWidth: 60, height: 22, padding: 8 };
 /** Covers stroke widths and markers. */
-const EXTENT_MARGIN = 16;
+export const EXTENT_MARGIN = 16;
 
 export function isJunctionShape({ nodeType }: NodeShape): boolean {
   return nodeType === 'AndJunction' || nodeType === 'OrJunction';

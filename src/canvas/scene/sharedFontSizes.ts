@@ -1,3 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import type { HeatMap } from '../../analysis/heatMaps/heatMap';
 import { getWrappedSize, measureText } from '../../layout/labels/textMetrics';
 import {
   CHARACTER_WIDTH,
@@ -5,8 +8,12 @@ import {
   listFittingFontSizes,
   NODE_FONT_SIZE,
 } from '../../model/appearance/fontSizes';
+import { getChildNodes, getViewNodes } from '../../model/queries/queries';
+import { appendToGroup } from '../../model/queries/references';
+import type { Model, ViewNode } from '../../model/records';
 import { getBoxesBesideGlyph, PADDING } from '../drawing/nodes/labelBoxes';
-import { isContainerShape, isIconShape, type NodeShape, type Shape } from './shapes';
+import { createNodeShape } from './nodeShape';
+import { isContainerShape, isIconShape, type NodeShape } from './shapes';
 
 /** A name that needs a smaller size than this shrinks further on its own. */
 const MIN_SHARED_FONT_SIZE = 10;
@@ -14,16 +21,26 @@ const MIN_SHARED_FONT_SIZE = 10;
 const MAX_OUTLIER_SHARE = 0.05;
 const CENTERED = { align: 'center', verticalAlign: 'middle' } as const;
 
-/** The childless elements that have the same parent and the same preferred font size. */
-interface FontGroup {
-  /** From the preferred size down, each with the members that need it. */
-  sizes: { fontSize: number; memberIds: Set<string> }[];
-  /** Undefined while it is the preferred size. */
-  sharedSize: number | undefined;
+/** Of more siblings than this, a sample of about this many decides. */
+const MAX_SAMPLE_SIZE = 200;
+
+interface ViewSource {
+  model: Model;
+  viewId: string;
+  heatMap: HeatMap | undefined;
 }
 
-function sharesFontSize(shape: Shape): shape is NodeShape {
-  if (shape.kind !== 'node' || shape.nodeType === 'note' || !shape.label) return false;
+/** The size that a name has where it fits, and the size at which it does. */
+interface FontNeed {
+  preferredSize: number;
+  fittingSize: number;
+}
+
+/** The shared size by preferred size. One that needs no shrinking is absent. */
+type SharedSizes = ReadonlyMap<number, number>;
+
+function sharesFontSize(shape: NodeShape): boolean {
+  if (shape.nodeType === 'note' || !shape.label) return false;
   return !isContainerShape(shape) && !isIconShape(shape);
 }
 
@@ -37,63 +54,90 @@ function isFitting({ label, bounds }: NodeShape, fontSize: number): boolean {
   });
 }
 
-function createGroup(preferredSize: number): FontGroup {
-  const sizes = listFittingFontSizes(preferredSize)
-    .filter((fontSize, index) => index === 0 || fontSize >= MIN_SHARED_FONT_SIZE)
-    .map((fontSize) => ({ fontSize, memberIds: new Set<string>() }));
-  return { sizes, sharedSize: undefined };
+function getPreferredSize({ style }: NodeShape): number {
+  return getFontSize(style?.font, NODE_FONT_SIZE);
 }
 
-function findSharedSize({ sizes }: FontGroup): number | undefined {
-  const memberCount = sizes.reduce((sum, { memberIds }) => sum + memberIds.size, 0);
-  let outlierCount = 0;
-  for (const { fontSize, memberIds } of sizes.slice(1).reverse()) {
-    outlierCount += memberIds.size;
-    if (outlierCount > memberCount * MAX_OUTLIER_SHARE) return fontSize;
-  }
-  return undefined;
+function findFontNeed({ model, heatMap }: ViewSource, node: ViewNode): FontNeed | undefined {
+  const shape = createNodeShape(model, node, heatMap);
+  if (!sharesFontSize(shape)) return undefined;
+  const preferredSize = getPreferredSize(shape);
+  if (isFitting(shape, preferredSize)) return { preferredSize, fittingSize: preferredSize };
+  const smallerSizes = listFittingFontSizes(preferredSize).filter(
+    (fontSize) => fontSize < preferredSize && fontSize >= MIN_SHARED_FONT_SIZE,
+  );
+  const fittingSize = smallerSizes.find((fontSize) => isFitting(shape, fontSize));
+  return { preferredSize, fittingSize: fittingSize ?? smallerSizes.at(-1) ?? preferredSize };
 }
 
-/** Gives sibling elements one font size, at which their names fit. */
+function listSiblings({ model, viewId }: ViewSource, parentId: string | undefined) {
+  if (parentId !== undefined) return getChildNodes(model, parentId);
+  return getViewNodes(model, viewId).filter((node) => node.parentId === undefined);
+}
+
+/** It depends on the records and not on their order, so that a view always looks the same. */
+function selectSample(siblings: readonly ViewNode[]): readonly ViewNode[] {
+  const stride = Math.ceil(siblings.length / MAX_SAMPLE_SIZE);
+  return siblings.filter(({ zIndex }) => Math.floor(zIndex) % stride === 0);
+}
+
+/** Everything about a node that its siblings' size depends on. */
+function describeMember(source: ViewSource, id: string) {
+  const node = source.model.nodes.get(id);
+  if (node?.viewId !== source.viewId) return undefined;
+  return { parentId: node.parentId, zIndex: node.zIndex, need: findFontNeed(source, node) };
+}
+
+/** Gives sibling elements with the same preferred font size one size, at which their names fit. */
 export class SharedFontSizes {
-  private readonly groupsByKey = new Map<string, FontGroup>();
-  private readonly groupsByMemberId = new Map<string, FontGroup>();
+  private readonly sizesByParentId = new Map<string | undefined, SharedSizes>();
+  private readonly needsById = new Map<string, FontNeed | undefined>();
 
   /** Undefined for a node that keeps its preferred size. */
-  getSize(id: string): number | undefined {
-    return this.groupsByMemberId.get(id)?.sharedSize;
+  getSize(source: ViewSource, shape: NodeShape): number | undefined {
+    const sizes =
+      this.sizesByParentId.get(shape.parentId) ?? this.computeSizes(source, shape.parentId);
+    return sizes.size > 0 && sharesFontSize(shape) ? sizes.get(getPreferredSize(shape)) : undefined;
   }
 
-  /** Takes the shapes of `changedIds` from `shapes`, and returns the members of the groups that changed size. */
-  update(shapes: ReadonlyMap<string, Shape>, changedIds: readonly string[]): string[] {
-    const changedGroups = new Set<FontGroup | undefined>();
+  /** Returns the ids of all nodes whose size the change of `changedIds` can have changed. */
+  update(previous: ViewSource, source: ViewSource, changedIds: readonly string[]): string[] {
+    const parentIds = new Set<string | undefined>();
     for (const id of changedIds) {
-      const shape = shapes.get(id);
-      changedGroups.add(this.removeMember(id));
-      if (shape && sharesFontSize(shape)) changedGroups.add(this.addMember(shape));
+      const before = describeMember(previous, id);
+      const after = describeMember(source, id);
+      if (isDeepEqual(before, after)) continue;
+      this.needsById.delete(id);
+      if (before) parentIds.add(before.parentId);
+      if (after) parentIds.add(after.parentId);
     }
-    return [...changedGroups].flatMap((group) => {
-      if (!group || findSharedSize(group) === group.sharedSize) return [];
-      group.sharedSize = findSharedSize(group);
-      return group.sizes.flatMap(({ memberIds }) => [...memberIds]);
+    return [...parentIds].flatMap((parentId) => {
+      const sizes = this.sizesByParentId.get(parentId);
+      if (!sizes || areSizesEqual(sizes, this.computeSizes(source, parentId))) return [];
+      return listSiblings(source, parentId).map(({ id }) => id);
     });
   }
 
-  private removeMember(id: string): FontGroup | undefined {
-    const group = this.groupsByMemberId.get(id);
-    group?.sizes.forEach(({ memberIds }) => memberIds.delete(id));
-    this.groupsByMemberId.delete(id);
-    return group;
+  private computeSizes(source: ViewSource, parentId: string | undefined): SharedSizes {
+    const fittingSizesByPreferredSize = new Map<number, number[]>();
+    for (const node of selectSample(listSiblings(source, parentId))) {
+      if (!this.needsById.has(node.id)) this.needsById.set(node.id, findFontNeed(source, node));
+      const need = this.needsById.get(node.id);
+      if (need) appendToGroup(fittingSizesByPreferredSize, need.preferredSize, need.fittingSize);
+    }
+    const sizes = new Map<number, number>();
+    fittingSizesByPreferredSize.forEach((fittingSizes, preferredSize) => {
+      const outlierCount = Math.floor(fittingSizes.length * MAX_OUTLIER_SHARE);
+      const sharedSize = fittingSizes
+        .filter((fontSize) => fontSize < preferredSize)
+        .sort((first, second) => first - second)[outlierCount];
+      if (sharedSize !== undefined) sizes.set(preferredSize, sharedSize);
+    });
+    this.sizesByParentId.set(parentId, sizes);
+    return sizes;
   }
+}
 
-  private addMember(shape: NodeShape): FontGroup {
-    const preferredSize = getFontSize(shape.style?.font, NODE_FONT_SIZE);
-    const key = `${shape.parentId} ${preferredSize}`;
-    const group = this.groupsByKey.get(key) ?? createGroup(preferredSize);
-    const size = group.sizes.find(({ fontSize }) => isFitting(shape, fontSize));
-    (size ?? group.sizes.at(-1))?.memberIds.add(shape.id);
-    this.groupsByKey.set(key, group);
-    this.groupsByMemberId.set(shape.id, group);
-    return group;
-  }
+function areSizesEqual(first: SharedSizes, second: SharedSizes): boolean {
+  return first.size === second.size && [...first].every(([key, size]) => second.get(key) === size);
 }

@@ -66,7 +66,7 @@ describe('the font size of a short name', () => {
     const [elementId] = large.elements.keys();
     const scene = openScene(applyOrThrow(large, [renameElement(elementId, LONG_NAME)]));
 
-    expect([...scene.shapes.values()].filter((shape) => shape.sharedFontSize)).toEqual([]);
+    expect(scene.listShapes().filter((shape) => shape.sharedFontSize)).toEqual([]);
   });
 });
 

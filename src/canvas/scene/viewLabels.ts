@@ -1,78 +1,78 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { BBox } from 'rbush';
+
+import type { LabelPlacement } from '../../layout/labels/labelCandidates';
+import type { LabelLayoutItem } from '../../layout/labels/labelItems';
 import { LabelLayout } from '../../layout/labels/labelLayout';
-import type { LabelLayoutItem } from '../../layout/labels/obstacleIndex';
 import { PENDING_PLACEMENT } from './labelPosition';
-import { SharedFontSizes } from './sharedFontSizes';
+import type { ShapeIndex } from './shapeIndex';
 import { isContainerShape, isDrawn, type Shape } from './shapes';
 
-function toLayoutItem(shape: Shape): LabelLayoutItem {
+function toLayoutItem(shape: Shape | undefined): LabelLayoutItem | undefined {
+  if (!shape || !isDrawn(shape)) return undefined;
   if (shape.kind === 'connection') return shape;
   const { id, bounds, label, nodeType } = shape;
   const hasNameTab = nodeType === 'group' || nodeType === 'Grouping';
   return { id, bounds, label, hasNameTab, isContainer: isContainerShape(shape) };
 }
 
-function hasConnectionLabel(shape: Shape | undefined): boolean {
-  return shape?.kind === 'connection' && shape.label !== '';
-}
-
-/** The fields of a view's shapes that depend on other shapes: `labelPlacement` and `sharedFontSize`. */
+/** The `labelPlacement` of a view's connection shapes. */
 export class ViewLabels {
-  private readonly fontSizes = new SharedFontSizes();
-  /** Created with the first labelled connection, so that a view without one pays nothing. */
-  private layout: LabelLayout | undefined;
-  /** True when an update that could place no label has left creating the layout to the next. */
-  private isLayoutDeferred = false;
+  private readonly layout: LabelLayout;
+  /** What the shapes have. After an edit, a label keeps its placement until the next is known. */
+  private readonly shownPlacements = new Map<string, LabelPlacement>();
+  private readonly unshownIds = new Set<string>();
+
+  constructor(private readonly shapes: ShapeIndex) {
+    this.layout = new LabelLayout({
+      findItems: (box) => shapes.findItems(box),
+      getItem: (id) => toLayoutItem(shapes.get(id)),
+    });
+  }
 
   get hasPendingLabels(): boolean {
-    return this.layout?.hasPendingLabels ?? this.isLayoutDeferred;
+    return this.layout.hasQueuedLabels || this.unshownIds.size > 0;
   }
 
-  /**
-   * `shapes` is the whole view after `changedIds` changed. Returns the shapes to replace in it. The
-   * connection labels beyond `maxLabelCount` are left to the next update, and none is drawn until all are placed.
-   */
-  update(
-    shapes: ReadonlyMap<string, Shape>,
-    changedIds: readonly string[],
-    maxLabelCount = Infinity,
-  ): Shape[] {
-    const hadPendingLabels = this.hasPendingLabels;
-    const placedIds = this.placeLabels(shapes, changedIds, maxLabelCount);
-    const isComplete = !this.hasPendingLabels;
-    const ids = new Set([
-      ...changedIds,
-      ...this.fontSizes.update(shapes, changedIds),
-      ...(hadPendingLabels && isComplete ? shapes.keys() : placedIds),
-    ]);
-    const replacements: Shape[] = [];
+  getPlacement(id: string): LabelPlacement {
+    return this.shownPlacements.get(id) ?? PENDING_PLACEMENT;
+  }
+
+  /** Queues the labels that are not placed and can appear in `box`. Their shapes must be built. */
+  requestLabels(box: BBox): void {
+    this.shapes.findItems(box).forEach(({ shape }) => {
+      if (shape?.kind === 'connection' && shape.labelPlacement === PENDING_PLACEMENT)
+        this.layout.requestLabel(shape.id);
+    });
+  }
+
+  requestAllLabels(ids: readonly string[]): void {
     for (const id of ids) {
-      const shape = shapes.get(id);
-      const isPending = !isComplete && hasConnectionLabel(shape);
-      const labelPlacement = isPending ? PENDING_PLACEMENT : this.layout?.getResult(id)?.placement;
-      const sharedFontSize = this.fontSizes.getSize(id);
-      if (shape?.kind === 'connection' && shape.labelPlacement !== labelPlacement)
-        replacements.push({ ...shape, labelPlacement });
-      if (shape?.kind === 'node' && shape.sharedFontSize !== sharedFontSize)
-        replacements.push({ ...shape, sharedFontSize });
+      const shape = this.shapes.get(id);
+      if (shape?.kind === 'connection' && shape.label) this.layout.requestLabel(id);
     }
-    return replacements;
   }
 
-  private placeLabels(
-    shapes: ReadonlyMap<string, Shape>,
-    changedIds: readonly string[],
-    maxLabelCount: number,
-  ): string[] {
-    if (!this.layout) {
-      const isLayoutNeeded =
-        this.isLayoutDeferred || changedIds.some((id) => hasConnectionLabel(shapes.get(id)));
-      this.isLayoutDeferred = isLayoutNeeded && maxLabelCount <= 0;
-      if (!isLayoutNeeded || this.isLayoutDeferred) return [];
-    }
-    const ids = this.layout ? changedIds : [...shapes.keys()];
-    const drawnShapes = ids.flatMap((id) => shapes.get(id) ?? []).filter(isDrawn);
-    const removedIds = this.layout ? changedIds : [];
-    this.layout ??= new LabelLayout();
-    return this.layout.update(drawnShapes.map(toLayoutItem), removedIds, maxLabelCount);
+  /** Call it after the shapes of `ids` have changed. */
+  updateItems(ids: readonly string[]): void {
+    this.layout.updateItems(ids);
+    for (const id of ids) if (!this.shapes.get(id)?.label) this.shownPlacements.delete(id);
+  }
+
+  /** Returns the shapes to replace, all at once when the queue is empty, so that each tile is recorded once. */
+  placeLabels(maxLabelCount: number): Shape[] {
+    for (const id of this.layout.placeLabels(maxLabelCount)) this.unshownIds.add(id);
+    if (this.layout.hasQueuedLabels) return [];
+    const replacements: Shape[] = [];
+    this.unshownIds.forEach((id) => {
+      const shape = this.shapes.get(id);
+      const labelPlacement = this.layout.getResult(id)?.placement;
+      if (shape?.kind !== 'connection' || !labelPlacement) return;
+      this.shownPlacements.set(id, labelPlacement);
+      if (!isDeepEqual(shape.labelPlacement, labelPlacement))
+        replacements.push({ ...shape, labelPlacement });
+    });
+    this.unshownIds.clear();
+    return replacements;
   }
 }

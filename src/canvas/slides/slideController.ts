@@ -9,12 +9,12 @@ import { fitView } from '../camera/viewFitting';
 import { toCanvasBounds } from '../camera/viewportMath';
 import type { CanvasHost } from '../canvasController';
 import { getLegendClearance } from '../drawing/legendDrawing';
-import type { Frame } from '../frame';
+import type { FramePresenter } from '../frame';
 import { createFrameLoop } from '../frameLoop';
 import { NO_DRAG_TARGETS, WHOLE_CANVAS_DRAG_TARGET } from '../gestures/dragTargets';
 import { INITIAL_TOUCH_RULES } from '../gestures/touchRules';
 import type { CanvasEvent } from '../gestures/touchTypes';
-import { createScene } from '../scene/scene';
+import { LABELS_PER_FRAME, openScene } from '../scene/openScene';
 import { createSlideGestures } from './slideGestures';
 
 /** An audience sits further away than an editor does, so a small view is enlarged. */
@@ -51,9 +51,9 @@ interface SlideStatus {
 /** A presented view without React or Skia. It never writes to the editor. */
 export function createSlideController(host: CanvasHost, initialProps: SlideProps) {
   let props = initialProps;
-  let scene = createScene(props.model, props.viewId);
+  let scene = openScene(props.model, props.viewId);
   let fitted = DEFAULT_VIEWPORT;
-  let presentFrame: ((frame: Frame) => void) | undefined;
+  let presentFrame: FramePresenter | undefined;
   const status = createStore<SlideStatus>(() => ({ isZoomed: false, isEmpty: false }));
   const camera = createCamera(host.moveCamera);
   const { requestFrame, stop: stopFrames } = createFrameLoop(renderFrame);
@@ -79,12 +79,14 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
     const viewport = camera.getViewport();
     const surfaceBounds = toCanvasBounds(viewport, { x: 0, y: 0, ...props.size });
     const { zoom } = viewport;
-    presentFrame?.({ scene, surfaceBounds, zoom, dirtyAreas: [], selectedIds: [], handles: [] });
-    return false;
+    scene.placeLabels(LABELS_PER_FRAME);
+    const dirtyAreas = scene.takeDirtyAreas();
+    const frame = { scene, surfaceBounds, zoom, dirtyAreas, selectedIds: [], handles: [] };
+    return presentFrame?.(frame) === 'partial' || scene.hasPendingLabels;
   }
 
   /** One finger pans only a view that is zoomed in. On a fitted one it swipes. */
-  function refresh(): void {
+  function publishZoomState(): void {
     const canPan = isZoomed() && !props.isPointerOn;
     const dragTargets = canPan ? NO_DRAG_TARGETS : WHOLE_CANVAS_DRAG_TARGET;
     host.sendTouchRules({ ...INITIAL_TOUCH_RULES, dragTargets, minZoom: fitted.zoom });
@@ -99,12 +101,12 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
   function zoomToFit(): void {
     if (props.isMotionReduced) camera.jumpTo(fitted);
     else if (!isDeepEqual(camera.getTarget(), fitted)) camera.animateTo(fitted);
-    refresh();
+    publishZoomState();
   }
 
   /** `entrySide` is 1 for a view that enters from the right, -1 from the left and 0 for no motion. */
   function showFitted(entrySide: number): void {
-    const content = scene.getBounds(scene.shapes.keys()) ?? props.area;
+    const content = scene.getContentBounds() ?? props.area;
     const legendSize = scene.legend && getLegendClearance(scene.legend);
     fitted = fitView(content, props.area, { legendSize, maxZoom: MAX_FIT_ZOOM });
     camera.jumpTo(shiftFitted(entrySide * props.size.width * ENTRY_FRACTION));
@@ -133,7 +135,7 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
         camera.followReport({ ...event, isAnimating: event.type === 'animationFrame' });
         return requestFrame();
       case 'end':
-        return isZoomed() ? refresh() : zoomToFit();
+        return isZoomed() ? publishZoomState() : zoomToFit();
     }
   }
 
@@ -146,14 +148,14 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
       const previous = props;
       props = nextProps;
       if (props.viewId !== previous.viewId || props.model !== previous.model) {
-        scene = createScene(props.model, props.viewId);
+        scene = openScene(props.model, props.viewId);
         showFitted(Math.sign(props.index - previous.index));
       } else if (!isDeepEqual(props.area, previous.area)) showFitted(0);
-      else if (props.isPointerOn !== previous.isPointerOn) refresh();
+      else if (props.isPointerOn !== previous.isPointerOn) publishZoomState();
     },
 
     /** Presents frames until the returned function is called. */
-    start(onFrame: (frame: Frame) => void): () => void {
+    start(onFrame: FramePresenter): () => void {
       presentFrame = onFrame;
       showFitted(0);
       return () => {

@@ -10,7 +10,7 @@ import { ANCHORS, type Anchor } from '../../model/appearance/style';
 import { isSignLabel, listLabelSizes, type LabelText } from './labelSizes';
 
 /** Between a label and the line that it lies beside. It clears the width of an arrowhead. */
-const LABEL_GAP = 5;
+export const LABEL_GAP = 5;
 /** How far along the line a label at one end starts, which clears the marker there. */
 const END_DISTANCE = 14;
 const SAMPLE_SPACING = 12;

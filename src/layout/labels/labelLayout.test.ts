@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { isOverlapping } from '../../geometry/bounds';
-import { LabelLayout } from './labelLayout';
-import type { LabelLayoutItem } from './obstacleIndex';
+import type { LabelLayoutItem } from './labelItems';
+import { LabelLayout, layOutLabels } from './labelLayout';
 
 function createLine(id: string, [x1, y1, x2, y2]: number[], label = 'pays', style = {}) {
   const route = [
@@ -16,10 +16,9 @@ function createNode(id: string, [x, y, width, height]: number[]) {
   return { id, bounds: { x, y, width, height }, label: id, isContainer: false, hasNameTab: false };
 }
 
-function layOutLabels(items: LabelLayoutItem[]): LabelLayout {
-  const layout = new LabelLayout();
-  layout.update(items);
-  return layout;
+/** A layout with no label placed, which reads `items` as they change. */
+function createLayout(items: Map<string, LabelLayoutItem>): LabelLayout {
+  return new LabelLayout({ findItems: () => [...items.values()], getItem: (id) => items.get(id) });
 }
 
 const RIGHTWARD = [0, 0, 400, 0];
@@ -96,8 +95,15 @@ describe('a label whose style states its position', () => {
 describe('an update', () => {
   it('places only the labels near the change again', () => {
     const lines = [0, 1, 2].map((row) => createLine(`line-${row}`, [0, row * 200, 400, row * 200]));
+    const items = new Map(lines.map((line) => [line.id, line]));
+    const layout = createLayout(items);
+    layout.updateItems([...items.keys()]);
+    layout.placeLabels();
 
-    expect(layOutLabels(lines).update([createNode('A', [150, 130, 100, 60])])).toEqual(['line-1']);
+    items.set('A', createNode('A', [150, 130, 100, 60]));
+    layout.updateItems(['A']);
+
+    expect(layout.placeLabels()).toEqual(['line-1']);
   });
 
   it('gives the same result as placing all labels', () => {
@@ -115,14 +121,16 @@ describe('an update', () => {
     );
     const edits = fc.array(fc.tuple(itemArbitrary, fc.nat(4)), { maxLength: 25, size: 'max' });
     const property = fc.property(edits, (steps) => {
-      const layout = new LabelLayout();
       const items = new Map<string, LabelLayoutItem>();
+      const layout = createLayout(items);
       for (const [item, editKind] of steps) {
         const isRemoved = editKind === 0;
-        layout.update(isRemoved ? [] : [item], [item.id]);
         if (isRemoved) items.delete(item.id);
         else items.set(item.id, item);
+        layout.updateItems([item.id]);
+        layout.placeLabels(editKind);
       }
+      layout.placeLabels();
       const expected = layOutLabels([...items.values()]);
       for (const id of items.keys())
         expect(layout.getResult(id)?.placement).toEqual(expected.getResult(id)?.placement);

@@ -1,132 +1,169 @@
 import isDeepEqual from 'fast-deep-equal';
-import RBush, { type BBox } from 'rbush';
+import type { BBox } from 'rbush';
 
-import { toIndexBox } from '../../geometry/indexBox';
-import { getPolylineLength } from '../../geometry/polyline';
-import { hasStatedPosition, type LabeledLine } from './labelCandidates';
+import { BoxGrid } from '../../geometry/boxGrid';
+import { areBoxesTouching, toIndexBox } from '../../geometry/indexBox';
+import {
+  compareLabels,
+  createLayoutEntry,
+  getLabelRange,
+  getObstacles,
+  type Label,
+  type LabelLayoutItem,
+  type LayoutEntry,
+  type PlacedLabel,
+} from './labelItems';
 import { createLabelObstacle, type LabelObstacle } from './labelObstacles';
-import { ObstacleIndex, type LabelLayoutItem } from './obstacleIndex';
 import { placeLabel, type LabelResult } from './placeLabel';
 
-interface Label {
-  line: LabeledLine;
-  /** A label avoids those with a lower value, and ignores the others. */
-  priority: number;
-  placed?: { result: LabelResult; obstacle: LabelObstacle; searchBox: BBox & { label: Label } };
-}
-
-/** Stated positions go first, and then the shortest routes, which have the fewest alternatives. */
-function getPriority(line: LabeledLine): number {
-  return hasStatedPosition(line) ? 0 : getPolylineLength(line.route);
-}
-
-function compareLabels(first: Label, second: Label): number {
-  return first.priority - second.priority || (first.line.id < second.line.id ? -1 : 1);
+/** The view that a layout reads, and only where it places a label. */
+export interface LabelSource {
+  /** At least the items that touch `box`, or whose label can. */
+  findItems(box: BBox): readonly { id: string }[];
+  /** Undefined for an item that is not drawn. */
+  getItem(id: string): LabelLayoutItem | undefined;
 }
 
 /**
- * The connection labels of one view. An update places only the labels near a change again, and
- * gives the same result as placing all of them.
+ * The connection labels of one view, placed on demand. A label is placed after the earlier labels
+ * that can reach it, so its result is the same as when all labels are placed in order of priority.
  */
 export class LabelLayout {
-  private readonly labels = new Map<string, Label>();
-  private readonly itemIndex = new ObstacleIndex();
-  private readonly labelIndex = new RBush<LabelObstacle>();
-  private readonly searchIndex = new RBush<BBox & { label: Label }>();
-  /** The labels that an update's `maxLabelCount` left to the next update. */
-  private pendingLabels: readonly Label[] = [];
+  private readonly entries = new Map<string, LayoutEntry>();
+  private readonly placedLabels = new BoxGrid<PlacedLabel>();
+  /** The earliest label is last. */
+  private readonly queue: Label[] = [];
 
-  get hasPendingLabels(): boolean {
-    return this.pendingLabels.length > 0;
+  constructor(private readonly source: LabelSource) {}
+
+  get hasQueuedLabels(): boolean {
+    return this.queue.length > 0;
   }
 
   getResult(id: string): LabelResult | undefined {
-    return this.labels.get(id)?.placed?.result;
+    return this.entries.get(id)?.label?.placed?.result;
   }
 
-  /** Adds or replaces `items`, drops `removedIds`, and returns the ids of the labels placed again. */
-  update(
-    items: readonly LabelLayoutItem[],
-    removedIds: readonly string[] = [],
-    maxLabelCount = Infinity,
-  ): string[] {
-    const itemIds = items.map(({ id }) => id);
-    const removed = [...removedIds, ...itemIds].flatMap((id) => this.removeItem(id));
-    this.itemIndex.addItems(items);
-    const added =
-      this.labels.size > 0 ? itemIds.flatMap((id) => this.itemIndex.getItemObstacles(id)) : [];
-    const addedLabels = items
-      .filter((item) => 'route' in item)
-      .filter(({ label }) => label !== '')
-      .map((line) => ({ line, priority: getPriority(line) }));
-    for (const label of addedLabels) this.labels.set(label.line.id, label);
-    const pendingLabels = this.pendingLabels.filter(
-      (label) => this.labels.get(label.line.id) === label,
-    );
-    const nearLabels = this.findLabelsNear([...removed, ...added]);
-    return this.placeLabels([...pendingLabels, ...addedLabels, ...nearLabels], maxLabelCount);
+  /** Queues the label of the item, unless it is placed. */
+  requestLabel(id: string): void {
+    const label = this.getEntry(id)?.label;
+    if (label && !label.placed) this.enqueue(label);
   }
 
-  /** Returns the obstacles that the item and its label were. */
-  private removeItem(id: string): LabelObstacle[] {
-    const obstacles = this.itemIndex.getItemObstacles(id);
-    const placed = this.labels.get(id)?.placed;
-    this.itemIndex.removeItem(id);
-    this.removeFromIndexes(placed);
-    this.labels.delete(id);
-    return placed ? [...obstacles, placed.obstacle] : obstacles;
-  }
-
-  private removeFromIndexes(placed: Label['placed']): void {
-    if (!placed) return;
-    this.labelIndex.remove(placed.obstacle);
-    this.searchIndex.remove(placed.searchBox);
-  }
-
-  private findLabelsNear(obstacles: readonly LabelObstacle[]): Label[] {
-    return obstacles.flatMap((box) => this.searchIndex.search(box)).map(({ label }) => label);
-  }
-
-  /** In order of priority. A label that moves queues the later labels around it. */
-  private placeLabels(labels: readonly Label[], maxLabelCount: number): string[] {
-    const queued = new Set(labels);
-    const compareDescending = (first: Label, second: Label) => compareLabels(second, first);
-    const queue = [...queued].sort(compareDescending);
-    const placedIds: string[] = [];
-    while (placedIds.length < maxLabelCount) {
-      const label = queue.pop();
-      if (!label) break;
-      placedIds.push(label.line.id);
-      const previousCount = queued.size;
-      for (const other of this.findLabelsNear(this.updatePlacement(label))) {
-        if (queued.has(other) || compareLabels(other, label) < 0) continue;
-        queued.add(other);
-        queue.push(other);
-      }
-      if (queued.size > previousCount) queue.sort(compareDescending);
+  /** Queues the labels of and near the items that the source has changed, added or removed. */
+  updateItems(ids: readonly string[]): void {
+    for (const id of ids) this.removeEntry(id);
+    for (const id of ids) {
+      const entry = this.getEntry(id);
+      if (entry) this.enqueueLabelsNear(getObstacles(entry));
+      if (entry?.label) this.enqueue(entry.label);
     }
-    this.pendingLabels = queue;
+  }
+
+  /** Takes up to `maxStepCount` labels from the queue, and returns the ids of those placed. */
+  placeLabels(maxStepCount = Infinity): string[] {
+    const placedIds: string[] = [];
+    for (let stepCount = 0; stepCount < maxStepCount; stepCount += 1) {
+      const label = this.queue.pop();
+      if (!label) break;
+      label.isQueued = false;
+      const unplacedLabels: Label[] = [];
+      const result = placeLabel(label.line, (area) =>
+        this.findObstacles(label, toIndexBox(area), unplacedLabels),
+      );
+      if (unplacedLabels.length > 0) {
+        for (const queuedLabel of [label, ...unplacedLabels]) this.enqueue(queuedLabel);
+      } else {
+        this.setResult(label, result);
+        placedIds.push(label.line.id);
+      }
+    }
     return placedIds;
   }
 
-  /** Returns the label's previous and new obstacle, or none when it has not moved. */
-  private updatePlacement(label: Label): LabelObstacle[] {
-    const previous = label.placed;
-    this.removeFromIndexes(previous);
-    const isEarlier = ({ ownerId }: LabelObstacle) => {
-      const other = this.labels.get(ownerId);
-      return !!other && compareLabels(other, label) < 0;
-    };
-    const result = placeLabel(label.line, (area) => [
-      ...this.itemIndex.findObstacles(area),
-      ...this.labelIndex.search(toIndexBox(area)).filter(isEarlier),
-    ]);
-    const obstacle = createLabelObstacle(label.line.id, result.bounds);
-    const searchBox = { ...toIndexBox(result.searchedArea), label };
-    label.placed = { result, obstacle, searchBox };
-    this.labelIndex.insert(obstacle);
-    this.searchIndex.insert(searchBox);
-    if (isDeepEqual(previous?.result.bounds, result.bounds)) return [];
-    return previous ? [previous.obstacle, obstacle] : [obstacle];
+  private getEntry(id: string): LayoutEntry | undefined {
+    const knownEntry = this.entries.get(id);
+    if (knownEntry) return knownEntry;
+    const item = this.source.getItem(id);
+    const entry = item && createLayoutEntry(item);
+    if (entry) this.entries.set(id, entry);
+    return entry;
   }
+
+  private removeEntry(id: string): void {
+    const entry = this.entries.get(id);
+    if (!entry) return;
+    const { label } = entry;
+    this.entries.delete(id);
+    if (label?.isQueued) this.queue.splice(this.queue.indexOf(label), 1);
+    if (label?.placed) {
+      this.placedLabels.remove(label.placed);
+      this.enqueueLabelsNear([label.placed.obstacle]);
+    }
+    this.enqueueLabelsNear(getObstacles(entry));
+  }
+
+  private enqueue(label: Label): void {
+    if (label.isQueued) return;
+    label.isQueued = true;
+    let low = 0;
+    let high = this.queue.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (compareLabels(label, this.queue[middle] ?? label) < 0) low = middle + 1;
+      else high = middle;
+    }
+    this.queue.splice(low, 0, label);
+  }
+
+  /** With `earlierLabel`, only the labels that avoid it. */
+  private enqueueLabelsNear(obstacles: readonly LabelObstacle[], earlierLabel?: Label): void {
+    for (const obstacle of obstacles) {
+      for (const { label } of this.placedLabels.search(obstacle)) {
+        if (!earlierLabel || compareLabels(earlierLabel, label) < 0) this.enqueue(label);
+      }
+    }
+  }
+
+  /** What `label` avoids in `box`. Adds the earlier labels that can be there to `unplacedLabels`. */
+  private findObstacles(label: Label, box: BBox, unplacedLabels: Label[]): LabelObstacle[] {
+    const obstacles: LabelObstacle[] = [];
+    this.source.findItems(box).forEach(({ id }) => {
+      const entry = this.getEntry(id);
+      if (!entry) return;
+      if (areBoxesTouching(entry.box, box)) obstacles.push(...getObstacles(entry));
+      const other = entry.label;
+      if (!other || compareLabels(other, label) >= 0) return;
+      if (other.placed) obstacles.push(other.placed.obstacle);
+      else if (areBoxesTouching(getLabelRange(other), box)) unplacedLabels.push(other);
+    });
+    return obstacles.filter((obstacle) => areBoxesTouching(obstacle, box));
+  }
+
+  /** A label that moves queues the later labels around it. */
+  private setResult(label: Label, result: LabelResult): void {
+    const previous = label.placed;
+    if (previous) this.placedLabels.remove(previous);
+    const obstacle = createLabelObstacle(label.line.id, result.bounds);
+    const { minX, minY, maxX, maxY } = toIndexBox(result.searchedArea);
+    label.placed = { minX, minY, maxX, maxY, label, result, obstacle };
+    this.placedLabels.insert(label.placed);
+    if (!isDeepEqual(previous?.result.bounds, result.bounds))
+      this.enqueueLabelsNear(previous ? [previous.obstacle, obstacle] : [obstacle], label);
+  }
+}
+
+/** A layout in which the labels of all `items` are placed. */
+export function layOutLabels(items: readonly LabelLayoutItem[]): LabelLayout {
+  const grid = new BoxGrid<BBox & { id: string }>();
+  for (const { item, box, label } of items.map(createLayoutEntry))
+    grid.insert({ ...(label ? getLabelRange(label) : box), id: item.id });
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const layout = new LabelLayout({
+    findItems: (box) => grid.search(box),
+    getItem: (id) => itemsById.get(id),
+  });
+  for (const { id } of items) layout.requestLabel(id);
+  layout.placeLabels();
+  return layout;
 }

@@ -11,6 +11,8 @@ const MAX_WRAPPED_LINE_COUNT = 4;
 const MAX_SIZE = { width: 300, height: 160 };
 const BOLD_WIDTH_FACTOR = 1.05;
 const SIGN_FONT_SCALE = 1.5;
+/** The width of a wide character, or the height of a line, in font sizes. */
+const MAX_CHARACTER_SIDE = 1.3;
 
 export interface LabelText {
   label: string;
@@ -25,6 +27,13 @@ export function isSignLabel(label: string): boolean {
 export function getLabelFontSize({ label, style }: LabelText): number {
   const fontSize = getFontSize(style?.font, CONNECTION_FONT_SIZE);
   return isSignLabel(label) ? Math.round(fontSize * SIGN_FONT_SCALE) : fontSize;
+}
+
+/** An upper bound for both sides of the sizes in `listLabelSizes`, which measures no text. */
+export function getMaxLabelSide(text: LabelText): number {
+  const fontSize = getLabelFontSize(text);
+  const maxSide = MAX_SIZE.width * Math.max(fontSize / CONNECTION_FONT_SIZE, 1);
+  return Math.min(text.label.length * fontSize * MAX_CHARACTER_SIDE, maxSide);
 }
 
 /** The distinct sizes that a connection's label can wrap to, widest first. */

@@ -3,7 +3,7 @@ import { getDistance, getSegments, interpolatePoint } from '../../geometry/polyl
 import { roundUp } from '../../geometry/snapping';
 import type { LayoutGraph, LayoutNode } from '../layoutGraph';
 import type { Routes } from '../routing/currentRoutes';
-import { LabelLayout } from './labelLayout';
+import { layOutLabels } from './labelLayout';
 import type { ObstacleKind } from './labelObstacles';
 
 const INSERTED_SPACE = 40;
@@ -25,8 +25,7 @@ export function findLabelCollisionRoutes(graph: LayoutGraph, routes: Routes): (r
     isContainer: node.children.length > 0,
     hasNameTab: node.hasNameTab,
   }));
-  const layout = new LabelLayout();
-  layout.update([...nodes, ...lines]);
+  const layout = layOutLabels([...nodes, ...lines]);
   return lines
     .filter(({ id }) =>
       layout.getResult(id)?.collisions.some((kind) => ILLEGIBLE_COLLISIONS.includes(kind)),

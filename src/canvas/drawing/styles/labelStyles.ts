@@ -19,10 +19,9 @@ export function getTextColor(
   const statedHex = font?.color?.hex;
   if (statedHex && !isGrayColor(statedHex))
     return ensureContrast(statedHex, background, MIN_TEXT_CONTRAST);
-  const readableHex = [statedHex, defaultHex].find(
-    (hex) => hex !== undefined && getContrast(hex, background) >= MIN_TEXT_CONTRAST,
-  );
-  return readableHex ?? (isDarkColor(background) ? WHITE : BLACK);
+  if (statedHex && getContrast(statedHex, background) >= MIN_TEXT_CONTRAST) return statedHex;
+  if (getContrast(defaultHex, background) >= MIN_TEXT_CONTRAST) return defaultHex;
+  return isDarkColor(background) ? WHITE : BLACK;
 }
 
 export function getLabelStyle(

@@ -100,15 +100,20 @@ export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
     fontSize: NODE_FONT_SIZE,
     weight: nodeType === 'note' ? 'regular' : 'medium',
   } as const;
+  const label = getLabelStyle(style.font, labelDefaults, background);
   return {
     figure: style.figure ?? defaults.figure,
     fill: getFill(shape, palette.fill, opacity, colors),
     stroke: getOutline(shape, style.lineStyle ?? defaults.lineStyle, derivedHex, colors),
     glyphColor: style.iconColor ? getIconColor(style.iconColor, background, colors) : derivedHex,
     background,
+    // Without a JIT, spreading `label` would take longer than the rest of this function.
     label: {
-      ...getLabelStyle(style.font, labelDefaults, background),
-      ...(shape.sharedFontSize && { fontSize: shape.sharedFontSize }),
+      color: label.color,
+      fontSize: shape.sharedFontSize ?? label.fontSize,
+      weight: label.weight,
+      isItalic: label.isItalic,
+      isUnderlined: label.isUnderlined,
       align: style.textAlignment ?? defaults.textAlignment,
       verticalAlign: style.textPosition ?? defaults.textPosition,
     },

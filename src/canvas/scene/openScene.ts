@@ -1,0 +1,16 @@
+import type { Model } from '../../model/records';
+import { createScene, type Scene } from './scene';
+
+/** Opening a view may cost as much as building this many shapes. Labels beyond that follow in later frames. */
+const OPENING_SHAPE_BUDGET = 400;
+/** Placing one connection label costs about as much as building this many shapes. */
+const SHAPES_PER_LABEL = 10;
+export const LABELS_PER_FRAME = 16;
+
+/** A scene for the screen. That of a small view has its labels from the first frame. */
+export function openScene(model: Model, viewId: string): Scene {
+  const scene = createScene(model, viewId);
+  const maxLabelCount = (OPENING_SHAPE_BUDGET - scene.shapes.size) / SHAPES_PER_LABEL;
+  if (maxLabelCount > 0) scene.listShapes(maxLabelCount);
+  return scene;
+}

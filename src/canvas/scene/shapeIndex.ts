@@ -1,0 +1,121 @@
+import type { BBox } from 'rbush';
+
+import type { HeatMap } from '../../analysis/heatMaps/heatMap';
+import { BoxGrid } from '../../geometry/boxGrid';
+import { areBoxesTouching, toIndexBox } from '../../geometry/indexBox';
+import type { LabelPlacement } from '../../layout/labels/labelCandidates';
+import type { Model, ViewConnection, ViewNode } from '../../model/records';
+import { createConnectionShape, orderByDependency } from './connectionShape';
+import { createConnectionBox, createNodeBox, createRoutedBox, type ItemBox } from './itemBoxes';
+import { createNodeShape } from './nodeShape';
+import { getExtent, isDrawn, type NodeShape, type Shape } from './shapes';
+
+/** What a shape is built from. It is read when the shape is first used. */
+export interface ShapeInputs {
+  model: Model;
+  heatMap: HeatMap | undefined;
+  getSharedFontSize(shape: NodeShape): number | undefined;
+  getLabelPlacement(connectionId: string): LabelPlacement;
+}
+
+/** The items of a view by id and by position. A shape is built when it is first asked for. */
+export class ShapeIndex {
+  private readonly items = new Map<string, ItemBox>();
+  private readonly grid = new BoxGrid<ItemBox>();
+
+  constructor(private readonly inputs: ShapeInputs) {}
+
+  get size(): number {
+    return this.items.size;
+  }
+
+  readonly has = (id: string): boolean => this.items.has(id);
+
+  readonly get = (id: string | undefined): Shape | undefined => {
+    const item = id === undefined ? undefined : this.items.get(id);
+    return item && this.getShape(item);
+  };
+
+  getBuiltShape(id: string): Shape | undefined {
+    return this.items.get(id)?.shape;
+  }
+
+  listIds(): string[] {
+    return [...this.items.keys()];
+  }
+
+  addItems(nodes: readonly ViewNode[], connections: readonly ViewConnection[]): void {
+    const { model } = this.inputs;
+    const unboundedConnections: ViewConnection[] = [];
+    nodes.forEach((node) => this.addItem(createNodeBox(node)));
+    connections.forEach((connection) => {
+      const item = createConnectionBox(model, connection);
+      if (item) this.addItem(item);
+      else unboundedConnections.push(connection);
+    });
+    for (const connection of orderByDependency(unboundedConnections)) {
+      const shape = this.buildConnectionShape(connection);
+      if (shape) this.addItem(createRoutedBox(shape));
+    }
+  }
+
+  removeItem(id: string): void {
+    const item = this.items.get(id);
+    if (item) this.grid.remove(item);
+    this.items.delete(id);
+  }
+
+  /** `shape` must differ from the item's current one only in the position or size of its label. */
+  replaceShape(shape: Shape): void {
+    const item = this.items.get(shape.id);
+    if (!item) throw new RangeError(`shape.id ${shape.id} is not in the index`);
+    item.shape = shape;
+    item.extent = undefined;
+  }
+
+  /** A superset of the items at `box`, for which no shape is built. */
+  findItems(box: BBox): readonly ItemBox[] {
+    return this.grid.search(box);
+  }
+
+  /** The drawn shapes whose extent touches `box`. */
+  findShapes(box: BBox): Shape[] {
+    const shapes: Shape[] = [];
+    this.grid.search(box).forEach((item) => {
+      const shape = this.getShape(item);
+      if (!shape || !isDrawn(shape)) return;
+      item.extent ??= toIndexBox(getExtent(shape));
+      if (areBoxesTouching(item.extent, box)) shapes.push(shape);
+    });
+    return shapes;
+  }
+
+  private addItem(item: ItemBox): void {
+    this.items.set(item.id, item);
+    this.grid.insert(item);
+  }
+
+  private getShape(item: ItemBox): Shape | undefined {
+    item.shape ??= this.buildShape(item.id);
+    return item.shape;
+  }
+
+  private buildShape(id: string): Shape | undefined {
+    const { model, heatMap } = this.inputs;
+    const node = model.nodes.get(id);
+    if (node) {
+      const shape = createNodeShape(model, node, heatMap);
+      shape.sharedFontSize = this.inputs.getSharedFontSize(shape);
+      return shape;
+    }
+    const connection = model.connections.get(id);
+    return connection && this.buildConnectionShape(connection);
+  }
+
+  private buildConnectionShape(connection: ViewConnection): Shape | undefined {
+    const { model, heatMap } = this.inputs;
+    const shape = createConnectionShape(model, connection, heatMap, this.get);
+    if (shape?.label) shape.labelPlacement = this.inputs.getLabelPlacement(shape.id);
+    return shape;
+  }
+}
