@@ -97,7 +97,7 @@ export function createHeadlessUiThread<Controller extends Pick<CanvasController,
     hasLastStrokeFaded: () => lastFadedPressId === pressId,
 
     /** The JavaScript half receives no touch event until `sendTouches` returns. */
-    stallDuring(sendTouches: () => void) {
+    blockJsThreadDuring(sendTouches: () => void) {
       const events: CanvasEvent[] = [];
       delayedEvents = events;
       sendTouches();

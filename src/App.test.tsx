@@ -198,12 +198,12 @@ describe('the life cycle', () => {
 
   it('does not interrupt a download when the activity is recreated', async () => {
     const { stores, services, recreateActivity } = await renderApp();
-    services.modelFiles.startDownload = () => ({ result: new Promise(() => undefined) });
-    await act(async () => void stores.deviceModels.getState().addModelFromUrl('https://a.example'));
+    services.llmFiles.startDownload = () => ({ result: new Promise(() => undefined) });
+    await act(async () => void stores.deviceLlms.getState().addLlmFromUrl('https://a.example'));
 
     await recreateActivity();
 
-    expect(stores.deviceModels.getState().models).toMatchObject([{ status: 'downloading' }]);
+    expect(stores.deviceLlms.getState().llms).toMatchObject([{ status: 'downloading' }]);
   });
 
   it('asks for the launch file once, also after a render error', async () => {

@@ -92,7 +92,9 @@ export async function runCase(
   const reply = messages.flatMap(({ role, text }) => (role === 'agent' ? text : [])).join('\n');
   const checks = Object.entries(suiteCase.checkOutcome({ before, after, reply }));
   const problems = [
-    ...checks.flatMap(([description, isMet]) => (isMet ? [] : `expected: ${description}`)),
+    ...checks.flatMap(([description, isSatisfied]) =>
+      isSatisfied ? [] : `expected: ${description}`,
+    ),
     ...messages.flatMap(({ limit }) => (limit ? `limit: ${limit}` : [])),
     ...(failure ? [`failure: ${JSON.stringify(failure)}`] : []),
   ];

@@ -110,7 +110,7 @@ export async function launchApp({
     async setDevSettings(settings: Partial<DevSettings>) {
       await page.evaluate(async (changes) => {
         lintel.controls.setState(changes);
-        await lintel.stores.entitlement.getState().refresh();
+        await lintel.stores.entitlement.getState().refreshEntitlement();
       }, settings);
     },
 

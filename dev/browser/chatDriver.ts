@@ -1,12 +1,12 @@
-import { FAKE_MODEL_LABELS, type FakeModelBehavior } from '../fakeModel/fakeModel';
+import { FAKE_LLM_LABELS, type FakeLlmBehavior } from '../fakeLlm/fakeLlm';
 import type { AppDriver } from './appDriver';
 
 /** Chooses the fake model in the dev menu. No sheet may be open. */
-export async function chooseFakeModel(app: AppDriver, behavior: FakeModelBehavior): Promise<void> {
+export async function chooseFakeLlm(app: AppDriver, behavior: FakeLlmBehavior): Promise<void> {
   await app.setDevSettings({ isMenuHidden: false });
   await app.tapLabel('Dev menu');
   await app.tapLabel(/^AI model: /);
-  await app.tapLabel(FAKE_MODEL_LABELS[behavior]);
+  await app.tapLabel(FAKE_LLM_LABELS[behavior]);
   await app.tapLabel('Done');
   await app.setDevSettings({ isMenuHidden: true });
   await app.getByText('Dev menu').waitFor({ state: 'detached' });

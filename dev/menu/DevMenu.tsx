@@ -13,7 +13,7 @@ import { createStyleHook } from '../../src/theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../src/theme/tokens';
 import type { DevControls, DevSettings } from '../devControls';
 import { createSampleModel } from '../sampleModel';
-import { ModelSection } from './ModelSection';
+import { LlmSection } from './LlmSection';
 import { SpeechSection } from './SpeechSection';
 
 const EXPIRY_DELAY_MS = 30_000;
@@ -40,7 +40,7 @@ function DevSheet({ controls, onClose }: { controls: DevControls; onClose(): voi
 
   function changeSettings(changes: Partial<DevSettings>) {
     controls.setState(changes);
-    void entitlement.getState().refresh();
+    void entitlement.getState().refreshEntitlement();
   }
 
   function changeExpiry(shouldExpire: boolean) {
@@ -87,7 +87,7 @@ function DevSheet({ controls, onClose }: { controls: DevControls; onClose(): voi
           onChange={(isSaveFailing) => changeSettings({ isSaveFailing })}
         />
       </Section>
-      <ModelSection />
+      <LlmSection />
       <SpeechSection />
       <Button label="Add sample model" icon="add" onPress={addSampleModel} />
     </Sheet>

@@ -78,7 +78,7 @@ function getStopReason({ calls }: IssuedReply): string {
 
 export const ANTHROPIC_DIALECT: Dialect = {
   chatPathPattern: /^\/v1\/messages$/,
-  modelListPath: '/v1/models',
+  llmListPath: '/v1/models',
   findKeyRejection: createBearerCheck({
     status: 401,
     body: { type: 'error', error: { type: 'authentication_error', message: 'invalid key' } },
@@ -107,5 +107,5 @@ export const ANTHROPIC_DIALECT: Dialect = {
       { type: 'message_delta', delta: { stop_reason: getStopReason(reply) } },
       { type: 'message_stop' },
     ]),
-  formatModelPage: (query) => formatIdPage(query, 'after_id'),
+  formatLlmPage: (query) => formatIdPage(query, 'after_id'),
 };

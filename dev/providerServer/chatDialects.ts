@@ -110,7 +110,7 @@ function formatOllamaChunks(reply: IssuedReply): object[] {
 /** LM Studio and llama.cpp. */
 export const COMPATIBLE_DIALECT: Dialect = {
   chatPathPattern: /^\/v1\/chat\/completions$/,
-  modelListPath: '/v1/models',
+  llmListPath: '/v1/models',
   findKeyRejection: () => undefined,
   validateRequest: createValidator(COMPLETIONS_SCHEMA, formatCompletionsMessage),
   formatReply: (reply) => ({
@@ -122,7 +122,7 @@ export const COMPATIBLE_DIALECT: Dialect = {
     ],
   }),
   formatStream: (reply) => formatEventStream([...formatCompletionsChunks(reply), '[DONE]']),
-  formatModelPage: () => ({ data: [{ id: 'model-a' }, { id: 'model-b' }] }),
+  formatLlmPage: () => ({ data: [{ id: 'model-a' }, { id: 'model-b' }] }),
 };
 
 export const AIMLAPI_DIALECT: Dialect = {
@@ -131,7 +131,7 @@ export const AIMLAPI_DIALECT: Dialect = {
     status: 401,
     body: { status: 401, message: 'Unauthorized' },
   }),
-  formatModelPage: (query) => ({
+  formatLlmPage: (query) => ({
     data: [
       { id: 'model-a' },
       { id: 'model-b' },
@@ -142,12 +142,12 @@ export const AIMLAPI_DIALECT: Dialect = {
 
 export const OLLAMA_DIALECT: Dialect = {
   chatPathPattern: /^\/api\/chat$/,
-  modelListPath: '/api/tags',
+  llmListPath: '/api/tags',
   findKeyRejection: () => undefined,
   validateRequest: createValidator(OLLAMA_SCHEMA, formatOllamaMessage),
   formatReply: (reply) => ({ done_reason: 'stop', message: formatOllamaMessage(reply) }),
   formatStream: (reply) => formatLineStream(formatOllamaChunks(reply)),
-  formatModelPage: () => ({
+  formatLlmPage: () => ({
     models: [
       { name: 'qwen3:8b' },
       { name: 'llama3.2:3b' },

@@ -25,14 +25,14 @@ export interface ScriptedResponse {
 /** One provider's side of its wire format, with the rules that its documentation states. */
 export interface Dialect {
   chatPathPattern: RegExp;
-  modelListPath: string;
+  llmListPath: string;
   /** Returns the provider's response to a missing or wrong key, if the key is either. */
   findKeyRejection(headers: IncomingHttpHeaders): ScriptedResponse | undefined;
   /** Throws for a request that the provider rejects, or that would make it store the prompt. */
   validateRequest(body: unknown, headers: IncomingHttpHeaders, issued: IssuedReply[]): void;
   formatReply(reply: IssuedReply): unknown;
   formatStream(reply: IssuedReply): ScriptedResponse;
-  formatModelPage(query: URLSearchParams): unknown;
+  formatLlmPage(query: URLSearchParams): unknown;
 }
 
 export function assertRule(isSatisfied: boolean, message: string): void {

@@ -58,13 +58,13 @@ function formatContent({ text, calls, signature }: IssuedReply) {
   };
 }
 
-function formatModel(name: string, method: string): unknown {
+function formatLlm(name: string, method: string): unknown {
   return { name: `models/${name}`, supportedGenerationMethods: [method] };
 }
 
 export const GOOGLE_DIALECT: Dialect = {
   chatPathPattern: /^\/v1\/models\/[^/]+:(streamG|g)enerateContent$/,
-  modelListPath: '/v1/models',
+  llmListPath: '/v1/models',
   findKeyRejection: (headers) =>
     headers['x-goog-api-key'] === VALID_API_KEY ? undefined : KEY_REJECTION,
   validateRequest(body, _headers, issued) {
@@ -88,8 +88,8 @@ export const GOOGLE_DIALECT: Dialect = {
       })),
       { candidates: [{ finishReason: 'STOP', content: { parts: [{ text: '' }] } }] },
     ]),
-  formatModelPage: (query) =>
+  formatLlmPage: (query) =>
     query.get('pageToken') === 'page+2='
-      ? { models: [formatModel('model-b', 'generateContent'), formatModel('e', 'embedContent')] }
-      : { models: [formatModel('model-a', 'generateContent')], nextPageToken: 'page+2=' },
+      ? { models: [formatLlm('model-b', 'generateContent'), formatLlm('e', 'embedContent')] }
+      : { models: [formatLlm('model-a', 'generateContent')], nextPageToken: 'page+2=' },
 };

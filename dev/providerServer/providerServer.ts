@@ -41,7 +41,7 @@ export async function startProviderServer() {
   const chatRequests: RecordedRequest[] = [];
   const issuedReplies: IssuedReply[] = [];
   const steps: Step[] = [];
-  let modelLoad = Promise.resolve();
+  let llmLoad = Promise.resolve();
 
   function createReplyStep({ text = '', toolCalls = [] }: ScriptedReply): Step {
     return (dialect, isStreamed) => {
@@ -63,8 +63,8 @@ export async function startProviderServer() {
 
     const keyRejection = dialect.findKeyRejection(request.headers);
     if (keyRejection) return keyRejection;
-    if (path === dialect.modelListPath)
-      return { status: 200, body: dialect.formatModelPage(searchParams) };
+    if (path === dialect.llmListPath)
+      return { status: 200, body: dialect.formatLlmPage(searchParams) };
     // LM Studio answers an unknown path with status 200.
     if (!dialect.chatPathPattern.test(path))
       return { status: 200, body: { error: 'Unexpected endpoint or method.' } };
@@ -87,7 +87,7 @@ export async function startProviderServer() {
     const body: unknown = json ? JSON.parse(json) : undefined;
     const request = { url: incoming.url ?? '', headers: incoming.headers, body };
     requests.push(request);
-    if (PRELOAD_SCHEMA.safeParse(body).success) await modelLoad;
+    if (PRELOAD_SCHEMA.safeParse(body).success) await llmLoad;
     const response = answerRequest(request);
     if (!response) return;
     outgoing
@@ -110,9 +110,9 @@ export async function startProviderServer() {
     enqueueResponse: (response: ScriptedResponse) => void steps.push(() => response),
     enqueueHang: () => void steps.push(() => undefined),
     /** Ollama's load requests get no answer until the returned function is called. */
-    delayModelLoad(): () => void {
+    delayLlmLoad(): () => void {
       let finishLoad: () => void;
-      modelLoad = new Promise((resolve) => (finishLoad = resolve));
+      llmLoad = new Promise((resolve) => (finishLoad = resolve));
       return () => finishLoad();
     },
   };

@@ -52,7 +52,7 @@ function formatOutput({ text, calls, signature }: IssuedReply): unknown[] {
 
 export const OPENAI_DIALECT: Dialect = {
   chatPathPattern: /^\/v1\/responses$/,
-  modelListPath: '/v1/models',
+  llmListPath: '/v1/models',
   findKeyRejection: createBearerCheck({
     status: 401,
     body: { error: { message: 'Incorrect API key provided', code: 'invalid_api_key' } },
@@ -77,7 +77,7 @@ export const OPENAI_DIALECT: Dialect = {
       { type: 'response.function_call_arguments.delta', delta: '{' },
       { type: 'response.completed', response: OPENAI_DIALECT.formatReply(reply) },
     ]),
-  formatModelPage: (query) => formatIdPage(query, 'after'),
+  formatLlmPage: (query) => formatIdPage(query, 'after'),
 };
 
 export const XAI_DIALECT: Dialect = {
@@ -90,5 +90,5 @@ export const XAI_DIALECT: Dialect = {
     const { include: _include, ...commonFields } = XAI_REQUEST_SCHEMA.parse(body);
     OPENAI_DIALECT.validateRequest(commonFields, headers, issued);
   },
-  formatModelPage: () => ({ data: [{ id: 'model-b' }, { id: 'model-a' }] }),
+  formatLlmPage: () => ({ data: [{ id: 'model-b' }, { id: 'model-a' }] }),
 };

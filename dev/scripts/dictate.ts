@@ -2,7 +2,7 @@ import { exportModel } from '../../src/exchange/exportModel';
 import { applyCommands } from '../../src/model/commands/applyCommands';
 import { createEmptyModel } from '../../src/model/defaults';
 import { buildCommands } from '../../src/voice/buildCommands';
-import { describeStep } from '../../src/voice/describeStep';
+import { describePlanStep } from '../../src/voice/describeStep';
 import { planTranscript } from '../../src/voice/planTranscript';
 
 const USAGE = 'Usage: npm run -s dictate -- "TEXT"';
@@ -11,7 +11,7 @@ async function printDictation(transcript: string): Promise<void> {
   const model = createEmptyModel();
   const plan = planTranscript(model, transcript, { tier: 'pro' });
   for (const step of plan.steps.filter(({ kind }) => kind === 'problem')) {
-    const { title, detail } = describeStep(step);
+    const { title, detail } = describePlanStep(step);
     console.error(`${title}: ${detail}`);
   }
   const commands = await buildCommands(model, plan, { tier: 'pro' });

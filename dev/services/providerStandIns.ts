@@ -1,6 +1,6 @@
 import { CLOUD_BASE_URLS } from '../../src/api/providerCatalog';
 import type { NetworkService, ProviderServices } from '../../src/services/providerServices';
-import { createMemoryModelFiles } from './memoryModelFiles';
+import { createMemoryLlmFiles } from './memoryLlmFiles';
 import { createMemoryStore } from './memoryStore';
 
 const BROWSER_NETWORK: NetworkService = {
@@ -24,8 +24,8 @@ export function createProviderStandIns(network = BROWSER_NETWORK): ProviderServi
     secureStore: createMemoryStore(),
     // A copy, which browser tests point at a loopback server.
     cloudBaseUrls: { ...CLOUD_BASE_URLS },
-    modelFiles: createMemoryModelFiles({ fetch: network.fetch, selectFile: selectBrowserFile }),
-    modelRuntime: {
+    llmFiles: createMemoryLlmFiles({ fetch: network.fetch, selectFile: selectBrowserFile }),
+    llmRuntime: {
       getBackendDevicesInfo: async () => [],
       async initLlama() {
         throw new Error('On-device models run only in a device build.');

@@ -1,4 +1,4 @@
-import type { ContextSize, ModelFailure, ModelMessage } from '../services/modelClient';
+import type { ContextSize, LlmFailure, LlmMessage } from '../services/modelClient';
 import { formatWithinLength, getContextBudget } from './budget';
 import type { AssignedStep } from './chat';
 import { buildTurnMessages } from './prompts';
@@ -15,10 +15,10 @@ export type TurnResult =
   | { code: 'answered'; text: string; hasChanges: boolean; hasRefusal: boolean }
   | { code: 'planned'; plan: readonly AssignedStep[] }
   | { code: 'callLimitReached'; readResults: string }
-  | { code: 'failed'; failure: ModelFailure };
+  | { code: 'failed'; failure: LlmFailure };
 
 /** The distinct results of the reading calls in `toolRounds`, the latest first. */
-function formatReadResults(toolRounds: readonly ModelMessage[], maxLength: number): string {
+function formatReadResults(toolRounds: readonly LlmMessage[], maxLength: number): string {
   const texts = toolRounds.flatMap((message) =>
     message.role === 'tool' && !message.isError && isReadingTool(message.toolName)
       ? `${message.toolName}: ${message.text}`
@@ -54,7 +54,7 @@ export async function runAgentTurn(
       contextSize,
     );
   let openingMessages = buildOpeningMessages();
-  let toolRounds: ModelMessage[] = [];
+  let toolRounds: LlmMessage[] = [];
   const progress = { hasChanges: false, hasRefusal: false };
 
   for (let callCount = 0; callCount < getContextBudget(contextSize).callCount; callCount += 1) {

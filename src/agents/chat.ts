@@ -1,5 +1,5 @@
 import type { RecordDiff } from '../model/history/diff';
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 
 export const MAX_REQUEST_LENGTH = 4000;
 /** What the Continue button sends after a limit. */
@@ -33,7 +33,7 @@ export interface RequestFocus {
 }
 
 /** A rejected editing call, in the user's words. */
-export interface Refusal {
+export interface RefusedCall {
   title: string;
   reason: string;
 }
@@ -58,7 +58,7 @@ export interface AppliedBatch {
 }
 
 export type RunFailure =
-  | ModelFailure
+  | LlmFailure
   | { code: 'interrupted' }
   | { code: 'proLapsed' }
   | { code: 'internalError'; detail: string };
@@ -68,7 +68,7 @@ export interface MessageContent {
   agentRole?: string;
   text: string;
   toolCall?: AppliedBatch;
-  refusals?: readonly Refusal[];
+  refusals?: readonly RefusedCall[];
   plan?: readonly AssignedStep[];
   /** What ended the run before the request was complete. `noPlan` is a planner that submitted none. */
   limit?: 'turns' | 'modelCalls' | 'noPlan';

@@ -9,7 +9,7 @@ import { formatCount, formatNameList } from '../model/wording/wording';
 import type { ViewClaim } from './viewConsent';
 
 /** Asks about deleting elements whose `deletedRelationships` went earlier in the same request. */
-function getLateConfirmation(
+function getFollowUpConfirmation(
   model: Model,
   operations: readonly Operation[],
   deletedRelationships: readonly Relationship[],
@@ -55,7 +55,7 @@ export function getAgentConfirmation(
 ): OperationQuestion | undefined {
   const question =
     getConfirmation(model, operations) ??
-    getLateConfirmation(model, operations, deletedRelationships);
+    getFollowUpConfirmation(model, operations, deletedRelationships);
   if (!question) return undefined;
   const titles = operations
     .flatMap(({ intent }) => intent.recordIds)

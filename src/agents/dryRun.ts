@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { applyCommands } from '../model/commands/applyCommands';
-import type { ModelMessage, ToolCall } from '../services/modelClient';
+import type { LlmMessage, ToolCall } from '../services/modelClient';
 import { getContextBudget } from './budget';
 import { getCallKey } from './requestState';
 import type { Run } from './run';
@@ -19,7 +19,7 @@ const MAX_DRY_RUN_COUNT = 3;
 /** Repeating these creates nothing, and the calls after them can depend on their effect. */
 const REPEATABLE_TOOL_NAMES = ['create_view', 'layout'];
 
-export type ToolResult = Extract<ModelMessage, { role: 'tool' }>;
+export type ToolResult = Extract<LlmMessage, { role: 'tool' }>;
 
 export interface DryRun extends Pick<ToolContext, 'batch' | 'operations' | 'unconfirmedViews'> {
   /** One per call. */

@@ -1,4 +1,4 @@
-import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
+import { callTool, createElement } from '../../dev/fakeLlm/scriptedReply';
 import { runCalls } from '../../test/support/toolCalls';
 import { TOOL_NAMES } from './tools/toolNames';
 import { getToolDefinition, TOOLS } from './tools/toolRegistry';

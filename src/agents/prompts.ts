@@ -1,6 +1,6 @@
 import type { Model } from '../model/records';
 import { truncateText } from '../model/wording/wording';
-import type { ContextSize, ModelMessage } from '../services/modelClient';
+import type { ContextSize, LlmMessage } from '../services/modelClient';
 import { getContextBudget } from './budget';
 import { CONTINUE_REQUEST, findRequestIndex, type ChatMessage } from './chat';
 import { buildModelContext } from './modelContext';
@@ -95,7 +95,7 @@ function formatSection(tag: string, content: string | undefined): string {
 export function buildTurnMessages(
   { agent, assignment, messages, model, ...focus }: TurnInput,
   contextSize: ContextSize,
-): ModelMessage[] {
+): LlmMessage[] {
   const budget = getContextBudget(contextSize);
   const requestIndex = findRequestIndex(messages);
   const runMessages = messages.slice(requestIndex + 1);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../model/limits';
 import { truncateText } from '../model/wording/wording';
 import type { ToolCall } from '../services/modelClient';
-import type { Refusal } from './chat';
+import type { RefusedCall } from './chat';
 import { findTool } from './tools/toolRegistry';
 
 const MAX_REASON_LENGTH = 200;
@@ -20,7 +20,7 @@ const SUBJECT_SCHEMA = z.object({
 });
 
 /** A rejected call for the user, who reads the cause in `errorText` but not the advice to the agent. */
-export function describeRefusal(call: ToolCall, errorText: string): Refusal {
+export function describeRefusedCall(call: ToolCall, errorText: string): RefusedCall {
   const { source, target, element, name, view } =
     SUBJECT_SCHEMA.safeParse(call.arguments).data ?? {};
   const subject = source && target ? `${source} → ${target}` : element || name || view;

@@ -1,16 +1,11 @@
-import type {
-  ChatResult,
-  ModelFailure,
-  ModelMessage,
-  ToolDefinition,
-} from '../services/modelClient';
+import type { ChatResult, LlmFailure, LlmMessage, ToolDefinition } from '../services/modelClient';
 import type { Run } from './run';
 
 const MAX_RETRY_COUNT = 3;
 const FIRST_BACKOFF_DELAY_MS = 2000;
 /** A longer stated delay fails the message, so that the chat is not blocked by a countdown. */
 const MAX_RETRY_DELAY_MS = 120_000;
-const TRANSIENT_CODES: readonly ModelFailure['code'][] = [
+const TRANSIENT_CODES: readonly LlmFailure['code'][] = [
   'rateLimited',
   'overloaded',
   'modelLoading',
@@ -18,7 +13,7 @@ const TRANSIENT_CODES: readonly ModelFailure['code'][] = [
 ];
 
 /** Undefined when the failure is not retried automatically. */
-function getRetryDelayMs(failure: ModelFailure, retryCount: number): number | undefined {
+function getRetryDelayMs(failure: LlmFailure, retryCount: number): number | undefined {
   if (!TRANSIENT_CODES.includes(failure.code) || retryCount >= MAX_RETRY_COUNT) return undefined;
   const statedDelayMs = 'retryAfterMs' in failure ? failure.retryAfterMs : undefined;
   const delayMs = statedDelayMs ?? FIRST_BACKOFF_DELAY_MS * 2 ** retryCount;
@@ -29,7 +24,7 @@ function getRetryDelayMs(failure: ModelFailure, retryCount: number): number | un
 export async function requestReply(
   { client, chat, signal }: Run,
   agentRole: string,
-  messages: readonly ModelMessage[],
+  messages: readonly LlmMessage[],
   tools: readonly ToolDefinition[],
 ): Promise<ChatResult> {
   for (let retryCount = 0; !signal.aborted; retryCount += 1) {

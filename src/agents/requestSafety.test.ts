@@ -1,4 +1,4 @@
-import { callTool, createElement, createRelationship } from '../../dev/fakeModel/scriptedReply';
+import { callTool, createElement, createRelationship } from '../../dev/fakeLlm/scriptedReply';
 import { createChatHarness, flushPromises } from '../../test/support/chatHarness';
 import { applyOrThrow } from '../../test/support/modelBuilder';
 import { runCalls, SHOP_MODEL } from '../../test/support/toolCalls';

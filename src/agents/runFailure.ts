@@ -1,4 +1,4 @@
-import { describeModelFailure, type FailureDescription } from '../services/modelFailure';
+import { describeLlmFailure, type FailureDescription } from '../services/llmFailure';
 import type { RunFailure } from './chat';
 
 /** The failure in the user's words. */
@@ -11,6 +11,6 @@ export function describeRunFailure(failure: RunFailure): FailureDescription {
     case 'internalError':
       return { title: 'Something went wrong', detail: failure.detail };
     default:
-      return describeModelFailure(failure);
+      return describeLlmFailure(failure);
   }
 }

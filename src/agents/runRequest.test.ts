@@ -1,6 +1,6 @@
-import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
+import { callTool, createElement } from '../../dev/fakeLlm/scriptedReply';
 import { createChatHarness, flushPromises, type QueuedReply } from '../../test/support/chatHarness';
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 import { CONTINUE_REQUEST } from './chat';
 
 const CREATE_CRM = [createElement('ApplicationComponent', 'CRM')];
@@ -235,7 +235,7 @@ describe('a rate limit', () => {
     expect([earlyCount, requests.length]).toEqual([1, 2]);
   });
 
-  it.each<ModelFailure>([
+  it.each<LlmFailure>([
     { code: 'overloaded', retryAfterMs: 9000 },
     { code: 'serverError', detail: 'Failed', retryAfterMs: 9000 },
     { code: 'modelLoading', retryAfterMs: 9000 },

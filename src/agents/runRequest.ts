@@ -1,4 +1,4 @@
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 import { runAgentTurn, type TurnResult } from './agentTurn';
 import { findRequestIndex, type AssignedStep, type ChatMessage, type MessageContent } from './chat';
 import { getRequestBatches, getRequestMessages } from './requestState';
@@ -27,7 +27,7 @@ function findPlanMessage({ chat }: Run): ChatMessage | undefined {
   return messages.slice(findRequestIndex(messages)).find(({ plan }) => plan);
 }
 
-async function runSingleAgent(run: Run, agent: Agent): Promise<ModelFailure | undefined> {
+async function runSingleAgent(run: Run, agent: Agent): Promise<LlmFailure | undefined> {
   const result = await runAgentTurn(run, agent);
   if (result.code === 'failed') return result.failure;
   if (result.code === 'callLimitReached') postLimit(run, 'modelCalls', result.readResults);
@@ -41,7 +41,7 @@ function getStepStatus(agent: Agent, result: TurnResult): AssignedStep['status']
 }
 
 /** Runs the pending steps of the request's plan, and then the narrator. */
-async function runPlan(run: Run, team: Team): Promise<ModelFailure | undefined> {
+async function runPlan(run: Run, team: Team): Promise<LlmFailure | undefined> {
   const { id, plan: initialPlan = [] } = findPlanMessage(run) ?? {};
   let plan: readonly AssignedStep[] = initialPlan;
   let readResults: string | undefined;
@@ -73,7 +73,7 @@ function isQuestion(text: string): boolean {
   return /[?？؟]/.test(text) && !LIST_ITEM_PATTERN.test(text);
 }
 
-async function runTeam(run: Run): Promise<ModelFailure | undefined> {
+async function runTeam(run: Run): Promise<LlmFailure | undefined> {
   const team = getTeam(run.pack);
   if (findPlanMessage(run)) return runPlan(run, team);
   // A planner that wrote prose once would do so again, so Continue goes to a specialist.
@@ -96,7 +96,7 @@ async function runTeam(run: Run): Promise<ModelFailure | undefined> {
  * Works on the chat's latest request and resolves with the failure that ended it, if any.
  * All progress is read from the chat, so the same call resumes a failed or interrupted run.
  */
-export function runRequest(setup: Omit<Run, 'earlierCallKeys'>): Promise<ModelFailure | undefined> {
+export function runRequest(setup: Omit<Run, 'earlierCallKeys'>): Promise<LlmFailure | undefined> {
   const batches = getRequestBatches(setup.chat.getMessages());
   const run = {
     ...setup,

@@ -3,7 +3,7 @@ import {
   createElement,
   createRelationship,
   type ScriptedCall,
-} from '../../dev/fakeModel/scriptedReply';
+} from '../../dev/fakeLlm/scriptedReply';
 import { createChatHarness } from '../../test/support/chatHarness';
 import { isOverlapping } from '../geometry/bounds';
 import { runCalls, SHOP_MODEL } from '../../test/support/toolCalls';
@@ -193,7 +193,7 @@ describe('a rejected call tells the agent', () => {
 });
 
 describe('the rules of every input', () => {
-  const influence = (influenceModifier: string) =>
+  const createInfluence = (influenceModifier: string) =>
     callTool('create_relationship', {
       type: 'influence',
       source: 'Billing',
@@ -204,8 +204,8 @@ describe('the rules of every input', () => {
   it('creates an influence of another strength, and names the existing one', async () => {
     const harness = await runCalls([
       createElement('Goal', 'Growth'),
-      influence('+'),
-      influence('-'),
+      createInfluence('+'),
+      createInfluence('-'),
     ]);
     expect(harness.getToolResults().at(-1)).toBe(
       'Created "Billing" -influence-> "Growth" "-". The model also has "Billing" -influence-> "Growth" "+".',
@@ -213,11 +213,11 @@ describe('the rules of every input', () => {
   });
 
   it('deletes only the influence of the given strength', async () => {
-    const deletion = { ...influence('+'), name: 'delete_relationship' };
+    const deletion = { ...createInfluence('+'), name: 'delete_relationship' };
     const harness = await runCalls([
       createElement('Goal', 'Growth'),
-      influence('+'),
-      influence('-'),
+      createInfluence('+'),
+      createInfluence('-'),
       deletion,
     ]);
     expect([...harness.getModel().relationships.values()].slice(1)).toMatchObject([

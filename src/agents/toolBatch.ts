@@ -4,7 +4,7 @@ import { summarizeBatch } from './batchSummary';
 import type { AppliedBatch, AssignedStep, ChatMessage } from './chat';
 import { getAgentConfirmation, getViewConfirmation } from './confirmations';
 import { dryRunUntilCurrent, isOutdated, type DryRun, type ToolResult } from './dryRun';
-import { describeRefusal } from './refusals';
+import { describeRefusedCall } from './refusals';
 import { getCallKey, getDeletedRelationships, getRequestMessages } from './requestState';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
@@ -78,7 +78,7 @@ function postCard(
   const accepted = edits.filter(({ isError }) => !isError);
   const refusals = edits
     .filter(({ isError }) => isError)
-    .map(({ call, text }) => describeRefusal(call, text));
+    .map(({ call, text }) => describeRefusedCall(call, text));
   if (!applied && refusals.length === 0) return;
   chat.postMessage({
     role: 'tool',

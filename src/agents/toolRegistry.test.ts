@@ -1,4 +1,4 @@
-import { callTool, createElement } from '../../dev/fakeModel/scriptedReply';
+import { callTool, createElement } from '../../dev/fakeLlm/scriptedReply';
 import { createChatHarness, flushPromises } from '../../test/support/chatHarness';
 import { applyOrThrow } from '../../test/support/modelBuilder';
 import { getViewNodes } from '../model/queries/queries';

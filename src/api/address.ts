@@ -56,8 +56,8 @@ export const BASE_URL_SCHEMA = z
   .overwrite((text) => text.replace(/[\s\p{Cf}]/gu, ''))
   .min(1, "Enter the server's address.")
   .overwrite((text) => {
-    const isBareHost = /^([^:/]+|\[[^\]]+\])\/*$/.test(text);
-    const url = isBareHost ? parseUrl(text) : undefined;
+    const isHostOnly = /^([^:/]+|\[[^\]]+\])\/*$/.test(text);
+    const url = isHostOnly ? parseUrl(text) : undefined;
     return url?.protocol === 'http:' ? `${url.origin}:${OLLAMA_PORT}` : text;
   })
   .transform(readUrl)

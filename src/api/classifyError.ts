@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 import type { ServerKind } from '../services/providerConfig';
 
 const MAX_DETAIL_LENGTH = 300;
 const MIN_KEY_FRAGMENT_LENGTH = 8;
 
-const BAD_KEY_PATTERN = /API_KEY_INVALID|incorrect api key|api key (not valid|expired)/i;
+const INVALID_KEY_PATTERN = /API_KEY_INVALID|incorrect api key|api key (not valid|expired)/i;
 /** Google's and xAI's 403 for a key without access. Other causes of a 403 keep their message. */
 const BLOCKED_KEY_PATTERN = /PERMISSION_DENIED|key\b.{0,40}\b(blocked|disabled)/i;
 const NO_CREDIT_PATTERN =
@@ -66,13 +66,13 @@ function redactKey(message: string, apiKey: string | undefined): string {
 export function classifyError(
   response: ErrorResponse,
   { kind, model, apiKey }: { kind: ServerKind; model: string; apiKey?: string },
-): ModelFailure {
+): LlmFailure {
   const { status, body } = response;
   const bodyText = typeof body === 'object' ? JSON.stringify(body) : '';
   const message = MESSAGE_SCHEMA.safeParse(body).data;
   const retryAfterMs = getRetryDelayMs(response, bodyText);
 
-  if (status === 401 || BAD_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
+  if (status === 401 || INVALID_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
   if (status === 402 || NO_CREDIT_PATTERN.test(bodyText)) return { code: 'noCredit' };
   if (status === 403 && BLOCKED_KEY_PATTERN.test(bodyText)) return { code: 'keyRejected' };
   if (status === 429) return { code: 'rateLimited', retryAfterMs };

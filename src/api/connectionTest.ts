@@ -1,4 +1,4 @@
-import type { ModelClient, ModelFailure, ToolDefinition } from '../services/modelClient';
+import type { ModelClient, LlmFailure, ToolDefinition } from '../services/modelClient';
 
 const TEST_TOOL: ToolDefinition = {
   name: 'confirm_connection',
@@ -17,7 +17,7 @@ const TEST_TOOL: ToolDefinition = {
 export async function testConnection(
   client: ModelClient,
   signal: AbortSignal,
-): Promise<ModelFailure | undefined> {
+): Promise<LlmFailure | undefined> {
   const text = `Call the ${TEST_TOOL.name} tool with the status "ready".`;
   const result = await client.chat([{ role: 'user', text }], [TEST_TOOL], signal);
   if (!result.isOk) return result.failure;

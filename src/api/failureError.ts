@@ -1,12 +1,12 @@
 import { ZodError } from 'zod';
 
 import { logError } from '../logging/log';
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 
 /** Carries an expected failure up to `captureFailure`. It never leaves this module's clients. */
 export class FailureError extends Error {
   constructor(
-    readonly failure: ModelFailure,
+    readonly failure: LlmFailure,
     /** Absent unless a response with this HTTP status was the cause. */
     readonly status?: number,
   ) {
@@ -14,13 +14,13 @@ export class FailureError extends Error {
   }
 }
 
-export type Outcome<Value> = ({ isOk: true } & Value) | { isOk: false; failure: ModelFailure };
+export type Outcome<Value> = ({ isOk: true } & Value) | { isOk: false; failure: LlmFailure };
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-function toFailure(error: unknown): ModelFailure {
+function toFailure(error: unknown): LlmFailure {
   if (error instanceof FailureError) return error.failure;
   if (error instanceof ZodError) return { code: 'malformedReply' };
   return { code: 'providerError', detail: getErrorMessage(error) };

@@ -2,7 +2,7 @@ import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import { logError } from '../logging/log';
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 import type { ServerKind } from '../services/providerConfig';
 import type { NetworkService } from '../services/providerServices';
 import { classifyError, type ErrorResponse } from './classifyError';
@@ -104,7 +104,7 @@ function getBody(response: ErrorResponse, endpoint: Endpoint): unknown {
 }
 
 export function createSender({ network, endpoint, headers, signal }: SenderOptions): SendRequest {
-  const connectionFailure: ModelFailure =
+  const connectionFailure: LlmFailure =
     endpoint.kind === 'ollama'
       ? { code: 'serverUnreachable', baseUrl: endpoint.baseUrl }
       : { code: 'offline' };

@@ -19,7 +19,7 @@ export const CLOUD_BASE_URLS: Readonly<Record<CloudKind, string>> = {
 };
 
 /** Model names expire, so these only prefill an editable field. */
-export const DEFAULT_MODELS: Record<CloudKind, string> = {
+export const DEFAULT_LLMS: Record<CloudKind, string> = {
   openai: 'gpt-6.2-sol',
   google: 'gemini-4-hydrogen',
   anthropic: 'claude-sonnet-5-6',

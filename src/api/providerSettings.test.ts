@@ -1,7 +1,7 @@
 import { parseProviderDraft } from './providerSettings';
 
 const DRAFT = { baseUrl: '', apiKey: 'sk-abc123', model: ' model-a ' };
-const REQUIREMENTS = { hasSavedKey: false, isModelRequired: true };
+const REQUIREMENTS = { hasSavedKey: false, isLlmRequired: true };
 
 it.each([
   ' sk-abc123\n',

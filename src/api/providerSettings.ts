@@ -26,7 +26,7 @@ export type DraftErrors = Partial<Record<keyof ProviderDraft, string>>;
 
 interface DraftRequirements {
   hasSavedKey: boolean;
-  isModelRequired: boolean;
+  isLlmRequired: boolean;
 }
 
 /** Removes what comes along with a pasted key: a variable or header name, quotes and line breaks. */
@@ -40,7 +40,7 @@ const API_KEY_SCHEMA = z
 export function parseProviderDraft(
   kind: ServerKind,
   draft: ProviderDraft,
-  { hasSavedKey, isModelRequired }: DraftRequirements,
+  { hasSavedKey, isLlmRequired }: DraftRequirements,
 ): { settings?: ProviderSettings; errors: DraftErrors } {
   const isSelfHosted = kind === 'ollama';
   const { data, error } = z
@@ -50,7 +50,7 @@ export function parseProviderDraft(
       model: z
         .string()
         .trim()
-        .min(isModelRequired ? 1 : 0, 'Choose a model, or type its name.'),
+        .min(isLlmRequired ? 1 : 0, 'Choose a model, or type its name.'),
     })
     .safeParse(draft);
   if (data) return { settings: { kind, ...data, apiKey: data.apiKey || undefined }, errors: {} };

@@ -8,7 +8,7 @@ const CLOUD_TAG_PATTERN = /:(.*-)?cloud$/i;
 /** A connection to an absent or firewalled host is not refused. It gets no answer. */
 const PROBE_TIMEOUT_MS = 10_000;
 /** How a server without Ollama's API answers its path. LM Studio uses 200. */
-const WRONG_API_STATUSES = [200, 400, 404, 405, 501];
+const API_MISMATCH_STATUSES = [200, 400, 404, 405, 501];
 /** A proxy in front of a /v1 server can refuse every other path. */
 const OTHER_PATH_CODES = ['providerError', 'accessDenied'];
 
@@ -17,12 +17,12 @@ export function isOllamaUrl(baseUrl: string): boolean {
   return !COMPATIBLE_PATH_PATTERN.test(baseUrl);
 }
 
-function normalizeModelName(name: string): string {
+function normalizeLlmName(name: string): string {
   return name.toLowerCase().replace(/:latest$/, '');
 }
 
-function isWrongApiError(error: FailureError, baseUrl: string): boolean {
-  if (WRONG_API_STATUSES.includes(error.status ?? 0)) return true;
+function isApiMismatchError(error: FailureError, baseUrl: string): boolean {
+  if (API_MISMATCH_STATUSES.includes(error.status ?? 0)) return true;
   return !isOllamaUrl(baseUrl) && OTHER_PATH_CODES.includes(error.failure.code);
 }
 
@@ -39,7 +39,7 @@ async function fetchOllamaTags(send: SendRequest, baseUrl: string) {
     if (!(error instanceof FailureError)) throw error;
     if (error.failure.code === 'timeout')
       throw new FailureError({ code: 'serverUnreachable', baseUrl });
-    if (!isWrongApiError(error, baseUrl)) throw error;
+    if (!isApiMismatchError(error, baseUrl)) throw error;
     return undefined;
   }
 }
@@ -48,7 +48,7 @@ async function fetchOllamaTags(send: SendRequest, baseUrl: string) {
  * Returns a predicate for the models that the server would forward to Ollama's cloud.
  * A /v1 address is asked too, because Ollama also serves Chat Completions.
  */
-export async function fetchCloudModelPredicate(
+export async function fetchCloudLlmPredicate(
   send: SendRequest,
   baseUrl: string,
 ): Promise<(model: string) => boolean> {
@@ -63,7 +63,6 @@ export async function fetchCloudModelPredicate(
 
   const remoteNames = (tags?.models ?? [])
     .filter(({ remote_host }) => remote_host)
-    .map(({ name }) => normalizeModelName(name));
-  return (model) =>
-    CLOUD_TAG_PATTERN.test(model) || remoteNames.includes(normalizeModelName(model));
+    .map(({ name }) => normalizeLlmName(name));
+  return (model) => CLOUD_TAG_PATTERN.test(model) || remoteNames.includes(normalizeLlmName(model));
 }

@@ -1,6 +1,6 @@
 import { VALID_API_KEY } from '../../dev/providerServer/dialect';
 import { PROMPT, startServerClient, type ServerName } from '../../test/support/serverClientDriver';
-import type { AssistantMessage, ModelMessage } from '../services/modelClient';
+import type { AssistantMessage, LlmMessage } from '../services/modelClient';
 import { CLOUD_KINDS } from '../services/providerConfig';
 import { testConnection } from './connectionTest';
 
@@ -8,8 +8,8 @@ const SERVER_NAMES: ServerName[] = [...CLOUD_KINDS, 'ollama', 'compatible'];
 const CRM_CALL = { name: 'create_element', arguments: { name: 'CRM' } };
 const ERP_CALL = { name: 'create_element', arguments: { name: 'ERP “é” 顧客' } };
 
-function appendResults(messages: ModelMessage[], reply: AssistantMessage): ModelMessage[] {
-  const results = reply.toolCalls.map(({ id, name }, index): ModelMessage => {
+function appendResults(messages: LlmMessage[], reply: AssistantMessage): LlmMessage[] {
+  const results = reply.toolCalls.map(({ id, name }, index): LlmMessage => {
     return { role: 'tool', toolCallId: id, toolName: name, text: 'Result', isError: index > 0 };
   });
   return [...messages, reply, ...results];
@@ -50,7 +50,7 @@ describe.each(SERVER_NAMES)('the %s client', (name) => {
 
   it('sends plain history without tools', async () => {
     const { getReply } = await startServerClient(name);
-    const history: ModelMessage[] = [
+    const history: LlmMessage[] = [
       ...PROMPT,
       { role: 'assistant', text: 'Added.', toolCalls: [] },
       { role: 'user', text: 'Summarise.' },
@@ -91,9 +91,9 @@ describe.each(SERVER_NAMES)('the %s client', (name) => {
   });
 
   it('lists the usable models of every page', async () => {
-    const { listModels } = await startServerClient(name);
+    const { listLlms } = await startServerClient(name);
 
-    expect(await listModels()).toEqual({
+    expect(await listLlms()).toEqual({
       isOk: true,
       models: name === 'ollama' ? ['llama3.2:3b', 'qwen3:8b'] : ['model-a', 'model-b'],
     });

@@ -10,7 +10,7 @@ import { OPENAI_FORMAT, XAI_FORMAT } from './formats/responses';
 import type { ChatRequest, WireFormat } from './formats/wireFormat';
 import { createSender, type Endpoint } from './httpTransport';
 import { createTextCollector } from './replyText';
-import { fetchCloudModelPredicate, isOllamaUrl } from './selfHostedServer';
+import { fetchCloudLlmPredicate, isOllamaUrl } from './selfHostedServer';
 
 const CLOUD_FORMATS: Record<CloudKind, WireFormat> = {
   openai: OPENAI_FORMAT,
@@ -24,18 +24,18 @@ const COMPATIBLE_SERVER_FORMAT = createChatCompletionsFormat('/models');
 /** The optional parts of a request, and what a provider's rejection of each mentions. */
 const REJECTION_PATTERNS = {
   isStreamed: /\bstream/i,
-  hasTuning: /effort|reasoning|think|max_tokens/i,
+  hasOptionalParameters: /effort|reasoning|think|max_tokens/i,
 };
 /** A server that already holds the model answers the load request sooner than this. */
 const LOAD_REPORT_DELAY_MS = 500;
 
-export type ModelListResult = Outcome<{ models: string[] }>;
+export type LlmListResult = Outcome<{ models: string[] }>;
 
 /** Called with true when a request starts to wait for the server to load its model, then with false. */
 export type LoadingListener = (isLoading: boolean) => void;
 
 export interface ServerClient extends ModelClient {
-  listModels(signal: AbortSignal): Promise<ModelListResult>;
+  listLlms(signal: AbortSignal): Promise<LlmListResult>;
 }
 
 function getWireFormat({ kind, baseUrl }: Endpoint): WireFormat {
@@ -48,7 +48,7 @@ type RequestOptions = Pick<ChatRequest, keyof typeof REJECTION_PATTERNS>;
 function findRejectedOption(error: unknown, options: RequestOptions) {
   if (!(error instanceof FailureError) || error.failure.code !== 'providerError') return undefined;
   const { detail } = error.failure;
-  return (['isStreamed', 'hasTuning'] as const).find(
+  return (['isStreamed', 'hasOptionalParameters'] as const).find(
     (name) => options[name] && REJECTION_PATTERNS[name].test(detail),
   );
 }
@@ -74,7 +74,7 @@ export function createServerClient(
   loadEndpoint: () => Promise<Endpoint>,
   onLoadingChange: LoadingListener = () => undefined,
 ): ServerClient {
-  let acceptedOptions: RequestOptions = { isStreamed: true, hasTuning: true };
+  let acceptedOptions: RequestOptions = { isStreamed: true, hasOptionalParameters: true };
 
   async function openSession(signal: AbortSignal) {
     const endpoint = await loadEndpoint();
@@ -85,7 +85,7 @@ export function createServerClient(
 
     // A self-hosted server can be reachable whatever the network state says.
     if (endpoint.kind === 'ollama')
-      return { ...session, isForwarded: await fetchCloudModelPredicate(send, endpoint.baseUrl) };
+      return { ...session, isForwarded: await fetchCloudLlmPredicate(send, endpoint.baseUrl) };
     if (!endpoint.apiKey) throw new FailureError({ code: 'keyMissing' });
     if (!(await network.isConnected())) throw new FailureError({ code: 'offline' });
     return { ...session, isForwarded: () => false };
@@ -101,8 +101,8 @@ export function createServerClient(
             detail: `“${model}” runs in Ollama's cloud, so nothing was sent. Choose a model that runs on the server.`,
           });
         }
-        if (format.prepareModel)
-          await reportSlowLoad(format.prepareModel(send, model), onLoadingChange);
+        if (format.prepareLlm)
+          await reportSlowLoad(format.prepareLlm(send, model), onLoadingChange);
 
         // No provider publishes which models accept the optional parts.
         async function sendChat(options: RequestOptions): Promise<unknown> {
@@ -123,10 +123,10 @@ export function createServerClient(
         return { message: format.parseReply(await sendChat(acceptedOptions)) };
       }),
 
-    listModels: (signal) =>
+    listLlms: (signal) =>
       captureFailure(async () => {
         const { format, send, isForwarded } = await openSession(signal);
-        const models = new Set(await format.listModels(send));
+        const models = new Set(await format.listLlms(send));
         return { models: [...models].filter((model) => !isForwarded(model)).sort() };
       }),
   };

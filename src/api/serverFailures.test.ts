@@ -2,10 +2,10 @@ import { VALID_API_KEY } from '../../dev/providerServer/dialect';
 import { startLoopbackServer } from '../../dev/providerServer/loopbackServer';
 import { startServerClient, type ServerName } from '../../test/support/serverClientDriver';
 import { closeAfterTest } from '../../test/support/testProvider';
-import type { ModelFailure } from '../services/modelClient';
+import type { LlmFailure } from '../services/modelClient';
 import { CLOUD_KINDS } from '../services/providerConfig';
 
-type Row = [name: ServerName, status: number, body: unknown, code: ModelFailure['code']];
+type Row = [name: ServerName, status: number, body: unknown, code: LlmFailure['code']];
 
 const createError = (error: object) => ({ error: { message: 'Failed', ...error } });
 const createQuotaError = (quotaId: string) =>
@@ -218,7 +218,7 @@ it('names a local server that stays silent for 10 seconds', async () => {
 });
 
 describe('a request without an answer', () => {
-  async function startHangingRequest() {
+  async function startUnansweredRequest() {
     const { server, controller, getFailure } = await startServerClient('openai');
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     server.enqueueHang();
@@ -228,7 +228,7 @@ describe('a request without an answer', () => {
   }
 
   it('times out after 60 seconds', async () => {
-    const { failure } = await startHangingRequest();
+    const { failure } = await startUnansweredRequest();
 
     jest.advanceTimersByTime(60_000);
 
@@ -236,7 +236,7 @@ describe('a request without an answer', () => {
   });
 
   it('can be cancelled until then', async () => {
-    const { controller, failure } = await startHangingRequest();
+    const { controller, failure } = await startUnansweredRequest();
     await jest.advanceTimersByTimeAsync(59_999);
 
     controller.abort();

@@ -7,16 +7,16 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
-import { classifyDownloadError } from '../api/onDevice/modelInstallation';
+import { classifyDownloadError } from '../api/onDevice/llmInstallation';
 import { deviceFiles } from './files';
-import { deviceModelFiles } from './modelFiles';
+import { deviceLlmFiles } from './llmFiles';
 import { deviceSharing } from './sharing';
 
 const { getDocumentAsync } = nativeModules.ExpoDocumentPicker;
 const { shareAsync } = nativeModules.ExpoSharing;
 const { FileSystemDownloadTask } = nativeFileSystem;
 const INBOX = 'file:///var/mobile/Containers/Data/Application/1A/Documents/Inbox';
-const CANCELLED_PICK = { canceled: true, assets: null };
+const CANCELED_PICK = { canceled: true, assets: null };
 const isAndroid = Platform.OS === 'android';
 
 function writeFile(uri: string, content = 'abc'): File {
@@ -55,7 +55,7 @@ describe('the document picker', () => {
   });
 
   it('returns nothing when it is cancelled', async () => {
-    getDocumentAsync.mockResolvedValue(CANCELLED_PICK);
+    getDocumentAsync.mockResolvedValue(CANCELED_PICK);
 
     expect([await deviceFiles.pickFile(), await deviceFiles.pickFiles()]).toEqual([undefined, []]);
   });
@@ -194,7 +194,7 @@ describe('sharing', () => {
   });
 
   it('deletes every shared file, and no model file', async () => {
-    writeFile(deviceModelFiles.getUri('a.gguf'));
+    writeFile(deviceLlmFiles.getUri('a.gguf'));
     await shareFile();
     await shareFile({ ...EXPORT, format: 'png' });
 
@@ -226,7 +226,7 @@ describe('a model download', () => {
     }
     const onProgress = jest.fn();
     const request = { url: URL, fileName: FILE_NAME, resumeData, onProgress };
-    return { download: deviceModelFiles.startDownload(request), nativeCall, onProgress };
+    return { download: deviceLlmFiles.startDownload(request), nativeCall, onProgress };
   }
 
   it('completes in the model directory', async () => {
@@ -282,13 +282,13 @@ describe('a model download', () => {
   });
 
   it('can be recovered from a partial file on Android only', () => {
-    writeFile(deviceModelFiles.getUri(FILE_NAME), '12345');
+    writeFile(deviceLlmFiles.getUri(FILE_NAME), '12345');
 
-    expect(deviceModelFiles.recoverResumeData(FILE_NAME)).toBe(isAndroid ? '5' : undefined);
+    expect(deviceLlmFiles.recoverResumeData(FILE_NAME)).toBe(isAndroid ? '5' : undefined);
   });
 
   it("resumes at the partial file's end on Android, and from the stored data on iOS", () => {
-    writeFile(deviceModelFiles.getUri(FILE_NAME), '12345');
+    writeFile(deviceLlmFiles.getUri(FILE_NAME), '12345');
 
     const { nativeCall } = startDownload('900');
 
@@ -304,23 +304,23 @@ describe('a picked model file', () => {
   it('can be read from the model directory', async () => {
     preparePick('GGUF.gguf');
 
-    await (await deviceModelFiles.pickFile()).copyTo('a.part');
-    deviceModelFiles.renameFile('a.part', 'a.gguf');
+    await (await deviceLlmFiles.pickFile()).copyTo('a.part');
+    deviceLlmFiles.renameFile('a.part', 'a.gguf');
 
-    expect([...(await deviceModelFiles.readPrefix('a.gguf', 2))]).toEqual([71, 71]);
+    expect([...(await deviceLlmFiles.readPrefix('a.gguf', 2))]).toEqual([71, 71]);
   });
 
   it("leaves Android's original, and not iOS's temporary copy", async () => {
     const [source] = preparePick('a.gguf');
 
-    await (await deviceModelFiles.pickFile()).copyTo('a.part');
+    await (await deviceLlmFiles.pickFile()).copyTo('a.part');
 
     expect(source.exists).toBe(isAndroid);
   });
 
   it('is undefined when the picker is cancelled', async () => {
-    getDocumentAsync.mockResolvedValue(CANCELLED_PICK);
+    getDocumentAsync.mockResolvedValue(CANCELED_PICK);
 
-    expect(await deviceModelFiles.pickFile()).toBeUndefined();
+    expect(await deviceLlmFiles.pickFile()).toBeUndefined();
   });
 });

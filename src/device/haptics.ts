@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { logRejection } from '../logging/log';
 import type { HapticsService } from '../services/haptics';
 
-const PLAYERS = {
+const HAPTIC_HANDLERS = {
   snap: () => selectionAsync(),
   grab: () => impactAsync(ImpactFeedbackStyle.Light),
   delete: () => impactAsync(ImpactFeedbackStyle.Medium),
@@ -12,5 +12,5 @@ const PLAYERS = {
 export const deviceHaptics: HapticsService = {
   // Many tablets have no vibration motor, and a missing haptic is not an error.
   playFeedback: (kind) =>
-    void PLAYERS[kind]().catch(logRejection('Playing haptic feedback failed')),
+    void HAPTIC_HANDLERS[kind]().catch(logRejection('Playing haptic feedback failed')),
 };

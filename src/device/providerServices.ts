@@ -9,7 +9,7 @@ import { getBackendDevicesInfo, initLlama } from 'llama.rn';
 
 import { CLOUD_BASE_URLS } from '../api/providerCatalog';
 import type { ProviderServices } from '../services/providerServices';
-import { deviceModelFiles } from './modelFiles';
+import { deviceLlmFiles } from './llmFiles';
 
 /** With the default, a key could move to another device through a backup. */
 const KEYCHAIN_OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
@@ -27,7 +27,7 @@ export function createDeviceProviderServices(): ProviderServices {
       isConnected: async () => (await getNetworkStateAsync()).isConnected !== false,
     },
     cloudBaseUrls: CLOUD_BASE_URLS,
-    modelFiles: deviceModelFiles,
-    modelRuntime: { getBackendDevicesInfo, initLlama },
+    llmFiles: deviceLlmFiles,
+    llmRuntime: { getBackendDevicesInfo, initLlama },
   };
 }

@@ -15,13 +15,13 @@ export function useEntitlementRefresh(): void {
   );
 
   useAppStateChange((status) => {
-    if (status === 'active') void entitlement.getState().refresh();
+    if (status === 'active') void entitlement.getState().refreshEntitlement();
   });
 
   useEffect(() => {
     if (expiresAt === undefined) return;
     const delayMs = Math.min(expiresAt - Date.now() + 1, MAX_TIMER_DELAY_MS);
-    const timer = setTimeout(entitlement.getState().refresh, delayMs);
+    const timer = setTimeout(entitlement.getState().refreshEntitlement, delayMs);
     return () => clearTimeout(timer);
   }, [entitlement, expiresAt]);
 }

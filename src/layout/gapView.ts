@@ -26,7 +26,11 @@ function getGapName(model: Model, { baselineId, targetId }: GapAnalysis): string
 /** The baseline and what it loses lead to the Gap, which leads to the target and what it gains. */
 function buildAssociations(model: Model, gapId: string, gap: GapAnalysis): CreateRelationship[] {
   const isElement = (id: string) => model.elements.has(id);
-  const associate = (sourceId: string, targetId: string, name: string): CreateRelationship => ({
+  const createAssociation = (
+    sourceId: string,
+    targetId: string,
+    name: string,
+  ): CreateRelationship => ({
     type: 'createRelationship',
     id: createId(),
     relationshipType: 'association',
@@ -35,10 +39,12 @@ function buildAssociations(model: Model, gapId: string, gap: GapAnalysis): Creat
     fields: { name },
   });
   return [
-    ...[gap.baselineId].filter(isElement).map((id) => associate(id, gapId, 'baseline')),
-    ...gap.idsByStatus.retired.filter(isElement).map((id) => associate(id, gapId, 'retired')),
-    ...[gap.targetId].filter(isElement).map((id) => associate(gapId, id, 'target')),
-    ...gap.idsByStatus.new.filter(isElement).map((id) => associate(gapId, id, 'new')),
+    ...[gap.baselineId].filter(isElement).map((id) => createAssociation(id, gapId, 'baseline')),
+    ...gap.idsByStatus.retired
+      .filter(isElement)
+      .map((id) => createAssociation(id, gapId, 'retired')),
+    ...[gap.targetId].filter(isElement).map((id) => createAssociation(gapId, id, 'target')),
+    ...gap.idsByStatus.new.filter(isElement).map((id) => createAssociation(gapId, id, 'new')),
   ];
 }
 

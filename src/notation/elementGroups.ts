@@ -92,7 +92,7 @@ export const CORE_DYNAMIC: readonly ElementType[] = [
   'Product',
   'Location',
 ];
-export const INTENTIONS: readonly ElementType[] = [
+export const GOAL_AND_REQUIREMENT_TYPES: readonly ElementType[] = [
   'Goal',
   'Outcome',
   'Principle',
@@ -103,7 +103,7 @@ export const MOTIVATION: readonly ElementType[] = [
   'Stakeholder',
   'Driver',
   'Assessment',
-  ...INTENTIONS,
+  ...GOAL_AND_REQUIREMENT_TYPES,
   'Meaning',
   'Value',
 ];

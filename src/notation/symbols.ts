@@ -30,10 +30,10 @@ const buildProcess: OutlineBuilder = (width, height) => {
 };
 
 const buildFunction: OutlineBuilder = (width, height) => {
-  const rise = height / 5;
+  const peakHeight = height / 5;
   return {
-    body: `M0 ${rise}L${width / 2} 0L${width} ${rise}V${height}L${width / 2} ${height - rise}L0 ${height}Z`,
-    insets: { top: rise * 0.7, bottom: rise },
+    body: `M0 ${peakHeight}L${width / 2} 0L${width} ${peakHeight}V${height}L${width / 2} ${height - peakHeight}L0 ${height}Z`,
+    insets: { top: peakHeight * 0.7, bottom: peakHeight },
   };
 };
 
@@ -133,15 +133,15 @@ const buildNode: OutlineBuilder = (width, height) => {
 };
 
 const buildDevice: OutlineBuilder = (width, height) => {
-  const foot = Math.min(12, height / 5, width / 5);
-  const base = height - foot;
-  const corner = `a${foot} ${foot} 0 0 1`;
+  const cornerRadius = Math.min(12, height / 5, width / 5);
+  const base = height - cornerRadius;
+  const corner = `a${cornerRadius} ${cornerRadius} 0 0 1`;
   return {
     body:
-      `M${foot} 0H${width - foot}${corner} ${foot} ${foot}V${base - foot}${corner} ${-foot} ${foot}` +
-      `L${width} ${height}H0L${foot} ${base}${corner} ${-foot} ${-foot}V${foot}${corner} ${foot} ${-foot}Z`,
-    details: `M${foot} ${base}H${width - foot}`,
-    insets: { bottom: foot },
+      `M${cornerRadius} 0H${width - cornerRadius}${corner} ${cornerRadius} ${cornerRadius}V${base - cornerRadius}${corner} ${-cornerRadius} ${cornerRadius}` +
+      `L${width} ${height}H0L${cornerRadius} ${base}${corner} ${-cornerRadius} ${-cornerRadius}V${cornerRadius}${corner} ${cornerRadius} ${-cornerRadius}Z`,
+    details: `M${cornerRadius} ${base}H${width - cornerRadius}`,
+    insets: { bottom: cornerRadius },
   };
 };
 

@@ -111,12 +111,12 @@ it('asks before leaving with typed text', async () => {
 it('releases the on-device model when the app goes to the background', async () => {
   const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
   const { stores } = await renderApp();
-  const releaseModel = jest.fn();
-  stores.deviceModels.setState({ releaseModel });
+  const releaseLlm = jest.fn();
+  stores.deviceLlms.setState({ releaseLlm });
 
   await act(async () => {
     for (const [, listener] of addEventListener.mock.calls) listener('background');
   });
 
-  expect(releaseModel).toHaveBeenCalledTimes(1);
+  expect(releaseLlm).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PROVIDER_LABELS } from '../api/providerCatalog';
-import { DeviceModelsPanel } from '../components/providers/DeviceModelsPanel';
+import { DeviceLlmsPanel } from '../components/providers/DeviceLlmsPanel';
 import { ProviderList } from '../components/providers/ProviderList';
 import { ServerForm } from '../components/providers/ServerForm';
 import { useProviderDrafts } from '../components/providers/useProviderDrafts';
@@ -39,7 +39,7 @@ export function AiProviderScreen() {
   function renderDetail(kind: ProviderKind) {
     const title = isSplit ? PROVIDER_LABELS[kind] : undefined;
     return kind === 'onDevice' ? (
-      <DeviceModelsPanel
+      <DeviceLlmsPanel
         title={title}
         downloadUrl={drafts.downloadUrl}
         onChangeDownloadUrl={drafts.setDownloadUrl}

@@ -9,7 +9,7 @@ import { CanvasCard } from '../components/library/CanvasCard';
 import { CardGrid } from '../components/library/CardGrid';
 import { formatUpdatedTime } from '../components/library/formatUpdatedTime';
 import { TemplateGallery } from '../components/library/TemplateGallery';
-import { useCanvasActions } from '../components/library/useCanvasActions';
+import { useCanvasCardActions } from '../components/library/useCanvasCardActions';
 import { useExitConfirmation } from '../components/library/useExitConfirmation';
 import { useFocusedLibrary } from '../components/library/useFocusedLibrary';
 import { useLibraryNotices } from '../components/library/useLibraryNotices';
@@ -38,12 +38,14 @@ export function CanvasListScreen() {
   const hasSidebar = useHasSidebar();
   const isWide = useSizeClass() === 'wide';
   const insets = useSafeAreaInsets();
-  const actions = useCanvasActions();
+  const actions = useCanvasCardActions();
   const [query, setQuery] = useState('');
 
   // This screen is always mounted, and a tablet can go weeks between two launches.
   const { recentlyDeleted, rowImports } = useStores();
-  useAppStateChange((status) => status === 'active' && recentlyDeleted.getState().refresh());
+  useAppStateChange(
+    (status) => status === 'active' && recentlyDeleted.getState().loadDeletedCanvases(),
+  );
 
   // A search could hide the canvas that was just added.
   const [canvasCount, setCanvasCount] = useState(library.summaries.size);

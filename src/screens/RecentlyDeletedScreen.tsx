@@ -20,7 +20,7 @@ import { RETENTION_DAY_COUNT, type DeletedCanvas } from '../storage/deletionRepo
 const RETENTION_TEXT = `A deleted canvas stays here for at least ${RETENTION_DAY_COUNT} days, with its chats and versions.`;
 
 function NoCanvases() {
-  const { status, refresh } = useStore(useStores().recentlyDeleted);
+  const { status, loadDeletedCanvases } = useStore(useStores().recentlyDeleted);
   const { openUpgrade } = useFeedback();
   const isFree = useTier() === 'free';
 
@@ -32,7 +32,7 @@ function NoCanvases() {
         title="Deleted canvases can't be read"
         detail="Lintel couldn't read its storage, and has changed nothing."
       >
-        <Button label="Retry" variant="tinted" onPress={refresh} />
+        <Button label="Retry" variant="tinted" onPress={loadDeletedCanvases} />
       </EmptyState>
     );
   if (isFree)
@@ -49,11 +49,11 @@ function NoCanvases() {
 }
 
 export function RecentlyDeletedScreen() {
-  const { canvases, refresh } = useStore(useStores().recentlyDeleted);
+  const { canvases, loadDeletedCanvases } = useStore(useStores().recentlyDeleted);
   const { recoverCanvas, purgeCanvases } = useDeletedCanvasActions();
   const hasSidebar = useHasSidebar();
   const hasCanvases = canvases.length > 0;
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+  useFocusEffect(useCallback(() => void loadDeletedCanvases(), [loadDeletedCanvases]));
 
   const renderCard = (canvas: DeletedCanvas, { width, now, previewCache }: CardContext) => (
     <PreviewCard

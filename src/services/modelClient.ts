@@ -22,14 +22,14 @@ export interface AssistantMessage {
   providerState?: unknown;
 }
 
-export type ModelMessage =
+export type LlmMessage =
   | { role: 'system'; text: string }
   | { role: 'user'; text: string }
   | AssistantMessage
   | { role: 'tool'; toolCallId: string; toolName: string; text: string; isError: boolean };
 
 /** Holds no key and no prompt, so it is safe to store and to show. */
-export type ModelFailure =
+export type LlmFailure =
   | { code: 'keyRejected' }
   | { code: 'keyMissing' }
   | { code: 'rateLimited'; retryAfterMs?: number }
@@ -54,7 +54,7 @@ export type ModelFailure =
   | { code: 'providerError'; detail: string };
 
 export type ChatResult =
-  { isOk: true; message: AssistantMessage } | { isOk: false; failure: ModelFailure };
+  { isOk: true; message: AssistantMessage } | { isOk: false; failure: LlmFailure };
 
 /** Receives the whole text of a reply so far, each time that it grows. */
 export type TextListener = (text: string) => void;
@@ -67,7 +67,7 @@ export interface ModelClient {
   contextSize?: ContextSize;
   /** Makes one attempt and never rejects: every failure is a result. The caller retries. */
   chat(
-    messages: readonly ModelMessage[],
+    messages: readonly LlmMessage[],
     tools: readonly ToolDefinition[],
     signal: AbortSignal,
     onText?: TextListener,

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from './keyValueStore';
-import type { ModelFileService } from './modelFiles';
-import type { ModelRuntime } from './modelRuntime';
+import type { LlmFileService } from './llmFiles';
+import type { LlmRuntime } from './llmRuntime';
 import type { CloudKind } from './providerConfig';
 
 export interface NetworkService {
@@ -15,6 +15,6 @@ export interface ProviderServices {
   secureStore: KeyValueStore;
   network: NetworkService;
   cloudBaseUrls: Readonly<Record<CloudKind, string>>;
-  modelFiles: ModelFileService;
-  modelRuntime: ModelRuntime;
+  llmFiles: LlmFileService;
+  llmRuntime: LlmRuntime;
 }

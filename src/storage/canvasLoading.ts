@@ -10,7 +10,7 @@ import type { SqlConnection, SqlValue } from '../services/database';
 import type { Database } from './database';
 import { readImages } from './imageRepository';
 import { ignoreDamage, type DamageListener } from './validation/damage';
-import { parseRecord, type RecordRow } from './validation/parseRecord';
+import { parseRecord, type StoredRecordRow } from './validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from './validation/recordValidators';
 import { repairReferences, type LoadedTables } from './validation/repairReferences';
 
@@ -22,7 +22,7 @@ interface RowFilter {
 function createCanvasReader(connection: SqlConnection, canvasId: string, onDamage: DamageListener) {
   return {
     async readCanvas(): Promise<Canvas> {
-      const [row] = await connection.getRows<RecordRow & { name: string }>(
+      const [row] = await connection.getRows<StoredRecordRow & { name: string }>(
         `SELECT id, name, ifnull(data, 'null') AS data
          FROM canvases LEFT JOIN canvas_details ON canvas_id = id WHERE id = ?`,
         [canvasId],
@@ -35,7 +35,7 @@ function createCanvasReader(connection: SqlConnection, canvasId: string, onDamag
     },
 
     async readTable<Table extends TableName>(table: Table, filter?: RowFilter) {
-      const rows = await connection.getRows<RecordRow>(
+      const rows = await connection.getRows<StoredRecordRow>(
         `SELECT id, data FROM ${table} WHERE canvas_id = ? AND ${filter?.condition ?? 'true'} ORDER BY rowid`,
         filter ? [canvasId, filter.parameter] : [canvasId],
       );

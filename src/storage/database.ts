@@ -50,7 +50,7 @@ async function runInTransaction<Result>(
   }
 }
 
-async function migrate(connection: SqlConnection): Promise<void> {
+async function applyMigrations(connection: SqlConnection): Promise<void> {
   const [row] = await connection.getRows<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
@@ -78,7 +78,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     if (!isMigrated) {
       // Without secure_delete, the text of a permanently deleted canvas stays in the file's free pages.
       await connection.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-      await migrate(connection);
+      await applyMigrations(connection);
       isMigrated = true;
     }
     return connection;

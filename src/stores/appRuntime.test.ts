@@ -1,7 +1,7 @@
 import { createDeferredReply, flushPromises } from '../../test/support/chatHarness';
 import { buildModel } from '../../test/support/modelBuilder';
 import { createTestServices } from '../../test/support/testServices';
-import { toChatResult } from '../../dev/fakeModel/scriptedReply';
+import { toChatResult } from '../../dev/fakeLlm/scriptedReply';
 import { startAppRuntime } from './appRuntime';
 
 async function startWithCanvas() {

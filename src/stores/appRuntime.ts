@@ -19,9 +19,9 @@ async function startStores({
 }: AppStores) {
   void library.getState().loadSummaries();
   void providers.getState().loadProviders();
-  void recentlyDeleted.getState().refresh();
+  void recentlyDeleted.getState().loadDeletedCanvases();
   await Promise.all([settings.persist.rehydrate(), entitlement.getState().loadCache()]);
-  void entitlement.getState().refresh();
+  void entitlement.getState().refreshEntitlement();
 }
 
 /** Auto-lock sends the app to the background, which ends a request and unloads an on-device model. */

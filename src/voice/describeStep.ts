@@ -78,7 +78,7 @@ function describeRelationship(step: Extract<PlanStep, { relationship: unknown }>
 }
 
 /** The step in the user's words. */
-export function describeStep(step: PlanStep): { title: string; detail: string } {
+export function describePlanStep(step: PlanStep): { title: string; detail: string } {
   if ('relationship' in step) return describeRelationship(step);
   if (step.kind === 'arrange')
     return { title: 'Arrange the view', detail: step.algorithm === 'grid' ? 'Grid' : 'Layered' };

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildModel } from '../../test/support/modelBuilder';
 import { applyCommands } from '../model/commands/applyCommands';
 import { buildCommands } from './buildCommands';
-import { describeStep } from './describeStep';
+import { describePlanStep } from './describeStep';
 import { MAX_TRANSCRIPT_LENGTH, planTranscript } from './planTranscript';
 
 const MODEL = buildModel({
@@ -37,7 +37,9 @@ it('describes every step of any transcript', () => {
     fc.property(transcriptArbitrary, (transcript) => {
       const { steps } = planTranscript(MODEL, transcript, { tier: 'free' });
 
-      expect(steps.map(describeStep).filter(({ title, detail }) => !title || !detail)).toEqual([]);
+      expect(steps.map(describePlanStep).filter(({ title, detail }) => !title || !detail)).toEqual(
+        [],
+      );
     }),
     OPTIONS,
   );

@@ -1,6 +1,6 @@
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { summarizePlan, summarizeStep } from '../../test/support/planSummary';
-import { describeStep } from './describeStep';
+import { describePlanStep } from './describeStep';
 import { EXAMPLE_PHRASES } from './examplePhrases';
 import { getOmittedPhrases, hasEffect, type PlanStep, type StepEdit } from './plan';
 import { planTranscript } from './planTranscript';
@@ -15,7 +15,7 @@ const MODEL = buildModel({
 
 function describeLastStep(transcript: string) {
   const step = planTranscript(MODEL, transcript, { tier: 'free' }).steps.at(-1);
-  return step && describeStep(step);
+  return step && describePlanStep(step);
 }
 
 it('refuses a locked type on the free tier and builds the rest', () => {
@@ -104,7 +104,7 @@ it('advises selecting one of two elements with the same name and type', () => {
 
   const [step] = planTranscript(model, 'delete Lead', { tier: 'free' }).steps;
 
-  expect(describeStep(step).detail).toContain('Select the one that you mean');
+  expect(describePlanStep(step).detail).toContain('Select the one that you mean');
 });
 
 it('guesses a type that the free tier has', () => {
@@ -226,7 +226,7 @@ describe('name identity', () => {
   it('names the similar element beside a new one', () => {
     const [step] = planTranscript(model, 'add app Web-shop', { tier: 'pro' }).steps;
 
-    expect(describeStep(step).detail).toBe(
+    expect(describePlanStep(step).detail).toBe(
       'Application component · new, not the same as “Web shop”',
     );
   });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createElement } from '../../dev/fakeModel/scriptedReply';
+import { createElement } from '../../dev/fakeLlm/scriptedReply';
 import type { ProviderSettings } from '../../src/api/providerSettings';
 import type { ServerKind } from '../../src/services/providerConfig';
 import { buildModel } from '../support/modelBuilder';

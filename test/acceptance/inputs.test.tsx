@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { callTool, createRelationship } from '../../dev/fakeModel/scriptedReply';
+import { callTool, createRelationship } from '../../dev/fakeLlm/scriptedReply';
 import { getViewConnections, getViewNodes } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
 import { getConfirmation } from '../../src/model/wording/confirmation';
@@ -54,14 +54,14 @@ function inspectNode(name: string, ...labels: string[]) {
 const SCENARIOS = [
   {
     title: 'adding a relationship',
-    touch: connectNodes('Billing', 'CRM', /^Serving, /),
+    applyByTouch: connectNodes('Billing', 'CRM', /^Serving, /),
     voice: 'Billing serves CRM',
     call: createRelationship('Billing', 'serving', 'CRM'),
     expectedTitles: ['Billing serves CRM', 'CRM flows to Billing', 'CRM influences Growth'],
   },
   {
     title: 'repeating a relationship',
-    touch: connectNodes('CRM', 'Billing', /^Flow, /),
+    applyByTouch: connectNodes('CRM', 'Billing', /^Flow, /),
     voice: 'CRM flows to Billing',
     call: createRelationship('crm', 'flow', 'billing'),
     expectedTitles: ['CRM flows to Billing', 'CRM influences Growth'],
@@ -69,7 +69,7 @@ const SCENARIOS = [
   {
     title: 'adding a flow beside a labelled one',
     model: LABELLED_SHOP,
-    touch: connectNodes('CRM', 'Billing', /^Flow, /),
+    applyByTouch: connectNodes('CRM', 'Billing', /^Flow, /),
     voice: 'CRM flows to Billing',
     call: createRelationship('CRM', 'flow', 'Billing'),
     expectedTitles: [
@@ -83,7 +83,7 @@ const SCENARIOS = [
     model: applyOrThrow(LABELLED_SHOP, [
       { type: 'deleteRecords', ids: ['CRM-flow-Billing-connection'] },
     ]),
-    touch: connectNodes('CRM', 'Billing', /^Flow, /),
+    applyByTouch: connectNodes('CRM', 'Billing', /^Flow, /),
     voice: 'CRM flows to Billing',
     call: createRelationship('CRM', 'flow', 'Billing'),
     expectedTitles: ['CRM influences Growth', 'orders: CRM flows to Billing'],
@@ -91,7 +91,13 @@ const SCENARIOS = [
   {
     title: 'adding a negative influence beside a positive one',
     model: LABELLED_SHOP,
-    touch: connectNodes('CRM', 'Growth', /^Influence, /, 'Strength: Unspecified', 'Negative (-)'),
+    applyByTouch: connectNodes(
+      'CRM',
+      'Growth',
+      /^Influence, /,
+      'Strength: Unspecified',
+      'Negative (-)',
+    ),
     voice: 'CRM negatively influences Growth',
     call: callTool('create_relationship', {
       type: 'influence',
@@ -107,7 +113,7 @@ const SCENARIOS = [
   },
   {
     title: 'renaming an element',
-    async touch(canvas) {
+    async applyByTouch(canvas) {
       await canvas.tapNode('Billing');
       const input = await screen.findByLabelText('Name');
       await act(async () => fireEvent.changeText(input, 'Ledger '));
@@ -118,7 +124,7 @@ const SCENARIOS = [
   },
   {
     title: 'changing a type that invalidates a relationship',
-    touch: inspectNode('Billing', 'Change type', 'Data object'),
+    applyByTouch: inspectNode('Billing', 'Change type', 'Data object'),
     voice: 'change Billing to a data object',
     call: callTool('update_element', { element: 'Billing', type: 'DataObject' }),
     expectedQuestion: 'Change “Billing” to data object?',
@@ -126,7 +132,7 @@ const SCENARIOS = [
   },
   {
     title: 'deleting a related element',
-    touch: inspectNode('Billing', 'Delete from model'),
+    applyByTouch: inspectNode('Billing', 'Delete from model'),
     voice: 'delete Billing',
     call: callTool('delete_element', { element: 'Billing' }),
     expectedQuestion: 'Delete “Billing”?',
@@ -135,7 +141,7 @@ const SCENARIOS = [
   {
     title: 'deleting an element that another view shows',
     model: addViewCopy(SHOP),
-    touch: inspectNode('Archive', 'Delete from model'),
+    applyByTouch: inspectNode('Archive', 'Delete from model'),
     voice: 'delete Archive',
     call: callTool('delete_element', { element: 'Archive' }),
     expectedQuestion: 'Delete “Archive”?',
@@ -144,7 +150,7 @@ const SCENARIOS = [
   {
     title: 'deleting a relationship that another view shows',
     model: addViewCopy(SHOP),
-    async touch(canvas) {
+    async applyByTouch(canvas) {
       await canvas.tapConnection('CRM', 'Billing');
       await pressLabel('Delete from model');
     },
@@ -177,10 +183,10 @@ function confirmDialog({ feedback }): string | undefined {
   return dialog?.title;
 }
 
-async function editByTouch(model: Model, touch) {
+async function editByTouch(model: Model, applyByTouch) {
   const app = await renderApp({ tier: 'pro' });
   const editor = await app.openModel(model);
-  await touch(createCanvasDriver(editor));
+  await applyByTouch(createCanvasDriver(editor));
   const question = await act(async () => confirmDialog(app.stores));
   return { question, content: getContent(editor.getState().model) };
 }
@@ -204,10 +210,10 @@ async function editByAgent(model: Model, call) {
 
 it.each(SCENARIOS)(
   'touch, voice and an agent get equal models by $title',
-  async ({ model = SHOP, touch, voice, call, expectedQuestion, expectedTitles }) => {
+  async ({ model = SHOP, applyByTouch, voice, call, expectedQuestion, expectedTitles }) => {
     const byVoice = await editByVoice(model, voice);
     const byAgent = await editByAgent(model, call);
-    const byTouch = await editByTouch(model, touch);
+    const byTouch = await editByTouch(model, applyByTouch);
 
     const expected = { question: expectedQuestion, content: getContent(byVoice.model) };
     expect(getSortedTitles(byVoice.model, byVoice.model.relationships.values())).toEqual(

@@ -2,7 +2,7 @@ import { expect } from 'expect';
 
 import type { AppDriver } from '../../dev/browser/appDriver';
 import {
-  chooseFakeModel,
+  chooseFakeLlm,
   chooseSkillPack,
   sendChatMessage,
   waitForRunEnd,
@@ -17,7 +17,7 @@ declare const lintel: Automation;
 
 async function openChat(app: AppDriver): Promise<string> {
   const model = createEmptyModel({ name: 'Shop' });
-  await chooseFakeModel(app, 'scripted');
+  await chooseFakeLlm(app, 'scripted');
   await openModel(app, model);
   await tapToolbarAction(app, 'AI');
   return model.canvas.id;

@@ -5,7 +5,7 @@ import {
   openProviderScreen,
   runWithProviderServer,
 } from '../../dev/browser/providerDriver';
-import { createGgufFile } from '../../dev/providerServer/modelFileServer';
+import { createGgufFile } from '../../dev/providerServer/llmFileServer';
 import { testApp } from './support/appTest';
 
 testApp('a local server is set up with requests to that server only', { tier: 'pro' }, (app) =>

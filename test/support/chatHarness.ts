@@ -1,11 +1,11 @@
-import { toChatResult, type ScriptedReply } from '../../dev/fakeModel/scriptedReply';
+import { toChatResult, type ScriptedReply } from '../../dev/fakeLlm/scriptedReply';
 import type { ChatMode } from '../../src/agents/chat';
 import type { Model } from '../../src/model/records';
 import type {
   ContextSize,
   ModelClient,
-  ModelFailure,
-  ModelMessage,
+  LlmFailure,
+  LlmMessage,
   TextListener,
 } from '../../src/services/modelClient';
 import { undoBatch } from '../../src/stores/agents/batchUndo';
@@ -15,7 +15,7 @@ import { createTestStores, type TestOptions } from './testServices';
 
 /** A function runs when the model is called, and can delay the reply. */
 export type QueuedReply =
-  ScriptedReply | ModelFailure | ((onText: TextListener) => Promise<ScriptedReply>);
+  ScriptedReply | LlmFailure | ((onText: TextListener) => Promise<ScriptedReply>);
 
 /** Resolves after all promise callbacks that are ready have run. */
 export function flushPromises(): Promise<void> {
@@ -31,7 +31,7 @@ export function createDeferredReply(reply: ScriptedReply) {
 
 /** Answers from `replies` in order, and then with "Done.". */
 function createQueuedModel(replies: QueuedReply[]) {
-  const requests: { messages: readonly ModelMessage[]; toolNames: string[] }[] = [];
+  const requests: { messages: readonly LlmMessage[]; toolNames: string[] }[] = [];
   const client: ModelClient = {
     async chat(messages, tools, _signal, onText = () => undefined) {
       requests.push({ messages, toolNames: tools.map(({ name }) => name) });

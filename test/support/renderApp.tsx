@@ -52,7 +52,7 @@ export async function renderApp({
 
     async setDevSettings(settings: Partial<DevSettings>) {
       context.controls.setState(settings);
-      await act(() => stores.entitlement.getState().refresh());
+      await act(() => stores.entitlement.getState().refreshEntitlement());
     },
 
     /** Adds the model to the list, opens it by its card and returns its editor store. */

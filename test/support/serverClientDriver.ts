@@ -1,7 +1,7 @@
 import { VALID_API_KEY } from '../../dev/providerServer/dialect';
 import type { Endpoint } from '../../src/api/httpTransport';
 import { createServerClient } from '../../src/api/serverClient';
-import type { ModelMessage, TextListener, ToolDefinition } from '../../src/services/modelClient';
+import type { LlmMessage, TextListener, ToolDefinition } from '../../src/services/modelClient';
 import type { ServerKind } from '../../src/services/providerConfig';
 import { startTestProvider } from './testProvider';
 
@@ -18,7 +18,7 @@ export const CREATE_TOOL: ToolDefinition = {
   },
 };
 
-export const PROMPT: ModelMessage[] = [
+export const PROMPT: LlmMessage[] = [
   { role: 'system', text: 'You are an architect.' },
   { role: 'user', text: 'Add CRM and ERP.' },
 ];
@@ -56,8 +56,8 @@ export async function startServerClient(
     client,
     controller,
     chat,
-    listModels: () => client.listModels(controller.signal),
-    async getReply(messages?: ModelMessage[], tools?: ToolDefinition[]) {
+    listLlms: () => client.listLlms(controller.signal),
+    async getReply(messages?: LlmMessage[], tools?: ToolDefinition[]) {
       const result = await chat(messages, tools);
       if (!result.isOk) throw new Error(`chat failed with ${JSON.stringify(result.failure)}`);
       return result.message;

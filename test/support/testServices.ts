@@ -59,12 +59,12 @@ export async function createTestServices({
 export async function createTestStores(options: TestOptions = {}) {
   const context = await createTestServices(options);
   const stores = createAppStores(context.services);
-  await stores.entitlement.getState().refresh();
+  await stores.entitlement.getState().refreshEntitlement();
   await stores.library.getState().loadSummaries();
 
   async function setDevSettings(settings: Partial<DevSettings>) {
     context.controls.setState(settings);
-    await stores.entitlement.getState().refresh();
+    await stores.entitlement.getState().refreshEntitlement();
   }
 
   return { ...context, stores, setDevSettings };

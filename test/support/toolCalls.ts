@@ -1,4 +1,4 @@
-import type { ScriptedCall } from '../../dev/fakeModel/scriptedReply';
+import type { ScriptedCall } from '../../dev/fakeLlm/scriptedReply';
 import type { Model } from '../../src/model/records';
 import { createChatHarness } from './chatHarness';
 import { buildModel } from './modelBuilder';

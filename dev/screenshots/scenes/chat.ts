@@ -4,14 +4,14 @@ import type { Automation } from '../../AutomationBridge';
 import { generateMessages } from '../../benchmarks/generatedChat';
 import type { AppDriver } from '../../browser/appDriver';
 import {
-  chooseFakeModel,
+  chooseFakeLlm,
   chooseSkillPack,
   sendChatMessage,
   waitForRunEnd,
 } from '../../browser/chatDriver';
 import { openModel, tapToolbarAction } from '../../browser/editorDriver';
 import { runWithProviderServer } from '../../browser/providerDriver';
-import type { FakeModelBehavior } from '../../fakeModel/fakeModel';
+import type { FakeLlmBehavior } from '../../fakeLlm/fakeLlm';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
 
@@ -58,9 +58,9 @@ async function requestAndWait(app: AppDriver, text: string): Promise<void> {
 }
 
 /** Closes the open chat, and opens it again on another fake model. */
-async function switchModel(app: AppDriver, behavior: FakeModelBehavior): Promise<void> {
+async function switchLlm(app: AppDriver, behavior: FakeLlmBehavior): Promise<void> {
   await app.tapLabel(app.size === 'phone' ? 'Close panel' : 'AI');
-  await chooseFakeModel(app, behavior);
+  await chooseFakeLlm(app, behavior);
   await tapToolbarAction(app, 'AI');
 }
 
@@ -73,7 +73,7 @@ export default [
       await tapToolbarAction(app, 'AI');
       await app.waitForText('Choose an AI provider');
       await captureState('no-provider');
-      await switchModel(app, 'scripted');
+      await switchLlm(app, 'scripted');
       await app.getByLabel('Message').waitFor();
       await captureState('empty');
       await requestAndWait(app, 'Model online ordering.');
@@ -101,7 +101,7 @@ export default [
     name: 'chat-safety',
     options: { tier: 'pro' },
     async run(app, captureState) {
-      await chooseFakeModel(app, 'scripted');
+      await chooseFakeLlm(app, 'scripted');
       await openModel(app, createEmptyModel({ name: 'Order to delivery' }));
       await tapToolbarAction(app, 'AI');
       await captureState('empty');
@@ -123,7 +123,7 @@ export default [
       await captureState('view-confirmation');
       await app.tapLabel('Cancel');
       await waitForRunEnd(app);
-      await switchModel(app, 'hanging');
+      await switchLlm(app, 'hanging');
       await sendChatMessage(app, 'Arrange this view');
       await app.tapLabel(app.size === 'phone' ? 'Close panel' : 'AI');
       await captureState('closed');
@@ -133,7 +133,7 @@ export default [
     name: 'chat-packs',
     options: { tier: 'pro' },
     async run(app, captureState) {
-      await chooseFakeModel(app, 'scripted');
+      await chooseFakeLlm(app, 'scripted');
       await openModel(app, createSampleModel());
       await tapToolbarAction(app, 'AI');
       await app.tapLabel('Multi');
@@ -161,20 +161,20 @@ export default [
     name: 'chat-failures',
     options: { tier: 'pro' },
     async run(app, captureState) {
-      await chooseFakeModel(app, 'keyRejected');
+      await chooseFakeLlm(app, 'keyRejected');
       await openModel(app, createSampleModel());
       await tapToolbarAction(app, 'AI');
       await requestAndWait(app, 'Add an application component named CRM');
       await captureState('key-rejected');
-      await switchModel(app, 'connectionRefused');
+      await switchLlm(app, 'connectionRefused');
       await requestAndWait(app, 'Add a node named Mainframe');
       await captureState('unreachable');
-      await switchModel(app, 'hanging');
+      await switchLlm(app, 'hanging');
       await sendChatMessage(app, 'Add a goal named Fewer returns');
       await captureState('working');
       await app.tapLabel('Stop');
       await captureState('stopped');
-      await switchModel(app, 'rateLimited');
+      await switchLlm(app, 'rateLimited');
       await app.tapLabel('Retry');
       await app.waitForText('Rate limited');
       await captureState('rate-limited');
@@ -185,7 +185,7 @@ export default [
     options: { tier: 'pro' },
     async run(app, captureState) {
       const model = createSampleModel();
-      await chooseFakeModel(app, 'scripted');
+      await chooseFakeLlm(app, 'scripted');
       await openModel(app, model);
       await tapToolbarAction(app, 'AI');
       for (const failure of FAILURES) {
@@ -213,14 +213,14 @@ export default [
         await openModel(app, createSampleModel());
         await tapToolbarAction(app, 'AI');
         server.enqueueReply({ text: FORMATTED_REPLY });
-        const finishLoad = server.delayModelLoad();
+        const finishLoad = server.delayLlmLoad();
         await sendChatMessage(app, 'What runs where?');
         await app.waitForText('The server is loading the AI model…');
         await captureState('loading');
         finishLoad();
         await waitForRunEnd(app);
         await captureState('formatted');
-        server.delayModelLoad();
+        server.delayLlmLoad();
         await sendChatMessage(app, 'Add a node named Mainframe');
         await app.waitForText('The server is loading the AI model…');
         await app.page.evaluate(() => lintel.stores.providers.getState().removeProvider('ollama'));
@@ -233,7 +233,7 @@ export default [
     options: { tier: 'pro' },
     async run(app, captureState) {
       const model = createSampleModel();
-      await chooseFakeModel(app, 'scripted');
+      await chooseFakeLlm(app, 'scripted');
       await openModel(app, model);
       await setMessages(app, model.canvas.id, generateMessages(2001));
       await tapToolbarAction(app, 'AI');

@@ -6,7 +6,7 @@ import {
   showProviderList,
 } from '../../browser/providerDriver';
 import { VALID_API_KEY } from '../../providerServer/dialect';
-import { createGgufFile, startModelFileServer } from '../../providerServer/modelFileServer';
+import { createGgufFile, startLlmFileServer } from '../../providerServer/llmFileServer';
 import type { Scene } from '../scene';
 
 const TEST_REPLY = { toolCalls: [{ name: 'confirm_connection', arguments: { status: 'ready' } }] };
@@ -32,7 +32,7 @@ async function testConnection(app: AppDriver, expectedText: string | RegExp): Pr
   discardRequestErrors(app);
 }
 
-async function downloadModel(app: AppDriver, url: string, expectedText: RegExp): Promise<void> {
+async function downloadLlm(app: AppDriver, url: string, expectedText: RegExp): Promise<void> {
   await app.getByLabel('Model address').fill(url);
   await app.tapLabel('Download');
   await app.waitForText(expectedText);
@@ -114,7 +114,7 @@ export default [
     options: { tier: 'pro' },
     async run(app, captureState) {
       const bytes = createGgufFile(24_000_000);
-      const { origin, close } = await startModelFileServer({
+      const { origin, close } = await startLlmFileServer({
         '/compact-1b-q4.gguf': { bytes, fault: 'hang' },
         '/medium-3b-q4.gguf': { bytes, fault: 'hang' },
         '/large-70b-q8.gguf': { bytes, fault: 'hang', statedByteCount: 4_700_000_000 },
@@ -123,7 +123,7 @@ export default [
         await openProviderScreen(app);
         await openProvider(app, 'On this device');
         await captureState('none');
-        await downloadModel(app, `${origin}/compact-1b-q4.gguf`, /12 MB of 24 MB/);
+        await downloadLlm(app, `${origin}/compact-1b-q4.gguf`, /12 MB of 24 MB/);
         await captureState('downloading');
         await app.tapLabel('Pause compact-1b-q4');
         await app.waitForText(/^Paused/);
@@ -131,10 +131,10 @@ export default [
         await app.tapLabel('Resume compact-1b-q4');
         await app.tapLabel('Use compact-1b-q4');
         await captureState('ready');
-        await downloadModel(app, `${origin}/${LONG_NAME}.gguf`, /no file at this address/);
-        await downloadModel(app, `${origin}/large-70b-q8.gguf`, /^Not enough space/);
+        await downloadLlm(app, `${origin}/${LONG_NAME}.gguf`, /no file at this address/);
+        await downloadLlm(app, `${origin}/large-70b-q8.gguf`, /^Not enough space/);
         await captureState('failed');
-        await downloadModel(app, `${origin}/medium-3b-q4.gguf`, /12 MB of 24 MB/);
+        await downloadLlm(app, `${origin}/medium-3b-q4.gguf`, /12 MB of 24 MB/);
         await close();
         await app.waitForText(/^Interrupted/);
         discardRequestErrors(app);

@@ -1,6 +1,6 @@
 import { createEmptyModel } from '../../../src/model/defaults';
 import type { AppDriver } from '../../browser/appDriver';
-import { chooseFakeModel } from '../../browser/chatDriver';
+import { chooseFakeLlm } from '../../browser/chatDriver';
 import { openModel, tapToolbarAction } from '../../browser/editorDriver';
 import { createSpeechDriver } from '../../browser/speechDriver';
 import { createSampleModel } from '../../sampleModel';
@@ -119,7 +119,7 @@ export default [
     name: 'voice-agent',
     options: { tier: 'pro' },
     async run(app, captureState) {
-      await chooseFakeModel(app, 'scripted');
+      await chooseFakeLlm(app, 'scripted');
       await openModel(app, createSampleModel());
       await openVoiceBuilder(app, {});
       await app.getByLabel('Transcript').fill('Model how we handle returns, from shop to refund');

@@ -12,7 +12,7 @@ import { formatElement } from '../modelText';
 import { applyOperation, claimView } from './permissions';
 import {
   ELEMENT_REFERENCE,
-  ELEMENT_TYPE,
+  ELEMENT_TYPE_SCHEMA,
   ELEMENT_TYPE_NAME,
   isNone,
   resolveElement,
@@ -27,7 +27,7 @@ export const createElementTool = defineTool({
     'Creates an element and places it on a view. An existing element of the same type and name is reused.',
   isEditing: true,
   schema: z.object({
-    type: ELEMENT_TYPE,
+    type: ELEMENT_TYPE_SCHEMA,
     name: z.string(),
     description: z.string().optional(),
     view: z.string().describe('View name, or none. Default: the current view').optional(),

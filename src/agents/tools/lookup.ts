@@ -15,12 +15,12 @@ const LISTED_RECORD_PATTERN = /^(?:(\w+) )?"(.+?)"(?: \(named .*\))?$/;
 
 export const ELEMENT_REFERENCE = z.string().describe('Element name, Type:name or id');
 export const VIEW_REFERENCE = z.string().describe('View name. Default: the current view');
-export const ELEMENT_TYPE = createKeywordSchema(ELEMENT_TYPES);
-/** Without the enum of `ELEMENT_TYPE`, each copy of which costs about 300 tokens. */
+export const ELEMENT_TYPE_SCHEMA = createKeywordSchema(ELEMENT_TYPES);
+/** Without the enum of `ELEMENT_TYPE_SCHEMA`, each copy of which costs about 300 tokens. */
 export const ELEMENT_TYPE_NAME = z.string().describe('An element type, such as BusinessProcess');
 
 export function resolveElementType(name: string): ElementType {
-  const type = ELEMENT_TYPE.safeParse(name).data;
+  const type = ELEMENT_TYPE_SCHEMA.safeParse(name).data;
   if (type) return type;
   throw new ToolError(`${quoteText(name)} is no element type. Types: ${ELEMENT_TYPES.join(', ')}.`);
 }

@@ -1,4 +1,4 @@
-import { callTool, createElement, createRelationship } from '../../../dev/fakeModel/scriptedReply';
+import { callTool, createElement, createRelationship } from '../../../dev/fakeLlm/scriptedReply';
 import { applyOrThrow, buildModel, nestNode } from '../../../test/support/modelBuilder';
 import { runCalls, SHOP_MODEL } from '../../../test/support/toolCalls';
 import { containsBounds } from '../../geometry/bounds';

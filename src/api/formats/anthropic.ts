@@ -6,7 +6,7 @@ import { createAnthropicStream } from '../streams/anthropicStream';
 import {
   createReply,
   getBearerHeaders,
-  listModelIds,
+  listLlmIds,
   MAX_OUTPUT_TOKENS,
   splitMessages,
   type Turn,
@@ -67,7 +67,7 @@ function parseReply(body: unknown): AssistantMessage {
 /** Anthropic's Messages API. */
 export const ANTHROPIC_FORMAT: WireFormat = {
   getHeaders: (apiKey) => ({ ...getBearerHeaders(apiKey), 'anthropic-version': API_VERSION }),
-  buildChatRequest({ model, messages, tools, hasTuning, isStreamed }) {
+  buildChatRequest({ model, messages, tools, hasOptionalParameters, isStreamed }) {
     const { systemText, turns } = splitMessages(messages);
     return {
       path: '/messages',
@@ -80,7 +80,7 @@ export const ANTHROPIC_FORMAT: WireFormat = {
           role: turn.role === 'assistant' ? 'assistant' : 'user',
           content: formatContent(turn),
         })),
-        ...(hasTuning && { output_config: { effort: 'low' } }),
+        ...(hasOptionalParameters && { output_config: { effort: 'low' } }),
         ...(tools.length > 0 && {
           tools: tools.map(({ name, description, parameters }) => ({
             name,
@@ -93,5 +93,5 @@ export const ANTHROPIC_FORMAT: WireFormat = {
   },
   createStream: createAnthropicStream,
   parseReply,
-  listModels: (send) => listModelIds(send, '/models', 'after_id'),
+  listLlms: (send) => listLlmIds(send, '/models', 'after_id'),
 };

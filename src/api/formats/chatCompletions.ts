@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { AssistantMessage, ModelMessage, ToolDefinition } from '../../services/modelClient';
+import type { AssistantMessage, LlmMessage, ToolDefinition } from '../../services/modelClient';
 import { FailureError } from '../failureError';
 import { createChatCompletionsStream } from '../streams/chatCompletionsStream';
 import {
   createReply,
   getBearerHeaders,
-  listModelIds,
+  listLlmIds,
   MAX_OUTPUT_TOKENS,
   parseArguments,
   type WireFormat,
@@ -33,7 +33,7 @@ export function formatFunctionTools(tools: readonly ToolDefinition[]) {
   return tools.length > 0 ? tools.map((tool) => ({ type: 'function', function: tool })) : undefined;
 }
 
-function formatMessage(message: ModelMessage): unknown {
+function formatMessage(message: LlmMessage): unknown {
   if (message.role === 'tool')
     return { role: 'tool', tool_call_id: message.toolCallId, content: message.text };
   if (message.role !== 'assistant') return { role: message.role, content: message.text };
@@ -67,22 +67,22 @@ function parseReply(body: unknown): AssistantMessage {
   return createReply(message.content ?? '', toolCalls, message);
 }
 
-/** The Chat Completions API. `modelListPath` is where the server lists its chat models. */
-export function createChatCompletionsFormat(modelListPath: string): WireFormat {
+/** The Chat Completions API. `llmListPath` is where the server lists its chat models. */
+export function createChatCompletionsFormat(llmListPath: string): WireFormat {
   return {
     getHeaders: getBearerHeaders,
-    buildChatRequest: ({ model, messages, tools, hasTuning, isStreamed }) => ({
+    buildChatRequest: ({ model, messages, tools, hasOptionalParameters, isStreamed }) => ({
       path: '/chat/completions',
       body: {
         model,
         stream: isStreamed,
         messages: messages.map(formatMessage),
         tools: formatFunctionTools(tools),
-        ...(hasTuning && { max_tokens: MAX_OUTPUT_TOKENS }),
+        ...(hasOptionalParameters && { max_tokens: MAX_OUTPUT_TOKENS }),
       },
     }),
     createStream: createChatCompletionsStream,
     parseReply,
-    listModels: (send) => listModelIds(send, modelListPath),
+    listLlms: (send) => listLlmIds(send, llmListPath),
   };
 }

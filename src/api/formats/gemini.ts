@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createId } from '../../model/ids';
-import type { AssistantMessage, ModelFailure } from '../../services/modelClient';
+import type { AssistantMessage, LlmFailure } from '../../services/modelClient';
 import { FailureError } from '../failureError';
 import { createGeminiStream } from '../streams/geminiStream';
 import {
@@ -18,7 +18,7 @@ import {
 const GENERATED_ID_PREFIX = 'lintel-';
 /** The documented signature for a call that this model did not make. */
 const FOREIGN_CALL_SIGNATURE = 'skip_thought_signature_validator';
-const MODEL_PREFIX_PATTERN = /^models\//;
+const LLM_PREFIX_PATTERN = /^models\//;
 
 const TRUNCATION_REASONS = ['MAX_TOKENS', 'CONTINUATION'];
 const REFUSAL_REASONS = ['SAFETY', 'RECITATION', 'BLOCKLIST', 'PROHIBITED_CONTENT', 'SPII'];
@@ -38,7 +38,7 @@ const REPLY_SCHEMA = z.object({
   promptFeedback: z.object({ blockReason: z.string().optional() }).optional(),
   candidates: z.array(CANDIDATE_SCHEMA).default([]),
 });
-const MODEL_PAGE_SCHEMA = z.object({
+const LLM_PAGE_SCHEMA = z.object({
   models: z.array(
     z.object({ name: z.string(), supportedGenerationMethods: z.array(z.string()).default([]) }),
   ),
@@ -68,7 +68,7 @@ function formatParts(turn: Turn): unknown {
   );
 }
 
-function getFinishFailure(finishReason: string): ModelFailure {
+function getFinishFailure(finishReason: string): LlmFailure {
   if (TRUNCATION_REASONS.includes(finishReason)) return { code: 'truncated' };
   return { code: REFUSAL_REASONS.includes(finishReason) ? 'refused' : 'malformedReply' };
 }
@@ -95,7 +95,7 @@ function parseReply(body: unknown): AssistantMessage {
 /** Google's generateContent API. */
 export const GEMINI_FORMAT: WireFormat = {
   getHeaders: (apiKey = '') => ({ 'x-goog-api-key': apiKey }),
-  buildChatRequest({ model, messages, tools, hasTuning, isStreamed }) {
+  buildChatRequest({ model, messages, tools, hasOptionalParameters, isStreamed }) {
     const { systemText, turns } = splitMessages(messages);
     const functionDeclarations = tools.map(({ name, description, parameters }) => ({
       name,
@@ -104,7 +104,7 @@ export const GEMINI_FORMAT: WireFormat = {
     }));
     const method = isStreamed ? 'streamGenerateContent?alt=sse' : 'generateContent';
     return {
-      path: `/models/${encodeURIComponent(model.replace(MODEL_PREFIX_PATTERN, ''))}:${method}`,
+      path: `/models/${encodeURIComponent(model.replace(LLM_PREFIX_PATTERN, ''))}:${method}`,
       body: {
         store: false,
         systemInstruction: systemText && { parts: [{ text: systemText }] },
@@ -114,7 +114,7 @@ export const GEMINI_FORMAT: WireFormat = {
         })),
         generationConfig: {
           maxOutputTokens: MAX_OUTPUT_TOKENS,
-          ...(hasTuning && { thinkingConfig: { thinkingLevel: 'low' } }),
+          ...(hasOptionalParameters && { thinkingConfig: { thinkingLevel: 'low' } }),
         },
         ...(tools.length > 0 && { tools: [{ functionDeclarations }] }),
       },
@@ -122,14 +122,14 @@ export const GEMINI_FORMAT: WireFormat = {
   },
   createStream: createGeminiStream,
   parseReply,
-  listModels: (send) =>
+  listLlms: (send) =>
     collectPages(async (cursor) => {
       const path = cursor ? `/models?pageToken=${cursor}` : '/models';
-      const { models, nextPageToken } = MODEL_PAGE_SCHEMA.parse(await send({ path }));
+      const { models, nextPageToken } = LLM_PAGE_SCHEMA.parse(await send({ path }));
       return {
         models: models
           .filter((model) => model.supportedGenerationMethods.includes('generateContent'))
-          .map(({ name }) => name.replace(MODEL_PREFIX_PATTERN, '')),
+          .map(({ name }) => name.replace(LLM_PREFIX_PATTERN, '')),
         nextCursor: nextPageToken,
       };
     }),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createId } from '../../model/ids';
-import type { AssistantMessage, ModelMessage } from '../../services/modelClient';
+import type { AssistantMessage, LlmMessage } from '../../services/modelClient';
 import { FailureError } from '../failureError';
 import { createOllamaStream } from '../streams/ollamaStream';
 import { formatFunctionTools } from './chatCompletions';
@@ -30,7 +30,7 @@ export const OLLAMA_TAGS_SCHEMA = z.object({
   models: z.array(z.object({ name: z.string(), remote_host: z.string().optional() })),
 });
 
-function formatMessage(message: ModelMessage): unknown {
+function formatMessage(message: LlmMessage): unknown {
   const content = message.text;
   if (message.role === 'tool')
     return { role: 'tool', tool_name: message.toolName, tool_call_id: message.toolCallId, content };
@@ -53,11 +53,11 @@ function parseReply(body: unknown): AssistantMessage {
 /** Ollama's own API, which unlike its Chat Completions endpoint can set the context size. */
 export const OLLAMA_FORMAT: WireFormat = {
   getHeaders: getBearerHeaders,
-  async prepareModel(send, model) {
+  async prepareLlm(send, model) {
     const body = { model, messages: [], stream: false, ...SETTINGS };
     await send({ path: '/api/chat', body, timeoutMs: LOAD_TIMEOUT_MS });
   },
-  buildChatRequest: ({ model, messages, tools, hasTuning, isStreamed }) => ({
+  buildChatRequest: ({ model, messages, tools, hasOptionalParameters, isStreamed }) => ({
     path: '/api/chat',
     body: {
       model,
@@ -65,12 +65,12 @@ export const OLLAMA_FORMAT: WireFormat = {
       tools: formatFunctionTools(tools),
       stream: isStreamed,
       ...SETTINGS,
-      ...(hasTuning && { think: false }),
+      ...(hasOptionalParameters && { think: false }),
     },
   }),
   createStream: createOllamaStream,
   parseReply,
-  async listModels(send) {
+  async listLlms(send) {
     const { models } = OLLAMA_TAGS_SCHEMA.parse(await send({ path: '/api/tags' }));
     return models.map(({ name }) => name);
   },

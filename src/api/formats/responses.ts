@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { AssistantMessage, ModelMessage } from '../../services/modelClient';
+import type { AssistantMessage, LlmMessage } from '../../services/modelClient';
 import { FailureError } from '../failureError';
 import { createResponsesStream } from '../streams/responsesStream';
 import {
   createReply,
   getBearerHeaders,
-  listModelIds,
+  listLlmIds,
   MAX_OUTPUT_TOKENS,
   parseArguments,
   type WireFormat,
@@ -22,7 +22,7 @@ const MESSAGE_SCHEMA = z.object({
 });
 const CALL_SCHEMA = z.object({ call_id: z.string(), name: z.string(), arguments: z.string() });
 
-function formatItems(message: ModelMessage): unknown[] {
+function formatItems(message: LlmMessage): unknown[] {
   if (message.role === 'tool')
     return [{ type: 'function_call_output', call_id: message.toolCallId, output: message.text }];
   if (message.role !== 'assistant') return [{ role: message.role, content: message.text }];
@@ -64,7 +64,7 @@ function parseReply(body: unknown): AssistantMessage {
 /** OpenAI's Responses API. */
 export const OPENAI_FORMAT: WireFormat = {
   getHeaders: getBearerHeaders,
-  buildChatRequest: ({ model, messages, tools, hasTuning, isStreamed }) => ({
+  buildChatRequest: ({ model, messages, tools, hasOptionalParameters, isStreamed }) => ({
     path: '/responses',
     body: {
       model,
@@ -73,7 +73,7 @@ export const OPENAI_FORMAT: WireFormat = {
       stream: isStreamed,
       max_output_tokens: MAX_OUTPUT_TOKENS,
       input: messages.flatMap(formatItems),
-      ...(hasTuning && { reasoning: { effort: 'low' } }),
+      ...(hasOptionalParameters && { reasoning: { effort: 'low' } }),
       ...(tools.length > 0 && {
         tools: tools.map((tool) => ({ type: 'function', ...tool, strict: false })),
       }),
@@ -81,7 +81,7 @@ export const OPENAI_FORMAT: WireFormat = {
   }),
   createStream: createResponsesStream,
   parseReply,
-  listModels: (send) => listModelIds(send, '/models'),
+  listLlms: (send) => listLlmIds(send, '/models'),
 };
 
 /** xAI returns the reasoning state only on request, which OpenAI's non-reasoning models reject. */

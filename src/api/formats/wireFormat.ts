@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { logError } from '../../logging/log';
 import type {
   AssistantMessage,
-  ModelMessage,
+  LlmMessage,
   ToolCall,
   ToolDefinition,
 } from '../../services/modelClient';
@@ -18,25 +18,25 @@ const MAX_PAGE_COUNT = 20;
 
 export interface ChatRequest {
   model: string;
-  messages: readonly ModelMessage[];
+  messages: readonly LlmMessage[];
   tools: readonly ToolDefinition[];
   /** Whether to send the optional parameters, such as low reasoning effort, that some models reject. */
-  hasTuning: boolean;
+  hasOptionalParameters: boolean;
   isStreamed: boolean;
 }
 
 export interface WireFormat {
   getHeaders(apiKey: string | undefined): Record<string, string>;
   /** Runs before each chat request, and rejects when the model cannot be used. */
-  prepareModel?(send: SendRequest, model: string): Promise<void>;
+  prepareLlm?(send: SendRequest, model: string): Promise<void>;
   buildChatRequest(request: ChatRequest): JsonRequest;
   createStream(): ReplyStream;
   /** Throws a FailureError for an unusable reply, and a ZodError for an unexpected shape. */
   parseReply(body: unknown): AssistantMessage;
-  listModels(send: SendRequest): Promise<string[]>;
+  listLlms(send: SendRequest): Promise<string[]>;
 }
 
-export type ToolMessage = Extract<ModelMessage, { role: 'tool' }>;
+export type ToolMessage = Extract<LlmMessage, { role: 'tool' }>;
 
 /** A conversation turn in which the results of one batch of calls are together. */
 export type Turn =
@@ -46,7 +46,7 @@ export function getBearerHeaders(apiKey: string | undefined): Record<string, str
   return apiKey ? { Authorization: `Bearer ${apiKey}` } : {};
 }
 
-export function splitMessages(messages: readonly ModelMessage[]): {
+export function splitMessages(messages: readonly LlmMessage[]): {
   systemText: string | undefined;
   turns: Turn[];
 } {
@@ -82,18 +82,18 @@ export function createReply(
   return { role: 'assistant', text, toolCalls, providerState };
 }
 
-const MODEL_PAGE_SCHEMA = z.object({
+const LLM_PAGE_SCHEMA = z.object({
   data: z.array(z.object({ id: z.string() })),
   has_more: z.boolean().nullish(),
 });
 
-interface ModelPage {
+interface LlmPage {
   models: string[];
   nextCursor?: string;
 }
 
 export async function collectPages(
-  getPage: (cursor: string | undefined) => Promise<ModelPage>,
+  getPage: (cursor: string | undefined) => Promise<LlmPage>,
 ): Promise<string[]> {
   const models: string[] = [];
   let cursor: string | undefined;
@@ -107,12 +107,12 @@ export async function collectPages(
 }
 
 /** Reads a `{data: [{id}], has_more}` list, whose cursor is the last id of the previous page. */
-export function listModelIds(send: SendRequest, path: string, cursorName = 'after') {
+export function listLlmIds(send: SendRequest, path: string, cursorName = 'after') {
   return collectPages(async (cursor) => {
     const pagePath = cursor
       ? `${path}${path.includes('?') ? '&' : '?'}${cursorName}=${cursor}`
       : path;
-    const page = MODEL_PAGE_SCHEMA.parse(await send({ path: pagePath }));
+    const page = LLM_PAGE_SCHEMA.parse(await send({ path: pagePath }));
     const models = page.data.map(({ id }) => id);
     return { models, nextCursor: page.has_more ? models.at(-1) : undefined };
   });

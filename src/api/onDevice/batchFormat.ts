@@ -5,10 +5,10 @@ import { createId } from '../../model/ids';
 import type {
   AssistantMessage,
   JsonSchema,
-  ModelMessage,
+  LlmMessage,
   ToolDefinition,
 } from '../../services/modelClient';
-import type { Completion, CompletionRequest, RuntimeMessage } from '../../services/modelRuntime';
+import type { Completion, CompletionRequest, RuntimeMessage } from '../../services/llmRuntime';
 import { FailureError } from '../failureError';
 import { createReply, parseArguments, splitMessages, type Turn } from '../formats/wireFormat';
 import { getVisibleText } from '../replyText';
@@ -85,11 +85,11 @@ function formatTurn(turn: Turn, hasTools: boolean): string {
 }
 
 export function buildRuntimeMessages(
-  modelMessages: readonly ModelMessage[],
+  llmMessages: readonly LlmMessage[],
   tools: readonly ToolDefinition[],
 ): RuntimeMessage[] {
   const hasTools = tools.length > 0;
-  const { systemText, turns } = splitMessages(modelMessages);
+  const { systemText, turns } = splitMessages(llmMessages);
   const toolText = hasTools && [INSTRUCTIONS, ...tools.map(formatTool)].join('\n');
   const systemContent = [systemText, toolText].filter(Boolean).join('\n\n');
 

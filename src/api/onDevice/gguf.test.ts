@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createGgufFile } from '../../../dev/providerServer/modelFileServer';
+import { createGgufFile } from '../../../dev/providerServer/llmFileServer';
 import { findGgufProblem } from './gguf';
 
 const FILE = createGgufFile(4096);

@@ -16,7 +16,7 @@ describe('while JavaScript stalls', () => {
   it('a drag on empty canvas pans at once', () => {
     const canvas = createDrawnCanvas();
 
-    canvas.stallDuring(() => {
+    canvas.blockJsThreadDuring(() => {
       canvas.dragBetween(EMPTY_POINT, { x: 700, y: 650 });
       expect(canvas.getViewport()).toEqual({ x: 200, y: -50, zoom: 1 });
     });
@@ -27,7 +27,7 @@ describe('while JavaScript stalls', () => {
   it('a drag on a node moves the node afterwards and does not pan', () => {
     const canvas = createDrawnCanvas();
 
-    canvas.stallDuring(() => canvas.dragBetween(A_CENTER, { x: 170, y: 330 }));
+    canvas.blockJsThreadDuring(() => canvas.dragBetween(A_CENTER, { x: 170, y: 330 }));
 
     expect(canvas.getBounds('A')).toMatchObject({ x: 100, y: 300 });
     expect(canvas.getViewport()).toEqual(ORIGIN);
@@ -38,7 +38,7 @@ describe('while JavaScript stalls', () => {
     canvas.dragBetween(A_CENTER, { x: 170, y: 630 });
     canvas.renderFrame();
 
-    canvas.stallDuring(() => canvas.dragBetween(A_CENTER, { x: 170, y: 230 }));
+    canvas.blockJsThreadDuring(() => canvas.dragBetween(A_CENTER, { x: 170, y: 230 }));
 
     expect(canvas.getViewport()).toEqual({ x: 0, y: -100, zoom: 1 });
   });
@@ -48,7 +48,7 @@ describe('while JavaScript stalls', () => {
     canvas.tapAt(A_CENTER);
     canvas.renderFrame();
 
-    canvas.stallDuring(() => canvas.dragBetween({ x: 276, y: 130 }, { x: 570, y: 430 }));
+    canvas.blockJsThreadDuring(() => canvas.dragBetween({ x: 276, y: 130 }, { x: 570, y: 430 }));
 
     expect(canvas.delegate.onConnect).toHaveBeenCalledWith('A-node', 'C-node');
   });
@@ -56,7 +56,7 @@ describe('while JavaScript stalls', () => {
   it('a drag on a node of a read-only canvas pans', () => {
     const canvas = createDrawnCanvas({ isReadOnly: true });
 
-    canvas.stallDuring(() => canvas.dragBetween(A_CENTER, { x: 170, y: 330 }));
+    canvas.blockJsThreadDuring(() => canvas.dragBetween(A_CENTER, { x: 170, y: 330 }));
 
     expect(canvas.getViewport()).toEqual({ x: 0, y: -200, zoom: 1 });
   });
@@ -64,7 +64,7 @@ describe('while JavaScript stalls', () => {
   it('a pan that a later command replaced is discarded on both threads', () => {
     const canvas = createDrawnCanvas();
 
-    canvas.stallDuring(() => {
+    canvas.blockJsThreadDuring(() => {
       canvas.dragBetween(EMPTY_POINT, { x: 700, y: 650 });
       canvas.controller.actions.zoomToFit();
     });

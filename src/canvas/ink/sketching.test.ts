@@ -39,7 +39,7 @@ function createSketchCanvas(delegate: Partial<CanvasDelegate> = {}) {
 describe('a stylus', () => {
   it('draws while JavaScript stalls', () => {
     const canvas = createSketchCanvas();
-    canvas.stallDuring(() => canvas.drawStroke(traceBox(BOX)));
+    canvas.blockJsThreadDuring(() => canvas.drawStroke(traceBox(BOX)));
     expect(canvas.getIntents()).toEqual([BOX_INTENT]);
   });
 

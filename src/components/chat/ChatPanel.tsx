@@ -7,7 +7,7 @@ import { isRunning, type Chat } from '../../agents/chat';
 import { useStores } from '../../context/appContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { SPACING } from '../../theme/tokens';
-import { ModelLoadProgress } from '../providers/ModelLoadProgress';
+import { LlmLoadProgress } from '../providers/LlmLoadProgress';
 import { Button } from '../ui/Button';
 import { EmptyState, LoadingState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -79,7 +79,7 @@ function LoadedChat({ chat, onClose }: PanelProps & { chat: Chat }) {
         />
       )}
       <View style={styles.inset}>
-        <ModelLoadProgress />
+        <LlmLoadProgress />
       </View>
       {lastMessage?.status === 'pending' && <RunStatusBar pendingMessage={lastMessage} />}
       {provider ? (

@@ -14,7 +14,7 @@ export const ElementPressContext = createContext<((elementId: string) => void) |
 export function MarkdownSpans({ spans }: { spans: readonly TextSpan[] }) {
   const styles = useStyles();
   const onPressElement = use(ElementPressContext);
-  return spans.map(({ text, isBold, isItalic, isCode, isStruck, elementId }, index) => {
+  return spans.map(({ text, isBold, isItalic, isCode, isStrikethrough, elementId }, index) => {
     const onPress =
       onPressElement && elementId !== undefined ? () => onPressElement(elementId) : undefined;
     return (
@@ -25,7 +25,7 @@ export function MarkdownSpans({ spans }: { spans: readonly TextSpan[] }) {
           isBold && styles.bold,
           isItalic && styles.italic,
           isCode && styles.monospace,
-          isStruck && styles.struck,
+          isStrikethrough && styles.struck,
           onPress && styles.link,
         ]}
         onPress={onPress}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Refusal } from '../../agents/chat';
+import type { RefusedCall } from '../../agents/chat';
 import { formatCount } from '../../model/wording/wording';
 import { createStyleHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 /** The calls of one batch that were rejected. A tap lists them with their reasons. */
-export function RefusalCard({ refusals }: { refusals: readonly Refusal[] }) {
+export function RefusalCard({ refusals }: { refusals: readonly RefusedCall[] }) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const title = `${formatCount(refusals.length, 'change')} refused`;

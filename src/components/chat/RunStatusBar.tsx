@@ -16,7 +16,7 @@ export function formatRunStatus({ agentRole = 'The agent', retryAt }: ChatMessag
 /** Stop has its own row: in place of Send, the second tap of a double tap would end the run. */
 export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }) {
   const { chats, providers } = useStores();
-  const isModelLoading = useStore(providers, (state) => state.loadingRequestCount > 0);
+  const isLlmLoading = useStore(providers, (state) => state.loadingRequestCount > 0);
   const canvasId = useCanvasId();
   return (
     <View style={styles.bar}>
@@ -28,7 +28,7 @@ export function RunStatusBar({ pendingMessage }: { pendingMessage: ChatMessage }
         numberOfLines={2}
         style={styles.text}
       >
-        {isModelLoading ? 'The server is loading the AI model…' : formatRunStatus(pendingMessage)}
+        {isLlmLoading ? 'The server is loading the AI model…' : formatRunStatus(pendingMessage)}
       </AppText>
       <Button
         variant="link"

@@ -5,7 +5,7 @@ export interface TextSpan {
   isBold?: boolean;
   isItalic?: boolean;
   isCode?: boolean;
-  isStruck?: boolean;
+  isStrikethrough?: boolean;
   /** The element whose name this span is. */
   elementId?: string;
 }
@@ -51,7 +51,7 @@ const TASK_PATTERN = /^\[([ xX])\] /;
 const FORMATS_BY_TYPE: Record<string, Omit<TextSpan, 'text'>> = {
   strong_open: { isBold: true },
   em_open: { isItalic: true },
-  s_open: { isStruck: true },
+  s_open: { isStrikethrough: true },
   code_inline: { isCode: true },
 };
 

@@ -15,7 +15,7 @@ import { Card, RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { describeTopic, getEndTypes, getPartnerTypes, type GuideTopic } from './guideTopics';
+import { describeTopic, getEndTypes, getRelatedTypes, type GuideTopic } from './guideTopics';
 import { TopicGlyph } from './TopicList';
 import { TypeChips } from './TypeChips';
 
@@ -61,10 +61,10 @@ function ElementConnections({ type, onSelect }: { type: ElementType; onSelect: S
     >
       <RowGroup>
         {RELATIONSHIP_TYPES.map((relationshipType) => {
-          const types = getPartnerTypes(type, relationshipType, direction);
+          const types = getRelatedTypes(type, relationshipType, direction);
           const title = `It ${getRelationshipPhrase({ type: relationshipType }, direction)}`;
           return (
-            types.some((partner) => partner !== 'Grouping') && (
+            types.some((otherType) => otherType !== 'Grouping') && (
               <TypeSetRow
                 key={relationshipType}
                 title={title}

@@ -83,15 +83,15 @@ export function searchTopics(query: string): TopicGroup[] {
 }
 
 /** The element types at the other end of a `relationshipType` that leaves or reaches `type`. */
-export function getPartnerTypes(
+export function getRelatedTypes(
   type: ElementType,
   relationshipType: RelationshipType,
   direction: 'outgoing' | 'incoming',
 ): ElementType[] {
-  return TABLE_ELEMENT_TYPES.filter((partner) =>
+  return TABLE_ELEMENT_TYPES.filter((otherType) =>
     (direction === 'outgoing'
-      ? getCreatableTypes(type, partner)
-      : getCreatableTypes(partner, type)
+      ? getCreatableTypes(type, otherType)
+      : getCreatableTypes(otherType, type)
     ).includes(relationshipType),
   );
 }
@@ -103,6 +103,8 @@ export function getEndTypes(
 ): ElementType[] {
   // A Grouping stands for any element, so a pair with it would qualify every type.
   return TABLE_ELEMENT_TYPES.filter((type) =>
-    getPartnerTypes(type, relationshipType, direction).some((partner) => partner !== 'Grouping'),
+    getRelatedTypes(type, relationshipType, direction).some(
+      (otherType) => otherType !== 'Grouping',
+    ),
   );
 }

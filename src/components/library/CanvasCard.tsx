@@ -6,7 +6,7 @@ import type { CanvasSummary } from '../../stores/library/canvasSession';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import type { PreviewCache } from './CanvasPreview';
 import { PreviewCard } from './PreviewCard';
-import type { CanvasActions } from './useCanvasActions';
+import type { CanvasActions } from './useCanvasCardActions';
 
 interface CanvasCardProps {
   summary: CanvasSummary;

@@ -12,7 +12,7 @@ import { DraggableTile } from './DraggableTile';
 import type { PaletteGroup } from './paletteGroups';
 
 /** How much of the preceding tabs stays in sight when the row scrolls to the open one. */
-const TAB_LEAD = 84;
+const TAB_SCROLL_MARGIN = 84;
 
 interface PaletteTrayProps {
   groups: readonly PaletteGroup[];
@@ -39,7 +39,10 @@ export function PaletteTray({
   const tabsRef = useRef<ScrollView>(null);
 
   function scrollToTab({ nativeEvent }: LayoutChangeEvent): void {
-    tabsRef.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - TAB_LEAD, 0), animated: false });
+    tabsRef.current?.scrollTo({
+      x: Math.max(nativeEvent.layout.x - TAB_SCROLL_MARGIN, 0),
+      animated: false,
+    });
   }
 
   function showGroup(title: string): void {

@@ -11,7 +11,7 @@ const PREVIOUS_CODES = ['ArrowLeft', 'ArrowUp', 'PageUp'];
 
 /** Covers the editor while presenting, which leaves its view, camera and panels as they are. */
 export function PresentationHost() {
-  const { slides, showNext, showPrevious, exit } = useStore(
+  const { slides, showNext, showPrevious, exitPresentation } = useStore(
     useWorkspace().getInitialState().presentation,
   );
   if (!slides) return null;
@@ -24,8 +24,8 @@ export function PresentationHost() {
   }
 
   return (
-    <Overlay onDismiss={exit} onKey={handleKey}>
-      <SlideShow {...{ slides, showNext, showPrevious, exit }} />
+    <Overlay onDismiss={exitPresentation} onKey={handleKey}>
+      <SlideShow {...{ slides, showNext, showPrevious, exitPresentation }} />
     </Overlay>
   );
 }

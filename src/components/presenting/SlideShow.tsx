@@ -17,17 +17,17 @@ import { Fading, SlideControls } from './SlideControls';
 import { SLIDE_BAR_HEIGHT, SlideHeader } from './SlideHeader';
 import { useFadingControls } from './useFadingControls';
 
-type SlideShowProps = Pick<PresentationState, 'showNext' | 'showPrevious' | 'exit'> & {
+type SlideShowProps = Pick<PresentationState, 'showNext' | 'showPrevious' | 'exitPresentation'> & {
   slides: Slides;
 };
 
 /** A screen reader changes the view and exits on the diagram itself, because the controls fade. */
 function getAccessibilityProps(props: SlideShowProps, title: string): AccessibilityProps {
-  const { slides, showNext, showPrevious, exit } = props;
+  const { slides, showNext, showPrevious, exitPresentation } = props;
   const handlers: Record<string, () => void> = {
     increment: showNext,
     decrement: showPrevious,
-    exit,
+    exitPresentation,
   };
   return {
     accessibilityRole: 'adjustable',
@@ -36,14 +36,14 @@ function getAccessibilityProps(props: SlideShowProps, title: string): Accessibil
     accessibilityActions: [
       { name: 'increment' },
       { name: 'decrement' },
-      { name: 'exit', label: 'End presentation' },
+      { name: 'exitPresentation', label: 'End presentation' },
     ],
     onAccessibilityAction: ({ nativeEvent }) => handlers[nativeEvent.actionName]?.(),
   };
 }
 
 export function SlideShow(props: SlideShowProps) {
-  const { slides, showNext, showPrevious, exit } = props;
+  const { slides, showNext, showPrevious, exitPresentation } = props;
   const { model, viewIds, index } = slides;
   const styles = useStyles();
   const { keepAwake } = useServices();
@@ -95,7 +95,7 @@ export function SlideShow(props: SlideShowProps) {
         <SlideHeader title={title}>
           <Fading isVisible={areVisible} style={styles.headerControls}>
             {!hasFooter && controls}
-            <IconButton icon="close-outline" label="End presentation" onPress={exit} />
+            <IconButton icon="close-outline" label="End presentation" onPress={exitPresentation} />
           </Fading>
         </SlideHeader>
         {hasFooter && (

@@ -18,9 +18,9 @@ interface ProviderListProps {
 }
 
 export function ProviderList({ selectedKind, unsavedKinds, onSelect }: ProviderListProps) {
-  const { providers, deviceModels } = useStores();
+  const { providers, deviceLlms } = useStores();
   const { configs, kindsWithKey } = useStore(providers);
-  const deviceStatus = useStore(deviceModels, ({ models }) => describeDeviceStatus(models));
+  const deviceStatus = useStore(deviceLlms, ({ llms }) => describeDeviceStatus(llms));
 
   function renderRow(kind: ProviderKind, icon: 'cloud' | 'server' | 'tablet-landscape') {
     const config = configs.find((candidate) => candidate.kind === kind);

@@ -7,7 +7,7 @@ import { TextField } from '../ui/TextField';
 import { ApiKeyField } from './ApiKeyField';
 import { ConnectionNotice } from './ConnectionNotice';
 import { FormActions, FormButton } from './FormActions';
-import { ModelPickerSheet } from './ModelPickerSheet';
+import { LlmPickerSheet } from './LlmPickerSheet';
 import { ProviderCard } from './ProviderCard';
 import { useServerForm, type ServerFormProps } from './useServerForm';
 
@@ -78,9 +78,9 @@ export function ServerForm({ title, ...props }: ServerFormProps & { title: strin
         />
       </FormActions>
       {form.pickerClient && (
-        <ModelPickerSheet
+        <LlmPickerSheet
           client={form.pickerClient}
-          selectedModel={draft.model.trim()}
+          selectedLlm={draft.model.trim()}
           onClose={form.closePicker}
           onSelect={(model) => {
             form.changeField('model', model);

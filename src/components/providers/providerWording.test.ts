@@ -1,7 +1,7 @@
-import type { DeviceModel } from '../../api/onDevice/deviceModel';
+import type { DeviceLlm } from '../../api/onDevice/deviceLlm';
 import type { ProviderConfig } from '../../services/providerConfig';
 import {
-  describeDeviceModel,
+  describeDeviceLlm,
   describeDeviceStatus,
   describeServerStatus,
   formatByteCount,
@@ -32,7 +32,7 @@ it('asks for the key of a restored cloud provider', () => {
 
 it('counts only ready models', () => {
   const model = { id: 'a', name: 'A', byteCount: 1_900_000_000, writtenByteCount: 0 };
-  const models: DeviceModel[] = [
+  const models: DeviceLlm[] = [
     { ...model, status: 'ready' },
     { ...model, status: 'paused' },
   ];
@@ -44,5 +44,5 @@ it('says how far an interrupted download has come', () => {
   const progress = { byteCount: 1_900_000_000, writtenByteCount: 700_000_000 };
   const model = { id: 'a', name: 'A', status: 'paused', failure: { code: 'interrupted' } };
 
-  expect(describeDeviceModel({ ...model, ...progress })).toBe('Interrupted · 700 MB of 1.9 GB');
+  expect(describeDeviceLlm({ ...model, ...progress })).toBe('Interrupted · 700 MB of 1.9 GB');
 });

@@ -1,9 +1,9 @@
 import { isLocalUrl } from '../../api/address';
-import type { DeviceModel, DeviceModelFailure } from '../../api/onDevice/deviceModel';
+import type { DeviceLlm, DeviceLlmFailure } from '../../api/onDevice/deviceLlm';
 import { isOllamaUrl } from '../../api/selfHostedServer';
 import { formatCount } from '../../model/wording/wording';
-import type { ModelFailure } from '../../services/modelClient';
-import { describeModelFailure, type FailureDescription } from '../../services/modelFailure';
+import type { LlmFailure } from '../../services/modelClient';
+import { describeLlmFailure, type FailureDescription } from '../../services/llmFailure';
 import type { ProviderConfig } from '../../services/providerConfig';
 
 const MEGABYTE = 1e6;
@@ -11,7 +11,7 @@ const GIGABYTE = 1e9;
 const NOT_SET_UP = 'Not set up';
 
 /** The general advice sends the user to this screen, so here it says what to do on it. */
-const SETUP_DETAILS: Partial<Record<ModelFailure['code'], string>> = {
+const SETUP_DETAILS: Partial<Record<LlmFailure['code'], string>> = {
   keyRejected: 'Check that you copied the whole key, and that it is still active.',
   keyMissing: 'Enter your API key.',
   modelNotFound: 'Check its name, or choose a model from the list.',
@@ -27,8 +27,8 @@ export function formatByteCount(byteCount: number): string {
     : `${(byteCount / GIGABYTE).toFixed(1)} GB`;
 }
 
-export function describeSetupFailure(failure: ModelFailure): FailureDescription {
-  const { title, detail } = describeModelFailure(failure);
+export function describeSetupFailure(failure: LlmFailure): FailureDescription {
+  const { title, detail } = describeLlmFailure(failure);
   return { title, detail: SETUP_DETAILS[failure.code] ?? detail };
 }
 
@@ -39,15 +39,15 @@ export function describeServerStatus(config: ProviderConfig | undefined, hasKey:
   return `${isOllamaUrl(config.baseUrl) ? 'Ollama' : 'Server'} on your network`;
 }
 
-export function describeDeviceStatus(models: readonly DeviceModel[]): string {
+export function describeDeviceStatus(models: readonly DeviceLlm[]): string {
   if (models.some(({ status }) => status === 'downloading')) return 'Downloading…';
-  const readyModels = models.filter(({ status }) => status === 'ready');
-  if (readyModels.length === 0) return models.length > 0 ? 'No model ready' : NOT_SET_UP;
-  const totalByteCount = readyModels.reduce((sum, { byteCount = 0 }) => sum + byteCount, 0);
-  return `${formatCount(readyModels.length, 'model')} · ${formatByteCount(totalByteCount)}`;
+  const readyLlms = models.filter(({ status }) => status === 'ready');
+  if (readyLlms.length === 0) return models.length > 0 ? 'No model ready' : NOT_SET_UP;
+  const totalByteCount = readyLlms.reduce((sum, { byteCount = 0 }) => sum + byteCount, 0);
+  return `${formatCount(readyLlms.length, 'model')} · ${formatByteCount(totalByteCount)}`;
 }
 
-function describeFileFailure(failure: DeviceModelFailure): string {
+function describeFileFailure(failure: DeviceLlmFailure): string {
   switch (failure.code) {
     case 'interrupted':
       return 'The download was interrupted. Check your connection.';
@@ -68,7 +68,7 @@ function describeFileFailure(failure: DeviceModelFailure): string {
   }
 }
 
-export function describeDeviceModel(model: DeviceModel): string {
+export function describeDeviceLlm(model: DeviceLlm): string {
   const { status, failure, byteCount, writtenByteCount } = model;
   if (failure && status === 'failed') return describeFileFailure(failure);
   if (status === 'ready') return `Ready · ${formatByteCount(byteCount ?? 0)}`;

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { testConnection } from '../../api/connectionTest';
 import { useServices } from '../../context/appContext';
 import { runWithScreenAwake } from '../../services/keepAwake';
-import type { ModelClient, ModelFailure } from '../../services/modelClient';
+import type { ModelClient, LlmFailure } from '../../services/modelClient';
 
 export type ConnectionState =
-  { status: 'idle' | 'testing' | 'connected' } | { status: 'failed'; failure: ModelFailure };
+  { status: 'idle' | 'testing' | 'connected' } | { status: 'failed'; failure: LlmFailure };
 
 export function useConnectionTest() {
   const { keepAwake } = useServices();

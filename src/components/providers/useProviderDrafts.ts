@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { DEFAULT_MODELS, PROVIDER_LABELS } from '../../api/providerCatalog';
+import { DEFAULT_LLMS, PROVIDER_LABELS } from '../../api/providerCatalog';
 import type { ProviderDraft } from '../../api/providerSettings';
 import { useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -16,8 +16,8 @@ import {
 
 function createSavedDraft(kind: ServerKind, configs: readonly ProviderConfig[]): ProviderDraft {
   const config = configs.find((candidate) => candidate.kind === kind);
-  const defaultModel = kind === 'ollama' ? '' : DEFAULT_MODELS[kind];
-  return { baseUrl: config?.baseUrl ?? '', apiKey: '', model: config?.model ?? defaultModel };
+  const defaultLlm = kind === 'ollama' ? '' : DEFAULT_LLMS[kind];
+  return { baseUrl: config?.baseUrl ?? '', apiKey: '', model: config?.model ?? defaultLlm };
 }
 
 /** Keeps what was typed for each provider while the screen is open, and asks before it is lost. */

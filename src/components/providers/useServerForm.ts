@@ -45,9 +45,9 @@ export function useServerForm({ kind, draft, onChangeDraft }: ServerFormProps) {
     return isMoved ? 'otherAddress' : 'saved';
   }
 
-  function validateDraft({ isModelRequired = true } = {}) {
+  function validateDraft({ isLlmRequired = true } = {}) {
     const hasSavedKey = getKeyStatus() === 'saved';
-    const result = parseProviderDraft(kind, draft, { hasSavedKey, isModelRequired });
+    const result = parseProviderDraft(kind, draft, { hasSavedKey, isLlmRequired });
     setErrors(result.errors);
     // The keyboard would cover the test result and the model list.
     if (result.settings) Keyboard.dismiss();
@@ -70,7 +70,7 @@ export function useServerForm({ kind, draft, onChangeDraft }: ServerFormProps) {
     },
 
     openPicker() {
-      const settings = validateDraft({ isModelRequired: false });
+      const settings = validateDraft({ isLlmRequired: false });
       if (settings) setPickerClient(providers.createClient(settings));
     },
 

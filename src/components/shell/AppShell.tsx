@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAutosave } from '../../hooks/useAutosave';
 import { useEntitlementRefresh } from '../../hooks/useEntitlementRefresh';
-import { useModelRelease } from '../../hooks/useModelRelease';
+import { useLlmRelease } from '../../hooks/useLlmRelease';
 import { useOpenedFileImport } from '../../hooks/useOpenedFileImport';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
@@ -18,7 +18,7 @@ import { ToastHost } from './ToastHost';
 export function AppShell({ children }: { children?: ReactNode }) {
   useAutosave();
   useEntitlementRefresh();
-  useModelRelease();
+  useLlmRelease();
   useOpenedFileImport();
   return (
     <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>

@@ -18,14 +18,14 @@ export function Logo({ size = 36 }: { size?: number }) {
 }
 
 /** The logo, the app's name and the tier badge, which opens the Upgrade sheet. */
-export function Brand({ isSpread }: { isSpread?: boolean }) {
+export function Brand({ isFullWidth }: { isFullWidth?: boolean }) {
   const tier = useTier();
   const { openUpgrade } = useFeedback();
   const tierLabel = tier === 'pro' ? 'Pro' : 'Free';
   return (
     <View style={styles.brand}>
       <Logo />
-      <AppText variant="pageTitle" style={isSpread && styles.spread}>
+      <AppText variant="pageTitle" style={isFullWidth && styles.spread}>
         Lintel
       </AppText>
       <Touchable aria-label={`${tierLabel} tier`} onPress={openUpgrade} style={styles.badge}>

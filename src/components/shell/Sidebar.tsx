@@ -32,7 +32,7 @@ export function Sidebar({ activePage }: { activePage: PageName }) {
     <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.sidebar}>
       <WindowControlsSpacer />
       <View style={styles.brand}>
-        <Brand isSpread />
+        <Brand isFullWidth />
       </View>
       <ScrollView role="tablist" contentContainerStyle={styles.items}>
         {PAGES.map(({ name, title, icon }) => {

@@ -5,7 +5,7 @@ import { RelationshipGlyph } from '../../canvas/RelationshipGlyph';
 import { useFeedback } from '../../hooks/useFeedback';
 import { MAX_NAME_LENGTH } from '../../model/limits';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { describeStep } from '../../voice/describeStep';
+import { describePlanStep } from '../../voice/describeStep';
 import type { PlanStep, StepEdit } from '../../voice/plan';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -40,12 +40,12 @@ function StepSymbol({ step }: { step: PlanStep }) {
 function getDetailColor(step: PlanStep) {
   if (step.isDropped) return 'mutedText';
   if (step.kind === 'deleteElement' && step.relationshipCount > 0) return 'error';
-  const needsAttention =
+  const hasWarning =
     step.kind === 'matchLoosely' ||
     (step.kind === 'addElement' && (step.hasGuessedBoundary || step.similarName !== undefined)) ||
     (step.kind === 'describe' && step.isReplacement) ||
     (step.kind === 'changeType' && step.convertedCount > 0);
-  return needsAttention ? 'warning' : 'mutedText';
+  return hasWarning ? 'warning' : 'mutedText';
 }
 
 function getEditableName(step: PlanStep): string | undefined {
@@ -58,7 +58,7 @@ function getEditableName(step: PlanStep): string | undefined {
 /** A tap on the symbol changes the type, one on the text changes the name, and the cross drops the row. */
 export function StepRow({ step, onEdit }: { step: PlanStep; onEdit?(edit: StepEdit): void }) {
   const { requestText } = useFeedback();
-  const { title, detail } = describeStep(step);
+  const { title, detail } = describePlanStep(step);
   const { isDropped } = step;
   const editContent = isDropped ? undefined : onEdit;
   const editableName = getEditableName(step);

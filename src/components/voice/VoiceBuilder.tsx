@@ -20,8 +20,8 @@ import { useDictation, type Dictation } from './useDictation';
 import { useVoiceBuild, type VoiceBuildCallbacks } from './useVoiceBuild';
 
 // In a low window, above the keyboard and under a long preview, the record button is beside Build.
-const MIN_SPACIOUS_HEIGHT = 620;
-const MAX_SPACIOUS_STEP_COUNT = 3;
+const MIN_FULL_LAYOUT_HEIGHT = 620;
+const MAX_FULL_LAYOUT_STEP_COUNT = 3;
 
 function getStatusText({ isListening, recognizer, failure }: Dictation): string {
   if (isListening) return recognizer?.audioRecipient ? 'Listening' : 'Listening on this device';
@@ -44,10 +44,10 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
     callbacks,
   );
   const { isListening, interimLength, checkReadiness, abort } = dictation;
-  const isLowWindow = useWindowDimensions().height - useKeyboardHeight() < MIN_SPACIOUS_HEIGHT;
+  const isLowWindow = useWindowDimensions().height - useKeyboardHeight() < MIN_FULL_LAYOUT_HEIGHT;
   const isPhone = useSizeClass() === 'phone';
   const isCompact =
-    isLowWindow || (!isListening && (isEditing || steps.length > MAX_SPACIOUS_STEP_COUNT));
+    isLowWindow || (!isListening && (isEditing || steps.length > MAX_FULL_LAYOUT_STEP_COUNT));
 
   useEffect(() => void checkReadiness(), [checkReadiness]);
   useAppStateChange((appState) => appState === 'active' && void checkReadiness());

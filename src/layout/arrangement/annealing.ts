@@ -1,9 +1,9 @@
 import type { Point } from '../../geometry/bounds';
 import type { LayoutTask } from '../layoutTask';
 import { clampToBand } from './bandRows';
-import type { CellPlacement, Move } from './cellPlacement';
+import type { CellPlacement, VertexMove } from './cellPlacement';
 import type { CellTable } from './cellTable';
-import { isLineIdeal } from './placementCost';
+import { hasMinimalCost } from './placementCost';
 import type { Random } from './random';
 import type { Link, Vertex } from './siblingGraph';
 
@@ -58,14 +58,14 @@ function proposePosition(vertex: Vertex, random: Random): Point {
   return { x: x + offset.x, y: y + offset.y };
 }
 
-function canSwap(vertex: Vertex, partner: Vertex, x: number, y: number): boolean {
+function canSwap(vertex: Vertex, swappedVertex: Vertex, x: number, y: number): boolean {
   return (
-    partner.x === x &&
-    partner.y === y &&
-    partner.width === vertex.width &&
-    partner.height === vertex.height &&
-    vertex.y >= partner.minY &&
-    vertex.y <= partner.maxY
+    swappedVertex.x === x &&
+    swappedVertex.y === y &&
+    swappedVertex.width === vertex.width &&
+    swappedVertex.height === vertex.height &&
+    vertex.y >= swappedVertex.minY &&
+    vertex.y <= swappedVertex.maxY
   );
 }
 
@@ -73,14 +73,16 @@ function canSwap(vertex: Vertex, partner: Vertex, x: number, y: number): boolean
  * A move to free cells or a swap with the vertex there, or undefined when neither is possible. A
  * `position` in another band gives the nearest row of the vertex's own band.
  */
-function createMove(table: CellTable, vertex: Vertex, position: Point): Move | undefined {
+function createMove(table: CellTable, vertex: Vertex, position: Point): VertexMove | undefined {
   const { x } = position;
   const y = clampToBand(vertex, position.y);
   if (x === vertex.x && y === vertex.y) return undefined;
   const occupant = table.getOccupant(x, y);
-  const partner = occupant === vertex ? undefined : occupant;
-  const isPossible = partner ? canSwap(vertex, partner, x, y) : table.canPlace(vertex, x, y);
-  return isPossible ? { vertex, x, y, partner } : undefined;
+  const swappedVertex = occupant === vertex ? undefined : occupant;
+  const isPossible = swappedVertex
+    ? canSwap(vertex, swappedVertex, x, y)
+    : table.canPlace(vertex, x, y);
+  return isPossible ? { vertex, x, y, swappedVertex } : undefined;
 }
 
 /** Simulated annealing: random moves, whose tolerated cost increase falls with `temperature`. */
@@ -92,7 +94,7 @@ export function* annealPlacement(placement: CellPlacement, random: Random): Layo
     let visitedCount = 0;
     for (const vertex of vertices) {
       if (++visitedCount % VERTICES_PER_YIELD === 0) yield (sweep - 1) / sweepCount;
-      if (sweep % FULL_SWEEP_INTERVAL !== 0 && placement.getLines(vertex).every(isLineIdeal))
+      if (sweep % FULL_SWEEP_INTERVAL !== 0 && placement.getLines(vertex).every(hasMinimalCost))
         continue;
       const move = createMove(placement.table, vertex, proposePosition(vertex, random));
       if (move) placement.tryMove(move, -temperature * Math.log(random()));
@@ -108,7 +110,7 @@ export function* refinePlacement(placement: CellPlacement): LayoutTask {
   placement.refreshCosts();
   for (const [index, vertex] of vertices.entries()) {
     for (const line of placement.getLines(vertex).slice(0, MAX_REFINED_LINE_COUNT)) {
-      if (isLineIdeal(line)) continue;
+      if (hasMinimalCost(line)) continue;
       const { x, y } = getCoincidentPosition(vertex, line.link);
       const adjacent = ADJACENT_OFFSETS.map((offset) => ({ x: x + offset.x, y: y + offset.y }));
       for (const position of [{ x, y: vertex.y }, { x: vertex.x, y }, ...adjacent]) {

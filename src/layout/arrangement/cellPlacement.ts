@@ -7,19 +7,19 @@ import {
   getShapeCost,
   sumConflictCosts,
   updateLine,
-  type Line,
+  type LinkLine,
 } from './placementCost';
 import type { Component, Vertex } from './siblingGraph';
 
 /** Counting crossings takes time in proportion to the link count, for every move. */
 const MAX_LINK_COUNT_FOR_CONFLICTS = 120;
 
-export interface Move {
+export interface VertexMove {
   vertex: Vertex;
   x: number;
   y: number;
   /** The vertex at the destination, which takes the cells of `vertex` in exchange. */
-  partner: Vertex | undefined;
+  swappedVertex: Vertex | undefined;
 }
 
 export interface PlacementScore {
@@ -28,22 +28,22 @@ export interface PlacementScore {
 }
 
 /** Applies the move and turns it into its inverse, so a second call undoes the first. */
-function togglePositions(move: Move): void {
-  const { vertex, partner, x, y } = move;
+function togglePositions(move: VertexMove): void {
+  const { vertex, swappedVertex, x, y } = move;
   move.x = vertex.x;
   move.y = vertex.y;
   vertex.x = x;
   vertex.y = y;
-  if (!partner) return;
-  partner.x = move.x;
-  partner.y = move.y;
+  if (!swappedVertex) return;
+  swappedVertex.x = move.x;
+  swappedVertex.y = move.y;
 }
 
 /** The vertices of a component in their cells, with the cost of that placement. */
 export class CellPlacement {
-  private readonly lines: Line[];
-  private readonly conflictLines: Line[];
-  private readonly linesByVertex = new Map<Vertex, Line[]>();
+  private readonly lines: LinkLine[];
+  private readonly conflictLines: LinkLine[];
+  private readonly linesByVertex = new Map<Vertex, LinkLine[]>();
 
   constructor(
     readonly component: Component,
@@ -61,12 +61,12 @@ export class CellPlacement {
     this.refreshCosts();
   }
 
-  getLines(vertex: Vertex): Line[] {
+  getLines(vertex: Vertex): LinkLine[] {
     return this.linesByVertex.get(vertex) ?? [];
   }
 
   /** A move also blocks and frees the lines of other vertices, whose costs it does not update. */
-  refreshCosts(lines: readonly Line[] = this.lines): void {
+  refreshCosts(lines: readonly LinkLine[] = this.lines): void {
     for (const line of lines) line.cost = getShapeCost(line.link) + getDetourCost(line, this.table);
   }
 
@@ -80,9 +80,9 @@ export class CellPlacement {
   }
 
   /** Applies `move`, which must be possible, unless it raises the cost by more than `tolerance`. */
-  tryMove(move: Move, tolerance: number): void {
-    const { vertex, partner } = move;
-    const lines = partner ? this.listSwapLines(vertex, partner) : this.getLines(vertex);
+  tryMove(move: VertexMove, tolerance: number): void {
+    const { vertex, swappedVertex } = move;
+    const lines = swappedVertex ? this.listSwapLines(vertex, swappedVertex) : this.getLines(vertex);
     let remainingTolerance = tolerance + this.getMaxGain(move, lines);
     if (remainingTolerance < 0) return;
 
@@ -107,9 +107,9 @@ export class CellPlacement {
    * What `move` saves if it causes no detour or conflict. Most moves fail on this bound, which needs
    * no update of the table or the lines.
    */
-  private getMaxGain(move: Move, lines: readonly Line[]): number {
-    const { vertex, partner } = move;
-    let gain = partner
+  private getMaxGain(move: VertexMove, lines: readonly LinkLine[]): number {
+    const { vertex, swappedVertex } = move;
+    let gain = swappedVertex
       ? 0
       : getFrameCost(this.frame, vertex, vertex) - getFrameCost(this.frame, vertex, move);
     togglePositions(move);
@@ -118,15 +118,15 @@ export class CellPlacement {
     return gain;
   }
 
-  private listSwapLines(vertex: Vertex, partner: Vertex): Line[] {
+  private listSwapLines(vertex: Vertex, swappedVertex: Vertex): LinkLine[] {
     const lines = this.getLines(vertex).slice();
-    for (const line of this.getLines(partner))
+    for (const line of this.getLines(swappedVertex))
       if (line.link.source !== vertex && line.link.target !== vertex) lines.push(line);
     return lines;
   }
 
   /** Withdraws the conflicts that `lines` had before the applied `move`, and adds the new ones. */
-  private updateConflictCosts(move: Move, lines: readonly Line[]): void {
+  private updateConflictCosts(move: VertexMove, lines: readonly LinkLine[]): void {
     this.toggleMove(move, lines);
     for (const line of lines)
       if (line.conflictCost > 0) sumConflictCosts(line, this.conflictLines, -1);
@@ -135,11 +135,11 @@ export class CellPlacement {
     lines.forEach((line, index) => (line.conflictCost = costs[index] ?? 0));
   }
 
-  private toggleMove(move: Move, lines: readonly Line[]): void {
-    if (!move.partner) this.table.removeVertex(move.vertex);
+  private toggleMove(move: VertexMove, lines: readonly LinkLine[]): void {
+    if (!move.swappedVertex) this.table.removeVertex(move.vertex);
     togglePositions(move);
     this.table.addVertex(move.vertex);
-    if (move.partner) this.table.addVertex(move.partner);
+    if (move.swappedVertex) this.table.addVertex(move.swappedVertex);
     for (const line of lines) updateLine(line);
   }
 }

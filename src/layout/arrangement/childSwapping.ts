@@ -51,8 +51,11 @@ export function* swapChildren(
   for (let pass = 0; pass < PASS_COUNT; pass++) {
     for (const leaves of leavesByParent.values()) {
       for (const vertex of leaves.filter((leaf) => leaf.links.length > 0)) {
-        for (const partner of leaves.filter((leaf) => canSwap(vertex, leaf)))
-          placement.tryMove({ vertex, x: partner.x, y: partner.y, partner }, TOLERANCE);
+        for (const swappedVertex of leaves.filter((leaf) => canSwap(vertex, leaf)))
+          placement.tryMove(
+            { vertex, x: swappedVertex.x, y: swappedVertex.y, swappedVertex },
+            TOLERANCE,
+          );
       }
       yield pass / PASS_COUNT;
     }

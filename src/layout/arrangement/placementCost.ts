@@ -14,7 +14,7 @@ const TOUCHING_COST = 1;
 const OUTSIDE_FRAME_COST = 2.4;
 
 /** The straight line between the end cells of a link, with its current costs. */
-export interface Line {
+export interface LinkLine {
   link: Link;
   startX: number;
   startY: number;
@@ -31,7 +31,7 @@ export interface Line {
 }
 
 /** Follows the current position of the link's vertices. */
-export function updateLine(line: Line): void {
+export function updateLine(line: LinkLine): void {
   const { source, sourceOffset, target, targetOffset } = line.link;
   const startX = source.x + sourceOffset.x;
   const startY = source.y + sourceOffset.y;
@@ -47,7 +47,7 @@ export function updateLine(line: Line): void {
   line.bottom = startY < endY ? endY : startY;
 }
 
-export function createLine(link: Link): Line {
+export function createLine(link: Link): LinkLine {
   const line = {
     link,
     startX: 0,
@@ -106,7 +106,7 @@ function isRangeBlocked(
 }
 
 /** The cost of the additional bends when other vertices block the straight or L-shaped route. */
-export function getDetourCost(line: Line, table: CellTable): number {
+export function getDetourCost(line: LinkLine, table: CellTable): number {
   const { link, left, top, right, bottom } = line;
   if (right - left + bottom - top <= 1) return 0;
   if (left === right || top === bottom)
@@ -121,7 +121,7 @@ export function getDetourCost(line: Line, table: CellTable): number {
 }
 
 /** The cost of two lines that cross, or of one that ends on the other. */
-function getConflictCost(first: Line, second: Line): number {
+function getConflictCost(first: LinkLine, second: LinkLine): number {
   const firstX = first.endX - first.startX;
   const firstY = first.endY - first.startY;
   const secondX = second.endX - second.startX;
@@ -144,8 +144,8 @@ function getConflictCost(first: Line, second: Line): number {
  * other line's `conflictCost`, and -1 subtracts it. Stops once the sum exceeds `maxSum`.
  */
 export function sumConflictCosts(
-  line: Line,
-  lines: readonly Line[],
+  line: LinkLine,
+  lines: readonly LinkLine[],
   updateSign: -1 | 0 | 1 = 0,
   maxSum = Infinity,
 ): number {
@@ -168,6 +168,6 @@ export function sumConflictCosts(
 }
 
 /** True when the line is as short and as straight as it can be, and runs in its direction. */
-export function isLineIdeal(line: Line): boolean {
+export function hasMinimalCost(line: LinkLine): boolean {
   return line.cost + line.conflictCost <= COLUMN_COST;
 }

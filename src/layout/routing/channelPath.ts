@@ -47,7 +47,7 @@ export function findChannelPath(grid: TileGrid, request: RouteRequest): Step[] |
   if (!exitColumn || !entryRow || !channelRow || !channelColumn) return undefined;
   if (exitColumn === channelColumn || entryRow === channelRow) return undefined;
 
-  const legs = [
+  const segments = [
     { isHorizontal: false, offset: exitSign },
     { isHorizontal: true, offset: channelColumn.index - exitColumn.index },
     { isHorizontal: false, offset: entryRow.index - channelRow.index },
@@ -57,7 +57,7 @@ export function findChannelPath(grid: TileGrid, request: RouteRequest): Step[] |
   let columnIndex = exitColumn.index;
   let rowIndex = channelRow.index - exitSign;
   let previous: Step | undefined;
-  for (const { isHorizontal, offset } of legs) {
+  for (const { isHorizontal, offset } of segments) {
     const sign = Math.sign(offset);
     for (let remaining = Math.abs(offset); remaining > 0; remaining--) {
       if (previous && isBlocked(previous.lane.tile, request)) return undefined;

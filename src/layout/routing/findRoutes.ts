@@ -3,7 +3,7 @@ import { runSubtask, type LayoutTask } from '../layoutTask';
 import { findChannelPath } from './channelPath';
 import { avoidFixedRoutes } from './fixedRoutes';
 import { PathSearch, type RouteRequest, type Step } from './pathSearch';
-import { splitIntoSegments, type Segment } from './segments';
+import { splitIntoSegments, type RouteSegment } from './segments';
 import { TileGrid, type Obstacle } from './tileGrid';
 import { assignTracks } from './tracks';
 
@@ -94,13 +94,13 @@ function isSharingTiles(path: readonly Step[]): boolean {
 }
 
 /** The point at which `segment` meets the side of `node` that faces in the direction of `sign`. */
-function getAttachment(node: Bounds, { isHorizontal, track }: Segment, sign: number): Point {
+function getAttachment(node: Bounds, { isHorizontal, track }: RouteSegment, sign: number): Point {
   return isHorizontal
     ? { x: Math.round(sign > 0 ? node.x + node.width : node.x), y: track }
     : { x: track, y: Math.round(sign > 0 ? node.y + node.height : node.y) };
 }
 
-function listPoints({ source, target }: RouteRequest, segments: readonly Segment[]): Point[] {
+function listPoints({ source, target }: RouteRequest, segments: readonly RouteSegment[]): Point[] {
   return segments.flatMap((segment) => {
     const { previous, next, isHorizontal, track, sign } = segment;
     const end = !next
@@ -144,7 +144,7 @@ export function* findRoutes(
     updateTileCounts(route.path, 1);
   }
 
-  const segmentLists: Segment[][] = [];
+  const segmentLists: RouteSegment[][] = [];
   for (const [index, { path }] of routes.entries()) {
     segmentLists.push(splitIntoSegments(path, index));
     yield SEARCH_SHARE;

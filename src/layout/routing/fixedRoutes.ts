@@ -1,6 +1,6 @@
 import type { Point } from '../../geometry/bounds';
 import { getSegments } from '../../geometry/polyline';
-import type { Segment } from './segments';
+import type { RouteSegment } from './segments';
 import type { TileGrid } from './tileGrid';
 
 const SHIFTS = [0, 16, -16, 8, -8, 4, -4, 2, -2];
@@ -28,7 +28,7 @@ class TrackUsage {
 }
 
 /** The extent of the tiles that the segment runs through. */
-function getSpan({ isHorizontal, from, to }: Segment, grid: TileGrid): Span {
+function getSpan({ isHorizontal, from, to }: RouteSegment, grid: TileGrid): Span {
   const strips = isHorizontal ? grid.columns : grid.rows;
   return {
     start: strips[Math.ceil(Math.min(from, to))]?.start ?? 0,
@@ -38,7 +38,7 @@ function getSpan({ isHorizontal, from, to }: Segment, grid: TileGrid): Span {
 
 /** Shifts each segment within its strip until it is not on top of one of `fixedRoutes`. */
 export function avoidFixedRoutes(
-  segments: readonly Segment[],
+  segments: readonly RouteSegment[],
   fixedRoutes: readonly (readonly Point[])[],
   grid: TileGrid,
 ): void {

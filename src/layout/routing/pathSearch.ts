@@ -6,7 +6,7 @@ import { MinHeap } from './minHeap';
 import {
   getCutBox,
   sliceStrips,
-  type Lane,
+  type TileLane,
   type Obstacle,
   type Strip,
   type Tile,
@@ -30,19 +30,19 @@ const STEPS_PER_YIELD = 400;
 
 export type Side = 'left' | 'top' | 'right' | 'bottom';
 
-export interface RouteEnd {
+export interface PathEnd {
   node: Obstacle;
   sides: readonly Side[];
 }
 
 export interface RouteRequest {
-  source: RouteEnd;
-  target: RouteEnd;
+  source: PathEnd;
+  target: PathEnd;
 }
 
 /** The arrival at a tile. `sign` is 1 when moving right or down, and -1 otherwise. */
 export interface Step {
-  lane: Lane;
+  lane: TileLane;
   sign: number;
   cost: number;
   priority: number;
@@ -58,7 +58,7 @@ function getAttachmentCost(node: Obstacle, isHorizontal: boolean, strip: Strip):
   return offset * OFF_CENTER_COST_PER_UNIT + (isAtCorner ? CORNER_ATTACHMENT_COST : 0);
 }
 
-function getLaneCost({ strip, routeCount, proximityCost, tile }: Lane): number {
+function getLaneCost({ strip, routeCount, proximityCost, tile }: TileLane): number {
   const trackCount = routeCount + tile.bendCount;
   if (trackCount === 0) return proximityCost;
   const excessCount = trackCount + 2 - (strip.end - strip.start) / MIN_TRACK_SPACING;
@@ -191,22 +191,22 @@ export class PathSearch {
     return 0;
   }
 
-  private getArrivalCost({ isHorizontal, strip }: Lane, sign: number): number {
+  private getArrivalCost({ isHorizontal, strip }: TileLane, sign: number): number {
     const { node, sides } = this.request.target;
     const side = isHorizontal ? (sign > 0 ? 'left' : 'right') : sign > 0 ? 'top' : 'bottom';
     return sides.includes(side) ? getAttachmentCost(node, isHorizontal, strip) : Infinity;
   }
 
   /** The distance to the target, and the bends that the current heading makes unavoidable. */
-  private estimateRemainingCost({ tile, isHorizontal }: Lane, sign: number): number {
+  private estimateRemainingCost({ tile, isHorizontal }: TileLane, sign: number): number {
     const { minX, minY, maxX, maxY } = this.targetBox;
     const x = tile.column.center;
     const y = tile.row.center;
     const deltaX = x < minX ? minX - x : x > maxX ? maxX - x : 0;
     const deltaY = y < minY ? minY - y : y > maxY ? maxY - y : 0;
-    const isHeadingAway = sign * (isHorizontal ? deltaX : deltaY) < 0;
+    const isOppositeDirection = sign * (isHorizontal ? deltaX : deltaY) < 0;
     const isAligned = (isHorizontal ? deltaY : deltaX) === 0;
-    const bendCount = isHeadingAway ? 2 : isAligned ? 0 : 1;
+    const bendCount = isOppositeDirection ? 2 : isAligned ? 0 : 1;
     const distance = (deltaX < 0 ? -deltaX : deltaX) + (deltaY < 0 ? -deltaY : deltaY);
     return distance * this.estimateWeight + bendCount * BEND_COST;
   }

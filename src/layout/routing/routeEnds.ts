@@ -10,7 +10,7 @@ import { getSegments, locateOnPolyline } from '../../geometry/polyline';
 import type { ViewConnection } from '../../model/records';
 import type { LayoutGraph } from '../layoutGraph';
 import type { Routes } from './currentRoutes';
-import type { RouteEnd, RouteRequest, Side } from './pathSearch';
+import type { PathEnd, RouteRequest, Side } from './pathSearch';
 import type { Obstacle } from './tileGrid';
 
 const ALL_SIDES: readonly Side[] = ['top', 'bottom', 'left', 'right'];
@@ -20,7 +20,7 @@ const MIDPOINT_RADIUS = 5;
 const MIN_NESTING_INSET = 10;
 
 /** A node, one border of a container, or the middle of a connection. */
-interface ConnectionEnd extends RouteEnd {
+interface ConnectionEnd extends PathEnd {
   midpoint?: Point;
 }
 

@@ -2,7 +2,7 @@ import type { Step } from './pathSearch';
 import type { Strip } from './tileGrid';
 
 /** A straight part of a route. */
-export interface Segment {
+export interface RouteSegment {
   routeIndex: number;
   isHorizontal: boolean;
   /** 1 when the route runs right or down here, and -1 otherwise. */
@@ -11,20 +11,20 @@ export interface Segment {
   /** Where the segment starts and ends: the index of the strip it bends in, or a half at a node. */
   from: number;
   to: number;
-  previous: Segment | undefined;
-  next: Segment | undefined;
+  previous: RouteSegment | undefined;
+  next: RouteSegment | undefined;
   /** The y of a horizontal segment, or the x of a vertical one. */
   track: number;
 }
 
-export function splitIntoSegments(path: readonly Step[], routeIndex: number): Segment[] {
-  const segments: Segment[] = [];
-  let segment: Segment | undefined;
+export function splitIntoSegments(path: readonly Step[], routeIndex: number): RouteSegment[] {
+  const segments: RouteSegment[] = [];
+  let segment: RouteSegment | undefined;
   for (const { lane, sign } of path) {
     const { isHorizontal, strip, tile } = lane;
     const index = (isHorizontal ? tile.column : tile.row).index;
     if (segment?.isHorizontal !== isHorizontal) {
-      const previous: Segment | undefined = segment;
+      const previous: RouteSegment | undefined = segment;
       const from = previous ? index - sign : index - sign / 2;
       segment = {
         routeIndex,
@@ -48,7 +48,7 @@ export function splitIntoSegments(path: readonly Step[], routeIndex: number): Se
 
 /** A position on a route, and whether it is being followed toward the route's target. */
 interface Cursor {
-  segment: Segment;
+  segment: RouteSegment;
   isForward: boolean;
 }
 
@@ -103,15 +103,15 @@ const CROSSING_PREFERENCE_WEIGHT = 10;
  * 1 when the order adds no crossing in itself, but must be the same all along the shared path.
  * `first` must belong to the route with the lower index.
  */
-export function getOrderPreference(first: Segment, second: Segment): number {
+export function getOrderPreference(first: RouteSegment, second: RouteSegment): number {
   const isSameHeading = first.sign === second.sign;
   const forward = { segment: first, isForward: true };
-  const sideAhead = findSideAtDivergence(forward, { segment: second, isForward: isSameHeading });
-  const sideBehind = -findSideAtDivergence(
+  const forwardSide = findSideAtDivergence(forward, { segment: second, isForward: isSameHeading });
+  const backwardSide = -findSideAtDivergence(
     { segment: first, isForward: false },
     { segment: second, isForward: !isSameHeading },
   );
-  const agreement = Math.sign(sideAhead + sideBehind);
+  const agreement = Math.sign(forwardSide + backwardSide);
   if (agreement !== 0) return getRightHandSign(forward) * agreement * CROSSING_PREFERENCE_WEIGHT;
-  return getRightHandSign(forward) * (sideAhead || -1);
+  return getRightHandSign(forward) * (forwardSide || -1);
 }

@@ -34,7 +34,7 @@ export interface Strip {
 }
 
 /** A tile as a route crosses it along one axis. */
-export interface Lane {
+export interface TileLane {
   tile: Tile;
   isHorizontal: boolean;
   /** The row of a horizontal lane, or the column of a vertical one. */
@@ -49,8 +49,8 @@ export interface Lane {
 }
 
 export class Tile {
-  readonly horizontal: Lane;
-  readonly vertical: Lane;
+  readonly horizontal: TileLane;
+  readonly vertical: TileLane;
   /** How many routes bend here. */
   bendCount = 0;
 
@@ -65,7 +65,7 @@ export class Tile {
   }
 }
 
-function createLane(tile: Tile, isHorizontal: boolean, strip: Strip): Lane {
+function createLane(tile: Tile, isHorizontal: boolean, strip: Strip): TileLane {
   return {
     tile,
     isHorizontal,
@@ -152,13 +152,13 @@ export class TileGrid {
     const x = column.center;
     const y = row.center;
     const tile = new Tile(column, row, []);
-    const surroundings = {
+    const searchBounds = {
       minX: x - MIN_CLEARANCE,
       minY: y - MIN_CLEARANCE,
       maxX: x + MIN_CLEARANCE,
       maxY: y + MIN_CLEARANCE,
     };
-    for (const { minX, minY, maxX, maxY, obstacle } of this.boxes.search(surroundings)) {
+    for (const { minX, minY, maxX, maxY, obstacle } of this.boxes.search(searchBounds)) {
       const isInside = x > minX && x < maxX && y > minY && y < maxY;
       const isInHeader = isInside && obstacle.children.length > 0 && y < minY + NAME_STRIP_HEIGHT;
       if (isInside) tile.obstacles.push(obstacle);
@@ -171,7 +171,7 @@ export class TileGrid {
   }
 }
 
-function raiseCost(lane: Lane, cost: number): void {
+function raiseCost(lane: TileLane, cost: number): void {
   lane.proximityCost = Math.max(lane.proximityCost, cost);
 }
 

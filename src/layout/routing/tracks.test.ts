@@ -1,10 +1,10 @@
 import { runTask } from '../layoutTask';
-import type { Segment } from './segments';
+import type { RouteSegment } from './segments';
 import { assignTracks } from './tracks';
 
 it('separates a chain of overlapping segments that is longer than its strip is wide', () => {
   const strip = { index: 0, start: 0, end: 10, center: 5 };
-  const segments = Array.from({ length: 30 }, (_, index): Segment => ({
+  const segments = Array.from({ length: 30 }, (_, index): RouteSegment => ({
     routeIndex: index,
     isHorizontal: true,
     sign: 1,

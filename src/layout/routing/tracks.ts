@@ -1,5 +1,5 @@
 import { runSubtask, type LayoutTask } from '../layoutTask';
-import { getOrderPreference, type Segment } from './segments';
+import { getOrderPreference, type RouteSegment } from './segments';
 import type { Strip } from './tileGrid';
 
 /** Far enough apart for two arrowheads, or for a label between horizontal segments. */
@@ -12,7 +12,7 @@ const MAX_ENTRIES_WITHOUT_YIELD = 30;
 
 /** A segment with the segments of its strip that it overlaps. */
 interface Entry {
-  segment: Segment;
+  segment: RouteSegment;
   start: number;
   end: number;
   overlaps: { entry: Entry; preference: number }[];
@@ -24,7 +24,7 @@ interface Entry {
   depthAbove: number;
 }
 
-function createEntry(segment: Segment): Entry {
+function createEntry(segment: RouteSegment): Entry {
   const start = Math.min(segment.from, segment.to);
   const end = Math.max(segment.from, segment.to);
   return {
@@ -50,7 +50,7 @@ function recordOverlap(first: Entry, second: Entry): void {
 }
 
 /** Splits the segments of one strip into bundles that do not overlap each other. */
-function* findBundles(segments: readonly Segment[]): LayoutTask<Entry[][]> {
+function* findBundles(segments: readonly RouteSegment[]): LayoutTask<Entry[][]> {
   const bundles: Entry[][] = [];
   let open: Entry[] = [];
   for (const entry of segments.map(createEntry).sort((a, b) => a.start - b.start)) {
@@ -117,7 +117,7 @@ function getSpacing(bundle: readonly Entry[], strip: Strip): number {
   return Math.min(TRACK_SPACING, (width - 2 * inset) / gapCount);
 }
 
-function* assignStripTracks(strip: Strip, segments: readonly Segment[]): LayoutTask {
+function* assignStripTracks(strip: Strip, segments: readonly RouteSegment[]): LayoutTask {
   for (const bundle of yield* findBundles(segments)) {
     if (bundle.length === 1) continue;
     measureDepths(yield* orderBundle(bundle));
@@ -131,8 +131,8 @@ function* assignStripTracks(strip: Strip, segments: readonly Segment[]): LayoutT
 }
 
 /** Gives segments that share a strip their own tracks, in the order with the fewest crossings. */
-export function* assignTracks(segments: readonly Segment[]): LayoutTask {
-  const segmentsByStrip = new Map<Strip, Segment[]>();
+export function* assignTracks(segments: readonly RouteSegment[]): LayoutTask {
+  const segmentsByStrip = new Map<Strip, RouteSegment[]>();
   for (const segment of segments) {
     const stripSegments = segmentsByStrip.get(segment.strip) ?? [];
     stripSegments.push(segment);

@@ -5,7 +5,7 @@ import { buildStarterModel } from '../templates/starterModel';
 import { TEMPLATES } from '../templates/templates';
 import { runChecks } from './runChecks';
 
-const soundModel = buildModel({
+const validModel = buildModel({
   elements: {
     CRM: 'ApplicationComponent',
     Portal: 'ApplicationComponent',
@@ -22,16 +22,16 @@ const soundModel = buildModel({
 /** Changes a relationship without the commands' rules, as an import can. */
 function overwriteRelationship(id, changes) {
   return {
-    ...soundModel,
-    relationships: new Map(soundModel.relationships).set(id, {
-      ...soundModel.relationships.get(id),
+    ...validModel,
+    relationships: new Map(validModel.relationships).set(id, {
+      ...validModel.relationships.get(id),
       ...changes,
     }),
   };
 }
 
 function editModel(...commands) {
-  return applyOrThrow(soundModel, commands);
+  return applyOrThrow(validModel, commands);
 }
 
 const FAULTY_MODELS = {
@@ -41,7 +41,7 @@ const FAULTY_MODELS = {
   'unused-element': editModel({ type: 'createElement', id: 'Spare', elementType: 'Node' }),
   'unused-relationship': editModel({ type: 'deleteRecords', ids: ['CRM-access-Order-connection'] }),
   'empty-view': editModel({ type: 'createView', id: 'Empty' }),
-  'viewpoint-violation': applyOrThrow(soundModel, [
+  'viewpoint-violation': applyOrThrow(validModel, [
     { type: 'createView', id: 'Goals', fields: { viewpoint: 'Motivation' } },
     {
       type: 'createNode',
@@ -68,7 +68,7 @@ const FAULTY_MODELS = {
 const getRules = (model) => runChecks(model).map(({ rule }) => rule);
 
 it('finds nothing in a sound model', () => {
-  expect(runChecks(soundModel)).toEqual([]);
+  expect(runChecks(validModel)).toEqual([]);
 });
 
 it('finds nothing in a new canvas', () => {
@@ -103,12 +103,12 @@ it('counts a relationship that nesting shows as used', () => {
 });
 
 it('finds a type that is invalid across a junction', () => {
-  const elements = new Map(soundModel.elements).set('Portal', {
-    ...soundModel.elements.get('Portal'),
+  const elements = new Map(validModel.elements).set('Portal', {
+    ...validModel.elements.get('Portal'),
     type: 'Capability',
   });
 
-  expect(runChecks({ ...soundModel, elements })).toMatchObject([
+  expect(runChecks({ ...validModel, elements })).toMatchObject([
     { rule: 'invalid-relationship', recordIds: ['J-flow-Portal'] },
   ]);
 });
@@ -116,7 +116,7 @@ it('finds a type that is invalid across a junction', () => {
 it('recognises a viewpoint in the spelling of another tool', () => {
   const model = editModel({
     type: 'updateView',
-    id: getFirstView(soundModel).id,
+    id: getFirstView(validModel).id,
     fields: { viewpoint: 'information_structure' },
   });
 

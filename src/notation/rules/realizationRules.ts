@@ -9,7 +9,7 @@ import {
   CORE_BEHAVIOR,
   CORE_DYNAMIC,
   CORE_PASSIVE,
-  INTENTIONS,
+  GOAL_AND_REQUIREMENT_TYPES,
   INTERFACES,
   SERVICES,
   STRATEGY,
@@ -30,7 +30,7 @@ export const REALIZATION_RULES: readonly RelationshipRule[] = [
       'Plateau',
       'Grouping',
     ],
-    targets: [...INTENTIONS, 'Grouping'],
+    targets: [...GOAL_AND_REQUIREMENT_TYPES, 'Grouping'],
   },
   {
     sources: [

@@ -6,22 +6,22 @@ const BREAK_PATTERN =
   /( +|[-–—/|?!](?=[^\s\d/|?!)-])|[\u2e80-\ud7ff\uf900-\ufaff\u{1f000}-\u{3ffff}](?![ 、。，）」\u200d\ufe0f]))/u;
 
 /** Widths are at a font size of 1. */
-export interface Line {
+export interface TextLine {
   text: string;
   /** Without trailing spaces. */
   width: number;
 }
 
 /** A run of characters without a break opportunity, and the spaces after it. */
-export interface Word extends Line {
+export interface TextWord extends TextLine {
   /** Includes the trailing spaces. */
   advance: number;
 }
 
 /** The words of each paragraph. */
-export type MeasuredText = readonly (readonly Word[])[];
+export type MeasuredText = readonly (readonly TextWord[])[];
 
-function measureWord(text: string, weight: FontWeight): Word {
+function measureWord(text: string, weight: FontWeight): TextWord {
   const trimmed = text.trimEnd();
   const width = measureTextWidth(trimmed, weight);
   return { text, width, advance: width + measureTextWidth(text.slice(trimmed.length), weight) };
@@ -50,14 +50,14 @@ export function splitLongWords(
   maxWidth: number,
   weight: FontWeight,
 ): MeasuredText {
-  const splitWord = (word: Word) =>
+  const splitWord = (word: TextWord) =>
     word.width <= maxWidth ? word : [...word.text].map((part) => measureWord(part, weight));
   return text.map((words) => words.flatMap(splitWord));
 }
 
 /** Fills each line in turn. A word is never broken, so a line can be wider than `maxWidth`. */
-export function breakLines(text: MeasuredText, maxWidth: number): Line[] {
-  const lines: Line[] = [];
+export function breakLines(text: MeasuredText, maxWidth: number): TextLine[] {
+  const lines: TextLine[] = [];
   for (const words of text) {
     let line = { text: '', width: 0 };
     let x = 0;
@@ -77,7 +77,7 @@ export function breakLines(text: MeasuredText, maxWidth: number): Line[] {
 }
 
 /** Ends the line with an ellipsis, in place of the characters that then do not fit. */
-export function appendEllipsis(line: Line, maxWidth: number, weight: FontWeight): Line {
+export function appendEllipsis(line: TextLine, maxWidth: number, weight: FontWeight): TextLine {
   const characters = [...line.text.trimEnd()];
   let width = line.width + measureTextWidth(ELLIPSIS, weight);
   while (width > maxWidth && characters.length > 0)

@@ -42,7 +42,7 @@ export function createSvgDefinitions() {
   const elements: string[] = [];
   const imageHeaders = new Map<Image, ImageHeader | undefined>();
 
-  function define(key: unknown, formatElement: (id: string) => string): string {
+  function addDefinition(key: unknown, formatElement: (id: string) => string): string {
     const existingId = ids.get(key);
     if (existingId !== undefined) return existingId;
     const id = `definition-${ids.size}`;
@@ -59,14 +59,14 @@ export function createSvgDefinitions() {
     },
 
     defineImage: (image: Image, { width, height, mediaType }: ImageHeader) =>
-      define(image, (id) => {
+      addDefinition(image, (id) => {
         const uri = `data:${mediaType};base64,${toBase64(image.bytes)}`;
         return `<image id="${id}" width="${width}" height="${height}" preserveAspectRatio="none" xlink:href="${uri}"/>`;
       }),
 
     defineClip(bounds: Bounds): string {
       const rectangle = `<rect ${formatBounds(bounds)}/>`;
-      return define(rectangle, (id) => `<clipPath id="${id}">${rectangle}</clipPath>`);
+      return addDefinition(rectangle, (id) => `<clipPath id="${id}">${rectangle}</clipPath>`);
     },
 
     defineGradient({ start, end, colors }: Gradient): string {
@@ -75,7 +75,10 @@ export function createSvgDefinitions() {
         (color, offset) => `<stop offset="${offset}"${formatPaint('stop-color', color)}/>`,
       );
       const content = `gradientUnits="userSpaceOnUse" x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}">${stops.join('')}`;
-      return define(content, (id) => `<linearGradient id="${id}" ${content}</linearGradient>`);
+      return addDefinition(
+        content,
+        (id) => `<linearGradient id="${id}" ${content}</linearGradient>`,
+      );
     },
 
     formatDefinitions: () => (elements.length > 0 ? `<defs>${elements.join('\n')}</defs>` : ''),

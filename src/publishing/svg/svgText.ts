@@ -10,7 +10,7 @@ import {
   breakLines,
   measureWords,
   splitLongWords,
-  type Line,
+  type TextLine,
 } from './lineBreaking';
 import { formatPaint } from './svgAttributes';
 
@@ -24,13 +24,13 @@ const ANCHORS = {
 };
 
 export interface FittedLines {
-  lines: readonly Line[];
+  lines: readonly TextLine[];
   fontSize: number;
   bounds: Bounds;
   isTruncated: boolean;
 }
 
-function getMaxWidth(runs: readonly Line[]): number {
+function getMaxWidth(runs: readonly TextLine[]): number {
   return runs.reduce((maxWidth, { width }) => Math.max(maxWidth, width), 0);
 }
 
@@ -40,7 +40,7 @@ export function fitLines(text: string, style: TextStyle, boxes: TextBoxes): Fitt
   const wordWidth = getMaxWidth(words.flat());
   const fontSizes = listFittingFontSizes(style.fontSize);
 
-  function alignLines(lines: Line[], fontSize: number, box: Bounds, isTruncated = false) {
+  function alignLines(lines: TextLine[], fontSize: number, box: Bounds, isTruncated = false) {
     const width = getMaxWidth(lines) * fontSize;
     const height = lines.length * getLineHeight(fontSize);
     return { lines, fontSize, isTruncated, bounds: alignText({ width, height }, box, style) };
@@ -69,7 +69,7 @@ export function fitLines(text: string, style: TextStyle, boxes: TextBoxes): Fitt
   return alignLines(keptLines, fontSize, box, true);
 }
 
-function formatLine({ text, width }: Line, position: string, fontSize: number): string {
+function formatLine({ text, width }: TextLine, position: string, fontSize: number): string {
   const content = text.trimEnd();
   // A reader without Inter gets another font, which is scaled to the width that was fitted.
   const length =

@@ -2,7 +2,7 @@ import { logError } from '../../logging/log';
 import type { Damage, DamageListener } from './damage';
 import { isObject, isString, type ObjectValidator } from './validator';
 
-export interface RecordRow {
+export interface StoredRecordRow {
   id: string;
   data: string;
 }
@@ -24,7 +24,7 @@ export function findName(value: unknown): string | undefined {
 
 /** Leaves out unknown fields and invalid optional ones. Returns undefined when that is not enough. */
 export function parseRecord<Item extends { id: string }>(
-  { id, data }: RecordRow,
+  { id, data }: StoredRecordRow,
   table: Damage['table'],
   isRecord: ObjectValidator<Item>,
   onDamage: DamageListener,

@@ -68,15 +68,15 @@ export function repairReferences(tables: LoadedTables, onDamage: DamageListener)
   }
 
   function hasTargets({ relationshipId, viewId, sourceId, targetId }: ViewConnection): boolean {
-    const isEndSound = (endId: string | undefined) =>
+    const isEndValid = (endId: string | undefined) =>
       endId === undefined
         ? relationshipId === undefined
         : (nodes.get(endId) ?? connections.get(endId))?.viewId === viewId;
     return (
       (relationshipId === undefined || relationships.has(relationshipId)) &&
       views.has(viewId) &&
-      isEndSound(sourceId) &&
-      isEndSound(targetId)
+      isEndValid(sourceId) &&
+      isEndValid(targetId)
     );
   }
 

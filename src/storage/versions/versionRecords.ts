@@ -8,7 +8,7 @@ import {
 } from '../../model/records';
 import type { SqlConnection } from '../../services/database';
 import { ignoreDamage } from '../validation/damage';
-import { parseRecord, type RecordRow } from '../validation/parseRecord';
+import { parseRecord, type StoredRecordRow } from '../validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from '../validation/recordValidators';
 import type { LoadedTables } from '../validation/repairReferences';
 
@@ -18,7 +18,7 @@ import type { LoadedTables } from '../validation/repairReferences';
 /** JavaScript serializes this many records between two statements, during which an edit waits. */
 const BATCH_RECORD_COUNT = 400;
 
-export interface VersionRow extends RecordRow {
+export interface VersionRow extends StoredRecordRow {
   tableName: TableName | 'canvas';
 }
 

@@ -1,4 +1,4 @@
-import { callTool, createElement, createRelationship } from '../../../dev/fakeModel/scriptedReply';
+import { callTool, createElement, createRelationship } from '../../../dev/fakeLlm/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
 import { buildModel } from '../../../test/support/modelBuilder';
 

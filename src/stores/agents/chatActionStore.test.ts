@@ -1,4 +1,4 @@
-import { createElement } from '../../../dev/fakeModel/scriptedReply';
+import { createElement } from '../../../dev/fakeLlm/scriptedReply';
 import {
   createChatHarness,
   createDeferredReply,

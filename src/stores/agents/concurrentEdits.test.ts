@@ -1,4 +1,4 @@
-import { callTool, createElement } from '../../../dev/fakeModel/scriptedReply';
+import { callTool, createElement } from '../../../dev/fakeLlm/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
 import { SHOP_MODEL } from '../../../test/support/toolCalls';
 import * as layout from '../../layout/layoutView';

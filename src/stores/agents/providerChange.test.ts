@@ -3,8 +3,8 @@ import { startTestProvider } from '../../../test/support/testProvider';
 
 const STOPPED = { status: 'failed', failure: { code: 'providerChanged' } };
 
-async function waitUntil(isMet: () => boolean): Promise<void> {
-  while (!isMet()) await flushPromises();
+async function waitUntil(isSatisfied: () => boolean): Promise<void> {
+  while (!isSatisfied()) await flushPromises();
 }
 
 /** A chat whose saved providers are the local server and OpenAI, with OpenAI in use. */
@@ -100,7 +100,7 @@ describe('while Ollama loads the model', () => {
   async function startLoad() {
     const chat = await startChat();
     await chat.setUp('ollama');
-    const finishLoad = chat.server.delayModelLoad();
+    const finishLoad = chat.server.delayLlmLoad();
     const completion = chat.sendMessage();
     await waitUntil(() => chat.providers.getState().loadingRequestCount === 1);
     return { ...chat, finishLoad, completion };

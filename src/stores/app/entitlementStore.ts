@@ -16,7 +16,7 @@ export interface EntitlementState {
   /** Applies the cached entitlement, so that start-up does not wait for the service. */
   loadCache(): Promise<void>;
   /** Asks the service, and falls back to the cache when it is unreachable. */
-  refresh(): Promise<void>;
+  refreshEntitlement(): Promise<void>;
   purchase(): Promise<'purchased' | 'unavailable' | 'unreachable'>;
   restore(): Promise<'restored' | 'nothingToRestore' | 'unreachable'>;
 }
@@ -45,7 +45,7 @@ export function createEntitlementStore({
 
       loadCache: async () => applyEntitlement(await readCachedEntitlement(keyValueStore)),
 
-      refresh: () =>
+      refreshEntitlement: () =>
         service.getEntitlement().then(acceptEntitlement, (error: unknown) => {
           logError('Checking the entitlement failed', error);
           return get().loadCache();

@@ -3,10 +3,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { DEFAULT_GRID_SIZE } from '../../model/defaults';
 import type { KeyValueStore } from '../../services/keyValueStore';
-import type { Appearance } from '../../services/systemTheme';
+import type { ThemePreference } from '../../services/systemTheme';
 
 export interface Settings {
-  appearance: Appearance;
+  appearance: ThemePreference;
   /** The grid size of new canvases. */
   gridSize: number;
   hasDismissedCanvasHint: boolean;

@@ -19,7 +19,7 @@ export interface PresentationState {
   showNext(): void;
   /** Stays on the first view. */
   showPrevious(): void;
-  exit(): void;
+  exitPresentation(): void;
 }
 
 export type PresentationStore = StoreApi<PresentationState>;
@@ -40,7 +40,7 @@ export function createPresentationStore(): PresentationStore {
       },
       showNext: () => moveIndex(1),
       showPrevious: () => moveIndex(-1),
-      exit: () => set({ slides: undefined }),
+      exitPresentation: () => set({ slides: undefined }),
     };
   });
 }

@@ -1,4 +1,4 @@
-import { createElement } from '../../../dev/fakeModel/scriptedReply';
+import { createElement } from '../../../dev/fakeLlm/scriptedReply';
 import { BAKERY_ZIP } from '../../../test/support/archiFiles';
 import { createChatHarness, flushPromises } from '../../../test/support/chatHarness';
 import { importOrThrow } from '../../../test/support/exchangeFiles';
@@ -19,7 +19,7 @@ async function restartAfterDeletion() {
   await harness.stores.library.getState().deleteCanvas(canvasId);
 
   const { stores } = await createTestStores({ services });
-  await stores.recentlyDeleted.getState().refresh();
+  await stores.recentlyDeleted.getState().loadDeletedCanvases();
   return { stores, canvasId, connection, deletedModel: harness.getModel() };
 }
 
@@ -94,7 +94,7 @@ it('does not keep a free canvas', async () => {
   const { canvasId } = stores.library.getState().addCanvas(buildModel());
 
   await stores.library.getState().deleteCanvas(canvasId);
-  await stores.recentlyDeleted.getState().refresh();
+  await stores.recentlyDeleted.getState().loadDeletedCanvases();
 
   expect(stores.recentlyDeleted.getState().canvases).toEqual([]);
 });
@@ -105,7 +105,7 @@ it('lists the deleted canvases while writes fail', async () => {
   await stores.library.getState().deleteCanvas(canvasId);
   await setDevSettings({ isSaveFailing: true });
 
-  await stores.recentlyDeleted.getState().refresh();
+  await stores.recentlyDeleted.getState().loadDeletedCanvases();
 
   expect(stores.recentlyDeleted.getState().canvases).toHaveLength(1);
 });

@@ -10,7 +10,7 @@ export interface RecentlyDeletedState {
   /** The most recently deleted first. */
   canvases: readonly repository.DeletedCanvas[];
   /** Removes the expired canvases, then reads the others. */
-  refresh(): Promise<void>;
+  loadDeletedCanvases(): Promise<void>;
   /** Returns the canvas to the library. Rejects when the database cannot be written. */
   recoverCanvas(canvasId: string): Promise<void>;
   /** Removes the canvases with their chats, versions and images. Rejects like `recoverCanvas`. */
@@ -30,7 +30,7 @@ export function createRecentlyDeletedStore({
     status: 'loading',
     canvases: [],
 
-    async refresh() {
+    async loadDeletedCanvases() {
       await repository
         .purgeExpiredCanvases(database, Date.now())
         .catch(logRejection('Purging expired canvases failed'));
@@ -44,12 +44,12 @@ export function createRecentlyDeletedStore({
 
     async recoverCanvas(canvasId) {
       await repository.unmarkCanvasDeleted(database, canvasId);
-      await Promise.all([library.getState().loadSummaries(), get().refresh()]);
+      await Promise.all([library.getState().loadSummaries(), get().loadDeletedCanvases()]);
     },
 
     async purgeCanvases(canvasIds) {
       await repository.purgeCanvases(database, canvasIds);
-      await get().refresh();
+      await get().loadDeletedCanvases();
     },
   }));
 }

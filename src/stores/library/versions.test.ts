@@ -1,4 +1,4 @@
-import { createElement } from '../../../dev/fakeModel/scriptedReply';
+import { createElement } from '../../../dev/fakeLlm/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
 import { createIncomingFile, HARBOUR_XML } from '../../../test/support/exchangeFiles';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';

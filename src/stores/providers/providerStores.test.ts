@@ -74,7 +74,7 @@ describe('a saved key', () => {
     await stores.providers
       .getState()
       .createClient({ kind: 'ollama', baseUrl: otherServer.ollamaUrl, model: '' })
-      .listModels(new AbortController().signal);
+      .listLlms(new AbortController().signal);
 
     expect(otherServer.requests.map(({ headers }) => headers.authorization)).toEqual([
       undefined,

@@ -21,7 +21,7 @@ import type { Services } from '../../services/services';
 import { getKeyRef, readApiKey, writeApiKey } from '../../storage/apiKeyRepository';
 import { readProviderConfigs, writeProviderConfigs } from '../../storage/providerRepository';
 import type { CoreStores } from '../coreStores';
-import { createDeviceModelStore, type DeviceModelStore } from './deviceModelStore';
+import { createDeviceLlmStore, type DeviceLlmStore } from './deviceLlmStore';
 
 export interface ActiveProvider extends ProviderPrivacy {
   /** For example "Local server". */
@@ -41,11 +41,11 @@ export interface ProviderState {
   loadProviders(): Promise<void>;
   /** Makes it the active provider. Like the other changes, it rejects when storage fails. */
   saveProvider(settings: ProviderSettings): Promise<void>;
-  activateDeviceModel(modelId: string): Promise<void>;
+  activateDeviceLlm(llmId: string): Promise<void>;
   /** Deletes the config and its key. */
   removeProvider(kind: ProviderKind): Promise<void>;
   /** Deletes the model's file, and the config that selects it. */
-  removeDeviceModel(modelId: string): Promise<void>;
+  removeDeviceLlm(llmId: string): Promise<void>;
   /** A client for settings that need not be saved. */
   createClient(settings: ProviderSettings): ServerClient;
   /** A provider that takes precedence over the saved one, until undefined clears it. */
@@ -54,7 +54,7 @@ export interface ProviderState {
 
 export interface ProviderStores {
   providers: StoreApi<ProviderState>;
-  deviceModels: DeviceModelStore;
+  deviceLlms: DeviceLlmStore;
 }
 
 /** The part of a config that decides where prompts go. */
@@ -67,7 +67,7 @@ function getDestination(configs: readonly ProviderConfig[]): Destination | undef
 
 export function createProviderStores(services: Services, stores: CoreStores): ProviderStores {
   const { secureStore, network, cloudBaseUrls } = services;
-  const deviceModels = createDeviceModelStore(services, stores.feedback);
+  const deviceLlms = createDeviceLlmStore(services, stores.feedback);
   let savedProvider: ActiveProvider | undefined;
   let overrideProvider: ActiveProvider | undefined;
 
@@ -105,7 +105,7 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
       ...describePrivacy({ kind, baseUrl }),
       client:
         kind === 'onDevice'
-          ? deviceModels.getState().createClient(model)
+          ? deviceLlms.getState().createClient(model)
           : createClient({ kind, model, baseUrl }, countLoadingRequest),
     };
   }
@@ -147,7 +147,7 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
 
       async loadProviders() {
         try {
-          await deviceModels.getState().loadModels();
+          await deviceLlms.getState().loadLlms();
           await applyConfigs(await readProviderConfigs(stores.database));
           set({ status: 'ready' });
         } catch (error) {
@@ -164,16 +164,16 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
         if (!(await readSavedKey(settings))) await secureStore.removeItem(getKeyRef(kind));
       },
 
-      activateDeviceModel: (model) => activateConfig({ kind: 'onDevice', model }),
+      activateDeviceLlm: (model) => activateConfig({ kind: 'onDevice', model }),
 
       async removeProvider(removedKind) {
         await secureStore.removeItem(getKeyRef(removedKind));
         await saveConfigs(get().configs.filter(({ kind }) => kind !== removedKind));
       },
 
-      async removeDeviceModel(modelId) {
-        await deviceModels.getState().deleteModel(modelId);
-        if (get().configs.some(({ kind, model }) => kind === 'onDevice' && model === modelId))
+      async removeDeviceLlm(llmId) {
+        await deviceLlms.getState().deleteLlm(llmId);
+        if (get().configs.some(({ kind, model }) => kind === 'onDevice' && model === llmId))
           await get().removeProvider('onDevice');
       },
 
@@ -184,5 +184,5 @@ export function createProviderStores(services: Services, stores: CoreStores): Pr
     };
   });
 
-  return { providers, deviceModels };
+  return { providers, deviceLlms };
 }

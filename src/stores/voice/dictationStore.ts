@@ -70,21 +70,21 @@ export function createDictationStore(
 
     function startSession(recognizer: SpeechRecognizer, request: DictationRequest) {
       let finalText = request.text;
-      let hasHeardSpeech = false;
+      let hasDetectedSpeech = false;
       set({ status: 'listening' });
       session = speech.startListening(recognizer, {
         vocabulary: request.vocabulary,
         onResult(segment, isFinal) {
           // Some recognizers close with an empty result, which must not erase the interim text.
           if (!segment.trim()) return;
-          hasHeardSpeech = true;
+          hasDetectedSpeech = true;
           const text = appendText(finalText, segment);
           if (isFinal) finalText = text;
           set({ interimLength: isFinal ? 0 : segment.trim().length });
           request.onChangeText(text);
         },
         onEnd(failure = 'nothingHeard') {
-          setIdle(failure === 'nothingHeard' && hasHeardSpeech ? undefined : failure);
+          setIdle(failure === 'nothingHeard' && hasDetectedSpeech ? undefined : failure);
         },
       });
     }

@@ -9,7 +9,7 @@ import { buildGhostModel, buildInEditor, planInEditor } from './voiceBuild';
 const ORIGIN = { x: 0, y: 0 };
 const MODEL = buildModel({ elements: { CRM: 'ApplicationComponent', Sales: 'BusinessActor' } });
 
-async function dictate(transcript: string, model: Model = MODEL, selectedIds: string[] = []) {
+async function dictateText(transcript: string, model: Model = MODEL, selectedIds: string[] = []) {
   const editor = createEditorStore(model, { tier: 'free', isReadOnly: false });
   editor.getState().setSelection(selectedIds);
   await buildInEditor(editor, planInEditor(editor.getState(), transcript), { near: ORIGIN });
@@ -17,7 +17,7 @@ async function dictate(transcript: string, model: Model = MODEL, selectedIds: st
 }
 
 it('builds several clauses as one undo step', async () => {
-  const editor = await dictate('add node Atlas, CRM runs on it, delete Sales and arrange');
+  const editor = await dictateText('add node Atlas, CRM runs on it, delete Sales and arrange');
 
   editor.getState().undo();
 
@@ -25,23 +25,23 @@ it('builds several clauses as one undo step', async () => {
 });
 
 it('marks the change as made by voice', async () => {
-  expect((await dictate('add node Atlas')).getState().lastChange.source).toBe('voice');
+  expect((await dictateText('add node Atlas')).getState().lastChange.source).toBe('voice');
 });
 
 it('draws new elements and relationships on the active view', async () => {
-  const { model } = (await dictate('CRM reads data object Lead')).getState();
+  const { model } = (await dictateText('CRM reads data object Lead')).getState();
 
   expect(model).toMatchObject({ nodes: { size: 3 }, connections: { size: 1 } });
 });
 
 it('moves no existing node', async () => {
-  const { nodes } = (await dictate('add nodes Atlas and Zeus')).getState().model;
+  const { nodes } = (await dictateText('add nodes Atlas and Zeus')).getState().model;
 
   expect(nodes.get('CRM-node')).toMatchObject({ x: 40, y: 40 });
 });
 
 it('arranges the business layer above the application layer', async () => {
-  const { nodes } = (await dictate('CRM serves Sales then arrange')).getState().model;
+  const { nodes } = (await dictateText('CRM serves Sales then arrange')).getState().model;
 
   expect(nodes.get('Sales-node')?.y).toBeLessThan(nodes.get('CRM-node')?.y ?? -Infinity);
 });
@@ -49,39 +49,40 @@ it('arranges the business layer above the application layer', async () => {
 it('shows an existing element that the view lacks instead of duplicating it', async () => {
   const model = applyOrThrow(MODEL, [{ type: 'deleteRecords', ids: ['CRM-node'] }]);
 
-  const { nodes } = (await dictate('add app CRM', model)).getState().model;
+  const { nodes } = (await dictateText('add app CRM', model)).getState().model;
 
   expect([...nodes.values()].map(({ elementId }) => elementId)).toEqual(['Sales', 'CRM']);
 });
 
 it('takes "it" to mean the selected element', async () => {
-  const { elements } = (await dictate('rename it to Hub', MODEL, ['CRM-node'])).getState().model;
+  const { elements } = (await dictateText('rename it to Hub', MODEL, ['CRM-node'])).getState()
+    .model;
 
   expect(elements.get('CRM')?.name).toBe('Hub');
 });
 
 it('brings the whole view on screen after arranging it', async () => {
-  const { revealRequest } = (await dictate('arrange')).getState();
+  const { revealRequest } = (await dictateText('arrange')).getState();
 
   expect(revealRequest).toEqual({ ids: ['CRM-node', 'Sales-node'] });
 });
 
 it('removes only the shape for "from this view"', async () => {
-  const { model } = (await dictate('remove the CRM from this view')).getState();
+  const { model } = (await dictateText('remove the CRM from this view')).getState();
 
   expect(model).toMatchObject({ elements: { size: 2 }, nodes: { size: 1 } });
 });
 
 it('opens a new view with what was said after it', async () => {
   const { model, activeViewId } = (
-    await dictate('add a view called target state and add CRM')
+    await dictateText('add a view called target state and add CRM')
   ).getState();
 
   expect(getViewNodes(model, activeViewId)).toMatchObject([{ elementId: 'CRM' }]);
 });
 
 it('adds a note with the spoken text', async () => {
-  const { nodes } = (await dictate('add a note saying ask the vendor')).getState().model;
+  const { nodes } = (await dictateText('add a note saying ask the vendor')).getState().model;
 
   expect([...nodes.values()].at(-1)).toMatchObject({ kind: 'note', label: 'Ask the vendor' });
 });
@@ -96,7 +97,7 @@ it('places the ghosts where the build then puts the elements', async () => {
   });
 
   expect(getPositions(ghostModel)).toEqual(
-    getPositions((await dictate(transcript)).getState().model),
+    getPositions((await dictateText(transcript)).getState().model),
   );
 });
 
@@ -132,7 +133,7 @@ it.each([
   ['an empty view', buildModel()],
   ['a view with other nodes', buildModel({ elements: { Sales: 'BusinessActor' } })],
 ])('draws no line through a node or on another line on %s', async (_, initialModel) => {
-  const editor = await dictate(
+  const editor = await dictateText(
     'Add an app called CRM. It reads data object Customer and runs on server Atlas.',
     initialModel,
   );

@@ -2,7 +2,7 @@ import { formatName } from '../naming';
 import { createNameMention, getMentions, type Mentions, type Statement } from '../statement';
 import { isWord } from '../token';
 import { CANVAS_NOUNS, DEFINITE_ARTICLES, NAMING_MARKERS } from '../vocabulary/functionWords';
-import { CONTAINS, reverseMeanings, USUAL } from '../vocabulary/meanings';
+import { CONTAINS, reverseMeanings, DEFAULT_MEANINGS } from '../vocabulary/meanings';
 import { combinePhrases } from '../vocabulary/phraseTable';
 import { STRENGTH } from '../vocabulary/typeWords';
 import { createRelateStatement } from './clauseRules';
@@ -67,7 +67,7 @@ export const ADDITIONS = matchAny<Statement>(
   matchSequence(
     ['add, put', DECLARATIONS, 'to, in, into, inside, under', '[the]', KNOWN_NAME],
     ([parts, tokens]) =>
-      createRelateStatement(parts, reverseMeanings([...CONTAINS, ...USUAL]), [
+      createRelateStatement(parts, reverseMeanings([...CONTAINS, ...DEFAULT_MEANINGS]), [
         createNameMention(tokens),
       ]),
     3.5,

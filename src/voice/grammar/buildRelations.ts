@@ -15,7 +15,7 @@ import {
 } from '../vocabulary/meanings';
 import { DATA_STORE_TYPES, DATA_TYPES } from '../vocabulary/nounTypes';
 import { createPhraseSet } from '../vocabulary/phraseTable';
-import type { Frame } from '../vocabulary/verbs';
+import type { VerbFrame } from '../vocabulary/verbs';
 import { createActivityMention } from './activityRules';
 import type { Predicate } from './predicateRules';
 
@@ -24,7 +24,7 @@ const EMPTY_PAYLOADS = createPhraseSet('flow, things, stuff');
 /** Payloads that can name a flow, but are too vague for an element. */
 const GENERIC_PAYLOADS = createPhraseSet('data, information, records, flow, things, stuff');
 
-function relate(subjects: Mentions, meanings: Meanings, objects: Mentions): Relation {
+function createRelation(subjects: Mentions, meanings: Meanings, objects: Mentions): Relation {
   return { subjects, objects, meanings };
 }
 
@@ -45,7 +45,7 @@ function buildTransfer(
   { objects, payloads = [] }: Predicate,
   meanings: Meanings,
 ) {
-  return [{ ...relate(subjects, meanings, objects), name: formatPayloads(payloads) }];
+  return [{ ...createRelation(subjects, meanings, objects), name: formatPayloads(payloads) }];
 }
 
 /** The payload becomes an element, which both the subject and the store access. */
@@ -55,11 +55,13 @@ function buildStorage(subjects: Mentions, predicate: Predicate, access: Meanings
     ({ pronoun, phraseTokens }) => pronoun ?? GENERIC_PAYLOADS.matchAll(phraseTokens),
   );
   if (isGeneric)
-    return [relate(subjects, [...verb.meanings.slice(0, 1), ...reverseMeanings(SERVES)], objects)];
+    return [
+      createRelation(subjects, [...verb.meanings.slice(0, 1), ...reverseMeanings(SERVES)], objects),
+    ];
   const data = payloads.map((payload) => ({ ...payload, likelyTypes: DATA_TYPES }));
   return [
-    relate(subjects, access, data),
-    relate(objects, [...ACCESSES, ...PERFORMS, { type: 'aggregation' }], data),
+    createRelation(subjects, access, data),
+    createRelation(objects, [...ACCESSES, ...PERFORMS, { type: 'aggregation' }], data),
   ];
 }
 
@@ -67,26 +69,32 @@ function isDataStore({ objects }: Predicate): boolean {
   return objects.every(({ likelyTypes }) => likelyTypes === DATA_STORE_TYPES);
 }
 
-const FRAME_BUILDERS: Record<Frame, (subjects: Mentions, predicate: Predicate) => Relation[]> = {
-  send: (subjects, predicate) => buildTransfer(subjects, predicate, [...FLOWS, ...WRITES]),
-  action: (subjects, predicate) => buildTransfer(subjects, predicate, FLOWS),
-  receive: (subjects, predicate) =>
-    buildTransfer(subjects, predicate, [...reverseMeanings(FLOWS), ...READS]),
-  read: (subjects, predicate) =>
-    isDataStore(predicate)
-      ? buildStorage(subjects, predicate, READS)
-      : buildTransfer(subjects, predicate, predicate.verb.meanings),
-  store: (subjects, predicate) => buildStorage(subjects, predicate, WRITES),
-  offer(subjects, { verb, objects, payloads = [] }) {
-    // What the speaker's own organization offers is in the business layer.
-    const offers =
-      subjects.length > 0
-        ? payloads
-        : payloads.map((payload): Mention => ({ ...payload, likelyTypes: ['BusinessService'] }));
-    return [relate(subjects, verb.meanings, offers), relate(offers, SERVES, objects)];
-  },
-  host: (_, { objects, payloads = [] }) => [relate(payloads, reverseMeanings(HOSTS), objects)],
-};
+const FRAME_BUILDERS: Record<VerbFrame, (subjects: Mentions, predicate: Predicate) => Relation[]> =
+  {
+    send: (subjects, predicate) => buildTransfer(subjects, predicate, [...FLOWS, ...WRITES]),
+    action: (subjects, predicate) => buildTransfer(subjects, predicate, FLOWS),
+    receive: (subjects, predicate) =>
+      buildTransfer(subjects, predicate, [...reverseMeanings(FLOWS), ...READS]),
+    read: (subjects, predicate) =>
+      isDataStore(predicate)
+        ? buildStorage(subjects, predicate, READS)
+        : buildTransfer(subjects, predicate, predicate.verb.meanings),
+    store: (subjects, predicate) => buildStorage(subjects, predicate, WRITES),
+    offer(subjects, { verb, objects, payloads = [] }) {
+      // What the speaker's own organization offers is in the business layer.
+      const offers =
+        subjects.length > 0
+          ? payloads
+          : payloads.map((payload): Mention => ({ ...payload, likelyTypes: ['BusinessService'] }));
+      return [
+        createRelation(subjects, verb.meanings, offers),
+        createRelation(offers, SERVES, objects),
+      ];
+    },
+    host: (_, { objects, payloads = [] }) => [
+      createRelation(payloads, reverseMeanings(HOSTS), objects),
+    ],
+  };
 
 /** The subject performs the activities, and the tools serve them. */
 export function buildActivity(
@@ -95,8 +103,8 @@ export function buildActivity(
   tools: Mentions,
 ): Relation[] {
   return [
-    relate(subjects, [...PERFORMS, ...SERVES], activities),
-    relate(tools, SERVES, activities),
+    createRelation(subjects, [...PERFORMS, ...SERVES], activities),
+    createRelation(tools, SERVES, activities),
   ];
 }
 
@@ -118,14 +126,17 @@ function buildMainRelations(subjects: Mentions, predicate: Predicate): Relation[
   const { verb, objects, payloads, nameTokens } = predicate;
   if (payloads && verb.frame) return FRAME_BUILDERS[verb.frame](subjects, predicate);
   return [
-    { ...relate(subjects, verb.meanings, objects), name: nameTokens && formatName(nameTokens) },
+    {
+      ...createRelation(subjects, verb.meanings, objects),
+      name: nameTokens && formatName(nameTokens),
+    },
   ];
 }
 
 function buildClauseRelations(subjects: Mentions, predicate: Predicate): Relation[] {
   const { verb, objects, purposes, beneficiaries, instruments = [] } = predicate;
   const relations = buildMainRelations(subjects, predicate);
-  if (beneficiaries) return [...relations, relate(subjects, SERVES, beneficiaries)];
+  if (beneficiaries) return [...relations, createRelation(subjects, SERVES, beneficiaries)];
   if (purposes) {
     const isSubjectUser = verb.meanings.some(
       ({ type, isReversed }) => type === 'serving' && isReversed,
@@ -136,7 +147,7 @@ function buildClauseRelations(subjects: Mentions, predicate: Predicate): Relatio
   const isSpeakersAction = subjects.length === 0 && verb.frame === 'action';
   if (instruments.length === 0 && !isSpeakersAction) return relations;
 
-  const usage = relate(subjects, reverseMeanings(SERVES), instruments);
+  const usage = createRelation(subjects, reverseMeanings(SERVES), instruments);
   if (isHumanActivity(subjects, predicate)) {
     const verbTokens = createWordTokens(verb.phrase);
     const named = objects.filter(({ pronoun }) => !pronoun);

@@ -1,7 +1,7 @@
 import { type Statement } from '../statement';
 import { isWord } from '../token';
 import { CANVAS_NOUNS, VIEW_NOUNS } from '../vocabulary/functionWords';
-import { USUAL } from '../vocabulary/meanings';
+import { DEFAULT_MEANINGS } from '../vocabulary/meanings';
 import { combinePhrases } from '../vocabulary/phraseTable';
 import { ADDITIONS } from './additionRules';
 import { CHANGES, PROPERTIES } from './changeRules';
@@ -35,7 +35,7 @@ const DELETIONS = matchAny<Statement>(
   matchSequence([DELETE, NOUN_RELATION], ([, relation]) => ({ kind: 'disconnect', relation })),
   matchSequence(['disconnect, unlink', ENDS], ([ends]) => ({
     kind: 'disconnect',
-    relation: { ...ends, meanings: USUAL },
+    relation: { ...ends, meanings: DEFAULT_MEANINGS },
   })),
   matchSequence([DELETE, MENTIONS], ([, mentions]) => ({ kind: 'delete', mentions })),
 );

@@ -7,7 +7,7 @@ import {
   ASSOCIATES,
   FLOWS,
   RELATIONSHIP_NOUNS,
-  USUAL,
+  DEFAULT_MEANINGS,
   type Meanings,
 } from '../vocabulary/meanings';
 import { combinePhrases, PhraseTable } from '../vocabulary/phraseTable';
@@ -21,7 +21,7 @@ import { addCost, matchAny, matchList, matchOptional, matchSequence, matchTable 
 import { DETERMINER } from './typedMentionRules';
 
 const CONNECT_VERBS = new PhraseTable<Meanings>([
-  ['connect, link, link up, join, hook, hook up, wire, wire up, attach', USUAL],
+  ['connect, link, link up, join, hook, hook up, wire, wire up, attach', DEFAULT_MEANINGS],
   ['assign', ASSIGNS],
   ['associate, relate', ASSOCIATES],
 ]);

@@ -104,16 +104,19 @@ const GOALS = matchList(
   GOAL,
   matchSequence(['and', '[to]', GOAL], ([goals]) => goals),
 );
-const WANTS =
+const GOAL_INTRODUCTIONS =
   'want to, wants to, need to, needs to, aim to, aims to, would like to, are trying to, is trying to';
 
-export const AMBITIONS = matchAny<Statement>(
-  matchSequence(['we, i', '[also]', `${WANTS}, must, have to`, GOALS], ([mentions]) => ({
-    kind: 'add',
-    mentions,
-  })),
+export const GOAL_STATEMENTS = matchAny<Statement>(
   matchSequence(
-    [MENTIONS, WANTS, GOALS],
+    ['we, i', '[also]', `${GOAL_INTRODUCTIONS}, must, have to`, GOALS],
+    ([mentions]) => ({
+      kind: 'add',
+      mentions,
+    }),
+  ),
+  matchSequence(
+    [MENTIONS, GOAL_INTRODUCTIONS, GOALS],
     ([subjects, goals]) => createRelateStatement(subjects, ASSOCIATES, goals),
     -1,
   ),

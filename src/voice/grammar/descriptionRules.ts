@@ -1,12 +1,19 @@
 import { type Statement } from '../statement';
 import { isWord } from '../token';
 import { ADVERBS } from '../vocabulary/functionWords';
-import { ASSOCIATES, FLOWS, reverseMeanings, SERVES, USUAL, WRITES } from '../vocabulary/meanings';
+import {
+  ASSOCIATES,
+  FLOWS,
+  reverseMeanings,
+  SERVES,
+  DEFAULT_MEANINGS,
+  WRITES,
+} from '../vocabulary/meanings';
 import { combinePhrases } from '../vocabulary/phraseTable';
 import { ACTIVITIES } from './activityRules';
 import { buildActivity, formatPayloads } from './buildRelations';
 import { createRelateStatement, VERB_CLAUSE } from './clauseRules';
-import { AMBITIONS, DEFINITIONS } from './definitionRules';
+import { GOAL_STATEMENTS, DEFINITIONS } from './definitionRules';
 import { MENTION, MENTIONS } from './mentionRules';
 import { RECOGNIZED_MENTIONS } from './predicateRules';
 import { matchAny, matchSequence } from './rule';
@@ -65,7 +72,7 @@ export const DESCRIPTION = matchAny<Statement>(
   ),
   VERB_CLAUSE,
   DEFINITIONS,
-  AMBITIONS,
+  GOAL_STATEMENTS,
   // "the portal lets patients book appointments".
   matchSequence(
     [MENTIONS, 'lets, allows, enables, helps, let, allow', MENTIONS, '[to]', ACTIVITIES],
@@ -110,7 +117,11 @@ export const DESCRIPTION = matchAny<Statement>(
     ],
     ([subjects, objects], tokens) => {
       const isAssociation = ['related', 'associated'].includes(tokens.at(-1)?.key ?? '');
-      return createRelateStatement(subjects, isAssociation ? ASSOCIATES : USUAL, objects);
+      return createRelateStatement(
+        subjects,
+        isAssociation ? ASSOCIATES : DEFAULT_MEANINGS,
+        objects,
+      );
     },
   ),
 );

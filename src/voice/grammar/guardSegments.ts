@@ -1,7 +1,7 @@
 import { createOmission, getMentions, isDestructive, type Statement } from '../statement';
 import { isListSeparator, isWord } from '../token';
 import type { KnownNames } from './knownNames';
-import type { Segment } from './segmentSentence';
+import type { ClauseSegment } from './segmentSentence';
 import { followsPause, type Sentence } from './sentence';
 
 // Words that the grammar lacks can change the meaning of the clause beside them. A wrong element is
@@ -12,7 +12,10 @@ function hasImpliedSubject(statement: Statement): boolean {
 }
 
 /** True when `segment` may be the rest of the unknown words before it: "we hope that | CRM serves Sales". */
-function continuesUnknownWords(sentence: Sentence, { statement, startIndex }: Segment): boolean {
+function continuesUnknownWords(
+  sentence: Sentence,
+  { statement, startIndex }: ClauseSegment,
+): boolean {
   if (statement.kind === 'omit' || hasImpliedSubject(statement)) return true;
   if (followsPause(sentence, startIndex) && !isDestructive(statement)) return false;
   if (isListSeparator(sentence.tokens[startIndex - 1])) return false;
@@ -26,7 +29,11 @@ function continuesUnknownWords(sentence: Sentence, { statement, startIndex }: Se
 }
 
 /** True when `next` may restrict the deletion before it: "delete the app | that serves Sales". */
-function restrictsDeletion({ tokens }: Sentence, previous: Segment, next: Segment): boolean {
+function restrictsDeletion(
+  { tokens }: Sentence,
+  previous: ClauseSegment,
+  next: ClauseSegment,
+): boolean {
   if (!isDestructive(previous.statement) || isWord(tokens[next.startIndex], 'because'))
     return false;
   const isCondition = next.statement.kind === 'omit' && next.statement.reason === 'question';
@@ -40,8 +47,8 @@ function restrictsDeletion({ tokens }: Sentence, previous: Segment, next: Segmen
 /** True when the unknown words of `next` may belong to the new name that ends `previous`. */
 function obscuresName(
   { tokens, words }: Sentence,
-  previous: Segment,
-  next: Segment,
+  previous: ClauseSegment,
+  next: ClauseSegment,
   names: KnownNames,
 ): boolean {
   if (!next.isUnknown || previous.endIndex !== next.startIndex) return false;
@@ -73,17 +80,21 @@ function obscuresName(
   );
 }
 
-function mergeSegments(first: Segment, second: Segment, statement: Statement): Segment {
+function mergeSegments(
+  first: ClauseSegment,
+  second: ClauseSegment,
+  statement: Statement,
+): ClauseSegment {
   return { statement, startIndex: first.startIndex, endIndex: second.endIndex, isUnknown: true };
 }
 
 /** `segments`, with each clause that an adjacent omission makes doubtful merged into it. */
 export function guardSegments(
   sentence: Sentence,
-  segments: readonly Segment[],
+  segments: readonly ClauseSegment[],
   names: KnownNames,
-): Segment[] {
-  const guarded: Segment[] = [];
+): ClauseSegment[] {
+  const guarded: ClauseSegment[] = [];
   for (const segment of segments) {
     const previous = guarded.at(-1);
     let statement: Statement | undefined;

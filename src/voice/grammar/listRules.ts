@@ -11,12 +11,12 @@ function shareTypes(mentions: Mentions): Mentions {
   const shared: Mention[] = [];
   for (const mention of mentions) {
     const previous = shared.at(-1);
-    const isBareName = previous?.tokens.length === previous?.nameTokens.length;
+    const isNameOnly = previous?.tokens.length === previous?.nameTokens.length;
     const isApposition = mention.nameTokens.length === 0 && isWord(mention.tokens[0], 'a', 'an');
     if (mention.repeatsType && previous?.typeWord) {
       if (previous.nameTokens.length === 0 && previous.typeWord.isPlural) shared.pop();
       shared.push({ ...mention, typeWord: previous.typeWord });
-    } else if (previous && isBareName && isApposition && !previous.typeWord && !previous.pronoun) {
+    } else if (previous && isNameOnly && isApposition && !previous.typeWord && !previous.pronoun) {
       shared.splice(-1, 1, { ...previous, typeWord: mention.typeWord });
     } else {
       shared.push(mention);

@@ -142,11 +142,11 @@ export function splitNameList(tokens: Tokens, count?: number): Mention[] {
   const items = splitItems(tokens);
   const [first, ...rest] = items.length === count ? items : joinInnerAnds(items);
   if (!first) return [];
-  const isBareList = !rest.some(followsComma) && rest.length <= 1;
-  const firstNames = isBareList
+  const isUndelimitedList = !rest.some(followsComma) && rest.length <= 1;
+  const firstNames = isUndelimitedList
     ? splitNewNames(first.tokens, rest[0]?.tokens ?? [], count && count - rest.length)
     : [first.tokens];
-  const hasGuessedBoundary = isBareList && !count && hasPossibleBoundary(first.tokens);
+  const hasGuessedBoundary = isUndelimitedList && !count && hasPossibleBoundary(first.tokens);
   return [
     ...firstNames.map((name) => ({ ...createNameMention(name), hasGuessedBoundary })),
     ...rest.map((item) => createNameMention(item.tokens)),

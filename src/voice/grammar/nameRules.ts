@@ -45,7 +45,7 @@ const FIRST_WORD_CLASSES: Record<NameStyle, readonly WordClass[]> = {
 const LAST_WORD_CLASSES: readonly WordClass[] = ['content', 'nounOrVerb', 'verb', 'command'];
 const MAX_WORD_COUNTS = { untyped: 6, noun: 14, activity: 14, sentence: 16 };
 const KEYWORD_START_COST = 1.5;
-const KNOWN_NOUN_BONUS = 0.6;
+const KNOWN_NOUN_DISCOUNT = 0.6;
 
 /** The cost of `word` continuing a name that `previous` seems to end. */
 function getBoundaryCost(previous: Word, word: Word, startsWithVerb: boolean): number {
@@ -123,7 +123,7 @@ function canEndName({ tokens, words }: Input, startIndex: number, index: number)
 }
 
 /** True for "crm built last year": words after the end of a noun phrase that lead to no other noun. */
-function runsOn(words: readonly Word[]): boolean {
+function isRunOn(words: readonly Word[]): boolean {
   const last = words.at(-1);
   if (!last || last.isNoun || last.isHeadNoun || words.some(({ wordClass }) => wordClass === 'of'))
     return false;
@@ -148,10 +148,10 @@ function createNewNameRule(style: NameStyle): Rule<Tokens> {
       cost += getWordCost(input, style, startIndex, index);
       if (cost === NEVER) break;
       if (!canEndName(input, startIndex, index)) continue;
-      if (style === 'untyped' && runsOn(words.slice(startIndex, index + 1))) continue;
-      const bonus = words[index]?.isNoun || words[index]?.isHeadNoun ? KNOWN_NOUN_BONUS : 0;
+      if (style === 'untyped' && isRunOn(words.slice(startIndex, index + 1))) continue;
+      const discount = words[index]?.isNoun || words[index]?.isHeadNoun ? KNOWN_NOUN_DISCOUNT : 0;
       const endIndex = index + 1;
-      parses.push({ value: tokens.slice(startIndex, endIndex), endIndex, cost: cost - bonus });
+      parses.push({ value: tokens.slice(startIndex, endIndex), endIndex, cost: cost - discount });
     }
     return parses;
   };

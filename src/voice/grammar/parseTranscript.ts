@@ -9,15 +9,15 @@ import { QUESTION_MARK, tokenize } from './tokenize';
 
 /** Of a list of additions, only the last is withdrawn. */
 function retractClause({ text, statement }: Clause, markerText: string): Clause[] {
-  const withdraw = (phrase: string) => ({
+  const createWithdrawal = (phrase: string) => ({
     text: `${phrase}, ${markerText}`,
     statement: createOmission('retracted'),
   });
   const [last, previous] = statement.kind === 'add' ? [...statement.mentions].reverse() : [];
-  if (statement.kind !== 'add' || !last || !previous) return [withdraw(text)];
+  if (statement.kind !== 'add' || !last || !previous) return [createWithdrawal(text)];
   return [
     { text, statement: { ...statement, mentions: statement.mentions.slice(0, -1) } },
-    withdraw(joinTexts(last.tokens)),
+    createWithdrawal(joinTexts(last.tokens)),
   ];
 }
 

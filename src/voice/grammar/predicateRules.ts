@@ -11,7 +11,7 @@ import {
 } from '../vocabulary/functionWords';
 import { APPLICATION_TYPES, PROCESS_TYPES } from '../vocabulary/nounTypes';
 import { createPhraseSet, PhraseTable } from '../vocabulary/phraseTable';
-import { VERBS, type Frame, type Verb } from '../vocabulary/verbs';
+import { VERBS, type VerbFrame, type Verb } from '../vocabulary/verbs';
 import { ACTIVITIES, GERUND_ACTIVITIES } from './activityRules';
 import { CORRECTION, MENTION, MENTIONS } from './mentionRules';
 import { NEW_NAMES } from './nameRules';
@@ -122,7 +122,7 @@ export const RECOGNIZED_MENTIONS = addCost(MENTIONS, (mentions, input) =>
   isRecognized(mentions, input) ? 0 : Infinity,
 );
 
-const FRAME_PREPOSITIONS: Record<Frame, string> = {
+const FRAME_PREPOSITIONS: Record<VerbFrame, string> = {
   send: 'to, into, with, on to, over to, back to, out to',
   receive: 'from, out of',
   read: 'from, in, out of',
@@ -163,13 +163,13 @@ const CORE_PREDICATE = matchAny<Predicate>(
 );
 
 /** True for "customers" and "the portal", but not for "billing". */
-function isParty({ tokens, nameTokens, likelyTypes, pronoun }: Mention): boolean {
+function canBeRecipient({ tokens, nameTokens, likelyTypes, pronoun }: Mention): boolean {
   const isSystem = likelyTypes === APPLICATION_TYPES && tokens.length > nameTokens.length;
   return pronoun !== undefined || !!likelyTypes?.includes('BusinessRole') || isSystem;
 }
 
 const BENEFICIARY = matchSequence(['for', MENTIONS], ([beneficiaries]): Adjuncts | undefined =>
-  beneficiaries.every(isParty) ? { beneficiaries } : undefined,
+  beneficiaries.every(canBeRecipient) ? { beneficiaries } : undefined,
 );
 
 const PURPOSE = matchAny<Adjuncts>(
@@ -181,7 +181,7 @@ const PURPOSE = matchAny<Adjuncts>(
   matchSequence(
     ['for', MENTIONS],
     ([mentions]) =>
-      mentions.some(isParty)
+      mentions.some(canBeRecipient)
         ? undefined
         : { purposes: mentions.map((mention) => ({ ...mention, likelyTypes: PROCESS_TYPES })) },
     1,
@@ -235,15 +235,15 @@ function matchAdjunct(
   );
 }
 
-const PURPOSEFUL_PREDICATE = matchAny(matchAdjunct(CORE_PREDICATE, PURPOSE, isUsage));
+const PREDICATE_WITH_PURPOSE = matchAny(matchAdjunct(CORE_PREDICATE, PURPOSE, isUsage));
 const ACTION_PREDICATE = matchAny(CORE_PREDICATE, INTRANSITIVE_PREDICATE);
 
 /** A verb with everything that follows it in its clause. */
 export const PREDICATE = matchAny<Predicate>(
   CORE_PREDICATE,
-  PURPOSEFUL_PREDICATE,
+  PREDICATE_WITH_PURPOSE,
   matchSequence(
-    [PURPOSEFUL_PREDICATE, 'and', MENTION, PURPOSE],
+    [PREDICATE_WITH_PURPOSE, 'and', MENTION, PURPOSE],
     ([predicate, objects, purpose]) => ({ ...predicate, conjunct: { objects, ...purpose } }),
     -1,
   ),

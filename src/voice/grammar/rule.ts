@@ -125,18 +125,21 @@ export function matchSequence<const Parts extends readonly Part[], Value>(
     }
   }
 
-  const sequence: Rule<Value> = (input, startIndex) => {
+  const matchParts: Rule<Value> = (input, startIndex) => {
     const firstParses = rules[0]?.(input, startIndex) ?? NO_PARSES;
     if (firstParses.length === 0) return NO_PARSES;
     const parses: Parse<Value>[] = [];
     matchFrom({ input, startIndex, parses }, 0, firstParses, NO_PARSES, 0);
     return parses;
   };
-  return cost === 0 ? sequence : addCost(sequence, cost);
+  return cost === 0 ? matchParts : addCost(matchParts, cost);
 }
 
 /** Keeps the cheapest parse for each `endIndex`, and of equally cheap ones the first. */
-function keepCheapest<Value>(parsesByEnd: Map<number, Parse<Value>>, parse: Parse<Value>): boolean {
+function keepLowestCost<Value>(
+  parsesByEnd: Map<number, Parse<Value>>,
+  parse: Parse<Value>,
+): boolean {
   const isCheapest = parse.cost < (parsesByEnd.get(parse.endIndex)?.cost ?? Infinity);
   if (isCheapest) parsesByEnd.set(parse.endIndex, parse);
   return isCheapest;
@@ -162,7 +165,7 @@ function chooseCheapest<Value>(rules: readonly Rule<Value>[]): Rule<Value> {
       const parses = rule(input, startIndex);
       if (parses.length === 0) continue;
       parsesByEnd ??= new Map();
-      for (const parse of parses) keepCheapest(parsesByEnd, parse);
+      for (const parse of parses) keepLowestCost(parsesByEnd, parse);
     }
     return parsesByEnd ? [...parsesByEnd.values()] : NO_PARSES;
   };
@@ -196,7 +199,7 @@ export function matchList<Item>(
       const parsesByEnd = new Map<number, Parse<readonly Item[]>>();
       let lastIndex = -1;
       function addParse(parse: Parse<readonly Item[]>) {
-        if (keepCheapest(parsesByEnd, parse)) lastIndex = Math.max(lastIndex, parse.endIndex);
+        if (keepLowestCost(parsesByEnd, parse)) lastIndex = Math.max(lastIndex, parse.endIndex);
       }
       firstParses.forEach(addParse);
       const maxIndex = startIndex + MAX_LIST_TOKEN_COUNT;

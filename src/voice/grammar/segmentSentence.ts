@@ -29,7 +29,7 @@ const BEAM_WIDTH = 1;
 const MAX_REPARSED_TOKEN_COUNT = 32;
 
 /** One clause of a sentence. `endIndex` is exclusive. */
-export interface Segment {
+export interface ClauseSegment {
   statement: Statement;
   startIndex: number;
   endIndex: number;
@@ -40,7 +40,7 @@ export interface Segment {
 /** The cheapest reading of the tokens before some index. */
 interface Path {
   cost: number;
-  segments: readonly Segment[];
+  segments: readonly ClauseSegment[];
 }
 
 function extendInput(input: Input, statement: Statement): Input {
@@ -80,7 +80,7 @@ export function segmentSentence(
   sentence: Sentence,
   names: KnownNames,
   previousStatement: Statement | undefined,
-): readonly Segment[] {
+): readonly ClauseSegment[] {
   const { tokens } = sentence;
   const paths: (Path | undefined)[] = [{ cost: 0, segments: [] }];
   const firstInput: Input = {
@@ -91,10 +91,10 @@ export function segmentSentence(
     cache: new Map(),
     wordCache: new Map(),
   };
-  const inputsBySegment = new Map<Segment, Input>();
+  const inputsBySegment = new Map<ClauseSegment, Input>();
 
   /** The context after the first `count` of `segments`. */
-  function getInput(segments: readonly Segment[], count: number): Input {
+  function getInput(segments: readonly ClauseSegment[], count: number): Input {
     const segment = segments[count - 1];
     if (!segment) return firstInput;
     const input =

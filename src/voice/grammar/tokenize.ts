@@ -86,9 +86,9 @@ function removeFillers(tokens: Tokens): Token[] {
     const filler = isAcronym ? undefined : FILLERS.matchAt(tokens, index);
     index += filler?.length ?? 1;
     if (!filler) {
-      const isStutter =
+      const isRepeatedToken =
         isWord(token, ...STUTTERED_KEYS) && retainedTokens.at(-1)?.key === token.key;
-      if (!isStutter) retainedTokens.push(token);
+      if (!isRepeatedToken) retainedTokens.push(token);
     } else if (tokens[index] === COMMA) {
       index += 1;
       if (retainedTokens.at(-1) === COMMA) retainedTokens.pop();

@@ -144,11 +144,11 @@ function getCompoundCost(
     .some((token) => isWord(token, 'for', 'of', 'to', 'that'));
   if (typeWord && hasConnector && !isAdjacent) {
     // "an app for drivers" is not named Drivers.
-    const isAudience =
+    const isActorMention =
       findNounTypes(nameTokens)?.[0] === 'BusinessActor' &&
       !typeWord.types.some((type) => ACTOR_TYPES.includes(type));
     const isNounPhrase = register === 'description' && getNameStyle(typeWord) === 'noun';
-    return isAudience || isNounPhrase ? Infinity : 0;
+    return isActorMention || isNounPhrase ? Infinity : 0;
   }
   if (!isAdjacent || typeWord?.strength === STRENGTH.full || nameTokens[0]?.isCapitalized) return 0;
   const hasDeterminer = tokens.length > phraseTokens.length;
@@ -175,8 +175,8 @@ export function createTypeFirstRule(register: Register): Rule<Mentions> {
       const mentions = addSpokenWords(createTypedMentions(typeWord, nameTokens, count), tokens);
       // "customers of the bank" and "servers in Dublin" name no list.
       const isPluralNoun = register === 'description' && typeWord.isPlural && mentions.length === 1;
-      const hasWrongCount = count && typeWord.isPlural !== count > 1;
-      return isPluralNoun || hasWrongCount ? undefined : mentions;
+      const hasCountMismatch = count && typeWord.isPlural !== count > 1;
+      return isPluralNoun || hasCountMismatch ? undefined : mentions;
     },
     ([first, second]) => (first && !second ? getCompoundCost(first, register) : 0),
   );

@@ -52,7 +52,7 @@ export class Antecedents {
   }
 
   /** Like `resolve`, but empty wherever it would have to choose. For deletions. */
-  resolveCertain(pronoun: Pronoun): readonly string[] {
+  resolveUnambiguous(pronoun: Pronoun): readonly string[] {
     const ids = this.resolve(pronoun);
     if (!this.hasClause) {
       const isNumberRight = pronoun === 'they' || this.selectedIds.length === 1;

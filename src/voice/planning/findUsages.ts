@@ -2,7 +2,7 @@ import type { ElementType } from '../../notation/elementTypes';
 import { getKeyVariants } from '../looseNames';
 import type { Mention, Relation } from '../statement';
 import { joinKeys } from '../token';
-import { guessTypes, type Side, type Usage } from './guessTypes';
+import { guessTypes, type ArgumentRole, type Usage } from './guessTypes';
 import type { Planner } from './planner';
 import { findCandidates } from './resolveMention';
 
@@ -25,7 +25,7 @@ function getOtherType(
 function findUsagesIn(
   planner: Planner,
   relations: readonly Relation[],
-  matches: (mention: Mention, side: Side) => boolean,
+  matches: (mention: Mention, side: ArgumentRole) => boolean,
 ): Usage[] {
   return relations.flatMap(({ subjects, objects, meanings }) =>
     (['subject', 'object'] as const).flatMap((side): Usage[] => {

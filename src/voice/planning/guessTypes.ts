@@ -17,12 +17,12 @@ import {
 
 type Types = readonly ElementType[];
 
-export type Side = 'subject' | 'object';
+export type ArgumentRole = 'subject' | 'object';
 
 /** One relationship that an element is stated to have. */
 export interface Usage {
   meanings: Meanings;
-  side: Side;
+  side: ArgumentRole;
   /** The type of the other end, if anything tells it. */
   otherType?: ElementType;
 }
@@ -68,14 +68,14 @@ export function orderEnds<End>(
 export function getWordTypes({ typeWord, likelyTypes = [], tokens, nameTokens }: Mention): Types {
   if (typeWord) return typeWord.types;
   if (likelyTypes === PROCESS_TYPES) return likelyTypes;
-  const isBare = tokens.length === nameTokens.length;
-  if (isBare && nameTokens.length > 1 && GOAL_VERBS.matchAt(nameTokens, 0))
+  const isNameOnly = tokens.length === nameTokens.length;
+  if (isNameOnly && nameTokens.length > 1 && GOAL_VERBS.matchAt(nameTokens, 0))
     return ['Goal', ...PROCESS_TYPES];
-  if (isBare && ACTIVITY_VERBS.matchAt(nameTokens, 0)) {
+  if (isNameOnly && ACTIVITY_VERBS.matchAt(nameTokens, 0)) {
     // "order service" and "orders" are things, and "check stock" is a process.
-    const isThing =
+    const isNounName =
       likelyTypes.length > 0 && (nameTokens.length === 1 || HEAD_NOUNS.matchBefore(nameTokens));
-    return isThing ? [...likelyTypes, ...PROCESS_TYPES] : [...PROCESS_TYPES, ...likelyTypes];
+    return isNounName ? [...likelyTypes, ...PROCESS_TYPES] : [...PROCESS_TYPES, ...likelyTypes];
   }
   if (likelyTypes.length > 0) return likelyTypes;
   const product = nameTokens
@@ -89,7 +89,7 @@ function getUsageTypes(
   { nameTokens }: Mention,
   { meanings: [meaning = {}], side, otherType }: Usage,
 ): Types {
-  const [sourceSide] = orderEnds<Side>(meaning, 'subject', 'object');
+  const [sourceSide] = orderEnds<ArgumentRole>(meaning, 'subject', 'object');
   const isSource = side === sourceSide;
   const { type = 'association', isHosting } = meaning;
   if (isHosting) return isSource ? HOST_TYPES : APPLICATION_TYPES;
@@ -115,8 +115,10 @@ export function filterByUsage(types: Types, usage: Usage): Types {
   // The meanings of "runs on" are one idea, of which each pair of types allows another relationship.
   const groups = meanings[0]?.isHosting ? [meanings] : meanings.map((meaning) => [meaning]);
   for (const group of groups) {
-    const suitable = types.filter((type) => group.some((meaning) => isValid(meaning, type, usage)));
-    if (suitable.length > 0) return suitable;
+    const compatibleTypes = types.filter((type) =>
+      group.some((meaning) => isValid(meaning, type, usage)),
+    );
+    if (compatibleTypes.length > 0) return compatibleTypes;
   }
   return [];
 }
@@ -147,21 +149,22 @@ export function guessTypes(mention: Mention, usages: readonly Usage[]): Types {
       usage.meanings[0]?.type === 'serving' &&
       filterByUsage(types.slice(0, 1), usage).length > 0;
     if (isFirstTypeKept) return;
-    let suitable = filterByUsage(types, usage);
+    let compatibleTypes = filterByUsage(types, usage);
     const isWhole =
       usage.side === 'subject' && SAME_TYPE_RELATIONSHIPS.includes(usage.meanings[0]?.type ?? '');
     // The verb overrules the words, except those of a whole, whose parts follow it: the "payment" that a process triggers is no object.
     if (
-      suitable.length === 0 &&
+      compatibleTypes.length === 0 &&
       index === 0 &&
       !mention.typeWord &&
       !(isWhole && types.length > 0)
     ) {
       const usageTypes = getUsageTypes(mention, usage);
-      suitable = filterByUsage(usageTypes, usage);
+      compatibleTypes = filterByUsage(usageTypes, usage);
       if (types.length === 0) types = usageTypes;
     }
-    if (suitable.length > 0) types = index === 0 ? preferSameLayer(suitable, usage) : suitable;
+    if (compatibleTypes.length > 0)
+      types = index === 0 ? preferSameLayer(compatibleTypes, usage) : compatibleTypes;
   });
   return [...new Set([...types, ...wordTypes])];
 }

@@ -36,7 +36,7 @@ function createElementKey(planner: Planner, mention: Mention, spokenName: string
 }
 
 /** Adds the element that `mention` names, as the first of `types` or as the user edited it. */
-export function createElement(
+export function planElement(
   planner: Planner,
   mention: Mention,
   types: readonly ElementType[],
@@ -96,9 +96,9 @@ function getFallbackTypes(
     return planner.getElements(planner.antecedents.resolve('it')).map(({ type }) => type);
   // "a spaceship called Enterprise" states a type, which is not ArchiMate's.
   if (mention.tokens.length > mention.nameTokens.length + 1) return [];
-  const isBare = mention.tokens.length === mention.nameTokens.length;
+  const isNameOnly = mention.tokens.length === mention.nameTokens.length;
   const siblingTypes = siblings.map(getWordTypes).find((types) => types.length > 0);
-  if (siblingTypes && isBare) return siblingTypes;
+  if (siblingTypes && isNameOnly) return siblingTypes;
   return isCommand || mention.nameTokens[0]?.isCapitalized ? APPLICATION_TYPES : [];
 }
 
@@ -129,7 +129,7 @@ function addMention(
       ),
     ];
   const count = mention.nameTokens.length === 0 ? (mention.count ?? 1) : 1;
-  return Array.from({ length: count }, () => createElement(planner, mention, types));
+  return Array.from({ length: count }, () => planElement(planner, mention, types));
 }
 
 export function isPluralMention({ pronoun, phraseTokens }: Mention): boolean {

@@ -12,7 +12,7 @@ import { resolveExisting } from './resolveMention';
 /** A pronoun must leave no choice, because a deletion is never guessed. */
 function resolveTargets(planner: Planner, mention: Mention): Element[] {
   if (!mention.pronoun) return resolveExisting(planner, mention);
-  const elements = planner.getElements(planner.antecedents.resolveCertain(mention.pronoun));
+  const elements = planner.getElements(planner.antecedents.resolveUnambiguous(mention.pronoun));
   if (elements.length === 0)
     planner.reportProblem({ code: 'unclearTarget' }, joinTexts(mention.tokens));
   return elements;

@@ -6,7 +6,7 @@ import { getMentions, type Mention, type Mentions, type Relation } from '../stat
 import { ASSOCIATES, type Meanings } from '../vocabulary/meanings';
 import { findLaterUsages, findUsages } from './findUsages';
 import { filterByUsage, getWordTypes, guessTypes, orderEnds } from './guessTypes';
-import { createElement, isPluralMention } from './planAdditions';
+import { planElement, isPluralMention } from './planAdditions';
 import type { Planner } from './planner';
 import {
   chooseCandidate,
@@ -100,13 +100,13 @@ function resolveEnd(planner: Planner, mention: Mention, relations: readonly Rela
   const usages = candidates.elements.length === 1 ? [] : findUsages(planner, mention, relations);
   if (candidates.elements.length === 0) {
     const types = guessTypes(mention, [...usages, ...findLaterUsages(planner, mention, false)]);
-    const element = createElement(planner, mention, types);
+    const element = planElement(planner, mention, types);
     return element ? [element] : [];
   }
   const allTypes = candidates.elements.map(({ type }) => type);
-  const suitableTypes = usages[0] ? filterByUsage(allTypes, usages[0]) : [];
+  const compatibleTypes = usages[0] ? filterByUsage(allTypes, usages[0]) : [];
   const elements = candidates.elements.filter(
-    ({ type }) => suitableTypes.length === 0 || suitableTypes.includes(type),
+    ({ type }) => compatibleTypes.length === 0 || compatibleTypes.includes(type),
   );
   const existing = chooseCandidate(planner, mention, { ...candidates, elements });
   return existing ? [existing] : [];

@@ -28,7 +28,7 @@ interface Candidates {
 /** A name that a mention may hold, and the elements of that name that it may then mean. */
 interface Reading {
   text: string;
-  accepts(element: Element): boolean;
+  isAccepted(element: Element): boolean;
 }
 
 function findSpokenIds({ spokenNames }: Planner, matches: (name: string) => boolean): string[] {
@@ -68,10 +68,10 @@ function getReadings(mention: Mention): Reading[] {
   const acceptsWhole = (element: Element) => isWholeName || hasType(element);
   const untypedTokens = trailingType ? phraseTokens.slice(0, -trailingType.length) : nameTokens;
   return [
-    { text: joinTexts(tokens), accepts: acceptsWhole },
-    { text: joinTexts(phraseTokens), accepts: acceptsWhole },
-    { text: joinTexts(untypedTokens), accepts: hasType },
-    { text: getMentionName(mention), accepts: typeWord ? hasType : acceptsWhole },
+    { text: joinTexts(tokens), isAccepted: acceptsWhole },
+    { text: joinTexts(phraseTokens), isAccepted: acceptsWhole },
+    { text: joinTexts(untypedTokens), isAccepted: hasType },
+    { text: getMentionName(mention), isAccepted: typeWord ? hasType : acceptsWhole },
   ].filter(({ text }) => text !== '');
 }
 
@@ -119,14 +119,14 @@ export function findCandidates(planner: Planner, mention: Mention, isExact = fal
   if (isUnnamed && (isExact || /^an?(other)?$/.test(mention.tokens[0]?.key ?? '')))
     return { elements: [] };
   const readings = getReadings(mention);
-  for (const { text, accepts } of readings) {
-    const elements = findExactMatches(planner, text).filter(accepts);
+  for (const { text, isAccepted } of readings) {
+    const elements = findExactMatches(planner, text).filter(isAccepted);
     if (elements.length > 0) return { elements };
   }
   if (isExact) return { elements: [] };
   for (const variantIndex of [0, 1]) {
-    for (const { text, accepts } of readings) {
-      const elements = findLooseMatches(planner, text, variantIndex).filter(accepts);
+    for (const { text, isAccepted } of readings) {
+      const elements = findLooseMatches(planner, text, variantIndex).filter(isAccepted);
       if (elements.length > 0) return { elements, looseText: text };
     }
   }

@@ -23,7 +23,7 @@ export function reverseMeanings(meanings: Meanings): Meanings {
   return meanings.map((meaning) => ({ ...meaning, isReversed: !meaning.isReversed }));
 }
 
-export const USUAL: Meanings = [{}];
+export const DEFAULT_MEANINGS: Meanings = [{}];
 export const FLOWS = createMeanings('flow');
 export const ASSOCIATES = createMeanings('association');
 export const SERVES = createMeanings('serving');
@@ -45,8 +45,8 @@ export const READS: Meanings = [{ type: 'access', accessType: 'read' }];
 export const WRITES: Meanings = [{ type: 'access', accessType: 'write' }];
 export const READS_AND_WRITES: Meanings = [{ type: 'access', accessType: 'readWrite' }];
 export const USES = [...reverseMeanings(SERVES), ...ACCESSES];
-export const HELPS: Meanings = [{ type: 'influence', influenceModifier: '+' }];
-export const HINDERS: Meanings = [{ type: 'influence', influenceModifier: '-' }];
+export const POSITIVE_INFLUENCE: Meanings = [{ type: 'influence', influenceModifier: '+' }];
+export const NEGATIVE_INFLUENCE: Meanings = [{ type: 'influence', influenceModifier: '-' }];
 
 const GENERIC_NOUNS = 'relationship, relation, connection, connector, link, line, arrow';
 
@@ -61,8 +61,8 @@ const NOUN_ROWS: [phrases: string, meanings: Meanings][] = [
   ['write, write access', WRITES],
   ['read write, read write access, read and write access', READS_AND_WRITES],
   ['influence', INFLUENCES],
-  ['positive influence', HELPS],
-  ['negative influence', HINDERS],
+  ['positive influence', POSITIVE_INFLUENCE],
+  ['negative influence', NEGATIVE_INFLUENCE],
   ['triggering, trigger, triggers', TRIGGERS],
   ['flow, data flow, information flow', FLOWS],
   ['specialisation', SPECIALIZES],
@@ -70,7 +70,7 @@ const NOUN_ROWS: [phrases: string, meanings: Meanings][] = [
 ];
 
 export const RELATIONSHIP_NOUNS = new PhraseTable<Meanings>([
-  [`${GENERIC_NOUNS}, relationships, connections, links, integration`, USUAL],
+  [`${GENERIC_NOUNS}, relationships, connections, links, integration`, DEFAULT_MEANINGS],
   ...NOUN_ROWS.map(
     ([phrases, meanings]) =>
       [`${phrases}, ${combinePhrases(phrases, GENERIC_NOUNS)}`, meanings] as const,

@@ -9,8 +9,8 @@ import {
   CONTAINS,
   FLOWS,
   HAS,
-  HELPS,
-  HINDERS,
+  POSITIVE_INFLUENCE,
+  NEGATIVE_INFLUENCE,
   HOSTS,
   INFLUENCES,
   PERFORMS,
@@ -22,14 +22,14 @@ import {
   SPECIALIZES,
   TRIGGERS,
   USES,
-  USUAL,
+  DEFAULT_MEANINGS,
   WRITES,
   type Meanings,
 } from './meanings';
 import { combinePhrases, PhraseTable, splitPhrases } from './phraseTable';
 
 /** What a verb does with a second object: "sends orders to Billing", "stores orders in Postgres". */
-export type Frame = 'send' | 'receive' | 'read' | 'store' | 'offer' | 'host' | 'action';
+export type VerbFrame = 'send' | 'receive' | 'read' | 'store' | 'offer' | 'host' | 'action';
 
 export interface Verb {
   /** The base form, which starts the name of an activity. */
@@ -39,10 +39,10 @@ export interface Verb {
   form: 'base' | 'thirdPerson' | 'participle';
   /** True for a word that is also a noun in names, or common outside architecture. */
   isAmbiguous: boolean;
-  frame?: Frame;
+  frame?: VerbFrame;
 }
 
-type Row = [phrases: string, meanings: Meanings, frame?: Frame];
+type Row = [phrases: string, meanings: Meanings, frame?: VerbFrame];
 
 const IS_SERVED = reverse(SERVES);
 const READS_FROM = [...READS, ...reverse(FLOWS)];
@@ -64,8 +64,11 @@ const VERB_ROWS: Row[] = [
   ['read, read from, look up, have read access to', READS_FROM, 'read'],
   ['write, write to, write into, have write access to', WRITES_TO, 'store'],
   ['influence, affect, motivate, have an influence on, have an impact on', INFLUENCES],
-  ['contribute to, have a positive influence on, have a positive effect on', HELPS],
-  ['hinder, harm, conflict with, have a negative influence on, have a negative effect on', HINDERS],
+  ['contribute to, have a positive influence on, have a positive effect on', POSITIVE_INFLUENCE],
+  [
+    'hinder, harm, conflict with, have a negative influence on, have a negative effect on',
+    NEGATIVE_INFLUENCE,
+  ],
   ['flow to, flow into, go to, go into, report to, hand over to, replicate to, back up to', FLOWS],
   ['send, send to, deliver to, feed into', [...FLOWS, ...WRITES], 'send'],
   [
@@ -82,7 +85,7 @@ const VERB_ROWS: Row[] = [
   ['have the role of, play the role of, take care of', PERFORMS],
   [combinePhrases('run, live, sit', 'on, in, on top of, inside'), reverse(HOSTS)],
   ['relate to, associate with, associate to, work for', ASSOCIATES],
-  ['connect to, connect with, link to, link with, plug into', USUAL],
+  ['connect to, connect with, link to, link with, plug into', DEFAULT_MEANINGS],
   [
     `talk to, talk with, speak to, ${combinePhrases('communicate, integrate, interact, interface, sync, synchronise', 'with')}`,
     [...FLOWS, ...ASSOCIATES],
@@ -90,7 +93,7 @@ const VERB_ROWS: Row[] = [
 ];
 
 const AMBIGUOUS_VERB_ROWS: Row[] = [
-  ['support, enable, help, power, underpin', [...SERVES, ...REALIZES, ...HELPS]],
+  ['support, enable, help, power, underpin', [...SERVES, ...REALIZES, ...POSITIVE_INFLUENCE]],
   ['call, need, require, invoke, hit, go through, build on', USES],
   ['provide, offer, expose, deliver', PROVIDES, 'offer'],
   ['meet, represent, address', REALIZES],
@@ -100,8 +103,8 @@ const AMBIGUOUS_VERB_ROWS: Row[] = [
   ['store, save, keep, hold, record, log, persist, cache', [...WRITES, ...PERFORMS], 'store'],
   ['manage, maintain, keep track of', [...READS_AND_WRITES, ...PERFORMS, ...ASSOCIATES], 'action'],
   ['impact, drive', INFLUENCES],
-  ['improve, increase', HELPS],
-  ['reduce, decrease, hurt', HINDERS],
+  ['improve, increase', POSITIVE_INFLUENCE],
+  ['reduce, decrease, hurt', NEGATIVE_INFLUENCE],
   [
     `feed, pass, push, transfer, forward, transmit, submit, publish, export, upload, post, stream, route, sync,
     exchange, email, notify, alert, inform, load, replicate, copy, ${combinePhrases('publish, push, export, sync, post, forward, route', 'to')}`,
@@ -159,11 +162,11 @@ const PARTICIPLE_ROWS: Row[] = [
   ['a realisation of, an implementation of', REALIZES],
   ['associated with, associated to, related to, interested in', ASSOCIATES],
   ['concerned with, concerned about, worried about', ASSOCIATES],
-  ['connected to, connected with, linked to, linked with, attached to', USUAL],
+  ['connected to, connected with, linked to, linked with, attached to', DEFAULT_MEANINGS],
   ['integrated with, synced with, synchronised with', [...FLOWS, ...ASSOCIATES]],
   ['read and written by, read and updated by, written and read by', reverse(READS_AND_WRITES)],
-  ['positively influenced by, influenced positively by', reverse(HELPS)],
-  ['negatively influenced by, influenced negatively by', reverse(HINDERS)],
+  ['positively influenced by, influenced positively by', reverse(POSITIVE_INFLUENCE)],
+  ['negatively influenced by, influenced negatively by', reverse(NEGATIVE_INFLUENCE)],
 ];
 
 /** Phrases whose first word is not the only one to be inflected. */
@@ -175,10 +178,10 @@ const COMPOUND_ROWS: [base: string, thirdPerson: string, meanings: Meanings][] =
   ],
   ['write and read', 'writes and reads, writes to and reads from', READS_AND_WRITES],
   ['create and update', 'creates and updates', WRITES],
-  ['positively influence', 'positively influences, influences positively', HELPS],
-  ['negatively influence', 'negatively influences, influences negatively', HINDERS],
-  ['positively affect', 'positively affects, positively impacts', HELPS],
-  ['negatively affect', 'negatively affects, negatively impacts', HINDERS],
+  ['positively influence', 'positively influences, influences positively', POSITIVE_INFLUENCE],
+  ['negatively influence', 'negatively influences, influences negatively', NEGATIVE_INFLUENCE],
+  ['positively affect', 'positively affects, positively impacts', POSITIVE_INFLUENCE],
+  ['negatively affect', 'negatively affects, negatively impacts', NEGATIVE_INFLUENCE],
 ];
 
 type Entry = [phrases: string, verb: Verb];
@@ -190,14 +193,14 @@ function createEntry(phrase: string, meanings: Meanings, form: Verb['form']): En
 function conjugateRows(rows: Row[], isAmbiguous: boolean): Entry[] {
   return rows.flatMap(([phrases, meanings, frame]) =>
     splitPhrases(phrases).flatMap((phrase): Entry[] => {
-      const inflect = (inflectWord: (word: string) => string) =>
+      const inflectPhrase = (inflectWord: (word: string) => string) =>
         phrase.replace(/^\w+/, inflectWord);
       const verb = { phrase, meanings, isAmbiguous, frame };
       return [
         [phrase, { ...verb, form: 'base' }],
-        [inflect(addSuffixS), { ...verb, form: 'thirdPerson' }],
-        [inflect(getPresentParticiple), { ...verb, form: 'participle' }],
-        createEntry(`${inflect(getPastParticiple)} by`, reverse(meanings), 'participle'),
+        [inflectPhrase(addSuffixS), { ...verb, form: 'thirdPerson' }],
+        [inflectPhrase(getPresentParticiple), { ...verb, form: 'participle' }],
+        createEntry(`${inflectPhrase(getPastParticiple)} by`, reverse(meanings), 'participle'),
       ];
     }),
   );

@@ -39,10 +39,10 @@ const FIRST_STEPS: readonly { icon: IconName; color: ColorName; title: string; d
 export function EmptyViewHint({ isEditable }: { isEditable: boolean }) {
   const styles = useStyles();
   const { settings } = useStores();
-  const isTallEnoughForSteps = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STEPS;
-  const isTeaching = useIsHintDue();
+  const hasHeightForSteps = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STEPS;
+  const isHintDue = useIsHintDue();
 
-  if (!isTeaching || !isTallEnoughForSteps) {
+  if (!isHintDue || !hasHeightForSteps) {
     return (
       <View style={styles.passive}>
         <EmptyState

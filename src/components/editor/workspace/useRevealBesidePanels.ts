@@ -33,9 +33,9 @@ export function useRevealBesidePanels(): void {
         if (getWidePanelsKey(state) === getWidePanelsKey(previous)) return;
         const visibleBounds = canvasHandle.current?.getVisibleBounds();
         const nodes = getViewNodes(editor.getState().model, editor.getState().activeViewId);
-        const isWhollyVisible =
+        const isFullyVisible =
           visibleBounds && nodes.every((node) => containsBounds(visibleBounds, node));
-        nodeIdsToReveal.current = isTablet && isWhollyVisible ? nodes.map(({ id }) => id) : [];
+        nodeIdsToReveal.current = isTablet && isFullyVisible ? nodes.map(({ id }) => id) : [];
       }),
     [workspace, editor, canvasHandle, isTablet],
   );

@@ -4,7 +4,7 @@ import { FILL_COLORS, INK_COLORS } from '../../../model/appearance/fillColors';
 import { ColorDialog } from './ColorDialog';
 import { MIXED_LABEL, SelectRow } from './SettingRows';
 import { ColorDot, Swatch, SwatchGrid } from './Swatches';
-import type { Appearance } from './useAppearance';
+import type { AppearanceControls } from './useAppearance';
 
 /** With the default and the custom colour, these make two full rows. */
 const NAMED_COLOR_COUNT = 10;
@@ -20,7 +20,7 @@ const COLOR_SETTINGS = {
 };
 
 interface ColorSettingProps {
-  appearance: Appearance;
+  appearance: AppearanceControls;
   name: keyof typeof COLOR_SETTINGS;
 }
 

@@ -11,13 +11,13 @@ import { ColorGrid, ColorRow } from './ColorSettings';
 import { LabelRow } from './LabelRow';
 import { LegendRow } from './LegendRow';
 import { ChoiceRow, FontStyleRow } from './SettingRows';
-import { useAppearance, type Appearance } from './useAppearance';
+import { useAppearance, type AppearanceControls } from './useAppearance';
 
 interface SettingsProps {
-  appearance: Appearance;
+  appearance: AppearanceControls;
 }
 
-function isConnectorSelection({ kinds }: Appearance): boolean {
+function isConnectorSelection({ kinds }: AppearanceControls): boolean {
   return [...kinds].every((kind) => kind === 'relationship' || kind === 'line');
 }
 

@@ -6,10 +6,10 @@ import { getLabelPresets } from '../../../model/appearance/labels/labelPresets';
 import type { MenuItem } from '../../../stores/app/feedbackStore';
 import { LabelDialog } from './LabelDialog';
 import { MIXED_LABEL, SelectRow } from './SettingRows';
-import type { Appearance } from './useAppearance';
+import type { AppearanceControls } from './useAppearance';
 
 /** What the selection's labels say. Nothing when no selected item has a label. */
-export function LabelRow({ appearance }: { appearance: Appearance }) {
+export function LabelRow({ appearance }: { appearance: AppearanceControls }) {
   const { itemIds, settingNames, mixedNames, values, changeSettings } = appearance;
   const model = useEditorState((state) => state.model);
   const [isDialogOpen, setIsDialogOpen] = useState(false);

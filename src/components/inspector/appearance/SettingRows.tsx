@@ -9,7 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { SelectField } from '../../ui/SelectField';
 import { Touchable } from '../../ui/Touchable';
 import type { Choice } from './appearanceChoices';
-import type { Appearance } from './useAppearance';
+import type { AppearanceControls } from './useAppearance';
 
 export const MIXED_LABEL = 'Mixed';
 
@@ -43,7 +43,7 @@ export function SelectRow(props: SelectRowProps) {
 }
 
 interface ChoiceRowProps<Name extends SettingName> {
-  appearance: Appearance;
+  appearance: AppearanceControls;
   choice: Choice<Name>;
 }
 
@@ -73,7 +73,7 @@ function FontStyleToggle({
   appearance,
   name,
 }: {
-  appearance: Appearance;
+  appearance: AppearanceControls;
   name: 'isBold' | 'isItalic';
 }) {
   const styles = useStyles();
@@ -99,7 +99,7 @@ function FontStyleToggle({
 }
 
 /** Nothing when no selected item has text. */
-export function FontStyleRow({ appearance }: { appearance: Appearance }) {
+export function FontStyleRow({ appearance }: { appearance: AppearanceControls }) {
   if (!appearance.settingNames.has('isBold')) return null;
   return (
     <SettingRow label="Text style">

@@ -9,13 +9,13 @@ import {
   type SharedAppearance,
 } from '../../../model/editing/appearanceEditing';
 
-export interface Appearance extends SharedAppearance {
+export interface AppearanceControls extends SharedAppearance {
   itemIds: readonly string[];
   changeSettings(change: AppearanceSettings): void;
 }
 
 /** The appearance that these nodes and connections share, and the way to change it. */
-export function useAppearance(itemIds: readonly string[]): Appearance {
+export function useAppearance(itemIds: readonly string[]): AppearanceControls {
   const editor = useEditor();
   const execute = useExecute();
   const model = useEditorState((state) => state.model);

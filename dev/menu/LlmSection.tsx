@@ -4,21 +4,21 @@ import { Section } from '../../src/components/ui/Section';
 import { SelectField } from '../../src/components/ui/SelectField';
 import { useStores } from '../../src/context/appContext';
 import type { ActiveProvider } from '../../src/stores/providers/providerStores';
-import { createFakeModel, FAKE_MODEL_LABELS, type FakeModelBehavior } from '../fakeModel/fakeModel';
+import { createFakeLlm, FAKE_LLM_LABELS, type FakeLlmBehavior } from '../fakeLlm/fakeLlm';
 
 const REAL_OPTION = { label: 'The provider in Settings', provider: undefined };
 
-const FAKE_OPTIONS = (Object.keys(FAKE_MODEL_LABELS) as FakeModelBehavior[]).map((behavior) => ({
-  label: FAKE_MODEL_LABELS[behavior],
+const FAKE_OPTIONS = (Object.keys(FAKE_LLM_LABELS) as FakeLlmBehavior[]).map((behavior) => ({
+  label: FAKE_LLM_LABELS[behavior],
   provider: {
     label: 'Fake model',
     privacyNote: 'prompts stay on this device',
     isPrivate: true,
-    client: createFakeModel(behavior),
+    client: createFakeLlm(behavior),
   } satisfies ActiveProvider,
 }));
 
-export function ModelSection() {
+export function LlmSection() {
   const { providers } = useStores();
   const activeProvider = useStore(providers, (state) => state.activeProvider);
   const current = FAKE_OPTIONS.find(({ provider }) => provider === activeProvider) ?? REAL_OPTION;

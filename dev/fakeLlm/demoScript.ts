@@ -1,5 +1,5 @@
 import { METHOD_STEPS } from '../../src/notation/method';
-import type { ModelMessage, ToolDefinition } from '../../src/services/modelClient';
+import type { LlmMessage, ToolDefinition } from '../../src/services/modelClient';
 import { findScenario } from './demoScenarios';
 import { callTool, type ScriptedReply } from './scriptedReply';
 
@@ -21,10 +21,10 @@ interface Turn {
   elements: { type: string; name: string }[];
   canPlan: boolean;
   /** Undefined on the turn's first model call. */
-  toolResults?: Extract<ModelMessage, { role: 'tool' }>[];
+  toolResults?: Extract<LlmMessage, { role: 'tool' }>[];
 }
 
-function readTurn(messages: readonly ModelMessage[], tools: readonly ToolDefinition[]): Turn {
+function readTurn(messages: readonly LlmMessage[], tools: readonly ToolDefinition[]): Turn {
   const [system = '', user = ''] = messages.map(({ text }) => text);
   const readSection = (tag: string) =>
     new RegExp(`<${tag}>\n([^]*)\n</${tag}>`).exec(user)?.[1] ?? '';
@@ -121,7 +121,7 @@ const SCRIPTS_BY_ROLE = new Map([
 
 /** Plays whichever agent the prompt names. Roles of the user's own act as the architect. */
 export function getDemoReply(
-  messages: readonly ModelMessage[],
+  messages: readonly LlmMessage[],
   tools: readonly ToolDefinition[],
 ): ScriptedReply {
   const turn = readTurn(messages, tools);

@@ -1,21 +1,21 @@
 import { logError } from '../../logging/log';
-import type { FileDownload, ModelFileService, PickedFile } from '../../services/modelFiles';
+import type { FileDownload, LlmFileService, PickedFile } from '../../services/llmFiles';
 import {
   getFileName,
   getPartialFileName,
-  type DeviceModel,
-  type DeviceModelFailure,
-} from './deviceModel';
+  type DeviceLlm,
+  type DeviceLlmFailure,
+} from './deviceLlm';
 import {
   classifyDownloadError,
   findFileFailure,
   findSpaceFailure,
   isTransientFailure,
-} from './modelInstallation';
+} from './llmInstallation';
 
 /** A download or a copy. One that is no longer in `transfers` has ended and changes nothing. */
 interface Transfer {
-  modelId: string;
+  llmId: string;
   /** The size that the finished file must have, once it is known. */
   byteCount?: number;
   /** Set while the download can be paused. */
@@ -23,57 +23,57 @@ interface Transfer {
 }
 
 /** Keeps a download that can continue as paused. Otherwise deletes the partial file. */
-export function settleFailure(
-  files: ModelFileService,
-  modelId: string,
-  failure: DeviceModelFailure,
-): Partial<DeviceModel> {
-  const fileName = getPartialFileName(modelId);
+export function applyTransferFailure(
+  files: LlmFileService,
+  llmId: string,
+  failure: DeviceLlmFailure,
+): Partial<DeviceLlm> {
+  const fileName = getPartialFileName(llmId);
   const resumeData = isTransientFailure(failure) ? files.recoverResumeData(fileName) : undefined;
   if (!resumeData) files.deleteFile(fileName);
   const writtenByteCount = files.getByteCount(fileName) ?? 0;
   return { status: resumeData ? 'paused' : 'failed', failure, writtenByteCount, resumeData };
 }
 
-/** Brings model files onto the device, and reports each step through `updateModel`. */
-export function createModelTransfers(
-  files: ModelFileService,
-  updateModel: (modelId: string, changes: Partial<DeviceModel>) => void,
+/** Brings model files onto the device, and reports each step through `updateLlm`. */
+export function createLlmTransfers(
+  files: LlmFileService,
+  updateLlm: (llmId: string, changes: Partial<DeviceLlm>) => void,
 ) {
   const transfers = new Map<string, Transfer>();
-  const isCurrent = (transfer: Transfer) => transfers.get(transfer.modelId) === transfer;
+  const isCurrent = (transfer: Transfer) => transfers.get(transfer.llmId) === transfer;
 
-  function beginTransfer(modelId: string, byteCount: number | undefined): Transfer {
-    const transfer = { modelId, byteCount };
-    transfers.set(modelId, transfer);
+  function beginTransfer(llmId: string, byteCount: number | undefined): Transfer {
+    const transfer = { llmId, byteCount };
+    transfers.set(llmId, transfer);
     return transfer;
   }
 
-  function endTransfer(modelId: string): void {
-    transfers.get(modelId)?.download?.cancel();
-    transfers.delete(modelId);
+  function endTransfer(llmId: string): void {
+    transfers.get(llmId)?.download?.cancel();
+    transfers.delete(llmId);
   }
 
-  function failTransfer(transfer: Transfer, failure: DeviceModelFailure): void {
+  function failTransfer(transfer: Transfer, failure: DeviceLlmFailure): void {
     if (!isCurrent(transfer)) return;
-    endTransfer(transfer.modelId);
-    updateModel(transfer.modelId, settleFailure(files, transfer.modelId, failure));
+    endTransfer(transfer.llmId);
+    updateLlm(transfer.llmId, applyTransferFailure(files, transfer.llmId, failure));
   }
 
   async function installFile(transfer: Transfer) {
-    const { modelId } = transfer;
-    const failure = await findFileFailure(files, modelId, transfer.byteCount);
+    const { llmId } = transfer;
+    const failure = await findFileFailure(files, llmId, transfer.byteCount);
     if (failure) return failTransfer(transfer, failure);
     if (!isCurrent(transfer)) return;
-    files.renameFile(getPartialFileName(modelId), getFileName(modelId));
-    transfers.delete(modelId);
-    updateModel(modelId, { status: 'ready', byteCount: files.getByteCount(getFileName(modelId)) });
+    files.renameFile(getPartialFileName(llmId), getFileName(llmId));
+    transfers.delete(llmId);
+    updateLlm(llmId, { status: 'ready', byteCount: files.getByteCount(getFileName(llmId)) });
   }
 
   /** Makes one request. Resolves with false when the download was paused. */
   async function requestFile(transfer: Transfer, url: string, resumeData: string | undefined) {
-    const { modelId } = transfer;
-    const fileName = getPartialFileName(modelId);
+    const { llmId } = transfer;
+    const fileName = getPartialFileName(llmId);
     // A request for the range after the last byte would be refused.
     if (resumeData && transfer.byteCount && files.getByteCount(fileName) === transfer.byteCount)
       return true;
@@ -82,7 +82,7 @@ export function createModelTransfers(
       if (!isCurrent(transfer)) return;
       // Android's last progress event reports the written bytes as the total, so the first is kept.
       const byteCount = (transfer.byteCount ??= totalByteCount);
-      updateModel(modelId, { writtenByteCount, byteCount });
+      updateLlm(llmId, { writtenByteCount, byteCount });
       const failure = findSpaceFailure(files, (byteCount ?? writtenByteCount) - writtenByteCount);
       if (failure) failTransfer(transfer, failure);
     }
@@ -94,7 +94,7 @@ export function createModelTransfers(
 
   /** Requests the rest after a dropped connection, as long as each request adds to the file. */
   async function receiveFile(transfer: Transfer, url: string, resumeData: string | undefined) {
-    const fileName = getPartialFileName(transfer.modelId);
+    const fileName = getPartialFileName(transfer.llmId);
     const getWrittenByteCount = () => files.getByteCount(fileName) ?? 0;
     if (!resumeData) files.deleteFile(fileName);
     for (;;) {
@@ -111,20 +111,20 @@ export function createModelTransfers(
   }
 
   return {
-    cancelTransfer(modelId: string): void {
-      endTransfer(modelId);
-      files.deleteFile(getPartialFileName(modelId));
+    cancelTransfer(llmId: string): void {
+      endTransfer(llmId);
+      files.deleteFile(getPartialFileName(llmId));
     },
 
     /** Starts the download, or continues it if it has `resumeData`. Resolves when it stops. */
-    async downloadModel({ id, url, resumeData, ...model }: DeviceModel): Promise<void> {
+    async downloadLlm({ id, url, resumeData, ...llm }: DeviceLlm): Promise<void> {
       if (!url || transfers.has(id)) return;
-      const transfer = beginTransfer(id, resumeData ? model.byteCount : undefined);
-      updateModel(id, {
+      const transfer = beginTransfer(id, resumeData ? llm.byteCount : undefined);
+      updateLlm(id, {
         status: 'downloading',
         failure: undefined,
         resumeData: undefined,
-        writtenByteCount: resumeData ? model.writtenByteCount : 0,
+        writtenByteCount: resumeData ? llm.writtenByteCount : 0,
       });
       try {
         if (!(await receiveFile(transfer, url, resumeData))) return;
@@ -136,28 +136,28 @@ export function createModelTransfers(
       }
     },
 
-    async pauseDownload(modelId: string): Promise<void> {
-      const transfer = transfers.get(modelId);
+    async pauseDownload(llmId: string): Promise<void> {
+      const transfer = transfers.get(llmId);
       const download = transfer?.download;
       if (!transfer || !download) return;
       transfer.download = undefined;
       try {
         const [resumeData, result] = await Promise.all([download.pause(), download.result]);
         if (result !== 'paused' || !isCurrent(transfer)) return;
-        transfers.delete(modelId);
-        updateModel(modelId, { status: 'paused', resumeData });
+        transfers.delete(llmId);
+        updateLlm(llmId, { status: 'paused', resumeData });
       } catch (error) {
         download.cancel();
         failTransfer(transfer, classifyDownloadError(error));
       }
     },
 
-    async copyModel(modelId: string, file: PickedFile): Promise<void> {
-      const transfer = beginTransfer(modelId, file.byteCount || undefined);
+    async copyLlm(llmId: string, file: PickedFile): Promise<void> {
+      const transfer = beginTransfer(llmId, file.byteCount || undefined);
       const failure = findSpaceFailure(files, file.byteCount);
       if (failure) return failTransfer(transfer, failure);
       try {
-        await file.copyTo(getPartialFileName(modelId));
+        await file.copyTo(getPartialFileName(llmId));
         await installFile(transfer);
       } catch (error) {
         logError('Copying a model failed', error);

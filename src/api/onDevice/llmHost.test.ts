@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { createMemoryModelFiles } from '../../../dev/services/memoryModelFiles';
-import { createFakeModelRuntime } from '../../../test/support/fakeModelRuntime';
+import { createMemoryLlmFiles } from '../../../dev/services/memoryLlmFiles';
+import { createFakeLlmRuntime } from '../../../test/support/fakeLlmRuntime';
 import { createLoopbackNetwork } from '../../../test/support/loopbackNetwork';
 import { CREATE_TOOL, PROMPT } from '../../../test/support/serverClientDriver';
 import { buildCompletionRequest, buildRuntimeMessages } from './batchFormat';
-import { createModelHost } from './modelHost';
+import { createLlmHost } from './llmHost';
 
 const BATCH = {
   calls: [
@@ -16,11 +16,11 @@ const BATCH = {
 };
 
 function createTestHost(memoryByteCount?: number) {
-  const fake = createFakeModelRuntime({ memoryByteCount });
-  const files = createMemoryModelFiles(createLoopbackNetwork());
+  const fake = createFakeLlmRuntime({ memoryByteCount });
+  const files = createMemoryLlmFiles(createLoopbackNetwork());
   files.blobs.set('a.gguf', new Blob([new Uint8Array(100)])).set('b.gguf', new Blob());
   const fractions: (number | undefined)[] = [];
-  const host = createModelHost(fake.runtime, files, (fraction) => fractions.push(fraction));
+  const host = createLlmHost(fake.runtime, files, (fraction) => fractions.push(fraction));
   const chat = (fileName = 'a.gguf', signal = new AbortController().signal) =>
     host.createClient(fileName).chat(PROMPT, [CREATE_TOOL], signal);
 
@@ -166,7 +166,7 @@ describe('the model', () => {
     void chat();
     await waitForCompletion();
 
-    await host.releaseModel();
+    await host.releaseLlm();
 
     expect(events).toEqual(['load', 'complete', 'stop', 'release']);
   });
@@ -175,7 +175,7 @@ describe('the model', () => {
     const { host, completeChat } = createTestHost();
     await completeChat();
 
-    await host.releaseModel();
+    await host.releaseLlm();
 
     expect((await completeChat()).isOk).toBe(true);
   });

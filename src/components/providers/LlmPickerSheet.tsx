@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ModelListResult, ServerClient } from '../../api/serverClient';
+import type { LlmListResult, ServerClient } from '../../api/serverClient';
 import { createTextMatcher } from '../../model/queries/textSearch';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -16,20 +16,20 @@ import { describeSetupFailure } from './providerWording';
 
 const SHEET_HEIGHTS = ['65%'];
 
-interface ModelListProps {
+interface LlmListProps {
   client: ServerClient;
-  selectedModel: string;
+  selectedLlm: string;
   onSelect(model: string): void;
 }
 
-function ModelList({ client, selectedModel, onSelect }: ModelListProps) {
-  const [result, setResult] = useState<ModelListResult>();
+function LlmList({ client, selectedLlm, onSelect }: LlmListProps) {
+  const [result, setResult] = useState<LlmListResult>();
   const [query, setQuery] = useState('');
 
   useEffect(() => {
     if (result) return;
     const controller = new AbortController();
-    void client.listModels(controller.signal).then((loaded) => {
+    void client.listLlms(controller.signal).then((loaded) => {
       if (!controller.signal.aborted) setResult(loaded);
     });
     return () => controller.abort();
@@ -76,8 +76,8 @@ function ModelList({ client, selectedModel, onSelect }: ModelListProps) {
           <ListRow
             title={model}
             lineCount={0}
-            isSelected={model === selectedModel}
-            trailing={model === selectedModel && <Icon name="checkmark" color="accent" />}
+            isSelected={model === selectedLlm}
+            trailing={model === selectedLlm && <Icon name="checkmark" color="accent" />}
             style={styles.row}
             onPress={() => onSelect(model)}
           />
@@ -87,10 +87,10 @@ function ModelList({ client, selectedModel, onSelect }: ModelListProps) {
   );
 }
 
-export function ModelPickerSheet({ onClose, ...props }: ModelListProps & { onClose(): void }) {
+export function LlmPickerSheet({ onClose, ...props }: LlmListProps & { onClose(): void }) {
   return (
     <Sheet title="Choose a model" heights={SHEET_HEIGHTS} onClose={onClose}>
-      <ModelList {...props} />
+      <LlmList {...props} />
     </Sheet>
   );
 }

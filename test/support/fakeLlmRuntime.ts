@@ -1,6 +1,6 @@
 import type { CompletionParams, ContextParams, NativeCompletionResult } from 'llama.rn';
 
-import type { ModelRuntime } from '../../src/services/modelRuntime';
+import type { LlmRuntime } from '../../src/services/llmRuntime';
 
 type Result = Pick<
   NativeCompletionResult,
@@ -23,12 +23,12 @@ interface PendingCompletion {
 }
 
 /** Plays llama.rn by its published types and documented errors. The test ends each completion. */
-export function createFakeModelRuntime({ memoryByteCount = 8e9 } = {}) {
+export function createFakeLlmRuntime({ memoryByteCount = 8e9 } = {}) {
   const events: string[] = [];
   const loadParameters: ContextParams[] = [];
   let pending: PendingCompletion | undefined;
 
-  const runtime: ModelRuntime = {
+  const runtime: LlmRuntime = {
     getBackendDevicesInfo: async () => [{ type: 'cpu', maxMemorySize: memoryByteCount }],
     async initLlama(parameters, onProgress) {
       events.push('load');

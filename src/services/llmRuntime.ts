@@ -37,7 +37,7 @@ export interface RuntimeContext {
   release: () => Promise<void>;
 }
 
-export interface ModelRuntime {
+export interface LlmRuntime {
   /** The `maxMemorySize` of the device of type `cpu` is the RAM, in bytes. */
   getBackendDevicesInfo: () => Promise<{ type: string; maxMemorySize: number }[]>;
   initLlama: (

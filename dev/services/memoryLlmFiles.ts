@@ -1,15 +1,11 @@
 import { getErrorMessage } from '../../src/api/failureError';
-import type {
-  DownloadRequest,
-  FileDownload,
-  ModelFileService,
-} from '../../src/services/modelFiles';
+import type { DownloadRequest, FileDownload, LlmFileService } from '../../src/services/llmFiles';
 import type { NetworkService } from '../../src/services/providerServices';
 
 const DEFAULT_CAPACITY_BYTE_COUNT = 2_000_000_000;
 const PARTIAL_CONTENT_STATUS = 206;
 
-interface MemoryModelFileOptions {
+interface MemoryLlmFileOptions {
   fetch: NetworkService['fetch'];
   selectFile?(): Promise<File | undefined>;
   capacityByteCount?: number;
@@ -19,11 +15,11 @@ interface MemoryModelFileOptions {
  * Model files in memory. Downloads behave like expo-file-system's on Android: they write straight
  * to the destination, resume with a Range header and state an HTTP status in the error message.
  */
-export function createMemoryModelFiles({
+export function createMemoryLlmFiles({
   fetch,
   selectFile,
   capacityByteCount = DEFAULT_CAPACITY_BYTE_COUNT,
-}: MemoryModelFileOptions): ModelFileService & { blobs: Map<string, Blob> } {
+}: MemoryLlmFileOptions): LlmFileService & { blobs: Map<string, Blob> } {
   const blobs = new Map<string, Blob>();
   const getBlob = (fileName: string) => blobs.get(fileName) ?? new Blob();
 

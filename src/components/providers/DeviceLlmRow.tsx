@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { DeviceModel } from '../../api/onDevice/deviceModel';
+import type { DeviceLlm } from '../../api/onDevice/deviceLlm';
 import { useStores } from '../../context/appContext';
 import { useFeedback } from '../../hooks/useFeedback';
 import { SPACING } from '../../theme/tokens';
@@ -10,18 +10,18 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
-import { describeDeviceModel } from './providerWording';
+import { describeDeviceLlm } from './providerWording';
 import { useStorageAction } from './useStorageAction';
 
 const MIN_TEXT_WIDTH = 130;
 
-export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActive: boolean }) {
+export function DeviceLlmRow({ llm, isActive }: { llm: DeviceLlm; isActive: boolean }) {
   const stores = useStores();
-  const { downloadModel, pauseDownload } = stores.deviceModels.getState();
-  const { activateDeviceModel, removeDeviceModel } = stores.providers.getState();
+  const { downloadLlm, pauseDownload } = stores.deviceLlms.getState();
+  const { activateDeviceLlm, removeDeviceLlm } = stores.providers.getState();
   const { requestConfirmation } = useFeedback();
   const runAction = useStorageAction();
-  const { id, name, status, url, byteCount, writtenByteCount } = model;
+  const { id, name, status, url, byteCount, writtenByteCount } = llm;
   const isTransferring = status === 'downloading' || status === 'paused';
   const isFailed = status === 'failed';
 
@@ -37,9 +37,9 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
     });
   }
 
-  async function deleteModel() {
+  async function deleteLlm() {
     if (isFailed || (await confirmDeletion()))
-      await runAction("Couldn't delete the AI model", () => removeDeviceModel(id));
+      await runAction("Couldn't delete the AI model", () => removeDeviceLlm(id));
   }
 
   const renderButton = (label: string, onPress: () => Promise<void>) => (
@@ -61,7 +61,7 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
             color={isFailed ? 'error' : 'mutedText'}
             role={isFailed ? 'alert' : undefined}
           >
-            {describeDeviceModel(model)}
+            {describeDeviceLlm(llm)}
           </AppText>
         </View>
         <View style={styles.actions}>
@@ -78,22 +78,22 @@ export function DeviceModelRow({ model, isActive }: { model: DeviceModel; isActi
               icon="play"
               label={`Resume ${name}`}
               isActive
-              onPress={() => downloadModel(id)}
+              onPress={() => downloadLlm(id)}
             />
           )}
-          {isFailed && !!url && renderButton('Download', () => downloadModel(id))}
+          {isFailed && !!url && renderButton('Download', () => downloadLlm(id))}
           {status === 'ready' && isActive && <Badge label="In use" isAccented />}
           {status === 'ready' &&
             !isActive &&
             renderButton('Use', () =>
-              runAction("Couldn't save your choice", () => activateDeviceModel(id)),
+              runAction("Couldn't save your choice", () => activateDeviceLlm(id)),
             )}
           <IconButton
             icon={isTransferring ? 'close-outline' : 'trash-outline'}
             label={`${isTransferring ? 'Cancel' : 'Delete'} ${name}`}
             color="mutedText"
             disabled={status === 'copying'}
-            onPress={deleteModel}
+            onPress={deleteLlm}
           />
         </View>
       </View>

@@ -23,9 +23,9 @@ const DELETION_MESSAGES: Record<SaveStatus, string> = {
   failed: `What couldn't be saved is lost. The rest stays in Recently deleted for ${RETENTION_DAY_COUNT} days.`,
 };
 
-export type CanvasActions = ReturnType<typeof useCanvasActions>;
+export type CanvasActions = ReturnType<typeof useCanvasCardActions>;
 
-export function useCanvasActions() {
+export function useCanvasCardActions() {
   const stores = useStores();
   const navigation = useNavigation();
   const reportFailure = useFailureReport();

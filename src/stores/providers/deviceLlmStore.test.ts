@@ -1,14 +1,14 @@
 import {
   createGgufFile,
-  startModelFileServer,
+  startLlmFileServer,
   type ServedFile,
-} from '../../../dev/providerServer/modelFileServer';
-import { createMemoryModelFiles } from '../../../dev/services/memoryModelFiles';
-import { createFakeModelRuntime } from '../../../test/support/fakeModelRuntime';
+} from '../../../dev/providerServer/llmFileServer';
+import { createMemoryLlmFiles } from '../../../dev/services/memoryLlmFiles';
+import { createFakeLlmRuntime } from '../../../test/support/fakeLlmRuntime';
 import { createLoopbackNetwork } from '../../../test/support/loopbackNetwork';
 import { closeAfterTest } from '../../../test/support/testProvider';
 import { createTestStores } from '../../../test/support/testServices';
-import type { DeviceModel } from '../../api/onDevice/deviceModel';
+import type { DeviceLlm } from '../../api/onDevice/deviceLlm';
 
 const BYTES = createGgufFile(200_000);
 
@@ -16,45 +16,45 @@ async function startDevice(
   servedFile: ServedFile = { bytes: BYTES },
   fileOptions: { capacityByteCount?: number; selectFile?(): Promise<File | undefined> } = {},
 ) {
-  const server = closeAfterTest(await startModelFileServer({ '/My%20model.gguf': servedFile }));
-  const files = createMemoryModelFiles({ ...createLoopbackNetwork(), ...fileOptions });
-  const fake = createFakeModelRuntime();
+  const server = closeAfterTest(await startLlmFileServer({ '/My%20model.gguf': servedFile }));
+  const files = createMemoryLlmFiles({ ...createLoopbackNetwork(), ...fileOptions });
+  const fake = createFakeLlmRuntime();
   const { stores, services } = await createTestStores({
-    services: { modelFiles: files, modelRuntime: fake.runtime },
+    services: { llmFiles: files, llmRuntime: fake.runtime },
   });
-  const actions = stores.deviceModels.getState();
-  const getModel = () => stores.deviceModels.getState().models[0] as DeviceModel;
-  const download = (path = '/My%20model.gguf') => actions.addModelFromUrl(server.origin + path);
+  const actions = stores.deviceLlms.getState();
+  const getLlm = () => stores.deviceLlms.getState().llms[0] as DeviceLlm;
+  const download = (path = '/My%20model.gguf') => actions.addLlmFromUrl(server.origin + path);
 
   return {
-    ...{ ...fake, server, files, stores, services, actions, getModel, download },
+    ...{ ...fake, server, files, stores, services, actions, getLlm, download },
     async downloadHalf() {
       void download();
-      while (getModel().writtenByteCount < 100_000) await new Promise(setImmediate);
+      while (getLlm().writtenByteCount < 100_000) await new Promise(setImmediate);
     },
     async restartApp() {
       const restarted = await createTestStores({ services });
       await restarted.stores.providers.getState().loadProviders();
-      return restarted.stores.deviceModels;
+      return restarted.stores.deviceLlms;
     },
   };
 }
 
 describe('a download', () => {
   it('becomes a ready model with its name and size', async () => {
-    const { download, getModel } = await startDevice();
+    const { download, getLlm } = await startDevice();
 
     await download();
 
-    expect(getModel()).toMatchObject({ name: 'My model', status: 'ready', byteCount: 200_000 });
+    expect(getLlm()).toMatchObject({ name: 'My model', status: 'ready', byteCount: 200_000 });
   });
 
   it('reports its progress', async () => {
-    const { downloadHalf, getModel } = await startDevice({ bytes: BYTES, fault: 'hang' });
+    const { downloadHalf, getLlm } = await startDevice({ bytes: BYTES, fault: 'hang' });
 
     await downloadHalf();
 
-    expect(getModel()).toMatchObject({
+    expect(getLlm()).toMatchObject({
       status: 'downloading',
       writtenByteCount: 100_000,
       byteCount: 200_000,
@@ -73,12 +73,12 @@ describe('a download', () => {
   it('continues after a pause and a restart', async () => {
     const device = await startDevice({ bytes: BYTES, fault: 'hang' });
     await device.downloadHalf();
-    await device.actions.pauseDownload(device.getModel().id);
+    await device.actions.pauseDownload(device.getLlm().id);
 
     const store = await device.restartApp();
-    await store.getState().downloadModel(device.getModel().id);
+    await store.getState().downloadLlm(device.getLlm().id);
 
-    expect([device.server.rangeHeaders, store.getState().models]).toMatchObject([
+    expect([device.server.rangeHeaders, store.getState().llms]).toMatchObject([
       [undefined, 'bytes=100000-'],
       [{ status: 'ready', byteCount: 200_000 }],
     ]);
@@ -88,9 +88,9 @@ describe('a download', () => {
     const device = await startDevice({ bytes: BYTES, fault: 'hang' });
     await device.downloadHalf();
 
-    await device.actions.deleteModel(device.getModel().id);
+    await device.actions.deleteLlm(device.getLlm().id);
 
-    expect([device.getModel(), device.files.blobs.size]).toEqual([undefined, 0]);
+    expect([device.getLlm(), device.files.blobs.size]).toEqual([undefined, 0]);
   });
 
   it.each<[string, ServedFile, string]>([
@@ -98,18 +98,18 @@ describe('a download', () => {
     ['a web page', { bytes: Buffer.from('<html>Sign in</html>') }, 'notGguf'],
     ['an empty file', { bytes: new Uint8Array() }, 'notGguf'],
   ])('of %s fails and keeps no file', async (_, servedFile, code) => {
-    const { download, getModel, files } = await startDevice(servedFile);
+    const { download, getLlm, files } = await startDevice(servedFile);
 
     await download();
 
-    expect([getModel(), files.blobs.size]).toMatchObject([
+    expect([getLlm(), files.blobs.size]).toMatchObject([
       { status: 'failed', failure: { code } },
       0,
     ]);
   });
 
   it('fails when it ends at another size than the server stated', async () => {
-    const { download, getModel, files } = await startDevice();
+    const { download, getLlm, files } = await startDevice();
     files.startDownload = ({ fileName, onProgress }) => {
       files.blobs.set(fileName, new Blob([BYTES]));
       onProgress(1, 300_000);
@@ -119,26 +119,26 @@ describe('a download', () => {
 
     await download();
 
-    expect(getModel().failure).toEqual({ code: 'incomplete' });
+    expect(getLlm().failure).toEqual({ code: 'incomplete' });
   });
 
   it('states the status of a missing file', async () => {
-    const { download, getModel } = await startDevice();
+    const { download, getLlm } = await startDevice();
 
     await download('/absent.gguf');
 
-    expect(getModel().failure).toEqual({ code: 'httpError', status: 404 });
+    expect(getLlm().failure).toEqual({ code: 'httpError', status: 404 });
   });
 
   it('stops when the file and 200 MB of reserve do not fit', async () => {
-    const { download, getModel } = await startDevice(
+    const { download, getLlm } = await startDevice(
       { bytes: BYTES, fault: 'hang', statedByteCount: 900_000_000 },
       { capacityByteCount: 1_000_000_000 },
     );
 
     await download();
 
-    expect(getModel().failure).toEqual({ code: 'noSpace', missingByteCount: 100_000_000 });
+    expect(getLlm().failure).toEqual({ code: 'noSpace', missingByteCount: 100_000_000 });
   });
 
   it('keeps the screen awake until it stops', async () => {
@@ -146,7 +146,7 @@ describe('a download', () => {
     await device.downloadHalf();
     const lockCount = device.services.keepAwake.getLockCount();
 
-    await device.actions.pauseDownload(device.getModel().id);
+    await device.actions.pauseDownload(device.getLlm().id);
 
     await new Promise(setImmediate);
     expect([lockCount, device.services.keepAwake.getLockCount()]).toEqual([1, 0]);
@@ -170,11 +170,11 @@ describe('a dropped download', () => {
   }
 
   it('requests the rest by itself', async () => {
-    const { download, getModel, server } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
+    const { download, getLlm, server } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
 
     await download();
 
-    expect([server.rangeHeaders, getModel().status]).toEqual([
+    expect([server.rangeHeaders, getLlm().status]).toEqual([
       [undefined, expect.stringMatching(/^bytes=[1-9]/)],
       'ready',
     ]);
@@ -183,9 +183,9 @@ describe('a dropped download', () => {
   it.each(['Connection reset', 'HTTP 503'])(
     'waits for the user once "%s" stops all progress',
     async (message) => {
-      const { getModel, requestCount } = await dropDownload(message);
+      const { getLlm, requestCount } = await dropDownload(message);
 
-      expect([requestCount, getModel()]).toMatchObject([
+      expect([requestCount, getLlm()]).toMatchObject([
         2,
         { status: 'paused', writtenByteCount: 100_000 },
       ]);
@@ -193,31 +193,31 @@ describe('a dropped download', () => {
   );
 
   it('continues from its last byte when resumed', async () => {
-    const { actions, getModel, server } = await dropDownload();
+    const { actions, getLlm, server } = await dropDownload();
 
-    await actions.downloadModel(getModel().id);
+    await actions.downloadLlm(getLlm().id);
 
-    expect([server.rangeHeaders, getModel()]).toMatchObject([
+    expect([server.rangeHeaders, getLlm()]).toMatchObject([
       ['bytes=100000-'],
       { status: 'ready', failure: undefined },
     ]);
   });
 
   it('starts again after the server has refused the range', async () => {
-    const { actions, getModel, server } = await dropDownload('HTTP 416');
+    const { actions, getLlm, server } = await dropDownload('HTTP 416');
 
-    await actions.downloadModel(getModel().id);
+    await actions.downloadLlm(getLlm().id);
 
-    expect([server.rangeHeaders, getModel().status]).toEqual([[undefined], 'ready']);
+    expect([server.rangeHeaders, getLlm().status]).toEqual([[undefined], 'ready']);
   });
 
   it('fails and keeps no file where the platform cannot recover it', async () => {
-    const { download, getModel, files } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
+    const { download, getLlm, files } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
     files.recoverResumeData = () => undefined;
 
     await download();
 
-    expect([getModel(), files.blobs.size]).toMatchObject([
+    expect([getLlm(), files.blobs.size]).toMatchObject([
       { status: 'failed', failure: { code: 'interrupted' } },
       0,
     ]);
@@ -229,18 +229,18 @@ describe('a dropped download', () => {
 
     const store = await restartApp();
 
-    expect(store.getState().models).toMatchObject([
+    expect(store.getState().llms).toMatchObject([
       { status: 'paused', writtenByteCount: 100_000, byteCount: 200_000 },
     ]);
   });
 
   it('is installed without a request when its last byte had arrived', async () => {
-    const { actions, getModel, files, server } = await dropDownload();
-    files.blobs.set(`${getModel().id}.part`, new Blob([BYTES]));
+    const { actions, getLlm, files, server } = await dropDownload();
+    files.blobs.set(`${getLlm().id}.part`, new Blob([BYTES]));
 
-    await actions.downloadModel(getModel().id);
+    await actions.downloadLlm(getLlm().id);
 
-    expect([server.rangeHeaders, getModel().status]).toEqual([[], 'ready']);
+    expect([server.rangeHeaders, getLlm().status]).toEqual([[], 'ready']);
   });
 });
 
@@ -251,14 +251,14 @@ describe('a picked file', () => {
       capacityByteCount,
     });
     const readPrefix = jest.spyOn(device.files, 'readPrefix');
-    await device.actions.addModelFromFile();
-    return { model: device.getModel(), readPrefix };
+    await device.actions.addLlmFromFile();
+    return { llm: device.getLlm(), readPrefix };
   }
 
   it('becomes a ready model', async () => {
-    const { model } = await pickFile(new File([BYTES], '../tiny.GGUF'));
+    const { llm } = await pickFile(new File([BYTES], '../tiny.GGUF'));
 
-    expect(model).toMatchObject({ name: '../tiny', status: 'ready', byteCount: 200_000 });
+    expect(llm).toMatchObject({ name: '../tiny', status: 'ready', byteCount: 200_000 });
   });
 
   it('is read only as far as a header can reach', async () => {
@@ -268,63 +268,63 @@ describe('a picked file', () => {
   });
 
   it('is refused when it is partial', async () => {
-    const { model } = await pickFile(new File([BYTES.subarray(0, 199_000)], 'a.gguf'));
+    const { llm } = await pickFile(new File([BYTES.subarray(0, 199_000)], 'a.gguf'));
 
-    expect(model.failure).toEqual({ code: 'incomplete' });
+    expect(llm.failure).toEqual({ code: 'incomplete' });
   });
 
   it('is refused when it does not fit', async () => {
-    const { model } = await pickFile(new File([BYTES], 'a.gguf'), 200_000_000);
+    const { llm } = await pickFile(new File([BYTES], 'a.gguf'), 200_000_000);
 
-    expect(model.failure).toEqual({ code: 'noSpace', missingByteCount: 200_000 });
+    expect(llm.failure).toEqual({ code: 'noSpace', missingByteCount: 200_000 });
   });
 
   it('adds nothing when the picker is cancelled', async () => {
-    expect((await pickFile(undefined)).model).toBeUndefined();
+    expect((await pickFile(undefined)).llm).toBeUndefined();
   });
 });
 
 describe('a ready model', () => {
-  async function activateModel() {
+  async function activateLlm() {
     const device = await startDevice();
     await device.download();
     const { providers } = device.stores;
-    await providers.getState().activateDeviceModel(device.getModel().id);
-    const removeModel = () => providers.getState().removeDeviceModel(device.getModel().id);
-    return { ...device, removeModel, getProvider: () => providers.getState().activeProvider };
+    await providers.getState().activateDeviceLlm(device.getLlm().id);
+    const removeLlm = () => providers.getState().removeDeviceLlm(device.getLlm().id);
+    return { ...device, removeLlm, getProvider: () => providers.getState().activeProvider };
   }
 
   it('is a private provider with a small context', async () => {
-    const { getProvider } = await activateModel();
+    const { getProvider } = await activateLlm();
 
     expect(getProvider()).toMatchObject({ isPrivate: true, client: { contextSize: 'small' } });
   });
 
   it('is released before its file is deleted', async () => {
-    const { getProvider, waitForCompletion, removeModel, files, events } = await activateModel();
+    const { getProvider, waitForCompletion, removeLlm, files, events } = await activateLlm();
     void getProvider()?.client.chat([], [], new AbortController().signal);
     await waitForCompletion();
     files.deleteFile = (fileName) => fileName.endsWith('.gguf') && events.push('delete');
 
-    await removeModel();
+    await removeLlm();
 
     expect(events).toEqual(['load', 'complete', 'stop', 'release', 'delete']);
   });
 
   it('is no longer the provider once deleted', async () => {
-    const { getProvider, removeModel } = await activateModel();
+    const { getProvider, removeLlm } = await activateLlm();
 
-    await removeModel();
+    await removeLlm();
 
     expect(getProvider()).toBeUndefined();
   });
 
   it('is not ready after the system has purged its file', async () => {
-    const { files, restartApp } = await activateModel();
+    const { files, restartApp } = await activateLlm();
     files.blobs.clear();
 
     const store = await restartApp();
 
-    expect(store.getState().models).toMatchObject([{ failure: { code: 'missing' } }]);
+    expect(store.getState().llms).toMatchObject([{ failure: { code: 'missing' } }]);
   });
 });

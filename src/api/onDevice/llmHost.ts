@@ -1,12 +1,7 @@
 import { logRejection } from '../../logging/log';
-import type {
-  ChatResult,
-  ModelClient,
-  ModelFailure,
-  TextListener,
-} from '../../services/modelClient';
-import type { ModelFileService } from '../../services/modelFiles';
-import type { CompletionRequest, ModelRuntime, RuntimeContext } from '../../services/modelRuntime';
+import type { ChatResult, ModelClient, LlmFailure, TextListener } from '../../services/modelClient';
+import type { LlmFileService } from '../../services/llmFiles';
+import type { CompletionRequest, LlmRuntime, RuntimeContext } from '../../services/llmRuntime';
 import { captureFailure, FailureError, getErrorMessage } from '../failureError';
 import { REQUEST_TIMEOUT_MS } from '../httpTransport';
 import {
@@ -29,15 +24,15 @@ const MAX_MEMORY_FRACTION = 0.5;
 /** No token arrives while the prompt is evaluated, which can take minutes without a GPU. */
 const FIRST_TOKEN_TIMEOUT_MS = 300_000;
 
-const UNLOADED_FAILURE: ModelFailure = {
+const UNLOADED_FAILURE: LlmFailure = {
   code: 'providerError',
   detail: 'The AI model was unloaded before it finished. Keep Lintel open while it works.',
 };
-const MISSING_FILE_FAILURE: ModelFailure = {
+const MISSING_FILE_FAILURE: LlmFailure = {
   code: 'providerError',
   detail: 'The AI model is no longer on this device. Add it again under AI provider.',
 };
-const OVERSIZED_FILE_FAILURE: ModelFailure = {
+const OVERSIZED_FILE_FAILURE: LlmFailure = {
   code: 'providerError',
   detail: "This AI model needs more than half of this device's memory. Choose a smaller one.",
 };
@@ -48,21 +43,21 @@ interface Call {
   end(result: ChatResult): void;
 }
 
-export interface ModelHost {
+export interface LlmHost {
   createClient(fileName: string): ModelClient;
   /** Fails the pending calls, and resolves when the model's memory is free. */
-  releaseModel(): Promise<void>;
+  releaseLlm(): Promise<void>;
 }
 
 /**
  * Keeps at most one model in memory and runs one completion at a time.
  * `onLoadProgress` receives a fraction while a model loads, and then undefined.
  */
-export function createModelHost(
-  runtime: ModelRuntime,
-  files: ModelFileService,
+export function createLlmHost(
+  runtime: LlmRuntime,
+  files: LlmFileService,
   onLoadProgress: (fraction: number | undefined) => void,
-): ModelHost {
+): LlmHost {
   const pendingCalls = new Set<Call>();
   let loaded: { fileName: string; context: RuntimeContext } | undefined;
   let runningCall: Call | undefined;
@@ -104,7 +99,7 @@ export function createModelHost(
     }
   }
 
-  function failCall(call: Call, failure: ModelFailure): void {
+  function failCall(call: Call, failure: LlmFailure): void {
     call.end({ isOk: false, failure });
     if (call === runningCall) void loaded?.context.stopCompletion();
   }
@@ -184,7 +179,7 @@ export function createModelHost(
         }),
     }),
 
-    releaseModel() {
+    releaseLlm() {
       for (const call of [...pendingCalls]) failCall(call, UNLOADED_FAILURE);
       return enqueueTask(unloadContext);
     },

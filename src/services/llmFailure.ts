@@ -1,11 +1,11 @@
-import type { ModelFailure } from './modelClient';
+import type { LlmFailure } from './modelClient';
 
 export interface FailureDescription {
   title: string;
   detail?: string;
 }
 
-export function describeModelFailure(failure: ModelFailure): FailureDescription {
+export function describeLlmFailure(failure: LlmFailure): FailureDescription {
   switch (failure.code) {
     case 'keyRejected':
       return { title: 'Key rejected', detail: 'Check the API key under AI provider.' };

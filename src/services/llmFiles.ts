@@ -23,7 +23,7 @@ export interface PickedFile {
 }
 
 /** One directory of model files, outside the device's backup. The system may purge it. */
-export interface ModelFileService {
+export interface LlmFileService {
   getAvailableByteCount(): number;
   /** Undefined when the file does not exist. */
   getByteCount(fileName: string): number | undefined;

@@ -10,50 +10,46 @@ import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { TextField } from '../ui/TextField';
 import { ConnectionNotice } from './ConnectionNotice';
-import { DeviceModelRow } from './DeviceModelRow';
+import { DeviceLlmRow } from './DeviceLlmRow';
 import { FormActions, FormButton } from './FormActions';
-import { ModelLoadProgress } from './ModelLoadProgress';
+import { LlmLoadProgress } from './LlmLoadProgress';
 import { ProviderCard } from './ProviderCard';
 import { useConnectionTest } from './useConnectionTest';
 import { useStorageAction } from './useStorageAction';
 
-interface DeviceModelsPanelProps {
+interface DeviceLlmsPanelProps {
   title: string | undefined;
   downloadUrl: string;
   onChangeDownloadUrl(text: string): void;
 }
 
-function ModelTest({ modelId }: { modelId: string }) {
-  const { createClient } = useStores().deviceModels.getState();
+function LlmTest({ llmId }: { llmId: string }) {
+  const { createClient } = useStores().deviceLlms.getState();
   const { state, startTest, resetTest } = useConnectionTest();
   return (
     <>
-      <ModelLoadProgress />
+      <LlmLoadProgress />
       <ConnectionNotice state={state} onStop={resetTest} />
       <Button
         label="Test the model in use"
         icon="pulse-outline"
         isBusy={state.status === 'testing'}
-        onPress={() => startTest(createClient(modelId))}
+        onPress={() => startTest(createClient(llmId))}
       />
     </>
   );
 }
 
-export function DeviceModelsPanel({
-  title,
-  downloadUrl,
-  onChangeDownloadUrl,
-}: DeviceModelsPanelProps) {
-  const { providers, deviceModels } = useStores();
-  const { models, addModelFromUrl, addModelFromFile } = useStore(deviceModels);
-  const activeModelId = useStore(
+export function DeviceLlmsPanel({ title, downloadUrl, onChangeDownloadUrl }: DeviceLlmsPanelProps) {
+  const { providers, deviceLlms } = useStores();
+  const { llms, addLlmFromUrl, addLlmFromFile } = useStore(deviceLlms);
+  const activeLlmId = useStore(
     providers,
     ({ configs }) => configs.find(({ kind, active }) => active && kind === 'onDevice')?.model,
   );
   const runAction = useStorageAction();
   const [urlError, setUrlError] = useState<string>();
-  const activeModel = models.find(({ id, status }) => id === activeModelId && status === 'ready');
+  const activeLlm = llms.find(({ id, status }) => id === activeLlmId && status === 'ready');
 
   function startDownload() {
     const { data: url, error } = DOWNLOAD_URL_SCHEMA.safeParse(downloadUrl);
@@ -61,24 +57,24 @@ export function DeviceModelsPanel({
     if (!url) return;
     Keyboard.dismiss();
     onChangeDownloadUrl('');
-    void addModelFromUrl(url);
+    void addLlmFromUrl(url);
   }
 
   return (
     <ProviderCard title={title} privacy={describePrivacy({ kind: 'onDevice' })}>
       <RowGroup>
-        {models.length === 0 && (
+        {llms.length === 0 && (
           <EmptyState
             icon="cube-outline"
             title="No models yet"
             detail="Add a chat model in GGUF format. Choose one that is well under half of this device's memory."
           />
         )}
-        {models.map((model) => (
-          <DeviceModelRow key={model.id} model={model} isActive={model === activeModel} />
+        {llms.map((llm) => (
+          <DeviceLlmRow key={llm.id} llm={llm} isActive={llm === activeLlm} />
         ))}
       </RowGroup>
-      {activeModel && <ModelTest key={activeModel.id} modelId={activeModel.id} />}
+      {activeLlm && <LlmTest key={activeLlm.id} llmId={activeLlm.id} />}
       <TextField
         label="Model address"
         placeholder="https://…/model.gguf"
@@ -99,7 +95,7 @@ export function DeviceModelsPanel({
         <FormButton
           label="Choose file"
           icon="document-outline"
-          onPress={() => runAction("Couldn't open the file", addModelFromFile)}
+          onPress={() => runAction("Couldn't open the file", addLlmFromFile)}
         />
         <FormButton
           variant="primary"

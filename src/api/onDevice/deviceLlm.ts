@@ -8,7 +8,7 @@ const FAILURE_SCHEMA = z.discriminatedUnion('code', [
   z.object({ code: z.literal('noSpace'), missingByteCount: z.number() }),
 ]);
 
-export const DEVICE_MODEL_SCHEMA = z.object({
+export const DEVICE_LLM_SCHEMA = z.object({
   id: z.uuid(),
   name: z.string(),
   /** Absent for a picked file. */
@@ -21,20 +21,20 @@ export const DEVICE_MODEL_SCHEMA = z.object({
   failure: FAILURE_SCHEMA.optional(),
 });
 
-export type DeviceModel = z.infer<typeof DEVICE_MODEL_SCHEMA>;
-export type DeviceModelFailure = z.infer<typeof FAILURE_SCHEMA>;
+export type DeviceLlm = z.infer<typeof DEVICE_LLM_SCHEMA>;
+export type DeviceLlmFailure = z.infer<typeof FAILURE_SCHEMA>;
 
 /** File names come from the id, so no text from a server or a user becomes a path. */
-export function getFileName(modelId: string): string {
-  return `${modelId}.gguf`;
+export function getFileName(llmId: string): string {
+  return `${llmId}.gguf`;
 }
 
 /** A file has this name until it has been verified. */
-export function getPartialFileName(modelId: string): string {
-  return `${modelId}.part`;
+export function getPartialFileName(llmId: string): string {
+  return `${llmId}.part`;
 }
 
-export function formatModelName(fileName: string): string {
+export function formatLlmName(fileName: string): string {
   return fileName.replace(/\.gguf$/i, '') || 'Model';
 }
 
@@ -43,9 +43,9 @@ export function getNameFromUrl(url: string): string {
   const { pathname, hostname } = new URL(url);
   const segment = pathname.split('/').findLast((name) => /\.gguf$/i.test(name)) ?? hostname;
   try {
-    return formatModelName(decodeURIComponent(segment));
+    return formatLlmName(decodeURIComponent(segment));
   } catch (error) {
     logError("Decoding a model's address failed", error);
-    return formatModelName(segment);
+    return formatLlmName(segment);
   }
 }

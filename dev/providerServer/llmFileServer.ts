@@ -43,7 +43,7 @@ export interface ServedFile {
 }
 
 /** Serves `files` by path on loopback, with Range support. Any other path is a 404. */
-export async function startModelFileServer(files: Record<string, ServedFile>) {
+export async function startLlmFileServer(files: Record<string, ServedFile>) {
   const rangeHeaders: (string | undefined)[] = [];
   const server = await startLoopbackServer(({ url = '', headers: { range } }, response) => {
     rangeHeaders.push(range);

@@ -7,8 +7,8 @@ import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
 
 /** Renders only while an on-device model is being loaded into memory. */
-export function ModelLoadProgress() {
-  const fraction = useStore(useStores().deviceModels, (state) => state.loadFraction);
+export function LlmLoadProgress() {
+  const fraction = useStore(useStores().deviceLlms, (state) => state.loadFraction);
   if (fraction === undefined) return null;
   return (
     <View style={styles.progress}>

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, DownloadTask, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { DownloadRequest, FileDownload, ModelFileService } from '../services/modelFiles';
+import type { DownloadRequest, FileDownload, LlmFileService } from '../services/llmFiles';
 
 /** The cache is the only location that iOS leaves out of a backup without native code. */
 function getFile(fileName: string): File {
@@ -56,7 +56,7 @@ function startDownload(request: DownloadRequest): FileDownload {
   };
 }
 
-export const deviceModelFiles: ModelFileService = {
+export const deviceLlmFiles: LlmFileService = {
   getAvailableByteCount: () => Paths.availableDiskSpace,
   getUri: (fileName) => getFile(fileName).uri,
   renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),

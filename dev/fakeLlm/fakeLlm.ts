@@ -1,4 +1,4 @@
-import type { ChatResult, ModelClient, ModelFailure } from '../../src/services/modelClient';
+import type { ChatResult, ModelClient, LlmFailure } from '../../src/services/modelClient';
 import { getDemoReply } from './demoScript';
 import { toChatResult } from './scriptedReply';
 
@@ -6,7 +6,7 @@ const REPLY_DELAY_MS = 500;
 const TIMEOUT_MS = 60_000;
 const RATE_LIMIT_DELAY_MS = 10_000;
 
-export const FAKE_MODEL_LABELS = {
+export const FAKE_LLM_LABELS = {
   scripted: 'Scripted tool calls',
   keyRejected: '401 Unauthorized',
   rateLimited: '429 Too Many Requests',
@@ -14,9 +14,9 @@ export const FAKE_MODEL_LABELS = {
   connectionRefused: 'Connection refused',
 };
 
-export type FakeModelBehavior = keyof typeof FAKE_MODEL_LABELS;
+export type FakeLlmBehavior = keyof typeof FAKE_LLM_LABELS;
 
-function toFailure(failure: ModelFailure): ChatResult {
+function toFailure(failure: LlmFailure): ChatResult {
   return { isOk: false, failure };
 }
 
@@ -35,13 +35,10 @@ function delayResult(
 }
 
 /** A model that needs no network. `rateLimited` refuses the first call of each run only. */
-export function createFakeModel(
-  behavior: FakeModelBehavior,
-  delayMs = REPLY_DELAY_MS,
-): ModelClient {
+export function createFakeLlm(behavior: FakeLlmBehavior, delayMs = REPLY_DELAY_MS): ModelClient {
   const limitedSignals = new WeakSet<AbortSignal>();
 
-  function getFailure(signal: AbortSignal): ModelFailure | undefined {
+  function getFailure(signal: AbortSignal): LlmFailure | undefined {
     switch (behavior) {
       case 'scripted':
         return undefined;
