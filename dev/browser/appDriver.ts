@@ -3,12 +3,14 @@ import type { Locator } from 'playwright-core';
 import { getCenter, type Point } from '../../src/geometry/bounds';
 import { TABLE_NAMES, type Model } from '../../src/model/records';
 import type { Automation } from '../AutomationBridge';
+import type { Installer } from '../createBrowserApp';
 import type { DevSettings } from '../devControls';
 import { launchChromium } from './chromium';
 import { createPenInput } from './penInput';
 import { createTouchInput } from './touchInput';
 
 declare const lintel: Automation;
+declare const lintelInstaller: Installer;
 
 const ACTION_TIMEOUT_MS = 45_000;
 const LOAD_TIMEOUT_MS = 180_000;
@@ -29,13 +31,13 @@ export interface LaunchOptions extends Partial<DevSettings> {
 
 export type AppDriver = Awaited<ReturnType<typeof launchApp>>;
 
+function serializeDevSettings({ size, pixelRatio, loadTimeoutMs, ...settings }: LaunchOptions) {
+  return JSON.stringify({ isMenuHidden: true, ...settings });
+}
+
 /** Opens the dev entry point, freshly installed, in a touch-enabled Chromium. */
-export async function launchApp({
-  size = 'landscape',
-  pixelRatio = 1,
-  loadTimeoutMs = LOAD_TIMEOUT_MS,
-  ...devSettings
-}: LaunchOptions = {}) {
+export async function launchApp(options: LaunchOptions = {}) {
+  const { size = 'landscape', pixelRatio = 1, loadTimeoutMs = LOAD_TIMEOUT_MS } = options;
   const url = process.env.LINTEL_URL ?? 'http://localhost:8081';
   const browser = await launchChromium();
   const page = await browser.newPage({
@@ -56,19 +58,46 @@ export async function launchApp({
   });
   // Without Metro's sockets, saving a source file does not reload the page in mid-test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  // React's development build calls these for every element and render, only to feed DevTools.
+  await page.addInitScript(() => {
+    Object.assign(console, { createTask: undefined, timeStamp: undefined });
+  });
   await page.addInitScript(
     (settings) =>
       localStorage.setItem('lintel.dev', localStorage.getItem('lintel.dev') ?? settings),
-    JSON.stringify({ isMenuHidden: true, ...devSettings }),
+    serializeDevSettings(options),
   );
 
-  async function loadPage() {
-    await page.goto(url, { timeout: loadTimeoutMs });
+  async function waitForStart() {
     await page.waitForFunction(
       () => 'lintel' in globalThis && lintel.stores.library.getState().status !== 'loading',
       undefined,
       { timeout: loadTimeoutMs },
     );
+  }
+
+  async function loadPage() {
+    await page.goto(url, { timeout: loadTimeoutMs });
+    await waitForStart();
+  }
+
+  /** Deletes the app's data, resets the browser's emulation, and starts the app in the same page. */
+  async function reinstallApp(nextOptions: LaunchOptions) {
+    await page.evaluate(() => lintelInstaller.uninstallApp());
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.context().clearPermissions();
+    await page.context().setOffline(false);
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize(WINDOW_SIZES[nextOptions.size ?? 'landscape']);
+    // The resize event is dispatched before the next frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    consoleErrors.length = 0;
+    externalRequestUrls.length = 0;
+    await page.evaluate((settings) => {
+      localStorage.setItem('lintel.dev', settings);
+      return lintelInstaller.installApp();
+    }, serializeDevSettings(nextOptions));
+    await waitForStart();
   }
 
   try {
@@ -89,6 +118,7 @@ export async function launchApp({
   return {
     page,
     size,
+    pixelRatio,
     touch: createTouchInput(await page.context().newCDPSession(page)),
     pen: createPenInput(await page.context().newCDPSession(page)),
     consoleErrors,
@@ -98,6 +128,7 @@ export async function launchApp({
     tapLabel: (label: string | RegExp) => getByLabel(label).tap(),
     waitForText: (text: string | RegExp) => getByText(text).waitFor(),
     reload: loadPage,
+    reinstall: reinstallApp,
     close: () => browser.close(),
 
     async getCenterOf(locator: Locator): Promise<Point> {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
-import { launchApp } from './appDriver';
+import { closeSharedPage, runInFreshApp } from './sharedPage';
 
 const START_TIMEOUT_MS = 120_000;
 const COLD_BUNDLE_TIMEOUT_MS = 900_000;
@@ -33,7 +33,7 @@ async function waitUntilReachable(url: string): Promise<void> {
 
 /** Runs `task` against the server named by LINTEL_URL, or else against its own `npm run dev`. */
 export async function runWithDevServer<Result>(task: () => Promise<Result>): Promise<Result> {
-  if (process.env.LINTEL_URL) return task();
+  if (process.env.LINTEL_URL) return task().finally(closeSharedPage);
 
   const port = await findFreePort();
   const server = spawn('npm', ['run', '-s', 'dev', '--', '--port', String(port)], {
@@ -45,8 +45,8 @@ export async function runWithDevServer<Result>(task: () => Promise<Result>): Pro
     process.env.LINTEL_URL = `http://localhost:${port}`;
     await waitUntilReachable(process.env.LINTEL_URL);
     // The first load builds the bundles, which must not count against a test's timeout.
-    await (await launchApp({ loadTimeoutMs: COLD_BUNDLE_TIMEOUT_MS })).close();
-    return await task();
+    await runInFreshApp({ loadTimeoutMs: COLD_BUNDLE_TIMEOUT_MS }, async () => undefined);
+    return await task().finally(closeSharedPage);
   } finally {
     if (server.pid) process.kill(-server.pid);
   }

@@ -2,8 +2,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { launchApp, WINDOW_SIZES, type WindowSizeName } from '../browser/appDriver';
+import { WINDOW_SIZES, type AppDriver, type WindowSizeName } from '../browser/appDriver';
 import { runWithDevServer } from '../browser/devServer';
+import { runInFreshApp } from '../browser/sharedPage';
 import { enlargeText, findControlFaults } from './pageInspection';
 import type { Scene } from './scene';
 
@@ -21,8 +22,8 @@ const { values, positionals: namePrefixes } = parseArgs({
   },
 });
 
-async function captureScene(scene: Scene, size: WindowSizeName): Promise<void> {
-  const app = await launchApp({ ...scene.options, size, pixelRatio: Number(values.scale) });
+async function captureScene(scene: Scene, app: AppDriver): Promise<void> {
+  const { size } = app;
   try {
     await scene.run(app, async (stateName) => {
       for (const colorScheme of values.theme as ('light' | 'dark')[]) {
@@ -40,15 +41,13 @@ async function captureScene(scene: Scene, size: WindowSizeName): Promise<void> {
         console.error(`${scene.name}-${stateName}-${size}: ${fault}`);
     });
   } catch (error) {
-    process.exitCode = 1;
-    console.error(`scene ${scene.name} failed at size ${size}:`, error);
     await app.page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${scene.name}-failure-${size}.png`),
     });
+    throw error;
   } finally {
     for (const message of app.consoleErrors)
       console.error(`console error in ${scene.name}: ${message}`);
-    await app.close();
   }
 }
 
@@ -71,6 +70,14 @@ async function loadScenes(): Promise<Scene[]> {
 
 void runWithDevServer(async () => {
   for (const scene of await loadScenes()) {
-    for (const size of values.size as WindowSizeName[]) await captureScene(scene, size);
+    for (const size of values.size as WindowSizeName[]) {
+      const options = { ...scene.options, size, pixelRatio: Number(values.scale) };
+      try {
+        await runInFreshApp(options, (app) => captureScene(scene, app));
+      } catch (error) {
+        process.exitCode = 1;
+        console.error(`scene ${scene.name} failed at size ${size}:`, error);
+      }
+    }
   }
 });

@@ -1,27 +1,25 @@
-import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
-import path from 'node:path';
+import { createRequire } from 'node:module';
+import { after, describe } from 'node:test';
 
 import { runWithDevServer } from '../../dev/browser/devServer';
 
+const loadModule = createRequire(__filename);
+
 /** Arguments select test files by name prefix. */
 const namePrefixes = process.argv.slice(2);
-const testPaths = readdirSync(__dirname)
+const fileNames = readdirSync(__dirname)
   .filter((fileName) => fileName.endsWith('.test.ts'))
   .filter(
     (fileName) =>
       namePrefixes.length === 0 || namePrefixes.some((prefix) => fileName.startsWith(prefix)),
-  )
-  .map((fileName) => path.join(__dirname, fileName));
+  );
 
-void runWithDevServer(async () => {
-  const nodeArguments = [
-    '--import',
-    'tsx',
-    '--test',
-    '--test-concurrency=1',
-    '--test-reporter=spec',
-  ];
-  process.exitCode =
-    spawnSync(process.execPath, [...nodeArguments, ...testPaths], { stdio: 'inherit' }).status ?? 1;
-});
+// All files run in this process, so that they share one page.
+void runWithDevServer(
+  () =>
+    new Promise((resolve) => {
+      for (const fileName of fileNames) describe(fileName, () => void loadModule(`./${fileName}`));
+      after(resolve);
+    }),
+);

@@ -2,7 +2,8 @@ import { expect } from 'expect';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 
-import { launchApp, type AppDriver, type LaunchOptions } from '../../../dev/browser/appDriver';
+import type { AppDriver, LaunchOptions } from '../../../dev/browser/appDriver';
+import { runInFreshApp } from '../../../dev/browser/sharedPage';
 
 const ASSERTION_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
@@ -13,21 +14,20 @@ export function testApp(
   options: LaunchOptions,
   body: (app: AppDriver) => Promise<void>,
 ): void {
-  test(title, async () => {
-    const app = await launchApp(options);
-    try {
-      await body(app);
-      expect(app.consoleErrors).toEqual([]);
-      expect(app.externalRequestUrls).toEqual([]);
-    } catch (error) {
-      await app.page.screenshot({
-        path: `artifacts/e2e-failures/${title.replace(/\W+/g, '-')}.png`,
-      });
-      throw error;
-    } finally {
-      await app.close();
-    }
-  });
+  test(title, () =>
+    runInFreshApp(options, async (app) => {
+      try {
+        await body(app);
+        expect(app.consoleErrors).toEqual([]);
+        expect(app.externalRequestUrls).toEqual([]);
+      } catch (error) {
+        await app.page.screenshot({
+          path: `artifacts/e2e-failures/${title.replace(/\W+/g, '-')}.png`,
+        });
+        throw error;
+      }
+    }),
+  );
 }
 
 /** Repeats `assertion` until it passes, and rethrows its last failure at the timeout. */
