@@ -14,6 +14,23 @@ const NATIVE_PACKAGES = [
 
 const IGNORED_PATHS = ['/node_modules/', '<rootDir>/test/e2e/', '<rootDir>/test/conformance/'];
 
+/** Reading a global from Jest's sandbox is slow, so each module receives these as parameters. */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Infinity',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+];
+
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' }, swcrc: false }];
+
 function createTransformIgnorePatterns(packages) {
   return [`/node_modules/(?!(${packages.join('|')}))`];
 }
@@ -25,11 +42,9 @@ const nodeProject = {
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
   testPathIgnorePatterns: IGNORED_PATHS,
   setupFilesAfterEnv: ['<rootDir>/test/support/tableEquality.ts'],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-  transformIgnorePatterns: createTransformIgnorePatterns([
-    ...ESM_PACKAGES,
-    '@shopify/react-native-skia',
-  ]),
+  transform: { '\\.[jt]sx?$': SWC_TRANSFORM },
+  transformIgnorePatterns: createTransformIgnorePatterns(ESM_PACKAGES),
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
 
 /** Rendered components, in `*.test.tsx`. */
