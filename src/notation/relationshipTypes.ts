@@ -63,7 +63,7 @@ export const RELATIONSHIP_DEFINITIONS: Record<RelationshipType, RelationshipDefi
     sourceMarker: 'dot',
     targetMarker: 'filledArrow',
     phrase: 'is assigned to',
-    inversePhrase: 'is assigned',
+    inversePhrase: 'is assigned from',
   },
   realization: {
     label: 'Realization',

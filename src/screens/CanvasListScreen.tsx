@@ -74,11 +74,6 @@ export function CanvasListScreen() {
   const hasSearchRow = !isWide && (summaries.length > MAX_COUNT_WITHOUT_SEARCH || query !== '');
   const buttons = (
     <>
-      <IconButton
-        icon="clipboard-outline"
-        label="Paste cells as a new canvas"
-        onPress={() => rowImports.getState().pasteCells({})}
-      />
       <Button label="Import" icon="download-outline" onPress={startImport} />
       <Button
         label="New canvas"
@@ -152,7 +147,11 @@ export function CanvasListScreen() {
         emptyState={renderEmptyState()}
         renderFooter={(cardWidth) =>
           query === '' && library.status !== 'loading' ? (
-            <TemplateGallery cardWidth={cardWidth} onSelect={actions.createFromTemplate} />
+            <TemplateGallery
+              cardWidth={cardWidth}
+              onSelect={actions.createFromTemplate}
+              onPasteCells={() => rowImports.getState().pasteCells({})}
+            />
           ) : null
         }
         header={

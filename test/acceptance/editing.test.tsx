@@ -259,7 +259,7 @@ it('shows the first-canvas hint on a canvas that starts with elements', async ()
     buildModel({ elements: { A: 'Node', B: 'Node' }, relationships: [['A', 'flow', 'B']] }),
   );
 
-  expect(await screen.findByText(/^Drag in an element/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Tap an element, then/)).toBeOnTheScreen();
 });
 
 it('shows no hint on a canvas of six elements', async () => {
@@ -268,7 +268,7 @@ it('shows no hint on a canvas of six elements', async () => {
   await app.openModel(buildModelOfSize(6));
 
   await screen.findByLabelText('Undo');
-  expect(screen.queryByText(/^Drag in an element/)).toBeNull();
+  expect(screen.queryByText(/^Tap an element, then/)).toBeNull();
 });
 
 it('keeps Back in the header while a canvas opens', async () => {

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 
 import { createEmptyModel } from '../../../src/model/defaults';
+import { FREE_MAX_ELEMENT_COUNT } from '../../../src/model/limits';
 import { buildStarterModel } from '../../../src/model/templates/starterModel';
+import { generateModel } from '../../benchmarks/generatedModel';
 import type { Automation } from '../../AutomationBridge';
 import type { AppDriver } from '../../browser/appDriver';
 import { createCanvasDriver } from '../../browser/canvasDriver';
@@ -36,6 +38,18 @@ async function openUnavailableCanvas(app: AppDriver, isFailing: boolean): Promis
     });
   }, isFailing);
   await app.tapLabel('Open Order to delivery');
+}
+
+/** Holds a transaction open, behind which a save waits. Returns the function that ends it. */
+async function suspendSaving(app: AppDriver): Promise<() => Promise<void>> {
+  const transaction = await app.page.evaluateHandle(() => {
+    const controller = new AbortController();
+    void lintel.stores.database.runTransaction(
+      () => new Promise((resolve) => controller.signal.addEventListener('abort', resolve)),
+    );
+    return controller;
+  });
+  return () => transaction.evaluate((controller) => controller.abort());
 }
 
 /** A phone in landscape, and an iPad in split view. */
@@ -100,6 +114,17 @@ export default [
       await captureState('empty');
       await tapToolbarAction(app, 'Share');
       await captureState('share-menu');
+    },
+  },
+  {
+    name: 'editor-limit',
+    options: { tier: 'free' },
+    async run(app, captureState) {
+      await openModel(app, generateModel({ elementCount: FREE_MAX_ELEMENT_COUNT }));
+      await openPaletteGroup(app, 'Business');
+      await app.tapLabel('Business actor');
+      await app.waitForText('Element limit reached');
+      await captureState('toast');
     },
   },
   {
@@ -175,6 +200,8 @@ export default [
       await canvas.dragFromConnectHandle('Order', 'Billing');
       await waitForSheet(app, 'Reverse');
       await captureState('only');
+      await tapInSheet(app, 'Reverse');
+      await captureState('reversed');
     },
   },
   {
@@ -205,6 +232,12 @@ export default [
     async run(app, captureState) {
       await openModel(app, createSampleModel());
       await app.waitForText('Saved · 13 elements');
+      await captureState('saved');
+      const resumeSaving = await suspendSaving(app);
+      await tapToolbarAction(app, 'Snap');
+      await app.waitForText('Saving… · 13 elements');
+      await captureState('saving');
+      await resumeSaving();
       await app.setDevSettings({ isSaveFailing: true });
       await tapToolbarAction(app, 'Snap');
       await app.getByLabel('Retry').waitFor();

@@ -4,15 +4,17 @@ import { ElementTile } from '../../canvas/ElementTile';
 import { TEMPLATES, type Template } from '../../model/templates/templates';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
 
 interface TemplateGalleryProps {
   cardWidth: number;
   onSelect(template: Template): void;
+  onPasteCells(): void;
 }
 
-export function TemplateGallery({ cardWidth, onSelect }: TemplateGalleryProps) {
+export function TemplateGallery({ cardWidth, onSelect, onPasteCells }: TemplateGalleryProps) {
   return (
     <View style={styles.gallery}>
       <AppText role="heading" variant="sectionTitle">
@@ -39,6 +41,13 @@ export function TemplateGallery({ cardWidth, onSelect }: TemplateGalleryProps) {
           </Card>
         ))}
       </View>
+      <Button
+        variant="link"
+        icon="clipboard-outline"
+        label="Paste cells as a new canvas"
+        onPress={onPasteCells}
+        style={styles.pasteButton}
+      />
     </View>
   );
 }
@@ -46,6 +55,7 @@ export function TemplateGallery({ cardWidth, onSelect }: TemplateGalleryProps) {
 const styles = StyleSheet.create({
   gallery: { gap: SPACING.lg, marginTop: SPACING.sm },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
+  pasteButton: { alignSelf: 'flex-start', maxWidth: '100%' },
   content: { gap: 2, padding: SPACING.lg - 2 },
   tiles: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.xs + 2 },
 });

@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useTier } from '../../hooks/useTier';
 import { estimateTextWidth } from '../../layout/labels/textMetrics';
 import { isShapeType, type NodeType } from '../../model/editing/creation';
@@ -20,7 +21,7 @@ const MAX_LABEL_SCALE = 1.3;
 
 /** Tiles widen with large text, so that no word of a label is split. */
 export function useTileScale(): number {
-  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_LABEL_SCALE);
+  return useTextScale(MAX_LABEL_SCALE);
 }
 
 /** A label with a word wider than LABEL_WIDTH, such as "Communication", is set smaller. */

@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAnchor } from '../../../hooks/useAnchor';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useTextScale } from '../../../hooks/useTextScale';
 import type { MenuItem } from '../../../stores/app/feedbackStore';
 import { createStyleHook } from '../../../theme/theme';
-import {
-  FONT_FAMILIES,
-  MAX_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-} from '../../../theme/tokens';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
@@ -21,8 +16,7 @@ const MAX_INDENTED_DEPTH = 5;
 
 /** All rows have this height, so that a list can scroll to any row without measuring. */
 export function useTreeRowHeight(): number {
-  const { fontScale } = useWindowDimensions();
-  return Math.ceil(MIN_TOUCH_SIZE * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
+  return Math.ceil(MIN_TOUCH_SIZE * useTextScale());
 }
 
 export interface TreeRowProps extends Omit<TouchableProps, 'children' | 'style' | 'ref'> {

@@ -39,14 +39,14 @@ export function ActionButtons({ list, hasTitles }: { list: ActionList; hasTitles
 export function ChatButton() {
   const styles = useStyles();
   const { runAction } = useActions();
-  const { title, isActive } = useActionStatus('chat');
+  const { title, isActive, isLocked } = useActionStatus('chat');
   const isAgentWorking = useChatEntry((entry) => entry.chat !== undefined && isRunning(entry.chat));
   return (
     <Button
       aria-label={title}
       label={isAgentWorking && !isActive ? 'Working…' : title}
-      icon="sparkles"
-      variant={isActive ? 'tinted' : 'primary'}
+      icon={isLocked ? 'lock-closed' : 'sparkles'}
+      variant={isActive || isLocked ? 'tinted' : 'primary'}
       aria-selected={isActive}
       onPress={() => runAction('chat')}
       style={styles.chatButton}

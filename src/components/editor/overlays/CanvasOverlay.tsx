@@ -60,7 +60,7 @@ function HintBar() {
   return (
     <FloatingBar
       icon="bulb-outline"
-      text="Drag in an element. Tap its green “+” to connect it. Double-tap to rename."
+      text="Tap an element, then its green “+” to connect it. Double-tap to rename."
     >
       <Button
         variant="link"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '../../../hooks/useTextScale';
 import type { SettingName } from '../../../model/appearance/appearanceSettings';
 import type { MenuItem } from '../../../stores/app/feedbackStore';
 import { createStyleHook } from '../../../theme/theme';
@@ -12,13 +13,15 @@ import type { Choice } from './appearanceChoices';
 import type { AppearanceControls } from './useAppearance';
 
 export const MIXED_LABEL = 'Mixed';
+/** Holds the longest name, so that the controls line up. */
+const NAME_WIDTH = 88;
 
 /** A name beside its control. With large text the control moves below the name. */
 function SettingRow({ label, children }: { label: string; children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <AppText aria-hidden style={styles.name}>
+      <AppText aria-hidden style={{ minWidth: NAME_WIDTH * useTextScale() }}>
         {label}
       </AppText>
       <View style={styles.controls}>{children}</View>
@@ -117,7 +120,6 @@ const useStyles = createStyleHook((colors) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  name: { minWidth: 84 },
   controls: { flexGrow: 1, flexShrink: 1, flexBasis: 150, flexDirection: 'row', gap: SPACING.xs },
   select: { flex: 1 },
   toggle: {

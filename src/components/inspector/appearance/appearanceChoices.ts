@@ -53,7 +53,7 @@ export const CHOICES = {
     ],
     formatPoints,
   ),
-  textAlignment: defineChoice('textAlignment', 'Align', [
+  textAlignment: defineChoice('textAlignment', 'Text align', [
     ['left', 'Left'],
     ['center', 'Centre'],
     ['right', 'Right'],

@@ -6,8 +6,8 @@ import { planTypeChange } from '../../../model/editing/typeChange';
 import type { Element, ViewNode } from '../../../model/records';
 import { ELEMENT_GUIDE } from '../../../notation/definitions';
 import { ELEMENT_TYPES } from '../../../notation/elementTypes';
+import { useActions, useActionStatus } from '../../editor/actions/useActions';
 import { ElementTypeSheet } from '../../editor/ElementTypeSheet';
-import { ImpactButton } from '../../impact/ImpactButton';
 import { AddRelationshipAction } from '../relationships/AddRelationshipAction';
 import { OccurrenceSection } from '../views/OccurrenceSection';
 import { DeletionActions } from '../DeletionActions';
@@ -40,6 +40,13 @@ function ChangeTypeAction({ element }: { element: Element }) {
   );
 }
 
+function ImpactAction() {
+  const { runAction } = useActions();
+  const { isAvailable, icon } = useActionStatus('impact');
+  if (!isAvailable) return null;
+  return <ActionRow icon={icon} label="Show impact" onPress={() => runAction('impact')} />;
+}
+
 export function ElementInspector({ element, node }: { element: Element; node?: ViewNode }) {
   const { id, type } = element;
   return (
@@ -53,8 +60,8 @@ export function ElementInspector({ element, node }: { element: Element; node?: V
       />
       <RelationshipSection conceptId={id}>
         {node && <AddRelationshipAction sourceNode={node} />}
+        <ImpactAction />
       </RelationshipSection>
-      <ImpactButton />
       <PropertySection record={element} />
       <SpecializationSection concept={element} />
       {node && <ItemAppearanceSection itemIds={[node.id]} />}

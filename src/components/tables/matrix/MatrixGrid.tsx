@@ -5,7 +5,7 @@ import {
   type RelationshipType,
 } from '../../../notation/relationshipTypes';
 import { Grid } from '../grid/Grid';
-import { useTextScale } from '../grid/useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { ColumnHeader, RelationshipCell, RowHeader, TotalCell, TotalLabel } from './MatrixCells';
 
 const MAX_COMPACT_WIDTH = 600;

@@ -12,7 +12,7 @@ import { SPACING } from '../../../theme/tokens';
 import { CheckMark } from '../../browse/tree/CheckMark';
 import { ROW_TILE_SIZE } from '../../records/RecordTile';
 import { ListRow } from '../../ui/ListRow';
-import { useTextScale } from '../grid/useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { useShowDetails } from '../useShowDetails';
 import { CellValue } from './CellValue';
 import type { RowProps } from './rowProps';

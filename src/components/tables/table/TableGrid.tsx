@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { GroupCheckbox } from '../../browse/tree/CheckMark';
 import { Touchable } from '../../ui/Touchable';
 import { Grid } from '../grid/Grid';
-import { useTextScale } from '../grid/useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { useShowDetails } from '../useShowDetails';
 import { ADD_COLUMN_WIDTH, getColumnWidths } from './columnLayout';
 import type { RowProps } from './rowProps';

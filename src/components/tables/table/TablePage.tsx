@@ -10,7 +10,7 @@ import type { SavedElementTable, TableColumn } from '../../../model/savedTable';
 import { createCellDraftStore } from '../../../stores/editor/cellDraftStore';
 import { canEdit } from '../../../stores/editor/editorStore';
 import { toggleIds } from '../../browse/tree/toggleIds';
-import { useTextScale } from '../grid/useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { useTableActions } from '../useTableActions';
 import { AddRow } from './AddRow';
 import { CellEditBar } from './CellEditBar';

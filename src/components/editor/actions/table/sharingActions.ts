@@ -78,7 +78,7 @@ export function useSharingActions() {
       ),
       {
         label: 'Report',
-        detail: 'Several views, as PDF or web page',
+        detail: 'Views as a PDF or web page',
         icon: 'document-text-outline',
         isDisabled: model.nodes.size === 0,
         onPress: () => workspace.openSheet({ kind: 'report', anchor }),
