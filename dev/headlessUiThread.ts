@@ -43,7 +43,6 @@ export function createHeadlessUiThread<Controller extends Pick<CanvasController,
   let rules = INITIAL_TOUCH_RULES;
   let panDecision: PanDecision | undefined;
   let pressId = 0;
-  let lastStylusTimeMs: number | undefined;
   let lastFadedPressId = 0;
   let delayedEvents: CanvasEvent[] | undefined;
   let trackerState: TrackerState = { mode: 'idle' };
@@ -75,11 +74,9 @@ export function createHeadlessUiThread<Controller extends Pick<CanvasController,
         nextPressId: pressId + 1,
         rules,
         panDecision,
-        lastStylusTimeMs,
       },
     );
     trackerState = state;
-    if ('isStylus' in state && state.isStylus) lastStylusTimeMs = Date.now();
     for (const event of events) {
       if (event.type === 'press') pressId = event.pressId;
       if ('viewport' in event)

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, type PointerEvent } from 'react';
 
 import type {
   HardwareInputService,
   KeyListenerProps,
-  ScrollAreaProps,
+  PointerAreaProps,
+  StylusEvent,
 } from '../../src/services/hardwareInput';
 
 /** A browser reports a trackpad's pinch as a wheel with Control, at this many pixels per e-fold. */
@@ -37,7 +38,7 @@ function KeyListener({ onKey }: KeyListenerProps) {
   return null;
 }
 
-function ScrollArea({ onScroll, children }: ScrollAreaProps) {
+function PointerArea({ onScroll, onStylus, children }: PointerAreaProps) {
   const areaRef = useRef<HTMLDivElement>(null);
 
   const handleWheel = useEffectEvent((event: WheelEvent, area: HTMLDivElement) => {
@@ -63,11 +64,24 @@ function ScrollArea({ onScroll, children }: ScrollAreaProps) {
     return () => controller.abort();
   }, []);
 
+  function reportStylus(phase: StylusEvent['phase'], event: PointerEvent) {
+    if (event.pointerType !== 'pen') return;
+    const { left, top } = event.currentTarget.getBoundingClientRect();
+    onStylus({ phase, x: event.clientX - left, y: event.clientY - top });
+  }
+
   return (
-    <div ref={areaRef} style={{ position: 'absolute', inset: 0 }}>
+    <div
+      ref={areaRef}
+      style={{ position: 'absolute', inset: 0 }}
+      onPointerDownCapture={(event) => reportStylus('down', event)}
+      onPointerMoveCapture={(event) => event.buttons !== 0 && reportStylus('move', event)}
+      onPointerUpCapture={(event) => reportStylus('up', event)}
+      onPointerCancelCapture={(event) => reportStylus('cancel', event)}
+    >
       {children}
     </div>
   );
 }
 
-export const browserHardwareInput: HardwareInputService = { KeyListener, ScrollArea };
+export const browserHardwareInput: HardwareInputService = { KeyListener, PointerArea };

@@ -41,8 +41,8 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const [measuredSize, setMeasuredSize] = useState<Size>();
   const layout = useCanvasLayout(props, measuredSize);
   const { visibleArea } = layout;
-  const { controller, camera, gesture, ink } = useCanvasController(props, layout);
-  const { ScrollArea } = useServices().hardwareInput;
+  const { controller, camera, gesture, trackStylus, ink } = useCanvasController(props, layout);
+  const { PointerArea } = useServices().hardwareInput;
   const handleScroll = useScrolling(controller.handleScroll);
   const picture = useFramePicture(controller);
   const { surfaceRef, captureScreen } = useScreenCapture(controller, layout);
@@ -84,7 +84,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
   const floatingProps = { visibleArea, camera };
   return (
     <View ref={rootRef} style={[styles.root, { backgroundColor: canvasBackground }]}>
-      <ScrollArea onScroll={handleScroll}>
+      <PointerArea onScroll={handleScroll} onStylus={trackStylus}>
         <GestureDetector gesture={gesture}>
           <View
             accessible
@@ -111,7 +111,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
             </View>
           </View>
         </GestureDetector>
-      </ScrollArea>
+      </PointerArea>
       <View
         testID="diagram-visible-area"
         style={[styles.visibleArea, { left, top, width, height }]}

@@ -20,12 +20,11 @@ export function useCanvasController(props: DiagramCanvasProps, layout: CanvasLay
     playFeedback: useServices().haptics.playFeedback,
     isMotionReduced: useReducedMotion(),
   };
-  const { controller, camera, gesture, ink } = useUiThread((host) =>
-    createCanvasController(editor, host, delegate, layout),
-  );
+  const uiThread = useUiThread((host) => createCanvasController(editor, host, delegate, layout));
+  const { controller } = uiThread;
 
   useLayoutEffect(() => controller.setDelegate(delegate));
   useLayoutEffect(() => controller.setLayout(layout), [controller, layout]);
 
-  return { controller, camera, gesture, ink };
+  return uiThread;
 }

@@ -10,8 +10,10 @@ import {
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { StylusEvent } from '../services/hardwareInput';
 import { moveCamera, startMomentum, type AnimatedCamera } from './camera/animatedCamera';
 import { getMotionViewport } from './camera/cameraMotion';
+import { toStylusInput } from './gestures/palmRejection';
 import { trackTouch } from './gestures/touchTracker';
 import type {
   CanvasEvent,
@@ -34,7 +36,8 @@ const MUST_END_AFTER_CANCEL = Platform.OS === 'ios';
 
 function toTouchInputs(phase: TouchInput['phase'], event: GestureTouchEvent): TouchInput[] {
   'worklet';
-  const isStylus = event.pointerType === STYLUS;
+  // `pointerType` belongs to the gesture, so it identifies a pointer only when that is alone.
+  const isStylus = event.pointerType === STYLUS && event.numberOfTouches === 1;
   const timeMs = Date.now();
   return event.changedTouches.map(({ id, x, y }) => ({
     phase,
@@ -50,10 +53,9 @@ export function useCanvasGesture(
   panDecision: SharedValue<PanDecision | undefined>,
   { strokes, fadingRange }: Ink,
   handleEvent: (event: CanvasEvent) => void,
-): ManualGesture {
+): { gesture: ManualGesture; trackStylus: (event: StylusEvent) => void } {
   const trackerState = useSharedValue<TrackerState>({ mode: 'idle' });
   const pressId = useSharedValue(0);
-  const lastStylusTimeMs = useSharedValue<number | undefined>(undefined);
 
   return useMemo(() => {
     const trackInput = (input: TouchInput) => {
@@ -66,11 +68,9 @@ export function useCanvasGesture(
         nextPressId: pressId.get() + 1,
         rules: rules.get(),
         panDecision: panDecision.get(),
-        lastStylusTimeMs: lastStylusTimeMs.get(),
       });
       const { state, events, momentum } = transition;
       trackerState.set(state);
-      if ('isStylus' in state && state.isStylus) lastStylusTimeMs.set(input.pointer.timeMs);
       if (state.mode === 'inking' || previous.mode === 'inking')
         strokes.set(
           updateStrokes(strokes.get(), previous, transition, fadingRange.get().firstPressId),
@@ -92,7 +92,12 @@ export function useCanvasGesture(
       for (const input of toTouchInputs(phase, event)) trackInput(input);
     };
 
-    return Gesture.Manual()
+    const trackStylus = (event: StylusEvent) => {
+      'worklet';
+      trackInput(toStylusInput(event));
+    };
+
+    const gesture = Gesture.Manual()
       .withTestId(CANVAS_GESTURE_TEST_ID)
       .shouldCancelWhenOutside(false)
       .onTouchesDown((event, manager) => {
@@ -120,15 +125,6 @@ export function useCanvasGesture(
         trackTouches('cancel', event);
         if (MUST_END_AFTER_CANCEL && event.state !== CANCELLED) manager.end();
       });
-  }, [
-    camera,
-    rules,
-    panDecision,
-    handleEvent,
-    trackerState,
-    pressId,
-    lastStylusTimeMs,
-    strokes,
-    fadingRange,
-  ]);
+    return { gesture, trackStylus };
+  }, [camera, rules, panDecision, handleEvent, trackerState, pressId, strokes, fadingRange]);
 }

@@ -4,7 +4,7 @@ import type { ScrollStep } from '../services/hardwareInput';
 /** The scroll distance, in points, that multiplies the zoom by e. */
 const ZOOM_DISTANCE = 300;
 
-/** Returns the scroll area's handler. While Command or Control is held, scrolling zooms. */
+/** Returns the pointer area's scroll handler. While Command or Control is held, scrolling zooms. */
 export function useScrolling(scrollCamera: (step: ScrollStep) => void) {
   const { keyboard } = useStores();
   return (step: ScrollStep): void => {

@@ -49,6 +49,12 @@ export function useUiThread<Controller extends Pick<CanvasController, 'handleEve
     [motion, progress, handleEvent],
   );
 
-  const gesture = useCanvasGesture(animatedCamera, rules, panDecision, ink, handleEvent);
-  return { controller, camera, gesture, ink };
+  const { gesture, trackStylus } = useCanvasGesture(
+    animatedCamera,
+    rules,
+    panDecision,
+    ink,
+    handleEvent,
+  );
+  return { controller, camera, gesture, trackStylus, ink };
 }

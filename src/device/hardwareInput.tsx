@@ -1,14 +1,9 @@
 import { useKeyEventListener } from 'expo-key-event';
 import { useEffect, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnRN } from 'react-native-worklets';
+import { Platform, TextInput } from 'react-native';
 
-import type {
-  HardwareInputService,
-  KeyListenerProps,
-  ScrollAreaProps,
-} from '../services/hardwareInput';
+import type { HardwareInputService, KeyListenerProps } from '../services/hardwareInput';
+import { DevicePointerArea } from './pointerArea';
 
 /** Between the blur of one text field and the focus of the next, the listener must not take the focus. */
 const FOCUS_DELAY_MS = 150;
@@ -50,37 +45,7 @@ function KeyListener({ onKey }: KeyListenerProps) {
   return null;
 }
 
-/** iPadOS reports a wheel and a trackpad as a pan or a pinch with no pointers. */
-function IosScrollArea({ onScroll, children }: ScrollAreaProps) {
-  const pan = Gesture.Pan()
-    .enableTrackpadTwoFingerGesture(true)
-    .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
-      if (numberOfPointers === 0)
-        scheduleOnRN(onScroll, { point: { x, y }, offset: { x: changeX, y: changeY }, scale: 1 });
-    });
-  const pinch = Gesture.Pinch().onChange(({ numberOfPointers, focalX, focalY, scaleChange }) => {
-    if (numberOfPointers === 0)
-      scheduleOnRN(onScroll, {
-        point: { x: focalX, y: focalY },
-        offset: { x: 0, y: 0 },
-        scale: scaleChange,
-      });
-  });
-  return (
-    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {children}
-      </View>
-    </GestureDetector>
-  );
-}
-
-/** Android reports a trackpad's gestures as touches, and Gesture Handler does not pass on its wheel. */
-function AndroidScrollArea({ children }: ScrollAreaProps) {
-  return children;
-}
-
 export const deviceHardwareInput: HardwareInputService = {
   KeyListener,
-  ScrollArea: IS_ANDROID ? AndroidScrollArea : IosScrollArea,
+  PointerArea: DevicePointerArea,
 };

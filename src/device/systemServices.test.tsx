@@ -1,10 +1,11 @@
 import { createNativeError, nativeModules, nativeViewShot } from '../../test/support/nativeModules';
 
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { AppState, Platform, Settings } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { PROVIDER_LABELS } from '../api/providerCatalog';
 import { getKeyRef } from '../storage/apiKeyRepository';
@@ -45,6 +46,77 @@ describe('the key listener', () => {
 
     expect(stopListening).toHaveBeenCalledTimes(1);
   });
+});
+
+describe('the pointer area', () => {
+  const { PointerArea } = deviceHardwareInput;
+
+  function renderPointerArea() {
+    const onScroll = jest.fn();
+    render(<PointerArea onScroll={onScroll} onStylus={jest.fn()} />);
+    return onScroll;
+  }
+
+  /** Begins and activates the gesture with `fields`, and then updates it with `change`. */
+  function fireGesture(testId: string, fields: object, change: object): Promise<void> {
+    const events = [fields, fields, { ...fields, ...change }];
+    return act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  }
+
+  if (Platform.OS === 'android') {
+    it('moves the content against the direction of the wheel', () => {
+      const onScroll = renderPointerArea();
+
+      fireEvent(screen.getByTestId('pointer-area'), 'mouseWheel', {
+        nativeEvent: { x: 10, y: 20, notchesRight: 1, notchesUp: 2 },
+      });
+
+      expect(onScroll.mock.calls).toEqual([
+        [{ point: { x: 10, y: 20 }, offset: { x: -64, y: 128 }, scale: 1 }],
+      ]);
+    });
+  } else {
+    it("reports a trackpad's pan as an offset", async () => {
+      const onScroll = renderPointerArea();
+
+      await fireGesture(
+        'trackpad-pan',
+        { numberOfPointers: 0, x: 10, y: 20, translationX: 0, translationY: 0 },
+        { translationX: 5, translationY: -30 },
+      );
+
+      expect(onScroll).toHaveBeenLastCalledWith({
+        point: { x: 10, y: 20 },
+        offset: { x: 5, y: -30 },
+        scale: 1,
+      });
+    });
+
+    it("reports a trackpad's pinch as a scale about the pointer", async () => {
+      const onScroll = renderPointerArea();
+
+      await fireGesture(
+        'trackpad-pinch',
+        { numberOfPointers: 0, focalX: 10, focalY: 20, scale: 1 },
+        { scale: 1.5 },
+      );
+
+      expect(onScroll).toHaveBeenLastCalledWith({
+        point: { x: 10, y: 20 },
+        offset: { x: 0, y: 0 },
+        scale: 1.5,
+      });
+    });
+
+    it('leaves the pan and the pinch of fingers to the canvas', async () => {
+      const onScroll = renderPointerArea();
+
+      await fireGesture('trackpad-pan', { numberOfPointers: 1 }, { translationX: 5 });
+      await fireGesture('trackpad-pinch', { numberOfPointers: 2 }, { scale: 1.5 });
+
+      expect(onScroll).not.toHaveBeenCalled();
+    });
+  }
 });
 
 describe('printing', () => {

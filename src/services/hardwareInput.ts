@@ -22,7 +22,7 @@ export interface KeyListenerProps {
   onKey(event: KeyEvent): boolean;
 }
 
-/** One step of a wheel, or of a trackpad's scroll or pinch. Coordinates are the scroll area's. */
+/** One step of a wheel, or of a trackpad's scroll or pinch. Coordinates are the pointer area's. */
 export interface ScrollStep {
   point: Point;
   /** How far the content moves. */
@@ -30,8 +30,15 @@ export interface ScrollStep {
   scale: number;
 }
 
-export interface ScrollAreaProps {
+/** Coordinates are the pointer area's. */
+export interface StylusEvent extends Point {
+  phase: 'down' | 'move' | 'up' | 'cancel';
+}
+
+export interface PointerAreaProps {
   onScroll(step: ScrollStep): void;
+  /** A worklet that never changes. It receives a stylus even while other touches are down. */
+  onStylus(event: StylusEvent): void;
   children: ReactNode;
 }
 
@@ -40,5 +47,5 @@ export interface HardwareInputService {
   /** Holds the system's key focus while it is mounted, so it must not be while a text field has it. */
   KeyListener: ComponentType<KeyListenerProps>;
   /** Fills its parent. */
-  ScrollArea: ComponentType<ScrollAreaProps>;
+  PointerArea: ComponentType<PointerAreaProps>;
 }

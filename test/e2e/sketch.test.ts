@@ -1,12 +1,10 @@
 import { expect } from 'expect';
-import { setTimeout } from 'node:timers/promises';
 
 import type { AppDriver } from '../../dev/browser/appDriver';
 import { createCanvasDriver } from '../../dev/browser/canvasDriver';
 import { openModel, tapToolbarAction, typeInlineText } from '../../dev/browser/editorDriver';
 import { createSketchDriver, tapInTypeRow } from '../../dev/browser/sketchDriver';
 import { traceBox, traceBoxSides, traceEllipse, tracePath } from '../../dev/sketchStrokes';
-import { MIN_PALM_REST_MS } from '../../src/canvas/gestures/palmRejection';
 import { getConceptDisplayName } from '../../src/model/queries/queries';
 import { buildModel } from '../support/modelBuilder';
 import { testApp, waitUntil } from './support/appTest';
@@ -14,6 +12,7 @@ import { testApp, waitUntil } from './support/appTest';
 const BOX = { x: 100, y: 280, width: 140, height: 60 };
 const CLERK_TO_BOX = tracePath({ x: 170, y: 130 }, { x: 170, y: 300 });
 const PALM = { x: 1000, y: 650 };
+const KNUCKLE = { x: 920, y: 600 };
 
 function openClerkModel(app: AppDriver): Promise<void> {
   return openModel(
@@ -52,24 +51,26 @@ testApp('a pen sketches, connects and groups elements', { tier: 'free' }, async 
   expect(nodes.filter(({ parentId }) => group && parentId === group.id)).toHaveLength(2);
 });
 
-testApp('a palm after or before the pen leaves the camera alone', { tier: 'pro' }, async (app) => {
+testApp('a palm before or after the pen leaves the camera alone', { tier: 'pro' }, async (app) => {
   const canvas = createCanvasDriver(app);
   const sketch = createSketchDriver(app, 'pen');
-  const driftedPalm = { x: PALM.x - 25, y: PALM.y };
   await openClerkModel(app);
   const { viewport } = await canvas.readSnapshot();
 
-  await sketch.drawStroke(traceBox(BOX), async () => {
-    await app.touch.dispatchTouches('touchStart', [PALM]);
-    await app.touch.moveFingers([[PALM, driftedPalm]]);
-  });
+  async function restPalm() {
+    await app.touch.dispatchTouches('touchStart', [PALM, KNUCKLE]);
+    await app.touch.moveFingers([
+      [PALM, { ...PALM, x: PALM.x + 25 }],
+      [KNUCKLE, { ...KNUCKLE, x: KNUCKLE.x - 25 }],
+    ]);
+  }
+
+  await restPalm();
+  await sketch.drawStroke(traceBox(BOX));
   await app.touch.dispatchTouches('touchEnd', []);
   await typeInlineText(app, 'Manager');
 
-  await app.touch.dispatchTouches('touchStart', [PALM]);
-  await app.touch.moveFingers([[PALM, driftedPalm]]);
-  await setTimeout(MIN_PALM_REST_MS);
-  await sketch.drawStroke(CLERK_TO_BOX);
+  await sketch.drawStroke(CLERK_TO_BOX, restPalm);
   await app.touch.dispatchTouches('touchEnd', []);
 
   await waitUntil(async () =>
@@ -86,4 +87,7 @@ testApp('a finger draws on a phone while Sketch is on', { size: 'phone' }, async
   await typeInlineText(app, 'Approver');
 
   expect(await listRelationships(app)).toEqual(['Clerk assignment Approver']);
+
+  await app.tapLabel('Undo');
+  await waitUntil(async () => expect((await app.readModel()).elements.size).toBe(1));
 });

@@ -13,7 +13,7 @@ export function createFakeHardwareInput() {
       }, [onKey]);
       return null;
     },
-    ScrollArea: ({ children }) => children,
+    PointerArea: ({ children }) => children,
   };
   return { ...service, sendKeyEvent: (event: KeyEvent) => listener?.(event) };
 }

@@ -1,29 +1,21 @@
-import type { CanvasEvent, Pointer, TrackerContext, TrackerState } from './touchTypes';
+import type { StylusEvent } from '../../services/hardwareInput';
+import type { CanvasEvent, TouchInput, TrackerContext, TrackerState } from './touchTypes';
 
-/** The two fingers of a pinch land within this time. */
-export const MIN_PALM_REST_MS = 300;
-/** In surface points. */
-const MAX_PALM_DRIFT = 40;
-export const STYLUS_IN_HAND_TIMEOUT_MS = 60_000;
+/** Gesture Handler's ids start at 0, and it uses -1 for an unknown touch. */
+const STYLUS_POINTER_ID = -2;
+
+export function toStylusInput({ phase, x, y }: StylusEvent): TouchInput {
+  'worklet';
+  return { phase, pointer: { id: STYLUS_POINTER_ID, x, y, timeMs: Date.now() }, isStylus: true };
+}
 
 /**
- * Gesture Handler reports the type of a gesture's first pointer for all later ones. While a stylus
- * is in use, a `pointer` that lands beside a resting touch is therefore taken to be the stylus.
+ * While a stylus is tracked, any other pointer is a palm, or the same stylus from a second source:
+ * Gesture Handler and the pointer area can both report it.
  */
-export function isStylusBesidePalm(
-  state: TrackerState,
-  pointer: Pointer,
-  { lastStylusTimeMs }: TrackerContext,
-): boolean {
+export function isRejectedInput(state: TrackerState, { pointer }: TouchInput): boolean {
   'worklet';
-  if (state.mode !== 'pressing' && state.mode !== 'panning') return false;
-  const drift = Math.hypot(state.pointer.x - state.start.x, state.pointer.y - state.start.y);
-  return (
-    lastStylusTimeMs !== undefined &&
-    pointer.timeMs - lastStylusTimeMs < STYLUS_IN_HAND_TIMEOUT_MS &&
-    pointer.timeMs - state.start.timeMs >= MIN_PALM_REST_MS &&
-    drift <= MAX_PALM_DRIFT
-  );
+  return 'isStylus' in state && state.isStylus && state.pointer.id !== pointer.id;
 }
 
 /** The events that cancel the tracked touch and move the camera back to where it found it. */

@@ -2,7 +2,7 @@ import type { Point } from '../../geometry/bounds';
 import { appendSample, getMomentum } from '../camera/momentum';
 import { anchorViewport, clampZoom, toCanvasPoint } from '../camera/viewportMath';
 import { isOnDragTarget } from './dragTargets';
-import { isStylusBesidePalm, revertTouch } from './palmRejection';
+import { isRejectedInput, revertTouch } from './palmRejection';
 import type {
   CanvasEvent,
   Pointer,
@@ -66,12 +66,11 @@ function trackDown(state: TrackerState, input: TouchInput, context: TrackerConte
   const { pointer, isStylus } = input;
   const { viewport } = context;
   if (state.mode === 'idle') return startPress(input, context);
-  if ('isStylus' in state && state.isStylus) return { state, events: [] };
   // A stylus takes over from whatever a resting hand has started.
-  if (isStylus || isStylusBesidePalm(state, pointer, context)) {
+  if (isStylus) {
     const hasMovedCamera = state.mode !== 'pressing' && state.mode !== 'inking';
     const press = startPress(
-      { ...input, isStylus: true },
+      input,
       hasMovedCamera ? { ...context, viewport: state.startViewport } : context,
     );
     return { state: press.state, events: [...revertTouch(state, context), ...press.events] };
@@ -159,6 +158,7 @@ export function trackTouch(
   context: TrackerContext,
 ): Transition {
   'worklet';
+  if (isRejectedInput(state, input)) return { state, events: [] };
   if (input.phase === 'down') return trackDown(state, input, context);
   if (input.phase === 'move') return trackMove(state, input.pointer, context);
   if (input.phase === 'up') return trackUp(state, input.pointer);

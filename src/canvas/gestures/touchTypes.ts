@@ -101,8 +101,6 @@ export interface TrackerContext {
   nextPressId: number;
   rules: TouchRules;
   panDecision: PanDecision | undefined;
-  /** When a stylus was last down. */
-  lastStylusTimeMs: number | undefined;
 }
 
 export interface Transition {

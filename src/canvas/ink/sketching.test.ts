@@ -8,7 +8,6 @@ import {
 import type { Point } from '../../geometry/bounds';
 import type { CanvasDelegate } from '../gestures/gestureContext';
 import { LONG_PRESS_DELAY_MS } from '../gestures/gestureMachine';
-import { MIN_PALM_REST_MS, STYLUS_IN_HAND_TIMEOUT_MS } from '../gestures/palmRejection';
 import { NEXT_STROKE_TIMEOUT_MS } from './inkSession';
 
 jest.useFakeTimers();
@@ -67,6 +66,18 @@ describe('a stylus', () => {
     expect(canvas.getBounds('A')).toMatchObject({ x: 100, y: 300 });
   });
 
+  it('makes one stroke when two sources report it', () => {
+    const canvas = createSketchCanvas();
+    const phases = [
+      ['down', A_CENTER],
+      ['move', C_CENTER],
+      ['up', C_CENTER],
+    ] as const;
+    for (const [phase, point] of phases)
+      for (const id of [0, 1]) canvas.sendTouch(phase, point, { id, isStylus: true });
+    expect(canvas.getIntents()).toHaveLength(1);
+  });
+
   it('pans while the canvas is being read', () => {
     const canvas = createSketchCanvas({ isPanOnly: true });
     canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
@@ -113,6 +124,15 @@ describe('a finger', () => {
     expect(canvas.getIntents()).toEqual([BOX_INTENT]);
   });
 
+  it('pinches with a late second finger just after a stylus stroke', () => {
+    const canvas = createSketchCanvas();
+    canvas.drawStroke([EMPTY_POINT]);
+    canvas.sendTouch('down', DRIFTED_POINT, { id: 1 });
+    jest.advanceTimersByTime(400);
+    canvas.drawStroke(tracePath({ x: 770, y: 600 }, { x: 670, y: 600 }), { isStylus: false });
+    expect(canvas.getViewport().zoom).toBe(2);
+  });
+
   it('discards its ink when a second finger starts a pinch', () => {
     const canvas = createSketchCanvas({ isSketching: true });
     canvas.sendTouch('down', A_CENTER);
@@ -127,7 +147,6 @@ describe('a palm', () => {
   function restPalm(canvas: ReturnType<typeof createSketchCanvas>): void {
     canvas.sendTouch('down', EMPTY_POINT, PALM);
     canvas.sendTouch('move', DRIFTED_POINT, PALM);
-    jest.advanceTimersByTime(MIN_PALM_REST_MS);
   }
 
   it('neither pans nor pinches after the stylus', () => {
@@ -156,20 +175,34 @@ describe('a palm', () => {
     expect(canvas.getViewport()).toEqual(ORIGIN);
   });
 
-  it('yields to a stylus in use that is reported as a finger', () => {
+  it('has its pinch reverted when the stylus lands', () => {
     const canvas = createSketchCanvas();
-    canvas.drawStroke([EMPTY_POINT]);
     restPalm(canvas);
-    canvas.drawStroke(traceBox(BOX), { isStylus: false });
+    canvas.sendTouch('down', { x: 950, y: 650 }, { id: 2 });
+    canvas.sendTouch('move', { x: 990, y: 690 }, { id: 2 });
+    canvas.drawStroke(traceBox(BOX));
     expect([canvas.getViewport(), canvas.getIntents()]).toEqual([ORIGIN, [BOX_INTENT]]);
   });
 
-  it('is the first finger of a pinch once the stylus is out of use', () => {
+  it('has its drag of a node discarded when the stylus lands', () => {
     const canvas = createSketchCanvas();
-    canvas.drawStroke([EMPTY_POINT]);
-    jest.advanceTimersByTime(STYLUS_IN_HAND_TIMEOUT_MS);
+    const bounds = canvas.getBounds('A');
+    canvas.sendTouch('down', A_CENTER, PALM);
+    canvas.sendTouch('move', EMPTY_POINT, PALM);
+    canvas.drawStroke(traceBox(BOX));
+    canvas.sendTouch('up', EMPTY_POINT, PALM);
+    expect(canvas.getBounds('A')).toEqual(bounds);
+  });
+
+  it('leaves the stroke intact when the system cancels it', () => {
+    const canvas = createSketchCanvas();
     restPalm(canvas);
-    canvas.drawStroke(tracePath({ x: 770, y: 600 }, { x: 670, y: 600 }), { isStylus: false });
-    expect(canvas.getViewport().zoom).toBe(2);
+    canvas.sendTouch('down', A_CENTER, STYLUS);
+    canvas.sendTouch('cancel', DRIFTED_POINT, PALM);
+    canvas.sendTouch('move', C_CENTER, STYLUS);
+    canvas.sendTouch('up', C_CENTER, STYLUS);
+    expect(canvas.getIntents()).toEqual([
+      { kind: 'connect', sourceId: 'A-node', targetId: 'C-node' },
+    ]);
   });
 });
