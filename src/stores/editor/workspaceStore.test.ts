@@ -66,6 +66,21 @@ describe('inline text', () => {
     expect(editor.getState().model.relationships.get('A-flow-B')?.name).toBe('orders');
   });
 
+  it('joins the typed name to the given undo step', () => {
+    const { editor, actions } = createStores();
+    const { stepId } = editor.getState().execute([{ type: 'deleteRecords', ids: ['B'] }]);
+
+    actions.startTextEdit('A-node', 'name', stepId);
+    actions.setDraftText('Server');
+    actions.finishTextEdit();
+    editor.getState().undo();
+
+    expect([...editor.getState().model.elements.values()].map(({ name }) => name).sort()).toEqual([
+      'A',
+      'B',
+    ]);
+  });
+
   it('leaves no undo step when nothing was typed', () => {
     const { editor, actions } = createStores();
 

@@ -47,6 +47,8 @@ export type SheetRequest =
 export interface TextDraft {
   itemId: string;
   field: TextFieldName;
+  /** The undo step that created the item. */
+  stepId: string | undefined;
   text: string;
   isChanged: boolean;
 }
@@ -94,8 +96,8 @@ export interface WorkspaceState {
   openSheet(sheet: SheetRequest): void;
   closeSheet(): void;
   startPresentation(viewIds: readonly string[]): void;
-  /** Selects the item and opens the inline editor on it. */
-  startTextEdit(itemId: string, field: TextFieldName): void;
+  /** Selects the item and opens the inline editor on it. The text joins the undo step `stepId`. */
+  startTextEdit(itemId: string, field: TextFieldName, stepId?: string): void;
   setDraftText(text: string): void;
   /** Commits the draft and closes the inline editor. */
   finishTextEdit(): void;
@@ -182,12 +184,12 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
       get().presentation.getState().start(editor.getState().model, viewIds);
     },
 
-    startTextEdit(itemId, field) {
+    startTextEdit(itemId, field, stepId) {
       get().finishTextEdit();
       editor.getState().setSelection([itemId]);
       const { text } = getRecordText(editor.getState().model, itemId, field);
       set({
-        draft: { itemId, field, text, isChanged: false },
+        draft: { itemId, field, stepId, text, isChanged: false },
         isEditingText: true,
         isAddingToSelection: false,
       });
@@ -203,8 +205,8 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
       set({ isEditingText: false });
       unregisterTextInput?.();
       if (!draft?.isChanged) return;
-      const { model, execute } = editor.getState();
-      execute([buildSetTextCommand(model, draft.itemId, draft.field, draft.text)]);
+      const { model, extendStep } = editor.getState();
+      extendStep(draft.stepId, [buildSetTextCommand(model, draft.itemId, draft.field, draft.text)]);
     },
     discardDraft() {
       set({ draft: undefined, isEditingText: false });

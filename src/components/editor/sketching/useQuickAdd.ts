@@ -51,13 +51,13 @@ export function useQuickAdd() {
   /** Selects the added node, and opens its name field until it has a name of its own. */
   function focusAddedNode(): void {
     const { model, setSelection } = editor.getState();
-    const node = workspace.getState().typeRow?.node;
+    const { node, stepId } = workspace.getState().typeRow ?? {};
     if (!node) return;
     const element = model.elements.get(node.elementId);
     const needsName =
       !element ||
       (isNamedType(element.type) && element.name === ELEMENT_DEFINITIONS[element.type].label);
-    if (needsName) startTextEdit(node.id, 'name');
+    if (needsName) startTextEdit(node.id, 'name', stepId);
     else setSelection([node.id]);
   }
 

@@ -1,3 +1,4 @@
+import { useEditor } from '../../../../context/editorContext';
 import { getOutermostNodes } from '../../../../model/editing/arrangement';
 import { buildGroupCommands } from '../../../../model/editing/creation';
 import { useWorkspace } from '../../workspace/workspaceContext';
@@ -5,6 +6,7 @@ import type { Action } from '../action';
 import { useExecuteAll } from '../useExecuteAll';
 
 export function useSketchActions() {
+  const editor = useEditor();
   const workspaceStore = useWorkspace();
   const { executeAll } = useExecuteAll();
   return {
@@ -25,7 +27,8 @@ export function useSketchActions() {
           model,
           getOutermostNodes(model, selectedIds),
         );
-        if (executeAll(commands)) workspace.startTextEdit(nodeId, 'name');
+        if (!executeAll(commands)) return;
+        workspace.startTextEdit(nodeId, 'name', editor.getState().history.undoSteps.at(-1)?.id);
       },
     },
   } satisfies Record<string, Action>;
