@@ -107,6 +107,37 @@ it('opens the next view in the order of Browse', async () => {
   expect(getState().activeViewId).toBe('copy');
 });
 
+it('zooms in, out and to fit', async () => {
+  const { pressKeys, getState } = await openEditor();
+  const getZoom = () => getState().viewports.get(getState().activeViewId).zoom;
+
+  await pressKeys('Command+Equal', 'Command+Equal');
+  expect(getZoom()).toBeCloseTo(2);
+  await pressKeys('Command+Minus');
+  expect(getZoom()).toBeCloseTo(Math.SQRT2);
+  await pressKeys('Command+Digit0');
+  expect(getZoom()).toBe(1);
+});
+
+it('saves on Command-S', async () => {
+  const { pressKeys } = await openEditor();
+
+  await pressKeys('Command+KeyS');
+
+  expect(await screen.findByText('Canvas saved')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Command+KeyF', 'Find'],
+  ['Command+KeyB', 'Browse'],
+])('opens a panel on %s: %s', async (combination, title) => {
+  const { pressKeys } = await openEditor();
+
+  await pressKeys(combination);
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
 it('lists the keys of an action on the shortcuts screen', async () => {
   const { pressKeys } = await openEditor();
 

@@ -1,5 +1,7 @@
+import { useEditor } from '../../../../context/editorContext';
 import { buildViewTree, listMembers } from '../../../../model/folders/memberTree';
 import { getViewNodes } from '../../../../model/queries/queries';
+import { cancelInnermost } from '../../../../stores/keyboard/cancelInnermost';
 import { getNodesInReadingOrder } from '../../../inspector/readingOrder';
 import { useCanvasHandle } from '../../canvasHandleContext';
 import { useWorkspace } from '../../workspace/workspaceContext';
@@ -39,19 +41,9 @@ function hasOtherViews(state: ActionState): boolean {
 }
 
 export function useKeyboardActions() {
+  const editor = useEditor();
   const canvasHandle = useCanvasHandle();
   const workspaceStore = useWorkspace();
-
-  /** Ends the innermost of a mode, the type row, the selection and a panel. */
-  function cancelInnermost({ workspace, selectedIds, setSelection }: ActionState): void {
-    const topPanel = workspace.panels.at(-1);
-    if (workspace.isConnecting) canvasHandle.current?.cancelConnecting();
-    else if (workspace.isAddingToSelection) workspaceStore.setState({ isAddingToSelection: false });
-    else if (workspace.typeRow) workspaceStore.setState({ typeRow: undefined });
-    else if (selectedIds.length > 0) setSelection([]);
-    else if (workspace.isSketching) workspaceStore.setState({ isSketching: false });
-    else if (topPanel) workspace.closePanel(topPanel);
-  }
 
   return {
     commandBar: {
@@ -72,7 +64,8 @@ export function useKeyboardActions() {
       icon: 'close-outline',
       shortcut: { key: 'Escape' },
       isKeyOnly: true,
-      run: cancelInnermost,
+      run: () =>
+        cancelInnermost(editor, workspaceStore, () => canvasHandle.current?.cancelConnecting()),
     },
     selectNext: {
       title: 'Next element',
