@@ -85,6 +85,45 @@ it('derives nothing through a domain of neither end', () => {
   expect(getCell(elements, relationships, ['A', 'association', 'B'])).toBeUndefined();
 });
 
+/** `chain` is such as "Node assignment Artifact realization DataObject". */
+function getChainCell(chain, derivedType) {
+  const words = chain.split(' ');
+  const elements = { A: words[0], B: words[2], C: words[4] };
+  const relationships = [
+    ['A', words[1], 'B'],
+    ['B', words[3], 'C'],
+  ];
+  return getCell(elements, relationships, ['A', derivedType, 'C']);
+}
+
+it.each([
+  ['access', 'ApplicationComponent assignment ApplicationFunction access DataObject'],
+  ['influence', 'ApplicationComponent realization Requirement influence Goal'],
+  ['realization', 'Artifact realization DataObject realization BusinessObject'],
+  ['realization', 'Deliverable realization ApplicationComponent realization Requirement'],
+  ['realization', 'Deliverable realization ApplicationComponent realization Capability'],
+  ['serving', 'Grouping aggregation ApplicationService serving BusinessProcess'],
+  ['aggregation', 'Location aggregation Node composition Device'],
+  ['specialization', 'DataObject specialization DataObject specialization DataObject'],
+  ['composition', 'DataObject composition AndJunction composition DataObject'],
+])('the restrictions allow %s from %s', (derivedType, chain) => {
+  expect(getChainCell(chain, derivedType)).toBe('indirect');
+});
+
+it.each([
+  ['realization', 'Plateau aggregation Grouping realization Requirement'],
+  ['realization', 'Plateau aggregation Location realization Requirement'],
+  ['realization', 'Plateau aggregation Grouping realization Capability'],
+  ['aggregation', 'Plateau aggregation Node composition Device'],
+  ['aggregation', 'Location aggregation Artifact composition Artifact'],
+  ['composition', 'DataObject composition DataObject composition DataObject'],
+  ['serving', 'Grouping aggregation Capability serving Capability'],
+  ['access', 'BusinessRole assignment BusinessProcess access Grouping'],
+  ['influence', 'Goal composition Goal influence Grouping'],
+])('the restrictions forbid %s from %s', (derivedType, chain) => {
+  expect(getChainCell(chain, derivedType)).toBeUndefined();
+});
+
 describe('a matrix of components and processes', () => {
   const model = buildModel({
     elements: {

@@ -4,7 +4,8 @@ import { buildModel } from '../../../test/support/modelBuilder';
 import { buildMatrix } from './buildMatrix';
 
 const STRUCTURAL = ['composition', 'aggregation', 'assignment', 'realization'];
-const DEPENDENCY = ['serving', 'access', 'influence'];
+/** Access and influence follow the pattern of serving, but neither is derived towards a grouping. */
+const DEPENDENCY = ['serving'];
 const TYPES = [...STRUCTURAL, ...DEPENDENCY, 'triggering', 'flow', 'specialization'];
 const NAMES = [...'ABCDE'];
 

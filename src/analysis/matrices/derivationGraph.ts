@@ -3,7 +3,8 @@ import type { Model, Relationship } from '../../model/records';
 import type { MatrixQuery } from '../../model/savedTable';
 import { ELEMENT_TYPES, isJunctionType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
-import { canDeriveThrough, getDerivationRule, type DerivationRule } from './derivationRules';
+import { canDeriveBetween, canDeriveThrough } from './derivationRestrictions';
+import { getDerivationRule, NO_DERIVATION, type DerivationRule } from './derivationRules';
 
 /** One step of a chain, from one element to the next. */
 export interface DerivationStep {
@@ -70,7 +71,9 @@ export class DerivationGraph {
 
   constructor(model: Model, query: Omit<MatrixQuery, 'isIndirectShown'>) {
     this.derivedType = query.relationshipType;
-    this.rule = getDerivationRule(query.relationshipType);
+    this.rule = canDeriveBetween(query.sourceType, query.relationshipType, query.targetType)
+      ? getDerivationRule(query.relationshipType)
+      : NO_DERIVATION;
     const passableTypes = new Set(
       ELEMENT_TYPES.filter(
         (type) =>

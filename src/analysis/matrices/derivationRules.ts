@@ -1,4 +1,3 @@
-import { ELEMENT_DEFINITIONS, type ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 
 /** Strongest first. */
@@ -21,6 +20,12 @@ export interface DerivationRule {
   after: Continuation;
 }
 
+/** For ends between which nothing may be derived. A relationship still passes through junctions. */
+export const NO_DERIVATION: DerivationRule = {
+  before: [],
+  after: { types: [], isReversed: false },
+};
+
 /** The valid derivations of ArchiMate 3.2, Appendix B.2, as one pattern per derived type. */
 export function getDerivationRule(type: RelationshipType): DerivationRule {
   const strengthIndex = STRUCTURAL_TYPES.indexOf(type);
@@ -38,26 +43,4 @@ export function getDerivationRule(type: RelationshipType): DerivationRule {
   }
   // DR 3 to 6: both ends of a dependency or a flow move against structural relationships.
   return { before: STRUCTURAL_TYPES, after: { types: STRUCTURAL_TYPES, isReversed: true } };
-}
-
-function getDomain(type: ElementType): 'motivation' | 'strategy' | 'implementation' | 'core' {
-  const { layer } = ELEMENT_DEFINITIONS[type];
-  const isOwnDomain = layer === 'motivation' || layer === 'strategy' || layer === 'implementation';
-  return isOwnDomain ? layer : 'core';
-}
-
-/**
- * Appendix B.4: a chain stays in the domains of its two ends. Only one from implementation and
- * migration may cross the core.
- */
-export function canDeriveThrough(
-  type: ElementType,
-  sourceType: ElementType,
-  targetType: ElementType,
-): boolean {
-  const domain = getDomain(type);
-  const sourceDomain = getDomain(sourceType);
-  const targetDomain = getDomain(targetType);
-  if (domain === sourceDomain || domain === targetDomain) return true;
-  return domain === 'core' && sourceDomain === 'implementation' && targetDomain !== sourceDomain;
 }
