@@ -29,30 +29,39 @@ export interface Table {
   rows: readonly TableRow[];
 }
 
+export type TableSource = Pick<Model, 'elements' | 'nodes'>;
+export type TableLayout = Pick<TableQuery, 'elementTypes' | 'columns'>;
+
+export function createRowReader(
+  model: TableSource,
+  columns: readonly TableColumn[],
+): (element: Element) => TableRow {
+  const readers = columns.map((column) => createCellReader(model, column));
+  return (element) => ({ element, cells: readers.map((readCell) => readCell(element)) });
+}
+
+export function resolveColumn(
+  definition: TableColumn,
+  columnIndex: number,
+  rows: readonly TableRow[],
+): ResolvedColumn {
+  const canHoldValues = definition.kind === 'property' || definition.kind === 'viewCount';
+  const parser = createValueParser(
+    canHoldValues ? rows.map((row) => getCellText(row, columnIndex)) : [],
+  );
+  return {
+    definition,
+    key: getColumnKey(definition),
+    title: getColumnTitle(definition),
+    parser,
+    hasAmounts: parser.isSummable && canHoldAmounts(definition),
+  };
+}
+
 /** All rows in order of name, before any filter. */
-export function readTable(
-  model: Pick<Model, 'elements' | 'nodes'>,
-  query: Pick<TableQuery, 'elementTypes' | 'columns'>,
-): Table {
-  const readers = query.columns.map((column) => createCellReader(model, column));
-  const rows = listElements(model, query.elementTypes).map((element) => ({
-    element,
-    cells: readers.map((readCell) => readCell(element)),
-  }));
-  const columns = query.columns.map((definition, index) => {
-    const canHoldValues = definition.kind === 'property' || definition.kind === 'viewCount';
-    const parser = createValueParser(
-      canHoldValues ? rows.map((row) => getCellText(row, index)) : [],
-    );
-    return {
-      definition,
-      key: getColumnKey(definition),
-      title: getColumnTitle(definition),
-      parser,
-      hasAmounts: parser.isSummable && canHoldAmounts(definition),
-    };
-  });
-  return { columns, rows };
+export function readTable(model: TableSource, { elementTypes, columns }: TableLayout): Table {
+  const rows = listElements(model, elementTypes).map(createRowReader(model, columns));
+  return { columns: columns.map((column, index) => resolveColumn(column, index, rows)), rows };
 }
 
 export function getCellText(row: TableRow, columnIndex: number): string {
@@ -110,9 +119,8 @@ export function arrangeTable(
 ): Table {
   const matchesSearch = createTextMatcher(searchText);
   const rowFilters = filters.map((filter) => createRowFilter(table, filter));
-  const rows = table.rows.filter(
-    (row) => rowFilters.every((passes) => passes(row)) && matchesSearch(...row.cells),
-  );
+  if (searchText !== '') rowFilters.push((row) => matchesSearch(...row.cells));
+  const rows = rowFilters.reduce((kept, passes) => kept.filter(passes), [...table.rows]);
   return { columns: table.columns, rows: sortOrder ? sortRows(table, rows, sortOrder) : rows };
 }
 

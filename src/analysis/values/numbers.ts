@@ -30,6 +30,13 @@ export function parseQuantity(text: string, separator: DecimalSeparator): Quanti
   return { value: isNegative ? -magnitude : magnitude, unit: prefix ?? suffix ?? '' };
 }
 
+/** True for "€ 17.250" and "17.500": no price has three decimals, and no fraction ends in two zeros. */
+export function hasThousandsPoint(text: string): boolean {
+  if (!/\.\d{3}(?!\d|\s?[kKM%])/.test(text)) return false;
+  const quantity = parseQuantity(text, ',');
+  return quantity !== undefined && (quantity.unit !== '' || text.endsWith('00'));
+}
+
 export function formatQuantity({ value, unit }: Quantity, separator: DecimalSeparator): string {
   const precision = Math.abs(value) < 1 ? { maximumSignificantDigits: 3 } : {};
   const digits = Math.abs(value).toLocaleString(separator === '.' ? 'en-GB' : 'de-DE', {

@@ -17,6 +17,13 @@ it.each([
   ['1 234 567', 1234567],
   ["1'200", 1200],
   ['0,125', 0.125],
+  ['€ 17.250', 17250],
+  ['17.250 EUR', 17250],
+  ['17.500', 17500],
+  ['99.999', 99.999],
+  ['99.900%', 99.9],
+  ['€1.125M', 1125000],
+  ['€0.125', 0.125],
   [' -3.5 ', -3.5],
   ['-€40', -40],
   ['€1.1M', 1100000],
@@ -53,6 +60,10 @@ it('takes the decimal separator from the unambiguous values', () => {
   expect(parseAll(['1.200', '3,5'])).toEqual([1200, 3.5]);
 });
 
+it('keeps the decimal point that most prices have', () => {
+  expect(parseAll(['€1.259', '€1.5'])).toEqual([1.259, 1.5]);
+});
+
 it('takes the order of day and month from the unambiguous values', () => {
   expect(parseDates(['03/04/2027', '12/31/2027'])).toEqual(['2027-03-04', '2027-12-31']);
 });
@@ -63,6 +74,10 @@ it('parses a year-like value among other numbers as a number', () => {
 
 it('allows a minority of texts among numbers', () => {
   expect(parseAll(['10', 'n/a', '', '20'])).toEqual([10, undefined, undefined, 20]);
+});
+
+it('counts a repeated number each time', () => {
+  expect(parseAll(['Q3 2027', '€10', '€10'])).toEqual([undefined, 10, 10]);
 });
 
 it('treats a minority of numbers among texts as text', () => {

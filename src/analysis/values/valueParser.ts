@@ -1,5 +1,5 @@
 import { formatDate, parsePeriod, YEAR_PATTERN, type DateOrder } from './dates';
-import { formatQuantity, parseQuantity, type DecimalSeparator } from './numbers';
+import { formatQuantity, hasThousandsPoint, parseQuantity, type DecimalSeparator } from './numbers';
 
 export interface ValueParser {
   kind: 'number' | 'date' | 'text';
@@ -9,6 +9,8 @@ export interface ValueParser {
   parse(text: string): number | undefined;
   /** As `parse`, but a month, quarter or year stands for its last day. */
   parseUpperLimit(text: string): number | undefined;
+  /** Whether `text` is written as the other texts are, so that adding it needs no new parser. */
+  isTypical(text: string): boolean;
   /** A parsed or computed value in the notation of the texts, such as "€2,702,000". */
   format(value: number): string;
 }
@@ -23,6 +25,7 @@ const TEXT_PARSER: ValueParser = {
   isSummable: false,
   parse: () => undefined,
   parseUpperLimit: () => undefined,
+  isTypical: (text) => createValueParser([text]).kind === 'text',
   format: String,
 };
 
@@ -43,6 +46,10 @@ function readNumbers(texts: readonly string[], separator: DecimalSeparator): Rea
     valuesByText,
     parse,
     parseUpperLimit: parse,
+    isTypical(text) {
+      const quantity = parseQuantity(text.trim(), separator);
+      return units.size <= 1 && quantity !== undefined && ['', unit].includes(quantity.unit);
+    },
     format: (value) => formatQuantity({ value, unit }, separator),
   };
 }
@@ -60,17 +67,22 @@ function readDates(texts: readonly string[], order: DateOrder): Reading {
     valuesByText,
     parse: (text) => valuesByText.get(text) ?? parsePeriod(text.trim(), order)?.firstDay,
     parseUpperLimit: (text) => parsePeriod(text.trim(), order)?.lastDay,
+    isTypical: (text) =>
+      hasOnlyYears ? YEAR_PATTERN.test(text) : parsePeriod(text.trim(), order) !== undefined,
     format: (time) => (hasOnlyYears ? String(new Date(time).getUTCFullYear()) : formatDate(time)),
   };
 }
 
 /** In order of preference, for texts that several notations accept. */
-const READERS: ((texts: readonly string[]) => Reading)[] = [
-  (texts) => readDates(texts, 'dayFirst'),
-  (texts) => readNumbers(texts, '.'),
-  (texts) => readNumbers(texts, ','),
-  (texts) => readDates(texts, 'monthFirst'),
-];
+function listReaders(texts: readonly string[]): (() => Reading)[] {
+  const isCommaPreferred = texts.some(hasThousandsPoint);
+  return [
+    () => readDates(texts, 'dayFirst'),
+    () => readNumbers(texts, isCommaPreferred ? ',' : '.'),
+    () => readNumbers(texts, isCommaPreferred ? '.' : ','),
+    () => readDates(texts, 'monthFirst'),
+  ];
+}
 
 /**
  * The parser for all values of one property. "1.234" and "03/04/2027" are ambiguous alone, so the
@@ -80,12 +92,13 @@ const READERS: ((texts: readonly string[]) => Reading)[] = [
 export function createValueParser(texts: readonly string[]): ValueParser {
   const filledTexts = texts.map((text) => text.trim()).filter(Boolean);
   const candidates = [...new Set(filledTexts)].filter((text) => /\d/.test(text));
-  let best: Reading | undefined;
-  for (const read of READERS) {
-    const reading = read(candidates);
-    if (!best || reading.valuesByText.size > best.valuesByText.size) best = reading;
-    if (best.valuesByText.size === candidates.length) break;
+  let best = { parser: TEXT_PARSER, parsedCount: filledTexts.length / 2 };
+  for (const read of listReaders(candidates)) {
+    const parser = read();
+    const { valuesByText } = parser;
+    const parsedCount = filledTexts.filter((text) => valuesByText.has(text)).length;
+    if (parsedCount > best.parsedCount) best = { parser, parsedCount };
+    if (valuesByText.size === candidates.length) break;
   }
-  const parsedCount = filledTexts.filter((text) => best?.valuesByText.has(text)).length;
-  return best && parsedCount > filledTexts.length / 2 ? best : TEXT_PARSER;
+  return best.parser;
 }

@@ -16,6 +16,22 @@ export function sortByText<Item>(items: Iterable<Item>, getText: (item: Item) =>
     .map(({ item }) => item);
 }
 
+/** Inserts `item` into `items`, which are in the order of `sortByText`, after those with an equal text. */
+export function insertByText<Item>(
+  items: Item[],
+  item: Item,
+  getText: (item: Item) => string,
+): void {
+  const key = getSortKey(getText(item));
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getSortKey(getText(items[middle] ?? item)) <= key) low = middle + 1;
+    else high = middle;
+  }
+  items.splice(low, 0, item);
+}
+
 /** The distinct texts that are not blank, the most frequent first and ties in alphabetical order. */
 export function rankByFrequency(texts: readonly string[]): string[] {
   const counts = new Map<string, number>();

@@ -2,7 +2,8 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { arrangeTable, readTable } from '../../../analysis/tables/buildTable';
+import { arrangeTable } from '../../../analysis/tables/buildTable';
+import { createTableReader } from '../../../analysis/tables/tableReader';
 import { formatTableSummary } from '../../../analysis/tableWording';
 import { useEditor, useEditorState } from '../../../context/editorContext';
 import { useExecute } from '../../../hooks/useExecute';
@@ -48,10 +49,11 @@ export function TablePage({ definition, width }: { definition: SavedElementTable
   const { elementTypes, columns, filters, sortOrder } = definition;
   const { elements, nodes } = model;
   const deferredSearchText = useDeferredValue(searchText);
-  const fullTable = useMemo(
-    () => readTable({ elements, nodes }, { elementTypes, columns }),
-    [elements, nodes, elementTypes, columns],
+  const readTable = useMemo(
+    () => createTableReader({ elementTypes, columns }),
+    [elementTypes, columns],
   );
+  const fullTable = useMemo(() => readTable({ elements, nodes }), [readTable, elements, nodes]);
   const table = useMemo(
     () => arrangeTable(fullTable, { filters, sortOrder }, deferredSearchText),
     [fullTable, filters, sortOrder, deferredSearchText],
@@ -64,6 +66,7 @@ export function TablePage({ definition, width }: { definition: SavedElementTable
   // A row that a filter hides is not selected, so no action reaches it unseen.
   const selectedIds = useMemo(() => {
     const ids = new Set(isEditable ? checkedIds : []);
+    if (ids.size === 0) return ids;
     return new Set(table.rows.map(({ element }) => element.id).filter((id) => ids.has(id)));
   }, [table, checkedIds, isEditable]);
 
