@@ -5,6 +5,7 @@ import { createRowOptions } from '../../src/exchange/spreadsheets/plan/rowOption
 import { describeOutcome } from '../../src/exchange/spreadsheets/plan/rowWording';
 import { readSheets } from '../../src/exchange/spreadsheets/read/readSheets';
 import { parseElementType } from '../../src/exchange/spreadsheets/typeCells';
+import { runTask } from '../../src/layout/layoutTask';
 import { applyCommands } from '../../src/model/commands/applyCommands';
 import type { Model } from '../../src/model/records';
 import type { ElementType } from '../../src/notation/elementTypes';
@@ -25,7 +26,7 @@ export async function applyRows(
   const { sheets, defaultSheet } = await readSheets(content);
   const options = createRowOptions(defaultSheet, elementType);
   if (!hasKeyColumn(options.columns)) throw createSheetRefusal({ code: 'noKeyColumn' });
-  const { commands, outcomes } = planRows(model, options, 'pro');
+  const { commands, outcomes } = runTask(planRows(model, options, 'pro'));
 
   if (sheets.length > 1) console.error(`Only the sheet "${defaultSheet.name}" was read.`);
   for (const outcome of outcomes.refused)

@@ -87,7 +87,12 @@ export function RowImportDialog({
               </View>
             )}
             {(!isPhone || pane === 'preview') && (
-              <PreviewPane preview={preview} onChange={onChangeOptions} />
+              <View
+                aria-busy={preview.isPlanning}
+                style={[styles.fill, preview.isPlanning && styles.outdated]}
+              >
+                <PreviewPane preview={preview} onChange={onChangeOptions} />
+              </View>
             )}
           </View>
           <Divider />
@@ -101,7 +106,7 @@ export function RowImportDialog({
               variant="primary"
               label={rowCount > 0 ? `Import ${formatCount(rowCount, 'row')}` : 'Nothing to import'}
               disabled={rowCount === 0}
-              isBusy={preview.isApplying}
+              isBusy={preview.isApplying || preview.isPlanning}
               onPress={onApply}
             />
           </View>
@@ -113,6 +118,7 @@ export function RowImportDialog({
 
 const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
+  outdated: { opacity: 0.5 },
   page: { flex: 1, backgroundColor: colors.surfaceBackground },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.xl },
   card: {

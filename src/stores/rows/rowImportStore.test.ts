@@ -91,3 +91,48 @@ it('shows no preview after a cancellation', async () => {
 
   expect(getStatus()).toBeUndefined();
 });
+
+describe('a correction', () => {
+  async function setUpPreview() {
+    const context = await setUpCanvas();
+    await context.importFile(createFile('Name\nHub'), { editor: context.editor });
+    return context;
+  }
+
+  it('is shown before its plan is ready', async () => {
+    const { updateOptions, getStatus } = await setUpPreview();
+
+    const completion = updateOptions({ elementType: 'Node' });
+
+    expect(getStatus()).toMatchObject({ isPlanning: true, options: { elementType: 'Node' } });
+    await completion;
+  });
+
+  it('replaces the plan of an earlier one', async () => {
+    const { updateOptions, getStatus } = await setUpPreview();
+
+    await Promise.all([
+      updateOptions({ elementType: 'Node' }),
+      updateOptions({ elementType: 'Device' }),
+    ]);
+
+    expect(getStatus().plan.outcomes.added).toMatchObject([{ type: 'Device' }]);
+  });
+
+  it('keeps the outdated plan from being applied', async () => {
+    const { updateOptions, applyRows, editor } = await setUpPreview();
+    await updateOptions({ elementType: 'Node' });
+
+    await Promise.all([updateOptions({ elementType: 'Device' }), applyRows()]);
+
+    expect(editor.getState().model.elements.size).toBe(1);
+  });
+});
+
+it('lists a changed element under the spelling that it keeps', async () => {
+  const { importFile, editor, getStatus } = await setUpCanvas();
+
+  await importFile(createFile('Name,Owner\ncrm,Sales'), { editor });
+
+  expect(getStatus().plan.outcomes.changed).toMatchObject([{ title: 'CRM' }]);
+});

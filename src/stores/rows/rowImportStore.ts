@@ -6,6 +6,7 @@ import { planRows, type RowPlan } from '../../exchange/spreadsheets/plan/planRow
 import { createRowOptions, type RowOptions } from '../../exchange/spreadsheets/plan/rowOptions';
 import { readSheets } from '../../exchange/spreadsheets/read/readSheets';
 import type { Sheet } from '../../exchange/spreadsheets/sheet';
+import { runTaskInSlices } from '../../layout/layoutTask';
 import { logError } from '../../logging/log';
 import { createEmptyModel } from '../../model/defaults';
 import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';
@@ -36,6 +37,8 @@ export interface RowPreview {
   sheets: readonly Sheet[];
   options: RowOptions;
   plan: RowPlan;
+  /** True while `plan` is still that of the previous options. */
+  isPlanning?: boolean;
   isApplying?: boolean;
   /** True when the canvas changed under the last preview, which was therefore not applied. */
   isRefreshed?: boolean;
@@ -49,7 +52,8 @@ export interface RowImportState {
   pickFile(target: RowTarget): Promise<void>;
   pasteCells(target: RowTarget): Promise<void>;
   importFile(file: IncomingFile, target: RowTarget): Promise<void>;
-  updateOptions(changes: Partial<RowOptions>): void;
+  /** Resolves once the preview has its new plan, or a later correction has replaced it. */
+  updateOptions(changes: Partial<RowOptions>): Promise<void>;
   /** Resolves with the id of the canvas that it added, if any. */
   applyRows(): Promise<string | undefined>;
   dismissJob(): void;
@@ -63,6 +67,7 @@ export function createRowImportStore(
 ): RowImportStore {
   const { entitlement, settings } = stores;
   let isPicking = false;
+  let planController: AbortController | undefined;
 
   const isCurrentJob = (request: RowRequest) => store.getState().job?.request === request;
   const setStatus = (request: RowRequest, status: JobStatus) =>
@@ -74,22 +79,26 @@ export function createRowImportStore(
     return createEmptyModel({ name: name || undefined, gridSize: settings.getState().gridSize });
   }
 
-  function createPreview(
+  /** Plans in time slices, so that the screen stays usable. A later call cancels this one. */
+  async function showPreview(
     request: RowRequest,
-    { sheets, options }: Pick<RowPreview, 'sheets' | 'options'>,
-  ): RowPreview {
-    const plan = planRows(getTargetModel(request), options, entitlement.getState().tier);
-    return { code: 'preview', sheets, options, plan };
+    preview: Pick<RowPreview, 'sheets' | 'options' | 'isRefreshed'>,
+  ): Promise<void> {
+    planController?.abort();
+    planController = new AbortController();
+    const { signal } = planController;
+    const task = planRows(getTargetModel(request), preview.options, entitlement.getState().tier);
+    const plan = await runTaskInSlices(task, { signal });
+    if (plan && !signal.aborted && isCurrentJob(request))
+      setStatus(request, { code: 'preview', ...preview, plan });
   }
 
-  function refreshPreview(changes: Partial<RowOptions> = {}): void {
+  async function refreshPreview(changes: Partial<RowOptions> = {}): Promise<void> {
     const { job } = store.getState();
     if (job?.status.code !== 'preview' || job.status.isApplying) return;
-    const { sheets, options } = job.status;
-    setStatus(
-      job.request,
-      createPreview(job.request, { sheets, options: { ...options, ...changes } }),
-    );
+    const options = { ...job.status.options, ...changes };
+    setStatus(job.request, { ...job.status, options, isPlanning: true });
+    await showPreview(job.request, { sheets: job.status.sheets, options });
   }
 
   async function startJob(request: RowRequest, readContent: () => Promise<Uint8Array | string>) {
@@ -102,7 +111,7 @@ export function createRowImportStore(
       await waitForPaint();
       if (!isCurrentJob(request)) return;
       const options = createRowOptions(defaultSheet, request.elementType);
-      setStatus(request, createPreview(request, { sheets, options }));
+      await showPreview(request, { sheets, options });
     } catch (error) {
       if (!(error instanceof RefusalError)) logError('Reading a spreadsheet failed', error);
       const refusal: Refusal =
@@ -147,7 +156,8 @@ export function createRowImportStore(
 
     async applyRows() {
       const { job } = get();
-      if (job?.status.code !== 'preview' || job.status.isApplying) return undefined;
+      if (job?.status.code !== 'preview' || job.status.isApplying || job.status.isPlanning)
+        return undefined;
       const { request, status } = job;
       setStatus(request, { ...status, isApplying: true });
       await waitForPaint();
@@ -162,13 +172,23 @@ export function createRowImportStore(
       if (editor.getState().model === status.plan.model) {
         applyRowsToCanvas(stores, editor, status.plan, fileName);
         get().dismissJob();
-      } else setStatus(request, { ...createPreview(request, status), isRefreshed: true });
+      } else
+        await showPreview(request, {
+          sheets: status.sheets,
+          options: status.options,
+          isRefreshed: true,
+        });
       return undefined;
     },
 
-    dismissJob: () => set({ job: undefined }),
+    dismissJob() {
+      planController?.abort();
+      set({ job: undefined });
+    },
   }));
 
-  entitlement.subscribe(({ tier }, previous) => tier !== previous.tier && refreshPreview());
+  entitlement.subscribe(({ tier }, previous) => {
+    if (tier !== previous.tier) void refreshPreview();
+  });
   return store;
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../../../test/support/modelBuilder';
+import { runTask } from '../../../layout/layoutTask';
 import { findElementsByName } from '../../../model/identity';
 import { assignRole } from '../columns';
 import { readDelimitedText } from '../read/readDelimitedText';
@@ -24,7 +25,7 @@ const LANDSCAPE = applyOrThrow(
 
 function importRows(lines: string[], { model = LANDSCAPE, tier = 'pro', ...changes } = {}) {
   const options = { ...createRowOptions(readDelimitedText(lines.join('\n'))), ...changes };
-  const plan = planRows(model, options, tier);
+  const plan = runTask(planRows(model, options, tier));
   const result = applyOrThrow(model, plan.commands);
   return {
     ...plan,

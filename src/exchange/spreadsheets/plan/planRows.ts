@@ -1,3 +1,4 @@
+import type { LayoutTask } from '../../../layout/layoutTask';
 import type { Command } from '../../../model/commands/command';
 import type { Tier } from '../../../model/limits';
 import type { Model } from '../../../model/records';
@@ -27,7 +28,7 @@ function isRelationshipRow({ type, source, target }: ParsedRow): boolean {
 }
 
 /** Rows that may rename an element come before those that match by name, and relationships last. */
-function getPhase(model: Model, row: ParsedRow): number {
+function getPhase(model: Model, row: ParsedRow): 0 | 1 | 2 {
   if (isRelationshipRow(row)) return 2;
   return model.elements.has(row.id) ? 0 : 1;
 }
@@ -40,12 +41,18 @@ function getRowTitle(rowDraft: RowDraft, row: ParsedRow): string {
 }
 
 /** What the rows would do to `model`. A refused row changes nothing, and the others still apply. */
-export function planRows(model: Model, options: RowOptions, tier: Tier): RowPlan {
-  const rows = (hasKeyColumn(options.columns) ? listDataRows(options) : [])
-    .map(createRowParser(options))
-    .filter(({ type }) => !ARCHI_MODEL_TYPE.test(type));
+export function* planRows(model: Model, options: RowOptions, tier: Tier): LayoutTask<RowPlan> {
+  const parseRow = createRowParser(options);
+  const rowsByPhase: [ParsedRow[], ParsedRow[], ParsedRow[]] = [[], [], []];
+  const listedIds = new Set<string>();
+  for (const sheetRow of hasKeyColumn(options.columns) ? listDataRows(options) : []) {
+    const row = parseRow(sheetRow);
+    if (ARCHI_MODEL_TYPE.test(row.type)) continue;
+    rowsByPhase[getPhase(model, row)].push(row);
+    listedIds.add(row.id);
+    yield 0;
+  }
   const rowDraft = new RowDraft(model, tier);
-  const listedIds = new Set(rows.map(({ id }) => id));
 
   function planRow(row: ParsedRow): RowResult {
     try {
@@ -59,15 +66,13 @@ export function planRows(model: Model, options: RowOptions, tier: Tier): RowPlan
     }
   }
 
-  const planned = rows
-    .map((row) => ({ row, phase: getPhase(model, row) }))
-    .sort((first, second) => first.phase - second.phase || first.row.number - second.row.number)
-    .map(({ row }) => ({
-      rowNumber: row.number,
-      title: getRowTitle(rowDraft, row),
-      ...planRow(row),
-    }))
-    .sort((first, second) => first.rowNumber - second.rowNumber);
+  const rows = rowsByPhase.flat();
+  const planned: RowOutcome[] = [];
+  for (const row of rows) {
+    planned.push({ rowNumber: row.number, title: getRowTitle(rowDraft, row), ...planRow(row) });
+    yield planned.length / rows.length;
+  }
+  planned.sort((first, second) => first.rowNumber - second.rowNumber);
   const outcomes: RowPlan['outcomes'] = { added: [], changed: [], unchanged: [], refused: [] };
   for (const outcome of planned) outcomes[outcome.status].push(outcome);
   return { model, commands: rowDraft.commands, outcomes };

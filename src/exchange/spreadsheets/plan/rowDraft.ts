@@ -111,6 +111,7 @@ export class RowDraft {
         { type: 'sourceId' in record ? 'updateRelationship' : 'updateElement', id, fields },
       ]);
     this.claimRecord(id, row);
-    return { status: changes.length > 0 ? 'changed' : 'unchanged', type, changes };
+    const result = { status: changes.length > 0 ? 'changed' : 'unchanged', type, changes } as const;
+    return 'sourceId' in record || fields.name !== undefined ? result : { ...result, title: name };
   }
 }

@@ -24,6 +24,8 @@ export type RowResult =
       status: 'added' | 'changed' | 'unchanged';
       type: ElementType | RelationshipType;
       changes: readonly FieldChange[];
+      /** The name of an element that keeps it, which can be spelled otherwise than in the row. */
+      title?: string;
       /** The ends that a relationship's row adds as elements. */
       addedEndNames?: readonly string[];
     };

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { applyOrThrow, buildModel } from '../../../../test/support/modelBuilder';
+import { runTask } from '../../../layout/layoutTask';
 import { createEmptyModel } from '../../../model/defaults';
 import { importModel } from '../../importModel';
 import { planRows } from '../plan/planRows';
@@ -77,7 +78,7 @@ it('writes no formula into a workbook', async () => {
 describe.each(WRITERS)('%s', (_, write) => {
   async function planExport(model, exportedModel = MODEL) {
     const { defaultSheet } = await readSheets(await write(listTableCells(exportedModel, TABLE)));
-    return planRows(model, createRowOptions(defaultSheet), 'pro');
+    return runTask(planRows(model, createRowOptions(defaultSheet), 'pro'));
   }
 
   it('changes nothing in the canvas that it came from', async () => {
