@@ -1,6 +1,7 @@
 import { useEditor } from '../../context/editorContext';
 import { useOperation } from '../../hooks/useOperation';
 import { useUndoToast } from '../../hooks/useUndoToast';
+import { planWithoutView } from '../../model/editing/operation';
 import type { OperationPlanner } from '../../stores/editor/runOperation';
 
 /** Runs an operation from a table, and offers Undo in a toast with `title`. */
@@ -9,8 +10,7 @@ export function useTableOperation(): (plan: OperationPlanner, title: string) => 
   const runOperation = useOperation();
   const showUndoToast = useUndoToast();
   return async (planOperation, title) => {
-    // The table hides the active view. Naming no view makes a change of that one a consequence too.
-    const isApplied = await runOperation((model) => planOperation(model, model.canvas.id));
+    const isApplied = await runOperation((model) => planWithoutView(model, planOperation));
     const step = editor.getState().history.undoSteps.at(-1);
     if (isApplied && step) showUndoToast(step.id, { tone: 'info', title });
   };

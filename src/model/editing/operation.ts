@@ -1,6 +1,7 @@
 import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Command } from '../commands/command';
+import type { Model } from '../records';
 
 /** What the user asked for, which the title of a confirmation names. */
 export type Intent =
@@ -48,7 +49,9 @@ type ConsequenceKind =
   /** Concepts whose specialization is deleted, or is not one of their new type. */
   | 'specializationsRemoved'
   /** Views other than the active one whose content changes. */
-  | 'otherViewsChanged';
+  | 'otherViewsChanged'
+  /** Views whose content changes, where none is on screen. */
+  | 'viewsChanged';
 
 /** An effect beyond the intent, on the records `recordIds` of the model before the operation. */
 export interface Consequence {
@@ -78,6 +81,20 @@ export function listConsequences(
 /** The ids of the records that the consequence `kind` affects, or none. */
 export function getAffectedIds(operation: Operation, kind: ConsequenceKind): readonly string[] {
   return operation.consequences.find((consequence) => consequence.kind === kind)?.recordIds ?? [];
+}
+
+/** Plans an operation for a user who sees no view, so that the change of any view is a consequence. */
+export function planWithoutView(
+  model: Model,
+  planOperation: (model: Model, activeViewId: string) => Operation,
+): Operation {
+  // No view has the canvas's id.
+  const operation = planOperation(model, model.canvas.id);
+  const consequences = operation.consequences.map(({ kind, recordIds }): Consequence => ({
+    kind: kind === 'otherViewsChanged' ? 'viewsChanged' : kind,
+    recordIds,
+  }));
+  return { ...operation, consequences };
 }
 
 /** `operations` with all deletions as one, which is last. A batch of deletions is one question. */

@@ -77,5 +77,7 @@ export function describeConsequence(
       return `${formatNames()} will no longer be specialized as ${formatSpecializations(model, recordIds)}.`;
     case 'otherViewsChanged':
       return `This also changes ${formatCount(count, 'other view')}.`;
+    case 'viewsChanged':
+      return `This also changes the ${count === 1 ? 'view' : 'views'} ${formatNames()}.`;
   }
 }

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { CellEnds, Matrix } from '../../../analysis/matrices/buildMatrix';
 import { getElementDisplayName } from '../../../model/queries/queries';
 import {
@@ -7,13 +9,7 @@ import {
 import { Grid } from '../grid/Grid';
 import { useTextScale } from '../../../hooks/useTextScale';
 import { ColumnHeader, RelationshipCell, RowHeader, TotalCell, TotalLabel } from './MatrixCells';
-
-const MAX_COMPACT_WIDTH = 600;
-const ROW_HEIGHT = 48;
-const SIZES = {
-  regular: { rowHeaderWidth: 230, columnWidth: 104, totalWidth: 68, headerHeight: 76 },
-  compact: { rowHeaderWidth: 120, columnWidth: 84, totalWidth: 48, headerHeight: 60 },
-};
+import { layOutMatrix } from './matrixLayout';
 
 interface MatrixGridProps {
   matrix: Matrix;
@@ -30,10 +26,8 @@ interface MatrixGridProps {
 export function MatrixGrid({ matrix, relationshipType, width, ...handlers }: MatrixGridProps) {
   const { rows, columns } = matrix;
   const scale = useTextScale();
-  const isCompact = width < MAX_COMPACT_WIDTH;
-  const sizes = SIZES[isCompact ? 'compact' : 'regular'];
-  const freeWidth = width - sizes.rowHeaderWidth - sizes.totalWidth;
-  const columnWidth = Math.max(sizes.columnWidth * scale, freeWidth / columns.length);
+  const sizes = useMemo(() => layOutMatrix(matrix, width, scale), [matrix, width, scale]);
+  const { isCompact } = sizes;
   const handlersByCell = {
     direct: handlers.onPressDirect,
     indirect: handlers.onPressIndirect,
@@ -67,9 +61,9 @@ export function MatrixGrid({ matrix, relationshipType, width, ...handlers }: Mat
   return (
     <Grid
       rowKeys={[...rows.map(({ element }) => element.id), 'totals']}
-      rowHeight={Math.ceil(ROW_HEIGHT * scale)}
-      headerHeight={Math.ceil(sizes.headerHeight * scale)}
-      columnWidths={columns.map(() => columnWidth)}
+      rowHeight={sizes.rowHeight}
+      headerHeight={sizes.headerHeight}
+      columnWidths={sizes.columnWidths}
       leadingColumn={{
         width: sizes.rowHeaderWidth,
         header: null,
