@@ -116,7 +116,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
         testID="diagram-visible-area"
         style={[styles.visibleArea, { left, top, width, height }]}
       >
-        {legend ? <LegendCard legend={legend} /> : null}
+        {legend ? <LegendCard legend={legend} areaWidth={width} /> : null}
       </View>
       {minimapContent && (
         <Minimap {...floatingProps} content={minimapContent} onSelectPoint={controller.centerOn} />

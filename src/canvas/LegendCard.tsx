@@ -5,8 +5,9 @@ import { SPACING } from '../theme/tokens';
 import { createScreenLegendDrawing, getLegendRows } from './drawing/legendDrawing';
 import { DrawnImage } from './DrawnImage';
 
-/** The key to a view's property colours, drawn as it is in print. */
-export function LegendCard({ legend }: { legend: PropertyLegend }) {
+/** The key to a view's property colours, in the top right corner of an area. */
+export function LegendCard({ legend, areaWidth }: { legend: PropertyLegend; areaWidth: number }) {
+  const drawing = createScreenLegendDrawing(legend, areaWidth);
   const values = getLegendRows(legend).map(({ label }) => label);
   return (
     <View
@@ -15,7 +16,7 @@ export function LegendCard({ legend }: { legend: PropertyLegend }) {
       aria-label={`Coloured by ${legend.propertyName}: ${values.join(', ')}`}
       style={styles.card}
     >
-      <DrawnImage cacheKey={JSON.stringify(legend)} drawing={createScreenLegendDrawing(legend)} />
+      <DrawnImage cacheKey={JSON.stringify([legend, drawing.bounds])} drawing={drawing} />
     </View>
   );
 }

@@ -54,7 +54,7 @@ export interface DiagramCanvasProps {
   reservedWidth?: number;
   /** Points out changes or an impact. */
   marks?: Marks;
-  /** What this model adds to the active view is drawn as ghosts, and kept in the visible area. */
+  /** What this model adds to the active view is drawn as ghosts: with `marks`, or else kept in the visible area. */
   ghostModel?: Model;
   /** Floats next to the selection, inside the visible area, and hides during gestures. */
   selectionMenu?: ReactNode;

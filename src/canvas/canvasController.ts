@@ -102,6 +102,7 @@ export function createCanvasController(
     getContext,
     getVisibleArea: () => layout.visibleArea,
     getReservedWidth: () => layout.reservedWidth,
+    getGhosts: () => ghosts ?? [],
     requestFrame: refresh,
   });
 
@@ -228,17 +229,19 @@ export function createCanvasController(
   function updateGhosts(): void {
     ghosts = delegate.ghostModel && buildGhostShapes(scenes.getScene(), delegate.ghostModel);
     const bounds = ghosts && getUnionBounds(ghosts.map((shape) => shape.bounds));
-    if (bounds && touchPhase === 'none') cameraCommands.revealBounds(bounds);
+    if (bounds && !delegate.marks && touchPhase === 'none') cameraCommands.revealBounds(bounds);
     refresh();
   }
 
   function openView(): void {
     ink.clearStrokes();
+    ghosts = delegate.ghostModel && buildGhostShapes(scenes.getScene(), delegate.ghostModel);
     cameraCommands.restoreViewport();
     if (layout.isMeasured) cameraCommands.storeViewport();
   }
 
   function handleEditorChange(): void {
+    const previousLegend = scenes.getScene().legend;
     const outcome = scenes.synchronize(editor.getState(), delegate.isMotionReduced);
     // A drag's preview was computed from shapes that no longer exist.
     if (outcome !== 'stable') gestures.cancel();
@@ -246,6 +249,7 @@ export function createCanvasController(
     if (sourceId !== undefined && !isDeepEqual(editor.getState().selectedIds, [sourceId]))
       taps.setConnectingSourceId(undefined);
     if (outcome === 'switched') openView();
+    else if (touchPhase === 'none') cameraCommands.followLegend(previousLegend);
     handleRevealRequest();
     refresh();
   }

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { ScreenCapture } from '../canvas/canvasContract';
 import type { Drawing, DrawingKit } from '../canvas/drawing/drawingKit';
-import { createLegendDrawing } from '../canvas/drawing/legendDrawing';
+import { createScreenLegendDrawing } from '../canvas/drawing/legendDrawing';
 import { getMinFontSize, MIN_LABEL_SCALE, skipSmallText } from '../canvas/drawing/legibleText';
 import type { TextStyle } from '../canvas/drawing/painter';
 import { expandBounds } from '../geometry/bounds';
@@ -104,9 +104,9 @@ function createCaptureDrawing(kit: DrawingKit, image: SkImage, capture: ScreenCa
     draw(painter, canvas) {
       canvas.drawImageRect(image, source, bounds, kit.api.Skia.Paint());
       if (!legend) return;
-      const { width } = createLegendDrawing(legend, bounds).bounds;
+      const { width } = createScreenLegendDrawing(legend, bounds.width).bounds;
       const origin = { x: bounds.x + bounds.width - width - SPACING.md, y: bounds.y + SPACING.md };
-      createLegendDrawing(legend, origin).draw(painter);
+      createScreenLegendDrawing(legend, bounds.width, origin).draw(painter);
     },
   };
 }

@@ -1,10 +1,18 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import { getCenter, translatePoint, type Bounds, type Point } from '../../geometry/bounds';
+import type { PropertyLegend } from '../../analysis/heatMaps/heatMap';
+import {
+  getCenter,
+  getUnionBounds,
+  translatePoint,
+  type Bounds,
+  type Point,
+} from '../../geometry/bounds';
 import type { Viewport } from '../../model/records';
 import type { ScrollStep } from '../../services/hardwareInput';
 import { getLegendClearance } from '../drawing/legendDrawing';
 import type { GestureContext } from '../gestures/gestureContext';
+import type { Shape } from '../scene/shapes';
 import { DEFAULT_VIEWPORT, type Camera } from './camera';
 import { fitView } from './viewFitting';
 import {
@@ -24,12 +32,20 @@ interface CameraCommandHost {
   /** The uncovered part of the surface. */
   getVisibleArea(): Bounds;
   getReservedWidth(): number | undefined;
+  getGhosts(): readonly Shape[];
   requestFrame(): void;
+}
+
+function includeShapes(bounds: Bounds | undefined, shapes: readonly Shape[]): Bounds | undefined {
+  if (shapes.length === 0) return bounds;
+  return getUnionBounds(shapes.map((shape) => shape.bounds).concat(bounds ?? []));
 }
 
 /** The camera moves that do not come from a touch. Each stores its destination at once. */
 export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
-  const getContentBounds = () => host.getContext().scene.getContentBounds();
+  function getContentBounds(): Bounds | undefined {
+    return includeShapes(host.getContext().scene.getContentBounds(), host.getGhosts());
+  }
 
   function getMinZoom(): number {
     return Math.min(getFittedViewport().zoom, DEFAULT_MIN_ZOOM);
@@ -52,11 +68,14 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
   }
 
   function getFittedViewport(): Viewport {
+    return fitBesideLegend(host.getContext().scene.legend);
+  }
+
+  function fitBesideLegend(legend: PropertyLegend | undefined): Viewport {
     const content = getContentBounds();
     const area = host.getVisibleArea();
     if (!content) return anchorViewport(DEFAULT_VIEWPORT, area, 1);
-    const { legend } = host.getContext().scene;
-    const legendSize = legend && getLegendClearance(legend);
+    const legendSize = legend && getLegendClearance(legend, area.width);
     return fitView(content, area, { legendSize, reservedWidth: host.getReservedWidth() });
   }
 
@@ -82,6 +101,13 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
 
     zoomToFit: () => moveTo(getFittedViewport()),
 
+    /** Keeps a fitted view clear of a legend that appeared or changed its size. */
+    followLegend(previousLegend: PropertyLegend | undefined): void {
+      if (isDeepEqual(previousLegend, host.getContext().scene.legend)) return;
+      if (isDeepEqual(camera.getTarget(), fitBesideLegend(previousLegend)))
+        moveTo(getFittedViewport());
+    },
+
     setZoom(zoom: number): void {
       const center = getCenter(host.getVisibleArea());
       moveTo(
@@ -106,7 +132,8 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
     revealBounds,
 
     revealItems(ids: readonly string[]): void {
-      const content = host.getContext().scene.getBounds(ids);
+      const ghosts = host.getGhosts().filter(({ id }) => ids.includes(id));
+      const content = includeShapes(host.getContext().scene.getBounds(ids), ghosts);
       if (content) revealBounds(content);
     },
 

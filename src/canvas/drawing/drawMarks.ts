@@ -66,11 +66,15 @@ function getBadgeCenter(shape: Shape): Point {
   return locateOnPolyline(shape.route, shape.label ? 0.3 : 0.5).point;
 }
 
-/** The outlines and badges of the marked shapes in `area`. */
-export function drawMarks(painter: Painter, { scene, marks, zoom }: Frame, area: Bounds): void {
+/** The outlines and badges of the marked shapes in `area`, and of the marked ghosts. */
+export function drawMarks(
+  painter: Painter,
+  { scene, marks, zoom, ghosts = [] }: Frame,
+  area: Bounds,
+): void {
   if (!marks) return;
   const unit = 1 / Math.max(zoom, MIN_CONSTANT_SIZE_ZOOM);
-  const markedShapes = scene.findUnsortedShapes(area).flatMap((shape) => {
+  const markedShapes = [...scene.findUnsortedShapes(area), ...ghosts].flatMap((shape) => {
     const mark = findMark(marks, scene.model, shape.id);
     return mark ? { shape, mark } : [];
   });

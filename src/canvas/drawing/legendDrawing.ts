@@ -1,5 +1,11 @@
 import { NO_VALUE_HEX, type PropertyLegend } from '../../analysis/heatMaps/heatMap';
-import { expandBounds, type Point, type Size } from '../../geometry/bounds';
+import {
+  expandBounds,
+  translateBounds,
+  type Bounds,
+  type Point,
+  type Size,
+} from '../../geometry/bounds';
 import { measureTextWidth } from '../../model/appearance/textWidth';
 import { formatCount } from '../../model/wording/wording';
 import { SPACING } from '../../theme/tokens';
@@ -9,7 +15,10 @@ import { getThemedFill } from './styles/fillPalette';
 const MIN_WIDTH = 120;
 const MAX_WIDTH = 220;
 const FONT_SIZE = 12;
-const MAX_SCREEN_ENTRY_COUNT = 12;
+const MAX_COLUMN_ENTRY_COUNT = 12;
+const MAX_STRIP_ENTRY_COUNT = 8;
+const MIN_COLUMN_AREA_WIDTH = 480;
+const STRIP_PADDING = 6;
 const PADDING = 10;
 const ROW_HEIGHT = 20;
 const SWATCH_SIZE = 12;
@@ -32,67 +41,108 @@ function getShownRows(legend: PropertyLegend, maxEntryCount: number): LegendRow[
   return omittedCount > 0 ? [...rows, { label: formatCount(omittedCount, 'more value') }] : rows;
 }
 
-function getCardWidth(title: string, rows: readonly LegendRow[]): number {
-  const contentWidth = rows.reduce(
-    (width, { label }) =>
-      Math.max(width, LABEL_INDENT + measureTextWidth(label, 'regular') * FONT_SIZE),
-    measureTextWidth(title, 'bold') * FONT_SIZE,
-  );
-  // The third padding is slack, so that rounding never truncates the widest row.
-  return Math.min(Math.max(Math.ceil(contentWidth) + 3 * PADDING, MIN_WIDTH), MAX_WIDTH);
+/** The boxes of the title and then of each row, relative to the card. */
+interface LegendLayout extends Size {
+  boxes: Bounds[];
 }
 
-export function createLegendDrawing(
-  legend: PropertyLegend,
-  origin: Point,
-  maxEntryCount = Infinity,
-): PortableDrawing {
-  const rows = getShownRows(legend, maxEntryCount);
-  const width = getCardWidth(legend.propertyName, rows);
-  const bounds = { ...origin, width, height: (rows.length + 1) * ROW_HEIGHT + 2 * PADDING };
-  const left = origin.x + PADDING;
+function measureRows(title: string, rows: readonly LegendRow[]): number[] {
+  return [
+    measureTextWidth(title, 'bold') * FONT_SIZE,
+    ...rows.map(({ label }) => LABEL_INDENT + measureTextWidth(label, 'regular') * FONT_SIZE),
+  ];
+}
 
-  function drawText(painter: Painter, text: string, rowIndex: number, indent: number) {
+function layOutColumn(rowWidths: readonly number[]): LegendLayout {
+  const contentWidth = rowWidths.reduce((widest, rowWidth) => Math.max(widest, rowWidth));
+  // The third padding is slack, so that rounding never truncates the widest row.
+  const width = Math.min(Math.max(Math.ceil(contentWidth) + 3 * PADDING, MIN_WIDTH), MAX_WIDTH);
+  const boxes = rowWidths.map((_, index) => ({
+    x: PADDING,
+    y: PADDING + index * ROW_HEIGHT,
+    width: width - 2 * PADDING,
+    height: ROW_HEIGHT,
+  }));
+  return { width, height: boxes.length * ROW_HEIGHT + 2 * PADDING, boxes };
+}
+
+/** Side by side, in as few lines as `width` allows. */
+function layOutStrip(rowWidths: readonly number[], width: number): LegendLayout {
+  let [x, y] = [PADDING, STRIP_PADDING];
+  const boxes = rowWidths.map((rowWidth) => {
+    const boxWidth = Math.min(Math.ceil(rowWidth) + PADDING, width - 2 * PADDING);
+    if (x + boxWidth > width - PADDING) [x, y] = [PADDING, y + ROW_HEIGHT];
+    const box = { x, y, width: boxWidth, height: ROW_HEIGHT };
+    x += boxWidth;
+    return box;
+  });
+  return { width, height: y + ROW_HEIGHT + STRIP_PADDING, boxes };
+}
+
+function createDrawing(
+  title: string,
+  rows: readonly LegendRow[],
+  { width, height, boxes }: LegendLayout,
+  origin: Point,
+): PortableDrawing {
+  const bounds = { x: origin.x, y: origin.y, width, height };
+
+  function drawRow(painter: Painter, box: Bounds, row: LegendRow | undefined): void {
     const style: TextStyle = {
       color: painter.colors.primaryText,
       fontSize: FONT_SIZE,
-      weight: rowIndex === 0 ? 'bold' : 'regular',
+      weight: row ? 'regular' : 'bold',
       align: 'left',
       verticalAlign: 'middle',
     };
-    const y = origin.y + PADDING + rowIndex * ROW_HEIGHT;
-    const box = { x: left + indent, y, width: width - 2 * PADDING - indent, height: ROW_HEIGHT };
-    painter.layOutText(text, style, [box]).draw();
+    const indent = row?.hex ? LABEL_INDENT : 0;
+    const textBox = { ...box, x: box.x + indent, width: box.width - indent };
+    painter.layOutText(row?.label ?? title, style, [textBox]).draw();
+    if (!row?.hex) return;
+    const y = box.y + (ROW_HEIGHT - SWATCH_SIZE) / 2;
+    painter.drawRectangle({ x: box.x, y, width: SWATCH_SIZE, height: SWATCH_SIZE }, 3, {
+      fill: getThemedFill(row.hex, painter.colors).fill,
+      stroke: { color: painter.colors.mutedText, width: 0.75 },
+    });
   }
 
   return {
     bounds,
     draw(painter) {
-      const { surfaceBackground, border, mutedText } = painter.colors;
       painter.drawRectangle(expandBounds(bounds, -0.5), 12, {
-        fill: surfaceBackground,
-        stroke: { color: border, width: 1 },
+        fill: painter.colors.surfaceBackground,
+        stroke: { color: painter.colors.border, width: 1 },
       });
-      drawText(painter, legend.propertyName, 0, 0);
-      rows.forEach(({ label, hex }, index) => {
-        drawText(painter, label, index + 1, hex ? LABEL_INDENT : 0);
-        if (!hex) return;
-        const y = origin.y + PADDING + (index + 1) * ROW_HEIGHT + (ROW_HEIGHT - SWATCH_SIZE) / 2;
-        painter.drawRectangle({ x: left, y, width: SWATCH_SIZE, height: SWATCH_SIZE }, 3, {
-          fill: getThemedFill(hex, painter.colors).fill,
-          stroke: { color: mutedText, width: 0.75 },
-        });
-      });
+      boxes.forEach((box, index) =>
+        drawRow(painter, translateBounds(box, origin), rows[index - 1]),
+      );
     },
   };
 }
 
-/** The card on the canvas, which must leave room for the diagram. Print lists every entry. */
-export function createScreenLegendDrawing(legend: PropertyLegend): PortableDrawing {
-  return createLegendDrawing(legend, { x: 0, y: 0 }, MAX_SCREEN_ENTRY_COUNT);
+/** The legend in print, which lists every entry. */
+export function createLegendDrawing(legend: PropertyLegend, origin: Point): PortableDrawing {
+  const { propertyName } = legend;
+  const rows = getLegendRows(legend);
+  return createDrawing(propertyName, rows, layOutColumn(measureRows(propertyName, rows)), origin);
+}
+
+/** The card on the canvas. In a narrow area a column would cover the diagram, so it is a strip along the top. */
+export function createScreenLegendDrawing(
+  legend: PropertyLegend,
+  areaWidth: number,
+  origin: Point = { x: 0, y: 0 },
+): PortableDrawing {
+  const isStrip = areaWidth >= MIN_WIDTH && areaWidth < MIN_COLUMN_AREA_WIDTH;
+  const rows = getShownRows(legend, isStrip ? MAX_STRIP_ENTRY_COUNT : MAX_COLUMN_ENTRY_COUNT);
+  const rowWidths = measureRows(legend.propertyName, rows);
+  const layout = isStrip
+    ? layOutStrip(rowWidths, Math.floor(areaWidth) - 2 * SPACING.md)
+    : layOutColumn(rowWidths);
+  return createDrawing(legend.propertyName, rows, layout, origin);
 }
 
 /** The size of the legend's card on screen with its margin, which a fitted view keeps clear of. */
-export function getLegendClearance(legend: PropertyLegend): Size {
-  return expandBounds(createScreenLegendDrawing(legend).bounds, SPACING.md / 2);
+export function getLegendClearance(legend: PropertyLegend, areaWidth: number): Size {
+  return expandBounds(createScreenLegendDrawing(legend, areaWidth).bounds, SPACING.md / 2);
 }

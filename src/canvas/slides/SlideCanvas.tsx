@@ -52,7 +52,7 @@ export function SlideCanvas({ accessibility, renderOverlay, ...props }: SlideCan
         </View>
       </GestureDetector>
       <View style={[styles.area, { left, top, width, height }]}>
-        {legend ? <LegendCard legend={legend} /> : null}
+        {legend ? <LegendCard legend={legend} areaWidth={width} /> : null}
       </View>
       {renderOverlay({ isZoomed, isEmpty, zoomToFit: controller.zoomToFit })}
       <LaserPointer {...pointer} />

@@ -107,7 +107,7 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
   /** `entrySide` is 1 for a view that enters from the right, -1 from the left and 0 for no motion. */
   function showFitted(entrySide: number): void {
     const content = scene.getContentBounds() ?? props.area;
-    const legendSize = scene.legend && getLegendClearance(scene.legend);
+    const legendSize = scene.legend && getLegendClearance(scene.legend, props.area.width);
     fitted = fitView(content, props.area, { legendSize, maxZoom: MAX_FIT_ZOOM });
     camera.jumpTo(shiftFitted(entrySide * props.size.width * ENTRY_FRACTION));
     // A frame later, the previous view would show at this viewport.
