@@ -1,5 +1,5 @@
 import { defineTableIndex } from './collections/tableIndex';
-import { findTableReferrers, type Concepts } from './commands/draft';
+import { findCommonReferrers, type Concepts } from './commands/draft';
 import { getElementDisplayName } from './queries/queries';
 import { NON_ASCII_CHARACTER } from './queries/textSearch';
 import type { Element, Model, Relationship } from './records';
@@ -59,7 +59,7 @@ export function findRelationshipsBetween(
   { relationships }: Concepts,
   { sourceId, targetId }: Pick<Relationship, 'sourceId' | 'targetId'>,
 ): Relationship[] {
-  return findTableReferrers(relationships, sourceId).filter(
+  return findCommonReferrers(relationships, sourceId, targetId).filter(
     (other) => other.sourceId === sourceId && other.targetId === targetId,
   );
 }

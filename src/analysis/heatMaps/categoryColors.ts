@@ -3,7 +3,7 @@ import type { CategoryColor } from '../../model/appearance/style';
 import { getNameKey } from '../../model/identity';
 import type { Model } from '../../model/records';
 import { getLifecycleStage, type LifecycleStage } from '../values/lifecycle';
-import { getPropertyValues, getSpellingsByKey } from './propertyValues';
+import { getPropertyValues } from './propertyValues';
 
 type ColorLabel = (typeof FILL_COLORS)[number]['label'];
 
@@ -50,8 +50,7 @@ export function assignCategoryColors(
   fixedColors = getStoredColors(model, propertyName),
 ): Map<string, CategoryColor> {
   const propertyKey = getNameKey(propertyName);
-  const texts = [...getPropertyValues(model, propertyName).textsByElementId.values()];
-  const valueKeys = new Set(getSpellingsByKey(texts).keys());
+  const valueKeys = getPropertyValues(model, propertyName).getValueKeys();
   const colors = new Map(
     fixedColors
       .filter(({ valueKey }) => valueKeys.has(valueKey))

@@ -1,10 +1,15 @@
 import type { CategoryColor } from '../../model/appearance/style';
+import { defineTableIndex } from '../../model/collections/tableIndex';
 import type { BatchResult } from '../../model/commands/applyCommands';
 import { isSameValue } from '../../model/comparison/isSameValue';
 import { getNameKey } from '../../model/identity';
-import type { Model } from '../../model/records';
+import type { Model, View } from '../../model/records';
 import { assignCategoryColors, getStoredColors } from './categoryColors';
 import { getPropertyValues } from './propertyValues';
+
+const getColoredViewIndex = defineTableIndex<View>(({ colorPropertyName }) =>
+  colorPropertyName === undefined ? [] : [colorPropertyName],
+);
 
 function isChosenColor({ isChosen }: CategoryColor): boolean {
   return !!isChosen;
@@ -16,7 +21,11 @@ function isAutomaticColor({ isChosen }: CategoryColor): boolean {
 
 /** What to store for the property, or undefined when the edit left its categories as they were. */
 function findColorsToStore(before: Model, after: Model, propertyName: string) {
-  if (getPropertyValues(after, propertyName).parser.kind !== 'text') return undefined;
+  const values = getPropertyValues(after, propertyName);
+  const hasSameInputs =
+    values === getPropertyValues(before, propertyName) &&
+    after.canvas.categoryColors === before.canvas.categoryColors;
+  if (hasSameInputs || values.parser.kind !== 'text') return undefined;
   const previousColors = assignCategoryColors(before, propertyName);
   const nextColors = assignCategoryColors(after, propertyName);
   const isUnchanged =
@@ -39,8 +48,7 @@ export function keepCategoryColors(before: Model, result: BatchResult): BatchRes
   if (diff.elements.length === 0 && !diff.canvas) return result;
 
   let { canvas } = after;
-  const propertyNames = [...after.views.values()].flatMap((view) => view.colorPropertyName ?? []);
-  for (const propertyName of new Set(propertyNames)) {
+  for (const propertyName of getColoredViewIndex(after.views).keys()) {
     const colors = findColorsToStore(before, after, propertyName);
     if (!colors) continue;
     const key = getNameKey(propertyName);

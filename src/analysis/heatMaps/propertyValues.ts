@@ -1,9 +1,10 @@
+import { defineDerivedValue, type TableUpdate } from '../../model/collections/derivedValues';
 import { getNameKey } from '../../model/identity';
 import type { IdMap } from '../../model/ids';
 import { rankByFrequency } from '../../model/queries/sorting';
 import { getViewElements } from '../../model/queries/viewElements';
-import type { Model } from '../../model/records';
-import { createCellReader } from '../tables/columns';
+import type { Element, Model } from '../../model/records';
+import { createPropertyReader } from '../tables/columns';
 import { createValueParser, type ValueParser } from '../values/valueParser';
 
 /** One property across the whole model, so that every view reads and colours it alike. */
@@ -11,25 +12,47 @@ export interface PropertyValues {
   /** Without the elements whose value is blank. */
   textsByElementId: IdMap<string>;
   parser: ValueParser;
+  /** The name keys of the distinct texts, the most frequent first. */
+  getValueKeys(): ReadonlySet<string>;
 }
 
-/** Tables are immutable, so the values stay valid for as long as their table is reachable. */
-const valuesByTable = new WeakMap<Model['elements'], Map<string, PropertyValues>>();
-
 function readPropertyValues(model: Model, name: string): PropertyValues {
-  const readText = createCellReader(model, { kind: 'property', name });
+  const readText = createPropertyReader(name);
   const textsByElementId = new Map<string, string>();
   for (const element of model.elements.values()) {
     const text = readText(element).trim();
     if (text !== '') textsByElementId.set(element.id, text);
   }
-  return { textsByElementId, parser: createValueParser([...textsByElementId.values()]) };
+  const texts = [...textsByElementId.values()];
+  let valueKeys: ReadonlySet<string> | undefined;
+  return {
+    textsByElementId,
+    parser: createValueParser(texts),
+    getValueKeys: () => (valueKeys ??= new Set(getSpellingsByKey(texts).keys())),
+  };
 }
 
+function isPropertyChanged(
+  name: string,
+  { previousTable, changes }: TableUpdate<Element>,
+): boolean {
+  const readText = createPropertyReader(name);
+  const getText = (element: Element | undefined) => (element ? readText(element) : '');
+  return [...changes].some(([id, element]) => getText(element) !== getText(previousTable.get(id)));
+}
+
+/** The values that have been read, by property name. An edit drops those that it changes. */
+const getValueCache = defineDerivedValue<Element, Map<string, PropertyValues>>({
+  create: () => new Map(),
+  update: (cache, tableUpdate) =>
+    new Map([...cache].filter(([name]) => !isPropertyChanged(name, tableUpdate))),
+});
+
+/** The same object for as long as no edit changes the property on any element. */
 export function getPropertyValues(model: Model, propertyName: string): PropertyValues {
-  const valuesByName = valuesByTable.get(model.elements) ?? new Map<string, PropertyValues>();
-  const values = valuesByName.get(propertyName) ?? readPropertyValues(model, propertyName);
-  valuesByTable.set(model.elements, valuesByName.set(propertyName, values));
+  const cache = getValueCache(model.elements);
+  const values = cache.get(propertyName) ?? readPropertyValues(model, propertyName);
+  cache.set(propertyName, values);
   return values;
 }
 

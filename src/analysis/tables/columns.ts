@@ -29,7 +29,7 @@ export function canHoldAmounts(column: TableColumn): boolean {
 }
 
 /** A repeated property counts by its first value, which is the one that `setProperties` sets. */
-function createPropertyReader(propertyName: string): (element: Element) => string {
+export function createPropertyReader(propertyName: string): (element: Element) => string {
   const key = getNameKey(propertyName);
   const matchesByName = new Map<string, boolean>();
   const isMatch = ({ name }: { name: string }) => {

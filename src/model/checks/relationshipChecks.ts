@@ -1,5 +1,6 @@
 import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
+import { memoizeByKey } from '../collections/memoize';
 import { findRejection } from '../commands/applyCommands';
 import { createId } from '../ids';
 import { getElementDisplayName, getElementNodes } from '../queries/queries';
@@ -7,9 +8,10 @@ import type { Model, Relationship, ViewNode } from '../records';
 import { formatRelationshipSentence } from '../wording/recordSummary';
 import { collectReferencedIds } from '../queries/references';
 import {
-  getJoinedRelationships,
+  createJunctionReader,
   isAllowedFromJunctionSources,
   isRelationshipAllowed,
+  type JunctionReader,
 } from '../commands/relationshipValidity';
 import { findNestedAppearances } from '../queries/nestedRelationships';
 import type { Finding, Fix } from './finding';
@@ -22,10 +24,6 @@ const REVERSIBLE_TYPES: readonly RelationshipType[] = [
   'serving',
 ];
 
-function getJunctionTypes(model: Model, conceptId: string): string[] {
-  return [...new Set(getJoinedRelationships(model, conceptId).map(({ type }) => type))].sort();
-}
-
 /** The first fix that the rules accept. One that would duplicate a relationship is not offered. */
 function findValidityFix(model: Model, { id, type }: Relationship): Fix | undefined {
   const reversal: Fix = { label: 'Reverse it', commands: [{ type: 'reverseRelationship', id }] };
@@ -37,12 +35,12 @@ function findValidityFix(model: Model, { id, type }: Relationship): Fix | undefi
   return fixes.find(({ commands }) => !findRejection(model, commands, 'pro'));
 }
 
-function isInvalid(model: Model, relationship: Relationship): boolean {
+function isInvalid(model: Model, relationship: Relationship, junctions: JunctionReader): boolean {
   if (!isRelationshipAllowed(model, relationship)) return true;
   // A mixed junction has its own finding, and no single type to test across it.
   return (
-    !isAllowedFromJunctionSources(model, relationship) &&
-    getJunctionTypes(model, relationship.sourceId).length === 1
+    !isAllowedFromJunctionSources(model, relationship, junctions) &&
+    junctions.getJoinedTypes(relationship.sourceId).length === 1
   );
 }
 
@@ -60,8 +58,9 @@ function describeInvalidity(model: Model, relationship: Relationship): string {
 }
 
 export function findInvalidRelationships(model: Model): Finding[] {
+  const junctions = createJunctionReader(model);
   return [...model.relationships.values()]
-    .filter((relationship) => isInvalid(model, relationship))
+    .filter((relationship) => isInvalid(model, relationship, junctions))
     .map((relationship) => ({
       rule: 'invalid-relationship',
       recordIds: [relationship.id],
@@ -71,24 +70,39 @@ export function findInvalidRelationships(model: Model): Finding[] {
 }
 
 export function findMixedJunctions(model: Model): Finding[] {
+  const { getJoinedTypes } = createJunctionReader(model);
   return [...model.elements.values()]
-    .filter(
-      (element) => isJunctionType(element.type) && getJunctionTypes(model, element.id).length > 1,
-    )
+    .filter((element) => isJunctionType(element.type) && getJoinedTypes(element.id).length > 1)
     .map((junction) => ({
       rule: 'mixed-junction',
       recordIds: [junction.id],
-      message: `“${getElementDisplayName(junction)}” joins ${getJunctionTypes(model, junction.id).join(' and ')}. All relationships at a junction must have one type.`,
+      message: `“${getElementDisplayName(junction)}” joins ${[...getJoinedTypes(junction.id)].sort().join(' and ')}. All relationships at a junction must have one type.`,
     }));
 }
 
-function findDrawingFix(model: Model, relationship: Relationship): Fix | undefined {
-  const targetsByView = new Map<string, ViewNode>(
-    getElementNodes(model, relationship.targetId).map((node) => [node.viewId, node]),
-  );
-  for (const { id: sourceId, viewId } of getElementNodes(model, relationship.sourceId)) {
-    const target = targetsByView.get(viewId);
-    if (!target) continue;
+type NodesByViewId = ReadonlyMap<string, ViewNode>;
+
+/** An element's first node on each view that shows it. */
+function getNodesByViewId(model: Model, elementId: string): NodesByViewId {
+  const nodes = new Map<string, ViewNode>();
+  for (const node of getElementNodes(model, elementId)) {
+    if (!nodes.has(node.viewId)) nodes.set(node.viewId, node);
+  }
+  return nodes;
+}
+
+function findDrawingFix(
+  model: Model,
+  relationship: Relationship,
+  getNodes: (elementId: string) => NodesByViewId,
+): Fix | undefined {
+  const sources = getNodes(relationship.sourceId);
+  const targets = getNodes(relationship.targetId);
+  // One end can be on every view, so the views of the other are searched.
+  for (const viewId of (sources.size <= targets.size ? sources : targets).keys()) {
+    const source = sources.get(viewId);
+    const target = targets.get(viewId);
+    if (!source || !target) continue;
     return {
       label: `Draw it on ${model.views.get(viewId)?.name}`,
       commands: [
@@ -97,7 +111,7 @@ function findDrawingFix(model: Model, relationship: Relationship): Fix | undefin
           id: createId(),
           viewId,
           relationshipId: relationship.id,
-          sourceId,
+          sourceId: source.id,
           targetId: target.id,
         },
       ],
@@ -107,6 +121,7 @@ function findDrawingFix(model: Model, relationship: Relationship): Fix | undefin
 }
 
 export function findUnusedRelationships(model: Model): Finding[] {
+  const getNodes = memoizeByKey((elementId) => getNodesByViewId(model, elementId));
   const drawnIds = collectReferencedIds(model.connections, ({ relationshipId }) => relationshipId);
   return [...model.relationships.values()]
     .filter(
@@ -117,6 +132,6 @@ export function findUnusedRelationships(model: Model): Finding[] {
       rule: 'unused-relationship',
       recordIds: [relationship.id],
       message: `“${formatRelationshipSentence(model, relationship)}” is in the model, but no view shows it.`,
-      fix: findDrawingFix(model, relationship),
+      fix: findDrawingFix(model, relationship, getNodes),
     }));
 }

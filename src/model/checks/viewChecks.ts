@@ -2,14 +2,10 @@ import { ELEMENT_DEFINITIONS, isJunctionType } from '../../notation/elementTypes
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { getViewpointTypes } from '../../notation/viewpoints';
 import { createId } from '../ids';
-import {
-  getAttachedRelationships,
-  getElementDisplayName,
-  getSortedViews,
-  getViewNodes,
-} from '../queries/queries';
+import { getElementDisplayName, getSortedViews, getViewNodes } from '../queries/queries';
 import type { Element, Model, ViewNode } from '../records';
 import { collectReferencedIds } from '../queries/references';
+import { findCommonReferrers } from '../commands/draft';
 import { getValidTypes } from '../commands/relationshipValidity';
 import type { Finding, Fix } from './finding';
 
@@ -78,9 +74,7 @@ export function findUnexplainedNestings(model: Model): Finding[] {
         ? undefined
         : getNodeElement(model, model.nodes.get(node.parentId));
     if (!child || !parent || isJunctionType(child.type)) return [];
-    const isRelated = getAttachedRelationships(model, child.id).some(
-      ({ sourceId, targetId }) => sourceId === parent.id || targetId === parent.id,
-    );
+    const isRelated = findCommonReferrers(model.relationships, child.id, parent.id).length > 0;
     const pair = JSON.stringify([parent.id, child.id]);
     if (isRelated || reportedPairs.has(pair)) return [];
     reportedPairs.add(pair);

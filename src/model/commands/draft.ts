@@ -50,6 +50,11 @@ export class DraftTable<Item extends ModelRecord> {
     this.pendingRecords.set(id, undefined);
   }
 
+  /** An upper bound for the length of `findReferrers(id)`, in constant time. */
+  estimateReferrerCount(id: string): number {
+    return findReferrers(this.base, id).length + (this.pendingReferrerIds.get(id)?.length ?? 0);
+  }
+
   findReferrers(id: string): Item[] {
     const referrers = findReferrers(this.base, id).filter(
       (record) => !this.pendingRecords.has(record.id),
@@ -100,6 +105,21 @@ export function findTableReferrers<Item extends ModelRecord>(
   id: string,
 ): readonly Item[] {
   return table instanceof DraftTable ? table.findReferrers(id) : findReferrers(table, id);
+}
+
+/** The records that refer to both ids. It reads those of the id with fewer, as the other can be a hub. */
+export function findCommonReferrers<Item extends ModelRecord>(
+  table: DraftTable<Item> | ReadonlyMap<string, Item>,
+  firstId: string,
+  secondId: string,
+): Item[] {
+  const estimateCount = (id: string) =>
+    table instanceof DraftTable ? table.estimateReferrerCount(id) : findReferrers(table, id).length;
+  const [rareId, otherId] =
+    estimateCount(firstId) <= estimateCount(secondId) ? [firstId, secondId] : [secondId, firstId];
+  return findTableReferrers(table, rareId).filter((record) =>
+    getReferenceIds(record).includes(otherId),
+  );
 }
 
 export function createDraft(model: Model, tier: Tier): Draft {

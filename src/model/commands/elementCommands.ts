@@ -9,7 +9,8 @@ import type { Rejection } from './rejection';
 import { convertToAssociations } from './associationConversion';
 import {
   collectJoinedRelationships,
-  getValidTypes,
+  createJunctionReader,
+  createValidityTest,
   isAllowedFromJunctionSources,
   isRelationshipAllowed,
 } from './relationshipValidity';
@@ -73,23 +74,28 @@ export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fiel
  * An imported relationship can fail one test and pass another, such as a flow that the table allows
  * and Lintel does not create. It counts as invalidated when it fails a test that it used to pass.
  */
-const VALIDITY_TESTS: ((draft: Draft, relationship: Relationship) => boolean)[] = [
-  (draft, relationship) => getValidTypes(draft, relationship).includes(relationship.type),
-  isRelationshipAllowed,
-  isAllowedFromJunctionSources,
-];
+function createValidityTests(draft: Draft): ((relationship: Relationship) => boolean)[] {
+  const junctions = createJunctionReader(draft);
+  return [
+    createValidityTest(draft),
+    (relationship) => isRelationshipAllowed(draft, relationship),
+    (relationship) => isAllowedFromJunctionSources(draft, relationship, junctions),
+  ];
+}
 
 /** Puts `changed` in the draft, and returns the ids of the relationships that its type invalidates. */
 function putRetypedElement(draft: Draft, changed: Element): string[] {
   const attached = draft.relationships.findReferrers(changed.id);
+  const previousTests = createValidityTests(draft);
   const candidates = collectJoinedRelationships(draft, attached).map((relationship) => ({
     relationship,
-    passedTests: VALIDITY_TESTS.filter((isValid) => isValid(draft, relationship)),
+    previousResults: previousTests.map((isValid) => isValid(relationship)),
   }));
   draft.elements.put(changed);
+  const tests = createValidityTests(draft);
   return candidates
-    .filter(({ relationship, passedTests }) =>
-      passedTests.some((isValid) => !isValid(draft, relationship)),
+    .filter(({ relationship, previousResults }) =>
+      tests.some((isValid, index) => previousResults[index] && !isValid(relationship)),
     )
     .map(({ relationship }) => relationship.id);
 }

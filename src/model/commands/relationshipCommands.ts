@@ -4,7 +4,7 @@ import type { Draft } from './draft';
 import { findEquivalentRelationship, getRelationshipKey } from '../identity';
 import type { Relationship } from '../records';
 import type { Rejection } from './rejection';
-import { getValidTypes } from './relationshipValidity';
+import { createValidityTest, getValidTypes } from './relationshipValidity';
 import {
   mergeFields,
   rejectMissingRecord,
@@ -106,7 +106,9 @@ export const changeRelationshipTypes: CommandHandler<'changeRelationshipTypes'> 
   const changed = originals.map((original) => changeRelationshipType(original, relationshipType));
 
   for (const relationship of changed) draft.relationships.put(relationship);
-  const rejection = changed.map((item) => validateRelationship(draft, item)).find(Boolean);
+  const isValid = createValidityTest(draft);
+  const refused = changed.find((item) => !isValid(item) || validateUniqueness(draft, item));
+  const rejection = refused && validateRelationship(draft, refused);
   if (rejection) for (const original of originals) draft.relationships.put(original);
   return rejection;
 };

@@ -6,6 +6,7 @@ import {
   type EndpointType,
 } from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
+import { memoizeByKey } from '../collections/memoize';
 import { findTableReferrers, type Concepts } from './draft';
 import type { Relationship } from '../records';
 
@@ -35,7 +36,7 @@ function isContainmentOfJunction(
   );
 }
 
-export function getJoinedRelationships(
+function getJoinedRelationships(
   concepts: Concepts,
   junctionId: string,
   excludedId?: string,
@@ -66,39 +67,75 @@ export function collectJoinedRelationships(
   return [...relationshipsById.values()];
 }
 
-/** The types of the concepts that `ends[end]` stands for: itself, or those beyond its junctions. */
-function resolveEndpointTypes(
-  concepts: Concepts,
-  ends: RelationshipEnds,
-  end: End,
-): EndpointType[] {
-  const ids = new Set([ends[end]]);
-  for (const id of ids) {
-    for (const relationship of getJoinedRelationships(concepts, id, ends.id))
-      ids.add(relationship[end]);
+/** What lies at and beyond the end of a relationship. Each list holds distinct types. */
+export interface JunctionReader {
+  /** The types of the relationships at a junction. Empty for any other concept. */
+  getJoinedTypes(conceptId: string): RelationshipType[];
+  /** The types that a source stands for: its own, and those of all that leads into its junctions. */
+  getSourceTypes(conceptId: string): EndpointType[];
+  getTargetTypes(conceptId: string): EndpointType[];
+}
+
+/**
+ * Reads each junction once, so that testing all its relationships takes linear time. The reader is
+ * valid until `concepts` changes, and ignores the relationship `excludedId`.
+ */
+export function createJunctionReader(concepts: Concepts, excludedId?: string): JunctionReader {
+  function resolveEndpointTypes(conceptId: string, end: End): EndpointType[] {
+    const ids = new Set([conceptId]);
+    const types = new Set<EndpointType>();
+    for (const id of ids) {
+      types.add(getEndpointType(concepts, id));
+      for (const relationship of getJoinedRelationships(concepts, id, excludedId))
+        ids.add(relationship[end]);
+    }
+    return [...types];
   }
-  return [...ids].map((id) => getEndpointType(concepts, id));
+  return {
+    getJoinedTypes: memoizeByKey((id) => [
+      ...new Set(getJoinedRelationships(concepts, id, excludedId).map(({ type }) => type)),
+    ]),
+    getSourceTypes: memoizeByKey((id) => resolveEndpointTypes(id, 'sourceId')),
+    getTargetTypes: memoizeByKey((id) => resolveEndpointTypes(id, 'targetId')),
+  };
+}
+
+function isTypeValid(
+  concepts: Concepts,
+  relationship: Pick<Relationship, End | 'type'>,
+  junctions: JunctionReader,
+): boolean {
+  const { type, sourceId, targetId } = relationship;
+  const isCreatable = (source: EndpointType, target: EndpointType) =>
+    getCreatableTypes(source, target).includes(type);
+  if (isContainmentOfJunction(concepts, relationship))
+    return isCreatable(getEndpointType(concepts, sourceId), getEndpointType(concepts, targetId));
+
+  const targetTypes = junctions.getTargetTypes(targetId);
+  return (
+    [sourceId, targetId].every((id) =>
+      junctions.getJoinedTypes(id).every((joinedType) => joinedType === type),
+    ) &&
+    junctions
+      .getSourceTypes(sourceId)
+      .every((source) => targetTypes.every((target) => isCreatable(source, target)))
+  );
 }
 
 /** The types that a new or changed relationship may have, the most usual first. */
 export function getValidTypes(concepts: Concepts, ends: RelationshipEnds): RelationshipType[] {
-  const joinedRelationships = [ends.sourceId, ends.targetId].flatMap((id) =>
-    getJoinedRelationships(concepts, id, ends.id),
-  );
-  const sourceTypes = resolveEndpointTypes(concepts, ends, 'sourceId');
-  const targetTypes = resolveEndpointTypes(concepts, ends, 'targetId');
-  const isValidAcrossJunctions = (type: RelationshipType) =>
-    joinedRelationships.every((relationship) => relationship.type === type) &&
-    sourceTypes.every((source) =>
-      targetTypes.every((target) => getCreatableTypes(source, target).includes(type)),
-    );
-
+  const { id, sourceId, targetId } = ends;
+  const junctions = createJunctionReader(concepts, id);
   return getCreatableTypes(
-    getEndpointType(concepts, ends.sourceId),
-    getEndpointType(concepts, ends.targetId),
-  ).filter(
-    (type) => isContainmentOfJunction(concepts, { ...ends, type }) || isValidAcrossJunctions(type),
-  );
+    getEndpointType(concepts, sourceId),
+    getEndpointType(concepts, targetId),
+  ).filter((type) => isTypeValid(concepts, { type, sourceId, targetId }, junctions));
+}
+
+/** Returns whether getValidTypes includes the type of a relationship of `concepts`, until that changes. */
+export function createValidityTest(concepts: Concepts): (relationship: Relationship) => boolean {
+  const junctions = createJunctionReader(concepts);
+  return (relationship) => isTypeValid(concepts, relationship, junctions);
 }
 
 /** True when the table allows an existing relationship between its two direct ends. */
@@ -112,10 +149,11 @@ export function isRelationshipAllowed(concepts: Concepts, relationship: Relation
 export function isAllowedFromJunctionSources(
   concepts: Concepts,
   relationship: Relationship,
+  junctions: JunctionReader,
 ): boolean {
   if (!isJunction(concepts, relationship.sourceId)) return true;
   const targetType = getEndpointType(concepts, relationship.targetId);
-  return resolveEndpointTypes(concepts, relationship, 'sourceId').every((sourceType) =>
-    getAllowedTypes(sourceType, targetType).includes(relationship.type),
-  );
+  return junctions
+    .getSourceTypes(relationship.sourceId)
+    .every((sourceType) => getAllowedTypes(sourceType, targetType).includes(relationship.type));
 }

@@ -2,6 +2,7 @@ import { isJunctionType, type ElementType } from '../../notation/elementTypes';
 import { COMMON_TYPES, NEIGHBOR_TYPES } from '../../notation/neighborTypes';
 import { getViewpointTypes } from '../../notation/viewpoints';
 import { isElementTypeLocked, type Tier } from '../limits';
+import { getViewNodes } from '../queries/queries';
 import type { Model } from '../records';
 import { getRelatableTypes } from './relatedElements';
 
@@ -9,8 +10,7 @@ const LIKELY_TYPE_COUNT = 5;
 
 /** The types of the view's elements, from the last one added to the first. */
 function getRecentTypes(model: Model, viewId: string): ElementType[] {
-  return [...model.nodes.values()]
-    .filter((node) => node.viewId === viewId)
+  return getViewNodes(model, viewId)
     .flatMap(({ elementId }) => model.elements.get(elementId)?.type ?? [])
     .reverse();
 }

@@ -1,11 +1,19 @@
-import { getValidTypes } from '../commands/relationshipValidity';
+import { createValidityTest } from '../commands/relationshipValidity';
 import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
 import { applyDiff, invertDiff, type RecordDiff } from './diff';
 
+/** Returns whether an id names an invalid relationship of `model`. */
+function createInvalidityTest(model: Model): (relationshipId: string) => boolean {
+  const isValid = createValidityTest(model);
+  return (relationshipId) => {
+    const relationship = model.relationships.get(relationshipId);
+    return !!relationship && !isValid(relationship);
+  };
+}
+
 export function isRelationshipInvalid(model: Model, relationshipId: string): boolean {
-  const relationship = model.relationships.get(relationshipId);
-  return !!relationship && !getValidTypes(model, relationship).includes(relationship.type);
+  return createInvalidityTest(model)(relationshipId);
 }
 
 /** The relationships that are invalid in `after` only. `diff` leads from `before` to `after`. */
@@ -14,9 +22,9 @@ export function findInvalidatedIds(before: Model, after: Model, diff: RecordDiff
     .filter((change) => change.before?.type !== change.after?.type)
     .flatMap(({ id }) => getAttachedRelationships(after, id));
   const candidateIds = new Set([...diff.relationships, ...attached].map(({ id }) => id));
-  return [...candidateIds].filter(
-    (id) => isRelationshipInvalid(after, id) && !isRelationshipInvalid(before, id),
-  );
+  const isInvalidAfter = createInvalidityTest(after);
+  const isInvalidBefore = createInvalidityTest(before);
+  return [...candidateIds].filter((id) => isInvalidAfter(id) && !isInvalidBefore(id));
 }
 
 /** The invalid, and so imported, relationships that `diff` repaired or deleted to produce `model`. */

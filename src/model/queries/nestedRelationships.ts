@@ -1,7 +1,7 @@
 import { isOverlapping } from '../../geometry/bounds';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import type { Model, Relationship, ViewConnection, ViewNode } from '../records';
-import { getElementNodes } from './queries';
+import { getChildNodes, getElementNodes } from './queries';
 
 /**
  * The types that ArchiMate lets nesting stand for, by the end that is the outer node. A whole that
@@ -31,16 +31,29 @@ export function isConnectionShownByNesting(model: Model, connection: ViewConnect
   );
 }
 
+/** Starts from the element with fewer nodes, because the other can be on every view. */
+function findNestedNodes(model: Model, innerElementId: string, outerElementId: string): ViewNode[] {
+  const innerNodes = getElementNodes(model, innerElementId);
+  const outerNodes = getElementNodes(model, outerElementId);
+  const candidates =
+    innerNodes.length <= outerNodes.length
+      ? innerNodes
+      : outerNodes.flatMap(({ id }) => getChildNodes(model, id));
+  return candidates.filter((inner) => {
+    const outer = model.nodes.get(inner.parentId);
+    return (
+      inner.elementId === innerElementId &&
+      outer?.elementId === outerElementId &&
+      isNestedIn(inner, outer)
+    );
+  });
+}
+
 /** The inner nodes, of any view, whose nesting shows the relationship with or without a connection. */
 export function findNestedAppearances(model: Model, relationship: Relationship): ViewNode[] {
   const { type, sourceId, targetId } = relationship;
-  const findNestedNodes = (innerElementId: string, outerElementId: string) =>
-    getElementNodes(model, innerElementId).filter((inner) => {
-      const outer = inner.parentId === undefined ? undefined : model.nodes.get(inner.parentId);
-      return outer?.elementId === outerElementId && isNestedIn(inner, outer);
-    });
   return [
-    ...(TYPES_BY_OUTER_END.source.includes(type) ? findNestedNodes(targetId, sourceId) : []),
-    ...(TYPES_BY_OUTER_END.target.includes(type) ? findNestedNodes(sourceId, targetId) : []),
+    ...(TYPES_BY_OUTER_END.source.includes(type) ? findNestedNodes(model, targetId, sourceId) : []),
+    ...(TYPES_BY_OUTER_END.target.includes(type) ? findNestedNodes(model, sourceId, targetId) : []),
   ];
 }

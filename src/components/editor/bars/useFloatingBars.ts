@@ -3,17 +3,15 @@ import { useStore } from 'zustand';
 import { useStores } from '../../../context/appContext';
 import { useEditorState } from '../../../context/editorContext';
 import { useSizeClass } from '../../../hooks/useSizeClass';
+import { findReferrers } from '../../../model/queries/references';
 import { canEdit, type EditorState } from '../../../stores/editor/editorStore';
 import { useWorkspaceState } from '../workspace/workspaceContext';
 
 const MAX_HINT_ELEMENT_COUNT = 5;
 
-/** As a selector this runs on every store change, so it stops at the view's first node. */
+/** As a selector this runs on every store change, so it reads the index and copies no nodes. */
 export function isActiveViewEmpty({ model, activeViewId }: EditorState): boolean {
-  for (const node of model.nodes.values()) {
-    if (node.viewId === activeViewId) return false;
-  }
-  return true;
+  return !findReferrers(model.nodes, activeViewId).some((node) => node.viewId === activeViewId);
 }
 
 /** The beginner's hint shows until it is dismissed, and only while a near-empty canvas is edited. */
