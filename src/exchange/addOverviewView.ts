@@ -1,4 +1,5 @@
-import { computeLayout } from '../layout/layoutView';
+import { runSubtask, runTask, type LayoutTask } from '../layout/layoutTask';
+import { layOutView } from '../layout/layoutView';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
 import { DEFAULT_VIEW_NAME, GROUP_SIZE } from '../model/defaults';
@@ -8,12 +9,18 @@ import { createIdAllocator, listModelIds } from './identifiers';
 /** Of elements plus relationships. Beyond it, routing the connectors would stall an import on a phone. */
 const MAX_LAYERED_CONCEPT_COUNT = 500;
 
-function applyAll(model: Model, commands: Command[]): Model {
-  return applyCommands(model, commands, 'pro').model;
+const COMMANDS_PER_STEP = 250;
+
+function* applyAll(model: Model, commands: Command[]): LayoutTask<Model> {
+  let result = model;
+  for (let start = 0; start < commands.length; start += COMMANDS_PER_STEP) {
+    yield start / commands.length;
+    result = applyCommands(result, commands.slice(start, start + COMMANDS_PER_STEP), 'pro').model;
+  }
+  return result;
 }
 
-/** Draws all elements and relationships on the empty view `viewId`, laid out. */
-export function drawOverview(model: Model, viewId: string): Model {
+function* createOverviewTask(model: Model, viewId: string): LayoutTask<Model> {
   const ids = createIdAllocator(() => listModelIds(model));
   const itemIds = new Map<string, string>();
   const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {
@@ -40,19 +47,28 @@ export function drawOverview(model: Model, viewId: string): Model {
     },
   );
 
-  const unconnected = applyAll(model, nodeCommands);
-  const connected = applyAll(unconnected, connectionCommands);
+  const unconnected = yield* runSubtask(applyAll(model, nodeCommands), 0, 0.2);
+  const connected = yield* runSubtask(applyAll(unconnected, connectionCommands), 0.2, 0.4);
   // A layout of the nodes alone has no connectors to route, and leaves them straight.
-  const layout =
+  const layoutTask =
     model.elements.size + model.relationships.size > MAX_LAYERED_CONCEPT_COUNT
-      ? computeLayout(unconnected, viewId, { algorithm: 'grid' })
-      : computeLayout(connected, viewId, { algorithm: 'layered' });
-  return applyAll(connected, [layout]);
+      ? layOutView(unconnected, viewId, { algorithm: 'grid' })
+      : layOutView(connected, viewId, { algorithm: 'layered' });
+  const layout = yield* runSubtask(layoutTask, 0.4, 0.9);
+  return yield* runSubtask(applyAll(connected, [layout]), 0.9, 1);
+}
+
+/** Draws all elements and relationships on the empty view `viewId`, laid out. */
+export function drawOverview(model: Model, viewId: string): Model {
+  return runTask(createOverviewTask(model, viewId));
 }
 
 /** Gives a model without views one laid-out view of all its elements. */
-export function addOverviewView(model: Model): Model {
+export function* addOverviewView(model: Model): LayoutTask<Model> {
   const id = createIdAllocator(() => listModelIds(model)).generateUniqueId('id-view');
   const fields = { name: DEFAULT_VIEW_NAME };
-  return drawOverview(applyAll(model, [{ type: 'createView', id, fields }]), id);
+  return yield* createOverviewTask(
+    yield* applyAll(model, [{ type: 'createView', id, fields }]),
+    id,
+  );
 }

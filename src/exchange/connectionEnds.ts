@@ -1,3 +1,4 @@
+import { visitInTask, type LayoutTask } from '../layout/layoutTask';
 import { getConceptId } from '../model/queries/queries';
 import { findReferrers } from '../model/queries/references';
 import type { Model, ViewConnection } from '../model/records';
@@ -25,12 +26,12 @@ function isBetween(model: Model, connection: ViewConnection, sourceId: string, t
  * Reverses each connection that runs against its relationship, in place. One between the shapes of
  * other concepts is only reported: some tools draw a relationship to a part of its end.
  */
-export function repairConnectionEnds(model: Model, log: NoticeLog): void {
-  for (const connection of model.connections.values()) {
+export function repairConnectionEnds(model: Model, log: NoticeLog): LayoutTask {
+  return visitInTask([...model.connections.values()], (connection) => {
     const relationship = model.relationships.get(connection.relationshipId);
-    if (!relationship) continue;
+    if (!relationship) return;
     const { sourceId, targetId } = relationship;
-    if (isBetween(model, connection, sourceId, targetId)) continue;
+    if (isBetween(model, connection, sourceId, targetId)) return;
 
     const isReversed = isBetween(model, connection, targetId, sourceId);
     if (isReversed) reverseConnection(connection);
@@ -39,7 +40,7 @@ export function repairConnectionEnds(model: Model, log: NoticeLog): void {
       isReversed ? 'reversedConnection' : 'mismatchedConnection',
       `${describeRelationship(relationship, model.elements, model.relationships)} in ${view}`,
     );
-  }
+  });
 }
 
 /**

@@ -1,12 +1,16 @@
 import type { Model, ModelFormat } from '../model/records';
-import { exportArchiModel } from './archi/exportArchiModel';
-import { exportModel } from './exportModel';
+import { createArchiExportTask, exportArchiModel } from './archi/exportArchiModel';
+import { createExchangeExportTask, exportModel } from './exportModel';
 
 export const MODEL_FORMATS: readonly ModelFormat[] = ['exchange', 'archi'];
 
 export const EXPORT_FORMATS = {
-  exchange: { extension: 'xml', exportModel },
-  archi: { extension: 'archimate', exportModel: exportArchiModel },
+  exchange: { extension: 'xml', exportModel, createExportTask: createExchangeExportTask },
+  archi: {
+    extension: 'archimate',
+    exportModel: exportArchiModel,
+    createExportTask: createArchiExportTask,
+  },
 } as const satisfies Record<ModelFormat, unknown>;
 
 /** The canvas's original format comes first. */

@@ -1,3 +1,4 @@
+import { mapInTask, runSubtask, runTask, type LayoutTask } from '../layout/layoutTask';
 import type { Element, Model, Relationship } from '../model/records';
 import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
 import { formatTypeName } from './schema/typeNames';
@@ -49,10 +50,9 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
   ]);
 }
 
-/** Writes `model` in the ArchiMate 3.1 exchange format. The result is always schema-valid. */
-export function exportModel(model: Model): string {
+function* writeModel(model: Model): LayoutTask<XmlNode> {
   const { canvas } = model;
-  const context = createWriteContext(model);
+  const context = yield* runSubtask(createWriteContext(model), 0, 0.15);
   const attributes = {
     xmlns: EXCHANGE_NAMESPACE,
     'xmlns:xsi': XSI_NAMESPACE,
@@ -63,23 +63,38 @@ export function exportModel(model: Model): string {
     identifier: context.allocateId(canvas.exchangeId ?? canvas.id),
     version: canvas.exchangeVersion,
   };
-  const elements = [...model.elements.values()].map((element) => writeElement(element, context));
-  const relationships = [...model.relationships.values()].map((relationship) =>
-    writeRelationship(relationship, context),
+  const elements = yield* runSubtask(
+    mapInTask([...model.elements.values()], (element) => writeElement(element, context)),
+    0.15,
+    0.25,
+  );
+  const relationships = yield* runSubtask(
+    mapInTask([...model.relationships.values()], (record) => writeRelationship(record, context)),
+    0.25,
+    0.4,
   );
   const properties = writeProperties(canvas.properties, context);
-  const views = writeViews(model, context);
+  const views = yield* runSubtask(writeViews(model, context), 0.4, 1);
+  yield 1;
 
-  return serializeXml(
-    createNode('model', attributes, [
-      ...writeNameAndDescription(canvas),
-      ...properties,
-      ...(canvas.metadata ? [convertFromOpaqueNode(canvas.metadata)] : []),
-      ...wrapNodes('elements', elements),
-      ...wrapNodes('relationships', relationships),
-      ...writeOrganizations(model, context),
-      ...writePropertyDefinitions(context),
-      ...views,
-    ]),
-  );
+  return createNode('model', attributes, [
+    ...writeNameAndDescription(canvas),
+    ...properties,
+    ...(canvas.metadata ? [convertFromOpaqueNode(canvas.metadata)] : []),
+    ...wrapNodes('elements', elements),
+    ...wrapNodes('relationships', relationships),
+    ...writeOrganizations(model, context),
+    ...writePropertyDefinitions(context),
+    ...views,
+  ]);
+}
+
+/** Writes `model` in the ArchiMate 3.1 exchange format. The result is always schema-valid. */
+export function* createExchangeExportTask(model: Model): LayoutTask<string> {
+  const root = yield* runSubtask(writeModel(model), 0, 0.35);
+  return yield* runSubtask(serializeXml(root), 0.35, 1);
+}
+
+export function exportModel(model: Model): string {
+  return runTask(createExchangeExportTask(model));
 }

@@ -1,3 +1,4 @@
+import { runSubtask, visitInTask, type LayoutTask } from '../layout/layoutTask';
 import { isRelationshipAllowed } from '../model/commands/relationshipValidity';
 import { DEFAULT_CANVAS_NAME } from '../model/defaults';
 import { getConceptDisplayName } from '../model/queries/queries';
@@ -6,7 +7,7 @@ import { addOverviewView } from './addOverviewView';
 import { markViewsAsGenerated } from './archi/generatedView';
 import { attachImages } from './archi/images';
 import { readArchiModel } from './archi/read/readArchiModel';
-import { detectFormat } from './detectFormat';
+import { detectFormat, type FileFormat } from './detectFormat';
 import { readModel } from './read/readModel';
 import { RefusalError, type CsvTableKind, type Refusal } from './refusal';
 import { repairConnectionEnds } from './connectionEnds';
@@ -17,6 +18,7 @@ import { assembleRepository } from './sources/assembleRepository';
 import { convertCsvTables } from './sources/convertCsvTables';
 import { openSource, type Source } from './sources/openSource';
 import { parseXml } from './xml/parseXml';
+import type { XmlNode } from './xml/xmlNode';
 
 export interface ImportOptions {
   /** A BCP 47 tag. Where a text has several languages, this one is displayed, else the first. */
@@ -40,20 +42,34 @@ export type ImportStep = 'checking' | 'parsing' | 'building' | 'layingOut';
 
 export interface ImportProgress {
   step: ImportStep;
-  /** The share of the step that is done, where the step can tell. */
-  fraction?: number;
+  /** The share of the step that is done. */
+  fraction: number;
 }
 
-function flagInvalidRelationships(model: Model, log: NoticeLog): void {
+/** Runs `task` as the part of `step` from `start` to `end`. */
+function* runStep<Result>(
+  step: ImportStep,
+  task: LayoutTask<Result>,
+  start = 0,
+  end = 1,
+): Generator<ImportProgress, Result> {
+  yield { step, fraction: start };
+  const subtask = runSubtask(task, start, end);
+  let next = subtask.next();
+  for (; !next.done; next = subtask.next()) yield { step, fraction: next.value };
+  return next.value;
+}
+
+function flagInvalidRelationships(model: Model, log: NoticeLog): LayoutTask {
   const describeEnd = (id: string) => quoteText(getConceptDisplayName(model, id));
-  for (const relationship of model.relationships.values()) {
-    if (isRelationshipAllowed(model, relationship)) continue;
+  return visitInTask([...model.relationships.values()], (relationship) => {
+    if (isRelationshipAllowed(model, relationship)) return;
     const { type, sourceId, targetId } = relationship;
     log.addNotice(
       'invalidRelationship',
       `${type} from ${describeEnd(sourceId)} to ${describeEnd(targetId)}`,
     );
-  }
+  });
 }
 
 function createReport(model: Model, log: NoticeLog): ImportReport {
@@ -69,32 +85,24 @@ function createReport(model: Model, log: NoticeLog): ImportReport {
   };
 }
 
-function* readSource(
-  source: Source,
+function* parseSource(source: Source, log: NoticeLog): Generator<ImportProgress, XmlNode> {
+  if (source.kind === 'csv') return convertCsvTables(source.tables, log);
+  if (source.kind === 'repository')
+    return yield* runStep('parsing', assembleRepository(source.entries, log));
+  const document = yield* runStep('checking', screenFile(source.bytes, log, 'model'), 0.5, 1);
+  return yield* runStep('parsing', parseXml(document));
+}
+
+function* readRecords(
+  root: XmlNode,
+  format: FileFormat,
   log: NoticeLog,
   language: string | undefined,
-): Generator<ImportProgress, Model> {
-  if (source.kind === 'csv') {
-    yield { step: 'building' };
-    return readArchiModel(convertCsvTables(source.tables, log), log);
-  }
-  if (source.kind === 'repository') {
-    const files = assembleRepository(source.entries, log);
-    let file = files.next();
-    for (; !file.done; file = files.next()) yield { step: 'parsing', fraction: file.value };
-    yield { step: 'building' };
-    return readArchiModel(file.value, log);
-  }
-
-  const xml = screenFile(source.bytes, log, 'model');
-  yield { step: 'parsing' };
-  const root = parseXml(xml);
-  const format = detectFormat(root);
-  yield { step: 'building' };
-  if (format === 'archi') return readArchiModel(root, log);
+): LayoutTask<Model> {
+  if (format === 'archi') return yield* readArchiModel(root, log);
   if (format !== 'version3') log.addNotice(format);
-  checkSchema(root, log, format !== 'version2');
-  return readModel(root, log, language);
+  yield* runSubtask(checkSchema(root, log, format !== 'version2'), 0, 0.35);
+  return yield* runSubtask(readModel(root, log, language), 0.35, 1);
 }
 
 function applyCanvasDefaults(model: Model, options: ImportOptions, log: NoticeLog): Model {
@@ -109,22 +117,27 @@ function* importFiles(
   files: readonly Uint8Array[],
   options: ImportOptions,
 ): Generator<ImportProgress, ImportResult> {
-  yield { step: 'checking' };
   const log = createNoticeLog();
-  const source = openSource(files);
-  const records = yield* readSource(source, log, options.language);
+  const source = yield* runStep('checking', openSource(files), 0, 0.5);
+  const root = yield* parseSource(source, log);
+  const format = source.kind === 'xml' ? detectFormat(root) : 'archi';
+  const records = yield* runStep(
+    'building',
+    readRecords(root, format, log, options.language),
+    0,
+    0.9,
+  );
   const skippedElementCount = log.getCount('unknownElementType');
   if (records.elements.size === 0 && (records.views.size === 0 || skippedElementCount > 0))
     throw new RefusalError({ code: 'nothingReadable', skippedElementCount });
 
   const model = applyCanvasDefaults(attachImages(records, source.images, log), options, log);
-  repairConnectionEnds(model, log);
-  flagInvalidRelationships(model, log);
+  yield* runStep('building', repairConnectionEnds(model, log), 0.9, 0.95);
+  yield* runStep('building', flagInvalidRelationships(model, log), 0.95, 1);
   if (model.views.size > 0) return { code: 'imported', model, report: createReport(model, log) };
 
-  yield { step: 'layingOut' };
   log.addNotice('generatedView');
-  const laidOut = addOverviewView(model);
+  const laidOut = yield* runStep('layingOut', addOverviewView(model));
   const isArchi = model.canvas.originalFormat === 'archi';
   return {
     code: 'imported',

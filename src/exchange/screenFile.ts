@@ -1,33 +1,59 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { XMLValidator } from 'fast-xml-parser';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 
+import { runSubtask, type LayoutTask } from '../layout/layoutTask';
 import { logError } from '../logging/log';
 import { ARCHI_NAMESPACE } from './archi/vocabulary';
-import { RefusalError, type Refusal } from './refusal';
+import { RefusalError } from './refusal';
 import { REPLACEMENT_CHARACTER, type NoticeLog } from './report';
-import { compactXml, type CompactXml } from './xml/compactXml';
 import { replaceControlsInXml } from './xml/controlCharacters';
+import type { XmlDocument } from './xml/splitXml';
 import { getLocalName } from './xml/xmlNode';
 
+/** The bytes that are decoded, or the characters that are searched, between two pauses. */
+const STEP_LENGTH = 262_144;
 const HEADER_BYTE_COUNT = 200;
 /** A declaration that can be read as ASCII is not in UTF-16, whatever it states. */
 const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
 const COMMENT_OR_START_TAG = /<!--[\s\S]*?(?:-->|$)|<([^?!\s>/\0]+)/g;
 const COMMENT_OR_CDATA = /<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$)/g;
 
-function countLines(text: string): number {
-  return text.split('\n').length;
-}
-
-function decodeBytes(bytes: Uint8Array): string {
+function createDecoder(bytes: Uint8Array) {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
-  const encoding = DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
+  const encoding = getBOMEncoding(bytes) ?? DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
   try {
-    return legacyHookDecode(bytes, encoding);
+    return new TextDecoder(encoding);
   } catch (error) {
     logError('Decoding a file failed', error);
     throw new RefusalError({ code: 'unknownEncoding', encoding });
   }
+}
+
+function* decodeBytes(bytes: Uint8Array): LayoutTask<string> {
+  const decoder = createDecoder(bytes);
+  const parts: string[] = [];
+  for (let start = 0; start < bytes.length; start += STEP_LENGTH) {
+    const end = start + STEP_LENGTH;
+    parts.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+    yield start / bytes.length;
+  }
+  return parts.join('');
+}
+
+/** Each part ends before a `<`, where no word and no character reference continues. */
+function* removeControls(text: string, log: NoticeLog): LayoutTask<string> {
+  const parts: string[] = [];
+  let hasControls = false;
+  for (let start = 0; start < text.length;) {
+    const tagIndex = text.indexOf('<', start + STEP_LENGTH);
+    const part = text.slice(start, tagIndex < 0 ? undefined : tagIndex);
+    parts.push(replaceControlsInXml(part));
+    hasControls ||= parts.at(-1) !== part;
+    start += part.length;
+    yield start / text.length;
+  }
+  if (!hasControls) return text;
+  log.addNotice('controlCharacters');
+  return parts.join('');
 }
 
 function findRootName(text: string): string | undefined {
@@ -41,18 +67,6 @@ function hasEntityDeclaration(text: string): boolean {
   return text.includes('<!ENTITY') && text.replace(COMMENT_OR_CDATA, '').includes('<!ENTITY');
 }
 
-/** Validates the file as it was written, whose line numbers are those that the user sees. */
-function locateSyntaxError(text: string, rootName: string): Refusal {
-  if (!text.includes(`</${rootName}>`))
-    return { code: 'truncated', line: countLines(text.trimEnd()) };
-  const content = text.trimStart();
-  const validation = XMLValidator.validate(content);
-  if (validation === true) return { code: 'malformed', cause: 'A style is not well-formed.' };
-  const skippedLineCount = countLines(text.slice(0, text.length - content.length)) - 1;
-  const { msg: cause, line } = validation.err;
-  return { code: 'malformed', cause, line: line + skippedLineCount };
-}
-
 function refuseForeignRoot(rootName: string, content: string): never {
   const isRepositoryFile =
     /^(archimate|canvas):/.test(rootName) && content.includes(ARCHI_NAMESPACE);
@@ -61,13 +75,13 @@ function refuseForeignRoot(rootName: string, content: string): never {
   );
 }
 
-/** Decodes a file and refuses, before any parsing, what is not well-formed XML with that root. */
-export function screenFile(
+/** Decodes a file and refuses, before any parsing, what is not XML with that root. */
+export function* screenFile(
   bytes: Uint8Array,
   log: NoticeLog,
   expectedRootName?: string,
-): CompactXml {
-  const text = decodeBytes(bytes);
+): LayoutTask<XmlDocument> {
+  const text = yield* runSubtask(decodeBytes(bytes), 0, 0.5);
   const content = text.trimStart();
   if (!content) throw new RefusalError({ code: 'empty' });
   const rootName = content.startsWith('<') ? findRootName(content) : undefined;
@@ -76,11 +90,6 @@ export function screenFile(
     refuseForeignRoot(rootName, content);
   if (hasEntityDeclaration(content)) throw new RefusalError({ code: 'entityDeclaration' });
 
-  const printable = replaceControlsInXml(content);
-  if (printable !== content) log.addNotice('controlCharacters');
   if (content.includes(REPLACEMENT_CHARACTER)) log.addNotice('unreadableCharacters');
-  const xml = compactXml(printable);
-  if ([xml.body, xml.stylePool].some((part) => XMLValidator.validate(part) !== true))
-    throw new RefusalError(locateSyntaxError(text, rootName));
-  return xml;
+  return { text: yield* runSubtask(removeControls(text, log), 0.5, 1), rootName };
 }

@@ -8,6 +8,7 @@ export interface TaskControls {
 }
 
 const TIME_SLICE_MS = 30;
+const ITEMS_PER_STEP = 200;
 
 /** Runs `task` as the part from `start` to `end` of a longer task. */
 export function* runSubtask<Result>(
@@ -23,10 +24,35 @@ export function* runSubtask<Result>(
   return step.value;
 }
 
+/** Calls `visit` for each item, and pauses after every ITEMS_PER_STEP of them. */
+export function* visitInTask<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => void,
+): LayoutTask {
+  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
+    yield start / items.length;
+    for (const item of items.slice(start, start + ITEMS_PER_STEP)) visit(item);
+  }
+}
+
+/** Like `items.map(convert)`, with the pauses of `visitInTask`. */
+export function* mapInTask<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result,
+): LayoutTask<Result[]> {
+  const results: Result[] = [];
+  yield* visitInTask(items, (item) => results.push(convert(item)));
+  return results;
+}
+
 export function runTask<Result>(task: LayoutTask<Result>): Result {
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value;
+}
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Yields to the event loop between time slices. Resolves with undefined once `signal` aborts. */
@@ -45,7 +71,7 @@ export async function runTaskInSlices<Result>(
     while (!step.done && Date.now() < sliceEnd) step = task.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return undefined;
 }

@@ -1,3 +1,4 @@
+import { runSubtask, visitInTask, type LayoutTask } from '../../layout/layoutTask';
 import type { IdMap } from '../../model/ids';
 import type { Element, Property, Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
@@ -43,13 +44,13 @@ function isOrJunction(node: XmlNode, type: ElementType, properties: Property[]):
   );
 }
 
-function readElements(root: XmlNode, context: ReadContext): Map<string, Element> {
+function* readElements(root: XmlNode, context: ReadContext): LayoutTask<Map<string, Element>> {
   const elements = new Map<string, Element>();
-  for (const node of findByPath(root, 'elements', 'element')) {
+  yield* visitInTask(findByPath(root, 'elements', 'element'), (node) => {
     const type = findElementType(node.attributes['xsi:type']);
     if (!type) {
       context.log.addNotice('unknownElementType', describeTypedNode(node, context));
-      continue;
+      return;
     }
     const id = readId(node, context);
     const properties = readProperties(node, context);
@@ -59,7 +60,7 @@ function readElements(root: XmlNode, context: ReadContext): Map<string, Element>
       ...readNameAndDescription(node, context),
       properties,
     });
-  }
+  });
   return elements;
 }
 
@@ -93,14 +94,15 @@ function readRelationship(
   return relationship;
 }
 
-export function readConcepts(root: XmlNode, context: ReadContext): Concepts {
-  const elements = readElements(root, context);
+export function* readConcepts(root: XmlNode, context: ReadContext): LayoutTask<Concepts> {
+  const elements = yield* runSubtask(readElements(root, context), 0, 0.4);
   const candidates = new Map<Relationship, XmlNode>();
-  for (const node of findByPath(root, 'relationships', 'relationship')) {
+  const readCandidates = visitInTask(findByPath(root, 'relationships', 'relationship'), (node) => {
     const type = findRelationshipType(node.attributes['xsi:type']);
     if (type) candidates.set(readRelationship(node, type, context), node);
     else context.log.addNotice('unknownRelationshipType', describeTypedNode(node, context));
-  }
+  });
+  yield* runSubtask(readCandidates, 0.4, 1);
 
   const concepts: Concepts = {
     elements,
@@ -108,6 +110,7 @@ export function readConcepts(root: XmlNode, context: ReadContext): Concepts {
     relationshipsByFileId: new Map(),
   };
   const anchored = findAnchoredLinks([...candidates.keys()], elements);
+  yield 1;
   for (const [relationship, node] of candidates) {
     if (anchored.has(relationship)) {
       concepts.relationships.set(relationship.id, relationship);

@@ -1,3 +1,4 @@
+import { runSubtask, type LayoutTask } from '../../layout/layoutTask';
 import { DEFAULT_GRID_SIZE } from '../../model/defaults';
 import { createId } from '../../model/ids';
 import type { Canvas, Model } from '../../model/records';
@@ -15,7 +16,11 @@ import { readNameAndDescription } from './readTexts';
 import { findViewpointTags, readViews } from './readViews';
 
 /** Builds the records from a tree that conforms to the schema. The model may have no view and no name yet. */
-export function readModel(root: XmlNode, log: NoticeLog, language: string | undefined): Model {
+export function* readModel(
+  root: XmlNode,
+  log: NoticeLog,
+  language: string | undefined,
+): LayoutTask<Model> {
   const context: ReadContext = {
     log,
     describeTag: createTagDescriber(root),
@@ -24,8 +29,8 @@ export function readModel(root: XmlNode, log: NoticeLog, language: string | unde
     propertyDefinitions: new Map(),
   };
   const propertyDefinitions = readPropertyDefinitions(root, context);
-  const concepts = readConcepts(root, context);
-  const viewTables = readViews(root, concepts, context);
+  const concepts = yield* runSubtask(readConcepts(root, context), 0, 0.3);
+  const viewTables = yield* runSubtask(readViews(root, concepts, context), 0.3, 0.9);
   const texts = readNameAndDescription(root, context);
   const { metadata, properties: metadataProperties } = readMetadata(root, context.log);
   const [viewpointDefinitions] = wrapNodes('viewpoints', findViewpointTags(root));
@@ -45,11 +50,12 @@ export function readModel(root: XmlNode, log: NoticeLog, language: string | unde
     viewpointDefinitions: viewpointDefinitions && convertToOpaqueNode(viewpointDefinitions),
   };
   const { elements, relationships } = concepts;
-  const { folders, organizations } = readOrganizations(
-    root,
-    { ...concepts, ...viewTables },
-    context,
+  const { folders, organizations } = yield* runSubtask(
+    readOrganizations(root, { ...concepts, ...viewTables }, context),
+    0.9,
+    1,
   );
+  yield 1;
   return {
     canvas: { ...canvas, organizations },
     elements,

@@ -13,7 +13,7 @@ export function findViewpointTags(root: XmlNode): XmlNode[] {
   return findByPath(root, 'views', 'viewpoints', 'viewpoint');
 }
 
-export function readViews(root: XmlNode, concepts: Concepts, context: ReadContext) {
+export function* readViews(root: XmlNode, concepts: Concepts, context: ReadContext) {
   const views = new Map<string, View>();
   const nodes = new Map<string, ViewNode>();
   const connections = new Map<string, ViewConnection>();
@@ -41,7 +41,8 @@ export function readViews(root: XmlNode, concepts: Concepts, context: ReadContex
     return { context, concepts, viewIdsByFileId, viewTag, viewId, offset, itemIdsByFileId };
   });
 
-  for (const scope of scopes) {
+  for (const [index, scope] of scopes.entries()) {
+    yield index / scopes.length;
     const viewNodes = readNodes(scope);
     for (const node of viewNodes.values()) {
       // Export writes the view's name as the label of a link, which then follows a rename.
@@ -52,6 +53,7 @@ export function readViews(root: XmlNode, concepts: Concepts, context: ReadContex
       if (node.label === linkedView?.name) node.label = '';
       nodes.set(node.id, node);
     }
+    yield (index + 0.5) / scopes.length;
     for (const connection of readConnections(viewNodes, scope))
       connections.set(connection.id, connection);
   }

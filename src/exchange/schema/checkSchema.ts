@@ -1,12 +1,22 @@
+import type { LayoutTask } from '../../layout/layoutTask';
 import { createTagDescriber, type DescribeTag } from '../describeNode';
 import { quoteText, type NoticeCode, type NoticeLog } from '../report';
-import { createNode, createTextNode, findChild, getLocalName, type XmlNode } from '../xml/xmlNode';
+import {
+  countNodes,
+  createNode,
+  createTextNode,
+  findChild,
+  getLocalName,
+  type XmlNode,
+} from '../xml/xmlNode';
 import { compileSchema, type CompiledRule } from './compileSchema';
 import { EXCHANGE_SCHEMA } from './exchangeSchema';
 import { repairValue } from './valueRules';
 
 const MODEL_RULE = compileSchema(EXCHANGE_SCHEMA, 'model');
 const XML_BOOKKEEPING_ATTRIBUTE = /^xmlns|schemaLocation$|^xml:space$/i;
+
+const NODES_PER_STEP = 500;
 
 const USER_TERMS = new Map([
   ['x', 'horizontal position'],
@@ -39,6 +49,7 @@ interface Scope {
   /** The nearest enclosing tag that the user knows by name, and its view. */
   owner: XmlNode;
   view?: XmlNode;
+  progress: { checkedCount: number; nodeCount: number };
 }
 
 function addNotice(
@@ -138,16 +149,35 @@ function adoptChild(child: XmlNode, rule: CompiledRule, scope: Scope): XmlNode |
   return undefined;
 }
 
-function checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): void {
+function enterScope(node: XmlNode, rule: CompiledRule, scope: Scope): Scope {
+  if (!rule.source.attributes?.identifier) return scope;
+  return { ...scope, owner: node, view: node.name === 'view' ? node : scope.view };
+}
+
+function* checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): LayoutTask {
+  const { progress } = scope;
   const children: XmlNode[] = [];
   const singleNames: string[] = [];
   let previousIndex = 0;
   let isInOrder = true;
   for (const original of node.children) {
-    const isKnown = rule.children.get(original.name)?.name === original.name;
+    progress.checkedCount += 1;
+    if (progress.checkedCount % NODES_PER_STEP === 0)
+      yield Math.min(progress.checkedCount / progress.nodeCount, 1);
+
+    const knownRule = rule.children.get(original.name);
+    const isKnown = knownRule?.name === original.name;
     const child = isKnown ? original : adoptChild(original, rule, scope);
-    const childRule = child && rule.children.get(child.name);
-    if (!childRule || !checkNode(child, childRule.rule, scope)) continue;
+    const childRule = isKnown ? knownRule : child && rule.children.get(child.name);
+    if (!child || !childRule) continue;
+    if (!childRule.rule.source.isOpaque) {
+      const childScope = enterScope(child, childRule.rule, scope);
+      if (!checkAttributes(child, childRule.rule, childScope)) continue;
+      const hasChildren = child.children.length > 0;
+      if (hasChildren && !childRule.rule.source.text)
+        yield* checkChildren(child, childRule.rule, childScope);
+      if (!checkText(child, childRule.rule, childScope, hasChildren)) continue;
+    }
     if (singleNames.includes(child.name)) {
       addNotice(scope, 'unsupportedContent', `a second ${describePart(child.name)}`);
       continue;
@@ -166,15 +196,9 @@ function checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): void {
   }
 }
 
-/** Returns false when `node` must be left out. */
-function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boolean {
-  const { text, isOpaque, requiredChild, isOmittedWhenEmpty, attributes } = rule.source;
-  if (isOpaque) return true;
-  const scope = attributes?.identifier
-    ? { ...parentScope, owner: node, view: node.name === 'view' ? node : parentScope.view }
-    : parentScope;
-  if (!checkAttributes(node, rule, scope)) return false;
-
+/** Runs once the children are checked. Returns false when `node` must be left out. */
+function checkText(node: XmlNode, rule: CompiledRule, scope: Scope, hadChildren: boolean): boolean {
+  const { text, requiredChild, isOmittedWhenEmpty } = rule.source;
   if (text) {
     node.text = repairValue(node.text, text) ?? '';
     if (node.children.length > 0)
@@ -182,16 +206,14 @@ function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boole
     node.children = [];
     return true;
   }
-  const looseText = node.children.length === 0 ? node.text.trim() : '';
+  let looseText = node.ownText?.trim();
   node.text = '';
-  if (node.children.length > 0) checkChildren(node, rule, scope);
-
   if (requiredChild && !findChild(node, requiredChild)) {
-    node.children.unshift(createTextNode(requiredChild, looseText));
+    node.children.unshift(createTextNode(requiredChild, (!hadChildren && looseText) || ''));
     addNotice(scope, 'repairedValue', `no ${describePart(requiredChild)}`);
-  } else if (looseText) {
-    addNotice(scope, 'unsupportedContent', `the text ${quoteText(looseText)}`);
+    if (!hadChildren) looseText = undefined;
   }
+  if (looseText) addNotice(scope, 'unsupportedContent', `the text ${quoteText(looseText)}`);
   return node.children.length > 0 || !isOmittedWhenEmpty;
 }
 
@@ -199,12 +221,20 @@ function checkNode(node: XmlNode, rule: CompiledRule, parentScope: Scope): boole
  * Makes `root` conform to the bundled schema, in place. A violation with one clear reading is
  * repaired, anything else is removed, and both are logged. References are left to the readers.
  */
-export function checkSchema(root: XmlNode, log: NoticeLog, isStructureReported: boolean): void {
+export function* checkSchema(
+  root: XmlNode,
+  log: NoticeLog,
+  isStructureReported: boolean,
+): LayoutTask {
   root.name = 'model';
-  checkNode(root, MODEL_RULE, {
+  const scope: Scope = {
     log,
     describeTag: createTagDescriber(root),
     isStructureReported,
     owner: root,
-  });
+    progress: { checkedCount: 0, nodeCount: countNodes(root) },
+  };
+  checkAttributes(root, MODEL_RULE, scope);
+  yield* checkChildren(root, MODEL_RULE, scope);
+  checkText(root, MODEL_RULE, scope, true);
 }

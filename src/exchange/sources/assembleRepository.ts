@@ -1,3 +1,4 @@
+import { runTask, type LayoutTask } from '../../layout/layoutTask';
 import { getTagName } from '../archi/read/readTag';
 import { MAX_XML_DEPTH } from '../limits';
 import { RefusalError } from '../refusal';
@@ -29,7 +30,7 @@ function inlineReferences(tag: XmlNode): void {
 
 function parseEntry({ path, readBytes }: ZipEntry, log: NoticeLog): XmlNode {
   try {
-    const tag = parseXml(screenFile(readBytes(), log));
+    const tag = runTask(parseXml(runTask(screenFile(readBytes(), log))));
     inlineReferences(tag);
     for (const name of Object.keys(tag.attributes)) {
       if (name.startsWith('xmlns')) delete tag.attributes[name];
@@ -48,7 +49,7 @@ function parseEntry({ path, readBytes }: ZipEntry, log: NoticeLog): XmlNode {
 export function* assembleRepository(
   entries: readonly ZipEntry[],
   log: NoticeLog,
-): Generator<number, XmlNode> {
+): LayoutTask<XmlNode> {
   const root = createNode('model');
   const foldersByDirectory = new Map([['', root]]);
 

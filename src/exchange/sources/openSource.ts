@@ -1,3 +1,4 @@
+import { runSubtask, type LayoutTask } from '../../layout/layoutTask';
 import type { Image } from '../../model/records';
 import { MODEL_ENTRY_PATH } from '../archi/vocabulary';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
@@ -40,13 +41,19 @@ function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/') + 1);
 }
 
-function readImages(entries: readonly ZipEntry[], modelDirectory: string): Image[] {
-  return listDirectory(entries, modelDirectory + IMAGE_DIRECTORY).map(({ path, readBytes }) => ({
-    id: IMAGE_DIRECTORY + path,
-    mediaType:
-      MEDIA_TYPES.get(path.replace(/.*\./, '').toLowerCase()) ?? 'application/octet-stream',
-    bytes: readBytes(),
-  }));
+function* readImages(entries: readonly ZipEntry[], modelDirectory: string): LayoutTask<Image[]> {
+  const imageEntries = listDirectory(entries, modelDirectory + IMAGE_DIRECTORY);
+  const images: Image[] = [];
+  for (const [index, { path, createReadTask }] of imageEntries.entries()) {
+    const [start, end] = [index / imageEntries.length, (index + 1) / imageEntries.length];
+    images.push({
+      id: IMAGE_DIRECTORY + path,
+      mediaType:
+        MEDIA_TYPES.get(path.replace(/.*\./, '').toLowerCase()) ?? 'application/octet-stream',
+      bytes: yield* runSubtask(createReadTask(), start, end),
+    });
+  }
+  return images;
 }
 
 /** Undefined when no entry matches. Lintel does not guess between several models. */
@@ -56,7 +63,7 @@ function findOnlyEntry(entries: readonly ZipEntry[], pattern: RegExp): ZipEntry 
   return matches[0];
 }
 
-function openArchive(bytes: Uint8Array, isNested = false): Source {
+function* openArchive(bytes: Uint8Array, isNested = false): LayoutTask<Source> {
   const entries = listZipEntries(bytes).filter(({ path }) => !HIDDEN_PATH.test(path));
   const archiEntry = entries.find(({ path }) => path === MODEL_ENTRY_PATH);
   const repositoryEntry = !archiEntry && findOnlyEntry(entries, REPOSITORY_ROOT_PATH);
@@ -65,15 +72,15 @@ function openArchive(bytes: Uint8Array, isNested = false): Source {
     return {
       kind: 'repository',
       entries: listDirectory(entries, modelDirectory).filter(({ path }) => path.endsWith('.xml')),
-      images: readImages(entries, getDirectory(modelDirectory.slice(0, -1))),
+      images: yield* readImages(entries, getDirectory(modelDirectory.slice(0, -1))),
     };
   }
 
   const modelEntry = archiEntry ?? findOnlyEntry(entries, /\.archimate$|\/model\.xml$/i);
   if (modelEntry) {
-    const content = modelEntry.readBytes();
-    if (isZip(content) && !isNested) return openArchive(content, true);
-    const images = readImages(entries, getDirectory(modelEntry.path));
+    const content = yield* runSubtask(modelEntry.createReadTask(), 0, 0.5);
+    if (isZip(content) && !isNested) return yield* runSubtask(openArchive(content, true), 0.5, 1);
+    const images = yield* runSubtask(readImages(entries, getDirectory(modelEntry.path)), 0.5, 1);
     return { kind: 'xml', bytes: content, images };
   }
 
@@ -85,11 +92,11 @@ function openArchive(bytes: Uint8Array, isNested = false): Source {
 }
 
 /** Several files must be Archi's CSV files. Throws a RefusalError for what is no model. */
-export function openSource(files: readonly Uint8Array[]): Source {
+export function* openSource(files: readonly Uint8Array[]): LayoutTask<Source> {
   const [first = new Uint8Array()] = files;
   if (files.reduce((sum, { length }) => sum + length, 0) > MAX_FILE_BYTE_COUNT)
     throw new RefusalError({ code: 'tooLarge' });
-  if (files.length <= 1 && isZip(first)) return openArchive(first);
+  if (files.length <= 1 && isZip(first)) return yield* openArchive(first);
 
   const tables = files.flatMap((bytes) => readCsvTable(bytes) ?? []);
   if (files.length <= 1) {

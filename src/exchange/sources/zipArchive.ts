@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 
+import { runTask, type LayoutTask } from '../../layout/layoutTask';
 import { logError } from '../../logging/log';
 import { MAX_EXPANDED_BYTE_COUNT, MAX_ZIP_ENTRY_COUNT } from '../limits';
 import { RefusalError } from '../refusal';
@@ -8,6 +9,10 @@ import { RefusalError } from '../refusal';
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
 const DIRECTORY_HEADER_SIGNATURE = 0x02014b50;
 const END_RECORD_SIGNATURE = 0x06054b50;
+const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
+const ZIP64_LOCATOR_LENGTH = 20;
+const ZIP64_FIELD_ID = 1;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const LOCAL_HEADER_LENGTH = 30;
 const DIRECTORY_HEADER_LENGTH = 46;
 const END_RECORD_LENGTH = 22;
@@ -15,8 +20,8 @@ const MAX_COMMENT_LENGTH = 0xffff;
 const ENCRYPTION_FLAG = 1;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-/** Deflate expands at most 1,032 times, so an entry with a false size is stopped within 17 MB. */
-const INFLATE_CHUNK_LENGTH = 16 * 1024;
+/** Deflate expands at most 1,032 times, so an entry with a false size is stopped within 5 MB. */
+const CHUNK_LENGTH = 4 * 1024;
 const ESCAPING_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 export interface ZipEntry {
@@ -24,6 +29,8 @@ export interface ZipEntry {
   path: string;
   /** Throws a RefusalError when the entry is damaged. */
   readBytes(): Uint8Array;
+  /** Like `readBytes`, for an entry that can be large. */
+  createReadTask(): LayoutTask<Uint8Array>;
 }
 
 interface EntryHeader {
@@ -48,12 +55,46 @@ function findEndRecord(view: DataView): number {
   throw new RangeError('the archive has no end of central directory record');
 }
 
-function readDirectory(bytes: Uint8Array, view: DataView): EntryHeader[] {
+function readUint64(view: DataView, offset: number): number {
+  return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+}
+
+/** A ZIP64 archive has a second end record, and a locator for it just before the first. */
+function locateDirectory(view: DataView): { entryCount: number; startOffset: number } {
   const endOffset = findEndRecord(view);
-  const entryCount = view.getUint16(endOffset + 10, true);
+  const locatorOffset = endOffset - ZIP64_LOCATOR_LENGTH;
+  if (locatorOffset < 0 || view.getUint32(locatorOffset, true) !== ZIP64_LOCATOR_SIGNATURE) {
+    return {
+      entryCount: view.getUint16(endOffset + 10, true),
+      startOffset: view.getUint32(endOffset + 16, true),
+    };
+  }
+  const zip64Offset = readUint64(view, locatorOffset + 8);
+  return {
+    entryCount: readUint64(view, zip64Offset + 32),
+    startOffset: readUint64(view, zip64Offset + 48),
+  };
+}
+
+/** Replaces each ZIP64_PLACEHOLDER in `header` from the extra fields between `start` and `end`. */
+function applyZip64Field(header: EntryHeader, view: DataView, start: number, end: number): void {
+  let offset = start;
+  while (offset + 4 <= end && view.getUint16(offset, true) !== ZIP64_FIELD_ID)
+    offset += 4 + view.getUint16(offset + 2, true);
+  if (offset + 4 > end) return;
+  offset += 4;
+  for (const key of ['length', 'compressedLength', 'localHeaderOffset'] as const) {
+    if (header[key] !== ZIP64_PLACEHOLDER) continue;
+    header[key] = readUint64(view, offset);
+    offset += 8;
+  }
+}
+
+function readDirectory(bytes: Uint8Array, view: DataView): EntryHeader[] {
+  const { entryCount, startOffset } = locateDirectory(view);
   if (entryCount > MAX_ZIP_ENTRY_COUNT) throw new RefusalError({ code: 'tooManyEntries' });
 
-  let offset = view.getUint32(endOffset + 16, true);
+  let offset = startOffset;
   return Array.from({ length: entryCount }, () => {
     if (view.getUint32(offset, true) !== DIRECTORY_HEADER_SIGNATURE)
       throw new RangeError(`no central directory header at offset ${offset}`);
@@ -68,27 +109,37 @@ function readDirectory(bytes: Uint8Array, view: DataView): EntryHeader[] {
       length: view.getUint32(offset + 24, true),
       localHeaderOffset: view.getUint32(offset + 42, true),
     };
-    offset = pathEnd + view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true);
+    const extraEnd = pathEnd + view.getUint16(offset + 30, true);
+    applyZip64Field(header, view, pathEnd, extraEnd);
+    offset = extraEnd + view.getUint16(offset + 32, true);
     return header;
   });
 }
 
-/** Throws a RangeError as soon as the output exceeds `length`. */
-function inflateBytes(compressed: Uint8Array, length: number): Uint8Array {
-  const output = new Uint8Array(length);
+/** Throws a RangeError as soon as the output exceeds the length in `header`. */
+function* unpackBytes(stored: Uint8Array, header: EntryHeader): LayoutTask<Uint8Array> {
+  const output = new Uint8Array(header.length);
   let outputLength = 0;
-  const inflate = new Inflate((chunk) => {
+  let checksum = 0;
+  function appendOutput(chunk: Uint8Array): void {
     output.set(chunk, outputLength);
     outputLength += chunk.length;
-  });
-  for (let start = 0; start < compressed.length; start += INFLATE_CHUNK_LENGTH) {
-    const end = start + INFLATE_CHUNK_LENGTH;
-    inflate.push(compressed.subarray(start, end), end >= compressed.length);
+    checksum = CRC32.buf(chunk, checksum);
   }
+
+  const unpacker =
+    header.method === STORED_METHOD ? { push: appendOutput } : new Inflate(appendOutput);
+  for (let start = 0; start < stored.length; start += CHUNK_LENGTH) {
+    const end = start + CHUNK_LENGTH;
+    unpacker.push(stored.subarray(start, end), end >= stored.length);
+    yield start / stored.length;
+  }
+  if (outputLength !== header.length || checksum !== header.checksum)
+    throw new RangeError(`entry ${header.path} does not match its length or checksum`);
   return output;
 }
 
-function readEntry(bytes: Uint8Array, view: DataView, header: EntryHeader): Uint8Array {
+function findStoredBytes(bytes: Uint8Array, view: DataView, header: EntryHeader): Uint8Array {
   const { path, method, localHeaderOffset: offset } = header;
   if (header.isEncrypted || (method !== STORED_METHOD && method !== DEFLATE_METHOD))
     throw new RefusalError({ code: 'unsupportedZip' });
@@ -97,21 +148,32 @@ function readEntry(bytes: Uint8Array, view: DataView, header: EntryHeader): Uint
 
   const extraLength = view.getUint16(offset + 26, true) + view.getUint16(offset + 28, true);
   const start = offset + LOCAL_HEADER_LENGTH + extraLength;
-  const stored = bytes.subarray(start, start + header.compressedLength);
-  const content =
-    method === STORED_METHOD ? new Uint8Array(stored) : inflateBytes(stored, header.length);
-  if (content.length !== header.length || CRC32.buf(content) !== header.checksum)
-    throw new RangeError(`entry ${path} does not match its length or checksum`);
-  return content;
+  return bytes.subarray(start, start + header.compressedLength);
 }
 
-function refuseOnError<Result>(read: () => Result): Result {
+function refuseAsDamaged(error: unknown): never {
+  if (error instanceof RefusalError) throw error;
+  logError('Reading a ZIP archive failed', error);
+  throw new RefusalError({ code: 'damagedZip' });
+}
+
+function* readEntry(
+  bytes: Uint8Array,
+  view: DataView,
+  header: EntryHeader,
+): LayoutTask<Uint8Array> {
   try {
-    return read();
+    return yield* unpackBytes(findStoredBytes(bytes, view, header), header);
   } catch (error) {
-    if (error instanceof RefusalError) throw error;
-    logError('Reading a ZIP archive failed', error);
-    throw new RefusalError({ code: 'damagedZip' });
+    refuseAsDamaged(error);
+  }
+}
+
+function readHeaders(bytes: Uint8Array, view: DataView): EntryHeader[] {
+  try {
+    return readDirectory(bytes, view);
+  } catch (error) {
+    refuseAsDamaged(error);
   }
 }
 
@@ -121,7 +183,7 @@ function refuseOnError<Result>(read: () => Result): Result {
  */
 export function listZipEntries(bytes: Uint8Array): ZipEntry[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const headers = refuseOnError(() => readDirectory(bytes, view));
+  const headers = readHeaders(bytes, view);
   const escaping = headers.find(({ path }) => ESCAPING_PATH.test(path));
   if (escaping) throw new RefusalError({ code: 'escapingPath', path: escaping.path });
   if (headers.reduce((sum, { length }) => sum + length, 0) > MAX_EXPANDED_BYTE_COUNT)
@@ -134,6 +196,7 @@ export function listZipEntries(bytes: Uint8Array): ZipEntry[] {
     .filter(({ path }) => !path.endsWith('/'))
     .map((header) => ({
       path: header.path,
-      readBytes: () => refuseOnError(() => readEntry(bytes, view, header)),
+      readBytes: () => runTask(readEntry(bytes, view, header)),
+      createReadTask: () => readEntry(bytes, view, header),
     }));
 }

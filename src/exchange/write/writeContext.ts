@@ -1,3 +1,4 @@
+import { visitInTask, type LayoutTask } from '../../layout/layoutTask';
 import {
   TABLE_NAMES,
   type Model,
@@ -45,7 +46,7 @@ function listDefinitions({ canvas, specializations }: Model): readonly PropertyD
   return [...propertyDefinitions, { id, name: 'Specialization', description: '', type: 'string' }];
 }
 
-export function createWriteContext(model: Model): WriteContext {
+export function* createWriteContext(model: Model): LayoutTask<WriteContext> {
   const { exchangeId, organizations } = model.canvas;
   const propertyDefinitions = listDefinitions(model);
   const storedIds = TABLE_NAMES.flatMap((table) => [...model[table].keys()]);
@@ -67,10 +68,12 @@ export function createWriteContext(model: Model): WriteContext {
   ]);
   const allocateId = (id: string) =>
     isValidExchangeId(id) ? claimId(id) : generateUniqueId(formatExchangeId(id));
+  const recordIds = new Map<string | undefined, string>();
+  yield* visitInTask(storedIds, (id) => recordIds.set(id, allocateId(id)));
 
   return {
     model,
-    recordIds: new Map(storedIds.map((id) => [id, allocateId(id)])),
+    recordIds,
     definitionIds: new Map(propertyDefinitions.map(({ id }) => [id, allocateId(id)])),
     definitionsById: new Map(propertyDefinitions.map((definition) => [definition.id, definition])),
     // Reversed, so that the first of several definitions with one name wins.

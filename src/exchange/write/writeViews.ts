@@ -1,3 +1,4 @@
+import type { LayoutTask } from '../../layout/layoutTask';
 import { getUnionBounds, type Point } from '../../geometry/bounds';
 import { getConnectionLabel, getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import { isViewReference } from '../../model/appearance/styleDefaults';
@@ -155,16 +156,18 @@ function writeViewpoints(model: Model, context: WriteContext) {
 }
 
 /** The colouring by a property is Lintel's own state, and is not written. */
-export function writeViews(model: Model, context: WriteContext): XmlNode[] {
+export function* writeViews(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
   const { tags, viewpointIds } = writeViewpoints(model, context);
-  const views = getSortedViews(model).map((view) => {
+  const views: XmlNode[] = [];
+  for (const view of getSortedViews(model)) {
+    yield views.length / model.views.size;
     const attributes = {
       identifier: context.recordIds.get(view.id),
       'xsi:type': 'Diagram',
       viewpoint: view.viewpoint,
       viewpointRef: viewpointIds.get(view.viewpointDefinitionId),
     };
-    return createNode('view', attributes, writeViewContent(model, view, context));
-  });
+    views.push(createNode('view', attributes, writeViewContent(model, view, context)));
+  }
   return wrapNodes('views', [...wrapNodes('viewpoints', tags), ...wrapNodes('diagrams', views)]);
 }

@@ -1,16 +1,16 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import { MAX_XML_DEPTH } from '../limits';
+import type { LayoutTask } from '../../layout/layoutTask';
 import { RefusalError, type Refusal } from '../refusal';
-import { POOL_INDEX_ATTRIBUTE, type CompactXml } from './compactXml';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, TEXT_KEY, type OrderedNode } from './orderedTree';
-import { getLocalName, isArchiMateNamespace, type XmlAttributes, type XmlNode } from './xmlNode';
+import { splitXml, STYLE_TAG_NAME, type XmlDocument } from './splitXml';
+import { createNode, getLocalName, isArchiMateNamespace } from './xmlNode';
+import type { XmlAttributes, XmlNode } from './xmlNode';
 
-const DEPTH_ERROR_MESSAGE = 'Maximum nested tags exceeded';
 /** The parser refuses `constructor`, `prototype` and `__proto__`. */
 const RESERVED_NAME_ERROR = /^\[SECURITY\] Invalid name: "(\w+)"/;
 
-const parser = new XMLParser({
+const PARSER_OPTIONS = {
   ...ORDERED_TREE_OPTIONS,
   parseTagValue: false,
   trimValues: false,
@@ -18,17 +18,41 @@ const parser = new XMLParser({
   htmlEntities: true,
   ignoreDeclaration: true,
   ignorePiTags: true,
-  // The parser does not count the root.
-  maxNestedTags: MAX_XML_DEPTH - 1,
+  // splitXml bounds the depth.
+  maxNestedTags: Infinity,
+};
+const plainParser = new XMLParser(PARSER_OPTIONS);
+/** Half of a typical exchange file is a few styles, repeated for every shape. They stay text here. */
+const styleSkippingParser = new XMLParser({
+  ...PARSER_OPTIONS,
+  stopNodes: [`..${STYLE_TAG_NAME}`],
 });
 
-function getTagName(orderedNode: OrderedNode): string {
-  return Object.keys(orderedNode)[0] ?? TEXT_KEY;
+interface ParseScope {
+  /** Its only child is the root. */
+  document: XmlNode;
+  /** By the source text of their content. Undefined within a style. */
+  styles?: Map<string, XmlNode>;
 }
 
-interface ParseScope {
-  rootAttributes: XmlAttributes;
-  pooledStyles: XmlNode[];
+function convertParserError(error: unknown): Refusal {
+  const message = error instanceof Error ? error.message : String(error);
+  const reservedName = RESERVED_NAME_ERROR.exec(message)?.[1];
+  const cause = reservedName ? `“${reservedName}” cannot name a tag or attribute.` : message;
+  return { code: 'malformed', cause };
+}
+
+function runParser(parser: XMLParser, xml: string): OrderedNode[] {
+  try {
+    return parser.parse(xml);
+  } catch (error) {
+    throw new RefusalError(convertParserError(error));
+  }
+}
+
+function getTagName(orderedNode: OrderedNode): string {
+  for (const key in orderedNode) return key;
+  return TEXT_KEY;
 }
 
 /** An extension keeps its prefix, so that `<vendor:name>` is not taken for `<name>`. */
@@ -36,59 +60,75 @@ function resolveTagName(tagName: string, attributes: XmlAttributes, scope: Parse
   const colonIndex = tagName.indexOf(':');
   if (colonIndex < 0) return tagName;
   const declaration = `xmlns:${tagName.slice(0, colonIndex)}`;
-  const namespace = attributes[declaration] ?? scope.rootAttributes[declaration];
+  const namespace = attributes[declaration] ?? scope.document.children[0]?.attributes[declaration];
   return namespace && !isArchiMateNamespace(namespace) ? tagName : getLocalName(tagName);
 }
 
-/** A node's text includes that of its children, so markup inside a description loses no words. */
-function convertNode(orderedNode: OrderedNode, scope: ParseScope): XmlNode {
-  const attributes = orderedNode[ATTRIBUTES_KEY] ?? {};
-  const poolIndex = attributes[POOL_INDEX_ATTRIBUTE];
-  const pooledStyle = poolIndex && scope.pooledStyles[Number(poolIndex)];
-  if (pooledStyle) return pooledStyle;
-
-  const tagName = getTagName(orderedNode);
-  const children: XmlNode[] = [];
-  let text = '';
-  for (const orderedChild of orderedNode[tagName] as OrderedNode[]) {
-    const childText = orderedChild[TEXT_KEY];
-    if (childText === undefined) {
-      const child = convertNode(orderedChild, scope);
-      children.push(child);
-      text += child.text;
-    } else {
-      text += childText;
-    }
+function parseStyle(source: string, styles: Map<string, XmlNode>, { document }: ParseScope) {
+  let style = styles.get(source);
+  if (!style) {
+    const holder = createNode('');
+    const xml = `<${STYLE_TAG_NAME}>${source}</${STYLE_TAG_NAME}>`;
+    appendContent(holder, runParser(plainParser, xml), 0, { document });
+    style = holder.children[0] ?? holder;
+    styles.set(source, style);
   }
-  return { name: resolveTagName(tagName, attributes, scope), attributes, children, text };
-}
-
-function parseDocument(text: string, pooledStyles: XmlNode[]): XmlNode {
-  const orderedNodes: OrderedNode[] = parser.parse(text);
-  const orderedRoot = orderedNodes.find((node) => getTagName(node) !== TEXT_KEY);
-  if (!orderedRoot) throw new RangeError('Start tag expected.');
-  return convertNode(orderedRoot, {
-    rootAttributes: orderedRoot[ATTRIBUTES_KEY] ?? {},
-    pooledStyles,
-  });
-}
-
-function convertParserError(error: unknown): Refusal {
-  const message = error instanceof Error ? error.message : String(error);
-  if (message === DEPTH_ERROR_MESSAGE) return { code: 'tooDeep' };
-  const reservedName = RESERVED_NAME_ERROR.exec(message)?.[1];
-  const cause = reservedName ? `“${reservedName}” cannot name a tag or attribute.` : message;
-  return { code: 'malformed', cause };
+  return style;
 }
 
 /**
- * Parses well-formed XML. ArchiMate's tags lose their namespace prefix, and attributes keep theirs.
- * Equal styles are one shared node.
+ * Adds `content` to `parent`, and returns the text that it holds at any depth. While
+ * `reopenedTagCount` is positive, the first item continues the last child of `parent`.
  */
-export function parseXml({ body, stylePool }: CompactXml): XmlNode {
-  try {
-    return parseDocument(body, parseDocument(stylePool, []).children);
-  } catch (error) {
-    throw new RefusalError(convertParserError(error));
+function appendContent(
+  parent: XmlNode,
+  content: OrderedNode[],
+  reopenedTagCount: number,
+  scope: ParseScope,
+): string {
+  let text = '';
+  for (const item of content) {
+    const itemText = item[TEXT_KEY];
+    if (itemText !== undefined) {
+      text += itemText;
+      if (itemText.trim()) parent.ownText = (parent.ownText ?? '') + itemText;
+      continue;
+    }
+    const tagName = getTagName(item);
+    const itemContent = item[tagName] as OrderedNode[];
+    const reopened = reopenedTagCount > 0 && item === content[0] && parent.children.at(-1);
+    if (reopened) {
+      text += appendContent(reopened, itemContent, reopenedTagCount - 1, scope);
+      continue;
+    }
+
+    const attributes = item[ATTRIBUTES_KEY] ?? {};
+    const name = resolveTagName(tagName, attributes, scope);
+    const child: XmlNode = { name, attributes, children: [], text: '', ownText: undefined };
+    parent.children.push(child);
+    if (tagName === STYLE_TAG_NAME && scope.styles) {
+      const style = parseStyle(itemContent[0]?.[TEXT_KEY] ?? '', scope.styles, scope);
+      text += Object.assign(child, style, { attributes }).text;
+    } else if (itemContent.length > 0) {
+      text += appendContent(child, itemContent, 0, scope);
+    }
   }
+  parent.text += text;
+  return text;
+}
+
+/**
+ * Refuses what is not well-formed. ArchiMate's tags lose their namespace prefix, and attributes keep
+ * theirs. Styles with equal content share their children.
+ */
+export function* parseXml(source: XmlDocument): LayoutTask<XmlNode> {
+  const document = createNode('');
+  const scope = { document, styles: new Map() };
+  for (const { xml, reopenedTagCount, fraction } of splitXml(source)) {
+    const hasStyle = xml.includes(`<${STYLE_TAG_NAME}`);
+    const content = runParser(hasStyle ? styleSkippingParser : plainParser, xml);
+    appendContent(document, content, reopenedTagCount, scope);
+    yield fraction;
+  }
+  return document.children[0] ?? document;
 }

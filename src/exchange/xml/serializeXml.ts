@@ -1,7 +1,9 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
-import { createEscaper, NAMED_REFERENCES, XML_DECLARATION } from './escapeXml';
-import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, TEXT_KEY, type OrderedNode } from './orderedTree';
+import type { LayoutTask } from '../../layout/layoutTask';
+import { createEscaper, NAMED_REFERENCES } from './escapeXml';
+import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, type OrderedNode } from './orderedTree';
+import { printDocument } from './printDocument';
 import type { XmlAttributes, XmlNode } from './xmlNode';
 
 /** A reader normalizes a literal carriage return, and in an attribute also a tab or line feed. */
@@ -24,18 +26,28 @@ const builder = new XMLBuilder({
   maxNestedTags: Infinity,
 });
 
-function convertNode(node: XmlNode): OrderedNode {
-  const attributes: XmlAttributes = {};
-  for (const name in node.attributes) {
-    const value = node.attributes[name];
-    if (value !== undefined) attributes[name] = escapeAttribute(value);
+function convertNode({ name, attributes, children, text }: XmlNode): OrderedNode {
+  let escaped: XmlAttributes | undefined;
+  for (const key in attributes) {
+    const value = attributes[key];
+    if (value !== undefined) (escaped ??= {})[key] = escapeAttribute(value);
   }
-  const content = node.text
-    ? [{ [TEXT_KEY]: escapeText(node.text) }]
-    : node.children.map(convertNode);
-  return { [node.name]: content, [ATTRIBUTES_KEY]: attributes };
+  return { [name]: text ? escapeText(text) : children.map(convertNode), [ATTRIBUTES_KEY]: escaped };
 }
 
-export function serializeXml(root: XmlNode): string {
-  return `${XML_DECLARATION}${builder.build([convertNode(root)])}\n`;
+/** The builder indents by nesting only, so `nodes` get `depth` ancestors, whose lines are cut off. */
+function printNodes(nodes: readonly XmlNode[], depth: number): string {
+  let content = nodes.map(convertNode);
+  for (let level = 0; level < depth; level += 1) content = [{ ancestor: content }];
+  const xml: string = builder.build(content);
+  let [start, end] = [0, xml.length];
+  for (let level = 0; level < depth; level += 1) {
+    start = xml.indexOf('\n', start + 1);
+    end = xml.lastIndexOf('\n', end - 1);
+  }
+  return xml.slice(start, end);
+}
+
+export function serializeXml(root: XmlNode): LayoutTask<string> {
+  return printDocument(root, printNodes);
 }

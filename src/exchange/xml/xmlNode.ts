@@ -9,7 +9,10 @@ export interface XmlNode {
   name: string;
   attributes: XmlAttributes;
   children: XmlNode[];
+  /** Includes the children's text, so markup inside a description loses no words. */
   text: string;
+  /** Of a parsed tag: the parts of `text` that are outside its children and not blank. */
+  ownText?: string;
 }
 
 export function createNode(
@@ -56,6 +59,16 @@ export function collectDescendants(root: XmlNode): XmlNode[] {
     for (const child of node.children) nodes.push(child);
   }
   return nodes;
+}
+
+/** The number of nodes in the tree of `root`. Counting stops soon after it passes `limit`. */
+export function countNodes(root: XmlNode, limit = Infinity): number {
+  let count = 1;
+  for (const child of root.children) {
+    if (count > limit) break;
+    count += child.children.length > 0 ? countNodes(child, limit) : 1;
+  }
+  return count;
 }
 
 export function getLocalName(qualifiedName: string): string {

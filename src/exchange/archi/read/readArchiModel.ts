@@ -1,3 +1,4 @@
+import { runSubtask, visitInTask, type LayoutTask } from '../../../layout/layoutTask';
 import { createFolderLookup } from '../../../model/folders/folderTree';
 import { getMemberSection, type FolderMember } from '../../../model/folders/folderSections';
 import { DEFAULT_GRID_SIZE } from '../../../model/defaults';
@@ -12,7 +13,7 @@ import { omitUndefined } from '../codecs/codec';
 import { MODEL_CODEC } from '../codecs/recordCodecs';
 import { createViewItemCodecs } from '../codecs/viewItemCodecs';
 import { readConcepts, readProfiles } from './readConcepts';
-import { readFolders } from './readFolders';
+import { readFolders, type MemberTag } from './readFolders';
 import { decodeContent, readId, splitTag } from './readTag';
 import type { ArchiReadContext, TagStructure } from './readTag';
 import { isViewTag, readViews } from './readViews';
@@ -43,7 +44,7 @@ function moveMisplacedMembers(model: Model, { log, rules }: ArchiReadContext): v
 }
 
 /** Builds the records from Archi's own format. The model may have no view and no name yet. */
-export function readArchiModel(root: XmlNode, log: NoticeLog): Model {
+export function* readArchiModel(root: XmlNode, log: NoticeLog): LayoutTask<Model> {
   // Generated files put Archi's tags under the root of an exchange file.
   const { id, identifier, name, version } = root.attributes;
   if (!id && identifier) root.attributes = { id: identifier, name, version };
@@ -57,11 +58,21 @@ export function readArchiModel(root: XmlNode, log: NoticeLog): Model {
   };
   const content = splitTag(root, MODEL_STRUCTURE);
   const profileTags = content.childrenByName.get('profile') ?? [];
-  const { folders, members } = readFolders(content, context);
+  const { folders, members } = yield* readFolders(content, context);
   const { specializations, unknownProfiles } = readProfiles(profileTags, context);
-  const conceptTags = members.filter((member) => !isViewTag(member));
-  const concepts = readConcepts(conceptTags, specializations, context);
-  const viewTables = readViews(members.filter(isViewTag), concepts, context);
+  const conceptTags: MemberTag[] = [];
+  const viewTags: MemberTag[] = [];
+  const sortMembers = visitInTask(members, (member) =>
+    (isViewTag(member) ? viewTags : conceptTags).push(member),
+  );
+  yield* runSubtask(sortMembers, 0, 0.05);
+  const concepts = yield* runSubtask(
+    readConcepts(conceptTags, specializations, context),
+    0.05,
+    0.3,
+  );
+  const viewTables = yield* runSubtask(readViews(viewTags, concepts, context), 0.3, 1);
+  yield 1;
 
   const describeModel = () => 'the model';
   const { archi, ...texts } = decodeContent(content, MODEL_CODEC, describeModel, log);

@@ -1,3 +1,4 @@
+import { mapInTask, runSubtask, visitInTask, type LayoutTask } from '../../../layout/layoutTask';
 import { isSpecializationOf } from '../../../model/folders/specializations';
 import type { IdMap } from '../../../model/ids';
 import type { Element, Relationship, Specialization } from '../../../model/records';
@@ -52,11 +53,11 @@ export function readProfiles(tags: readonly XmlNode[], context: ArchiReadContext
   return { specializations, unknownProfiles };
 }
 
-export function readConcepts(
+export function* readConcepts(
   members: readonly MemberTag[],
   specializations: Map<string, Specialization>,
   context: ArchiReadContext,
-): ArchiConcepts {
+): LayoutTask<ArchiConcepts> {
   const { log } = context;
 
   /** Archi allows one specialization, of the concept's own type. */
@@ -105,14 +106,16 @@ export function readConcepts(
   }
 
   const elements = new Map<string, Element>();
-  const otherMembers = members.filter((member) => {
+  const otherMembers: MemberTag[] = [];
+  const readElements = visitInTask(members, (member) => {
     const type = findElementType(getTypeName(member.tag));
     const element = type && readElement(member, type);
     if (element) elements.set(element.id, element);
-    return !element;
+    else otherMembers.push(member);
   });
+  yield* runSubtask(readElements, 0, 0.5);
 
-  const candidates = otherMembers.flatMap((member) => {
+  const readCandidates = mapInTask(otherMembers, (member) => {
     const typeName = getTypeName(member.tag);
     const type = findRelationshipType(typeName);
     if (type) return readRelationship(member, type);
@@ -125,6 +128,7 @@ export function readConcepts(
     );
     return [];
   });
+  const candidates = (yield* runSubtask(readCandidates, 0.5, 1)).flat();
 
   const relationships = new Map<string, Relationship>();
   const anchored = findAnchoredLinks(candidates, elements);

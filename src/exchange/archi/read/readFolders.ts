@@ -1,3 +1,4 @@
+import type { LayoutTask } from '../../../layout/layoutTask';
 import { FOLDER_SECTIONS, SECTION_NAMES } from '../../../model/folders/folderSections';
 import type { Folder, FolderSection } from '../../../model/records';
 import { describeNamed } from '../../describeNode';
@@ -18,7 +19,7 @@ export interface MemberTag {
   folderId?: string;
 }
 
-export function readFolders(root: TagContent, context: ArchiReadContext) {
+export function* readFolders(root: TagContent, context: ArchiReadContext) {
   const folders = new Map<string, Folder>();
   const members: MemberTag[] = [];
   const freeSections = new Set(FOLDER_SECTIONS);
@@ -33,7 +34,8 @@ export function readFolders(root: TagContent, context: ArchiReadContext) {
     return section;
   }
 
-  function readFolder(tag: XmlNode, parentId: string | undefined): void {
+  function* readFolder(tag: XmlNode, parentId: string | undefined): LayoutTask {
+    yield 0;
     const content = splitTag(tag, FOLDER_STRUCTURE);
     const describeFolder = () => describeNamed('folder', content.settings.name);
     const section = parentId ? undefined : claimSection(content);
@@ -43,18 +45,18 @@ export function readFolders(root: TagContent, context: ArchiReadContext) {
       id,
       omitUndefined({ id, parentId, section, ...fields, properties: content.properties }),
     );
-    readChildren(content, id);
+    yield* readChildren(content, id);
   }
 
-  function readChildren({ childrenByName }: TagContent, folderId: string | undefined): void {
-    for (const tag of childrenByName.get('folder') ?? []) readFolder(tag, folderId);
+  function* readChildren({ childrenByName }: TagContent, folderId: string | undefined): LayoutTask {
+    for (const tag of childrenByName.get('folder') ?? []) yield* readFolder(tag, folderId);
     for (const tag of childrenByName.get('element') ?? []) {
       // Some versions of Archi 2 stored a subfolder as an element.
-      if (getTypeName(tag) === 'Folder') readFolder(tag, folderId);
+      if (getTypeName(tag) === 'Folder') yield* readFolder(tag, folderId);
       else members.push({ tag, folderId });
     }
   }
 
-  readChildren(root, undefined);
+  yield* readChildren(root, undefined);
   return { folders, members };
 }

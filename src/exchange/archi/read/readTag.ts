@@ -3,7 +3,7 @@ import type { ArchiExtras, Property } from '../../../model/records';
 import { describeNamed } from '../../describeNode';
 import type { IdAllocator } from '../../identifiers';
 import { quoteText, type NoticeLog } from '../../report';
-import { convertToOpaqueNode, type XmlNode } from '../../xml/xmlNode';
+import { collectDescendants, convertToOpaqueNode, type XmlNode } from '../../xml/xmlNode';
 import type { VersionRules } from '../archiVersion';
 import {
   FEATURE_PREFIX,
@@ -35,6 +35,8 @@ export interface TagContent {
   /** The children that TagStructure lists. */
   childrenByName: Map<string, XmlNode[]>;
   unknownChildren: XmlNode[];
+  /** Text between the child tags, where Archi has none. */
+  looseText: string | undefined;
 }
 
 /** The names of Archi's own fields, which coArchi writes and Archi accepts as well. */
@@ -98,6 +100,7 @@ export function splitTag(tag: XmlNode, { references, childNames }: TagStructure)
     properties: [],
     childrenByName: new Map(),
     unknownChildren: [],
+    looseText: tag.ownText,
   };
   for (const name in tag.attributes) {
     if (name !== 'id' && !references.includes(name) && !isTypeAttribute(name))
@@ -129,13 +132,18 @@ function reportUnknownContent(
   }
 }
 
+function reportLooseText(text: string, describeOwner: () => string, log: NoticeLog): void {
+  log.addNotice('unsupportedContent', `the text ${quoteText(text)} in ${describeOwner()}`);
+}
+
 /** The fields that `codec` decodes, and under `archi` whatever else the tag holds. */
 export function decodeContent<Fields extends object>(
-  { settings, unknownChildren }: TagContent,
+  { settings, unknownChildren, looseText }: TagContent,
   codec: Codec<Fields>,
   describeOwner: () => string,
   log: NoticeLog,
 ): Fields & { archi?: ArchiExtras } {
+  if (looseText) reportLooseText(looseText, describeOwner, log);
   const fields = codec.decode(settings);
   const unreproduced = findUnreproducedSettings(codec, settings, fields);
   if (!unreproduced && unknownChildren.length === 0) return fields;
@@ -148,6 +156,9 @@ export function decodeContent<Fields extends object>(
     }
     return !term;
   });
+  for (const { children: nested, ownText } of children.flatMap(collectDescendants)) {
+    if (ownText && nested.length > 0) reportLooseText(ownText, describeOwner, log);
+  }
   const archi = omitUndefined({
     settings: unreproduced,
     children: children.length > 0 ? children.map(convertToOpaqueNode) : undefined,

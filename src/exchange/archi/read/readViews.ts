@@ -24,7 +24,7 @@ export function isViewTag({ tag }: MemberTag): boolean {
   return VIEW_KINDS.has(getTypeName(tag).toLowerCase());
 }
 
-export function readViews(
+export function* readViews(
   members: readonly MemberTag[],
   concepts: ArchiConcepts,
   context: ArchiReadContext,
@@ -54,7 +54,8 @@ export function readViews(
     return { view, content };
   });
 
-  for (const { view, content } of diagrams) {
+  for (const [index, { view, content }] of diagrams.entries()) {
+    yield index / diagrams.length;
     const scope: DiagramScope = {
       ...context,
       ...concepts,
@@ -66,6 +67,7 @@ export function readViews(
     };
     readNodes(content, { x: 0, y: 0 }, scope);
     for (const node of scope.viewNodes.values()) nodes.set(node.id, node);
+    yield (index + 0.5) / diagrams.length;
     for (const connection of readConnections(scope)) connections.set(connection.id, connection);
   }
   return { views, nodes, connections };

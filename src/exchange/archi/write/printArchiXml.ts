@@ -1,4 +1,6 @@
-import { createEscaper, NAMED_REFERENCES, XML_DECLARATION } from '../../xml/escapeXml';
+import type { LayoutTask } from '../../../layout/layoutTask';
+import { createEscaper, NAMED_REFERENCES } from '../../xml/escapeXml';
+import { printDocument } from '../../xml/printDocument';
 import type { XmlNode } from '../../xml/xmlNode';
 
 const escapeText = createEscaper({ ...NAMED_REFERENCES, ']]>': ']]&gt;', '\r': '&#xD;' });
@@ -9,27 +11,25 @@ const escapeAttribute = createEscaper({
   '\t': '&#x9;',
 });
 
-function printTag({ name, attributes, children, text }: XmlNode, indent: string, lines: string[]) {
-  let start = `${indent}<${name}`;
-  for (const key in attributes) {
-    const value = attributes[key];
-    if (value !== undefined) start += ` ${key}="${escapeAttribute(value)}"`;
+function printNodes(nodes: readonly XmlNode[], depth: number): string {
+  const indent = `\n${'  '.repeat(depth)}`;
+  let xml = '';
+  for (const { name, attributes, children, text } of nodes) {
+    xml += `${indent}<${name}`;
+    for (const key in attributes) {
+      const value = attributes[key];
+      if (value !== undefined) xml += ` ${key}="${escapeAttribute(value)}"`;
+    }
+    if (children.length > 0) xml += `>${printNodes(children, depth + 1)}${indent}</${name}>`;
+    else xml += text ? `>${escapeText(text)}</${name}>` : '/>';
   }
-  if (children.length === 0) {
-    lines.push(text ? `${start}>${escapeText(text)}</${name}>` : `${start}/>`);
-    return;
-  }
-  lines.push(`${start}>`);
-  for (const child of children) printTag(child, `${indent}  `, lines);
-  lines.push(`${indent}</${name}>`);
+  return xml;
 }
 
 /**
  * Escapes exactly what Archi does, so that version control shows only the edits. XMLBuilder cannot:
  * it escapes apostrophes, and indents a text that ends in an unescaped `>`.
  */
-export function printArchiXml(root: XmlNode): string {
-  const lines = [XML_DECLARATION];
-  printTag(root, '', lines);
-  return `${lines.join('\n')}\n`;
+export function printArchiXml(root: XmlNode): LayoutTask<string> {
+  return printDocument(root, printNodes);
 }

@@ -1,4 +1,4 @@
-import type { FolderMember } from '../../../model/folders/folderSections';
+import type { LayoutTask } from '../../../layout/layoutTask';
 import { getSpecialization } from '../../../model/folders/specializations';
 import type { Element, Model, Relationship, Specialization, View } from '../../../model/records';
 import { findMismatchedConnectionIds } from '../../connectionEnds';
@@ -29,6 +29,14 @@ import { writeTag, type ArchiWriteContext } from './writeTag';
 
 /** In a reference, Archi takes these for the separator of a list, a URI or a type. */
 const RESERVED_ID_CHARACTERS = /[\s#:]/g;
+const CONCEPTS_PER_STEP = 200;
+/** For the progress, a view counts as this many concepts. */
+const VIEW_WEIGHT = 100;
+
+interface Progress {
+  writtenCount: number;
+  totalCount: number;
+}
 
 function createIdFormatter(model: Model): ArchiWriteContext['formatId'] {
   const { generateUniqueId } = createIdAllocator(() => listModelIds(model));
@@ -82,11 +90,23 @@ function writeView(view: View, context: ArchiWriteContext): XmlNode {
   });
 }
 
-function writeFolder({ folder, subfolders, members }: FolderBranch, context: ArchiWriteContext) {
+function* writeFolder(
+  { folder, subfolders, members }: FolderBranch,
+  context: ArchiWriteContext,
+  progress: Progress,
+): LayoutTask<XmlNode> {
   const settings = encodeSettings(FOLDER_CODEC, folder, folder.archi);
-  const writeMember = (member: FolderMember) =>
-    'type' in member ? writeConcept(member, context) : writeView(member, context);
-  const subfolderTags: XmlNode[] = subfolders.map((branch) => writeFolder(branch, context));
+  const subfolderTags: XmlNode[] = [];
+  for (const branch of subfolders)
+    subfolderTags.push(yield* writeFolder(branch, context, progress));
+  const memberTags: XmlNode[] = [];
+  for (const member of members) {
+    const isView = !('type' in member);
+    if (isView || memberTags.length % CONCEPTS_PER_STEP === 0)
+      yield progress.writtenCount / progress.totalCount;
+    memberTags.push(isView ? writeView(member, context) : writeConcept(member, context));
+    progress.writtenCount += isView ? VIEW_WEIGHT : 1;
+  }
   return writeTag('folder', {
     attributes: {
       name: settings.name,
@@ -96,7 +116,7 @@ function writeFolder({ folder, subfolders, members }: FolderBranch, context: Arc
     settings,
     record: folder,
     children: subfolderTags,
-    trailingChildren: members.map(writeMember),
+    trailingChildren: memberTags,
   });
 }
 
@@ -124,9 +144,10 @@ function usesCanvasTypes({ views, nodes, connections }: Model): boolean {
 }
 
 /** The tree of Archi's `model.xml`. It meets the rules of Archi's model checker. */
-export function writeArchiModel(model: Model): XmlNode {
-  const { canvas } = model;
+export function* writeArchiModel(model: Model): LayoutTask<XmlNode> {
+  const { canvas, elements, relationships, views } = model;
   const version = chooseVersion(model);
+  yield 0;
   const codecs = createViewItemCodecs(getVersionRules(version));
   const context = {
     model,
@@ -134,6 +155,13 @@ export function writeArchiModel(model: Model): XmlNode {
     mismatchedConnectionIds: findMismatchedConnectionIds(model),
     formatId: createIdFormatter(model),
   };
+  yield 0;
+  const totalCount = elements.size + relationships.size + views.size * VIEW_WEIGHT;
+  const progress = { writtenCount: 0, totalCount };
+  const folderTags: XmlNode[] = [];
+  for (const branch of arrangeFolders(model))
+    folderTags.push(yield* writeFolder(branch, context, progress));
+
   const settings = encodeSettings(MODEL_CODEC, canvas, canvas.archi);
   return writeTag('archimate:model', {
     attributes: {
@@ -146,7 +174,7 @@ export function writeArchiModel(model: Model): XmlNode {
     },
     settings,
     record: canvas,
-    children: arrangeFolders(model).map((branch) => writeFolder(branch, context)),
+    children: folderTags,
     trailingChildren: [...model.specializations.values()].map((specialization) =>
       writeProfile(specialization, context),
     ),

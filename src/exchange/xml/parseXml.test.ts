@@ -1,0 +1,76 @@
+import { runTask } from '../../layout/layoutTask';
+import { describeRefusal } from '../refusal';
+import { parseXml } from './parseXml';
+import { serializeXml } from './serializeXml';
+import { CHUNK_LENGTH } from './splitXml';
+
+const PADDING = `<!--${' '.repeat(CHUNK_LENGTH)}-->`;
+
+function parseText(text: string) {
+  return runTask(parseXml({ text, rootName: 'model' }));
+}
+
+function findCause(text: string) {
+  try {
+    parseText(text);
+  } catch (error) {
+    return describeRefusal(error.refusal).cause;
+  }
+}
+
+it('builds the same tree wherever a chunk ends', () => {
+  const parts = [
+    '<model xmlns:v="urn:vendor">',
+    '<a x="1 > 0">',
+    'one &amp; ',
+    '<![CDATA[<two>]]>',
+    '<v:b>',
+    '<style w="1">',
+    '<font>',
+    '<color r="1"/>',
+    '</font>',
+    '</style>',
+    '</v:b>',
+    '</a>',
+    '<a/>',
+  ];
+
+  expect(parseText(`${parts.join(PADDING)}</model>`)).toEqual(
+    parseText(`${parts.join('')}</model>`),
+  );
+});
+
+it('keeps the line break between two tags within a text', () => {
+  expect(parseText('<model><b>one</b>\n<b>two</b></model>').text).toBe('one\ntwo');
+});
+
+it('pauses after each chunk', () => {
+  const text = `<model>${PADDING.repeat(3)}</model>`;
+
+  expect([...parseXml({ text, rootName: 'model' })]).toHaveLength(4);
+});
+
+it.each([
+  ['<a>R & D</a>', "line 3: char '&' is not expected."],
+  ['<a b=1/>', "line 3: Attribute 'b' is without value."],
+  ['<a b="1" c="2" b="3"/>', "line 3: Attribute 'b' is repeated."],
+  ['<a>\n</b>', "line 4: Expected closing tag 'a' (opened in line 3) instead of closing tag 'b'."],
+  ['<!-- open', 'line 3: A tag or comment is not well-formed.'],
+  ['</model><model>', 'line 3: Multiple possible root nodes found.'],
+])('names the line of %j in a later chunk', (fault, expected) => {
+  expect(findCause(`<model>\n${PADDING}\n${fault}</model>`)).toBe(
+    `The XML is damaged at ${expected}`,
+  );
+});
+
+it('writes a tree of several batches as it was read', () => {
+  const items = '\n    <item id="1">\n      <label>a\nb</label>\n    </item>'.repeat(1200);
+  const text = `<?xml version="1.0" encoding="UTF-8"?>\n<model id="m">\n  <items>${items}\n  </items>\n</model>\n`;
+  const removeIndentation = (node) => ({
+    ...node,
+    text: node.ownText ?? '',
+    children: node.children.map(removeIndentation),
+  });
+
+  expect(runTask(serializeXml(removeIndentation(parseText(text))))).toBe(text);
+});
