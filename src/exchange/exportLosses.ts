@@ -11,6 +11,7 @@ import type {
   ViewNode,
 } from '../model/records';
 import { findMismatchedConnectionIds } from './connectionEnds';
+import { MAX_EXPORTED_NODE_DEPTHS } from './limits';
 
 /** The settings for which the exchange format has no tag, and Archi no default to apply. */
 const ARCHI_ONLY_SETTINGS: readonly (keyof Style)[] = [
@@ -151,8 +152,21 @@ function listArchiLosses(model: Model): ExportLoss[] {
   ];
 }
 
+function getNestingLoss({ nodes }: Model, maxDepth: number): ExportLoss {
+  function isTooDeep({ parentId }: ViewNode, depth: number): boolean {
+    const parent = nodes.get(parentId);
+    return depth > maxDepth || (parent !== undefined && isTooDeep(parent, depth + 1));
+  }
+  return {
+    label: `Shapes nested more than ${maxDepth} deep`,
+    count: countItems(nodes.values(), (node) => isTooDeep(node, 1)),
+    outcome: 'Keep their positions, but not their nesting',
+  };
+}
+
 /** What an export in `format` leaves out and the other format holds. */
 export function listExportLosses(model: Model, format: ModelFormat): ExportLoss[] {
   const losses = format === 'exchange' ? listExchangeLosses(model) : listArchiLosses(model);
+  losses.push(getNestingLoss(model, MAX_EXPORTED_NODE_DEPTHS[format]));
   return losses.filter(({ count }) => count > 0);
 }

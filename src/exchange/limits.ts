@@ -3,6 +3,11 @@ export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTE_COUNT * 1024 * 1024;
 
 /** Also bounds every recursion over an XML tree. */
 export const MAX_XML_DEPTH = 100;
+/**
+ * Export writes deeper shapes as siblings, so that the file imports again. Exchange XML has four tags
+ * above the shapes and three below them, and an Archi file has its folders above them.
+ */
+export const MAX_EXPORTED_NODE_DEPTHS = { exchange: MAX_XML_DEPTH - 7, archi: 60 };
 
 export const MAX_EXPANDED_MEGABYTE_COUNT = 128;
 export const MAX_EXPANDED_BYTE_COUNT = MAX_EXPANDED_MEGABYTE_COUNT * 1024 * 1024;

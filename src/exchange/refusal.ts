@@ -17,7 +17,7 @@ export type Refusal =
   | { code: 'severalFiles' | 'severalModels' | 'partOfRepository' | 'csvWithoutElements' }
   | { code: 'escapingPath'; path: string }
   | { code: 'damagedRepositoryFile'; path: string; refusal: Refusal }
-  | { code: 'partOfCsvSet'; table: CsvTableKind }
+  | { code: 'partOfCsvSet' | 'legacyCsvEncoding'; table: CsvTableKind }
   | { code: 'damagedCsv'; table: CsvTableKind; row: number }
   | { code: 'spreadsheet'; fault: SheetFault }
   | { code: 'unknownEncoding'; encoding: string }
@@ -121,6 +121,11 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
       return {
         cause: `The file is one part of Archi’s CSV export: the ${refusal.table}.`,
         advice: CSV_ADVICE,
+      };
+    case 'legacyCsvEncoding':
+      return {
+        cause: `The ${refusal.table} file does not say which text encoding it uses, so some letters cannot be read.`,
+        advice: 'Export it from Archi again, with the encoding UTF-8.',
       };
     case 'csvWithoutElements':
       return {

@@ -240,3 +240,11 @@ describe('extensions', () => {
     ]);
   });
 });
+
+it('reports text between the tags of an element', () => {
+  const xml = addElements('<element identifier="c" xsi:type="Node"><name>Till</name>old</element>');
+
+  expect(importOrThrow(xml).messages).toContain(
+    'Content that Lintel cannot store was left out (1): the text “old” in element “Till”.',
+  );
+});

@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 import { DamageReport } from '../components/damage/DamageReport';
 import { HeaderBar } from '../components/editor/bars/HeaderBar';
 import { EditorProviders } from '../components/editor/EditorProviders';
+import { OpeningProgress } from '../components/editor/OpeningProgress';
 import { useOpenCanvas } from '../components/editor/useOpenCanvas';
 import { Workspace } from '../components/editor/workspace/Workspace';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
-import { EmptyState, LoadingState } from '../components/ui/EmptyState';
+import { EmptyState } from '../components/ui/EmptyState';
 import { useStores } from '../context/appContext';
 import type { RouteParameters } from '../navigation/routes';
 import { createStyleHook } from '../theme/theme';
@@ -38,7 +39,7 @@ export function EditorScreen({ route, navigation }: StackScreenProps<RouteParame
         }
       />
       {canvas.status === 'loading' ? (
-        <LoadingState label="Opening canvas…" />
+        <OpeningProgress fraction={canvas.fraction} onCancel={navigation.goBack} />
       ) : (
         <EmptyState
           icon="alert-circle-outline"

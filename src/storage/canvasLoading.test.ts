@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { createPortfolioModel } from '../../dev/portfolioModel';
 import { createEditedModelArbitrary } from '../../test/support/exchangeArbitraries';
 import { HARBOUR_XML, importOrThrow } from '../../test/support/exchangeFiles';
-import { applyOrThrow, buildModel } from '../../test/support/modelBuilder';
+import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/modelBuilder';
 import { loadWithDamages, storeModel } from '../../test/support/storedCanvas';
 import { createScene } from '../canvas/scene/scene';
 import { exportModel } from '../exchange/exportModel';
 import { findDanglingReferences } from '../model/queries/integrity';
 import { getFirstView } from '../model/queries/queries';
 import { TABLE_NAMES } from '../model/records';
-import { loadViewExcerpt } from './canvasLoading';
+import { loadCanvas, loadViewExcerpt } from './canvasLoading';
 
 const MODEL = buildModel({
   name: 'Shop',
@@ -195,4 +195,21 @@ describe('generated input', () => {
       { seed: 13, numRuns: 400 },
     );
   });
+});
+
+it('loads a table of several batches in its order', async () => {
+  const stored = buildModelOfSize(450);
+  const { database } = await storeModel(stored);
+
+  const model = await loadCanvas(database, stored.canvas.id);
+
+  expect([...model.elements.keys()]).toEqual([...stored.elements.keys()]);
+});
+
+it('rejects once its signal aborts', async () => {
+  const { database } = await storeModel(MODEL);
+
+  const loading = loadCanvas(database, MODEL.canvas.id, undefined, { signal: AbortSignal.abort() });
+
+  await expect(loading).rejects.toThrow('aborted');
 });

@@ -1,3 +1,4 @@
+import { runSubtask, runTaskInSlices, type TaskControls } from '../layout/layoutTask';
 import { createEmptyModel } from '../model/defaults';
 import {
   TABLE_NAMES,
@@ -7,12 +8,21 @@ import {
   type TableName,
 } from '../model/records';
 import type { SqlConnection, SqlValue } from '../services/database';
-import type { Database } from './database';
+import { BATCH_RECORD_COUNT, type Database } from './database';
 import { readImages } from './imageRepository';
 import { ignoreDamage, type DamageListener } from './validation/damage';
 import { parseRecord, type StoredRecordRow } from './validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from './validation/recordValidators';
-import { repairReferences, type LoadedTables } from './validation/repairReferences';
+import {
+  createRepairTask,
+  repairReferences,
+  type LoadedTables,
+} from './validation/repairReferences';
+
+/** The part of the progress that reading the rows takes. Checking their references takes the rest. */
+const READING_SHARE = 0.9;
+const PROGRESS_INTERVAL_MS = 100;
+const ABORT_MESSAGE = 'controls.signal aborted the loading of a canvas';
 
 interface RowFilter {
   condition: string;
@@ -34,34 +44,84 @@ function createCanvasReader(connection: SqlConnection, canvasId: string, onDamag
       return { ...createEmptyModel({ name: row.name }).canvas, id: canvasId };
     },
 
-    async readTable<Table extends TableName>(table: Table, filter?: RowFilter) {
-      const rows = await connection.getRows<StoredRecordRow>(
-        `SELECT id, data FROM ${table} WHERE canvas_id = ? AND ${filter?.condition ?? 'true'} ORDER BY rowid`,
+    /** In the order in which the records were stored. */
+    async listRowIds(table: TableName, filter?: RowFilter): Promise<number[]> {
+      const [row] = await connection.getRows<{ rowIds: string }>(
+        `SELECT json_group_array(rowid) AS rowIds FROM (
+           SELECT rowid FROM ${table}
+           WHERE canvas_id = ? AND ${filter?.condition ?? 'true'} ORDER BY rowid)`,
         filter ? [canvasId, filter.parameter] : [canvasId],
       );
+      return JSON.parse(row?.rowIds ?? '[]') as number[];
+    },
+
+    async readRecords<Table extends TableName>(
+      table: Table,
+      rowIds: readonly number[],
+      onBatchRead?: (rowCount: number) => void,
+    ) {
       const records = new Map<string, RecordsByTable[Table]>();
-      for (const row of rows) {
-        const record = parseRecord(row, table, RECORD_VALIDATORS[table], onDamage);
-        if (record) records.set(row.id, record);
+      for (let start = 0; start < rowIds.length; start += BATCH_RECORD_COUNT) {
+        const rows = await connection.getRows<StoredRecordRow>(
+          `SELECT id, data FROM ${table}
+           WHERE rowid IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
+          [JSON.stringify(rowIds.slice(start, start + BATCH_RECORD_COUNT))],
+        );
+        for (const row of rows) {
+          const record = parseRecord(row, table, RECORD_VALIDATORS[table], onDamage);
+          if (record) records.set(row.id, record);
+        }
+        onBatchRead?.(rows.length);
       }
       return records;
     },
   };
 }
 
-/** Loads everything that is sound, and reports each other record to `onDamage`. It writes nothing. */
+/** Returns a function that takes the number of rows just read, and throws once `signal` aborts. */
+function createProgressReporter(totalRowCount: number, { signal, onProgress }: TaskControls) {
+  let readRowCount = 0;
+  let reportTime = Date.now();
+  return (rowCount: number): void => {
+    if (signal?.aborted) throw new Error(ABORT_MESSAGE);
+    readRowCount += rowCount;
+    if (Date.now() - reportTime < PROGRESS_INTERVAL_MS) return;
+    reportTime = Date.now();
+    onProgress?.((READING_SHARE * readRowCount) / totalRowCount);
+  };
+}
+
+/**
+ * Loads every valid record, and reports each other one to `onDamage`. It writes nothing, and rejects
+ * once the signal in `controls` aborts.
+ */
 export function loadCanvas(
   database: Database,
   canvasId: string,
   onDamage = ignoreDamage,
+  controls: TaskControls = {},
 ): Promise<Model> {
   return database.runTransaction(async (connection) => {
-    const { readCanvas, readTable } = createCanvasReader(connection, canvasId, onDamage);
+    const { readCanvas, listRowIds, readRecords } = createCanvasReader(
+      connection,
+      canvasId,
+      onDamage,
+    );
     const canvas = await readCanvas();
+    const rowIdsByTable = new Map<TableName, number[]>();
+    for (const table of TABLE_NAMES) rowIdsByTable.set(table, await listRowIds(table));
+    const rowCount = [...rowIdsByTable.values()].reduce((sum, { length }) => sum + length, 0);
+    const reportRows = createProgressReporter(rowCount, controls);
+
     const entries = [];
-    for (const table of TABLE_NAMES) entries.push([table, await readTable(table)]);
+    for (const [table, rowIds] of rowIdsByTable)
+      entries.push([table, await readRecords(table, rowIds, reportRows)]);
     const tables = Object.fromEntries(entries) as LoadedTables;
-    repairReferences(tables, onDamage);
+    await runTaskInSlices(
+      runSubtask(createRepairTask(tables, onDamage), READING_SHARE, 1),
+      controls,
+    );
+    if (controls.signal?.aborted) throw new Error(ABORT_MESSAGE);
     return { canvas, ...tables, images: await readImages(connection, canvasId) };
   });
 }
@@ -83,7 +143,13 @@ export function loadViewExcerpt(
   };
 
   return database.runTransaction(async (connection) => {
-    const { readCanvas, readTable } = createCanvasReader(connection, canvasId, ignoreDamage);
+    const { readCanvas, listRowIds, readRecords } = createCanvasReader(
+      connection,
+      canvasId,
+      ignoreDamage,
+    );
+    const readTable = async <Table extends TableName>(table: Table, filter?: RowFilter) =>
+      readRecords(table, await listRowIds(table, filter));
     const nodes = await readTable('nodes', viewFilter);
     const connections = await readTable('connections', viewFilter);
     const elementIds = [...nodes.values()].map((node) => node.elementId);

@@ -10,7 +10,7 @@ import {
   type Viewports,
 } from '../model/records';
 import type { SqlConnection } from '../services/database';
-import type { Database } from './database';
+import { BATCH_RECORD_COUNT, type Database } from './database';
 import { writeImages } from './imageRepository';
 import { parseStoredJson } from './storedJson';
 import { writeViewports } from './viewportRepository';
@@ -59,7 +59,7 @@ export async function listCanvasHeaders(database: Database): Promise<CanvasHeade
   return rows.map(parseHeaderRow);
 }
 
-/** Each statement takes all its rows as one JSON array, because every call crosses to native code. */
+/** A statement takes its rows as one JSON array, because every call crosses to native code. */
 async function writeChanges(
   connection: SqlConnection,
   canvasId: string,
@@ -74,13 +74,13 @@ async function writeChanges(
       [canvasId, JSON.stringify(removedIds)],
     );
   }
-  if (records.length > 0) {
+  for (let start = 0; start < records.length; start += BATCH_RECORD_COUNT) {
     // SQLite's grammar needs the WHERE clause between SELECT and ON CONFLICT.
     await connection.run(
       `INSERT INTO ${table} (canvas_id, id, data)
        SELECT ?, value ->> 'id', value FROM json_each(?) WHERE true
        ON CONFLICT DO UPDATE SET data = excluded.data`,
-      [canvasId, JSON.stringify(records)],
+      [canvasId, JSON.stringify(records.slice(start, start + BATCH_RECORD_COUNT))],
     );
   }
 }

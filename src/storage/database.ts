@@ -2,6 +2,9 @@ import { logError, logRejection } from '../logging/log';
 import type { SqlConnection } from '../services/database';
 import { MIGRATIONS } from './migrations/migrations';
 
+/** JavaScript serializes or parses this many records between two statements, during which input waits. */
+export const BATCH_RECORD_COUNT = 400;
+
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
     super(`database version ${version} is newer than the supported version ${MIGRATIONS.length}`);

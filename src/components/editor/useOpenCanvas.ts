@@ -7,7 +7,9 @@ import type { EditorStore } from '../../stores/editor/editorStore';
 import { useSaveCanvas } from './actions/useSaveCanvas';
 
 type OpenCanvasState =
-  { status: 'loading' | 'unreadable' } | { status: 'open'; editor: EditorStore };
+  | { status: 'loading'; fraction?: number }
+  | { status: 'unreadable' }
+  | { status: 'open'; editor: EditorStore };
 
 /** Keeps the canvas loaded while the component is mounted, and saves it when the user leaves. */
 export function useOpenCanvas(canvasId: string): OpenCanvasState {
@@ -17,24 +19,29 @@ export function useOpenCanvas(canvasId: string): OpenCanvasState {
   const [state, setState] = useState<OpenCanvasState>({ status: 'loading' });
 
   useEffect(() => {
-    let isMounted = true;
+    const abortController = new AbortController();
+    const { signal } = abortController;
     let releaseCanvas: (() => void) | undefined;
     library
       .getState()
-      .openCanvas(canvasId)
+      .openCanvas(canvasId, {
+        signal,
+        onProgress: (fraction) => setState({ status: 'loading', fraction }),
+      })
       .then(
         (editor) => {
-          if (!isMounted) return;
+          if (signal.aborted) return;
           releaseCanvas = library.getState().retainCanvas(canvasId);
           setState({ status: 'open', editor });
         },
         (error: unknown) => {
+          if (signal.aborted) return;
           logError('Opening a canvas failed', error);
           setState({ status: 'unreadable' });
         },
       );
     return () => {
-      isMounted = false;
+      abortController.abort();
       void saveCanvas().then(releaseCanvas);
     };
   }, [library, canvasId, saveCanvas]);

@@ -10,10 +10,10 @@ import { FileRow } from './FileRow';
 
 /** `start` and `end` are about the shares of the work that are done before and after the step. */
 const STEPS: Record<ImportProgress['step'], { label: string; start: number; end: number }> = {
-  opening: { label: 'Opening the file…', start: 0.05, end: 0.1 },
-  checking: { label: 'Checking the file…', start: 0.1, end: 0.3 },
-  parsing: { label: 'Reading the model…', start: 0.3, end: 0.75 },
-  building: { label: 'Building the views…', start: 0.75, end: 0.9 },
+  opening: { label: 'Opening the file…', start: 0.02, end: 0.04 },
+  checking: { label: 'Checking the file…', start: 0.04, end: 0.1 },
+  parsing: { label: 'Reading the model…', start: 0.1, end: 0.65 },
+  building: { label: 'Building the views…', start: 0.65, end: 0.9 },
   layingOut: { label: 'Laying out a view…', start: 0.9, end: 1 },
   readingRows: { label: 'Reading the rows…', start: 0.3, end: 1 },
   comparing: { label: 'Comparing with the canvas…', start: 0.9, end: 1 },

@@ -8,10 +8,7 @@ import { listExportLosses } from '../../exchange/exportLosses';
 import type { Bounds } from '../../geometry/bounds';
 import { useTier } from '../../hooks/useTier';
 import type { Model, ModelFormat } from '../../model/records';
-import type { Toast } from '../../stores/app/feedbackStore';
-import { waitForPaint } from '../../stores/library/waitForPaint';
-
-const WORKING_TOAST: Toast = { tone: 'info', title: 'Preparing the export…' };
+import { exportCanvas } from '../../stores/library/exportCanvas';
 
 /** Returns a function that says what the format leaves out, then opens the share sheet. Pro only. */
 export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds) => Promise<void> {
@@ -22,18 +19,15 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
 
   return useCallback(
     async (model, requestedFormat, anchor) => {
-      const { showToast, dismissToast, openUpgrade, requestExportFormat } = feedback.getState();
+      const { showToast, openUpgrade, requestExportFormat } = feedback.getState();
 
       async function shareModel(format: ModelFormat): Promise<void> {
         if (isExportingRef.current) return;
         isExportingRef.current = true;
         try {
-          showToast(WORKING_TOAST);
-          await waitForPaint();
-          const { extension, exportModel } = EXPORT_FORMATS[format];
-          const content = exportModel(model);
-          library.getState().queueVersion(model.canvas.id, { kind: 'export', model });
-          if (feedback.getState().toast === WORKING_TOAST) dismissToast();
+          const content = await exportCanvas({ feedback, library }, model, format);
+          if (content === undefined) return;
+          const { extension } = EXPORT_FORMATS[format];
           await sharing.shareFile({ title: model.canvas.name, format: extension, content }, anchor);
         } catch (error) {
           logError('Exporting a model failed', error);

@@ -8,6 +8,7 @@ import { RootNavigator } from '../../navigation/RootNavigator';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { OverlayProvider } from '../ui/Overlay';
 import { UpgradeSheet } from '../upgrade/UpgradeSheet';
+import { ExportProgressHost } from '../exchange/ExportProgressHost';
 import { DialogHost } from './DialogHost';
 import { ErrorScreen } from './ErrorScreen';
 import { KeyboardHost } from './KeyboardHost';
@@ -27,6 +28,7 @@ export function AppShell({ children }: { children?: ReactNode }) {
         {children}
         <UpgradeSheet />
         <DialogHost />
+        <ExportProgressHost />
         <MenuHost />
       </OverlayProvider>
       <ToastHost />

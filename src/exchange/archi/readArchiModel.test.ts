@@ -154,3 +154,11 @@ describe('Archi’s tags under the root of an exchange file', () => {
     expect([...model.views.keys()]).toEqual(['v']);
   });
 });
+
+it('reports text between the tags of a folder', () => {
+  const xml = '<model><folder name="Plant">old<element xsi:type="Node" id="a"/></folder></model>';
+
+  expect(importOrThrow(xml).messages).toContain(
+    'Content that Lintel cannot store was left out (1): the text “old” in folder “Plant”.',
+  );
+});

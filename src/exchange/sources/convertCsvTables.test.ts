@@ -90,3 +90,11 @@ it.each([
 ])('refuses a set with %s', (_, files, expectedCause) => {
   expect(describeRefusal(importFiles(files).refusal).cause).toBe(expectedCause);
 });
+
+it('refuses a file in Archi’s ANSI encoding whose letters cannot be read', () => {
+  const files = [ELEMENTS.replace('Bakery', 'Bäckerei'), RELATIONS];
+
+  const { refusal } = importModel(files.map((text) => Buffer.from(text, 'latin1')));
+
+  expect(refusal).toEqual({ code: 'legacyCsvEncoding', table: 'elements' });
+});

@@ -95,8 +95,7 @@ export function convertCsvTables(tables: readonly CsvTable[], log: NoticeLog): X
     else if (attributes) Object.assign(tag.attributes, attributes);
     else tag.children.push(createNode('property', { key, value }));
   }
-  for (const { kind, columnNames, hasUnreadableCharacters } of tables) {
-    if (hasUnreadableCharacters) log.addNotice('unreadableCharacters');
+  for (const { kind, columnNames } of tables) {
     for (const name of columnNames.filter((column) => !KNOWN_COLUMNS.test(column.trim())))
       log.addNotice('unsupportedContent', `the column ${quoteText(name)} of the ${kind} file`);
   }

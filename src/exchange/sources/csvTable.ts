@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 
 import { RefusalError, type CsvTableKind } from '../refusal';
@@ -25,8 +25,6 @@ export interface CsvTable {
   columnNames: string[];
   /** Each row's cells by lower-case column name. */
   rows: Map<string, string>[];
-  /** True for a file that is not in Unicode, and has letters outside ASCII. */
-  hasUnreadableCharacters: boolean;
 }
 
 function getColumnKey(name: string): string {
@@ -59,6 +57,8 @@ export function readCsvTable(bytes: Uint8Array): CsvTable | undefined {
   const columnNames = data[headerIndex] ?? [];
   const kind = findKind(columnNames);
   if (!kind) return undefined;
+  if (!getBOMEncoding(bytes) && text.includes(REPLACEMENT_CHARACTER))
+    throw new RefusalError({ code: 'legacyCsvEncoding', table: kind });
   if (errors[0])
     throw new RefusalError({ code: 'damagedCsv', table: kind, row: (errors[0].row ?? 0) + 1 });
 
@@ -68,5 +68,5 @@ export function readCsvTable(bytes: Uint8Array): CsvTable | undefined {
       throw new RefusalError({ code: 'damagedCsv', table: kind, row: headerIndex + index + 2 });
     return new Map(keys.map((key, column) => [key, readCell(cells[column] ?? '')]));
   });
-  return { kind, columnNames, rows, hasUnreadableCharacters: text.includes(REPLACEMENT_CHARACTER) };
+  return { kind, columnNames, rows };
 }

@@ -1,6 +1,12 @@
 import { zipSync } from 'fflate';
 
-import { BAKERY_XML, BAKERY_ZIP, buildZip, IMAGE_BYTES } from '../../../test/support/archiFiles';
+import {
+  BAKERY_XML,
+  BAKERY_ZIP,
+  buildZip,
+  IMAGE_BYTES,
+  readCase,
+} from '../../../test/support/archiFiles';
 import { importOrThrow } from '../../../test/support/exchangeFiles';
 import { importModel } from '../importModel';
 import { describeRefusal } from '../refusal';
@@ -82,4 +88,8 @@ it('reports an image that nothing shows', () => {
   expect(importOrThrow(zip).messages).toEqual([
     'Images that nothing shows were left out (1): “images/old.png”.',
   ]);
+});
+
+it('reads an archive whose sizes and offsets are in ZIP64 fields', () => {
+  expect(importOrThrow(readCase('zip64.archimate')).model.elements.get('a').name).toBe('Oven');
 });

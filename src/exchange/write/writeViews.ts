@@ -5,7 +5,7 @@ import { isViewReference } from '../../model/appearance/styleDefaults';
 import { getSortedViews, getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, View, ViewConnection, ViewNode } from '../../model/records';
 import { appendToGroup } from '../../model/queries/references';
-import { MAX_XML_DEPTH } from '../limits';
+import { MAX_EXPORTED_NODE_DEPTHS } from '../limits';
 import { createOffsetProperty } from '../viewOffset';
 import {
   createNode,
@@ -20,8 +20,7 @@ import { writeStyle } from './writeStyle';
 import { writeLabelAndDescription, writeNameAndDescription } from './writeTexts';
 
 const NODE_TYPE_NAMES = { element: 'Element', group: 'Container', note: 'Label' };
-/** Leaves room for model/views/diagrams/view above the nodes, and style/font/color below them. */
-const MAX_NODE_DEPTH = MAX_XML_DEPTH - 7;
+const MAX_NODE_DEPTH = MAX_EXPORTED_NODE_DEPTHS.exchange;
 
 function sortByZIndex<Item extends { zIndex: number }>(items: Item[]): Item[] {
   return items.sort((first, second) => first.zIndex - second.zIndex);

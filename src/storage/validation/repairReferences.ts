@@ -1,4 +1,5 @@
 import { findAnchoredLinks } from '../../exchange/read/findAnchoredLinks';
+import { runTask, type LayoutTask } from '../../layout/layoutTask';
 import { createId } from '../../model/ids';
 import { findBadlyNested } from '../../model/queries/integrity';
 import type { RecordsByTable, TableName, ViewConnection, ViewNode } from '../../model/records';
@@ -14,7 +15,7 @@ export type LoadedTables = { [Table in TableName]: Map<string, RecordsByTable[Ta
  * Makes every reference in `tables` resolve, in place. A record that cannot exist without its target
  * is removed, an optional reference is cleared, and a blank view stands in for a missing one.
  */
-export function repairReferences(tables: LoadedTables, onDamage: DamageListener): void {
+export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener): LayoutTask {
   const { elements, relationships, views, nodes, connections, folders } = tables;
 
   function keepRecords<Table extends TableName>(
@@ -81,22 +82,31 @@ export function repairReferences(tables: LoadedTables, onDamage: DamageListener)
   }
 
   keepAnchoredLinks('relationships', elements);
+  yield 0.15;
   keepRecords('nodes', ({ kind, elementId }) =>
     elementId === undefined ? kind !== 'element' : elements.has(elementId),
   );
   nodes.forEach(({ viewId }) => views.has(viewId) || addRecoveredView(viewId));
   if (views.size === 0) addRecoveredView(createId());
+  yield 0.3;
   keepRecords('connections', hasTargets);
+  yield 0.55;
   keepAnchoredLinks('connections', nodes);
+  yield 0.7;
 
   for (const node of findBadlyNested(nodes, (parent, child) => parent.viewId === child.viewId))
     clearField('nodes', node, 'parentId');
   for (const folder of findBadlyNested(folders, () => true))
     clearField('folders', folder, 'parentId');
+  yield 0.9;
   for (const table of ['nodes', 'connections'] as const) {
     tables[table].forEach((item) => {
       if (item.referencedViewId !== undefined && !views.has(item.referencedViewId))
         clearField(table, item, 'referencedViewId');
     });
   }
+}
+
+export function repairReferences(tables: LoadedTables, onDamage: DamageListener): void {
+  runTask(createRepairTask(tables, onDamage));
 }

@@ -7,6 +7,7 @@ import {
   type TableName,
 } from '../../model/records';
 import type { SqlConnection } from '../../services/database';
+import { BATCH_RECORD_COUNT } from '../database';
 import { ignoreDamage } from '../validation/damage';
 import { parseRecord, type StoredRecordRow } from '../validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from '../validation/recordValidators';
@@ -14,9 +15,6 @@ import type { LoadedTables } from '../validation/repairReferences';
 
 // A row of version_records belongs to every version from its start_sequence up to, and excluding,
 // its end_sequence. A record that does not change is therefore stored once.
-
-/** JavaScript serializes this many records between two statements, during which an edit waits. */
-const BATCH_RECORD_COUNT = 400;
 
 export interface VersionRow extends StoredRecordRow {
   tableName: TableName | 'canvas';

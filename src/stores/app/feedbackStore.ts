@@ -74,6 +74,12 @@ export interface ExportLossRequest {
   isAlternativeLossless: boolean;
 }
 
+export interface ExportProgress {
+  format: ModelFormat;
+  fraction: number;
+  cancel(): void;
+}
+
 export type DialogRequest =
   | ({ kind: 'exportLosses'; resolve(format: ModelFormat | undefined): void } & ExportLossRequest)
   | ({ kind: 'confirmation'; resolve(isConfirmed: boolean): void } & Confirmation)
@@ -85,6 +91,7 @@ export interface FeedbackState {
   menu?: Menu;
   /** The first is on screen, and the others wait for it. */
   dialogs: readonly (DialogRequest & { id: string })[];
+  exportProgress?: ExportProgress;
   isUpgradeOpen: boolean;
   showToast(toast: Toast): void;
   dismissToast(): void;
@@ -97,6 +104,7 @@ export interface FeedbackState {
   requestProperty(request: PropertyRequest): Promise<PropertyAnswer>;
   /** Resolves with the format to export in, or with undefined when the user cancels. */
   requestExportFormat(request: ExportLossRequest): Promise<ModelFormat | undefined>;
+  setExportProgress(progress: ExportProgress | undefined): void;
   openUpgrade(): void;
   closeUpgrade(): void;
 }
@@ -132,6 +140,7 @@ export function createFeedbackStore(): FeedbackStore {
         enqueueDialog((resolve) => ({ kind: 'property', ...request, resolve })),
       requestExportFormat: (request) =>
         enqueueDialog((resolve) => ({ kind: 'exportLosses', ...request, resolve })),
+      setExportProgress: (exportProgress) => set({ exportProgress }),
       openUpgrade: () => set({ isUpgradeOpen: true }),
       closeUpgrade: () => set({ isUpgradeOpen: false }),
     };

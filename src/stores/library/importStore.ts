@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { importModelInSteps, type ImportStep } from '../../exchange/importModel';
+import { yieldToEventLoop } from '../../layout/layoutTask';
 import { logError } from '../../logging/log';
 import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
 import type { Refusal } from '../../exchange/refusal';
@@ -14,8 +15,8 @@ import type { RowImportStore } from '../rows/rowImportStore';
 import { findSameModel } from './findSameModel';
 import { waitForPaint } from './waitForPaint';
 
-/** The longest that an import keeps the thread from painting, where its steps allow. */
-const PAINT_INTERVAL_MS = 100;
+/** The longest that an import keeps the thread from painting and from handling a tap. */
+const PAINT_INTERVAL_MS = 80;
 
 export type ImportProgress = {
   code: 'working';
@@ -77,9 +78,10 @@ export function createImportStore(
   async function showProgress(
     request: ImportRequest,
     progress: Omit<ImportProgress, 'code'>,
+    pause = waitForPaint,
   ): Promise<boolean> {
     store.setState({ job: { ...request, status: { code: 'working', ...progress } } });
-    await waitForPaint();
+    await pause();
     return isCurrentJob(request);
   }
 
@@ -105,7 +107,9 @@ export function createImportStore(
         return next.value.code === 'refused' ? next.value : { ...next.value, fileName, options };
       const { step } = next.value;
       if (step === painted.step && Date.now() - painted.time < PAINT_INTERVAL_MS) continue;
-      if (!(await showProgress(request, next.value))) return undefined;
+      // Waiting for two frames at every pause would add a quarter to the time.
+      const pause = step === painted.step ? yieldToEventLoop : waitForPaint;
+      if (!(await showProgress(request, next.value, pause))) return undefined;
       painted = { step, time: Date.now() };
     }
   }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { TaskControls } from '../../layout/layoutTask';
 import { logCounts, logError } from '../../logging/log';
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
 import { getFirstView } from '../../model/queries/queries';
@@ -38,8 +39,8 @@ export interface LibraryState {
   canAddCanvas(): boolean;
   /** Adds a new, imported or copied model, within the tier's limits. */
   addCanvas(model: Model, options?: { isReading: boolean }): AddCanvasResult;
-  /** Opens what is sound of a damaged canvas. Rejects when the database cannot be read. */
-  openCanvas(canvasId: string): Promise<EditorStore>;
+  /** Opens what is sound of a damaged canvas. Rejects when the database cannot be read, or on an abort. */
+  openCanvas(canvasId: string, controls?: TaskControls): Promise<EditorStore>;
   /** Calls `listener` with the editor of each canvas that is loaded from now on. */
   subscribeToEditors(listener: (editor: EditorStore) => void): void;
   /** Keeps an open canvas loaded until the returned function is called. */
@@ -121,9 +122,9 @@ export function createLibraryStore(
     });
   }
 
-  async function loadSession(canvasId: string): Promise<CanvasSession> {
+  async function loadSession(canvasId: string, controls?: TaskControls): Promise<CanvasSession> {
     const damages: Damage[] = [];
-    const model = await loadCanvas(database, canvasId, (damage) => damages.push(damage));
+    const model = await loadCanvas(database, canvasId, (damage) => damages.push(damage), controls);
     if (damages.length > 0) {
       logCounts('A canvas has damaged records', { recordCount: damages.length });
       updateSummary(canvasId, { damages, elementCount: model.elements.size });
@@ -197,8 +198,8 @@ export function createLibraryStore(
       return { code: 'added', canvasId: id };
     },
 
-    async openCanvas(canvasId) {
-      const session = sessions.get(canvasId) ?? (await loadSession(canvasId));
+    async openCanvas(canvasId, controls) {
+      const session = sessions.get(canvasId) ?? (await loadSession(canvasId, controls));
       markSessionUsed(canvasId, session);
       return session.editor;
     },

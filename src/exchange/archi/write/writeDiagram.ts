@@ -4,6 +4,7 @@ import type { Point } from '../../../geometry/bounds';
 import { getViewConnections, getViewNodes } from '../../../model/queries/queries';
 import { appendToGroup } from '../../../model/queries/references';
 import type { ViewConnection, ViewNode } from '../../../model/records';
+import { MAX_EXPORTED_NODE_DEPTHS } from '../../limits';
 import { findAnchoredLinks } from '../../read/findAnchoredLinks';
 import { createNode, type XmlNode } from '../../xml/xmlNode';
 import {
@@ -17,8 +18,7 @@ import {
 import { encodeConnection, encodeNode } from './encodeViewItem';
 import { writeTag, type ArchiWriteContext } from './writeTag';
 
-/** Deeper nodes are written as siblings, which leaves room for the folders within the import limit. */
-const MAX_NODE_DEPTH = 60;
+const MAX_NODE_DEPTH = MAX_EXPORTED_NODE_DEPTHS.archi;
 const ORIGIN: Point = { x: 0, y: 0 };
 
 function roundPoint({ x, y }: Point): Point {
