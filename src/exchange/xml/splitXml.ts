@@ -9,6 +9,8 @@ export const CHUNK_LENGTH = 32_768;
 export const STYLE_TAG_NAME = 'style';
 /** The validator gets this many characters, from the first that is not well-formed. */
 const DIAGNOSED_LENGTH = 4 * CHUNK_LENGTH;
+/** The tags of those characters need not be balanced, so these errors say nothing about the document. */
+const UNBALANCED_EXCERPT_ERROR = /^(Unclosed|Expected closing|Invalid '\[)/;
 
 const NAME = '[:A-Z_a-z\\u00C0-\\uFFFD][:\\w.\\u00B7-\\uFFFD-]*';
 const TEXT = '[^<&]*(?:&(?:\\w{1,20}|#\\d+|#x[\\da-fA-F]+);[^<&]*)*';
@@ -57,12 +59,13 @@ function describeMismatch(text: string, openTag: OpenTag, name: string, index: n
 
 /** Lets the validator word the fault at `index`. `context` stands in for the text before it. */
 function describeFault(text: string, index: number, context: string): Refusal {
-  const line = getLineNumber(text, index);
   const validation = XMLValidator.validate(context + text.slice(index, index + DIAGNOSED_LENGTH));
-  // An excerpt's tags are unbalanced, which says nothing about the document.
-  if (validation === true || /^(Unclosed|Expected closing|Invalid '\[)/.test(validation.err.msg))
+  if (validation === true || UNBALANCED_EXCERPT_ERROR.test(validation.err.msg)) {
+    const line = getLineNumber(text, text.indexOf('<', index));
     return { code: 'malformed', cause: 'A tag or comment is not well-formed.', line };
-  return { code: 'malformed', cause: validation.err.msg, line: line + validation.err.line - 1 };
+  }
+  const { msg: cause, line } = validation.err;
+  return { code: 'malformed', cause, line: getLineNumber(text, index) + line - 1 };
 }
 
 function formatStartTags(tags: readonly OpenTag[]): string {
