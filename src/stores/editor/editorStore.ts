@@ -1,50 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { keepCategoryColors } from '../../analysis/heatMaps/keepCategoryColors';
-import {
-  applyCommands,
-  type BatchOptions,
-  type BatchResult,
-} from '../../model/commands/applyCommands';
-import type { Command } from '../../model/commands/command';
-import {
-  applyDiff,
-  composeDiffs,
-  EMPTY_DIFF,
-  invertDiff,
-  isDiffEmpty,
-  type RecordDiff,
-} from '../../model/history/diff';
-import {
-  EMPTY_HISTORY,
-  moveStepToRedo,
-  moveStepToUndo,
-  pushStep,
-  replaceLastStep,
-  type History,
-  type HistoryStep,
-} from '../../model/history/history';
-import { locateChange } from '../../model/history/locateChange';
-import { revertDiff, type RevertibleChange } from '../../model/history/revertDiff';
-import { createId } from '../../model/ids';
 import type { Tier } from '../../model/limits';
+import type { Model } from '../../model/records';
+import { createEditSlice, type EditSlice } from './editSlice';
 import {
-  findTableName,
-  getElementNodes,
-  getFirstView,
-  getRelationshipConnections,
-} from '../../model/queries/queries';
-import type { Model, Viewport, Viewports } from '../../model/records';
-import type { ChangeSource, ModelChange } from './modelChange';
+  createNavigationSlice,
+  type NavigationSlice,
+  type SavedNavigation,
+} from './navigationSlice';
 
 export interface EditorAccess {
   tier: Tier;
   isReadOnly: boolean;
-}
-
-export interface ExecutionResult extends BatchResult {
-  /** The undo step, or undefined when nothing changed. */
-  stepId?: string;
 }
 
 /** A field in which the user is typing. */
@@ -53,59 +20,19 @@ interface TextInput {
   commit(): void;
 }
 
-export interface EditorState extends EditorAccess {
-  model: Model;
-  /** The change that produced `model`. */
-  lastChange: ModelChange;
-  history: History;
-  activeViewId: string;
-  viewports: Viewports;
+export interface EditorState extends EditorAccess, EditSlice, NavigationSlice {
   /** Reading hides the editing controls. Unlike `isReadOnly`, it rejects no command. */
   isReading: boolean;
-  /** The saved choice of views to present, in order. It can name a deleted view, which Undo may restore. */
-  presentedViewIds?: readonly string[];
-  /** Nodes and connections of the active view, or one element or relationship that it does not show. */
-  selectedIds: readonly string[];
-  /** Each new object asks the canvas to bring these items of the active view on screen. */
-  revealRequest?: { ids: readonly string[] };
   /** While it is set, an agent neither switches the view nor moves the camera. */
   textInput?: TextInput;
   /** The voice builder's text. It outlives the sheet, so that closing it by accident loses nothing. */
   voiceTranscript: string;
 
-  /** Applies the commands as one undo step. */
-  execute(
-    commands: readonly Command[],
-    source?: ChangeSource,
-    options?: BatchOptions,
-  ): ExecutionResult;
-  /**
-   * Replaces the undo step `stepId` with the effect of `commands`, so that a run of keystrokes stays
-   * one step. The commands apply atomically to the model as it was before that step. When `stepId`
-   * is not the latest step, they are executed as a new one.
-   */
-  amendStep(stepId: string | undefined, commands: readonly Command[]): ExecutionResult;
-  /** Applies `commands` atomically, within the undo step `stepId` while that is the latest, and else as a new one. */
-  extendStep(stepId: string | undefined, commands: readonly Command[]): ExecutionResult;
-  /** Reverts an earlier change as a new undo step, and returns the step's id. */
-  revertChange(change: RevertibleChange): string | undefined;
-  /** Brings the change on screen where a view shows it, and returns the step. */
-  undo(): HistoryStep | undefined;
-  redo(): HistoryStep | undefined;
   /** Commits the text input before the canvas becomes read-only. */
   setAccess(access: EditorAccess): void;
   /** Sets `textInput` until the returned function is called. */
   registerTextInput(textInput: TextInput): () => void;
   setIsReading(isReading: boolean): void;
-  /** Saved, but not an edit. */
-  setPresentedViewIds(viewIds: readonly string[]): void;
-  setActiveView(viewId: string): void;
-  setSelection(ids: readonly string[]): void;
-  /** Opens a view that shows the record, preferably the active one, and selects it there. */
-  revealRecord(recordId: string): void;
-  requestReveal(ids: readonly string[]): void;
-  /** Saved, but not an edit: no undo step, and allowed when read-only. */
-  setViewport(viewId: string, viewport: Viewport): void;
   setVoiceTranscript(voiceTranscript: string): void;
 }
 
@@ -116,195 +43,38 @@ export function canEdit({ isReadOnly, isReading }: EditorState): boolean {
   return !isReadOnly && !isReading;
 }
 
-function getChangedState(
-  state: EditorState,
-  model: Model,
-  lastChange: ModelChange,
-): Partial<EditorState> {
-  state.lastChange.next = lastChange;
-  const activeViewId = model.views.has(state.activeViewId)
-    ? state.activeViewId
-    : getFirstView(model).id;
-  const selectedIds = state.selectedIds.filter((id) => findTableName(model, id));
-  return {
-    model,
-    lastChange,
-    activeViewId,
-    selectedIds: selectedIds.length === state.selectedIds.length ? state.selectedIds : selectedIds,
-  };
-}
-
-function findViewItem(model: Model, recordId: string, preferredViewId: string) {
-  const item = model.nodes.get(recordId) ?? model.connections.get(recordId);
-  const items = item
-    ? [item]
-    : [...getElementNodes(model, recordId), ...getRelationshipConnections(model, recordId)];
-  return items.find(({ viewId }) => viewId === preferredViewId) ?? items[0];
-}
-
 export function createEditorStore(
   initialModel: Model,
   access: EditorAccess,
   {
-    activeViewId: initialViewId,
-    viewports = new Map(),
     isReading = false,
-    presentedViewIds,
-  }: Partial<
-    Pick<EditorState, 'activeViewId' | 'viewports' | 'isReading' | 'presentedViewIds'>
-  > = {},
+    ...navigation
+  }: Partial<SavedNavigation & Pick<EditorState, 'isReading'>> = {},
 ): EditorStore {
-  return createStore<EditorState>((set, get) => {
-    function commitStep(model: Model, diff: RecordDiff, source: ChangeSource): string | undefined {
-      if (isDiffEmpty(diff)) return undefined;
-      const step = { id: createId(), diff };
-      set({
-        ...getChangedState(get(), model, { diff, source }),
-        history: pushStep(get().history, step),
-      });
-      return step.id;
-    }
+  return createStore<EditorState>((set, get, store) => ({
+    ...access,
+    ...createEditSlice(store, initialModel),
+    ...createNavigationSlice(store, initialModel, navigation),
+    isReading,
+    voiceTranscript: '',
 
-    function replayStep(diff: RecordDiff, history: History): void {
-      const model = applyDiff(get().model, diff);
-      set({ ...getChangedState(get(), model, { diff, source: 'history' }), history });
-      const { viewId, itemIds } = locateChange(model, diff, get().activeViewId);
-      get().setActiveView(viewId);
-      if (itemIds.length > 0) get().requestReveal(itemIds);
-    }
+    setAccess(nextAccess) {
+      if (nextAccess.isReadOnly) get().textInput?.commit();
+      set(nextAccess);
+    },
 
-    return {
-      ...access,
-      model: initialModel,
-      lastChange: { diff: EMPTY_DIFF, source: 'user' },
-      history: EMPTY_HISTORY,
-      activeViewId:
-        initialViewId && initialModel.views.has(initialViewId)
-          ? initialViewId
-          : getFirstView(initialModel).id,
-      viewports,
-      isReading,
-      presentedViewIds,
-      selectedIds: [],
-      voiceTranscript: '',
+    registerTextInput(textInput) {
+      set({ textInput });
+      return () => {
+        if (get().textInput === textInput) set({ textInput: undefined });
+      };
+    },
 
-      execute(commands, source = 'user', options) {
-        const { model, tier, isReadOnly } = get();
-        if (isReadOnly)
-          return {
-            model,
-            diff: EMPTY_DIFF,
-            rejections: commands.map(() => ({ code: 'readOnly' })),
-          };
-        const result = keepCategoryColors(model, applyCommands(model, commands, tier, options));
-        return { ...result, stepId: commitStep(result.model, result.diff, source) };
-      },
+    setIsReading(isNowReading) {
+      get().textInput?.commit();
+      set({ isReading: isNowReading });
+    },
 
-      amendStep(stepId, commands) {
-        const { model, history, tier, isReadOnly, execute } = get();
-        const step = history.undoSteps.at(-1);
-        if (!step || step.id !== stepId || isReadOnly)
-          return execute(commands, 'user', { isAtomic: true });
-
-        const inverse = invertDiff(step.diff);
-        const base = applyDiff(model, inverse);
-        const result = keepCategoryColors(
-          base,
-          applyCommands(base, commands, tier, { isAtomic: true }),
-        );
-        if (result.rejections.some(Boolean)) return { ...result, model, stepId };
-        const diff = composeDiffs([inverse, result.diff]);
-        const amendedStep = isDiffEmpty(result.diff) ? undefined : { ...step, diff: result.diff };
-        set({
-          ...getChangedState(get(), result.model, { diff, source: 'user' }),
-          history: replaceLastStep(history, amendedStep),
-        });
-        return { ...result, stepId: amendedStep?.id };
-      },
-
-      extendStep(stepId, commands) {
-        const { model, history, tier, isReadOnly, execute } = get();
-        const step = history.undoSteps.at(-1);
-        if (!step || step.id !== stepId || isReadOnly)
-          return execute(commands, 'user', { isAtomic: true });
-
-        const result = applyCommands(model, commands, tier, { isAtomic: true });
-        if (isDiffEmpty(result.diff)) return { ...result, stepId };
-        const diff = composeDiffs([step.diff, result.diff]);
-        const extendedStep = isDiffEmpty(diff) ? undefined : { ...step, diff };
-        set({
-          ...getChangedState(get(), result.model, { diff: result.diff, source: 'user' }),
-          history: replaceLastStep(history, extendedStep),
-        });
-        return { ...result, stepId: extendedStep?.id };
-      },
-
-      revertChange(change) {
-        const { model, isReadOnly } = get();
-        if (isReadOnly) return undefined;
-        const { diff } = revertDiff(model, change);
-        return commitStep(applyDiff(model, diff), diff, 'history');
-      },
-
-      undo() {
-        const { history, isReadOnly } = get();
-        const step = isReadOnly ? undefined : history.undoSteps.at(-1);
-        if (step) replayStep(invertDiff(step.diff), moveStepToRedo(history));
-        return step;
-      },
-
-      redo() {
-        const { history, isReadOnly } = get();
-        const step = isReadOnly ? undefined : history.redoSteps.at(-1);
-        if (step) replayStep(step.diff, moveStepToUndo(history));
-        return step;
-      },
-
-      setAccess(nextAccess) {
-        if (nextAccess.isReadOnly) get().textInput?.commit();
-        set(nextAccess);
-      },
-
-      registerTextInput(textInput) {
-        set({ textInput });
-        return () => {
-          if (get().textInput === textInput) set({ textInput: undefined });
-        };
-      },
-
-      setIsReading(isNowReading) {
-        get().textInput?.commit();
-        set({ isReading: isNowReading });
-      },
-
-      setPresentedViewIds: (viewIds) => set({ presentedViewIds: viewIds }),
-
-      setActiveView(viewId) {
-        if (viewId !== get().activeViewId && get().model.views.has(viewId))
-          set({ activeViewId: viewId, selectedIds: [] });
-      },
-
-      setSelection: (selectedIds) => set({ selectedIds }),
-
-      revealRecord(recordId) {
-        const { model, activeViewId, setActiveView } = get();
-        if (model.views.has(recordId)) return setActiveView(recordId);
-        const item = findViewItem(model, recordId, activeViewId);
-        if (item)
-          set({
-            activeViewId: item.viewId,
-            selectedIds: [item.id],
-            revealRequest: { ids: [item.id] },
-          });
-        else if (findTableName(model, recordId)) set({ selectedIds: [recordId] });
-      },
-
-      requestReveal: (ids) => set({ revealRequest: { ids } }),
-
-      setVoiceTranscript: (voiceTranscript) => set({ voiceTranscript }),
-
-      setViewport: (viewId, viewport) =>
-        set({ viewports: new Map(get().viewports).set(viewId, viewport) }),
-    };
-  });
+    setVoiceTranscript: (voiceTranscript) => set({ voiceTranscript }),
+  }));
 }
