@@ -31,11 +31,7 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
     if (map instanceof PersistentMap) return map as PersistentMap<Value>;
     const slots = new Map<string, number>();
     for (const key of map.keys()) slots.set(key, slots.size);
-    const values = Array.from(map.values());
-    const chunks = [];
-    for (let slot = 0; slot < values.length; slot += CHUNK_SIZE)
-      chunks.push(values.slice(slot, slot + CHUNK_SIZE));
-    return new PersistentMap(slots, new Map(), chunks, map.size);
+    return new PersistentMap(slots, new Map(), splitIntoChunks(Array.from(map.values())), map.size);
   }
 
   get(key: string | undefined): Value | undefined {
@@ -73,6 +69,23 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
       chunk[slot & CHUNK_MASK] = value;
     });
     return new PersistentMap(baseSlots, recentSlots, chunks, size);
+  }
+
+  /** The same entries with `keys` first, in that order. An absent key among them keeps a slot. */
+  reorder(keys: readonly string[]): PersistentMap<Value> {
+    const orderedKeys = [...new Set([...keys, ...this.getKeysBySlot()])];
+    const slots = new Map(orderedKeys.map((key, slot) => [key, slot]));
+    const chunks = splitIntoChunks(orderedKeys.map((key) => this.get(key)));
+    return new PersistentMap(slots, new Map(), chunks, this.size);
+  }
+
+  /** The values from whichever of `keys` comes first to the end. */
+  getValuesFromFirstOf(keys: readonly string[]): Value[] {
+    const slotCount = this.baseSlots.size + this.recentSlots.size;
+    const slot = keys.reduce((min, key) => Math.min(min, this.getSlot(key) ?? min), slotCount);
+    return joinChunks(this.chunks.slice(slot >> CHUNK_BIT_COUNT))
+      .slice(slot & CHUNK_MASK)
+      .filter(isPresent);
   }
 
   /** The values outside the chunks shared with `other`, which include all that differ from it. */
@@ -116,7 +129,8 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
     return [...this.entries()];
   }
 
-  private getKeysBySlot(): string[] {
+  /** Includes the removed keys. */
+  getKeysBySlot(): string[] {
     return Array.from(this.baseSlots.keys()).concat(Array.from(this.recentSlots.keys()));
   }
 
@@ -141,6 +155,13 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
 
 function isPresent<Value>(value: Value | undefined): value is Value {
   return value !== undefined;
+}
+
+function splitIntoChunks<Value>(values: Chunk<Value>): Chunk<Value>[] {
+  const chunks = [];
+  for (let slot = 0; slot < values.length; slot += CHUNK_SIZE)
+    chunks.push(values.slice(slot, slot + CHUNK_SIZE));
+  return chunks;
 }
 
 /** `concat` copies whole chunks, and is many times faster than `flat`. */

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
-import { createDiff, type RecordChange, type RecordDiff } from '../history/diff';
+import { PersistentMap } from '../collections/persistentMap';
+import { createDiff, type OrderChange, type RecordChange, type RecordDiff } from '../history/diff';
 import type { Tier } from '../limits';
 import {
   getTable,
@@ -21,6 +22,8 @@ export class DraftTable<Item extends ModelRecord> {
   private readonly pendingRecords = new Map<string, Item | undefined>();
   private readonly pendingReferrerIds = new Map<string, string[]>();
   size: number;
+  /** The ids in the order that the table is to have. Without it, new records come last. */
+  order?: readonly string[];
 
   constructor(private readonly base: ReadonlyMap<string, Item>) {
     this.size = base.size;
@@ -83,6 +86,14 @@ export class DraftTable<Item extends ModelRecord> {
       .map(([id, after]) => ({ id, before: this.base.get(id), after }))
       .filter(({ before, after }) => !isEqual(before, after));
   }
+
+  /** Undefined when the changes alone result in `order`. */
+  getOrderChange(): OrderChange | undefined {
+    if (!this.order) return undefined;
+    const table = PersistentMap.from(this.base);
+    const isOrdered = isEqual([...table.update(this.pendingRecords).keys()], this.order);
+    return isOrdered ? undefined : { before: table.getKeysBySlot(), after: this.order };
+  }
 }
 
 type DraftTables = { readonly [Table in TableName]: DraftTable<RecordsByTable[Table]> };
@@ -140,7 +151,11 @@ export function getDraftDiff(model: Model, draft: Draft): RecordDiff {
   const canvas = isEqual(model.canvas, draft.canvas)
     ? undefined
     : { before: model.canvas, after: draft.canvas };
-  return createDiff(canvas, (table) => tables[table].getChanges());
+  return createDiff(
+    canvas,
+    (table) => tables[table].getChanges(),
+    (table) => tables[table].getOrderChange(),
+  );
 }
 
 export function hasRecord(draft: Draft, id: string): boolean {

@@ -35,6 +35,7 @@ function replaceTable<Table extends TableName>(draft: Draft, content: Model, tab
   const tables: { [Name in TableName]: DraftTable<RecordsByTable[Name]> } = draft;
   const draftTable = tables[table];
   const records = getTable(content, table);
+  draftTable.order = [...records.keys()];
   records.forEach((record, id) => {
     if (!isSameValue(draftTable.get(id), record)) draftTable.put(record);
   });

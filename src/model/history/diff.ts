@@ -23,8 +23,18 @@ export type TableChanges = {
   readonly [Table in TableName]: readonly RecordChange<RecordsByTable[Table]>[];
 };
 
+interface BeforeAfter<Value> {
+  before: Value;
+  after: Value;
+}
+
+/** The ids of a table, in order. They can include ids of removed records, which keep a position. */
+export type OrderChange = BeforeAfter<readonly string[]>;
+
 export interface RecordDiff extends TableChanges {
-  readonly canvas?: { before: Canvas; after: Canvas };
+  readonly canvas?: BeforeAfter<Canvas>;
+  /** Only for the tables that a merge or a restore reorders, and absent without any. */
+  readonly orders?: { readonly [Table in TableName]?: OrderChange };
 }
 
 export const EMPTY_DIFF: RecordDiff = mapTables<TableChanges>(() => []);
@@ -43,9 +53,14 @@ export function createDiff(
   getTableChanges: <Table extends TableName>(
     table: Table,
   ) => readonly RecordChange<RecordsByTable[Table]>[],
+  getOrderChange: (table: TableName) => OrderChange | undefined = () => undefined,
 ): RecordDiff {
+  const orders = TABLE_NAMES.map((table) => [table, getOrderChange(table)] as const).filter(
+    ([, order]) => order,
+  );
   return {
     canvas,
+    ...(orders.length > 0 && { orders: Object.fromEntries(orders) }),
     ...mapTables<TableChanges>(
       <Table extends TableName>(table: Table) => getTableChanges(table) as TableChanges[Table],
     ),
@@ -53,7 +68,15 @@ export function createDiff(
 }
 
 export function isDiffEmpty(diff: RecordDiff): boolean {
-  return !diff.canvas && TABLE_NAMES.every((table) => diff[table].length === 0);
+  return countChanges(diff) === 0;
+}
+
+/** Each record of a reordered table counts as a change. */
+export function countChanges(diff: RecordDiff): number {
+  return TABLE_NAMES.reduce(
+    (count, table) => count + diff[table].length + (diff.orders?.[table]?.after.length ?? 0),
+    diff.canvas ? 1 : 0,
+  );
 }
 
 export function getAllChanges(diff: RecordDiff): RecordChange<ModelRecord>[] {
@@ -64,9 +87,22 @@ function invertChanges<Item>(changes: readonly RecordChange<Item>[]): RecordChan
   return changes.map(({ id, before, after }) => ({ id, before: after, after: before }));
 }
 
+function invertPair<Value>(pair: BeforeAfter<Value> | undefined): BeforeAfter<Value> | undefined {
+  return pair && { before: pair.after, after: pair.before };
+}
+
 export function invertDiff(diff: RecordDiff): RecordDiff {
-  const canvas = diff.canvas && { before: diff.canvas.after, after: diff.canvas.before };
-  return createDiff(canvas, (table) => invertChanges(getChanges(diff, table)));
+  return createDiff(
+    invertPair(diff.canvas),
+    (table) => invertChanges(getChanges(diff, table)),
+    (table) => invertPair(diff.orders?.[table]),
+  );
+}
+
+function composePairs<Value>(pairs: readonly BeforeAfter<Value>[]): BeforeAfter<Value> | undefined {
+  const before = pairs[0]?.before;
+  const after = pairs.at(-1)?.after;
+  return before && after && { before, after };
 }
 
 function composeChanges<Item>(changes: readonly RecordChange<Item>[]): RecordChange<Item>[] {
@@ -81,21 +117,23 @@ function composeChanges<Item>(changes: readonly RecordChange<Item>[]): RecordCha
 /** One diff with the effect of consecutive `diffs`. Changes that cancel out are dropped. */
 export function composeDiffs(diffs: readonly RecordDiff[]): RecordDiff {
   if (diffs.length <= 1) return diffs[0] ?? EMPTY_DIFF;
-  const canvasChanges = diffs.flatMap(({ canvas }) => canvas ?? []);
-  const before = canvasChanges[0]?.before;
-  const after = canvasChanges.at(-1)?.after;
-  return createDiff(before && after && before !== after ? { before, after } : undefined, (table) =>
-    composeChanges(diffs.flatMap((diff) => getChanges(diff, table))),
+  const canvas = composePairs(diffs.flatMap((diff) => diff.canvas ?? []));
+  return createDiff(
+    canvas?.before === canvas?.after ? undefined : canvas,
+    (table) => composeChanges(diffs.flatMap((diff) => getChanges(diff, table))),
+    (table) => composePairs(diffs.flatMap((diff) => diff.orders?.[table] ?? [])),
   );
 }
 
 function applyChanges<Item extends ModelRecord>(
   table: ReadonlyMap<string, Item>,
   changes: readonly RecordChange<Item>[],
+  order: OrderChange | undefined,
 ): ReadonlyMap<string, Item> {
   const recordsById = new Map<string, Item | undefined>();
   for (const { id, after } of changes) recordsById.set(id, after);
-  return updateTable(table, recordsById);
+  const changedTable = updateTable(table, recordsById);
+  return order ? PersistentMap.from(changedTable).reorder(order.after) : changedTable;
 }
 
 /** Its cost follows `diff`, not `model`. An unchanged table keeps its identity. */
@@ -105,7 +143,11 @@ export function applyDiff(model: Model, diff: RecordDiff): Model {
     images: model.images,
     ...mapTables<Tables>(
       <Table extends TableName>(table: Table) =>
-        applyChanges(getTable(model, table), getChanges(diff, table)) as Tables[Table],
+        applyChanges(
+          getTable(model, table),
+          getChanges(diff, table),
+          diff.orders?.[table],
+        ) as Tables[Table],
     ),
   };
 }

@@ -4,6 +4,7 @@ import { logError } from '../../logging/log';
 import type { Model } from '../../model/records';
 import { saveCanvas, saveCanvasChanges, type CanvasHeader } from '../../storage/canvasRepository';
 import { combineTransactions, type Database } from '../../storage/database';
+import { saveRowOrder } from '../../storage/rowOrder';
 import type { Damage } from '../../storage/validation/damage';
 import type { NewVersion } from '../../storage/versions/version';
 import { saveVersion } from '../../storage/versions/versionRepository';
@@ -80,7 +81,10 @@ function prepareCanvasWrite(
   const changedViewports = new Map(
     [...viewports].filter(([viewId, viewport]) => viewport !== saved.viewports.get(viewId)),
   );
-  return (database) => saveCanvasChanges(database, header, diff, changedViewports, model.images);
+  return async (database) => {
+    await saveCanvasChanges(database, header, diff, changedViewports, model.images);
+    await saveRowOrder(database, model, diff);
+  };
 }
 
 export function createCanvasSession({
