@@ -265,7 +265,8 @@ if (Platform.OS === 'android') {
 
       await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
-      expect([screen.queryByLabelText('Close Lintel'), exitApp.mock.calls]).toEqual([null, []]);
+      expect(screen.queryByLabelText('Close Lintel')).toBeNull();
+      expect(exitApp).not.toHaveBeenCalled();
     });
   });
 }

@@ -96,12 +96,14 @@ describe('Multi mode', () => {
     expect(getCalledRoles().slice(6)).toEqual(['Enterprise architect', 'Architecture narrator']);
   });
 
-  it('marks the steps beyond the turn limit', async () => {
+  it('marks the steps beyond the turn limit as skipped', async () => {
     const { getMessages } = await runToEnd([createPlanReply(7)], 'multi');
-    expect([getMessages()[1]?.plan?.at(-1)?.status, getMessages().at(-1)?.limit]).toEqual([
-      'skipped',
-      'turns',
-    ]);
+    expect(getMessages()[1]?.plan?.at(-1)?.status).toBe('skipped');
+  });
+
+  it('names the turn limit in the last message', async () => {
+    const { getMessages } = await runToEnd([createPlanReply(7)], 'multi');
+    expect(getMessages().at(-1)?.limit).toBe('turns');
   });
 
   it('gives a step with an unknown role to the first specialist', async () => {
@@ -232,7 +234,8 @@ describe('a rate limit', () => {
     await jest.advanceTimersByTimeAsync(6999);
     const earlyCount = requests.length;
     await jest.advanceTimersByTimeAsync(1);
-    expect([earlyCount, requests.length]).toEqual([1, 2]);
+    expect(earlyCount).toBe(1);
+    expect(requests).toHaveLength(2);
   });
 
   it.each<LlmFailure>([
@@ -244,10 +247,16 @@ describe('a rate limit', () => {
     expect(getMessages().at(-1)).toMatchObject({ status: 'pending', retryAt: 9000 });
   });
 
-  it('fails the message after 3 automatic retries', async () => {
-    const { requests, getMessages } = await startRun(Array.from({ length: 9 }, () => RATE_LIMIT));
+  it('retries 3 times automatically', async () => {
+    const { requests } = await startRun(Array.from({ length: 9 }, () => RATE_LIMIT));
     await jest.advanceTimersByTimeAsync(600_000);
-    expect([requests.length, getMessages().at(-1)?.status]).toEqual([4, 'failed']);
+    expect(requests).toHaveLength(4);
+  });
+
+  it('fails the message after the last retry', async () => {
+    const { getMessages } = await startRun(Array.from({ length: 9 }, () => RATE_LIMIT));
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(getMessages().at(-1)?.status).toBe('failed');
   });
 
   it('fails at once when the stated delay is over 2 minutes', async () => {

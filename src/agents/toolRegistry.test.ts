@@ -76,7 +76,8 @@ describe('the view tools', () => {
       [callTool('remove_from_view', { elements: ['Server'] })],
       'view-manager',
     );
-    expect([getModel().elements.size, getModel().nodes.size]).toEqual([3, 2]);
+    expect(getModel().elements.size).toBe(3);
+    expect(getModel().nodes.size).toBe(2);
   });
 
   it('colour an element and add a note once', async () => {

@@ -178,16 +178,32 @@ it.each([VALID_API_KEY, 'test-key...', 'te***86'])('hides the key echoed as %s',
   expect(await getFailure()).toEqual({ code: 'providerError', detail: 'Bad token [key] here' });
 });
 
-it('reports an offline device without sending a cloud request', async () => {
-  const { server, getFailure } = await startServerClient('openai', { isOnline: false });
+it('reports an offline device', async () => {
+  const { getFailure } = await startServerClient('openai', { isOnline: false });
 
-  expect([await getFailure(), server.requests]).toEqual([{ code: 'offline' }, []]);
+  expect(await getFailure()).toEqual({ code: 'offline' });
 });
 
-it('reports a missing key without sending a cloud request', async () => {
+it('sends no cloud request from an offline device', async () => {
+  const { server, getFailure } = await startServerClient('openai', { isOnline: false });
+
+  await getFailure();
+
+  expect(server.requests).toEqual([]);
+});
+
+it('reports a missing key', async () => {
+  const { getFailure } = await startServerClient('google', { apiKey: undefined });
+
+  expect(await getFailure()).toEqual({ code: 'keyMissing' });
+});
+
+it('sends no cloud request without a key', async () => {
   const { server, getFailure } = await startServerClient('google', { apiKey: undefined });
 
-  expect([await getFailure(), server.requests]).toEqual([{ code: 'keyMissing' }, []]);
+  await getFailure();
+
+  expect(server.requests).toEqual([]);
 });
 
 it('reports a cloud provider that cannot be reached as offline', async () => {

@@ -35,29 +35,56 @@ function preparePick(...names: string[]): File[] {
 }
 
 describe('the document picker', () => {
-  it('returns the name, size and bytes of a file', async () => {
+  it('returns the name of a file', async () => {
     preparePick('a.xml');
 
     const file = await deviceFiles.pickFile();
 
-    expect([file.name, file.byteCount, (await file.readBytes())[0]]).toEqual(['a.xml', 5, 97]);
+    expect(file.name).toBe('a.xml');
   });
 
-  it('returns several files of any type', async () => {
+  it('returns the size of a file', async () => {
+    preparePick('a.xml');
+
+    const file = await deviceFiles.pickFile();
+
+    expect(file.byteCount).toBe(5);
+  });
+
+  it('returns the bytes of a file', async () => {
+    preparePick('a.xml');
+
+    const file = await deviceFiles.pickFile();
+
+    expect((await file.readBytes())[0]).toBe(97);
+  });
+
+  it('returns several files', async () => {
     preparePick('elements.csv', 'relations.csv');
 
     const files = await deviceFiles.pickFiles();
 
-    expect([files.map(({ name }) => name), getDocumentAsync.mock.lastCall[0]]).toMatchObject([
-      ['elements.csv', 'relations.csv'],
-      { multiple: true, type: ['*/*'] },
-    ]);
+    expect(files.map(({ name }) => name)).toEqual(['elements.csv', 'relations.csv']);
   });
 
-  it('returns nothing when it is cancelled', async () => {
+  it('allows several files of any type', async () => {
+    preparePick('elements.csv', 'relations.csv');
+
+    await deviceFiles.pickFiles();
+
+    expect(getDocumentAsync.mock.lastCall[0]).toMatchObject({ multiple: true, type: ['*/*'] });
+  });
+
+  it('returns no file when it is cancelled', async () => {
     getDocumentAsync.mockResolvedValue(CANCELED_PICK);
 
-    expect([await deviceFiles.pickFile(), await deviceFiles.pickFiles()]).toEqual([undefined, []]);
+    expect(await deviceFiles.pickFile()).toBeUndefined();
+  });
+
+  it('returns an empty list when a multiple pick is cancelled', async () => {
+    getDocumentAsync.mockResolvedValue(CANCELED_PICK);
+
+    expect(await deviceFiles.pickFiles()).toEqual([]);
   });
 
   it('rejects when the provider cannot deliver the file', async () => {
@@ -153,10 +180,16 @@ describe('sharing', () => {
     return new File(shareAsync.mock.lastCall[0]);
   }
 
-  it('hands over text as UTF-8, under a safe name', async () => {
+  it('hands over a file under a safe name', async () => {
     const file = await shareFile({ ...EXPORT, title: '../Harbour' });
 
-    expect([file.name, await file.text()]).toEqual(['Harbour.xml', '<model>é</model>']);
+    expect(file.name).toBe('Harbour.xml');
+  });
+
+  it('hands over text as UTF-8', async () => {
+    const file = await shareFile({ ...EXPORT, title: '../Harbour' });
+
+    expect(await file.text()).toBe('<model>é</model>');
   });
 
   it('hands over bytes unchanged', async () => {
@@ -229,15 +262,20 @@ describe('a model download', () => {
     return { download: deviceLlmFiles.startDownload(request), nativeCall, onProgress };
   }
 
-  it('completes in the model directory', async () => {
+  it('completes when the native call resolves', async () => {
     const { download, nativeCall } = startDownload();
 
     nativeCall.resolve(nativeCall.args[1].uri);
 
-    expect([await download.result, nativeCall.args[1].uri]).toEqual([
-      'completed',
-      `${Paths.cache.uri}models/a.part`,
-    ]);
+    expect(await download.result).toBe('completed');
+  });
+
+  it('is written to the model directory', async () => {
+    const { nativeCall } = startDownload();
+
+    nativeCall.resolve(nativeCall.args[1].uri);
+
+    expect(nativeCall.args[1].uri).toEqual(`${Paths.cache.uri}models/a.part`);
   });
 
   it.each([
@@ -257,7 +295,8 @@ describe('a model download', () => {
     const pausing = download.pause();
     nativeCall.resolve(null);
 
-    expect([await pausing, await download.result]).toEqual(['mock-resume-data', 'paused']);
+    expect(await pausing).toBe('mock-resume-data');
+    expect(await download.result).toBe('paused');
   });
 
   it('reports no progress after it is cancelled', async () => {
@@ -292,7 +331,8 @@ describe('a model download', () => {
 
     const { nativeCall } = startDownload('900');
 
-    expect([nativeCall.method, nativeCall.args[2]]).toEqual(['resume', isAndroid ? '5' : '900']);
+    expect(nativeCall.method).toBe('resume');
+    expect(nativeCall.args[2]).toEqual(isAndroid ? '5' : '900');
   });
 
   it('starts again on Android when the system has purged the partial file', () => {

@@ -18,7 +18,8 @@ it('finds an element of a draft by its new name only', () => {
 
   applyCommand(draft, { type: 'updateElement', id: 'CRM', fields: { name: 'Sales' } });
 
-  expect(['CRM', 'sales'].map((name) => findElementsByName(draft, name).length)).toEqual([0, 1]);
+  expect(findElementsByName(draft, 'CRM')).toHaveLength(0);
+  expect(findElementsByName(draft, 'sales')).toHaveLength(1);
 });
 
 it.each([

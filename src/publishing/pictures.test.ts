@@ -42,7 +42,9 @@ function shareScreen(legend?) {
 it('crops a capture to the visible area, under a heading', () => {
   const { size, readColor } = shareScreen();
 
-  expect([size, readColor(0, 0), readColor(399, 299)]).toEqual([[400, 348], BLUE, BLUE]);
+  expect(size).toEqual([400, 348]);
+  expect(readColor(0, 0)).toEqual(BLUE);
+  expect(readColor(399, 299)).toEqual(BLUE);
 });
 
 it('draws the legend over the capture', () => {

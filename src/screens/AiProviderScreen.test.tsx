@@ -74,7 +74,8 @@ it('keeps the screen awake during a connection test', async () => {
   await pressLabel('Test connection');
 
   await screen.findByText('Key rejected');
-  expect([acquireLock.mock.calls.length, services.keepAwake.getLockCount()]).toEqual([1, 0]);
+  expect(acquireLock).toHaveBeenCalledTimes(1);
+  expect(services.keepAwake.getLockCount()).toBe(0);
 });
 
 it('keeps the typed key when saving fails', async () => {

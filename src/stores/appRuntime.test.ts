@@ -48,7 +48,8 @@ describe('the screen', () => {
     resolveReply();
     await completion;
 
-    expect([lockCount, services.keepAwake.getLockCount()]).toEqual([1, 0]);
+    expect(lockCount).toBe(1);
+    expect(services.keepAwake.getLockCount()).toBe(0);
   });
 
   it('may lock once the canvas of a run is deleted', async () => {

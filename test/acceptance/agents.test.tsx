@@ -74,7 +74,8 @@ it('check 9: Undo on the tool card removes the 3 elements that the agent created
   await pressLabel('Undo: Created 3 elements');
 
   const { elements, nodes } = editor.getState().model;
-  expect([elements.size, nodes.size]).toEqual([0, 0]);
+  expect(elements.size).toBe(0);
+  expect(nodes.size).toBe(0);
   expect(screen.getByText('Undone')).toBeOnTheScreen();
 });
 

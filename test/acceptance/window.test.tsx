@@ -111,7 +111,8 @@ describe('the keyboard', () => {
 
     await typeIn('Message', 336);
 
-    expect([getSheetHeight(), getBottomClearance('Message')]).toEqual(['100%', 336]);
+    expect(getSheetHeight()).toBe('100%');
+    expect(getBottomClearance('Message')).toBe(336);
   });
 
   it('lifts a dialog', async () => {
@@ -144,7 +145,8 @@ describe("a phone's inspector sheet", () => {
 
     await hideKeyboard();
 
-    expect([raisedHeight, getSheetHeight()]).toEqual(['100%', '50%']);
+    expect(raisedHeight).toBe('100%');
+    expect(getSheetHeight()).toBe('50%');
   });
 
   it('stays raised while the focus passes to the next input', async () => {

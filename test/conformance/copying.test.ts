@@ -62,11 +62,9 @@ for (const { fileName, model } of ['models', 'layout', 'archi', 'cases'].flatMap
 
       const original = describeView(model, content.viewId);
       const doubled = describeView(result, content.viewId);
-      expect([doubled.names.length, doubled.nodes.length, doubled.connections.length]).toEqual([
-        2 * original.names.length,
-        2 * original.nodes.length,
-        2 * original.connections.length,
-      ]);
+      expect(doubled.names).toHaveLength(2 * original.names.length);
+      expect(doubled.nodes).toHaveLength(2 * original.nodes.length);
+      expect(doubled.connections).toHaveLength(2 * original.connections.length);
     }
   });
 

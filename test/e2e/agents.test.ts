@@ -34,7 +34,9 @@ testApp('a team plans, builds, arranges and narrates a request', { tier: 'pro' }
     await app.waitForText(role);
   await app.getByLabel('Arrange the view, done').waitFor();
   const { elements, nodes, connections } = await app.readModel();
-  expect([elements.size, nodes.size, connections.size]).toEqual([8, 8, 7]);
+  expect(elements.size).toBe(8);
+  expect(nodes.size).toBe(8);
+  expect(connections.size).toBe(7);
 });
 
 testApp(

@@ -38,7 +38,8 @@ testApp(
 
     const imported = await app.readModel();
     expect(imported.canvas.id).not.toBe(original.canvas.id);
-    expect([imported.elements.size, imported.relationships.size]).toEqual([5, 4]);
+    expect(imported.elements.size).toBe(5);
+    expect(imported.relationships.size).toBe(4);
     expect(getPositionsByName(imported)).toEqual(getPositionsByName(original));
   },
 );

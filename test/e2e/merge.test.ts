@@ -24,7 +24,8 @@ testApp(
     await waitUntil(async () => {
       const model = await app.readModel();
       expect(findElementsByName(model, 'Billing')[0].properties[0].value).toBe('Shared services');
-      expect([model.elements.has('gateway'), model.views.size]).toEqual([false, 2]);
+      expect(model.elements.has('gateway')).toBe(false);
+      expect(model.views.size).toBe(2);
     });
   },
 );

@@ -16,6 +16,7 @@ import {
   waitForPanel,
 } from '../../dev/browser/panelDriver';
 import { createReviewModel } from '../../dev/reviewModel';
+import { getViewElements } from '../../src/model/queries/viewElements';
 import { testApp, waitUntil } from './support/appTest';
 
 testApp(
@@ -65,9 +66,16 @@ testApp('a new view is filled from Browse', { tier: 'pro' }, async (app) => {
   await app.tapLabel('Elements');
   await app.tapLabel('Add Portal to this view');
   await app.tapLabel('Add Ledger to this view');
-  await app.tapLabel('Flow from Portal');
 
-  await app.getByLabel('View 4, This view').waitFor();
+  await waitUntil(async () => {
+    const { model, viewId } = await createCanvasDriver(app).readSnapshot();
+    expect(model.views.get(viewId).name).toBe('View 4');
+    const elementNames = getViewElements(model, viewId).map(({ name }) => name);
+    expect(elementNames.sort()).toEqual(['Ledger', 'Portal']);
+    expect([...model.connections.values()].filter((item) => item.viewId === viewId)).toHaveLength(
+      1,
+    );
+  });
 });
 
 testApp('the fixes of all findings leave no issues', { tier: 'pro' }, async (app) => {

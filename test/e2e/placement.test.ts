@@ -58,6 +58,7 @@ testApp('Find puts a removed relationship back on the view', { size: 'phone' }, 
 
   await waitUntil(async () => {
     const { nodes, connections } = await app.readModel();
-    expect([nodes.size, connections.size]).toEqual([2, 1]);
+    expect(nodes.size).toBe(2);
+    expect(connections.size).toBe(1);
   });
 });

@@ -26,7 +26,9 @@ testApp('a workbook from the list becomes a laid-out canvas', {}, async (app) =>
   await waitForEditor(app);
 
   const { canvas, nodes, connections } = await app.readModel();
-  expect([canvas.name, nodes.size, connections.size]).toEqual(['Support', 2, 1]);
+  expect(canvas.name).toBe('Support');
+  expect(nodes.size).toBe(2);
+  expect(connections.size).toBe(1);
 });
 
 testApp(

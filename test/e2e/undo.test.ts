@@ -35,10 +35,8 @@ testApp('Undo of a move off screen brings the node into sight', { size: 'phone' 
   await waitUntil(async () => {
     const { model, viewport, visibleArea } = await createCanvasDriver(app).readSnapshot();
     const node = model.nodes.get('Billing-node');
-    expect([node.y, containsBounds(toCanvasBounds(viewport, visibleArea), node)]).toEqual([
-      3040,
-      true,
-    ]);
+    expect(node.y).toBe(3040);
+    expect(containsBounds(toCanvasBounds(viewport, visibleArea), node)).toBe(true);
   });
 });
 

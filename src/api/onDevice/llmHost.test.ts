@@ -50,7 +50,8 @@ describe('the request', () => {
     const { parameters, finish } = await waitForCompletion();
     finish({});
 
-    expect([parameters.prompt, parameters.messages]).toEqual(['<system><user>', undefined]);
+    expect(parameters.prompt).toBe('<system><user>');
+    expect(parameters.messages).toBeUndefined();
   });
 
   it('allows a batch of several calls', () => {
@@ -180,13 +181,20 @@ describe('the model', () => {
     expect((await completeChat()).isOk).toBe(true);
   });
 
-  it('is not loaded when it exceeds half of the memory', async () => {
+  it('is refused when it exceeds half of the memory', async () => {
+    const { chat } = createTestHost(199);
+
+    expect(await chat()).toMatchObject({
+      failure: { detail: expect.stringContaining('Choose a smaller one') },
+    });
+  });
+
+  it('is not loaded when it is refused', async () => {
     const { chat, events } = createTestHost(199);
 
-    expect([await chat(), events]).toMatchObject([
-      { failure: { detail: expect.stringContaining('Choose a smaller one') } },
-      [],
-    ]);
+    await chat();
+
+    expect(events).toEqual([]);
   });
 
   it('is reported when its file is gone', async () => {
@@ -216,10 +224,8 @@ describe('calls', () => {
 
     controller.abort();
 
-    expect([await result, events.at(-1)]).toMatchObject([
-      { failure: { code: 'cancelled' } },
-      'stop',
-    ]);
+    expect(await result).toMatchObject({ failure: { code: 'cancelled' } });
+    expect(events.at(-1)).toBe('stop');
   });
 
   it('leave the running one alone when aborted in the queue', async () => {

@@ -77,7 +77,8 @@ describe('a presentation', () => {
 
     await pressLabel('End presentation');
 
-    expect([lockCount, services.keepAwake.getLockCount()]).toEqual([1, 0]);
+    expect(lockCount).toBe(1);
+    expect(services.keepAwake.getLockCount()).toBe(0);
   });
 
   it('goes to the next view for a screen reader', async () => {

@@ -173,10 +173,8 @@ describe('an element', () => {
 
     await pressLabel('Remove from view');
 
-    expect([getModel().elements.has('Portal'), getModel().nodes.has('Portal-node')]).toEqual([
-      true,
-      false,
-    ]);
+    expect(getModel().elements.has('Portal')).toBe(true);
+    expect(getModel().nodes.has('Portal-node')).toBe(false);
   });
 });
 

@@ -97,6 +97,7 @@ it('leaves a distant part of the view that breaks the rule as it is', () => {
 
     const { model } = applyCommands({ ...before, nodes }, [command], 'pro');
 
-    expect([model.nodes.get('far'), model.nodes.get('stray')]).toEqual([distant, stray]);
+    expect(model.nodes.get('far')).toEqual(distant);
+    expect(model.nodes.get('stray')).toEqual(stray);
   });
 });

@@ -90,10 +90,8 @@ describe('a child', () => {
 
     const model = resizeNode(nested, 'B-node', { x: 260, y: 100, width: 340, height: 60 });
 
-    expect([model.nodes.get('group'), model.nodes.get('outer')]).toMatchObject([
-      { x: 60, width: 560 },
-      { x: 40, width: 600 },
-    ]);
+    expect(model.nodes.get('group')).toMatchObject({ x: 60, width: 560 });
+    expect(model.nodes.get('outer')).toMatchObject({ x: 40, width: 600 });
   });
 
   it('enlarges its parent when it gets the size of a larger node', () => {
@@ -125,10 +123,8 @@ describe('an imported view that breaks the rule', () => {
   it('keeps its shape when the container moves', () => {
     const { nodes } = moveNode(protruding, 'group', 0, 400);
 
-    expect([nodes.get('group'), nodes.get('B-node')]).toMatchObject([
-      { width: 360 },
-      { x: 340, y: 500, parentId: 'group' },
-    ]);
+    expect(nodes.get('group')).toMatchObject({ width: 360 });
+    expect(nodes.get('B-node')).toMatchObject({ x: 340, y: 500, parentId: 'group' });
   });
 
   it('is repaired where the user edits it', () => {

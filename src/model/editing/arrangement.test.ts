@@ -46,13 +46,16 @@ it.each([
   expect(getValues(result, axis)).toEqual(expected);
 });
 
-it('gives nodes on and off the grid the largest width and height', () => {
+it('gives nodes on and off the grid the largest width', () => {
   const result = applyOrThrow(model, buildSameSizeCommands(nodes));
 
-  expect([getValues(result, 'width'), getValues(result, 'height')]).toEqual([
-    [200, 200, 200],
-    [80, 80, 80],
-  ]);
+  expect(getValues(result, 'width')).toEqual([200, 200, 200]);
+});
+
+it('gives nodes on and off the grid the largest height', () => {
+  const result = applyOrThrow(model, buildSameSizeCommands(nodes));
+
+  expect(getValues(result, 'height')).toEqual([80, 80, 80]);
 });
 
 it('leaves out a selected node that moves with its selected ancestor', () => {

@@ -50,7 +50,9 @@ describe('a connected node', () => {
 
   it('becomes a note on a plain line', () => {
     const { elements, relationships, connections } = correctType('note');
-    expect([elements.size, relationships.size, connections.size]).toEqual([3, 0, 1]);
+    expect(elements.size).toBe(3);
+    expect(relationships.size).toBe(0);
+    expect(connections.size).toBe(1);
   });
 });
 

@@ -112,7 +112,8 @@ describe('a printed view', () => {
   it('holds no name from outside the given area', () => {
     const { html } = createViewPage(MODEL, MAIN_ID, { x: 0, y: 0, width: 150, height: 150 });
 
-    expect([html.includes('Ledger'), html.includes('Clerk')]).toEqual([true, false]);
+    expect(html).toContain('Ledger');
+    expect(html).not.toContain('Clerk');
   });
 
   it('does not exist for an area without shapes', () => {

@@ -95,7 +95,8 @@ it('fills with a gradient that it defines', () => {
 it('embeds an image once, however often it is shown', () => {
   const svg = createSvg(buildStyledModel({ imageId: 'logo' }, readFileSync('assets/logo.png')));
 
-  expect([svg.match(/data:image\/png/g).length, svg.match(/<use /g).length]).toEqual([1, 2]);
+  expect(svg.match(/data:image\/png/g)).toHaveLength(1);
+  expect(svg.match(/<use /g)).toHaveLength(2);
 });
 
 it.each([

@@ -37,10 +37,8 @@ describe('Undo on a card', () => {
     const harness = await createTwoCards();
     void harness.undoCard(0);
     await harness.answerDialog(true);
-    expect([harness.getElementNames(), harness.getUndoneFlags()]).toEqual([
-      ['Server'],
-      [true, false],
-    ]);
+    expect(harness.getElementNames()).toEqual(['Server']);
+    expect(harness.getUndoneFlags()).toEqual([true, false]);
   });
 
   it('changes nothing when the user cancels', async () => {

@@ -28,7 +28,8 @@ describe('sending', () => {
   it('starts one run for two calls at once', async () => {
     const harness = await createChatHarness();
     await Promise.all([harness.sendMessage(), harness.sendMessage()]);
-    expect([harness.requests.length, harness.getEntry().draft]).toEqual([1, '']);
+    expect(harness.requests).toHaveLength(1);
+    expect(harness.getEntry().draft).toBe('');
   });
 
   it('keeps a second request in the input during a run', async () => {
@@ -65,10 +66,8 @@ describe('a run', () => {
     const harness = await startPendingRun();
     await harness.setDevSettings({ tier: 'free' });
     await harness.deliverReply();
-    expect([harness.getMessages().at(-1)?.failure, harness.getElementNames()]).toEqual([
-      { code: 'proLapsed' },
-      [],
-    ]);
+    expect(harness.getMessages().at(-1)?.failure).toEqual({ code: 'proLapsed' });
+    expect(harness.getElementNames()).toEqual([]);
   });
 
   it('leaves no row behind when its canvas is deleted permanently', async () => {
@@ -80,7 +79,8 @@ describe('a run', () => {
       'SELECT id FROM canvases UNION SELECT id FROM chat_messages',
       [],
     );
-    expect([rows, harness.requests.length]).toEqual([[], 1]);
+    expect(rows).toEqual([]);
+    expect(harness.requests).toHaveLength(1);
   });
 
   it('changes only its own canvas while the user opens others', async () => {

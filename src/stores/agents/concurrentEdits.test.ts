@@ -99,10 +99,8 @@ describe("an edit during an agent's layout", () => {
       ['F', 'Fi', 'Fin'].map(setProperty),
     );
 
-    expect([getCards(), getToolResults()[0]]).toEqual([
-      [],
-      expect.stringContaining('Nothing was applied'),
-    ]);
+    expect(getCards()).toEqual([]);
+    expect(getToolResults()[0]).toContain('Nothing was applied');
   });
 });
 
@@ -134,9 +132,7 @@ describe('a name that is being typed on the canvas', () => {
 
     await sendMessage();
 
-    expect([workspace.getState().isEditingText, getElementNames()]).toEqual([
-      true,
-      ['Billing', 'Invoicing', 'Server', 'Growth'],
-    ]);
+    expect(workspace.getState().isEditingText).toBe(true);
+    expect(getElementNames()).toEqual(['Billing', 'Invoicing', 'Server', 'Growth']);
   });
 });

@@ -5,12 +5,20 @@ import { createLogStore, formatLog } from './logStore';
 
 const getDetails = (log) => log.getState().entries.map(({ detail }) => detail);
 
-it('keeps the latest 100 entries', () => {
+it('keeps 100 entries', () => {
   const log = createLogStore(createMemoryStore());
 
   for (let index = 0; index < 150; index += 1) logCounts('Failed', { index });
 
-  expect([getDetails(log).length, getDetails(log)[0]]).toEqual([100, 'index: 149']);
+  expect(getDetails(log)).toHaveLength(100);
+});
+
+it('puts the latest entry first', () => {
+  const log = createLogStore(createMemoryStore());
+
+  for (let index = 0; index < 150; index += 1) logCounts('Failed', { index });
+
+  expect(getDetails(log)[0]).toBe('index: 149');
 });
 
 it('counts a repeated entry', () => {

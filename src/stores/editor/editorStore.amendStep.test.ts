@@ -67,7 +67,8 @@ it('starts a new step after another edit', () => {
   editor.getState().amendStep(stepId, buildRename('A', 'CR'));
   editor.getState().undo();
 
-  expect([getName(editor, 'A'), getName(editor, 'B')]).toEqual(['C', 'Other']);
+  expect(getName(editor, 'A')).toBe('C');
+  expect(getName(editor, 'B')).toBe('Other');
 });
 
 it('keeps the previous amendment when a command is rejected', () => {
@@ -106,7 +107,8 @@ it('undoes an extended step together with its extension', () => {
 
   editor.getState().undo();
 
-  expect([getName(editor, 'A'), getName(editor, 'B')]).toEqual(['A', 'B']);
+  expect(getName(editor, 'A')).toBe('A');
+  expect(getName(editor, 'B')).toBe('B');
 });
 
 it('makes the extension of an earlier step a step of its own', () => {
@@ -117,5 +119,6 @@ it('makes the extension of an earlier step a step of its own', () => {
 
   editor.getState().undo();
 
-  expect([getName(editor, 'A'), getName(editor, 'B')]).toEqual(['ERP', 'B']);
+  expect(getName(editor, 'A')).toBe('ERP');
+  expect(getName(editor, 'B')).toBe('B');
 });

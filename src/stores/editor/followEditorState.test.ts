@@ -54,7 +54,8 @@ describe('the inspector', () => {
 
     workspace.setState({ isInteracting: false });
 
-    expect([panelsDuringInteraction, getPanels()]).toEqual([[], ['inspector']]);
+    expect(panelsDuringInteraction).toEqual([]);
+    expect(getPanels()).toEqual(['inspector']);
   });
 
   it('uncovers the targets of a new connector', () => {

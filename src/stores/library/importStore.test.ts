@@ -31,7 +31,8 @@ it('shows progress before it reads the file', async () => {
 
   const completion = importFile({ name: 'harbour.xml', readBytes });
 
-  expect([getStatus(), readBytes.mock.calls]).toEqual([{ code: 'working', step: 'opening' }, []]);
+  expect(getStatus()).toEqual({ code: 'working', step: 'opening' });
+  expect(readBytes).not.toHaveBeenCalled();
   await completion;
 });
 
@@ -70,15 +71,20 @@ it('imports 25 elements on the free tier', async () => {
   expect(getCanvasCount()).toBe(1);
 });
 
-it('says how many elements exceed 25 on the free tier, and adds no canvas', async () => {
-  const { importFile, getStatus, getCanvasCount } = await setUpImport();
+it('says how many elements exceed 25 on the free tier', async () => {
+  const { importFile, getStatus } = await setUpImport();
 
   await importFile(createIncomingFile(exportModel(buildModelOfSize(28))));
 
-  expect([getStatus(), getCanvasCount()]).toEqual([
-    { code: 'elementLimitExceeded', excessElementCount: 3 },
-    0,
-  ]);
+  expect(getStatus()).toEqual({ code: 'elementLimitExceeded', excessElementCount: 3 });
+});
+
+it('adds no canvas with over 25 elements on the free tier', async () => {
+  const { importFile, getCanvasCount } = await setUpImport();
+
+  await importFile(createIncomingFile(exportModel(buildModelOfSize(28))));
+
+  expect(getCanvasCount()).toBe(0);
 });
 
 describe('with two free canvases', () => {
@@ -93,9 +99,8 @@ describe('with two free canvases', () => {
 
     await pickAndImport();
 
-    expect([stores.feedback.getState().isUpgradeOpen, services.files.pickFiles.mock.calls]).toEqual(
-      [true, []],
-    );
+    expect(stores.feedback.getState().isUpgradeOpen).toBe(true);
+    expect(services.files.pickFiles).not.toHaveBeenCalled();
   });
 
   it('explains the limit for a file from another app', async () => {
@@ -138,7 +143,8 @@ it.each(['opening', 'checking', 'parsing', 'building'])(
       importFile(createIncomingFile(HARBOUR_XML)),
     ]);
 
-    expect([getStatus(), getCanvasCount()]).toEqual([undefined, 0]);
+    expect(getStatus()).toBeUndefined();
+    expect(getCanvasCount()).toBe(0);
   },
 );
 

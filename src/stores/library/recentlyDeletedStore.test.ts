@@ -78,8 +78,10 @@ describe('deleting permanently', () => {
     const connection = await purgeAfterRestart();
 
     const tables = await connection.getRows(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
-    for (const { name } of tables)
-      expect([name, await connection.getRows(`SELECT * FROM ${name}`)]).toEqual([name, []]);
+    const rowsByTable = await Promise.all(
+      tables.map(({ name }) => connection.getRows(`SELECT '${name}' AS tableName FROM ${name}`)),
+    );
+    expect(rowsByTable.flat()).toEqual([]);
   });
 
   it('leaves none of the text in the database file', async () => {

@@ -151,14 +151,23 @@ describe('a failed write', () => {
     expect(await readKinds()).toEqual(['export']);
   });
 
-  it('of a named version is reported and not repeated', async () => {
-    const { library, setDevSettings, readKinds } = await openCanvas();
+  it('of a named version is reported', async () => {
+    const { library, setDevSettings } = await openCanvas();
     await setDevSettings({ isSaveFailing: true });
 
     const isSaved = await library.getState().saveVersion(canvasId, { kind: 'named', name: 'A' });
+
+    expect(isSaved).toBe(false);
+  });
+
+  it('of a named version is not repeated', async () => {
+    const { library, setDevSettings, readKinds } = await openCanvas();
+    await setDevSettings({ isSaveFailing: true });
+
+    await library.getState().saveVersion(canvasId, { kind: 'named', name: 'A' });
     await setDevSettings({ isSaveFailing: false });
 
-    expect([isSaved, await readKinds()]).toEqual([false, []]);
+    expect(await readKinds()).toEqual([]);
   });
 
   it('of a version does not hold back the edit', async () => {
@@ -227,7 +236,8 @@ describe('restoring', () => {
     const { restore, setDevSettings, getModel, edited } = await openEditedCanvas();
     await setDevSettings({ isSaveFailing: true });
 
-    expect([await restore(), getModel()]).toEqual([{ code: 'saveFailed' }, edited]);
+    expect(await restore()).toEqual({ code: 'saveFailed' });
+    expect(getModel()).toEqual(edited);
   });
 
   it('is rejected after Pro has lapsed', async () => {
@@ -251,6 +261,7 @@ describe('restoring', () => {
 
     const result = await restoreVersion(library, canvasId, original);
 
-    expect([result, await readKinds()]).toEqual([{ code: 'unchanged' }, []]);
+    expect(result).toEqual({ code: 'unchanged' });
+    expect(await readKinds()).toEqual([]);
   });
 });

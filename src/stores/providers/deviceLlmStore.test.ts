@@ -78,10 +78,8 @@ describe('a download', () => {
     const store = await device.restartApp();
     await store.getState().downloadLlm(device.getLlm().id);
 
-    expect([device.server.rangeHeaders, store.getState().llms]).toMatchObject([
-      [undefined, 'bytes=100000-'],
-      [{ status: 'ready', byteCount: 200_000 }],
-    ]);
+    expect(device.server.rangeHeaders).toEqual([undefined, 'bytes=100000-']);
+    expect(store.getState().llms).toMatchObject([{ status: 'ready', byteCount: 200_000 }]);
   });
 
   it('leaves nothing behind when cancelled', async () => {
@@ -90,22 +88,30 @@ describe('a download', () => {
 
     await device.actions.deleteLlm(device.getLlm().id);
 
-    expect([device.getLlm(), device.files.blobs.size]).toEqual([undefined, 0]);
+    expect(device.getLlm()).toBeUndefined();
+    expect(device.files.blobs.size).toBe(0);
   });
 
-  it.each<[string, ServedFile, string]>([
+  const BAD_FILES: [string, ServedFile, string][] = [
     ['a file cut short on the server', { bytes: BYTES.subarray(0, 150_000) }, 'incomplete'],
     ['a web page', { bytes: Buffer.from('<html>Sign in</html>') }, 'notGguf'],
     ['an empty file', { bytes: new Uint8Array() }, 'notGguf'],
-  ])('of %s fails and keeps no file', async (_, servedFile, code) => {
-    const { download, getLlm, files } = await startDevice(servedFile);
+  ];
+
+  it.each(BAD_FILES)('of %s fails', async (_, servedFile, code) => {
+    const { download, getLlm } = await startDevice(servedFile);
 
     await download();
 
-    expect([getLlm(), files.blobs.size]).toMatchObject([
-      { status: 'failed', failure: { code } },
-      0,
-    ]);
+    expect(getLlm()).toMatchObject({ status: 'failed', failure: { code } });
+  });
+
+  it.each(BAD_FILES)('of %s keeps no file', async (_, servedFile) => {
+    const { download, files } = await startDevice(servedFile);
+
+    await download();
+
+    expect(files.blobs.size).toBe(0);
   });
 
   it('fails when it ends at another size than the server stated', async () => {
@@ -149,7 +155,8 @@ describe('a download', () => {
     await device.actions.pauseDownload(device.getLlm().id);
 
     await new Promise(setImmediate);
-    expect([lockCount, device.services.keepAwake.getLockCount()]).toEqual([1, 0]);
+    expect(lockCount).toBe(1);
+    expect(device.services.keepAwake.getLockCount()).toBe(0);
   });
 });
 
@@ -174,10 +181,8 @@ describe('a dropped download', () => {
 
     await download();
 
-    expect([server.rangeHeaders, getLlm().status]).toEqual([
-      [undefined, expect.stringMatching(/^bytes=[1-9]/)],
-      'ready',
-    ]);
+    expect(server.rangeHeaders).toEqual([undefined, expect.stringMatching(/^bytes=[1-9]/)]);
+    expect(getLlm().status).toBe('ready');
   });
 
   it.each(['Connection reset', 'HTTP 503'])(
@@ -185,10 +190,8 @@ describe('a dropped download', () => {
     async (message) => {
       const { getLlm, requestCount } = await dropDownload(message);
 
-      expect([requestCount, getLlm()]).toMatchObject([
-        2,
-        { status: 'paused', writtenByteCount: 100_000 },
-      ]);
+      expect(requestCount).toBe(2);
+      expect(getLlm()).toMatchObject({ status: 'paused', writtenByteCount: 100_000 });
     },
   );
 
@@ -197,10 +200,8 @@ describe('a dropped download', () => {
 
     await actions.downloadLlm(getLlm().id);
 
-    expect([server.rangeHeaders, getLlm()]).toMatchObject([
-      ['bytes=100000-'],
-      { status: 'ready', failure: undefined },
-    ]);
+    expect(server.rangeHeaders).toEqual(['bytes=100000-']);
+    expect(getLlm()).toMatchObject({ status: 'ready', failure: undefined });
   });
 
   it('starts again after the server has refused the range', async () => {
@@ -208,19 +209,26 @@ describe('a dropped download', () => {
 
     await actions.downloadLlm(getLlm().id);
 
-    expect([server.rangeHeaders, getLlm().status]).toEqual([[undefined], 'ready']);
+    expect(server.rangeHeaders).toEqual([undefined]);
+    expect(getLlm().status).toBe('ready');
   });
 
-  it('fails and keeps no file where the platform cannot recover it', async () => {
+  it('fails where the platform cannot recover it', async () => {
     const { download, getLlm, files } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
     files.recoverResumeData = () => undefined;
 
     await download();
 
-    expect([getLlm(), files.blobs.size]).toMatchObject([
-      { status: 'failed', failure: { code: 'interrupted' } },
-      0,
-    ]);
+    expect(getLlm()).toMatchObject({ status: 'failed', failure: { code: 'interrupted' } });
+  });
+
+  it('keeps no file where the platform cannot recover it', async () => {
+    const { download, files } = await startDevice({ bytes: BYTES, fault: 'disconnect' });
+    files.recoverResumeData = () => undefined;
+
+    await download();
+
+    expect(files.blobs.size).toBe(0);
   });
 
   it('can be resumed after the process ended during it', async () => {
@@ -240,7 +248,8 @@ describe('a dropped download', () => {
 
     await actions.downloadLlm(getLlm().id);
 
-    expect([server.rangeHeaders, getLlm().status]).toEqual([[], 'ready']);
+    expect(server.rangeHeaders).toEqual([]);
+    expect(getLlm().status).toBe('ready');
   });
 });
 

@@ -161,6 +161,7 @@ describe('the active provider', () => {
 
     setOverride(undefined);
 
-    expect([labelWithOverride, getLabel()]).toEqual(['Fake', 'OpenAI']);
+    expect(labelWithOverride).toBe('Fake');
+    expect(getLabel()).toBe('OpenAI');
   });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { expandExpression, MAX_LABEL_LENGTH } from './expandExpression';
 
-function expand(expression: string, values: Record<string, string> = {}): string {
+function expandWithValues(expression: string, values: Record<string, string> = {}): string {
   return expandExpression(expression, ({ name }) => new Map(Object.entries(values)).get(name));
 }
 
@@ -20,11 +20,11 @@ it.each([
   ['a: {b} ${name', 'a: {b} ${name'],
 ])('expands %j to %j', (expression, expectedLabel) => {
   const values = { name: 'Billing', empty: '', time: '12:30', alias: '${name}' };
-  expect(expand(expression, values)).toBe(expectedLabel);
+  expect(expandWithValues(expression, values)).toBe(expectedLabel);
 });
 
 it('stops expanding a value that refers to itself', () => {
-  expect(expand('${name}', { name: 'x${name}' })).toBe('xxxxxx${name}');
+  expect(expandWithValues('${name}', { name: 'x${name}' })).toBe('xxxxxx${name}');
 });
 
 it('reads at most 200 fields of a value that multiplies itself', () => {
@@ -47,7 +47,7 @@ it('never exceeds the length limit', () => {
   );
   const text = fc.array(token, { maxLength: 60, size: 'max' }).map((tokens) => tokens.join(''));
   const property = fc.property(text, text, (expression, name) => {
-    const label = expand(expression, { name, doc: 'word '.repeat(2000) });
+    const label = expandWithValues(expression, { name, doc: 'word '.repeat(2000) });
     expect(label.length).toBeLessThanOrEqual(MAX_LABEL_LENGTH);
   });
   fc.assert(property, { seed: 20270110 });

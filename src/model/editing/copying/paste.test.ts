@@ -57,12 +57,10 @@ it('shows the same elements and relationship on another view of the canvas', () 
 
   const { model } = pasteItems(source, ['A-node', 'B-node'], target, 'second');
 
-  expect([
-    model.elements.size,
-    model.relationships.size,
-    model.nodes.size,
-    model.connections.size,
-  ]).toEqual([3, 2, 5, 3]);
+  expect(model.elements.size).toBe(3);
+  expect(model.relationships.size).toBe(2);
+  expect(model.nodes.size).toBe(5);
+  expect(model.connections.size).toBe(3);
 });
 
 it('creates the elements under their own names in another canvas', () => {
@@ -135,7 +133,8 @@ it('pastes a connection that ends on another connection', () => {
 
   const { model } = pasteItems(linked, ['A-node', 'B-node', 'C-node'], buildModel());
 
-  expect([model.relationships.size, model.connections.size]).toEqual([3, 3]);
+  expect(model.relationships.size).toBe(3);
+  expect(model.connections.size).toBe(3);
 });
 
 /** Changes a record as an imported file can, without any rule. */
