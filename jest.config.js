@@ -73,5 +73,7 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core free, which on 2 cores means a single worker.
+  maxWorkers: '100%',
   projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
 };
