@@ -5,10 +5,13 @@ import { test } from 'node:test';
 
 import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
 import { prepareMerge } from '../../src/exchange/merging/prepareMerge';
-import { findDifferences } from '../../src/model/comparison/differences';
-import { applyMerge } from '../../src/model/merge/applyMerge';
 import { importOrThrow } from '../support/exchangeFiles';
-import { assertMergeLaw, MERGE_LAWS } from '../support/mergeLaws';
+import {
+  assertExportLaw,
+  assertMergeLaw,
+  assertSameExport,
+  MERGE_LAWS,
+} from '../support/mergeLaws';
 
 const MODEL_FILE_NAMES = [
   'archi/landscape-0.8.archimate',
@@ -26,6 +29,9 @@ for (const fileName of MODEL_FILE_NAMES) {
   for (const [name, law] of Object.entries(MERGE_LAWS))
     test(`${fileName}: ${name}`, () => assertMergeLaw(law, model, 8));
 
+  test(`${fileName}: with no local edits the result exports as the file does`, () =>
+    assertExportLaw(model, 3));
+
   for (const format of MODEL_FORMATS) {
     test(`${fileName} returns unchanged from the ${format} format`, () => {
       const file = importOrThrow(EXPORT_FORMATS[format].exportModel(model));
@@ -40,11 +46,9 @@ for (const [from, to] of [
   ['0.7', '0.8'],
   ['0.8', '0.7'],
 ]) {
-  test(`updating landscape ${from} from ${to} gives ${to}`, () => {
-    const { model } = readFile(`archi/landscape-${from}.archimate`);
-    const file = readFile(`archi/landscape-${to}.archimate`);
-    const { plan } = prepareMerge(model, file, [{ model, origin: 'import' }]);
-
-    expect(findDifferences(applyMerge(plan, plan.changes).model, file.model)).toEqual([]);
-  });
+  test(`landscape ${from}, updated from ${to}, exports as ${to} does`, () =>
+    assertSameExport(
+      readFile(`archi/landscape-${from}.archimate`).model,
+      readFile(`archi/landscape-${to}.archimate`),
+    ));
 }

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
+import { prepareMerge } from '../../src/exchange/merging/prepareMerge';
 import { applyCommands } from '../../src/model/commands/applyCommands';
 import { findDifferences } from '../../src/model/comparison/differences';
 import { applyDiff, invertDiff } from '../../src/model/history/diff';
@@ -11,6 +13,7 @@ import type { Model } from '../../src/model/records';
 import { describeChange } from '../../src/model/wording/changeWording';
 import { describeConflict } from '../../src/model/wording/conflictWording';
 import { commandFactoryArbitrary } from './commandArbitrary';
+import { importOrThrow } from './exchangeFiles';
 
 const editsArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 12, size: 'max' });
 
@@ -132,5 +135,64 @@ export function assertMergeLaw(law, base: Model, runCount: number): void {
       if (violations.length > 0) throw new Error(`violations: ${JSON.stringify(violations)}`);
     }),
     { seed: 20270110, numRuns: runCount },
+  );
+}
+
+/** `model` with other orders of its records, views, nodes, connections and properties. */
+function shuffleOrders(model: Model, seed: number): Model {
+  const shuffle = (items) =>
+    fc.sample(fc.shuffledSubarray([...items], { minLength: items.length }), {
+      seed,
+      numRuns: 1,
+    })[0];
+  const shuffleTable = (table, getOrderFields = (_index) => ({})) =>
+    new Map(
+      shuffle([...table.values()]).map((record, index) => {
+        const properties = record.properties && [...record.properties].reverse();
+        return [record.id, { ...record, properties, ...getOrderFields(index) }];
+      }),
+    );
+  const { canvas } = model;
+  return {
+    ...model,
+    canvas: { ...canvas, propertyDefinitions: shuffle(canvas.propertyDefinitions) },
+    elements: shuffleTable(model.elements),
+    relationships: shuffleTable(model.relationships),
+    folders: shuffleTable(model.folders),
+    specializations: shuffleTable(model.specializations),
+    views: shuffleTable(model.views, (sortIndex) => ({ sortIndex })),
+    nodes: shuffleTable(model.nodes, (zIndex) => ({ zIndex })),
+    connections: shuffleTable(model.connections, (zIndex) => ({ zIndex })),
+  };
+}
+
+/** Throws unless the imported `base`, updated from `file`, exports the same bytes as `file` in each format. */
+export function assertSameExport(base: Model, file): void {
+  const { plan } = prepareMerge(base, file, [{ model: base, origin: 'import' }]);
+  const { model } = applyMerge(plan, plan.changes);
+  for (const format of MODEL_FORMATS) {
+    // Without the images, an Archi export is text and has no timestamp.
+    const listLines = (source) =>
+      EXPORT_FORMATS[format].exportModel({ ...source, images: new Map() }).split('\n');
+    const [lines, expectedLines] = [listLines(model), listLines(file.model)];
+    const index = expectedLines.findIndex((line, lineIndex) => line !== lines[lineIndex]);
+    if (index >= 0)
+      throw new Error(
+        `${format} line ${index + 1} is ${lines[index]}, expected ${expectedLines[index]}`,
+      );
+  }
+}
+
+/** The law of assertSameExport, for files with random edits and orders. */
+export function assertExportLaw(base: Model, runCount: number): void {
+  const { exportModel } = EXPORT_FORMATS[base.canvas.originalFormat];
+  fc.assert(
+    fc.property(editsArbitrary, fc.nat(), (edits, seed) => {
+      const edited = shuffleOrders(applyEdits(base, edits, 'theirs'), seed);
+      // Folders are optional in an exchange file, so a file without any deletes none.
+      fc.pre(edited.folders.size > 0 || base.folders.size === 0);
+      assertSameExport(base, importOrThrow(exportModel(edited)));
+    }),
+    { seed: 20270110, numRuns: runCount, endOnFailure: true },
   );
 }

@@ -25,7 +25,7 @@ function ApplyFooter({ review, editor, fileName, applyChoices }: FileUpdate) {
   async function applyUpdate(): Promise<void> {
     setIsBusy(true);
     await waitForPaint();
-    const outcome = applyChoices();
+    const outcome = await applyChoices();
     const { showToast } = feedback.getState();
     if (outcome.code === 'applied') {
       const title = `Applied ${formatCount(outcome.changeCount, 'change')}`;
@@ -65,6 +65,15 @@ export function UpdateReview(update: FileUpdate) {
   const plan = useStore(review, (state) => state.plan);
   const rows = useMemo(() => buildUpdateRows(plan), [plan]);
   const hasLocalChanges = plan.localChangeCount > 0;
+  const [isComparing, setIsComparing] = useState(false);
+
+  async function showAllDifferences(): Promise<void> {
+    setIsComparing(true);
+    await waitForPaint();
+    await compareWithoutBase();
+    setIsComparing(false);
+  }
+
   return (
     <ReviewLayout
       {...{ review, rows }}
@@ -79,10 +88,16 @@ export function UpdateReview(update: FileUpdate) {
           title="Nothing new in this file"
           detail={hasLocalChanges ? describeLocalChanges(plan) : 'The canvas has everything in it.'}
         >
-          {hasLocalChanges && <Button label="Show all differences" onPress={compareWithoutBase} />}
+          {hasLocalChanges && (
+            <Button
+              label="Show all differences"
+              isBusy={isComparing}
+              onPress={showAllDifferences}
+            />
+          )}
         </EmptyState>
       }
-      footer={<ApplyFooter {...update} />}
+      footer={!isComparing && <ApplyFooter {...update} />}
     />
   );
 }

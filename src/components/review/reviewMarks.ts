@@ -17,6 +17,7 @@ const DECLINED_ADDITION: Mark = { tone: 'success', isDimmed: true };
 function listMarks({ kind, subject, differences }: Change, mark: Mark): [string, Mark][] {
   if (kind === 'changed') return [[subject.id, mark]];
   if (kind === 'layout') return differences.map(({ id }) => [id, mark]);
+  if (subject.table === 'folders') return [];
   // All of a new view is new, so only its new elements and relationships stand out.
   if (subject.table === 'views' && !mark.isDimmed) return [];
   const { tone, isDimmed } = mark;

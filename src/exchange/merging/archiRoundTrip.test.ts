@@ -45,6 +45,15 @@ describe('a folder that the export made', () => {
     expect(getElementPath(passThroughArchi(model).model, 'goal')).toBe('Why');
   });
 
+  it('keeps its members, in one change, when the file renames a section folder', () => {
+    const { plan, model } = mergeExport(
+      renameFolder(EXPORTED.elements.get('goal').folderId, 'Why'),
+    );
+
+    expect(getElementPath(model, 'goal')).toBe('Why');
+    expect(plan.changes).toHaveLength(1);
+  });
+
   it('becomes a separate folder when the file renames a copy', () => {
     const { model } = mergeExport(renameFolder(CORE_COPY.id, 'Hosts'));
 
@@ -75,6 +84,32 @@ describe('a folder that the export made', () => {
     ]);
 
     expect(findArchiViolations(exportArchiXml(model))).toEqual([]);
+  });
+});
+
+describe('an empty top-level folder', () => {
+  const folders = new Map(HARBOUR.folders).set('ideas', {
+    id: 'ideas',
+    name: 'Ideas',
+    description: '',
+    properties: [],
+  });
+  const base = { ...HARBOUR, folders };
+  const exported = passThroughArchi(base).model;
+  const parentId = exported.elements.get('goal').folderId;
+  const edited = {
+    ...exported,
+    folders: new Map(exported.folders).set('ideas', { ...folders.get('ideas'), parentId }),
+  };
+
+  it('moves under the section folder that the file put it in', () => {
+    const { model } = mergeExport(edited, base);
+
+    expect(formatFolderPath(model.folders, 'ideas')).toBe('Motivation › Ideas');
+  });
+
+  it('is not moved by a second merge', () => {
+    expect(mergeExport(edited, base).secondPlan).toMatchObject(NO_CHANGES);
   });
 });
 

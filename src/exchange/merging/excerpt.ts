@@ -1,6 +1,6 @@
-import { findDifferences } from '../../model/comparison/differences';
-import { findTableName } from '../../model/queries/queries';
-import { appendToGroup, getReferenceIds } from '../../model/queries/references';
+import { getMemberSection } from '../../model/folders/folderSections';
+import { findTableName, getViewConnections, getViewNodes } from '../../model/queries/queries';
+import { getReferenceIds } from '../../model/queries/references';
 import {
   getTable,
   mapTables,
@@ -10,7 +10,7 @@ import {
   type Tables,
 } from '../../model/records';
 
-/** Converting this many records takes about 0.2 s without a JIT. A view is never split. */
+/** Converting this many records takes about 0.2 s without a JIT. */
 const EXCERPT_RECORD_COUNT = 500;
 
 function listOrganizedIds(items: readonly OrganizationItem[]): string[] {
@@ -18,6 +18,14 @@ function listOrganizedIds(items: readonly OrganizationItem[]): string[] {
     ...(recordId === undefined ? [] : [recordId]),
     ...listOrganizedIds(children),
   ]);
+}
+
+/** Whether an Archi export includes a generated view depends on all of its items. */
+function listGeneratedItemIds(model: Model): string[] {
+  return [...model.views.values()]
+    .filter(({ archi }) => archi?.generatedChecksum !== undefined)
+    .flatMap(({ id }) => [...getViewNodes(model, id), ...getViewConnections(model, id)])
+    .map(({ id }) => id);
 }
 
 /**
@@ -28,38 +36,25 @@ function listStructureIds(model: Model): string[] {
   const { canvas, folders, specializations, views, elements, relationships } = model;
   const sampleIds = new Map<string, string>();
   for (const concepts of [elements, relationships]) {
-    concepts.forEach(({ type, folderId, specializationId }, id) =>
-      sampleIds.set(`${type} ${folderId} ${specializationId}`, id),
-    );
+    concepts.forEach((concept, id) => {
+      const { folderId, specializationId } = concept;
+      if (folderId !== undefined || specializationId !== undefined)
+        sampleIds.set(`${getMemberSection(concept)} ${folderId} ${specializationId}`, id);
+    });
   }
   const otherItems = [...folders.values()].flatMap((folder) => folder.otherItems ?? []);
   return [
     ...folders.keys(),
     ...specializations.keys(),
     ...views.keys(),
+    ...listGeneratedItemIds(model),
     ...sampleIds.values(),
     ...listOrganizedIds([...canvas.organizations.flat(), ...otherItems]),
   ];
 }
 
-/** One group per view in which anything differs, with all its items, then one per other differing record. */
-function groupDifferingIds(model: Model, other: Model): string[][] {
-  const ids = new Set(
-    findDifferences(model, other).map(
-      ({ id }) => (model.nodes.get(id) ?? model.connections.get(id))?.viewId ?? id,
-    ),
-  );
-  const itemIdsByViewId = new Map<string, string[]>();
-  for (const items of [model.nodes, model.connections]) {
-    items.forEach(({ viewId }, id) => {
-      if (ids.has(viewId)) appendToGroup(itemIdsByViewId, viewId, id);
-    });
-  }
-  return [...itemIdsByViewId.values(), ...[...ids].map((id) => [id])];
-}
-
 /** `startIds` and the ids of all records that those refer to, directly or not. */
-function collectReferenceClosure(model: Model, startIds: readonly string[]): Set<string> {
+export function collectReferenceClosure(model: Model, startIds: readonly string[]): Set<string> {
   const ids = new Set(startIds);
   for (const id of ids) {
     const table = findTableName(model, id);
@@ -71,37 +66,44 @@ function collectReferenceClosure(model: Model, startIds: readonly string[]): Set
   return ids;
 }
 
-/**
- * The record ids of one or more sound parts of `model`. Together they hold every record that
- * `other` lacks or has with other values.
- */
-export function planExcerpts(model: Model, other: Model): Set<string>[] {
-  const structureIds = collectReferenceClosure(model, listStructureIds(model));
-  const coveredIds = new Set(structureIds);
-  let excerptIds = new Set(structureIds);
-  const excerpts = [excerptIds];
-  for (const groupIds of groupDifferingIds(model, other)) {
-    if (groupIds.every((id) => coveredIds.has(id))) continue;
-    if (excerptIds.size - structureIds.size >= Math.max(EXCERPT_RECORD_COUNT, structureIds.size)) {
-      excerptIds = new Set(structureIds);
-      excerpts.push(excerptIds);
-    }
-    for (const id of collectReferenceClosure(model, groupIds)) {
-      excerptIds.add(id);
-      coveredIds.add(id);
-    }
-  }
-  return excerpts;
-}
-
-/** The records of `ids`, without the images, whose bytes no comparison reads. */
+/** The records of `ids`, in that order, without the images, whose bytes no comparison reads. */
 export function createExcerpt(model: Model, ids: ReadonlySet<string>): Model {
   const tables = mapTables<Tables>(<Table extends TableName>(table: Table) => {
     const records = new Map();
-    getTable(model, table).forEach((record, id) => {
-      if (ids.has(id)) records.set(id, record);
-    });
+    for (const id of ids) {
+      const record = getTable(model, table).get(id);
+      if (record) records.set(id, record);
+    }
     return records as Tables[Table];
   });
   return { canvas: model.canvas, ...tables, images: new Map() };
+}
+
+/** A sound part of a model, in which the records of `sampleIds` convert as they do in the whole. */
+interface ExcerptPlan {
+  ids: Set<string>;
+  sampleIds: Set<string>;
+}
+
+/** One or more excerpts that together hold `sampleIds`. Each holds all views and folders. */
+export function planExcerpts(model: Model, sampleIds: ReadonlySet<string>): ExcerptPlan[] {
+  const structureIds = collectReferenceClosure(model, listStructureIds(model));
+  const maxSize = structureIds.size + Math.max(EXCERPT_RECORD_COUNT, structureIds.size);
+  // The default style of a node depends on whether it has a child.
+  const childIdsByParentId = new Map<string | undefined, string>();
+  model.nodes.forEach(({ parentId }, id) => childIdsByParentId.set(parentId, id));
+
+  const createPlan = (): ExcerptPlan => ({ ids: new Set(structureIds), sampleIds: new Set() });
+  let plan = createPlan();
+  const plans = [plan];
+  for (const sampleId of sampleIds) {
+    if (plan.ids.size >= maxSize) {
+      plan = createPlan();
+      plans.push(plan);
+    }
+    plan.sampleIds.add(sampleId);
+    const startId = childIdsByParentId.get(sampleId) ?? sampleId;
+    for (const id of collectReferenceClosure(model, [startId])) plan.ids.add(id);
+  }
+  return plans;
 }

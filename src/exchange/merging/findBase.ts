@@ -1,5 +1,5 @@
 import type { LayoutTask } from '../../layout/layoutTask';
-import { findDifferences, type Difference } from '../../model/comparison/differences';
+import { findDifferences, getDifferenceKey } from '../../model/comparison/differences';
 import type { Model } from '../../model/records';
 import { getModelKey, sharesElements } from './matchIds';
 
@@ -12,10 +12,9 @@ export interface BaseCandidate {
 
 /** True when `ours` has none of the changes that led from `previous` to the merged file. */
 function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
-  const getKey = ({ id, field }: Difference) => `${id}\n${field}`;
   const changes = findDifferences(previous, merged);
-  const missingKeys = new Set(findDifferences(ours, merged).map(getKey));
-  return changes.length > 0 && changes.every((change) => missingKeys.has(getKey(change)));
+  const missingKeys = new Set(findDifferences(ours, merged).map(getDifferenceKey));
+  return changes.length > 0 && changes.every((change) => missingKeys.has(getDifferenceKey(change)));
 }
 
 /** The candidate with the fewest differences from `theirs`, and of several the first. */

@@ -1,7 +1,8 @@
 import { findChangedFields } from '../../model/comparison/fields';
-import { FOLDER_SECTIONS } from '../../model/folders/folderSections';
-import { getFolderSection } from '../../model/folders/folderTree';
+import { FOLDER_SECTIONS, type FolderMember } from '../../model/folders/folderSections';
+import { getFolderPath, getFolderSection } from '../../model/folders/folderTree';
 import { renameRecords } from '../../model/merge/renameRecords';
+import { collectReferencedIds } from '../../model/queries/references';
 import type { Folder, Model } from '../../model/records';
 import { getFolderCopyId } from '../archi/write/arrangeFolders';
 
@@ -15,20 +16,36 @@ function mapCopyIds({ folders }: Model): Map<string, string> {
   );
 }
 
+/** The ids of the folders that hold a record, directly or in a subfolder. */
+function collectOccupiedIds({ folders, elements, relationships, views }: Model): Set<string> {
+  const memberFolderIds = [elements, relationships, views].flatMap((members) => [
+    ...collectReferencedIds<FolderMember>(members, ({ folderId }) => folderId),
+  ]);
+  return new Set(memberFolderIds.flatMap((id) => getFolderPath(folders, id)).map(({ id }) => id));
+}
+
 /**
- * An Archi export nests each top-level folder of `base` in a section folder, and copies it for each
+ * An Archi export nests each top-level folder of `base` that holds a record in a section folder, and copies it for each
  * further section. Returns `model` with both reverted. A copy that no longer equals its original in
  * `model` stays a separate folder.
  */
 export function collapseFolderCopies(model: Model, base: Model): Model {
   const originalIdsByCopyId = mapCopyIds(base);
+  if (originalIdsByCopyId.size === 0) return model;
+  const nestedIds = collectOccupiedIds(model);
+  originalIdsByCopyId.forEach((originalId, copyId) => {
+    if (model.folders.has(copyId)) nestedIds.add(originalId);
+  });
   const collapsedIds = new Map<string, string>();
   const folders = new Map<string, Folder>();
 
   function getParentId({ parentId }: Folder, baseId: string): string | undefined {
     const baseFolder = base.folders.get(baseId);
     const isNestedByExport =
-      baseFolder && !baseFolder.parentId && model.folders.get(parentId)?.section;
+      baseFolder &&
+      !baseFolder.parentId &&
+      nestedIds.has(baseId) &&
+      model.folders.get(parentId)?.section;
     return isNestedByExport ? undefined : parentId && (collapsedIds.get(parentId) ?? parentId);
   }
 

@@ -6,10 +6,12 @@ import type { Model } from '../../model/records';
 
 interface ExportedModels {
   base: Model;
-  /** `base` after an export to Archi's format and an import. */
-  projection: Model;
+  /** The folders of `base` after an export to Archi's format and an import. */
+  exportedFolders: Model['folders'];
   theirs: Model;
 }
+
+const MEMBER_TABLES = ['elements', 'relationships', 'views'] as const;
 
 /** Each style key whose default an Archi export writes out, with the key of that default. */
 const RESOLVED_STYLE_KEYS = [
@@ -19,15 +21,21 @@ const RESOLVED_STYLE_KEYS = [
   ['fillColor', 'fillOpacity'],
 ] as const;
 
-/** A section folder that the export made is an addition once the file has edited it. */
-function findEditedFolders({ base, projection, theirs }: ExportedModels): Difference[] {
-  return [...theirs.folders.values()].flatMap((folder): Difference[] => {
-    const exported = projection.folders.get(folder.id);
+/** A section folder that the export made is an addition once the file has edited it, and keeps its members. */
+function findEditedFolders({ base, exportedFolders, theirs }: ExportedModels): Difference[] {
+  const editedFolders = [...theirs.folders.values()].filter((folder) => {
+    const exported = exportedFolders.get(folder.id);
     const isEdited = exported && findChangedFields(exported, folder).length > 0;
-    return isEdited && !base.folders.has(folder.id)
-      ? [{ table: 'folders', id: folder.id, kind: 'added' }]
-      : [];
+    return isEdited && !base.folders.has(folder.id);
   });
+  return editedFolders.flatMap((folder): Difference[] => [
+    { table: 'folders', id: folder.id, kind: 'added' },
+    ...MEMBER_TABLES.flatMap((table) =>
+      [...theirs[table].values()]
+        .filter(({ id, folderId }) => folderId === folder.id && base[table].has(id))
+        .map(({ id }): Difference => ({ table, id, kind: 'changed', field: 'folderId' })),
+    ),
+  ]);
 }
 
 /** A default depends on the node's children and element type, which the file may have changed. */
@@ -52,11 +60,13 @@ function findOutdatedDefaults({ base, theirs }: ExportedModels): Difference[] {
 }
 
 /** The export converts attachments to joints, which no longer follow an end that the file moves or resizes. */
-function findOutdatedRoutes({ base, projection, theirs }: ExportedModels): Difference[] {
+function findOutdatedRoutes({ base, theirs }: ExportedModels): Difference[] {
   function hasOtherBounds(nodeId: string | undefined): boolean {
-    const before = projection.nodes.get(nodeId);
+    const before = base.nodes.get(nodeId);
     const after = theirs.nodes.get(nodeId);
-    return (['x', 'y', 'width', 'height'] as const).some((key) => before?.[key] !== after?.[key]);
+    return (['x', 'y', 'width', 'height'] as const).some(
+      (key) => Math.round(before?.[key] ?? 0) !== after?.[key],
+    );
   }
 
   return [...theirs.connections.values()].flatMap(({ id, sourceId, targetId }): Difference[] => {
@@ -70,7 +80,7 @@ function findOutdatedRoutes({ base, projection, theirs }: ExportedModels): Diffe
 
 /**
  * What an Archi export derived from `base`, and would derive differently after the file's edits.
- * `base` must store it explicitly to equal `theirs`, although `projection` has it already.
+ * `base` must store it explicitly to equal `theirs`, although the file did not change it.
  */
 export function findImpliedDifferences(models: ExportedModels): Difference[] {
   return [

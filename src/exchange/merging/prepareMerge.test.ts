@@ -1,5 +1,6 @@
 import { BAKERY_ZIP } from '../../../test/support/archiFiles';
 import { HARBOUR_XML, importOrThrow } from '../../../test/support/exchangeFiles';
+import { assertExportLaw } from '../../../test/support/mergeLaws';
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { findDifferences } from '../../model/comparison/differences';
 import { buildStarterModel } from '../../model/templates/starterModel';
@@ -72,6 +73,11 @@ describe.each(CASES)('%s that returns in the %s format', (name, format) => {
     });
   });
 });
+
+it.each(['an Archi model', 'an exchange model'])(
+  '%s without local edits exports as the file that updated it does',
+  (name) => assertExportLaw(MODELS[name], 10),
+);
 
 it('matches a record that gained "id-" in the file', () => {
   const model = renameRecords(buildModel({ elements: { A: 'Node' } }), new Map([['A', '7a']]));

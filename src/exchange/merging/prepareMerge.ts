@@ -1,14 +1,15 @@
 import { runSubtask, runTask, type LayoutTask } from '../../layout/layoutTask';
+import { findDifferences } from '../../model/comparison/differences';
 import { combineChanges } from '../../model/merge/applyMerge';
 import { planMerge, type MergePlan } from '../../model/merge/planMerge';
 import type { Model } from '../../model/records';
 import type { ImportedFile, ImportOptions } from '../importModel';
 import { createContentFilter } from './contentFilter';
+import { findFileDifferences } from './fileDifferences';
 import { findBase, type BaseCandidate } from './findBase';
 import { collapseFolderCopies } from './folderCopies';
 import { findImpliedDifferences } from './impliedDifferences';
 import { getModelKey, isRelated, matchIds, separateIds } from './matchIds';
-import { projectModel } from './projection';
 
 export interface PreparedMerge {
   plan: MergePlan;
@@ -44,34 +45,35 @@ export function* createMergeTask(
   const normalizeFolders = (model: Model) =>
     isArchiExport ? collapseFolderCopies(model, reference) : model;
   const theirs = normalizeFolders(filteredFile);
-  const projection = normalizeFolders(
-    filterContent(
-      isComparable
-        ? reference
-        : yield* runSubtask(projectModel(reference, filteredFile, options), 0.2, 0.9),
-    ),
-  );
+  const { fileDifferences, exportedFolders } = isComparable
+    ? {
+        fileDifferences: findDifferences(filterContent(reference), theirs),
+        exportedFolders: reference.folders,
+      }
+    : yield* runSubtask(
+        findFileDifferences(reference, theirs, { filterContent, normalizeFolders, options }),
+        0.2,
+        0.9,
+      );
   const impliedDifferences = isArchiExport
-    ? findImpliedDifferences({ base: reference, projection, theirs })
+    ? findImpliedDifferences({ base: reference, exportedFolders, theirs })
     : [];
+  // Another format, or a CSV file, lists the records in an order that nobody chose.
+  const takesFileOrder =
+    base !== undefined && (ours.canvas.originalFormat ?? format) === format && !file.csvTableKinds;
+  const incoming = { theirs, fileDifferences, impliedDifferences, takesFileOrder };
   yield 0.9;
 
   function getNextBase(): Model {
     if (!base && !isSameModel) return completeFile;
     if (isComparable && theirs === completeFile) return theirs;
-    const update = planMerge({
-      ours: reference,
-      theirs,
-      base: reference,
-      projection,
-      impliedDifferences,
-    });
+    const update = planMerge({ ...incoming, ours: reference, base: reference });
     const model = combineChanges(update, update.changes);
     const { exchangeId } = theirs.canvas;
     return { ...model, canvas: { ...model.canvas, exchangeId, originalFormat: undefined } };
   }
 
-  const plan = planMerge({ ours, theirs, base: base?.model, projection, impliedDifferences });
+  const plan = planMerge({ ...incoming, ours, base: base?.model });
   return { plan, getNextBase };
 }
 

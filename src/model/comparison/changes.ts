@@ -1,5 +1,6 @@
 import type { Model, ModelRecord } from '../records';
 import {
+  CANVAS_REFERENCE,
   findDifferences,
   getComparedRecord,
   type Difference,
@@ -26,7 +27,13 @@ export interface ModelPair {
 /** In the order in which an added or deleted record is assigned to a record that it depends on. */
 const OWNER_FIELDS = ['viewId', 'elementId', 'relationshipId', 'sourceId', 'targetId'] as const;
 
-const CONTENT_FIELDS: readonly Field[] = ['label', 'description', 'elementId', 'referencedViewId'];
+const CONTENT_FIELDS: readonly Field[] = [
+  'label',
+  'description',
+  'elementId',
+  'referencedViewId',
+  'propertyOrder',
+];
 
 const KIND_ORDER: readonly Change['kind'][] = ['added', 'changed', 'deleted', 'layout'];
 
@@ -78,6 +85,10 @@ export function assignFieldDifference(
     const subject = { table: 'relationships', id: relationshipId } as const;
     return { key: `changed ${relationshipId}`, kind: 'changed', subject };
   }
+
+  // Archi reorders connections in views that nobody edited, which would fill the list.
+  if (field === 'connectionStacking')
+    return { key: field, kind: 'layout', subject: CANVAS_REFERENCE };
 
   const isContent = CONTENT_FIELDS.includes(field) || getPropertyName(field) !== undefined;
   const item = isContent ? undefined : (after.nodes.get(id) ?? after.connections.get(id));

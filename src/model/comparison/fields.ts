@@ -1,10 +1,11 @@
 import type { Style } from '../appearance/style';
 import type { Canvas, ModelRecord, Property } from '../records';
-import { isSameValue } from './isSameValue';
+import { findChangedKeys, isSameValue } from './isSameValue';
+import { isPropertyOrderChanged } from './ordering';
 
 /**
  * The unit in which records are compared and merged: a record key, a group of keys such as
- * `position`, `property:` and a property name, or `style:` and a style key.
+ * `position`, `property:` and a property name, `style:` and a style key, or one of ORDER_FIELDS.
  */
 export type Field = string;
 
@@ -12,6 +13,14 @@ export type ComparedRecord = ModelRecord | Canvas;
 
 const PROPERTY_PREFIX = 'property:';
 const STYLE_PREFIX = 'style:';
+
+/** Of the canvas, of a view's nodes and connections, and of any record with properties. */
+const ORDER_FIELDS: readonly Field[] = [
+  'viewOrder',
+  'stacking',
+  'connectionStacking',
+  'propertyOrder',
+];
 
 /** Keys whose values only make sense together. */
 const KEYS_BY_FIELD: Partial<Record<Field, string[]>> = {
@@ -54,7 +63,7 @@ function getValue(record: object | undefined, key: string): unknown {
   return (record as Record<string, unknown> | undefined)?.[key];
 }
 
-function getProperties(record: ComparedRecord): readonly Property[] {
+export function getProperties(record: ComparedRecord): readonly Property[] {
   return ('properties' in record && record.properties) || [];
 }
 
@@ -78,20 +87,13 @@ export function getNamedProperties(record: ComparedRecord, name: string): Proper
 /** False for an absent value and for an empty text or list. An order always has a value. */
 export function hasFieldValue(record: ComparedRecord | undefined, field: Field): boolean {
   if (!record) return false;
-  if (field === 'stacking' || field === 'viewOrder') return true;
+  if (ORDER_FIELDS.includes(field)) return true;
   const name = getPropertyName(field);
   if (name !== undefined) return getNamedProperties(record, name).length > 0;
   const values = isStyleField(field)
     ? [getValue(getStyle(record), field.slice(STYLE_PREFIX.length))]
     : (KEYS_BY_FIELD[field] ?? [field]).map((key) => getValue(record, key));
   return values.flat().some((value) => value !== undefined && value !== '');
-}
-
-function findChangedKeys(before: object | undefined, after: object | undefined): string[] {
-  return Object.keys({ ...before, ...after }).filter((key) => {
-    const fallback = DEFAULT_VALUES[key];
-    return !isSameValue(getValue(before, key) ?? fallback, getValue(after, key) ?? fallback);
-  });
 }
 
 /** A property's definition is not compared, because every export numbers the definitions anew. */
@@ -107,15 +109,36 @@ function findChangedPropertyNames(before: ComparedRecord, after: ComparedRecord)
   );
 }
 
+function findChangedPropertyFields(before: ComparedRecord, after: ComparedRecord): Field[] {
+  const fields = findChangedPropertyNames(before, after).map((name) => PROPERTY_PREFIX + name);
+  const isReordered = isPropertyOrderChanged(getProperties(before), getProperties(after));
+  return isReordered ? [...fields, 'propertyOrder'] : fields;
+}
+
+function isDefaultInBoth(before: ComparedRecord, after: ComparedRecord, key: string): boolean {
+  const fallback = DEFAULT_VALUES[key];
+  return (
+    fallback !== undefined &&
+    (getValue(before, key) ?? fallback) === (getValue(after, key) ?? fallback)
+  );
+}
+
 export function findChangedFields(before: ComparedRecord, after: ComparedRecord): Field[] {
-  const fields = findChangedKeys(before, after).flatMap((key) => {
-    if (key === 'properties')
-      return findChangedPropertyNames(before, after).map((name) => PROPERTY_PREFIX + name);
-    if (key === 'style')
-      return findChangedKeys(getStyle(before), getStyle(after)).map((name) => STYLE_PREFIX + name);
-    return UNCOMPARED_KEYS.has(key) ? [] : (FIELDS_BY_KEY.get(key) ?? key);
-  });
-  return [...new Set(fields)];
+  const keys = findChangedKeys(before, after);
+  if (keys.length === 0) return keys;
+  const fields: Field[] = [];
+  for (const key of keys) {
+    if (key === 'properties') {
+      fields.push(...findChangedPropertyFields(before, after));
+    } else if (key === 'style') {
+      for (const styleKey of findChangedKeys(getStyle(before) ?? {}, getStyle(after) ?? {}))
+        fields.push(STYLE_PREFIX + styleKey);
+    } else if (!UNCOMPARED_KEYS.has(key) && !isDefaultInBoth(before, after, key)) {
+      const field = FIELDS_BY_KEY.get(key) ?? key;
+      if (!fields.includes(field)) fields.push(field);
+    }
+  }
+  return fields;
 }
 
 function copyKeys<Item extends object>(target: Item, source: object | undefined, keys: string[]) {
@@ -144,7 +167,7 @@ export function copyField<Item extends ComparedRecord>(
   const name = getPropertyName(field);
   if (name !== undefined) {
     const copy = { ...target, properties: copyProperties(target, source, name) };
-    const hasSourceProperties = findChangedPropertyNames(copy, source).length === 0;
+    const hasSourceProperties = findChangedPropertyFields(copy, source).length === 0;
     return hasSourceProperties ? copyKeys(target, source, ['properties']) : copy;
   }
   if (!isStyleField(field)) return copyKeys(target, source, KEYS_BY_FIELD[field] ?? [field]);

@@ -1,16 +1,21 @@
 type JsonObject = Readonly<Record<string, unknown>>;
 
-function isSameObject(first: JsonObject, second: JsonObject): boolean {
-  let definedCount = 0;
+/** The keys whose values differ: those of `first`, then those that only `second` has. */
+export function findChangedKeys(first: object, second: object): string[] {
+  const keys: string[] = [];
+  let sharedCount = 0;
   for (const key in first) {
-    const value = first[key];
-    if (value !== second[key] && !isSameValue(value, second[key])) return false;
-    if (value !== undefined) definedCount += 1;
+    const value = (first as JsonObject)[key];
+    const otherValue = (second as JsonObject)[key];
+    if (otherValue !== undefined) sharedCount += 1;
+    if (value !== otherValue && !isSameValue(value, otherValue)) keys.push(key);
   }
-  for (const key in second) {
-    if (second[key] !== undefined) definedCount -= 1;
+  const otherKeys = Object.keys(second);
+  if (otherKeys.length === sharedCount) return keys;
+  for (const key of otherKeys) {
+    if (!(key in first) && (second as JsonObject)[key] !== undefined) keys.push(key);
   }
-  return definedCount === 0;
+  return keys;
 }
 
 /**
@@ -21,7 +26,7 @@ export function isSameValue(first: unknown, second: unknown): boolean {
   if (first === second) return true;
   if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) return false;
   if (!Array.isArray(first) || !Array.isArray(second))
-    return isSameObject(first as JsonObject, second as JsonObject);
+    return findChangedKeys(first, second).length === 0;
   if (first.length !== second.length) return false;
   return first.length === 0 || first.every((item, index) => isSameValue(item, second[index]));
 }

@@ -1,10 +1,13 @@
-import { getSortedViews, getViewNodes } from '../queries/queries';
+import type { IdMap } from '../ids';
+import { getSortedViews } from '../queries/queries';
 import { appendToGroup } from '../queries/references';
-import type { Model, ViewNode } from '../records';
+import type { Model, Property, ViewConnection, ViewNode } from '../records';
 
-/** The nodes of a view from back to front. */
-export function getStackedNodes(model: Model, viewId: string): ViewNode[] {
-  return getViewNodes(model, viewId).sort((first, second) => first.zIndex - second.zIndex);
+/** A file lists these in the order of their table. The others have a `sortIndex` or a `zIndex`. */
+export const ORDERED_TABLES = ['elements', 'relationships', 'folders', 'specializations'] as const;
+
+export function compareZIndexes(first: { zIndex: number }, second: { zIndex: number }): number {
+  return first.zIndex - second.zIndex;
 }
 
 function isAscending(numbers: readonly number[]): boolean {
@@ -18,13 +21,48 @@ export function isViewOrderChanged(before: Model, after: Model): boolean {
   );
 }
 
-/** True when nodes that are siblings in both models are stacked in another order. */
-export function isStackingChanged(before: Model, after: Model, viewId: string): boolean {
-  const zIndexesByParentId = new Map<string | undefined, number[]>();
-  for (const { id, parentId } of getStackedNodes(after, viewId)) {
-    const previous = before.nodes.get(id);
-    if (previous && previous.parentId === parentId)
-      appendToGroup(zIndexesByParentId, parentId, previous.zIndex);
+/** A key per property, which tells several of one name apart by their order. */
+export function listPropertyKeys(properties: readonly Property[]): string[] {
+  const countsByName = new Map<string, number>();
+  return properties.map(({ name }) => {
+    const count = countsByName.get(name) ?? 0;
+    countsByName.set(name, count + 1);
+    return `${count} ${name}`;
+  });
+}
+
+/** True when the properties that both lists have are in another order. */
+export function isPropertyOrderChanged(before: readonly Property[], after: readonly Property[]) {
+  const indexesByKey = new Map(listPropertyKeys(before).map((key, index) => [key, index]));
+  return !isAscending(listPropertyKeys(after).flatMap((key) => indexesByKey.get(key) ?? []));
+}
+
+/**
+ * The views on which items are stacked in another order. Only items that have the same `groupKey`
+ * value as each other, in both tables, are compared.
+ */
+export function findRestackedViewIds<Item extends ViewNode | ViewConnection>(
+  before: IdMap<Item>,
+  after: IdMap<Item>,
+  groupKey: keyof Item,
+): string[] {
+  if (before === after) return [];
+  const itemsByViewId = new Map<string, Item[]>();
+  after.forEach(({ viewId, zIndex }, id) => {
+    if (zIndex !== (before.get(id)?.zIndex ?? zIndex)) itemsByViewId.set(viewId, []);
+  });
+  if (itemsByViewId.size === 0) return [];
+  after.forEach((item) => itemsByViewId.get(item.viewId)?.push(item));
+
+  function isRestacked(items: Item[]): boolean {
+    const zIndexesByGroup = new Map<unknown, number[]>();
+    for (const item of items.sort(compareZIndexes)) {
+      const previous = before.get(item.id);
+      if (previous && previous[groupKey] === item[groupKey])
+        appendToGroup(zIndexesByGroup, item[groupKey], previous.zIndex);
+    }
+    return ![...zIndexesByGroup.values()].every(isAscending);
   }
-  return ![...zIndexesByParentId.values()].every(isAscending);
+
+  return [...itemsByViewId].filter(([, items]) => isRestacked(items)).map(([viewId]) => viewId);
 }

@@ -5,11 +5,12 @@ import { getComparedRecord, type Difference } from '../comparison/differences';
 import { copyField } from '../comparison/fields';
 import { compareModels } from '../history/diff';
 import { findInvalidatedIds, isRelationshipInvalid } from '../history/invalidRelationships';
-import { deriveId } from '../ids';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
-import type { Model, PropertyDefinition } from '../records';
+import type { Model } from '../records';
 import { arrangeViews } from './arrangeViews';
+import { mergeDefinitions } from './mergeDefinitions';
+import { takeRecordOrder } from './mergeOrder';
 import type { Sides } from './planMerge';
 import { clearOptionalReferences, matchConnectionEnds } from './repairMerge';
 import { createWorkingModel, putRecord, type WorkingModel } from './workingModel';
@@ -49,16 +50,6 @@ function takeField(result: WorkingModel, theirs: Model, difference: Difference):
 function isOrphaned(result: WorkingModel, addition: Difference): boolean {
   const record = getComparedRecord(result, addition);
   return !!record && getReferenceIds(record).some((id) => !findTableName(result, id));
-}
-
-function mergeDefinitions({ ours, theirs }: Sides): readonly PropertyDefinition[] {
-  const definitions = ours.canvas.propertyDefinitions;
-  const names = new Set(definitions.map(({ name }) => name));
-  const ids = new Set(definitions.map(({ id }) => id));
-  const added = theirs.canvas.propertyDefinitions
-    .filter(({ name }) => !names.has(name))
-    .map((item) => (ids.has(item.id) ? { ...item, id: deriveId(item.id, item.name) } : item));
-  return [...definitions, ...added];
 }
 
 /** A canvas needs one view, so a deletion that would take the last one is left out. */
@@ -108,7 +99,8 @@ export function combineChanges(sides: Sides, changes: readonly Change[]): Model 
     ...matchConnectionEnds(result),
     ...additions.filter((addition) => isOrphaned(result, addition)).map(({ id }) => id),
   ];
-  return applyCommand(result, { type: 'deleteRecords', ids });
+  const ordered = sides.takesFileOrder ? takeRecordOrder(result, theirs) : result;
+  return applyCommand(ordered, { type: 'deleteRecords', ids });
 }
 
 /** `ours` with the accepted changes and conflicts. The result is sound, whichever are accepted. */

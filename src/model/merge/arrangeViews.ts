@@ -1,6 +1,13 @@
 import type { Difference } from '../comparison/differences';
+import { getPropertyName } from '../comparison/fields';
 import { mergeGeometry } from './mergeGeometry';
-import { mergeStacking, mergeViewOrder, type OrderSources } from './mergeOrder';
+import {
+  mergeConnectionStacking,
+  mergePropertyOrder,
+  mergeStacking,
+  mergeViewOrder,
+  type OrderSources,
+} from './mergeOrder';
 import type { Sides } from './planMerge';
 import type { WorkingModel } from './workingModel';
 
@@ -35,6 +42,18 @@ export function arrangeViews(
   );
   for (const viewId of new Set([...restackedViewIds, ...collectViewIds(insertedIds)]))
     mergeStacking(result, viewId, getSources(restackedViewIds.has(viewId)));
+
+  const reorderedViewIds = collectIds(({ field }) => field === 'connectionStacking');
+  const addedIds = collectIds(({ table, kind }) => table === 'connections' && kind === 'added');
+  for (const viewId of new Set([...reorderedViewIds, ...collectViewIds(addedIds)]))
+    mergeConnectionStacking(result, viewId, getSources(reorderedViewIds.has(viewId)));
+
+  const reorderedIds = collectIds(({ field }) => field === 'propertyOrder');
+  for (const difference of taken) {
+    const { id, field = '' } = difference;
+    if (field === 'propertyOrder' || getPropertyName(field) !== undefined)
+      mergePropertyOrder(result, difference, getSources(reorderedIds.has(id)));
+  }
 
   const isViewOrderTaken = taken.some(({ field }) => field === 'viewOrder');
   if (isViewOrderTaken || result.views.size > ours.views.size)

@@ -1,5 +1,5 @@
 import { filterByKind } from '../comparison/changes';
-import { getComparedRecord, type Difference } from '../comparison/differences';
+import { getComparedRecord, getDifferenceKey, type Difference } from '../comparison/differences';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
 import type { Element, Model } from '../records';
@@ -16,17 +16,13 @@ export interface EditLog {
 
 const WEAK_REFERENCE_FIELDS = ['folderId', 'specializationId'] as const;
 
-function getFieldKey({ id, field }: Difference): string {
-  return `${id}\n${field}`;
-}
-
 function collectIds(differences: readonly Difference[], kind: Difference['kind']): Set<string> {
   return new Set(filterByKind(differences, kind).map(({ id }) => id));
 }
 
 function getUsedIds(model: Model, difference: Difference): string[] {
   const { id, kind, field } = difference;
-  if (kind === 'deleted') return [];
+  if (kind === 'deleted' || field === 'connectionStacking') return [];
   // A route follows the nodes at its ends, so it changes without anybody editing the connection.
   const connection = model.connections.get(id);
   if (connection && (field === 'route' || field === 'archi')) return [connection.viewId];
@@ -51,12 +47,12 @@ function collectNeededIds(model: Model, differences: readonly Difference[]): Set
 /** `differences` lead from the base to `model`. */
 export function createEditLog(model: Model, differences: readonly Difference[]): EditLog {
   const addedIds = collectIds(differences, 'added');
-  const fieldKeys = new Set(filterByKind(differences, 'changed').map(getFieldKey));
+  const fieldKeys = new Set(filterByKind(differences, 'changed').map(getDifferenceKey));
   return {
     addedIds,
     deletedIds: collectIds(differences, 'deleted'),
     neededIds: collectNeededIds(model, differences),
     hasChanged: (difference) =>
-      addedIds.has(difference.id) || fieldKeys.has(getFieldKey(difference)),
+      addedIds.has(difference.id) || fieldKeys.has(getDifferenceKey(difference)),
   };
 }

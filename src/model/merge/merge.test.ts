@@ -211,3 +211,25 @@ describe('without a base', () => {
     });
   });
 });
+
+describe('the order of properties', () => {
+  const withProperties = (...names) => {
+    const properties = names.map((name) => ({ name, value: 'x' }));
+    const billing = { ...BASE.elements.get('Billing'), properties };
+    return { ...BASE, elements: new Map(BASE.elements).set('Billing', billing) };
+  };
+  const listNames = ({ elements }) => elements.get('Billing').properties.map(({ name }) => name);
+  const base = withProperties('A', 'B');
+
+  it('follows the file, and keeps a property that was added here', () => {
+    const { model } = mergeModels(withProperties('A', 'B', 'C'), withProperties('B', 'A'), base);
+
+    expect(listNames(model)).toEqual(['B', 'C', 'A']);
+  });
+
+  it('stays as it is here when the file only adds a property', () => {
+    const { model } = mergeModels(withProperties('B', 'A'), withProperties('C', 'A', 'B'), base);
+
+    expect(listNames(model)).toEqual(['C', 'B', 'A']);
+  });
+});

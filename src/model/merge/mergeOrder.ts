@@ -1,8 +1,10 @@
-import { getStackedNodes } from '../comparison/ordering';
-import { getSortedViews } from '../queries/queries';
+import { getComparedRecord, type RecordReference } from '../comparison/differences';
+import { getProperties } from '../comparison/fields';
+import { compareZIndexes, listPropertyKeys, ORDERED_TABLES } from '../comparison/ordering';
+import { getSortedViews, getViewConnections, getViewNodes } from '../queries/queries';
 import { appendToGroup } from '../queries/references';
-import type { Model, ViewNode } from '../records';
-import type { WorkingModel } from './workingModel';
+import type { Model, ModelRecord, ViewNode } from '../records';
+import { putRecord, type WorkingModel } from './workingModel';
 
 export interface OrderSources {
   /** Decides the order of the records that both sides have. */
@@ -83,7 +85,9 @@ export function mergeStacking(
   { primary, secondary, deletedIds }: OrderSources,
 ): void {
   const listNodes = (model: Model) =>
-    getStackedNodes(model, viewId).filter(({ id }) => !deletedIds.has(id));
+    getViewNodes(model, viewId)
+      .sort(compareZIndexes)
+      .filter(({ id }) => !deletedIds.has(id));
   const primaryIds = groupSiblingIds(result, listNodes(primary));
   const secondaryIds = groupSiblingIds(result, listNodes(secondary));
   let zIndex = 0;
@@ -91,11 +95,83 @@ export function mergeStacking(
   function numberChildren(parentId: string | undefined): void {
     const ids = mergeSequences(primaryIds.get(parentId) ?? [], secondaryIds.get(parentId) ?? []);
     for (const node of ids.flatMap((id) => result.nodes.get(id) ?? [])) {
-      result.nodes.set(node.id, { ...node, zIndex });
+      if (node.zIndex !== zIndex) result.nodes.set(node.id, { ...node, zIndex });
       zIndex += 1;
       numberChildren(node.id);
     }
   }
 
   numberChildren(undefined);
+}
+
+/** Numbers the view's connections anew. */
+export function mergeConnectionStacking(
+  result: WorkingModel,
+  viewId: string,
+  { primary, secondary, deletedIds }: OrderSources,
+): void {
+  const listConnections = (model: Model) =>
+    getViewConnections(model, viewId)
+      .filter(({ id }) => result.connections.has(id) && !deletedIds.has(id))
+      .sort(compareZIndexes);
+  const [primaryConnections, secondaryConnections] = [
+    listConnections(primary),
+    listConnections(secondary),
+  ];
+  const firstZIndex = primaryConnections[0]?.zIndex ?? secondaryConnections[0]?.zIndex ?? 0;
+  mergeSequences(
+    primaryConnections.map(({ id }) => id),
+    secondaryConnections.map(({ id }) => id),
+  )
+    .flatMap((id) => result.connections.get(id) ?? [])
+    .forEach((connection, index) => {
+      const zIndex = firstZIndex + index;
+      if (connection.zIndex !== zIndex)
+        result.connections.set(connection.id, { ...connection, zIndex });
+    });
+}
+
+export function mergePropertyOrder(
+  result: WorkingModel,
+  reference: RecordReference,
+  { primary, secondary }: OrderSources,
+): void {
+  const listProperties = (model: Model) => {
+    const record = getComparedRecord(model, reference);
+    return record ? getProperties(record) : [];
+  };
+  const merged = listProperties(result);
+  if (merged.length < 2) return;
+  const propertiesByKey = new Map(
+    listPropertyKeys(merged).map((key, index) => [key, merged[index]]),
+  );
+  const listKeys = (model: Model) =>
+    listPropertyKeys(listProperties(model)).filter((key) => propertiesByKey.has(key));
+  const properties = mergeSequences(listKeys(primary), listKeys(secondary)).flatMap(
+    (key) => propertiesByKey.get(key) ?? [],
+  );
+
+  const { table, id } = reference;
+  if (table === 'canvas') result.canvas = { ...result.canvas, properties };
+  const record = table !== 'canvas' && result[table].get(id);
+  if (record) putRecord(result, table, { ...record, properties });
+}
+
+function sortLike(records: ReadonlyMap<string, ModelRecord>, ids: Iterable<string>) {
+  const sorted = new Map<string, ModelRecord>();
+  for (const id of ids) {
+    const record = records.get(id);
+    if (record) sorted.set(id, record);
+  }
+  if (sorted.size < records.size) records.forEach((record, id) => sorted.set(id, record));
+  return sorted;
+}
+
+/** `model` with its records in the order of `theirs`, and then those that `theirs` lacks. */
+export function takeRecordOrder(model: Model, theirs: Model): Model {
+  const tables = ORDERED_TABLES.map((table) => [
+    table,
+    sortLike(model[table], theirs[table].keys()),
+  ]);
+  return { ...model, ...(Object.fromEntries(tables) as Partial<Model>) };
 }

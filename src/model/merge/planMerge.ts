@@ -16,22 +16,27 @@ import { createEditLog, type EditLog } from './editLog';
 export interface Sides {
   ours: Model;
   theirs: Model;
+  /**
+   * When true, any accepted change also brings the order in which the file lists its records and
+   * property definitions. That order shows only in an export, so it is no change of its own.
+   */
+  takesFileOrder?: boolean;
 }
 
 interface MergeInput extends Sides {
   /** The version that both sides started from. */
   base?: Model;
   /**
-   * `base`, or without one `ours`, as it would come out of a file in the format of `theirs`. What
-   * that format drops or rewrites then does not count as a change.
+   * What the file changed in `base`, or without one in `ours`. By default every difference, which
+   * includes what the file's format drops or rewrites.
    */
-  projection?: Model;
+  fileDifferences?: readonly Difference[];
   /** Count as changes of the file, except in a field that was changed or a record that was deleted here. */
   impliedDifferences?: readonly Difference[];
 }
 
 /** Each change and conflict leads from `ours` to `theirs`: accepting it takes the file's side. */
-export interface MergePlan extends Omit<MergeInput, 'projection' | 'impliedDifferences'> {
+export interface MergePlan extends Omit<MergeInput, 'fileDifferences' | 'impliedDifferences'> {
   /** Made in the file only. */
   changes: Change[];
   /** An `added` conflict was deleted here and used in the file, and a `deleted` one the reverse. */
@@ -58,6 +63,26 @@ function groupFieldConflicts(models: ModelPair, differences: readonly Difference
     const suffix = assignment.kind === 'layout' ? '' : field;
     return { ...assignment, key: `conflict ${assignment.key} ${suffix}` };
   });
+}
+
+/** A new section folder takes its members along, because they were only moved to follow it. */
+function groupChanges(
+  models: ModelPair,
+  additions: readonly Change[],
+  fields: readonly Difference[],
+): Change[] {
+  const sectionAdditions = new Map(
+    additions
+      .filter(({ subject }) => models.after.folders.get(subject.id)?.section)
+      .map((addition): [string | undefined, Change] => [addition.subject.id, addition]),
+  );
+  const ownFields = fields.filter((difference) => {
+    const member = difference.field === 'folderId' && getComparedRecord(models.after, difference);
+    const addition = member && 'folderId' in member && sectionAdditions.get(member.folderId);
+    if (addition) addition.differences.push(difference);
+    return !addition;
+  });
+  return [...additions, ...groupFieldChanges(models, ownFields)];
 }
 
 function isNeeded(change: Change, log: EditLog): boolean {
@@ -95,7 +120,7 @@ function planThreeWay(
   );
 
   return {
-    changes: [...additions, ...groupFieldChanges(models, fields), ...deletions],
+    changes: [...groupChanges(models, additions, fields), ...deletions],
     conflicts: [
       ...restorations,
       ...groupFieldConflicts(models, contestedFields),
@@ -122,7 +147,7 @@ function planTwoWay(
     incoming.addedIds.has(id),
   );
   return {
-    changes: [...groupDependents(models.after, additions), ...groupFieldChanges(models, fields)],
+    changes: groupChanges(models, groupDependents(models.after, additions), fields),
     conflicts: groupFieldConflicts(models, contestedFields),
   };
 }
@@ -132,23 +157,21 @@ export function planMerge({
   ours,
   theirs,
   base,
-  projection = base ?? ours,
+  takesFileOrder = base !== undefined,
+  fileDifferences = findDifferences(base ?? ours, theirs),
   impliedDifferences = [],
 }: MergeInput): MergePlan {
   const models = { before: ours, after: theirs };
   const localDifferences = base ? findDifferences(base, ours) : [];
   const local = createEditLog(ours, localDifferences);
   const incomingDifferences = [
-    ...findDifferences(projection, theirs),
+    ...fileDifferences,
     ...impliedDifferences.filter(
       (difference) => !local.hasChanged(difference) && !local.deletedIds.has(difference.id),
     ),
   ];
-  const differences = findDifferences(
-    ours,
-    theirs,
-    new Set(incomingDifferences.map(({ id }) => id)),
-  );
+  const comparedIds = new Set(incomingDifferences.map(({ id }) => id));
+  const differences = findDifferences(ours, theirs, { comparedIds });
   const incoming = createEditLog(theirs, incomingDifferences);
   const { changes, conflicts } = base
     ? planThreeWay(models, differences, local, incoming)
@@ -157,6 +180,7 @@ export function planMerge({
     ours,
     theirs,
     base,
+    takesFileOrder,
     changes: sortChanges(changes),
     conflicts: sortChanges(conflicts),
     localChangeCount: groupDifferences({ before: base ?? ours, after: ours }, localDifferences)

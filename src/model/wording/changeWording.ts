@@ -42,6 +42,9 @@ function countRecords(differences: readonly Difference[], isMatch: (item: Differ
 
 /** "3 shapes moved, 1 connector rerouted". */
 function describeLayout(differences: readonly Difference[]): string {
+  const restackedCount = countRecords(differences, ({ field }) => field === 'connectionStacking');
+  if (restackedCount > 0)
+    return `Order of the connectors changed in ${formatCount(restackedCount, 'view')}`;
   const phrases = LAYOUT_PHRASES.flatMap(([noun, verb, isMatch]) => {
     const count = countRecords(differences, ({ field = '' }) => isMatch(field));
     return count > 0 ? `${formatCount(count, noun)} ${verb}` : [];
@@ -56,6 +59,8 @@ function describeAdditionOrDeletion(model: Model, { kind, subject, differences }
   const isAdded = kind === 'added';
   const item = model.nodes.get(subject.id) ?? model.connections.get(subject.id);
   if (item) return `${isAdded ? 'Added to' : 'Removed from'} ${model.views.get(item.viewId)?.name}`;
+  const memberCount = countRecords(differences, ({ field }) => field === 'folderId');
+  if (memberCount > 0) return `New folder, with ${formatCount(memberCount, 'item')}`;
   const noun = RECORD_NOUNS[subject.table];
   if (noun) return isAdded ? `New ${noun}` : `Deleted ${noun}`;
   const verb = isAdded ? 'Added' : 'Deleted';

@@ -27,6 +27,7 @@ const FIELD_LABELS: Partial<Record<Field, string>> = {
   colorAggregation: 'Colour of containers',
   referencedViewId: 'Linked view',
   elementId: 'Element',
+  propertyOrder: 'Order of the properties',
   viewOrder: 'Order of the views',
 };
 

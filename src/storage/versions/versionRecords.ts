@@ -12,12 +12,13 @@ import { ignoreDamage } from '../validation/damage';
 import { parseRecord, type StoredRecordRow } from '../validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from '../validation/recordValidators';
 import type { LoadedTables } from '../validation/repairReferences';
+import { listOrderRuns, sortByOrderRuns } from './recordOrder';
 
 // A row of version_records belongs to every version from its start_sequence up to, and excluding,
 // its end_sequence. A record that does not change is therefore stored once.
 
 export interface VersionRow extends StoredRecordRow {
-  tableName: TableName | 'canvas';
+  tableName: TableName | 'canvas' | 'order';
 }
 
 /** The rows that only the earlier of two versions holds, and those that only the later one holds. */
@@ -74,6 +75,7 @@ export async function writeVersionRecords(
   await writeTable(connection, key, 'canvas', [{ ...model.canvas, id: key.canvasId }]);
   for (const table of TABLE_NAMES)
     await writeTable(connection, key, table, [...model[table].values()]);
+  await writeTable(connection, key, 'order', listOrderRuns(model));
 }
 
 export function deleteUnusedVersionRecords(
@@ -89,17 +91,21 @@ export function deleteUnusedVersionRecords(
   );
 }
 
-/** In the order in which the records were first stored, which an export follows. */
-export function readVersionRows(
+/** In the order of the version's tables. A version without order rows has the order of first storage. */
+export async function readVersionRows(
   connection: SqlConnection,
   { canvasId, sequence }: VersionKey,
 ): Promise<VersionRow[]> {
-  return connection.getRows(
+  const rows = await connection.getRows<VersionRow>(
     `SELECT table_name AS tableName, id, data FROM version_records AS stored
      WHERE canvas_id = ?1 AND start_sequence <= ?2 AND (end_sequence IS NULL OR end_sequence > ?2)
      ORDER BY (SELECT min(rowid) FROM version_records
                WHERE canvas_id = ?1 AND table_name = stored.table_name AND id = stored.id)`,
     [canvasId, sequence],
+  );
+  return sortByOrderRuns(
+    rows.filter(({ tableName }) => tableName !== 'order'),
+    rows.filter(({ tableName }) => tableName === 'order').map(({ data }) => data),
   );
 }
 

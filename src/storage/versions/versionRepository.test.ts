@@ -274,3 +274,18 @@ it('offers the import as a merge base after many exports', async () => {
 
   expect(bases.at(-1)).toEqual({ kind: 'import', model: original });
 });
+
+it('loads each version with its records in their own order', async () => {
+  const model = buildModelOfSize(100);
+  const reversed = { ...model, elements: new Map([...model.elements].reverse()) };
+  const versions = await openVersions(model);
+  await versions.save(model);
+  await versions.save(reversed);
+
+  const loaded = [await versions.load(1), await versions.load(2)];
+
+  expect(loaded.map(({ elements }) => [...elements.keys()])).toEqual([
+    [...model.elements.keys()],
+    [...reversed.elements.keys()],
+  ]);
+});

@@ -94,7 +94,7 @@ describe('an update', () => {
   it('keeps the local value of a conflict by default', async () => {
     const { getModel, pickUpdate } = await setUpCanvas();
 
-    (await pickUpdate()).applyChoices();
+    await (await pickUpdate()).applyChoices();
 
     expect(getOwner(getModel())).toBe('Finance IT');
   });
@@ -104,7 +104,7 @@ describe('an update', () => {
     const { review, applyChoices } = await pickUpdate();
 
     review.getState().setAccepted(review.getState().plan.conflicts, true);
-    applyChoices();
+    await applyChoices();
 
     expect(getOwner(getModel())).toBe('Shared services');
   });
@@ -112,7 +112,7 @@ describe('an update', () => {
   it('is one undo step', async () => {
     const { editor, getModel, pickUpdate } = await setUpCanvas();
     const before = getModel();
-    (await pickUpdate()).applyChoices();
+    await (await pickUpdate()).applyChoices();
 
     editor.getState().undo();
 
@@ -121,7 +121,7 @@ describe('an update', () => {
 
   it('is stored with a version before it and the next base', async () => {
     const { stores, services, canvasId, getModel, pickUpdate } = await setUpCanvas();
-    (await pickUpdate()).applyChoices();
+    await (await pickUpdate()).applyChoices();
     await stores.library.getState().saveAllCanvases();
 
     const restarted = (await createTestStores({ services })).stores;
@@ -138,7 +138,7 @@ describe('an update', () => {
     const { pickUpdate } = await setUpCanvas();
     const { review, applyChoices } = await pickUpdate();
     review.getState().setAccepted(review.getState().plan.changes.slice(0, 1), false);
-    applyChoices();
+    await applyChoices();
 
     const { plan } = (await pickUpdate()).review.getState();
 
@@ -147,7 +147,7 @@ describe('an update', () => {
 
   it('offers the changes again after Undo', async () => {
     const { editor, pickUpdate } = await setUpCanvas();
-    (await pickUpdate()).applyChoices();
+    await (await pickUpdate()).applyChoices();
     editor.getState().undo();
 
     expect((await pickUpdate()).review.getState().plan.changes).toHaveLength(4);
@@ -158,7 +158,10 @@ describe('an update', () => {
     const { applyChoices } = await pickUpdate();
     editor.getState().execute([{ type: 'createElement', id: 'late', elementType: 'Node' }]);
 
-    expect([applyChoices().code, applyChoices().code]).toEqual(['outdated', 'applied']);
+    expect([(await applyChoices()).code, (await applyChoices()).code]).toEqual([
+      'outdated',
+      'applied',
+    ]);
     expect(getModel().elements.has('late')).toBe(true);
   });
 
@@ -167,7 +170,7 @@ describe('an update', () => {
     const { applyChoices } = await pickUpdate();
     editor.getState().setAccess({ tier: 'free', isReadOnly: true });
 
-    expect(applyChoices()).toEqual({ code: 'rejected', rejection: { code: 'readOnly' } });
+    expect(await applyChoices()).toEqual({ code: 'rejected', rejection: { code: 'readOnly' } });
   });
 });
 

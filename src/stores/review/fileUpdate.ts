@@ -1,6 +1,6 @@
 import type { ImportedFile, ImportOptions } from '../../exchange/importModel';
 import type { BaseCandidate } from '../../exchange/merging/findBase';
-import { createMergeTask, prepareMerge } from '../../exchange/merging/prepareMerge';
+import { createMergeTask } from '../../exchange/merging/prepareMerge';
 import type { ImportReport } from '../../exchange/report';
 import { runTaskInSlices } from '../../layout/layoutTask';
 import type { Rejection } from '../../model/commands/rejection';
@@ -24,9 +24,9 @@ export interface FileUpdate {
   report: ImportReport;
   review: ReviewStore;
   /** Also lists the differences that an earlier update declined, or that were made here. */
-  compareWithoutBase(): void;
+  compareWithoutBase(): Promise<void>;
   /** Applies the accepted changes as one undo step, between a version before it and the next base. */
-  applyChoices(): UpdateOutcome;
+  applyChoices(): Promise<UpdateOutcome>;
 }
 
 export interface IncomingModel extends ImportedFile {
@@ -48,22 +48,22 @@ export async function startFileUpdate(
     model,
     origin: kind === 'export' || kind === 'merge' ? kind : 'import',
   }));
-  let prepared = await runTaskInSlices(
-    createMergeTask(editor.getState().model, file, candidates, options),
-  );
+  const prepare = () =>
+    runTaskInSlices(createMergeTask(editor.getState().model, file, candidates, options));
+  let prepared = await prepare();
   const review = createReviewStore(prepared.plan, editor.getState().activeViewId);
 
-  function prepareAgain(): void {
-    prepared = prepareMerge(editor.getState().model, file, candidates, options);
+  async function prepareAgain(): Promise<void> {
+    prepared = await prepare();
     review.getState().setPlan(prepared.plan);
   }
 
-  function applyChoices(): UpdateOutcome {
+  async function applyChoices(): Promise<UpdateOutcome> {
     const { model, isReadOnly, execute } = editor.getState();
     const { plan, getNextBase } = prepared;
     if (isReadOnly) return { code: 'rejected', rejection: { code: 'readOnly' } };
     if (model !== plan.ours) {
-      prepareAgain();
+      await prepareAgain();
       return { code: 'outdated' };
     }
 
@@ -89,7 +89,7 @@ export async function startFileUpdate(
     applyChoices,
     compareWithoutBase() {
       candidates = [];
-      prepareAgain();
+      return prepareAgain();
     },
   };
 }
