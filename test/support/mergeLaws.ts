@@ -169,7 +169,8 @@ function shuffleOrders(model: Model, seed: number): Model {
 /** Throws unless the imported `base`, updated from `file`, exports the same bytes as `file` in each format. */
 export function assertSameExport(base: Model, file): void {
   const { plan } = prepareMerge(base, file, [{ model: base, origin: 'import' }]);
-  const { model } = applyMerge(plan, plan.changes);
+  const content = applyMerge(plan, plan.changes).model;
+  const { model } = applyCommands(base, [{ type: 'replaceContent', content }], 'pro');
   for (const format of MODEL_FORMATS) {
     // Without the images, an Archi export is text and has no timestamp.
     const listLines = (source) =>

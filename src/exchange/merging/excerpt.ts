@@ -1,4 +1,5 @@
-import { getMemberSection } from '../../model/folders/folderSections';
+import { CANVAS_REFERENCE } from '../../model/comparison/differences';
+import { getMemberSection, type FolderMember } from '../../model/folders/folderSections';
 import { findTableName, getViewConnections, getViewNodes } from '../../model/queries/queries';
 import { getReferenceIds } from '../../model/queries/references';
 import {
@@ -35,18 +36,18 @@ function listGeneratedItemIds(model: Model): string[] {
 function listStructureIds(model: Model): string[] {
   const { canvas, folders, specializations, views, elements, relationships } = model;
   const sampleIds = new Map<string, string>();
-  for (const concepts of [elements, relationships]) {
-    concepts.forEach((concept, id) => {
-      const { folderId, specializationId } = concept;
-      if (folderId !== undefined || specializationId !== undefined)
-        sampleIds.set(`${getMemberSection(concept)} ${folderId} ${specializationId}`, id);
+  for (const members of [elements, relationships, views]) {
+    members.forEach((member: FolderMember & { specializationId?: string }) => {
+      const { id, folderId, specializationId } = member;
+      // An import lays out a view for a file that has none, so one view is always included.
+      if (folderId !== undefined || specializationId !== undefined || members === views)
+        sampleIds.set(`${getMemberSection(member)} ${folderId} ${specializationId}`, id);
     });
   }
   const otherItems = [...folders.values()].flatMap((folder) => folder.otherItems ?? []);
   return [
     ...folders.keys(),
     ...specializations.keys(),
-    ...views.keys(),
     ...listGeneratedItemIds(model),
     ...sampleIds.values(),
     ...listOrganizedIds([...canvas.organizations.flat(), ...otherItems]),
@@ -62,6 +63,8 @@ export function collectReferenceClosure(model: Model, startIds: readonly string[
     if (!record) continue;
     for (const referenceId of getReferenceIds(record)) ids.add(referenceId);
     if ('conceptId' in record && record.conceptId) ids.add(record.conceptId);
+    if ('additionalViewIds' in record)
+      record.additionalViewIds?.forEach((viewId) => ids.add(viewId));
   }
   return ids;
 }
@@ -85,7 +88,7 @@ interface ExcerptPlan {
   sampleIds: Set<string>;
 }
 
-/** One or more excerpts that together hold `sampleIds`. Each holds all views and folders. */
+/** One or more excerpts that together hold `sampleIds`. Each holds the canvas and all folders. */
 export function planExcerpts(model: Model, sampleIds: ReadonlySet<string>): ExcerptPlan[] {
   const structureIds = collectReferenceClosure(model, listStructureIds(model));
   const maxSize = structureIds.size + Math.max(EXCERPT_RECORD_COUNT, structureIds.size);
@@ -102,8 +105,12 @@ export function planExcerpts(model: Model, sampleIds: ReadonlySet<string>): Exce
       plans.push(plan);
     }
     plan.sampleIds.add(sampleId);
-    const startId = childIdsByParentId.get(sampleId) ?? sampleId;
-    for (const id of collectReferenceClosure(model, [startId])) plan.ids.add(id);
+    // The canvas stands for the order of the views too.
+    const startIds =
+      sampleId === CANVAS_REFERENCE.id
+        ? [...model.views.keys()]
+        : [childIdsByParentId.get(sampleId) ?? sampleId];
+    for (const id of collectReferenceClosure(model, startIds)) plan.ids.add(id);
   }
   return plans;
 }

@@ -1,16 +1,23 @@
 import { getDrawnType, getTypeDefaults } from '../../model/appearance/styleDefaults';
 import type { Difference } from '../../model/comparison/differences';
-import { findChangedFields } from '../../model/comparison/fields';
+import { findChangedFields, type Field } from '../../model/comparison/fields';
 import { collectReferencedIds } from '../../model/queries/references';
-import type { Model } from '../../model/records';
+import type { Model, ViewNode } from '../../model/records';
 
 interface ExportedModels {
   base: Model;
   /** The folders of `base` after an export to Archi's format and an import. */
   exportedFolders: Model['folders'];
   theirs: Model;
+  fileDifferences: readonly Difference[];
 }
 
+const DRAWN_TYPE_FIELDS: readonly (Field | undefined)[] = [
+  'type',
+  'kind',
+  'elementId',
+  'referencedViewId',
+];
 const MEMBER_TABLES = ['elements', 'relationships', 'views'] as const;
 
 /** Each style key whose default an Archi export writes out, with the key of that default. */
@@ -39,10 +46,17 @@ function findEditedFolders({ base, exportedFolders, theirs }: ExportedModels): D
 }
 
 /** A default depends on the node's children and element type, which the file may have changed. */
-function findOutdatedDefaults({ base, theirs }: ExportedModels): Difference[] {
+function findOutdatedDefaults({ base, theirs, fileDifferences }: ExportedModels): Difference[] {
   const baseParentIds = collectReferencedIds(base.nodes, ({ parentId }) => parentId);
   const theirParentIds = collectReferencedIds(theirs.nodes, ({ parentId }) => parentId);
-  return [...theirs.nodes.values()].flatMap((node) => {
+  const retypedIds = new Set(
+    fileDifferences.filter(({ field }) => DRAWN_TYPE_FIELDS.includes(field)).map(({ id }) => id),
+  );
+  const isAffected = ({ id, elementId = id }: ViewNode) =>
+    baseParentIds.has(id) !== theirParentIds.has(id) ||
+    retypedIds.has(id) ||
+    retypedIds.has(elementId);
+  return [...theirs.nodes.values()].filter(isAffected).flatMap((node) => {
     const baseNode = base.nodes.get(node.id);
     if (!baseNode) return [];
     const before = getTypeDefaults(getDrawnType(base, baseNode), baseParentIds.has(node.id));
@@ -69,13 +83,11 @@ function findOutdatedRoutes({ base, theirs }: ExportedModels): Difference[] {
     );
   }
 
-  return [...theirs.connections.values()].flatMap(({ id, sourceId, targetId }): Difference[] => {
-    const original = base.connections.get(id);
-    const hasAttachment = original?.sourceAttachment ?? original?.targetAttachment;
-    return hasAttachment && [sourceId, targetId].some(hasOtherBounds)
-      ? [{ table: 'connections', id, kind: 'changed', field: 'route' }]
-      : [];
-  });
+  return [...base.connections.values()]
+    .filter(({ sourceAttachment, targetAttachment }) => sourceAttachment ?? targetAttachment)
+    .flatMap(({ id }) => theirs.connections.get(id) ?? [])
+    .filter(({ sourceId, targetId }) => [sourceId, targetId].some(hasOtherBounds))
+    .map(({ id }) => ({ table: 'connections', id, kind: 'changed', field: 'route' }));
 }
 
 /**

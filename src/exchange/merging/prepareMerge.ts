@@ -56,7 +56,7 @@ export function* createMergeTask(
         0.9,
       );
   const impliedDifferences = isArchiExport
-    ? findImpliedDifferences({ base: reference, exportedFolders, theirs })
+    ? findImpliedDifferences({ base: reference, exportedFolders, theirs, fileDifferences })
     : [];
   // Another format, or a CSV file, lists the records in an order that nobody chose.
   const takesFileOrder =

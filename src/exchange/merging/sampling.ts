@@ -31,7 +31,7 @@ function getStyleKey({ before, after }: ModelPair, id: string, hasChildren: bool
 }
 
 function getFolderKey({ before, after }: ModelPair, { table, id }: Difference): SampleKey {
-  if (table !== 'elements' && table !== 'relationships') return undefined;
+  if (table !== 'elements' && table !== 'relationships' && table !== 'views') return undefined;
   const previous = before[table].get(id);
   return (
     previous &&

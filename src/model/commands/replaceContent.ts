@@ -1,60 +1,114 @@
 import { isSameValue } from '../comparison/isSameValue';
-import { findDanglingReferences } from '../queries/integrity';
-import { getTable, TABLE_NAMES, type Model, type RecordsByTable, type TableName } from '../records';
+import { ORDERED_TABLES } from '../comparison/ordering';
+import { findTableName } from '../queries/queries';
+import { getReferenceIds } from '../queries/references';
+import {
+  getTable,
+  mapTables,
+  TABLE_NAMES,
+  type Model,
+  type RecordsByTable,
+  type TableName,
+} from '../records';
 import { addImages, type Draft, type DraftTable } from './draft';
 import { validateNewElements } from './elementCommands';
 import type { Rejection } from './rejection';
 import { keepSavedTables } from './tableCommands';
 import { rejectMissingRecord, type CommandHandler } from './validation';
 
-function findDuplicateId(content: Model): string | undefined {
-  const ids = new Set<string>();
-  for (const table of TABLE_NAMES) {
-    for (const id of content[table].keys()) {
-      if (ids.has(id)) return id;
-      ids.add(id);
-    }
-  }
-  return undefined;
+/** The tables whose records have a reference that must resolve. */
+const REFERRING_TABLES = ['relationships', 'nodes', 'connections', 'folders'] as const;
+
+interface Replacement<Item> {
+  added: Item[];
+  changed: Item[];
+  removedIds: string[];
 }
 
-function validateContent(draft: Draft, content: Model): Rejection | undefined {
+type Replacements = { [Table in TableName]: Replacement<RecordsByTable[Table]> };
+
+function getDraftTable<Table extends TableName>(draft: Draft, table: Table) {
+  const tables: { [Name in TableName]: DraftTable<RecordsByTable[Name]> } = draft;
+  return tables[table];
+}
+
+/** What turns the tables of `draft` into those of `content`. */
+export function findReplacements(draft: Draft, content: Model): Replacements {
+  return mapTables<Replacements>(<Table extends TableName>(table: Table) => {
+    const draftTable = getDraftTable(draft, table);
+    const records = getTable(content, table);
+    const replacement: Replacement<RecordsByTable[Table]> = {
+      added: [],
+      changed: [],
+      removedIds: [],
+    };
+    for (const record of records.values()) {
+      const previous = draftTable.get(record.id);
+      if (!previous) replacement.added.push(record);
+      else if (previous !== record && !isSameValue(previous, record))
+        replacement.changed.push(record);
+    }
+    if (draftTable.size + replacement.added.length > records.size)
+      replacement.removedIds = [...draftTable.getIds()].filter((id) => !records.has(id));
+    return replacement as Replacements[Table];
+  });
+}
+
+/** Validates nothing. */
+export function applyReplacements(draft: Draft, replacements: Replacements): void {
+  function replaceTable<Table extends TableName>(table: Table): void {
+    const { added, changed, removedIds }: Replacement<RecordsByTable[Table]> = replacements[table];
+    const draftTable = getDraftTable(draft, table);
+    for (const record of [...changed, ...added]) draftTable.put(record);
+    for (const id of removedIds) draftTable.remove(id);
+  }
+  TABLE_NAMES.forEach(replaceTable);
+}
+
+/** The draft is sound, so only a new or changed record, or one that referred to a removed one, can dangle. */
+function findMissingId(draft: Draft, content: Model, replacements: Replacements) {
+  const removedIds = TABLE_NAMES.flatMap((table) => replacements[table].removedIds);
+  return REFERRING_TABLES.flatMap((table) => [
+    ...replacements[table].added,
+    ...replacements[table].changed,
+    ...removedIds
+      .flatMap<{ id: string }>((id) => draft[table].findReferrers(id))
+      .flatMap(({ id }) => content[table].get(id) ?? []),
+  ])
+    .flatMap(getReferenceIds)
+    .find((id) => !findTableName(content, id));
+}
+
+function validateContent(
+  draft: Draft,
+  content: Model,
+  replacements: Replacements,
+): Rejection | undefined {
   if (content.views.size === 0) return { code: 'lastView' };
-  const duplicateId = findDuplicateId(content);
-  if (duplicateId !== undefined) return { code: 'duplicateId', recordId: duplicateId };
-  const [dangling] = findDanglingReferences(content);
-  if (dangling) return rejectMissingRecord(dangling.missingId);
-  const newElements = [...content.elements.values()].filter(({ id }) => !draft.elements.get(id));
+  const duplicate = TABLE_NAMES.flatMap<{ id: string }>((table) => replacements[table].added).find(
+    ({ id }) => TABLE_NAMES.filter((table) => content[table].has(id)).length > 1,
+  );
+  if (duplicate) return { code: 'duplicateId', recordId: duplicate.id };
+  const missingId = findMissingId(draft, content, replacements);
+  if (missingId !== undefined) return rejectMissingRecord(missingId);
   return validateNewElements(
     draft,
-    newElements.map(({ type }) => type),
+    replacements.elements.added.map(({ type }) => type),
   );
-}
-
-function replaceTable<Table extends TableName>(draft: Draft, content: Model, table: Table): void {
-  const tables: { [Name in TableName]: DraftTable<RecordsByTable[Name]> } = draft;
-  const draftTable = tables[table];
-  const records = getTable(content, table);
-  draftTable.order = [...records.keys()];
-  records.forEach((record, id) => {
-    if (!isSameValue(draftTable.get(id), record)) draftTable.put(record);
-  });
-  if (draftTable.size === records.size) return;
-  for (const id of draftTable.getIds()) {
-    if (!records.has(id)) draftTable.remove(id);
-  }
 }
 
 /** The rules for texts and relationships bind new content, which a version or a file is not. The tier's still apply. */
 export const replaceContent: CommandHandler<'replaceContent'> = (draft, { content }) => {
-  const rejection = validateContent(draft, content);
+  const replacements = findReplacements(draft, content);
+  const rejection = validateContent(draft, content, replacements);
   if (rejection) return rejection;
 
   // No comparison lists the category colours, so they stay as they are.
   const { id, categoryColors = content.canvas.categoryColors } = draft.canvas;
   const canvas = keepSavedTables({ ...content.canvas, id, categoryColors }, draft.canvas);
   if (!isSameValue(draft.canvas, canvas)) draft.canvas = canvas;
-  for (const table of TABLE_NAMES) replaceTable(draft, content, table);
+  applyReplacements(draft, replacements);
+  for (const table of ORDERED_TABLES) draft[table].order = [...content[table].keys()];
   addImages(draft, [...content.images.values()]);
   draft.topZIndexes.clear();
 };

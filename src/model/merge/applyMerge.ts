@@ -1,9 +1,11 @@
 import { applyCommands } from '../commands/applyCommands';
-import type { Command } from '../commands/command';
+import { deleteRecords } from '../commands/deleteRecords';
+import { createDraft, getDraftDiff } from '../commands/draft';
+import { applyReplacements, findReplacements } from '../commands/replaceContent';
 import { filterByKind, type Change } from '../comparison/changes';
 import { getComparedRecord, type Difference } from '../comparison/differences';
 import { copyField } from '../comparison/fields';
-import { compareModels } from '../history/diff';
+import { applyDiff, compareModels } from '../history/diff';
 import { findInvalidatedIds, isRelationshipInvalid } from '../history/invalidRelationships';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
@@ -61,8 +63,13 @@ function keepOneView(ours: Model, changes: readonly Change[]): readonly Change[]
   return isViewLeft ? changes : changes.filter((change) => change !== deletions[0]);
 }
 
-function applyCommand(model: Model, command: Command): Model {
-  return applyCommands(model, [command], 'pro').model;
+/** `result` without `deletedIds` and their dependents, in tables that share the storage and indexes of `ours`. */
+function commitResult(ours: Model, result: WorkingModel, deletedIds: readonly string[]): Model {
+  const { canvas, images } = result;
+  const draft = createDraft({ ...ours, canvas }, 'pro');
+  applyReplacements(draft, findReplacements(draft, result));
+  deleteRecords(draft, { ids: deletedIds });
+  return { ...applyDiff(ours, getDraftDiff(ours, draft)), images };
 }
 
 /** A relationship that is invalid on one side already is kept as it is, like any imported one. */
@@ -70,7 +77,8 @@ function convertInvalidated(model: Model, { ours, theirs }: Sides): MergeResult 
   const ids = findInvalidatedIds(ours, model, compareModels(ours, model)).filter(
     (id) => !isRelationshipInvalid(theirs, id),
   );
-  return { model: applyCommand(model, { type: 'convertToAssociations', ids }), convertedIds: ids };
+  const converted = applyCommands(model, [{ type: 'convertToAssociations', ids }], 'pro');
+  return { model: converted.model, convertedIds: ids };
 }
 
 /** `ours` with the changes. Its references all resolve, but a relationship's type may have become invalid. */
@@ -99,8 +107,8 @@ export function combineChanges(sides: Sides, changes: readonly Change[]): Model 
     ...matchConnectionEnds(result),
     ...additions.filter((addition) => isOrphaned(result, addition)).map(({ id }) => id),
   ];
-  const ordered = sides.takesFileOrder ? takeRecordOrder(result, theirs) : result;
-  return applyCommand(ordered, { type: 'deleteRecords', ids });
+  const model = commitResult(ours, result, ids);
+  return sides.takesFileOrder ? takeRecordOrder(model, theirs) : model;
 }
 
 /** `ours` with the accepted changes and conflicts. The result is sound, whichever are accepted. */

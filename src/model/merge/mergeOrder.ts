@@ -1,5 +1,6 @@
 import { getComparedRecord, type RecordReference } from '../comparison/differences';
 import { getProperties } from '../comparison/fields';
+import { isSameValue } from '../comparison/isSameValue';
 import { compareZIndexes, listPropertyKeys, ORDERED_TABLES } from '../comparison/ordering';
 import { getSortedViews, getViewConnections, getViewNodes } from '../queries/queries';
 import { appendToGroup } from '../queries/references';
@@ -164,7 +165,7 @@ function sortLike(records: ReadonlyMap<string, ModelRecord>, ids: Iterable<strin
     if (record) sorted.set(id, record);
   }
   if (sorted.size < records.size) records.forEach((record, id) => sorted.set(id, record));
-  return sorted;
+  return isSameValue([...sorted.keys()], [...records.keys()]) ? records : sorted;
 }
 
 /** `model` with its records in the order of `theirs`, and then those that `theirs` lacks. */

@@ -23,10 +23,11 @@ export interface WorkingModel extends MutableTables, Pick<Model, 'images'> {
 export function createWorkingModel(model: Model): WorkingModel {
   return {
     ...model,
-    ...mapTables<MutableTables>(
-      <Table extends TableName>(table: Table) =>
-        new Map(getTable(model, table)) as MutableTables[Table],
-    ),
+    ...mapTables<MutableTables>(<Table extends TableName>(table: Table) => {
+      const records = new Map<string, RecordsByTable[Table]>();
+      for (const record of getTable(model, table).values()) records.set(record.id, record);
+      return records as MutableTables[Table];
+    }),
   };
 }
 
