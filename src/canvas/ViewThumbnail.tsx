@@ -4,7 +4,7 @@ import { Image, PixelRatio, View } from 'react-native';
 
 import type { Model } from '../model/records';
 import { useColors } from '../theme/theme';
-import { getDrawnShapes, renderThumbnailUri } from './drawing/viewImages';
+import { getThumbnailShapes, renderThumbnailUri } from './drawing/viewImages';
 import { useDrawingKit } from './DrawingFontsProvider';
 import type { Shape } from './scene/shapes';
 
@@ -18,7 +18,7 @@ interface ViewThumbnailProps {
 
 /** Keeps its identity while edits leave the view's appearance unchanged. */
 function useViewShapes(model: Model | null, viewId: string): readonly Shape[] {
-  const latestShapes = useMemo(() => (model ? getDrawnShapes(model, viewId) : []), [model, viewId]);
+  const latestShapes = useMemo(() => (model ? getThumbnailShapes(model, viewId) : []), [model, viewId]);
   const [shapes, setShapes] = useState(latestShapes);
   if (!isDeepEqual(shapes, latestShapes)) setShapes(latestShapes);
   return shapes;

@@ -3,8 +3,8 @@ import { drawShape } from '../canvas/drawing/drawShape';
 import { createLegendDrawing } from '../canvas/drawing/legendDrawing';
 import type { PortableDrawing } from '../canvas/drawing/painter';
 import { getDrawnShapes } from '../canvas/drawing/viewImages';
-import { getExtent } from '../canvas/scene/shapes';
-import { expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../geometry/bounds';
+import { getExtent, type Shape } from '../canvas/scene/shapes';
+import { EMPTY_BOUNDS, expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../geometry/bounds';
 import { getHeatMap } from '../analysis/heatMaps/heatMap';
 import type { Model } from '../model/records';
 import { LIGHT_COLORS, type ThemeColors } from '../theme/colors';
@@ -31,19 +31,25 @@ export function createShapesDrawing(
   };
 }
 
-/** A whole view with a margin, and its colour legend on the right. An empty view is only the margin. */
-export function createViewDrawing(model: Model, viewId: string): PortableDrawing {
-  const shapes = createShapesDrawing(model, viewId);
-  const content = shapes?.bounds ?? { x: 0, y: 0, width: 0, height: 0 };
-  const legend = shapes && getHeatMap(model, viewId)?.legend;
+/** The margin around the `shapes` of a view, and its colour legend on the right. */
+export function createViewSurround(model: Model, viewId: string, shapes: readonly Shape[]): PortableDrawing {
+  const content = getUnionBounds(shapes.map(getExtent)) ?? EMPTY_BOUNDS;
+  const legend = shapes.length > 0 ? getHeatMap(model, viewId)?.legend : undefined;
   const legendDrawing =
     legend && createLegendDrawing(legend, { x: content.x + content.width, y: content.y + MARGIN });
   const union = getUnionBounds([content, legendDrawing?.bounds ?? content]) ?? content;
+  return { bounds: expandBounds(union, MARGIN), draw: (painter) => legendDrawing?.draw(painter) };
+}
+
+/** A whole view with its surround. An empty view is only the margin. */
+export function createViewDrawing(model: Model, viewId: string): PortableDrawing {
+  const shapes = getDrawnShapes(model, viewId);
+  const surround = createViewSurround(model, viewId, shapes);
   return {
-    bounds: expandBounds(union, MARGIN),
+    bounds: surround.bounds,
     draw(painter) {
-      shapes?.draw(painter);
-      legendDrawing?.draw(painter);
+      for (const shape of shapes) drawShape(painter, shape);
+      surround.draw(painter);
     },
   };
 }

@@ -2,14 +2,17 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { ScreenCapture } from '../canvas/canvasContract';
 import type { Drawing, DrawingKit } from '../canvas/drawing/drawingKit';
+import { drawShape } from '../canvas/drawing/drawShape';
 import { createScreenLegendDrawing } from '../canvas/drawing/legendDrawing';
 import { getMinFontSize, MIN_LABEL_SCALE, skipSmallText } from '../canvas/drawing/legibleText';
 import type { TextStyle } from '../canvas/drawing/painter';
+import { buildDrawnShapes } from '../canvas/drawing/viewImages';
 import { expandBounds } from '../geometry/bounds';
+import { runSubtask, type LayoutTask } from '../layout/layoutTask';
 import type { Model } from '../model/records';
 import type { ThemeColors } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
-import { createViewDrawing, PAPER_COLORS } from './paper';
+import { createViewSurround, PAPER_COLORS } from './paper';
 import type { ViewTitle } from './viewTitle';
 
 /** The texture size that every supported GPU, and so every receiving app, can display. */
@@ -57,16 +60,13 @@ function addHeading(content: Drawing, { title, subtitle }: ViewTitle): Drawing {
   };
 }
 
-function renderOpaquePng(kit: DrawingKit, content: Drawing, colors: ThemeColors, scale: number) {
-  const { bounds } = content;
-  const drawing: Drawing = {
-    bounds,
-    draw(painter, canvas) {
-      painter.drawRectangle(expandBounds(bounds, 1 / scale), 0, { fill: colors.canvasBackground });
-      content.draw(skipSmallText(painter, getMinFontSize(scale)), canvas);
-    },
-  };
-  return kit.renderImage(drawing, colors, scale, (image) => image.encodeToBytes());
+/** A surface that shows `content` on the canvas's background. */
+function startOpaqueImage(kit: DrawingKit, content: Drawing, colors: ThemeColors, scale: number) {
+  const { painter: fullPainter, canvas, finish } = kit.createSurface(content.bounds, colors, scale);
+  const painter = skipSmallText(fullPainter, getMinFontSize(scale));
+  painter.drawRectangle(expandBounds(content.bounds, 1 / scale), 0, { fill: colors.canvasBackground });
+  content.draw(painter, canvas);
+  return { painter, finishPng: () => finish((image) => image.encodeToBytes()) };
 }
 
 export interface ViewImage {
@@ -75,19 +75,25 @@ export interface ViewImage {
   hasLabels: boolean;
 }
 
-/** A PNG of the whole view and its legend on white paper. */
-export function renderViewImage(
+/** A PNG of the whole view and its legend on white paper. Only the final encoding cannot pause. */
+export function* renderViewImage(
   kit: DrawingKit,
   model: Model,
   viewId: string,
   heading?: ViewTitle,
-): ViewImage {
-  const content = createViewDrawing(model, viewId);
+): LayoutTask<ViewImage> {
+  const shapes = yield* runSubtask(buildDrawnShapes(model, viewId), 0, 0.5);
+  yield 0.5;
+  const content = createViewSurround(model, viewId, shapes);
   const drawing = heading ? addHeading(content, heading) : content;
   const { width, height } = drawing.bounds;
   const scale = Math.min(MAX_SCALE, MAX_IMAGE_SIDE / Math.max(width, height));
-  const png = renderOpaquePng(kit, drawing, PAPER_COLORS, scale);
-  return { png, hasLabels: scale >= MIN_LABEL_SCALE };
+  const { painter, finishPng } = startOpaqueImage(kit, drawing, PAPER_COLORS, scale);
+  for (const [index, shape] of shapes.entries()) {
+    yield 0.5 + (0.5 * index) / shapes.length;
+    drawShape(painter, shape);
+  }
+  return { png: finishPng(), hasLabels: scale >= MIN_LABEL_SCALE };
 }
 
 function createCaptureDrawing(kit: DrawingKit, image: SkImage, capture: ScreenCapture): Drawing {
@@ -126,7 +132,7 @@ export function renderScreenImage(
   if (!image) throw new TypeError(`capture.png (${capture.png.length} bytes) is not an image`);
   try {
     const drawing = addHeading(createCaptureDrawing(kit, image, capture), heading);
-    return renderOpaquePng(kit, drawing, colors, image.width() / capture.surfaceWidth);
+    return startOpaqueImage(kit, drawing, colors, image.width() / capture.surfaceWidth).finishPng();
   } finally {
     image.dispose();
   }

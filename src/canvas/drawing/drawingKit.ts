@@ -22,13 +22,23 @@ export interface Drawing {
   draw(painter: Painter, canvas: SkCanvas): void;
 }
 
+/** A bitmap that is drawn on the CPU, so that it needs no graphics context. */
+export interface ImageSurface {
+  painter: Painter;
+  canvas: SkCanvas;
+  /** Also disposes of the surface. */
+  finish<Result>(encode: (image: SkImage) => Result): Result;
+}
+
 export interface DrawingKit {
   api: SkiaApi;
   /** Data URIs of small images that many components show. */
   imageUris: Cache<string>;
   /** The caller disposes of the picture. */
   recordPicture(drawing: Drawing, colors: ThemeColors): SkPicture;
-  /** Renders on the CPU, so it needs no graphics context. `scale` is pixels per unit. */
+  /** `scale` is pixels per unit. */
+  createSurface(bounds: Bounds, colors: ThemeColors, scale: number): ImageSurface;
+  /** Draws on a new surface, and finishes it. */
   renderImage<Result>(
     drawing: Drawing,
     colors: ThemeColors,
@@ -54,6 +64,28 @@ export function createDrawingKit(api: SkiaApi, fontFiles: FontFiles): DrawingKit
   const recordCanvas = createRecorderPool(Skia);
   const createPainter = createPainterFactory(api, registerFonts(api, fontFiles), recordCanvas);
 
+  function createSurface(bounds: Bounds, colors: ThemeColors, scale: number): ImageSurface {
+    const width = Math.max(1, Math.round(bounds.width * scale));
+    const height = Math.max(1, Math.round(bounds.height * scale));
+    const surface = Skia.Surface.Make(width, height);
+    if (!surface) throw new RangeError(`cannot allocate a surface of ${width} x ${height} pixels`);
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('transparent'));
+    canvas.scale(scale, scale);
+    canvas.translate(-bounds.x, -bounds.y);
+    return {
+      painter: createPainter(canvas, colors),
+      canvas,
+      finish(encode) {
+        const image = surface.makeImageSnapshot();
+        const result = encode(image);
+        image.dispose();
+        surface.dispose();
+        return result;
+      },
+    };
+  }
+
   return {
     api,
     imageUris: createCache(MAX_CACHED_IMAGE_COUNT),
@@ -61,22 +93,12 @@ export function createDrawingKit(api: SkiaApi, fontFiles: FontFiles): DrawingKit
     recordPicture: ({ bounds, draw }, colors) =>
       recordCanvas(bounds, (canvas) => draw(createPainter(canvas, colors), canvas)),
 
+    createSurface,
+
     renderImage({ bounds, draw }, colors, scale, encode) {
-      const width = Math.max(1, Math.round(bounds.width * scale));
-      const height = Math.max(1, Math.round(bounds.height * scale));
-      const surface = Skia.Surface.Make(width, height);
-      if (!surface)
-        throw new RangeError(`cannot allocate a surface of ${width} x ${height} pixels`);
-      const canvas = surface.getCanvas();
-      canvas.clear(Skia.Color('transparent'));
-      canvas.scale(scale, scale);
-      canvas.translate(-bounds.x, -bounds.y);
-      draw(createPainter(canvas, colors), canvas);
-      const image = surface.makeImageSnapshot();
-      const result = encode(image);
-      image.dispose();
-      surface.dispose();
-      return result;
+      const { painter, canvas, finish } = createSurface(bounds, colors, scale);
+      draw(painter, canvas);
+      return finish(encode);
     },
   };
 }

@@ -19,7 +19,7 @@ import { alignToTiles, createTileCache } from './tileCache';
 /** Surface points that are recorded beyond each edge, so the UI thread can pan ahead of this one. */
 const OVERSCAN = 160;
 /** With the tile that exceeds it and the rest of the frame, a task stays under 50 ms. */
-export const TILE_BUDGET_MS = 25;
+export const TILE_BUDGET_MS = 20;
 
 export interface FrameRecorder {
   /**

@@ -4,6 +4,7 @@ import { loadHeadlessDrawingKit } from '../../../dev/headlessDrawingKit';
 import { A_CENTER, buildCanvasModel } from '../../../test/support/canvasHarness';
 import { buildModel } from '../../../test/support/modelBuilder';
 import { containsBounds, type Bounds } from '../../geometry/bounds';
+import { runTask } from '../../layout/layoutTask';
 import { FIGURES } from '../../model/appearance/style';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
@@ -63,7 +64,7 @@ function measureLabel(label: string, overrides?: Partial<NodeShape>): Bounds | u
 }
 
 function renderSharedImage(model: Model): Buffer {
-  return Buffer.from(renderViewImage(kit, model, getFirstView(model).id).png);
+  return Buffer.from(runTask(renderViewImage(kit, model, getFirstView(model).id)).png);
 }
 
 it.each(['CRM', 'Customer Relationship Management System', 'W'.repeat(120), 'word '.repeat(24)])(
@@ -249,7 +250,7 @@ it.each([
   [13_000, false],
 ])('reports for a shared view of %d units that hasLabels is %s', (x, hasLabels) => {
   const model = buildModel({ elements: { A: 'Node', B: { type: 'Node', x, y: 0 } } });
-  expect(renderViewImage(kit, model, getFirstView(model).id).hasLabels).toBe(hasLabels);
+  expect(runTask(renderViewImage(kit, model, getFirstView(model).id)).hasLabels).toBe(hasLabels);
 });
 
 describe('marks', () => {

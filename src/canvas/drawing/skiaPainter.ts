@@ -12,7 +12,7 @@ import type { Point } from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import { createCache } from './cache';
 import { createImageDecoder } from './imageDecoder';
-import { alignText, type Appearance, type Gradient, type Painter } from './painter';
+import { alignText, type Appearance, type Gradient, type Painter, type Stroke } from './painter';
 import { drawPictureAt, type RecordCanvas } from './pictures';
 import type { SkiaApi } from './skiaApi';
 import { createTextFitter } from './textFitter';
@@ -42,6 +42,7 @@ export function createPainterFactory(
   strokePaint.setStyle(PaintStyle.Stroke);
   strokePaint.setStrokeCap(StrokeCap.Round);
   strokePaint.setStrokeJoin(StrokeJoin.Round);
+  let currentStroke: Stroke | undefined;
 
   const getColor = (color: string) => skiaColors.getOrCreate(color, () => Skia.Color(color));
   const getDash = (dash: readonly number[]) =>
@@ -57,6 +58,16 @@ export function createPainterFactory(
     return path;
   }
 
+  /** Each setter is a native call, and successive strokes are mostly alike. */
+  function getStrokePaint(stroke: Stroke): SkPaint {
+    if (stroke.color !== currentStroke?.color) strokePaint.setColor(getColor(stroke.color));
+    if (stroke.width !== currentStroke?.width) strokePaint.setStrokeWidth(stroke.width);
+    if (stroke.dash !== currentStroke?.dash)
+      strokePaint.setPathEffect(stroke.dash ? getDash(stroke.dash) : null);
+    currentStroke = stroke;
+    return strokePaint;
+  }
+
   function applyPaints({ fill, stroke }: Appearance, draw: (paint: SkPaint) => void): void {
     if (typeof fill === 'object') {
       gradientPaint.setShader(getShader(fill));
@@ -65,17 +76,12 @@ export function createPainterFactory(
       fillPaint.setColor(getColor(fill));
       draw(fillPaint);
     }
-    if (stroke) {
-      strokePaint.setColor(getColor(stroke.color));
-      strokePaint.setStrokeWidth(stroke.width);
-      strokePaint.setPathEffect(stroke.dash ? getDash(stroke.dash) : null);
-      draw(strokePaint);
-    }
+    if (stroke) draw(getStrokePaint(stroke));
   }
 
   return (canvas, colors) => {
     function drawPoints(points: readonly Point[], isClosed: boolean, appearance: Appearance) {
-      const path = Skia.Path.Polygon([...points], isClosed);
+      const path = Skia.Path.Polygon(points.slice(), isClosed);
       applyPaints(appearance, (paint) => canvas.drawPath(path, paint));
       path.dispose();
     }
@@ -88,7 +94,14 @@ export function createPainterFactory(
         ),
       drawCircle: ({ x, y }, radius, appearance) =>
         applyPaints(appearance, (paint) => canvas.drawCircle(x, y, radius, paint)),
-      drawPolyline: (points, stroke) => drawPoints(points, false, { stroke }),
+      drawPolyline(points, stroke) {
+        const start = points[0];
+        const end = points[1];
+        // Most routes are one segment, which needs no path object.
+        if (points.length === 2 && start && end)
+          canvas.drawLine(start.x, start.y, end.x, end.y, getStrokePaint(stroke));
+        else drawPoints(points, false, { stroke });
+      },
       drawPolygon: (points, appearance) => drawPoints(points, true, appearance),
 
       drawSvgPath(pathData, origin, scale, appearance) {

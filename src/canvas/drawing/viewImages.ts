@@ -1,23 +1,65 @@
+import { getHeatMap } from '../../analysis/heatMaps/heatMap';
 import { expandBounds, getCenter, getUnionBounds, type Size } from '../../geometry/bounds';
+import { runTask, type LayoutTask } from '../../layout/layoutTask';
+import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import type { ThemeColors } from '../../theme/colors';
-import { buildViewShapes } from '../scene/scene';
-import { compareStacking, isDrawn, type Shape } from '../scene/shapes';
+import { createNodeShape } from '../scene/nodeShape';
+import { openScene } from '../scene/openScene';
+import { createScene } from '../scene/scene';
+import { compareStacking, isContainerShape, isDrawn, type NodeShape, type Shape } from '../scene/shapes';
 import type { Drawing, DrawingKit } from './drawingKit';
 import { drawShape } from './drawShape';
 import { getMinFontSize, skipSmallText } from './legibleText';
 import type { Painter } from './painter';
+import { getNodeStyle } from './styles/nodeStyles';
 
 const MAX_THUMBNAIL_ZOOM = 0.6;
+/** The thumbnail of a view with more shapes shows only its nodes. */
+const MAX_THUMBNAIL_SHAPE_COUNT = 600;
+/** Below this many pixels per unit, a default node is under 4 pixels high and only its colour shows. */
+const MIN_FIGURE_SCALE = 1 / 16;
 
-/** From bottom to top. */
+/** The drawn shapes of a view, from bottom to top. It pauses after each shape and each label. */
+export function* buildDrawnShapes(model: Model, viewId: string): LayoutTask<Shape[]> {
+  const scene = createScene(model, viewId);
+  for (const id of scene.shapes.listIds()) {
+    scene.requestShape(id);
+    yield 0;
+  }
+  while (scene.hasPendingLabels) {
+    scene.placeLabels(1);
+    yield 0.5;
+  }
+  return scene.listShapes().filter(isDrawn).sort(compareStacking);
+}
+
 export function getDrawnShapes(model: Model, viewId: string): Shape[] {
-  return [...buildViewShapes(model, viewId).values()].filter(isDrawn).sort(compareStacking);
+  return runTask(buildDrawnShapes(model, viewId));
+}
+
+/** From bottom to top. Only a small view has its connection labels. */
+export function getThumbnailShapes(model: Model, viewId: string): Shape[] {
+  const nodes = getViewNodes(model, viewId);
+  if (nodes.length + getViewConnections(model, viewId).length <= MAX_THUMBNAIL_SHAPE_COUNT)
+    return openScene(model, viewId).listShapes(0).filter(isDrawn).sort(compareStacking);
+  const heatMap = getHeatMap(model, viewId);
+  return nodes.map((node) => createNodeShape(model, node, heatMap)).sort(compareStacking);
+}
+
+function drawBlock(painter: Painter, shape: NodeShape): void {
+  const { fill, stroke } = getNodeStyle(shape, painter.colors);
+  const isContainer = isContainerShape(shape);
+  painter.drawRectangle(shape.bounds, 0, { fill: isContainer ? fill : (stroke?.color ?? fill) });
 }
 
 function drawShapes(painter: Painter, shapes: readonly Shape[], scale: number): void {
   const legiblePainter = skipSmallText(painter, getMinFontSize(scale));
-  for (const shape of shapes) drawShape(legiblePainter, shape);
+  const isTiny = scale < MIN_FIGURE_SCALE && shapes.length > MAX_THUMBNAIL_SHAPE_COUNT;
+  for (const shape of shapes) {
+    if (isTiny && shape.kind === 'node') drawBlock(painter, shape);
+    else drawShape(legiblePainter, shape);
+  }
 }
 
 export function renderImageUri(

@@ -1,7 +1,7 @@
-import { containsBounds, expandBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
+import { containsBounds, containsPoint, expandBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
 import type { RecordChange } from '../../model/history/diff';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
-import type { Model } from '../../model/records';
+import type { Model, ViewConnection } from '../../model/records';
 import type { ShapeIndex } from './shapeIndex';
 import type { Shape } from './shapes';
 
@@ -12,14 +12,11 @@ export function findContentBounds(
   shapes: ShapeIndex,
 ): Bounds | undefined {
   const nodeBounds = getUnionBounds(getViewNodes(model, viewId));
-  const parts = nodeBounds ? [nodeBounds] : [];
-  getViewConnections(model, viewId).forEach(({ id, joints }) => {
-    const jointBounds = joints.length > 0 ? getUnionBounds(joints) : undefined;
-    const hasOuterJoint = !!jointBounds && !(nodeBounds && containsBounds(nodeBounds, jointBounds));
-    const shape = hasOuterJoint ? shapes.get(id) : shapes.getBuiltShape(id);
-    if (shape) parts.push(shape.bounds);
-  });
-  return getUnionBounds(parts);
+  const hasOuterJoint = ({ joints }: ViewConnection) =>
+    joints.length > 0 && joints.some((joint) => !nodeBounds || !containsPoint(nodeBounds, joint));
+  const outerIds = getViewConnections(model, viewId).filter(hasOuterJoint).map(({ id }) => id);
+  const parts = [...outerIds, ...shapes.routedIds].flatMap((id) => shapes.get(id)?.bounds ?? []);
+  return getUnionBounds(parts.concat(nodeBounds ?? []));
 }
 
 /** False when the change lies strictly inside `content`, which then stays as it is. */

@@ -1,5 +1,6 @@
 import type { BBox } from 'rbush';
 
+import type { Bounds } from '../../geometry/bounds';
 import { getMaxLabelSide } from '../../layout/labels/labelSizes';
 import { ICON_NAME_SIZE, isIconSize } from '../../model/appearance/iconSize';
 import { getConnectionLabel } from '../../model/appearance/labels/itemLabels';
@@ -12,6 +13,7 @@ const LABEL_MARGIN = 14;
 /** An item of a view. Its box contains the extent of its shape, wherever its label is placed. */
 export interface ItemBox extends BBox {
   id: string;
+  record: ViewNode | ViewConnection;
   /** Built on first use. */
   shape: Shape | undefined;
   /** The extent of `shape`, computed on first use. */
@@ -19,7 +21,7 @@ export interface ItemBox extends BBox {
 }
 
 function createItemBox(
-  id: string,
+  record: ItemBox['record'],
   left: number,
   top: number,
   right: number,
@@ -31,7 +33,8 @@ function createItemBox(
     minY: top - margin,
     maxX: right + margin,
     maxY: bottom + margin,
-    id,
+    id: record.id,
+    record,
     shape: undefined,
     extent: undefined,
   };
@@ -42,25 +45,19 @@ function getConnectionMargin(label: string, style: ViewConnection['style']): num
 }
 
 export function createNodeBox(node: ViewNode): ItemBox {
-  const { id, x, y, width, height } = node;
+  const { x, y, width, height } = node;
   const margin = isIconSize(node) ? EXTENT_MARGIN + ICON_NAME_SIZE.width / 2 : EXTENT_MARGIN;
-  return createItemBox(id, x, y, x + width, y + height, margin);
+  return createItemBox(node, x, y, x + width, y + height, margin);
 }
 
-/**
- * A route between two nodes stays within the bounds of those and its joints. Undefined for any other
- * connection, whose box needs its shape.
- */
-export function createConnectionBox(model: Model, connection: ViewConnection): ItemBox | undefined {
-  const source = model.nodes.get(connection.sourceId);
-  const target = model.nodes.get(connection.targetId);
-  if (!source || !target || source === target) return undefined;
+/** A route between two different nodes stays within the bounds of those and its joints. */
+export function createConnectionBox(model: Model, connection: ViewConnection, source: Bounds, target: Bounds): ItemBox {
   const left = Math.min(source.x, target.x);
   const top = Math.min(source.y, target.y);
   const right = Math.max(source.x + source.width, target.x + target.width);
   const bottom = Math.max(source.y + source.height, target.y + target.height);
   const margin = getConnectionMargin(getConnectionLabel(model, connection), connection.style);
-  const box = createItemBox(connection.id, left, top, right, bottom, margin);
+  const box = createItemBox(connection, left, top, right, bottom, margin);
   connection.joints.forEach(({ x, y }) => {
     box.minX = Math.min(box.minX, x - margin);
     box.minY = Math.min(box.minY, y - margin);
@@ -70,8 +67,9 @@ export function createConnectionBox(model: Model, connection: ViewConnection): I
   return box;
 }
 
-export function createRoutedBox(shape: Shape): ItemBox {
+/** For any other connection, whose route must be known. */
+export function createRoutedBox(connection: ViewConnection, shape: Shape): ItemBox {
   const { x, y, width, height } = shape.bounds;
   const margin = getConnectionMargin(shape.label, shape.style);
-  return { ...createItemBox(shape.id, x, y, x + width, y + height, margin), shape };
+  return { ...createItemBox(connection, x, y, x + width, y + height, margin), shape };
 }

@@ -67,15 +67,22 @@ export class Scene implements ShapeSource {
 
   /** The same, from bottom to top. It requests the labels that can appear in `area`. */
   findShapes(area: Bounds): Shape[] {
-    const shapes = this.findUnsortedShapes(area);
-    this.labels.requestLabels(toIndexBox(area));
+    const box = toIndexBox(area);
+    const items = this.shapes.findItems(box);
+    const shapes = this.shapes.findShapes(box, items);
+    this.labels.requestLabels(items);
     return shapes.sort(compareStacking);
+  }
+
+  /** Builds the shape and requests its label. */
+  requestShape(id: string): void {
+    this.labels.requestLabels([{ shape: this.shapes.get(id) }]);
   }
 
   /** Every shape, with up to `maxLabelCount` labels placed. */
   listShapes(maxLabelCount = Infinity): Shape[] {
     const ids = this.shapes.listIds();
-    this.labels.requestAllLabels(ids);
+    for (const id of ids) this.requestShape(id);
     this.placeLabels(maxLabelCount);
     return ids.flatMap((id) => this.shapes.get(id) ?? []);
   }

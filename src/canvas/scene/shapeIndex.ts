@@ -22,6 +22,8 @@ export interface ShapeInputs {
 export class ShapeIndex {
   private readonly items = new Map<string, ItemBox>();
   private readonly grid = new BoxGrid<ItemBox>();
+  /** The connections that do not join two different nodes, and are built at once. */
+  readonly routedIds = new Set<string>();
 
   constructor(private readonly inputs: ShapeInputs) {}
 
@@ -46,16 +48,20 @@ export class ShapeIndex {
 
   addItems(nodes: readonly ViewNode[], connections: readonly ViewConnection[]): void {
     const { model } = this.inputs;
-    const unboundedConnections: ViewConnection[] = [];
+    const routedConnections: ViewConnection[] = [];
     nodes.forEach((node) => this.addItem(createNodeBox(node)));
     connections.forEach((connection) => {
-      const item = createConnectionBox(model, connection);
-      if (item) this.addItem(item);
-      else unboundedConnections.push(connection);
+      const source = this.items.get(connection.sourceId ?? '')?.record;
+      const target = this.items.get(connection.targetId ?? '')?.record;
+      if (source && target && source !== target && 'width' in source && 'width' in target)
+        this.addItem(createConnectionBox(model, connection, source, target));
+      else routedConnections.push(connection);
     });
-    for (const connection of orderByDependency(unboundedConnections)) {
+    for (const connection of orderByDependency(routedConnections)) {
       const shape = this.buildConnectionShape(connection);
-      if (shape) this.addItem(createRoutedBox(shape));
+      if (!shape) continue;
+      this.addItem(createRoutedBox(connection, shape));
+      this.routedIds.add(connection.id);
     }
   }
 
@@ -63,6 +69,7 @@ export class ShapeIndex {
     const item = this.items.get(id);
     if (item) this.grid.remove(item);
     this.items.delete(id);
+    this.routedIds.delete(id);
   }
 
   /** `shape` must differ from the item's current one only in the position or size of its label. */
@@ -78,10 +85,10 @@ export class ShapeIndex {
     return this.grid.search(box);
   }
 
-  /** The drawn shapes whose extent touches `box`. */
-  findShapes(box: BBox): Shape[] {
+  /** The drawn shapes of `items` whose extent touches `box`. */
+  findShapes(box: BBox, items = this.findItems(box)): Shape[] {
     const shapes: Shape[] = [];
-    this.grid.search(box).forEach((item) => {
+    items.forEach((item) => {
       const shape = this.getShape(item);
       if (!shape || !isDrawn(shape)) return;
       item.extent ??= toIndexBox(getExtent(shape));
@@ -96,20 +103,15 @@ export class ShapeIndex {
   }
 
   private getShape(item: ItemBox): Shape | undefined {
-    item.shape ??= this.buildShape(item.id);
+    const { record } = item;
+    item.shape ??= 'width' in record ? this.buildNodeShape(record) : this.buildConnectionShape(record);
     return item.shape;
   }
 
-  private buildShape(id: string): Shape | undefined {
-    const { model, heatMap } = this.inputs;
-    const node = model.nodes.get(id);
-    if (node) {
-      const shape = createNodeShape(model, node, heatMap);
-      shape.sharedFontSize = this.inputs.getSharedFontSize(shape);
-      return shape;
-    }
-    const connection = model.connections.get(id);
-    return connection && this.buildConnectionShape(connection);
+  private buildNodeShape(node: ViewNode): Shape {
+    const shape = createNodeShape(this.inputs.model, node, this.inputs.heatMap);
+    shape.sharedFontSize = this.inputs.getSharedFontSize(shape);
+    return shape;
   }
 
   private buildConnectionShape(connection: ViewConnection): Shape | undefined {

@@ -22,7 +22,7 @@ const MAX_OUTLIER_SHARE = 0.05;
 const CENTERED = { align: 'center', verticalAlign: 'middle' } as const;
 
 /** Of more siblings than this, a sample of about this many decides. */
-const MAX_SAMPLE_SIZE = 200;
+const MAX_SAMPLE_SIZE = 100;
 
 interface ViewSource {
   model: Model;

@@ -1,12 +1,15 @@
 import isDeepEqual from 'fast-deep-equal';
-import type { BBox } from 'rbush';
 
 import type { LabelPlacement } from '../../layout/labels/labelCandidates';
 import type { LabelLayoutItem } from '../../layout/labels/labelItems';
 import { LabelLayout } from '../../layout/labels/labelLayout';
+import type { ItemBox } from './itemBoxes';
 import { PENDING_PLACEMENT } from './labelPosition';
 import type { ShapeIndex } from './shapeIndex';
 import { isContainerShape, isDrawn, type Shape } from './shapes';
+
+/** Showing this many labels costs about as much as placing one. */
+const SHOWN_PER_PLACED_LABEL = 16;
 
 function toLayoutItem(shape: Shape | undefined): LabelLayoutItem | undefined {
   if (!shape || !isDrawn(shape)) return undefined;
@@ -38,19 +41,12 @@ export class ViewLabels {
     return this.shownPlacements.get(id) ?? PENDING_PLACEMENT;
   }
 
-  /** Queues the labels that are not placed and can appear in `box`. Their shapes must be built. */
-  requestLabels(box: BBox): void {
-    this.shapes.findItems(box).forEach(({ shape }) => {
+  /** Queues the labels that are not placed. The shapes of `items` must be built. */
+  requestLabels(items: readonly Pick<ItemBox, 'shape'>[]): void {
+    items.forEach(({ shape }) => {
       if (shape?.kind === 'connection' && shape.labelPlacement === PENDING_PLACEMENT)
         this.layout.requestLabel(shape.id);
     });
-  }
-
-  requestAllLabels(ids: readonly string[]): void {
-    for (const id of ids) {
-      const shape = this.shapes.get(id);
-      if (shape?.kind === 'connection' && shape.label) this.layout.requestLabel(id);
-    }
   }
 
   /** Call it after the shapes of `ids` have changed. */
@@ -59,20 +55,21 @@ export class ViewLabels {
     for (const id of ids) if (!this.shapes.get(id)?.label) this.shownPlacements.delete(id);
   }
 
-  /** Returns the shapes to replace, all at once when the queue is empty, so that each tile is recorded once. */
+  /** Returns the shapes to replace, and none before the queue is empty, so that a tile is recorded once. */
   placeLabels(maxLabelCount: number): Shape[] {
     for (const id of this.layout.placeLabels(maxLabelCount)) this.unshownIds.add(id);
     if (this.layout.hasQueuedLabels) return [];
     const replacements: Shape[] = [];
-    this.unshownIds.forEach((id) => {
+    for (const id of this.unshownIds) {
+      if (replacements.length >= maxLabelCount * SHOWN_PER_PLACED_LABEL) break;
+      this.unshownIds.delete(id);
       const shape = this.shapes.get(id);
       const labelPlacement = this.layout.getResult(id)?.placement;
-      if (shape?.kind !== 'connection' || !labelPlacement) return;
+      if (shape?.kind !== 'connection' || !labelPlacement) continue;
       this.shownPlacements.set(id, labelPlacement);
       if (!isDeepEqual(shape.labelPlacement, labelPlacement))
         replacements.push({ ...shape, labelPlacement });
-    });
-    this.unshownIds.clear();
+    }
     return replacements;
   }
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 
-import { getDrawnShapes, renderThumbnailUri } from '../../canvas/drawing/viewImages';
+import { getThumbnailShapes, renderThumbnailUri } from '../../canvas/drawing/viewImages';
 import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useStores } from '../../context/appContext';
 import { logError } from '../../logging/log';
@@ -40,7 +40,7 @@ function usePreview({ header, width, cache }: CanvasPreviewProps): Preview | und
 
     async function loadPreview(): Promise<Preview> {
       try {
-        const shapes = getDrawnShapes(
+        const shapes = getThumbnailShapes(
           await library.getState().loadPreview({ id, activeViewId }),
           activeViewId,
         );

@@ -4,6 +4,7 @@ import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useServices, useStores } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
 import type { Bounds } from '../../geometry/bounds';
+import { runTaskInSlices } from '../../layout/layoutTask';
 import { logError } from '../../logging/log';
 import { renderScreenImage, renderViewImage } from '../../publishing/pictures';
 import { createViewPage } from '../../publishing/report/viewPage';
@@ -63,7 +64,7 @@ export function useCanvasSharing(): (job: SharingJob, anchor?: Bounds) => Promis
         return capture && shareFile('png', renderScreenImage(kit, capture, heading, colors));
       }
       case 'shareView': {
-        const { png, hasLabels } = renderViewImage(kit, model, activeViewId, heading);
+        const { png, hasLabels } = await runTaskInSlices(renderViewImage(kit, model, activeViewId, heading));
         if (!hasLabels) showToast(NO_LABELS_TOAST);
         return shareFile('png', png);
       }
