@@ -18,7 +18,10 @@ interface ViewThumbnailProps {
 
 /** Keeps its identity while edits leave the view's appearance unchanged. */
 function useViewShapes(model: Model | null, viewId: string): readonly Shape[] {
-  const latestShapes = useMemo(() => (model ? getThumbnailShapes(model, viewId) : []), [model, viewId]);
+  const latestShapes = useMemo(
+    () => (model ? getThumbnailShapes(model, viewId) : []),
+    [model, viewId],
+  );
   const [shapes, setShapes] = useState(latestShapes);
   if (!isDeepEqual(shapes, latestShapes)) setShapes(latestShapes);
   return shapes;

@@ -4,7 +4,13 @@ import { createLegendDrawing } from '../canvas/drawing/legendDrawing';
 import type { PortableDrawing } from '../canvas/drawing/painter';
 import { getDrawnShapes } from '../canvas/drawing/viewImages';
 import { getExtent, type Shape } from '../canvas/scene/shapes';
-import { EMPTY_BOUNDS, expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../geometry/bounds';
+import {
+  EMPTY_BOUNDS,
+  expandBounds,
+  getUnionBounds,
+  isOverlapping,
+  type Bounds,
+} from '../geometry/bounds';
 import { getHeatMap } from '../analysis/heatMaps/heatMap';
 import type { Model } from '../model/records';
 import { LIGHT_COLORS, type ThemeColors } from '../theme/colors';
@@ -32,7 +38,11 @@ export function createShapesDrawing(
 }
 
 /** The margin around the `shapes` of a view, and its colour legend on the right. */
-export function createViewSurround(model: Model, viewId: string, shapes: readonly Shape[]): PortableDrawing {
+export function createViewSurround(
+  model: Model,
+  viewId: string,
+  shapes: readonly Shape[],
+): PortableDrawing {
   const content = getUnionBounds(shapes.map(getExtent)) ?? EMPTY_BOUNDS;
   const legend = shapes.length > 0 ? getHeatMap(model, viewId)?.legend : undefined;
   const legendDrawing =

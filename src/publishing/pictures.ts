@@ -64,7 +64,9 @@ function addHeading(content: Drawing, { title, subtitle }: ViewTitle): Drawing {
 function startOpaqueImage(kit: DrawingKit, content: Drawing, colors: ThemeColors, scale: number) {
   const { painter: fullPainter, canvas, finish } = kit.createSurface(content.bounds, colors, scale);
   const painter = skipSmallText(fullPainter, getMinFontSize(scale));
-  painter.drawRectangle(expandBounds(content.bounds, 1 / scale), 0, { fill: colors.canvasBackground });
+  painter.drawRectangle(expandBounds(content.bounds, 1 / scale), 0, {
+    fill: colors.canvasBackground,
+  });
   content.draw(painter, canvas);
   return { painter, finishPng: () => finish((image) => image.encodeToBytes()) };
 }

@@ -7,7 +7,13 @@ import type { ThemeColors } from '../../theme/colors';
 import { createNodeShape } from '../scene/nodeShape';
 import { openScene } from '../scene/openScene';
 import { createScene } from '../scene/scene';
-import { compareStacking, isContainerShape, isDrawn, type NodeShape, type Shape } from '../scene/shapes';
+import {
+  compareStacking,
+  isContainerShape,
+  isDrawn,
+  type NodeShape,
+  type Shape,
+} from '../scene/shapes';
 import type { Drawing, DrawingKit } from './drawingKit';
 import { drawShape } from './drawShape';
 import { getMinFontSize, skipSmallText } from './legibleText';

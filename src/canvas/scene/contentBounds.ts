@@ -1,4 +1,10 @@
-import { containsBounds, containsPoint, expandBounds, getUnionBounds, type Bounds } from '../../geometry/bounds';
+import {
+  containsBounds,
+  containsPoint,
+  expandBounds,
+  getUnionBounds,
+  type Bounds,
+} from '../../geometry/bounds';
 import type { RecordChange } from '../../model/history/diff';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, ViewConnection } from '../../model/records';
@@ -14,7 +20,9 @@ export function findContentBounds(
   const nodeBounds = getUnionBounds(getViewNodes(model, viewId));
   const hasOuterJoint = ({ joints }: ViewConnection) =>
     joints.length > 0 && joints.some((joint) => !nodeBounds || !containsPoint(nodeBounds, joint));
-  const outerIds = getViewConnections(model, viewId).filter(hasOuterJoint).map(({ id }) => id);
+  const outerIds = getViewConnections(model, viewId)
+    .filter(hasOuterJoint)
+    .map(({ id }) => id);
   const parts = [...outerIds, ...shapes.routedIds].flatMap((id) => shapes.get(id)?.bounds ?? []);
   return getUnionBounds(parts.concat(nodeBounds ?? []));
 }

@@ -51,7 +51,12 @@ export function createNodeBox(node: ViewNode): ItemBox {
 }
 
 /** A route between two different nodes stays within the bounds of those and its joints. */
-export function createConnectionBox(model: Model, connection: ViewConnection, source: Bounds, target: Bounds): ItemBox {
+export function createConnectionBox(
+  model: Model,
+  connection: ViewConnection,
+  source: Bounds,
+  target: Bounds,
+): ItemBox {
   const left = Math.min(source.x, target.x);
   const top = Math.min(source.y, target.y);
   const right = Math.max(source.x + source.width, target.x + target.width);

@@ -104,7 +104,8 @@ export class ShapeIndex {
 
   private getShape(item: ItemBox): Shape | undefined {
     const { record } = item;
-    item.shape ??= 'width' in record ? this.buildNodeShape(record) : this.buildConnectionShape(record);
+    item.shape ??=
+      'width' in record ? this.buildNodeShape(record) : this.buildConnectionShape(record);
     return item.shape;
   }
 

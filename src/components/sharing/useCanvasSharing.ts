@@ -64,7 +64,9 @@ export function useCanvasSharing(): (job: SharingJob, anchor?: Bounds) => Promis
         return capture && shareFile('png', renderScreenImage(kit, capture, heading, colors));
       }
       case 'shareView': {
-        const { png, hasLabels } = await runTaskInSlices(renderViewImage(kit, model, activeViewId, heading));
+        const { png, hasLabels } = await runTaskInSlices(
+          renderViewImage(kit, model, activeViewId, heading),
+        );
         if (!hasLabels) showToast(NO_LABELS_TOAST);
         return shareFile('png', png);
       }
