@@ -68,7 +68,7 @@ function printImpact(model: Model, id: string): void {
   if (!model.elements.has(id))
     throw new RangeError(`--impact must be the id of an element, got "${id}"`);
   const { entries } = traceImpact(model, id, DEFAULT_IMPACT_RULE);
-  printJson([...entries.values()].map(({ elementId, depth }) => ({ elementId, depth })));
+  printJson(entries.map(({ elementId, depth }) => ({ elementId, depth })));
 }
 
 /** Throws a RefusalError for a file that the app refuses. */

@@ -1,3 +1,4 @@
+import { isFollowed, listImpactLinks } from '../analysis/impact/impactLinks';
 import { describeImpact, getImpactTitle } from '../analysis/impact/impactWording';
 import type { Impact } from '../analysis/impact/traceImpact';
 import type { Style } from '../model/appearance/style';
@@ -23,7 +24,7 @@ const SUBJECT_STYLE: Style = {
 /** Marks the subject, and joins with a plain line the elements that only a nesting relates. */
 function buildAnnotationCommands(model: Model, viewId: string, impact: Impact): Command[] {
   const nodeIds = new Map(getViewNodes(model, viewId).map(({ id, elementId }) => [elementId, id]));
-  const lineCommands = [...impact.entries.values()].flatMap(({ link }): Command[] => {
+  const lineCommands = listImpactLinks(impact).flatMap((link): Command[] => {
     const endIds = [nodeIds.get(link.fromId), nodeIds.get(link.toId)];
     const [sourceId, targetId] = impact.rule.direction === 'affects' ? endIds : endIds.reverse();
     if (link.relationships.length > 0 || !sourceId || !targetId) return [];
@@ -54,8 +55,8 @@ export function* buildImpactView(
   addCommands([{ type: 'createView', id: viewId, fields }]);
   const conceptIds = [
     impact.subjectId,
-    ...impact.entries.keys(),
-    ...impact.links.flatMap(({ relationships }) => relationships.map(({ id }) => id)),
+    ...impact.entries.map(({ elementId }) => elementId),
+    ...[...model.relationships.values()].filter((relationship) => isFollowed(impact, relationship)).map(({ id }) => id),
   ];
   addCommands(
     buildPlacementCommands(edited, viewId, conceptIds).filter(

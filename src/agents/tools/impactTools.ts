@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import type { ImpactLink } from '../../analysis/impact/impactLinks';
+import { getImpactPath, listImpactLinks, type ImpactLink } from '../../analysis/impact/impactLinks';
 import {
   DEFAULT_IMPACT_RULE,
   DEPENDENCY_KINDS,
   IMPACT_DIRECTIONS,
 } from '../../analysis/impact/impactRule';
 import { describeImpact, formatLinkSentence } from '../../analysis/impact/impactWording';
-import { getImpactPath, traceImpact, type Impact } from '../../analysis/impact/traceImpact';
+import { traceImpact, type Impact } from '../../analysis/impact/traceImpact';
 import { buildImpactView } from '../../layout/impactView';
 import { runTaskInSlices } from '../../layout/layoutTask';
 import { createId } from '../../model/ids';
@@ -41,11 +41,11 @@ function traceRequestedImpact(model: Model, request: z.output<typeof IMPACT_SCHE
 function formatLink(model: Model, impact: Impact, link: ImpactLink): string {
   const element = formatElement(model, resolveElement(model, link.toId));
   const reason = quoteText(formatLinkSentence(model, impact, link), MAX_SENTENCE_LENGTH);
-  return `step ${impact.entries.get(link.toId)?.depth}: ${element}, because ${reason}`;
+  return `step ${impact.findEntry(link.toId)?.depth}: ${element}, because ${reason}`;
 }
 
 function listEntries(model: Model, impact: Impact): string[] {
-  return [...impact.entries.values()].map(({ link }) => formatLink(model, impact, link));
+  return listImpactLinks(impact).map((link) => formatLink(model, impact, link));
 }
 
 export const traceImpactTool = defineTool({
@@ -79,7 +79,7 @@ export const createImpactViewTool = defineTool({
   schema: IMPACT_SCHEMA,
   async run(request, { batch, signal, maxResultLength }) {
     const impact = traceRequestedImpact(batch.model, request);
-    if (impact.entries.size === 0) throw new ToolError(describeImpact(impact));
+    if (impact.entries.length === 0) throw new ToolError(describeImpact(impact));
     const viewId = createId();
     const task = buildImpactView(batch.model, viewId, impact);
     const commands = await runTaskInSlices(task, { signal });

@@ -1,11 +1,6 @@
-import {
-  getAttachedRelationships,
-  getChildNodes,
-  getElementNodes,
-} from '../../model/queries/queries';
-import type { Model, Relationship, ViewNode } from '../../model/records';
-import { isJunctionType } from '../../notation/elementTypes';
-import { isFollowedFrom, type ImpactRule } from './impactRule';
+import type { Relationship } from '../../model/records';
+import { isFollowedFrom } from './impactRule';
+import type { Impact, ImpactEntry } from './traceImpact';
 
 /** One step of an impact, between two elements. */
 export interface ImpactLink {
@@ -15,57 +10,37 @@ export interface ImpactLink {
   relationships: readonly Relationship[];
 }
 
-function getOtherEndId({ sourceId, targetId }: Relationship, endId: string): string {
-  return sourceId === endId ? targetId : sourceId;
-}
-
-function findRelationshipLinks(model: Model, fromId: string, rule: ImpactRule): ImpactLink[] {
-  const links: ImpactLink[] = [];
-  const origins = [{ id: fromId, path: [] as Relationship[] }];
-  for (const { id, path } of origins) {
-    for (const relationship of getAttachedRelationships(model, id)) {
-      if (!isFollowedFrom(relationship, id, rule)) continue;
-      const end = model.elements.get(getOtherEndId(relationship, id));
-      if (!end || end.id === fromId) continue;
-      const relationships = path.concat(relationship);
-      if (!isJunctionType(end.type)) links.push({ fromId, toId: end.id, relationships });
-      else if (!origins.some((origin) => origin.id === end.id))
-        origins.push({ id: end.id, path: relationships });
-    }
+/** The last step of the shortest path to `entry`. */
+export function getImpactLink(entry: ImpactEntry): ImpactLink {
+  const relationships: Relationship[] = [];
+  let current = entry;
+  while (current.previous && (current === entry || current.isJunction)) {
+    if (current.relationship) relationships.unshift(current.relationship);
+    current = current.previous;
   }
-  return links;
+  return { fromId: current.elementId, toId: entry.elementId, relationships };
 }
 
-/** The nearest elements that are drawn inside `node`, or around it. Visual groups are passed through. */
-function findNestingNeighborIds(model: Model, node: ViewNode, rule: ImpactRule): string[] {
-  const parent = node.parentId === undefined ? undefined : model.nodes.get(node.parentId);
-  const parents = parent ? [parent] : [];
-  const neighbors = rule.direction === 'affects' ? getChildNodes(model, node.id) : parents;
-  return neighbors.flatMap(
-    (neighbor) => neighbor.elementId ?? findNestingNeighborIds(model, neighbor, rule),
+/** The last step to each element, the nearest first. */
+export function listImpactLinks(impact: Impact): ImpactLink[] {
+  return impact.entries.map(getImpactLink);
+}
+
+/** The steps from the subject to `elementId`, or none when the impact does not reach it. */
+export function getImpactPath(impact: Impact, elementId: string): ImpactLink[] {
+  const path: ImpactLink[] = [];
+  for (let entry = impact.findEntry(elementId); entry?.previous; entry = entry.previous)
+    if (!entry.isJunction) path.unshift(getImpactLink(entry));
+  return path;
+}
+
+/** Whether the impact passes over `relationship`, on a shortest path or beside one. */
+export function isFollowed(impact: Impact, relationship: Relationship): boolean {
+  const source = impact.findEntry(relationship.sourceId);
+  const target = impact.findEntry(relationship.targetId);
+  if (!source || !target || source === target) return false;
+  return [source, target].some(
+    ({ elementId, depth }) =>
+      depth !== impact.rule.maxDepth && isFollowedFrom(relationship, elementId, impact.rule),
   );
-}
-
-/** An element that is drawn inside another counts as its part, unless a relationship joins them. */
-function findNestingLinks(model: Model, fromId: string, rule: ImpactRule): ImpactLink[] {
-  const links: ImpactLink[] = [];
-  for (const node of getElementNodes(model, fromId)) {
-    for (const toId of findNestingNeighborIds(model, node, rule)) {
-      const type = model.elements.get(toId)?.type;
-      const isRelated = getAttachedRelationships(model, toId).some(
-        (relationship) => getOtherEndId(relationship, toId) === fromId,
-      );
-      if (type && !isJunctionType(type) && toId !== fromId && !isRelated)
-        links.push({ fromId, toId, relationships: [] });
-    }
-  }
-  return links;
-}
-
-/** The steps that `rule` takes from the element `fromId`. */
-export function findImpactLinks(model: Model, fromId: string, rule: ImpactRule): ImpactLink[] {
-  const links = findRelationshipLinks(model, fromId, rule);
-  return rule.kinds.includes('structure')
-    ? links.concat(findNestingLinks(model, fromId, rule))
-    : links;
 }

@@ -33,19 +33,28 @@ const KINDS_BY_TYPE: Record<RelationshipType, DependencyKind | undefined> = {
   association: undefined,
 };
 
+/** Undefined for a relationship that no impact follows. */
+export function getDependencyKind({ type }: Relationship): DependencyKind | undefined {
+  return KINDS_BY_TYPE[type];
+}
+
 /**
- * Whether `rule` follows `relationship` away from its end `endId`. An effect passes from source to
- * target, but from an object to its reader. An access of no stated type can be a read or a write.
+ * An effect passes forward, from source to target, but from an object back to its reader. An access
+ * of no stated type can be a read or a write.
  */
+export function getEffectDirection({ type, accessType }: Relationship) {
+  if (type !== 'access' || accessType === 'write') return 'forward';
+  return accessType === 'read' ? 'backward' : 'both';
+}
+
+/** Whether `rule` follows `relationship` away from its end `endId`. */
 export function isFollowedFrom(
   relationship: Relationship,
   endId: string,
   rule: ImpactRule,
 ): boolean {
-  const { type, accessType, sourceId } = relationship;
-  const kind = KINDS_BY_TYPE[type];
+  const kind = getDependencyKind(relationship);
   if (!kind || !rule.kinds.includes(kind)) return false;
-  const isEffectFromSource = (sourceId === endId) === (rule.direction === 'affects');
-  if (type !== 'access') return isEffectFromSource;
-  return accessType !== (isEffectFromSource ? 'read' : 'write');
+  const isForward = (relationship.sourceId === endId) === (rule.direction === 'affects');
+  return getEffectDirection(relationship) !== (isForward ? 'backward' : 'forward');
 }

@@ -26,9 +26,9 @@ export function getImpactTitle(model: Model, { subjectId, rule }: Impact): strin
 /** "5 elements are affected". */
 export function formatImpactCount({ entries, rule }: Impact): string {
   const participle = rule.direction === 'affects' ? 'affected' : 'needed';
-  return entries.size === 0
+  return entries.length === 0
     ? `Nothing is ${participle}`
-    : `${formatCount(entries.size, 'element is', 'elements are')} ${participle}`;
+    : `${formatCount(entries.length, 'element is', 'elements are')} ${participle}`;
 }
 
 /** The verb phrase whose subject is the end `endId` of `link`. */

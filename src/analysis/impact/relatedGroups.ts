@@ -3,9 +3,10 @@ import { getAttachedRelationships } from '../../model/queries/queries';
 import { appendToGroup } from '../../model/queries/references';
 import type { Model } from '../../model/records';
 import { formatRowPhrase, getRelationshipPhrase } from '../../model/wording/wording';
-import { findImpactLinks } from './impactLinks';
+import { listImpactLinks } from './impactLinks';
 import { DEFAULT_IMPACT_RULE, IMPACT_DIRECTIONS } from './impactRule';
 import { DIRECTION_LABELS } from './impactWording';
+import { traceImpact } from './traceImpact';
 
 /** Neighbors that can be added to a view together. */
 export interface RelatedGroup {
@@ -25,8 +26,8 @@ export function groupRelatedElements(
   };
 
   const byDirection = IMPACT_DIRECTIONS.flatMap((direction) => {
-    const rule = { ...DEFAULT_IMPACT_RULE, direction };
-    const links = elementIds.flatMap((id) => findImpactLinks(model, id, rule));
+    const rule = { ...DEFAULT_IMPACT_RULE, direction, maxDepth: 1 };
+    const links = elementIds.flatMap((id) => listImpactLinks(traceImpact(model, id, rule)));
     // The junctions on a link come along, or its relationships could not be drawn.
     const endIds = links.flatMap(({ toId, relationships }) => [
       toId,

@@ -1,9 +1,10 @@
 import { applyOrThrow, buildModel, nestNode } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../../model/queries/queries';
+import { getImpactLink, getImpactPath, isFollowed } from './impactLinks';
 import { DEFAULT_IMPACT_RULE } from './impactRule';
 import { formatLinkReason, formatLinkSentence } from './impactWording';
 import { groupRelatedElements } from './relatedGroups';
-import { getImpactPath, traceImpact } from './traceImpact';
+import { traceImpact } from './traceImpact';
 
 const CHAIN = buildModel({
   elements: {
@@ -23,7 +24,7 @@ const CHAIN = buildModel({
 
 function getDepths(model, subjectId, rule = {}) {
   const { entries } = traceImpact(model, subjectId, { ...DEFAULT_IMPACT_RULE, ...rule });
-  return Object.fromEntries([...entries].map(([id, { depth }]) => [id, depth]));
+  return Object.fromEntries(entries.map(({ elementId, depth }) => [elementId, depth]));
 }
 
 function buildAccessModel(accessType) {
@@ -65,7 +66,7 @@ it.each([
   );
 });
 
-it('passes through a junction without listing or counting it', () => {
+describe('a junction', () => {
   const model = buildModel({
     elements: { A: 'Node', J: 'AndJunction', B: 'Node', C: 'Node' },
     relationships: [
@@ -75,7 +76,43 @@ it('passes through a junction without listing or counting it', () => {
     ],
   });
 
-  expect(getDepths(model, 'A')).toEqual({ B: 1, C: 1 });
+  it('is neither listed nor counted', () => {
+    expect(getDepths(model, 'A')).toEqual({ B: 1, C: 1 });
+  });
+
+  it('makes one step of the relationships on its two sides', () => {
+    const [link] = getImpactPath(traceImpact(model, 'A', DEFAULT_IMPACT_RULE), 'C');
+
+    expect([link.fromId, ...link.relationships.map(({ id }) => id)]).toEqual(['A', 'A-serving-J', 'J-serving-C']);
+  });
+});
+
+it.each([
+  [undefined, ['A-serving-B', 'A-serving-C', 'B-serving-C']],
+  [1, ['A-serving-B', 'A-serving-C']],
+])('with maxDepth %s, passes over %j', (maxDepth, expectedIds) => {
+  const model = buildModel({
+    elements: { A: 'Node', B: 'Node', C: 'Node' },
+    relationships: [
+      ['A', 'serving', 'B'],
+      ['A', 'serving', 'C'],
+      ['B', 'serving', 'C'],
+      ['A', 'flow', 'B'],
+    ],
+  });
+  const impact = traceImpact(model, 'A', { ...DEFAULT_IMPACT_RULE, maxDepth });
+
+  const followed = [...model.relationships.values()].filter((item) => isFollowed(impact, item));
+
+  expect(followed.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it('follows an edit of the relationships', () => {
+  getDepths(CHAIN, 'Billing');
+
+  const edited = applyOrThrow(CHAIN, [{ type: 'deleteRecords', ids: ['Invoicing-serving-Shipping'] }]);
+
+  expect(getDepths(edited, 'Billing')).toEqual({ Invoicing: 1 });
 });
 
 it('ends at a cycle without listing the subject', () => {
@@ -90,12 +127,27 @@ it('ends at a cycle without listing the subject', () => {
   expect(getDepths(model, 'A')).toEqual({ B: 1 });
 });
 
+it('keeps the impact in a model that was edited since', () => {
+  getDepths(CHAIN, 'Billing');
+
+  applyOrThrow(CHAIN, [{ type: 'deleteRecords', ids: ['Invoicing-serving-Shipping'] }]);
+
+  expect(getDepths(CHAIN, 'Billing')).toEqual({ Invoicing: 1, Shipping: 2 });
+});
+
 describe('nesting', () => {
   const elements = { Host: 'Node', Part: 'SystemSoftware' } as const;
   const model = nestNode(buildModel({ elements }), 'Part-node', 'Host-node');
 
   it('counts an unrelated inner element as a part', () => {
     expect(getDepths(model, 'Host')).toEqual({ Part: 1 });
+  });
+
+  it('follows an edit of the nesting', () => {
+    const unnested = buildModel({ elements });
+    getDepths(unnested, 'Host');
+
+    expect(getDepths(nestNode(unnested, 'Part-node', 'Host-node'), 'Host')).toEqual({ Part: 1 });
   });
 
   it('makes the part need its container', () => {
@@ -122,7 +174,7 @@ describe('wording', () => {
   });
 
   it('gives the last step as the reason', () => {
-    const { link } = impact.entries.get('Shipping');
+    const link = getImpactLink(impact.findEntry('Shipping'));
 
     expect(formatLinkReason(CHAIN, impact, link)).toBe('Served by Invoicing');
   });

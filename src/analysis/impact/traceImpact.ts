@@ -1,46 +1,84 @@
-import type { Model } from '../../model/records';
-import { findImpactLinks, type ImpactLink } from './impactLinks';
+import { defineTableIndex } from '../../model/collections/tableIndex';
+import type { Element, Model, Relationship } from '../../model/records';
+import { isJunctionType } from '../../notation/elementTypes';
+import { ensureIndex, getDependencyGraph, type DependencyEdge } from './dependencyGraph';
 import type { ImpactRule } from './impactRule';
+import { areRelated, getNestings } from './nestings';
 
+/** An element that the search reached, and the end of a shortest path to it. */
 export interface ImpactEntry {
   elementId: string;
-  /** The number of steps from the subject. */
+  /** In the dependency graph. */
+  index: number;
+  /** The number of steps from the subject. A junction has the depth of the element before it. */
   depth: number;
-  /** The last step of a shortest path. */
-  link: ImpactLink;
+  isJunction: boolean;
+  /** Undefined for the subject. */
+  previous?: ImpactEntry;
+  /** From `previous`. Undefined for a nesting. */
+  relationship?: Relationship;
 }
 
 export interface Impact {
   subjectId: string;
   rule: ImpactRule;
-  /** By element id, the nearest first. It holds neither the subject nor a junction. */
-  entries: ReadonlyMap<string, ImpactEntry>;
-  /** Every step that was followed, also those beside the shortest paths. */
-  links: readonly ImpactLink[];
+  /** The nearest first. It holds neither the subject nor a junction. */
+  entries: readonly ImpactEntry[];
+  /** Also finds the subject, and a junction that was passed. */
+  findEntry(elementId: string | undefined): ImpactEntry | undefined;
 }
 
-/** What the element `subjectId` affects, or needs. */
+const JUNCTION_KEY = 'junction';
+const getJunctionIndex = defineTableIndex<Element>(({ type }) =>
+  isJunctionType(type) ? [JUNCTION_KEY] : [],
+);
+
+/** What the element `subjectId` affects, or needs. The search is breadth first. */
 export function traceImpact(model: Model, subjectId: string, rule: ImpactRule): Impact {
-  const entries = new Map<string, ImpactEntry>();
-  const links: ImpactLink[] = [];
-  const queue = [{ elementId: subjectId, depth: 0 }];
-  for (const { elementId, depth } of queue) {
-    if (depth === rule.maxDepth) break;
-    for (const link of findImpactLinks(model, elementId, rule)) {
-      links.push(link);
-      if (link.toId === subjectId || entries.has(link.toId)) continue;
-      const entry = { elementId: link.toId, depth: depth + 1, link };
-      entries.set(link.toId, entry);
-      queue.push(entry);
+  const { direction, kinds, maxDepth } = rule;
+  const graph = getDependencyGraph(model, direction);
+  const { firstEdges, indexesById } = graph;
+  const nestings = kinds.includes('structure') ? getNestings(model.nodes)[direction] : undefined;
+  const junctionFlags = new Array<boolean | undefined>(indexesById.size);
+  for (const { id } of getJunctionIndex(model.elements).get(JUNCTION_KEY) ?? [])
+    junctionFlags[ensureIndex(graph, id)] = true;
+  const entriesByIndex = new Array<ImpactEntry | undefined>(indexesById.size);
+  const entries: ImpactEntry[] = [];
+
+  function followEdges(previous: ImpactEntry, firstEdge: DependencyEdge | undefined): void {
+    for (let edge = firstEdge; edge; edge = edge.next) {
+      const index = edge.toIndex;
+      if (entriesByIndex[index] || !kinds.includes(edge.kind)) continue;
+      const isJunction = junctionFlags[index] === true;
+      const depth = isJunction ? previous.depth : previous.depth + 1;
+      const { toId: elementId, relationship } = edge;
+      const entry = { elementId, index, depth, isJunction, previous, relationship };
+      entriesByIndex[index] = entry;
+      if (isJunction) followEdges(entry, firstEdges[index]);
+      else entries.push(entry);
     }
   }
-  return { subjectId, rule, entries, links };
-}
 
-/** The steps from the subject to `elementId`, or none when the impact does not reach it. */
-export function getImpactPath({ entries }: Impact, elementId: string): ImpactLink[] {
-  const path: ImpactLink[] = [];
-  for (let entry = entries.get(elementId); entry; entry = entries.get(entry.link.fromId))
-    path.unshift(entry.link);
-  return path;
+  /** An element that is drawn inside another counts as its part, unless a relationship joins them. */
+  function followNestings(previous: ImpactEntry, neighborIds: readonly string[]): void {
+    for (const toId of neighborIds) {
+      const toIndex = ensureIndex(graph, toId);
+      if (entriesByIndex[toIndex] || junctionFlags[toIndex]) continue;
+      if (!areRelated(model, toId, previous.elementId))
+        followEdges(previous, { toId, toIndex, kind: 'structure' });
+    }
+  }
+
+  const index = ensureIndex(graph, subjectId);
+  let entry: ImpactEntry | undefined = { elementId: subjectId, index, depth: 0, isJunction: false };
+  entriesByIndex[index] = entry;
+  for (let nextIndex = 0; entry && entry.depth !== maxDepth; entry = entries[nextIndex++]) {
+    const firstEdge = firstEdges[entry.index];
+    if (firstEdge) followEdges(entry, firstEdge);
+    const neighborIds = nestings?.get(entry.elementId);
+    if (neighborIds) followNestings(entry, neighborIds);
+  }
+
+  const findEntry = (elementId = '') => entriesByIndex[indexesById.get(elementId) ?? -1];
+  return { subjectId, rule, entries, findEntry };
 }

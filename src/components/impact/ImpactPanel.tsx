@@ -31,12 +31,13 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
   const { isSaving, saveView } = useSaveNewView('Saved as a view', onClose);
   const isPhone = useSizeClass() === 'phone';
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
-  const entries = useMemo(() => [...impact.entries.values()], [impact]);
+  const { entries } = impact;
   const shownIds = useMemo(
     () => new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId)),
     [model, viewId],
   );
-  const absentCount = entries.filter(({ elementId }) => !shownIds.has(elementId)).length;
+  const isListed = (id?: string) => id !== impact.subjectId && impact.findEntry(id)?.isJunction === false;
+  const absentCount = entries.length - [...shownIds].filter(isListed).length;
   const canFoldOptions = isPhone && entries.length > 0;
   const hasAllOptions = !canFoldOptions || areOptionsOpen;
   const controlProps = {
@@ -48,7 +49,8 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
   };
 
   const listRef = useRef<FlatList<ImpactEntry>>(null);
-  const selectedIndex = entries.findIndex(({ elementId }) => elementId === selectedId);
+  const selectedEntry = impact.findEntry(selectedId);
+  const selectedIndex = selectedEntry ? entries.indexOf(selectedEntry) : -1;
   useEffect(() => {
     if (selectedIndex >= 0) listRef.current?.scrollToIndex({ index: selectedIndex });
   }, [selectedIndex]);

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
+import { getImpactLink, getImpactPath } from '../../analysis/impact/impactLinks';
 import { formatLinkReason, formatLinkSentence } from '../../analysis/impact/impactWording';
-import { getImpactPath, type Impact, type ImpactEntry } from '../../analysis/impact/traceImpact';
+import type { Impact, ImpactEntry } from '../../analysis/impact/traceImpact';
 import { getConceptDisplayName } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { describeLocation } from '../../model/wording/recordSummary';
@@ -37,10 +38,10 @@ function DepthBadge({ impact, depth }: { impact: Impact; depth: number }) {
 
 export function ImpactRow(props: ImpactRowProps) {
   const { model, impact, entry, isOnView, isSelected, onPress, onTrace } = props;
-  const { elementId, depth, link } = entry;
+  const { elementId, depth } = entry;
   const styles = useStyles();
   const title = getConceptDisplayName(model, elementId);
-  const reason = formatLinkReason(model, impact, link);
+  const reason = formatLinkReason(model, impact, getImpactLink(entry));
   const detail = isOnView ? reason : `${reason} · ${describeLocation(model, elementId)}`;
   return (
     <View style={isSelected && styles.selected}>

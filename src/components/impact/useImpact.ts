@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
 import { traceImpact, type Impact } from '../../analysis/impact/traceImpact';
-import type { Mark, Marks } from '../../canvas/marks';
+import type { Marks } from '../../canvas/marks';
 import { useEditorState } from '../../context/editorContext';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
 import { useWorkspaceState } from '../editor/workspace/workspaceContext';
+import { buildImpactMarks } from './impactMarks';
 
 /** The impact that its panel shows. Undefined while that is closed, or once the subject is deleted. */
 export function useImpact(): Impact | undefined {
@@ -22,23 +23,12 @@ export function useImpact(): Impact | undefined {
   );
 }
 
-function getImpactTone({ rule }: Impact) {
-  return rule.direction === 'affects' ? 'error' : 'selectionStroke';
-}
-
-function buildImpactMarks(impact: Impact): Marks {
-  const tone = getImpactTone(impact);
-  const byId = new Map<string, Mark>();
-  for (const { id, sourceId, targetId } of impact.links.flatMap((link) => link.relationships)) {
-    for (const recordId of [id, sourceId, targetId]) byId.set(recordId, { tone });
-  }
-  for (const { elementId, depth } of impact.entries.values())
-    byId.set(elementId, { tone, badge: String(depth) });
-  byId.set(impact.subjectId, { tone, outline: 'solid' });
-  return { byId, isRestDimmed: true };
-}
-
 export function useImpactMarks(): Marks | undefined {
   const impact = useImpact();
-  return useMemo(() => impact && buildImpactMarks(impact), [impact]);
+  const model = useEditorState((state) => impact && state.model);
+  const viewId = useEditorState((state) => impact && state.activeViewId);
+  return useMemo(
+    () => (impact && model && viewId !== undefined ? buildImpactMarks(model, viewId, impact) : undefined),
+    [model, viewId, impact],
+  );
 }
