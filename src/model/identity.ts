@@ -10,9 +10,12 @@ export type RelationshipIdentity = Pick<
   'type' | 'sourceId' | 'targetId' | 'accessType' | 'influenceModifier' | 'isDirected'
 > & { name?: string };
 
+/** Any run of whitespace but a single space, so that most names need no replacement. */
+const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
+
 /** Equal for names that differ only in case, whitespace or Unicode normalization form. */
 export function getNameKey(name: string): string {
-  const key = name.trim().replace(/\s+/g, ' ').toLowerCase();
+  const key = name.trim().replace(IRREGULAR_WHITESPACE, ' ').toLowerCase();
   return NON_ASCII_CHARACTER.test(key) ? key.normalize('NFC') : key;
 }
 

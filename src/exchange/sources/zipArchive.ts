@@ -27,10 +27,12 @@ const ESCAPING_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 export interface ZipEntry {
   /** With forward slashes. */
   path: string;
+  /** The CRC-32 of the content, which reading verifies. */
+  checksum: number;
   /** Throws a RefusalError when the entry is damaged. */
   readBytes(): Uint8Array;
   /** Like `readBytes`, for an entry that can be large. */
-  createReadTask(): LayoutTask<Uint8Array>;
+  createReadTask(): LayoutTask<Uint8Array<ArrayBuffer>>;
 }
 
 interface EntryHeader {
@@ -117,7 +119,10 @@ function readDirectory(bytes: Uint8Array, view: DataView): EntryHeader[] {
 }
 
 /** Throws a RangeError as soon as the output exceeds the length in `header`. */
-function* unpackBytes(stored: Uint8Array, header: EntryHeader): LayoutTask<Uint8Array> {
+function* unpackBytes(
+  stored: Uint8Array,
+  header: EntryHeader,
+): LayoutTask<Uint8Array<ArrayBuffer>> {
   const output = new Uint8Array(header.length);
   let outputLength = 0;
   let checksum = 0;
@@ -161,7 +166,7 @@ function* readEntry(
   bytes: Uint8Array,
   view: DataView,
   header: EntryHeader,
-): LayoutTask<Uint8Array> {
+): LayoutTask<Uint8Array<ArrayBuffer>> {
   try {
     return yield* unpackBytes(findStoredBytes(bytes, view, header), header);
   } catch (error) {
@@ -196,6 +201,7 @@ export function listZipEntries(bytes: Uint8Array): ZipEntry[] {
     .filter(({ path }) => !path.endsWith('/'))
     .map((header) => ({
       path: header.path,
+      checksum: header.checksum,
       readBytes: () => runTask(readEntry(bytes, view, header)),
       createReadTask: () => readEntry(bytes, view, header),
     }));

@@ -19,12 +19,14 @@ const RELATIONSHIP_TYPES_BY_PHRASE = new Map(
 
 /** Accepts a type's label and its names in files, in any case and spacing. */
 export function parseElementType(text: string): ElementType | undefined {
+  if (text === '') return undefined;
   const key = getTypeKey(text);
   return ELEMENT_TYPES_BY_LABEL.get(key) ?? findElementType(key);
 }
 
 /** Also accepts the verb, such as "serves". "Used by" reads from source to target, as in ArchiMate 2. */
 export function parseRelationshipType(text: string): RelationshipType | undefined {
+  if (text === '') return undefined;
   const key = getTypeKey(text);
   return RELATIONSHIP_TYPES_BY_PHRASE.get(key) ?? findRelationshipType(key);
 }

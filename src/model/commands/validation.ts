@@ -42,6 +42,10 @@ function getLongestText(texts: readonly string[]): string {
 }
 
 /** Imported properties with a blank or repeated name stay, but no edit adds to them. */
+function countNamesakes(properties: readonly Property[], key: string): number {
+  return properties.filter(({ name }) => getNameKey(name) === key).length;
+}
+
 function validateProperties(
   properties: readonly Property[],
   previous: readonly Property[],
@@ -50,14 +54,13 @@ function validateProperties(
   const longestName = getLongestText(replaced.map(({ name }) => name));
   const longestValue = getLongestText(replaced.map(({ value }) => value));
   const keys = properties.map(({ name }) => getNameKey(name));
-  const previousKeys = previous.map(({ name }) => getNameKey(name));
-  for (const { name, value } of properties.filter((property) => !previous.includes(property))) {
-    const key = getNameKey(name);
-    const countNamesakes = (list: readonly string[]) =>
-      list.filter((other) => other === key).length;
-    const isAdded = countNamesakes(keys) > countNamesakes(previousKeys);
-    if (isAdded && key === '') return { code: 'blankPropertyName' };
-    if (isAdded && countNamesakes(keys) > 1) return { code: 'duplicateProperty', name };
+  for (let index = 0, property; (property = properties[index]); index++) {
+    if (previous.includes(property)) continue;
+    const { name, value } = property;
+    const key = keys[index] ?? '';
+    const isBlankOrRepeated = key === '' || keys.indexOf(key) !== keys.lastIndexOf(key);
+    if (isBlankOrRepeated && countNamesakes(properties, key) > countNamesakes(previous, key))
+      return key === '' ? { code: 'blankPropertyName' } : { code: 'duplicateProperty', name };
     const rejection =
       validateLength('propertyName', MAX_NAME_LENGTH, name, longestName) ??
       validateLength('propertyValue', MAX_DESCRIPTION_LENGTH, value, longestValue);
@@ -72,12 +75,20 @@ export function validateTexts(
   previous: Texts = {},
   maxNameLength = MAX_NAME_LENGTH,
 ): Rejection | undefined {
-  const validateField = (field: 'name' | 'description' | 'influenceModifier', limit: number) =>
-    validateLength(field, limit, fields[field], previous[field]);
   return (
-    validateField('name', maxNameLength) ??
-    validateField('description', MAX_DESCRIPTION_LENGTH) ??
-    validateField('influenceModifier', MAX_NAME_LENGTH) ??
+    validateLength('name', maxNameLength, fields.name, previous.name) ??
+    validateLength(
+      'description',
+      MAX_DESCRIPTION_LENGTH,
+      fields.description,
+      previous.description,
+    ) ??
+    validateLength(
+      'influenceModifier',
+      MAX_NAME_LENGTH,
+      fields.influenceModifier,
+      previous.influenceModifier,
+    ) ??
     (fields.properties && validateProperties(fields.properties, previous.properties ?? []))
   );
 }

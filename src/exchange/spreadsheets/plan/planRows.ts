@@ -1,6 +1,7 @@
 import type { LayoutTask } from '../../../layout/layoutTask';
 import type { Command } from '../../../model/commands/command';
 import type { Tier } from '../../../model/limits';
+import { appendToGroup } from '../../../model/queries/references';
 import type { Model } from '../../../model/records';
 import { hasKeyColumn } from '../columns';
 import { parseElementType, parseRelationshipType } from '../typeCells';
@@ -13,6 +14,11 @@ import { createRowParser, type ParsedRow } from './rowValues';
 
 /** The first row of Archi's elements.csv describes the model itself. */
 const ARCHI_MODEL_TYPE = /^archimatemodel$/i;
+
+/** Rows that may rename an element come before those that match by name, and relationships last. */
+const PHASES = ['identifiedElements', 'namedElements', 'relationships'] as const;
+
+type Phase = (typeof PHASES)[number];
 
 export interface RowPlan {
   /** The model that `commands` apply to without a rejection. */
@@ -27,15 +33,14 @@ function isRelationshipRow({ type, source, target }: ParsedRow): boolean {
   return source !== '' || target !== '' || parseRelationshipType(type) !== undefined;
 }
 
-/** Rows that may rename an element come before those that match by name, and relationships last. */
-function getPhase(model: Model, row: ParsedRow): 0 | 1 | 2 {
-  if (isRelationshipRow(row)) return 2;
-  return model.elements.has(row.id) ? 0 : 1;
+function getPhase(model: Model, row: ParsedRow): Phase {
+  if (isRelationshipRow(row)) return 'relationships';
+  return model.elements.has(row.id) ? 'identifiedElements' : 'namedElements';
 }
 
-function getRowTitle(rowDraft: RowDraft, row: ParsedRow): string {
+function getRowTitle(rowDraft: RowDraft, row: ParsedRow, phase: Phase): string {
   const getName = (text: string) => rowDraft.findConcept(text)?.name || text;
-  if (isRelationshipRow(row) && (row.source || row.target))
+  if (phase === 'relationships' && (row.source || row.target))
     return `${getName(row.source) || '?'} → ${getName(row.target) || '?'}`;
   return row.name || getName(row.id) || 'Without a name';
 }
@@ -43,21 +48,22 @@ function getRowTitle(rowDraft: RowDraft, row: ParsedRow): string {
 /** What the rows would do to `model`. A refused row changes nothing, and the others still apply. */
 export function* planRows(model: Model, options: RowOptions, tier: Tier): LayoutTask<RowPlan> {
   const parseRow = createRowParser(options);
-  const rowsByPhase: [ParsedRow[], ParsedRow[], ParsedRow[]] = [[], [], []];
+  const rowsByPhase = new Map<Phase, ParsedRow[]>();
   const listedIds = new Set<string>();
-  for (const sheetRow of hasKeyColumn(options.columns) ? listDataRows(options) : []) {
+  const sheetRows = hasKeyColumn(options.columns) ? listDataRows(options) : [];
+  for (const sheetRow of sheetRows) {
     const row = parseRow(sheetRow);
     if (ARCHI_MODEL_TYPE.test(row.type)) continue;
-    rowsByPhase[getPhase(model, row)].push(row);
+    appendToGroup(rowsByPhase, getPhase(model, row), row);
     listedIds.add(row.id);
     yield 0;
   }
   const rowDraft = new RowDraft(model, tier);
 
-  function planRow(row: ParsedRow): RowResult {
+  function planRow(row: ParsedRow, phase: Phase): RowResult {
     try {
       if (row.hasExtraCells) throw new RowFaultError({ code: 'extraCells' });
-      return isRelationshipRow(row)
+      return phase === 'relationships'
         ? planRelationshipRow(rowDraft, row, options.relationshipType)
         : planElementRow(rowDraft, row, { defaultType: options.elementType, listedIds });
     } catch (error) {
@@ -66,11 +72,13 @@ export function* planRows(model: Model, options: RowOptions, tier: Tier): Layout
     }
   }
 
-  const rows = rowsByPhase.flat();
   const planned: RowOutcome[] = [];
-  for (const row of rows) {
-    planned.push({ rowNumber: row.number, title: getRowTitle(rowDraft, row), ...planRow(row) });
-    yield planned.length / rows.length;
+  for (const phase of PHASES) {
+    for (const row of rowsByPhase.get(phase) ?? []) {
+      const title = getRowTitle(rowDraft, row, phase);
+      planned.push({ rowNumber: row.number, title, ...planRow(row, phase) });
+      yield planned.length / sheetRows.length;
+    }
   }
   planned.sort((first, second) => first.rowNumber - second.rowNumber);
   const outcomes: RowPlan['outcomes'] = { added: [], changed: [], unchanged: [], refused: [] };

@@ -49,15 +49,17 @@ export class RowDraft {
   }
 
   findConcept(rowId: string): Element | Relationship | undefined {
+    if (rowId === '') return undefined;
     const id = this.aliases.get(rowId) ?? rowId;
     return this.draft.elements.get(id) ?? this.draft.relationships.get(id);
   }
 
   /** The row's id for a new record, as other imports keep a file's ids. */
   getNewId({ id }: ParsedRow): string | undefined {
+    if (id === '') return undefined;
     if (hasRecord(this.draft, id) || id === this.model.canvas.id)
       throw new RowFaultError({ code: 'foreignId', text: id });
-    return id || undefined;
+    return id;
   }
 
   /** The only element with `name`, of any type unless one is given. Throws when there are several. */

@@ -1,7 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { zipSync } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { runTaskInSlices, type LayoutTask } from '../../../layout/layoutTask';
 import { logError } from '../../../logging/log';
 import {
   MAX_SHEET_COLUMN_COUNT,
@@ -9,7 +10,7 @@ import {
   MAX_WORKBOOK_CELL_COUNT,
 } from '../../limits';
 import { createSheetRefusal, RefusalError } from '../../refusal';
-import { listZipEntries } from '../../sources/zipArchive';
+import { listZipEntries, type ZipEntry } from '../../sources/zipArchive';
 import { replaceControls } from '../../xml/controlCharacters';
 import { normalizeCell, type Sheet } from '../sheet';
 import { MAX_FILLED_ROW_COUNT } from './sheetSize';
@@ -22,10 +23,14 @@ const CHAR_CODE_BEFORE_A = 64;
 /** Excel shows no more, and stores 0.1 + 0.2 as 0.30000000000000004. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
+interface Part extends ZipEntry {
+  content: Uint8Array<ArrayBuffer>;
+}
+
 function getColumnNumber(letters: string): number {
   let number = 0;
-  for (const letter of letters)
-    number = number * LETTER_COUNT + letter.charCodeAt(0) - CHAR_CODE_BEFORE_A;
+  for (let index = 0; index < letters.length; index++)
+    number = number * LETTER_COUNT + letters.charCodeAt(index) - CHAR_CODE_BEFORE_A;
   return number;
 }
 
@@ -35,7 +40,9 @@ function getColumnNumber(letters: string): number {
  */
 function countSpannedCells(xml: string): number {
   let [lastRowNumber, lastCellRowNumber, lastColumnNumber, filledRowCount] = [0, 0, 1, 0];
-  for (const [, tagName, letters = '', digits, rest = ''] of xml.matchAll(ADDRESS)) {
+  for (const match of xml.matchAll(ADDRESS)) {
+    // Without a JIT, array destructuring allocates an iterator per cell.
+    const { 1: tagName, 2: letters = '', 3: digits, 4: rest = '' } = match;
     const rowNumber = Number(digits);
     if (!(rowNumber <= MAX_SHEET_ROW_NUMBER)) throw createSheetRefusal({ code: 'tooManyRows' });
     lastRowNumber = Math.max(lastRowNumber, rowNumber);
@@ -50,20 +57,48 @@ function countSpannedCells(xml: string): number {
   return Math.max(lastRowNumber, lastCellRowNumber * lastColumnNumber);
 }
 
+/** fflate's zipSync would compute each checksum again, which takes as long as inflating. */
+function storeParts(parts: readonly Part[]): ArrayBuffer {
+  const chunks: Uint8Array[] = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const { path, checksum, content } of parts) {
+    const file: ZipInputFile = {
+      filename: path,
+      size: content.length,
+      crc: checksum,
+      compression: 0,
+    };
+    archive.add(file);
+    file.ondata?.(null, content, true);
+  }
+  archive.end();
+
+  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes.buffer;
+}
+
 /**
  * The workbook's XML parts as an uncompressed archive. read-excel-file would inflate them without a
  * limit, and a large one in a Web Worker, which Hermes lacks.
  */
-function unpackWorkbook(bytes: Uint8Array): ArrayBuffer {
-  const parts = listZipEntries(bytes)
-    .filter(({ path }) => XML_PATH.test(path))
-    .map(({ path, readBytes }) => [path, readBytes()] as const);
-  const cellCount = parts.reduce(
-    (sum, [, content]) => sum + countSpannedCells(legacyHookDecode(content)),
-    0,
-  );
+function* unpackWorkbook(bytes: Uint8Array): LayoutTask<ArrayBuffer> {
+  const parts: Part[] = [];
+  let cellCount = 0;
+  for (const entry of listZipEntries(bytes).filter(({ path }) => XML_PATH.test(path))) {
+    const content = yield* entry.createReadTask();
+    parts.push({ ...entry, content });
+    cellCount += countSpannedCells(legacyHookDecode(content));
+  }
   if (cellCount > MAX_WORKBOOK_CELL_COUNT) throw createSheetRefusal({ code: 'tooManyCells' });
-  return zipSync(Object.fromEntries(parts), { level: 0 }).buffer;
+  return storeParts(parts);
 }
 
 /** A date becomes ISO 8601, with its time unless that is midnight. */
@@ -81,7 +116,7 @@ function formatCell(value: unknown): string {
 /** Rejects with a RefusalError. A formula counts by its last calculated value. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(unpackWorkbook(bytes));
+    const sheets = await readXlsxFile(await runTaskInSlices(unpackWorkbook(bytes)));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data
