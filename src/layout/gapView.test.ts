@@ -1,9 +1,8 @@
 import { applyOrThrow, buildModel } from '../../test/support/modelBuilder';
 import { analyzeGap } from '../analysis/gaps/analyzeGap';
-import { getViewConnections } from '../model/queries/queries';
+import { getChildNodes, getViewNodes } from '../model/queries/queries';
 import { formatRelationshipSentence } from '../model/wording/recordSummary';
 import { buildGapView } from './gapView';
-import { runTask } from './layoutTask';
 
 const MODEL = buildModel({
   elements: { Now: 'Plateau', Later: 'Plateau', Old: 'Node', Same: 'Node', Next: 'Node' },
@@ -17,14 +16,14 @@ const MODEL = buildModel({
 
 function saveGap(model, viewId) {
   const gap = analyzeGap(model, { baselineId: 'Now', targetId: 'Later' });
-  return applyOrThrow(model, runTask(buildGapView(model, viewId, gap)));
+  return applyOrThrow(model, buildGapView(model, viewId, gap));
 }
 
-it('shows a Gap that is associated with the plateaus and with what changes', () => {
+it('adds a Gap that is associated with the plateaus and with what changes', () => {
   const model = saveGap(MODEL, 'gap');
 
-  const sentences = getViewConnections(model, 'gap')
-    .map(({ relationshipId }) => model.relationships.get(relationshipId))
+  const sentences = [...model.relationships.values()]
+    .filter(({ type }) => type === 'association')
     .map((link) => `${link.name}: ${formatRelationshipSentence(model, link)}`);
 
   expect(sentences.sort()).toEqual([
@@ -34,6 +33,25 @@ it('shows a Gap that is associated with the plateaus and with what changes', () 
     'target: Now to Later is associated with Later',
   ]);
 });
+
+it.each([10, 20, 50])(
+  'draws what is retired and new in two groups, on a grid of %d',
+  (gridSize) => {
+    const model = saveGap({ ...MODEL, canvas: { ...MODEL.canvas, gridSize } }, 'gap');
+
+    const groups = getViewNodes(model, 'gap')
+      .filter(({ kind }) => kind === 'group')
+      .map(({ id, label }) => [
+        label,
+        ...getChildNodes(model, id).map(({ elementId }) => elementId),
+      ]);
+
+    expect(groups).toEqual([
+      ['Retired', 'Old'],
+      ['New', 'Next'],
+    ]);
+  },
+);
 
 it('gives a second Gap of the same plateaus another name', () => {
   const model = saveGap(saveGap(MODEL, 'first'), 'second');

@@ -1,5 +1,4 @@
 import type { GapAnalysis } from '../analysis/gaps/analyzeGap';
-import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
 import { getNameKey } from '../model/identity';
 import { createId } from '../model/ids';
@@ -9,9 +8,7 @@ import { collectNameKeys, getCopyName } from '../model/wording/copyName';
 import { getRecordSummary, quoteRecordTitle } from '../model/wording/recordSummary';
 import { getUniqueViewName } from '../model/wording/viewNames';
 import { truncateText } from '../model/wording/wording';
-import type { LayoutTask } from './layoutTask';
-import { buildPlacementCommands } from './placement';
-import { tidyAdditions } from './showOnView';
+import { buildGapDiagram } from './gapDiagram';
 
 type CreateRelationship = Command<'createRelationship'>;
 
@@ -49,29 +46,16 @@ function buildAssociations(model: Model, gapId: string, gap: GapAnalysis): Creat
 }
 
 /** Creates a Gap that is associated with the plateaus and the changed elements, on the new view `viewId`. */
-export function* buildGapView(
-  model: Model,
-  viewId: string,
-  gap: GapAnalysis,
-): LayoutTask<Command[]> {
+export function buildGapView(model: Model, viewId: string, gap: GapAnalysis): Command[] {
   const gapId = createId();
   const name = getGapName(model, gap);
   const description = `What is new and retired between ${quoteRecordTitle(model, gap.baselineId)} and ${quoteRecordTitle(model, gap.targetId)}.`;
   const associations = buildAssociations(model, gapId, gap);
-  const creation: Command[] = [
+  const viewFields = { name: getUniqueViewName(model, name), description };
+  return [
     { type: 'createElement', id: gapId, elementType: 'Gap', fields: { name, description } },
     ...associations,
-    {
-      type: 'createView',
-      id: viewId,
-      fields: { name: getUniqueViewName(model, name), description },
-    },
+    { type: 'createView', id: viewId, fields: viewFields },
+    ...buildGapDiagram(model, viewId, { ...gap, gapId, associations }),
   ];
-  const created = applyCommands(model, creation, 'pro').model;
-  const placement = buildPlacementCommands(created, viewId, [
-    gapId,
-    ...associations.map(({ id }) => id),
-  ]).filter(({ type }) => type !== 'showRelationships');
-  const placed = applyCommands(created, placement, 'pro').model;
-  return [...creation, ...placement, ...(yield* tidyAdditions(model, placed, viewId))];
 }

@@ -108,9 +108,9 @@ describe('two views', () => {
     expect(analyzeGap(model, scopes).idsByStatus.retired).toEqual([]);
   });
 
-  it('shows what is retired on the baseline', () => {
-    expect(findGapViewId(reduced, analyzeGap(reduced, scopes), 'retired', scopes.targetId)).toBe(
-      'copy',
+  it('shows what is retired on the target', () => {
+    expect(findGapViewId(reduced, analyzeGap(reduced, scopes), 'retired', 'copy')).toBe(
+      scopes.targetId,
     );
   });
 });
@@ -132,6 +132,29 @@ describe('the choice of scopes', () => {
     });
 
     expect(resolveScopes(model, undefined)).toEqual({ baselineId: 'Today', targetId: 'A target' });
+  });
+
+  it('suggests the named views that share the most, when the plateaus are empty', () => {
+    const createView = (id, elementId) => [
+      { type: 'createView', id, fields: { name: id } },
+      {
+        type: 'createNode',
+        id: `${id} node`,
+        viewId: id,
+        content: { kind: 'element', elementId },
+        position: { x: 0, y: 0 },
+      },
+    ];
+    const model = applyOrThrow(buildPlateauModel(), [
+      ...createView('Sites baseline', 'Site'),
+      ...createView('Nodes baseline', 'Same'),
+      ...createView('Nodes target', 'Same'),
+    ]);
+
+    expect(resolveScopes(model, undefined)).toEqual({
+      baselineId: 'Nodes baseline',
+      targetId: 'Nodes target',
+    });
   });
 
   it('drops a choice whose plateau was deleted', () => {

@@ -40,8 +40,8 @@ export function analyzeGap(model: Model, { baselineId, targetId }: GapScopes): G
 }
 
 /**
- * The view on which to see what has `status`. For plateaus that is the active view if it shows any
- * of those elements, and otherwise the view that shows the most.
+ * The view on which to see what has `status`. Of two views it is the target. For plateaus it is the
+ * active view if that shows any of those elements, and otherwise the view that shows the most.
  */
 export function findGapViewId(
   model: Model,
@@ -49,7 +49,7 @@ export function findGapViewId(
   status: GapStatus,
   activeViewId: string,
 ): string {
-  if (model.views.has(gap.baselineId)) return status === 'retired' ? gap.baselineId : gap.targetId;
+  if (model.views.has(gap.targetId)) return gap.targetId;
   const countsByViewId = new Map<string, number>();
   for (const { viewId } of gap.idsByStatus[status].flatMap((id) => getElementNodes(model, id)))
     countsByViewId.set(viewId, (countsByViewId.get(viewId) ?? 0) + 1);

@@ -1,6 +1,7 @@
 import { getAttachedRelationships, getSortedViews } from '../../model/queries/queries';
 import type { Element, Model, View } from '../../model/records';
 import { listElements } from '../elements';
+import { collectScopeContent } from './scopeContent';
 
 export type ScopeKind = 'plateau' | 'view';
 
@@ -31,11 +32,33 @@ function isTriggered(model: Model, id: string): boolean {
   );
 }
 
-/** Goes by names such as "Baseline" and "To-be", and then by which plateau triggers which. */
+function isNamedAsBaseline({ name }: Element | View): boolean {
+  return BASELINE_NAME.test(name) && !TARGET_NAME.test(name);
+}
+
+/** Of the scopes with names such as "Baseline" and "To-be", the pair that has the most in common. */
+function findNamedScopes(model: Model, kind: ScopeKind): GapScopes | undefined {
+  const scopes = listScopes(model, kind);
+  const targets = scopes
+    .filter(({ name }) => TARGET_NAME.test(name))
+    .map(({ id }) => ({ targetId: id, targetIds: collectScopeContent(model, id) }));
+  const pairs = scopes.filter(isNamedAsBaseline).flatMap(({ id: baselineId }) => {
+    const baselineIds = [...collectScopeContent(model, baselineId)];
+    return targets.map(({ targetId, targetIds }) => ({
+      scopes: { baselineId, targetId },
+      keptCount: baselineIds.filter((id) => targetIds.has(id)).length,
+    }));
+  });
+  return pairs.sort((first, second) => second.keptCount - first.keptCount)[0]?.scopes;
+}
+
+/** Goes by names, and then by which plateau triggers which. */
 function suggestScopes(model: Model, kind: ScopeKind): GapScopes | undefined {
+  const namedScopes = findNamedScopes(model, kind);
+  if (namedScopes) return namedScopes;
   const scopes = listScopes(model, kind);
   const baseline =
-    scopes.find(({ name }) => BASELINE_NAME.test(name) && !TARGET_NAME.test(name)) ??
+    scopes.find(isNamedAsBaseline) ??
     scopes.find(({ id, name }) => !TARGET_NAME.test(name) && !isTriggered(model, id)) ??
     scopes[0];
   const others = scopes.filter((scope) => scope !== baseline);
@@ -47,7 +70,11 @@ function suggestScopes(model: Model, kind: ScopeKind): GapScopes | undefined {
 export function resolveScopes(model: Model, chosen: GapScopes | undefined): GapScopes | undefined {
   if (chosen && getScopeKind(model, chosen.baselineId) && getScopeKind(model, chosen.targetId))
     return chosen;
-  return suggestScopes(model, 'plateau') ?? suggestScopes(model, 'view');
+  const plateaus = suggestScopes(model, 'plateau');
+  // Many models use plateaus only as the steps of a roadmap, and draw their content as views.
+  if (plateaus && Object.values(plateaus).some((id) => collectScopeContent(model, id).size > 0))
+    return plateaus;
+  return findNamedScopes(model, 'view') ?? plateaus ?? suggestScopes(model, 'view');
 }
 
 /** Sets one side. The other side changes too where it would be the same scope or of another kind. */

@@ -7,7 +7,7 @@ import { useEditor, useEditorState } from '../../context/editorContext';
 import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
 import { SPACING } from '../../theme/tokens';
-import { useGapMarks } from '../gaps/useGapAnalysis';
+import { useGapOverlay } from '../gaps/useGapAnalysis';
 import { useImpactMarks } from '../impact/useImpact';
 import { getSelectedElementId } from './actions/table/selectionQueries';
 import { useCanvasHandle } from './canvasHandleContext';
@@ -30,13 +30,14 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const { addElement } = useQuickAdd();
   const applySketch = useSketching();
   const impactMarks = useImpactMarks();
-  const marks = useGapMarks() ?? impactMarks;
+  const gapOverlay = useGapOverlay();
+  const marks = gapOverlay?.marks ?? impactMarks;
   const isEditable = useEditorState(canEdit);
   const isInspectorShown = useWorkspaceState((state) => isPanelShown(state, 'inspector'));
   const isShiftHeld = useStore(useStores().keyboard, (state) => state.hasShift);
   const isAddingToSelection =
     useWorkspaceState((state) => state.isAddingToSelection) || isShiftHeld;
-  const ghostModel = useWorkspaceState((state) => state.ghostModel);
+  const ghostModel = useWorkspaceState((state) => state.ghostModel) ?? gapOverlay?.ghostModel;
   const editedId = useWorkspaceState((state) =>
     state.isEditingText ? state.draft?.itemId : undefined,
   );

@@ -1,17 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
   analyzeGap,
-  findGapViewId,
   GAP_STATUSES,
   type GapAnalysis,
   type GapStatus,
 } from '../../analysis/gaps/analyzeGap';
-import { useEditor, useEditorState } from '../../context/editorContext';
+import { useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { buildGapView } from '../../layout/gapView';
-import { getViewNodes } from '../../model/queries/queries';
 import { SPACING } from '../../theme/tokens';
 import { useWorkspace } from '../editor/workspace/workspaceContext';
 import { useSaveNewView } from '../records/useSaveNewView';
@@ -22,48 +20,26 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { GapList } from './GapList';
 import { ScopeFields } from './ScopeFields';
 import { useGapAnalysis } from './useGapAnalysis';
+import { useGapReveal } from './useGapReveal';
 
 const TITLE = 'Baseline and target';
 const STATUS_LABELS: Record<GapStatus, string> = { new: 'New', retired: 'Retired', kept: 'Kept' };
 
-/** Brings the elements that have `status` on screen, whenever it or the two scopes change. */
-function useShowStatus({ baselineId, targetId }: GapAnalysis, status: GapStatus): void {
-  const editor = useEditor();
-  useEffect(() => {
-    const { model, activeViewId, setActiveView, setSelection, requestReveal } = editor.getState();
-    const gap = analyzeGap(model, { baselineId, targetId });
-    const viewId = findGapViewId(model, gap, status, activeViewId);
-    const ids = new Set<string | undefined>(gap.idsByStatus[status]);
-    const nodes = getViewNodes(model, viewId).filter(({ elementId }) => ids.has(elementId));
-    setActiveView(viewId);
-    setSelection([]);
-    if (nodes.length > 0) requestReveal(nodes.map(({ id }) => id));
-  }, [editor, baselineId, targetId, status]);
-}
-
 function GapResult({ gap, onClose }: { gap: GapAnalysis; onClose(): void }) {
-  const editor = useEditor();
   const workspace = useWorkspace();
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const arePlateaus = useEditorState(({ model }) => !model.views.has(gap.baselineId));
   const isPhone = useSizeClass() === 'phone';
   const [status, setStatus] = useState<GapStatus>('new');
-  const { isSaving, saveView } = useSaveNewView('Saved as a Gap', onClose);
-  useShowStatus(gap, status);
+  const { saveView } = useSaveNewView('Saved as a Gap', onClose);
+  const showConcept = useGapReveal(gap, status);
 
   const { idsByStatus } = gap;
   const canSave = !isReadOnly && idsByStatus.new.length + idsByStatus.retired.length > 0;
   const saveProps = {
     label: 'Save as a Gap',
-    isBusy: isSaving,
     onPress: () => saveView((model, viewId) => buildGapView(model, viewId, analyzeGap(model, gap))),
   };
-
-  function showConcept(conceptId: string): void {
-    const { model, activeViewId, setActiveView, revealRecord } = editor.getState();
-    setActiveView(findGapViewId(model, gap, status, activeViewId));
-    revealRecord(conceptId);
-  }
 
   return (
     <View style={styles.panel}>

@@ -9,6 +9,7 @@ import {
 import { resolveScopes } from '../../analysis/gaps/gapScopes';
 import type { Mark, Marks } from '../../canvas/marks';
 import { useEditorState } from '../../context/editorContext';
+import { addRetiredItems } from '../../layout/retiredItems';
 import type { Model } from '../../model/records';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
 import { useWorkspaceState } from '../editor/workspace/workspaceContext';
@@ -52,8 +53,18 @@ function buildGapMarks(model: Model, gap: GapAnalysis): Marks {
   return { byId, isRestDimmed: !model.views.has(gap.baselineId) };
 }
 
-export function useGapMarks(): Marks | undefined {
+/** The marks, and on the target of two views a model whose ghosts are what is retired. */
+export function useGapOverlay(): { marks: Marks; ghostModel?: Model } | undefined {
   const model = useShownModel();
   const gap = useGapAnalysis();
-  return useMemo(() => model && gap && buildGapMarks(model, gap), [model, gap]);
+  const isTargetShown = useEditorState((state) => state.activeViewId === gap?.targetId);
+  return useMemo(
+    () =>
+      model &&
+      gap && {
+        marks: buildGapMarks(model, gap),
+        ghostModel: isTargetShown ? addRetiredItems(model, gap) : undefined,
+      },
+    [model, gap, isTargetShown],
+  );
 }

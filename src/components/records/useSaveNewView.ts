@@ -8,7 +8,7 @@ import type { Command } from '../../model/commands/command';
 import { createId } from '../../model/ids';
 import type { Model } from '../../model/records';
 
-type ViewBuilder = (model: Model, viewId: string) => LayoutTask<Command[]>;
+type ViewBuilder = (model: Model, viewId: string) => Command[] | LayoutTask<Command[]>;
 
 /** Saves a generated view and opens it. Unmounting cancels a layout that is still running. */
 export function useSaveNewView(toastTitle: string, onSaved: () => void) {
@@ -19,15 +19,18 @@ export function useSaveNewView(toastTitle: string, onSaved: () => void) {
   const controllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  function runLayout(task: LayoutTask<Command[]>): Promise<Command[] | undefined> {
+    controllerRef.current = new AbortController();
+    setIsSaving(true);
+    const { signal } = controllerRef.current;
+    return runTaskInSlices(task, { signal }).finally(() => setIsSaving(false));
+  }
+
   async function saveView(buildView: ViewBuilder): Promise<void> {
     const { model, setActiveView } = editor.getState();
     const viewId = createId();
-    const task = buildView(model, viewId);
-    controllerRef.current = new AbortController();
-    setIsSaving(true);
-    const commands = await runTaskInSlices(task, { signal: controllerRef.current.signal }).finally(
-      () => setIsSaving(false),
-    );
+    const built = buildView(model, viewId);
+    const commands = Array.isArray(built) ? built : await runLayout(built);
     if (!commands) return;
     const { stepId, model: edited } = execute(commands, 'user', { isAtomic: true });
     if (stepId === undefined) return;
