@@ -30,6 +30,9 @@ export const TEXT_STYLES = {
 /** Large text grows up to this factor, at which toolbars and cards still fit. */
 export const MAX_FONT_SCALE = 1.6;
 
+/** A header's title shares its row with the toolbar, and would be cut to a few letters. */
+export const MAX_TITLE_FONT_SCALE = 1.2;
+
 /** Only what floats has a shadow. */
 export const FLOATING_SHADOW = '0px 4px 16px rgba(0, 0, 0, 0.14)';
 

@@ -42,7 +42,7 @@ export function TypeGlyph({ type }: { type: NodeType }) {
   return (
     <View style={styles.shape}>
       <Icon
-        name={type === 'note' ? 'document-outline' : 'folder-outline'}
+        name={type === 'note' ? 'document-outline' : 'browsers-outline'}
         size={24}
         color="mutedText"
       />

@@ -15,7 +15,7 @@ function getIconName(model: Model, recordId: string): IconName {
   if (model.views.has(recordId)) return 'layers-outline';
   const node = model.nodes.get(recordId);
   if (!node) return 'remove-outline';
-  if (node.kind === 'group') return 'folder-outline';
+  if (node.kind === 'group') return 'browsers-outline';
   return node.referencedViewId === undefined ? 'document-text-outline' : 'open-outline';
 }
 

@@ -71,7 +71,7 @@ export function ReportSheet({ anchor, onClose }: ReportSheetProps) {
         />
       );
     if (failureAdvice)
-      return <Notice tone="error" title="The report could not be made" detail={failureAdvice} />;
+      return <Notice tone="error" title="Couldn't make the report" detail={failureAdvice} />;
     return (
       <AppText variant="caption" color="mutedText">
         Each view with its legend, description and elements. {hint}

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
+import type { Size } from '../../geometry/bounds';
+import { useTextScale } from '../../hooks/useTextScale';
 import type { Menu, MenuItem } from '../../stores/app/feedbackStore';
 import { useColors } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
@@ -17,7 +19,18 @@ import { Touchable } from '../ui/Touchable';
 import { getMenuPosition } from './menuPosition';
 import { useMenuKeys } from './useMenuKeys';
 
-const ESTIMATED_ROW_HEIGHT = 50;
+const MENU_WIDTH = 264;
+const ROW_HEIGHT = MIN_TOUCH_SIZE + 2;
+const DETAILED_ROW_HEIGHT = 64;
+
+/** The height leaves room for a divider and for a detail that wraps. */
+function estimateMenuSize(items: readonly MenuItem[], textScale: number): Size {
+  const height = items.reduce(
+    (sum, { detail }) => sum + (detail ? DETAILED_ROW_HEIGHT : ROW_HEIGHT),
+    2 * SPACING.xs,
+  );
+  return { width: MENU_WIDTH * textScale, height: height * textScale };
+}
 
 interface MenuRowProps {
   item: MenuItem;
@@ -61,6 +74,7 @@ function MenuRow({ item, isHighlighted, onPress }: MenuRowProps) {
 function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const textScale = useTextScale();
   const { highlightedItem, handleKey } = useMenuKeys(menu.items, chooseItem);
 
   function chooseItem(item: MenuItem): void {
@@ -84,7 +98,7 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
     height: frame.height - insets.top - insets.bottom - SPACING.lg,
   };
   const anchor = menu.anchor ?? { x: frame.width / 2, y: frame.height / 3, width: 0, height: 0 };
-  const position = getMenuPosition(anchor, menu.items.length * ESTIMATED_ROW_HEIGHT, area, frame);
+  const position = getMenuPosition(anchor, estimateMenuSize(menu.items, textScale), area, frame);
 
   return (
     <Overlay onDismiss={onClose} onKey={handleKey}>

@@ -6,6 +6,9 @@ import { describeConsequence } from './consequenceWording';
 import { quoteRecordTitle } from './recordSummary';
 import { formatCount } from './wording';
 
+/** More consequences than this get a paragraph each. */
+const MAX_JOINED_CONSEQUENCE_COUNT = 2;
+
 /** The question to ask before an operation, in the user's words. */
 export interface OperationQuestion {
   title: string;
@@ -62,7 +65,8 @@ function describeOperation(model: Model, operation: Operation): OperationQuestio
     .map((consequence) => describeConsequence(model, consequence, intent));
   if (paragraphs.length === 0) return [];
   const hasList = paragraphs.some((paragraph) => paragraph.includes('\n'));
-  return [{ ...describeIntent(model, intent), message: paragraphs.join(hasList ? '\n\n' : ' ') }];
+  const separator = hasList || paragraphs.length > MAX_JOINED_CONSEQUENCE_COUNT ? '\n\n' : ' ';
+  return [{ ...describeIntent(model, intent), message: paragraphs.join(separator) }];
 }
 
 /**

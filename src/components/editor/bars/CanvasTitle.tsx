@@ -6,7 +6,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useSizeClass } from '../../../hooks/useSizeClass';
 import { getRecordSummary } from '../../../model/wording/recordSummary';
 import { canEdit } from '../../../stores/editor/editorStore';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
@@ -50,7 +50,12 @@ export function CanvasTitle({ subject }: { subject?: string }) {
       style={styles.title}
     >
       <View style={styles.nameRow}>
-        <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="cardTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.name}
+        >
           {name}
         </AppText>
         <Icon name="chevron-down" size={14} color="mutedText" />
@@ -59,6 +64,7 @@ export function CanvasTitle({ subject }: { subject?: string }) {
         variant="caption"
         color={saveStatus === 'failed' ? 'error' : 'mutedText'}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       >
         {status}
       </AppText>

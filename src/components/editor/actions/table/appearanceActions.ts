@@ -33,7 +33,7 @@ export function useAppearanceActions() {
   return {
     copyStyle: {
       title: 'Copy style',
-      icon: 'brush-outline',
+      icon: 'eyedrop-outline',
       isEdit: true,
       isAvailable: hasSingleItem,
       run(state) {

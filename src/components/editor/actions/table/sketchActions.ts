@@ -19,7 +19,7 @@ export function useSketchActions() {
     },
     group: {
       title: 'Group',
-      icon: 'scan-outline',
+      icon: 'browsers-outline',
       isEdit: true,
       isAvailable: ({ model, selectedIds }) => getOutermostNodes(model, selectedIds).length > 1,
       run({ model, selectedIds, workspace }) {
