@@ -36,10 +36,9 @@ describe.each([
   ['dark', DARK_COLORS],
 ])('the %s theme', (_, colors) => {
   const textPairs = ['primaryText', 'mutedText', 'accent', 'error', 'warning'].flatMap((text) =>
-    ['screenBackground', 'surfaceBackground', 'insetBackground'].map((background) => [
-      text,
-      [background],
-    ]),
+    ['screenBackground', 'surfaceBackground', 'raisedBackground', 'insetBackground'].map(
+      (background) => [text, [background]],
+    ),
   );
 
   it.each([

@@ -8,6 +8,8 @@ export interface LayerColors {
 export interface ThemeColors {
   screenBackground: string;
   surfaceBackground: string;
+  /** For a menu or toast, which can lie on a surface. A shadow does not show in the dark theme. */
+  raisedBackground: string;
   insetBackground: string;
   canvasBackground: string;
   gridDot: string;
@@ -31,6 +33,7 @@ export interface ThemeColors {
 export const LIGHT_COLORS: ThemeColors = {
   screenBackground: '#F2F2F7',
   surfaceBackground: '#FFFFFF',
+  raisedBackground: '#FFFFFF',
   insetBackground: '#F2F2F7',
   canvasBackground: '#FAFAFC',
   gridDot: '#CFCFD8',
@@ -63,6 +66,7 @@ export const LIGHT_COLORS: ThemeColors = {
 export const DARK_COLORS: ThemeColors = {
   screenBackground: '#1A1A22',
   surfaceBackground: '#242430',
+  raisedBackground: '#32323F',
   insetBackground: '#2E2E3A',
   canvasBackground: '#1A1A22',
   gridDot: '#3C3C4A',

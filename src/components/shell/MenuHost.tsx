@@ -75,6 +75,7 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const textScale = useTextScale();
+  const { raisedBackground } = useColors();
   const { highlightedItem, handleKey } = useMenuKeys(menu.items, chooseItem);
 
   function chooseItem(item: MenuItem): void {
@@ -107,7 +108,7 @@ function OpenMenu({ menu, onClose }: { menu: Menu; onClose(): void }) {
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         style={[styles.menu, position]}
       >
-        <Card role="menu" isFloating style={styles.card}>
+        <Card role="menu" isFloating style={[styles.card, { backgroundColor: raisedBackground }]}>
           <FlatList
             data={menu.items}
             extraData={highlightedItem}

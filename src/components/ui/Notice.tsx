@@ -27,7 +27,7 @@ export function Notice({ tone, title, detail, action, icon, isFloating, style }:
   const { color, icon: toneIcon } = TONE_STYLES[tone];
   return (
     <View role="alert" style={[isFloating && styles.floating, style]}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isFloating && styles.raised]}>
         <View style={[styles.statusBar, { backgroundColor: colors[color] }]} />
         <Icon name={icon ?? toneIcon} color={color} />
         <View style={styles.body}>
@@ -46,7 +46,8 @@ export function Notice({ tone, title, detail, action, icon, isFloating, style }:
   );
 }
 
-const useStyles = createStyleHook(() => ({
+const useStyles = createStyleHook((colors) => ({
+  raised: { backgroundColor: colors.raisedBackground },
   floating: { borderRadius: RADIUS.lg, boxShadow: FLOATING_SHADOW },
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.lg },
   statusBar: { width: 4, alignSelf: 'stretch' },

@@ -137,7 +137,7 @@ it('announces lost names, merged relationships and other views', () => {
   expect(getConfirmation(twoViews, [planMerge(twoViews, ['B'])])).toMatchObject({
     title: 'Merge 1 element into “A”?',
     message:
-      'The name of “B” differs, and will be lost. 1 relationship would repeat another, and will be merged with it. Descriptions and properties are kept. This also changes 1 other view.',
+      'The name of “B” differs, and will be lost.\n\n1 relationship would repeat another, and will be merged with it. Descriptions and properties are kept.\n\nThis also changes 1 other view.',
   });
 });
 

@@ -95,7 +95,7 @@ it('asks before a junction shrinks shapes and releases their children', () => {
   );
 
   expect(changeType(nested, 'Rack', 'AndJunction').message).toBe(
-    'Its 2 shapes will change size. “Disk” will no longer be inside it. This also changes 1 other view.',
+    'Its 2 shapes will change size.\n\n“Disk” will no longer be inside it.\n\nThis also changes 1 other view.',
   );
 });
 

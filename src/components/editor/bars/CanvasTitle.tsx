@@ -34,7 +34,7 @@ export function CanvasTitle({ subject }: { subject?: string }) {
   const shownName = subject ?? viewName;
   const status =
     shownName === undefined
-      ? formatCanvasStatus({ saveStatus, isReadOnly, elementCount })
+      ? formatCanvasStatus({ saveStatus, isReadOnly, elementCount, isCompact: isPhone })
       : formatViewStatus(saveStatus, shownName);
 
   async function openMenu(): Promise<void> {

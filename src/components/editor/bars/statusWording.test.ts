@@ -9,3 +9,14 @@ it.each([
 ] as const)('describes the status %s with isReadOnly %s', (saveStatus, isReadOnly, expected) => {
   expect(formatCanvasStatus({ saveStatus, isReadOnly, elementCount: 13 })).toBe(expected);
 });
+
+it('shortens the free count for a phone', () => {
+  expect(
+    formatCanvasStatus({
+      saveStatus: 'memoryOnly',
+      isReadOnly: false,
+      elementCount: 13,
+      isCompact: true,
+    }),
+  ).toBe('Not saved · 13 of 25');
+});

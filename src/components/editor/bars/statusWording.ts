@@ -13,15 +13,22 @@ interface CanvasStatus {
   saveStatus: SaveStatus;
   isReadOnly: boolean;
   elementCount: number;
+  /** For a phone's header, which has no room for the free tier's whole count. */
+  isCompact?: boolean;
 }
 
 /** "Saved · 13 elements", "Not saved · 13 of 25 elements". */
-export function formatCanvasStatus({ saveStatus, isReadOnly, elementCount }: CanvasStatus): string {
+export function formatCanvasStatus({
+  saveStatus,
+  isReadOnly,
+  elementCount,
+  isCompact,
+}: CanvasStatus): string {
   const label =
     isReadOnly && saveStatus !== 'failed' ? 'Read-only' : SAVE_STATUS_LABELS[saveStatus];
   const count =
     saveStatus === 'memoryOnly'
-      ? `${elementCount} of ${FREE_MAX_ELEMENT_COUNT} elements`
+      ? `${elementCount} of ${FREE_MAX_ELEMENT_COUNT}${isCompact ? '' : ' elements'}`
       : formatCount(elementCount, 'element');
   return `${label} · ${count}`;
 }

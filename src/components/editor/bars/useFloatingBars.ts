@@ -28,7 +28,8 @@ export function useFloatingBars(): { hasHintBar: boolean; hasPasteBar: boolean }
   const { clipboard } = useStores();
   const isPhone = useSizeClass() === 'phone';
   const hasRoom = useWorkspaceState(
-    ({ isEditingText, panels }) => !isEditingText && !(isPhone && panels.length > 0),
+    ({ isEditingText, panels, typeRow }) =>
+      !isEditingText && !(isPhone && (panels.length > 0 || typeRow)),
   );
   const isEditable = useEditorState(canEdit);
   const isHintDue = useIsHintDue();
