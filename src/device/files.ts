@@ -9,13 +9,13 @@ const DOCUMENT_URL = /^(file|content):\/\//;
 /** iOS never empties the Inbox, and includes it in backups. */
 const INBOX_URL = /^file:.*\/Data\/Application\/[^/]+\/Documents\/Inbox\//;
 /** A content URI ends in `primary:model.xml` or in a row id, and File exposes no display name. */
-const LLM_FILE_NAME = /[^:]+\.(xml|archimate)$/i;
+const MODEL_FILE_NAME = /[^:]+\.(xml|archimate)$/i;
 const FALLBACK_FILE_NAME = 'Shared file';
 
 function createOpenedFile(url: string): IncomingFile {
   const file = new File(url);
   return {
-    name: LLM_FILE_NAME.exec(file.name)?.[0] ?? FALLBACK_FILE_NAME,
+    name: MODEL_FILE_NAME.exec(file.name)?.[0] ?? FALLBACK_FILE_NAME,
     byteCount: file.size,
     readBytes: () => file.bytes(),
     deleteCopy: INBOX_URL.test(url) ? () => deleteFile(file) : undefined,

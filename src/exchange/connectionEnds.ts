@@ -47,13 +47,13 @@ export function repairConnectionEnds(model: Model, log: NoticeLog): LayoutTask {
  * The connections that Archi accepts only as plain lines: those whose ends are not their
  * relationship's, and those of a relationship that ends on such a connection.
  */
-export function findMismatchedConnectionIds(model: Model): Set<string> {
+export function* findMismatchedConnectionIds(model: Model): LayoutTask<Set<string>> {
   const ids = new Set<string>();
-  for (const connection of model.connections.values()) {
+  yield* visitInTask([...model.connections.values()], (connection) => {
     const relationship = model.relationships.get(connection.relationshipId);
     if (relationship && !isBetween(model, connection, relationship.sourceId, relationship.targetId))
       ids.add(connection.id);
-  }
+  });
   for (const id of ids) {
     for (const attached of findReferrers(model.connections, id)) {
       if (attached.relationshipId) ids.add(attached.id);

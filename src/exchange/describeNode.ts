@@ -1,7 +1,7 @@
 import type { IdMap } from '../model/ids';
 import type { Element, Relationship } from '../model/records';
 import { quoteText } from './report';
-import { collectDescendants, type XmlNode } from './xml/xmlNode';
+import { indexById, type XmlNode } from './xml/xmlNode';
 
 /** A name comes first, or nearly. Searching all children for each fault would take quadratic time. */
 const MAX_NAME_INDEX = 3;
@@ -43,16 +43,11 @@ function findName(tag: XmlNode | undefined): string | undefined {
 
 /** A tag without a name is known by the concept that it shows, or by its ends. */
 export function createTagDescriber(root: XmlNode): DescribeTag {
-  let tagsById: Map<string | undefined, XmlNode> | undefined;
+  let tagsById: Map<string, XmlNode> | undefined;
 
   function findTag(id: string | undefined): XmlNode | undefined {
     if (id === undefined) return undefined;
-    // Reversed, so that the first of several tags with one identifier wins.
-    tagsById ??= new Map(
-      collectDescendants(root)
-        .reverse()
-        .map((tag) => [tag.attributes.identifier ?? tag.attributes.id, tag]),
-    );
+    tagsById ??= indexById(root, 'identifier');
     return tagsById.get(id);
   }
 

@@ -1,3 +1,4 @@
+import { visitInTask, type LayoutTask } from '../layout/layoutTask';
 import { findUsedImages } from './archi/images';
 import { encodeViewpoint } from './archi/codecs/viewCodec';
 import { getStyleDefaults } from '../model/appearance/styleDefaults';
@@ -29,8 +30,13 @@ const ARCHI_ONLY_SETTINGS: readonly (keyof Style)[] = [
 /** Other spellings of what the record's fields hold, whose loss changes nothing. */
 const SPELLING_NAMES = /^(font|version|name|xmlns.*|.*Color|.*schemaLocation)$/;
 
-function countItems<Item>(items: Iterable<Item>, isCounted: (item: Item) => unknown): number {
-  return [...items].filter(isCounted).length;
+function* countItems<Item>(
+  items: Iterable<Item>,
+  isCounted: (item: Item) => unknown,
+): LayoutTask<number> {
+  let count = 0;
+  yield* visitInTask([...items], (item) => (count += isCounted(item) ? 1 : 0));
+  return count;
 }
 
 /** A kind of content that an export leaves out, in the user's words. */
@@ -66,43 +72,52 @@ function hasOwnLayout(model: Model, node: ViewNode): boolean {
 }
 
 function hasUninterpretedContent({ archi }: { archi?: ArchiExtras }): boolean {
-  const names = Object.entries(archi?.settings ?? {}).filter(([, value]) => value);
-  return Boolean(archi?.children) || names.some(([name]) => !SPELLING_NAMES.test(name));
+  if (!archi) return false;
+  const names = Object.entries(archi.settings ?? {}).filter(([, value]) => value);
+  return Boolean(archi.children) || names.some(([name]) => !SPELLING_NAMES.test(name));
 }
 
 function hasArchiOnlyStyle(model: Model, item: ViewNode | ViewConnection): boolean {
-  const hasSetting = ARCHI_ONLY_SETTINGS.some((name) => item.style?.[name] !== undefined);
+  const { style } = item;
+  if (!style) return false;
+  const hasSetting = ARCHI_ONLY_SETTINGS.some((name) => style[name] !== undefined);
   return hasSetting || ('kind' in item && hasOwnLayout(model, item));
 }
 
-function listExchangeLosses(model: Model): ExportLoss[] {
+function* listExchangeLosses(model: Model): LayoutTask<ExportLoss[]> {
   const { views, nodes, connections, folders } = model;
   const items = [...nodes.values(), ...connections.values()];
   return [
     { label: 'Images', count: findUsedImages(model).length },
     {
       label: 'Archi sketches and canvases',
-      count: countItems(views.values(), ({ kind }) => kind),
+      count: yield* countItems(views.values(), ({ kind }) => kind),
       outcome: 'Become plain views',
     },
     {
       label: 'Label expressions',
-      count: countItems(items, ({ style }) => style?.labelExpression),
+      count: yield* countItems(items, ({ style }) => style?.labelExpression),
       outcome: 'Become plain text',
     },
-    { label: 'Legends', count: countItems(items, ({ style }) => style?.legend) },
+    { label: 'Legends', count: yield* countItems(items, ({ style }) => style?.legend) },
     {
       label: 'Figures, line styles and text layout',
-      count: countItems(items, (item) => hasArchiOnlyStyle(model, item)),
+      count: yield* countItems(items, (item) => hasArchiOnlyStyle(model, item)),
     },
-    { label: 'Manhattan routing', count: countItems(views.values(), ({ routing }) => routing) },
+    {
+      label: 'Manhattan routing',
+      count: yield* countItems(views.values(), ({ routing }) => routing),
+    },
     {
       label: 'Properties of folders, shapes and connectors',
-      count: countItems([...folders.values(), ...items], ({ properties }) => properties?.length),
+      count: yield* countItems(
+        [...folders.values(), ...items],
+        ({ properties }) => properties?.length,
+      ),
     },
     {
       label: 'Other Archi settings',
-      count: countItems([...listNamedRecords(model), ...items], hasUninterpretedContent),
+      count: yield* countItems([...listNamedRecords(model), ...items], hasUninterpretedContent),
     },
   ];
 }
@@ -111,9 +126,9 @@ function hasOtherLanguages(translations: Translations | undefined): boolean {
   return Boolean(translations?.others.length);
 }
 
-function listArchiLosses(model: Model): ExportLoss[] {
+function* listArchiLosses(model: Model): LayoutTask<ExportLoss[]> {
   const { canvas, views, folders, connections } = model;
-  const translatedCount = countItems(
+  const translatedCount = yield* countItems(
     listNamedRecords(model),
     ({ nameTranslations, descriptionTranslations, properties }) =>
       hasOtherLanguages(nameTranslations) ||
@@ -125,15 +140,15 @@ function listArchiLosses(model: Model): ExportLoss[] {
     { label: 'Texts in other languages', count: translatedCount },
     {
       label: 'Lines with a loose end',
-      count: countItems(connections.values(), (line) => !line.sourceId || !line.targetId),
+      count: yield* countItems(connections.values(), (line) => !line.sourceId || !line.targetId),
     },
     {
       label: 'Data types of properties',
-      count: countItems(canvas.propertyDefinitions, ({ type }) => type !== 'string'),
+      count: yield* countItems(canvas.propertyDefinitions, ({ type }) => type !== 'string'),
     },
     {
       label: 'Viewpoints outside the standard',
-      count: countItems(
+      count: yield* countItems(
         views.values(),
         ({ viewpoint }) => viewpoint && !encodeViewpoint(viewpoint),
       ),
@@ -141,7 +156,7 @@ function listArchiLosses(model: Model): ExportLoss[] {
     { label: 'Viewpoint definitions', count: canvas.viewpointDefinitions?.children.length ?? 0 },
     {
       label: 'Connectors that miss their relationship’s ends',
-      count: findMismatchedConnectionIds(model).size,
+      count: (yield* findMismatchedConnectionIds(model)).size,
       outcome: 'Become plain lines',
     },
     { label: 'Metadata entries', count: canvas.metadata?.children.length ?? 0 },
@@ -152,21 +167,21 @@ function listArchiLosses(model: Model): ExportLoss[] {
   ];
 }
 
-function getNestingLoss({ nodes }: Model, maxDepth: number): ExportLoss {
+function* findNestingLoss({ nodes }: Model, maxDepth: number): LayoutTask<ExportLoss> {
   function isTooDeep({ parentId }: ViewNode, depth: number): boolean {
     const parent = nodes.get(parentId);
     return depth > maxDepth || (parent !== undefined && isTooDeep(parent, depth + 1));
   }
   return {
     label: `Shapes nested more than ${maxDepth} deep`,
-    count: countItems(nodes.values(), (node) => isTooDeep(node, 1)),
+    count: yield* countItems(nodes.values(), (node) => isTooDeep(node, 1)),
     outcome: 'Keep their positions, but not their nesting',
   };
 }
 
-/** What an export in `format` leaves out and the other format holds. */
-export function listExportLosses(model: Model, format: ModelFormat): ExportLoss[] {
-  const losses = format === 'exchange' ? listExchangeLosses(model) : listArchiLosses(model);
-  losses.push(getNestingLoss(model, MAX_EXPORTED_NODE_DEPTHS[format]));
+/** Finds what an export in `format` leaves out. */
+export function* createLossTask(model: Model, format: ModelFormat): LayoutTask<ExportLoss[]> {
+  const losses = yield* format === 'exchange' ? listExchangeLosses(model) : listArchiLosses(model);
+  losses.push(yield* findNestingLoss(model, MAX_EXPORTED_NODE_DEPTHS[format]));
   return losses.filter(({ count }) => count > 0);
 }

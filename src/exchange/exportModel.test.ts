@@ -1,7 +1,8 @@
 import { HARBOUR_XML, importOrThrow } from '../../test/support/exchangeFiles';
 import { applyOrThrow } from '../../test/support/modelBuilder';
+import { runTask } from '../layout/layoutTask';
 import type { Command } from '../model/commands/command';
-import { listExportLosses } from './exportLosses';
+import { createLossTask } from './exportLosses';
 import { exportModel } from './exportModel';
 
 function exportAfterEdits(...commands: Command[]): string {
@@ -165,7 +166,7 @@ describe('groups nested 150 deep', () => {
   });
 
   it('are listed before the export, as far as they lose their nesting', () => {
-    expect(listExportLosses(model, 'exchange')).toMatchObject([
+    expect(runTask(createLossTask(model, 'exchange'))).toMatchObject([
       { label: 'Shapes nested more than 93 deep', count: 57 },
     ]);
   });

@@ -5,7 +5,8 @@ import {
   importOrThrow,
   TWO_NODES,
 } from '../../test/support/exchangeFiles';
-import { listExportLosses } from './exportLosses';
+import { runTask } from '../layout/layoutTask';
+import { createLossTask } from './exportLosses';
 import { exportModel } from './exportModel';
 
 const MISMATCHED_XML = buildViewFile(
@@ -172,7 +173,7 @@ describe('an exchange export', () => {
 
 describe('the losses that an export announces', () => {
   const formatLosses = (content, format) =>
-    listExportLosses(importOrThrow(content).model, format).map(
+    runTask(createLossTask(importOrThrow(content).model, format)).map(
       ({ label, count }) => `${label} (${count})`,
     );
 

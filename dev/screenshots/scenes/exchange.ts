@@ -78,6 +78,13 @@ export default [
       await pickImportFile(app, 'Harbour.xml', HARBOUR_XML);
       await app.waitForText('Not saved yet');
       await captureState('report');
+      await app.tapLabel('Close');
+
+      await app.page.evaluate(() => {
+        const { setExportProgress } = lintel.stores.feedback.getState();
+        setExportProgress({ format: 'exchange', fraction: 0.4, cancel() {} });
+      });
+      await captureState('exporting');
     },
   },
 ] satisfies Scene[];

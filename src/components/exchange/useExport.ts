@@ -3,10 +3,11 @@ import { useCallback, useRef } from 'react';
 import { getFailureAdvice } from '../settings/failureAdvice';
 import { logError } from '../../logging/log';
 import { useServices, useStores } from '../../context/appContext';
-import { EXPORT_FORMATS, MODEL_FORMATS } from '../../exchange/exportFormats';
-import { listExportLosses } from '../../exchange/exportLosses';
+import { EXPORT_FORMATS } from '../../exchange/exportFormats';
+import { createLossTask } from '../../exchange/exportLosses';
 import type { Bounds } from '../../geometry/bounds';
 import { useTier } from '../../hooks/useTier';
+import { runTaskInSlices } from '../../layout/layoutTask';
 import type { Model, ModelFormat } from '../../model/records';
 import { exportCanvas } from '../../stores/library/exportCanvas';
 
@@ -43,14 +44,14 @@ export function useExport(): (model: Model, format: ModelFormat, anchor?: Bounds
       }
 
       if (tier === 'free') return openUpgrade();
-      const losses = listExportLosses(model, requestedFormat);
+      const losses = await runTaskInSlices(createLossTask(model, requestedFormat));
       if (losses.length === 0) return shareModel(requestedFormat);
+      const otherFormat = requestedFormat === 'archi' ? 'exchange' : 'archi';
+      const otherLosses = await runTaskInSlices(createLossTask(model, otherFormat));
       const format = await requestExportFormat({
         format: requestedFormat,
         losses,
-        isAlternativeLossless: MODEL_FORMATS.some(
-          (other) => other !== requestedFormat && listExportLosses(model, other).length === 0,
-        ),
+        isAlternativeLossless: otherLosses.length === 0,
       });
       if (format) await shareModel(format);
     },

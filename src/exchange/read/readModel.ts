@@ -5,7 +5,7 @@ import type { Canvas, Model } from '../../model/records';
 import { createTagDescriber } from '../describeNode';
 import { createIdAllocator } from '../identifiers';
 import type { NoticeLog } from '../report';
-import { collectDescendants, convertToOpaqueNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
+import { convertToOpaqueNode, indexById, wrapNodes, type XmlNode } from '../xml/xmlNode';
 import { readConcepts } from './readConcepts';
 import { readId, type ReadContext } from './readContext';
 import { readMetadata } from './readMetadata';
@@ -24,7 +24,7 @@ export function* readModel(
   const context: ReadContext = {
     log,
     describeTag: createTagDescriber(root),
-    ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.identifier)),
+    ids: createIdAllocator(() => indexById(root, 'identifier').keys()),
     language,
     propertyDefinitions: new Map(),
   };

@@ -14,6 +14,9 @@ const PARSER_OPTIONS = {
   ...ORDERED_TREE_OPTIONS,
   parseTagValue: false,
   trimValues: false,
+  // Returning undefined keeps a value as it is, and skips the parser's conversion of it.
+  tagValueProcessor: () => undefined,
+  attributeValueProcessor: () => undefined,
   // Without this option, numeric character references stay undecoded.
   htmlEntities: true,
   ignoreDeclaration: true,

@@ -61,6 +61,16 @@ export function collectDescendants(root: XmlNode): XmlNode[] {
   return nodes;
 }
 
+/** The nodes from `root` down by their attribute `idName`, else by `id`. Of several with one id, the highest is kept. */
+export function indexById(root: XmlNode, idName: 'identifier' | 'id'): Map<string, XmlNode> {
+  const nodesById = new Map<string, XmlNode>();
+  for (const node of collectDescendants(root)) {
+    const id = node.attributes[idName] ?? node.attributes.id;
+    if (id !== undefined && !nodesById.has(id)) nodesById.set(id, node);
+  }
+  return nodesById;
+}
+
 /** The number of nodes in the tree of `root`. Counting stops soon after it passes `limit`. */
 export function countNodes(root: XmlNode, limit = Infinity): number {
   let count = 1;

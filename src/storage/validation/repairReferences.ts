@@ -1,5 +1,5 @@
 import { findAnchoredLinks } from '../../exchange/read/findAnchoredLinks';
-import { runTask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, runTask, visitInTask, type LayoutTask } from '../../layout/layoutTask';
 import { createId } from '../../model/ids';
 import { findBadlyNested } from '../../model/queries/integrity';
 import type { RecordsByTable, TableName, ViewConnection, ViewNode } from '../../model/records';
@@ -21,21 +21,22 @@ export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener
   function keepRecords<Table extends TableName>(
     table: Table,
     isKept: (record: RecordsByTable[Table]) => boolean,
-  ): void {
-    tables[table].forEach((record, id) => {
+  ): LayoutTask {
+    return visitInTask([...tables[table].values()], (record) => {
       if (isKept(record)) return;
       onDamage({ kind: 'orphaned', table, name: getName(record), endName: getEndName(record) });
-      tables[table].delete(id);
+      tables[table].delete(record.id);
     });
   }
 
-  function keepAnchoredLinks<Table extends 'relationships' | 'connections'>(
+  function* keepAnchoredLinks<Table extends 'relationships' | 'connections'>(
     table: Table,
     anchors: ReadonlyMap<string, unknown>,
-  ): void {
+  ): LayoutTask {
+    yield 0;
     const anchoredLinks = findAnchoredLinks([...tables[table].values()], anchors);
     if (anchoredLinks.size < tables[table].size)
-      keepRecords(table, (link) => anchoredLinks.has(link));
+      yield* keepRecords(table, (link) => anchoredLinks.has(link));
   }
 
   function clearField<Table extends TableName>(
@@ -81,18 +82,16 @@ export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener
     );
   }
 
-  keepAnchoredLinks('relationships', elements);
-  yield 0.15;
-  keepRecords('nodes', ({ kind, elementId }) =>
-    elementId === undefined ? kind !== 'element' : elements.has(elementId),
-  );
+  const hasElement = ({ kind, elementId }: ViewNode) =>
+    elementId === undefined ? kind !== 'element' : elements.has(elementId);
+
+  yield* runSubtask(keepAnchoredLinks('relationships', elements), 0, 0.2);
+  yield* runSubtask(keepRecords('nodes', hasElement), 0.2, 0.3);
   nodes.forEach(({ viewId }) => views.has(viewId) || addRecoveredView(viewId));
   if (views.size === 0) addRecoveredView(createId());
-  yield 0.3;
-  keepRecords('connections', hasTargets);
-  yield 0.55;
-  keepAnchoredLinks('connections', nodes);
-  yield 0.7;
+  yield* runSubtask(keepRecords('connections', hasTargets), 0.3, 0.7);
+  yield* runSubtask(keepAnchoredLinks('connections', nodes), 0.7, 0.85);
+  yield 0.85;
 
   for (const node of findBadlyNested(nodes, (parent, child) => parent.viewId === child.viewId))
     clearField('nodes', node, 'parentId');

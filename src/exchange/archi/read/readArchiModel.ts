@@ -7,7 +7,7 @@ import type { Canvas, Model } from '../../../model/records';
 import { describeNamed, describeRelationship } from '../../describeNode';
 import { createIdAllocator } from '../../identifiers';
 import type { NoticeLog } from '../../report';
-import { collectDescendants, type XmlNode } from '../../xml/xmlNode';
+import { indexById, type XmlNode } from '../../xml/xmlNode';
 import { getVersionRules } from '../archiVersion';
 import { omitUndefined } from '../codecs/codec';
 import { MODEL_CODEC } from '../codecs/recordCodecs';
@@ -52,7 +52,7 @@ export function* readArchiModel(root: XmlNode, log: NoticeLog): LayoutTask<Model
   const rules = getVersionRules(root.attributes.version);
   const context: ArchiReadContext = {
     log,
-    ids: createIdAllocator(() => collectDescendants(root).map((tag) => tag.attributes.id)),
+    ids: createIdAllocator(() => indexById(root, 'id').keys()),
     rules,
     codecs: createViewItemCodecs(rules),
   };

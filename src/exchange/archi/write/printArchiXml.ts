@@ -11,19 +11,25 @@ const escapeAttribute = createEscaper({
   '\t': '&#x9;',
 });
 
-function printNodes(nodes: readonly XmlNode[], depth: number): string {
-  const indent = `\n${'  '.repeat(depth)}`;
-  let xml = '';
-  for (const { name, attributes, children, text } of nodes) {
-    xml += `${indent}<${name}`;
-    for (const key in attributes) {
-      const value = attributes[key];
-      if (value !== undefined) xml += ` ${key}="${escapeAttribute(value)}"`;
-    }
-    if (children.length > 0) xml += `>${printNodes(children, depth + 1)}${indent}</${name}>`;
-    else xml += text ? `>${escapeText(text)}</${name}>` : '/>';
+function printTag({ name, attributes, children, text }: XmlNode, indent: string, lines: string[]) {
+  let start = `${indent}<${name}`;
+  for (const key in attributes) {
+    const value = attributes[key];
+    if (value !== undefined) start += ` ${key}="${escapeAttribute(value)}"`;
   }
-  return xml;
+  if (children.length === 0) {
+    lines.push(text ? `${start}>${escapeText(text)}</${name}>` : `${start}/>`);
+    return;
+  }
+  lines.push(`${start}>`);
+  for (const child of children) printTag(child, `${indent}  `, lines);
+  lines.push(`${indent}</${name}>`);
+}
+
+function printNodes(nodes: readonly XmlNode[], depth: number): string {
+  const lines = [''];
+  for (const node of nodes) printTag(node, '  '.repeat(depth), lines);
+  return lines.join('\n');
 }
 
 /**

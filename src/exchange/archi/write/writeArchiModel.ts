@@ -1,8 +1,9 @@
-import type { LayoutTask } from '../../../layout/layoutTask';
+import { runSubtask, type LayoutTask } from '../../../layout/layoutTask';
 import { getSpecialization } from '../../../model/folders/specializations';
 import type { Element, Model, Relationship, Specialization, View } from '../../../model/records';
 import { findMismatchedConnectionIds } from '../../connectionEnds';
 import { createIdAllocator, listModelIds } from '../../identifiers';
+import { groupViewContents } from '../../viewContents';
 import { XSI_NAMESPACE, type XmlNode } from '../../xml/xmlNode';
 import { getVersionRules } from '../archiVersion';
 import { encodeSettings } from '../codecs/codec';
@@ -147,15 +148,14 @@ function usesCanvasTypes({ views, nodes, connections }: Model): boolean {
 export function* writeArchiModel(model: Model): LayoutTask<XmlNode> {
   const { canvas, elements, relationships, views } = model;
   const version = chooseVersion(model);
-  yield 0;
   const codecs = createViewItemCodecs(getVersionRules(version));
   const context = {
     model,
     codecs,
-    mismatchedConnectionIds: findMismatchedConnectionIds(model),
+    getViewContent: yield* runSubtask(groupViewContents(model), 0, 0),
+    mismatchedConnectionIds: yield* runSubtask(findMismatchedConnectionIds(model), 0, 0),
     formatId: createIdFormatter(model),
   };
-  yield 0;
   const totalCount = elements.size + relationships.size + views.size * VIEW_WEIGHT;
   const progress = { writtenCount: 0, totalCount };
   const folderTags: XmlNode[] = [];
