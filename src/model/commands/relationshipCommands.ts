@@ -4,7 +4,7 @@ import type { Draft } from './draft';
 import { findEquivalentRelationship, getRelationshipKey } from '../identity';
 import type { Relationship } from '../records';
 import type { Rejection } from './rejection';
-import { createValidityTest, getValidTypes } from './relationshipValidity';
+import { createValidityTest, getValidTypes, hasValidType } from './relationshipValidity';
 import {
   mergeFields,
   rejectMissingRecord,
@@ -37,8 +37,8 @@ function validateEnds(draft: Draft, { sourceId, targetId }: Relationship): Rejec
 
 function validateType(draft: Draft, relationship: Relationship): Rejection | undefined {
   const { id, type, sourceId, targetId } = relationship;
+  if (hasValidType(draft, relationship)) return undefined;
   const allowedTypes = getValidTypes(draft, relationship);
-  if (allowedTypes.includes(type)) return undefined;
   const reverseAllowedTypes = getValidTypes(draft, { id, sourceId: targetId, targetId: sourceId });
   return { code: 'invalidRelationship', relationshipType: type, allowedTypes, reverseAllowedTypes };
 }

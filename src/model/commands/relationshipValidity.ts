@@ -132,6 +132,11 @@ export function getValidTypes(concepts: Concepts, ends: RelationshipEnds): Relat
   ).filter((type) => isTypeValid(concepts, { type, sourceId, targetId }, junctions));
 }
 
+/** Whether getValidTypes includes the type of `relationship`, which can be new or changed. */
+export function hasValidType(concepts: Concepts, relationship: Relationship): boolean {
+  return isTypeValid(concepts, relationship, createJunctionReader(concepts, relationship.id));
+}
+
 /** Returns whether getValidTypes includes the type of a relationship of `concepts`, until that changes. */
 export function createValidityTest(concepts: Concepts): (relationship: Relationship) => boolean {
   const junctions = createJunctionReader(concepts);
