@@ -3,7 +3,7 @@ import { getNameKey } from '../../model/identity';
 import { getViewNodes } from '../../model/queries/queries';
 import { sortByText } from '../../model/queries/sorting';
 import type { Model, ViewNode } from '../../model/records';
-import { getLifecycleStage, type LifecycleStage } from '../values/lifecycle';
+import { getLifecycleRank } from '../values/lifecycle';
 import { assignCategoryColors } from './categoryColors';
 import { getContainerTotals } from './containerTotals';
 import { buildGrades } from './gradedScale';
@@ -13,13 +13,6 @@ import { getPropertyValues, getSpellingsByKey } from './propertyValues';
 export const NO_VALUE_HEX = '#f4f4f7';
 
 const AGGREGATION_LABELS: Record<Aggregation, string> = { sum: 'total', average: 'average' };
-const STAGE_ORDER: (LifecycleStage | undefined)[] = [
-  'planned',
-  'active',
-  'phasingOut',
-  'retired',
-  undefined,
-];
 
 export interface PropertyLegendEntry {
   /** A category, or the range of a grade. */
@@ -48,10 +41,6 @@ export interface HeatMap {
   cellsByNodeId: ReadonlyMap<string, HeatCell>;
 }
 
-function getStageIndex({ label }: PropertyLegendEntry): number {
-  return STAGE_ORDER.indexOf(getLifecycleStage(label));
-}
-
 function buildCategoryMap(model: Model, viewId: string, propertyName: string): HeatMap {
   const { textsByElementId } = getPropertyValues(model, propertyName);
   const colors = assignCategoryColors(model, propertyName);
@@ -68,7 +57,7 @@ function buildCategoryMap(model: Model, viewId: string, propertyName: string): H
     return color ? [{ label, hex: color.hex, isChosen: color.isChosen }] : [];
   });
   const entries = sortByText(unsortedEntries, ({ label }) => label).sort(
-    (first, second) => getStageIndex(first) - getStageIndex(second),
+    (first, second) => getLifecycleRank(first.label) - getLifecycleRank(second.label),
   );
   return { legend: { propertyName, scale: 'categories', entries }, cellsByNodeId };
 }

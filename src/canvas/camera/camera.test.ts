@@ -130,3 +130,37 @@ describe('the camera', () => {
     expect(canvas.getViewport()).toEqual({ x: 0, y: 0, zoom: 1 });
   });
 });
+
+describe('a new legend on a phone', () => {
+  const PHONE_AREA = { x: 0, y: 0, width: 390, height: 300 };
+
+  function createPhoneCanvas() {
+    const canvas = createCanvasHarness({ delegate: { isMotionReduced: true } });
+    canvas.controller.setLayout({ ...HEADLESS_LAYOUT, visibleArea: PHONE_AREA });
+    return canvas;
+  }
+
+  function colorView({ editor }) {
+    const { execute, activeViewId } = editor.getState();
+    execute([{ type: 'updateView', id: activeViewId, fields: { colorPropertyName: 'Cost' } }]);
+  }
+
+  it('moves a fitted view below it', () => {
+    const canvas = createPhoneCanvas();
+    canvas.controller.actions.zoomToFit();
+
+    colorView(canvas);
+
+    const { y, zoom } = canvas.getViewport();
+    expect((canvas.getBounds('A').y - y) * zoom).toBeGreaterThan(44);
+  });
+
+  it('leaves a view that the user has moved', () => {
+    const canvas = createPhoneCanvas();
+    const viewport = canvas.getViewport();
+
+    colorView(canvas);
+
+    expect(canvas.getViewport()).toEqual(viewport);
+  });
+});

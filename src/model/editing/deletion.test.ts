@@ -9,6 +9,7 @@ import type { Model } from '../records';
 import { getConfirmation } from '../wording/confirmation';
 import { getAppearances } from '../wording/recordSummary';
 import { planDeletion } from './deletion';
+import { planWithoutView } from './operation';
 
 const model = buildModel({
   elements: { A: 'Node', B: 'Node', C: 'Node', D: 'Node' },
@@ -51,6 +52,14 @@ it('counts a relationship between two deleted elements once', () => {
 it('says that other views change', () => {
   expect(getQuestion(addViewCopy(model), ['D-node'])?.message).toBe(
     'This also changes 1 other view.',
+  );
+});
+
+it('names the views that change when none is on screen', () => {
+  const operation = planWithoutView(model, (current, id) => planDeletion(current, id, ['D']));
+
+  expect(getConfirmation(model, [operation])?.message).toBe(
+    'This also changes the view “Main view”.',
   );
 });
 
