@@ -125,6 +125,45 @@ describe('an open stroke', () => {
     );
   });
 
+  describe('in a zoomed-out view', () => {
+    const group = {
+      id: 'Group',
+      bounds: { x: 400, y: 0, width: 500, height: 200 },
+      isContainer: true,
+      isVisualGroup: true,
+    };
+    const parent = {
+      id: 'Parent',
+      bounds: { x: 90, y: 470, width: 450, height: 100 },
+      isContainer: true,
+    };
+    const nodes = [
+      createNode('A', 100, 100),
+      createNode('First', 100, 500),
+      createNode('Second', 270, 500),
+      parent,
+      group,
+    ];
+    const interpretLineTo = (x: number, y: number) =>
+      interpretInk([tracePath(A_CENTER, { x, y })], { zoom: 0.4, nodes, connections: [] });
+
+    it('connects to the nearest of two nodes within reach', () => {
+      expect(interpretLineTo(265, 530)).toMatchObject({ targetId: 'Second' });
+    });
+
+    it('connects to the name of an element with a child within reach', () => {
+      expect(interpretLineTo(300, 485)).toMatchObject({ targetId: 'Parent' });
+    });
+
+    it('adds a connected element near the border of a visual group', () => {
+      expect(interpretLineTo(600, 185)?.kind).toBe('createConnected');
+    });
+
+    it('connects to the name of a visual group', () => {
+      expect(interpretLineTo(450, 15)).toMatchObject({ targetId: 'Group' });
+    });
+  });
+
   it('means nothing when it slips off its source', () => {
     expect(interpretStroke(tracePath(A_CENTER, { x: 170, y: 175 }))).toBeUndefined();
   });

@@ -6,6 +6,7 @@ export interface SketchNode {
   bounds: Bounds;
   /** Ink treats the inside of a container as empty canvas. */
   isContainer: boolean;
+  isVisualGroup: boolean;
 }
 
 /** What lies under the ink, in canvas coordinates. */
@@ -25,23 +26,35 @@ export function getHeader({ bounds }: SketchNode): Bounds {
   return { ...bounds, height: CONTAINER_HEADER_HEIGHT };
 }
 
-/** The node within `reach` screen points of `point`. A container counts only at its name and its border. */
+function getDistanceToBounds({ x, y, width, height }: Bounds, point: Point): number {
+  return Math.hypot(
+    Math.max(x - point.x, 0, point.x - x - width),
+    Math.max(y - point.y, 0, point.y - y - height),
+  );
+}
+
+/**
+ * The node at `point`, or the nearest within `reach` screen points. A container counts only at its
+ * name and its border. A visual group is background, and counts only at its name.
+ */
 export function findNodeNear(
   { nodes, zoom }: SketchView,
   point: Point,
   reach: number,
 ): SketchNode | undefined {
   const margin = reach / zoom;
-  const nearNodes = nodes.filter(({ bounds }) =>
-    containsPoint(expandBounds(bounds, margin), point),
-  );
-  const leaves = nearNodes.filter(({ isContainer }) => !isContainer);
-  const isAtBorder = (node: SketchNode) =>
-    containsPoint(getHeader(node), point) ||
-    !containsPoint(expandBounds(node.bounds, -margin), point);
+  const getDistance = ({ bounds }: SketchNode) => getDistanceToBounds(bounds, point);
+  const nearNodes = nodes.filter((node) => getDistance(node) <= margin);
+  const [nearestLeaf] = nearNodes
+    .filter(({ isContainer }) => !isContainer)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  if (nearestLeaf && getDistance(nearestLeaf) === 0) return nearestLeaf;
+
+  const elements = nearNodes.filter((node) => node.isContainer && !node.isVisualGroup);
+  const isAtName = (node: SketchNode) => containsPoint(getHeader(node), point);
+  const isAtBorder = ({ bounds }: SketchNode) =>
+    !containsPoint(expandBounds(bounds, -margin), point);
   return (
-    leaves.find(({ bounds }) => containsPoint(bounds, point)) ??
-    leaves[0] ??
-    nearNodes.find(isAtBorder)
+    elements.find(isAtName) ?? nearestLeaf ?? elements.find(isAtBorder) ?? nearNodes.find(isAtName)
   );
 }

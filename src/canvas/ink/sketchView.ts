@@ -24,7 +24,12 @@ export function getSketchView({ scene, zoom, visibleBounds }: GestureContext): S
     zoom,
     nodes: shapes
       .filter((shape) => shape.kind === 'node')
-      .map((shape) => ({ id: shape.id, bounds: shape.bounds, isContainer: hasRoomInside(shape) })),
+      .map((shape) => ({
+        id: shape.id,
+        bounds: shape.bounds,
+        isContainer: hasRoomInside(shape),
+        isVisualGroup: shape.nodeType === 'group',
+      })),
     connections: shapes.filter((shape) => shape.kind === 'connection'),
   };
 }
