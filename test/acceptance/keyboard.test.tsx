@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createFolderModel } from '../../dev/folderModel';
 import { createCanvasDriver } from '../support/canvasDriver';
@@ -70,6 +71,15 @@ it('leaves the keys to a focused field of the inspector', async () => {
   await pressKeys('ArrowRight', 'Backspace');
 
   expect(getState().history.undoSteps).toEqual([]);
+});
+
+it('leaves a field on Escape', async () => {
+  await openEditor();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  fireEvent(await screen.findByLabelText('Name'), 'keyPress', { nativeEvent: { key: 'Escape' } });
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('withholds the keys while a menu is open, until Escape closes it', async () => {

@@ -1,5 +1,5 @@
 import { use, useEffect, useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useStores } from '../../context/appContext';
 import { useColors } from '../../theme/theme';
@@ -11,7 +11,7 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** An unframed, themed input. Inside a sheet it registers its focus, so the sheet rises above the keyboard. */
-export function AppTextInput({ style, onFocus, onBlur, ...props }: AppTextInputProps) {
+export function AppTextInput({ style, onFocus, onBlur, onKeyPress, ...props }: AppTextInputProps) {
   const colors = useColors();
   const setSheetFocus = use(SheetFocusContext);
   const { addFocusedField } = useStores().keyboard.getInitialState();
@@ -39,6 +39,11 @@ export function AppTextInput({ style, onFocus, onBlur, ...props }: AppTextInputP
       onBlur={(event) => {
         setIsFocused(false);
         onBlur?.(event);
+      }}
+      onKeyPress={(event) => {
+        // A focused field receives every key, so without this no shortcut could follow typing.
+        if (event.nativeEvent.key === 'Escape') Keyboard.dismiss();
+        onKeyPress?.(event);
       }}
       {...props}
     />
