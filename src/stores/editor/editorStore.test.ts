@@ -80,3 +80,11 @@ it('opens the view in which an undone step changed something', () => {
 
   expect(getEditor().activeViewId).toBe('second');
 });
+
+it('does not retain its changes through the initial state', () => {
+  const editor = createEditorStore(model, { tier: 'pro', isReadOnly: false });
+
+  editor.getState().execute([createRename('ERP')]);
+
+  expect(editor.getInitialState().lastChange.next).toBeUndefined();
+});

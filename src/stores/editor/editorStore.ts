@@ -51,7 +51,7 @@ export function createEditorStore(
     ...navigation
   }: Partial<SavedNavigation & Pick<EditorState, 'isReading'>> = {},
 ): EditorStore {
-  return createStore<EditorState>((set, get, store) => ({
+  const editor = createStore<EditorState>((set, get, store) => ({
     ...access,
     ...createEditSlice(store, initialModel),
     ...createNavigationSlice(store, initialModel, navigation),
@@ -77,4 +77,7 @@ export function createEditorStore(
 
     setVoiceTranscript: (voiceTranscript) => set({ voiceTranscript }),
   }));
+  // zustand retains the initial state, whose `lastChange` would retain every diff through `next`.
+  editor.setState({ lastChange: { ...editor.getState().lastChange } });
+  return editor;
 }
