@@ -1,3 +1,4 @@
+import { defineTableIndex } from '../collections/tableIndex';
 import { getMemberSection, type FolderMember } from '../folders/folderSections';
 import { createSectionFolder, getFolderPath, getFolderSection } from '../folders/folderTree';
 import { getSpecialization } from '../folders/specializations';
@@ -6,13 +7,18 @@ import type { FolderSection, Model } from '../records';
 import { hasRecord, type Draft } from './draft';
 import { putMember } from './folderCommands';
 
+/** One group per pair of section and folder. */
+const getLocationIndex = defineTableIndex<FolderMember>((member) => [
+  `${getMemberSection(member)} ${member.folderId}`,
+]);
+
 /** The top-level folder in which an imported model has all its records of the section. */
 function findCommonFolderId(model: Model, section: FolderSection): string | undefined {
   if (!model.canvas.originalFormat) return undefined;
   const folderIds = new Set<string | undefined>();
   for (const members of [model.elements, model.relationships, model.views]) {
-    for (const member of members.values()) {
-      if (getMemberSection(member) === section) folderIds.add(member.folderId);
+    for (const [member] of getLocationIndex(members).values()) {
+      if (member && getMemberSection(member) === section) folderIds.add(member.folderId);
     }
   }
   const [topLevelId, ...otherIds] = new Set(

@@ -125,11 +125,13 @@ function isTypeValid(
 /** The types that a new or changed relationship may have, the most usual first. */
 export function getValidTypes(concepts: Concepts, ends: RelationshipEnds): RelationshipType[] {
   const { id, sourceId, targetId } = ends;
-  const junctions = createJunctionReader(concepts, id);
-  return getCreatableTypes(
+  const types = getCreatableTypes(
     getEndpointType(concepts, sourceId),
     getEndpointType(concepts, targetId),
-  ).filter((type) => isTypeValid(concepts, { type, sourceId, targetId }, junctions));
+  );
+  if (!isJunction(concepts, sourceId) && !isJunction(concepts, targetId)) return [...types];
+  const junctions = createJunctionReader(concepts, id);
+  return types.filter((type) => isTypeValid(concepts, { type, sourceId, targetId }, junctions));
 }
 
 /** Whether getValidTypes includes the type of `relationship`, which can be new or changed. */

@@ -8,8 +8,8 @@ import type { RecordChange, RecordDiff } from './diff';
 import { detachNodes, findDisplacedNodes } from './displacedNodes';
 import { findEquivalentRelationship } from '../identity';
 import { findInvalidatedIds } from './invalidRelationships';
-import { findDanglingReferences } from '../queries/integrity';
 import { findTableName, getConceptId } from '../queries/queries';
+import { getReferenceIds } from '../queries/references';
 import { getTable, TABLE_NAMES, type Model, type ModelRecord, type ViewNode } from '../records';
 
 export interface RevertibleChange {
@@ -109,6 +109,16 @@ function hasMatchingEnds(model: Model, connectionId: string): boolean {
   );
 }
 
+/** Restoring removes no record, so only those of `diff` can refer to a missing one. */
+function findDanglingIds(model: Model, diff: RecordDiff): string[] {
+  return TABLE_NAMES.flatMap((table) =>
+    diff[table]
+      .flatMap(({ id }) => model[table].get(id) ?? [])
+      .filter((record) => getReferenceIds(record).some((id) => !findTableName(model, id)))
+      .map(({ id }) => id),
+  );
+}
+
 function findRemovableIds(model: Model, diff: RecordDiff): string[] {
   const addedIds = getAllChanges(diff)
     .filter(({ id, before }) => !before && findTableName(model, id))
@@ -119,7 +129,7 @@ function findRemovableIds(model: Model, diff: RecordDiff): string[] {
   const hasOtherView = [...model.views.keys()].some((id) => !addedIds.includes(id));
   return [
     ...addedIds.filter((id) => hasOtherView || !model.views.has(id)),
-    ...findDanglingReferences(model).map(({ recordId }) => recordId),
+    ...findDanglingIds(model, diff),
     ...diff.connections.map(({ id }) => id).filter((id) => !hasMatchingEnds(model, id)),
   ];
 }

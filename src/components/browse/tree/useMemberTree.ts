@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useEditorState } from '../../../context/editorContext';
@@ -6,18 +7,26 @@ import type { FolderTables } from '../../../model/folders/folderContent';
 import { getFolderPath } from '../../../model/folders/folderTree';
 import type { MemberTree } from '../../../model/folders/memberTree';
 
-/** Follows edits with a lower priority than typing, and ignores changes to a diagram's geometry. */
+const TYPING_PAUSE_MS = 400;
+
+/**
+ * Building a tree reads the whole model. So it ignores changes to a diagram's geometry, and follows
+ * typing only at its pauses.
+ */
 export function useMemberTree<Member>(buildTree: (tables: FolderTables) => MemberTree<Member>) {
-  const tables = useDeferredValue(
-    useEditorState(
-      useShallow(({ model: { folders, elements, relationships, views } }) => ({
-        folders,
-        elements,
-        relationships,
-        views,
-      })),
-    ),
+  const latestTables = useEditorState(
+    useShallow(({ model: { folders, elements, relationships, views } }) => ({
+      folders,
+      elements,
+      relationships,
+      views,
+    })),
   );
+  const isTyping = useEditorState(({ textInput }) => textInput !== undefined);
+  const [pausedTables] = useDebounce(isTyping ? latestTables : undefined, TYPING_PAUSE_MS, {
+    leading: true,
+  });
+  const tables = useDeferredValue((isTyping && pausedTables) || latestTables);
   return useMemo(() => buildTree(tables), [buildTree, tables]);
 }
 
