@@ -79,6 +79,9 @@ export function traceImpact(model: Model, subjectId: string, rule: ImpactRule): 
     if (neighborIds) followNestings(entry, neighborIds);
   }
 
-  const findEntry = (elementId = '') => entriesByIndex[indexesById.get(elementId) ?? -1];
+  function findEntry(elementId: string | undefined): ImpactEntry | undefined {
+    const entryIndex = elementId === undefined ? undefined : indexesById.get(elementId);
+    return entryIndex === undefined ? undefined : entriesByIndex[entryIndex];
+  }
   return { subjectId, rule, entries, findEntry };
 }
