@@ -17,7 +17,7 @@ function collectTouching<Item extends BBox>(cell: readonly Item[], box: BBox, fo
 /**
  * A spatial index: a hierarchical loose grid. An item is in the cell of its top-left corner, on the
  * finest grid whose cells are as large as it is. Unlike an R-tree it sorts nothing, so it is filled
- * ten times as fast without a JIT. The box of an item must not change while it is in the grid.
+ * several times as fast without a JIT. The box of an item must not change while it is in the grid.
  */
 export class BoxGrid<Item extends BBox> {
   private readonly cellsBySize = new Map<number, Cells<Item>>();

@@ -1,11 +1,17 @@
+import type { BBox } from 'rbush';
+
 import {
   containsBounds,
   containsPoint,
+  EMPTY_BOUNDS,
   getArea,
   getCenter,
   getUnionBounds,
   isOverlapping,
+  type Bounds,
 } from '../../geometry/bounds';
+import { BoxGrid } from '../../geometry/boxGrid';
+import { toIndexBox } from '../../geometry/indexBox';
 import { isJunctionType } from '../../notation/elementTypes';
 import { appendToGroup } from '../queries/references';
 import type { ViewNode } from '../records';
@@ -73,15 +79,25 @@ export function growAncestors(draft: Draft, ids: readonly string[]): void {
   while (pendingIds.length > 0) pendingIds = growParents(draft, pendingIds);
 }
 
+interface Siblings {
+  all: readonly ViewNode[];
+  /** Those near any of the changed nodes. */
+  grid: BoxGrid<BBox & { node: ViewNode }>;
+}
+
+function indexSiblings(all: readonly ViewNode[], area: Bounds): Siblings {
+  const grid: Siblings['grid'] = new BoxGrid();
+  for (const node of all.filter((sibling) => isOverlapping(area, sibling)))
+    grid.insert({ ...toIndexBox(node), node });
+  return { all, grid };
+}
+
 /** Takes in the `siblings` that `container` encloses, and goes behind those that it partly covers. */
-function takeInSiblings(
-  draft: Draft,
-  container: ViewNode,
-  siblings: readonly ViewNode[],
-): ViewNode[] {
-  const coveredIds = siblings
-    .filter((sibling) => isOverlapping(container, sibling) && getArea(sibling) < getArea(container))
-    .map(({ id }) => id);
+function takeInSiblings(draft: Draft, container: ViewNode, siblings: Siblings): ViewNode[] {
+  const coveredIds = siblings.grid
+    .search(toIndexBox(container))
+    .filter(({ node }) => isOverlapping(container, node) && getArea(node) < getArea(container))
+    .map(({ node }) => node.id);
   // A smaller container may have taken a sibling in since `siblings` was read.
   const covered = getExistingNodes(draft, coveredIds).filter(
     ({ parentId }) => parentId === container.parentId,
@@ -93,7 +109,7 @@ function takeInSiblings(
     (sibling) => !containsBounds(container, sibling) && sibling.zIndex < container.zIndex,
   );
   if (hidesSibling && isContainer(draft, container)) {
-    const bottomZIndex = siblings.reduce((bottom, { zIndex }) => Math.min(bottom, zIndex), 0);
+    const bottomZIndex = siblings.all.reduce((bottom, { zIndex }) => Math.min(bottom, zIndex), 0);
     draft.nodes.put({ ...container, zIndex: bottomZIndex - 1 });
   }
   return enclosed;
@@ -105,22 +121,21 @@ function takeInEnclosedNodes(
   ids: readonly string[],
   excludedIds: ReadonlySet<string>,
 ): string[] {
-  const siblingsByOwnerId = new Map<string, ViewNode[]>();
-  function getSiblings({ viewId, parentId }: ViewNode): ViewNode[] {
+  const containers = getExistingNodes(draft, ids).filter((node) => canContainNodes(draft, node));
+  const area = getUnionBounds(containers) ?? EMPTY_BOUNDS;
+  const siblingsByOwnerId = new Map<string, Siblings>();
+  function getSiblings({ viewId, parentId }: ViewNode): Siblings {
+    const isSibling = (node: ViewNode) =>
+      node.viewId === viewId && node.parentId === parentId && !excludedIds.has(node.id);
+    const ownerId = parentId ?? viewId;
     const siblings =
-      siblingsByOwnerId.get(parentId ?? viewId) ??
-      draft.nodes
-        .findReferrers(parentId ?? viewId)
-        .filter(
-          (node) =>
-            node.viewId === viewId && node.parentId === parentId && !excludedIds.has(node.id),
-        );
-    siblingsByOwnerId.set(parentId ?? viewId, siblings);
+      siblingsByOwnerId.get(ownerId) ??
+      indexSiblings(draft.nodes.findReferrers(ownerId).filter(isSibling), area);
+    siblingsByOwnerId.set(ownerId, siblings);
     return siblings;
   }
   // Smallest first, so that a node goes to the innermost container around it.
-  return getExistingNodes(draft, ids)
-    .filter((node) => canContainNodes(draft, node))
+  return containers
     .sort((first, second) => getArea(first) - getArea(second))
     .flatMap((container) => takeInSiblings(draft, container, getSiblings(container)))
     .map(({ id }) => id);
