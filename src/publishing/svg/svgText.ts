@@ -8,10 +8,11 @@ import { escapeMarkup, formatNumber } from '../markup';
 import {
   appendEllipsis,
   breakLines,
+  getMaxWidth,
   measureWords,
   splitLongWords,
   type TextLine,
-} from './lineBreaking';
+} from '../../model/appearance/lineBreaking';
 import { formatPaint } from './svgAttributes';
 
 /** Inter's baseline, in font sizes below the middle of a line. */
@@ -28,10 +29,6 @@ export interface FittedLines {
   fontSize: number;
   bounds: Bounds;
   isTruncated: boolean;
-}
-
-function getMaxWidth(runs: readonly TextLine[]): number {
-  return runs.reduce((maxWidth, { width }) => Math.max(maxWidth, width), 0);
 }
 
 /** Chooses the size, the box and the line breaks as the canvas's text fitter does. */

@@ -1,4 +1,4 @@
-import { measureTextWidth, type FontWeight } from '../../model/appearance/textWidth';
+import { measureTextWidth, type FontWeight } from './textWidth';
 
 const ELLIPSIS = '…';
 /** A line can break after spaces, after a dash or slash before a letter, and around CJK and emoji. */
@@ -42,6 +42,10 @@ export function measureWords(text: string, weight: FontWeight): MeasuredText {
     .replace(/\r\n?|\n/g, ' \n')
     .split('\n')
     .map((paragraph) => splitWords(paragraph).map((word) => measureWord(word, weight)));
+}
+
+export function getMaxWidth(runs: readonly TextLine[]): number {
+  return runs.reduce((maxWidth, { width }) => Math.max(maxWidth, width), 0);
 }
 
 /** Lets the words that are wider than `maxWidth` break after any character. */
