@@ -21,6 +21,9 @@ const OVERSCAN = 160;
 /** With the tile that exceeds it and the rest of the frame, a task stays under 50 ms. */
 export const TILE_BUDGET_MS = 20;
 
+/** A view of at most this many shapes can afford its paragraphs down to half the usual zoom. */
+const MAX_SMALL_VIEW_SHAPE_COUNT = 600;
+
 export interface FrameRecorder {
   /**
    * The picture is in canvas coordinates, and the caller disposes of it. Undefined when the previous
@@ -30,6 +33,10 @@ export interface FrameRecorder {
   /** False when the last picture lacks tiles or has stale ones, which further frames record. */
   isComplete(): boolean;
   dispose(): void;
+}
+
+function getFrameMinFontSize({ scene, zoom }: Frame): number {
+  return getMinFontSize(scene.shapes.size <= MAX_SMALL_VIEW_SHAPE_COUNT ? 2 * zoom : zoom);
 }
 
 function getMissingIds(ids: ReadonlySet<string>, otherIds: ReadonlySet<string>): string[] {
@@ -91,9 +98,9 @@ export function createFrameRecorder(
 
   function invalidateTiles(frame: Frame): void {
     if (frame.scene.viewId !== recordedScene?.viewId) tiles.clear();
-    else if (!isRecorded(frame) || getMinFontSize(frame.zoom) !== minFontSize)
+    else if (!isRecorded(frame) || getFrameMinFontSize(frame) !== minFontSize)
       tiles.invalidateAll();
-    minFontSize = getMinFontSize(frame.zoom);
+    minFontSize = getFrameMinFontSize(frame);
     const replacedShapes = [...(frame.shapes ?? []), ...(frame.translated?.shapes ?? [])];
     const nextReplacedIds = new Set(replacedShapes.map(({ id }) => id));
     const changedIds = [

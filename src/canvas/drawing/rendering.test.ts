@@ -159,25 +159,34 @@ it('creates two recorders for all the tiles and labels of a frame', () => {
   expect(PictureRecorder).toHaveBeenCalledTimes(2);
 });
 
-it('builds no paragraph at a zoom at which labels cannot be read', () => {
-  const ParagraphBuilder = { Make: jest.fn() };
-  const countingKit = createDrawingKit(
-    { ...kit.api, Skia: { ...kit.api.Skia, ParagraphBuilder } },
-    [],
-  );
+it.each([
+  { elementCount: 3, zoom: 0.25, hasParagraphs: true },
+  { elementCount: 3, zoom: 0.15, hasParagraphs: false },
+  { elementCount: 310, zoom: 0.25, hasParagraphs: false },
+])(
+  'builds paragraphs for $elementCount nodes at a zoom of $zoom: $hasParagraphs',
+  ({ elementCount, zoom, hasParagraphs }) => {
+    const ParagraphBuilder = {
+      Make: jest.fn((...args) => kit.api.Skia.ParagraphBuilder.Make(...args)),
+    };
+    const countingKit = createDrawingKit(
+      { ...kit.api, Skia: { ...kit.api.Skia, ParagraphBuilder } },
+      [],
+    );
 
-  createFrameRecorder(countingKit, LIGHT_COLORS).recordFrame({
-    ...captureFrame(buildCanvasModel()),
-    zoom: 0.25,
-  });
+    createFrameRecorder(countingKit, LIGHT_COLORS).recordFrame({
+      ...captureFrame(generateModel({ elementCount })),
+      zoom,
+    });
 
-  expect(ParagraphBuilder.Make).not.toHaveBeenCalled();
-});
+    expect(ParagraphBuilder.Make.mock.calls.length > 0).toBe(hasParagraphs);
+  },
+);
 
 it('draws the labels again after zooming in', () => {
   const recorder = createFrameRecorder(kit, LIGHT_COLORS);
   const frame = captureFrame(buildCanvasModel());
-  recorder.recordFrame({ ...frame, zoom: 0.25 });
+  recorder.recordFrame({ ...frame, zoom: 0.15 });
 
   expect(renderFrame(recorder, frame)).toBe(
     renderFrame(createFrameRecorder(kit, LIGHT_COLORS), frame),

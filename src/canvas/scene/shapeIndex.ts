@@ -34,7 +34,7 @@ export class ShapeIndex {
   readonly has = (id: string): boolean => this.items.has(id);
 
   readonly get = (id: string | undefined): Shape | undefined => {
-    const item = id === undefined ? undefined : this.items.get(id);
+    const item = this.getItem(id);
     return item && this.getShape(item);
   };
 
@@ -51,8 +51,8 @@ export class ShapeIndex {
     const routedConnections: ViewConnection[] = [];
     nodes.forEach((node) => this.addItem(createNodeBox(node)));
     connections.forEach((connection) => {
-      const source = this.items.get(connection.sourceId ?? '')?.record;
-      const target = this.items.get(connection.targetId ?? '')?.record;
+      const source = this.getItem(connection.sourceId)?.record;
+      const target = this.getItem(connection.targetId)?.record;
       if (source && target && source !== target && 'width' in source && 'width' in target)
         this.addItem(createConnectionBox(model, connection, source, target));
       else routedConnections.push(connection);
@@ -95,6 +95,10 @@ export class ShapeIndex {
       if (areBoxesTouching(item.extent, box)) shapes.push(shape);
     });
     return shapes;
+  }
+
+  private getItem(id: string | undefined): ItemBox | undefined {
+    return id === undefined ? undefined : this.items.get(id);
   }
 
   private addItem(item: ItemBox): void {
