@@ -4,7 +4,9 @@ const UUID_BYTE_COUNT = 16;
 
 /** Hermes has no `crypto`. A record id must be unique, not unpredictable, so Math.random suffices. */
 export function createId(): string {
-  return v4({ random: Uint8Array.from({ length: UUID_BYTE_COUNT }, () => Math.random() * 256) });
+  const random = new Uint8Array(UUID_BYTE_COUNT);
+  for (let index = 0; index < UUID_BYTE_COUNT; index++) random[index] = Math.random() * 256;
+  return v4({ random });
 }
 
 /** The same `sourceIds` always give the same UUID. */

@@ -38,11 +38,14 @@ function getPhase(model: Model, row: ParsedRow): Phase {
   return model.elements.has(row.id) ? 'identifiedElements' : 'namedElements';
 }
 
+function getName(rowDraft: RowDraft, idOrName: string): string {
+  return rowDraft.findConcept(idOrName)?.name || idOrName;
+}
+
 function getRowTitle(rowDraft: RowDraft, row: ParsedRow, phase: Phase): string {
-  const getName = (text: string) => rowDraft.findConcept(text)?.name || text;
   if (phase === 'relationships' && (row.source || row.target))
-    return `${getName(row.source) || '?'} → ${getName(row.target) || '?'}`;
-  return row.name || getName(row.id) || 'Without a name';
+    return `${getName(rowDraft, row.source) || '?'} → ${getName(rowDraft, row.target) || '?'}`;
+  return row.name || getName(rowDraft, row.id) || 'Without a name';
 }
 
 /** What the rows would do to `model`. A refused row changes nothing, and the others still apply. */

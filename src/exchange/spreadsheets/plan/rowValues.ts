@@ -34,27 +34,33 @@ export function createRowParser(options: RowOptions): (row: SheetRow) => ParsedR
   const indexes = new Map(
     FIELD_ROLES.map((role) => [role, columns.findIndex((column) => column.role === role)]),
   );
+  function getField(cells: readonly string[], role: FieldRole): string {
+    const index = indexes.get(role) ?? -1;
+    return index < 0 ? '' : (cells[index] ?? '');
+  }
   const valueColumns = columns.flatMap(({ role, title }, index) => {
     if (role === 'description') return [{ index, key: DESCRIPTION_KEY, label: 'Description' }];
     return role === 'property' ? [{ index, key: getPropertyKey(title), label: title }] : [];
   });
 
   return ({ number, cells }) => {
-    const getField = (role: FieldRole) => cells[indexes.get(role) ?? -1] ?? '';
+    const values: RowValue[] = [];
+    valueColumns.forEach(({ index, key, label }) => {
+      const text = cells[index] ?? '';
+      if (text !== '' || shouldEraseBlanks) values.push({ key, label, text });
+    });
     return {
       number,
-      hasExtraCells: cells.slice(columns.length).some(Boolean),
-      id: getField('id'),
-      type: getField('type'),
-      name: getField('name'),
-      description: getField('description'),
-      source: getField('source'),
-      target: getField('target'),
-      sourceType: getField('sourceType'),
-      targetType: getField('targetType'),
-      values: valueColumns
-        .map(({ index, key, label }) => ({ key, label, text: cells[index] ?? '' }))
-        .filter(({ text }) => text !== '' || shouldEraseBlanks),
+      hasExtraCells: cells.length > columns.length && cells.slice(columns.length).some(Boolean),
+      id: getField(cells, 'id'),
+      type: getField(cells, 'type'),
+      name: getField(cells, 'name'),
+      description: getField(cells, 'description'),
+      source: getField(cells, 'source'),
+      target: getField(cells, 'target'),
+      sourceType: getField(cells, 'sourceType'),
+      targetType: getField(cells, 'targetType'),
+      values,
     };
   };
 }
@@ -72,6 +78,10 @@ type Texts = Pick<Element, 'name' | 'description' | 'properties'>;
 
 export const BLANK_TEXTS: Texts = { name: '', description: '', properties: [] };
 
+function hasName({ name }: Texts, cell: string): boolean {
+  return name === cell || (name !== '' && isSameName(getComparedText(name), getComparedText(cell)));
+}
+
 /** The fields that make `record` agree with `row`. A name keeps its spelling, and is never erased. */
 export function compareWithRow(
   record: Texts,
@@ -79,7 +89,7 @@ export function compareWithRow(
 ): { fields: ConceptFields; changes: FieldChange[] } {
   const fields: ConceptFields = {};
   const changes: FieldChange[] = [];
-  if (row.name !== '' && !isSameName(getComparedText(row.name), getComparedText(record.name))) {
+  if (row.name !== '' && !hasName(record, row.name)) {
     fields.name = row.name;
     changes.push({ label: 'Name', before: record.name, after: row.name });
   }
