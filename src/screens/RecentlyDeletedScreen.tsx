@@ -17,7 +17,7 @@ import { useTier } from '../hooks/useTier';
 import { formatCount } from '../model/wording/wording';
 import { RETENTION_DAY_COUNT, type DeletedCanvas } from '../storage/deletionRepository';
 
-const RETENTION_TEXT = `A deleted canvas stays here for at least ${RETENTION_DAY_COUNT} days, with its chats and versions.`;
+const RETENTION_TEXT = `A deleted canvas stays here with its chats and versions for ${RETENTION_DAY_COUNT} days, or longer if you don’t open Lintel daily.`;
 
 function NoCanvases() {
   const { status, loadDeletedCanvases } = useStore(useStores().recentlyDeleted);
@@ -40,7 +40,7 @@ function NoCanvases() {
       <EmptyState
         icon="lock-closed-outline"
         title="Recently deleted is part of Pro"
-        detail={`A free canvas is deleted at once. Pro keeps a deleted canvas for ${RETENTION_DAY_COUNT} days.`}
+        detail={`A free canvas is deleted at once. Pro keeps a deleted canvas for at least ${RETENTION_DAY_COUNT} days.`}
       >
         <Button label="See Pro" variant="tinted" onPress={openUpgrade} />
       </EmptyState>

@@ -14,13 +14,13 @@ import { formatCount } from '../../model/wording/wording';
 import { RETENTION_DAY_COUNT } from '../../storage/deletionRepository';
 import type { CanvasSummary, SaveStatus } from '../../stores/library/canvasSession';
 
-const RETENTION_MESSAGE = `It stays in Recently deleted for ${RETENTION_DAY_COUNT} days, with its chats and versions.`;
+const RETENTION_MESSAGE = `It stays in Recently deleted for at least ${RETENTION_DAY_COUNT} days, with its chats and versions.`;
 
 const DELETION_MESSAGES: Record<SaveStatus, string> = {
   memoryOnly: "Its elements and views are deleted with it. This can't be undone.",
   saving: RETENTION_MESSAGE,
   saved: RETENTION_MESSAGE,
-  failed: `What couldn't be saved is lost. The rest stays in Recently deleted for ${RETENTION_DAY_COUNT} days.`,
+  failed: `What couldn't be saved is lost. The rest stays in Recently deleted for at least ${RETENTION_DAY_COUNT} days.`,
 };
 
 export type CanvasActions = ReturnType<typeof useCanvasCardActions>;

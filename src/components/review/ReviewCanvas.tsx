@@ -50,12 +50,15 @@ function ViewButton({ review }: { review: ReviewStore }) {
   const [anchorRef, measureAnchor] = useAnchor();
   const { showMenu } = useFeedback();
   const name = useEditorState((state) => getRecordSummary(state.model, state.activeViewId).title);
+  const viewId = useEditorState((state) => state.activeViewId);
+  // No mark on the diagram says that the whole view is new.
+  const isNew = useStore(review, ({ plan }) => !plan.ours.views.has(viewId));
   return (
     <Button
       ref={anchorRef}
       variant="plain"
       icon="layers-outline"
-      label={name}
+      label={isNew ? `New: ${name}` : name}
       accessibilityHint="Lists the views that have changes"
       style={styles.viewButton}
       onPress={async () =>
