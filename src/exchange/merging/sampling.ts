@@ -57,8 +57,8 @@ export function createSampler(models: ModelPair): (difference: Difference) => st
   const parentIds = collectReferencedIds(before.nodes, ({ parentId }) => parentId);
   const isExchangeFile = after.canvas.originalFormat !== 'archi';
   const sampleIdsByKey = new Map<string, string>();
-  /** The style fields of a record are consecutive, and share one key. */
-  let styled: { id: string; key: SampleKey } | undefined;
+  /** The style fields of a record are consecutive, and share one sample. */
+  let styled: { id: string; sampleId: string } | undefined;
 
   function getKey(difference: Difference): SampleKey {
     const { table, id, field } = difference;
@@ -69,16 +69,21 @@ export function createSampler(models: ModelPair): (difference: Difference) => st
       const item = getViewItem(before, id);
       return item?.label === '' && item.style?.labelExpression ? `expression ${table}` : undefined;
     }
-    if (!isStyleField(field)) return undefined;
-    if (styled?.id !== id) styled = { id, key: getStyleKey(models, id, parentIds.has(id)) };
-    return styled.key;
+    return isStyleField(field) ? getStyleKey(models, id, parentIds.has(id)) : undefined;
   }
 
-  return (difference) => {
+  function findSampleId(difference: Difference): string {
     const key = getKey(difference);
     if (key === undefined) return difference.id;
     const sampleId = sampleIdsByKey.get(key);
     if (sampleId === undefined) sampleIdsByKey.set(key, difference.id);
     return sampleId ?? difference.id;
+  }
+
+  return (difference) => {
+    const { id, field = '' } = difference;
+    if (!isStyleField(field)) return findSampleId(difference);
+    if (styled?.id !== id) styled = { id, sampleId: findSampleId(difference) };
+    return styled.sampleId;
   };
 }

@@ -11,6 +11,9 @@ export type MapChanges<Value> = ReadonlyMap<string, Value | undefined>;
 
 type Chunk<Value> = readonly (Value | undefined)[];
 
+/** Several drafts can start from one plain table, which is immutable too. */
+const copiesByMap = new WeakMap<object, unknown>();
+
 /**
  * An immutable map whose updates share all unchanged storage. Each key has a slot, which is an index
  * into the values. The values are stored in chunks, and an update copies only the chunks it changes.
@@ -29,9 +32,14 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
 
   static from<Value extends object>(map: ReadonlyMap<string, Value>): PersistentMap<Value> {
     if (map instanceof PersistentMap) return map as PersistentMap<Value>;
+    const cached = copiesByMap.get(map);
+    if (cached) return cached as PersistentMap<Value>;
     const slots = new Map<string, number>();
     for (const key of map.keys()) slots.set(key, slots.size);
-    return new PersistentMap(slots, new Map(), splitIntoChunks(Array.from(map.values())), map.size);
+    const chunks = splitIntoChunks(Array.from(map.values()));
+    const copy = new PersistentMap(slots, new Map(), chunks, map.size);
+    copiesByMap.set(map, copy);
+    return copy;
   }
 
   get(key: string | undefined): Value | undefined {

@@ -34,6 +34,8 @@ export interface ComparisonOptions {
   isStackedPerSource?: boolean;
 }
 
+type Records = ReadonlyMap<string, ModelRecord & { viewId?: string; zIndex?: number }>;
+
 /** The node with its position measured from its parent, so that moving a container is one change. */
 function toRelativeNode(model: Model, node: ViewNode): ViewNode {
   const parent = model.nodes.get(node.parentId);
@@ -46,58 +48,77 @@ function findChangedNodeFields(before: Model, after: Model, previous: ViewNode, 
   return findChangedFields(toRelativeNode(before, previous), toRelativeNode(after, node));
 }
 
+/** `count` ids of `previousRecords` are missing from `records`. */
+function findDeletedIds(previousRecords: Records, records: Records, count: number): string[] {
+  const ids: string[] = [];
+  for (const id of count > 0 ? previousRecords.keys() : []) {
+    if (!records.has(id) && ids.push(id) === count) break;
+  }
+  return ids;
+}
+
+function findStackingDifferences(
+  before: Model,
+  after: Model,
+  table: TableName,
+  viewIds: readonly string[],
+  isStackedPerSource = false,
+): Difference[] {
+  const groupKey = isStackedPerSource ? 'sourceId' : 'viewId';
+  const [field, restackedIds] =
+    table === 'nodes'
+      ? ['stacking', findRestackedViewIds(before.nodes, after.nodes, viewIds, 'parentId')]
+      : [
+          'connectionStacking',
+          findRestackedViewIds(before.connections, after.connections, viewIds, groupKey),
+        ];
+  return restackedIds.map((id) => ({ table: 'views', id, kind: 'changed', field }));
+}
+
 function findTableDifferences(
   before: Model,
   after: Model,
   table: TableName,
-  comparedIds: ReadonlySet<string> | undefined,
+  { comparedIds, isStackedPerSource }: ComparisonOptions,
 ): Difference[] {
   const differences: Difference[] = [];
-  const previousRecords: ReadonlyMap<string, ModelRecord> = before[table];
-  const records: ReadonlyMap<string, ModelRecord> = after[table];
+  const previousRecords: Records = before[table];
+  const records: Records = after[table];
   if (previousRecords === records) return differences;
 
   const isNodeTable = table === 'nodes';
+  const renumberedViewIds = new Set<string | undefined>();
   let addedCount = 0;
   records.forEach((record, id) => {
     const previous = previousRecords.get(id);
     if (!previous) {
       addedCount += 1;
       differences.push({ table, id, kind: 'added' });
-    } else if ((previous !== record || isNodeTable) && (!comparedIds || comparedIds.has(id))) {
-      const fields = isNodeTable
-        ? findChangedNodeFields(before, after, previous as ViewNode, record as ViewNode)
-        : findChangedFields(previous, record);
-      if (fields.length === 0) return;
-      for (const field of fields) differences.push({ table, id, kind: 'changed', field });
+      return;
     }
+    // An unchanged node can lie in a parent that moved.
+    if (previous === record && !isNodeTable) return;
+    if (previous.zIndex !== record.zIndex) renumberedViewIds.add(record.viewId);
+    if (comparedIds && !comparedIds.has(id)) return;
+    const fields = isNodeTable
+      ? findChangedNodeFields(before, after, previous as ViewNode, record as ViewNode)
+      : findChangedFields(previous, record);
+    if (fields.length > 0)
+      fields.forEach((field) => differences.push({ table, id, kind: 'changed', field }));
   });
-  if (records.size - addedCount === previousRecords.size) return differences;
-  previousRecords.forEach((_, id) => {
-    if (!records.has(id)) differences.push({ table, id, kind: 'deleted' });
-  });
-  return differences;
-}
 
-function findStackingDifferences(
-  before: Model,
-  after: Model,
-  { comparedIds, isStackedPerSource }: ComparisonOptions,
-): Difference[] {
-  const isCompared = (viewId: string) => !comparedIds || comparedIds.has(viewId);
-  if (comparedIds && ![...after.views.keys()].some(isCompared)) return [];
-  const createDifferences = (field: Field, viewIds: string[]) =>
-    viewIds
-      .filter(isCompared)
-      .map((id): Difference => ({ table: 'views', id, kind: 'changed', field }));
-  const groupKey = isStackedPerSource ? 'sourceId' : 'viewId';
-  return [
-    ...createDifferences('stacking', findRestackedViewIds(before.nodes, after.nodes, 'parentId')),
-    ...createDifferences(
-      'connectionStacking',
-      findRestackedViewIds(before.connections, after.connections, groupKey),
-    ),
-  ];
+  const deletedCount = previousRecords.size + addedCount - records.size;
+  const viewIds = [...renumberedViewIds].filter(
+    (id): id is string => id !== undefined && (!comparedIds || comparedIds.has(id)),
+  );
+  return differences.concat(
+    findDeletedIds(previousRecords, records, deletedCount).map((id) => ({
+      table,
+      id,
+      kind: 'deleted',
+    })),
+    findStackingDifferences(before, after, table, viewIds, isStackedPerSource),
+  );
 }
 
 /**
@@ -113,12 +134,7 @@ export function findDifferences(
   if (isViewOrderChanged(before, after)) canvasFields.push('viewOrder');
   return canvasFields
     .map((field): Difference => ({ ...CANVAS_REFERENCE, kind: 'changed', field }))
-    .concat(
-      ...TABLE_NAMES.map((table) =>
-        findTableDifferences(before, after, table, options.comparedIds),
-      ),
-      findStackingDifferences(before, after, options),
-    );
+    .concat(...TABLE_NAMES.map((table) => findTableDifferences(before, after, table, options)));
 }
 
 /** Equal for two differences of the same record and field, or of the same record's existence. */

@@ -123,22 +123,22 @@ function isDefaultInBoth(before: ComparedRecord, after: ComparedRecord, key: str
   );
 }
 
+function getKeyFields(before: ComparedRecord, after: ComparedRecord, key: string): Field[] {
+  if (key === 'properties') return findChangedPropertyFields(before, after);
+  if (key === 'style')
+    return findChangedKeys(getStyle(before) ?? {}, getStyle(after) ?? {}).map(
+      (styleKey) => STYLE_PREFIX + styleKey,
+    );
+  if (UNCOMPARED_KEYS.has(key) || isDefaultInBoth(before, after, key)) return [];
+  return [FIELDS_BY_KEY.get(key) ?? key];
+}
+
 export function findChangedFields(before: ComparedRecord, after: ComparedRecord): Field[] {
   const keys = findChangedKeys(before, after);
-  if (keys.length === 0) return keys;
-  const fields: Field[] = [];
-  for (const key of keys) {
-    if (key === 'properties') {
-      fields.push(...findChangedPropertyFields(before, after));
-    } else if (key === 'style') {
-      for (const styleKey of findChangedKeys(getStyle(before) ?? {}, getStyle(after) ?? {}))
-        fields.push(STYLE_PREFIX + styleKey);
-    } else if (!UNCOMPARED_KEYS.has(key) && !isDefaultInBoth(before, after, key)) {
-      const field = FIELDS_BY_KEY.get(key) ?? key;
-      if (!fields.includes(field)) fields.push(field);
-    }
-  }
-  return fields;
+  const firstKey = keys[0];
+  if (firstKey === undefined) return keys;
+  if (keys.length === 1) return getKeyFields(before, after, firstKey);
+  return [...new Set(keys.flatMap((key) => getKeyFields(before, after, key)))];
 }
 
 function copyKeys<Item extends object>(target: Item, source: object | undefined, keys: string[]) {

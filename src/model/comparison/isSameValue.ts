@@ -10,9 +10,10 @@ export function findChangedKeys(first: object, second: object): string[] {
     if (otherValue !== undefined) sharedCount += 1;
     if (value !== otherValue && !isSameValue(value, otherValue)) keys.push(key);
   }
-  const otherKeys = Object.keys(second);
-  if (otherKeys.length === sharedCount) return keys;
-  for (const key of otherKeys) {
+  let definedCount = 0;
+  for (const key in second) if ((second as JsonObject)[key] !== undefined) definedCount += 1;
+  if (definedCount === sharedCount) return keys;
+  for (const key in second) {
     if (!(key in first) && (second as JsonObject)[key] !== undefined) keys.push(key);
   }
   return keys;

@@ -38,20 +38,17 @@ export function isPropertyOrderChanged(before: readonly Property[], after: reado
 }
 
 /**
- * The views on which items are stacked in another order. Only items that have the same `groupKey`
+ * Those of `viewIds` on which items are stacked in another order. Only items that have the same `groupKey`
  * value as each other, in both tables, are compared.
  */
 export function findRestackedViewIds<Item extends ViewNode | ViewConnection>(
   before: IdMap<Item>,
   after: IdMap<Item>,
+  viewIds: readonly string[],
   groupKey: keyof Item,
 ): string[] {
-  if (before === after) return [];
-  const itemsByViewId = new Map<string, Item[]>();
-  after.forEach(({ viewId, zIndex }, id) => {
-    if (zIndex !== (before.get(id)?.zIndex ?? zIndex)) itemsByViewId.set(viewId, []);
-  });
-  if (itemsByViewId.size === 0) return [];
+  if (viewIds.length === 0) return [];
+  const itemsByViewId = new Map(viewIds.map((id): [string, Item[]] => [id, []]));
   after.forEach((item) => itemsByViewId.get(item.viewId)?.push(item));
 
   function isRestacked(items: Item[]): boolean {

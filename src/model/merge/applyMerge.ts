@@ -74,7 +74,9 @@ function commitResult(ours: Model, result: WorkingModel, deletedIds: readonly st
 
 /** A relationship that is invalid on one side already is kept as it is, like any imported one. */
 function convertInvalidated(model: Model, { ours, theirs }: Sides): MergeResult {
-  const ids = findInvalidatedIds(ours, model, compareModels(ours, model)).filter(
+  const { elements, relationships } = model;
+  const conceptDiff = compareModels(ours, { ...ours, elements, relationships });
+  const ids = findInvalidatedIds(ours, model, conceptDiff).filter(
     (id) => !isRelationshipInvalid(theirs, id),
   );
   const converted = applyCommands(model, [{ type: 'convertToAssociations', ids }], 'pro');
