@@ -2,11 +2,10 @@ import { runSubtask, type LayoutTask } from '../../layout/layoutTask';
 import { getUnionBounds, type Point } from '../../geometry/bounds';
 import { getConnectionLabel, getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import { isViewReference } from '../../model/appearance/styleDefaults';
-import { getSortedViews } from '../../model/queries/queries';
+import { getSortedViews, getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, View, ViewConnection, ViewNode } from '../../model/records';
-import { appendToGroup } from '../../model/queries/references';
+import { appendToGroup, indexViewItems } from '../../model/queries/references';
 import { MAX_EXPORTED_NODE_DEPTHS } from '../limits';
-import { groupViewContents, type ViewContent } from '../viewContents';
 import { createOffsetProperty } from '../viewOffset';
 import {
   createNode,
@@ -22,6 +21,10 @@ import { writeLabelAndDescription, writeNameAndDescription } from './writeTexts'
 
 const NODE_TYPE_NAMES = { element: 'Element', group: 'Container', note: 'Label' };
 const MAX_NODE_DEPTH = MAX_EXPORTED_NODE_DEPTHS.exchange;
+
+function sortByZIndex<Item extends { zIndex: number }>(items: Item[]): Item[] {
+  return items.sort((first, second) => first.zIndex - second.zIndex);
+}
 
 /** The point that becomes 0,0 in the file: the origin, unless something is left of it or above it. */
 function findOrigin(nodes: ViewNode[], connections: ViewConnection[]): Point {
@@ -119,11 +122,9 @@ function writeConnection(
   ]);
 }
 
-function writeViewContent(
-  view: View,
-  { nodes, connections }: ViewContent,
-  context: WriteContext,
-): XmlNode[] {
+function writeViewContent(model: Model, view: View, context: WriteContext): XmlNode[] {
+  const nodes = sortByZIndex(getViewNodes(model, view.id));
+  const connections = sortByZIndex(getViewConnections(model, view.id));
   const origin = findOrigin(nodes, connections);
   const offsetProperties = origin.x < 0 || origin.y < 0 ? [createOffsetProperty(origin)] : [];
   return [
@@ -156,7 +157,7 @@ function writeViewpoints(model: Model, context: WriteContext) {
 /** The colouring by a property is Lintel's own state, and is not written. */
 export function* writeViews(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
   const { tags, viewpointIds } = writeViewpoints(model, context);
-  const getViewContent = yield* runSubtask(groupViewContents(model), 0, 0);
+  yield* runSubtask(indexViewItems(model), 0, 0);
   const views: XmlNode[] = [];
   for (const view of getSortedViews(model)) {
     yield views.length / model.views.size;
@@ -166,9 +167,7 @@ export function* writeViews(model: Model, context: WriteContext): LayoutTask<Xml
       viewpoint: view.viewpoint,
       viewpointRef: viewpointIds.get(view.viewpointDefinitionId),
     };
-    views.push(
-      createNode('view', attributes, writeViewContent(view, getViewContent(view.id), context)),
-    );
+    views.push(createNode('view', attributes, writeViewContent(model, view, context)));
   }
   return wrapNodes('views', [...wrapNodes('viewpoints', tags), ...wrapNodes('diagrams', views)]);
 }

@@ -108,3 +108,15 @@ it('reads only the changed record to update an index', () => {
 
   expect(getKeys.mock.calls.map(([{ id }]) => id)).toEqual(['2', '2']);
 });
+
+it('prepares in steps the index that a first use creates', () => {
+  const items = Array.from({ length: 2500 }, (_, index) => ({
+    id: String(index),
+    tags: [String(index % 7)],
+  }));
+  const table = new Map(items.map((item) => [item.id, item]));
+
+  Array.from(getTagIndex.prepareIndex(table));
+
+  expect(getTagIndex(table)).toEqual(getTagIndex(new Map(table)));
+});

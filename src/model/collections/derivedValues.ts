@@ -33,6 +33,17 @@ export function defineDerivedValue<Item extends object, Value extends object>(
   };
 }
 
+/** Like the first use of a derived value, by a `task` that can pause. It does nothing after that use. */
+export function* prepareDerivedValue<Item extends object, Value extends object>(
+  derivation: Derivation<Item, Value>,
+  table: ReadonlyMap<string, Item>,
+  task: Generator<number, Value, void>,
+): Generator<number, void, void> {
+  if (valuesByTable.get(table)?.has(derivation)) return;
+  const value = yield* task;
+  valuesByTable.set(table, new Map(valuesByTable.get(table)).set(derivation, value));
+}
+
 /** A new table with `changes`. Without changes it is `previousTable`, which selectors rely on. */
 export function updateTable<Item extends object>(
   previousTable: ReadonlyMap<string, Item>,

@@ -1,4 +1,4 @@
-import { defineDerivedValue, type TableUpdate } from './derivedValues';
+import { defineDerivedValue, prepareDerivedValue, type TableUpdate } from './derivedValues';
 import { PersistentMap } from './persistentMap';
 
 interface Identified {
@@ -11,14 +11,29 @@ export type TableIndex<Item> = ReadonlyMap<string, readonly Item[]>;
 /** The distinct keys under which an index lists `record`. */
 type KeySelector<Item> = (record: Item) => readonly string[];
 
-function createIndex<Item>(table: ReadonlyMap<string, Item>, getKeys: KeySelector<Item>) {
-  const index = new Map<string, Item[]>();
-  for (const record of table.values()) {
+const RECORDS_PER_STEP = 1000;
+
+function addRecords<Item>(
+  index: Map<string, Item[]>,
+  records: Iterable<Item>,
+  getKeys: KeySelector<Item>,
+) {
+  for (const record of records) {
     for (const key of getKeys(record)) {
       const group = index.get(key);
       if (group) group.push(record);
       else index.set(key, [record]);
     }
+  }
+  return index;
+}
+
+function* createIndexInSteps<Item>(table: ReadonlyMap<string, Item>, getKeys: KeySelector<Item>) {
+  const index = new Map<string, Item[]>();
+  const records = [...table.values()];
+  for (let start = 0; start < records.length; start += RECORDS_PER_STEP) {
+    yield start / records.length;
+    addRecords(index, records.slice(start, start + RECORDS_PER_STEP), getKeys);
   }
   return index;
 }
@@ -74,11 +89,16 @@ function updateIndex<Item extends Identified>(
 }
 
 /** Returns a getter for a table's index. An edit updates only the groups of the changed records. */
-export function defineTableIndex<Item extends Identified>(
-  getKeys: KeySelector<Item>,
-): (table: ReadonlyMap<string, Item>) => TableIndex<Item> {
-  return defineDerivedValue<Item, TableIndex<Item>>({
-    create: (table) => createIndex(table, getKeys),
-    update: (index, tableUpdate) => updateIndex(index, tableUpdate, getKeys),
+export function defineTableIndex<Item extends Identified>(getKeys: KeySelector<Item>) {
+  type Table = ReadonlyMap<string, Item>;
+  const derivation = {
+    create: (table: Table): TableIndex<Item> => addRecords(new Map(), table.values(), getKeys),
+    update: (index: TableIndex<Item>, tableUpdate: TableUpdate<Item>) =>
+      updateIndex(index, tableUpdate, getKeys),
+  };
+  return Object.assign(defineDerivedValue(derivation), {
+    /** Creates the index before its first use, and yields the share that is done. */
+    prepareIndex: (table: Table) =>
+      prepareDerivedValue(derivation, table, createIndexInSteps(table, getKeys)),
   });
 }

@@ -1,5 +1,5 @@
 import { defineTableIndex } from '../collections/tableIndex';
-import type { ModelRecord } from '../records';
+import type { Model, ModelRecord } from '../records';
 
 export const REFERENCE_FIELDS = [
   'viewId',
@@ -37,6 +37,12 @@ export function findReferrers<Item extends ModelRecord>(
   id: string,
 ): readonly Item[] {
   return (getReferrerIndex(table).get(id) ?? []) as Item[];
+}
+
+/** Creates the indexes that drawing or exporting a view uses, and yields the share that is done. */
+export function* indexViewItems({ nodes, connections }: Model): Generator<number, void, void> {
+  for (const fraction of getReferrerIndex.prepareIndex(nodes)) yield fraction / 2;
+  for (const fraction of getReferrerIndex.prepareIndex(connections)) yield (1 + fraction) / 2;
 }
 
 /** The values of one reference field. Cheaper than an index where only membership matters. */

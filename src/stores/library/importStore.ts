@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { importModelInSteps, type ImportStep } from '../../exchange/importModel';
-import { yieldToEventLoop } from '../../layout/layoutTask';
+import { runTaskInSlices, yieldToEventLoop } from '../../layout/layoutTask';
 import { logError } from '../../logging/log';
 import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
 import type { Refusal } from '../../exchange/refusal';
 import type { ImportReport } from '../../exchange/report';
 import { isSpreadsheetName } from '../../exchange/spreadsheets/read/readSheets';
+import { indexViewItems } from '../../model/queries/references';
 import type { IncomingFile } from '../../services/files';
 import type { Services } from '../../services/services';
 import type { CoreStores } from '../coreStores';
@@ -158,6 +159,8 @@ export function createImportStore(
     if ('refusal' in incoming) return finishJob(request, () => incoming);
     if (request.targetId) return compareWithCanvas(request, request.targetId, incoming);
 
+    // The canvas's thumbnail would create these indexes without a pause.
+    await runTaskInSlices(indexViewItems(incoming.model));
     const isPro = entitlement.getState().tier === 'pro';
     const canvasIds = isPro ? await findSameModel(stores, incoming.model) : [];
     await finishJob(request, () =>

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { TaskControls } from '../../layout/layoutTask';
+import { runTaskInSlices, type TaskControls } from '../../layout/layoutTask';
 import { logCounts, logError } from '../../logging/log';
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
 import { getFirstView } from '../../model/queries/queries';
+import { indexViewItems } from '../../model/queries/references';
 import type { Model, Viewports } from '../../model/records';
 import { loadCanvas, loadViewExcerpt } from '../../storage/canvasLoading';
 import { listCanvasHeaders, type CanvasHeader } from '../../storage/canvasRepository';
@@ -129,6 +130,7 @@ export function createLibraryStore(
       logCounts('A canvas has damaged records', { recordCount: damages.length });
       updateSummary(canvasId, { damages, elementCount: model.elements.size });
     }
+    await runTaskInSlices(indexViewItems(model));
     const viewports = await loadViewports(database, canvasId);
     const lastVersionTime = (await loadLatestVersionHeader(database, canvasId))?.createdAt;
     // A concurrent call may have created the session while this one was loading.

@@ -1,9 +1,9 @@
 import { runSubtask, type LayoutTask } from '../../../layout/layoutTask';
 import { getSpecialization } from '../../../model/folders/specializations';
+import { indexViewItems } from '../../../model/queries/references';
 import type { Element, Model, Relationship, Specialization, View } from '../../../model/records';
 import { findMismatchedConnectionIds } from '../../connectionEnds';
 import { createIdAllocator, listModelIds } from '../../identifiers';
-import { groupViewContents } from '../../viewContents';
 import { XSI_NAMESPACE, type XmlNode } from '../../xml/xmlNode';
 import { getVersionRules } from '../archiVersion';
 import { encodeSettings } from '../codecs/codec';
@@ -147,12 +147,12 @@ function usesCanvasTypes({ views, nodes, connections }: Model): boolean {
 /** The tree of Archi's `model.xml`. It meets the rules of Archi's model checker. */
 export function* writeArchiModel(model: Model): LayoutTask<XmlNode> {
   const { canvas, elements, relationships, views } = model;
+  yield* runSubtask(indexViewItems(model), 0, 0);
   const version = chooseVersion(model);
   const codecs = createViewItemCodecs(getVersionRules(version));
   const context = {
     model,
     codecs,
-    getViewContent: yield* runSubtask(groupViewContents(model), 0, 0),
     mismatchedConnectionIds: yield* runSubtask(findMismatchedConnectionIds(model), 0, 0),
     formatId: createIdFormatter(model),
   };

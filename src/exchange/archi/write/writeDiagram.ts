@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Point } from '../../../geometry/bounds';
+import { getViewConnections, getViewNodes } from '../../../model/queries/queries';
 import { appendToGroup } from '../../../model/queries/references';
 import type { ViewConnection, ViewNode } from '../../../model/records';
 import { MAX_EXPORTED_NODE_DEPTHS } from '../../limits';
@@ -72,8 +73,11 @@ function computeBendpoints(nodes: ViewNode[], connections: ViewConnection[]) {
 
 /** The `child` tags of a view. A line that lacks an end is left out, with the lines that end on it. */
 export function writeDiagram(viewId: string, context: ArchiWriteContext): XmlNode[] {
-  const { formatId } = context;
-  const { nodes, connections } = context.getViewContent(viewId);
+  const { model, formatId } = context;
+  const byZIndex = (first: { zIndex: number }, second: { zIndex: number }) =>
+    first.zIndex - second.zIndex;
+  const nodes = getViewNodes(model, viewId).sort(byZIndex);
+  const connections = getViewConnections(model, viewId).sort(byZIndex);
   const bendpointsById = computeBendpoints(nodes, connections);
 
   const nodesByParentId = new Map<string | undefined, ViewNode[]>();

@@ -1,5 +1,4 @@
 import type { ArchiExtras, Model, Property } from '../../../model/records';
-import type { GetViewContent } from '../../viewContents';
 import { convertFromOpaqueNode, createNode, createTextNode } from '../../xml/xmlNode';
 import type { XmlAttributes, XmlNode } from '../../xml/xmlNode';
 import { FEATURE_PREFIX, type Settings } from '../codecs/codec';
@@ -10,7 +9,6 @@ import { isNil, TEXT_TAG_NAMES } from '../vocabulary';
 export interface ArchiWriteContext {
   model: Model;
   codecs: ViewItemCodecs;
-  getViewContent: GetViewContent;
   mismatchedConnectionIds: ReadonlySet<string>;
   /** The id in the file of the record with this id. */
   formatId(id: string): string;
