@@ -23,7 +23,7 @@ export interface Drawing {
 }
 
 /** A bitmap that is drawn on the CPU, so that it needs no graphics context. */
-export interface ImageSurface {
+interface ImageSurface {
   painter: Painter;
   canvas: SkCanvas;
   /** Also disposes of the surface. */

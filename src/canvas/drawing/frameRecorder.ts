@@ -1,7 +1,13 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import isDeepEqual from 'fast-deep-equal';
 
-import { expandBounds, getUnionBounds, isOverlapping, type Bounds } from '../../geometry/bounds';
+import {
+  EMPTY_BOUNDS,
+  expandBounds,
+  getUnionBounds,
+  isOverlapping,
+  type Bounds,
+} from '../../geometry/bounds';
 import type { ThemeColors } from '../../theme/colors';
 import type { Frame } from '../frame';
 import type { Marks } from '../marks';
@@ -37,6 +43,15 @@ export interface FrameRecorder {
 
 function getFrameMinFontSize({ scene, zoom }: Frame): number {
   return getMinFontSize(scene.shapes.size <= MAX_SMALL_VIEW_SHAPE_COUNT ? 2 * zoom : zoom);
+}
+
+/** The part of `area` that can hold shapes. Tiling only that keeps the tiles' size during a pinch. */
+function clipToShapes(area: Bounds, { shapes: { outerBox } }: Scene): Bounds {
+  const x = Math.max(area.x, outerBox.minX);
+  const y = Math.max(area.y, outerBox.minY);
+  const width = Math.min(area.x + area.width, outerBox.maxX) - x;
+  const height = Math.min(area.y + area.height, outerBox.maxY) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : EMPTY_BOUNDS;
 }
 
 function getMissingIds(ids: ReadonlySet<string>, otherIds: ReadonlySet<string>): string[] {
@@ -135,7 +150,7 @@ export function createFrameRecorder(
       recordTranslatedShapes(frame);
       const { area } = inputs;
       const tileResult = tiles.getPictures({
-        area,
+        area: clipToShapes(area, frame.scene),
         visibleArea: frame.surfaceBounds,
         recordTile: (bounds) => recordTile(frame, bounds),
         isOutOfTime: () => performance.now() > deadlineMs,

@@ -11,7 +11,7 @@ import { createNodeShape } from './nodeShape';
 import { getExtent, isDrawn, type NodeShape, type Shape } from './shapes';
 
 /** What a shape is built from. It is read when the shape is first used. */
-export interface ShapeInputs {
+interface ShapeInputs {
   model: Model;
   heatMap: HeatMap | undefined;
   getSharedFontSize(shape: NodeShape): number | undefined;
@@ -22,6 +22,8 @@ export interface ShapeInputs {
 export class ShapeIndex {
   private readonly items = new Map<string, ItemBox>();
   private readonly grid = new BoxGrid<ItemBox>();
+  /** Contains the box of every item. It does not shrink when one is removed. */
+  readonly outerBox: BBox = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   /** The connections that do not join two different nodes, and are built at once. */
   readonly routedIds = new Set<string>();
 
@@ -104,6 +106,11 @@ export class ShapeIndex {
   private addItem(item: ItemBox): void {
     this.items.set(item.id, item);
     this.grid.insert(item);
+    const { outerBox } = this;
+    if (item.minX < outerBox.minX) outerBox.minX = item.minX;
+    if (item.minY < outerBox.minY) outerBox.minY = item.minY;
+    if (item.maxX > outerBox.maxX) outerBox.maxX = item.maxX;
+    if (item.maxY > outerBox.maxY) outerBox.maxY = item.maxY;
   }
 
   private getShape(item: ItemBox): Shape | undefined {

@@ -17,7 +17,7 @@ import { createLabelObstacle, type LabelObstacle } from './labelObstacles';
 import { placeLabel, type LabelResult } from './placeLabel';
 
 /** The view that a layout reads, and only where it places a label. */
-export interface LabelSource {
+interface LabelSource {
   /** At least the items that touch `box`, or whose label can. */
   findItems(box: BBox): readonly { id: string }[];
   /** Undefined for an item that is not drawn. */
