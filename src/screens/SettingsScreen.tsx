@@ -2,18 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AboutSection, PrivacySection } from '../components/settings/InformationSections';
-import { LICENCES } from '../components/settings/licences';
+import { LicenseList } from '../components/settings/LicenseList';
 import { PageLinks, PreferenceSections } from '../components/settings/PreferenceSections';
 import { ProblemLog } from '../components/settings/ProblemLog';
 import { Page } from '../components/shell/Page';
-import { RowGroup } from '../components/ui/Card';
-import { ListRow } from '../components/ui/ListRow';
 import { useHasSidebar } from '../hooks/useSizeClass';
 import { SPACING } from '../theme/tokens';
 
 export function SettingsScreen() {
   const hasSidebar = useHasSidebar();
-  const [detail, setDetail] = useState<'log' | 'licences'>();
+  const [detail, setDetail] = useState<'log' | 'licenses'>();
 
   if (detail === 'log') {
     return (
@@ -24,16 +22,16 @@ export function SettingsScreen() {
       </Page>
     );
   }
-  if (detail === 'licences') {
+  if (detail === 'licenses') {
     return (
-      <Page key="licences" name="Settings" title="Licences" onBack={() => setDetail(undefined)}>
-        <View style={styles.column}>
-          <RowGroup>
-            {LICENCES.map(({ name, terms }) => (
-              <ListRow key={name} title={name} detail={terms} lineCount={0} />
-            ))}
-          </RowGroup>
-        </View>
+      <Page
+        key="licenses"
+        name="Settings"
+        title="Licences"
+        isScrollable={false}
+        onBack={() => setDetail(undefined)}
+      >
+        <LicenseList />
       </Page>
     );
   }
@@ -45,7 +43,7 @@ export function SettingsScreen() {
         <PrivacySection />
         <AboutSection
           onShowLog={() => setDetail('log')}
-          onShowLicences={() => setDetail('licences')}
+          onShowLicenses={() => setDetail('licenses')}
         />
       </View>
     </Page>

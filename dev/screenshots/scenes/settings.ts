@@ -10,7 +10,10 @@ export default [
       await app.getByLabel('Licences').scrollIntoViewIfNeeded();
       await captureState('about');
       await app.tapLabel('Licences');
-      await captureState('licences');
+      await captureState('licenses');
+      await app.getByLabel('Search licences').fill('ax');
+      await app.tapLabel('axios');
+      await captureState('license-text');
     },
   },
   {

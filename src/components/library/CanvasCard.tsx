@@ -6,13 +6,13 @@ import type { CanvasSummary } from '../../stores/library/canvasSession';
 import type { MenuItem } from '../../stores/app/feedbackStore';
 import type { PreviewCache } from './CanvasPreview';
 import { PreviewCard } from './PreviewCard';
-import type { CanvasActions } from './useCanvasCardActions';
+import type { CanvasCardActions } from './useCanvasCardActions';
 
 interface CanvasCardProps {
   summary: CanvasSummary;
   updatedText: string;
   width: number;
-  actions: CanvasActions;
+  actions: CanvasCardActions;
   previewCache: PreviewCache;
 }
 

@@ -23,7 +23,7 @@ const DELETION_MESSAGES: Record<SaveStatus, string> = {
   failed: `What couldn't be saved is lost. The rest stays in Recently deleted for at least ${RETENTION_DAY_COUNT} days.`,
 };
 
-export type CanvasActions = ReturnType<typeof useCanvasCardActions>;
+export type CanvasCardActions = ReturnType<typeof useCanvasCardActions>;
 
 export function useCanvasCardActions() {
   const stores = useStores();

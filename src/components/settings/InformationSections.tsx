@@ -48,10 +48,10 @@ export function PrivacySection() {
 
 interface AboutSectionProps {
   onShowLog(): void;
-  onShowLicences(): void;
+  onShowLicenses(): void;
 }
 
-export function AboutSection({ onShowLog, onShowLicences }: AboutSectionProps) {
+export function AboutSection({ onShowLog, onShowLicenses }: AboutSectionProps) {
   return (
     <Section title="About">
       <RowGroup>
@@ -68,7 +68,7 @@ export function AboutSection({ onShowLog, onShowLicences }: AboutSectionProps) {
         />
         <ListRow
           title="Licences"
-          onPress={onShowLicences}
+          onPress={onShowLicenses}
           trailing={<Icon name="chevron-forward" size={16} color="mutedText" />}
         />
       </RowGroup>
