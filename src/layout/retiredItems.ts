@@ -3,6 +3,7 @@ import {
   containsBounds,
   isOverlapping,
   isSamePoint,
+  translateBounds,
   translatePoint,
   type Point,
 } from '../geometry/bounds';
@@ -51,7 +52,6 @@ function moveRetiredNodes(model: Model, gap: GapAnalysis, targetNodes: NodesByEl
   function moveSubtree(node: ViewNode, offset: Point, parentId?: string): void {
     const moved = { ...node, ...translatePoint(node, offset), viewId: gap.targetId, parentId };
     movedNodes.set(node.id, moved);
-    if (parentId === undefined) occupiedNodes.push(moved);
     for (const child of getChildNodes(model, node.id).filter(isRetired))
       moveSubtree(child, offset, node.id);
   }
@@ -59,7 +59,12 @@ function moveRetiredNodes(model: Model, gap: GapAnalysis, targetNodes: NodesByEl
   for (const node of getViewNodes(model, gap.baselineId)) {
     if (!isRetired(node) || isRetired(model.nodes.get(node.parentId))) continue;
     const { x, y } = findPosition(model, node, occupiedNodes, targetNodes);
-    moveSubtree(node, { x: x - node.x, y: y - node.y });
+    const offset = { x: x - node.x, y: y - node.y };
+    const bounds = translateBounds(node, offset);
+    const keptParent = targetNodes.get(model.nodes.get(node.parentId)?.elementId);
+    const isInside = keptParent && containsBounds(keptParent, bounds);
+    moveSubtree(node, offset, isInside ? keptParent.id : undefined);
+    occupiedNodes.push({ ...node, ...bounds });
   }
   return movedNodes;
 }

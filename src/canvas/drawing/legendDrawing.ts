@@ -22,7 +22,7 @@ const STRIP_PADDING = 6;
 const PADDING = 10;
 const ROW_HEIGHT = 20;
 const SWATCH_SIZE = 12;
-const LABEL_INDENT = SWATCH_SIZE + 8;
+const LABEL_INDENT = SWATCH_SIZE + 6;
 
 interface LegendRow {
   label: string;
@@ -71,7 +71,7 @@ function layOutStrip(rowWidths: readonly number[], width: number): LegendLayout 
   let [x, y] = [PADDING, STRIP_PADDING];
   const boxes = rowWidths.map((rowWidth) => {
     const boxWidth = Math.min(Math.ceil(rowWidth) + PADDING, width - 2 * PADDING);
-    if (x + boxWidth > width - PADDING) [x, y] = [PADDING, y + ROW_HEIGHT];
+    if (x > PADDING && x + rowWidth > width - PADDING) [x, y] = [PADDING, y + ROW_HEIGHT];
     const box = { x, y, width: boxWidth, height: ROW_HEIGHT };
     x += boxWidth;
     return box;
