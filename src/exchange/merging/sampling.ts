@@ -1,7 +1,13 @@
 import { getDrawnType } from '../../model/appearance/styleDefaults';
 import type { ModelPair } from '../../model/comparison/changes';
-import type { Difference } from '../../model/comparison/differences';
-import { isStyleField } from '../../model/comparison/fields';
+import { getComparedRecord, type Difference } from '../../model/comparison/differences';
+import {
+  getNamedProperties,
+  getPropertyName,
+  isStyleField,
+  type ComparedRecord,
+  type Field,
+} from '../../model/comparison/fields';
 import { getMemberSection } from '../../model/folders/folderSections';
 import { collectReferencedIds } from '../../model/queries/references';
 import type { Model, ViewConnection, ViewNode } from '../../model/records';
@@ -39,6 +45,29 @@ function getFolderKey({ before, after }: ModelPair, { table, id }: Difference): 
   );
 }
 
+/** The displayed text of a field that can have other languages too. */
+function getDisplayedText(record: ComparedRecord | undefined, field: Field): string | undefined {
+  const name = getPropertyName(field);
+  if (record && name !== undefined)
+    return JSON.stringify(getNamedProperties(record, name).map(({ value }) => value));
+  const texts: { name?: string; description?: string; label?: string } = record ?? {};
+  return field === 'name' || field === 'description' || field === 'label'
+    ? texts[field]
+    : undefined;
+}
+
+/** Archi's format holds no language of any text. */
+function getLanguageKey(
+  { before, after }: ModelPair,
+  difference: Difference,
+  field: Field,
+): SampleKey {
+  const text = getDisplayedText(getComparedRecord(before, difference), field);
+  const isSameText =
+    text !== undefined && text === getDisplayedText(getComparedRecord(after, difference), field);
+  return isSameText ? `language ${difference.table} ${field}` : undefined;
+}
+
 /** A format drops a view as a whole, or a line for the sake of its ends. */
 function getDeletionKey({ nodes, connections }: Model, { table, id }: Difference): SampleKey {
   if (table === 'elements' || table === 'relationships') return `deleted ${table}`;
@@ -69,7 +98,8 @@ export function createSampler(models: ModelPair): (difference: Difference) => st
       const item = getViewItem(before, id);
       return item?.label === '' && item.style?.labelExpression ? `expression ${table}` : undefined;
     }
-    return isStyleField(field) ? getStyleKey(models, id, parentIds.has(id)) : undefined;
+    if (isStyleField(field)) return getStyleKey(models, id, parentIds.has(id));
+    return isExchangeFile ? undefined : getLanguageKey(models, difference, field);
   }
 
   function findSampleId(difference: Difference): string {
