@@ -4,14 +4,14 @@ const tsx = require('tsx/cjs/api');
 /** What a device's web view does for expo-print. The page can run no script and reach no address. */
 async function renderPdf(html) {
   const { launchChromium } = tsx.require('./browser/chromium.ts', __filename);
-  const browser = await launchChromium();
+  const context = await launchChromium({ javaScriptEnabled: false, offline: true });
   try {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    const page = await context.newPage();
     await page.route('**', (route) => route.abort());
     await page.setContent(html);
     return await page.pdf({ preferCSSPageSize: true });
   } finally {
-    await browser.close();
+    await context.close();
   }
 }
 

@@ -39,13 +39,13 @@ function serializeDevSettings({ size, pixelRatio, loadTimeoutMs, ...settings }: 
 export async function launchApp(options: LaunchOptions = {}) {
   const { size = 'landscape', pixelRatio = 1, loadTimeoutMs = LOAD_TIMEOUT_MS } = options;
   const url = process.env.LINTEL_URL ?? 'http://localhost:8081';
-  const browser = await launchChromium();
-  const page = await browser.newPage({
+  const context = await launchChromium({
     viewport: WINDOW_SIZES[size],
     deviceScaleFactor: pixelRatio,
     hasTouch: true,
     locale: 'en-GB',
   });
+  const page = await context.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
   const consoleErrors: string[] = [];
@@ -85,8 +85,8 @@ export async function launchApp(options: LaunchOptions = {}) {
   async function reinstallApp(nextOptions: LaunchOptions) {
     await page.evaluate(() => lintelInstaller.uninstallApp());
     await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await page.context().clearPermissions();
-    await page.context().setOffline(false);
+    await context.clearPermissions();
+    await context.setOffline(false);
     await page.emulateMedia({ colorScheme: 'light' });
     await page.setViewportSize(WINDOW_SIZES[nextOptions.size ?? 'landscape']);
     // The resize event is dispatched before the next frame.
@@ -103,7 +103,7 @@ export async function launchApp(options: LaunchOptions = {}) {
   try {
     await loadPage();
   } catch (error) {
-    await browser.close();
+    await context.close();
     throw new Error(`the app did not load from ${url}: ${consoleErrors.join('\n')}`, {
       cause: error,
     });
@@ -119,8 +119,8 @@ export async function launchApp(options: LaunchOptions = {}) {
     page,
     size,
     pixelRatio,
-    touch: createTouchInput(await page.context().newCDPSession(page)),
-    pen: createPenInput(await page.context().newCDPSession(page)),
+    touch: createTouchInput(await context.newCDPSession(page)),
+    pen: createPenInput(await context.newCDPSession(page)),
     consoleErrors,
     externalRequestUrls,
     getByLabel,
@@ -129,7 +129,7 @@ export async function launchApp(options: LaunchOptions = {}) {
     waitForText: (text: string | RegExp) => getByText(text).waitFor(),
     reload: loadPage,
     reinstall: reinstallApp,
-    close: () => browser.close(),
+    close: () => context.close(),
 
     async getCenterOf(locator: Locator): Promise<Point> {
       await locator.scrollIntoViewIfNeeded();

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type BrowserContext, type BrowserContextOptions } from 'playwright-core';
 
 /** The headless shell comes first, because it starts faster. */
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium'];
@@ -11,8 +11,10 @@ function findExecutablePath(): string {
   return path;
 }
 
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({
+/** Uses a temporary profile on disk, because SQLite's writes are much slower in an incognito one. */
+export function launchChromium(options: BrowserContextOptions): Promise<BrowserContext> {
+  return chromium.launchPersistentContext('', {
+    ...options,
     executablePath: process.env.CHROMIUM_PATH ?? findExecutablePath(),
     // The headless shell would round glyph advances to whole pixels, which a device does not.
     args: ['--font-render-hinting=none'],

@@ -42,6 +42,7 @@ testApp('an HTML report shows its diagrams and requests nothing', { tier: 'pro' 
 
   expect(await page.locator('.diagram text', { hasText: 'Ledger' }).first().isVisible()).toBe(true);
   expect(requestedUrls).toEqual([]);
+  await page.close();
 });
 
 testApp('Share screen leaves out what the panels cover', { tier: 'pro' }, async (app) => {

@@ -14,6 +14,8 @@ const fileNames = readdirSync(__dirname)
     (fileName) =>
       namePrefixes.length === 0 || namePrefixes.some((prefix) => fileName.startsWith(prefix)),
   );
+if (fileNames.length === 0)
+  throw new Error(`no file in test/e2e starts with ${namePrefixes.join(' or ')}`);
 
 // All files run in this process, so that they share one page.
 void runWithDevServer(
