@@ -14,10 +14,22 @@ const NATIVE_PACKAGES = [
 
 const IGNORED_PATHS = ['/node_modules/', '<rootDir>/test/e2e/', '<rootDir>/test/conformance/'];
 
+/** These render the whole app and test no platform difference, so they run under one preset. */
+const PLATFORM_NEUTRAL_TESTS = [
+  'src/components/browse/navigationPanels.test.tsx',
+  'src/components/inspector/InspectorPanel.test.tsx',
+  'src/components/layout/useAutoLayout.test.tsx',
+  'src/components/sharing/useCanvasSharing.test.tsx',
+  'src/screens/AiProviderScreen.test.tsx',
+  'src/screens/SkillPacksScreen.test.tsx',
+  'test/acceptance/inputs.test.tsx',
+];
+
 /** Reading a global from Jest's sandbox is slow, so each module receives these as parameters. */
 const INJECTED_GLOBALS = [
   'Array',
   'Boolean',
+  'Error',
   'Infinity',
   'JSON',
   'Map',
@@ -27,6 +39,12 @@ const INJECTED_GLOBALS = [
   'Set',
   'String',
   'Symbol',
+];
+
+/** Code that needs nothing from babel-preset-expo: no Flow, JSX, platform constant or worklet closure. */
+const PLAIN_CODE_PATTERNS = [
+  `/node_modules/(${[...ESM_PACKAGES, '@react-navigation', '@shopify/react-native-skia'].join('|')})/.+\\.js$`,
+  '^(?!.*/node_modules/).*/src/(agents|analysis|api|exchange|layout|model|notation|publishing|storage|stores|voice)/.+\\.ts$',
 ];
 
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' }, swcrc: false }];
@@ -48,14 +66,14 @@ const nodeProject = {
 };
 
 /** Rendered components, in `*.test.tsx`. */
-function createNativeProject(platform) {
+function createNativeProject(platform, skippedPaths = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: '<rootDir>/test/support/nativeResolver.js',
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
-    testPathIgnorePatterns: IGNORED_PATHS,
+    testPathIgnorePatterns: [...IGNORED_PATHS, ...skippedPaths],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [
       '@shopify/react-native-skia/jestSetup.js',
@@ -67,7 +85,10 @@ function createNativeProject(platform) {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^reanimated-color-picker$': 'reanimated-color-picker/lib/src',
     },
+    // The preset's Babel transforms the rest.
+    transform: Object.fromEntries(PLAIN_CODE_PATTERNS.map((pattern) => [pattern, SWC_TRANSFORM])),
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
   };
 }
 
@@ -75,5 +96,9 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core free, which on 2 cores means a single worker.
   maxWorkers: '100%',
-  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+  projects: [
+    nodeProject,
+    createNativeProject('ios'),
+    createNativeProject('android', PLATFORM_NEUTRAL_TESTS),
+  ],
 };
