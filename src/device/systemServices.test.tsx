@@ -155,21 +155,30 @@ describe('printing', () => {
 
     const bytes = await devicePrinting.createPdf(PAGE);
 
-    expect([[...bytes], file.exists]).toEqual([[37, 80, 68, 70], false]);
+    expect([...bytes]).toEqual([37, 80, 68, 70]);
+    expect(file.exists).toBe(false);
   });
 });
 
 describe('a screen capture', () => {
   const VIEW_REF = { current: 42 };
 
-  it('is returned as bytes, without a temporary file', async () => {
+  it('is returned as bytes', async () => {
     nativeViewShot.captureRef.mockResolvedValue('iVBORw==');
 
     const bytes = await deviceScreenCapture.captureView(VIEW_REF);
 
-    expect([[...bytes], nativeViewShot.captureRef.mock.lastCall]).toMatchObject([
-      [137, 80, 78, 71],
-      [42, { format: 'png', result: 'base64' }],
+    expect([...bytes]).toEqual([137, 80, 78, 71]);
+  });
+
+  it('needs no temporary file', async () => {
+    nativeViewShot.captureRef.mockResolvedValue('iVBORw==');
+
+    await deviceScreenCapture.captureView(VIEW_REF);
+
+    expect(nativeViewShot.captureRef.mock.lastCall).toMatchObject([
+      42,
+      { format: 'png', result: 'base64' },
     ]);
   });
 
@@ -234,7 +243,8 @@ describe('keeping the screen awake', () => {
     const earlyCallCount = deactivate.mock.calls.length;
     releaseSecond();
 
-    expect([earlyCallCount, deactivate.mock.calls.length]).toEqual([0, 1]);
+    expect(earlyCallCount).toBe(0);
+    expect(deactivate).toHaveBeenCalledTimes(1);
   });
 
   it('is applied again to the next activity after a rejection', async () => {
@@ -335,7 +345,8 @@ describe('speech', () => {
     session.abort();
     emitEvent('end');
 
-    expect([native.abort.mock.calls.length, onEnd.mock.calls.length]).toEqual([1, 0]);
+    expect(native.abort).toHaveBeenCalledTimes(1);
+    expect(onEnd).not.toHaveBeenCalled();
   });
 });
 

@@ -76,11 +76,18 @@ describe('elements and relationships', () => {
     expect(model.elements.get('a').description).toBe('Very old host');
   });
 
-  it('lists only the first 50 occurrences of a fault, and counts all', () => {
+  it('counts all occurrences of a fault', () => {
     const [notice] = importOrThrow(addElements('<element xsi:type="Lambda"/>'.repeat(60))).report
       .notices;
 
-    expect([notice.count, notice.details.length]).toEqual([60, 50]);
+    expect(notice.count).toBe(60);
+  });
+
+  it('lists only the first 50 occurrences of a fault', () => {
+    const [notice] = importOrThrow(addElements('<element xsi:type="Lambda"/>'.repeat(60))).report
+      .notices;
+
+    expect(notice.details).toHaveLength(50);
   });
 });
 
@@ -152,7 +159,8 @@ describe('views', () => {
       ),
     ).model;
 
-    expect([nodes.get('p').kind, nodes.get('na').parentId]).toEqual(['group', 'p']);
+    expect(nodes.get('p').kind).toBe('group');
+    expect(nodes.get('na').parentId).toBe('p');
   });
 
   it('attaches a connection that names elements to their only nodes', () => {
@@ -226,10 +234,8 @@ describe('extensions', () => {
       buildFile(`<metadata><x:status>Draft</x:status></metadata>${TWO_CONCEPTS}`),
     ).model;
 
-    expect([canvas.metadata, canvas.properties]).toEqual([
-      undefined,
-      [{ name: 'status', value: 'Draft' }],
-    ]);
+    expect(canvas.metadata).toBeUndefined();
+    expect(canvas.properties).toEqual([{ name: 'status', value: 'Draft' }]);
   });
 
   it('reports a foreign tag that it leaves out', () => {

@@ -137,11 +137,9 @@ it('sets aside a relationship that ends on itself', async () => {
 it('keeps the content of a damaged view on a recovered one', async () => {
   const { model } = await loadAfter(`UPDATE views SET data = ''`);
 
-  expect([model.views.get(VIEW_ID).name, model.nodes, model.connections]).toEqual([
-    'Recovered view',
-    MODEL.nodes,
-    MODEL.connections,
-  ]);
+  expect(model.views.get(VIEW_ID).name).toBe('Recovered view');
+  expect(model.nodes).toEqual(MODEL.nodes);
+  expect(model.connections).toEqual(MODEL.connections);
 });
 
 it.each([`UPDATE canvas_details SET data = '[]'`, 'DELETE FROM canvas_details'])(

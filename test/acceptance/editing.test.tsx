@@ -170,7 +170,8 @@ it('brings a related element onto the view with its connector', async () => {
   await pressLabel('All related');
 
   const { nodes, connections } = editor.getState().model;
-  expect([nodes.size, connections.size]).toEqual([2, 1]);
+  expect(nodes.size).toBe(2);
+  expect(connections.size).toBe(1);
 });
 
 it('offers no palette and no editing once Pro has lapsed', async () => {

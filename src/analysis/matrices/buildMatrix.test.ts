@@ -145,10 +145,8 @@ describe('a matrix of components and processes', () => {
   it('counts direct and indirect cells in the totals', () => {
     const { rows, columns } = buildMatrix(model, query);
 
-    expect([getTotals(rows), getTotals(columns)]).toEqual([
-      [0, 2],
-      [1, 1],
-    ]);
+    expect(getTotals(rows)).toEqual([0, 2]);
+    expect(getTotals(columns)).toEqual([1, 1]);
   });
 
   it('leaves indirect cells out on request', () => {

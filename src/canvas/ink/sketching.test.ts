@@ -163,7 +163,8 @@ describe('a palm', () => {
     const canvas = createSketchCanvas();
     restPalm(canvas);
     canvas.drawStroke(traceBox(BOX));
-    expect([canvas.getViewport(), canvas.getIntents()]).toEqual([ORIGIN, [BOX_INTENT]]);
+    expect(canvas.getViewport()).toEqual(ORIGIN);
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
   });
 
   it('has its pinch reverted when the system cancels it', () => {
@@ -181,7 +182,8 @@ describe('a palm', () => {
     canvas.sendTouch('down', { x: 950, y: 650 }, { id: 2 });
     canvas.sendTouch('move', { x: 990, y: 690 }, { id: 2 });
     canvas.drawStroke(traceBox(BOX));
-    expect([canvas.getViewport(), canvas.getIntents()]).toEqual([ORIGIN, [BOX_INTENT]]);
+    expect(canvas.getViewport()).toEqual(ORIGIN);
+    expect(canvas.getIntents()).toEqual([BOX_INTENT]);
   });
 
   it('has its drag of a node discarded when the stylus lands', () => {

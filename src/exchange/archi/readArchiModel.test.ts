@@ -41,11 +41,12 @@ describe('a current Archi file', () => {
     expect(model.elements.get('23').type).toBe('OrJunction');
   });
 
-  it('keeps influence strength and direction', () => {
-    expect([
-      model.relationships.get('32').influenceModifier,
-      model.relationships.get('33').isDirected,
-    ]).toEqual(['++', true]);
+  it('keeps the strength of an influence', () => {
+    expect(model.relationships.get('32').influenceModifier).toBe('++');
+  });
+
+  it('keeps the direction of an association', () => {
+    expect(model.relationships.get('33').isDirected).toBe(true);
   });
 
   it('names the viewpoint as the standard does', () => {

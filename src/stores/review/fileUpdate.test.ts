@@ -158,10 +158,8 @@ describe('an update', () => {
     const { applyChoices } = await pickUpdate();
     editor.getState().execute([{ type: 'createElement', id: 'late', elementType: 'Node' }]);
 
-    expect([(await applyChoices()).code, (await applyChoices()).code]).toEqual([
-      'outdated',
-      'applied',
-    ]);
+    expect((await applyChoices()).code).toBe('outdated');
+    expect((await applyChoices()).code).toBe('applied');
     expect(getModel().elements.has('late')).toBe(true);
   });
 

@@ -50,7 +50,8 @@ it('previews again when the canvas changed under the preview', async () => {
 
   await applyRows();
 
-  expect([getStatus().isRefreshed, editor.getState().model.elements.size]).toEqual([true, 0]);
+  expect(getStatus().isRefreshed).toBe(true);
+  expect(editor.getState().model.elements.size).toBe(0);
 });
 
 it('draws pasted rows on a blank canvas', async () => {
@@ -79,7 +80,8 @@ it('refuses an oversized file without reading it, and deletes its copy', async (
   await importFile(file, {});
 
   expect(getStatus().refusal.fault).toEqual({ code: 'tooLarge' });
-  expect([file.readBytes.mock.calls, file.deleteCopy.mock.calls]).toEqual([[], [[]]]);
+  expect(file.readBytes).not.toHaveBeenCalled();
+  expect(file.deleteCopy).toHaveBeenCalledTimes(1);
 });
 
 it('shows no preview after a cancellation', async () => {

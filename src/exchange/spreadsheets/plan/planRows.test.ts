@@ -177,7 +177,8 @@ describe('refused rows', () => {
       tier: 'free',
     });
 
-    expect([outcomes.added, outcomes.refused]).toMatchObject([[{ title: 'A' }], [{ title: 'B' }]]);
+    expect(outcomes.added).toMatchObject([{ title: 'A' }]);
+    expect(outcomes.refused).toMatchObject([{ title: 'B' }]);
   });
 });
 
