@@ -27,7 +27,7 @@ export function getComparedRecord(
   return table === 'canvas' ? model.canvas : model[table].get(id);
 }
 
-export interface ComparisonOptions {
+interface ComparisonOptions {
   /** The values of other records that both models have are not compared. */
   comparedIds?: ReadonlySet<string>;
   /** Compares the stacking of connections only among those of one source, as Archi's format holds it. */
