@@ -2,7 +2,10 @@ import type { Page } from 'playwright-core';
 
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 
-/** A browser has no system text size, so this enlarges the text that is on the page now. */
+/**
+ * A browser has no system text size, so this enlarges the text that is on the page now. `fontScale`
+ * stays 1 and `maxFontSizeMultiplier` is ignored: rows and tiles that a phone enlarges can overflow.
+ */
 export function enlargeText(page: Page): Promise<void> {
   return page.evaluate((scale) => {
     const elements = document.querySelectorAll<HTMLElement>('div[dir], h1, input, textarea');

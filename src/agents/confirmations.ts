@@ -82,7 +82,7 @@ export function describeReversal(model: Model, reversal: Reversal): string {
   const appearanceCount = dependentIds.filter((id) => model.nodes.get(id)?.elementId).length;
   const sentences = [
     editedIds.length > 0 && `Later edits to ${formatRecords(editedIds)} may be lost.`,
-    conceptIds.length > 0 && `This also removes ${formatRecords(conceptIds)}.`,
+    conceptIds.length > 0 && `This also deletes ${formatRecords(conceptIds)}.`,
     appearanceCount > 0 &&
       `${formatCount(appearanceCount, 'element')} added to views since will go from them.`,
     conceptIds.length + appearanceCount === 0 &&

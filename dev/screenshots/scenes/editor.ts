@@ -243,7 +243,7 @@ export default [
       await app.getByLabel('Retry').waitFor();
       await captureState('save-failed');
       await app.setDevSettings({ isSaveFailing: false, tier: 'free' });
-      await app.waitForText('Read-only · 13 elements');
+      await app.waitForText('Editing a saved canvas needs Lintel Pro.');
       await captureState('read-only');
       if (app.size !== 'phone') return;
       await app.tapLabel('More');

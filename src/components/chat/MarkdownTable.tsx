@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { useTextScale } from '../../hooks/useTextScale';
 import { createStyleHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -23,7 +24,8 @@ function getColumnWidth({ rows }: TableBlock, columnIndex: number): number {
 /** Scrolls sideways when it is wider than the panel. */
 export function MarkdownTable({ table }: { table: TableBlock }) {
   const styles = useStyles();
-  const widths = (table.rows[0] ?? []).map((_, index) => getColumnWidth(table, index));
+  const textScale = useTextScale();
+  const widths = (table.rows[0] ?? []).map((_, index) => getColumnWidth(table, index) * textScale);
   return (
     <ScrollView horizontal style={styles.frame} contentContainerStyle={styles.fill}>
       <View role="table" style={styles.fill}>

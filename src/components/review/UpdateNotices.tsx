@@ -12,9 +12,9 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 export function describeLocalChanges({ localChangeCount }: MergePlan): string {
-  if (localChangeCount === 0) return 'You have changed nothing since the last exchange.';
-  if (localChangeCount === 1) return 'Your change since the last exchange stays.';
-  return `Your ${formatCount(localChangeCount, 'change')} since the last exchange stay.`;
+  if (localChangeCount === 0) return 'You have changed nothing since the last import or export.';
+  if (localChangeCount === 1) return 'Your own change is kept.';
+  return `Your own ${formatCount(localChangeCount, 'change')} are kept.`;
 }
 
 /** What the user should know before the list. */

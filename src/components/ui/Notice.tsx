@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTextScale } from '../../hooks/useTextScale';
 import type { Toast, Tone } from '../../stores/app/feedbackStore';
 import { createStyleHook, useColors } from '../../theme/theme';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
@@ -7,6 +8,9 @@ import { AppText, type ColorName } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+
+/** The action wraps under the texts where it would leave them less than this. */
+const MIN_TEXT_WIDTH = 160;
 
 const TONE_STYLES: Record<Tone, { color: ColorName; icon: IconName }> = {
   info: { color: 'accent', icon: 'information-circle-outline' },
@@ -24,6 +28,7 @@ interface NoticeProps extends Toast {
 export function Notice({ tone, title, detail, action, icon, isFloating, style }: NoticeProps) {
   const styles = useStyles();
   const colors = useColors();
+  const textScale = useTextScale();
   const { color, icon: toneIcon } = TONE_STYLES[tone];
   return (
     <View role="alert" style={[isFloating && styles.floating, style]}>
@@ -31,7 +36,7 @@ export function Notice({ tone, title, detail, action, icon, isFloating, style }:
         <View style={[styles.statusBar, { backgroundColor: colors[color] }]} />
         <Icon name={icon ?? toneIcon} color={color} />
         <View style={styles.body}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
             <AppText variant="emphasis">{title}</AppText>
             {!!detail && (
               <AppText variant="caption" color="mutedText">
@@ -51,7 +56,6 @@ const useStyles = createStyleHook((colors) => ({
   floating: { borderRadius: RADIUS.lg, boxShadow: FLOATING_SHADOW },
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.lg },
   statusBar: { width: 4, alignSelf: 'stretch' },
-  // The action wraps under the texts where it would leave them less than their basis.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -59,5 +63,5 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
 }));

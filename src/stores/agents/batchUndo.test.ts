@@ -29,7 +29,7 @@ describe('Undo on a card', () => {
     const harness = await createTwoCards();
     void harness.undoCard(0);
     expect((await harness.answerDialog(true)).message).toBe(
-      'This also removes “Server serves CRM”.',
+      'This also deletes “Server serves CRM”.',
     );
   });
 

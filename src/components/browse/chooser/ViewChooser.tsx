@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useEditorState } from '../../../context/editorContext';
 import { createStyleHook } from '../../../theme/theme';
@@ -11,7 +11,9 @@ import { Sheet } from '../../ui/Sheet';
 import { ChoiceList } from './ChoiceList';
 import { OrderList } from './OrderList';
 
-const SHEET_HEIGHTS = ['90%'];
+const SHEET_HEIGHT_FRACTION = 0.9;
+/** On an upright tablet a taller sheet would put the button far below a short list. */
+const MAX_SHEET_HEIGHT = 760;
 
 const STEPS = [
   { value: 'choice', label: 'Choose' },
@@ -82,8 +84,13 @@ function ChooserContent(props: ViewChooserProps) {
 /** A sheet in which views are chosen, one by one or by folder, and put in order. */
 export function ViewChooser(props: ViewChooserProps) {
   const { title, closeLabel, onClose } = props;
+  const { height } = useWindowDimensions();
+  const heights = useMemo(
+    () => [Math.min(height * SHEET_HEIGHT_FRACTION, MAX_SHEET_HEIGHT)],
+    [height],
+  );
   return (
-    <Sheet {...{ title, closeLabel, onClose }} heights={SHEET_HEIGHTS}>
+    <Sheet {...{ title, closeLabel, onClose, heights }}>
       <ChooserContent {...props} />
     </Sheet>
   );
