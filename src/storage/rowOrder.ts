@@ -15,24 +15,19 @@ function findMisplacedIds(model: Model, diff: RecordDiff, table: TableName): str
   return trailingIds.every((id, index) => id === addedIds[index]) ? [] : trailingIds;
 }
 
-async function moveRowsToEnd(
+function moveRowsToEnd(
   connection: SqlConnection,
   canvasId: string,
   table: TableName,
   ids: readonly string[],
 ): Promise<void> {
-  const [row] = await connection.getRows<{ maxRowId: number }>(
-    `SELECT max(rowid) AS maxRowId FROM ${table}`,
-    [],
-  );
-  // CROSS JOIN fixes the join order: one index lookup per id.
-  await connection.run(
-    `UPDATE ${table} SET rowid = moved.new_row_id
-     FROM (SELECT stored.rowid AS row_id, ?1 + 1 + entry.key AS new_row_id
-           FROM json_each(?3) AS entry CROSS JOIN ${table} AS stored
-           WHERE stored.canvas_id = ?2 AND stored.id = entry.value) AS moved
-     WHERE ${table}.rowid = moved.row_id`,
-    [row?.maxRowId ?? 0, canvasId, JSON.stringify(ids)],
+  // REPLACE gives a row a new rowid. CROSS JOIN fixes the join order: one index lookup per id.
+  return connection.run(
+    `REPLACE INTO ${table} (canvas_id, id, data)
+     SELECT stored.canvas_id, stored.id, stored.data
+     FROM json_each(?2) AS entry CROSS JOIN ${table} AS stored
+     WHERE stored.canvas_id = ?1 AND stored.id = entry.value ORDER BY entry.key`,
+    [canvasId, JSON.stringify(ids)],
   );
 }
 
