@@ -74,8 +74,9 @@ function* writeModel(model: Model): LayoutTask<XmlNode> {
     0.4,
   );
   const properties = writeProperties(canvas.properties, context);
-  const views = yield* runSubtask(writeViews(model, context), 0.4, 1);
-  yield 1;
+  const views = yield* runSubtask(writeViews(model, context), 0.4, 0.9);
+  yield 0.9;
+  const organizations = yield* runSubtask(writeOrganizations(model, context), 0.9, 1);
 
   return createNode('model', attributes, [
     ...writeNameAndDescription(canvas),
@@ -83,7 +84,7 @@ function* writeModel(model: Model): LayoutTask<XmlNode> {
     ...(canvas.metadata ? [convertFromOpaqueNode(canvas.metadata)] : []),
     ...wrapNodes('elements', elements),
     ...wrapNodes('relationships', relationships),
-    ...writeOrganizations(model, context),
+    ...organizations,
     ...writePropertyDefinitions(context),
     ...views,
   ]);

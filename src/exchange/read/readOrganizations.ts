@@ -1,5 +1,5 @@
 import type { LayoutTask } from '../../layout/layoutTask';
-import { extractFolders, type ExtractedFolders } from '../../model/folders/extractFolders';
+import { extractFoldersInSteps, type ExtractedFolders } from '../../model/folders/extractFolders';
 import { getMemberSection } from '../../model/folders/folderSections';
 import type { OrganizationItem, Tables } from '../../model/records';
 import { findChildren, type XmlNode } from '../xml/xmlNode';
@@ -37,8 +37,7 @@ export function* readOrganizations(
   const trees: OrganizationItem[][] = [];
   for (const tree of findChildren(root, 'organizations'))
     trees.push(yield* readItems(tree, context));
-  yield 0.5;
-  const extracted = extractFolders(trees, (id) => {
+  const extracted = yield* extractFoldersInSteps(trees, (id) => {
     const member = findMember(id);
     return member && getMemberSection(member);
   });

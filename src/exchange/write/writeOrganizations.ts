@@ -1,3 +1,4 @@
+import type { LayoutTask } from '../../layout/layoutTask';
 import { groupByFolder } from '../../model/folders/folderContent';
 import type { Folder, Model, OrganizationItem } from '../../model/records';
 import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
@@ -23,15 +24,16 @@ function writeItems(items: readonly OrganizationItem[], context: WriteContext): 
   });
 }
 
-function writeFolders(model: Model, context: WriteContext): XmlNode[] {
+function writeFolders(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
   const { subfolders, members } = groupByFolder(model);
+  let writtenCount = 0;
 
-  function writeFolder(folder: Folder): XmlNode {
+  function writeFolder(folder: Folder, subfolderTags: XmlNode[]): XmlNode {
     const identifier = folder.hasDerivedId ? undefined : context.recordIds.get(folder.id);
     const texts = { ...folder, label: folder.name, labelTranslations: folder.nameTranslations };
     return createNode('item', { identifier }, [
       ...writeLabelAndDescription(texts),
-      ...(subfolders.get(folder.id) ?? []).map(writeFolder),
+      ...subfolderTags,
       ...(members.get(folder.id) ?? []).map(({ id }) =>
         createNode('item', { identifierRef: context.recordIds.get(id) }),
       ),
@@ -39,13 +41,23 @@ function writeFolders(model: Model, context: WriteContext): XmlNode[] {
     ]);
   }
 
-  return (subfolders.get(undefined) ?? []).map(writeFolder);
+  function* writeSubfolders(parentId: string | undefined): LayoutTask<XmlNode[]> {
+    const tags: XmlNode[] = [];
+    for (const folder of subfolders.get(parentId) ?? []) {
+      yield writtenCount / model.folders.size;
+      writtenCount += 1;
+      tags.push(writeFolder(folder, yield* writeSubfolders(folder.id)));
+    }
+    return tags;
+  }
+
+  return writeSubfolders(undefined);
 }
 
-export function writeOrganizations(model: Model, context: WriteContext): XmlNode[] {
+export function* writeOrganizations(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
   const [firstTree = [], ...otherTrees] = model.canvas.organizations;
   return [
-    [...writeFolders(model, context), ...writeItems(firstTree, context)],
+    [...(yield* writeFolders(model, context)), ...writeItems(firstTree, context)],
     ...otherTrees.map((items) => writeItems(items, context)),
   ].flatMap((items) => wrapNodes('organizations', items));
 }

@@ -5,10 +5,11 @@ type Documented = Pick<PropertyDefinition, 'description' | 'descriptionTranslati
 
 /** One tag per language, with the displayed text at the index that it had in the imported file. */
 export function writeText(tagName: string, text: string, translations?: Translations): XmlNode[] {
-  const nodes = (translations?.others ?? []).map((other) =>
+  if (!translations) return [createTextNode(tagName, text)];
+  const nodes = translations.others.map((other) =>
     createTextNode(tagName, other.text, other.language),
   );
-  nodes.splice(translations?.index ?? 0, 0, createTextNode(tagName, text, translations?.language));
+  nodes.splice(translations.index, 0, createTextNode(tagName, text, translations.language));
   return nodes;
 }
 

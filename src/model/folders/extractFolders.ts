@@ -18,12 +18,12 @@ function isPlainReference(item: OrganizationItem): boolean {
 
 /**
  * Turns the first tree of the exchange format's organizations into folders. `getSection` gives the
- * section of an element, relationship or view, and undefined for any other id.
+ * section of an element, relationship or view, and undefined for any other id. Pauses at each folder.
  */
-export function extractFolders(
+export function* extractFoldersInSteps(
   [firstTree = [], ...otherTrees]: readonly (readonly OrganizationItem[])[],
   getSection: (recordId: string) => FolderSection | undefined,
-): ExtractedFolders {
+): Generator<number, ExtractedFolders, void> {
   const folders = new Map<string, Folder>();
   const folderIdsByRecordId = new Map<string, string>();
   const usedSections = new Set<FolderSection>();
@@ -35,7 +35,12 @@ export function extractFolders(
     return id;
   }
 
-  function addFolder(item: OrganizationItem, sections: Set<FolderSection>, parentId?: string) {
+  function* addFolder(
+    item: OrganizationItem,
+    sections: Set<FolderSection>,
+    parentId?: string,
+  ): Generator<number, Folder, void> {
+    yield 0;
     const folder: Folder = {
       id: item.id ?? deriveFolderId(item.label, parentId),
       hasDerivedId: item.id ? undefined : true,
@@ -47,18 +52,22 @@ export function extractFolders(
       properties: [],
     };
     folders.set(folder.id, folder);
-    const otherItems = item.children.filter((child) => !addChild(child, folder.id, sections));
+    const otherItems: OrganizationItem[] = [];
+    for (const child of item.children) {
+      if (!child.recordId) yield* addFolder(child, sections, folder.id);
+      else if (!addMember(child, child.recordId, folder.id, sections)) otherItems.push(child);
+    }
     if (otherItems.length > 0) folder.otherItems = otherItems;
     return folder;
   }
 
-  /** Returns false for an item that is neither a subfolder nor a record's first membership. */
-  function addChild(item: OrganizationItem, folderId: string, sections: Set<FolderSection>) {
-    const { recordId } = item;
-    if (!recordId) {
-      addFolder(item, sections, folderId);
-      return true;
-    }
+  /** Returns false for an item that is not a record's first membership. */
+  function addMember(
+    item: OrganizationItem,
+    recordId: string,
+    folderId: string,
+    sections: Set<FolderSection>,
+  ) {
     const section = getSection(recordId);
     if (!section || !isPlainReference(item) || folderIdsByRecordId.has(recordId)) return false;
     folderIdsByRecordId.set(recordId, folderId);
@@ -67,9 +76,9 @@ export function extractFolders(
   }
 
   /** The format has no sections, so a standard folder is known by its name and its content. */
-  function addTopLevelFolder(item: OrganizationItem): void {
+  function* addTopLevelFolder(item: OrganizationItem) {
     const sections = new Set<FolderSection>();
-    const folder = addFolder(item, sections);
+    const folder = yield* addFolder(item, sections);
     const section = FOLDER_SECTIONS.find((candidate) => SECTION_NAMES[candidate] === folder.name);
     if (!section || usedSections.has(section) || sections.add(section).size > 1) return;
     usedSections.add(section);
@@ -77,10 +86,19 @@ export function extractFolders(
   }
 
   for (const item of firstTree) {
-    if (!item.recordId) addTopLevelFolder(item);
+    if (!item.recordId) yield* addTopLevelFolder(item);
   }
   const otherItems = firstTree.filter((item) => item.recordId);
   const hasOtherItems = otherItems.length > 0 || otherTrees.length > 0;
   const organizations = hasOtherItems ? [otherItems, ...otherTrees] : [];
   return { folders, folderIdsByRecordId, organizations };
+}
+
+export function extractFolders(
+  ...parameters: Parameters<typeof extractFoldersInSteps>
+): ExtractedFolders {
+  const steps = extractFoldersInSteps(...parameters);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
