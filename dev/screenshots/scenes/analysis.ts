@@ -34,6 +34,10 @@ export default [
       await app.tapLabel('Retired 0');
       await captureState('none');
       await app.tapLabel('Baseline: Main view');
+      await app.tapLabel(/^To-be/);
+      await app.tapLabel(/^Mobile app, /);
+      await captureState('retired-on-target');
+      await app.tapLabel('Baseline: To-be');
       await app.tapLabel(/^Today/);
       await app.tapLabel(/^Ledger, /);
       await captureState('retired');

@@ -12,6 +12,7 @@ import {
   getRelationshipConnections,
   getViewNodes,
 } from '../../model/queries/queries';
+import { useCanvasHandle } from '../editor/canvasHandleContext';
 
 /**
  * Brings the diagram for `status` on screen, whenever that or the two scopes change. Returns the function
@@ -20,6 +21,7 @@ import {
 export function useGapReveal(gap: GapAnalysis, status: GapStatus): (conceptId: string) => void {
   const { baselineId, targetId } = gap;
   const editor = useEditor();
+  const canvasHandle = useCanvasHandle();
   const isTargetShown = useEditorState((state) => state.activeViewId === targetId);
 
   useEffect(() => {
@@ -35,11 +37,8 @@ export function useGapReveal(gap: GapAnalysis, status: GapStatus): (conceptId: s
 
   // The canvas has the ghosts only once it has rendered the target view.
   useEffect(() => {
-    if (!isTargetShown) return;
-    const { model, requestReveal } = editor.getState();
-    const nodes = [baselineId, targetId].flatMap((viewId) => getViewNodes(model, viewId));
-    requestReveal(nodes.map(({ id }) => id));
-  }, [editor, baselineId, targetId, isTargetShown]);
+    if (isTargetShown) canvasHandle.current?.zoomToFit();
+  }, [canvasHandle, baselineId, targetId, isTargetShown]);
 
   return (conceptId) => {
     const { model, activeViewId, ...actions } = editor.getState();
