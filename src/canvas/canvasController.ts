@@ -14,6 +14,7 @@ import { createFrameLoop } from './frameLoop';
 import type { CanvasDelegate } from './gestures/gestureContext';
 import type { CanvasEvent, PanDecision, TouchRules } from './gestures/touchTypes';
 import { findContainersAt } from './scene/hitTesting';
+import { createScenePresenter, type ScenePresenter } from './scenePresenter';
 
 const MODE_KEYS = [
   'isAddingToSelection',
@@ -58,21 +59,21 @@ export function createCanvasController(
     ghosts: undefined,
     isCapturing: false,
   };
-  let presentFrame: FramePresenter | undefined;
+  let presentScene: ScenePresenter | undefined;
   const parts = createCanvasParts(editor, host, state, publishChanges);
   const { scenes, camera, cameraCommands, gestures, taps, ink, getVisibleBounds } = parts;
   const { status, publishStatus } = createStatusPublisher(parts);
   const follower = createViewFollower(parts);
   const renderFrame = createFrameRenderer(parts, host.sendTouchRules);
   const frames = createFrameLoop(
-    (elapsedMs) => !!presentFrame && renderFrame(presentFrame, elapsedMs),
+    (elapsedMs) => !!presentScene && renderFrame(presentScene, elapsedMs),
   );
   const touchCallbacks = { onChange: publishChanges, onTouchEnd: follower.followRevealRequest };
 
   /** Updates the status at once, and the picture in the next frame. */
   function publishChanges(): void {
     publishStatus();
-    if (presentFrame) frames.requestFrame();
+    if (presentScene) frames.requestFrame();
   }
 
   function setConnectingSourceId(sourceId: string | undefined): void {
@@ -111,13 +112,13 @@ export function createCanvasController(
 
     /** Follows the editor and presents frames until the returned function is called. */
     start(onFrame: FramePresenter): () => void {
-      presentFrame = onFrame;
+      presentScene = createScenePresenter(onFrame);
       const unsubscribe = editor.subscribe(handleEditorChange);
       handleEditorChange();
       follower.openView();
       return () => {
         unsubscribe();
-        presentFrame = undefined;
+        presentScene = undefined;
         gestures.cancel();
         ink.pauseTimeout();
         frames.stop();

@@ -13,7 +13,7 @@ function openView(model) {
 
   /** Returns the shapes that the frame draws. */
   function runFrame() {
-    tracker.advanceEffects(16);
+    tracker.getScene().placeLabels(16);
     return tracker.getScene().findShapes(EVERYWHERE);
   }
 
@@ -22,7 +22,7 @@ function openView(model) {
     runFrame,
     runAllFrames() {
       runFrame();
-      while (tracker.getScene().hasPendingLabels) tracker.advanceEffects(16);
+      while (tracker.getScene().hasPendingLabels) tracker.getScene().placeLabels(16);
       return runFrame();
     },
     execute(command) {

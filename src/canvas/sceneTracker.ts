@@ -15,7 +15,7 @@ export interface SceneTracker {
   getScene(): Scene;
   /** `rearranged` means that a shape was moved or removed. */
   synchronize(editor: EditorState, isMotionReduced: boolean): 'switched' | 'rearranged' | 'stable';
-  /** Also places pending labels. Undefined when no effect is running. */
+  /** Undefined when no effect is running. */
   advanceEffects(elapsedMs: number): EffectFrame | undefined;
   /** A touch is tested against the final geometry, so the shapes must show it. */
   finishLayoutEffect(): void;
@@ -29,7 +29,6 @@ interface RunningEffect {
 export function createSceneTracker(initialState: EditorState): SceneTracker {
   let scene = openScene(initialState.model, initialState.activeViewId);
   let appliedChange = initialState.lastChange;
-  let isSceneShown = false;
   const effects = new Map<'layout' | 'highlight', RunningEffect>();
 
   function startEffect(kind: 'layout' | 'highlight', getFrame: ChangeEffect | undefined): void {
@@ -45,7 +44,6 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
       appliedChange = lastChange;
       if (activeViewId !== scene.viewId) {
         scene = openScene(model, activeViewId);
-        isSceneShown = false;
         effects.clear();
         return 'switched';
       }
@@ -67,9 +65,6 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
     },
 
     advanceEffects(elapsedMs) {
-      // The first frame shows the view, and spends no time on labels.
-      if (isSceneShown) scene.placeLabels(LABELS_PER_FRAME);
-      isSceneShown = true;
       const combinedFrame: EffectFrame = {};
       effects.forEach((effect, kind) => {
         effect.elapsedMs += elapsedMs;

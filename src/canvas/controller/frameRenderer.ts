@@ -1,9 +1,9 @@
 import { getEdgeScrollVelocity } from '../camera/edgeScrolling';
 import { toCanvasBounds, toCanvasPoint } from '../camera/viewportMath';
-import type { FramePresenter } from '../frame';
 import { getHandles, type Handle } from '../gestures/handles';
 import { createTouchRulesPublisher } from '../gestures/touchRules';
 import type { TouchRules } from '../gestures/touchTypes';
+import type { ScenePresenter } from '../scenePresenter';
 import type { CanvasParts } from './canvasParts';
 
 /** After a stalled frame, edge scrolling continues instead of leaping. */
@@ -48,7 +48,7 @@ export function createFrameRenderer(
     });
   }
 
-  return function renderFrame(presentFrame: FramePresenter, elapsedMs: number): boolean {
+  return function renderFrame(presentScene: ScenePresenter, elapsedMs: number): boolean {
     const isScrolling = scrollAtEdge(parts, elapsedMs);
     const effectFrame = scenes.advanceEffects(elapsedMs);
     const context = parts.getContext();
@@ -62,12 +62,10 @@ export function createFrameRenderer(
     const hasHandles = parts.isSelectionIdle() && !effectFrame?.shapes && !delegate.isPanOnly;
     const handles = hasHandles ? getHandles(context) : [];
     if (state.touchPhase === 'none') publishTouchRules(handles);
-    if (isCapturing) scene.placeLabels();
-    const presentation = presentFrame({
+    const isUnfinished = presentScene({
       ...effectFrame,
       ...preview,
       scene,
-      dirtyAreas: scene.takeDirtyAreas(),
       surfaceBounds: toCanvasBounds(camera.getViewport(), { x: 0, y: 0, ...layout.size }),
       zoom: context.zoom,
       selectedIds: isSelectionHidden ? [] : context.editor.selectedIds,
@@ -78,7 +76,6 @@ export function createFrameRenderer(
       editedId: layout.editedId,
       isCaptured: isCapturing,
     });
-    const isUnfinished = presentation === 'partial' || scene.hasPendingLabels;
     return isScrolling || effectFrame !== undefined || isUnfinished;
   };
 }

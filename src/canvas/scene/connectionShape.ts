@@ -16,6 +16,7 @@ type ShapeLookup = (id: string | undefined) => Shape | undefined;
 
 /** Parallel connections spread their labels over this fraction of their length. */
 const LABEL_SPREAD = 0.7;
+const ONLY_LANE: Lane = { index: 0, count: 1 };
 
 function isManhattanRouted(model: Model, { viewId, sourceId, targetId }: ViewConnection): boolean {
   const hasBothEnds = sourceId !== undefined && targetId !== undefined;
@@ -44,8 +45,9 @@ export function getParallelConnections(
 }
 
 function findLane(model: Model, connection: ViewConnection): Lane {
-  if (!hasAutomaticRoute(model, connection)) return { index: 0, count: 1 };
-  const others = getParallelConnections(model, connection).filter(
+  const parallels = getParallelConnections(model, connection);
+  if (parallels.length <= 1 || !hasAutomaticRoute(model, connection)) return ONLY_LANE;
+  const others = parallels.filter(
     (other) => other.id !== connection.id && hasAutomaticRoute(model, other),
   );
   const earlier = others.filter(
@@ -80,6 +82,10 @@ function findRoute(
   const start = source ?? createPointEnd(joints[0]);
   const end = target ?? createPointEnd(joints.at(-1));
   return start && end ? computeRoute(start, end, joints, lane) : [];
+}
+
+function isChildShape(shape: Shape | undefined): boolean {
+  return shape?.kind === 'node' && shape.parentId !== undefined;
 }
 
 /** Undefined for a line that has no position at all. */
@@ -123,7 +129,9 @@ export function createConnectionShape(
     line: getConnectionLine(model, connection),
     isForbidden: !!relationship && !isRelationshipAllowed(model, relationship),
     isOnHeatMap: heatMap && true,
-    isShownByNesting: isConnectionShownByNesting(model, connection),
+    isShownByNesting:
+      (isChildShape(source) || isChildShape(target)) &&
+      isConnectionShownByNesting(model, connection),
   };
 }
 

@@ -8,8 +8,19 @@ import { PENDING_PLACEMENT } from './labelPosition';
 import type { ShapeIndex } from './shapeIndex';
 import { isContainerShape, isDrawn, type Shape } from './shapes';
 
-/** Showing this many labels costs about as much as placing one. */
-const SHOWN_PER_PLACED_LABEL = 16;
+/** Queueing or showing this many labels costs about as much as placing one. */
+const BATCH_SIZE_PER_PLACED_LABEL = 16;
+
+/** Removes and returns the first `maxCount` of `ids`. */
+function takeIds(ids: Set<string>, maxCount: number): string[] {
+  const takenIds: string[] = [];
+  for (const id of ids) {
+    if (takenIds.length >= maxCount) break;
+    takenIds.push(id);
+    ids.delete(id);
+  }
+  return takenIds;
+}
 
 function toLayoutItem(shape: Shape | undefined): LabelLayoutItem | undefined {
   if (!shape || !isDrawn(shape)) return undefined;
@@ -24,6 +35,8 @@ export class ViewLabels {
   private readonly layout: LabelLayout;
   /** What the shapes have. After an edit, a label keeps its placement until the next is known. */
   private readonly shownPlacements = new Map<string, LabelPlacement>();
+  /** Not yet in the layout's queue, which would slow the frame that records the tiles. */
+  private readonly requestedIds = new Set<string>();
   private readonly unshownIds = new Set<string>();
 
   constructor(private readonly shapes: ShapeIndex) {
@@ -34,18 +47,18 @@ export class ViewLabels {
   }
 
   get hasPendingLabels(): boolean {
-    return this.layout.hasQueuedLabels || this.unshownIds.size > 0;
+    return this.requestedIds.size > 0 || this.layout.hasQueuedLabels || this.unshownIds.size > 0;
   }
 
   getPlacement(id: string): LabelPlacement {
     return this.shownPlacements.get(id) ?? PENDING_PLACEMENT;
   }
 
-  /** Queues the labels that are not placed. The shapes of `items` must be built. */
+  /** Requests the labels that are not placed. The shapes of `items` must be built. */
   requestLabels(items: readonly Pick<ItemBox, 'shape'>[]): void {
     items.forEach(({ shape }) => {
       if (shape?.kind === 'connection' && shape.labelPlacement === PENDING_PLACEMENT)
-        this.layout.requestLabel(shape.id);
+        this.requestedIds.add(shape.id);
     });
   }
 
@@ -57,12 +70,13 @@ export class ViewLabels {
 
   /** Returns the shapes to replace, and none before the queue is empty, so that a tile is recorded once. */
   placeLabels(maxLabelCount: number): Shape[] {
+    const batchSize = maxLabelCount * BATCH_SIZE_PER_PLACED_LABEL;
+    for (const id of takeIds(this.requestedIds, batchSize)) this.layout.requestLabel(id);
+    if (this.requestedIds.size > 0) return [];
     for (const id of this.layout.placeLabels(maxLabelCount)) this.unshownIds.add(id);
     if (this.layout.hasQueuedLabels) return [];
     const replacements: Shape[] = [];
-    for (const id of this.unshownIds) {
-      if (replacements.length >= maxLabelCount * SHOWN_PER_PLACED_LABEL) break;
-      this.unshownIds.delete(id);
+    for (const id of takeIds(this.unshownIds, batchSize)) {
       const shape = this.shapes.get(id);
       const labelPlacement = this.layout.getResult(id)?.placement;
       if (shape?.kind !== 'connection' || !labelPlacement) continue;

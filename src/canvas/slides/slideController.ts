@@ -14,7 +14,8 @@ import { createFrameLoop } from '../frameLoop';
 import { NO_DRAG_TARGETS, WHOLE_CANVAS_DRAG_TARGET } from '../gestures/dragTargets';
 import { INITIAL_TOUCH_RULES } from '../gestures/touchRules';
 import type { CanvasEvent } from '../gestures/touchTypes';
-import { LABELS_PER_FRAME, openScene } from '../scene/openScene';
+import { openScene } from '../scene/openScene';
+import { createScenePresenter, type ScenePresenter } from '../scenePresenter';
 import { createSlideGestures } from './slideGestures';
 
 /** An audience sits further away than an editor does, so a small view is enlarged. */
@@ -53,7 +54,7 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
   let props = initialProps;
   let scene = openScene(props.model, props.viewId);
   let fitted = DEFAULT_VIEWPORT;
-  let presentFrame: FramePresenter | undefined;
+  let presentScene: ScenePresenter | undefined;
   const status = createStore<SlideStatus>(() => ({ isZoomed: false, isEmpty: false }));
   const camera = createCamera(host.moveCamera);
   const { requestFrame, stop: stopFrames } = createFrameLoop(renderFrame);
@@ -79,10 +80,7 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
     const viewport = camera.getViewport();
     const surfaceBounds = toCanvasBounds(viewport, { x: 0, y: 0, ...props.size });
     const { zoom } = viewport;
-    scene.placeLabels(LABELS_PER_FRAME);
-    const dirtyAreas = scene.takeDirtyAreas();
-    const frame = { scene, surfaceBounds, zoom, dirtyAreas, selectedIds: [], handles: [] };
-    return presentFrame?.(frame) === 'partial' || scene.hasPendingLabels;
+    return !!presentScene?.({ scene, surfaceBounds, zoom, selectedIds: [], handles: [] });
   }
 
   /** One finger pans only a view that is zoomed in. On a fitted one it swipes. */
@@ -156,10 +154,10 @@ export function createSlideController(host: CanvasHost, initialProps: SlideProps
 
     /** Presents frames until the returned function is called. */
     start(onFrame: FramePresenter): () => void {
-      presentFrame = onFrame;
+      presentScene = createScenePresenter(onFrame);
       showFitted(0);
       return () => {
-        presentFrame = undefined;
+        presentScene = undefined;
         gestures.cancelPress();
         stopFrames();
       };
