@@ -19,6 +19,7 @@ export interface WriteContext {
   definitionsByName: Map<string, PropertyDefinition>;
   /** The valid ids of the model, its folders and its viewpoints, to which a folder item can refer. */
   canvasPartIds: ReadonlySet<string | undefined>;
+  styleNodesByKey: Map<string, XmlNode[]>;
   /** Returns `id` if it is valid and still free, and otherwise a valid id that resembles it. */
   allocateId(id: string): string;
   generateUniqueId(stem: string): string;
@@ -84,6 +85,7 @@ export function* createWriteContext(model: Model): LayoutTask<WriteContext> {
         .map((definition) => [definition.name, definition]),
     ),
     canvasPartIds: new Set(canvasPartIds.filter((id) => id && isValidExchangeId(id))),
+    styleNodesByKey: new Map(),
     allocateId,
     generateUniqueId,
   };

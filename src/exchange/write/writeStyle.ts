@@ -2,6 +2,7 @@ import type { Color, Font, Style } from '../../model/appearance/style';
 import { getToolDefaultFills } from '../../model/appearance/toolDefaultFills';
 import type { ElementType } from '../../notation/elementTypes';
 import { createNode, type XmlNode } from '../xml/xmlNode';
+import type { WriteContext } from './writeContext';
 
 /** Archi's defaults, for an opacity without a colour, which the format cannot state. */
 const DEFAULT_FILL = '#ffffff';
@@ -38,9 +39,7 @@ function writeFont(font: Font | undefined): XmlNode[] {
   return [createNode('font', attributes, writeColor('color', font.color))];
 }
 
-export function writeStyle(style: Style | undefined, elementType?: ElementType): XmlNode[] {
-  if (!style) return [];
-  const [defaultFill = DEFAULT_FILL] = elementType ? getToolDefaultFills(elementType) : [];
+function createStyleNodes(style: Style, defaultFill: string): XmlNode[] {
   const children = [
     ...writeColor('fillColor', style.fillColor, defaultFill),
     ...writeColor('lineColor', getLineColor(style), DEFAULT_LINE_COLOR),
@@ -48,4 +47,18 @@ export function writeStyle(style: Style | undefined, elementType?: ElementType):
   ];
   const lineWidth = style.lineWidth?.toString();
   return children.length > 0 || lineWidth ? [createNode('style', { lineWidth }, children)] : [];
+}
+
+/** Half of a typical file is a few repeated styles. Equal styles get the same node, which is printed once. */
+export function writeStyle(
+  style: Style | undefined,
+  elementType: ElementType | undefined,
+  { styleNodesByKey }: WriteContext,
+): XmlNode[] {
+  if (!style) return [];
+  const defaultFill = (elementType && getToolDefaultFills(elementType)[0]) ?? DEFAULT_FILL;
+  const key = defaultFill + JSON.stringify(style);
+  const nodes = styleNodesByKey.get(key) ?? createStyleNodes(style, defaultFill);
+  styleNodesByKey.set(key, nodes);
+  return nodes;
 }

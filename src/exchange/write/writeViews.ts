@@ -61,7 +61,7 @@ function writeViewItemContent(item: ViewNode | ViewConnection, context: WriteCon
   const label = getExportedLabel(model, item);
   return [
     ...writeLabelAndDescription(label === item.label ? item : { ...item, label }),
-    ...writeStyle(item.style, element?.type),
+    ...writeStyle(item.style, element?.type, context),
     ...viewIds.map((ref) => createNode('viewRef', { ref })),
   ];
 }

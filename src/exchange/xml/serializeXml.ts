@@ -4,6 +4,7 @@ import type { LayoutTask } from '../../layout/layoutTask';
 import { createEscaper, NAMED_REFERENCES } from './escapeXml';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, type OrderedNode } from './orderedTree';
 import { printDocument } from './printDocument';
+import { STYLE_TAG_NAME } from './splitXml';
 import type { XmlAttributes, XmlNode } from './xmlNode';
 
 /** A reader normalizes a literal carriage return, and in an attribute also a tab or line feed. */
@@ -26,18 +27,39 @@ const builder = new XMLBuilder({
   maxNestedTags: Infinity,
 });
 
-function convertNode({ name, attributes, children, text }: XmlNode): OrderedNode {
+/** The printed content of each style node, by depth. The writer reuses one node for equal styles. */
+type PrintedStyles = Map<XmlNode, string[]>;
+
+function printStyleContent(style: XmlNode, depth: number, printedStyles: PrintedStyles): string {
+  const contentByDepth = printedStyles.get(style) ?? [];
+  printedStyles.set(style, contentByDepth);
+  return (contentByDepth[depth] ??= printNodes(style.children, depth + 1, printedStyles));
+}
+
+function convertContent(node: XmlNode, depth: number, printedStyles: PrintedStyles) {
+  const { name, children, text } = node;
+  if (text) return escapeText(text);
+  if (children.length === 0) return '';
+  if (name === STYLE_TAG_NAME) return printStyleContent(node, depth, printedStyles);
+  return children.map((child) => convertNode(child, depth + 1, printedStyles));
+}
+
+function convertNode(node: XmlNode, depth: number, printedStyles: PrintedStyles): OrderedNode {
   let escaped: XmlAttributes | undefined;
-  for (const key in attributes) {
-    const value = attributes[key];
+  for (const key in node.attributes) {
+    const value = node.attributes[key];
     if (value !== undefined) (escaped ??= {})[key] = escapeAttribute(value);
   }
-  return { [name]: text ? escapeText(text) : children.map(convertNode), [ATTRIBUTES_KEY]: escaped };
+  return { [node.name]: convertContent(node, depth, printedStyles), [ATTRIBUTES_KEY]: escaped };
 }
 
 /** The builder indents by nesting only, so `nodes` get `depth` ancestors, whose lines are cut off. */
-function printNodes(nodes: readonly XmlNode[], depth: number): string {
-  let content = nodes.map(convertNode);
+function printNodes(
+  nodes: readonly XmlNode[],
+  depth: number,
+  printedStyles: PrintedStyles,
+): string {
+  let content = nodes.map((node) => convertNode(node, depth, printedStyles));
   for (let level = 0; level < depth; level += 1) content = [{ ancestor: content }];
   const xml: string = builder.build(content);
   let [start, end] = [0, xml.length];
@@ -49,5 +71,6 @@ function printNodes(nodes: readonly XmlNode[], depth: number): string {
 }
 
 export function serializeXml(root: XmlNode): LayoutTask<string> {
-  return printDocument(root, printNodes);
+  const printedStyles: PrintedStyles = new Map();
+  return printDocument(root, (nodes, depth) => printNodes(nodes, depth, printedStyles));
 }
