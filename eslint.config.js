@@ -4,7 +4,7 @@ const globals = require('globals');
 
 /** A module may import from its own row and the rows above it. */
 const MODULE_ROWS = [
-  ['logging'],
+  ['logging', 'tasks'],
   ['notation'],
   ['geometry'],
   ['model'],

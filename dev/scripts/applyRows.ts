@@ -5,7 +5,7 @@ import { createRowOptions } from '../../src/exchange/spreadsheets/plan/rowOption
 import { describeOutcome } from '../../src/exchange/spreadsheets/plan/rowWording';
 import { readSheets } from '../../src/exchange/spreadsheets/read/readSheets';
 import { parseElementType } from '../../src/exchange/spreadsheets/typeCells';
-import { runTask } from '../../src/layout/layoutTask';
+import { runTask } from '../../src/tasks/pausableTask';
 import { applyCommands } from '../../src/model/commands/applyCommands';
 import type { Model } from '../../src/model/records';
 import type { ElementType } from '../../src/notation/elementTypes';

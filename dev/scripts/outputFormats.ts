@@ -1,5 +1,5 @@
 import { EXPORT_FORMATS, MODEL_FORMATS } from '../../src/exchange/exportFormats';
-import { runTask } from '../../src/layout/layoutTask';
+import { runTask } from '../../src/tasks/pausableTask';
 import { buildViewTree, listMembers } from '../../src/model/folders/memberTree';
 import type { Model } from '../../src/model/records';
 import { createReport } from '../../src/publishing/report/report';

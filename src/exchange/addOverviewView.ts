@@ -1,4 +1,4 @@
-import { runSubtask, runTask, type LayoutTask } from '../layout/layoutTask';
+import { runSubtask, runTask, type PausableTask } from '../tasks/pausableTask';
 import { layOutView } from '../layout/layoutView';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
@@ -11,7 +11,7 @@ const MAX_LAYERED_CONCEPT_COUNT = 500;
 
 const COMMANDS_PER_STEP = 250;
 
-function* applyAll(model: Model, commands: Command[]): LayoutTask<Model> {
+function* applyAll(model: Model, commands: Command[]): PausableTask<Model> {
   let result = model;
   for (let start = 0; start < commands.length; start += COMMANDS_PER_STEP) {
     yield start / commands.length;
@@ -20,7 +20,7 @@ function* applyAll(model: Model, commands: Command[]): LayoutTask<Model> {
   return result;
 }
 
-function* createOverviewTask(model: Model, viewId: string): LayoutTask<Model> {
+function* createOverviewTask(model: Model, viewId: string): PausableTask<Model> {
   const ids = createIdAllocator(() => listModelIds(model));
   const itemIds = new Map<string, string>();
   const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {
@@ -64,7 +64,7 @@ export function drawOverview(model: Model, viewId: string): Model {
 }
 
 /** Gives a model without views one laid-out view of all its elements. */
-export function* addOverviewView(model: Model): LayoutTask<Model> {
+export function* addOverviewView(model: Model): PausableTask<Model> {
   const id = createIdAllocator(() => listModelIds(model)).generateUniqueId('id-view');
   const fields = { name: DEFAULT_VIEW_NAME };
   return yield* createOverviewTask(

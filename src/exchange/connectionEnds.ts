@@ -1,4 +1,4 @@
-import { visitInTask, type LayoutTask } from '../layout/layoutTask';
+import { visitInTask, type PausableTask } from '../tasks/pausableTask';
 import { getConceptId } from '../model/queries/queries';
 import { findReferrers } from '../model/queries/references';
 import type { Model, ViewConnection } from '../model/records';
@@ -17,16 +17,18 @@ function reverseConnection(connection: ViewConnection): void {
 }
 
 function isBetween(model: Model, connection: ViewConnection, sourceId: string, targetId: string) {
-  const shows = (itemId: string | undefined, conceptId: string) =>
+  const isItemOfConcept = (itemId: string | undefined, conceptId: string) =>
     itemId !== undefined && getConceptId(model, itemId) === conceptId;
-  return shows(connection.sourceId, sourceId) && shows(connection.targetId, targetId);
+  return (
+    isItemOfConcept(connection.sourceId, sourceId) && isItemOfConcept(connection.targetId, targetId)
+  );
 }
 
 /**
  * Reverses each connection that runs against its relationship, in place. One between the shapes of
  * other concepts is only reported: some tools draw a relationship to a part of its end.
  */
-export function repairConnectionEnds(model: Model, log: NoticeLog): LayoutTask {
+export function repairConnectionEnds(model: Model, log: NoticeLog): PausableTask {
   return visitInTask([...model.connections.values()], (connection) => {
     const relationship = model.relationships.get(connection.relationshipId);
     if (!relationship) return;
@@ -47,7 +49,7 @@ export function repairConnectionEnds(model: Model, log: NoticeLog): LayoutTask {
  * The connections that Archi accepts only as plain lines: those whose ends are not their
  * relationship's, and those of a relationship that ends on such a connection.
  */
-export function* findMismatchedConnectionIds(model: Model): LayoutTask<Set<string>> {
+export function* findMismatchedConnectionIds(model: Model): PausableTask<Set<string>> {
   const ids = new Set<string>();
   yield* visitInTask([...model.connections.values()], (connection) => {
     const relationship = model.relationships.get(connection.relationshipId);

@@ -2,7 +2,7 @@ import { RefusalError } from './refusal';
 import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
 import { findChild, isArchiMateNamespace, type XmlNode } from './xml/xmlNode';
 
-export type FileFormat = 'version3' | 'unofficialNamespace' | 'version2' | 'archi';
+export type DetectedFormat = 'version3' | 'unofficialNamespace' | 'version2' | 'archi';
 
 const ARCHI_NAMESPACE = /(archimatetool\.com|bolton\.ac\.uk)\/archimate/;
 const VERSION_2_NAMESPACE = /opengroup\.org\/xsd\/archimate\/?(_v2p1|2\.1\/?)?$/;
@@ -17,7 +17,7 @@ function findNamespace({ attributes }: XmlNode): string {
   return namespaces.find(isArchiMateNamespace) ?? attributes.xmlns ?? '';
 }
 
-export function detectFormat(root: XmlNode): FileFormat {
+export function detectFormat(root: XmlNode): DetectedFormat {
   const namespace = findNamespace(root);
   if (namespace && !isArchiMateNamespace(namespace))
     throw new RefusalError({ code: 'foreignNamespace', namespace });

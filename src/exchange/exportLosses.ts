@@ -1,4 +1,4 @@
-import { visitInTask, type LayoutTask } from '../layout/layoutTask';
+import { visitInTask, type PausableTask } from '../tasks/pausableTask';
 import { findUsedImages } from './archi/images';
 import { encodeViewpoint } from './archi/codecs/viewCodec';
 import { getStyleDefaults } from '../model/appearance/styleDefaults';
@@ -33,7 +33,7 @@ const SPELLING_NAMES = /^(font|version|name|xmlns.*|.*Color|.*schemaLocation)$/;
 function* countItems<Item>(
   items: Iterable<Item>,
   isCounted: (item: Item) => unknown,
-): LayoutTask<number> {
+): PausableTask<number> {
   let count = 0;
   yield* visitInTask([...items], (item) => (count += isCounted(item) ? 1 : 0));
   return count;
@@ -84,7 +84,7 @@ function hasArchiOnlyStyle(model: Model, item: ViewNode | ViewConnection): boole
   return hasSetting || ('kind' in item && hasOwnLayout(model, item));
 }
 
-function* listExchangeLosses(model: Model): LayoutTask<ExportLoss[]> {
+function* listExchangeLosses(model: Model): PausableTask<ExportLoss[]> {
   const { views, nodes, connections, folders } = model;
   const items = [...nodes.values(), ...connections.values()];
   return [
@@ -126,7 +126,7 @@ function hasOtherLanguages(translations: Translations | undefined): boolean {
   return Boolean(translations?.others.length);
 }
 
-function* listArchiLosses(model: Model): LayoutTask<ExportLoss[]> {
+function* listArchiLosses(model: Model): PausableTask<ExportLoss[]> {
   const { canvas, views, folders, connections } = model;
   const translatedCount = yield* countItems(
     listNamedRecords(model),
@@ -167,7 +167,7 @@ function* listArchiLosses(model: Model): LayoutTask<ExportLoss[]> {
   ];
 }
 
-function* findNestingLoss({ nodes }: Model, maxDepth: number): LayoutTask<ExportLoss> {
+function* findNestingLoss({ nodes }: Model, maxDepth: number): PausableTask<ExportLoss> {
   function isTooDeep({ parentId }: ViewNode, depth: number): boolean {
     const parent = nodes.get(parentId);
     return depth > maxDepth || (parent !== undefined && isTooDeep(parent, depth + 1));
@@ -180,7 +180,7 @@ function* findNestingLoss({ nodes }: Model, maxDepth: number): LayoutTask<Export
 }
 
 /** Finds what an export in `format` leaves out. */
-export function* createLossTask(model: Model, format: ModelFormat): LayoutTask<ExportLoss[]> {
+export function* createLossTask(model: Model, format: ModelFormat): PausableTask<ExportLoss[]> {
   const losses = yield* format === 'exchange' ? listExchangeLosses(model) : listArchiLosses(model);
   losses.push(yield* findNestingLoss(model, MAX_EXPORTED_NODE_DEPTHS[format]));
   return losses.filter(({ count }) => count > 0);

@@ -1,6 +1,6 @@
 import { HARBOUR_XML, importOrThrow } from '../../test/support/exchangeFiles';
 import { applyOrThrow } from '../../test/support/modelBuilder';
-import { runTask } from '../layout/layoutTask';
+import { runTask } from '../tasks/pausableTask';
 import type { Command } from '../model/commands/command';
 import { createLossTask } from './exportLosses';
 import { exportModel } from './exportModel';

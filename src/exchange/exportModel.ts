@@ -1,4 +1,4 @@
-import { mapInTask, runSubtask, runTask, type LayoutTask } from '../layout/layoutTask';
+import { mapInTask, runSubtask, runTask, type PausableTask } from '../tasks/pausableTask';
 import type { Element, Model, Relationship } from '../model/records';
 import { EXCHANGE_NAMESPACE } from './schema/exchangeSchema';
 import { formatTypeName } from './schema/typeNames';
@@ -50,7 +50,7 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
   ]);
 }
 
-function* writeModel(model: Model): LayoutTask<XmlNode> {
+function* writeModel(model: Model): PausableTask<XmlNode> {
   const { canvas } = model;
   const context = yield* runSubtask(createWriteContext(model), 0, 0.15);
   const attributes = {
@@ -91,7 +91,7 @@ function* writeModel(model: Model): LayoutTask<XmlNode> {
 }
 
 /** Writes `model` in the ArchiMate 3.1 exchange format. The result is always schema-valid. */
-export function* createExchangeExportTask(model: Model): LayoutTask<string> {
+export function* createExchangeExportTask(model: Model): PausableTask<string> {
   const root = yield* runSubtask(writeModel(model), 0, 0.35);
   return yield* runSubtask(serializeXml(root), 0.35, 1);
 }

@@ -5,7 +5,7 @@ import {
   importOrThrow,
   TWO_NODES,
 } from '../../test/support/exchangeFiles';
-import { runTask } from '../layout/layoutTask';
+import { runTask } from '../tasks/pausableTask';
 import { createLossTask } from './exportLosses';
 import { exportModel } from './exportModel';
 

@@ -1,4 +1,4 @@
-import { runSubtask, visitInTask, type LayoutTask } from '../layout/layoutTask';
+import { runSubtask, visitInTask, type PausableTask } from '../tasks/pausableTask';
 import { isRelationshipAllowed } from '../model/commands/relationshipValidity';
 import { DEFAULT_CANVAS_NAME } from '../model/defaults';
 import { getConceptDisplayName } from '../model/queries/queries';
@@ -7,13 +7,13 @@ import { addOverviewView } from './addOverviewView';
 import { markViewsAsGenerated } from './archi/generatedView';
 import { attachImages } from './archi/images';
 import { readArchiModel } from './archi/read/readArchiModel';
-import { detectFormat, type FileFormat } from './detectFormat';
+import { detectFormat, type DetectedFormat } from './detectFormat';
 import { readModel } from './read/readModel';
 import { RefusalError, type CsvTableKind, type Refusal } from './refusal';
 import { repairConnectionEnds } from './connectionEnds';
 import { createNoticeLog, quoteText, type ImportReport, type NoticeLog } from './report';
 import { checkSchema } from './schema/checkSchema';
-import { screenFile } from './screenFile';
+import { decodeXmlFile } from './decodeXmlFile';
 import { assembleRepository } from './sources/assembleRepository';
 import { convertCsvTables } from './sources/convertCsvTables';
 import { openSource, type Source } from './sources/openSource';
@@ -40,7 +40,7 @@ export type ImportResult =
 
 export type ImportStep = 'checking' | 'parsing' | 'building' | 'layingOut';
 
-export interface ImportProgress {
+export interface ImportStepProgress {
   step: ImportStep;
   /** The share of the step that is done. */
   fraction: number;
@@ -49,10 +49,10 @@ export interface ImportProgress {
 /** Runs `task` as the part of `step` from `start` to `end`. */
 function* runStep<Result>(
   step: ImportStep,
-  task: LayoutTask<Result>,
+  task: PausableTask<Result>,
   start = 0,
   end = 1,
-): Generator<ImportProgress, Result> {
+): Generator<ImportStepProgress, Result> {
   yield { step, fraction: start };
   const subtask = runSubtask(task, start, end);
   let next = subtask.next();
@@ -60,7 +60,7 @@ function* runStep<Result>(
   return next.value;
 }
 
-function flagInvalidRelationships(model: Model, log: NoticeLog): LayoutTask {
+function flagInvalidRelationships(model: Model, log: NoticeLog): PausableTask {
   const describeEnd = (id: string) => quoteText(getConceptDisplayName(model, id));
   return visitInTask([...model.relationships.values()], (relationship) => {
     if (isRelationshipAllowed(model, relationship)) return;
@@ -85,20 +85,20 @@ function createReport(model: Model, log: NoticeLog): ImportReport {
   };
 }
 
-function* parseSource(source: Source, log: NoticeLog): Generator<ImportProgress, XmlNode> {
+function* parseSource(source: Source, log: NoticeLog): Generator<ImportStepProgress, XmlNode> {
   if (source.kind === 'csv') return convertCsvTables(source.tables, log);
   if (source.kind === 'repository')
     return yield* runStep('parsing', assembleRepository(source.entries, log));
-  const document = yield* runStep('checking', screenFile(source.bytes, log, 'model'), 0.5, 1);
+  const document = yield* runStep('checking', decodeXmlFile(source.bytes, log, 'model'), 0.5, 1);
   return yield* runStep('parsing', parseXml(document));
 }
 
 function* readRecords(
   root: XmlNode,
-  format: FileFormat,
+  format: DetectedFormat,
   log: NoticeLog,
   language: string | undefined,
-): LayoutTask<Model> {
+): PausableTask<Model> {
   if (format === 'archi') return yield* readArchiModel(root, log);
   if (format !== 'version3') log.addNotice(format);
   yield* runSubtask(checkSchema(root, log, format !== 'version2'), 0, 0.35);
@@ -116,7 +116,7 @@ function applyCanvasDefaults(model: Model, options: ImportOptions, log: NoticeLo
 function* importFiles(
   files: readonly Uint8Array[],
   options: ImportOptions,
-): Generator<ImportProgress, ImportResult> {
+): Generator<ImportStepProgress, ImportResult> {
   const log = createNoticeLog();
   const source = yield* runStep('checking', openSource(files), 0, 0.5);
   const root = yield* parseSource(source, log);
@@ -151,7 +151,7 @@ function* importFiles(
 export function* importModelInSteps(
   files: readonly Uint8Array[],
   options: ImportOptions = {},
-): Generator<ImportProgress, ImportResult> {
+): Generator<ImportStepProgress, ImportResult> {
   try {
     return yield* importFiles(files, options);
   } catch (error) {

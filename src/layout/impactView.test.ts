@@ -3,7 +3,7 @@ import { DEFAULT_IMPACT_RULE } from '../analysis/impact/impactRule';
 import { traceImpact } from '../analysis/impact/traceImpact';
 import { getViewConnections, getViewNodes } from '../model/queries/queries';
 import { buildImpactView } from './impactView';
-import { runTask } from './layoutTask';
+import { runTask } from '../tasks/pausableTask';
 
 function saveImpactView(model, viewId = 'impact') {
   const impact = traceImpact(model, 'Host', DEFAULT_IMPACT_RULE);

@@ -10,7 +10,7 @@ import { getViewNodes } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { getUniqueViewName } from '../model/wording/viewNames';
 import { truncateText } from '../model/wording/wording';
-import type { LayoutTask } from './layoutTask';
+import type { PausableTask } from '../tasks/pausableTask';
 import { buildPlacementCommands } from './placement';
 import { tidyAdditions } from './showOnView';
 
@@ -42,7 +42,7 @@ export function* buildImpactView(
   model: Model,
   viewId: string,
   impact: Impact,
-): LayoutTask<Command[]> {
+): PausableTask<Command[]> {
   const commands: Command[] = [];
   let edited = model;
   function addCommands(addedCommands: readonly Command[]): void {
@@ -56,7 +56,9 @@ export function* buildImpactView(
   const conceptIds = [
     impact.subjectId,
     ...impact.entries.map(({ elementId }) => elementId),
-    ...[...model.relationships.values()].filter((relationship) => isFollowed(impact, relationship)).map(({ id }) => id),
+    ...[...model.relationships.values()]
+      .filter((relationship) => isFollowed(impact, relationship))
+      .map(({ id }) => id),
   ];
   addCommands(
     buildPlacementCommands(edited, viewId, conceptIds).filter(

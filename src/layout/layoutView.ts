@@ -5,7 +5,12 @@ import { swapChildren } from './arrangement/childSwapping';
 import { arrangeGrid } from './arrangement/gridArrangement';
 import { arrangeLayered } from './arrangement/layeredArrangement';
 import { listMovedNodes, listSubtrees, readLayoutGraph } from './layoutGraph';
-import { runTask, runTaskInSlices, type LayoutTask, type TaskControls } from './layoutTask';
+import {
+  runTask,
+  runTaskInSlices,
+  type PausableTask,
+  type TaskControls,
+} from '../tasks/pausableTask';
 import { nestParts } from './partNesting';
 import { layOutSelection } from './selectionLayout';
 import { layOutWholeView } from './wholeViewLayout';
@@ -29,7 +34,7 @@ export function* layOutView(
   model: Model,
   viewId: string,
   { algorithm, nodeIds }: LayoutOptions,
-): LayoutTask<Command> {
+): PausableTask<Command> {
   const graph = readLayoutGraph(model, viewId);
   yield 0;
   const selection =

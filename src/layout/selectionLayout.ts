@@ -4,7 +4,7 @@ import { followEndNodes } from '../model/commands/connectionFollowing';
 import type { Model } from '../model/records';
 import { ARRANGEMENT_SHARE, arrangeNodes, type Arrangement } from './arrangement/arrangeNodes';
 import { listMovedNodes, type LayoutGraph, type LayoutNode } from './layoutGraph';
-import { runSubtask, type LayoutTask } from './layoutTask';
+import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import { findAffectedConnections } from './routing/currentRoutes';
 import { routeConnections, type RoutedConnection } from './routing/routeConnections';
 import { fitSelection } from './selectionFitting';
@@ -15,7 +15,7 @@ function* arrangeSelection(
   selection: ReadonlySet<LayoutNode>,
   arrangement: Arrangement,
   grid: GridSettings,
-): LayoutTask {
+): PausableTask {
   const roots = [...graph.nodesById.values()].filter(
     (node) => selection.has(node) && !(node.parent && selection.has(node.parent)),
   );
@@ -59,7 +59,7 @@ export function* layOutSelection(
   graph: LayoutGraph,
   selection: ReadonlySet<LayoutNode>,
   arrangement: Arrangement | undefined,
-): LayoutTask<RoutedConnection[]> {
+): PausableTask<RoutedConnection[]> {
   const start = arrangement ? ARRANGEMENT_SHARE : 0;
   if (arrangement)
     yield* runSubtask(arrangeSelection(graph, selection, arrangement, model.canvas), 0, start);

@@ -4,7 +4,12 @@ import type { Command } from '../model/commands/command';
 import { getViewNodes } from '../model/queries/queries';
 import type { Model, ViewConnection } from '../model/records';
 import { readLayoutGraph } from './layoutGraph';
-import { runTask, runTaskInSlices, type LayoutTask, type TaskControls } from './layoutTask';
+import {
+  runTask,
+  runTaskInSlices,
+  type PausableTask,
+  type TaskControls,
+} from '../tasks/pausableTask';
 import { layOutView } from './layoutView';
 import { buildPlacementCommands } from './placement';
 import { routeConnections } from './routing/routeConnections';
@@ -23,7 +28,7 @@ export function* routeAdditions(
   before: Model,
   after: Model,
   viewId: string,
-): LayoutTask<Command[]> {
+): PausableTask<Command[]> {
   const graph = readLayoutGraph(after, viewId);
   const added = graph.connections.filter(
     (connection) => !before.connections.has(connection.id) && isUnrouted(connection),
@@ -33,7 +38,11 @@ export function* routeAdditions(
 }
 
 /** Lays the view out when all its nodes are new in `after`, and otherwise routes its new connections. */
-export function* tidyAdditions(before: Model, after: Model, viewId: string): LayoutTask<Command[]> {
+export function* tidyAdditions(
+  before: Model,
+  after: Model,
+  viewId: string,
+): PausableTask<Command[]> {
   const nodes = getViewNodes(after, viewId);
   const areAllNodesNew = nodes.length > 1 && nodes.every(({ id }) => !before.nodes.has(id));
   return areAllNodesNew
@@ -59,7 +68,7 @@ function* showConcepts(
   viewId: string,
   conceptIds: readonly string[],
   options: ShowOptions,
-): LayoutTask<Command[]> {
+): PausableTask<Command[]> {
   const placement = buildPlacementCommands(model, viewId, conceptIds, options);
   const placed = previewCommands(model, placement).model;
   return [...placement, ...(yield* tidyAdditions(model, placed, viewId))];

@@ -4,7 +4,7 @@ import { ARRANGEMENT_SHARE, arrangeNodes, type Arrangement } from './arrangement
 import { CONNECTED_GAP } from './arrangement/spacing';
 import { findLabelCollisionRoutes, lengthenRoutes } from './labels/labelSpace';
 import { moveSubtrees, type LayoutGraph } from './layoutGraph';
-import { runSubtask, type LayoutTask } from './layoutTask';
+import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import { routeConnections, type RoutedConnection } from './routing/routeConnections';
 import { findTitles } from './titles';
 
@@ -19,7 +19,7 @@ function* arrangeView(
   graph: LayoutGraph,
   arrangement: Arrangement,
   grid: GridSettings,
-): LayoutTask {
+): PausableTask {
   const roots = [...graph.nodesById.values()].filter(({ parent }) => !parent);
   const titles = findTitles(graph, roots);
   const content = roots.filter((node) => !titles.includes(node));
@@ -38,7 +38,7 @@ function listPoints({ sourceAttachment, joints, targetAttachment }: RoutedConnec
 }
 
 /** Routes all connections, and moves the nodes apart wherever a label then has no legible position. */
-function* routeWithLabelSpace(graph: LayoutGraph, step: number): LayoutTask<RoutedConnection[]> {
+function* routeWithLabelSpace(graph: LayoutGraph, step: number): PausableTask<RoutedConnection[]> {
   let connections = yield* routeConnections(graph, graph.connections);
   const hasLabels = graph.edges.some(({ label }) => label);
   if (!hasLabels || connections.length > MAX_CONNECTION_COUNT_FOR_SPACING) return connections;
@@ -57,7 +57,7 @@ export function* layOutWholeView(
   graph: LayoutGraph,
   arrangement: Arrangement | undefined,
   grid: GridSettings,
-): LayoutTask<RoutedConnection[]> {
+): PausableTask<RoutedConnection[]> {
   if (!arrangement) return yield* routeConnections(graph, graph.connections);
   yield* runSubtask(arrangeView(graph, arrangement, grid), 0, ARRANGEMENT_SHARE);
   return yield* runSubtask(routeWithLabelSpace(graph, getGridStep(grid)), ARRANGEMENT_SHARE, 1);

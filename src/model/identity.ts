@@ -1,5 +1,5 @@
 import { defineTableIndex } from './collections/tableIndex';
-import { findCommonReferrers, type Concepts } from './commands/draft';
+import { findCommonReferrers, type ModelOrDraft } from './commands/draft';
 import { getElementDisplayName } from './queries/queries';
 import { NON_ASCII_CHARACTER } from './queries/textSearch';
 import type { Element, Model, Relationship } from './records';
@@ -33,7 +33,7 @@ const getNameIndex = defineTableIndex<Element>((element) => [
 ]);
 
 /** The elements of any type whose display name is `name`. */
-export function findElementsByName({ elements }: Concepts, name: string): readonly Element[] {
+export function findElementsByName({ elements }: ModelOrDraft, name: string): readonly Element[] {
   const key = getNameKey(name);
   const findIndexed = (table: Model['elements']) => getNameIndex(table).get(key) ?? [];
   if (!('findIndexed' in elements)) return findIndexed(elements);
@@ -59,7 +59,7 @@ export function getRelationshipKey(relationship: RelationshipIdentity): string {
 
 /** The relationships of any type from `sourceId` to `targetId`. */
 export function findRelationshipsBetween(
-  { relationships }: Concepts,
+  { relationships }: ModelOrDraft,
   { sourceId, targetId }: Pick<Relationship, 'sourceId' | 'targetId'>,
 ): Relationship[] {
   return findCommonReferrers(relationships, sourceId, targetId).filter(
@@ -69,7 +69,7 @@ export function findRelationshipsBetween(
 
 /** The equivalent relationships other than the one with `relationship.id`. */
 export function findEquivalentRelationships(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   relationship: RelationshipIdentity & { id?: string },
 ): Relationship[] {
   return findRelationshipsBetween(concepts, relationship).filter(
@@ -80,7 +80,7 @@ export function findEquivalentRelationships(
 }
 
 export function findEquivalentRelationship(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   relationship: RelationshipIdentity & { id?: string },
 ): Relationship | undefined {
   return findEquivalentRelationships(concepts, relationship)[0];
@@ -88,7 +88,7 @@ export function findEquivalentRelationship(
 
 /** The relationships that are equivalent to `request` in the attributes that it states. */
 export function findMatchingRelationships(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   request: RelationshipIdentity,
 ): Relationship[] {
   return findRelationshipsBetween(concepts, request).filter((other) => {

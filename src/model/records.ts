@@ -32,7 +32,7 @@ interface Named extends Documented {
   nameTranslations?: Translations;
 }
 
-interface Labelled extends Documented {
+interface Labeled extends Documented {
   label: string;
   labelTranslations?: Translations;
 }
@@ -42,7 +42,7 @@ export interface PropertyDefinition extends Named {
 }
 
 /** An item of the exchange format's organizations that is neither a Folder nor a `folderId`. */
-export interface OrganizationItem extends Labelled {
+export interface OrganizationItem extends Labeled {
   id?: string;
   /** A weak reference: it outlives its record, so that undoing a delete restores the item. */
   recordId?: string;
@@ -182,7 +182,7 @@ export interface View extends FolderMember, ViewAppearance {
   properties: readonly Property[];
 }
 
-interface ViewItem extends Labelled, ArchiRecord {
+interface ViewItem extends Labeled, ArchiRecord {
   id: string;
   viewId: string;
   /** Stacking order. A node is above its parent, and connections are above nodes. */

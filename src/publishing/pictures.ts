@@ -8,7 +8,7 @@ import { getMinFontSize, MIN_LABEL_SCALE, skipSmallText } from '../canvas/drawin
 import type { TextStyle } from '../canvas/drawing/painter';
 import { buildDrawnShapes } from '../canvas/drawing/viewImages';
 import { expandBounds } from '../geometry/bounds';
-import { runSubtask, type LayoutTask } from '../layout/layoutTask';
+import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import type { Model } from '../model/records';
 import type { ThemeColors } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
@@ -83,7 +83,7 @@ export function* renderViewImage(
   model: Model,
   viewId: string,
   heading?: ViewTitle,
-): LayoutTask<ViewImage> {
+): PausableTask<ViewImage> {
   const shapes = yield* runSubtask(buildDrawnShapes(model, viewId), 0, 0.5);
   yield 0.5;
   const content = createViewSurround(model, viewId, shapes);

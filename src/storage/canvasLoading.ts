@@ -1,4 +1,4 @@
-import { runSubtask, runTaskInSlices, type TaskControls } from '../layout/layoutTask';
+import { runSubtask, runTaskInSlices, type TaskControls } from '../tasks/pausableTask';
 import { createEmptyModel } from '../model/defaults';
 import {
   TABLE_NAMES,

@@ -7,7 +7,10 @@ import { findDifferences } from '../../src/model/comparison/differences';
 import { applyDiff, invertDiff } from '../../src/model/history/diff';
 import { applyMerge } from '../../src/model/merge/applyMerge';
 import { planMerge } from '../../src/model/merge/planMerge';
-import { findBadlyNested, findDanglingReferences } from '../../src/model/queries/integrity';
+import {
+  findRecordsWithInvalidParent,
+  findDanglingReferences,
+} from '../../src/model/queries/integrity';
 import { getConceptId } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
 import { describeChange } from '../../src/model/wording/changeWording';
@@ -51,7 +54,7 @@ function listFaults(model: Model) {
   });
   return [
     ...findDanglingReferences(model),
-    ...findBadlyNested(model.nodes, (parent, child) => parent.viewId === child.viewId),
+    ...findRecordsWithInvalidParent(model.nodes, (parent, child) => parent.viewId === child.viewId),
     ...mismatchedConnections,
     ...(model.views.size === 0 ? ['no view'] : []),
   ];

@@ -9,7 +9,7 @@ import {
 import { describeImpact, formatLinkSentence } from '../../analysis/impact/impactWording';
 import { traceImpact, type Impact } from '../../analysis/impact/traceImpact';
 import { buildImpactView } from '../../layout/impactView';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import { createId } from '../../model/ids';
 import type { Model } from '../../model/records';
 import { formatElement, formatViewReference, quoteText } from '../modelText';

@@ -1,4 +1,4 @@
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import { routeAdditions, tidyAdditions } from '../../layout/showOnView';
 import { getAddedRecords, type PendingBatch } from './pendingBatch';
 

@@ -1,5 +1,9 @@
 import type { Command } from '../../model/commands/command';
-import { deleteProperty, findNamesake, setProperties } from '../../model/editing/propertyEditing';
+import {
+  deleteProperty,
+  findPropertyWithSameName,
+  setProperties,
+} from '../../model/editing/propertyEditing';
 import { buildSetTextCommand } from '../../model/editing/recordText';
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from '../../model/limits';
 import type { Model } from '../../model/records';
@@ -30,7 +34,7 @@ export function buildCellCommands(
   if (column.kind !== 'property')
     throw new RangeError(`column must be editable, got kind "${column.kind}"`);
 
-  const property = findNamesake(element.properties, column);
+  const property = findPropertyWithSameName(element.properties, column);
   if (!isBlank || property?.valueTranslations)
     return setProperties(model, elementId, [{ name: column.name, value: text }]);
   return property ? deleteProperty(model, elementId, property) : [];

@@ -4,7 +4,7 @@ import { loadHeadlessDrawingKit } from '../../../dev/headlessDrawingKit';
 import { A_CENTER, buildCanvasModel } from '../../../test/support/canvasHarness';
 import { buildModel } from '../../../test/support/modelBuilder';
 import { containsBounds, type Bounds } from '../../geometry/bounds';
-import { runTask } from '../../layout/layoutTask';
+import { runTask } from '../../tasks/pausableTask';
 import { FIGURES } from '../../model/appearance/style';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';

@@ -1,6 +1,6 @@
 import { getHeatMap } from '../../analysis/heatMaps/heatMap';
 import { expandBounds, getCenter, getUnionBounds, type Size } from '../../geometry/bounds';
-import { runTask, type LayoutTask } from '../../layout/layoutTask';
+import { runTask, type PausableTask } from '../../tasks/pausableTask';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import type { ThemeColors } from '../../theme/colors';
@@ -27,7 +27,7 @@ const MAX_THUMBNAIL_SHAPE_COUNT = 600;
 const MIN_FIGURE_SCALE = 1 / 16;
 
 /** The drawn shapes of a view, from bottom to top. It pauses after each shape and each label. */
-export function* buildDrawnShapes(model: Model, viewId: string): LayoutTask<Shape[]> {
+export function* buildDrawnShapes(model: Model, viewId: string): PausableTask<Shape[]> {
   const scene = createScene(model, viewId);
   for (const id of scene.shapes.listIds()) {
     scene.requestShape(id);

@@ -7,7 +7,7 @@ import { EXPORT_FORMATS } from '../../exchange/exportFormats';
 import { createLossTask } from '../../exchange/exportLosses';
 import type { Bounds } from '../../geometry/bounds';
 import { useTier } from '../../hooks/useTier';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import type { Model, ModelFormat } from '../../model/records';
 import { exportCanvas } from '../../stores/library/exportCanvas';
 

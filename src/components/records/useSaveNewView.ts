@@ -3,12 +3,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useEditor } from '../../context/editorContext';
 import { useExecute } from '../../hooks/useExecute';
 import { useUndoToast } from '../../hooks/useUndoToast';
-import { runTaskInSlices, type LayoutTask } from '../../layout/layoutTask';
+import { runTaskInSlices, type PausableTask } from '../../tasks/pausableTask';
 import type { Command } from '../../model/commands/command';
 import { createId } from '../../model/ids';
 import type { Model } from '../../model/records';
 
-type ViewBuilder = (model: Model, viewId: string) => Command[] | LayoutTask<Command[]>;
+type ViewBuilder = (model: Model, viewId: string) => Command[] | PausableTask<Command[]>;
 
 /** Saves a generated view and opens it. Unmounting cancels a layout that is still running. */
 export function useSaveNewView(toastTitle: string, onSaved: () => void) {
@@ -19,7 +19,7 @@ export function useSaveNewView(toastTitle: string, onSaved: () => void) {
   const controllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function runLayout(task: LayoutTask<Command[]>): Promise<Command[] | undefined> {
+  function runLayout(task: PausableTask<Command[]>): Promise<Command[] | undefined> {
     controllerRef.current = new AbortController();
     setIsSaving(true);
     const { signal } = controllerRef.current;

@@ -4,7 +4,7 @@ import { useDrawingKit } from '../../canvas/DrawingFontsProvider';
 import { useServices, useStores } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
 import type { Bounds } from '../../geometry/bounds';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import { logError } from '../../logging/log';
 import { renderScreenImage, renderViewImage } from '../../publishing/pictures';
 import { createViewPage } from '../../publishing/report/viewPage';

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/appContext';
 import { useEditor } from '../../context/editorContext';
 import type { Bounds } from '../../geometry/bounds';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import { logError } from '../../logging/log';
 import { createReport } from '../../publishing/report/report';
 import { runWithScreenAwake } from '../../services/keepAwake';

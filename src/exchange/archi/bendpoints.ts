@@ -24,11 +24,11 @@ function getRouteCenter(source: Point, joints: readonly Point[], target: Point):
 export function convertToJoints(bendpoints: Bendpoints, source: Point, target: Point): Point[] {
   const divisor = bendpoints.length + 1;
   return bendpoints.map(([startX, startY, endX, endY], index) => {
-    const interpolate = (start: number, end: number) =>
+    const interpolateCoordinate = (start: number, end: number) =>
       start + Math.round(((index + 1) * (end - start)) / divisor);
     return {
-      x: interpolate(source.x + startX, target.x + endX),
-      y: interpolate(source.y + startY, target.y + endY),
+      x: interpolateCoordinate(source.x + startX, target.x + endX),
+      y: interpolateCoordinate(source.y + startY, target.y + endY),
     };
   });
 }

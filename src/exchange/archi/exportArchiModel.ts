@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { runSubtask, runTask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, runTask, type PausableTask } from '../../tasks/pausableTask';
 import type { Image, Model } from '../../model/records';
 import { findUsedImages } from './images';
 import { MODEL_ENTRY_PATH } from './vocabulary';
@@ -21,7 +21,7 @@ function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-function* createArchive(xml: string, images: readonly Image[]): LayoutTask<Uint8Array> {
+function* createArchive(xml: string, images: readonly Image[]): PausableTask<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -48,7 +48,7 @@ function* createArchive(xml: string, images: readonly Image[]): LayoutTask<Uint8
 }
 
 /** Writes `model` in Archi's own format: XML text, or the bytes of a ZIP when it has images. */
-export function* createArchiExportTask(model: Model): LayoutTask<string | Uint8Array> {
+export function* createArchiExportTask(model: Model): PausableTask<string | Uint8Array> {
   const images = findUsedImages(model);
   const xmlShare = images.length > 0 ? 0.5 : 1;
   const root = yield* runSubtask(writeArchiModel(model), 0, 0.7 * xmlShare);

@@ -3,7 +3,7 @@ import type { Figure } from '../../model/appearance/style';
 import type { ViewNode } from '../../model/records';
 
 /** One of Archi's classes of shape. */
-export interface NodeType {
+export interface ArchiNodeType {
   /** The xsi:type. */
   name: string;
   kind: ViewNode['kind'];
@@ -18,14 +18,14 @@ export interface NodeType {
   hasBorderColor?: boolean;
 }
 
-export const ELEMENT_NODE: NodeType = {
+export const ELEMENT_NODE: ArchiNodeType = {
   name: 'archimate:DiagramObject',
   kind: 'element',
   size: { width: 120, height: 55 },
   figures: ['box', 'symbol'],
   figureKey: 'type',
 };
-export const GROUP_NODE: NodeType = {
+export const GROUP_NODE: ArchiNodeType = {
   name: 'archimate:Group',
   kind: 'group',
   size: { width: 400, height: 140 },
@@ -34,7 +34,7 @@ export const GROUP_NODE: NodeType = {
   labelKey: 'name',
   descriptionKey: 'documentation',
 };
-export const NOTE_NODE: NodeType = {
+export const NOTE_NODE: ArchiNodeType = {
   name: 'archimate:Note',
   kind: 'note',
   size: { width: 185, height: 80 },
@@ -42,13 +42,13 @@ export const NOTE_NODE: NodeType = {
   figureKey: 'borderType',
   labelKey: 'content',
 };
-export const REFERENCE_NODE: NodeType = {
+export const REFERENCE_NODE: ArchiNodeType = {
   name: 'archimate:DiagramModelReference',
   kind: 'note',
   size: ELEMENT_NODE.size,
   figures: ['box'],
 };
-const IMAGE_NODE: NodeType = {
+const IMAGE_NODE: ArchiNodeType = {
   name: 'archimate:DiagramModelImage',
   kind: 'note',
   size: { width: 200, height: 150 },
@@ -57,7 +57,7 @@ const IMAGE_NODE: NodeType = {
   descriptionKey: 'documentation',
   hasBorderColor: true,
 };
-const ACTOR_NODE: NodeType = {
+const ACTOR_NODE: ArchiNodeType = {
   name: 'archimate:SketchModelActor',
   kind: 'note',
   size: { width: 75, height: 100 },
@@ -65,14 +65,14 @@ const ACTOR_NODE: NodeType = {
   labelKey: 'name',
   descriptionKey: 'documentation',
 };
-const STICKY_NODE: NodeType = {
+const STICKY_NODE: ArchiNodeType = {
   name: 'archimate:SketchModelSticky',
   kind: 'group',
   size: { width: 135, height: 70 },
   figures: ['box'],
   labelKey: 'content',
 };
-const CANVAS_NODES: NodeType[] = [
+const CANVAS_NODES: ArchiNodeType[] = [
   { ...IMAGE_NODE, name: 'canvas:CanvasModelImage' },
   {
     ...STICKY_NODE,
@@ -100,7 +100,7 @@ const NODE_TYPES_BY_LOCAL_NAME = new Map([
   ['DiagramModelNote', NOTE_NODE],
 ]);
 
-export function findNodeType(localName: string): NodeType | undefined {
+export function findNodeType(localName: string): ArchiNodeType | undefined {
   return NODE_TYPES_BY_LOCAL_NAME.get(localName);
 }
 
@@ -109,7 +109,7 @@ export function inferNodeType({
   kind,
   referencedViewId,
   style,
-}: Pick<ViewNode, 'kind' | 'referencedViewId' | 'style'>): NodeType {
+}: Pick<ViewNode, 'kind' | 'referencedViewId' | 'style'>): ArchiNodeType {
   if (kind === 'element') return ELEMENT_NODE;
   if (kind === 'group') return GROUP_NODE;
   if (style?.figure === 'image') return IMAGE_NODE;

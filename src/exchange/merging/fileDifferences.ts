@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { findDifferences, type Difference } from '../../model/comparison/differences';
 import type { Field } from '../../model/comparison/fields';
 import { appendToGroup } from '../../model/queries/references';
@@ -32,7 +32,7 @@ export function* findFileDifferences(
   base: Model,
   theirs: Model,
   { filterContent, normalizeFolders, options }: FileTraits,
-): LayoutTask<FileComparison> {
+): PausableTask<FileComparison> {
   const before = filterContent(base);
   const isStackedPerSource = theirs.canvas.originalFormat === 'archi';
   const differences = findDifferences(before, theirs, { isStackedPerSource });

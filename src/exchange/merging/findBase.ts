@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { findDifferences, getDifferenceKey } from '../../model/comparison/differences';
 import type { Model } from '../../model/records';
 import { getModelKey, sharesElements } from './matchIds';
@@ -21,7 +21,7 @@ function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
 function* findClosest(
   theirs: Model,
   bases: readonly BaseCandidate[],
-): LayoutTask<BaseCandidate | undefined> {
+): PausableTask<BaseCandidate | undefined> {
   if (bases.length <= 1) return bases[0];
   const distances: number[] = [];
   for (const { model } of bases) {
@@ -39,7 +39,7 @@ export function* findBase(
   ours: Model,
   theirs: Model,
   candidates: readonly BaseCandidate[],
-): LayoutTask<BaseCandidate | undefined> {
+): PausableTask<BaseCandidate | undefined> {
   const bases = candidates.filter(
     ({ model }) =>
       getModelKey(model.canvas) === getModelKey(theirs.canvas) &&

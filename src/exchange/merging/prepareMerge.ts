@@ -1,4 +1,4 @@
-import { runSubtask, runTask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, runTask, type PausableTask } from '../../tasks/pausableTask';
 import { findDifferences } from '../../model/comparison/differences';
 import { combineChanges } from '../../model/merge/applyMerge';
 import { planMerge, type MergePlan } from '../../model/merge/planMerge';
@@ -26,7 +26,7 @@ export function* createMergeTask(
   file: ImportedFile,
   candidates: readonly BaseCandidate[],
   options: ImportOptions = {},
-): LayoutTask<PreparedMerge> {
+): PausableTask<PreparedMerge> {
   const filterContent = createContentFilter(file);
   const known = [ours, ...candidates.map(({ model }) => model)];
   const matched = matchIds(file.model, known);

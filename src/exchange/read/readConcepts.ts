@@ -1,4 +1,4 @@
-import { runSubtask, visitInTask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, visitInTask, type PausableTask } from '../../tasks/pausableTask';
 import type { IdMap } from '../../model/ids';
 import type { Element, Property, Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
@@ -23,7 +23,7 @@ const TYPE_SPECIFIC_ATTRIBUTES = Object.entries({
   isDirected: 'association',
 });
 
-export interface Concepts {
+export interface ImportedConcepts {
   elements: IdMap<Element>;
   relationships: Map<string, Relationship> & IdMap<Relationship>;
   /** Differs from a lookup by id only where a relationship had the identifier of an element. */
@@ -44,7 +44,7 @@ function isOrJunction(node: XmlNode, type: ElementType, properties: Property[]):
   );
 }
 
-function* readElements(root: XmlNode, context: ReadContext): LayoutTask<Map<string, Element>> {
+function* readElements(root: XmlNode, context: ReadContext): PausableTask<Map<string, Element>> {
   const elements = new Map<string, Element>();
   yield* visitInTask(findByPath(root, 'elements', 'element'), (node) => {
     const type = findElementType(node.attributes['xsi:type']);
@@ -94,7 +94,7 @@ function readRelationship(
   return relationship;
 }
 
-export function* readConcepts(root: XmlNode, context: ReadContext): LayoutTask<Concepts> {
+export function* readConcepts(root: XmlNode, context: ReadContext): PausableTask<ImportedConcepts> {
   const elements = yield* runSubtask(readElements(root, context), 0, 0.4);
   const candidates = new Map<Relationship, XmlNode>();
   const readCandidates = visitInTask(findByPath(root, 'relationships', 'relationship'), (node) => {
@@ -104,7 +104,7 @@ export function* readConcepts(root: XmlNode, context: ReadContext): LayoutTask<C
   });
   yield* runSubtask(readCandidates, 0.4, 1);
 
-  const concepts: Concepts = {
+  const concepts: ImportedConcepts = {
     elements,
     relationships: new Map(),
     relationshipsByFileId: new Map(),

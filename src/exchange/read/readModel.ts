@@ -1,4 +1,4 @@
-import { runSubtask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { DEFAULT_GRID_SIZE } from '../../model/defaults';
 import { createId } from '../../model/ids';
 import type { Canvas, Model } from '../../model/records';
@@ -20,7 +20,7 @@ export function* readModel(
   root: XmlNode,
   log: NoticeLog,
   language: string | undefined,
-): LayoutTask<Model> {
+): PausableTask<Model> {
   const context: ReadContext = {
     log,
     describeTag: createTagDescriber(root),

@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { extractFoldersInSteps, type ExtractedFolders } from '../../model/folders/extractFolders';
 import { getMemberSection } from '../../model/folders/folderSections';
 import type { OrganizationItem, Tables } from '../../model/records';
@@ -8,7 +8,7 @@ import { readLabelAndDescription } from './readTexts';
 
 const ITEMS_PER_STEP = 500;
 
-function* readItems(parent: XmlNode, context: ReadContext): LayoutTask<OrganizationItem[]> {
+function* readItems(parent: XmlNode, context: ReadContext): PausableTask<OrganizationItem[]> {
   const items: OrganizationItem[] = [];
   for (const tag of findChildren(parent, 'item')) {
     if (items.length % ITEMS_PER_STEP === 0) yield 0;
@@ -32,7 +32,7 @@ export function* readOrganizations(
   root: XmlNode,
   { elements, relationships, views }: Pick<Tables, 'elements' | 'relationships' | 'views'>,
   context: ReadContext,
-): LayoutTask<ExtractedFolders> {
+): PausableTask<ExtractedFolders> {
   const findMember = (id: string) => elements.get(id) ?? relationships.get(id) ?? views.get(id);
   const trees: OrganizationItem[][] = [];
   for (const tree of findChildren(root, 'organizations'))

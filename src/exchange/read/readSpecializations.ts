@@ -1,7 +1,7 @@
 import { deriveId } from '../../model/ids';
 import type { Property, Specialization } from '../../model/records';
 import { SPECIALIZATION_DEFINITION_ID } from '../schema/exchangeSchema';
-import type { Concepts } from './readConcepts';
+import type { ImportedConcepts } from './readConcepts';
 
 function isSpecializationProperty({ definitionId, value, valueTranslations }: Property): boolean {
   const hasOneLanguage = !valueTranslations?.others.length;
@@ -9,7 +9,7 @@ function isSpecializationProperty({ definitionId, value, valueTranslations }: Pr
 }
 
 /** Replaces the property in which Archi's export names a concept's specialization. */
-export function readSpecializations({ elements, relationships }: Concepts) {
+export function readSpecializations({ elements, relationships }: ImportedConcepts) {
   const specializationsByKey = new Map<string, Specialization>();
   for (const concept of [...elements.values(), ...relationships.values()]) {
     const property = concept.properties.find(isSpecializationProperty);

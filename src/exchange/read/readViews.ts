@@ -1,7 +1,7 @@
 import type { View, ViewConnection, ViewNode } from '../../model/records';
 import { extractOffset } from '../viewOffset';
 import { findByPath, type XmlNode } from '../xml/xmlNode';
-import type { Concepts } from './readConcepts';
+import type { ImportedConcepts } from './readConcepts';
 import { readConnections } from './readConnections';
 import { readId, registerByFileId, type ReadContext } from './readContext';
 import { readNodes } from './readNodes';
@@ -13,7 +13,7 @@ export function findViewpointTags(root: XmlNode): XmlNode[] {
   return findByPath(root, 'views', 'viewpoints', 'viewpoint');
 }
 
-export function* readViews(root: XmlNode, concepts: Concepts, context: ReadContext) {
+export function* readViews(root: XmlNode, concepts: ImportedConcepts, context: ReadContext) {
   const views = new Map<string, View>();
   const nodes = new Map<string, ViewNode>();
   const connections = new Map<string, ViewConnection>();

@@ -1,7 +1,7 @@
 import type { IdMap } from '../../model/ids';
 import type { Point } from '../../geometry/bounds';
 import { findChildren, type XmlNode } from '../xml/xmlNode';
-import type { Concepts } from './readConcepts';
+import type { ImportedConcepts } from './readConcepts';
 import { readId, registerByFileId, type ReadContext } from './readContext';
 import { readStyle } from './readStyle';
 import { readLabelAndDescription } from './readTexts';
@@ -9,7 +9,7 @@ import { readLabelAndDescription } from './readTexts';
 /** What the readers of one view's nodes and connections share. */
 export interface ViewScope {
   context: ReadContext;
-  concepts: Concepts;
+  concepts: ImportedConcepts;
   viewIdsByFileId: IdMap<string>;
   viewTag: XmlNode;
   viewId: string;

@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { createTagDescriber, type DescribeTag } from '../describeNode';
 import { quoteText, type NoticeCode, type NoticeLog } from '../report';
 import {
@@ -14,7 +14,7 @@ import { EXCHANGE_SCHEMA } from './exchangeSchema';
 import { repairValue } from './valueRules';
 
 const MODEL_RULE = compileSchema(EXCHANGE_SCHEMA, 'model');
-const XML_BOOKKEEPING_ATTRIBUTE = /^xmlns|schemaLocation$|^xml:space$/i;
+const IGNORED_XML_ATTRIBUTE = /^xmlns|schemaLocation$|^xml:space$/i;
 
 const NODES_PER_STEP = 500;
 
@@ -65,7 +65,7 @@ function addNotice(
 function renameAttribute(node: XmlNode, name: string, rule: CompiledRule, scope: Scope) {
   const value = node.attributes[name] ?? '';
   node.attributes[name] = undefined;
-  if (XML_BOOKKEEPING_ATTRIBUTE.test(name)) return undefined;
+  if (IGNORED_XML_ATTRIBUTE.test(name)) return undefined;
 
   const spelling = getLocalName(name).toLowerCase();
   const properName = rule.attributes.get(spelling)?.name;
@@ -154,7 +154,7 @@ function enterScope(node: XmlNode, rule: CompiledRule, scope: Scope): Scope {
   return { ...scope, owner: node, view: node.name === 'view' ? node : scope.view };
 }
 
-function* checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): LayoutTask {
+function* checkChildren(node: XmlNode, rule: CompiledRule, scope: Scope): PausableTask {
   const { progress } = scope;
   const children: XmlNode[] = [];
   const singleNames: string[] = [];
@@ -225,7 +225,7 @@ export function* checkSchema(
   root: XmlNode,
   log: NoticeLog,
   isStructureReported: boolean,
-): LayoutTask {
+): PausableTask {
   root.name = 'model';
   const scope: Scope = {
     log,

@@ -39,9 +39,9 @@ const POINT: TagRule = {
 };
 
 const NAMED = { name: 'text', documentation: 'text' };
-const LABELLED = { label: 'text', documentation: 'text' };
+const LABELED_CHILDREN = { label: 'text', documentation: 'text' };
 const CONCEPT = { ...NAMED, properties: 'properties' };
-const VIEW_ITEM = { ...LABELLED, style: 'style', viewRef: 'reference' };
+const VIEW_ITEM = { ...LABELED_CHILDREN, style: 'style', viewRef: 'reference' };
 const TYPED = { identifier: TOKEN, 'xsi:type': TOKEN };
 
 const COMMON_ALIASES = { id: 'identifier', type: 'xsi:type', description: 'documentation' };
@@ -133,7 +133,7 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
   organizations: defineList('item'),
   item: {
     attributes: { identifier: TOKEN, identifierRef: TOKEN },
-    children: { ...LABELLED, item: 'item' },
+    children: { ...LABELED_CHILDREN, item: 'item' },
     aliases: LABELLED_ALIASES,
   },
 
@@ -212,7 +212,10 @@ export const EXCHANGE_SCHEMA: Record<string, TagRule> = {
     requiredChild: 'name',
     aliases: NAMED_ALIASES,
   },
-  concern: { children: { ...LABELLED, stakeholders: 'stakeholders' }, requiredChild: 'label' },
+  concern: {
+    children: { ...LABELED_CHILDREN, stakeholders: 'stakeholders' },
+    requiredChild: 'label',
+  },
   viewpointProperties: { ...defineList('property'), isSingle: true },
   stakeholders: { ...defineList('stakeholder'), isSingle: true },
   stakeholder: { children: { label: 'text' }, requiredChild: 'label' },

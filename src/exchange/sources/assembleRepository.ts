@@ -1,9 +1,9 @@
-import { runTask, type LayoutTask } from '../../layout/layoutTask';
+import { runTask, type PausableTask } from '../../tasks/pausableTask';
 import { getTagName } from '../archi/read/readTag';
 import { MAX_XML_DEPTH } from '../limits';
 import { RefusalError } from '../refusal';
 import type { NoticeLog } from '../report';
-import { screenFile } from '../screenFile';
+import { decodeXmlFile } from '../decodeXmlFile';
 import { parseXml } from '../xml/parseXml';
 import { createNode, getLocalName, type XmlNode } from '../xml/xmlNode';
 import type { ZipEntry } from './zipArchive';
@@ -30,7 +30,7 @@ function inlineReferences(tag: XmlNode): void {
 
 function parseEntry({ path, readBytes }: ZipEntry, log: NoticeLog): XmlNode {
   try {
-    const tag = runTask(parseXml(runTask(screenFile(readBytes(), log))));
+    const tag = runTask(parseXml(runTask(decodeXmlFile(readBytes(), log))));
     inlineReferences(tag);
     for (const name of Object.keys(tag.attributes)) {
       if (name.startsWith('xmlns')) delete tag.attributes[name];
@@ -49,7 +49,7 @@ function parseEntry({ path, readBytes }: ZipEntry, log: NoticeLog): XmlNode {
 export function* assembleRepository(
   entries: readonly ZipEntry[],
   log: NoticeLog,
-): LayoutTask<XmlNode> {
+): PausableTask<XmlNode> {
   const root = createNode('model');
   const foldersByDirectory = new Map([['', root]]);
 

@@ -1,6 +1,6 @@
 import { deriveId } from '../../model/ids';
 import { CURRENT_VERSION } from '../archi/archiVersion';
-import { ACCESS_TYPES } from '../archi/codecs/recordCodecs';
+import { ACCESS_TYPES_BY_CODE } from '../archi/codecs/recordCodecs';
 import { RefusalError, type CsvTableKind } from '../refusal';
 import { quoteText, type NoticeLog } from '../report';
 import { findElementType, findRelationshipType } from '../schema/typeNames';
@@ -21,7 +21,9 @@ function convertAttribute(typeName: string | undefined, key: string, text: strin
   const value = text.trim().toLowerCase();
   switch (`${findRelationshipType(typeName) ?? findElementType(typeName)} ${key}`) {
     case 'access Access_Type': {
-      const index = ACCESS_TYPES.findIndex((accessType) => accessType.toLowerCase() === value);
+      const index = ACCESS_TYPES_BY_CODE.findIndex(
+        (accessType) => accessType.toLowerCase() === value,
+      );
       return index < 0 ? undefined : { accessType: index > 0 ? String(index) : undefined };
     }
     case 'influence Influence_Strength':

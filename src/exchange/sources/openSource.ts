@@ -1,4 +1,4 @@
-import { runSubtask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import type { Image } from '../../model/records';
 import { MODEL_ENTRY_PATH } from '../archi/vocabulary';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
@@ -41,7 +41,7 @@ function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/') + 1);
 }
 
-function* readImages(entries: readonly ZipEntry[], modelDirectory: string): LayoutTask<Image[]> {
+function* readImages(entries: readonly ZipEntry[], modelDirectory: string): PausableTask<Image[]> {
   const imageEntries = listDirectory(entries, modelDirectory + IMAGE_DIRECTORY);
   const images: Image[] = [];
   for (const [index, { path, createReadTask }] of imageEntries.entries()) {
@@ -63,7 +63,7 @@ function findOnlyEntry(entries: readonly ZipEntry[], pattern: RegExp): ZipEntry 
   return matches[0];
 }
 
-function* openArchive(bytes: Uint8Array, isNested = false): LayoutTask<Source> {
+function* openArchive(bytes: Uint8Array, isNested = false): PausableTask<Source> {
   const entries = listZipEntries(bytes).filter(({ path }) => !HIDDEN_PATH.test(path));
   const archiEntry = entries.find(({ path }) => path === MODEL_ENTRY_PATH);
   const repositoryEntry = !archiEntry && findOnlyEntry(entries, REPOSITORY_ROOT_PATH);
@@ -92,7 +92,7 @@ function* openArchive(bytes: Uint8Array, isNested = false): LayoutTask<Source> {
 }
 
 /** Several files must be Archi's CSV files. Throws a RefusalError for what is no model. */
-export function* openSource(files: readonly Uint8Array[]): LayoutTask<Source> {
+export function* openSource(files: readonly Uint8Array[]): PausableTask<Source> {
   const [first = new Uint8Array()] = files;
   if (files.reduce((sum, { length }) => sum + length, 0) > MAX_FILE_BYTE_COUNT)
     throw new RefusalError({ code: 'tooLarge' });

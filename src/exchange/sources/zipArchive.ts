@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 
-import { runTask, type LayoutTask } from '../../layout/layoutTask';
+import { runTask, type PausableTask } from '../../tasks/pausableTask';
 import { logError } from '../../logging/log';
 import { MAX_EXPANDED_BYTE_COUNT, MAX_ZIP_ENTRY_COUNT } from '../limits';
 import { RefusalError } from '../refusal';
@@ -32,7 +32,7 @@ export interface ZipEntry {
   /** Throws a RefusalError when the entry is damaged. */
   readBytes(): Uint8Array;
   /** Like `readBytes`, for an entry that can be large. */
-  createReadTask(): LayoutTask<Uint8Array<ArrayBuffer>>;
+  createReadTask(): PausableTask<Uint8Array<ArrayBuffer>>;
 }
 
 interface EntryHeader {
@@ -122,7 +122,7 @@ function readDirectory(bytes: Uint8Array, view: DataView): EntryHeader[] {
 function* unpackBytes(
   stored: Uint8Array,
   header: EntryHeader,
-): LayoutTask<Uint8Array<ArrayBuffer>> {
+): PausableTask<Uint8Array<ArrayBuffer>> {
   const output = new Uint8Array(header.length);
   let outputLength = 0;
   let checksum = 0;
@@ -166,7 +166,7 @@ function* readEntry(
   bytes: Uint8Array,
   view: DataView,
   header: EntryHeader,
-): LayoutTask<Uint8Array<ArrayBuffer>> {
+): PausableTask<Uint8Array<ArrayBuffer>> {
   try {
     return yield* unpackBytes(findStoredBytes(bytes, view, header), header);
   } catch (error) {

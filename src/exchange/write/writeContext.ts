@@ -1,4 +1,4 @@
-import { visitInTask, type LayoutTask } from '../../layout/layoutTask';
+import { visitInTask, type PausableTask } from '../../tasks/pausableTask';
 import {
   TABLE_NAMES,
   type Model,
@@ -47,7 +47,7 @@ function listDefinitions({ canvas, specializations }: Model): readonly PropertyD
   return [...propertyDefinitions, { id, name: 'Specialization', description: '', type: 'string' }];
 }
 
-export function* createWriteContext(model: Model): LayoutTask<WriteContext> {
+export function* createWriteContext(model: Model): PausableTask<WriteContext> {
   const { exchangeId, organizations } = model.canvas;
   const propertyDefinitions = listDefinitions(model);
   const storedIds = TABLE_NAMES.flatMap((table) => [...model[table].keys()]);

@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { groupByFolder } from '../../model/folders/folderContent';
 import type { Folder, Model, OrganizationItem } from '../../model/records';
 import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
@@ -24,7 +24,7 @@ function writeItems(items: readonly OrganizationItem[], context: WriteContext): 
   });
 }
 
-function writeFolders(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
+function writeFolders(model: Model, context: WriteContext): PausableTask<XmlNode[]> {
   const { subfolders, members } = groupByFolder(model);
   let writtenCount = 0;
 
@@ -41,7 +41,7 @@ function writeFolders(model: Model, context: WriteContext): LayoutTask<XmlNode[]
     ]);
   }
 
-  function* writeSubfolders(parentId: string | undefined): LayoutTask<XmlNode[]> {
+  function* writeSubfolders(parentId: string | undefined): PausableTask<XmlNode[]> {
     const tags: XmlNode[] = [];
     for (const folder of subfolders.get(parentId) ?? []) {
       yield writtenCount / model.folders.size;
@@ -54,7 +54,7 @@ function writeFolders(model: Model, context: WriteContext): LayoutTask<XmlNode[]
   return writeSubfolders(undefined);
 }
 
-export function* writeOrganizations(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
+export function* writeOrganizations(model: Model, context: WriteContext): PausableTask<XmlNode[]> {
   const [firstTree = [], ...otherTrees] = model.canvas.organizations;
   return [
     [...(yield* writeFolders(model, context)), ...writeItems(firstTree, context)],

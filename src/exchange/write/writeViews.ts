@@ -1,4 +1,4 @@
-import { runSubtask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { getUnionBounds, type Point } from '../../geometry/bounds';
 import { getConnectionLabel, getNodeLabel } from '../../model/appearance/labels/itemLabels';
 import { isViewReference } from '../../model/appearance/styleDefaults';
@@ -155,7 +155,7 @@ function writeViewpoints(model: Model, context: WriteContext) {
 }
 
 /** The colouring by a property is Lintel's own state, and is not written. */
-export function* writeViews(model: Model, context: WriteContext): LayoutTask<XmlNode[]> {
+export function* writeViews(model: Model, context: WriteContext): PausableTask<XmlNode[]> {
   const { tags, viewpointIds } = writeViewpoints(model, context);
   yield* runSubtask(indexViewItems(model), 0, 0);
   const views: XmlNode[] = [];

@@ -1,4 +1,4 @@
-import { runTask } from '../../layout/layoutTask';
+import { runTask } from '../../tasks/pausableTask';
 import { describeRefusal } from '../refusal';
 import { parseXml } from './parseXml';
 import { serializeXml } from './serializeXml';

@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { RefusalError, type Refusal } from '../refusal';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, TEXT_KEY, type OrderedNode } from './orderedTree';
 import { splitXml, STYLE_TAG_NAME, type XmlDocument } from './splitXml';
@@ -124,7 +124,7 @@ function appendContent(
  * Refuses what is not well-formed. ArchiMate's tags lose their namespace prefix, and attributes keep
  * theirs. Styles with equal content share their children.
  */
-export function* parseXml(source: XmlDocument): LayoutTask<XmlNode> {
+export function* parseXml(source: XmlDocument): PausableTask<XmlNode> {
   const document = createNode('');
   const scope = { document, styles: new Map() };
   for (const { xml, reopenedTagCount, fraction } of splitXml(source)) {

@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { XML_DECLARATION } from './escapeXml';
 import { countNodes, createNode, type XmlNode } from './xmlNode';
 
@@ -14,12 +14,12 @@ function printFrame({ name, attributes }: XmlNode, depth: number, printNodes: Pr
 }
 
 /** Hands the tree to `printNodes` in batches of siblings, and pauses between them. */
-export function* printDocument(root: XmlNode, printNodes: PrintNodes): LayoutTask<string> {
+export function* printDocument(root: XmlNode, printNodes: PrintNodes): PausableTask<string> {
   const totalCount = countNodes(root);
   const parts = [XML_DECLARATION];
   let printedCount = 0;
 
-  function* printSiblings(nodes: readonly XmlNode[], depth: number): LayoutTask {
+  function* printSiblings(nodes: readonly XmlNode[], depth: number): PausableTask {
     let batch: XmlNode[] = [];
     let batchCount = 0;
     function printBatch(): void {

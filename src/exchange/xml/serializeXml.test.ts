@@ -1,4 +1,4 @@
-import { runTask } from '../../layout/layoutTask';
+import { runTask } from '../../tasks/pausableTask';
 import { serializeXml } from './serializeXml';
 import { createNode } from './xmlNode';
 

@@ -1,6 +1,6 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { createEscaper, NAMED_REFERENCES } from './escapeXml';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, type OrderedNode } from './orderedTree';
 import { printDocument } from './printDocument';
@@ -70,7 +70,7 @@ function printNodes(
   return xml.slice(start, end);
 }
 
-export function serializeXml(root: XmlNode): LayoutTask<string> {
+export function serializeXml(root: XmlNode): PausableTask<string> {
   const printedStyles: PrintedStyles = new Map();
   return printDocument(root, (nodes, depth) => printNodes(nodes, depth, printedStyles));
 }

@@ -1,5 +1,5 @@
 import type { Point } from '../../geometry/bounds';
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { clampToBand } from './bandRows';
 import type { CellPlacement, VertexMove } from './cellPlacement';
 import type { CellTable } from './cellTable';
@@ -86,7 +86,7 @@ function createMove(table: CellTable, vertex: Vertex, position: Point): VertexMo
 }
 
 /** Simulated annealing: random moves, whose tolerated cost increase falls with `temperature`. */
-export function* annealPlacement(placement: CellPlacement, random: Random): LayoutTask {
+export function* annealPlacement(placement: CellPlacement, random: Random): PausableTask {
   const { vertices } = placement.component;
   const sweepCount = Math.min(MAX_SWEEP_COUNT, SWEEPS_PER_VERTEX * vertices.length);
   for (let sweep = 1; sweep <= sweepCount; sweep++) {
@@ -105,7 +105,7 @@ export function* annealPlacement(placement: CellPlacement, random: Random): Layo
 }
 
 /** For each line that is not ideal, tries the positions aligned with or adjacent to its other end. */
-export function* refinePlacement(placement: CellPlacement): LayoutTask {
+export function* refinePlacement(placement: CellPlacement): PausableTask {
   const { vertices } = placement.component;
   placement.refreshCosts();
   for (const [index, vertex] of vertices.entries()) {

@@ -1,7 +1,7 @@
 import { getUnionBounds } from '../../geometry/bounds';
 import { ELEMENT_SIZE } from '../../model/defaults';
 import { listSubtrees, type LayoutEdge, type LayoutNode } from '../layoutGraph';
-import { runSubtask, type LayoutTask } from '../layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { assignCoordinates } from './coordinates';
 import { groupEdgesByContainer } from './siblingGraph';
 import { CONNECTED_GAP } from './spacing';
@@ -14,9 +14,9 @@ export const ARRANGEMENT_SHARE = 0.5;
 
 export interface Arrangement {
   /** Gives each sibling its `cells`, counted from (0, 0), given their sizes and the edges among them. */
-  arrangeSiblings(siblings: readonly LayoutNode[], edges: readonly LayoutEdge[]): LayoutTask;
+  arrangeSiblings(siblings: readonly LayoutNode[], edges: readonly LayoutEdge[]): PausableTask;
   /** Improves a nested arrangement as a whole, once all `cells` are absolute. */
-  refineNested?(nodes: readonly LayoutNode[], edges: readonly LayoutEdge[]): LayoutTask;
+  refineNested?(nodes: readonly LayoutNode[], edges: readonly LayoutEdge[]): PausableTask;
 }
 
 function getSpan(size: number, cellSize: number): number {
@@ -38,7 +38,7 @@ export function* arrangeNodes(
   allEdges: readonly LayoutEdge[],
   { arrangeSiblings, refineNested }: Arrangement,
   step: number,
-): LayoutTask {
+): PausableTask {
   const nodes = listSubtrees(roots);
   const members = new Set(nodes);
   const edges = allEdges.filter(({ source, target }) => members.has(source) && members.has(target));
@@ -46,7 +46,7 @@ export function* arrangeNodes(
   yield 0;
   let arrangedCount = 0;
 
-  function arrangeLevel(siblings: readonly LayoutNode[]): LayoutTask {
+  function arrangeLevel(siblings: readonly LayoutNode[]): PausableTask {
     const task = arrangeSiblings(siblings, edgesByContainer.get(siblings[0]?.parent) ?? []);
     const start = arrangedCount / nodes.length;
     arrangedCount += siblings.length;

@@ -1,5 +1,5 @@
 import type { LayoutEdge, LayoutNode } from '../layoutGraph';
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { CellPlacement } from './cellPlacement';
 import { CellTable } from './cellTable';
 import { findComponents, type Vertex } from './siblingGraph';
@@ -26,7 +26,7 @@ function canSwap(first: Vertex, second: Vertex): boolean {
 export function* swapChildren(
   nodes: readonly LayoutNode[],
   edges: readonly LayoutEdge[],
-): LayoutTask {
+): PausableTask {
   const components = findComponents(nodes, edges);
   const vertices = components.flatMap((component) => component.vertices);
   const table = new CellTable();

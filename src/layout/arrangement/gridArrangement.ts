@@ -1,6 +1,6 @@
 import { BAND_COUNT } from '../bands';
 import type { LayoutNode } from '../layoutGraph';
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 
 const MIN_COLUMN_COUNT = 3;
 
@@ -18,7 +18,7 @@ function compareNodes(first: LayoutNode, second: LayoutNode): number {
  * Fills rows by band, type and name. A band starts a new row, and so does a type that does not fit
  * into the rest of the current one.
  */
-export function* arrangeGrid(siblings: readonly LayoutNode[]): LayoutTask {
+export function* arrangeGrid(siblings: readonly LayoutNode[]): PausableTask {
   const cellCount = siblings.reduce((sum, { cells }) => sum + cells.width * cells.height, 0);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(Math.sqrt(cellCount)));
   const typeWidths = new Map<number, number>();

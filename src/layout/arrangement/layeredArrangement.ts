@@ -1,5 +1,5 @@
 import type { LayoutEdge, LayoutNode } from '../layoutGraph';
-import { runSubtask, type LayoutTask } from '../layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { annealPlacement, refinePlacement } from './annealing';
 import { assignBandRows } from './bandRows';
 import { CellPlacement, type PlacementScore } from './cellPlacement';
@@ -33,7 +33,7 @@ function* attemptPlacement(
   component: Component,
   stressModel: StressModel,
   random: Random,
-): LayoutTask<PlacementScore> {
+): PausableTask<PlacementScore> {
   yield* runSubtask(placeByStress(stressModel, random), 0, STRESS_END);
   const frame = fitIntoFrame([...stressModel.particles.values()]);
   orderChains(component.vertices);
@@ -53,7 +53,7 @@ function storeCells({ vertices }: Component): void {
 }
 
 /** Stores the best of several placements in the `cells` of the component's nodes. */
-function* placeComponent(component: Component): LayoutTask {
+function* placeComponent(component: Component): PausableTask {
   yield 0;
   measureChains(component.vertices);
   yield 0;
@@ -83,7 +83,7 @@ function* placeComponent(component: Component): LayoutTask {
 export function* arrangeLayered(
   siblings: readonly LayoutNode[],
   edges: readonly LayoutEdge[],
-): LayoutTask {
+): PausableTask {
   const components = findComponents(siblings, edges);
   let placedCount = 0;
   for (const component of components) {

@@ -1,6 +1,6 @@
 import type { Point } from '../../geometry/bounds';
 import { BAND_COUNT } from '../bands';
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { createBlock, findSlice, type Block, type Slice } from './blocks';
 import type { Component } from './siblingGraph';
 
@@ -160,7 +160,7 @@ function compareBlocks(first: Block, second: Block): number {
 }
 
 /** Moves the separately placed components into one table in which each band has its own rows. */
-export function* packComponents(components: readonly Component[]): LayoutTask {
+export function* packComponents(components: readonly Component[]): PausableTask {
   if (components.length === 0) return;
   const blocks = components.map(createBlock).sort(compareBlocks);
   const columnCounts = listColumnCounts(blocks);

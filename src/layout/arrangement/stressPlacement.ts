@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { countCells } from './bandRows';
 import type { Random } from './random';
 import type { Component, Link, Vertex } from './siblingGraph';
@@ -55,7 +55,7 @@ function getDistanceScale(vertices: readonly Vertex[], start: Vertex): number {
   return Math.max(1, (MEAN_DISTANCE_PER_SIDE * Math.sqrt(countCells(vertices))) / meanDistance);
 }
 
-export function* buildStressModel({ vertices, links }: Component): LayoutTask<StressModel> {
+export function* buildStressModel({ vertices, links }: Component): PausableTask<StressModel> {
   const particles = new Map(vertices.map((vertex) => [vertex, { vertex, x: 0.5, y: 0.5 }]));
   const scale = vertices[0] ? getDistanceScale(vertices, vertices[0]) : 1;
   const pivotInterval = Math.ceil(vertices.length / PIVOT_COUNT);
@@ -118,7 +118,7 @@ function applyConstraints({ particles, links }: StressModel): void {
  * Moves the particles until their distances resemble path lengths, which untangles the graph:
  * stress minimisation by stochastic gradient descent, from a random start.
  */
-export function* placeByStress(model: StressModel, random: Random): LayoutTask {
+export function* placeByStress(model: StressModel, random: Random): PausableTask {
   const maxDistance = model.terms.reduce((max, { distance }) => Math.max(max, distance), 1);
   for (const particle of model.particles.values()) {
     particle.x = random() * maxDistance;

@@ -7,7 +7,7 @@ import { getSegmentBounds, getSegments, intersectsSegment } from '../../geometry
 import { getAttachedConnections } from '../../model/queries/queries';
 import type { Model, ViewConnection } from '../../model/records';
 import type { LayoutGraph, LayoutNode } from '../layoutGraph';
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 
 type NodeIndex = RBush<BBox & { node: LayoutNode }>;
 
@@ -68,7 +68,7 @@ export function* findAffectedConnections(
   graph: LayoutGraph,
   selection: ReadonlySet<LayoutNode>,
   movedNodes: readonly LayoutNode[],
-): LayoutTask<ViewConnection[]> {
+): PausableTask<ViewConnection[]> {
   const changedNodeIndex = createNodeIndex(new Set([...selection, ...movedNodes]));
   const allNodeIndex = createNodeIndex(graph.nodesById.values());
   const affectedIds = new Set([...selection].map(({ id }) => id));

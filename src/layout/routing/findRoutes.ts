@@ -1,5 +1,5 @@
 import { getCenter, type Bounds, type Point } from '../../geometry/bounds';
-import { runSubtask, type LayoutTask } from '../layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { findChannelPath } from './channelPath';
 import { avoidFixedRoutes } from './fixedRoutes';
 import { PathSearch, type RouteRequest, type Step } from './pathSearch';
@@ -47,7 +47,7 @@ function* findPath(
   grid: TileGrid,
   request: RouteRequest,
   isExactSearch: boolean,
-): LayoutTask<Step[]> {
+): PausableTask<Step[]> {
   const stripCount = grid.columns.length + grid.rows.length;
   const greedySearch = {
     estimateWeight: GREEDY_ESTIMATE_WEIGHT,
@@ -65,7 +65,7 @@ function* findPath(
  * A search for a target that other nodes enclose visits every free tile before it crosses one of
  * them. From the enclosed end it is short. With both ends enclosed, the path can stay empty.
  */
-function* updatePath(grid: TileGrid, route: Route, isExactSearch: boolean): LayoutTask {
+function* updatePath(grid: TileGrid, route: Route, isExactSearch: boolean): PausableTask {
   if (!route.isReversed) {
     const reversed = { source: route.request.target, target: route.request.source };
     // An exact search would use all of its `maxStepCount` before it fails on an enclosed target.
@@ -117,7 +117,7 @@ export function* findRoutes(
   obstacles: readonly Obstacle[],
   requests: readonly RouteRequest[],
   fixedRoutes: readonly (readonly Point[])[],
-): LayoutTask<Point[][]> {
+): PausableTask<Point[][]> {
   const grid = new TileGrid(obstacles);
   yield 0;
   const routes = requests.map((request): Route => ({

@@ -1,7 +1,7 @@
 import type { BBox } from 'rbush';
 
 import { isOverlapping } from '../../geometry/bounds';
-import type { LayoutTask } from '../layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { MinHeap } from './minHeap';
 import {
   getCutBox,
@@ -89,7 +89,7 @@ export class PathSearch {
    * The steps from the first tile outside the source to the first tile inside the target, or
    * undefined when the search needs more than `maxStepCount` steps.
    */
-  *findPath(maxStepCount: number): LayoutTask<Step[] | undefined> {
+  *findPath(maxStepCount: number): PausableTask<Step[] | undefined> {
     this.enqueueSourceExits();
     let step = this.queue.pop();
     for (let stepCount = 0; step && !this.isInTarget(step.lane.tile); stepCount++) {

@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry/bounds';
 import type { ConnectionGeometry, ViewConnection } from '../../model/records';
 import type { LayoutGraph } from '../layoutGraph';
-import { runSubtask, type LayoutTask } from '../layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { getCurrentRoutes, type Routes } from './currentRoutes';
 import { findRoutes } from './findRoutes';
 import { createRequest, listApproachObstacles, type ConnectionRequest } from './routeEnds';
@@ -21,7 +21,7 @@ function* addRoutes(
   graph: LayoutGraph,
   requests: readonly ConnectionRequest[],
   routes: Routes,
-): LayoutTask {
+): PausableTask {
   const ends = requests.flatMap(({ source, target }) => [source, target]);
   const obstacles = new Set([
     ...graph.nodesById.values(),
@@ -60,7 +60,7 @@ function getGeometry(connection: ViewConnection, route: readonly Point[] = []): 
 export function* routeConnections(
   graph: LayoutGraph,
   connections: readonly ViewConnection[],
-): LayoutTask<RoutedConnection[]> {
+): PausableTask<RoutedConnection[]> {
   const rerouted = new Set(connections);
   const routes = getCurrentRoutes(
     graph,

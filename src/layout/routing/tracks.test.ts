@@ -1,4 +1,4 @@
-import { runTask } from '../layoutTask';
+import { runTask } from '../../tasks/pausableTask';
 import type { RouteSegment } from './segments';
 import { assignTracks } from './tracks';
 

@@ -1,4 +1,4 @@
-import { runSubtask, type LayoutTask } from '../layoutTask';
+import { runSubtask, type PausableTask } from '../../tasks/pausableTask';
 import { getOrderPreference, type RouteSegment } from './segments';
 import type { Strip } from './tileGrid';
 
@@ -50,7 +50,7 @@ function recordOverlap(first: Entry, second: Entry): void {
 }
 
 /** Splits the segments of one strip into bundles that do not overlap each other. */
-function* findBundles(segments: readonly RouteSegment[]): LayoutTask<Entry[][]> {
+function* findBundles(segments: readonly RouteSegment[]): PausableTask<Entry[][]> {
   const bundles: Entry[][] = [];
   let open: Entry[] = [];
   for (const entry of segments.map(createEntry).sort((a, b) => a.start - b.start)) {
@@ -65,7 +65,7 @@ function* findBundles(segments: readonly RouteSegment[]): LayoutTask<Entry[][]> 
 }
 
 /** A topological sort by preference, which breaks a cycle at its weakest preference. */
-function* orderBundle(bundle: readonly Entry[]): LayoutTask<Entry[]> {
+function* orderBundle(bundle: readonly Entry[]): PausableTask<Entry[]> {
   const ordered: Entry[] = [];
   const remaining = [...bundle];
   while (remaining.length > 0) {
@@ -117,7 +117,7 @@ function getSpacing(bundle: readonly Entry[], strip: Strip): number {
   return Math.min(TRACK_SPACING, (width - 2 * inset) / gapCount);
 }
 
-function* assignStripTracks(strip: Strip, segments: readonly RouteSegment[]): LayoutTask {
+function* assignStripTracks(strip: Strip, segments: readonly RouteSegment[]): PausableTask {
   for (const bundle of yield* findBundles(segments)) {
     if (bundle.length === 1) continue;
     measureDepths(yield* orderBundle(bundle));
@@ -131,7 +131,7 @@ function* assignStripTracks(strip: Strip, segments: readonly RouteSegment[]): La
 }
 
 /** Gives segments that share a strip their own tracks, in the order with the fewest crossings. */
-export function* assignTracks(segments: readonly RouteSegment[]): LayoutTask {
+export function* assignTracks(segments: readonly RouteSegment[]): PausableTask {
   const segmentsByStrip = new Map<Strip, RouteSegment[]>();
   for (const segment of segments) {
     const stripSegments = segmentsByStrip.get(segment.strip) ?? [];

@@ -122,7 +122,7 @@ export function getDefaultSettings(model: Model, itemId: string): AppearanceSett
 }
 
 /** Without the keys whose value is undefined, and undefined if no key is left. */
-function compact<Value extends object>(value: Value): Value | undefined {
+function omitUndefinedFields<Value extends object>(value: Value): Value | undefined {
   const entries = Object.entries(value).filter(([, entry]) => entry !== undefined);
   return entries.length > 0 ? (Object.fromEntries(entries) as Value) : undefined;
 }
@@ -130,11 +130,11 @@ function compact<Value extends object>(value: Value): Value | undefined {
 function setFontStyle(font: Font | undefined, name: 'bold' | 'italic', isOn: boolean | undefined) {
   const others = (font?.styles ?? []).filter((other) => other !== name && other !== 'plain');
   const styles = isOn ? [...others, name].sort() : others;
-  return compact({ ...font, styles: styles.length > 0 ? styles : undefined });
+  return omitUndefinedFields({ ...font, styles: styles.length > 0 ? styles : undefined });
 }
 
 function setColorPart(color: Partial<Color> | undefined, part: Partial<Color>) {
-  return compact({ ...color, ...part });
+  return omitUndefinedFields({ ...color, ...part });
 }
 
 function getStyleChange(style: Style, name: SettingName, settings: AppearanceSettings): Style {
@@ -153,9 +153,11 @@ function getStyleChange(style: Style, name: SettingName, settings: AppearanceSet
     case 'lineOpacity':
       return { lineColor: setColorPart(lineColor, { opacity: lineOpacity }) };
     case 'textHex':
-      return { font: compact({ ...font, color: textHex ? { hex: textHex } : undefined }) };
+      return {
+        font: omitUndefinedFields({ ...font, color: textHex ? { hex: textHex } : undefined }),
+      };
     case 'fontSize':
-      return { font: compact({ ...font, size: settings.fontSize }) };
+      return { font: omitUndefinedFields({ ...font, size: settings.fontSize }) };
     case 'isBold':
       return { font: setFontStyle(font, 'bold', settings.isBold) };
     case 'isItalic':
@@ -171,5 +173,5 @@ export function writeSetting(
   name: SettingName,
   settings: AppearanceSettings,
 ): Style | undefined {
-  return compact({ ...style, ...getStyleChange(style, name, settings) });
+  return omitUndefinedFields({ ...style, ...getStyleChange(style, name, settings) });
 }

@@ -45,7 +45,7 @@ const FAULTY_MODELS = {
     { type: 'createView', id: 'Goals', fields: { viewpoint: 'Motivation' } },
     {
       type: 'createNode',
-      id: 'stray',
+      id: 'outsideViewpoint',
       viewId: 'Goals',
       content: { kind: 'element', elementId: 'CRM' },
       position: { x: 0, y: 0 },

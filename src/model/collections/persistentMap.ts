@@ -80,7 +80,7 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
   }
 
   /** The same entries with `keys` first, in that order. An absent key among them keeps a slot. */
-  reorder(keys: readonly string[]): PersistentMap<Value> {
+  reorderKeys(keys: readonly string[]): PersistentMap<Value> {
     const orderedKeys = [...new Set([...keys, ...this.getKeysBySlot()])];
     const slots = new Map(orderedKeys.map((key, slot) => [key, slot]));
     const chunks = splitIntoChunks(orderedKeys.map((key) => this.get(key)));

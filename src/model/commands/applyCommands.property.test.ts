@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildModel } from '../../../test/support/modelBuilder';
 import { commandFactoryArbitrary } from '../../../test/support/commandArbitrary';
 import { applyCommands } from './applyCommands';
-import { holdsContent } from './containerBounds';
+import { containsBelowHeader } from './containerBounds';
 import { applyDiff, invertDiff, isDiffEmpty } from '../history/diff';
 import { findDanglingReferences } from '../queries/integrity';
 import { getConceptId } from '../queries/queries';
@@ -81,12 +81,12 @@ it('keeps the ends of every connection on the ends of its relationship', () => {
 
 it('keeps every child inside its parent and below its name after any step', () => {
   assertForEverySequence((results) => {
-    const strayNodes = results.flatMap(({ model: { nodes } }) =>
+    const uncontainedNodes = results.flatMap(({ model: { nodes } }) =>
       [...nodes.values()].filter(
-        (node) => node.parentId && !holdsContent(nodes.get(node.parentId), node),
+        (node) => node.parentId && !containsBelowHeader(nodes.get(node.parentId), node),
       ),
     );
 
-    expect(strayNodes).toEqual([]);
+    expect(uncontainedNodes).toEqual([]);
   });
 });

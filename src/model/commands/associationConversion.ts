@@ -13,7 +13,7 @@ export const convertToAssociations: CommandHandler<'convertToAssociations'> = (d
     ({ type }) => type !== 'association',
   );
   for (const relationship of converted)
-    draft.relationships.put(changeRelationshipType(relationship, 'association'));
+    draft.relationships.putRecord(changeRelationshipType(relationship, 'association'));
   mergeEquivalentRelationships(
     draft,
     converted.map(({ id }) => id),

@@ -41,14 +41,17 @@ it.each<Command>([
 });
 
 it('edits the description of an imported duplicate', () => {
-  const twin = { ...model.relationships.get('A-flow-B'), id: 'twin' };
-  const imported = { ...model, relationships: new Map([...model.relationships, ['twin', twin]]) };
+  const duplicate = { ...model.relationships.get('A-flow-B'), id: 'duplicate' };
+  const imported = {
+    ...model,
+    relationships: new Map([...model.relationships, ['duplicate', duplicate]]),
+  };
 
   const result = applyOrThrow(imported, [
-    { type: 'updateRelationship', id: 'twin', fields: { description: 'Nightly' } },
+    { type: 'updateRelationship', id: 'duplicate', fields: { description: 'Nightly' } },
   ]);
 
-  expect(result.relationships.get('twin')?.description).toBe('Nightly');
+  expect(result.relationships.get('duplicate')?.description).toBe('Nightly');
 });
 
 it('leaves the model unchanged when a command of an atomic batch is rejected', () => {

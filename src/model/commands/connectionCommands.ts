@@ -36,7 +36,7 @@ export const createConnection: CommandHandler<'createConnection'> = (
   const rejection = validateNewId(draft, id) ?? validateViewItemTexts(fields);
   if (rejection) return rejection;
 
-  draft.connections.put({
+  draft.connections.putRecord({
     id,
     viewId,
     relationshipId,
@@ -130,7 +130,7 @@ export const setJoints: CommandHandler<'setJoints'> = (draft, parameters) => {
       snapPoint(joint, draft.canvas),
   );
   const { sourceId, targetId, sourceAttachment, targetAttachment } = connection;
-  draft.connections.put({
+  draft.connections.putRecord({
     ...connection,
     joints,
     // The attachment of a line without an end record is that end's only position.
@@ -154,7 +154,11 @@ export const reconnect: CommandHandler<'reconnect'> = (
 
   const endField = `${end}Id` as const;
   const moveEnd = (moved: ViewConnection, endNodeId: string) =>
-    draft.connections.put({ ...moved, [endField]: endNodeId, [`${end}Attachment`]: undefined });
+    draft.connections.putRecord({
+      ...moved,
+      [endField]: endNodeId,
+      [`${end}Attachment`]: undefined,
+    });
   const relationship =
     connection.relationshipId === undefined
       ? undefined
@@ -172,7 +176,7 @@ export const reconnect: CommandHandler<'reconnect'> = (
   const rejection = validateRelationship(draft, updated);
   if (rejection) return rejection;
 
-  draft.relationships.put(updated);
+  draft.relationships.putRecord(updated);
   const endNodes = [node, ...draft.nodes.findReferrers(node.elementId)];
   const staleIds: string[] = [];
   for (const shown of draft.connections.findReferrers(relationship.id)) {

@@ -37,7 +37,7 @@ export function removeTopStrip({ x, y, width, height }: Bounds, stripHeight: num
 }
 
 /** True when `content` lies inside `container` and leaves its name uncovered. */
-export function holdsContent(container: Bounds, content: Bounds): boolean {
+export function containsBelowHeader(container: Bounds, content: Bounds): boolean {
   return containsBounds(removeTopStrip(container, MIN_HEADER_HEIGHT), content);
 }
 
@@ -67,12 +67,12 @@ export function getRequiredBounds(
   const content = getUnionBounds(children);
   if (!content) return undefined;
   const current = getEdges(container);
-  const tight = getEdges(content);
+  const contentEdges = getEdges(content);
   const padded = getPaddedEdges(content);
   return createBounds({
-    left: Math.min(tight.left, Math.max(current.left, padded.left)),
-    top: Math.min(tight.top - MIN_HEADER_HEIGHT, Math.max(current.top, padded.top)),
-    right: Math.max(tight.right, Math.min(current.right, padded.right)),
-    bottom: Math.max(tight.bottom, Math.min(current.bottom, padded.bottom)),
+    left: Math.min(contentEdges.left, Math.max(current.left, padded.left)),
+    top: Math.min(contentEdges.top - MIN_HEADER_HEIGHT, Math.max(current.top, padded.top)),
+    right: Math.max(contentEdges.right, Math.min(current.right, padded.right)),
+    bottom: Math.max(contentEdges.bottom, Math.min(current.bottom, padded.bottom)),
   });
 }

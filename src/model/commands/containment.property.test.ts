@@ -4,7 +4,7 @@ import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { containsBounds, getArea } from '../../geometry/bounds';
 import { getFirstView } from '../queries/queries';
 import { applyCommands } from './applyCommands';
-import { holdsContent } from './containerBounds';
+import { containsBelowHeader } from './containerBounds';
 
 const PARAMETERS = { seed: 20270111, numRuns: 150 };
 
@@ -57,11 +57,11 @@ function assertAfterEveryEdit(assertion) {
 
 it('keeps every child inside its parent and below its name', () => {
   assertAfterEveryEdit(({ model: { nodes } }) => {
-    const strayNodes = [...nodes.values()].filter(
-      (node) => node.parentId && !holdsContent(nodes.get(node.parentId), node),
+    const uncontainedNodes = [...nodes.values()].filter(
+      (node) => node.parentId && !containsBelowHeader(nodes.get(node.parentId), node),
     );
 
-    expect(strayNodes).toEqual([]);
+    expect(uncontainedNodes).toEqual([]);
   });
 });
 
@@ -90,14 +90,14 @@ it('leaves a distant part of the view that breaks the rule as it is', () => {
       position: { x: 1e6, y: 0 },
     },
   ]).nodes.get('far');
-  const stray = { ...distant, id: 'stray', parentId: 'far', x: distant.x + 300 };
+  const uncontainedNode = { ...distant, id: 'uncontained', parentId: 'far', x: distant.x + 300 };
 
   assertAfterEveryEdit(({ before, command }) => {
-    const nodes = new Map([...before.nodes, ['far', distant], ['stray', stray]]);
+    const nodes = new Map([...before.nodes, ['far', distant], ['uncontained', uncontainedNode]]);
 
     const { model } = applyCommands({ ...before, nodes }, [command], 'pro');
 
     expect(model.nodes.get('far')).toEqual(distant);
-    expect(model.nodes.get('stray')).toEqual(stray);
+    expect(model.nodes.get('uncontained')).toEqual(uncontainedNode);
   });
 });

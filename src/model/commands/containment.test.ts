@@ -112,23 +112,23 @@ describe('a child', () => {
 });
 
 describe('an imported view that breaks the rule', () => {
-  const protruding = importNode(grouped, 'B-node', { x: 340 });
+  const modelWithOverflow = importNode(grouped, 'B-node', { x: 340 });
 
   it('stays as it is when another node changes', () => {
-    expect(moveNode(protruding, 'A-node', 0, 20).nodes.get('group')).toBe(
-      protruding.nodes.get('group'),
+    expect(moveNode(modelWithOverflow, 'A-node', 0, 20).nodes.get('group')).toBe(
+      modelWithOverflow.nodes.get('group'),
     );
   });
 
   it('keeps its shape when the container moves', () => {
-    const { nodes } = moveNode(protruding, 'group', 0, 400);
+    const { nodes } = moveNode(modelWithOverflow, 'group', 0, 400);
 
     expect(nodes.get('group')).toMatchObject({ width: 360 });
     expect(nodes.get('B-node')).toMatchObject({ x: 340, y: 500, parentId: 'group' });
   });
 
   it('is repaired where the user edits it', () => {
-    expect(moveNode(protruding, 'B-node', 0, 20).nodes.get('group').width).toBe(440);
+    expect(moveNode(modelWithOverflow, 'B-node', 0, 20).nodes.get('group').width).toBe(440);
   });
 
   it('keeps a node that is only drawn on a group apart from it when both move', () => {

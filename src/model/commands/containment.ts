@@ -15,7 +15,7 @@ import { toIndexBox } from '../../geometry/indexBox';
 import { isJunctionType } from '../../notation/elementTypes';
 import { appendToGroup } from '../queries/references';
 import type { ViewNode } from '../records';
-import { getGrownBounds, holdsContent } from './containerBounds';
+import { getGrownBounds, containsBelowHeader } from './containerBounds';
 import type { Draft } from './draft';
 import { writeNodeBounds } from './nodeBounds';
 
@@ -54,7 +54,7 @@ export function releaseNodes(draft: Draft, ids: readonly string[]): void {
   for (const node of getExistingNodes(draft, ids)) {
     let holder = getParent(draft, node);
     while (holder && !containsPoint(holder, getCenter(node))) holder = getParent(draft, holder);
-    if (holder?.id !== node.parentId) draft.nodes.put({ ...node, parentId: holder?.id });
+    if (holder?.id !== node.parentId) draft.nodes.putRecord({ ...node, parentId: holder?.id });
   }
 }
 
@@ -67,7 +67,7 @@ function growParents(draft: Draft, ids: readonly string[]): string[] {
   return [...childIdsByParentId].flatMap(([parentId, childIds]) => {
     const parent = draft.nodes.get(parentId);
     const content = getUnionBounds(getExistingNodes(draft, childIds));
-    if (!parent || !content || holdsContent(parent, content)) return [];
+    if (!parent || !content || containsBelowHeader(parent, content)) return [];
     writeNodeBounds(draft, [parent], () => getGrownBounds(parent, content, draft.canvas));
     return [parentId];
   });
@@ -103,14 +103,14 @@ function takeInSiblings(draft: Draft, container: ViewNode, siblings: Siblings): 
     ({ parentId }) => parentId === container.parentId,
   );
   const enclosed = covered.filter((sibling) => containsBounds(container, sibling));
-  for (const sibling of enclosed) draft.nodes.put({ ...sibling, parentId: container.id });
+  for (const sibling of enclosed) draft.nodes.putRecord({ ...sibling, parentId: container.id });
 
   const hidesSibling = covered.some(
     (sibling) => !containsBounds(container, sibling) && sibling.zIndex < container.zIndex,
   );
   if (hidesSibling && isContainer(draft, container)) {
     const bottomZIndex = siblings.all.reduce((bottom, { zIndex }) => Math.min(bottom, zIndex), 0);
-    draft.nodes.put({ ...container, zIndex: bottomZIndex - 1 });
+    draft.nodes.putRecord({ ...container, zIndex: bottomZIndex - 1 });
   }
   return enclosed;
 }

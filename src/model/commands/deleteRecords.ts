@@ -28,7 +28,7 @@ function unlinkView<Item extends ViewNode | ViewConnection>(
 ): void {
   for (const item of table.findReferrers(view.id)) {
     if (item.referencedViewId === view.id)
-      table.put({ ...item, referencedViewId: undefined, label: item.label || view.name });
+      table.putRecord({ ...item, referencedViewId: undefined, label: item.label || view.name });
   }
 }
 
@@ -49,9 +49,9 @@ export const deleteRecords: CommandHandler<'deleteRecords'> = (draft, { ids }) =
   for (const id of deletedIds) {
     const node = draft.nodes.get(id);
     for (const child of node ? draft.nodes.findReferrers(id) : [])
-      draft.nodes.put({ ...child, parentId: node?.parentId });
+      draft.nodes.putRecord({ ...child, parentId: node?.parentId });
     for (const table of TABLE_NAMES) {
-      if (draft[table].get(id)) draft[table].remove(id);
+      if (draft[table].get(id)) draft[table].removeRecord(id);
     }
   }
 };

@@ -42,13 +42,13 @@ export class DraftTable<Item extends ModelRecord> {
     return [...this.getIds()].flatMap((id) => this.get(id) ?? []);
   }
 
-  put(record: Item): void {
+  putRecord(record: Item): void {
     if (!this.get(record.id)) this.size += 1;
     this.pendingRecords.set(record.id, record);
     for (const id of getReferenceIds(record)) appendToGroup(this.pendingReferrerIds, id, record.id);
   }
 
-  remove(id: string): void {
+  removeRecord(id: string): void {
     if (this.get(id)) this.size -= 1;
     this.pendingRecords.set(id, undefined);
   }
@@ -108,7 +108,7 @@ export interface Draft extends DraftTables {
 }
 
 /** What a query accepts when command handlers and operations both call it. */
-export type Concepts = Model | Draft;
+export type ModelOrDraft = Model | Draft;
 
 /** The records of a model's or a draft's table that refer to `id`. */
 export function findTableReferrers<Item extends ModelRecord>(

@@ -52,7 +52,7 @@ export const createElement: CommandHandler<'createElement'> = (
 
   const { label } = ELEMENT_DEFINITIONS[elementType];
   const element: Element = { id, type: elementType, name: label, description: '', properties: [] };
-  draft.elements.put(mergeFields(element, fields, label));
+  draft.elements.putRecord(mergeFields(element, fields, label));
 };
 
 export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fields }) => {
@@ -62,11 +62,11 @@ export const updateElement: CommandHandler<'updateElement'> = (draft, { id, fiel
   if (rejection) return rejection;
 
   const updated = mergeFields(element, fields, ELEMENT_DEFINITIONS[element.type].label);
-  draft.elements.put(updated);
+  draft.elements.putRecord(updated);
   if (updated.name === element.name) return;
   for (const node of draft.nodes.findReferrers(id)) {
     const relabeled = updateRepeatedName(node, element.name, updated.name);
-    if (relabeled !== node) draft.nodes.put(relabeled);
+    if (relabeled !== node) draft.nodes.putRecord(relabeled);
   }
 };
 
@@ -91,7 +91,7 @@ function putRetypedElement(draft: Draft, changed: Element): string[] {
     relationship,
     previousResults: previousTests.map((isValid) => isValid(relationship)),
   }));
-  draft.elements.put(changed);
+  draft.elements.putRecord(changed);
   const tests = createValidityTests(draft);
   return candidates
     .filter(({ relationship, previousResults }) =>
@@ -105,7 +105,7 @@ function clearDefaultFills(draft: Draft, element: Element, elementType: ElementT
   for (const node of draft.nodes.findReferrers(element.id)) {
     const hex = node.style?.fillColor?.hex;
     if (isToolDefaultFill(hex, element.type) && !isToolDefaultFill(hex, elementType))
-      draft.nodes.put({ ...node, style: { ...node.style, fillColor: undefined } });
+      draft.nodes.putRecord({ ...node, style: { ...node.style, fillColor: undefined } });
   }
 }
 
@@ -114,7 +114,8 @@ function resetNodes(draft: Draft, elementId: string, elementType: ElementType): 
   const size = getDefaultSize(elementType);
   for (const { id } of draft.nodes.findReferrers(elementId)) {
     const parentId = draft.nodes.get(id)?.parentId;
-    for (const child of draft.nodes.findReferrers(id)) draft.nodes.put({ ...child, parentId });
+    for (const child of draft.nodes.findReferrers(id))
+      draft.nodes.putRecord({ ...child, parentId });
   }
   changeNodeBounds(draft, draft.nodes.findReferrers(elementId), (node) => {
     const center = getCenter(node);
@@ -136,7 +137,7 @@ export const changeElementType: CommandHandler<'changeElementType'> = (
   const invalidIds = putRetypedElement(draft, { ...element, type: elementType, name });
 
   if (invalidIds.length > 0 && !shouldConvertRelationships) {
-    draft.elements.put(element);
+    draft.elements.putRecord(element);
     return {
       code: 'relationshipsWouldBeInvalid',
       relationshipIds: invalidIds,

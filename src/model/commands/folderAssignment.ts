@@ -38,7 +38,7 @@ function chooseFolderId(model: Model, draft: Draft, section: FolderSection): str
     return commonId;
   const folder = createSectionFolder(section);
   if (standardFolders.length === 0 || hasRecord(draft, folder.id)) return undefined;
-  draft.folders.put(folder);
+  draft.folders.putRecord(folder);
   return folder.id;
 }
 

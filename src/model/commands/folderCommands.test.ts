@@ -13,7 +13,7 @@ import type { Command } from './command';
 
 const { model: bakery } = importOrThrow(BAKERY_XML);
 
-const edit = (...commands: Command[]) => applyOrThrow(bakery, commands);
+const applyEdits = (...commands: Command[]) => applyOrThrow(bakery, commands);
 const move = (id: string, folderId?: string): Command => ({
   type: 'moveToFolder',
   ids: [id],
@@ -32,30 +32,30 @@ function importOrganization(items: string) {
 
 describe('a folder', () => {
   it('is created inside another', () => {
-    expect(edit(createFolder('night', 'staff')).folders.get('night').parentId).toBe('staff');
+    expect(applyEdits(createFolder('night', 'staff')).folders.get('night').parentId).toBe('staff');
   });
 
   it.each([
     ['Crew', 'Crew'],
     [' ', 'Staff'],
   ])('renamed to "%s" is called "%s"', (name, expectedName) => {
-    const model = edit({ type: 'updateFolder', id: 'staff', fields: { name } });
+    const model = applyEdits({ type: 'updateFolder', id: 'staff', fields: { name } });
 
     expect(model.folders.get('staff').name).toBe(expectedName);
   });
 
   it('takes a record of its section', () => {
-    expect(edit(move('bake', 'staff')).elements.get('bake').folderId).toBe('staff');
+    expect(applyEdits(move('bake', 'staff')).elements.get('bake').folderId).toBe('staff');
   });
 
   it('outside the standard ones takes any record', () => {
-    expect(edit(createFolder('mine'), move('morning', 'mine')).views.get('morning').folderId).toBe(
-      'mine',
-    );
+    expect(
+      applyEdits(createFolder('mine'), move('morning', 'mine')).views.get('morning').folderId,
+    ).toBe('mine');
   });
 
   it('that is empty moves to another section', () => {
-    const model = edit(createFolder('empty', 'staff'), move('empty', 'views'));
+    const model = applyEdits(createFolder('empty', 'staff'), move('empty', 'views'));
 
     expect(model.folders.get('empty').parentId).toBe('views');
   });
@@ -86,7 +86,7 @@ it('refuses a folder on level 21', () => {
 
 describe('deleting a folder', () => {
   it('moves its records up to the nearest folder that stays', () => {
-    const model = edit(createFolder('night', 'staff'), move('baker', 'night'), {
+    const model = applyEdits(createFolder('night', 'staff'), move('baker', 'night'), {
       type: 'deleteRecords',
       ids: ['staff', 'night'],
     });
@@ -95,7 +95,10 @@ describe('deleting a folder', () => {
   });
 
   it('moves its subfolders up', () => {
-    const model = edit(createFolder('night', 'staff'), { type: 'deleteRecords', ids: ['staff'] });
+    const model = applyEdits(createFolder('night', 'staff'), {
+      type: 'deleteRecords',
+      ids: ['staff'],
+    });
 
     expect(model.folders.get('night').parentId).toBe('business');
   });
@@ -119,11 +122,11 @@ describe('deleting a folder', () => {
 
 describe('a new record', () => {
   it('goes to the standard folder of its type', () => {
-    expect(edit(createElement('Facility')).elements.get('new').folderId).toBe('technology');
+    expect(applyEdits(createElement('Facility')).elements.get('new').folderId).toBe('technology');
   });
 
   it('stays in the folder that its batch puts it in', () => {
-    const model = edit(createElement('BusinessRole'), move('new', 'staff'));
+    const model = applyEdits(createElement('BusinessRole'), move('new', 'staff'));
 
     expect(model.elements.get('new').folderId).toBe('staff');
   });
@@ -165,7 +168,7 @@ describe('a new record', () => {
 
 describe('a change of type', () => {
   const retypeBaker = (elementType) =>
-    edit({
+    applyEdits({
       type: 'changeElementType',
       id: 'baker',
       elementType,
@@ -194,7 +197,7 @@ describe('a specialization', () => {
   });
 
   it('is given to a relationship', () => {
-    const model = edit(create('Copies', 'access'), {
+    const model = applyEdits(create('Copies', 'access'), {
       type: 'setSpecialization',
       ids: ['reads'],
       specializationId: 'new',
@@ -204,13 +207,13 @@ describe('a specialization', () => {
   });
 
   it('is renamed', () => {
-    const model = edit({ type: 'renameSpecialization', id: 'franchisee', name: ' Partner ' });
+    const model = applyEdits({ type: 'renameSpecialization', id: 'franchisee', name: ' Partner ' });
 
     expect(model.specializations.get('franchisee').name).toBe('Partner');
   });
 
   it('leaves its concepts when it is deleted', () => {
-    const model = edit({ type: 'deleteRecords', ids: ['franchisee'] });
+    const model = applyEdits({ type: 'deleteRecords', ids: ['franchisee'] });
 
     expect(model.elements.get('baker').specializationId).toBeUndefined();
   });

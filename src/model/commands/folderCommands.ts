@@ -19,9 +19,9 @@ function findMember(draft: Draft, id: string): FolderMember | undefined {
 }
 
 export function putMember(draft: Draft, member: FolderMember): void {
-  if (!('type' in member)) draft.views.put(member);
-  else if ('sourceId' in member) draft.relationships.put(member);
-  else draft.elements.put(member);
+  if (!('type' in member)) draft.views.putRecord(member);
+  else if ('sourceId' in member) draft.relationships.putRecord(member);
+  else draft.elements.putRecord(member);
 }
 
 function getAllMembers(draft: Draft): FolderMember[] {
@@ -56,7 +56,7 @@ export const createFolder: CommandHandler<'createFolder'> = (
     description: '',
     properties: [],
   };
-  draft.folders.put(mergeFields(folder, fields, DEFAULT_FOLDER_NAME));
+  draft.folders.putRecord(mergeFields(folder, fields, DEFAULT_FOLDER_NAME));
 };
 
 export const updateFolder: CommandHandler<'updateFolder'> = (draft, { id, fields }) => {
@@ -65,7 +65,7 @@ export const updateFolder: CommandHandler<'updateFolder'> = (draft, { id, fields
   const rejection = validateTexts(fields, folder);
   if (rejection) return rejection;
 
-  draft.folders.put(mergeFields(folder, fields, folder.name));
+  draft.folders.putRecord(mergeFields(folder, fields, folder.name));
 };
 
 /** The level below `folder` of the folder itself, which is 1, and of each of its descendants. */
@@ -109,7 +109,7 @@ export const moveToFolder: CommandHandler<'moveToFolder'> = (draft, { ids, folde
   if (rejection) return rejection;
 
   for (const folder of folders) {
-    if (folder.parentId !== folderId) draft.folders.put({ ...folder, parentId: folderId });
+    if (folder.parentId !== folderId) draft.folders.putRecord({ ...folder, parentId: folderId });
   }
   for (const member of members) {
     if (member.folderId !== folderId) putMember(draft, { ...member, folderId });
@@ -130,6 +130,6 @@ export function emptyFolders(draft: Draft, folderIds: ReadonlySet<string | undef
   }
   for (const folder of draft.folders.getAll()) {
     if (folderIds.has(folder.parentId))
-      draft.folders.put({ ...folder, parentId: findRemainingId(folder.parentId) });
+      draft.folders.putRecord({ ...folder, parentId: findRemainingId(folder.parentId) });
   }
 }

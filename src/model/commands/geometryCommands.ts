@@ -128,12 +128,13 @@ export const setGeometry: CommandHandler<'setGeometry'> = (draft, { nodes, conne
 
   for (const { id, parentId, ...bounds } of nodes) {
     const node = draft.nodes.get(id);
-    if (node) draft.nodes.put({ ...node, ...pickBounds(bounds), ...(parentId && { parentId }) });
+    if (node)
+      draft.nodes.putRecord({ ...node, ...pickBounds(bounds), ...(parentId && { parentId }) });
   }
   for (const { id, joints, sourceAttachment, targetAttachment } of connections) {
     const connection = draft.connections.get(id);
     if (connection)
-      draft.connections.put({ ...connection, joints, sourceAttachment, targetAttachment });
+      draft.connections.putRecord({ ...connection, joints, sourceAttachment, targetAttachment });
   }
   // The geometry can predate an edit, such as a child that was added while a layout ran.
   const children = nodes.flatMap(({ id }) => draft.nodes.findReferrers(id));

@@ -36,13 +36,16 @@ export const insertCopies: CommandHandler<'insertCopies'> = (draft, copies) => {
   if (rejection) return rejection;
 
   addImages(draft, copies.images);
-  for (const specialization of specializations) draft.specializations.put(specialization);
-  for (const element of elements) draft.elements.put(element);
-  for (const relationship of relationships) draft.relationships.put(relationship);
+  for (const specialization of specializations) draft.specializations.putRecord(specialization);
+  for (const element of elements) draft.elements.putRecord(element);
+  for (const relationship of relationships) draft.relationships.putRecord(relationship);
   for (const node of nodes)
-    draft.nodes.put({ ...node, zIndex: allocateZIndex(draft, node.viewId) });
+    draft.nodes.putRecord({ ...node, zIndex: allocateZIndex(draft, node.viewId) });
   for (const connection of connections)
-    draft.connections.put({ ...connection, zIndex: allocateZIndex(draft, connection.viewId) });
+    draft.connections.putRecord({
+      ...connection,
+      zIndex: allocateZIndex(draft, connection.viewId),
+    });
   const rootIds = roots.map(({ id }) => id);
   restoreContainment(draft, rootIds, rootIds);
 };

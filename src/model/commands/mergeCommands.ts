@@ -16,7 +16,7 @@ function moveRelationshipEnds(draft: Draft, oldId: string, newId: string): strin
       replaceId(relationship.sourceId),
       replaceId(relationship.targetId),
     ];
-    draft.relationships.put({ ...relationship, sourceId, targetId });
+    draft.relationships.putRecord({ ...relationship, sourceId, targetId });
   }
   return relationships.map(({ id }) => id);
 }
@@ -39,11 +39,11 @@ function isRedundant(draft: Draft, connection: ViewConnection, relationshipId: s
 }
 
 function mergeRelationship(draft: Draft, kept: Relationship, duplicate: Relationship): void {
-  draft.relationships.put(mergeContent(kept, duplicate));
-  draft.relationships.remove(duplicate.id);
+  draft.relationships.putRecord(mergeContent(kept, duplicate));
+  draft.relationships.removeRecord(duplicate.id);
   for (const connection of draft.connections.findReferrers(duplicate.id)) {
-    if (isRedundant(draft, connection, kept.id)) draft.connections.remove(connection.id);
-    else draft.connections.put({ ...connection, relationshipId: kept.id });
+    if (isRedundant(draft, connection, kept.id)) draft.connections.removeRecord(connection.id);
+    else draft.connections.putRecord({ ...connection, relationshipId: kept.id });
   }
 }
 
@@ -85,16 +85,19 @@ export const mergeElements: CommandHandler<'mergeElements'> = (draft, { id, dupl
     .flatMap((duplicateId) => draft.elements.get(duplicateId) ?? []);
   if (!canMergeElements([element, ...duplicates])) return { code: 'notMergeable' };
 
-  draft.elements.put(duplicates.reduce(mergeContent, element));
+  draft.elements.putRecord(duplicates.reduce(mergeContent, element));
   const movedIds = duplicates.flatMap((duplicate) => {
     for (const node of draft.nodes.findReferrers(duplicate.id))
-      draft.nodes.put({ ...updateRepeatedName(node, duplicate.name, element.name), elementId: id });
-    draft.elements.remove(duplicate.id);
+      draft.nodes.putRecord({
+        ...updateRepeatedName(node, duplicate.name, element.name),
+        elementId: id,
+      });
+    draft.elements.removeRecord(duplicate.id);
     return moveRelationshipEnds(draft, duplicate.id, id);
   });
   mergeEquivalentRelationships(draft, movedIds);
 
   const mergedIds = new Set<string | undefined>(duplicateIds);
   for (const note of draft.nodes.getAll().filter(({ conceptId }) => mergedIds.has(conceptId)))
-    draft.nodes.put({ ...note, conceptId: id });
+    draft.nodes.putRecord({ ...note, conceptId: id });
 };

@@ -14,12 +14,12 @@ export function writeNodeBounds(
   for (const node of nodes) {
     const after = { ...node, ...pickBounds(getBounds(node)) };
     changes.set(node.id, { before: node, after });
-    draft.nodes.put(after);
+    draft.nodes.putRecord(after);
   }
   for (const connection of connections) {
     const { joints, sourceId, targetId, sourceAttachment, targetAttachment } = connection;
     if (joints.length === 0 && !sourceAttachment && !targetAttachment) continue;
     const geometry = followEndNodes(connection, changes.get(sourceId), changes.get(targetId));
-    draft.connections.put({ ...connection, ...geometry });
+    draft.connections.putRecord({ ...connection, ...geometry });
   }
 }

@@ -90,7 +90,7 @@ export const createNode: CommandHandler<'createNode'> = (
     description: fields.description ?? '',
     style: fields.style,
   };
-  draft.nodes.put(node);
+  draft.nodes.putRecord(node);
   // Looking for enclosed nodes reads the whole view, which a batch of plain elements need not do.
   if (parentId !== undefined || isContainer(draft, node)) restoreContainment(draft, [id]);
 };
@@ -104,7 +104,7 @@ export const setParent: CommandHandler<'setParent'> = (draft, { ids, parentId })
 
   const changedNodes = nodes.filter((node) => node.parentId !== parentId);
   for (const node of changedNodes)
-    draft.nodes.put({ ...node, parentId, zIndex: allocateZIndex(draft, node.viewId) });
+    draft.nodes.putRecord({ ...node, parentId, zIndex: allocateZIndex(draft, node.viewId) });
   const changedIds = changedNodes.map(({ id }) => id);
   restoreContainment(draft, changedIds, changedIds);
 };
@@ -116,7 +116,7 @@ export const reorderNodes: CommandHandler<'reorderNodes'> = (draft, { ids, place
   const nodes = getExistingNodes(draft, ids).sort((first, second) => first.zIndex - second.zIndex);
   if (placement === 'front') {
     for (const node of nodes)
-      draft.nodes.put({ ...node, zIndex: allocateZIndex(draft, node.viewId) });
+      draft.nodes.putRecord({ ...node, zIndex: allocateZIndex(draft, node.viewId) });
     return;
   }
   const viewNodes = [...new Set(nodes.map((node) => node.viewId))].flatMap((viewId) =>
@@ -124,7 +124,7 @@ export const reorderNodes: CommandHandler<'reorderNodes'> = (draft, { ids, place
   );
   const bottomZIndex = viewNodes.reduce((bottom, node) => Math.min(bottom, node.zIndex), 0);
   nodes.forEach((node, index) =>
-    draft.nodes.put({ ...node, zIndex: bottomZIndex - nodes.length + index }),
+    draft.nodes.putRecord({ ...node, zIndex: bottomZIndex - nodes.length + index }),
   );
 };
 
@@ -141,6 +141,6 @@ export const updateViewItem: CommandHandler<'updateViewItem'> = (draft, { id, fi
     label: fields.label ?? item.label,
     description: fields.description ?? item.description,
   };
-  if (node) draft.nodes.put({ ...node, ...changes });
-  if (connection) draft.connections.put({ ...connection, ...changes });
+  if (node) draft.nodes.putRecord({ ...node, ...changes });
+  if (connection) draft.connections.putRecord({ ...connection, ...changes });
 };

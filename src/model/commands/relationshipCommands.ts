@@ -70,7 +70,7 @@ export const createRelationship: CommandHandler<'createRelationship'> = (
     validateNewId(draft, id) ?? validateTexts(fields) ?? validateRelationship(draft, relationship);
   if (rejection) return rejection;
 
-  draft.relationships.put(relationship);
+  draft.relationships.putRecord(relationship);
 };
 
 export const updateRelationship: CommandHandler<'updateRelationship'> = (
@@ -91,7 +91,7 @@ export const updateRelationship: CommandHandler<'updateRelationship'> = (
     (hasSameKey ? undefined : validateUniqueness(draft, updated));
   if (rejection) return rejection;
 
-  draft.relationships.put(updated);
+  draft.relationships.putRecord(updated);
 };
 
 export const changeRelationshipTypes: CommandHandler<'changeRelationshipTypes'> = (
@@ -105,11 +105,11 @@ export const changeRelationshipTypes: CommandHandler<'changeRelationshipTypes'> 
     .filter(({ type }) => type !== relationshipType);
   const changed = originals.map((original) => changeRelationshipType(original, relationshipType));
 
-  for (const relationship of changed) draft.relationships.put(relationship);
+  for (const relationship of changed) draft.relationships.putRecord(relationship);
   const isValid = createValidityTest(draft);
   const refused = changed.find((item) => !isValid(item) || validateUniqueness(draft, item));
   const rejection = refused && validateRelationship(draft, refused);
-  if (rejection) for (const original of originals) draft.relationships.put(original);
+  if (rejection) for (const original of originals) draft.relationships.putRecord(original);
   return rejection;
 };
 
@@ -126,7 +126,7 @@ export const reverseRelationship: CommandHandler<'reverseRelationship'> = (
   const rejection = validateRelationship(draft, reversed);
   if (rejection) return rejection;
 
-  draft.relationships.put(reversed);
+  draft.relationships.putRecord(reversed);
   for (const connection of draft.connections.findReferrers(id))
-    draft.connections.put(reverseConnection(connection));
+    draft.connections.putRecord(reverseConnection(connection));
 };

@@ -7,7 +7,7 @@ import {
 } from '../../notation/relationshipTable';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { memoizeByKey } from '../collections/memoize';
-import { findTableReferrers, type Concepts } from './draft';
+import { findTableReferrers, type ModelOrDraft } from './draft';
 import type { Relationship } from '../records';
 
 type End = 'sourceId' | 'targetId';
@@ -15,18 +15,18 @@ type End = 'sourceId' | 'targetId';
 /** `id` names the relationship being changed, which then does not constrain its own junction. */
 export type RelationshipEnds = Pick<Relationship, End> & { id?: string };
 
-function getEndpointType(concepts: Concepts, id: string): EndpointType {
+function getEndpointType(concepts: ModelOrDraft, id: string): EndpointType {
   return concepts.elements.get(id)?.type ?? 'Relationship';
 }
 
-function isJunction(concepts: Concepts, id: string): boolean {
+function isJunction(concepts: ModelOrDraft, id: string): boolean {
   const element = concepts.elements.get(id);
   return element !== undefined && isJunctionType(element.type);
 }
 
 /** A Grouping, Location or Plateau can contain a junction without being one of the parties that it joins. */
 function isContainmentOfJunction(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   relationship: Pick<Relationship, End | 'type'>,
 ): boolean {
   return (
@@ -37,7 +37,7 @@ function isContainmentOfJunction(
 }
 
 function getJoinedRelationships(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   junctionId: string,
   excludedId?: string,
 ): Relationship[] {
@@ -50,7 +50,7 @@ function getJoinedRelationships(
 
 /** `relationships` and all that are joined to them through junctions, which must share their type. */
 export function collectJoinedRelationships(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   relationships: readonly Relationship[],
 ): Relationship[] {
   const relationshipsById = new Map(relationships.map((item) => [item.id, item]));
@@ -80,7 +80,7 @@ export interface JunctionReader {
  * Reads each junction once, so that testing all its relationships takes linear time. The reader is
  * valid until `concepts` changes, and ignores the relationship `excludedId`.
  */
-export function createJunctionReader(concepts: Concepts, excludedId?: string): JunctionReader {
+export function createJunctionReader(concepts: ModelOrDraft, excludedId?: string): JunctionReader {
   function resolveEndpointTypes(conceptId: string, end: End): EndpointType[] {
     const ids = new Set([conceptId]);
     const types = new Set<EndpointType>();
@@ -101,7 +101,7 @@ export function createJunctionReader(concepts: Concepts, excludedId?: string): J
 }
 
 function isTypeValid(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   relationship: Pick<Relationship, End | 'type'>,
   junctions: JunctionReader,
 ): boolean {
@@ -123,7 +123,7 @@ function isTypeValid(
 }
 
 /** The types that a new or changed relationship may have, the most usual first. */
-export function getValidTypes(concepts: Concepts, ends: RelationshipEnds): RelationshipType[] {
+export function getValidTypes(concepts: ModelOrDraft, ends: RelationshipEnds): RelationshipType[] {
   const { id, sourceId, targetId } = ends;
   const types = getCreatableTypes(
     getEndpointType(concepts, sourceId),
@@ -135,18 +135,20 @@ export function getValidTypes(concepts: Concepts, ends: RelationshipEnds): Relat
 }
 
 /** Whether getValidTypes includes the type of `relationship`, which can be new or changed. */
-export function hasValidType(concepts: Concepts, relationship: Relationship): boolean {
+export function hasValidType(concepts: ModelOrDraft, relationship: Relationship): boolean {
   return isTypeValid(concepts, relationship, createJunctionReader(concepts, relationship.id));
 }
 
 /** Returns whether getValidTypes includes the type of a relationship of `concepts`, until that changes. */
-export function createValidityTest(concepts: Concepts): (relationship: Relationship) => boolean {
+export function createValidityTest(
+  concepts: ModelOrDraft,
+): (relationship: Relationship) => boolean {
   const junctions = createJunctionReader(concepts);
   return (relationship) => isTypeValid(concepts, relationship, junctions);
 }
 
 /** True when the table allows an existing relationship between its two direct ends. */
-export function isRelationshipAllowed(concepts: Concepts, relationship: Relationship): boolean {
+export function isRelationshipAllowed(concepts: ModelOrDraft, relationship: Relationship): boolean {
   const sourceType = getEndpointType(concepts, relationship.sourceId);
   const targetType = getEndpointType(concepts, relationship.targetId);
   return getAllowedTypes(sourceType, targetType).includes(relationship.type);
@@ -154,7 +156,7 @@ export function isRelationshipAllowed(concepts: Concepts, relationship: Relation
 
 /** True when the table allows a relationship that leaves a junction from every concept that feeds it. */
 export function isAllowedFromJunctionSources(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   relationship: Relationship,
   junctions: JunctionReader,
 ): boolean {

@@ -59,8 +59,8 @@ export function applyReplacements(draft: Draft, replacements: Replacements): voi
   function replaceTable<Table extends TableName>(table: Table): void {
     const { added, changed, removedIds }: Replacement<RecordsByTable[Table]> = replacements[table];
     const draftTable = getDraftTable(draft, table);
-    for (const record of [...changed, ...added]) draftTable.put(record);
-    for (const id of removedIds) draftTable.remove(id);
+    for (const record of [...changed, ...added]) draftTable.putRecord(record);
+    for (const id of removedIds) draftTable.removeRecord(id);
   }
   TABLE_NAMES.forEach(replaceTable);
 }

@@ -35,7 +35,7 @@ export const createSpecialization: CommandHandler<'createSpecialization'> = (
   const rejection = validateNewId(draft, id) ?? validateName(draft, specialization);
   if (rejection) return rejection;
 
-  draft.specializations.put(specialization);
+  draft.specializations.putRecord(specialization);
 };
 
 export const renameSpecialization: CommandHandler<'renameSpecialization'> = (
@@ -48,7 +48,7 @@ export const renameSpecialization: CommandHandler<'renameSpecialization'> = (
   const rejection = validateName(draft, renamed, previous);
   if (rejection) return rejection;
 
-  draft.specializations.put(renamed);
+  draft.specializations.putRecord(renamed);
 };
 
 export const setSpecialization: CommandHandler<'setSpecialization'> = (

@@ -42,7 +42,7 @@ function getLongestText(texts: readonly string[]): string {
 }
 
 /** Imported properties with a blank or repeated name stay, but no edit adds to them. */
-function countNamesakes(properties: readonly Property[], key: string): number {
+function countPropertiesWithKey(properties: readonly Property[], key: string): number {
   return properties.filter(({ name }) => getNameKey(name) === key).length;
 }
 
@@ -59,7 +59,10 @@ function validateProperties(
     const { name, value } = property;
     const key = keys[index] ?? '';
     const isBlankOrRepeated = key === '' || keys.indexOf(key) !== keys.lastIndexOf(key);
-    if (isBlankOrRepeated && countNamesakes(properties, key) > countNamesakes(previous, key))
+    if (
+      isBlankOrRepeated &&
+      countPropertiesWithKey(properties, key) > countPropertiesWithKey(previous, key)
+    )
       return key === '' ? { code: 'blankPropertyName' } : { code: 'duplicateProperty', name };
     const rejection =
       validateLength('propertyName', MAX_NAME_LENGTH, name, longestName) ??

@@ -37,7 +37,7 @@ export const createView: CommandHandler<'createView'> = (draft, { id, fields = {
     sortIndex: getNextSortIndex(draft),
     properties: [],
   };
-  draft.views.put(mergeFields(view, fields, UNTITLED_VIEW_NAME));
+  draft.views.putRecord(mergeFields(view, fields, UNTITLED_VIEW_NAME));
 };
 
 export const updateView: CommandHandler<'updateView'> = (draft, { id, fields }) => {
@@ -47,7 +47,7 @@ export const updateView: CommandHandler<'updateView'> = (draft, { id, fields }) 
   if (rejection) return rejection;
 
   const updated = mergeFields(view, fields, view.name);
-  draft.views.put(
+  draft.views.putRecord(
     updated.viewpoint === view.viewpoint
       ? updated
       : { ...updated, viewpointDefinitionId: undefined },
@@ -76,9 +76,9 @@ export const duplicateView: CommandHandler<'duplicateView'> = (
     nameTranslations: undefined,
     sortIndex: getNextSortIndex(draft),
   };
-  draft.views.put(mergeFields(view, { name }, UNTITLED_VIEW_NAME));
+  draft.views.putRecord(mergeFields(view, { name }, UNTITLED_VIEW_NAME));
   for (const node of nodes) {
-    draft.nodes.put({
+    draft.nodes.putRecord({
       ...node,
       id: getCopyId(node.id),
       viewId: id,
@@ -86,7 +86,7 @@ export const duplicateView: CommandHandler<'duplicateView'> = (
     });
   }
   for (const connection of connections) {
-    draft.connections.put({
+    draft.connections.putRecord({
       ...connection,
       id: getCopyId(connection.id),
       viewId: id,

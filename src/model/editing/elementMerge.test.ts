@@ -21,7 +21,7 @@ function planMerge(start, duplicateIds = ['B', 'C']) {
   return planElementMerge(start, getFirstView(start).id, 'A', duplicateIds);
 }
 
-function merge(start, duplicateIds?) {
+function applyElementMerge(start, duplicateIds?) {
   return applyOrThrow(start, planMerge(start, duplicateIds).commands);
 }
 
@@ -33,21 +33,21 @@ function setElementFields(fieldsById) {
 }
 
 it('shows the kept element in the nodes of the duplicates', () => {
-  expect(merge(model).nodes.get('C-node')).toEqual({
+  expect(applyElementMerge(model).nodes.get('C-node')).toEqual({
     ...model.nodes.get('C-node'),
     elementId: 'A',
   });
 });
 
 it('moves the relationships and merges the equivalent ones', () => {
-  expect([...merge(model).relationships.values()]).toMatchObject([
+  expect([...applyElementMerge(model).relationships.values()]).toMatchObject([
     { id: 'A-flow-Client', sourceId: 'A' },
     { id: 'C-serving-Client', sourceId: 'A' },
   ]);
 });
 
 it('keeps the connection of a merged relationship', () => {
-  expect(merge(model).connections.get('B-flow-Client-connection')?.relationshipId).toBe(
+  expect(applyElementMerge(model).connections.get('B-flow-Client-connection')?.relationshipId).toBe(
     'A-flow-Client',
   );
 });
@@ -63,7 +63,7 @@ it('moves a relationship that ends on a merged relationship', () => {
     },
   ]);
 
-  expect(merge(annotated).relationships.get('why')?.targetId).toBe('A-flow-Client');
+  expect(applyElementMerge(annotated).relationships.get('why')?.targetId).toBe('A-flow-Client');
 });
 
 it('joins the distinct descriptions', () => {
@@ -73,7 +73,7 @@ it('joins the distinct descriptions', () => {
     C: { description: 'Old' },
   });
 
-  expect(merge(described).elements.get('A')?.description).toBe('Old\n\nNew');
+  expect(applyElementMerge(described).elements.get('A')?.description).toBe('Old\n\nNew');
 });
 
 it('joins descriptions beyond the limit for new text', () => {
@@ -82,7 +82,7 @@ it('joins descriptions beyond the limit for new text', () => {
     B: { description: 'b'.repeat(4000) },
   });
 
-  expect(merge(described).elements.get('A')?.description).toHaveLength(8002);
+  expect(applyElementMerge(described).elements.get('A')?.description).toHaveLength(8002);
 });
 
 it('keeps every distinct property value', () => {
@@ -92,7 +92,7 @@ it('keeps every distinct property value', () => {
     C: { properties: [{ name: 'owner', value: 'IT' }] },
   });
 
-  expect(merge(owned).elements.get('A')?.properties).toEqual([
+  expect(applyElementMerge(owned).elements.get('A')?.properties).toEqual([
     { name: 'Owner', value: 'IT' },
     { name: 'Owner', value: 'Sales' },
   ]);
@@ -111,7 +111,7 @@ it('joins descriptions per language', () => {
     },
   });
 
-  expect(merge(translated).elements.get('A')).toMatchObject({
+  expect(applyElementMerge(translated).elements.get('A')).toMatchObject({
     description: 'Old\n\nNew',
     descriptionTranslations: { language: 'en', others: [{ language: 'nl', text: 'Nieuw' }] },
   });
@@ -120,15 +120,17 @@ it('joins descriptions per language', () => {
 it('takes the translations of the same name', () => {
   const nameTranslations = { language: 'en', index: 0, others: [{ language: 'nl', text: 'Een' }] };
 
-  const result = merge(setElementFields({ B: { name: 'a', nameTranslations } }));
+  const result = applyElementMerge(setElementFields({ B: { name: 'a', nameTranslations } }));
 
   expect(result.elements.get('A')).toMatchObject({ name: 'A', nameTranslations });
 });
 
-it('asks nothing for an unrelated namesake on the same view', () => {
-  const namesake = setElementFields({ C: { name: 'A' } });
+it('asks nothing for an unrelated element of the same name on the same view', () => {
+  const modelWithDuplicateName = setElementFields({ C: { name: 'A' } });
 
-  expect(getConfirmation(namesake, [planMerge(namesake, ['C'])])).toBeUndefined();
+  expect(
+    getConfirmation(modelWithDuplicateName, [planMerge(modelWithDuplicateName, ['C'])]),
+  ).toBeUndefined();
 });
 
 it('announces lost names, merged relationships and other views', () => {
@@ -168,7 +170,7 @@ function setFields(start, table, fieldsById) {
 it('replaces a label that repeats the name of a duplicate', () => {
   const labeled = setFields(model, 'nodes', { 'B-node': { label: 'B' } });
 
-  expect(merge(labeled).nodes.get('B-node').label).toBe('A');
+  expect(applyElementMerge(labeled).nodes.get('B-node').label).toBe('A');
 });
 
 describe('uninterpreted Archi content', () => {
@@ -180,7 +182,7 @@ describe('uninterpreted Archi content', () => {
   });
 
   it('is combined', () => {
-    expect(merge(extended, ['B']).elements.get('A').archi).toEqual({
+    expect(applyElementMerge(extended, ['B']).elements.get('A').archi).toEqual({
       settings: { '#owner': 'IT', '#cost': '5' },
       children: [createTag('audit'), createTag('plan')],
     });
@@ -211,7 +213,7 @@ describe('equivalent relationships', () => {
       'B-flow-Client': second,
     });
 
-    expect([...merge(start, ['B']).relationships.values()].slice(0, 2)).toMatchObject([
+    expect([...applyElementMerge(start, ['B']).relationships.values()].slice(0, 2)).toMatchObject([
       first,
       second,
     ]);
@@ -222,7 +224,9 @@ describe('equivalent relationships', () => {
       'B-flow-Client': { specializationId: 'stream' },
     });
 
-    expect(merge(start, ['B']).relationships.get('A-flow-Client').specializationId).toBe('stream');
+    expect(
+      applyElementMerge(start, ['B']).relationships.get('A-flow-Client').specializationId,
+    ).toBe('stream');
   });
 });
 
@@ -250,7 +254,7 @@ it('leaves any model sound, without duplicates and with every relationship descr
         ids.map((id) => ({ type: 'updateRelationship', id, fields: { description: id } })),
       );
 
-      const result = merge(start, duplicateIds);
+      const result = applyElementMerge(start, duplicateIds);
 
       const merged = [...result.relationships.values()];
       expect(findDanglingReferences(result)).toEqual([]);

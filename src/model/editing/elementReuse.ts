@@ -40,14 +40,14 @@ export function findReuseSuggestions(model: Model, nodeId: string, text: string)
 
   const matchesText = createTextMatcher(text);
   const defaultName = ELEMENT_DEFINITIONS[element.type].label;
-  const neighbourIds = new Set(
+  const neighborIds = new Set(
     getAttachedRelationships(model, element.id).flatMap(({ sourceId, targetId }) => [
       sourceId,
       targetId,
     ]),
   );
   return [...model.elements.values()]
-    .filter(({ id, type }) => type === element.type && id !== element.id && !neighbourIds.has(id))
+    .filter(({ id, type }) => type === element.type && id !== element.id && !neighborIds.has(id))
     .filter(({ name }) => name !== defaultName && matchesText(name))
     .sort((first, second) => first.name.length - second.name.length)
     .slice(0, MAX_SUGGESTION_COUNT);

@@ -1,6 +1,6 @@
 import type { ElementType } from '../../notation/elementTypes';
 import type { Command } from '../commands/command';
-import { findTableReferrers, type Concepts } from '../commands/draft';
+import { findTableReferrers, type ModelOrDraft } from '../commands/draft';
 import {
   findElementsByName,
   findEquivalentRelationship,
@@ -30,7 +30,7 @@ export function buildNewElement({ type, ...fields }: ElementRequest): EnsuredRec
 }
 
 /** The element of this type and name. An existing one keeps its description. */
-export function ensureElement(concepts: Concepts, request: ElementRequest): EnsuredRecord {
+export function ensureElement(concepts: ModelOrDraft, request: ElementRequest): EnsuredRecord {
   const existing = findElementsByName(concepts, request.name).find(
     ({ type }) => type === request.type,
   );
@@ -43,7 +43,7 @@ export function ensureElement(concepts: Concepts, request: ElementRequest): Ensu
  * and connecting them again adds another flow.
  */
 export function ensureRelationship(
-  concepts: Concepts,
+  concepts: ModelOrDraft,
   viewId: string,
   request: RelationshipIdentity,
 ): EnsuredRecord {

@@ -24,7 +24,7 @@ interface PropertyEntry extends Pick<Property, 'name' | 'value'> {
 }
 
 /** The property, other than the one being edited, that already has the name of `entry`. */
-export function findNamesake(
+export function findPropertyWithSameName(
   properties: readonly Property[],
   { name, previous }: Omit<PropertyEntry, 'value'>,
 ): Property | undefined {

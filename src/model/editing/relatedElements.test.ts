@@ -2,7 +2,7 @@ import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../queries/queries';
 import { findRelatedElementIds, getRelatableTypes } from './relatedElements';
 
-it('finds the neighbours in both directions that the view does not show', () => {
+it('finds the neighbors in both directions that the view does not show', () => {
   const model = applyOrThrow(
     buildModel({
       elements: { A: 'Node', B: 'Node', C: 'Node', D: 'Node', E: 'Node' },
@@ -19,7 +19,7 @@ it('finds the neighbours in both directions that the view does not show', () => 
   expect(findRelatedElementIds(model, getFirstView(model).id, ['A-node'])).toEqual(['B', 'C']);
 });
 
-it("leaves out the neighbours that the view's viewpoint does not allow", () => {
+it("leaves out the neighbors that the view's viewpoint does not allow", () => {
   const shown = buildModel({
     elements: { CRM: 'ApplicationComponent', Lead: 'DataObject', Server: 'Node' },
     relationships: [

@@ -133,7 +133,7 @@ function applyChanges<Item extends ModelRecord>(
   const recordsById = new Map<string, Item | undefined>();
   for (const { id, after } of changes) recordsById.set(id, after);
   const changedTable = updateTable(table, recordsById);
-  return order ? PersistentMap.from(changedTable).reorder(order.after) : changedTable;
+  return order ? PersistentMap.from(changedTable).reorderKeys(order.after) : changedTable;
 }
 
 /** Its cost follows `diff`, not `model`. An unchanged table keeps its identity. */

@@ -24,7 +24,7 @@ const BASE = setProperty(
 );
 const VIEW_ID = getFirstView(BASE).id;
 
-const edit = (...commands) => applyOrThrow(BASE, commands);
+const applyEdits = (...commands) => applyOrThrow(BASE, commands);
 const updateShop = (fields) => ({ type: 'updateElement', id: 'Shop', fields });
 const deleteRecord = (id) => ({ type: 'deleteRecords', ids: [id] });
 const createRelationship = (relationshipType, sourceId, targetId) => ({
@@ -48,8 +48,8 @@ function mergeModels(ours, theirs, base = BASE) {
 describe('with a base', () => {
   it('combines changes to different fields of one element', () => {
     const { model, conflicts } = mergeModels(
-      edit(updateShop({ name: 'Web shop' })),
-      edit(updateShop({ description: 'Sells bread.' })),
+      applyEdits(updateShop({ name: 'Web shop' })),
+      applyEdits(updateShop({ description: 'Sells bread.' })),
     );
 
     expect(conflicts).toEqual([]);
@@ -88,28 +88,33 @@ describe('with a base', () => {
   });
 
   it('sees no conflict in the same change on both sides', () => {
-    const { plan } = mergeModels(edit(updateShop({ name: 'A' })), edit(updateShop({ name: 'A' })));
+    const { plan } = mergeModels(
+      applyEdits(updateShop({ name: 'A' })),
+      applyEdits(updateShop({ name: 'A' })),
+    );
 
     expect(plan).toMatchObject({ changes: [], conflicts: [] });
   });
 
   it('keeps an element that the file deletes and that was connected to here', () => {
-    const ours = edit(createRelationship('serving', 'Server', 'Billing'));
-    const { model, conflicts } = mergeModels(ours, edit(deleteRecord('Server')));
+    const ours = applyEdits(createRelationship('serving', 'Server', 'Billing'));
+    const { model, conflicts } = mergeModels(ours, applyEdits(deleteRecord('Server')));
 
     expect(conflicts).toMatchObject([{ title: 'Server', ours: 'Keep it', theirs: 'Deleted' }]);
     expect(model).toEqual(ours);
   });
 
   it('deletes that element with the local relationship when the file wins', () => {
-    const ours = edit(createRelationship('serving', 'Server', 'Billing'));
+    const ours = applyEdits(createRelationship('serving', 'Server', 'Billing'));
 
-    expect(mergeModels(ours, edit(deleteRecord('Server'))).takeAll().relationships.size).toBe(0);
+    expect(mergeModels(ours, applyEdits(deleteRecord('Server'))).takeAll().relationships.size).toBe(
+      0,
+    );
   });
 
   it('brings back a deleted element that the file edited, with its relationships and node', () => {
-    const theirs = edit(updateShop({ name: 'Web shop' }));
-    const { conflicts, takeAll } = mergeModels(edit(deleteRecord('Shop')), theirs);
+    const theirs = applyEdits(updateShop({ name: 'Web shop' }));
+    const { conflicts, takeAll } = mergeModels(applyEdits(deleteRecord('Shop')), theirs);
 
     expect(conflicts).toMatchObject([{ title: 'Web shop', ours: 'Deleted' }]);
     expect(takeAll()).toMatchObject({ elements: theirs.elements });
@@ -151,8 +156,8 @@ describe('with a base', () => {
 
   it('turns a relationship that the file’s new type forbids into an association', () => {
     const { model, convertedIds } = mergeModels(
-      edit(createRelationship('composition', 'Billing', 'Shop')),
-      edit({ type: 'changeElementType', id: 'Billing', elementType: 'Goal' }),
+      applyEdits(createRelationship('composition', 'Billing', 'Shop')),
+      applyEdits({ type: 'changeElementType', id: 'Billing', elementType: 'Goal' }),
     );
 
     expect(convertedIds).toEqual(['link']);
@@ -170,7 +175,7 @@ describe('with a base', () => {
     const position = { x: 0, y: 400 };
     const content = { kind: 'element', elementId: 'Cloud' };
     const connectionId = 'Server-serving-Shop-connection';
-    const theirs = edit(
+    const theirs = applyEdits(
       { type: 'createElement', id: 'Cloud', elementType: 'Node' },
       { type: 'createNode', id: 'Cloud-node', viewId: VIEW_ID, content, position },
       { type: 'reconnect', connectionId, end: 'source', nodeId: 'Cloud-node' },
@@ -195,13 +200,16 @@ describe('without a base', () => {
   });
 
   it('keeps a description that the file lacks', () => {
-    const { plan } = mergeWithoutBase(edit(updateShop({ description: 'Sells bread.' })), BASE);
+    const { plan } = mergeWithoutBase(
+      applyEdits(updateShop({ description: 'Sells bread.' })),
+      BASE,
+    );
 
     expect(plan).toMatchObject({ changes: [], conflicts: [] });
   });
 
   it('reports a different name as a conflict', () => {
-    const { plan } = mergeWithoutBase(BASE, edit(updateShop({ name: 'Web shop' })));
+    const { plan } = mergeWithoutBase(BASE, applyEdits(updateShop({ name: 'Web shop' })));
 
     expect(describeConflict(plan, plan.conflicts[0])).toEqual({
       title: 'Shop',

@@ -27,8 +27,9 @@ export function mergeDefinitions({ ours, theirs, takesFileOrder }: Sides): Defin
 
   const explicit = own.filter((definition) => !isImplicit(definition));
   const ordered = incoming.map((definition) => {
-    const namesakes = explicit.filter(({ name }) => name === definition.name);
-    const kept = namesakes.find(({ id }) => id === definition.id) ?? namesakes[0];
+    const sameNameDefinitions = explicit.filter(({ name }) => name === definition.name);
+    const kept =
+      sameNameDefinitions.find(({ id }) => id === definition.id) ?? sameNameDefinitions[0];
     return kept && isImplicit(definition) ? { ...kept, id: definition.id } : definition;
   });
   return appendDefinitions(ordered, explicit);

@@ -11,22 +11,22 @@ function followParents(
   nodes: readonly ViewNode[],
   getSource: (nodeId: string) => Model,
 ): void {
-  const settledIds = new Set<string>();
+  const repositionedIds = new Set<string>();
 
-  function settleNode(node: ViewNode): ViewNode {
+  function repositionNode(node: ViewNode): ViewNode {
     const parent = result.nodes.get(node.parentId);
     const sourceParent = getSource(node.id).nodes.get(node.parentId);
-    if (!parent || !sourceParent || settledIds.has(node.id))
+    if (!parent || !sourceParent || repositionedIds.has(node.id))
       return result.nodes.get(node.id) ?? node;
-    settledIds.add(node.id);
-    const { x, y } = settleNode(parent);
+    repositionedIds.add(node.id);
+    const { x, y } = repositionNode(parent);
     if (x === sourceParent.x && y === sourceParent.y) return node;
     const moved = { ...node, x: node.x + x - sourceParent.x, y: node.y + y - sourceParent.y };
     result.nodes.set(node.id, moved);
     return moved;
   }
 
-  for (const node of nodes) settleNode(node);
+  for (const node of nodes) repositionNode(node);
 }
 
 function isSameBounds(first: Bounds, second: Bounds): boolean {

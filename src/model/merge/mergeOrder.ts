@@ -38,14 +38,16 @@ function mergeSequences(primaryIds: readonly string[], secondaryIds: readonly st
   ];
   const compareRuns = ([first = '']: string[], [second = '']: string[]) =>
     first < second ? -1 : 1;
-  const listFollowers = (anchorId?: string) =>
+  const listIdsAfterAnchor = (anchorId?: string) =>
     runs
       .map((runsById) => runsById.get(anchorId) ?? [])
       .sort(compareRuns)
       .flat();
   return [
-    ...listFollowers(),
-    ...primaryIds.filter((id) => secondarySet.has(id)).flatMap((id) => [id, ...listFollowers(id)]),
+    ...listIdsAfterAnchor(),
+    ...primaryIds
+      .filter((id) => secondarySet.has(id))
+      .flatMap((id) => [id, ...listIdsAfterAnchor(id)]),
   ];
 }
 

@@ -47,7 +47,7 @@ export interface MergePlan extends Omit<MergeInput, 'fileDifferences' | 'implied
 
 type Candidates = Pick<MergePlan, 'changes' | 'conflicts'>;
 
-function partition<Item>(items: readonly Item[], isMatch: (item: Item) => boolean) {
+function partitionItems<Item>(items: readonly Item[], isMatch: (item: Item) => boolean) {
   return [items.filter(isMatch), items.filter((item) => !isMatch(item))] as const;
 }
 
@@ -95,13 +95,13 @@ function planThreeWay(
   local: EditLog,
   incoming: EditLog,
 ): Candidates {
-  const [contestedFields, fields] = partition(
+  const [contestedFields, fields] = partitionItems(
     filterByKind(differences, 'changed').filter(incoming.hasChanged),
     local.hasChanged,
   );
 
   // A new record never takes one along that the other side deleted, which needs a decision.
-  const [additions, localDeletions] = partition(
+  const [additions, localDeletions] = partitionItems(
     groupDependents(
       models.after,
       filterByKind(differences, 'added'),
@@ -109,7 +109,7 @@ function planThreeWay(
     ),
     ({ subject }) => incoming.addedIds.has(subject.id),
   );
-  const [contestedDeletions, deletions] = partition(
+  const [contestedDeletions, deletions] = partitionItems(
     groupDependents(models.before, filterByKind(differences, 'deleted'), (owner) =>
       incoming.deletedIds.has(owner.id),
     ).filter(({ subject }) => incoming.deletedIds.has(subject.id)),
@@ -137,7 +137,7 @@ function planTwoWay(
 ): Candidates {
   const hasValue = (model: Model, difference: Difference) =>
     hasFieldValue(getComparedRecord(model, difference), difference.field ?? '');
-  const [contestedFields, fields] = partition(
+  const [contestedFields, fields] = partitionItems(
     filterByKind(differences, 'changed')
       .filter(incoming.hasChanged)
       .filter((difference) => hasValue(models.after, difference)),

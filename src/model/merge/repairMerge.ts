@@ -1,5 +1,5 @@
 import { reverseConnection } from '../commands/connectionFollowing';
-import { findBadlyNested } from '../queries/integrity';
+import { findRecordsWithInvalidParent } from '../queries/integrity';
 import { getConceptId } from '../queries/queries';
 import type { Model } from '../records';
 import type { WorkingModel } from './workingModel';
@@ -16,9 +16,12 @@ function addSectionFolders(result: WorkingModel, theirs: Model): void {
 export function clearOptionalReferences(result: WorkingModel, theirs: Model): void {
   const { nodes, connections, folders, views } = result;
   addSectionFolders(result, theirs);
-  for (const folder of findBadlyNested(folders, () => true))
+  for (const folder of findRecordsWithInvalidParent(folders, () => true))
     folders.set(folder.id, { ...folder, parentId: undefined });
-  for (const node of findBadlyNested(nodes, (parent, child) => parent.viewId === child.viewId))
+  for (const node of findRecordsWithInvalidParent(
+    nodes,
+    (parent, child) => parent.viewId === child.viewId,
+  ))
     nodes.set(node.id, { ...node, parentId: undefined });
 
   function unlinkViews<Item extends { label: string; referencedViewId?: string }>(

@@ -18,11 +18,11 @@ export function findDanglingReferences(model: Model): { recordId: string; missin
 }
 
 /** The records whose parent is missing or fails `canContain`, and one record of each parent cycle. */
-export function findBadlyNested<Item extends { id: string; parentId?: string }>(
+export function findRecordsWithInvalidParent<Item extends { id: string; parentId?: string }>(
   records: ReadonlyMap<string, Item>,
   canContain: (parent: Item, child: Item) => boolean,
 ): Item[] {
-  const badlyNested: Item[] = [];
+  const invalidRecords: Item[] = [];
   /** For each visited record, the record from which the walk that first reached it started. */
   const walkOrigins = new Map<Item, Item>();
   records.forEach((origin) => {
@@ -31,9 +31,9 @@ export function findBadlyNested<Item extends { id: string; parentId?: string }>(
       walkOrigins.set(record, origin);
       const parent = records.get(record.parentId);
       if (!parent || !canContain(parent, record) || walkOrigins.get(parent) === origin)
-        return void badlyNested.push(record);
+        return void invalidRecords.push(record);
       record = parent;
     }
   });
-  return badlyNested;
+  return invalidRecords;
 }

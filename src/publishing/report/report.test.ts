@@ -1,5 +1,5 @@
 import { addViewCopy, applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
-import { runTask } from '../../layout/layoutTask';
+import { runTask } from '../../tasks/pausableTask';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { createReport } from './report';

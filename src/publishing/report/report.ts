@@ -1,5 +1,5 @@
 import type { PortableDrawing } from '../../canvas/drawing/painter';
-import type { LayoutTask } from '../../layout/layoutTask';
+import type { PausableTask } from '../../tasks/pausableTask';
 import { getFolderDisplayName, getFolderPath } from '../../model/folders/folderTree';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, View } from '../../model/records';
@@ -89,7 +89,7 @@ export function* createReport(
   model: Model,
   viewIds: readonly string[],
   date: Date,
-): LayoutTask<PrintDocument> {
+): PausableTask<PrintDocument> {
   const chapters: Chapter[] = [];
   for (const [index, id] of viewIds.entries()) {
     const view = requireView(model, id);

@@ -1,7 +1,7 @@
 import { findAnchoredLinks } from '../../exchange/read/findAnchoredLinks';
-import { runSubtask, runTask, visitInTask, type LayoutTask } from '../../layout/layoutTask';
+import { runSubtask, runTask, visitInTask, type PausableTask } from '../../tasks/pausableTask';
 import { createId } from '../../model/ids';
-import { findBadlyNested } from '../../model/queries/integrity';
+import { findRecordsWithInvalidParent } from '../../model/queries/integrity';
 import type { RecordsByTable, TableName, ViewConnection, ViewNode } from '../../model/records';
 import type { DamageListener } from './damage';
 import { findName } from './parseRecord';
@@ -15,13 +15,13 @@ export type LoadedTables = { [Table in TableName]: Map<string, RecordsByTable[Ta
  * Makes every reference in `tables` resolve, in place. A record that cannot exist without its target
  * is removed, an optional reference is cleared, and a blank view stands in for a missing one.
  */
-export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener): LayoutTask {
+export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener): PausableTask {
   const { elements, relationships, views, nodes, connections, folders } = tables;
 
   function keepRecords<Table extends TableName>(
     table: Table,
     isKept: (record: RecordsByTable[Table]) => boolean,
-  ): LayoutTask {
+  ): PausableTask {
     return visitInTask([...tables[table].values()], (record) => {
       if (isKept(record)) return;
       onDamage({ kind: 'orphaned', table, name: getName(record), endName: getEndName(record) });
@@ -32,7 +32,7 @@ export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener
   function* keepAnchoredLinks<Table extends 'relationships' | 'connections'>(
     table: Table,
     anchors: ReadonlyMap<string, unknown>,
-  ): LayoutTask {
+  ): PausableTask {
     yield 0;
     const anchoredLinks = findAnchoredLinks([...tables[table].values()], anchors);
     if (anchoredLinks.size < tables[table].size)
@@ -93,9 +93,12 @@ export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener
   yield* runSubtask(keepAnchoredLinks('connections', nodes), 0.7, 0.85);
   yield 0.85;
 
-  for (const node of findBadlyNested(nodes, (parent, child) => parent.viewId === child.viewId))
+  for (const node of findRecordsWithInvalidParent(
+    nodes,
+    (parent, child) => parent.viewId === child.viewId,
+  ))
     clearField('nodes', node, 'parentId');
-  for (const folder of findBadlyNested(folders, () => true))
+  for (const folder of findRecordsWithInvalidParent(folders, () => true))
     clearField('folders', folder, 'parentId');
   yield 0.9;
   for (const table of ['nodes', 'connections'] as const) {

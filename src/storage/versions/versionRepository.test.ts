@@ -24,19 +24,20 @@ const renameCrm = (name) =>
 async function openVersions(storedModel = original) {
   const { database, connection } = await storeModel(storedModel);
   const canvasId = storedModel.canvas.id;
-  const save = (model, details = {}) =>
+  const saveModelVersion = (model, details = {}) =>
     saveVersion(database, canvasId, { kind: 'timed', createdAt: NOON, model, ...details });
   return {
     database,
     connection,
     canvasId,
-    save,
+    saveModelVersion,
     load: (sequence) => loadVersion(database, { canvasId, sequence }),
     list: () => listVersions(database, canvasId),
     listSequences: async () => (await listVersions(database, canvasId)).map((row) => row.sequence),
     countRows: async (table) => (await connection.getRows(`SELECT 1 FROM ${table}`, [])).length,
     async saveRenames(count, details = {}) {
-      for (let index = 0; index < count; index += 1) await save(renameCrm(`CRM ${index}`), details);
+      for (let index = 0; index < count; index += 1)
+        await saveModelVersion(renameCrm(`CRM ${index}`), details);
     },
   };
 }
@@ -54,7 +55,7 @@ describe('after random edits', () => {
         models.push(applyCommands(previous, commands, 'pro').model);
       }
       const versions = await openVersions();
-      for (const model of models) await versions.save(model, { kind: 'export' });
+      for (const model of models) await versions.saveModelVersion(model, { kind: 'export' });
       await assertion(models, versions);
     });
     return fc.assert(property, { seed: 20270110, numRuns: 15 });
@@ -82,20 +83,20 @@ describe('after random edits', () => {
 });
 
 it('stores only the changed record for a later version', async () => {
-  const { save, countRows } = await openVersions();
-  await save(original);
+  const { saveModelVersion, countRows } = await openVersions();
+  await saveModelVersion(original);
   const rowCount = await countRows('version_records');
 
-  await save(renameCrm('ERP'));
+  await saveModelVersion(renameCrm('ERP'));
 
   expect(await countRows('version_records')).toBe(rowCount + 1);
 });
 
 it('keeps the order of records after one is edited', async () => {
-  const { save, load } = await openVersions();
-  await save(original);
+  const { saveModelVersion, load } = await openVersions();
+  await saveModelVersion(original);
 
-  await save(renameCrm('ERP'));
+  await saveModelVersion(renameCrm('ERP'));
 
   expect([...(await load(2)).elements.keys()]).toEqual(['CRM', 'Sales', 'Server']);
 });
@@ -105,23 +106,23 @@ it('saves a model that takes several batches', async () => {
   const [element] = base.elements.values();
   const ids = Array.from({ length: 900 }, (_, index) => `copy-${index}`);
   const elements = new Map([...base.elements, ...ids.map((id) => [id, { ...element, id }])]);
-  const { save, load } = await openVersions(base);
+  const { saveModelVersion, load } = await openVersions(base);
 
-  await save({ ...base, elements });
+  await saveModelVersion({ ...base, elements });
 
   expect((await load(1)).elements.size).toBe(901);
 });
 
 it('refuses to load a version that does not exist', async () => {
-  const { save, load } = await openVersions();
-  await save(original);
+  const { saveModelVersion, load } = await openVersions();
+  await saveModelVersion(original);
 
   await expect(load(2)).rejects.toThrow('has no version 2');
 });
 
 it('loads what is sound of a version with a damaged row', async () => {
-  const { save, load, connection } = await openVersions();
-  await save(original);
+  const { saveModelVersion, load, connection } = await openVersions();
+  await saveModelVersion(original);
 
   await connection.execute(`UPDATE version_records SET data = '{"id' WHERE id = 'Sales'`);
 
@@ -132,18 +133,18 @@ describe('images', () => {
   const bakery = importOrThrow(BAKERY_ZIP).model;
 
   it('stores an image once for all versions', async () => {
-    const { save, countRows } = await openVersions(bakery);
+    const { saveModelVersion, countRows } = await openVersions(bakery);
 
-    await save(bakery);
-    await save(bakery);
+    await saveModelVersion(bakery);
+    await saveModelVersion(bakery);
 
     expect(await countRows('images')).toBe(1);
   });
 
   it('keeps the image of a version that the canvas never had', async () => {
-    const { save, load, saveRenames } = await openVersions();
+    const { saveModelVersion, load, saveRenames } = await openVersions();
 
-    await save(bakery, { kind: 'merge' });
+    await saveModelVersion(bakery, { kind: 'merge' });
     await saveRenames(52);
 
     expect((await load(1)).images.get('images/loaf.png').bytes).toEqual(IMAGE_BYTES);
@@ -152,39 +153,39 @@ describe('images', () => {
 
 describe('the list', () => {
   it('counts a deleted element and its relationship as one change', async () => {
-    const { save, list } = await openVersions();
-    await save(original);
+    const { saveModelVersion, list } = await openVersions();
+    await saveModelVersion(original);
 
-    await save(applyOrThrow(original, [{ type: 'deleteRecords', ids: ['Sales'] }]));
+    await saveModelVersion(applyOrThrow(original, [{ type: 'deleteRecords', ids: ['Sales'] }]));
 
     expect((await list())[0].changeCounts).toEqual({ ...NO_CHANGES, deleted: 1 });
   });
 
   it('counts a node that was brought to the front', async () => {
-    const { save, list } = await openVersions();
+    const { saveModelVersion, list } = await openVersions();
     const raised = { ...original.nodes.get('CRM-node'), zIndex: 100 };
-    await save(original);
+    await saveModelVersion(original);
 
-    await save({ ...original, nodes: new Map(original.nodes).set(raised.id, raised) });
+    await saveModelVersion({ ...original, nodes: new Map(original.nodes).set(raised.id, raised) });
 
     expect((await list())[0].changeCounts).toEqual({ ...NO_CHANGES, layout: 1 });
   });
 
   it('skips a merged file when it compares two states of the canvas', async () => {
-    const { save, list } = await openVersions();
-    await save(original);
-    await save(buildModelOfSize(2), { kind: 'merge' });
+    const { saveModelVersion, list } = await openVersions();
+    await saveModelVersion(original);
+    await saveModelVersion(buildModelOfSize(2), { kind: 'merge' });
 
-    await save(original);
+    await saveModelVersion(original);
 
     expect((await list())[0].changeCounts).toEqual(NO_CHANGES);
   });
 
   it('counts again once the preceding version is thinned out', async () => {
-    const { save, list, saveRenames } = await openVersions();
-    await save(original, { kind: 'import' });
-    await save(renameCrm('ERP'));
-    await save(original, { kind: 'export' });
+    const { saveModelVersion, list, saveRenames } = await openVersions();
+    await saveModelVersion(original, { kind: 'import' });
+    await saveModelVersion(renameCrm('ERP'));
+    await saveModelVersion(original, { kind: 'export' });
     await list();
 
     await saveRenames(50);
@@ -212,8 +213,8 @@ describe('thinning', () => {
   });
 
   it.each(['import', 'export', 'merge'])('keeps a version of the kind %s', async (kind) => {
-    const { save, saveRenames, load } = await openVersions();
-    await save(original, { kind });
+    const { saveModelVersion, saveRenames, load } = await openVersions();
+    await saveModelVersion(original, { kind });
 
     await saveRenames(52);
 
@@ -221,8 +222,8 @@ describe('thinning', () => {
   });
 
   it('keeps an automatic version that was named later', async () => {
-    const { save, saveRenames, load, database, canvasId } = await openVersions();
-    await save(original);
+    const { saveModelVersion, saveRenames, load, database, canvasId } = await openVersions();
+    await saveModelVersion(original);
     await renameVersion(database, { canvasId, sequence: 1 }, 'Approved');
 
     await saveRenames(52);
@@ -241,19 +242,19 @@ describe('thinning', () => {
   });
 
   it('drops nothing for a clock that is years ahead', async () => {
-    const { save, saveRenames, listSequences } = await openVersions();
+    const { saveModelVersion, saveRenames, listSequences } = await openVersions();
     await saveRenames(2);
 
-    await save(original, { createdAt: NOON + 3650 * DAY_MS });
+    await saveModelVersion(original, { createdAt: NOON + 3650 * DAY_MS });
 
     expect(await listSequences()).toEqual([3, 2, 1]);
   });
 });
 
 it('offers the imports, exports and merged files as merge bases, newest first', async () => {
-  const { save, database, canvasId } = await openVersions();
+  const { saveModelVersion, database, canvasId } = await openVersions();
   for (const kind of ['import', 'timed', 'export', 'beforeMerge', 'merge'])
-    await save(renameCrm(kind), { kind });
+    await saveModelVersion(renameCrm(kind), { kind });
 
   const bases = await loadMergeBases(database, canvasId);
 
@@ -265,10 +266,10 @@ it('offers the imports, exports and merged files as merge bases, newest first', 
 });
 
 it('offers the import as a merge base after many exports', async () => {
-  const { save, database, canvasId } = await openVersions();
-  await save(original, { kind: 'import' });
+  const { saveModelVersion, database, canvasId } = await openVersions();
+  await saveModelVersion(original, { kind: 'import' });
   for (let index = 0; index < 8; index += 1)
-    await save(renameCrm(`CRM ${index}`), { kind: 'export' });
+    await saveModelVersion(renameCrm(`CRM ${index}`), { kind: 'export' });
 
   const bases = await loadMergeBases(database, canvasId);
 
@@ -279,8 +280,8 @@ it('loads each version with its records in their own order', async () => {
   const model = buildModelOfSize(100);
   const reversed = { ...model, elements: new Map([...model.elements].reverse()) };
   const versions = await openVersions(model);
-  await versions.save(model);
-  await versions.save(reversed);
+  await versions.saveModelVersion(model);
+  await versions.saveModelVersion(reversed);
 
   const loaded = [await versions.load(1), await versions.load(2)];
 

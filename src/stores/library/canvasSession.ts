@@ -33,7 +33,7 @@ export interface CanvasSession {
   /** Waits for the pending saves, then resolves with whether the database has the canvas. */
   isStored(): Promise<boolean>;
   /** Resolves with false when edits could not be written. They then stay in memory for the next attempt. */
-  save(): Promise<boolean>;
+  saveChanges(): Promise<boolean>;
   /** Writes the version with the pending edits, in one transaction. A failed write is repeated by the next save. */
   queueVersion(request: VersionRequest): void;
   /** Like `queueVersion`, but a failed write resolves with false and is not repeated. */
@@ -159,14 +159,14 @@ export function createCanvasSession({
   }
 
   // Each write is a diff against the one before it, so writes must not overlap.
-  const save = () => (lastSave = lastSave.then(writeChanges));
+  const saveChanges = () => (lastSave = lastSave.then(writeChanges));
 
   function queueVersion(request: VersionRequest): NewVersion {
     lastVersionTime = Date.now();
     const version = { model: editor.getState().model, ...request, createdAt: lastVersionTime };
     // A free canvas keeps its import, which is the base of a merge once it is saved.
     if (!isMemoryOnly() || version.kind === 'import') pendingVersions.add(version);
-    void save();
+    void saveChanges();
     return version;
   }
 
@@ -175,7 +175,7 @@ export function createCanvasSession({
     retainCount: 0,
     hasUnsavedChanges: () => hasUnsavedEdits() || pendingVersions.size > 0,
     isStored: () => lastSave.then(() => savedState !== undefined),
-    save,
+    saveChanges,
     queueVersion,
     async saveVersion(request) {
       const version = queueVersion(request);

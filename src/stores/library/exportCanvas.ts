@@ -1,5 +1,5 @@
 import { EXPORT_FORMATS } from '../../exchange/exportFormats';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import type { Model, ModelFormat } from '../../model/records';
 import type { CoreStores } from '../coreStores';
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { importModelInSteps, type ImportStep } from '../../exchange/importModel';
-import { runTaskInSlices, yieldToEventLoop } from '../../layout/layoutTask';
+import { runTaskInSlices, yieldToEventLoop } from '../../tasks/pausableTask';
 import { logError } from '../../logging/log';
 import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
 import type { Refusal } from '../../exchange/refusal';

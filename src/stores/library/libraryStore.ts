@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { runTaskInSlices, type TaskControls } from '../../layout/layoutTask';
+import { runTaskInSlices, type TaskControls } from '../../tasks/pausableTask';
 import { logCounts, logError } from '../../logging/log';
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
 import { getFirstView } from '../../model/queries/queries';
@@ -217,10 +217,12 @@ export function createLibraryStore(
     loadPreview: async ({ id, activeViewId }) =>
       sessions.get(id)?.editor.getState().model ?? loadViewExcerpt(database, id, activeViewId),
 
-    saveCanvas: async (canvasId) => sessions.get(canvasId)?.save() ?? true,
+    saveCanvas: async (canvasId) => sessions.get(canvasId)?.saveChanges() ?? true,
 
     saveAllCanvases: async () =>
-      (await Promise.all([...sessions.values()].map((session) => session.save()))).every(Boolean),
+      (await Promise.all([...sessions.values()].map((session) => session.saveChanges()))).every(
+        Boolean,
+      ),
 
     queueVersion: (canvasId, request) => getOpenSession(canvasId).queueVersion(request),
 

@@ -18,16 +18,16 @@ async function openSavedCanvas() {
   const library = stores.library.getState();
   library.addCanvas(MODEL);
   const editor = await library.openCanvas(MODEL.canvas.id);
-  const save = () => library.saveCanvas(MODEL.canvas.id);
-  await save();
+  const saveCanvas = () => library.saveCanvas(MODEL.canvas.id);
+  await saveCanvas();
   return {
     editor,
     async executeAndSave(command) {
       editor.getState().execute([command]);
-      await save();
+      await saveCanvas();
     },
     async saveAndReload() {
-      await save();
+      await saveCanvas();
       return loadCanvas(createDatabase(services.openDatabase), MODEL.canvas.id);
     },
   };

@@ -2,7 +2,7 @@ import type { ImportedFile, ImportOptions } from '../../exchange/importModel';
 import type { BaseCandidate } from '../../exchange/merging/findBase';
 import { createMergeTask } from '../../exchange/merging/prepareMerge';
 import type { ImportReport } from '../../exchange/report';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import type { Rejection } from '../../model/commands/rejection';
 import { applyMerge } from '../../model/merge/applyMerge';
 import type { EditorStore } from '../editor/editorStore';

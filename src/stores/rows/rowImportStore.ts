@@ -6,7 +6,7 @@ import { planRows, type RowPlan } from '../../exchange/spreadsheets/plan/planRow
 import { createRowOptions, type RowOptions } from '../../exchange/spreadsheets/plan/rowOptions';
 import { readSheets } from '../../exchange/spreadsheets/read/readSheets';
 import type { Sheet } from '../../exchange/spreadsheets/sheet';
-import { runTaskInSlices } from '../../layout/layoutTask';
+import { runTaskInSlices } from '../../tasks/pausableTask';
 import { logError } from '../../logging/log';
 import { createEmptyModel } from '../../model/defaults';
 import { MAX_CANVAS_NAME_LENGTH } from '../../model/limits';

@@ -13,7 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
 import { OtherLanguages } from '../text/OtherLanguages';
-import { findNamesake, getSuggestions } from '../../../model/editing/propertyEditing';
+import { findPropertyWithSameName, getSuggestions } from '../../../model/editing/propertyEditing';
 
 interface PropertyDialogProps extends PropertyRequest {
   resolve(answer: PropertyAnswer): void;
@@ -38,9 +38,9 @@ function Suggestions({ texts, onSelect }: { texts: string[]; onSelect(text: stri
   );
 }
 
-function getNameError(name: string, namesake: Property | undefined): string | undefined {
+function getNameError(name: string, existingProperty: Property | undefined): string | undefined {
   if (name.trim() === '') return 'Enter a name for the property.';
-  return namesake && `There is already a property called “${namesake.name}”.`;
+  return existingProperty && `There is already a property called “${existingProperty.name}”.`;
 }
 
 function PropertyForm(props: PropertyDialogProps) {
@@ -50,9 +50,9 @@ function PropertyForm(props: PropertyDialogProps) {
   const [name, setName] = useState(property?.name ?? '');
   const [value, setValue] = useState(property?.value ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const namesake = findNamesake(ownProperties, { name, previous: property });
-  const replaced = property ? undefined : namesake;
-  const nameError = getNameError(name, property && namesake);
+  const existingProperty = findPropertyWithSameName(ownProperties, { name, previous: property });
+  const replaced = property ? undefined : existingProperty;
+  const nameError = getNameError(name, property && existingProperty);
   const addLabel = replaced ? 'Replace' : ownerCount ? 'Set' : 'Add';
   const knownNames = knownProperties.map((known) => known.name);
   const knownValues = knownProperties.flatMap((known) => (known.name === name ? known.value : []));

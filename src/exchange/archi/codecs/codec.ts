@@ -1,20 +1,20 @@
 import type { ArchiExtras } from '../../../model/records';
 
 /** A tag's attributes and text children by name, and its features by FEATURE_PREFIX and name. */
-export type Settings = Record<string, string | undefined>;
+export type ArchiSettings = Record<string, string | undefined>;
 
 export const FEATURE_PREFIX = '#';
 
 /** Converts between a tag's settings and a record's fields. `encode` omits Archi's defaults. */
 export interface Codec<Fields> {
-  decode(settings: Settings): Fields;
-  encode(fields: Fields): Settings;
+  decode(settings: ArchiSettings): Fields;
+  encode(fields: Fields): ArchiSettings;
 }
 
 /** The settings that encoding `fields`, which were decoded from them, would not reproduce. */
 export function findUnreproducedSettings<Fields>(
   codec: Codec<Fields>,
-  settings: Settings,
+  settings: ArchiSettings,
   fields: Fields,
 ): ArchiExtras['settings'] {
   const encoded = codec.encode(fields);
@@ -37,7 +37,7 @@ export function encodeSettings<Fields>(
   codec: Codec<Fields>,
   fields: Fields,
   extras: ArchiExtras | undefined,
-): Settings {
+): ArchiSettings {
   const encoded = codec.encode(fields);
   if (!extras?.settings) return encoded;
 

@@ -5,8 +5,8 @@ import {
   type LineStyle,
   type Style,
 } from '../../../model/appearance/style';
-import { decodeIndex, encodeIndex, omitUndefined, type Codec, type Settings } from './codec';
-import type { ViewItemFields } from './nodeCodec';
+import { decodeIndex, encodeIndex, omitUndefined, type Codec, type ArchiSettings } from './codec';
+import type { CodedViewItemFields } from './nodeCodec';
 import { createColor, decodeHex, decodeSharedStyle, encodeSharedStyle } from './styleValues';
 
 /** Archi's numbers for each value. Of several bits that are set, the first listed applies. */
@@ -49,7 +49,7 @@ function formatNonZero(code: number): string | undefined {
   return code === 0 ? undefined : String(code);
 }
 
-function decodeStyle(settings: Settings): Style {
+function decodeStyle(settings: ArchiSettings): Style {
   const anchorText = settings['#textRelativePosition'];
   return {
     ...decodeSharedStyle(settings),
@@ -62,7 +62,7 @@ function decodeStyle(settings: Settings): Style {
   };
 }
 
-function encodeFields({ description, style = {} }: ViewItemFields): Settings {
+function encodeFields({ description, style = {} }: CodedViewItemFields): ArchiSettings {
   return {
     ...encodeSharedStyle(style),
     lineColor: style.lineColor?.hex,
@@ -73,19 +73,19 @@ function encodeFields({ description, style = {} }: ViewItemFields): Settings {
   };
 }
 
-function createFields(label: string, settings: Settings, style: Style): ViewItemFields {
+function createFields(label: string, settings: ArchiSettings, style: Style): CodedViewItemFields {
   const fields = { label, description: settings.documentation ?? '' };
   const definedStyle = omitUndefined(style);
   return Object.keys(definedStyle).length > 0 ? { ...fields, style: definedStyle } : fields;
 }
 
 /** The connection of a relationship, which Archi labels with the relationship's name. */
-export const RELATIONSHIP_CONNECTION_CODEC: Codec<ViewItemFields> = {
+export const RELATIONSHIP_CONNECTION_CODEC: Codec<CodedViewItemFields> = {
   decode: (settings) => createFields('', settings, decodeStyle(settings)),
   encode: encodeFields,
 };
 
-export const LINE_CODEC: Codec<ViewItemFields> = {
+export const LINE_CODEC: Codec<CodedViewItemFields> = {
   decode(settings) {
     const bits = Number(settings.type);
     // Old files have the label in `text`.

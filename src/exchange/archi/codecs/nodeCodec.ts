@@ -8,8 +8,8 @@ import {
 import type { ViewNode } from '../../../model/records';
 import type { ElementType } from '../../../notation/elementTypes';
 import type { VersionRules } from '../archiVersion';
-import { ELEMENT_NODE, GROUP_NODE, type NodeType } from '../nodeTypes';
-import { decodeIndex, encodeIndex, omitUndefined, type Codec, type Settings } from './codec';
+import { ELEMENT_NODE, GROUP_NODE, type ArchiNodeType } from '../nodeTypes';
+import { decodeIndex, encodeIndex, omitUndefined, type Codec, type ArchiSettings } from './codec';
 import {
   createColor,
   decodeHex,
@@ -21,7 +21,7 @@ import {
   encodeSharedStyle,
 } from './styleValues';
 
-export type ViewItemFields = Pick<ViewNode, 'label' | 'description' | 'style'>;
+export type CodedViewItemFields = Pick<ViewNode, 'label' | 'description' | 'style'>;
 
 /** Holds the description of a shape that has none in Archi, which keeps any feature. */
 const DESCRIPTION_FEATURE = '#lintel.description';
@@ -48,7 +48,7 @@ const TYPES_WITH_SWAPPED_FIGURES = new Set<ElementType | undefined>([
   'Value',
 ]);
 
-function decodeOutline(settings: Settings, type: NodeType, rules: VersionRules): Style {
+function decodeOutline(settings: ArchiSettings, type: ArchiNodeType, rules: VersionRules): Style {
   const hex = decodeHex(type.hasBorderColor ? settings.borderColor : settings.lineColor);
   const alpha = rules.isLineOpacityShared ? settings.alpha : settings['#lineAlpha'];
   const lineColor = createColor(hex, decodeOpacity(alpha));
@@ -59,9 +59,9 @@ function decodeOutline(settings: Settings, type: NodeType, rules: VersionRules):
   return { lineColor, lineStyle, isLineColorDerived: isDerived && !hex ? undefined : isDerived };
 }
 
-function encodeOutline({ lineColor, lineStyle, isLineColorDerived }: Style, type: NodeType) {
+function encodeOutline({ lineColor, lineStyle, isLineColorDerived }: Style, type: ArchiNodeType) {
   const isBorderless = type.hasBorderColor && lineStyle === 'none';
-  const settings: Settings = {
+  const settings: ArchiSettings = {
     '#lineAlpha': encodeOpacity(lineColor?.opacity),
     '#lineStyle': isBorderless ? undefined : encodeIndex(LINE_STYLES, lineStyle),
   };
@@ -75,7 +75,7 @@ function encodeOutline({ lineColor, lineStyle, isLineColorDerived }: Style, type
   return settings;
 }
 
-function decodeDecoration(settings: Settings, type: NodeType): Style {
+function decodeDecoration(settings: ArchiSettings, type: ArchiNodeType): Style {
   const imageId = settings.imagePath || undefined;
   const imageSource = decodeIndex(IMAGE_SOURCES, settings['#imageSource']);
   const legendText = settings['#legend'];
@@ -92,7 +92,7 @@ function decodeDecoration(settings: Settings, type: NodeType): Style {
   };
 }
 
-function encodeDecoration(style: Style, type: NodeType): Settings {
+function encodeDecoration(style: Style, type: ArchiNodeType): ArchiSettings {
   const imageSource = style.imageSource ?? (style.imageId ? 'custom' : undefined);
   return {
     '#gradient': encodeIndex(SIDES, style.gradientSide),
@@ -107,7 +107,7 @@ function encodeDecoration(style: Style, type: NodeType): Settings {
 }
 
 /** True when Archi moves a centred name to the left, in a file of a version with `isGroupCenterLeft`. */
-export function isGroupShape(type: NodeType, elementType: ElementType | undefined): boolean {
+export function isGroupShape(type: ArchiNodeType, elementType: ElementType | undefined): boolean {
   return type === GROUP_NODE || elementType === 'Grouping';
 }
 
@@ -116,10 +116,10 @@ export function isGroupShape(type: NodeType, elementType: ElementType | undefine
  * alignment and position, and the style that `encode` receives must have Lintel's defaults applied.
  */
 export function createNodeCodec(
-  type: NodeType,
+  type: ArchiNodeType,
   elementType: ElementType | undefined,
   rules: VersionRules,
-): Codec<ViewItemFields> {
+): Codec<CodedViewItemFields> {
   const isSwapped = rules.areFiguresSwapped && TYPES_WITH_SWAPPED_FIGURES.has(elementType);
   const figures = isSwapped ? SWAPPED_FIGURES : type.figures;
   const isCenterLeft = rules.isGroupCenterLeft && isGroupShape(type, elementType);
@@ -148,7 +148,7 @@ export function createNodeCodec(
       };
     },
     encode({ label, description, style = {} }) {
-      const settings: Settings = {
+      const settings: ArchiSettings = {
         ...encodeSharedStyle(style),
         ...encodeOutline(style, type),
         ...encodeDecoration(style, type),

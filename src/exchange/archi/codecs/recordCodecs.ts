@@ -1,20 +1,20 @@
 import type { Element, Folder, Relationship, Specialization } from '../../../model/records';
 import { isJunctionType, type ElementType } from '../../../notation/elementTypes';
 import type { RelationshipType } from '../../../notation/relationshipTypes';
-import { decodeIndex, encodeIndex, type Codec, type Settings } from './codec';
+import { decodeIndex, encodeIndex, type Codec, type ArchiSettings } from './codec';
 
 export type Texts = Pick<Folder, 'name' | 'description'>;
 type RelationshipFields = Texts &
   Pick<Relationship, 'type' | 'accessType' | 'influenceModifier' | 'isDirected'>;
 
 /** By Archi's number, whose default is 0. */
-export const ACCESS_TYPES = ['write', 'read', 'access', 'readWrite'] as const;
+export const ACCESS_TYPES_BY_CODE = ['write', 'read', 'access', 'readWrite'] as const;
 
-export function decodeTexts({ name = '', documentation = '' }: Settings): Texts {
+export function decodeTexts({ name = '', documentation = '' }: ArchiSettings): Texts {
   return { name, description: documentation };
 }
 
-export function encodeTexts({ name, description }: Texts): Settings {
+export function encodeTexts({ name, description }: Texts): ArchiSettings {
   return { name: name || undefined, documentation: description || undefined };
 }
 
@@ -49,7 +49,7 @@ export function createRelationshipCodec(type: RelationshipType): Codec<Relations
     decode(settings) {
       const fields: RelationshipFields = { ...decodeTexts(settings), type };
       if (type === 'access')
-        fields.accessType = decodeIndex(ACCESS_TYPES, settings.accessType) ?? 'write';
+        fields.accessType = decodeIndex(ACCESS_TYPES_BY_CODE, settings.accessType) ?? 'write';
       if (type === 'influence' && settings.strength) fields.influenceModifier = settings.strength;
       if (type === 'association' && settings.directed === 'true') fields.isDirected = true;
       return fields;
@@ -57,7 +57,11 @@ export function createRelationshipCodec(type: RelationshipType): Codec<Relations
     encode(fields) {
       const settings = encodeTexts(fields);
       if (type === 'access')
-        settings.accessType = encodeIndex(ACCESS_TYPES, fields.accessType ?? 'access', 'write');
+        settings.accessType = encodeIndex(
+          ACCESS_TYPES_BY_CODE,
+          fields.accessType ?? 'access',
+          'write',
+        );
       if (type === 'influence') settings.strength = fields.influenceModifier || undefined;
       if (type === 'association' && fields.isDirected) settings.directed = 'true';
       return settings;

@@ -1,6 +1,6 @@
 import type { Color, Font, LegendOptions, Style } from '../../../model/appearance/style';
 import { DEFAULT_LEGEND } from '../../../model/appearance/styleDefaults';
-import { decodeIndex, encodeIndex, omitUndefined, type Settings } from './codec';
+import { decodeIndex, encodeIndex, omitUndefined, type ArchiSettings } from './codec';
 
 const HEX_COLOR = /^#[\da-f]{6}$/i;
 const MAX_ALPHA = 255;
@@ -67,7 +67,7 @@ function encodeFont({ name, size, styles }: Font): string | undefined {
 }
 
 /** The settings that nodes and connections share. */
-export function decodeSharedStyle(settings: Settings): Style {
+export function decodeSharedStyle(settings: ArchiSettings): Style {
   const lineWidth = decodeNumber(settings.lineWidth, 1, MAX_LINE_WIDTH);
   return {
     font: decodeFont(settings.font, settings.fontColor),
@@ -77,7 +77,7 @@ export function decodeSharedStyle(settings: Settings): Style {
   };
 }
 
-export function encodeSharedStyle(style: Style): Settings {
+export function encodeSharedStyle(style: Style): ArchiSettings {
   const lineWidth = Math.round(style.lineWidth ?? 1);
   return {
     font: style.font && encodeFont(style.font),

@@ -1,18 +1,21 @@
 import type { ElementType } from '../../../notation/elementTypes';
 import type { VersionRules } from '../archiVersion';
-import type { NodeType } from '../nodeTypes';
-import { omitUndefined, type Codec, type Settings } from './codec';
+import type { ArchiNodeType } from '../nodeTypes';
+import { omitUndefined, type Codec, type ArchiSettings } from './codec';
 import { LINE_CODEC, RELATIONSHIP_CONNECTION_CODEC } from './connectionCodec';
-import { createNodeCodec, type ViewItemFields } from './nodeCodec';
+import { createNodeCodec, type CodedViewItemFields } from './nodeCodec';
 
 /** The codecs of one file. Their results are shared between items, and must not be mutated. */
 export interface ViewItemCodecs {
-  getNodeCodec(type: NodeType, elementType: ElementType | undefined): Codec<ViewItemFields>;
-  line: Codec<ViewItemFields>;
-  relationshipConnection: Codec<ViewItemFields>;
+  getNodeCodec(
+    type: ArchiNodeType,
+    elementType: ElementType | undefined,
+  ): Codec<CodedViewItemFields>;
+  line: Codec<CodedViewItemFields>;
+  relationshipConnection: Codec<CodedViewItemFields>;
 }
 
-function memoize<Input, Output>(convert: (input: Input) => Output): (input: Input) => Output {
+function memoizeByJson<Input, Output>(convert: (input: Input) => Output): (input: Input) => Output {
   const outputs = new Map<string, Output>();
   return (input) => {
     const key = JSON.stringify(input);
@@ -23,15 +26,17 @@ function memoize<Input, Output>(convert: (input: Input) => Output): (input: Inpu
 }
 
 /** A model's thousands of shapes have few distinct looks, so each is converted once. */
-function memoizeCodec({ decode, encode }: Codec<ViewItemFields>): Codec<ViewItemFields> {
+function memoizeCodec({ decode, encode }: Codec<CodedViewItemFields>): Codec<CodedViewItemFields> {
   return {
-    decode: memoize(decode),
-    encode: memoize((fields: ViewItemFields): Settings => omitUndefined(encode(fields))),
+    decode: memoizeByJson(decode),
+    encode: memoizeByJson((fields: CodedViewItemFields): ArchiSettings =>
+      omitUndefined(encode(fields)),
+    ),
   };
 }
 
 export function createViewItemCodecs(rules: VersionRules): ViewItemCodecs {
-  const nodeCodecs = new Map<NodeType | ElementType, Codec<ViewItemFields>>();
+  const nodeCodecs = new Map<ArchiNodeType | ElementType, Codec<CodedViewItemFields>>();
   return {
     getNodeCodec(type, elementType) {
       let codec = nodeCodecs.get(elementType ?? type);

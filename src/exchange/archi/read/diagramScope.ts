@@ -2,8 +2,8 @@ import type { View, ViewNode } from '../../../model/records';
 import { describeNamed } from '../../describeNode';
 import type { XmlNode } from '../../xml/xmlNode';
 import { LINKED_VIEW_FEATURE } from '../vocabulary';
-import type { ArchiConcepts } from './readConcepts';
-import { readId, type ArchiReadContext, type TagContent } from './readTag';
+import type { ArchiConcepts } from './readArchiConcepts';
+import { readArchiId, type ArchiReadContext, type TagContent } from './readTag';
 
 /** What the readers of one view's nodes and connections share. */
 export interface DiagramScope extends ArchiReadContext, ArchiConcepts {
@@ -26,7 +26,7 @@ export function queueConnections(owner: XmlNode, content: TagContent, scope: Dia
 }
 
 export function readItemId(tag: XmlNode, describeOwner: () => string, scope: DiagramScope): string {
-  const id = readId(tag, describeOwner, scope);
+  const id = readArchiId(tag, describeOwner, scope);
   const fileId = tag.attributes.id;
   if (fileId && !scope.itemIdsByFileId.has(fileId)) scope.itemIdsByFileId.set(fileId, id);
   return id;

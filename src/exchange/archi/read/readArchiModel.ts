@@ -1,4 +1,4 @@
-import { runSubtask, visitInTask, type LayoutTask } from '../../../layout/layoutTask';
+import { runSubtask, visitInTask, type PausableTask } from '../../../tasks/pausableTask';
 import { createFolderLookup } from '../../../model/folders/folderTree';
 import { getMemberSection, type FolderMember } from '../../../model/folders/folderSections';
 import { DEFAULT_GRID_SIZE } from '../../../model/defaults';
@@ -12,11 +12,11 @@ import { getVersionRules } from '../archiVersion';
 import { omitUndefined } from '../codecs/codec';
 import { MODEL_CODEC } from '../codecs/recordCodecs';
 import { createViewItemCodecs } from '../codecs/viewItemCodecs';
-import { readConcepts, readProfiles } from './readConcepts';
+import { readArchiConcepts, readProfiles } from './readArchiConcepts';
 import { readFolders, type MemberTag } from './readFolders';
-import { decodeContent, readId, splitTag } from './readTag';
+import { decodeContent, readArchiId, splitTag } from './readTag';
 import type { ArchiReadContext, TagStructure } from './readTag';
-import { isViewTag, readViews } from './readViews';
+import { isViewTag, readArchiViews } from './readArchiViews';
 
 const MODEL_STRUCTURE: TagStructure = {
   references: ['xmlns', 'xmlns:xsi', 'xmlns:archimate', 'xmlns:canvas'],
@@ -44,7 +44,7 @@ function moveMisplacedMembers(model: Model, { log, rules }: ArchiReadContext): v
 }
 
 /** Builds the records from Archi's own format. The model may have no view and no name yet. */
-export function* readArchiModel(root: XmlNode, log: NoticeLog): LayoutTask<Model> {
+export function* readArchiModel(root: XmlNode, log: NoticeLog): PausableTask<Model> {
   // Generated files put Archi's tags under the root of an exchange file.
   const { id, identifier, name, version } = root.attributes;
   if (!id && identifier) root.attributes = { id: identifier, name, version };
@@ -67,11 +67,11 @@ export function* readArchiModel(root: XmlNode, log: NoticeLog): LayoutTask<Model
   );
   yield* runSubtask(sortMembers, 0, 0.05);
   const concepts = yield* runSubtask(
-    readConcepts(conceptTags, specializations, context),
+    readArchiConcepts(conceptTags, specializations, context),
     0.05,
     0.3,
   );
-  const viewTables = yield* runSubtask(readViews(viewTags, concepts, context), 0.3, 1);
+  const viewTables = yield* runSubtask(readArchiViews(viewTags, concepts, context), 0.3, 1);
   yield 1;
 
   const describeModel = () => 'the model';
@@ -80,7 +80,7 @@ export function* readArchiModel(root: XmlNode, log: NoticeLog): LayoutTask<Model
   const canvas: Canvas = omitUndefined({
     id: createId(),
     originalFormat: 'archi',
-    exchangeId: readId(root, describeModel, context),
+    exchangeId: readArchiId(root, describeModel, context),
     ...texts,
     snapToGrid: true,
     gridSize: DEFAULT_GRID_SIZE,

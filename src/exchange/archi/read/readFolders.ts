@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../../layout/layoutTask';
+import type { PausableTask } from '../../../tasks/pausableTask';
 import { FOLDER_SECTIONS, SECTION_NAMES } from '../../../model/folders/folderSections';
 import type { Folder, FolderSection } from '../../../model/records';
 import { describeNamed } from '../../describeNode';
@@ -6,7 +6,7 @@ import type { XmlNode } from '../../xml/xmlNode';
 import { omitUndefined } from '../codecs/codec';
 import { FOLDER_CODEC } from '../codecs/recordCodecs';
 import { FOLDER_TYPES, getTypeName } from '../vocabulary';
-import { decodeContent, readId, splitTag } from './readTag';
+import { decodeContent, readArchiId, splitTag } from './readTag';
 import type { ArchiReadContext, TagContent, TagStructure } from './readTag';
 
 const FOLDER_STRUCTURE: TagStructure = { references: [], childNames: ['folder', 'element'] };
@@ -34,12 +34,12 @@ export function* readFolders(root: TagContent, context: ArchiReadContext) {
     return section;
   }
 
-  function* readFolder(tag: XmlNode, parentId: string | undefined): LayoutTask {
+  function* readFolder(tag: XmlNode, parentId: string | undefined): PausableTask {
     yield 0;
     const content = splitTag(tag, FOLDER_STRUCTURE);
     const describeFolder = () => describeNamed('folder', content.settings.name);
     const section = parentId ? undefined : claimSection(content);
-    const id = readId(tag, describeFolder, context);
+    const id = readArchiId(tag, describeFolder, context);
     const fields = decodeContent(content, FOLDER_CODEC, describeFolder, context.log);
     folders.set(
       id,
@@ -48,7 +48,10 @@ export function* readFolders(root: TagContent, context: ArchiReadContext) {
     yield* readChildren(content, id);
   }
 
-  function* readChildren({ childrenByName }: TagContent, folderId: string | undefined): LayoutTask {
+  function* readChildren(
+    { childrenByName }: TagContent,
+    folderId: string | undefined,
+  ): PausableTask {
     for (const tag of childrenByName.get('folder') ?? []) yield* readFolder(tag, folderId);
     for (const tag of childrenByName.get('element') ?? []) {
       // Some versions of Archi 2 stored a subfolder as an element.

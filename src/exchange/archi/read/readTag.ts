@@ -10,7 +10,7 @@ import {
   findUnreproducedSettings,
   omitUndefined,
   type Codec,
-  type Settings,
+  type ArchiSettings,
 } from '../codecs/codec';
 import type { ViewItemCodecs } from '../codecs/viewItemCodecs';
 import { isNil, isTypeAttribute, TEXT_TAG_NAMES } from '../vocabulary';
@@ -30,7 +30,7 @@ export interface TagStructure {
 }
 
 export interface TagContent {
-  settings: Settings;
+  settings: ArchiSettings;
   properties: Property[];
   /** The children that TagStructure lists. */
   childrenByName: Map<string, XmlNode[]>;
@@ -168,7 +168,7 @@ export function decodeContent<Fields extends object>(
 }
 
 /** The id of `tag`, or a new one when that is missing or already in use. */
-export function readId(
+export function readArchiId(
   tag: XmlNode,
   describeOwner: () => string,
   { ids, log }: ArchiReadContext,

@@ -2,15 +2,15 @@ import type { Style } from '../../../model/appearance/style';
 import { getStyleDefaults } from '../../../model/appearance/styleDefaults';
 import type { Model, ViewConnection, ViewNode } from '../../../model/records';
 import { getLocalName } from '../../xml/xmlNode';
-import { encodeSettings, type Settings } from '../codecs/codec';
-import { findNodeType, inferNodeType, REFERENCE_NODE, type NodeType } from '../nodeTypes';
+import { encodeSettings, type ArchiSettings } from '../codecs/codec';
+import { findNodeType, inferNodeType, REFERENCE_NODE, type ArchiNodeType } from '../nodeTypes';
 import { LINKED_VIEW_FEATURE } from '../vocabulary';
 import type { ArchiWriteContext } from './writeTag';
 
 const RELATIONSHIP_CONNECTION_TYPE_NAME = 'archimate:Connection';
 
 /** The type that the node was read with, unless an edit gave it what that type cannot hold. */
-export function getNodeType(node: ViewNode): NodeType {
+export function getNodeType(node: ViewNode): ArchiNodeType {
   const original = findNodeType(getLocalName(node.archi?.typeName ?? ''));
   const figure = node.style?.figure ?? 'symbol';
   const isOriginalFitting =
@@ -43,7 +43,11 @@ function applyCustomLabel(style: Style | undefined, label: string, name: string 
   return isCustom && !style?.labelExpression ? { ...style, labelExpression: label } : style;
 }
 
-function addLink(settings: Settings, viewId: string | undefined, { formatId }: ArchiWriteContext) {
+function addLink(
+  settings: ArchiSettings,
+  viewId: string | undefined,
+  { formatId }: ArchiWriteContext,
+) {
   return viewId ? { ...settings, [LINKED_VIEW_FEATURE]: formatId(viewId) } : settings;
 }
 

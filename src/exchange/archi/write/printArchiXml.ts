@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../../layout/layoutTask';
+import type { PausableTask } from '../../../tasks/pausableTask';
 import { createEscaper, NAMED_REFERENCES } from '../../xml/escapeXml';
 import { printDocument } from '../../xml/printDocument';
 import type { XmlNode } from '../../xml/xmlNode';
@@ -36,6 +36,6 @@ function printNodes(nodes: readonly XmlNode[], depth: number): string {
  * Escapes exactly what Archi does, so that version control shows only the edits. XMLBuilder cannot:
  * it escapes apostrophes, and indents a text that ends in an unescaped `>`.
  */
-export function printArchiXml(root: XmlNode): LayoutTask<string> {
+export function printArchiXml(root: XmlNode): PausableTask<string> {
   return printDocument(root, printNodes);
 }

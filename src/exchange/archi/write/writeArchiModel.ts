@@ -1,4 +1,4 @@
-import { runSubtask, type LayoutTask } from '../../../layout/layoutTask';
+import { runSubtask, type PausableTask } from '../../../tasks/pausableTask';
 import { getSpecialization } from '../../../model/folders/specializations';
 import { indexViewItems } from '../../../model/queries/references';
 import type { Element, Model, Relationship, Specialization, View } from '../../../model/records';
@@ -95,7 +95,7 @@ function* writeFolder(
   { folder, subfolders, members }: FolderBranch,
   context: ArchiWriteContext,
   progress: Progress,
-): LayoutTask<XmlNode> {
+): PausableTask<XmlNode> {
   const settings = encodeSettings(FOLDER_CODEC, folder, folder.archi);
   const subfolderTags: XmlNode[] = [];
   for (const branch of subfolders)
@@ -145,7 +145,7 @@ function usesCanvasTypes({ views, nodes, connections }: Model): boolean {
 }
 
 /** The tree of Archi's `model.xml`. It meets the rules of Archi's model checker. */
-export function* writeArchiModel(model: Model): LayoutTask<XmlNode> {
+export function* writeArchiModel(model: Model): PausableTask<XmlNode> {
   const { canvas, elements, relationships, views } = model;
   yield* runSubtask(indexViewItems(model), 0, 0);
   const version = chooseVersion(model);

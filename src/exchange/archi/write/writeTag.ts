@@ -1,7 +1,7 @@
 import type { ArchiExtras, Model, Property } from '../../../model/records';
 import { convertFromOpaqueNode, createNode, createTextNode } from '../../xml/xmlNode';
 import type { XmlAttributes, XmlNode } from '../../xml/xmlNode';
-import { FEATURE_PREFIX, type Settings } from '../codecs/codec';
+import { FEATURE_PREFIX, type ArchiSettings } from '../codecs/codec';
 import type { ViewItemCodecs } from '../codecs/viewItemCodecs';
 import { isNil, TEXT_TAG_NAMES } from '../vocabulary';
 
@@ -17,7 +17,7 @@ export interface ArchiWriteContext {
 export interface TagParts {
   /** Written in this order. An undefined one takes its value from `settings`. */
   attributes: XmlAttributes;
-  settings: Settings;
+  settings: ArchiSettings;
   record: { properties?: readonly Property[]; archi?: ArchiExtras };
   /** Before the features. */
   leadingChildren?: XmlNode[];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { applyOrThrow, buildModel, buildModelOfSize } from '../../../../test/support/modelBuilder';
-import { runTask } from '../../../layout/layoutTask';
+import { runTask } from '../../../tasks/pausableTask';
 import { findElementsByName } from '../../../model/identity';
 import { assignRole } from '../columns';
 import { readDelimitedText } from '../read/readDelimitedText';

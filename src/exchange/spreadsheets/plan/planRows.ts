@@ -1,4 +1,4 @@
-import type { LayoutTask } from '../../../layout/layoutTask';
+import type { PausableTask } from '../../../tasks/pausableTask';
 import type { Command } from '../../../model/commands/command';
 import type { Tier } from '../../../model/limits';
 import { appendToGroup } from '../../../model/queries/references';
@@ -49,7 +49,7 @@ function getRowTitle(rowDraft: RowDraft, row: ParsedRow, phase: Phase): string {
 }
 
 /** What the rows would do to `model`. A refused row changes nothing, and the others still apply. */
-export function* planRows(model: Model, options: RowOptions, tier: Tier): LayoutTask<RowPlan> {
+export function* planRows(model: Model, options: RowOptions, tier: Tier): PausableTask<RowPlan> {
   const parseRow = createRowParser(options);
   const rowsByPhase = new Map<Phase, ParsedRow[]>();
   const listedIds = new Set<string>();

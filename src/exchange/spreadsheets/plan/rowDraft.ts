@@ -34,7 +34,7 @@ export class RowDraft {
     for (const command of commands) {
       const rejection = applyCommand(this.draft, command);
       if (rejection) {
-        for (const id of addedIds) this.draft.elements.remove(id);
+        for (const id of addedIds) this.draft.elements.removeRecord(id);
         throw new RowFaultError({ code: 'rejected', rejection });
       }
       if (command.type === 'createElement') addedIds.push(command.id);

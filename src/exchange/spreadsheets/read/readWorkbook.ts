@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { Zip, type ZipInputFile } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
-import { runTaskInSlices, type LayoutTask } from '../../../layout/layoutTask';
+import { runTaskInSlices, type PausableTask } from '../../../tasks/pausableTask';
 import { logError } from '../../../logging/log';
 import {
   MAX_SHEET_COLUMN_COUNT,
@@ -89,7 +89,7 @@ function storeParts(parts: readonly Part[]): ArrayBuffer {
  * The workbook's XML parts as an uncompressed archive. read-excel-file would inflate them without a
  * limit, and a large one in a Web Worker, which Hermes lacks.
  */
-function* unpackWorkbook(bytes: Uint8Array): LayoutTask<ArrayBuffer> {
+function* unpackWorkbook(bytes: Uint8Array): PausableTask<ArrayBuffer> {
   const parts: Part[] = [];
   let cellCount = 0;
   for (const entry of listZipEntries(bytes).filter(({ path }) => XML_PATH.test(path))) {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { applyOrThrow, buildModel } from '../../../../test/support/modelBuilder';
-import { runTask } from '../../../layout/layoutTask';
+import { runTask } from '../../../tasks/pausableTask';
 import { createEmptyModel } from '../../../model/defaults';
 import { importModel } from '../../importModel';
 import { planRows } from '../plan/planRows';

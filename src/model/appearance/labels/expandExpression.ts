@@ -14,14 +14,14 @@ const ESCAPED_TEXTS = new Map([
 ]);
 
 /** `$view{property:Owner}` has the prefix `view`, the name `property` and the parameter `Owner`. */
-export interface Field {
+export interface ExpressionField {
   prefix: string;
   name: string;
   parameters: readonly string[];
 }
 
 /** Undefined for an unknown field, which stays in the label as it was written. */
-export type FieldReader = (field: Field) => string | undefined;
+export type FieldReader = (field: ExpressionField) => string | undefined;
 
 interface OpenField {
   startToken: string;
@@ -40,7 +40,7 @@ function wrapLine(line: string, maxLength: number): string {
 }
 
 /** The fields that compute with their parameters and read no record. */
-function applyFunction({ prefix, name, parameters }: Field): string | undefined {
+function applyFunction({ prefix, name, parameters }: ExpressionField): string | undefined {
   const [first = '', second, third = ''] = parameters;
   if (prefix !== '' || second === undefined) return undefined;
   if (name === 'if') return first.trim() === '' ? third : second;

@@ -2,7 +2,7 @@ import { isJunctionType } from '../../../notation/elementTypes';
 import { getConceptId, getElementDisplayName } from '../../queries/queries';
 import type { Model, Property, ViewConnection, ViewNode } from '../../records';
 import { isViewReference } from '../styleDefaults';
-import { expandExpression, type Field } from './expandExpression';
+import { expandExpression, type ExpressionField } from './expandExpression';
 import { findLabelSubject } from './labelSubjects';
 
 const ACCESS_LABELS = { access: 'Access', read: 'Read', write: 'Write', readWrite: 'Read/Write' };
@@ -18,7 +18,7 @@ function formatProperties(properties: readonly Property[], parameters: readonly 
     : getValues(properties, nameParts.join(':')).join(separator);
 }
 
-function readField(model: Model, item: ViewNode | ViewConnection, field: Field) {
+function readField(model: Model, item: ViewNode | ViewConnection, field: ExpressionField) {
   const subject = findLabelSubject(model, item, field.prefix);
   const properties = subject?.properties ?? [];
   const relationship = model.relationships.get(getConceptId(model, item.id));

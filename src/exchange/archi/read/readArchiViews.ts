@@ -4,11 +4,11 @@ import { omitUndefined } from '../codecs/codec';
 import { encodeViewpoint, VIEW_CODEC } from '../codecs/viewCodec';
 import { getTypeName } from '../vocabulary';
 import type { DiagramScope } from './diagramScope';
-import type { ArchiConcepts } from './readConcepts';
-import { readConnections } from './readConnections';
+import type { ArchiConcepts } from './readArchiConcepts';
+import { readArchiConnections } from './readArchiConnections';
 import type { MemberTag } from './readFolders';
-import { readNodes } from './readNodes';
-import { decodeContent, readId, splitTag } from './readTag';
+import { readArchiNodes } from './readArchiNodes';
+import { decodeContent, readArchiId, splitTag } from './readTag';
 import type { ArchiReadContext, TagStructure } from './readTag';
 
 const VIEW_STRUCTURE: TagStructure = { references: [], childNames: ['child'] };
@@ -24,7 +24,7 @@ export function isViewTag({ tag }: MemberTag): boolean {
   return VIEW_KINDS.has(getTypeName(tag).toLowerCase());
 }
 
-export function* readViews(
+export function* readArchiViews(
   members: readonly MemberTag[],
   concepts: ArchiConcepts,
   context: ArchiReadContext,
@@ -42,7 +42,7 @@ export function* readViews(
     if (context.rules.isLegacy) settings.viewpoint = encodeViewpoint(viewpoint);
     const describeView = () => describeNamed('view', settings.name);
     const view: View = omitUndefined({
-      id: readId(tag, describeView, context),
+      id: readArchiId(tag, describeView, context),
       kind: VIEW_KINDS.get(getTypeName(tag).toLowerCase()),
       ...decodeContent(content, VIEW_CODEC, describeView, context.log),
       viewpoint,
@@ -65,10 +65,11 @@ export function* readViews(
       itemIdsByFileId: new Map(),
       connectionTags: [],
     };
-    readNodes(content, { x: 0, y: 0 }, scope);
+    readArchiNodes(content, { x: 0, y: 0 }, scope);
     for (const node of scope.viewNodes.values()) nodes.set(node.id, node);
     yield (index + 0.5) / diagrams.length;
-    for (const connection of readConnections(scope)) connections.set(connection.id, connection);
+    for (const connection of readArchiConnections(scope))
+      connections.set(connection.id, connection);
   }
   return { views, nodes, connections };
 }

@@ -1,5 +1,5 @@
 /** A computation that can pause. It yields its progress, from 0 to 1. */
-export type LayoutTask<Result = void> = Generator<number, Result, void>;
+export type PausableTask<Result = void> = Generator<number, Result, void>;
 
 export interface TaskControls {
   signal?: AbortSignal;
@@ -12,10 +12,10 @@ const ITEMS_PER_STEP = 200;
 
 /** Runs `task` as the part from `start` to `end` of a longer task. */
 export function* runSubtask<Result>(
-  task: LayoutTask<Result>,
+  task: PausableTask<Result>,
   start: number,
   end: number,
-): LayoutTask<Result> {
+): PausableTask<Result> {
   let step = task.next();
   while (!step.done) {
     yield start + step.value * (end - start);
@@ -28,7 +28,7 @@ export function* runSubtask<Result>(
 export function* visitInTask<Item>(
   items: readonly Item[],
   visit: (item: Item) => void,
-): LayoutTask {
+): PausableTask {
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
     yield start / items.length;
     for (const item of items.slice(start, start + ITEMS_PER_STEP)) visit(item);
@@ -39,13 +39,13 @@ export function* visitInTask<Item>(
 export function* mapInTask<Item, Result>(
   items: readonly Item[],
   convert: (item: Item) => Result,
-): LayoutTask<Result[]> {
+): PausableTask<Result[]> {
   const results: Result[] = [];
   yield* visitInTask(items, (item) => results.push(convert(item)));
   return results;
 }
 
-export function runTask<Result>(task: LayoutTask<Result>): Result {
+export function runTask<Result>(task: PausableTask<Result>): Result {
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value;
@@ -56,13 +56,13 @@ export function yieldToEventLoop(): Promise<void> {
 }
 
 /** Yields to the event loop between time slices. Resolves with undefined once `signal` aborts. */
-export function runTaskInSlices<Result>(task: LayoutTask<Result>): Promise<Result>;
+export function runTaskInSlices<Result>(task: PausableTask<Result>): Promise<Result>;
 export function runTaskInSlices<Result>(
-  task: LayoutTask<Result>,
+  task: PausableTask<Result>,
   controls: TaskControls,
 ): Promise<Result | undefined>;
 export async function runTaskInSlices<Result>(
-  task: LayoutTask<Result>,
+  task: PausableTask<Result>,
   { signal, onProgress }: TaskControls = {},
 ): Promise<Result | undefined> {
   while (!signal?.aborted) {

@@ -5,7 +5,7 @@ import { MAX_COORDINATE } from '../../limits';
 import type { XmlNode } from '../../xml/xmlNode';
 import { omitUndefined } from '../codecs/codec';
 import { ELEMENT_NODE, findNodeType, GROUP_NODE, inferNodeType, NOTE_NODE } from '../nodeTypes';
-import type { NodeType } from '../nodeTypes';
+import type { ArchiNodeType } from '../nodeTypes';
 import { getTypeName } from '../vocabulary';
 import { describeItem, queueConnections, readItemId, readLinkedViewId } from './diagramScope';
 import type { DiagramScope } from './diagramScope';
@@ -27,7 +27,11 @@ export function readCoordinate(text: string | undefined, onInvalid: () => void):
 }
 
 /** Undefined for the shape of a missing element that contains nothing. */
-function findType(tag: XmlNode, content: TagContent, scope: DiagramScope): NodeType | undefined {
+function findType(
+  tag: XmlNode,
+  content: TagContent,
+  scope: DiagramScope,
+): ArchiNodeType | undefined {
   const { archimateElement, name } = tag.attributes;
   if (archimateElement && scope.elements.has(archimateElement)) return ELEMENT_NODE;
 
@@ -45,7 +49,7 @@ function findType(tag: XmlNode, content: TagContent, scope: DiagramScope): NodeT
   return type ?? NOTE_NODE;
 }
 
-function getImplicitSize(type: NodeType, elementType: ElementType | undefined): Size {
+function getImplicitSize(type: ArchiNodeType, elementType: ElementType | undefined): Size {
   if (elementType && isJunctionType(elementType)) return JUNCTION_SIZE;
   return elementType === 'Grouping' ? GROUP_NODE.size : type.size;
 }
@@ -94,7 +98,7 @@ function readNode(tag: XmlNode, parent: Point & { id?: string }, scope: DiagramS
   scope.viewNodes.set(node.id, node);
   if (inferNodeType(node) !== type) node.archi = { ...node.archi, typeName: type.name };
 
-  const children = readNodes(content, node, scope);
+  const children = readArchiNodes(content, node, scope);
   if (width > 0 && height > 0) return [node];
   if (scope.rules.isSizeFromContent) {
     enlargeAroundChildren(node, children);
@@ -109,7 +113,7 @@ function readNode(tag: XmlNode, parent: Point & { id?: string }, scope: DiagramS
 }
 
 /** Adds the shapes in `content` and their descendants to `scope`, in their stacking order. */
-export function readNodes(
+export function readArchiNodes(
   content: TagContent,
   parent: Point & { id?: string },
   scope: DiagramScope,

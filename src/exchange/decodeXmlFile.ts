@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 
-import { runSubtask, type LayoutTask } from '../layout/layoutTask';
+import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import { logError } from '../logging/log';
 import { ARCHI_NAMESPACE } from './archi/vocabulary';
 import { RefusalError } from './refusal';
@@ -28,7 +28,7 @@ function createDecoder(bytes: Uint8Array) {
   }
 }
 
-function* decodeBytes(bytes: Uint8Array): LayoutTask<string> {
+function* decodeBytes(bytes: Uint8Array): PausableTask<string> {
   const decoder = createDecoder(bytes);
   const parts: string[] = [];
   for (let start = 0; start < bytes.length; start += STEP_LENGTH) {
@@ -40,7 +40,7 @@ function* decodeBytes(bytes: Uint8Array): LayoutTask<string> {
 }
 
 /** Each part ends before a `<`, where no word and no character reference continues. */
-function* removeControls(text: string, log: NoticeLog): LayoutTask<string> {
+function* removeControls(text: string, log: NoticeLog): PausableTask<string> {
   const parts: string[] = [];
   let hasControls = false;
   for (let start = 0; start < text.length;) {
@@ -76,11 +76,11 @@ function refuseForeignRoot(rootName: string, content: string): never {
 }
 
 /** Decodes a file and refuses, before any parsing, what is not XML with that root. */
-export function* screenFile(
+export function* decodeXmlFile(
   bytes: Uint8Array,
   log: NoticeLog,
   expectedRootName?: string,
-): LayoutTask<XmlDocument> {
+): PausableTask<XmlDocument> {
   const text = yield* runSubtask(decodeBytes(bytes), 0, 0.5);
   const content = text.trimStart();
   if (!content) throw new RefusalError({ code: 'empty' });

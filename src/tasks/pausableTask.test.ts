@@ -1,7 +1,7 @@
-import { runSubtask, runTaskInSlices, type LayoutTask } from './layoutTask';
+import { runSubtask, runTaskInSlices, type PausableTask } from './pausableTask';
 
 /** Each step takes longer than a time slice. */
-function* runSlowSteps(): LayoutTask<string> {
+function* runSlowSteps(): PausableTask<string> {
   for (const fraction of [0.25, 0.5]) {
     jest.setSystemTime(Date.now() + 100);
     yield fraction;

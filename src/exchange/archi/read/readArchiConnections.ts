@@ -16,7 +16,7 @@ import { omitUndefined } from '../codecs/codec';
 import { CANVAS_CONNECTION_TYPE_NAME, getTypeName } from '../vocabulary';
 import { describeItem, queueConnections, readItemId, readLinkedViewId } from './diagramScope';
 import type { DiagramScope } from './diagramScope';
-import { readCoordinate } from './readNodes';
+import { readCoordinate } from './readArchiNodes';
 import { decodeContent, splitTag, type TagStructure } from './readTag';
 
 const CONNECTION_STRUCTURE: TagStructure = {
@@ -87,7 +87,7 @@ function readCandidates(scope: DiagramScope): Map<ViewConnection, Candidate> {
 }
 
 /** Must run after the view's nodes are read. */
-export function readConnections(scope: DiagramScope): ViewConnection[] {
+export function readArchiConnections(scope: DiagramScope): ViewConnection[] {
   const candidates = readCandidates(scope);
   for (const [connection, { sourceFileId, targetFileId }] of candidates) {
     connection.sourceId = scope.itemIdsByFileId.get(sourceFileId);

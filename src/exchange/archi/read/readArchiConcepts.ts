@@ -1,4 +1,4 @@
-import { mapInTask, runSubtask, visitInTask, type LayoutTask } from '../../../layout/layoutTask';
+import { mapInTask, runSubtask, visitInTask, type PausableTask } from '../../../tasks/pausableTask';
 import { isSpecializationOf } from '../../../model/folders/specializations';
 import type { IdMap } from '../../../model/ids';
 import type { Element, Relationship, Specialization } from '../../../model/records';
@@ -17,7 +17,7 @@ import {
 } from '../codecs/recordCodecs';
 import { getTypeName } from '../vocabulary';
 import type { MemberTag } from './readFolders';
-import { decodeContent, readId, splitTag } from './readTag';
+import { decodeContent, readArchiId, splitTag } from './readTag';
 import type { ArchiReadContext, TagStructure } from './readTag';
 
 const PROFILE_STRUCTURE: TagStructure = { references: ['conceptType'], childNames: [] };
@@ -44,7 +44,7 @@ export function readProfiles(tags: readonly XmlNode[], context: ArchiReadContext
       context.log.addNotice('keptContent', describeProfile());
       return convertToOpaqueNode(tag);
     }
-    const id = readId(tag, describeProfile, context);
+    const id = readArchiId(tag, describeProfile, context);
     const content = splitTag(tag, PROFILE_STRUCTURE);
     const fields = decodeContent(content, SPECIALIZATION_CODEC, describeProfile, context.log);
     specializations.set(id, omitUndefined({ id, conceptType, ...fields }));
@@ -53,11 +53,11 @@ export function readProfiles(tags: readonly XmlNode[], context: ArchiReadContext
   return { specializations, unknownProfiles };
 }
 
-export function* readConcepts(
+export function* readArchiConcepts(
   members: readonly MemberTag[],
   specializations: Map<string, Specialization>,
   context: ArchiReadContext,
-): LayoutTask<ArchiConcepts> {
+): PausableTask<ArchiConcepts> {
   const { log } = context;
 
   /** Archi allows one specialization, of the concept's own type. */
@@ -77,7 +77,7 @@ export function* readConcepts(
     if (type === 'OrJunction') content.settings.type = 'or';
     const describeElement = () => describeNamed('element', content.settings.name);
     return omitUndefined({
-      id: readId(tag, describeElement, context),
+      id: readArchiId(tag, describeElement, context),
       ...decodeContent(content, createElementCodec(type), describeElement, log),
       properties: content.properties,
       folderId,
@@ -94,7 +94,7 @@ export function* readConcepts(
       return [];
     }
     const relationship = omitUndefined({
-      id: readId(tag, describeOwner, context),
+      id: readArchiId(tag, describeOwner, context),
       ...decodeContent(content, createRelationshipCodec(type), describeOwner, log),
       sourceId,
       targetId,
