@@ -27,7 +27,7 @@ function openView(model) {
     },
     execute(command) {
       editor.getState().execute([command]);
-      tracker.synchronize(editor.getState(), true);
+      tracker.updateScene(editor.getState(), true);
     },
     getCompleteShapes() {
       const { model: currentModel, activeViewId } = editor.getState();

@@ -14,7 +14,7 @@ import type { Scene } from './scene/scene';
 export interface SceneTracker {
   getScene(): Scene;
   /** `rearranged` means that a shape was moved or removed. */
-  synchronize(editor: EditorState, isMotionReduced: boolean): 'switched' | 'rearranged' | 'stable';
+  updateScene(editor: EditorState, isMotionReduced: boolean): 'switched' | 'rearranged' | 'stable';
   /** Undefined when no effect is running. */
   advanceEffects(elapsedMs: number): EffectFrame | undefined;
   /** A touch is tested against the final geometry, so the shapes must show it. */
@@ -38,7 +38,7 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
   return {
     getScene: () => scene,
 
-    synchronize({ model, activeViewId, lastChange }, isMotionReduced) {
+    updateScene({ model, activeViewId, lastChange }, isMotionReduced) {
       const diff = getDiffSince(appliedChange);
       const { source } = lastChange;
       appliedChange = lastChange;

@@ -26,7 +26,7 @@ function disposeOldestPicture(): void {
  * read the UI thread's copy. That thread runs its jobs in order, so the copy is replaced before this
  * job runs. A picture that is still on screen is kept alive by Skia's own reference.
  */
-function retirePicture(picture: SkPicture): void {
+function schedulePictureDisposal(picture: SkPicture): void {
   retiredPictures.push(picture);
   scheduleOnUI(() => {
     'worklet';
@@ -47,7 +47,7 @@ export function useFramePicture(
     let shownPicture = EMPTY_PICTURE;
     function showPicture(picture: SkPicture) {
       sharedPicture.set(picture);
-      if (shownPicture !== EMPTY_PICTURE) retirePicture(shownPicture);
+      if (shownPicture !== EMPTY_PICTURE) schedulePictureDisposal(shownPicture);
       shownPicture = picture;
     }
     const stop = controller.start((frame) => {

@@ -15,7 +15,7 @@ jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
 
 const PAN_END = { x: 820, y: 600 };
 /** The pan itself ends at 80. How much a decay adds depends on the frame rate. */
-const MIN_COASTED_X = 150;
+const MIN_X_AFTER_MOMENTUM = 150;
 
 async function renderCanvas() {
   const editor = createEditorStore(buildCanvasModel(), { tier: 'pro', isReadOnly: false });
@@ -98,7 +98,7 @@ describe('momentum', () => {
     jest.advanceTimersByTime(2000);
 
     expect(canvas.getStoredViewport()).toEqual({ x: 0, y: 0, zoom: 1 });
-    expect(canvas.getShownViewport().x).toBeGreaterThan(MIN_COASTED_X);
+    expect(canvas.getShownViewport().x).toBeGreaterThan(MIN_X_AFTER_MOMENTUM);
   });
 
   it('stores the viewport at which it ends', async () => {
@@ -108,7 +108,7 @@ describe('momentum', () => {
     canvas.sendTouch('Up', PAN_END);
     await jest.advanceTimersByTimeAsync(2000);
 
-    expect(canvas.getStoredViewport()?.x).toBeGreaterThan(MIN_COASTED_X);
+    expect(canvas.getStoredViewport()?.x).toBeGreaterThan(MIN_X_AFTER_MOMENTUM);
     expect(canvas.getStoredViewport()).toEqual(canvas.getShownViewport());
   });
 

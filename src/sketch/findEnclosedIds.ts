@@ -8,7 +8,7 @@ import {
   type Point,
 } from '../geometry/bounds';
 import { getSegments, intersectsSegment } from '../geometry/polyline';
-import type { Stroke } from './ink';
+import type { InkStroke } from './ink';
 import { getCore, type SketchNode, type SketchView } from './sketchView';
 
 /** Three sides of a square make 0.75 turns around its centre. */
@@ -17,7 +17,7 @@ const MIN_TURN_COUNT = 0.82;
 const MIN_COVERED_FRACTION = 0.7;
 
 /** How many turns `stroke` makes around `center`, in either direction. */
-function countTurns(stroke: Stroke, center: Point): number {
+function countTurns(stroke: InkStroke, center: Point): number {
   const getAngle = ({ x, y }: Point) => Math.atan2(y - center.y, x - center.x);
   const totalAngle = getSegments(stroke).reduce((sum, [start, end]) => {
     const step = getAngle(end) - getAngle(start);
@@ -28,7 +28,7 @@ function countTurns(stroke: Stroke, center: Point): number {
 
 function isEnclosed(
   { bounds }: SketchNode,
-  strokes: readonly Stroke[],
+  strokes: readonly InkStroke[],
   inkBounds: Bounds,
 ): boolean {
   if (containsBounds(bounds, inkBounds) || !containsPoint(inkBounds, getCenter(bounds)))
@@ -43,7 +43,7 @@ function isEnclosed(
 
 /** The outermost nodes that `strokes` go around. */
 export function findEnclosedIds(
-  strokes: readonly Stroke[],
+  strokes: readonly InkStroke[],
   inkBounds: Bounds,
   view: SketchView,
 ): string[] {

@@ -2,19 +2,19 @@ import type { Point } from '../geometry/bounds';
 import { getDistance, getSegments, interpolatePoint } from '../geometry/polyline';
 
 /** The positions of one pointer from touch-down to lift. */
-export type Stroke = readonly Point[];
+export type InkStroke = readonly Point[];
 
 /** The middle of a short piece of ink, and the piece's direction in radians. */
 export interface InkSample extends Point {
   angle: number;
 }
 
-export function getStrokeLength(stroke: Stroke): number {
+export function getStrokeLength(stroke: InkStroke): number {
   return getSegments(stroke).reduce((sum, segment) => sum + getDistance(...segment), 0);
 }
 
 /** Points `spacing` apart along `stroke`, so that drawing speed and event rate have no effect. */
-function resampleStroke(stroke: Stroke, spacing: number): Point[] {
+function resampleStroke(stroke: InkStroke, spacing: number): Point[] {
   const points = stroke.slice(0, 1);
   let offset = spacing;
   for (const segment of getSegments(stroke)) {
@@ -27,7 +27,7 @@ function resampleStroke(stroke: Stroke, spacing: number): Point[] {
 }
 
 /** Cuts `strokes` into about `sampleCount` pieces of equal length. */
-export function sampleInk(strokes: readonly Stroke[], sampleCount: number): InkSample[] {
+export function sampleInk(strokes: readonly InkStroke[], sampleCount: number): InkSample[] {
   const spacing = strokes.reduce((sum, stroke) => sum + getStrokeLength(stroke), 0) / sampleCount;
   if (spacing === 0) return [];
   return strokes

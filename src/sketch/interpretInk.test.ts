@@ -6,7 +6,7 @@ import {
   traceScribble,
 } from '../../dev/sketchStrokes';
 import { interpretInk } from './interpretInk';
-import type { Stroke } from './ink';
+import type { InkStroke } from './ink';
 
 const createNode = (id: string, x: number, y: number) => ({
   id,
@@ -34,7 +34,7 @@ const VIEW = {
 const A_CENTER = { x: 170, y: 130 };
 const AROUND_A_AND_B = { x: 20, y: 20, width: 700, height: 220 };
 
-const interpretStroke = (stroke: Stroke) => interpretInk([stroke], VIEW);
+const interpretStroke = (stroke: InkStroke) => interpretInk([stroke], VIEW);
 
 describe('a box', () => {
   it('creates an element of the default size at its center', () => {

@@ -11,19 +11,19 @@ import {
 import { getDefaultSize } from '../model/defaults';
 import { findEnclosedIds } from './findEnclosedIds';
 import { findScribbledIds } from './findScribbledIds';
-import type { Stroke } from './ink';
+import type { InkStroke } from './ink';
 import { recognizeInk } from './recognizeInk';
 import { findNodeNear, type SketchView } from './sketchView';
 
 // Distances are in screen points.
-const START_REACH = 8;
+const START_HIT_RADIUS = 8;
 /** A stroke often stops short of its target. */
-const END_REACH = 16;
+const END_HIT_RADIUS = 16;
 /** A stroke that ends nearer to its source slipped off it. */
 const MIN_SOURCE_DISTANCE = 24;
 /** A box keeps its drawn size from this multiple of the usual size, on screen and on the canvas. */
 const MIN_CUSTOM_SIZE_FACTOR = 2;
-const USUAL_SIZE = getDefaultSize('BusinessActor');
+const DEFAULT_NODE_SIZE = getDefaultSize('BusinessActor');
 
 /** What ink asks for, in canvas coordinates. */
 export type SketchIntent =
@@ -37,7 +37,9 @@ function interpretBox(bounds: Bounds, { nodes, zoom }: SketchView): SketchIntent
   if (nodes.some((node) => !node.isContainer && containsPoint(node.bounds, center)))
     return undefined;
   const { width, height } = bounds;
-  const factor = Math.min(width / USUAL_SIZE.width, height / USUAL_SIZE.height) * Math.min(zoom, 1);
+  const factor =
+    Math.min(width / DEFAULT_NODE_SIZE.width, height / DEFAULT_NODE_SIZE.height) *
+    Math.min(zoom, 1);
   const size = factor >= MIN_CUSTOM_SIZE_FACTOR ? { width, height } : undefined;
   return { kind: 'create', center, size };
 }
@@ -46,20 +48,23 @@ function interpretBox(bounds: Bounds, { nodes, zoom }: SketchView): SketchIntent
 function getCenterBeyond(start: Point, end: Point): Point {
   const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
   const scale =
-    Math.min(USUAL_SIZE.width / Math.abs(deltaX), USUAL_SIZE.height / Math.abs(deltaY)) / 2;
+    Math.min(
+      DEFAULT_NODE_SIZE.width / Math.abs(deltaX),
+      DEFAULT_NODE_SIZE.height / Math.abs(deltaY),
+    ) / 2;
   return { x: end.x + deltaX * scale, y: end.y + deltaY * scale };
 }
 
 function interpretOpenStroke(
-  stroke: Stroke,
+  stroke: InkStroke,
   isLine: boolean,
   view: SketchView,
 ): SketchIntent | undefined {
   const [start, end] = [stroke[0], stroke.at(-1)];
-  const source = start && findNodeNear(view, start, START_REACH);
+  const source = start && findNodeNear(view, start, START_HIT_RADIUS);
   if (!source || !end || containsPoint(source.bounds, end)) return undefined;
   const targets = view.nodes.filter(({ bounds }) => !containsBounds(bounds, source.bounds));
-  const target = findNodeNear({ ...view, nodes: targets }, end, END_REACH);
+  const target = findNodeNear({ ...view, nodes: targets }, end, END_HIT_RADIUS);
   if (target) return { kind: 'connect', sourceId: source.id, targetId: target.id };
   const sourceArea = expandBounds(source.bounds, MIN_SOURCE_DISTANCE / view.zoom);
   if (!isLine || containsPoint(sourceArea, end)) return undefined;
@@ -68,7 +73,7 @@ function interpretOpenStroke(
 
 /** What `strokes`, in canvas coordinates, mean on `view`. Only a box can have several strokes. */
 export function interpretInk(
-  strokes: readonly Stroke[],
+  strokes: readonly InkStroke[],
   view: SketchView,
 ): SketchIntent | undefined {
   const [stroke] = strokes;

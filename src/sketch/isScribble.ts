@@ -1,5 +1,11 @@
 import { getUnionBounds, type Point } from '../geometry/bounds';
-import { findDominantDirection, getStrokeLength, rotatePoint, sampleInk, type Stroke } from './ink';
+import {
+  findDominantDirection,
+  getStrokeLength,
+  rotatePoint,
+  sampleInk,
+  type InkStroke,
+} from './ink';
 
 const SAMPLE_COUNT = 240;
 /** The letters W and M have four passes. */
@@ -33,7 +39,7 @@ function countPasses(points: readonly Point[], minDistance: number): number {
 }
 
 /** Whether `stroke` goes back and forth, or round and round, as when striking something out. */
-export function isScribble(stroke: Stroke): boolean {
+export function isScribble(stroke: InkStroke): boolean {
   const samples = sampleInk([stroke], SAMPLE_COUNT);
   const { angle, concentration } = findDominantDirection(samples, 2);
   const alignedPoints = samples.map((sample) => rotatePoint(sample, -angle));

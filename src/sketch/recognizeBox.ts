@@ -1,6 +1,12 @@
 import { getUnionBounds, type Bounds, type Point } from '../geometry/bounds';
 import { getDistanceToPolyline } from '../geometry/polyline';
-import { findDominantDirection, rotatePoint, sampleInk, type InkSample, type Stroke } from './ink';
+import {
+  findDominantDirection,
+  rotatePoint,
+  sampleInk,
+  type InkSample,
+  type InkStroke,
+} from './ink';
 
 const SAMPLE_COUNT = 80;
 const DEGREE = Math.PI / 180;
@@ -26,7 +32,7 @@ interface Side {
 }
 
 /** The directions of the horizontal and the vertical ink. A quick rectangle is a parallelogram. */
-function findSideDirections(strokes: readonly Stroke[]) {
+function findSideDirections(strokes: readonly InkStroke[]) {
   const samples = sampleInk(strokes, SAMPLE_COUNT);
   const isHorizontal = ({ angle }: InkSample) => Math.abs(Math.tan(angle)) < 1;
   const verticalSamples = samples.filter((sample) => !isHorizontal(sample));
@@ -37,7 +43,7 @@ function findSideDirections(strokes: readonly Stroke[]) {
 }
 
 /** Maps `strokes` onto the unit square. Undefined when they are too tilted or too flat for a box. */
-function normalizeStrokes(strokes: readonly Stroke[]): Stroke[] | undefined {
+function normalizeStrokes(strokes: readonly InkStroke[]): InkStroke[] | undefined {
   const { horizontal, vertical } = findSideDirections(strokes);
   if (Math.abs(horizontal) > MAX_TILT || Math.abs(vertical) < Math.PI / 2 - MAX_TILT)
     return undefined;
@@ -101,7 +107,7 @@ function hasFourSides(samples: readonly InkSample[]): boolean {
 }
 
 /** The bounds of the rectangle that `strokes` draw together, in any order and direction. */
-export function recognizeBox(strokes: readonly Stroke[]): Bounds | undefined {
+export function recognizeBox(strokes: readonly InkStroke[]): Bounds | undefined {
   const unitStrokes = normalizeStrokes(strokes);
   if (!unitStrokes) return undefined;
   const samples = sampleInk(unitStrokes, SAMPLE_COUNT);

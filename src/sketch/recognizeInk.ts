@@ -1,6 +1,6 @@
 import { getUnionBounds, type Bounds, type Point } from '../geometry/bounds';
 import { getDistance } from '../geometry/polyline';
-import { getStrokeLength, type Stroke } from './ink';
+import { getStrokeLength, type InkStroke } from './ink';
 import { isScribble } from './isScribble';
 import { recognizeBox } from './recognizeBox';
 
@@ -15,7 +15,7 @@ export type InkShape =
   | { kind: 'scribble' }
   | { kind: 'none' };
 
-function recognizeOpenStroke(stroke: Stroke): InkShape {
+function recognizeOpenStroke(stroke: InkStroke): InkShape {
   if (isScribble(stroke)) return { kind: 'scribble' };
   const start = stroke[0];
   const end = stroke.at(-1);
@@ -25,7 +25,7 @@ function recognizeOpenStroke(stroke: Stroke): InkShape {
 }
 
 /** The shape of `strokes`, given in screen points. Only a box can have several strokes. */
-export function recognizeInk(strokes: readonly Stroke[]): InkShape {
+export function recognizeInk(strokes: readonly InkStroke[]): InkShape {
   const inkBounds = getUnionBounds(strokes.flat());
   if (!inkBounds || Math.max(inkBounds.width, inkBounds.height) < MIN_INK_SIZE)
     return { kind: 'none' };

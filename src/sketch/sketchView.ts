@@ -34,15 +34,15 @@ function getDistanceToBounds({ x, y, width, height }: Bounds, point: Point): num
 }
 
 /**
- * The node at `point`, or the nearest within `reach` screen points. A container counts only at its
+ * The node at `point`, or the nearest within `hitRadius` screen points. A container counts only at its
  * name and its border. A visual group is background, and counts only at its name.
  */
 export function findNodeNear(
   { nodes, zoom }: SketchView,
   point: Point,
-  reach: number,
+  hitRadius: number,
 ): SketchNode | undefined {
-  const margin = reach / zoom;
+  const margin = hitRadius / zoom;
   const getDistance = ({ bounds }: SketchNode) => getDistanceToBounds(bounds, point);
   const nearNodes = nodes.filter((node) => getDistance(node) <= margin);
   const [nearestLeaf] = nearNodes

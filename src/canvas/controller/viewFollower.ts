@@ -40,7 +40,7 @@ export function createViewFollower(parts: CanvasParts) {
 
   function followEditor(): void {
     const previousLegend = scenes.getScene().legend;
-    const outcome = scenes.synchronize(editor.getState(), state.delegate.isMotionReduced);
+    const outcome = scenes.updateScene(editor.getState(), state.delegate.isMotionReduced);
     // A drag's preview was computed from shapes that no longer exist.
     if (outcome !== 'stable') gestures.cancel();
     const sourceId = taps.getConnectingSourceId();

@@ -11,7 +11,7 @@ const OUTLINE_MARGIN = 4;
 
 /** Draws each ghost as a drag's preview does, but faint, and each node in a dashed outline. A mark replaces that look. */
 export function drawGhosts(painter: Painter, { ghosts = [], zoom, marks, scene }: Frame): void {
-  const faintPainter = dimPainter(painter, GHOST_STRENGTH);
+  const dimmedPainter = dimPainter(painter, GHOST_STRENGTH);
   const unit = 1 / zoom;
   const stroke = { color: painter.colors.accent, width: 1.5 * unit, dash: [5 * unit, 4 * unit] };
   for (const shape of ghosts) {
@@ -19,7 +19,7 @@ export function drawGhosts(painter: Painter, { ghosts = [], zoom, marks, scene }
       drawMarkedShape(painter, shape, scene.model, marks);
       continue;
     }
-    drawShape(faintPainter, shape);
+    drawShape(dimmedPainter, shape);
     if (shape.kind === 'node')
       painter.drawRectangle(expandBounds(shape.bounds, OUTLINE_MARGIN), 2 * OUTLINE_MARGIN, {
         stroke,

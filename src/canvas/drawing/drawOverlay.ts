@@ -34,7 +34,13 @@ function drawSelection(painter: Painter, shape: Shape, unit: number): void {
   drawRelationshipLine(painter, shape.route, shape.line, stroke);
 }
 
-function drawHalo(painter: Painter, shape: Shape, hex: string, opacity: number, unit: number) {
+function drawHighlightOutline(
+  painter: Painter,
+  shape: Shape,
+  hex: string,
+  opacity: number,
+  unit: number,
+) {
   if (shape.kind === 'connection') {
     const color = applyOpacity(hex, 0.3 * opacity);
     return painter.drawPolyline(shape.route, { color, width: 9 * unit });
@@ -45,7 +51,7 @@ function drawHalo(painter: Painter, shape: Shape, hex: string, opacity: number, 
   });
 }
 
-function drawKnob(painter: Painter, point: Point, radius: number, unit: number): void {
+function drawRoundHandle(painter: Painter, point: Point, radius: number, unit: number): void {
   const stroke = { color: painter.colors.selectionStroke, width: (radius / 3) * unit };
   painter.drawCircle(point, radius * unit, { fill: WHITE, stroke });
 }
@@ -54,7 +60,7 @@ function drawJoint(painter: Painter, point: Point, unit: number): void {
   painter.drawCircle(point, 22 * unit, {
     fill: applyOpacity(painter.colors.selectionStroke, 0.18),
   });
-  drawKnob(painter, point, 9.5, unit);
+  drawRoundHandle(painter, point, 9.5, unit);
 }
 
 function drawConnectHandle(painter: Painter, point: Point, unit: number): void {
@@ -84,9 +90,9 @@ function drawHandle(painter: Painter, { kind, point }: Handle, unit: number): vo
       return painter.drawCircle(point, 6 * unit, { fill });
     }
     case 'resize':
-      return drawKnob(painter, point, 6, unit);
+      return drawRoundHandle(painter, point, 6, unit);
     case 'end':
-      return drawKnob(painter, point, 4, unit);
+      return drawRoundHandle(painter, point, 4, unit);
   }
 }
 
@@ -122,9 +128,9 @@ export function drawOverlay(painter: Painter, frame: Frame, area: Bounds): void 
       .filter(({ bounds }) => isOverlapping(bounds, area));
 
   for (const shape of findVisibleShapes(highlight?.ids ?? []))
-    drawHalo(painter, shape, accent, highlight?.opacity ?? 0, unit);
+    drawHighlightOutline(painter, shape, accent, highlight?.opacity ?? 0, unit);
   for (const shape of findVisibleShapes([frame.targetId, frame.connectingSourceId]))
-    drawHalo(painter, shape, success, 1, unit);
+    drawHighlightOutline(painter, shape, success, 1, unit);
   for (const shape of findVisibleShapes(frame.selectedIds)) drawSelection(painter, shape, unit);
   for (const handle of frame.handles) drawHandle(painter, handle, unit);
   drawDragFeedback(painter, frame, unit);

@@ -124,7 +124,7 @@ export function createFrameRecorder(
       ...(frame.editedId === editedId ? [] : [editedId, frame.editedId]),
     ];
     const changedShapes = changedIds.flatMap((id) => frame.scene.shapes.get(id) ?? []);
-    tiles.invalidate([...frame.dirtyAreas, ...changedShapes.map(getExtent)]);
+    tiles.invalidateAreas([...frame.dirtyAreas, ...changedShapes.map(getExtent)]);
     recordedScene = frame.scene;
     recordedMarks = frame.marks;
     replacedIds = nextReplacedIds;

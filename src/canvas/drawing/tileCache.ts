@@ -35,7 +35,7 @@ interface TileRequest {
 export interface TileCache {
   /** Records the tiles that are not current while time remains. The pictures stay valid until the next call. */
   getPictures(request: TileRequest): { pictures: SkPicture[]; isComplete: boolean };
-  invalidate(areas: readonly Bounds[]): void;
+  invalidateAreas(areas: readonly Bounds[]): void;
   invalidateAll(): void;
   clear(): void;
 }
@@ -58,7 +58,7 @@ function getTileSize({ width, height }: Bounds): number {
 }
 
 /** Visible tiles first, the stale before the missing, and then from the centre outwards. */
-function sortByUrgency(tiles: readonly Tile[], visibleArea: Bounds): Tile[] {
+function sortByPriority(tiles: readonly Tile[], visibleArea: Bounds): Tile[] {
   const center = getCenter(visibleArea);
   return tiles
     .map((tile) => {
@@ -111,7 +111,7 @@ export function createTileCache(): TileCache {
     getPictures({ area, visibleArea, recordTile, isOutOfTime }) {
       const areaTiles = listTiles(area);
       const outdatedTiles = areaTiles.filter(({ state }) => state !== 'current');
-      for (const tile of sortByUrgency(outdatedTiles, visibleArea)) {
+      for (const tile of sortByPriority(outdatedTiles, visibleArea)) {
         tile.picture?.dispose();
         tile.picture = recordTile(tile.bounds);
         tile.state = 'current';
@@ -123,7 +123,7 @@ export function createTileCache(): TileCache {
       };
     },
 
-    invalidate(areas) {
+    invalidateAreas(areas) {
       if (areas.length > 0)
         markStale((bounds) => areas.some((area) => isOverlapping(area, bounds)));
     },

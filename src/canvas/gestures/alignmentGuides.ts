@@ -9,7 +9,7 @@ export const EXACT_TOLERANCE = 0.5;
 
 type Axis = keyof Point;
 
-export interface Alignment {
+export interface GuideAlignment {
   /** The extra movement that completes the alignment. */
   correction: Point;
   guides: Segment[];
@@ -48,7 +48,7 @@ export function findAlignment(
   bounds: Bounds,
   excludedIds: ReadonlySet<string>,
   tolerance: number,
-): Alignment {
+): GuideAlignment {
   const neighbors = scene
     .findUnsortedShapes(expandBounds(bounds, SEARCH_DISTANCE))
     .filter(({ kind, id }) => kind === 'node' && !excludedIds.has(id))

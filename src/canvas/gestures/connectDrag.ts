@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry/bounds';
 import { computeRoute } from '../../geometry/connectorRoute';
 import { findShapeAt } from '../scene/hitTesting';
-import { getLineage } from '../scene/nodeShape';
+import { listSelfAndAncestors } from '../scene/nodeShape';
 import type { Scene } from '../scene/scene';
 import type { NodeShape } from '../scene/shapes';
 import type { Drag, GestureContext } from './gestureContext';
@@ -21,7 +21,7 @@ export function startConnectDrag(
   source: NodeShape,
 ): Drag {
   const sourceNode = scene.model.nodes.get(source.id);
-  const ancestors = sourceNode ? getLineage(scene.model, sourceNode).slice(1) : [];
+  const ancestors = sourceNode ? listSelfAndAncestors(scene.model, sourceNode).slice(1) : [];
   let dropPoint: Point = source.bounds;
   let targetId: string | undefined;
 

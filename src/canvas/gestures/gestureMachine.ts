@@ -53,7 +53,7 @@ export function createGestureMachine(host: GestureMachineHost, taps: TapHandler)
   }
 
   function cancel(): void {
-    taps.forgetLastTap();
+    taps.clearLastTap();
     if (state.name !== 'idle') enterState({ name: 'idle' });
   }
 
@@ -74,7 +74,7 @@ export function createGestureMachine(host: GestureMachineHost, taps: TapHandler)
     if (state.name === 'dragging') return continueDrag(state.press, state.drag, point);
     if (state.name === 'idle' || getDistance(state.press.surfacePoint, point) <= TOUCH_SLOP) return;
     const { press } = state;
-    taps.forgetLastTap();
+    taps.clearLastTap();
     if (press.startDrag) continueDrag(press, press.startDrag(host.getContext()), point);
     else cancel();
   }

@@ -18,7 +18,7 @@ const CONNECT_HANDLE_DISTANCES = [36, 22];
 const HANDLE_HIT_RADIUS = MIN_TOUCH_SIZE / 2;
 const MIN_SEGMENT_LENGTH = 36;
 /** Inside the selected node, a handle reaches at most this fraction of the node's shorter side. */
-const INNER_REACH_FRACTION = 0.25;
+const INNER_HIT_RADIUS_FRACTION = 0.25;
 
 export interface Corner {
   isLeft: boolean;
@@ -43,9 +43,9 @@ export function getConnectHandlePoint(
 ): Point {
   const center = getCenter(bounds);
   const right = bounds.x + bounds.width;
-  const reach = HANDLE_HIT_RADIUS / zoom;
+  const hitRadius = HANDLE_HIT_RADIUS / zoom;
   const distances = CONNECT_HANDLE_DISTANCES.map((distance) => distance / zoom);
-  const getTarget = (point: Point) => expandBounds({ ...point, width: 0, height: 0 }, reach);
+  const getTarget = (point: Point) => expandBounds({ ...point, width: 0, height: 0 }, hitRadius);
   const candidates = [
     ...distances.map((distance) => ({ x: right + distance, y: center.y })),
     ...distances.map((distance) => ({ x: bounds.x - distance, y: center.y })),
@@ -53,7 +53,7 @@ export function getConnectHandlePoint(
   ].filter((point) => containsBounds(visibleBounds, getTarget(point)));
   return (
     findLeastCovering(scene, candidates, getTarget) ?? {
-      x: Math.min(right + reach, visibleBounds.x + visibleBounds.width - reach),
+      x: Math.min(right + hitRadius, visibleBounds.x + visibleBounds.width - hitRadius),
       y: center.y,
     }
   );
@@ -103,16 +103,18 @@ export function getHandles(context: GestureContext): Handle[] {
   return shape.isRouteFixed ? handles.filter(({ kind }) => kind === 'end') : handles;
 }
 
-function getReach({ shape }: Handle, point: Point, zoom: number): number {
-  const reach = HANDLE_HIT_RADIUS / zoom;
-  if (shape.kind !== 'node' || !containsPoint(shape.bounds, point)) return reach;
+function getHitRadius({ shape }: Handle, point: Point, zoom: number): number {
+  const hitRadius = HANDLE_HIT_RADIUS / zoom;
+  if (shape.kind !== 'node' || !containsPoint(shape.bounds, point)) return hitRadius;
   const { width, height } = shape.bounds;
-  return Math.min(reach, Math.min(width, height) * INNER_REACH_FRACTION);
+  return Math.min(hitRadius, Math.min(width, height) * INNER_HIT_RADIUS_FRACTION);
 }
 
 /** The nearest handle whose touch target contains `point`. */
 export function findHandleAt(context: GestureContext, point: Point): Handle | undefined {
   return getHandles(context)
-    .filter((handle) => getDistance(handle.point, point) <= getReach(handle, point, context.zoom))
+    .filter(
+      (handle) => getDistance(handle.point, point) <= getHitRadius(handle, point, context.zoom),
+    )
     .sort((first, second) => getDistance(first.point, point) - getDistance(second.point, point))[0];
 }

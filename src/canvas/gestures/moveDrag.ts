@@ -10,7 +10,7 @@ import type { Scene } from '../scene/scene';
 import { compareStacking, type Shape } from '../scene/shapes';
 import { EXACT_TOLERANCE, findAlignment } from './alignmentGuides';
 import type { Drag, GestureContext } from './gestureContext';
-import { findDropParentId, findParentChanges, type Move } from './nesting';
+import { findDropParentId, findParentChanges, type NodeMove } from './nesting';
 
 /** In surface points. With Snap on, the grid decides and guides only report. */
 const GUIDE_SNAP_DISTANCE = 5;
@@ -18,16 +18,16 @@ const GUIDE_SNAP_DISTANCE = 5;
 /** The shapes that move as one piece, and the connections that must be routed again each frame. */
 function partitionAffectedItems({ model, shapes }: Scene, movingIds: ReadonlySet<string>) {
   const isMoving = (id: string | undefined) => id !== undefined && movingIds.has(id);
-  const rigidShapes: Shape[] = [];
-  const stretchedConnections: ViewConnection[] = [];
+  const translatedShapes: Shape[] = [];
+  const reroutedConnections: ViewConnection[] = [];
   for (const id of addDependentConnections(model, movingIds)) {
     const connection = model.connections.get(id);
     const shape = shapes.get(id);
     if (connection && !(isMoving(connection.sourceId) && isMoving(connection.targetId)))
-      stretchedConnections.push(connection);
-    else if (shape) rigidShapes.push(shape);
+      reroutedConnections.push(connection);
+    else if (shape) translatedShapes.push(shape);
   }
-  return { rigidShapes: rigidShapes.sort(compareStacking), stretchedConnections };
+  return { translatedShapes: translatedShapes.sort(compareStacking), reroutedConnections };
 }
 
 function translateShape(shape: Shape, offset: Point): Shape {
@@ -36,19 +36,19 @@ function translateShape(shape: Shape, offset: Point): Shape {
   return { ...shape, bounds, route: shape.route.map((point) => translatePoint(point, offset)) };
 }
 
-function routeStretchedConnections(
+function rerouteConnections(
   scene: Scene,
   connections: readonly ViewConnection[],
-  rigidIds: ReadonlySet<string>,
+  translatedIds: ReadonlySet<string>,
   offset: Point,
 ): Shape[] {
   function getMovedShape(id: string): Shape | undefined {
     const shape = scene.shapes.get(id);
-    return shape && rigidIds.has(id) ? translateShape(shape, offset) : shape;
+    return shape && translatedIds.has(id) ? translateShape(shape, offset) : shape;
   }
   function getBoundsChange(id: string | undefined) {
     const before = scene.model.nodes.get(id);
-    if (!before || !rigidIds.has(before.id)) return undefined;
+    if (!before || !translatedIds.has(before.id)) return undefined;
     return { before, after: translateBounds(before, offset) };
   }
   const movedConnections = connections.map((connection) => ({
@@ -63,7 +63,7 @@ function routeStretchedConnections(
   return [...buildShapes(source, [], movedConnections).values()];
 }
 
-function commitMove({ scene, delegate }: GestureContext, move: Move): void {
+function commitMove({ scene, delegate }: GestureContext, move: NodeMove): void {
   const { roots, offset } = move;
   if (offset.x === 0 && offset.y === 0) return;
   const getIds = (nodes: readonly ViewNode[]) => nodes.map(({ id }) => id);
@@ -81,13 +81,13 @@ function commitMove({ scene, delegate }: GestureContext, move: Move): void {
   if (stepId && parentId !== undefined) delegate.onNest(getIds(nestedNodes), parentId);
 }
 
-/** Moves the selected nodes with their descendants. `grabbedNode` is the one that snaps and aligns. */
-export function startMoveDrag(context: GestureContext, grabbedNode: ViewNode, start: Point): Drag {
+/** Moves the selected nodes with their descendants. `pressedNode` is the one that snaps and aligns. */
+export function startMoveDrag(context: GestureContext, pressedNode: ViewNode, start: Point): Drag {
   const { scene, editor, delegate } = context;
   const { model } = scene;
-  const isSelected = editor.selectedIds.includes(grabbedNode.id);
+  const isSelected = editor.selectedIds.includes(pressedNode.id);
   const keptIds = isSelected || delegate.isAddingToSelection ? editor.selectedIds : [];
-  const selectedIds = isSelected ? keptIds : [...keptIds, grabbedNode.id];
+  const selectedIds = isSelected ? keptIds : [...keptIds, pressedNode.id];
   editor.setSelection(selectedIds);
 
   const selectedNodes = selectedIds.flatMap((id) => model.nodes.get(id) ?? []);
@@ -98,25 +98,25 @@ export function startMoveDrag(context: GestureContext, grabbedNode: ViewNode, st
   const roots = selectedNodes.filter(
     ({ parentId }) => parentId === undefined || !movingIds.has(parentId),
   );
-  const { rigidShapes, stretchedConnections } = partitionAffectedItems(scene, movingIds);
-  const rigidIds = new Set(rigidShapes.map(({ id }) => id));
-  const outline = scene.getBounds(movingIds) ?? grabbedNode;
+  const { translatedShapes, reroutedConnections } = partitionAffectedItems(scene, movingIds);
+  const translatedIds = new Set(translatedShapes.map(({ id }) => id));
+  const outline = scene.getBounds(movingIds) ?? pressedNode;
   const { snapToGrid } = model.canvas;
   const tolerance = snapToGrid ? EXACT_TOLERANCE : GUIDE_SNAP_DISTANCE / context.zoom;
-  let move: Move = { roots, movingIds, offset: { x: 0, y: 0 } };
+  let move: NodeMove = { roots, movingIds, offset: { x: 0, y: 0 } };
   let guideCount = 0;
 
   return {
     update(point) {
       const position = snapPoint(
-        { x: grabbedNode.x + point.x - start.x, y: grabbedNode.y + point.y - start.y },
+        { x: pressedNode.x + point.x - start.x, y: pressedNode.y + point.y - start.y },
         model.canvas,
       );
-      const bounds = { ...position, width: grabbedNode.width, height: grabbedNode.height };
+      const bounds = { ...position, width: pressedNode.width, height: pressedNode.height };
       const { correction, guides } = findAlignment(scene, bounds, movingIds, tolerance);
       const offset = {
-        x: position.x + Math.round(correction.x) - grabbedNode.x,
-        y: position.y + Math.round(correction.y) - grabbedNode.y,
+        x: position.x + Math.round(correction.x) - pressedNode.x,
+        y: position.y + Math.round(correction.y) - pressedNode.y,
       };
       const hasSnapped = snapToGrid
         ? !isSamePoint(offset, move.offset)
@@ -125,12 +125,12 @@ export function startMoveDrag(context: GestureContext, grabbedNode: ViewNode, st
       move = { ...move, offset };
       guideCount = guides.length;
 
-      const parentId = findDropParentId(scene, grabbedNode, move);
+      const parentId = findDropParentId(scene, pressedNode, move);
       return {
-        translated: { shapes: rigidShapes, offset },
-        shapes: routeStretchedConnections(scene, stretchedConnections, rigidIds, offset),
+        translated: { shapes: translatedShapes, offset },
+        shapes: rerouteConnections(scene, reroutedConnections, translatedIds, offset),
         outlines: [translateBounds(outline, offset)],
-        targetId: parentId === grabbedNode.parentId ? undefined : parentId,
+        targetId: parentId === pressedNode.parentId ? undefined : parentId,
         guides,
       };
     },

@@ -9,10 +9,10 @@ import {
 import type { ViewNode } from '../../model/records';
 import { appendToGroup } from '../../model/queries/references';
 import { findContainersAt } from '../scene/hitTesting';
-import { getLineage } from '../scene/nodeShape';
+import { listSelfAndAncestors } from '../scene/nodeShape';
 import type { Scene } from '../scene/scene';
 
-export interface Move {
+export interface NodeMove {
   /** The moving nodes whose parent does not move. */
   roots: readonly ViewNode[];
   /** The roots and their descendants. */
@@ -21,21 +21,24 @@ export interface Move {
 }
 
 /** One node can be dropped on any node that is no smaller. Several only nest where they fit. An ancestor keeps any node. */
-export function findDropParentId(scene: Scene, node: ViewNode, move: Move): string | undefined {
+export function findDropParentId(scene: Scene, node: ViewNode, move: NodeMove): string | undefined {
   const bounds = translateBounds(node, move.offset);
-  const canTakeNode = (container: Bounds) =>
+  const canContainNode = (container: Bounds) =>
     move.roots.length === 1
       ? getArea(container) >= getArea(bounds)
       : containsBounds(container, bounds) && !containsBounds(bounds, container);
-  const lineageIds = getLineage(scene.model, node).map(({ id }) => id);
+  const selfAndAncestorIds = listSelfAndAncestors(scene.model, node).map(({ id }) => id);
   return findContainersAt(scene, getCenter(bounds)).find(
     ({ id, bounds: container }) =>
-      !move.movingIds.has(id) && (lineageIds.includes(id) || canTakeNode(container)),
+      !move.movingIds.has(id) && (selfAndAncestorIds.includes(id) || canContainNode(container)),
   )?.id;
 }
 
 /** The roots that the drop gives another parent, by that parent's id. */
-export function findParentChanges(scene: Scene, move: Move): Map<string | undefined, ViewNode[]> {
+export function findParentChanges(
+  scene: Scene,
+  move: NodeMove,
+): Map<string | undefined, ViewNode[]> {
   const changes = new Map<string | undefined, ViewNode[]>();
   for (const node of move.roots) {
     const parentId = findDropParentId(scene, node, move);

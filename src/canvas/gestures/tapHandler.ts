@@ -16,7 +16,7 @@ export interface TapHandler {
   setConnectingSourceId(sourceId: string | undefined): void;
   isAwaitingSecondTap(): boolean;
   /** Makes the next tap a first tap. */
-  forgetLastTap(): void;
+  clearLastTap(): void;
 }
 
 function toggleId(ids: readonly string[], id: string): string[] {
@@ -32,18 +32,18 @@ export function createTapHandler(
   let frameId: number | undefined;
   let timerId: ReturnType<typeof setTimeout> | undefined;
 
-  function forgetLastTap(): void {
+  function clearLastTap(): void {
     if (frameId !== undefined) cancelAnimationFrame(frameId);
     clearTimeout(timerId);
     lastTap = undefined;
   }
 
-  function rememberTap(itemId: string, point: Point): void {
+  function recordTap(itemId: string, point: Point): void {
     lastTap = { itemId, point };
     // The timeout starts with the next frame, so rendering the new selection does not use it up.
     frameId = requestAnimationFrame(() => {
       timerId = setTimeout(() => {
-        forgetLastTap();
+        clearLastTap();
         onDoubleTapTimeout();
       }, DOUBLE_TAP_TIMEOUT_MS);
     });
@@ -60,7 +60,7 @@ export function createTapHandler(
     const { editor, delegate } = getContext();
     if (!delegate.isAddingToSelection) {
       editor.setSelection(itemId === undefined ? [] : [itemId]);
-      if (itemId !== undefined) rememberTap(itemId, point);
+      if (itemId !== undefined) recordTap(itemId, point);
     } else if (itemId !== undefined) {
       editor.setSelection(toggleId(editor.selectedIds, itemId));
     }
@@ -72,7 +72,7 @@ export function createTapHandler(
       const { scene, delegate } = getContext();
       const previousTap = lastTap;
       const sourceId = connectingSourceId;
-      forgetLastTap();
+      clearLastTap();
       if (sourceId !== undefined) {
         setConnectingSourceId(undefined);
         if (shape && canConnectItems(scene, sourceId, shape.id))
@@ -90,6 +90,6 @@ export function createTapHandler(
     getConnectingSourceId: () => connectingSourceId,
     setConnectingSourceId,
     isAwaitingSecondTap: () => lastTap !== undefined,
-    forgetLastTap,
+    clearLastTap,
   };
 }

@@ -8,7 +8,7 @@ const MIN_EMPTY_CONTAINER_SIZE: Size = { width: 240, height: 140 };
 /** In surface points. A stroke can end this far beyond the edge of the visible area. */
 const VISIBLE_AREA_MARGIN = 400;
 
-function hasRoomInside(shape: NodeShape): boolean {
+function isSketchContainer(shape: NodeShape): boolean {
   const { width, height } = shape.bounds;
   const isLarge =
     width >= MIN_EMPTY_CONTAINER_SIZE.width && height >= MIN_EMPTY_CONTAINER_SIZE.height;
@@ -27,7 +27,7 @@ export function getSketchView({ scene, zoom, visibleBounds }: GestureContext): S
       .map((shape) => ({
         id: shape.id,
         bounds: shape.bounds,
-        isContainer: hasRoomInside(shape),
+        isContainer: isSketchContainer(shape),
         isVisualGroup: shape.nodeType === 'group',
       })),
     connections: shapes.filter((shape) => shape.kind === 'connection'),

@@ -14,6 +14,6 @@ export function updateStrokes(
     );
     return [...earlierStrokes, state.stroke];
   }
-  const isCancelled = previous.mode === 'inking' && !events.some(({ type }) => type === 'inkEnd');
-  return isCancelled ? strokes.slice(0, -1) : strokes;
+  const isCanceled = previous.mode === 'inking' && !events.some(({ type }) => type === 'inkEnd');
+  return isCanceled ? strokes.slice(0, -1) : strokes;
 }

@@ -5,25 +5,25 @@ import type { Scene } from './scene';
 import { isContainerShape, isJunctionShape, type NodeShape, type Shape } from './shapes';
 
 /** How near a connection a touch must be, in surface points. */
-const CONNECTION_REACH = MIN_TOUCH_SIZE / 2;
-const CONNECTION_REACH_IN_CONTAINER = 12;
+const CONNECTION_HIT_RADIUS = MIN_TOUCH_SIZE / 2;
+const CONNECTION_HIT_RADIUS_IN_CONTAINER = 12;
 /** The width of a node's border zone, in canvas units, that belongs to the node even on a connection. */
 const NODE_BORDER_HIT_WIDTH = 12;
-const CONNECTION_REACH_ON_NODE = 3;
+const CONNECTION_HIT_RADIUS_ON_NODE = 3;
 
-function findShapesNear(scene: Scene, point: Point, reach: number): Shape[] {
-  return scene.findShapes(expandBounds({ ...point, width: 0, height: 0 }, reach)).reverse();
+function findShapesNear(scene: Scene, point: Point, hitRadius: number): Shape[] {
+  return scene.findShapes(expandBounds({ ...point, width: 0, height: 0 }, hitRadius)).reverse();
 }
 
 function isNodeShape(shape: Shape): shape is NodeShape {
   return shape.kind === 'node';
 }
 
-function findNearestConnection(shapes: readonly Shape[], point: Point, reach: number) {
+function findNearestConnection(shapes: readonly Shape[], point: Point, hitRadius: number) {
   return shapes
     .filter((shape) => shape.kind === 'connection')
     .map((shape) => ({ shape, distance: getDistanceToPolyline(point, shape.route) }))
-    .filter(({ distance }) => distance <= reach)
+    .filter(({ distance }) => distance <= hitRadius)
     .sort((first, second) => first.distance - second.distance)[0]?.shape;
 }
 
@@ -35,19 +35,19 @@ function isInEnlargedTarget({ bounds }: NodeShape, point: Point, zoom: number): 
 
 /** The item that a touch at `point` means. */
 export function findShapeAt(scene: Scene, point: Point, zoom: number): Shape | undefined {
-  const shapes = findShapesNear(scene, point, CONNECTION_REACH / zoom);
+  const shapes = findShapesNear(scene, point, CONNECTION_HIT_RADIUS / zoom);
   const nodes = shapes.filter(isNodeShape);
   const node = nodes.find(({ bounds }) => containsPoint(bounds, point));
   if (node && !isContainerShape(node)) {
-    const isOnRim = !containsPoint(expandBounds(node.bounds, -NODE_BORDER_HIT_WIDTH), point);
-    return isOnRim
+    const isOnBorder = !containsPoint(expandBounds(node.bounds, -NODE_BORDER_HIT_WIDTH), point);
+    return isOnBorder
       ? node
-      : (findNearestConnection(shapes, point, CONNECTION_REACH_ON_NODE) ?? node);
+      : (findNearestConnection(shapes, point, CONNECTION_HIT_RADIUS_ON_NODE) ?? node);
   }
-  const reach = node ? CONNECTION_REACH_IN_CONTAINER : CONNECTION_REACH;
+  const hitRadius = node ? CONNECTION_HIT_RADIUS_IN_CONTAINER : CONNECTION_HIT_RADIUS;
   return (
     nodes.find((shape) => isInEnlargedTarget(shape, point, zoom)) ??
-    findNearestConnection(shapes, point, reach / zoom) ??
+    findNearestConnection(shapes, point, hitRadius / zoom) ??
     node
   );
 }

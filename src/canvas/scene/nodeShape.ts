@@ -14,13 +14,13 @@ import type { NodeShape, ShapeImage, ShapeLegendEntry } from './shapes';
 const MAX_CANVAS_IMAGE_SIZE = 100;
 
 /** The node and its ancestors, from the node outwards. */
-export function getLineage(model: Model, node: ViewNode): ViewNode[] {
-  const lineage = [node];
-  for (const { parentId } of lineage) {
+export function listSelfAndAncestors(model: Model, node: ViewNode): ViewNode[] {
+  const nodes = [node];
+  for (const { parentId } of nodes) {
     const parent = parentId === undefined ? undefined : model.nodes.get(parentId);
-    if (parent) lineage.push(parent);
+    if (parent) nodes.push(parent);
   }
-  return lineage;
+  return nodes;
 }
 
 function getStyle(model: Model, node: ViewNode, heatMap: HeatMap | undefined): Style | undefined {
@@ -85,7 +85,7 @@ export function createNodeShape(
     stackingOrder:
       node.parentId === undefined
         ? [node.zIndex]
-        : getLineage(model, node)
+        : listSelfAndAncestors(model, node)
             .map(({ zIndex }) => zIndex)
             .reverse(),
   };

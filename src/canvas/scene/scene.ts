@@ -122,7 +122,7 @@ export class Scene implements ShapeSource {
     this.heatMap = heatMap;
     this.model = model;
 
-    const resizedIds = this.fontSizes.update(previousSource, this, ids);
+    const resizedIds = this.fontSizes.applyChanges(previousSource, this, ids);
     this.replaceItems(ids);
     for (const id of resizedIds) this.updateFontSize(id);
     const hasChanged = (id: string, index: number) =>

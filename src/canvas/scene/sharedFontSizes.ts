@@ -31,7 +31,7 @@ interface ViewSource {
 }
 
 /** The size that a name has where it fits, and the size at which it does. */
-interface FontNeed {
+interface FontRequirement {
   preferredSize: number;
   fittingSize: number;
 }
@@ -39,7 +39,7 @@ interface FontNeed {
 /** The shared size by preferred size. One that needs no shrinking is absent. */
 type SharedSizes = ReadonlyMap<number, number>;
 
-function sharesFontSize(shape: NodeShape): boolean {
+function usesSharedFontSize(shape: NodeShape): boolean {
   if (shape.nodeType === 'note' || !shape.label) return false;
   return !isContainerShape(shape) && !isIconShape(shape);
 }
@@ -58,9 +58,12 @@ function getPreferredSize({ style }: NodeShape): number {
   return getFontSize(style?.font, NODE_FONT_SIZE);
 }
 
-function findFontNeed({ model, heatMap }: ViewSource, node: ViewNode): FontNeed | undefined {
+function findFontRequirement(
+  { model, heatMap }: ViewSource,
+  node: ViewNode,
+): FontRequirement | undefined {
   const shape = createNodeShape(model, node, heatMap);
-  if (!sharesFontSize(shape)) return undefined;
+  if (!usesSharedFontSize(shape)) return undefined;
   const preferredSize = getPreferredSize(shape);
   if (isFitting(shape, preferredSize)) return { preferredSize, fittingSize: preferredSize };
   const smallerSizes = listFittingFontSizes(preferredSize).filter(
@@ -85,29 +88,35 @@ function selectSample(siblings: readonly ViewNode[]): readonly ViewNode[] {
 function describeMember(source: ViewSource, id: string) {
   const node = source.model.nodes.get(id);
   if (node?.viewId !== source.viewId) return undefined;
-  return { parentId: node.parentId, zIndex: node.zIndex, need: findFontNeed(source, node) };
+  return {
+    parentId: node.parentId,
+    zIndex: node.zIndex,
+    requirement: findFontRequirement(source, node),
+  };
 }
 
 /** Gives sibling elements with the same preferred font size one size, at which their names fit. */
 export class SharedFontSizes {
   private readonly sizesByParentId = new Map<string | undefined, SharedSizes>();
-  private readonly needsById = new Map<string, FontNeed | undefined>();
+  private readonly requirementsById = new Map<string, FontRequirement | undefined>();
 
   /** Undefined for a node that keeps its preferred size. */
   getSize(source: ViewSource, shape: NodeShape): number | undefined {
     const sizes =
       this.sizesByParentId.get(shape.parentId) ?? this.computeSizes(source, shape.parentId);
-    return sizes.size > 0 && sharesFontSize(shape) ? sizes.get(getPreferredSize(shape)) : undefined;
+    return sizes.size > 0 && usesSharedFontSize(shape)
+      ? sizes.get(getPreferredSize(shape))
+      : undefined;
   }
 
   /** Returns the ids of all nodes whose size the change of `changedIds` can have changed. */
-  update(previous: ViewSource, source: ViewSource, changedIds: readonly string[]): string[] {
+  applyChanges(previous: ViewSource, source: ViewSource, changedIds: readonly string[]): string[] {
     const parentIds = new Set<string | undefined>();
     for (const id of changedIds) {
       const before = describeMember(previous, id);
       const after = describeMember(source, id);
       if (isDeepEqual(before, after)) continue;
-      this.needsById.delete(id);
+      this.requirementsById.delete(id);
       if (before) parentIds.add(before.parentId);
       if (after) parentIds.add(after.parentId);
     }
@@ -121,9 +130,15 @@ export class SharedFontSizes {
   private computeSizes(source: ViewSource, parentId: string | undefined): SharedSizes {
     const fittingSizesByPreferredSize = new Map<number, number[]>();
     for (const node of selectSample(listSiblings(source, parentId))) {
-      if (!this.needsById.has(node.id)) this.needsById.set(node.id, findFontNeed(source, node));
-      const need = this.needsById.get(node.id);
-      if (need) appendToGroup(fittingSizesByPreferredSize, need.preferredSize, need.fittingSize);
+      if (!this.requirementsById.has(node.id))
+        this.requirementsById.set(node.id, findFontRequirement(source, node));
+      const requirement = this.requirementsById.get(node.id);
+      if (requirement)
+        appendToGroup(
+          fittingSizesByPreferredSize,
+          requirement.preferredSize,
+          requirement.fittingSize,
+        );
     }
     const sizes = new Map<number, number>();
     fittingSizesByPreferredSize.forEach((fittingSizes, preferredSize) => {

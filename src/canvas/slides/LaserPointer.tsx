@@ -7,7 +7,7 @@ import type { Point } from '../../geometry/bounds';
 /** The same red in both themes: it must stand out from every fill. */
 const POINTER_COLOR = '#FF2D20';
 /** Wider than a fingertip, so that the presenter sees it too. */
-const HALO_SIZE = 72;
+const OUTER_CIRCLE_SIZE = 72;
 const DOT_SIZE = 16;
 const FADE_DURATION_MS = 700;
 
@@ -34,22 +34,22 @@ export function LaserPointer({ position, opacity }: ReturnType<typeof useLaserPo
     return { opacity: opacity.get(), transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
-    <Animated.View testID="laser-pointer" style={[styles.halo, animatedStyle]}>
+    <Animated.View testID="laser-pointer" style={[styles.outerCircle, animatedStyle]}>
       <View style={styles.dot} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: {
+  outerCircle: {
     position: 'absolute',
-    left: -HALO_SIZE / 2,
-    top: -HALO_SIZE / 2,
-    width: HALO_SIZE,
-    height: HALO_SIZE,
+    left: -OUTER_CIRCLE_SIZE / 2,
+    top: -OUTER_CIRCLE_SIZE / 2,
+    width: OUTER_CIRCLE_SIZE,
+    height: OUTER_CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: HALO_SIZE / 2,
+    borderRadius: OUTER_CIRCLE_SIZE / 2,
     backgroundColor: `${POINTER_COLOR}24`,
     pointerEvents: 'none',
   },

@@ -47,7 +47,7 @@ export class LabelLayout {
   /** Queues the label of the item, unless it is placed. */
   requestLabel(id: string): void {
     const label = this.getEntry(id)?.label;
-    if (label && !label.placed) this.enqueue(label);
+    if (label && !label.placed) this.enqueueLabel(label);
   }
 
   /** Queues the labels of and near the items that the source has changed, added or removed. */
@@ -56,7 +56,7 @@ export class LabelLayout {
     for (const id of ids) {
       const entry = this.getEntry(id);
       if (entry) this.enqueueLabelsNear(getObstacles(entry));
-      if (entry?.label) this.enqueue(entry.label);
+      if (entry?.label) this.enqueueLabel(entry.label);
     }
   }
 
@@ -72,7 +72,7 @@ export class LabelLayout {
         this.findObstacles(label, toIndexBox(area), unplacedLabels),
       );
       if (unplacedLabels.length > 0) {
-        for (const queuedLabel of [label, ...unplacedLabels]) this.enqueue(queuedLabel);
+        for (const queuedLabel of [label, ...unplacedLabels]) this.enqueueLabel(queuedLabel);
       } else {
         this.setResult(label, result);
         placedIds.push(label.line.id);
@@ -103,7 +103,7 @@ export class LabelLayout {
     this.enqueueLabelsNear(getObstacles(entry));
   }
 
-  private enqueue(label: Label): void {
+  private enqueueLabel(label: Label): void {
     if (label.isQueued) return;
     label.isQueued = true;
     let low = 0;
@@ -120,7 +120,7 @@ export class LabelLayout {
   private enqueueLabelsNear(obstacles: readonly LabelObstacle[], earlierLabel?: Label): void {
     for (const obstacle of obstacles) {
       for (const { label } of this.placedLabels.search(obstacle)) {
-        if (!earlierLabel || compareLabels(earlierLabel, label) < 0) this.enqueue(label);
+        if (!earlierLabel || compareLabels(earlierLabel, label) < 0) this.enqueueLabel(label);
       }
     }
   }

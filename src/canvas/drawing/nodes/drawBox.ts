@@ -14,7 +14,7 @@ const GLYPH_SIZE = 16;
 const MIN_GLYPH_NODE_SIZE = { width: 48, height: 22 };
 const ICON_GLYPH_FRACTION = 0.75;
 
-function drawCorneredBox(painter: Painter, bounds: Bounds, corner: CornerStyle, style: Appearance) {
+function drawBoxOutline(painter: Painter, bounds: Bounds, corner: CornerStyle, style: Appearance) {
   const { x, y, width, height } = bounds;
   const size = Math.min(CORNER_SIZES[corner], width / 3, height / 3);
   if (corner !== 'cut') return painter.drawRectangle(bounds, size, style);
@@ -49,7 +49,7 @@ export function drawBox(
 ): void {
   const { bounds } = shape;
   drawBody(painter, shape, style, (appearance) =>
-    drawCorneredBox(painter, bounds, corner, appearance),
+    drawBoxOutline(painter, bounds, corner, appearance),
   );
   const glyph = (shape.style?.isIconVisible ?? !shape.image) ? typeGlyph : undefined;
   if (isIconShape(shape)) {
@@ -68,7 +68,7 @@ export function drawBox(
     drawGlyph(painter, glyph, origin, GLYPH_SIZE, style.glyphColor);
   }
   const area = getLabelArea(shape, bounds, style.label);
-  const isCornerTaken = hasGlyph || hasCornerIcon(painter, shape);
-  const boxes = isCornerTaken ? getBoxesBesideGlyph(area, style.label) : getPaddedBoxes(area);
+  const isCornerOccupied = hasGlyph || hasCornerIcon(painter, shape);
+  const boxes = isCornerOccupied ? getBoxesBesideGlyph(area, style.label) : getPaddedBoxes(area);
   drawInnerLabel(painter, shape, style, boxes);
 }
