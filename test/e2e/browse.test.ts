@@ -32,7 +32,7 @@ testApp('several views move to a folder as one undo step', { tier: 'pro' }, asyn
   await openModel(app, createFolderModel());
   await openViews(app);
   await app.tapLabel('Actions for view Business processes');
-  await app.tapLabel('Select several');
+  await app.tapLabel('Select more');
   await app.tapLabel('All in Migration');
   await app.tapLabel('Move');
   await tapInSheet(app, 'Move to Finance');

@@ -48,7 +48,7 @@ export default [
       await captureState('delete-folder');
       await app.tapLabel('Cancel');
       await app.tapLabel('Actions for view Roadmap');
-      await app.tapLabel('Select several');
+      await app.tapLabel('Select more');
       await app.tapLabel('All in Current state');
       await captureState('selecting');
       await app.tapLabel('Move');

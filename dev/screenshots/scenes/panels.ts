@@ -69,7 +69,7 @@ export default [
       await selectRecords(app, ['Portal-node']);
       await app.tapLabel('Change type');
       await tapInSheet(app, 'Capability');
-      await app.waitForText('Change to capability?');
+      await app.waitForText('Change “Portal” to capability?');
       await captureState('type-change');
       await app.tapLabel('Cancel');
       await app.setDevSettings({ tier: 'free' });

@@ -105,7 +105,7 @@ export const addToViewTool = defineTool({
 });
 
 export const removeFromViewTool = defineTool({
-  label: 'Hide elements from a view',
+  label: 'Remove elements from a view',
   description: 'Removes elements from one view. They stay in the model and on other views.',
   isEditing: true,
   schema: ELEMENTS_ON_VIEW,

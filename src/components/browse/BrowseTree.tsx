@@ -81,7 +81,7 @@ export function BrowseTree<Member extends FolderMember>(props: BrowseTreeProps<M
     const moveItems: MenuItem[] = [
       { label: 'Move to folder', icon: 'folder-outline', onPress: () => setMovedIds(ids) },
       {
-        label: 'Select several',
+        label: 'Select more',
         icon: 'checkmark-done-outline',
         onPress: () => setSelectedIds(ids),
       },

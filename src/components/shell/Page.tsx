@@ -10,7 +10,7 @@ import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useHasSidebar } from '../../hooks/useSizeClass';
 import type { PageName } from '../../navigation/routes';
 import { createStyleHook } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Sidebar, SIDEBAR_WIDTH } from './Sidebar';
@@ -79,7 +79,12 @@ export function Page({
         />
       )}
       <View style={styles.fill}>
-        <AppText role="heading" variant={hasSidebar ? 'pageTitle' : 'sheetTitle'} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={hasSidebar ? 'pageTitle' : 'sheetTitle'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {hasSidebar && subtitleText}

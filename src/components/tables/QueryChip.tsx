@@ -45,7 +45,13 @@ export function QueryChip({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', flexShrink: 1, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

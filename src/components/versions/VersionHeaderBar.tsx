@@ -67,6 +67,6 @@ export function VersionHeaderBar({ version }: { version: VersionHeader }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.sm },
-  buttonRow: { padding: SPACING.sm },
+  buttonRow: { flexWrap: 'wrap', padding: SPACING.sm },
   phoneButton: { flexGrow: 1, flexShrink: 1 },
 });

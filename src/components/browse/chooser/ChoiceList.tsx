@@ -23,7 +23,7 @@ export interface ChooserListProps {
   onChange(viewIds: readonly string[]): void;
 }
 
-/** The views in their folders, with checkboxes. A newly chosen view goes last. */
+/** The views with checkboxes, in the folders that have any. A newly chosen view goes last. */
 export function ChoiceList({ viewIds, onChange }: ChooserListProps) {
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery);
@@ -79,7 +79,7 @@ export function ChoiceList({ viewIds, onChange }: ChooserListProps) {
         {renderCheckbox('All listed views', filteredTree)}
       </View>
       <RowList
-        rows={rows}
+        rows={rows.filter((row) => row.kind !== 'folder' || row.tree.memberCount > 0)}
         query={query}
         focusedKey={focusedKeys.at(-1)}
         renderItem={({ item }) => renderRow(item)}

@@ -35,15 +35,16 @@ export function layOutMatrix({ rows, columns }: Matrix, width: number, textScale
   const minWidths = columns.map(({ element }) =>
     Math.max(sizes.columnWidth * textScale, fitWord(measureLongestWord(element), COLUMN_HEADER)),
   );
+  const totalWidth = Math.ceil(sizes.totalWidth * textScale);
   const freeWidth = minWidths.reduce(
     (rest, minWidth) => rest - minWidth,
-    width - rowHeaderWidth - sizes.totalWidth,
+    width - rowHeaderWidth - totalWidth,
   );
   return {
     isCompact,
     rowHeaderWidth,
     columnWidths: minWidths.map((minWidth) => minWidth + Math.max(freeWidth, 0) / columns.length),
-    totalWidth: sizes.totalWidth,
+    totalWidth,
     rowHeight: Math.ceil(ROW_HEIGHT * textScale),
     headerHeight: Math.ceil(sizes.headerHeight * textScale),
   };
