@@ -23,6 +23,8 @@ export interface LogState {
   /** Newest first. */
   entries: readonly CountedLogEntry[];
   clearEntries(): void;
+  /** Resolves when every entry so far is written, or its write has failed. */
+  flushEntries(): Promise<void>;
 }
 
 export type LogStore = StoreApi<LogState>;
@@ -54,6 +56,7 @@ export function createLogStore(keyValueStore: KeyValueStore): LogStore {
       set({ entries: [] });
       saveEntries();
     },
+    flushEntries: (): Promise<void> => lastTask,
   }));
 
   function appendEntry(entry: LogEntry): void {
