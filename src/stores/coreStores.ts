@@ -22,13 +22,14 @@ export interface CoreStores {
 export function createCoreStores(services: Services): CoreStores {
   const log = createLogStore(services.keyValueStore);
   const database = createDatabase(services.openDatabase);
-  const entitlement = createEntitlementStore(services);
+  const feedback = createFeedbackStore();
+  const entitlement = createEntitlementStore(services, feedback);
   return {
     log,
     database,
     entitlement,
     settings: createSettingsStore(services.keyValueStore),
-    feedback: createFeedbackStore(),
+    feedback,
     library: createLibraryStore(database, entitlement),
     clipboard: createClipboardStore(),
     reviewRequests: createReviewRequestStore(),

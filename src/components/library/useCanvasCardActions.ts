@@ -58,7 +58,7 @@ export function useCanvasCardActions() {
     }
 
     async function renameCanvas({ id, name: initialValue }: CanvasSummary): Promise<void> {
-      const name = await feedback.requestText({
+      const answer = feedback.requestText({
         title: 'Rename canvas',
         label: 'Name',
         initialValue,
@@ -66,8 +66,10 @@ export function useCanvasCardActions() {
         maxLength: MAX_CANVAS_NAME_LENGTH,
         blankError: 'Enter a name for the canvas.',
       });
+      // The canvas loads behind the dialog, so that the name applies before a deferred expiry of Pro.
+      const [name, editor] = await Promise.all([answer, library.openCanvas(id)]);
       if (name === undefined) return;
-      const { execute } = (await library.openCanvas(id)).getState();
+      const { execute } = editor.getState();
       const [rejection] = execute([{ type: 'updateCanvas', fields: { name } }]).rejections;
       if (rejection)
         return feedback.showToast({ tone: 'warning', ...describeRejection(rejection) });

@@ -9,6 +9,7 @@ import {
   readCachedEntitlement,
   writeCachedEntitlement,
 } from '../../storage/entitlementCache';
+import { hasInputDialog, type FeedbackStore } from './feedbackStore';
 
 export interface EntitlementState {
   tier: Tier;
@@ -23,14 +24,26 @@ export interface EntitlementState {
 
 export type EntitlementStore = StoreApi<EntitlementState>;
 
-export function createEntitlementStore({
-  entitlement: service,
-  keyValueStore,
-}: Pick<Services, 'entitlement' | 'keyValueStore'>): EntitlementStore {
+/** The end of Pro waits while `feedback` has an input dialog, whose text a read-only canvas would refuse. */
+export function createEntitlementStore(
+  { entitlement: service, keyValueStore }: Pick<Services, 'entitlement' | 'keyValueStore'>,
+  feedback: FeedbackStore,
+): EntitlementStore {
   return createStore<EntitlementState>((set, get) => {
+    let deferredEntitlement: Entitlement | undefined;
+
     function applyEntitlement(entitlement: Entitlement): void {
-      set({ tier: getEffectiveTier(entitlement, Date.now()), expiresAt: entitlement.expiresAt });
+      const tier = getEffectiveTier(entitlement, Date.now());
+      const isDeferred = tier === 'free' && hasInputDialog(feedback.getState());
+      deferredEntitlement = isDeferred ? entitlement : undefined;
+      if (!isDeferred) set({ tier, expiresAt: entitlement.expiresAt });
     }
+
+    feedback.subscribe(() => {
+      // The timer lets the promise callbacks of a closed dialog apply its text first.
+      if (deferredEntitlement)
+        setTimeout(() => deferredEntitlement && applyEntitlement(deferredEntitlement));
+    });
 
     async function acceptEntitlement(entitlement: Entitlement): Promise<void> {
       applyEntitlement(entitlement);

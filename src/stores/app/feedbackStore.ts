@@ -111,6 +111,11 @@ export interface FeedbackState {
 
 export type FeedbackStore = StoreApi<FeedbackState>;
 
+/** Whether a dialog in which the user types is open or queued. */
+export function hasInputDialog({ dialogs }: FeedbackState): boolean {
+  return dialogs.some(({ kind }) => kind === 'text' || kind === 'property');
+}
+
 export function createFeedbackStore(): FeedbackStore {
   return createStore<FeedbackState>((set, get) => {
     function enqueueDialog<Answer>(
