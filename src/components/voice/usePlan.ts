@@ -27,22 +27,27 @@ export function usePlan(text: string) {
     [model, tier, activeViewId, selectedIds, previewedText, edits],
   );
 
+  /** Asks what the same edit by touch would ask. Resolves with the built plan, or undefined if nothing was built. */
+  async function buildPlan(controls: BuildControls): Promise<Plan | undefined> {
+    // The preview may lag behind the last word.
+    const state = editor.getState();
+    if (state.isReadOnly || controls.signal?.aborted) return undefined;
+    const finalPlan = planInEditor(state, text, edits);
+    const question = getConfirmation(state.model, finalPlan.operations);
+    if (question && !(await requestConfirmation(question))) return undefined;
+    const isBuilt =
+      editor.getState().model === state.model && (await buildInEditor(editor, finalPlan, controls));
+    // An edit during the dialog or the layout outdates `finalPlan`, so the text is planned again.
+    return isBuilt ? finalPlan : buildPlan(controls);
+  }
+
   return {
     plan,
+    buildPlan,
     canBuild: isEditable && plan.steps.some(hasEffect),
 
     editStep(key: string, edit: StepEdit): void {
       setEdits((previous) => new Map(previous).set(key, { ...previous.get(key), ...edit }));
-    },
-
-    /** Asks what the same edit by touch would ask. Resolves with the built plan, or undefined if cancelled. */
-    async buildPlan(controls: BuildControls): Promise<Plan | undefined> {
-      // The preview may lag behind the last word.
-      const finalPlan = planInEditor(editor.getState(), text, edits);
-      const question = getConfirmation(editor.getState().model, finalPlan.operations);
-      if (question && !(await requestConfirmation(question))) return undefined;
-      await buildInEditor(editor, finalPlan, controls);
-      return controls.signal?.aborted ? undefined : finalPlan;
     },
   };
 }

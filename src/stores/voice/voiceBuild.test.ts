@@ -144,3 +144,29 @@ it.each([
     coincidentPairCount: 0,
   });
 });
+
+describe('during the layout', () => {
+  function startBuild() {
+    const editor = createEditorStore(MODEL, { tier: 'pro', isReadOnly: false });
+    const plan = planInEditor(editor.getState(), 'add node Atlas and arrange');
+    return { editor, result: buildInEditor(editor, plan, { near: ORIGIN }) };
+  }
+
+  it('reports that nothing was built when Pro expires', async () => {
+    const { editor, result } = startBuild();
+
+    editor.getState().setAccess({ tier: 'free', isReadOnly: true });
+
+    expect(await result).toBe(false);
+  });
+
+  it('does not overwrite an edit', async () => {
+    const { editor, result } = startBuild();
+    const bounds = { x: 40, y: 40, width: 200, height: 100 };
+
+    editor.getState().execute([{ type: 'resizeNode', id: 'CRM-node', bounds }]);
+    await result;
+
+    expect(editor.getState().model.nodes.get('CRM-node')).toMatchObject(bounds);
+  });
+});

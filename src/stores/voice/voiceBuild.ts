@@ -54,15 +54,19 @@ export async function buildGhostModel(
   return applyCommands(model, commands, tier).model;
 }
 
-/** Builds `plan` as one undo step, opens the view that it ends on, and brings the result on screen. */
+/**
+ * Builds `plan` as one undo step, opens `plan.viewId` and reveals the result. Resolves with false, and
+ * changes nothing, when it is aborted, the canvas is read-only or the model changed during the layout.
+ */
 export async function buildInEditor(
   editor: EditorStore,
   plan: Plan,
   controls: BuildControls,
-): Promise<void> {
+): Promise<boolean> {
   const { model, tier, execute, setActiveView, requestReveal } = editor.getState();
   const commands = await buildCommands(model, plan, { tier, ...controls });
-  if (controls.signal?.aborted) return;
+  const { model: currentModel, isReadOnly } = editor.getState();
+  if (controls.signal?.aborted || isReadOnly || currentModel !== model) return false;
   const builtModel = commands.length > 0 ? execute(commands, 'voice').model : model;
   if (plan.viewId !== editor.getState().activeViewId) setActiveView(plan.viewId);
   const { conceptIds, algorithm } = plan.additionsByViewId.get(plan.viewId) ?? {};
@@ -73,4 +77,5 @@ export async function buildInEditor(
     )
     .map(({ id }) => id);
   if (nodeIds.length > 0) requestReveal(nodeIds);
+  return true;
 }
