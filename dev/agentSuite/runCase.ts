@@ -4,7 +4,8 @@ import * as edits from '../../src/agents/chatEdits';
 import type { RunCanvas, RunChat } from '../../src/agents/run';
 import { runRequest } from '../../src/agents/runRequest';
 import { applyCommands } from '../../src/model/commands/applyCommands';
-import { isDiffEmpty } from '../../src/model/history/diff';
+import { applyDiff, isDiffEmpty } from '../../src/model/history/diff';
+import { revertDiff } from '../../src/model/history/revertDiff';
 import { createId } from '../../src/model/ids';
 import { getFirstView } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
@@ -50,6 +51,11 @@ export async function runCase(
       if (isDiffEmpty(result.diff)) return result;
       state.model = result.model;
       return { ...result, stepId: createId() };
+    },
+    revertChange(change) {
+      const { diff } = revertDiff(state.model, change);
+      state.model = applyDiff(state.model, diff);
+      return { model: state.model, diff, stepId: createId() };
     },
     async requestConfirmation() {
       state.questionCount += 1;

@@ -44,7 +44,7 @@ export interface AppliedBatch {
   detail: string;
   /** Dropped from old batches, which can then no longer be undone from their card. */
   diff?: RecordDiff;
-  /** The invalid relationships that the batch repaired or deleted, which Undo restores as they were. */
+  /** The result of `findRepairedIds`: invalid imported records, which Undo restores as they were. */
   repairedIds?: readonly string[];
   /** The undo step that applied the batch. */
   stepId: string;
@@ -53,7 +53,7 @@ export interface AppliedBatch {
   isUndone: boolean;
   /** The agent's current view after the batch. */
   viewId?: string;
-  /** The `getCallKey` of each accepted editing call, which a resumed run does not apply again. */
+  /** The `getCallKey` and `getViewCallKey` of each accepted editing call, which a resumed run does not apply again. */
   callKeys?: readonly string[];
 }
 
@@ -78,7 +78,7 @@ export interface MessageContent {
   focus?: RequestFocus;
   /** On a request: true once the user has declined a deletion or a change with consequences. */
   isDeclined?: boolean;
-  /** On a request, by view id: whether the user let the agents fill or rearrange that view. */
+  /** On a request, by `getViewAnswerKey`: whether the user let the agents fill or rearrange that view. */
   viewAnswers?: Readonly<Record<string, boolean>>;
   failure?: RunFailure;
   /** On a pending message: when the failed model call is repeated. */

@@ -2,29 +2,19 @@ import type { Operation } from '../model/editing/operation';
 import { applyDiff } from '../model/history/diff';
 import type { Reversal } from '../model/history/revertDiff';
 import { findTableName, getConceptId, getViewDisplayName } from '../model/queries/queries';
-import type { Model, Relationship } from '../model/records';
+import type { Model } from '../model/records';
 import { getConfirmation, type OperationQuestion } from '../model/wording/confirmation';
 import { quoteRecordTitle } from '../model/wording/recordSummary';
 import { formatCount, formatNameList } from '../model/wording/wording';
+import { getDeletedIds, type Restoration } from './restoration';
 import type { ViewClaim } from './viewConsent';
 
-/** Asks about deleting elements whose `deletedRelationships` went earlier in the same request. */
-function getFollowUpConfirmation(
-  model: Model,
-  operations: readonly Operation[],
-  deletedRelationships: readonly Relationship[],
-): OperationQuestion | undefined {
-  const ids = operations.flatMap(({ intent }) =>
-    intent.kind === 'delete' ? intent.recordIds : [],
-  );
-  const { length } = deletedRelationships.filter(
-    ({ sourceId, targetId }) => ids.includes(sourceId) || ids.includes(targetId),
-  );
-  const [firstId, secondId] = ids;
-  if (length === 0 || !firstId) return undefined;
+/** For a deletion that has no consequences, because earlier batches deleted its relationships. */
+function getPlainDeletionQuestion(model: Model, ids: readonly string[]): OperationQuestion {
+  const [firstId = '', secondId] = ids;
   return {
     title: `Delete ${secondId ? formatCount(ids.length, 'item') : quoteRecordTitle(model, firstId)}?`,
-    message: `It has already deleted ${formatCount(length, 'attached relationship')}. Undo on that card reverses this.`,
+    message: '',
     confirmLabel: 'Delete',
     isDestructive: true,
   };
@@ -46,16 +36,16 @@ export function getViewConfirmation(
   };
 }
 
-/** The question that touch asks, preceded by who wants what: the user has selected nothing. */
+/** The question that the same `operations` by touch would ask, preceded by `agentRole` and the records' names. */
 export function getAgentConfirmation(
   model: Model,
   agentRole: string,
   operations: readonly Operation[],
-  deletedRelationships: readonly Relationship[],
+  restoration: Restoration | undefined,
 ): OperationQuestion | undefined {
   const question =
     getConfirmation(model, operations) ??
-    getFollowUpConfirmation(model, operations, deletedRelationships);
+    (restoration && getPlainDeletionQuestion(model, getDeletedIds(operations)));
   if (!question) return undefined;
   const titles = operations
     .flatMap(({ intent }) => intent.recordIds)
@@ -64,7 +54,11 @@ export function getAgentConfirmation(
   const verb = operations.every(({ intent }) => intent.kind === 'delete') ? 'delete' : 'change';
   const subject = formatNameList([...new Set(titles)]) || 'a new element';
   const request = `${agentRole} wants to ${verb} ${subject} in “${model.canvas.name}”.`;
-  return { ...question, message: `${request}\n\n${question.message}` };
+  const earlierDeletions =
+    restoration &&
+    `It has already deleted ${formatCount(restoration.relationshipCount, 'attached relationship')}, which Keep restores.`;
+  const paragraphs = [request, question.message, earlierDeletions].filter(Boolean);
+  return { ...question, message: paragraphs.join('\n\n') };
 }
 
 /** What undoing a batch does to later work, or an empty string when it affects none. */

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { LlmMessage, ToolCall } from '../services/modelClient';
 import { getContextBudget } from './budget';
-import { getCallKey } from './requestState';
+import { getCallKey, getViewCallKey } from './requestState';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
 import { getTeam } from './team';
@@ -24,6 +24,8 @@ export type ToolResult = Extract<LlmMessage, { role: 'tool' }>;
 export interface DryRun extends Pick<ToolContext, 'batch' | 'operations' | 'unconfirmedViews'> {
   /** One per call. */
   results: ToolResult[];
+  /** The keys of the accepted editing calls. */
+  callKeys: string[];
 }
 
 interface BatchRequest {
@@ -32,17 +34,23 @@ interface BatchRequest {
   calls: readonly ToolCall[];
 }
 
+/** Once a resumed run has switched views, only the earlier calls on the same view are repeats. */
+function isAlreadyApplied(run: Run, call: ToolCall, viewId: string): boolean {
+  const key = viewId === run.initialViewId ? getCallKey(call) : getViewCallKey(call, viewId);
+  return run.earlierCallKeys.has(key) && !REPEATABLE_TOOL_NAMES.includes(call.name);
+}
+
 async function runCall({ run, agent, calls }: BatchRequest, call: ToolCall, context: ToolContext) {
   if (calls.indexOf(call) >= MAX_CALL_COUNT)
     throw new ToolError(`A reply holds at most ${MAX_CALL_COUNT} calls. Send this one again.`);
   const name = agent.tools.find((toolName) => toolName === call.name);
   if (!name) throw new ToolError(`This agent has no such tool. Yours: ${agent.tools.join(', ')}.`);
-  if (run.earlierCallKeys.has(getCallKey(call)) && !REPEATABLE_TOOL_NAMES.includes(name))
+  if (isAlreadyApplied(run, call, context.batch.viewId))
     return 'Skipped: this call was already applied for this request.';
   return TOOLS[name].run(call.arguments, context);
 }
 
-/** A rejected call leaves nothing behind, also when its tool had applied some of its commands. */
+/** On a ToolError, rolls back the commands, operations and view claims that `call` added to `context`. */
 async function runCallAtomically(request: BatchRequest, call: ToolCall, context: ToolContext) {
   const restoreBatch = context.batch.createCheckpoint();
   const operationCount = context.operations.length;
@@ -75,25 +83,29 @@ async function dryRunCalls(request: BatchRequest, hasRejection = false): Promise
   };
 
   const results: ToolResult[] = [];
+  const callKeys: string[] = [];
   let remainingLength = getContextBudget(run.client.contextSize).toolResultLength;
   for (const [index, call] of calls.entries()) {
     const laterReadCount = calls.slice(index + 1).filter(({ name }) => isReadingTool(name)).length;
     context.maxResultLength = Math.max(remainingLength / (laterReadCount + 1), MIN_RESULT_LENGTH);
+    const { viewId } = context.batch;
     const answer = await runCallAtomically(request, call, context);
+    if (!answer.isError && !isReadingTool(call.name))
+      callKeys.push(getCallKey(call), getViewCallKey(call, viewId));
     remainingLength -= answer.text.length;
     results.push({ role: 'tool', toolCallId: call.id, toolName: call.name, ...answer });
   }
 
-  // A deletion that ran before a rejected edit may have depended on that edit, as on its replacement.
+  // A later rejected edit may have been the replacement of a deleted record, so the batch runs again without deletions.
   const hasRejectedEdit = results.some((item) => item.isError && !isReadingTool(item.toolName));
   if (context.hasDeletion && hasRejectedEdit) return dryRunCalls(request, true);
 
   context.batch.flushViews();
   await tidyViews(context.batch, run.signal);
-  return { ...context, results };
+  return { ...context, results, callKeys };
 }
 
-/** A layout yields to the user, whose edits can change what the dry run's commands would do. */
+/** Whether edits made since `batch.baseModel`, during a layout or a dialog, change the effect of `batch.commands`. */
 export function isOutdated({ canvas }: Run, { batch }: DryRun): boolean {
   const { model, tier } = canvas.getState();
   if (model === batch.baseModel) return false;

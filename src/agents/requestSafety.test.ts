@@ -1,6 +1,6 @@
 import { callTool, createElement, createRelationship } from '../../dev/fakeLlm/scriptedReply';
 import { createChatHarness, flushPromises } from '../../test/support/chatHarness';
-import { applyOrThrow } from '../../test/support/modelBuilder';
+import { addViewCopy, applyOrThrow } from '../../test/support/modelBuilder';
 import { runCalls, SHOP_MODEL } from '../../test/support/toolCalls';
 import { getFirstView } from '../model/queries/queries';
 import { hasRemainingChange } from './batchSummary';
@@ -18,10 +18,14 @@ const LAYOUT = callTool('layout', { algorithm: 'grid' });
 async function startRequest(replies, text?: string, model = SHOP_MODEL) {
   const harness = await createChatHarness({ model, replies });
   const completion = harness.sendMessage(text);
-  const dialogOpening = new Promise((resolve) => harness.stores.feedback.subscribe(resolve));
-  await Promise.race([completion, dialogOpening]);
-  const getDialogTitle = () => harness.stores.feedback.getState().dialogs[0]?.title;
-  return { ...harness, completion, getDialogTitle };
+  const { feedback } = harness.stores;
+  const getDialogTitle = () => feedback.getState().dialogs[0]?.title;
+  /** Resolves when a dialog is open or the run has ended. */
+  const waitForDialog = () =>
+    getDialogTitle() ??
+    Promise.race([completion, new Promise((resolve) => feedback.subscribe(resolve))]);
+  await waitForDialog();
+  return { ...harness, completion, getDialogTitle, waitForDialog };
 }
 
 describe('a deletion', () => {
@@ -63,6 +67,40 @@ describe('a deletion', () => {
   });
 });
 
+describe('Keep, after an earlier batch deleted a relationship of the element', () => {
+  async function keepBilling(firstCalls = [DELETE_REALIZATION]) {
+    const harness = await startRequest([firstCalls, [DELETE_BILLING]]);
+    const dialog = await harness.answerDialog(false);
+    await harness.completion;
+    return { ...harness, dialog };
+  }
+
+  it('is announced in the question', async () => {
+    expect((await keepBilling()).dialog.message).toContain(
+      'It has already deleted 1 attached relationship, which Keep restores.',
+    );
+  });
+
+  it('restores the relationship and its connection', async () => {
+    expect((await keepBilling()).getModel()).toEqual(SHOP_MODEL);
+  });
+
+  it('leaves the other changes of that batch', async () => {
+    const harness = await keepBilling([DELETE_REALIZATION, DELETE_SERVER]);
+    expect(harness.getElementNames()).toEqual(['Billing', 'Invoicing']);
+  });
+
+  it('does not duplicate a relationship that was created again', async () => {
+    const recreation = createRelationship('Billing', 'realization', 'Invoicing');
+    const harness = await keepBilling([DELETE_REALIZATION, recreation]);
+    expect(harness.getModel().relationships.size).toBe(1);
+  });
+
+  it('posts a card', async () => {
+    expect((await keepBilling()).getCards().at(-1).title).toBe('Restored 1 relationship');
+  });
+});
+
 describe("the user's view", () => {
   it.each([
     ['Arrange this view', undefined],
@@ -79,6 +117,48 @@ describe("the user's view", () => {
     const calls = [callTool('add_to_view', { elements: ['Server'] })];
     const { getDialogTitle } = await startRequest([calls], 'Make a view of the server', model);
     expect(getDialogTitle()).toBe('Add to “Main view”?');
+  });
+
+  const ADD_SERVER = callTool('add_to_view', { elements: ['Server'] });
+  const SERVER_HIDDEN_MODEL = applyOrThrow(SHOP_MODEL, [
+    { type: 'deleteRecords', ids: ['Server-node'] },
+  ]);
+
+  it('is rearranged only after a second question when the first was about filling it', async () => {
+    const harness = await startRequest([[ADD_SERVER], [LAYOUT]], 'Go on', SERVER_HIDDEN_MODEL);
+    await harness.answerDialog(true);
+    await harness.waitForDialog();
+    expect(harness.getDialogTitle()).toBe('Rearrange “Main view”?');
+  });
+
+  it('gets the question about rearranging when a batch also fills it', async () => {
+    const harness = await startRequest([[LAYOUT, ADD_SERVER]], 'Go on', SERVER_HIDDEN_MODEL);
+    expect(harness.getDialogTitle()).toBe('Rearrange “Main view”?');
+  });
+
+  it('is filled only after a question when create_view reuses it', async () => {
+    const calls = [callTool('create_view', { name: 'Copy' }), createElement('Goal', 'Growth')];
+    const harness = await startRequest([calls], 'Make a view of goals', addViewCopy(SHOP_MODEL));
+    expect(harness.getDialogTitle()).toBe('Add to “Copy”?');
+  });
+
+  it('is rearranged only after a question when Keep has refused its replacement', async () => {
+    const calls = [
+      callTool('delete_view', { view: 'Copy' }),
+      callTool('create_view', { name: 'Copy' }),
+      LAYOUT,
+    ];
+    const harness = await startRequest([calls], 'Start again', addViewCopy(SHOP_MODEL));
+    await harness.answerDialog(false);
+    await harness.waitForDialog();
+    expect(harness.getDialogTitle()).toBe('Rearrange “Copy”?');
+  });
+
+  it('is not named by a word that only contains its name', async () => {
+    const calls = [callTool('layout', { algorithm: 'grid', view: 'Copy' })];
+    const text = 'Move the photocopying process';
+    const harness = await startRequest([calls], text, addViewCopy(SHOP_MODEL));
+    expect(harness.getDialogTitle()).toBe('Rearrange “Copy”?');
   });
 
   it('stays as it is for the request once the user declines', async () => {
@@ -119,6 +199,33 @@ describe('Retry', () => {
         [createElement('Node', 'CRM', 'Worded anew'), rename],
       ],
     });
+    await harness.sendMessage();
+    await harness.retryRequest();
+    expect(harness.getElementNames()).toEqual(['Sales']);
+  });
+
+  const CREATE_CRM = createElement('Node', 'CRM');
+  const createView = (name: string) => callTool('create_view', { name });
+
+  it.each([
+    ['that it opens', [createView('B'), CREATE_CRM]],
+    [
+      'that it names',
+      [callTool('create_element', { type: 'Node', name: 'CRM', view: 'Main view' })],
+    ],
+  ])('applies an earlier call again on another view %s', async (_, calls) => {
+    const harness = await createChatHarness({
+      replies: [[createView('A'), CREATE_CRM], { code: 'timeout' }, calls],
+    });
+    await harness.sendMessage();
+    await harness.retryRequest();
+    expect(harness.getModel().nodes.size).toBe(2);
+  });
+
+  it('skips the repeated calls of each view', async () => {
+    const rename = callTool('update_element', { element: 'CRM', name: 'Sales' });
+    const calls = [createView('A'), CREATE_CRM, rename, createView('B')];
+    const harness = await createChatHarness({ replies: [calls, { code: 'timeout' }, calls] });
     await harness.sendMessage();
     await harness.retryRequest();
     expect(harness.getElementNames()).toEqual(['Sales']);

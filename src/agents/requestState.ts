@@ -1,6 +1,4 @@
-import { getRemovedRecords } from '../model/editing/consequences';
 import { getNameKey } from '../model/identity';
-import type { Relationship } from '../model/records';
 import type { ToolCall } from '../services/modelClient';
 import { CONTINUE_REQUEST, type AppliedBatch, type ChatMessage, type RequestFocus } from './chat';
 
@@ -27,17 +25,16 @@ export function findRequestFocus(messages: readonly ChatMessage[]): RequestFocus
   return focus && { ...focus, viewId: getRequestBatches(messages).at(-1)?.viewId ?? focus.viewId };
 }
 
-export function getDeletedRelationships(messages: readonly ChatMessage[]): Relationship[] {
-  return getRequestBatches(messages).flatMap(({ diff }) =>
-    getRemovedRecords(diff?.relationships ?? []),
-  );
-}
-
-/** Equal for two calls that make the same change. An element is identified by type and name. */
+/** Equal for two calls that make the same change. A created element's description is ignored. */
 export function getCallKey({ name, arguments: callArguments }: ToolCall): string {
   const entries = Object.entries(callArguments ?? {})
-    .filter(([key]) => name !== 'create_element' || key === 'type' || key === 'name')
+    .filter(([key]) => name !== 'create_element' || ['type', 'name', 'view'].includes(key))
     .map(([key, value]) => `${key}=${JSON.stringify(value)}`);
   const key = `${name} ${entries.sort().join(' ')}`;
   return name === 'create_element' ? getNameKey(key) : key;
+}
+
+/** Equal for two calls that make the same change while `viewId` is the agent's current view. */
+export function getViewCallKey(call: ToolCall, viewId: string): string {
+  return `${viewId} ${getCallKey(call)}`;
 }

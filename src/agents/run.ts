@@ -1,11 +1,15 @@
 import type { BatchResult } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
+import type { RevertibleChange } from '../model/history/revertDiff';
 import type { Tier } from '../model/limits';
 import type { Model } from '../model/records';
 import type { OperationQuestion } from '../model/wording/confirmation';
 import type { ModelClient } from '../services/modelClient';
 import type { ChatMessage, ChatMode, MessageContent } from './chat';
 import type { SkillPack } from './skillPack';
+
+/** `stepId` is undefined when nothing changed. */
+export type AppliedStep = Pick<BatchResult, 'model' | 'diff'> & { stepId?: string };
 
 /** The one canvas that a run may read and change. */
 export interface RunCanvas {
@@ -15,7 +19,9 @@ export interface RunCanvas {
   /** The view that receives new elements. */
   getViewId(): string;
   /** Applies the commands as one undo step, and continues on `viewId`. */
-  executeBatch(commands: readonly Command[], viewId: string): BatchResult & { stepId?: string };
+  executeBatch(commands: readonly Command[], viewId: string): AppliedStep;
+  /** Reverts `change` as one undo step. */
+  revertChange(change: RevertibleChange): AppliedStep;
   /** Asks the user `question`, and resolves with their answer. */
   requestConfirmation(question: OperationQuestion): Promise<boolean>;
 }
@@ -43,4 +49,6 @@ export interface Run {
   signal: AbortSignal;
   /** The calls that earlier runs applied for this request, before a Retry or Continue. */
   earlierCallKeys: ReadonlySet<string>;
+  /** The agent's current view when the run started. */
+  initialViewId: string;
 }

@@ -96,10 +96,13 @@ async function runTeam(run: Run): Promise<LlmFailure | undefined> {
  * Works on the chat's latest request and resolves with the failure that ended it, if any.
  * All progress is read from the chat, so the same call resumes a failed or interrupted run.
  */
-export function runRequest(setup: Omit<Run, 'earlierCallKeys'>): Promise<LlmFailure | undefined> {
+export function runRequest(
+  setup: Omit<Run, 'earlierCallKeys' | 'initialViewId'>,
+): Promise<LlmFailure | undefined> {
   const batches = getRequestBatches(setup.chat.getMessages());
   const run = {
     ...setup,
+    initialViewId: setup.canvas.getViewId(),
     earlierCallKeys: new Set(batches.flatMap((item) => item.callKeys ?? [])),
   };
   return run.mode === 'single' ? runSingleAgent(run, getLeadAgent(run.pack)) : runTeam(run);

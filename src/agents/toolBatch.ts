@@ -1,14 +1,17 @@
-import { findRepairedIds } from '../model/history/invalidRelationships';
+import { findRepairedIds } from '../model/history/revertDiff';
+import { formatCount } from '../model/wording/wording';
 import type { ToolCall } from '../services/modelClient';
 import { summarizeBatch } from './batchSummary';
 import type { AppliedBatch, AssignedStep, ChatMessage } from './chat';
 import { getAgentConfirmation, getViewConfirmation } from './confirmations';
 import { dryRunUntilCurrent, isOutdated, type DryRun, type ToolResult } from './dryRun';
 import { describeRefusedCall } from './refusals';
-import { getCallKey, getDeletedRelationships, getRequestMessages } from './requestState';
-import type { Run } from './run';
+import { getRequestMessages } from './requestState';
+import { findRestoration } from './restoration';
+import type { AppliedStep, Run } from './run';
 import type { Agent } from './skillPack';
 import { isReadingTool } from './tools/toolRegistry';
+import { buildViewAnswers } from './viewConsent';
 
 const CONFLICT_MESSAGE =
   'Nothing was applied, because the same records were being edited. Read them again before you retry.';
@@ -31,36 +34,47 @@ async function confirmViews(run: Run, agent: Agent, dryRun: DryRun): Promise<boo
   if (unconfirmedViews.size === 0 || run.signal.aborted) return true;
   const question = getViewConfirmation(batch.baseModel, agent.role, [...unconfirmedViews.values()]);
   const isConfirmed = await run.canvas.requestConfirmation(question);
-  const answers = Object.fromEntries([...unconfirmedViews.keys()].map((id) => [id, isConfirmed]));
+  const answers = buildViewAnswers([...unconfirmedViews.values()], isConfirmed);
   updateRequest(run, ({ viewAnswers }) => ({ viewAnswers: { ...viewAnswers, ...answers } }));
   return isConfirmed;
 }
 
-/** Resolves with false when the user declines, so that the calls must run again. */
-async function confirmOperations(run: Run, agent: Agent, dryRun: DryRun): Promise<boolean> {
-  const question = getAgentConfirmation(
-    dryRun.batch.baseModel,
-    agent.role,
-    dryRun.operations,
-    getDeletedRelationships(run.chat.getMessages()),
-  );
-  if (!question || run.signal.aborted) return true;
-  const isConfirmed = await run.canvas.requestConfirmation(question);
-  if (!isConfirmed) updateRequest(run, () => ({ isDeclined: true }));
-  return isConfirmed;
+function createAppliedBatch(
+  { model, diff, stepId }: AppliedStep,
+  fields: Pick<AppliedBatch, 'title' | 'detail' | 'viewId' | 'callKeys'>,
+): AppliedBatch | undefined {
+  if (stepId === undefined) return undefined;
+  return { ...fields, diff, repairedIds: findRepairedIds(model, diff), stepId, isUndone: false };
 }
 
-function executeBatch({ canvas }: Run, { batch }: DryRun): AppliedBatch | undefined {
-  const { model, diff, stepId } = canvas.executeBatch(batch.commands, batch.viewId);
-  if (stepId === undefined) return undefined;
-  return {
-    ...summarizeBatch(diff, batch.layout, batch.commands),
-    diff,
-    repairedIds: findRepairedIds(model, diff),
-    stepId,
-    viewId: batch.viewId,
-    isUndone: false,
-  };
+/** Restores the relationships that earlier batches deleted from the elements that the user kept. */
+function restoreRelationships({ canvas, chat }: Run, agent: Agent, { operations }: DryRun): void {
+  const restoration = findRestoration(canvas.getState().model, chat.getMessages(), operations);
+  if (!restoration) return;
+  const toolCall = createAppliedBatch(canvas.revertChange(restoration.change), {
+    title: `Restored ${formatCount(restoration.relationshipCount, 'relationship')}`,
+    detail: 'Because you chose Keep',
+    viewId: canvas.getViewId(),
+  });
+  if (toolCall) chat.postMessage({ role: 'tool', agentRole: agent.role, text: '', toolCall });
+}
+
+/** Resolves with false when the user declines, so that the calls must run again. */
+async function confirmOperations(run: Run, agent: Agent, dryRun: DryRun): Promise<boolean> {
+  const { batch, operations } = dryRun;
+  const restoration = findRestoration(batch.baseModel, run.chat.getMessages(), operations);
+  const question = getAgentConfirmation(batch.baseModel, agent.role, operations, restoration);
+  if (!question || run.signal.aborted) return true;
+  if (await run.canvas.requestConfirmation(question)) return true;
+  updateRequest(run, () => ({ isDeclined: true }));
+  if (!run.signal.aborted) restoreRelationships(run, agent, dryRun);
+  return false;
+}
+
+function executeBatch({ canvas }: Run, { batch, callKeys }: DryRun): AppliedBatch | undefined {
+  const step = canvas.executeBatch(batch.commands, batch.viewId);
+  const summary = summarizeBatch(step.diff, batch.layout, batch.commands);
+  return createAppliedBatch(step, { ...summary, viewId: batch.viewId, callKeys });
 }
 
 /** Posts what the editing calls changed and which were refused. A batch with neither posts nothing. */
@@ -84,7 +98,7 @@ function postCard(
     role: 'tool',
     agentRole: agent.role,
     text: accepted.map(({ text }) => text).join(' '),
-    toolCall: applied && { ...applied, callKeys: accepted.map(({ call }) => getCallKey(call)) },
+    toolCall: applied,
     ...(refusals.length > 0 && { refusals }),
   });
 }
@@ -96,10 +110,12 @@ export async function runToolBatch(
   calls: readonly ToolCall[],
 ): Promise<BatchOutcome> {
   let dryRun = await dryRunUntilCurrent({ run, agent, calls });
-  for (const confirm of [confirmViews, confirmOperations]) {
-    const isConfirmed = await confirm(run, agent, dryRun);
-    if (!isConfirmed) dryRun = await dryRunUntilCurrent({ run, agent, calls });
-  }
+  // After a refusal the remaining calls can affect other views, which needs a new question.
+  while (
+    !(await confirmViews(run, agent, dryRun)) ||
+    !(await confirmOperations(run, agent, dryRun))
+  )
+    dryRun = await dryRunUntilCurrent({ run, agent, calls });
   if (run.signal.aborted) return { results: [] };
 
   if (isOutdated(run, dryRun)) {

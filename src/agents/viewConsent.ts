@@ -11,13 +11,14 @@ export interface ViewClaim {
   change: ViewChange;
 }
 
-/** A request in other words, or in another language, leads to a question instead. */
+/** English words that ask for each change. A request that matches none leads to a confirmation. */
 const REQUEST_PATTERNS: Record<ViewChange, RegExp> = {
   fill: /\b(add|show|put|place|include|draw|fill|insert)\b/i,
   rearrange:
     /\b((re)?arrange|(re)?organi[sz]e|lay(out|\b.*\bout)|tidy|untangle|clean up|group|nest|move|position|put|place|align)\b/i,
 };
 const NEW_VIEW_PATTERN = /\b(a|new|another|separate) (\w+ )?(views?|diagrams?)\b/i;
+const PUNCTUATION_PATTERN = /[\p{P}\p{S}]/gu;
 const NEGATION_PATTERN = /\b(not|never|without|don['’]t)\b[^.,;!?]*/gi;
 
 function hasUserContent(model: Model, view: View, messages: readonly ChatMessage[]): boolean {
@@ -29,11 +30,32 @@ function hasUserContent(model: Model, view: View, messages: readonly ChatMessage
   return getViewNodes(model, view.id).some(({ id }) => !agentNodeIds.has(id));
 }
 
+/** The words of `text`, each between spaces, so that `includes` matches whole words only. */
+function padWords(text: string): string {
+  return ` ${getNameKey(text.replace(PUNCTUATION_PATTERN, ' '))} `;
+}
+
 function isChangeRequested(request: ChatMessage, view: View, change: ViewChange): boolean {
   const text = request.text.replace(NEGATION_PATTERN, '');
-  const isViewNamed = getNameKey(text).includes(getNameKey(getViewDisplayName(view)));
+  const isViewNamed = padWords(text).includes(padWords(getViewDisplayName(view)));
   const isOpenViewMeant = request.focus?.viewId === view.id && !NEW_VIEW_PATTERN.test(text);
   return (isViewNamed || isOpenViewMeant) && REQUEST_PATTERNS[change].test(text);
+}
+
+function getViewAnswerKey(viewId: string, change: ViewChange): string {
+  return `${change} ${viewId}`;
+}
+
+/** The user's answer to `claims`. It holds for both changes, except that consent to fill is none to rearrange. */
+export function buildViewAnswers(
+  claims: readonly ViewClaim[],
+  isConfirmed: boolean,
+): Record<string, boolean> {
+  const keys = claims.flatMap(({ view, change }) => {
+    const changes: ViewChange[] = isConfirmed ? ['fill', change] : ['fill', 'rearrange'];
+    return changes.map((answered) => getViewAnswerKey(view.id, answered));
+  });
+  return Object.fromEntries(keys.map((key) => [key, isConfirmed]));
 }
 
 /**
@@ -48,5 +70,8 @@ export function getViewConsent(
 ): boolean | undefined {
   const [request] = getRequestMessages(messages);
   if (!request || !hasUserContent(model, view, messages)) return true;
-  return isChangeRequested(request, view, change) || request.viewAnswers?.[view.id];
+  return (
+    isChangeRequested(request, view, change) ||
+    request.viewAnswers?.[getViewAnswerKey(view.id, change)]
+  );
 }

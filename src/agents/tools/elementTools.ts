@@ -9,7 +9,7 @@ import { getConvertedIds, planTypeChange } from '../../model/editing/typeChange'
 import { getAttachedRelationships } from '../../model/queries/queries';
 import { formatCount } from '../../model/wording/wording';
 import { formatElement } from '../modelText';
-import { applyOperation, claimView } from './permissions';
+import { applyOperation, claimView, isRequestView } from './permissions';
 import {
   ELEMENT_REFERENCE,
   ELEMENT_TYPE_SCHEMA,
@@ -38,7 +38,7 @@ export const createElementTool = defineTool({
       viewReference && isNone(viewReference) ? undefined : resolveView(batch, viewReference);
     const { id, isExisting, commands } = ensureElement(batch.model, request);
     batch.applyCommands(commands);
-    if (view && view.id !== batch.viewId) claimView(context, view, 'fill');
+    if (view && !isRequestView(context, view)) claimView(context, view, 'fill');
     if (view) batch.queuePlacement({ elementId: id, viewId: view.id, isDefault: !viewReference });
     const element = formatElement(batch.model, resolveElement(batch.model, id));
     return isExisting ? `Reused the existing ${element}, unchanged.` : `Created ${element}.`;

@@ -31,7 +31,7 @@ export class PendingBatch {
   readonly commands: Command[] = [];
   model: Model;
   layout?: AppliedLayout;
-  readonly arrangedViewIds = new Set<string>();
+  arrangedViewIds = new Set<string>();
   plan?: readonly AssignedStep[];
 
   private placements: Placement[] = [];
@@ -53,12 +53,13 @@ export class PendingBatch {
     return compareModels(this.baseModel, this.model);
   }
 
-  /** Returns the function that takes the batch back to its present content. */
+  /** Returns a function that rolls the batch back to its current state. */
   createCheckpoint(): () => void {
     const { model, viewId, placements } = this;
+    const arrangedViewIds = new Set(this.arrangedViewIds);
     const commandCount = this.commands.length;
     return () => {
-      Object.assign(this, { model, viewId, placements });
+      Object.assign(this, { model, viewId, placements, arrangedViewIds });
       this.commands.length = commandCount;
     };
   }

@@ -9,6 +9,11 @@ function isDeclined({ messages }: ToolContext): boolean {
   return getRequestMessages(messages)[0]?.isDeclined ?? false;
 }
 
+/** Whether `view` was open when the user sent the request. */
+export function isRequestView({ messages }: ToolContext, view: View): boolean {
+  return getRequestMessages(messages)[0]?.focus?.viewId === view.id;
+}
+
 /** Throws a ToolError after the user has declined a change, or when the batch has a rejected call. */
 export function claimDeletion(context: ToolContext): void {
   if (isDeclined(context))
@@ -25,7 +30,9 @@ export function claimDeletion(context: ToolContext): void {
 /** Throws a ToolError when the user has declined `change`, and records it when they must be asked. */
 export function claimView(context: ToolContext, view: View, change: ViewChange): void {
   const consent = getViewConsent(context.batch.baseModel, context.messages, view, change);
-  if (consent === undefined) context.unconfirmedViews.set(view.id, { view, change });
+  // Consent to rearrange includes consent to fill, so that claim is not replaced.
+  if (consent === undefined && context.unconfirmedViews.get(view.id)?.change !== 'rearrange')
+    context.unconfirmedViews.set(view.id, { view, change });
   if (consent === false)
     throw new ToolError(
       'The view stays as it is, because the change was declined. Use a new view instead.',

@@ -9,29 +9,13 @@ function isOutsideParent({ nodes }: Model, node: ViewNode | undefined): boolean 
   return !!node && !!parent && !containsBounds(parent, node);
 }
 
-/**
- * The nodes that the reversal of `diff`, from `model` to `reverted`, leaves outside their parent,
- * because one of the two was moved or nested since.
- */
-export function findDisplacedNodes(
-  model: Model,
-  reverted: Model,
-  diff: RecordDiff,
-  editedIds: readonly string[],
-): ViewNode[] {
+/** The nodes of `diff`, and their children, that lie outside their parent in `after` but not in `before`. */
+export function findDisplacedNodes(before: Model, after: Model, diff: RecordDiff): ViewNode[] {
   const candidates = new Set(
-    diff.nodes.flatMap(({ id }) =>
-      [reverted.nodes.get(id) ?? [], getChildNodes(reverted, id)].flat(),
-    ),
+    diff.nodes.flatMap(({ id }) => [after.nodes.get(id) ?? [], getChildNodes(after, id)].flat()),
   );
-  // A node that only `diff` changed returns to where it was, which in an import can be outside.
-  const exactIds = new Set(diff.nodes.filter(({ after }) => after).map(({ id }) => id));
-  for (const id of editedIds) exactIds.delete(id);
   return [...candidates].filter(
-    (node) =>
-      !exactIds.has(node.id) &&
-      isOutsideParent(reverted, node) &&
-      !isOutsideParent(model, model.nodes.get(node.id)),
+    (node) => isOutsideParent(after, node) && !isOutsideParent(before, before.nodes.get(node.id)),
   );
 }
 

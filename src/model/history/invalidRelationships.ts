@@ -1,7 +1,7 @@
 import { createValidityTest } from '../commands/relationshipValidity';
 import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
-import { applyDiff, invertDiff, type RecordDiff } from './diff';
+import type { RecordDiff } from './diff';
 
 /** Returns whether an id names an invalid relationship of `model`. */
 function createInvalidityTest(model: Model): (relationshipId: string) => boolean {
@@ -25,10 +25,4 @@ export function findInvalidatedIds(before: Model, after: Model, diff: RecordDiff
   const isInvalidAfter = createInvalidityTest(after);
   const isInvalidBefore = createInvalidityTest(before);
   return [...candidateIds].filter((id) => isInvalidAfter(id) && !isInvalidBefore(id));
-}
-
-/** The invalid, and so imported, relationships that `diff` repaired or deleted to produce `model`. */
-export function findRepairedIds(model: Model, diff: RecordDiff): string[] {
-  const inverse = invertDiff(diff);
-  return findInvalidatedIds(model, applyDiff(model, inverse), inverse);
 }

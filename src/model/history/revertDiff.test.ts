@@ -9,8 +9,7 @@ import { applyDiff, compareModels } from './diff';
 import { findDanglingReferences } from '../queries/integrity';
 import { collectSubtreeIds, getFirstView } from '../queries/queries';
 import type { Model } from '../records';
-import { findRepairedIds } from './invalidRelationships';
-import { revertDiff } from './revertDiff';
+import { findRepairedIds, revertDiff } from './revertDiff';
 
 const BASE_MODEL = buildModel({
   elements: { A: 'ApplicationComponent', B: 'ApplicationComponent', C: 'Node' },

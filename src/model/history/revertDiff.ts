@@ -3,7 +3,14 @@ import isEqual from 'fast-deep-equal';
 import { updateTable } from '../collections/derivedValues';
 import { applyCommands } from '../commands/applyCommands';
 import { getUpdatedIds } from '../editing/consequences';
-import { applyDiff, compareModels, createDiff, getAllChanges, getChanges } from './diff';
+import {
+  applyDiff,
+  compareModels,
+  createDiff,
+  getAllChanges,
+  getChanges,
+  invertDiff,
+} from './diff';
 import type { RecordChange, RecordDiff } from './diff';
 import { detachNodes, findDisplacedNodes } from './displacedNodes';
 import { findEquivalentRelationship } from '../identity';
@@ -14,7 +21,7 @@ import { getTable, TABLE_NAMES, type Model, type ModelRecord, type ViewNode } fr
 
 export interface RevertibleChange {
   diff: RecordDiff;
-  /** Relationships that were invalid before `diff`, and so may be invalid again after its reversal. */
+  /** The result of `findRepairedIds` for `diff`. Those records may be invalid again after its reversal. */
   repairedIds?: readonly string[];
 }
 
@@ -145,6 +152,19 @@ function findEditedIds(model: Model, diff: RecordDiff): string[] {
 }
 
 /**
+ * The invalid relationships and the nodes outside their parent, as imports can hold them, that `diff`
+ * repaired or deleted to produce `model`.
+ */
+export function findRepairedIds(model: Model, diff: RecordDiff): string[] {
+  const inverse = invertDiff(diff);
+  const previousModel = applyDiff(model, inverse);
+  return [
+    ...findInvalidatedIds(model, previousModel, inverse),
+    ...findDisplacedNodes(model, previousModel, inverse).map(({ id }) => id),
+  ];
+}
+
+/**
  * Reverts one earlier diff on the current model and keeps the edits made since, as far as they can
  * stand without it. It compares records and needs no history, so it also works after a restart.
  */
@@ -160,8 +180,9 @@ export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleC
     [{ type: 'convertToAssociations', ids: invalidIds }],
     'pro',
   ).model;
-  const editedIds = findEditedIds(model, diff);
-  const displacedNodes = findDisplacedNodes(model, converted, diff, editedIds);
+  const displacedNodes = findDisplacedNodes(model, converted, diff).filter(
+    ({ id }) => !repairedIds.includes(id),
+  );
   const reverted = detachNodes(converted, displacedNodes);
 
   const changes = getAllChanges(diff);
@@ -169,7 +190,7 @@ export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleC
   const reversalDiff = compareModels(model, reverted);
   return {
     diff: reversalDiff,
-    editedIds,
+    editedIds: findEditedIds(model, diff),
     detachedIds: displacedNodes.map(({ id }) => id),
     dependentIds: getAllChanges(reversalDiff)
       .filter(({ id, after }) => !after && !addedIds.has(id))

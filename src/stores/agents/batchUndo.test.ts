@@ -1,6 +1,6 @@
 import { callTool, createElement, createRelationship } from '../../../dev/fakeLlm/scriptedReply';
 import { createChatHarness } from '../../../test/support/chatHarness';
-import { buildModel } from '../../../test/support/modelBuilder';
+import { buildModel, nestNode } from '../../../test/support/modelBuilder';
 
 /** The first card creates "CRM" and "Billing". The second creates "Server", which serves "CRM". */
 async function createTwoCards() {
@@ -122,6 +122,41 @@ describe('Undo on the card of a type change', () => {
     const harness = await changeType({ ...MODEL, relationships: new Map([['serving', imported]]) });
     await harness.undoCard(0);
     expect(harness.getModel().relationships.get('serving')).toEqual(imported);
+  });
+});
+
+describe('Undo on the card that took a node out of its parent', () => {
+  const NESTED_MODEL = nestNode(
+    buildModel({ elements: { Server: 'Node', Disk: 'Device' } }),
+    'Disk-node',
+    'Server-node',
+  );
+
+  async function runCall(model, call) {
+    const harness = await createChatHarness({ model, replies: [[call]] });
+    await harness.sendMessage('Move the disk');
+    return harness;
+  }
+
+  it('ends the nesting when the parent has moved since', async () => {
+    const call = callTool('group_elements', { elements: ['Disk'], side: 'bottom' });
+    const harness = await runCall(NESTED_MODEL, call);
+    const offset = { x: 2000, y: 0 };
+    harness.editor.getState().execute([{ type: 'moveNodes', ids: ['Server-node'], offset }]);
+    void harness.undoCard(0);
+    await harness.answerDialog(true);
+    expect(harness.getModel().nodes.get('Disk-node').parentId).toBeUndefined();
+  });
+
+  it.each([
+    callTool('group_elements', { elements: ['Disk'], side: 'bottom' }),
+    callTool('remove_from_view', { elements: ['Disk'] }),
+  ])('restores an imported node that lay outside its parent before $name', async (call) => {
+    const node = { ...NESTED_MODEL.nodes.get('Disk-node'), x: 900 };
+    const model = { ...NESTED_MODEL, nodes: new Map(NESTED_MODEL.nodes).set(node.id, node) };
+    const harness = await runCall(model, call);
+    void harness.undoCard(0);
+    expect(harness.getModel().nodes.get('Disk-node')).toEqual(node);
   });
 });
 

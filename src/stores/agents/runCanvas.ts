@@ -61,6 +61,12 @@ export function createRunCanvas(
       return result;
     },
 
+    revertChange(change) {
+      const stepId = editor.getState().revertChange(change);
+      const { model, lastChange } = editor.getState();
+      return { model, diff: lastChange.diff, stepId };
+    },
+
     requestConfirmation(question) {
       const cancelLabel = question.isDestructive ? 'Keep' : 'Cancel';
       return requestAbortableConfirmation(feedback, { ...question, cancelLabel }, signal);
