@@ -4,9 +4,9 @@ import { createElement } from 'react';
 import { App } from './src/App';
 import { createDeviceServices } from './src/device/deviceServices';
 import { installUncaughtErrorHandler } from './src/device/uncaughtErrors';
-import { startAppRuntime } from './src/stores/appRuntime';
+import { savePendingState, startAppRuntime } from './src/stores/appRuntime';
 
 const runtime = startAppRuntime(createDeviceServices());
-installUncaughtErrorHandler(runtime.stores);
+installUncaughtErrorHandler(() => savePendingState(runtime.stores));
 
 registerRootComponent(() => createElement(App, { runtime }));

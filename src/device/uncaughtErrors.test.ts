@@ -1,4 +1,5 @@
 import { createTestStores } from '../../test/support/testServices';
+import { savePendingState } from '../stores/appRuntime';
 import { installUncaughtErrorHandler } from './uncaughtErrors';
 
 const ERROR = new TypeError('x is not a function');
@@ -11,7 +12,7 @@ function reportFatalError(stores): Promise<unknown[]> {
       getGlobalHandler: () => handler,
       setGlobalHandler: (nextHandler) => (handler = nextHandler),
     };
-    installUncaughtErrorHandler(stores);
+    installUncaughtErrorHandler(() => savePendingState(stores));
     handler(ERROR, true);
   });
 }

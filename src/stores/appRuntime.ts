@@ -57,3 +57,8 @@ export function startAppRuntime(services: Services): AppRuntime {
   scheduleSharedFileCleanup(services, stores);
   return { services, stores, readiness: startStores(stores) };
 }
+
+/** Writes the log and the unsaved canvases, for a process that is about to end. Never rejects. */
+export async function savePendingState({ log, library }: AppStores): Promise<void> {
+  await Promise.allSettled([log.getState().flushEntries(), library.getState().saveAllCanvases()]);
+}
