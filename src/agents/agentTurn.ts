@@ -58,7 +58,8 @@ export async function runAgentTurn(
   const progress = { hasChanges: false, hasRefusal: false };
 
   for (let callCount = 0; callCount < getContextBudget(contextSize).callCount; callCount += 1) {
-    const reply = await requestReply(run, agent.role, [...openingMessages, ...toolRounds], tools);
+    const conversation = [...openingMessages, ...toolRounds];
+    const reply = await requestReply(run, agent.role, conversation, tools);
     if (!reply.isOk) {
       const { failure } = reply;
       // Some providers send no closing text after a tool result. The cards say what was done.
@@ -83,6 +84,7 @@ export async function runAgentTurn(
       sizedRun,
       agent,
       reply.message.toolCalls,
+      conversation,
     );
     if (run.signal.aborted) return { code: 'failed', failure: { code: 'cancelled' } };
     if (plan) return { code: 'planned', plan };

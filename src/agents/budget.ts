@@ -13,6 +13,9 @@ export interface ContextBudget {
   callCount: number;
 }
 
+/** The text of the whole model cuts each description to this length. */
+export const MAX_BRIEF_DESCRIPTION_LENGTH = 200;
+
 const BUDGETS: Record<ContextSize, ContextBudget> = {
   large: {
     wholeModelLength: 160_000,

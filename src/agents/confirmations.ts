@@ -11,9 +11,11 @@ import type { ViewClaim } from './viewConsent';
 
 /** For a deletion that has no consequences, because earlier batches deleted its relationships. */
 function getPlainDeletionQuestion(model: Model, ids: readonly string[]): OperationQuestion {
-  const [firstId = '', secondId] = ids;
+  const [firstId, secondId] = ids;
+  const subject =
+    firstId && !secondId ? quoteRecordTitle(model, firstId) : formatCount(ids.length, 'item');
   return {
-    title: `Delete ${secondId ? formatCount(ids.length, 'item') : quoteRecordTitle(model, firstId)}?`,
+    title: `Delete ${subject}?`,
     message: '',
     confirmLabel: 'Delete',
     isDestructive: true,

@@ -32,6 +32,7 @@ interface BatchRequest {
   run: Run;
   agent: Agent;
   calls: readonly ToolCall[];
+  conversation: readonly LlmMessage[];
 }
 
 /** Once a resumed run has switched views, only the earlier calls on the same view are repeats. */
@@ -68,11 +69,12 @@ async function runCallAtomically(request: BatchRequest, call: ToolCall, context:
 }
 
 async function dryRunCalls(request: BatchRequest, hasRejection = false): Promise<DryRun> {
-  const { run, calls } = request;
+  const { run, calls, conversation } = request;
   const { model, tier } = run.canvas.getState();
   const context: ToolContext = {
     batch: new PendingBatch(model, tier, run.canvas.getViewId()),
     messages: run.chat.getMessages(),
+    conversation,
     operations: [],
     unconfirmedViews: new Map(),
     hasRejection,

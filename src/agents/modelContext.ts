@@ -4,7 +4,7 @@ import type { Element, Model, View } from '../model/records';
 import { formatCount } from '../model/wording/wording';
 import { getLayer } from '../notation/elementTypes';
 import { LAYERS } from '../notation/layers';
-import { formatWithinLength, type ContextBudget } from './budget';
+import { formatWithinLength, MAX_BRIEF_DESCRIPTION_LENGTH, type ContextBudget } from './budget';
 import type { RequestFocus } from './chat';
 import {
   formatElement,
@@ -21,7 +21,6 @@ const OVERVIEW_SHARE = 0.2;
 const SELECTION_SHARE = 0.35;
 /** The selection's share is divided among at most this many items. */
 const MAX_DETAILED_ITEM_COUNT = 5;
-const MAX_BRIEF_DESCRIPTION_LENGTH = 200;
 /** No element or relationship has a shorter line, so a model can be ruled out without formatting it. */
 const MIN_LINE_LENGTH = 20;
 

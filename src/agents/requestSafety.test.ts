@@ -169,6 +169,40 @@ describe("the user's view", () => {
   });
 });
 
+describe('a description that is longer than the prompt shows', () => {
+  const DESCRIPTION = 'Bills each customer.\n'.repeat(30).trim();
+  const MODEL = applyOrThrow(SHOP_MODEL, [
+    { type: 'updateElement', id: 'Billing', fields: { description: DESCRIPTION } },
+  ]);
+  const REPLACE = callTool('update_element', { element: 'Billing', description: 'Bills.' });
+
+  async function getDescriptionAfter(replies) {
+    const { getModel } = await startRequest(replies, undefined, MODEL);
+    return getModel().elements.get('Billing').description;
+  }
+
+  it('is not replaced by an agent that has seen only its start', async () => {
+    expect(await getDescriptionAfter([[REPLACE]])).toBe(DESCRIPTION);
+  });
+
+  it('is replaced after the agent has read it', async () => {
+    const read = callTool('describe_model', { element: 'Billing' });
+    expect(await getDescriptionAfter([[read], [REPLACE]])).toBe('Bills.');
+  });
+
+  it('is replaced after the rejection has quoted it', async () => {
+    expect(await getDescriptionAfter([[REPLACE], [REPLACE]])).toBe('Bills.');
+  });
+
+  it('is protected on a view too', async () => {
+    const { id } = getFirstView(SHOP_MODEL);
+    const fields = { description: DESCRIPTION.repeat(6) };
+    const model = applyOrThrow(SHOP_MODEL, [{ type: 'updateView', id, fields }]);
+    const calls = [callTool('update_view', { description: 'The shop.' })];
+    expect((await runCalls(calls, undefined, model)).getModel()).toBe(model);
+  });
+});
+
 describe('Retry', () => {
   async function retryElsewhere(calls) {
     const model = applyOrThrow(SHOP_MODEL, [{ type: 'createView', id: 'other' }]);

@@ -1,6 +1,6 @@
 import { findRepairedIds } from '../model/history/revertDiff';
 import { formatCount } from '../model/wording/wording';
-import type { ToolCall } from '../services/modelClient';
+import type { LlmMessage, ToolCall } from '../services/modelClient';
 import { summarizeBatch } from './batchSummary';
 import type { AppliedBatch, AssignedStep, ChatMessage } from './chat';
 import { getAgentConfirmation, getViewConfirmation } from './confirmations';
@@ -108,14 +108,16 @@ export async function runToolBatch(
   run: Run,
   agent: Agent,
   calls: readonly ToolCall[],
+  conversation: readonly LlmMessage[] = [],
 ): Promise<BatchOutcome> {
-  let dryRun = await dryRunUntilCurrent({ run, agent, calls });
+  const request = { run, agent, calls, conversation };
+  let dryRun = await dryRunUntilCurrent(request);
   // After a refusal the remaining calls can affect other views, which needs a new question.
   while (
     !(await confirmViews(run, agent, dryRun)) ||
     !(await confirmOperations(run, agent, dryRun))
   )
-    dryRun = await dryRunUntilCurrent({ run, agent, calls });
+    dryRun = await dryRunUntilCurrent(request);
   if (run.signal.aborted) return { results: [] };
 
   if (isOutdated(run, dryRun)) {

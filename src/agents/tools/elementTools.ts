@@ -9,7 +9,7 @@ import { getConvertedIds, planTypeChange } from '../../model/editing/typeChange'
 import { getAttachedRelationships } from '../../model/queries/queries';
 import { formatCount } from '../../model/wording/wording';
 import { formatElement } from '../modelText';
-import { applyOperation, claimView, isRequestView } from './permissions';
+import { applyOperation, claimDescription, claimView, isRequestView } from './permissions';
 import {
   ELEMENT_REFERENCE,
   ELEMENT_TYPE_SCHEMA,
@@ -61,6 +61,7 @@ export const updateElementTool = defineTool({
     const { batch } = context;
     const element = resolveElement(batch.model, reference);
     const { id } = element;
+    claimDescription(context, element.description, description);
     const elementType = type ? resolveElementType(type) : element.type;
     const commands: Command[] = [
       { type: 'updateElement', id, fields: { name, description } },

@@ -1,6 +1,8 @@
 import type { Command } from '../../model/commands/command';
 import type { Operation } from '../../model/editing/operation';
 import type { View } from '../../model/records';
+import { MAX_BRIEF_DESCRIPTION_LENGTH } from '../budget';
+import { quoteText } from '../modelText';
 import { getRequestMessages } from '../requestState';
 import { getViewConsent, type ViewChange } from '../viewConsent';
 import { ToolError, type ToolContext } from './tool';
@@ -37,6 +39,21 @@ export function claimView(context: ToolContext, view: View, change: ViewChange):
     throw new ToolError(
       'The view stays as it is, because the change was declined. Use a new view instead.',
     );
+}
+
+/** Throws a ToolError that quotes `current` when the agent would replace it without having received all of it. */
+export function claimDescription(
+  { conversation }: ToolContext,
+  current: string,
+  replacement: string | undefined,
+): void {
+  if (replacement === undefined || replacement.includes(current)) return;
+  if (current.length <= MAX_BRIEF_DESCRIPTION_LENGTH) return;
+  const quoted = quoteText(current, Infinity);
+  if (conversation.some(({ text }) => text.includes(quoted))) return;
+  throw new ToolError(
+    `Not changed, because only part of the description had been read. Send the call again with the whole new text. The description is now: ${quoted}`,
+  );
 }
 
 /** Applies `operation` after `precedingCommands`, all or nothing, and records it for the batch's confirmation. */

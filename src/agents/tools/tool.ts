@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Operation } from '../../model/editing/operation';
-import type { JsonSchema } from '../../services/modelClient';
+import type { JsonSchema, LlmMessage } from '../../services/modelClient';
 import type { ChatMessage } from '../chat';
 import type { ViewClaim } from '../viewConsent';
 import type { PendingBatch } from './pendingBatch';
@@ -14,6 +14,8 @@ export interface ToolContext {
   maxResultLength: number;
   /** The chat so far, whose latest request holds the user's answers. */
   messages: readonly ChatMessage[];
+  /** What the agent has received in this turn, before this batch. */
+  conversation: readonly LlmMessage[];
   /** The operations of this batch so far, whose consequences the user confirms together. */
   operations: Operation[];
   /** By view id: the changes to the user's views that the request does not ask for. */

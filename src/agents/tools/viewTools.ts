@@ -17,7 +17,7 @@ import {
   resolveView,
   VIEW_REFERENCE,
 } from './lookup';
-import { applyOperation, claimDeletion, claimView } from './permissions';
+import { applyOperation, claimDeletion, claimDescription, claimView } from './permissions';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
 
 const ELEMENTS_ON_VIEW = z.object({
@@ -62,8 +62,10 @@ export const updateViewTool = defineTool({
     description: z.string().optional(),
     colorByProperty: z.string().describe('A property name, or none').optional(),
   }),
-  run({ view: viewReference, colorByProperty, ...texts }, { batch }) {
-    const { id } = resolveView(batch, viewReference);
+  run({ view: viewReference, colorByProperty, ...texts }, context) {
+    const { batch } = context;
+    const { id, description } = resolveView(batch, viewReference);
+    claimDescription(context, description, texts.description);
     if (colorByProperty) batch.flushView(id);
     const coloring = colorByProperty && {
       colorPropertyName: resolveColorProperty(batch.model, id, colorByProperty),
