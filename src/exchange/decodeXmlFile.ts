@@ -6,7 +6,8 @@ import { ARCHI_NAMESPACE } from './archi/vocabulary';
 import { RefusalError } from './refusal';
 import { REPLACEMENT_CHARACTER, type NoticeLog } from './report';
 import { replaceControlsInXml } from './xml/controlCharacters';
-import type { XmlDocument } from './xml/splitXml';
+import { readProlog } from './xml/skipMarkup';
+import { getLineNumber, type XmlDocument } from './xml/splitXml';
 import { getLocalName } from './xml/xmlNode';
 
 /** The bytes that are decoded, or the characters that are searched, between two pauses. */
@@ -14,29 +15,41 @@ const STEP_LENGTH = 262_144;
 const HEADER_BYTE_COUNT = 200;
 /** A declaration that can be read as ASCII is not in UTF-16, whatever it states. */
 const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
-const COMMENT_OR_START_TAG = /<!--[\s\S]*?(?:-->|$)|<([^?!\s>/\0]+)/g;
-const COMMENT_OR_CDATA = /<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$)/g;
+const START_TAG = /<([^?!\s>/\0]+)/;
 
-function createDecoder(bytes: Uint8Array) {
+function createDecoder(bytes: Uint8Array, options?: { fatal: boolean }) {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
   const encoding = getBOMEncoding(bytes) ?? DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
   try {
-    return new TextDecoder(encoding);
+    return new TextDecoder(encoding, options);
   } catch (error) {
     logError('Decoding a file failed', error);
     throw new RefusalError({ code: 'unknownEncoding', encoding });
   }
 }
 
-function* decodeBytes(bytes: Uint8Array): PausableTask<string> {
-  const decoder = createDecoder(bytes);
+/** An incomplete last character is dropped, so that a truncated file is refused as truncated. */
+function* decodeBytes(bytes: Uint8Array, decoder = createDecoder(bytes)): PausableTask<string> {
   const parts: string[] = [];
   for (let start = 0; start < bytes.length; start += STEP_LENGTH) {
-    const end = start + STEP_LENGTH;
-    parts.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+    parts.push(decoder.decode(bytes.subarray(start, start + STEP_LENGTH), { stream: true }));
     yield start / bytes.length;
   }
   return parts.join('');
+}
+
+/** A valid file can contain REPLACEMENT_CHARACTER too, so a `text` with one is decoded again, strictly. */
+function* refuseInvalidBytes(bytes: Uint8Array, text: string): PausableTask {
+  const index = text.indexOf(REPLACEMENT_CHARACTER);
+  if (index < 0) return;
+  const decoder = createDecoder(bytes, { fatal: true });
+  try {
+    yield* decodeBytes(bytes, decoder);
+  } catch (error) {
+    logError('Decoding a file failed', error);
+    const line = getLineNumber(text, index);
+    throw new RefusalError({ code: 'invalidBytes', encoding: decoder.encoding, line });
+  }
 }
 
 /** Each part ends before a `<`, where no word and no character reference continues. */
@@ -56,17 +69,6 @@ function* removeControls(text: string, log: NoticeLog): PausableTask<string> {
   return parts.join('');
 }
 
-function findRootName(text: string): string | undefined {
-  for (const [, tagName] of text.matchAll(COMMENT_OR_START_TAG)) {
-    if (tagName) return tagName;
-  }
-  return undefined;
-}
-
-function hasEntityDeclaration(text: string): boolean {
-  return text.includes('<!ENTITY') && text.replace(COMMENT_OR_CDATA, '').includes('<!ENTITY');
-}
-
 function refuseForeignRoot(rootName: string, content: string): never {
   const isRepositoryFile =
     /^(archimate|canvas):/.test(rootName) && content.includes(ARCHI_NAMESPACE);
@@ -84,12 +86,13 @@ export function* decodeXmlFile(
   const text = yield* runSubtask(decodeBytes(bytes), 0, 0.5);
   const content = text.trimStart();
   if (!content) throw new RefusalError({ code: 'empty' });
-  const rootName = content.startsWith('<') ? findRootName(content) : undefined;
+  const { doctype, endIndex } = readProlog(content);
+  const rootName = content.startsWith('<') && START_TAG.exec(content.slice(endIndex))?.[1];
   if (!rootName) throw new RefusalError({ code: 'notXml' });
   if (expectedRootName && getLocalName(rootName).toLowerCase() !== expectedRootName)
     refuseForeignRoot(rootName, content);
-  if (hasEntityDeclaration(content)) throw new RefusalError({ code: 'entityDeclaration' });
+  if (doctype.includes('<!ENTITY')) throw new RefusalError({ code: 'entityDeclaration' });
 
-  if (content.includes(REPLACEMENT_CHARACTER)) log.addNotice('unreadableCharacters');
-  return { text: yield* runSubtask(removeControls(text, log), 0.5, 1), rootName };
+  yield* runSubtask(refuseInvalidBytes(bytes, text), 0.5, 0.6);
+  return { text: yield* runSubtask(removeControls(text, log), 0.6, 1), rootName };
 }

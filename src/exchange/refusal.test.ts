@@ -52,6 +52,16 @@ it.each([
     'The file uses the text encoding “EBCDIC”, which Lintel does not know.',
   ],
   [
+    'bytes that are invalid in its encoding',
+    Buffer.from('<model>\n<name>Café</name></model>', 'latin1'),
+    'Line 2 has characters that are not valid UTF-8, so some letters would be lost.',
+  ],
+  [
+    'a file that stops inside a character',
+    Buffer.from('<model>\n<name>Café').subarray(0, -1),
+    'The file is incomplete: it stops at line 2, before the model ends.',
+  ],
+  [
     'a DTD entity',
     `<!DOCTYPE model [<!ENTITY a "b">]>${buildFile(TWO_CONCEPTS)}`,
     'The file declares its own entities in a DOCTYPE, which Lintel does not read.',

@@ -21,6 +21,7 @@ export type Refusal =
   | { code: 'damagedCsv'; table: CsvTableKind; row: number }
   | { code: 'spreadsheet'; fault: SheetFault }
   | { code: 'unknownEncoding'; encoding: string }
+  | { code: 'invalidBytes'; encoding: string; line: number }
   | { code: 'foreignRoot'; rootName: string }
   | { code: 'foreignNamespace'; namespace: string }
   | { code: 'truncated'; line: number }
@@ -155,6 +156,11 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
       return {
         cause: `The file uses the text encoding “${refusal.encoding}”, which Lintel does not know.`,
         advice: 'Save it as UTF-8.',
+      };
+    case 'invalidBytes':
+      return {
+        cause: `Line ${refusal.line} has characters that are not valid ${refusal.encoding.toUpperCase()}, so some letters would be lost.`,
+        advice: 'Save it as UTF-8 in a text editor, or export it again.',
       };
     case 'foreignRoot':
       return {

@@ -19,7 +19,6 @@ const NOTICE_KINDS = {
   unusedImage: ['omitted', 'Images that nothing shows were left out'],
   unsupportedContent: ['omitted', 'Content that Lintel cannot store was left out'],
   invalidRelationship: ['flagged', 'Relationships that ArchiMate does not allow were kept'],
-  unreadableCharacters: ['flagged', 'Some characters could not be read and show as �'],
   mismatchedConnection: [
     'flagged',
     'Connectors that miss the ends of their relationship were kept',

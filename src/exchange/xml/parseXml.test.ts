@@ -63,6 +63,17 @@ it.each([
   );
 });
 
+it.each(['text<model></model>', '<![CDATA[a]]><model></model>', '<model><!DOCTYPE a></model>'])(
+  'refuses the misplaced markup of %j',
+  (text) => expect(findCause(text)).toMatch(/^The XML is damaged at line 1/),
+);
+
+it('pauses within a text of many references', () => {
+  const text = `<model>${'&lt;'.repeat(CHUNK_LENGTH)}</model>`;
+
+  expect([...parseXml({ text, rootName: 'model' })]).toHaveLength(5);
+});
+
 it('writes a tree of several batches as it was read', () => {
   const items = '\n    <item id="1">\n      <label>a\nb</label>\n    </item>'.repeat(1200);
   const text = `<?xml version="1.0" encoding="UTF-8"?>\n<model id="m">\n  <items>${items}\n  </items>\n</model>\n`;

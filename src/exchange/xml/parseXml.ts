@@ -19,8 +19,6 @@ const PARSER_OPTIONS = {
   attributeValueProcessor: () => undefined,
   // Without this option, numeric character references stay undecoded.
   htmlEntities: true,
-  ignoreDeclaration: true,
-  ignorePiTags: true,
   // splitXml bounds the depth.
   maxNestedTags: Infinity,
 };

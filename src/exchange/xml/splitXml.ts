@@ -2,6 +2,13 @@ import { XMLValidator } from 'fast-xml-parser';
 
 import { MAX_XML_DEPTH } from '../limits';
 import { RefusalError, type Refusal } from '../refusal';
+import {
+  INSTRUCTION_START,
+  readProlog,
+  skipIgnorableMarkup,
+  skipSection,
+  type SectionStart,
+} from './skipMarkup';
 
 /** In characters. Parsing this many takes about 20 ms without a JIT. */
 export const CHUNK_LENGTH = 32_768;
@@ -13,16 +20,18 @@ const DIAGNOSED_LENGTH = 4 * CHUNK_LENGTH;
 const UNBALANCED_EXCERPT_ERROR = /^(Unclosed|Expected closing|Invalid '\[)/;
 
 const NAME = '[:A-Z_a-z\\u00C0-\\uFFFD][:\\w.\\u00B7-\\uFFFD-]*';
-const TEXT = '[^<&]*(?:&(?:\\w{1,20}|#\\d+|#x[\\da-fA-F]+);[^<&]*)*';
 const VALUE = `\\s*=\\s*(?:"[^"]*"|'[^']*')`;
-/** The lookahead rejects a repeated name (group 3). Its bound keeps the time linear. */
+/** The lookahead rejects a name (group 3) that one of the next 50 attributes repeats. */
 const ATTRIBUTE = `\\s+(${NAME})${VALUE}(?!(?:\\s+[^\\s=>]+${VALUE}){0,50}?\\s+\\3\\s*=)`;
-const OTHER_MARKUP =
-  '!--[^]*?-->|!\\[CDATA\\[[^]*?\\]\\]>|\\?[^]*?\\?>|!DOCTYPE[^[>]*(?:\\[[^]*?\\]\\s*)?>';
-/** A text and the markup after it. Groups: 1 an end tag's name, 2 a start tag's, 4 the slash of `/>`. */
-const TOKEN_PATTERN = `${TEXT}<(?:/(${NAME})\\s*>|(${NAME})(?:${ATTRIBUTE})*\\s*(/?)>|${OTHER_MARKUP})`;
-const TOKEN = new RegExp(TOKEN_PATTERN, 'y');
-const EPILOG_ITEM = /\s*(?:<!--[^]*?-->|<\?[^]*?\?>)/y;
+const TAG = `</(${NAME})\\s*>|<(${NAME})(?:${ATTRIBUTE})*\\s*(/?)>`;
+/** A token of its own, because a loop over the references of a text could overflow the regex stack. */
+const REFERENCE = '&(?:\\w{1,20}|#\\d+|#x[\\da-fA-F]+);';
+const SECTION_START = '<!--|<!\\[CDATA\\[|<\\?';
+/**
+ * A text and the markup after it. Group 1 is an end tag's name, 2 a start tag's name, 4 the slash of
+ * `/>`, and 5 a SectionStart.
+ */
+const TOKEN = new RegExp(`[^<&]*(?:${TAG}|${REFERENCE}|(${SECTION_START}))`, 'y');
 
 export interface XmlDocument {
   text: string;
@@ -44,7 +53,7 @@ interface OpenTag {
   tokenIndex: number;
 }
 
-function getLineNumber(text: string, index: number): number {
+export function getLineNumber(text: string, index: number): number {
   return text.slice(0, index).split('\n').length;
 }
 
@@ -57,7 +66,7 @@ function describeMismatch(text: string, openTag: OpenTag, name: string, index: n
   };
 }
 
-/** Lets the validator word the fault at `index`. `context` stands in for the text before it. */
+/** The validator's message for the fault at `index`. It reads `context` in place of the earlier text. */
 function describeFault(text: string, index: number, context: string): Refusal {
   const validation = XMLValidator.validate(context + text.slice(index, index + DIAGNOSED_LENGTH));
   if (validation === true || UNBALANCED_EXCERPT_ERROR.test(validation.err.msg)) {
@@ -78,52 +87,69 @@ function formatEndTags(tags: readonly OpenTag[]): string {
 
 /** Only comments and processing instructions may follow the root, which ends at `index`. */
 function checkEpilog(text: string, index: number): void {
-  let endIndex = (EPILOG_ITEM.lastIndex = index);
-  while (EPILOG_ITEM.test(text)) endIndex = EPILOG_ITEM.lastIndex;
-  if (text.slice(endIndex).trim()) throw new RefusalError(describeFault(text, endIndex, '<a></a>'));
+  const endIndex = skipIgnorableMarkup(text, index);
+  if (endIndex < text.length) throw new RefusalError(describeFault(text, endIndex, '<a></a>'));
 }
 
 /**
- * Checks that `text` is well-formed and at most MAX_XML_DEPTH deep, and cuts it between tags.
- * fast-xml-parser cannot pause, and its validator takes as long as its parser.
+ * Checks that `text` is well-formed and at most MAX_XML_DEPTH deep, and cuts its root between tokens.
+ * fast-xml-parser cannot pause, and its validator takes as long as its parser. The chunks lack the
+ * processing instructions, because the parser reads past the end of one that has an unpaired quote.
  */
 export function* splitXml({ text, rootName }: XmlDocument): Generator<XmlChunk, void> {
   const openTags: OpenTag[] = [];
   let reopenedTags: OpenTag[] = [];
-  let startIndex = 0;
-  let index = 0;
-  let isRootClosed = false;
+  let index = readProlog(text).endIndex;
+  /** The next chunk is `content`, followed by `text` from `startIndex`. */
+  let content = '';
+  let startIndex = index;
 
-  function refuse(refusal: Refusal): never {
+  function throwRefusal(refusal: Refusal): never {
     if (text.includes(`</${rootName}>`, index)) throw new RefusalError(refusal);
     throw new RefusalError({ code: 'truncated', line: getLineNumber(text, text.trimEnd().length) });
   }
 
-  while (!isRootClosed) {
+  function throwSyntaxRefusal(): never {
+    throwRefusal(describeFault(text, index, formatStartTags(openTags)));
+  }
+
+  do {
     TOKEN.lastIndex = index;
-    const token = TOKEN.exec(text) ?? refuse(describeFault(text, index, formatStartTags(openTags)));
+    const token = TOKEN.exec(text) ?? throwSyntaxRefusal();
+    let endIndex = TOKEN.lastIndex;
     const endName = token[1];
     const startName = token[2];
+    const sectionStart = token[5] as SectionStart | undefined;
+    if (openTags.length === 0 && (!startName || text[index] !== '<')) throwSyntaxRefusal();
+
     if (endName) {
-      const openTag = openTags[openTags.length - 1] ?? refuse(describeFault(text, index, ''));
-      if (openTag.name !== endName) refuse(describeMismatch(text, openTag, endName, index));
-      openTags.pop();
+      const openTag = openTags.pop();
+      if (openTag && openTag.name !== endName)
+        throwRefusal(describeMismatch(text, openTag, endName, index));
     } else if (startName && !token[4]) {
       if (openTags.length === MAX_XML_DEPTH) throw new RefusalError({ code: 'tooDeep' });
       openTags.push({ name: startName, tokenIndex: index });
+    } else if (sectionStart) {
+      const sectionIndex = endIndex - sectionStart.length;
+      endIndex = skipSection(text, sectionIndex, sectionStart) ?? throwSyntaxRefusal();
+      if (sectionStart === INSTRUCTION_START) {
+        content += text.slice(startIndex, sectionIndex);
+        startIndex = endIndex;
+      }
     }
-    index = TOKEN.lastIndex;
-    isRootClosed = openTags.length === 0 && (endName ?? startName) !== undefined;
+    index = endIndex;
 
-    if (isRootClosed) checkEpilog(text, index);
-    else if (index - startIndex < CHUNK_LENGTH || openTags.length === 0) continue;
+    if (openTags.length === 0) checkEpilog(text, index);
+    else if (content.length + index - startIndex < CHUNK_LENGTH) continue;
     else if (openTags.some(({ name }) => name === STYLE_TAG_NAME)) continue;
+    content += text.slice(startIndex, index);
     yield {
-      xml: formatStartTags(reopenedTags) + text.slice(startIndex, index) + formatEndTags(openTags),
+      xml: formatStartTags(reopenedTags) + content + formatEndTags(openTags),
       reopenedTagCount: reopenedTags.length,
       fraction: index / text.length,
     };
     reopenedTags = [...openTags];
+    content = '';
     startIndex = index;
-  }
+  } while (openTags.length > 0);
 }
