@@ -2,10 +2,10 @@ import type { Model } from '../model/records';
 import { truncateText } from '../model/wording/wording';
 import type { ContextSize, LlmMessage } from '../services/modelClient';
 import { getContextBudget } from './budget';
-import { CONTINUE_REQUEST, findRequestIndex, type ChatMessage } from './chat';
+import { CONTINUE_REQUEST, findRequestIndex, type AppliedBatch, type ChatMessage } from './chat';
 import { buildModelContext } from './modelContext';
 import { quoteText } from './modelText';
-import { getRequestMessages } from './requestState';
+import { getRequestMessages, isBatchReverted } from './requestState';
 import type { Agent } from './skillPack';
 
 const COMMON_RULES = `You work in Lintel, an ArchiMate 3.2 modelling app, on the canvas that the user has open.
@@ -48,12 +48,19 @@ export interface TurnInput {
   selectedIds: readonly string[];
 }
 
-function getMessageText({ text, toolCall, refusals = [], plan }: ChatMessage): string {
+function describeOutcome(model: Model, batch: AppliedBatch): string {
+  if (batch.isUndone) return 'Undone by the user';
+  return isBatchReverted(model, batch) ? 'Reverted since' : 'Applied';
+}
+
+function getMessageText(
+  model: Model,
+  { text, toolCall, refusals = [], plan }: ChatMessage,
+): string {
   if (plan) return plan.map(({ title, status }) => `${title} (${status})`).join('; ');
-  const outcome = toolCall?.isUndone ? 'Undone by the user' : 'Applied';
   return [
     ...refusals.map(({ title, reason }) => `Refused: ${title}. ${reason}`),
-    toolCall && `${outcome}: ${toolCall.title}.`,
+    toolCall && `${describeOutcome(model, toolCall)}: ${toolCall.title}.`,
     text,
   ]
     .filter(Boolean)
@@ -64,7 +71,7 @@ function getMessageText({ text, toolCall, refusals = [], plan }: ChatMessage): s
  * The messages that fit in `maxLength`, oldest first. The latest request and plan are taken before
  * the latest other messages, because a few large batches would otherwise displace them.
  */
-function formatHistory(messages: readonly ChatMessage[], maxLength: number): string {
+function formatHistory(model: Model, messages: readonly ChatMessage[], maxLength: number): string {
   const request = messages.findLast(
     ({ role, text }) => role === 'user' && text !== CONTINUE_REQUEST,
   );
@@ -73,7 +80,7 @@ function formatHistory(messages: readonly ChatMessage[], maxLength: number): str
   let remainingLength = maxLength;
   for (const message of new Set([request, plan, ...[...messages].reverse()])) {
     if (!message) continue;
-    const text = getMessageText(message);
+    const text = getMessageText(model, message);
     if (!text) continue;
     const speaker = message.agentRole ? quoteText(message.agentRole) : 'User';
     const line = `${speaker}: ${quoteText(text, maxLength * MAX_MESSAGE_SHARE)}`;
@@ -100,10 +107,13 @@ export function buildTurnMessages(
   const requestIndex = findRequestIndex(messages);
   const runMessages = messages.slice(requestIndex + 1);
   const conversation = formatHistory(
+    model,
     messages.slice(0, requestIndex),
-    runMessages.some(getMessageText) ? budget.historyLength / 2 : budget.historyLength,
+    runMessages.some((message) => getMessageText(model, message))
+      ? budget.historyLength / 2
+      : budget.historyLength,
   );
-  const progress = formatHistory(runMessages, budget.historyLength - conversation.length);
+  const progress = formatHistory(model, runMessages, budget.historyLength - conversation.length);
   const readResults = getRequestMessages(messages).findLast(
     (item) => item.readResults,
   )?.readResults;

@@ -256,6 +256,26 @@ describe('Retry', () => {
     expect(harness.getModel().nodes.size).toBe(2);
   });
 
+  describe('after a restore removed the earlier changes', () => {
+    async function retryAfterRestore() {
+      const replies = [[CREATE_CRM], { code: 'timeout' }, [CREATE_CRM]];
+      const harness = await createChatHarness({ model: SHOP_MODEL, replies });
+      await harness.sendMessage();
+      harness.editor.getState().execute([{ type: 'replaceContent', content: SHOP_MODEL }]);
+      await harness.retryRequest();
+      return harness;
+    }
+
+    it('applies their calls again', async () => {
+      expect((await retryAfterRestore()).getElementNames()).toContain('CRM');
+    });
+
+    it('tells the agent that they are gone', async () => {
+      const { requests } = await retryAfterRestore();
+      expect(requests[2].messages[1].text).toContain('Reverted since: Created 1 element.');
+    });
+  });
+
   it('skips the repeated calls of each view', async () => {
     const rename = callTool('update_element', { element: 'CRM', name: 'Sales' });
     const calls = [createView('A'), CREATE_CRM, rename, createView('B')];

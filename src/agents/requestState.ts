@@ -1,5 +1,7 @@
 import { getNameKey } from '../model/identity';
+import type { Model } from '../model/records';
 import type { ToolCall } from '../services/modelClient';
+import { hasRemainingChange } from './batchSummary';
 import { CONTINUE_REQUEST, type AppliedBatch, type ChatMessage, type RequestFocus } from './chat';
 
 // A request's state is read from its messages, so it survives Retry, Continue and a restart.
@@ -17,6 +19,11 @@ export function getRequestBatches(messages: readonly ChatMessage[]): AppliedBatc
   return getRequestMessages(messages).flatMap(({ toolCall }) =>
     toolCall && !toolCall.isUndone ? toolCall : [],
   );
+}
+
+/** Whether an edit other than its own Undo, such as a restore, removed all changes of `batch` from `model`. */
+export function isBatchReverted(model: Model, { diff }: AppliedBatch): boolean {
+  return diff !== undefined && !hasRemainingChange(model, diff);
 }
 
 /** The selection at the latest request, and the view on which its work continues. */

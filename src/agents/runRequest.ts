@@ -1,7 +1,7 @@
 import type { LlmFailure } from '../services/modelClient';
 import { runAgentTurn, type TurnResult } from './agentTurn';
 import { findRequestIndex, type AssignedStep, type ChatMessage, type MessageContent } from './chat';
-import { getRequestBatches, getRequestMessages } from './requestState';
+import { getRequestBatches, getRequestMessages, isBatchReverted } from './requestState';
 import type { Run } from './run';
 import type { Agent } from './skillPack';
 import { getLeadAgent, getTeam, MAX_STEP_COUNT, type Team } from './team';
@@ -99,7 +99,10 @@ async function runTeam(run: Run): Promise<LlmFailure | undefined> {
 export function runRequest(
   setup: Omit<Run, 'earlierCallKeys' | 'initialViewId'>,
 ): Promise<LlmFailure | undefined> {
-  const batches = getRequestBatches(setup.chat.getMessages());
+  const { model } = setup.canvas.getState();
+  const batches = getRequestBatches(setup.chat.getMessages()).filter(
+    (batch) => !isBatchReverted(model, batch),
+  );
   const run = {
     ...setup,
     initialViewId: setup.canvas.getViewId(),
