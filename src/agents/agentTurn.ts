@@ -68,7 +68,7 @@ export async function runAgentTurn(
       const canShorten = toolRounds.length > 0 || contextSize === 'large';
       if (failure.code !== 'contextFull' || !canShorten) return { code: 'failed', failure };
 
-      // New opening messages hold what the rounds achieved, within a budget that omits the whole model.
+      // Rebuilt `openingMessages` list the applied batches. The medium budget omits the whole model.
       if (contextSize === 'large') contextSize = 'medium';
       openingMessages = buildOpeningMessages();
       toolRounds = [];

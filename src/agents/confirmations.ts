@@ -7,7 +7,7 @@ import { getConfirmation, type OperationQuestion } from '../model/wording/confir
 import { quoteRecordTitle } from '../model/wording/recordSummary';
 import { formatCount, formatNameList } from '../model/wording/wording';
 import { getDeletedIds, type Restoration } from './restoration';
-import type { ViewClaim } from './viewConsent';
+import type { UnconfirmedViewChange } from './viewConsent';
 
 /** For a deletion that has no consequences, because earlier batches deleted its relationships. */
 function getPlainDeletionQuestion(model: Model, ids: readonly string[]): OperationQuestion {
@@ -25,10 +25,10 @@ function getPlainDeletionQuestion(model: Model, ids: readonly string[]): Operati
 export function getViewConfirmation(
   model: Model,
   agentRole: string,
-  claims: readonly ViewClaim[],
+  viewChanges: readonly UnconfirmedViewChange[],
 ): OperationQuestion {
-  const names = formatNameList(claims.map(({ view }) => `“${getViewDisplayName(view)}”`));
-  const isRearranged = claims.some(({ change }) => change === 'rearrange');
+  const names = formatNameList(viewChanges.map(({ view }) => `“${getViewDisplayName(view)}”`));
+  const isRearranged = viewChanges.some(({ change }) => change === 'rearrange');
   const effect = isRearranged ? 'move what you placed' : 'add to what you drew';
   return {
     title: `${isRearranged ? 'Rearrange' : 'Add to'} ${names}?`,
@@ -60,7 +60,9 @@ export function getAgentConfirmation(
     restoration &&
     `It has already deleted ${formatCount(restoration.relationshipCount, 'attached relationship')}, which Keep restores.`;
   const paragraphs = [request, question.message, earlierDeletions].filter(Boolean);
-  return { ...question, message: paragraphs.join('\n\n') };
+  // The cancel button reads Keep only on a destructive question.
+  const isDestructive = question.isDestructive || restoration !== undefined;
+  return { ...question, isDestructive, message: paragraphs.join('\n\n') };
 }
 
 /** What undoing a batch does to later work, or an empty string when it affects none. */

@@ -16,7 +16,7 @@ const MAX_CALL_COUNT = 100;
 /** A result may have this length when earlier calls have used up the budget. */
 const MIN_RESULT_LENGTH = 600;
 const MAX_DRY_RUN_COUNT = 3;
-/** Repeating these creates nothing, and the calls after them can depend on their effect. */
+/** Never skipped as repeats: these tools create no duplicate, and later calls can depend on their effect. */
 const REPEATABLE_TOOL_NAMES = ['create_view', 'layout'];
 
 export type ToolResult = Extract<LlmMessage, { role: 'tool' }>;
@@ -51,7 +51,7 @@ async function runCall({ run, agent, calls }: BatchRequest, call: ToolCall, cont
   return TOOLS[name].run(call.arguments, context);
 }
 
-/** On a ToolError, rolls back the commands, operations and view claims that `call` added to `context`. */
+/** On a ToolError, rolls back the commands, operations and unconfirmed views that `call` added to `context`. */
 async function runCallAtomically(request: BatchRequest, call: ToolCall, context: ToolContext) {
   const restoreBatch = context.batch.createCheckpoint();
   const operationCount = context.operations.length;

@@ -16,12 +16,12 @@ import {
 } from './modelText';
 import { formatNode, formatViewHeading, formatViewOutline, listViewContent } from './viewText';
 
-/** Shares of `focusLength`. The view gets what the other two leave. */
+/** Fractions of `focusLength`. The current view gets the remainder. */
 const OVERVIEW_SHARE = 0.2;
 const SELECTION_SHARE = 0.35;
 /** The selection's share is divided among at most this many items. */
 const MAX_DETAILED_ITEM_COUNT = 5;
-/** No element or relationship has a shorter line, so a model can be ruled out without formatting it. */
+/** A lower bound of one record's line, so that a model over `maxLength` is detected without formatting it. */
 const MIN_LINE_LENGTH = 20;
 
 const getDescribeHint = () => 'describe_model lists them.';

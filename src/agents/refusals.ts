@@ -7,7 +7,7 @@ import type { RefusedCall } from './chat';
 import { findTool } from './tools/toolRegistry';
 
 const MAX_REASON_LENGTH = 200;
-/** Up to the first full stop outside a quoted name. */
+/** Matches the first sentence: up to the first full stop outside quotation marks. */
 const FIRST_SENTENCE_PATTERN = /^(?:"(?:[^"\\]|\\.)*"|[^"])*?\.(?=\s|$)/;
 
 const OPTIONAL_TEXT = z.string().optional().catch(undefined);
@@ -19,7 +19,7 @@ const SUBJECT_SCHEMA = z.object({
   view: OPTIONAL_TEXT,
 });
 
-/** A rejected call for the user, who reads the cause in `errorText` but not the advice to the agent. */
+/** Describes a rejected call to the user. The reason is the first sentence of `errorText`. */
 export function describeRefusedCall(call: ToolCall, errorText: string): RefusedCall {
   const { source, target, element, name, view } =
     SUBJECT_SCHEMA.safeParse(call.arguments).data ?? {};

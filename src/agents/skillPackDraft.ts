@@ -5,7 +5,7 @@ import { collectNameKeys, getCopyName } from '../model/wording/copyName';
 import { SKILL_PACK_LIMITS, type Agent, type SkillPack, type SkillPackContent } from './skillPack';
 import type { ToolName } from './tools/toolNames';
 
-/** A new agent can only read, until its author gives it more. */
+/** A new agent starts with reading tools only. */
 export const BLANK_AGENT: Agent = {
   role: '',
   systemPrompt: '',

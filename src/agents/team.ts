@@ -20,13 +20,13 @@ function isPlanner(agent: Agent): boolean {
   return agent.tools.includes('submit_plan');
 }
 
-/** The agent of Single mode: the pack's first, which has nobody to hand a plan to. */
+/** The agent of Single mode: the first of `pack`, without `submit_plan`. */
 export function getLeadAgent({ agents: [agent] }: SkillPack): Agent {
   if (!agent) throw new RangeError('pack.agents must not be empty');
   return { ...agent, tools: agent.tools.filter((name) => name !== 'submit_plan') };
 }
 
-/** The agents of Multi mode. Bundled agents fill the positions that the pack leaves open. */
+/** The agents of Multi mode. Bundled agents take the roles that `pack` lacks. */
 export function getTeam({ agents }: SkillPack): Team {
   const [first, ...others] = agents.filter((agent) => !isPlanner(agent));
   return {

@@ -6,7 +6,7 @@ import { getRequestBatches, getRequestMessages } from './requestState';
 
 export type ViewChange = 'fill' | 'rearrange';
 
-export interface ViewClaim {
+export interface UnconfirmedViewChange {
   view: View;
   change: ViewChange;
 }
@@ -46,12 +46,12 @@ function getViewAnswerKey(viewId: string, change: ViewChange): string {
   return `${change} ${viewId}`;
 }
 
-/** The user's answer to `claims`. It holds for both changes, except that consent to fill is none to rearrange. */
+/** The user's answer to `viewChanges`. It holds for both changes, except that consent to fill is none to rearrange. */
 export function buildViewAnswers(
-  claims: readonly ViewClaim[],
+  viewChanges: readonly UnconfirmedViewChange[],
   isConfirmed: boolean,
 ): Record<string, boolean> {
-  const keys = claims.flatMap(({ view, change }) => {
+  const keys = viewChanges.flatMap(({ view, change }) => {
     const changes: ViewChange[] = isConfirmed ? ['fill', change] : ['fill', 'rearrange'];
     return changes.map((answered) => getViewAnswerKey(view.id, answered));
   });

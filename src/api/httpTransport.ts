@@ -11,7 +11,7 @@ import { createStreamingAdapter, readBodyText, type ResponseBody } from './strea
 import { createEventParser } from './streams/eventParser';
 import type { ReplyStream } from './streams/replyStream';
 
-/** Counts from the request, and then from the last data. */
+/** An inactivity timeout: it restarts with each chunk of the response. */
 export const REQUEST_TIMEOUT_MS = 60_000;
 
 /** Some providers report an error with status 200. */
@@ -115,13 +115,13 @@ export function createSender({ network, endpoint, headers, signal }: SenderOptio
 
     // Android reports its own timeout as a network error.
     const controller = new AbortController();
-    const abort = () => controller.abort();
-    let timer = setTimeout(abort, timeoutMs);
+    const abortRequest = () => controller.abort();
+    let timer = setTimeout(abortRequest, timeoutMs);
     function restartTimer(): void {
       clearTimeout(timer);
-      timer = setTimeout(abort, timeoutMs);
+      timer = setTimeout(abortRequest, timeoutMs);
     }
-    signal.addEventListener('abort', abort);
+    signal.addEventListener('abort', abortRequest);
 
     const response = await axios
       .request<ResponseBody>({
@@ -139,13 +139,13 @@ export function createSender({ network, endpoint, headers, signal }: SenderOptio
         logError('A model request failed', error);
         if (controller.signal.aborted) throw new FailureError({ code: 'timeout' });
         // Closes the connection of a body that was not read to its end.
-        abort();
+        abortRequest();
         const isReplyError = error instanceof FailureError || error instanceof z.ZodError;
         throw isReplyError ? error : new FailureError(connectionFailure);
       })
       .finally(() => {
         clearTimeout(timer);
-        signal.removeEventListener('abort', abort);
+        signal.removeEventListener('abort', abortRequest);
       });
     return getBody(response, endpoint);
   };

@@ -18,7 +18,7 @@ export const CLOUD_BASE_URLS: Readonly<Record<CloudKind, string>> = {
   aimlapi: 'https://api.aimlapi.com/v1',
 };
 
-/** Model names expire, so these only prefill an editable field. */
+/** Providers retire model names, so these are only the initial values of an editable field. */
 export const DEFAULT_LLMS: Record<CloudKind, string> = {
   openai: 'gpt-6.2-sol',
   google: 'gemini-4-hydrogen',

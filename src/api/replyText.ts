@@ -1,7 +1,7 @@
 import type { TextListener } from '../services/modelClient';
 import { FailureError } from './failureError';
 
-/** Three times what 16,000 output tokens give. The chat stores and lays out all of a reply's text. */
+/** About three times the characters of MAX_OUTPUT_TOKENS. The chat stores and lays out all of a reply's text. */
 const MAX_REPLY_TEXT_LENGTH = 200_000;
 const REASONING_START = '<think>';
 const REASONING_END = '</think>';

@@ -5,9 +5,9 @@ import type { SendRequest } from './httpTransport';
 const COMPATIBLE_PATH_PATTERN = /\/v1$/;
 /** Ollama forwards a model with such a tag to its cloud, even one that it does not list. */
 const CLOUD_TAG_PATTERN = /:(.*-)?cloud$/i;
-/** A connection to an absent or firewalled host is not refused. It gets no answer. */
+/** An absent or firewalled host drops packets instead of refusing, so only a timeout detects it. */
 const PROBE_TIMEOUT_MS = 10_000;
-/** How a server without Ollama's API answers its path. LM Studio uses 200. */
+/** The statuses of `/api/tags` on a server that is not Ollama. LM Studio returns 200. */
 const API_MISMATCH_STATUSES = [200, 400, 404, 405, 501];
 /** A proxy in front of a /v1 server can refuse every other path. */
 const OTHER_PATH_CODES = ['providerError', 'accessDenied'];

@@ -104,7 +104,8 @@ export function createServerClient(
         if (format.prepareLlm)
           await reportSlowLoad(format.prepareLlm(send, model), onLoadingChange);
 
-        // No provider publishes which models accept the optional parts.
+        // No provider lists the `options` that a model accepts, so a rejected one is dropped and
+        // the request repeated.
         async function sendChat(options: RequestOptions): Promise<unknown> {
           try {
             const body = await send({

@@ -3,7 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { NetworkService } from '../services/providerServices';
 import { FailureError } from './failureError';
 
-/** A stream of 16,000 tokens, at about 300 bytes an event, is under a third of this. */
+/** A stream of MAX_OUTPUT_TOKENS events, at about 300 bytes each, is under a third of this limit. */
 const MAX_BODY_BYTE_COUNT = 16 * 1024 * 1024;
 
 export type ResponseBody = ReadableStream<Uint8Array> | null;
@@ -20,7 +20,7 @@ export function createStreamingAdapter(network: NetworkService): AxiosAdapter {
       body: config.data as string | undefined,
       signal: config.signal as AbortSignal,
       credentials: 'omit',
-      // A redirect would take the key and the prompt elsewhere.
+      // Following a redirect would send the API key and the prompt to another origin.
       redirect: 'manual',
     });
     const headers: Record<string, string> = {};

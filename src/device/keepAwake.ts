@@ -7,9 +7,9 @@ import type { KeepAwakeService } from '../services/keepAwake';
 const TAG = 'lintel';
 
 // Android rejects both calls while it has no activity. The next activity applies the locks again.
-const activate = () =>
+const acquireNativeLock = () =>
   void activateKeepAwakeAsync(TAG).catch(logRejection('Suspending auto-lock failed'));
-const deactivate = () =>
+const releaseNativeLock = () =>
   void deactivateKeepAwake(TAG).catch(logRejection('Restoring auto-lock failed'));
 
 export function createDeviceKeepAwake(): KeepAwakeService {
@@ -18,17 +18,17 @@ export function createDeviceKeepAwake(): KeepAwakeService {
   // A recreated activity lacks the window flag, which Android sets only for the first active tag.
   AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
-    deactivate();
-    if (locks.size > 0) activate();
+    releaseNativeLock();
+    if (locks.size > 0) acquireNativeLock();
   });
 
   return {
     acquireLock() {
       const lock = Symbol();
-      if (locks.size === 0) activate();
+      if (locks.size === 0) acquireNativeLock();
       locks.add(lock);
       return () => {
-        if (locks.delete(lock) && locks.size === 0) deactivate();
+        if (locks.delete(lock) && locks.size === 0) releaseNativeLock();
       };
     },
   };

@@ -79,7 +79,7 @@ export const deviceLlmFiles: LlmFileService = {
   },
 
   async pickFile() {
-    // The picker's own copy would come before the free-space check.
+    // `copyToCacheDirectory` would copy the file before the free-space check.
     const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
     return (
       asset && {

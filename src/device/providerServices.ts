@@ -11,7 +11,7 @@ import { CLOUD_BASE_URLS } from '../api/providerCatalog';
 import type { ProviderServices } from '../services/providerServices';
 import { deviceLlmFiles } from './llmFiles';
 
-/** With the default, a key could move to another device through a backup. */
+/** With the default keychain accessibility, a backup could restore a key to another device. */
 const KEYCHAIN_OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 export function createDeviceProviderServices(): ProviderServices {

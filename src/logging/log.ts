@@ -7,7 +7,7 @@ export interface LogEntry {
   detail: string;
 }
 
-/** Accepts only string literals, so that no user's text can be interpolated into an event. */
+/** Accepts only string literals, so that user data cannot be interpolated into `event`. */
 type Literal<Text extends string> = string extends Text ? never : Text;
 
 let sink: ((entry: LogEntry) => void) | undefined;

@@ -17,7 +17,7 @@ import { LIGHT_COLORS, type ThemeColors } from '../theme/colors';
 
 const MARGIN = 16;
 
-/** Whatever is published is on white, in either theme. */
+/** Published pictures use a white background in both themes. */
 export const PAPER_COLORS: ThemeColors = { ...LIGHT_COLORS, canvasBackground: WHITE };
 
 /** The shapes of a view, or those that reach into `area`. Undefined when there are none. */
@@ -38,7 +38,7 @@ export function createShapesDrawing(
 }
 
 /** The margin around the `shapes` of a view, and its colour legend on the right. */
-export function createViewSurround(
+export function createMarginAndLegend(
   model: Model,
   viewId: string,
   shapes: readonly Shape[],
@@ -51,15 +51,15 @@ export function createViewSurround(
   return { bounds: expandBounds(union, MARGIN), draw: (painter) => legendDrawing?.draw(painter) };
 }
 
-/** A whole view with its surround. An empty view is only the margin. */
+/** A whole view with its margin and legend. An empty view is only the margin. */
 export function createViewDrawing(model: Model, viewId: string): PortableDrawing {
   const shapes = getDrawnShapes(model, viewId);
-  const surround = createViewSurround(model, viewId, shapes);
+  const marginAndLegend = createMarginAndLegend(model, viewId, shapes);
   return {
-    bounds: surround.bounds,
+    bounds: marginAndLegend.bounds,
     draw(painter) {
       for (const shape of shapes) drawShape(painter, shape);
-      surround.draw(painter);
+      marginAndLegend.draw(painter);
     },
   };
 }

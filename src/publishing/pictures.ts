@@ -12,7 +12,7 @@ import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import type { Model } from '../model/records';
 import type { ThemeColors } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
-import { createViewSurround, PAPER_COLORS } from './paper';
+import { createMarginAndLegend, PAPER_COLORS } from './paper';
 import type { ViewTitle } from './viewTitle';
 
 /** The texture size that every supported GPU, and so every receiving app, can display. */
@@ -86,7 +86,7 @@ export function* renderViewImage(
 ): PausableTask<ViewImage> {
   const shapes = yield* runSubtask(buildDrawnShapes(model, viewId), 0, 0.5);
   yield 0.5;
-  const content = createViewSurround(model, viewId, shapes);
+  const content = createMarginAndLegend(model, viewId, shapes);
   const drawing = heading ? addHeading(content, heading) : content;
   const { width, height } = drawing.bounds;
   const scale = Math.min(MAX_SCALE, MAX_IMAGE_SIDE / Math.max(width, height));

@@ -14,7 +14,10 @@ export function requireView(model: Model, viewId: string): View {
   return view;
 }
 
-/** The view's name over the canvas's. A canvas's only view takes its name until it has its own. */
+/**
+ * The view's name as title and the canvas's as subtitle. An only view with its default name takes
+ * the canvas's name.
+ */
 export function getViewTitle(model: Model, viewId: string): ViewTitle {
   const name = getViewDisplayName(requireView(model, viewId));
   const canvasName = model.canvas.name;

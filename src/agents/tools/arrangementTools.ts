@@ -16,7 +16,7 @@ import { formatViewReference } from '../modelText';
 import { formatNode } from '../viewText';
 import { ELEMENT_REFERENCE, resolveNodes, resolveView, VIEW_REFERENCE } from './lookup';
 import type { PendingBatch } from './pendingBatch';
-import { claimView } from './permissions';
+import { checkViewChange } from './permissions';
 import { tidyViews } from './tidyViews';
 import { createKeywordSchema, defineTool, ToolError, type ToolContext } from './tool';
 
@@ -44,7 +44,7 @@ export const layoutTool = defineTool({
   async run({ algorithm, view: viewReference }, context) {
     const { batch } = context;
     const view = resolveView(batch, viewReference);
-    claimView(context, view, 'rearrange');
+    checkViewChange(context, view, 'rearrange');
     batch.flushView(view.id);
     await applyLayout(context, view.id, { algorithm });
 
@@ -135,7 +135,7 @@ export const groupElementsTool = defineTool({
     if (elements.length === 0) throw new ToolError('No elements were named.');
     if (group && inside) throw new ToolError('A block goes in a group or in an element, not both.');
     const view = resolveView(batch, viewReference);
-    claimView(context, view, 'rearrange');
+    checkViewChange(context, view, 'rearrange');
     batch.flushView(view.id);
     if (side) {
       // A new view gets its layout now, because a later one would undo the move.

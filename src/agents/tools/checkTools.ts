@@ -8,12 +8,12 @@ import type { Model } from '../../model/records';
 import { formatCount } from '../../model/wording/wording';
 import { formatReference, formatRelationship, quoteText } from '../modelText';
 import { formatPage, PAGE_PARAMETERS } from './paging';
-import { applyOperation, claimDeletion, claimView } from './permissions';
+import { applyOperation, checkDeletion, checkViewChange } from './permissions';
 import { defineTool, ToolError, type ToolContext } from './tool';
 
 const MAX_FINDING_LENGTH = 240;
 
-/** Unlike an index, it stays valid when other findings are fixed. */
+/** An id from `rule` and the first record, which stays valid when other findings are fixed. */
 function getFindingId({ rule, recordIds }: Finding): string {
   return `${rule}:${recordIds[0]}`;
 }
@@ -56,10 +56,10 @@ function applyFix(context: ToolContext, { rule, recordIds }: Finding, { commands
   const { batch } = context;
   if (rule === 'empty-view' || rule === 'unused-element')
     return applyOperation(context, planDeletion(batch.model, batch.viewId, recordIds));
-  if (rule === 'viewpoint-violation') claimDeletion(context);
+  if (rule === 'viewpoint-violation') checkDeletion(context);
   for (const command of commands) {
     const view = command.type === 'createConnection' && batch.model.views.get(command.viewId);
-    if (view) claimView(context, view, 'fill');
+    if (view) checkViewChange(context, view, 'fill');
   }
   batch.applyCommands(commands);
 }

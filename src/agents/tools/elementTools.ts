@@ -9,7 +9,12 @@ import { getConvertedIds, planTypeChange } from '../../model/editing/typeChange'
 import { getAttachedRelationships } from '../../model/queries/queries';
 import { formatCount } from '../../model/wording/wording';
 import { formatElement } from '../modelText';
-import { applyOperation, claimDescription, claimView, isRequestView } from './permissions';
+import {
+  applyOperation,
+  checkDescriptionChange,
+  checkViewChange,
+  isRequestView,
+} from './permissions';
 import {
   ELEMENT_REFERENCE,
   ELEMENT_TYPE_SCHEMA,
@@ -38,7 +43,7 @@ export const createElementTool = defineTool({
       viewReference && isNone(viewReference) ? undefined : resolveView(batch, viewReference);
     const { id, isExisting, commands } = ensureElement(batch.model, request);
     batch.applyCommands(commands);
-    if (view && !isRequestView(context, view)) claimView(context, view, 'fill');
+    if (view && !isRequestView(context, view)) checkViewChange(context, view, 'fill');
     if (view) batch.queuePlacement({ elementId: id, viewId: view.id, isDefault: !viewReference });
     const element = formatElement(batch.model, resolveElement(batch.model, id));
     return isExisting ? `Reused the existing ${element}, unchanged.` : `Created ${element}.`;
@@ -61,7 +66,7 @@ export const updateElementTool = defineTool({
     const { batch } = context;
     const element = resolveElement(batch.model, reference);
     const { id } = element;
-    claimDescription(context, element.description, description);
+    checkDescriptionChange(context, element.description, description);
     const elementType = type ? resolveElementType(type) : element.type;
     const commands: Command[] = [
       { type: 'updateElement', id, fields: { name, description } },

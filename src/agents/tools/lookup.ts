@@ -16,7 +16,7 @@ const LISTED_RECORD_PATTERN = /^(?:(\w+) )?"(.+?)"(?: \(named .*\))?$/;
 export const ELEMENT_REFERENCE = z.string().describe('Element name, Type:name or id');
 export const VIEW_REFERENCE = z.string().describe('View name. Default: the current view');
 export const ELEMENT_TYPE_SCHEMA = createKeywordSchema(ELEMENT_TYPES);
-/** Without the enum of `ELEMENT_TYPE_SCHEMA`, each copy of which costs about 300 tokens. */
+/** A plain string, because each use of `ELEMENT_TYPE_SCHEMA` adds about 300 tokens to the prompt. */
 export const ELEMENT_TYPE_NAME = z.string().describe('An element type, such as BusinessProcess');
 
 export function resolveElementType(name: string): ElementType {

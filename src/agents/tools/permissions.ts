@@ -17,7 +17,7 @@ export function isRequestView({ messages }: ToolContext, view: View): boolean {
 }
 
 /** Throws a ToolError after the user has declined a change, or when the batch has a rejected call. */
-export function claimDeletion(context: ToolContext): void {
+export function checkDeletion(context: ToolContext): void {
   if (isDeclined(context))
     throw new ToolError(
       'Kept, because a deletion or change was declined. Delete nothing more for this request.',
@@ -30,9 +30,9 @@ export function claimDeletion(context: ToolContext): void {
 }
 
 /** Throws a ToolError when the user has declined `change`, and records it when they must be asked. */
-export function claimView(context: ToolContext, view: View, change: ViewChange): void {
+export function checkViewChange(context: ToolContext, view: View, change: ViewChange): void {
   const consent = getViewConsent(context.batch.baseModel, context.messages, view, change);
-  // Consent to rearrange includes consent to fill, so that claim is not replaced.
+  // Consent to rearrange includes consent to fill, so a pending `rearrange` is not replaced.
   if (consent === undefined && context.unconfirmedViews.get(view.id)?.change !== 'rearrange')
     context.unconfirmedViews.set(view.id, { view, change });
   if (consent === false)
@@ -42,7 +42,7 @@ export function claimView(context: ToolContext, view: View, change: ViewChange):
 }
 
 /** Throws a ToolError that quotes `current` when the agent would replace it without having received all of it. */
-export function claimDescription(
+export function checkDescriptionChange(
   { conversation }: ToolContext,
   current: string,
   replacement: string | undefined,
@@ -63,7 +63,7 @@ export function applyOperation(
   precedingCommands: readonly Command[] = [],
 ): void {
   const { intent, consequences, commands } = operation;
-  if (intent.kind === 'delete') claimDeletion(context);
+  if (intent.kind === 'delete') checkDeletion(context);
   if (isDeclined(context) && (intent.kind === 'merge' || consequences.length > 0))
     throw new ToolError(
       'Not changed, because a deletion or change was declined. Do not try it again.',

@@ -4,7 +4,7 @@ function formatTypes(types: readonly string[]): string {
   return types.join(', ') || 'none';
 }
 
-/** The rejection with what an agent needs to repair its call. */
+/** The text of `rejection`, followed by how the agent can correct its call. */
 export function explainRejection(rejection: Rejection): string {
   switch (rejection.code) {
     case 'invalidRelationship': {

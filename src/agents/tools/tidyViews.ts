@@ -2,7 +2,7 @@ import { runTaskInSlices } from '../../tasks/pausableTask';
 import { routeAdditions, tidyAdditions } from '../../layout/showOnView';
 import { getAddedRecords, type PendingBatch } from './pendingBatch';
 
-/** Finishes each view that the batch added to. A view that it arranged itself keeps that layout. */
+/** Lays out or routes the additions of `batch` on each view. Views in `batch.arrangedViewIds` are only routed. */
 export async function tidyViews(batch: PendingBatch, signal: AbortSignal): Promise<void> {
   const diff = batch.getDiff();
   const addedItems = [...getAddedRecords(diff.nodes), ...getAddedRecords(diff.connections)];

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Operation } from '../../model/editing/operation';
 import type { JsonSchema, LlmMessage } from '../../services/modelClient';
 import type { ChatMessage } from '../chat';
-import type { ViewClaim } from '../viewConsent';
+import type { UnconfirmedViewChange } from '../viewConsent';
 import type { PendingBatch } from './pendingBatch';
 
 /** Rejects one tool call. The agent reads the cause and the repair, and the user the first sentence. */
@@ -19,7 +19,7 @@ export interface ToolContext {
   /** The operations of this batch so far, whose consequences the user confirms together. */
   operations: Operation[];
   /** By view id: the changes to the user's views that the request does not ask for. */
-  unconfirmedViews: Map<string, ViewClaim>;
+  unconfirmedViews: Map<string, UnconfirmedViewChange>;
   /** True once a call of this batch is known to be rejected. No deletion runs then. */
   hasRejection: boolean;
   hasDeletion: boolean;

@@ -17,7 +17,12 @@ import {
   resolveView,
   VIEW_REFERENCE,
 } from './lookup';
-import { applyOperation, claimDeletion, claimDescription, claimView } from './permissions';
+import {
+  applyOperation,
+  checkDeletion,
+  checkDescriptionChange,
+  checkViewChange,
+} from './permissions';
 import { createKeywordSchema, defineTool, ToolError } from './tool';
 
 const ELEMENTS_ON_VIEW = z.object({
@@ -65,7 +70,7 @@ export const updateViewTool = defineTool({
   run({ view: viewReference, colorByProperty, ...texts }, context) {
     const { batch } = context;
     const { id, description } = resolveView(batch, viewReference);
-    claimDescription(context, description, texts.description);
+    checkDescriptionChange(context, description, texts.description);
     if (colorByProperty) batch.flushView(id);
     const coloring = colorByProperty && {
       colorPropertyName: resolveColorProperty(batch.model, id, colorByProperty),
@@ -100,7 +105,7 @@ export const addToViewTool = defineTool({
     const missingElements = references
       .map((reference) => resolveElement(batch.model, reference))
       .filter(({ id }) => batch.findNodes(id, view.id).length === 0);
-    if (missingElements.length > 0) claimView(context, view, 'fill');
+    if (missingElements.length > 0) checkViewChange(context, view, 'fill');
     for (const { id } of missingElements) batch.queuePlacement({ elementId: id, viewId: view.id });
     return `Added ${formatCount(missingElements.length, 'element')} to view ${formatViewReference(batch.model, view)}.`;
   },
@@ -116,7 +121,7 @@ export const removeFromViewTool = defineTool({
     const view = resolveView(batch, viewReference);
     batch.flushView(view.id);
     const nodes = references.flatMap((reference) => resolveNodes(batch, reference, view));
-    claimDeletion(context);
+    checkDeletion(context);
     batch.applyCommands([{ type: 'deleteRecords', ids: nodes.map(({ id }) => id) }]);
     return `Removed ${formatCount(nodes.length, 'element')} from view ${formatViewReference(batch.model, view)}.`;
   },

@@ -7,7 +7,7 @@ import { createOllamaStream } from '../streams/ollamaStream';
 import { formatFunctionTools } from './chatCompletions';
 import { createReply, getBearerHeaders, type WireFormat } from './wireFormat';
 
-/** The default can be as low as 4,096 tokens. */
+/** Ollama's default context size can be as low as 4,096 tokens. */
 const OPTIONS = { num_ctx: 16_384 };
 /**
  * Ollama reloads a model when a request's settings differ from those that it was loaded with.

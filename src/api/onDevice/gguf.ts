@@ -1,7 +1,7 @@
 import { logError } from '../../logging/log';
 
 /** "GGUF" as a little-endian integer. */
-const MAGIC = 0x46554747;
+const MAGIC_NUMBER = 0x46554747;
 const SUPPORTED_VERSIONS = [2, 3];
 const PREAMBLE_BYTE_COUNT = 8;
 const STRING_TYPE = 8;
@@ -101,7 +101,7 @@ export function findGgufProblem(
   const reader = createReader(prefix);
   const isGguf =
     prefix.length >= PREAMBLE_BYTE_COUNT &&
-    reader.readUint32() === MAGIC &&
+    reader.readUint32() === MAGIC_NUMBER &&
     SUPPORTED_VERSIONS.includes(reader.readUint32());
   if (!isGguf) return 'notGguf';
   try {

@@ -37,7 +37,7 @@ const OVERSIZED_FILE_FAILURE: LlmFailure = {
   detail: "This AI model needs more than half of this device's memory. Choose a smaller one.",
 };
 
-/** One chat call. `end` answers the caller at once, while the native work winds down. */
+/** One chat call. `end` resolves its promise at once, before the native completion has stopped. */
 interface Call {
   isEnded: boolean;
   end(result: ChatResult): void;
@@ -121,7 +121,7 @@ export function createLlmHost(
         if (call !== runningCall) return;
         clearTimeout(timer);
         timer = startTimer(REQUEST_TIMEOUT_MS);
-        // A stop that arrives before the native completion has begun is lost.
+        // llama.rn ignores `stopCompletion` before the completion has begun, so it is repeated here.
         if (call.isEnded) void context.stopCompletion();
         else onText((text += token));
       });
@@ -135,19 +135,19 @@ export function createLlmHost(
   }
 
   function createCall(signal: AbortSignal, resolve: (result: ChatResult) => void): Call {
-    const cancel = () => failCall(call, { code: 'cancelled' });
+    const cancelCall = () => failCall(call, { code: 'cancelled' });
     const call: Call = {
       isEnded: false,
       end(result) {
         call.isEnded = true;
         pendingCalls.delete(call);
-        signal.removeEventListener('abort', cancel);
+        signal.removeEventListener('abort', cancelCall);
         resolve(result);
       },
     };
     pendingCalls.add(call);
-    signal.addEventListener('abort', cancel);
-    if (signal.aborted) cancel();
+    signal.addEventListener('abort', cancelCall);
+    if (signal.aborted) cancelCall();
     return call;
   }
 

@@ -8,7 +8,7 @@ import {
 } from './deviceLlm';
 import { findGgufProblem, MAX_HEADER_BYTE_COUNT } from './gguf';
 
-/** Left free, so that canvases can still be saved. */
+/** Disk space that a transfer must leave free, so that canvases can still be saved. */
 const RESERVED_BYTE_COUNT = 200_000_000;
 
 export function findSpaceFailure(
@@ -45,7 +45,7 @@ export async function findFileFailure(
   return byteCount === (expectedByteCount ?? byteCount) ? undefined : { code: 'incomplete' };
 }
 
-/** What has become of a stored model since the last launch, if it is no longer usable. */
+/** The failure of a stored `llm` whose transfer was interrupted or whose file is missing, or undefined. */
 export function findRestartFailure(
   files: LlmFileService,
   { id, status, byteCount }: DeviceLlm,

@@ -12,7 +12,7 @@ const CHUNK_SCHEMA = z.object({
   }),
 });
 
-/** Each call arrives whole. */
+/** Collects Ollama's stream, which sends each tool call in a single event. */
 export function createOllamaStream(): ReplyStream {
   const message = { role: 'assistant', content: '', thinking: '', tool_calls: [] as unknown[] };
   let body: unknown;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ReplyStream } from './replyStream';
 
-/** Each holds the whole response, so the deltas before it need no collecting. */
+/** Each of these events holds the whole response, so earlier deltas are not accumulated. */
 const FINAL_EVENT_TYPES = ['response.completed', 'response.incomplete', 'response.failed'];
 
 const EVENT_SCHEMA = z.looseObject({ type: z.string() });

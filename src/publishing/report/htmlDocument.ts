@@ -3,7 +3,7 @@ import { escapeMarkup } from '../markup';
 import type { SvgDefinitions } from '../svg/svgDefinitions';
 import { formatStyles } from './reportStyles';
 
-/** Nothing in the document asks for a script or a resource. The policy makes the browser enforce that. */
+/** A Content Security Policy that forbids scripts and external resources. */
 const CONTENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
 interface DocumentParts {

@@ -16,7 +16,7 @@ import type { SvgDefinitions } from '../svg/svgDefinitions';
 import { formatViewBox, paintSvgGroup } from '../svg/svgPainter';
 import { getViewTitle } from '../viewTitle';
 
-/** The room for a diagram on A4 and on Letter, beside its heading and legend, in CSS pixels. */
+/** The area available to a diagram on A4 and on Letter, beside its heading and legend, in CSS pixels. */
 const DIAGRAM_AREAS: Record<PageOrientation, Size> = {
   landscape: { width: 1025, height: 540 },
   portrait: { width: 697, height: 780 },
@@ -80,7 +80,7 @@ export function formatFigure(
 ): string {
   const { model, orientation, definitions } = context;
   const { bounds } = drawing;
-  // A share of the page's width is the same in every web view, whatever it takes a pixel to be.
+  // The width is relative to the page, because web views differ in their printed pixel size.
   const pageShare =
     (bounds.width * getPrintScale(bounds, orientation)) / DIAGRAM_AREAS[orientation].width;
   const style = `--width: ${formatNumber(bounds.width)}px; --page-share: ${formatNumber(pageShare * 100)}%`;

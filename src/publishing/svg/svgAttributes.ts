@@ -9,7 +9,10 @@ const OPACITY_NAMES = {
   'stop-color': 'stop-opacity',
 };
 
-/** With a leading space. Office suites do not read `#rrggbbaa`, so the opacity is its own attribute. */
+/**
+ * Returns attributes with a leading space. Office suites do not read `#rrggbbaa`, so the opacity is
+ * its own attribute.
+ */
 export function formatPaint(name: keyof typeof OPACITY_NAMES, color: string): string {
   const paint = ` ${name}="${escapeMarkup(color.slice(0, OPAQUE_HEX_LENGTH))}"`;
   if (color.length <= OPAQUE_HEX_LENGTH) return paint;

@@ -40,7 +40,7 @@ export function startRun({ editor, stores, ...settings }: RunOptions): ActiveRun
     if (!signal.aborted) chatData.getState().setStreamedText(canvasId, text);
   }
 
-  /** What the user has already read of a stopped reply stays in the chat. */
+  /** Posts the `streamedText` of a stopped reply as a message. */
   function keepStreamedText(): void {
     const { chat, streamedText: text } = selectChatEntry(chatData.getState(), canvasId);
     if (!text) return;

@@ -6,7 +6,7 @@ import { selectChatEntry, type ChatDataStore } from './chatDataStore';
 import type { EditorStore } from '../editor/editorStore';
 import type { FeedbackStore } from '../app/feedbackStore';
 
-/** Keeps the tool cards in step with the toolbar's Undo and Redo, for as long as the editor lives. */
+/** Updates `isUndone` of the tool cards on each undo and redo of `editor`. */
 export function trackHistory(editor: EditorStore, chatData: ChatDataStore): void {
   editor.subscribe(({ model, history }, { history: previous }) => {
     const moves = [

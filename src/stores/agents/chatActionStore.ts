@@ -30,7 +30,7 @@ type Stores = CoreStores & ProviderStores & { chatData: ChatDataStore; skillPack
 export function createChatActionStore(stores: Stores): StoreApi<ChatActions> {
   const { chatData, entitlement, library, providers, skillPacks } = stores;
   const { loadChat, updateChat, setDraft } = chatData.getState();
-  /** The latest run of each canvas. One that has ended ignores every call. */
+  /** The latest run of each canvas. The methods of an ended run are no-ops. */
   const runs = new Map<string, ActiveRun>();
   /** The requests in progress, so that a double tap sends its text once. */
   const openRequestKeys = new Set<string>();

@@ -73,7 +73,8 @@ export function createChatDataStore({ database, library }: CoreStores): ChatData
   async function writeChat(canvasId: string): Promise<void> {
     const { chat } = getEntry(canvasId);
     if (!chat || chat === savedChats.get(canvasId)) return;
-    // The canvas goes first: a chat row needs its row, and a card must not outlive unsaved changes.
+    // The canvas is saved first: the chat's foreign key needs its row, and a stored card must not
+    // describe unsaved changes.
     const isSaved =
       (await library.getState().saveCanvas(canvasId)) &&
       (await repository.saveChat(database, chat, savedChats.get(canvasId)).then(

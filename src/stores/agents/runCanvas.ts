@@ -21,7 +21,7 @@ export function getFocus(editor: EditorStore): RequestFocus {
   return { viewId: activeViewId, selectedIds };
 }
 
-/** Binds a run to one editor, whichever canvas is on screen later. */
+/** Binds a run to `editor`, even after the user opens another canvas. */
 export function createRunCanvas(
   editor: EditorStore,
   { feedback, library }: CoreStores,
@@ -42,16 +42,16 @@ export function createRunCanvas(
     getViewId,
 
     executeBatch(commands, viewId) {
-      // The editor follows the run only while the user is watching the run's view, and not typing.
+      // The editor switches to `viewId` only if it shows the run's current view and has no `textInput`.
       const { model, activeViewId, textInput } = editor.getState();
-      const isWatching = activeViewId === getViewId() && !textInput;
+      const shouldFollowRun = activeViewId === getViewId() && !textInput;
       if (!hasVersion && commands.length > 0) {
         library.getState().queueVersion(model.canvas.id, { kind: 'beforeAgent' });
         hasVersion = true;
       }
       const result = editor.getState().execute(commands, 'agent');
       runViewId = viewId;
-      if (!isWatching) return result;
+      if (!shouldFollowRun) return result;
 
       editor.getState().setActiveView(viewId);
       const changedIds = result.diff.nodes

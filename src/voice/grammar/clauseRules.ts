@@ -62,7 +62,10 @@ function getNumber(subjects: Mentions): GrammaticalNumber {
   return hasPluralEnding(phraseTokens.at(-1)?.key ?? '') ? 'plural' : 'singular';
 }
 
-/** A plural name can be one thing ("Kubernetes hosts …"), but a list cannot, nor a singular many. */
+/**
+ * The cost of a mismatch between the grammatical number of `subjects` and `number`. A name that
+ * only looks plural ("Kubernetes hosts …") can take a singular verb.
+ */
 function getAgreementCost(subjects: Mentions, { number }: Predicate): number {
   const subjectNumber = getNumber(subjects);
   if (number === 'unknown' || subjectNumber === 'unknown' || number === subjectNumber) return 0;

@@ -20,7 +20,7 @@ export const ADD = matchAny(
     ],
     () => true,
   ),
-  // These also start names. Recognizers hear "add" as "ad", "at" and "had".
+  // These verbs can also be a name's first word. Recognizers transcribe "add" as "ad", "at" and "had".
   matchSequence(
     [
       `make, put, put in, put down, place, draw, build, define, introduce, set up, throw in, drop in, pop in, stick in,

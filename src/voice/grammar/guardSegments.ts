@@ -45,7 +45,7 @@ function restrictsDeletion(
 }
 
 /** True when the unknown words of `next` may belong to the new name that ends `previous`. */
-function obscuresName(
+function mayExtendName(
   { tokens, words }: Sentence,
   previous: ClauseSegment,
   next: ClauseSegment,
@@ -103,7 +103,7 @@ export function guardSegments(
       statement = previous.statement;
     else if (restrictsDeletion(sentence, previous, segment))
       statement = createOmission('unclearTarget');
-    else if (obscuresName(sentence, previous, segment, names))
+    else if (mayExtendName(sentence, previous, segment, names))
       statement = createOmission('unclearName');
     if (previous && statement) guarded.splice(-1, 1, mergeSegments(previous, segment, statement));
     else guarded.push(segment);

@@ -6,7 +6,7 @@ import { addCost, matchAny, matchList, matchSequence, matchWhere, type Rule } fr
 import { precedesSeparator, precedesType } from './sentence';
 import { SEPARATOR } from './typedMentionRules';
 
-/** Passes a type to its neighbor: "two actors, one called Alice …", "Billing, an app". */
+/** Copies a stated type to an adjacent untyped mention: "two actors, one called Alice …", "Billing, an app". */
 function shareTypes(mentions: Mentions): Mentions {
   const shared: Mention[] = [];
   for (const mention of mentions) {

@@ -5,7 +5,7 @@ import { guardSegments } from './guardSegments';
 import { KnownNames } from './knownNames';
 import { segmentSentence } from './segmentSentence';
 import { analyzeSentence } from './sentence';
-import { QUESTION_MARK, tokenize } from './tokenize';
+import { QUESTION_MARK, tokenizeTranscript } from './tokenize';
 
 /** Of a list of additions, only the last is withdrawn. */
 function retractClause({ text, statement }: Clause, markerText: string): Clause[] {
@@ -21,7 +21,10 @@ function retractClause({ text, statement }: Clause, markerText: string): Clause[
   ];
 }
 
-/** "Sorry" is only a word, unless it follows a deletion or the speaker then says the same kind of clause. */
+/**
+ * Removes the retracted `clauses`. "Sorry" retracts only a deletion, or a clause followed by
+ * another of the same kind.
+ */
 function applyRetractions(clauses: readonly Clause[]): Clause[] {
   const applied: Clause[] = [];
   clauses.forEach((clause, index) => {
@@ -42,7 +45,7 @@ function applyRetractions(clauses: readonly Clause[]): Clause[] {
 export function parseTranscript(transcript: string, looseIndex: LooseIndex): Clause[] {
   const clauses: Clause[] = [];
   let names = new KnownNames(looseIndex);
-  for (const tokens of tokenize(transcript)) {
+  for (const tokens of tokenizeTranscript(transcript)) {
     if (tokens.at(-1) === QUESTION_MARK) {
       clauses.push({ text: joinTexts(tokens), statement: createOmission('question') });
       continue;

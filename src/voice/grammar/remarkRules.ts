@@ -47,7 +47,7 @@ const REMARK_TERMINATORS = createPhraseSet(
 const QUESTION_BODY = matchRest(REMARK_TERMINATORS, false);
 const NEGATED_BODY = matchRest(REMARK_TERMINATORS, true);
 
-/** These start a statement, not a question. */
+/** Phrases that begin with a question word but start a statement. */
 const CLEFT_OPENERS = createPhraseSet('what we, what i, what happens is, how it works is');
 
 const UNSUPPORTED_COMMANDS = `undo, redo, zoom in, zoom out, make me a, tell me, show me, replace, move, resize,

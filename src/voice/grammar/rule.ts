@@ -184,7 +184,7 @@ export function matchAnyWords<Value>(...rules: Rule<Value>[]): Rule<Value> {
   return memoizeRule(chooseCheapest(rules), (input) => input.wordCache);
 }
 
-/** Bounds the work on text that is one endless list. */
+/** Bounds the parse time of a list. */
 const MAX_LIST_TOKEN_COUNT = 100;
 
 /** `first`, then any number of `next`. Each yields items, and the value is all of them. */

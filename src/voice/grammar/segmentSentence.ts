@@ -15,7 +15,7 @@ const NAME_ENDINGS = createPhraseSet('first, second, third, last, good, fine, do
 
 const COSTS = {
   clause: 1,
-  /** Added for a clause that no pause sets off from the one before. */
+  /** Added for a clause with no comma, "and" or discourse marker before it. */
   missingPause: 1.5,
   discourseMarker: 0.3,
   nameEnding: 3,
@@ -25,7 +25,7 @@ const COSTS = {
 
 /** The cost by which a path may exceed a longer one and still be continued. */
 const BEAM_WIDTH = 1;
-/** Further than this from the end of a long list, no other clause is tried, which keeps the work linear. */
+/** Alternative clauses start only within this many tokens of a long list's end, which keeps the parse linear. */
 const MAX_REPARSED_TOKEN_COUNT = 32;
 
 /** One clause of a sentence. `endIndex` is exclusive. */
@@ -103,7 +103,7 @@ export function segmentSentence(
     return input;
   }
 
-  function offerPath(endIndex: number, path: Path) {
+  function keepCheapestPath(endIndex: number, path: Path) {
     if (path.cost < (paths[endIndex]?.cost ?? Infinity)) paths[endIndex] = path;
   }
 
@@ -119,17 +119,17 @@ export function segmentSentence(
     for (const parse of parses) {
       const { value: statement, endIndex } = parse;
       const pathCost = cost + COSTS.clause + pauseCost + parse.cost;
-      offerPath(endIndex, {
+      keepCheapestPath(endIndex, {
         cost: pathCost,
         segments: [...segments, { statement, startIndex, endIndex }],
       });
     }
-    if (tokens[startIndex]?.kind === 'comma') offerPath(startIndex + 1, path);
+    if (tokens[startIndex]?.kind === 'comma') keepCheapestPath(startIndex + 1, path);
     const mayEndName = pauseCost > 0 && NAME_ENDINGS.matchAt(tokens, startIndex);
     const markerCost = mayEndName ? COSTS.nameEnding : COSTS.discourseMarker;
     for (const { length } of DISCOURSE_MARKERS.findMatchesAt(tokens, startIndex))
-      offerPath(startIndex + length, { cost: cost + markerCost, segments });
-    offerPath(startIndex + 1, extendUnknownRun(path, startIndex));
+      keepCheapestPath(startIndex + length, { cost: cost + markerCost, segments });
+    keepCheapestPath(startIndex + 1, extendUnknownRun(path, startIndex));
   }
   return paths[tokens.length]?.segments ?? [];
 }

@@ -127,7 +127,7 @@ function expandContractions(text: string): string {
  * The sentences of `transcript`, without fillers. Unpunctuated speech is one sentence. A question
  * that is no request ends with `QUESTION_MARK`.
  */
-export function tokenize(transcript: string): Tokens[] {
+export function tokenizeTranscript(transcript: string): Tokens[] {
   const sentences = scanSentences(expandContractions(transcript))
     .flatMap(applySpokenPunctuation)
     .map(removeFillers);

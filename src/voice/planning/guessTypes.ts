@@ -112,7 +112,7 @@ function isValid(meaning: Meaning, type: ElementType, { side, otherType }: Usage
 /** Those of `types` that suit the earliest possible meaning of `usage`. Empty when none suits any. */
 export function filterByUsage(types: Types, usage: Usage): Types {
   const { meanings } = usage;
-  // The meanings of "runs on" are one idea, of which each pair of types allows another relationship.
+  // Hosting `meanings` have equal priority, because the valid one depends on the pair of types.
   const groups = meanings[0]?.isHosting ? [meanings] : meanings.map((meaning) => [meaning]);
   for (const group of groups) {
     const compatibleTypes = types.filter((type) =>
@@ -128,7 +128,7 @@ function preferSameLayer(types: Types, { meanings: [meaning], otherType }: Usage
   const isStructural =
     STRUCTURAL_RELATIONSHIPS.includes(meaning?.type ?? '') && !meaning?.isHosting;
   if (!isStructural || !otherType) return types;
-  // An actor in one layer is no alternative to a component in another.
+  // An actor, and an accessed element that is no object, keep their `types` whatever the layer of `otherType`.
   if (types[0] === 'BusinessActor' || (meaning?.type === 'access' && !types[0]?.endsWith('Object')))
     return types;
   const sameLayerTypes = types.filter((type) => getLayer(type) === getLayer(otherType));
@@ -140,9 +140,9 @@ export function guessTypes(mention: Mention, usages: readonly Usage[]): Types {
   const wordTypes = getWordTypes(mention);
   let types = wordTypes;
   usages.forEach((usage, index) => {
-    // Anything can have or own something, so such a verb says nothing about its subject.
-    const isOpen = usage.side === 'subject' && usage.meanings.at(-1)?.type === 'association';
-    if (isOpen && types.length > 0 && !mention.typeWord) return;
+    // A verb that falls back to association, such as "has", does not restrict its subject's `types`.
+    const allowsAnyType = usage.side === 'subject' && usage.meanings.at(-1)?.type === 'association';
+    if (allowsAnyType && types.length > 0 && !mention.typeWord) return;
     // "uses" means access for an object, although a process of the same name could serve.
     const isFirstTypeKept =
       !mention.typeWord &&
@@ -152,7 +152,8 @@ export function guessTypes(mention: Mention, usages: readonly Usage[]): Types {
     let compatibleTypes = filterByUsage(types, usage);
     const isWhole =
       usage.side === 'subject' && SAME_TYPE_RELATIONSHIPS.includes(usage.meanings[0]?.type ?? '');
-    // The verb overrules the words, except those of a whole, whose parts follow it: the "payment" that a process triggers is no object.
+    // Without `compatibleTypes`, the verb's usual types replace the name's: a triggered "payment"
+    // is a process. A subject that `isWhole` keeps its types.
     if (
       compatibleTypes.length === 0 &&
       index === 0 &&

@@ -28,7 +28,7 @@ function reuseElement(planner: Planner, element: Element): Element | undefined {
   return element;
 }
 
-/** Unnamed elements of one type differ only in their order. */
+/** The step key of a new element. A counter distinguishes equal types and `spokenName`s. */
 function createElementKey(planner: Planner, mention: Mention, spokenName: string): string {
   const key = `add|${mention.typeWord?.types[0] ?? ''}|${spokenName.toLowerCase()}`;
   const count = planner.plan.steps.filter((step) => step.key?.startsWith(`${key}|`)).length;

@@ -9,7 +9,10 @@ import type { Planner } from './planner';
 import { reportExcessPairs } from './planRelationships';
 import { resolveExisting } from './resolveMention';
 
-/** A pronoun must leave no choice, because a deletion is never guessed. */
+/**
+ * The elements to delete for `mention`. A pronoun with several possible antecedents is reported as
+ * `unclearTarget`.
+ */
 function resolveTargets(planner: Planner, mention: Mention): Element[] {
   if (!mention.pronoun) return resolveExisting(planner, mention);
   const elements = planner.getElements(planner.antecedents.resolveUnambiguous(mention.pronoun));
@@ -18,7 +21,7 @@ function resolveTargets(planner: Planner, mention: Mention): Element[] {
   return elements;
 }
 
-/** Planned on `baseModel`, which is the model that the user sees and is already indexed. */
+/** Deletes `conceptId`. Its consequences are computed on `baseModel`, which the user sees. */
 function tryDeletion(planner: Planner, conceptId: string): boolean {
   const isApplied = planner.tryOperation(
     planDeletion(planner.baseModel, planner.plan.viewId, [conceptId]),

@@ -44,7 +44,7 @@ function relatePair(planner: Planner, subject: Element, object: Element, link: L
   );
   if (planner.skipDroppedStep(key)) return;
 
-  // A guess must not cost the speaker the relationship, and an association is always valid.
+  // With a guessed type, association is the fallback meaning, because it is valid for every pair.
   const isGuess = hasGuessedType(planner, subject) || hasGuessedType(planner, object);
   const readings = [...link.meanings, ...(isGuess ? ASSOCIATES : [])].map((meaning) => {
     const [source, target] = orderEnds(meaning, subject, object);

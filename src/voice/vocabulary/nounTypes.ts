@@ -12,7 +12,7 @@ export const DATA_TYPES: Types = ['DataObject', 'BusinessObject'];
 export const PROCESS_TYPES: Types = ['BusinessProcess', 'ApplicationProcess', 'Capability', 'Goal'];
 export const HOST_TYPES: Types = ['Node', 'SystemSoftware'];
 export const DATA_STORE_TYPES: Types = ['SystemSoftware', 'DataObject', 'Node'];
-const PLACE_TYPES: Types = ['Location', 'Facility', 'Node'];
+const LOCATION_TYPES: Types = ['Location', 'Facility', 'Node'];
 const FACILITY_TYPES: Types = ['Facility', 'Location', 'Node', 'BusinessActor'];
 
 /** The likely types of a name by its last word, the most likely first. */
@@ -81,7 +81,7 @@ const TYPES_BY_NOUN: [nouns: string, types: Types][] = [
   [
     `region, headquarter, campus, london, amsterdam, frankfurt, paris, berlin, dublin, madrid, rotterdam,
     manchester, new york, singapore, sydney, europe, germany, france, netherland, ireland`,
-    PLACE_TYPES,
+    LOCATION_TYPES,
   ],
   ['wan, vpn, wifi, internet', ['CommunicationNetwork']],
   [
