@@ -81,7 +81,13 @@ describe('the camera', () => {
   it('reveals a node that is off screen', () => {
     const canvas = createCanvasHarness({ viewport: FAR_VIEWPORT });
     canvas.editor.getState().revealRecord('A');
-    expect(canvas.getViewport()).toEqual({ x: 28, y: 0, zoom: 1 });
+    expect(canvas.getViewport()).toEqual({ x: 20, y: 0, zoom: 1 });
+  });
+
+  it('pans to a node whose outline the edge cuts off', () => {
+    const canvas = createCanvasHarness({ viewport: { x: 100, y: 0, zoom: 1 } });
+    canvas.editor.getState().revealRecord('A');
+    expect(canvas.getViewport()).toEqual({ x: 20, y: 0, zoom: 1 });
   });
 
   it('does not move for a node that is on screen', () => {
@@ -105,7 +111,7 @@ describe('the camera', () => {
     canvas.editor.getState().revealRecord('A');
     canvas.renderFrame();
     canvas.renderFrame(300);
-    expect(canvas.getViewport()).toEqual({ x: 28, y: 0, zoom: 1 });
+    expect(canvas.getViewport()).toEqual({ x: 20, y: 0, zoom: 1 });
   });
 
   it('keeps the selection visible when a panel covers it', () => {

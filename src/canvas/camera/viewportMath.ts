@@ -1,4 +1,4 @@
-import { getCenter, type Bounds, type Point } from '../../geometry/bounds';
+import { expandBounds, getCenter, type Bounds, type Point } from '../../geometry/bounds';
 import type { Viewport } from '../../model/records';
 
 // Surface coordinates are points from the top-left corner of the drawing surface.
@@ -7,6 +7,8 @@ export const DEFAULT_MIN_ZOOM = 0.25;
 const MAX_ZOOM = 4;
 const MAX_FIT_ZOOM = 1;
 const FIT_MARGIN = 20;
+/** Canvas points around revealed content, for its selection outline or mark. */
+const OUTLINE_MARGIN = 8;
 
 export function clampZoom(zoom: number, minZoom: number): number {
   'worklet';
@@ -95,5 +97,5 @@ export function revealInViewport(
   const zoom = clampZoom(getFitZoom(content, area), minZoom);
   return zoom < viewport.zoom
     ? anchorViewport(getCenter(content), getCenter(area), zoom)
-    : panViewportTo(viewport, content, area, margin);
+    : panViewportTo(viewport, expandBounds(content, OUTLINE_MARGIN), area, margin);
 }

@@ -118,7 +118,7 @@ export function VoiceBuilder(callbacks: VoiceBuildCallbacks) {
             }}
           />
           {!isCompact && (
-            <AppText aria-live="polite" variant="caption" color="mutedText">
+            <AppText aria-live="polite" variant="caption" color="mutedText" style={styles.status}>
               {getStatusText(dictation)}
             </AppText>
           )}
@@ -147,5 +147,6 @@ const styles = StyleSheet.create({
   footer: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   compactFooter: { flexDirection: 'row' },
   recorder: { alignItems: 'center', gap: SPACING.xs },
+  status: { textAlign: 'center' },
   compactBuild: { flex: 1 },
 });
