@@ -27,6 +27,25 @@ function revertAfter(batch: Command[], laterCommands: Command[]) {
 }
 
 describe('revertDiff', () => {
+  it.each<Command>([
+    { type: 'deleteRecords', ids: ['A-node'] },
+    {
+      type: 'setGeometry',
+      nodes: [],
+      connections: [{ id: 'A-flow-B-connection', joints: [{ x: 5, y: 5 }] }],
+    },
+  ])('restores an imported connection with swapped ends after $type', (command) => {
+    const id = 'A-flow-B-connection';
+    const swapped = { ...BASE_MODEL.connections.get(id), sourceId: 'B-node', targetId: 'A-node' };
+    const before = { ...BASE_MODEL, connections: new Map(BASE_MODEL.connections).set(id, swapped) };
+    const after = applyOrThrow(before, [command]);
+    const diff = compareModels(before, after);
+
+    const reversal = revertDiff(after, { diff, repairedIds: findRepairedIds(after, diff) });
+
+    expect(applyDiff(after, reversal.diff).connections.get(id)).toEqual(swapped);
+  });
+
   it('keeps a later edit of another field', () => {
     const { model } = revertAfter(
       [{ type: 'updateElement', id: 'A', fields: { name: 'Renamed' } }],

@@ -116,6 +116,13 @@ function hasMatchingEnds(model: Model, connectionId: string): boolean {
   );
 }
 
+/** The connections of `diff` whose ends differ from their relationship's in `after` but not in `before`. */
+function findMismatchedIds(before: Model, after: Model, diff: RecordDiff): string[] {
+  return diff.connections
+    .map(({ id }) => id)
+    .filter((id) => !hasMatchingEnds(after, id) && hasMatchingEnds(before, id));
+}
+
 /** Restoring removes no record, so only those of `diff` can refer to a missing one. */
 function findDanglingIds(model: Model, diff: RecordDiff): string[] {
   return TABLE_NAMES.flatMap((table) =>
@@ -137,7 +144,6 @@ function findRemovableIds(model: Model, diff: RecordDiff): string[] {
   return [
     ...addedIds.filter((id) => hasOtherView || !model.views.has(id)),
     ...findDanglingIds(model, diff),
-    ...diff.connections.map(({ id }) => id).filter((id) => !hasMatchingEnds(model, id)),
   ];
 }
 
@@ -152,14 +158,15 @@ function findEditedIds(model: Model, diff: RecordDiff): string[] {
 }
 
 /**
- * The invalid relationships and the nodes outside their parent, as imports can hold them, that `diff`
- * repaired or deleted to produce `model`.
+ * The irregular imported records that `diff` repaired or deleted to produce `model`: invalid
+ * relationships, connections with other ends than their relationship, and nodes outside their parent.
  */
 export function findRepairedIds(model: Model, diff: RecordDiff): string[] {
   const inverse = invertDiff(diff);
   const previousModel = applyDiff(model, inverse);
   return [
     ...findInvalidatedIds(model, previousModel, inverse),
+    ...findMismatchedIds(model, previousModel, inverse),
     ...findDisplacedNodes(model, previousModel, inverse).map(({ id }) => id),
   ];
 }
@@ -170,7 +177,10 @@ export function findRepairedIds(model: Model, diff: RecordDiff): string[] {
  */
 export function revertDiff(model: Model, { diff, repairedIds = [] }: RevertibleChange): Reversal {
   const restored = restoreRecords(model, diff);
-  const ids = findRemovableIds(restored, diff);
+  const ids = [
+    ...findRemovableIds(restored, diff),
+    ...findMismatchedIds(model, restored, diff).filter((id) => !repairedIds.includes(id)),
+  ];
   const pruned = applyCommands(restored, [{ type: 'deleteRecords', ids }], 'pro').model;
   const invalidIds = findInvalidatedIds(model, pruned, compareModels(model, pruned)).filter(
     (id) => !repairedIds.includes(id),
