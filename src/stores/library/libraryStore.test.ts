@@ -160,6 +160,16 @@ it('does not store a canvas that is deleted during its first save', async () => 
   expect(await listCanvasHeaders(stores.database)).toEqual([]);
 });
 
+it('does not open a canvas that is deleted while it loads', async () => {
+  const { services, canvasId } = await openLibrary({ tier: 'pro' });
+  const { library } = (await createTestStores({ tier: 'pro', services })).stores;
+  const { openCanvas, deleteCanvas } = library.getState();
+
+  const [opening] = await Promise.allSettled([openCanvas(canvasId), deleteCanvas(canvasId)]);
+
+  expect(opening.status).toBe('rejected');
+});
+
 describe('a canvas with a damaged row', () => {
   const DAMAGED_DATA = '{"id": "CR';
 

@@ -40,7 +40,7 @@ export interface LibraryState {
   canAddCanvas(): boolean;
   /** Adds a new, imported or copied model, within the tier's limits. */
   addCanvas(model: Model, options?: { isReading: boolean }): AddCanvasResult;
-  /** Opens what is sound of a damaged canvas. Rejects when the database cannot be read, or on an abort. */
+  /** Opens the valid records of a canvas. Rejects on a read failure, an abort or a deletion. */
   openCanvas(canvasId: string, controls?: TaskControls): Promise<EditorStore>;
   /** Calls `listener` with the editor of each canvas that is loaded from now on. */
   subscribeToEditors(listener: (editor: EditorStore) => void): void;
@@ -124,15 +124,19 @@ export function createLibraryStore(
   }
 
   async function loadSession(canvasId: string, controls?: TaskControls): Promise<CanvasSession> {
+    const hadSummary = getSummary(canvasId) !== undefined;
     const damages: Damage[] = [];
     const model = await loadCanvas(database, canvasId, (damage) => damages.push(damage), controls);
     if (damages.length > 0) {
       logCounts('A canvas has damaged records', { recordCount: damages.length });
       updateSummary(canvasId, { damages, elementCount: model.elements.size });
     }
-    await runTaskInSlices(indexViewItems(model));
+    await runTaskInSlices(indexViewItems(model), { signal: controls?.signal });
     const viewports = await loadViewports(database, canvasId);
     const lastVersionTime = (await loadLatestVersionHeader(database, canvasId))?.createdAt;
+    if (controls?.signal?.aborted) throw new Error(`controls.signal aborted opening ${canvasId}`);
+    // The edits of a session without a summary would never be saved.
+    if (hadSummary && !getSummary(canvasId)) throw new Error(`canvasId ${canvasId} was deleted`);
     // A concurrent call may have created the session while this one was loading.
     const session = sessions.get(canvasId) ?? createSession(model, { viewports, lastVersionTime });
     sessions.set(canvasId, session);
