@@ -3,8 +3,9 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import { logError } from '../logging/log';
 import { ARCHI_NAMESPACE } from './archi/vocabulary';
+import { findUndecodableIndex } from './invalidBytes';
 import { RefusalError } from './refusal';
-import { REPLACEMENT_CHARACTER, type NoticeLog } from './report';
+import type { NoticeLog } from './report';
 import { replaceControlsInXml } from './xml/controlCharacters';
 import { readProlog } from './xml/skipMarkup';
 import { getLineNumber, type XmlDocument } from './xml/splitXml';
@@ -17,11 +18,13 @@ const HEADER_BYTE_COUNT = 200;
 const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
 const START_TAG = /<([^?!\s>/\0]+)/;
 
-function createDecoder(bytes: Uint8Array, options?: { fatal: boolean }) {
+type Decoder = InstanceType<typeof TextDecoder>;
+
+function createDecoder(bytes: Uint8Array): Decoder {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT));
   const encoding = getBOMEncoding(bytes) ?? DECLARED_ENCODING.exec(header)?.[1] ?? 'utf-8';
   try {
-    return new TextDecoder(encoding, options);
+    return new TextDecoder(encoding);
   } catch (error) {
     logError('Decoding a file failed', error);
     throw new RefusalError({ code: 'unknownEncoding', encoding });
@@ -29,27 +32,13 @@ function createDecoder(bytes: Uint8Array, options?: { fatal: boolean }) {
 }
 
 /** An incomplete last character is dropped, so that a truncated file is refused as truncated. */
-function* decodeBytes(bytes: Uint8Array, decoder = createDecoder(bytes)): PausableTask<string> {
+function* decodeBytes(bytes: Uint8Array, decoder: Decoder): PausableTask<string> {
   const parts: string[] = [];
   for (let start = 0; start < bytes.length; start += STEP_LENGTH) {
     parts.push(decoder.decode(bytes.subarray(start, start + STEP_LENGTH), { stream: true }));
     yield start / bytes.length;
   }
   return parts.join('');
-}
-
-/** A valid file can contain REPLACEMENT_CHARACTER too, so a `text` with one is decoded again, strictly. */
-function* refuseInvalidBytes(bytes: Uint8Array, text: string): PausableTask {
-  const index = text.indexOf(REPLACEMENT_CHARACTER);
-  if (index < 0) return;
-  const decoder = createDecoder(bytes, { fatal: true });
-  try {
-    yield* decodeBytes(bytes, decoder);
-  } catch (error) {
-    logError('Decoding a file failed', error);
-    const line = getLineNumber(text, index);
-    throw new RefusalError({ code: 'invalidBytes', encoding: decoder.encoding, line });
-  }
 }
 
 /** Each part ends before a `<`, where no word and no character reference continues. */
@@ -83,7 +72,8 @@ export function* decodeXmlFile(
   log: NoticeLog,
   expectedRootName?: string,
 ): PausableTask<XmlDocument> {
-  const text = yield* runSubtask(decodeBytes(bytes), 0, 0.5);
+  const decoder = createDecoder(bytes);
+  const text = yield* runSubtask(decodeBytes(bytes, decoder), 0, 0.5);
   const content = text.trimStart();
   if (!content) throw new RefusalError({ code: 'empty' });
   const { doctype, endIndex } = readProlog(content);
@@ -93,6 +83,9 @@ export function* decodeXmlFile(
     refuseForeignRoot(rootName, content);
   if (doctype.includes('<!ENTITY')) throw new RefusalError({ code: 'entityDeclaration' });
 
-  yield* runSubtask(refuseInvalidBytes(bytes, text), 0.5, 0.6);
-  return { text: yield* runSubtask(removeControls(text, log), 0.6, 1), rootName };
+  const { encoding } = decoder;
+  const index = findUndecodableIndex(bytes, text, encoding);
+  if (index !== undefined)
+    throw new RefusalError({ code: 'invalidBytes', encoding, line: getLineNumber(text, index) });
+  return { text: yield* runSubtask(removeControls(text, log), 0.5, 1), rootName };
 }

@@ -98,3 +98,9 @@ it('refuses a file in Archi’s ANSI encoding whose letters cannot be read', () 
 
   expect(refusal).toEqual({ code: 'legacyCsvEncoding', table: 'elements' });
 });
+
+it('keeps a replacement character that is validly encoded', () => {
+  const { model } = importFiles([ELEMENTS.replace('Bakery', 'B\uFFFDkery'), RELATIONS]);
+
+  expect(model.canvas.name).toBe('B\uFFFDkery');
+});

@@ -1,8 +1,8 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 
 import { RefusalError, type CsvTableKind } from '../refusal';
-import { REPLACEMENT_CHARACTER } from '../report';
+import { findUndecodableIndex } from '../invalidBytes';
 import { ARCHI_ESCAPE } from '../spreadsheets/formulaEscapes';
 import { replaceControls } from '../xml/controlCharacters';
 
@@ -57,7 +57,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable | undefined {
   const columnNames = data[headerIndex] ?? [];
   const kind = findKind(columnNames);
   if (!kind) return undefined;
-  if (!getBOMEncoding(bytes) && text.includes(REPLACEMENT_CHARACTER))
+  if (findUndecodableIndex(bytes, text) !== undefined)
     throw new RefusalError({ code: 'legacyCsvEncoding', table: kind });
   if (errors[0])
     throw new RefusalError({ code: 'damagedCsv', table: kind, row: (errors[0].row ?? 0) + 1 });

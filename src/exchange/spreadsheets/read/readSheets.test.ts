@@ -81,6 +81,11 @@ it('reads 50,000 rows below a header', async () => {
 
 it.each([
   ['a legacy encoding', Buffer.from(CSV, 'latin1'), { code: 'legacyEncoding', rowNumber: 2 }],
+  [
+    'a legacy encoding after a byte order mark',
+    Buffer.concat([Buffer.from('\uFEFF'), Buffer.from(CSV, 'latin1')]),
+    { code: 'legacyEncoding', rowNumber: 2 },
+  ],
   ['an open quote', 'Name,Type\nA,Node\n"B,Node\nC,Node', { code: 'strayQuote', rowNumber: 3 }],
   ['an .xls file', Buffer.from('d0cf11e0a1b11ae1', 'hex'), { code: 'legacyWorkbook' }],
   ['another ZIP', zipSync({ 'a.txt': strToU8('a') }), { code: 'damagedWorkbook' }],

@@ -1,8 +1,8 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
 import { MAX_FILE_BYTE_COUNT } from '../../limits';
 import { createSheetRefusal, RefusalError } from '../../refusal';
-import { REPLACEMENT_CHARACTER } from '../../report';
+import { findUndecodableIndex } from '../../invalidBytes';
 import { isZip } from '../../sources/zipArchive';
 import { findHeader, findKnownHeader, isArchiPropertiesHeader } from '../columns';
 import type { Sheet } from '../sheet';
@@ -33,8 +33,8 @@ function decodeText(bytes: Uint8Array): string {
     throw createSheetRefusal({ code: 'legacyWorkbook' });
   const text = legacyHookDecode(bytes);
   if (FOREIGN_TEXT.test(text)) throw createSheetRefusal({ code: 'notText' });
-  const unreadableIndex = getBOMEncoding(bytes) ? -1 : text.indexOf(REPLACEMENT_CHARACTER);
-  if (unreadableIndex < 0) return text;
+  const unreadableIndex = findUndecodableIndex(bytes, text);
+  if (unreadableIndex === undefined) return text;
   const rowNumber = text.slice(0, unreadableIndex).split(/\r\n?|\n/).length;
   throw createSheetRefusal({ code: 'legacyEncoding', rowNumber });
 }
