@@ -1,6 +1,6 @@
 import type { IdMap } from '../model/ids';
 import type { Element, Relationship } from '../model/records';
-import { quoteText } from './report';
+import { quoteFileText } from './report';
 import { indexById, type XmlNode } from './xml/xmlNode';
 
 /** A name comes first, or nearly. Searching all children for each fault would take quadratic time. */
@@ -14,7 +14,7 @@ const USER_TERMS = new Map([
 
 /** Such as `folder “Core”`. */
 export function describeNamed(term: string, name: string | undefined): string {
-  return name?.trim() ? `${term} ${quoteText(name)}` : `an unnamed ${term}`;
+  return name?.trim() ? `${term} ${quoteFileText(name)}` : `an unnamed ${term}`;
 }
 
 /** Such as `flow from “Till” to “Ledger”`. */
@@ -26,7 +26,7 @@ export function describeRelationship(
   const describeEnd = (id: string | undefined) => {
     const element = elements.get(id);
     if (!element) return relationships?.has(id) ? 'a relationship' : 'something missing';
-    return element.name.trim() ? quoteText(element.name) : 'an unnamed element';
+    return element.name.trim() ? quoteFileText(element.name) : 'an unnamed element';
   };
   return `${type} from ${describeEnd(sourceId)} to ${describeEnd(targetId)}`;
 }
@@ -65,8 +65,8 @@ export function createTagDescriber(root: XmlNode): DescribeTag {
     if (name || !(sourceName || targetName)) return describeNamed(term, name);
     return [
       term,
-      sourceName && `from ${quoteText(sourceName)}`,
-      targetName && `to ${quoteText(targetName)}`,
+      sourceName && `from ${quoteFileText(sourceName)}`,
+      targetName && `to ${quoteFileText(targetName)}`,
     ]
       .filter(Boolean)
       .join(' ');

@@ -14,7 +14,7 @@ import { writeViews } from './write/writeViews';
 import { serializeXml } from './xml/serializeXml';
 import {
   convertFromOpaqueNode,
-  createNode,
+  createXmlNode,
   wrapNodes,
   XSI_NAMESPACE,
   type XmlNode,
@@ -26,7 +26,7 @@ const DUBLIN_CORE_SCHEMA_LOCATION = `${DUBLIN_CORE_NAMESPACE} http://www.opengro
 
 function writeElement(element: Element, context: WriteContext): XmlNode {
   const attributes = { identifier: context.recordIds.get(element.id), 'xsi:type': element.type };
-  return createNode('element', attributes, [
+  return createXmlNode('element', attributes, [
     ...writeNameAndDescription(element),
     ...writeConceptProperties(element, context),
   ]);
@@ -44,7 +44,7 @@ function writeRelationship(relationship: Relationship, context: WriteContext): X
     modifier: type === 'influence' ? influenceModifier : undefined,
     isDirected: type === 'association' ? isDirected?.toString() : undefined,
   };
-  return createNode('relationship', attributes, [
+  return createXmlNode('relationship', attributes, [
     ...writeNameAndDescription(relationship, { isNameOptional: true }),
     ...writeConceptProperties(relationship, context),
   ]);
@@ -78,7 +78,7 @@ function* writeModel(model: Model): PausableTask<XmlNode> {
   yield 0.9;
   const organizations = yield* runSubtask(writeOrganizations(model, context), 0.9, 1);
 
-  return createNode('model', attributes, [
+  return createXmlNode('model', attributes, [
     ...writeNameAndDescription(canvas),
     ...properties,
     ...(canvas.metadata ? [convertFromOpaqueNode(canvas.metadata)] : []),

@@ -11,7 +11,7 @@ import { detectFormat, type DetectedFormat } from './detectFormat';
 import { readModel } from './read/readModel';
 import { RefusalError, type CsvTableKind, type Refusal } from './refusal';
 import { repairConnectionEnds } from './connectionEnds';
-import { createNoticeLog, quoteText, type ImportReport, type NoticeLog } from './report';
+import { createNoticeLog, quoteFileText, type ImportReport, type NoticeLog } from './report';
 import { checkSchema } from './schema/checkSchema';
 import { decodeXmlFile } from './decodeXmlFile';
 import { assembleRepository } from './sources/assembleRepository';
@@ -61,7 +61,7 @@ function* runStep<Result>(
 }
 
 function flagInvalidRelationships(model: Model, log: NoticeLog): PausableTask {
-  const describeEnd = (id: string) => quoteText(getConceptDisplayName(model, id));
+  const describeEnd = (id: string) => quoteFileText(getConceptDisplayName(model, id));
   return visitInTask([...model.relationships.values()], (relationship) => {
     if (isRelationshipAllowed(model, relationship)) return;
     const { type, sourceId, targetId } = relationship;

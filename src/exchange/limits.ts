@@ -4,8 +4,8 @@ export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTE_COUNT * 1024 * 1024;
 /** Also bounds every recursion over an XML tree. */
 export const MAX_XML_DEPTH = 100;
 /**
- * Export writes deeper shapes as siblings, so that the file imports again. Exchange XML has four tags
- * above the shapes and three below them, and an Archi file has its folders above them.
+ * An export writes deeper nodes as siblings, so that the file stays within MAX_XML_DEPTH. Exchange
+ * XML has 4 tags above a node and 3 below it. An Archi file has its folders above a node.
  */
 export const MAX_EXPORTED_NODE_DEPTHS = { exchange: MAX_XML_DEPTH - 7, archi: 60 };
 

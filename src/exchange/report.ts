@@ -91,7 +91,7 @@ export function createNoticeLog(): NoticeLog {
   };
 }
 
-export function quoteText(text: string): string {
+export function quoteFileText(text: string): string {
   return `“${shortenText(text.trim())}”`;
 }
 

@@ -1,4 +1,4 @@
-export type LineStyle = 'solid' | 'dashed' | 'dotted';
+export type RelationshipLineStyle = 'solid' | 'dashed' | 'dotted';
 
 export type Marker =
   | 'dot'
@@ -15,7 +15,7 @@ export type AccessType = 'access' | 'read' | 'write' | 'readWrite';
 
 export interface RelationshipDefinition {
   label: string;
-  lineStyle: LineStyle;
+  lineStyle: RelationshipLineStyle;
   sourceMarker: Marker;
   targetMarker: Marker;
   /** Completes "<source> ... <target>". */

@@ -19,7 +19,7 @@ import {
   type LoadedTables,
 } from './validation/repairReferences';
 
-/** The part of the progress that reading the rows takes. Checking their references takes the rest. */
+/** The fraction of the progress for reading rows. The rest is for `createRepairTask`. */
 const READING_SHARE = 0.9;
 const PROGRESS_INTERVAL_MS = 100;
 const ABORT_MESSAGE = 'controls.signal aborted the loading of a canvas';

@@ -84,11 +84,15 @@ describe('faults', () => {
   /** Lets `statementCount` statements through. Every later one never returns, as when the process ends. */
   function terminateAfter(connection, statementCount, onTerminated) {
     let remainingCount = statementCount;
-    const guard =
+    const addFailure =
       (method) =>
       (...parameters) =>
         remainingCount-- > 0 ? connection[method](...parameters) : new Promise(onTerminated);
-    return { execute: guard('execute'), run: guard('run'), getRows: guard('getRows') };
+    return {
+      execute: addFailure('execute'),
+      run: addFailure('run'),
+      getRows: addFailure('getRows'),
+    };
   }
 
   async function loadAfterTermination(statementCount) {

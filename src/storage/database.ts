@@ -2,7 +2,7 @@ import { logError, logRejection } from '../logging/log';
 import type { SqlConnection } from '../services/database';
 import { MIGRATIONS } from './migrations/migrations';
 
-/** JavaScript serializes or parses this many records between two statements, during which input waits. */
+/** The records per SQL statement. Serializing or parsing them blocks the JavaScript thread. */
 export const BATCH_RECORD_COUNT = 400;
 
 export class NewerDatabaseError extends Error {

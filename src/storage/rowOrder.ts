@@ -5,7 +5,7 @@ import type { SqlConnection } from '../services/database';
 import type { Database } from './database';
 
 /** The ids that must move to the end of `table`, in this order, for its rows to be in model order. */
-function findMisplacedIds(model: Model, diff: RecordDiff, table: TableName): string[] {
+function findOutOfOrderIds(model: Model, diff: RecordDiff, table: TableName): string[] {
   if (diff.orders?.[table]) return [...model[table].keys()];
   const addedIds = diff[table].filter(({ before }) => !before).map(({ id }) => id);
   if (addedIds.length === 0) return [];
@@ -32,13 +32,14 @@ function moveRowsToEnd(
 }
 
 /**
- * A canvas is loaded and then exported in rowid order, and a written row is last. So after `diff`,
- * which produced `model`, is saved, this puts a restored or reordered record where `model` has it.
+ * Restores the rowid order, in which a canvas is loaded, to the table order of `model`. Call it
+ * after saving `diff`, which produced `model`: an inserted row always gets the highest rowid, also
+ * when Undo restores it.
  */
 export function saveRowOrder(database: Database, model: Model, diff: RecordDiff): Promise<void> {
   return database.runTransaction(async (connection) => {
     for (const table of TABLE_NAMES) {
-      const ids = findMisplacedIds(model, diff, table);
+      const ids = findOutOfOrderIds(model, diff, table);
       if (ids.length > 0) await moveRowsToEnd(connection, model.canvas.id, table, ids);
     }
   });

@@ -3,7 +3,7 @@ import type { Model, Relationship, ViewConnection } from '../../model/records';
 import { isJunctionType } from '../../notation/elementTypes';
 import {
   RELATIONSHIP_DEFINITIONS,
-  type LineStyle,
+  type RelationshipLineStyle,
   type Marker,
 } from '../../notation/relationshipTypes';
 
@@ -18,7 +18,7 @@ export type RelationshipNotation = Pick<Relationship, 'type' | 'accessType' | 'i
 export interface LineNotation {
   sourceMarker: Marker;
   targetMarker: Marker;
-  lineStyle: LineStyle;
+  lineStyle: RelationshipLineStyle;
 }
 
 export function getRelationshipLine(notation: RelationshipNotation): LineNotation {

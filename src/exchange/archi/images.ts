@@ -1,6 +1,6 @@
 import type { Image, Model } from '../../model/records';
 import { describeNamed } from '../describeNode';
-import { quoteText, type NoticeLog } from '../report';
+import { quoteFileText, type NoticeLog } from '../report';
 
 /** The images that a node or a specialization shows. That of a deleted node is not exported. */
 export function findUsedImages({ nodes, specializations, images }: Model): Image[] {
@@ -16,7 +16,7 @@ export function attachImages(model: Model, fileImages: readonly Image[], log: No
   const indexById = (list: readonly Image[]) => new Map(list.map((image) => [image.id, image]));
   const images = indexById(findUsedImages({ ...model, images: indexById(fileImages) }));
   for (const { id } of fileImages) {
-    if (!images.has(id)) log.addNotice('unusedImage', quoteText(id));
+    if (!images.has(id)) log.addNotice('unusedImage', quoteFileText(id));
   }
   for (const { style, viewId } of model.nodes.values()) {
     if (style?.imageId && !images.has(style.imageId))

@@ -56,7 +56,7 @@ function getDisplayedText(record: ComparedRecord | undefined, field: Field): str
     : undefined;
 }
 
-/** Archi's format holds no language of any text. */
+/** Archi's format drops all translations, so fields whose displayed text is unchanged share a key. */
 function getLanguageKey(
   { before, after }: ModelPair,
   difference: Difference,
@@ -68,7 +68,7 @@ function getLanguageKey(
   return isSameText ? `language ${difference.table} ${field}` : undefined;
 }
 
-/** A format drops a view as a whole, or a line for the sake of its ends. */
+/** An export omits either all items of a view or none, except connections that lack an end node. */
 function getDeletionKey({ nodes, connections }: Model, { table, id }: Difference): SampleKey {
   if (table === 'elements' || table === 'relationships') return `deleted ${table}`;
   const connection = connections.get(id);

@@ -4,7 +4,7 @@ import type { Element, Property, Relationship } from '../../model/records';
 import type { ElementType } from '../../notation/elementTypes';
 import type { RelationshipType } from '../../notation/relationshipTypes';
 import { describeRelationship } from '../describeNode';
-import { quoteText } from '../report';
+import { quoteFileText } from '../report';
 import {
   ACCESS_TYPES,
   findElementType,
@@ -32,7 +32,7 @@ export interface ImportedConcepts {
 
 function describeTypedNode(node: XmlNode, context: ReadContext): string {
   const typeName = node.attributes['xsi:type'];
-  return `${context.describeTag(node)} ${typeName ? `of type ${quoteText(typeName)}` : 'without a type'}`;
+  return `${context.describeTag(node)} ${typeName ? `of type ${quoteFileText(typeName)}` : 'without a type'}`;
 }
 
 /** ArchiMate 2.1 has one junction type, so Archi records the kind in a property. */
@@ -88,7 +88,7 @@ function readRelationship(
     if (node.attributes[name] && type !== owningType)
       context.log.addNotice(
         'unsupportedContent',
-        `${quoteText(name)} in ${describeTypedNode(node, context)}`,
+        `${quoteFileText(name)} in ${describeTypedNode(node, context)}`,
       );
   }
   return relationship;

@@ -1,10 +1,10 @@
 import type { OpaqueXmlNode, Property } from '../../model/records';
-import { quoteText, type NoticeLog } from '../report';
+import { quoteFileText, type NoticeLog } from '../report';
 import { repairValue } from '../schema/valueRules';
 import {
   collectDescendants,
   convertToOpaqueNode,
-  createNode,
+  createXmlNode,
   createTextNode,
   findChild,
   findChildren,
@@ -34,12 +34,12 @@ export function readMetadata(
       if (!value) continue;
       const propertyName = attributes.name ?? attributes.key ?? getLocalName(name);
       properties.push({ name: propertyName, value });
-      log.addNotice('customMetadata', quoteText(propertyName));
+      log.addNotice('customMetadata', quoteFileText(propertyName));
     }
   }
 
   function readEntries(entries: XmlNode[]): XmlNode[] {
-    const group = createNode('group', {}, entries);
+    const group = createXmlNode('group', {}, entries);
     const header = HEADER_NAMES.flatMap((name) => findChild(group, name) ?? []);
     const terms: XmlNode[] = [];
     for (const entry of entries) {
@@ -66,8 +66,8 @@ export function readMetadata(
       ? looseEntries
       : [looseEntries, ...groups]
           .filter((group) => group.length > 0)
-          .map((group) => createNode('schemaInfo', {}, group));
+          .map((group) => createXmlNode('schemaInfo', {}, group));
   const metadata =
-    children.length > 0 ? convertToOpaqueNode(createNode('metadata', {}, children)) : undefined;
+    children.length > 0 ? convertToOpaqueNode(createXmlNode('metadata', {}, children)) : undefined;
   return { metadata, properties };
 }

@@ -1,6 +1,6 @@
 import type { Property, PropertyDefinition } from '../../model/records';
 import { createIdAllocator } from '../identifiers';
-import { quoteText } from '../report';
+import { quoteFileText } from '../report';
 import { PROPERTY_TYPES } from '../schema/exchangeSchema';
 import { OFFSET_PROPERTY_NAME } from '../viewOffset';
 import { findByPath, findChildren, type XmlNode } from '../xml/xmlNode';
@@ -33,7 +33,7 @@ export function readProperties(owner: XmlNode, context: ReadContext): Property[]
       if (!definition)
         context.log.addNotice(
           'missingDefinition',
-          `${quoteText(reference)} of ${context.describeTag(owner)}`,
+          `${quoteFileText(reference)} of ${context.describeTag(owner)}`,
         );
 
       const value = readText(node, 'value', context);

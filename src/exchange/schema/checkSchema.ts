@@ -1,9 +1,9 @@
 import type { PausableTask } from '../../tasks/pausableTask';
 import { createTagDescriber, type DescribeTag } from '../describeNode';
-import { quoteText, type NoticeCode, type NoticeLog } from '../report';
+import { quoteFileText, type NoticeCode, type NoticeLog } from '../report';
 import {
   countNodes,
-  createNode,
+  createXmlNode,
   createTextNode,
   findChild,
   getLocalName,
@@ -38,7 +38,7 @@ const USER_TERMS = new Map([
 
 /** A tag or attribute in the user's words, or else as the file spells it. */
 function describePart(name: string): string {
-  return USER_TERMS.get(name) ?? quoteText(getLocalName(name));
+  return USER_TERMS.get(name) ?? quoteFileText(getLocalName(name));
 }
 
 interface Scope {
@@ -73,7 +73,11 @@ function renameAttribute(node: XmlNode, name: string, rule: CompiledRule, scope:
   if (properName && node.attributes[properName] === undefined) {
     node.attributes[properName] = value;
     if (spelling === name || !name.includes(':'))
-      addNotice(scope, 'repairedStructure', `${quoteText(name)} for ${describePart(properName)}`);
+      addNotice(
+        scope,
+        'repairedStructure',
+        `${quoteFileText(name)} for ${describePart(properName)}`,
+      );
     return properName;
   }
   if (child?.rule.source.text && !findChild(node, child.name)) {
@@ -83,7 +87,7 @@ function renameAttribute(node: XmlNode, name: string, rule: CompiledRule, scope:
     addNotice(
       scope,
       'unsupportedContent',
-      `${quoteText(getLocalName(name))} with the value ${quoteText(value)}`,
+      `${quoteFileText(getLocalName(name))} with the value ${quoteFileText(value)}`,
     );
   }
   return undefined;
@@ -108,7 +112,7 @@ function checkAttributes(node: XmlNode, rule: CompiledRule, scope: Scope): boole
     // ArchiMate 2.1 separates the items of a list with bars.
     const code = attribute.rule.kind === 'list' ? 'repairedStructure' : 'repairedValue';
     if (repaired !== undefined || !attribute.rule.isEssential)
-      addNotice(scope, code, `${describePart(name)} ${quoteText(value)}`);
+      addNotice(scope, code, `${describePart(name)} ${quoteFileText(value)}`);
   }
 
   for (const { name, rule: attributeRule } of rule.requiredAttributes) {
@@ -136,14 +140,14 @@ function adoptChild(child: XmlNode, rule: CompiledRule, scope: Scope): XmlNode |
     addNotice(
       scope,
       'repairedStructure',
-      `${quoteText(child.name)} for ${describePart(properName)}`,
+      `${quoteFileText(child.name)} for ${describePart(properName)}`,
     );
     child.name = properName;
     return child;
   }
   if (containerName) {
     addNotice(scope, 'repairedStructure', `a misplaced ${describePart(child.name)}`);
-    return createNode(containerName, {}, [child]);
+    return createXmlNode(containerName, {}, [child]);
   }
   addNotice(scope, 'unsupportedContent', describePart(child.name));
   return undefined;
@@ -206,14 +210,15 @@ function checkText(node: XmlNode, rule: CompiledRule, scope: Scope, hadChildren:
     node.children = [];
     return true;
   }
-  let looseText = node.ownText?.trim();
+  let unexpectedText = node.ownText?.trim();
   node.text = '';
   if (requiredChild && !findChild(node, requiredChild)) {
-    node.children.unshift(createTextNode(requiredChild, (!hadChildren && looseText) || ''));
+    node.children.unshift(createTextNode(requiredChild, (!hadChildren && unexpectedText) || ''));
     addNotice(scope, 'repairedValue', `no ${describePart(requiredChild)}`);
-    if (!hadChildren) looseText = undefined;
+    if (!hadChildren) unexpectedText = undefined;
   }
-  if (looseText) addNotice(scope, 'unsupportedContent', `the text ${quoteText(looseText)}`);
+  if (unexpectedText)
+    addNotice(scope, 'unsupportedContent', `the text ${quoteFileText(unexpectedText)}`);
   return node.children.length > 0 || !isOmittedWhenEmpty;
 }
 

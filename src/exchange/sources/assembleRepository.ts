@@ -5,7 +5,7 @@ import { RefusalError } from '../refusal';
 import type { NoticeLog } from '../report';
 import { decodeXmlFile } from '../decodeXmlFile';
 import { parseXml } from '../xml/parseXml';
-import { createNode, getLocalName, type XmlNode } from '../xml/xmlNode';
+import { createXmlNode, getLocalName, type XmlNode } from '../xml/xmlNode';
 import type { ZipEntry } from './zipArchive';
 
 const FOLDER_FILE_NAME = 'folder.xml';
@@ -50,7 +50,7 @@ export function* assembleRepository(
   entries: readonly ZipEntry[],
   log: NoticeLog,
 ): PausableTask<XmlNode> {
-  const root = createNode('model');
+  const root = createXmlNode('model');
   const foldersByDirectory = new Map([['', root]]);
 
   /** A directory's name is its folder's id, and stands in where `folder.xml` is missing. */
@@ -58,7 +58,7 @@ export function* assembleRepository(
     const directory = directoryNames.join('/');
     const existing = foldersByDirectory.get(directory);
     if (existing) return existing;
-    const folder = createNode('folder', { name: directoryNames.at(-1) });
+    const folder = createXmlNode('folder', { name: directoryNames.at(-1) });
     foldersByDirectory.set(directory, folder);
     getFolder(directoryNames.slice(0, -1)).children.push(folder);
     return folder;
@@ -76,7 +76,7 @@ export function* assembleRepository(
       folder.children = [...children, ...folder.children];
     } else {
       const typedAttributes = { ...attributes, 'xsi:type': getLocalName(name) };
-      folder.children.push(createNode('element', typedAttributes, children));
+      folder.children.push(createXmlNode('element', typedAttributes, children));
     }
   }
   return root;

@@ -2,9 +2,9 @@ import { deriveId } from '../../model/ids';
 import { CURRENT_VERSION } from '../archi/archiVersion';
 import { ACCESS_TYPES_BY_CODE } from '../archi/codecs/recordCodecs';
 import { RefusalError, type CsvTableKind } from '../refusal';
-import { quoteText, type NoticeLog } from '../report';
+import { quoteFileText, type NoticeLog } from '../report';
 import { findElementType, findRelationshipType } from '../schema/typeNames';
-import { createNode, type XmlAttributes, type XmlNode } from '../xml/xmlNode';
+import { createXmlNode, type XmlAttributes, type XmlNode } from '../xml/xmlNode';
 import type { CsvTable } from './csvTable';
 
 const MODEL_TYPE_NAME = 'archimatemodel';
@@ -46,7 +46,7 @@ function getRows(tables: readonly CsvTable[], kind: CsvTableKind): Row[] {
 
 /** Builds the tree of an Archi model, without folders and views, from Archi's CSV files. */
 export function convertCsvTables(tables: readonly CsvTable[], log: NoticeLog): XmlNode {
-  const root = createNode('model', { id: 'id-model', version: CURRENT_VERSION });
+  const root = createXmlNode('model', { id: 'id-model', version: CURRENT_VERSION });
   // A property without an id belongs to the model.
   const tagsById = new Map([['', root]]);
   const profileIds = new Map<string, string>();
@@ -57,7 +57,7 @@ export function convertCsvTables(tables: readonly CsvTable[], log: NoticeLog): X
     if (existingId) return existingId;
     const id = deriveId('specialization', key);
     profileIds.set(key, id);
-    root.children.push(createNode('profile', { id, name, conceptType }));
+    root.children.push(createXmlNode('profile', { id, name, conceptType }));
     return id;
   }
 
@@ -78,7 +78,7 @@ export function convertCsvTables(tables: readonly CsvTable[], log: NoticeLog): X
         source: getToken(row, 'source'),
         target: getToken(row, 'target'),
       });
-    const tag = createNode('element', attributes);
+    const tag = createXmlNode('element', attributes);
     root.children.push(tag);
     return tag;
   }
@@ -93,13 +93,13 @@ export function convertCsvTables(tables: readonly CsvTable[], log: NoticeLog): X
     const key = row.get('key') ?? '';
     const value = row.get('value') ?? '';
     const attributes = convertAttribute(tag?.attributes['xsi:type'], key, value);
-    if (!tag) log.addNotice('danglingProperty', `${quoteText(key)}: ${quoteText(value)}`);
+    if (!tag) log.addNotice('danglingProperty', `${quoteFileText(key)}: ${quoteFileText(value)}`);
     else if (attributes) Object.assign(tag.attributes, attributes);
-    else tag.children.push(createNode('property', { key, value }));
+    else tag.children.push(createXmlNode('property', { key, value }));
   }
   for (const { kind, columnNames } of tables) {
     for (const name of columnNames.filter((column) => !KNOWN_COLUMNS.test(column.trim())))
-      log.addNotice('unsupportedContent', `the column ${quoteText(name)} of the ${kind} file`);
+      log.addNotice('unsupportedContent', `the column ${quoteFileText(name)} of the ${kind} file`);
   }
   return root;
 }

@@ -1,7 +1,7 @@
 import type { PausableTask } from '../../tasks/pausableTask';
 import { groupByFolder } from '../../model/folders/folderContent';
 import type { Folder, Model, OrganizationItem } from '../../model/records';
-import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
+import { createXmlNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
 import type { WriteContext } from './writeContext';
 import { writeLabelAndDescription } from './writeTexts';
 
@@ -17,7 +17,7 @@ function writeItems(items: readonly OrganizationItem[], context: WriteContext): 
     const children = writeItems(item.children, context);
     if (item.recordId && !identifierRef && children.length === 0) return [];
     const identifier = item.id ? context.allocateId(item.id) : undefined;
-    return createNode('item', { identifier, identifierRef }, [
+    return createXmlNode('item', { identifier, identifierRef }, [
       ...writeLabelAndDescription(item),
       ...children,
     ]);
@@ -31,11 +31,11 @@ function writeFolders(model: Model, context: WriteContext): PausableTask<XmlNode
   function writeFolder(folder: Folder, subfolderTags: XmlNode[]): XmlNode {
     const identifier = folder.hasDerivedId ? undefined : context.recordIds.get(folder.id);
     const texts = { ...folder, label: folder.name, labelTranslations: folder.nameTranslations };
-    return createNode('item', { identifier }, [
+    return createXmlNode('item', { identifier }, [
       ...writeLabelAndDescription(texts),
       ...subfolderTags,
       ...(members.get(folder.id) ?? []).map(({ id }) =>
-        createNode('item', { identifierRef: context.recordIds.get(id) }),
+        createXmlNode('item', { identifierRef: context.recordIds.get(id) }),
       ),
       ...writeItems(folder.otherItems ?? [], context),
     ]);

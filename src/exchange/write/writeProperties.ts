@@ -1,7 +1,7 @@
 import { getSpecialization } from '../../model/folders/specializations';
 import type { Element, Property, PropertyDefinition, Relationship } from '../../model/records';
 import { SPECIALIZATION_DEFINITION_ID } from '../schema/exchangeSchema';
-import { createNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
+import { createXmlNode, wrapNodes, type XmlNode } from '../xml/xmlNode';
 import type { WriteContext } from './writeContext';
 import { writeNameAndDescription, writeText } from './writeTexts';
 
@@ -29,7 +29,7 @@ export function resolveDefinitionId(
 
 export function writeProperties(properties: readonly Property[], context: WriteContext): XmlNode[] {
   const nodes = properties.map((property) =>
-    createNode(
+    createXmlNode(
       'property',
       { propertyDefinitionRef: resolveDefinitionId(property, context) },
       writeText('value', property.value, property.valueTranslations),
@@ -57,7 +57,7 @@ export function writeConceptProperties(
 /** Must run after every writeProperties call, since those add definitions. */
 export function writePropertyDefinitions(context: WriteContext): XmlNode[] {
   const nodes = [...context.definitionsById.values()].map((definition) =>
-    createNode(
+    createXmlNode(
       'propertyDefinition',
       { identifier: context.definitionIds.get(definition.id), type: definition.type },
       writeNameAndDescription(definition),

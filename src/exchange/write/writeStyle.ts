@@ -1,7 +1,7 @@
 import type { Color, Font, Style } from '../../model/appearance/style';
 import { getToolDefaultFills } from '../../model/appearance/toolDefaultFills';
 import type { ElementType } from '../../notation/elementTypes';
-import { createNode, type XmlNode } from '../xml/xmlNode';
+import { createXmlNode, type XmlNode } from '../xml/xmlNode';
 import type { WriteContext } from './writeContext';
 
 /** Archi's defaults, for an opacity without a colour, which the format cannot state. */
@@ -10,7 +10,7 @@ const DEFAULT_LINE_COLOR = '#5c5c5c';
 
 function createColorNode(name: string, { hex, opacity }: Color): XmlNode {
   const getChannel = (index: number) => String(parseInt(hex.slice(index, index + 2), 16));
-  return createNode(name, {
+  return createXmlNode(name, {
     r: getChannel(1),
     g: getChannel(3),
     b: getChannel(5),
@@ -36,7 +36,7 @@ function writeFont(font: Font | undefined): XmlNode[] {
     size: font.size?.toString(),
     style: font.styles?.join(' '),
   };
-  return [createNode('font', attributes, writeColor('color', font.color))];
+  return [createXmlNode('font', attributes, writeColor('color', font.color))];
 }
 
 function createStyleNodes(style: Style, defaultFill: string): XmlNode[] {
@@ -46,7 +46,7 @@ function createStyleNodes(style: Style, defaultFill: string): XmlNode[] {
     ...writeFont(style.font),
   ];
   const lineWidth = style.lineWidth?.toString();
-  return children.length > 0 || lineWidth ? [createNode('style', { lineWidth }, children)] : [];
+  return children.length > 0 || lineWidth ? [createXmlNode('style', { lineWidth }, children)] : [];
 }
 
 /** Half of a typical file is a few repeated styles. Equal styles get the same node, which is printed once. */

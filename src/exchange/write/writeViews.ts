@@ -8,7 +8,7 @@ import { appendToGroup, indexViewItems } from '../../model/queries/references';
 import { MAX_EXPORTED_NODE_DEPTHS } from '../limits';
 import { createOffsetProperty } from '../viewOffset';
 import {
-  createNode,
+  createXmlNode,
   findByPath,
   wrapNodes,
   type XmlAttributes,
@@ -62,7 +62,7 @@ function writeViewItemContent(item: ViewNode | ViewConnection, context: WriteCon
   return [
     ...writeLabelAndDescription(label === item.label ? item : { ...item, label }),
     ...writeStyle(item.style, element?.type, context),
-    ...viewIds.map((ref) => createNode('viewRef', { ref })),
+    ...viewIds.map((ref) => createXmlNode('viewRef', { ref })),
   ];
 }
 
@@ -77,7 +77,7 @@ function writeNode(node: ViewNode, origin: Point, context: WriteContext): XmlNod
     conceptRef: context.recordIds.get(node.conceptId),
     xpathPart: node.conceptPath,
   };
-  return createNode('node', attributes, writeViewItemContent(node, context));
+  return createXmlNode('node', attributes, writeViewItemContent(node, context));
 }
 
 /** Nodes nested beyond MAX_NODE_DEPTH become siblings, so that the file can be imported again. */
@@ -113,8 +113,8 @@ function writeConnection(
     target: recordIds.get(connection.targetId),
   };
   const writePoint = (name: string, point: Point | undefined) =>
-    point ? [createNode(name, formatPoint(point, origin))] : [];
-  return createNode('connection', attributes, [
+    point ? [createXmlNode(name, formatPoint(point, origin))] : [];
+  return createXmlNode('connection', attributes, [
     ...writeViewItemContent(connection, context),
     ...writePoint('sourceAttachment', connection.sourceAttachment),
     ...connection.joints.flatMap((joint) => writePoint('bendpoint', joint)),
@@ -167,7 +167,7 @@ export function* writeViews(model: Model, context: WriteContext): PausableTask<X
       viewpoint: view.viewpoint,
       viewpointRef: viewpointIds.get(view.viewpointDefinitionId),
     };
-    views.push(createNode('view', attributes, writeViewContent(model, view, context)));
+    views.push(createXmlNode('view', attributes, writeViewContent(model, view, context)));
   }
   return wrapNodes('views', [...wrapNodes('viewpoints', tags), ...wrapNodes('diagrams', views)]);
 }

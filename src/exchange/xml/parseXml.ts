@@ -4,7 +4,7 @@ import type { PausableTask } from '../../tasks/pausableTask';
 import { RefusalError, type Refusal } from '../refusal';
 import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, TEXT_KEY, type OrderedNode } from './orderedTree';
 import { splitXml, STYLE_TAG_NAME, type XmlDocument } from './splitXml';
-import { createNode, getLocalName, isArchiMateNamespace } from './xmlNode';
+import { createXmlNode, getLocalName, isArchiMateNamespace } from './xmlNode';
 import type { XmlAttributes, XmlNode } from './xmlNode';
 
 /** The parser refuses `constructor`, `prototype` and `__proto__`. */
@@ -23,7 +23,10 @@ const PARSER_OPTIONS = {
   maxNestedTags: Infinity,
 };
 const plainParser = new XMLParser(PARSER_OPTIONS);
-/** Half of a typical exchange file is a few styles, repeated for every shape. They stay text here. */
+/**
+ * Returns the content of each `style` as source text, which `parseStyle` parses once per distinct
+ * text. Styles are half of a typical exchange file.
+ */
 const styleSkippingParser = new XMLParser({
   ...PARSER_OPTIONS,
   stopNodes: [`..${STYLE_TAG_NAME}`],
@@ -32,7 +35,7 @@ const styleSkippingParser = new XMLParser({
 interface ParseScope {
   /** Its only child is the root. */
   document: XmlNode;
-  /** By the source text of their content. Undefined within a style. */
+  /** The parsed styles by their source text. Undefined while the content of a style is parsed. */
   styles?: Map<string, XmlNode>;
 }
 
@@ -68,10 +71,10 @@ function resolveTagName(tagName: string, attributes: XmlAttributes, scope: Parse
 function parseStyle(source: string, styles: Map<string, XmlNode>, { document }: ParseScope) {
   let style = styles.get(source);
   if (!style) {
-    const holder = createNode('');
+    const wrapper = createXmlNode('');
     const xml = `<${STYLE_TAG_NAME}>${source}</${STYLE_TAG_NAME}>`;
-    appendContent(holder, runParser(plainParser, xml), 0, { document });
-    style = holder.children[0] ?? holder;
+    appendContent(wrapper, runParser(plainParser, xml), 0, { document });
+    style = wrapper.children[0] ?? wrapper;
     styles.set(source, style);
   }
   return style;
@@ -123,7 +126,7 @@ function appendContent(
  * theirs. Styles with equal content share their children.
  */
 export function* parseXml(source: XmlDocument): PausableTask<XmlNode> {
-  const document = createNode('');
+  const document = createXmlNode('');
   const scope = { document, styles: new Map() };
   for (const { xml, reopenedTagCount, fraction } of splitXml(source)) {
     const hasStyle = xml.includes(`<${STYLE_TAG_NAME}`);

@@ -1,6 +1,6 @@
 import type { PausableTask } from '../../tasks/pausableTask';
 import { XML_DECLARATION } from './escapeXml';
-import { countNodes, createNode, type XmlNode } from './xmlNode';
+import { countNodes, createXmlNode, type XmlNode } from './xmlNode';
 
 const NODES_PER_STEP = 1000;
 
@@ -9,7 +9,7 @@ type PrintNodes = (nodes: readonly XmlNode[], depth: number) => string;
 
 /** The start tag of `node` and its end tag, each after a line break. */
 function printFrame({ name, attributes }: XmlNode, depth: number, printNodes: PrintNodes) {
-  const xml = printNodes([createNode(name, attributes, [createNode('child')])], depth);
+  const xml = printNodes([createXmlNode(name, attributes, [createXmlNode('child')])], depth);
   return { start: xml.slice(0, xml.indexOf('\n', 1)), end: xml.slice(xml.lastIndexOf('\n')) };
 }
 

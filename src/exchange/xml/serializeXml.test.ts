@@ -1,10 +1,10 @@
 import { runTask } from '../../tasks/pausableTask';
 import { serializeXml } from './serializeXml';
-import { createNode } from './xmlNode';
+import { createXmlNode } from './xmlNode';
 
 it('indents a shared style by the depth of each use', () => {
-  const style = createNode('style', {}, [createNode('font')]);
-  const root = createNode('node', {}, [style, createNode('node', {}, [style])]);
+  const style = createXmlNode('style', {}, [createXmlNode('font')]);
+  const root = createXmlNode('node', {}, [style, createXmlNode('node', {}, [style])]);
 
   expect(runTask(serializeXml(root)).split('\n').slice(1)).toEqual([
     '<node>',

@@ -14,9 +14,9 @@ import {
 export const CHUNK_LENGTH = 32_768;
 /** The parser reads the content of this tag in one piece, so no chunk ends inside it. */
 export const STYLE_TAG_NAME = 'style';
-/** The validator gets this many characters, from the first that is not well-formed. */
+/** The length of the excerpt that XMLValidator reads, starting at the first invalid token. */
 const DIAGNOSED_LENGTH = 4 * CHUNK_LENGTH;
-/** The tags of those characters need not be balanced, so these errors say nothing about the document. */
+/** XMLValidator's errors about unbalanced tags, which an excerpt of a valid document causes too. */
 const UNBALANCED_EXCERPT_ERROR = /^(Unclosed|Expected closing|Invalid '\[)/;
 
 const NAME = '[:A-Z_a-z\\u00C0-\\uFFFD][:\\w.\\u00B7-\\uFFFD-]*';
@@ -35,16 +35,16 @@ const TOKEN = new RegExp(`[^<&]*(?:${TAG}|${REFERENCE}|(${SECTION_START}))`, 'y'
 
 export interface XmlDocument {
   text: string;
-  /** With its prefix. */
+  /** Includes the namespace prefix. */
   rootName: string;
 }
 
 /** A well-formed document that holds a part of a larger one. */
 export interface XmlChunk {
   xml: string;
-  /** How many of the start tags that `xml` begins with repeat those that the last chunk left open. */
+  /** The number of start tags that `xml` begins with to reopen those of the previous chunk. */
   reopenedTagCount: number;
-  /** The share of the document that ends with this chunk. */
+  /** The fraction of the document up to the end of this chunk. */
   fraction: number;
 }
 

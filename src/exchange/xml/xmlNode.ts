@@ -15,7 +15,7 @@ export interface XmlNode {
   ownText?: string;
 }
 
-export function createNode(
+export function createXmlNode(
   name: string,
   attributes: XmlAttributes = {},
   children: XmlNode[] = [],
@@ -29,7 +29,7 @@ export function createTextNode(name: string, text: string, language?: string): X
 
 /** The format forbids empty containers, so the result is empty when `children` is. */
 export function wrapNodes(name: string, children: XmlNode[]): XmlNode[] {
-  return children.length > 0 ? [createNode(name, {}, children)] : [];
+  return children.length > 0 ? [createXmlNode(name, {}, children)] : [];
 }
 
 export function findChild(parent: XmlNode, name: string): XmlNode | undefined {
@@ -61,7 +61,10 @@ export function collectDescendants(root: XmlNode): XmlNode[] {
   return nodes;
 }
 
-/** The nodes from `root` down by their attribute `idName`, else by `id`. Of several with one id, the highest is kept. */
+/**
+ * `root` and its descendants by the attribute `idName`, else `id`. Of duplicates, the first in
+ * breadth-first order is kept.
+ */
 export function indexById(root: XmlNode, idName: 'identifier' | 'id'): Map<string, XmlNode> {
   const nodesById = new Map<string, XmlNode>();
   for (const node of collectDescendants(root)) {

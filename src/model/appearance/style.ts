@@ -43,7 +43,7 @@ export type TextAlignment = (typeof TEXT_ALIGNMENTS)[number];
 export type TextPosition = (typeof TEXT_POSITIONS)[number];
 export type LabelPosition = (typeof LABEL_POSITIONS)[number];
 export type Arrowhead = (typeof ARROWHEADS)[number];
-export type Side = (typeof SIDES)[number];
+export type GradientSide = (typeof SIDES)[number];
 export type Anchor = (typeof ANCHORS)[number];
 
 /** Makes a note list the types that its view shows. */
@@ -76,7 +76,7 @@ interface NodeStyle {
   /** Without `hex`, the default colour at this opacity. */
   fillColor?: Partial<Color>;
   /** The side that has the fill's colour, which fades towards the opposite side. */
-  gradientSide?: Side;
+  gradientSide?: GradientSide;
   /** True: a shade of the fill, whatever `lineColor.hex` is. False: grey if there is no `hex`. */
   isLineColorDerived?: boolean;
   figure?: Figure;

@@ -1,3 +1,4 @@
+import type { PausableTask } from '../../tasks/pausableTask';
 import { PersistentMap, type MapChanges } from './persistentMap';
 
 export interface TableUpdate<Item extends object> {
@@ -8,12 +9,19 @@ export interface TableUpdate<Item extends object> {
 
 interface Derivation<Item extends object, Value> {
   create(table: ReadonlyMap<string, Item>): Value;
-  /** The value for `table`, from that for `previousTable`. Undefined leaves it to `create`. */
+  /**
+   * Derives the value of `table` from that of `previousTable`. After undefined, the next use calls
+   * `create`.
+   */
   update(value: Value, tableUpdate: TableUpdate<Item>): Value | undefined;
 }
 
 /** Tables are immutable, so a value stays valid for as long as its table is reachable. */
 const valuesByTable = new WeakMap<object, Map<Derivation<object, unknown>, unknown>>();
+
+function cacheValue(table: object, derivation: Derivation<object, unknown>, value: unknown): void {
+  valuesByTable.set(table, (valuesByTable.get(table) ?? new Map()).set(derivation, value));
+}
 
 /**
  * Returns a getter for a value that depends on one table only, such as an index. The value is created
@@ -23,25 +31,22 @@ export function defineDerivedValue<Item extends object, Value extends object>(
   derivation: Derivation<Item, Value>,
 ): (table: ReadonlyMap<string, Item>) => Value {
   return (table) => {
-    const values = valuesByTable.get(table);
-    const cachedValue = values?.get(derivation) as Value | undefined;
+    const cachedValue = valuesByTable.get(table)?.get(derivation) as Value | undefined;
     if (cachedValue) return cachedValue;
     const value = derivation.create(table);
-    // `create` can have derived another value from the same table.
-    valuesByTable.set(table, new Map(valuesByTable.get(table)).set(derivation, value));
+    cacheValue(table, derivation, value);
     return value;
   };
 }
 
-/** Like the first use of a derived value, by a `task` that can pause. It does nothing after that use. */
+/** Caches the result of `task` as the value of `derivation` for `table`, unless one is cached. */
 export function* prepareDerivedValue<Item extends object, Value extends object>(
   derivation: Derivation<Item, Value>,
   table: ReadonlyMap<string, Item>,
-  task: Generator<number, Value, void>,
-): Generator<number, void, void> {
+  task: PausableTask<Value>,
+): PausableTask {
   if (valuesByTable.get(table)?.has(derivation)) return;
-  const value = yield* task;
-  valuesByTable.set(table, new Map(valuesByTable.get(table)).set(derivation, value));
+  cacheValue(table, derivation, yield* task);
 }
 
 /** A new table with `changes`. Without changes it is `previousTable`, which selectors rely on. */

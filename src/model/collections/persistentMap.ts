@@ -11,7 +11,7 @@ export type MapChanges<Value> = ReadonlyMap<string, Value | undefined>;
 
 type Chunk<Value> = readonly (Value | undefined)[];
 
-/** Several drafts can start from one plain table, which is immutable too. */
+/** The result of `PersistentMap.from` per plain map, which must not be mutated after that call. */
 const copiesByMap = new WeakMap<object, unknown>();
 
 /**
@@ -87,7 +87,7 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
     return new PersistentMap(slots, new Map(), chunks, this.size);
   }
 
-  /** The values from whichever of `keys` comes first to the end. */
+  /** The values from the lowest slot among `keys` to the last slot. */
   getValuesFromFirstOf(keys: readonly string[]): Value[] {
     const slotCount = this.baseSlots.size + this.recentSlots.size;
     const slot = keys.reduce((min, key) => Math.min(min, this.getSlot(key) ?? min), slotCount);
@@ -96,7 +96,7 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
       .filter(isPresent);
   }
 
-  /** The values outside the chunks shared with `other`, which include all that differ from it. */
+  /** The values of the chunks that `other` does not share. They include every value that differs. */
   getUnsharedValues(other: PersistentMap<Value>): Value[] {
     const chunks = this.chunks.filter((chunk, index) => chunk !== other.chunks[index]);
     return joinChunks(chunks).filter(isPresent);
@@ -142,7 +142,7 @@ export class PersistentMap<Value extends object> implements IdMap<Value> {
     return Array.from(this.baseSlots.keys()).concat(Array.from(this.recentSlots.keys()));
   }
 
-  /** The slots with one more for each key that `changes` adds for the first time. */
+  /** `baseSlots` and `recentSlots`, with a new slot for each key of `changes` that has none. */
   private allocateSlots(changes: MapChanges<Value>) {
     const { baseSlots, recentSlots } = this;
     const newKeys: string[] = [];

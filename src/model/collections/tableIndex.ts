@@ -1,3 +1,4 @@
+import { runTask, visitInTask, type PausableTask } from '../../tasks/pausableTask';
 import { defineDerivedValue, prepareDerivedValue, type TableUpdate } from './derivedValues';
 import { PersistentMap } from './persistentMap';
 
@@ -11,30 +12,20 @@ export type TableIndex<Item> = ReadonlyMap<string, readonly Item[]>;
 /** The distinct keys under which an index lists `record`. */
 type KeySelector<Item> = (record: Item) => readonly string[];
 
-const RECORDS_PER_STEP = 1000;
-
-function addRecords<Item>(
-  index: Map<string, Item[]>,
-  records: Iterable<Item>,
-  getKeys: KeySelector<Item>,
-) {
-  for (const record of records) {
-    for (const key of getKeys(record)) {
-      const group = index.get(key);
-      if (group) group.push(record);
-      else index.set(key, [record]);
-    }
+function addRecord<Item>(index: Map<string, Item[]>, record: Item, keys: readonly string[]): void {
+  for (const key of keys) {
+    const group = index.get(key);
+    if (group) group.push(record);
+    else index.set(key, [record]);
   }
-  return index;
 }
 
-function* createIndexInSteps<Item>(table: ReadonlyMap<string, Item>, getKeys: KeySelector<Item>) {
+function* createIndexTask<Item>(
+  table: ReadonlyMap<string, Item>,
+  getKeys: KeySelector<Item>,
+): PausableTask<TableIndex<Item>> {
   const index = new Map<string, Item[]>();
-  const records = [...table.values()];
-  for (let start = 0; start < records.length; start += RECORDS_PER_STEP) {
-    yield start / records.length;
-    addRecords(index, records.slice(start, start + RECORDS_PER_STEP), getKeys);
-  }
+  yield* visitInTask([...table.values()], (record) => addRecord(index, record, getKeys(record)));
   return index;
 }
 
@@ -92,13 +83,13 @@ function updateIndex<Item extends Identified>(
 export function defineTableIndex<Item extends Identified>(getKeys: KeySelector<Item>) {
   type Table = ReadonlyMap<string, Item>;
   const derivation = {
-    create: (table: Table): TableIndex<Item> => addRecords(new Map(), table.values(), getKeys),
+    create: (table: Table) => runTask(createIndexTask(table, getKeys)),
     update: (index: TableIndex<Item>, tableUpdate: TableUpdate<Item>) =>
       updateIndex(index, tableUpdate, getKeys),
   };
   return Object.assign(defineDerivedValue(derivation), {
-    /** Creates the index before its first use, and yields the share that is done. */
+    /** Creates the index of `table` as a pausable task, so that its first use finds it cached. */
     prepareIndex: (table: Table) =>
-      prepareDerivedValue(derivation, table, createIndexInSteps(table, getKeys)),
+      prepareDerivedValue(derivation, table, createIndexTask(table, getKeys)),
   });
 }

@@ -52,9 +52,10 @@ export function isContainer(draft: Draft, node: ViewNode): boolean {
 /** Gives each node whose centre has left its parent to the nearest ancestor that holds the centre. */
 export function releaseNodes(draft: Draft, ids: readonly string[]): void {
   for (const node of getExistingNodes(draft, ids)) {
-    let holder = getParent(draft, node);
-    while (holder && !containsPoint(holder, getCenter(node))) holder = getParent(draft, holder);
-    if (holder?.id !== node.parentId) draft.nodes.putRecord({ ...node, parentId: holder?.id });
+    let ancestor = getParent(draft, node);
+    while (ancestor && !containsPoint(ancestor, getCenter(node)))
+      ancestor = getParent(draft, ancestor);
+    if (ancestor?.id !== node.parentId) draft.nodes.putRecord({ ...node, parentId: ancestor?.id });
   }
 }
 
@@ -81,7 +82,7 @@ export function growAncestors(draft: Draft, ids: readonly string[]): void {
 
 interface Siblings {
   all: readonly ViewNode[];
-  /** Those near any of the changed nodes. */
+  /** The siblings that overlap the union of the changed containers' bounds. */
   grid: BoxGrid<BBox & { node: ViewNode }>;
 }
 

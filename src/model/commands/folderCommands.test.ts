@@ -14,7 +14,7 @@ import type { Command } from './command';
 const { model: bakery } = importOrThrow(BAKERY_XML);
 
 const applyEdits = (...commands: Command[]) => applyOrThrow(bakery, commands);
-const move = (id: string, folderId?: string): Command => ({
+const buildMoveCommand = (id: string, folderId?: string): Command => ({
   type: 'moveToFolder',
   ids: [id],
   folderId,
@@ -45,33 +45,40 @@ describe('a folder', () => {
   });
 
   it('takes a record of its section', () => {
-    expect(applyEdits(move('bake', 'staff')).elements.get('bake').folderId).toBe('staff');
+    expect(applyEdits(buildMoveCommand('bake', 'staff')).elements.get('bake').folderId).toBe(
+      'staff',
+    );
   });
 
   it('outside the standard ones takes any record', () => {
     expect(
-      applyEdits(createFolder('mine'), move('morning', 'mine')).views.get('morning').folderId,
+      applyEdits(createFolder('mine'), buildMoveCommand('morning', 'mine')).views.get('morning')
+        .folderId,
     ).toBe('mine');
   });
 
   it('that is empty moves to another section', () => {
-    const model = applyEdits(createFolder('empty', 'staff'), move('empty', 'views'));
+    const model = applyEdits(createFolder('empty', 'staff'), buildMoveCommand('empty', 'views'));
 
     expect(model.folders.get('empty').parentId).toBe('views');
   });
 });
 
 it.each([
-  ['a record into another section', [move('goal', 'staff')], 'wrongFolderSection'],
-  ['a folder with records into another section', [move('staff', 'views')], 'wrongFolderSection'],
-  ['a standard folder', [move('strategy', 'staff')], 'standardFolder'],
+  ['a record into another section', [buildMoveCommand('goal', 'staff')], 'wrongFolderSection'],
+  [
+    'a folder with records into another section',
+    [buildMoveCommand('staff', 'views')],
+    'wrongFolderSection',
+  ],
+  ['a standard folder', [buildMoveCommand('strategy', 'staff')], 'standardFolder'],
   [
     'a folder into its descendant',
-    [createFolder('night', 'staff'), move('staff', 'night')],
+    [createFolder('night', 'staff'), buildMoveCommand('staff', 'night')],
     'folderCycle',
   ],
-  ['a record into a missing folder', [move('bake', 'gone')], 'recordNotFound'],
-  ['a node', [move('bake-1', 'staff')], 'recordNotFound'],
+  ['a record into a missing folder', [buildMoveCommand('bake', 'gone')], 'recordNotFound'],
+  ['a node', [buildMoveCommand('bake-1', 'staff')], 'recordNotFound'],
 ])('refuses to move %s', (_, commands, expectedCode) => {
   expect(findRejection(bakery, commands, 'pro').code).toBe(expectedCode);
 });
@@ -86,7 +93,7 @@ it('refuses a folder on level 21', () => {
 
 describe('deleting a folder', () => {
   it('moves its records up to the nearest folder that stays', () => {
-    const model = applyEdits(createFolder('night', 'staff'), move('baker', 'night'), {
+    const model = applyEdits(createFolder('night', 'staff'), buildMoveCommand('baker', 'night'), {
       type: 'deleteRecords',
       ids: ['staff', 'night'],
     });
@@ -126,7 +133,7 @@ describe('a new record', () => {
   });
 
   it('stays in the folder that its batch puts it in', () => {
-    const model = applyEdits(createElement('BusinessRole'), move('new', 'staff'));
+    const model = applyEdits(createElement('BusinessRole'), buildMoveCommand('new', 'staff'));
 
     expect(model.elements.get('new').folderId).toBe('staff');
   });
@@ -189,7 +196,7 @@ describe('a change of type', () => {
 });
 
 describe('a specialization', () => {
-  const create = (name: string, conceptType = 'BusinessActor'): Command => ({
+  const buildCreateCommand = (name: string, conceptType = 'BusinessActor'): Command => ({
     type: 'createSpecialization',
     id: 'new',
     conceptType,
@@ -197,7 +204,7 @@ describe('a specialization', () => {
   });
 
   it('is given to a relationship', () => {
-    const model = applyEdits(create('Copies', 'access'), {
+    const model = applyEdits(buildCreateCommand('Copies', 'access'), {
       type: 'setSpecialization',
       ids: ['reads'],
       specializationId: 'new',
@@ -219,8 +226,8 @@ describe('a specialization', () => {
   });
 
   it.each([
-    ['a blank name', create(' '), 'blankSpecializationName'],
-    ['a name that its type has', create('franchisee'), 'duplicateSpecialization'],
+    ['a blank name', buildCreateCommand(' '), 'blankSpecializationName'],
+    ['a name that its type has', buildCreateCommand('franchisee'), 'duplicateSpecialization'],
     [
       'a concept of another type',
       { type: 'setSpecialization', ids: ['bake'], specializationId: 'franchisee' },

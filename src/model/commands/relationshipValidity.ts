@@ -67,11 +67,11 @@ export function collectJoinedRelationships(
   return [...relationshipsById.values()];
 }
 
-/** What lies at and beyond the end of a relationship. Each list holds distinct types. */
+/** The types at a relationship's end and behind its junctions. No list has duplicates. */
 export interface JunctionReader {
   /** The types of the relationships at a junction. Empty for any other concept. */
   getJoinedTypes(conceptId: string): RelationshipType[];
-  /** The types that a source stands for: its own, and those of all that leads into its junctions. */
+  /** The concept's own type, and the types of all concepts that lead into it through junctions. */
   getSourceTypes(conceptId: string): EndpointType[];
   getTargetTypes(conceptId: string): EndpointType[];
 }
@@ -139,7 +139,10 @@ export function hasValidType(concepts: ModelOrDraft, relationship: Relationship)
   return isTypeValid(concepts, relationship, createJunctionReader(concepts, relationship.id));
 }
 
-/** Returns whether getValidTypes includes the type of a relationship of `concepts`, until that changes. */
+/**
+ * Returns a test of whether getValidTypes includes a relationship's type. It is valid until
+ * `concepts` changes.
+ */
 export function createValidityTest(
   concepts: ModelOrDraft,
 ): (relationship: Relationship) => boolean {

@@ -43,11 +43,11 @@ describe('buildConnectCommands', () => {
   });
 
   it('adds a second flow beside a labelled one', () => {
-    const labelled = applyOrThrow(model, [
+    const labeled = applyOrThrow(model, [
       { type: 'updateRelationship', id: 'A-flow-B', fields: { name: 'orders' } },
     ]);
 
-    expect(countAfterConnecting(labelled, 'B-node', 'flow')).toEqual({
+    expect(countAfterConnecting(labeled, 'B-node', 'flow')).toEqual({
       relationshipCount: 2,
       connectionCount: 2,
     });

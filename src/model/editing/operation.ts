@@ -50,7 +50,7 @@ type ConsequenceKind =
   | 'specializationsRemoved'
   /** Views other than the active one whose content changes. */
   | 'otherViewsChanged'
-  /** Views whose content changes, where none is on screen. */
+  /** The views whose content changes, for a caller that has no view on screen. */
   | 'viewsChanged';
 
 /** An effect beyond the intent, on the records `recordIds` of the model before the operation. */

@@ -1,3 +1,4 @@
+import type { PausableTask } from '../../tasks/pausableTask';
 import { deriveId } from '../ids';
 import type { Folder, FolderSection, OrganizationItem } from '../records';
 import { FOLDER_SECTIONS, SECTION_NAMES } from './folderSections';
@@ -23,7 +24,7 @@ function isPlainReference(item: OrganizationItem): boolean {
 export function* extractFoldersInSteps(
   [firstTree = [], ...otherTrees]: readonly (readonly OrganizationItem[])[],
   getSection: (recordId: string) => FolderSection | undefined,
-): Generator<number, ExtractedFolders, void> {
+): PausableTask<ExtractedFolders> {
   const folders = new Map<string, Folder>();
   const folderIdsByRecordId = new Map<string, string>();
   const usedSections = new Set<FolderSection>();
@@ -39,7 +40,7 @@ export function* extractFoldersInSteps(
     item: OrganizationItem,
     sections: Set<FolderSection>,
     parentId?: string,
-  ): Generator<number, Folder, void> {
+  ): PausableTask<Folder> {
     yield 0;
     const folder: Folder = {
       id: item.id ?? deriveFolderId(item.label, parentId),

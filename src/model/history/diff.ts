@@ -136,7 +136,7 @@ function applyChanges<Item extends ModelRecord>(
   return order ? PersistentMap.from(changedTable).reorderKeys(order.after) : changedTable;
 }
 
-/** Its cost follows `diff`, not `model`. An unchanged table keeps its identity. */
+/** Takes time proportional to `diff`, not to `model`. An unchanged table keeps its identity. */
 export function applyDiff(model: Model, diff: RecordDiff): Model {
   return {
     canvas: diff.canvas?.after ?? model.canvas,

@@ -3,7 +3,7 @@ import { getAttachedRelationships } from '../queries/queries';
 import type { Model } from '../records';
 import type { RecordDiff } from './diff';
 
-/** Returns whether an id names an invalid relationship of `model`. */
+/** Returns a test of whether an id is that of an invalid relationship in `model`. */
 function createInvalidityTest(model: Model): (relationshipId: string) => boolean {
   const isValid = createValidityTest(model);
   return (relationshipId) => {

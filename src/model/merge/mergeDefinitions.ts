@@ -14,7 +14,7 @@ function appendDefinitions(definitions: Definitions, others: Definitions): Defin
   return [...definitions, ...added];
 }
 
-/** An export makes such a definition by itself for a property that has none. */
+/** True for the definition that an export generates for a property without one. */
 function isImplicit({ type, description, nameTranslations }: PropertyDefinition): boolean {
   return type === 'string' && description === '' && !nameTranslations?.others.length;
 }

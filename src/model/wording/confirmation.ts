@@ -26,7 +26,7 @@ function formatSubject(model: Model, recordIds: readonly string[]): string {
 
 function describeIntent(model: Model, intent: Intent): Omit<OperationQuestion, 'message'> {
   const subject = formatSubject(model, intent.recordIds);
-  const askToChange = (typeLabel: string) => ({
+  const createChangeQuestion = (typeLabel: string) => ({
     title: `Change ${subject} to ${typeLabel.toLowerCase()}?`,
     confirmLabel: 'Change type',
     isDestructive: false,
@@ -38,9 +38,9 @@ function describeIntent(model: Model, intent: Intent): Omit<OperationQuestion, '
       return { title: `Delete ${subject}?`, confirmLabel, isDestructive: true };
     }
     case 'changeElementType':
-      return askToChange(ELEMENT_DEFINITIONS[intent.elementType].label);
+      return createChangeQuestion(ELEMENT_DEFINITIONS[intent.elementType].label);
     case 'changeRelationshipType':
-      return askToChange(intent.type);
+      return createChangeQuestion(intent.type);
     case 'reconnect':
       return { title: `Move the end of ${subject}?`, confirmLabel: 'Move', isDestructive: false };
     case 'merge': {

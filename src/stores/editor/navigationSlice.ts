@@ -9,7 +9,7 @@ import {
 import type { Model, Viewport, Viewports } from '../../model/records';
 import type { EditorState } from './editorStore';
 
-/** What of the model is shown and selected. */
+/** The active view, the selection and the viewports. */
 export interface NavigationSlice {
   activeViewId: string;
   viewports: Viewports;

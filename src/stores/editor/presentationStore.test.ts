@@ -5,7 +5,7 @@ const model = createFolderModel();
 
 function startPresentation(viewIds) {
   const { getState } = createPresentationStore();
-  getState().start(model, viewIds);
+  getState().startPresenting(model, viewIds);
   return { ...getState(), getSlides: () => getState().slides };
 }
 

@@ -14,7 +14,7 @@ export interface PresentationState {
   /** Set while presenting. */
   slides?: Slides;
   /** Skips the ids that are no view of `model`, and does nothing when none is left. */
-  start(model: Model, viewIds: readonly string[]): void;
+  startPresenting(model: Model, viewIds: readonly string[]): void;
   /** Stays on the last view. */
   showNext(): void;
   /** Stays on the first view. */
@@ -34,7 +34,7 @@ export function createPresentationStore(): PresentationStore {
     }
 
     return {
-      start(model, requestedIds) {
+      startPresenting(model, requestedIds) {
         const viewIds = requestedIds.filter((id) => model.views.has(id));
         if (viewIds.length > 0) set({ slides: { model, viewIds, index: 0 } });
       },

@@ -181,7 +181,7 @@ export function createWorkspaceStore(editor: EditorStore, { isWide = false } = {
     startPresentation(viewIds) {
       editor.getState().textInput?.commit();
       get().closeSheet();
-      get().presentation.getState().start(editor.getState().model, viewIds);
+      get().presentation.getState().startPresenting(editor.getState().model, viewIds);
     },
 
     startTextEdit(itemId, field, stepId) {

@@ -16,7 +16,7 @@ import type { RowImportStore } from '../rows/rowImportStore';
 import { findSameModel } from './findSameModel';
 import { waitForPaint } from './waitForPaint';
 
-/** The longest that an import keeps the thread from painting and from handling a tap. */
+/** The maximum time for which an import blocks the JavaScript thread between two pauses. */
 const PAINT_INTERVAL_MS = 80;
 
 export type ImportProgress = {

@@ -27,13 +27,17 @@ async function collectStoredStates(task, prepare = async () => undefined) {
   for (let statementCount = 0, hasFailed = true; hasFailed; statementCount += 1) {
     const connection = await openSqlJsConnection(bytes.slice());
     let remainingCount = Infinity;
-    const guard =
+    const addFailure =
       (method) =>
       (...parameters) =>
         remainingCount-- > 0
           ? connection[method](...parameters)
           : Promise.reject(new Error('disk I/O error'));
-    const failing = { execute: guard('execute'), run: guard('run'), getRows: guard('getRows') };
+    const failing = {
+      execute: addFailure('execute'),
+      run: addFailure('run'),
+      getRows: addFailure('getRows'),
+    };
     const { stores } = await createTestStores({
       tier: 'pro',
       services: { openDatabase: async () => failing },

@@ -48,13 +48,13 @@ export async function startFileUpdate(
     model,
     origin: kind === 'export' || kind === 'merge' ? kind : 'import',
   }));
-  const prepare = () =>
+  const planUpdate = () =>
     runTaskInSlices(createMergeTask(editor.getState().model, file, candidates, options));
-  let prepared = await prepare();
+  let prepared = await planUpdate();
   const review = createReviewStore(prepared.plan, editor.getState().activeViewId);
 
-  async function prepareAgain(): Promise<void> {
-    prepared = await prepare();
+  async function replanUpdate(): Promise<void> {
+    prepared = await planUpdate();
     review.getState().setPlan(prepared.plan);
   }
 
@@ -63,7 +63,7 @@ export async function startFileUpdate(
     const { plan, getNextBase } = prepared;
     if (isReadOnly) return { code: 'rejected', rejection: { code: 'readOnly' } };
     if (model !== plan.ours) {
-      await prepareAgain();
+      await replanUpdate();
       return { code: 'outdated' };
     }
 
@@ -89,7 +89,7 @@ export async function startFileUpdate(
     applyChoices,
     compareWithoutBase() {
       candidates = [];
-      return prepareAgain();
+      return replanUpdate();
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Bounds } from '../../../geometry/bounds';
-import type { Figure, LineStyle, Side } from '../../../model/appearance/style';
+import type { Figure, LineStyle, GradientSide } from '../../../model/appearance/style';
 import { getTypeDefaults } from '../../../model/appearance/styleDefaults';
 import { getLayer, isElementType } from '../../../notation/elementTypes';
 import type { LayerColors, ThemeColors } from '../../../theme/colors';
@@ -20,7 +20,10 @@ const GRADIENT_FADES = { light: 0.87, dark: 0.4 };
 /** In stroke widths. */
 const DASH_PATTERNS = { solid: undefined, dashed: [4, 4], dotted: [0.5, 2.8] };
 /** The start and the end, as fractions of the bounds. */
-const GRADIENT_LINES: Record<Side, [startX: number, startY: number, endX: number, endY: number]> = {
+const GRADIENT_LINES: Record<
+  GradientSide,
+  [startX: number, startY: number, endX: number, endY: number]
+> = {
   top: [0, 0, 0, 1],
   left: [0, 0, 1, 0],
   right: [1, 0, 0, 0],
@@ -42,7 +45,7 @@ function getDefaultColors({ nodeType }: NodeShape, colors: ThemeColors): LayerCo
   return colors.layers[isElementType(nodeType) ? getLayer(nodeType) : 'other'];
 }
 
-function createGradient(bounds: Bounds, side: Side, colors: Gradient['colors']): Gradient {
+function createGradient(bounds: Bounds, side: GradientSide, colors: Gradient['colors']): Gradient {
   const [startX, startY, endX, endY] = GRADIENT_LINES[side];
   const getPoint = (x: number, y: number) => ({
     x: bounds.x + x * bounds.width,

@@ -6,7 +6,7 @@ import type { ElementType } from '../../../notation/elementTypes';
 import type { RelationshipType } from '../../../notation/relationshipTypes';
 import { describeNamed, describeRelationship } from '../../describeNode';
 import { findAnchoredLinks } from '../../read/findAnchoredLinks';
-import { quoteText } from '../../report';
+import { quoteFileText } from '../../report';
 import { findElementType, findRelationshipType } from '../../schema/typeNames';
 import { convertToOpaqueNode, type XmlNode } from '../../xml/xmlNode';
 import { omitUndefined } from '../codecs/codec';
@@ -124,7 +124,7 @@ export function* readArchiConcepts(
     const subject = describeNamed(isRelationship ? 'relationship' : 'element', name);
     log.addNotice(
       isRelationship ? 'unknownRelationshipType' : 'unknownElementType',
-      `${subject} ${typeName ? `of type ${quoteText(typeName)}` : 'without a type'}`,
+      `${subject} ${typeName ? `of type ${quoteFileText(typeName)}` : 'without a type'}`,
     );
     return [];
   });

@@ -2,7 +2,7 @@ import { appendToGroup } from '../../../model/queries/references';
 import type { ArchiExtras, Property } from '../../../model/records';
 import { describeNamed } from '../../describeNode';
 import type { IdAllocator } from '../../identifiers';
-import { quoteText, type NoticeLog } from '../../report';
+import { quoteFileText, type NoticeLog } from '../../report';
 import { collectDescendants, convertToOpaqueNode, type XmlNode } from '../../xml/xmlNode';
 import type { VersionRules } from '../archiVersion';
 import {
@@ -35,8 +35,8 @@ export interface TagContent {
   /** The children that TagStructure lists. */
   childrenByName: Map<string, XmlNode[]>;
   unknownChildren: XmlNode[];
-  /** Text between the child tags, where Archi has none. */
-  looseText: string | undefined;
+  /** Text between the child tags, which Archi's format does not allow. */
+  unexpectedText: string | undefined;
 }
 
 /** The names of Archi's own fields, which coArchi writes and Archi accepts as well. */
@@ -100,7 +100,7 @@ export function splitTag(tag: XmlNode, { references, childNames }: TagStructure)
     properties: [],
     childrenByName: new Map(),
     unknownChildren: [],
-    looseText: tag.ownText,
+    unexpectedText: tag.ownText,
   };
   for (const name in tag.attributes) {
     if (name !== 'id' && !references.includes(name) && !isTypeAttribute(name))
@@ -124,26 +124,26 @@ function reportUnknownContent(
   );
   for (const name of settingNames) {
     if (!ARCHI_SETTING_NAMES.has(name))
-      log.addNotice('keptContent', `${quoteText(name)} in ${describeOwner()}`);
+      log.addNotice('keptContent', `${quoteFileText(name)} in ${describeOwner()}`);
   }
   for (const { name } of extras.children ?? []) {
     if (!ARCHI_SETTING_NAMES.has(name))
-      log.addNotice('keptContent', `${quoteText(name)} in ${describeOwner()}`);
+      log.addNotice('keptContent', `${quoteFileText(name)} in ${describeOwner()}`);
   }
 }
 
-function reportLooseText(text: string, describeOwner: () => string, log: NoticeLog): void {
-  log.addNotice('unsupportedContent', `the text ${quoteText(text)} in ${describeOwner()}`);
+function reportUnexpectedText(text: string, describeOwner: () => string, log: NoticeLog): void {
+  log.addNotice('unsupportedContent', `the text ${quoteFileText(text)} in ${describeOwner()}`);
 }
 
 /** The fields that `codec` decodes, and under `archi` whatever else the tag holds. */
 export function decodeContent<Fields extends object>(
-  { settings, unknownChildren, looseText }: TagContent,
+  { settings, unknownChildren, unexpectedText }: TagContent,
   codec: Codec<Fields>,
   describeOwner: () => string,
   log: NoticeLog,
 ): Fields & { archi?: ArchiExtras } {
-  if (looseText) reportLooseText(looseText, describeOwner, log);
+  if (unexpectedText) reportUnexpectedText(unexpectedText, describeOwner, log);
   const fields = codec.decode(settings);
   const unreproduced = findUnreproducedSettings(codec, settings, fields);
   if (!unreproduced && unknownChildren.length === 0) return fields;
@@ -157,7 +157,7 @@ export function decodeContent<Fields extends object>(
     return !term;
   });
   for (const { children: nested, ownText } of children.flatMap(collectDescendants)) {
-    if (ownText && nested.length > 0) reportLooseText(ownText, describeOwner, log);
+    if (ownText && nested.length > 0) reportUnexpectedText(ownText, describeOwner, log);
   }
   const archi = omitUndefined({
     settings: unreproduced,

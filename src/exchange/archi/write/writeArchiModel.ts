@@ -31,7 +31,7 @@ import { writeTag, type ArchiWriteContext } from './writeTag';
 /** In a reference, Archi takes these for the separator of a list, a URI or a type. */
 const RESERVED_ID_CHARACTERS = /[\s#:]/g;
 const CONCEPTS_PER_STEP = 200;
-/** For the progress, a view counts as this many concepts. */
+/** The weight of one view in the progress, where one concept has the weight 1. */
 const VIEW_WEIGHT = 100;
 
 interface Progress {

@@ -6,7 +6,7 @@ import { appendToGroup } from '../../../model/queries/references';
 import type { ViewConnection, ViewNode } from '../../../model/records';
 import { MAX_EXPORTED_NODE_DEPTHS } from '../../limits';
 import { findAnchoredLinks } from '../../read/findAnchoredLinks';
-import { createNode, type XmlNode } from '../../xml/xmlNode';
+import { createXmlNode, type XmlNode } from '../../xml/xmlNode';
 import {
   convertToBendpoints,
   convertToJoints,
@@ -34,7 +34,7 @@ function writeBounds(node: ViewNode, parent: Point): XmlNode {
     node[side] === node.archi?.implicitSize?.[side]
       ? '-1'
       : String(Math.max(Math.round(node[side]), 1));
-  return createNode('bounds', {
+  return createXmlNode('bounds', {
     x: formatNonZero(Math.round(node.x) - Math.round(parent.x)),
     y: formatNonZero(Math.round(node.y) - Math.round(parent.y)),
     width: formatLength('width'),
@@ -43,7 +43,7 @@ function writeBounds(node: ViewNode, parent: Point): XmlNode {
 }
 
 function writeBendpoint(offsets: Bendpoints[number]): XmlNode {
-  const tag = createNode('bendpoint');
+  const tag = createXmlNode('bendpoint');
   OFFSET_NAMES.forEach(
     (name, index) => (tag.attributes[name] = formatNonZero(offsets[index] ?? 0)),
   );

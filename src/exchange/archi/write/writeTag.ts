@@ -1,5 +1,5 @@
 import type { ArchiExtras, Model, Property } from '../../../model/records';
-import { convertFromOpaqueNode, createNode, createTextNode } from '../../xml/xmlNode';
+import { convertFromOpaqueNode, createXmlNode, createTextNode } from '../../xml/xmlNode';
 import type { XmlAttributes, XmlNode } from '../../xml/xmlNode';
 import { FEATURE_PREFIX, type ArchiSettings } from '../codecs/codec';
 import type { ViewItemCodecs } from '../codecs/viewItemCodecs';
@@ -34,7 +34,7 @@ export function writeTag(name: string, parts: TagParts): XmlNode {
     const value = settings[key];
     if (value === undefined) continue;
     if (key.startsWith(FEATURE_PREFIX))
-      children.push(createNode('feature', { name: key.slice(FEATURE_PREFIX.length), value }));
+      children.push(createXmlNode('feature', { name: key.slice(FEATURE_PREFIX.length), value }));
     else if (!TEXT_TAG_NAMES.includes(key)) attributes[key] ??= value;
   }
   for (const child of parts.children ?? []) children.push(child);
@@ -43,11 +43,11 @@ export function writeTag(name: string, parts: TagParts): XmlNode {
     if (text !== undefined) children.push(createTextNode(tagName, text));
   }
   for (const { name: key, value } of record.properties ?? [])
-    children.push(createNode('property', { key: key || undefined, value: value || undefined }));
+    children.push(createXmlNode('property', { key: key || undefined, value: value || undefined }));
   for (const child of record.archi?.children ?? []) {
     // A nil text would erase the one that the user has typed since.
     if (!isNil(child) || !settings[child.name]) children.push(convertFromOpaqueNode(child));
   }
   for (const child of parts.trailingChildren ?? []) children.push(child);
-  return createNode(name, attributes, children);
+  return createXmlNode(name, attributes, children);
 }
