@@ -54,7 +54,7 @@ export interface LibraryState {
   queueVersion(canvasId: string, request: VersionRequest): void;
   /** Resolves with whether the version was written. */
   saveVersion(canvasId: string, request: VersionRequest): Promise<boolean>;
-  /** The latest versions that were saved at an import, an export or a merge, newest first. */
+  /** The versions that were saved at an import, an export or a merge, newest first. */
   loadMergeBases(canvasId: string): Promise<MergeBase[]>;
   /** Resolves with true when Recently deleted keeps the canvas, as it does every stored one. */
   deleteCanvas(canvasId: string): Promise<boolean>;
