@@ -1,4 +1,5 @@
 import { defineDerivedValue, type TableUpdate } from '../../model/collections/derivedValues';
+import type { MapChanges } from '../../model/collections/persistentMap';
 import type { Model, Relationship } from '../../model/records';
 import {
   getDependencyKind,
@@ -35,7 +36,11 @@ export function ensureIndex({ indexesById }: DependencyGraph, id: string): numbe
 }
 
 /** Puts the relationship's edges first in their lists. One that ends on a relationship has none. */
-function addEdges(graph: DependencyGraph, table: Model['relationships'], relationship: Relationship): void {
+function addEdges(
+  graph: DependencyGraph,
+  table: Model['relationships'],
+  relationship: Relationship,
+): void {
   const kind = getDependencyKind(relationship);
   if (!kind || table.has(relationship.sourceId) || table.has(relationship.targetId)) return;
   const { direction, firstEdges } = graph;
@@ -52,18 +57,20 @@ function addEdges(graph: DependencyGraph, table: Model['relationships'], relatio
   }
 }
 
-/** Copies the edges that stay, because earlier graphs share them. */
-function removeEdges(graph: DependencyGraph, relationship: Relationship): void {
-  for (const endId of [relationship.sourceId, relationship.targetId]) {
-    const index = ensureIndex(graph, endId);
-    const keptEdges: DependencyEdge[] = [];
-    for (let edge = graph.firstEdges[index]; edge; edge = edge.next)
-      if (edge.relationship !== relationship) keptEdges.push(edge);
-    graph.firstEdges[index] = keptEdges.reduceRight<DependencyEdge | undefined>(
-      (next, edge) => ({ ...edge, next }),
-      undefined,
-    );
-  }
+/** Removes the edges of `changes` from one list. It copies the others, because earlier graphs share them. */
+function removeEdges(
+  graph: DependencyGraph,
+  endId: string,
+  changes: MapChanges<Relationship>,
+): void {
+  const index = ensureIndex(graph, endId);
+  const keptEdges: DependencyEdge[] = [];
+  for (let edge = graph.firstEdges[index]; edge; edge = edge.next)
+    if (!edge.relationship || !changes.has(edge.relationship.id)) keptEdges.push(edge);
+  graph.firstEdges[index] = keptEdges.reduceRight<DependencyEdge | undefined>(
+    (next, edge) => ({ ...edge, next }),
+    undefined,
+  );
 }
 
 function createGraph(table: Model['relationships'], direction: ImpactDirection): DependencyGraph {
@@ -77,11 +84,13 @@ function updateGraph(
   { previousTable, table, changes }: TableUpdate<Relationship>,
 ): DependencyGraph {
   const graph = { ...previousGraph, firstEdges: previousGraph.firstEdges.slice() };
-  changes.forEach((relationship, id) => {
+  const previousEndIds = new Set<string>();
+  for (const id of changes.keys()) {
     const previous = previousTable.get(id);
-    if (previous) removeEdges(graph, previous);
-    if (relationship) addEdges(graph, table, relationship);
-  });
+    if (previous) previousEndIds.add(previous.sourceId).add(previous.targetId);
+  }
+  for (const endId of previousEndIds) removeEdges(graph, endId, changes);
+  changes.forEach((relationship) => relationship && addEdges(graph, table, relationship));
   return graph;
 }
 

@@ -1,8 +1,10 @@
 import { applyOrThrow, buildModel, nestNode } from '../../../test/support/modelBuilder';
 import { getFirstView } from '../../model/queries/queries';
+import { runTask } from '../../tasks/pausableTask';
 import { getImpactLink, getImpactPath, isFollowed } from './impactLinks';
 import { DEFAULT_IMPACT_RULE } from './impactRule';
 import { formatLinkReason, formatLinkSentence } from './impactWording';
+import { prepareImpact } from './prepareImpact';
 import { groupRelatedElements } from './relatedGroups';
 import { traceImpact } from './traceImpact';
 
@@ -83,7 +85,11 @@ describe('a junction', () => {
   it('makes one step of the relationships on its two sides', () => {
     const [link] = getImpactPath(traceImpact(model, 'A', DEFAULT_IMPACT_RULE), 'C');
 
-    expect([link.fromId, ...link.relationships.map(({ id }) => id)]).toEqual(['A', 'A-serving-J', 'J-serving-C']);
+    expect([link.fromId, ...link.relationships.map(({ id }) => id)]).toEqual([
+      'A',
+      'A-serving-J',
+      'J-serving-C',
+    ]);
   });
 });
 
@@ -110,7 +116,9 @@ it.each([
 it('follows an edit of the relationships', () => {
   getDepths(CHAIN, 'Billing');
 
-  const edited = applyOrThrow(CHAIN, [{ type: 'deleteRecords', ids: ['Invoicing-serving-Shipping'] }]);
+  const edited = applyOrThrow(CHAIN, [
+    { type: 'deleteRecords', ids: ['Invoicing-serving-Shipping'] },
+  ]);
 
   expect(getDepths(edited, 'Billing')).toEqual({ Invoicing: 1 });
 });
@@ -200,4 +208,20 @@ describe('related elements', () => {
       { label: 'Flows to', elementIds: ['Shop'] },
     ]);
   });
+});
+
+it('follows an edit to several relationships of one element after the model was indexed', () => {
+  const leafIds = ['A', 'B', 'C', 'D', 'E'];
+  const model = buildModel({
+    elements: Object.fromEntries(['Hub', ...leafIds].map((id) => [id, 'Node'])),
+    relationships: leafIds.map((id) => ['Hub', 'serving', id]),
+  });
+  runTask(prepareImpact(model));
+
+  const edited = applyOrThrow(model, [
+    { type: 'deleteRecords', ids: ['Hub-serving-A'] },
+    { type: 'updateRelationship', id: 'Hub-serving-B', fields: { name: 'Hosts' } },
+  ]);
+
+  expect(getDepths(edited, 'Hub')).toEqual({ B: 1, C: 1, D: 1, E: 1 });
 });

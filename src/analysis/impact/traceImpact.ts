@@ -33,6 +33,10 @@ const getJunctionIndex = defineTableIndex<Element>(({ type }) =>
   isJunctionType(type) ? [JUNCTION_KEY] : [],
 );
 
+export function getJunctions(model: Model): readonly Element[] {
+  return getJunctionIndex(model.elements).get(JUNCTION_KEY) ?? [];
+}
+
 /** What the element `subjectId` affects, or needs. The search is breadth first. */
 export function traceImpact(model: Model, subjectId: string, rule: ImpactRule): Impact {
   const { direction, kinds, maxDepth } = rule;
@@ -40,8 +44,7 @@ export function traceImpact(model: Model, subjectId: string, rule: ImpactRule): 
   const { firstEdges, indexesById } = graph;
   const nestings = kinds.includes('structure') ? getNestings(model.nodes)[direction] : undefined;
   const junctionFlags = new Array<boolean | undefined>(indexesById.size);
-  for (const { id } of getJunctionIndex(model.elements).get(JUNCTION_KEY) ?? [])
-    junctionFlags[ensureIndex(graph, id)] = true;
+  for (const { id } of getJunctions(model)) junctionFlags[ensureIndex(graph, id)] = true;
   const entriesByIndex = new Array<ImpactEntry | undefined>(indexesById.size);
   const entries: ImpactEntry[] = [];
 

@@ -8,7 +8,7 @@ import { canEdit } from '../../stores/editor/editorStore';
 import { isPanelShown } from '../../stores/editor/workspaceStore';
 import { SPACING } from '../../theme/tokens';
 import { useGapOverlay } from '../gaps/useGapAnalysis';
-import { useImpactMarks } from '../impact/useImpact';
+import { useImpactMarks, useImpactPreparation } from '../impact/useImpact';
 import { getSelectedElementId } from './actions/table/selectionQueries';
 import { useCanvasHandle } from './canvasHandleContext';
 import { InlineEditor } from './overlays/InlineEditor';
@@ -29,6 +29,7 @@ export function EditorCanvas({ layout }: { layout: WorkspaceLayout }) {
   const { connectItems, reconnectEnd, offerNestingRelationship } = useConnecting();
   const { addElement } = useQuickAdd();
   const applySketch = useSketching();
+  useImpactPreparation();
   const impactMarks = useImpactMarks();
   const gapOverlay = useGapOverlay();
   const marks = gapOverlay?.marks ?? impactMarks;

@@ -45,6 +45,11 @@ export function* indexViewItems({ nodes, connections }: Model): Generator<number
   for (const fraction of getReferrerIndex.prepareIndex(connections)) yield (1 + fraction) / 2;
 }
 
+/** Creates the index of the relationships by their ends, and yields the share that is done. */
+export function indexRelationships({ relationships }: Model): Generator<number, void, void> {
+  return getReferrerIndex.prepareIndex(relationships);
+}
+
 /** The values of one reference field. Cheaper than an index where only membership matters. */
 export function collectReferencedIds<Item>(
   table: ReadonlyMap<string, Item>,
