@@ -13,8 +13,12 @@ export type RelationshipIdentity = Pick<
 /** Any run of whitespace but a single space, so that most names need no replacement. */
 const IRREGULAR_WHITESPACE = /\s\s+|[^\S ]/g;
 
+/** What trimming and lower case alone do not normalize. */
+const IRREGULAR_TEXT = /[^ -~]| {2}/;
+
 /** Equal for names that differ only in case, whitespace or Unicode normalization form. */
 export function getNameKey(name: string): string {
+  if (!IRREGULAR_TEXT.test(name)) return name.trim().toLowerCase();
   const key = name.trim().replace(IRREGULAR_WHITESPACE, ' ').toLowerCase();
   return NON_ASCII_CHARACTER.test(key) ? key.normalize('NFC') : key;
 }

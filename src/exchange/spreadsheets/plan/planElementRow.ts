@@ -12,11 +12,11 @@ export function readElementType(text: string): ElementType | undefined {
   return type;
 }
 
-/** `listedIds` are the ids in the sheet. A row with one id never matches the element of another. */
+/** A row with an id never matches by name an element whose id another row has. */
 export function planElementRow(
   rowDraft: RowDraft,
   row: ParsedRow,
-  { defaultType, listedIds }: { defaultType?: ElementType; listedIds: ReadonlySet<string> },
+  defaultType: ElementType | undefined,
 ): RowResult {
   const statedType = readElementType(row.type);
   const identified = rowDraft.findConcept(row.id);
@@ -29,7 +29,7 @@ export function planElementRow(
   if (row.name === '' && row.id === '') throw new RowFaultError({ code: 'missingName' });
   const type = statedType ?? defaultType;
   if (row.name === '' && !statedType) throw new RowFaultError({ code: 'unknownId', text: row.id });
-  const named = row.name && rowDraft.findElement(row.name, type, row.id ? listedIds : undefined);
+  const named = row.name && rowDraft.findElement(row.name, type, { excludesListed: row.id !== '' });
   if (named) return rowDraft.updateRecord(named, row);
   if (!type) throw new RowFaultError({ code: 'missingType' });
 

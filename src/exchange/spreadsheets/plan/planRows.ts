@@ -61,14 +61,14 @@ export function* planRows(model: Model, options: RowOptions, tier: Tier): Pausab
     listedIds.add(row.id);
     yield 0;
   }
-  const rowDraft = new RowDraft(model, tier);
+  const rowDraft = new RowDraft(model, listedIds, tier);
 
   function planRow(row: ParsedRow, phase: Phase): RowResult {
     try {
       if (row.hasExtraCells) throw new RowFaultError({ code: 'extraCells' });
       return phase === 'relationships'
         ? planRelationshipRow(rowDraft, row, options.relationshipType)
-        : planElementRow(rowDraft, row, { defaultType: options.elementType, listedIds });
+        : planElementRow(rowDraft, row, options.elementType);
     } catch (error) {
       if (error instanceof RowFaultError) return { status: 'refused', fault: error.fault };
       throw error;

@@ -14,15 +14,21 @@ import { compareWithRow, type ParsedRow } from './rowValues';
 export class RowDraft {
   readonly commands: Command[] = [];
   readonly draft: Draft;
-  /** A draft scans its pending records for each name, which would make an import quadratic. */
-  private readonly namedIdsByKey = new Map<string, string[]>();
+  /**
+   * The elements that rows named, by name key, split by whether the sheet lists their id. A draft
+   * scans its pending records for each name, which would make an import quadratic.
+   */
+  private readonly listedIdsByKey = new Map<string, string[]>();
+  private readonly unlistedIdsByKey = new Map<string, string[]>();
   private readonly renamedIds = new Set<string>();
   /** The ids of the records that rows matched by name, by the unknown id in those rows. */
   private readonly aliases = new Map<string, string>();
   private readonly rowsByRecordId = new Map<string, ParsedRow[]>();
 
+  /** `listedIds` are the ids in the sheet. */
   constructor(
     private readonly model: Model,
+    private readonly listedIds: ReadonlySet<string>,
     tier: Tier,
   ) {
     this.draft = createDraft(model, tier);
@@ -44,7 +50,8 @@ export class RowDraft {
       if (command.type !== 'createElement' && command.type !== 'updateElement') continue;
       if (command.fields?.name === undefined) continue;
       this.renamedIds.add(command.id);
-      appendToGroup(this.namedIdsByKey, getNameKey(command.fields.name), command.id);
+      const idsByKey = this.listedIds.has(command.id) ? this.listedIdsByKey : this.unlistedIdsByKey;
+      appendToGroup(idsByKey, getNameKey(command.fields.name), command.id);
     }
   }
 
@@ -66,14 +73,16 @@ export class RowDraft {
   findElement(
     name: string,
     type: ElementType | undefined,
-    excludedIds?: ReadonlySet<string>,
+    { excludesListed = false } = {},
   ): Element | undefined {
+    const key = getNameKey(name);
     const matches = findElementsByName(this.model, name)
       .map(({ id }) => id)
-      .filter((id) => !this.renamedIds.has(id))
-      .concat(this.namedIdsByKey.get(getNameKey(name)) ?? [])
+      .filter((id) => !this.renamedIds.has(id) && !(excludesListed && this.listedIds.has(id)))
+      .concat(this.unlistedIdsByKey.get(key) ?? [])
+      .concat(excludesListed ? [] : (this.listedIdsByKey.get(key) ?? []))
       .flatMap((id) => this.draft.elements.get(id) ?? [])
-      .filter((element) => (!type || element.type === type) && !excludedIds?.has(element.id));
+      .filter((element) => !type || element.type === type);
     if (matches.length > 1)
       throw new RowFaultError({ code: 'ambiguousName', text: name, elementCount: matches.length });
     return matches[0];

@@ -1,7 +1,7 @@
 import type { ConceptFields } from '../../../model/commands/command';
 import { applyPropertyEntries } from '../../../model/editing/propertyEditing';
 import { getNameKey, isSameName } from '../../../model/identity';
-import type { Element } from '../../../model/records';
+import type { Element, Property } from '../../../model/records';
 import { REPLACEMENT_CHARACTER } from '../../report';
 import { FIELD_ROLES, type FieldRole } from '../columns';
 import { normalizeCell, type SheetRow } from '../sheet';
@@ -82,6 +82,17 @@ function hasName({ name }: Texts, cell: string): boolean {
   return name === cell || (name !== '' && isSameName(getComparedText(name), getComparedText(cell)));
 }
 
+/** `previous` is the property with the key of the value, so that no name is compared again. */
+function setProperty(
+  properties: readonly Property[],
+  previous: Property | undefined,
+  { label, text }: RowValue,
+): readonly Property[] {
+  if (text === '') return properties.filter(({ name }) => !isSameName(name, label));
+  if (!previous) return [...properties, { name: label.trim(), value: text.trim() }];
+  return applyPropertyEntries(properties, [{ name: previous.name, value: text, previous }]);
+}
+
 /** The fields that make `record` agree with `row`. A name keeps its spelling, and is never erased. */
 export function compareWithRow(
   record: Texts,
@@ -96,23 +107,21 @@ export function compareWithRow(
 
   const propertyKeys = record.properties.map(({ name }) => getPropertyKey(name));
   const textsByKey = new Map<string, string>();
-  for (const { key, label, text } of row.values) {
+  for (const value of row.values) {
+    const { key, label, text } = value;
     if (textsByKey.get(key) === text) continue;
     if (textsByKey.has(key)) throw new RowFaultError({ code: 'conflictingColumns', label });
     textsByKey.set(key, text);
 
-    const properties = fields.properties ?? record.properties;
     const isDescription = key === DESCRIPTION_KEY;
-    const before = isDescription
-      ? record.description
-      : (record.properties[propertyKeys.indexOf(key)]?.value ?? '');
+    const index = propertyKeys.indexOf(key);
+    const previous = index < 0 ? undefined : record.properties[index];
+    const before = isDescription ? record.description : (previous?.value ?? '');
     if (isSameText(before, text)) continue;
 
     changes.push({ label, before, after: text });
     if (isDescription) fields.description = text;
-    else if (text === '')
-      fields.properties = properties.filter(({ name }) => !isSameName(name, label));
-    else fields.properties = applyPropertyEntries(properties, [{ name: label, value: text }]);
+    else fields.properties = setProperty(fields.properties ?? record.properties, previous, value);
   }
   return { fields, changes };
 }

@@ -75,6 +75,14 @@ it('starts with the first sheet that has a known header', async () => {
   expect((await readSheets(workbook)).defaultSheet.name).toBe('Data');
 });
 
+it('counts no cell of a linked workbook towards the limits', async () => {
+  const parts = unzipSync(await writeWorkbook([['Name'], ['Hub']], 'Nodes'));
+  const link = strToU8('<externalLink><row r="9999999"/></externalLink>');
+  const workbook = zipSync({ ...parts, 'xl/externalLinks/externalLink1.xml': link });
+
+  expect(await readContent(workbook)).toEqual([['name'], ['Hub']]);
+});
+
 it('reads 50,000 rows below a header', async () => {
   expect((await readSheets(`Name${'\nx'.repeat(50_000)}`)).defaultSheet.rows).toHaveLength(50_001);
 });

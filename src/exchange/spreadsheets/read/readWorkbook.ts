@@ -16,6 +16,9 @@ import { normalizeCell, type Sheet } from '../sheet';
 import { MAX_FILLED_ROW_COUNT } from './sheetSize';
 
 const XML_PATH = /\.xml(\.rels)?$/;
+/** Parts that hold no cell value. A calculation chain or a pivot cache can be as large as the sheets. */
+const UNUSED_PATH =
+  /^(docProps|customXml)\/|^xl\/(calcChain\.xml$|(theme|pivotCache|pivotTables|drawings|charts|externalLinks)\/)/;
 /** The address of a row or a cell, and the rest of its tag. */
 const ADDRESS = /<(?:\w+:)?(row|c)\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<>\d]*)([^"'<>]*)["']([^<>]*)>/g;
 const LETTER_COUNT = 26;
@@ -92,7 +95,8 @@ function storeParts(parts: readonly Part[]): ArrayBuffer {
 function* unpackWorkbook(bytes: Uint8Array): PausableTask<ArrayBuffer> {
   const parts: Part[] = [];
   let cellCount = 0;
-  for (const entry of listZipEntries(bytes).filter(({ path }) => XML_PATH.test(path))) {
+  for (const entry of listZipEntries(bytes)) {
+    if (!XML_PATH.test(entry.path) || UNUSED_PATH.test(entry.path)) continue;
     const content = yield* entry.createReadTask();
     parts.push({ ...entry, content });
     cellCount += countSpannedCells(legacyHookDecode(content));

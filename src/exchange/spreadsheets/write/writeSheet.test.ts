@@ -92,6 +92,16 @@ describe.each(WRITERS)('%s', (_, write) => {
     expect((await planExport(model, model)).commands).toEqual([]);
   });
 
+  it('returns an amount with its currency and separators', async () => {
+    const fields = { properties: [{ name: 'Cost', value: '€ 17.500' }] };
+    const exported = applyOrThrow(MODEL, [{ type: 'updateElement', id: 'CRM', fields }]);
+    const { model, commands } = await planExport(createEmptyModel(), exported);
+
+    expect(applyOrThrow(model, commands).elements.get('CRM').properties).toEqual([
+      { name: 'Cost', value: '€ 17.500' },
+    ]);
+  });
+
   it('recreates its elements in an empty canvas', async () => {
     const { model, commands } = await planExport(createEmptyModel());
 
