@@ -89,12 +89,16 @@ interface ExcerptPlan {
 }
 
 /** One or more excerpts that together hold `sampleIds`. Each holds the canvas and all folders. */
-export function planExcerpts(model: Model, sampleIds: ReadonlySet<string>): ExcerptPlan[] {
+export function planExcerpts(
+  model: Model,
+  sampleIds: ReadonlySet<string>,
+  { comparesViewOrder }: { comparesViewOrder: boolean },
+): ExcerptPlan[] {
   const structureIds = collectReferenceClosure(model, listStructureIds(model));
   const maxSize = structureIds.size + Math.max(EXCERPT_RECORD_COUNT, structureIds.size);
   // The default style of a node depends on whether it has a child.
-  const childIdsByParentId = new Map<string | undefined, string>();
-  model.nodes.forEach(({ parentId }, id) => childIdsByParentId.set(parentId, id));
+  const childIdsByParentId = new Map<string, string>();
+  model.nodes.forEach(({ parentId }, id) => parentId && childIdsByParentId.set(parentId, id));
 
   const createPlan = (): ExcerptPlan => ({ ids: new Set(structureIds), sampleIds: new Set() });
   let plan = createPlan();
@@ -107,7 +111,7 @@ export function planExcerpts(model: Model, sampleIds: ReadonlySet<string>): Exce
     plan.sampleIds.add(sampleId);
     // The canvas stands for the order of the views too.
     const startIds =
-      sampleId === CANVAS_REFERENCE.id
+      comparesViewOrder && sampleId === CANVAS_REFERENCE.id
         ? [...model.views.keys()]
         : [childIdsByParentId.get(sampleId) ?? sampleId];
     for (const id of collectReferenceClosure(model, startIds)) plan.ids.add(id);

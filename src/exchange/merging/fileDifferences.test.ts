@@ -88,7 +88,9 @@ it('samples one of the 400 elements whose name loses its language in an Archi ex
 });
 
 it('splits many samples into sound excerpts', () => {
-  const plans = planExcerpts(largeModel, new Set(largeModel.connections.keys()));
+  const plans = planExcerpts(largeModel, new Set(largeModel.connections.keys()), {
+    comparesViewOrder: false,
+  });
 
   expect(plans.length).toBeGreaterThan(2);
   expect(

@@ -1,6 +1,7 @@
 import type { PausableTask } from '../../tasks/pausableTask';
 import { findDifferences, type Difference } from '../../model/comparison/differences';
 import type { Field } from '../../model/comparison/fields';
+import { isViewOrderChanged } from '../../model/comparison/ordering';
 import { appendToGroup } from '../../model/queries/references';
 import type { Model } from '../../model/records';
 import type { ImportOptions } from '../importModel';
@@ -45,7 +46,9 @@ export function* findFileDifferences(
       : getSampleId(difference),
   );
   const source = pinArchiVersion(base);
-  const excerpts = planExcerpts(source, new Set(sampleIds.filter((id) => id !== undefined)));
+  const excerpts = planExcerpts(source, new Set(sampleIds.filter((id) => id !== undefined)), {
+    comparesViewOrder: isViewOrderChanged(before, theirs),
+  });
 
   /** The fields in which a converted sample still differs. Undefined stands for its deletion. */
   const fieldsBySampleId = new Map<string, (Field | undefined)[]>();

@@ -34,12 +34,13 @@ export class DraftTable<Item extends ModelRecord> {
   }
 
   /** Includes the ids of removed records. */
-  getIds(): Set<string> {
-    return new Set([...this.base.keys(), ...this.pendingRecords.keys()]);
+  getIds(): string[] {
+    const addedIds = [...this.pendingRecords.keys()].filter((id) => !this.base.has(id));
+    return [...this.base.keys()].concat(addedIds);
   }
 
   getAll(): Item[] {
-    return [...this.getIds()].flatMap((id) => this.get(id) ?? []);
+    return this.getIds().flatMap((id) => this.get(id) ?? []);
   }
 
   putRecord(record: Item): void {

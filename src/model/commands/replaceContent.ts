@@ -49,7 +49,7 @@ export function findReplacements(draft: Draft, content: Model): Replacements {
         replacement.changed.push(record);
     }
     if (draftTable.size + replacement.added.length > records.size)
-      replacement.removedIds = [...draftTable.getIds()].filter((id) => !records.has(id));
+      replacement.removedIds = draftTable.getIds().filter((id) => !records.has(id));
     return replacement as Replacements[Table];
   });
 }

@@ -37,15 +37,16 @@ interface ComparisonOptions {
 type Records = ReadonlyMap<string, ModelRecord & { viewId?: string; zIndex?: number }>;
 
 /** The node with its position measured from its parent, so that moving a container is one change. */
-function toRelativeNode(model: Model, node: ViewNode): ViewNode {
-  const parent = model.nodes.get(node.parentId);
+function toRelativeNode(node: ViewNode, parent: ViewNode | undefined): ViewNode {
   return parent ? { ...node, x: node.x - parent.x, y: node.y - parent.y } : node;
 }
 
 function findChangedNodeFields(before: Model, after: Model, previous: ViewNode, node: ViewNode) {
-  if (previous.parentId === undefined && node.parentId === undefined)
+  const previousParent = before.nodes.get(previous.parentId);
+  const parent = after.nodes.get(node.parentId);
+  if (previousParent?.x === parent?.x && previousParent?.y === parent?.y)
     return previous === node ? [] : findChangedFields(previous, node);
-  return findChangedFields(toRelativeNode(before, previous), toRelativeNode(after, node));
+  return findChangedFields(toRelativeNode(previous, previousParent), toRelativeNode(node, parent));
 }
 
 /** `count` ids of `previousRecords` are missing from `records`. */

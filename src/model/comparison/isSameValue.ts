@@ -1,11 +1,12 @@
 type JsonObject = Readonly<Record<string, unknown>>;
 
-/** The keys whose values differ: those of `first`, then those that only `second` has. */
+/** The keys whose values differ: those defined in `first`, then those defined only in `second`. */
 export function findChangedKeys(first: object, second: object): string[] {
   const keys: string[] = [];
   let sharedCount = 0;
   for (const key in first) {
     const value = (first as JsonObject)[key];
+    if (value === undefined) continue;
     const otherValue = (second as JsonObject)[key];
     if (otherValue !== undefined) sharedCount += 1;
     if (value !== otherValue && !isSameValue(value, otherValue)) keys.push(key);
@@ -14,7 +15,8 @@ export function findChangedKeys(first: object, second: object): string[] {
   for (const key in second) if ((second as JsonObject)[key] !== undefined) definedCount += 1;
   if (definedCount === sharedCount) return keys;
   for (const key in second) {
-    if (!(key in first) && (second as JsonObject)[key] !== undefined) keys.push(key);
+    if ((second as JsonObject)[key] !== undefined && (first as JsonObject)[key] === undefined)
+      keys.push(key);
   }
   return keys;
 }

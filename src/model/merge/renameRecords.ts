@@ -9,29 +9,30 @@ import {
   type Tables,
 } from '../records';
 
-const ID_FIELDS = [
+const ID_FIELDS = new Set([
   'id',
   ...REFERENCE_FIELDS,
   'folderId',
   'specializationId',
   'conceptId',
   'recordId',
-] as const;
+]);
 
-type IdFields = { [Field in (typeof ID_FIELDS)[number]]?: string };
+/** The tables whose ids a node or a connection can hold. */
+const DIAGRAM_TABLES = ['elements', 'relationships', 'views', 'nodes', 'connections'] as const;
 
 /** `model` with each id that `newIds` lists replaced, in its record and wherever it is referred to. */
 export function renameRecords(model: Model, newIds: ReadonlyMap<string, string>): Model {
   if (newIds.size === 0) return model;
   const getId = (id: string) => newIds.get(id) ?? id;
 
-  function renameFields<Item extends IdFields>(item: Item): Item {
-    const renamed: IdFields = {};
-    for (const field of ID_FIELDS) {
-      const id = item[field];
-      if (id !== undefined) renamed[field] = getId(id);
+  function renameFields<Item extends object>(item: Item): Item {
+    let renamed = item;
+    for (const key in item) {
+      const newId = ID_FIELDS.has(key) ? newIds.get(item[key] as string) : undefined;
+      if (newId !== undefined) renamed = { ...renamed, [key]: newId };
     }
-    return { ...item, ...renamed };
+    return renamed;
   }
 
   function renameItem(item: OrganizationItem): OrganizationItem {
@@ -48,12 +49,19 @@ export function renameRecords(model: Model, newIds: ReadonlyMap<string, string>)
   }
 
   const organizations = model.canvas.organizations.map((tree) => tree.map(renameItem));
+  const oldIds = [...newIds.keys()];
+  const isDiagramAffected = DIAGRAM_TABLES.some((table) =>
+    oldIds.some((id) => model[table].has(id)),
+  );
   return {
     ...model,
     canvas: { ...model.canvas, organizations },
     ...mapTables<Tables>(<Table extends TableName>(table: Table) => {
-      const records = [...getTable(model, table).values()].map(renameRecord);
-      return new Map(records.map((record) => [record.id, record])) as Tables[Table];
+      const isViewItemTable = table === 'nodes' || table === 'connections';
+      if (isViewItemTable && !isDiagramAffected) return model[table];
+      const records = new Map<string, ModelRecord>();
+      getTable(model, table).forEach((record, id) => records.set(getId(id), renameRecord(record)));
+      return records as Tables[Table];
     }),
   };
 }
