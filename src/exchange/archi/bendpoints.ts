@@ -6,6 +6,10 @@ export type Bendpoints = NonNullable<ArchiExtras['bendpoints']>;
 /** The attributes that hold a bendpoint's four offsets. */
 export const OFFSET_NAMES = ['startX', 'startY', 'endX', 'endY'] as const;
 
+export function roundPoint({ x, y }: Point): Point {
+  return { x: Math.round(x), y: Math.round(y) };
+}
+
 /** Archi computes in integers. */
 export function getNodeCenter({ x, y, width, height }: Bounds): Point {
   return { x: x + Math.floor(width / 2), y: y + Math.floor(height / 2) };
@@ -31,6 +35,14 @@ export function convertToJoints(bendpoints: Bendpoints, source: Point, target: P
       y: interpolateCoordinate(source.y + startY, target.y + endY),
     };
   });
+}
+
+/** Archi has no attachment points, so they become joints, as in its own import. */
+export function listArchiJoints(connection: ViewConnection): Point[] {
+  const { sourceAttachment, joints, targetAttachment = [] } = connection;
+  return (sourceAttachment ? [sourceAttachment] : [])
+    .concat(joints, targetAttachment)
+    .map(roundPoint);
 }
 
 export function convertToBendpoints(

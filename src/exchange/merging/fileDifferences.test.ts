@@ -87,6 +87,35 @@ it('samples one of the 400 elements whose name loses its language in an Archi ex
   expect(new Set(differences.map(createSampler({ before, after }))).size).toBe(1);
 });
 
+describe('a model with attachment points, returned in the Archi format', () => {
+  const attachments = { sourceAttachment: { x: 10, y: 20 }, targetAttachment: { x: 30.4, y: 40 } };
+  const connections = new Map(
+    [...largeModel.connections].map(([id, connection]) => [id, { ...connection, ...attachments }]),
+  );
+  const before = { ...largeModel, connections };
+  const file = passThroughFile(before, 'archi');
+
+  it('samples one of its 400 routes', () => {
+    const after = file.model;
+    const differences = findDifferences(before, after).filter(({ field }) => field === 'route');
+
+    expect(new Set(differences.map(createSampler({ before, after }))).size).toBe(1);
+  });
+
+  it('has only the route that the file edited', () => {
+    const edited = new Map(file.model.connections);
+    const joints = [
+      { x: 10, y: 20 },
+      { x: 90, y: 40 },
+    ];
+    edited.set('connection-200', { ...edited.get('connection-200'), joints });
+
+    expect(
+      findOfferedDifferences(before, { ...file, model: { ...file.model, connections: edited } }),
+    ).toMatchObject([{ id: 'connection-200', field: 'route' }]);
+  });
+});
+
 it('splits many samples into sound excerpts', () => {
   const plans = planExcerpts(largeModel, new Set(largeModel.connections.keys()), {
     comparesViewOrder: false,

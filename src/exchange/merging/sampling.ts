@@ -8,9 +8,11 @@ import {
   type ComparedRecord,
   type Field,
 } from '../../model/comparison/fields';
+import { isSameValue } from '../../model/comparison/isSameValue';
 import { getMemberSection } from '../../model/folders/folderSections';
 import { collectReferencedIds } from '../../model/queries/references';
 import type { Model, ViewConnection, ViewNode } from '../../model/records';
+import { listArchiJoints } from '../archi/bendpoints';
 
 // A format rewrites thousands of records in the same few ways. Two differences of one field get the
 // same key when their values, and all that an export reads to write that field, are equal. An
@@ -20,6 +22,10 @@ type SampleKey = string | undefined;
 
 function getViewItem(model: Model, id: string): ViewNode | ViewConnection | undefined {
   return model.nodes.get(id) ?? model.connections.get(id);
+}
+
+function isBetweenNodes({ nodes }: Model, { sourceId, targetId }: ViewConnection): boolean {
+  return nodes.has(sourceId) && nodes.has(targetId);
 }
 
 function getStyleKey({ before, after }: ModelPair, id: string, hasChildren: boolean): SampleKey {
@@ -68,12 +74,21 @@ function getLanguageKey(
   return isSameText ? `language ${difference.table} ${field}` : undefined;
 }
 
+/** Archi's format holds attachment points as joints, and every point in whole numbers. */
+function getArchiRouteKey({ before, after }: ModelPair, id: string): SampleKey {
+  const previous = before.connections.get(id);
+  const isConverted =
+    previous &&
+    isBetweenNodes(before, previous) &&
+    isSameValue(listArchiJoints(previous), after.connections.get(id)?.joints);
+  return isConverted ? 'route' : undefined;
+}
+
 /** An export omits either all items of a view or none, except connections that lack an end node. */
-function getDeletionKey({ nodes, connections }: Model, { table, id }: Difference): SampleKey {
+function getDeletionKey(model: Model, { table, id }: Difference): SampleKey {
   if (table === 'elements' || table === 'relationships') return `deleted ${table}`;
-  const connection = connections.get(id);
-  const isBetweenNodes = nodes.has(connection?.sourceId) && nodes.has(connection?.targetId);
-  const item = isBetweenNodes ? connection : nodes.get(id);
+  const connection = model.connections.get(id);
+  const item = connection && isBetweenNodes(model, connection) ? connection : model.nodes.get(id);
   return item && `deleted ${table} ${item.viewId}`;
 }
 
@@ -94,6 +109,7 @@ export function createSampler(models: ModelPair): (difference: Difference) => st
     if (field === undefined) return getDeletionKey(before, difference);
     if (field === 'folderId') return getFolderKey(models, difference);
     if (field === 'archi' && isExchangeFile) return `archi ${table}`;
+    if (field === 'route' && !isExchangeFile) return getArchiRouteKey(models, id);
     if (field === 'label' && isExchangeFile) {
       const item = getViewItem(before, id);
       return item?.label === '' && item.style?.labelExpression ? `expression ${table}` : undefined;

@@ -10,8 +10,10 @@ import { createXmlNode, type XmlNode } from '../../xml/xmlNode';
 import {
   convertToBendpoints,
   convertToJoints,
+  listArchiJoints,
   getNodeCenter,
   OFFSET_NAMES,
+  roundPoint,
   visitConnectionEnds,
   type Bendpoints,
 } from '../bendpoints';
@@ -20,10 +22,6 @@ import { writeTag, type ArchiWriteContext } from './writeTag';
 
 const MAX_NODE_DEPTH = MAX_EXPORTED_NODE_DEPTHS.archi;
 const ORIGIN: Point = { x: 0, y: 0 };
-
-function roundPoint({ x, y }: Point): Point {
-  return { x: Math.round(x), y: Math.round(y) };
-}
 
 function formatNonZero(value: number): string | undefined {
   return value === 0 ? undefined : String(value);
@@ -50,7 +48,6 @@ function writeBendpoint(offsets: Bendpoints[number]): XmlNode {
   return tag;
 }
 
-/** Archi has no attachment points, so they become bendpoints, as in its own import. */
 function computeBendpoints(nodes: ViewNode[], connections: ViewConnection[]) {
   const centers = new Map<string | undefined, Point>();
   for (const node of nodes) centers.set(node.id, roundPoint(getNodeCenter(node)));
@@ -58,9 +55,8 @@ function computeBendpoints(nodes: ViewNode[], connections: ViewConnection[]) {
   const bendpointsById = new Map<string, Bendpoints>();
   const anchored = findAnchoredLinks(connections, centers);
   visitConnectionEnds(anchored, centers, (connection, source, target) => {
-    const { sourceAttachment = [], targetAttachment = [], archi } = connection;
-    const joints = [sourceAttachment, connection.joints, targetAttachment].flat().map(roundPoint);
-    const original = archi?.bendpoints;
+    const joints = listArchiJoints(connection);
+    const original = connection.archi?.bendpoints;
     const isUnchanged = original && isEqual(convertToJoints(original, source, target), joints);
     bendpointsById.set(
       connection.id,
