@@ -1,3 +1,4 @@
+import { HEADLESS_LAYOUT } from '../../dev/headlessCanvas';
 import { createCanvasHarness } from '../../test/support/canvasHarness';
 import { buildModel } from '../../test/support/modelBuilder';
 
@@ -25,4 +26,19 @@ it('places the selection menu beyond the neighbours on both sides', () => {
 
 it('places the selection menu above a node at the bottom edge', () => {
   expect(getMenuCenter(700)).toEqual({ x: 370, y: 650 });
+});
+
+it('places the type row above a node whose source is below it, although that hides more', () => {
+  const elements = {
+    Target: { type: 'Node', x: 500, y: 300 },
+    Source: { type: 'Node', x: 500, y: 420 },
+    Left: { type: 'Node', x: 300, y: 180 },
+    Right: { type: 'Node', x: 700, y: 180 },
+  };
+  const model = buildModel({ elements, relationships: [['Source', 'serving', 'Target']] });
+  const { controller } = createCanvasHarness({ model });
+
+  controller.setLayout({ ...HEADLESS_LAYOUT, typeRowId: 'Target-node' });
+
+  expect(controller.status.getState().typeRowCenter.y).toBeLessThan(300);
 });
