@@ -1,5 +1,6 @@
 import { generateModel, nameRelationships } from '../../dev/benchmarks/generatedModel';
 import { createEditorStore } from '../stores/editor/editorStore';
+import { isLabelDrawn } from './scene/labelPosition';
 import { createScene } from './scene/scene';
 import { compareStacking } from './scene/shapes';
 import { createSceneTracker } from './sceneTracker';
@@ -70,6 +71,26 @@ describe('a large view', () => {
     for (let frameIndex = 0; frameIndex < 4; frameIndex += 1) view.runFrame();
 
     view.execute({ type: 'deleteRecords', ids: ['element-20'] });
+
+    expect(view.runAllFrames()).toEqual(view.getCompleteShapes());
+  });
+
+  it('shows its labels in the first frame after an edit of all its shapes', () => {
+    const view = openView(largeModel);
+    view.runAllFrames();
+
+    view.execute({ type: 'moveNodes', ids: [...largeModel.nodes.keys()], offset: { x: 40, y: 0 } });
+
+    const connections = view.runFrame().filter(({ kind }) => kind === 'connection');
+    expect(connections.filter(isLabelDrawn)).toHaveLength(largeModel.connections.size);
+  });
+
+  it('places its labels again after an edit of all its shapes', () => {
+    const view = openView(largeModel);
+    view.runAllFrames();
+
+    const ids = [...largeModel.nodes.keys()].filter((_, index) => index % 10 !== 0);
+    view.execute({ type: 'moveNodes', ids, offset: { x: 40, y: 0 } });
 
     expect(view.runAllFrames()).toEqual(view.getCompleteShapes());
   });

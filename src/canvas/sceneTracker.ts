@@ -50,7 +50,7 @@ export function createSceneTracker(initialState: EditorState): SceneTracker {
       if (model === scene.model) return 'stable';
       const changes = scene.applyDiff(model, diff, LABELS_PER_FRAME);
       if (!changes) {
-        scene = openScene(model, activeViewId);
+        scene = openScene(model, activeViewId, scene);
         effects.clear();
         return 'rearranged';
       }

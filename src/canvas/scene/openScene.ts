@@ -8,8 +8,8 @@ const SHAPES_PER_LABEL = 10;
 export const LABELS_PER_FRAME = 16;
 
 /** A scene for the screen. That of a small view has its labels from the first frame. */
-export function openScene(model: Model, viewId: string): Scene {
-  const scene = createScene(model, viewId);
+export function openScene(model: Model, viewId: string, previous?: Scene): Scene {
+  const scene = createScene(model, viewId, previous);
   const maxLabelCount = (OPENING_SHAPE_BUDGET - scene.shapes.size) / SHAPES_PER_LABEL;
   if (maxLabelCount > 0) scene.listShapes(maxLabelCount);
   return scene;

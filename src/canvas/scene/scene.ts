@@ -7,6 +7,7 @@ import type { RecordChange, RecordDiff } from '../../model/history/diff';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model, ViewConnection, ViewNode } from '../../model/records';
 import type { ShapeSource } from './buildShapes';
+import { addDependentConnections } from './connectionShape';
 import { canChangeContentBounds, findContentBounds } from './contentBounds';
 import {
   findAffectedIds,
@@ -19,7 +20,7 @@ import { compareStacking, getExtent, type NodeShape, type Shape } from './shapes
 import { SharedFontSizes } from './sharedFontSizes';
 import { ViewLabels } from './viewLabels';
 
-/** A new scene is quicker than an update of more shapes. */
+/** Above this many affected shapes, creating a new scene is faster than updating this one. */
 const MAX_UPDATED_SHAPE_COUNT = 600;
 
 export type ShapeChange = RecordChange<Shape>;
@@ -33,7 +34,7 @@ export class Scene implements ShapeSource {
   /** The heat map's legend, which stays the same object until its content changes. */
   legend: PropertyLegend | undefined;
   readonly shapes: ShapeIndex = new ShapeIndex(this);
-  private readonly labels = new ViewLabels(this.shapes);
+  private readonly labels: ViewLabels;
   private readonly fontSizes = new SharedFontSizes();
   private readonly derivedIds = new Set<string>();
   private content: { bounds: Bounds | undefined } | undefined;
@@ -42,7 +43,9 @@ export class Scene implements ShapeSource {
   constructor(
     public model: Model,
     readonly viewId: string,
+    previous?: Scene,
   ) {
+    this.labels = new ViewLabels(this.shapes, previous?.labels);
     this.heatMap = getHeatMap(model, viewId);
     this.legend = this.heatMap?.legend;
     this.addItems(getViewNodes(model, viewId), getViewConnections(model, viewId));
@@ -143,7 +146,7 @@ export class Scene implements ShapeSource {
   private findAffectedIds(model: Model, diff: RecordDiff, heatMap: HeatMap | undefined): string[] {
     const ids = new Set([
       ...findAffectedIds(this, model, diff),
-      ...findOutdatedIds(this, model, this.derivedIds),
+      ...addDependentConnections(model, findOutdatedIds(this, model, this.derivedIds)),
       ...findRecoloredIds(this, heatMap),
     ]);
     return [...ids].filter(
@@ -188,8 +191,9 @@ export class Scene implements ShapeSource {
   }
 }
 
-export function createScene(model: Model, viewId: string): Scene {
-  return new Scene(model, viewId);
+/** Labels keep their placements from `previous`, a scene of the same view, until they are placed. */
+export function createScene(model: Model, viewId: string, previous?: Scene): Scene {
+  return new Scene(model, viewId, previous);
 }
 
 /** Every shape of a view, with all labels placed. */

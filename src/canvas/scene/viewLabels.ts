@@ -33,13 +33,21 @@ function toLayoutItem(shape: Shape | undefined): LabelLayoutItem | undefined {
 /** The `labelPlacement` of a view's connection shapes. */
 export class ViewLabels {
   private readonly layout: LabelLayout;
-  /** What the shapes have. After an edit, a label keeps its placement until the next is known. */
+  /** The placement of each shape. After an edit, it is kept until the new one is computed. */
   private readonly shownPlacements = new Map<string, LabelPlacement>();
+  /** From the replaced scene of this view, for the labels that are not in `shownPlacements`. */
+  private readonly inheritedPlacements: ReadonlyMap<string, LabelPlacement>;
   /** Not yet in the layout's queue, which would slow the frame that records the tiles. */
   private readonly requestedIds = new Set<string>();
   private readonly unshownIds = new Set<string>();
 
-  constructor(private readonly shapes: ShapeIndex) {
+  constructor(
+    private readonly shapes: ShapeIndex,
+    previous?: ViewLabels,
+  ) {
+    this.inheritedPlacements = new Map(
+      previous && [...previous.inheritedPlacements, ...previous.shownPlacements],
+    );
     this.layout = new LabelLayout({
       findItems: (box) => shapes.findItems(box),
       getItem: (id) => toLayoutItem(shapes.get(id)),
@@ -51,13 +59,13 @@ export class ViewLabels {
   }
 
   getPlacement(id: string): LabelPlacement {
-    return this.shownPlacements.get(id) ?? PENDING_PLACEMENT;
+    return this.shownPlacements.get(id) ?? this.inheritedPlacements.get(id) ?? PENDING_PLACEMENT;
   }
 
   /** Requests the labels that are not placed. The shapes of `items` must be built. */
   requestLabels(items: readonly Pick<ItemBox, 'shape'>[]): void {
     items.forEach(({ shape }) => {
-      if (shape?.kind === 'connection' && shape.labelPlacement === PENDING_PLACEMENT)
+      if (shape?.kind === 'connection' && shape.label && !this.shownPlacements.has(shape.id))
         this.requestedIds.add(shape.id);
     });
   }
