@@ -43,11 +43,9 @@ function clampPoint({ x, y }: Point, bounds: Bounds): Point {
 /** Where the ray from `inside` towards `outside` leaves the bounds. */
 function findExitPoint(bounds: Bounds, inside: Point, outside: Point): Point {
   const limit = clampPoint(outside, bounds);
-  const getFraction = (axis: keyof Point) =>
-    limit[axis] === outside[axis]
-      ? 1
-      : (limit[axis] - inside[axis]) / (outside[axis] - inside[axis]);
-  return interpolatePoint(inside, outside, Math.min(getFraction('x'), getFraction('y')));
+  const fractionX = limit.x === outside.x ? 1 : (limit.x - inside.x) / (outside.x - inside.x);
+  const fractionY = limit.y === outside.y ? 1 : (limit.y - inside.y) / (outside.y - inside.y);
+  return interpolatePoint(inside, outside, Math.min(fractionX, fractionY));
 }
 
 function findNearestBorderPoint(bounds: Bounds, inside: Point): Point {
@@ -102,6 +100,7 @@ function routeBetweenCorners(source: RouteEnd, target: RouteEnd): Point[] {
 function routeDiagonally(source: Bounds, target: Bounds, lane: Lane): Point[] {
   const from = getCenter(source);
   const to = getCenter(target);
+  if (lane.count === 1) return [findExitPoint(source, from, to), findExitPoint(target, to, from)];
   const width = Math.min(source.width, source.height, target.width, target.height);
   // The sign makes a lane the same line for both directions between two nodes.
   const sign = Math.sign(to.x - from.x || to.y - from.y);
@@ -122,10 +121,12 @@ function routeOutwards(inner: Bounds, outer: Bounds, lane: Lane): Point[] {
 function routeDirectly(sourceEnd: RouteEnd, targetEnd: RouteEnd, lane: Lane): Point[] {
   const { bounds: source } = sourceEnd;
   const { bounds: target } = targetEnd;
-  if (containsBounds(target, source)) return routeOutwards(source, target, lane);
-  if (containsBounds(source, target)) return routeOutwards(target, source, lane).reverse();
-
   const overlap = getOverlap(source, target);
+  if (overlap.width >= 0 && overlap.height >= 0) {
+    if (containsBounds(target, source)) return routeOutwards(source, target, lane);
+    if (containsBounds(source, target)) return routeOutwards(target, source, lane).reverse();
+  }
+
   const isVertical = overlap.width > overlap.height;
   const sharedWidth = Math.max(overlap.width, overlap.height);
   const usesCorners = (sourceEnd.cornerInset ?? targetEnd.cornerInset) !== undefined;

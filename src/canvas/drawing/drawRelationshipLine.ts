@@ -70,34 +70,39 @@ function getMarkerPoint(tip: Point, direction: Point, back: number, side: number
   };
 }
 
-/** Draws the marker at the start of `route`, and returns the part of the route that remains visible. */
-function drawStartMarker(
+/** Returns the distance from `tip` at which the line stops. */
+function drawMarker(
   painter: Painter,
-  route: readonly Point[],
-  marker: Marker,
+  marker: Exclude<Marker, 'none'>,
+  tip: Point,
+  direction: Point,
   stroke: Stroke,
-): readonly Point[] {
-  const tip = route[0];
-  if (!tip || marker === 'none') return route;
-  const nextIndex = route.findIndex((point) => getDistance(tip, point) >= MIN_DIRECTION_LENGTH);
-  const next = route[nextIndex];
-  if (!next) return route;
-
-  const length = getDistance(tip, next);
-  const direction = { x: (next.x - tip.x) / length, y: (next.y - tip.y) / length };
+): number {
   if (marker === 'dot') {
-    painter.drawCircle(getMarkerPoint(tip, direction, DOT_RADIUS, 0), DOT_RADIUS, {
-      fill: stroke.color,
-    });
-    return route;
+    const center = getMarkerPoint(tip, direction, DOT_RADIUS, 0);
+    painter.drawCircle(center, DOT_RADIUS, { fill: stroke.color });
+    return 0;
   }
   const { outline, paint, lineInset } = MARKER_FIGURES[marker];
   const points = outline.map(({ back, side }) => getMarkerPoint(tip, direction, back, side));
   if (paint === 'open') painter.drawPolyline(points, stroke);
   else painter.drawPolygon(points, { stroke, fill: paint === 'filled' ? stroke.color : undefined });
-  return [getMarkerPoint(tip, direction, Math.min(lineInset, length), 0)].concat(
-    route.slice(nextIndex),
-  );
+  return lineInset;
+}
+
+/** Draws the marker at the start of `route`, and removes the part of `route` that it covers. */
+function drawStartMarker(painter: Painter, route: Point[], marker: Marker, stroke: Stroke): void {
+  const tip = route[0];
+  if (!tip || marker === 'none') return;
+  for (let index = 1; index < route.length; index += 1) {
+    const next = route[index] ?? tip;
+    const length = getDistance(tip, next);
+    if (length < MIN_DIRECTION_LENGTH) continue;
+    const direction = { x: (next.x - tip.x) / length, y: (next.y - tip.y) / length };
+    const lineInset = Math.min(drawMarker(painter, marker, tip, direction, stroke), length);
+    if (lineInset > 0) route.splice(0, index, getMarkerPoint(tip, direction, lineInset, 0));
+    return;
+  }
 }
 
 /** The line and both markers. */
@@ -107,8 +112,10 @@ export function drawRelationshipLine(
   { sourceMarker, targetMarker, lineStyle }: LineNotation,
   stroke: Stroke,
 ): void {
-  const fromSource = drawStartMarker(painter, route, sourceMarker, stroke);
-  const fromTarget = drawStartMarker(painter, fromSource.slice().reverse(), targetMarker, stroke);
+  if (painter.isDetailOmitted) return painter.drawPolyline(route, stroke);
+  const points = route.slice();
+  drawStartMarker(painter, points, sourceMarker, stroke);
+  drawStartMarker(painter, points.reverse(), targetMarker, stroke);
   const dash = DASH_PATTERNS[lineStyle]?.map((length) => length * stroke.width);
-  painter.drawPolyline(fromTarget, { color: stroke.color, width: stroke.width, dash });
+  painter.drawPolyline(points, dash ? { color: stroke.color, width: stroke.width, dash } : stroke);
 }

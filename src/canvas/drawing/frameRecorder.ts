@@ -19,15 +19,18 @@ import { drawMarkedShape, drawMarks } from './drawMarks';
 import { drawOverlay } from './drawOverlay';
 import { drawShape } from './drawShape';
 import { getMinFontSize, skipSmallText } from './legibleText';
+import type { Painter } from './painter';
 import { drawPictureAt } from './pictures';
-import { alignToTiles, createTileCache } from './tileCache';
+import { alignToTiles, createTileCache, type TileRecording } from './tileCache';
 
 /** Surface points that are recorded beyond each edge, so the UI thread can pan ahead of this one. */
 const OVERSCAN = 160;
-/** With the tile that exceeds it and the rest of the frame, a task stays under 50 ms. */
+/** With the picture that exceeds it and the rest of the frame, a task stays under 50 ms. */
 export const TILE_BUDGET_MS = 20;
+/** A recording can pause only between pictures, and most of its time goes to laying out text. */
+const SHAPES_PER_PICTURE = { withText: 24, withBars: 256 };
 
-/** A view of at most this many shapes can afford its paragraphs down to half the usual zoom. */
+/** A view of at most this many shapes draws its text down to half of MIN_LABEL_SCALE. */
 const MAX_SMALL_VIEW_SHAPE_COUNT = 600;
 
 export interface FrameRecorder {
@@ -45,7 +48,13 @@ function getFrameMinFontSize({ scene, zoom }: Frame): number {
   return getMinFontSize(scene.shapes.size <= MAX_SMALL_VIEW_SHAPE_COUNT ? 2 * zoom : zoom);
 }
 
-/** The part of `area` that can hold shapes. Tiling only that keeps the tiles' size during a pinch. */
+/** A `minFontSize` above 0 means a zoom at which a glyph or a marker is at most 5 points wide. */
+function reduceDetail(painter: Painter, minFontSize: number): Painter {
+  if (minFontSize === 0) return painter;
+  return { ...skipSmallText(painter, minFontSize), isDetailOmitted: true };
+}
+
+/** The part of `area` that can contain shapes. Without this, zooming out would change the tile size. */
 function clipToShapes(area: Bounds, { shapes: { outerBox } }: Scene): Bounds {
   const x = Math.max(area.x, outerBox.minX);
   const y = Math.max(area.y, outerBox.minY);
@@ -89,12 +98,13 @@ export function createFrameRecorder(
       {
         bounds,
         draw(fullPainter, canvas) {
-          const painter = skipSmallText(fullPainter, minFontSize);
+          const painter = reduceDetail(fullPainter, minFontSize);
           // Without antialiasing, neighbouring clips share no pixel and leave no seam.
           canvas.clipRect(bounds, kit.api.ClipOp.Intersect, false);
           for (const shape of shapes) {
             const shown = shape.id === editedId ? { ...shape, label: '' } : shape;
-            drawMarkedShape(painter, shown, scene.model, marks);
+            if (marks) drawMarkedShape(painter, shown, scene.model, marks);
+            else drawShape(painter, shown);
           }
         },
       },
@@ -102,9 +112,12 @@ export function createFrameRecorder(
     );
   }
 
-  function recordTile(frame: Frame, bounds: Bounds): SkPicture | undefined {
-    const shapes = frame.scene.findShapes(bounds).filter(({ id }) => !replacedIds.has(id));
-    return shapes.length > 0 ? recordShapes(frame, shapes, bounds) : undefined;
+  function* recordTile(frame: Frame, bounds: Bounds): TileRecording {
+    let shapes = frame.scene.findShapes(bounds);
+    if (replacedIds.size > 0) shapes = shapes.filter(({ id }) => !replacedIds.has(id));
+    const batchSize = minFontSize === 0 ? SHAPES_PER_PICTURE.withText : SHAPES_PER_PICTURE.withBars;
+    for (let start = 0; start < shapes.length; start += batchSize)
+      yield recordShapes(frame, shapes.slice(start, start + batchSize), bounds);
   }
 
   function isRecorded({ scene, marks }: Frame): boolean {
@@ -161,7 +174,7 @@ export function createFrameRecorder(
         {
           bounds: area,
           draw(fullPainter, canvas) {
-            const painter = skipSmallText(fullPainter, minFontSize);
+            const painter = reduceDetail(fullPainter, minFontSize);
             for (const picture of tileResult.pictures) canvas.drawPicture(picture);
             if (translated && frame.translated)
               drawPictureAt(canvas, translated.picture, frame.translated.offset);

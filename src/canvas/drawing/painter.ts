@@ -46,6 +46,8 @@ export interface TextLayout {
 /** The drawing primitives. The canvas, thumbnails, shared images and glyphs all go through them. */
 export interface Painter {
   colors: ThemeColors;
+  /** Corner glyphs, line markers and dashes are too small to see, and are not drawn. */
+  isDetailOmitted?: boolean;
   drawRectangle(bounds: Bounds, cornerRadius: number, appearance: Appearance): void;
   drawCircle(center: Point, radius: number, appearance: Appearance): void;
   drawPolyline(points: readonly Point[], stroke: Stroke): void;

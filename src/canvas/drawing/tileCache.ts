@@ -8,26 +8,32 @@ import {
   type Bounds,
 } from '../../geometry/bounds';
 
-const MIN_TILE_SIZE = 640;
-/** More than a view of 5,000 nodes covers. A larger area gets larger tiles. */
-const MAX_TILE_COUNT = 768;
+/** A shape is drawn once for each tile that it touches, and an edit records whole tiles again. */
+const MIN_TILE_SIZE = 1024;
+/** The tile size doubles until an area needs at most about this many. 5,000 nodes need fewer. */
+const MAX_TILE_COUNT = 300;
 /** Tiles more than this many tiles outside the requested area are dropped. */
-const RETAINED_TILE_COUNT = 4;
+const RETAINED_TILE_COUNT = 3;
+
+/** Records the pictures of a tile from bottom to top, one for each call of `next`. */
+export type TileRecording = Iterator<SkPicture, void, void>;
 
 interface Tile {
   bounds: Bounds;
-  /** Undefined for a tile without shapes, and before the first recording. */
-  picture: SkPicture | undefined;
-  /** A `stale` tile shows its previous picture until it is recorded again. */
+  /** From bottom to top. */
+  pictures: SkPicture[];
+  /** A `stale` tile shows its previous pictures until it is recorded again. */
   state: 'missing' | 'stale' | 'current';
+  /** A recording that ran out of time, and its pictures so far. */
+  pending: { recording: TileRecording; pictures: SkPicture[] } | undefined;
 }
 
 interface TileRequest {
   area: Bounds;
   /** The part of `area` that is on screen, which is recorded first. */
   visibleArea: Bounds;
-  recordTile(bounds: Bounds): SkPicture | undefined;
-  /** Asked after each tile. */
+  recordTile(bounds: Bounds): TileRecording;
+  /** Called after each picture. */
   isOutOfTime(): boolean;
 }
 
@@ -71,21 +77,48 @@ function sortByPriority(tiles: readonly Tile[], visibleArea: Bounds): Tile[] {
     .map(({ tile }) => tile);
 }
 
+/** A frame that contains one of `pictures` holds its own reference to it. */
+function disposePictures(pictures: readonly SkPicture[]): void {
+  for (const picture of pictures) picture.dispose();
+}
+
+function discardPendingRecording(tile: Tile): void {
+  if (tile.pending) disposePictures(tile.pending.pictures);
+  tile.pending = undefined;
+}
+
+/** Starts or resumes the recording of `tile`. Returns false when time ran out before its end. */
+function updateTile(tile: Tile, { recordTile, isOutOfTime }: TileRequest): boolean {
+  tile.pending ??= { recording: recordTile(tile.bounds), pictures: [] };
+  const { recording, pictures } = tile.pending;
+  for (let step = recording.next(); !step.done; step = recording.next()) {
+    pictures.push(step.value);
+    if (isOutOfTime()) return false;
+  }
+  disposePictures(tile.pictures);
+  tile.pictures = pictures;
+  tile.state = 'current';
+  tile.pending = undefined;
+  return true;
+}
+
 export function createTileCache(): TileCache {
   const tiles = new Map<string, Tile>();
 
   function removeTiles(shouldRemove: (bounds: Bounds) => boolean): void {
-    tiles.forEach(({ bounds, picture }, key) => {
-      if (!shouldRemove(bounds)) return;
-      // A frame that contains this picture holds its own reference to it.
-      picture?.dispose();
+    tiles.forEach((tile, key) => {
+      if (!shouldRemove(tile.bounds)) return;
+      disposePictures(tile.pictures);
+      discardPendingRecording(tile);
       tiles.delete(key);
     });
   }
 
   function markStale(isStale: (bounds: Bounds) => boolean): void {
     tiles.forEach((tile) => {
-      if (tile.state === 'current' && isStale(tile.bounds)) tile.state = 'stale';
+      if (!isStale(tile.bounds)) return;
+      discardPendingRecording(tile);
+      if (tile.state === 'current') tile.state = 'stale';
     });
   }
 
@@ -99,7 +132,12 @@ export function createTileCache(): TileCache {
       for (let x = area.x; x < area.x + area.width; x += tileSize) {
         const key = `${x} ${y}`;
         const bounds = { x, y, width: tileSize, height: tileSize };
-        const tile = tiles.get(key) ?? { bounds, picture: undefined, state: 'missing' };
+        const tile = tiles.get(key) ?? {
+          bounds,
+          pictures: [],
+          state: 'missing',
+          pending: undefined,
+        };
         tiles.set(key, tile);
         areaTiles.push(tile);
       }
@@ -108,17 +146,14 @@ export function createTileCache(): TileCache {
   }
 
   return {
-    getPictures({ area, visibleArea, recordTile, isOutOfTime }) {
-      const areaTiles = listTiles(area);
+    getPictures(request) {
+      const areaTiles = listTiles(request.area);
       const outdatedTiles = areaTiles.filter(({ state }) => state !== 'current');
-      for (const tile of sortByPriority(outdatedTiles, visibleArea)) {
-        tile.picture?.dispose();
-        tile.picture = recordTile(tile.bounds);
-        tile.state = 'current';
-        if (isOutOfTime()) break;
+      for (const tile of sortByPriority(outdatedTiles, request.visibleArea)) {
+        if (!updateTile(tile, request)) break;
       }
       return {
-        pictures: areaTiles.flatMap(({ picture }) => picture ?? []),
+        pictures: areaTiles.flatMap(({ pictures }) => pictures),
         isComplete: outdatedTiles.every(({ state }) => state === 'current'),
       };
     },

@@ -67,6 +67,7 @@ function findRoute(
   model: Model,
   connection: ViewConnection,
   lane: Lane,
+  isManhattan: boolean,
   sourceShape: Shape | undefined,
   targetShape: Shape | undefined,
 ): Point[] {
@@ -75,7 +76,7 @@ function findRoute(
   const target = getRouteEnd(model, targetShape, connection.targetAttachment);
   if (source && sourceId && sourceId === targetId && hasAutomaticRoute(model, connection))
     return computeLoopRoute(source.bounds, lane);
-  if (source && target && isManhattanRouted(model, connection))
+  if (source && target && isManhattan)
     return findManhattanRoute(source.bounds, target.bounds, lane);
 
   // An imported plain line can lack an end, and then stops at its outermost joint.
@@ -99,7 +100,8 @@ export function createConnectionShape(
   const { sourceId, targetId } = connection;
   const source = getShape(sourceId);
   const target = getShape(targetId);
-  const route = findRoute(model, connection, lane, source, target).map(
+  const isManhattan = isManhattanRouted(model, connection);
+  const route = findRoute(model, connection, lane, isManhattan, source, target).map(
     (point, index, { length }) => {
       if (index === 0) return moveOntoOutline(point, source);
       return index === length - 1 ? moveOntoOutline(point, target) : point;
@@ -118,7 +120,7 @@ export function createConnectionShape(
     id: connection.id,
     bounds,
     route,
-    isRouteFixed: isManhattanRouted(model, connection),
+    isRouteFixed: isManhattan,
     label: getConnectionLabel(model, connection),
     labelFraction:
       isHorizontal || lane.count === 1
@@ -126,7 +128,7 @@ export function createConnectionShape(
         : 0.5 + (isForward ? labelOffset : -labelOffset),
     style: connection.style,
     stackingOrder: [connection.zIndex],
-    line: getConnectionLine(model, connection),
+    line: getConnectionLine(relationship, connection.style, source, target),
     isForbidden: !!relationship && !isRelationshipAllowed(model, relationship),
     isOnHeatMap: heatMap && true,
     isShownByNesting:

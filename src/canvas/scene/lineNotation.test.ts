@@ -1,5 +1,7 @@
 import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
+import { getFirstView } from '../../model/queries/queries';
 import { getConnectionLine, getRelationshipLine } from './lineNotation';
+import { createScene } from './scene';
 
 it.each([
   ['access', 'none', 'none'],
@@ -21,7 +23,7 @@ it('gives a directed association a half arrowhead', () => {
 
 it('gives a plain line the arrowheads and dashes of its style', () => {
   const style = { sourceArrowhead: 'hollow', targetArrowhead: 'filled', lineStyle: 'dotted' };
-  expect(getConnectionLine(buildModel(), { style })).toEqual({
+  expect(getConnectionLine(undefined, style)).toEqual({
     sourceMarker: 'hollowTriangle',
     targetMarker: 'filledArrow',
     lineStyle: 'dotted',
@@ -36,6 +38,6 @@ it('leaves out the marker at a junction that hides them', () => {
     }),
     [{ type: 'updateViewItem', id: 'J-node', fields: { style: { areMarkersHidden: true } } }],
   );
-  const connection = model.connections.get('A-triggering-J-connection');
-  expect(getConnectionLine(model, connection).targetMarker).toBe('none');
+  const { shapes } = createScene(model, getFirstView(model).id);
+  expect(shapes.get('A-triggering-J-connection').line.targetMarker).toBe('none');
 });

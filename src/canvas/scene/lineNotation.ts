@@ -1,11 +1,11 @@
 import type { Arrowhead, Style } from '../../model/appearance/style';
-import type { Model, Relationship, ViewConnection } from '../../model/records';
-import { isJunctionType } from '../../notation/elementTypes';
+import type { Relationship } from '../../model/records';
 import {
   RELATIONSHIP_DEFINITIONS,
   type RelationshipLineStyle,
   type Marker,
 } from '../../notation/relationshipTypes';
+import { isJunctionShape, type Shape } from './shapes';
 
 const MARKERS_BY_ARROWHEAD: Record<Arrowhead, Marker> = {
   filled: 'filledArrow',
@@ -43,20 +43,21 @@ function getPlainLine({ sourceArrowhead, targetArrowhead, lineStyle }: Style = {
   };
 }
 
-function isMarkerHiddenAt(model: Model, endId: string | undefined): boolean {
-  const node = model.nodes.get(endId);
-  const element = node?.style?.areMarkersHidden && model.elements.get(node.elementId);
-  return !!element && isJunctionType(element.type);
+function isMarkerHiddenAt(end: Shape | undefined): boolean {
+  return end?.kind === 'node' && !!end.style?.areMarkersHidden && isJunctionShape(end);
 }
 
-export function getConnectionLine(model: Model, connection: ViewConnection): LineNotation {
-  const relationship = model.relationships.get(connection.relationshipId);
-  if (!relationship) return getPlainLine(connection.style);
+/** `style` applies to a connection without a relationship. */
+export function getConnectionLine(
+  relationship: RelationshipNotation | undefined,
+  style: Style | undefined,
+  source: Shape | undefined,
+  target: Shape | undefined,
+): LineNotation {
+  if (!relationship) return getPlainLine(style);
   const { type, accessType = 'access', isDirected } = relationship;
   const line = getRelationshipLine({ type, accessType, isDirected });
-  return {
-    lineStyle: line.lineStyle,
-    sourceMarker: isMarkerHiddenAt(model, connection.sourceId) ? 'none' : line.sourceMarker,
-    targetMarker: isMarkerHiddenAt(model, connection.targetId) ? 'none' : line.targetMarker,
-  };
+  if (isMarkerHiddenAt(source)) line.sourceMarker = 'none';
+  if (isMarkerHiddenAt(target)) line.targetMarker = 'none';
+  return line;
 }

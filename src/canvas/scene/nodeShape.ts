@@ -30,9 +30,10 @@ function getStyle(model: Model, node: ViewNode, heatMap: HeatMap | undefined): S
         font: { ...node.style?.font, size: node.style?.font?.size ?? ARCHI_POINT_SIZE },
       }
     : node.style;
+  if (!heatMap) return style;
   const element = model.elements.get(node.elementId);
-  const cell = heatMap?.cellsByNodeId.get(node.id);
-  if (!heatMap || (!element && !cell)) return style;
+  const cell = heatMap.cellsByNodeId.get(node.id);
+  if (!element && !cell) return style;
   const isUnfilled = !cell && element?.type === 'Grouping';
   const fillColor = isUnfilled ? undefined : { hex: cell?.hex ?? NO_VALUE_HEX };
   return { ...style, fillColor, gradientSide: undefined };
@@ -44,8 +45,8 @@ export function findImage(model: Model, imageId: string | undefined): ShapeImage
 
 function findNodeImage(model: Model, node: ViewNode): ShapeImage | undefined {
   const image = findImage(model, getShownImageId(model, node));
-  const isOnCanvasView = model.views.get(node.viewId)?.kind === 'canvas';
-  return image && isOnCanvasView ? { ...image, maxSize: MAX_CANVAS_IMAGE_SIZE } : image;
+  if (!image || model.views.get(node.viewId)?.kind !== 'canvas') return image;
+  return { ...image, maxSize: MAX_CANVAS_IMAGE_SIZE };
 }
 
 function findLegendEntries(model: Model, node: ViewNode): ShapeLegendEntry[] | undefined {
@@ -56,7 +57,7 @@ function findLegendEntries(model: Model, node: ViewNode): ShapeLegendEntry[] | u
   }));
 }
 
-/** The type that stands in for its name would be drawn outside it, over its neighbors. */
+/** An unnamed element is labelled with its type, which an icon would draw over its neighbours. */
 function isUnnamedIcon(model: Model, node: ViewNode): boolean {
   const hasOwnLabel = node.label !== '' || !!node.style?.labelExpression;
   return isIconSize(node) && !hasOwnLabel && model.elements.get(node.elementId)?.name === '';

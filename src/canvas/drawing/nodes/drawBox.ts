@@ -60,7 +60,7 @@ export function drawBox(
     glyph &&
     bounds.width >= MIN_GLYPH_NODE_SIZE.width &&
     bounds.height >= MIN_GLYPH_NODE_SIZE.height;
-  if (hasGlyph) {
+  if (hasGlyph && !painter.isDetailOmitted) {
     const origin = {
       x: bounds.x + bounds.width - GLYPH_SIZE - PADDING - (corner === 'square' ? 0 : 2),
       y: bounds.y + Math.min(PADDING - 1, (bounds.height - GLYPH_SIZE) / 2),

@@ -27,6 +27,7 @@ export function getLineColor(
 }
 
 export function getConnectionStroke({ style }: ConnectionShape, colors: ThemeColors): Stroke {
+  if (!style) return { color: colors.connectorStroke, width: CONNECTION_STROKE_WIDTH };
   return {
     color: getLineColor(style?.lineColor, colors.connectorStroke, colors),
     width: getStrokeWidth(style?.lineWidth, CONNECTION_STROKE_WIDTH),
