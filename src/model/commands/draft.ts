@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { updateTable } from '../collections/derivedValues';
 import { PersistentMap } from '../collections/persistentMap';
 import { createDiff, type OrderChange, type RecordChange, type RecordDiff } from '../history/diff';
 import type { Tier } from '../limits';
@@ -33,14 +34,14 @@ export class DraftTable<Item extends ModelRecord> {
     return this.pendingRecords.has(id) ? this.pendingRecords.get(id) : this.base.get(id);
   }
 
-  /** Includes the ids of removed records. */
-  getIds(): string[] {
-    const addedIds = [...this.pendingRecords.keys()].filter((id) => !this.base.has(id));
-    return [...this.base.keys()].concat(addedIds);
+  getAll(): Item[] {
+    const ids = new Set([...this.base.keys(), ...this.pendingRecords.keys()]);
+    return [...ids].flatMap((id) => this.get(id) ?? []);
   }
 
-  getAll(): Item[] {
-    return this.getIds().flatMap((id) => this.get(id) ?? []);
+  /** The base table with the pending changes. */
+  toTable(): ReadonlyMap<string, Item> {
+    return updateTable(this.base, this.pendingRecords);
   }
 
   putRecord(record: Item): void {

@@ -1,5 +1,6 @@
 import { isSameValue } from '../comparison/isSameValue';
 import { ORDERED_TABLES } from '../comparison/ordering';
+import { compareTables } from '../history/diff';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
 import {
@@ -35,21 +36,17 @@ function getDraftTable<Table extends TableName>(draft: Draft, table: Table) {
 /** What turns the tables of `draft` into those of `content`. */
 export function findReplacements(draft: Draft, content: Model): Replacements {
   return mapTables<Replacements>(<Table extends TableName>(table: Table) => {
-    const draftTable = getDraftTable(draft, table);
-    const records = getTable(content, table);
+    const changes = compareTables(getDraftTable(draft, table).toTable(), getTable(content, table));
     const replacement: Replacement<RecordsByTable[Table]> = {
       added: [],
       changed: [],
       removedIds: [],
     };
-    for (const record of records.values()) {
-      const previous = draftTable.get(record.id);
-      if (!previous) replacement.added.push(record);
-      else if (previous !== record && !isSameValue(previous, record))
-        replacement.changed.push(record);
+    for (const { id, before, after } of changes) {
+      if (!after) replacement.removedIds.push(id);
+      else if (!before) replacement.added.push(after);
+      else if (!isSameValue(before, after)) replacement.changed.push(after);
     }
-    if (draftTable.size + replacement.added.length > records.size)
-      replacement.removedIds = draftTable.getIds().filter((id) => !records.has(id));
     return replacement as Replacements[Table];
   });
 }

@@ -162,17 +162,22 @@ function getUnsharedRecords<Item extends ModelRecord>(
     : table.values();
 }
 
-function compareTables<Item extends ModelRecord>(
+/** Records are compared by identity. */
+export function compareTables<Item extends ModelRecord>(
   before: ReadonlyMap<string, Item>,
   after: ReadonlyMap<string, Item>,
 ): RecordChange<Item>[] {
   if (before === after) return [];
+  // An edited table shares its storage with the cached copy of the plain table that it started from.
+  const source = after instanceof PersistentMap ? PersistentMap.from(before) : before;
   const changes: RecordChange<Item>[] = [];
-  for (const record of getUnsharedRecords(after, before)) {
+  for (const record of getUnsharedRecords(after, source)) {
     const previous = before.get(record.id);
     if (previous !== record) changes.push({ id: record.id, before: previous, after: record });
   }
-  for (const record of getUnsharedRecords(before, after)) {
+  const addedCount = changes.filter((change) => !change.before).length;
+  if (before.size + addedCount === after.size) return changes;
+  for (const record of getUnsharedRecords(source, after)) {
     if (!after.has(record.id)) changes.push({ id: record.id, before: record });
   }
   return changes;
