@@ -14,7 +14,7 @@ const MODEL = buildModel({
 const REVERSED_MODEL = { ...MODEL, elements: new Map([...MODEL.elements].reverse()) };
 
 async function openSavedCanvas() {
-  const { stores, services } = await createTestStores({ tier: 'pro' });
+  const { stores, services, connection } = await createTestStores({ tier: 'pro' });
   const library = stores.library.getState();
   library.addCanvas(MODEL);
   const editor = await library.openCanvas(MODEL.canvas.id);
@@ -26,6 +26,7 @@ async function openSavedCanvas() {
       editor.getState().execute([command]);
       await saveCanvas();
     },
+    readElementRows: () => connection.getRows('SELECT rowid, id FROM elements ORDER BY rowid', []),
     async saveAndReload() {
       await saveCanvas();
       return loadCanvas(createDatabase(services.openDatabase), MODEL.canvas.id);
@@ -71,6 +72,29 @@ it('restores a record to its position across an undone reordering', async () => 
   await executeAndSave({ type: 'replaceContent', content });
 
   editor.getState().undo();
+  editor.getState().undo();
+
+  expect([...(await saveAndReload()).elements.keys()]).toEqual(['CRM', 'Sales', 'Server']);
+});
+
+it('changes no other rowid to save Undo of a deletion', async () => {
+  const { editor, executeAndSave, saveAndReload, readElementRows } = await openSavedCanvas();
+  const expectedRows = await readElementRows();
+  await executeAndSave({ type: 'deleteRecords', ids: ['CRM', 'Sales'] });
+
+  editor.getState().undo();
+  await saveAndReload();
+
+  expect(await readElementRows()).toEqual(expectedRows);
+});
+
+it('restores the order when another restored record has taken the rowid', async () => {
+  const { editor, executeAndSave, saveAndReload } = await openSavedCanvas();
+  await executeAndSave({ type: 'deleteRecords', ids: ['Sales'] });
+  await executeAndSave({ type: 'deleteRecords', ids: ['CRM'] });
+  editor.getState().undo();
+  await saveAndReload();
+
   editor.getState().undo();
 
   expect([...(await saveAndReload()).elements.keys()]).toEqual(['CRM', 'Sales', 'Server']);
