@@ -1,5 +1,5 @@
 import type { HeatMap } from '../../analysis/heatMaps/heatMap';
-import { getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
+import { EMPTY_BOUNDS, getUnionBounds, type Bounds, type Point } from '../../geometry/bounds';
 import { computeLoopRoute, computeRoute, type Lane } from '../../geometry/connectorRoute';
 import { computeManhattanRoute } from '../../geometry/manhattanRoute';
 import { getConnectionLabel } from '../../model/appearance/labels/itemLabels';
@@ -85,6 +85,13 @@ function findRoute(
   return start && end ? computeRoute(start, end, joints, lane) : [];
 }
 
+/** The `labelFraction` in `lane`, measured so that both directions between two ends agree. */
+function getSpreadFraction({ sourceId, targetId }: ViewConnection, lane: Lane): number {
+  const isForward = !sourceId || !targetId || sourceId <= targetId;
+  const offset = ((lane.index + 0.5) / lane.count - 0.5) * LABEL_SPREAD;
+  return 0.5 + (isForward ? offset : -offset);
+}
+
 function isChildShape(shape: Shape | undefined): boolean {
   return shape?.kind === 'node' && shape.parentId !== undefined;
 }
@@ -101,20 +108,16 @@ export function createConnectionShape(
   const source = getShape(sourceId);
   const target = getShape(targetId);
   const isManhattan = isManhattanRouted(model, connection);
-  const route = findRoute(model, connection, lane, isManhattan, source, target).map(
-    (point, index, { length }) => {
-      if (index === 0) return moveOntoOutline(point, source);
-      return index === length - 1 ? moveOntoOutline(point, target) : point;
-    },
-  );
-  const bounds = getUnionBounds(route);
-  if (!bounds) return undefined;
+  const route = findRoute(model, connection, lane, isManhattan, source, target);
+  const start = route[0];
+  const end = route[route.length - 1];
+  if (!start || !end) return undefined;
+  route[0] = moveOntoOutline(start, source);
+  route[route.length - 1] = moveOntoOutline(end, target);
+  const bounds = getUnionBounds(route) ?? EMPTY_BOUNDS;
 
   const relationship = model.relationships.get(connection.relationshipId);
-  const isForward = !sourceId || !targetId || sourceId <= targetId;
-  const labelOffset = ((lane.index + 0.5) / lane.count - 0.5) * LABEL_SPREAD;
-  const isHorizontal = bounds.height === 0;
-  const middleFraction = getMiddleFraction(model, route);
+  const isLabelSpread = lane.count > 1 && bounds.height > 0;
   return {
     kind: 'connection',
     id: connection.id,
@@ -122,10 +125,9 @@ export function createConnectionShape(
     route,
     isRouteFixed: isManhattan,
     label: getConnectionLabel(model, connection),
-    labelFraction:
-      isHorizontal || lane.count === 1
-        ? middleFraction
-        : 0.5 + (isForward ? labelOffset : -labelOffset),
+    labelFraction: isLabelSpread
+      ? getSpreadFraction(connection, lane)
+      : getMiddleFraction(model, route),
     style: connection.style,
     stackingOrder: [connection.zIndex],
     line: getConnectionLine(relationship, connection.style, source, target),

@@ -46,11 +46,15 @@ function getConnectionMargin(label: string, style: ViewConnection['style']): num
 
 export function createNodeBox(node: ViewNode): ItemBox {
   const { x, y, width, height } = node;
-  const margin = isIconSize(node) ? EXTENT_MARGIN + ICON_NAME_SIZE.width / 2 : EXTENT_MARGIN;
-  return createItemBox(node, x, y, x + width, y + height, margin);
+  const isIcon = isIconSize(node);
+  const margin = isIcon ? EXTENT_MARGIN + ICON_NAME_SIZE.width / 2 : EXTENT_MARGIN;
+  const box = createItemBox(node, x, y, x + width, y + height, margin);
+  // Only an icon has a label outside its bounds.
+  if (!isIcon) box.extent = box;
+  return box;
 }
 
-/** A route between two different nodes stays within the bounds of those and its joints. */
+/** A route between two different nodes stays within the bounds around both nodes and its joints. */
 export function createConnectionBox(
   model: Model,
   connection: ViewConnection,
@@ -72,7 +76,7 @@ export function createConnectionBox(
   return box;
 }
 
-/** For any other connection, whose route must be known. */
+/** For a connection that does not join two different nodes, and so needs its built `shape`. */
 export function createRoutedBox(connection: ViewConnection, shape: Shape): ItemBox {
   const { x, y, width, height } = shape.bounds;
   const margin = getConnectionMargin(shape.label, shape.style);

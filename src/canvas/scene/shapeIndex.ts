@@ -91,10 +91,10 @@ export class ShapeIndex {
   findShapes(box: BBox, items = this.findItems(box)): Shape[] {
     const shapes: Shape[] = [];
     items.forEach((item) => {
-      const shape = this.getShape(item);
-      if (!shape || !isDrawn(shape)) return;
+      const shape = item.shape ?? this.getShape(item);
+      if (!shape) return;
       item.extent ??= toIndexBox(getExtent(shape));
-      if (areBoxesTouching(item.extent, box)) shapes.push(shape);
+      if (areBoxesTouching(item.extent, box) && isDrawn(shape)) shapes.push(shape);
     });
     return shapes;
   }

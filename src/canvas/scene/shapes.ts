@@ -119,8 +119,10 @@ export function getExtent(shape: Shape): Bounds {
 /** Sorts from bottom to top. */
 export function compareStacking(first: Shape, second: Shape): number {
   if (first.kind !== second.kind) return first.kind === 'node' ? -1 : 1;
+  const rootDifference = (first.stackingOrder[0] ?? 0) - (second.stackingOrder[0] ?? 0);
+  if (rootDifference !== 0) return rootDifference;
   const sharedLength = Math.min(first.stackingOrder.length, second.stackingOrder.length);
-  for (let index = 0; index < sharedLength; index += 1) {
+  for (let index = 1; index < sharedLength; index += 1) {
     const difference = (first.stackingOrder[index] ?? 0) - (second.stackingOrder[index] ?? 0);
     if (difference !== 0) return difference;
   }

@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 
 import type { HeatMap } from '../../analysis/heatMaps/heatMap';
+import type { Size } from '../../geometry/bounds';
 import { getWrappedSize, measureText } from '../../layout/labels/textMetrics';
 import {
   CHARACTER_WIDTH,
@@ -19,9 +20,13 @@ import { isContainerShape, isIconShape, type NodeShape } from './shapes';
 const MIN_SHARED_FONT_SIZE = 10;
 /** This share of a group can shrink on its own, so that one long name does not shrink a large view. */
 const MAX_OUTLIER_SHARE = 0.05;
+/** A node this many font sizes high has room for two lines below its glyph. */
+const MIN_TWO_LINE_HEIGHT_FACTOR = 4.5;
+/** Leaves a margin for characters that are wider than CHARACTER_WIDTH. */
+const TWO_LINE_LENGTH_FACTOR = 0.85;
 const CENTERED = { align: 'center', verticalAlign: 'middle' } as const;
 
-/** Of more siblings than this, a sample of about this many decides. */
+/** With more siblings than this, only a sample of about this size is measured. */
 const MAX_SAMPLE_SIZE = 100;
 
 interface ViewSource {
@@ -30,13 +35,13 @@ interface ViewSource {
   heatMap: HeatMap | undefined;
 }
 
-/** The size that a name has where it fits, and the size at which it does. */
+/** `fittingSize` is the largest size, up to `preferredSize`, at which a name fits its node. */
 interface FontRequirement {
   preferredSize: number;
   fittingSize: number;
 }
 
-/** The shared size by preferred size. One that needs no shrinking is absent. */
+/** The shared size by preferred size. A preferred size at which all names fit has no entry. */
 type SharedSizes = ReadonlyMap<number, number>;
 
 function usesSharedFontSize(shape: NodeShape): boolean {
@@ -44,9 +49,18 @@ function usesSharedFontSize(shape: NodeShape): boolean {
   return !isContainerShape(shape) && !isIconShape(shape);
 }
 
+/** True for most names, which then need no measuring: one line, or two that break at a space. */
+function fitsByEstimate(label: string, { width, height }: Size, fontSize: number): boolean {
+  const maxLength = (width - 2 * PADDING) / (fontSize * CHARACTER_WIDTH);
+  if (label.length < maxLength) return true;
+  if (height < MIN_TWO_LINE_HEIGHT_FACTOR * fontSize || label.includes('\n')) return false;
+  const maxLineLength = maxLength * TWO_LINE_LENGTH_FACTOR;
+  const breakIndex = label.lastIndexOf(' ', maxLineLength);
+  return breakIndex > 0 && label.length - breakIndex - 1 <= maxLineLength;
+}
+
 function isFitting({ label, bounds }: NodeShape, fontSize: number): boolean {
-  // Most names fit on one line, which is cheap to tell.
-  if (label.length * fontSize * CHARACTER_WIDTH < bounds.width - 2 * PADDING) return true;
+  if (fitsByEstimate(label, bounds, fontSize)) return true;
   const text = measureText(label);
   return getBoxesBesideGlyph(bounds, CENTERED).some((box) => {
     const { width, height } = getWrappedSize(text, fontSize, box.width);

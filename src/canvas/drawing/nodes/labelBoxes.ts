@@ -15,11 +15,13 @@ export function insetBounds(
   bottom: number,
   left: number,
 ): Bounds {
+  const width = bounds.width - left - right;
+  const height = bounds.height - top - bottom;
   return {
     x: bounds.x + left,
     y: bounds.y + top,
-    width: Math.max(bounds.width - left - right, 1),
-    height: Math.max(bounds.height - top - bottom, 1),
+    width: width > 1 ? width : 1,
+    height: height > 1 ? height : 1,
   };
 }
 

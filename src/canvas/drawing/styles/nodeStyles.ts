@@ -83,7 +83,7 @@ function getIconColor(hex: string, background: string, { canvasBackground }: The
   return isDarkColor(canvasBackground) ? ensureContrast(hex, background, MIN_GLYPH_CONTRAST) : hex;
 }
 
-export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
+function computeNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
   const { style = {}, nodeType } = shape;
   const defaults = getTypeDefaults(nodeType, shape.headerHeight !== undefined);
   const { hex, opacity: percentage = hex ? 100 : defaults.fillOpacity } = style.fillColor ?? {};
@@ -121,4 +121,17 @@ export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
       verticalAlign: style.textPosition ?? defaults.textPosition,
     },
   };
+}
+
+const defaultStylesByColors = new WeakMap<ThemeColors, Map<string, NodeStyle>>();
+
+/** Nodes without a `style` or children share one result for each type. It must not be modified. */
+export function getNodeStyle(shape: NodeShape, colors: ThemeColors): NodeStyle {
+  if (shape.style || shape.headerHeight !== undefined) return computeNodeStyle(shape, colors);
+  let styles = defaultStylesByColors.get(colors);
+  if (!styles) defaultStylesByColors.set(colors, (styles = new Map()));
+  const key = shape.sharedFontSize ? `${shape.nodeType} ${shape.sharedFontSize}` : shape.nodeType;
+  let style = styles.get(key);
+  if (!style) styles.set(key, (style = computeNodeStyle(shape, colors)));
+  return style;
 }
