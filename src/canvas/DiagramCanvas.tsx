@@ -63,7 +63,7 @@ export function DiagramCanvas({ ref, ...props }: DiagramCanvasProps) {
       layout: { width, height },
     },
   }: LayoutChangeEvent) {
-    // A screen that another one covers can be laid out with no size.
+    // A screen below another in the stack can report a size of 0.
     if (width > 0 && height > 0) setMeasuredSize({ width, height });
     measureOrigin();
   }

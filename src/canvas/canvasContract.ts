@@ -52,7 +52,7 @@ export interface DiagramCanvasProps {
   hasMinimap?: boolean;
   /** The width on the right that a panel may soon cover. A fitted view avoids it where that costs no zoom. */
   reservedWidth?: number;
-  /** Points out changes or an impact. */
+  /** Outlines, badges and dimming that show changes or an impact. */
   marks?: Marks;
   /** What this model adds to the active view is drawn as ghosts: with `marks`, or else kept in the visible area. */
   ghostModel?: Model;
@@ -79,7 +79,7 @@ export interface DiagramCanvasProps {
   onReconnect(connectionId: string, end: 'source' | 'target', nodeId: string): void;
   /** A drag, already committed, gave these nodes a new parent. */
   onNest(nodeIds: readonly string[], parentId: string): void;
-  /** Drawn ink has a meaning. Without this callback, nothing draws ink. */
+  /** Called when ink is recognized. Without this callback, no pointer draws ink. */
   onSketch?(intent: SketchIntent): void;
   /** Called when a gesture ends, not per frame. */
   onZoomChange(zoom: number): void;

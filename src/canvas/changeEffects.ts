@@ -29,7 +29,7 @@ function interpolateBounds(from: Bounds, to: Bounds, fraction: number): Bounds {
   };
 }
 
-/** The shorter route repeats points, so that bends grow out of its ends or vanish into them. */
+/** The route with fewer points repeats some, so that both routes can be interpolated point by point. */
 function interpolateRoute(from: readonly Point[], to: readonly Point[], fraction: number): Point[] {
   const pointCount = Math.max(from.length, to.length);
   return Array.from({ length: pointCount }, (_, index) => index / (pointCount - 1)).flatMap(
@@ -52,7 +52,7 @@ export function hasMoved({ before, after }: ShapeChange): boolean {
   return !!before && !!after && !isDeepEqual(before.bounds, after.bounds);
 }
 
-/** Glides the shapes from their old geometry to the new. `scene` already has the new. */
+/** Interpolates the shapes from their old geometry to the new. `scene` already has the new. */
 export function createLayoutEffect(
   scene: Scene,
   changes: readonly ShapeChange[],

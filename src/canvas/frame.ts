@@ -17,7 +17,7 @@ export interface Frame extends EffectFrame, Preview {
   selectedIds: readonly string[];
   handles: readonly Handle[];
   marks?: Marks;
-  /** Shapes that an edit would add, drawn faintly. */
+  /** Shapes that an edit would add, drawn dimmed. */
   ghosts?: readonly Shape[];
   connectingSourceId?: string;
   /** The item whose label the inline editor replaces. */

@@ -1,12 +1,12 @@
 const NOMINAL_FRAME_MS = 16;
 
 export interface FrameLoop {
-  /** Any number of requests before the next frame make one call. */
+  /** Requests before the next frame are coalesced into one call. */
   requestFrame(): void;
   stop(): void;
 }
 
-/** Calls `onFrame` with the time since the previous frame, again and again while it returns true. */
+/** Calls `onFrame` with the time since the previous frame, once per frame while it returns true. */
 export function createFrameLoop(onFrame: (elapsedMs: number) => boolean): FrameLoop {
   let frameId: number | undefined;
   let previousTimeMs: number | undefined;

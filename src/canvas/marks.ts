@@ -4,7 +4,7 @@ import type { ThemeColors } from '../theme/colors';
 
 export type MarkTone = keyof Pick<ThemeColors, 'success' | 'selectionStroke' | 'warning' | 'error'>;
 
-/** How one node or connection is pointed out. A connection is drawn in the tone. */
+/** How one node or connection is highlighted. A connection is drawn in the colour of `tone`. */
 export interface Mark {
   tone: MarkTone;
   /** A sign or a number, at a node's corner or on a connection. */

@@ -13,7 +13,7 @@ import type { Scene } from './scene/scene';
 import { isContainerShape } from './scene/shapes';
 
 // Sizes and distances are in surface points.
-/** The menu of one node with a margin. The real size is known only once the position is. */
+/** An estimate for one node, with a margin: the menu is measured only after it is positioned. */
 const MENU_SIZE = { width: 236, height: 56 };
 /** The types of an element and of its relationship, with a margin. */
 const TYPE_ROW_SIZE = { width: 720, height: 120 };

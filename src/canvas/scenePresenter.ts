@@ -5,7 +5,7 @@ import type { Scene } from './scene/scene';
 /** Presents a frame, and returns true when the scene needs another to be drawn whole. */
 export type ScenePresenter = (frame: Omit<Frame, 'dirtyAreas'>) => boolean;
 
-/** A scene's shapes come first: no frame spends time on its labels until one has shown every tile. */
+/** Labels are placed only after a frame has recorded every tile of the scene. */
 export function createScenePresenter(presentFrame: FramePresenter): ScenePresenter {
   let shownScene: Scene | undefined;
   return (frame) => {

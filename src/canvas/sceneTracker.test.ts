@@ -5,7 +5,7 @@ import { createScene } from './scene/scene';
 import { compareStacking } from './scene/shapes';
 import { createSceneTracker } from './sceneTracker';
 
-const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+const WHOLE_CANVAS = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 const largeModel = nameRelationships(generateModel({ elementCount: 320 }));
 
 function openView(model) {
@@ -15,7 +15,7 @@ function openView(model) {
   /** Returns the shapes that the frame draws. */
   function runFrame() {
     tracker.getScene().placeLabels(16);
-    return tracker.getScene().findShapes(EVERYWHERE);
+    return tracker.getScene().findShapes(WHOLE_CANVAS);
   }
 
   return {

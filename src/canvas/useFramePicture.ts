@@ -15,10 +15,10 @@ const EMPTY_PICTURE = createRecorderPool(Skia)(
 );
 
 /** Replaced pictures, oldest first, which the UI thread may still be reading. */
-const retiredPictures: SkPicture[] = [];
+const replacedPictures: SkPicture[] = [];
 
 function disposeOldestPicture(): void {
-  retiredPictures.shift()?.dispose();
+  replacedPictures.shift()?.dispose();
 }
 
 /**
@@ -27,7 +27,7 @@ function disposeOldestPicture(): void {
  * job runs. A picture that is still on screen is kept alive by Skia's own reference.
  */
 function schedulePictureDisposal(picture: SkPicture): void {
-  retiredPictures.push(picture);
+  replacedPictures.push(picture);
   scheduleOnUI(() => {
     'worklet';
     scheduleOnRN(disposeOldestPicture);

@@ -6,7 +6,7 @@ import { TRANSITION_DURATION_MS } from '../theme/tokens';
 import type { ScreenCapture } from './canvasContract';
 import type { CanvasController, CanvasLayout } from './canvasController';
 
-/** Lets the next frame reach the screen, and a closing menu leave it. */
+/** Long enough for the next frame to be displayed and for a closing menu to disappear. */
 function waitForTransition(): Promise<void> {
   return new Promise((resolve) =>
     requestAnimationFrame(() => setTimeout(resolve, TRANSITION_DURATION_MS)),

@@ -4,9 +4,9 @@ import { sampleInk, type InkStroke } from './ink';
 import { getCore, getHeader, type SketchNode, type SketchView } from './sketchView';
 
 const SAMPLE_COUNT = 240;
-/** A node that holds this fraction of the ink is hit, wherever on it the ink lies. */
+/** A node that contains this fraction of the samples is hit, even if none is in its core. */
 const MIN_INK_FRACTION = 0.4;
-/** One pass through a node is a slip of the hand. */
+/** A single pass through a node's core counts as accidental. */
 const MIN_CORE_PASS_COUNT = 2;
 /** In screen points. */
 const CONNECTION_HIT_RADIUS = 12;

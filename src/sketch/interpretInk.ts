@@ -19,13 +19,13 @@ import { findNodeNear, type SketchView } from './sketchView';
 const START_HIT_RADIUS = 8;
 /** A stroke often stops short of its target. */
 const END_HIT_RADIUS = 16;
-/** A stroke that ends nearer to its source slipped off it. */
+/** A stroke that ends nearer than this to its source is ignored. */
 const MIN_SOURCE_DISTANCE = 24;
-/** A box keeps its drawn size from this multiple of the usual size, on screen and on the canvas. */
+/** A box keeps its drawn size from this multiple of DEFAULT_NODE_SIZE, on screen and on the canvas. */
 const MIN_CUSTOM_SIZE_FACTOR = 2;
 const DEFAULT_NODE_SIZE = getDefaultSize('BusinessActor');
 
-/** What ink asks for, in canvas coordinates. */
+/** The edit that recognized ink requests, in canvas coordinates. */
 export type SketchIntent =
   | { kind: 'create'; center: Point; size?: Size }
   | { kind: 'createConnected'; sourceId: string; center: Point }
@@ -44,7 +44,7 @@ function interpretBox(bounds: Bounds, { nodes, zoom }: SketchView): SketchIntent
   return { kind: 'create', center, size };
 }
 
-/** The centre of a node of the usual size whose border a line from `start` meets at `end`. */
+/** The centre of a node of DEFAULT_NODE_SIZE whose border a line from `start` meets at `end`. */
 function getCenterBeyond(start: Point, end: Point): Point {
   const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
   const scale =
@@ -71,7 +71,7 @@ function interpretOpenStroke(
   return { kind: 'createConnected', sourceId: source.id, center: getCenterBeyond(start, end) };
 }
 
-/** What `strokes`, in canvas coordinates, mean on `view`. Only a box can have several strokes. */
+/** The intent of `strokes`, in canvas coordinates, on `view`. Only a box can have several strokes. */
 export function interpretInk(
   strokes: readonly InkStroke[],
   view: SketchView,

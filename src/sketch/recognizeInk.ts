@@ -4,7 +4,7 @@ import { getStrokeLength, type InkStroke } from './ink';
 import { isScribble } from './isScribble';
 import { recognizeBox } from './recognizeBox';
 
-/** In screen points. Smaller ink is a tap that slipped. */
+/** In screen points. A smaller stroke counts as a tap. */
 const MIN_INK_SIZE = 12;
 /** The distance between a stroke's ends as a fraction of its length. One right angle gives 0.71. */
 const MIN_LINE_STRAIGHTNESS = 0.68;

@@ -144,7 +144,7 @@ export function createCameraCommands(camera: Camera, host: CameraCommandHost) {
       storeViewport();
     },
 
-    /** Only pans. */
+    /** Does not change the zoom. */
     keepVisible(content: Bounds): void {
       moveTo(panViewportTo(camera.getTarget(), content, host.getVisibleArea(), REVEAL_MARGIN));
     },

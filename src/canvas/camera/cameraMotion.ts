@@ -3,7 +3,7 @@ import type { Viewport } from '../../model/records';
 
 /**
  * The camera on the UI thread. `commandId` names the last command from JavaScript, which uses it
- * to discard the reports that were in transit. `finished` is the rest that ends an animation.
+ * to discard the reports that were in transit. `finished` is the state after an animation.
  */
 export type CameraMotion = { commandId: number } & (
   | { kind: 'rest'; viewport: Viewport }

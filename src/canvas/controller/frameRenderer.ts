@@ -6,7 +6,7 @@ import type { TouchRules } from '../gestures/touchTypes';
 import type { ScenePresenter } from '../scenePresenter';
 import type { CanvasParts } from './canvasParts';
 
-/** After a stalled frame, edge scrolling continues instead of leaping. */
+/** Limits the `elapsedMs` of one scroll step, so that a stalled frame causes no jump. */
 const MAX_SCROLL_STEP_MS = 32;
 
 /** Returns true while the pointer of a drag is near an edge. */

@@ -57,7 +57,7 @@ function toLinear(channel: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
-/** Each shape that is drawn asks for several, and a view has few colours. */
+/** A cache: each drawn shape needs several luminances, and a view has few colours. */
 const luminancesByHex = new Map<string, number>();
 
 function getLuminance(hex: string): number {

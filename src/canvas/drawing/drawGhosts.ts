@@ -9,7 +9,7 @@ import type { Painter } from './painter';
 const GHOST_STRENGTH = 0.65;
 const OUTLINE_MARGIN = 4;
 
-/** Draws each ghost as a drag's preview does, but faint, and each node in a dashed outline. A mark replaces that look. */
+/** Draws each ghost dimmed, and each node in a dashed outline. A marked ghost is drawn with its mark instead. */
 export function drawGhosts(painter: Painter, { ghosts = [], zoom, marks, scene }: Frame): void {
   const dimmedPainter = dimPainter(painter, GHOST_STRENGTH);
   const unit = 1 / zoom;

@@ -14,7 +14,7 @@ export function getMinFontSize(scale: number): number {
   return FIRST_MIN_FONT_SIZE * 2 ** Math.floor(Math.log2(MIN_LABEL_SCALE / scale));
 }
 
-/** A painter that draws text below `minFontSize` as a faint bar, which needs no paragraph. */
+/** A painter that draws text below `minFontSize` as a translucent bar, which needs no paragraph. */
 export function skipSmallText(painter: Painter, minFontSize: number): Painter {
   return {
     ...painter,

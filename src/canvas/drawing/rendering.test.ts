@@ -265,13 +265,16 @@ it.each([
 describe('marks', () => {
   const frame = captureFrame(buildCanvasModel());
   const markElement = (id, mark) => ({ ...frame, marks: { byId: new Map([[id, mark]]) } });
-  const renderAlone = (shown) => renderFrame(createFrameRecorder(kit, LIGHT_COLORS), shown);
+  const renderWithNewRecorder = (shown) =>
+    renderFrame(createFrameRecorder(kit, LIGHT_COLORS), shown);
 
   it('reach the node of a marked element', () => {
     const mark = { tone: 'success', badge: '+', outline: 'solid' };
 
-    expect(renderAlone(markElement('A', mark))).not.toBe(renderAlone(frame));
-    expect(renderAlone(markElement('A', mark))).toBe(renderAlone(markElement('A-node', mark)));
+    expect(renderWithNewRecorder(markElement('A', mark))).not.toBe(renderWithNewRecorder(frame));
+    expect(renderWithNewRecorder(markElement('A', mark))).toBe(
+      renderWithNewRecorder(markElement('A-node', mark)),
+    );
   });
 
   it('replace the cached tiles when they change', () => {
@@ -279,6 +282,8 @@ describe('marks', () => {
     const dimmed = markElement('B', { tone: 'error', isDimmed: true });
     renderFrame(recorder, markElement('A', { tone: 'error', isDimmed: true }));
 
-    expect(renderFrame(recorder, { ...dimmed, dirtyAreas: [] })).toBe(renderAlone(dimmed));
+    expect(renderFrame(recorder, { ...dimmed, dirtyAreas: [] })).toBe(
+      renderWithNewRecorder(dimmed),
+    );
   });
 });

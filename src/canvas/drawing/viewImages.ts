@@ -61,9 +61,9 @@ function drawBlock(painter: Painter, shape: NodeShape): void {
 
 function drawShapes(painter: Painter, shapes: readonly Shape[], scale: number): void {
   const legiblePainter = skipSmallText(painter, getMinFontSize(scale));
-  const isTiny = scale < MIN_FIGURE_SCALE && shapes.length > MAX_THUMBNAIL_SHAPE_COUNT;
+  const isDrawnAsBlocks = scale < MIN_FIGURE_SCALE && shapes.length > MAX_THUMBNAIL_SHAPE_COUNT;
   for (const shape of shapes) {
-    if (isTiny && shape.kind === 'node') drawBlock(painter, shape);
+    if (isDrawnAsBlocks && shape.kind === 'node') drawBlock(painter, shape);
     else drawShape(legiblePainter, shape);
   }
 }

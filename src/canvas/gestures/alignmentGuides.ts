@@ -2,7 +2,7 @@ import { expandBounds, translatePoint, type Bounds, type Point } from '../../geo
 import type { Segment } from '../../geometry/polyline';
 import type { Scene } from '../scene/scene';
 
-/** Only nearby nodes give guides, which keeps the canvas calm and a frame's cost independent of the view's size. */
+/** Only nodes within this distance give guides, so a frame's cost does not depend on the view's size. */
 const SEARCH_DISTANCE = 280;
 /** Two lines closer than this count as aligned. */
 export const EXACT_TOLERANCE = 0.5;

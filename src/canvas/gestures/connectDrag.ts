@@ -10,7 +10,7 @@ import type { Handle } from './handles';
 /** A drop needs no finger-sized tolerance, because the preview shows what is hit. */
 const DROP_PRECISION = 3;
 
-/** An element can have a relationship to itself. A line from any other item to itself means nothing. */
+/** An element can have a relationship to itself. No other item can be connected to itself. */
 export function canConnectItems({ model }: Scene, sourceId: string, targetId: string): boolean {
   return sourceId !== targetId || model.nodes.get(sourceId)?.elementId !== undefined;
 }

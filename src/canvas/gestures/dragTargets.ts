@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 const VALUES_PER_TARGET = 4;
 
 /**
- * The places where a drag may edit instead of panning, for the UI thread, which has no scene: x, y,
+ * The rectangles in which a drag may edit instead of panning, for the UI thread, which has no scene: x, y,
  * width and height of each, in canvas coordinates. A typed array crosses threads as one copy.
  */
 export type DragTargets = Float64Array;
@@ -13,7 +13,7 @@ export const NO_DRAG_TARGETS: DragTargets = new Float64Array(0);
 
 const FAR_COORDINATE = 1e12;
 
-/** With this, no drag of one pointer pans. */
+/** A target that covers the whole canvas, so that no one-pointer drag pans. */
 export const WHOLE_CANVAS_DRAG_TARGET: DragTargets = new Float64Array([
   -FAR_COORDINATE,
   -FAR_COORDINATE,

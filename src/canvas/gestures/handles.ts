@@ -17,7 +17,7 @@ export const SELECTION_MARGIN = 5;
 const CONNECT_HANDLE_DISTANCES = [36, 22];
 const HANDLE_HIT_RADIUS = MIN_TOUCH_SIZE / 2;
 const MIN_SEGMENT_LENGTH = 36;
-/** Inside the selected node, a handle reaches at most this fraction of the node's shorter side. */
+/** Inside the selected node, a handle's hit radius is at most this fraction of the node's shorter side. */
 const INNER_HIT_RADIUS_FRACTION = 0.25;
 
 export interface Corner {
@@ -34,8 +34,8 @@ export type Handle = { point: Point } & (
 );
 
 /**
- * Beside the node, where it is visible and hides the least: right before left before above, and far
- * before near. A node that leaves no such position has it on itself, at the edge of `visibleBounds`.
+ * The visible position beside the node that covers the least. Ties prefer right, left, then above, and
+ * the larger gap. If none is visible, the handle is on the node, at the edge of `visibleBounds`.
  */
 export function getConnectHandlePoint(
   bounds: Bounds,

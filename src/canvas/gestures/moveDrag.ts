@@ -12,7 +12,7 @@ import { EXACT_TOLERANCE, findAlignment } from './alignmentGuides';
 import type { Drag, GestureContext } from './gestureContext';
 import { findDropParentId, findParentChanges, type NodeMove } from './nesting';
 
-/** In surface points. With Snap on, the grid decides and guides only report. */
+/** In surface points. With Snap on, the grid sets the position and guides do not change it. */
 const GUIDE_SNAP_DISTANCE = 5;
 
 /** The shapes that move as one piece, and the connections that must be routed again each frame. */

@@ -20,7 +20,7 @@ export interface NodeMove {
   offset: Point;
 }
 
-/** One node can be dropped on any node that is no smaller. Several only nest where they fit. An ancestor keeps any node. */
+/** The new parent of `node`: a current ancestor, a node at least as large, or for several nodes one that contains them. */
 export function findDropParentId(scene: Scene, node: ViewNode, move: NodeMove): string | undefined {
   const bounds = translateBounds(node, move.offset);
   const canContainNode = (container: Bounds) =>

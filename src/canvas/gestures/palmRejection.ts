@@ -18,7 +18,7 @@ export function isRejectedInput(state: TrackerState, { pointer }: TouchInput): b
   return 'isStylus' in state && state.isStylus && state.pointer.id !== pointer.id;
 }
 
-/** The events that cancel the tracked touch and move the camera back to where it found it. */
+/** The events that cancel the tracked touch and restore its `startViewport`. */
 export function revertTouch(state: TrackerState, { motion }: TrackerContext): CanvasEvent[] {
   'worklet';
   if (state.mode === 'idle') return [];

@@ -8,7 +8,7 @@ import { startJointDrag } from './jointDrag';
 import { startMoveDrag } from './moveDrag';
 import { startResizeDrag } from './resizeDrag';
 
-/** What lay under a pointer when it touched down. */
+/** The result of hit testing when a pointer touched down. */
 export interface Press {
   surfacePoint: Point;
   canvasPoint: Point;

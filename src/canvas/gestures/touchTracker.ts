@@ -28,7 +28,7 @@ function getSpan(first: Point, second: Point): number {
   return Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1);
 }
 
-/** A press ends an animation: a timing at its destination, and momentum where it is. */
+/** A press ends an animation: a timing jumps to its destination, and a decay stops at once. */
 function startPress({ pointer, isStylus }: TouchInput, context: TrackerContext): Transition {
   'worklet';
   const { motion, nextPressId: pressId } = context;
@@ -66,7 +66,7 @@ function trackDown(state: TrackerState, input: TouchInput, context: TrackerConte
   const { pointer, isStylus } = input;
   const { viewport } = context;
   if (state.mode === 'idle') return startPress(input, context);
-  // A stylus takes over from whatever a resting hand has started.
+  // A stylus cancels the gesture that a palm has started.
   if (isStylus) {
     const hasMovedCamera = state.mode !== 'pressing' && state.mode !== 'inking';
     const press = startPress(

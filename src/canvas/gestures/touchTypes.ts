@@ -14,7 +14,7 @@ export interface TouchInput {
   isStylus: boolean;
 }
 
-/** What JavaScript tells the UI thread in advance, so that no touch waits for it. */
+/** Sent to the UI thread before a touch, so that the tracker never waits for JavaScript. */
 export interface TouchRules {
   /** A drag that starts anywhere else pans. */
   dragTargets: DragTargets;

@@ -3,12 +3,12 @@ import type { GestureContext } from '../gestures/gestureContext';
 import type { InkStroke } from '../gestures/touchTypes';
 import { getSketchView } from './sketchView';
 
-/** How long ink without a meaning waits for the further strokes of a box. */
+/** How long unrecognized strokes are kept for the remaining strokes of a box. */
 export const NEXT_STROKE_TIMEOUT_MS = 900;
 /** Four sides and one correction. */
 const MAX_BOX_STROKE_COUNT = 5;
 
-/** Collects strokes until they mean something or time out, and then fades them. */
+/** Collects strokes until they are recognized or time out, and then fades them. */
 export function createInkSession(
   getContext: () => GestureContext,
   fadeStrokes: (firstPressId: number, lastPressId: number) => void,
@@ -23,7 +23,7 @@ export function createInkSession(
     pendingStrokes = [];
   }
 
-  /** Tries the latest strokes together, and then ever fewer, so that a stray mark spoils no box. */
+  /** Interprets each suffix of the strokes, longest first, so that an earlier unrelated stroke is ignored. */
   function findIntent(): SketchIntent | undefined {
     const strokes = pendingStrokes.slice(-MAX_BOX_STROKE_COUNT).map(({ points }) => points);
     const view = getSketchView(getContext());

@@ -3,7 +3,7 @@ import type { SketchView } from '../../sketch/sketchView';
 import type { GestureContext } from '../gestures/gestureContext';
 import { isContainerShape, type NodeShape } from '../scene/shapes';
 
-/** From this size an element without children has room for some. */
+/** An element without children counts as a container from this size. */
 const MIN_EMPTY_CONTAINER_SIZE: Size = { width: 240, height: 140 };
 /** In surface points. A stroke can end this far beyond the edge of the visible area. */
 const VISIBLE_AREA_MARGIN = 400;

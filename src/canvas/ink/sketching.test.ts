@@ -17,7 +17,7 @@ const BOX = { x: 100, y: 300, width: 140, height: 60 };
 const BOX_INTENT = { kind: 'create', center: { x: 170, y: 330 } };
 const STYLUS = { isStylus: true };
 const PALM = { id: 1 };
-const DRIFTED_POINT = { x: EMPTY_POINT.x - 30, y: EMPTY_POINT.y };
+const OFFSET_POINT = { x: EMPTY_POINT.x - 30, y: EMPTY_POINT.y };
 
 function createSketchCanvas(delegate: Partial<CanvasDelegate> = {}) {
   const onSketch = jest.fn();
@@ -80,7 +80,7 @@ describe('a stylus', () => {
 
   it('pans while the canvas is being read', () => {
     const canvas = createSketchCanvas({ isPanOnly: true });
-    canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
+    canvas.drawStroke(tracePath(EMPTY_POINT, OFFSET_POINT));
     expect(canvas.getViewport()).toEqual({ ...ORIGIN, x: 30 });
   });
 });
@@ -97,7 +97,7 @@ describe('ink without a meaning', () => {
 
   it('fades at the timeout', () => {
     const canvas = createSketchCanvas();
-    canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
+    canvas.drawStroke(tracePath(EMPTY_POINT, OFFSET_POINT));
     expect(canvas.hasLastStrokeFaded()).toBe(false);
     jest.advanceTimersByTime(NEXT_STROKE_TIMEOUT_MS);
     expect(canvas.hasLastStrokeFaded()).toBe(true);
@@ -105,7 +105,7 @@ describe('ink without a meaning', () => {
 
   it('does not spoil the next box', () => {
     const canvas = createSketchCanvas();
-    canvas.drawStroke(tracePath(EMPTY_POINT, DRIFTED_POINT));
+    canvas.drawStroke(tracePath(EMPTY_POINT, OFFSET_POINT));
     canvas.drawStroke(traceBox(BOX));
     expect(canvas.getIntents()).toEqual([BOX_INTENT]);
   });
@@ -114,7 +114,7 @@ describe('ink without a meaning', () => {
 describe('a finger', () => {
   it('pans', () => {
     const canvas = createSketchCanvas();
-    canvas.dragBetween(EMPTY_POINT, DRIFTED_POINT);
+    canvas.dragBetween(EMPTY_POINT, OFFSET_POINT);
     expect(canvas.getViewport()).toEqual({ ...ORIGIN, x: 30 });
   });
 
@@ -127,7 +127,7 @@ describe('a finger', () => {
   it('pinches with a late second finger just after a stylus stroke', () => {
     const canvas = createSketchCanvas();
     canvas.drawStroke([EMPTY_POINT]);
-    canvas.sendTouch('down', DRIFTED_POINT, { id: 1 });
+    canvas.sendTouch('down', OFFSET_POINT, { id: 1 });
     jest.advanceTimersByTime(400);
     canvas.drawStroke(tracePath({ x: 770, y: 600 }, { x: 670, y: 600 }), { isStylus: false });
     expect(canvas.getViewport().zoom).toBe(2);
@@ -146,7 +146,7 @@ describe('a finger', () => {
 describe('a palm', () => {
   function restPalm(canvas: ReturnType<typeof createSketchCanvas>): void {
     canvas.sendTouch('down', EMPTY_POINT, PALM);
-    canvas.sendTouch('move', DRIFTED_POINT, PALM);
+    canvas.sendTouch('move', OFFSET_POINT, PALM);
   }
 
   it('neither pans nor pinches after the stylus', () => {
@@ -172,7 +172,7 @@ describe('a palm', () => {
     restPalm(canvas);
     canvas.sendTouch('down', { x: 950, y: 650 }, { id: 2 });
     canvas.sendTouch('move', { x: 990, y: 690 }, { id: 2 });
-    canvas.sendTouch('cancel', DRIFTED_POINT, PALM);
+    canvas.sendTouch('cancel', OFFSET_POINT, PALM);
     expect(canvas.getViewport()).toEqual(ORIGIN);
   });
 
@@ -200,7 +200,7 @@ describe('a palm', () => {
     const canvas = createSketchCanvas();
     restPalm(canvas);
     canvas.sendTouch('down', A_CENTER, STYLUS);
-    canvas.sendTouch('cancel', DRIFTED_POINT, PALM);
+    canvas.sendTouch('cancel', OFFSET_POINT, PALM);
     canvas.sendTouch('move', C_CENTER, STYLUS);
     canvas.sendTouch('up', C_CENTER, STYLUS);
     expect(canvas.getIntents()).toEqual([

@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import type { Scene } from './scene';
 import { isContainerShape, isJunctionShape, type NodeShape, type Shape } from './shapes';
 
-/** How near a connection a touch must be, in surface points. */
+/** The maximum distance from a touch to a connection, in surface points. */
 const CONNECTION_HIT_RADIUS = MIN_TOUCH_SIZE / 2;
 const CONNECTION_HIT_RADIUS_IN_CONTAINER = 12;
 /** The width of a node's border zone, in canvas units, that belongs to the node even on a connection. */
@@ -33,7 +33,7 @@ function isInEnlargedTarget({ bounds }: NodeShape, point: Point, zoom: number): 
   return margin > 0 && containsPoint(expandBounds(bounds, margin), point);
 }
 
-/** The item that a touch at `point` means. */
+/** The shape that a touch at `point` hits. */
 export function findShapeAt(scene: Scene, point: Point, zoom: number): Shape | undefined {
   const shapes = findShapesNear(scene, point, CONNECTION_HIT_RADIUS / zoom);
   const nodes = shapes.filter(isNodeShape);

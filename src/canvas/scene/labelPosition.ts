@@ -17,7 +17,7 @@ interface LabelBox {
   verticalAlign: TextPosition;
 }
 
-/** Stands for a placement that a later frame computes. Such a label is not drawn, so it is never seen to move. */
+/** A sentinel for a placement that a later frame computes. A label that has it is not drawn. */
 export const PENDING_PLACEMENT: LabelPlacement = {
   fraction: 0.5,
   anchor: 'center',

@@ -10,7 +10,7 @@ import type { Model, ViewNode } from '../../model/records';
 import { ARCHI_POINT_SIZE, followsArchiConventions } from './archiConventions';
 import type { NodeShape, ShapeImage, ShapeLegendEntry } from './shapes';
 
-/** Of the image on a block or a sticky of Archi's canvas views. */
+/** The maximum side of the image on a block or a sticky of Archi's canvas views. */
 const MAX_CANVAS_IMAGE_SIZE = 100;
 
 /** The node and its ancestors, from the node outwards. */

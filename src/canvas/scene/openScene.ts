@@ -7,7 +7,7 @@ const OPENING_SHAPE_BUDGET = 400;
 const SHAPES_PER_LABEL = 10;
 export const LABELS_PER_FRAME = 16;
 
-/** A scene for the screen. That of a small view has its labels from the first frame. */
+/** Creates a scene for display. A small view has its labels placed before the first frame. */
 export function openScene(model: Model, viewId: string, previous?: Scene): Scene {
   const scene = createScene(model, viewId, previous);
   const maxLabelCount = (OPENING_SHAPE_BUDGET - scene.shapes.size) / SHAPES_PER_LABEL;

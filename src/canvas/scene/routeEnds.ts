@@ -54,7 +54,7 @@ function estimateTabWidth({ nodeType, style, label, bounds }: NodeShape): number
   return Math.max(textRight[textAlignment] + TAB.padding, TAB.minWidth);
 }
 
-/** Beside its tab a group's outline lies below its bounds, so a connector that ends there goes on. */
+/** Beside its tab a group's outline lies below its bounds, so a route that ends there is extended to it. */
 export function moveOntoOutline(point: Point, shape: Shape | undefined): Point {
   if (shape?.kind !== 'node' || point.y !== shape.bounds.y) return point;
   const tabWidth = estimateTabWidth(shape);

@@ -14,7 +14,7 @@ import type { Model } from '../../model/records';
 import { createScene } from './scene';
 import { compareStacking, getExtent } from './shapes';
 
-const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
+const WHOLE_CANVAS = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
 const NEST_B_IN_A: Command[] = [
   { type: 'resizeNode', id: 'A-node', bounds: { x: 100, y: 40, width: 600, height: 200 } },
   { type: 'setParent', ids: ['B-node'], parentId: 'A-node' },
@@ -24,7 +24,7 @@ function openScene(model: Model, commands: Command[] = []) {
   return createScene(applyOrThrow(model, commands), getFirstView(model).id);
 }
 
-function findLabeledShapes(scene, area = EVERYWHERE) {
+function findLabeledShapes(scene, area = WHOLE_CANVAS) {
   scene.findShapes(area);
   scene.placeLabels();
   return scene.findShapes(area);
@@ -32,7 +32,7 @@ function findLabeledShapes(scene, area = EVERYWHERE) {
 
 function getDrawnIds(model: Model, commands: Command[]): string[] {
   return openScene(model, commands)
-    .findShapes(EVERYWHERE)
+    .findShapes(WHOLE_CANVAS)
     .map(({ id }) => id);
 }
 

@@ -68,7 +68,7 @@ export class Scene implements ShapeSource {
     return this.shapes.findShapes(toIndexBox(area));
   }
 
-  /** The same, from bottom to top. It requests the labels that can appear in `area`. */
+  /** As `findUnsortedShapes`, from bottom to top. It requests the labels that can appear in `area`. */
   findShapes(area: Bounds): Shape[] {
     const box = toIndexBox(area);
     const items = this.shapes.findItems(box);

@@ -65,7 +65,7 @@ export function findAffectedIds(view: ShownView, model: Model, diff: RecordDiff)
   return [...itemIds, ...parentIds, ...getIds(viewItems)];
 }
 
-/** The items that `heatMap` shows otherwise than the view did. One value can regrade the others. */
+/** The items whose colour differs between `view.heatMap` and `heatMap`. One value can change the scale. */
 export function findRecoloredIds(view: ShownView, heatMap: HeatMap | undefined): string[] {
   if (!view.heatMap && !heatMap) return [];
   const nodeIds = getIds(getViewNodes(view.model, view.viewId));

@@ -10,7 +10,7 @@ import { createConnectionBox, createNodeBox, createRoutedBox, type ItemBox } fro
 import { createNodeShape } from './nodeShape';
 import { getExtent, isDrawn, type NodeShape, type Shape } from './shapes';
 
-/** What a shape is built from. It is read when the shape is first used. */
+/** The inputs of a shape, which are read when it is first used. */
 interface ShapeInputs {
   model: Model;
   heatMap: HeatMap | undefined;

@@ -75,7 +75,7 @@ export function isJunctionShape({ nodeType }: NodeShape): boolean {
   return nodeType === 'AndJunction' || nodeType === 'OrJunction';
 }
 
-/** Too small to hold its name, which is drawn below it. */
+/** True for a node that is too small for its name, which is drawn below it. */
 export function isIconShape({ bounds, nodeType }: NodeShape): boolean {
   if (nodeType === 'note' || nodeType === 'group') return false;
   return isIconSize(bounds);
@@ -85,7 +85,7 @@ export function isDrawn(shape: Shape): boolean {
   return shape.kind === 'node' || !shape.isShownByNesting;
 }
 
-/** True for a node whose inside is mostly room for other nodes. */
+/** True for a group, a Grouping and any node with children. */
 export function isContainerShape(shape: Shape): boolean {
   return (
     shape.kind === 'node' &&
@@ -95,7 +95,7 @@ export function isContainerShape(shape: Shape): boolean {
   );
 }
 
-/** The room for a label that is drawn outside the shape. */
+/** The bounds of a label that is drawn outside the shape. */
 export function getOuterLabelBox(shape: Shape): Bounds | undefined {
   if (!shape.label) return undefined;
   if (shape.kind === 'connection') return isLabelDrawn(shape) ? getLabelBox(shape).box : undefined;

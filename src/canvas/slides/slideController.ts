@@ -18,13 +18,13 @@ import { openScene } from '../scene/openScene';
 import { createScenePresenter, type ScenePresenter } from '../scenePresenter';
 import { createSlideGestures } from './slideGestures';
 
-/** An audience sits further away than an editor does, so a small view is enlarged. */
+/** Above 1, so that a small view is enlarged for an audience. */
 const MAX_FIT_ZOOM = 2;
 /** A pinch that ends within this factor of the fitted zoom returns to it. */
 const FIT_ZOOM_TOLERANCE = 1.05;
-/** The share of a swipe that the view follows when no view lies in that direction. */
+/** The fraction of a swipe that the view follows when no view lies in that direction. */
 const END_RESISTANCE = 0.25;
-/** The share of the surface's width over which the next view slides in. */
+/** The fraction of the surface's width over which the next view slides in. */
 const ENTRY_FRACTION = 0.3;
 
 export interface SlideProps {

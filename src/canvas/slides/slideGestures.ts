@@ -2,7 +2,7 @@ import type { Point } from '../../geometry/bounds';
 import { TOUCH_SLOP } from '../gestures/touchTracker';
 import type { CanvasEvent } from '../gestures/touchTypes';
 
-/** A finger that rests this long becomes the pointer. */
+/** A press without movement shows the pointer after this delay. */
 export const HOLD_DURATION_MS = 350;
 /** The horizontal distance, in surface points, from which a drag changes the view. */
 const MIN_SWIPE_DISTANCE = 60;

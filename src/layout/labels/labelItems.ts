@@ -36,7 +36,7 @@ export interface PlacedLabel extends BBox {
   obstacle: LabelObstacle;
 }
 
-/** What a layout knows about an item. */
+/** The cached obstacles and label of an item. */
 export interface LayoutEntry {
   item: LabelLayoutItem;
   /** Contains `obstacles`. */

@@ -16,7 +16,7 @@ import {
 import { createLabelObstacle, type LabelObstacle } from './labelObstacles';
 import { placeLabel, type LabelResult } from './placeLabel';
 
-/** The view that a layout reads, and only where it places a label. */
+/** The items of a view. A layout reads only those near the labels that it places. */
 interface LabelSource {
   /** At least the items that touch `box`, or whose label can. */
   findItems(box: BBox): readonly { id: string }[];
@@ -26,7 +26,7 @@ interface LabelSource {
 
 /**
  * The connection labels of one view, placed on demand. A label is placed after the earlier labels
- * that can reach it, so its result is the same as when all labels are placed in order of priority.
+ * whose range overlaps it, so its result is the same as when all labels are placed in order of priority.
  */
 export class LabelLayout {
   private readonly entries = new Map<string, LayoutEntry>();

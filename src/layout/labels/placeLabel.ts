@@ -22,7 +22,7 @@ const MAX_OBSTACLE_COUNT = 400;
 export interface LabelResult {
   placement: LabelPlacement;
   bounds: Bounds;
-  /** What the label covers all the same, because no candidate was better. */
+  /** The kinds of obstacle that the label overlaps, because no candidate had a lower cost. */
   collisions: ObstacleKind[];
   /** Only an obstacle in this area can change the result. */
   searchedArea: Bounds;

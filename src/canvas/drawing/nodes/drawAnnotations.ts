@@ -60,7 +60,7 @@ function drawFoldedBox(painter: Painter, shape: NodeShape, style: NodeStyle): vo
 
 export function drawNote(painter: Painter, shape: NodeShape, style: NodeStyle): void {
   const { bounds, legendEntries } = shape;
-  // White paper under text without a border is meant to be invisible, so it takes the canvas's colour.
+  // A borderless note's white fill is meant to be invisible, so it gets the canvas's colour.
   const isBlank = !style.stroke && style.fill === painter.colors.surfaceBackground;
   const boxStyle = isBlank ? { ...style, fill: painter.colors.canvasBackground } : style;
   if (style.figure === 'symbol') drawFoldedBox(painter, shape, boxStyle);

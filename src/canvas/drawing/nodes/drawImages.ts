@@ -72,7 +72,7 @@ export function hasCornerIcon(painter: Painter, { image, style }: NodeShape): bo
   return isIconSize(measureImage(painter, image) ?? PLACEHOLDER_SIZE);
 }
 
-/** Of the image on a node: its own size in one of nine positions, or as large as covers the node. */
+/** The bounds of a node's image: its own size at one of nine positions, or scaled to cover the node. */
 export function getNodeImageBounds(
   painter: Painter,
   { bounds, image, style }: NodeShape,
@@ -89,7 +89,7 @@ export function getNodeImageBounds(
 export function drawImageFigure(painter: Painter, shape: NodeShape, { stroke }: NodeStyle): void {
   const { bounds, image } = shape;
   const opacity = (shape.style?.fillColor?.opacity ?? 100) / 100;
-  // The transparent parts of an image were meant to show white paper.
+  // An image with transparency assumes a white background.
   if (isDarkColor(painter.colors.canvasBackground) && opacity === 1)
     painter.drawRectangle(bounds, 0, { fill: WHITE });
   drawImage(painter, image, bounds, { opacity });

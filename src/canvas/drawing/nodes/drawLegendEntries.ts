@@ -12,7 +12,7 @@ import { drawImage } from './drawImages';
 import { insetBounds, PADDING } from './labelBoxes';
 
 const ROW_HEIGHT = 22;
-/** A legend that has outgrown its note packs its rows this tightly before it adds a column. */
+/** The row height below which a legend that overflows its note adds a column. */
 const MIN_ROW_HEIGHT = 16;
 const SAMPLE_WIDTH = 26;
 const MAX_FONT_SIZE = 12;

@@ -29,7 +29,7 @@ function drawJunction(painter: Painter, { nodeType, bounds, style }: NodeShape):
   });
 }
 
-/** A sketch's stick figure, which stands on its name. */
+/** A sketch's stick figure, with its label below it. */
 function drawActor(painter: Painter, shape: NodeShape, style: NodeStyle): void {
   const label = { ...style.label, align: 'center', verticalAlign: 'bottom' } as const;
   drawSymbol(painter, shape, { ...style, label }, 'actor');

@@ -3,7 +3,7 @@ import type { NodeShape } from '../../scene/shapes';
 import type { TextBoxes, TextStyle } from '../painter';
 
 export const PADDING = 5;
-/** The room that the glyph takes from the right and from the top of a node. */
+/** The size of the area that is reserved for the glyph in a node's top-right corner. */
 const GLYPH_AREA = { width: 24, height: 18 };
 /** One line at the smallest font size. */
 const MIN_HEADER_HEIGHT = 12;

@@ -34,7 +34,7 @@ const GRADIENT_LINES: Record<
 export interface NodeStyle extends Appearance {
   figure: Figure;
   glyphColor: string;
-  /** The opaque colour that the label stands on. */
+  /** The opaque colour behind the label. */
   background: string;
   label: TextStyle;
 }

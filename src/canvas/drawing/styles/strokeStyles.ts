@@ -13,7 +13,7 @@ export function getStrokeWidth(lineWidth: number | undefined, defaultWidth: numb
   return Math.min(defaultWidth + Math.max((lineWidth ?? 1) - 1, 0), MAX_STROKE_WIDTH);
 }
 
-/** A stated colour was chosen for white paper, and is made visible on the theme's canvas. */
+/** A stated colour assumes a white background, so the dark theme raises its contrast. */
 export function getLineColor(
   { hex, opacity = 100 }: Partial<Color> = {},
   defaultHex: string,
