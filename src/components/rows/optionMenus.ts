@@ -9,7 +9,7 @@ import {
   matchHeader,
   type RowOptions,
 } from '../../exchange/spreadsheets/plan/rowOptions';
-import type { Sheet, SheetRow } from '../../exchange/spreadsheets/sheet';
+import type { Worksheet, SheetRow } from '../../exchange/spreadsheets/sheet';
 import { formatCount, truncateText } from '../../model/wording/wording';
 import {
   ELEMENT_DEFINITIONS,
@@ -66,7 +66,7 @@ export function listRoleItems(
 }
 
 export function listSheetItems(
-  sheets: readonly Sheet[],
+  sheets: readonly Worksheet[],
   options: RowOptions,
   onChange: ChangeOptions,
 ): MenuItem[] {

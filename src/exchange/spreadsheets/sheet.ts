@@ -5,7 +5,7 @@ export interface SheetRow {
   cells: readonly string[];
 }
 
-export interface Sheet {
+export interface Worksheet {
   /** Of a workbook's tab. Empty for CSV and pasted cells. */
   name: string;
   /** Without the empty rows. */

@@ -1,3 +1,4 @@
+import type { PausableTask } from '../../tasks/pausableTask';
 import { defineTableIndex } from '../collections/tableIndex';
 import type { Model, ModelRecord } from '../records';
 
@@ -40,13 +41,13 @@ export function findReferrers<Item extends ModelRecord>(
 }
 
 /** Creates the indexes that drawing or exporting a view uses, and yields the share that is done. */
-export function* indexViewItems({ nodes, connections }: Model): Generator<number, void, void> {
+export function* indexViewItems({ nodes, connections }: Model): PausableTask {
   for (const fraction of getReferrerIndex.prepareIndex(nodes)) yield fraction / 2;
   for (const fraction of getReferrerIndex.prepareIndex(connections)) yield (1 + fraction) / 2;
 }
 
 /** Creates the index of the relationships by their ends, and yields the share that is done. */
-export function indexRelationships({ relationships }: Model): Generator<number, void, void> {
+export function indexRelationships({ relationships }: Model): PausableTask {
   return getReferrerIndex.prepareIndex(relationships);
 }
 

@@ -5,7 +5,7 @@ import { createSheetRefusal, RefusalError, type Refusal } from '../../exchange/r
 import { planRows, type RowPlan } from '../../exchange/spreadsheets/plan/planRows';
 import { createRowOptions, type RowOptions } from '../../exchange/spreadsheets/plan/rowOptions';
 import { readSheets } from '../../exchange/spreadsheets/read/readSheets';
-import type { Sheet } from '../../exchange/spreadsheets/sheet';
+import type { Worksheet } from '../../exchange/spreadsheets/sheet';
 import { runTaskInSlices } from '../../tasks/pausableTask';
 import { logError } from '../../logging/log';
 import { createEmptyModel } from '../../model/defaults';
@@ -34,7 +34,7 @@ interface RowRequest extends RowTarget {
 
 export interface RowPreview {
   code: 'preview';
-  sheets: readonly Sheet[];
+  sheets: readonly Worksheet[];
   options: RowOptions;
   plan: RowPlan;
   /** True while `plan` is still that of the previous options. */

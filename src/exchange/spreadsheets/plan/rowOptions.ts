@@ -1,11 +1,11 @@
 import type { ElementType } from '../../../notation/elementTypes';
 import type { RelationshipType } from '../../../notation/relationshipTypes';
 import { findHeader, getHeaderType, matchColumns, type SheetColumn } from '../columns';
-import type { Sheet, SheetRow } from '../sheet';
+import type { Worksheet, SheetRow } from '../sheet';
 
 /** How a sheet is to be read. The user can correct each of these. */
 export interface RowOptions {
-  sheet: Sheet;
+  sheet: Worksheet;
   /** Undefined when every row is data. */
   header: SheetRow | undefined;
   columns: readonly SheetColumn[];
@@ -17,13 +17,13 @@ export interface RowOptions {
 }
 
 export function matchHeader(
-  sheet: Sheet,
+  sheet: Worksheet,
   header: SheetRow | undefined,
 ): Pick<RowOptions, 'sheet' | 'header' | 'columns'> {
   return { sheet, header, columns: matchColumns(sheet.rows, header) };
 }
 
-export function createRowOptions(sheet: Sheet, elementType?: ElementType): RowOptions {
+export function createRowOptions(sheet: Worksheet, elementType?: ElementType): RowOptions {
   const matched = matchHeader(sheet, findHeader(sheet.rows));
   const nameTitle = matched.columns.find(({ role }) => role === 'name')?.title ?? '';
   return {

@@ -6,7 +6,7 @@ import { DELIMITERS, EXCEL_LITERAL } from '../../sources/csvTable';
 import { replaceControls } from '../../xml/controlCharacters';
 import { findKnownHeader } from '../columns';
 import { SPREADSHEET_ESCAPE } from '../formulaEscapes';
-import { countFilledCells, normalizeCell, type Sheet, type SheetRow } from '../sheet';
+import { countFilledCells, normalizeCell, type Worksheet, type SheetRow } from '../sheet';
 import { MAX_FILLED_ROW_COUNT } from './sheetSize';
 
 const HEAD_LENGTH = 16 * 1024;
@@ -37,7 +37,7 @@ function findDelimiter(text: string): string {
 }
 
 /** Reads CSV or pasted cells. Throws a RefusalError as soon as a limit is passed. */
-export function readDelimitedText(text: string): Sheet {
+export function readDelimitedText(text: string): Worksheet {
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   // One file can mix line endings, and Papa Parse splits on only one kind.

@@ -5,7 +5,7 @@ import { createSheetRefusal, RefusalError } from '../../refusal';
 import { findUndecodableIndex } from '../../invalidBytes';
 import { isZip } from '../../sources/zipArchive';
 import { findHeader, findKnownHeader, isArchiPropertiesHeader } from '../columns';
-import type { Sheet } from '../sheet';
+import type { Worksheet } from '../sheet';
 import { readDelimitedText } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
 import { checkRowCount } from './sheetSize';
@@ -19,9 +19,9 @@ const FOREIGN_TEXT = /^\s*(<[?!a-z]|%PDF)|\0.?\0/i;
 
 export interface Workbook {
   /** Those that have rows. */
-  sheets: readonly Sheet[];
+  sheets: readonly Worksheet[];
   /** The first with a known header, because a cover sheet often comes before the data. */
-  defaultSheet: Sheet;
+  defaultSheet: Worksheet;
 }
 
 export function isSpreadsheetName(fileName: string): boolean {
@@ -39,7 +39,7 @@ function decodeText(bytes: Uint8Array): string {
   throw createSheetRefusal({ code: 'legacyEncoding', rowNumber });
 }
 
-async function readAllSheets(content: Uint8Array | string): Promise<Sheet[]> {
+async function readAllSheets(content: Uint8Array | string): Promise<Worksheet[]> {
   if (content.length > MAX_FILE_BYTE_COUNT) throw createSheetRefusal({ code: 'tooLarge' });
   if (typeof content === 'string') return [readDelimitedText(content)];
   return isZip(content) ? readWorkbook(content) : [readDelimitedText(decodeText(content))];

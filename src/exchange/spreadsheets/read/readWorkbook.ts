@@ -12,7 +12,7 @@ import {
 import { createSheetRefusal, RefusalError } from '../../refusal';
 import { listZipEntries, type ZipEntry } from '../../sources/zipArchive';
 import { replaceControls } from '../../xml/controlCharacters';
-import { normalizeCell, type Sheet } from '../sheet';
+import { normalizeCell, type Worksheet } from '../sheet';
 import { MAX_FILLED_ROW_COUNT } from './sheetSize';
 
 const XML_PATH = /\.xml(\.rels)?$/;
@@ -118,7 +118,7 @@ function formatCell(value: unknown): string {
 }
 
 /** Rejects with a RefusalError. A formula counts by its last calculated value. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
     const sheets = await readXlsxFile(await runTaskInSlices(unpackWorkbook(bytes)));
     return sheets.map(({ sheet, data }) => ({
