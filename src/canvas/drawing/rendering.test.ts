@@ -123,6 +123,23 @@ it('records as many pictures for a view of 3,000 nodes as for one of 300', () =>
   expect(countPictures(3000)).toBe(countPictures(300));
 });
 
+it.each([
+  { zoom: 1, hasDetail: true },
+  { zoom: 0.1, hasDetail: false },
+])('draws glyphs at a zoom of $zoom: $hasDetail', ({ zoom, hasDetail }) => {
+  const drawSvgPath = jest.fn();
+  const recordPicture = ({ bounds, draw }, colors) =>
+    kit.recordPicture(
+      { bounds, draw: (painter, canvas) => draw({ ...painter, drawSvgPath }, canvas) },
+      colors,
+    );
+  const recorder = createFrameRecorder({ ...kit, recordPicture }, LIGHT_COLORS);
+
+  recorder.recordFrame({ ...captureFrame(buildCanvasModel()), zoom });
+
+  expect(drawSvgPath.mock.calls.length > 0).toBe(hasDetail);
+});
+
 it('records nothing during a pan that reaches no new tile', () => {
   const recorder = createFrameRecorder(kit, LIGHT_COLORS);
   const frame = captureFrame(buildCanvasModel());
