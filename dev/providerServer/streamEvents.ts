@@ -1,10 +1,12 @@
 import type { ScriptedResponse } from './dialect';
 
-const FRAGMENT_PATTERN = /.{1,5}/gsu;
+const MIN_FRAGMENT_LENGTH = 5;
+const MAX_FRAGMENT_COUNT = 1000;
 
-/** `text` in fragments of about a token. */
+/** `text` in fragments of about a token, or in MAX_FRAGMENT_COUNT longer ones. */
 export function splitIntoFragments(text: string): string[] {
-  return text.match(FRAGMENT_PATTERN) ?? [];
+  const length = Math.max(MIN_FRAGMENT_LENGTH, Math.ceil(text.length / MAX_FRAGMENT_COUNT));
+  return text.match(new RegExp(`.{1,${length}}`, 'gsu')) ?? [];
 }
 
 /** Server-sent events. An event that has a `type` is named after it, and a string is sent as it is. */
