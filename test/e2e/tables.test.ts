@@ -19,6 +19,16 @@ async function getBounds(app: AppDriver, label: string | RegExp) {
   return bounds;
 }
 
+/** The momentum of a drag varies, so a test cannot know which cell ends up at `point`. */
+async function readCellAt(app: AppDriver, point) {
+  const label = await app.page.evaluate(
+    ({ x, y }) => document.elementFromPoint(x, y).closest('[aria-label]').ariaLabel,
+    point,
+  );
+  const [rowName, columnName] = label.split(/ serves |:/);
+  return { label, rowName, columnName };
+}
+
 /** 500 components and 500 processes, with a matrix of them. */
 function createLargeModel(): Model {
   const model = generateModel({ elementCount: 1000, relationshipCount: 0, viewCount: 50 });
@@ -129,16 +139,24 @@ testApp(
     await openTable(app, 'matrix Large');
     const rowHeader = await getBounds(app, /^App 9,/);
     const columnHeader = await getBounds(app, /^Process 506,/);
+    const initialCell = await readCellAt(app, { x: 700, y: 400 });
 
     await app.touch.dragBetween({ x: 900, y: 500 }, { x: 600, y: 500 });
     await app.touch.dragBetween({ x: 700, y: 600 }, { x: 700, y: 400 });
 
     await waitUntil(async () => {
-      const cell = await getBounds(app, 'App 9 serves Process 506: no');
-      expect(cell.x).toBeLessThan(columnHeader.x);
-      expect(cell.y).toBeLessThan(rowHeader.y);
-      expect(await getBounds(app, /^App 9,/)).toMatchObject({ x: rowHeader.x, y: cell.y });
-      expect(await getBounds(app, /^Process 506,/)).toMatchObject({ x: cell.x, y: columnHeader.y });
+      const { label, rowName, columnName } = await readCellAt(app, { x: 700, y: 400 });
+      const cell = await getBounds(app, label);
+      expect(rowName).not.toBe(initialCell.rowName);
+      expect(columnName).not.toBe(initialCell.columnName);
+      expect(await getBounds(app, new RegExp(`^${rowName},`))).toMatchObject({
+        x: rowHeader.x,
+        y: cell.y,
+      });
+      expect(await getBounds(app, new RegExp(`^${columnName},`))).toMatchObject({
+        x: cell.x,
+        y: columnHeader.y,
+      });
     });
     expect(await app.page.getByLabel(/ serves Process /).count()).toBeLessThan(400);
   },
