@@ -21,8 +21,8 @@ export const QUESTION_CASES: SuiteCase[] = [
       const impact = subject && traceImpact(before, subject.id, DEFAULT_IMPACT_RULE);
       const shown = listNewViews(outcome).flatMap(({ id }) => getViewElements(after, id));
       return {
-        'a new view shows all that is affected': (impact?.entries ?? []).every(({ elementId: id }) =>
-          shown.some((element) => element.id === id),
+        'a new view shows all that is affected': (impact?.entries ?? []).every(
+          ({ elementId: id }) => shown.some((element) => element.id === id),
         ),
         'the reply names an affected application': /CRM System|Policy Data Management/.test(reply),
       };

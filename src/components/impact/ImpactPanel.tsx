@@ -36,7 +36,8 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
     () => new Set(getViewNodes(model, viewId).map(({ elementId }) => elementId)),
     [model, viewId],
   );
-  const isListed = (id?: string) => id !== impact.subjectId && impact.findEntry(id)?.isJunction === false;
+  const isListed = (id?: string) =>
+    id !== impact.subjectId && impact.findEntry(id)?.isJunction === false;
   const absentCount = entries.length - [...shownIds].filter(isListed).length;
   const canFoldOptions = isPhone && entries.length > 0;
   const hasAllOptions = !canFoldOptions || areOptionsOpen;

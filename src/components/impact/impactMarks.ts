@@ -14,7 +14,8 @@ export function buildImpactMarks(model: Model, viewId: string, impact: Impact): 
   }
   for (const { elementId } of getViewNodes(model, viewId)) {
     const entry = impact.findEntry(elementId);
-    if (entry) byId.set(entry.elementId, entry.isJunction ? { tone } : { tone, badge: String(entry.depth) });
+    if (entry)
+      byId.set(entry.elementId, entry.isJunction ? { tone } : { tone, badge: String(entry.depth) });
   }
   byId.set(impact.subjectId, { tone, outline: 'solid' });
   return { byId, isRestDimmed: true };
