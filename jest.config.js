@@ -41,12 +41,6 @@ const INJECTED_GLOBALS = [
   'Symbol',
 ];
 
-/** Code that needs nothing from babel-preset-expo: no Flow, JSX, platform constant or worklet closure. */
-const PLAIN_CODE_PATTERNS = [
-  `/node_modules/(${[...ESM_PACKAGES, '@react-navigation', '@shopify/react-native-skia'].join('|')})/.+\\.js$`,
-  '^(?!.*/node_modules/).*/src/(agents|analysis|api|exchange|layout|model|notation|publishing|storage|stores|voice)/.+\\.ts$',
-];
-
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' }, swcrc: false }];
 
 function createTransformIgnorePatterns(packages) {
@@ -85,8 +79,7 @@ function createNativeProject(platform, skippedPaths = []) {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^reanimated-color-picker$': 'reanimated-color-picker/lib/src',
     },
-    // The preset's Babel transforms the rest.
-    transform: Object.fromEntries(PLAIN_CODE_PATTERNS.map((pattern) => [pattern, SWC_TRANSFORM])),
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/nativeTransformer.js', { platform }] },
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
     sandboxInjectedGlobals: INJECTED_GLOBALS,
   };
