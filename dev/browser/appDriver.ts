@@ -68,6 +68,8 @@ export async function launchApp(options: LaunchOptions = {}) {
     serializeDevSettings(options),
   );
 
+  const touch = createTouchInput(await context.newCDPSession(page));
+
   async function waitForStart() {
     await page.waitForFunction(
       () => 'lintel' in globalThis && lintel.stores.library.getState().status !== 'loading',
@@ -83,6 +85,7 @@ export async function launchApp(options: LaunchOptions = {}) {
 
   /** Deletes the app's data, resets the browser's emulation, and starts the app in the same page. */
   async function reinstallApp(nextOptions: LaunchOptions) {
+    await touch.liftFingers();
     await page.evaluate(() => lintelInstaller.uninstallApp());
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await context.clearPermissions();
@@ -119,7 +122,7 @@ export async function launchApp(options: LaunchOptions = {}) {
     page,
     size,
     pixelRatio,
-    touch: createTouchInput(await context.newCDPSession(page)),
+    touch,
     pen: createPenInput(await context.newCDPSession(page)),
     consoleErrors,
     externalRequestUrls,

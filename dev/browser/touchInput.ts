@@ -12,7 +12,10 @@ function interpolatePoint(from: Point, to: Point, fraction: number): Point {
 
 /** Real touch events, in window coordinates. */
 export function createTouchInput(session: CDPSession) {
+  let isFingerDown = false;
+
   async function dispatchTouches(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
+    isFingerDown = points.length > 0;
     await session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
@@ -42,6 +45,11 @@ export function createTouchInput(session: CDPSession) {
     dispatchTouches,
     moveFingers,
     tapAt,
+
+    async liftFingers() {
+      if (isFingerDown) await dispatchTouches('touchEnd', []);
+    },
+
     doubleTapAt: (point: Point) => tapAt(point, 2),
 
     async longPressAt(point: Point) {

@@ -63,6 +63,7 @@ testApp('a fast pan continues after the finger lifts', {}, async (app) => {
   await openModel(app, buildJointModel());
   const { viewport } = await canvas.readSnapshot();
   const startMs = Date.now();
+  const systemClock = await app.page.evaluateHandle(() => Date.now);
 
   // The page's clock makes the speed 2.5 points per millisecond on any machine.
   await app.touch.dispatchTouches('touchStart', [{ x: 800, y: 650 }]);
@@ -71,6 +72,7 @@ testApp('a fast pan continues after the finger lifts', {}, async (app) => {
     await app.touch.dispatchTouches('touchMove', [{ x, y: 650 }]);
   }
   await app.touch.dispatchTouches('touchEnd', []);
+  await systemClock.evaluate((now) => void (Date.now = now));
 
   await waitUntil(async () =>
     expect((await canvas.readSnapshot()).viewport.x).toBeGreaterThan(viewport.x + 200),

@@ -88,6 +88,7 @@ testApp('a wheel pans, and with Control zooms about the pointer', {}, async (app
   await waitForNodeAtEnd();
   await keyboard.down('Control');
   await mouse.wheel(0, -120);
+  await keyboard.up('Control');
 
   await app.getByLabel('Zoom, 128%').waitFor();
   await waitForNodeAtEnd();
