@@ -143,14 +143,14 @@ export function assertMergeLaw(law, base: Model, runCount: number): void {
 
 /** `model` with other orders of its records, views, nodes, connections and properties. */
 function shuffleOrders(model: Model, seed: number): Model {
-  const shuffle = (items) =>
+  const shuffleItems = (items) =>
     fc.sample(fc.shuffledSubarray([...items], { minLength: items.length }), {
       seed,
       numRuns: 1,
     })[0];
   const shuffleTable = (table, getOrderFields = (_index) => ({})) =>
     new Map(
-      shuffle([...table.values()]).map((record, index) => {
+      shuffleItems([...table.values()]).map((record, index) => {
         const properties = record.properties && [...record.properties].reverse();
         return [record.id, { ...record, properties, ...getOrderFields(index) }];
       }),
@@ -158,7 +158,7 @@ function shuffleOrders(model: Model, seed: number): Model {
   const { canvas } = model;
   return {
     ...model,
-    canvas: { ...canvas, propertyDefinitions: shuffle(canvas.propertyDefinitions) },
+    canvas: { ...canvas, propertyDefinitions: shuffleItems(canvas.propertyDefinitions) },
     elements: shuffleTable(model.elements),
     relationships: shuffleTable(model.relationships),
     folders: shuffleTable(model.folders),

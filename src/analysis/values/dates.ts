@@ -93,7 +93,7 @@ export function parsePeriod(text: string, order: DateOrder): Period | undefined 
 }
 
 /** "31 Mar 2027". */
-export function formatDate(time: number): string {
+export function formatUtcDate(time: number): string {
   const date = new Date(time);
   const month = MONTH_NAMES[date.getUTCMonth()]?.slice(0, 3);
   return `${date.getUTCDate()} ${month} ${date.getUTCFullYear()}`;

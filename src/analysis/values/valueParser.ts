@@ -1,4 +1,4 @@
-import { formatDate, parsePeriod, YEAR_PATTERN, type DateOrder } from './dates';
+import { formatUtcDate, parsePeriod, YEAR_PATTERN, type DateOrder } from './dates';
 import { formatQuantity, hasThousandsPoint, parseQuantity, type DecimalSeparator } from './numbers';
 
 export interface ValueParser {
@@ -69,7 +69,8 @@ function readDates(texts: readonly string[], order: DateOrder): Reading {
     parseUpperLimit: (text) => parsePeriod(text.trim(), order)?.lastDay,
     isTypical: (text) =>
       hasOnlyYears ? YEAR_PATTERN.test(text) : parsePeriod(text.trim(), order) !== undefined,
-    format: (time) => (hasOnlyYears ? String(new Date(time).getUTCFullYear()) : formatDate(time)),
+    format: (time) =>
+      hasOnlyYears ? String(new Date(time).getUTCFullYear()) : formatUtcDate(time),
   };
 }
 

@@ -32,7 +32,7 @@ export interface PanDecision {
 }
 
 /** Unlike other points of an event, `points` are in canvas coordinates. */
-export interface InkStroke {
+export interface TrackedStroke {
   pressId: number;
   points: Point[];
 }
@@ -48,7 +48,7 @@ export type CanvasEvent =
       canInk: boolean;
     }
   | { type: 'inkStart' }
-  | { type: 'inkEnd'; stroke: InkStroke }
+  | { type: 'inkEnd'; stroke: TrackedStroke }
   | { type: 'move' | 'release'; point: Point }
   | {
       type: 'cameraTouch' | 'animationFrame' | 'animationEnd';
@@ -81,7 +81,7 @@ export type TrackerState =
       mode: 'inking';
       pointer: Pointer;
       isStylus: boolean;
-      stroke: InkStroke;
+      stroke: TrackedStroke;
       startViewport: Viewport;
     }
   | {

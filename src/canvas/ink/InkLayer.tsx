@@ -2,7 +2,7 @@ import { Group, Path } from '@shopify/react-native-skia';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Viewport } from '../../model/records';
-import type { InkStroke } from '../gestures/touchTypes';
+import type { TrackedStroke } from '../gestures/touchTypes';
 import type { Ink } from './useInk';
 
 /** In surface points. */
@@ -10,7 +10,7 @@ const INK_WIDTH = 2.5;
 /** Skia rejects an empty string as a path. */
 const EMPTY_PATH = 'M0 0';
 
-function formatPath(strokes: InkStroke[]): string {
+function formatPath(strokes: TrackedStroke[]): string {
   'worklet';
   const subpaths = strokes.map(
     ({ points }) => `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`,

@@ -1,6 +1,6 @@
 import { interpretInk, type SketchIntent } from '../../sketch/interpretInk';
 import type { GestureContext } from '../gestures/gestureContext';
-import type { InkStroke } from '../gestures/touchTypes';
+import type { TrackedStroke } from '../gestures/touchTypes';
 import { getSketchView } from './sketchView';
 
 /** How long unrecognized strokes are kept for the remaining strokes of a box. */
@@ -13,7 +13,7 @@ export function createInkSession(
   getContext: () => GestureContext,
   fadeStrokes: (firstPressId: number, lastPressId: number) => void,
 ) {
-  let pendingStrokes: InkStroke[] = [];
+  let pendingStrokes: TrackedStroke[] = [];
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function clearStrokes(): void {
@@ -41,7 +41,7 @@ export function createInkSession(
       clearTimeout(timeoutId);
       if (pendingStrokes.length > 0) timeoutId = setTimeout(clearStrokes, NEXT_STROKE_TIMEOUT_MS);
     },
-    addStroke(stroke: InkStroke): void {
+    addStroke(stroke: TrackedStroke): void {
       pendingStrokes.push(stroke);
       const intent = findIntent();
       if (!intent) return;

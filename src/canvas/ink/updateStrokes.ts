@@ -1,12 +1,12 @@
-import type { InkStroke, TrackerState, Transition } from '../gestures/touchTypes';
+import type { TrackedStroke, TrackerState, Transition } from '../gestures/touchTypes';
 
 /** `strokes` after a transition from `previous`: with the growing stroke, and without a cancelled one. */
 export function updateStrokes(
-  strokes: InkStroke[],
+  strokes: TrackedStroke[],
   previous: TrackerState,
   { state, events }: Transition,
   firstVisiblePressId: number,
-): InkStroke[] {
+): TrackedStroke[] {
   'worklet';
   if (state.mode === 'inking') {
     const earlierStrokes = strokes.filter(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { InkStroke } from '../gestures/touchTypes';
+import type { TrackedStroke } from '../gestures/touchTypes';
 
 const FADE_DURATION_MS = 250;
 
@@ -9,7 +9,7 @@ export type Ink = ReturnType<typeof useInk>;
 
 /** The strokes on screen. Only the UI thread writes them, and JavaScript says which ones fade. */
 export function useInk() {
-  const strokes = useSharedValue<InkStroke[]>([]);
+  const strokes = useSharedValue<TrackedStroke[]>([]);
   const fadingRange = useSharedValue({ firstPressId: 0, lastPressId: 0 });
   const fadingOpacity = useSharedValue(0);
 

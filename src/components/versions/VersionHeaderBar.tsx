@@ -26,7 +26,7 @@ export function VersionTitle({ version }: { version: VersionHeader }) {
 /** Takes the place of the editor's header while a version is being read. */
 export function VersionHeaderBar({ version }: { version: VersionHeader }) {
   const isPhone = useSizeClass() === 'phone';
-  const { restore, compareWithToday, nameVersion, copyToNewCanvas } = useVersionActions();
+  const { startRestore, compareWithToday, nameVersion, copyToNewCanvas } = useVersionActions();
   const actions = useActions();
 
   const getMenuItems = (): MenuItem[] => [
@@ -50,7 +50,7 @@ export function VersionHeaderBar({ version }: { version: VersionHeader }) {
         label="Restore"
         icon="arrow-undo-outline"
         variant="primary"
-        onPress={restore}
+        onPress={startRestore}
         style={isPhone && styles.phoneButton}
       />
     </View>

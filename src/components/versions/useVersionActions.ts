@@ -60,7 +60,7 @@ export function useVersionActions() {
     }
   }
 
-  function restore(): void {
+  function startRestore(): void {
     if (isRestoringRef.current) return;
     isRestoringRef.current = true;
     const task = confirmRestore().finally(() => (isRestoringRef.current = false));
@@ -78,7 +78,7 @@ export function useVersionActions() {
         label: 'Restore this version',
         // A restore closes the comparison together with the screens below it.
         run() {
-          restore();
+          startRestore();
           return false;
         },
       },
@@ -102,7 +102,7 @@ export function useVersionActions() {
   }
 
   return {
-    restore,
+    startRestore,
     copyToNewCanvas,
     compareWithToday: () => reportFailure("Couldn't compare the version", compareWithToday()),
     nameVersion: () => reportFailure("Couldn't name the version", nameVersion()),

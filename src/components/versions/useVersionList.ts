@@ -14,7 +14,7 @@ export function useVersionList(canvasId: string): [VersionListState, () => Promi
   const { database, library } = useStores();
   const [state, setState] = useState<VersionListState>({ status: 'loading' });
 
-  const reload = useCallback(async () => {
+  const reloadVersions = useCallback(async () => {
     try {
       await library.getState().saveCanvas(canvasId);
       setState({ status: 'ready', versions: await listVersions(database, canvasId) });
@@ -24,6 +24,6 @@ export function useVersionList(canvasId: string): [VersionListState, () => Promi
     }
   }, [database, library, canvasId]);
 
-  useFocusEffect(useCallback(() => void reload(), [reload]));
-  return [state, reload];
+  useFocusEffect(useCallback(() => void reloadVersions(), [reloadVersions]));
+  return [state, reloadVersions];
 }

@@ -45,7 +45,7 @@ export function RowHeader(props: HeaderProps) {
   );
 }
 
-export function ColumnHeader(props: HeaderProps) {
+export function MatrixColumnHeader(props: HeaderProps) {
   const { element, total, isCompact, onPress } = props;
   const styles = useStyles();
   return (

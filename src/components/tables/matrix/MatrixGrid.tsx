@@ -8,7 +8,13 @@ import {
 } from '../../../notation/relationshipTypes';
 import { Grid } from '../grid/Grid';
 import { useTextScale } from '../../../hooks/useTextScale';
-import { ColumnHeader, RelationshipCell, RowHeader, TotalCell, TotalLabel } from './MatrixCells';
+import {
+  MatrixColumnHeader,
+  RelationshipCell,
+  RowHeader,
+  TotalCell,
+  TotalLabel,
+} from './MatrixCells';
 import { layOutMatrix } from './matrixLayout';
 
 interface MatrixGridProps {
@@ -76,7 +82,7 @@ export function MatrixGrid({ matrix, relationshipType, width, ...handlers }: Mat
         renderCell: (index) => <TotalCell total={rows[index]?.total ?? grandTotal} />,
       }}
       renderHeader={(index) =>
-        columns[index] && <ColumnHeader {...getHeaderProps(columns[index])} />
+        columns[index] && <MatrixColumnHeader {...getHeaderProps(columns[index])} />
       }
       renderCell={renderCell}
     />
