@@ -67,6 +67,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'react/no-unescaped-entities': ['error', { forbid: ['>', '"', '}'] }],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, { target: ['src', 'index.ts'], from: ['dev', 'test'] }] },
@@ -113,6 +114,11 @@ module.exports = defineConfig([
             'LogicalExpression[right.raw="\'\'"][left.expression.property.name=/^id$|Id$/]',
           ].join(', '),
           message: 'A missing id is undefined. An IdMap (src/model/ids.ts) accepts that as a key.',
+        },
+        {
+          selector:
+            'Literal[value=/[a-z]’/i], JSXText[value=/[a-z]’/i], TemplateElement[value.raw=/[a-z]’/i]',
+          message: "Write an apostrophe as ' (U+0027), not ’ (U+2019).",
         },
       ],
     },

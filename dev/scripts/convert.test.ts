@@ -84,7 +84,7 @@ describe('with --merge', () => {
     return filePath;
   }
 
-  it('takes the changes, keeps FILE’s value in a conflict and lists it', () => {
+  it("takes the changes, keeps FILE's value in a conflict and lists it", () => {
     const ours = writeVariant('ours.xml', { Moor: 'Dock' });
     const theirs = writeVariant('theirs.xml', { Moor: 'Tie up', Schedule: 'Timetable' });
 

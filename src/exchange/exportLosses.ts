@@ -155,7 +155,7 @@ function* listArchiLosses(model: Model): PausableTask<ExportLoss[]> {
     },
     { label: 'Viewpoint definitions', count: canvas.viewpointDefinitions?.children.length ?? 0 },
     {
-      label: 'Connectors that miss their relationship’s ends',
+      label: "Connectors that miss their relationship's ends",
       count: (yield* findMismatchedConnectionIds(model)).size,
       outcome: 'Become plain lines',
     },

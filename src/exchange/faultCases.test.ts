@@ -41,7 +41,7 @@ describe('an import', () => {
     ]);
   });
 
-  it('reports a connector between other shapes than its relationship’s', () => {
+  it("reports a connector between other shapes than its relationship's", () => {
     expect(importOrThrow(MISMATCHED_XML).messages).toEqual([
       'Connectors that miss the ends of their relationship were kept (1): serving from “A” to “B” in view “Overview”.',
     ]);
@@ -74,7 +74,7 @@ describe('an import', () => {
     });
   });
 
-  it('reads tags under the names of Archi’s own fields', () => {
+  it("reads tags under the names of Archi's own fields", () => {
     const { elements } = importCase('unknown-native-tags-dropped-silently.archimate').model;
 
     expect([...elements.values()]).toMatchObject([
@@ -114,7 +114,7 @@ describe('an Archi export', () => {
     expect(exportArchiXml(model)).toContain('id="a" shift="night"');
   });
 
-  it('writes a connector between other shapes than its relationship’s as a plain line', () => {
+  it("writes a connector between other shapes than its relationship's as a plain line", () => {
     expect(exportArchiXml(importOrThrow(MISMATCHED_XML).model)).toContain(
       '<sourceConnection id="c" source="na" target="na"/>',
     );
@@ -126,7 +126,7 @@ describe('an Archi export', () => {
     expect(exportArchiXml(importOrThrow(xml).model)).toMatch(/<rota>\s*<day>Monday<\/day>/);
   });
 
-  it('writes the label of an element’s shape as an expression', () => {
+  it("writes the label of an element's shape as an expression", () => {
     const { model } = importCase('label-on-element-shape-not-drawn.xml');
 
     expect(exportArchiXml(model)).toContain('name="labelExpression" value="Head baker (nights)"');
@@ -177,7 +177,7 @@ describe('the losses that an export announces', () => {
       ({ label, count }) => `${label} (${count})`,
     );
 
-  it('list what only Archi’s format holds', () => {
+  it("list what only Archi's format holds", () => {
     expect(formatLosses(BAKERY_ZIP, 'exchange')).toEqual([
       'Images (1)',
       'Archi sketches and canvases (2)',

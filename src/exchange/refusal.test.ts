@@ -86,7 +86,7 @@ it.each([
   [
     'a model of unknown types only',
     buildViewFile('').replaceAll('ApplicationComponent', 'Lambda'),
-    'None of the file’s elements has an ArchiMate type.',
+    "None of the file's elements has an ArchiMate type.",
   ],
 ])('refuses %s and names the cause', (_, content, expectedCause) => {
   const { refusal } = importModel(Buffer.from(content));

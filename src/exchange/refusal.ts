@@ -40,7 +40,7 @@ export function createSheetRefusal(fault: SheetFault): RefusalError {
 }
 
 const EXPECTED_FILE_ADVICE =
-  'Choose an Archi model (.archimate), an ArchiMate exchange file (.xml), a coArchi repository as a ZIP, Archi’s CSV files, or a spreadsheet (.xlsx or .csv).';
+  "Choose an Archi model (.archimate), an ArchiMate exchange file (.xml), a coArchi repository as a ZIP, Archi's CSV files, or a spreadsheet (.xlsx or .csv).";
 const CSV_ADVICE =
   'Choose elements.csv, relations.csv and properties.csv together, or a ZIP that holds them.';
 const SMALLER_MODEL_ADVICE = 'Export a part of the model, or fewer views.';
@@ -100,7 +100,7 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
       };
     case 'severalFiles':
       return {
-        cause: 'Only Archi’s CSV files can be imported together.',
+        cause: "Only Archi's CSV files can be imported together.",
         advice: 'Choose one model at a time.',
       };
     case 'severalModels':
@@ -120,7 +120,7 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
       };
     case 'partOfCsvSet':
       return {
-        cause: `The file is one part of Archi’s CSV export: the ${refusal.table}.`,
+        cause: `The file is one part of Archi's CSV export: the ${refusal.table}.`,
         advice: CSV_ADVICE,
       };
     case 'legacyCsvEncoding':
@@ -130,7 +130,7 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
       };
     case 'csvWithoutElements':
       return {
-        cause: 'These files from Archi’s CSV export lack the elements.',
+        cause: "These files from Archi's CSV export lack the elements.",
         advice: CSV_ADVICE,
       };
     case 'damagedCsv':
@@ -186,7 +186,7 @@ export function describeRefusal(refusal: Refusal): { cause: string; advice: stri
       return {
         cause:
           refusal.skippedElementCount > 0
-            ? 'None of the file’s elements has an ArchiMate type.'
+            ? "None of the file's elements has an ArchiMate type."
             : 'The file contains no elements and no views.',
         advice: 'Check that it was exported in the ArchiMate Model Exchange File Format.',
       };

@@ -17,7 +17,7 @@ import { useTier } from '../hooks/useTier';
 import { formatCount } from '../model/wording/wording';
 import { RETENTION_DAY_COUNT, type DeletedCanvas } from '../storage/deletionRepository';
 
-const RETENTION_TEXT = `A deleted canvas stays here with its chats and versions for ${RETENTION_DAY_COUNT} days, or longer if you don’t open Lintel daily.`;
+const RETENTION_TEXT = `A deleted canvas stays here with its chats and versions for ${RETENTION_DAY_COUNT} days, or longer if you don't open Lintel daily.`;
 
 function NoCanvases() {
   const { status, loadDeletedCanvases } = useStore(useStores().recentlyDeleted);

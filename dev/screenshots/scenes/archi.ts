@@ -14,7 +14,7 @@ export default [
     options: { tier: 'pro' },
     async run(app, captureState) {
       await pickImportFile(app, 'properties.csv', PROPERTIES_CSV);
-      await app.waitForText('Can’t import these rows');
+      await app.waitForText("Can't import these rows");
       await captureState('one-csv-file');
       await app.tapLabel('Close');
 
@@ -22,7 +22,7 @@ export default [
         'relations.csv': RELATIONS_CSV,
         'properties.csv': PROPERTIES_CSV,
       });
-      await app.waitForText('Can’t import these files');
+      await app.waitForText("Can't import these files");
       await captureState('incomplete-csv-set');
       await app.tapLabel('Close');
 
@@ -38,7 +38,7 @@ export default [
       await tapToolbarAction(app, 'Share');
       await captureState('export-menu');
       await app.tapLabel(/^Export as exchange XML/);
-      await app.waitForText('Only Archi’s format holds these');
+      await app.waitForText("Only Archi's format holds these");
       await captureState('export-losses');
     },
   },

@@ -37,7 +37,7 @@ export default [
       await app.tapLabel('Cancel');
 
       await pickImportFile(app, 'Harbour.archimate', 'PK\x03\x04');
-      await app.waitForText('Can’t import this file');
+      await app.waitForText("Can't import this file");
       await captureState('refused');
       await app.tapLabel('Close');
 

@@ -25,7 +25,7 @@ export default [
 
       await openModel(app, createPortfolioModel());
       await pickRowsFile(app, 'Legacy.csv', Buffer.from('Name\nCafé', 'latin1'));
-      await app.waitForText('Can’t import these rows');
+      await app.waitForText("Can't import these rows");
       await captureState('refused-file');
       await app.tapLabel('Close');
 

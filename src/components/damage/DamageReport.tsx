@@ -40,7 +40,7 @@ export function DamageReport() {
   return (
     <Dialog title="Part of this canvas is damaged" onCancel={() => setIsDismissed(true)}>
       <AppText color="mutedText">
-        Everything else has opened. What was set aside stays on this device as it is, but isn’t
+        Everything else has opened. What was set aside stays on this device as it is, but isn't
         shown or exported.
       </AppText>
       <RowGroup>

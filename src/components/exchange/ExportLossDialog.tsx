@@ -12,7 +12,7 @@ import { Dialog, DialogActions } from '../ui/Dialog';
 
 const TEXTS = {
   exchange: {
-    title: 'Only Archi’s format holds these',
+    title: "Only Archi's format holds these",
     message: 'The exchange file will leave them out. Your canvas keeps them.',
     alternative: { format: 'archi', label: 'Export for Archi' },
   },

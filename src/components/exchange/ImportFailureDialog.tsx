@@ -16,7 +16,7 @@ function describeFailure(
   switch (failure.code) {
     case 'refused':
       return {
-        title: fileCount > 1 ? 'Can’t import these files' : 'Can’t import this file',
+        title: fileCount > 1 ? "Can't import these files" : "Can't import this file",
         ...describeRefusal(failure.refusal),
       };
     case 'canvasLimitReached':

@@ -27,7 +27,7 @@ function ChooseAllButton({ review, changes }: { review: ReviewStore; changes: re
     changes.every(({ key }) => acceptedKeys.has(key)),
   );
   const [acceptLabel, declineLabel] = isConflict
-    ? ['Use the file’s', 'Keep all yours']
+    ? ["Use the file's", 'Keep all yours']
     : ['Select all', 'Select none'];
   return (
     <Button

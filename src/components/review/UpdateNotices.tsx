@@ -40,7 +40,7 @@ export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'r
       {unreadCount > 0 && (
         <Notice
           tone="warning"
-          title={`${formatCount(unreadCount, 'item')} in the file can’t be read`}
+          title={`${formatCount(unreadCount, 'item')} in the file can't be read`}
           detail="Check the deletions below, because such an item counts as missing from the file."
         />
       )}
@@ -48,7 +48,7 @@ export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'r
         <Notice
           tone="warning"
           title={`${formatCount(convertedCount, 'relationship')} will change to association`}
-          detail="Your changes and the file’s together leave no other valid type."
+          detail="Your changes and the file's together leave no other valid type."
         />
       )}
     </View>

@@ -37,7 +37,7 @@ export function RowImportHost() {
       void (isPasted ? pasteCells : pickFile)(request);
     };
     return (
-      <Dialog title="Can’t import these rows" onCancel={dismissJob}>
+      <Dialog title="Can't import these rows" onCancel={dismissJob}>
         <FileRow fileNames={[sourceName]} />
         <Notice tone="error" title={cause} detail={advice} />
         <DialogActions>

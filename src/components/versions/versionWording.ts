@@ -18,7 +18,7 @@ const KIND_TITLES: Partial<Record<VersionKind, string>> = {
   beforeMerge: 'Before the update from a file',
   beforeRows: 'Before importing rows',
   beforeRestore: 'Before restoring a version',
-  beforeAgent: 'Before an agent’s run',
+  beforeAgent: "Before an agent's run",
 };
 
 const COUNTED_KINDS: readonly Change['kind'][] = ['added', 'changed', 'deleted'];

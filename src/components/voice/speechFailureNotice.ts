@@ -6,7 +6,7 @@ const NOTICES: Record<SpeechFailure, Toast> = {
     tone: 'warning',
     title: 'Microphone access is off',
     detail:
-      'Allow the microphone and speech recognition in the device’s settings, or type instead.',
+      "Allow the microphone and speech recognition in the device's settings, or type instead.",
   },
   unavailable: {
     tone: 'info',

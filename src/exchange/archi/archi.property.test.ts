@@ -15,7 +15,7 @@ describe.each([
   ['an exchange file', HARBOUR_XML],
   ['an Archi file', BAKERY_XML],
 ])('the Archi export of %s', (_, xml) => {
-  it('meets the model checker’s rules after any edits', () => {
+  it("meets the model checker's rules after any edits", () => {
     fc.assert(
       fc.property(createEditedModelArbitrary('new-', xml), (model) => {
         expect(findArchiViolations(exportArchiXml(model))).toEqual([]);
@@ -34,7 +34,7 @@ describe.each([
     );
   });
 
-  it('meets the model checker’s rules after any mutation of the file', () => {
+  it("meets the model checker's rules after any mutation of the file", () => {
     fc.assert(
       fc.property(createMutatedFileArbitrary(xml), (mutatedXml) => {
         const { model } = importModel(Buffer.from(mutatedXml));

@@ -172,7 +172,7 @@ describe('a model from an exchange file', () => {
     expect(getPositions(model)).toEqual(getPositions(importOrThrow(HARBOUR_XML).model));
   });
 
-  it('states an unspecified access, which is not Archi’s default', () => {
+  it("states an unspecified access, which is not Archi's default", () => {
     const xml = buildFile(TWO_CONCEPTS.replace('Serving', 'Access'));
 
     expect(findLine(editFile(xml), 'r')).toContain('accessType="2"');

@@ -140,7 +140,7 @@ describe('a legacy Archi file', () => {
   });
 });
 
-describe('Archi’s tags under the root of an exchange file', () => {
+describe("Archi's tags under the root of an exchange file", () => {
   const { model } = importOrThrow(
     buildFile(
       '<folder id="f"><element xsi:type="archimate:ArchiMateDiagramModel" id="v"/></folder>',

@@ -96,7 +96,7 @@ it('keeps the views when the file has none', () => {
   expect(mergeFile(model, file, [{ model, origin: 'import' }]).model.views).toEqual(model.views);
 });
 
-describe('Archi’s CSV files', () => {
+describe("Archi's CSV files", () => {
   const { model } = importOrThrow(`
     <archimate:model xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"
         xmlns:archimate="http://www.archimatetool.com/archimate" name="Bakery" id="m" version="4.9.0">

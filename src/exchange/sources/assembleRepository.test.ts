@@ -87,7 +87,7 @@ it('reads the images beside the model directory', () => {
   expect([...model.images.keys()]).toEqual(['images/loaf.png']);
 });
 
-it('exports as a file that meets the model checker’s rules', () => {
+it("exports as a file that meets the model checker's rules", () => {
   expect(findArchiViolations(exportArchiXml(model))).toEqual([]);
 });
 

@@ -29,7 +29,7 @@ function importFiles(files: string[]) {
 
 const { model } = importFiles(FILES);
 
-it('takes the canvas from the model’s row', () => {
+it("takes the canvas from the model's row", () => {
   expect(model.canvas).toMatchObject({
     name: 'Bakery',
     description: 'How bread is made.',
@@ -74,14 +74,14 @@ it('reports a property of a missing row', () => {
 });
 
 it.each([
-  ['one file', [RELATIONS], 'The file is one part of Archi’s CSV export: the relations.'],
+  ['one file', [RELATIONS], "The file is one part of Archi's CSV export: the relations."],
   [
     'no elements',
     [RELATIONS, PROPERTIES],
-    'These files from Archi’s CSV export lack the elements.',
+    "These files from Archi's CSV export lack the elements.",
   ],
   ['two exports', [ELEMENTS, ELEMENTS], 'These files hold more than one model.'],
-  ['another model', [ELEMENTS, HARBOUR_XML], 'Only Archi’s CSV files can be imported together.'],
+  ['another model', [ELEMENTS, HARBOUR_XML], "Only Archi's CSV files can be imported together."],
   [
     'an unclosed quotation mark',
     [ELEMENTS, `${RELATIONS}\n"x`],
@@ -91,7 +91,7 @@ it.each([
   expect(describeRefusal(importFiles(files).refusal).cause).toBe(expectedCause);
 });
 
-it('refuses a file in Archi’s ANSI encoding whose letters cannot be read', () => {
+it("refuses a file in Archi's ANSI encoding whose letters cannot be read", () => {
   const files = [ELEMENTS.replace('Bakery', 'Bäckerei'), RELATIONS];
 
   const { refusal } = importModel(files.map((text) => Buffer.from(text, 'latin1')));

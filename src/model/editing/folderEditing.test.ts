@@ -52,7 +52,7 @@ it('adds a specialization for a new name', () => {
   );
 });
 
-it('names the step of a folder’s deletion after the folder', () => {
+it("names the step of a folder's deletion after the folder", () => {
   const result = applyCommands(model, [{ type: 'deleteRecords', ids: ['staff'] }], 'pro');
 
   expect(describeStep(model, result.model, result.diff)).toBe('deleting the folder “Staff”');

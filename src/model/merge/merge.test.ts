@@ -144,7 +144,7 @@ describe('with a base', () => {
     });
   });
 
-  it('breaks the cycle when each side nests the other’s parent', () => {
+  it("breaks the cycle when each side nests the other's parent", () => {
     const merged = mergeModels(
       nestNode(BASE, 'Shop-node', 'Billing-node'),
       nestNode(BASE, 'Billing-node', 'Shop-node'),
@@ -154,7 +154,7 @@ describe('with a base', () => {
     expect(parentIds).toContain(undefined);
   });
 
-  it('turns a relationship that the file’s new type forbids into an association', () => {
+  it("turns a relationship that the file's new type forbids into an association", () => {
     const { model, convertedIds } = mergeModels(
       applyEdits(createRelationship('composition', 'Billing', 'Shop')),
       applyEdits({ type: 'changeElementType', id: 'Billing', elementType: 'Goal' }),
@@ -171,7 +171,7 @@ describe('with a base', () => {
     expect([...mergeModels(ours, theirs, base).model.views.keys()]).toEqual([VIEW_ID]);
   });
 
-  it('keeps a relationship’s end when the new end is not accepted', () => {
+  it("keeps a relationship's end when the new end is not accepted", () => {
     const position = { x: 0, y: 400 };
     const content = { kind: 'element', elementId: 'Cloud' };
     const connectionId = 'Server-serving-Shop-connection';

@@ -39,7 +39,7 @@ const setProperty = (value) => ({
 });
 
 describe("an edit during an agent's layout", () => {
-  it('keeps the added property beside the agent’s description', async () => {
+  it("keeps the added property beside the agent's description", async () => {
     const { getModel } = await finishRun([DESCRIBE_BILLING, LAYOUT], [setProperty('Finance')]);
 
     expect(getModel().elements.get('Billing')).toMatchObject({
@@ -48,7 +48,7 @@ describe("an edit during an agent's layout", () => {
     });
   });
 
-  it('keeps the added property beside the agent’s property', async () => {
+  it("keeps the added property beside the agent's property", async () => {
     const properties = [{ name: 'Status', value: 'Live' }];
     const calls = [callTool('update_element', { element: 'Billing', properties }), LAYOUT];
 

@@ -15,7 +15,7 @@ export async function findSameModel(
   const { saveAllCanvases, openCanvas } = library.getState();
   await saveAllCanvases();
   const identifiers = await listModelIdentifiers(database).catch(
-    logRejection('Listing the models’ identifiers failed'),
+    logRejection("Listing the models' identifiers failed"),
   );
   const summaries = (identifiers ?? [])
     .filter((canvas) => getModelKey(canvas) === getModelKey(model.canvas))

@@ -99,7 +99,7 @@ describe('an update', () => {
     expect(getOwner(getModel())).toBe('Finance IT');
   });
 
-  it('takes the file’s value of a conflict once it is chosen', async () => {
+  it("takes the file's value of a conflict once it is chosen", async () => {
     const { getModel, pickUpdate } = await setUpCanvas();
     const { review, applyChoices } = await pickUpdate();
 

@@ -19,7 +19,7 @@ import { useMatrixEditing } from './useMatrixEditing';
 function getHint({ isIndirectShown }: SavedMatrix, isEditable: boolean, canAdd: boolean): string {
   const editingHint = canAdd
     ? 'Tap a cell to add or delete the relationship.'
-    : 'This relationship can’t be added between these types.';
+    : "This relationship can't be added between these types.";
   const tapHint = isEditable ? editingHint : 'Tap a relationship to see its details.';
   return isIndirectShown
     ? `${tapHint} A dashed one goes through other elements: tap it to see the path.`

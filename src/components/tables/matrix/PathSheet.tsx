@@ -39,7 +39,7 @@ export function PathSheet({ query, ends, onAdd, onClose }: PathSheetProps) {
   return (
     <Sheet title={title} closeLabel="Done" onClose={onClose}>
       <AppText color="mutedText">
-        Indirect. ArchiMate’s rules derive it in {formatCount(steps.length, 'step')}.
+        Indirect. ArchiMate's rules derive it in {formatCount(steps.length, 'step')}.
       </AppText>
       <View>
         {steps.map((step, index) => {

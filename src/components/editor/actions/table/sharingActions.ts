@@ -90,7 +90,7 @@ export function useSharingActions() {
         onPress: () => void exportModel(model, format, anchor),
       })),
       {
-        label: 'Export as Archi’s CSV',
+        label: "Export as Archi's CSV",
         detail: 'Without views and folders',
         icon: 'grid-outline',
         isLocked,
