@@ -3,10 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { callTool, createRelationship } from '../../dev/fakeLlm/scriptedReply';
 import { getViewConnections, getViewNodes } from '../../src/model/queries/queries';
 import type { Model } from '../../src/model/records';
-import { getConfirmation } from '../../src/model/wording/confirmation';
 import { getRecordSummary } from '../../src/model/wording/recordSummary';
 import { createEditorStore } from '../../src/stores/editor/editorStore';
-import { buildInEditor, planInEditor } from '../../src/stores/voice/voiceBuild';
+import { buildInEditor } from '../../src/stores/voice/voiceBuild';
 import { createCanvasDriver } from '../support/canvasDriver';
 import { createChatHarness, flushPromises } from '../support/chatHarness';
 import { addViewCopy, applyOrThrow, buildModel } from '../support/modelBuilder';
@@ -193,9 +192,9 @@ async function editByTouch(model: Model, applyByTouch) {
 
 async function editByVoice(model: Model, transcript: string) {
   const editor = createEditorStore(model, { tier: 'pro', isReadOnly: false });
-  const plan = planInEditor(editor.getState(), transcript);
-  await buildInEditor(editor, plan, { near: { x: 0, y: 0 } });
-  const question = getConfirmation(model, plan.operations)?.title;
+  const requestConfirmation = jest.fn(async () => true);
+  await buildInEditor(editor, transcript, { near: { x: 0, y: 0 }, requestConfirmation });
+  const question = requestConfirmation.mock.calls[0]?.[0].title;
   return { question, model: editor.getState().model };
 }
 

@@ -4,7 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { createSpeechStandIn, type SpeechScript } from '../../dev/services/voiceStandIns';
 import type { Tier } from '../../src/model/limits';
 import type { ModelClient } from '../../src/services/modelClient';
-import { buildInEditor, planInEditor } from '../../src/stores/voice/voiceBuild';
+import { buildInEditor } from '../../src/stores/voice/voiceBuild';
 import { buildModel } from '../support/modelBuilder';
 import { pressLabel, renderApp } from '../support/renderApp';
 
@@ -101,8 +101,7 @@ it.each([
   ['Cancel', ['CRM', 'Sales']],
 ])('asks before deleting a related element, and follows %s', async (answer, expectedNames) => {
   const { editor, getNames } = await openEditor();
-  const plan = planInEditor(editor.getState(), 'app CRM serves actor Sales');
-  await act(() => buildInEditor(editor, plan, { near: { x: 0, y: 0 } }));
+  await act(() => buildInEditor(editor, 'app CRM serves actor Sales', { near: { x: 0, y: 0 } }));
   await pressLabel('Voice');
   await typeTranscript('delete CRM');
   await pressLabel('Build');

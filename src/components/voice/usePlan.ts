@@ -2,10 +2,9 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useEditor, useEditorState } from '../../context/editorContext';
 import { useFeedback } from '../../hooks/useFeedback';
-import { getConfirmation } from '../../model/wording/confirmation';
 import { canEdit } from '../../stores/editor/editorStore';
 import { buildInEditor, planInEditor, type BuildControls } from '../../stores/voice/voiceBuild';
-import { hasEffect, type Plan, type StepEdit, type StepEdits } from '../../voice/plan';
+import { hasEffect, type StepEdit, type StepEdits } from '../../voice/plan';
 
 const NO_EDITS: StepEdits = new Map();
 
@@ -27,23 +26,11 @@ export function usePlan(text: string) {
     [model, tier, activeViewId, selectedIds, previewedText, edits],
   );
 
-  /** Asks what the same edit by touch would ask. Resolves with the built plan, or undefined if nothing was built. */
-  async function buildPlan(controls: BuildControls): Promise<Plan | undefined> {
-    // The preview may lag behind the last word.
-    const state = editor.getState();
-    if (state.isReadOnly || controls.signal?.aborted) return undefined;
-    const finalPlan = planInEditor(state, text, edits);
-    const question = getConfirmation(state.model, finalPlan.operations);
-    if (question && !(await requestConfirmation(question))) return undefined;
-    const isBuilt =
-      editor.getState().model === state.model && (await buildInEditor(editor, finalPlan, controls));
-    // An edit during the dialog or the layout outdates `finalPlan`, so the text is planned again.
-    return isBuilt ? finalPlan : buildPlan(controls);
-  }
-
   return {
     plan,
-    buildPlan,
+    /** Plans `text` anew, because `plan` may lag behind the last word. */
+    buildPlan: (controls: BuildControls) =>
+      buildInEditor(editor, text, { ...controls, edits, requestConfirmation }),
     canBuild: isEditable && plan.steps.some(hasEffect),
 
     editStep(key: string, edit: StepEdit): void {

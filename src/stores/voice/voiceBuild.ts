@@ -2,15 +2,21 @@ import type { Point } from '../../geometry/bounds';
 import { applyCommands } from '../../model/commands/applyCommands';
 import { getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
+import { getConfirmation } from '../../model/wording/confirmation';
 import { buildCommands } from '../../voice/buildCommands';
 import type { Plan, StepEdits } from '../../voice/plan';
 import { planTranscript } from '../../voice/planTranscript';
+import type { FeedbackState } from '../app/feedbackStore';
 import type { EditorState, EditorStore } from '../editor/editorStore';
 
 export interface BuildControls {
   /** Where elements without a related node go. */
   near: Point;
   signal?: AbortSignal;
+}
+
+interface BuildOptions extends BuildControls, Pick<FeedbackState, 'requestConfirmation'> {
+  edits?: StepEdits;
 }
 
 export function planInEditor(
@@ -58,7 +64,7 @@ export async function buildGhostModel(
  * Builds `plan` as one undo step, opens `plan.viewId` and reveals the result. Resolves with false, and
  * changes nothing, when it is aborted, the canvas is read-only or the model changed during the layout.
  */
-export async function buildInEditor(
+async function applyPlan(
   editor: EditorStore,
   plan: Plan,
   controls: BuildControls,
@@ -78,4 +84,22 @@ export async function buildInEditor(
     .map(({ id }) => id);
   if (nodeIds.length > 0) requestReveal(nodeIds);
   return true;
+}
+
+/** Asks what the same edit by touch would ask. Resolves with the built plan, or undefined if nothing was built. */
+export async function buildInEditor(
+  editor: EditorStore,
+  transcript: string,
+  options: BuildOptions,
+): Promise<Plan | undefined> {
+  const { edits, requestConfirmation, ...controls } = options;
+  const state = editor.getState();
+  if (state.isReadOnly || controls.signal?.aborted) return undefined;
+  const plan = planInEditor(state, transcript, edits);
+  const question = getConfirmation(state.model, plan.operations);
+  if (question && !(await requestConfirmation(question))) return undefined;
+  const isBuilt =
+    editor.getState().model === state.model && (await applyPlan(editor, plan, controls));
+  // An edit during the dialog or the layout outdates `plan`, so `transcript` is planned again.
+  return isBuilt ? plan : buildInEditor(editor, transcript, options);
 }
