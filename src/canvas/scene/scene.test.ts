@@ -129,6 +129,31 @@ it.each([
   },
 );
 
+it("moves a connection's end onto a group's tab when its label expression widens the tab", () => {
+  const initialModel = buildModel({ name: 'M', elements: { A: { type: 'Node', x: 140, y: 0 } } });
+  const viewId = getFirstView(initialModel).id;
+  const scene = openScene(initialModel, [
+    {
+      type: 'createNode',
+      id: 'group',
+      viewId,
+      content: { kind: 'group' },
+      position: { x: 0, y: 200 },
+      size: { width: 420, height: 200 },
+      fields: { style: { labelExpression: '$model{name}' } },
+    },
+    { type: 'createConnection', id: 'line', viewId, sourceId: 'A-node', targetId: 'group' },
+  ]);
+  const getEndY = () => scene.shapes.get('line').route.at(-1).y;
+  expect(getEndY()).toBeGreaterThan(200);
+
+  const fields = { name: 'A canvas name that spans most of the group' };
+  const { model, diff } = applyCommands(scene.model, [{ type: 'updateCanvas', fields }], 'pro');
+  scene.applyDiff(model, diff);
+
+  expect(getEndY()).toBe(200);
+});
+
 it('updates a legend when a type leaves the view', () => {
   const initialModel = buildModel({ elements: { A: 'Node', B: 'Goal' } });
   const viewId = getFirstView(initialModel).id;
