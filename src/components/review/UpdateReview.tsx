@@ -15,6 +15,9 @@ import { ReviewFooter, ReviewLayout } from './ReviewLayout';
 import { buildUpdateRows } from './reviewRows';
 import { describeLocalChanges, UpdateNotices } from './UpdateNotices';
 
+const SAME_CONTENT_DETAIL =
+  'The canvas already has its elements, relationships and views. The file may list its elements in another order, which no view shows.';
+
 function ApplyFooter({ review, editor, fileName, applyChoices }: FileUpdate) {
   const navigation = useNavigation();
   const { feedback } = useStores();
@@ -86,7 +89,7 @@ export function UpdateReview(update: FileUpdate) {
         <EmptyState
           icon="checkmark-circle-outline"
           title="Nothing new in this file"
-          detail={hasLocalChanges ? describeLocalChanges(plan) : 'The canvas has everything in it.'}
+          detail={hasLocalChanges ? describeLocalChanges(plan) : SAME_CONTENT_DETAIL}
         >
           {hasLocalChanges && (
             <Button
