@@ -1,18 +1,18 @@
-import { runSubtask, runTaskInSlices, type TaskControls } from '../tasks/pausableTask';
-import { createEmptyModel } from '../model/defaults';
 import {
-  TABLE_NAMES,
-  type Canvas,
-  type Model,
-  type RecordsByTable,
-  type TableName,
-} from '../model/records';
+  runSubtask,
+  runTaskInSlices,
+  throwIfAborted,
+  type TaskControls,
+} from '../tasks/pausableTask';
+import { createEmptyModel } from '../model/defaults';
+import { TABLE_NAMES, type Canvas, type Model, type TableName } from '../model/records';
 import type { SqlConnection, SqlValue } from '../services/database';
-import { BATCH_RECORD_COUNT, type Database } from './database';
+import type { Database } from './database';
 import { readImages } from './imageRepository';
+import { queryRowIds, readRecords } from './recordReading';
 import { ignoreDamage, type DamageListener } from './validation/damage';
 import { parseRecord, type StoredRecordRow } from './validation/parseRecord';
-import { isCanvas, RECORD_VALIDATORS } from './validation/recordValidators';
+import { isCanvas } from './validation/recordValidators';
 import {
   createRepairTask,
   repairReferences,
@@ -22,7 +22,6 @@ import {
 /** The fraction of the progress for reading rows. The rest is for `createRepairTask`. */
 const READING_SHARE = 0.9;
 const PROGRESS_INTERVAL_MS = 100;
-const ABORT_MESSAGE = 'controls.signal aborted the loading of a canvas';
 
 interface RowFilter {
   condition: string;
@@ -45,36 +44,19 @@ function createCanvasReader(connection: SqlConnection, canvasId: string, onDamag
     },
 
     /** In the order in which the records were stored. */
-    async listRowIds(table: TableName, filter?: RowFilter): Promise<number[]> {
-      const [row] = await connection.getRows<{ rowIds: string }>(
-        `SELECT json_group_array(rowid) AS rowIds FROM (
-           SELECT rowid FROM ${table}
-           WHERE canvas_id = ? AND ${filter?.condition ?? 'true'} ORDER BY rowid)`,
+    listRowIds: (table: TableName, filter?: RowFilter) =>
+      queryRowIds(
+        connection,
+        `SELECT rowid FROM ${table}
+         WHERE canvas_id = ? AND ${filter?.condition ?? 'true'} ORDER BY rowid`,
         filter ? [canvasId, filter.parameter] : [canvasId],
-      );
-      return JSON.parse(row?.rowIds ?? '[]') as number[];
-    },
+      ),
 
-    async readRecords<Table extends TableName>(
+    readTable: <Table extends TableName>(
       table: Table,
       rowIds: readonly number[],
       onBatchRead?: (rowCount: number) => void,
-    ) {
-      const records = new Map<string, RecordsByTable[Table]>();
-      for (let start = 0; start < rowIds.length; start += BATCH_RECORD_COUNT) {
-        const rows = await connection.getRows<StoredRecordRow>(
-          `SELECT id, data FROM ${table}
-           WHERE rowid IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
-          [JSON.stringify(rowIds.slice(start, start + BATCH_RECORD_COUNT))],
-        );
-        for (const row of rows) {
-          const record = parseRecord(row, table, RECORD_VALIDATORS[table], onDamage);
-          if (record) records.set(row.id, record);
-        }
-        onBatchRead?.(rows.length);
-      }
-      return records;
-    },
+    ) => readRecords(connection, table, { sqlTable: table, rowIds }, { onDamage, onBatchRead }),
   };
 }
 
@@ -83,7 +65,7 @@ function createProgressReporter(totalRowCount: number, { signal, onProgress }: T
   let readRowCount = 0;
   let reportTime = Date.now();
   return (rowCount: number): void => {
-    if (signal?.aborted) throw new Error(ABORT_MESSAGE);
+    throwIfAborted(signal);
     readRowCount += rowCount;
     if (Date.now() - reportTime < PROGRESS_INTERVAL_MS) return;
     reportTime = Date.now();
@@ -102,7 +84,7 @@ export function loadCanvas(
   controls: TaskControls = {},
 ): Promise<Model> {
   return database.runTransaction(async (connection) => {
-    const { readCanvas, listRowIds, readRecords } = createCanvasReader(
+    const { readCanvas, listRowIds, readTable } = createCanvasReader(
       connection,
       canvasId,
       onDamage,
@@ -115,13 +97,13 @@ export function loadCanvas(
 
     const entries = [];
     for (const [table, rowIds] of rowIdsByTable)
-      entries.push([table, await readRecords(table, rowIds, reportRows)]);
+      entries.push([table, await readTable(table, rowIds, reportRows)]);
     const tables = Object.fromEntries(entries) as LoadedTables;
     await runTaskInSlices(
       runSubtask(createRepairTask(tables, onDamage), READING_SHARE, 1),
       controls,
     );
-    if (controls.signal?.aborted) throw new Error(ABORT_MESSAGE);
+    throwIfAborted(controls.signal);
     return { canvas, ...tables, images: await readImages(connection, canvasId) };
   });
 }
@@ -143,25 +125,25 @@ export function loadViewExcerpt(
   };
 
   return database.runTransaction(async (connection) => {
-    const { readCanvas, listRowIds, readRecords } = createCanvasReader(
+    const { readCanvas, listRowIds, readTable } = createCanvasReader(
       connection,
       canvasId,
       ignoreDamage,
     );
-    const readTable = async <Table extends TableName>(table: Table, filter?: RowFilter) =>
-      readRecords(table, await listRowIds(table, filter));
-    const nodes = await readTable('nodes', viewFilter);
-    const connections = await readTable('connections', viewFilter);
+    const readFiltered = async <Table extends TableName>(table: Table, filter?: RowFilter) =>
+      readTable(table, await listRowIds(table, filter));
+    const nodes = await readFiltered('nodes', viewFilter);
+    const connections = await readFiltered('connections', viewFilter);
     const elementIds = [...nodes.values()].map((node) => node.elementId);
     const relationshipIds = [...connections.values()].map((item) => item.relationshipId);
     const tables: LoadedTables = {
       nodes,
       connections,
-      elements: await readTable('elements', createIdFilter(elementIds)),
-      relationships: await readTable('relationships', createIdFilter(relationshipIds)),
-      views: await readTable('views'),
-      folders: await readTable('folders'),
-      specializations: await readTable('specializations'),
+      elements: await readFiltered('elements', createIdFilter(elementIds)),
+      relationships: await readFiltered('relationships', createIdFilter(relationshipIds)),
+      views: await readFiltered('views'),
+      folders: await readFiltered('folders'),
+      specializations: await readFiltered('specializations'),
     };
     repairReferences(tables, ignoreDamage);
     const imageIds = [

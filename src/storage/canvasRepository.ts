@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { compareModels, type RecordChange, type RecordDiff } from '../model/history/diff';
+import { EMPTY_DIFF, type RecordChange, type RecordDiff } from '../model/history/diff';
 import {
-  createEmptyTables,
   TABLE_NAMES,
   type Model,
   type ModelRecord,
@@ -10,7 +9,7 @@ import {
   type Viewports,
 } from '../model/records';
 import type { SqlConnection } from '../services/database';
-import { BATCH_RECORD_COUNT, type Database } from './database';
+import { BATCH_RECORD_COUNT, combineTransactions, type Database } from './database';
 import { writeImages } from './imageRepository';
 import { parseStoredJson } from './storedJson';
 import { writeViewports } from './viewportRepository';
@@ -60,20 +59,12 @@ export async function listCanvasHeaders(database: Database): Promise<CanvasHeade
 }
 
 /** A statement takes its rows as one JSON array, because every call crosses to native code. */
-async function writeChanges(
+async function writeRecords(
   connection: SqlConnection,
   canvasId: string,
   table: TableName,
-  changes: readonly RecordChange<ModelRecord>[],
+  records: readonly ModelRecord[],
 ): Promise<void> {
-  const removedIds = changes.filter(({ after }) => !after).map(({ id }) => id);
-  const records = changes.flatMap(({ after }) => after ?? []);
-  if (removedIds.length > 0) {
-    await connection.run(
-      `DELETE FROM ${table} WHERE canvas_id = ? AND id IN (SELECT value FROM json_each(?))`,
-      [canvasId, JSON.stringify(removedIds)],
-    );
-  }
   for (let start = 0; start < records.length; start += BATCH_RECORD_COUNT) {
     // SQLite's grammar needs the WHERE clause between SELECT and ON CONFLICT.
     await connection.run(
@@ -83,6 +74,23 @@ async function writeChanges(
       [canvasId, JSON.stringify(records.slice(start, start + BATCH_RECORD_COUNT))],
     );
   }
+}
+
+async function writeChanges(
+  connection: SqlConnection,
+  canvasId: string,
+  table: TableName,
+  changes: readonly RecordChange<ModelRecord>[],
+): Promise<void> {
+  const removedIds = changes.filter(({ after }) => !after).map(({ id }) => id);
+  if (removedIds.length > 0) {
+    await connection.run(
+      `DELETE FROM ${table} WHERE canvas_id = ? AND id IN (SELECT value FROM json_each(?))`,
+      [canvasId, JSON.stringify(removedIds)],
+    );
+  }
+  const records = changes.flatMap(({ after }) => after ?? []);
+  await writeRecords(connection, canvasId, table, records);
 }
 
 /** Writes the header, the rows that `diff` changes, `viewports` and `images`, in one transaction. */
@@ -133,12 +141,12 @@ export function saveCanvas(
   viewports?: Viewports,
 ): Promise<void> {
   const { canvas } = model;
-  const additions = compareModels({ canvas, ...createEmptyTables() }, model);
-  return saveCanvasChanges(
-    database,
-    header,
-    { ...additions, canvas: { before: canvas, after: canvas } },
-    viewports,
-    model.images,
-  );
+  const diff = { ...EMPTY_DIFF, canvas: { before: canvas, after: canvas } };
+  return combineTransactions(database, async (transaction) => {
+    await saveCanvasChanges(transaction, header, diff, viewports, model.images);
+    await transaction.runTransaction(async (connection) => {
+      for (const table of TABLE_NAMES)
+        await writeRecords(connection, header.id, table, [...model[table].values()]);
+    });
+  });
 }

@@ -51,6 +51,11 @@ export function runTask<Result>(task: PausableTask<Result>): Result {
   return step.value;
 }
 
+/** React Native's AbortSignal lacks the method of this name. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('signal was aborted');
+}
+
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

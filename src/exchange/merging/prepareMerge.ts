@@ -34,6 +34,7 @@ export function* createMergeTask(
     getModelKey(file.model.canvas) === getModelKey(ours.canvas) || isRelated(matched, ours);
   const completeFile = isSameModel ? matched : matchIds(separateIds(file.model, ours), known);
   const filteredFile = filterContent(completeFile);
+  yield 0;
 
   const base = yield* runSubtask(findBase(ours, filteredFile, candidates), 0, 0.2);
   const format = file.model.canvas.originalFormat;

@@ -6,6 +6,17 @@ import type { Model, Property, ViewConnection, ViewNode } from '../records';
 /** A file lists these in the order of their table. The others have a `sortIndex` or a `zIndex`. */
 export const ORDERED_TABLES = ['elements', 'relationships', 'folders', 'specializations'] as const;
 
+/** A new table with the records of `ids` in that order, and then the others in their own. */
+export function sortRecords<Item>(records: IdMap<Item>, ids: Iterable<string>): Map<string, Item> {
+  const sorted = new Map<string, Item>();
+  for (const id of ids) {
+    const record = records.get(id);
+    if (record) sorted.set(id, record);
+  }
+  if (sorted.size < records.size) records.forEach((record, id) => sorted.set(id, record));
+  return sorted;
+}
+
 export function compareZIndexes(first: { zIndex: number }, second: { zIndex: number }): number {
   return first.zIndex - second.zIndex;
 }

@@ -1,7 +1,12 @@
 import { getComparedRecord, type RecordReference } from '../comparison/differences';
 import { getProperties } from '../comparison/fields';
 import { isSameValue } from '../comparison/isSameValue';
-import { compareZIndexes, listPropertyKeys, ORDERED_TABLES } from '../comparison/ordering';
+import {
+  compareZIndexes,
+  listPropertyKeys,
+  ORDERED_TABLES,
+  sortRecords,
+} from '../comparison/ordering';
 import { getSortedViews, getViewConnections, getViewNodes } from '../queries/queries';
 import { appendToGroup } from '../queries/references';
 import type { Model, ModelRecord, ViewNode } from '../records';
@@ -160,21 +165,14 @@ export function mergePropertyOrder(
   if (record) putRecord(result, table, { ...record, properties });
 }
 
-function sortLike(records: ReadonlyMap<string, ModelRecord>, ids: Iterable<string>) {
-  const sorted = new Map<string, ModelRecord>();
-  for (const id of ids) {
-    const record = records.get(id);
-    if (record) sorted.set(id, record);
-  }
-  if (sorted.size < records.size) records.forEach((record, id) => sorted.set(id, record));
-  return isSameValue([...sorted.keys()], [...records.keys()]) ? records : sorted;
-}
-
 /** `model` with its records in the order of `theirs`, and then those that `theirs` lacks. */
 export function takeRecordOrder(model: Model, theirs: Model): Model {
-  const tables = ORDERED_TABLES.map((table) => [
-    table,
-    sortLike(model[table], theirs[table].keys()),
-  ]);
+  const tables = ORDERED_TABLES.map((table) => {
+    const sorted = sortRecords<ModelRecord>(model[table], theirs[table].keys());
+    return [
+      table,
+      isSameValue([...sorted.keys()], [...model[table].keys()]) ? model[table] : sorted,
+    ];
+  });
   return { ...model, ...(Object.fromEntries(tables) as Partial<Model>) };
 }

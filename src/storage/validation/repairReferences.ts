@@ -1,12 +1,14 @@
 import { findAnchoredLinks } from '../../exchange/read/findAnchoredLinks';
 import { runSubtask, runTask, visitInTask, type PausableTask } from '../../tasks/pausableTask';
-import { createId } from '../../model/ids';
+import { createId, type IdMap } from '../../model/ids';
 import { findRecordsWithInvalidParent } from '../../model/queries/integrity';
 import type { RecordsByTable, TableName, ViewConnection, ViewNode } from '../../model/records';
 import type { DamageListener } from './damage';
 import { findName } from './parseRecord';
 
 const RECOVERED_VIEW_NAME = 'Recovered view';
+
+type Link = RecordsByTable['relationships' | 'connections'];
 
 /** The tables while they are loaded, before they become an immutable model. */
 export type LoadedTables = { [Table in TableName]: Map<string, RecordsByTable[Table]> };
@@ -33,10 +35,18 @@ export function* createRepairTask(tables: LoadedTables, onDamage: DamageListener
     table: Table,
     anchors: ReadonlyMap<string, unknown>,
   ): PausableTask {
-    yield 0;
-    const anchoredLinks = findAnchoredLinks([...tables[table].values()], anchors);
-    if (anchoredLinks.size < tables[table].size)
-      yield* keepRecords(table, (link) => anchoredLinks.has(link));
+    const links: IdMap<Link> = tables[table];
+    const isAnchor = (id: string | undefined) => id === undefined || anchors.has(id);
+    const isDirect = (link: Link | undefined) =>
+      link !== undefined && isAnchor(link.sourceId) && isAnchor(link.targetId);
+    // findAnchoredLinks cannot pause, so it gets only the few links that end on another link.
+    const indirectLinks = new Set<Link>();
+    yield* visitInTask([...links.values()], (link) => isDirect(link) || indirectLinks.add(link));
+    const anchoredLinks = findAnchoredLinks([...indirectLinks], {
+      has: (id) => anchors.has(id) || isDirect(links.get(id)),
+    });
+    if (anchoredLinks.size < indirectLinks.size)
+      yield* keepRecords(table, (link) => !indirectLinks.has(link) || anchoredLinks.has(link));
   }
 
   function clearField<Table extends TableName>(

@@ -35,11 +35,8 @@ export function listOrderRuns(model: Model): OrderRun[] {
   return runs;
 }
 
-/** `rows` in the order of the runs. Rows that no readable run lists go last, in their own order. */
-export function sortByOrderRuns<Row extends { id: string }>(
-  rows: readonly Row[],
-  runTexts: readonly string[],
-): Row[] {
+/** The ids of all ORDERED_TABLES, in order. The chain ends at the first unreadable run. */
+export function listOrderedIds(runTexts: readonly string[]): string[] {
   const runs = runTexts.flatMap((text) => parseStoredJson(RUN_SCHEMA, text) ?? []);
   const runsByPreviousId = new Map(runs.map((run) => [run.previousId, run]));
   const chain = new Set<OrderRun>();
@@ -47,13 +44,5 @@ export function sortByOrderRuns<Row extends { id: string }>(
     chain.add(run);
     run = runsByPreviousId.get(run.id);
   }
-  const indexesById = new Map([...chain].flatMap(({ ids }) => ids).map((id, index) => [id, index]));
-  const sortedRows: Row[] = [];
-  const otherRows: Row[] = [];
-  for (const row of rows) {
-    const index = indexesById.get(row.id);
-    if (index === undefined || sortedRows[index]) otherRows.push(row);
-    else sortedRows[index] = row;
-  }
-  return [...sortedRows.filter(Boolean), ...otherRows];
+  return [...chain].flatMap(({ ids }) => ids);
 }

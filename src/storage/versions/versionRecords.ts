@@ -1,3 +1,4 @@
+import { ORDERED_TABLES, sortRecords } from '../../model/comparison/ordering';
 import {
   mapTables,
   TABLE_NAMES,
@@ -7,12 +8,14 @@ import {
   type TableName,
 } from '../../model/records';
 import type { SqlConnection } from '../../services/database';
+import { throwIfAborted } from '../../tasks/pausableTask';
 import { BATCH_RECORD_COUNT } from '../database';
+import { queryRowIds, readRecords } from '../recordReading';
 import { ignoreDamage } from '../validation/damage';
 import { parseRecord, type StoredRecordRow } from '../validation/parseRecord';
 import { isCanvas, RECORD_VALIDATORS } from '../validation/recordValidators';
 import type { LoadedTables } from '../validation/repairReferences';
-import { listOrderRuns, sortByOrderRuns } from './recordOrder';
+import { listOrderedIds, listOrderRuns } from './recordOrder';
 
 // A row of version_records belongs to every version from its start_sequence up to, and excluding,
 // its end_sequence. A record that does not change is therefore stored once.
@@ -91,22 +94,49 @@ export function deleteUnusedVersionRecords(
   );
 }
 
-/** In the order of the version's tables. A version without order rows has the order of first storage. */
-export async function readVersionRows(
+/** Matches the rows of the table ?3 in the version ?2 of the canvas ?1. */
+const VERSION_TABLE_CONDITION = `canvas_id = ?1 AND table_name = ?3 AND start_sequence <= ?2
+  AND (end_sequence IS NULL OR end_sequence > ?2)`;
+
+/**
+ * Leaves out the rows that are not valid records, and rejects once `signal` aborts. A version without
+ * order rows has the order of first storage.
+ */
+export async function readVersionContent(
   connection: SqlConnection,
   { canvasId, sequence }: VersionKey,
-): Promise<VersionRow[]> {
-  const rows = await connection.getRows<VersionRow>(
-    `SELECT table_name AS tableName, id, data FROM version_records AS stored
-     WHERE canvas_id = ?1 AND start_sequence <= ?2 AND (end_sequence IS NULL OR end_sequence > ?2)
-     ORDER BY (SELECT min(rowid) FROM version_records
-               WHERE canvas_id = ?1 AND table_name = stored.table_name AND id = stored.id)`,
-    [canvasId, sequence],
-  );
-  return sortByOrderRuns(
-    rows.filter(({ tableName }) => tableName !== 'order'),
-    rows.filter(({ tableName }) => tableName === 'order').map(({ data }) => data),
-  );
+  signal?: AbortSignal,
+): Promise<VersionContent> {
+  const readRows = (tableName: VersionRow['tableName']) =>
+    connection.getRows<StoredRecordRow>(
+      `SELECT id, data FROM version_records WHERE ${VERSION_TABLE_CONDITION}`,
+      [canvasId, sequence, tableName],
+    );
+  const [canvasRow] = await readRows('canvas');
+  const orderedIds = listOrderedIds((await readRows('order')).map(({ data }) => data));
+
+  const entries = [];
+  for (const table of TABLE_NAMES) {
+    const rowIds = await queryRowIds(
+      connection,
+      `SELECT rowid FROM version_records AS stored WHERE ${VERSION_TABLE_CONDITION}
+       ORDER BY (SELECT min(rowid) FROM version_records
+                 WHERE canvas_id = ?1 AND table_name = ?3 AND id = stored.id)`,
+      [canvasId, sequence, table],
+    );
+    const records = await readRecords(
+      connection,
+      table,
+      { sqlTable: 'version_records', rowIds },
+      { onDamage: ignoreDamage, onBatchRead: () => throwIfAborted(signal) },
+    );
+    const isOrdered = ORDERED_TABLES.some((orderedTable) => orderedTable === table);
+    entries.push([table, isOrdered ? sortRecords(records, orderedIds) : records]);
+  }
+  return {
+    canvas: canvasRow && parseRecord(canvasRow, 'canvas', isCanvas, ignoreDamage),
+    tables: Object.fromEntries(entries) as LoadedTables,
+  };
 }
 
 export async function readDifferingRows(

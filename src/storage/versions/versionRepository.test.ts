@@ -276,6 +276,13 @@ it('offers the import as a merge base after many exports', async () => {
   expect(bases.at(-1)).toEqual({ kind: 'import', model: original });
 });
 
+it('stops loading the merge bases once the signal aborts', async () => {
+  const { saveModelVersion, database, canvasId } = await openVersions();
+  await saveModelVersion(original, { kind: 'import' });
+
+  await expect(loadMergeBases(database, canvasId, AbortSignal.abort())).rejects.toThrow('aborted');
+});
+
 it('loads each version with its records in their own order', async () => {
   const model = buildModelOfSize(100);
   const reversed = { ...model, elements: new Map([...model.elements].reverse()) };

@@ -1,16 +1,16 @@
 import type { Model } from '../../model/records';
 import type { SqlConnection } from '../../services/database';
+import { runTaskInSlices, throwIfAborted } from '../../tasks/pausableTask';
 import type { Database } from '../database';
 import { readImages, writeImages } from '../imageRepository';
 import { ignoreDamage } from '../validation/damage';
-import { repairReferences } from '../validation/repairReferences';
+import { createRepairTask } from '../validation/repairReferences';
 import { MERGE_BASE_KINDS, type MergeBase, type NewVersion, type VersionHeader } from './version';
 import {
   deleteUnusedVersionRecords,
   deriveEarlierContent,
-  parseVersionRows,
   readDifferingRows,
-  readVersionRows,
+  readVersionContent,
   writeVersionRecords,
   type VersionContent,
   type VersionKey,
@@ -91,11 +91,13 @@ export function renameVersion(
 }
 
 /** Repairs the tables in place. Undefined when the canvas's details are unreadable. */
-function buildModel(
+async function buildModel(
   { canvas, tables }: VersionContent,
   images: Model['images'],
-): Model | undefined {
-  repairReferences(tables, ignoreDamage);
+  signal?: AbortSignal,
+): Promise<Model | undefined> {
+  await runTaskInSlices(createRepairTask(tables, ignoreDamage), { signal });
+  throwIfAborted(signal);
   return canvas && { canvas, ...tables, images };
 }
 
@@ -106,8 +108,8 @@ export function loadVersion(database: Database, key: VersionKey): Promise<Model>
     const headers = await readVersionHeaders(connection, canvasId);
     if (!headers.some((header) => header.sequence === sequence))
       throw new RangeError(`canvasId ${canvasId} has no version ${sequence}`);
-    const content = parseVersionRows(await readVersionRows(connection, key));
-    const model = buildModel(content, await readImages(connection, canvasId));
+    const content = await readVersionContent(connection, key);
+    const model = await buildModel(content, await readImages(connection, canvasId));
     if (!model)
       throw new Error(`version ${sequence} of canvasId ${canvasId} has no valid canvas row`);
     return model;
@@ -117,8 +119,13 @@ export function loadVersion(database: Database, key: VersionKey): Promise<Model>
 /**
  * All versions that were saved at an import, an export or a merge, newest first.
  * Only the newest is read whole, and the others as their differences from it.
+ * Rejects once `signal` aborts.
  */
-export function loadMergeBases(database: Database, canvasId: string): Promise<MergeBase[]> {
+export function loadMergeBases(
+  database: Database,
+  canvasId: string,
+  signal?: AbortSignal,
+): Promise<MergeBase[]> {
   return database.runTransaction(async (connection) => {
     const headers = (await readVersionHeaders(connection, canvasId))
       .filter(({ kind }) => MERGE_BASE_KINDS.includes(kind))
@@ -126,14 +133,16 @@ export function loadMergeBases(database: Database, canvasId: string): Promise<Me
     const newestSequence = headers[0]?.sequence;
     if (newestSequence === undefined) return [];
 
-    const newest = parseVersionRows(
-      await readVersionRows(connection, { canvasId, sequence: newestSequence }),
+    const newest = await readVersionContent(
+      connection,
+      { canvasId, sequence: newestSequence },
+      signal,
     );
     const images = await readImages(connection, canvasId);
     const bases: MergeBase[] = [];
     for (const { sequence, kind } of headers) {
       const rows = await readDifferingRows(connection, canvasId, sequence, newestSequence);
-      const model = buildModel(deriveEarlierContent(newest, rows), images);
+      const model = await buildModel(deriveEarlierContent(newest, rows), images, signal);
       if (model) bases.push({ kind, model });
     }
     return bases;

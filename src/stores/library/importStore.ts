@@ -72,6 +72,8 @@ export function createImportStore(
   const { library, settings, feedback, entitlement } = stores;
   const waitingJobs: ImportRequest[] = [];
   let isPicking = false;
+  /** Aborted when the job on screen is dismissed. */
+  let jobController = new AbortController();
 
   const isCurrentJob = ({ files }: ImportRequest) => store.getState().job?.files === files;
 
@@ -133,13 +135,15 @@ export function createImportStore(
     canvasId: string,
     incoming: IncomingModel,
   ) {
+    const { signal } = jobController;
     if (!(await showProgress(request, { step: 'comparing' }))) return;
     try {
-      const update = await startFileUpdate(library, canvasId, incoming);
+      const update = await startFileUpdate(library, canvasId, incoming, signal);
       await finishJob(request, () => ({ code: 'compared', update }));
     } catch (error) {
+      if (signal.aborted) return;
       logError('Comparing a file with a canvas failed', error);
-      if (isCurrentJob(request)) store.getState().dismissJob();
+      store.getState().dismissJob();
       feedback.getState().showToast({
         tone: 'error',
         title: 'The file could not be compared',
@@ -149,6 +153,7 @@ export function createImportStore(
   }
 
   async function runJob(request: ImportRequest): Promise<void> {
+    const { signal } = jobController;
     if (!library.getState().canAddCanvas())
       return store.setState({ job: { ...request, status: { code: 'canvasLimitReached' } } });
     const incoming = await readFiles(request).catch((error: unknown) => {
@@ -160,9 +165,9 @@ export function createImportStore(
     if (request.targetId) return compareWithCanvas(request, request.targetId, incoming);
 
     // The canvas's thumbnail would create these indexes without a pause.
-    await runTaskInSlices(indexViewItems(incoming.model));
+    await runTaskInSlices(indexViewItems(incoming.model), { signal });
     const isPro = entitlement.getState().tier === 'pro';
-    const canvasIds = isPro ? await findSameModel(stores, incoming.model) : [];
+    const canvasIds = isPro ? await findSameModel(stores, incoming.model, signal) : [];
     await finishJob(request, () =>
       canvasIds.length > 0 ? { code: 'alreadyHere', canvasIds, incoming } : addCanvas(incoming),
     );
@@ -209,6 +214,8 @@ export function createImportStore(
     },
 
     dismissJob() {
+      jobController.abort();
+      jobController = new AbortController();
       set({ job: undefined });
       const nextRequest = waitingJobs.shift();
       if (nextRequest) void importFiles(nextRequest);

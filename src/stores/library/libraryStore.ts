@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { runTaskInSlices, type TaskControls } from '../../tasks/pausableTask';
+import { runTaskInSlices, throwIfAborted, type TaskControls } from '../../tasks/pausableTask';
 import { logCounts, logError } from '../../logging/log';
 import { FREE_MAX_CANVAS_COUNT, FREE_MAX_ELEMENT_COUNT } from '../../model/limits';
 import { getFirstView } from '../../model/queries/queries';
@@ -54,8 +54,8 @@ export interface LibraryState {
   queueVersion(canvasId: string, request: VersionRequest): void;
   /** Resolves with whether the version was written. */
   saveVersion(canvasId: string, request: VersionRequest): Promise<boolean>;
-  /** The versions that were saved at an import, an export or a merge, newest first. */
-  loadMergeBases(canvasId: string): Promise<MergeBase[]>;
+  /** The versions that were saved at an import, an export or a merge, newest first. Rejects on an abort. */
+  loadMergeBases(canvasId: string, signal?: AbortSignal): Promise<MergeBase[]>;
   /** Resolves with true when Recently deleted keeps the canvas, as it does every stored one. */
   deleteCanvas(canvasId: string): Promise<boolean>;
 }
@@ -134,7 +134,7 @@ export function createLibraryStore(
     await runTaskInSlices(indexViewItems(model), { signal: controls?.signal });
     const viewports = await loadViewports(database, canvasId);
     const lastVersionTime = (await loadLatestVersionHeader(database, canvasId))?.createdAt;
-    if (controls?.signal?.aborted) throw new Error(`controls.signal aborted opening ${canvasId}`);
+    throwIfAborted(controls?.signal);
     // The edits of a session without a summary would never be saved.
     if (hadSummary && !getSummary(canvasId)) throw new Error(`canvasId ${canvasId} was deleted`);
     // A concurrent call may have created the session while this one was loading.
@@ -232,9 +232,9 @@ export function createLibraryStore(
 
     saveVersion: (canvasId, request) => getOpenSession(canvasId).saveVersion(request),
 
-    async loadMergeBases(canvasId) {
+    async loadMergeBases(canvasId, signal) {
       await get().saveCanvas(canvasId);
-      return loadMergeBases(database, canvasId);
+      return loadMergeBases(database, canvasId, signal);
     },
 
     async deleteCanvas(canvasId) {

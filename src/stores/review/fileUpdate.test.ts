@@ -172,6 +172,35 @@ describe('an update', () => {
   });
 });
 
+describe('Cancel during the comparison', () => {
+  /** Dismisses the job as soon as the merge bases are loaded. */
+  async function cancelComparison() {
+    const { stores, services, imports, canvasId, editor } = await setUpCanvas();
+    const { loadMergeBases } = stores.library.getState();
+    const readBase = jest.fn(() => editor.getState().model.elements);
+    stores.library.setState({
+      async loadMergeBases(...parameters) {
+        const [base] = await loadMergeBases(...parameters);
+        imports.dismissJob();
+        return [
+          { ...base, model: Object.defineProperty(base.model, 'elements', { get: readBase }) },
+        ];
+      },
+    });
+    services.files.pickFiles.mockResolvedValue([createIncomingFile(returnedXml)]);
+    await imports.pickAndMerge(canvasId);
+    return { stores, readBase };
+  }
+
+  it('stops the comparison', async () => {
+    expect((await cancelComparison()).readBase).not.toHaveBeenCalled();
+  });
+
+  it('shows no error', async () => {
+    expect((await cancelComparison()).stores.feedback.getState().toast).toBeUndefined();
+  });
+});
+
 describe('the review', () => {
   it('opens the view of a change that the active view does not show', async () => {
     const { review } = await (await setUpCanvas()).pickUpdate();

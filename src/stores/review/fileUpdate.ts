@@ -34,27 +34,29 @@ export interface IncomingModel extends ImportedFile {
   options: ImportOptions;
 }
 
-/** Rejects when the canvas or its versions cannot be read. */
+/** Rejects when the canvas or its versions cannot be read, and once `signal` aborts. */
 export async function startFileUpdate(
   library: LibraryStore,
   canvasId: string,
   file: IncomingModel,
+  signal?: AbortSignal,
 ): Promise<FileUpdate> {
   const { openCanvas, loadMergeBases, queueVersion } = library.getState();
-  const editor = await openCanvas(canvasId);
-  const bases = await loadMergeBases(canvasId);
+  const editor = await openCanvas(canvasId, { signal });
+  const bases = await loadMergeBases(canvasId, signal);
   const { fileName, report, options } = file;
   let candidates = bases.map(({ kind, model }): BaseCandidate => ({
     model,
     origin: kind === 'export' || kind === 'merge' ? kind : 'import',
   }));
-  const planUpdate = () =>
-    runTaskInSlices(createMergeTask(editor.getState().model, file, candidates, options));
-  let prepared = await planUpdate();
+  const createTask = () => createMergeTask(editor.getState().model, file, candidates, options);
+  const firstPrepared = await runTaskInSlices(createTask(), { signal });
+  if (!firstPrepared) throw new Error(`signal aborted the comparison with canvasId ${canvasId}`);
+  let prepared = firstPrepared;
   const review = createReviewStore(prepared.plan, editor.getState().activeViewId);
 
   async function replanUpdate(): Promise<void> {
-    prepared = await planUpdate();
+    prepared = await runTaskInSlices(createTask());
     review.getState().setPlan(prepared.plan);
   }
 
