@@ -1,11 +1,21 @@
 import { isJunctionType } from '../../notation/elementTypes';
+import { defineTableIndex } from '../collections/tableIndex';
 import { getSpecialization } from '../folders/specializations';
 import { findEquivalentRelationships } from '../identity';
-import type { Element, Relationship, ViewConnection } from '../records';
+import type { Element, Relationship, ViewConnection, ViewNode } from '../records';
 import type { Draft } from './draft';
 import { hasSettingConflict, mergeContent } from './mergeContent';
 import { updateRepeatedName } from './nodeLabels';
 import { rejectMissingRecord, type CommandHandler } from './validation';
+
+const getNoteIndex = defineTableIndex<ViewNode>(({ conceptId }) => (conceptId ? [conceptId] : []));
+
+function findNotesAbout(draft: Draft, conceptId: string): ViewNode[] {
+  return draft.nodes.findIndexed(
+    (nodes) => getNoteIndex(nodes).get(conceptId) ?? [],
+    (node) => node.conceptId === conceptId,
+  );
+}
 
 /** Moves the relationship ends on `oldId` to `newId`, and returns the ids of those relationships. */
 function moveRelationshipEnds(draft: Draft, oldId: string, newId: string): string[] {
@@ -97,7 +107,6 @@ export const mergeElements: CommandHandler<'mergeElements'> = (draft, { id, dupl
   });
   mergeEquivalentRelationships(draft, movedIds);
 
-  const mergedIds = new Set<string | undefined>(duplicateIds);
-  for (const note of draft.nodes.getAll().filter(({ conceptId }) => mergedIds.has(conceptId)))
+  for (const note of duplicates.flatMap((duplicate) => findNotesAbout(draft, duplicate.id)))
     draft.nodes.putRecord({ ...note, conceptId: id });
 };

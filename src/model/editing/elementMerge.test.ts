@@ -266,3 +266,16 @@ it('leaves any model sound, without duplicates and with every relationship descr
     { seed: 11, numRuns: 200 },
   );
 });
+
+it('points an imported note about a duplicate at the element that stays', () => {
+  const note = {
+    ...model.nodes.get('B-node'),
+    id: 'note',
+    kind: 'note',
+    elementId: undefined,
+    conceptId: 'B',
+  };
+  const start = { ...model, nodes: new Map([...model.nodes, ['note', note]]) };
+
+  expect(applyElementMerge(start).nodes.get('note').conceptId).toBe('A');
+});
