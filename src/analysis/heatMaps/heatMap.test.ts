@@ -1,4 +1,4 @@
-import { buildColoredModel } from '../../../test/support/heatMapModel';
+import { buildColoredModel, buildStatusCommand } from '../../../test/support/heatMapModel';
 import {
   addViewCopy,
   applyOrThrow,
@@ -103,6 +103,23 @@ describe('grades', () => {
 
     expect([...cellsByNodeId.keys()]).toEqual(['Element 1-node', 'Element 3-node']);
   });
+});
+
+it.each([
+  ['another amount', ['€900', '€1,500'], '€2,500'],
+  ['an amount with a thousands point', ['€ 900', '€ 800'], '€ 17.500'],
+  ['another currency', ['€900', '€800'], '$700'],
+  ['a text among numbers', ['1', '2'], 'n/a'],
+  ['another category', ['Sales', 'Finance'], 'Legal'],
+  ['a blank', ['Sales', 'Finance'], ''],
+])('gives the same legend after an edit to %s as after reopening', (_, values, editedValue) => {
+  const model = buildColoredModel(values);
+  getFirstHeatMap(model);
+
+  const edited = applyOrThrow(model, [buildStatusCommand(editedValue, 0)]);
+
+  const reopened = { ...edited, elements: new Map(edited.elements) };
+  expect(getFirstHeatMap(edited).legend).toEqual(getFirstHeatMap(reopened).legend);
 });
 
 describe('containers', () => {

@@ -42,12 +42,12 @@ export interface HeatMap {
 }
 
 function buildCategoryMap(model: Model, viewId: string, propertyName: string): HeatMap {
-  const { textsByElementId } = getPropertyValues(model, propertyName);
+  const { getText } = getPropertyValues(model, propertyName);
   const colors = assignCategoryColors(model, propertyName);
   const cellsByNodeId = new Map<string, HeatCell>();
   const texts: string[] = [];
   for (const { id, elementId } of getViewNodes(model, viewId)) {
-    const text = textsByElementId.get(elementId) ?? '';
+    const text = getText(elementId);
     const color = colors.get(getNameKey(text));
     if (color) cellsByNodeId.set(id, { hex: color.hex });
     texts.push(text);
@@ -63,8 +63,8 @@ function buildCategoryMap(model: Model, viewId: string, propertyName: string): H
 }
 
 function buildGradedMap(model: Model, viewId: string, propertyName: string): HeatMap {
-  const { textsByElementId, parser } = getPropertyValues(model, propertyName);
-  const getValue = ({ elementId }: ViewNode) => parser.parse(textsByElementId.get(elementId) ?? '');
+  const { getText, parser } = getPropertyValues(model, propertyName);
+  const getValue = ({ elementId }: ViewNode) => parser.parse(getText(elementId));
   const aggregation = parser.isSummable ? model.views.get(viewId)?.colorAggregation : undefined;
   const totals = aggregation && getContainerTotals(model, viewId, aggregation, getValue);
   const valuesByNodeId = new Map<string, number>();

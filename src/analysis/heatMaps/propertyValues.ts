@@ -1,57 +1,71 @@
 import { defineDerivedValue, type TableUpdate } from '../../model/collections/derivedValues';
 import { getNameKey } from '../../model/identity';
-import type { IdMap } from '../../model/ids';
 import { rankByFrequency } from '../../model/queries/sorting';
 import { getViewElements } from '../../model/queries/viewElements';
 import type { Element, Model } from '../../model/records';
 import { createPropertyReader } from '../tables/columns';
-import { createValueParser, type ValueParser } from '../values/valueParser';
+import { createValueParser, keepsParser, type ValueParser } from '../values/valueParser';
 
 /** One property across the whole model, so that every view reads and colours it alike. */
 export interface PropertyValues {
-  /** Without the elements whose value is blank. */
-  textsByElementId: IdMap<string>;
   parser: ValueParser;
+  /** The trimmed value. Empty for an element without one, and for a missing element. */
+  getText(elementId: string | undefined): string;
   /** The name keys of the distinct texts, the most frequent first. */
   getValueKeys(): ReadonlySet<string>;
 }
 
-function readPropertyValues(model: Model, name: string): PropertyValues {
+/** Reads all of `elements` only without `parser`, and on the first call of `getValueKeys`. */
+function readPropertyValues(
+  elements: Model['elements'],
+  name: string,
+  parser?: ValueParser,
+): PropertyValues {
   const readText = createPropertyReader(name);
-  const textsByElementId = new Map<string, string>();
-  for (const element of model.elements.values()) {
-    const text = readText(element).trim();
-    if (text !== '') textsByElementId.set(element.id, text);
-  }
-  const texts = [...textsByElementId.values()];
+  const listTexts = () => Array.from(elements.values(), (element) => readText(element).trim());
   let valueKeys: ReadonlySet<string> | undefined;
   return {
-    textsByElementId,
-    parser: createValueParser(texts),
-    getValueKeys: () => (valueKeys ??= new Set(getSpellingsByKey(texts).keys())),
+    parser: parser ?? createValueParser(listTexts()),
+    getText(elementId) {
+      const element = elements.get(elementId);
+      return element ? readText(element).trim() : '';
+    },
+    getValueKeys: () => (valueKeys ??= new Set(getSpellingsByKey(listTexts()).keys())),
   };
 }
 
-function isPropertyChanged(
+/** Undefined when the edit can change the property's notation, so that it is read anew. */
+function updatePropertyValues(
   name: string,
-  { previousTable, changes }: TableUpdate<Element>,
-): boolean {
-  const readText = createPropertyReader(name);
-  const getText = (element: Element | undefined) => (element ? readText(element) : '');
-  return [...changes].some(([id, element]) => getText(element) !== getText(previousTable.get(id)));
+  values: PropertyValues,
+  { table, changes }: TableUpdate<Element>,
+): PropertyValues | undefined {
+  const updated = readPropertyValues(table, name, values.parser);
+  const changedIds = [...changes.keys()].filter((id) => values.getText(id) !== updated.getText(id));
+  if (changedIds.length === 0) return values;
+  const isParserKept = changedIds.every((id) =>
+    keepsParser(values.parser, values.getText(id), updated.getText(id)),
+  );
+  return isParserKept ? updated : undefined;
 }
 
-/** The values that have been read, by property name. An edit drops those that it changes. */
+/** The values that have been read, by property name. */
 const getValueCache = defineDerivedValue<Element, Map<string, PropertyValues>>({
   create: () => new Map(),
-  update: (cache, tableUpdate) =>
-    new Map([...cache].filter(([name]) => !isPropertyChanged(name, tableUpdate))),
+  update(cache, tableUpdate) {
+    const updatedCache = new Map<string, PropertyValues>();
+    cache.forEach((values, name) => {
+      const updated = updatePropertyValues(name, values, tableUpdate);
+      if (updated) updatedCache.set(name, updated);
+    });
+    return updatedCache;
+  },
 });
 
 /** The same object for as long as no edit changes the property on any element. */
 export function getPropertyValues(model: Model, propertyName: string): PropertyValues {
   const cache = getValueCache(model.elements);
-  const values = cache.get(propertyName) ?? readPropertyValues(model, propertyName);
+  const values = cache.get(propertyName) ?? readPropertyValues(model.elements, propertyName);
   cache.set(propertyName, values);
   return values;
 }

@@ -1,6 +1,7 @@
 import { getElementDisplayName } from '../../model/queries/queries';
 import { insertByText } from '../../model/queries/sorting';
 import { filterElements } from '../elements';
+import { keepsParser } from '../values/valueParser';
 import {
   createRowReader,
   getCellText,
@@ -61,12 +62,10 @@ function applyRowChanges(previousRows: readonly TableRow[], changes: RowChange[]
   return rows;
 }
 
-/** False when the change can give the column another kind, notation or unit. */
-function keepsParser({ parser }: ResolvedColumn, index: number, change: RowChange): boolean {
+function keepsColumnParser({ parser }: ResolvedColumn, index: number, change: RowChange): boolean {
   const before = change.before ? getCellText(change.before, index) : '';
   const after = change.after ? getCellText(change.after, index) : '';
-  if (before === after) return true;
-  return after !== '' && parser.isTypical(after) && (before === '' || parser.isTypical(before));
+  return keepsParser(parser, before, after);
 }
 
 /** Returns `readTable` for one layout, which rereads only the rows that changed since its last call. */
@@ -89,7 +88,7 @@ export function createTableReader(layout: TableLayout): (model: TableSource) => 
     }
     const rows = applyRowChanges(table.rows, changes);
     const columns = table.columns.map((column, index) =>
-      changes.every((change) => keepsParser(column, index, change))
+      changes.every((change) => keepsColumnParser(column, index, change))
         ? column
         : resolveColumn(column.definition, index, rows),
     );

@@ -47,6 +47,7 @@ function readNumbers(texts: readonly string[], separator: DecimalSeparator): Rea
     parse,
     parseUpperLimit: parse,
     isTypical(text) {
+      if (separator === '.' && hasThousandsPoint(text.trim())) return false;
       const quantity = parseQuantity(text.trim(), separator);
       return units.size <= 1 && quantity !== undefined && ['', unit].includes(quantity.unit);
     },
@@ -102,4 +103,10 @@ export function createValueParser(texts: readonly string[]): ValueParser {
     if (valuesByText.size === candidates.length) break;
   }
   return best.parser;
+}
+
+/** False when replacing the text `before` with `after` can give the texts another kind, notation or unit. */
+export function keepsParser(parser: ValueParser, before: string, after: string): boolean {
+  if (before === after) return true;
+  return after !== '' && parser.isTypical(after) && (before === '' || parser.isTypical(before));
 }
