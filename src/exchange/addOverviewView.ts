@@ -1,4 +1,4 @@
-import { runSubtask, runTask, type PausableTask } from '../tasks/pausableTask';
+import { runSubtask, type PausableTask } from '../tasks/pausableTask';
 import { layOutView } from '../layout/layoutView';
 import { applyCommands } from '../model/commands/applyCommands';
 import type { Command } from '../model/commands/command';
@@ -20,7 +20,8 @@ function* applyAll(model: Model, commands: Command[]): PausableTask<Model> {
   return result;
 }
 
-function* createOverviewTask(model: Model, viewId: string): PausableTask<Model> {
+/** Draws all elements and relationships on the empty view `viewId`, laid out. */
+export function* createOverviewTask(model: Model, viewId: string): PausableTask<Model> {
   const ids = createIdAllocator(() => listModelIds(model));
   const itemIds = new Map<string, string>();
   const nodeCommands = [...model.elements.keys()].map((elementId, index): Command => {
@@ -56,11 +57,6 @@ function* createOverviewTask(model: Model, viewId: string): PausableTask<Model> 
       : layOutView(connected, viewId, { algorithm: 'layered' });
   const layout = yield* runSubtask(layoutTask, 0.4, 0.9);
   return yield* runSubtask(applyAll(connected, [layout]), 0.9, 1);
-}
-
-/** Draws all elements and relationships on the empty view `viewId`, laid out. */
-export function drawOverview(model: Model, viewId: string): Model {
-  return runTask(createOverviewTask(model, viewId));
 }
 
 /** Gives a model without views one laid-out view of all its elements. */

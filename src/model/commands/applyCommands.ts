@@ -1,3 +1,4 @@
+import { mapInTask, type PausableTask } from '../../tasks/pausableTask';
 import { convertToAssociations } from './associationConversion';
 import { setCategoryColor } from './categoryColorCommands';
 import type { Command, CommandType } from './command';
@@ -98,17 +99,32 @@ export function applyCommand<Type extends CommandType>(
   return HANDLERS[command.type](draft, command);
 }
 
+type DryRunResult = Omit<BatchResult, 'model'> & Pick<Model, 'images'>;
+
+function finishDraft(model: Model, draft: Draft, commands: readonly Command[]) {
+  // A version or a merge's result says for itself which folder each record is in.
+  if (!commands.some(({ type }) => type === 'replaceContent')) assignFolders(model, draft);
+  return { diff: getDraftDiff(model, draft), images: draft.images };
+}
+
+function buildResult(
+  model: Model,
+  { diff, rejections, images }: DryRunResult,
+  { isAtomic = false }: BatchOptions = {},
+): BatchResult {
+  if (isAtomic && rejections.some(Boolean)) return { model, diff: EMPTY_DIFF, rejections };
+  return { model: { ...applyDiff(model, diff), images }, diff, rejections };
+}
+
 /** What applyCommands would do, without building the changed model. */
 export function dryRunCommands(
   model: Model,
   commands: readonly Command[],
   tier: Tier,
-): Omit<BatchResult, 'model'> & Pick<Model, 'images'> {
+): DryRunResult {
   const draft = createDraft(model, tier);
   const rejections = commands.map((command) => applyCommand(draft, command));
-  // A version or a merge's result says for itself which folder each record is in.
-  if (!commands.some(({ type }) => type === 'replaceContent')) assignFolders(model, draft);
-  return { diff: getDraftDiff(model, draft), rejections, images: draft.images };
+  return { ...finishDraft(model, draft, commands), rejections };
 }
 
 /**
@@ -119,11 +135,24 @@ export function applyCommands(
   model: Model,
   commands: readonly Command[],
   tier: Tier,
-  { isAtomic = false }: BatchOptions = {},
+  options?: BatchOptions,
 ): BatchResult {
-  const { diff, rejections, images } = dryRunCommands(model, commands, tier);
-  if (isAtomic && rejections.some(Boolean)) return { model, diff: EMPTY_DIFF, rejections };
-  return { model: { ...applyDiff(model, diff), images }, diff, rejections };
+  return buildResult(model, dryRunCommands(model, commands, tier), options);
+}
+
+/** `applyCommands` with pauses between the commands, for a batch of thousands. */
+export function* createBatchTask(
+  model: Model,
+  commands: readonly Command[],
+  tier: Tier,
+  options?: BatchOptions,
+): PausableTask<BatchResult> {
+  const draft = createDraft(model, tier);
+  const rejections = yield* mapInTask(commands, (command) => applyCommand(draft, command));
+  yield 1;
+  const finished = finishDraft(model, draft, commands);
+  yield 1;
+  return buildResult(model, { ...finished, rejections }, options);
 }
 
 export function findRejection(

@@ -50,6 +50,8 @@ export interface EditSlice {
     source?: ChangeSource,
     options?: BatchOptions,
   ): ExecutionResult;
+  /** Like `execute`, for commands that have already been applied to the current `model`. */
+  commitBatch(batch: BatchResult, source?: ChangeSource): ExecutionResult;
   /**
    * Replaces the undo step `stepId` with the effect of `commands`, so that a run of keystrokes stays
    * one step. The commands apply atomically to the model as it was before that step. When `stepId`
@@ -110,15 +112,20 @@ export function createEditSlice(
     lastChange: { diff: EMPTY_DIFF, source: 'user' },
     history: EMPTY_HISTORY,
 
-    execute(commands, source = 'user', options) {
-      const { model, tier, isReadOnly } = get();
+    execute(commands, source, options) {
+      const { model, tier, commitBatch } = get();
+      return commitBatch(applyCommands(model, commands, tier, options), source);
+    },
+
+    commitBatch(batch, source = 'user') {
+      const { model, isReadOnly } = get();
       if (isReadOnly)
         return {
           model,
           diff: EMPTY_DIFF,
-          rejections: commands.map(() => ({ code: 'readOnly' })),
+          rejections: batch.rejections.map(() => ({ code: 'readOnly' })),
         };
-      const result = keepCategoryColors(model, applyCommands(model, commands, tier, options));
+      const result = keepCategoryColors(model, batch);
       return { ...result, stepId: commitStep(result.model, result.diff, source) };
     },
 

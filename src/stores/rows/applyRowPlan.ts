@@ -1,11 +1,12 @@
-import { drawOverview } from '../../exchange/addOverviewView';
+import { createOverviewTask } from '../../exchange/addOverviewView';
 import type { RowPlan } from '../../exchange/spreadsheets/plan/planRows';
-import { applyCommands } from '../../model/commands/applyCommands';
-import type { Command } from '../../model/commands/command';
+import { createBatchTask, type BatchResult } from '../../model/commands/applyCommands';
 import { describeRejection } from '../../model/commands/rejection';
+import { compareModels } from '../../model/history/diff';
 import { getFirstView } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 import { formatCount } from '../../model/wording/wording';
+import type { PausableTask } from '../../tasks/pausableTask';
 import type { CoreStores } from '../coreStores';
 import type { EditorStore } from '../editor/editorStore';
 import { showUndoToast } from '../editor/undoFeedback';
@@ -14,9 +15,13 @@ function isBlank({ elements, nodes }: Model): boolean {
   return elements.size === 0 && nodes.size === 0;
 }
 
-/** The plan's result, with everything laid out on the first view. */
-function buildDrawnModel({ model, commands }: RowPlan): Model {
-  return drawOverview(applyCommands(model, commands, 'pro').model, getFirstView(model).id);
+/** Applies the plan's commands to its model. On a blank canvas, the rows are also laid out on the first view. */
+export function* createRowBatchTask({ model, commands }: RowPlan): PausableTask<BatchResult> {
+  const batch = yield* createBatchTask(model, commands, 'pro', { isAtomic: true });
+  if (!isBlank(model)) return batch;
+  const drawn = yield* createOverviewTask(batch.model, getFirstView(model).id);
+  yield 1;
+  return { ...batch, model: drawn, diff: compareModels(model, drawn) };
 }
 
 function describeResult({ model, outcomes }: RowPlan) {
@@ -34,8 +39,12 @@ function describeResult({ model, outcomes }: RowPlan) {
 }
 
 /** Returns the canvas's id, or undefined when the tier has no room for it. */
-export function addCanvasFromRows({ library, feedback }: CoreStores, plan: RowPlan) {
-  const added = library.getState().addCanvas(buildDrawnModel(plan), { isReading: true });
+export function addCanvasFromRows(
+  { library, feedback }: CoreStores,
+  plan: RowPlan,
+  batch: BatchResult,
+) {
+  const added = library.getState().addCanvas(batch.model, { isReading: true });
   if (added.code !== 'added') {
     feedback.getState().openUpgrade();
     return undefined;
@@ -44,18 +53,16 @@ export function addCanvasFromRows({ library, feedback }: CoreStores, plan: RowPl
   return added.canvasId;
 }
 
-/** Applies the plan as one undo step, after a version. A blank canvas also gets the rows drawn. */
+/** Commits `batch` as one undo step, after a version. The model of `editor` must be `plan.model`. */
 export function applyRowsToCanvas(
   { library, feedback }: CoreStores,
   editor: EditorStore,
   plan: RowPlan,
+  batch: BatchResult,
   fileName: string | undefined,
 ): void {
-  const commands: readonly Command[] = isBlank(plan.model)
-    ? [{ type: 'replaceContent', content: buildDrawnModel(plan) }]
-    : plan.commands;
   library.getState().queueVersion(plan.model.canvas.id, { kind: 'beforeRows', fileName });
-  const { stepId, rejections } = editor.getState().execute(commands, undefined, { isAtomic: true });
+  const { stepId, rejections } = editor.getState().commitBatch(batch);
   const rejection = rejections.find(Boolean);
   if (rejection) feedback.getState().showToast({ tone: 'error', ...describeRejection(rejection) });
   if (!stepId) return;

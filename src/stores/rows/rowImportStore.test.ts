@@ -54,6 +54,41 @@ it('previews again when the canvas changed under the preview', async () => {
   expect(editor.getState().model.elements.size).toBe(0);
 });
 
+it('applies nothing when the canvas has become read-only', async () => {
+  const { importFile, applyRows, editor, model } = await setUpCanvas();
+  await importFile(createFile(), { editor });
+  editor.getState().setAccess({ tier: 'free', isReadOnly: true });
+
+  await applyRows();
+
+  expect(editor.getState().model).toBe(model);
+});
+
+it('applies nothing after Cancel between two time slices', async () => {
+  const { importFile, applyRows, dismissJob, editor, model } = await setUpCanvas();
+  await importFile(createFile(), { editor });
+  let time = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (time += 1000));
+  jest.spyOn(globalThis, 'setTimeout').mockImplementationOnce((resume) => {
+    dismissJob();
+    return setImmediate(resume);
+  });
+
+  await applyRows().finally(jest.restoreAllMocks);
+
+  expect(editor.getState().model).toBe(model);
+});
+
+it('undoes the rows and their shapes on a blank canvas in one step', async () => {
+  const { importFile, applyRows, editor, model } = await setUpCanvas(buildModel());
+  await importFile(createFile(), { editor, elementType: 'Node' });
+  await applyRows();
+
+  editor.getState().undo();
+
+  expect(editor.getState().model).toEqual(model);
+});
+
 it('draws pasted rows on a blank canvas', async () => {
   const { pasteCells, applyRows, editor, services } = await setUpCanvas(buildModel());
   services.clipboard.readText.mockResolvedValue('Hub\nDepot');

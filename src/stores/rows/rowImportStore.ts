@@ -18,7 +18,7 @@ import type { Services } from '../../services/services';
 import type { CoreStores } from '../coreStores';
 import type { EditorStore } from '../editor/editorStore';
 import { waitForPaint } from '../library/waitForPaint';
-import { addCanvasFromRows, applyRowsToCanvas } from './applyRowPlan';
+import { addCanvasFromRows, applyRowsToCanvas, createRowBatchTask } from './applyRowPlan';
 
 export interface RowTarget {
   /** Absent for a new canvas. */
@@ -67,11 +67,18 @@ export function createRowImportStore(
 ): RowImportStore {
   const { entitlement, settings } = stores;
   let isPicking = false;
-  let planController: AbortController | undefined;
+  let workController: AbortController | undefined;
 
   const isCurrentJob = (request: RowRequest) => store.getState().job?.request === request;
   const setStatus = (request: RowRequest, status: JobStatus) =>
     store.setState({ job: { request, status } });
+
+  /** Aborts the planning or applying that is running, and returns the signal for the next. */
+  function restartWork(): AbortSignal {
+    workController?.abort();
+    workController = new AbortController();
+    return workController.signal;
+  }
 
   function getTargetModel({ editor, fileName = '' }: RowRequest): Model {
     if (editor) return editor.getState().model;
@@ -84,9 +91,7 @@ export function createRowImportStore(
     request: RowRequest,
     preview: Pick<RowPreview, 'sheets' | 'options' | 'isRefreshed'>,
   ): Promise<void> {
-    planController?.abort();
-    planController = new AbortController();
-    const { signal } = planController;
+    const signal = restartWork();
     const task = planRows(getTargetModel(request), preview.options, entitlement.getState().tier);
     const plan = await runTaskInSlices(task, { signal });
     if (plan && !signal.aborted && isCurrentJob(request))
@@ -162,15 +167,18 @@ export function createRowImportStore(
       setStatus(request, { ...status, isApplying: true });
       await waitForPaint();
       if (!isCurrentJob(request)) return undefined;
+      const task = createRowBatchTask(status.plan);
+      const batch = await runTaskInSlices(task, { signal: restartWork() });
+      if (!batch || !isCurrentJob(request)) return undefined;
 
       const { editor, fileName } = request;
       if (!editor) {
-        const canvasId = addCanvasFromRows(stores, status.plan);
+        const canvasId = addCanvasFromRows(stores, status.plan, batch);
         set({ job: canvasId ? undefined : job });
         return canvasId;
       }
       if (editor.getState().model === status.plan.model) {
-        applyRowsToCanvas(stores, editor, status.plan, fileName);
+        applyRowsToCanvas(stores, editor, status.plan, batch, fileName);
         get().dismissJob();
       } else
         await showPreview(request, {
@@ -182,7 +190,7 @@ export function createRowImportStore(
     },
 
     dismissJob() {
-      planController?.abort();
+      workController?.abort();
       set({ job: undefined });
     },
   }));
