@@ -11,6 +11,7 @@ import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
 import type { Model } from '../records';
 import { arrangeViews } from './arrangeViews';
+import { getWeakReferenceIds } from './editLog';
 import { mergeDefinitions } from './mergeDefinitions';
 import { takeRecordOrder } from './mergeOrder';
 import type { Sides } from './planMerge';
@@ -43,7 +44,8 @@ function takeField(result: WorkingModel, theirs: Model, difference: Difference):
   const changed = copyField(record, source, field);
   const isResolved = (referenceId: string) =>
     findTableName(result, referenceId) ?? theirs.folders.get(referenceId)?.section;
-  if (!getReferenceIds(changed).every(isResolved)) return false;
+  const referenceIds = [...getReferenceIds(changed), ...getWeakReferenceIds(changed, field)];
+  if (!referenceIds.every(isResolved)) return false;
   putRecord(result, table, changed);
   return true;
 }
@@ -106,7 +108,7 @@ export function combineChanges(sides: Sides, changes: readonly Change[]): Model 
 
   const ids = [
     ...deletions.filter((deletion) => getComparedRecord(result, deletion)).map(({ id }) => id),
-    ...matchConnectionEnds(result),
+    ...matchConnectionEnds(result, sides),
     ...additions.filter((addition) => isOrphaned(result, addition)).map(({ id }) => id),
   ];
   const model = commitResult(ours, result, ids);

@@ -1,5 +1,6 @@
 import { filterByKind } from '../comparison/changes';
 import { getComparedRecord, getDifferenceKey, type Difference } from '../comparison/differences';
+import type { Field } from '../comparison/fields';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
 import type { Element, Model } from '../records';
@@ -16,6 +17,16 @@ export interface EditLog {
 
 const WEAK_REFERENCE_FIELDS = ['folderId', 'specializationId'] as const;
 
+/** The folder and the specialization of `record`, or with `field` only the one that it holds. */
+export function getWeakReferenceIds(
+  record: Pick<Element, 'id' | 'folderId' | 'specializationId'>,
+  field?: Field,
+): string[] {
+  return WEAK_REFERENCE_FIELDS.filter((key) => field === undefined || key === field).flatMap(
+    (key) => record[key] ?? [],
+  );
+}
+
 function collectIds(differences: readonly Difference[], kind: Difference['kind']): Set<string> {
   return new Set(filterByKind(differences, kind).map(({ id }) => id));
 }
@@ -26,12 +37,7 @@ function getUsedIds(model: Model, difference: Difference): string[] {
   // A route follows the nodes at its ends, so it changes without anybody editing the connection.
   const connection = model.connections.get(id);
   if (connection && (field === 'route' || field === 'archi')) return [connection.viewId];
-  const record: Partial<Pick<Element, 'id' | 'folderId' | 'specializationId'>> =
-    getComparedRecord(model, difference) ?? {};
-  const weakIds = WEAK_REFERENCE_FIELDS.filter((key) => kind === 'added' || key === field).flatMap(
-    (key) => record[key] ?? [],
-  );
-  return [id, ...weakIds];
+  return [id, ...getWeakReferenceIds(getComparedRecord(model, difference) ?? { id }, field)];
 }
 
 function collectNeededIds(model: Model, differences: readonly Difference[]): Set<string> {

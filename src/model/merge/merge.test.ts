@@ -185,6 +185,32 @@ describe('with a base', () => {
 
     expect(applyMerge(plan, accepted).model.connections).toEqual(BASE.connections);
   });
+
+  it.each([
+    ['swapped ends', { sourceId: 'Shop-node', targetId: 'Server-node' }],
+    ['an end on another element', { targetId: 'Billing-node' }],
+  ])('leaves an imported connection with %s as it is', (_, ends) => {
+    const id = 'Server-serving-Shop-connection';
+    const base = {
+      ...BASE,
+      connections: new Map([[id, { ...BASE.connections.get(id), ...ends }]]),
+    };
+    const theirs = applyOrThrow(base, [updateShop({ name: 'Web shop' })]);
+
+    expect(mergeModels(base, theirs, base).model.connections).toEqual(base.connections);
+  });
+
+  it("keeps an element's folder when the file moves it to one that was deleted here", () => {
+    const base = applyEdits(
+      { type: 'createFolder', id: 'old', fields: { name: 'Old' } },
+      { type: 'createFolder', id: 'new', fields: { name: 'New' } },
+      { type: 'moveToFolder', ids: ['Shop'], folderId: 'old' },
+    );
+    const ours = applyOrThrow(base, [deleteRecord('new')]);
+    const theirs = applyOrThrow(base, [{ type: 'moveToFolder', ids: ['Shop'], folderId: 'new' }]);
+
+    expect(mergeModels(ours, theirs, base).model.elements.get('Shop').folderId).toBe('old');
+  });
 });
 
 describe('without a base', () => {

@@ -1,7 +1,9 @@
 import { reverseConnection } from '../commands/connectionFollowing';
+import { isSameValue } from '../comparison/isSameValue';
 import { findRecordsWithInvalidParent } from '../queries/integrity';
 import { getConceptId } from '../queries/queries';
 import type { Model } from '../records';
+import type { Sides } from './planMerge';
 import type { WorkingModel } from './workingModel';
 
 /** Archi makes its standard folders by itself, so a file does not list them among its changes. */
@@ -38,11 +40,20 @@ export function clearOptionalReferences(result: WorkingModel, theirs: Model): vo
   unlinkViews(connections);
 }
 
+/** The concepts at the ends of a connection, and then those at the ends of its relationship. */
+function listEndIds(model: Model, connectionId: string): (string | undefined)[] {
+  const connection = model.connections.get(connectionId);
+  const relationship = model.relationships.get(connection?.relationshipId);
+  if (!relationship || !connection?.sourceId || !connection.targetId) return [];
+  const shownIds = [connection.sourceId, connection.targetId].map((id) => getConceptId(model, id));
+  return [...shownIds, relationship.sourceId, relationship.targetId];
+}
+
 /**
  * Reverses each connection whose relationship the other side reversed. Returns the ids of those
- * whose relationship now has other ends.
+ * whose relationship now has other ends. A mismatch that one side has by itself was imported, and stays.
  */
-export function matchConnectionEnds(result: WorkingModel): string[] {
+export function matchConnectionEnds(result: WorkingModel, { ours, theirs }: Sides): string[] {
   const mismatchedIds: string[] = [];
   result.connections.forEach((connection, id) => {
     const relationship = result.relationships.get(connection.relationshipId);
@@ -50,6 +61,8 @@ export function matchConnectionEnds(result: WorkingModel): string[] {
     const sourceId = getConceptId(result, connection.sourceId);
     const targetId = getConceptId(result, connection.targetId);
     if (sourceId === relationship.sourceId && targetId === relationship.targetId) return;
+    if ([ours, theirs].some((side) => isSameValue(listEndIds(side, id), listEndIds(result, id))))
+      return;
     if (sourceId === relationship.targetId && targetId === relationship.sourceId)
       result.connections.set(id, reverseConnection(connection));
     else mismatchedIds.push(id);
