@@ -163,6 +163,18 @@ describe('an update', () => {
     expect(getModel().elements.has('late')).toBe(true);
   });
 
+  it('keeps an element that the file deletes and that is edited during the review', async () => {
+    const { editor, getModel, pickUpdate } = await setUpCanvas();
+    const { review, applyChoices } = await pickUpdate();
+    const { id } = review.getState().plan.changes.find(({ kind }) => kind === 'deleted').subject;
+    editor.getState().execute([{ type: 'updateElement', id, fields: { description: 'In use' } }]);
+    await applyChoices();
+
+    await applyChoices();
+
+    expect(getModel().elements.has(id)).toBe(true);
+  });
+
   it('is rejected when the canvas becomes read-only during the review', async () => {
     const { editor, pickUpdate } = await setUpCanvas();
     const { applyChoices } = await pickUpdate();

@@ -18,7 +18,7 @@ export interface ReviewState {
   /** `isFromDiagram` asks the list to scroll to the change. */
   focus?: { key: string; isFromDiagram: boolean };
 
-  /** Keeps the choices made for changes that the new plan has too. */
+  /** Keeps the choices made for changes that the new plan has too. One that has become a conflict is no longer accepted. */
   setPlan(plan: MergePlan): void;
   setAccepted(changes: readonly Change[], isAccepted: boolean): void;
   /** Opens a view that shows the change, and brings it on screen. */
@@ -31,6 +31,10 @@ export type ReviewStore = StoreApi<ReviewState>;
 
 function listEntries({ conflicts, changes }: MergePlan): Change[] {
   return [...conflicts, ...changes];
+}
+
+function collectKeys(changes: readonly Change[]): Set<string> {
+  return new Set(changes.map(({ key }) => key));
 }
 
 export function getAcceptedChanges({
@@ -61,7 +65,7 @@ function chooseViewId(plan: MergePlan, model: Model, preferredViewId: string | u
 }
 
 export function createReviewStore(initialPlan: MergePlan, preferredViewId?: string): ReviewStore {
-  const initialKeys = new Set(initialPlan.changes.map(({ key }) => key));
+  const initialKeys = collectKeys(initialPlan.changes);
   const initialModel = buildPreview(initialPlan, initialKeys);
   const preview = createEditorStore(
     initialModel,
@@ -81,9 +85,18 @@ export function createReviewStore(initialPlan: MergePlan, preferredViewId?: stri
       acceptedKeys: initialKeys,
 
       setPlan(plan) {
-        const knownKeys = new Set(listEntries(get().plan).map(({ key }) => key));
-        const newKeys = plan.changes.map(({ key }) => key).filter((key) => !knownKeys.has(key));
-        set({ plan, acceptedKeys: new Set([...get().acceptedKeys, ...newKeys]) });
+        const { plan: previous, acceptedKeys } = get();
+        const [changeKeys, conflictKeys] = [
+          collectKeys(previous.changes),
+          collectKeys(previous.conflicts),
+        ];
+        const accepted = [
+          ...plan.changes.filter(
+            ({ key }) => acceptedKeys.has(key) || !(changeKeys.has(key) || conflictKeys.has(key)),
+          ),
+          ...plan.conflicts.filter(({ key }) => acceptedKeys.has(key) && conflictKeys.has(key)),
+        ];
+        set({ plan, acceptedKeys: collectKeys(accepted) });
         updatePreview();
         const [firstChange] = listEntries(plan);
         if (firstChange) get().showChange(firstChange);
