@@ -15,7 +15,7 @@ const STACKING_FIELDS: readonly (Field | undefined)[] = ['stacking', 'connection
 /** How the file was read, which a converted excerpt must repeat. */
 interface FileTraits {
   filterContent(model: Model): Model;
-  normalizeFolders(model: Model): Model;
+  normalizeModel(model: Model): Model;
   options: ImportOptions;
 }
 
@@ -32,7 +32,7 @@ interface FileComparison {
 export function* findFileDifferences(
   base: Model,
   theirs: Model,
-  { filterContent, normalizeFolders, options }: FileTraits,
+  { filterContent, normalizeModel, options }: FileTraits,
 ): PausableTask<FileComparison> {
   const before = filterContent(base);
   const isStackedPerSource = theirs.canvas.originalFormat === 'archi';
@@ -56,7 +56,7 @@ export function* findFileDifferences(
   for (const [index, { ids, sampleIds: comparedIds }] of excerpts.entries()) {
     yield 0.5 + (0.5 * index) / excerpts.length;
     const converted = projectModel(createExcerpt(source, ids), theirs, options);
-    projection = normalizeFolders(filterContent(converted));
+    projection = normalizeModel(filterContent(converted));
     const fileExcerpt = createExcerpt(theirs, collectReferenceClosure(theirs, [...ids]));
     for (const { id, kind, field } of findDifferences(projection, fileExcerpt, { comparedIds })) {
       if (kind !== 'added' && comparedIds.has(id)) appendToGroup(fieldsBySampleId, id, field);

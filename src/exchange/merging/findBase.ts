@@ -1,6 +1,7 @@
 import type { PausableTask } from '../../tasks/pausableTask';
 import { findDifferences, getDifferenceKey } from '../../model/comparison/differences';
 import type { Model } from '../../model/records';
+import { keepLanguages } from './keepLanguages';
 import { getModelKey, sharesElements } from './matchIds';
 
 /** A version that the other side may have started from. */
@@ -26,7 +27,7 @@ function* findClosest(
   const distances: number[] = [];
   for (const { model } of bases) {
     yield distances.length / bases.length;
-    distances.push(findDifferences(model, theirs).length);
+    distances.push(findDifferences(model, keepLanguages(theirs, model)).length);
   }
   return bases[distances.indexOf(Math.min(...distances))];
 }

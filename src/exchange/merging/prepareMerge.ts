@@ -9,6 +9,7 @@ import { findFileDifferences } from './fileDifferences';
 import { findBase, type BaseCandidate } from './findBase';
 import { collapseFolderCopies } from './folderCopies';
 import { findImpliedDifferences } from './impliedDifferences';
+import { keepLanguages } from './keepLanguages';
 import { getModelKey, isRelated, matchIds, separateIds } from './matchIds';
 
 export interface PreparedMerge {
@@ -43,16 +44,18 @@ export function* createMergeTask(
     ? base.origin !== 'export' && reference.canvas.originalFormat === format
     : !isSameModel;
   const isArchiExport = !isComparable && format === 'archi';
-  const normalizeFolders = (model: Model) =>
-    isArchiExport ? collapseFolderCopies(model, reference) : model;
-  const theirs = normalizeFolders(filteredFile);
+  function normalizeModel(model: Model): Model {
+    const collapsed = isArchiExport ? collapseFolderCopies(model, reference) : model;
+    return base || isSameModel ? keepLanguages(collapsed, reference) : collapsed;
+  }
+  const theirs = normalizeModel(filteredFile);
   const { fileDifferences, exportedFolders } = isComparable
     ? {
         fileDifferences: findDifferences(filterContent(reference), theirs),
         exportedFolders: reference.folders,
       }
     : yield* runSubtask(
-        findFileDifferences(reference, theirs, { filterContent, normalizeFolders, options }),
+        findFileDifferences(reference, theirs, { filterContent, normalizeModel, options }),
         0.2,
         0.9,
       );
@@ -67,7 +70,7 @@ export function* createMergeTask(
 
   function getNextBase(): Model {
     if (!base && !isSameModel) return completeFile;
-    if (isComparable && theirs === completeFile) return theirs;
+    if (isComparable && filteredFile === completeFile) return theirs;
     const update = planMerge({ ...incoming, ours: reference, base: reference });
     const model = combineChanges(update, update.changes);
     const { exchangeId } = theirs.canvas;

@@ -1,13 +1,7 @@
 import { getDrawnType } from '../../model/appearance/styleDefaults';
 import type { ModelPair } from '../../model/comparison/changes';
-import { getComparedRecord, type Difference } from '../../model/comparison/differences';
-import {
-  getNamedProperties,
-  getPropertyName,
-  isStyleField,
-  type ComparedRecord,
-  type Field,
-} from '../../model/comparison/fields';
+import type { Difference } from '../../model/comparison/differences';
+import { isStyleField } from '../../model/comparison/fields';
 import { isSameValue } from '../../model/comparison/isSameValue';
 import { getMemberSection } from '../../model/folders/folderSections';
 import { collectReferencedIds } from '../../model/queries/references';
@@ -51,29 +45,6 @@ function getFolderKey({ before, after }: ModelPair, { table, id }: Difference): 
   );
 }
 
-/** The displayed text of a field that can have other languages too. */
-function getDisplayedText(record: ComparedRecord | undefined, field: Field): string | undefined {
-  const name = getPropertyName(field);
-  if (record && name !== undefined)
-    return JSON.stringify(getNamedProperties(record, name).map(({ value }) => value));
-  const texts: { name?: string; description?: string; label?: string } = record ?? {};
-  return field === 'name' || field === 'description' || field === 'label'
-    ? texts[field]
-    : undefined;
-}
-
-/** Archi's format drops all translations, so fields whose displayed text is unchanged share a key. */
-function getLanguageKey(
-  { before, after }: ModelPair,
-  difference: Difference,
-  field: Field,
-): SampleKey {
-  const text = getDisplayedText(getComparedRecord(before, difference), field);
-  const isSameText =
-    text !== undefined && text === getDisplayedText(getComparedRecord(after, difference), field);
-  return isSameText ? `language ${difference.table} ${field}` : undefined;
-}
-
 /** Archi's format holds attachment points as joints, and every point in whole numbers. */
 function getArchiRouteKey({ before, after }: ModelPair, id: string): SampleKey {
   const previous = before.connections.get(id);
@@ -114,8 +85,7 @@ export function createSampler(models: ModelPair): (difference: Difference) => st
       const item = getViewItem(before, id);
       return item?.label === '' && item.style?.labelExpression ? `expression ${table}` : undefined;
     }
-    if (isStyleField(field)) return getStyleKey(models, id, parentIds.has(id));
-    return isExchangeFile ? undefined : getLanguageKey(models, difference, field);
+    return isStyleField(field) ? getStyleKey(models, id, parentIds.has(id)) : undefined;
   }
 
   function findSampleId(difference: Difference): string {
