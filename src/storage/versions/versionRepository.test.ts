@@ -283,6 +283,15 @@ it('stops loading the merge bases once the signal aborts', async () => {
   await expect(loadMergeBases(database, canvasId, AbortSignal.abort())).rejects.toThrow('aborted');
 });
 
+it("loads an update's version in the canvas's format when it has none of its own", async () => {
+  const { model } = importOrThrow(BAKERY_ZIP);
+  const { saveModelVersion, load } = await openVersions(model);
+  const canvas = { ...model.canvas, originalFormat: undefined };
+  await saveModelVersion({ ...model, canvas }, { kind: 'merge' });
+
+  expect((await load(1)).canvas.originalFormat).toBe('archi');
+});
+
 it('loads each version with its records in their own order', async () => {
   const model = buildModelOfSize(100);
   const reversed = { ...model, elements: new Map([...model.elements].reverse()) };

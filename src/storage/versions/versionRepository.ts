@@ -4,6 +4,8 @@ import { runTaskInSlices, throwIfAborted } from '../../tasks/pausableTask';
 import type { Database } from '../database';
 import { readImages, writeImages } from '../imageRepository';
 import { ignoreDamage } from '../validation/damage';
+import { parseRecord, type StoredRecordRow } from '../validation/parseRecord';
+import { isCanvas } from '../validation/recordValidators';
 import { createRepairTask } from '../validation/repairReferences';
 import { MERGE_BASE_KINDS, type MergeBase, type NewVersion, type VersionHeader } from './version';
 import {
@@ -101,18 +103,29 @@ async function buildModel(
   return canvas && { canvas, ...tables, images };
 }
 
+async function readOriginalFormat(connection: SqlConnection, canvasId: string) {
+  const [row] = await connection.getRows<StoredRecordRow>(
+    'SELECT canvas_id AS id, data FROM canvas_details WHERE canvas_id = ?',
+    [canvasId],
+  );
+  return row && parseRecord(row, 'canvas', isCanvas, ignoreDamage)?.originalFormat;
+}
+
 /** Loads what is sound of the version. It shares the canvas's images. */
 export function loadVersion(database: Database, key: VersionKey): Promise<Model> {
   return database.runTransaction(async (connection) => {
     const { canvasId, sequence } = key;
     const headers = await readVersionHeaders(connection, canvasId);
-    if (!headers.some((header) => header.sequence === sequence))
-      throw new RangeError(`canvasId ${canvasId} has no version ${sequence}`);
+    const kind = headers.find((header) => header.sequence === sequence)?.kind;
+    if (!kind) throw new RangeError(`canvasId ${canvasId} has no version ${sequence}`);
     const content = await readVersionContent(connection, key);
     const model = await buildModel(content, await readImages(connection, canvasId));
     if (!model)
       throw new Error(`version ${sequence} of canvasId ${canvasId} has no valid canvas row`);
-    return model;
+    if (kind !== 'merge' || model.canvas.originalFormat) return model;
+    // A merge base without a format is the canvas's earlier base with a file's changes.
+    const originalFormat = await readOriginalFormat(connection, canvasId);
+    return { ...model, canvas: { ...model.canvas, originalFormat } };
   });
 }
 
