@@ -50,6 +50,18 @@ function findHeaderRole(header: string): FieldRole | 'ignored' | undefined {
   return HEADER_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0];
 }
 
+/** Undefined for a header that is unknown, or that repeats the role of an earlier one. */
+function findHeaderRoles(headers: readonly string[]): (FieldRole | 'ignored' | undefined)[] {
+  const roles = headers.map(findHeaderRole);
+  // Alone, "Source" or "Target" is an ordinary property or value, such as where the data came from.
+  const hasBothEnds = roles.includes('source') && roles.includes('target');
+  return roles.map((role, index) =>
+    role && roles.indexOf(role) === index && (hasBothEnds || !/^(source|target)/.test(role))
+      ? role
+      : undefined,
+  );
+}
+
 /** The header under which the property `name` is imported as a property again. */
 export function formatPropertyHeader(name: string): string {
   return findHeaderRole(name) || PROPERTY_PREFIX.test(name) ? `Property: ${name}` : name;
@@ -63,7 +75,7 @@ export function getHeaderType(header: string): ElementType | undefined {
 
 /** The row with the most known headers. Of equals it is the widest, and then the first. */
 export function findKnownHeader(rows: readonly SheetRow[]): SheetRow | undefined {
-  const countKnown = ({ cells }: SheetRow) => cells.filter(findHeaderRole).length;
+  const countKnown = ({ cells }: SheetRow) => findHeaderRoles(cells).filter(Boolean).length;
   return rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .filter((row) => countKnown(row) > 0)
@@ -117,18 +129,13 @@ export function matchColumns(
   const columnCount =
     header?.cells.length ?? rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
   const headers = Array.from({ length: columnCount }, (_, index) => header?.cells[index] ?? '');
-  const roles = headers.map(findHeaderRole);
-  // Alone, "Source" or "Target" is an ordinary property, such as where the data came from.
-  const hasBothEnds = roles.includes('source') && roles.includes('target');
+  const roles = findHeaderRoles(headers);
 
   const columns = headers.map((text, index): SheetColumn => {
     if (text === '') return { title: `Column ${index + 1}`, role: 'ignored' };
-    const role = roles[index];
-    const isField =
-      role && roles.indexOf(role) === index && (hasBothEnds || !/^(source|target)/.test(role));
-    return { title: text.replace(PROPERTY_PREFIX, ''), role: isField ? role : 'property' };
+    return { title: text.replace(PROPERTY_PREFIX, ''), role: roles[index] ?? 'property' };
   });
-  if (hasRole(columns, 'name') || hasBothEnds) return columns;
+  if (hasRole(columns, 'name') || hasRelationshipColumns(columns)) return columns;
 
   const nameIndex = header ? headers.findIndex(getHeaderType) : rows[0]?.cells.findIndex(Boolean);
   return assignRole(columns, nameIndex ?? -1, 'name');

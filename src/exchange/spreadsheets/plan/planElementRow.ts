@@ -1,3 +1,4 @@
+import { isSameName } from '../../../model/identity';
 import { createId } from '../../../model/ids';
 import type { ElementType } from '../../../notation/elementTypes';
 import { parseElementType } from '../typeCells';
@@ -21,7 +22,10 @@ export function planElementRow(
   const statedType = readElementType(row.type);
   const identified = rowDraft.findConcept(row.id);
   if (identified) {
-    if (statedType && statedType !== identified.type)
+    // Two lists can number their rows alike, so a row renames no element of another type than its list's.
+    const isRename = row.name !== '' && !isSameName(row.name, identified.name);
+    const expectedType = statedType ?? (isRename ? defaultType : undefined);
+    if (expectedType && expectedType !== identified.type)
       throw new RowFaultError({ code: 'otherType', type: identified.type });
     return rowDraft.updateRecord(identified, row);
   }

@@ -22,8 +22,11 @@ interface End {
 /** An unknown end is added only where the row states its type, so that a typo adds nothing. */
 function resolveEnd(rowDraft: RowDraft, text: string, typeText: string): End {
   const type = readElementType(typeText);
-  const existing = rowDraft.findConcept(text) ?? rowDraft.findElement(text, type);
+  const identified = rowDraft.findConcept(text);
+  const isIdentified = identified && (!type || identified.type === type);
+  const existing = isIdentified ? identified : rowDraft.findElement(text, type);
   if (existing) return { id: existing.id, name: existing.name, commands: [] };
+  if (identified) throw new RowFaultError({ code: 'otherType', type: identified.type });
   if (!type) throw new RowFaultError({ code: 'unknownEnd', text });
   return { ...buildNewElement({ type, name: text }), name: text };
 }

@@ -85,6 +85,13 @@ describe('element rows', () => {
     ]);
   });
 
+  it.each([
+    ['Capability,State', 'Pricing,Target'],
+    ['Name,Type,Now,2028,2029', 'Pricing,Capability,Target,Target,Target'],
+  ])('takes no row with the value Target for the header %s', (...lines) => {
+    expect(importRows(lines).outcomes.added).toMatchObject([{ title: 'Pricing' }]);
+  });
+
   it('follows a corrected column', () => {
     const lines = ['System,Owner', 'erp,IT'];
     const { columns } = createRowOptions(readDelimitedText(lines.join('\n')));
@@ -149,6 +156,8 @@ describe('refused rows', () => {
     [['Name,Owner', 'erp,IT,Finance'], /^2: It has more cells than the header/],
     [['ID,Owner', 'hub,IT'], /^2: Nothing has the ID “hub”/],
     [['ID,Type', 'crm,Node'], /^2: Its ID belongs to another type: Application component/],
+    [['ID,Node name', 'crm,Hub'], /^2: Its ID belongs to another type: Application component/],
+    [['Source,Source type,Target', 'crm,Node,erp'], /^2: Its ID belongs to another type/],
     [['ID,Type,Name', 'crm-node,Node,Hub'], /^2: The ID “crm-node” belongs to something else/],
     [['Name,Owner', 'erp,IT', 'ERP,Finance'], /^3: Row 2 is about the same thing.* Owner/],
     [['Name,Owner,owner', 'erp,IT,Finance'], /^2: Two columns give different values/],

@@ -1,5 +1,6 @@
 import { buildMatrix } from '../../../analysis/matrices/buildMatrix';
 import { buildTable } from '../../../analysis/tables/buildTable';
+import type { ValueParser } from '../../../analysis/values/valueParser';
 import { getElementDisplayName } from '../../../model/queries/queries';
 import type { Model } from '../../../model/records';
 import type { MatrixQuery, SavedTable, TableQuery } from '../../../model/savedTable';
@@ -14,6 +15,13 @@ export type CellGrid = (string | number)[][];
 const PLAIN_NUMBER = /^(0|[1-9]\d{0,9})(\.\d{0,4}[1-9])?$/;
 const MATRIX_MARKS = { direct: 'Direct', indirect: 'Indirect' };
 
+/** False for "1.234" in a column whose points separate thousands. A year counts as a number. */
+function isPlainNumber(text: string, parser: ValueParser | undefined): boolean {
+  return (
+    PLAIN_NUMBER.test(text) && (parser?.kind === 'date' || parser?.parse(text) === Number(text))
+  );
+}
+
 /** The type and the id are always written, so that the file can update a canvas or start one. */
 function listElementCells(model: Model, query: TableQuery): CellGrid {
   const { columns, rows } = buildTable(model, query);
@@ -25,7 +33,7 @@ function listElementCells(model: Model, query: TableQuery): CellGrid {
     [...header, ...(hasType ? [] : ['Type']), 'ID'],
     ...rows.map(({ element, cells }) => [
       ...cells.map((text, index) =>
-        columns[index]?.parser.kind !== 'text' && PLAIN_NUMBER.test(text) ? Number(text) : text,
+        isPlainNumber(text, columns[index]?.parser) ? Number(text) : text,
       ),
       ...(hasType ? [] : [ELEMENT_DEFINITIONS[element.type].label]),
       element.id,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { buildColoredModel } from '../../../../test/support/heatMapModel';
 import { applyOrThrow, buildModel } from '../../../../test/support/modelBuilder';
 import { runTask } from '../../../tasks/pausableTask';
 import { createEmptyModel } from '../../../model/defaults';
@@ -51,6 +52,19 @@ it('lists a table with its type and id, and plain numbers as numbers', () => {
     ['Name', 'Description', 'Views', 'Property: Type', 'Cost', 'Code', 'Type', 'ID'],
     ['CRM', '- a\n- b', 1, '=1+1', 1200.5, '007', 'Application component', 'CRM'],
   ]);
+});
+
+it('keeps an amount with a thousands point as text', () => {
+  const model = buildColoredModel(['17.500', '1.234']);
+  const columns = [{ kind: 'property', name: 'Status' }];
+
+  expect(listTableCells(model, { ...TABLE, columns }).map(([cell]) => cell)).toContain('1.234');
+});
+
+it('reads a CSV cell that starts with a line break back without its escape', async () => {
+  const { defaultSheet } = await readSheets(writeCsv([['Name'], ['\r\nHub']]));
+
+  expect(defaultSheet.rows[1].cells).toEqual(['Hub']);
 });
 
 it('lists a matrix with its totals', () => {

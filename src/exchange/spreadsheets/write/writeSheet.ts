@@ -3,6 +3,7 @@ import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import { replaceControls } from '../../xml/controlCharacters';
 import { SPREADSHEET_ESCAPE } from '../formulaEscapes';
+import { normalizeCell } from '../sheet';
 import type { CellGrid } from './tableCells';
 
 /** Without it Excel reads a CSV file in the system's legacy encoding. */
@@ -12,10 +13,15 @@ const FORBIDDEN_IN_SHEET_NAME = /[[\]:*?/\\'"&<>]/g;
 /** In characters. */
 const COLUMN_WIDTHS = { min: 10, max: 50, padding: 2 };
 
-/** Every text is quoted, so that a spreadsheet that splits on semicolons finds no formula inside one. */
+/**
+ * Every text is quoted, so that a spreadsheet that splits on semicolons finds no formula inside one.
+ * It is escaped as an import reads it, without the whitespace around it.
+ */
 export function writeCsv(grid: CellGrid): string {
   const rows = grid.map((cells) =>
-    cells.map((cell) => (typeof cell === 'string' ? SPREADSHEET_ESCAPE.escapeCell(cell) : cell)),
+    cells.map((cell) =>
+      typeof cell === 'string' ? SPREADSHEET_ESCAPE.escapeCell(normalizeCell(cell)) : cell,
+    ),
   );
   const text = Papa.unparse(rows, { quotes: (cell) => typeof cell === 'string' && cell !== '' });
   return `${BYTE_ORDER_MARK}${text}\r\n`;
