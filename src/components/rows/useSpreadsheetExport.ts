@@ -29,7 +29,7 @@ async function createFile(model: Model, job: SpreadsheetJob): Promise<OutgoingFi
 /** Returns a function that writes a spreadsheet and opens the share sheet. Pro only. */
 export function useSpreadsheetExport() {
   const { sharing } = useServices();
-  const { feedback, entitlement } = useStores();
+  const { feedback, entitlement, library } = useStores();
   const isExportingRef = useRef(false);
 
   async function exportSpreadsheet(model: Model, job: SpreadsheetJob, anchor?: Bounds) {
@@ -41,6 +41,9 @@ export function useSpreadsheetExport() {
       showToast(WORKING_TOAST);
       await waitForPaint();
       const file = await createFile(model, job);
+      // The files can come back as an update, whose base is this version.
+      if (job.format === 'archiCsv')
+        library.getState().queueVersion(model.canvas.id, { kind: 'export', model });
       if (feedback.getState().toast === WORKING_TOAST) dismissToast();
       await sharing.shareFile(file, anchor);
     } catch (error) {
