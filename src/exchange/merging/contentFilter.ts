@@ -1,7 +1,7 @@
 import type { Element, Model, Relationship } from '../../model/records';
 import type { ImportedFile } from '../importModel';
 
-type ContentFilter = (model: Model) => Model;
+export type ContentFilter = (model: Model) => Model;
 
 function overrideFields<Item>(table: ReadonlyMap<string, Item>, fields: Partial<Item>) {
   return new Map([...table].map(([id, record]) => [id, { ...record, ...fields }]));

@@ -1,6 +1,12 @@
 import type { PausableTask } from '../../tasks/pausableTask';
-import { findDifferences, getDifferenceKey } from '../../model/comparison/differences';
+import {
+  findDifferences,
+  getComparedRecord,
+  getDifferenceKey,
+  type Difference,
+} from '../../model/comparison/differences';
 import type { Model } from '../../model/records';
+import type { ContentFilter } from './contentFilter';
 import { keepLanguages } from './keepLanguages';
 import { getModelKey, sharesElements } from './matchIds';
 
@@ -18,18 +24,36 @@ function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
   return changes.length > 0 && changes.every((change) => missingKeys.has(getDifferenceKey(change)));
 }
 
-/** The candidate with the fewest differences from `theirs`, and of several the first. */
+interface Comparison {
+  base: BaseCandidate;
+  differences: readonly Difference[];
+}
+
+/**
+ * Leaves out the changed fields of records that `rival` lacks. A format can rewrite several fields of
+ * every record, which would favour whichever base has fewer records.
+ */
+function countDifferences({ differences }: Comparison, rival: Comparison): number {
+  return differences.filter(
+    (difference) =>
+      difference.kind !== 'changed' || getComparedRecord(rival.base.model, difference),
+  ).length;
+}
+
+/** The candidate with the fewest differences by `compareWith`, and of several the first. */
 function* findClosest(
-  theirs: Model,
   bases: readonly BaseCandidate[],
+  compareWith: (base: Model) => Difference[],
 ): PausableTask<BaseCandidate | undefined> {
   if (bases.length <= 1) return bases[0];
-  const distances: number[] = [];
-  for (const { model } of bases) {
-    yield distances.length / bases.length;
-    distances.push(findDifferences(model, keepLanguages(theirs, model)).length);
+  let closest: Comparison | undefined;
+  for (const [index, base] of bases.entries()) {
+    yield index / bases.length;
+    const next = { base, differences: compareWith(base.model) };
+    if (!closest || countDifferences(next, closest) < countDifferences(closest, next))
+      closest = next;
   }
-  return bases[distances.indexOf(Math.min(...distances))];
+  return closest?.base;
 }
 
 /**
@@ -40,6 +64,7 @@ export function* findBase(
   ours: Model,
   theirs: Model,
   candidates: readonly BaseCandidate[],
+  filterContent: ContentFilter,
 ): PausableTask<BaseCandidate | undefined> {
   const bases = candidates.filter(
     ({ model }) =>
@@ -47,10 +72,13 @@ export function* findBase(
       sharesElements(model, theirs) &&
       sharesElements(model, ours),
   );
-  const closest = yield* findClosest(theirs, bases);
+  const closest = yield* findClosest(bases, (base) =>
+    findDifferences(filterContent(base), keepLanguages(theirs, base)),
+  );
   if (closest?.origin !== 'merge') return closest;
-  const previous = yield* findClosest(closest.model, bases.slice(bases.indexOf(closest) + 1));
+  const earlierBases = bases.slice(bases.indexOf(closest) + 1);
+  const previous = yield* findClosest(earlierBases, (base) => findDifferences(base, closest.model));
   if (!previous || !isMergeUndone(ours, closest.model, previous.model)) return closest;
   const otherBases = bases.filter((base) => base !== closest);
-  return yield* findBase(ours, theirs, otherBases);
+  return yield* findBase(ours, theirs, otherBases, filterContent);
 }

@@ -37,7 +37,7 @@ export function* createMergeTask(
   const filteredFile = filterContent(completeFile);
   yield 0;
 
-  const base = yield* runSubtask(findBase(ours, filteredFile, candidates), 0, 0.2);
+  const base = yield* runSubtask(findBase(ours, filteredFile, candidates, filterContent), 0, 0.2);
   const format = file.model.canvas.originalFormat;
   const reference = base?.model ?? ours;
   const isComparable = base
