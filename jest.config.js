@@ -41,7 +41,9 @@ const INJECTED_GLOBALS = [
   'Symbol',
 ];
 
-const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' }, swcrc: false }];
+function createTransform(options) {
+  return { '\\.[jt]sx?$': ['<rootDir>/test/support/transformer.js', options] };
+}
 
 function createTransformIgnorePatterns(packages) {
   return [`/node_modules/(?!(${packages.join('|')}))`];
@@ -54,7 +56,7 @@ const nodeProject = {
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
   testPathIgnorePatterns: IGNORED_PATHS,
   setupFilesAfterEnv: ['<rootDir>/test/support/tableEquality.ts'],
-  transform: { '\\.[jt]sx?$': SWC_TRANSFORM },
+  transform: createTransform({}),
   transformIgnorePatterns: createTransformIgnorePatterns(ESM_PACKAGES),
   sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
@@ -79,7 +81,7 @@ function createNativeProject(platform, skippedPaths = []) {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^reanimated-color-picker$': 'reanimated-color-picker/lib/src',
     },
-    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/nativeTransformer.js', { platform }] },
+    transform: createTransform({ platform }),
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
     sandboxInjectedGlobals: INJECTED_GLOBALS,
   };

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -169,9 +169,8 @@ it('brings a related element onto the view with its connector', async () => {
   await pressLabel('Add related');
   await pressLabel('All related');
 
-  const { nodes, connections } = editor.getState().model;
-  expect(nodes.size).toBe(2);
-  expect(connections.size).toBe(1);
+  await waitFor(() => expect(editor.getState().model.nodes.size).toBe(2));
+  expect(editor.getState().model.connections.size).toBe(1);
 });
 
 it('offers no palette and no editing once Pro has lapsed', async () => {

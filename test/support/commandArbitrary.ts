@@ -6,7 +6,8 @@ import { ELEMENT_TYPES } from '../../src/notation/elementTypes';
 import { RELATIONSHIP_TYPES } from '../../src/notation/relationshipTypes';
 
 function pickId(tables: ReadonlyMap<string, unknown>[], index: number): string {
-  const ids = tables.flatMap((table) => [...table.keys()]);
+  const ids: string[] = [];
+  for (const table of tables) ids.push(...table.keys());
   return ids[index % ids.length] ?? 'missing';
 }
 

@@ -12,6 +12,9 @@ jest.requireActual('react-native-reanimated').setUpTests();
 // React Native's own mock never calls back, which would leave every menu waiting for its anchor.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 44, 44);
 
+// React reads the clock for every component, and React Native's mock would record each call.
+performance.now = Date.now;
+
 // @exodus/bytes takes a global Buffer at import to mean Node's TextDecoder. A device has no Buffer,
 // and Expo's UTF-8-only TextDecoder.
 const { Buffer } = globalThis;
