@@ -26,3 +26,13 @@ describe.each([
     expect(plan.base === sent).toBe(true);
   });
 });
+
+it('reports a conflict when the file can have started from either of two exports', () => {
+  const renameA = (name) =>
+    applyOrThrow(SMALL, [{ type: 'updateElement', id: 'A', fields: { name } }]);
+  const ours = renameA('Here');
+  const file = importOrThrow(EXPORT_FORMATS.exchange.exportModel(renameA('There')));
+  const candidates = [ours, SMALL].map((model) => ({ model, origin: 'export' }));
+
+  expect(prepareMerge(ours, file, candidates).plan.conflicts).toHaveLength(1);
+});

@@ -5,6 +5,7 @@ import {
   getDifferenceKey,
   type Difference,
 } from '../../model/comparison/differences';
+import { isStyleField } from '../../model/comparison/fields';
 import type { Model } from '../../model/records';
 import type { ContentFilter } from './contentFilter';
 import { keepLanguages } from './keepLanguages';
@@ -30,17 +31,29 @@ interface Comparison {
 }
 
 /**
- * Leaves out the changed fields of records that `rival` lacks. A format can rewrite several fields of
- * every record, which would favour whichever base has fewer records.
+ * A format can rewrite several fields of every record, which must favour neither base. So the changed
+ * fields of records that `rival` lacks do not count, and all style fields of one record count once.
  */
 function countDifferences({ differences }: Comparison, rival: Comparison): number {
-  return differences.filter(
-    (difference) =>
-      difference.kind !== 'changed' || getComparedRecord(rival.base.model, difference),
-  ).length;
+  const restyledIds = new Set<string>();
+  let count = 0;
+  for (const difference of differences) {
+    const { id, field } = difference;
+    if (field !== undefined && !getComparedRecord(rival.base.model, difference)) continue;
+    if (field !== undefined && isStyleField(field)) restyledIds.add(id);
+    else count += 1;
+  }
+  return count + restyledIds.size;
 }
 
-/** The candidate with the fewest differences by `compareWith`, and of several the first. */
+/** A tie of two exports goes to `earlier`, so that an edit between them is a conflict and not overwritten. */
+function isEarlierCloser(earlier: Comparison, later: Comparison): boolean {
+  const excess = countDifferences(earlier, later) - countDifferences(later, earlier);
+  const areExports = earlier.base.origin === 'export' && later.base.origin === 'export';
+  return excess < 0 || (excess === 0 && areExports);
+}
+
+/** The candidate with the fewest differences by `compareWith`. `bases` are the newest first. */
 function* findClosest(
   bases: readonly BaseCandidate[],
   compareWith: (base: Model) => Difference[],
@@ -50,8 +63,7 @@ function* findClosest(
   for (const [index, base] of bases.entries()) {
     yield index / bases.length;
     const next = { base, differences: compareWith(base.model) };
-    if (!closest || countDifferences(next, closest) < countDifferences(closest, next))
-      closest = next;
+    if (!closest || isEarlierCloser(next, closest)) closest = next;
   }
   return closest?.base;
 }
