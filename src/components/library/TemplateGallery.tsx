@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ElementTile } from '../../canvas/ElementTile';
@@ -7,6 +8,34 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
+
+interface TemplateCardProps {
+  template: Template;
+  width: number;
+  onSelect(template: Template): void;
+}
+
+const TemplateCard = memo(function TemplateCard({ template, width, onSelect }: TemplateCardProps) {
+  return (
+    <Card style={{ width }}>
+      <Touchable
+        aria-label={`Template: ${template.name}`}
+        onPress={() => onSelect(template)}
+        style={styles.content}
+      >
+        <View style={styles.tiles}>
+          {template.featuredTypes.map((type) => (
+            <ElementTile key={type} type={type} size={36} />
+          ))}
+        </View>
+        <AppText variant="cardTitle">{template.name}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {template.summary}
+        </AppText>
+      </Touchable>
+    </Card>
+  );
+});
 
 interface TemplateGalleryProps {
   cardWidth: number;
@@ -22,23 +51,12 @@ export function TemplateGallery({ cardWidth, onSelect, onPasteCells }: TemplateG
       </AppText>
       <View style={styles.cards}>
         {TEMPLATES.map((template) => (
-          <Card key={template.name} style={{ width: cardWidth }}>
-            <Touchable
-              aria-label={`Template: ${template.name}`}
-              onPress={() => onSelect(template)}
-              style={styles.content}
-            >
-              <View style={styles.tiles}>
-                {template.featuredTypes.map((type) => (
-                  <ElementTile key={type} type={type} size={36} />
-                ))}
-              </View>
-              <AppText variant="cardTitle">{template.name}</AppText>
-              <AppText variant="caption" color="mutedText">
-                {template.summary}
-              </AppText>
-            </Touchable>
-          </Card>
+          <TemplateCard
+            key={template.name}
+            template={template}
+            width={cardWidth}
+            onSelect={onSelect}
+          />
         ))}
       </View>
       <Button

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -16,7 +16,11 @@ interface DraggableTileProps extends Pick<TypeTileProps, 'type' | 'hasFullLabel'
 }
 
 /** A drag starts across the list's scroll axis, or in any direction after a short hold. */
-export function DraggableTile({ type, hasFullLabel, scrollAxis }: DraggableTileProps) {
+export const DraggableTile = memo(function DraggableTile({
+  type,
+  hasFullLabel,
+  scrollAxis,
+}: DraggableTileProps) {
   const { position, startDrag, endDrag, tapTile } = usePaletteDrag();
   const hasDragged = useSharedValue(false);
 
@@ -68,4 +72,4 @@ export function DraggableTile({ type, hasFullLabel, scrollAxis }: DraggableTileP
       </View>
     </GestureDetector>
   );
-}
+});

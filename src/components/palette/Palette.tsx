@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { useServices, useStores } from '../../context/appContext';
@@ -52,24 +53,26 @@ export const Palette = memo(function Palette({ layout }: { layout: WorkspaceLayo
   const onOpenTitleChange = (title: string | undefined) => setChoice({ defaultTitle, title });
   const listProps = { groups, openTitle, onOpenTitleChange };
 
-  const drag: PaletteDrag = {
-    position,
-    startDrag(type) {
-      haptics.playFeedback('grab');
-      setDraggedType(type);
-    },
-    endDrag(type, releasePoint) {
-      setDraggedType(undefined);
-      closeFlyout();
-      if (releasePoint && isAboveBottomPanels(layout, windowHeight, releasePoint))
-        createAtWindowPoint(type, releasePoint);
-    },
-    tapTile(type) {
-      setDraggedType(undefined);
-      closeFlyout();
-      createInFreeSpace(type);
-    },
-  };
+  // A new `drag` would make every tile build its gestures again whenever a panel opens.
+  const startDrag = useLatestCallback<PaletteDrag['startDrag']>((type) => {
+    haptics.playFeedback('grab');
+    setDraggedType(type);
+  });
+  const endDrag = useLatestCallback<PaletteDrag['endDrag']>((type, releasePoint) => {
+    setDraggedType(undefined);
+    closeFlyout();
+    if (releasePoint && isAboveBottomPanels(layout, windowHeight, releasePoint))
+      createAtWindowPoint(type, releasePoint);
+  });
+  const tapTile = useLatestCallback<PaletteDrag['tapTile']>((type) => {
+    setDraggedType(undefined);
+    closeFlyout();
+    createInFreeSpace(type);
+  });
+  const drag = useMemo(
+    () => ({ position, startDrag, endDrag, tapTile }),
+    [position, startDrag, endDrag, tapTile],
+  );
 
   const getSideStyle = (width: number) => [
     styles.side,

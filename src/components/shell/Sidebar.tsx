@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -13,7 +14,7 @@ import { WindowControlsSpacer } from './WindowControlsSpacer';
 
 export const SIDEBAR_WIDTH = 280;
 
-export function Sidebar({ activePage }: { activePage: PageName }) {
+export const Sidebar = memo(function Sidebar({ activePage }: { activePage: PageName }) {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -63,7 +64,7 @@ export function Sidebar({ activePage }: { activePage: PageName }) {
       </View>
     </SafeAreaView>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   sidebar: {
