@@ -12,18 +12,9 @@ const NATIVE_PACKAGES = [
   'reanimated-color-picker',
 ];
 
+/** Without these, each project would index all of node_modules at the start. */
+const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
 const IGNORED_PATHS = ['/node_modules/', '<rootDir>/test/e2e/', '<rootDir>/test/conformance/'];
-
-/** These render the whole app and test no platform difference, so they run under one preset. */
-const PLATFORM_NEUTRAL_TESTS = [
-  'src/components/browse/navigationPanels.test.tsx',
-  'src/components/inspector/InspectorPanel.test.tsx',
-  'src/components/layout/useAutoLayout.test.tsx',
-  'src/components/sharing/useCanvasSharing.test.tsx',
-  'src/screens/AiProviderScreen.test.tsx',
-  'src/screens/SkillPacksScreen.test.tsx',
-  'test/acceptance/inputs.test.tsx',
-];
 
 /** Reading a global from Jest's sandbox is slow, so each module receives these as parameters. */
 const INJECTED_GLOBALS = [
@@ -53,7 +44,8 @@ function createTransformIgnorePatterns(packages) {
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
+  roots: ROOTS,
+  testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: IGNORED_PATHS,
   setupFilesAfterEnv: ['<rootDir>/test/support/tableEquality.ts'],
   transform: createTransform({}),
@@ -62,14 +54,15 @@ const nodeProject = {
 };
 
 /** Rendered components, in `*.test.tsx`. */
-function createNativeProject(platform, skippedPaths = []) {
+function createNativeProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: '<rootDir>/test/support/nativeResolver.js',
-    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx'],
-    testPathIgnorePatterns: [...IGNORED_PATHS, ...skippedPaths],
+    roots: ROOTS,
+    testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: IGNORED_PATHS,
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [
       '@shopify/react-native-skia/jestSetup.js',
@@ -91,9 +84,5 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core free, which on 2 cores means a single worker.
   maxWorkers: '100%',
-  projects: [
-    nodeProject,
-    createNativeProject('ios'),
-    createNativeProject('android', PLATFORM_NEUTRAL_TESTS),
-  ],
+  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
 };

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
 import { AppState, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { createIncomingFile, HARBOUR_XML } from '../test/support/exchangeFiles';
@@ -19,6 +20,16 @@ async function renderWithCanvases(names, options = { tier: 'pro' }) {
   );
   return app;
 }
+
+// Jest loads a module on its first use, so the other tests leave some unloaded.
+it('loads every module above the device services without an error', () => {
+  const fileNames = readdirSync(__dirname, { recursive: true, encoding: 'utf8' }).filter(
+    (name) => /(?<!\.test)\.tsx?$/.test(name) && !name.startsWith('device'),
+  );
+
+  expect(fileNames).toContain('App.tsx');
+  for (const name of fileNames) expect(() => jest.requireActual(`./${name}`)).not.toThrow();
+});
 
 describe('the canvas list', () => {
   it('stays usable when one canvas has a record that cannot be drawn', async () => {

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { traceBox } from '../../dev/sketchStrokes';
 import type { ElementType } from '../../src/notation/elementTypes';
 import { createCanvasDriver, drawWithStylus } from '../support/canvasDriver';
+import { buildJointModel, JOINT_CONNECTION_ID } from '../support/jointModel';
+import { listRows } from '../support/layoutDriver';
 import { applyOrThrow, buildModel, buildModelOfSize } from '../support/modelBuilder';
 import { pressLabel, renderApp } from '../support/renderApp';
 import { createTestStores } from '../support/testServices';
@@ -20,6 +23,19 @@ async function dragFromPalette(type: ElementType): Promise<void> {
     ]),
   );
 }
+
+it('check 1: a third free canvas opens the Upgrade sheet and is not created', async () => {
+  const { stores } = await renderApp({ tier: 'free' });
+  for (let count = 0; count < 2; count += 1) {
+    await pressLabel('New canvas');
+    await pressLabel('Back');
+  }
+
+  await pressLabel('New canvas');
+
+  expect(await screen.findByText('Lintel Pro')).toBeOnTheScreen();
+  expect(stores.library.getState().summaries.size).toBe(2);
+});
 
 it('check 2: refuses a 26th element on the free tier with a toast', async () => {
   const app = await renderApp({ tier: 'free' });
@@ -48,6 +64,21 @@ it('check 3: lists assignment and excludes flow from a business actor to a busin
   expect(screen.queryByText(/flow/i)).toBeNull();
 });
 
+it('check 4: a joint dragged to (113, 47) lands at (120, 40), and a long press removes it', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(buildJointModel());
+  const canvas = createCanvasDriver(editor);
+  const getJoints = () => editor.getState().model.connections.get(JOINT_CONNECTION_ID)?.joints;
+  await canvas.tapConnection('Web shop', 'Billing');
+
+  await canvas.dragBetween({ x: 200, y: 100 }, { x: 113, y: 47 });
+  expect(getJoints()).toEqual([{ x: 120, y: 40 }]);
+
+  await canvas.longPressAt({ x: 120, y: 40 });
+  expect(getJoints()).toEqual([]);
+  expect(await screen.findByText('Joint deleted')).toBeOnTheScreen();
+});
+
 it('check 5: shows a name typed on the canvas in the canvas and the inspector', async () => {
   const app = await renderApp({ tier: 'pro' });
   const editor = await app.openModel(buildModel({ elements: { Billing: 'ApplicationComponent' } }));
@@ -59,6 +90,16 @@ it('check 5: shows a name typed on the canvas in the canvas and the inspector', 
 
   expect(editor.getState().model.elements.get('Billing')?.name).toBe('Invoicing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Invoicing');
+});
+
+it('check 11: Upgrade shows "Pro coming soon", with Purchase disabled and Restore enabled', async () => {
+  await renderApp({ tier: 'free' });
+
+  await pressLabel('Free tier');
+
+  expect(await screen.findByText('Pro coming soon')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Purchase' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
 });
 
 it('keeps an element when its deletion is cancelled', async () => {
@@ -326,5 +367,81 @@ describe('a box drawn with a stylus', () => {
 
     expect(await screen.findByText('A free canvas holds up to 25 elements.')).toBeOnTheScreen();
     expect(editor.getState().model.elements.size).toBe(25);
+  });
+});
+
+describe('auto-layout', () => {
+  async function openChain() {
+    const app = await renderApp({ tier: 'pro' });
+    return app.openModel(
+      buildModel({
+        elements: {
+          Ship: 'BusinessProcess',
+          Order: 'BusinessProcess',
+          CRM: 'ApplicationComponent',
+        },
+        relationships: [['Order', 'triggering', 'Ship']],
+      }),
+    );
+  }
+
+  /** Returns a function that starts a layout whose first time slice expires at once. */
+  async function prepareLongLayout(): Promise<() => void> {
+    await pressLabel('Auto-layout');
+    const menuItem = await screen.findByLabelText('Layered');
+    return () =>
+      act(() => {
+        let time = Date.now();
+        const clock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 100));
+        fireEvent.press(menuItem);
+        clock.mockRestore();
+      });
+  }
+
+  it('applies a layout as one undo step', async () => {
+    const editor = await openChain();
+
+    await pressLabel('Auto-layout');
+    await pressLabel('Layered');
+
+    await waitFor(() =>
+      expect(listRows(editor.getState().model)).toEqual([['Order', 'Ship'], ['CRM']]),
+    );
+    expect(editor.getState().history.undoSteps).toHaveLength(1);
+  });
+
+  it('lays out only the selection on request', async () => {
+    const editor = await openChain();
+    act(() => editor.getState().setSelection(['Ship-node', 'Order-node']));
+
+    await pressLabel('Auto-layout');
+    await pressLabel('Layered: selection only');
+
+    await waitFor(() =>
+      expect(listRows(editor.getState().model)).toEqual([['Order', 'Ship', 'CRM']]),
+    );
+  });
+
+  it('changes nothing after Cancel on the progress card', async () => {
+    const editor = await openChain();
+    const startLayout = await prepareLongLayout();
+    startLayout();
+
+    fireEvent.press(screen.getByLabelText('Cancel'));
+    await act(() => setTimeout(0));
+
+    expect(screen.queryByLabelText('Layout progress')).toBeNull();
+    expect(editor.getState().history.undoSteps).toEqual([]);
+  });
+
+  it('discards the result when the view changed in the meantime', async () => {
+    const editor = await openChain();
+    const startLayout = await prepareLongLayout();
+    startLayout();
+
+    act(() => void editor.getState().execute([{ type: 'deleteRecords', ids: ['CRM-node'] }]));
+
+    expect(await screen.findByText('Layout not applied')).toBeOnTheScreen();
+    expect(listRows(editor.getState().model)).toEqual([['Ship', 'Order']]);
   });
 });
