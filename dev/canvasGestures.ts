@@ -75,8 +75,11 @@ function locateConnectHandle(name: string): Target {
   return (snapshot) => {
     const { model, viewId, viewport, visibleArea } = snapshot;
     const { bounds } = findShape(snapshot, findNodeId(snapshot, name));
+    const scene = createScene(model, viewId);
+    // The handle avoids labels, which listing the shapes places.
+    scene.listShapes();
     return getConnectHandlePoint(bounds, {
-      scene: createScene(model, viewId),
+      scene,
       zoom: viewport.zoom,
       visibleBounds: toCanvasBounds(viewport, visibleArea),
     });

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { lazy, Suspense, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
+import { emulateLargeText } from './preview/emulateLargeText';
 import { preserveDrawingBuffers } from './preview/preserveDrawingBuffers';
 import { preventCanvasCulling } from './preview/preventCanvasCulling';
 import { preventClippedScrolling } from './preview/preventClippedScrolling';
@@ -23,6 +24,8 @@ async function loadBrowserApp(): Promise<ComponentType> {
   preserveDrawingBuffers();
   preventCanvasCulling();
   preventClippedScrolling();
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+  if (fontScale > 1) emulateLargeText(fontScale);
   const { createBrowserApp } = await import('./createBrowserApp');
   return createBrowserApp();
 }

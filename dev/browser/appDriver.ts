@@ -26,18 +26,31 @@ export type WindowSizeName = keyof typeof WINDOW_SIZES;
 export interface LaunchOptions extends Partial<DevSettings> {
   size?: WindowSizeName;
   pixelRatio?: number;
+  /** The system text size. It applies to the page, so a reinstallation keeps it. */
+  fontScale?: number;
   loadTimeoutMs?: number;
 }
 
 export type AppDriver = Awaited<ReturnType<typeof launchApp>>;
 
-function serializeDevSettings({ size, pixelRatio, loadTimeoutMs, ...settings }: LaunchOptions) {
+function serializeDevSettings({
+  size,
+  pixelRatio,
+  fontScale,
+  loadTimeoutMs,
+  ...settings
+}: LaunchOptions) {
   return JSON.stringify({ isMenuHidden: true, ...settings });
 }
 
 /** Opens the dev entry point, freshly installed, in a touch-enabled Chromium. */
 export async function launchApp(options: LaunchOptions = {}) {
-  const { size = 'landscape', pixelRatio = 1, loadTimeoutMs = LOAD_TIMEOUT_MS } = options;
+  const {
+    size = 'landscape',
+    pixelRatio = 1,
+    fontScale = 1,
+    loadTimeoutMs = LOAD_TIMEOUT_MS,
+  } = options;
   const url = process.env.LINTEL_URL ?? 'http://localhost:8081';
   const context = await launchChromium({
     viewport: WINDOW_SIZES[size],
@@ -79,7 +92,7 @@ export async function launchApp(options: LaunchOptions = {}) {
   }
 
   async function loadPage() {
-    await page.goto(url, { timeout: loadTimeoutMs });
+    await page.goto(`${url}?fontScale=${fontScale}`, { timeout: loadTimeoutMs });
     await waitForStart();
   }
 

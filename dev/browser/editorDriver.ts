@@ -34,10 +34,15 @@ export async function waitForEditor(app: AppDriver): Promise<void> {
   await app.getByLabel('Back').tap({ trial: true });
 }
 
+/** On a phone, an action is taken from the More menu if that lists it. */
 export async function tapToolbarAction(app: AppDriver, label: string): Promise<void> {
-  if (app.size === 'phone' && !PHONE_VISIBLE_LABELS.includes(label)) {
-    await app.tapLabel('More');
-    await app.page.getByRole('menu').waitFor();
+  if (app.size !== 'phone' || PHONE_VISIBLE_LABELS.includes(label)) return app.tapLabel(label);
+  await app.tapLabel('More');
+  const menu = app.page.getByRole('menu');
+  await menu.getByRole('menuitem').first().waitFor();
+  if ((await menu.getByLabel(label, { exact: true }).count()) === 0) {
+    await app.getByLabel('Dismiss').tap({ position: { x: 1, y: 1 } });
+    await menu.waitFor({ state: 'detached' });
   }
   await app.tapLabel(label);
 }

@@ -50,13 +50,7 @@ export async function expandPanel(app: AppDriver, title: string): Promise<void> 
 }
 
 export async function openViews(app: AppDriver): Promise<void> {
-  if (app.size === 'phone') {
-    // The header can have a control with the same label, which the opening menu covers.
-    await app.tapLabel('More');
-    await app.page.getByRole('menuitem', { name: 'Browse', exact: true }).tap();
-  } else {
-    await app.tapLabel('Views');
-  }
+  await tapToolbarAction(app, app.size === 'phone' ? 'Browse' : 'Views');
   if (app.size === 'phone') await waitForPanel(app, 'Browse');
   else await app.getByLabel(/^Search .* and folders$/).waitFor();
 }

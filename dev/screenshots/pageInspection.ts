@@ -1,23 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../../src/theme/tokens';
-
-/**
- * A browser has no system text size, so this enlarges the text that is on the page now. `fontScale`
- * stays 1 and `maxFontSizeMultiplier` is ignored: rows and tiles that a phone enlarges can overflow.
- */
-export function enlargeText(page: Page): Promise<void> {
-  return page.evaluate((scale) => {
-    const elements = document.querySelectorAll<HTMLElement>('div[dir], h1, input, textarea');
-    for (const element of elements) {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      if (element.dataset.isEnlarged || !fontFamily.includes('Inter')) continue;
-      element.dataset.isEnlarged = 'true';
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }, MAX_FONT_SCALE);
-}
+import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 
 /** Describes each visible control that lacks a role, a label or a full-size touch target. */
 export function findControlFaults(page: Page): Promise<string[]> {

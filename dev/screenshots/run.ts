@@ -2,10 +2,11 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { MAX_FONT_SCALE } from '../../src/theme/tokens';
 import { WINDOW_SIZES, type AppDriver, type WindowSizeName } from '../browser/appDriver';
 import { runWithDevServer } from '../browser/devServer';
 import { runInFreshApp } from '../browser/sharedPage';
-import { enlargeText, findControlFaults } from './pageInspection';
+import { findControlFaults } from './pageInspection';
 import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
@@ -29,7 +30,6 @@ async function captureScene(scene: Scene, app: AppDriver): Promise<void> {
       for (const colorScheme of values.theme as ('light' | 'dark')[]) {
         await app.page.emulateMedia({ colorScheme });
         await app.page.waitForTimeout(SETTLE_DELAY_MS);
-        if (values['large-text']) await enlargeText(app.page);
         const outputPath = path.join(
           OUTPUT_DIRECTORY,
           `${scene.name}-${stateName}-${size}-${colorScheme}${values['large-text'] ? '-large' : ''}.png`,
@@ -71,7 +71,8 @@ async function loadScenes(): Promise<Scene[]> {
 void runWithDevServer(async () => {
   for (const scene of await loadScenes()) {
     for (const size of values.size as WindowSizeName[]) {
-      const options = { ...scene.options, size, pixelRatio: Number(values.scale) };
+      const fontScale = values['large-text'] ? MAX_FONT_SCALE : 1;
+      const options = { ...scene.options, size, fontScale, pixelRatio: Number(values.scale) };
       try {
         await runInFreshApp(options, (app) => captureScene(scene, app));
       } catch (error) {

@@ -137,6 +137,10 @@ export default [
       await captureState('node');
       await app.tapLabel('More actions');
       await captureState('overflow');
+      await app.tapLabel('Style and order');
+      await captureState('style-menu');
+      await app.tapLabel('Bring to front');
+      await app.tapLabel('More actions');
       await app.tapLabel('Edit description');
       await captureState('description');
       await app.tapLabel('Done');

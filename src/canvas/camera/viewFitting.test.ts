@@ -28,8 +28,14 @@ it('fits a tall view beside the legend', () => {
   expect(bottomRight).toEqual({ x: 840, y: 720 });
 });
 
-it('moves a small view clear of the reserved strip', () => {
+it('moves a small view clear of the reserved strip, with room for a connect handle', () => {
   const [, bottomRight] = getFittedCorners(600, 100, { reservedWidth: 280 });
+
+  expect(bottomRight.x).toBe(700);
+});
+
+it('moves a view clear of the reserved strip when no handle fits beside it', () => {
+  const [, bottomRight] = getFittedCorners(720, 100, { reservedWidth: 280 });
 
   expect(bottomRight.x).toBe(740);
 });

@@ -4,6 +4,8 @@ import { fitViewport, getFitZoom, panViewportTo, toCanvasBounds } from './viewpo
 
 /** Surface points between the view and the reserved strip. */
 const RESERVED_MARGIN = 20;
+/** Surface points that a selected node's connect handle needs beyond `RESERVED_MARGIN`. */
+const CONNECT_HANDLE_WIDTH = 40;
 
 /** What the fitted view keeps clear of, inside the visible area. */
 interface FitObstacles {
@@ -30,7 +32,11 @@ export function fitView(
 ): Viewport {
   const fitArea = excludeLegend(content, area, legendSize);
   const centered = fitViewport(content, fitArea, maxZoom);
-  const narrowArea = { ...fitArea, width: Math.min(fitArea.width, area.width - reservedWidth) };
+  const spareWidth =
+    area.width - reservedWidth - content.width * centered.zoom - 2 * RESERVED_MARGIN;
+  const hasRoomForHandle = reservedWidth > 0 && spareWidth >= CONNECT_HANDLE_WIDTH;
+  const stripWidth = reservedWidth + (hasRoomForHandle ? CONNECT_HANDLE_WIDTH : 0);
+  const narrowArea = { ...fitArea, width: Math.min(fitArea.width, area.width - stripWidth) };
   const shifted = panViewportTo(centered, content, narrowArea, RESERVED_MARGIN);
   return containsBounds(toCanvasBounds(shifted, narrowArea), content) ? shifted : centered;
 }

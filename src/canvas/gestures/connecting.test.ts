@@ -85,6 +85,17 @@ describe('the green "+"', () => {
     expect(canvas.renderFrame()?.handles[0]?.point).toEqual({ x: 228, y: 130 });
   });
 
+  it('moves to the free side where it would cover the name of a connector', () => {
+    const elements = { A: { type: 'Node', x: 300, y: 100 }, B: { type: 'Node', x: 520, y: 100 } };
+    const model = applyOrThrow(buildModel({ elements, relationships: [['A', 'flow', 'B']] }), [
+      { type: 'updateRelationship', id: 'A-flow-B', fields: { name: 'orders' } },
+    ]);
+    const canvas = createCanvasHarness({ model });
+    canvas.renderFrame();
+    canvas.editor.getState().setSelection(['A-node']);
+    expect(canvas.renderFrame()?.handles[0]?.point).toEqual({ x: 264, y: 130 });
+  });
+
   it('connects to the node that it is dragged to', () => {
     const canvas = selectNodeA();
     canvas.dragBetween(CONNECT_HANDLE, C_CENTER);

@@ -8,7 +8,7 @@ import {
 } from '../../geometry/bounds';
 import { getDistance, getSegments, interpolatePoint } from '../../geometry/polyline';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { findLeastCovering } from '../scene/coveredArea';
+import { findLeastCovering, getNodeAndLabelObstacles } from '../scene/coveredArea';
 import { isJunctionShape, type ConnectionShape, type NodeShape } from '../scene/shapes';
 import type { GestureContext } from './gestureContext';
 
@@ -34,8 +34,9 @@ export type Handle = { point: Point } & (
 );
 
 /**
- * The visible position beside the node that covers the least. Ties prefer right, left, then above, and
- * the larger gap. If none is visible, the handle is on the node, at the edge of `visibleBounds`.
+ * The visible position beside the node that covers the least of nodes and labels. Ties prefer right,
+ * left, then above, and the larger gap. If none is visible, the handle is on the node, at the edge of
+ * `visibleBounds`.
  */
 export function getConnectHandlePoint(
   bounds: Bounds,
@@ -52,7 +53,7 @@ export function getConnectHandlePoint(
     ...distances.map((distance) => ({ x: center.x, y: bounds.y - distance })),
   ].filter((point) => containsBounds(visibleBounds, getTarget(point)));
   return (
-    findLeastCovering(scene, candidates, getTarget) ?? {
+    findLeastCovering(scene, candidates, getTarget, getNodeAndLabelObstacles) ?? {
       x: Math.min(right + hitRadius, visibleBounds.x + visibleBounds.width - hitRadius),
       y: center.y,
     }

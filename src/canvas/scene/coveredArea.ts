@@ -1,13 +1,17 @@
 import { getOverlapArea, type Bounds } from '../../geometry/bounds';
 import type { Scene } from './scene';
-import { isContainerShape } from './shapes';
+import { getOuterLabelBox, isContainerShape, type Shape } from './shapes';
 
-/** The area of the nodes that a control at `bounds` would hide. Containers count as background. */
-function getCoveredArea(scene: Scene, bounds: Bounds): number {
-  return scene
-    .findUnsortedShapes(bounds)
-    .filter((shape) => shape.kind === 'node' && !isContainerShape(shape))
-    .reduce((sum, shape) => sum + getOverlapArea(shape.bounds, bounds), 0);
+/** The parts of a shape that a control should not cover. */
+type ObstacleGetter = (shape: Shape) => Bounds[];
+
+/** Containers count as background. */
+function getNodeObstacles(shape: Shape): Bounds[] {
+  return shape.kind === 'node' && !isContainerShape(shape) ? [shape.bounds] : [];
+}
+
+export function getNodeAndLabelObstacles(shape: Shape): Bounds[] {
+  return getNodeObstacles(shape).concat(getOuterLabelBox(shape) ?? []);
 }
 
 /** The first of the candidates that hide the least. Undefined when there are no candidates. */
@@ -15,7 +19,13 @@ export function findLeastCovering<Candidate>(
   scene: Scene,
   candidates: readonly Candidate[],
   getBounds: (candidate: Candidate) => Bounds,
+  getObstacles: ObstacleGetter = getNodeObstacles,
 ): Candidate | undefined {
-  const areas = candidates.map((candidate) => getCoveredArea(scene, getBounds(candidate)));
+  const areas = candidates.map(getBounds).map((bounds) =>
+    scene
+      .findUnsortedShapes(bounds)
+      .flatMap(getObstacles)
+      .reduce((sum, obstacle) => sum + getOverlapArea(obstacle, bounds), 0),
+  );
   return candidates[areas.indexOf(Math.min(...areas))];
 }

@@ -30,10 +30,21 @@ export const PHONE_EDITING_TOOLBAR: ActionList = [['undo', 'redo', 'read']];
 
 export const PHONE_READING_TOOLBAR: ActionList = [['find', 'edit']];
 
-export const PHONE_MENU: ActionList = [
+export const PHONE_EDITING_MENU: ActionList = [
   ['browse', 'checks', 'find', 'zoomToFit'],
   ['sketch', 'snap', 'layout', 'voice', 'chat'],
   ['save', 'share'],
+];
+
+export const PHONE_READING_MENU: ActionList = [
+  ['checks', 'chat'],
+  ['save', 'share'],
+];
+
+/** A sheet hides the reading footer, whose actions are then in the menu. */
+export const PHONE_READING_MENU_WITH_SHEET: ActionList = [
+  ['browse', 'present', 'zoomToFit'],
+  ...PHONE_READING_MENU,
 ];
 
 export const TABLE_EDITING_TOOLBAR: ActionList = [
@@ -120,7 +131,5 @@ export const SELECTION_MENU: ActionList = [
     'mergeElements',
   ],
   ['cut', 'copy', 'selectMore', 'selectAll'],
-  ['copyStyle', 'pasteStyle'],
-  ['bringToFront', 'sendToBack'],
-  ['removeFromView', 'deleteFromModel'],
+  ['styleAndOrder', 'removeFromView'],
 ];

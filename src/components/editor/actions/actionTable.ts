@@ -1,4 +1,5 @@
 import type { MenuItem } from '../../../stores/app/feedbackStore';
+import { useAnnotationActions } from './table/annotationActions';
 import { useAppearanceActions } from './table/appearanceActions';
 import { useArrangementActions } from './table/arrangementActions';
 import { useAssistantActions } from './table/assistantActions';
@@ -24,6 +25,7 @@ export function useActionTable(getLayoutItems: () => MenuItem[]) {
   return {
     ...READING_ACTIONS,
     ...useHistoryActions(),
+    ...useAnnotationActions(),
     ...useAppearanceActions(),
     ...useArrangementActions(getLayoutItems),
     ...useAssistantActions(),

@@ -12,14 +12,17 @@ import { Button } from '../../ui/Button';
 import { ActionButton, ActionMenuButton } from '../actions/ActionButton';
 import {
   EDITING_TOOLBAR,
+  PHONE_EDITING_MENU,
   PHONE_EDITING_TOOLBAR,
-  PHONE_MENU,
+  PHONE_READING_MENU,
+  PHONE_READING_MENU_WITH_SHEET,
   PHONE_READING_TOOLBAR,
   READING_TOOLBAR,
   TITLED_ACTION_IDS,
   type ActionList,
 } from '../actions/actionLists';
 import { useActions, useActionStatus } from '../actions/useActions';
+import { useWorkspaceLayout } from '../workspace/useWorkspaceLayout';
 
 export function Separator() {
   return <View style={useStyles().separator} />;
@@ -82,10 +85,12 @@ export function Toolbar() {
 
 export function PhoneToolbar() {
   const isEditable = useEditorState(canEdit);
+  const { sheetPanel } = useWorkspaceLayout();
+  const readingMenu = sheetPanel ? PHONE_READING_MENU_WITH_SHEET : PHONE_READING_MENU;
   return (
     <View role="toolbar" style={useStyles().toolbar}>
       <ActionButtons list={isEditable ? PHONE_EDITING_TOOLBAR : PHONE_READING_TOOLBAR} />
-      <ActionMenuButton label="More" list={PHONE_MENU} />
+      <ActionMenuButton label="More" list={isEditable ? PHONE_EDITING_MENU : readingMenu} />
     </View>
   );
 }

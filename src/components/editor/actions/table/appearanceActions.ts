@@ -2,35 +2,25 @@ import { useStores } from '../../../../context/appContext';
 import { useExecute } from '../../../../hooks/useExecute';
 import { useFeedback } from '../../../../hooks/useFeedback';
 import {
-  buildAnnotationCommands,
-  type Annotation,
-} from '../../../../model/editing/annotationCreation';
-import {
   buildAppearanceCommands,
   buildResetStyleCommands,
   copyItemStyle,
 } from '../../../../model/editing/appearanceEditing';
-import { getSortedViews } from '../../../../model/queries/queries';
-import type { Action, ActionState } from '../action';
-import { getSingleItemId, hasSelectedItems, hasSingleItem } from './selectionQueries';
+import { buildMenuItems, type Action } from '../action';
+import {
+  getSelectedNodeIds,
+  getSingleItemId,
+  hasSelectedItems,
+  hasSelectedNodes,
+  hasSingleItem,
+} from './selectionQueries';
 
 export function useAppearanceActions() {
   const { clipboard } = useStores();
   const execute = useExecute();
   const { showToast } = useFeedback();
 
-  function addAnnotation(state: ActionState, annotation: Annotation): void {
-    const { commands, nodeId } = buildAnnotationCommands(
-      state.model,
-      state.activeViewId,
-      annotation,
-    );
-    if (!execute(commands).model.nodes.has(nodeId)) return;
-    state.setSelection([nodeId]);
-    state.requestReveal([nodeId]);
-  }
-
-  return {
+  const actions = {
     copyStyle: {
       title: 'Copy style',
       icon: 'eyedrop-outline',
@@ -62,30 +52,39 @@ export function useAppearanceActions() {
       isAvailable: hasSelectedItems,
       run: ({ model, selectedIds }) => execute(buildResetStyleCommands(model, selectedIds)),
     },
-    addTitle: {
-      title: 'Add a title',
-      icon: 'text-outline',
+    bringToFront: {
+      title: 'Bring to front',
+      icon: 'arrow-up-circle-outline',
       isEdit: true,
-      run: (state) => addAnnotation(state, { kind: 'title' }),
+      isAvailable: hasSelectedNodes,
+      run: (state) =>
+        execute([{ type: 'reorderNodes', ids: getSelectedNodeIds(state), placement: 'front' }]),
     },
-    addLegend: {
-      title: 'Add a legend',
-      icon: 'list-outline',
+    sendToBack: {
+      title: 'Send to back',
+      icon: 'arrow-down-circle-outline',
       isEdit: true,
-      run: (state) => addAnnotation(state, { kind: 'legend' }),
-    },
-    addViewLink: {
-      title: 'Add a link to a view',
-      icon: 'open-outline',
-      isEdit: true,
-      isAvailable: ({ model }) => model.views.size > 1,
-      getMenuItems: (state) =>
-        getSortedViews(state.model)
-          .filter(({ id }) => id !== state.activeViewId)
-          .map(({ id, name }) => ({
-            label: name,
-            onPress: () => addAnnotation(state, { kind: 'viewLink', referencedViewId: id }),
-          })),
+      isAvailable: hasSelectedNodes,
+      run: (state) =>
+        execute([{ type: 'reorderNodes', ids: getSelectedNodeIds(state), placement: 'back' }]),
     },
   } satisfies Record<string, Action>;
+
+  const styleAndOrder = {
+    title: 'Style and order',
+    icon: 'color-palette-outline',
+    isEdit: true,
+    isAvailable: hasSelectedItems,
+    getMenuItems: (state) =>
+      buildMenuItems<(typeof actions)[keyof typeof actions]>(
+        [
+          [actions.copyStyle, actions.pasteStyle, actions.resetStyle],
+          [actions.bringToFront, actions.sendToBack],
+        ],
+        state,
+        ({ run }) => run(state),
+      ),
+  } satisfies Action;
+
+  return { ...actions, styleAndOrder };
 }

@@ -3,7 +3,6 @@ import { getOutermostNodes } from '../../../../model/editing/arrangement';
 import type { MenuItem } from '../../../../stores/app/feedbackStore';
 import type { Action } from '../action';
 import { getArrangeMenuItems } from './arrangeMenuItems';
-import { getSelectedNodeIds, hasSelectedNodes } from './selectionQueries';
 
 export function useArrangementActions(getLayoutItems: () => MenuItem[]) {
   const execute = useExecute();
@@ -29,22 +28,6 @@ export function useArrangementActions(getLayoutItems: () => MenuItem[]) {
       isAvailable: ({ model, selectedIds }) => getOutermostNodes(model, selectedIds).length > 1,
       getMenuItems: ({ model, selectedIds }) =>
         getArrangeMenuItems(model, getOutermostNodes(model, selectedIds), execute),
-    },
-    bringToFront: {
-      title: 'Bring to front',
-      icon: 'arrow-up-circle-outline',
-      isEdit: true,
-      isAvailable: hasSelectedNodes,
-      run: (state) =>
-        execute([{ type: 'reorderNodes', ids: getSelectedNodeIds(state), placement: 'front' }]),
-    },
-    sendToBack: {
-      title: 'Send to back',
-      icon: 'arrow-down-circle-outline',
-      isEdit: true,
-      isAvailable: hasSelectedNodes,
-      run: (state) =>
-        execute([{ type: 'reorderNodes', ids: getSelectedNodeIds(state), placement: 'back' }]),
     },
   } satisfies Record<string, Action>;
 }
