@@ -17,11 +17,15 @@ function findMaxMultiplier(element: Element): number | undefined {
 }
 
 function enlargeTexts(fontScale: number): void {
-  const selector = ':is(div[dir], h1, input, textarea):not([data-enlarged])';
+  const selector = ':is(div[dir], span, h1, input, textarea):not([data-enlarged])';
   for (const element of document.querySelectorAll<HTMLElement>(selector)) {
     element.dataset.enlarged = 'true';
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    if (!fontFamily.includes('Inter')) continue;
+    const isIcon = fontFamily.includes('ionicons');
+    const hasInheritedSize =
+      element.tagName === 'SPAN' &&
+      fontSize === getComputedStyle(element.parentElement ?? element).fontSize;
+    if (isIcon || hasInheritedSize) continue;
     const scale = Math.min(fontScale, findMaxMultiplier(element) ?? fontScale);
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

@@ -28,6 +28,19 @@ it('places the selection menu above a node at the bottom edge', () => {
   expect(getMenuCenter(700)).toEqual({ x: 370, y: 650 });
 });
 
+it('places the selection menu beyond a connect handle that is above the node', () => {
+  const elements = {
+    Middle: { type: 'Node', x: 300, y: 700 },
+    Left: { type: 'Node', x: 150, y: 700 },
+    Right: { type: 'Node', x: 450, y: 700 },
+  };
+  const canvas = createCanvasHarness({ model: buildModel({ elements }) });
+
+  canvas.editor.getState().setSelection(['Middle-node']);
+
+  expect(canvas.controller.status.getState().menuCenter).toEqual({ x: 370, y: 610 });
+});
+
 it('places the type row above a node whose source is below it, although that hides more', () => {
   const elements = {
     Target: { type: 'Node', x: 500, y: 300 },

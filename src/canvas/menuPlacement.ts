@@ -8,6 +8,7 @@ import {
 } from '../geometry/bounds';
 import { getAttachedConnections } from '../model/queries/queries';
 import type { GestureContext } from './gestures/gestureContext';
+import { getHandles, getHandleTarget } from './gestures/handles';
 import { findLeastCovering } from './scene/coveredArea';
 import type { Scene } from './scene/scene';
 import { isContainerShape } from './scene/shapes';
@@ -18,7 +19,7 @@ const MENU_SIZE = { width: 236, height: 56 };
 /** The types of an element and of its relationship, with a margin. */
 const TYPE_ROW_SIZE = { width: 720, height: 120 };
 const RELATIONSHIP_ROW_SIZE = { width: 580, height: 60 };
-/** From the selection to the menu. The smallest clears the touch targets of the handles. */
+/** From the selection to the menu. The smallest clears the touch targets of the corner handles. */
 const MENU_GAPS = Array.from({ length: 16 }, (_, index) => 22 + index * 8);
 /** Only the small gaps: at a larger one, the row would appear to belong to another item. */
 const TYPE_ROW_GAPS = MENU_GAPS.slice(0, 4);
@@ -30,7 +31,7 @@ function listTopsBeside({ y, height }: Bounds, menuHeight: number, gaps: readonl
 
 /**
  * The centre of a menu in canvas coordinates: the nearest position below or above the items `ids`
- * at which it hides the least, and none of `relatedNodes` if possible. Undefined while the items
+ * at which it hides the least, and none of `obstacles` if possible. Undefined while the items
  * are not visible.
  */
 function findCenterBeside(
@@ -38,7 +39,7 @@ function findCenterBeside(
   ids: readonly string[],
   size: Size,
   gaps: readonly number[],
-  relatedNodes: readonly Bounds[] = [],
+  obstacles: readonly Bounds[] = [],
 ): Point | undefined {
   const selection = scene.getBounds(ids);
   if (!selection || !isOverlapping(selection, visibleBounds)) return undefined;
@@ -55,17 +56,20 @@ function findCenterBeside(
     listTopsBeside(bounds, height, canvasGaps).filter(
       (top) => top >= visibleBounds.y && top + height <= visibleBounds.y + visibleBounds.height,
     );
-  const isClearOfRelatedNodes = (top: number) =>
-    !relatedNodes.some((node) => isOverlapping(node, getBounds(top)));
+  const isClearOfObstacles = (top: number) =>
+    !obstacles.some((obstacle) => isOverlapping(obstacle, getBounds(top)));
   const nearTops = listVisibleTops(selection);
-  const outerTops = listVisibleTops(getUnionBounds([selection, ...relatedNodes]) ?? selection);
-  const tops = [nearTops.filter(isClearOfRelatedNodes), outerTops].find(({ length }) => length > 0);
+  const outerTops = listVisibleTops(getUnionBounds([selection, ...obstacles]) ?? selection);
+  const tops = [nearTops.filter(isClearOfObstacles), outerTops].find(({ length }) => length > 0);
   const top = findLeastCovering(scene, tops ?? nearTops, getBounds) ?? selection.y - height;
   return { x, y: top + height / 2 };
 }
 
 export function getMenuCenter(context: GestureContext): Point | undefined {
-  return findCenterBeside(context, context.editor.selectedIds, MENU_SIZE, MENU_GAPS);
+  const handleTargets = getHandles(context)
+    .filter(({ kind }) => kind === 'connect')
+    .map(({ point }) => getHandleTarget(point, context.zoom));
+  return findCenterBeside(context, context.editor.selectedIds, MENU_SIZE, MENU_GAPS, handleTargets);
 }
 
 /** The ends of the connection `itemId`, or of those attached to the node `itemId`, without containers. */

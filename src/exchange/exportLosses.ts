@@ -105,7 +105,7 @@ function* listExchangeLosses(model: Model): PausableTask<ExportLoss[]> {
       count: yield* countItems(items, (item) => hasArchiOnlyStyle(model, item)),
     },
     {
-      label: 'Manhattan routing',
+      label: 'Connectors at right angles',
       count: yield* countItems(views.values(), ({ routing }) => routing),
     },
     {

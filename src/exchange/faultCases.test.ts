@@ -184,7 +184,7 @@ describe('the losses that an export announces', () => {
       'Label expressions (1)',
       'Legends (1)',
       'Figures, line styles and text layout (15)',
-      'Manhattan routing (1)',
+      'Connectors at right angles (1)',
       'Properties of folders, shapes and connectors (3)',
       'Other Archi settings (5)',
     ]);

@@ -75,6 +75,7 @@ export function AiProviderScreen() {
       {status === 'failed' && (
         <EmptyState
           icon="alert-circle-outline"
+          isError
           title="Couldn't read your providers"
           detail="Nothing has been changed."
         >

@@ -99,7 +99,7 @@ export function CanvasListScreen() {
   );
 
   function renderEmptyState() {
-    if (library.status === 'loading') return <LoadingState label="Loading your canvases" />;
+    if (library.status === 'loading') return <LoadingState label="Loading your canvases…" />;
     if (query !== '')
       return (
         <EmptyState

@@ -43,6 +43,7 @@ export function EditorScreen({ route, navigation }: StackScreenProps<RouteParame
       ) : (
         <EmptyState
           icon="alert-circle-outline"
+          isError
           title="This canvas can't be read"
           detail="Lintel couldn't read its storage, and has changed nothing. Try opening the canvas again. Settings has a problem log."
         >

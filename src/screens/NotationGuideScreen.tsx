@@ -30,9 +30,10 @@ export function NotationGuideScreen() {
   const [topicStack, setTopicStack] = useState<GuideTopic[]>([]);
   const openTopic = (next: GuideTopic) => setTopicStack([...topicStack, next]);
   const topic = topicStack.at(-1);
+  const isSearching = query.trim() !== '';
 
   function renderChapter() {
-    if (query.trim() !== '') {
+    if (isSearching) {
       const groups = searchTopics(query);
       if (groups.length > 0) return <TopicList groups={groups} onSelect={openTopic} />;
       return (
@@ -66,7 +67,7 @@ export function NotationGuideScreen() {
               <SegmentedControl
                 label="Chapter"
                 options={CHAPTERS}
-                value={chapter}
+                value={isSearching ? undefined : chapter}
                 onChange={(value) => {
                   setChapter(value);
                   setQuery('');

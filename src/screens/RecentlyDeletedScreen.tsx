@@ -17,7 +17,7 @@ import { useTier } from '../hooks/useTier';
 import { formatCount } from '../model/wording/wording';
 import { RETENTION_DAY_COUNT, type DeletedCanvas } from '../storage/deletionRepository';
 
-const RETENTION_TEXT = `A deleted canvas stays here with its chats and versions for ${RETENTION_DAY_COUNT} days, or longer if you don't open Lintel daily.`;
+const RETENTION_TEXT = `A deleted canvas stays here with its chats and versions for at least ${RETENTION_DAY_COUNT} days.`;
 
 function NoCanvases() {
   const { status, loadDeletedCanvases } = useStore(useStores().recentlyDeleted);
@@ -29,6 +29,7 @@ function NoCanvases() {
     return (
       <EmptyState
         icon="alert-circle-outline"
+        isError
         title="Deleted canvases can't be read"
         detail="Lintel couldn't read its storage, and has changed nothing."
       >

@@ -49,6 +49,7 @@ export function VersionScreen({ route, navigation }: StackScreenProps<RouteParam
       ) : (
         <EmptyState
           icon="alert-circle-outline"
+          isError
           title="This version can't be read"
           detail="The canvas and its other versions are unchanged. Settings has a problem log."
         >

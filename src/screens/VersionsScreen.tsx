@@ -57,6 +57,7 @@ export function VersionsScreen({
       return (
         <EmptyState
           icon="alert-circle-outline"
+          isError
           title="The versions can't be read"
           detail="Lintel couldn't read its storage, and has changed nothing."
         >

@@ -1,8 +1,23 @@
+import type { Model } from '../../../src/model/records';
+import { ELEMENT_DEFINITIONS, ELEMENT_TYPES } from '../../../src/notation/elementTypes';
+import { buildModel } from '../../../test/support/modelBuilder';
 import { createCanvasDriver } from '../../browser/canvasDriver';
 import { openModel, tapToolbarAction } from '../../browser/editorDriver';
 import { createNotationModel } from '../../notationModel';
 import { createSampleModel } from '../../sampleModel';
 import type { Scene } from '../scene';
+
+const GALLERY_COLUMN_COUNT = 8;
+
+/** One element of each type, named after it. */
+function buildTypeGallery(): Model {
+  const entries = ELEMENT_TYPES.map((type, index) => {
+    const x = (index % GALLERY_COLUMN_COUNT) * 160;
+    const y = Math.floor(index / GALLERY_COLUMN_COUNT) * 80;
+    return [ELEMENT_DEFINITIONS[type].label, { type, x, y }] as const;
+  });
+  return buildModel({ name: 'Element types', elements: Object.fromEntries(entries) });
+}
 
 export default [
   {
@@ -39,6 +54,15 @@ export default [
       await openModel(app, createNotationModel());
       await createCanvasDriver(app).readSnapshot();
       await captureState('figures');
+    },
+  },
+  {
+    name: 'canvas-types',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      await openModel(app, buildTypeGallery(), { isReading: true });
+      await createCanvasDriver(app).readSnapshot();
+      await captureState('elements');
     },
   },
 ] satisfies Scene[];

@@ -247,7 +247,7 @@ export default [
       await app.getByLabel('Retry').waitFor();
       await captureState('save-failed');
       await app.setDevSettings({ isSaveFailing: false, tier: 'free' });
-      await app.waitForText('Editing a saved canvas needs Lintel Pro.');
+      await app.waitForText('Editing a saved canvas needs Pro.');
       await captureState('read-only');
       if (app.size !== 'phone') return;
       await app.tapLabel('More');

@@ -1,6 +1,6 @@
-import { containsBounds, type Bounds, type Size } from '../../geometry/bounds';
+import { type Bounds, type Size } from '../../geometry/bounds';
 import type { Viewport } from '../../model/records';
-import { fitViewport, getFitZoom, panViewportTo, toCanvasBounds } from './viewportMath';
+import { fitViewport, getFitZoom, panViewportTo } from './viewportMath';
 
 /** Surface points between the view and the reserved strip. */
 const RESERVED_MARGIN = 20;
@@ -34,9 +34,9 @@ export function fitView(
   const centered = fitViewport(content, fitArea, maxZoom);
   const spareWidth =
     area.width - reservedWidth - content.width * centered.zoom - 2 * RESERVED_MARGIN;
+  if (spareWidth < 0) return centered;
   const hasRoomForHandle = reservedWidth > 0 && spareWidth >= CONNECT_HANDLE_WIDTH;
   const stripWidth = reservedWidth + (hasRoomForHandle ? CONNECT_HANDLE_WIDTH : 0);
   const narrowArea = { ...fitArea, width: Math.min(fitArea.width, area.width - stripWidth) };
-  const shifted = panViewportTo(centered, content, narrowArea, RESERVED_MARGIN);
-  return containsBounds(toCanvasBounds(shifted, narrowArea), content) ? shifted : centered;
+  return panViewportTo(centered, content, narrowArea, RESERVED_MARGIN);
 }

@@ -33,10 +33,14 @@ export type Handle = { point: Point } & (
   | { kind: 'end'; shape: ConnectionShape; end: 'source' | 'target' }
 );
 
+export function getHandleTarget(point: Point, zoom: number): Bounds {
+  return expandBounds({ ...point, width: 0, height: 0 }, HANDLE_HIT_RADIUS / zoom);
+}
+
 /**
  * The visible position beside the node that covers the least of nodes and labels. Ties prefer right,
- * left, then above, and the larger gap. If none is visible, the handle is on the node, at the edge of
- * `visibleBounds`.
+ * left, above, then below, and the larger gap. If none is visible, the handle is on the node, at the
+ * edge of `visibleBounds`.
  */
 export function getConnectHandlePoint(
   bounds: Bounds,
@@ -46,11 +50,12 @@ export function getConnectHandlePoint(
   const right = bounds.x + bounds.width;
   const hitRadius = HANDLE_HIT_RADIUS / zoom;
   const distances = CONNECT_HANDLE_DISTANCES.map((distance) => distance / zoom);
-  const getTarget = (point: Point) => expandBounds({ ...point, width: 0, height: 0 }, hitRadius);
+  const getTarget = (point: Point) => getHandleTarget(point, zoom);
   const candidates = [
     ...distances.map((distance) => ({ x: right + distance, y: center.y })),
     ...distances.map((distance) => ({ x: bounds.x - distance, y: center.y })),
     ...distances.map((distance) => ({ x: center.x, y: bounds.y - distance })),
+    ...distances.map((distance) => ({ x: center.x, y: bounds.y + bounds.height + distance })),
   ].filter((point) => containsBounds(visibleBounds, getTarget(point)));
   return (
     findLeastCovering(scene, candidates, getTarget, getNodeAndLabelObstacles) ?? {

@@ -10,7 +10,7 @@ import { MenuButton } from '../ui/MenuButton';
 import { MoveSheet } from './folders/MoveSheet';
 import { SelectionBar } from './folders/SelectionBar';
 import { useFolderActions } from './folders/useFolderActions';
-import { CheckMark, GroupCheckbox } from './tree/CheckMark';
+import { CheckMark, GroupCheckbox } from '../ui/Checkbox';
 import { FolderRow } from './tree/FolderRow';
 import { RowList } from './tree/RowList';
 import { toggleIds } from './tree/toggleIds';

@@ -115,6 +115,7 @@ export function ChatPanel({ onClose }: PanelProps) {
       {hasLoadFailed ? (
         <EmptyState
           icon="alert-circle-outline"
+          isError
           title="Couldn't open this chat"
           detail="The storage on this device could not be read."
         >

@@ -83,7 +83,7 @@ export function FailureNotice({ failure, isLast }: { failure: RunFailure; isLast
       {isLast && PROVIDER_FAILURE_CODES.includes(failure.code) && (
         <Button
           variant="link"
-          label="Open AI provider"
+          label="AI provider settings"
           style={styles.link}
           onPress={() => navigation.navigate('AiProvider')}
         />

@@ -8,6 +8,7 @@ import { useEditor, useEditorState } from '../../context/editorContext';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { buildImpactView } from '../../layout/impactView';
 import { getViewNodes } from '../../model/queries/queries';
+import type { EditorState } from '../../stores/editor/editorStore';
 import { SPACING } from '../../theme/tokens';
 import { getSelectedElementId } from '../editor/actions/table/selectionQueries';
 import { useWorkspace } from '../editor/workspace/workspaceContext';
@@ -21,8 +22,17 @@ import { ImpactRow } from './ImpactRow';
 import { DepthControl, DirectionControl, KindChips } from './ImpactRuleControls';
 import { useImpact } from './useImpact';
 
+function revealImpact(state: EditorState, subjectId: string, rule: ImpactRule): void {
+  const impact = traceImpact(state.model, subjectId, rule);
+  const nodes = getViewNodes(state.model, state.activeViewId).filter(
+    ({ elementId }) => elementId === subjectId || impact.findEntry(elementId),
+  );
+  state.requestReveal(nodes.map(({ id }) => id));
+}
+
 function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) {
-  const { revealRecord, setSelection } = useEditor().getInitialState();
+  const editor = useEditor();
+  const { revealRecord, setSelection } = editor.getInitialState();
   const workspace = useWorkspace();
   const model = useEditorState((state) => state.model);
   const viewId = useEditorState((state) => state.activeViewId);
@@ -49,12 +59,31 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
     },
   };
 
+  // A phone's sheet covers half of the view, and with it a part of the answer.
+  const { subjectId, rule } = impact;
+  useEffect(() => {
+    if (isPhone) revealImpact(editor.getState(), subjectId, rule);
+  }, [editor, isPhone, subjectId, rule]);
+
   const listRef = useRef<FlatList<ImpactEntry>>(null);
   const selectedEntry = impact.findEntry(selectedId);
   const selectedIndex = selectedEntry ? entries.indexOf(selectedEntry) : -1;
   useEffect(() => {
     if (selectedIndex >= 0) listRef.current?.scrollToIndex({ index: selectedIndex });
   }, [selectedIndex]);
+
+  function toggleOptions(): void {
+    setAreOptionsOpen(!areOptionsOpen);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      {hasAllOptions && <DirectionControl {...controlProps} />}
+      <DepthControl {...controlProps} />
+      {hasAllOptions && <KindChips {...controlProps} />}
+    </View>
+  );
 
   return (
     <View style={styles.panel}>
@@ -69,20 +98,18 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
               icon={areOptionsOpen ? 'options' : 'options-outline'}
               label="Direction and kinds"
               aria-expanded={areOptionsOpen}
-              onPress={() => setAreOptionsOpen(!areOptionsOpen)}
+              onPress={toggleOptions}
             />
           )
         }
         onClose={onClose}
       />
-      <View style={styles.controls}>
-        {hasAllOptions && <DirectionControl {...controlProps} />}
-        <DepthControl {...controlProps} />
-        {hasAllOptions && <KindChips {...controlProps} />}
-      </View>
+      {!isPhone && controls}
       <PanelFlatList
         ref={listRef}
         data={entries}
+        // With large text, the controls alone would fill a phone's half sheet.
+        ListHeaderComponent={isPhone ? controls : undefined}
         keyExtractor={(entry) => entry.elementId}
         initialNumToRender={14}
         windowSize={5}

@@ -8,11 +8,12 @@ import type { Model } from '../../model/records';
 import { describeLocation } from '../../model/wording/recordSummary';
 import { formatCount } from '../../model/wording/wording';
 import { createStyleHook, useColors } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme/tokens';
 import { RecordTile, ROW_TILE_SIZE } from '../records/RecordTile';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
+import { getImpactTone } from './impactMarks';
 
 interface ImpactRowProps {
   model: Model;
@@ -26,10 +27,11 @@ interface ImpactRowProps {
 }
 
 function DepthBadge({ impact, depth }: { impact: Impact; depth: number }) {
-  const color = impact.rule.direction === 'affects' ? 'error' : 'accent';
+  const styles = useStyles();
+  const backgroundColor = useColors()[getImpactTone(impact)];
   return (
-    <View style={[useStyles().badge, { borderColor: useColors()[color] }]}>
-      <AppText variant="tag" color={color}>
+    <View style={[styles.badge, { backgroundColor }]}>
+      <AppText variant="tag" color="surfaceBackground" style={styles.depth}>
         {depth}
       </AppText>
     </View>
@@ -73,15 +75,14 @@ const useStyles = createStyleHook((colors) => ({
   row: { minHeight: 52, paddingVertical: SPACING.xs + 2 },
   selected: { backgroundColor: colors.accentBackground },
   badge: {
-    minWidth: 24,
-    minHeight: 24,
+    minWidth: 22,
+    minHeight: 22,
     paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    backgroundColor: colors.surfaceBackground,
   },
+  depth: { fontFamily: FONT_FAMILIES.bold },
   path: {
     gap: SPACING.xs,
     paddingLeft: SPACING.lg + ROW_TILE_SIZE + SPACING.md,

@@ -4,9 +4,13 @@ import type { Mark, Marks } from '../../canvas/marks';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
 import type { Model } from '../../model/records';
 
+export function getImpactTone({ rule }: Impact) {
+  return rule.direction === 'affects' ? 'error' : 'selectionStroke';
+}
+
 /** Marks only what the view `viewId` shows, because an impact can reach the whole model. */
 export function buildImpactMarks(model: Model, viewId: string, impact: Impact): Marks {
-  const tone = impact.rule.direction === 'affects' ? 'error' : 'selectionStroke';
+  const tone = getImpactTone(impact);
   const byId = new Map<string, Mark>();
   for (const { relationshipId } of getViewConnections(model, viewId)) {
     const relationship = model.relationships.get(relationshipId);

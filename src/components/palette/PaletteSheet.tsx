@@ -88,11 +88,9 @@ export function PaletteSheet<Type extends NodeType>({
   );
 }
 
-const SHEET_PADDING = SPACING.lg + SPACING.xs;
-
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SHEET_PADDING, marginVertical: SPACING.sm },
-  list: { gap: SPACING.sm, paddingHorizontal: SHEET_PADDING, paddingVertical: SPACING.sm },
+  search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  list: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { alignItems: 'center' },
   noMatch: { padding: SPACING.lg, textAlign: 'center' },

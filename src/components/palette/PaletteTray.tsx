@@ -60,6 +60,7 @@ export function PaletteTray({
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           role="tablist"
+          style={styles.tabs}
         >
           {groups.map((group) => {
             const isOpen = group === openGroup;
@@ -79,7 +80,8 @@ export function PaletteTray({
                     color={isOpen ? 'surfaceBackground' : 'mutedText'}
                     style={styles.tabLabel}
                   >
-                    {group.title}
+                    {/* A viewpoint's name would be wider than the row. */}
+                    {group.layer ? group.title : 'Viewpoint'}
                   </AppText>
                 </View>
               </Touchable>
@@ -123,6 +125,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs + 2,
   },
+  tabs: { borderRightWidth: 1, borderRightColor: colors.border },
   tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
   openPill: { backgroundColor: colors.primaryText },

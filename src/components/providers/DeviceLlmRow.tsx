@@ -29,8 +29,8 @@ export function DeviceLlmRow({ llm, isActive }: { llm: DeviceLlm; isActive: bool
     return requestConfirmation({
       title: isTransferring ? 'Cancel the download?' : 'Delete this AI model?',
       message: isTransferring
-        ? `What has been downloaded of “${name}” is deleted.`
-        : `“${name}” is deleted from this device.`,
+        ? `What has been downloaded of “${name}” will be deleted.`
+        : `“${name}” will be deleted from this device.`,
       confirmLabel: isTransferring ? 'Cancel download' : 'Delete',
       cancelLabel: 'Keep',
       isDestructive: true,

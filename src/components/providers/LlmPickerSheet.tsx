@@ -39,7 +39,7 @@ function LlmList({ client, selectedLlm, onSelect }: LlmListProps) {
   if (!result) return <LoadingState label="Loading models…" />;
   if (!result.isOk) {
     return (
-      <EmptyState icon="alert-circle-outline" {...describeSetupFailure(result.failure)}>
+      <EmptyState icon="alert-circle-outline" isError {...describeSetupFailure(result.failure)}>
         {retryButton}
       </EmptyState>
     );
@@ -96,6 +96,6 @@ export function LlmPickerSheet({ onClose, ...props }: LlmListProps & { onClose()
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SPACING.lg + SPACING.xs, marginVertical: SPACING.sm },
-  row: { paddingHorizontal: SPACING.lg + SPACING.xs },
+  search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  row: { paddingHorizontal: SPACING.lg },
 });

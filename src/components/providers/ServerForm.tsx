@@ -52,7 +52,14 @@ export function ServerForm({ title, ...props }: ServerFormProps & { title: strin
         value={draft.model}
         error={errors.model}
         onChangeText={(text) => form.changeField('model', text)}
-        trailing={<IconButton icon="chevron-down" label="List models" onPress={form.openPicker} />}
+        trailing={
+          <IconButton
+            icon="chevron-down"
+            color="mutedText"
+            label="List models"
+            onPress={form.openPicker}
+          />
+        }
       />
       <ConnectionNotice state={connectionTest.state} onStop={connectionTest.resetTest} />
       <FormActions>

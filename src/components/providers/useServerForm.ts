@@ -92,7 +92,7 @@ export function useServerForm({ kind, draft, onChangeDraft }: ServerFormProps) {
     async removeProvider() {
       const isConfirmed = await requestConfirmation({
         title: `Delete the settings of ${label}?`,
-        message: 'Its key is deleted from this device too.',
+        message: 'Its key will be deleted from this device too.',
         confirmLabel: 'Delete',
         isDestructive: true,
       });

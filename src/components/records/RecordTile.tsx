@@ -45,7 +45,7 @@ export function RecordTile({ model, recordId, size = HEADER_TILE_SIZE }: RecordT
   const { type, accessType, isDirected } = relationship;
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
-      <RelationshipGlyph {...{ type, accessType, isDirected }} width={size - SPACING.xs} />
+      <RelationshipGlyph {...{ type, accessType, isDirected }} width={size - SPACING.sm} />
     </View>
   );
 }

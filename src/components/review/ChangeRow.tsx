@@ -6,7 +6,7 @@ import { describeChange, getSubjectModel } from '../../model/wording/changeWordi
 import type { ReviewStore } from '../../stores/review/reviewStore';
 import { createStyleHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { IconButton } from '../ui/IconButton';
+import { Checkbox } from '../ui/Checkbox';
 import { ChangeSubject } from './ChangeSubject';
 import { CHANGE_MARKS } from './reviewMarks';
 import type { ReviewRowProps } from './reviewRows';
@@ -15,12 +15,9 @@ function AcceptCheckbox(props: { review: ReviewStore; change: Change; label: str
   const { review, change, label } = props;
   const isAccepted = useStore(review, (state) => state.acceptedKeys.has(change.key));
   return (
-    <IconButton
-      role="checkbox"
-      aria-checked={isAccepted}
+    <Checkbox
       label={label}
-      icon={isAccepted ? 'checkbox' : 'square-outline'}
-      color={isAccepted ? 'accent' : 'mutedText'}
+      state={isAccepted}
       onPress={() => review.getState().setAccepted([change], !isAccepted)}
     />
   );

@@ -8,6 +8,7 @@ import type { Change } from '../../model/comparison/changes';
 import { createStyleHook } from '../../theme/theme';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../theme/tokens';
 import { HeaderBar } from '../editor/bars/HeaderBar';
+import { HeaderTitle } from '../editor/bars/HeaderTitle';
 import { EditorProviders } from '../editor/EditorProviders';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -61,18 +62,7 @@ export function ReviewLayout({
 
   return (
     <View style={styles.screen}>
-      <HeaderBar
-        title={
-          <View style={styles.title}>
-            <AppText variant="cardTitle" numberOfLines={1}>
-              {canvasName}
-            </AppText>
-            <AppText variant="caption" color="mutedText" numberOfLines={1}>
-              Reviewing changes
-            </AppText>
-          </View>
-        }
-      >
+      <HeaderBar title={<HeaderTitle title={canvasName} detail="Reviewing changes" />}>
         <Button
           variant={sizeClass === 'phone' ? 'plain' : 'secondary'}
           label={listProps.hasChoices ? 'Cancel' : 'Done'}
@@ -127,7 +117,6 @@ export function ReviewFooter({
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvasBackground },
   body: { flex: 1, overflow: 'hidden' },
-  title: { flexShrink: 1 },
   panel: { position: 'absolute', right: 0, bottom: 0, backgroundColor: colors.surfaceBackground },
   dock: { top: 0, borderLeftWidth: 1, borderColor: colors.border },
   bottomPanel: {

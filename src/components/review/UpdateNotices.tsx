@@ -25,11 +25,16 @@ export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'r
     () => applyMerge(plan, getAcceptedChanges({ plan, acceptedKeys })).convertedIds.length,
     [plan, acceptedKeys],
   );
+  const replacesLocalChange = plan.conflicts.some(({ key }) => acceptedKeys.has(key));
   const unreadCount = report.skippedElementCount + report.droppedRelationshipCount;
   return (
     <View style={styles.notices}>
       {plan.base ? (
-        <AppText color="mutedText">{describeLocalChanges(plan)}</AppText>
+        <AppText color="mutedText">
+          {replacesLocalChange
+            ? "Your own changes are kept, except where you chose the file's."
+            : describeLocalChanges(plan)}
+        </AppText>
       ) : (
         <Notice
           tone="info"

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
+import { useSizeClass } from '../../hooks/useSizeClass';
 import { SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
 
@@ -12,12 +13,15 @@ const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
 /** Clears the header, so that Undo and Back stay reachable. */
 const TOP_OFFSET = 72;
+/** Covers the whole of the header's second row, and clears the title of a raised sheet. */
+const PHONE_TOP_OFFSET = 56;
 
 export function ToastHost() {
   const { feedback } = useStores();
   const toast = useStore(feedback, (state) => state.toast);
   const { dismissToast } = feedback.getState();
   const insets = useSafeAreaInsets();
+  const topOffset = useSizeClass() === 'phone' ? PHONE_TOP_OFFSET : TOP_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +44,7 @@ export function ToastHost() {
   };
 
   return (
-    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.host, { top: insets.top + topOffset }]}>
       {toast && (
         <Animated.View
           key={toast.title}

@@ -8,6 +8,7 @@ import { useAnchor } from '../../hooks/useAnchor';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useTier } from '../../hooks/useTier';
 import { SPACING } from '../../theme/tokens';
+import { FormattedText } from '../details/FormattedText';
 import { AgentAvatar } from '../chat/AgentAvatar';
 import { Page } from '../shell/Page';
 import { AppText } from '../ui/AppText';
@@ -35,7 +36,7 @@ function AgentCard({ agent, isFirst }: { agent: Agent; isFirst: boolean }) {
       <Divider />
       <View style={styles.agentBody}>
         {/* Not Markdown, which would hide lines that the agent receives, such as link definitions. */}
-        <AppText selectable>{agent.systemPrompt}</AppText>
+        <FormattedText text={agent.systemPrompt} />
         <ToolList tools={agent.tools} />
       </View>
     </Card>

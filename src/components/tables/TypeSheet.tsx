@@ -13,7 +13,7 @@ import {
   type ElementType,
 } from '../../notation/elementTypes';
 import { SPACING } from '../../theme/tokens';
-import { CheckMark, GroupCheckbox } from '../browse/tree/CheckMark';
+import { CheckMark, GroupCheckbox } from '../ui/Checkbox';
 import { NoTypeMatch } from '../palette/PaletteSheet';
 import { ROW_TILE_SIZE, IconTile } from '../records/RecordTile';
 import { Icon } from '../ui/Icon';
@@ -113,11 +113,9 @@ export function TypeSheet({
   );
 }
 
-const SHEET_PADDING = SPACING.lg + SPACING.xs;
-
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SHEET_PADDING, marginVertical: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
-  choice: { flex: 1, paddingLeft: SHEET_PADDING },
-  allTypes: { paddingHorizontal: SHEET_PADDING },
+  search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  choice: { flex: 1, paddingLeft: SPACING.lg },
+  allTypes: { paddingHorizontal: SPACING.lg },
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -26,7 +26,7 @@ export function Chip({ label, isChecked, icon, ...props }: ChipProps) {
     >
       <View style={[styles.pill, isChecked && styles.checked]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="label" color={color}>
+        <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -47,5 +47,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceBackground,
   },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
+  checked: { borderColor: 'transparent', backgroundColor: colors.accentBackground },
+  label: { fontFamily: FONT_FAMILIES.semibold },
 }));

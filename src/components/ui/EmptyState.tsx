@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { applyOpacity } from '../../canvas/drawing/colorMath';
 import { createStyleHook, useColors } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -8,18 +9,19 @@ import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
   icon: IconName;
+  isError?: boolean;
   title: string;
   detail?: string;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, detail, children }: EmptyStateProps) {
+export function EmptyState({ icon, isError, title, detail, children }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.iconTile}>
-        <Icon name={icon} size={26} color="accent" />
+      <View style={[styles.iconTile, isError && styles.errorTile]}>
+        <Icon name={icon} size={26} color={isError ? 'error' : 'accent'} />
       </View>
       <AppText variant="sectionTitle" style={styles.text}>
         {title}
@@ -62,6 +64,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.accentBackground,
   },
+  errorTile: { backgroundColor: applyOpacity(colors.error, 0.12) },
   text: { maxWidth: 380, textAlign: 'center' },
   actions: {
     flexDirection: 'row',

@@ -63,5 +63,5 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: SPACING.md },
 }));

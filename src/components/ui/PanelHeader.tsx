@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -21,10 +21,10 @@ export function PanelHeader({ title, detail, leading, trailing, onClose }: Panel
     <View style={styles.header}>
       {leading}
       <View style={styles.texts}>
-        <AppText role="heading" variant="cardTitle" numberOfLines={2}>
+        <AppText role="heading" variant="cardTitle" numberOfLines={3}>
           {title}
         </AppText>
-        {!!detail && (
+        {!!detail && detail !== title && (
           <AppText variant="caption" color="mutedText" numberOfLines={1}>
             {detail}
           </AppText>
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  actions: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
 });

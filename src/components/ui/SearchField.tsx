@@ -54,5 +54,5 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  input: { flex: 1, marginRight: SPACING.xs, minHeight: MIN_TOUCH_SIZE },
 }));

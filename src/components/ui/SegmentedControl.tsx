@@ -8,7 +8,8 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Undefined checks no option. */
+  value: Value | undefined;
   onChange(value: Value): void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -108,6 +108,10 @@ export function Sheet({
 const useStyles = createStyleHook((colors) => ({
   background: {
     backgroundColor: colors.surfaceBackground,
+    // A shadow does not show in the dark theme, where the header has the sheet's colour.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderRadius: 0,
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
@@ -116,8 +120,8 @@ const useStyles = createStyleHook((colors) => ({
   handleArea: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   handle: { width: 36, height: 5, backgroundColor: colors.gridDot },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
-  inset: { paddingHorizontal: SPACING.lg + SPACING.xs },
+  title: { flex: 1, paddingVertical: SPACING.sm },
+  inset: { paddingHorizontal: SPACING.lg },
   content: { gap: SPACING.md },
   fill: { flex: 1 },
 }));

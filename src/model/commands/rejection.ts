@@ -46,7 +46,7 @@ export function describeRejection(rejection: Rejection): { title: string; detail
     case 'readOnly':
       return {
         title: 'This canvas is read-only',
-        detail: 'Editing a saved canvas needs Lintel Pro.',
+        detail: 'Editing a saved canvas needs Pro.',
       };
     case 'recordNotFound':
       return {

@@ -10,7 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
 import { RowThumbnail } from '../RowThumbnail';
-import { CheckMark, GroupCheckbox } from '../tree/CheckMark';
+import { CheckMark, GroupCheckbox } from '../../ui/Checkbox';
 import { FolderRow } from '../tree/FolderRow';
 import { RowList } from '../tree/RowList';
 import { toggleIds } from '../tree/toggleIds';

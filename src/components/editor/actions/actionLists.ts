@@ -36,10 +36,7 @@ export const PHONE_EDITING_MENU: ActionList = [
   ['save', 'share'],
 ];
 
-export const PHONE_READING_MENU: ActionList = [
-  ['checks', 'chat'],
-  ['save', 'share'],
-];
+export const PHONE_READING_MENU: ActionList = [['checks', 'chat', 'share']];
 
 /** A sheet hides the reading footer, whose actions are then in the menu. */
 export const PHONE_READING_MENU_WITH_SHEET: ActionList = [

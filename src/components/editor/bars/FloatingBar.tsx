@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: 2,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: SPACING.xs },
 });

@@ -49,7 +49,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: 2,
     paddingHorizontal: SPACING.md,
   },
-  phoneRow: { minHeight: 52, paddingHorizontal: SPACING.xs },
+  phoneRow: { minHeight: 52, gap: 0, paddingHorizontal: SPACING.xs },
   secondRow: { paddingHorizontal: SPACING.xs, borderTopWidth: 1, borderTopColor: colors.border },
-  titleArea: { flex: 1, flexDirection: 'row', paddingRight: SPACING.sm },
+  titleArea: { flex: 1, flexDirection: 'row', paddingRight: SPACING.xs },
 }));

@@ -88,7 +88,7 @@ export function PhoneToolbar() {
   const { sheetPanel } = useWorkspaceLayout();
   const readingMenu = sheetPanel ? PHONE_READING_MENU_WITH_SHEET : PHONE_READING_MENU;
   return (
-    <View role="toolbar" style={useStyles().toolbar}>
+    <View role="toolbar" style={useStyles().phoneToolbar}>
       <ActionButtons list={isEditable ? PHONE_EDITING_TOOLBAR : PHONE_READING_TOOLBAR} />
       <ActionMenuButton label="More" list={isEditable ? PHONE_EDITING_MENU : readingMenu} />
     </View>
@@ -97,6 +97,7 @@ export function PhoneToolbar() {
 
 const useStyles = createStyleHook((colors) => ({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  phoneToolbar: { flexDirection: 'row', alignItems: 'center' },
   separator: {
     width: 1,
     height: 24,

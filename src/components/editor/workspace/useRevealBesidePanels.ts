@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 
-import { useEditor } from '../../../context/editorContext';
+import { useEditor, useEditorState } from '../../../context/editorContext';
 import { containsBounds, type Bounds } from '../../../geometry/bounds';
 import { useSizeClass } from '../../../hooks/useSizeClass';
 import { getViewNodes } from '../../../model/queries/queries';
-import type { EditorState } from '../../../stores/editor/editorStore';
+import { canEdit, type EditorState } from '../../../stores/editor/editorStore';
 import { LEFT_PANEL } from '../../../stores/editor/panelStack';
 import type { WorkspaceState } from '../../../stores/editor/workspaceStore';
 import { useCanvasHandle } from '../canvasHandleContext';
@@ -27,8 +27,8 @@ function getNodeIdsToKeepVisible(state: EditorState, visibleBounds: Bounds): str
 }
 
 /**
- * In a wide window the chat, an analysis and the left panel take room, and the folding palette frees some. A
- * view or selection that was visible follows that shift, when either opens and when it closes.
+ * On a tablet the chat, an analysis, the left panel and the palette cover a part of the canvas. A view
+ * or selection that was visible stays so when one of them opens or closes.
  */
 export function useRevealBesidePanels(): void {
   const editor = useEditor();
@@ -36,24 +36,29 @@ export function useRevealBesidePanels(): void {
   const canvasHandle = useCanvasHandle();
   const isTablet = useSizeClass() !== 'phone';
   const panelsKey = useWorkspaceState(getWidePanelsKey);
+  const isEditable = useEditorState(canEdit);
   const nodeIdsToReveal = useRef<readonly string[]>([]);
 
-  // The subscription runs before the render, while the canvas still has its previous visible area.
-  useEffect(
-    () =>
+  // The subscriptions run before the render, while the canvas still has its previous visible area.
+  useEffect(() => {
+    function recordVisibleNodes(): void {
+      const visibleBounds = canvasHandle.current?.getVisibleBounds();
+      nodeIdsToReveal.current =
+        isTablet && visibleBounds ? getNodeIdsToKeepVisible(editor.getState(), visibleBounds) : [];
+    }
+    const unsubscribers = [
       workspace.subscribe((state, previous) => {
-        if (getWidePanelsKey(state) === getWidePanelsKey(previous)) return;
-        const visibleBounds = canvasHandle.current?.getVisibleBounds();
-        nodeIdsToReveal.current =
-          isTablet && visibleBounds
-            ? getNodeIdsToKeepVisible(editor.getState(), visibleBounds)
-            : [];
+        if (getWidePanelsKey(state) !== getWidePanelsKey(previous)) recordVisibleNodes();
       }),
-    [workspace, editor, canvasHandle, isTablet],
-  );
+      editor.subscribe((state, previous) => {
+        if (canEdit(state) !== canEdit(previous)) recordVisibleNodes();
+      }),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [workspace, editor, canvasHandle, isTablet]);
 
   useEffect(() => {
     if (nodeIdsToReveal.current.length > 0)
       editor.getState().requestReveal(nodeIdsToReveal.current);
-  }, [editor, panelsKey]);
+  }, [editor, panelsKey, isEditable]);
 }

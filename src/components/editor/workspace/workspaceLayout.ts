@@ -10,7 +10,7 @@ import {
 
 export const PALETTE_WIDTH = 252;
 export const RAIL_WIDTH = 64;
-const TRAY_HEIGHT = 144;
+const TRAY_HEIGHT = 148;
 const FOLDED_TRAY_HEIGHT = 59;
 /** A strip along the canvas's edge in which the footer, a phone's selection menu or a notice floats. */
 const STRIP_HEIGHT = 72;
@@ -22,7 +22,7 @@ export type SheetKind = 'half' | 'fixedHalf' | 'full';
 /** A half sheet leaves the upper half of a phone to the diagram. A fixed one cannot be raised. */
 const PANEL_LAYOUTS: Record<PanelName, { width: number; sheet: SheetKind }> = {
   inspector: { width: 280, sheet: 'half' },
-  canvas: { width: 320, sheet: 'full' },
+  canvas: { width: 320, sheet: 'half' },
   views: { width: 320, sheet: 'full' },
   find: { width: 320, sheet: 'full' },
   checks: { width: 320, sheet: 'full' },

@@ -82,20 +82,17 @@ function FontStyleToggle({
   const styles = useStyles();
   const isOn = appearance.values[name] === true;
   const isBold = name === 'isBold';
+  const label = isBold ? 'Bold' : 'Italic';
   return (
     <Touchable
       role="checkbox"
-      aria-label={isBold ? 'Bold' : 'Italic'}
+      aria-label={label}
       aria-checked={appearance.mixedNames.has(name) ? 'mixed' : isOn}
       style={[styles.toggle, isOn && styles.toggleOn]}
       onPress={() => appearance.changeSettings({ [name]: !isOn })}
     >
-      <AppText
-        variant="cardTitle"
-        color={isOn ? 'accent' : 'primaryText'}
-        style={isBold ? styles.bold : styles.italic}
-      >
-        {isBold ? 'B' : 'I'}
+      <AppText color={isOn ? 'accent' : 'primaryText'} style={isBold ? styles.bold : styles.italic}>
+        {label}
       </AppText>
     </Touchable>
   );

@@ -94,5 +94,5 @@ export function RelationshipInspector({ relationship, connection }: Relationship
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

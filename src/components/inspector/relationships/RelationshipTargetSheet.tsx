@@ -14,7 +14,6 @@ import { Sheet } from '../../ui/Sheet';
 import { getRelationshipTargets } from './relationshipTargets';
 
 const SHEET_HEIGHTS = ['75%'];
-const SHEET_INSET = SPACING.lg + SPACING.xs;
 
 interface RelationshipTargetSheetProps {
   model: Model;
@@ -71,6 +70,6 @@ export function RelationshipTargetSheet(props: RelationshipTargetSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SHEET_INSET, marginVertical: SPACING.sm },
-  row: { paddingHorizontal: SHEET_INSET },
+  search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  row: { paddingHorizontal: SPACING.lg },
 });

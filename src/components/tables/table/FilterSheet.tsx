@@ -10,7 +10,7 @@ import { createTextMatcher } from '../../../model/queries/textSearch';
 import type { ColumnFilter, SavedElementTable, TableColumn } from '../../../model/savedTable';
 import { formatCount } from '../../../model/wording/wording';
 import { SPACING } from '../../../theme/tokens';
-import { CheckMark } from '../../browse/tree/CheckMark';
+import { CheckMark } from '../../ui/Checkbox';
 import { toggleIds } from '../../browse/tree/toggleIds';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -147,15 +147,13 @@ export function FilterSheet(props: FilterSheetProps) {
   );
 }
 
-const SHEET_PADDING = SPACING.lg + SPACING.xs;
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: {
     flexDirection: 'row',
     gap: SPACING.md,
-    paddingHorizontal: SHEET_PADDING,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  value: { minHeight: 48, paddingHorizontal: SHEET_PADDING },
+  value: { minHeight: 48, paddingHorizontal: SPACING.lg },
 });

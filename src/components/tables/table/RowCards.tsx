@@ -9,7 +9,7 @@ import { getElementDisplayName } from '../../../model/queries/queries';
 import { canEdit } from '../../../stores/editor/editorStore';
 import { createStyleHook } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
-import { CheckMark } from '../../browse/tree/CheckMark';
+import { CheckMark } from '../../ui/Checkbox';
 import { ROW_TILE_SIZE } from '../../records/RecordTile';
 import { ListRow } from '../../ui/ListRow';
 import { useTextScale } from '../../../hooks/useTextScale';

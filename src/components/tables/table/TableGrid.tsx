@@ -10,7 +10,7 @@ import { getElementDisplayName } from '../../../model/queries/queries';
 import { canEdit } from '../../../stores/editor/editorStore';
 import { createStyleHook } from '../../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
-import { GroupCheckbox } from '../../browse/tree/CheckMark';
+import { GroupCheckbox } from '../../ui/Checkbox';
 import { Touchable } from '../../ui/Touchable';
 import { Grid } from '../grid/Grid';
 import { useTextScale } from '../../../hooks/useTextScale';
