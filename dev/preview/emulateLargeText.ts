@@ -2,14 +2,15 @@ import { Dimensions } from 'react-native';
 
 interface Fiber {
   return: Fiber | null;
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
-/** react-native-web drops `maxFontSizeMultiplier`, so it is read from the element's React components. */
+/** react-native-web drops the props that limit scaling, so they are read from the element's React components. */
 function findMaxMultiplier(element: Element): number | undefined {
   const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
   let fiber = fiberKey === undefined ? null : (Reflect.get(element, fiberKey) as Fiber | null);
   for (; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
     const multiplier = fiber.memoizedProps?.maxFontSizeMultiplier;
     if (multiplier !== undefined) return multiplier;
   }

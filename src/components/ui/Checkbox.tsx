@@ -14,7 +14,7 @@ export function CheckMark({ state }: { state: CheckState }) {
     <View style={[styles.box, state && styles.checkedBox]}>
       {state && (
         <Icon
-          name={state === 'mixed' ? 'remove' : 'checkmark'}
+          name={state === 'mixed' ? 'remove-sharp' : 'checkmark-sharp'}
           size={16}
           color="accentForeground"
         />

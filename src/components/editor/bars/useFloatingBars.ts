@@ -14,15 +14,12 @@ export function isActiveViewEmpty({ model, activeViewId }: EditorState): boolean
   return !findReferrers(model.nodes, activeViewId).some((node) => node.viewId === activeViewId);
 }
 
-/** The beginner's hint shows while a near-empty canvas is edited, until it is dismissed or two elements are connected. */
+/** The beginner's hint shows while a near-empty canvas is edited, until the user dismisses it or connects two items. */
 export function useIsHintDue(): boolean {
   const isDismissed = useStore(useStores().settings, (state) => state.hasDismissedCanvasHint);
   return useEditorState(
     (state) =>
-      !isDismissed &&
-      canEdit(state) &&
-      state.model.relationships.size === 0 &&
-      state.model.elements.size <= MAX_HINT_ELEMENT_COUNT,
+      !isDismissed && canEdit(state) && state.model.elements.size <= MAX_HINT_ELEMENT_COUNT,
   );
 }
 

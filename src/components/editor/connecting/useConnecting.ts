@@ -1,3 +1,4 @@
+import { useStores } from '../../../context/appContext';
 import { useEditor } from '../../../context/editorContext';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useOperation } from '../../../hooks/useOperation';
@@ -25,6 +26,7 @@ import { useWorkspace } from '../workspace/workspaceContext';
 export function useConnecting() {
   const editor = useEditor();
   const { openSheet } = useWorkspace().getInitialState();
+  const { settings } = useStores();
   const { showToast } = useFeedback();
   const { executeAll } = useExecuteAll();
   const runOperation = useOperation();
@@ -74,8 +76,10 @@ export function useConnecting() {
             detail: 'To add another relationship of this type, name this one first.',
           });
         }
-        if (executeAll(shouldRoute ? addRoutingCommands(model, commands) : commands))
-          setSelection([connectionId]);
+        if (!executeAll(shouldRoute ? addRoutingCommands(model, commands) : commands)) return;
+        setSelection([connectionId]);
+        if (!settings.getState().hasDismissedCanvasHint)
+          settings.setState({ hasDismissedCanvasHint: true });
       }
       const { model } = editor.getState();
       const conceptEnds = getConceptEnds(model, ends);

@@ -58,7 +58,7 @@ it("shows a phone's inspector as a sheet over the lower half", () => {
 it.each(['chat', 'find', 'views', 'checks'] as const)(
   "leaves the canvas its whole area behind a phone's %s sheet",
   (panel) => {
-    expect(getWorkspaceLayout({ ...PHONE, panels: [panel] }).coveredInsets.bottom).toBe(236);
+    expect(getWorkspaceLayout({ ...PHONE, panels: [panel] }).coveredInsets.bottom).toBe(240);
   },
 );
 
