@@ -6,7 +6,7 @@ import { parseRecord, type StoredRecordRow } from './validation/parseRecord';
 import { RECORD_VALIDATORS } from './validation/recordValidators';
 
 /** Rows of one SQL table, in the order in which they are read. */
-export interface RowSelection {
+interface RowSelection {
   sqlTable: TableName | 'version_records';
   rowIds: readonly number[];
 }

@@ -85,8 +85,8 @@ function copyLanguages<Item extends Texts>(record: Item, earlier: Texts | undefi
  */
 export function keepLanguages(model: Model, base: Model): Model {
   const isTagged = hasAnyTranslations(model, Boolean);
-  if (isTagged ? hasAnyTranslations(model, hasOtherLanguages) : !hasAnyTranslations(base, Boolean))
-    return model;
+  if (isTagged && hasAnyTranslations(model, hasOtherLanguages)) return model;
+  if (!isTagged && !hasAnyTranslations(base, Boolean)) return model;
   const tables = mapTables<Tables>(<Table extends TableName>(table: Table) => {
     const records = new Map<string, ModelRecord>();
     model[table].forEach((record: ModelRecord, id) =>
