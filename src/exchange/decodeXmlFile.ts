@@ -7,8 +7,9 @@ import { findUndecodableIndex } from './invalidBytes';
 import { RefusalError } from './refusal';
 import type { NoticeLog } from './report';
 import { replaceControlsInXml } from './xml/controlCharacters';
+import { getLineNumber } from './xml/describeXmlFault';
 import { readProlog } from './xml/skipMarkup';
-import { getLineNumber, type XmlDocument } from './xml/splitXml';
+import type { XmlDocument } from './xml/splitXml';
 import { getLocalName } from './xml/xmlNode';
 
 /** The bytes that are decoded, or the characters that are searched, between two pauses. */

@@ -214,6 +214,20 @@ describe('views', () => {
 
     expect(model.connections.get('c').style.lineColor).toEqual({ hex: '#010203', opacity: 100 });
   });
+
+  it('reports the fault of a repeated style for each shape that has it', () => {
+    const style = '<style><fillColor r="300" g="0" b="0"/></style>';
+    const { messages } = importOrThrow(
+      buildViewFile(
+        `<node identifier="n" x="1" y="2" w="9" h="9">${style}</node>
+        <node identifier="o" x="3" y="4" w="9" h="9">${style}</node>`,
+      ),
+    );
+
+    expect(messages).toEqual([
+      'Missing or invalid values were corrected (2): red “300” in the shape at 1, 2 in view “Overview”; red “300” in the shape at 3, 4 in view “Overview”.',
+    ]);
+  });
 });
 
 describe('extensions', () => {

@@ -18,16 +18,19 @@ export function findAnchoredLinks<Item extends Link>(
   const pendingEndCounts = new Map<Item, number>();
   const dependentsById = new Map<string, Item[]>();
 
+  /** Returns 1 if the end is pending, because it is no anchor, and otherwise 0. */
+  function registerEnd(link: Item, endId: string | undefined): number {
+    if (endId === undefined || anchors.has(endId)) return 0;
+    appendToGroup(dependentsById, endId, link);
+    return 1;
+  }
+
   for (const link of links) {
-    let pendingEndCount = 0;
-    for (const endId of [link.sourceId, link.targetId]) {
-      if (endId === undefined || anchors.has(endId)) continue;
-      pendingEndCount += 1;
-      appendToGroup(dependentsById, endId, link);
-    }
+    const pendingEndCount = registerEnd(link, link.sourceId) + registerEnd(link, link.targetId);
     if (pendingEndCount === 0) anchoredLinks.add(link);
     else pendingEndCounts.set(link, pendingEndCount);
   }
+  if (pendingEndCounts.size === 0) return anchoredLinks;
 
   for (const link of anchoredLinks) {
     for (const dependent of dependentsById.get(link.id) ?? []) {

@@ -17,11 +17,11 @@ import { readId, registerByFileId, type ReadContext } from './readContext';
 import { readProperties } from './readProperties';
 import { readNameAndDescription } from './readTexts';
 
-const TYPE_SPECIFIC_ATTRIBUTES = Object.entries({
-  accessType: 'access',
-  modifier: 'influence',
-  isDirected: 'association',
-});
+const TYPE_SPECIFIC_ATTRIBUTES = [
+  { name: 'accessType', owningType: 'access' },
+  { name: 'modifier', owningType: 'influence' },
+  { name: 'isDirected', owningType: 'association' },
+];
 
 export interface ImportedConcepts {
   elements: IdMap<Element>;
@@ -84,7 +84,7 @@ function readRelationship(
   if (type === 'association' && isDirected)
     relationship.isDirected = isDirected === 'true' || isDirected === '1';
 
-  for (const [name, owningType] of TYPE_SPECIFIC_ATTRIBUTES) {
+  for (const { name, owningType } of TYPE_SPECIFIC_ATTRIBUTES) {
     if (node.attributes[name] && type !== owningType)
       context.log.addNotice(
         'unsupportedContent',
@@ -111,13 +111,13 @@ export function* readConcepts(root: XmlNode, context: ReadContext): PausableTask
   };
   const anchored = findAnchoredLinks([...candidates.keys()], elements);
   yield 1;
-  for (const [relationship, node] of candidates) {
+  candidates.forEach((node, relationship) => {
     if (anchored.has(relationship)) {
       concepts.relationships.set(relationship.id, relationship);
       registerByFileId(concepts.relationshipsByFileId, node, relationship);
     } else {
       context.log.addNotice('danglingRelationship', describeRelationship(relationship, elements));
     }
-  }
+  });
   return concepts;
 }

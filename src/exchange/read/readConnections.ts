@@ -27,15 +27,20 @@ function readConnection(
   });
 }
 
+function groupByElementId(nodes: ReadonlyMap<string, ViewNode>) {
+  const nodeIdsByElementId = new Map<string | undefined, string[]>();
+  for (const node of nodes.values()) {
+    if (node.elementId) appendToGroup(nodeIdsByElementId, node.elementId, node.id);
+  }
+  return nodeIdsByElementId;
+}
+
 /**
  * Generated files often name an element, or nothing, where a connection must name a node. The
  * resolver returns undefined for a line without that end, and null for an end that it cannot find.
  */
 function createEndResolver(nodes: ReadonlyMap<string, ViewNode>, scope: ViewScope) {
-  const nodeIdsByElementId = new Map<string | undefined, string[]>();
-  for (const node of nodes.values()) {
-    if (node.elementId) appendToGroup(nodeIdsByElementId, node.elementId, node.id);
-  }
+  let nodeIdsByElementId: Map<string | undefined, string[]> | undefined;
 
   return (tag: XmlNode, end: 'source' | 'target', conceptId: string | undefined) => {
     const reference = tag.attributes[end];
@@ -43,6 +48,7 @@ function createEndResolver(nodes: ReadonlyMap<string, ViewNode>, scope: ViewScop
     const itemId = reference && scope.itemIdsByFileId.get(reference);
     if (itemId) return itemId;
 
+    nodeIdsByElementId ??= groupByElementId(nodes);
     const [nodeId, ...otherIds] = nodeIdsByElementId.get(conceptId ?? reference) ?? [];
     if (!nodeId || otherIds.length > 0) return null;
     const subject = scope.context.describeTag(tag, scope.viewTag);
@@ -71,17 +77,17 @@ export function readConnections(
   // An end can be a later connection, so ends are resolved once all ids are registered.
   const resolveEnd = createEndResolver(nodes, scope);
   const resolved: ViewConnection[] = [];
-  for (const [connection, tag] of candidates) {
+  candidates.forEach((tag, connection) => {
     const relationship = scope.concepts.relationships.get(connection.relationshipId);
     const sourceId = resolveEnd(tag, 'source', relationship?.sourceId);
     const targetId = resolveEnd(tag, 'target', relationship?.targetId);
     if (sourceId !== null && targetId !== null)
       resolved.push(Object.assign(connection, { sourceId, targetId }));
-  }
+  });
 
   const anchored = findAnchoredLinks(resolved, nodes);
-  for (const [connection, tag] of candidates) {
+  candidates.forEach((tag, connection) => {
     if (!anchored.has(connection)) reportDangling(tag);
-  }
-  return [...candidates.keys()].filter((connection) => anchored.has(connection));
+  });
+  return resolved.filter((connection) => anchored.has(connection));
 }

@@ -1,3 +1,4 @@
+import type { Style } from '../../model/appearance/style';
 import type { PropertyDefinition } from '../../model/records';
 import type { DescribeTag } from '../describeNode';
 import { isValidExchangeId, type IdAllocator } from '../identifiers';
@@ -13,6 +14,8 @@ export interface ReadContext {
   language: string | undefined;
   /** By identifier in the file. */
   propertyDefinitions: Map<string, PropertyDefinition>;
+  /** The parser returns one tag for all repetitions of a style, so their records share one object. */
+  stylesByTag: Map<XmlNode, Style>;
 }
 
 /** The identifier of `node`, or an invented one when that is missing or already in use. */

@@ -27,6 +27,7 @@ export function* readModel(
     ids: createIdAllocator(() => indexById(root, 'identifier').keys()),
     language,
     propertyDefinitions: new Map(),
+    stylesByTag: new Map(),
   };
   const propertyDefinitions = readPropertyDefinitions(root, context);
   const concepts = yield* runSubtask(readConcepts(root, context), 0, 0.3);

@@ -1,6 +1,7 @@
 import type { Color, Font, Style } from '../../model/appearance/style';
 import { FONT_STYLES } from '../schema/exchangeSchema';
-import { findChild, type XmlNode } from '../xml/xmlNode';
+import { findChild, STYLE_TAG_NAME, type XmlNode } from '../xml/xmlNode';
+import type { ReadContext } from './readContext';
 
 function readNumber(text: string | undefined): number | undefined {
   return text === undefined ? undefined : Number(text);
@@ -24,14 +25,15 @@ function readFont(node: XmlNode | undefined): Font | undefined {
   };
 }
 
-export function readStyle(viewItem: XmlNode): Style | undefined {
-  const node = findChild(viewItem, 'style');
-  return (
-    node && {
-      fillColor: readColor(findChild(node, 'fillColor')),
-      lineColor: readColor(findChild(node, 'lineColor')),
-      lineWidth: readNumber(node.attributes.lineWidth),
-      font: readFont(findChild(node, 'font')),
-    }
-  );
+export function readStyle(viewItem: XmlNode, { stylesByTag }: ReadContext): Style | undefined {
+  const node = findChild(viewItem, STYLE_TAG_NAME);
+  if (!node) return undefined;
+  const style = stylesByTag.get(node) ?? {
+    fillColor: readColor(findChild(node, 'fillColor')),
+    lineColor: readColor(findChild(node, 'lineColor')),
+    lineWidth: readNumber(node.attributes.lineWidth),
+    font: readFont(findChild(node, 'font')),
+  };
+  stylesByTag.set(node, style);
+  return style;
 }

@@ -26,14 +26,17 @@ function findDisplayedIndex(nodes: XmlNode[], language = ''): number {
 
 /** Reads all `tagName` children of `owner` as one displayed text with its other languages. */
 export function readText(owner: XmlNode, tagName: string, context: ReadContext): LocalizedText {
+  if (owner.children.length === 0) return NO_TEXT;
   const nodes = findChildren(owner, tagName);
   const index = nodes.length > 1 ? findDisplayedIndex(nodes, context.language) : 0;
-  const [displayed] = nodes.splice(index, 1);
+  const displayed = nodes[index];
   if (!displayed) return NO_TEXT;
 
   const language = displayed.attributes['xml:lang'];
-  if (language === undefined && nodes.length === 0) return { text: displayed.text };
-  const others = nodes.map(({ text, attributes }) => ({ language: attributes['xml:lang'], text }));
+  if (language === undefined && nodes.length === 1) return { text: displayed.text };
+  const others = nodes
+    .filter((node) => node !== displayed)
+    .map(({ text, attributes }) => ({ language: attributes['xml:lang'], text }));
   return { text: displayed.text, translations: { language, index, others } };
 }
 

@@ -4,7 +4,7 @@ import { findChildren, type XmlNode } from '../xml/xmlNode';
 import type { ImportedConcepts } from './readConcepts';
 import { readId, registerByFileId, type ReadContext } from './readContext';
 import { readStyle } from './readStyle';
-import { readLabelAndDescription } from './readTexts';
+import { readText } from './readTexts';
 
 /** What the readers of one view's nodes and connections share. */
 export interface ViewScope {
@@ -37,13 +37,18 @@ export function readViewItem(tag: XmlNode, zIndex: number, scope: ViewScope) {
   const id = readId(tag, scope.context, scope.viewTag);
   registerByFileId(scope.itemIdsByFileId, tag, id);
   const viewIds = readViewReferences(tag, scope);
+  const label = readText(tag, 'label', scope.context);
+  const description = readText(tag, 'documentation', scope.context);
   return {
     id,
     viewId: scope.viewId,
     zIndex,
     referencedViewId: viewIds[0],
     additionalViewIds: viewIds.length > 1 ? viewIds.slice(1) : undefined,
-    style: readStyle(tag),
-    ...readLabelAndDescription(tag, scope.context),
+    style: readStyle(tag, scope.context),
+    label: label.text,
+    labelTranslations: label.translations,
+    description: description.text,
+    descriptionTranslations: description.translations,
   };
 }

@@ -7,9 +7,11 @@ interface ChildRule {
   rule: CompiledRule;
 }
 
+type TagOptions = Omit<TagRule, 'attributes' | 'children' | 'containers' | 'aliases'>;
+
 /** A TagRule with lookup tables, keyed by each exact name and by each lower-case spelling. */
-export interface CompiledRule {
-  source: TagRule;
+export interface CompiledRule extends TagOptions {
+  hasIdentifier: boolean;
   attributes: Map<string, { name: string; rule: AttributeRule }>;
   children: Map<string, ChildRule>;
   containers: Map<string, string>;
@@ -44,8 +46,15 @@ export function compileSchema(schema: Record<string, TagRule>, rootName: string)
       name,
       rule,
     }));
+    // Every rule has every field, because objects of one shape are faster to read.
     const compiled: CompiledRule = {
-      source,
+      text: source.text,
+      requiredChild: source.requiredChild,
+      isUnordered: source.isUnordered,
+      isSingle: source.isSingle,
+      isOmittedWhenEmpty: source.isOmittedWhenEmpty,
+      isOpaque: source.isOpaque,
+      hasIdentifier: source.attributes?.identifier !== undefined,
       attributes: indexBySpelling(attributes, source.aliases),
       children: new Map(),
       containers: new Map(Object.entries(source.containers ?? {})),

@@ -52,26 +52,31 @@ function getExportedLabel(model: Model, item: ViewNode | ViewConnection): string
   return isNode ? getNodeLabel(model, item) : getConnectionLabel(model, item);
 }
 
+function writeViewReferences(item: ViewNode | ViewConnection, context: WriteContext): XmlNode[] {
+  if (!item.referencedViewId && !item.additionalViewIds) return [];
+  return [item.referencedViewId, ...(item.additionalViewIds ?? [])]
+    .flatMap((id) => context.recordIds.get(id) ?? [])
+    .map((ref) => createXmlNode('viewRef', { ref }));
+}
+
 function writeViewItemContent(item: ViewNode | ViewConnection, context: WriteContext): XmlNode[] {
-  const viewIds = [item.referencedViewId, ...(item.additionalViewIds ?? [])].flatMap(
-    (id) => context.recordIds.get(id) ?? [],
-  );
   const { model } = context;
   const element = 'kind' in item ? model.elements.get(item.elementId) : undefined;
   const label = getExportedLabel(model, item);
-  return [
-    ...writeLabelAndDescription(label === item.label ? item : { ...item, label }),
-    ...writeStyle(item.style, element?.type, context),
-    ...viewIds.map((ref) => createXmlNode('viewRef', { ref })),
-  ];
+  return writeLabelAndDescription(label === item.label ? item : { ...item, label }).concat(
+    writeStyle(item.style, element?.type, context),
+    writeViewReferences(item, context),
+  );
 }
 
 function writeNode(node: ViewNode, origin: Point, context: WriteContext): XmlNode {
+  const { x, y } = formatPoint(node, origin);
   const attributes = {
     identifier: context.recordIds.get(node.id),
     elementRef: context.recordIds.get(node.elementId),
     'xsi:type': NODE_TYPE_NAMES[node.kind],
-    ...formatPoint(node, origin),
+    x,
+    y,
     w: formatLength(node.width),
     h: formatLength(node.height),
     conceptRef: context.recordIds.get(node.conceptId),

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { runTask } from '../../tasks/pausableTask';
 import { describeRefusal } from '../refusal';
 import { parseXml } from './parseXml';
@@ -42,6 +44,54 @@ it('builds the same tree wherever a chunk ends', () => {
 
 it('keeps the line break between two tags within a text', () => {
   expect(parseText('<model><b>one</b>\n<b>two</b></model>').text).toBe('one\ntwo');
+});
+
+it('keeps the line break between two tags of a container that is within a text', () => {
+  const root = parseText('<model><name><item><b>one</b>\n<b>two</b></item></name></model>');
+
+  expect(root.text).toBe('one\ntwo');
+});
+
+it('keeps the line break of a container without children', () => {
+  expect(parseText('<model><item>\n</item></model>').text).toBe('\n');
+});
+
+it('returns one node for all repetitions of a style', () => {
+  const node = '<node><style><font size="9"/></style></node>';
+
+  const [first, second] = parseText(`<model>${node}${node}</model>`).children;
+
+  expect(second.children[0]).toBe(first.children[0]);
+});
+
+it('builds the same tree whether styles are repeated or distinct', () => {
+  const STYLES = [
+    '<style><font size="9"/></style>',
+    '<style lineWidth="2"></style>',
+    '<style><!-- </style> --><font/></style>',
+    '<style><style></style></style>',
+    '<style><font/></style >',
+    '<style/>',
+  ];
+  const { content } = fc.letrec((tie) => ({
+    content: fc.array(tie('part'), { maxLength: 5 }).map((parts) => parts.join('')),
+    part: fc.oneof(
+      { maxDepth: 3 },
+      fc.constantFrom(...STYLES, '<label>a</label>', '<?target?>', PADDING),
+      tie('content').map((children) => `<node>${children}</node>`),
+    ),
+  }));
+
+  fc.assert(
+    fc.property(content, (children) => {
+      const repeated = `<model><view>${children}</view></model>`;
+      let styleCount = 0;
+      const distinct = repeated.replace(/<style/g, (start) => start + ' '.repeat(++styleCount));
+
+      expect(parseText(repeated)).toEqual(parseText(distinct));
+    }),
+    { seed: 1, numRuns: 100 },
+  );
 });
 
 it('pauses after each chunk', () => {

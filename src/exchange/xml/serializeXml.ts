@@ -2,10 +2,8 @@ import { XMLBuilder } from 'fast-xml-parser';
 
 import type { PausableTask } from '../../tasks/pausableTask';
 import { createEscaper, NAMED_REFERENCES } from './escapeXml';
-import { ATTRIBUTES_KEY, ORDERED_TREE_OPTIONS, type OrderedNode } from './orderedTree';
 import { printDocument } from './printDocument';
-import { STYLE_TAG_NAME } from './splitXml';
-import type { XmlAttributes, XmlNode } from './xmlNode';
+import { STYLE_TAG_NAME, type XmlAttributes, type XmlNode } from './xmlNode';
 
 /** A reader normalizes a literal carriage return, and in an attribute also a tab or line feed. */
 const escapeText = createEscaper({ '&': '&amp;', '<': '&lt;', '>': '&gt;', '\r': '&#13;' });
@@ -17,60 +15,71 @@ const escapeAttribute = createEscaper({
   '\t': '&#9;',
 });
 
+/** The builder's input in document order: a text, or a tag name with its content and attributes. */
+type BuilderItem = Record<string, BuilderItem[] | XmlAttributes | string | undefined>;
+
+const TEXT_KEY = '#text';
+const ATTRIBUTES_KEY = ':@';
+/** Encloses the nodes that are built together, and is cut off the result. */
+const BATCH_TAG_NAME = 'batch';
+
 const builder = new XMLBuilder({
-  ...ORDERED_TREE_OPTIONS,
-  format: true,
-  suppressEmptyNode: true,
-  // The builder's own escaping covers neither illegal characters nor whitespace.
-  processEntities: false,
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  // The content of a stop node is neither escaped nor indented. The builder's escaping covers neither
+  // illegal characters nor whitespace, and its indentation cannot start at a given depth.
+  stopNodes: [BATCH_TAG_NAME],
   // The writers bound the depth.
   maxNestedTags: Infinity,
 });
 
-/** The printed content of each style node, by depth. The writer reuses one node for equal styles. */
-type PrintedStyles = Map<XmlNode, string[]>;
+const lineStartsByDepth: BuilderItem[] = [];
 
-function printStyleContent(style: XmlNode, depth: number, printedStyles: PrintedStyles): string {
-  const contentByDepth = printedStyles.get(style) ?? [];
-  printedStyles.set(style, contentByDepth);
-  return (contentByDepth[depth] ??= printNodes(style.children, depth + 1, printedStyles));
+function getLineStart(depth: number): BuilderItem {
+  return (lineStartsByDepth[depth] ??= { [TEXT_KEY]: `\n${'  '.repeat(depth)}` });
 }
 
-function convertContent(node: XmlNode, depth: number, printedStyles: PrintedStyles) {
-  const { name, children, text } = node;
-  if (text) return escapeText(text);
-  if (children.length === 0) return '';
-  if (name === STYLE_TAG_NAME) return printStyleContent(node, depth, printedStyles);
-  return children.map((child) => convertNode(child, depth + 1, printedStyles));
+/** Each style node as printed at each depth. The writer reuses one node for equal styles. */
+type PrintedStyles = Map<XmlNode, BuilderItem[]>;
+
+function buildXml(items: BuilderItem[]): string {
+  const xml: string = builder.build([{ [BATCH_TAG_NAME]: items }]);
+  return xml.slice(`<${BATCH_TAG_NAME}>`.length, -`</${BATCH_TAG_NAME}>`.length);
 }
 
-function convertNode(node: XmlNode, depth: number, printedStyles: PrintedStyles): OrderedNode {
-  let escaped: XmlAttributes | undefined;
+function convertNode(node: XmlNode, depth: number, printedStyles: PrintedStyles): BuilderItem {
+  let attributes: XmlAttributes | undefined;
   for (const key in node.attributes) {
     const value = node.attributes[key];
-    if (value !== undefined) (escaped ??= {})[key] = escapeAttribute(value);
+    if (value !== undefined) (attributes ??= {})[key] = escapeAttribute(value);
   }
-  return { [node.name]: convertContent(node, depth, printedStyles), [ATTRIBUTES_KEY]: escaped };
+  let content: BuilderItem[] | string = node.text && escapeText(node.text);
+  if (node.children.length > 0 && !node.text) {
+    content = convertNodes(node.children, depth + 1, printedStyles);
+    content.push(getLineStart(depth));
+  }
+  return { [node.name]: content, [ATTRIBUTES_KEY]: attributes };
 }
 
-/** The builder indents by nesting only, so `nodes` get `depth` ancestors, whose lines are cut off. */
-function printNodes(
-  nodes: readonly XmlNode[],
-  depth: number,
-  printedStyles: PrintedStyles,
-): string {
-  let content = nodes.map((node) => convertNode(node, depth, printedStyles));
-  for (let level = 0; level < depth; level += 1) content = [{ ancestor: content }];
-  const xml: string = builder.build(content);
-  let [start, end] = [0, xml.length];
-  for (let level = 0; level < depth; level += 1) {
-    start = xml.indexOf('\n', start + 1);
-    end = xml.lastIndexOf('\n', end - 1);
-  }
-  return xml.slice(start, end);
+function convertStyle(style: XmlNode, depth: number, printedStyles: PrintedStyles): BuilderItem {
+  const itemsByDepth = printedStyles.get(style) ?? [];
+  printedStyles.set(style, itemsByDepth);
+  return (itemsByDepth[depth] ??= {
+    [TEXT_KEY]: buildXml([convertNode(style, depth, printedStyles)]),
+  });
+}
+
+function convertNodes(nodes: readonly XmlNode[], depth: number, printedStyles: PrintedStyles) {
+  const items: BuilderItem[] = [];
+  nodes.forEach((node) => {
+    const convert = node.name === STYLE_TAG_NAME ? convertStyle : convertNode;
+    items.push(getLineStart(depth), convert(node, depth, printedStyles));
+  });
+  return items;
 }
 
 export function serializeXml(root: XmlNode): PausableTask<string> {
   const printedStyles: PrintedStyles = new Map();
-  return printDocument(root, (nodes, depth) => printNodes(nodes, depth, printedStyles));
+  return printDocument(root, (nodes, depth) => buildXml(convertNodes(nodes, depth, printedStyles)));
 }

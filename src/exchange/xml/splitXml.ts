@@ -1,7 +1,7 @@
-import { XMLValidator } from 'fast-xml-parser';
-
 import { MAX_XML_DEPTH } from '../limits';
 import { RefusalError, type Refusal } from '../refusal';
+import { describeFault, describeMismatch, getLineNumber } from './describeXmlFault';
+import { createStyleRegistry } from './repeatedStyles';
 import {
   INSTRUCTION_START,
   readProlog,
@@ -9,29 +9,32 @@ import {
   skipSection,
   type SectionStart,
 } from './skipMarkup';
+import { STYLE_TAG_NAME } from './xmlNode';
 
-/** In characters. Parsing this many takes about 20 ms without a JIT. */
+/** In characters of the document. Parsing this many takes about 20 ms without a JIT. */
 export const CHUNK_LENGTH = 32_768;
-/** The parser reads the content of this tag in one piece, so no chunk ends inside it. */
-export const STYLE_TAG_NAME = 'style';
-/** The length of the excerpt that XMLValidator reads, starting at the first invalid token. */
-const DIAGNOSED_LENGTH = 4 * CHUNK_LENGTH;
-/** XMLValidator's errors about unbalanced tags, which an excerpt of a valid document causes too. */
-const UNBALANCED_EXCERPT_ERROR = /^(Unclosed|Expected closing|Invalid '\[)/;
+
+/** The frequent tags that hold no text in either format. */
+const CONTAINER_NAMES = new Set(
+  `elements element relationships relationship properties property organization organizations item
+  views diagrams view node connection folder child sourceConnection`.split(/\s+/),
+);
 
 const NAME = '[:A-Z_a-z\\u00C0-\\uFFFD][:\\w.\\u00B7-\\uFFFD-]*';
-const VALUE = `\\s*=\\s*(?:"[^"]*"|'[^']*')`;
-/** The lookahead rejects a name (group 3) that one of the next 50 attributes repeats. */
-const ATTRIBUTE = `\\s+(${NAME})${VALUE}(?!(?:\\s+[^\\s=>]+${VALUE}){0,50}?\\s+\\3\\s*=)`;
+const ATTRIBUTE = `\\s+${NAME}\\s*=\\s*(?:"[^"]*"|'[^']*')`;
 const TAG = `</(${NAME})\\s*>|<(${NAME})(?:${ATTRIBUTE})*\\s*(/?)>`;
 /** A token of its own, because a loop over the references of a text could overflow the regex stack. */
 const REFERENCE = '&(?:\\w{1,20}|#\\d+|#x[\\da-fA-F]+);';
 const SECTION_START = '<!--|<!\\[CDATA\\[|<\\?';
+const INDENTATION = '[\\r\\n][\\t\\n\\r ]*(?=<)';
 /**
- * A text and the markup after it. Group 1 is an end tag's name, 2 a start tag's name, 4 the slash of
- * `/>`, and 5 a SectionStart.
+ * A text and the markup after it. Group 1 is the text if it is INDENTATION, 2 an end tag's name, 3 a
+ * start tag's name, 4 the slash of `/>`, and 5 a SectionStart.
  */
-const TOKEN = new RegExp(`[^<&]*(?:${TAG}|${REFERENCE}|(${SECTION_START}))`, 'y');
+const TOKEN = new RegExp(
+  `(?:(${INDENTATION})|[^<&]*)(?:${TAG}|${REFERENCE}|(${SECTION_START}))`,
+  'y',
+);
 
 export interface XmlDocument {
   text: string;
@@ -39,42 +42,35 @@ export interface XmlDocument {
   rootName: string;
 }
 
+/** A style that is omitted from a chunk, because an earlier one has the same source text. */
+export interface RepeatedStyle {
+  originalTagIndex: number;
+  parentTagIndex: number;
+  childIndex: number;
+}
+
 /** A well-formed document that holds a part of a larger one. */
 export interface XmlChunk {
   xml: string;
   /** The number of start tags that `xml` begins with to reopen those of the previous chunk. */
   reopenedTagCount: number;
+  repeatedStyles: RepeatedStyle[];
+  /**
+   * The offset in the document of each start tag of this and the earlier chunks, without reopened
+   * and omitted tags. A tag index is an index of this array.
+   */
+  tagOffsets: readonly number[];
   /** The fraction of the document up to the end of this chunk. */
   fraction: number;
 }
 
 interface OpenTag {
   name: string;
-  tokenIndex: number;
-}
-
-export function getLineNumber(text: string, index: number): number {
-  return text.slice(0, index).split('\n').length;
-}
-
-function describeMismatch(text: string, openTag: OpenTag, name: string, index: number): Refusal {
-  const startLine = getLineNumber(text, text.indexOf('<', openTag.tokenIndex));
-  return {
-    code: 'malformed',
-    cause: `Expected closing tag '${openTag.name}' (opened in line ${startLine}) instead of closing tag '${name}'.`,
-    line: getLineNumber(text, text.indexOf('<', index)),
-  };
-}
-
-/** The validator's message for the fault at `index`. It reads `context` in place of the earlier text. */
-function describeFault(text: string, index: number, context: string): Refusal {
-  const validation = XMLValidator.validate(context + text.slice(index, index + DIAGNOSED_LENGTH));
-  if (validation === true || UNBALANCED_EXCERPT_ERROR.test(validation.err.msg)) {
-    const line = getLineNumber(text, text.indexOf('<', index));
-    return { code: 'malformed', cause: 'A tag or comment is not well-formed.', line };
-  }
-  const { msg: cause, line } = validation.err;
-  return { code: 'malformed', cause, line: getLineNumber(text, index) + line - 1 };
+  offset: number;
+  tagIndex: number;
+  childCount: number;
+  /** True for a tag of CONTAINER_NAMES whose parent is the root or a container. */
+  isContainer: boolean;
 }
 
 function formatStartTags(tags: readonly OpenTag[]): string {
@@ -85,71 +81,117 @@ function formatEndTags(tags: readonly OpenTag[]): string {
   return tags.reduce((endTags, { name }) => `</${name}>${endTags}`, '');
 }
 
-/** Only comments and processing instructions may follow the root, which ends at `index`. */
-function checkEpilog(text: string, index: number): void {
-  const endIndex = skipIgnorableMarkup(text, index);
-  if (endIndex < text.length) throw new RefusalError(describeFault(text, endIndex, '<a></a>'));
+/** Only comments and processing instructions may follow the root, which ends at `offset`. */
+function checkEpilog(text: string, offset: number): void {
+  const endOffset = skipIgnorableMarkup(text, offset);
+  if (endOffset < text.length) throw new RefusalError(describeFault(text, endOffset, '<a></a>'));
 }
 
 /**
- * Checks that `text` is well-formed and at most MAX_XML_DEPTH deep, and cuts its root between tokens.
- * fast-xml-parser cannot pause, and its validator takes as long as its parser. The chunks lack the
- * processing instructions, because the parser reads past the end of one that has an unpaired quote.
+ * Checks that the tags of `text` are well-formed and at most MAX_XML_DEPTH deep, and cuts its root
+ * between tokens: fast-xml-parser cannot pause, and its validator takes as long as its parser.
+ *
+ * The chunks omit a container's indentation and repeated styles, which are half of a typical file.
+ * They omit processing instructions too, because the parser reads past one with an unpaired quote.
  */
 export function* splitXml({ text, rootName }: XmlDocument): Generator<XmlChunk, void> {
   const openTags: OpenTag[] = [];
-  let reopenedTags: OpenTag[] = [];
-  let index = readProlog(text).endIndex;
-  /** The next chunk is `content`, followed by `text` from `startIndex`. */
-  let content = '';
-  let startIndex = index;
+  const tagOffsets: number[] = [];
+  const styles = createStyleRegistry(text);
+  /** The end of the last token. */
+  let offset = readProlog(text).endIndex;
+  /** The next chunk is `parts`, followed by `text` from `partOffset`. */
+  let parts: string[] = [];
+  let partOffset = offset;
+  let repeatedStyles: RepeatedStyle[] = [];
 
   function throwRefusal(refusal: Refusal): never {
-    if (text.includes(`</${rootName}>`, index)) throw new RefusalError(refusal);
+    if (text.includes(`</${rootName}>`, offset)) throw new RefusalError(refusal);
     throw new RefusalError({ code: 'truncated', line: getLineNumber(text, text.trimEnd().length) });
   }
 
   function throwSyntaxRefusal(): never {
-    throwRefusal(describeFault(text, index, formatStartTags(openTags)));
+    throwRefusal(describeFault(text, offset, formatStartTags(openTags)));
+  }
+
+  function omitRange(startOffset: number, endOffset: number): void {
+    if (startOffset > partOffset) parts.push(text.slice(partOffset, startOffset));
+    partOffset = endOffset;
+  }
+
+  /** Returns the offset after the style, or undefined if it is the first with its source text. */
+  function omitRepeatedStyle(tagOffset: number, parent: OpenTag): number | undefined {
+    const original = styles.findOriginal(tagOffset);
+    if (!original) return undefined;
+    repeatedStyles.push({
+      originalTagIndex: original.tagIndex,
+      parentTagIndex: parent.tagIndex,
+      childIndex: parent.childCount,
+    });
+    omitRange(tagOffset, tagOffset + original.sourceLength);
+    return partOffset;
+  }
+
+  function openTag(name: string, tagOffset: number, parent: OpenTag | undefined): void {
+    if (openTags.length === MAX_XML_DEPTH) throw new RefusalError({ code: 'tooDeep' });
+    const isContainer =
+      (openTags.length === 1 || !!parent?.isContainer) && CONTAINER_NAMES.has(name);
+    const tagIndex = tagOffsets.length;
+    openTags.push({ name, offset: tagOffset, tagIndex, childCount: 0, isContainer });
+  }
+
+  function closeTag(tag: OpenTag, name: string, endOffset: number): void {
+    if (tag.name !== name) throwRefusal(describeMismatch(text, tag, name, offset));
+    openTags.pop();
+    if (name === STYLE_TAG_NAME && openTags.at(-1)?.isContainer)
+      styles.addStyle(tag.tagIndex, tag.offset, endOffset);
+  }
+
+  /** Reads the token at `offset`, and returns the offset after it. */
+  function readToken(): number {
+    TOKEN.lastIndex = offset;
+    const token = TOKEN.exec(text) ?? throwSyntaxRefusal();
+    const endOffset = TOKEN.lastIndex;
+    const indentation = token[1];
+    const endName = token[2];
+    const startName = token[3];
+    const sectionStart = token[5] as SectionStart | undefined;
+    const parent = openTags[openTags.length - 1];
+    if (!parent && (!startName || text[offset] !== '<')) throwSyntaxRefusal();
+
+    if (indentation && parent?.isContainer && (startName || (endName && parent.childCount > 0)))
+      omitRange(offset, offset + indentation.length);
+    if (startName) {
+      const tagOffset = indentation ? offset + indentation.length : text.indexOf('<', offset);
+      const isStyle = startName === STYLE_TAG_NAME && parent?.isContainer;
+      const styleEndOffset = isStyle ? omitRepeatedStyle(tagOffset, parent) : undefined;
+      if (parent) parent.childCount += 1;
+      if (styleEndOffset !== undefined) return styleEndOffset;
+      if (!token[4]) openTag(startName, tagOffset, parent);
+      tagOffsets.push(tagOffset);
+    } else if (endName && parent) {
+      closeTag(parent, endName, endOffset);
+    } else if (sectionStart) {
+      const startOffset = endOffset - sectionStart.length;
+      const sectionEndOffset = skipSection(text, startOffset, sectionStart) ?? throwSyntaxRefusal();
+      if (sectionStart === INSTRUCTION_START) omitRange(startOffset, sectionEndOffset);
+      return sectionEndOffset;
+    }
+    return endOffset;
   }
 
   do {
-    TOKEN.lastIndex = index;
-    const token = TOKEN.exec(text) ?? throwSyntaxRefusal();
-    let endIndex = TOKEN.lastIndex;
-    const endName = token[1];
-    const startName = token[2];
-    const sectionStart = token[5] as SectionStart | undefined;
-    if (openTags.length === 0 && (!startName || text[index] !== '<')) throwSyntaxRefusal();
+    const reopenedTagCount = openTags.length;
+    const chunkEndOffset = offset + CHUNK_LENGTH;
+    parts = [formatStartTags(openTags)];
+    partOffset = offset;
+    repeatedStyles = [];
+    do offset = readToken();
+    while (openTags.length > 0 && offset < chunkEndOffset);
 
-    if (endName) {
-      const openTag = openTags.pop();
-      if (openTag && openTag.name !== endName)
-        throwRefusal(describeMismatch(text, openTag, endName, index));
-    } else if (startName && !token[4]) {
-      if (openTags.length === MAX_XML_DEPTH) throw new RefusalError({ code: 'tooDeep' });
-      openTags.push({ name: startName, tokenIndex: index });
-    } else if (sectionStart) {
-      const sectionIndex = endIndex - sectionStart.length;
-      endIndex = skipSection(text, sectionIndex, sectionStart) ?? throwSyntaxRefusal();
-      if (sectionStart === INSTRUCTION_START) {
-        content += text.slice(startIndex, sectionIndex);
-        startIndex = endIndex;
-      }
-    }
-    index = endIndex;
-
-    if (openTags.length === 0) checkEpilog(text, index);
-    else if (content.length + index - startIndex < CHUNK_LENGTH) continue;
-    else if (openTags.some(({ name }) => name === STYLE_TAG_NAME)) continue;
-    content += text.slice(startIndex, index);
-    yield {
-      xml: formatStartTags(reopenedTags) + content + formatEndTags(openTags),
-      reopenedTagCount: reopenedTags.length,
-      fraction: index / text.length,
-    };
-    reopenedTags = [...openTags];
-    content = '';
-    startIndex = index;
+    if (openTags.length === 0) checkEpilog(text, offset);
+    parts.push(text.slice(partOffset, offset), formatEndTags(openTags));
+    const fraction = offset / text.length;
+    yield { xml: parts.join(''), reopenedTagCount, repeatedStyles, tagOffsets, fraction };
   } while (openTags.length > 0);
 }

@@ -1,6 +1,8 @@
 import type { OpaqueXmlNode } from '../../model/records';
 
 export const XSI_NAMESPACE = 'http://www.w3.org/2001/XMLSchema-instance';
+/** Half of a typical exchange file is a few styles, repeated for every shape. */
+export const STYLE_TAG_NAME = 'style';
 
 export type XmlAttributes = Record<string, string | undefined>;
 
@@ -20,7 +22,7 @@ export function createXmlNode(
   attributes: XmlAttributes = {},
   children: XmlNode[] = [],
 ): XmlNode {
-  return { name, attributes, children, text: '' };
+  return { name, attributes, children, text: '', ownText: undefined };
 }
 
 export function createTextNode(name: string, text: string, language?: string): XmlNode {
@@ -33,18 +35,11 @@ export function wrapNodes(name: string, children: XmlNode[]): XmlNode[] {
 }
 
 export function findChild(parent: XmlNode, name: string): XmlNode | undefined {
-  for (const child of parent.children) {
-    if (child.name === name) return child;
-  }
-  return undefined;
+  return parent.children.find((child) => child.name === name);
 }
 
 export function findChildren(parent: XmlNode, name: string): XmlNode[] {
-  const matches: XmlNode[] = [];
-  for (const child of parent.children) {
-    if (child.name === name) matches.push(child);
-  }
-  return matches;
+  return parent.children.filter((child) => child.name === name);
 }
 
 /** The nodes at `path` below `parent`, through every container of each name. */
@@ -74,14 +69,12 @@ export function indexById(root: XmlNode, idName: 'identifier' | 'id'): Map<strin
   return nodesById;
 }
 
-/** The number of nodes in the tree of `root`. Counting stops soon after it passes `limit`. */
+/** The number of nodes in the tree of `root`, with a style as one. Past `limit`, so is any subtree. */
 export function countNodes(root: XmlNode, limit = Infinity): number {
-  let count = 1;
-  for (const child of root.children) {
-    if (count > limit) break;
-    count += child.children.length > 0 ? countNodes(child, limit) : 1;
-  }
-  return count;
+  return root.children.reduce((count, child) => {
+    const isOpened = child.children.length > 0 && child.name !== STYLE_TAG_NAME && count <= limit;
+    return count + (isOpened ? countNodes(child, limit) : 1);
+  }, 1);
 }
 
 export function getLocalName(qualifiedName: string): string {
