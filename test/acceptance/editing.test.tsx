@@ -176,6 +176,19 @@ it('refuses a whole duplicate that would pass the element limit', async () => {
   expect(editor.getState().model.elements.size).toBe(13);
 });
 
+it('brings a shape to the front through Style and order', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(buildModel({ elements: { A: 'Node', B: 'Node' } }));
+  await createCanvasDriver(editor).tapNode('A');
+  await pressLabel('More actions');
+  await pressLabel('Style and order');
+
+  await pressLabel('Bring to front');
+
+  const { nodes } = editor.getState().model;
+  expect(nodes.get('A-node').zIndex).toBeGreaterThan(nodes.get('B-node').zIndex);
+});
+
 it('asks for another type when a relationship is not valid reversed', async () => {
   const app = await renderApp();
   const editor = await app.openModel(
@@ -301,6 +314,35 @@ it('shows the first-canvas hint on a canvas that starts with elements', async ()
   );
 
   expect(await screen.findByText(/^Tap an element, then/)).toBeOnTheScreen();
+});
+
+it('ends the first-canvas hint when two elements are connected', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(buildModel({ elements: { A: 'Node', B: 'Node' } }));
+  const canvas = createCanvasDriver(editor);
+  await canvas.tapNode('A');
+  await canvas.dragFromConnectHandle('A', 'B');
+
+  await pressLabel(/^Serving, /);
+
+  await waitFor(() => expect(screen.queryByText(/^Tap an element, then/)).toBeNull());
+});
+
+it('keeps a visible view clear of the palette when editing starts', async () => {
+  const app = await renderApp();
+  const editor = await app.openModel(
+    buildModel({ elements: { A: { type: 'Node', x: 40, y: 200 } } }),
+  );
+  const canvas = createCanvasDriver(editor);
+  await pressLabel('Read');
+  const { activeViewId, setViewport } = editor.getState();
+  await act(async () => setViewport(activeViewId, { x: 0, y: 0, zoom: 1 }));
+  await canvas.readSnapshot();
+
+  await pressLabel('Edit');
+
+  const { visibleArea } = await canvas.readSnapshot();
+  expect((await canvas.getNodePoint('A')).x).toBeGreaterThan(visibleArea.x);
 });
 
 it('shows no hint on a canvas of six elements', async () => {

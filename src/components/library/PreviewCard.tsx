@@ -44,7 +44,7 @@ export function PreviewCard({
         <CanvasPreview header={header} width={width} cache={previewCache} />
         {badgeLabel && (
           <View style={styles.badge}>
-            <Badge label={badgeLabel} />
+            <Badge label={badgeLabel} isOutlined />
           </View>
         )}
         <View style={styles.texts}>

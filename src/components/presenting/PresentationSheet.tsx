@@ -10,6 +10,7 @@ export function PresentationSheet({ onClose }: { onClose(): void }) {
   return (
     <ViewChooser
       title="Present"
+      closeLabel="Close"
       initialViewIds={presentedViewIds ?? [activeViewId]}
       confirmIcon="play"
       getConfirmLabel={(viewCount) => `Present ${formatCount(viewCount, 'view')}`}

@@ -31,9 +31,7 @@ export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'r
     <View style={styles.notices}>
       {plan.base ? (
         <AppText color="mutedText">
-          {replacesLocalChange
-            ? "Your own changes are kept, except where you chose the file's."
-            : describeLocalChanges(plan)}
+          {replacesLocalChange ? 'Your other changes are kept.' : describeLocalChanges(plan)}
         </AppText>
       ) : (
         <Notice

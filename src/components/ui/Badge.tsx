@@ -4,10 +4,17 @@ import { createStyleHook } from '../../theme/theme';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-export function Badge({ label, isAccented }: { label: string; isAccented?: boolean }) {
+interface BadgeProps {
+  label: string;
+  isAccented?: boolean;
+  /** For a badge that lies on a picture. */
+  isOutlined?: boolean;
+}
+
+export function Badge({ label, isAccented, isOutlined }: BadgeProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, isAccented && styles.accented]}>
+    <View style={[styles.badge, isAccented && styles.accented, isOutlined && styles.outlined]}>
       <AppText variant="tag" color={isAccented ? 'accent' : 'mutedText'} style={styles.label}>
         {label}
       </AppText>
@@ -23,5 +30,10 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.insetBackground,
   },
   accented: { backgroundColor: colors.accentBackground },
+  outlined: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceBackground,
+  },
   label: { fontFamily: FONT_FAMILIES.bold, letterSpacing: 0.3, textTransform: 'uppercase' },
 }));
