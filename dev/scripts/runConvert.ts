@@ -86,7 +86,7 @@ function mergeFile(ours: Model, content: Uint8Array, baseContent?: Uint8Array): 
     ? [{ model: matchIds(importFile(baseContent).model, [ours]), origin: 'import' }]
     : [];
   const { plan } = prepareMerge(ours, file, candidates);
-  const { model, convertedIds } = applyMerge(plan, plan.changes);
+  const { model, convertedIds, removedConnections } = applyMerge(plan, plan.changes);
   for (const notice of file.report.notices) console.error(`THEIRS: ${formatNotice(notice)}`);
   if (baseContent && !plan.base) console.error('BASE is another model, and was not used.');
   for (const conflict of plan.conflicts) {
@@ -96,6 +96,8 @@ function mergeFile(ours: Model, content: Uint8Array, baseContent?: Uint8Array): 
     );
   }
   for (const id of convertedIds) console.error(`Relationship ${id} became an association.`);
+  for (const { id } of removedConnections)
+    console.error(`Connection ${id} was removed, because its relationship has other ends.`);
   return model;
 }
 

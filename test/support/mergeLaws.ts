@@ -21,7 +21,7 @@ import { importOrThrow } from './exchangeFiles';
 const editsArbitrary = fc.array(commandFactoryArbitrary, { maxLength: 12, size: 'max' });
 
 /** Applies the edits one by one. New records get the ids `${idPrefix}-0` and so on. */
-function applyEdits(model: Model, edits, idPrefix: string): Model {
+export function applyEdits(model: Model, edits, idPrefix: string): Model {
   return edits.reduce(
     (edited, createCommand, index) =>
       applyCommands(edited, [createCommand(edited, `${idPrefix}-${index}`)], 'pro').model,
@@ -109,6 +109,15 @@ export const MERGE_LAWS = {
         ['elements', 'relationships', 'views'].includes(table) &&
         kind !== 'deleted' &&
         !merged[table].has(id),
+    );
+  },
+
+  'no local connection is lost by default without a warning': ({ base, ours, theirs }) => {
+    const plan = planMerge({ base, ours, theirs });
+    const { model: merged, convertedIds, removedConnections } = applyMerge(plan, plan.changes);
+    fc.pre(convertedIds.length + removedConnections.length === 0);
+    return [...ours.connections.keys()].filter(
+      (id) => !base.connections.has(id) && !merged.connections.has(id),
     );
   },
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { applyMerge } from '../../model/merge/applyMerge';
 import type { MergePlan } from '../../model/merge/planMerge';
+import { describeRemovedConnections } from '../../model/wording/conflictWording';
 import { formatCount } from '../../model/wording/wording';
 import type { FileUpdate } from '../../stores/review/fileUpdate';
 import { getAcceptedChanges } from '../../stores/review/reviewStore';
@@ -21,8 +22,8 @@ export function describeLocalChanges({ localChangeCount }: MergePlan): string {
 export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'report'>) {
   const plan = useStore(review, (state) => state.plan);
   const acceptedKeys = useDeferredValue(useStore(review, (state) => state.acceptedKeys));
-  const convertedCount = useMemo(
-    () => applyMerge(plan, getAcceptedChanges({ plan, acceptedKeys })).convertedIds.length,
+  const { convertedIds, removedConnections } = useMemo(
+    () => applyMerge(plan, getAcceptedChanges({ plan, acceptedKeys })),
     [plan, acceptedKeys],
   );
   const replacesLocalChange = plan.conflicts.some(({ key }) => acceptedKeys.has(key));
@@ -40,6 +41,13 @@ export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'r
           detail="What is new in the file is added, you choose where the two differ, and nothing is deleted."
         />
       )}
+      {plan.isBaseUncertain && plan.conflicts.length > 0 && (
+        <Notice
+          tone="info"
+          title="The file fits more than one version"
+          detail="Where that matters, you choose: its author may have changed your edit, or never seen it."
+        />
+      )}
       {unreadCount > 0 && (
         <Notice
           tone="warning"
@@ -47,12 +55,15 @@ export function UpdateNotices({ review, report }: Pick<FileUpdate, 'review' | 'r
           detail="Check the deletions below, because such an item counts as missing from the file."
         />
       )}
-      {convertedCount > 0 && (
+      {convertedIds.length > 0 && (
         <Notice
           tone="warning"
-          title={`${formatCount(convertedCount, 'relationship')} will change to association`}
+          title={`${formatCount(convertedIds.length, 'relationship')} will change to association`}
           detail="Your changes and the file's together leave no other valid type."
         />
+      )}
+      {removedConnections.length > 0 && (
+        <Notice tone="warning" {...describeRemovedConnections(plan, removedConnections)} />
       )}
     </View>
   );

@@ -1,13 +1,14 @@
 import type { PausableTask } from '../../tasks/pausableTask';
 import {
   findDifferences,
-  getComparedRecord,
   getDifferenceKey,
   type Difference,
 } from '../../model/comparison/differences';
-import { isStyleField } from '../../model/comparison/fields';
+import type { BaseDoubts } from '../../model/merge/planMerge';
 import type { Model } from '../../model/records';
 import type { ContentFilter } from './contentFilter';
+import { weighBases, type Hypothesis } from './evidence';
+import { keepDefinitions } from './keepDefinitions';
 import { keepLanguages } from './keepLanguages';
 import { getModelKey, sharesElements } from './matchIds';
 
@@ -25,47 +26,46 @@ function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
   return changes.length > 0 && changes.every((change) => missingKeys.has(getDifferenceKey(change)));
 }
 
-interface Comparison {
+interface Contender extends Hypothesis {
   base: BaseCandidate;
-  differences: readonly Difference[];
+  /** In the list of bases, so a smaller one is newer. */
+  index: number;
 }
 
-/**
- * A format can rewrite several fields of every record, which must favour neither base. So the changed
- * fields of records that `rival` lacks do not count, and all style fields of one record count once.
- */
-function countDifferences({ differences }: Comparison, rival: Comparison): number {
-  const restyledIds = new Set<string>();
-  let count = 0;
-  for (const difference of differences) {
-    const { id, field } = difference;
-    if (field !== undefined && !getComparedRecord(rival.base.model, difference)) continue;
-    if (field !== undefined && isStyleField(field)) restyledIds.add(id);
-    else count += 1;
-  }
-  return count + restyledIds.size;
+/** The likeliest base of a file, and what the merge must ask because another is possible too. */
+interface BaseChoice extends BaseDoubts {
+  base: BaseCandidate;
 }
 
-/** A tie of two exports goes to `earlier`, so that an edit between them is a conflict and not overwritten. */
-function isEarlierCloser(earlier: Comparison, later: Comparison): boolean {
-  const excess = countDifferences(earlier, later) - countDifferences(later, earlier);
-  const areExports = earlier.base.origin === 'export' && later.base.origin === 'export';
-  return excess < 0 || (excess === 0 && areExports);
-}
-
-/** The candidate with the fewest differences by `compareWith`. `bases` are the newest first. */
-function* findClosest(
+/** The likeliest of `bases`, which are the newest first, and the others that `target` does not rule out. */
+function* rankBases(
+  target: Model,
   bases: readonly BaseCandidate[],
   compareWith: (base: Model) => Difference[],
-): PausableTask<BaseCandidate | undefined> {
-  if (bases.length <= 1) return bases[0];
-  let closest: Comparison | undefined;
+): PausableTask<{ likeliest?: Contender; rivals: Contender[] }> {
+  let likeliest: Contender | undefined;
+  let rivals: Contender[] = [];
   for (const [index, base] of bases.entries()) {
     yield index / bases.length;
-    const next = { base, differences: compareWith(base.model) };
-    if (!closest || isEarlierCloser(next, closest)) closest = next;
+    const { model } = base;
+    const newerBase = bases[index - 1];
+    if (newerBase && findDifferences(newerBase.model, model).length === 0) continue;
+    const next = { base, index, model, differences: bases.length > 1 ? compareWith(model) : [] };
+    if (!likeliest) likeliest = next;
+    else if (weighBases(target, next, likeliest).isLikelier) {
+      rivals = [...rivals, likeliest].filter(
+        (rival) => !weighBases(target, next, rival).isDecisive,
+      );
+      likeliest = next;
+    } else if (!weighBases(target, likeliest, next).isDecisive) rivals.push(next);
   }
-  return closest?.base;
+  return { likeliest, rivals };
+}
+
+/** The edits from `base` to the newer `rival` that the file lacks. If it started from `rival`, it undid them. */
+function findMissingEdits(base: Contender, rival: Contender): Difference[] {
+  const editedKeys = new Set(findDifferences(base.model, rival.model).map(getDifferenceKey));
+  return rival.differences.filter((difference) => editedKeys.has(getDifferenceKey(difference)));
 }
 
 /**
@@ -77,20 +77,32 @@ export function* findBase(
   theirs: Model,
   candidates: readonly BaseCandidate[],
   filterContent: ContentFilter,
-): PausableTask<BaseCandidate | undefined> {
+): PausableTask<BaseChoice | undefined> {
   const bases = candidates.filter(
     ({ model }) =>
       getModelKey(model.canvas) === getModelKey(theirs.canvas) &&
       sharesElements(model, theirs) &&
       sharesElements(model, ours),
   );
-  const closest = yield* findClosest(bases, (base) =>
-    findDifferences(filterContent(base), keepLanguages(theirs, base)),
+  const { likeliest, rivals } = yield* rankBases(theirs, bases, (base) =>
+    findDifferences(filterContent(base), keepDefinitions(keepLanguages(theirs, base), base)),
   );
-  if (closest?.origin !== 'merge') return closest;
-  const earlierBases = bases.slice(bases.indexOf(closest) + 1);
-  const previous = yield* findClosest(earlierBases, (base) => findDifferences(base, closest.model));
-  if (!previous || !isMergeUndone(ours, closest.model, previous.model)) return closest;
-  const otherBases = bases.filter((base) => base !== closest);
-  return yield* findBase(ours, theirs, otherBases, filterContent);
+  if (!likeliest) return undefined;
+
+  const { base, model, index } = likeliest;
+  if (base.origin === 'merge') {
+    const { likeliest: previous } = yield* rankBases(model, bases.slice(index + 1), (earlier) =>
+      findDifferences(earlier, model),
+    );
+    const otherBases = bases.filter((other) => other !== base);
+    if (previous && isMergeUndone(ours, model, previous.model))
+      return yield* findBase(ours, theirs, otherBases, filterContent);
+  }
+  return {
+    base,
+    rivalBases: rivals.map((rival) => rival.model),
+    possibleDifferences: rivals
+      .filter((rival) => rival.index < index)
+      .flatMap((rival) => findMissingEdits(likeliest, rival)),
+  };
 }

@@ -9,6 +9,7 @@ import { findFileDifferences } from './fileDifferences';
 import { findBase, type BaseCandidate } from './findBase';
 import { collapseFolderCopies } from './folderCopies';
 import { findImpliedDifferences } from './impliedDifferences';
+import { keepDefinitions } from './keepDefinitions';
 import { keepLanguages } from './keepLanguages';
 import { getModelKey, isRelated, matchIds, separateIds } from './matchIds';
 
@@ -37,7 +38,8 @@ export function* createMergeTask(
   const filteredFile = filterContent(completeFile);
   yield 0;
 
-  const base = yield* runSubtask(findBase(ours, filteredFile, candidates, filterContent), 0, 0.2);
+  const choice = yield* runSubtask(findBase(ours, filteredFile, candidates, filterContent), 0, 0.2);
+  const base = choice?.base;
   const format = file.model.canvas.originalFormat;
   const reference = base?.model ?? ours;
   const isComparable = base
@@ -46,7 +48,8 @@ export function* createMergeTask(
   const isArchiExport = !isComparable && format === 'archi';
   function normalizeModel(model: Model): Model {
     const collapsed = isArchiExport ? collapseFolderCopies(model, reference) : model;
-    return base || isSameModel ? keepLanguages(collapsed, reference) : collapsed;
+    const defined = keepDefinitions(collapsed, reference);
+    return base || isSameModel ? keepLanguages(defined, reference) : defined;
   }
   const theirs = normalizeModel(filteredFile);
   const { fileDifferences, exportedFolders } = isComparable
@@ -77,7 +80,7 @@ export function* createMergeTask(
     return { ...model, canvas: { ...model.canvas, exchangeId, originalFormat: undefined } };
   }
 
-  const plan = planMerge({ ...incoming, ours, base: base?.model });
+  const plan = planMerge({ ...incoming, ...choice, ours, base: base?.model });
   return { plan, getNextBase };
 }
 

@@ -5,7 +5,8 @@ import {
   type TableName,
   type ViewNode,
 } from '../records';
-import { findChangedFields, type ComparedRecord, type Field } from './fields';
+import { findRedefinedNames } from './definitions';
+import { DEFINITION_PREFIX, findChangedFields, type ComparedRecord, type Field } from './fields';
 import { findRestackedViewIds, isViewOrderChanged } from './ordering';
 
 export interface RecordReference {
@@ -131,7 +132,10 @@ export function findDifferences(
   after: Model,
   options: ComparisonOptions = {},
 ): Difference[] {
-  const canvasFields = findChangedFields(before.canvas, after.canvas);
+  const canvasFields = [
+    ...findChangedFields(before.canvas, after.canvas),
+    ...findRedefinedNames(before, after).map((name) => DEFINITION_PREFIX + name),
+  ];
   if (isViewOrderChanged(before, after)) canvasFields.push('viewOrder');
   return canvasFields
     .map((field): Difference => ({ ...CANVAS_REFERENCE, kind: 'changed', field }))

@@ -1,17 +1,19 @@
 import type { Style } from '../appearance/style';
-import type { Canvas, ModelRecord, Property } from '../records';
+import type { Canvas, ModelRecord, Property, PropertyDefinition } from '../records';
 import { findChangedKeys, isSameValue } from './isSameValue';
 import { isPropertyOrderChanged } from './ordering';
 
 /**
  * The unit in which records are compared and merged: a record key, a group of keys such as
- * `position`, `property:` and a property name, `style:` and a style key, or one of ORDER_FIELDS.
+ * `position`, `property:` or `definition:` and a property name, `style:` and a style key, or one of
+ * ORDER_FIELDS.
  */
 export type Field = string;
 
 export type ComparedRecord = ModelRecord | Canvas;
 
 const PROPERTY_PREFIX = 'property:';
+export const DEFINITION_PREFIX = 'definition:';
 const STYLE_PREFIX = 'style:';
 
 /** Of the canvas, of a view's nodes and connections, and of any record with properties. */
@@ -37,7 +39,7 @@ const FIELDS_BY_KEY = new Map(
   Object.entries(KEYS_BY_FIELD).flatMap(([field, keys = []]) => keys.map((key) => [key, field])),
 );
 
-/** Settings of this device's copy, and numbers that every import assigns anew. */
+/** Settings of this device's copy, numbers that every import assigns anew, and what `findRedefinedNames` compares. */
 const UNCOMPARED_KEYS = new Set([
   'id',
   'exchangeId',
@@ -75,6 +77,15 @@ export function getPropertyName(field: Field): string | undefined {
   return field.startsWith(PROPERTY_PREFIX) ? field.slice(PROPERTY_PREFIX.length) : undefined;
 }
 
+export function getDefinitionName(field: Field): string | undefined {
+  return field.startsWith(DEFINITION_PREFIX) ? field.slice(DEFINITION_PREFIX.length) : undefined;
+}
+
+export function getNamedDefinitions(record: ComparedRecord, name: string): PropertyDefinition[] {
+  const definitions = 'propertyDefinitions' in record ? record.propertyDefinitions : [];
+  return definitions.filter((definition) => definition.name === name);
+}
+
 export function isStyleField(field: Field): boolean {
   return field.startsWith(STYLE_PREFIX);
 }
@@ -90,6 +101,8 @@ export function hasFieldValue(record: ComparedRecord | undefined, field: Field):
   if (ORDER_FIELDS.includes(field)) return true;
   const name = getPropertyName(field);
   if (name !== undefined) return getNamedProperties(record, name).length > 0;
+  const definedName = getDefinitionName(field);
+  if (definedName !== undefined) return getNamedDefinitions(record, definedName).length > 0;
   const values = isStyleField(field)
     ? [getValue(getStyle(record), field.slice(STYLE_PREFIX.length))]
     : (KEYS_BY_FIELD[field] ?? [field]).map((key) => getValue(record, key));

@@ -9,7 +9,7 @@ import { applyDiff, compareModels } from '../history/diff';
 import { findInvalidatedIds, isRelationshipInvalid } from '../history/invalidRelationships';
 import { findTableName } from '../queries/queries';
 import { getReferenceIds } from '../queries/references';
-import type { Model } from '../records';
+import type { Model, ViewConnection } from '../records';
 import { arrangeViews } from './arrangeViews';
 import { getWeakReferenceIds } from './editLog';
 import { mergeDefinitions } from './mergeDefinitions';
@@ -22,6 +22,8 @@ export interface MergeResult {
   model: Model;
   /** Relationships that became associations, because the two sides together made their type invalid. */
   convertedIds: string[];
+  /** Drawn by one side, for a relationship that the other reconnected to an element that the view lacks. */
+  removedConnections: ViewConnection[];
 }
 
 function addRecords(result: WorkingModel, theirs: Model, additions: readonly Difference[]): void {
@@ -75,7 +77,7 @@ function commitResult(ours: Model, result: WorkingModel, deletedIds: readonly st
 }
 
 /** A relationship that is invalid on one side already is kept as it is, like any imported one. */
-function convertInvalidated(model: Model, { ours, theirs }: Sides): MergeResult {
+function convertInvalidated(model: Model, { ours, theirs }: Sides) {
   const { elements, relationships } = model;
   const conceptDiff = compareModels(ours, { ...ours, elements, relationships });
   const ids = findInvalidatedIds(ours, model, conceptDiff).filter(
@@ -95,7 +97,7 @@ export function combineChanges(sides: Sides, changes: readonly Change[]): Model 
 
   const result = createWorkingModel({
     ...ours,
-    canvas: { ...ours.canvas, propertyDefinitions: mergeDefinitions(sides) },
+    canvas: { ...ours.canvas, propertyDefinitions: mergeDefinitions(sides, differences) },
     images: new Map([...theirs.images, ...ours.images]),
   });
   addRecords(result, theirs, additions);
@@ -106,16 +108,33 @@ export function combineChanges(sides: Sides, changes: readonly Change[]): Model 
   clearOptionalReferences(result, theirs);
   arrangeViews(result, sides, [...additions, ...takenFields, ...deletions]);
 
-  const ids = [
-    ...deletions.filter((deletion) => getComparedRecord(result, deletion)).map(({ id }) => id),
-    ...matchConnectionEnds(result, sides),
-    ...additions.filter((addition) => isOrphaned(result, addition)).map(({ id }) => id),
-  ];
-  const model = commitResult(ours, result, ids);
+  const deletedIds = [
+    ...deletions.filter((deletion) => getComparedRecord(result, deletion)),
+    ...additions.filter((addition) => isOrphaned(result, addition)),
+  ].map(({ id }) => id);
+  const mismatchedIds = matchConnectionEnds(result, sides, new Set(deletedIds));
+  const model = commitResult(ours, result, [...deletedIds, ...mismatchedIds]);
   return sides.takesFileOrder ? takeRecordOrder(model, theirs) : model;
+}
+
+/** The connections that `model` lacks, although `changes` delete neither them nor what they refer to. */
+function findRemovedConnections(model: Model, { ours, theirs }: Sides, changes: readonly Change[]) {
+  const differences = changes.flatMap((change) => change.differences);
+  const deletedIds = new Set(filterByKind(differences, 'deleted').map(({ id }) => id));
+  const added = filterByKind(differences, 'added').flatMap(
+    ({ id }) => theirs.connections.get(id) ?? [],
+  );
+  return [...ours.connections.values(), ...added].filter(
+    (connection) =>
+      !model.connections.has(connection.id) &&
+      !deletedIds.has(connection.id) &&
+      getReferenceIds(connection).every((id) => findTableName(model, id)),
+  );
 }
 
 /** `ours` with the accepted changes and conflicts. The result is sound, whichever are accepted. */
 export function applyMerge(sides: Sides, acceptedChanges: readonly Change[]): MergeResult {
-  return convertInvalidated(combineChanges(sides, acceptedChanges), sides);
+  const combined = combineChanges(sides, acceptedChanges);
+  const removedConnections = findRemovedConnections(combined, sides, acceptedChanges);
+  return { ...convertInvalidated(combined, sides), removedConnections };
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../test/support/modelBuilder';
 import { setProperties } from '../editing/propertyEditing';
 import { getFirstView } from '../queries/queries';
-import { describeConflict } from '../wording/conflictWording';
+import { describeConflict, describeRemovedConnections } from '../wording/conflictWording';
 import { applyMerge } from './applyMerge';
 import { planMerge } from './planMerge';
 
@@ -212,6 +212,56 @@ describe('with a base', () => {
     expect(mergeModels(ours, theirs, base).model.elements.get('Shop').folderId).toBe('old');
   });
 });
+
+describe.each(['ours', 'theirs'])(
+  'a connector that %s drew for a reconnected relationship',
+  (side) => {
+    const relationshipId = 'Server-serving-Shop';
+    const reconnected = applyEdits({
+      type: 'reconnect',
+      connectionId: `${relationshipId}-connection`,
+      end: 'target',
+      nodeId: 'Billing-node',
+    });
+
+    function mergeNewView(elementIds) {
+      const drawn = applyEdits(
+        { type: 'createView', id: 'new', fields: { name: 'New' } },
+        ...elementIds.map((elementId, index) => ({
+          type: 'createNode',
+          id: `new-${elementId}`,
+          viewId: 'new',
+          content: { kind: 'element', elementId },
+          position: { x: 300 * index, y: 0 },
+        })),
+        {
+          type: 'createConnection',
+          id: 'drawn',
+          viewId: 'new',
+          relationshipId,
+          sourceId: 'new-Server',
+          targetId: 'new-Shop',
+        },
+      );
+      return side === 'ours' ? mergeModels(drawn, reconnected) : mergeModels(reconnected, drawn);
+    }
+
+    it('follows it when the view shows the new end', () => {
+      const { model } = mergeNewView(['Server', 'Shop', 'Billing']);
+
+      expect(model.connections.get('drawn').targetId).toBe('new-Billing');
+    });
+
+    it('is reported as removed when the view lacks the new end', () => {
+      const { plan, removedConnections } = mergeNewView(['Server', 'Shop']);
+
+      expect(describeRemovedConnections(plan, removedConnections)).toEqual({
+        title: '1 connector will be left out',
+        detail: expect.stringMatching(/^"Server.*Shop" on New\./),
+      });
+    });
+  },
+);
 
 describe('without a base', () => {
   function mergeWithoutBase(ours, theirs) {

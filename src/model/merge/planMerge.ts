@@ -8,7 +8,12 @@ import {
   type Change,
   type ModelPair,
 } from '../comparison/changes';
-import { findDifferences, getComparedRecord, type Difference } from '../comparison/differences';
+import {
+  findDifferences,
+  getComparedRecord,
+  getDifferenceKey,
+  type Difference,
+} from '../comparison/differences';
 import { hasFieldValue } from '../comparison/fields';
 import type { Model } from '../records';
 import { createEditLog, type EditLog } from './editLog';
@@ -23,7 +28,15 @@ export interface Sides {
   takesFileOrder?: boolean;
 }
 
-interface MergeInput extends Sides {
+/** Makes a conflict of everything whose result depends on which version the file started from. */
+export interface BaseDoubts {
+  /** The other versions that it can have started from. What differs here from any counts as changed here. */
+  rivalBases?: readonly Model[];
+  /** What the file changed if it started from one of those. Counts only where `ours` differs from the base. */
+  possibleDifferences?: readonly Difference[];
+}
+
+interface MergeInput extends Sides, BaseDoubts {
   /** The version that both sides started from. */
   base?: Model;
   /**
@@ -36,7 +49,9 @@ interface MergeInput extends Sides {
 }
 
 /** Each change and conflict leads from `ours` to `theirs`: accepting it takes the file's side. */
-export interface MergePlan extends Omit<MergeInput, 'fileDifferences' | 'impliedDifferences'> {
+export interface MergePlan extends Sides, Pick<MergeInput, 'base'> {
+  /** True when the file can also have started from another version than `base`. */
+  isBaseUncertain?: boolean;
   /** Made in the file only. */
   changes: Change[];
   /** An `added` conflict was deleted here and used in the file, and a `deleted` one the reverse. */
@@ -107,7 +122,7 @@ function planThreeWay(
       filterByKind(differences, 'added'),
       (owner, dependent) => !incoming.addedIds.has(owner.id) || incoming.addedIds.has(dependent.id),
     ),
-    ({ subject }) => incoming.addedIds.has(subject.id),
+    ({ subject }) => incoming.addedIds.has(subject.id) && !local.deletedIds.has(subject.id),
   );
   const [contestedDeletions, deletions] = partitionItems(
     groupDependents(models.before, filterByKind(differences, 'deleted'), (owner) =>
@@ -160,12 +175,19 @@ export function planMerge({
   takesFileOrder = base !== undefined,
   fileDifferences = findDifferences(base ?? ours, theirs),
   impliedDifferences = [],
+  rivalBases = [],
+  possibleDifferences = [],
 }: MergeInput): MergePlan {
   const models = { before: ours, after: theirs };
   const localDifferences = base ? findDifferences(base, ours) : [];
-  const local = createEditLog(ours, localDifferences);
+  const localKeys = new Set(localDifferences.map(getDifferenceKey));
+  const local = createEditLog(
+    ours,
+    localDifferences.concat(rivalBases.flatMap((rival) => findDifferences(rival, ours))),
+  );
   const incomingDifferences = [
     ...fileDifferences,
+    ...possibleDifferences.filter((difference) => localKeys.has(getDifferenceKey(difference))),
     ...impliedDifferences.filter(
       (difference) => !local.hasChanged(difference) && !local.deletedIds.has(difference.id),
     ),
@@ -180,6 +202,7 @@ export function planMerge({
     ours,
     theirs,
     base,
+    isBaseUncertain: rivalBases.length > 0,
     takesFileOrder,
     changes: sortChanges(changes),
     conflicts: sortChanges(conflicts),

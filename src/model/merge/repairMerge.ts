@@ -2,7 +2,7 @@ import { reverseConnection } from '../commands/connectionFollowing';
 import { isSameValue } from '../comparison/isSameValue';
 import { findRecordsWithInvalidParent } from '../queries/integrity';
 import { getConceptId } from '../queries/queries';
-import type { Model } from '../records';
+import type { Model, Relationship, ViewConnection } from '../records';
 import type { Sides } from './planMerge';
 import type { WorkingModel } from './workingModel';
 
@@ -49,11 +49,39 @@ function listEndIds(model: Model, connectionId: string): (string | undefined)[] 
   return [...shownIds, relationship.sourceId, relationship.targetId];
 }
 
+/** `connection` between items that show the ends of `relationship`, or undefined when its view lacks one. */
+function followRelationship(
+  result: WorkingModel,
+  connection: ViewConnection,
+  relationship: Relationship,
+  deletedIds: ReadonlySet<string>,
+): ViewConnection | undefined {
+  const followed = { ...connection };
+  for (const end of ['source', 'target'] as const) {
+    const conceptId = relationship[`${end}Id`];
+    if (getConceptId(result, connection[`${end}Id`] ?? '') === conceptId) continue;
+    // The smallest id, so that both sides choose the same node.
+    const [nodeId] = [...result.nodes.values()]
+      .filter(({ viewId, elementId }) => viewId === connection.viewId && elementId === conceptId)
+      .map(({ id }) => id)
+      .filter((id) => !deletedIds.has(id))
+      .sort();
+    if (nodeId === undefined) return undefined;
+    followed[`${end}Id`] = nodeId;
+    followed[`${end}Attachment`] = undefined;
+  }
+  return followed;
+}
+
 /**
- * Reverses each connection whose relationship the other side reversed. Returns the ids of those
- * whose relationship now has other ends. A mismatch that one side has by itself was imported, and stays.
+ * Makes each connection follow a relationship that the other side reversed or reconnected. Returns
+ * the ids of those that cannot. A mismatch that one side has by itself was imported, and stays.
  */
-export function matchConnectionEnds(result: WorkingModel, { ours, theirs }: Sides): string[] {
+export function matchConnectionEnds(
+  result: WorkingModel,
+  { ours, theirs }: Sides,
+  deletedIds: ReadonlySet<string>,
+): string[] {
   const mismatchedIds: string[] = [];
   result.connections.forEach((connection, id) => {
     const relationship = result.relationships.get(connection.relationshipId);
@@ -63,8 +91,11 @@ export function matchConnectionEnds(result: WorkingModel, { ours, theirs }: Side
     if (sourceId === relationship.sourceId && targetId === relationship.targetId) return;
     if ([ours, theirs].some((side) => isSameValue(listEndIds(side, id), listEndIds(result, id))))
       return;
-    if (sourceId === relationship.targetId && targetId === relationship.sourceId)
-      result.connections.set(id, reverseConnection(connection));
+    const followed =
+      sourceId === relationship.targetId && targetId === relationship.sourceId
+        ? reverseConnection(connection)
+        : followRelationship(result, connection, relationship, deletedIds);
+    if (followed) result.connections.set(id, followed);
     else mismatchedIds.push(id);
   });
   return mismatchedIds;

@@ -1,8 +1,9 @@
 import type { Change } from '../comparison/changes';
 import type { MergePlan } from '../merge/planMerge';
-import type { Model } from '../records';
+import type { Model, ViewConnection } from '../records';
 import { describeChange, getSubjectTitle } from './changeWording';
 import { formatFieldValue, getFieldLabel, shortenValue } from './fieldWording';
+import { formatCount, formatNameList } from './wording';
 
 export interface ConflictWording {
   title: string;
@@ -19,7 +20,9 @@ function describeFieldConflict(plan: MergePlan, conflict: Change) {
   const formatValue = (model: Model | undefined) =>
     model && formatFieldValue(model, subject, field);
   const [baseValue, ours, theirs] = [plan.base, plan.ours, plan.theirs].map(formatValue);
-  const detail = baseValue ? `${label} was ${shortenValue(baseValue)}` : label;
+  // A conflict over an uncertain base can have the base's value on one side.
+  const isThirdValue = baseValue && baseValue !== ours && baseValue !== theirs;
+  const detail = isThirdValue ? `${label} was ${shortenValue(baseValue)}` : label;
   if (ours === undefined || theirs === undefined || ours === theirs)
     return { detail, ours: 'As it is here', theirs: 'As in the file' };
   return { detail, ours: ours || 'None', theirs: theirs || 'None' };
@@ -56,4 +59,20 @@ function describeChoice(plan: MergePlan, conflict: Change): Omit<ConflictWording
 export function describeConflict(plan: MergePlan, conflict: Change): ConflictWording {
   const model = conflict.kind === 'added' ? plan.theirs : plan.ours;
   return { title: getSubjectTitle(model, conflict.subject), ...describeChoice(plan, conflict) };
+}
+
+/** The warning about the `removedConnections` of a merge, which names each with its view. */
+export function describeRemovedConnections(
+  { ours, theirs }: MergePlan,
+  connections: readonly ViewConnection[],
+): { title: string; detail: string } {
+  const names = connections.map(({ id, viewId }) => {
+    const model = ours.connections.has(id) ? ours : theirs;
+    const title = getSubjectTitle(model, { table: 'connections', id });
+    return `"${shortenValue(title)}" on ${model.views.get(viewId)?.name}`;
+  });
+  return {
+    title: `${formatCount(connections.length, 'connector')} will be left out`,
+    detail: `${formatNameList(names)}. The relationship now leads to an element that the view doesn't show.`,
+  };
 }

@@ -2,10 +2,24 @@ import { ELEMENT_DEFINITIONS, isElementType } from '../../notation/elementTypes'
 import { RELATIONSHIP_DEFINITIONS } from '../../notation/relationshipTypes';
 import type { ModelPair } from '../comparison/changes';
 import { getComparedRecord, type RecordReference } from '../comparison/differences';
-import { getNamedProperties, getPropertyName, type Field } from '../comparison/fields';
+import {
+  getDefinitionName,
+  getNamedDefinitions,
+  getNamedProperties,
+  getPropertyName,
+  type Field,
+} from '../comparison/fields';
 import { getFolderPath } from '../folders/folderTree';
 import { getConceptDisplayName } from '../queries/queries';
-import type { Element, Folder, Model, Relationship, View, ViewNode } from '../records';
+import type {
+  Element,
+  Folder,
+  Model,
+  PropertyDefinition,
+  Relationship,
+  View,
+  ViewNode,
+} from '../records';
 import { truncateText } from './wording';
 
 const MAX_VALUE_LENGTH = 60;
@@ -38,6 +52,11 @@ const ACCESS_LABELS = {
   readWrite: 'Read and write',
 };
 
+const DEFINITION_TYPE_LABELS: Partial<Record<PropertyDefinition['type'], string>> = {
+  string: 'text',
+  boolean: 'yes or no',
+};
+
 type WordedKeys = Partial<
   Omit<Relationship & View, 'type' | 'kind'> &
     Pick<Element | Relationship, 'type'> &
@@ -46,12 +65,19 @@ type WordedKeys = Partial<
 >;
 
 export function getFieldLabel(field: Field): string {
+  const definedName = getDefinitionName(field);
+  if (definedName !== undefined) return `Definition of ${definedName}`;
   return getPropertyName(field) ?? FIELD_LABELS[field] ?? 'Other details';
 }
 
 function formatFolderPath(model: Model, folderId: string | undefined): string {
   const names = getFolderPath(model.folders, folderId).map(({ name }) => name);
   return names.join(' / ') || 'Top level';
+}
+
+function formatDefinition({ type, description }: PropertyDefinition): string {
+  const label = DEFINITION_TYPE_LABELS[type] ?? type;
+  return description ? `${label} (${description})` : label;
 }
 
 function formatKnownField(model: Model, record: WordedKeys, field: Field): string | undefined {
@@ -99,6 +125,9 @@ export function formatFieldValue(
 ): string | undefined {
   const record = getComparedRecord(model, reference);
   if (!record) return undefined;
+  const definedName = getDefinitionName(field);
+  if (definedName !== undefined)
+    return getNamedDefinitions(record, definedName).map(formatDefinition).join(', ');
   const name = getPropertyName(field);
   if (name === undefined) return formatKnownField(model, record, field);
   return getNamedProperties(record, name)
