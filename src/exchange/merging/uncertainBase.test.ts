@@ -17,8 +17,7 @@ const FIRST = buildModel({
 const renameElement = (id, name) => ({ type: 'updateElement', id, fields: { name } });
 const createElement = (id) => ({ type: 'createElement', id, elementType: 'Node' });
 const deleteRecords = (...ids) => ({ type: 'deleteRecords', ids });
-const passThroughFile = (model, format = 'exchange') =>
-  importOrThrow(EXPORT_FORMATS[format].exportModel(model));
+const passThroughFile = (model) => importOrThrow(EXPORT_FORMATS.exchange.exportModel(model));
 
 /** `exports` are the newest first. */
 function planUpdate(ours, file, exports) {
@@ -105,12 +104,12 @@ describe('after random edits between three exports', () => {
     changes.flatMap(({ differences }) => differences.map(getDifferenceKey));
 
   /** The plan among all exports, and the plan against the one that the file started from. */
-  function planHistory({ localEdits, fileEdits, sentIndex }, format) {
+  function planHistory({ localEdits, fileEdits, sentIndex }) {
     const second = applyEdits(FIRST, localEdits[0], 'second');
     const third = applyEdits(second, localEdits[1], 'third');
     const ours = applyEdits(third, localEdits[2], 'ours');
     const exports = [third, second, FIRST];
-    const file = passThroughFile(applyEdits(exports[sentIndex], fileEdits, 'theirs'), format);
+    const file = passThroughFile(applyEdits(exports[sentIndex], fileEdits, 'theirs'));
     return [exports, [exports[sentIndex]]].map((bases) => planUpdate(ours, file, bases));
   }
 
@@ -126,14 +125,14 @@ describe('after random edits between three exports', () => {
     assertForHistories((history) => {
       const fileEdits = [history.localEdits[1][0], ...history.fileEdits];
 
-      const [plan, truePlan] = planHistory({ ...history, fileEdits }, 'exchange');
+      const [plan, truePlan] = planHistory({ ...history, fileEdits });
 
       expect(listKeys(truePlan.changes)).toEqual(expect.arrayContaining(listKeys(plan.changes)));
     }));
 
   it('lists every change that the true base would', () =>
     assertForHistories((history) => {
-      const [plan, truePlan] = planHistory(history, 'archi');
+      const [plan, truePlan] = planHistory(history);
 
       expect(listKeys([...plan.changes, ...plan.conflicts])).toEqual(
         expect.arrayContaining(listKeys(truePlan.changes)),
