@@ -25,6 +25,8 @@ async function editWithAutosave() {
 
   async function readStoredName() {
     await new Promise(setImmediate);
+    // Loading pauses on a timer between its time slices.
+    jest.useRealTimers();
     return (await loadCanvas(stores.database, model.canvas.id)).elements.get('CRM').name;
   }
   return { renameElement, readStoredName };

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createReviewModel } from '../../../dev/reviewModel';
 import { applyOrThrow } from '../../../test/support/modelBuilder';
@@ -96,11 +96,13 @@ it('puts an element from Browse on the view with its relationships', async () =>
 
   await pressLabel('Add Mainframe to this view');
 
-  expect([...getModel().connections.values()]).toContainEqual(
-    expect.objectContaining({
-      viewId: editor.getState().activeViewId,
-      relationshipId: 'Mainframe-serving-Ledger',
-    }),
+  await waitFor(() =>
+    expect([...getModel().connections.values()]).toContainEqual(
+      expect.objectContaining({
+        viewId: editor.getState().activeViewId,
+        relationshipId: 'Mainframe-serving-Ledger',
+      }),
+    ),
   );
 });
 
