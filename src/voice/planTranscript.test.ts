@@ -231,3 +231,67 @@ describe('name identity', () => {
     );
   });
 });
+
+describe('deleting a relationship', () => {
+  const createRelationship = (id, relationshipType, sourceId, targetId, fields = {}) => ({
+    type: 'createRelationship',
+    id,
+    relationshipType,
+    sourceId,
+    targetId,
+    fields,
+  });
+  const model = applyOrThrow(
+    buildModel({
+      elements: { CRM: 'ApplicationComponent', ERP: 'ApplicationComponent', Lead: 'DataObject' },
+    }),
+    [
+      createRelationship('orders', 'flow', 'CRM', 'ERP', { name: 'orders' }),
+      createRelationship('quotes', 'flow', 'CRM', 'ERP', { name: 'quotes' }),
+      createRelationship('stock', 'flow', 'ERP', 'CRM', { name: 'stock' }),
+      createRelationship('read', 'access', 'CRM', 'Lead', { accessType: 'read' }),
+      createRelationship('write', 'access', 'CRM', 'Lead', { accessType: 'write' }),
+      createRelationship('association', 'association', 'ERP', 'Lead'),
+    ],
+  );
+
+  it.each([
+    ['delete the flow from ERP to CRM', ['stock']],
+    ['delete the flow called quotes from CRM to ERP', ['quotes']],
+    ['delete the write access from CRM to Lead', ['write']],
+    ['delete the access from CRM to Lead', ['read', 'write']],
+    ['delete the access from Lead to CRM', []],
+    ['delete the association from Lead to ERP', ['association']],
+    ['delete the flow between ERP and CRM', ['orders', 'quotes', 'stock']],
+    ['disconnect ERP from CRM', ['orders', 'quotes', 'stock']],
+  ])('with "%s" deletes only %j', (transcript, expectedIds) => {
+    const { steps } = planTranscript(model, transcript, { tier: 'pro' });
+
+    expect(steps.flatMap((step) => step.relationship?.id ?? []).sort()).toEqual(expectedIds);
+  });
+
+  it('does not widen the omitted phrase to other relationships', () => {
+    const transcript = 'delete the flow from CRM to ERP and Lead';
+
+    expect(getOmittedPhrases(planTranscript(model, transcript, { tier: 'pro' }))).toEqual([
+      transcript,
+    ]);
+  });
+});
+
+it('keeps the quotation marks of an omitted phrase, which is parsed again', () => {
+  const transcript = 'add product "Save and delete CRM"';
+
+  expect(getOmittedPhrases(planTranscript(MODEL, transcript, { tier: 'free' }))).toEqual([
+    transcript,
+  ]);
+});
+
+it.each([`delete "Who's who"`, "delete who's who", "delete 'Who's who'"])(
+  'finds a name with a contraction in %s',
+  (transcript) => {
+    const model = buildModel({ elements: { "Who's who": 'DataObject' } });
+
+    expect(summarizePlan(transcript, model)).toBe("-Who's who");
+  },
+);

@@ -35,6 +35,8 @@ export interface Relation {
   objects: Mentions;
   meanings: Meanings;
   name?: string;
+  /** True for "the flow from A to B", and false for "the flow between A and B". */
+  hasDirection?: boolean;
   /** The verb as spoken, with which a problem quotes one pair. */
   verbText?: string;
   /** True for an everyday verb, which is no evidence that its subject and object are elements. */

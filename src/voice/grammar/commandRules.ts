@@ -1,5 +1,5 @@
 import { type Statement } from '../statement';
-import { isWord } from '../token';
+import { isSymbol, isWord } from '../token';
 import { CANVAS_NOUNS, VIEW_NOUNS } from '../vocabulary/functionWords';
 import { DEFAULT_MEANINGS } from '../vocabulary/meanings';
 import { combinePhrases } from '../vocabulary/phraseTable';
@@ -19,16 +19,28 @@ const DELETE = matchAny(
   ),
 );
 
+/** "Order - archive" is one name, even when no element has it, and never a list of two. */
+const DELETED_MENTIONS = matchSequence([MENTIONS], ([mentions], tokens) => {
+  const nameTokens = mentions.flatMap((mention) => mention.tokens);
+  const isDivided = tokens.some((token) => isSymbol(token) && !nameTokens.includes(token));
+  return isDivided ? undefined : mentions;
+});
+
+const REMOVE = 'delete, remove, erase, drop, take, hide';
+const FROM_VIEW = matchSequence(
+  ['from, off, off of, out of, on, in', 'the, this, my, our, the current', VIEW_NOUNS],
+  () => true,
+);
+
 const DELETIONS = matchAny<Statement>(
   matchSequence(
-    [
-      'delete, remove, erase, drop, take, hide',
-      MENTIONS,
-      'from, off, off of, out of, on, in',
-      'the, this, my, our, the current',
-      VIEW_NOUNS,
-    ],
+    [REMOVE, DELETED_MENTIONS, '[,]', FROM_VIEW],
     ([mentions]) => ({ kind: 'removeFromView', mentions }),
+    -2,
+  ),
+  matchSequence(
+    [FROM_VIEW, '[,]', REMOVE, DELETED_MENTIONS],
+    ([, mentions]) => ({ kind: 'removeFromView', mentions }),
     -2,
   ),
   matchSequence(['hide', MENTIONS], ([mentions]) => ({ kind: 'removeFromView', mentions }), 1),
@@ -37,7 +49,7 @@ const DELETIONS = matchAny<Statement>(
     kind: 'disconnect',
     relation: { ...ends, meanings: DEFAULT_MEANINGS },
   })),
-  matchSequence([DELETE, MENTIONS], ([, mentions]) => ({ kind: 'delete', mentions })),
+  matchSequence([DELETE, DELETED_MENTIONS], ([, mentions]) => ({ kind: 'delete', mentions })),
 );
 
 const ARRANGE = `arrange, rearrange, auto arrange, lay out, auto layout, tidy, clean up, organise, reorganise,

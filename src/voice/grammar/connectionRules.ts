@@ -17,7 +17,7 @@ import { ADD, NEEDS } from './commandParts';
 import { MENTION, MENTIONS } from './mentionRules';
 import { NEW_NAMES } from './nameRules';
 import { PREDICATE } from './predicateRules';
-import { addCost, matchAny, matchList, matchOptional, matchSequence, matchTable } from './rule';
+import { matchAny, matchList, matchOptional, matchSequence, matchTable } from './rule';
 import { DETERMINER } from './typedMentionRules';
 
 const CONNECT_VERBS = new PhraseTable<Meanings>([
@@ -51,8 +51,13 @@ export const NOUN_RELATION = matchSequence(
   [
     RELATIONSHIP_NOUN,
     RELATIONSHIP_NAME,
-    addCost(ENDS, (_, { tokens }, index) =>
-      isWord(tokens[index], 'from', 'between') ? -1 : Infinity,
+    matchSequence(
+      [ENDS],
+      ([ends], [first]) =>
+        isWord(first, 'from', 'between')
+          ? { ...ends, hasDirection: isWord(first, 'from') }
+          : undefined,
+      -1,
     ),
     RELATIONSHIP_NAME,
   ],

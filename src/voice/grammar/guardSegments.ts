@@ -1,5 +1,5 @@
 import { createOmission, getMentions, isDestructive, type Statement } from '../statement';
-import { isListSeparator, isWord } from '../token';
+import { isListSeparator, isSymbol, isWord } from '../token';
 import type { KnownNames } from './knownNames';
 import type { ClauseSegment } from './segmentSentence';
 import { followsPause, type Sentence } from './sentence';
@@ -36,11 +36,27 @@ function restrictsDeletion(
 ): boolean {
   if (!isDestructive(previous.statement) || isWord(tokens[next.startIndex], 'because'))
     return false;
-  const isCondition = next.statement.kind === 'omit' && next.statement.reason === 'question';
   const isAdjacent = previous.endIndex === next.startIndex;
+  return next.statement.kind === 'omit' || (isAdjacent && hasImpliedSubject(next.statement));
+}
+
+/**
+ * True when the deletion `next` may be no command: after an omission ("when CRM fails, | delete the
+ * order"), or as the second of two verbs ("users can edit and | delete orders").
+ */
+function governsDeletion(
+  { tokens, words }: Sentence,
+  previous: ClauseSegment,
+  next: ClauseSegment,
+): boolean {
+  if (!isDestructive(next.statement)) return false;
+  // "Don't delete CRM, delete Billing".
+  if (previous.statement.kind === 'omit') return previous.statement.reason !== 'negated';
+  const verbIndex = next.startIndex - 2;
+  const word = words[verbIndex];
+  if (!word || word.isNoun || tokens[verbIndex]?.isCapitalized) return false;
   return (
-    isCondition ||
-    (isAdjacent && (next.statement.kind === 'omit' || hasImpliedSubject(next.statement)))
+    isWord(tokens[verbIndex + 1], 'and') && (word.isActivityVerb || word.wordClass === 'command')
   );
 }
 
@@ -80,6 +96,21 @@ function mayExtendName(
   );
 }
 
+/** True when a dash, slash or colon joins the unknown words of `next` to `previous`: "Order - archive". */
+function isJoinedBySymbol(
+  { tokens, words }: Sentence,
+  previous: ClauseSegment,
+  next: ClauseSegment,
+): boolean {
+  return (
+    next.isUnknown === true &&
+    previous.statement.kind !== 'omit' &&
+    next.startIndex <= previous.endIndex + 1 &&
+    isSymbol(tokens[previous.endIndex]) &&
+    words[previous.endIndex + 1]?.wordClass !== 'subject'
+  );
+}
+
 function mergeSegments(
   first: ClauseSegment,
   second: ClauseSegment,
@@ -101,9 +132,14 @@ export function guardSegments(
     if (!previous || segment.statement.kind === 'retract') statement = undefined;
     else if (previous.isUnknown && continuesUnknownWords(sentence, segment))
       statement = previous.statement;
-    else if (restrictsDeletion(sentence, previous, segment))
+    else if (
+      restrictsDeletion(sentence, previous, segment) ||
+      governsDeletion(sentence, previous, segment)
+    )
       statement = createOmission('unclearTarget');
     else if (mayExtendName(sentence, previous, segment, names))
+      statement = createOmission('unclearName');
+    else if (isJoinedBySymbol(sentence, previous, segment))
       statement = createOmission('unclearName');
     if (previous && statement) guarded.splice(-1, 1, mergeSegments(previous, segment, statement));
     else guarded.push(segment);

@@ -1,6 +1,6 @@
 import type { LooseIndex } from '../looseNames';
 import { createOmission, isDestructive, type Clause } from '../statement';
-import { joinTexts } from '../token';
+import { formatPhrase } from '../token';
 import { guardSegments } from './guardSegments';
 import { KnownNames } from './knownNames';
 import { segmentSentence } from './segmentSentence';
@@ -17,7 +17,7 @@ function retractClause({ text, statement }: Clause, markerText: string): Clause[
   if (statement.kind !== 'add' || !last || !previous) return [createWithdrawal(text)];
   return [
     { text, statement: { ...statement, mentions: statement.mentions.slice(0, -1) } },
-    createWithdrawal(joinTexts(last.tokens)),
+    createWithdrawal(formatPhrase(last.tokens)),
   ];
 }
 
@@ -47,13 +47,13 @@ export function parseTranscript(transcript: string, looseIndex: LooseIndex): Cla
   let names = new KnownNames(looseIndex);
   for (const tokens of tokenizeTranscript(transcript)) {
     if (tokens.at(-1) === QUESTION_MARK) {
-      clauses.push({ text: joinTexts(tokens), statement: createOmission('question') });
+      clauses.push({ text: formatPhrase(tokens), statement: createOmission('question') });
       continue;
     }
     const sentence = analyzeSentence(tokens);
     const segments = segmentSentence(sentence, names, clauses.at(-1)?.statement);
     for (const { statement, startIndex, endIndex } of guardSegments(sentence, segments, names)) {
-      clauses.push({ text: joinTexts(tokens.slice(startIndex, endIndex)), statement });
+      clauses.push({ text: formatPhrase(tokens.slice(startIndex, endIndex)), statement });
       names = names.addDeclarations(statement);
     }
   }

@@ -1,5 +1,6 @@
+import { formatSentence } from '../naming';
 import { createOmission, type Statement } from '../statement';
-import { isWord, joinTexts, type Tokens } from '../token';
+import { isWord, type Tokens } from '../token';
 import {
   ADVERBIALS,
   CORRECTION_MARKERS,
@@ -13,7 +14,8 @@ import { combinePhrases, createPhraseSet, type PhraseTable } from '../vocabulary
 import { addCost, matchAny, matchSequence, type Rule } from './rule';
 import { followsPause } from './sentence';
 
-const COMMAND_STARTS = `${combinePhrases('and, then, and then, and also, now, okay, next', 'add, create, delete, remove, rename, connect, describe, set the, set its, arrange')},
+/** A deletion is not among these, because a description can say "to edit and delete orders". */
+const COMMAND_STARTS = `${combinePhrases('and, then, and then, and also, now, okay, next', 'add, create, rename, connect, describe, set the, set its, arrange')},
   ${combinePhrases('add', 'a, an, another, app, application, business, node, actor, process')}`;
 
 /** All words up to the next of `terminators`, or the end of the sentence. */
@@ -33,10 +35,7 @@ function matchRest(terminators: PhraseTable<true>, endsAtComma: boolean): Rule<T
 /** The text of a note or a description, which may hold any word. */
 export const FREE_TEXT = matchSequence(
   [matchRest(createPhraseSet(COMMAND_STARTS), false)],
-  ([tokens]) => {
-    const text = joinTexts(tokens).replace(/,$/, '');
-    return text ? text.charAt(0).toUpperCase() + text.slice(1) : undefined;
-  },
+  ([tokens]) => formatSentence(tokens) || undefined,
 );
 
 const REMARK_TERMINATORS = createPhraseSet(

@@ -1,4 +1,4 @@
-import { isWord, normalizeText, type Token, type Tokens } from '../token';
+import { expandContractions, isWord, normalizeText, type Token, type Tokens } from '../token';
 import {
   CORRECTION_MARKERS,
   FILLERS,
@@ -8,24 +8,15 @@ import {
 } from '../vocabulary/functionWords';
 import { createPhraseSet } from '../vocabulary/phraseTable';
 
-const QUOTED_PATTERN = /["“][^"“”\n]+["”]|['‘][^'‘’\n]+['’](?![a-z])/;
+const QUOTED_PATTERN = /["“][^"“”\n]+["”]|['‘](?:[^'‘’\n]|['’](?=[a-z]))+['’](?![a-z])/;
 const PUNCTUATION_PATTERN = /[,;!?\n…]|:(?!\d)|\.+(?!\w)/;
 /** A full stop, comma or colon inside a word stays: "Node.js", "1,000". */
 const WORD_PATTERN = /(?:[^\s.,;:!?…"“”]|\.(?=\w)|[,:](?=\d))+/;
+const URL_PATTERN = /https?:\/\/[^\s"“”]*[^\s.,;:!?…"“”]/;
 const TOKEN_PATTERN = new RegExp(
-  `(${QUOTED_PATTERN.source})|(${PUNCTUATION_PATTERN.source})|${WORD_PATTERN.source}`,
+  `(${QUOTED_PATTERN.source})|(${PUNCTUATION_PATTERN.source})|${URL_PATTERN.source}|${WORD_PATTERN.source}`,
   'g',
 );
-const CONTRACTION_PATTERN =
-  /\b(it|that|there|which|who|what|here|i|we|they|you)['’](s|re|m|ve|ll|d)\b/gi;
-const EXPANSIONS: Record<string, string> = {
-  s: 'is',
-  re: 'are',
-  m: 'am',
-  ve: 'have',
-  ll: 'will',
-  d: 'would',
-};
 
 const NAMING_PHRASES = createPhraseSet(NAMING_MARKERS);
 /** A recognizer punctuates the pause around these, but it ends nothing. */
@@ -36,6 +27,20 @@ export const QUESTION_MARK: Token = { kind: 'comma', text: '?', key: '', isCapit
 const COMMA: Token = { kind: 'comma', text: ',', key: '', isCapitalized: false };
 
 const STUTTERED_KEYS = ['add', 'create', 'the', 'an', 'and', 'called', 'named', 'to', 'is', 'i'];
+
+function isSeparator(token: Token | undefined): boolean {
+  return token?.kind === 'comma' && token !== QUESTION_MARK;
+}
+
+/** The grammar reads a contraction as two words. */
+function splitContraction(token: Token): Token[] {
+  const [subject, verb] = token.kind === 'word' ? expandContractions(token.text).split(' ') : [];
+  if (!subject || !verb) return [token];
+  return [
+    { ...token, key: normalizeText(subject) },
+    { ...token, text: '', key: normalizeText(verb), isCapitalized: false },
+  ];
+}
 
 function scanSentences(transcript: string): Token[][] {
   // Capitals mark names only when some words start without one.
@@ -52,10 +57,11 @@ function scanSentences(transcript: string): Token[][] {
       sentence = [];
       sentences.push(sentence);
     } else if (key === '') {
-      sentence.push(COMMA);
+      sentence.push({ ...COMMA, text: punctuation ?? ` ${match}` });
     } else {
       const isCapitalized = hasMixedCase && sentence.length > 0 && /^[A-Z]/.test(text);
-      sentence.push({ kind: quoted ? 'quoted' : 'word', text, key, isCapitalized, index });
+      const kind = quoted ? 'quoted' : 'word';
+      sentence.push(...splitContraction({ kind, text, key, isCapitalized, index }));
     }
   }
   return sentences;
@@ -89,9 +95,9 @@ function removeFillers(tokens: Tokens): Token[] {
       const isRepeatedToken =
         isWord(token, ...STUTTERED_KEYS) && retainedTokens.at(-1)?.key === token.key;
       if (!isRepeatedToken) retainedTokens.push(token);
-    } else if (tokens[index] === COMMA) {
+    } else if (isSeparator(tokens[index])) {
       index += 1;
-      if (retainedTokens.at(-1) === COMMA) retainedTokens.pop();
+      if (isSeparator(retainedTokens.at(-1))) retainedTokens.pop();
     }
   }
   return retainedTokens;
@@ -110,16 +116,9 @@ function joinSentences(sentences: Token[][]): Token[][] {
   return joined.map((tokens) =>
     tokens.filter(
       (token, index) =>
-        token !== COMMA ||
+        !isSeparator(token) ||
         !(JOINING_PHRASES.matchBefore(tokens, index) ?? JOINING_PHRASES.matchAt(tokens, index + 1)),
     ),
-  );
-}
-
-function expandContractions(text: string): string {
-  return text.replace(
-    CONTRACTION_PATTERN,
-    (_, word: string, suffix: string) => `${word} ${EXPANSIONS[suffix.toLowerCase()]}`,
   );
 }
 
@@ -128,8 +127,6 @@ function expandContractions(text: string): string {
  * that is no request ends with `QUESTION_MARK`.
  */
 export function tokenizeTranscript(transcript: string): Tokens[] {
-  const sentences = scanSentences(expandContractions(transcript))
-    .flatMap(applySpokenPunctuation)
-    .map(removeFillers);
+  const sentences = scanSentences(transcript).flatMap(applySpokenPunctuation).map(removeFillers);
   return joinSentences(sentences.filter((tokens) => tokens.length > 0));
 }

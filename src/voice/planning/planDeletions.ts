@@ -1,7 +1,8 @@
 import { planDeletion } from '../../model/editing/deletion';
-import { findRelationshipsBetween } from '../../model/identity';
+import { findMatchingRelationships } from '../../model/identity';
 import { getElementDisplayName, getElementNodes } from '../../model/queries/queries';
 import type { Element } from '../../model/records';
+import { RELATIONSHIP_TYPES } from '../../notation/relationshipTypes';
 import type { RelationshipSummary } from '../plan';
 import type { Mention, Mentions, Relation } from '../statement';
 import { joinTexts } from '../token';
@@ -65,33 +66,45 @@ export function planRemovalFromView(planner: Planner, mentions: Mentions): void 
   planner.antecedents.record([], []);
 }
 
+/** The relationships from `source` to `target` that have the type and attributes that `relation` states. */
 function findRelationships(
-  planner: Planner,
+  { draft }: Planner,
+  { meanings: [meaning], name }: Relation,
   source: Element,
   target: Element,
 ): RelationshipSummary[] {
-  return findRelationshipsBetween(planner.draft, { sourceId: source.id, targetId: target.id }).map(
-    (relationship) => ({ relationship, source, target }),
-  );
+  const { type, accessType, influenceModifier } = meaning ?? {};
+  const request = {
+    sourceId: source.id,
+    targetId: target.id,
+    name,
+    // The noun "access" means any access type.
+    accessType: accessType === 'access' ? undefined : accessType,
+    influenceModifier,
+  };
+  return (type ? [type] : RELATIONSHIP_TYPES)
+    .flatMap((type) => findMatchingRelationships(draft, { ...request, type }))
+    .map((relationship) => ({ relationship, source, target }));
+}
+
+function isUndirected({ relationship }: RelationshipSummary): boolean {
+  return relationship.type === 'association' && !relationship.isDirected;
 }
 
 export function planDisconnection(planner: Planner, relation: Relation): void {
   if (reportExcessPairs(planner, [relation])) return;
-  const type = relation.meanings[0]?.type;
   const subjects = relation.subjects.flatMap((mention) => resolveTargets(planner, mention));
   const objects = relation.objects.flatMap((mention) => resolveTargets(planner, mention));
   for (const subject of subjects) {
     for (const object of objects) {
       const matches = [
-        ...findRelationships(planner, subject, object),
-        ...findRelationships(planner, object, subject),
-      ].filter(({ relationship }) => !type || relationship.type === type);
+        ...findRelationships(planner, relation, subject, object),
+        ...findRelationships(planner, relation, object, subject).filter(
+          (match) => !relation.hasDirection || isUndirected(match),
+        ),
+      ];
       const names = [getElementDisplayName(subject), getElementDisplayName(object)] as const;
-      if (matches.length === 0)
-        planner.reportProblem(
-          { code: 'notConnected', names },
-          `disconnect ${names.join(' from ')}`,
-        );
+      if (matches.length === 0) planner.reportProblem({ code: 'notConnected', names });
       for (const match of matches) {
         const { id, type: matchType, name } = match.relationship;
         const key = planner.createStepKey(

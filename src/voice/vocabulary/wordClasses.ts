@@ -103,7 +103,7 @@ function getOpenClass(tokens: Tokens, index: number): WordClass {
 function getWordClass(tokens: Tokens, index: number): WordClass {
   const token = tokens[index];
   if (token?.kind !== 'word') return 'terminator';
-  if ((token.isCapitalized && token.text !== 'I') || token.text === '&') return 'content';
+  if ((token.isCapitalized && token.key !== 'i') || token.text === '&') return 'content';
   // Recognizers write the "IT" of "IT department" in lower case.
   const nextIndex = index + 1;
   const startsName = HEAD_NOUNS.matchAt(tokens, nextIndex) && !VERBS.matchAt(tokens, nextIndex);
