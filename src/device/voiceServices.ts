@@ -1,30 +1,9 @@
-import {
-  ExpoSpeechRecognitionModule as recognition,
-  type ExpoSpeechRecognitionErrorCode,
-} from 'expo-speech-recognition';
+import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognition';
 import { Linking, Platform, Settings } from 'react-native';
 
-import type {
-  SpeechFailure,
-  SpeechPermission,
-  SpeechRecognizer,
-  SpeechService,
-  VoiceServices,
-} from '../services/voiceServices';
+import type { SpeechPermission, SpeechService, VoiceServices } from '../services/voiceServices';
 import { findAndroidRecognizer, findIosRecognizer } from './speechRecognizer';
-
-const FAILURES_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechFailure>> = {
-  'not-allowed': 'permissionRefused',
-  'service-not-allowed': 'unavailable',
-  'language-not-supported': 'unavailable',
-  'no-speech': 'nothingHeard',
-  'speech-timeout': 'nothingHeard',
-  network: 'network',
-};
-
-function isOnDevice(recognizer: SpeechRecognizer): boolean {
-  return recognizer.audioRecipient === undefined;
-}
+import { isOnDevice, startSpeechSession } from './speechSession';
 
 function toPermission(response: { granted: boolean; status: string }): SpeechPermission {
   if (response.granted) return 'granted';
@@ -63,42 +42,7 @@ const deviceSpeech: SpeechService = {
     await recognition.androidTriggerOfflineModelDownload({ locale });
   },
 
-  startListening(recognizer, { vocabulary, onResult, onEnd }) {
-    let failure: SpeechFailure | undefined;
-    const subscriptions = [
-      recognition.addListener('result', ({ results: [result], isFinal }) => {
-        if (result) onResult(result.transcript, isFinal);
-      }),
-      recognition.addListener('error', ({ error }) => {
-        if (error !== 'aborted') failure = FAILURES_BY_ERROR_CODE[error] ?? 'interrupted';
-      }),
-      recognition.addListener('end', () => {
-        removeListeners();
-        onEnd(failure);
-      }),
-    ];
-
-    function removeListeners() {
-      for (const subscription of subscriptions) subscription.remove();
-    }
-
-    recognition.start({
-      lang: recognizer.locale,
-      interimResults: true,
-      continuous: true,
-      addsPunctuation: true,
-      iosTaskHint: 'dictation',
-      requiresOnDeviceRecognition: isOnDevice(recognizer),
-      contextualStrings: [...vocabulary],
-    });
-    return {
-      stop: () => recognition.stop(),
-      abort() {
-        removeListeners();
-        recognition.abort();
-      },
-    };
-  },
+  startListening: (recognizer, options) => startSpeechSession(recognition, recognizer, options),
 };
 
 export function createDeviceVoiceServices(): VoiceServices {
