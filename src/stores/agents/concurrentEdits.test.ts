@@ -1,10 +1,18 @@
 import { callTool, createElement } from '../../../dev/fakeLlm/scriptedReply';
-import { createChatHarness } from '../../../test/support/chatHarness';
+import {
+  createChatHarness,
+  createDeferredReply,
+  flushPromises,
+} from '../../../test/support/chatHarness';
 import { SHOP_MODEL } from '../../../test/support/toolCalls';
+import { exportModel } from '../../exchange/exportModel';
+import { importModel } from '../../exchange/importModel';
 import * as layout from '../../layout/layoutView';
 import { loadCanvas } from '../../storage/canvasLoading';
 import { followEditorState } from '../editor/followEditorState';
 import { createWorkspaceStore } from '../editor/workspaceStore';
+import { restoreVersion } from '../library/restoreVersion';
+import { startFileUpdate } from '../review/fileUpdate';
 
 jest.mock('../../layout/layoutView', () => {
   const actual = jest.requireActual('../../layout/layoutView');
@@ -134,5 +142,53 @@ describe('a name that is being typed on the canvas', () => {
 
     expect(workspace.getState().isEditingText).toBe(true);
     expect(getElementNames()).toEqual(['Billing', 'Invoicing', 'Server', 'Growth']);
+  });
+});
+
+describe('a run in progress', () => {
+  beforeAll(() => {
+    globalThis.requestAnimationFrame = setImmediate;
+  });
+
+  /** The agent adds Atlas, and then waits with `laterCalls` until `resumeRun`. */
+  async function pauseRun(laterCalls) {
+    const { getReply, resolveReply } = createDeferredReply(laterCalls);
+    const replies = [[createElement('Node', 'Atlas')], getReply];
+    const harness = await createChatHarness({ model: SHOP_MODEL, replies });
+    const completion = harness.sendMessage();
+    while (harness.requests.length < 2) await flushPromises();
+
+    function resumeRun() {
+      resolveReply();
+      return completion;
+    }
+    return { ...harness, resumeRun };
+  }
+
+  it('continues on a restored version, without the work that the restore removed', async () => {
+    const { stores, canvasId, resumeRun, getElementNames } = await pauseRun([
+      callTool('update_element', { element: 'Atlas', description: 'Hosts' }),
+      createElement('Node', 'Zeus'),
+    ]);
+
+    await restoreVersion(stores.library, canvasId, SHOP_MODEL);
+    await resumeRun();
+
+    expect(getElementNames()).toEqual([...SHOP_MODEL.elements.keys(), 'Zeus']);
+  });
+
+  it('keeps its earlier work and an update from a file', async () => {
+    const { stores, canvasId, getModel, resumeRun, getElementNames } = await pauseRun([
+      createElement('Node', 'Zeus'),
+    ]);
+    const xml = exportModel(getModel()).replace('>Billing<', '>Ledger<');
+    const file = { ...importModel(Buffer.from(xml)), options: {} };
+    const { review, applyChoices } = await startFileUpdate(stores.library, canvasId, file);
+    review.getState().setAccepted(review.getState().plan.conflicts, true);
+
+    await applyChoices();
+    await resumeRun();
+
+    expect(getElementNames()).toEqual(expect.arrayContaining(['Atlas', 'Ledger', 'Zeus']));
   });
 });
