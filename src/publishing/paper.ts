@@ -12,6 +12,7 @@ import {
   type Bounds,
 } from '../geometry/bounds';
 import { getHeatMap } from '../analysis/heatMaps/heatMap';
+import { getConceptId } from '../model/queries/queries';
 import type { Model } from '../model/records';
 import { LIGHT_COLORS, type ThemeColors } from '../theme/colors';
 
@@ -20,12 +21,17 @@ const MARGIN = 16;
 /** Published pictures use a white background in both themes. */
 export const PAPER_COLORS: ThemeColors = { ...LIGHT_COLORS, canvasBackground: WHITE };
 
+export interface ShapesDrawing extends PortableDrawing {
+  /** The elements and relationships that are drawn. */
+  conceptIds: ReadonlySet<string>;
+}
+
 /** The shapes of a view, or those that reach into `area`. Undefined when there are none. */
 export function createShapesDrawing(
   model: Model,
   viewId: string,
   area?: Bounds,
-): PortableDrawing | undefined {
+): ShapesDrawing | undefined {
   const shapes = getDrawnShapes(model, viewId).filter(
     (shape) => !area || isOverlapping(getExtent(shape), area),
   );
@@ -33,6 +39,7 @@ export function createShapesDrawing(
   if (!content) return undefined;
   return {
     bounds: area ?? content,
+    conceptIds: new Set(shapes.flatMap(({ id }) => getConceptId(model, id) ?? [])),
     draw: (painter) => shapes.forEach((shape) => drawShape(painter, shape)),
   };
 }

@@ -40,17 +40,19 @@ function getRank({ type }: LegendEntry, { sortOrder }: LegendOptions): number {
   return sortOrder === 'name' ? 0 : LAYERS.indexOf(ELEMENT_DEFINITIONS[type].layer);
 }
 
-/** Each type and specialization on the view once, with the relationships last. */
+/** Each type and specialization on the view once, with the relationships last. `conceptIds` limits them to those concepts. */
 export function getLegendEntries(
   model: Model,
   viewId: string,
   options: LegendOptions,
+  conceptIds?: ReadonlySet<string>,
 ): LegendEntry[] {
   const relationships = getViewConnections(model, viewId).flatMap(
     ({ relationshipId }) => model.relationships.get(relationshipId) ?? [],
   );
   const entries = new Map<string, LegendEntry>();
   for (const concept of [...getViewElements(model, viewId), ...relationships]) {
+    if (conceptIds && !conceptIds.has(concept.id)) continue;
     const entry = createEntry(model, concept, options);
     if (entry) entries.set(`${entry.type} ${entry.label}`, entry);
   }

@@ -19,7 +19,7 @@ function formatProperties({ properties }: Element): string {
     .filter(({ value }) => value.trim() !== '')
     .map(
       ({ name, value }) =>
-        `<div><span class="muted">${escapeMarkup(name)}:</span> ${escapeMarkup(value)}</div>`,
+        `<div class="property"><span class="muted">${escapeMarkup(name)}:</span> ${escapeMarkup(value)}</div>`,
     )
     .join('');
 }

@@ -116,6 +116,12 @@ describe('a printed view', () => {
     expect(html).not.toContain('Clerk');
   });
 
+  it('names only the types inside the given area in its legend', () => {
+    const { html } = createViewPage(MODEL, MAIN_ID, { x: 0, y: 0, width: 100, height: 150 });
+
+    expect(readElement(html, 'figcaption')).toBe('Application component');
+  });
+
   it('does not exist for an area without shapes', () => {
     expect(createViewPage(MODEL, MAIN_ID, { x: 0, y: 900, width: 99, height: 99 })).toBeUndefined();
   });

@@ -1,4 +1,3 @@
-import type { PortableDrawing } from '../../canvas/drawing/painter';
 import type { PausableTask } from '../../tasks/pausableTask';
 import { getFolderDisplayName, getFolderPath } from '../../model/folders/folderTree';
 import { getViewConnections, getViewNodes } from '../../model/queries/queries';
@@ -6,7 +5,7 @@ import type { Model, View } from '../../model/records';
 import { formatCount } from '../../model/wording/wording';
 import type { PrintDocument } from '../../services/sharing';
 import { escapeMarkup } from '../markup';
-import { createShapesDrawing } from '../paper';
+import { createShapesDrawing, type ShapesDrawing } from '../paper';
 import { createSvgDefinitions } from '../svg/svgDefinitions';
 import { getViewTitle, requireView } from '../viewTitle';
 import { formatDescription } from './descriptionHtml';
@@ -24,7 +23,7 @@ interface Chapter {
   view: View;
   number: number;
   /** Undefined for an empty view. */
-  drawing: PortableDrawing | undefined;
+  drawing: ShapesDrawing | undefined;
 }
 
 export function countReportItems(model: Model, viewIds: readonly string[]): number {

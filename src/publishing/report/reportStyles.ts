@@ -19,7 +19,7 @@ a { color: inherit; text-decoration: none; }
 .cover h1::before { content: ''; display: block; width: 56px; margin-bottom: 24px; border-top: 6px solid ${accent}; }
 .cover .muted { margin: 0.8em 0 1.8em; font-size: 1.15em; }
 .text { max-width: 52em; }
-.text p, .text li { white-space: pre-wrap; }
+.text p, .text li, .property { white-space: pre-wrap; }
 .text > * + * { margin-top: 0.5em; }
 .text ul { margin-bottom: 0; padding: 0; list-style: none; }
 .text > ul:first-child { margin-top: 0; }

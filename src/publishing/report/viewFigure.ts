@@ -11,7 +11,7 @@ import type { Model } from '../../model/records';
 import { isElementType } from '../../notation/elementTypes';
 import type { PageOrientation } from '../../services/sharing';
 import { escapeMarkup, formatNumber } from '../markup';
-import { PAPER_COLORS } from '../paper';
+import { PAPER_COLORS, type ShapesDrawing } from '../paper';
 import type { SvgDefinitions } from '../svg/svgDefinitions';
 import { formatViewBox, paintSvgGroup } from '../svg/svgPainter';
 import { getViewTitle } from '../viewTitle';
@@ -55,9 +55,11 @@ export interface FigureContext {
 function formatTypeLegend(
   { model, definitions }: FigureContext,
   viewId: string,
+  { conceptIds }: ShapesDrawing,
   isColored: boolean,
 ) {
-  const items = getLegendEntries(model, viewId, DEFAULT_LEGEND).map(({ imageId, ...entry }) => {
+  const entries = getLegendEntries(model, viewId, DEFAULT_LEGEND, conceptIds);
+  const items = entries.map(({ imageId, ...entry }) => {
     const bounds = isElementType(entry.type) ? ELEMENT_SAMPLE : RELATIONSHIP_SAMPLE;
     const shownEntry = { ...entry, image: findImage(model, imageId) };
     const drawing: PortableDrawing = {
@@ -76,7 +78,7 @@ function formatTypeLegend(
 export function formatFigure(
   context: FigureContext,
   viewId: string,
-  drawing: PortableDrawing,
+  drawing: ShapesDrawing,
 ): string {
   const { model, orientation, definitions } = context;
   const { bounds } = drawing;
@@ -88,6 +90,6 @@ export function formatFigure(
   const legend = getHeatMap(model, viewId)?.legend;
   return `<figure>
 <div class="diagram"><svg role="img" aria-label="${label}" ${formatViewBox(bounds)} style="${style}">${paintSvgGroup(drawing, definitions)}</svg></div>
-<figcaption>${legend ? formatColorLegend(legend) : ''}${formatTypeLegend(context, viewId, !legend)}</figcaption>
+<figcaption>${legend ? formatColorLegend(legend) : ''}${formatTypeLegend(context, viewId, drawing, !legend)}</figcaption>
 </figure>`;
 }
