@@ -96,3 +96,10 @@ export function getOmittedPhrases({ steps }: Plan): string[] {
   );
   return [...new Set(phrases)];
 }
+
+/** The transcript after `plan` was built from `builtText`. Text that was entered during the build stays. */
+export function getRemainingText(plan: Plan, builtText: string, currentText: string): string {
+  if (!currentText.startsWith(builtText)) return currentText;
+  const addedText = currentText.slice(builtText.length).replace(/^[\s.,]+/, '');
+  return [...getOmittedPhrases(plan), addedText].filter(Boolean).join('\n');
+}

@@ -2,7 +2,13 @@ import { applyOrThrow, buildModel, buildModelOfSize } from '../../test/support/m
 import { summarizePlan, summarizeStep } from '../../test/support/planSummary';
 import { describePlanStep } from './describeStep';
 import { EXAMPLE_PHRASES } from './examplePhrases';
-import { getOmittedPhrases, hasEffect, type PlanStep, type StepEdit } from './plan';
+import {
+  getOmittedPhrases,
+  getRemainingText,
+  hasEffect,
+  type PlanStep,
+  type StepEdit,
+} from './plan';
 import { planTranscript } from './planTranscript';
 
 const MODEL = buildModel({
@@ -295,3 +301,22 @@ it.each([`delete "Who's who"`, "delete who's who", "delete 'Who's who'"])(
     expect(summarizePlan(transcript, model)).toBe("-Who's who");
   },
 );
+
+it('does not take the capitalized word of a name for a filler', () => {
+  const model = buildModel({ elements: { 'Course of Action': 'Goal', Action: 'Goal' } });
+
+  expect(summarizePlan('set the owner of Course of Action to Bob', model)).toBe(
+    'Course of Action.Owner = Bob',
+  );
+});
+
+it.each([
+  ['add node Atlas. Blah', 'Blah'],
+  ['add node Atlas. Blah. Add node Zeus', 'Blah\nAdd node Zeus'],
+  ['add node Zeus', 'add node Zeus'],
+])('keeps of "%s" what a build has not used', (currentText, expectedText) => {
+  const builtText = 'add node Atlas. Blah';
+  const plan = planTranscript(MODEL, builtText, { tier: 'free' });
+
+  expect(getRemainingText(plan, builtText, currentText)).toBe(expectedText);
+});

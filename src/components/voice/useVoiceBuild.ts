@@ -8,7 +8,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useSizeClass } from '../../hooks/useSizeClass';
 import { formatCount } from '../../model/wording/wording';
 import { canEdit } from '../../stores/editor/editorStore';
-import { getOmittedPhrases } from '../../voice/plan';
+import { getOmittedPhrases, getRemainingText } from '../../voice/plan';
 import { useCanvasHandle } from '../editor/canvasHandleContext';
 import { useGhosts } from './useGhosts';
 import { usePlan } from './usePlan';
@@ -63,7 +63,7 @@ export function useVoiceBuild(transcript: string, callbacks: VoiceBuildCallbacks
     const builtPlan = await buildPlan({ near: getPlacementPoint(), signal });
     if (!builtPlan) return setIsBuilding(false);
     const omittedPhrases = getOmittedPhrases(builtPlan);
-    setVoiceTranscript(omittedPhrases.join('\n'));
+    setVoiceTranscript(getRemainingText(builtPlan, transcript, editor.getState().voiceTranscript));
     callbacks.onClose();
     if (omittedPhrases.length === 0) return;
     showToast({

@@ -83,13 +83,13 @@ function applySpokenPunctuation(tokens: Tokens): Token[][] {
   return sentences;
 }
 
-/** Also removes the commas with which a recognizer sets a filler off. "ER" is a name. */
+/** Also removes the commas with which a recognizer sets a filler off. A capital marks a name: "ER", "of Course". */
 function removeFillers(tokens: Tokens): Token[] {
   const retainedTokens: Token[] = [];
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index] ?? COMMA;
-    const isAcronym = token.isCapitalized && token.text === token.text.toUpperCase();
-    const filler = isAcronym ? undefined : FILLERS.matchAt(tokens, index);
+    const match = FILLERS.matchAt(tokens, index);
+    const filler = match && !tokens[index + match.length - 1]?.isCapitalized ? match : undefined;
     index += filler?.length ?? 1;
     if (!filler) {
       const isRepeatedToken =
