@@ -39,7 +39,8 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const selectedId = useEditorState(getSelectedElementId);
   const { isSaving, saveView } = useSaveNewView('Saved as a view', onClose);
-  const isPhone = useSizeClass() === 'phone';
+  const sizeClass = useSizeClass();
+  const isPhone = sizeClass === 'phone';
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const { entries } = impact;
   const shownIds = useMemo(
@@ -59,11 +60,11 @@ function ImpactResult({ impact, onClose }: { impact: Impact; onClose(): void }) 
     },
   };
 
-  // A phone's sheet covers half of the view, and with it a part of the answer.
+  // In a narrow window the panel covers half of the view, and with it a part of the answer.
   const { subjectId, rule } = impact;
   useEffect(() => {
-    if (isPhone) revealImpact(editor.getState(), subjectId, rule);
-  }, [editor, isPhone, subjectId, rule]);
+    if (sizeClass !== 'wide') revealImpact(editor.getState(), subjectId, rule);
+  }, [editor, sizeClass, subjectId, rule]);
 
   const listRef = useRef<FlatList<ImpactEntry>>(null);
   const selectedEntry = impact.findEntry(selectedId);
