@@ -6,13 +6,13 @@ import { ARCHI_NAMESPACE } from './archi/vocabulary';
 import { findUndecodableIndex } from './invalidBytes';
 import { RefusalError } from './refusal';
 import type { NoticeLog } from './report';
-import { replaceControlsInXml } from './xml/controlCharacters';
 import { getLineNumber } from './xml/describeXmlFault';
+import { removeControls } from './xml/removeControls';
 import { readProlog } from './xml/skipMarkup';
 import type { XmlDocument } from './xml/splitXml';
 import { getLocalName } from './xml/xmlNode';
 
-/** The bytes that are decoded, or the characters that are searched, between two pauses. */
+/** The bytes that are decoded between two pauses. */
 const STEP_LENGTH = 262_144;
 const HEADER_BYTE_COUNT = 200;
 /** A declaration that can be read as ASCII is not in UTF-16, whatever it states. */
@@ -39,23 +39,6 @@ function* decodeBytes(bytes: Uint8Array, decoder: Decoder): PausableTask<string>
     parts.push(decoder.decode(bytes.subarray(start, start + STEP_LENGTH), { stream: true }));
     yield start / bytes.length;
   }
-  return parts.join('');
-}
-
-/** Each part ends before a `<`, where no word and no character reference continues. */
-function* removeControls(text: string, log: NoticeLog): PausableTask<string> {
-  const parts: string[] = [];
-  let hasControls = false;
-  for (let start = 0; start < text.length;) {
-    const tagIndex = text.indexOf('<', start + STEP_LENGTH);
-    const part = text.slice(start, tagIndex < 0 ? undefined : tagIndex);
-    parts.push(replaceControlsInXml(part));
-    hasControls ||= parts.at(-1) !== part;
-    start += part.length;
-    yield start / text.length;
-  }
-  if (!hasControls) return text;
-  log.addNotice('controlCharacters');
   return parts.join('');
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { runTask } from '../../tasks/pausableTask';
+import { MAX_XML_DEPTH } from '../limits';
 import { describeRefusal } from '../refusal';
 import { parseXml } from './parseXml';
 import { serializeXml } from './serializeXml';
@@ -117,6 +118,28 @@ it.each(['text<model></model>', '<![CDATA[a]]><model></model>', '<model><!DOCTYP
   'refuses the misplaced markup of %j',
   (text) => expect(findCause(text)).toMatch(/^The XML is damaged at line 1/),
 );
+
+it('refuses a tag name that runs into ideographic spaces', () => {
+  expect(findCause(`<model><a${'\u3000'.repeat(5000)}!/></model>`)).toMatch(/^The XML is damaged/);
+});
+
+it('refuses a repeated style whose content is too deep', () => {
+  const style = '<style><font><color/></font></style>';
+  const depth = MAX_XML_DEPTH - 2;
+  const text = `<model><node>${style}</node>${'<node>'.repeat(depth)}${style}${'</node>'.repeat(depth)}</model>`;
+
+  expect(() => parseText(text)).toThrow('tooDeep');
+});
+
+it('keeps an attribute that has the name of a method of Object', () => {
+  expect(parseText('<model valueOf="1"></model>').attributes).toEqual({ valueOf: '1' });
+});
+
+it('keeps the prefix of an extension that an enclosing tag declares', () => {
+  const root = parseText('<model><a xmlns:v="urn:vendor"><v:name/></a></model>');
+
+  expect(root.children[0].children[0].name).toBe('v:name');
+});
 
 it('pauses within a text of many references', () => {
   const text = `<model>${'&lt;'.repeat(CHUNK_LENGTH)}</model>`;

@@ -18,6 +18,8 @@ const PARSER_OPTIONS = {
   jPath: false,
   parseTagValue: false,
   trimValues: false,
+  // By default, a name such as `valueOf` gets a prefix.
+  onDangerousProperty: (name: string) => name,
   // splitXml bounds the depth.
   maxNestedTags: Infinity,
 };

@@ -6,7 +6,7 @@ const END_TAG = `</${STYLE_TAG_NAME}>`;
 
 /** The well-formed styles of one document, by their source text. */
 export interface StyleRegistry {
-  addStyle(tagIndex: number, startOffset: number, endOffset: number): void;
+  addStyle(startOffset: number, style: OriginalStyle): void;
   /** The added style whose source text is repeated at `startOffset`. */
   findOriginal(startOffset: number): OriginalStyle | undefined;
 }
@@ -14,14 +14,15 @@ export interface StyleRegistry {
 interface OriginalStyle {
   tagIndex: number;
   sourceLength: number;
+  /** The number of tags that enclose it. */
+  depth: number;
 }
 
 export function createStyleRegistry(text: string): StyleRegistry {
   const stylesBySource = new Map<string, OriginalStyle>();
   return {
-    addStyle(tagIndex, startOffset, endOffset) {
-      const source = text.slice(startOffset, endOffset);
-      stylesBySource.set(source, { tagIndex, sourceLength: source.length });
+    addStyle(startOffset, style) {
+      stylesBySource.set(text.slice(startOffset, startOffset + style.sourceLength), style);
     },
     findOriginal(startOffset) {
       const excerpt = text.slice(startOffset, startOffset + MAX_STYLE_LENGTH);

@@ -6,10 +6,15 @@ const WHITESPACE = /\s*/y;
 const DOCTYPE = /<!DOCTYPE[^"'[>]*(?:(?:"[^"]*"|'[^']*')[^"'[>]*)*(?:\[[^]*?\]\s*)?>/y;
 
 const COMMENT_START = '<!--';
-const CDATA_START = '<![CDATA[';
+export const CDATA_START = '<![CDATA[';
+export const CDATA_END = ']]>';
 export const INSTRUCTION_START = '<?';
 
-const SECTION_ENDS = { [COMMENT_START]: '-->', [CDATA_START]: ']]>', [INSTRUCTION_START]: '?>' };
+const SECTION_ENDS = {
+  [COMMENT_START]: '-->',
+  [CDATA_START]: CDATA_END,
+  [INSTRUCTION_START]: '?>',
+};
 
 export type SectionStart = keyof typeof SECTION_ENDS;
 

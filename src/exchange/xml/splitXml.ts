@@ -20,7 +20,10 @@ const CONTAINER_NAMES = new Set(
   views diagrams view node connection folder child sourceConnection`.split(/\s+/),
 );
 
-const NAME = '[:A-Z_a-z\\u00C0-\\uFFFD][:\\w.\\u00B7-\\uFFFD-]*';
+/** Excludes what `\s` matches. Otherwise a run of such spaces would backtrack for minutes. */
+const NON_ASCII_LETTERS =
+  '\\u00C0-\\u167F\\u1681-\\u1FFF\\u200C\\u200D\\u203F\\u2040\\u2070-\\u2FFF\\u3001-\\uFEFE\\uFF00-\\uFFFD';
+const NAME = `[:A-Z_a-z${NON_ASCII_LETTERS}][:\\w.\\u00B7${NON_ASCII_LETTERS}-]*`;
 const ATTRIBUTE = `\\s+${NAME}\\s*=\\s*(?:"[^"]*"|'[^']*')`;
 const TAG = `</(${NAME})\\s*>|<(${NAME})(?:${ATTRIBUTE})*\\s*(/?)>`;
 /** A token of its own, because a loop over the references of a text could overflow the regex stack. */
@@ -119,10 +122,11 @@ export function* splitXml({ text, rootName }: XmlDocument): Generator<XmlChunk, 
     partOffset = endOffset;
   }
 
-  /** Returns the offset after the style, or undefined if it is the first with its source text. */
+  /** Returns the offset after the style, or undefined if it must be parsed. */
   function omitRepeatedStyle(tagOffset: number, parent: OpenTag): number | undefined {
     const original = styles.findOriginal(tagOffset);
-    if (!original) return undefined;
+    // At a greater depth, the style's content must be checked against MAX_XML_DEPTH again.
+    if (!original || openTags.length > original.depth) return undefined;
     repeatedStyles.push({
       originalTagIndex: original.tagIndex,
       parentTagIndex: parent.tagIndex,
@@ -144,7 +148,11 @@ export function* splitXml({ text, rootName }: XmlDocument): Generator<XmlChunk, 
     if (tag.name !== name) throwRefusal(describeMismatch(text, tag, name, offset));
     openTags.pop();
     if (name === STYLE_TAG_NAME && openTags.at(-1)?.isContainer)
-      styles.addStyle(tag.tagIndex, tag.offset, endOffset);
+      styles.addStyle(tag.offset, {
+        tagIndex: tag.tagIndex,
+        sourceLength: endOffset - tag.offset,
+        depth: openTags.length,
+      });
   }
 
   /** Reads the token at `offset`, and returns the offset after it. */

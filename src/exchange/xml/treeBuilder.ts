@@ -14,20 +14,22 @@ export interface TreeBuilder {
   finishTree(): XmlNode;
 }
 
-/** An extension keeps its prefix, so that `<vendor:name>` is not taken for `<name>`. */
-function resolveTagName(tagName: string, attributes: XmlAttributes, root?: XmlNode): string {
-  const colonIndex = tagName.indexOf(':');
-  if (colonIndex < 0) return tagName;
-  const declaration = `xmlns:${tagName.slice(0, colonIndex)}`;
-  const namespace = attributes[declaration] ?? root?.attributes[declaration];
-  return namespace && !isArchiMateNamespace(namespace) ? tagName : getLocalName(tagName);
-}
-
 export function createTreeBuilder(): TreeBuilder {
   const document = createXmlNode('');
   const nodes: XmlNode[] = [];
   const ancestors: XmlNode[] = [];
   let openNode = document;
+
+  /** An extension keeps its prefix, so that `<vendor:name>` is not taken for `<name>`. */
+  function resolveTagName(tagName: string, attributes: XmlAttributes): string {
+    const colonIndex = tagName.indexOf(':');
+    if (colonIndex < 0) return tagName;
+    const declaration = `xmlns:${tagName.slice(0, colonIndex)}`;
+    const namespace =
+      attributes[declaration] ??
+      ancestors.findLast((ancestor) => ancestor.attributes[declaration])?.attributes[declaration];
+    return namespace && !isArchiMateNamespace(namespace) ? tagName : getLocalName(tagName);
+  }
 
   function closeTagsBelow(depth: number): void {
     while (ancestors.length > depth) {
@@ -41,11 +43,11 @@ export function createTreeBuilder(): TreeBuilder {
     nodes,
     addTag(tagName, attributes, depth) {
       closeTagsBelow(depth - 1);
-      const name = resolveTagName(tagName, attributes, nodes[0]);
+      ancestors.push(openNode);
+      const name = resolveTagName(tagName, attributes);
       const node: XmlNode = { name, attributes, children: [], text: '', ownText: undefined };
       nodes.push(node);
       openNode.children.push(node);
-      ancestors.push(openNode);
       openNode = node;
     },
     addText(text, depth) {
