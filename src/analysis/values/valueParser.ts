@@ -105,8 +105,24 @@ export function createValueParser(texts: readonly string[]): ValueParser {
   return best.parser;
 }
 
+/** Equal for two texts that weigh the same in `createValueParser`. */
+function getNotationKey(text: string): string {
+  return JSON.stringify([
+    hasThousandsPoint(text),
+    YEAR_PATTERN.test(text),
+    parsePeriod(text, 'dayFirst') !== undefined,
+    parsePeriod(text, 'monthFirst') !== undefined,
+    parseQuantity(text, '.')?.unit,
+    parseQuantity(text, ',')?.unit,
+  ]);
+}
+
 /** False when replacing the text `before` with `after` can give the texts another kind, notation or unit. */
 export function keepsParser(parser: ValueParser, before: string, after: string): boolean {
   if (before === after) return true;
-  return after !== '' && parser.isTypical(after) && (before === '' || parser.isTypical(before));
+  if (after === '') return false;
+  // `before` may be the only text that decided the notation.
+  return before === ''
+    ? parser.isTypical(after)
+    : getNotationKey(before.trim()) === getNotationKey(after.trim());
 }
