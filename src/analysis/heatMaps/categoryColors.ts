@@ -1,9 +1,10 @@
 import { FILL_COLORS } from '../../model/appearance/fillColors';
 import type { CategoryColor } from '../../model/appearance/style';
 import { getNameKey } from '../../model/identity';
+import { rankByCount } from '../../model/queries/sorting';
 import type { Model } from '../../model/records';
 import { getLifecycleStage, type LifecycleStage } from '../values/lifecycle';
-import { getPropertyValues } from './propertyValues';
+import { getPropertyValues, type PropertyValues } from './propertyValues';
 
 type ColorLabel = (typeof FILL_COLORS)[number]['label'];
 
@@ -47,15 +48,19 @@ export function getStoredColors(model: Model, propertyName: string): CategoryCol
 export function assignCategoryColors(
   model: Model,
   propertyName: string,
-  fixedColors = getStoredColors(model, propertyName),
+  fixedColors: readonly CategoryColor[],
 ): Map<string, CategoryColor> {
   const propertyKey = getNameKey(propertyName);
-  const valueKeys = getPropertyValues(model, propertyName).getValueKeys();
-  const colors = new Map(
-    fixedColors
-      .filter(({ valueKey }) => valueKeys.has(valueKey))
-      .map((color) => [color.valueKey, color]),
-  );
+  const { getValueKeys, getTextCounts } = getPropertyValues(model, propertyName);
+  const valueKeys = getValueKeys();
+  const colors = new Map<string, CategoryColor>();
+  for (const color of fixedColors)
+    if (valueKeys.has(color.valueKey)) colors.set(color.valueKey, color);
+  if (colors.size === valueKeys.size) return colors;
+
+  const uncoloredKeys = rankByCount(
+    [...getTextCounts()].filter(([text]) => !colors.has(getNameKey(text))),
+  ).map(getNameKey);
   const takenHexes = new Set([...colors.values()].map(({ hex }) => hex));
 
   function assignColor(valueKey: string, preferredHexes: readonly string[], fallbackHex?: string) {
@@ -66,13 +71,32 @@ export function assignCategoryColors(
     colors.set(valueKey, { propertyKey, valueKey, hex });
   }
 
-  for (const valueKey of valueKeys) {
+  for (const valueKey of uncoloredKeys) {
     const stage = getLifecycleStage(valueKey);
     const stageHexes = stage && getHexes(COLORS_BY_STAGE[stage]);
     if (stageHexes) assignColor(valueKey, stageHexes, stageHexes[0]);
   }
   const isLifecycle = [...valueKeys].some(getLifecycleStage);
   const hexes = [...(isLifecycle ? getHexes(STAGELESS_COLORS) : []), ...PALETTE_HEXES];
-  for (const valueKey of valueKeys) assignColor(valueKey, hexes);
+  for (const valueKey of uncoloredKeys) assignColor(valueKey, hexes);
+  return colors;
+}
+
+const lastAssignments = new WeakMap<
+  PropertyValues,
+  { storedColors?: readonly CategoryColor[]; colors: ReadonlyMap<string, CategoryColor> }
+>();
+
+/** The colours that the model shows. They are assigned again only when its values or stored colours change. */
+export function getCategoryColors(
+  model: Model,
+  propertyName: string,
+): ReadonlyMap<string, CategoryColor> {
+  const values = getPropertyValues(model, propertyName);
+  const storedColors = model.canvas.categoryColors;
+  const last = lastAssignments.get(values);
+  if (last && last.storedColors === storedColors) return last.colors;
+  const colors = assignCategoryColors(model, propertyName, getStoredColors(model, propertyName));
+  lastAssignments.set(values, { storedColors, colors });
   return colors;
 }

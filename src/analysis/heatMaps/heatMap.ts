@@ -4,7 +4,7 @@ import { getViewNodes } from '../../model/queries/queries';
 import { sortByText } from '../../model/queries/sorting';
 import type { Model, ViewNode } from '../../model/records';
 import { getLifecycleRank } from '../values/lifecycle';
-import { assignCategoryColors } from './categoryColors';
+import { getCategoryColors } from './categoryColors';
 import { getContainerTotals } from './containerTotals';
 import { buildGrades } from './gradedScale';
 import { getPropertyValues, getSpellingsByKey } from './propertyValues';
@@ -43,7 +43,7 @@ export interface HeatMap {
 
 function buildCategoryMap(model: Model, viewId: string, propertyName: string): HeatMap {
   const { getText } = getPropertyValues(model, propertyName);
-  const colors = assignCategoryColors(model, propertyName);
+  const colors = getCategoryColors(model, propertyName);
   const cellsByNodeId = new Map<string, HeatCell>();
   const texts: string[] = [];
   for (const { id, elementId } of getViewNodes(model, viewId)) {

@@ -4,7 +4,7 @@ import type { BatchResult } from '../../model/commands/applyCommands';
 import { isSameValue } from '../../model/comparison/isSameValue';
 import { getNameKey } from '../../model/identity';
 import type { Model, View } from '../../model/records';
-import { assignCategoryColors, getStoredColors } from './categoryColors';
+import { assignCategoryColors, getCategoryColors, getStoredColors } from './categoryColors';
 import { getPropertyValues } from './propertyValues';
 
 const getColoredViewIndex = defineTableIndex<View>(({ colorPropertyName }) =>
@@ -26,8 +26,8 @@ function findColorsToStore(before: Model, after: Model, propertyName: string) {
     values === getPropertyValues(before, propertyName) &&
     after.canvas.categoryColors === before.canvas.categoryColors;
   if (hasSameInputs || values.parser.kind !== 'text') return undefined;
-  const previousColors = assignCategoryColors(before, propertyName);
-  const nextColors = assignCategoryColors(after, propertyName);
+  const previousColors = getCategoryColors(before, propertyName);
+  const nextColors = getCategoryColors(after, propertyName);
   const isUnchanged =
     previousColors.size === nextColors.size &&
     [...nextColors].every(([key, color]) => isSameValue(color, previousColors.get(key)));

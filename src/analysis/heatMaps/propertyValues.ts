@@ -1,6 +1,6 @@
 import { defineDerivedValue, type TableUpdate } from '../../model/collections/derivedValues';
 import { getNameKey } from '../../model/identity';
-import { rankByFrequency } from '../../model/queries/sorting';
+import { countTexts, rankByFrequency } from '../../model/queries/sorting';
 import { getViewElements } from '../../model/queries/viewElements';
 import type { Element, Model } from '../../model/records';
 import { createPropertyReader } from '../tables/columns';
@@ -11,11 +11,13 @@ export interface PropertyValues {
   parser: ValueParser;
   /** The trimmed value. Empty for an element without one, and for a missing element. */
   getText(elementId: string | undefined): string;
-  /** The name keys of the distinct texts, the most frequent first. */
+  /** How many elements have each text that is not blank. */
+  getTextCounts(): ReadonlyMap<string, number>;
+  /** The name keys of those texts. */
   getValueKeys(): ReadonlySet<string>;
 }
 
-/** Reads all of `elements` only without `parser`, and on the first call of `getValueKeys`. */
+/** Reads all of `elements` only without `parser`, and on the first call of `getTextCounts`. */
 function readPropertyValues(
   elements: Model['elements'],
   name: string,
@@ -23,14 +25,17 @@ function readPropertyValues(
 ): PropertyValues {
   const readText = createPropertyReader(name);
   const listTexts = () => Array.from(elements.values(), (element) => readText(element).trim());
+  let textCounts: ReadonlyMap<string, number> | undefined;
   let valueKeys: ReadonlySet<string> | undefined;
+  const getTextCounts = () => (textCounts ??= countTexts(listTexts()));
   return {
     parser: parser ?? createValueParser(listTexts()),
     getText(elementId) {
       const element = elements.get(elementId);
       return element ? readText(element).trim() : '';
     },
-    getValueKeys: () => (valueKeys ??= new Set(getSpellingsByKey(listTexts()).keys())),
+    getTextCounts,
+    getValueKeys: () => (valueKeys ??= new Set(Array.from(getTextCounts().keys(), getNameKey))),
   };
 }
 

@@ -32,13 +32,23 @@ export function insertByText<Item>(
   items.splice(low, 0, item);
 }
 
-/** The distinct texts that are not blank, the most frequent first and ties in alphabetical order. */
-export function rankByFrequency(texts: readonly string[]): string[] {
+/** How often each text that is not blank occurs. */
+export function countTexts(texts: readonly string[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const text of texts) {
     if (text.trim() !== '') counts.set(text, (counts.get(text) ?? 0) + 1);
   }
+  return counts;
+}
+
+/** The texts of `counts`, the most frequent first and ties in alphabetical order. */
+export function rankByCount(counts: Iterable<[text: string, count: number]>): string[] {
   return sortByText(counts, ([text]) => text)
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
     .map(([text]) => text);
+}
+
+/** The distinct texts that are not blank, in the order of `rankByCount`. */
+export function rankByFrequency(texts: readonly string[]): string[] {
+  return rankByCount(countTexts(texts));
 }
