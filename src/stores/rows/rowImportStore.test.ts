@@ -64,19 +64,39 @@ it('applies nothing when the canvas has become read-only', async () => {
   expect(editor.getState().model).toBe(model);
 });
 
-it('applies nothing after Cancel between two time slices', async () => {
-  const { importFile, applyRows, dismissJob, editor, model } = await setUpCanvas();
-  await importFile(createFile(), { editor });
-  let time = 0;
-  jest.spyOn(Date, 'now').mockImplementation(() => (time += 1000));
-  jest.spyOn(globalThis, 'setTimeout').mockImplementationOnce((resume) => {
-    dismissJob();
-    return setImmediate(resume);
+describe('between two time slices of applying', () => {
+  function interruptFirstPause(interrupt) {
+    let time = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (time += 1000));
+    jest.spyOn(globalThis, 'setTimeout').mockImplementationOnce((resume) => {
+      interrupt();
+      return setImmediate(resume);
+    });
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('Cancel applies nothing', async () => {
+    const { importFile, applyRows, dismissJob, editor, model } = await setUpCanvas();
+    await importFile(createFile(), { editor });
+    interruptFirstPause(dismissJob);
+
+    await applyRows();
+
+    expect(editor.getState().model).toBe(model);
   });
 
-  await applyRows().finally(jest.restoreAllMocks);
+  it('an Undo is kept, and the rows are previewed again', async () => {
+    const { importFile, applyRows, editor, model, getStatus } = await setUpCanvas();
+    editor.getState().execute([{ type: 'updateElement', id: 'CRM', fields: { name: 'Hub' } }]);
+    await importFile(createFile(), { editor });
+    interruptFirstPause(editor.getState().undo);
 
-  expect(editor.getState().model).toBe(model);
+    await applyRows();
+
+    expect(editor.getState().model).toEqual(model);
+    expect(getStatus()).toMatchObject({ code: 'preview', isRefreshed: true });
+  });
 });
 
 it('undoes the rows and their shapes on a blank canvas in one step', async () => {

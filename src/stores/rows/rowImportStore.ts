@@ -73,7 +73,7 @@ export function createRowImportStore(
   const setStatus = (request: RowRequest, status: JobStatus) =>
     store.setState({ job: { request, status } });
 
-  /** Aborts the planning or applying that is running, and returns the signal for the next. */
+  /** Aborts the reading, planning or applying that is running, and returns the signal for the next. */
   function restartWork(): AbortSignal {
     workController?.abort();
     workController = new AbortController();
@@ -108,20 +108,22 @@ export function createRowImportStore(
 
   async function startJob(request: RowRequest, readContent: () => Promise<Uint8Array | string>) {
     request.editor?.getState().textInput?.commit();
+    const signal = restartWork();
     setStatus(request, { code: 'reading' });
     await waitForPaint();
     try {
-      const { sheets, defaultSheet } = await readSheets(await readContent());
+      const { sheets, defaultSheet } = await readSheets(await readContent(), signal);
       // A tap on Cancel is delivered only once the thread is free.
       await waitForPaint();
       if (!isCurrentJob(request)) return;
       const options = createRowOptions(defaultSheet, request.elementType);
       await showPreview(request, { sheets, options });
     } catch (error) {
+      if (!isCurrentJob(request)) return;
       if (!(error instanceof RefusalError)) logError('Reading a spreadsheet failed', error);
       const refusal: Refusal =
         error instanceof RefusalError ? error.refusal : { code: 'unreadable' };
-      if (isCurrentJob(request)) setStatus(request, { code: 'refused', refusal });
+      setStatus(request, { code: 'refused', refusal });
     }
   }
 

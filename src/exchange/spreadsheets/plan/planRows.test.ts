@@ -24,7 +24,7 @@ const LANDSCAPE = applyOrThrow(
 );
 
 function importRows(lines: string[], { model = LANDSCAPE, tier = 'pro', ...changes } = {}) {
-  const options = { ...createRowOptions(readDelimitedText(lines.join('\n'))), ...changes };
+  const options = { ...createRowOptions(runTask(readDelimitedText(lines.join('\n')))), ...changes };
   const plan = runTask(planRows(model, options, tier));
   const result = applyOrThrow(model, plan.commands);
   return {
@@ -94,7 +94,7 @@ describe('element rows', () => {
 
   it('follows a corrected column', () => {
     const lines = ['System,Owner', 'erp,IT'];
-    const { columns } = createRowOptions(readDelimitedText(lines.join('\n')));
+    const { columns } = createRowOptions(runTask(readDelimitedText(lines.join('\n'))));
 
     const { findElement } = importRows(lines, { columns: assignRole(columns, 0, 'name') });
 

@@ -117,3 +117,25 @@ it.each([
 
   expect(await getFault(workbook)).toEqual({ code });
 });
+
+describe('a CSV text of several thousand rows', () => {
+  const names = Array.from({ length: 5000 }, (_, index) => `Hub, "${index}"\nnorth`);
+  const lines = names.map((name) => `"${name.replaceAll('"', '""')}",Node`);
+  const text = ['Name,Type', ...lines].join('\n');
+
+  it.each([
+    ['no line break at its end', text],
+    ['a line break at its end', `${text}\n`],
+    ['a byte order mark on every row', ['Name,Type', ...lines].join('\n\uFEFF')],
+  ])('with %s gives every row once', async (_, content) => {
+    const { rows } = (await readSheets(content)).defaultSheet;
+
+    expect(rows.slice(1)).toEqual(
+      names.map((name, index) => ({ number: index + 2, cells: [name, 'Node'] })),
+    );
+  });
+
+  it('is not read after an abort', async () => {
+    await expect(readSheets(text, AbortSignal.abort())).rejects.toThrow('aborted');
+  });
+});

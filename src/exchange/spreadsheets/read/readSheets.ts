@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
+import { runTaskInSlices, throwIfAborted } from '../../../tasks/pausableTask';
 import { MAX_FILE_BYTE_COUNT } from '../../limits';
 import { createSheetRefusal, RefusalError } from '../../refusal';
 import { findUndecodableIndex } from '../../invalidBytes';
@@ -39,15 +40,24 @@ function decodeText(bytes: Uint8Array): string {
   throw createSheetRefusal({ code: 'legacyEncoding', rowNumber });
 }
 
-async function readAllSheets(content: Uint8Array | string): Promise<Worksheet[]> {
+async function readAllSheets(
+  content: Uint8Array | string,
+  signal?: AbortSignal,
+): Promise<Worksheet[]> {
   if (content.length > MAX_FILE_BYTE_COUNT) throw createSheetRefusal({ code: 'tooLarge' });
-  if (typeof content === 'string') return [readDelimitedText(content)];
-  return isZip(content) ? readWorkbook(content) : [readDelimitedText(decodeText(content))];
+  if (typeof content !== 'string' && isZip(content)) return readWorkbook(content);
+  const text = typeof content === 'string' ? content : decodeText(content);
+  const sheet = await runTaskInSlices(readDelimitedText(text), { signal });
+  throwIfAborted(signal);
+  return sheet ? [sheet] : [];
 }
 
-/** Reads the bytes of a CSV or .xlsx file, or pasted text. Rejects with a RefusalError. */
-export async function readSheets(content: Uint8Array | string): Promise<Workbook> {
-  const sheets = (await readAllSheets(content)).filter(({ rows }) => rows.length > 0);
+/** Reads the bytes of a CSV or .xlsx file, or pasted text. Rejects with a RefusalError, or on an abort. */
+export async function readSheets(
+  content: Uint8Array | string,
+  signal?: AbortSignal,
+): Promise<Workbook> {
+  const sheets = (await readAllSheets(content, signal)).filter(({ rows }) => rows.length > 0);
   sheets.forEach(checkRowCount);
   const defaultSheet = sheets.find(({ rows }) => findKnownHeader(rows)) ?? sheets[0];
   if (!defaultSheet)
