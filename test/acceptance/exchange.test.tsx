@@ -75,6 +75,19 @@ it('says what exchange XML leaves out of an Archi model, and exports for Archi i
   });
 });
 
+it("saves an export as Archi's CSV as a base for updates", async () => {
+  const { openModel, services, stores } = await renderApp({ tier: 'pro' });
+  const model = buildChainModel();
+  await openModel(model);
+
+  await pressLabel('Share');
+  await pressLabel(/^Export as Archi's CSV/);
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
+  const bases = await act(() => stores.library.getState().loadMergeBases(model.canvas.id));
+  expect(bases).toMatchObject([{ kind: 'export', model: { elements: model.elements } }]);
+});
+
 it('opens the Upgrade sheet instead of exporting on the free tier', async () => {
   const { openModel, services } = await renderApp({ tier: 'free' });
   await openModel(buildChainModel());
