@@ -2,6 +2,7 @@ import { exportModel } from '../../../src/exchange/exportModel';
 import type { Command } from '../../../src/model/commands/command';
 import { findElementsByName } from '../../../src/model/identity';
 import { getViewNodes, getFirstView } from '../../../src/model/queries/queries';
+import { applyOrThrow, buildModel } from '../../../test/support/modelBuilder';
 import type { Automation } from '../../AutomationBridge';
 import type { AppDriver } from '../../browser/appDriver';
 import { openModel, waitForEditor } from '../../browser/editorDriver';
@@ -55,6 +56,47 @@ export default [
       await app.tapLabel('Show all differences');
       await app.waitForText('No shared version to go by');
       await captureState('no-base');
+    },
+  },
+  {
+    name: 'merge-warnings',
+    options: { tier: 'pro' },
+    async run(app, captureState) {
+      const sent = buildModel({
+        elements: { Shop: 'ApplicationComponent', Billing: 'ApplicationComponent', Server: 'Node' },
+        relationships: [['Server', 'serving', 'Shop']],
+      });
+      const renameShop = (name: string): Command => ({
+        type: 'updateElement',
+        id: 'Shop',
+        fields: { name },
+      });
+      const connectionId = 'Server-serving-Shop-connection';
+      const returned = applyOrThrow(sent, [
+        renameShop('Online shop'),
+        { type: 'reconnect', connectionId, end: 'target', nodeId: 'Billing-node' },
+      ]);
+      await importAndOpen(app, exportModel(sent));
+      await executeInEditor(app, [renameShop('Web shop')]);
+      await app.page.evaluate(
+        (canvasId) => lintel.stores.library.getState().queueVersion(canvasId, { kind: 'export' }),
+        (await app.readModel()).canvas.id,
+      );
+      await executeInEditor(app, [
+        { type: 'createView', id: 'hosting', fields: { name: 'Hosting' } },
+        ...['Server', 'Shop'].map((elementId, index): Command => ({
+          type: 'createNode',
+          id: `hosting-${elementId}`,
+          viewId: 'hosting',
+          content: { kind: 'element', elementId },
+          position: { x: 300 * index, y: 0 },
+        })),
+        { type: 'showRelationships', nodeIds: ['hosting-Shop'] },
+      ]);
+
+      await pickUpdateFile(app, FILE_NAME, exportModel(returned));
+      await app.waitForText('1 connector will be left out');
+      await captureState('review');
     },
   },
   {

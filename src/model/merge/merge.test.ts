@@ -257,7 +257,7 @@ describe.each(['ours', 'theirs'])(
 
       expect(describeRemovedConnections(plan, removedConnections)).toEqual({
         title: '1 connector will be left out',
-        detail: expect.stringMatching(/^"Server.*Shop" on New\./),
+        detail: expect.stringMatching(/^“Server.*Shop” on New\./),
       });
     });
   },

@@ -69,7 +69,7 @@ export function describeRemovedConnections(
   const names = connections.map(({ id, viewId }) => {
     const model = ours.connections.has(id) ? ours : theirs;
     const title = getSubjectTitle(model, { table: 'connections', id });
-    return `"${shortenValue(title)}" on ${model.views.get(viewId)?.name}`;
+    return `“${shortenValue(title)}” on ${model.views.get(viewId)?.name}`;
   });
   return {
     title: `${formatCount(connections.length, 'connector')} will be left out`,
