@@ -156,41 +156,31 @@ describe('revertDiff on generated edits', () => {
       };
     });
 
+  // The properties share one sample, because generating it takes most of the time.
+  const histories = fc.sample(historyArbitrary, OPTIONS);
+
   it('restores the earlier model when nothing happened since', () => {
-    fc.assert(
-      fc.property(historyArbitrary, ({ before, revertedAtOnce }) => {
-        expect(revertedAtOnce).toEqual(before);
-      }),
-      OPTIONS,
-    );
+    for (const { before, revertedAtOnce } of histories) expect(revertedAtOnce).toEqual(before);
   });
 
   it('never leaves a dangling reference', () => {
-    fc.assert(
-      fc.property(historyArbitrary, ({ revertedLater }) => {
-        expect(findDanglingReferences(revertedLater)).toEqual([]);
-      }),
-      OPTIONS,
-    );
+    for (const { revertedLater } of histories)
+      expect(findDanglingReferences(revertedLater)).toEqual([]);
   });
 
   it('never leaves a relationship that ArchiMate forbids', () => {
-    fc.assert(
-      fc.property(historyArbitrary, ({ revertedLater: model }) =>
-        [...model.relationships.values()].every((item) => isRelationshipAllowed(model, item)),
-      ),
-      OPTIONS,
-    );
+    for (const { revertedLater: model } of histories)
+      expect(
+        [...model.relationships.values()].filter((item) => !isRelationshipAllowed(model, item)),
+      ).toEqual([]);
   });
 
   it('never nests a node inside itself', () => {
-    fc.assert(
-      fc.property(historyArbitrary, ({ revertedLater: model }) =>
-        [...model.nodes.values()].every(
-          ({ id, parentId = '' }) => !collectSubtreeIds(model, [id]).has(parentId),
+    for (const { revertedLater: model } of histories)
+      expect(
+        [...model.nodes.values()].filter(({ id, parentId = '' }) =>
+          collectSubtreeIds(model, [id]).has(parentId),
         ),
-      ),
-      OPTIONS,
-    );
+      ).toEqual([]);
   });
 });
