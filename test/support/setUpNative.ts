@@ -6,7 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// An icon is only a glyph, and its three nested components would be a seventh of every render.
+// No test reads a glyph, and a screen has dozens of icons of three nested components each.
 jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { font: {} }));
 
 jest.requireActual('react-native-reanimated').setUpTests();
