@@ -1,6 +1,6 @@
 import { STYLE_TAG_NAME } from './xmlNode';
 
-/** In characters. A longer style is parsed each time, which bounds the search for its end tag. */
+/** In characters. A longer style is parsed each time, which bounds the cost of a lookup. */
 const MAX_STYLE_LENGTH = 1000;
 const END_TAG = `</${STYLE_TAG_NAME}>`;
 
@@ -20,13 +20,17 @@ interface OriginalStyle {
 
 export function createStyleRegistry(text: string): StyleRegistry {
   const stylesBySource = new Map<string, OriginalStyle>();
+  /** Kept between lookups, so that no part of `text` is searched twice. -1 after the last END_TAG. */
+  let endTagOffset = 0;
   return {
     addStyle(startOffset, style) {
       stylesBySource.set(text.slice(startOffset, startOffset + style.sourceLength), style);
     },
     findOriginal(startOffset) {
-      const excerpt = text.slice(startOffset, startOffset + MAX_STYLE_LENGTH);
-      return stylesBySource.get(excerpt.slice(0, excerpt.indexOf(END_TAG) + END_TAG.length));
+      if (endTagOffset >= 0 && endTagOffset < startOffset)
+        endTagOffset = text.indexOf(END_TAG, startOffset);
+      if (endTagOffset < 0 || endTagOffset - startOffset > MAX_STYLE_LENGTH) return undefined;
+      return stylesBySource.get(text.slice(startOffset, endTagOffset + END_TAG.length));
     },
   };
 }
