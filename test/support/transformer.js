@@ -7,7 +7,7 @@ const WORKLET_SOURCE_PATTERN = /'worklet'|from 'react-native-(reanimated|gesture
 const WORKLET_LIBRARY_PATH_PATTERN = /\/node_modules\/react-native-reanimated\//;
 const FLOW_PATH_PATTERN = /\/node_modules\/@?react-native\//;
 /** Tests and their helpers register hooks at import, and @exodus/bytes inspects the globals. */
-const EAGER_PATH_PATTERN = /\.test\.tsx?$|\/test\/support\/|\/node_modules\/@exodus\//;
+const EAGER_PATH_PATTERN = /\.test\.tsx?$|\/test\/(support|acceptance)\/|\/node_modules\/@exodus\//;
 
 const PARSERS = {
   typescript: { syntax: 'typescript' },
