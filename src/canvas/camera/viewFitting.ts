@@ -35,8 +35,8 @@ export function fitView(
   const spareWidth =
     area.width - reservedWidth - content.width * centered.zoom - 2 * RESERVED_MARGIN;
   if (spareWidth < 0) return centered;
-  const hasRoomForHandle = reservedWidth > 0 && spareWidth >= CONNECT_HANDLE_WIDTH;
-  const stripWidth = reservedWidth + (hasRoomForHandle ? CONNECT_HANDLE_WIDTH : 0);
+  const canFitHandle = reservedWidth > 0 && spareWidth >= CONNECT_HANDLE_WIDTH;
+  const stripWidth = reservedWidth + (canFitHandle ? CONNECT_HANDLE_WIDTH : 0);
   const narrowArea = { ...fitArea, width: Math.min(fitArea.width, area.width - stripWidth) };
   return panViewportTo(centered, content, narrowArea, RESERVED_MARGIN);
 }

@@ -7,12 +7,12 @@ import {
 import type { Model } from '../../model/records';
 
 /** A possible base, and what the file changed if it started from that. */
-export interface Hypothesis {
+export interface ComparedBase {
   model: Model;
   differences: readonly Difference[];
 }
 
-/** What the file shares with one base and not with its rival. */
+/** What the file shares with one base and not with its alternative. */
 interface Evidence {
   /** True when it includes a record, whose random id the file can have from nowhere else. */
   isProof: boolean;
@@ -25,7 +25,7 @@ interface Evidence {
 const DECISIVE_RATIO = 3;
 
 /** The ids of the other tables can be derived, or matched by name. */
-const PROVING_TABLES: readonly Difference['table'][] = [
+const RANDOM_ID_TABLES: readonly Difference['table'][] = [
   'elements',
   'relationships',
   'views',
@@ -39,33 +39,33 @@ function countEdits({ kind, differences }: Change): number {
 }
 
 /** What a format rewrites differs from both bases, or lies in a record that `base` lacks, and so never counts. */
-function collectEvidence(theirs: Model, base: Hypothesis, rival: Hypothesis): Evidence {
+function collectEvidence(theirs: Model, base: ComparedBase, alternative: ComparedBase): Evidence {
   const differingKeys = new Set(base.differences.map(getDifferenceKey));
-  const differences = rival.differences.filter(
+  const differences = alternative.differences.filter(
     (difference) =>
       !differingKeys.has(getDifferenceKey(difference)) &&
       (difference.kind !== 'changed' || getComparedRecord(base.model, difference)),
   );
-  const changes = groupDifferences({ before: rival.model, after: theirs }, differences);
+  const changes = groupDifferences({ before: alternative.model, after: theirs }, differences);
   return {
     isProof: differences.some(
-      ({ kind, table }) => kind === 'added' && PROVING_TABLES.includes(table),
+      ({ kind, table }) => kind === 'added' && RANDOM_ID_TABLES.includes(table),
     ),
     changeCount: changes.reduce((count, change) => count + countEdits(change), 0),
     contentCount: changes.filter(({ kind }) => kind !== 'layout').length,
   };
 }
 
-/** Whether `theirs` more likely started from `base` than from `rival`, and whether that rules `rival` out. */
-export function weighBases(theirs: Model, base: Hypothesis, rival: Hypothesis) {
-  const support = collectEvidence(theirs, base, rival);
-  const opposition = collectEvidence(theirs, rival, base);
-  if (support.isProof !== opposition.isProof)
+/** Whether `theirs` more likely started from `base` than from `alternative`, and whether that rules `alternative` out. */
+export function compareBases(theirs: Model, base: ComparedBase, alternative: ComparedBase) {
+  const support = collectEvidence(theirs, base, alternative);
+  const counterEvidence = collectEvidence(theirs, alternative, base);
+  if (support.isProof !== counterEvidence.isProof)
     return { isLikelier: support.isProof, isDecisive: support.isProof };
   // One tool rewrites the layout alike in two people's files, so layout never outweighs content.
-  const countKey = opposition.contentCount > 0 ? 'contentCount' : 'changeCount';
+  const countKey = counterEvidence.contentCount > 0 ? 'contentCount' : 'changeCount';
   return {
-    isLikelier: support.changeCount > opposition.changeCount,
-    isDecisive: support[countKey] >= DECISIVE_RATIO * (opposition[countKey] + 1),
+    isLikelier: support.changeCount > counterEvidence.changeCount,
+    isDecisive: support[countKey] >= DECISIVE_RATIO * (counterEvidence[countKey] + 1),
   };
 }

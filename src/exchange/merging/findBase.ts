@@ -4,10 +4,10 @@ import {
   getDifferenceKey,
   type Difference,
 } from '../../model/comparison/differences';
-import type { BaseDoubts } from '../../model/merge/planMerge';
+import type { BaseUncertainty } from '../../model/merge/planMerge';
 import type { Model } from '../../model/records';
 import type { ContentFilter } from './contentFilter';
-import { weighBases, type Hypothesis } from './evidence';
+import { compareBases, type ComparedBase } from './evidence';
 import { keepDefinitions } from './keepDefinitions';
 import { keepLanguages } from './keepLanguages';
 import { getModelKey, sharesElements } from './matchIds';
@@ -26,14 +26,14 @@ function isMergeUndone(ours: Model, merged: Model, previous: Model): boolean {
   return changes.length > 0 && changes.every((change) => missingKeys.has(getDifferenceKey(change)));
 }
 
-interface Contender extends Hypothesis {
+interface RankedBase extends ComparedBase {
   base: BaseCandidate;
   /** In the list of bases, so a smaller one is newer. */
   index: number;
 }
 
 /** The likeliest base of a file, and what the merge must ask because another is possible too. */
-interface BaseChoice extends BaseDoubts {
+interface BaseChoice extends BaseUncertainty {
   base: BaseCandidate;
 }
 
@@ -42,9 +42,9 @@ function* rankBases(
   target: Model,
   bases: readonly BaseCandidate[],
   compareWith: (base: Model) => Difference[],
-): PausableTask<{ likeliest?: Contender; rivals: Contender[] }> {
-  let likeliest: Contender | undefined;
-  let rivals: Contender[] = [];
+): PausableTask<{ likeliest?: RankedBase; alternatives: RankedBase[] }> {
+  let likeliest: RankedBase | undefined;
+  let alternatives: RankedBase[] = [];
   for (const [index, base] of bases.entries()) {
     yield index / bases.length;
     const { model } = base;
@@ -52,20 +52,22 @@ function* rankBases(
     if (newerBase && findDifferences(newerBase.model, model).length === 0) continue;
     const next = { base, index, model, differences: bases.length > 1 ? compareWith(model) : [] };
     if (!likeliest) likeliest = next;
-    else if (weighBases(target, next, likeliest).isLikelier) {
-      rivals = [...rivals, likeliest].filter(
-        (rival) => !weighBases(target, next, rival).isDecisive,
+    else if (compareBases(target, next, likeliest).isLikelier) {
+      alternatives = [...alternatives, likeliest].filter(
+        (alternative) => !compareBases(target, next, alternative).isDecisive,
       );
       likeliest = next;
-    } else if (!weighBases(target, likeliest, next).isDecisive) rivals.push(next);
+    } else if (!compareBases(target, likeliest, next).isDecisive) alternatives.push(next);
   }
-  return { likeliest, rivals };
+  return { likeliest, alternatives };
 }
 
-/** The edits from `base` to the newer `rival` that the file lacks. If it started from `rival`, it undid them. */
-function findMissingEdits(base: Contender, rival: Contender): Difference[] {
-  const editedKeys = new Set(findDifferences(base.model, rival.model).map(getDifferenceKey));
-  return rival.differences.filter((difference) => editedKeys.has(getDifferenceKey(difference)));
+/** The edits from `base` to the newer `alternative` that the file lacks. If it started from `alternative`, it undid them. */
+function findMissingEdits(base: RankedBase, alternative: RankedBase): Difference[] {
+  const editedKeys = new Set(findDifferences(base.model, alternative.model).map(getDifferenceKey));
+  return alternative.differences.filter((difference) =>
+    editedKeys.has(getDifferenceKey(difference)),
+  );
 }
 
 /**
@@ -84,7 +86,7 @@ export function* findBase(
       sharesElements(model, theirs) &&
       sharesElements(model, ours),
   );
-  const { likeliest, rivals } = yield* rankBases(theirs, bases, (base) =>
+  const { likeliest, alternatives } = yield* rankBases(theirs, bases, (base) =>
     findDifferences(filterContent(base), keepDefinitions(keepLanguages(theirs, base), base)),
   );
   if (!likeliest) return undefined;
@@ -100,9 +102,9 @@ export function* findBase(
   }
   return {
     base,
-    rivalBases: rivals.map((rival) => rival.model),
-    possibleDifferences: rivals
-      .filter((rival) => rival.index < index)
-      .flatMap((rival) => findMissingEdits(likeliest, rival)),
+    alternativeBases: alternatives.map((alternative) => alternative.model),
+    possibleDifferences: alternatives
+      .filter((alternative) => alternative.index < index)
+      .flatMap((alternative) => findMissingEdits(likeliest, alternative)),
   };
 }

@@ -29,14 +29,14 @@ export interface Sides {
 }
 
 /** Makes a conflict of everything whose result depends on which version the file started from. */
-export interface BaseDoubts {
+export interface BaseUncertainty {
   /** The other versions that it can have started from. What differs here from any counts as changed here. */
-  rivalBases?: readonly Model[];
+  alternativeBases?: readonly Model[];
   /** What the file changed if it started from one of those. Counts only where `ours` differs from the base. */
   possibleDifferences?: readonly Difference[];
 }
 
-interface MergeInput extends Sides, BaseDoubts {
+interface MergeInput extends Sides, BaseUncertainty {
   /** The version that both sides started from. */
   base?: Model;
   /**
@@ -175,7 +175,7 @@ export function planMerge({
   takesFileOrder = base !== undefined,
   fileDifferences = findDifferences(base ?? ours, theirs),
   impliedDifferences = [],
-  rivalBases = [],
+  alternativeBases = [],
   possibleDifferences = [],
 }: MergeInput): MergePlan {
   const models = { before: ours, after: theirs };
@@ -183,7 +183,9 @@ export function planMerge({
   const localKeys = new Set(localDifferences.map(getDifferenceKey));
   const local = createEditLog(
     ours,
-    localDifferences.concat(rivalBases.flatMap((rival) => findDifferences(rival, ours))),
+    localDifferences.concat(
+      alternativeBases.flatMap((alternative) => findDifferences(alternative, ours)),
+    ),
   );
   const incomingDifferences = [
     ...fileDifferences,
@@ -202,7 +204,7 @@ export function planMerge({
     ours,
     theirs,
     base,
-    isBaseUncertain: rivalBases.length > 0,
+    isBaseUncertain: alternativeBases.length > 0,
     takesFileOrder,
     changes: sortChanges(changes),
     conflicts: sortChanges(conflicts),
